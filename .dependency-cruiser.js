@@ -1,0 +1,35 @@
+function forbidImports(name, from, to) {
+  return { name, severity: 'error', from: { path: from, pathNot: '__tests__' }, to: { path: to } };
+}
+
+module.exports = {
+  forbidden: [
+    { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
+    forbidImports(
+      'production-excludes-development',
+      '^(src|domain|functions)/|^(App|index)\\.tsx?$',
+      '^(dev|tests|bench|scripts)/',
+    ),
+    forbidImports('app-excludes-functions', '^src/', '^functions/|node_modules/firebase-(admin|functions)/'),
+    forbidImports('functions-exclude-app', '^functions/', '^src/'),
+    forbidImports('domain-is-pure', '^domain/', '^(src|functions)/|node_modules/(react|expo|@?firebase)'),
+    {
+      name: 'no-node-api',
+      severity: 'error',
+      from: { path: '^(domain|src)/', pathNot: '__tests__' },
+      to: { dependencyTypes: ['core'] },
+    },
+    forbidImports('screens-are-below-navigation', '^src/(?!navigation/)', '^src/navigation/'),
+    forbidImports('components-are-below-screens', '^src/(?!navigation/|screens/)', '^src/screens/'),
+    forbidImports('hooks-are-below-components', '^src/(?!navigation/|screens/|components/)', '^src/components/'),
+    forbidImports('services-are-below-hooks', '^src/(services|config|utils)/', '^src/(hooks|context)/'),
+    forbidImports('firebase-is-behind-services', '^src/(?!services/|config/)', 'node_modules/@?firebase/'),
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    exclude: { path: '^(dist|functions/lib|\\.stack|(dev/)?(\\.expo|public))/' },
+    tsConfig: { fileName: 'tsconfig.json' },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'require', 'default'] },
+  },
+};
