@@ -1,0 +1,40 @@
+// ─── user ────────────────────────────────────────────────────────────────────
+// An account, and the rules for its email, password and name.
+
+import { z } from 'zod';
+import type { CollectionPath } from '../common/documents';
+import { createLineSchema } from '../common/validation';
+
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 256;
+export const MAX_DISPLAY_NAME_LENGTH = 60;
+
+/** The fields that are copied to each of the user's memberships. */
+export interface PublicProfile {
+  displayName: string;
+  avatarUrl: string | null;
+  email: string;
+}
+
+export interface User extends PublicProfile {
+  id: string;
+  emailVerified: boolean;
+  totpEnabled: boolean;
+  workspaceIds: string[];
+  createdAt: number;
+  deletedAt: number | null;
+}
+
+export const USERS_PATH: CollectionPath<User> = 'users';
+
+export const emailSchema = z.string().trim().toLowerCase().pipe(z.email('email-invalid').max(254, 'email-invalid'));
+export const currentPasswordSchema = z.string().min(1, 'password-required');
+export const newPasswordSchema = z
+  .string()
+  .min(MIN_PASSWORD_LENGTH, 'password-length')
+  .max(MAX_PASSWORD_LENGTH, 'password-length');
+export const displayNameSchema = createLineSchema(1, MAX_DISPLAY_NAME_LENGTH, 'display-name-length');
+
+export function getPublicProfile({ displayName, avatarUrl, email }: PublicProfile): PublicProfile {
+  return { displayName, avatarUrl, email };
+}

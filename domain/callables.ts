@@ -1,0 +1,21 @@
+// ─── callables ───────────────────────────────────────────────────────────────
+// All callable contracts by function name.
+
+import type { z } from 'zod';
+import { authCallables } from './auth/authCallables';
+import { conversationCallables } from './conversations/conversationCallables';
+import { workspaceCallables } from './workspaces/workspaceCallables';
+
+export const callableContracts = {
+  ...authCallables,
+  ...conversationCallables,
+  ...workspaceCallables,
+};
+
+type Contracts = typeof callableContracts;
+
+export type CallableName = keyof Contracts;
+export type CallableAccess<Name extends CallableName> = Contracts[Name]['access'];
+export type CallableInput<Name extends CallableName> = z.input<Contracts[Name]['request']>;
+export type CallableRequest<Name extends CallableName> = z.output<Contracts[Name]['request']>;
+export type CallableResponse<Name extends CallableName> = z.output<Contracts[Name]['response']>;

@@ -1,0 +1,12 @@
+// ─── contract ────────────────────────────────────────────────────────────────
+// The declaration of one callable function: who may call it, its request and its response.
+
+import type { z } from 'zod';
+
+/** `member` and `admin` apply to the workspace in the request's `workspaceId`. */
+export type CallableContract = { response: z.ZodType } & (
+  | { access: 'public' | 'session'; request: z.ZodType }
+  | { access: 'member' | 'admin'; request: z.ZodType<{ workspaceId: string }> }
+);
+
+export type CallableContracts = Record<string, CallableContract>;

@@ -1,0 +1,72 @@
+// ─── errors ──────────────────────────────────────────────────────────────────
+// Every error code that the app or a function reports, with its canonical RPC status.
+
+export const ERROR_STATUSES = {
+  internal: 'internal',
+  offline: 'unavailable',
+  unreachable: 'unavailable',
+  'invalid-request': 'invalid-argument',
+  'session-expired': 'unauthenticated',
+  'access-denied': 'permission-denied',
+  'admin-required': 'permission-denied',
+  'not-found': 'not-found',
+  'rate-limited': 'resource-exhausted',
+  'device-storage-full': 'resource-exhausted',
+
+  // auth
+  'email-invalid': 'invalid-argument',
+  'email-in-use': 'already-exists',
+  'password-required': 'invalid-argument',
+  'password-length': 'invalid-argument',
+  'credentials-invalid': 'unauthenticated',
+  'recent-sign-in-required': 'unauthenticated',
+  'display-name-length': 'invalid-argument',
+
+  // workspaces
+  'workspace-name-length': 'invalid-argument',
+  'workspace-limit': 'resource-exhausted',
+  'member-limit': 'resource-exhausted',
+  'member-not-found': 'not-found',
+  'invite-invalid': 'not-found',
+  'invite-expired': 'failed-precondition',
+  'invite-revoked': 'failed-precondition',
+
+  // conversations
+  'channel-name-length': 'invalid-argument',
+  'channel-name-characters': 'invalid-argument',
+  'channel-name-taken': 'already-exists',
+  'channel-topic-length': 'invalid-argument',
+  'channel-limit': 'resource-exhausted',
+  'channel-creation-restricted': 'permission-denied',
+  'channel-manager-required': 'permission-denied',
+  'channel-archived': 'failed-precondition',
+  'general-channel-protected': 'failed-precondition',
+  'dm-member-limit': 'invalid-argument',
+  'added-member-limit': 'invalid-argument',
+
+  // messages
+  'message-blank': 'invalid-argument',
+  'message-length': 'invalid-argument',
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+/** Values that are interpolated into the user text of an error. */
+export type ErrorValues = Record<string, string | number>;
+
+export function isErrorCode(value: unknown): value is ErrorCode {
+  return typeof value === 'string' && Object.hasOwn(ERROR_STATUSES, value);
+}
+
+/** An expected failure. `code` selects the user text; `message` is for logs. */
+export class DomainError extends Error {
+  readonly code: ErrorCode;
+  readonly values: ErrorValues;
+
+  constructor(code: ErrorCode, message: string = code, values: ErrorValues = {}) {
+    super(message);
+    this.name = 'DomainError';
+    this.code = code;
+    this.values = values;
+  }
+}

@@ -1,0 +1,106 @@
+// ─── conversation ────────────────────────────────────────────────────────────
+// Channels and DMs, their list summaries, and each member's membership and read position.
+
+import { z } from 'zod';
+import type { CollectionPath } from '../common/documents';
+import { createLineSchema } from '../common/validation';
+import { getMembersPath, WORKSPACES_PATH, type Member } from '../workspaces/workspace';
+
+export const GENERAL_CHANNEL_ID = 'general';
+export const MAX_CHANNEL_NAME_LENGTH = 80;
+export const MAX_CHANNEL_TOPIC_LENGTH = 250;
+export const MAX_CHANNEL_COUNT = 2000;
+export const MAX_DM_MEMBER_COUNT = 9;
+export const MAX_ADDED_MEMBER_COUNT = 200;
+export const MAX_UNREAD_COUNT = 100;
+
+export interface ConversationKey {
+  workspaceId: string;
+  conversationId: string;
+}
+
+export interface Conversation {
+  id: string;
+  workspaceId: string;
+  type: 'channel' | 'dm';
+  name: string | null;
+  topic: string;
+  isPublic: boolean;
+  memberIds: string[];
+  creatorId: string;
+  createdAt: number;
+  archivedAt: number | null;
+}
+
+export interface MessagePreview {
+  authorId: string;
+  text: string;
+}
+
+/** What lists show of a conversation. `memberIds` is empty for a public channel, whose list can be long. */
+export interface ConversationSummary extends Conversation {
+  memberCount: number;
+  lastMessage: MessagePreview | null;
+  lastMessageAt: number | null;
+  /** The time of the latest edit or deletion, which tells clients that their cached copy is stale. */
+  lastEditedAt: number | null;
+}
+
+export interface ConversationMembership {
+  /** The conversation id. */
+  id: string;
+  /** Messages from before this time do not count as unread. */
+  joinedAt: number;
+}
+
+export interface ReadState {
+  /** The conversation id. */
+  id: string;
+  /** `createdAt` of the newest message read. A plain number, so that the `maximum` transform applies. */
+  readPosition: number;
+}
+
+export function getConversationsPath(workspaceId: string): CollectionPath<Conversation> {
+  return `${WORKSPACES_PATH}/${workspaceId}/conversations`;
+}
+
+export function getSummariesPath(workspaceId: string): CollectionPath<ConversationSummary> {
+  return `${WORKSPACES_PATH}/${workspaceId}/conversationSummaries`;
+}
+
+export function getConversationMembershipsPath(
+  workspaceId: string,
+  userId: string,
+): CollectionPath<ConversationMembership> {
+  return `${getMembersPath(workspaceId)}/${userId}/conversationMemberships`;
+}
+
+export function getReadStatesPath(workspaceId: string, userId: string): CollectionPath<ReadState> {
+  return `${getMembersPath(workspaceId)}/${userId}/readStates`;
+}
+
+export function getConversationKey({ workspaceId, id }: Conversation): ConversationKey {
+  return { workspaceId, conversationId: id };
+}
+
+/** "# Launch Plan" and "launch-plan" are the same channel name. */
+export const channelNameSchema = z
+  .string()
+  .overwrite((name) =>
+    name
+      .normalize('NFKC')
+      .replace(/^[\s#]+/, '')
+      .trim()
+      .toLowerCase()
+      .replace(/[\s-]+/g, '-'),
+  )
+  .min(1, 'channel-name-length')
+  .max(MAX_CHANNEL_NAME_LENGTH, 'channel-name-length')
+  .regex(/^[\p{L}\p{M}\p{N}._-]*$/u, 'channel-name-characters');
+
+export const channelTopicSchema = createLineSchema(0, MAX_CHANNEL_TOPIC_LENGTH, 'channel-topic-length');
+
+/** Whether `member` may rename or archive `channel`. */
+export function canManageChannel(channel: Conversation, member: Member): boolean {
+  return member.role === 'admin' || channel.creatorId === member.userId;
+}

@@ -1,0 +1,44 @@
+// ─── conversationCallables ───────────────────────────────────────────────────
+// Contracts for creating conversations and changing their details and members.
+
+import { z } from 'zod';
+import type { CallableContracts } from '../common/contract';
+import { idSchema } from '../common/validation';
+import { workspaceKeySchema } from '../workspaces/workspaceCallables';
+import { channelNameSchema, channelTopicSchema, MAX_ADDED_MEMBER_COUNT, MAX_DM_MEMBER_COUNT } from './conversation';
+
+export const conversationKeySchema = workspaceKeySchema.extend({ conversationId: idSchema });
+
+export const channelDetailsSchema = z.object({ name: channelNameSchema, topic: channelTopicSchema });
+
+export const conversationCallables = {
+  createChannel: {
+    access: 'member',
+    request: workspaceKeySchema.extend({ ...channelDetailsSchema.shape, isPublic: z.boolean() }),
+    response: conversationKeySchema,
+  },
+  updateChannel: {
+    access: 'member',
+    request: conversationKeySchema.extend(channelDetailsSchema.partial().shape),
+    response: z.void(),
+  },
+  setChannelArchived: {
+    access: 'member',
+    request: conversationKeySchema.extend({ isArchived: z.boolean() }),
+    response: z.void(),
+  },
+  joinChannel: { access: 'member', request: conversationKeySchema, response: z.void() },
+  leaveChannel: { access: 'member', request: conversationKeySchema, response: z.void() },
+  addChannelMembers: {
+    access: 'member',
+    request: conversationKeySchema.extend({
+      userIds: z.array(idSchema).min(1).max(MAX_ADDED_MEMBER_COUNT, 'added-member-limit'),
+    }),
+    response: z.void(),
+  },
+  openDirectConversation: {
+    access: 'member',
+    request: workspaceKeySchema.extend({ userIds: z.array(idSchema).max(MAX_DM_MEMBER_COUNT, 'dm-member-limit') }),
+    response: conversationKeySchema,
+  },
+} as const satisfies CallableContracts;

@@ -1,0 +1,79 @@
+// ─── message ─────────────────────────────────────────────────────────────────
+// A message, the part of it that its author supplies, and the order of messages.
+
+import { z } from 'zod';
+import type { CollectionPath } from '../common/documents';
+import { getConversationsPath, type ConversationKey } from '../conversations/conversation';
+
+export const MAX_MESSAGE_LENGTH = 4000;
+
+/** What an author writes, and what a deletion erases. */
+export interface MessageContent {
+  text: string;
+  quotedId: string | null;
+  mentions: string[];
+  attachmentIds: string[];
+}
+
+export interface MessagePosition {
+  id: string;
+  createdAt: number;
+}
+
+export interface Message extends MessageContent, MessagePosition {
+  conversationId: string;
+  authorId: string;
+  parentId: string | null;
+  reactions: Record<string, string[]>;
+  /** Server time of the latest write by anyone. Clients synchronize by it, so every write must set it. */
+  updatedAt: number;
+  editedAt: number | null;
+  deletedAt: number | null;
+}
+
+/** Identifies a message list: a conversation's top level when `parentId` is null, otherwise one thread. */
+export interface TimelineKey extends ConversationKey {
+  parentId: string | null;
+}
+
+export interface OutgoingMessage extends TimelineKey {
+  id: string;
+  authorId: string;
+  content: MessageContent;
+}
+
+export const EMPTY_MESSAGE_CONTENT: MessageContent = { text: '', quotedId: null, mentions: [], attachmentIds: [] };
+
+export function getMessagesPath({ workspaceId, conversationId }: ConversationKey): CollectionPath<Message> {
+  return `${getConversationsPath(workspaceId)}/${conversationId}/messages`;
+}
+
+export const messageTextSchema = z
+  .string()
+  .trim()
+  .max(MAX_MESSAGE_LENGTH, 'message-length')
+  .regex(/[^\s\p{Cf}]/u, 'message-blank');
+
+/** Builds the document of a new message. `time` is epoch milliseconds or an SDK's server timestamp. */
+export function buildMessage<Time>(
+  { id, conversationId, authorId, parentId, content }: OutgoingMessage,
+  time: Time,
+): Omit<Message, 'createdAt' | 'updatedAt'> & { createdAt: Time; updatedAt: Time } {
+  return {
+    ...content,
+    id,
+    conversationId,
+    authorId,
+    parentId,
+    reactions: {},
+    createdAt: time,
+    updatedAt: time,
+    editedAt: null,
+    deletedAt: null,
+  };
+}
+
+/** Orders as Firestore does for `orderBy(createdAt), orderBy(documentId())`. */
+export function compareMessagePositions(left: MessagePosition, right: MessagePosition): number {
+  return left.createdAt - right.createdAt || Number(left.id > right.id) - Number(left.id < right.id);
+}

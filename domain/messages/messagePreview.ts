@@ -1,0 +1,12 @@
+// ─── messagePreview ──────────────────────────────────────────────────────────
+// The one-line form of a message that lists and notifications show.
+
+import { truncateText } from '../common/text';
+import type { MessagePreview } from '../conversations/conversation';
+import type { Message } from './message';
+
+const MAX_PREVIEW_LENGTH = 140;
+
+export function buildMessagePreview({ authorId, text }: Message): MessagePreview {
+  return { authorId, text: truncateText(text.replace(/\s+/g, ' '), MAX_PREVIEW_LENGTH) };
+}

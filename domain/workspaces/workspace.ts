@@ -1,0 +1,54 @@
+// ─── workspace ───────────────────────────────────────────────────────────────
+// A workspace, its members and their limits.
+
+import type { PublicProfile } from '../auth/user';
+import type { CollectionPath } from '../common/documents';
+import { createLineSchema } from '../common/validation';
+
+export const MIN_WORKSPACE_NAME_LENGTH = 2;
+export const MAX_WORKSPACE_NAME_LENGTH = 50;
+export const MAX_WORKSPACE_MEMBER_COUNT = 5000;
+export const MAX_WORKSPACES_PER_USER = 50;
+export const FREE_STORAGE_QUOTA_BYTES = 10e9;
+
+export interface Workspace {
+  id: string;
+  name: string;
+  ssoConfig: { protocol: 'saml' | 'oidc'; metadataUrl: string } | null;
+  plan: 'free' | 'plus';
+  storageQuotaBytes: number;
+  storageUsedBytes: number;
+  aiCredits: number;
+  transcriptionSeconds: number;
+  membersCanCreateChannels: boolean;
+  channelCount: number;
+  createdAt: number;
+}
+
+export interface Member extends PublicProfile {
+  /** Equal to `userId`. */
+  id: string;
+  userId: string;
+  workspaceId: string;
+  role: 'member' | 'admin';
+  /** A member document is never deleted: old messages need its name, and clients synchronize by `updatedAt`. */
+  status: 'active' | 'removed' | 'deleted';
+  joinedAt: number;
+  updatedAt: number;
+}
+
+export const WORKSPACES_PATH: CollectionPath<Workspace> = 'workspaces';
+
+export function getMembersPath(workspaceId: string): CollectionPath<Member> {
+  return `${WORKSPACES_PATH}/${workspaceId}/members`;
+}
+
+export const workspaceNameSchema = createLineSchema(
+  MIN_WORKSPACE_NAME_LENGTH,
+  MAX_WORKSPACE_NAME_LENGTH,
+  'workspace-name-length',
+);
+
+export function canCreateChannels(workspace: Workspace, member: Member): boolean {
+  return member.role === 'admin' || workspace.membersCanCreateChannels;
+}

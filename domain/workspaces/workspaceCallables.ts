@@ -1,0 +1,38 @@
+// ─── workspaceCallables ──────────────────────────────────────────────────────
+// Contracts for creating, joining and configuring a workspace.
+
+import { z } from 'zod';
+import type { CallableContracts } from '../common/contract';
+import { idSchema } from '../common/validation';
+import { INVITE_LIFETIME_DAYS, inviteCodeSchema } from './inviteCode';
+import { workspaceNameSchema } from './workspace';
+
+export const workspaceKeySchema = z.object({ workspaceId: idSchema });
+
+const inviteSchema = z.object({ code: z.string(), expiresAt: z.number() });
+
+export type Invite = z.output<typeof inviteSchema>;
+
+export const workspaceCallables = {
+  createWorkspace: {
+    access: 'session',
+    request: z.object({ name: workspaceNameSchema }),
+    response: workspaceKeySchema,
+  },
+  joinWorkspace: { access: 'session', request: z.object({ code: inviteCodeSchema }), response: workspaceKeySchema },
+  updateWorkspace: {
+    access: 'admin',
+    request: workspaceKeySchema.extend({
+      name: workspaceNameSchema.optional(),
+      membersCanCreateChannels: z.boolean().optional(),
+    }),
+    response: z.void(),
+  },
+  createInvite: {
+    access: 'admin',
+    request: workspaceKeySchema.extend({ lifetimeDays: z.literal(INVITE_LIFETIME_DAYS) }),
+    response: inviteSchema,
+  },
+  listInvites: { access: 'admin', request: workspaceKeySchema, response: z.array(inviteSchema) },
+  revokeInvite: { access: 'admin', request: workspaceKeySchema.extend({ code: inviteCodeSchema }), response: z.void() },
+} as const satisfies CallableContracts;

@@ -1,0 +1,157 @@
+rules_version = '2';
+
+// Everything is denied unless a rule allows it. A client writes only documents that it owns, and only
+// listed fields. Roles, plans, balances and all shared state are written by functions.
+service cloud.firestore {
+  match /databases/{database}/documents {
+
+    // ─── Sessions ────────────────────────────────────────────────────────────
+    // A token opens nothing unless its sessionId claim is in the user's grants.
+
+    function getSessions() {
+      return get(/databases/$(database)/documents/sessionGrants/$(request.auth.uid)).data.sessions;
+    }
+
+    function hasSession() {
+      return request.auth != null && 'sessionId' in request.auth.token && request.auth.token.sessionId in getSessions();
+    }
+
+    function isUser(userId) {
+      return hasSession() && request.auth.uid == userId;
+    }
+
+    // ─── Field checks ────────────────────────────────────────────────────────
+
+    function hasExactKeys(keys) {
+      return request.resource.data.keys().hasAll(keys) && request.resource.data.keys().hasOnly(keys);
+    }
+
+    function changesOnly(keys) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(keys);
+    }
+
+    function isText(value, maxLength) {
+      return value is string && value.trim().size() > 0 && value.size() <= maxLength;
+    }
+
+    function isOptionalId(value) {
+      return value == null || (value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}'));
+    }
+
+    // ─── Accounts ────────────────────────────────────────────────────────────
+
+    match /sessionGrants/{userId} {
+      allow get: if isUser(userId);
+    }
+
+    match /users/{userId} {
+      allow get: if isUser(userId);
+      allow update: if isUser(userId) && changesOnly(['displayName']) && isText(request.resource.data.displayName, 60);
+    }
+
+    // ─── Workspaces ──────────────────────────────────────────────────────────
+
+    match /workspaces/{workspaceId} {
+      function isMember() {
+        return hasSession() && workspaceId in getSessions()[request.auth.token.sessionId].workspaceIds;
+      }
+
+      function isOwner(userId) {
+        return isMember() && request.auth.uid == userId;
+      }
+
+      function getConversation(conversationId) {
+        return get(/databases/$(database)/documents/workspaces/$(workspaceId)/conversations/$(conversationId)).data;
+      }
+
+      function canRead(conversation) {
+        return isMember() && (conversation.isPublic == true || request.auth.uid in conversation.memberIds);
+      }
+
+      function canPost(conversation) {
+        return isMember() && request.auth.uid in conversation.memberIds && conversation.archivedAt == null;
+      }
+
+      allow get: if isMember();
+
+      match /members/{userId} {
+        allow read: if isMember();
+
+        match /conversationMemberships/{conversationId} {
+          allow read: if isOwner(userId);
+        }
+
+        match /readStates/{conversationId} {
+          allow read: if isOwner(userId);
+          allow create, update: if isOwner(userId) && hasExactKeys(['readPosition'])
+            && request.resource.data.readPosition is number;
+        }
+      }
+
+      match /conversationSummaries/{conversationId} {
+        allow read: if canRead(resource.data);
+      }
+
+      match /conversations/{conversationId} {
+        allow get: if canRead(resource.data);
+
+        match /typingSignals/{userId} {
+          allow read: if canRead(getConversation(conversationId));
+          allow create, update: if isOwner(userId) && canPost(getConversation(conversationId))
+            && hasExactKeys(['parentId', 'updatedAt'])
+            && isOptionalId(request.resource.data.parentId)
+            && request.resource.data.updatedAt == request.time;
+        }
+
+        match /messages/{messageId} {
+          function hasValidContent(message) {
+            return isText(message.text, 4000)
+              && isOptionalId(message.quotedId)
+              && message.mentions == []
+              && message.attachmentIds == [];
+          }
+
+          function isNewMessage(message) {
+            return hasExactKeys([
+                'conversationId', 'authorId', 'parentId', 'text', 'quotedId', 'mentions', 'attachmentIds',
+                'reactions', 'createdAt', 'updatedAt', 'editedAt', 'deletedAt'
+              ])
+              && hasValidContent(message)
+              && message.conversationId == conversationId
+              && message.parentId == null
+              && message.reactions == {}
+              && message.createdAt == request.time
+              && message.editedAt == null
+              && message.deletedAt == null;
+          }
+
+          function isEdit(message) {
+            return changesOnly(['text', 'mentions', 'editedAt', 'updatedAt'])
+              && hasValidContent(message)
+              && message.editedAt == request.time;
+          }
+
+          function isDeletion(message) {
+            return changesOnly(['text', 'quotedId', 'mentions', 'attachmentIds', 'deletedAt', 'updatedAt'])
+              && message.text == ''
+              && message.quotedId == null
+              && message.mentions == []
+              && message.attachmentIds == []
+              && message.deletedAt == request.time;
+          }
+
+          allow read: if canRead(getConversation(conversationId));
+          allow create: if isOwner(request.resource.data.authorId)
+            && request.resource.data.updatedAt == request.time
+            && isNewMessage(request.resource.data)
+            && canPost(getConversation(conversationId));
+          allow update: if isOwner(resource.data.authorId)
+            && request.resource.data.updatedAt == request.time
+            && resource.data.deletedAt == null
+            && ((isEdit(request.resource.data) && canPost(getConversation(conversationId)))
+              || (isDeletion(request.resource.data) && canRead(getConversation(conversationId))));
+        }
+      }
+    }
+  }
+}

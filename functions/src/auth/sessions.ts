@@ -1,0 +1,70 @@
+// ─── sessions ────────────────────────────────────────────────────────────────
+// Creates and revokes sessions, and derives the workspaces that each one opens.
+
+import { randomUUID } from 'node:crypto';
+import { mapValues, omit } from 'es-toolkit';
+import type { SessionCredential } from '@domain/auth/authCallables';
+import { SESSION_GRANTS_PATH, type SessionGrant } from '@domain/auth/sessionGrants';
+import { USERS_PATH } from '@domain/auth/user';
+import { WORKSPACES_PATH, type Workspace } from '@domain/workspaces/workspace';
+import type { CallableHandler } from '../common/callable';
+import { getCollection } from '../common/collections';
+import type { Dependencies } from '../common/dependencies';
+
+/** Beyond this count a new sign-in revokes the oldest session, which bounds the grants document. */
+const MAX_SESSION_COUNT = 50;
+
+type Sessions = Record<string, SessionGrant>;
+
+function canOpenWorkspace(session: SessionGrant, workspace: Workspace): boolean {
+  return session.ssoWorkspaceId === null ? workspace.ssoConfig === null : session.ssoWorkspaceId === workspace.id;
+}
+
+/** Applies `updateSessions`, then recomputes every session's `workspaceIds` from the user's memberships. */
+export async function rebuildSessionGrants(
+  { firestore }: Dependencies,
+  userId: string,
+  updateSessions: (sessions: Sessions) => Sessions = (sessions) => sessions,
+): Promise<void> {
+  const grantsReference = getCollection(firestore, SESSION_GRANTS_PATH).doc(userId);
+  await firestore.runTransaction(async (transaction) => {
+    const [grants, userSnapshot] = await Promise.all([
+      transaction.get(grantsReference),
+      transaction.get(getCollection(firestore, USERS_PATH).doc(userId)),
+    ]);
+    const user = userSnapshot.data();
+    if (user?.deletedAt !== null) {
+      transaction.delete(grantsReference);
+      return;
+    }
+    const snapshots = await Promise.all(
+      user.workspaceIds.map((id) => transaction.get(getCollection(firestore, WORKSPACES_PATH).doc(id))),
+    );
+    const workspaces = snapshots.flatMap((snapshot) => snapshot.data() ?? []);
+    const sessions = mapValues(updateSessions(grants.data()?.sessions ?? {}), (session) => ({
+      ...session,
+      workspaceIds: workspaces.filter((workspace) => canOpenWorkspace(session, workspace)).map(({ id }) => id),
+    }));
+    transaction.set(grantsReference, { id: userId, sessions });
+  });
+}
+
+/** The last step of every sign-in method. */
+export async function createSession(
+  dependencies: Dependencies,
+  userId: string,
+  origin: Pick<SessionGrant, 'method' | 'device' | 'ssoWorkspaceId'>,
+): Promise<SessionCredential> {
+  const sessionId = randomUUID();
+  await rebuildSessionGrants(dependencies, userId, (sessions) => {
+    const newestFirst = Object.entries(sessions).sort(([, left], [, right]) => right.createdAt - left.createdAt);
+    return {
+      ...Object.fromEntries(newestFirst.slice(0, MAX_SESSION_COUNT - 1)),
+      [sessionId]: { ...origin, workspaceIds: [], createdAt: dependencies.clock.getTime() },
+    };
+  });
+  return { userId, sessionId, customToken: await dependencies.auth.createCustomToken(userId, { sessionId }) };
+}
+
+export const revokeSession: CallableHandler<'revokeSession'> = ({ sessionId }, context) =>
+  rebuildSessionGrants(context, context.caller.userId, (sessions) => omit(sessions, [sessionId]));

@@ -1,0 +1,42 @@
+// ─── callableHandlers ────────────────────────────────────────────────────────
+// The handler of each callable contract.
+
+import { refreshEmailVerification } from './auth/emailVerification';
+import { exchangePasswordToken } from './auth/passwordSignIn';
+import { revokeSession } from './auth/sessions';
+import type { CallableHandlers } from './common/callable';
+import {
+  addChannelMembers,
+  createChannel,
+  joinChannel,
+  leaveChannel,
+  setChannelArchived,
+  updateChannel,
+} from './conversations/channels';
+import { openDirectConversation } from './conversations/directConversations';
+import { createInvite, joinWorkspace, listInvites, revokeInvite } from './workspaces/invites';
+import { createWorkspace, updateWorkspace } from './workspaces/workspaces';
+
+export const callableHandlers: CallableHandlers = {
+  // auth
+  exchangePasswordToken,
+  refreshEmailVerification,
+  revokeSession,
+
+  // conversations
+  addChannelMembers,
+  createChannel,
+  joinChannel,
+  leaveChannel,
+  openDirectConversation,
+  setChannelArchived,
+  updateChannel,
+
+  // workspaces
+  createInvite,
+  createWorkspace,
+  joinWorkspace,
+  listInvites,
+  revokeInvite,
+  updateWorkspace,
+};

@@ -1,0 +1,35 @@
+// ─── directConversations ─────────────────────────────────────────────────────
+// Opens the one DM of a set of people. Its id is a hash of their sorted user ids.
+
+import { union } from 'es-toolkit';
+import { DomainError } from '@domain/common/errors';
+import { MAX_DM_MEMBER_COUNT } from '@domain/conversations/conversation';
+import type { CallableHandler } from '../common/callable';
+import { hashText } from '../common/crypto';
+import { assertActiveMembers } from '../workspaces/members';
+import { getConversationReference, insertConversation } from './conversationStore';
+
+export const openDirectConversation: CallableHandler<'openDirectConversation'> = async (
+  { workspaceId, userIds },
+  context,
+) => {
+  const { firestore, caller } = context;
+  const memberIds = union(userIds, [caller.userId]).sort();
+  if (memberIds.length > MAX_DM_MEMBER_COUNT) throw new DomainError('dm-member-limit');
+  const key = { workspaceId, conversationId: `dm-${hashText(memberIds.join(',')).slice(0, 32)}` };
+  await firestore.runTransaction(async (transaction) => {
+    if ((await transaction.get(getConversationReference(firestore, key))).exists) return;
+    await assertActiveMembers(context, transaction, workspaceId, memberIds);
+    insertConversation(context, transaction, {
+      id: key.conversationId,
+      workspaceId,
+      type: 'dm',
+      name: null,
+      topic: '',
+      isPublic: false,
+      memberIds,
+      creatorId: caller.userId,
+    });
+  });
+  return key;
+};

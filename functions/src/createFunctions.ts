@@ -1,0 +1,28 @@
+// ─── createFunctions ─────────────────────────────────────────────────────────
+// Builds every deployed function from the dependencies that an entry point supplies.
+
+import { mapValues } from 'es-toolkit';
+import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
+import { handleUserUpdate } from './auth/userTrigger';
+import { callableHandlers } from './callableHandlers';
+import { createCallableInvoker, createHttpsCallable } from './common/callable';
+import type { Dependencies } from './common/dependencies';
+import { decodeMessageChange } from './messages/messageChange';
+import { handleMessageChange } from './messages/messageTrigger';
+
+export function createFunctions(dependencies: Dependencies): Record<string, unknown> {
+  const invokeCallable = createCallableInvoker(callableHandlers, dependencies);
+  return {
+    ...mapValues(callableHandlers, (_handler, name) => createHttpsCallable(invokeCallable, name)),
+    processUserUpdate: onDocumentUpdated({ document: 'users/{userId}', retry: true }, ({ params }) =>
+      handleUserUpdate(dependencies, params.userId),
+    ),
+    processMessageWrite: onDocumentWritten(
+      { document: 'workspaces/{workspaceId}/conversations/{conversationId}/messages/{messageId}', retry: true },
+      async ({ params, data }) => {
+        const change = decodeMessageChange(params, data);
+        if (change) await handleMessageChange(dependencies, change);
+      },
+    ),
+  };
+}

@@ -1,0 +1,24 @@
+// ─── messageTrigger ──────────────────────────────────────────────────────────
+// Runs everything that derives from a message. One trigger serves all handlers, so a write costs one invocation.
+
+import type { Dependencies } from '../common/dependencies';
+import type { MessageChange } from './messageChange';
+import { updateSummary } from './updateSummary';
+
+/** Each handler is idempotent, since a failure of one retries all. */
+const messageChangeHandlers: ((dependencies: Dependencies, change: MessageChange) => Promise<void>)[] = [
+  // Handlers run concurrently.
+  updateSummary,
+];
+
+export async function handleMessageChange(dependencies: Dependencies, change: MessageChange): Promise<void> {
+  const results = await Promise.allSettled(
+    messageChangeHandlers.map((handleChange) => handleChange(dependencies, change)),
+  );
+  const errors = results.flatMap((result): unknown[] => (result.status === 'rejected' ? [result.reason] : []));
+  if (errors.length > 0)
+    throw new AggregateError(
+      errors,
+      `Handlers failed for messageId ${change.after.id}: ${errors.map(String).join('; ')}`,
+    );
+}

@@ -1,0 +1,36 @@
+// ─── updateSummary ───────────────────────────────────────────────────────────
+// Keeps a conversation summary's preview and times equal to its current messages.
+
+import { isEqual } from 'es-toolkit';
+import { getMessagesPath } from '@domain/messages/message';
+import { buildMessagePreview } from '@domain/messages/messagePreview';
+import { getCollection } from '../common/collections';
+import type { Dependencies } from '../common/dependencies';
+import { getSummaryReference } from '../conversations/conversationStore';
+import { isAuthorChange, type MessageChange } from './messageChange';
+
+export async function updateSummary({ firestore }: Dependencies, change: MessageChange): Promise<void> {
+  const editedAt = change.after.deletedAt ?? change.after.editedAt;
+  if (!isAuthorChange(change) || (change.after.parentId !== null && editedAt === null)) return;
+
+  const summaryReference = getSummaryReference(firestore, change);
+  const newestQuery = getCollection(firestore, getMessagesPath(change))
+    .where('parentId', '==', null)
+    .where('deletedAt', '==', null)
+    .orderBy('createdAt', 'desc')
+    .limit(1);
+  await firestore.runTransaction(async (transaction) => {
+    const summary = (await transaction.get(summaryReference)).data();
+    if (!summary) return;
+    // The summary's lock serializes handlers, so the last one reads the final state. Querying inside the
+    // transaction would also lock the end of the message range and delay every sender.
+    const newest = (await newestQuery.get()).docs[0]?.data();
+    const next = {
+      ...summary,
+      lastMessage: newest ? buildMessagePreview(newest) : null,
+      lastMessageAt: newest?.createdAt ?? null,
+      lastEditedAt: editedAt === null ? summary.lastEditedAt : Math.max(editedAt, summary.lastEditedAt ?? 0),
+    };
+    if (!isEqual(next, summary)) transaction.set(summaryReference, next);
+  });
+}

@@ -1,0 +1,53 @@
+// ─── workspaces ──────────────────────────────────────────────────────────────
+// Creates a workspace with its #general channel, and changes its settings.
+
+import { USERS_PATH } from '@domain/auth/user';
+import { GENERAL_CHANNEL_ID } from '@domain/conversations/conversation';
+import { FREE_STORAGE_QUOTA_BYTES, WORKSPACES_PATH } from '@domain/workspaces/workspace';
+import { rebuildSessionGrants } from '../auth/sessions';
+import type { CallableHandler } from '../common/callable';
+import { getCollection, requireData } from '../common/collections';
+import { insertConversation } from '../conversations/conversationStore';
+import { writeMembership } from './membership';
+
+export const createWorkspace: CallableHandler<'createWorkspace'> = async ({ name }, context) => {
+  const { firestore, clock, caller } = context;
+  const workspaceReference = getCollection(firestore, WORKSPACES_PATH).doc();
+  const workspaceId = workspaceReference.id;
+  await firestore.runTransaction(async (transaction) => {
+    const user = requireData(await transaction.get(getCollection(firestore, USERS_PATH).doc(caller.userId)));
+    transaction.create(workspaceReference, {
+      id: workspaceId,
+      name,
+      ssoConfig: null,
+      plan: 'free',
+      storageQuotaBytes: FREE_STORAGE_QUOTA_BYTES,
+      storageUsedBytes: 0,
+      aiCredits: 0,
+      transcriptionSeconds: 0,
+      membersCanCreateChannels: false,
+      channelCount: 1,
+      createdAt: clock.getTime(),
+    });
+    writeMembership(context, transaction, user, { workspaceId, role: 'admin' });
+    insertConversation(context, transaction, {
+      id: GENERAL_CHANNEL_ID,
+      workspaceId,
+      type: 'channel',
+      name: 'general',
+      topic: '',
+      isPublic: true,
+      memberIds: [user.id],
+      creatorId: user.id,
+    });
+  });
+  await rebuildSessionGrants(context, caller.userId);
+  return { workspaceId };
+};
+
+export const updateWorkspace: CallableHandler<'updateWorkspace'> = async (
+  { workspaceId, ...changes },
+  { firestore },
+) => {
+  if (Object.keys(changes).length > 0) await getCollection(firestore, WORKSPACES_PATH).doc(workspaceId).update(changes);
+};
