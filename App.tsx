@@ -1,0 +1,53 @@
+// ─── App ─────────────────────────────────────────────────────────────────────
+// The provider stack and the navigator. An entry point supplies the services.
+
+import '@/i18n';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { CrashBoundary } from '@/components/ui/CrashBoundary';
+import { GradientBackground } from '@/components/ui/GradientBackground';
+import { KeyboardRoot } from '@/components/ui/KeyboardArea';
+import { ThemeRoot } from '@/components/ui/ThemeRoot';
+import { ServicesContext } from '@/context/ServicesContext';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { createQueryClient } from '@/services/auth/userSession';
+import type { RunningServices } from '@/services/startServices';
+import { preloadLazyComponents } from '@/utils/lazyComponents';
+
+const PRELOAD_DELAY_MS = 500;
+
+/** Serves the signed-out screens. Each session has a client of its own. */
+const signedOutQueryClient = createQueryClient();
+
+interface AppProps {
+  services: RunningServices;
+  /** Rendered above the screens. */
+  children?: ReactNode;
+}
+
+export function App({ services, children }: AppProps): ReactElement {
+  const isRestored = useStore(services.sessionController.store, (state) => state.isRestored);
+  useEffect(() => {
+    const timer = setTimeout(() => void preloadLazyComponents(), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={signedOutQueryClient}>
+        <SafeAreaProvider>
+          <KeyboardRoot>
+            <ThemeRoot>
+              <CrashBoundary>
+                <GradientBackground>{isRestored && <RootNavigator />}</GradientBackground>
+              </CrashBoundary>
+              {children}
+            </ThemeRoot>
+          </KeyboardRoot>
+        </SafeAreaProvider>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}

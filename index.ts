@@ -1,0 +1,24 @@
+// ─── index ───────────────────────────────────────────────────────────────────
+// Production entry: builds the real services and registers the app.
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { readAppConfiguration } from '@/config/appConfiguration';
+import { createFirebaseClient } from '@/config/firebaseClient';
+import { createCrashReporter } from '@/services/common/crashReporter';
+import { startServices } from '@/services/startServices';
+import { App } from './App';
+
+const configuration = readAppConfiguration();
+const firebase = createFirebaseClient({
+  apiKey: configuration.EXPO_PUBLIC_FIREBASE_API_KEY,
+  projectId: configuration.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+});
+
+const services = startServices({
+  crashReporter: createCrashReporter(configuration.EXPO_PUBLIC_SENTRY_DSN),
+  firebase,
+  webUrl: new URL(configuration.EXPO_PUBLIC_WEB_URL).origin,
+});
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,58 @@
+// ─── ChannelDetailsForm ──────────────────────────────────────────────────────
+// The name and topic of a new or existing channel.
+
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { channelDetailsSchema } from '@domain/conversations/conversationCallables';
+import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { FormCard } from '../ui/FormCard';
+import { FormField } from '../ui/FormField';
+
+type ChannelDetails = z.output<typeof channelDetailsSchema>;
+
+interface ChannelDetailsFormProps {
+  defaultValues: ChannelDetails;
+  canEditName: boolean;
+  submitLabel: string;
+  onSubmit: (details: ChannelDetails) => Promise<void>;
+  children?: ReactNode;
+}
+
+export function ChannelDetailsForm({
+  defaultValues,
+  canEditName,
+  submitLabel,
+  onSubmit,
+  children,
+}: ChannelDetailsFormProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useSchemaForm({
+    schema: channelDetailsSchema,
+    defaultValues,
+    fieldsByErrorCode: { 'channel-name-taken': 'name' },
+    onSubmit,
+  });
+  return (
+    <FormCard form={form} submitLabel={submitLabel}>
+      {canEditName && (
+        <FormField
+          control={form.control}
+          name="name"
+          label={t('conversations.channelName')}
+          hint={t('conversations.channelNameHint')}
+          autoCapitalize="none"
+          autoCorrect={false}
+          onSubmitEditing={form.submitForm}
+        />
+      )}
+      <FormField
+        control={form.control}
+        name="topic"
+        label={t('conversations.topic')}
+        onSubmitEditing={form.submitForm}
+      />
+      {children}
+    </FormCard>
+  );
+}

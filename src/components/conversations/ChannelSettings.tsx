@@ -1,0 +1,84 @@
+// ─── ChannelSettings ─────────────────────────────────────────────────────────
+// What a member can change about a channel: details, people, archiving and their own membership.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { canManageChannel, GENERAL_CHANNEL_ID, getConversationKey } from '@domain/conversations/conversation';
+import { requestConfirmation, showToast } from '@/context/overlayStore';
+import { useServices } from '@/context/ServicesContext';
+import { canPost, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
+import { useAction } from '@/hooks/common/useAction';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { callFunction } from '@/services/common/requests';
+import { ListRow } from '../ui/ListRow';
+import { ChannelDetailsForm } from './ChannelDetailsForm';
+
+export function ChannelSettings({ channel }: { channel: ConversationListItem }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { firebase } = useServices();
+  const key = getConversationKey(channel);
+  const isGeneral = channel.id === GENERAL_CHANNEL_ID;
+  const isArchived = channel.archivedAt !== null;
+  const canManage = canManageChannel(channel, useMemberDirectory().currentMember) && !isGeneral;
+
+  const confirmAction = (label: string, description: string): Promise<boolean> =>
+    requestConfirmation({ title: `${label}?`, description, confirmLabel: label, isDestructive: true });
+  const archiveToggle = useAction(async () => {
+    if (isArchived || (await confirmAction(t('conversations.archive'), t('conversations.archiveWarning')))) {
+      await callFunction(firebase, 'setChannelArchived', { ...key, isArchived: !isArchived });
+    }
+  });
+  const departure = useAction(async () => {
+    if (
+      !(await confirmAction(
+        t('conversations.leave'),
+        t(channel.isPublic ? 'conversations.leavePublicWarning' : 'conversations.leavePrivateWarning'),
+      ))
+    )
+      return;
+    await callFunction(firebase, 'leaveChannel', key);
+    navigation.popTo('Tabs');
+  });
+
+  return (
+    <>
+      {canPost(channel) && !isGeneral && (
+        <ListRow
+          icon="person-add-outline"
+          title={t('conversations.addPeople')}
+          onPress={() => navigation.navigate('AddChannelMembers', key)}
+        />
+      )}
+      {canPost(channel) && (
+        <ChannelDetailsForm
+          defaultValues={{ name: channel.name ?? '', topic: channel.topic }}
+          canEditName={canManage}
+          submitLabel={t('common.save')}
+          onSubmit={async ({ name, topic }) => {
+            await callFunction(firebase, 'updateChannel', { ...key, topic, ...(canManage && { name }) });
+            showToast({ text: t('common.saved') });
+          }}
+        />
+      )}
+      {canManage && (
+        <ListRow
+          icon="archive-outline"
+          title={t(isArchived ? 'conversations.unarchive' : 'conversations.archive')}
+          trailing={null}
+          disabled={archiveToggle.isPending}
+          onPress={() => archiveToggle.mutate()}
+        />
+      )}
+      {channel.isJoined && !isGeneral && (
+        <ListRow
+          isDestructive
+          icon="exit-outline"
+          title={t('conversations.leave')}
+          disabled={departure.isPending}
+          onPress={() => departure.mutate()}
+        />
+      )}
+    </>
+  );
+}

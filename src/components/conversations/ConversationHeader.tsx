@@ -1,0 +1,36 @@
+// ─── ConversationHeader ──────────────────────────────────────────────────────
+// A conversation's title, its size or topic, and its actions.
+
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getConversationKey } from '@domain/conversations/conversation';
+import type { ConversationListItem } from '@/context/WorkspaceContext';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
+import { IconButton } from '../ui/IconButton';
+import { ScreenHeader } from '../ui/ScreenHeader';
+
+function useSubtitle({ type, memberCount, topic }: ConversationListItem): string | undefined {
+  const { t } = useTranslation();
+  if (type === 'dm' && memberCount <= 2) return memberCount === 1 ? t('conversations.selfSubtitle') : undefined;
+  return compact([t('conversations.memberCount', { count: memberCount }), topic]).join(' · ');
+}
+
+export function ConversationHeader({ conversation }: { conversation: ConversationListItem }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  return (
+    <ScreenHeader
+      title={useConversationTitle(conversation)}
+      subtitle={useSubtitle(conversation)}
+      actions={
+        <IconButton
+          icon="ellipsis-vertical"
+          label={t('conversations.details')}
+          onPress={() => navigation.navigate('ConversationDetails', getConversationKey(conversation))}
+        />
+      }
+    />
+  );
+}

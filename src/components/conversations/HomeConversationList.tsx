@@ -1,0 +1,112 @@
+// ─── HomeConversationList ────────────────────────────────────────────────────
+// The channels and DMs that the user has joined, in two sections.
+
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Conversation } from '@domain/conversations/conversation';
+import { canCreateChannels } from '@domain/workspaces/workspace';
+import {
+  useConversationList,
+  useMemberDirectory,
+  useWorkspace,
+  type ConversationListItem,
+} from '@/context/WorkspaceContext';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { useAdjacentConversationId } from '@/hooks/conversations/useAdjacentConversationId';
+import { spacing } from '@/theme/tokens';
+import { Button } from '../ui/Button';
+import { SectionHeader } from '../ui/SectionHeader';
+import { EmptyState } from '../ui/StateViews';
+import { ConversationRow } from './ConversationRow';
+
+type SectionType = Conversation['type'];
+
+const SECTION_TYPES: SectionType[] = ['channel', 'dm'];
+
+function ConversationSectionHeader({ type }: { type: SectionType }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const channelRoute = canCreateChannels(useWorkspace(), useMemberDirectory().currentMember)
+    ? 'NewChannel'
+    : 'ChannelDirectory';
+  const isChannel = type === 'channel';
+  return (
+    <View style={styles.sectionHeader}>
+      <SectionHeader title={t(isChannel ? 'conversations.channels' : 'conversations.directMessages')}>
+        <Button
+          isCompact
+          variant="text"
+          icon="add"
+          label={t(isChannel ? 'conversations.newChannel' : 'conversations.newDirect')}
+          onPress={() => navigation.navigate(isChannel ? channelRoute : 'NewDirectConversation')}
+        />
+      </SectionHeader>
+    </View>
+  );
+}
+
+function FirstConversationPrompt(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const isAdmin = useMemberDirectory().currentMember.role === 'admin';
+  return (
+    <EmptyState
+      icon="chatbubbles-outline"
+      title={t('conversations.emptyTitle')}
+      description={t('conversations.emptyDescription')}
+    >
+      {isAdmin && (
+        <Button
+          isCompact
+          icon="person-add-outline"
+          label={t('workspaces.invitePeople')}
+          onPress={() => navigation.navigate('Invites')}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+export function HomeConversationList({ isUnreadOnly }: { isUnreadOnly: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const openConversationId = useAdjacentConversationId();
+  const listed = useConversationList().conversations.filter(
+    ({ isJoined, archivedAt, hasUnread }) => isJoined && archivedAt === null && (hasUnread || !isUnreadOnly),
+  );
+  const items = SECTION_TYPES.flatMap((sectionType): (SectionType | ConversationListItem)[] => {
+    const conversations = listed.filter(({ type }) => type === sectionType);
+    return isUnreadOnly && conversations.length === 0 ? [] : [sectionType, ...conversations];
+  });
+
+  if (items.length === 0)
+    return (
+      <EmptyState
+        icon="checkmark-done-outline"
+        title={t('conversations.allCaughtUp')}
+        description={t('conversations.allCaughtUpDescription')}
+      />
+    );
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => (typeof item === 'string' ? `section:${item}` : item.id)}
+      getItemType={(item) => typeof item}
+      maintainVisibleContentPosition={{ disabled: true }}
+      showsVerticalScrollIndicator={false}
+      ListFooterComponent={listed.every(({ lastMessage }) => lastMessage === null) ? FirstConversationPrompt : null}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <ConversationSectionHeader type={item} />
+        ) : (
+          <ConversationRow conversation={item} isOpen={item.id === openConversationId} />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sectionHeader: { marginTop: -spacing.tiny, marginBottom: -2 },
+});

@@ -1,0 +1,32 @@
+// ─── ReadOnlyBar ─────────────────────────────────────────────────────────────
+// Replaces the composer in a channel that is archived or that the user has not joined.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getConversationKey, type Conversation } from '@domain/conversations/conversation';
+import { useCallable } from '@/hooks/common/useAction';
+import { spacing } from '@/theme/tokens';
+import { Button } from '../ui/Button';
+import { NoticeBanner } from '../ui/NoticeBanner';
+
+export function ReadOnlyBar({ channel }: { channel: Conversation }): ReactElement {
+  const { t } = useTranslation();
+  const join = useCallable('joinChannel');
+  if (channel.archivedAt !== null)
+    return <NoticeBanner icon="archive-outline" text={t('errors.channel-archived')} style={styles.bar} />;
+  return (
+    <NoticeBanner icon="eye-outline" text={t('conversations.joinPrompt')} style={styles.bar}>
+      <Button
+        isCompact
+        label={t('conversations.joinChannel')}
+        isLoading={join.isPending}
+        onPress={() => join.mutate(getConversationKey(channel))}
+      />
+    </NoticeBanner>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { margin: spacing.screenEdge, marginTop: 0, paddingVertical: spacing.tiny },
+});

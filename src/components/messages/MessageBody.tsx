@@ -1,0 +1,34 @@
+// ─── MessageBody ─────────────────────────────────────────────────────────────
+// The content inside a bubble. Every list that shows a message renders it through this component.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Message } from '@domain/messages/message';
+import { ThemedText } from '../ui/ThemedText';
+
+interface MessageBodyProps {
+  message: Message;
+  /** Whether it stands on the accent fill of the user's own bubble. */
+  isOnAccent: boolean;
+}
+
+export function MessageBody({ message, isOnAccent }: MessageBodyProps): ReactElement {
+  const { t } = useTranslation();
+  if (message.deletedAt !== null) {
+    return (
+      <ThemedText tone="secondaryText" style={styles.deleted}>
+        {t('messages.deleted')}
+      </ThemedText>
+    );
+  }
+  return (
+    <ThemedText testID="message-text" tone={isOnAccent ? 'onAccent' : 'text'}>
+      {message.text}
+    </ThemedText>
+  );
+}
+
+const styles = StyleSheet.create({
+  deleted: { fontStyle: 'italic' },
+});

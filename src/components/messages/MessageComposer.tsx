@@ -1,0 +1,89 @@
+// ─── MessageComposer ─────────────────────────────────────────────────────────
+// The input and send button below a timeline, with the length counter and the edit state.
+
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { MAX_MESSAGE_LENGTH } from '@domain/messages/message';
+import { useIsWideLayout } from '@/hooks/common/useLayout';
+import { useComposer, type ComposerOptions } from '@/hooks/messages/useComposer';
+import { useSubmitKey } from '@/hooks/messages/useSubmitKey';
+import { radii, spacing } from '@/theme/tokens';
+import { formatError } from '@/utils/formatError';
+import { ErrorText } from '../ui/ErrorText';
+import { IconButton } from '../ui/IconButton';
+import { InputBox } from '../ui/InputBox';
+import { NoticeBanner } from '../ui/NoticeBanner';
+import { ThemedText } from '../ui/ThemedText';
+
+const COUNTER_MIN_LENGTH = MAX_MESSAGE_LENGTH - 200;
+
+interface MessageComposerProps extends ComposerOptions {
+  placeholder: string;
+}
+
+export function MessageComposer({ placeholder, ...options }: MessageComposerProps): ReactElement {
+  const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
+  const { text, error, changeText, submitText } = useComposer(options);
+  const submitKeyProps = useSubmitKey(submitText);
+  const isWide = useIsWideLayout();
+  const isEditing = options.editedMessage !== null;
+  const { length } = text.trim();
+
+  const submitAndFocus = (): void => {
+    submitText();
+    inputRef.current?.focus();
+  };
+
+  return (
+    <View style={styles.composer}>
+      {isEditing && (
+        <NoticeBanner icon="create-outline" text={t('messages.editing')}>
+          <IconButton variant="plain" icon="close" label={t('messages.cancelEdit')} onPress={options.onEditEnd} />
+        </NoticeBanner>
+      )}
+      {error !== null && <ErrorText text={formatError(error)} />}
+      {length >= COUNTER_MIN_LENGTH && (
+        <ThemedText
+          variant="secondaryStrong"
+          tone={length > MAX_MESSAGE_LENGTH ? 'error' : 'secondaryText'}
+          style={styles.counter}
+        >
+          {t('messages.characterCount', { length, limit: MAX_MESSAGE_LENGTH })}
+        </ThemedText>
+      )}
+      <View style={styles.controls}>
+        <InputBox
+          ref={inputRef}
+          multiline
+          testID="composer-input"
+          label={placeholder}
+          placeholder={placeholder}
+          autoFocus={isEditing || isWide}
+          value={text}
+          onChangeText={changeText}
+          boxStyle={styles.inputBox}
+          style={text === '' ? styles.emptyInput : styles.input}
+          {...submitKeyProps}
+        />
+        <IconButton
+          variant="accent"
+          icon={isEditing ? 'checkmark' : 'arrow-up'}
+          label={t(isEditing ? 'messages.saveEdit' : 'messages.send')}
+          onPress={submitAndFocus}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: { gap: 6, paddingHorizontal: spacing.screenEdge, paddingBottom: spacing.medium },
+  counter: { alignSelf: 'flex-end' },
+  controls: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
+  inputBox: { flex: 1, minWidth: 0, borderRadius: radii.extraLarge },
+  input: { maxHeight: 160 },
+  // A long placeholder must not make the input grow.
+  emptyInput: { maxHeight: 42, overflow: 'hidden' },
+});

@@ -1,0 +1,82 @@
+// ─── MessageRow ──────────────────────────────────────────────────────────────
+// One row of a timeline: its markers, the author's avatar, the bubble and what stands below it.
+
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { showErrorToast } from '@/context/overlayStore';
+import { usePalette } from '@/context/PaletteContext';
+import { useSession } from '@/context/ServicesContext';
+import type { ListedMessage, TimelineRow } from '@/services/messages/timelineRows';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { ContextPressable } from '../ui/ContextPressable';
+import { ErrorText } from '../ui/ErrorText';
+import { Touchable } from '../ui/Touchable';
+import { MemberAvatar } from '../workspaces/MemberAvatar';
+import { MessageBubble } from './MessageBubble';
+import { DatePill, UnreadDivider } from './TimelineMarkers';
+
+const AVATAR_SIZE = 32;
+
+interface MessageRowProps extends TimelineRow {
+  isHighlighted: boolean;
+  onOpenMenu: (listed: ListedMessage) => void;
+}
+
+export const MessageRow = memo(function MessageRow({
+  message,
+  status,
+  isDayStart,
+  isFirstUnread,
+  isGroupStart,
+  isHighlighted,
+  onOpenMenu,
+}: MessageRowProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { userId, sendQueue } = useSession();
+  const isOwn = message.authorId === userId;
+  return (
+    <View>
+      {isDayStart && <DatePill time={message.createdAt} />}
+      {isFirstUnread && <UnreadDivider />}
+      <View testID="message-row" style={[styles.row, isGroupStart && styles.groupStart]}>
+        {isHighlighted && (
+          <View testID="message-highlight" style={[StyleSheet.absoluteFill, { backgroundColor: palette.highlight }]} />
+        )}
+        <View style={styles.avatar}>
+          {isGroupStart && !isOwn && <MemberAvatar userId={message.authorId} size={AVATAR_SIZE} />}
+        </View>
+        <View style={[styles.column, isOwn ? styles.ownColumn : styles.receivedColumn]}>
+          <ContextPressable
+            menuLabel={t('messages.actions')}
+            buttonSide={isOwn ? 'start' : 'end'}
+            onOpenMenu={() => onOpenMenu({ message, status })}
+            style={styles.bubble}
+          >
+            <MessageBubble message={message} status={status} isOwn={isOwn} isGroupStart={isGroupStart} />
+          </ContextPressable>
+          {(status === 'failed' || status === 'rejected') && (
+            <Touchable
+              onPress={() => void sendQueue.retryMessage(message.id).catch(showErrorToast)}
+              style={styles.retry}
+            >
+              <ErrorText text={t('messages.notSent')} />
+            </Touchable>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.small, paddingHorizontal: spacing.screenEdge, paddingVertical: 2 },
+  groupStart: { marginTop: 6 },
+  avatar: { width: AVATAR_SIZE },
+  column: { flex: 1, minWidth: 0, maxWidth: 640 },
+  ownColumn: { alignItems: 'flex-end', marginStart: 'auto' },
+  receivedColumn: { alignItems: 'flex-start', marginEnd: spacing.extraLarge },
+  bubble: { maxWidth: '100%' },
+  retry: { minHeight: MIN_TOUCH_SIZE, paddingTop: spacing.tiny },
+});

@@ -1,0 +1,111 @@
+// ─── TimelinePane ────────────────────────────────────────────────────────────
+// A timeline with its composer. A conversation and a thread both consist of one.
+
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Message } from '@domain/messages/message';
+import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
+import { useMessageMenu } from '@/hooks/messages/useMessageMenu';
+import { useTimeline } from '@/hooks/messages/useTimeline';
+import { useTimelineRows } from '@/hooks/messages/useTimelineRows';
+import type { TimelineTarget } from '@/services/messages/messageRange';
+import { spacing } from '@/theme/tokens';
+import { formatError } from '@/utils/formatError';
+import { ReadOnlyBar } from '../conversations/ReadOnlyBar';
+import { Button } from '../ui/Button';
+import { ConnectionNotice } from '../ui/ConnectionNotice';
+import { NoticeBanner } from '../ui/NoticeBanner';
+import { EmptyState, PendingState } from '../ui/StateViews';
+import { MessageComposer } from './MessageComposer';
+import { MessageList, type MessageListHandle } from './MessageList';
+import { TypingStatusLabel } from './TypingStatusLabel';
+
+interface TimelinePaneProps {
+  conversation: ConversationListItem;
+  parentId: string | null;
+  /** The list moves whenever the identity of this changes. */
+  target: TimelineTarget;
+  dividerPosition: number | null;
+  composerPlaceholder: string;
+  header?: ReactElement;
+  onViewPosition: (createdAt: number) => void;
+}
+
+export function TimelinePane({
+  conversation,
+  parentId,
+  target,
+  dividerPosition,
+  composerPlaceholder,
+  header,
+  onViewPosition,
+}: TimelinePaneProps): ReactElement {
+  const { t } = useTranslation();
+  const { workspaceId, id: conversationId } = conversation;
+  const timelineKey = useMemo(
+    () => ({ workspaceId, conversationId, parentId }),
+    [conversationId, parentId, workspaceId],
+  );
+  const { timeline, state } = useTimeline(conversation, parentId, target);
+  const rows = useTimelineRows(timelineKey, state, dividerPosition);
+  const listRef = useRef<MessageListHandle>(null);
+  const [editedMessage, setEditedMessage] = useState<Message | null>(null);
+  const openMenu = useMessageMenu(conversation, setEditedMessage);
+  const retryLoad = (): void => void timeline.retryLoad();
+  // Queued messages are listed without a history only when it cannot be loaded.
+  const hasList =
+    state.messages === null ? state.error !== null && rows.length > 0 : rows.length > 0 || header !== undefined;
+
+  return (
+    <>
+      <ConnectionNotice style={styles.notice} />
+      {hasList && state.error && state.error.code !== 'offline' && (
+        <NoticeBanner icon="alert-circle-outline" text={formatError(state.error)} style={styles.notice}>
+          <Button isCompact variant="text" label={t('common.retry')} onPress={retryLoad} />
+        </NoticeBanner>
+      )}
+      {hasList && (
+        <MessageList
+          key={state.anchor.revision}
+          ref={listRef}
+          timeline={timeline}
+          state={state}
+          rows={rows}
+          header={header}
+          onOpenMenu={openMenu}
+          onViewPosition={onViewPosition}
+        />
+      )}
+      {!hasList && state.messages === null && <PendingState error={state.error} onRetry={retryLoad} />}
+      {!hasList && state.messages !== null && (
+        <EmptyState
+          icon="chatbubble-ellipses-outline"
+          title={t('messages.emptyTitle')}
+          description={t('messages.emptyDescription')}
+        />
+      )}
+      <TypingStatusLabel
+        timelineKey={timelineKey}
+        lastMessageAt={conversation.lastMessageAt}
+        messages={state.messages}
+      />
+      {canPost(conversation) ? (
+        <MessageComposer
+          key={editedMessage?.id}
+          timelineKey={timelineKey}
+          placeholder={composerPlaceholder}
+          editedMessage={editedMessage}
+          onEditEnd={() => setEditedMessage(null)}
+          onSend={() => listRef.current?.scrollToNewest()}
+        />
+      ) : (
+        <ReadOnlyBar channel={conversation} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.screenEdge, marginTop: spacing.small },
+});

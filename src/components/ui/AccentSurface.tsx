@@ -1,0 +1,20 @@
+// ─── AccentSurface ───────────────────────────────────────────────────────────
+// The glowing blue gradient of primary buttons, selected pills and own bubbles.
+
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet, type ViewProps } from 'react-native';
+import { brandColors, radii, shadows } from '@/theme/tokens';
+
+interface AccentSurfaceProps extends ViewProps {
+  /** `iconGradient` is too light to carry text. */
+  gradient?: 'fillGradient' | 'iconGradient';
+}
+
+export function AccentSurface({ gradient = 'fillGradient', style, ...props }: AccentSurfaceProps): ReactElement {
+  return <LinearGradient {...props} colors={brandColors[gradient]} style={[styles.surface, style]} />;
+}
+
+const styles = StyleSheet.create({
+  surface: { borderRadius: radii.large, boxShadow: shadows.glow },
+});

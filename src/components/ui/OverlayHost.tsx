@@ -1,0 +1,55 @@
+// ─── OverlayHost ─────────────────────────────────────────────────────────────
+// Renders the toast, confirmation dialog and action menu of the overlay store.
+
+import { Suspense, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { overlayStore } from '@/context/overlayStore';
+import { MAX_CONTENT_WIDTH, radii, shadows } from '@/theme/tokens';
+import { createLazyComponent } from '@/utils/lazyComponents';
+import { ConfirmationDialog } from './ConfirmationDialog';
+import { ThemedText } from './ThemedText';
+
+const TOAST_DURATION_MS = 4000;
+/** Keeps the toast clear of the header's buttons. */
+const TOAST_TOP_OFFSET = 62;
+
+const ActionMenuSheet = createLazyComponent(async () => (await import('./ActionMenuSheet')).ActionMenuSheet);
+
+export function OverlayHost(): ReactElement {
+  const { toast, confirmation, actionMenu } = useStore(overlayStore);
+  const { top } = useSafeAreaInsets();
+  const closeConfirmation = (isConfirmed: boolean): void => {
+    overlayStore.setState({ confirmation: null });
+    confirmation?.resolve(isConfirmed);
+  };
+  return (
+    <>
+      <Suspense>{actionMenu && <ActionMenuSheet {...actionMenu} />}</Suspense>
+      {confirmation && <ConfirmationDialog {...confirmation} onClose={closeConfirmation} />}
+      {toast && (
+        <Snackbar
+          key={toast.id}
+          visible
+          elevation={0}
+          duration={TOAST_DURATION_MS}
+          action={toast.action}
+          onDismiss={() => overlayStore.setState({ toast: null })}
+          wrapperStyle={[styles.toastPosition, { top: top + TOAST_TOP_OFFSET }]}
+          style={styles.toast}
+        >
+          <ThemedText role="alert" numberOfLines={4}>
+            {toast.text}
+          </ThemedText>
+        </Snackbar>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toastPosition: { bottom: 'auto', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  toast: { borderRadius: radii.large, boxShadow: shadows.overlay },
+});

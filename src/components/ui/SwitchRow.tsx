@@ -1,0 +1,34 @@
+// ─── SwitchRow ───────────────────────────────────────────────────────────────
+// A row with an on/off switch.
+
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native-paper';
+import { brandColors } from '@/theme/tokens';
+import type { IconName } from '@/types/icons';
+import { ListRow } from './ListRow';
+
+interface SwitchRowProps {
+  title: string;
+  description?: string;
+  icon?: IconName;
+  value: boolean;
+  isDisabled?: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, isDisabled, onChange, ...rowProps }: SwitchRowProps): ReactElement {
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          color={brandColors.iconGradient[0]}
+          value={value}
+          disabled={isDisabled}
+          onValueChange={onChange}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,23 @@
+// ─── Touchable ───────────────────────────────────────────────────────────────
+// A pressable with the button role, which dims while pressed or disabled.
+
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      style={({ pressed }) => [style, (pressed || props.disabled) && styles.dimmed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  dimmed: { opacity: 0.6 },
+});

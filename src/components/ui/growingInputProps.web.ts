@@ -1,0 +1,6 @@
+// ─── growingInputProps.web ───────────────────────────────────────────────────
+// Makes a textarea start at one line and grow with its text.
+
+import type { TextInputProps, TextStyle } from 'react-native';
+
+export const growingInputProps: TextInputProps = { numberOfLines: 1, style: { fieldSizing: 'content' } as TextStyle };

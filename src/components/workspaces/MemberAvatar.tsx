@@ -1,0 +1,57 @@
+// ─── MemberAvatar ────────────────────────────────────────────────────────────
+// A person's initials on a colour that their user id selects.
+
+import { sumBy } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { truncateText } from '@domain/common/text';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { brandColors, radii } from '@/theme/tokens';
+import { Icon } from '../ui/Icon';
+import { ThemedText } from '../ui/ThemedText';
+
+interface MemberAvatarProps {
+  userId: string;
+  size?: number;
+}
+
+function formatInitials(name: string): string {
+  const [firstWord = '', ...otherWords] = name.split(' ');
+  return (truncateText(firstWord, 1) + truncateText(otherWords.at(-1) ?? '', 1)).toUpperCase();
+}
+
+function selectFill(userId: string): string | undefined {
+  const { avatarFills } = brandColors;
+  return avatarFills[sumBy(Array.from(userId), (character) => character.charCodeAt(0)) % avatarFills.length];
+}
+
+export function MemberAvatar({ userId, size = 44 }: MemberAvatarProps): ReactElement {
+  const member = useMemberDirectory().membersById.get(userId);
+  return (
+    <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor: selectFill(userId) }]}>
+      {member && member.status !== 'deleted' ? (
+        <ThemedText
+          variant="heading"
+          tone="onAccent"
+          allowFontScaling={false}
+          selectable={false}
+          style={{ fontSize: size * 0.34, lineHeight: size * 0.5 }}
+        >
+          {formatInitials(member.displayName)}
+        </ThemedText>
+      ) : (
+        <Icon name="person" size={size * 0.45} tone="onAccent" />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    borderWidth: 2,
+    borderColor: brandColors.avatarRim,
+  },
+});

@@ -1,0 +1,87 @@
+// ─── MemberList ──────────────────────────────────────────────────────────────
+// A filterable, virtualized list of people, optionally with checkboxes.
+
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { matchesNameFilter } from '@domain/common/text';
+import type { Member } from '@domain/workspaces/workspace';
+import { useSession } from '@/context/ServicesContext';
+import { FilterInput } from '../ui/FilterInput';
+import { Icon } from '../ui/Icon';
+import { ListRow, RowSeparator } from '../ui/ListRow';
+import { EmptyState } from '../ui/StateViews';
+import { ThemedText } from '../ui/ThemedText';
+import { MemberAvatar } from './MemberAvatar';
+
+interface MemberListProps {
+  members: Member[];
+  /** Turns the rows into checkboxes. */
+  selectedIds?: string[];
+  onPressMember: (member: Member) => void;
+}
+
+interface MemberRowProps {
+  member: Member;
+  isChecked: boolean | undefined;
+  onPress: () => void;
+}
+
+function MemberRow({ member, isChecked, onPress }: MemberRowProps): ReactElement {
+  const { t } = useTranslation();
+  const isCurrentUser = member.userId === useSession().userId;
+  const rowProps =
+    isChecked === undefined
+      ? {
+          trailing: member.role === 'admin' && (
+            <ThemedText variant="secondaryStrong" tone="link">
+              {t('workspaces.admin')}
+            </ThemedText>
+          ),
+        }
+      : {
+          role: 'checkbox' as const,
+          'aria-checked': isChecked,
+          trailing: <Icon name={isChecked ? 'checkmark-circle' : 'ellipse-outline'} size={24} tone="link" />,
+        };
+  return (
+    <ListRow
+      title={isCurrentUser ? t('workspaces.you', { name: member.displayName }) : member.displayName}
+      description={member.email}
+      leading={<MemberAvatar userId={member.userId} />}
+      onPress={onPress}
+      {...rowProps}
+    />
+  );
+}
+
+export function MemberList({ members, selectedIds, onPressMember }: MemberListProps): ReactElement {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState('');
+  const matches = useMemo(
+    () => members.filter(({ displayName, email }) => matchesNameFilter(`${displayName} ${email}`, filter)),
+    [filter, members],
+  );
+  return (
+    <>
+      <FilterInput label={t('workspaces.findPeople')} value={filter} onChangeText={setFilter} />
+      <FlashList
+        data={matches}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ItemSeparatorComponent={RowSeparator}
+        ListEmptyComponent={
+          <EmptyState
+            icon="people-outline"
+            title={t('workspaces.noPeopleFound')}
+            description={t('workspaces.noPeopleFoundDescription')}
+          />
+        }
+        renderItem={({ item }) => (
+          <MemberRow member={item} isChecked={selectedIds?.includes(item.userId)} onPress={() => onPressMember(item)} />
+        )}
+      />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+// ─── WorkspaceScope ──────────────────────────────────────────────────────────
+// Loads a workspace with its members and conversations, and supplies them to the screens.
+
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Member } from '@domain/workspaces/workspace';
+import { useSession } from '@/context/ServicesContext';
+import {
+  ConversationListContext,
+  MemberDirectoryContext,
+  WorkspaceContext,
+  type MemberDirectory,
+} from '@/context/WorkspaceContext';
+import { useLiveQuery } from '@/hooks/common/useLiveQuery';
+import { useLiveConversationList } from '@/hooks/conversations/useLiveConversationList';
+import { createMembersSource, createWorkspaceSource } from '@/services/workspaces/workspaceSources';
+import { spacing } from '@/theme/tokens';
+import { ConnectionNotice } from '../ui/ConnectionNotice';
+import { ScreenFrame } from '../ui/ScreenFrame';
+import { PendingState } from '../ui/StateViews';
+
+function buildMemberDirectory(members: Member[], userId: string): MemberDirectory | undefined {
+  const membersById = new Map(members.map((member) => [member.userId, member]));
+  const currentMember = membersById.get(userId);
+  const activeMembers = members
+    .filter(({ status }) => status === 'active')
+    .sort((left, right) => left.displayName.localeCompare(right.displayName));
+  return currentMember && { currentMember, membersById, activeMembers };
+}
+
+export function WorkspaceScope({ workspaceId, children }: { workspaceId: string; children: ReactNode }): ReactElement {
+  const { userId } = useSession();
+  const { data: workspace, error } = useLiveQuery(createWorkspaceSource(workspaceId));
+  const members = useLiveQuery(createMembersSource(workspaceId)).data;
+  const directory = useMemo(() => members && buildMemberDirectory(members, userId), [members, userId]);
+  const conversationList = useLiveConversationList(workspaceId);
+
+  if (!workspace || !directory || !conversationList) {
+    return (
+      <ScreenFrame>
+        <ConnectionNotice style={styles.notice} />
+        <PendingState error={error} />
+      </ScreenFrame>
+    );
+  }
+  return (
+    <WorkspaceContext value={workspace}>
+      <MemberDirectoryContext value={directory}>
+        <ConversationListContext value={conversationList}>{children}</ConversationListContext>
+      </MemberDirectoryContext>
+    </WorkspaceContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { margin: spacing.screenEdge },
+});

@@ -1,0 +1,12 @@
+// ─── authPersistence ─────────────────────────────────────────────────────────
+// Where Auth keeps the session on a phone.
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getReactNativePersistence, type Persistence } from 'firebase/auth';
+
+declare module 'firebase/auth' {
+  // Exported by the SDK's React Native build, but absent from its public types.
+  export function getReactNativePersistence(storage: typeof AsyncStorage): Persistence;
+}
+
+export const authPersistence: Persistence = getReactNativePersistence(AsyncStorage);

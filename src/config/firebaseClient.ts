@@ -1,0 +1,27 @@
+// ─── firebaseClient ──────────────────────────────────────────────────────────
+// Initializes the Firebase SDKs for one project.
+
+import { initializeApp, type FirebaseOptions } from 'firebase/app';
+import { initializeAuth, inMemoryPersistence, type Auth } from 'firebase/auth';
+import { getFirestore, type Firestore } from 'firebase/firestore';
+import { getFunctions, type Functions } from 'firebase/functions';
+import { authPersistence } from './authPersistence';
+
+export interface FirebaseClient {
+  /** Holds the session's custom-token user, which Firestore and callables see. */
+  auth: Auth;
+  /** Holds the password user, in memory only. Its token is proof of a password and opens nothing. */
+  passwordAuth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+export function createFirebaseClient(options: FirebaseOptions): FirebaseClient {
+  const app = initializeApp(options);
+  return {
+    auth: initializeAuth(app, { persistence: authPersistence }),
+    passwordAuth: initializeAuth(initializeApp(options, 'password'), { persistence: inMemoryPersistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app),
+  };
+}

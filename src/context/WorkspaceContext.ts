@@ -1,0 +1,40 @@
+// ─── WorkspaceContext ────────────────────────────────────────────────────────
+// The active workspace, its members and its conversations. They change at different rates, so each has a context.
+
+import type { ConversationSummary } from '@domain/conversations/conversation';
+import type { Member, Workspace } from '@domain/workspaces/workspace';
+import type { MembersById } from '@/utils/formatNames';
+import { createRequiredContext } from './createRequiredContext';
+
+export interface MemberDirectory {
+  currentMember: Member;
+  /** Includes removed and deleted members. */
+  membersById: MembersById;
+  /** Sorted by name. */
+  activeMembers: Member[];
+}
+
+export interface ConversationListItem extends ConversationSummary {
+  isJoined: boolean;
+  readPosition: number;
+  hasUnread: boolean;
+  /** Null while the count is unknown, as on an offline start. */
+  unreadCount: number | null;
+}
+
+export interface ConversationList {
+  /** Every conversation that the user can read, latest activity first. */
+  conversations: ConversationListItem[];
+  /** Whether the list is the server's, so that a missing conversation really is unreadable. */
+  isSynchronized: boolean;
+}
+
+export function canPost({ isJoined, archivedAt }: ConversationListItem): boolean {
+  return isJoined && archivedAt === null;
+}
+
+export const [WorkspaceContext, useWorkspace] = createRequiredContext<Workspace>('WorkspaceContext');
+export const [MemberDirectoryContext, useMemberDirectory] =
+  createRequiredContext<MemberDirectory>('MemberDirectoryContext');
+export const [ConversationListContext, useConversationList] =
+  createRequiredContext<ConversationList>('ConversationListContext');

@@ -1,0 +1,10 @@
+// ─── useSessionState ─────────────────────────────────────────────────────────
+// Selects from the state of who is signed in.
+
+import { useStore } from 'zustand';
+import { useServices } from '@/context/ServicesContext';
+import type { SessionState } from '@/services/auth/sessionController';
+
+export function useSessionState<Selection>(selectState: (state: SessionState) => Selection): Selection {
+  return useStore(useServices().sessionController.store, selectState);
+}

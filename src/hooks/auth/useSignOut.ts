@@ -1,0 +1,24 @@
+// ─── useSignOut ──────────────────────────────────────────────────────────────
+// Signs out after a confirmation that names the unsent messages.
+
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { requestConfirmation } from '@/context/overlayStore';
+import { useServices, useSession } from '@/context/ServicesContext';
+import { useAction } from '../common/useAction';
+
+export function useSignOut(): UseMutationResult<void, Error, void> {
+  const { t } = useTranslation();
+  const { sessionController } = useServices();
+  const { sendQueue } = useSession();
+  return useAction(async () => {
+    const count = sendQueue.store.getState().entries.length;
+    const isConfirmed = await requestConfirmation({
+      title: t('settings.signOutTitle'),
+      description: count > 0 ? t('settings.signOutUnsentWarning', { count }) : t('settings.signOutWarning'),
+      confirmLabel: t('settings.signOut'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await sessionController.signOut();
+  });
+}

@@ -1,0 +1,42 @@
+// ─── useSchemaForm ───────────────────────────────────────────────────────────
+// A form that a domain schema validates. A failed submission keeps what was typed.
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type DefaultValues, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+import type { ErrorCode } from '@domain/common/errors';
+import { normalizeError } from '@/services/common/normalizeError';
+import { formatError } from '@/utils/formatError';
+
+interface SchemaFormOptions<Input extends FieldValues, Output> {
+  schema: z.ZodType<Output, Input>;
+  defaultValues: DefaultValues<NoInfer<Input>>;
+  /** The server errors that belong beside a field. */
+  fieldsByErrorCode?: Partial<Record<ErrorCode, Path<NoInfer<Input>>>>;
+  onSubmit: (values: Output) => Promise<unknown>;
+}
+
+export interface FormSubmission {
+  submitForm: () => void;
+  isSubmitting: boolean;
+  submissionError: string | undefined;
+}
+
+export function useSchemaForm<Input extends FieldValues, Output extends FieldValues>({
+  schema,
+  defaultValues,
+  fieldsByErrorCode,
+  onSubmit,
+}: SchemaFormOptions<Input, Output>): UseFormReturn<Input, unknown, Output> & FormSubmission {
+  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const { isSubmitting, errors } = form.formState;
+  const validateAndSubmit = form.handleSubmit((values) =>
+    onSubmit(values).catch((error: unknown) => {
+      form.setError(fieldsByErrorCode?.[normalizeError(error).code] ?? 'root', { message: formatError(error) });
+    }),
+  );
+  const submitForm = (): void => {
+    if (!isSubmitting) void validateAndSubmit();
+  };
+  return { ...form, submitForm, isSubmitting, submissionError: errors.root?.message };
+}

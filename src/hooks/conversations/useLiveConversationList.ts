@@ -1,0 +1,81 @@
+// ─── useLiveConversationList ─────────────────────────────────────────────────
+// Joins summaries, memberships, read positions and unread counts into the workspace's conversation list.
+
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { getConversationKey } from '@domain/conversations/conversation';
+import { useServices, useSession } from '@/context/ServicesContext';
+import type { ConversationList } from '@/context/WorkspaceContext';
+import {
+  createConversationMembershipsSource,
+  createPrivateSummariesSource,
+  createPublicSummariesSource,
+} from '@/services/conversations/conversationSources';
+import { countUnreadMessages, createReadStatesSource } from '@/services/conversations/readStates';
+import { UnreadCounter, type UnreadCandidate } from '@/services/conversations/unreadCounter';
+import { useIsOnline } from '../common/useIsOnline';
+import { useLiveQuery } from '../common/useLiveQuery';
+
+type PositionedSummary = UnreadCandidate & { isJoined: boolean };
+
+function hasNewerMessages({ isJoined, lastMessageAt, readPosition }: PositionedSummary): boolean {
+  return isJoined && (lastMessageAt ?? 0) > readPosition;
+}
+
+function useUnreadCounts(summaries: PositionedSummary[] | undefined): Record<string, number> {
+  const { firebase, userId } = useSession();
+  const isOnline = useIsOnline();
+  const counter = useMemo(
+    () =>
+      new UnreadCounter((candidate) =>
+        countUnreadMessages(firebase, getConversationKey(candidate), userId, candidate.readPosition),
+      ),
+    [firebase, userId],
+  );
+  // `isOnline` is a dependency so that counts that failed offline are requested again.
+  useEffect(() => counter.setCandidates(summaries?.filter(hasNewerMessages) ?? []), [counter, summaries, isOnline]);
+  useEffect(() => () => counter.setCandidates([]), [counter]);
+  return useStore(counter.store);
+}
+
+export function useLiveConversationList(workspaceId: string): ConversationList | undefined {
+  const { crashReporter } = useServices();
+  const { userId, histories } = useSession();
+  const publicResult = useLiveQuery(createPublicSummariesSource(workspaceId));
+  const privateResult = useLiveQuery(createPrivateSummariesSource(workspaceId, userId));
+  const memberships = useLiveQuery(createConversationMembershipsSource(workspaceId, userId)).data;
+  const readStates = useLiveQuery(createReadStatesSource(workspaceId, userId)).data;
+  const isSynchronized = publicResult.isSynchronized === true && privateResult.isSynchronized === true;
+
+  const summaries = useMemo(
+    () => publicResult.data && privateResult.data && [...publicResult.data, ...privateResult.data],
+    [publicResult.data, privateResult.data],
+  );
+  useEffect(() => {
+    if (isSynchronized && summaries)
+      histories.reconcileSummaries(workspaceId, summaries).catch(crashReporter.reportError);
+  }, [crashReporter, histories, isSynchronized, summaries, workspaceId]);
+
+  const positionedSummaries = useMemo(() => {
+    if (!summaries || !memberships || !readStates) return undefined;
+    const joinTimes = new Map(memberships.map(({ id, joinedAt }) => [id, joinedAt]));
+    const readPositions = new Map(readStates.map(({ id, readPosition }) => [id, readPosition]));
+    return summaries
+      .map((summary) => ({
+        ...summary,
+        isJoined: joinTimes.has(summary.id),
+        readPosition: readPositions.get(summary.id) ?? joinTimes.get(summary.id) ?? 0,
+      }))
+      .sort((left, right) => (right.lastMessageAt ?? right.createdAt) - (left.lastMessageAt ?? left.createdAt));
+  }, [memberships, readStates, summaries]);
+  const unreadCounts = useUnreadCounts(positionedSummaries);
+
+  return useMemo(() => {
+    const conversations = positionedSummaries?.map((summary) => {
+      if (!hasNewerMessages(summary)) return { ...summary, hasUnread: false, unreadCount: 0 };
+      const unreadCount = unreadCounts[summary.id] ?? null;
+      return { ...summary, unreadCount, hasUnread: summary.lastMessage?.authorId !== userId || Boolean(unreadCount) };
+    });
+    return conversations && { conversations, isSynchronized };
+  }, [isSynchronized, positionedSummaries, unreadCounts, userId]);
+}

@@ -1,0 +1,77 @@
+// ─── useComposer ─────────────────────────────────────────────────────────────
+// The composer's text and submission: a new message from the draft, or an edit of an existing one.
+
+import { randomUUID } from 'expo-crypto';
+import { useMemo, useRef, useState } from 'react';
+import { parseInput } from '@domain/common/validation';
+import { EMPTY_MESSAGE_CONTENT, messageTextSchema, type Message, type TimelineKey } from '@domain/messages/message';
+import { useSession } from '@/context/ServicesContext';
+import { getDraftKey } from '@/services/messages/draftStore';
+import { editMessage } from '@/services/messages/messageStore';
+import { createTypingPublisher } from '@/services/messages/typingSignals';
+import { useDraft } from './useDraft';
+
+export interface ComposerOptions {
+  /** Must keep its identity between renders. */
+  timelineKey: TimelineKey;
+  /** The component must be remounted when this changes. */
+  editedMessage: Message | null;
+  onEditEnd: () => void;
+  onSend: () => void;
+}
+
+interface ComposerState {
+  text: string;
+  error: unknown;
+  changeText: (text: string) => void;
+  submitText: () => void;
+}
+
+export function useComposer({ timelineKey, editedMessage, onEditEnd, onSend }: ComposerOptions): ComposerState {
+  const { firebase, drafts, sendQueue, userId } = useSession();
+  const draft = useDraft(timelineKey);
+  const [editedText, setEditedText] = useState(editedMessage?.text ?? '');
+  const [error, setError] = useState<unknown>(null);
+  const isSubmittingRef = useRef(false);
+  const publishTyping = useMemo(
+    () => createTypingPublisher(firebase, timelineKey, userId),
+    [firebase, timelineKey, userId],
+  );
+
+  const changeText = (text: string): void => {
+    setError(null);
+    if (editedMessage) return setEditedText(text);
+    drafts.saveDraft(timelineKey, text === '' ? null : { ...draft, text }).catch(setError);
+    if (text !== '') publishTyping();
+  };
+
+  const sendDraft = async (): Promise<void> => {
+    const text = parseInput(messageTextSchema, drafts.store.getState()[getDraftKey(timelineKey)]?.text ?? '');
+    await sendQueue.enqueueMessage({
+      ...timelineKey,
+      id: randomUUID(),
+      authorId: userId,
+      content: { ...EMPTY_MESSAGE_CONTENT, text },
+    });
+    onSend();
+    await drafts.saveDraft(timelineKey, null);
+  };
+
+  const saveEdit = async (message: Message): Promise<void> => {
+    const changes = { text: parseInput(messageTextSchema, editedText), mentions: message.mentions };
+    const entry = sendQueue.findEntry(message.id);
+    if (entry?.isRejected) await sendQueue.enqueueMessage({ ...entry, content: { ...entry.content, ...changes } });
+    else if (changes.text !== message.text) await editMessage(firebase, timelineKey, message.id, changes);
+    onEditEnd();
+  };
+
+  const submitText = (): void => {
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
+    (editedMessage ? saveEdit(editedMessage) : sendDraft()).catch(setError).finally(() => {
+      isSubmittingRef.current = false;
+    });
+  };
+
+  return { text: editedMessage ? editedText : (draft?.text ?? ''), error, changeText, submitText };
+}

@@ -1,0 +1,39 @@
+// ─── useTimelineRows ─────────────────────────────────────────────────────────
+// The rows of a timeline, followed by the user's queued messages for it.
+
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { buildMessage, type TimelineKey } from '@domain/messages/message';
+import { useSession } from '@/context/ServicesContext';
+import type { TimelineState } from '@/services/messages/messageTimeline';
+import { getDeliveryStatus } from '@/services/messages/sendQueue';
+import { buildTimelineRows, type TimelineRow } from '@/services/messages/timelineRows';
+
+/** The unread divider stands before the first message of another person after `dividerPosition`. */
+export function useTimelineRows(
+  { workspaceId, conversationId, parentId }: TimelineKey,
+  { messages, hasNewer }: TimelineState,
+  dividerPosition: number | null,
+): TimelineRow[] {
+  const { sendQueue, userId } = useSession();
+  const { entries, failureCounts } = useStore(sendQueue.store);
+  return useMemo(() => {
+    const queuedMessages = entries
+      .filter(
+        (entry) =>
+          !hasNewer &&
+          entry.workspaceId === workspaceId &&
+          entry.conversationId === conversationId &&
+          entry.parentId === parentId,
+      )
+      .map((entry) => ({
+        message: buildMessage(entry, entry.queuedAt),
+        status: getDeliveryStatus(entry, failureCounts),
+      }));
+    const firstUnread =
+      dividerPosition === null
+        ? undefined
+        : messages?.find(({ createdAt, authorId }) => createdAt > dividerPosition && authorId !== userId);
+    return buildTimelineRows(messages ?? [], queuedMessages, firstUnread?.id);
+  }, [conversationId, dividerPosition, entries, failureCounts, hasNewer, messages, parentId, userId, workspaceId]);
+}

@@ -1,0 +1,64 @@
+import { MAX_DISPLAY_NAME_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@domain/auth/user';
+import type { ErrorCode } from '@domain/common/errors';
+import {
+  MAX_ADDED_MEMBER_COUNT,
+  MAX_CHANNEL_COUNT,
+  MAX_CHANNEL_NAME_LENGTH,
+  MAX_CHANNEL_TOPIC_LENGTH,
+  MAX_DM_MEMBER_COUNT,
+} from '@domain/conversations/conversation';
+import { MAX_MESSAGE_LENGTH } from '@domain/messages/message';
+import {
+  MAX_WORKSPACE_MEMBER_COUNT,
+  MAX_WORKSPACE_NAME_LENGTH,
+  MAX_WORKSPACES_PER_USER,
+  MIN_WORKSPACE_NAME_LENGTH,
+} from '@domain/workspaces/workspace';
+
+export const errors = {
+  internal: 'Something went wrong. Please try again.',
+  offline: 'You’re offline. This needs a connection.',
+  unreachable: 'Can’t reach Halyard. Check your connection and try again.',
+  'invalid-request': 'That can’t be done. Check what you entered and try again.',
+  'session-expired': 'You’ve been signed out. Please sign in again.',
+  'access-denied': 'You don’t have access to this.',
+  'admin-required': 'Only a workspace admin can do this.',
+  'not-found': 'This is no longer available.',
+  'rate-limited': 'Too many attempts. Please wait a while and try again.',
+  'device-storage-full': 'This device’s storage is full, so this couldn’t be saved.',
+
+  // auth
+  'email-invalid': 'Enter an email address, like ana@example.com.',
+  'email-in-use': 'This email already has an account. Sign in instead.',
+  'password-required': 'Enter your password.',
+  'password-length': `Use ${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters.`,
+  'credentials-invalid': 'The email or password is incorrect.',
+  'recent-sign-in-required': 'That took too long. Please enter your password again.',
+  'display-name-length': `Enter a name of up to ${MAX_DISPLAY_NAME_LENGTH} characters.`,
+
+  // workspaces
+  'workspace-name-length': `Use ${MIN_WORKSPACE_NAME_LENGTH} to ${MAX_WORKSPACE_NAME_LENGTH} characters.`,
+  'workspace-limit': `You can be in up to ${MAX_WORKSPACES_PER_USER} workspaces.`,
+  'member-limit': `This workspace has reached its limit of ${MAX_WORKSPACE_MEMBER_COUNT.toLocaleString('en')} members.`,
+  'member-not-found': 'That person is no longer in this workspace.',
+  'invite-invalid': 'That invite code isn’t valid. Check it and try again.',
+  'invite-expired': 'This invite has expired. Ask an admin for a new one.',
+  'invite-revoked': 'This invite was withdrawn. Ask an admin for a new one.',
+
+  // conversations
+  'channel-name-length': `Enter a name of up to ${MAX_CHANNEL_NAME_LENGTH} characters.`,
+  'channel-name-characters': 'Use only letters, numbers, hyphens, underscores and full stops.',
+  'channel-name-taken': 'A channel with this name already exists.',
+  'channel-topic-length': `Use up to ${MAX_CHANNEL_TOPIC_LENGTH} characters.`,
+  'channel-limit': `This workspace has reached its limit of ${MAX_CHANNEL_COUNT.toLocaleString('en')} channels.`,
+  'channel-creation-restricted': 'Only admins can create channels in this workspace.',
+  'channel-manager-required': 'Only an admin or the channel’s creator can do this.',
+  'channel-archived': 'This channel is archived.',
+  'general-channel-protected': '#general is for everyone. It can’t be left, renamed or archived.',
+  'dm-member-limit': `A DM holds up to ${MAX_DM_MEMBER_COUNT} people. Use a private channel for more.`,
+  'added-member-limit': `Add up to ${MAX_ADDED_MEMBER_COUNT} people at a time.`,
+
+  // messages
+  'message-blank': 'Type a message first.',
+  'message-length': `A message can have up to ${MAX_MESSAGE_LENGTH.toLocaleString('en')} characters.`,
+} satisfies Record<ErrorCode, string>;

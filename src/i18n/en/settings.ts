@@ -1,0 +1,12 @@
+export const settings = {
+  account: 'Account',
+  profile: 'Profile',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutWarning: 'Messages and drafts saved on this device will be removed from it.',
+  signOutUnsentWarning_one:
+    '{{count}} message hasn’t been sent. If you sign out now, it will be lost, along with your drafts.',
+  signOutUnsentWarning_other:
+    '{{count}} messages haven’t been sent. If you sign out now, they will be lost, along with your drafts.',
+  title: 'Settings',
+};

@@ -1,0 +1,37 @@
+// ─── index ───────────────────────────────────────────────────────────────────
+// Initializes i18next with the app's texts, which are typed by key.
+
+import 'intl-pluralrules';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { auth } from './en/auth';
+import { common } from './en/common';
+import { conversations } from './en/conversations';
+import { errors } from './en/errors';
+import { messages } from './en/messages';
+import { settings } from './en/settings';
+import { workspaces } from './en/workspaces';
+
+const translation = {
+  auth,
+  common,
+  conversations,
+  errors,
+  messages,
+  settings,
+  workspaces,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation } },
+  initAsync: false,
+  // React renders strings as text, so HTML escaping would show entities.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,88 @@
+// ─── FloatingTabBar ──────────────────────────────────────────────────────────
+// The glass bar of tabs, with a gradient tile on the selected one and count badges.
+
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AccentSurface } from '@/components/ui/AccentSurface';
+import { CountBadge } from '@/components/ui/CountBadge';
+import { GlassCard } from '@/components/ui/GlassCard';
+import { Icon } from '@/components/ui/Icon';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { Touchable } from '@/components/ui/Touchable';
+import { useConversationList } from '@/context/WorkspaceContext';
+import { radii, spacing } from '@/theme/tokens';
+import type { TabParams } from '@/types/navigation';
+
+type TabName = keyof TabParams;
+
+const TAB_ICONS = { Home: 'chatbubbles', Search: 'search', Tasks: 'checkbox', Notifications: 'notifications' } as const;
+
+function useBadgeCounts(): Partial<Record<TabName, number>> {
+  const { conversations } = useConversationList();
+  return {
+    Home: conversations.filter(({ type, hasUnread }) => type === 'dm' && hasUnread).length,
+  };
+}
+
+export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const badgeCounts = useBadgeCounts();
+  return (
+    <GlassCard role="tablist" style={styles.bar}>
+      {state.routes.map((route, index) => {
+        const name = route.name as TabName;
+        const isSelected = index === state.index;
+        const count = badgeCounts[name] ?? 0;
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <View style={styles.tile}>
+              {isSelected && <AccentSurface gradient="iconGradient" style={[StyleSheet.absoluteFill, styles.tile]} />}
+              <Icon
+                name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+                tone={isSelected ? 'onAccent' : 'text'}
+              />
+              {count > 0 && (
+                <CountBadge
+                  color="danger"
+                  count={count}
+                  label={t('common.unreadCount', { count })}
+                  style={styles.badge}
+                />
+              )}
+            </View>
+            <ThemedText
+              variant={isSelected ? 'captionStrong' : 'caption'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+            >
+              {t(`common.tabs.${name}`)}
+            </ThemedText>
+          </Touchable>
+        );
+      })}
+    </GlassCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    marginHorizontal: 20,
+    marginTop: spacing.tiny,
+    marginBottom: spacing.medium,
+    paddingHorizontal: spacing.medium,
+    paddingVertical: spacing.small,
+    borderRadius: radii.full,
+  },
+  tab: { flexGrow: 1, minWidth: 56, alignItems: 'center', gap: 3, borderRadius: radii.medium },
+  tile: { width: 46, height: 40, borderRadius: radii.medium, alignItems: 'center', justifyContent: 'center' },
+  badge: { position: 'absolute', top: -4, end: -6 },
+});

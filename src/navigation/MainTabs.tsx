@@ -1,0 +1,27 @@
+// ─── MainTabs ────────────────────────────────────────────────────────────────
+// The four tabs.
+
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { HomeScreen } from '@/screens/conversations/HomeScreen';
+import type { TabParams } from '@/types/navigation';
+import { FloatingTabBar } from './FloatingTabBar';
+import { TabScene } from './TabScene';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export function MainTabs(): ReactElement {
+  return (
+    <ScreenFrame>
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false }}
+        backBehavior="history"
+        tabBar={(props) => <FloatingTabBar {...props} />}
+        screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
+      >
+        <Tabs.Screen name="Home" component={HomeScreen} />
+      </Tabs.Navigator>
+    </ScreenFrame>
+  );
+}

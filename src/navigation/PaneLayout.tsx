@@ -1,0 +1,73 @@
+// ─── PaneLayout ──────────────────────────────────────────────────────────────
+// Shows the root stack side by side on a wide screen: the tabs, the main screen, and a side pane.
+
+import type { Route } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GradientBackground } from '@/components/ui/GradientBackground';
+import { EmptyState } from '@/components/ui/StateViews';
+import { usePalette } from '@/context/PaletteContext';
+import { PaneContext, type PaneKind } from '@/context/PaneContext';
+import { AdjacentConversationContext } from '@/hooks/conversations/useAdjacentConversationId';
+import type { RouteName } from '@/types/navigation';
+import { getRouteParam } from './routeParams';
+import { routeTable } from './routeTable';
+
+/** Below this width a side pane takes the list's space. */
+const THREE_PANE_MIN_WIDTH = 1140;
+
+export interface PaneLayoutProps {
+  routes: Route<RouteName>[];
+  renderRoute: (routeKey: string) => ReactElement | undefined;
+}
+
+export function PaneLayout({ routes, renderRoute }: PaneLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const borderStyle = { borderColor: usePalette().divider };
+  const { width } = useWindowDimensions();
+  const mainIndex = routes.findLastIndex(({ name }) => !routeTable[name].isSidePane);
+  const hasSidePane = mainIndex < routes.length - 1;
+  // Earlier conversations stay in the history, but are unmounted so that they hold no listeners.
+  const firstMountedIndex = routes.findLastIndex(({ name }) => name === 'Conversation');
+
+  const getPaneKind = (index: number): Exclude<PaneKind, 'stack'> => {
+    if (index === 0) return hasSidePane && mainIndex > 0 && width < THREE_PANE_MIN_WIDTH ? 'hidden' : 'list';
+    if (index === mainIndex) return 'main';
+    return index === routes.length - 1 ? 'side' : 'hidden';
+  };
+  const [listPane, ...otherPanes] = routes.map(
+    ({ key }, index) =>
+      (index === 0 || index >= firstMountedIndex) && (
+        <View key={key} style={[styles[getPaneKind(index)], borderStyle]}>
+          <PaneContext value={getPaneKind(index)}>{renderRoute(key)}</PaneContext>
+        </View>
+      ),
+  );
+
+  return (
+    <GradientBackground style={styles.panes}>
+      <AdjacentConversationContext value={getRouteParam(routes[mainIndex], 'conversationId') ?? null}>
+        {listPane}
+      </AdjacentConversationContext>
+      {mainIndex === 0 && (
+        <View style={styles.main}>
+          <EmptyState
+            icon="chatbubbles-outline"
+            title={t('conversations.noSelectionTitle')}
+            description={t('conversations.noSelectionDescription')}
+          />
+        </View>
+      )}
+      {otherPanes}
+    </GradientBackground>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flexDirection: 'row' },
+  list: { width: 378, borderEndWidth: 1 },
+  main: { flex: 1, minWidth: 0 },
+  side: { width: 378, borderStartWidth: 1 },
+  hidden: { display: 'none' },
+});

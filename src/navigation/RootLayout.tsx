@@ -1,0 +1,40 @@
+// ─── RootLayout ──────────────────────────────────────────────────────────────
+// Surrounds the root stack with the session, the workspace and the overlays, and selects the layout.
+
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { OverlayHost } from '@/components/ui/OverlayHost';
+import { WorkspaceScope } from '@/components/workspaces/WorkspaceScope';
+import { SessionContext } from '@/context/ServicesContext';
+import { useSessionState } from '@/hooks/auth/useSessionState';
+import { useIsWideLayout } from '@/hooks/common/useLayout';
+import { getActiveWorkspaceId } from '@/services/auth/sessionController';
+import { getNavigationPhase } from './navigationPhase';
+import { PaneLayout, type PaneLayoutProps } from './PaneLayout';
+
+export function RootLayout({ children, ...paneProps }: PropsWithChildren<PaneLayoutProps>): ReactElement {
+  const session = useSessionState((state) => (getNavigationPhase(state) === 'signedOut' ? null : state.session));
+  const workspaceId = useSessionState(getActiveWorkspaceId);
+  const isWide = useIsWideLayout();
+  const content = (
+    <>
+      {isWide && workspaceId !== null ? <PaneLayout {...paneProps} /> : children}
+      <OverlayHost />
+    </>
+  );
+
+  if (!session) return content;
+  return (
+    <SessionContext key={session.sessionId} value={session}>
+      <QueryClientProvider client={session.queryClient}>
+        {workspaceId === null ? (
+          content
+        ) : (
+          <WorkspaceScope key={workspaceId} workspaceId={workspaceId}>
+            {content}
+          </WorkspaceScope>
+        )}
+      </QueryClientProvider>
+    </SessionContext>
+  );
+}

@@ -1,0 +1,89 @@
+// ─── RootNavigator ───────────────────────────────────────────────────────────
+// The root stack, with the routes of the current sign-in state.
+
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef, type Route } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { sortBy } from 'es-toolkit';
+import { useEffect, useMemo, useState, type ComponentType, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '@/context/ServicesContext';
+import { useSessionState } from '@/hooks/auth/useSessionState';
+import { pendingLinkStore, savePendingLink } from '@/services/auth/pendingLinkStore';
+import type { RouteName, RouteParams } from '@/types/navigation';
+import { createLazyComponent } from '@/utils/lazyComponents';
+import { createLinking, resolvePath } from './linking';
+import { getNavigationPhase, isRouteAvailable, NAVIGATION_PHASES } from './navigationPhase';
+import { RootLayout } from './RootLayout';
+import { RouteGuard } from './RouteGuard';
+import { getRouteParam } from './routeParams';
+import { routeTable, type RouteDefinition } from './routeTable';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+const navigationTheme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: 'transparent' } };
+
+const stackScreens = (Object.entries(routeTable) as [RouteName, RouteDefinition<RouteName>][]).map(
+  ([name, definition]) => ({
+    name,
+    component: ('component' in definition
+      ? definition.component
+      : createLazyComponent(definition.loadComponent)) as ComponentType,
+  }),
+);
+
+/** Gives each conversation its own stack entry, and with it an entry in the browser's history. */
+function getRouteId(route: Pick<Route<RouteName>, 'params'>): string | undefined {
+  const conversationId = getRouteParam(route, 'conversationId');
+  return conversationId && `${getRouteParam(route, 'workspaceId')}/${conversationId}`;
+}
+
+export function RootNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const { webUrl } = useServices();
+  const phase = useSessionState(getNavigationPhase);
+  const containerRef = useNavigationContainerRef<RouteParams>();
+  const linking = useMemo(() => createLinking(webUrl, phase), [phase, webUrl]);
+  const [isReady, setIsReady] = useState(false);
+
+  // When the phase changes, the navigator falls back to its first screen.
+  const availableScreens = sortBy(
+    stackScreens.filter(({ name }) => isRouteAvailable(name, phase)),
+    [({ name }) => name !== NAVIGATION_PHASES[phase].rootRoute],
+  );
+
+  useEffect(() => {
+    const { path } = pendingLinkStore.getState();
+    if (!isReady || phase === 'signedOut' || path === null) return;
+    const state = resolvePath(path, phase);
+    if (state) containerRef.resetRoot(state);
+    void savePendingLink(null);
+  }, [containerRef, isReady, phase]);
+
+  return (
+    <NavigationContainer
+      ref={containerRef}
+      linking={linking}
+      theme={navigationTheme}
+      documentTitle={{
+        formatter: (options) =>
+          typeof options?.title === 'string' ? t('common.pageTitle', { title: options.title }) : t('common.appName'),
+      }}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, descriptors, children }) => (
+          <RootLayout routes={state.routes} renderRoute={(routeKey) => descriptors[routeKey]?.render()}>
+            {children}
+          </RootLayout>
+        )}
+        screenLayout={({ route, children }) => <RouteGuard route={route}>{children}</RouteGuard>}
+      >
+        <Stack.Group navigationKey={phase}>
+          {availableScreens.map(({ name, component }) => (
+            <Stack.Screen key={name} name={name} component={component} getId={getRouteId} />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,65 @@
+// ─── RouteGuard ──────────────────────────────────────────────────────────────
+// Wraps each screen: switches to the workspace of its URL, checks the role, and waits for its code.
+
+import { useIsFocused, type Route } from '@react-navigation/native';
+import { Suspense, useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { GradientBackground } from '@/components/ui/GradientBackground';
+import { EmptyState, Spinner } from '@/components/ui/StateViews';
+import { useServices } from '@/context/ServicesContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useSessionState } from '@/hooks/auth/useSessionState';
+import { getActiveWorkspaceId } from '@/services/auth/sessionController';
+import type { RouteName } from '@/types/navigation';
+import { getRouteParam } from './routeParams';
+import { routeTable } from './routeTable';
+
+const loadingView = (
+  <GradientBackground>
+    <Spinner />
+  </GradientBackground>
+);
+
+function AdminGuard({ children }: PropsWithChildren): ReactNode {
+  const { t } = useTranslation();
+  if (useMemberDirectory().currentMember.role === 'admin') return children;
+  return (
+    <DetailScreen title={t('workspaces.adminTitle')}>
+      <EmptyState icon="shield-outline" title={t('errors.admin-required')} />
+    </DetailScreen>
+  );
+}
+
+function WorkspaceGuard({ workspaceId, children }: PropsWithChildren<{ workspaceId: string }>): ReactNode {
+  const { t } = useTranslation();
+  const { sessionController } = useServices();
+  const isFocused = useIsFocused();
+  const isActive = useSessionState((state) => getActiveWorkspaceId(state) === workspaceId);
+  const isGranted = useSessionState(({ workspaceIds }) => workspaceIds?.includes(workspaceId) === true);
+  useEffect(() => {
+    if (isFocused && isGranted && !isActive) sessionController.selectWorkspace(workspaceId);
+  }, [isActive, isFocused, isGranted, sessionController, workspaceId]);
+
+  if (isActive) return children;
+  if (isGranted) return loadingView;
+  return (
+    <DetailScreen title={t('common.appName')}>
+      <EmptyState
+        icon="lock-closed-outline"
+        title={t('workspaces.noAccessTitle')}
+        description={t('workspaces.noAccessDescription')}
+      />
+    </DetailScreen>
+  );
+}
+
+export function RouteGuard({ route, children }: PropsWithChildren<{ route: Route<RouteName> }>): ReactElement {
+  const workspaceId = getRouteParam(route, 'workspaceId');
+  const content = routeTable[route.name].access === 'admin' ? <AdminGuard>{children}</AdminGuard> : children;
+  return (
+    <Suspense fallback={loadingView}>
+      {workspaceId === undefined ? content : <WorkspaceGuard workspaceId={workspaceId}>{content}</WorkspaceGuard>}
+    </Suspense>
+  );
+}

@@ -1,0 +1,119 @@
+// ─── routeTable ──────────────────────────────────────────────────────────────
+// Every stack screen with its URL and the sign-in state that it needs.
+// Screens beyond the first ones load lazily, which keeps the initial script small.
+
+import type { ComponentType } from 'react';
+import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
+import { ConversationScreen } from '@/screens/conversations/ConversationScreen';
+import type { RouteName, ScreenProps } from '@/types/navigation';
+import { MainTabs } from './MainTabs';
+
+/** `account` needs a signed-in user, `member` a workspace as well, and `admin` that role in it. */
+export type RouteAccess = 'signedOut' | 'account' | 'member' | 'admin';
+
+export type RouteDefinition<Name extends RouteName> = {
+  path: string;
+  access: RouteAccess;
+  /** In the wide layout, opens beside the conversation instead of covering it. */
+  isSidePane?: boolean;
+} & (
+  { component: ComponentType<ScreenProps<Name>> } | { loadComponent: () => Promise<ComponentType<ScreenProps<Name>>> }
+);
+
+const CONVERSATION_PATH = 'w/:workspaceId/c/:conversationId';
+
+export const routeTable: { [Name in RouteName]: RouteDefinition<Name> } = {
+  Tabs: { path: '', access: 'member', component: MainTabs },
+
+  // auth
+  Welcome: { path: 'welcome', access: 'signedOut', component: WelcomeScreen },
+  EmailSignIn: {
+    path: 'sign-in',
+    access: 'signedOut',
+    loadComponent: async () => (await import('@/screens/auth/EmailSignInScreen')).EmailSignInScreen,
+  },
+  SignUp: {
+    path: 'sign-up',
+    access: 'signedOut',
+    loadComponent: async () => (await import('@/screens/auth/SignUpScreen')).SignUpScreen,
+  },
+  PasswordReset: {
+    path: 'reset-password',
+    access: 'signedOut',
+    loadComponent: async () => (await import('@/screens/auth/PasswordResetScreen')).PasswordResetScreen,
+  },
+  EmailVerification: {
+    path: 'settings/email',
+    access: 'account',
+    loadComponent: async () => (await import('@/screens/auth/EmailVerificationScreen')).EmailVerificationScreen,
+  },
+
+  // workspaces
+  WorkspaceSetup: {
+    path: 'join/:code?',
+    access: 'account',
+    loadComponent: async () => (await import('@/screens/workspaces/WorkspaceSetupScreen')).WorkspaceSetupScreen,
+  },
+  WorkspaceAdmin: {
+    path: 'admin',
+    access: 'admin',
+    loadComponent: async () => (await import('@/screens/workspaces/WorkspaceAdminScreen')).WorkspaceAdminScreen,
+  },
+  Invites: {
+    path: 'admin/invites',
+    access: 'admin',
+    loadComponent: async () => (await import('@/screens/workspaces/InvitesScreen')).InvitesScreen,
+  },
+
+  // conversations
+  Conversation: { path: CONVERSATION_PATH, access: 'member', component: ConversationScreen },
+  ConversationDetails: {
+    path: `${CONVERSATION_PATH}/details`,
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () =>
+      (await import('@/screens/conversations/ConversationDetailsScreen')).ConversationDetailsScreen,
+  },
+  ConversationMembers: {
+    path: `${CONVERSATION_PATH}/members`,
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () =>
+      (await import('@/screens/conversations/ConversationMembersScreen')).ConversationMembersScreen,
+  },
+  AddChannelMembers: {
+    path: `${CONVERSATION_PATH}/members/add`,
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () =>
+      (await import('@/screens/conversations/AddChannelMembersScreen')).AddChannelMembersScreen,
+  },
+  ChannelDirectory: {
+    path: 'channels',
+    access: 'member',
+    loadComponent: async () => (await import('@/screens/conversations/ChannelDirectoryScreen')).ChannelDirectoryScreen,
+  },
+  NewChannel: {
+    path: 'channels/new',
+    access: 'member',
+    loadComponent: async () => (await import('@/screens/conversations/NewChannelScreen')).NewChannelScreen,
+  },
+  NewDirectConversation: {
+    path: 'dms/new',
+    access: 'member',
+    loadComponent: async () =>
+      (await import('@/screens/conversations/NewDirectConversationScreen')).NewDirectConversationScreen,
+  },
+
+  // settings
+  Settings: {
+    path: 'settings',
+    access: 'member',
+    loadComponent: async () => (await import('@/screens/settings/SettingsMenuScreen')).SettingsMenuScreen,
+  },
+  ProfileEdit: {
+    path: 'settings/profile',
+    access: 'member',
+    loadComponent: async () => (await import('@/screens/settings/ProfileEditScreen')).ProfileEditScreen,
+  },
+};

@@ -1,0 +1,42 @@
+// ─── EmailSignInScreen ───────────────────────────────────────────────────────
+// Signs in with an email and a password.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { currentPasswordSchema, emailSchema } from '@domain/auth/user';
+import { EmailField, PasswordField } from '@/components/auth/CredentialFields';
+import { Button } from '@/components/ui/Button';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { FormCard } from '@/components/ui/FormCard';
+import { useServices } from '@/context/ServicesContext';
+import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { signInWithPassword } from '@/services/auth/passwordAuth';
+import type { ScreenProps } from '@/types/navigation';
+
+const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+
+export function EmailSignInScreen({ navigation }: ScreenProps<'EmailSignIn'>): ReactElement {
+  const { t } = useTranslation();
+  const { firebase, sessionController } = useServices();
+  const form = useSchemaForm({
+    schema: signInSchema,
+    defaultValues: { email: '', password: '' },
+    onSubmit: async (credentials) => sessionController.startSession(await signInWithPassword(firebase, credentials)),
+  });
+  return (
+    <DetailScreen title={t('auth.emailSignIn')}>
+      <FormCard form={form} title={t('auth.signInHeadline')} submitLabel={t('auth.signIn')}>
+        <EmailField
+          control={form.control}
+          name="email"
+          autoFocus
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <PasswordField control={form.control} name="password" onSubmitEditing={form.submitForm} />
+      </FormCard>
+      <Button variant="text" label={t('auth.forgotPassword')} onPress={() => navigation.navigate('PasswordReset')} />
+    </DetailScreen>
+  );
+}

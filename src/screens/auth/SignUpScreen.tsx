@@ -1,0 +1,56 @@
+// ─── SignUpScreen ────────────────────────────────────────────────────────────
+// Creates an account and signs in to it.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { displayNameSchema, emailSchema, MIN_PASSWORD_LENGTH, newPasswordSchema } from '@domain/auth/user';
+import { EmailField, PasswordField } from '@/components/auth/CredentialFields';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { FormCard } from '@/components/ui/FormCard';
+import { FormField } from '@/components/ui/FormField';
+import { useServices } from '@/context/ServicesContext';
+import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { signUpWithPassword } from '@/services/auth/passwordAuth';
+
+const signUpSchema = z.object({ displayName: displayNameSchema, email: emailSchema, password: newPasswordSchema });
+
+export function SignUpScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { firebase, sessionController } = useServices();
+  const form = useSchemaForm({
+    schema: signUpSchema,
+    defaultValues: { displayName: '', email: '', password: '' },
+    fieldsByErrorCode: { 'email-in-use': 'email', 'email-invalid': 'email', 'password-length': 'password' },
+    onSubmit: async (account) => sessionController.startSession(await signUpWithPassword(firebase, account)),
+  });
+  return (
+    <DetailScreen title={t('auth.createAccount')}>
+      <FormCard form={form} title={t('auth.signUpHeadline')} submitLabel={t('auth.createAccount')}>
+        <FormField
+          control={form.control}
+          name="displayName"
+          label={t('auth.displayName')}
+          autoFocus
+          autoComplete="name"
+          autoCapitalize="words"
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('email')}
+        />
+        <EmailField
+          control={form.control}
+          name="email"
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <PasswordField
+          control={form.control}
+          name="password"
+          autoComplete="new-password"
+          hint={t('auth.passwordHint', { count: MIN_PASSWORD_LENGTH })}
+          onSubmitEditing={form.submitForm}
+        />
+      </FormCard>
+    </DetailScreen>
+  );
+}

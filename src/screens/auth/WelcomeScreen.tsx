@@ -1,0 +1,71 @@
+// ─── WelcomeScreen ───────────────────────────────────────────────────────────
+// The first screen of a signed-out user: the ways to sign in.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { BrandLogo } from '@/components/auth/BrandLogo';
+import { Button } from '@/components/ui/Button';
+import { GlassCard } from '@/components/ui/GlassCard';
+import { NoticeBanner } from '@/components/ui/NoticeBanner';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { pendingLinkStore } from '@/services/auth/pendingLinkStore';
+import { radii, spacing } from '@/theme/tokens';
+import type { ScreenProps } from '@/types/navigation';
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const { t } = useTranslation();
+  const hasPendingInvite = useStore(pendingLinkStore, ({ path }) => /^\/?join\/./.test(path ?? ''));
+  return (
+    <ScreenFrame>
+      <ScrollView contentContainerStyle={styles.column}>
+        <View style={styles.brand}>
+          <BrandLogo size={104} />
+          <ThemedText role="heading" variant="display" style={styles.name}>
+            {t('common.appName')}
+          </ThemedText>
+          <ThemedText tone="secondaryText" style={styles.tagline}>
+            {t('auth.tagline')}
+          </ThemedText>
+        </View>
+        {hasPendingInvite && <NoticeBanner icon="mail-open-outline" text={t('auth.pendingInvite')} />}
+        <GlassCard style={styles.options}>
+          <Button
+            icon="mail-outline"
+            label={t('auth.emailSignIn')}
+            onPress={() => navigation.navigate('EmailSignIn')}
+          />
+          <View style={styles.signUp}>
+            <ThemedText>{t('auth.newHere')}</ThemedText>
+            <Button variant="text" label={t('auth.createAccount')} onPress={() => navigation.navigate('SignUp')} />
+          </View>
+        </GlassCard>
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 440,
+    alignSelf: 'center',
+    gap: spacing.medium,
+    padding: 20,
+    paddingBottom: 36,
+  },
+  brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.large },
+  name: { marginTop: spacing.large },
+  tagline: { maxWidth: 260, marginTop: spacing.tiny, textAlign: 'center', fontSize: 16 },
+  options: { gap: spacing.medium, padding: 20, paddingBottom: spacing.small, borderRadius: radii.extraLarge },
+  signUp: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginTop: -spacing.tiny,
+  },
+});

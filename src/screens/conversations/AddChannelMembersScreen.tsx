@@ -1,0 +1,34 @@
+// ─── AddChannelMembersScreen ─────────────────────────────────────────────────
+// Adds people from the workspace to a channel.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { PendingState } from '@/components/ui/StateViews';
+import { MemberPicker } from '@/components/workspaces/MemberPicker';
+import { useCallable } from '@/hooks/common/useAction';
+import { useConversationMembers } from '@/hooks/conversations/useConversationMembers';
+import type { ScreenProps } from '@/types/navigation';
+
+export function AddChannelMembersScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'AddChannelMembers'>): ReactElement {
+  const { t } = useTranslation();
+  const { data, error } = useConversationMembers(params);
+  const addition = useCallable('addChannelMembers', () => navigation.goBack());
+  return (
+    <DetailScreen title={t('conversations.addPeople')} isScrollable={false}>
+      {data ? (
+        <MemberPicker
+          members={data.nonMembers}
+          submitLabel={t('conversations.addSelected')}
+          isSubmitting={addition.isPending}
+          onSubmit={(userIds) => addition.mutate({ ...params, userIds })}
+        />
+      ) : (
+        <PendingState error={error} />
+      )}
+    </DetailScreen>
+  );
+}

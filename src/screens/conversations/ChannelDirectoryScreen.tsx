@@ -1,0 +1,82 @@
+// ─── ChannelDirectoryScreen ──────────────────────────────────────────────────
+// Every channel that the user can read, to preview or join.
+
+import { FlashList } from '@shopify/flash-list';
+import { compact, sortBy } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { matchesNameFilter } from '@domain/common/text';
+import { getConversationKey } from '@domain/conversations/conversation';
+import { canCreateChannels } from '@domain/workspaces/workspace';
+import { ConversationIcon } from '@/components/conversations/ConversationIcon';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { FilterInput } from '@/components/ui/FilterInput';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow, RowSeparator } from '@/components/ui/ListRow';
+import { NoticeBanner } from '@/components/ui/NoticeBanner';
+import { EmptyState } from '@/components/ui/StateViews';
+import {
+  useConversationList,
+  useMemberDirectory,
+  useWorkspace,
+  type ConversationListItem,
+} from '@/context/WorkspaceContext';
+import type { ScreenProps } from '@/types/navigation';
+
+export function ChannelDirectoryScreen({ navigation }: ScreenProps<'ChannelDirectory'>): ReactElement {
+  const { t } = useTranslation();
+  const canCreate = canCreateChannels(useWorkspace(), useMemberDirectory().currentMember);
+  const [filter, setFilter] = useState('');
+  const channels = sortBy(
+    useConversationList().conversations.filter(({ name }) => name !== null && matchesNameFilter(name, filter)),
+    [({ archivedAt }) => archivedAt !== null, 'name'],
+  );
+
+  const describeChannel = ({ archivedAt, isJoined, memberCount, topic }: ConversationListItem): string =>
+    compact([
+      archivedAt === null ? isJoined && t('conversations.joined') : t('conversations.archived'),
+      t('conversations.memberCount', { count: memberCount }),
+      topic,
+    ]).join(' · ');
+
+  return (
+    <DetailScreen
+      title={t('conversations.browseChannels')}
+      isScrollable={false}
+      actions={
+        canCreate && (
+          <IconButton
+            icon="add"
+            label={t('conversations.newChannel')}
+            onPress={() => navigation.navigate('NewChannel')}
+          />
+        )
+      }
+    >
+      {!canCreate && <NoticeBanner icon="information-circle-outline" text={t('conversations.creationRestricted')} />}
+      <FilterInput label={t('conversations.findChannel')} value={filter} onChangeText={setFilter} />
+      <FlashList
+        data={channels}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ItemSeparatorComponent={RowSeparator}
+        ListEmptyComponent={
+          <EmptyState
+            icon="compass-outline"
+            title={t('conversations.noChannelsFound')}
+            description={t('conversations.noChannelsFoundDescription')}
+          />
+        }
+        renderItem={({ item }) => (
+          <ListRow
+            title={item.name ?? ''}
+            description={describeChannel(item)}
+            leading={<ConversationIcon conversation={item} />}
+            onPress={() => navigation.navigate('Conversation', getConversationKey(item), { pop: true })}
+          />
+        )}
+      />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,39 @@
+// ─── ConversationDetailsScreen ───────────────────────────────────────────────
+// A conversation's members and settings.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getConversationKey } from '@domain/conversations/conversation';
+import { ChannelSettings } from '@/components/conversations/ChannelSettings';
+import { ConversationGate } from '@/components/conversations/ConversationGate';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { ListRow } from '@/components/ui/ListRow';
+import type { ConversationListItem } from '@/context/WorkspaceContext';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
+import type { ScreenProps } from '@/types/navigation';
+
+function DetailsView({ conversation }: { conversation: ConversationListItem }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const key = getConversationKey(conversation);
+  return (
+    <DetailScreen title={useConversationTitle(conversation)} subtitle={t('conversations.details')}>
+      <ListRow
+        icon="people-outline"
+        title={t('conversations.members')}
+        description={t('conversations.memberCount', { count: conversation.memberCount })}
+        onPress={() => navigation.navigate('ConversationMembers', key)}
+      />
+      {conversation.type === 'channel' && <ChannelSettings channel={conversation} />}
+    </DetailScreen>
+  );
+}
+
+export function ConversationDetailsScreen({ route }: ScreenProps<'ConversationDetails'>): ReactElement {
+  return (
+    <ConversationGate conversationId={route.params.conversationId}>
+      {(conversation) => <DetailsView conversation={conversation} />}
+    </ConversationGate>
+  );
+}

@@ -1,0 +1,52 @@
+// ─── ConversationScreen ──────────────────────────────────────────────────────
+// A channel or DM. It opens at the linked message, else at the first unread one, else at the newest.
+
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConversationGate } from '@/components/conversations/ConversationGate';
+import { ConversationHeader } from '@/components/conversations/ConversationHeader';
+import { TimelinePane } from '@/components/messages/TimelinePane';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import type { ConversationListItem } from '@/context/WorkspaceContext';
+import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
+import { useReadTracker } from '@/hooks/conversations/useReadTracker';
+import type { TimelineTarget } from '@/services/messages/messageRange';
+import type { RouteParams, ScreenProps } from '@/types/navigation';
+
+interface ConversationViewProps {
+  conversation: ConversationListItem;
+  params: RouteParams['Conversation'];
+}
+
+function ConversationView({ conversation, params }: ConversationViewProps): ReactElement {
+  const { t } = useTranslation();
+  const name = useConversationTitle(conversation);
+  const trackViewPosition = useReadTracker(conversation);
+  const [dividerPosition] = useState(conversation.hasUnread ? conversation.readPosition : null);
+  // Depends on `params` as a whole, so that opening the same message link again moves the list again.
+  const target = useMemo((): TimelineTarget => {
+    if (params.messageId !== undefined) return { type: 'message', messageId: params.messageId };
+    return dividerPosition === null ? { type: 'newest' } : { type: 'unread', readPosition: dividerPosition };
+  }, [dividerPosition, params]);
+  return (
+    <ScreenFrame>
+      <ConversationHeader conversation={conversation} />
+      <TimelinePane
+        conversation={conversation}
+        parentId={null}
+        target={target}
+        dividerPosition={dividerPosition}
+        composerPlaceholder={t('messages.composerPlaceholder', { name })}
+        onViewPosition={trackViewPosition}
+      />
+    </ScreenFrame>
+  );
+}
+
+export function ConversationScreen({ route: { params } }: ScreenProps<'Conversation'>): ReactElement {
+  return (
+    <ConversationGate conversationId={params.conversationId}>
+      {(conversation) => <ConversationView key={conversation.id} conversation={conversation} params={params} />}
+    </ConversationGate>
+  );
+}

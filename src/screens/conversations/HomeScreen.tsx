@@ -1,0 +1,59 @@
+// ─── HomeScreen ──────────────────────────────────────────────────────────────
+// The Home tab: the workspace switcher, the filters and the user's conversations.
+
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { HomeConversationList } from '@/components/conversations/HomeConversationList';
+import { FilterPills } from '@/components/ui/FilterPills';
+import { IconButton } from '@/components/ui/IconButton';
+import { TabScreen } from '@/components/ui/TabScreen';
+import { Touchable } from '@/components/ui/Touchable';
+import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
+import { useSession } from '@/context/ServicesContext';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { useWorkspaceSwitcher } from '@/hooks/workspaces/useWorkspaceSwitcher';
+import { radii } from '@/theme/tokens';
+
+const HOME_FILTERS = ['all', 'unread'] as const;
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { userId } = useSession();
+  const { name } = useWorkspace();
+  const openSwitcher = useWorkspaceSwitcher();
+  const [filter, setFilter] = useState<(typeof HOME_FILTERS)[number]>('all');
+  const actions = (
+    <>
+      <IconButton
+        icon="compass-outline"
+        label={t('conversations.browseChannels')}
+        onPress={() => navigation.navigate('ChannelDirectory')}
+      />
+      <Touchable aria-label={t('settings.title')} onPress={() => navigation.navigate('Settings')} style={styles.avatar}>
+        <MemberAvatar userId={userId} size={38} />
+      </Touchable>
+    </>
+  );
+  return (
+    <TabScreen
+      title={name}
+      titleMenu={{ label: t('workspaces.switchFrom', { name }), onPress: openSwitcher }}
+      actions={actions}
+    >
+      <FilterPills
+        values={HOME_FILTERS}
+        selectedValue={filter}
+        getLabel={(value) => t(`conversations.filters.${value}`)}
+        onSelect={setFilter}
+      />
+      <HomeConversationList isUnreadOnly={filter === 'unread'} />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { padding: 3, borderRadius: radii.full },
+});

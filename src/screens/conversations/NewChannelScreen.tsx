@@ -1,0 +1,42 @@
+// ─── NewChannelScreen ────────────────────────────────────────────────────────
+// Creates a public or private channel.
+
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChannelDetailsForm } from '@/components/conversations/ChannelDetailsForm';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useServices } from '@/context/ServicesContext';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { useCreatedConversationRedirect } from '@/hooks/conversations/useCreatedConversationRedirect';
+import { callFunction } from '@/services/common/requests';
+
+export function NewChannelScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { firebase } = useServices();
+  const workspaceId = useWorkspace().id;
+  const redirectToConversation = useCreatedConversationRedirect();
+  const [isPrivate, setIsPrivate] = useState(false);
+  return (
+    <DetailScreen title={t('conversations.newChannel')}>
+      <ChannelDetailsForm
+        canEditName
+        defaultValues={{ name: '', topic: '' }}
+        submitLabel={t('conversations.createChannel')}
+        onSubmit={(details) =>
+          callFunction(firebase, 'createChannel', { ...details, workspaceId, isPublic: !isPrivate }).then(
+            redirectToConversation,
+          )
+        }
+      >
+        <SwitchRow
+          icon="lock-closed-outline"
+          title={t('conversations.private')}
+          description={t('conversations.privateHint')}
+          value={isPrivate}
+          onChange={setIsPrivate}
+        />
+      </ChannelDetailsForm>
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,63 @@
+// ─── SettingsMenuScreen ──────────────────────────────────────────────────────
+// The user's profile, the entries to all settings, and sign-out.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
+import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
+import { useCurrentUser, useEmailVerificationRefresh } from '@/hooks/auth/useCurrentUser';
+import { useSignOut } from '@/hooks/auth/useSignOut';
+import type { ScreenProps } from '@/types/navigation';
+
+export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const { currentMember } = useMemberDirectory();
+  const user = useCurrentUser();
+  const signOut = useSignOut();
+  useEmailVerificationRefresh(user);
+  return (
+    <DetailScreen title={t('settings.title')}>
+      <SectionHeader title={t('settings.profile')} />
+      <ListRow
+        title={currentMember.displayName}
+        description={currentMember.email}
+        leading={<MemberAvatar userId={currentMember.userId} size={56} />}
+        onPress={() => navigation.navigate('ProfileEdit')}
+      />
+      {user?.emailVerified === false && (
+        <ListRow
+          icon="mail-unread-outline"
+          title={t('auth.verifyEmail')}
+          onPress={() => navigation.navigate('EmailVerification')}
+        />
+      )}
+
+      <SectionHeader title={workspace.name} />
+      <ListRow
+        icon="compass-outline"
+        title={t('conversations.browseChannels')}
+        onPress={() => navigation.navigate('ChannelDirectory')}
+      />
+      {currentMember.role === 'admin' && (
+        <ListRow
+          icon="shield-outline"
+          title={t('workspaces.adminTitle')}
+          onPress={() => navigation.navigate('WorkspaceAdmin')}
+        />
+      )}
+
+      <SectionHeader title={t('settings.account')} />
+      <ListRow
+        isDestructive
+        icon="log-out-outline"
+        title={t('settings.signOut')}
+        disabled={signOut.isPending}
+        onPress={() => signOut.mutate()}
+      />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,109 @@
+// ─── WorkspaceSetupScreen ────────────────────────────────────────────────────
+// Creates a workspace, or joins one with an invite code or link.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { workspaceCallables } from '@domain/workspaces/workspaceCallables';
+import { Button } from '@/components/ui/Button';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { FormCard } from '@/components/ui/FormCard';
+import { FormField } from '@/components/ui/FormField';
+import { useServices } from '@/context/ServicesContext';
+import { useSessionState } from '@/hooks/auth/useSessionState';
+import { useSignOut } from '@/hooks/auth/useSignOut';
+import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { callFunction } from '@/services/common/requests';
+import type { ScreenProps } from '@/types/navigation';
+
+interface SetupFormProps {
+  onComplete: (response: { workspaceId: string }) => Promise<void>;
+}
+
+function CreationForm({ onComplete }: SetupFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { firebase } = useServices();
+  const form = useSchemaForm({
+    schema: workspaceCallables.createWorkspace.request,
+    defaultValues: { name: '' },
+    onSubmit: (request) => callFunction(firebase, 'createWorkspace', request).then(onComplete),
+  });
+  return (
+    <FormCard
+      form={form}
+      title={t('workspaces.createHeadline')}
+      description={t('workspaces.createDescription')}
+      submitLabel={t('workspaces.create')}
+    >
+      <FormField
+        control={form.control}
+        name="name"
+        label={t('workspaces.name')}
+        autoCapitalize="words"
+        onSubmitEditing={form.submitForm}
+      />
+    </FormCard>
+  );
+}
+
+function JoinForm({ code, onComplete }: SetupFormProps & { code: string | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const { firebase } = useServices();
+  const form = useSchemaForm({
+    schema: workspaceCallables.joinWorkspace.request,
+    defaultValues: { code: code ?? '' },
+    fieldsByErrorCode: { 'invite-invalid': 'code', 'invite-expired': 'code', 'invite-revoked': 'code' },
+    onSubmit: (request) => callFunction(firebase, 'joinWorkspace', request).then(onComplete),
+  });
+  return (
+    <FormCard
+      form={form}
+      title={t('workspaces.joinHeadline')}
+      description={code ? undefined : t('workspaces.joinDescription')}
+      submitLabel={t('workspaces.join')}
+      submitVariant={code ? 'primary' : 'secondary'}
+    >
+      <FormField
+        control={form.control}
+        name="code"
+        label={t('workspaces.inviteCode')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        onSubmitEditing={form.submitForm}
+      />
+    </FormCard>
+  );
+}
+
+export function WorkspaceSetupScreen({ navigation, route }: ScreenProps<'WorkspaceSetup'>): ReactElement {
+  const { t } = useTranslation();
+  const { sessionController } = useServices();
+  const hasWorkspace = useSessionState(({ workspaceIds }) => Boolean(workspaceIds?.length));
+  const signOut = useSignOut();
+  const code = route.params?.code;
+
+  // With a first workspace the navigator replaces this screen by itself.
+  const enterWorkspace: SetupFormProps['onComplete'] = async ({ workspaceId }) => {
+    await sessionController.waitForWorkspace(workspaceId);
+    if (hasWorkspace) navigation.popTo('Tabs');
+    sessionController.selectWorkspace(workspaceId);
+  };
+
+  return (
+    <DetailScreen
+      title={t('workspaces.setupTitle')}
+      actions={
+        !hasWorkspace && <Button isCompact variant="text" label={t('settings.signOut')} onPress={signOut.mutate} />
+      }
+    >
+      {code === undefined && <CreationForm onComplete={enterWorkspace} />}
+      <JoinForm key={code} code={code} onComplete={enterWorkspace} />
+      {code !== undefined && (
+        <Button
+          variant="text"
+          label={t('workspaces.createHeadline')}
+          onPress={() => navigation.setParams({ code: undefined })}
+        />
+      )}
+    </DetailScreen>
+  );
+}

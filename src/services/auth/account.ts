@@ -1,0 +1,34 @@
+// ─── account ─────────────────────────────────────────────────────────────────
+// The signed-in user's own account document, and the reachability of Auth.
+
+import { updateDoc } from 'firebase/firestore';
+import { USERS_PATH, type User } from '@domain/auth/user';
+import type { FirebaseClient } from '@/config/firebaseClient';
+import { getDocumentReference, subscribeToDocument } from '../common/collections';
+import { ACCOUNT_SCOPE, type LiveSource } from '../common/liveQueries';
+import { runRequest } from '../common/requests';
+
+export function createUserSource(userId: string): LiveSource<User | null> {
+  return {
+    key: [ACCOUNT_SCOPE, 'user'],
+    isPersistent: true,
+    subscribe: (firebase, observer) =>
+      subscribeToDocument(getDocumentReference(firebase, USERS_PATH, userId), observer),
+  };
+}
+
+export function updateUserProfile(
+  firebase: FirebaseClient,
+  userId: string,
+  changes: Pick<User, 'displayName'>,
+): Promise<void> {
+  return runRequest(() => updateDoc(getDocumentReference(firebase, USERS_PATH, userId), changes));
+}
+
+/** Rejects with `offline` or `unreachable` when Auth does not answer. */
+export function checkAuthConnection({ auth }: FirebaseClient): Promise<void> {
+  return runRequest(async () => {
+    await auth.authStateReady();
+    await auth.currentUser?.reload();
+  });
+}

@@ -1,0 +1,160 @@
+// ─── sessionController ───────────────────────────────────────────────────────
+// Tracks who is signed in and which workspaces the server grants to this device.
+
+import { onAuthStateChanged, signInWithCustomToken, signOut, type User as FirebaseUser } from 'firebase/auth';
+import { createStore } from 'zustand/vanilla';
+import type { SessionCredential } from '@domain/auth/authCallables';
+import { SESSION_GRANTS_PATH } from '@domain/auth/sessionGrants';
+import { SECOND_MS } from '@domain/common/durations';
+import type { AppServices } from '../appServices';
+import { getDocumentReference, subscribeToDocument, type Unsubscribe } from '../common/collections';
+import { normalizeError } from '../common/normalizeError';
+import { callFunction, runRequest } from '../common/requests';
+import { readStoredSession, writeStoredSession, type StoredSession } from './storedSession';
+import { clearOtherWorkspaces, createUserSession, type SessionIdentity, type UserSession } from './userSession';
+
+const REVOCATION_TIMEOUT_MS = 5 * SECOND_MS;
+const GRANTS_RESTART_DELAY_MS = 5 * SECOND_MS;
+
+export interface SessionState {
+  isRestored: boolean;
+  session: UserSession | null;
+  /** Null until the stored session or the server has supplied them. */
+  workspaceIds: string[] | null;
+  selectedWorkspaceId: string | null;
+}
+
+export function getActiveWorkspaceId({ workspaceIds, selectedWorkspaceId }: SessionState): string | null {
+  return workspaceIds?.find((id) => id === selectedWorkspaceId) ?? workspaceIds?.[0] ?? null;
+}
+
+export class SessionController {
+  readonly store = createStore<SessionState>(() => ({
+    isRestored: false,
+    session: null,
+    workspaceIds: null,
+    selectedWorkspaceId: null,
+  }));
+
+  private unsubscribeFromGrants: Unsubscribe | null = null;
+
+  constructor(private readonly services: AppServices) {}
+
+  /** Opens the stored session at once, then follows Auth, which can take 30 s on a stalled connection. */
+  async restoreSession(): Promise<void> {
+    const stored = await readStoredSession();
+    if (stored) this.openSession(stored);
+    this.store.setState({ isRestored: true });
+    onAuthStateChanged(this.services.firebase.auth, (user) => {
+      this.handleAuthUser(user).catch(this.services.crashReporter.reportError);
+    });
+  }
+
+  /** The last step of every sign-in method. */
+  async startSession({ customToken, ...identity }: SessionCredential): Promise<void> {
+    await runRequest(() => signInWithCustomToken(this.services.firebase.auth, customToken));
+    this.openSession(identity);
+    await this.waitForState(({ workspaceIds }) => workspaceIds !== null);
+  }
+
+  /** Revokes this device's session if the server is reachable, and removes all the user's local data. */
+  async signOut(): Promise<void> {
+    const { session } = this.store.getState();
+    if (!session) return;
+    const { firebase } = this.services;
+    this.unsubscribeFromGrants?.();
+    // If the revocation fails, the session's only credential is still destroyed below.
+    await callFunction(firebase, 'revokeSession', { sessionId: session.sessionId }, REVOCATION_TIMEOUT_MS).catch(
+      () => undefined,
+    );
+    await Promise.all([this.closeSession(), session.storage.clearDurable(), signOut(firebase.auth)]);
+  }
+
+  selectWorkspace(workspaceId: string): void {
+    this.updateState({ selectedWorkspaceId: workspaceId });
+  }
+
+  /** Resolves once the grants list `workspaceId`, which can be after the callable that added it has returned. */
+  waitForWorkspace(workspaceId: string): Promise<void> {
+    return this.waitForState(({ workspaceIds }) => workspaceIds?.includes(workspaceId) === true);
+  }
+
+  private async waitForState(isExpected: (state: SessionState) => boolean): Promise<void> {
+    if (isExpected(this.store.getState())) return;
+    let unsubscribe: Unsubscribe | undefined;
+    const change = new Promise<void>((resolve) => {
+      unsubscribe = this.store.subscribe((state) => isExpected(state) && resolve());
+    });
+    await runRequest(() => change).finally(unsubscribe);
+  }
+
+  private async handleAuthUser(user: FirebaseUser | null): Promise<void> {
+    if (!user) return this.closeSession();
+    if (this.store.getState().session?.userId === user.uid) return;
+    const { claims } = await user.getIdTokenResult();
+    if (this.services.firebase.auth.currentUser === user)
+      this.openSession({ userId: user.uid, sessionId: String(claims.sessionId) });
+  }
+
+  private openSession({
+    userId,
+    sessionId,
+    workspaceIds = null,
+    selectedWorkspaceId = null,
+  }: SessionIdentity & Partial<StoredSession>): void {
+    const previous = this.store.getState().session;
+    if (previous?.sessionId === sessionId) return;
+    previous?.dispose();
+    const session = createUserSession(this.services, { userId, sessionId });
+    this.services.crashReporter.setUserId(userId);
+    this.updateState({ session, workspaceIds, selectedWorkspaceId });
+    this.subscribeToGrants(session);
+  }
+
+  /** Clears the cache. Unsent messages and drafts stay under the user's id, for their next sign-in. */
+  private async closeSession(): Promise<void> {
+    const { session } = this.store.getState();
+    if (!session) return;
+    this.unsubscribeFromGrants?.();
+    session.dispose();
+    this.services.crashReporter.setUserId(null);
+    this.updateState({ session: null, workspaceIds: null, selectedWorkspaceId: null });
+    await session.storage.clearCache();
+  }
+
+  private subscribeToGrants(session: UserSession): void {
+    if (this.store.getState().session !== session) return;
+    const { firebase, crashReporter } = this.services;
+    const restartListener = (): void => void setTimeout(() => this.subscribeToGrants(session), GRANTS_RESTART_DELAY_MS);
+    this.unsubscribeFromGrants?.();
+    this.unsubscribeFromGrants = subscribeToDocument(
+      getDocumentReference(firebase, SESSION_GRANTS_PATH, session.userId),
+      {
+        onData: (grants) => {
+          const workspaceIds = grants?.sessions[session.sessionId]?.workspaceIds;
+          if (workspaceIds) this.updateState({ workspaceIds });
+          (workspaceIds ? clearOtherWorkspaces(session, workspaceIds) : signOut(firebase.auth)).catch(
+            crashReporter.reportError,
+          );
+        },
+        onError: (error) => {
+          // The rules deny a revoked session its own grants.
+          if (normalizeError(error).code === 'access-denied') signOut(firebase.auth).catch(crashReporter.reportError);
+          else restartListener();
+        },
+      },
+    );
+  }
+
+  private updateState(changes: Partial<SessionState>): void {
+    this.store.setState(changes);
+    const { session, workspaceIds, selectedWorkspaceId } = this.store.getState();
+    const stored = session && {
+      userId: session.userId,
+      sessionId: session.sessionId,
+      workspaceIds,
+      selectedWorkspaceId,
+    };
+    writeStoredSession(stored).catch(this.services.crashReporter.reportError);
+  }
+}

@@ -1,0 +1,106 @@
+// ─── userSession ─────────────────────────────────────────────────────────────
+// The services and local data of the signed-in user. Nothing here outlives a sign-out.
+
+import { QueryClient } from '@tanstack/react-query';
+import type { FirebaseClient } from '@/config/firebaseClient';
+import type { AppServices } from '../appServices';
+import { connectivityStore, subscribeToReconnection } from '../common/connectivity';
+import { ACCOUNT_SCOPE, LiveQueryRegistry } from '../common/liveQueries';
+import { subscribeToExternalStorageChanges } from '../common/storageEvents';
+import { UserStorage } from '../common/userStorage';
+import { DraftStore } from '../messages/draftStore';
+import { HistoryRegistry } from '../messages/historyRegistry';
+import { createMessageReader, createMessageWriter } from '../messages/messageStore';
+import { QUEUE_KEY_PREFIX, SendQueue } from '../messages/sendQueue';
+
+export interface SessionIdentity {
+  userId: string;
+  sessionId: string;
+}
+
+export interface UserSession extends SessionIdentity {
+  drafts: DraftStore;
+  firebase: FirebaseClient;
+  histories: HistoryRegistry;
+  liveQueries: LiveQueryRegistry;
+  /** Every query key starts with a workspace id or ACCOUNT_SCOPE. */
+  queryClient: QueryClient;
+  sendQueue: SendQueue;
+  storage: UserStorage;
+  /** Resumes loads and sends at once. The SDK alone waits out a backoff of up to a minute. */
+  restartConnection: () => void;
+  dispose: () => void;
+}
+
+export function createQueryClient(): QueryClient {
+  // runRequest reports a missing connection itself; react-query would pause silently instead.
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, refetchOnReconnect: true },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+export function createUserSession({ firebase, crashReporter }: AppServices, identity: SessionIdentity): UserSession {
+  const storage = new UserStorage(identity.userId);
+  const queryClient = createQueryClient();
+  const liveQueries = new LiveQueryRegistry(firebase, queryClient, storage);
+  const histories = new HistoryRegistry((key) => createMessageReader(firebase, key), storage);
+  const drafts = new DraftStore(storage);
+  const writer = createMessageWriter(firebase);
+  const sendQueue = new SendQueue({
+    storage,
+    writer,
+    isOnline: () => connectivityStore.getState().isOnline,
+    onAcknowledged: (message) => histories.getHistory(message).replica.addProvisionalMessage(message),
+  });
+
+  const restartConnection = (): void => {
+    writer
+      .restartConnection()
+      .then(() => {
+        histories.retryFailedLoads();
+        return sendQueue.flushEntries();
+      })
+      .catch(crashReporter.reportError);
+  };
+  const unsubscribeFromReconnection = subscribeToReconnection(restartConnection);
+  const unsubscribeFromStorage = subscribeToExternalStorageChanges((key) => {
+    if (key.includes(`:${QUEUE_KEY_PREFIX}`)) sendQueue.reloadEntries().catch(crashReporter.reportError);
+  });
+  Promise.all([drafts.loadDrafts(), sendQueue.reloadEntries()]).catch(crashReporter.reportError);
+
+  const dispose = (): void => {
+    unsubscribeFromReconnection();
+    unsubscribeFromStorage();
+    sendQueue.dispose();
+    histories.disposeHistories();
+    liveQueries.dispose();
+    storage.close();
+  };
+  return {
+    ...identity,
+    drafts,
+    firebase,
+    histories,
+    liveQueries,
+    queryClient,
+    sendQueue,
+    storage,
+    restartConnection,
+    dispose,
+  };
+}
+
+/** Removes the cached data of every workspace outside `workspaceIds`. Unsent messages and drafts stay. */
+export function clearOtherWorkspaces(
+  { histories, queryClient, storage }: UserSession,
+  workspaceIds: string[],
+): Promise<void> {
+  const grantedScopes = new Set<unknown>([ACCOUNT_SCOPE, ...workspaceIds]);
+  const isRevoked = (cacheKey: string): boolean => !grantedScopes.has(cacheKey.split(':')[0]);
+  histories.disposeHistories(isRevoked);
+  queryClient.removeQueries({ predicate: ({ queryKey }) => !grantedScopes.has(queryKey[0]) });
+  return storage.clearCache(isRevoked);
+}

@@ -1,0 +1,118 @@
+// ─── liveQueries ─────────────────────────────────────────────────────────────
+// Feeds react-query from Firestore listeners: one listener per key, however many components read it.
+
+import type { QueryClient } from '@tanstack/react-query';
+import { throttle } from 'es-toolkit';
+import { SECOND_MS } from '@domain/common/durations';
+import type { DomainError } from '@domain/common/errors';
+import type { FirebaseClient } from '@/config/firebaseClient';
+import type { Observer, Unsubscribe } from './collections';
+import { normalizeError } from './normalizeError';
+import type { UserStorage } from './userStorage';
+
+/** The scope of data that belongs to no workspace. */
+export const ACCOUNT_SCOPE = 'account';
+
+const CACHE_WRITE_INTERVAL_MS = 500;
+const RELEASE_DELAY_MS = 2 * SECOND_MS;
+const MAX_RESTART_DELAY_MS = 60 * SECOND_MS;
+
+export interface LiveSource<Data> {
+  /** Starts with a workspace id or ACCOUNT_SCOPE, by which the data is cleared when access ends. */
+  key: readonly [scope: string, ...parts: string[]];
+  /** Whether the data is kept in the device's cache for offline starts. */
+  isPersistent: boolean;
+  subscribe: (firebase: FirebaseClient, observer: Observer<Data>, previousData: Data | undefined) => Unsubscribe;
+}
+
+export interface LiveResult<Data> {
+  /** Undefined until the cache or the server has answered. */
+  data?: Data;
+  /** Whether `data` came from the server during this run of the app. */
+  isSynchronized?: boolean;
+  error?: DomainError;
+}
+
+interface Subscription {
+  referenceCount: number;
+  stop: Unsubscribe;
+}
+
+export class LiveQueryRegistry {
+  private readonly subscriptions = new Map<string, Subscription>();
+
+  constructor(
+    private readonly firebase: FirebaseClient,
+    private readonly queryClient: QueryClient,
+    private readonly storage: UserStorage,
+  ) {}
+
+  /** Keeps the source's listener open until the returned function is called. */
+  retainSource<Data>(source: LiveSource<Data>): Unsubscribe {
+    const cacheKey = source.key.join(':');
+    const subscription = this.subscriptions.get(cacheKey) ?? {
+      referenceCount: 0,
+      stop: this.startSource(source, cacheKey),
+    };
+    this.subscriptions.set(cacheKey, subscription);
+    subscription.referenceCount += 1;
+    // The delay lets the next screen take over the listener instead of paying for its documents again.
+    return () =>
+      void setTimeout(() => {
+        subscription.referenceCount -= 1;
+        if (subscription.referenceCount > 0) return;
+        subscription.stop();
+        this.subscriptions.delete(cacheKey);
+      }, RELEASE_DELAY_MS);
+  }
+
+  dispose(): void {
+    for (const subscription of this.subscriptions.values()) subscription.stop();
+  }
+
+  private startSource<Data>(source: LiveSource<Data>, cacheKey: string): Unsubscribe {
+    const abortController = new AbortController();
+    const { signal } = abortController;
+    const getResult = (): LiveResult<Data> | undefined => this.queryClient.getQueryData(source.key);
+    const setResult = (result: LiveResult<Data>): void => void this.queryClient.setQueryData(source.key, result);
+    const persistData = throttle(
+      (data: Data | undefined) => void this.storage.writeCache(cacheKey, data),
+      CACHE_WRITE_INTERVAL_MS,
+    );
+    let unsubscribe: Unsubscribe | undefined;
+    let failureCount = 0;
+
+    const startListener = (): void => {
+      if (signal.aborted) return;
+      const observer: Observer<Data> = {
+        onData: (data) => {
+          failureCount = 0;
+          setResult({ data, isSynchronized: true });
+          if (source.isPersistent) persistData(data);
+        },
+        onError: (cause) => {
+          if (!unsubscribe) return;
+          unsubscribe();
+          unsubscribe = undefined;
+          setResult({ data: getResult()?.data, error: normalizeError(cause) });
+          // Firestore never restarts a listener that has failed.
+          setTimeout(startListener, Math.min(SECOND_MS * 2 ** failureCount++, MAX_RESTART_DELAY_MS));
+        },
+      };
+      unsubscribe = source.subscribe(this.firebase, observer, getResult()?.data);
+    };
+
+    if (source.isPersistent && getResult()?.data === undefined) {
+      void this.storage.readCache<Data>(cacheKey).then((data) => {
+        if (data !== undefined) setResult({ data });
+        startListener();
+      });
+    } else {
+      startListener();
+    }
+    return () => {
+      abortController.abort();
+      unsubscribe?.();
+    };
+  }
+}

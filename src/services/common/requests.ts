@@ -1,0 +1,41 @@
+// ─── requests ────────────────────────────────────────────────────────────────
+// Runs a request to the backend. It fails at once offline, times out, and throws only DomainError.
+
+import { httpsCallable } from 'firebase/functions';
+import pTimeout from 'p-timeout';
+import { callableContracts, type CallableInput, type CallableName, type CallableResponse } from '@domain/callables';
+import { SECOND_MS } from '@domain/common/durations';
+import { parseInput } from '@domain/common/validation';
+import type { FirebaseClient } from '@/config/firebaseClient';
+import { assertOnline } from './connectivity';
+import { normalizeError } from './normalizeError';
+
+const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+/** Allows for a cold start. */
+const CALLABLE_TIMEOUT_MS = 30 * SECOND_MS;
+
+export async function runRequest<Result>(
+  startRequest: () => Promise<Result>,
+  timeoutMs: number = REQUEST_TIMEOUT_MS,
+): Promise<Result> {
+  assertOnline();
+  try {
+    return await pTimeout(startRequest(), { milliseconds: timeoutMs });
+  } catch (error) {
+    throw normalizeError(error);
+  }
+}
+
+/** The SDK sends `undefined` as `null`: omit an optional field instead of setting it to `undefined`. */
+export async function callFunction<Name extends CallableName>(
+  firebase: FirebaseClient,
+  name: Name,
+  input: CallableInput<Name>,
+  timeoutMs: number = CALLABLE_TIMEOUT_MS,
+): Promise<CallableResponse<Name>> {
+  parseInput(callableContracts[name].request, input);
+  const callable = httpsCallable<CallableInput<Name>, CallableResponse<Name>>(firebase.functions, name, {
+    timeout: timeoutMs,
+  });
+  return (await runRequest(() => callable(input), timeoutMs)).data;
+}

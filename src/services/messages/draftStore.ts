@@ -1,0 +1,38 @@
+// ─── draftStore ──────────────────────────────────────────────────────────────
+// Unsent composer text per timeline. It survives a restart and is never evicted.
+
+import { omit } from 'es-toolkit';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import type { TimelineKey } from '@domain/messages/message';
+import type { UserStorage } from '../common/userStorage';
+
+const DRAFT_KEY_PREFIX = 'draft:';
+
+const draftSchema = z.object({ text: z.string() });
+
+export type Draft = z.output<typeof draftSchema>;
+
+export function getDraftKey({ workspaceId, conversationId, parentId }: TimelineKey): string {
+  return `${workspaceId}:${conversationId}:${parentId ?? ''}`;
+}
+
+export class DraftStore {
+  readonly store = createStore<Record<string, Draft>>(() => ({}));
+
+  constructor(private readonly storage: UserStorage) {}
+
+  async loadDrafts(): Promise<void> {
+    const stored = await this.storage.listDurable(DRAFT_KEY_PREFIX, draftSchema);
+    this.store.setState((current) => ({ ...stored, ...current }));
+  }
+
+  /** Null removes the draft. */
+  saveDraft(key: TimelineKey, draft: Draft | null): Promise<void> {
+    const draftKey = getDraftKey(key);
+    this.store.setState((drafts) => (draft ? { ...drafts, [draftKey]: draft } : omit(drafts, [draftKey])), true);
+    return draft
+      ? this.storage.writeDurable(DRAFT_KEY_PREFIX + draftKey, draft)
+      : this.storage.removeDurable(DRAFT_KEY_PREFIX + draftKey);
+  }
+}

@@ -1,0 +1,183 @@
+// ─── messageTimeline ─────────────────────────────────────────────────────────
+// The bounded, contiguous window of messages that one list shows: a conversation's top level or a thread.
+
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { DomainError } from '@domain/common/errors';
+import type { Message } from '@domain/messages/message';
+import { normalizeError } from '../common/normalizeError';
+import {
+  getMessagePosition,
+  isInRange,
+  loadBound,
+  loadRange,
+  PAGE_SIZE,
+  type MessageRange,
+  type RangeSource,
+  type TimelineTarget,
+} from './messageRange';
+import type { MessageReplica, ReplicaEvent } from './messageReplica';
+import type { PageDirection } from './messageTransport';
+
+export const MAX_WINDOW_SIZE = 300;
+
+export interface TimelineState {
+  /** Oldest first. Null until a range has loaded. */
+  messages: Message[] | null;
+  hasOlder: boolean;
+  hasNewer: boolean;
+  /** Where the list should stand. `revision` increases whenever the list should move there. */
+  anchor: { target: TimelineTarget; revision: number };
+  /** The failure of the latest load, until `retryLoad` or another load succeeds. */
+  error: DomainError | null;
+}
+
+const INITIAL_STATE: TimelineState = {
+  messages: null,
+  hasOlder: false,
+  hasNewer: false,
+  anchor: { target: { type: 'newest' }, revision: 0 },
+  error: null,
+};
+
+export class MessageTimeline {
+  readonly store = createStore<TimelineState>(() => INITIAL_STATE);
+  range: MessageRange | null = null;
+
+  private readonly source: RangeSource;
+  /** A target that the cached range lacks, but that the listener's first snapshot may bring. */
+  private deferredTarget: TimelineTarget | null = null;
+  private readonly loadingDirections = new Set<PageDirection>();
+  private failedLoad: (() => Promise<unknown>) | null = null;
+  /** Increases when the range is replaced, which discards the results of loads in progress. */
+  private generation = 0;
+
+  constructor(
+    private readonly replica: MessageReplica,
+    parentId: string | null,
+  ) {
+    this.source = { replica, parentId, knownServerTime: 0 };
+    replica.subscribe((event) => this.handleReplicaEvent(event));
+  }
+
+  restoreRange(range: MessageRange): void {
+    this.range = range;
+    this.publishState();
+  }
+
+  /** Moves the window to `target`. Resolves to the failure, which is also in the state, or to null. */
+  async moveToTarget(target: TimelineTarget, knownServerTime = 0): Promise<DomainError | null> {
+    this.source.knownServerTime = Math.max(this.source.knownServerTime, knownServerTime);
+    this.deferredTarget = null;
+    if (this.containsTarget(target)) {
+      this.generation += 1;
+      this.publishState(target);
+      return null;
+    }
+    if (target.type === 'unread' && this.range?.newer === null && this.containsTime(target.readPosition)) {
+      if (!this.replica.isSynchronized) this.deferredTarget = target;
+      this.publishState({ type: 'newest' });
+      return null;
+    }
+
+    const generation = ++this.generation;
+    try {
+      const range = await loadRange(this.source, target);
+      if (generation !== this.generation) return null;
+      this.range = range;
+      this.publishState(target);
+      return null;
+    } catch (cause) {
+      return generation === this.generation ? this.recordFailure(cause, () => this.moveToTarget(target)) : null;
+    }
+  }
+
+  async loadPage(direction: PageDirection): Promise<void> {
+    const from = this.range?.[direction];
+    if (!from || this.loadingDirections.has(direction)) return;
+    const generation = this.generation;
+    this.loadingDirections.add(direction);
+    try {
+      const bound = await loadBound(this.source, direction, from, PAGE_SIZE);
+      if (generation !== this.generation || this.range?.[direction] !== from) return;
+      this.range = this.trimRange({ ...this.range, [direction]: bound }, direction);
+      this.store.setState({ error: null });
+      this.publishState();
+    } catch (cause) {
+      if (generation === this.generation) this.recordFailure(cause, () => this.loadPage(direction));
+    } finally {
+      this.loadingDirections.delete(direction);
+    }
+  }
+
+  async retryLoad(): Promise<void> {
+    if (this.store.getState().error === null) return;
+    this.store.setState({ error: null });
+    await this.failedLoad?.();
+  }
+
+  private recordFailure(cause: unknown, failedLoad: () => Promise<unknown>): DomainError {
+    const error = normalizeError(cause);
+    this.failedLoad = failedLoad;
+    this.store.setState({ error });
+    return error;
+  }
+
+  private listWindow(range: MessageRange | null = this.range): Message[] {
+    return range ? this.replica.listMessages(this.source.parentId).filter((message) => isInRange(message, range)) : [];
+  }
+
+  private containsTime(time: number): boolean {
+    return this.range !== null && (this.range.older?.createdAt ?? 0) <= time;
+  }
+
+  private containsTarget(target: TimelineTarget): boolean {
+    if (target.type === 'newest') return this.range?.newer === null;
+    if (target.type === 'message') return this.listWindow().some(({ id }) => id === target.messageId);
+    return (
+      this.containsTime(target.readPosition) &&
+      this.listWindow().some(({ createdAt }) => createdAt > target.readPosition)
+    );
+  }
+
+  /** Drops the messages beyond MAX_WINDOW_SIZE at the end opposite to `growthDirection`. */
+  private trimRange(range: MessageRange, growthDirection: PageDirection): MessageRange {
+    const messages = this.listWindow(range);
+    if (growthDirection === 'newer') messages.reverse();
+    const lastKept = messages[MAX_WINDOW_SIZE - 1];
+    if (!lastKept || messages.length === MAX_WINDOW_SIZE) return range;
+    this.replica.removeMessages(messages.slice(MAX_WINDOW_SIZE));
+    return { ...range, [growthDirection === 'older' ? 'newer' : 'older']: getMessagePosition(lastKept) };
+  }
+
+  private handleReplicaEvent(event: ReplicaEvent): void {
+    if (this.range === null || event.type === 'failed') return;
+    const { deferredTarget } = this;
+    if (event.type === 'invalidated') {
+      const { messages, hasNewer } = this.store.getState();
+      const middle = hasNewer ? messages?.[messages.length >> 1] : undefined;
+      // The state keeps the stale messages on screen until the new range has loaded.
+      this.range = null;
+      void this.moveToTarget(
+        deferredTarget ?? (middle ? { type: 'message', messageId: middle.id } : { type: 'newest' }),
+      );
+      return;
+    }
+    const isTargetLoaded = deferredTarget !== null && this.containsTarget(deferredTarget);
+    if (isTargetLoaded || this.replica.isSynchronized) this.deferredTarget = null;
+    this.publishState(isTargetLoaded ? deferredTarget : undefined);
+  }
+
+  private publishState(target?: TimelineTarget): void {
+    const state = this.store.getState();
+    const messages = this.listWindow();
+    const next: TimelineState = {
+      ...state,
+      messages: shallow(state.messages, messages) ? state.messages : messages,
+      hasOlder: Boolean(this.range?.older),
+      hasNewer: Boolean(this.range?.newer),
+      ...(target && { anchor: { target, revision: state.anchor.revision + 1 }, error: null }),
+    };
+    if (!shallow(state, next)) this.store.setState(next);
+  }
+}

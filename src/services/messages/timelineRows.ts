@@ -1,0 +1,44 @@
+// ─── timelineRows ────────────────────────────────────────────────────────────
+// Turns messages and queued entries into list rows with date pills, the unread divider and grouping.
+
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { MINUTE_MS } from '@domain/common/durations';
+import type { Message } from '@domain/messages/message';
+import type { DeliveryStatus } from './sendQueue';
+
+const GROUP_INTERVAL_MS = 5 * MINUTE_MS;
+
+export interface ListedMessage {
+  message: Message;
+  status: DeliveryStatus | 'sent';
+}
+
+export interface TimelineRow extends ListedMessage {
+  isDayStart: boolean;
+  isFirstUnread: boolean;
+  isGroupStart: boolean;
+}
+
+/** A queued message whose server copy has arrived appears once, as sent. */
+export function buildTimelineRows(
+  messages: Message[],
+  queuedMessages: ListedMessage[],
+  firstUnreadId: string | undefined,
+): TimelineRow[] {
+  const sentIds = new Set(messages.map(({ id }) => id));
+  const listed: ListedMessage[] = [
+    ...messages.map((message) => ({ message, status: 'sent' as const })),
+    ...queuedMessages.filter(({ message }) => !sentIds.has(message.id)),
+  ];
+  return listed.map(({ message, status }, index) => {
+    const previous = listed[index - 1]?.message;
+    const isDayStart = !previous || differenceInCalendarDays(message.createdAt, previous.createdAt) > 0;
+    const isFirstUnread = message.id === firstUnreadId;
+    const isGroupStart =
+      isDayStart ||
+      isFirstUnread ||
+      previous.authorId !== message.authorId ||
+      message.createdAt - previous.createdAt > GROUP_INTERVAL_MS;
+    return { message, status, isDayStart, isFirstUnread, isGroupStart };
+  });
+}

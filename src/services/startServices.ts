@@ -1,0 +1,29 @@
+// ─── startServices ───────────────────────────────────────────────────────────
+// Starts the services that live as long as the process. It runs before any component mounts.
+
+import { onlineManager } from '@tanstack/react-query';
+import type { AppServices } from './appServices';
+import { restorePendingLink } from './auth/pendingLinkStore';
+import { SessionController } from './auth/sessionController';
+import { connectivityStore, startConnectivityMonitor } from './common/connectivity';
+import { registerBackgroundDelivery } from './messages/backgroundDelivery';
+
+export interface RunningServices extends AppServices {
+  sessionController: SessionController;
+}
+
+export function startServices(services: AppServices): RunningServices {
+  const sessionController = new SessionController(services);
+  onlineManager.setEventListener((setOnline) => connectivityStore.subscribe(({ isOnline }) => setOnline(isOnline)));
+  const startup = Promise.all([startConnectivityMonitor(), restorePendingLink()]).then(() =>
+    sessionController.restoreSession(),
+  );
+  const registration = registerBackgroundDelivery(async () => {
+    await startup;
+    const sendQueue = sessionController.store.getState().session?.sendQueue;
+    await sendQueue?.reloadEntries();
+    await sendQueue?.flushEntries();
+  });
+  Promise.all([startup, registration]).catch(services.crashReporter.reportError);
+  return { ...services, sessionController };
+}

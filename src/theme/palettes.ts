@@ -1,0 +1,70 @@
+// ─── palettes ────────────────────────────────────────────────────────────────
+// The colours that differ between light and dark.
+
+import type { ViewStyle } from 'react-native';
+
+export interface Palette {
+  isDark: boolean;
+  background: readonly [string, string, string];
+  text: string;
+  secondaryText: string;
+  link: string;
+  error: string;
+  card: string;
+  /** Inputs and received bubbles. */
+  field: string;
+  /** Opaque: sheets, menus and dialogs. */
+  surface: string;
+  divider: string;
+  highlight: string;
+  bevel: ViewStyle;
+}
+
+function createBevel(
+  borderTopColor: string,
+  borderLeftColor: string,
+  borderRightColor: string,
+  borderBottomColor: string,
+): ViewStyle {
+  return { borderWidth: 1.5, borderTopColor, borderLeftColor, borderRightColor, borderBottomColor };
+}
+
+export const lightPalette: Palette = {
+  isDark: false,
+  background: ['#87CEEB', '#C5E8F7', '#E8F6FF'],
+  text: '#1a2840',
+  secondaryText: '#34506b',
+  link: '#074f8c',
+  error: '#9c1c1c',
+  card: 'rgba(255,255,255,0.22)',
+  field: 'rgba(255,255,255,0.62)',
+  surface: '#E8F6FF',
+  divider: 'rgba(10,77,122,0.16)',
+  highlight: 'rgba(255,214,102,0.55)',
+  bevel: createBevel(
+    'rgba(255,255,255,0.85)',
+    'rgba(255,255,255,0.55)',
+    'rgba(10,77,122,0.22)',
+    'rgba(10,77,122,0.35)',
+  ),
+};
+
+export const darkPalette: Palette = {
+  isDark: true,
+  background: ['#0f2027', '#203a43', '#2c5364'],
+  text: '#ffffff',
+  secondaryText: '#c9dbe6',
+  link: '#b3e0ff',
+  error: '#ffcccc',
+  card: 'rgba(255,255,255,0.04)',
+  field: 'rgba(255,255,255,0.08)',
+  surface: '#203a43',
+  divider: 'rgba(179,224,255,0.16)',
+  highlight: 'rgba(245,158,11,0.22)',
+  bevel: createBevel(
+    'rgba(255,255,255,0.45)',
+    'rgba(255,255,255,0.3)',
+    'rgba(255,255,255,0.2)',
+    'rgba(255,255,255,0.16)',
+  ),
+};

@@ -1,0 +1,42 @@
+// ─── tokens ──────────────────────────────────────────────────────────────────
+// Sizes, type styles and the colours that are the same in light and dark.
+
+import type { TextStyle } from 'react-native';
+
+export const spacing = { tiny: 4, small: 8, medium: 12, large: 16, extraLarge: 24, screenEdge: 14 } as const;
+export const radii = { small: 10, medium: 14, large: 18, extraLarge: 24, full: 999 } as const;
+
+export const MIN_TOUCH_SIZE = 44;
+export const MAX_CONTENT_WIDTH = 560;
+export const WIDE_LAYOUT_MIN_WIDTH = 900;
+
+export const typography = {
+  display: { fontSize: 36, lineHeight: 44, fontWeight: '800', letterSpacing: -0.6 },
+  title: { fontSize: 24, lineHeight: 30, fontWeight: '800', letterSpacing: -0.3 },
+  heading: { fontSize: 17, lineHeight: 22, fontWeight: '700' },
+  body: { fontSize: 15, lineHeight: 21 },
+  bodyStrong: { fontSize: 15, lineHeight: 21, fontWeight: '600' },
+  secondary: { fontSize: 13, lineHeight: 18 },
+  secondaryStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
+  caption: { fontSize: 11, lineHeight: 15, fontWeight: '500' },
+  captionStrong: { fontSize: 11, lineHeight: 15, fontWeight: '700' },
+} as const satisfies Record<string, TextStyle>;
+
+export const brandColors = {
+  /** Under icons only: white text on it is below 4.5:1. */
+  iconGradient: ['#1E9CF0', '#0a72c4'],
+  /** Under white text. */
+  fillGradient: ['#0e78cf', '#085a9e'],
+  accent: '#0a72c4',
+  onAccent: '#ffffff',
+  danger: '#c92a2a',
+  online: '#22c55e',
+  warning: '#f59e0b',
+  avatarRim: 'rgba(255,255,255,0.6)',
+  avatarFills: ['#0a72c4', '#7c3aed', '#0f766e', '#be185d', '#b45309', '#4338ca', '#15803d', '#9f1239'],
+} as const;
+
+export const shadows = {
+  glow: '0 4px 12px rgba(30,156,240,0.35)',
+  overlay: '0 8px 28px rgba(10,40,70,0.3)',
+} as const;

@@ -1,0 +1,42 @@
+// ─── navigation ──────────────────────────────────────────────────────────────
+// The app's routes and their parameters.
+
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ConversationKey } from '@domain/conversations/conversation';
+
+export type TabParams = Record<'Home' | 'Search' | 'Tasks' | 'Notifications', undefined>;
+
+/** A route with a `workspaceId` parameter switches to that workspace when it gains focus. */
+export type RouteParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  // auth
+  Welcome: undefined;
+  EmailSignIn: undefined;
+  SignUp: undefined;
+  PasswordReset: undefined;
+  EmailVerification: undefined;
+
+  // workspaces
+  WorkspaceSetup: { code?: string } | undefined;
+  WorkspaceAdmin: undefined;
+  Invites: undefined;
+
+  // conversations
+  Conversation: ConversationKey & { messageId?: string };
+  ConversationDetails: ConversationKey;
+  ConversationMembers: ConversationKey;
+  AddChannelMembers: ConversationKey;
+  ChannelDirectory: undefined;
+  NewChannel: undefined;
+  NewDirectConversation: undefined;
+
+  // settings
+  Settings: undefined;
+  ProfileEdit: undefined;
+};
+
+export type RouteName = keyof RouteParams;
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name>;
+export type RootNavigation = NativeStackNavigationProp<RouteParams>;

@@ -1,0 +1,46 @@
+// ─── formatDate ──────────────────────────────────────────────────────────────
+// Dates and times as users see them, in the device's locale and time zone.
+
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isThisYear } from 'date-fns/isThisYear';
+import { memoize } from 'es-toolkit';
+import { t } from 'i18next';
+
+const FORMAT_OPTIONS = {
+  time: { hour: 'numeric', minute: '2-digit' },
+  shortWeekday: { weekday: 'short' },
+  shortDate: { day: 'numeric', month: 'short' },
+  shortDateWithYear: { dateStyle: 'medium' },
+  longDate: { weekday: 'long', day: 'numeric', month: 'long' },
+  longDateWithYear: { dateStyle: 'long' },
+  dateTime: { dateStyle: 'medium', timeStyle: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+const getFormatter = memoize(
+  (name: keyof typeof FORMAT_OPTIONS) => new Intl.DateTimeFormat(undefined, FORMAT_OPTIONS[name]),
+);
+
+export function formatTime(time: number): string {
+  return getFormatter('time').format(time);
+}
+
+export function formatDateTime(time: number): string {
+  return getFormatter('dateTime').format(time);
+}
+
+/** "Today", "Yesterday" or a full date. */
+export function formatDay(time: number): string {
+  const ageInDays = differenceInCalendarDays(Date.now(), time);
+  if (ageInDays === 0) return t('common.today');
+  if (ageInDays === 1) return t('common.yesterday');
+  return getFormatter(isThisYear(time) ? 'longDate' : 'longDateWithYear').format(time);
+}
+
+/** The shortest unambiguous form, for list rows: a time, "Yesterday", a weekday or a date. */
+export function formatListTime(time: number): string {
+  const ageInDays = differenceInCalendarDays(Date.now(), time);
+  if (ageInDays <= 0) return formatTime(time);
+  if (ageInDays === 1) return t('common.yesterday');
+  if (ageInDays < 7) return getFormatter('shortWeekday').format(time);
+  return getFormatter(isThisYear(time) ? 'shortDate' : 'shortDateWithYear').format(time);
+}

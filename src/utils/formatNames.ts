@@ -1,0 +1,34 @@
+// ─── formatNames ─────────────────────────────────────────────────────────────
+// The names of members and conversations as users see them.
+
+import { t } from 'i18next';
+import type { Conversation } from '@domain/conversations/conversation';
+import type { Member } from '@domain/workspaces/workspace';
+
+export type MembersById = ReadonlyMap<string, Member>;
+
+/** Empty while the member's document has not arrived. */
+export function formatMemberName(member: Member | undefined): string {
+  return member?.status === 'deleted' ? t('workspaces.deletedUser') : (member?.displayName ?? '');
+}
+
+export function formatFirstName(member: Member | undefined): string {
+  const name = formatMemberName(member);
+  return member?.status === 'deleted' ? name : name.replace(/ .*/, '');
+}
+
+/** A channel's name without `#`, or the names of a DM's other people. */
+export function formatConversationName(conversation: Conversation, membersById: MembersById, userId: string): string {
+  if (conversation.name !== null) return conversation.name;
+  const otherIds = conversation.memberIds.filter((memberId) => memberId !== userId);
+  if (otherIds.length === 0) return t('workspaces.you', { name: formatMemberName(membersById.get(userId)) });
+  return otherIds
+    .map((memberId) => formatMemberName(membersById.get(memberId)))
+    .sort()
+    .join(', ');
+}
+
+/** As `formatConversationName`, with `#` before a channel. */
+export function formatConversationTitle(conversation: Conversation, membersById: MembersById, userId: string): string {
+  return (conversation.type === 'channel' ? '#' : '') + formatConversationName(conversation, membersById, userId);
+}
