@@ -1,0 +1,25 @@
+// ─── developmentServices ─────────────────────────────────────────────────────
+// The app's services in a local stack: the emulators and the stand-ins.
+
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import { createFirebaseClient } from '@/config/firebaseClient';
+import type { AppServices } from '@/services/appServices';
+import { createCrashReporter } from '@/services/common/crashReporter';
+import { DEMO_PROJECT_ID, getServiceUrl, type StackAddress } from './stackAddresses';
+
+export function createDevelopmentServices(address: StackAddress): AppServices {
+  const firebase = createFirebaseClient({ apiKey: 'demo-api-key', projectId: DEMO_PROJECT_ID });
+  for (const auth of [firebase.auth, firebase.passwordAuth]) {
+    connectAuthEmulator(auth, getServiceUrl(address, 'auth'), { disableWarnings: true });
+  }
+  connectFirestoreEmulator(firebase.firestore, address.host, address.ports.firestore);
+  connectFunctionsEmulator(firebase.functions, address.host, address.ports.functions);
+
+  return {
+    crashReporter: createCrashReporter(undefined),
+    firebase,
+    webUrl: getServiceUrl(address, 'web'),
+  };
+}

@@ -1,0 +1,8 @@
+// ─── index ───────────────────────────────────────────────────────────────────
+// Development entry of the functions: the same functions, with stand-ins.
+
+import { initializeApp } from 'firebase-admin/app';
+import { createFunctions } from '@functions/createFunctions';
+import { createDevelopmentDependencies } from './developmentDependencies';
+
+module.exports = createFunctions(createDevelopmentDependencies(initializeApp()));

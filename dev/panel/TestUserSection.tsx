@@ -1,0 +1,33 @@
+// ─── TestUserSection ─────────────────────────────────────────────────────────
+// Signs in as another test user.
+
+import type { ReactElement } from 'react';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useServices } from '@/context/ServicesContext';
+import { useAction } from '@/hooks/common/useAction';
+import { signInWithPassword } from '@/services/auth/passwordAuth';
+import { TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
+
+export function TestUserSection({ onSwitched }: { onSwitched: () => void }): ReactElement {
+  const { firebase, sessionController } = useServices();
+  const userSwitch = useAction(async (email: string) => {
+    onSwitched();
+    await sessionController.signOut();
+    await sessionController.startSession(await signInWithPassword(firebase, { email, password: TEST_PASSWORD }));
+  });
+  return (
+    <>
+      <SectionHeader title="Switch test user" />
+      {Object.values(TEST_LOGINS).map(({ displayName, email }) => (
+        <ListRow
+          key={email}
+          icon="person-outline"
+          title={displayName}
+          description={email}
+          onPress={() => userSwitch.mutate(email)}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+// ─── seedDemoWorkspace ───────────────────────────────────────────────────────
+// Fills a team's workspace with believable content of every kind.
+
+import type { LocalBackend } from './localBackend';
+import { seedConversations, type DemoWorkspace } from './seedConversations';
+import type { Team } from './team';
+
+export async function seedDemoWorkspace(backend: LocalBackend, team: Team): Promise<DemoWorkspace> {
+  const demo = await seedConversations(backend, team);
+  return demo;
+}

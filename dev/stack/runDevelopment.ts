@@ -1,0 +1,68 @@
+// ─── runDevelopment ──────────────────────────────────────────────────────────
+// `npm run dev [-- --host ADDRESS] [--reset]`: emulators, stand-ins, seed data and Expo.
+
+import { rmSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+import { LocalBackend } from '../seed/localBackend';
+import { seedDemoWorkspace } from '../seed/seedDemoWorkspace';
+import { createTeam } from '../seed/team';
+import { getServiceUrl } from '../stackAddresses';
+import { TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
+import { assertStackCanStart } from './emulators';
+import { runLauncher, waitUntil } from './processSupervisor';
+import { applyStackEnvironment, getStackPath } from './stackEnvironment';
+import { startBackend } from './startBackend';
+
+const DEFAULT_PORT_BASE = 8100;
+
+async function seedIfEmpty(backend: LocalBackend): Promise<void> {
+  const { users } = await backend.dependencies.auth.listUsers(1);
+  if (users.length === 0) await seedDemoWorkspace(backend, await createTeam(backend, { hasTestLogins: true }));
+}
+
+function printInstructions(webUrl: string): void {
+  const logins = Object.values(TEST_LOGINS).map(({ displayName, email }) => `  ${email.padEnd(24)}${displayName}`);
+  console.log(`
+Halyard is running at ${webUrl}
+
+Test logins (password: ${TEST_PASSWORD}). Ana is the admin. Use a private window for a second person.
+${logins.join('\n')}
+
+Function logs and the links of sent emails: ${getStackPath('emulators.log')}
+Press Ctrl-C to stop. The data is kept for the next run.
+`);
+}
+
+runLauncher(async (supervisor) => {
+  const { host, reset } = parseArgs({ options: { host: { type: 'string' }, reset: { type: 'boolean' } } }).values;
+  const address = applyStackEnvironment(DEFAULT_PORT_BASE, host);
+  const webUrl = getServiceUrl(address, 'web');
+  await assertStackCanStart();
+  const dataDirectory = getStackPath('data');
+  if (reset) rmSync(dataDirectory, { recursive: true, force: true });
+
+  console.log('Starting the emulators and Expo…');
+  const expoExit = supervisor.startProcess(
+    'expo',
+    ['start', '--port', String(address.ports.web), '--dev-client', host ? '--lan' : '--localhost', 'dev'],
+    {
+      // `localhost` must resolve to the IPv4 address that the emulators listen on.
+      env: {
+        ...process.env,
+        EXPO_NO_METRO_LAZY: '1',
+        REACT_NATIVE_PACKAGER_HOSTNAME: address.host,
+        NODE_OPTIONS: '--dns-result-order=ipv4first',
+      },
+    },
+  );
+  await startBackend(supervisor, { hasFunctions: true, dataDirectory });
+  await seedIfEmpty(new LocalBackend());
+  await waitUntil('Expo', () =>
+    fetch(webUrl).then(
+      ({ ok }) => ok,
+      () => false,
+    ),
+  );
+  printInstructions(webUrl);
+  return expoExit;
+});

@@ -1,0 +1,45 @@
+// ─── runWithStack ────────────────────────────────────────────────────────────
+// Runs a command against a fresh stack: `runWithStack [--web] -- COMMAND`.
+// `--web` adds the Functions emulator and serves a minified export of the development entry.
+
+import { parseArgs } from 'node:util';
+import sirv from 'sirv';
+import { assertStackCanStart } from './emulators';
+import { startHttpServer } from './httpServers';
+import { assertIndexCoverage } from './indexCoverage';
+import { runLauncher, type ProcessSupervisor } from './processSupervisor';
+import { applyStackEnvironment, getStackPath } from './stackEnvironment';
+import { startBackend } from './startBackend';
+
+/** Differs from the base of `npm run dev`, so that tests can run beside it. */
+const DEFAULT_PORT_BASE = 8200;
+
+async function serveWebExport(supervisor: ProcessSupervisor): Promise<void> {
+  const outputDirectory = getStackPath('web');
+  const exitCode = await supervisor.startProcess(
+    'expo',
+    ['export', '--platform', 'web', '--output-dir', outputDirectory, 'dev'],
+    { stdio: ['ignore', 'ignore', 'inherit'] },
+  );
+  if (exitCode !== 0) throw new Error(`expo export failed with exit code ${exitCode}`);
+  const setHeaders = (response: { setHeader: (name: string, value: string) => unknown }, pathname: string): void => {
+    if (/^\/(_expo|assets)\//.test(pathname))
+      response.setHeader('Cache-Control', 'public, max-age=31536000, immutable');
+  };
+  await startHttpServer(supervisor, 'web', sirv(outputDirectory, { single: true, setHeaders }));
+}
+
+runLauncher(async (supervisor) => {
+  const { values, positionals } = parseArgs({
+    options: { web: { type: 'boolean', default: false } },
+    allowPositionals: true,
+  });
+  const [command, ...args] = positionals;
+  if (command === undefined) throw new Error('Usage: runWithStack [--web] -- COMMAND');
+  applyStackEnvironment(DEFAULT_PORT_BASE);
+  await assertStackCanStart();
+  await Promise.all([startBackend(supervisor, { hasFunctions: values.web }), values.web && serveWebExport(supervisor)]);
+  const exitCode = await supervisor.startProcess(command, args);
+  await assertIndexCoverage();
+  return exitCode;
+});

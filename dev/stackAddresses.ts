@@ -1,0 +1,35 @@
+// ─── stackAddresses ──────────────────────────────────────────────────────────
+// The ports of a local stack, as offsets from its port base. The app is served on the base itself.
+
+import { mapValues } from 'es-toolkit';
+
+export const DEMO_PROJECT_ID = 'demo-halyard';
+
+const PORT_OFFSETS = {
+  web: 0,
+  auth: 1,
+  firestore: 2,
+  firestoreWebsocket: 3,
+  functions: 4,
+  hub: 5,
+  logging: 6,
+  eventarc: 7,
+  tasks: 8,
+  inspector: 9,
+  editorWebhook: 10,
+};
+
+export type StackPorts = Record<keyof typeof PORT_OFFSETS, number>;
+
+export interface StackAddress {
+  host: string;
+  ports: StackPorts;
+}
+
+export function createStackAddress(host: string, portBase: number): StackAddress {
+  return { host, ports: mapValues(PORT_OFFSETS, (offset) => portBase + offset) };
+}
+
+export function getServiceUrl({ host, ports }: StackAddress, service: keyof StackPorts): string {
+  return `http://${host}:${ports[service]}`;
+}

@@ -1,0 +1,27 @@
+// ─── testControls ────────────────────────────────────────────────────────────
+// What browser tests and benchmarks can do from outside the screens, as `globalThis.halyardTestControls`.
+
+import { terminate } from 'firebase/firestore';
+import type { SessionCredential } from '@domain/auth/authCallables';
+import type { RunningServices } from '@/services/startServices';
+import { preloadLazyComponents } from '@/utils/lazyComponents';
+
+interface TestControls {
+  startSession: (credential: SessionCredential) => Promise<void>;
+  /** Resolves once every screen can open without the web server. */
+  preloadComponents: () => Promise<void>;
+  /** The emulator keeps a closed page's listeners for over a minute, and each one slows every write. */
+  closeListeners: () => Promise<void>;
+}
+
+declare global {
+  var halyardTestControls: TestControls;
+}
+
+export function exposeTestControls({ firebase, sessionController }: RunningServices): void {
+  globalThis.halyardTestControls = {
+    startSession: (credential) => sessionController.startSession(credential),
+    preloadComponents: preloadLazyComponents,
+    closeListeners: () => terminate(firebase.firestore),
+  };
+}

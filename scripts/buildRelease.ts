@@ -1,0 +1,43 @@
+// ─── buildRelease ────────────────────────────────────────────────────────────
+// `npm run build`: exports the production entries, and fails if a bundle contains development or test code.
+
+import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { buildSync } from 'esbuild';
+import { getFunctionsBuildOptions } from './functionsBuildOptions';
+
+const OUTPUT_DIRECTORY = 'dist';
+const FUNCTIONS_BUNDLE = 'functions/lib/index.js';
+const DEVELOPMENT_SOURCE_PATTERN = /^(\/|(\.\.\/)*)(dev|tests|bench)\//;
+
+function assertNoDevelopmentSources(sourceMapPaths: string[]): void {
+  const sources = sourceMapPaths.flatMap(
+    (mapPath) => (JSON.parse(readFileSync(mapPath, 'utf8')) as { sources: string[] }).sources,
+  );
+  if (!sources.includes('/App.tsx'))
+    throw new Error('No source map lists /App.tsx, so DEVELOPMENT_SOURCE_PATTERN cannot match their paths');
+  const leaked = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
+  if (leaked.length > 0) throw new Error(`Production bundles contain development sources: ${leaked.join(', ')}`);
+  console.log(`${sourceMapPaths.length} production bundles contain nothing from dev/ or tests/`);
+}
+
+buildSync(getFunctionsBuildOptions('functions/src/index.ts', FUNCTIONS_BUNDLE));
+// Hermes ships no compiler for Linux on Arm.
+const bytecodeFlags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+// `--clear` is needed because Metro's cache holds the EXPO_PUBLIC_* values of the previous build.
+execFileSync(
+  'expo',
+  ['export', '--clear', '--platform', 'all', '--source-maps', '--output-dir', OUTPUT_DIRECTORY, ...bytecodeFlags],
+  {
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  },
+);
+const exportedMaps = readdirSync(OUTPUT_DIRECTORY, { recursive: true, encoding: 'utf8' }).filter((file) =>
+  file.endsWith('.map'),
+);
+assertNoDevelopmentSources([
+  `${FUNCTIONS_BUNDLE}.map`,
+  ...exportedMaps.map((file) => path.join(OUTPUT_DIRECTORY, file)),
+]);
