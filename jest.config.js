@@ -1,0 +1,60 @@
+/** Packages that ship ES modules or untranspiled React Native code. */
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@?firebase/',
+  '@react-navigation',
+  '@sentry/react-native',
+  '@shopify/flash-list',
+  'p-timeout',
+  'react-error-boundary',
+  'standard-navigation',
+];
+
+const sharedOptions = {
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@(domain|dev)/(.*)$': '<rootDir>/$1/$2',
+    '^@functions/(.*)$': '<rootDir>/functions/src/$1',
+  },
+  modulePathIgnorePatterns: ['<rootDir>/(\\.stack|dist)/'],
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+};
+
+function createNodeProject(displayName, testMatch, setupFiles = []) {
+  const transform = { '\\.m?[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] };
+  return { ...sharedOptions, displayName, testMatch, setupFiles, transform };
+}
+
+function createPhoneProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/src/**/*.test.tsx'],
+    setupFiles: ['<rootDir>/tests/support/mockStorage.ts', '<rootDir>/tests/support/mockNativeModules.ts'],
+    transform: {
+      '\\.m?[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'metro', platform }, plugins: ['@babel/plugin-transform-dynamic-import'] },
+      ],
+    },
+  };
+}
+
+// `*.test.ts` runs in Node. `*.test.tsx` runs under jest-expo's iOS and Android presets.
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject(
+      'unit',
+      ['<rootDir>/{src,domain,functions,dev}/**/*.test.ts'],
+      ['<rootDir>/tests/support/mockStorage.ts'],
+    ),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+    createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),
+    createNodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts']),
+  ],
+};

@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+import { getStackPath } from './dev/stack/stackEnvironment';
+import { getLaunchOptions } from './tests/support/browser';
+
+export default defineConfig({
+  outputDir: getStackPath('test-results'),
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: '50%',
+  reporter: 'list',
+  use: { actionTimeout: 20_000, launchOptions: getLaunchOptions() },
+  projects: [
+    { name: 'e2e', testDir: 'tests/e2e' },
+    { name: 'screenshots', testDir: 'tests/screenshots', timeout: 300_000 },
+  ],
+});

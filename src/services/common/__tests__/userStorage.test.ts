@@ -1,0 +1,46 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+import { UserStorage } from '../userStorage';
+
+beforeEach(() => AsyncStorage.clear());
+
+test('the least recently used cache entry is evicted, and durable values are not', async () => {
+  jest.useFakeTimers();
+  const storage = new UserStorage('u1');
+  await storage.writeDurable('draft', 'unsent');
+  for (const key of ['a', 'b', 'c', 'd']) {
+    await storage.writeCache(key, 'x'.repeat(800_000));
+    jest.advanceTimersByTime(1);
+    await storage.readCache('a');
+  }
+  const values = await Promise.all(['a', 'b', 'c', 'd'].map((key) => storage.readCache(key)));
+  expect(values.map(Boolean)).toEqual([true, false, true, true]);
+  expect(await storage.listDurable('', z.string())).toEqual({ draft: 'unsent' });
+});
+
+test('full storage costs the cache, not the durable value', async () => {
+  const storage = new UserStorage('u1');
+  await storage.writeCache('page', 'cached');
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('QuotaExceededError'));
+  await storage.writeDurable('draft', 'unsent');
+  expect(await storage.readCache('page')).toBeUndefined();
+  expect(await storage.listDurable('', z.string())).toEqual({ draft: 'unsent' });
+});
+
+test('a durable value that cannot be stored is reported', async () => {
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('full')).mockRejectedValueOnce(new Error('full'));
+  await expect(new UserStorage('u1').writeDurable('draft', 'unsent')).rejects.toMatchObject({
+    code: 'device-storage-full',
+  });
+});
+
+test('a corrupt value reads as missing and leaves the others intact', async () => {
+  const storage = new UserStorage('u1');
+  await storage.writeDurable('valid', 'unsent');
+  await AsyncStorage.multiSet([
+    ['halyard:v1:u1:cache:page', '{"savedAt'],
+    ['halyard:v1:u1:durable:corrupt', '"uns'],
+  ]);
+  expect(await storage.readCache('page')).toBeUndefined();
+  expect(await storage.listDurable('', z.string())).toEqual({ valid: 'unsent' });
+});

@@ -1,0 +1,146 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import fc from 'fast-check';
+import { MemoryMessageServer, TEST_CONVERSATION } from '../../../../tests/support/memoryMessageServer';
+import { UserStorage } from '../../common/userStorage';
+import { HistoryRegistry } from '../historyRegistry';
+import { CHANGE_LIMIT } from '../messageReplica';
+import { MAX_WINDOW_SIZE } from '../messageTimeline';
+
+jest.useFakeTimers();
+beforeEach(() => AsyncStorage.clear());
+
+function createServer(messageCount) {
+  const server = new MemoryMessageServer();
+  server.addMessages(messageCount);
+  return server;
+}
+
+const createRegistry = (server) => new HistoryRegistry(() => server.reader, new UserStorage('u1'));
+const readAllStorage = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+
+async function openTimeline(server, target = { type: 'newest' }) {
+  const history = createRegistry(server).getHistory(TEST_CONVERSATION);
+  const releaseListener = history.retainListener();
+  await history.restoration;
+  const timeline = history.getTimeline(null);
+  await timeline.moveToTarget(target, server.time);
+  await jest.runAllTimersAsync();
+  const closeTimeline = async () => {
+    releaseListener();
+    await jest.runAllTimersAsync();
+  };
+  return {
+    timeline,
+    closeTimeline,
+    getState: timeline.store.getState,
+    listIds: () => timeline.store.getState().messages.map(({ id }) => id),
+  };
+}
+
+test('opening reads one page whatever the size of the history', async () => {
+  const server = createServer(5000);
+  const { listIds, getState } = await openTimeline(server);
+  expect(listIds().at(-1)).toBe('m4999');
+  expect(getState()).toMatchObject({ hasOlder: true, hasNewer: false });
+  expect(server.readCount).toBe(31);
+});
+
+test('an empty conversation receives its first message', async () => {
+  const server = createServer(0);
+  const { listIds } = await openTimeline(server);
+  server.addMessages(1);
+  expect(listIds()).toEqual(['m0']);
+});
+
+test('a cached conversation opens without the server', async () => {
+  const server = createServer(10);
+  await (await openTimeline(server)).closeTimeline();
+  server.isReachable = false;
+  expect((await openTimeline(server)).listIds()).toHaveLength(10);
+});
+
+test('a jump loads only the messages around its target', async () => {
+  const server = createServer(5000);
+  const { listIds, getState } = await openTimeline(server, { type: 'message', messageId: 'm500' });
+  expect(listIds()).toContain('m500');
+  expect(getState()).toMatchObject({ hasOlder: true, hasNewer: true });
+  expect(server.readCount).toBeLessThan(50);
+});
+
+test.each([5, CHANGE_LIMIT * 4])(
+  'a cached conversation with %i new messages opens at the first unread one',
+  async (unreadCount) => {
+    const server = createServer(40);
+    await (await openTimeline(server)).closeTimeline();
+    const target = { type: 'unread', readPosition: server.time };
+    server.addMessages(unreadCount);
+    const { listIds, getState } = await openTimeline(server, target);
+    expect(getState().anchor.target).toEqual(target);
+    expect(listIds()).toEqual(expect.arrayContaining(['m39', 'm40']));
+  },
+);
+
+test('the window stays bounded while paging to the first message', async () => {
+  const { timeline, getState, listIds } = await openTimeline(createServer(1000));
+  while (getState().hasOlder) await timeline.loadPage('older');
+  expect(listIds()).toHaveLength(MAX_WINDOW_SIZE);
+  expect(listIds()[0]).toBe('m0');
+});
+
+test('deleted text leaves the cache of a conversation that is not open', async () => {
+  const server = createServer(3);
+  server.updateMessage(1, { text: 'confidential' });
+  await (await openTimeline(server)).closeTimeline();
+  expect(await readAllStorage()).toContain('confidential');
+
+  server.updateMessage(1, { text: '', deletedAt: server.time });
+  await createRegistry(server).reconcileSummaries('w1', [{ workspaceId: 'w1', id: 'c1', lastEditedAt: server.time }]);
+  await jest.runAllTimersAsync();
+  expect(await readAllStorage()).toContain('m2');
+  expect(await readAllStorage()).not.toContain('confidential');
+});
+
+test('the cache of an unreadable conversation is removed', async () => {
+  const server = createServer(3);
+  await (await openTimeline(server)).closeTimeline();
+  await createRegistry(server).reconcileSummaries('w1', []);
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+test('after any operations the window is a current, contiguous slice of the server', async () => {
+  const operation = fc.record({
+    type: fc.constantFrom('add', 'reply', 'edit', 'older', 'newer', 'jump', 'newest', 'restart'),
+    value: fc.nat(150),
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.array(operation, { minLength: 10, maxLength: 40 }), async (operations) => {
+      await AsyncStorage.clear();
+      const server = createServer(200);
+      let view = await openTimeline(server);
+      for (const { type, value } of operations) {
+        if (type === 'add') server.addMessages(value);
+        if (type === 'reply') server.addMessages(value, { parentId: 'm1' });
+        if (type === 'edit') server.updateMessage(server.messages.length - 1 - value, { text: `edit ${server.time}` });
+        if (type === 'older' || type === 'newer') await view.timeline.loadPage(type);
+        if (type === 'jump') await view.timeline.moveToTarget({ type: 'message', messageId: `m${value}` });
+        if (type === 'newest') await view.timeline.moveToTarget({ type });
+        if (type === 'restart') {
+          await view.closeTimeline();
+          server.updateMessage(server.messages.length - 1, { text: `missed edit ${server.time}` });
+          server.addMessages(value);
+          view = await openTimeline(server);
+        }
+        await jest.runAllTimersAsync();
+
+        const { messages, hasOlder, hasNewer } = view.getState();
+        const expected = server.messages.filter(({ parentId }) => parentId === null);
+        const startIndex = hasOlder ? expected.findIndex(({ id }) => id === messages[0].id) : 0;
+        expect(messages.map(({ text }) => text)).toEqual(
+          expected.slice(startIndex, hasNewer ? startIndex + messages.length : undefined).map(({ text }) => text),
+        );
+      }
+      await view.closeTimeline();
+    }),
+    { seed: 2027, numRuns: 40 },
+  );
+});

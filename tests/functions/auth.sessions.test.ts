@@ -1,0 +1,59 @@
+import { SESSION_GRANTS_PATH } from '@domain/auth/sessionGrants';
+import { USERS_PATH } from '@domain/auth/user';
+import { MINUTE_MS } from '@domain/common/durations';
+import { getMembersPath } from '@domain/workspaces/workspace';
+import { handleUserUpdate } from '@functions/auth/userTrigger';
+import { advanceClock, backend, fetchPasswordToken, getOutcome, readDocument } from '../support/functions';
+
+const { auth, firestore } = backend.dependencies;
+const exchangeToken = (passwordToken) =>
+  backend.callFunction(null, 'exchangePasswordToken', { passwordToken, device: { name: 'iPhone', platform: 'ios' } });
+
+test('a password token gives a session of an account whose id is not the password user’s', async () => {
+  const account = await backend.createAccount('Ana');
+  const workspaceId = await backend.createWorkspace('Northwind', account);
+  const { userId, sessionId } = await exchangeToken(await fetchPasswordToken(account.email));
+  expect(userId).toBe(account.userId);
+  expect(userId).not.toBe((await auth.getUserByEmail(account.email)).uid);
+  expect((await readDocument(SESSION_GRANTS_PATH, userId)).sessions[sessionId]).toMatchObject({
+    method: 'password',
+    workspaceIds: [workspaceId],
+  });
+});
+
+test('an invalid or old password token is refused', async () => {
+  const passwordToken = await fetchPasswordToken((await backend.createAccount('Ana')).email);
+  expect(await getOutcome(exchangeToken('not-a-token'))).toBe('recent-sign-in-required');
+  advanceClock(6 * MINUTE_MS);
+  expect(await getOutcome(exchangeToken(passwordToken))).toBe('recent-sign-in-required');
+});
+
+test('the first sign-in after a password change revokes the older sessions', async () => {
+  advanceClock(-MINUTE_MS);
+  const account = await backend.createAccount('Ana');
+  advanceClock(MINUTE_MS);
+  await auth.updateUser((await auth.getUserByEmail(account.email)).uid, { password: 'a new password' });
+  const { sessionId } = await exchangeToken(await fetchPasswordToken(account.email, 'a new password'));
+  expect(Object.keys((await readDocument(SESSION_GRANTS_PATH, account.userId)).sessions)).toEqual([sessionId]);
+});
+
+test('a callable refuses a signed-out caller, a password-only token and a revoked session', async () => {
+  const account = await backend.createAccount('Ana');
+  await backend.callFunction(account, 'revokeSession', { sessionId: account.sessionId });
+  for (const caller of [null, { userId: account.userId }, account]) {
+    expect(await getOutcome(backend.callFunction(caller, 'createWorkspace', { name: 'Northwind' }))).toBe(
+      'session-expired',
+    );
+  }
+});
+
+test('a profile change reaches the membership, and a repeated trigger writes nothing', async () => {
+  const account = await backend.createAccount('Ana');
+  const membersPath = getMembersPath(await backend.createWorkspace('Northwind', account));
+  await firestore.collection(USERS_PATH).doc(account.userId).update({ displayName: 'Ana Lee' });
+  await handleUserUpdate(backend.dependencies, account.userId);
+  const member = await readDocument(membersPath, account.userId);
+  await handleUserUpdate(backend.dependencies, account.userId);
+  expect(member.displayName).toBe('Ana Lee');
+  expect(await readDocument(membersPath, account.userId)).toEqual(member);
+});

@@ -1,0 +1,52 @@
+import { listCollectionReaders, listReaders, listUpdaters, listWriters } from '../support/rules';
+
+const ACCOUNT_SESSIONS = ['owner', 'otherWorkspaceSession'];
+const user = { displayName: 'Owner', workspaceIds: ['w1'] };
+
+test.each(['users', 'sessionGrants'])(
+  'a document in %s is read only by its owner’s active sessions',
+  async (collectionName) => {
+    expect(await listReaders(`${collectionName}/owner`)).toEqual(ACCOUNT_SESSIONS);
+    expect(await listCollectionReaders(collectionName)).toEqual([]);
+  },
+);
+
+test('the owner changes their display name', async () => {
+  expect(await listUpdaters('users/owner', user, { displayName: 'Ana' })).toEqual(ACCOUNT_SESSIONS);
+});
+
+test.each([' ', 'a'.repeat(61), 7])('the display name %j is refused', async (displayName) => {
+  expect(await listUpdaters('users/owner', user, { displayName })).toEqual([]);
+});
+
+test('no client writes the server’s fields of a user', async () => {
+  const changes = {
+    email: 'a@example.com',
+    emailVerified: true,
+    totpEnabled: false,
+    avatarUrl: 'x',
+    workspaceIds: ['w9'],
+    createdAt: new Date(),
+    deletedAt: new Date(),
+  };
+  expect(await listWriters('users/owner', user, changes)).toEqual([]);
+});
+
+test('no client writes session grants', async () => {
+  expect(
+    await listWriters(
+      'sessionGrants/owner',
+      { sessions: { active: { workspaceIds: ['w1'] } } },
+      { 'sessions.active.workspaceIds': ['w9'] },
+    ),
+  ).toEqual([]);
+});
+
+test.each(['identities', 'invites', 'rateLimits', 'unknownCollection'])(
+  'no client reads or writes %s',
+  async (collectionName) => {
+    const path = `${collectionName}/owner`;
+    expect(await listWriters(path, { userId: 'owner', workspaceId: 'w1' }, { userId: 'member' })).toEqual([]);
+    expect([...(await listReaders(path)), ...(await listCollectionReaders(collectionName))]).toEqual([]);
+  },
+);

@@ -1,0 +1,79 @@
+import { omit } from 'es-toolkit';
+import { serverTimestamp } from 'firebase/firestore';
+import { buildMessage, EMPTY_MESSAGE_CONTENT } from '@domain/messages/message';
+import {
+  ARCHIVED_CHANNEL_PATH,
+  listCollectionReaders,
+  listCreators,
+  listDeleters,
+  listUpdaters,
+  PRIVATE_CHANNEL_PATH,
+  PUBLIC_CHANNEL_PATH,
+  WORKSPACE_MEMBERS,
+} from '../support/rules';
+
+const MESSAGE_PATH = `${PUBLIC_CHANNEL_PATH}/messages/m1`;
+const outgoing = {
+  conversationId: 'public',
+  authorId: 'owner',
+  parentId: null,
+  content: { ...EMPTY_MESSAGE_CONTENT, text: 'Hello' },
+};
+const message = omit(buildMessage(outgoing, serverTimestamp()), ['id']);
+const storedMessage = omit(buildMessage(outgoing, new Date(0)), ['id']);
+const edit = { text: 'Edited', editedAt: serverTimestamp(), updatedAt: serverTimestamp() };
+const deletion = { ...EMPTY_MESSAGE_CONTENT, deletedAt: serverTimestamp(), updatedAt: serverTimestamp() };
+
+test('messages are read as their conversation is', async () => {
+  expect(await listCollectionReaders(`${PUBLIC_CHANNEL_PATH}/messages`)).toEqual(WORKSPACE_MEMBERS);
+  expect(await listCollectionReaders(`${PRIVATE_CHANNEL_PATH}/messages`)).toEqual(['owner']);
+});
+
+test('only the author creates, edits and deletes a message, and nobody removes its document', async () => {
+  expect(await listCreators(MESSAGE_PATH, message)).toEqual(['owner']);
+  expect(await listUpdaters(MESSAGE_PATH, storedMessage, edit)).toEqual(['owner']);
+  expect(await listUpdaters(MESSAGE_PATH, storedMessage, deletion)).toEqual(['owner']);
+  expect(await listDeleters(MESSAGE_PATH, storedMessage)).toEqual([]);
+});
+
+test.each([
+  ['a', 4000],
+  ['語', 4000],
+  ['🎉', 2000],
+])('%s repeated %i times is accepted, as the composer accepts it', async (character, count) => {
+  expect(await listCreators(MESSAGE_PATH, { ...message, text: character.repeat(count) })).toEqual(['owner']);
+});
+
+test('posting needs a joined channel that is not archived', async () => {
+  expect(await listCreators(MESSAGE_PATH, { ...message, authorId: 'admin' })).toEqual([]);
+  expect(
+    await listCreators(`${ARCHIVED_CHANNEL_PATH}/messages/m1`, { ...message, conversationId: 'archived' }),
+  ).toEqual([]);
+});
+
+test.each([
+  ['text', ' \n'],
+  ['text', 'a'.repeat(4001)],
+  ['text', 7],
+  ['conversationId', 'private'],
+  ['parentId', 'missing'],
+  ['reactions', { '👍': ['member'] }],
+  ['attachmentIds', ['missing']],
+  ['createdAt', new Date(1)],
+  ['updatedAt', new Date(1)],
+  ['editedAt', new Date(1)],
+  ['deletedAt', new Date(1)],
+  ['unknownField', 1],
+])('an invalid %s is refused in a new message and in an edit (case %#)', async (field, value) => {
+  expect(await listCreators(MESSAGE_PATH, { ...message, [field]: value })).toEqual([]);
+  expect(await listUpdaters(MESSAGE_PATH, storedMessage, { ...edit, [field]: value })).toEqual([]);
+});
+
+test('a repeated send cannot overwrite the stored message', async () => {
+  expect(await listUpdaters(MESSAGE_PATH, storedMessage, message)).toEqual([]);
+});
+
+test('a deletion erases the text and is final', async () => {
+  expect(await listUpdaters(MESSAGE_PATH, storedMessage, { ...deletion, text: 'Hello' })).toEqual([]);
+  expect(await listUpdaters(MESSAGE_PATH, { ...storedMessage, ...deletion }, edit)).toEqual([]);
+});

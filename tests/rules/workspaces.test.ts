@@ -1,0 +1,39 @@
+import {
+  listCollectionReaders,
+  listReaders,
+  listWriters,
+  OWNER_PATH,
+  WORKSPACE_MEMBERS,
+  WORKSPACE_PATH,
+} from '../support/rules';
+
+test('only members read a workspace and its members', async () => {
+  expect(await listReaders(WORKSPACE_PATH)).toEqual(WORKSPACE_MEMBERS);
+  expect(await listCollectionReaders(`${WORKSPACE_PATH}/members`)).toEqual(WORKSPACE_MEMBERS);
+  expect(await listCollectionReaders('workspaces')).toEqual([]);
+});
+
+test('no client writes a workspace’s plan, quota, balances or settings', async () => {
+  const changes = {
+    name: 'Other',
+    plan: 'plus',
+    storageQuotaBytes: 1e15,
+    storageUsedBytes: 0,
+    aiCredits: 99,
+    transcriptionSeconds: 99,
+    ssoConfig: null,
+    membersCanCreateChannels: true,
+    channelCount: 0,
+  };
+  expect(await listWriters(WORKSPACE_PATH, { plan: 'free' }, changes)).toEqual([]);
+});
+
+test('no client writes a membership or a role', async () => {
+  expect(
+    await listWriters(
+      OWNER_PATH,
+      { role: 'member' },
+      { role: 'admin', status: 'active', displayName: 'Ana', email: 'a@example.com' },
+    ),
+  ).toEqual([]);
+});

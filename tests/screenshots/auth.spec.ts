@@ -1,0 +1,31 @@
+import { getButton } from '../support/browser';
+import { defineTour } from '../support/screenshots';
+import { submitSignUp } from '../support/signIn';
+
+defineTour('first use', async ({ openDevice, captureScreen }) => {
+  const page = await openDevice(null);
+  await getButton(page, 'Email sign-in').waitFor();
+  await captureScreen(page, 'welcome');
+  await getButton(page, 'Email sign-in').click();
+  await getButton(page, 'Sign in').click();
+  await captureScreen(page, 'sign-in-errors');
+  await getButton(page, 'Forgot password?').click();
+  await captureScreen(page, 'password-reset');
+  await page.goto('/sign-up');
+  await captureScreen(page, 'sign-up');
+  await getButton(page, 'Back').click();
+  await submitSignUp(page, 'Eli Novak', `eli-${Date.now()}@example.test`);
+  await page.getByLabel('Workspace name').fill('Harbour Lights');
+  await captureScreen(page, 'workspace-setup');
+  await getButton(page, 'Create workspace').click();
+  await page.getByText('Start a conversation').waitFor();
+  await captureScreen(page, 'home-empty');
+  await getButton(page, 'Invite people').click();
+  await getButton(page, 'Create invite').click();
+  await getButton(page, 'Revoke').waitFor();
+  await captureScreen(page, 'invites');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Verify your email').click();
+  await captureScreen(page, 'email-verification');
+});

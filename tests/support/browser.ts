@@ -1,0 +1,118 @@
+// ─── browser ─────────────────────────────────────────────────────────────────
+// Chromium settings and page operations that browser tests and benchmarks share.
+
+import type { BrowserContextOptions, LaunchOptions, Locator, Page } from '@playwright/test';
+import which from 'which';
+import type { SessionCredential } from '@domain/auth/authCallables';
+import type { ConversationKey } from '@domain/conversations/conversation';
+import { getStackAddress, LOOPBACK_HOST } from '@dev/stack/stackEnvironment';
+import { getServiceUrl } from '@dev/stackAddresses';
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const WIDE_VIEWPORT = { width: 1360, height: 844 };
+
+export function getLaunchOptions(): LaunchOptions {
+  const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true });
+  if (!executablePath)
+    throw new Error('Missing prerequisite: "chromium" is not on PATH. Install Chromium or set CHROMIUM_PATH.');
+  return {
+    executablePath,
+    args: [
+      `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}`,
+      '--disable-gpu',
+      '--disable-quic',
+      '--use-fake-device-for-media-stream',
+      '--allow-loopback-in-peer-connection',
+    ],
+  };
+}
+
+export function getContextOptions(): BrowserContextOptions {
+  return {
+    baseURL: getServiceUrl(getStackAddress(), 'web'),
+    viewport: PHONE_VIEWPORT,
+    locale: 'en-GB',
+    permissions: ['clipboard-read', 'clipboard-write'],
+  };
+}
+
+export function getConversationUrl({ workspaceId, conversationId }: ConversationKey): string {
+  return `/w/${workspaceId}/c/${conversationId}`;
+}
+
+/** Signs in without the sign-in screens, on a page that shows the signed-out app. */
+export async function startSession(page: Page, { customToken, userId, sessionId }: SessionCredential): Promise<void> {
+  await getButton(page, 'Email sign-in').waitFor();
+  await page.evaluate(
+    (credential) =>
+      Promise.all([halyardTestControls.startSession(credential), halyardTestControls.preloadComponents()]),
+    { customToken, userId, sessionId },
+  );
+}
+
+export async function closeListeners(page: Page): Promise<void> {
+  await page.evaluate(() => ('halyardTestControls' in globalThis ? halyardTestControls.closeListeners() : undefined));
+}
+
+/** Restarts the app, at `url` if given. */
+export async function restartApp(page: Page, url?: string): Promise<void> {
+  await closeListeners(page);
+  await (url === undefined ? page.reload() : page.goto(url));
+}
+
+export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function getTextbox(scope: Page | Locator, name: string | RegExp): Locator {
+  return scope.getByRole('textbox', { name, exact: true });
+}
+
+/** Screens below the top of the stack stay in the DOM, so most locators need this filter. */
+export function getVisibleText(scope: Page | Locator, text: string | RegExp): Locator {
+  return scope.getByText(text).filter({ visible: true });
+}
+
+export function getConversationRow(page: Page, name: string): Locator {
+  return page.getByTestId('conversation-row').filter({ has: page.getByText(name, { exact: true }), visible: true });
+}
+
+export function getMessageRow(page: Page, text: string | RegExp): Locator {
+  return page.getByTestId('message-row').filter({ has: page.getByText(text, { exact: true }), visible: true });
+}
+
+export function getComposer(page: Page): Locator {
+  return page.getByTestId('composer-input').filter({ visible: true }).last();
+}
+
+export async function submitMessage(page: Page, text: string): Promise<void> {
+  await getComposer(page).fill(text);
+  await getComposer(page).press('Enter');
+}
+
+/** The texts of the rendered messages from top to bottom. The list recycles rows, so DOM order is arbitrary. */
+export function listMessageTexts(page: Page): Promise<string[]> {
+  return page
+    .getByTestId('message-text')
+    .filter({ visible: true })
+    .evaluateAll((elements) =>
+      elements
+        .sort((left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top)
+        .map((element) => element.textContent),
+    );
+}
+
+export async function chooseMenuItem(page: Page, name: string | RegExp): Promise<void> {
+  const menuItem = page.getByRole('menuitem', { name, exact: true });
+  await menuItem.click();
+  await menuItem.waitFor({ state: 'detached' });
+}
+
+export async function chooseMessageAction(page: Page, messageText: string | RegExp, action: string): Promise<void> {
+  await getButton(getMessageRow(page, messageText), 'Message actions').click();
+  await chooseMenuItem(page, action);
+}
+
+export async function confirmDialog(page: Page, label: string): Promise<void> {
+  await getButton(page.getByRole('dialog'), label).click();
+}

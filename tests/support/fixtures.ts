@@ -1,0 +1,64 @@
+// ─── fixtures ────────────────────────────────────────────────────────────────
+// Playwright fixtures. A test fails on any console error, or request beyond loopback, that it has not declared.
+
+import { test as base, expect, type BrowserContext, type BrowserContextOptions, type Page } from '@playwright/test';
+import { LocalBackend } from '@dev/seed/localBackend';
+import { createTeam, type Team } from '@dev/seed/team';
+import { closeListeners, getContextOptions, startSession } from './browser';
+
+const EXTERNAL_URL_PATTERN = /^https?:\/\/(?!127\.0\.0\.1[:/])/;
+
+/** What a browser reports while it is offline or the backend is unreachable, including the SDK's connectivity probe. */
+export const CONNECTION_ERROR_PATTERN = /net::ERR_|Could not reach Cloud Firestore|cleardot\.gif/;
+/** What Chromium logs when a server refuses a request. */
+export const REFUSAL_PATTERN = /status of 4\d\d/;
+
+interface Fixtures {
+  backend: LocalBackend;
+  /** A new workspace with four members. */
+  team: Team;
+  /** Push a pattern to declare an expected console error or external request. */
+  expectedErrors: RegExp[];
+  /** Opens the app on a new device, signed in as `account` unless it is null. */
+  openDevice: (account: { userId: string } | null, url?: string, options?: BrowserContextOptions) => Promise<Page>;
+}
+
+export const test = base.extend<Fixtures>({
+  backend: ({}, provide) => provide(new LocalBackend()),
+  team: async ({ backend }, provide) => provide(await createTeam(backend)),
+  expectedErrors: ({}, provide) => provide([]),
+  openDevice: async ({ browser, backend, expectedErrors }, provide, testInfo) => {
+    const contexts: BrowserContext[] = [];
+    const errors: string[] = [];
+    await provide(async (account, url = '/', options = {}) => {
+      const context = await browser.newContext({ ...getContextOptions(), ...options });
+      contexts.push(context);
+      await context.route(EXTERNAL_URL_PATTERN, (route) => {
+        errors.push(`Request beyond loopback: ${route.request().url()}`);
+        return route.abort();
+      });
+      context.on(
+        'console',
+        (message) => message.type() === 'error' && errors.push(`${message.text()} (${message.location().url})`),
+      );
+      context.on('weberror', (webError) => errors.push(String(webError.error().stack)));
+      const page = await context.newPage();
+      await page.goto(url);
+      if (account) await startSession(page, await backend.createSession(account.userId));
+      return page;
+    });
+
+    // `closeListeners` terminates Firestore under the running app, whose pending timers then fail.
+    const unexpectedErrors = errors.filter(
+      (error) => ![...expectedErrors, /client has already been terminated/].some((pattern) => pattern.test(error)),
+    );
+    for (const [index, page] of contexts.flatMap((context) => context.pages()).entries()) {
+      if (testInfo.status !== 'passed') await page.screenshot({ path: testInfo.outputPath(`page-${index}.png`) });
+      await closeListeners(page);
+    }
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(unexpectedErrors).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,131 @@
+// ─── rules ───────────────────────────────────────────────────────────────────
+// The actors and base documents of the rules tests. Importing this module registers its jest hooks.
+
+import { readFileSync } from 'node:fs';
+import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import { mapValues } from 'es-toolkit';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  setDoc,
+  setLogLevel,
+  updateDoc,
+  writeBatch,
+  type Firestore,
+} from 'firebase/firestore';
+
+/** `owner`, `member` and `admin` are in workspace `w1`. The other actors with a token are `owner` too, except `nonMember`. */
+const ACTOR_TOKENS = {
+  owner: { userId: 'owner', sessionId: 'active' },
+  member: { userId: 'member', sessionId: 'active' },
+  admin: { userId: 'admin', sessionId: 'active' },
+  nonMember: { userId: 'nonMember', sessionId: 'active' },
+  otherWorkspaceSession: { userId: 'owner', sessionId: 'sso' },
+  passwordOnly: { userId: 'owner' },
+  revokedDevice: { userId: 'owner', sessionId: 'revoked' },
+  signedOut: null,
+};
+
+type Documents = Record<string, object | null>;
+
+export const WORKSPACE_MEMBERS = ['owner', 'member', 'admin'];
+export const WORKSPACE_PATH = 'workspaces/w1';
+export const OWNER_PATH = `${WORKSPACE_PATH}/members/owner`;
+/** `owner` and `member` have joined it. */
+export const PUBLIC_CHANNEL_PATH = `${WORKSPACE_PATH}/conversations/public`;
+/** Only `owner` is in it. */
+export const PRIVATE_CHANNEL_PATH = `${WORKSPACE_PATH}/conversations/private`;
+export const ARCHIVED_CHANNEL_PATH = `${WORKSPACE_PATH}/conversations/archived`;
+
+const createGrant = (workspaceId: string, ssoWorkspaceId: string | null = null) => ({
+  workspaceIds: [workspaceId],
+  ssoWorkspaceId,
+});
+
+const BASE_DOCUMENTS: Documents = {
+  'sessionGrants/owner': { sessions: { active: createGrant('w1'), sso: createGrant('w2', 'w2') } },
+  'sessionGrants/member': { sessions: { active: createGrant('w1') } },
+  'sessionGrants/admin': { sessions: { active: createGrant('w1') } },
+  'sessionGrants/nonMember': { sessions: { active: createGrant('w2') } },
+  'users/owner': { displayName: 'Owner', workspaceIds: ['w1', 'w2'] },
+  [WORKSPACE_PATH]: { name: 'Northwind', plan: 'free' },
+  [OWNER_PATH]: { role: 'member', status: 'active' },
+  [`${WORKSPACE_PATH}/members/member`]: { role: 'member', status: 'active' },
+  [`${WORKSPACE_PATH}/members/admin`]: { role: 'admin', status: 'active' },
+  [PUBLIC_CHANNEL_PATH]: { type: 'channel', isPublic: true, memberIds: ['owner', 'member'], archivedAt: null },
+  [PRIVATE_CHANNEL_PATH]: { type: 'channel', isPublic: false, memberIds: ['owner'], archivedAt: null },
+  [ARCHIVED_CHANNEL_PATH]: { type: 'channel', isPublic: true, memberIds: ['owner'], archivedAt: new Date(0) },
+};
+
+let environment: RulesTestEnvironment;
+let clients: Record<keyof typeof ACTOR_TOKENS, Firestore>;
+
+/** Writes documents past the rules. Null deletes one. */
+export function writeDocuments(documents: Documents) {
+  return environment.withSecurityRulesDisabled((context) => {
+    const firestore = context.firestore();
+    const batch = writeBatch(firestore);
+    for (const [path, data] of Object.entries(documents)) {
+      if (data) batch.set(doc(firestore, path), data);
+      else batch.delete(doc(firestore, path));
+    }
+    return batch.commit();
+  });
+}
+
+beforeAll(async () => {
+  setLogLevel('silent');
+  environment = await initializeTestEnvironment({
+    projectId: 'demo-rules',
+    firestore: { rules: readFileSync('firestore.rules', 'utf8') },
+  });
+  await environment.clearFirestore();
+  clients = mapValues(ACTOR_TOKENS, (token) => {
+    if (!token) return environment.unauthenticatedContext().firestore();
+    const { userId, ...claims } = token;
+    return environment.authenticatedContext(userId, claims).firestore();
+  });
+});
+beforeEach(() => writeDocuments(BASE_DOCUMENTS));
+afterAll(() => environment.cleanup());
+
+/** Runs `operation` as every actor, each time on `documents`, and returns the actors that the rules allow. */
+export async function listAllowedActors(
+  operation: (firestore: Firestore) => Promise<unknown>,
+  documents: Documents = {},
+) {
+  const allowedActors = [];
+  await writeDocuments(documents);
+  for (const [actor, firestore] of Object.entries(clients)) {
+    try {
+      await operation(firestore);
+      allowedActors.push(actor);
+      await writeDocuments(documents);
+    } catch (error) {
+      if (error.code !== 'permission-denied') throw error;
+    }
+  }
+  return allowedActors;
+}
+
+export const listReaders = (path: string, documents?: Documents) =>
+  listAllowedActors((firestore) => getDoc(doc(firestore, path)), documents);
+export const listCollectionReaders = (path: string) =>
+  listAllowedActors((firestore) => getDocs(collection(firestore, path)));
+export const listCreators = (path: string, data: object) =>
+  listAllowedActors((firestore) => setDoc(doc(firestore, path), data), { [path]: null });
+export const listUpdaters = (path: string, stored: object, changes: object) =>
+  listAllowedActors((firestore) => updateDoc(doc(firestore, path), changes), { [path]: stored });
+export const listDeleters = (path: string, stored: object) =>
+  listAllowedActors((firestore) => deleteDoc(doc(firestore, path)), { [path]: stored });
+
+/** The actors who can create or delete the document, or change any one field of `changes`. */
+export async function listWriters(path: string, stored: object, changes: object) {
+  const writers = [...(await listCreators(path, stored)), ...(await listDeleters(path, stored))];
+  for (const [field, value] of Object.entries(changes))
+    writers.push(...(await listUpdaters(path, stored, { [field]: value })));
+  return [...new Set(writers)];
+}

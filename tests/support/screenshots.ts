@@ -1,0 +1,44 @@
+// ─── screenshots ─────────────────────────────────────────────────────────────
+// Defines a tour of screens, which is captured in every size and colour scheme and checked with axe.
+
+import AxeBuilder from '@axe-core/playwright';
+import type { BrowserContextOptions, Page } from '@playwright/test';
+import type { LocalBackend } from '@dev/seed/localBackend';
+import type { Team } from '@dev/seed/team';
+import { PHONE_VIEWPORT, WIDE_VIEWPORT } from './browser';
+import { expect, test } from './fixtures';
+
+const VIEWPORTS = { small: { width: 320, height: 568 }, phone: PHONE_VIEWPORT, wide: WIDE_VIEWPORT };
+const SETTLE_DELAY_MS = 500;
+
+interface TourContext {
+  backend: LocalBackend;
+  team: Team;
+  expectedErrors: RegExp[];
+  openDevice: (account: { userId: string } | null, url?: string, options?: BrowserContextOptions) => Promise<Page>;
+  /** Writes `screenshots/NAME-SIZE-SCHEME.png` for both colour schemes. */
+  captureScreen: (page: Page, name: string) => Promise<void>;
+}
+
+export function defineTour(title: string, runTour: (context: TourContext) => Promise<void>): void {
+  for (const [size, viewport] of Object.entries(VIEWPORTS)) {
+    test(`${title} @${size}`, ({ backend, team, expectedErrors, openDevice }) =>
+      runTour({
+        backend,
+        team,
+        expectedErrors,
+        openDevice: (account, url, options) => openDevice(account, url, { viewport, ...options }),
+        captureScreen: async (page, name) => {
+          for (const colorScheme of ['dark', 'light'] as const) {
+            await page.emulateMedia({ colorScheme });
+            await page.waitForTimeout(SETTLE_DELAY_MS);
+            await page.screenshot({ path: `screenshots/${name}-${size}-${colorScheme}.png` });
+          }
+          if (size !== 'phone') return;
+          const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+          const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+          expect.soft(serious.map(({ id, nodes }) => `${name}: ${id}: ${nodes[0]?.html}`)).toEqual([]);
+        },
+      }));
+  }
+}
