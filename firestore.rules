@@ -111,6 +111,12 @@ service cloud.firestore {
               && message.attachmentIds == [];
           }
 
+          // Threads have one level. A deleted parent keeps its thread.
+          function isTopLevelMessage(id) {
+            return isOptionalId(id)
+              && get(/databases/$(database)/documents/workspaces/$(workspaceId)/conversations/$(conversationId)/messages/$(id)).data.parentId == null;
+          }
+
           function isNewMessage(message) {
             return hasExactKeys([
                 'conversationId', 'authorId', 'parentId', 'text', 'quotedId', 'mentions', 'attachmentIds',
@@ -118,7 +124,7 @@ service cloud.firestore {
               ])
               && hasValidContent(message)
               && message.conversationId == conversationId
-              && message.parentId == null
+              && (message.parentId == null || isTopLevelMessage(message.parentId))
               && message.reactions == {}
               && message.createdAt == request.time
               && message.editedAt == null

@@ -20,11 +20,21 @@ export interface MessagePosition {
   createdAt: number;
 }
 
+/** What a message shows of its replies. Deleted replies do not count. */
+export interface ReplySummary {
+  replyCount: number;
+  lastReplyTime: number | null;
+  /** The latest repliers, most recent first. */
+  replierIds: string[];
+}
+
 export interface Message extends MessageContent, MessagePosition {
   conversationId: string;
   authorId: string;
   parentId: string | null;
   reactions: Record<string, string[]>;
+  /** Written by a function once the message has had a reply. */
+  replySummary?: ReplySummary;
   /** Server time of the latest write by anyone. Clients synchronize by it, so every write must set it. */
   updatedAt: number;
   editedAt: number | null;
@@ -34,6 +44,11 @@ export interface Message extends MessageContent, MessagePosition {
 /** Identifies a message list: a conversation's top level when `parentId` is null, otherwise one thread. */
 export interface TimelineKey extends ConversationKey {
   parentId: string | null;
+}
+
+/** Everything that is needed to open a message in its timeline. */
+export interface MessageLocation extends TimelineKey {
+  messageId: string;
 }
 
 export interface OutgoingMessage extends TimelineKey {

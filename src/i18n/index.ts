@@ -10,6 +10,7 @@ import { conversations } from './en/conversations';
 import { errors } from './en/errors';
 import { messages } from './en/messages';
 import { settings } from './en/settings';
+import { threads } from './en/threads';
 import { workspaces } from './en/workspaces';
 
 const translation = {
@@ -19,6 +20,7 @@ const translation = {
   errors,
   messages,
   settings,
+  threads,
   workspaces,
 };
 

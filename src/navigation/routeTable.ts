@@ -67,6 +67,12 @@ export const routeTable: { [Name in RouteName]: RouteDefinition<Name> } = {
 
   // conversations
   Conversation: { path: CONVERSATION_PATH, access: 'member', component: ConversationScreen },
+  Thread: {
+    path: `${CONVERSATION_PATH}/thread/:parentId`,
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/threads/ThreadScreen')).ThreadScreen,
+  },
   ConversationDetails: {
     path: `${CONVERSATION_PATH}/details`,
     access: 'member',

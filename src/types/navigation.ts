@@ -4,6 +4,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ConversationKey } from '@domain/conversations/conversation';
+import type { ThreadKey } from '@domain/threads/thread';
 
 export type TabParams = Record<'Home' | 'Search' | 'Tasks' | 'Notifications', undefined>;
 
@@ -25,6 +26,7 @@ export type RouteParams = {
 
   // conversations
   Conversation: ConversationKey & { messageId?: string };
+  Thread: ThreadKey & { messageId?: string };
   ConversationDetails: ConversationKey;
   ConversationMembers: ConversationKey;
   AddChannelMembers: ConversationKey;

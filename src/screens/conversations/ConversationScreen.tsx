@@ -1,7 +1,7 @@
 // ─── ConversationScreen ──────────────────────────────────────────────────────
 // A channel or DM. It opens at the linked message, else at the first unread one, else at the newest.
 
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { ConversationHeader } from '@/components/conversations/ConversationHeader';
@@ -10,7 +10,7 @@ import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { useReadTracker } from '@/hooks/conversations/useReadTracker';
-import type { TimelineTarget } from '@/services/messages/messageRange';
+import { useTimelineTarget } from '@/hooks/messages/useTimelineTarget';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 
 interface ConversationViewProps {
@@ -23,11 +23,7 @@ function ConversationView({ conversation, params }: ConversationViewProps): Reac
   const name = useConversationTitle(conversation);
   const trackViewPosition = useReadTracker(conversation);
   const [dividerPosition] = useState(conversation.hasUnread ? conversation.readPosition : null);
-  // Depends on `params` as a whole, so that opening the same message link again moves the list again.
-  const target = useMemo((): TimelineTarget => {
-    if (params.messageId !== undefined) return { type: 'message', messageId: params.messageId };
-    return dividerPosition === null ? { type: 'newest' } : { type: 'unread', readPosition: dividerPosition };
-  }, [dividerPosition, params]);
+  const target = useTimelineTarget(params, dividerPosition);
   return (
     <ScreenFrame>
       <ConversationHeader conversation={conversation} />

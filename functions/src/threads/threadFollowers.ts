@@ -1,0 +1,59 @@
+// ─── threadFollowers ────────────────────────────────────────────────────────
+// Derives who follows a thread from its current messages, so that the result does not depend on the order of triggers.
+
+import { compact, uniq } from 'es-toolkit';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type { Stored } from '@domain/common/documents';
+import { MINUTE_MS } from '@domain/common/durations';
+import type { ConversationKey } from '@domain/conversations/conversation';
+import { getMessagesPath } from '@domain/messages/message';
+import { getThreadId, getThreadsPath, type Thread, type ThreadKey } from '@domain/threads/thread';
+import { getCollection } from '../common/collections';
+import type { Dependencies } from '../common/dependencies';
+import { canReadConversation, getConversationReference } from '../conversations/conversationStore';
+
+/** A reply can become visible after one with a later `createdAt`. */
+const SCAN_OVERLAP_MS = MINUTE_MS;
+
+type ThreadAudience = Pick<Thread, 'participantIds' | 'followOverrides' | 'followerIds'>;
+type KnownAudience = Partial<Pick<Thread, 'participantIds' | 'followOverrides' | 'lastReplyAt'>>;
+
+export function getThreadReference(firestore: Firestore, key: ThreadKey): DocumentReference<Thread, Stored<Thread>> {
+  return getCollection(firestore, getThreadsPath(key.workspaceId)).doc(getThreadId(key));
+}
+
+/** Completes `known` with the parent's author and the authors of the replies since `known.lastReplyAt`. */
+export async function loadThreadAudience(
+  firestore: Firestore,
+  key: ThreadKey,
+  known: KnownAudience = {},
+): Promise<ThreadAudience> {
+  const messages = getCollection(firestore, getMessagesPath(key));
+  const [conversationSnapshot, parentSnapshot, newReplies] = await Promise.all([
+    getConversationReference(firestore, key).get(),
+    messages.doc(key.parentId).get(),
+    messages
+      .where('parentId', '==', key.parentId)
+      .where('createdAt', '>', new Date((known.lastReplyAt ?? 0) - SCAN_OVERLAP_MS))
+      .get(),
+  ]);
+  const conversation = conversationSnapshot.data();
+  const authorIds = compact([parentSnapshot, ...newReplies.docs].map((snapshot) => snapshot.data()?.authorId));
+  const participantIds = uniq([...(known.participantIds ?? []), ...authorIds]).sort();
+  const followOverrides = known.followOverrides ?? {};
+  const followerIds = uniq([...participantIds, ...Object.keys(followOverrides)])
+    .filter((userId) => followOverrides[userId] !== false && conversation && canReadConversation(conversation, userId))
+    .sort();
+  return { participantIds, followOverrides, followerIds };
+}
+
+/** The result includes the author of the latest reply, and may include people who have left the workspace. */
+export async function listThreadFollowerIds(
+  { firestore }: Dependencies,
+  { workspaceId, conversationId }: ConversationKey,
+  parentId: string,
+): Promise<string[]> {
+  const key = { workspaceId, conversationId, parentId };
+  const thread = (await getThreadReference(firestore, key).get()).data();
+  return (await loadThreadAudience(firestore, key, thread)).followerIds;
+}

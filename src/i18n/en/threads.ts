@@ -1,0 +1,4 @@
+export const threads = {
+  composerPlaceholder: 'Reply in thread',
+  title: 'Thread',
+};
