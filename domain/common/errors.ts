@@ -6,6 +6,8 @@ export const ERROR_STATUSES = {
   offline: 'unavailable',
   unreachable: 'unavailable',
   'invalid-request': 'invalid-argument',
+  'time-required': 'invalid-argument',
+  'time-in-past': 'invalid-argument',
   'session-expired': 'unauthenticated',
   'access-denied': 'permission-denied',
   'admin-required': 'permission-denied',

@@ -9,6 +9,7 @@ import { common } from './en/common';
 import { conversations } from './en/conversations';
 import { errors } from './en/errors';
 import { messages } from './en/messages';
+import { people } from './en/people';
 import { settings } from './en/settings';
 import { threads } from './en/threads';
 import { workspaces } from './en/workspaces';
@@ -19,6 +20,7 @@ const translation = {
   conversations,
   errors,
   messages,
+  people,
   settings,
   threads,
   workspaces,

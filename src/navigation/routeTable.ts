@@ -65,6 +65,14 @@ export const routeTable: { [Name in RouteName]: RouteDefinition<Name> } = {
     loadComponent: async () => (await import('@/screens/workspaces/InvitesScreen')).InvitesScreen,
   },
 
+  // people
+  MemberProfile: {
+    path: 'w/:workspaceId/people/:userId',
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/people/MemberProfileScreen')).MemberProfileScreen,
+  },
+
   // conversations
   Conversation: { path: CONVERSATION_PATH, access: 'member', component: ConversationScreen },
   Thread: {

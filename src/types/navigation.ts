@@ -24,6 +24,9 @@ export type RouteParams = {
   WorkspaceAdmin: undefined;
   Invites: undefined;
 
+  // people
+  MemberProfile: { workspaceId: string; userId: string };
+
   // conversations
   Conversation: ConversationKey & { messageId?: string };
   Thread: ThreadKey & { messageId?: string };

@@ -24,6 +24,10 @@ export function formatTime(time: number): string {
   return getFormatter('time').format(time);
 }
 
+export function formatDate(time: number): string {
+  return getFormatter('shortDateWithYear').format(time);
+}
+
 export function formatDateTime(time: number): string {
   return getFormatter('dateTime').format(time);
 }

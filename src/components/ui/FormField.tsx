@@ -4,13 +4,9 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { isErrorCode } from '@domain/common/errors';
-import { spacing } from '@/theme/tokens';
-import { ErrorText } from './ErrorText';
+import { FieldFrame } from './FieldFrame';
 import { IconButton } from './IconButton';
 import { InputBox, type InputBoxProps } from './InputBox';
-import { ThemedText } from './ThemedText';
 
 export interface FormFieldProps<Input extends FieldValues, Output> extends InputBoxProps {
   control: Control<Input, unknown, Output>;
@@ -31,7 +27,6 @@ export function FormField<Input extends FieldValues, Output>({
     fieldState,
   } = useController({ control, name });
   const [isRevealed, setIsRevealed] = useState(false);
-  const errorMessage = fieldState.error?.message;
   const revealButton = secureTextEntry && (
     <IconButton
       variant="plain"
@@ -41,10 +36,7 @@ export function FormField<Input extends FieldValues, Output>({
     />
   );
   return (
-    <View style={styles.field}>
-      <ThemedText variant="secondaryStrong" aria-hidden>
-        {props.label}
-      </ThemedText>
+    <FieldFrame label={props.label} hint={hint} errorMessage={fieldState.error?.message}>
       <InputBox
         trailing={revealButton}
         {...props}
@@ -54,18 +46,6 @@ export function FormField<Input extends FieldValues, Output>({
         onBlur={onBlur}
         secureTextEntry={secureTextEntry && !isRevealed}
       />
-      {errorMessage !== undefined && (
-        <ErrorText text={isErrorCode(errorMessage) ? t(`errors.${errorMessage}`) : errorMessage} />
-      )}
-      {errorMessage === undefined && hint !== undefined && (
-        <ThemedText variant="secondary" tone="secondaryText">
-          {hint}
-        </ThemedText>
-      )}
-    </View>
+    </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: spacing.tiny },
-});

@@ -4,9 +4,9 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { usePalette } from '@/context/PaletteContext';
-import { radii, spacing } from '@/theme/tokens';
-import { GlassCard } from './GlassCard';
+import { spacing } from '@/theme/tokens';
 import { growingInputProps } from './growingInputProps';
+import { InputSurface } from './InputSurface';
 
 export interface InputBoxProps extends TextInputProps {
   /** The accessible name. */
@@ -31,10 +31,7 @@ export function InputBox({
   const [isFocused, setIsFocused] = useState(false);
   const growthProps = props.multiline ? growingInputProps : {};
   return (
-    <GlassCard
-      fill="field"
-      style={[styles.box, isFocused && [styles.focused, { outlineColor: palette.link }], boxStyle]}
-    >
+    <InputSurface isFocused={isFocused} style={boxStyle}>
       {leading}
       <TextInput
         aria-label={label}
@@ -53,13 +50,11 @@ export function InputBox({
         style={[styles.input, growthProps.style, { color: palette.text }, style]}
       />
       {trailing}
-    </GlassCard>
+    </InputSurface>
   );
 }
 
 const styles = StyleSheet.create({
-  box: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.medium },
-  focused: { outlineStyle: 'solid', outlineWidth: 1.5, outlineOffset: -1.5 },
   // Below 16 px, Safari on iOS zooms the page when an input gains focus.
   input: {
     flex: 1,

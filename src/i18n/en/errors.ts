@@ -20,6 +20,8 @@ export const errors = {
   offline: 'You’re offline. This needs a connection.',
   unreachable: 'Can’t reach Halyard. Check your connection and try again.',
   'invalid-request': 'That can’t be done. Check what you entered and try again.',
+  'time-required': 'Choose a date and time.',
+  'time-in-past': 'That time has already passed. Choose a later one.',
   'session-expired': 'You’ve been signed out. Please sign in again.',
   'access-denied': 'You don’t have access to this.',
   'admin-required': 'Only a workspace admin can do this.',

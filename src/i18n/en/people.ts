@@ -1,0 +1,5 @@
+export const people = {
+  message: 'Message',
+  profile: 'Profile',
+  viewProfile: 'View profile of {{name}}',
+};

@@ -1,0 +1,17 @@
+// ─── dateTime ────────────────────────────────────────────────────────────────
+// The contract of the date and time pickers of phones and browsers. Times are epoch milliseconds.
+
+export type DateTimeMode = 'date' | 'time' | 'datetime';
+
+export interface DateTimeBoxProps {
+  /** The accessible name. */
+  label: string;
+  /** `date` yields the start of the local day. `time` keeps the day of `value`, or takes today if it is null. */
+  mode: DateTimeMode;
+  value: number | null;
+  /** Receives null when the user clears the input, which a browser always allows. */
+  onChange: (value: number | null) => void;
+  /** `minValue` and `maxValue` limit the calendar only. A typed value can lie outside them, so validate it. */
+  minValue?: number;
+  maxValue?: number;
+}
