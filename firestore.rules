@@ -88,6 +88,10 @@ service cloud.firestore {
         }
       }
 
+      match /attachments/{attachmentId} {
+        allow read: if resource.data.status == 'sent' && canRead(getConversation(resource.data.conversationId));
+      }
+
       match /conversationSummaries/{conversationId} {
         allow read: if canRead(resource.data);
       }
@@ -105,10 +109,19 @@ service cloud.firestore {
 
         match /messages/{messageId} {
           function hasValidContent(message) {
-            return isText(message.text, 4000)
+            return (isText(message.text, 4000) || (message.text == '' && message.attachmentIds != []))
               && isOptionalId(message.quotedId)
               && message.mentions == []
-              && message.attachmentIds == [];
+              && message.attachmentIds.size() == message.attachments.size();
+          }
+
+          // Functions list each completed upload in the manifest of the message that it was reserved for.
+          function matchesManifest(message) {
+            let manifest = get(/databases/$(database)/documents/workspaces/$(workspaceId)/conversations/$(conversationId)/attachmentManifests/$(messageId)).data;
+            return manifest.uploaderId == message.authorId
+              && message.attachmentIds.size() == manifest.attachmentIds.size()
+              && message.attachmentIds.hasAll(manifest.attachmentIds)
+              && message.attachments.hasAll(manifest.attachments);
           }
 
           // Threads have one level. A deleted parent keeps its thread.
@@ -120,12 +133,13 @@ service cloud.firestore {
           function isNewMessage(message) {
             return hasExactKeys([
                 'conversationId', 'authorId', 'parentId', 'text', 'quotedId', 'mentions', 'attachmentIds',
-                'reactions', 'createdAt', 'updatedAt', 'editedAt', 'deletedAt'
+                'attachments', 'reactions', 'createdAt', 'updatedAt', 'editedAt', 'deletedAt'
               ])
               && hasValidContent(message)
               && message.conversationId == conversationId
               && (message.parentId == null || isTopLevelMessage(message.parentId))
               && message.reactions == {}
+              && ((message.attachmentIds == [] && message.attachments == []) || matchesManifest(message))
               && message.createdAt == request.time
               && message.editedAt == null
               && message.deletedAt == null;
@@ -138,11 +152,12 @@ service cloud.firestore {
           }
 
           function isDeletion(message) {
-            return changesOnly(['text', 'quotedId', 'mentions', 'attachmentIds', 'deletedAt', 'updatedAt'])
+            return changesOnly(['text', 'quotedId', 'mentions', 'attachmentIds', 'attachments', 'deletedAt', 'updatedAt'])
               && message.text == ''
               && message.quotedId == null
               && message.mentions == []
               && message.attachmentIds == []
+              && message.attachments == []
               && message.deletedAt == request.time;
           }
 

@@ -12,6 +12,7 @@ export const ERROR_STATUSES = {
   'access-denied': 'permission-denied',
   'admin-required': 'permission-denied',
   'not-found': 'not-found',
+  'not-configured': 'failed-precondition',
   'rate-limited': 'resource-exhausted',
   'device-storage-full': 'resource-exhausted',
 

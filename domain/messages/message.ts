@@ -4,6 +4,7 @@
 import { z } from 'zod';
 import type { CollectionPath } from '../common/documents';
 import { getConversationsPath, type ConversationKey } from '../conversations/conversation';
+import type { MessageAttachment } from '../media/attachment';
 
 export const MAX_MESSAGE_LENGTH = 4000;
 
@@ -13,6 +14,8 @@ export interface MessageContent {
   quotedId: string | null;
   mentions: string[];
   attachmentIds: string[];
+  /** The display metadata of `attachmentIds`, in the same order. */
+  attachments: MessageAttachment[];
 }
 
 export interface MessagePosition {
@@ -57,7 +60,13 @@ export interface OutgoingMessage extends TimelineKey {
   content: MessageContent;
 }
 
-export const EMPTY_MESSAGE_CONTENT: MessageContent = { text: '', quotedId: null, mentions: [], attachmentIds: [] };
+export const EMPTY_MESSAGE_CONTENT: MessageContent = {
+  text: '',
+  quotedId: null,
+  mentions: [],
+  attachmentIds: [],
+  attachments: [],
+};
 
 export function getMessagesPath({ workspaceId, conversationId }: ConversationKey): CollectionPath<Message> {
   return `${getConversationsPath(workspaceId)}/${conversationId}/messages`;

@@ -3,17 +3,22 @@
 
 import { mapValues } from 'es-toolkit';
 import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
+import { onSchedule } from 'firebase-functions/scheduler';
 import { handleUserUpdate } from './auth/userTrigger';
 import { callableHandlers } from './callableHandlers';
 import { createCallableInvoker, createHttpsCallable } from './common/callable';
 import type { Dependencies } from './common/dependencies';
 import { decodeMessageChange } from './messages/messageChange';
 import { handleMessageChange } from './messages/messageTrigger';
+import { scheduledHandlers } from './scheduledHandlers';
 
 export function createFunctions(dependencies: Dependencies): Record<string, unknown> {
   const invokeCallable = createCallableInvoker(callableHandlers, dependencies);
   return {
     ...mapValues(callableHandlers, (_handler, name) => createHttpsCallable(invokeCallable, name)),
+    ...mapValues(scheduledHandlers, ({ intervalMinutes, runHandler }) =>
+      onSchedule({ schedule: `every ${intervalMinutes} minutes`, timeoutSeconds: 540 }, () => runHandler(dependencies)),
+    ),
     processUserUpdate: onDocumentUpdated({ document: 'users/{userId}', retry: true }, ({ params }) =>
       handleUserUpdate(dependencies, params.userId),
     ),

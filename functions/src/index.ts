@@ -4,9 +4,12 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { setGlobalOptions } from 'firebase-functions/options';
 import { createFunctions } from './createFunctions';
+import { SECRET_NAME } from './settings';
 
 const app = initializeApp();
+setGlobalOptions({ secrets: [SECRET_NAME] });
 
 // Firebase discovers functions among the properties of a CommonJS module.
 module.exports = createFunctions({

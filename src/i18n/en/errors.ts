@@ -26,6 +26,7 @@ export const errors = {
   'access-denied': 'You don’t have access to this.',
   'admin-required': 'Only a workspace admin can do this.',
   'not-found': 'This is no longer available.',
+  'not-configured': 'This feature isn’t set up on your server yet. Ask whoever runs Halyard for your team.',
   'rate-limited': 'Too many attempts. Please wait a while and try again.',
   'device-storage-full': 'This device’s storage is full, so this couldn’t be saved.',
 

@@ -1,0 +1,12 @@
+// ─── scheduledHandlers ───────────────────────────────────────────────────────
+// All periodic work by function name. Cloud Scheduler runs it in production, and `npm run dev` on a timer.
+
+import type { Dependencies } from './common/dependencies';
+
+export interface ScheduledHandler {
+  intervalMinutes: number;
+  /** Must be idempotent: runs can overlap, and come more often than `intervalMinutes`. */
+  runHandler: (dependencies: Dependencies) => Promise<void>;
+}
+
+export const scheduledHandlers: Record<string, ScheduledHandler> = {};

@@ -1,0 +1,43 @@
+// ─── settings ────────────────────────────────────────────────────────────────
+// The operator's settings for the deployed functions, in one group per external service.
+// A value comes from `functions/.env` or, if it is confidential, from the JSON object in one Secret Manager secret.
+
+import { attempt } from 'es-toolkit';
+import { z } from 'zod';
+import { DomainError } from '@domain/common/errors';
+
+/** One secret holds all confidential values, since a deployment requires every declared secret to exist. */
+export const SECRET_NAME = 'HALYARD_SECRETS';
+
+const settingSchemas = {
+  objectStore: z.object({
+    S3_BUCKET_URL: z.url(),
+    S3_REGION: z.string().min(1),
+    S3_ACCESS_KEY_ID: z.string().min(1),
+    S3_SECRET_ACCESS_KEY: z.string().min(1),
+  }),
+};
+
+type SettingGroup = keyof typeof settingSchemas;
+
+export type Settings<Group extends SettingGroup> = z.output<(typeof settingSchemas)[Group]>;
+
+function parseSecrets(text: string = '{}'): Record<string, unknown> {
+  const secrets = z.record(z.string(), z.unknown()).safeParse(attempt((): unknown => JSON.parse(text))[1]).data;
+  if (!secrets) throw new DomainError('not-configured', `Secret ${SECRET_NAME} is not a JSON object`);
+  return secrets;
+}
+
+/**
+ * Throws `not-configured`, with the name of each missing or invalid value. Call it while handling a request,
+ * not at module load: a deployment loads the module without the secret.
+ */
+export function readSettings<Group extends SettingGroup>(
+  group: Group,
+  environment: Record<string, string | undefined> = process.env,
+): Settings<Group> {
+  const result = settingSchemas[group].safeParse({ ...environment, ...parseSecrets(environment[SECRET_NAME]) });
+  if (result.success) return result.data as Settings<Group>;
+  const names = result.error.issues.map(({ path }) => path.join('.')).join(', ');
+  throw new DomainError('not-configured', `Settings of ${group} are missing or invalid: ${names}`);
+}
