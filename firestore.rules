@@ -34,6 +34,12 @@ service cloud.firestore {
       return value is string && value.trim().size() > 0 && value.size() <= maxLength;
     }
 
+    // Up to 50 user ids or '@channel'. Rules have no loops; only a list of strings survives join and split unchanged.
+    function isMentionList(value) {
+      return value == [] || (value is list && value.size() <= 50 && value.join(',').split(',') == value
+        && (value.join(',') + ',').matches('((@channel|[A-Za-z0-9][A-Za-z0-9_-]{0,127}),)+'));
+    }
+
     function isOptionalId(value) {
       return value == null || (value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}'));
     }
@@ -111,7 +117,7 @@ service cloud.firestore {
           function hasValidContent(message) {
             return (isText(message.text, 4000) || (message.text == '' && message.attachmentIds != []))
               && isOptionalId(message.quotedId)
-              && message.mentions == []
+              && isMentionList(message.mentions)
               && message.attachmentIds.size() == message.attachments.size();
           }
 

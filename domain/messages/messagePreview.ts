@@ -3,10 +3,11 @@
 
 import { truncateText } from '../common/text';
 import type { MessagePreview } from '../conversations/conversation';
+import { convertToPlainText } from './convertToPlainText';
 import type { Message } from './message';
 
 const MAX_PREVIEW_LENGTH = 140;
 
 export function buildMessagePreview({ authorId, text }: Message): MessagePreview {
-  return { authorId, text: truncateText(text.replace(/\s+/g, ' '), MAX_PREVIEW_LENGTH) };
+  return { authorId, text: truncateText(convertToPlainText(text).replace(/\s+/g, ' '), MAX_PREVIEW_LENGTH) };
 }

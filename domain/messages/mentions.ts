@@ -1,0 +1,74 @@
+// ─── mentions ────────────────────────────────────────────────────────────────
+// Finds `@name` in a span of text. Names may contain spaces and punctuation, so the longest known name wins.
+
+import { MAX_DISPLAY_NAME_LENGTH } from '../auth/user';
+import type { TextSpan } from './textBlocks';
+
+/** Stands for `@channel` in a message's `mentions`. It is not a valid user id. */
+export const CHANNEL_MENTION_ID = '@channel';
+export const CHANNEL_MENTION_NAME = 'channel';
+export const MAX_MENTION_COUNT = 50;
+
+export interface MentionTarget {
+  userId: string;
+  displayName: string;
+}
+
+/** Maps a normalized name to the ids of everyone who has it. */
+export type MentionIndex = ReadonlyMap<string, string[]>;
+
+export interface MentionMatch {
+  /** The index of the `@`. */
+  startIndex: number;
+  endIndex: number;
+  /** The index's own entry, so matches of one name share one array. */
+  candidateIds: string[];
+}
+
+/** Thai, kana, Han and Hangul, which attach words and particles to a name without a space. */
+const UNSPACED_SCRIPT = '[\\u0e00-\\u0e7f\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af]';
+const WORD_CHARACTER = `(?!${UNSPACED_SCRIPT})[\\p{L}\\p{M}\\p{N}]`;
+const ADDRESS_PREFIX_PATTERN = new RegExp(`(?:${WORD_CHARACTER}|@)$`, 'u');
+const NAME_CONTINUATION_PATTERN = new RegExp(`^[-._@]?${WORD_CHARACTER}`, 'u');
+
+function normalizeName(name: string): string {
+  return name.normalize('NFKC').toLowerCase().replaceAll('’', "'");
+}
+
+export function buildMentionIndex(targets: readonly MentionTarget[]): MentionIndex {
+  const index = new Map<string, string[]>();
+  for (const { userId, displayName } of targets) {
+    const name = normalizeName(displayName);
+    index.set(name, [...(index.get(name) ?? []), userId]);
+  }
+  return index.set(CHANNEL_MENTION_NAME, [CHANNEL_MENTION_ID]);
+}
+
+/** Whether the `@` at `atIndex` can begin a mention, as opposed to standing inside a word or an address. */
+export function isMentionStart(text: string, atIndex: number): boolean {
+  return !ADDRESS_PREFIX_PATTERN.test(text.slice(Math.max(0, atIndex - 2), atIndex));
+}
+
+function matchMention(text: string, startIndex: number, index: MentionIndex): MentionMatch | null {
+  if (!isMentionStart(text, startIndex)) return null;
+  const nameIndex = startIndex + 1;
+  for (let endIndex = Math.min(text.length, nameIndex + MAX_DISPLAY_NAME_LENGTH); endIndex > nameIndex; endIndex--) {
+    const candidateIds = index.get(normalizeName(text.slice(nameIndex, endIndex)));
+    if (candidateIds && !NAME_CONTINUATION_PATTERN.test(text.slice(endIndex, endIndex + 3)))
+      return { startIndex, endIndex, candidateIds };
+  }
+  return null;
+}
+
+/** Code and links contain no mentions. */
+export function findMentions({ text, marks, url }: TextSpan, index: MentionIndex): MentionMatch[] {
+  if (url !== null || marks.includes('code')) return [];
+  const matches: MentionMatch[] = [];
+  let atIndex = text.indexOf('@');
+  while (atIndex >= 0) {
+    const match = matchMention(text, atIndex, index);
+    if (match) matches.push(match);
+    atIndex = text.indexOf('@', match?.endIndex ?? atIndex + 1);
+  }
+  return matches;
+}
