@@ -1,0 +1,107 @@
+// ─── previewRenderers.web ────────────────────────────────────────────────────
+// Previews in a browser, from its own decoders. The PDF and streaming audio libraries load on demand.
+
+import { computeWaveform } from '@domain/media/waveform';
+import type { LocalFile } from '@/types/localFile';
+import {
+  buildPreview,
+  getThumbnailSize,
+  getThumbnailTimeSec,
+  THUMBNAIL_FILE,
+  THUMBNAIL_QUALITY,
+  type FilePreview,
+  type PreviewRenderers,
+} from './filePreview';
+
+/** A larger file is sampled in windows instead. */
+const MAX_FULLY_DECODED_SIZE_BYTES = 2e6;
+const WAVEFORM_SAMPLE_RATE = 8000;
+
+function requireBlob({ blob }: LocalFile): Blob {
+  if (!blob) throw new Error('LocalFile.blob is undefined in a browser');
+  return blob;
+}
+
+async function encodeThumbnail(source: CanvasImageSource, width: number, height: number): Promise<LocalFile> {
+  const size = getThumbnailSize(width, height);
+  const canvas = new OffscreenCanvas(size.width, size.height);
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error('OffscreenCanvas has no 2d context');
+  // JPEG has no alpha channel, and would show transparent pixels as black.
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, size.width, size.height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(source, 0, 0, size.width, size.height);
+  const blob = await canvas.convertToBlob({ type: THUMBNAIL_FILE.mime, quality: THUMBNAIL_QUALITY });
+  return { ...THUMBNAIL_FILE, blob, uri: URL.createObjectURL(blob), sizeBytes: blob.size };
+}
+
+function waitForVideoEvent(video: HTMLVideoElement, type: 'loadedmetadata' | 'seeked'): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    video.addEventListener(type, resolve, { once: true });
+    video.onerror = () => reject(new Error(`Video failed before "${type}": ${video.error?.message}`));
+  });
+}
+
+function seekVideo(video: HTMLVideoElement, timeSec: number): Promise<unknown> {
+  video.currentTime = timeSec;
+  return waitForVideoEvent(video, 'seeked');
+}
+
+async function renderImage(file: LocalFile, signal: AbortSignal): Promise<FilePreview> {
+  const bitmap = await createImageBitmap(requireBlob(file));
+  signal.addEventListener('abort', () => bitmap.close());
+  const { width, height } = bitmap;
+  return buildPreview({ kind: 'image', width, height }, await encodeThumbnail(bitmap, width, height));
+}
+
+async function renderAudio(file: LocalFile, signal: AbortSignal): Promise<FilePreview> {
+  const blob = requireBlob(file);
+  if (blob.size > MAX_FULLY_DECODED_SIZE_BYTES) {
+    const { sampleAudio } = await import('../audioCodecs.web');
+    return buildPreview({ kind: 'audio', ...(await sampleAudio(blob, signal)) });
+  }
+  const buffer = await new OfflineAudioContext(1, 1, WAVEFORM_SAMPLE_RATE).decodeAudioData(await blob.arrayBuffer());
+  return buildPreview({
+    kind: 'audio',
+    durationSec: buffer.duration,
+    waveform: computeWaveform(buffer.getChannelData(0)),
+  });
+}
+
+async function renderVideo(file: LocalFile, signal: AbortSignal): Promise<FilePreview> {
+  const video = Object.assign(document.createElement('video'), {
+    muted: true,
+    playsInline: true,
+    preload: 'metadata',
+    src: file.uri,
+  });
+  signal.addEventListener('abort', () => {
+    video.removeAttribute('src');
+    video.load();
+  });
+  await waitForVideoEvent(video, 'loadedmetadata');
+  if (video.videoWidth === 0) {
+    // Browsers label every .webm file as video. In another container, no picture means an unsupported codec.
+    return file.mime === 'video/webm' ? renderAudio(file, signal) : buildPreview({});
+  }
+  // A recorded stream has no duration in its header. Seeking past the end makes the browser find it.
+  if (video.duration === Infinity) await seekVideo(video, Number.MAX_SAFE_INTEGER);
+  await seekVideo(video, getThumbnailTimeSec(video.duration));
+  const { videoWidth: width, videoHeight: height, duration: durationSec } = video;
+  return buildPreview({ kind: 'video', width, height, durationSec }, await encodeThumbnail(video, width, height));
+}
+
+async function renderPdf(file: LocalFile, signal: AbortSignal): Promise<FilePreview> {
+  const { renderFirstPage } = await import('./pdfRenderer.web');
+  const { canvas, pageCount } = await renderFirstPage(requireBlob(file), signal);
+  const { width, height } = canvas;
+  return buildPreview({ kind: 'pdf', width, height, pageCount }, await encodeThumbnail(canvas, width, height));
+}
+
+export const previewRenderers: PreviewRenderers = {
+  image: renderImage,
+  video: renderVideo,
+  audio: renderAudio,
+  pdf: renderPdf,
+};
