@@ -23,6 +23,15 @@ module.exports = {
     forbidImports('components-are-below-screens', '^src/(?!navigation/|screens/)', '^src/screens/'),
     forbidImports('hooks-are-below-components', '^src/(?!navigation/|screens/|components/)', '^src/components/'),
     forbidImports('services-are-below-hooks', '^src/(services|config|utils)/', '^src/(hooks|context)/'),
+    {
+      name: 'markdown-parser-is-lazy',
+      severity: 'error',
+      from: { path: '^src/', pathNot: '__tests__|/textParser\\.ts$' },
+      to: {
+        path: '/(textParser|parseMessageText|convertToPlainText|extractLinks|extractMentionIds|messagePreview)\\.ts$',
+        dependencyTypesNot: ['type-only', 'dynamic-import'],
+      },
+    },
     forbidImports('firebase-is-behind-services', '^src/(?!services/|config/)', 'node_modules/@?firebase/'),
   ],
   options: {

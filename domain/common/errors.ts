@@ -48,6 +48,7 @@ export const ERROR_STATUSES = {
   'added-member-limit': 'invalid-argument',
 
   // messages
+  'mention-limit': 'invalid-argument',
   'message-blank': 'invalid-argument',
   'message-length': 'invalid-argument',
 } as const;

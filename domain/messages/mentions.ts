@@ -2,12 +2,14 @@
 // Finds `@name` in a span of text. Names may contain spaces and punctuation, so the longest known name wins.
 
 import { MAX_DISPLAY_NAME_LENGTH } from '../auth/user';
-import type { TextSpan } from './textBlocks';
+import { listSpans, type TextBlock, type TextSpan } from './textBlocks';
 
 /** Stands for `@channel` in a message's `mentions`. It is not a valid user id. */
 export const CHANNEL_MENTION_ID = '@channel';
 export const CHANNEL_MENTION_NAME = 'channel';
 export const MAX_MENTION_COUNT = 50;
+/** From this many members, `@channel` asks for confirmation. */
+export const LARGE_CHANNEL_MEMBER_COUNT = 10;
 
 export interface MentionTarget {
   userId: string;
@@ -23,6 +25,10 @@ export interface MentionMatch {
   endIndex: number;
   /** The index's own entry, so matches of one name share one array. */
   candidateIds: string[];
+}
+
+export interface LocatedMention extends MentionMatch {
+  userId: string;
 }
 
 /** Thai, kana, Han and Hangul, which attach words and particles to a name without a space. */
@@ -71,4 +77,22 @@ export function findMentions({ text, marks, url }: TextSpan, index: MentionIndex
     atIndex = text.indexOf('@', match?.endIndex ?? atIndex + 1);
   }
   return matches;
+}
+
+/** Finds where a sent message names its `mentionIds`. The nth occurrence of a shared name is the nth such person. */
+export function locateMentions(
+  blocks: TextBlock[],
+  mentionIds: string[],
+  targetsById: ReadonlyMap<string, MentionTarget>,
+): Map<TextSpan, LocatedMention[]> {
+  if (mentionIds.length === 0) return new Map();
+  const index = buildMentionIndex(mentionIds.flatMap((userId) => targetsById.get(userId) ?? []));
+  const locatedIds = new Set<string>();
+  const locateMention = (match: MentionMatch): LocatedMention[] => {
+    const userId = match.candidateIds.find((id) => !locatedIds.has(id)) ?? match.candidateIds[0];
+    if (userId === undefined || !mentionIds.includes(userId)) return [];
+    locatedIds.add(userId);
+    return [{ ...match, userId }];
+  };
+  return new Map(listSpans(blocks).map((span) => [span, findMentions(span, index).flatMap(locateMention)]));
 }

@@ -8,6 +8,8 @@ import { auth } from './en/auth';
 import { common } from './en/common';
 import { conversations } from './en/conversations';
 import { errors } from './en/errors';
+import { links } from './en/links';
+import { mentions } from './en/mentions';
 import { messages } from './en/messages';
 import { people } from './en/people';
 import { settings } from './en/settings';
@@ -19,6 +21,8 @@ const translation = {
   common,
   conversations,
   errors,
+  links,
+  mentions,
   messages,
   people,
   settings,

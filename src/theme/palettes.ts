@@ -17,6 +17,8 @@ export interface Palette {
   surface: string;
   divider: string;
   highlight: string;
+  /** Opaque: behind a mention of the user. */
+  mentionFill: string;
   bevel: ViewStyle;
 }
 
@@ -41,6 +43,7 @@ export const lightPalette: Palette = {
   surface: '#E8F6FF',
   divider: 'rgba(10,77,122,0.16)',
   highlight: 'rgba(255,214,102,0.55)',
+  mentionFill: '#ffe7a3',
   bevel: createBevel(
     'rgba(255,255,255,0.85)',
     'rgba(255,255,255,0.55)',
@@ -61,6 +64,7 @@ export const darkPalette: Palette = {
   surface: '#203a43',
   divider: 'rgba(179,224,255,0.16)',
   highlight: 'rgba(245,158,11,0.22)',
+  mentionFill: '#7a5410',
   bevel: createBevel(
     'rgba(255,255,255,0.45)',
     'rgba(255,255,255,0.3)',

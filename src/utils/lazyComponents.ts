@@ -5,6 +5,11 @@ import { createElement, lazy, useState, type ComponentType, type ReactElement } 
 
 const loaders: (() => Promise<unknown>)[] = [];
 
+/** Adds lazily loaded code other than a component to the preload. */
+export function registerPreload(loadModule: () => Promise<unknown>): void {
+  loaders.push(loadModule);
+}
+
 export function createLazyComponent<Props extends object>(
   loadComponent: () => Promise<ComponentType<Props>>,
 ): ComponentType<Props> {

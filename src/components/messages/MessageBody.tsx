@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Message } from '@domain/messages/message';
 import { ThemedText } from '../ui/ThemedText';
+import { MessageText } from './MessageText';
 
 interface MessageBodyProps {
   message: Message;
@@ -22,11 +23,7 @@ export function MessageBody({ message, isOnAccent }: MessageBodyProps): ReactEle
       </ThemedText>
     );
   }
-  return (
-    <ThemedText testID="message-text" tone={isOnAccent ? 'onAccent' : 'text'}>
-      {message.text}
-    </ThemedText>
-  );
+  return <MessageText text={message.text} mentions={message.mentions} isOnAccent={isOnAccent} />;
 }
 
 const styles = StyleSheet.create({

@@ -7,7 +7,8 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { MAX_MESSAGE_LENGTH } from '@domain/messages/message';
 import { useIsWideLayout } from '@/hooks/common/useLayout';
 import { useComposer, type ComposerOptions } from '@/hooks/messages/useComposer';
-import { useSubmitKey } from '@/hooks/messages/useSubmitKey';
+import { useComposerKeys } from '@/hooks/messages/useComposerKeys';
+import { useMentionSuggestions } from '@/hooks/messages/useMentionSuggestions';
 import { radii, spacing } from '@/theme/tokens';
 import { formatError } from '@/utils/formatError';
 import { ErrorText } from '../ui/ErrorText';
@@ -15,6 +16,7 @@ import { IconButton } from '../ui/IconButton';
 import { InputBox } from '../ui/InputBox';
 import { NoticeBanner } from '../ui/NoticeBanner';
 import { ThemedText } from '../ui/ThemedText';
+import { MentionSuggestionList } from './MentionSuggestionList';
 
 const COUNTER_MIN_LENGTH = MAX_MESSAGE_LENGTH - 200;
 
@@ -26,7 +28,11 @@ export function MessageComposer({ placeholder, ...options }: MessageComposerProp
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const { text, error, changeText, submitText } = useComposer(options);
-  const submitKeyProps = useSubmitKey(submitText);
+  const suggestions = useMentionSuggestions(options.conversation, inputRef, text, changeText);
+  const keyProps = useComposerKeys({
+    Enter: submitText,
+    ...suggestions.keyHandlers,
+  });
   const isWide = useIsWideLayout();
   const isEditing = options.editedMessage !== null;
   const { length } = text.trim();
@@ -53,6 +59,7 @@ export function MessageComposer({ placeholder, ...options }: MessageComposerProp
           {t('messages.characterCount', { length, limit: MAX_MESSAGE_LENGTH })}
         </ThemedText>
       )}
+      {suggestions.items.length > 0 && <MentionSuggestionList {...suggestions} />}
       <View style={styles.controls}>
         <InputBox
           ref={inputRef}
@@ -65,7 +72,8 @@ export function MessageComposer({ placeholder, ...options }: MessageComposerProp
           onChangeText={changeText}
           boxStyle={styles.inputBox}
           style={text === '' ? styles.emptyInput : styles.input}
-          {...submitKeyProps}
+          {...suggestions.inputProps}
+          {...keyProps}
         />
         <IconButton
           variant="accent"

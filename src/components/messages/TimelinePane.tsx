@@ -93,6 +93,7 @@ export function TimelinePane({
       {canPost(conversation) ? (
         <MessageComposer
           key={editedMessage?.id}
+          conversation={conversation}
           timelineKey={timelineKey}
           placeholder={composerPlaceholder}
           editedMessage={editedMessage}

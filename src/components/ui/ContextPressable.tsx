@@ -3,6 +3,7 @@
 
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { LongPressContext } from '@/context/LongPressContext';
 
 export interface ContextPressableProps {
   /** The accessible name of the action that opens the menu. */
@@ -23,7 +24,7 @@ export function ContextPressable({ menuLabel, onOpenMenu, style, children }: Con
       onLongPress={onOpenMenu}
       style={style}
     >
-      {children}
+      <LongPressContext value={onOpenMenu}>{children}</LongPressContext>
     </Pressable>
   );
 }

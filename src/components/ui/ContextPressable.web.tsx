@@ -3,6 +3,7 @@
 
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { LongPressContext } from '@/context/LongPressContext';
 import type { ContextPressableProps } from './ContextPressable';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -43,7 +44,7 @@ export function ContextPressable({
   return (
     <View {...mouseProps} onPointerEnter={showButton} onPointerLeave={hideButton} style={style}>
       <Pressable tabIndex={-1} delayLongPress={350} onLongPress={handleLongPress} style={styles.content}>
-        {children}
+        <LongPressContext value={handleLongPress}>{children}</LongPressContext>
       </Pressable>
       <Touchable
         aria-label={menuLabel}

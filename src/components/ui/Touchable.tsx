@@ -1,8 +1,9 @@
 // ─── Touchable ───────────────────────────────────────────────────────────────
 // A pressable with the button role, which dims while pressed or disabled.
 
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { LongPressContext } from '@/context/LongPressContext';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -12,6 +13,7 @@ export function Touchable({ style, ...props }: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
+      onLongPress={use(LongPressContext)}
       {...props}
       style={({ pressed }) => [style, (pressed || props.disabled) && styles.dimmed]}
     />

@@ -1,17 +1,21 @@
 // ─── useComposer ─────────────────────────────────────────────────────────────
 // The composer's text and submission: a new message from the draft, or an edit of an existing one.
 
+import { without } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { useMemo, useRef, useState } from 'react';
 import { parseInput } from '@domain/common/validation';
+import type { ConversationSummary } from '@domain/conversations/conversation';
 import { EMPTY_MESSAGE_CONTENT, messageTextSchema, type Message, type TimelineKey } from '@domain/messages/message';
 import { useSession } from '@/context/ServicesContext';
 import { getDraftKey } from '@/services/messages/draftStore';
 import { editMessage } from '@/services/messages/messageStore';
 import { createTypingPublisher } from '@/services/messages/typingSignals';
 import { useDraft } from './useDraft';
+import { useMentionResolver } from './useMentionResolver';
 
 export interface ComposerOptions {
+  conversation: ConversationSummary;
   /** Must keep its identity between renders. */
   timelineKey: TimelineKey;
   /** The component must be remounted when this changes. */
@@ -23,14 +27,24 @@ export interface ComposerOptions {
 interface ComposerState {
   text: string;
   error: unknown;
-  changeText: (text: string) => void;
+  /** `pickedId` is the person whose name the change inserted from the autocomplete. */
+  changeText: (text: string, pickedId?: string) => void;
   submitText: () => void;
 }
 
-export function useComposer({ timelineKey, editedMessage, onEditEnd, onSend }: ComposerOptions): ComposerState {
+export function useComposer({
+  conversation,
+  timelineKey,
+  editedMessage,
+  onEditEnd,
+  onSend,
+}: ComposerOptions): ComposerState {
   const { firebase, drafts, sendQueue, userId } = useSession();
   const draft = useDraft(timelineKey);
   const [editedText, setEditedText] = useState(editedMessage?.text ?? '');
+  const [editPickedIds, setEditPickedIds] = useState<string[]>([]);
+  const pickedIds = editedMessage ? editPickedIds : (draft?.pickedMentionIds ?? []);
+  const resolveMentions = useMentionResolver(conversation);
   const [error, setError] = useState<unknown>(null);
   const isSubmittingRef = useRef(false);
   const publishTyping = useMemo(
@@ -38,27 +52,36 @@ export function useComposer({ timelineKey, editedMessage, onEditEnd, onSend }: C
     [firebase, timelineKey, userId],
   );
 
-  const changeText = (text: string): void => {
+  const changeText = (text: string, pickedId?: string): void => {
+    const pickedMentionIds = pickedId === undefined ? pickedIds : [...without(pickedIds, pickedId), pickedId];
     setError(null);
-    if (editedMessage) return setEditedText(text);
-    drafts.saveDraft(timelineKey, text === '' ? null : { ...draft, text }).catch(setError);
+    if (editedMessage) {
+      setEditPickedIds(pickedMentionIds);
+      return setEditedText(text);
+    }
+    drafts.saveDraft(timelineKey, text === '' ? null : { ...draft, text, pickedMentionIds }).catch(setError);
     if (text !== '') publishTyping();
   };
 
   const sendDraft = async (): Promise<void> => {
     const text = parseInput(messageTextSchema, drafts.store.getState()[getDraftKey(timelineKey)]?.text ?? '');
+    const mentions = await resolveMentions(text, pickedIds);
+    if (mentions === null) return;
     await sendQueue.enqueueMessage({
       ...timelineKey,
       id: randomUUID(),
       authorId: userId,
-      content: { ...EMPTY_MESSAGE_CONTENT, text },
+      content: { ...EMPTY_MESSAGE_CONTENT, text, mentions },
     });
     onSend();
     await drafts.saveDraft(timelineKey, null);
   };
 
   const saveEdit = async (message: Message): Promise<void> => {
-    const changes = { text: parseInput(messageTextSchema, editedText), mentions: message.mentions };
+    const text = parseInput(messageTextSchema, editedText);
+    const mentions = await resolveMentions(text, pickedIds, message.mentions);
+    if (mentions === null) return;
+    const changes = { text, mentions };
     const entry = sendQueue.findEntry(message.id);
     if (entry?.isRejected) await sendQueue.enqueueMessage({ ...entry, content: { ...entry.content, ...changes } });
     else if (changes.text !== message.text) await editMessage(firebase, timelineKey, message.id, changes);

@@ -7,6 +7,7 @@ import {
   MAX_CHANNEL_TOPIC_LENGTH,
   MAX_DM_MEMBER_COUNT,
 } from '@domain/conversations/conversation';
+import { MAX_MENTION_COUNT } from '@domain/messages/mentions';
 import { MAX_MESSAGE_LENGTH } from '@domain/messages/message';
 import {
   MAX_WORKSPACE_MEMBER_COUNT,
@@ -62,6 +63,7 @@ export const errors = {
   'added-member-limit': `Add up to ${MAX_ADDED_MEMBER_COUNT} people at a time.`,
 
   // messages
+  'mention-limit': `A message can mention up to ${MAX_MENTION_COUNT} people. Use @channel to reach everyone.`,
   'message-blank': 'Type a message first.',
   'message-length': `A message can have up to ${MAX_MESSAGE_LENGTH.toLocaleString('en')} characters.`,
 } satisfies Record<ErrorCode, string>;

@@ -9,7 +9,7 @@ import type { UserStorage } from '../common/userStorage';
 
 const DRAFT_KEY_PREFIX = 'draft:';
 
-const draftSchema = z.object({ text: z.string() });
+const draftSchema = z.object({ text: z.string(), pickedMentionIds: z.array(z.string()).optional() });
 
 export type Draft = z.output<typeof draftSchema>;
 

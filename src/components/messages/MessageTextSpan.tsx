@@ -1,0 +1,91 @@
+// ─── MessageTextSpan ─────────────────────────────────────────────────────────
+// One run of a message's text with its marks, and the link or the mentions in it.
+
+import { useLinkBuilder } from '@react-navigation/native';
+import { Fragment, type ReactElement } from 'react';
+import { Platform, StyleSheet, Text } from 'react-native';
+import { CHANNEL_MENTION_ID, type LocatedMention } from '@domain/messages/mentions';
+import type { TextSpan } from '@domain/messages/textBlocks';
+import { usePalette } from '@/context/PaletteContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useOpenLink } from '@/hooks/messages/useOpenLink';
+import { useOpenMemberProfile } from '@/hooks/people/useOpenMemberProfile';
+import { InlineLink } from '../ui/InlineLink';
+import type { BubbleColors } from './useBubbleColors';
+
+interface MessageTextSpanProps {
+  span: TextSpan;
+  mentions: LocatedMention[];
+  colors: BubbleColors;
+}
+
+function LinkSpan({ span, url, color }: { span: TextSpan; url: string; color: string }): ReactElement {
+  const openLink = useOpenLink();
+  const textDecorationLine = span.marks.includes('strikethrough') ? 'underline line-through' : 'underline';
+  return (
+    <InlineLink href={url} onPress={() => openLink(url, span.text)} style={{ color, textDecorationLine }}>
+      {span.text}
+    </InlineLink>
+  );
+}
+
+function MentionSpan({ text, userId, color }: { text: string; userId: string; color: string }): ReactElement {
+  const palette = usePalette();
+  const { currentMember } = useMemberDirectory();
+  const { buildHref } = useLinkBuilder();
+  const openMemberProfile = useOpenMemberProfile();
+  const concernsUser = userId === currentMember.userId || userId === CHANNEL_MENTION_ID;
+  const style = [
+    spanStyles.bold,
+    concernsUser ? { color: palette.text, backgroundColor: palette.mentionFill, borderRadius: 4 } : { color },
+  ];
+  if (userId === CHANNEL_MENTION_ID) return <Text style={style}>{text}</Text>;
+  return (
+    <InlineLink
+      href={buildHref('MemberProfile', { workspaceId: currentMember.workspaceId, userId })}
+      onPress={() => openMemberProfile(userId)}
+      style={style}
+    >
+      {text}
+    </InlineLink>
+  );
+}
+
+export function MessageTextSpan({ span, mentions, colors }: MessageTextSpanProps): ReactElement {
+  const { text, marks, url } = span;
+  const content =
+    url === null ? (
+      <>
+        {mentions.map(({ startIndex, endIndex, userId }, index) => (
+          <Fragment key={startIndex}>
+            {text.slice(mentions[index - 1]?.endIndex, startIndex)}
+            <MentionSpan text={text.slice(startIndex, endIndex)} userId={userId} color={colors.link} />
+          </Fragment>
+        ))}
+        {text.slice(mentions.at(-1)?.endIndex)}
+      </>
+    ) : (
+      <LinkSpan span={span} url={url} color={colors.link} />
+    );
+  if (marks.length === 0) return content;
+  return (
+    <Text style={[marks.map((mark) => spanStyles[mark]), marks.includes('code') && { backgroundColor: colors.inset }]}>
+      {content}
+    </Text>
+  );
+}
+
+export const spanStyles = StyleSheet.create({
+  bold: { fontWeight: '700' },
+  italic: { fontStyle: 'italic' },
+  strikethrough: { textDecorationLine: 'line-through' },
+  code: {
+    fontFamily: Platform.select({
+      ios: 'Menlo',
+      web: 'ui-monospace, Menlo, Consolas, monospace',
+      default: 'monospace',
+    }),
+    fontSize: 13,
+    borderRadius: 4,
+  },
+});

@@ -1,0 +1,27 @@
+// ─── InlineLink ──────────────────────────────────────────────────────────────
+// A pressable run inside a text. In a browser it is an anchor, which the keyboard reaches and hover explains.
+
+import { use, type ReactElement } from 'react';
+import { Platform, Text, type TextProps } from 'react-native';
+import { LongPressContext } from '@/context/LongPressContext';
+
+interface InlineLinkProps extends TextProps {
+  href: string | undefined;
+  onPress: () => void;
+}
+
+export function InlineLink({ href, onPress, ...props }: InlineLinkProps): ReactElement {
+  const anchorProps = Platform.select({ web: { href, hrefAttrs: { rel: 'noreferrer' } } });
+  return (
+    <Text
+      {...props}
+      {...anchorProps}
+      role="link"
+      onLongPress={use(LongPressContext)}
+      onPress={(event) => {
+        event.preventDefault();
+        onPress();
+      }}
+    />
+  );
+}

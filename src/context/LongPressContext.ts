@@ -1,0 +1,7 @@
+// ─── LongPressContext ────────────────────────────────────────────────────────
+// The long-press handler of the enclosing ContextPressable. A nested control takes the touch, so it must call it.
+
+import { createContext } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+
+export const LongPressContext = createContext<((event: GestureResponderEvent) => void) | undefined>(undefined);

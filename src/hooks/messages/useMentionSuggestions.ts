@@ -1,0 +1,106 @@
+// ─── useMentionSuggestions ───────────────────────────────────────────────────
+// The composer's autocomplete: who matches the `@name` at the caret, the highlighted row, and picking one.
+
+import { sortBy } from 'es-toolkit';
+import { useId, useMemo, useState, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput, TextInputProps } from 'react-native';
+import type { Conversation } from '@domain/conversations/conversation';
+import { CHANNEL_MENTION_ID, CHANNEL_MENTION_NAME, type MentionTarget } from '@domain/messages/mentions';
+import { filterMentionTargets, findMentionQuery, insertMention } from '@domain/messages/mentionSuggestions';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
+import type { ComposerKeyHandlers } from './useComposerKeys';
+
+const MAX_SUGGESTION_COUNT = 20;
+
+export interface MentionSuggestion extends MentionTarget {
+  description: string;
+  elementId: string;
+}
+
+export interface MentionSuggestions {
+  /** Empty while the list is closed. */
+  items: MentionSuggestion[];
+  activeIndex: number;
+  pickSuggestion: (suggestion: MentionSuggestion) => void;
+  keyHandlers: ComposerKeyHandlers;
+  inputProps: TextInputProps & { 'aria-activedescendant'?: string };
+}
+
+/** People who can read the conversation come first, then the user, `@channel` and everyone else. */
+function useMentionTargets({ type, isPublic, memberIds }: Conversation, isEnabled: boolean): MentionSuggestion[] {
+  const { t } = useTranslation();
+  const listId = useId();
+  const { activeMembers, currentMember } = useMemberDirectory();
+  return useMemo(() => {
+    if (!isEnabled) return [];
+    const targets = activeMembers.map(({ userId, displayName, email }) => {
+      const canRead = isPublic || memberIds.includes(userId);
+      return { userId, displayName, canRead, description: canRead ? email : t('mentions.notInConversation') };
+    });
+    if (type === 'channel') {
+      const description = t('mentions.channelDescription');
+      targets.push({ userId: CHANNEL_MENTION_ID, displayName: CHANNEL_MENTION_NAME, canRead: true, description });
+    }
+    return sortBy(targets, [
+      ({ canRead }) => !canRead,
+      ({ userId }) => userId === currentMember.userId || userId === CHANNEL_MENTION_ID,
+    ]).map((target) => ({ ...target, elementId: listId + target.userId }));
+  }, [activeMembers, currentMember.userId, isEnabled, isPublic, listId, memberIds, t, type]);
+}
+
+export function useMentionSuggestions(
+  conversation: Conversation,
+  inputRef: RefObject<TextInput | null>,
+  text: string,
+  onPick: (text: string, pickedId: string) => void,
+): MentionSuggestions {
+  const [caretIndex, setCaretIndex] = useState(0);
+  const [requestedSelection, setRequestedSelection] = useState<{ start: number; end: number }>();
+  const [highlight, setHighlight] = useState({ text, index: 0 });
+  // After a pick or Escape, the list stays closed for that `@` until the text before the caret is changed.
+  const [dismissedText, setDismissedText] = useState('');
+  if (!text.startsWith(dismissedText)) setDismissedText('');
+
+  const typedQuery = findMentionQuery(text, caretIndex);
+  const query = typedQuery?.atIndex === dismissedText.lastIndexOf('@') ? null : typedQuery;
+  const targets = useMentionTargets(conversation, query !== null);
+  const items = query ? filterMentionTargets(targets, query.namePrefix).slice(0, MAX_SUGGESTION_COUNT) : [];
+  const activeIndex = highlight.text === text ? Math.min(highlight.index, items.length - 1) : 0;
+  const activeItem = items[activeIndex];
+
+  const pickSuggestion = ({ userId, displayName }: MentionSuggestion): void => {
+    if (!query) return;
+    const next = insertMention(text, query, displayName);
+    onPick(next.text, userId);
+    setDismissedText(next.text.slice(0, next.caretIndex));
+    setCaretIndex(next.caretIndex);
+    setRequestedSelection({ start: next.caretIndex, end: next.caretIndex });
+    inputRef.current?.focus();
+  };
+  const moveHighlight = (offset: number): void =>
+    setHighlight({ text, index: (activeIndex + offset + items.length) % items.length });
+
+  return {
+    items,
+    activeIndex,
+    pickSuggestion,
+    keyHandlers: activeItem
+      ? {
+          ArrowDown: () => moveHighlight(1),
+          ArrowUp: () => moveHighlight(-1),
+          Enter: () => pickSuggestion(activeItem),
+          Tab: () => pickSuggestion(activeItem),
+          Escape: () => setDismissedText(text.slice(0, caretIndex)),
+        }
+      : {},
+    inputProps: {
+      'aria-activedescendant': activeItem?.elementId,
+      selection: dismissedText === '' ? undefined : requestedSelection,
+      onSelectionChange: ({ nativeEvent }) => {
+        setCaretIndex(nativeEvent.selection.end);
+        setRequestedSelection(undefined);
+      },
+    },
+  };
+}

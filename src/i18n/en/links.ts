@@ -1,0 +1,18 @@
+export const links = {
+  copy: 'Copy',
+  copyAddress: 'Copy {{address}}',
+  email: 'Email',
+  join: 'Join',
+  joinMeeting: 'Join the {{provider}} meeting',
+  meeting: '{{provider}} meeting',
+  misleadingDescription: 'This link goes to {{destination}}, not to the address it shows.',
+  misleadingTitle: 'Open this link?',
+  open: 'Open link',
+  openFailed: 'This link couldn’t be opened.',
+  remove: 'Remove',
+  removeCard: 'Remove preview',
+  removeDescription: 'It will be removed for everyone. The link stays in your message.',
+  removeTitle: 'Remove this preview?',
+  write: 'Write',
+  writeTo: 'Write to {{address}}',
+};
