@@ -1,16 +1,17 @@
 // ─── paperTheme ──────────────────────────────────────────────────────────────
 // Derives react-native-paper's theme from a palette.
 
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for MD3LightTheme and MD3DarkTheme, which would bundle all of Paper.
+import { DefaultTheme } from 'react-native-paper';
 import type { Palette } from './palettes';
 
-export function createPaperTheme(palette: Palette): MD3Theme {
-  const base = palette.isDark ? MD3DarkTheme : MD3LightTheme;
+export function createPaperTheme(palette: Palette): typeof DefaultTheme {
   const { surface } = palette;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: palette.isDark,
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: palette.link,
       surface,
       surfaceVariant: palette.divider,
