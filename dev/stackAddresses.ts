@@ -17,6 +17,7 @@ const PORT_OFFSETS = {
   tasks: 8,
   inspector: 9,
   editorWebhook: 10,
+  linkSite: 11,
 };
 
 export type StackPorts = Record<keyof typeof PORT_OFFSETS, number>;

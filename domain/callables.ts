@@ -4,11 +4,13 @@
 import type { z } from 'zod';
 import { authCallables } from './auth/authCallables';
 import { conversationCallables } from './conversations/conversationCallables';
+import { linkCallables } from './messages/linkCallables';
 import { workspaceCallables } from './workspaces/workspaceCallables';
 
 export const callableContracts = {
   ...authCallables,
   ...conversationCallables,
+  ...linkCallables,
   ...workspaceCallables,
 };
 

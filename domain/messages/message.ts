@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { CollectionPath } from '../common/documents';
 import { getConversationsPath, type ConversationKey } from '../conversations/conversation';
 import type { MessageAttachment } from '../media/attachment';
+import type { LinkPreview } from './linkPreview';
 
 export const MAX_MESSAGE_LENGTH = 4000;
 
@@ -38,6 +39,9 @@ export interface Message extends MessageContent, MessagePosition {
   reactions: Record<string, string[]>;
   /** Written by a function once the message has had a reply. */
   replySummary?: ReplySummary;
+  /** Written by functions, together with `removedCardUrls`, once a link has a preview or its card is removed. */
+  linkPreviews?: LinkPreview[];
+  removedCardUrls?: string[];
   /** Server time of the latest write by anyone. Clients synchronize by it, so every write must set it. */
   updatedAt: number;
   editedAt: number | null;

@@ -1,6 +1,8 @@
 // ─── textBlocks ──────────────────────────────────────────────────────────────
 // The structure of a formatted message text. It does not import the parser, which the app loads lazily.
 
+import { compact, uniq } from 'es-toolkit';
+
 export type TextMark = 'bold' | 'italic' | 'strikethrough' | 'code';
 
 export interface TextSpan {
@@ -46,4 +48,8 @@ export function listSpans(blocks: TextBlock[]): TextSpan[] {
         return block.items.flatMap((item) => listSpans(item.blocks));
     }
   });
+}
+
+export function listUrls(blocks: TextBlock[]): string[] {
+  return uniq(compact(listSpans(blocks).map(({ url }) => url)));
 }

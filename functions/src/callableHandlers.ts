@@ -14,6 +14,7 @@ import {
   updateChannel,
 } from './conversations/channels';
 import { openDirectConversation } from './conversations/directConversations';
+import { removeLinkCard } from './links/linkPreviews';
 import { createInvite, joinWorkspace, listInvites, revokeInvite } from './workspaces/invites';
 import { createWorkspace, updateWorkspace } from './workspaces/workspaces';
 
@@ -31,6 +32,9 @@ export const callableHandlers: CallableHandlers = {
   openDirectConversation,
   setChannelArchived,
   updateChannel,
+
+  // links
+  removeLinkCard,
 
   // workspaces
   createInvite,

@@ -1,10 +1,12 @@
 // ─── index ───────────────────────────────────────────────────────────────────
 // Production entry of the functions.
 
+import { lookup } from 'node:dns/promises';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';
+import { createOutboundFetch, isPublicDestination } from './common/outboundHttp';
 import { createFunctions } from './createFunctions';
 import { SECRET_NAME } from './settings';
 
@@ -15,5 +17,9 @@ setGlobalOptions({ secrets: [SECRET_NAME] });
 module.exports = createFunctions({
   auth: getAuth(app),
   clock: { getTime: Date.now },
+  fetchOutbound: createOutboundFetch({
+    resolveHostname: (hostname) => lookup(hostname, { all: true }),
+    isAllowedDestination: isPublicDestination,
+  }),
   firestore: getFirestore(app),
 });

@@ -44,6 +44,12 @@ test.each([
   expect(await listCreators(MESSAGE_PATH, { ...message, text: character.repeat(count) })).toEqual(['owner']);
 });
 
+test('a message mentions user ids and the channel', async () => {
+  const mentions = ['member', '@channel'];
+  expect(await listCreators(MESSAGE_PATH, { ...message, mentions })).toEqual(['owner']);
+  expect(await listUpdaters(MESSAGE_PATH, storedMessage, { ...edit, mentions })).toEqual(['owner']);
+});
+
 test('posting needs a joined channel that is not archived', async () => {
   expect(await listCreators(MESSAGE_PATH, { ...message, authorId: 'admin' })).toEqual([]);
   expect(
@@ -59,6 +65,12 @@ test.each([
   ['parentId', 'missing'],
   ['reactions', { '👍': ['member'] }],
   ['attachmentIds', ['missing']],
+  ['mentions', 'member'],
+  ['mentions', [7]],
+  ['mentions', ['a/b']],
+  ['mentions', Array(51).fill('member')],
+  ['linkPreviews', []],
+  ['removedCardUrls', []],
   ['createdAt', new Date(1)],
   ['updatedAt', new Date(1)],
   ['editedAt', new Date(1)],

@@ -3,6 +3,7 @@
 
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import type { OutboundFetch } from './outboundHttp';
 
 export interface Clock {
   /** Epoch milliseconds. */
@@ -12,5 +13,7 @@ export interface Clock {
 export interface Dependencies {
   auth: Auth;
   clock: Clock;
+  /** For every URL that a user supplies. */
+  fetchOutbound: OutboundFetch;
   firestore: Firestore;
 }

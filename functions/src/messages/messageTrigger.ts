@@ -2,12 +2,14 @@
 // Runs everything that derives from a message. One trigger serves all handlers, so a write costs one invocation.
 
 import type { Dependencies } from '../common/dependencies';
+import { updateLinkPreviews } from '../links/linkPreviews';
 import type { MessageChange } from './messageChange';
 import { updateSummary } from './updateSummary';
 
 /** Each handler is idempotent, since a failure of one retries all. */
 const messageChangeHandlers: ((dependencies: Dependencies, change: MessageChange) => Promise<void>)[] = [
   // Handlers run concurrently.
+  updateLinkPreviews,
   updateSummary,
 ];
 

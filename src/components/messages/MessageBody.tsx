@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Message } from '@domain/messages/message';
 import { ThemedText } from '../ui/ThemedText';
+import { LinkCardList } from './LinkCardList';
 import { MessageText } from './MessageText';
 
 interface MessageBodyProps {
@@ -23,7 +24,12 @@ export function MessageBody({ message, isOnAccent }: MessageBodyProps): ReactEle
       </ThemedText>
     );
   }
-  return <MessageText text={message.text} mentions={message.mentions} isOnAccent={isOnAccent} />;
+  return (
+    <>
+      <MessageText text={message.text} mentions={message.mentions} isOnAccent={isOnAccent} />
+      <LinkCardList message={message} isOnAccent={isOnAccent} />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
