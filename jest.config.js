@@ -7,6 +7,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@sentry/react-native',
   '@shopify/flash-list',
+  'mime/',
   'p-timeout',
   'react-error-boundary',
   'standard-navigation',

@@ -18,6 +18,15 @@ const PORT_OFFSETS = {
   inspector: 9,
   editorWebhook: 10,
   linkSite: 11,
+  objectStore: 13,
+  seaweedS3: 30,
+  seaweedS3Grpc: 31,
+  seaweedMaster: 32,
+  seaweedMasterGrpc: 33,
+  seaweedVolume: 34,
+  seaweedVolumeGrpc: 35,
+  seaweedFiler: 36,
+  seaweedFilerGrpc: 37,
 };
 
 export type StackPorts = Record<keyof typeof PORT_OFFSETS, number>;

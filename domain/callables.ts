@@ -5,12 +5,14 @@ import type { z } from 'zod';
 import { authCallables } from './auth/authCallables';
 import { conversationCallables } from './conversations/conversationCallables';
 import { linkCallables } from './messages/linkCallables';
+import { mediaCallables } from './media/mediaCallables';
 import { workspaceCallables } from './workspaces/workspaceCallables';
 
 export const callableContracts = {
   ...authCallables,
   ...conversationCallables,
   ...linkCallables,
+  ...mediaCallables,
   ...workspaceCallables,
 };
 

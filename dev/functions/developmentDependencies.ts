@@ -6,6 +6,8 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import type { Dependencies } from '@functions/common/dependencies';
 import { fetchWithinStack } from './stackOutboundFetch';
+import { createS3ObjectStore } from '@functions/media/s3ObjectStore';
+import { getObjectStoreSettings } from '../media/objectStoreSettings';
 
 export function createDevelopmentDependencies(app: App): Dependencies {
   return {
@@ -13,5 +15,6 @@ export function createDevelopmentDependencies(app: App): Dependencies {
     clock: { getTime: Date.now },
     fetchOutbound: fetchWithinStack,
     firestore: getFirestore(app),
+    objectStore: createS3ObjectStore(getObjectStoreSettings),
   };
 }

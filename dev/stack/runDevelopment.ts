@@ -12,6 +12,7 @@ import { assertStackCanStart } from './emulators';
 import { runLauncher, waitUntil } from './processSupervisor';
 import { applyStackEnvironment, getStackPath } from './stackEnvironment';
 import { startBackend } from './startBackend';
+import { startScheduler } from './startScheduler';
 
 const DEFAULT_PORT_BASE = 8100;
 
@@ -56,7 +57,9 @@ runLauncher(async (supervisor) => {
     },
   );
   await startBackend(supervisor, { hasFunctions: true, dataDirectory });
-  await seedIfEmpty(new LocalBackend());
+  const backend = new LocalBackend();
+  await seedIfEmpty(backend);
+  startScheduler(supervisor, backend.dependencies);
   await waitUntil('Expo', () =>
     fetch(webUrl).then(
       ({ ok }) => ok,

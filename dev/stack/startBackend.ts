@@ -2,11 +2,13 @@
 // Starts everything that the app talks to: the emulators and the stand-in servers.
 
 import { handleLinkSiteRequest } from '../links/linkSite';
+import { startObjectServer } from '../media/startObjectServer';
 import { startEmulators, type EmulatorOptions } from './emulators';
 import { startHttpServer } from './httpServers';
 import type { ProcessSupervisor } from './processSupervisor';
 
 export async function startBackend(supervisor: ProcessSupervisor, options: EmulatorOptions): Promise<void> {
   await startHttpServer(supervisor, 'linkSite', handleLinkSiteRequest);
+  await startObjectServer(supervisor, options.dataDirectory);
   await startEmulators(supervisor, options);
 }

@@ -47,6 +47,17 @@ export const ERROR_STATUSES = {
   'dm-member-limit': 'invalid-argument',
   'added-member-limit': 'invalid-argument',
 
+  // media
+  'file-too-large': 'invalid-argument',
+  'file-unavailable': 'not-found',
+  'attachment-limit': 'invalid-argument',
+  'storage-quota-exceeded': 'resource-exhausted',
+  'upload-failed': 'aborted',
+  'upload-stalled': 'deadline-exceeded',
+  'photo-location-kept': 'invalid-argument',
+  'photo-unreadable': 'invalid-argument',
+  'camera-denied': 'permission-denied',
+
   // messages
   'mention-limit': 'invalid-argument',
   'message-blank': 'invalid-argument',

@@ -4,6 +4,7 @@
 import { z } from 'zod';
 import type { CollectionPath } from '../common/documents';
 import { createLineSchema } from '../common/validation';
+import type { FileSummary } from '../media/fileSummary';
 import { getMembersPath, WORKSPACES_PATH, type Member } from '../workspaces/workspace';
 
 export const GENERAL_CHANNEL_ID = 'general';
@@ -35,6 +36,7 @@ export interface Conversation {
 export interface MessagePreview {
   authorId: string;
   text: string;
+  files?: FileSummary;
 }
 
 /** What lists show of a conversation. `memberIds` is empty for a public channel, whose list can be long. */

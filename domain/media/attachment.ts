@@ -6,6 +6,7 @@ import type { CollectionPath } from '../common/documents';
 import { idSchema } from '../common/validation';
 import type { ConversationKey } from '../conversations/conversation';
 import { WORKSPACES_PATH } from '../workspaces/workspace';
+import { ATTACHMENT_KINDS } from './fileSummary';
 
 export const MAX_FILE_SIZE_BYTES = 2e9;
 export const MAX_THUMBNAIL_SIZE_BYTES = 1e6;
@@ -16,7 +17,7 @@ export const GENERIC_MIME = 'application/octet-stream';
 
 /** What a bubble needs to reserve its size and label itself. A value that is unknown or does not apply is null. */
 export const mediaMetadataSchema = z.object({
-  kind: z.enum(['image', 'video', 'audio', 'voice', 'pdf', 'file']),
+  kind: z.enum(ATTACHMENT_KINDS),
   /** In pixels as displayed, after rotation. */
   width: z.number().positive().nullable(),
   height: z.number().positive().nullable(),

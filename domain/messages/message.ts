@@ -76,11 +76,9 @@ export function getMessagesPath({ workspaceId, conversationId }: ConversationKey
   return `${getConversationsPath(workspaceId)}/${conversationId}/messages`;
 }
 
-export const messageTextSchema = z
-  .string()
-  .trim()
-  .max(MAX_MESSAGE_LENGTH, 'message-length')
-  .regex(/[^\s\p{Cf}]/u, 'message-blank');
+/** The text of a message with files, which may be empty. */
+export const captionSchema = z.string().trim().max(MAX_MESSAGE_LENGTH, 'message-length');
+export const messageTextSchema = captionSchema.regex(/[^\s\p{Cf}]/u, 'message-blank');
 
 /** Builds the document of a new message. `time` is epoch milliseconds or an SDK's server timestamp. */
 export function buildMessage<Time>(

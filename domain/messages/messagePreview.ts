@@ -3,11 +3,17 @@
 
 import { truncateText } from '../common/text';
 import type { MessagePreview } from '../conversations/conversation';
+import { summarizeFiles } from '../media/fileSummary';
 import { convertToPlainText } from './convertToPlainText';
 import type { Message } from './message';
 
 const MAX_PREVIEW_LENGTH = 140;
 
-export function buildMessagePreview({ authorId, text }: Message): MessagePreview {
-  return { authorId, text: truncateText(convertToPlainText(text).replace(/\s+/g, ' '), MAX_PREVIEW_LENGTH) };
+export function buildMessagePreview({ authorId, text, attachments }: Message): MessagePreview {
+  const files = summarizeFiles(attachments);
+  return {
+    authorId,
+    text: truncateText(convertToPlainText(text).replace(/\s+/g, ' '), MAX_PREVIEW_LENGTH),
+    ...(files && { files }),
+  };
 }

@@ -15,6 +15,9 @@ import {
 } from './conversations/channels';
 import { openDirectConversation } from './conversations/directConversations';
 import { removeLinkCard } from './links/linkPreviews';
+import { signMediaUrls } from './media/downloads';
+import { setProfilePhoto } from './media/profilePhotos';
+import { cancelUpload, completeUpload, startUpload } from './media/uploads';
 import { createInvite, joinWorkspace, listInvites, revokeInvite } from './workspaces/invites';
 import { createWorkspace, updateWorkspace } from './workspaces/workspaces';
 
@@ -35,6 +38,12 @@ export const callableHandlers: CallableHandlers = {
 
   // links
   removeLinkCard,
+  // media
+  cancelUpload,
+  completeUpload,
+  setProfilePhoto,
+  signMediaUrls,
+  startUpload,
 
   // workspaces
   createInvite,

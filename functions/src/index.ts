@@ -8,7 +8,8 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { createOutboundFetch, isPublicDestination } from './common/outboundHttp';
 import { createFunctions } from './createFunctions';
-import { SECRET_NAME } from './settings';
+import { createS3ObjectStore } from './media/s3ObjectStore';
+import { readSettings, SECRET_NAME } from './settings';
 
 const app = initializeApp();
 setGlobalOptions({ secrets: [SECRET_NAME] });
@@ -22,4 +23,5 @@ module.exports = createFunctions({
     isAllowedDestination: isPublicDestination,
   }),
   firestore: getFirestore(app),
+  objectStore: createS3ObjectStore(() => readSettings('objectStore')),
 });

@@ -2,6 +2,7 @@
 // All periodic work by function name. Cloud Scheduler runs it in production, and `npm run dev` on a timer.
 
 import type { Dependencies } from './common/dependencies';
+import { releaseAbandonedUploads } from './media/attachmentLifecycle';
 
 export interface ScheduledHandler {
   intervalMinutes: number;
@@ -9,4 +10,6 @@ export interface ScheduledHandler {
   runHandler: (dependencies: Dependencies) => Promise<void>;
 }
 
-export const scheduledHandlers: Record<string, ScheduledHandler> = {};
+export const scheduledHandlers: Record<string, ScheduledHandler> = {
+  releaseAbandonedUploads: { intervalMinutes: 60, runHandler: releaseAbandonedUploads },
+};

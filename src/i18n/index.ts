@@ -5,10 +5,12 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { auth } from './en/auth';
+import { billing } from './en/billing';
 import { common } from './en/common';
 import { conversations } from './en/conversations';
 import { errors } from './en/errors';
 import { links } from './en/links';
+import { media } from './en/media';
 import { mentions } from './en/mentions';
 import { messages } from './en/messages';
 import { people } from './en/people';
@@ -18,11 +20,13 @@ import { workspaces } from './en/workspaces';
 
 const translation = {
   auth,
+  billing,
   common,
   conversations,
   errors,
   links,
   mentions,
+  media,
   messages,
   people,
   settings,

@@ -119,6 +119,13 @@ export const routeTable: { [Name in RouteName]: RouteDefinition<Name> } = {
       (await import('@/screens/conversations/NewDirectConversationScreen')).NewDirectConversationScreen,
   },
 
+  // billing
+  Plans: {
+    path: 'settings/plans',
+    access: 'member',
+    loadComponent: async () => (await import('@/screens/billing/PlansScreen')).PlansScreen,
+  },
+
   // settings
   Settings: {
     path: 'settings',

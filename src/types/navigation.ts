@@ -37,6 +37,9 @@ export type RouteParams = {
   NewChannel: undefined;
   NewDirectConversation: undefined;
 
+  // billing
+  Plans: undefined;
+
   // settings
   Settings: undefined;
   ProfileEdit: undefined;

@@ -4,6 +4,7 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { OutboundFetch } from './outboundHttp';
+import type { ObjectStore } from '../media/objectStore';
 
 export interface Clock {
   /** Epoch milliseconds. */
@@ -16,4 +17,5 @@ export interface Dependencies {
   /** For every URL that a user supplies. */
   fetchOutbound: OutboundFetch;
   firestore: Firestore;
+  objectStore: ObjectStore;
 }

@@ -3,6 +3,7 @@
 
 import type { Dependencies } from '../common/dependencies';
 import { updateLinkPreviews } from '../links/linkPreviews';
+import { settleMessageAttachments } from '../media/attachmentLifecycle';
 import type { MessageChange } from './messageChange';
 import { updateSummary } from './updateSummary';
 
@@ -10,6 +11,7 @@ import { updateSummary } from './updateSummary';
 const messageChangeHandlers: ((dependencies: Dependencies, change: MessageChange) => Promise<void>)[] = [
   // Handlers run concurrently.
   updateLinkPreviews,
+  settleMessageAttachments,
   updateSummary,
 ];
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { getConversationKey, type ConversationSummary } from '@domain/conversations/conversation';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useDraft } from '@/hooks/messages/useDraft';
+import { formatMessagePreview } from '@/utils/formatMessagePreview';
 import { formatFirstName } from '@/utils/formatNames';
 import { rowStyles } from '../ui/ListRow';
 import { ThemedText } from '../ui/ThemedText';
@@ -14,7 +15,8 @@ function useLastMessageText({ lastMessage, type, memberCount }: ConversationSumm
   const { t } = useTranslation();
   const { membersById, currentMember } = useMemberDirectory();
   if (!lastMessage) return t('conversations.noMessages');
-  const { authorId, text } = lastMessage;
+  const { authorId } = lastMessage;
+  const text = formatMessagePreview(lastMessage);
   if (authorId === currentMember.userId) return t('conversations.ownPreview', { text });
   return type === 'dm' && memberCount === 2
     ? text

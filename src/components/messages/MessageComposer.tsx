@@ -11,6 +11,7 @@ import { useComposerKeys } from '@/hooks/messages/useComposerKeys';
 import { useMentionSuggestions } from '@/hooks/messages/useMentionSuggestions';
 import { radii, spacing } from '@/theme/tokens';
 import { formatError } from '@/utils/formatError';
+import { AttachButton, StagedFileTray } from '../media/uploads/lazyUploadControls';
 import { ErrorText } from '../ui/ErrorText';
 import { IconButton } from '../ui/IconButton';
 import { InputBox } from '../ui/InputBox';
@@ -60,7 +61,9 @@ export function MessageComposer({ placeholder, ...options }: MessageComposerProp
         </ThemedText>
       )}
       {suggestions.items.length > 0 && <MentionSuggestionList {...suggestions} />}
+      {!isEditing && <StagedFileTray timelineKey={options.timelineKey} />}
       <View style={styles.controls}>
+        {!isEditing && <AttachButton timelineKey={options.timelineKey} />}
         <InputBox
           ref={inputRef}
           multiline

@@ -9,6 +9,7 @@ import { usePalette } from '@/context/PaletteContext';
 import { useSession } from '@/context/ServicesContext';
 import type { ListedMessage, TimelineRow } from '@/services/messages/timelineRows';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { UploadStatus } from '../media/uploads/lazyUploadControls';
 import { ContextPressable } from '../ui/ContextPressable';
 import { ErrorText } from '../ui/ErrorText';
 import { Touchable } from '../ui/Touchable';
@@ -56,6 +57,7 @@ export const MessageRow = memo(function MessageRow({
           >
             <MessageBubble message={message} status={status} isOwn={isOwn} isGroupStart={isGroupStart} />
           </ContextPressable>
+          {status === 'pending' && message.attachments.length > 0 && <UploadStatus message={message} />}
           {(status === 'failed' || status === 'rejected') && (
             <Touchable
               onPress={() => void sendQueue.retryMessage(message.id).catch(showErrorToast)}

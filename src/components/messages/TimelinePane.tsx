@@ -13,6 +13,7 @@ import type { TimelineTarget } from '@/services/messages/messageRange';
 import { spacing } from '@/theme/tokens';
 import { formatError } from '@/utils/formatError';
 import { ReadOnlyBar } from '../conversations/ReadOnlyBar';
+import { FileDropTarget } from '../media/uploads/lazyUploadControls';
 import { Button } from '../ui/Button';
 import { ConnectionNotice } from '../ui/ConnectionNotice';
 import { NoticeBanner } from '../ui/NoticeBanner';
@@ -103,6 +104,7 @@ export function TimelinePane({
       ) : (
         <ReadOnlyBar channel={conversation} />
       )}
+      {canPost(conversation) && editedMessage === null && <FileDropTarget timelineKey={timelineKey} />}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { truncateText } from '@domain/common/text';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { brandColors, radii } from '@/theme/tokens';
+import { ProfilePhoto } from '../media/ProfilePhoto';
 import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';
 
@@ -42,6 +43,7 @@ export function MemberAvatar({ userId, size = 44 }: MemberAvatarProps): ReactEle
       ) : (
         <Icon name="person" size={size * 0.45} tone="onAccent" />
       )}
+      {member?.avatarUrl ? <ProfilePhoto userId={userId} avatarUrl={member.avatarUrl} /> : null}
     </View>
   );
 }

@@ -10,9 +10,9 @@ import { useAction } from '../common/useAction';
 export function useSignOut(): UseMutationResult<void, Error, void> {
   const { t } = useTranslation();
   const { sessionController } = useServices();
-  const { sendQueue } = useSession();
+  const { sendQueue, uploadQueue } = useSession();
   return useAction(async () => {
-    const count = sendQueue.store.getState().entries.length;
+    const count = sendQueue.store.getState().entries.length + uploadQueue.store.getState().entries.length;
     const isConfirmed = await requestConfirmation({
       title: t('settings.signOutTitle'),
       description: count > 0 ? t('settings.signOutUnsentWarning', { count }) : t('settings.signOutWarning'),

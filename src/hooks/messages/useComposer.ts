@@ -6,7 +6,13 @@ import { randomUUID } from 'expo-crypto';
 import { useMemo, useRef, useState } from 'react';
 import { parseInput } from '@domain/common/validation';
 import type { ConversationSummary } from '@domain/conversations/conversation';
-import { EMPTY_MESSAGE_CONTENT, messageTextSchema, type Message, type TimelineKey } from '@domain/messages/message';
+import {
+  captionSchema,
+  EMPTY_MESSAGE_CONTENT,
+  messageTextSchema,
+  type Message,
+  type TimelineKey,
+} from '@domain/messages/message';
 import { useSession } from '@/context/ServicesContext';
 import { getDraftKey } from '@/services/messages/draftStore';
 import { editMessage } from '@/services/messages/messageStore';
@@ -39,7 +45,7 @@ export function useComposer({
   onEditEnd,
   onSend,
 }: ComposerOptions): ComposerState {
-  const { firebase, drafts, sendQueue, userId } = useSession();
+  const { firebase, drafts, sendQueue, stagedFiles, uploadQueue, userId } = useSession();
   const draft = useDraft(timelineKey);
   const [editedText, setEditedText] = useState(editedMessage?.text ?? '');
   const [editPickedIds, setEditPickedIds] = useState<string[]>([]);
@@ -64,21 +70,27 @@ export function useComposer({
   };
 
   const sendDraft = async (): Promise<void> => {
-    const text = parseInput(messageTextSchema, drafts.store.getState()[getDraftKey(timelineKey)]?.text ?? '');
+    const files = await stagedFiles.waitForPreparedFiles(timelineKey);
+    const text = parseInput(
+      files.length > 0 ? captionSchema : messageTextSchema,
+      drafts.store.getState()[getDraftKey(timelineKey)]?.text ?? '',
+    );
     const mentions = await resolveMentions(text, pickedIds);
     if (mentions === null) return;
-    await sendQueue.enqueueMessage({
+    const message = {
       ...timelineKey,
       id: randomUUID(),
       authorId: userId,
       content: { ...EMPTY_MESSAGE_CONTENT, text, mentions },
-    });
+    };
+    await (files.length > 0 ? uploadQueue.enqueueFiles(message, files) : sendQueue.enqueueMessage(message));
+    stagedFiles.removeSentFiles(timelineKey, files);
     onSend();
     await drafts.saveDraft(timelineKey, null);
   };
 
   const saveEdit = async (message: Message): Promise<void> => {
-    const text = parseInput(messageTextSchema, editedText);
+    const text = parseInput(message.attachments.length > 0 ? captionSchema : messageTextSchema, editedText);
     const mentions = await resolveMentions(text, pickedIds, message.mentions);
     if (mentions === null) return;
     const changes = { text, mentions };

@@ -1,6 +1,7 @@
 // ─── useTimelineRows ─────────────────────────────────────────────────────────
 // The rows of a timeline, followed by the user's queued messages for it.
 
+import { unionBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { buildMessage, type TimelineKey } from '@domain/messages/message';
@@ -15,10 +16,12 @@ export function useTimelineRows(
   { messages, hasNewer }: TimelineState,
   dividerPosition: number | null,
 ): TimelineRow[] {
-  const { sendQueue, userId } = useSession();
+  const { sendQueue, uploadQueue, userId } = useSession();
   const { entries, failureCounts } = useStore(sendQueue.store);
+  const uploads = useStore(uploadQueue.store, (state) => state.entries);
   return useMemo(() => {
-    const queuedMessages = entries
+    const uploadEntries = uploads.map((entry) => ({ ...entry, isRejected: false }));
+    const queuedMessages = unionBy(entries, uploadEntries, ({ id }) => id)
       .filter(
         (entry) =>
           !hasNewer &&
@@ -35,5 +38,16 @@ export function useTimelineRows(
         ? undefined
         : messages?.find(({ createdAt, authorId }) => createdAt > dividerPosition && authorId !== userId);
     return buildTimelineRows(messages ?? [], queuedMessages, firstUnread?.id);
-  }, [conversationId, dividerPosition, entries, failureCounts, hasNewer, messages, parentId, userId, workspaceId]);
+  }, [
+    conversationId,
+    dividerPosition,
+    entries,
+    failureCounts,
+    hasNewer,
+    messages,
+    parentId,
+    uploads,
+    userId,
+    workspaceId,
+  ]);
 }

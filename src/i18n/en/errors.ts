@@ -7,6 +7,8 @@ import {
   MAX_CHANNEL_TOPIC_LENGTH,
   MAX_DM_MEMBER_COUNT,
 } from '@domain/conversations/conversation';
+import { MAX_ATTACHMENT_COUNT, MAX_FILE_SIZE_BYTES } from '@domain/media/attachment';
+import { formatFileSize } from '@domain/media/formatMedia';
 import { MAX_MENTION_COUNT } from '@domain/messages/mentions';
 import { MAX_MESSAGE_LENGTH } from '@domain/messages/message';
 import {
@@ -61,6 +63,17 @@ export const errors = {
   'general-channel-protected': '#general is for everyone. It can’t be left, renamed or archived.',
   'dm-member-limit': `A DM holds up to ${MAX_DM_MEMBER_COUNT} people. Use a private channel for more.`,
   'added-member-limit': `Add up to ${MAX_ADDED_MEMBER_COUNT} people at a time.`,
+
+  // media
+  'file-too-large': `A file can be up to ${formatFileSize(MAX_FILE_SIZE_BYTES)}.`,
+  'file-unavailable': 'The upload was interrupted. Choose the same file again to continue.',
+  'attachment-limit': `A message can have up to ${MAX_ATTACHMENT_COUNT} files.`,
+  'storage-quota-exceeded': 'Your workspace doesn’t have enough storage.',
+  'upload-failed': 'The upload failed. Check your connection and retry.',
+  'upload-stalled': 'The upload stopped responding. Check your connection and retry.',
+  'photo-location-kept': 'The location in {{name}} can’t be removed here. Save it as a JPEG and try again.',
+  'photo-unreadable': 'This picture can’t be opened. Choose a JPEG or PNG.',
+  'camera-denied': 'Halyard needs access to your camera. You can allow it in Settings.',
 
   // messages
   'mention-limit': `A message can mention up to ${MAX_MENTION_COUNT} people. Use @channel to reach everyone.`,

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { displayNameSchema } from '@domain/auth/user';
+import { ProfilePhotoButtons } from '@/components/media/uploads/lazyUploadControls';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
@@ -34,6 +35,7 @@ export function ProfileEditScreen(): ReactElement {
     <DetailScreen title={t('settings.profile')}>
       <View style={styles.identity}>
         <MemberAvatar userId={userId} size={96} />
+        <ProfilePhotoButtons />
         <ThemedText tone="secondaryText">{email}</ThemedText>
       </View>
       <FormCard form={form} submitLabel={t('common.save')}>

@@ -42,6 +42,7 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
         title={t('conversations.browseChannels')}
         onPress={() => navigation.navigate('ChannelDirectory')}
       />
+      <ListRow icon="ribbon-outline" title={t('billing.title')} onPress={() => navigation.navigate('Plans')} />
       {currentMember.role === 'admin' && (
         <ListRow
           icon="shield-outline"

@@ -67,7 +67,12 @@ export class SessionController {
     await callFunction(firebase, 'revokeSession', { sessionId: session.sessionId }, REVOCATION_TIMEOUT_MS).catch(
       () => undefined,
     );
-    await Promise.all([this.closeSession(), session.storage.clearDurable(), signOut(firebase.auth)]);
+    await Promise.all([
+      this.closeSession(),
+      session.uploadQueue.clearEntries(),
+      session.storage.clearDurable(),
+      signOut(firebase.auth),
+    ]);
   }
 
   selectWorkspace(workspaceId: string): void {

@@ -6,8 +6,15 @@ import type { FirebaseClient } from '@/config/firebaseClient';
 import type { AppServices } from '../appServices';
 import { connectivityStore, subscribeToReconnection } from '../common/connectivity';
 import { ACCOUNT_SCOPE, LiveQueryRegistry } from '../common/liveQueries';
+import { callFunction } from '../common/requests';
 import { subscribeToExternalStorageChanges } from '../common/storageEvents';
 import { UserStorage } from '../common/userStorage';
+import { sendFileRange } from '../media/localFiles';
+import type { MediaStore } from '../media/mediaStore';
+import { createPresignedMediaStore } from '../media/presignedMediaStore';
+import { StagedFileStore } from '../media/uploads/stagedFiles';
+import { uploadPersistence } from '../media/uploads/uploadPersistence';
+import { UploadQueue } from '../media/uploads/uploadQueue';
 import { DraftStore } from '../messages/draftStore';
 import { HistoryRegistry } from '../messages/historyRegistry';
 import { createMessageReader, createMessageWriter } from '../messages/messageStore';
@@ -23,10 +30,13 @@ export interface UserSession extends SessionIdentity {
   firebase: FirebaseClient;
   histories: HistoryRegistry;
   liveQueries: LiveQueryRegistry;
+  mediaStore: MediaStore;
   /** Every query key starts with a workspace id or ACCOUNT_SCOPE. */
   queryClient: QueryClient;
   sendQueue: SendQueue;
+  stagedFiles: StagedFileStore;
   storage: UserStorage;
+  uploadQueue: UploadQueue;
   /** Resumes loads and sends at once. The SDK alone waits out a backoff of up to a minute. */
   restartConnection: () => void;
   dispose: () => void;
@@ -49,11 +59,23 @@ export function createUserSession({ firebase, crashReporter }: AppServices, iden
   const histories = new HistoryRegistry((key) => createMessageReader(firebase, key), storage);
   const drafts = new DraftStore(storage);
   const writer = createMessageWriter(firebase);
+  const isOnline = (): boolean => connectivityStore.getState().isOnline;
   const sendQueue = new SendQueue({
     storage,
     writer,
-    isOnline: () => connectivityStore.getState().isOnline,
+    isOnline,
     onAcknowledged: (message) => histories.getHistory(message).replica.addProvisionalMessage(message),
+  });
+  const mediaStore = createPresignedMediaStore({
+    callFunction: (name, input) => callFunction(firebase, name, input),
+    sendPart: sendFileRange,
+  });
+  const uploadQueue = new UploadQueue({
+    mediaStore,
+    persistence: uploadPersistence,
+    storage,
+    isOnline,
+    sendMessage: (message) => sendQueue.enqueueMessage(message),
   });
 
   const restartConnection = (): void => {
@@ -61,6 +83,7 @@ export function createUserSession({ firebase, crashReporter }: AppServices, iden
       .restartConnection()
       .then(() => {
         histories.retryFailedLoads();
+        uploadQueue.startTransfers();
         return sendQueue.flushEntries();
       })
       .catch(crashReporter.reportError);
@@ -69,12 +92,15 @@ export function createUserSession({ firebase, crashReporter }: AppServices, iden
   const unsubscribeFromStorage = subscribeToExternalStorageChanges((key) => {
     if (key.includes(`:${QUEUE_KEY_PREFIX}`)) sendQueue.reloadEntries().catch(crashReporter.reportError);
   });
-  Promise.all([drafts.loadDrafts(), sendQueue.reloadEntries()]).catch(crashReporter.reportError);
+  Promise.all([drafts.loadDrafts(), sendQueue.reloadEntries(), uploadQueue.restoreEntries()]).catch(
+    crashReporter.reportError,
+  );
 
   const dispose = (): void => {
     unsubscribeFromReconnection();
     unsubscribeFromStorage();
     sendQueue.dispose();
+    uploadQueue.dispose();
     histories.disposeHistories();
     liveQueries.dispose();
     storage.close();
@@ -85,9 +111,12 @@ export function createUserSession({ firebase, crashReporter }: AppServices, iden
     firebase,
     histories,
     liveQueries,
+    mediaStore,
     queryClient,
     sendQueue,
+    stagedFiles: new StagedFileStore(),
     storage,
+    uploadQueue,
     restartConnection,
     dispose,
   };

@@ -3,19 +3,10 @@
 
 import type { ConversationKey } from '@domain/conversations/conversation';
 import type { MessageAttachment } from '@domain/media/attachment';
+import type { AttachmentKey, MediaReference, SignedPart } from '@domain/media/mediaCallables';
 import type { LocalFile } from '@/types/localFile';
 
-export interface AttachmentKey {
-  workspaceId: string;
-  attachmentId: string;
-}
-
-/** `id` is an attachment id, or a user id for the `avatar` variant. */
-export interface MediaId {
-  workspaceId: string;
-  variant: 'original' | 'thumbnail' | 'avatar';
-  id: string;
-}
+export type MediaId = MediaReference & { workspaceId: string };
 
 export interface SignedUrl {
   url: string;
@@ -37,3 +28,12 @@ export interface MediaStore {
   /** Removes an attachment whose message has not been sent, and frees its bytes. */
   remove: (id: AttachmentKey) => Promise<void>;
 }
+
+export interface PartRequest extends Omit<SignedPart, 'variant'> {
+  file: LocalFile;
+  signal: AbortSignal;
+  onProgress: (sentBytes: number) => void;
+}
+
+/** Sends a byte range of a file in a PUT request, and resolves to the HTTP status. */
+export type PartSender = (request: PartRequest) => Promise<number>;

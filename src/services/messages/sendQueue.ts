@@ -43,7 +43,7 @@ export interface SendQueueDependencies {
 
 type AttemptOutcome = 'acknowledged' | 'found' | 'refused' | 'unreachable';
 
-const storedEntrySchema = z.object({
+export const storedEntrySchema = z.object({
   id: z.string(),
   workspaceId: z.string(),
   conversationId: z.string(),
@@ -59,7 +59,7 @@ export function getDeliveryStatus(entry: QueueEntry, failureCounts: QueueState['
   return (failureCounts[entry.id] ?? 0) >= MAX_FAILURE_COUNT ? 'failed' : 'pending';
 }
 
-function getPartitionKey({ workspaceId, conversationId }: QueueEntry): string {
+export function getPartitionKey({ workspaceId, conversationId }: OutgoingMessage): string {
   return `${workspaceId}/${conversationId}`;
 }
 

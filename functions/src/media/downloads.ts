@@ -1,0 +1,67 @@
+// ─── downloads ───────────────────────────────────────────────────────────────
+// Signs short-lived download URLs for the files that the caller can read.
+
+import { memoize } from 'es-toolkit';
+import { MINUTE_MS } from '@domain/common/durations';
+import type { Attachment } from '@domain/media/attachment';
+import type { MediaReference } from '@domain/media/mediaCallables';
+import { getMessagesPath } from '@domain/messages/message';
+import { getMembersPath } from '@domain/workspaces/workspace';
+import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
+import { getCollection } from '../common/collections';
+import { canReadConversation, getConversationReference } from '../conversations/conversationStore';
+import { getAttachmentReference, isEmbedded } from './attachmentStore';
+
+/** A file has one URL throughout a window, so that browsers can cache it. */
+const SIGNING_WINDOW_MS = 10 * MINUTE_MS;
+const URL_LIFETIME_MS = 2 * SIGNING_WINDOW_MS;
+const JPEG_DESCRIPTION = { fileName: 'image.jpg', mime: 'image/jpeg' };
+
+interface Download {
+  /** Absent when the caller cannot read the file. */
+  key: string | null | undefined;
+  fileName: string;
+  mime: string;
+}
+
+async function isAvailable({ firestore, caller }: CallContext<MemberCaller>, attachment: Attachment): Promise<boolean> {
+  if (attachment.status !== 'uploaded') return attachment.status === 'sent';
+  if (attachment.uploaderId === caller.userId) return true;
+  // A recipient can see the message before its trigger has marked the attachment `sent`.
+  const message = await getCollection(firestore, getMessagesPath(attachment)).doc(attachment.messageId).get();
+  return isEmbedded(attachment, message.data());
+}
+
+export const signMediaUrls: CallableHandler<'signMediaUrls'> = async ({ workspaceId, references }, context) => {
+  const { firestore, objectStore, clock, caller } = context;
+  const canRead = memoize(async (conversationId: string) => {
+    const conversation = (await getConversationReference(firestore, { workspaceId, conversationId }).get()).data();
+    return conversation !== undefined && canReadConversation(conversation, caller.userId);
+  });
+  const loadReadableAttachment = memoize(async (attachmentId: string) => {
+    const attachment = (await getAttachmentReference(firestore, { workspaceId, attachmentId }).get()).data();
+    const isReadable =
+      attachment && (await canRead(attachment.conversationId)) && (await isAvailable(context, attachment));
+    return isReadable ? attachment : undefined;
+  });
+  const resolveDownload = async ({ variant, id }: MediaReference): Promise<Download> => {
+    if (variant === 'avatar') {
+      const member = await getCollection(firestore, getMembersPath(workspaceId)).doc(id).get();
+      return { ...JPEG_DESCRIPTION, key: member.data()?.avatarUrl };
+    }
+    const attachment = await loadReadableAttachment(id);
+    return attachment && variant === 'original'
+      ? { key: attachment.url, fileName: attachment.name, mime: attachment.mime }
+      : { ...JPEG_DESCRIPTION, key: attachment?.thumbUrl };
+  };
+
+  const now = clock.getTime();
+  const signedAt = now - (now % SIGNING_WINDOW_MS);
+  const urls = await Promise.all(
+    references.map(async (reference) => {
+      const { key, ...description } = await resolveDownload(reference);
+      return key ? objectStore.signDownloadUrl(key, { ...description, signedAt, lifetimeMs: URL_LIFETIME_MS }) : null;
+    }),
+  );
+  return { urls, lifetimeMs: signedAt + URL_LIFETIME_MS - now };
+};

@@ -1,0 +1,39 @@
+// ─── objectStore ─────────────────────────────────────────────────────────────
+// What functions need from the store that holds the files' bytes.
+
+export interface MultipartUpload {
+  key: string;
+  uploadId: string;
+}
+
+export interface StoredPart {
+  /** Starts at 1. */
+  partNumber: number;
+  sizeBytes: number;
+  etag: string;
+}
+
+export interface DownloadOptions {
+  fileName: string;
+  mime: string;
+  /** Equal options give an equal URL, which a browser's cache can serve. */
+  signedAt: number;
+  lifetimeMs: number;
+}
+
+export interface ObjectStore {
+  /** Resolves to the upload id. */
+  createUpload: (key: string) => Promise<string>;
+  signPartUrl: (upload: MultipartUpload, part: Omit<StoredPart, 'etag'>, lifetimeMs: number) => Promise<string>;
+  /** Resolves to null once the upload is completed or aborted. */
+  listParts: (upload: MultipartUpload) => Promise<StoredPart[] | null>;
+  completeUpload: (upload: MultipartUpload, parts: StoredPart[]) => Promise<void>;
+  /** Succeeds for an upload that does not exist, as `deleteObject` does for an object. */
+  abortUpload: (upload: MultipartUpload) => Promise<void>;
+  putObject: (key: string, content: Uint8Array<ArrayBuffer>) => Promise<void>;
+  /** Resolves to null for an object that does not exist. */
+  getObjectSize: (key: string) => Promise<number | null>;
+  /** A browser that navigates to the URL downloads the file and never renders it. */
+  signDownloadUrl: (key: string, options: DownloadOptions) => Promise<string>;
+  deleteObject: (key: string) => Promise<void>;
+}

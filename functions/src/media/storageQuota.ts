@@ -1,0 +1,47 @@
+// ─── storageQuota ────────────────────────────────────────────────────────────
+// The only writes to a workspace's `storageUsedBytes`.
+
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { computeEntitlements } from '@domain/billing/computeEntitlements';
+import { getPurchasesPath } from '@domain/billing/purchase';
+import { DomainError } from '@domain/common/errors';
+import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
+import { getCollection, requireData } from '../common/collections';
+import type { Dependencies } from '../common/dependencies';
+
+/** Throws `storage-quota-exceeded`. The quota is computed here, so an expired subscription takes effect at once. */
+export async function reserveStorage(
+  { firestore, clock }: Dependencies,
+  transaction: Transaction,
+  workspaceId: string,
+  sizeBytes: number,
+): Promise<void> {
+  const reference = getCollection(firestore, WORKSPACES_PATH).doc(workspaceId);
+  const [workspace, subscriptions] = await Promise.all([
+    transaction.get(reference),
+    transaction.get(getCollection(firestore, getPurchasesPath(workspaceId)).where('kind', '==', 'subscription')),
+  ]);
+  const { storageQuotaBytes } = computeEntitlements(
+    subscriptions.docs.map((document) => document.data()),
+    clock.getTime(),
+  );
+  const storageUsedBytes = requireData(workspace).storageUsedBytes + sizeBytes;
+  if (storageUsedBytes > storageQuotaBytes) {
+    throw new DomainError(
+      'storage-quota-exceeded',
+      `storageUsedBytes ${storageUsedBytes} would exceed storageQuotaBytes ${storageQuotaBytes}`,
+    );
+  }
+  transaction.update(reference, { storageUsedBytes });
+}
+
+export function releaseStorage(
+  { firestore }: Dependencies,
+  transaction: Transaction,
+  workspaceId: string,
+  sizeBytes: number,
+): void {
+  transaction.update(getCollection(firestore, WORKSPACES_PATH).doc(workspaceId), {
+    storageUsedBytes: FieldValue.increment(-sizeBytes),
+  });
+}

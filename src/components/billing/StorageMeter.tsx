@@ -1,0 +1,41 @@
+// ─── StorageMeter ────────────────────────────────────────────────────────────
+// How much of the workspace's storage quota is used.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { formatFileSize } from '@domain/media/formatMedia';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { spacing } from '@/theme/tokens';
+import { GlassCard } from '../ui/GlassCard';
+import { MeterBar } from '../ui/MeterBar';
+import { ThemedText } from '../ui/ThemedText';
+
+const ALMOST_FULL_FRACTION = 0.9;
+
+function getStorageLevel(usedFraction: number): 'normal' | 'almostFull' | 'full' {
+  if (usedFraction >= 1) return 'full';
+  return usedFraction >= ALMOST_FULL_FRACTION ? 'almostFull' : 'normal';
+}
+
+export function StorageMeter(): ReactElement {
+  const { t } = useTranslation();
+  const { storageUsedBytes, storageQuotaBytes } = useWorkspace();
+  const usedFraction = storageUsedBytes / storageQuotaBytes;
+  const level = getStorageLevel(usedFraction);
+  return (
+    <GlassCard style={styles.card}>
+      <ThemedText variant="bodyStrong">
+        {t('billing.storageUsed', { used: formatFileSize(storageUsedBytes), quota: formatFileSize(storageQuotaBytes) })}
+      </ThemedText>
+      <MeterBar label={t('billing.storage')} fraction={usedFraction} tone={level === 'normal' ? 'link' : 'error'} />
+      <ThemedText variant="secondary" tone="secondaryText">
+        {t(`billing.storageLevels.${level}`)}
+      </ThemedText>
+    </GlassCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.small, padding: spacing.large },
+});

@@ -1,0 +1,46 @@
+// ─── AttachButton ────────────────────────────────────────────────────────────
+// The composer's button that offers the camera, photos, videos and files.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { MAX_ATTACHMENT_COUNT } from '@domain/media/attachment';
+import type { TimelineKey } from '@domain/messages/message';
+import { showActionMenu, showToast } from '@/context/overlayStore';
+import { useFileStaging } from '@/hooks/media/useFileStaging';
+import { useQuotaPrompt } from '@/hooks/media/useQuotaPrompt';
+import { normalizeError } from '@/services/common/normalizeError';
+import { pickDocuments, pickFromCamera, pickFromLibrary } from '@/services/media/uploads/filePickers';
+import { formatError } from '@/utils/formatError';
+import { IconButton } from '../../ui/IconButton';
+
+const FILE_SOURCES = [
+  { name: 'camera', icon: 'camera-outline', pickFiles: pickFromCamera },
+  { name: 'photo', icon: 'image-outline', pickFiles: () => pickFromLibrary('images', MAX_ATTACHMENT_COUNT) },
+  { name: 'video', icon: 'videocam-outline', pickFiles: () => pickFromLibrary('videos', MAX_ATTACHMENT_COUNT) },
+  { name: 'file', icon: 'document-outline', pickFiles: pickDocuments },
+] as const;
+
+export function AttachButton({ timelineKey }: { timelineKey: TimelineKey }): ReactElement {
+  const { t } = useTranslation();
+  const stageFiles = useFileStaging(timelineKey);
+  useQuotaPrompt();
+
+  const showPickerError = (error: unknown): void => {
+    const settingsAction = { label: t('media.openSettings'), onPress: () => void Linking.openSettings() };
+    showToast({
+      text: formatError(error),
+      action: normalizeError(error).code === 'camera-denied' ? settingsAction : undefined,
+    });
+  };
+  const openMenu = (): void =>
+    showActionMenu({
+      title: t('media.attach'),
+      actions: FILE_SOURCES.map(({ name, icon, pickFiles }) => ({
+        icon,
+        label: t(`media.sources.${name}`),
+        onPress: () => pickFiles().then(stageFiles, showPickerError),
+      })),
+    });
+  return <IconButton icon="add" label={t('media.attach')} onPress={openMenu} />;
+}

@@ -1,0 +1,64 @@
+// ─── StagedFileTray ──────────────────────────────────────────────────────────
+// The previews of the files that the composer will send, each with a button that removes it.
+
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { formatFileSize } from '@domain/media/formatMedia';
+import type { TimelineKey } from '@domain/messages/message';
+import { usePalette } from '@/context/PaletteContext';
+import { useSession } from '@/context/ServicesContext';
+import { useStagedFiles } from '@/hooks/media/useStagedFiles';
+import type { FilePreview } from '@/services/media/previews/filePreview';
+import { radii, spacing } from '@/theme/tokens';
+import { GlassCard } from '../../ui/GlassCard';
+import { IconButton } from '../../ui/IconButton';
+import { IconTile } from '../../ui/IconTile';
+import { ThemedText } from '../../ui/ThemedText';
+
+function StagedThumbnail({ preview }: { preview: FilePreview | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  if (!preview)
+    return <ActivityIndicator aria-label={t('media.preparing')} color={palette.link} style={styles.thumbnail} />;
+  if (preview.thumbnail) return <Image accessibilityLabel="" source={preview.thumbnail.uri} style={styles.thumbnail} />;
+  return <IconTile icon={preview.metadata.kind === 'audio' ? 'musical-notes-outline' : 'document-outline'} />;
+}
+
+export function StagedFileTray({ timelineKey }: { timelineKey: TimelineKey }): ReactElement | null {
+  const { t } = useTranslation();
+  const { stagedFiles } = useSession();
+  const files = useStagedFiles(timelineKey);
+  if (files.length === 0) return null;
+  return (
+    <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.tray}>
+      {files.map(({ file, prepared }) => (
+        <GlassCard key={file.uri} testID="staged-file" fill="field" style={styles.card}>
+          <StagedThumbnail preview={prepared?.preview} />
+          <View style={styles.texts}>
+            <ThemedText variant="secondaryStrong" numberOfLines={1} ellipsizeMode="middle">
+              {file.name}
+            </ThemedText>
+            <ThemedText variant="caption" tone="secondaryText">
+              {formatFileSize(file.sizeBytes)}
+            </ThemedText>
+          </View>
+          <IconButton
+            variant="plain"
+            icon="close"
+            label={t('media.removeFile', { name: file.name })}
+            onPress={() => stagedFiles.removeFile(timelineKey, file)}
+          />
+        </GlassCard>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  tray: { gap: spacing.small, paddingTop: spacing.tiny },
+  card: { flexDirection: 'row', alignItems: 'center', minHeight: 70, paddingStart: 6 },
+  thumbnail: { width: 56, height: 56, borderRadius: radii.medium },
+  texts: { maxWidth: 130, marginStart: spacing.small },
+});

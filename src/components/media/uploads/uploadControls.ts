@@ -1,0 +1,8 @@
+// ─── uploadControls ──────────────────────────────────────────────────────────
+// The entry of the one lazy chunk that holds the controls for sending files, with the pickers that they share.
+
+export { AttachButton } from './AttachButton';
+export { FileDropTarget } from './FileDropTarget';
+export { ProfilePhotoButtons } from './ProfilePhotoButtons';
+export { StagedFileTray } from './StagedFileTray';
+export { UploadStatus } from './UploadStatus';

@@ -1,0 +1,52 @@
+// ─── localFiles.web ──────────────────────────────────────────────────────────
+// Opens, reads and sends files in a browser, one byte range at a time.
+
+import { DomainError } from '@domain/common/errors';
+import type { LocalFile } from '@/types/localFile';
+import type { PartSender } from './mediaStore';
+
+export async function createLocalFile(
+  source: string | Blob,
+  description: Pick<LocalFile, 'name' | 'mime'>,
+): Promise<LocalFile> {
+  const blob = typeof source === 'string' ? await (await fetch(source)).blob() : source;
+  return {
+    ...description,
+    blob,
+    uri: typeof source === 'string' ? source : URL.createObjectURL(blob),
+    sizeBytes: blob.size,
+  };
+}
+
+function sliceFile({ blob, uri }: LocalFile, offset: number, sizeBytes: number): Blob {
+  if (!blob) throw new DomainError('file-unavailable', `File ${uri} has no blob`);
+  return blob.slice(offset, offset + sizeBytes);
+}
+
+export async function readFileRange(file: LocalFile, offset: number, sizeBytes: number): Promise<Uint8Array> {
+  try {
+    return new Uint8Array(await sliceFile(file, offset, sizeBytes).arrayBuffer());
+  } catch (error) {
+    throw new DomainError('file-unavailable', String(error));
+  }
+}
+
+/** `fetch` reports no upload progress. */
+export const sendFileRange: PartSender = async ({ file, offset, sizeBytes, url, signal, onProgress }) => {
+  // The request would report a file that was changed or deleted on disk as a network error.
+  await readFileRange(file, offset, 1);
+  signal.throwIfAborted();
+  return new Promise((resolve) => {
+    const request = new XMLHttpRequest();
+    const abortRequest = (): void => request.abort();
+    signal.addEventListener('abort', abortRequest);
+    request.upload.onprogress = ({ loaded }) => onProgress(loaded);
+    // The status is 0 after an abort or a network error.
+    request.onloadend = () => {
+      signal.removeEventListener('abort', abortRequest);
+      resolve(request.status);
+    };
+    request.open('PUT', url);
+    request.send(sliceFile(file, offset, sizeBytes));
+  });
+};

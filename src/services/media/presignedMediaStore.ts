@@ -1,0 +1,114 @@
+// ─── presignedMediaStore ─────────────────────────────────────────────────────
+// A MediaStore that transfers bytes straight to and from the object store, through URLs that functions sign.
+
+import DataLoader from 'dataloader';
+import { debounce, memoize, range, sum, sumBy } from 'es-toolkit';
+import type { CallableInput, CallableName, CallableResponse } from '@domain/callables';
+import { SECOND_MS } from '@domain/common/durations';
+import { DomainError } from '@domain/common/errors';
+import { MAX_SIGNED_URL_COUNT, type MediaReference, type SignedPart } from '@domain/media/mediaCallables';
+import type { MediaStore, MediaUpload, PartSender, SignedUrl } from './mediaStore';
+
+const CONCURRENT_PART_COUNT = 2;
+const DEFAULT_STALL_TIMEOUT_MS = 20 * SECOND_MS;
+
+interface PresignedMediaStoreOptions {
+  callFunction: <Name extends CallableName>(name: Name, input: CallableInput<Name>) => Promise<CallableResponse<Name>>;
+  sendPart: PartSender;
+  /** An upload fails with `upload-stalled` after this time without progress. */
+  stallTimeoutMs?: number;
+}
+
+async function sendParts(
+  { sendPart, stallTimeoutMs = DEFAULT_STALL_TIMEOUT_MS }: PresignedMediaStoreOptions,
+  upload: MediaUpload,
+  parts: SignedPart[],
+  onProgress: (sentBytes: number) => void,
+  callerSignal?: AbortSignal,
+): Promise<void> {
+  const abortController = new AbortController();
+  const signal = AbortSignal.any([abortController.signal, ...(callerSignal ? [callerSignal] : [])]);
+  let isStalled = false;
+  const restartStallTimer = debounce(() => {
+    isStalled = true;
+    abortController.abort();
+  }, stallTimeoutMs);
+
+  const originalParts = parts.filter(({ variant }) => variant === 'original');
+  const storedBytes = upload.original.sizeBytes - sumBy(originalParts, ({ sizeBytes }) => sizeBytes);
+  const sentBytesByOffset = new Map<number, number>();
+  const recordProgress = ({ variant, offset }: SignedPart, sentBytes: number): void => {
+    restartStallTimer();
+    if (variant === 'original') onProgress(storedBytes + sum([...sentBytesByOffset.set(offset, sentBytes).values()]));
+  };
+
+  const remainingParts = [...parts];
+  const runWorker = async (): Promise<void> => {
+    for (let part = remainingParts.shift(); part; part = remainingParts.shift()) {
+      const currentPart = part;
+      const file = upload[part.variant];
+      if (!file) throw new Error(`The upload has no ${part.variant} file`);
+      const status = await sendPart({
+        ...part,
+        file,
+        signal,
+        onProgress: (sentBytes) => recordProgress(currentPart, sentBytes),
+      });
+      if (status !== 200) throw new Error(`The part at offset ${part.offset} got status ${status}`);
+      recordProgress(part, part.sizeBytes);
+    }
+  };
+
+  onProgress(storedBytes);
+  restartStallTimer();
+  try {
+    await Promise.all(range(CONCURRENT_PART_COUNT).map(runWorker));
+  } catch (error) {
+    abortController.abort();
+    throw error instanceof DomainError
+      ? error
+      : new DomainError(isStalled ? 'upload-stalled' : 'upload-failed', String(error));
+  } finally {
+    restartStallTimer.cancel();
+  }
+}
+
+export function createPresignedMediaStore(options: PresignedMediaStoreOptions): MediaStore {
+  const { callFunction } = options;
+  const getUrlLoader = memoize(
+    (workspaceId: string) =>
+      new DataLoader<MediaReference, SignedUrl>(
+        async (references) => {
+          const { urls, lifetimeMs } = await callFunction('signMediaUrls', {
+            workspaceId,
+            references: [...references],
+          });
+          return urls.map((url) =>
+            url === null ? new DomainError('not-found', 'The file is not readable') : { url, lifetimeMs },
+          );
+        },
+        {
+          cache: false,
+          maxBatchSize: MAX_SIGNED_URL_COUNT,
+          batchScheduleFn: (dispatchBatch) => setTimeout(dispatchBatch),
+        },
+      ),
+  );
+
+  return {
+    upload: async (upload, onProgress, signal) => {
+      const { workspaceId, conversationId, messageId, attachment } = upload;
+      const { missingParts } = await callFunction('startUpload', {
+        workspaceId,
+        conversationId,
+        messageId,
+        attachment,
+        thumbnailSizeBytes: upload.thumbnail?.sizeBytes ?? 0,
+      });
+      await sendParts(options, upload, missingParts, onProgress, signal);
+      await callFunction('completeUpload', { workspaceId, attachmentId: attachment.id });
+    },
+    urlFor: ({ workspaceId, ...reference }) => getUrlLoader(workspaceId).load(reference),
+    remove: (id) => callFunction('cancelUpload', id),
+  };
+}

@@ -1,0 +1,17 @@
+// ─── formatMessagePreview ────────────────────────────────────────────────────
+// The user text of a message's one-line form, such as "Photo · The new logo" or "Voice message · 0:12".
+
+import { compact } from 'es-toolkit';
+import { t } from 'i18next';
+import type { MessagePreview } from '@domain/conversations/conversation';
+import { formatDuration } from '@domain/media/formatMedia';
+
+export function formatMessagePreview({ text, files }: MessagePreview): string {
+  if (!files) return text;
+  const { kind, count, name, durationSec } = files;
+  return compact([
+    t(`media.summaries.${kind}`, { count, name }),
+    durationSec !== null && formatDuration(durationSec),
+    text,
+  ]).join(' · ');
+}
