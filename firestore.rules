@@ -87,6 +87,11 @@ service cloud.firestore {
           allow read: if isOwner(userId);
         }
 
+        match /notifications/{notificationId} {
+          allow read: if isOwner(userId);
+          allow update: if isOwner(userId) && changesOnly(['read']) && request.resource.data.read is bool;
+        }
+
         match /readStates/{conversationId} {
           allow read: if isOwner(userId);
           allow create, update: if isOwner(userId) && hasExactKeys(['readPosition'])
@@ -96,6 +101,37 @@ service cloud.firestore {
 
       match /attachments/{attachmentId} {
         allow read: if resource.data.status == 'sent' && canRead(getConversation(resource.data.conversationId));
+      }
+
+      match /notificationPreferences/{userId} {
+        function isMapOf(value, allowedValues, maxSize) {
+          return value is map && value.size() <= maxSize && value.values().hasOnly(allowedValues);
+        }
+
+        function isMinuteOfDay(value) {
+          return value is int && value >= 0 && value < 1440;
+        }
+
+        function isQuietHours(value) {
+          return value.keys().hasOnly(['isEnabled', 'startMinute', 'endMinute', 'allDayWeekdays', 'timeZone'])
+            && value.isEnabled is bool
+            && isMinuteOfDay(value.startMinute)
+            && isMinuteOfDay(value.endMinute)
+            && value.allDayWeekdays.size() <= 7
+            && value.allDayWeekdays.hasOnly(['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'])
+            && isText(value.timeZone, 64);
+        }
+
+        function isPreferences(data) {
+          return data.keys().hasOnly(['enabledTypes', 'conversationLevels', 'pausedUntil', 'quietHours'])
+            && isMapOf(data.get('enabledTypes', {}), [true, false], 20)
+            && isMapOf(data.get('conversationLevels', {}), ['all', 'mentions', 'muted'], 5000)
+            && data.get('pausedUntil', 0) is int
+            && (!('quietHours' in data) || isQuietHours(data.quietHours));
+        }
+
+        allow get: if isOwner(userId);
+        allow create, update: if isOwner(userId) && isPreferences(request.resource.data);
       }
 
       match /conversationSummaries/{conversationId} {

@@ -6,6 +6,7 @@ import { createElement } from 'react';
 import { readAppConfiguration } from '@/config/appConfiguration';
 import { createFirebaseClient } from '@/config/firebaseClient';
 import { createCrashReporter } from '@/services/common/crashReporter';
+import { createDevicePushService } from '@/services/notifications/devicePushService';
 import { startServices } from '@/services/startServices';
 import { App } from './App';
 
@@ -18,6 +19,7 @@ const firebase = createFirebaseClient({
 const services = startServices({
   crashReporter: createCrashReporter(configuration.EXPO_PUBLIC_SENTRY_DSN),
   firebase,
+  pushService: createDevicePushService(),
   webUrl: new URL(configuration.EXPO_PUBLIC_WEB_URL).origin,
 });
 

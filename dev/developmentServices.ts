@@ -7,6 +7,7 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 import { createFirebaseClient } from '@/config/firebaseClient';
 import type { AppServices } from '@/services/appServices';
 import { createCrashReporter } from '@/services/common/crashReporter';
+import { createDevelopmentPushService } from './push/developmentPushService';
 import { DEMO_PROJECT_ID, getServiceUrl, type StackAddress } from './stackAddresses';
 
 export function createDevelopmentServices(address: StackAddress): AppServices {
@@ -20,6 +21,7 @@ export function createDevelopmentServices(address: StackAddress): AppServices {
   return {
     crashReporter: createCrashReporter(undefined),
     firebase,
+    pushService: createDevelopmentPushService(address),
     webUrl: getServiceUrl(address, 'web'),
   };
 }

@@ -27,6 +27,7 @@ const PORT_OFFSETS = {
   seaweedVolumeGrpc: 35,
   seaweedFiler: 36,
   seaweedFilerGrpc: 37,
+  pushGateway: 12,
 };
 
 export type StackPorts = Record<keyof typeof PORT_OFFSETS, number>;

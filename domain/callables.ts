@@ -6,6 +6,7 @@ import { authCallables } from './auth/authCallables';
 import { conversationCallables } from './conversations/conversationCallables';
 import { linkCallables } from './messages/linkCallables';
 import { mediaCallables } from './media/mediaCallables';
+import { notificationCallables } from './notifications/notificationCallables';
 import { workspaceCallables } from './workspaces/workspaceCallables';
 
 export const callableContracts = {
@@ -13,6 +14,7 @@ export const callableContracts = {
   ...conversationCallables,
   ...linkCallables,
   ...mediaCallables,
+  ...notificationCallables,
   ...workspaceCallables,
 };
 

@@ -8,6 +8,8 @@ import type { Dependencies } from '@functions/common/dependencies';
 import { fetchWithinStack } from './stackOutboundFetch';
 import { createS3ObjectStore } from '@functions/media/s3ObjectStore';
 import { getObjectStoreSettings } from '../media/objectStoreSettings';
+import { createGorushSender } from '@functions/notifications/gorushSender';
+import { getFakeGatewaySettings } from '../push/fakePushGateway';
 
 export function createDevelopmentDependencies(app: App): Dependencies {
   return {
@@ -16,5 +18,6 @@ export function createDevelopmentDependencies(app: App): Dependencies {
     fetchOutbound: fetchWithinStack,
     firestore: getFirestore(app),
     objectStore: createS3ObjectStore(getObjectStoreSettings),
+    pushSender: createGorushSender(getFakeGatewaySettings),
   };
 }

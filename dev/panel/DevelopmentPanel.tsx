@@ -9,6 +9,7 @@ import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { Touchable } from '@/components/ui/Touchable';
 import { brandColors, MAX_CONTENT_WIDTH, radii, spacing } from '@/theme/tokens';
+import { PushSection } from './PushSection';
 import { TestUserSection } from './TestUserSection';
 
 const PANEL_TITLE = 'Development panel';
@@ -38,6 +39,7 @@ export function DevelopmentPanel(): ReactElement {
             {PANEL_TITLE}
           </ThemedText>
           <TestUserSection onSwitched={closePanel} />
+          <PushSection onEmitted={closePanel} />
           <Button variant="secondary" label="Close panel" onPress={closePanel} />
         </ScrollView>
       </ScreenFrame>

@@ -4,10 +4,12 @@
 import type { LocalBackend } from './localBackend';
 import { seedConversations, type DemoWorkspace } from './seedConversations';
 import { seedFormattedText } from './seedFormattedText';
+import { seedNotifications } from './seedNotifications';
 import type { Team } from './team';
 
 export async function seedDemoWorkspace(backend: LocalBackend, team: Team): Promise<DemoWorkspace> {
   const demo = await seedConversations(backend, team);
   await seedFormattedText(backend, team);
+  await seedNotifications(backend, demo);
   return demo;
 }

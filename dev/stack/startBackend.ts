@@ -3,6 +3,7 @@
 
 import { handleLinkSiteRequest } from '../links/linkSite';
 import { startObjectServer } from '../media/startObjectServer';
+import { createFakePushGateway } from '../push/fakePushGateway';
 import { startEmulators, type EmulatorOptions } from './emulators';
 import { startHttpServer } from './httpServers';
 import type { ProcessSupervisor } from './processSupervisor';
@@ -10,5 +11,6 @@ import type { ProcessSupervisor } from './processSupervisor';
 export async function startBackend(supervisor: ProcessSupervisor, options: EmulatorOptions): Promise<void> {
   await startHttpServer(supervisor, 'linkSite', handleLinkSiteRequest);
   await startObjectServer(supervisor, options.dataDirectory);
+  await startHttpServer(supervisor, 'pushGateway', createFakePushGateway());
   await startEmulators(supervisor, options);
 }

@@ -18,6 +18,7 @@ import { removeLinkCard } from './links/linkPreviews';
 import { signMediaUrls } from './media/downloads';
 import { setProfilePhoto } from './media/profilePhotos';
 import { cancelUpload, completeUpload, startUpload } from './media/uploads';
+import { registerPushToken } from './notifications/pushTokens';
 import { createInvite, joinWorkspace, listInvites, revokeInvite } from './workspaces/invites';
 import { createWorkspace, updateWorkspace } from './workspaces/workspaces';
 
@@ -44,6 +45,9 @@ export const callableHandlers: CallableHandlers = {
   setProfilePhoto,
   signMediaUrls,
   startUpload,
+
+  // notifications
+  registerPushToken,
 
   // workspaces
   createInvite,

@@ -2,7 +2,7 @@
 // Builds every deployed function from the dependencies that an entry point supplies.
 
 import { mapValues } from 'es-toolkit';
-import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
+import { onDocumentDeleted, onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { handleUserUpdate } from './auth/userTrigger';
 import { callableHandlers } from './callableHandlers';
@@ -10,6 +10,7 @@ import { createCallableInvoker, createHttpsCallable } from './common/callable';
 import type { Dependencies } from './common/dependencies';
 import { decodeMessageChange } from './messages/messageChange';
 import { handleMessageChange } from './messages/messageTrigger';
+import { removeLostNotifications } from './notifications/removeLostNotifications';
 import { scheduledHandlers } from './scheduledHandlers';
 
 export function createFunctions(dependencies: Dependencies): Record<string, unknown> {
@@ -21,6 +22,10 @@ export function createFunctions(dependencies: Dependencies): Record<string, unkn
     ),
     processUserUpdate: onDocumentUpdated({ document: 'users/{userId}', retry: true }, ({ params }) =>
       handleUserUpdate(dependencies, params.userId),
+    ),
+    processMembershipDeletion: onDocumentDeleted(
+      { document: 'workspaces/{workspaceId}/members/{userId}/conversationMemberships/{conversationId}', retry: true },
+      ({ params }) => removeLostNotifications(dependencies, params),
     ),
     processMessageWrite: onDocumentWritten(
       { document: 'workspaces/{workspaceId}/conversations/{conversationId}/messages/{messageId}', retry: true },

@@ -9,6 +9,7 @@ import { setGlobalOptions } from 'firebase-functions/options';
 import { createOutboundFetch, isPublicDestination } from './common/outboundHttp';
 import { createFunctions } from './createFunctions';
 import { createS3ObjectStore } from './media/s3ObjectStore';
+import { createGorushSender } from './notifications/gorushSender';
 import { readSettings, SECRET_NAME } from './settings';
 
 const app = initializeApp();
@@ -24,4 +25,5 @@ module.exports = createFunctions({
   }),
   firestore: getFirestore(app),
   objectStore: createS3ObjectStore(() => readSettings('objectStore')),
+  pushSender: createGorushSender(() => readSettings('pushGateway')),
 });

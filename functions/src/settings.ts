@@ -16,6 +16,11 @@ const settingSchemas = {
     S3_ACCESS_KEY_ID: z.string().min(1),
     S3_SECRET_ACCESS_KEY: z.string().min(1),
   }),
+  pushGateway: z.object({
+    PUSH_GATEWAY_URL: z.url(),
+    PUSH_GATEWAY_AUTHORIZATION: z.string().optional(),
+    IOS_BUNDLE_ID: z.string().min(1),
+  }),
 };
 
 type SettingGroup = keyof typeof settingSchemas;

@@ -13,6 +13,7 @@ import { links } from './en/links';
 import { media } from './en/media';
 import { mentions } from './en/mentions';
 import { messages } from './en/messages';
+import { notifications } from './en/notifications';
 import { people } from './en/people';
 import { settings } from './en/settings';
 import { threads } from './en/threads';
@@ -28,6 +29,7 @@ const translation = {
   mentions,
   media,
   messages,
+  notifications,
   people,
   settings,
   threads,

@@ -12,6 +12,8 @@ import { Icon } from '@/components/ui/Icon';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { Touchable } from '@/components/ui/Touchable';
 import { useConversationList } from '@/context/WorkspaceContext';
+import { useNotificationPreferences } from '@/hooks/notifications/useNotificationPreferences';
+import { useUnreadNotifications } from '@/hooks/notifications/useUnreadNotifications';
 import { radii, spacing } from '@/theme/tokens';
 import type { TabParams } from '@/types/navigation';
 
@@ -21,8 +23,11 @@ const TAB_ICONS = { Home: 'chatbubbles', Search: 'search', Tasks: 'checkbox', No
 
 function useBadgeCounts(): Partial<Record<TabName, number>> {
   const { conversations } = useConversationList();
+  const levels = useNotificationPreferences().data?.conversationLevels;
   return {
-    Home: conversations.filter(({ type, hasUnread }) => type === 'dm' && hasUnread).length,
+    Home: conversations.filter(({ id, type, hasUnread }) => type === 'dm' && hasUnread && levels?.[id] !== 'muted')
+      .length,
+    Notifications: useUnreadNotifications().length,
   };
 }
 

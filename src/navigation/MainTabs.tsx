@@ -6,10 +6,14 @@ import type { ReactElement } from 'react';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { HomeScreen } from '@/screens/conversations/HomeScreen';
 import type { TabParams } from '@/types/navigation';
+import { createLazyComponent } from '@/utils/lazyComponents';
 import { FloatingTabBar } from './FloatingTabBar';
 import { TabScene } from './TabScene';
 
 const Tabs = createBottomTabNavigator<TabParams>();
+const NotificationListScreen = createLazyComponent(
+  async () => (await import('@/screens/notifications/NotificationListScreen')).NotificationListScreen,
+);
 
 export function MainTabs(): ReactElement {
   return (
@@ -21,6 +25,7 @@ export function MainTabs(): ReactElement {
         screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
       >
         <Tabs.Screen name="Home" component={HomeScreen} />
+        <Tabs.Screen name="Notifications" component={NotificationListScreen} />
       </Tabs.Navigator>
     </ScreenFrame>
   );

@@ -126,6 +126,14 @@ export const routeTable: { [Name in RouteName]: RouteDefinition<Name> } = {
     loadComponent: async () => (await import('@/screens/billing/PlansScreen')).PlansScreen,
   },
 
+  // notifications
+  NotificationPreferences: {
+    path: 'settings/notifications',
+    access: 'member',
+    loadComponent: async () =>
+      (await import('@/screens/notifications/NotificationPreferencesScreen')).NotificationPreferencesScreen,
+  },
+
   // settings
   Settings: {
     path: 'settings',

@@ -3,10 +3,12 @@
 
 import type { FirebaseClient } from '@/config/firebaseClient';
 import type { CrashReporter } from './common/crashReporter';
+import type { PushService } from './notifications/pushService';
 
 export interface AppServices {
   crashReporter: CrashReporter;
   firebase: FirebaseClient;
+  pushService: PushService;
   /** Origin of the web app, which shareable links point to. */
   webUrl: string;
 }

@@ -7,6 +7,7 @@ import { restorePendingLink } from './auth/pendingLinkStore';
 import { SessionController } from './auth/sessionController';
 import { connectivityStore, startConnectivityMonitor } from './common/connectivity';
 import { registerBackgroundDelivery } from './messages/backgroundDelivery';
+import { unregisterDeviceWhenSignedOut } from './notifications/pushRegistration';
 
 export interface RunningServices extends AppServices {
   sessionController: SessionController;
@@ -14,6 +15,7 @@ export interface RunningServices extends AppServices {
 
 export function startServices(services: AppServices): RunningServices {
   const sessionController = new SessionController(services);
+  unregisterDeviceWhenSignedOut(services.pushService, sessionController);
   onlineManager.setEventListener((setOnline) => connectivityStore.subscribe(({ isOnline }) => setOnline(isOnline)));
   const startup = Promise.all([startConnectivityMonitor(), restorePendingLink()]).then(() =>
     sessionController.restoreSession(),

@@ -40,6 +40,9 @@ export type RouteParams = {
   // billing
   Plans: undefined;
 
+  // notifications
+  NotificationPreferences: undefined;
+
   // settings
   Settings: undefined;
   ProfileEdit: undefined;

@@ -2,7 +2,7 @@
 // Creates and revokes sessions, and derives the workspaces that each one opens.
 
 import { randomUUID } from 'node:crypto';
-import { mapValues, omit } from 'es-toolkit';
+import { difference, mapValues, omit } from 'es-toolkit';
 import type { SessionCredential } from '@domain/auth/authCallables';
 import { SESSION_GRANTS_PATH, type SessionGrant } from '@domain/auth/sessionGrants';
 import { USERS_PATH } from '@domain/auth/user';
@@ -10,6 +10,7 @@ import { WORKSPACES_PATH, type Workspace } from '@domain/workspaces/workspace';
 import type { CallableHandler } from '../common/callable';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
+import { deletePushTokens } from '../notifications/pushTokens';
 
 /** Beyond this count a new sign-in revokes the oldest session, which bounds the grants document. */
 const MAX_SESSION_COUNT = 50;
@@ -33,19 +34,22 @@ export async function rebuildSessionGrants(
       transaction.get(getCollection(firestore, USERS_PATH).doc(userId)),
     ]);
     const user = userSnapshot.data();
+    const previousSessions = grants.data()?.sessions ?? {};
     if (user?.deletedAt !== null) {
       transaction.delete(grantsReference);
+      deletePushTokens(firestore, transaction, Object.keys(previousSessions));
       return;
     }
     const snapshots = await Promise.all(
       user.workspaceIds.map((id) => transaction.get(getCollection(firestore, WORKSPACES_PATH).doc(id))),
     );
     const workspaces = snapshots.flatMap((snapshot) => snapshot.data() ?? []);
-    const sessions = mapValues(updateSessions(grants.data()?.sessions ?? {}), (session) => ({
+    const sessions = mapValues(updateSessions(previousSessions), (session) => ({
       ...session,
       workspaceIds: workspaces.filter((workspace) => canOpenWorkspace(session, workspace)).map(({ id }) => id),
     }));
     transaction.set(grantsReference, { id: userId, sessions });
+    deletePushTokens(firestore, transaction, difference(Object.keys(previousSessions), Object.keys(sessions)));
   });
 }
 

@@ -5,6 +5,7 @@ import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { OutboundFetch } from './outboundHttp';
 import type { ObjectStore } from '../media/objectStore';
+import type { PushSender } from '../notifications/pushSender';
 
 export interface Clock {
   /** Epoch milliseconds. */
@@ -18,4 +19,5 @@ export interface Dependencies {
   fetchOutbound: OutboundFetch;
   firestore: Firestore;
   objectStore: ObjectStore;
+  pushSender: PushSender;
 }

@@ -4,6 +4,7 @@
 import type { Dependencies } from '../common/dependencies';
 import { updateLinkPreviews } from '../links/linkPreviews';
 import { settleMessageAttachments } from '../media/attachmentLifecycle';
+import { updateMessageNotifications } from '../notifications/messageNotifications';
 import type { MessageChange } from './messageChange';
 import { updateSummary } from './updateSummary';
 
@@ -12,6 +13,7 @@ const messageChangeHandlers: ((dependencies: Dependencies, change: MessageChange
   // Handlers run concurrently.
   updateLinkPreviews,
   settleMessageAttachments,
+  updateMessageNotifications,
   updateSummary,
 ];
 

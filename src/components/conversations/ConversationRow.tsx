@@ -11,6 +11,7 @@ import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { spacing } from '@/theme/tokens';
 import { formatListTime } from '@/utils/formatDate';
 import { formatConversationName } from '@/utils/formatNames';
+import { ConversationBadges } from '../notifications/ConversationBadges';
 import { CountBadge } from '../ui/CountBadge';
 import { GlassCard } from '../ui/GlassCard';
 import { rowStyles } from '../ui/ListRow';
@@ -55,6 +56,7 @@ function ConversationRowView({ conversation, isOpen }: ConversationRowProps): Re
           </View>
           <View style={styles.line}>
             <ConversationPreview conversation={conversation} />
+            <ConversationBadges conversationId={conversation.id} />
             {hasUnread && (
               <CountBadge
                 count={unreadCount}

@@ -9,6 +9,7 @@ import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useMessageMenu } from '@/hooks/messages/useMessageMenu';
 import { useTimeline } from '@/hooks/messages/useTimeline';
 import { useTimelineRows } from '@/hooks/messages/useTimelineRows';
+import { useNotificationReadTracker } from '@/hooks/notifications/useNotificationReadTracker';
 import type { TimelineTarget } from '@/services/messages/messageRange';
 import { spacing } from '@/theme/tokens';
 import { formatError } from '@/utils/formatError';
@@ -50,6 +51,7 @@ export function TimelinePane({
   );
   const { timeline, state } = useTimeline(conversation, parentId, target);
   const rows = useTimelineRows(timelineKey, state, dividerPosition);
+  const trackViewPosition = useNotificationReadTracker(timelineKey, onViewPosition);
   const listRef = useRef<MessageListHandle>(null);
   const [editedMessage, setEditedMessage] = useState<Message | null>(null);
   const openMenu = useMessageMenu(conversation, setEditedMessage);
@@ -75,7 +77,7 @@ export function TimelinePane({
           rows={rows}
           header={header}
           onOpenMenu={openMenu}
-          onViewPosition={onViewPosition}
+          onViewPosition={trackViewPosition}
         />
       )}
       {!hasList && state.messages === null && <PendingState error={state.error} onRetry={retryLoad} />}

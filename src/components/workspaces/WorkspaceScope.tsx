@@ -1,10 +1,11 @@
 // ─── WorkspaceScope ──────────────────────────────────────────────────────────
 // Loads a workspace with its members and conversations, and supplies them to the screens.
 
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { Suspense, useMemo, type ReactElement, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import type { Member } from '@domain/workspaces/workspace';
-import { useSession } from '@/context/ServicesContext';
+import { useServices, useSession } from '@/context/ServicesContext';
 import {
   ConversationListContext,
   MemberDirectoryContext,
@@ -15,9 +16,14 @@ import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useLiveConversationList } from '@/hooks/conversations/useLiveConversationList';
 import { createMembersSource, createWorkspaceSource } from '@/services/workspaces/workspaceSources';
 import { spacing } from '@/theme/tokens';
+import { createLazyComponent } from '@/utils/lazyComponents';
 import { ConnectionNotice } from '../ui/ConnectionNotice';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { PendingState } from '../ui/StateViews';
+
+const PushCoordinator = createLazyComponent(
+  async () => (await import('../notifications/PushCoordinator')).PushCoordinator,
+);
 
 function buildMemberDirectory(members: Member[], userId: string): MemberDirectory | undefined {
   const membersById = new Map(members.map((member) => [member.userId, member]));
@@ -29,6 +35,7 @@ function buildMemberDirectory(members: Member[], userId: string): MemberDirector
 }
 
 export function WorkspaceScope({ workspaceId, children }: { workspaceId: string; children: ReactNode }): ReactElement {
+  const { crashReporter } = useServices();
   const { userId } = useSession();
   const { data: workspace, error } = useLiveQuery(createWorkspaceSource(workspaceId));
   const members = useLiveQuery(createMembersSource(workspaceId)).data;
@@ -46,7 +53,15 @@ export function WorkspaceScope({ workspaceId, children }: { workspaceId: string;
   return (
     <WorkspaceContext value={workspace}>
       <MemberDirectoryContext value={directory}>
-        <ConversationListContext value={conversationList}>{children}</ConversationListContext>
+        <ConversationListContext value={conversationList}>
+          {children}
+          {/* A chunk that fails to load must not unmount the screens. */}
+          <ErrorBoundary fallback={null} onError={crashReporter.reportError}>
+            <Suspense>
+              <PushCoordinator />
+            </Suspense>
+          </ErrorBoundary>
+        </ConversationListContext>
       </MemberDirectoryContext>
     </WorkspaceContext>
   );

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { getConversationKey } from '@domain/conversations/conversation';
 import { ChannelSettings } from '@/components/conversations/ChannelSettings';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
+import { ConversationLevelRow } from '@/components/notifications/ConversationLevelRow';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ListRow } from '@/components/ui/ListRow';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
@@ -25,6 +26,7 @@ function DetailsView({ conversation }: { conversation: ConversationListItem }): 
         description={t('conversations.memberCount', { count: conversation.memberCount })}
         onPress={() => navigation.navigate('ConversationMembers', key)}
       />
+      <ConversationLevelRow conversation={conversation} title={t('notifications.title')} />
       {conversation.type === 'channel' && <ChannelSettings channel={conversation} />}
     </DetailScreen>
   );

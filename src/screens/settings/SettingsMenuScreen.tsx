@@ -38,6 +38,11 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
 
       <SectionHeader title={workspace.name} />
       <ListRow
+        icon="notifications-outline"
+        title={t('notifications.preferences')}
+        onPress={() => navigation.navigate('NotificationPreferences')}
+      />
+      <ListRow
         icon="compass-outline"
         title={t('conversations.browseChannels')}
         onPress={() => navigation.navigate('ChannelDirectory')}

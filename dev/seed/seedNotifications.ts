@@ -1,0 +1,26 @@
+// ─── seedNotifications ───────────────────────────────────────────────────────
+// Mentions of the test people, from which the message trigger derives their notifications.
+
+import { MINUTE_MS } from '@domain/common/durations';
+import type { LocalBackend } from './localBackend';
+import type { DemoWorkspace } from './seedConversations';
+
+export async function seedNotifications(
+  backend: LocalBackend,
+  { ana, bo, cy, dee, design }: DemoWorkspace,
+): Promise<void> {
+  await backend.insertMessages(design, [
+    {
+      authorId: dee.userId,
+      text: `@${cy.displayName} the collapsed table looks right. @${bo.displayName} can it go out this week?`,
+      mentions: [cy.userId, bo.userId],
+      createdAt: Date.now() - 26 * MINUTE_MS,
+    },
+    {
+      authorId: cy.userId,
+      text: `@${ana.displayName} could you sign off the pricing page today?`,
+      mentions: [ana.userId],
+      createdAt: Date.now() - 18 * MINUTE_MS,
+    },
+  ]);
+}

@@ -1,0 +1,42 @@
+// ─── notification ────────────────────────────────────────────────────────────
+// An entry of the Notifications tab, and the screen that it opens.
+
+import type { CollectionPath } from '../common/documents';
+import type { MessagePreview } from '../conversations/conversation';
+import { getMembersPath } from '../workspaces/workspace';
+import type { NotificationTarget } from './push';
+
+interface MessageNotificationContent {
+  type: 'mention' | 'reply';
+  /** The message id. */
+  targetId: string;
+  conversationId: string;
+  parentId: string | null;
+  preview: MessagePreview;
+  /** Earlier than the notification's `createdAt` when an edit added the mention. */
+  messageCreatedAt: number;
+}
+
+/** One member per kind of target. A notification with a `conversationId` is deleted when its user loses that conversation. */
+export type NotificationContent = MessageNotificationContent;
+
+export type NotificationType = NotificationContent['type'];
+
+export type UserNotification = NotificationContent & {
+  id: string;
+  workspaceId: string;
+  userId: string;
+  /** Null when no person caused it. */
+  actorId: string | null;
+  read: boolean;
+  createdAt: number;
+};
+
+export function getNotificationsPath(workspaceId: string, userId: string): CollectionPath<UserNotification> {
+  return `${getMembersPath(workspaceId)}/${userId}/notifications`;
+}
+
+export function getNotificationTarget(notification: UserNotification): NotificationTarget {
+  const { workspaceId, conversationId, parentId, targetId } = notification;
+  return { kind: 'message', workspaceId, conversationId, parentId, messageId: targetId };
+}

@@ -1,0 +1,92 @@
+// ─── preferences ─────────────────────────────────────────────────────────────
+// A member's notification preferences, and the decisions that follow from them.
+
+import { attempt, memoize } from 'es-toolkit';
+import type { CollectionPath } from '../common/documents';
+import type { Conversation } from '../conversations/conversation';
+import { WORKSPACES_PATH } from '../workspaces/workspace';
+import type { NotificationType } from './notification';
+
+export const CONVERSATION_LEVELS = ['all', 'mentions', 'muted'] as const;
+export const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'] as const;
+
+export type ConversationLevel = (typeof CONVERSATION_LEVELS)[number];
+export type Weekday = (typeof WEEKDAYS)[number];
+
+/** `message` is an ordinary message, which is pushed but not listed. */
+export type PreferenceType = NotificationType | 'message';
+
+export interface QuietHours {
+  isEnabled: boolean;
+  /** Minutes after local midnight. The range includes its start, excludes its end, and may span midnight. */
+  startMinute: number;
+  endMinute: number;
+  allDayWeekdays: Weekday[];
+  /** An IANA name. */
+  timeZone: string;
+}
+
+export interface NotificationPreferences {
+  /** A missing type is enabled. */
+  enabledTypes: Partial<Record<PreferenceType, boolean>>;
+  conversationLevels: Record<string, ConversationLevel>;
+  /** Epoch milliseconds. */
+  pausedUntil: number;
+  quietHours: QuietHours;
+}
+
+/** Holds only the fields that the member has changed. `id` is the user id. */
+export type StoredPreferences = Partial<NotificationPreferences> & { id: string };
+
+const DEFAULT_PREFERENCES: NotificationPreferences = {
+  enabledTypes: {},
+  conversationLevels: {},
+  pausedUntil: 0,
+  quietHours: { isEnabled: false, startMinute: 22 * 60, endMinute: 8 * 60, allDayWeekdays: [], timeZone: 'UTC' },
+};
+
+export function getNotificationPreferencesPath(workspaceId: string): CollectionPath<StoredPreferences> {
+  return `${WORKSPACES_PATH}/${workspaceId}/notificationPreferences`;
+}
+
+export function resolvePreferences(stored?: Partial<NotificationPreferences> | null): NotificationPreferences {
+  return { ...DEFAULT_PREFERENCES, ...stored };
+}
+
+export function getConversationLevel(
+  { conversationLevels }: NotificationPreferences,
+  { id, type }: Conversation,
+): ConversationLevel {
+  return conversationLevels[id] ?? (type === 'dm' ? 'all' : 'mentions');
+}
+
+export function isNotificationEnabled(
+  preferences: NotificationPreferences,
+  type: PreferenceType,
+  conversation: Conversation | null,
+): boolean {
+  if (preferences.enabledTypes[type] === false) return false;
+  const level = conversation ? getConversationLevel(preferences, conversation) : 'all';
+  return type === 'message' ? level === 'all' : level !== 'muted';
+}
+
+/** Rules cannot validate a zone's name, so an unknown one reads as UTC instead of failing every recipient. */
+const getLocalTimeFormat = memoize((timeZone: string): Intl.DateTimeFormat => {
+  const options = { weekday: 'short', hour: 'numeric', minute: 'numeric', hourCycle: 'h23', timeZone } as const;
+  return attempt(() => new Intl.DateTimeFormat('en-US', options))[1] ?? getLocalTimeFormat('UTC');
+});
+
+function isWithinQuietHours({ startMinute, endMinute, allDayWeekdays, timeZone }: QuietHours, time: number): boolean {
+  const parts = getLocalTimeFormat(timeZone).formatToParts(time);
+  const { weekday, hour, minute } = Object.fromEntries(parts.map(({ type, value }) => [type, value]));
+  if (allDayWeekdays.some((allDayWeekday) => allDayWeekday === weekday)) return true;
+  const localMinute = Number(hour) * 60 + Number(minute);
+  return startMinute <= endMinute
+    ? localMinute >= startMinute && localMinute < endMinute
+    : localMinute >= startMinute || localMinute < endMinute;
+}
+
+/** Whether a pause or the quiet hours cover `time`. */
+export function isPushSuspended({ pausedUntil, quietHours }: NotificationPreferences, time: number): boolean {
+  return time < pausedUntil || (quietHours.isEnabled && isWithinQuietHours(quietHours, time));
+}

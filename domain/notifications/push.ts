@@ -1,0 +1,41 @@
+// ─── push ────────────────────────────────────────────────────────────────────
+// What a push carries to a device, and the token that addresses the device.
+
+import { z } from 'zod';
+import { idSchema } from '../common/validation';
+import type { Conversation, MessagePreview } from '../conversations/conversation';
+
+export const ANDROID_CHANNEL_ID = 'activity';
+
+const conversationKeyShape = { workspaceId: idSchema, conversationId: idSchema };
+
+const notificationTargetSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('conversation'), ...conversationKeyShape }),
+  z.object({ kind: z.literal('message'), ...conversationKeyShape, parentId: idSchema.nullable(), messageId: idSchema }),
+]);
+
+export const pushMessageSchema = z.object({
+  /** A push replaces an earlier one of the same id. APNs allows 64 bytes. */
+  id: z.string().max(64),
+  title: z.string(),
+  body: z.string(),
+  target: notificationTargetSchema,
+});
+
+export const pushAddressSchema = z.object({
+  platform: z.enum(['ios', 'android']),
+  token: z.string().regex(/^[\w:.-]{1,1024}$/),
+});
+
+export type NotificationTarget = z.output<typeof notificationTargetSchema>;
+export type PushMessage = z.output<typeof pushMessageSchema>;
+export type PushAddress = z.output<typeof pushAddressSchema>;
+
+/** Consists of names and the message only, so it needs no translation. */
+export function formatMessagePush(
+  { name }: Conversation,
+  authorName: string,
+  preview: MessagePreview,
+): Pick<PushMessage, 'title' | 'body'> {
+  return { title: name === null ? authorName : `${authorName} · #${name}`, body: preview.text };
+}

@@ -1,0 +1,44 @@
+// ─── recipients ──────────────────────────────────────────────────────────────
+// Decides who may be notified. Every notification and every push passes through `loadRecipients`.
+
+import type { Conversation } from '@domain/conversations/conversation';
+import {
+  getNotificationPreferencesPath,
+  resolvePreferences,
+  type NotificationPreferences,
+} from '@domain/notifications/preferences';
+import { getMembersPath } from '@domain/workspaces/workspace';
+import type { Dependencies } from '../common/dependencies';
+import { loadDocumentsById } from '../common/loadDocumentsById';
+import { canReadConversation } from '../conversations/conversationStore';
+
+export interface NotificationOrigin {
+  /** The person who caused the event, who is never notified of it. */
+  actorId: string | null;
+  /** If set, only its readers are notified, at their level for it. */
+  conversation: Conversation | null;
+}
+
+export interface Recipient {
+  userId: string;
+  preferences: NotificationPreferences;
+}
+
+/** Returns the active members among `userIds` who may see an event of this origin. */
+export async function loadRecipients(
+  { firestore }: Dependencies,
+  workspaceId: string,
+  { actorId, conversation }: NotificationOrigin,
+  userIds: string[],
+): Promise<Recipient[]> {
+  const readerIds = userIds.filter(
+    (userId) => userId !== actorId && (conversation === null || canReadConversation(conversation, userId)),
+  );
+  const [members, storedPreferences] = await Promise.all([
+    loadDocumentsById(firestore, getMembersPath(workspaceId), readerIds),
+    loadDocumentsById(firestore, getNotificationPreferencesPath(workspaceId), readerIds),
+  ]);
+  return readerIds
+    .filter((userId) => members.get(userId)?.status === 'active')
+    .map((userId) => ({ userId, preferences: resolvePreferences(storedPreferences.get(userId)) }));
+}

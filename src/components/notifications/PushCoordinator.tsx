@@ -1,0 +1,46 @@
+// ─── PushCoordinator ─────────────────────────────────────────────────────────
+// Connects the push service to the app: registration, foreground toasts and taps. It renders nothing.
+
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '@/context/overlayStore';
+import { useServices } from '@/context/ServicesContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useIsAppActive } from '@/hooks/common/useLayout';
+import { useLiveQuery } from '@/hooks/common/useLiveQuery';
+import { useLocalPushes } from '@/hooks/notifications/useLocalPushes';
+import { useOpenNotificationTarget } from '@/hooks/notifications/useOpenNotificationTarget';
+import { usePushStatus } from '@/hooks/notifications/usePushStatus';
+import { useTimeZoneUpdate } from '@/hooks/notifications/useTimeZoneUpdate';
+import { createNotificationPageSource } from '@/services/notifications/notificationStore';
+import { isTargetVisible } from '@/services/notifications/visibleTimelines';
+
+export function PushCoordinator(): null {
+  const { t } = useTranslation();
+  const { pushService, crashReporter } = useServices();
+  const { refreshRegistration } = usePushStatus();
+  const openTarget = useOpenNotificationTarget();
+  const isAppActive = useIsAppActive();
+  useLocalPushes();
+  useTimeZoneUpdate();
+  // Keeps the cached first page current, so that deleted text leaves the device without a visit to the tab.
+  useLiveQuery(createNotificationPageSource(useMemberDirectory().currentMember));
+
+  useEffect(() => pushService.onTokenChange?.(refreshRegistration), [pushService, refreshRegistration]);
+  useEffect(() => pushService.onOpen(({ target }) => openTarget(target)), [openTarget, pushService]);
+  useEffect(
+    () =>
+      pushService.onNotification(({ title, body, target }) => {
+        if (isTargetVisible(target)) return;
+        showToast({
+          text: `${title}\n${body}`,
+          action: { label: t('notifications.open'), onPress: () => openTarget(target) },
+        });
+      }),
+    [openTarget, pushService, t],
+  );
+  useEffect(() => {
+    if (isAppActive) pushService.dismissAll().catch(crashReporter.reportError);
+  }, [crashReporter, isAppActive, pushService]);
+  return null;
+}

@@ -1,0 +1,48 @@
+// ─── PushStatusBanner ────────────────────────────────────────────────────────
+// Says whether this device receives pushes, with the action that turns them on.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, Platform, type StyleProp, type ViewStyle } from 'react-native';
+import { showErrorToast } from '@/context/overlayStore';
+import { usePushStatus } from '@/hooks/notifications/usePushStatus';
+import { Button } from '../ui/Button';
+import { NoticeBanner } from '../ui/NoticeBanner';
+
+interface PushStatusBannerProps {
+  /** Shows the banner only while permission can still be requested. */
+  isPromptOnly?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function PushStatusBanner({ isPromptOnly = false, style }: PushStatusBannerProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { status, isRequesting, requestPermission } = usePushStatus();
+  if (status === undefined || (isPromptOnly && status !== 'prompt')) return null;
+  const textKey = status === 'denied' && Platform.OS === 'web' ? 'deniedInBrowser' : status;
+  return (
+    <NoticeBanner
+      icon={status === 'granted' ? 'checkmark-circle-outline' : 'notifications-off-outline'}
+      text={t(`notifications.pushStatus.${textKey}`)}
+      style={style}
+    >
+      {(status === 'prompt' || status === 'failed') && (
+        <Button
+          isCompact
+          variant="text"
+          label={t(status === 'prompt' ? 'notifications.turnOn' : 'common.retry')}
+          isLoading={isRequesting}
+          onPress={requestPermission}
+        />
+      )}
+      {textKey === 'denied' && (
+        <Button
+          isCompact
+          variant="text"
+          label={t('notifications.openSettings')}
+          onPress={() => void Linking.openSettings().catch(showErrorToast)}
+        />
+      )}
+    </NoticeBanner>
+  );
+}

@@ -1,0 +1,84 @@
+// ─── QuietHoursSettings ──────────────────────────────────────────────────────
+// The switch, the daily range and the all-day weekdays of the quiet hours.
+
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { QuietHours } from '@domain/notifications/preferences';
+import { useSavePreferences } from '@/hooks/notifications/useNotificationPreferences';
+import { getDeviceTimeZone } from '@/hooks/notifications/useTimeZoneUpdate';
+import { spacing } from '@/theme/tokens';
+import { DateTimeInput } from '../ui/DateTimeInput';
+import { GlassCard } from '../ui/GlassCard';
+import { SwitchRow } from '../ui/SwitchRow';
+import { ThemedText } from '../ui/ThemedText';
+import { WeekdayPicker } from './WeekdayPicker';
+
+const RANGE_FIELDS = ['startMinute', 'endMinute'] as const;
+
+/** Uses a fixed date, since a day with a daylight-saving change lacks some times. */
+function convertMinuteToTime(minuteOfDay: number): number {
+  return new Date(2025, 0, 15, 0, minuteOfDay).getTime();
+}
+
+function convertTimeToMinute(time: number): number {
+  const date = new Date(time);
+  return date.getHours() * 60 + date.getMinutes();
+}
+
+export function QuietHoursSettings({ savedHours }: { savedHours: QuietHours }): ReactElement {
+  const { t } = useTranslation();
+  const savePreferences = useSavePreferences();
+  // A controlled time input needs its new value synchronously, before the listener reports the write.
+  const [pendingHours, setPendingHours] = useState<QuietHours | null>(null);
+  const quietHours = pendingHours ?? savedHours;
+  const saveChanges = (changes: Partial<QuietHours>): void => {
+    const nextHours = { ...quietHours, ...changes, timeZone: getDeviceTimeZone() };
+    setPendingHours(nextHours);
+    savePreferences({ quietHours: nextHours }, { onSettled: () => setPendingHours(null) });
+  };
+  const isRangeEmpty = quietHours.startMinute === quietHours.endMinute;
+  return (
+    <>
+      <SwitchRow
+        icon="moon-outline"
+        title={t('notifications.quietHours')}
+        description={t('notifications.quietHoursDescription')}
+        value={quietHours.isEnabled}
+        onChange={(isEnabled) => saveChanges({ isEnabled })}
+      />
+      {quietHours.isEnabled && (
+        <GlassCard style={styles.card}>
+          <View style={styles.range}>
+            {RANGE_FIELDS.map((field) => (
+              <View key={field} style={styles.rangeField}>
+                <DateTimeInput
+                  mode="time"
+                  label={t(`notifications.${field}`)}
+                  value={convertMinuteToTime(quietHours[field])}
+                  onChange={(time) => time !== null && saveChanges({ [field]: convertTimeToMinute(time) })}
+                />
+              </View>
+            ))}
+          </View>
+          <ThemedText variant="secondary" tone="secondaryText">
+            {isRangeEmpty
+              ? t('notifications.emptyRange')
+              : t('notifications.timeZone', { name: quietHours.timeZone.replaceAll('_', ' ') })}
+          </ThemedText>
+          <WeekdayPicker
+            label={t('notifications.allDayWeekdays')}
+            selectedWeekdays={quietHours.allDayWeekdays}
+            onChange={(allDayWeekdays) => saveChanges({ allDayWeekdays })}
+          />
+        </GlassCard>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.medium, padding: spacing.medium },
+  range: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  rangeField: { flexGrow: 1, flexBasis: 144 },
+});

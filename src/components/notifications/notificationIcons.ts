@@ -1,0 +1,11 @@
+// ─── notificationIcons ───────────────────────────────────────────────────────
+// The icon of each notification type. Its keys are also the rows of the preferences screen.
+
+import type { PreferenceType } from '@domain/notifications/preferences';
+import type { IconName } from '@/types/icons';
+
+export const NOTIFICATION_TYPE_ICONS: Record<PreferenceType, IconName> = {
+  mention: 'at',
+  reply: 'arrow-undo-outline',
+  message: 'chatbubble-outline',
+};

@@ -1,0 +1,61 @@
+// ─── useNotificationFeed ─────────────────────────────────────────────────────
+// The user's notifications, newest first, in pages that all stay live.
+
+import { queryOptions, skipToken, useQueries } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import type { DomainError } from '@domain/common/errors';
+import type { UserNotification } from '@domain/notifications/notification';
+import { useSession } from '@/context/ServicesContext';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import type { LiveResult } from '@/services/common/liveQueries';
+import {
+  createNotificationPageSource,
+  NOTIFICATION_PAGE_SIZE,
+  type PageCursor,
+} from '@/services/notifications/notificationStore';
+
+type PageResult = LiveResult<UserNotification[]>;
+
+interface NotificationFeed {
+  notifications: UserNotification[];
+  /** Whether the last requested page has not arrived. */
+  isPending: boolean;
+  error: DomainError | undefined;
+  loadNextPage: () => void;
+}
+
+export function useNotificationFeed(): NotificationFeed {
+  const { liveQueries, queryClient, userId } = useSession();
+  const workspaceId = useWorkspace().id;
+  const [endCursors, setEndCursors] = useState<PageCursor[]>([]);
+  const sources = useMemo(
+    () =>
+      [undefined, ...endCursors].map((startCursor, index) =>
+        createNotificationPageSource({ workspaceId, userId }, startCursor, endCursors[index]),
+      ),
+    [endCursors, userId, workspaceId],
+  );
+  useEffect(() => {
+    const releases = sources.map((source) => liveQueries.retainSource(source));
+    return () => releases.forEach((releaseSource) => releaseSource());
+  }, [liveQueries, sources]);
+  const pages = useQueries({
+    queries: sources.map(({ key }) => queryOptions<PageResult>({ queryKey: key, queryFn: skipToken })),
+  }).map(({ data }) => data ?? {});
+  const { data: lastPage, error } = pages.at(-1) ?? {};
+
+  const loadNextPage = (): void => {
+    const endCursor = lastPage?.[NOTIFICATION_PAGE_SIZE - 1];
+    if (!endCursor) return;
+    // A full page gets a fixed end, or a new notification would push its last entry out of every page.
+    const { key } = createNotificationPageSource({ workspaceId, userId }, endCursors.at(-1), endCursor);
+    queryClient.setQueryData<PageResult>(key, { data: lastPage });
+    setEndCursors([...endCursors, endCursor]);
+  };
+  return {
+    notifications: pages.flatMap(({ data }) => data ?? []),
+    isPending: lastPage === undefined,
+    error,
+    loadNextPage,
+  };
+}

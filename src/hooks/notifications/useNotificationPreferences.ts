@@ -1,0 +1,25 @@
+// ─── useNotificationPreferences ──────────────────────────────────────────────
+// The user's notification preferences in the active workspace.
+
+import type { UseMutateFunction } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { resolvePreferences, type NotificationPreferences } from '@domain/notifications/preferences';
+import { useSession } from '@/context/ServicesContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
+import type { LiveResult } from '@/services/common/liveQueries';
+import { createPreferencesSource, savePreferences } from '@/services/notifications/preferenceStore';
+import { useAction } from '../common/useAction';
+import { useLiveQuery } from '../common/useLiveQuery';
+
+export function useNotificationPreferences(): LiveResult<NotificationPreferences> {
+  const { data: stored, ...status } = useLiveQuery(createPreferencesSource(useMemberDirectory().currentMember));
+  return { ...status, data: useMemo(() => (stored === undefined ? undefined : resolvePreferences(stored)), [stored]) };
+}
+
+/** A failure, such as a missing connection, is shown as a toast. */
+export function useSavePreferences(): UseMutateFunction<void, Error, Partial<NotificationPreferences>> {
+  const { firebase } = useSession();
+  const { currentMember } = useMemberDirectory();
+  return useAction((changes: Partial<NotificationPreferences>) => savePreferences(firebase, currentMember, changes))
+    .mutate;
+}

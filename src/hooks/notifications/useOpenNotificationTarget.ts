@@ -1,0 +1,25 @@
+// ─── useOpenNotificationTarget ───────────────────────────────────────────────
+// Opens the screen that a notification or a push points to.
+
+import type { NotificationTarget } from '@domain/notifications/push';
+import { useRootNavigation } from '../common/useRootNavigation';
+import { useStableCallback } from '../common/useStableCallback';
+import { useOpenMessage } from '../messages/useOpenMessage';
+
+export function useOpenNotificationTarget(): (target: NotificationTarget) => void {
+  const navigation = useRootNavigation();
+  const openMessage = useOpenMessage();
+  return useStableCallback((target) => {
+    const { workspaceId } = target;
+    switch (target.kind) {
+      case 'conversation':
+        return navigation.navigate(
+          'Conversation',
+          { workspaceId, conversationId: target.conversationId },
+          { pop: true },
+        );
+      case 'message':
+        return openMessage(target);
+    }
+  });
+}

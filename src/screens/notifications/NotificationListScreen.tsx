@@ -1,0 +1,95 @@
+// ─── NotificationListScreen ──────────────────────────────────────────────────
+// The Notifications tab: what needs the user's attention, newest first.
+
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getNotificationTarget, type UserNotification } from '@domain/notifications/notification';
+import { NotificationRow } from '@/components/notifications/NotificationRow';
+import { PushStatusBanner } from '@/components/notifications/PushStatusBanner';
+import { IconButton } from '@/components/ui/IconButton';
+import { RowSeparator } from '@/components/ui/ListRow';
+import { EmptyState, PendingState } from '@/components/ui/StateViews';
+import { TabScreen } from '@/components/ui/TabScreen';
+import { showErrorToast } from '@/context/overlayStore';
+import { useSession } from '@/context/ServicesContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useAction } from '@/hooks/common/useAction';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { useNotificationFeed } from '@/hooks/notifications/useNotificationFeed';
+import { useOpenNotificationTarget } from '@/hooks/notifications/useOpenNotificationTarget';
+import { useUnreadNotifications } from '@/hooks/notifications/useUnreadNotifications';
+import { markAllNotificationsRead, markNotificationRead } from '@/services/notifications/notificationStore';
+import { spacing } from '@/theme/tokens';
+
+function NotificationList(): ReactElement {
+  const { t } = useTranslation();
+  const { firebase } = useSession();
+  const { notifications, isPending, error, loadNextPage } = useNotificationFeed();
+  const openTarget = useOpenNotificationTarget();
+  const openNotification = (notification: UserNotification): void => {
+    if (!notification.read) markNotificationRead(firebase, notification).catch(showErrorToast);
+    openTarget(getNotificationTarget(notification));
+  };
+  const pendingState = isPending ? <PendingState error={error} /> : null;
+
+  if (notifications.length === 0) {
+    return (
+      pendingState ?? (
+        <EmptyState
+          icon="notifications-outline"
+          title={t('notifications.emptyTitle')}
+          description={t('notifications.emptyDescription')}
+        />
+      )
+    );
+  }
+  return (
+    <FlashList
+      testID="notification-list"
+      data={notifications}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <NotificationRow notification={item} onOpen={openNotification} />}
+      ItemSeparatorComponent={RowSeparator}
+      ListFooterComponent={pendingState}
+      maintainVisibleContentPosition={{ disabled: true }}
+      showsVerticalScrollIndicator={false}
+      onEndReached={loadNextPage}
+    />
+  );
+}
+
+export function NotificationListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { firebase } = useSession();
+  const { currentMember } = useMemberDirectory();
+  const hasUnread = useUnreadNotifications().length > 0;
+  const markAllRead = useAction(() => markAllNotificationsRead(firebase, currentMember));
+  const actions = (
+    <>
+      <IconButton
+        icon="checkmark-done"
+        label={t('notifications.markAllRead')}
+        disabled={!hasUnread || markAllRead.isPending}
+        onPress={() => markAllRead.mutate()}
+      />
+      <IconButton
+        icon="options-outline"
+        label={t('notifications.preferences')}
+        onPress={() => navigation.navigate('NotificationPreferences')}
+      />
+    </>
+  );
+  return (
+    <TabScreen title={t('notifications.title')} actions={actions}>
+      <PushStatusBanner isPromptOnly style={styles.banner} />
+      <NotificationList />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: spacing.small },
+});

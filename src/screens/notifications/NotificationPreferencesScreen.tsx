@@ -1,0 +1,84 @@
+// ─── NotificationPreferencesScreen ───────────────────────────────────────────
+// What the user is notified of in the active workspace, and when pushes are held back.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  getConversationLevel,
+  resolvePreferences,
+  type NotificationPreferences,
+  type PreferenceType,
+} from '@domain/notifications/preferences';
+import { ConversationLevelRow } from '@/components/notifications/ConversationLevelRow';
+import { NOTIFICATION_TYPE_ICONS } from '@/components/notifications/notificationIcons';
+import { PauseRow } from '@/components/notifications/PauseRow';
+import { PushStatusBanner } from '@/components/notifications/PushStatusBanner';
+import { QuietHoursSettings } from '@/components/notifications/QuietHoursSettings';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { PendingState } from '@/components/ui/StateViews';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { useConversationList, useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
+import { useNotificationPreferences, useSavePreferences } from '@/hooks/notifications/useNotificationPreferences';
+import { formatConversationTitle } from '@/utils/formatNames';
+
+const PREFERENCE_TYPES = Object.keys(NOTIFICATION_TYPE_ICONS) as PreferenceType[];
+
+function PreferenceSections({ preferences }: { preferences: NotificationPreferences }): ReactElement {
+  const { t } = useTranslation();
+  const savePreferences = useSavePreferences();
+  const { membersById, currentMember } = useMemberDirectory();
+  const customizedConversations = useConversationList().conversations.filter(
+    (conversation) =>
+      getConversationLevel(preferences, conversation) !== getConversationLevel(resolvePreferences(), conversation),
+  );
+  return (
+    <>
+      <SectionHeader title={t('notifications.doNotDisturb')} />
+      <PauseRow pausedUntil={preferences.pausedUntil} />
+      <QuietHoursSettings savedHours={preferences.quietHours} />
+
+      <SectionHeader title={t('notifications.typesTitle')} />
+      {PREFERENCE_TYPES.map((type) => (
+        <SwitchRow
+          key={type}
+          icon={NOTIFICATION_TYPE_ICONS[type]}
+          title={t(`notifications.types.${type}.title`)}
+          description={t(`notifications.types.${type}.description`)}
+          value={preferences.enabledTypes[type] !== false}
+          onChange={(isEnabled) => savePreferences({ enabledTypes: { [type]: isEnabled } })}
+        />
+      ))}
+
+      <SectionHeader title={t('notifications.conversationsTitle')} />
+      {customizedConversations.map((conversation) => (
+        <ConversationLevelRow
+          key={conversation.id}
+          conversation={conversation}
+          title={formatConversationTitle(conversation, membersById, currentMember.userId)}
+        />
+      ))}
+      <ThemedText variant="secondary" tone="secondaryText" style={styles.hint}>
+        {t('notifications.conversationsHint')}
+      </ThemedText>
+    </>
+  );
+}
+
+export function NotificationPreferencesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { name } = useWorkspace();
+  const { data: preferences, error } = useNotificationPreferences();
+  return (
+    <DetailScreen title={t('notifications.preferences')} subtitle={name}>
+      <PushStatusBanner />
+      {preferences ? <PreferenceSections preferences={preferences} /> : <PendingState error={error} />}
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: 6 },
+});

@@ -1,0 +1,65 @@
+// ─── activityDetector ────────────────────────────────────────────────────────
+// Finds the notifications and messages that are new in the live data, for a device that no gateway can reach.
+
+import { getConversationKey, type ConversationSummary, type MessagePreview } from '@domain/conversations/conversation';
+import { getNotificationTarget, type UserNotification } from '@domain/notifications/notification';
+import type { PreferenceType } from '@domain/notifications/preferences';
+import type { NotificationTarget } from '@domain/notifications/push';
+
+export interface Activity {
+  /** Equal for a message's summary and its notification, which arrive in either order. */
+  id: string;
+  type: PreferenceType;
+  conversation: ConversationSummary;
+  preview: MessagePreview;
+  target: NotificationTarget;
+  createdAt: number;
+}
+
+function listActivities(conversations: ConversationSummary[], notifications: UserNotification[]): Activity[] {
+  const notified = notifications.flatMap((notification): Activity[] => {
+    const conversation = conversations.find(({ id }) => id === notification.conversationId);
+    const id = `${notification.conversationId}:${notification.messageCreatedAt}`;
+    return conversation ? [{ ...notification, id, conversation, target: getNotificationTarget(notification) }] : [];
+  });
+  const posted = conversations.flatMap((conversation): Activity[] => {
+    const { lastMessage: preview, lastMessageAt: createdAt } = conversation;
+    if (preview === null || createdAt === null) return [];
+    const target = { kind: 'conversation', ...getConversationKey(conversation) } as const;
+    return [{ id: `${conversation.id}:${createdAt}`, type: 'message', conversation, preview, target, createdAt }];
+  });
+  return [...notified, ...posted];
+}
+
+function getStreamKey({ type, conversation }: Activity): string {
+  return `${type}:${conversation.id}`;
+}
+
+export class ActivityDetector {
+  /** The newest server time in the first data, so that the device's clock plays no part. */
+  private startTime: number | null = null;
+  /** A deletion moves a summary back to an older message, which is not new. */
+  private readonly latestTimes = new Map<string, number>();
+  private readonly reportedIds = new Set<string>();
+
+  /** Returns each activity that satisfies `isEnabled` once. The first call returns nothing. */
+  detectActivities(
+    conversations: ConversationSummary[],
+    notifications: UserNotification[],
+    isEnabled: (activity: Activity) => boolean,
+  ): Activity[] {
+    const activities = listActivities(conversations, notifications).sort(
+      (left, right) => left.createdAt - right.createdAt,
+    );
+    this.startTime ??= activities.at(-1)?.createdAt ?? 0;
+    const detected: Activity[] = [];
+    for (const activity of activities) {
+      if (activity.createdAt <= (this.latestTimes.get(getStreamKey(activity)) ?? this.startTime)) continue;
+      this.latestTimes.set(getStreamKey(activity), activity.createdAt);
+      if (this.reportedIds.has(activity.id) || !isEnabled(activity)) continue;
+      this.reportedIds.add(activity.id);
+      detected.push(activity);
+    }
+    return detected;
+  }
+}

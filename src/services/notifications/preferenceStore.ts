@@ -1,0 +1,39 @@
+// ─── preferenceStore ─────────────────────────────────────────────────────────
+// Reads and writes the user's notification preferences in a workspace.
+
+import { setDoc } from 'firebase/firestore';
+import {
+  getNotificationPreferencesPath,
+  type NotificationPreferences,
+  type StoredPreferences,
+} from '@domain/notifications/preferences';
+import type { FirebaseClient } from '@/config/firebaseClient';
+import { getDocumentReference, subscribeToDocument } from '../common/collections';
+import type { LiveSource } from '../common/liveQueries';
+import { runRequest } from '../common/requests';
+import type { NotificationOwner } from './notificationStore';
+
+export function createPreferencesSource({
+  workspaceId,
+  userId,
+}: NotificationOwner): LiveSource<StoredPreferences | null> {
+  return {
+    key: [workspaceId, 'notificationPreferences'],
+    isPersistent: true,
+    subscribe: (firebase, observer) =>
+      subscribeToDocument(
+        getDocumentReference(firebase, getNotificationPreferencesPath(workspaceId), userId),
+        observer,
+      ),
+  };
+}
+
+/** Merges maps by key, so that changes from two devices both survive. */
+export function savePreferences(
+  firebase: FirebaseClient,
+  { workspaceId, userId }: NotificationOwner,
+  changes: Partial<NotificationPreferences>,
+): Promise<void> {
+  const reference = getDocumentReference(firebase, getNotificationPreferencesPath(workspaceId), userId);
+  return runRequest(() => setDoc(reference, changes, { merge: true }));
+}

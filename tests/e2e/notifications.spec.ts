@@ -1,0 +1,181 @@
+import { range } from 'es-toolkit';
+import { getNotificationsPath } from '@domain/notifications/notification';
+import { getNotificationPreferencesPath } from '@domain/notifications/preferences';
+import { PUSH_STORAGE_KEYS } from '@dev/push/pushStorageKeys';
+import {
+  chooseMenuItem,
+  chooseMessageAction,
+  confirmDialog,
+  getButton,
+  getConversationRow,
+  getConversationUrl,
+  getMessageRow,
+  getVisibleText,
+  restartApp,
+  submitMessage,
+} from '../support/browser';
+import { CONNECTION_ERROR_PATTERN, expect, test } from '../support/fixtures';
+import { registerTestDevice } from '../support/push';
+
+const getTab = (page) => page.getByRole('tab', { name: /Notifications/ });
+const getNotificationRow = (page, text) =>
+  page.getByTestId('notification-row').filter({ has: page.getByText(text, { exact: true }) });
+const setStorageItem = (page, key, value) => page.evaluate((entry) => localStorage.setItem(...entry), [key, value]);
+
+test('a mention notifies, and a tap opens the message @acceptance-04', async ({ backend, team, openDevice }) => {
+  const [author, reader, secondDevice] = await Promise.all([
+    openDevice(team.ana, getConversationUrl(team.general)),
+    openDevice(team.bo),
+    openDevice(team.bo),
+  ]);
+  const mentionBadge = getConversationRow(secondDevice, 'general').getByLabel('1 mention');
+  await submitMessage(author, '@Bo Kim by mistake');
+  await expect(mentionBadge).toBeVisible();
+  await chooseMessageAction(author, /by mistake/, 'Delete');
+  await confirmDialog(author, 'Delete');
+  await expect(mentionBadge).toBeHidden();
+
+  await submitMessage(author, '@Bo Kim review');
+  await expect(mentionBadge).toBeVisible();
+  await backend.insertMessages(
+    team.general,
+    range(6).map((index) => ({ authorId: team.cy.userId, text: `Update ${index} ${'and more '.repeat(50)}` })),
+  );
+  await getTab(reader).getByLabel('1 unread').click();
+  await expect(getNotificationRow(reader, '@Bo Kim review')).toContainText('Mentioned you in #general');
+  await getNotificationRow(reader, '@Bo Kim review').click();
+  await expect(getMessageRow(reader, /review$/)).toBeInViewport();
+  await expect(mentionBadge).toBeHidden();
+  await expect(getTab(secondDevice).getByLabel(/unread/)).toBeHidden();
+});
+
+test('a push shows a toast outside its conversation, and opens from a cold start', async ({
+  backend,
+  team,
+  openDevice,
+}) => {
+  const { ana, bo, workspaceId, general } = team;
+  const direct = await backend.callFunction(ana, 'openDirectConversation', { workspaceId, userIds: [bo.userId] });
+  const page = await openDevice(bo, '/settings/notifications');
+  await getButton(page, 'Turn on').click();
+  await expect(getVisibleText(page, 'Notifications are on for this device.')).toBeVisible();
+  await backend.insertMessage(direct, { authorId: ana.userId, text: 'Got a minute?' });
+  await expect(page.getByRole('alert')).toHaveText('Ana Lee Got a minute?');
+  await getButton(page, 'Open').click();
+  await expect(getMessageRow(page, 'Got a minute?')).toBeInViewport();
+
+  const pushResponse = page.waitForResponse(
+    async (response) => response.url().endsWith('/drain') && (await response.json()).length > 0,
+  );
+  await backend.insertMessage(direct, { authorId: ana.userId, text: '@Bo Kim it’s urgent', mentions: [bo.userId] });
+  await pushResponse;
+  const notifications = backend.dependencies.firestore.collection(getNotificationsPath(workspaceId, bo.userId));
+  await expect
+    .poll(async () => (await notifications.get()).docs.map((document) => document.get('read')))
+    .toEqual([true]);
+  expect(await page.getByRole('alert').count()).toBe(0);
+
+  const closedDevice = await registerTestDevice(backend, bo);
+  const parent = await backend.insertMessage(general, { authorId: bo.userId, text: 'Ship today?' });
+  await backend.insertMessage(general, { authorId: ana.userId, text: 'Yes, at noon', parentId: parent.id });
+  await expect(page.getByRole('alert')).toContainText('Yes, at noon');
+  await setStorageItem(page, PUSH_STORAGE_KEYS.launchMessage, JSON.stringify((await closedDevice.drainMessages())[0]));
+  await restartApp(page, '/');
+  await expect(getMessageRow(page, 'Yes, at noon')).toBeInViewport();
+});
+
+test('the browser adapter uses the Notification API while the tab has no focus', async ({
+  backend,
+  team,
+  openDevice,
+}) => {
+  const page = await openDevice(team.bo);
+  await setStorageItem(page, PUSH_STORAGE_KEYS.useBrowserAdapter, 'true');
+  await page.addInitScript(() => {
+    document.hasFocus = () => false;
+    window.shownNotifications = [];
+    window.Notification = Object.assign(
+      function (title, { body }) {
+        const notification = Object.assign(new EventTarget(), { text: `${title}: ${body}`, close: () => undefined });
+        window.shownNotifications.push(notification);
+        return notification;
+      },
+      { permission: 'granted' },
+    );
+  });
+  const mention = { authorId: team.ana.userId, mentions: [team.bo.userId] };
+  await restartApp(page, 'about:blank');
+  await backend.insertMessage(team.general, { ...mention, text: '@Bo Kim earlier' });
+  await page.goto('/');
+  await page.evaluate(() => halyardTestControls.preloadComponents());
+  await expect(getConversationRow(page, 'general')).toContainText(/earlier.*@1/);
+  await page.evaluate(() => (window.shownNotifications = []));
+  await backend.insertMessage(team.general, { authorId: team.ana.userId, text: 'Ordinary' });
+  await backend.insertMessage(team.general, { ...mention, text: '@Bo Kim review' });
+  await expect
+    .poll(() => page.evaluate(() => window.shownNotifications.map(({ text }) => text)))
+    .toEqual(['Ana Lee · #general: @Bo Kim review']);
+  await page.evaluate(() => window.shownNotifications[0].dispatchEvent(new Event('click')));
+  await expect(getMessageRow(page, /review$/)).toBeInViewport();
+});
+
+test('the list pages and marks all read, and preferences are saved', async ({
+  backend,
+  team,
+  openDevice,
+  expectedErrors,
+}) => {
+  const { firestore } = backend.dependencies;
+  const { workspaceId, ana, bo, general } = team;
+  const insertNotification = (index) =>
+    firestore.collection(getNotificationsPath(workspaceId, bo.userId)).add({
+      ...general,
+      type: 'reply',
+      userId: bo.userId,
+      actorId: ana.userId,
+      preview: { authorId: ana.userId, text: `Reply ${index}` },
+      read: false,
+      createdAt: new Date(index * 1000),
+    });
+  await Promise.all(range(70).map(insertNotification));
+  const page = await openDevice(bo, '/notifications', { timezoneId: 'Asia/Tokyo' });
+  await getNotificationRow(page, 'Reply 69').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(getNotificationRow(page, 'Reply 0')).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  await insertNotification(70);
+  await expect(getTab(page).getByLabel('71 unread')).toBeVisible();
+  await page.mouse.wheel(0, -20_000);
+  await expect(getNotificationRow(page, 'Reply 70')).toBeInViewport();
+  await getButton(page, 'Mark all read').click();
+  await expect(page.getByLabel(/unread/i)).toHaveCount(0);
+
+  await getButton(page, 'Notification preferences').click();
+  await page.getByRole('switch', { name: 'Replies' }).click();
+  await page.getByRole('switch', { name: 'Quiet hours' }).click();
+  await page.getByLabel('Until', { exact: true }).pressSequentially('1130');
+  await getButton(page, /Pause notifications/).click();
+  await chooseMenuItem(page, 'For 1 hour');
+  await expect(getButton(page, 'Resume')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await page.getByRole('tab', { name: /Home/ }).click();
+  await getConversationRow(page, 'general').click();
+  await getButton(page, 'Conversation details').click();
+  await getButton(page, /Mentions and replies/).click();
+  await chooseMenuItem(page, 'Muted');
+  await expect
+    .poll(async () => (await firestore.doc(`${getNotificationPreferencesPath(workspaceId)}/${bo.userId}`).get()).data())
+    .toMatchObject({
+      enabledTypes: { reply: false },
+      conversationLevels: { general: 'muted' },
+      quietHours: { isEnabled: true, endMinute: 11 * 60 + 30, timeZone: 'Asia/Tokyo' },
+      pausedUntil: expect.any(Number),
+    });
+
+  expectedErrors.push(CONNECTION_ERROR_PATTERN);
+  await page.context().setOffline(true);
+  await getButton(page, /Notifications.*Muted/).click();
+  await chooseMenuItem(page, 'All messages');
+  await expect(page.getByRole('alert')).toContainText(/offline|connection/);
+});

@@ -1,0 +1,73 @@
+import { HOUR_MS } from '@domain/common/durations';
+import { resolvePreferences, WEEKDAYS } from '@domain/notifications/preferences';
+import { LocalBackend } from '@dev/seed/localBackend';
+import { createTeam } from '@dev/seed/team';
+import { createSession } from '@functions/auth/sessions';
+import { createGorushSender } from '@functions/notifications/gorushSender';
+import { PUSH_TOKENS_PATH } from '@functions/notifications/pushTokens';
+import { pushToUsers } from '@functions/notifications/pushToUsers';
+import { readSettings } from '@functions/settings';
+import { advanceClock, backend, clock, readDocument } from '../support/functions';
+import { listNotifications, postMessage, setPreferences } from '../support/notifications';
+import { registerTestDevice } from '../support/push';
+
+test('a type or a mute suppresses everything, and a pause or quiet hours only the push', async () => {
+  const { ana, bo, general } = await createTeam(backend);
+  const device = await registerTestDevice(backend, bo);
+  const preferencesByName = {
+    disabled: { enabledTypes: { mention: false } },
+    muted: { conversationLevels: { general: 'muted' } },
+    quiet: { quietHours: { ...resolvePreferences().quietHours, isEnabled: true, allDayWeekdays: WEEKDAYS } },
+    paused: { pausedUntil: clock.getTime() + HOUR_MS },
+  };
+  for (const [name, preferences] of Object.entries(preferencesByName)) {
+    await setPreferences(general, bo, preferences);
+    await postMessage(general, ana, `@Bo Kim ${name}`, { mentions: [bo.userId] });
+  }
+  advanceClock(HOUR_MS);
+  await postMessage(general, ana, '@Bo Kim resumed', { mentions: [bo.userId] });
+  expect(await listNotifications(general, bo)).toEqual(
+    ['paused', 'quiet', 'resumed'].map((name) => `mention: @Bo Kim ${name}`),
+  );
+  expect(await device.drainBodies()).toEqual(['@Bo Kim resumed']);
+});
+
+test('a token receives pushes only while its session opens the workspace', async () => {
+  const { ana, bo, cy, workspaceId, general } = await createTeam(backend);
+  const ssoWorkspaceId = await backend.createWorkspace('Other', bo);
+  const sessions = {
+    active: bo,
+    otherWorkspace: await createSession(backend.dependencies, bo.userId, {
+      method: 'sso',
+      device: { name: 'iPhone', platform: 'ios' },
+      ssoWorkspaceId,
+    }),
+    revoked: await backend.createSession(bo.userId),
+    reassigned: await backend.createSession(bo.userId),
+  };
+  const devices = await Promise.all(Object.values(sessions).map((session) => registerTestDevice(backend, session)));
+  const uninstalled = await backend.createSession(bo.userId);
+  await registerTestDevice(backend, uninstalled, { token: 'unregistered-1' });
+  await backend.callFunction(bo, 'revokeSession', { sessionId: sessions.revoked.sessionId });
+  await registerTestDevice(backend, cy, { token: devices[3].token });
+
+  await pushToUsers(backend.dependencies, {
+    workspaceId,
+    type: 'message',
+    userIds: [bo.userId],
+    actorId: ana.userId,
+    conversation: null,
+    message: { id: 'p1', title: 'Ana Lee', body: 'Hello', target: { kind: 'conversation', ...general } },
+  });
+  expect(await Promise.all(devices.map((device) => device.drainBodies()))).toEqual([['Hello'], [], [], []]);
+  for (const { sessionId } of [sessions.revoked, sessions.reassigned, uninstalled])
+    expect(await readDocument(PUSH_TOKENS_PATH, sessionId)).toBeUndefined();
+});
+
+test('registration reports a missing gateway', async () => {
+  const pushSender = createGorushSender(() => readSettings('pushGateway', {}));
+  const account = await backend.createAccount('Ana Lee');
+  expect(
+    await new LocalBackend({ pushSender }).callFunction(account, 'registerPushToken', { platform: 'ios', token: 'a1' }),
+  ).toEqual({ isGatewayConfigured: false });
+});

@@ -1,0 +1,49 @@
+import { resolvePreferences } from '@domain/notifications/preferences';
+import {
+  listCollectionReaders,
+  listCreators,
+  listReaders,
+  listUpdaters,
+  listWriters,
+  OWNER_PATH,
+  WORKSPACE_PATH,
+} from '../support/rules';
+
+const PREFERENCES_PATH = `${WORKSPACE_PATH}/notificationPreferences`;
+const { quietHours } = resolvePreferences();
+
+test('the owner reads notifications and changes only `read`', async () => {
+  const path = `${OWNER_PATH}/notifications/n1`;
+  const stored = { type: 'mention', targetId: 'm1', read: false };
+  expect(await listCollectionReaders(`${OWNER_PATH}/notifications`)).toEqual(['owner']);
+  expect(await listUpdaters(path, stored, { read: true })).toEqual(['owner']);
+  expect(await listWriters(path, stored, { read: 'yes', type: 'reply', targetId: 'm2' })).toEqual([]);
+});
+
+test('only the owner reads and writes preferences', async () => {
+  const preferences = { quietHours, pausedUntil: 5, enabledTypes: { reply: false }, conversationLevels: { c1: 'all' } };
+  expect(await listCreators(`${PREFERENCES_PATH}/owner`, preferences)).toEqual(['owner']);
+  expect(await listUpdaters(`${PREFERENCES_PATH}/owner`, {}, { pausedUntil: 0 })).toEqual(['owner']);
+  expect(await listReaders(`${PREFERENCES_PATH}/owner`)).toEqual(['owner']);
+  expect(await listCollectionReaders(PREFERENCES_PATH)).toEqual([]);
+});
+
+test.each([
+  { role: 'admin' },
+  { pausedUntil: 'later' },
+  { enabledTypes: null },
+  { conversationLevels: { c1: 'unknown' } },
+  { quietHours: { isEnabled: true } },
+  { quietHours: { ...quietHours, endMinute: 1440 } },
+  { quietHours: { ...quietHours, allDayWeekdays: 'Sun' } },
+])('preferences %j are refused', async (preferences) => {
+  expect(await listCreators(`${PREFERENCES_PATH}/owner`, preferences)).toEqual([]);
+});
+
+test.each(['pushTokens/active', `${WORKSPACE_PATH}/notificationDeliveries/d1`])(
+  'no client accesses %s',
+  async (path) => {
+    expect(await listReaders(path)).toEqual([]);
+    expect(await listWriters(path, { userId: 'owner' }, { userId: 'member' })).toEqual([]);
+  },
+);
