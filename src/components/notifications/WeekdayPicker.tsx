@@ -6,12 +6,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { WEEKDAYS, type Weekday } from '@domain/notifications/preferences';
-import { MIN_TOUCH_SIZE, radii } from '@/theme/tokens';
-import { AccentSurface } from '../ui/AccentSurface';
+import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 import { FieldFrame } from '../ui/FieldFrame';
-import { GlassCard } from '../ui/GlassCard';
-import { ThemedText } from '../ui/ThemedText';
-import { Touchable } from '../ui/Touchable';
+import { SelectablePill } from '../ui/SelectablePill';
 
 interface WeekdayPickerProps {
   label: string;
@@ -24,25 +21,17 @@ export function WeekdayPicker({ label, selectedWeekdays, onChange }: WeekdayPick
   return (
     <FieldFrame label={label}>
       <View role="group" aria-label={label} style={styles.row}>
-        {WEEKDAYS.map((weekday) => {
-          const isChecked = selectedWeekdays.includes(weekday);
-          const Surface = isChecked ? AccentSurface : GlassCard;
-          return (
-            <Touchable
-              key={weekday}
-              role="checkbox"
-              aria-checked={isChecked}
-              onPress={() => onChange(xor(selectedWeekdays, [weekday]))}
-              style={styles.toggle}
-            >
-              <Surface style={styles.toggle}>
-                <ThemedText variant="secondaryStrong" tone={isChecked ? 'onAccent' : 'text'}>
-                  {t(`notifications.weekdays.${weekday}`)}
-                </ThemedText>
-              </Surface>
-            </Touchable>
-          );
-        })}
+        {WEEKDAYS.map((weekday) => (
+          <SelectablePill
+            key={weekday}
+            role="checkbox"
+            aria-checked={selectedWeekdays.includes(weekday)}
+            isSelected={selectedWeekdays.includes(weekday)}
+            label={t(`notifications.weekdays.${weekday}`)}
+            onPress={() => onChange(xor(selectedWeekdays, [weekday]))}
+            surfaceStyle={styles.toggle}
+          />
+        ))}
       </View>
     </FieldFrame>
   );
@@ -50,12 +39,5 @@ export function WeekdayPicker({ label, selectedWeekdays, onChange }: WeekdayPick
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
-  toggle: {
-    minWidth: MIN_TOUCH_SIZE,
-    minHeight: MIN_TOUCH_SIZE,
-    borderRadius: radii.full,
-    alignItems: 'center',
-    justifyContent: 'center',
-    boxShadow: 'none',
-  },
+  toggle: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 0 },
 });

@@ -3,11 +3,7 @@
 
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
-import { AccentSurface } from './AccentSurface';
-import { GlassCard } from './GlassCard';
-import { ThemedText } from './ThemedText';
-import { Touchable } from './Touchable';
+import { SelectablePill } from './SelectablePill';
 
 interface FilterPillsProps<Value> {
   values: readonly Value[];
@@ -31,25 +27,16 @@ export function FilterPills<Value extends string | number>({
       style={styles.scroller}
       contentContainerStyle={styles.row}
     >
-      {values.map((value) => {
-        const isSelected = value === selectedValue;
-        const Surface = isSelected ? AccentSurface : GlassCard;
-        return (
-          <Touchable
-            key={value}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onSelect(value)}
-            style={styles.target}
-          >
-            <Surface style={styles.pill}>
-              <ThemedText variant="secondaryStrong" tone={isSelected ? 'onAccent' : 'text'}>
-                {getLabel(value)}
-              </ThemedText>
-            </Surface>
-          </Touchable>
-        );
-      })}
+      {values.map((value) => (
+        <SelectablePill
+          key={value}
+          role="tab"
+          aria-selected={value === selectedValue}
+          isSelected={value === selectedValue}
+          label={getLabel(value)}
+          onPress={() => onSelect(value)}
+        />
+      ))}
     </ScrollView>
   );
 }
@@ -57,14 +44,4 @@ export function FilterPills<Value extends string | number>({
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { gap: 6 },
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', borderRadius: radii.full },
-  pill: {
-    minHeight: 34,
-    minWidth: MIN_TOUCH_SIZE,
-    paddingHorizontal: spacing.screenEdge,
-    borderRadius: radii.full,
-    alignItems: 'center',
-    justifyContent: 'center',
-    boxShadow: 'none',
-  },
 });
