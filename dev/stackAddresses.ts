@@ -18,6 +18,7 @@ const PORT_OFFSETS = {
   inspector: 9,
   editorWebhook: 10,
   linkSite: 11,
+  pushGateway: 12,
   objectStore: 13,
   seaweedS3: 30,
   seaweedS3Grpc: 31,
@@ -27,7 +28,6 @@ const PORT_OFFSETS = {
   seaweedVolumeGrpc: 35,
   seaweedFiler: 36,
   seaweedFilerGrpc: 37,
-  pushGateway: 12,
 };
 
 export type StackPorts = Record<keyof typeof PORT_OFFSETS, number>;

@@ -31,11 +31,17 @@ export type NotificationTarget = z.output<typeof notificationTargetSchema>;
 export type PushMessage = z.output<typeof pushMessageSchema>;
 export type PushAddress = z.output<typeof pushAddressSchema>;
 
+function formatPushBody({ text, files }: MessagePreview): string {
+  if (!files) return text;
+  const fileNames = files.count > 1 ? `${files.name} +${files.count - 1}` : files.name;
+  return `${files.kind === 'voice' ? '🎤' : '📎'} ${text || fileNames}`;
+}
+
 /** Consists of names and the message only, so it needs no translation. */
 export function formatMessagePush(
   { name }: Conversation,
   authorName: string,
   preview: MessagePreview,
 ): Pick<PushMessage, 'title' | 'body'> {
-  return { title: name === null ? authorName : `${authorName} · #${name}`, body: preview.text };
+  return { title: name === null ? authorName : `${authorName} · #${name}`, body: formatPushBody(preview) };
 }

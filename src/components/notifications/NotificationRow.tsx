@@ -8,6 +8,7 @@ import type { UserNotification } from '@domain/notifications/notification';
 import { useConversationList, useMemberDirectory } from '@/context/WorkspaceContext';
 import { spacing } from '@/theme/tokens';
 import { formatListTime } from '@/utils/formatDate';
+import { formatMessagePreview } from '@/utils/formatMessagePreview';
 import { formatMemberName } from '@/utils/formatNames';
 import { CountBadge } from '../ui/CountBadge';
 import { GlassCard } from '../ui/GlassCard';
@@ -52,7 +53,7 @@ export function NotificationRow({ notification, onOpen }: NotificationRowProps):
             </ThemedText>
           </View>
           <ThemedText tone={read ? 'secondaryText' : 'text'} numberOfLines={2} style={styles.preview}>
-            {preview.text}
+            {formatMessagePreview(preview)}
           </ThemedText>
         </View>
       </GlassCard>
