@@ -92,10 +92,18 @@ service cloud.firestore {
           allow update: if isOwner(userId) && changesOnly(['read']) && request.resource.data.read is bool;
         }
 
+        function isReadState() {
+          return hasExactKeys(['readPosition']) && request.resource.data.readPosition is number;
+        }
+
+        match /threadReadStates/{threadId} {
+          allow read: if isOwner(userId);
+          allow create, update: if isOwner(userId) && isReadState();
+        }
+
         match /readStates/{conversationId} {
           allow read: if isOwner(userId);
-          allow create, update: if isOwner(userId) && hasExactKeys(['readPosition'])
-            && request.resource.data.readPosition is number;
+          allow create, update: if isOwner(userId) && isReadState();
         }
       }
 
@@ -136,6 +144,12 @@ service cloud.firestore {
 
       match /conversationSummaries/{conversationId} {
         allow read: if canRead(resource.data);
+      }
+
+      // A thread's id is its conversation's id, a colon, and its parent's id.
+      match /threads/{threadId} {
+        allow get: if canRead(getConversation(threadId.split(':')[0]));
+        allow list: if isMember() && request.auth.uid in resource.data.followerIds;
       }
 
       match /conversations/{conversationId} {
@@ -190,6 +204,7 @@ service cloud.firestore {
           function isEdit(message) {
             return changesOnly(['text', 'mentions', 'editedAt', 'updatedAt'])
               && hasValidContent(message)
+              && !('forwardedAuthorId' in message)
               && message.editedAt == request.time;
           }
 

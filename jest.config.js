@@ -7,6 +7,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@sentry/react-native',
   '@shopify/flash-list',
+  'emoji-regex',
   'mime/',
   'p-timeout',
   'react-error-boundary',

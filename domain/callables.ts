@@ -6,6 +6,7 @@ import { authCallables } from './auth/authCallables';
 import { conversationCallables } from './conversations/conversationCallables';
 import { linkCallables } from './messages/linkCallables';
 import { mediaCallables } from './media/mediaCallables';
+import { messageActionCallables } from './messages/messageActionCallables';
 import { notificationCallables } from './notifications/notificationCallables';
 import { workspaceCallables } from './workspaces/workspaceCallables';
 
@@ -14,6 +15,7 @@ export const callableContracts = {
   ...conversationCallables,
   ...linkCallables,
   ...mediaCallables,
+  ...messageActionCallables,
   ...notificationCallables,
   ...workspaceCallables,
 };

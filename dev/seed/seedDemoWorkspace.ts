@@ -5,11 +5,13 @@ import type { LocalBackend } from './localBackend';
 import { seedConversations, type DemoWorkspace } from './seedConversations';
 import { seedFormattedText } from './seedFormattedText';
 import { seedNotifications } from './seedNotifications';
+import { seedThreads } from './seedThreads';
 import type { Team } from './team';
 
 export async function seedDemoWorkspace(backend: LocalBackend, team: Team): Promise<DemoWorkspace> {
   const demo = await seedConversations(backend, team);
   await seedFormattedText(backend, team);
   await seedNotifications(backend, demo);
+  await seedThreads(backend, demo);
   return demo;
 }

@@ -61,6 +61,8 @@ export const ERROR_STATUSES = {
   // messages
   'mention-limit': 'invalid-argument',
   'message-blank': 'invalid-argument',
+  'message-deleted': 'failed-precondition',
+  'reaction-limit': 'resource-exhausted',
   'message-length': 'invalid-argument',
 } as const;
 

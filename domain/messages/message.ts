@@ -24,21 +24,15 @@ export interface MessagePosition {
   createdAt: number;
 }
 
-/** What a message shows of its replies. Deleted replies do not count. */
-export interface ReplySummary {
-  replyCount: number;
-  lastReplyTime: number | null;
-  /** The latest repliers, most recent first. */
-  replierIds: string[];
-}
-
 export interface Message extends MessageContent, MessagePosition {
   conversationId: string;
   authorId: string;
   parentId: string | null;
   reactions: Record<string, string[]>;
-  /** Written by a function once the message has had a reply. */
-  replySummary?: ReplySummary;
+  /** Written by a function once the message has a thread. Deleted replies do not count. */
+  replyCount?: number;
+  /** Written by a function on a forwarded copy: the author of the original. */
+  forwardedAuthorId?: string;
   /** Written by functions, together with `removedCardUrls`, once a link has a preview or its card is removed. */
   linkPreviews?: LinkPreview[];
   removedCardUrls?: string[];
@@ -53,10 +47,12 @@ export interface TimelineKey extends ConversationKey {
   parentId: string | null;
 }
 
-/** Everything that is needed to open a message in its timeline. */
-export interface MessageLocation extends TimelineKey {
+export interface MessageKey extends ConversationKey {
   messageId: string;
 }
+
+/** Everything that is needed to open a message in its timeline. */
+export interface MessageLocation extends MessageKey, TimelineKey {}
 
 export interface OutgoingMessage extends TimelineKey {
   id: string;
@@ -74,6 +70,10 @@ export const EMPTY_MESSAGE_CONTENT: MessageContent = {
 
 export function getMessagesPath({ workspaceId, conversationId }: ConversationKey): CollectionPath<Message> {
   return `${getConversationsPath(workspaceId)}/${conversationId}/messages`;
+}
+
+export function getMessageLocation(workspaceId: string, { conversationId, parentId, id }: Message): MessageLocation {
+  return { workspaceId, conversationId, parentId, messageId: id };
 }
 
 /** The text of a message with files, which may be empty. */

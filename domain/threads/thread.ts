@@ -2,8 +2,8 @@
 // A thread's followers and what lists show of it. Its replies are messages with a `parentId`.
 
 import type { CollectionPath } from '../common/documents';
-import type { ConversationKey, MessagePreview } from '../conversations/conversation';
-import { WORKSPACES_PATH } from '../workspaces/workspace';
+import type { ConversationKey, MessagePreview, ReadState } from '../conversations/conversation';
+import { getMembersPath, WORKSPACES_PATH } from '../workspaces/workspace';
 
 export interface ThreadKey extends ConversationKey {
   parentId: string;
@@ -15,12 +15,14 @@ export interface Thread extends ThreadKey {
   parentPreview: MessagePreview | null;
   lastReply: MessagePreview | null;
   lastReplyAt: number | null;
+  /** The time of the latest reply by anyone but the author of `lastReply`. */
+  lastOtherReplyAt: number | null;
   replyCount: number;
   /** The parent's author and everyone who has replied up to `lastReplyAt`. */
   participantIds: string[];
   /** Each user's explicit choice to follow or unfollow, which overrides participation. */
   followOverrides: Record<string, boolean>;
-  /** The followers who could read the conversation at the latest write. Only they read this document. */
+  /** The followers who could read the conversation at the latest write. Only they can list this document. */
   followerIds: string[];
 }
 
@@ -28,7 +30,17 @@ export function getThreadsPath(workspaceId: string): CollectionPath<Thread> {
   return `${WORKSPACES_PATH}/${workspaceId}/threads`;
 }
 
+/** A read state has the id of its thread. */
+export function getThreadReadStatesPath(workspaceId: string, userId: string): CollectionPath<ReadState> {
+  return `${getMembersPath(workspaceId)}/${userId}/threadReadStates`;
+}
+
 /** A message id is unique only within its conversation. */
 export function getThreadId({ conversationId, parentId }: ThreadKey): string {
   return `${conversationId}:${parentId}`;
+}
+
+/** The user's own replies are never unread. */
+export function hasUnreadReplies(thread: Thread, userId: string, readPosition: number): boolean {
+  return ((thread.lastReply?.authorId === userId ? thread.lastOtherReplyAt : thread.lastReplyAt) ?? 0) > readPosition;
 }

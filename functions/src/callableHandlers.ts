@@ -19,6 +19,9 @@ import { signMediaUrls } from './media/downloads';
 import { setProfilePhoto } from './media/profilePhotos';
 import { cancelUpload, completeUpload, startUpload } from './media/uploads';
 import { registerPushToken } from './notifications/pushTokens';
+import { createForwardedMessage } from './messages/createForwardedMessage';
+import { setReaction } from './reactions/setReaction';
+import { setThreadFollowed } from './threads/updateThread';
 import { createInvite, joinWorkspace, listInvites, revokeInvite } from './workspaces/invites';
 import { createWorkspace, updateWorkspace } from './workspaces/workspaces';
 
@@ -45,6 +48,11 @@ export const callableHandlers: CallableHandlers = {
   setProfilePhoto,
   signMediaUrls,
   startUpload,
+
+  // messages
+  createForwardedMessage,
+  setReaction,
+  setThreadFollowed,
 
   // notifications
   registerPushToken,

@@ -27,10 +27,17 @@ export interface MenuAction {
   onPress: () => unknown;
 }
 
+/** An action with an emoji runs at once; one with an icon runs after the menu has closed, as a MenuAction does. */
+export type QuickAction = { label: string; onPress: () => void } & (
+  { emoji: string; isSelected: boolean } | { icon: IconName }
+);
+
 export interface ActionMenuOptions {
   title: string;
   /** Replaces the visible title. */
   header?: ReactNode;
+  /** A row of round buttons, which replaces the visible title. */
+  quickActions?: QuickAction[];
   actions: MenuAction[];
 }
 

@@ -12,9 +12,11 @@ import { errors } from './en/errors';
 import { links } from './en/links';
 import { media } from './en/media';
 import { mentions } from './en/mentions';
+import { messageActions } from './en/messageActions';
 import { messages } from './en/messages';
 import { notifications } from './en/notifications';
 import { people } from './en/people';
+import { reactions } from './en/reactions';
 import { settings } from './en/settings';
 import { threads } from './en/threads';
 import { workspaces } from './en/workspaces';
@@ -28,9 +30,11 @@ const translation = {
   links,
   mentions,
   media,
+  messageActions,
   messages,
   notifications,
   people,
+  reactions,
   settings,
   threads,
   workspaces,

@@ -3,6 +3,7 @@
 
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { ReactionSheetHost } from '@/components/reactions/ReactionSheetHost';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { WorkspaceScope } from '@/components/workspaces/WorkspaceScope';
 import { SessionContext } from '@/context/ServicesContext';
@@ -32,6 +33,7 @@ export function RootLayout({ children, ...paneProps }: PropsWithChildren<PaneLay
         ) : (
           <WorkspaceScope key={workspaceId} workspaceId={workspaceId}>
             {content}
+            <ReactionSheetHost />
           </WorkspaceScope>
         )}
       </QueryClientProvider>

@@ -81,6 +81,12 @@ export const routeTable: { [Name in RouteName]: RouteDefinition<Name> } = {
     isSidePane: true,
     loadComponent: async () => (await import('@/screens/threads/ThreadScreen')).ThreadScreen,
   },
+  ForwardMessage: {
+    path: `${CONVERSATION_PATH}/forward/:messageId`,
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/messages/ForwardMessageScreen')).ForwardMessageScreen,
+  },
   ConversationDetails: {
     path: `${CONVERSATION_PATH}/details`,
     access: 'member',

@@ -4,6 +4,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ConversationKey } from '@domain/conversations/conversation';
+import type { MessageKey } from '@domain/messages/message';
 import type { ThreadKey } from '@domain/threads/thread';
 
 export type TabParams = Record<'Home' | 'Search' | 'Tasks' | 'Notifications', undefined>;
@@ -30,6 +31,7 @@ export type RouteParams = {
   // conversations
   Conversation: ConversationKey & { messageId?: string };
   Thread: ThreadKey & { messageId?: string };
+  ForwardMessage: MessageKey;
   ConversationDetails: ConversationKey;
   ConversationMembers: ConversationKey;
   AddChannelMembers: ConversationKey;

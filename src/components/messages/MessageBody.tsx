@@ -6,8 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Message } from '@domain/messages/message';
 import { ThemedText } from '../ui/ThemedText';
+import { ForwardedLabel } from './ForwardedLabel';
 import { LinkCardList } from './LinkCardList';
 import { MessageText } from './MessageText';
+import { QuoteCard } from './QuoteCard';
 
 interface MessageBodyProps {
   message: Message;
@@ -26,6 +28,12 @@ export function MessageBody({ message, isOnAccent }: MessageBodyProps): ReactEle
   }
   return (
     <>
+      {message.forwardedAuthorId !== undefined && (
+        <ForwardedLabel authorId={message.forwardedAuthorId} isOnAccent={isOnAccent} />
+      )}
+      {message.quotedId !== null && (
+        <QuoteCard conversationId={message.conversationId} quotedId={message.quotedId} isOnAccent={isOnAccent} />
+      )}
       <MessageText text={message.text} mentions={message.mentions} isOnAccent={isOnAccent} />
       <LinkCardList message={message} isOnAccent={isOnAccent} />
     </>

@@ -17,6 +17,7 @@ import { IconButton } from '../ui/IconButton';
 import { InputBox } from '../ui/InputBox';
 import { NoticeBanner } from '../ui/NoticeBanner';
 import { ThemedText } from '../ui/ThemedText';
+import { ComposerQuote } from './ComposerQuote';
 import { MentionSuggestionList } from './MentionSuggestionList';
 
 const COUNTER_MIN_LENGTH = MAX_MESSAGE_LENGTH - 200;
@@ -50,6 +51,7 @@ export function MessageComposer({ placeholder, ...options }: MessageComposerProp
           <IconButton variant="plain" icon="close" label={t('messages.cancelEdit')} onPress={options.onEditEnd} />
         </NoticeBanner>
       )}
+      {!isEditing && <ComposerQuote timelineKey={options.timelineKey} inputRef={inputRef} />}
       {error !== null && <ErrorText text={formatError(error)} />}
       {length >= COUNTER_MIN_LENGTH && (
         <ThemedText

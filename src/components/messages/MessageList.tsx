@@ -2,7 +2,16 @@
 // The virtualized rows of a timeline. It stands at the timeline's anchor when mounted, and pages in both directions.
 
 import { FlashList, type FlashListRef, type ListRenderItem, type ViewToken } from '@shopify/flash-list';
-import { useCallback, useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useStableCallback } from '@/hooks/common/useStableCallback';
@@ -19,8 +28,7 @@ const JUMP_BUTTON_MIN_DISTANCE = 300;
 /** Leaves some of the preceding messages visible above the anchor. */
 const ANCHOR_SCROLL_PARAMS = { viewOffset: -90 };
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
-const PAGED_POSITIONING = { startRenderingFromBottom: true };
-const LIVE_POSITIONING = { ...PAGED_POSITIONING, autoscrollToBottomThreshold: 0.2, animateAutoScrollToBottom: false };
+const LIVE_POSITIONING = { autoscrollToBottomThreshold: 0.2, animateAutoScrollToBottom: false };
 
 export interface MessageListHandle {
   scrollToNewest: () => void;
@@ -28,8 +36,6 @@ export interface MessageListHandle {
 
 interface MessageListProps extends OpenTimeline {
   rows: TimelineRow[];
-  /** Stands above the first message of the timeline. */
-  header?: ReactElement;
   onOpenMenu: (listed: ListedMessage) => void;
   onViewPosition: (createdAt: number) => void;
   ref: Ref<MessageListHandle>;
@@ -51,7 +57,6 @@ export function MessageList({
   timeline,
   state,
   rows,
-  header,
   onOpenMenu,
   onViewPosition,
   ref,
@@ -62,6 +67,13 @@ export function MessageList({
   const [anchorIndex] = useState(() => findAnchorIndex(rows, target));
   const [highlightedId, setHighlightedId] = useState(target.type === 'message' ? target.messageId : null);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+
+  // A short conversation stands at the bottom, and a short thread at the top.
+  const isThread = timeline.parentId !== null;
+  const positioning = useMemo(
+    () => ({ startRenderingFromBottom: !isThread, ...(!state.hasNewer && LIVE_POSITIONING) }),
+    [isThread, state.hasNewer],
+  );
 
   const scrollToNewest = (): void => {
     if (state.hasNewer || isFarFromEnd) void timeline.moveToTarget({ type: 'newest' });
@@ -84,7 +96,8 @@ export function MessageList({
   const [lastViewedId, setLastViewedId] = useState<string>();
   const viewedPosition = rows
     .slice(0, rows.findLastIndex((row) => getRowKey(row) === lastViewedId) + 1)
-    .findLast(({ message, status }) => status === 'sent' && !isProvisional(message))?.message.createdAt;
+    .findLast(({ message, status, isThreadParent }) => status === 'sent' && !isThreadParent && !isProvisional(message))
+    ?.message.createdAt;
   useEffect(() => {
     if (viewedPosition !== undefined) onViewPosition(viewedPosition);
   }, [onViewPosition, viewedPosition]);
@@ -102,10 +115,9 @@ export function MessageList({
         data={rows}
         keyExtractor={getRowKey}
         renderItem={renderRow}
-        ListHeaderComponent={state.hasOlder ? null : header}
-        initialScrollIndex={anchorIndex}
+        initialScrollIndex={anchorIndex ?? rows.length - 1}
         initialScrollIndexParams={anchorIndex === undefined ? undefined : ANCHOR_SCROLL_PARAMS}
-        maintainVisibleContentPosition={state.hasNewer ? PAGED_POSITIONING : LIVE_POSITIONING}
+        maintainVisibleContentPosition={positioning}
         onStartReached={() => void timeline.loadPage('older')}
         onStartReachedThreshold={0.5}
         onEndReached={() => void timeline.loadPage('newer')}

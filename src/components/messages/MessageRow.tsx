@@ -15,7 +15,8 @@ import { ErrorText } from '../ui/ErrorText';
 import { Touchable } from '../ui/Touchable';
 import { MemberAvatar } from '../workspaces/MemberAvatar';
 import { MessageBubble } from './MessageBubble';
-import { DatePill, UnreadDivider } from './TimelineMarkers';
+import { MessageChips } from './MessageChips';
+import { DatePill, RepliesDivider, UnreadDivider } from './TimelineMarkers';
 
 const AVATAR_SIZE = 32;
 
@@ -30,6 +31,7 @@ export const MessageRow = memo(function MessageRow({
   isDayStart,
   isFirstUnread,
   isGroupStart,
+  isThreadParent,
   isHighlighted,
   onOpenMenu,
 }: MessageRowProps): ReactElement {
@@ -58,6 +60,7 @@ export const MessageRow = memo(function MessageRow({
             <MessageBubble message={message} status={status} isOwn={isOwn} isGroupStart={isGroupStart} />
           </ContextPressable>
           {status === 'pending' && message.attachments.length > 0 && <UploadStatus message={message} />}
+          {status === 'sent' && <MessageChips message={message} isOwn={isOwn} isThreadParent={isThreadParent} />}
           {(status === 'failed' || status === 'rejected') && (
             <Touchable
               onPress={() => void sendQueue.retryMessage(message.id).catch(showErrorToast)}
@@ -68,6 +71,7 @@ export const MessageRow = memo(function MessageRow({
           )}
         </View>
       </View>
+      {isThreadParent && <RepliesDivider replyCount={message.replyCount ?? 0} />}
     </View>
   );
 });

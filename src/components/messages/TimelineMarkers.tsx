@@ -1,5 +1,5 @@
 // ─── TimelineMarkers ─────────────────────────────────────────────────────────
-// The date pill and the unread divider between messages.
+// The date pill and the dividers between messages.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { usePalette } from '@/context/PaletteContext';
 import { radii, spacing } from '@/theme/tokens';
 import { formatDay } from '@/utils/formatDate';
 import { GlassCard } from '../ui/GlassCard';
+import { SectionHeader } from '../ui/SectionHeader';
 import { ThemedText } from '../ui/ThemedText';
 
 export function DatePill({ time }: { time: number }): ReactElement {
@@ -32,6 +33,17 @@ export function UnreadDivider(): ReactElement {
   );
 }
 
+export function RepliesDivider({ replyCount }: { replyCount: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.replies}>
+      <SectionHeader
+        title={replyCount === 0 ? t('threads.noReplies') : t('threads.replyCount', { count: replyCount })}
+      />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   pill: {
     alignSelf: 'center',
@@ -47,5 +59,6 @@ const styles = StyleSheet.create({
     marginTop: spacing.small,
     paddingHorizontal: spacing.screenEdge,
   },
+  replies: { marginTop: spacing.small, paddingHorizontal: spacing.screenEdge },
   line: { flex: 1, height: 1, opacity: 0.4 },
 });

@@ -5,7 +5,10 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Message } from '@domain/messages/message';
+import { TimelineContext } from '@/context/TimelineContext';
 import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
+import { useReadTracker } from '@/hooks/conversations/useReadTracker';
+import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { useMessageMenu } from '@/hooks/messages/useMessageMenu';
 import { useTimeline } from '@/hooks/messages/useTimeline';
 import { useTimelineRows } from '@/hooks/messages/useTimelineRows';
@@ -28,20 +31,19 @@ interface TimelinePaneProps {
   parentId: string | null;
   /** The list moves whenever the identity of this changes. */
   target: TimelineTarget;
+  /** Null where the user keeps none: in a channel that they have not joined, or a thread that they do not follow. */
+  readPosition: number | null;
   dividerPosition: number | null;
   composerPlaceholder: string;
-  header?: ReactElement;
-  onViewPosition: (createdAt: number) => void;
 }
 
 export function TimelinePane({
   conversation,
   parentId,
   target,
+  readPosition,
   dividerPosition,
   composerPlaceholder,
-  header,
-  onViewPosition,
 }: TimelinePaneProps): ReactElement {
   const { t } = useTranslation();
   const { workspaceId, id: conversationId } = conversation;
@@ -50,18 +52,33 @@ export function TimelinePane({
     [conversationId, parentId, workspaceId],
   );
   const { timeline, state } = useTimeline(conversation, parentId, target);
-  const rows = useTimelineRows(timelineKey, state, dividerPosition);
+  const parent = useLiveMessage(conversationId, parentId);
+  const { onViewPosition, markedPosition, markUnread, resumeTracking } = useReadTracker(timelineKey, readPosition);
   const trackViewPosition = useNotificationReadTracker(timelineKey, onViewPosition);
+  const rows = useTimelineRows(timelineKey, state, markedPosition ?? dividerPosition, parent.message);
   const listRef = useRef<MessageListHandle>(null);
   const [editedMessage, setEditedMessage] = useState<Message | null>(null);
-  const openMenu = useMessageMenu(conversation, setEditedMessage);
-  const retryLoad = (): void => void timeline.retryLoad();
+  const openMenu = useMessageMenu({
+    conversation,
+    timelineKey,
+    onEdit: setEditedMessage,
+    onMarkUnread: readPosition === null ? null : markUnread,
+  });
+  const retryLoad = (): void => {
+    parent.retryLoad();
+    void timeline.retryLoad();
+  };
+  const handleSend = (): void => {
+    resumeTracking();
+    listRef.current?.scrollToNewest();
+  };
+  const isParentLoading = parent.message === undefined && parent.error === null;
   // Queued messages are listed without a history only when it cannot be loaded.
-  const hasList =
-    state.messages === null ? state.error !== null && rows.length > 0 : rows.length > 0 || header !== undefined;
+  const hasList = rows.length > 0 && !isParentLoading && (state.messages !== null || state.error !== null);
+  const isLoaded = state.messages !== null && parent.message !== undefined;
 
   return (
-    <>
+    <TimelineContext value={timeline}>
       <ConnectionNotice style={styles.notice} />
       {hasList && state.error && state.error.code !== 'offline' && (
         <NoticeBanner icon="alert-circle-outline" text={formatError(state.error)} style={styles.notice}>
@@ -75,13 +92,12 @@ export function TimelinePane({
           timeline={timeline}
           state={state}
           rows={rows}
-          header={header}
           onOpenMenu={openMenu}
           onViewPosition={trackViewPosition}
         />
       )}
-      {!hasList && state.messages === null && <PendingState error={state.error} onRetry={retryLoad} />}
-      {!hasList && state.messages !== null && (
+      {!hasList && !isLoaded && <PendingState error={state.error ?? parent.error} onRetry={retryLoad} />}
+      {!hasList && isLoaded && (
         <EmptyState
           icon="chatbubble-ellipses-outline"
           title={t('messages.emptyTitle')}
@@ -101,13 +117,13 @@ export function TimelinePane({
           placeholder={composerPlaceholder}
           editedMessage={editedMessage}
           onEditEnd={() => setEditedMessage(null)}
-          onSend={() => listRef.current?.scrollToNewest()}
+          onSend={handleSend}
         />
       ) : (
         <ReadOnlyBar channel={conversation} />
       )}
       {canPost(conversation) && editedMessage === null && <FileDropTarget timelineKey={timelineKey} />}
-    </>
+    </TimelineContext>
   );
 }
 

@@ -1,48 +1,45 @@
 // ─── ActionMenuSheet ─────────────────────────────────────────────────────────
 // The bottom sheet of actions that `showActionMenu` opens.
 
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
-import { hideActionMenu, showErrorToast, type ActionMenuOptions, type MenuAction } from '@/context/overlayStore';
-import { usePalette } from '@/context/PaletteContext';
-import { MAX_CONTENT_WIDTH, radii, spacing } from '@/theme/tokens';
+import { hideActionMenu, type ActionMenuOptions } from '@/context/overlayStore';
+import { radii, spacing } from '@/theme/tokens';
+import { EmojiButton } from './EmojiButton';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { LazyBottomSheet } from './LazyBottomSheet';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
-import { useSheetBehavior } from './useSheetBehavior';
 
-export function ActionMenuSheet({ title, header, actions }: ActionMenuOptions): ReactElement {
-  const palette = usePalette();
-  const sheetRef = useRef<ActionSheetRef>(null);
-  const chosenActionRef = useRef<MenuAction | null>(null);
-  const contentRef = useSheetBehavior(title);
-  useEffect(() => sheetRef.current?.show(), []);
-
-  const chooseAction = (action: MenuAction): void => {
-    chosenActionRef.current = action;
-    sheetRef.current?.hide();
-  };
-  // The action runs after the sheet has closed: iOS cannot present a picker or move focus under a closing modal.
-  const handleClose = (): void => {
-    hideActionMenu();
-    setTimeout(() => void Promise.resolve().then(chosenActionRef.current?.onPress).catch(showErrorToast));
-  };
-
+export function ActionMenuSheet({ title, header, quickActions, actions }: ActionMenuOptions): ReactElement {
   return (
-    <ActionSheet
-      ref={sheetRef}
-      gestureEnabled
-      onClose={handleClose}
-      containerStyle={{ ...styles.sheet, backgroundColor: palette.surface }}
-      indicatorStyle={{ ...styles.indicator, backgroundColor: palette.divider }}
-    >
-      <ScrollView>
-        <View ref={contentRef} style={styles.content}>
-          {header ?? (
-            <ThemedText role="heading" variant="heading" numberOfLines={1} style={styles.title}>
-              {title}
-            </ThemedText>
+    <LazyBottomSheet label={title} onClose={hideActionMenu}>
+      {(closeSheet) => (
+        <View style={styles.content}>
+          {header ??
+            (!quickActions && (
+              <ThemedText role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+                {title}
+              </ThemedText>
+            ))}
+          {quickActions && (
+            <View style={styles.quickActions}>
+              {quickActions.map((action) =>
+                'emoji' in action ? (
+                  <EmojiButton
+                    key={action.label}
+                    {...action}
+                    onPress={() => {
+                      action.onPress();
+                      closeSheet();
+                    }}
+                  />
+                ) : (
+                  <IconButton key={action.label} {...action} onPress={() => closeSheet(action.onPress)} />
+                ),
+              )}
+            </View>
           )}
           <View role="menu" aria-label={title}>
             {actions.map((action, index) => (
@@ -50,7 +47,7 @@ export function ActionMenuSheet({ title, header, actions }: ActionMenuOptions): 
                 key={index}
                 role="menuitem"
                 aria-label={action.label}
-                onPress={() => chooseAction(action)}
+                onPress={() => closeSheet(action.onPress)}
                 style={styles.action}
               >
                 <Icon name={action.icon} size={22} tone={action.isDestructive ? 'error' : 'link'} />
@@ -67,14 +64,13 @@ export function ActionMenuSheet({ title, header, actions }: ActionMenuOptions): 
             ))}
           </View>
         </View>
-      </ScrollView>
-    </ActionSheet>
+      )}
+    </LazyBottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  sheet: { maxWidth: MAX_CONTENT_WIDTH, borderTopLeftRadius: radii.extraLarge, borderTopRightRadius: radii.extraLarge },
-  indicator: { width: 44, height: 5, marginTop: spacing.small },
+  quickActions: { flexDirection: 'row', justifyContent: 'space-between', padding: spacing.small },
   content: { paddingHorizontal: spacing.medium, paddingBottom: spacing.large },
   title: { padding: spacing.medium },
   action: {

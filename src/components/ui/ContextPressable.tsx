@@ -4,6 +4,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 import { LongPressContext } from '@/context/LongPressContext';
+import { createContextMenuProps } from './contextMenuProps';
 
 export interface ContextPressableProps {
   /** The accessible name of the action that opens the menu. */
@@ -16,15 +17,15 @@ export interface ContextPressableProps {
 }
 
 export function ContextPressable({ menuLabel, onOpenMenu, style, children }: ContextPressableProps): ReactElement {
+  const menuProps = createContextMenuProps(onOpenMenu);
   return (
     <Pressable
       accessibilityActions={[{ name: 'longpress', label: menuLabel }]}
       onAccessibilityAction={onOpenMenu}
-      delayLongPress={350}
-      onLongPress={onOpenMenu}
+      {...menuProps}
       style={style}
     >
-      <LongPressContext value={onOpenMenu}>{children}</LongPressContext>
+      <LongPressContext value={menuProps.onLongPress}>{children}</LongPressContext>
     </Pressable>
   );
 }

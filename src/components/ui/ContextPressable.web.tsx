@@ -2,8 +2,9 @@
 // Opens a context menu on a long press, on a right click, or from a button that hover or focus reveals.
 
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { LongPressContext } from '@/context/LongPressContext';
+import { createContextMenuProps } from './contextMenuProps';
 import type { ContextPressableProps } from './ContextPressable';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -21,30 +22,11 @@ export function ContextPressable({
   const showButton = (): void => setIsButtonShown(true);
   const hideButton = (): void => setIsButtonShown(false);
 
-  const handleLongPress = ({ nativeEvent }: GestureResponderEvent): void => {
-    const type = 'type' in nativeEvent && nativeEvent.type;
-    // A held mouse button is selecting text.
-    if (type === 'mousedown' && window.getSelection()?.isCollapsed === false) return;
-    // Lifting the finger would otherwise click the menu's backdrop and close it.
-    if (type === 'touchstart') {
-      const abortController = new AbortController();
-      const options = { capture: true, once: true, signal: abortController.signal };
-      window.addEventListener('touchend', (event) => event.cancelable && event.preventDefault(), options);
-      window.addEventListener('touchstart', () => abortController.abort(), options);
-    }
-    onOpenMenu();
-  };
-  const mouseProps = {
-    onContextMenu: (event: Event) => {
-      event.preventDefault();
-      onOpenMenu();
-    },
-  };
-
+  const menuProps = createContextMenuProps(onOpenMenu);
   return (
-    <View {...mouseProps} onPointerEnter={showButton} onPointerLeave={hideButton} style={style}>
-      <Pressable tabIndex={-1} delayLongPress={350} onLongPress={handleLongPress} style={styles.content}>
-        <LongPressContext value={handleLongPress}>{children}</LongPressContext>
+    <View onPointerEnter={showButton} onPointerLeave={hideButton} style={style}>
+      <Pressable tabIndex={-1} {...menuProps} style={styles.content}>
+        <LongPressContext value={menuProps.onLongPress}>{children}</LongPressContext>
       </Pressable>
       <Touchable
         aria-label={menuLabel}

@@ -28,7 +28,12 @@ function useUnreadCounts(summaries: PositionedSummary[] | undefined): Record<str
   const counter = useMemo(
     () =>
       new UnreadCounter((candidate) =>
-        countUnreadMessages(firebase, getConversationKey(candidate), userId, candidate.readPosition),
+        countUnreadMessages(
+          firebase,
+          { ...getConversationKey(candidate), parentId: null },
+          userId,
+          candidate.readPosition,
+        ),
       ),
     [firebase, userId],
   );

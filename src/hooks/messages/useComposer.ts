@@ -65,7 +65,7 @@ export function useComposer({
       setEditPickedIds(pickedMentionIds);
       return setEditedText(text);
     }
-    drafts.saveDraft(timelineKey, text === '' ? null : { ...draft, text, pickedMentionIds }).catch(setError);
+    drafts.updateDraft(timelineKey, { text, pickedMentionIds }).catch(setError);
     if (text !== '') publishTyping();
   };
 
@@ -81,7 +81,7 @@ export function useComposer({
       ...timelineKey,
       id: randomUUID(),
       authorId: userId,
-      content: { ...EMPTY_MESSAGE_CONTENT, text, mentions },
+      content: { ...EMPTY_MESSAGE_CONTENT, text, mentions, quotedId: draft?.quotedId ?? null },
     };
     await (files.length > 0 ? uploadQueue.enqueueFiles(message, files) : sendQueue.enqueueMessage(message));
     stagedFiles.removeSentFiles(timelineKey, files);

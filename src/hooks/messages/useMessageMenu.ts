@@ -4,22 +4,44 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { getConversationKey } from '@domain/conversations/conversation';
-import type { Message } from '@domain/messages/message';
-import { requestConfirmation, showActionMenu, type MenuAction } from '@/context/overlayStore';
-import { useSession } from '@/context/ServicesContext';
+import { getMessageLocation, type Message, type TimelineKey } from '@domain/messages/message';
+import { buildMessageLink } from '@domain/messages/messageLink';
+import { listReactions } from '@domain/reactions/reactions';
+import { requestConfirmation, showActionMenu, showToast, type MenuAction } from '@/context/overlayStore';
+import { showReactionDetails } from '@/context/reactionSheetStore';
+import { useServices, useSession } from '@/context/ServicesContext';
 import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
 import { deleteMessage } from '@/services/messages/messageStore';
 import type { ListedMessage } from '@/services/messages/timelineRows';
 import { copyToClipboard } from '../common/copyToClipboard';
+import { useRootNavigation } from '../common/useRootNavigation';
 import { useStableCallback } from '../common/useStableCallback';
+import { useQuickReactions } from '../reactions/useQuickReactions';
+import { useReactionOperations } from '../reactions/useReactions';
+import { useOpenThread } from '../threads/useOpenThread';
 
-export function useMessageMenu(
-  conversation: ConversationListItem,
-  onEdit: (message: Message) => void,
-): (listed: ListedMessage) => void {
+interface MessageMenuOptions {
+  conversation: ConversationListItem;
+  /** The timeline that shows the message. A thread also shows its parent. */
+  timelineKey: TimelineKey;
+  onEdit: (message: Message) => void;
+  onMarkUnread: ((message: Message) => Promise<void>) | null;
+}
+
+export function useMessageMenu({
+  conversation,
+  timelineKey,
+  onEdit,
+  onMarkUnread,
+}: MessageMenuOptions): (listed: ListedMessage) => void {
   const { t } = useTranslation();
-  const { firebase, sendQueue, userId } = useSession();
+  const { webUrl } = useServices();
+  const { firebase, drafts, sendQueue, userId } = useSession();
+  const navigation = useRootNavigation();
+  const openThread = useOpenThread();
+  const listQuickReactions = useQuickReactions();
+  const { getReactions } = useReactionOperations();
+  const { workspaceId, conversationId } = timelineKey;
 
   const confirmDeletion = async ({ id }: Message): Promise<void> => {
     const isConfirmed = await requestConfirmation({
@@ -28,19 +50,56 @@ export function useMessageMenu(
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) await deleteMessage(firebase, getConversationKey(conversation), id);
+    if (isConfirmed) await deleteMessage(firebase, timelineKey, id);
   };
 
   return useStableCallback(({ message, status }) => {
     if (message.deletedAt !== null) return;
-    const isOwnSent = status === 'sent' && message.authorId === userId;
+    const isSent = status === 'sent';
+    const isOwnSent = isSent && message.authorId === userId;
+    const canRespond = isSent && canPost(conversation);
+    const reactions = listReactions(getReactions(message));
     const actions = compact<MenuAction | false>([
+      canRespond &&
+        timelineKey.parentId === null && {
+          label: t('threads.reply'),
+          icon: 'chatbubbles-outline',
+          onPress: () => openThread({ workspaceId, conversationId, parentId: message.id }),
+        },
+      canRespond && {
+        label: t('messageActions.quote'),
+        icon: 'arrow-undo-outline',
+        onPress: () => drafts.updateDraft(timelineKey, { quotedId: message.id }),
+      },
+      isSent && {
+        label: t('messageActions.forward'),
+        icon: 'arrow-redo-outline',
+        onPress: () => navigation.navigate('ForwardMessage', { workspaceId, conversationId, messageId: message.id }),
+      },
+      reactions.length > 0 && {
+        label: t('reactions.showDetails'),
+        icon: 'happy-outline',
+        onPress: () => showReactionDetails(reactions),
+      },
+      onMarkUnread !== null &&
+        message.authorId !== userId &&
+        message.parentId === timelineKey.parentId && {
+          label: t('messageActions.markUnread'),
+          icon: 'mail-unread-outline',
+          onPress: () => onMarkUnread(message).then(() => showToast({ text: t('messageActions.markedUnread') })),
+        },
+      isSent && {
+        label: t('messageActions.copyLink'),
+        icon: 'link-outline',
+        onPress: () => copyToClipboard(buildMessageLink(webUrl, getMessageLocation(workspaceId, message))),
+      },
       message.text !== '' && {
         label: t('messages.copyText'),
         icon: 'copy-outline',
         onPress: () => copyToClipboard(message.text),
       },
       canPost(conversation) &&
+        message.forwardedAuthorId === undefined &&
         (isOwnSent || status === 'rejected') && {
           label: t('messages.edit'),
           icon: 'create-outline',
@@ -60,6 +119,10 @@ export function useMessageMenu(
       },
     ]);
     void impactAsync(ImpactFeedbackStyle.Light);
-    showActionMenu({ title: t('messages.actions'), actions });
+    showActionMenu({
+      title: t('messages.actions'),
+      quickActions: canRespond ? listQuickReactions(message) : undefined,
+      actions,
+    });
   });
 }

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import type { ConversationSummary } from '@domain/conversations/conversation';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
-import type { TimelineTarget } from '@/services/messages/messageRange';
+import { getKnownServerTime, type TimelineTarget } from '@/services/messages/messageRange';
 import type { MessageTimeline, TimelineState } from '@/services/messages/messageTimeline';
 
 export interface OpenTimeline {
@@ -31,8 +31,7 @@ export function useTimeline(
 
   const openTimeline = useEffectEvent(async () => {
     await history.restoration;
-    const knownServerTime = Math.max(conversation.lastMessageAt ?? 0, conversation.lastEditedAt ?? 0);
-    const error = await timeline.moveToTarget(target, knownServerTime);
+    const error = await timeline.moveToTarget(target, getKnownServerTime(conversation));
     if (!error || target.type === 'newest') return;
     if (target.type === 'message') showErrorToast(error);
     await timeline.moveToTarget({ type: 'newest' });

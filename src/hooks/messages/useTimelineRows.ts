@@ -4,7 +4,7 @@
 import { unionBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { buildMessage, type TimelineKey } from '@domain/messages/message';
+import { buildMessage, type Message, type TimelineKey } from '@domain/messages/message';
 import { useSession } from '@/context/ServicesContext';
 import type { TimelineState } from '@/services/messages/messageTimeline';
 import { getDeliveryStatus } from '@/services/messages/sendQueue';
@@ -13,8 +13,9 @@ import { buildTimelineRows, type TimelineRow } from '@/services/messages/timelin
 /** The unread divider stands before the first message of another person after `dividerPosition`. */
 export function useTimelineRows(
   { workspaceId, conversationId, parentId }: TimelineKey,
-  { messages, hasNewer }: TimelineState,
+  { messages, hasOlder, hasNewer }: TimelineState,
   dividerPosition: number | null,
+  threadParent: Message | null | undefined,
 ): TimelineRow[] {
   const { sendQueue, uploadQueue, userId } = useSession();
   const { entries, failureCounts } = useStore(sendQueue.store);
@@ -37,15 +38,18 @@ export function useTimelineRows(
       dividerPosition === null
         ? undefined
         : messages?.find(({ createdAt, authorId }) => createdAt > dividerPosition && authorId !== userId);
-    return buildTimelineRows(messages ?? [], queuedMessages, firstUnread?.id);
+    const leadingMessages = threadParent && !hasOlder ? [threadParent] : [];
+    return buildTimelineRows([...leadingMessages, ...(messages ?? [])], queuedMessages, firstUnread?.id, parentId);
   }, [
     conversationId,
     dividerPosition,
     entries,
     failureCounts,
     hasNewer,
+    hasOlder,
     messages,
     parentId,
+    threadParent,
     uploads,
     userId,
     workspaceId,

@@ -17,7 +17,7 @@ export const conversations = {
   draft: 'Draft: ',
   emptyDescription: 'Say hello in #general, or message a teammate.',
   emptyTitle: 'Start a conversation',
-  filters: { all: 'All', unread: 'Unread' },
+  filters: { all: 'All', unread: 'Unread', threads: 'Threads' },
   findChannel: 'Find a channel',
   joinChannel: 'Join channel',
   joinPrompt: 'You’re previewing this channel.',

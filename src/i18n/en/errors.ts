@@ -78,5 +78,7 @@ export const errors = {
   // messages
   'mention-limit': `A message can mention up to ${MAX_MENTION_COUNT} people. Use @channel to reach everyone.`,
   'message-blank': 'Type a message first.',
+  'message-deleted': 'This message has been deleted.',
+  'reaction-limit': 'This message can’t take any more reactions.',
   'message-length': `A message can have up to ${MAX_MESSAGE_LENGTH.toLocaleString('en')} characters.`,
 } satisfies Record<ErrorCode, string>;

@@ -9,7 +9,6 @@ import { TimelinePane } from '@/components/messages/TimelinePane';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
-import { useReadTracker } from '@/hooks/conversations/useReadTracker';
 import { useTimelineTarget } from '@/hooks/messages/useTimelineTarget';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 
@@ -21,7 +20,6 @@ interface ConversationViewProps {
 function ConversationView({ conversation, params }: ConversationViewProps): ReactElement {
   const { t } = useTranslation();
   const name = useConversationTitle(conversation);
-  const trackViewPosition = useReadTracker(conversation);
   const [dividerPosition] = useState(conversation.hasUnread ? conversation.readPosition : null);
   const target = useTimelineTarget(params, dividerPosition);
   return (
@@ -31,9 +29,9 @@ function ConversationView({ conversation, params }: ConversationViewProps): Reac
         conversation={conversation}
         parentId={null}
         target={target}
+        readPosition={conversation.isJoined ? conversation.readPosition : null}
         dividerPosition={dividerPosition}
         composerPlaceholder={t('messages.composerPlaceholder', { name })}
-        onViewPosition={trackViewPosition}
       />
     </ScreenFrame>
   );

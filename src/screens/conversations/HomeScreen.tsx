@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { HomeConversationList } from '@/components/conversations/HomeConversationList';
+import { HomeThreadList } from '@/components/threads/HomeThreadList';
 import { FilterPills } from '@/components/ui/FilterPills';
 import { IconButton } from '@/components/ui/IconButton';
 import { TabScreen } from '@/components/ui/TabScreen';
@@ -13,10 +14,11 @@ import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { useFollowedThreads } from '@/hooks/threads/useFollowedThreads';
 import { useWorkspaceSwitcher } from '@/hooks/workspaces/useWorkspaceSwitcher';
 import { radii } from '@/theme/tokens';
 
-const HOME_FILTERS = ['all', 'unread'] as const;
+const HOME_FILTERS = ['all', 'unread', 'threads'] as const;
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -25,6 +27,7 @@ export function HomeScreen(): ReactElement {
   const { name } = useWorkspace();
   const openSwitcher = useWorkspaceSwitcher();
   const [filter, setFilter] = useState<(typeof HOME_FILTERS)[number]>('all');
+  const unreadThreadCount = useFollowedThreads().threads?.filter(({ hasUnread }) => hasUnread).length ?? 0;
   const actions = (
     <>
       <IconButton
@@ -46,10 +49,14 @@ export function HomeScreen(): ReactElement {
       <FilterPills
         values={HOME_FILTERS}
         selectedValue={filter}
-        getLabel={(value) => t(`conversations.filters.${value}`)}
+        getLabel={(value) =>
+          value === 'threads' && unreadThreadCount > 0
+            ? t('threads.unreadFilter', { count: unreadThreadCount })
+            : t(`conversations.filters.${value}`)
+        }
         onSelect={setFilter}
       />
-      <HomeConversationList isUnreadOnly={filter === 'unread'} />
+      {filter === 'threads' ? <HomeThreadList /> : <HomeConversationList isUnreadOnly={filter === 'unread'} />}
     </TabScreen>
   );
 }

@@ -1,16 +1,24 @@
 // ─── ThreadScreen ───────────────────────────────────────────────────────────
-// A message's replies, with a composer.
+// A message with its replies and a composer. It opens at the linked reply, else at the first unread one.
 
-import { noop } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getThreadId } from '@domain/threads/thread';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { TimelinePane } from '@/components/messages/TimelinePane';
+import { Button } from '@/components/ui/Button';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { IconButton } from '@/components/ui/IconButton';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { EmptyState } from '@/components/ui/StateViews';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
+import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
+import { useOpenMessage } from '@/hooks/messages/useOpenMessage';
 import { useTimelineTarget } from '@/hooks/messages/useTimelineTarget';
+import { useFollowedThreads } from '@/hooks/threads/useFollowedThreads';
+import { useThreadFollowing } from '@/hooks/threads/useThreadFollowing';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 
 interface ThreadViewProps {
@@ -20,16 +28,53 @@ interface ThreadViewProps {
 
 function ThreadView({ conversation, params }: ThreadViewProps): ReactElement {
   const { t } = useTranslation();
+  const { workspaceId, conversationId, parentId } = params;
+  const threadKey = { workspaceId, conversationId, parentId };
+  const conversationTitle = useConversationTitle(conversation);
+  const openMessage = useOpenMessage();
+  const parent = useLiveMessage(conversationId, parentId).message;
+  const listedThread = useFollowedThreads().threads?.find(({ id }) => id === getThreadId(threadKey));
+  const { isFollowed, isSaving, toggleFollowing } = useThreadFollowing(threadKey, parent ?? undefined, listedThread);
+  const [dividerPosition] = useState(listedThread?.hasUnread ? listedThread.readPosition : null);
+  const target = useTimelineTarget(params, dividerPosition);
+
+  if (parent === null || parent?.parentId) {
+    return (
+      <DetailScreen title={t('threads.title')} subtitle={conversationTitle}>
+        <EmptyState
+          icon="chatbubbles-outline"
+          title={t('threads.unavailableTitle')}
+          description={t('threads.unavailableDescription')}
+        />
+      </DetailScreen>
+    );
+  }
+  const actions = (
+    <>
+      <Button
+        isCompact
+        variant="secondary"
+        label={t(isFollowed ? 'threads.unfollow' : 'threads.follow')}
+        isLoading={isSaving}
+        onPress={toggleFollowing}
+      />
+      <IconButton
+        icon="open-outline"
+        label={t('threads.showParent')}
+        onPress={() => openMessage({ ...threadKey, parentId: null, messageId: parentId })}
+      />
+    </>
+  );
   return (
     <ScreenFrame>
-      <ScreenHeader title={t('threads.title')} subtitle={useConversationTitle(conversation)} />
+      <ScreenHeader title={t('threads.title')} subtitle={conversationTitle} actions={actions} />
       <TimelinePane
         conversation={conversation}
-        parentId={params.parentId}
-        target={useTimelineTarget(params, null)}
-        dividerPosition={null}
+        parentId={parentId}
+        target={target}
+        readPosition={isFollowed ? (listedThread?.readPosition ?? 0) : null}
+        dividerPosition={dividerPosition}
         composerPlaceholder={t('threads.composerPlaceholder')}
-        onViewPosition={noop}
       />
     </ScreenFrame>
   );

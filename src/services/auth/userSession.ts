@@ -19,6 +19,8 @@ import { DraftStore } from '../messages/draftStore';
 import { HistoryRegistry } from '../messages/historyRegistry';
 import { createMessageReader, createMessageWriter } from '../messages/messageStore';
 import { QUEUE_KEY_PREFIX, SendQueue } from '../messages/sendQueue';
+import { EmojiPreferences } from '../reactions/emojiPreferences';
+import { PendingReactions } from '../reactions/pendingReactions';
 
 export interface SessionIdentity {
   userId: string;
@@ -27,10 +29,12 @@ export interface SessionIdentity {
 
 export interface UserSession extends SessionIdentity {
   drafts: DraftStore;
+  emojiPreferences: EmojiPreferences;
   firebase: FirebaseClient;
   histories: HistoryRegistry;
   liveQueries: LiveQueryRegistry;
   mediaStore: MediaStore;
+  pendingReactions: PendingReactions;
   /** Every query key starts with a workspace id or ACCOUNT_SCOPE. */
   queryClient: QueryClient;
   sendQueue: SendQueue;
@@ -56,6 +60,8 @@ export function createUserSession({ firebase, crashReporter }: AppServices, iden
   const storage = new UserStorage(identity.userId);
   const queryClient = createQueryClient();
   const liveQueries = new LiveQueryRegistry(firebase, queryClient, storage);
+  const emojiPreferences = new EmojiPreferences(storage);
+  emojiPreferences.loadPreferences().catch(crashReporter.reportError);
   const histories = new HistoryRegistry((key) => createMessageReader(firebase, key), storage);
   const drafts = new DraftStore(storage);
   const writer = createMessageWriter(firebase);
@@ -108,10 +114,12 @@ export function createUserSession({ firebase, crashReporter }: AppServices, iden
   return {
     ...identity,
     drafts,
+    emojiPreferences,
     firebase,
     histories,
     liveQueries,
     mediaStore,
+    pendingReactions: new PendingReactions((request) => callFunction(firebase, 'setReaction', request)),
     queryClient,
     sendQueue,
     stagedFiles: new StagedFileStore(),

@@ -1,14 +1,20 @@
 // ─── readStates ──────────────────────────────────────────────────────────────
 // The user's read positions, and the unread counts that derive from them.
 
-import { getCountFromServer, limit, maximum, orderBy, query, setDoc, where } from 'firebase/firestore';
 import {
-  getReadStatesPath,
-  MAX_UNREAD_COUNT,
-  type ConversationKey,
-  type ReadState,
-} from '@domain/conversations/conversation';
-import { getMessagesPath } from '@domain/messages/message';
+  getCountFromServer,
+  limit,
+  maximum,
+  orderBy,
+  query,
+  setDoc,
+  where,
+  type DocumentReference,
+} from 'firebase/firestore';
+import type { Stored } from '@domain/common/documents';
+import { getReadStatesPath, MAX_UNREAD_COUNT, type ReadState } from '@domain/conversations/conversation';
+import { getMessagesPath, type TimelineKey } from '@domain/messages/message';
+import { getThreadId, getThreadReadStatesPath } from '@domain/threads/thread';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, getDocumentReference, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
@@ -23,27 +29,46 @@ export function createReadStatesSource(workspaceId: string, userId: string): Liv
   };
 }
 
+function getReadStateReference(
+  firebase: FirebaseClient,
+  { workspaceId, conversationId, parentId }: TimelineKey,
+  userId: string,
+): DocumentReference<ReadState, Stored<ReadState>> {
+  if (parentId === null) return getDocumentReference(firebase, getReadStatesPath(workspaceId, userId), conversationId);
+  const threadId = getThreadId({ workspaceId, conversationId, parentId });
+  return getDocumentReference(firebase, getThreadReadStatesPath(workspaceId, userId), threadId);
+}
+
 /** Never moves the position back, so a write that was queued offline cannot undo reading on another device. */
 export function advanceReadPosition(
   firebase: FirebaseClient,
-  { workspaceId, conversationId }: ConversationKey,
+  key: TimelineKey,
   userId: string,
   readPosition: number,
 ): Promise<void> {
-  const reference = getDocumentReference(firebase, getReadStatesPath(workspaceId, userId), conversationId);
-  return setDoc(reference, { readPosition: maximum(readPosition) }, { merge: true });
+  return setDoc(getReadStateReference(firebase, key, userId), { readPosition: maximum(readPosition) }, { merge: true });
 }
 
-/** Counts other people's top-level messages after `readPosition`, up to MAX_UNREAD_COUNT. */
+/** Can move the position back, so it needs a connection instead of being queued. */
+export function resetReadPosition(
+  firebase: FirebaseClient,
+  key: TimelineKey,
+  userId: string,
+  readPosition: number,
+): Promise<void> {
+  return runRequest(() => setDoc(getReadStateReference(firebase, key, userId), { readPosition }, { merge: true }));
+}
+
+/** Counts other people's messages in a timeline after `readPosition`, up to MAX_UNREAD_COUNT. */
 export async function countUnreadMessages(
   firebase: FirebaseClient,
-  key: ConversationKey,
+  key: TimelineKey,
   userId: string,
   readPosition: number,
 ): Promise<number> {
   const unreadQuery = query(
     getCollection(firebase, getMessagesPath(key)),
-    where('parentId', '==', null),
+    where('parentId', '==', key.parentId),
     where('deletedAt', '==', null),
     where('createdAt', '>', new Date(readPosition)),
     where('authorId', '!=', userId),

@@ -1,18 +1,18 @@
 // ─── conversationHistory ─────────────────────────────────────────────────────
 // One conversation's replica and timelines, restored from and saved to the device's cache.
 
-import { throttle } from 'es-toolkit';
+import { compact, throttle, uniq } from 'es-toolkit';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import type { Message, MessagePosition } from '@domain/messages/message';
 import type { Unsubscribe } from '../common/collections';
 import type { UserStorage } from '../common/userStorage';
-import { getMessagePosition, isInRange } from './messageRange';
+import { getMessagePosition, isInRange, type MessageRange } from './messageRange';
 import { MessageReplica } from './messageReplica';
 import { MessageTimeline } from './messageTimeline';
 import type { MessageReader } from './messageTransport';
 
 const MAX_CACHED_MESSAGE_COUNT = 100;
-const MAX_CACHED_TIMELINE_COUNT = 6;
+const MAX_THREAD_TIMELINE_COUNT = 6;
 const CACHE_WRITE_INTERVAL_MS = 300;
 
 /** The newest messages of one timeline, from the bound `older` on. */
@@ -25,10 +25,16 @@ interface CachedTimeline {
 export interface CachedConversation {
   cursor: number;
   timelines: CachedTimeline[];
+  /** The quoted originals and thread parents of `timelines` that are in none of them. */
+  referencedMessages?: Message[];
 }
 
 export function getHistoryCacheKey({ workspaceId, conversationId }: ConversationKey): string {
   return `${workspaceId}:messages:${conversationId}`;
+}
+
+function listQuotedIds(messages: Message[]): string[] {
+  return compact(messages.map(({ quotedId }) => quotedId));
 }
 
 export class ConversationHistory {
@@ -36,10 +42,13 @@ export class ConversationHistory {
   /** Resolves once the cached messages are in the replica. */
   readonly restoration: Promise<void>;
 
+  /** Least recently used first. */
   private readonly timelines = new Map<string | null, MessageTimeline>();
   /** For each timeline, the bound from which the replica holds every message up to the newest. */
   private readonly tailBounds = new Map<string | null, MessagePosition | null>();
-  private readonly scheduleSave = throttle(() => this.saveToCache(), CACHE_WRITE_INTERVAL_MS, { edges: ['trailing'] });
+  /** One entry for each `retainMessage` call that has not been released. */
+  private readonly retainedMessages = new Set<{ messageId: string }>();
+  private readonly scheduleSave = throttle(() => this.saveAndPrune(), CACHE_WRITE_INTERVAL_MS, { edges: ['trailing'] });
   private referenceCount = 0;
   private isDisposed = false;
 
@@ -48,7 +57,7 @@ export class ConversationHistory {
     reader: MessageReader,
     private readonly storage: UserStorage,
   ) {
-    this.replica = new MessageReplica(reader, (message) => this.isInTail(message));
+    this.replica = new MessageReplica(reader);
     this.restoration = this.restoreFromCache();
     this.replica.subscribe(({ type }) => {
       if (type === 'invalidated') this.tailBounds.clear();
@@ -61,17 +70,14 @@ export class ConversationHistory {
   }
 
   getTimeline(parentId: string | null): MessageTimeline {
-    const existing = this.timelines.get(parentId);
-    if (existing) return existing;
-    const timeline = new MessageTimeline(this.replica, parentId);
+    const timeline = this.timelines.get(parentId) ?? this.createTimeline(parentId);
+    this.timelines.delete(parentId);
     this.timelines.set(parentId, timeline);
-    timeline.store.subscribe(({ messages }) => {
-      if (timeline.range?.newer === null && messages) {
-        const oldestCached = messages.at(-MAX_CACHED_MESSAGE_COUNT);
-        this.tailBounds.set(parentId, oldestCached ? getMessagePosition(oldestCached) : timeline.range.older);
-      }
-      this.handleChange();
-    });
+    for (const evictedId of compact([...this.timelines.keys()]).slice(0, -MAX_THREAD_TIMELINE_COUNT)) {
+      this.timelines.get(evictedId)?.dispose();
+      this.timelines.delete(evictedId);
+      this.tailBounds.delete(evictedId);
+    }
     return timeline;
   }
 
@@ -87,6 +93,17 @@ export class ConversationHistory {
     };
   }
 
+  /** As `retainListener`, and keeps the message in the replica wherever the timelines stand. */
+  retainMessage(messageId: string): Unsubscribe {
+    const entry = { messageId };
+    const releaseListener = this.retainListener();
+    this.retainedMessages.add(entry);
+    return () => {
+      releaseListener();
+      this.retainedMessages.delete(entry);
+    };
+  }
+
   retryFailedLoads(): void {
     if (!this.isRetained) return;
     this.startListenerIfLoaded();
@@ -99,9 +116,26 @@ export class ConversationHistory {
     this.replica.stopListener();
   }
 
+  private createTimeline(parentId: string | null): MessageTimeline {
+    const timeline = new MessageTimeline(this.replica, parentId, () => this.getTailRange(parentId));
+    timeline.store.subscribe(({ messages }) => {
+      if (timeline.range?.newer === null && messages) {
+        const oldestCached = messages.at(-MAX_CACHED_MESSAGE_COUNT);
+        this.tailBounds.set(parentId, oldestCached ? getMessagePosition(oldestCached) : timeline.range.older);
+      }
+      this.handleChange();
+    });
+    return timeline;
+  }
+
+  private getTailRange(parentId: string | null): MessageRange | null {
+    const older = this.tailBounds.get(parentId);
+    return older === undefined ? null : { older, newer: null };
+  }
+
   private isInTail(message: Message): boolean {
-    const older = this.tailBounds.get(message.parentId);
-    return older !== undefined && isInRange(message, { older, newer: null });
+    const range = this.getTailRange(message.parentId);
+    return range !== null && isInRange(message, range);
   }
 
   private handleChange(): void {
@@ -120,22 +154,43 @@ export class ConversationHistory {
     const cached = await this.storage.readCache<CachedConversation>(getHistoryCacheKey(this.key));
     if (!cached) return;
     this.replica.restoreMessages(
-      cached.timelines.flatMap(({ messages }) => messages),
+      [...cached.timelines.flatMap(({ messages }) => messages), ...(cached.referencedMessages ?? [])],
       cached.cursor,
     );
     for (const { parentId, older } of cached.timelines) this.getTimeline(parentId).restoreRange({ older, newer: null });
   }
 
-  private saveToCache(): void {
-    const timelines = [...this.tailBounds]
-      .filter(([parentId], index, all) => parentId === null || index >= all.length - MAX_CACHED_TIMELINE_COUNT)
-      .map(([parentId, older]) => ({
-        parentId,
-        older,
-        messages: this.replica.listMessages(parentId).filter((message) => this.isInTail(message)),
-      }));
+  private saveAndPrune(): void {
+    const timelines = [...this.tailBounds].map(([parentId, older]) => ({
+      parentId,
+      older,
+      messages: this.replica.listMessages(parentId).filter((message) => this.isInTail(message)),
+    }));
+    const referencedIds = uniq(
+      compact(timelines.flatMap(({ parentId, messages }) => [parentId, ...listQuotedIds(messages)])),
+    );
+    const referencedMessages = compact(referencedIds.map((id) => this.replica.getMessage(id))).filter(
+      (message) => !this.isInTail(message),
+    );
     const cached: CachedConversation | undefined =
-      timelines.length > 0 ? { cursor: this.replica.cursor, timelines } : undefined;
+      timelines.length > 0 ? { cursor: this.replica.cursor, timelines, referencedMessages } : undefined;
     void this.storage.writeCache(getHistoryCacheKey(this.key), cached);
+    this.pruneReplica(referencedIds);
+  }
+
+  /** Drops what nothing shows or caches: pages that a window has left, and the listener's changes outside all windows. */
+  private pruneReplica(referencedIds: string[]): void {
+    const timelines = [...this.timelines.values()];
+    // The pages of a load in progress are in no range yet.
+    if (timelines.some(({ isLoading }) => isLoading)) return;
+    const neededIds = new Set([
+      ...referencedIds,
+      ...[...this.retainedMessages].map(({ messageId }) => messageId),
+      ...timelines.flatMap(({ store }) => listQuotedIds(store.getState().messages ?? [])),
+    ]);
+    this.replica.pruneMessages((message) => {
+      const range = this.timelines.get(message.parentId)?.range ?? null;
+      return neededIds.has(message.id) || this.isInTail(message) || (range !== null && isInRange(message, range));
+    });
   }
 }

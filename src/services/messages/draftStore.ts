@@ -9,7 +9,11 @@ import type { UserStorage } from '../common/userStorage';
 
 const DRAFT_KEY_PREFIX = 'draft:';
 
-const draftSchema = z.object({ text: z.string(), pickedMentionIds: z.array(z.string()).optional() });
+const draftSchema = z.object({
+  text: z.string(),
+  pickedMentionIds: z.array(z.string()).optional(),
+  quotedId: z.string().optional(),
+});
 
 export type Draft = z.output<typeof draftSchema>;
 
@@ -25,6 +29,12 @@ export class DraftStore {
   async loadDrafts(): Promise<void> {
     const stored = await this.storage.listDurable(DRAFT_KEY_PREFIX, draftSchema);
     this.store.setState((current) => ({ ...stored, ...current }));
+  }
+
+  /** Merges `changes` into the draft, and removes a draft that has become empty. */
+  updateDraft(key: TimelineKey, changes: Partial<Draft>): Promise<void> {
+    const draft = { text: '', ...this.store.getState()[getDraftKey(key)], ...changes };
+    return this.saveDraft(key, draft.text === '' && draft.quotedId === undefined ? null : draft);
   }
 
   /** Null removes the draft. */

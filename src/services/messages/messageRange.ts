@@ -2,6 +2,7 @@
 // A contiguous part of a timeline, and the loading of one around a target.
 
 import { DomainError } from '@domain/common/errors';
+import type { ConversationSummary } from '@domain/conversations/conversation';
 import { compareMessagePositions, type Message, type MessagePosition } from '@domain/messages/message';
 import type { MessageReplica } from './messageReplica';
 import type { PageDirection, PageRequest } from './messageTransport';
@@ -20,6 +21,11 @@ export interface RangeSource {
   replica: MessageReplica;
   parentId: string | null;
   knownServerTime: number;
+}
+
+/** The latest server time that a conversation's summary proves to have passed. */
+export function getKnownServerTime({ lastMessageAt, lastEditedAt }: ConversationSummary): number {
+  return Math.max(lastMessageAt ?? 0, lastEditedAt ?? 0);
 }
 
 export function getMessagePosition({ id, createdAt }: MessagePosition): MessagePosition {
@@ -55,6 +61,9 @@ export async function loadRange(source: RangeSource, target: TimelineTarget): Pr
     ]);
     return { older, newer };
   }
+  // A thread's parent stands above its first reply.
+  if (target.messageId === source.parentId)
+    return { older: null, newer: await loadBound(source, 'newer', null, PAGE_SIZE) };
   const message = await source.replica.fetchMessage(target.messageId, source.knownServerTime);
   if (message?.parentId !== source.parentId)
     throw new DomainError('not-found', `messageId ${target.messageId} is not in this timeline`);

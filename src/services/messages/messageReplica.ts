@@ -25,16 +25,14 @@ export class MessageReplica {
   cursor = 0;
   /** Whether the open listener has delivered its first snapshot. */
   isSynchronized = false;
+  /** Increases with each `invalidated` event. */
+  invalidationCount = 0;
 
   private readonly messages = new Map<string, Message>();
   private readonly listeners = new Set<(event: ReplicaEvent) => void>();
   private unsubscribe: Unsubscribe | null = null;
 
-  /** `isCached` marks the messages that `removeMessages` must keep. */
-  constructor(
-    private readonly reader: MessageReader,
-    private readonly isCached: (message: Message) => boolean,
-  ) {}
+  constructor(private readonly reader: MessageReader) {}
 
   subscribe = (listener: (event: ReplicaEvent) => void): Unsubscribe => {
     this.listeners.add(listener);
@@ -76,9 +74,9 @@ export class MessageReplica {
     if (this.upsertMessages([message])) this.emitEvent({ type: 'changed' });
   }
 
-  removeMessages(messages: Message[]): void {
-    for (const message of messages) {
-      if (!this.isCached(message)) this.messages.delete(message.id);
+  pruneMessages(isNeeded: (message: Message) => boolean): void {
+    for (const message of this.messages.values()) {
+      if (!isNeeded(message)) this.messages.delete(message.id);
     }
   }
 
@@ -106,7 +104,10 @@ export class MessageReplica {
   private applySnapshot({ messages, isFull }: ChangeSnapshot): void {
     const updateTimes = messages.map(({ updatedAt }) => updatedAt);
     const hasGap = isFull && Math.min(...updateTimes) > this.cursor;
-    if (hasGap) this.messages.clear();
+    if (hasGap) {
+      this.messages.clear();
+      this.invalidationCount += 1;
+    }
     const hasChanged = this.upsertMessages(messages);
     this.cursor = Math.max(this.cursor, ...updateTimes);
     if (hasGap) this.emitEvent({ type: 'invalidated' });

@@ -5,6 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { DomainError } from '@domain/common/errors';
 import type { Message } from '@domain/messages/message';
+import type { Unsubscribe } from '../common/collections';
 import { normalizeError } from '../common/normalizeError';
 import {
   getMessagePosition,
@@ -20,6 +21,8 @@ import type { MessageReplica, ReplicaEvent } from './messageReplica';
 import type { PageDirection } from './messageTransport';
 
 export const MAX_WINDOW_SIZE = 300;
+/** New messages trim the window later than paging does, since the user may be reading its older end. */
+const MAX_LIVE_WINDOW_SIZE = 3 * MAX_WINDOW_SIZE;
 
 export interface TimelineState {
   /** Oldest first. Null until a range has loaded. */
@@ -42,6 +45,7 @@ const INITIAL_STATE: TimelineState = {
 
 export class MessageTimeline {
   readonly store = createStore<TimelineState>(() => INITIAL_STATE);
+  readonly dispose: Unsubscribe;
   range: MessageRange | null = null;
 
   private readonly source: RangeSource;
@@ -51,13 +55,20 @@ export class MessageTimeline {
   private failedLoad: (() => Promise<unknown>) | null = null;
   /** Increases when the range is replaced, which discards the results of loads in progress. */
   private generation = 0;
+  private rangeLoadCount = 0;
 
+  /** `getTailRange` returns the newest messages that the replica keeps wherever the window is, if any. */
   constructor(
     private readonly replica: MessageReplica,
-    parentId: string | null,
+    readonly parentId: string | null,
+    private readonly getTailRange: () => MessageRange | null,
   ) {
     this.source = { replica, parentId, knownServerTime: 0 };
-    replica.subscribe((event) => this.handleReplicaEvent(event));
+    this.dispose = replica.subscribe((event) => this.handleReplicaEvent(event));
+  }
+
+  get isLoading(): boolean {
+    return this.rangeLoadCount > 0 || this.loadingDirections.size > 0;
   }
 
   restoreRange(range: MessageRange): void {
@@ -69,6 +80,7 @@ export class MessageTimeline {
   async moveToTarget(target: TimelineTarget, knownServerTime = 0): Promise<DomainError | null> {
     this.source.knownServerTime = Math.max(this.source.knownServerTime, knownServerTime);
     this.deferredTarget = null;
+    if (target.type !== 'message' && this.range?.newer) this.range = this.getTailRange() ?? this.range;
     if (this.containsTarget(target)) {
       this.generation += 1;
       this.publishState(target);
@@ -81,15 +93,30 @@ export class MessageTimeline {
     }
 
     const generation = ++this.generation;
+    const { invalidationCount } = this.replica;
+    this.rangeLoadCount += 1;
     try {
       const range = await loadRange(this.source, target);
       if (generation !== this.generation) return null;
+      // An invalidation has dropped the pages that arrived before it.
+      if (invalidationCount !== this.replica.invalidationCount) return await this.moveToTarget(target);
       this.range = range;
       this.publishState(target);
       return null;
     } catch (cause) {
       return generation === this.generation ? this.recordFailure(cause, () => this.moveToTarget(target)) : null;
+    } finally {
+      this.rangeLoadCount -= 1;
     }
+  }
+
+  /** As `moveToTarget`, but a failure is thrown and not retried: the list must not move long after the tap. */
+  async jumpToMessage(messageId: string): Promise<void> {
+    const error = await this.moveToTarget({ type: 'message', messageId });
+    if (!error) return;
+    this.store.setState({ error: null });
+    if (this.range === null) void this.moveToTarget({ type: 'newest' });
+    throw error;
   }
 
   async loadPage(direction: PageDirection): Promise<void> {
@@ -124,7 +151,7 @@ export class MessageTimeline {
   }
 
   private listWindow(range: MessageRange | null = this.range): Message[] {
-    return range ? this.replica.listMessages(this.source.parentId).filter((message) => isInRange(message, range)) : [];
+    return range ? this.replica.listMessages(this.parentId).filter((message) => isInRange(message, range)) : [];
   }
 
   private containsTime(time: number): boolean {
@@ -133,6 +160,7 @@ export class MessageTimeline {
 
   private containsTarget(target: TimelineTarget): boolean {
     if (target.type === 'newest') return this.range?.newer === null;
+    if (target.type === 'message' && target.messageId === this.parentId) return this.range?.older === null;
     if (target.type === 'message') return this.listWindow().some(({ id }) => id === target.messageId);
     return (
       this.containsTime(target.readPosition) &&
@@ -146,7 +174,6 @@ export class MessageTimeline {
     if (growthDirection === 'newer') messages.reverse();
     const lastKept = messages[MAX_WINDOW_SIZE - 1];
     if (!lastKept || messages.length === MAX_WINDOW_SIZE) return range;
-    this.replica.removeMessages(messages.slice(MAX_WINDOW_SIZE));
     return { ...range, [growthDirection === 'older' ? 'newer' : 'older']: getMessagePosition(lastKept) };
   }
 
@@ -163,6 +190,8 @@ export class MessageTimeline {
       );
       return;
     }
+    if ((this.store.getState().messages?.length ?? 0) > MAX_LIVE_WINDOW_SIZE)
+      this.range = this.trimRange(this.range, 'newer');
     const isTargetLoaded = deferredTarget !== null && this.containsTarget(deferredTarget);
     if (isTargetLoaded || this.replica.isSynchronized) this.deferredTarget = null;
     this.publishState(isTargetLoaded ? deferredTarget : undefined);

@@ -17,6 +17,8 @@ export interface TimelineRow extends ListedMessage {
   isDayStart: boolean;
   isFirstUnread: boolean;
   isGroupStart: boolean;
+  /** Whether the message heads the thread that the rows list. */
+  isThreadParent: boolean;
 }
 
 /** A queued message whose server copy has arrived appears once, as sent. */
@@ -24,6 +26,7 @@ export function buildTimelineRows(
   messages: Message[],
   queuedMessages: ListedMessage[],
   firstUnreadId: string | undefined,
+  parentId: string | null,
 ): TimelineRow[] {
   const sentIds = new Set(messages.map(({ id }) => id));
   const listed: ListedMessage[] = [
@@ -37,8 +40,9 @@ export function buildTimelineRows(
     const isGroupStart =
       isDayStart ||
       isFirstUnread ||
+      previous.id === parentId ||
       previous.authorId !== message.authorId ||
       message.createdAt - previous.createdAt > GROUP_INTERVAL_MS;
-    return { message, status, isDayStart, isFirstUnread, isGroupStart };
+    return { message, status, isDayStart, isFirstUnread, isGroupStart, isThreadParent: message.id === parentId };
   });
 }

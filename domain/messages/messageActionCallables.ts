@@ -1,0 +1,31 @@
+// ─── messageActionCallables ─────────────────────────────────────────────────
+// Contracts for what people do with a message that may not be theirs: react, follow its thread, and forward it.
+
+import { z } from 'zod';
+import type { CallableContracts } from '../common/contract';
+import { idSchema } from '../common/validation';
+import { conversationKeySchema } from '../conversations/conversationCallables';
+
+const MAX_EMOJI_LENGTH = 32;
+
+const messageKeySchema = conversationKeySchema.extend({ messageId: idSchema });
+
+export const messageActionCallables = {
+  setReaction: {
+    access: 'member',
+    request: messageKeySchema.extend({ emoji: z.string().max(MAX_EMOJI_LENGTH), isActive: z.boolean() }),
+    /** Every version of the message from `updatedAt` on includes the change. */
+    response: z.object({ updatedAt: z.number() }),
+  },
+  setThreadFollowed: {
+    access: 'member',
+    request: conversationKeySchema.extend({ parentId: idSchema, isFollowed: z.boolean() }),
+    response: z.void(),
+  },
+  createForwardedMessage: {
+    access: 'member',
+    /** The client chooses `targetMessageId`, so that a repeated call creates one copy. */
+    request: messageKeySchema.extend({ targetConversationId: idSchema, targetMessageId: idSchema }),
+    response: z.void(),
+  },
+} as const satisfies CallableContracts;

@@ -1,0 +1,40 @@
+// ─── setReaction ────────────────────────────────────────────────────────────
+// Adds or removes the caller's reaction. Array transforms commute, so simultaneous reactions need no transaction.
+
+import createEmojiPattern from 'emoji-regex';
+import { FieldPath, FieldValue, GrpcStatus } from 'firebase-admin/firestore';
+import { DomainError } from '@domain/common/errors';
+import { canAddReaction, hasReacted } from '@domain/reactions/reactions';
+import type { CallableHandler } from '../common/callable';
+import { requireData } from '../common/collections';
+import { assertCanPost, loadReadableConversation } from '../conversations/conversationStore';
+import { getMessageReference, loadUndeletedMessage } from '../messages/messageAccess';
+
+const EMOJI_PATTERN = createEmojiPattern();
+
+export const setReaction: CallableHandler<'setReaction'> = async ({ emoji, isActive, ...key }, context) => {
+  const { firestore, caller } = context;
+  if (emoji.match(EMOJI_PATTERN)?.[0] !== emoji)
+    throw new DomainError('invalid-request', `emoji ${JSON.stringify(emoji)} is not exactly one emoji`);
+  assertCanPost(await loadReadableConversation(context, key), caller.userId);
+  const message = await loadUndeletedMessage(firestore, key);
+  if (hasReacted(message.reactions, emoji, caller.userId) === isActive) return { updatedAt: message.updatedAt };
+  if (isActive && !canAddReaction(message.reactions, emoji)) throw new DomainError('reaction-limit');
+
+  const reference = getMessageReference(firestore, key);
+  const field = new FieldPath('reactions', emoji);
+  const transform = isActive ? FieldValue.arrayUnion(caller.userId) : FieldValue.arrayRemove(caller.userId);
+  await reference.update(field, transform, 'updatedAt', FieldValue.serverTimestamp());
+
+  const snapshot = await reference.get();
+  const { reactions, updatedAt } = requireData(snapshot);
+  if (reactions[emoji]?.length === 0) {
+    // After a concurrent write the precondition fails and the empty array stays, which readers ignore.
+    await reference
+      .update(field, FieldValue.delete(), { lastUpdateTime: snapshot.updateTime })
+      .catch((error: Error) => {
+        if (!('code' in error) || error.code !== GrpcStatus.FAILED_PRECONDITION) throw error;
+      });
+  }
+  return { updatedAt };
+};

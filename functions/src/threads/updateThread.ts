@@ -1,0 +1,79 @@
+// ─── updateThread ───────────────────────────────────────────────────────────
+// Keeps a thread's document and its parent's reply count equal to the current messages.
+
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { DomainError } from '@domain/common/errors';
+import { getMessagesPath } from '@domain/messages/message';
+import { buildMessagePreview } from '@domain/messages/messagePreview';
+import type { Thread, ThreadKey } from '@domain/threads/thread';
+import type { CallableHandler } from '../common/callable';
+import { getCollection } from '../common/collections';
+import type { Dependencies } from '../common/dependencies';
+import { loadReadableConversation } from '../conversations/conversationStore';
+import { isAuthorChange, type MessageChange } from '../messages/messageChange';
+import { getThreadReference, loadThreadAudience } from './threadFollowers';
+
+/** How many replies are searched for `lastOtherReplyAt`. */
+const RECENT_REPLY_COUNT = 10;
+
+/** Resolves to false when `key.parentId` is not a top-level message. */
+function rebuildThread(
+  firestore: Firestore,
+  key: ThreadKey,
+  { participantIds = [], followOverrides }: Partial<Pick<Thread, 'participantIds' | 'followOverrides'>>,
+): Promise<boolean> {
+  const messages = getCollection(firestore, getMessagesPath(key));
+  const replies = messages
+    .where('parentId', '==', key.parentId)
+    .where('deletedAt', '==', null)
+    .orderBy('createdAt', 'desc');
+  const parentReference = messages.doc(key.parentId);
+  const threadReference = getThreadReference(firestore, key);
+
+  // Every run writes the thread, which serializes the runs, so the last one reads the final replies.
+  // The queries stay outside the transaction, where their range locks would delay senders.
+  return firestore.runTransaction(async (transaction) => {
+    const stored = (await transaction.get(threadReference)).data();
+    const [newestReplies, replyAggregate] = await Promise.all([
+      replies.limit(RECENT_REPLY_COUNT).get(),
+      replies.count().get(),
+    ]);
+    const [lastReply, ...earlierReplies] = newestReplies.docs.map((document) => document.data());
+    const replyCount = replyAggregate.data().count;
+    const audience = await loadThreadAudience(firestore, key, {
+      lastReplyAt: stored?.lastReplyAt,
+      participantIds: [...(stored?.participantIds ?? []), ...participantIds],
+      followOverrides: { ...stored?.followOverrides, ...followOverrides },
+    });
+    const parent = (await transaction.get(parentReference)).data();
+    if (parent?.parentId !== null) return false;
+
+    transaction.set(threadReference, {
+      ...key,
+      ...audience,
+      id: threadReference.id,
+      parentPreview: parent.deletedAt === null ? buildMessagePreview(parent) : null,
+      lastReply: lastReply ? buildMessagePreview(lastReply) : null,
+      lastReplyAt: lastReply?.createdAt ?? null,
+      lastOtherReplyAt: earlierReplies.find(({ authorId }) => authorId !== lastReply?.authorId)?.createdAt ?? null,
+      replyCount,
+    });
+    if (parent.replyCount !== replyCount)
+      transaction.update(parentReference, { replyCount, updatedAt: FieldValue.serverTimestamp() });
+    return true;
+  });
+}
+
+export async function updateThread({ firestore }: Dependencies, change: MessageChange): Promise<void> {
+  const { workspaceId, conversationId, after } = change;
+  // The transaction that creates a thread gives its parent `replyCount`, so a message without it has no thread yet.
+  if (!isAuthorChange(change) || (after.parentId === null && after.replyCount === undefined)) return;
+  const key = { workspaceId, conversationId, parentId: after.parentId ?? after.id };
+  await rebuildThread(firestore, key, { participantIds: [after.authorId] });
+}
+
+export const setThreadFollowed: CallableHandler<'setThreadFollowed'> = async ({ isFollowed, ...key }, context) => {
+  await loadReadableConversation(context, key);
+  if (!(await rebuildThread(context.firestore, key, { followOverrides: { [context.caller.userId]: isFollowed } })))
+    throw new DomainError('not-found', `parentId ${key.parentId} is not a top-level message`);
+};

@@ -1,0 +1,44 @@
+// ─── ComposerQuote ──────────────────────────────────────────────────────────
+// The message that the draft quotes, above the composer's input.
+
+import { useEffect, type ReactNode, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import type { TimelineKey } from '@domain/messages/message';
+import { showErrorToast } from '@/context/overlayStore';
+import { useSession } from '@/context/ServicesContext';
+import { useDraft } from '@/hooks/messages/useDraft';
+import { IconButton } from '../ui/IconButton';
+import { QuoteCard } from './QuoteCard';
+
+interface ComposerQuoteProps {
+  timelineKey: TimelineKey;
+  /** Receives the focus when a quote is added. */
+  inputRef: RefObject<TextInput | null>;
+}
+
+export function ComposerQuote({ timelineKey, inputRef }: ComposerQuoteProps): ReactNode {
+  const { t } = useTranslation();
+  const { drafts } = useSession();
+  const quotedId = useDraft(timelineKey)?.quotedId;
+  useEffect(() => {
+    if (quotedId !== undefined) inputRef.current?.focus();
+  }, [inputRef, quotedId]);
+  if (quotedId === undefined) return null;
+  return (
+    <View style={styles.row}>
+      <QuoteCard conversationId={timelineKey.conversationId} quotedId={quotedId} style={styles.card} />
+      <IconButton
+        variant="plain"
+        icon="close"
+        label={t('messageActions.removeQuote')}
+        onPress={() => void drafts.updateDraft(timelineKey, { quotedId: undefined }).catch(showErrorToast)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  card: { flex: 1, minWidth: 0 },
+});

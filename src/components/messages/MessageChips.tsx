@@ -1,0 +1,30 @@
+// ─── MessageChips ───────────────────────────────────────────────────────────
+// The wrapping row of chips below a bubble. Each child renders chips or nothing, and an empty row has no height.
+
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Message } from '@domain/messages/message';
+import { spacing } from '@/theme/tokens';
+import { ReactionChips } from '../reactions/ReactionChips';
+import { ReplyCountChip } from '../threads/ReplyCountChip';
+
+interface MessageChipsProps {
+  message: Message;
+  isOwn: boolean;
+  /** Whether the message heads its own thread, which shows the reply count elsewhere. */
+  isThreadParent?: boolean;
+}
+
+export function MessageChips({ message, isOwn, isThreadParent }: MessageChipsProps): ReactElement {
+  return (
+    <View style={[styles.chips, isOwn && styles.own]}>
+      {message.deletedAt === null && <ReactionChips message={message} />}
+      {Boolean(message.replyCount) && !isThreadParent && <ReplyCountChip parent={message} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'stretch', columnGap: spacing.tiny },
+  own: { justifyContent: 'flex-end' },
+});

@@ -1,0 +1,94 @@
+// ─── QuoteCard ──────────────────────────────────────────────────────────────
+// The author and first line of another message. It has two lines in every state, so rows do not move when it loads.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { truncateText } from '@domain/common/text';
+import { summarizeFiles } from '@domain/media/fileSummary';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
+import { useQuoteJump } from '@/hooks/messages/useQuoteJump';
+import { usePlainText } from '@/hooks/messages/useTextParser';
+import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
+import { formatError } from '@/utils/formatError';
+import { formatMessagePreview } from '@/utils/formatMessagePreview';
+import { formatMemberName } from '@/utils/formatNames';
+import { ThemedText } from '../ui/ThemedText';
+import { Touchable } from '../ui/Touchable';
+import { useBubbleColors } from './useBubbleColors';
+
+const MAX_EXCERPT_LENGTH = 200;
+
+interface QuoteCardProps {
+  conversationId: string;
+  quotedId: string;
+  isOnAccent?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+interface QuoteContent {
+  title: string;
+  text: string;
+  onPress?: () => void;
+}
+
+function useQuoteContent(conversationId: string, quotedId: string): QuoteContent {
+  const { t } = useTranslation();
+  const { membersById } = useMemberDirectory();
+  const { message, error, retryLoad } = useLiveMessage(conversationId, quotedId);
+  const plainText = usePlainText(message?.text ?? '');
+  const jumpToOriginal = useQuoteJump();
+  const title = t('messageActions.quotedMessage');
+  if (error) return { title, text: formatError(error), onPress: retryLoad };
+  if (message === undefined) return { title, text: t('common.loading') };
+  if (message?.deletedAt !== null) return { title, text: t('messageActions.originalUnavailable') };
+  return {
+    title: formatMemberName(membersById.get(message.authorId)),
+    text: formatMessagePreview({
+      authorId: message.authorId,
+      text: truncateText(plainText.replace(/\s+/g, ' '), MAX_EXCERPT_LENGTH),
+      files: summarizeFiles(message.attachments),
+    }),
+    onPress: () => jumpToOriginal(message),
+  };
+}
+
+export function QuoteCard({ conversationId, quotedId, isOnAccent = false, style }: QuoteCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { textTone, linkTone, link, inset } = useBubbleColors(isOnAccent);
+  const { title, text, onPress } = useQuoteContent(conversationId, quotedId);
+  const colors = { borderStartColor: link, backgroundColor: inset };
+  const lines = (
+    <>
+      <ThemedText variant="secondaryStrong" tone={linkTone} numberOfLines={1}>
+        {title}
+      </ThemedText>
+      <ThemedText variant="secondary" tone={textTone} numberOfLines={1} style={!onPress && styles.placeholder}>
+        {text}
+      </ThemedText>
+    </>
+  );
+  if (!onPress) return <View style={[styles.card, colors, style]}>{lines}</View>;
+  return (
+    <Touchable
+      aria-label={t('messageActions.quoteLabel', { title, text })}
+      onPress={onPress}
+      style={[styles.card, colors, style]}
+    >
+      {lines}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: MIN_TOUCH_SIZE,
+    marginVertical: 2,
+    paddingHorizontal: spacing.small,
+    paddingVertical: spacing.tiny,
+    borderStartWidth: 3,
+    borderRadius: radii.small,
+  },
+  placeholder: { fontStyle: 'italic' },
+});

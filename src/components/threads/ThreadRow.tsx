@@ -1,0 +1,73 @@
+// ─── ThreadRow ──────────────────────────────────────────────────────────────
+// One followed thread on Home: its conversation, parent, latest reply and unread count.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
+import type { ThreadListItem } from '@/hooks/threads/useFollowedThreads';
+import { useOpenThread } from '@/hooks/threads/useOpenThread';
+import { useUnreadReplyCount } from '@/hooks/threads/useUnreadReplyCount';
+import { spacing } from '@/theme/tokens';
+import { formatListTime } from '@/utils/formatDate';
+import { formatMessagePreview } from '@/utils/formatMessagePreview';
+import { formatFirstName } from '@/utils/formatNames';
+import { ConversationIcon } from '../conversations/ConversationIcon';
+import { CountBadge } from '../ui/CountBadge';
+import { GlassCard } from '../ui/GlassCard';
+import { rowStyles } from '../ui/ListRow';
+import { ThemedText } from '../ui/ThemedText';
+import { Touchable } from '../ui/Touchable';
+
+export function ThreadRow({ thread }: { thread: ThreadListItem }): ReactElement {
+  const { t } = useTranslation();
+  const { membersById, currentMember } = useMemberDirectory();
+  const openThread = useOpenThread();
+  const { workspaceId, conversationId, parentId, conversation, parentPreview, lastReply, lastReplyAt } = thread;
+  const conversationTitle = useConversationTitle(conversation);
+  const unreadCount = useUnreadReplyCount(thread);
+  return (
+    <Touchable
+      testID="thread-row"
+      onPress={() => openThread({ workspaceId, conversationId, parentId })}
+      style={rowStyles.target}
+    >
+      <GlassCard style={rowStyles.card}>
+        <ConversationIcon conversation={conversation} />
+        <View style={rowStyles.texts}>
+          <View style={styles.line}>
+            <ThemedText variant="caption" tone="secondaryText" numberOfLines={1} style={rowStyles.texts}>
+              {`${conversationTitle} · ${t('threads.replyCount', { count: thread.replyCount })}`}
+            </ThemedText>
+            <ThemedText variant="caption" tone="secondaryText">
+              {lastReplyAt !== null && formatListTime(lastReplyAt)}
+            </ThemedText>
+          </View>
+          <ThemedText variant="bodyStrong" numberOfLines={1}>
+            {parentPreview ? formatMessagePreview(parentPreview) : t('messages.deleted')}
+          </ThemedText>
+          <View style={styles.line}>
+            <ThemedText variant="secondary" tone="secondaryText" numberOfLines={1} style={rowStyles.texts}>
+              {lastReply &&
+                t(lastReply.authorId === currentMember.userId ? 'conversations.ownPreview' : 'conversations.preview', {
+                  name: formatFirstName(membersById.get(lastReply.authorId)),
+                  text: formatMessagePreview(lastReply),
+                })}
+            </ThemedText>
+            {thread.hasUnread && (
+              <CountBadge
+                count={unreadCount}
+                label={unreadCount ? t('common.unreadCount', { count: unreadCount }) : t('conversations.unread')}
+              />
+            )}
+          </View>
+        </View>
+      </GlassCard>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny, minHeight: 20 },
+});

@@ -1,0 +1,45 @@
+// ─── EmojiButton ────────────────────────────────────────────────────────────
+// One emoji in a round touch target.
+
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { brandColors, MIN_TOUCH_SIZE, radii } from '@/theme/tokens';
+import { ThemedText } from './ThemedText';
+import { Touchable } from './Touchable';
+
+interface EmojiButtonProps {
+  emoji: string;
+  /** The accessible name. */
+  label: string;
+  /** Makes the button a checkbox. */
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+export function EmojiButton({ emoji, label, isSelected, onPress }: EmojiButtonProps): ReactElement {
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.button, isSelected && styles.selected]}
+    >
+      <ThemedText allowFontScaling={false} selectable={false} style={styles.emoji}>
+        {emoji}
+      </ThemedText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minWidth: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    borderRadius: radii.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  selected: { backgroundColor: brandColors.accent },
+  emoji: { fontSize: 26, lineHeight: 34 },
+});

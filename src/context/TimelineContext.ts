@@ -1,0 +1,7 @@
+// ─── TimelineContext ────────────────────────────────────────────────────────
+// The timeline that a message is rendered in. It is null elsewhere, as in a list of saved messages.
+
+import { createContext } from 'react';
+import type { MessageTimeline } from '@/services/messages/messageTimeline';
+
+export const TimelineContext = createContext<MessageTimeline | null>(null);

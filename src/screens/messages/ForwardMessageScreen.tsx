@@ -1,0 +1,81 @@
+// ─── ForwardMessageScreen ───────────────────────────────────────────────────
+// Sends a copy of a message to conversations and people.
+
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { matchesNameFilter } from '@domain/common/text';
+import type { MessageKey } from '@domain/messages/message';
+import { ConversationGate } from '@/components/conversations/ConversationGate';
+import { ConversationIcon } from '@/components/conversations/ConversationIcon';
+import { QuoteCard } from '@/components/messages/QuoteCard';
+import { Button } from '@/components/ui/Button';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { FilterInput } from '@/components/ui/FilterInput';
+import { ListRow, RowSeparator } from '@/components/ui/ListRow';
+import { EmptyState } from '@/components/ui/StateViews';
+import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
+import { useForwarding } from '@/hooks/messages/useForwarding';
+import { useForwardTargets, type ForwardTarget } from '@/hooks/messages/useForwardTargets';
+import type { ScreenProps } from '@/types/navigation';
+
+function ForwardView({ source }: { source: MessageKey }): ReactElement {
+  const { t } = useTranslation();
+  // A forward changes the order of conversations, and the rows must not move under the user's finger.
+  const [targets] = useState(useForwardTargets());
+  const [filter, setFilter] = useState('');
+  const { statuses, forwardToTarget } = useForwarding(source);
+
+  const renderTarget = ({ item: target }: { item: ForwardTarget }): ReactElement => {
+    const { id, name, conversation } = target;
+    const isSent = statuses[id] === 'sent';
+    return (
+      <ListRow
+        title={name}
+        leading={conversation ? <ConversationIcon conversation={conversation} /> : <MemberAvatar userId={id} />}
+        trailing={
+          <Button
+            isCompact
+            variant={isSent ? 'secondary' : 'primary'}
+            icon={isSent ? 'checkmark' : undefined}
+            label={t(isSent ? 'messageActions.sent' : 'messages.send')}
+            accessibleLabel={t(isSent ? 'messageActions.sentTo' : 'messageActions.sendTo', { name })}
+            isLoading={statuses[id] === 'sending'}
+            isDisabled={isSent}
+            onPress={() => void forwardToTarget(target)}
+          />
+        }
+      />
+    );
+  };
+
+  return (
+    <DetailScreen title={t('messageActions.forwardTitle')} isScrollable={false}>
+      <QuoteCard conversationId={source.conversationId} quotedId={source.messageId} />
+      <FilterInput label={t('messageActions.findTarget')} value={filter} onChangeText={setFilter} />
+      <FlashList
+        data={targets.filter(({ name }) => matchesNameFilter(name, filter))}
+        renderItem={renderTarget}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ItemSeparatorComponent={RowSeparator}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-outline"
+            title={t('messageActions.noTargetsTitle')}
+            description={t('messageActions.noTargetsDescription')}
+          />
+        }
+      />
+    </DetailScreen>
+  );
+}
+
+export function ForwardMessageScreen({ route: { params } }: ScreenProps<'ForwardMessage'>): ReactElement {
+  return (
+    <ConversationGate conversationId={params.conversationId}>
+      {() => <ForwardView key={params.messageId} source={params} />}
+    </ConversationGate>
+  );
+}

@@ -1,0 +1,61 @@
+// ─── threadSources ──────────────────────────────────────────────────────────
+// Live data of threads: those that the user follows, their read positions, and a single thread.
+
+import { limit, orderBy, query, where } from 'firebase/firestore';
+import type { ReadState } from '@domain/conversations/conversation';
+import {
+  getThreadId,
+  getThreadReadStatesPath,
+  getThreadsPath,
+  type Thread,
+  type ThreadKey,
+} from '@domain/threads/thread';
+import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQuery } from '../common/collections';
+import type { LiveSource } from '../common/liveQueries';
+
+const MAX_LISTED_THREAD_COUNT = 50;
+/** Exceeds the list, since threads that the user has unfollowed keep their read states. */
+const MAX_READ_STATE_COUNT = 4 * MAX_LISTED_THREAD_COUNT;
+
+/** Latest reply first. */
+export function createFollowedThreadsSource(workspaceId: string, userId: string): LiveSource<Thread[]> {
+  return {
+    key: [workspaceId, 'followedThreads'],
+    isPersistent: true,
+    subscribe: (firebase, observer) =>
+      subscribeToQuery(
+        query(
+          getCollection(firebase, getThreadsPath(workspaceId)),
+          where('followerIds', 'array-contains', userId),
+          orderBy('lastReplyAt', 'desc'),
+          limit(MAX_LISTED_THREAD_COUNT),
+        ),
+        observer,
+      ),
+  };
+}
+
+export function createThreadReadStatesSource(workspaceId: string, userId: string): LiveSource<ReadState[]> {
+  return {
+    key: [workspaceId, 'threadReadStates'],
+    isPersistent: true,
+    subscribe: (firebase, observer) => {
+      const readStates = getCollection(firebase, getThreadReadStatesPath(workspaceId, userId));
+      return subscribeToQuery(
+        query(readStates, orderBy('readPosition', 'desc'), limit(MAX_READ_STATE_COUNT)),
+        observer,
+      );
+    },
+  };
+}
+
+/** Null until the parent has a reply or a follower by choice. */
+export function createThreadSource(key: ThreadKey): LiveSource<Thread | null> {
+  const threadId = getThreadId(key);
+  return {
+    key: [key.workspaceId, 'thread', threadId],
+    isPersistent: false,
+    subscribe: (firebase, observer) =>
+      subscribeToDocument(getDocumentReference(firebase, getThreadsPath(key.workspaceId), threadId), observer),
+  };
+}
