@@ -3,6 +3,7 @@
 
 import type { LocalBackend } from './localBackend';
 import { seedConversations, type DemoWorkspace } from './seedConversations';
+import { seedMedia } from './seedMedia';
 import { seedFormattedText } from './seedFormattedText';
 import { seedNotifications } from './seedNotifications';
 import { seedThreads } from './seedThreads';
@@ -10,6 +11,7 @@ import type { Team } from './team';
 
 export async function seedDemoWorkspace(backend: LocalBackend, team: Team): Promise<DemoWorkspace> {
   const demo = await seedConversations(backend, team);
+  await seedMedia(backend, demo);
   await seedFormattedText(backend, team);
   await seedNotifications(backend, demo);
   await seedThreads(backend, demo);

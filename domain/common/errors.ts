@@ -58,6 +58,14 @@ export const ERROR_STATUSES = {
   'photo-unreadable': 'invalid-argument',
   'camera-denied': 'permission-denied',
 
+  // playback and recording
+  'media-unreadable': 'unavailable',
+  'microphone-blocked': 'permission-denied',
+  'microphone-denied': 'permission-denied',
+  'microphone-unavailable': 'unavailable',
+  'photo-library-denied': 'permission-denied',
+  'recording-empty': 'invalid-argument',
+
   // messages
   'mention-limit': 'invalid-argument',
   'message-blank': 'invalid-argument',

@@ -4,6 +4,7 @@
 import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { attachments } from './en/attachments';
 import { auth } from './en/auth';
 import { billing } from './en/billing';
 import { common } from './en/common';
@@ -19,9 +20,11 @@ import { people } from './en/people';
 import { reactions } from './en/reactions';
 import { settings } from './en/settings';
 import { threads } from './en/threads';
+import { voice } from './en/voice';
 import { workspaces } from './en/workspaces';
 
 const translation = {
+  attachments,
   auth,
   billing,
   common,
@@ -37,6 +40,7 @@ const translation = {
   reactions,
   settings,
   threads,
+  voice,
   workspaces,
 };
 

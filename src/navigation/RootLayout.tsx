@@ -4,6 +4,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ReactionSheetHost } from '@/components/reactions/ReactionSheetHost';
+import { MediaHost } from '@/components/media/MediaHost';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { WorkspaceScope } from '@/components/workspaces/WorkspaceScope';
 import { SessionContext } from '@/context/ServicesContext';
@@ -34,6 +35,7 @@ export function RootLayout({ children, ...paneProps }: PropsWithChildren<PaneLay
           <WorkspaceScope key={workspaceId} workspaceId={workspaceId}>
             {content}
             <ReactionSheetHost />
+            <MediaHost routeKey={paneProps.routes.at(-1)?.key} />
           </WorkspaceScope>
         )}
       </QueryClientProvider>

@@ -94,6 +94,12 @@ export const routeTable: { [Name in RouteName]: RouteDefinition<Name> } = {
     loadComponent: async () =>
       (await import('@/screens/conversations/ConversationDetailsScreen')).ConversationDetailsScreen,
   },
+  ConversationFiles: {
+    path: `${CONVERSATION_PATH}/files`,
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/media/ConversationFilesScreen')).ConversationFilesScreen,
+  },
   ConversationMembers: {
     path: `${CONVERSATION_PATH}/members`,
     access: 'member',

@@ -9,6 +9,10 @@ export const radii = { small: 10, medium: 14, large: 18, extraLarge: 24, full: 9
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 560;
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
+export const ATTACHMENT_WIDTH = 244;
+
+/** Stops a browser from scrolling or zooming the page during a gesture. React Native's types lack the property. */
+export const GESTURE_AREA_STYLE: object = { touchAction: 'none' };
 
 export const typography = {
   display: { fontSize: 36, lineHeight: 44, fontWeight: '800', letterSpacing: -0.6 },
@@ -34,6 +38,12 @@ export const brandColors = {
   warning: '#f59e0b',
   avatarRim: 'rgba(255,255,255,0.6)',
   avatarFills: ['#0a72c4', '#7c3aed', '#0f766e', '#be185d', '#b45309', '#4338ca', '#15803d', '#9f1239'],
+} as const;
+
+export const mediaColors = {
+  backdrop: '#08141a',
+  placeholder: 'rgba(10,40,70,0.35)',
+  scrim: 'rgba(0,0,0,0.65)',
 } as const;
 
 export const shadows = {

@@ -33,6 +33,7 @@ export type RouteParams = {
   Thread: ThreadKey & { messageId?: string };
   ForwardMessage: MessageKey;
   ConversationDetails: ConversationKey;
+  ConversationFiles: ConversationKey;
   ConversationMembers: ConversationKey;
   AddChannelMembers: ConversationKey;
   ChannelDirectory: undefined;

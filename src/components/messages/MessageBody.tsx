@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Message } from '@domain/messages/message';
+import { MessageAttachments } from '../media/MessageAttachments';
 import { ThemedText } from '../ui/ThemedText';
 import { ForwardedLabel } from './ForwardedLabel';
 import { LinkCardList } from './LinkCardList';
@@ -34,7 +35,9 @@ export function MessageBody({ message, isOnAccent }: MessageBodyProps): ReactEle
       {message.quotedId !== null && (
         <QuoteCard conversationId={message.conversationId} quotedId={message.quotedId} isOnAccent={isOnAccent} />
       )}
-      <MessageText text={message.text} mentions={message.mentions} isOnAccent={isOnAccent} />
+      <MessageAttachments attachments={message.attachments} isOnAccent={isOnAccent}>
+        {message.text !== '' && <MessageText text={message.text} mentions={message.mentions} isOnAccent={isOnAccent} />}
+      </MessageAttachments>
       <LinkCardList message={message} isOnAccent={isOnAccent} />
     </>
   );

@@ -6,12 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { MAX_MESSAGE_LENGTH } from '@domain/messages/message';
 import { useIsWideLayout } from '@/hooks/common/useLayout';
+import { useStagedFiles } from '@/hooks/media/useStagedFiles';
 import { useComposer, type ComposerOptions } from '@/hooks/messages/useComposer';
 import { useComposerKeys } from '@/hooks/messages/useComposerKeys';
 import { useMentionSuggestions } from '@/hooks/messages/useMentionSuggestions';
 import { radii, spacing } from '@/theme/tokens';
 import { formatError } from '@/utils/formatError';
 import { AttachButton, StagedFileTray } from '../media/uploads/lazyUploadControls';
+import { VoiceComposerRow } from '../media/voice/VoiceComposerRow';
 import { ErrorText } from '../ui/ErrorText';
 import { IconButton } from '../ui/IconButton';
 import { InputBox } from '../ui/InputBox';
@@ -38,6 +40,7 @@ export function MessageComposer({ placeholder, ...options }: MessageComposerProp
   const isWide = useIsWideLayout();
   const isEditing = options.editedMessage !== null;
   const { length } = text.trim();
+  const canRecord = useStagedFiles(options.timelineKey).length === 0 && text === '' && !isEditing;
 
   const submitAndFocus = (): void => {
     submitText();
@@ -64,7 +67,12 @@ export function MessageComposer({ placeholder, ...options }: MessageComposerProp
       )}
       {suggestions.items.length > 0 && <MentionSuggestionList {...suggestions} />}
       {!isEditing && <StagedFileTray timelineKey={options.timelineKey} />}
-      <View style={styles.controls}>
+      <VoiceComposerRow
+        timelineKey={options.timelineKey}
+        canRecord={canRecord}
+        onSend={options.onSend}
+        style={styles.controls}
+      >
         {!isEditing && <AttachButton timelineKey={options.timelineKey} />}
         <InputBox
           ref={inputRef}
@@ -80,13 +88,15 @@ export function MessageComposer({ placeholder, ...options }: MessageComposerProp
           {...suggestions.inputProps}
           {...keyProps}
         />
-        <IconButton
-          variant="accent"
-          icon={isEditing ? 'checkmark' : 'arrow-up'}
-          label={t(isEditing ? 'messages.saveEdit' : 'messages.send')}
-          onPress={submitAndFocus}
-        />
-      </View>
+        {!canRecord && (
+          <IconButton
+            variant="accent"
+            icon={isEditing ? 'checkmark' : 'arrow-up'}
+            label={t(isEditing ? 'messages.saveEdit' : 'messages.send')}
+            onPress={submitAndFocus}
+          />
+        )}
+      </VoiceComposerRow>
     </View>
   );
 }

@@ -20,8 +20,14 @@ export function useIsAppActive(): boolean {
   return useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'active');
 }
 
-export function useIsScreenVisible(): boolean {
+/** Whether no other screen covers this one. */
+export function useIsScreenInLayout(): boolean {
   const pane = use(PaneContext);
   const isFocused = useIsFocused();
-  return useIsAppActive() && (pane === 'stack' ? isFocused : pane !== 'hidden');
+  return pane === 'stack' ? isFocused : pane !== 'hidden';
+}
+
+export function useIsScreenVisible(): boolean {
+  const isInLayout = useIsScreenInLayout();
+  return useIsAppActive() && isInLayout;
 }

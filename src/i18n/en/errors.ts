@@ -75,6 +75,15 @@ export const errors = {
   'photo-unreadable': 'This picture can’t be opened. Choose a JPEG or PNG.',
   'camera-denied': 'Halyard needs access to your camera. You can allow it in Settings.',
 
+  // playback and recording
+  'media-unreadable': 'This file can’t be opened here. Try again, or save it and use another app.',
+  'microphone-blocked':
+    'Your browser is blocking the microphone. Allow it in the site settings beside the address bar.',
+  'microphone-denied': 'Halyard needs the microphone to record. Allow it in your phone’s settings.',
+  'microphone-unavailable': 'No microphone is available. Connect one, or close the app that is using it.',
+  'photo-library-denied': 'Allow Halyard to add photos in your phone’s settings, then save again.',
+  'recording-empty': 'Nothing was recorded. Try again.',
+
   // messages
   'mention-limit': `A message can mention up to ${MAX_MENTION_COUNT} people. Use @channel to reach everyone.`,
   'message-blank': 'Type a message first.',

@@ -27,6 +27,12 @@ function DetailsView({ conversation }: { conversation: ConversationListItem }): 
         onPress={() => navigation.navigate('ConversationMembers', key)}
       />
       <ConversationLevelRow conversation={conversation} title={t('notifications.title')} />
+      <ListRow
+        icon="folder-open-outline"
+        title={t('attachments.files')}
+        description={t('attachments.filesDescription')}
+        onPress={() => navigation.navigate('ConversationFiles', key)}
+      />
       {conversation.type === 'channel' && <ChannelSettings channel={conversation} />}
     </DetailScreen>
   );

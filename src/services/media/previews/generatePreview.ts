@@ -5,6 +5,7 @@ import pTimeout from 'p-timeout';
 import { SECOND_MS } from '@domain/common/durations';
 import { mediaMetadataSchema } from '@domain/media/attachment';
 import type { LocalFile } from '@/types/localFile';
+import { registerPreload } from '@/utils/lazyComponents';
 import { buildPreview, type FilePreview, type PreviewRenderers } from './filePreview';
 
 const PREVIEW_TIMEOUT_MS = 20 * SECOND_MS;
@@ -17,6 +18,9 @@ const RENDERER_PATTERNS: [keyof PreviewRenderers, RegExp][] = [
   ['pdf', /^application\/pdf$/i],
 ];
 
+const loadRenderers = (): Promise<{ previewRenderers: PreviewRenderers }> => import('./previewRenderers');
+registerPreload(loadRenderers);
+
 /** Never rejects: a file that is unsupported, damaged or too slow to read is described as a plain file. */
 export async function generatePreview(file: LocalFile): Promise<FilePreview> {
   const [rendererName] = RENDERER_PATTERNS.find(([, pattern]) => pattern.test(file.mime)) ?? [];
@@ -24,9 +28,7 @@ export async function generatePreview(file: LocalFile): Promise<FilePreview> {
   const abortController = new AbortController();
   try {
     const { metadata, thumbnail } = await pTimeout(
-      import('./previewRenderers').then(({ previewRenderers }) =>
-        previewRenderers[rendererName](file, abortController.signal),
-      ),
+      loadRenderers().then(({ previewRenderers }) => previewRenderers[rendererName](file, abortController.signal)),
       { milliseconds: PREVIEW_TIMEOUT_MS },
     );
     return { metadata: mediaMetadataSchema.parse(metadata), thumbnail };

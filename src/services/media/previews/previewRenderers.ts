@@ -2,13 +2,13 @@
 // Previews on phones. Native decoders read each file from its URI.
 
 import { PdfPageImage } from '@dariyd/react-native-pdf-page-image';
-import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { createVideoPlayer, type VideoThumbnail } from 'expo-video';
 import { AudioManager, decodeAudioData, getAudioDuration } from 'react-native-audio-api';
 import type { MediaMetadata } from '@domain/media/attachment';
 import { computeWaveform } from '@domain/media/waveform';
 import type { LocalFile } from '@/types/localFile';
+import { createLocalFile } from '../localFiles';
 import {
   buildPreview,
   getThumbnailSize,
@@ -38,7 +38,7 @@ async function renderBitmap(bitmap: ImageRef | VideoThumbnail, metadata: Partial
   try {
     const thumbnail = await ImageManipulator.manipulate(bitmap).resize(getThumbnailSize(width, height)).renderAsync();
     const { uri } = await thumbnail.saveAsync({ format: SaveFormat.JPEG, compress: THUMBNAIL_QUALITY });
-    return buildPreview({ ...metadata, width, height }, { ...THUMBNAIL_FILE, uri, sizeBytes: new File(uri).size });
+    return buildPreview({ ...metadata, width, height }, await createLocalFile(uri, THUMBNAIL_FILE));
   } finally {
     bitmap.release();
   }

@@ -3,6 +3,7 @@
 
 import { computeWaveform } from '@domain/media/waveform';
 import type { LocalFile } from '@/types/localFile';
+import { createLocalFile } from '../localFiles';
 import {
   buildPreview,
   getThumbnailSize,
@@ -33,7 +34,7 @@ async function encodeThumbnail(source: CanvasImageSource, width: number, height:
   context.imageSmoothingQuality = 'high';
   context.drawImage(source, 0, 0, size.width, size.height);
   const blob = await canvas.convertToBlob({ type: THUMBNAIL_FILE.mime, quality: THUMBNAIL_QUALITY });
-  return { ...THUMBNAIL_FILE, blob, uri: URL.createObjectURL(blob), sizeBytes: blob.size };
+  return createLocalFile(blob, THUMBNAIL_FILE);
 }
 
 function waitForVideoEvent(video: HTMLVideoElement, type: 'loadedmetadata' | 'seeked'): Promise<unknown> {

@@ -1,0 +1,81 @@
+// ─── ConversationFileList ────────────────────────────────────────────────────
+// A conversation's files under one filter, each with its sender and a jump to its message.
+
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ConversationKey } from '@domain/conversations/conversation';
+import type { Attachment } from '@domain/media/attachment';
+import { useSession } from '@/context/ServicesContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useAction } from '@/hooks/common/useAction';
+import { useConversationFiles } from '@/hooks/media/useConversationFiles';
+import { useOpenMessage } from '@/hooks/messages/useOpenMessage';
+import { locateAttachment, type FileFilter } from '@/services/media/conversationFiles';
+import { formatListTime } from '@/utils/formatDate';
+import { formatMemberName } from '@/utils/formatNames';
+import { GlassCard } from '../ui/GlassCard';
+import { IconButton } from '../ui/IconButton';
+import { RowSeparator, rowStyles } from '../ui/ListRow';
+import { EmptyState, PendingState } from '../ui/StateViews';
+import { ThemedText } from '../ui/ThemedText';
+import { AttachmentRow } from './AttachmentRow';
+
+function FileListRow({ file, onShowMessage }: { file: Attachment; onShowMessage: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const uploader = useMemberDirectory().membersById.get(file.uploaderId);
+  return (
+    <GlassCard testID="file-row" style={rowStyles.card}>
+      <View style={[rowStyles.texts, styles.content]}>
+        <AttachmentRow key={file.id} attachment={file} isOnAccent={false} />
+        <ThemedText variant="caption" tone="secondaryText" numberOfLines={1}>
+          {formatMemberName(uploader)} · {formatListTime(file.createdAt)}
+        </ThemedText>
+      </View>
+      <IconButton
+        icon="chatbubble-outline"
+        label={t('attachments.showMessage', { name: file.name })}
+        onPress={onShowMessage}
+      />
+    </GlassCard>
+  );
+}
+
+/** Must be remounted when a prop changes. */
+export function ConversationFileList({
+  conversationKey,
+  filter,
+}: {
+  conversationKey: ConversationKey;
+  filter: FileFilter;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { firebase } = useSession();
+  const { files, error, loadMore } = useConversationFiles(conversationKey, filter);
+  const showMessage = useAction((file: Attachment) => locateAttachment(firebase, file), useOpenMessage());
+  if (!files) return <PendingState error={error} />;
+  if (files.length === 0)
+    return (
+      <EmptyState
+        icon="folder-open-outline"
+        title={t('attachments.noFiles')}
+        description={t('attachments.noFilesDescription')}
+      />
+    );
+  return (
+    <FlashList
+      data={files}
+      keyExtractor={({ id }) => id}
+      getItemType={({ kind }) => kind}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ItemSeparatorComponent={RowSeparator}
+      onEndReached={loadMore}
+      renderItem={({ item }) => <FileListRow file={item} onShowMessage={() => showMessage.mutate(item)} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 2 },
+});

@@ -1,0 +1,108 @@
+// ─── WaveformSlider ──────────────────────────────────────────────────────────
+// A waveform that shows the playback position, and seeks by tap, drag, arrow keys or a screen reader.
+
+import { clamp } from 'es-toolkit';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { formatDuration } from '@domain/media/formatMedia';
+import { WAVEFORM_BAR_COUNT } from '@domain/media/waveform';
+import { usePalette } from '@/context/PaletteContext';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { getToneColor, type Tone } from '../ui/ThemedText';
+
+const SEEK_STEP_SEC = 5;
+const MIN_BAR_HEIGHT = 3;
+const MAX_BAR_HEIGHT = 30;
+const FLAT_WAVEFORM = Array<number>(WAVEFORM_BAR_COUNT).fill(0);
+/** By key or accessibility action. */
+const SEEK_DIRECTIONS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1, decrement: -1, increment: 1 };
+
+interface WaveformSliderProps {
+  /** Null draws a flat track. */
+  waveform: number[] | null;
+  positionSec: number;
+  durationSec: number;
+  tone: Tone;
+  onSeek: (positionSec: number) => void;
+}
+
+export function WaveformSlider({
+  waveform,
+  positionSec,
+  durationSec,
+  tone,
+  onSeek,
+}: WaveformSliderProps): ReactElement {
+  const { t } = useTranslation();
+  const backgroundColor = getToneColor(usePalette(), tone);
+  const trackRef = useRef({ pageX: 0, width: 1 });
+  const [draggedSec, setDraggedSec] = useState<number | null>(null);
+  const levels = waveform ?? FLAT_WAVEFORM;
+  const playedBarCount = ((draggedSec ?? positionSec) / durationSec) * levels.length;
+
+  const getPointerPositionSec = ({ nativeEvent }: GestureResponderEvent): number =>
+    clamp((nativeEvent.pageX - trackRef.current.pageX) / trackRef.current.width, 0, 1) * durationSec;
+  const stepPosition = (name: string): void => {
+    const direction = SEEK_DIRECTIONS[name];
+    if (direction) onSeek(clamp(positionSec + direction * SEEK_STEP_SEC, 0, durationSec));
+  };
+  const keyboardProps: object = { onKeyDown: ({ key }: KeyboardEvent) => stepPosition(key) };
+
+  return (
+    <View
+      {...keyboardProps}
+      accessible
+      role="slider"
+      tabIndex={0}
+      aria-label={t('attachments.playbackPosition')}
+      aria-valuemin={0}
+      aria-valuemax={Math.round(durationSec)}
+      aria-valuenow={Math.round(positionSec)}
+      aria-valuetext={t('attachments.position', {
+        position: formatDuration(positionSec),
+        total: formatDuration(durationSec),
+      })}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) => stepPosition(nativeEvent.actionName)}
+      onLayout={({ nativeEvent }) => (trackRef.current.width = Math.max(1, nativeEvent.layout.width))}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={({ nativeEvent }) => {
+        trackRef.current.pageX = nativeEvent.pageX - nativeEvent.locationX;
+      }}
+      onResponderMove={(event) => setDraggedSec(getPointerPositionSec(event))}
+      onResponderRelease={(event) => {
+        setDraggedSec(null);
+        onSeek(getPointerPositionSec(event));
+      }}
+      onResponderTerminate={() => setDraggedSec(null)}
+      style={styles.track}
+    >
+      {levels.map((level, index) => (
+        <View
+          key={index}
+          style={[
+            styles.bar,
+            { backgroundColor, height: Math.max(MIN_BAR_HEIGHT, (level / 100) * MAX_BAR_HEIGHT) },
+            index < playedBarCount && styles.playedBar,
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 1,
+    height: MIN_TOUCH_SIZE,
+    marginStart: spacing.tiny,
+    cursor: 'pointer',
+    pointerEvents: 'box-only',
+  },
+  bar: { flex: 1, borderRadius: 2, opacity: 0.5 },
+  playedBar: { opacity: 1 },
+});

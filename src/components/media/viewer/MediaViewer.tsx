@@ -1,0 +1,103 @@
+// ─── MediaViewer ─────────────────────────────────────────────────────────────
+// The full-screen view of a message's photos and videos.
+
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { MessageAttachment } from '@domain/media/attachment';
+import { hideMediaViewer, showMediaViewer } from '@/context/mediaViewerStore';
+import { PaletteContext } from '@/context/PaletteContext';
+import { useSaveAttachment } from '@/hooks/media/useSaveAttachment';
+import { darkPalette } from '@/theme/palettes';
+import { mediaColors, spacing } from '@/theme/tokens';
+import { formatError } from '@/utils/formatError';
+import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
+import { NoticeBanner } from '../../ui/NoticeBanner';
+import { ThemedText } from '../../ui/ThemedText';
+import { StreamingVideo } from './StreamingVideo';
+import { ZoomablePhoto } from './ZoomablePhoto';
+
+interface MediaViewerProps {
+  attachment: MessageAttachment;
+  /** Includes `attachment`. */
+  siblings: MessageAttachment[];
+}
+
+/** Reports the outcome of saving itself, since the modal covers toasts. */
+function ViewerHeader({ attachment }: { attachment: MessageAttachment }): ReactElement {
+  const { t } = useTranslation();
+  const save = useSaveAttachment(attachment);
+  return (
+    <View style={styles.header}>
+      <View style={styles.row}>
+        <IconButton icon="close" label={t('common.close')} onPress={hideMediaViewer} />
+        <ThemedText role="heading" variant="bodyStrong" numberOfLines={1} style={styles.title}>
+          {attachment.name}
+        </ThemedText>
+        <Button
+          isCompact
+          variant="secondary"
+          icon="download-outline"
+          label={t('common.save')}
+          isLoading={save.isPending}
+          onPress={save.mutate}
+        />
+      </View>
+      {save.data === 'library' && (
+        <NoticeBanner icon="checkmark-circle-outline" text={t('attachments.savedToLibrary')} />
+      )}
+      {save.error && <NoticeBanner icon="alert-circle-outline" text={formatError(save.error)} />}
+    </View>
+  );
+}
+
+export function MediaViewer({ attachment, siblings }: MediaViewerProps): ReactElement {
+  const { t } = useTranslation();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const index = siblings.indexOf(attachment);
+  const showSibling = (offset: number): void =>
+    showMediaViewer(siblings, (index + offset + siblings.length) % siblings.length);
+  const Content = attachment.kind === 'video' ? StreamingVideo : ZoomablePhoto;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={attachment.name}
+      onRequestClose={hideMediaViewer}
+    >
+      <PaletteContext value={darkPalette}>
+        <StatusBar style="light" />
+        <View
+          style={[
+            styles.viewer,
+            { paddingTop: top, paddingRight: right, paddingBottom: bottom + spacing.small, paddingLeft: left },
+          ]}
+        >
+          <ViewerHeader key={`header:${attachment.id}`} attachment={attachment} />
+          <Content key={attachment.id} attachment={attachment} />
+          {siblings.length > 1 && (
+            <View style={styles.row}>
+              <IconButton icon="chevron-back" label={t('attachments.previous')} onPress={() => showSibling(-1)} />
+              <ThemedText variant="secondaryStrong">
+                {t('attachments.position', { position: index + 1, total: siblings.length })}
+              </ThemedText>
+              <IconButton icon="chevron-forward" label={t('attachments.next')} onPress={() => showSibling(1)} />
+            </View>
+          )}
+        </View>
+      </PaletteContext>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, gap: spacing.small, backgroundColor: mediaColors.backdrop },
+  header: { gap: spacing.small, paddingHorizontal: spacing.screenEdge, paddingTop: spacing.small },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.medium },
+  title: { flex: 1 },
+});

@@ -1,0 +1,78 @@
+// ─── VoiceComposerRow ────────────────────────────────────────────────────────
+// The composer's row of controls with the microphone button. A recording takes the position of the controls.
+
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { TimelineKey } from '@domain/messages/message';
+import { useRecordGesture } from '@/hooks/media/useRecordGesture';
+import { useVoiceDraft } from '@/hooks/media/useVoiceDraft';
+import { GESTURE_AREA_STYLE, MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
+import { GlassCard } from '../../ui/GlassCard';
+import { Icon } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
+import { VoiceNotice } from './VoiceNotice';
+import { VoiceRecorderBar } from './VoiceRecorderBar';
+
+interface VoiceComposerRowProps {
+  timelineKey: TimelineKey;
+  /** Whether the microphone button is offered. */
+  canRecord: boolean;
+  onSend: () => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function VoiceComposerRow({
+  timelineKey,
+  canRecord,
+  onSend,
+  style,
+  children,
+}: VoiceComposerRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { draft, state, sendDraft } = useVoiceDraft(timelineKey, onSend);
+  const gestureProps = useRecordGesture(draft, sendDraft);
+  const isActive = state.phase !== 'idle';
+  const isSendButton = isActive && !state.isHeld;
+  return (
+    <>
+      <VoiceNotice error={state.error} stopReason={state.stopReason} onDismiss={() => draft.dismissNotice()} />
+      <View style={style}>
+        <View style={[style, isActive ? styles.hidden : styles.controls]}>{children}</View>
+        {isActive && <VoiceRecorderBar draft={draft} state={state} />}
+        {state.isHeld && (
+          <GlassCard fill="surface" style={styles.lockHint}>
+            <Icon name="lock-closed" size={18} tone="link" />
+            <Icon name="chevron-up" size={18} tone="secondaryText" />
+          </GlassCard>
+        )}
+        {(canRecord || isActive) && (
+          <IconButton
+            {...gestureProps}
+            variant="accent"
+            icon={isSendButton ? 'arrow-up' : 'mic'}
+            label={t(isSendButton ? 'voice.send' : 'voice.record')}
+            disabled={state.phase === 'stopping'}
+            style={GESTURE_AREA_STYLE}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flex: 1, minWidth: 0 },
+  hidden: { display: 'none' },
+  lockHint: {
+    position: 'absolute',
+    end: 0,
+    bottom: MIN_TOUCH_SIZE + spacing.medium,
+    width: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    gap: spacing.tiny,
+    paddingVertical: spacing.medium,
+    borderRadius: radii.full,
+  },
+});

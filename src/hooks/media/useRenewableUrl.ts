@@ -1,0 +1,43 @@
+// ─── useRenewableUrl ─────────────────────────────────────────────────────────
+// Holds one URL of an original for as long as it works, and renews it when the view that reads it fails.
+
+import { useEffect, useState } from 'react';
+import { createUrlRenewer } from '@/services/media/playbackSource';
+import { usePlaybackSource } from './usePlaybackSource';
+
+interface UrlState {
+  /** Undefined while loading and after a failure. */
+  url?: string;
+  error?: unknown;
+  loadUrl?: () => Promise<string>;
+}
+
+interface RenewableUrl extends Pick<UrlState, 'url' | 'error'> {
+  reportFailure: () => void;
+  retryLoad: () => void;
+}
+
+/** The component must be remounted when `attachmentId` changes. */
+export function useRenewableUrl(attachmentId: string): RenewableUrl {
+  const { cachedUrl, fetchUrl } = usePlaybackSource(attachmentId);
+  const [renewUrl, setRenewUrl] = useState(() => createUrlRenewer(fetchUrl));
+  const [{ url, error, loadUrl }, setState] = useState<UrlState>(
+    cachedUrl === undefined ? { loadUrl: fetchUrl } : { url: cachedUrl },
+  );
+  useEffect(() => {
+    loadUrl?.().then(
+      (loadedUrl) => setState({ url: loadedUrl }),
+      (cause: unknown) => setState({ error: cause }),
+    );
+  }, [loadUrl]);
+
+  return {
+    url,
+    error,
+    reportFailure: () => setState({ loadUrl: renewUrl }),
+    retryLoad: () => {
+      setRenewUrl(() => createUrlRenewer(fetchUrl));
+      setState({ loadUrl: fetchUrl });
+    },
+  };
+}

@@ -1,0 +1,60 @@
+// ─── microphone ──────────────────────────────────────────────────────────────
+// Records from a phone's microphone with expo-audio.
+
+import { AudioModule, RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
+import { File } from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AppState, Platform } from 'react-native';
+import { DomainError } from '@domain/common/errors';
+import { VOICE_FORMAT } from '@domain/media/voice';
+import { createLocalFile } from '../localFiles';
+import type { MicrophoneCapture } from './microphoneCapture';
+
+const KEEP_AWAKE_TAG = 'voice-recording';
+const INTERRUPTION_POLL_INTERVAL_MS = 500;
+
+export async function startCapture(baseName: string, onInterruption: () => void): Promise<MicrophoneCapture> {
+  const { granted } = await requestRecordingPermissionsAsync();
+  if (!granted) throw new DomainError('microphone-denied');
+
+  const { mime, ...encoding } = VOICE_FORMAT;
+  const { ios, android } = RecordingPresets.HIGH_QUALITY;
+  const recorder = new AudioModule.AudioRecorder({ ...encoding, ...(Platform.OS === 'ios' ? ios : android) });
+  const releaseRecorder = async (): Promise<void> => {
+    recorder.release();
+    await Promise.allSettled([
+      setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }),
+      deactivateKeepAwake(KEEP_AWAKE_TAG),
+    ]);
+  };
+  try {
+    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true, interruptionMode: 'doNotMix' });
+    await recorder.prepareToRecordAsync();
+    // The screen lock would interrupt a long recording.
+    await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+    recorder.record();
+  } catch (error) {
+    await releaseRecorder();
+    throw new DomainError('microphone-unavailable', String(error));
+  }
+
+  const file = new File(recorder.uri ?? '');
+  // expo-audio pauses for a phone call or in the background, and emits no event for either.
+  const pollTimer = setInterval(() => recorder.isRecording || onInterruption(), INTERRUPTION_POLL_INTERVAL_MS);
+  const subscription = AppState.addEventListener('change', (state) => state === 'background' && onInterruption());
+  const stopRecorder = (): Promise<void> => {
+    clearInterval(pollTimer);
+    subscription.remove();
+    return recorder.stop().finally(releaseRecorder);
+  };
+  return {
+    finishCapture: async () => {
+      await stopRecorder();
+      return createLocalFile(file.uri, { name: baseName + encoding.extension, mime });
+    },
+    cancelCapture: async () => {
+      await stopRecorder();
+      if (file.exists) file.delete();
+    },
+  };
+}
