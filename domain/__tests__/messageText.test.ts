@@ -92,6 +92,12 @@ describe('mentions', () => {
     expect(extractMentionIds('@Sam and @Sam', namesakes, ['s3', 's1'])).toEqual(['s3', 's1']);
   });
 
+  test('a first name is a mention only if one member has it', () => {
+    const team = ['Bo Kim', 'Sam Lee', 'Sam Roy'].map((displayName) => ({ userId: displayName, displayName }));
+    expect(extractMentionIds('@bo review with @Sam and @Roy', team)).toEqual(['Bo Kim']);
+    expect(extractMentionIds('@Bo or @Bo Kim', team)).toEqual(['Bo Kim']);
+  });
+
   test('the server keeps only the ids that the text names', () => {
     const message = { text: '@B and @Ana `@channel`', mentions: ['u4', 'u4', 'u3', CHANNEL_MENTION_ID] };
     expect(filterNamedMentionIds(message, members)).toEqual(['u4']);

@@ -21,11 +21,12 @@ export function extractMentionIds(
   const occurrences = listSpans(parseMessageText(text))
     .flatMap((span) => findMentions(span, index))
     .map(({ candidateIds }) => candidateIds);
-  return uniq(occurrences).flatMap((candidateIds) => {
+  const mentionIds = uniq(occurrences).flatMap((candidateIds) => {
     const occurrenceCount = occurrences.filter((ids) => ids === candidateIds).length;
     const selectedIds = intersection(uniq(pickedIds), candidateIds).slice(-occurrenceCount);
     return selectedIds.length > 0 ? selectedIds : candidateIds;
   });
+  return uniq(mentionIds);
 }
 
 /**

@@ -41,13 +41,22 @@ function normalizeName(name: string): string {
   return name.normalize('NFKC').toLowerCase().replaceAll('’', "'");
 }
 
-export function buildMentionIndex(targets: readonly MentionTarget[]): MentionIndex {
+function groupIdsByName(targets: readonly MentionTarget[], wordCount?: number): [string, string[]][] {
   const index = new Map<string, string[]>();
   for (const { userId, displayName } of targets) {
-    const name = normalizeName(displayName);
+    const name = normalizeName(displayName).split(' ', wordCount).join(' ');
     index.set(name, [...(index.get(name) ?? []), userId]);
   }
-  return index.set(CHANNEL_MENTION_NAME, [CHANNEL_MENTION_ID]);
+  return [...index];
+}
+
+/** A first name is included when only one target has it. Later entries win, so a whole name outranks it. */
+export function buildMentionIndex(targets: readonly MentionTarget[]): MentionIndex {
+  return new Map([
+    ...groupIdsByName(targets, 1).filter(([, userIds]) => userIds.length === 1),
+    ...groupIdsByName(targets),
+    [CHANNEL_MENTION_NAME, [CHANNEL_MENTION_ID]],
+  ]);
 }
 
 /** Whether the `@` at `atIndex` can begin a mention, as opposed to standing inside a word or an address. */
