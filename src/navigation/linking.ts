@@ -4,6 +4,7 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { mapValues } from 'es-toolkit';
 import { createURL } from 'expo-linking';
+import { APP_URL_SCHEME } from '@domain/messages/linkUrls';
 import { savePendingLink } from '@/services/auth/pendingLinkStore';
 import type { RouteName, RouteParams } from '@/types/navigation';
 import { isRouteAvailable, NAVIGATION_PHASES, type NavigationPhase } from './navigationPhase';
@@ -43,7 +44,7 @@ export function resolvePath(path: string, phase: NavigationPhase): ParsedState {
 
 export function createLinking(webUrl: string, phase: NavigationPhase): LinkingOptions<RouteParams> {
   return {
-    prefixes: [createURL('/'), 'halyard://', webUrl],
+    prefixes: [createURL('/'), `${APP_URL_SCHEME}://`, webUrl],
     config: { initialRouteName: NAVIGATION_PHASES[phase].rootRoute, screens },
     getStateFromPath: (path) => resolvePath(path, phase),
   };

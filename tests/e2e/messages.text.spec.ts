@@ -60,7 +60,8 @@ test('mentions are completed, told apart, confirmed and kept by an edit', async 
   await expect(getVisibleText(page, namesake.email)).toBeVisible();
 });
 
-test('links get cards, which an edit or their author removes', async ({ team, openDevice }) => {
+test('links get cards, which an edit or their author removes', async ({ backend, team, openDevice }) => {
+  await backend.insertMessage(team.general, { authorId: team.ana.userId, text: 'Earlier\n'.repeat(60) });
   const page = await openDevice(team.ana, getConversationUrl(team.general), { hasTouch: true });
   const cards = page.getByTestId('link-card');
   await submitMessage(page, `**Read** <b>${getLinkSiteUrl('/spring')} press@example.com https://meet.jit.si/standup`);
@@ -68,6 +69,7 @@ test('links get cards, which an edit or their author removes', async ({ team, op
   await expect(getMessageRow(page, 'Read')).toContainText('Read <b>http');
   await expect(cards).toContainText(['What’s new in the spring release', 'press@example.com', 'Jitsi meeting']);
   await expect(cards.locator('img')).toHaveJSProperty('naturalWidth', 640);
+  await expect(cards.last()).toBeInViewport();
   await getButton(page, 'Copy press@example.com').click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('press@example.com');
 

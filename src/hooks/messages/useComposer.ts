@@ -96,7 +96,8 @@ export function useComposer({
     const changes = { text, mentions };
     const entry = sendQueue.findEntry(message.id);
     if (entry?.isRejected) await sendQueue.enqueueMessage({ ...entry, content: { ...entry.content, ...changes } });
-    else if (changes.text !== message.text) await editMessage(firebase, timelineKey, message.id, changes);
+    else if (changes.text !== message.text || pickedIds.length > 0)
+      await editMessage(firebase, timelineKey, message.id, changes);
     onEditEnd();
   };
 
