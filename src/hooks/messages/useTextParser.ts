@@ -6,7 +6,7 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 import { createPlainBlocks, mayContainMarkup, type TextBlock } from '@domain/messages/textBlocks';
-import type * as textParser from '@/services/messages/textParser';
+import type { textParser } from '@/services/messages/textParser';
 import { registerPreload } from '@/utils/lazyComponents';
 
 type TextParser = typeof textParser;
@@ -14,7 +14,7 @@ type TextParser = typeof textParser;
 const parserStore = createStore<{ parser: TextParser | null }>(() => ({ parser: null }));
 
 export async function loadTextParser(): Promise<TextParser> {
-  const parser = parserStore.getState().parser ?? (await import('@/services/messages/textParser'));
+  const parser = parserStore.getState().parser ?? (await import('@/services/messages/textParser')).textParser;
   parserStore.setState({ parser });
   return parser;
 }
