@@ -22,6 +22,7 @@ defineTour('notifications', async ({ backend, team, openDevice, captureScreen })
   await backend.insertMessage(anaAndBo, { authorId: team.bo.userId, text: 'The changelog is ready for you.' });
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'push-toast');
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
 
   await page.getByRole('tab', { name: /Notifications/ }).click();
   await getButton(page, 'Notification preferences').click();
