@@ -101,6 +101,11 @@ service cloud.firestore {
           allow create, update: if isOwner(userId) && isReadState();
         }
 
+        match /favoriteConversations/{conversationId} {
+          allow read, delete: if isOwner(userId);
+          allow create, update: if isOwner(userId) && hasExactKeys([]) && canRead(getConversation(conversationId));
+        }
+
         match /readStates/{conversationId} {
           allow read: if isOwner(userId);
           allow create, update: if isOwner(userId) && isReadState();
@@ -140,6 +145,15 @@ service cloud.firestore {
 
         allow get: if isOwner(userId);
         allow create, update: if isOwner(userId) && isPreferences(request.resource.data);
+      }
+
+      // Without `list`, no client can listen to the presence of the whole workspace in one query.
+      match /presence/{userId} {
+        allow get: if isMember();
+        allow create, update: if isOwner(userId) && hasExactKeys(['isActive', 'timeZone', 'updatedAt'])
+          && request.resource.data.isActive is bool
+          && isText(request.resource.data.timeZone, 64)
+          && request.resource.data.updatedAt == request.time;
       }
 
       match /conversationSummaries/{conversationId} {

@@ -8,6 +8,7 @@ import { linkCallables } from './messages/linkCallables';
 import { mediaCallables } from './media/mediaCallables';
 import { messageActionCallables } from './messages/messageActionCallables';
 import { notificationCallables } from './notifications/notificationCallables';
+import { peopleCallables } from './people/peopleCallables';
 import { workspaceCallables } from './workspaces/workspaceCallables';
 
 export const callableContracts = {
@@ -17,6 +18,7 @@ export const callableContracts = {
   ...mediaCallables,
   ...messageActionCallables,
   ...notificationCallables,
+  ...peopleCallables,
   ...workspaceCallables,
 };
 

@@ -7,6 +7,7 @@ import { seedMedia } from './seedMedia';
 import { seedFormattedText } from './seedFormattedText';
 import { seedNotifications } from './seedNotifications';
 import { seedThreads } from './seedThreads';
+import { seedPeople } from './seedPeople';
 import type { Team } from './team';
 
 export async function seedDemoWorkspace(backend: LocalBackend, team: Team): Promise<DemoWorkspace> {
@@ -15,5 +16,6 @@ export async function seedDemoWorkspace(backend: LocalBackend, team: Team): Prom
   await seedFormattedText(backend, team);
   await seedNotifications(backend, demo);
   await seedThreads(backend, demo);
+  await seedPeople(backend, demo);
   return demo;
 }

@@ -34,6 +34,10 @@ export const ERROR_STATUSES = {
   'invite-expired': 'failed-precondition',
   'invite-revoked': 'failed-precondition',
 
+  // people
+  'job-title-length': 'invalid-argument',
+  'status-text-length': 'invalid-argument',
+
   // conversations
   'channel-name-length': 'invalid-argument',
   'channel-name-characters': 'invalid-argument',

@@ -85,6 +85,11 @@ export function getConversationKey({ workspaceId, id }: Conversation): Conversat
   return { workspaceId, conversationId: id };
 }
 
+/** The other person of a one-to-one DM, or `userId` in the DM with oneself. Null for a channel or a group. */
+export function getDirectPeerId({ type, memberIds }: Conversation, userId: string): string | null {
+  return type === 'dm' && memberIds.length <= 2 ? (memberIds.find((memberId) => memberId !== userId) ?? userId) : null;
+}
+
 /** "# Launch Plan" and "launch-plan" are the same channel name. */
 export const channelNameSchema = z
   .string()

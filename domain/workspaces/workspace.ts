@@ -4,6 +4,7 @@
 import type { PublicProfile } from '../auth/user';
 import type { CollectionPath } from '../common/documents';
 import { createLineSchema } from '../common/validation';
+import type { MemberProfile } from '../people/memberProfile';
 
 export const MIN_WORKSPACE_NAME_LENGTH = 2;
 export const MAX_WORKSPACE_NAME_LENGTH = 50;
@@ -25,7 +26,7 @@ export interface Workspace {
   createdAt: number;
 }
 
-export interface Member extends PublicProfile {
+export interface Member extends PublicProfile, MemberProfile {
   /** Equal to `userId`. */
   id: string;
   userId: string;

@@ -22,6 +22,7 @@ import { registerPushToken } from './notifications/pushTokens';
 import { createForwardedMessage } from './messages/createForwardedMessage';
 import { setReaction } from './reactions/setReaction';
 import { setThreadFollowed } from './threads/updateThread';
+import { updateMemberProfile } from './people/memberProfile';
 import { createInvite, joinWorkspace, listInvites, revokeInvite } from './workspaces/invites';
 import { createWorkspace, updateWorkspace } from './workspaces/workspaces';
 
@@ -56,6 +57,9 @@ export const callableHandlers: CallableHandlers = {
 
   // notifications
   registerPushToken,
+
+  // people
+  updateMemberProfile,
 
   // workspaces
   createInvite,

@@ -16,6 +16,7 @@ export interface MemberDirectory {
 
 export interface ConversationListItem extends ConversationSummary {
   isJoined: boolean;
+  isFavorite: boolean;
   readPosition: number;
   hasUnread: boolean;
   /** Null while the count is unknown, as on an offline start. */

@@ -5,11 +5,13 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { attachments } from './en/attachments';
+import { appearance } from './en/appearance';
 import { auth } from './en/auth';
 import { billing } from './en/billing';
 import { common } from './en/common';
 import { conversations } from './en/conversations';
 import { errors } from './en/errors';
+import { keyboard } from './en/keyboard';
 import { links } from './en/links';
 import { media } from './en/media';
 import { mentions } from './en/mentions';
@@ -25,11 +27,13 @@ import { workspaces } from './en/workspaces';
 
 const translation = {
   attachments,
+  appearance,
   auth,
   billing,
   common,
   conversations,
   errors,
+  keyboard,
   links,
   mentions,
   media,

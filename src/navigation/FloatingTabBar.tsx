@@ -11,8 +11,7 @@ import { GlassCard } from '@/components/ui/GlassCard';
 import { Icon } from '@/components/ui/Icon';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { Touchable } from '@/components/ui/Touchable';
-import { useConversationList } from '@/context/WorkspaceContext';
-import { useNotificationPreferences } from '@/hooks/notifications/useNotificationPreferences';
+import { useUnmutedUnreadConversations } from '@/hooks/conversations/useUnmutedUnreadConversations';
 import { useUnreadNotifications } from '@/hooks/notifications/useUnreadNotifications';
 import { radii, spacing } from '@/theme/tokens';
 import type { TabParams } from '@/types/navigation';
@@ -22,11 +21,8 @@ type TabName = keyof TabParams;
 const TAB_ICONS = { Home: 'chatbubbles', Search: 'search', Tasks: 'checkbox', Notifications: 'notifications' } as const;
 
 function useBadgeCounts(): Partial<Record<TabName, number>> {
-  const { conversations } = useConversationList();
-  const levels = useNotificationPreferences().data?.conversationLevels;
   return {
-    Home: conversations.filter(({ id, type, hasUnread }) => type === 'dm' && hasUnread && levels?.[id] !== 'muted')
-      .length,
+    Home: useUnmutedUnreadConversations().filter(({ type }) => type === 'dm').length,
     Notifications: useUnreadNotifications().length,
   };
 }

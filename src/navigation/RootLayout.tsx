@@ -5,12 +5,14 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ReactionSheetHost } from '@/components/reactions/ReactionSheetHost';
 import { MediaHost } from '@/components/media/MediaHost';
+import { PresenceHeartbeat } from '@/components/people/PresenceHeartbeat';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { WorkspaceScope } from '@/components/workspaces/WorkspaceScope';
 import { SessionContext } from '@/context/ServicesContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { useIsWideLayout } from '@/hooks/common/useLayout';
 import { getActiveWorkspaceId } from '@/services/auth/sessionController';
+import { BrowserIntegration } from './BrowserIntegration';
 import { getNavigationPhase } from './navigationPhase';
 import { PaneLayout, type PaneLayoutProps } from './PaneLayout';
 
@@ -36,6 +38,8 @@ export function RootLayout({ children, ...paneProps }: PropsWithChildren<PaneLay
             {content}
             <ReactionSheetHost />
             <MediaHost routeKey={paneProps.routes.at(-1)?.key} />
+            <BrowserIntegration routes={paneProps.routes} />
+            <PresenceHeartbeat />
           </WorkspaceScope>
         )}
       </QueryClientProvider>

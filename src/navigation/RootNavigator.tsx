@@ -5,7 +5,6 @@ import { DefaultTheme, NavigationContainer, useNavigationContainerRef, type Rout
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { sortBy } from 'es-toolkit';
 import { useEffect, useMemo, useState, type ComponentType, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '@/context/ServicesContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { pendingLinkStore, savePendingLink } from '@/services/auth/pendingLinkStore';
@@ -13,6 +12,7 @@ import type { RouteName, RouteParams } from '@/types/navigation';
 import { createLazyComponent } from '@/utils/lazyComponents';
 import { createLinking, resolvePath } from './linking';
 import { getNavigationPhase, isRouteAvailable, NAVIGATION_PHASES } from './navigationPhase';
+import { formatPageTitle } from './pageTitle';
 import { RootLayout } from './RootLayout';
 import { RouteGuard } from './RouteGuard';
 import { getRouteParam } from './routeParams';
@@ -37,7 +37,6 @@ function getRouteId(route: Pick<Route<RouteName>, 'params'>): string | undefined
 }
 
 export function RootNavigator(): ReactElement {
-  const { t } = useTranslation();
   const { webUrl } = useServices();
   const phase = useSessionState(getNavigationPhase);
   const containerRef = useNavigationContainerRef<RouteParams>();
@@ -63,10 +62,7 @@ export function RootNavigator(): ReactElement {
       ref={containerRef}
       linking={linking}
       theme={navigationTheme}
-      documentTitle={{
-        formatter: (options) =>
-          typeof options?.title === 'string' ? t('common.pageTitle', { title: options.title }) : t('common.appName'),
-      }}
+      documentTitle={{ formatter: formatPageTitle }}
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator

@@ -72,6 +72,11 @@ export const routeTable: { [Name in RouteName]: RouteDefinition<Name> } = {
     isSidePane: true,
     loadComponent: async () => (await import('@/screens/people/MemberProfileScreen')).MemberProfileScreen,
   },
+  StatusEdit: {
+    path: 'settings/status',
+    access: 'member',
+    loadComponent: async () => (await import('@/screens/people/StatusEditScreen')).StatusEditScreen,
+  },
 
   // conversations
   Conversation: { path: CONVERSATION_PATH, access: 'member', component: ConversationScreen },
@@ -151,6 +156,17 @@ export const routeTable: { [Name in RouteName]: RouteDefinition<Name> } = {
     path: 'settings',
     access: 'member',
     loadComponent: async () => (await import('@/screens/settings/SettingsMenuScreen')).SettingsMenuScreen,
+  },
+  ThemeSettings: {
+    path: 'settings/appearance',
+    access: 'member',
+    loadComponent: async () => (await import('@/screens/settings/ThemeSettingsScreen')).ThemeSettingsScreen,
+  },
+  KeyboardShortcuts: {
+    path: 'settings/shortcuts',
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/settings/KeyboardShortcutsScreen')).KeyboardShortcutsScreen,
   },
   ProfileEdit: {
     path: 'settings/profile',

@@ -8,6 +8,7 @@ import { SessionController } from './auth/sessionController';
 import { connectivityStore, startConnectivityMonitor } from './common/connectivity';
 import { registerBackgroundDelivery } from './messages/backgroundDelivery';
 import { unregisterDeviceWhenSignedOut } from './notifications/pushRegistration';
+import { restoreAppearance } from './settings/appearanceStore';
 
 export interface RunningServices extends AppServices {
   sessionController: SessionController;
@@ -17,7 +18,7 @@ export function startServices(services: AppServices): RunningServices {
   const sessionController = new SessionController(services);
   unregisterDeviceWhenSignedOut(services.pushService, sessionController);
   onlineManager.setEventListener((setOnline) => connectivityStore.subscribe(({ isOnline }) => setOnline(isOnline)));
-  const startup = Promise.all([startConnectivityMonitor(), restorePendingLink()]).then(() =>
+  const startup = Promise.all([startConnectivityMonitor(), restorePendingLink(), restoreAppearance()]).then(() =>
     sessionController.restoreSession(),
   );
   const registration = registerBackgroundDelivery(async () => {

@@ -3,6 +3,10 @@
 
 import type { ViewStyle } from 'react-native';
 
+export const COLOR_MODES = ['system', 'light', 'dark'] as const;
+
+export type ColorMode = (typeof COLOR_MODES)[number];
+
 export interface Palette {
   isDark: boolean;
   background: readonly [string, string, string];

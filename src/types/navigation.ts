@@ -27,6 +27,7 @@ export type RouteParams = {
 
   // people
   MemberProfile: { workspaceId: string; userId: string };
+  StatusEdit: undefined;
 
   // conversations
   Conversation: ConversationKey & { messageId?: string };
@@ -48,6 +49,8 @@ export type RouteParams = {
 
   // settings
   Settings: undefined;
+  ThemeSettings: undefined;
+  KeyboardShortcuts: undefined;
   ProfileEdit: undefined;
 };
 

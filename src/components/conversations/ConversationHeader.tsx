@@ -4,10 +4,11 @@
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getConversationKey } from '@domain/conversations/conversation';
-import type { ConversationListItem } from '@/context/WorkspaceContext';
+import { getConversationKey, getDirectPeerId } from '@domain/conversations/conversation';
+import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
+import { DirectConversationHeader } from '../people/DirectConversationHeader';
 import { IconButton } from '../ui/IconButton';
 import { ScreenHeader } from '../ui/ScreenHeader';
 
@@ -20,17 +21,19 @@ function useSubtitle({ type, memberCount, topic }: ConversationListItem): string
 export function ConversationHeader({ conversation }: { conversation: ConversationListItem }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  return (
-    <ScreenHeader
-      title={useConversationTitle(conversation)}
-      subtitle={useSubtitle(conversation)}
-      actions={
-        <IconButton
-          icon="ellipsis-vertical"
-          label={t('conversations.details')}
-          onPress={() => navigation.navigate('ConversationDetails', getConversationKey(conversation))}
-        />
-      }
-    />
-  );
+  const { membersById, currentMember } = useMemberDirectory();
+  const peerId = getDirectPeerId(conversation, currentMember.userId);
+  const peer = peerId !== null && membersById.get(peerId);
+  const headerProps = {
+    title: useConversationTitle(conversation),
+    subtitle: useSubtitle(conversation),
+    actions: (
+      <IconButton
+        icon="ellipsis-vertical"
+        label={t('conversations.details')}
+        onPress={() => navigation.navigate('ConversationDetails', getConversationKey(conversation))}
+      />
+    ),
+  };
+  return peer ? <DirectConversationHeader {...headerProps} peer={peer} /> : <ScreenHeader {...headerProps} />;
 }

@@ -5,13 +5,14 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
-import { getConversationKey } from '@domain/conversations/conversation';
+import { getConversationKey, getDirectPeerId } from '@domain/conversations/conversation';
 import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { spacing } from '@/theme/tokens';
 import { formatListTime } from '@/utils/formatDate';
 import { formatConversationName } from '@/utils/formatNames';
 import { ConversationBadges } from '../notifications/ConversationBadges';
+import { StatusEmoji } from '../people/StatusEmoji';
 import { CountBadge } from '../ui/CountBadge';
 import { GlassCard } from '../ui/GlassCard';
 import { rowStyles } from '../ui/ListRow';
@@ -48,6 +49,7 @@ function ConversationRowView({ conversation, isOpen }: ConversationRowProps): Re
             >
               {formatConversationName(conversation, membersById, currentMember.userId)}
             </ThemedText>
+            <StatusEmoji userId={getDirectPeerId(conversation, currentMember.userId)} />
             {lastMessageAt !== null && (
               <ThemedText variant="caption" tone="secondaryText">
                 {formatListTime(lastMessageAt)}

@@ -1,11 +1,10 @@
 // ─── HomeConversationList ────────────────────────────────────────────────────
-// The channels and DMs that the user has joined, in two sections.
+// The channels and DMs that the user has joined, with the favourites first.
 
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Conversation } from '@domain/conversations/conversation';
 import { canCreateChannels } from '@domain/workspaces/workspace';
 import {
   useConversationList,
@@ -16,21 +15,19 @@ import {
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useAdjacentConversationId } from '@/hooks/conversations/useAdjacentConversationId';
 import { spacing } from '@/theme/tokens';
+import { getHomeSection, HOME_SECTIONS, type HomeSection } from '@/utils/homeSections';
 import { Button } from '../ui/Button';
 import { SectionHeader } from '../ui/SectionHeader';
 import { EmptyState } from '../ui/StateViews';
 import { ConversationRow } from './ConversationRow';
 
-type SectionType = Conversation['type'];
-
-const SECTION_TYPES: SectionType[] = ['channel', 'dm'];
-
-function ConversationSectionHeader({ type }: { type: SectionType }): ReactElement {
+function ConversationSectionHeader({ type }: { type: HomeSection }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const channelRoute = canCreateChannels(useWorkspace(), useMemberDirectory().currentMember)
     ? 'NewChannel'
     : 'ChannelDirectory';
+  if (type === 'favorite') return <SectionHeader title={t('conversations.favorites')} />;
   const isChannel = type === 'channel';
   return (
     <View style={styles.sectionHeader}>
@@ -75,9 +72,9 @@ export function HomeConversationList({ isUnreadOnly }: { isUnreadOnly: boolean }
   const listed = useConversationList().conversations.filter(
     ({ isJoined, archivedAt, hasUnread }) => isJoined && archivedAt === null && (hasUnread || !isUnreadOnly),
   );
-  const items = SECTION_TYPES.flatMap((sectionType): (SectionType | ConversationListItem)[] => {
-    const conversations = listed.filter(({ type }) => type === sectionType);
-    return isUnreadOnly && conversations.length === 0 ? [] : [sectionType, ...conversations];
+  const items = HOME_SECTIONS.flatMap((section): (HomeSection | ConversationListItem)[] => {
+    const conversations = listed.filter((conversation) => getHomeSection(conversation) === section);
+    return conversations.length === 0 && (isUnreadOnly || section === 'favorite') ? [] : [section, ...conversations];
   });
 
   if (items.length === 0)

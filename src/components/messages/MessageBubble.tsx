@@ -10,6 +10,7 @@ import type { ListedMessage } from '@/services/messages/timelineRows';
 import { spacing } from '@/theme/tokens';
 import { formatTime } from '@/utils/formatDate';
 import { formatMemberName } from '@/utils/formatNames';
+import { StatusEmoji } from '../people/StatusEmoji';
 import { AccentSurface } from '../ui/AccentSurface';
 import { GlassCard } from '../ui/GlassCard';
 import { Icon } from '../ui/Icon';
@@ -60,6 +61,7 @@ export function MessageBubble({ message, status, isOwn, isGroupStart }: MessageB
           <ThemedText variant="secondaryStrong" numberOfLines={1} style={styles.author}>
             {formatMemberName(author)}
           </ThemedText>
+          <StatusEmoji userId={message.authorId} />
           <ThemedText variant="caption" tone="secondaryText">
             {formatTime(message.createdAt)}
           </ThemedText>

@@ -5,6 +5,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { MAX_MESSAGE_LENGTH } from '@domain/messages/message';
+import { useInitialCaretAtEnd } from '@/hooks/common/useInitialCaretAtEnd';
 import { useIsWideLayout } from '@/hooks/common/useLayout';
 import { useStagedFiles } from '@/hooks/media/useStagedFiles';
 import { useComposer, type ComposerOptions } from '@/hooks/messages/useComposer';
@@ -26,17 +27,28 @@ const COUNTER_MIN_LENGTH = MAX_MESSAGE_LENGTH - 200;
 
 interface MessageComposerProps extends ComposerOptions {
   placeholder: string;
+  /** The wide layout focuses the input regardless. */
+  isAutoFocused: boolean;
+  onEditLast: () => void;
 }
 
-export function MessageComposer({ placeholder, ...options }: MessageComposerProps): ReactElement {
+export function MessageComposer({
+  placeholder,
+  isAutoFocused,
+  onEditLast,
+  ...options
+}: MessageComposerProps): ReactElement {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const { text, error, changeText, submitText } = useComposer(options);
   const suggestions = useMentionSuggestions(options.conversation, inputRef, text, changeText);
   const keyProps = useComposerKeys({
     Enter: submitText,
+    ArrowUp: text === '' && options.editedMessage === null && onEditLast,
+    Escape: options.editedMessage !== null && options.onEditEnd,
     ...suggestions.keyHandlers,
   });
+  useInitialCaretAtEnd(inputRef);
   const isWide = useIsWideLayout();
   const isEditing = options.editedMessage !== null;
   const { length } = text.trim();
@@ -80,7 +92,7 @@ export function MessageComposer({ placeholder, ...options }: MessageComposerProp
           testID="composer-input"
           label={placeholder}
           placeholder={placeholder}
-          autoFocus={isEditing || isWide}
+          autoFocus={isAutoFocused || isWide}
           value={text}
           onChangeText={changeText}
           boxStyle={styles.inputBox}

@@ -10,10 +10,10 @@ import { useSession } from '@/context/ServicesContext';
 import type { ListedMessage, TimelineRow } from '@/services/messages/timelineRows';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { UploadStatus } from '../media/uploads/lazyUploadControls';
+import { ProfileAvatarButton } from '../people/ProfileAvatarButton';
 import { ContextPressable } from '../ui/ContextPressable';
 import { ErrorText } from '../ui/ErrorText';
 import { Touchable } from '../ui/Touchable';
-import { MemberAvatar } from '../workspaces/MemberAvatar';
 import { MessageBubble } from './MessageBubble';
 import { MessageChips } from './MessageChips';
 import { DatePill, RepliesDivider, UnreadDivider } from './TimelineMarkers';
@@ -48,7 +48,7 @@ export const MessageRow = memo(function MessageRow({
           <View testID="message-highlight" style={[StyleSheet.absoluteFill, { backgroundColor: palette.highlight }]} />
         )}
         <View style={styles.avatar}>
-          {isGroupStart && !isOwn && <MemberAvatar userId={message.authorId} size={AVATAR_SIZE} />}
+          {isGroupStart && !isOwn && <ProfileAvatarButton userId={message.authorId} size={AVATAR_SIZE} />}
         </View>
         <View style={[styles.column, isOwn ? styles.ownColumn : styles.receivedColumn]}>
           <ContextPressable

@@ -1,14 +1,14 @@
 // ─── TimelinePane ────────────────────────────────────────────────────────────
 // A timeline with its composer. A conversation and a thread both consist of one.
 
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Message } from '@domain/messages/message';
 import { TimelineContext } from '@/context/TimelineContext';
 import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useReadTracker } from '@/hooks/conversations/useReadTracker';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
+import { useMessageEditing } from '@/hooks/messages/useMessageEditing';
 import { useMessageMenu } from '@/hooks/messages/useMessageMenu';
 import { useTimeline } from '@/hooks/messages/useTimeline';
 import { useTimelineRows } from '@/hooks/messages/useTimelineRows';
@@ -57,7 +57,7 @@ export function TimelinePane({
   const trackViewPosition = useNotificationReadTracker(timelineKey, onViewPosition);
   const rows = useTimelineRows(timelineKey, state, markedPosition ?? dividerPosition, parent.message);
   const listRef = useRef<MessageListHandle>(null);
-  const [editedMessage, setEditedMessage] = useState<Message | null>(null);
+  const { editedMessage, hasEdited, setEditedMessage, editLastMessage } = useMessageEditing(rows, state.hasNewer);
   const openMenu = useMessageMenu({
     conversation,
     timelineKey,
@@ -116,6 +116,8 @@ export function TimelinePane({
           timelineKey={timelineKey}
           placeholder={composerPlaceholder}
           editedMessage={editedMessage}
+          isAutoFocused={hasEdited}
+          onEditLast={editLastMessage}
           onEditEnd={() => setEditedMessage(null)}
           onSend={handleSend}
         />

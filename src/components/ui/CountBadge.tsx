@@ -17,6 +17,10 @@ interface CountBadgeProps {
   style?: StyleProp<ViewStyle>;
 }
 
+export function formatBadgeCount(count: number): string {
+  return count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count);
+}
+
 export function CountBadge({ count, label, prefix = '', color = 'accent', style }: CountBadgeProps): ReactElement {
   return (
     <View
@@ -27,7 +31,7 @@ export function CountBadge({ count, label, prefix = '', color = 'accent', style 
       {count ? (
         <ThemedText variant="captionStrong" tone="onAccent">
           {prefix}
-          {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+          {formatBadgeCount(count)}
         </ThemedText>
       ) : null}
     </View>

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SelectablePill } from './SelectablePill';
 
-interface FilterPillsProps<Value> {
+export interface FilterPillsProps<Value> {
   values: readonly Value[];
   selectedValue: Value;
   getLabel: (value: Value) => string;

@@ -13,6 +13,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
+  titleLineCount?: number;
   description?: string;
   icon?: IconName;
   leading?: ReactNode;
@@ -23,6 +24,7 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
 
 export function ListRow({
   title,
+  titleLineCount = 2,
   description,
   icon,
   leading,
@@ -36,7 +38,7 @@ export function ListRow({
     <GlassCard style={rowStyles.card}>
       {icon ? <IconTile icon={icon} tone={isDestructive ? 'error' : 'link'} /> : leading}
       <View style={rowStyles.texts}>
-        <ThemedText variant="bodyStrong" tone={isDestructive ? 'error' : 'text'} numberOfLines={2}>
+        <ThemedText variant="bodyStrong" tone={isDestructive ? 'error' : 'text'} numberOfLines={titleLineCount}>
           {title}
         </ThemedText>
         {description ? (

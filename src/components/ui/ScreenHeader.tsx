@@ -16,10 +16,12 @@ import { ThemedText } from './ThemedText';
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
+  /** Stands before the title. */
+  leading?: ReactNode;
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, subtitle, leading, actions }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const route = useRoute();
@@ -31,6 +33,7 @@ export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): R
   return (
     <View style={[styles.header, { borderBottomColor: usePalette().divider }]}>
       {hasBackButton && <IconButton icon="chevron-back" label={t('common.back')} onPress={() => navigation.goBack()} />}
+      {leading}
       <View style={styles.titles}>
         <ThemedText role="heading" variant="heading" numberOfLines={1}>
           {title}

@@ -3,11 +3,14 @@
 
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ComponentProps, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useMemo, type ComponentProps, type PropsWithChildren, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { useStore } from 'zustand';
 import { PaletteContext } from '@/context/PaletteContext';
-import { darkPalette, lightPalette } from '@/theme/palettes';
+import { appearanceStore } from '@/services/settings/appearanceStore';
+import { applyPlatformTheme } from '@/theme/applyPlatformTheme';
+import { palettesByBackground } from '@/theme/backgrounds';
 import { createPaperTheme } from '@/theme/paperTheme';
 import type { IconName } from '@/types/icons';
 
@@ -16,7 +19,10 @@ const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
 };
 
 export function ThemeRoot({ children }: PropsWithChildren): ReactElement {
-  const palette = useColorScheme() === 'dark' ? darkPalette : lightPalette;
+  const { colorMode, background } = useStore(appearanceStore);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const palette = palettesByBackground[background][colorMode === 'system' ? systemScheme : colorMode];
+  useEffect(() => applyPlatformTheme(palette, colorMode), [colorMode, palette]);
   const paperTheme = useMemo(() => createPaperTheme(palette), [palette]);
   return (
     <PaletteContext value={palette}>

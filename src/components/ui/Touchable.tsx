@@ -1,12 +1,13 @@
 // ─── Touchable ───────────────────────────────────────────────────────────────
 // A pressable with the button role, which dims while pressed or disabled.
 
-import { use, type ReactElement } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { use, type ReactElement, type Ref } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 import { LongPressContext } from '@/context/LongPressContext';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
 }
 
 export function Touchable({ style, ...props }: TouchableProps): ReactElement {

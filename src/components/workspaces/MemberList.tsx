@@ -7,12 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { matchesNameFilter } from '@domain/common/text';
 import type { Member } from '@domain/workspaces/workspace';
 import { useSession } from '@/context/ServicesContext';
+import { PresenceAvatar } from '../people/PresenceAvatar';
 import { FilterInput } from '../ui/FilterInput';
 import { Icon } from '../ui/Icon';
 import { ListRow, RowSeparator } from '../ui/ListRow';
 import { EmptyState } from '../ui/StateViews';
 import { ThemedText } from '../ui/ThemedText';
-import { MemberAvatar } from './MemberAvatar';
 
 interface MemberListProps {
   members: Member[];
@@ -48,7 +48,7 @@ function MemberRow({ member, isChecked, onPress }: MemberRowProps): ReactElement
     <ListRow
       title={isCurrentUser ? t('workspaces.you', { name: member.displayName }) : member.displayName}
       description={member.email}
-      leading={<MemberAvatar userId={member.userId} />}
+      leading={<PresenceAvatar userId={member.userId} />}
       onPress={onPress}
       {...rowProps}
     />

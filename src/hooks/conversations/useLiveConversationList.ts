@@ -11,6 +11,7 @@ import {
   createPrivateSummariesSource,
   createPublicSummariesSource,
 } from '@/services/conversations/conversationSources';
+import { createFavoritesSource } from '@/services/conversations/favorites';
 import { countUnreadMessages, createReadStatesSource } from '@/services/conversations/readStates';
 import { UnreadCounter, type UnreadCandidate } from '@/services/conversations/unreadCounter';
 import { useIsOnline } from '../common/useIsOnline';
@@ -46,6 +47,7 @@ function useUnreadCounts(summaries: PositionedSummary[] | undefined): Record<str
 export function useLiveConversationList(workspaceId: string): ConversationList | undefined {
   const { crashReporter } = useServices();
   const { userId, histories } = useSession();
+  const favorites = useLiveQuery(createFavoritesSource(workspaceId, userId)).data;
   const publicResult = useLiveQuery(createPublicSummariesSource(workspaceId));
   const privateResult = useLiveQuery(createPrivateSummariesSource(workspaceId, userId));
   const memberships = useLiveQuery(createConversationMembershipsSource(workspaceId, userId)).data;
@@ -63,16 +65,18 @@ export function useLiveConversationList(workspaceId: string): ConversationList |
 
   const positionedSummaries = useMemo(() => {
     if (!summaries || !memberships || !readStates) return undefined;
+    const favoriteIds = new Set(favorites?.map(({ id }) => id));
     const joinTimes = new Map(memberships.map(({ id, joinedAt }) => [id, joinedAt]));
     const readPositions = new Map(readStates.map(({ id, readPosition }) => [id, readPosition]));
     return summaries
       .map((summary) => ({
         ...summary,
         isJoined: joinTimes.has(summary.id),
+        isFavorite: favoriteIds.has(summary.id),
         readPosition: readPositions.get(summary.id) ?? joinTimes.get(summary.id) ?? 0,
       }))
       .sort((left, right) => (right.lastMessageAt ?? right.createdAt) - (left.lastMessageAt ?? left.createdAt));
-  }, [memberships, readStates, summaries]);
+  }, [favorites, memberships, readStates, summaries]);
   const unreadCounts = useUnreadCounts(positionedSummaries);
 
   return useMemo(() => {

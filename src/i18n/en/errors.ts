@@ -11,6 +11,7 @@ import { MAX_ATTACHMENT_COUNT, MAX_FILE_SIZE_BYTES } from '@domain/media/attachm
 import { formatFileSize } from '@domain/media/formatMedia';
 import { MAX_MENTION_COUNT } from '@domain/messages/mentions';
 import { MAX_MESSAGE_LENGTH } from '@domain/messages/message';
+import { MAX_JOB_TITLE_LENGTH, MAX_STATUS_TEXT_LENGTH } from '@domain/people/memberProfile';
 import {
   MAX_WORKSPACE_MEMBER_COUNT,
   MAX_WORKSPACE_NAME_LENGTH,
@@ -50,6 +51,10 @@ export const errors = {
   'invite-invalid': 'That invite code isn’t valid. Check it and try again.',
   'invite-expired': 'This invite has expired. Ask an admin for a new one.',
   'invite-revoked': 'This invite was withdrawn. Ask an admin for a new one.',
+
+  // people
+  'job-title-length': `Use up to ${MAX_JOB_TITLE_LENGTH} characters.`,
+  'status-text-length': `Enter a status of up to ${MAX_STATUS_TEXT_LENGTH} characters.`,
 
   // conversations
   'channel-name-length': `Enter a name of up to ${MAX_CHANNEL_NAME_LENGTH} characters.`,

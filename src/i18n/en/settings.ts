@@ -8,5 +8,6 @@ export const settings = {
     '{{count}} message hasn’t been sent. If you sign out now, it will be lost, along with your drafts.',
   signOutUnsentWarning_other:
     '{{count}} messages haven’t been sent. If you sign out now, they will be lost, along with your drafts.',
+  thisDevice: 'This device',
   title: 'Settings',
 };

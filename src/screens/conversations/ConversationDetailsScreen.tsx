@@ -7,9 +7,10 @@ import { getConversationKey } from '@domain/conversations/conversation';
 import { ChannelSettings } from '@/components/conversations/ChannelSettings';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { ConversationLevelRow } from '@/components/notifications/ConversationLevelRow';
+import { FavoriteSwitchRow } from '@/components/conversations/FavoriteSwitchRow';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ListRow } from '@/components/ui/ListRow';
-import type { ConversationListItem } from '@/context/WorkspaceContext';
+import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import type { ScreenProps } from '@/types/navigation';
@@ -20,6 +21,7 @@ function DetailsView({ conversation }: { conversation: ConversationListItem }): 
   const key = getConversationKey(conversation);
   return (
     <DetailScreen title={useConversationTitle(conversation)} subtitle={t('conversations.details')}>
+      {canPost(conversation) && <FavoriteSwitchRow conversation={conversation} />}
       <ListRow
         icon="people-outline"
         title={t('conversations.members')}

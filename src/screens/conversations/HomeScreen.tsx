@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { HomeConversationList } from '@/components/conversations/HomeConversationList';
 import { HomeThreadList } from '@/components/threads/HomeThreadList';
+import { PresenceAvatar } from '@/components/people/PresenceAvatar';
 import { FilterPills } from '@/components/ui/FilterPills';
 import { IconButton } from '@/components/ui/IconButton';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { Touchable } from '@/components/ui/Touchable';
-import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
@@ -36,7 +36,7 @@ export function HomeScreen(): ReactElement {
         onPress={() => navigation.navigate('ChannelDirectory')}
       />
       <Touchable aria-label={t('settings.title')} onPress={() => navigation.navigate('Settings')} style={styles.avatar}>
-        <MemberAvatar userId={userId} size={38} />
+        <PresenceAvatar userId={userId} size={38} />
       </Touchable>
     </>
   );

@@ -3,40 +3,59 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Member } from '@domain/workspaces/workspace';
+import { MemberProfileCard } from '@/components/people/MemberProfileCard';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
-import { ListRow } from '@/components/ui/ListRow';
 import { EmptyState } from '@/components/ui/StateViews';
-import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
+import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
-import { useCallable } from '@/hooks/common/useAction';
-import { useCreatedConversationRedirect } from '@/hooks/conversations/useCreatedConversationRedirect';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { useOpenDirectConversation } from '@/hooks/conversations/useOpenDirectConversation';
 import type { ScreenProps } from '@/types/navigation';
+
+function ContactButtons({ member: { userId } }: { member: Member }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const isCurrentUser = userId === useSession().userId;
+  const opening = useOpenDirectConversation((key) => navigation.popTo('Conversation', key));
+  return (
+    <>
+      <Button
+        icon="chatbubble-outline"
+        label={t('people.message')}
+        isLoading={opening.isPending}
+        onPress={() => opening.mutate(userId)}
+        style={styles.button}
+      />
+      {isCurrentUser && (
+        <Button
+          variant="secondary"
+          icon="create-outline"
+          label={t('people.editProfile')}
+          onPress={() => navigation.navigate('ProfileEdit')}
+          style={styles.button}
+        />
+      )}
+    </>
+  );
+}
 
 export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>): ReactElement {
   const { t } = useTranslation();
-  const { workspaceId, userId } = route.params;
-  const member = useMemberDirectory().membersById.get(userId);
-  const opening = useCallable('openDirectConversation', useCreatedConversationRedirect());
+  const member = useMemberDirectory().membersById.get(route.params.userId);
   return (
     <DetailScreen title={t('people.profile')}>
       {member?.status === 'active' ? (
-        <>
-          <ListRow
-            title={member.displayName}
-            description={member.email}
-            leading={<MemberAvatar userId={userId} size={56} />}
-          />
-          <Button
-            icon="chatbubble-outline"
-            label={t('people.message')}
-            isLoading={opening.isPending}
-            onPress={() => opening.mutate({ workspaceId, userIds: [userId] })}
-          />
-        </>
+        <MemberProfileCard key={member.userId} member={member} buttons={<ContactButtons member={member} />} />
       ) : (
         <EmptyState icon="person-outline" title={t('errors.member-not-found')} />
       )}
     </DetailScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { displayNameSchema } from '@domain/auth/user';
 import { ProfilePhotoButtons } from '@/components/media/uploads/lazyUploadControls';
+import { jobTitleSchema } from '@domain/people/memberProfile';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
@@ -14,22 +15,30 @@ import { ThemedText } from '@/components/ui/ThemedText';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
-import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { updateUserProfile } from '@/services/auth/account';
+import { callFunction } from '@/services/common/requests';
 import { spacing } from '@/theme/tokens';
 
-const profileSchema = z.object({ displayName: displayNameSchema });
+const profileSchema = z.object({ displayName: displayNameSchema, jobTitle: jobTitleSchema });
 
 export function ProfileEditScreen(): ReactElement {
   const { t } = useTranslation();
   const { firebase, userId } = useSession();
-  const { displayName, email } = useMemberDirectory().currentMember;
+  const workspace = useWorkspace();
+  const { displayName, email, jobTitle = '' } = useMemberDirectory().currentMember;
   const form = useSchemaForm({
     schema: profileSchema,
-    defaultValues: { displayName },
-    onSubmit: (profile) =>
-      updateUserProfile(firebase, userId, profile).then(() => showToast({ text: t('common.saved') })),
+    defaultValues: { displayName, jobTitle },
+    onSubmit: async (profile) => {
+      await Promise.all([
+        updateUserProfile(firebase, userId, { displayName: profile.displayName }),
+        profile.jobTitle !== jobTitle &&
+          callFunction(firebase, 'updateMemberProfile', { workspaceId: workspace.id, jobTitle: profile.jobTitle }),
+      ]);
+      showToast({ text: t('common.saved') });
+    },
   });
   return (
     <DetailScreen title={t('settings.profile')}>
@@ -45,6 +54,14 @@ export function ProfileEditScreen(): ReactElement {
           label={t('auth.displayName')}
           autoComplete="name"
           autoCapitalize="words"
+          onSubmitEditing={form.submitForm}
+        />
+        <FormField
+          control={form.control}
+          name="jobTitle"
+          label={t('people.jobTitle')}
+          hint={t('people.jobTitleHint', { workspace: workspace.name })}
+          autoComplete="organization-title"
           onSubmitEditing={form.submitForm}
         />
       </FormCard>

@@ -3,6 +3,8 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { OwnStatusRow } from '@/components/people/OwnStatusRow';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -28,6 +30,7 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
         leading={<MemberAvatar userId={currentMember.userId} size={56} />}
         onPress={() => navigation.navigate('ProfileEdit')}
       />
+      <OwnStatusRow />
       {user?.emailVerified === false && (
         <ListRow
           icon="mail-unread-outline"
@@ -53,6 +56,20 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
           icon="shield-outline"
           title={t('workspaces.adminTitle')}
           onPress={() => navigation.navigate('WorkspaceAdmin')}
+        />
+      )}
+
+      <SectionHeader title={t('settings.thisDevice')} />
+      <ListRow
+        icon="color-palette-outline"
+        title={t('appearance.title')}
+        onPress={() => navigation.navigate('ThemeSettings')}
+      />
+      {Platform.OS === 'web' && (
+        <ListRow
+          icon="keypad-outline"
+          title={t('keyboard.title')}
+          onPress={() => navigation.navigate('KeyboardShortcuts')}
         />
       )}
 

@@ -1,8 +1,12 @@
 import { computeContrast, flattenColors } from '../../../tests/support/contrast';
-import { darkPalette, lightPalette } from '../palettes';
+import { palettesByBackground } from '../backgrounds';
 import { brandColors } from '../tokens';
 
-test.each([lightPalette, darkPalette])('text has a contrast of 4.5 on every fill (isDark: $isDark)', (palette) => {
+const palettes = Object.entries(palettesByBackground).flatMap(([name, pair]) =>
+  Object.values(pair).map((palette) => ({ name, ...palette })),
+);
+
+test.each(palettes)('text has a contrast of 4.5 on every fill of $name (isDark: $isDark)', (palette) => {
   const fills = palette.background.flatMap((background) => [
     background,
     flattenColors(palette.card, background),

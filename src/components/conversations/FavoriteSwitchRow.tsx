@@ -1,0 +1,28 @@
+// ─── FavoriteSwitchRow ───────────────────────────────────────────────────────
+// Adds a conversation to the user's favourites, or removes it.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getConversationKey } from '@domain/conversations/conversation';
+import { useSession } from '@/context/ServicesContext';
+import type { ConversationListItem } from '@/context/WorkspaceContext';
+import { useAction } from '@/hooks/common/useAction';
+import { saveFavorite } from '@/services/conversations/favorites';
+import { SwitchRow } from '../ui/SwitchRow';
+
+export function FavoriteSwitchRow({ conversation }: { conversation: ConversationListItem }): ReactElement {
+  const { t } = useTranslation();
+  const { firebase, userId } = useSession();
+  const saving = useAction((isFavorite: boolean) =>
+    saveFavorite(firebase, getConversationKey(conversation), userId, isFavorite),
+  );
+  return (
+    <SwitchRow
+      icon={conversation.isFavorite ? 'star' : 'star-outline'}
+      title={t('conversations.favorite')}
+      description={t('conversations.favoriteDescription')}
+      value={conversation.isFavorite}
+      onChange={(isFavorite) => saving.mutate(isFavorite)}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+// ─── SwitcherOptionRow ───────────────────────────────────────────────────────
+// One result of the quick switcher. The focus stays in the input, so the selected row scrolls itself into view.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type View } from 'react-native';
+import { usePalette } from '@/context/PaletteContext';
+import { canPost } from '@/context/WorkspaceContext';
+import type { SwitcherOption } from '@/hooks/keyboard/useSwitcherOptions';
+import { radii, spacing } from '@/theme/tokens';
+import { ConversationIcon } from '../conversations/ConversationIcon';
+import { CountBadge } from '../ui/CountBadge';
+import { Icon } from '../ui/Icon';
+import { rowStyles } from '../ui/ListRow';
+import { ThemedText } from '../ui/ThemedText';
+import { Touchable } from '../ui/Touchable';
+import { MemberAvatar } from '../workspaces/MemberAvatar';
+
+interface SwitcherOptionRowProps {
+  elementId: string;
+  option: SwitcherOption;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function revealRow(row: View | null): void {
+  if (row instanceof HTMLElement) row.scrollIntoView({ block: 'nearest' });
+}
+
+export function SwitcherOptionRow({ elementId, option, isSelected, onPress }: SwitcherOptionRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { divider } = usePalette();
+  const { id, name, conversation } = option;
+  return (
+    <Touchable
+      ref={isSelected ? revealRow : undefined}
+      id={elementId}
+      role="option"
+      aria-selected={isSelected}
+      tabIndex={-1}
+      onPress={onPress}
+      style={[styles.row, isSelected && { backgroundColor: divider }]}
+    >
+      {conversation ? <ConversationIcon conversation={conversation} /> : <MemberAvatar userId={id} />}
+      <ThemedText variant="bodyStrong" numberOfLines={1} style={rowStyles.texts}>
+        {name}
+      </ThemedText>
+      {conversation && !canPost(conversation) && (
+        <ThemedText variant="secondary">
+          {t(conversation.archivedAt === null ? 'keyboard.notJoined' : 'keyboard.archived')}
+        </ThemedText>
+      )}
+      {conversation?.hasUnread && <CountBadge count={conversation.unreadCount} label={t('conversations.unread')} />}
+      {isSelected && <Icon name="return-down-back" size={18} tone="link" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.small,
+    paddingVertical: spacing.tiny,
+    borderRadius: radii.medium,
+  },
+});

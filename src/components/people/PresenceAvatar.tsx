@@ -1,0 +1,38 @@
+// ─── PresenceAvatar ──────────────────────────────────────────────────────────
+// An avatar with a green dot while the person is online. Each one listens to a document, so timelines have none.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useMemberPresence } from '@/hooks/people/useMemberPresence';
+import { brandColors, radii } from '@/theme/tokens';
+import { MemberAvatar } from '../workspaces/MemberAvatar';
+
+const MIN_DOT_SIZE = 14;
+
+function PresenceDot({ userId, size }: { userId: string; size: number }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!useMemberPresence(userId)?.isOnline) return null;
+  return <View role="img" aria-label={t('people.online')} style={[styles.dot, { width: size, height: size }]} />;
+}
+
+export function PresenceAvatar({ userId, size = 44 }: { userId: string; size?: number }): ReactElement {
+  return (
+    <View>
+      <MemberAvatar userId={userId} size={size} />
+      <PresenceDot userId={userId} size={Math.max(MIN_DOT_SIZE, size / 4)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dot: {
+    position: 'absolute',
+    end: 0,
+    bottom: 0,
+    borderRadius: radii.full,
+    borderWidth: 2,
+    borderColor: brandColors.onAccent,
+    backgroundColor: brandColors.online,
+  },
+});

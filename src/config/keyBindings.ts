@@ -1,0 +1,14 @@
+// ─── keyBindings ─────────────────────────────────────────────────────────────
+// The browser's keyboard shortcuts in tinykeys syntax: `$mod` is Cmd or Ctrl.
+
+export const KEY_BINDINGS = {
+  navigation: {
+    openSwitcher: '$mod+K',
+    openNextUnread: 'Alt+Shift+ArrowDown',
+    openPreviousUnread: 'Alt+Shift+ArrowUp',
+    openShortcutList: '$mod+/',
+    close: 'Escape',
+  },
+  /** Listed for the user only; the composer handles these keys itself. */
+  composer: { send: 'Enter', breakLine: 'Shift+Enter', editLastMessage: 'ArrowUp', cancelEdit: 'Escape' },
+} as const;

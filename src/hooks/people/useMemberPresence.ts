@@ -1,0 +1,23 @@
+// ─── useMemberPresence ───────────────────────────────────────────────────────
+// One member's presence. Its listener is open only while the component's screen is visible.
+
+import { isMemberOnline, type Presence } from '@domain/people/presence';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { createPresenceSource } from '@/services/people/presenceStore';
+import { useCurrentMinute } from '../common/useCurrentMinute';
+import { useIsOnline } from '../common/useIsOnline';
+import { useIsScreenVisible } from '../common/useLayout';
+import { useLiveQuery } from '../common/useLiveQuery';
+
+export interface MemberPresence extends Presence {
+  isOnline: boolean;
+}
+
+/** Null while it is unknown, and for a member who has never opened the workspace. */
+export function useMemberPresence(userId: string): MemberPresence | null {
+  const source = createPresenceSource(useWorkspace().id, userId);
+  const presence = useLiveQuery(useIsScreenVisible() ? source : null).data;
+  const isConnected = useIsOnline();
+  const now = useCurrentMinute();
+  return presence ? { ...presence, isOnline: isConnected && isMemberOnline(presence, now) } : null;
+}

@@ -1,0 +1,21 @@
+export const keyboard = {
+  actions: {
+    openSwitcher: 'Jump to a channel or person',
+    openNextUnread: 'Next unread conversation',
+    openPreviousUnread: 'Previous unread conversation',
+    openShortcutList: 'Show these shortcuts',
+    close: 'Close a dialog, menu or side panel',
+    send: 'Send',
+    breakLine: 'New line',
+    editLastMessage: 'Edit your last message',
+    cancelEdit: 'Cancel editing',
+  },
+  groups: { navigation: 'Getting around', composer: 'Writing a message' },
+  keys: { Alt: 'Alt', ArrowDown: '↓', ArrowUp: '↑', Escape: 'Esc', $mod: 'Ctrl' },
+  macKeys: { Alt: 'Option', $mod: '⌘' },
+  noMatches: 'No channel or person matches that.',
+  notJoined: 'Not joined',
+  archived: 'Archived',
+  switcherHint: '↑ ↓ to choose · Enter to open · Esc to close',
+  title: 'Keyboard shortcuts',
+};

@@ -1,0 +1,72 @@
+// ─── BrowserIntegration.web ──────────────────────────────────────────────────
+// The workspace's keyboard shortcuts, its quick switcher, and the unread count in the page title.
+
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { sumBy } from 'es-toolkit';
+import { Suspense, use, useEffect, useRef, useState, type ReactElement } from 'react';
+import type { ConversationKey } from '@domain/conversations/conversation';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { useUnmutedUnreadConversations } from '@/hooks/conversations/useUnmutedUnreadConversations';
+import { useUnreadNavigation } from '@/hooks/conversations/useUnreadNavigation';
+import { useGlobalShortcuts } from '@/hooks/keyboard/useGlobalShortcuts';
+import { createLazyComponent } from '@/utils/lazyComponents';
+import type { BrowserIntegrationProps } from './BrowserIntegration';
+import { formatPageTitle, setPageUnreadCount } from './pageTitle';
+import { getRouteParam } from './routeParams';
+import { routeTable } from './routeTable';
+
+const QuickSwitcher = createLazyComponent(
+  async () => (await import('@/components/keyboard/QuickSwitcher')).QuickSwitcher,
+);
+
+function useUnreadPageTitle(): void {
+  const container = use(NavigationContainerRefContext);
+  const unreadConversations = useUnmutedUnreadConversations();
+  // A conversation whose count has not arrived has at least one unread message.
+  const totalCount = sumBy(unreadConversations, ({ unreadCount }) => unreadCount || 1);
+  useEffect(() => {
+    const showCount = (count: number): void => {
+      setPageUnreadCount(count);
+      document.title = formatPageTitle(container?.getCurrentOptions());
+    };
+    showCount(totalCount);
+    return () => showCount(0);
+  }, [container, totalCount]);
+}
+
+export function BrowserIntegration({ routes }: BrowserIntegrationProps): ReactElement {
+  const navigation = useRootNavigation();
+  const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
+  const previousFocusRef = useRef<Element | null>(null);
+  const mainRoute = routes.findLast(({ name }) => !routeTable[name].isSidePane);
+  const openUnread = useUnreadNavigation(getRouteParam(mainRoute, 'conversationId'));
+  useUnreadPageTitle();
+  useGlobalShortcuts({
+    openSwitcher: () => {
+      previousFocusRef.current = document.activeElement;
+      setIsSwitcherOpen(true);
+    },
+    openNextUnread: () => openUnread('next'),
+    openPreviousUnread: () => openUnread('previous'),
+    openShortcutList: () => navigation.navigate('KeyboardShortcuts'),
+    close: () => mainRoute !== routes.at(-1) && navigation.goBack(),
+  });
+
+  // Modal cannot restore the focus itself: the switcher's input has taken it before Modal records it.
+  useEffect(() => {
+    if (isSwitcherOpen) return;
+    if (document.activeElement === document.body && previousFocusRef.current instanceof HTMLElement)
+      previousFocusRef.current.focus();
+    previousFocusRef.current = null;
+  }, [isSwitcherOpen]);
+
+  const openConversation = (key: ConversationKey): void => {
+    setIsSwitcherOpen(false);
+    navigation.navigate('Conversation', key, { pop: true });
+  };
+  return (
+    <Suspense>
+      {isSwitcherOpen && <QuickSwitcher onSelect={openConversation} onClose={() => setIsSwitcherOpen(false)} />}
+    </Suspense>
+  );
+}

@@ -1,0 +1,22 @@
+// ─── applyPlatformTheme.web ──────────────────────────────────────────────────
+// Colours the browser's toolbar, scrollbars and controls, and draws the keyboard focus ring.
+
+import type { Palette } from './palettes';
+
+const PRESSABLE_SELECTOR = ':is(button, [role=tab], [role=radio], [role=checkbox], [role=menuitem])';
+
+const styleElement = document.head.appendChild(document.createElement('style'));
+
+export function applyPlatformTheme({ isDark, background, link, surface }: Palette): void {
+  document.querySelector('meta[name=theme-color]')?.setAttribute('content', background[0]);
+  // A pressable's ring is inset, because a scroll view clips an outline, and has two colours, so that it shows on any
+  // fill. Its transparent outline becomes visible in forced-colours mode.
+  styleElement.textContent = `
+    :root { color-scheme: ${isDark ? 'dark' : 'light'}; background: ${background[0]}; }
+    :where(:focus-visible) { outline: 2px solid ${link}; }
+    ${PRESSABLE_SELECTOR}:focus-visible { outline-color: transparent; }
+    ${PRESSABLE_SELECTOR}:focus-visible::after {
+      content: ''; position: absolute; inset: 0; z-index: 1; border-radius: inherit; pointer-events: none;
+      box-shadow: inset 0 0 0 2px ${link}, inset 0 0 0 3.5px ${surface};
+    }`;
+}

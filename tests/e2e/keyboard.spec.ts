@@ -1,0 +1,108 @@
+import {
+  getButton,
+  getComposer,
+  getConversationUrl,
+  getMessageRow,
+  submitMessage,
+  WIDE_VIEWPORT,
+} from '../support/browser';
+import { expect, test } from '../support/fixtures';
+
+async function expectFocusedComposer(page, conversationTitle) {
+  await expect(getComposer(page)).toHaveAccessibleName(`Message ${conversationTitle}`);
+  await expect(getComposer(page)).toBeFocused();
+}
+
+async function openGeneralChannel(openDevice, team) {
+  const page = await openDevice(team.ana, getConversationUrl(team.general), { viewport: WIDE_VIEWPORT });
+  await expectFocusedComposer(page, '#general');
+  return page;
+}
+
+test('the quick switcher opens channels and people without the mouse', async ({ backend, team, openDevice }) => {
+  await backend.createChannel(team.workspaceId, 'design', team.ana);
+  await backend.createChannel(team.workspaceId, 'web-design', team.ana);
+  const page = await openGeneralChannel(openDevice, team);
+  const typeInSwitcher = async (text) => {
+    await page.keyboard.press('ControlOrMeta+k');
+    await page.keyboard.type(text);
+  };
+
+  await page.keyboard.type('Half a thought');
+  await typeInSwitcher('zzz');
+  await expect(page.getByText('No channel or person matches that.')).toBeVisible();
+  await page.keyboard.press('Enter');
+  await page.keyboard.press('Escape');
+  await expectFocusedComposer(page, '#general');
+  await expect(getComposer(page)).toHaveValue('Half a thought');
+
+  await typeInSwitcher('#de');
+  await expect(page.getByRole('option')).toHaveText([/^#design/, /^#web-design/]);
+  await page.keyboard.press('ArrowDown');
+  await page.keyboard.press('Enter');
+  await expectFocusedComposer(page, '#web-design');
+
+  await typeInSwitcher('okaf');
+  await page.keyboard.press('Enter');
+  await expectFocusedComposer(page, 'Cy Okafor');
+});
+
+test('the page title counts unread messages, and a shortcut visits each unread conversation', async ({
+  backend,
+  team,
+  openDevice,
+}) => {
+  const { ana, bo, workspaceId } = team;
+  const design = await backend.createChannel(workspaceId, 'design', ana, [bo]);
+  const muted = await backend.createChannel(workspaceId, 'builds', ana, [bo]);
+  await backend.dependencies.firestore
+    .doc(`workspaces/${workspaceId}/notificationPreferences/${ana.userId}`)
+    .set({ conversationLevels: { [muted.conversationId]: 'muted' } });
+  const direct = await backend.callFunction(bo, 'openDirectConversation', { workspaceId, userIds: [ana.userId] });
+  const page = await openGeneralChannel(openDevice, team);
+  await backend.insertMessage(muted, { authorId: bo.userId, text: 'Build 412 passed' });
+  await backend.insertMessage(design, { authorId: bo.userId, text: 'First draft' });
+  await backend.insertMessage(design, { authorId: bo.userId, text: 'Second draft' });
+  await backend.insertMessage(direct, { authorId: bo.userId, text: 'Lunch?' });
+
+  await expect(page).toHaveTitle('(3) #general · Halyard');
+  await page.keyboard.press('Alt+Shift+ArrowDown');
+  await expect(page).toHaveTitle('(2) Bo Kim · Halyard');
+  await page.keyboard.press('Alt+Shift+ArrowUp');
+  await expect(page).toHaveTitle('#design · Halyard');
+  await page.keyboard.press('Alt+Shift+ArrowDown');
+  await expect(page.getByText('You’re all caught up')).toBeVisible();
+});
+
+test('Up edits the last own message, Escape closes the innermost layer, and the focus is visible', async ({
+  backend,
+  team,
+  openDevice,
+}) => {
+  const page = await openGeneralChannel(openDevice, team);
+  await submitMessage(page, 'Ship on Firday');
+  await expect(getMessageRow(page, 'Ship on Firday')).not.toContainText('Pending');
+  await backend.insertMessage(team.general, { authorId: team.bo.userId, text: 'When?' });
+  await expect(getMessageRow(page, 'When?')).toBeVisible();
+  await page.keyboard.press('ArrowUp');
+  await expect(getComposer(page)).toHaveValue('Ship on Firday');
+  await page.keyboard.type(', I mean Friday');
+  await page.keyboard.press('Enter');
+  await expect(getMessageRow(page, 'Ship on Firday, I mean Friday')).toBeVisible();
+  await expect(getComposer(page)).toHaveValue('');
+
+  const listHeading = page.getByRole('heading', { name: 'Keyboard shortcuts' });
+  await page.keyboard.press('ControlOrMeta+/');
+  await expect(page.getByText('Next unread conversation')).toBeVisible();
+  await page.keyboard.press('ArrowUp');
+  await getComposer(page).fill('');
+  await page.keyboard.press('ControlOrMeta+k');
+  for (const layer of [page.getByRole('dialog'), getButton(page, /^Cancel edit/), listHeading]) {
+    await expect(layer).toBeVisible();
+    await page.keyboard.press('Escape');
+    await expect(layer).toBeHidden();
+  }
+
+  await page.keyboard.press('Tab');
+  expect(await page.evaluate(() => getComputedStyle(document.activeElement, '::after').boxShadow)).toContain('inset');
+});
