@@ -8,11 +8,12 @@ import { DomainError } from '@domain/common/errors';
 import { extractLinks } from '@domain/messages/extractLinks';
 import { listLinkCards } from '@domain/messages/linkCards';
 import type { LinkPreview } from '@domain/messages/linkPreview';
-import { getMessagesPath, type Message } from '@domain/messages/message';
+import type { Message } from '@domain/messages/message';
 import type { CallableHandler } from '../common/callable';
-import { getCollection, requireData } from '../common/collections';
+import { requireData } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { loadReadableConversation } from '../conversations/conversationStore';
+import { getMessageReference } from '../messages/messageAccess';
 import { isAuthorChange, type MessageChange } from '../messages/messageChange';
 import { loadLinkPreview } from './previewCache';
 
@@ -49,7 +50,7 @@ export async function updateLinkPreviews(dependencies: Dependencies, change: Mes
   if (!isAuthorChange(change) || (!hasLinkFields && listPreviewUrls(after).length === 0)) return;
 
   const { firestore } = dependencies;
-  const reference = getCollection(firestore, getMessagesPath(change)).doc(after.id);
+  const reference = getMessageReference(firestore, { ...change, messageId: after.id });
   const message = (await reference.get()).data();
   if (!message) return;
   const missingUrls = listPreviewUrls(message).filter(
@@ -64,13 +65,13 @@ export async function updateLinkPreviews(dependencies: Dependencies, change: Mes
   );
 }
 
-export const removeLinkCard: CallableHandler<'removeLinkCard'> = async ({ messageId, url, ...key }, context) => {
+export const removeLinkCard: CallableHandler<'removeLinkCard'> = async ({ url, ...key }, context) => {
   const { firestore, caller } = context;
   await loadReadableConversation(context, key);
   await firestore.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(getCollection(firestore, getMessagesPath(key)).doc(messageId));
+    const snapshot = await transaction.get(getMessageReference(firestore, key));
     if (requireData(snapshot).authorId !== caller.userId)
-      throw new DomainError('access-denied', `userId ${caller.userId} is not the author of messageId ${messageId}`);
+      throw new DomainError('access-denied', `userId ${caller.userId} is not the author of messageId ${key.messageId}`);
     writeLinkFields(transaction, snapshot, { newRemovedUrls: [url] });
   });
 };

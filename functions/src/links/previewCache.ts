@@ -2,6 +2,7 @@
 // Fetches a page once per workspace and day, also when several messages link to it at the same moment.
 
 import { delay } from 'es-toolkit';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import type { CollectionPath } from '@domain/common/documents';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@domain/common/durations';
 import type { LinkPreview, PageMetadata } from '@domain/messages/linkPreview';
@@ -16,8 +17,8 @@ const FAILURE_LIFETIME_MS = 10 * MINUTE_MS;
 /** Longer than the timeouts of the page, its parsing and its image together. */
 const LEASE_DURATION_MS = 20 * SECOND_MS;
 const POLL_INTERVAL_MS = 250;
-/** gRPC's NOT_FOUND, ALREADY_EXISTS and FAILED_PRECONDITION: the entry changed after it was read. */
-const CONFLICT_CODES: unknown[] = [5, 6, 9];
+/** The entry changed after it was read. */
+const CONFLICT_CODES: unknown[] = [GrpcStatus.NOT_FOUND, GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION];
 
 interface CacheEntry {
   /** The SHA-256 of the page's URL. */
