@@ -3,6 +3,7 @@
 
 import type { CollectionPath } from '../common/documents';
 import type { MessagePreview } from '../conversations/conversation';
+import type { TaskEvent } from '../tasks/task';
 import { getMembersPath } from '../workspaces/workspace';
 import type { NotificationTarget } from './push';
 
@@ -17,8 +18,16 @@ interface MessageNotificationContent {
   messageCreatedAt: number;
 }
 
+interface TaskNotificationContent {
+  type: 'task';
+  /** The task id. */
+  targetId: string;
+  event: TaskEvent;
+  title: string;
+}
+
 /** One member per kind of target. A notification with a `conversationId` is deleted when its user loses that conversation. */
-export type NotificationContent = MessageNotificationContent;
+export type NotificationContent = MessageNotificationContent | TaskNotificationContent;
 
 export type NotificationType = NotificationContent['type'];
 
@@ -37,6 +46,8 @@ export function getNotificationsPath(workspaceId: string, userId: string): Colle
 }
 
 export function getNotificationTarget(notification: UserNotification): NotificationTarget {
-  const { workspaceId, conversationId, parentId, targetId } = notification;
+  const { workspaceId, targetId } = notification;
+  if (notification.type === 'task') return { kind: 'task', workspaceId, taskId: targetId };
+  const { conversationId, parentId } = notification;
   return { kind: 'message', workspaceId, conversationId, parentId, messageId: targetId };
 }

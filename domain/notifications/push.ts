@@ -12,6 +12,7 @@ const conversationKeyShape = { workspaceId: idSchema, conversationId: idSchema }
 const notificationTargetSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('conversation'), ...conversationKeyShape }),
   z.object({ kind: z.literal('message'), ...conversationKeyShape, parentId: idSchema.nullable(), messageId: idSchema }),
+  z.object({ kind: z.literal('task'), workspaceId: idSchema, taskId: idSchema }),
 ]);
 
 export const pushMessageSchema = z.object({

@@ -21,6 +21,7 @@ import { notifications } from './en/notifications';
 import { people } from './en/people';
 import { reactions } from './en/reactions';
 import { settings } from './en/settings';
+import { tasks } from './en/tasks';
 import { threads } from './en/threads';
 import { voice } from './en/voice';
 import { workspaces } from './en/workspaces';
@@ -43,6 +44,7 @@ const translation = {
   people,
   reactions,
   settings,
+  tasks,
   threads,
   voice,
   workspaces,

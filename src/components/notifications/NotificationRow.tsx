@@ -8,8 +8,7 @@ import type { UserNotification } from '@domain/notifications/notification';
 import { useConversationList, useMemberDirectory } from '@/context/WorkspaceContext';
 import { spacing } from '@/theme/tokens';
 import { formatListTime } from '@/utils/formatDate';
-import { formatMessagePreview } from '@/utils/formatMessagePreview';
-import { formatMemberName } from '@/utils/formatNames';
+import { formatNotification } from '@/utils/formatNotification';
 import { CountBadge } from '../ui/CountBadge';
 import { GlassCard } from '../ui/GlassCard';
 import { Icon } from '../ui/Icon';
@@ -27,10 +26,10 @@ interface NotificationRowProps {
 
 export function NotificationRow({ notification, onOpen }: NotificationRowProps): ReactElement {
   const { t } = useTranslation();
-  const { type, actorId, conversationId, preview, read, createdAt } = notification;
+  const { type, actorId, read, createdAt } = notification;
   const { membersById } = useMemberDirectory();
-  const channelName = useConversationList().conversations.find(({ id }) => id === conversationId)?.name;
-  const location = channelName ? `#${channelName}` : t('notifications.directLocation');
+  const { conversations } = useConversationList();
+  const { actorName, summary, body } = formatNotification(notification, conversations, membersById);
   const icon = NOTIFICATION_TYPE_ICONS[type];
   return (
     <Touchable testID="notification-row" onPress={() => onOpen(notification)} style={rowStyles.target}>
@@ -39,7 +38,7 @@ export function NotificationRow({ notification, onOpen }: NotificationRowProps):
         <View style={rowStyles.texts}>
           <View style={styles.line}>
             <ThemedText variant="bodyStrong" numberOfLines={1} style={rowStyles.texts}>
-              {actorId === null ? t('common.appName') : formatMemberName(membersById.get(actorId))}
+              {actorName}
             </ThemedText>
             <ThemedText variant="caption" tone="secondaryText">
               {formatListTime(createdAt)}
@@ -49,11 +48,11 @@ export function NotificationRow({ notification, onOpen }: NotificationRowProps):
           <View style={styles.line}>
             <Icon name={icon} size={14} tone="link" />
             <ThemedText variant="secondary" tone="secondaryText" numberOfLines={1} style={rowStyles.texts}>
-              {t(`notifications.summaries.${type}`, { location })}
+              {summary}
             </ThemedText>
           </View>
           <ThemedText tone={read ? 'secondaryText' : 'text'} numberOfLines={2} style={styles.preview}>
-            {formatMessagePreview(preview)}
+            {body}
           </ThemedText>
         </View>
       </GlassCard>

@@ -7,5 +7,6 @@ import type { IconName } from '@/types/icons';
 export const NOTIFICATION_TYPE_ICONS: Record<PreferenceType, IconName> = {
   mention: 'at',
   reply: 'arrow-undo-outline',
+  task: 'checkbox-outline',
   message: 'chatbubble-outline',
 };

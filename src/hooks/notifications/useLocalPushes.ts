@@ -2,15 +2,30 @@
 // Derives pushes from the live data where no gateway can reach the device, by the server's preference rules.
 
 import { useEffect, useState } from 'react';
+import type { Conversation } from '@domain/conversations/conversation';
 import { isNotificationEnabled, isPushSuspended } from '@domain/notifications/preferences';
-import { formatMessagePush } from '@domain/notifications/push';
+import { formatMessagePush, type PushMessage } from '@domain/notifications/push';
 import { useServices } from '@/context/ServicesContext';
 import { useConversationList, useMemberDirectory } from '@/context/WorkspaceContext';
 import { ActivityDetector, type Activity } from '@/services/notifications/activityDetector';
 import { createUnreadNotificationsSource } from '@/services/notifications/notificationStore';
-import { formatMemberName } from '@/utils/formatNames';
+import { formatMemberName, type MembersById } from '@/utils/formatNames';
+import { formatNotification } from '@/utils/formatNotification';
 import { useLiveQuery } from '../common/useLiveQuery';
 import { useNotificationPreferences } from './useNotificationPreferences';
+
+function formatActivity(
+  activity: Activity,
+  conversations: Conversation[],
+  membersById: MembersById,
+): Pick<PushMessage, 'title' | 'body'> {
+  if (activity.conversation) {
+    const { conversation, preview } = activity;
+    return formatMessagePush(conversation, formatMemberName(membersById.get(preview.authorId)), preview);
+  }
+  const { actorName, summary, body } = formatNotification(activity.notification, conversations, membersById);
+  return { title: `${actorName} · ${summary}`, body };
+}
 
 export function useLocalPushes(): void {
   const { deliverLocally } = useServices().pushService;
@@ -23,18 +38,17 @@ export function useLocalPushes(): void {
 
   useEffect(() => {
     if (!deliverLocally || !notifications || !preferences) return;
-    const isEnabled = ({ type, conversation, preview }: Activity): boolean =>
-      preview.authorId !== currentMember.userId &&
-      (type !== 'message' || conversations.some(({ id, isJoined }) => id === conversation.id && isJoined)) &&
-      isNotificationEnabled(preferences, type, conversation) &&
+    const isEnabled = (activity: Activity): boolean =>
+      (activity.conversation === null || activity.preview.authorId !== currentMember.userId) &&
+      (activity.type !== 'message' ||
+        conversations.some(({ id, isJoined }) => id === activity.conversation?.id && isJoined)) &&
+      isNotificationEnabled(preferences, activity.type, activity.conversation) &&
       !isPushSuspended(preferences, Date.now());
-    for (const { id, conversation, preview, target } of detector.detectActivities(
-      conversations,
-      notifications,
-      isEnabled,
-    )) {
-      const authorName = formatMemberName(membersById.get(preview.authorId));
-      deliverLocally({ ...formatMessagePush(conversation, authorName, preview), id, target });
-    }
+    for (const activity of detector.detectActivities(conversations, notifications, isEnabled))
+      deliverLocally({
+        ...formatActivity(activity, conversations, membersById),
+        id: activity.id,
+        target: activity.target,
+      });
   }, [conversations, currentMember.userId, deliverLocally, detector, membersById, notifications, preferences]);
 }

@@ -27,6 +27,7 @@ export function useNotificationReadTracker(
     if (!isVisible) return;
     for (const notification of unreadNotifications) {
       if (
+        'messageCreatedAt' in notification &&
         isTargetInTimeline(getNotificationTarget(notification), timelineKey) &&
         notification.messageCreatedAt <= viewedPosition
       )

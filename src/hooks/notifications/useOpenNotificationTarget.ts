@@ -20,6 +20,8 @@ export function useOpenNotificationTarget(): (target: NotificationTarget) => voi
         );
       case 'message':
         return openMessage(target);
+      case 'task':
+        return navigation.navigate('Tabs', { screen: 'Tasks' }, { pop: true });
     }
   });
 }

@@ -48,6 +48,7 @@ export const notifications = {
   types: {
     mention: { title: 'Mentions', description: 'Your name and @channel' },
     reply: { title: 'Replies', description: 'In threads you follow' },
+    task: { title: 'Tasks', description: 'Assigned to you, due or completed' },
     message: { title: 'Messages', description: 'DMs, and channels set to all messages' },
   },
   typesTitle: 'Notify me about',

@@ -6,21 +6,24 @@ import { getNotificationTarget, type UserNotification } from '@domain/notificati
 import type { PreferenceType } from '@domain/notifications/preferences';
 import type { NotificationTarget } from '@domain/notifications/push';
 
-export interface Activity {
+export type Activity = {
   /** Equal for a message's summary and its notification, which arrive in either order. */
   id: string;
   type: PreferenceType;
-  conversation: ConversationSummary;
-  preview: MessagePreview;
   target: NotificationTarget;
   createdAt: number;
-}
+} & (
+  | { conversation: ConversationSummary; preview: MessagePreview }
+  | { conversation: null; notification: UserNotification }
+);
 
 function listActivities(conversations: ConversationSummary[], notifications: UserNotification[]): Activity[] {
   const notified = notifications.flatMap((notification): Activity[] => {
+    const target = getNotificationTarget(notification);
+    if (!('messageCreatedAt' in notification)) return [{ ...notification, conversation: null, notification, target }];
     const conversation = conversations.find(({ id }) => id === notification.conversationId);
     const id = `${notification.conversationId}:${notification.messageCreatedAt}`;
-    return conversation ? [{ ...notification, id, conversation, target: getNotificationTarget(notification) }] : [];
+    return conversation ? [{ ...notification, id, conversation, target }] : [];
   });
   const posted = conversations.flatMap((conversation): Activity[] => {
     const { lastMessage: preview, lastMessageAt: createdAt } = conversation;
@@ -31,8 +34,8 @@ function listActivities(conversations: ConversationSummary[], notifications: Use
   return [...notified, ...posted];
 }
 
-function getStreamKey({ type, conversation }: Activity): string {
-  return `${type}:${conversation.id}`;
+function getStreamKey({ id, type, conversation }: Activity): string {
+  return `${type}:${conversation?.id ?? id}`;
 }
 
 export class ActivityDetector {

@@ -13,6 +13,7 @@ export function registerVisibleTimeline(key: TimelineKey): Unsubscribe {
 }
 
 export function isTargetInTimeline(target: NotificationTarget, key: TimelineKey): boolean {
+  if (!('conversationId' in target)) return false;
   const parentId = target.kind === 'message' ? target.parentId : null;
   return (
     target.workspaceId === key.workspaceId && target.conversationId === key.conversationId && parentId === key.parentId

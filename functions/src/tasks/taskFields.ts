@@ -1,0 +1,27 @@
+// ─── taskFields ──────────────────────────────────────────────────────────────
+// The groups of task fields that always change together.
+
+import { HOUR_MS } from '@domain/common/durations';
+import { getTaskReaderIds, type Task } from '@domain/tasks/task';
+
+/** The offset of the time zone in which a date begins first. */
+const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
+
+export function buildAssignmentFields(
+  { creatorId, ownerId, assignerId }: Pick<Task, 'creatorId' | 'ownerId' | 'assignerId'>,
+  now: number,
+): Pick<Task, 'ownerId' | 'readerIds' | 'assignerId' | 'assignedAt'> {
+  return { ownerId, readerIds: getTaskReaderIds({ creatorId, ownerId }), assignerId, assignedAt: now };
+}
+
+/** Also schedules the due-date notification anew, as a new date or a new owner requires. */
+export function buildDueFields(
+  dueAt: number | null,
+): Pick<Task, 'dueAt' | 'dueOrder' | 'dueCheckAt' | 'dueNotifiedAt'> {
+  return {
+    dueAt,
+    dueOrder: dueAt ?? Number.MAX_SAFE_INTEGER,
+    dueCheckAt: dueAt === null ? null : dueAt - MAX_UTC_OFFSET_MS,
+    dueNotifiedAt: null,
+  };
+}

@@ -1,0 +1,33 @@
+// ─── formatNotification ──────────────────────────────────────────────────────
+// The user text of each type of notification.
+
+import { t } from 'i18next';
+import type { Conversation } from '@domain/conversations/conversation';
+import type { UserNotification } from '@domain/notifications/notification';
+import { formatMessagePreview } from './formatMessagePreview';
+import { formatMemberName, type MembersById } from './formatNames';
+
+interface NotificationText {
+  actorName: string;
+  /** What happened, such as "Mentioned you in #launch". */
+  summary: string;
+  body: string;
+}
+
+export function formatNotification(
+  notification: UserNotification,
+  conversations: Conversation[],
+  membersById: MembersById,
+): NotificationText {
+  const { actorId } = notification;
+  const actorName = actorId === null ? t('common.appName') : formatMemberName(membersById.get(actorId));
+  if (notification.type === 'task')
+    return { actorName, summary: t(`tasks.events.${notification.event}`), body: notification.title };
+  const channelName = conversations.find(({ id }) => id === notification.conversationId)?.name;
+  const location = channelName ? `#${channelName}` : t('notifications.directLocation');
+  return {
+    actorName,
+    summary: t(`notifications.summaries.${notification.type}`, { location }),
+    body: formatMessagePreview(notification.preview),
+  };
+}
