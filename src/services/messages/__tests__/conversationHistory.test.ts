@@ -30,6 +30,7 @@ async function openTimeline(server, target = { type: 'newest' }) {
     await jest.runAllTimersAsync();
   };
   return {
+    history,
     timeline,
     closeTimeline,
     getState: timeline.store.getState,
@@ -98,6 +99,68 @@ test('deleted text leaves the cache of a conversation that is not open', async (
   await jest.runAllTimersAsync();
   expect(await readAllStorage()).toContain('m2');
   expect(await readAllStorage()).not.toContain('confidential');
+});
+
+test('replies of unopened threads, and pages that the window has left, are dropped', async () => {
+  const server = createServer(1000);
+  const { history, timeline } = await openTimeline(server, { type: 'message', messageId: 'm100' });
+  await timeline.moveToTarget({ type: 'newest' });
+  for (let batchIndex = 0; batchIndex < 20; batchIndex += 1) server.addMessages(20, { parentId: 'm999' });
+  await jest.runAllTimersAsync();
+  expect(history.replica.listMessages('m999')).toEqual([]);
+  expect(history.replica.listMessages(null)).toHaveLength(31);
+});
+
+test('only the most recently opened threads keep their replies', async () => {
+  const server = createServer(10);
+  const { history } = await openTimeline(server);
+  const parentIds = server.messages.map(({ id }) => id);
+  for (const parentId of parentIds) {
+    server.addMessages(1, { parentId });
+    await history.getTimeline(parentId).moveToTarget({ type: 'newest' });
+  }
+  await jest.runAllTimersAsync();
+  expect(parentIds.filter((parentId) => history.replica.listMessages(parentId).length > 0)).toEqual(parentIds.slice(4));
+});
+
+test('a quoted original is cached with its quote until it is deleted', async () => {
+  const server = createServer(500);
+  server.updateMessage(3, { text: 'confidential' });
+  server.updateMessage(499, { quotedId: 'm3' });
+  const onlineView = await openTimeline(server);
+  await onlineView.history.replica.fetchMessage('m3', 0);
+  await onlineView.closeTimeline();
+
+  server.isReachable = false;
+  const { history } = await openTimeline(server);
+  expect(history.replica.getMessage('m3').text).toBe('confidential');
+  server.isReachable = true;
+  server.updateMessage(3, { text: '', deletedAt: server.time });
+  await jest.runAllTimersAsync();
+  expect(await readAllStorage()).not.toContain('confidential');
+});
+
+test('offline, a failed jump is not repeated later, and the newest messages stay reachable', async () => {
+  const server = createServer(500);
+  const { timeline, listIds } = await openTimeline(server);
+  await timeline.jumpToMessage('m100');
+  await jest.runAllTimersAsync();
+  server.isReachable = false;
+  await timeline.moveToTarget({ type: 'newest' });
+  await expect(timeline.jumpToMessage('m200')).rejects.toMatchObject({ code: 'offline' });
+  server.isReachable = true;
+  await timeline.retryLoad();
+  expect(listIds().at(-1)).toBe('m499');
+});
+
+test('a jump to a thread’s parent loads its first replies', async () => {
+  const server = createServer(1);
+  server.addMessages(100, { parentId: 'm0' });
+  const thread = (await openTimeline(server)).history.getTimeline('m0');
+  await thread.moveToTarget({ type: 'newest' });
+  await thread.jumpToMessage('m0');
+  expect(thread.store.getState()).toMatchObject({ hasOlder: false, hasNewer: true });
+  expect(thread.store.getState().messages[0].id).toBe('m1');
 });
 
 test('the cache of an unreadable conversation is removed', async () => {
