@@ -20,6 +20,12 @@ service cloud.firestore {
       return hasSession() && request.auth.uid == userId;
     }
 
+    // An SSO session changes account-wide settings only if the account has no other workspace.
+    function canManageAccount(accountWorkspaceIds) {
+      let ssoWorkspaceId = getSessions()[request.auth.token.sessionId].ssoWorkspaceId;
+      return ssoWorkspaceId == null || accountWorkspaceIds.hasOnly([ssoWorkspaceId]);
+    }
+
     // ─── Field checks ────────────────────────────────────────────────────────
 
     function hasExactKeys(keys) {
@@ -52,7 +58,8 @@ service cloud.firestore {
 
     match /users/{userId} {
       allow get: if isUser(userId);
-      allow update: if isUser(userId) && changesOnly(['displayName']) && isText(request.resource.data.displayName, 60);
+      allow update: if isUser(userId) && canManageAccount(resource.data.workspaceIds)
+        && changesOnly(['displayName']) && isText(request.resource.data.displayName, 60);
     }
 
     // ─── Workspaces ──────────────────────────────────────────────────────────

@@ -17,6 +17,7 @@ export function createDevelopmentDependencies(app: App): Dependencies {
     clock: { getTime: Date.now },
     fetchOutbound: fetchWithinStack,
     firestore: getFirestore(app),
+    getEncryptionKey: () => Buffer.alloc(32, 'development'),
     objectStore: createS3ObjectStore(getObjectStoreSettings),
     pushSender: createGorushSender(getFakeGatewaySettings),
   };

@@ -4,6 +4,7 @@
 import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { showToast } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
 import { useAction } from '@/hooks/common/useAction';
 import { signInWithPassword } from '@/services/auth/passwordAuth';
@@ -13,8 +14,10 @@ export function TestUserSection({ onSwitched }: { onSwitched: () => void }): Rea
   const { firebase, sessionController } = useServices();
   const userSwitch = useAction(async (email: string) => {
     onSwitched();
+    const result = await signInWithPassword(firebase, { email, password: TEST_PASSWORD });
     await sessionController.signOut();
-    await sessionController.startSession(await signInWithPassword(firebase, { email, password: TEST_PASSWORD }));
+    if ('customToken' in result) await sessionController.startSession(result);
+    else showToast({ text: `${email} has two-step verification. Use Email sign-in.` });
   });
   return (
     <>

@@ -4,7 +4,8 @@ import { matchesNameFilter } from '../common/text';
 import { parseInput } from '../common/validation';
 import { channelNameSchema } from '../conversations/conversation';
 import { messageTextSchema } from '../messages/message';
-import { formatInviteCode, INVITE_CODE_ALPHABET, inviteCodeSchema } from '../workspaces/inviteCode';
+import { formatTypedCode, TYPED_CODE_ALPHABET } from '../common/typedCodes';
+import { inviteCodeSchema } from '../workspaces/inviteCode';
 import { workspaceNameSchema } from '../workspaces/workspace';
 
 test.each([
@@ -35,9 +36,9 @@ test.each([
 });
 
 test('every displayed invite code parses to itself', () => {
-  const codes = fc.string({ unit: fc.constantFrom(...INVITE_CODE_ALPHABET), minLength: 10, maxLength: 10 });
+  const codes = fc.string({ unit: fc.constantFrom(...TYPED_CODE_ALPHABET), minLength: 10, maxLength: 10 });
   fc.assert(
-    fc.property(codes, (code) => expect(parseInput(inviteCodeSchema, formatInviteCode(code).toLowerCase())).toBe(code)),
+    fc.property(codes, (code) => expect(parseInput(inviteCodeSchema, formatTypedCode(code).toLowerCase())).toBe(code)),
     { seed: 2027 },
   );
 });

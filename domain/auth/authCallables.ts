@@ -4,19 +4,39 @@
 import { z } from 'zod';
 import type { CallableContracts } from '../common/contract';
 import { idSchema } from '../common/validation';
-import { deviceSchema } from './sessionGrants';
+import { passwordTokenSchema } from './reauthentication';
+import { deviceSchema, MAX_SESSION_COUNT } from './sessionGrants';
+import { secondStepCodeSchema } from './twoStep';
 
-const sessionCredentialSchema = z.object({ customToken: z.string(), userId: idSchema, sessionId: idSchema });
+export const sessionCredentialSchema = z.object({ customToken: z.string(), userId: idSchema, sessionId: idSchema });
+
+/** `lockRemainingMs` is 0 unless failed attempts have locked the second step. */
+const signInChallengeSchema = z.object({ challengeToken: idSchema, lockRemainingMs: z.number() });
+
+/** The response of every first factor. */
+export const signInResultSchema = z.union([sessionCredentialSchema, signInChallengeSchema]);
 
 export type SessionCredential = z.output<typeof sessionCredentialSchema>;
+export type SignInResult = z.output<typeof signInResultSchema>;
 
 export const authCallables = {
   exchangePasswordToken: {
     access: 'public',
-    request: z.object({ passwordToken: z.string().max(4096), device: deviceSchema }),
+    request: z.object({ passwordToken: passwordTokenSchema, device: deviceSchema }),
+    response: signInResultSchema,
+  },
+  completeSecondStep: {
+    access: 'public',
+    request: z.object({ challengeToken: idSchema, code: secondStepCodeSchema }),
     response: sessionCredentialSchema,
   },
+  /** For the caller's own session, or one that it issued with a login code. */
   revokeSession: { access: 'session', request: z.object({ sessionId: idSchema }), response: z.void() },
+  revokeAccountSessions: {
+    access: 'account',
+    request: z.object({ sessionIds: z.array(idSchema).max(MAX_SESSION_COUNT) }),
+    response: z.void(),
+  },
   refreshEmailVerification: {
     access: 'session',
     request: z.object({}),

@@ -6,6 +6,8 @@ import type { CollectionPath } from '../common/documents';
 import { createLineSchema } from '../common/validation';
 
 export const MAX_DEVICE_NAME_LENGTH = 100;
+/** Beyond this count a new sign-in revokes the oldest session, which bounds the grants document. */
+export const MAX_SESSION_COUNT = 50;
 
 export const deviceSchema = z.object({
   name: createLineSchema(1, MAX_DEVICE_NAME_LENGTH, 'invalid-request'),
@@ -19,6 +21,8 @@ export interface SessionGrant {
   device: DeviceDescription;
   /** Set when a workspace's identity provider authenticated the session, which then opens that workspace only. */
   ssoWorkspaceId: string | null;
+  /** The session that showed the login code, when `method` is `qr`. */
+  issuerSessionId?: string;
   workspaceIds: string[];
   createdAt: number;
 }
@@ -30,3 +34,11 @@ export interface SessionGrants {
 }
 
 export const SESSION_GRANTS_PATH: CollectionPath<SessionGrants> = 'sessionGrants';
+
+/**
+ * Whether `session` may change account-wide settings of an account with `accountWorkspaceIds`. A workspace's admin
+ * controls its identity provider, so an SSO session must not affect another workspace. The rules have the same check.
+ */
+export function canManageAccount({ ssoWorkspaceId }: SessionGrant, accountWorkspaceIds: string[]): boolean {
+  return ssoWorkspaceId === null || accountWorkspaceIds.every((workspaceId) => workspaceId === ssoWorkspaceId);
+}

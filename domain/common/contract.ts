@@ -3,9 +3,12 @@
 
 import type { z } from 'zod';
 
-/** `member` and `admin` apply to the workspace in the request's `workspaceId`. */
+/**
+ * `account` is a session that may change account-wide settings: see `canManageAccount`.
+ * `member` and `admin` apply to the workspace in the request's `workspaceId`.
+ */
 export type CallableContract = { response: z.ZodType } & (
-  | { access: 'public' | 'session'; request: z.ZodType }
+  | { access: 'public' | 'session' | 'account'; request: z.ZodType }
   | { access: 'member' | 'admin'; request: z.ZodType<{ workspaceId: string }> }
 );
 

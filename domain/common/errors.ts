@@ -25,6 +25,20 @@ export const ERROR_STATUSES = {
   'recent-sign-in-required': 'unauthenticated',
   'display-name-length': 'invalid-argument',
 
+  // account security
+  'sso-session-restricted': 'permission-denied',
+  'password-incorrect': 'unauthenticated',
+  'totp-code-format': 'invalid-argument',
+  'recovery-code-format': 'invalid-argument',
+  'second-step-required': 'invalid-argument',
+  'second-step-invalid': 'unauthenticated',
+  'second-step-locked': 'resource-exhausted',
+  'sign-in-challenge-expired': 'unauthenticated',
+  'two-step-already-enabled': 'failed-precondition',
+  'two-step-disabled': 'failed-precondition',
+  'login-code-expired': 'failed-precondition',
+  'login-code-unrecognized': 'invalid-argument',
+
   // workspaces
   'workspace-name-length': 'invalid-argument',
   'workspace-limit': 'resource-exhausted',

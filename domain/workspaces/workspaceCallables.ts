@@ -15,11 +15,11 @@ export type Invite = z.output<typeof inviteSchema>;
 
 export const workspaceCallables = {
   createWorkspace: {
-    access: 'session',
+    access: 'account',
     request: z.object({ name: workspaceNameSchema }),
     response: workspaceKeySchema,
   },
-  joinWorkspace: { access: 'session', request: z.object({ code: inviteCodeSchema }), response: workspaceKeySchema },
+  joinWorkspace: { access: 'account', request: z.object({ code: inviteCodeSchema }), response: workspaceKeySchema },
   updateWorkspace: {
     access: 'admin',
     request: workspaceKeySchema.extend({

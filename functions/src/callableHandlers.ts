@@ -3,7 +3,8 @@
 
 import { refreshEmailVerification } from './auth/emailVerification';
 import { exchangePasswordToken } from './auth/passwordSignIn';
-import { revokeSession } from './auth/sessions';
+import { revokeAccountSessions, revokeSession } from './auth/sessions';
+import { completeSecondStep } from './auth/signInChallenges';
 import type { CallableHandlers } from './common/callable';
 import {
   addChannelMembers,
@@ -28,8 +29,10 @@ import { createWorkspace, updateWorkspace } from './workspaces/workspaces';
 
 export const callableHandlers: CallableHandlers = {
   // auth
+  completeSecondStep,
   exchangePasswordToken,
   refreshEmailVerification,
+  revokeAccountSessions,
   revokeSession,
 
   // conversations

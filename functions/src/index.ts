@@ -24,6 +24,7 @@ module.exports = createFunctions({
     isAllowedDestination: isPublicDestination,
   }),
   firestore: getFirestore(app),
+  getEncryptionKey: () => Buffer.from(readSettings('encryption').ENCRYPTION_KEY, 'hex'),
   objectStore: createS3ObjectStore(() => readSettings('objectStore')),
   pushSender: createGorushSender(() => readSettings('pushGateway')),
 });

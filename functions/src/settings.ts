@@ -10,6 +10,7 @@ import { DomainError } from '@domain/common/errors';
 export const SECRET_NAME = 'HALYARD_SECRETS';
 
 const settingSchemas = {
+  encryption: z.object({ ENCRYPTION_KEY: z.hex().length(64) }),
   objectStore: z.object({
     S3_BUCKET_URL: z.url(),
     S3_REGION: z.string().min(1),

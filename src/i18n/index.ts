@@ -20,6 +20,7 @@ import { messages } from './en/messages';
 import { notifications } from './en/notifications';
 import { people } from './en/people';
 import { reactions } from './en/reactions';
+import { security } from './en/security';
 import { settings } from './en/settings';
 import { tasks } from './en/tasks';
 import { threads } from './en/threads';
@@ -43,6 +44,7 @@ const translation = {
   notifications,
   people,
   reactions,
+  security,
   settings,
   tasks,
   threads,

@@ -32,6 +32,11 @@ export const routeTable: { [Name in RouteName]: RouteDefinition<Name> } = {
     access: 'signedOut',
     loadComponent: async () => (await import('@/screens/auth/EmailSignInScreen')).EmailSignInScreen,
   },
+  TwoStepPrompt: {
+    path: 'sign-in/verify',
+    access: 'signedOut',
+    loadComponent: async () => (await import('@/screens/auth/TwoStepPromptScreen')).TwoStepPromptScreen,
+  },
   SignUp: {
     path: 'sign-up',
     access: 'signedOut',

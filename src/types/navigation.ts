@@ -16,6 +16,7 @@ export type RouteParams = {
   // auth
   Welcome: undefined;
   EmailSignIn: undefined;
+  TwoStepPrompt: undefined;
   SignUp: undefined;
   PasswordReset: undefined;
   EmailVerification: undefined;

@@ -76,7 +76,7 @@ test('a revoked device returns to Welcome and loses its cache', async ({ backend
   const page = await openDevice(team.bo);
   await expect(getConversationRow(page, 'general')).toBeVisible();
   const { sessionId } = await page.evaluate(() => JSON.parse(localStorage['halyard:v1:session']));
-  await backend.callFunction(team.bo, 'revokeSession', { sessionId });
+  await backend.callFunction(team.bo, 'revokeAccountSessions', { sessionIds: [sessionId] });
   await expect(getButton(page, 'Email sign-in')).toBeVisible();
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Northwind');
 });

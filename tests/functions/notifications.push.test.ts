@@ -48,7 +48,7 @@ test('a token receives pushes only while its session opens the workspace', async
   const devices = await Promise.all(Object.values(sessions).map((session) => registerTestDevice(backend, session)));
   const uninstalled = await backend.createSession(bo.userId);
   await registerTestDevice(backend, uninstalled, { token: 'unregistered-1' });
-  await backend.callFunction(bo, 'revokeSession', { sessionId: sessions.revoked.sessionId });
+  await backend.callFunction(bo, 'revokeAccountSessions', { sessionIds: [sessions.revoked.sessionId] });
   await registerTestDevice(backend, cy, { token: devices[3].token });
 
   await pushToUsers(backend.dependencies, {

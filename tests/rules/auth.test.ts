@@ -11,8 +11,11 @@ test.each(['users', 'sessionGrants'])(
   },
 );
 
-test('the owner changes their display name', async () => {
-  expect(await listUpdaters('users/owner', user, { displayName: 'Ana' })).toEqual(ACCOUNT_SESSIONS);
+test('the owner changes their display name, from an SSO session only if the account has no other workspace', async () => {
+  const listNameUpdaters = (workspaceIds) =>
+    listUpdaters('users/owner', { ...user, workspaceIds }, { displayName: 'Ana' });
+  expect(await listNameUpdaters(['w1', 'w2'])).toEqual(['owner']);
+  expect(await listNameUpdaters(['w2'])).toEqual(ACCOUNT_SESSIONS);
 });
 
 test.each([' ', 'a'.repeat(61), 7])('the display name %j is refused', async (displayName) => {
@@ -42,11 +45,16 @@ test('no client writes session grants', async () => {
   ).toEqual([]);
 });
 
-test.each(['identities', 'invites', 'rateLimits', 'unknownCollection'])(
-  'no client reads or writes %s',
-  async (collectionName) => {
-    const path = `${collectionName}/owner`;
-    expect(await listWriters(path, { userId: 'owner', workspaceId: 'w1' }, { userId: 'member' })).toEqual([]);
-    expect([...(await listReaders(path)), ...(await listCollectionReaders(collectionName))]).toEqual([]);
-  },
-);
+test.each([
+  'identities',
+  'invites',
+  'loginCodes',
+  'rateLimits',
+  'signInChallenges',
+  'twoStepSecrets',
+  'unknownCollection',
+])('no client reads or writes %s', async (collectionName) => {
+  const path = `${collectionName}/owner`;
+  expect(await listWriters(path, { userId: 'owner', workspaceId: 'w1' }, { userId: 'member' })).toEqual([]);
+  expect([...(await listReaders(path)), ...(await listCollectionReaders(collectionName))]).toEqual([]);
+});

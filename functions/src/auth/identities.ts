@@ -57,3 +57,8 @@ export async function findPasswordUser({ firestore, auth }: Dependencies, userId
   const subject = identities.docs[0]?.data().subject;
   return subject === undefined ? null : auth.getUser(subject);
 }
+
+/** Firebase has no password-reset trigger, but a reset advances `tokensValidAfterTime`. */
+export function getPasswordChangeTime({ tokensValidAfterTime }: UserRecord): number {
+  return new Date(tokensValidAfterTime ?? 0).getTime();
+}

@@ -4,18 +4,18 @@
 import { randomUUID } from 'node:crypto';
 import { difference, mapValues, omit } from 'es-toolkit';
 import type { SessionCredential } from '@domain/auth/authCallables';
-import { SESSION_GRANTS_PATH, type SessionGrant } from '@domain/auth/sessionGrants';
+import { MAX_SESSION_COUNT, SESSION_GRANTS_PATH, type SessionGrant } from '@domain/auth/sessionGrants';
 import { USERS_PATH } from '@domain/auth/user';
+import { DomainError } from '@domain/common/errors';
 import { WORKSPACES_PATH, type Workspace } from '@domain/workspaces/workspace';
 import type { CallableHandler } from '../common/callable';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { deletePushTokens } from '../notifications/pushTokens';
 
-/** Beyond this count a new sign-in revokes the oldest session, which bounds the grants document. */
-const MAX_SESSION_COUNT = 50;
-
 type Sessions = Record<string, SessionGrant>;
+
+export type SessionOrigin = Omit<SessionGrant, 'workspaceIds' | 'createdAt'>;
 
 function canOpenWorkspace(session: SessionGrant, workspace: Workspace): boolean {
   return session.ssoWorkspaceId === null ? workspace.ssoConfig === null : session.ssoWorkspaceId === workspace.id;
@@ -53,15 +53,21 @@ export async function rebuildSessionGrants(
   });
 }
 
-/** The last step of every sign-in method. */
+/** The last step of every sign-in method. It revokes the sessions that are older than `passwordChangeTime`. */
 export async function createSession(
   dependencies: Dependencies,
   userId: string,
-  origin: Pick<SessionGrant, 'method' | 'device' | 'ssoWorkspaceId'>,
+  origin: SessionOrigin,
+  passwordChangeTime: number = 0,
 ): Promise<SessionCredential> {
   const sessionId = randomUUID();
   await rebuildSessionGrants(dependencies, userId, (sessions) => {
-    const newestFirst = Object.entries(sessions).sort(([, left], [, right]) => right.createdAt - left.createdAt);
+    if (origin.issuerSessionId !== undefined && !sessions[origin.issuerSessionId]) {
+      throw new DomainError('login-code-expired', 'issuerSessionId has been revoked');
+    }
+    const newestFirst = Object.entries(sessions)
+      .filter(([, { createdAt }]) => createdAt >= passwordChangeTime)
+      .sort(([, left], [, right]) => right.createdAt - left.createdAt);
     return {
       ...Object.fromEntries(newestFirst.slice(0, MAX_SESSION_COUNT - 1)),
       [sessionId]: { ...origin, workspaceIds: [], createdAt: dependencies.clock.getTime() },
@@ -70,5 +76,14 @@ export async function createSession(
   return { userId, sessionId, customToken: await dependencies.auth.createCustomToken(userId, { sessionId }) };
 }
 
-export const revokeSession: CallableHandler<'revokeSession'> = ({ sessionId }, context) =>
-  rebuildSessionGrants(context, context.caller.userId, (sessions) => omit(sessions, [sessionId]));
+export const revokeSession: CallableHandler<'revokeSession'> = ({ sessionId }, { caller, ...dependencies }) =>
+  rebuildSessionGrants(dependencies, caller.userId, (sessions) => {
+    const session = sessions[sessionId];
+    if (session && ![sessionId, session.issuerSessionId].includes(caller.sessionId)) {
+      throw new DomainError('access-denied', `The caller did not issue sessionId ${sessionId}`);
+    }
+    return omit(sessions, [sessionId]);
+  });
+
+export const revokeAccountSessions: CallableHandler<'revokeAccountSessions'> = ({ sessionIds }, context) =>
+  rebuildSessionGrants(context, context.caller.userId, (sessions) => omit(sessions, sessionIds));

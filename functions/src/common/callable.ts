@@ -2,7 +2,8 @@
 // The one wrapper around every callable: it checks access, parses the request and maps error codes.
 
 import { HttpsError, onCall, type CallableFunction } from 'firebase-functions/https';
-import { SESSION_GRANTS_PATH, type SessionGrant } from '@domain/auth/sessionGrants';
+import { canManageAccount, SESSION_GRANTS_PATH, type SessionGrant } from '@domain/auth/sessionGrants';
+import { USERS_PATH } from '@domain/auth/user';
 import {
   callableContracts,
   type CallableAccess,
@@ -14,7 +15,7 @@ import type { CallableContract } from '@domain/common/contract';
 import { DomainError, ERROR_STATUSES } from '@domain/common/errors';
 import { parseInput } from '@domain/common/validation';
 import { getMembersPath, type Member } from '@domain/workspaces/workspace';
-import { getCollection } from './collections';
+import { getCollection, requireData } from './collections';
 import type { Dependencies } from './dependencies';
 
 /** The verified claims of the caller's ID token. A password user's token has no `sessionId`. */
@@ -36,6 +37,7 @@ export interface MemberCaller extends SessionCaller {
 interface CallerByAccess {
   public: null;
   session: SessionCaller;
+  account: SessionCaller;
   member: MemberCaller;
   admin: MemberCaller;
 }
@@ -64,6 +66,17 @@ async function authenticateCaller({ firestore }: Dependencies, claims: TokenClai
   return { userId, sessionId, session };
 }
 
+export function assertAccountAccess({ session }: SessionCaller, accountWorkspaceIds: string[]): void {
+  if (!canManageAccount(session, accountWorkspaceIds)) {
+    throw new DomainError('sso-session-restricted', `The session is limited to workspaceId ${session.ssoWorkspaceId}`);
+  }
+}
+
+async function authorizeAccountChange({ firestore }: Dependencies, caller: SessionCaller): Promise<void> {
+  const user = requireData(await getCollection(firestore, USERS_PATH).doc(caller.userId).get());
+  assertAccountAccess(caller, user.workspaceIds);
+}
+
 async function loadCallerMember(
   { firestore }: Dependencies,
   caller: SessionCaller,
@@ -84,6 +97,7 @@ async function authorizeCall(
 ): Promise<{ request: unknown; caller: SessionCaller | MemberCaller | null }> {
   if (contract.access === 'public') return { request: parseInput(contract.request, input), caller: null };
   const caller = await authenticateCaller(dependencies, claims);
+  if (contract.access === 'account') await authorizeAccountChange(dependencies, caller);
   if (contract.access !== 'member' && contract.access !== 'admin')
     return { request: parseInput(contract.request, input), caller };
   const request = parseInput(contract.request, input);

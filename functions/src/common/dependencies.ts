@@ -18,6 +18,8 @@ export interface Dependencies {
   /** For every URL that a user supplies. */
   fetchOutbound: OutboundFetch;
   firestore: Firestore;
+  /** The 256-bit key for secrets at rest. Throws `not-configured` without one. */
+  getEncryptionKey: () => Buffer;
   objectStore: ObjectStore;
   pushSender: PushSender;
 }

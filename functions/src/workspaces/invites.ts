@@ -5,11 +5,12 @@ import { USERS_PATH } from '@domain/auth/user';
 import type { CollectionPath } from '@domain/common/documents';
 import { DAY_MS, MINUTE_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
+import { TYPED_CODE_ALPHABET } from '@domain/common/typedCodes';
 import { GENERAL_CHANNEL_ID } from '@domain/conversations/conversation';
-import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@domain/workspaces/inviteCode';
+import { INVITE_CODE_LENGTH } from '@domain/workspaces/inviteCode';
 import { MAX_WORKSPACE_MEMBER_COUNT } from '@domain/workspaces/workspace';
 import { rebuildSessionGrants } from '../auth/sessions';
-import type { CallableHandler } from '../common/callable';
+import { assertAccountAccess, type CallableHandler } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import { generateCode } from '../common/crypto';
 import { consumeRateLimit, type RateLimit } from '../common/rateLimit';
@@ -31,7 +32,7 @@ const CREATE_RATE_LIMIT: RateLimit = { name: 'createInvite', maxAttemptCount: 10
 
 export const createInvite: CallableHandler<'createInvite'> = async ({ workspaceId, lifetimeDays }, context) => {
   await consumeRateLimit(context, CREATE_RATE_LIMIT, workspaceId);
-  const code = generateCode(INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH);
+  const code = generateCode(TYPED_CODE_ALPHABET, INVITE_CODE_LENGTH);
   const createdAt = context.clock.getTime();
   const expiresAt = createdAt + lifetimeDays * DAY_MS;
   await getCollection(context.firestore, INVITES_PATH)
@@ -65,6 +66,7 @@ export const joinWorkspace: CallableHandler<'joinWorkspace'> = async ({ code }, 
     const invite = (await transaction.get(getCollection(firestore, INVITES_PATH).doc(code))).data();
     if (!invite) throw new DomainError('invite-invalid');
     const { workspaceId } = invite;
+    assertAccountAccess(caller, [workspaceId]);
     const user = requireData(await transaction.get(getCollection(firestore, USERS_PATH).doc(caller.userId)));
     if (user.workspaceIds.includes(workspaceId)) return { workspaceId };
     if (invite.revokedAt !== null) throw new DomainError('invite-revoked');

@@ -5,7 +5,7 @@ import { USERS_PATH } from '@domain/auth/user';
 import { GENERAL_CHANNEL_ID } from '@domain/conversations/conversation';
 import { FREE_STORAGE_QUOTA_BYTES, WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { rebuildSessionGrants } from '../auth/sessions';
-import type { CallableHandler } from '../common/callable';
+import { assertAccountAccess, type CallableHandler } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import { insertConversation } from '../conversations/conversationStore';
 import { writeMembership } from './membership';
@@ -14,6 +14,8 @@ export const createWorkspace: CallableHandler<'createWorkspace'> = async ({ name
   const { firestore, clock, caller } = context;
   const workspaceReference = getCollection(firestore, WORKSPACES_PATH).doc();
   const workspaceId = workspaceReference.id;
+  // An SSO session could not open the new workspace.
+  assertAccountAccess(caller, [workspaceId]);
   await firestore.runTransaction(async (transaction) => {
     const user = requireData(await transaction.get(getCollection(firestore, USERS_PATH).doc(caller.userId)));
     transaction.create(workspaceReference, {

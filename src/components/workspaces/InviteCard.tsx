@@ -4,7 +4,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatInviteCode } from '@domain/workspaces/inviteCode';
+import { formatTypedCode } from '@domain/common/typedCodes';
 import type { Invite } from '@domain/workspaces/workspaceCallables';
 import { useServices } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
@@ -21,7 +21,7 @@ export function InviteCard({ invite, onRevoked }: { invite: Invite; onRevoked: (
   const { webUrl } = useServices();
   const workspaceId = useWorkspace().id;
   const revocation = useCallable('revokeInvite', onRevoked);
-  const code = formatInviteCode(invite.code);
+  const code = formatTypedCode(invite.code);
   return (
     <GlassCard style={styles.card}>
       <ThemedText selectable testID="invite-code" variant="title" style={styles.code}>

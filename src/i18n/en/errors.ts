@@ -43,6 +43,21 @@ export const errors = {
   'recent-sign-in-required': 'That took too long. Please enter your password again.',
   'display-name-length': `Enter a name of up to ${MAX_DISPLAY_NAME_LENGTH} characters.`,
 
+  // account security
+  'sso-session-restricted':
+    'Company SSO covers only your company’s workspace. To do this, sign in with an email and password.',
+  'password-incorrect': 'That password is incorrect.',
+  'totp-code-format': 'Enter the 6 digits from your authenticator app.',
+  'recovery-code-format': 'Enter a recovery code, like 7K2MQ-X9D4T.',
+  'second-step-required': 'Enter the 6 digits from your authenticator app, or a recovery code.',
+  'second-step-invalid': 'That code is incorrect or has already been used.',
+  'second-step-locked': 'Too many incorrect codes. Try again in {{remainingMinutes}} min.',
+  'sign-in-challenge-expired': 'That took too long. Please sign in again.',
+  'two-step-already-enabled': 'Two-step verification is already on.',
+  'two-step-disabled': 'Two-step verification is off.',
+  'login-code-expired': 'Code expired, show a new one on your other device',
+  'login-code-unrecognized': 'That isn’t a Halyard sign-in code. Scan the one shown in Halyard on your other device.',
+
   // workspaces
   'workspace-name-length': `Use ${MIN_WORKSPACE_NAME_LENGTH} to ${MAX_WORKSPACE_NAME_LENGTH} characters.`,
   'workspace-limit': `You can be in up to ${MAX_WORKSPACES_PER_USER} workspaces.`,

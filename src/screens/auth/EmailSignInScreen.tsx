@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { useServices } from '@/context/ServicesContext';
+import { useSignInCompletion } from '@/hooks/auth/useSignInCompletion';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { signInWithPassword } from '@/services/auth/passwordAuth';
 import type { ScreenProps } from '@/types/navigation';
@@ -18,11 +19,12 @@ const signInSchema = z.object({ email: emailSchema, password: currentPasswordSch
 
 export function EmailSignInScreen({ navigation }: ScreenProps<'EmailSignIn'>): ReactElement {
   const { t } = useTranslation();
-  const { firebase, sessionController } = useServices();
+  const { firebase } = useServices();
+  const completeSignIn = useSignInCompletion();
   const form = useSchemaForm({
     schema: signInSchema,
     defaultValues: { email: '', password: '' },
-    onSubmit: async (credentials) => sessionController.startSession(await signInWithPassword(firebase, credentials)),
+    onSubmit: async (credentials) => completeSignIn(await signInWithPassword(firebase, credentials)),
   });
   return (
     <DetailScreen title={t('auth.emailSignIn')}>

@@ -10,6 +10,7 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { useServices } from '@/context/ServicesContext';
+import { useSignInCompletion } from '@/hooks/auth/useSignInCompletion';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { signUpWithPassword } from '@/services/auth/passwordAuth';
 
@@ -17,12 +18,13 @@ const signUpSchema = z.object({ displayName: displayNameSchema, email: emailSche
 
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation();
-  const { firebase, sessionController } = useServices();
+  const { firebase } = useServices();
+  const completeSignIn = useSignInCompletion();
   const form = useSchemaForm({
     schema: signUpSchema,
     defaultValues: { displayName: '', email: '', password: '' },
     fieldsByErrorCode: { 'email-in-use': 'email', 'email-invalid': 'email', 'password-length': 'password' },
-    onSubmit: async (account) => sessionController.startSession(await signUpWithPassword(firebase, account)),
+    onSubmit: async (account) => completeSignIn(await signUpWithPassword(firebase, account)),
   });
   return (
     <DetailScreen title={t('auth.createAccount')}>

@@ -33,7 +33,8 @@ export function ProfileEditScreen(): ReactElement {
     defaultValues: { displayName, jobTitle },
     onSubmit: async (profile) => {
       await Promise.all([
-        updateUserProfile(firebase, userId, { displayName: profile.displayName }),
+        profile.displayName !== displayName &&
+          updateUserProfile(firebase, userId, { displayName: profile.displayName }),
         profile.jobTitle !== jobTitle &&
           callFunction(firebase, 'updateMemberProfile', { workspaceId: workspace.id, jobTitle: profile.jobTitle }),
       ]);

@@ -41,11 +41,15 @@ function exchangePasswordToken(
   return callFunction(firebase, 'exchangePasswordToken', { passwordToken, device: describeDevice() });
 }
 
+export function fetchPasswordToken(firebase: FirebaseClient, credentials: PasswordCredentials): Promise<string> {
+  return runAsPasswordUser(firebase, credentials, (user) => user.getIdToken());
+}
+
 export async function signInWithPassword(
   firebase: FirebaseClient,
   credentials: PasswordCredentials,
 ): Promise<CallableResponse<'exchangePasswordToken'>> {
-  return exchangePasswordToken(firebase, await runAsPasswordUser(firebase, credentials, (user) => user.getIdToken()));
+  return exchangePasswordToken(firebase, await fetchPasswordToken(firebase, credentials));
 }
 
 export async function signUpWithPassword(

@@ -1,0 +1,28 @@
+// ─── reauthentication ────────────────────────────────────────────────────────
+// Checks that the person behind a session is the account's owner, before a sensitive change.
+
+import type { IdentityProof, Reauthentication } from '@domain/auth/reauthentication';
+import { DomainError } from '@domain/common/errors';
+import type { CallContext, SessionCaller } from '../common/callable';
+import { findPasswordUser } from './identities';
+import { verifyPasswordToken } from './passwordSignIn';
+import { verifySecondStep } from './secondStep';
+
+async function verifyIdentityProof(context: CallContext<SessionCaller>, proof: IdentityProof): Promise<void> {
+  const [provenUser, passwordUser] = await Promise.all([
+    verifyPasswordToken(context, proof.passwordToken),
+    findPasswordUser(context, context.caller.userId),
+  ]);
+  if (provenUser.uid !== passwordUser?.uid) {
+    throw new DomainError('credentials-invalid', 'passwordToken belongs to another account');
+  }
+}
+
+/** The proof is checked first, so a session alone cannot lock the second step. */
+export async function verifyReauthentication(
+  context: CallContext<SessionCaller>,
+  { proof, secondStepCode }: Reauthentication,
+): Promise<void> {
+  await verifyIdentityProof(context, proof);
+  await verifySecondStep(context, context.caller.userId, secondStepCode);
+}

@@ -1,0 +1,42 @@
+// ─── ReauthenticationFields ──────────────────────────────────────────────────
+// The part of a form that confirms who the user is: their password, and the second step if it is on.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ReauthenticationState } from '@/hooks/auth/useReauthentication';
+import { FormField } from '../ui/FormField';
+import { PasswordField } from './CredentialFields';
+
+interface ReauthenticationFieldsProps {
+  state: ReauthenticationState;
+  /** Called by the return key of the last field. */
+  onSubmitEditing: () => void;
+}
+
+export function ReauthenticationFields({ state, onSubmitEditing }: ReauthenticationFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { form, isSecondStepRequired } = state;
+  return (
+    <>
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('security.currentPassword')}
+        returnKeyType={isSecondStepRequired ? 'next' : 'go'}
+        onSubmitEditing={isSecondStepRequired ? () => form.setFocus('secondStepCode') : onSubmitEditing}
+      />
+      {isSecondStepRequired && (
+        <FormField
+          control={form.control}
+          name="secondStepCode"
+          label={t('security.secondStepCode')}
+          autoComplete="one-time-code"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          returnKeyType="go"
+          onSubmitEditing={onSubmitEditing}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+// ─── useReauthentication ─────────────────────────────────────────────────────
+// The state behind ReauthenticationFields. A form calls `runReauthenticated` in its `onSubmit`.
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+import type { IdentityProof, Reauthentication } from '@domain/auth/reauthentication';
+import { secondStepCodeSchema } from '@domain/auth/twoStep';
+import { currentPasswordSchema } from '@domain/auth/user';
+import { DomainError } from '@domain/common/errors';
+import { useSession } from '@/context/ServicesContext';
+import { fetchPasswordToken } from '@/services/auth/passwordAuth';
+import { normalizeError } from '@/services/common/normalizeError';
+import { useCurrentUser } from './useCurrentUser';
+
+export interface ReauthenticationState {
+  form: UseFormReturn<{ password: string; secondStepCode: string }>;
+  isSecondStepRequired: boolean;
+  /**
+   * Validates the fields, obtains the proof and runs `operation` with it. An error that belongs to a field is shown
+   * there and the promise resolves, so whatever follows a success belongs inside `operation`.
+   */
+  runReauthenticated: (operation: (reauthentication: Reauthentication) => Promise<unknown>) => Promise<void>;
+}
+
+export function useReauthentication(): ReauthenticationState {
+  const { firebase } = useSession();
+  const user = useCurrentUser();
+  const isSecondStepRequired = user?.totpEnabled === true;
+  const schema = z.object({
+    password: currentPasswordSchema,
+    secondStepCode: isSecondStepRequired ? secondStepCodeSchema : z.string(),
+  });
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { password: '', secondStepCode: '' } });
+
+  const obtainProof = async (password: string): Promise<IdentityProof> => {
+    if (!user) throw new DomainError('unreachable', 'The user document has not loaded');
+    return { kind: 'password', passwordToken: await fetchPasswordToken(firebase, { email: user.email, password }) };
+  };
+
+  const runReauthenticated: ReauthenticationState['runReauthenticated'] = (operation) =>
+    form.handleSubmit(async ({ password, secondStepCode }) => {
+      try {
+        const proof = await obtainProof(password);
+        await operation({ proof, secondStepCode: isSecondStepRequired ? secondStepCode : null });
+      } catch (error) {
+        const { code } = normalizeError(error);
+        if (code === 'credentials-invalid') form.setError('password', { message: 'password-incorrect' });
+        else if (code === 'second-step-invalid') form.setError('secondStepCode', { message: code });
+        else throw error;
+      }
+    })();
+
+  return { form, isSecondStepRequired, runReauthenticated };
+}
