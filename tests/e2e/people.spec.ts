@@ -27,6 +27,11 @@ test('a profile card shows the title, the local time and the status until it exp
 }) => {
   expectedErrors.push(REFUSAL_PATTERN);
   await backend.insertMessage(team.general, { authorId: team.bo.userId, text: 'Morning' });
+  await backend.insertMessage(team.general, {
+    authorId: team.cy.userId,
+    text: 'Ask @Dee Marsh',
+    mentions: [team.dee.userId],
+  });
   const boPage = await openDevice(team.bo, '/settings/profile', { timezoneId: 'Asia/Kathmandu' });
   await getTextbox(boPage, 'Title').fill('Backend Engineer');
   await getButton(boPage, 'Save').click();
@@ -45,6 +50,9 @@ test('a profile card shows the title, the local time and the status until it exp
 
   const page = await openDevice(team.ana, getConversationUrl(team.general));
   await expect(getMessageRow(page, 'Morning').getByLabel('At the dentist')).toBeVisible();
+  await page.getByTestId('message-row').getByText('@Dee Marsh', { exact: true }).click();
+  await expect(getVisibleText(page, team.dee.email)).toBeVisible();
+  await getButton(page, 'Back').click();
   await page.clock.install();
   await getButton(page, 'View profile of Bo Kim').click();
   for (const text of ['Backend Engineer', 'At the dentist', /^Until /, 'Online'])
