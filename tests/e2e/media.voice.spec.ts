@@ -49,6 +49,10 @@ test('a click records, and a disconnected microphone keeps the recording', async
     navigator.mediaDevices.getUserMedia = (constraints) => (openedStreams[0] = getUserMedia(constraints));
     return openedStreams;
   });
+  await getComposer(page).fill('Listen to this');
+  await getButton(page, 'Send').dblclick({ delay: 30 });
+  await page.waitForTimeout(1000);
+  await expect(page.getByRole('timer')).toBeHidden();
   await getMicrophoneButton(page).click();
   await waitForRecordedSecond(page);
   await streams.evaluate(async ([stream]) => (await stream).getTracks()[0].stop());

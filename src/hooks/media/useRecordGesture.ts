@@ -1,7 +1,7 @@
 // ─── useRecordGesture ────────────────────────────────────────────────────────
 // The microphone button's handlers. Hold records, release sends, a slide cancels or locks, and a click records hands-free.
 
-import { useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PressableProps } from 'react-native';
 import { pauseAudio } from '@/services/media/audioPlayback';
@@ -10,6 +10,8 @@ import type { VoiceDraft } from '@/services/media/voice/voiceDraft';
 const HOLD_DELAY_MS = 200;
 /** An earlier release is a slow tap, or the finger moving to the permission prompt. */
 const MIN_HELD_DURATION_MS = 500;
+/** The second half of a double tap on Send lands on this button, and must not open the microphone. */
+const DOUBLE_TAP_INTERVAL_MS = 300;
 const CANCEL_DISTANCE = 100;
 const LOCK_DISTANCE = 70;
 
@@ -18,11 +20,19 @@ type GestureProps = Pick<
   'delayLongPress' | 'onPress' | 'onLongPress' | 'onTouchStart' | 'onTouchMove' | 'onTouchEnd' | 'onTouchCancel'
 >;
 
-export function useRecordGesture(draft: VoiceDraft, sendDraft: () => void): GestureProps {
+export function useRecordGesture(draft: VoiceDraft, canRecord: boolean, sendDraft: () => void): GestureProps {
   const { t } = useTranslation();
   const touchOriginRef = useRef<{ pageX: number; pageY: number }>(undefined);
+  const sendReplacementTimeRef = useRef(0);
+  useLayoutEffect(
+    () => () => {
+      if (!canRecord) sendReplacementTimeRef.current = Date.now();
+    },
+    [canRecord],
+  );
 
   const handlePress = (isHeld: boolean): void => {
+    if (Date.now() - sendReplacementTimeRef.current < DOUBLE_TAP_INTERVAL_MS) return;
     pauseAudio();
     if (draft.store.getState().phase === 'idle') void draft.startRecording(t('voice.message'), isHeld);
     else sendDraft();

@@ -6,10 +6,12 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { EMPTY_MESSAGE_CONTENT, type TimelineKey } from '@domain/messages/message';
+import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { VoiceDraft, type VoiceDraftState } from '@/services/media/voice/voiceDraft';
 import { getDraftKey } from '@/services/messages/draftStore';
 import { useIsScreenInLayout } from '../common/useLayout';
+import { useDraft } from '../messages/useDraft';
 
 const getVoiceDraft = memoize((_cacheKey: string) => new VoiceDraft());
 
@@ -20,18 +22,18 @@ interface VoiceDraftBinding {
 }
 
 export function useVoiceDraft(timelineKey: TimelineKey, onSend: () => void): VoiceDraftBinding {
-  const { sessionId, userId, uploadQueue } = useSession();
+  const { sessionId, userId, drafts, uploadQueue } = useSession();
   const draft = getVoiceDraft(`${sessionId}:${getDraftKey(timelineKey)}`);
+  const quotedId = useDraft(timelineKey)?.quotedId ?? null;
   const isInLayout = useIsScreenInLayout();
   useEffect(() => () => void draft.stopRecording('interruption'), [draft, isInLayout]);
 
   const sendDraft = (): void =>
     void draft.sendRecording(async (recorded) => {
-      await uploadQueue.enqueueFiles(
-        { ...timelineKey, id: randomUUID(), authorId: userId, content: EMPTY_MESSAGE_CONTENT },
-        [recorded],
-      );
+      const content = { ...EMPTY_MESSAGE_CONTENT, quotedId };
+      await uploadQueue.enqueueFiles({ ...timelineKey, id: randomUUID(), authorId: userId, content }, [recorded]);
       onSend();
+      if (quotedId !== null) drafts.updateDraft(timelineKey, { quotedId: undefined }).catch(showErrorToast);
     });
   return { draft, state: useStore(draft.store), sendDraft };
 }

@@ -3,6 +3,7 @@
 
 import type { AudioPlayer, AudioStatus } from 'expo-audio';
 import { createStore } from 'zustand/vanilla';
+import { registerPreload } from '@/utils/lazyComponents';
 import { createUrlRenewer, type PlaybackSource } from './playbackSource';
 
 const PLAYBACK_RATES = [1, 1.5, 2];
@@ -26,6 +27,8 @@ export const audioPlaybackStore = createStore<ClipState & { clipId: string | nul
   rate: 1,
 }));
 const { getState, setState } = audioPlaybackStore;
+
+registerPreload(() => import('expo-audio'));
 
 let activePlayer: AudioPlayer | undefined;
 let abortController = new AbortController();

@@ -32,7 +32,7 @@ export function VoiceComposerRow({
 }: VoiceComposerRowProps): ReactElement {
   const { t } = useTranslation();
   const { draft, state, sendDraft } = useVoiceDraft(timelineKey, onSend);
-  const gestureProps = useRecordGesture(draft, sendDraft);
+  const gestureProps = useRecordGesture(draft, canRecord, sendDraft);
   const isActive = state.phase !== 'idle';
   const isSendButton = isActive && !state.isHeld;
   return (
