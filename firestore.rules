@@ -73,6 +73,11 @@ service cloud.firestore {
         return isMember() && request.auth.uid == userId;
       }
 
+      function isAdmin() {
+        return isMember()
+          && get(/databases/$(database)/documents/workspaces/$(workspaceId)/members/$(request.auth.uid)).data.role == 'admin';
+      }
+
       function getConversation(conversationId) {
         return get(/databases/$(database)/documents/workspaces/$(workspaceId)/conversations/$(conversationId)).data;
       }
@@ -81,8 +86,15 @@ service cloud.firestore {
         return isMember() && (conversation.isPublic == true || request.auth.uid in conversation.memberIds);
       }
 
+      // Only a one-to-one DM is checked: a group's members would exceed the limit of 10 reads a request.
+      function isBlockedByPeer(conversation) {
+        return conversation.type == 'dm' && conversation.memberIds.size() == 2
+          && exists(/databases/$(database)/documents/workspaces/$(workspaceId)/members/$(conversation.memberIds.removeAll([request.auth.uid])[0])/memberBlocks/$(request.auth.uid));
+      }
+
       function canPost(conversation) {
-        return isMember() && request.auth.uid in conversation.memberIds && conversation.archivedAt == null;
+        return isMember() && request.auth.uid in conversation.memberIds && conversation.archivedAt == null
+          && !isBlockedByPeer(conversation);
       }
 
       allow get: if isMember();
@@ -111,6 +123,33 @@ service cloud.firestore {
         match /favoriteConversations/{conversationId} {
           allow read, delete: if isOwner(userId);
           allow create, update: if isOwner(userId) && hasExactKeys([]) && canRead(getConversation(conversationId));
+        }
+
+        match /savedMessages/{savedMessageId} {
+          function isSavedMessage(saved) {
+            return hasExactKeys(['workspaceId', 'userId', 'conversationId', 'messageId', 'savedAt', 'remindAt'])
+              && saved.workspaceId == workspaceId
+              && saved.userId == userId
+              && isOptionalId(saved.messageId)
+              && savedMessageId == saved.conversationId + ':' + saved.messageId
+              && saved.savedAt is timestamp
+              && (saved.remindAt == null || saved.remindAt > request.time);
+          }
+
+          allow read, delete: if isOwner(userId);
+          allow create, update: if isOwner(userId) && isSavedMessage(request.resource.data)
+            && canRead(getConversation(request.resource.data.conversationId));
+        }
+
+        // The blocked person can get the one document, so that the app can say why their message was refused.
+        match /memberBlocks/{blockedUserId} {
+          allow read, delete: if isOwner(userId);
+          allow get: if isOwner(blockedUserId);
+          allow create, update: if isOwner(userId) && hasExactKeys(['blockedUserId', 'createdAt'])
+            && request.resource.data.blockedUserId == blockedUserId
+            && request.resource.data.createdAt is timestamp
+            && blockedUserId != userId
+            && exists(/databases/$(database)/documents/workspaces/$(workspaceId)/members/$(blockedUserId));
         }
 
         match /readStates/{conversationId} {
@@ -161,6 +200,10 @@ service cloud.firestore {
           && request.resource.data.isActive is bool
           && isText(request.resource.data.timeZone, 64)
           && request.resource.data.updatedAt == request.time;
+      }
+
+      match /reports/{reportId} {
+        allow read: if isAdmin();
       }
 
       match /conversationSummaries/{conversationId} {

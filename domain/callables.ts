@@ -7,8 +7,10 @@ import { conversationCallables } from './conversations/conversationCallables';
 import { linkCallables } from './messages/linkCallables';
 import { mediaCallables } from './media/mediaCallables';
 import { messageActionCallables } from './messages/messageActionCallables';
+import { moderationCallables } from './moderation/moderationCallables';
 import { notificationCallables } from './notifications/notificationCallables';
 import { peopleCallables } from './people/peopleCallables';
+import { pinCallables } from './pins/pinCallables';
 import { workspaceCallables } from './workspaces/workspaceCallables';
 
 export const callableContracts = {
@@ -17,8 +19,10 @@ export const callableContracts = {
   ...linkCallables,
   ...mediaCallables,
   ...messageActionCallables,
+  ...moderationCallables,
   ...notificationCallables,
   ...peopleCallables,
+  ...pinCallables,
   ...workspaceCallables,
 };
 

@@ -52,6 +52,12 @@ export const ERROR_STATUSES = {
   'job-title-length': 'invalid-argument',
   'status-text-length': 'invalid-argument',
 
+  // moderation
+  'recipient-blocked': 'permission-denied',
+  'report-reason-required': 'invalid-argument',
+  'report-details-length': 'invalid-argument',
+  'report-closed': 'failed-precondition',
+
   // conversations
   'channel-name-length': 'invalid-argument',
   'channel-name-characters': 'invalid-argument',
@@ -89,6 +95,8 @@ export const ERROR_STATUSES = {
   'message-blank': 'invalid-argument',
   'message-deleted': 'failed-precondition',
   'reaction-limit': 'resource-exhausted',
+  'pin-limit': 'resource-exhausted',
+  'saved-message-limit': 'resource-exhausted',
   'message-length': 'invalid-argument',
 } as const;
 

@@ -33,6 +33,9 @@ export interface Message extends MessageContent, MessagePosition {
   replyCount?: number;
   /** Written by a function on a forwarded copy: the author of the original. */
   forwardedAuthorId?: string;
+  /** Written by a function, together with `pinnedAt`, while the message is pinned. */
+  pinnedById?: string;
+  pinnedAt?: number;
   /** Written by functions, together with `removedCardUrls`, once a link has a preview or its card is removed. */
   linkPreviews?: LinkPreview[];
   removedCardUrls?: string[];

@@ -8,7 +8,7 @@ import { getMembersPath } from '../workspaces/workspace';
 import type { NotificationTarget } from './push';
 
 interface MessageNotificationContent {
-  type: 'mention' | 'reply';
+  type: 'mention' | 'reply' | 'reminder';
   /** The message id. */
   targetId: string;
   conversationId: string;

@@ -21,6 +21,8 @@ export const pushMessageSchema = z.object({
   title: z.string(),
   body: z.string(),
   target: notificationTargetSchema,
+  /** Shows the push in the foreground even while its target is on screen. */
+  isAlwaysShown: z.boolean().optional(),
 });
 
 export const pushAddressSchema = z.object({
@@ -45,4 +47,12 @@ export function formatMessagePush(
   preview: MessagePreview,
 ): Pick<PushMessage, 'title' | 'body'> {
   return { title: name === null ? authorName : `${authorName} · #${name}`, body: formatPushBody(preview) };
+}
+
+/** Marks the result of `formatMessagePush` as a reminder. */
+export function formatReminderPush({
+  title,
+  body,
+}: Pick<PushMessage, 'title' | 'body'>): Omit<PushMessage, 'id' | 'target'> {
+  return { title: `⏰ ${title}`, body, isAlwaysShown: true };
 }

@@ -21,6 +21,8 @@ import { setProfilePhoto } from './media/profilePhotos';
 import { cancelUpload, completeUpload, startUpload } from './media/uploads';
 import { registerPushToken } from './notifications/pushTokens';
 import { createForwardedMessage } from './messages/createForwardedMessage';
+import { closeReport, createReport } from './moderation/reports';
+import { setMessagePinned } from './pins/setMessagePinned';
 import { setReaction } from './reactions/setReaction';
 import { setThreadFollowed } from './threads/updateThread';
 import { updateMemberProfile } from './people/memberProfile';
@@ -55,8 +57,13 @@ export const callableHandlers: CallableHandlers = {
 
   // messages
   createForwardedMessage,
+  setMessagePinned,
   setReaction,
   setThreadFollowed,
+
+  // moderation
+  closeReport,
+  createReport,
 
   // notifications
   registerPushToken,

@@ -3,6 +3,7 @@
 
 import type { Dependencies } from './common/dependencies';
 import { releaseAbandonedUploads } from './media/attachmentLifecycle';
+import { sendDueReminders } from './saved/sendDueReminders';
 
 export interface ScheduledHandler {
   intervalMinutes: number;
@@ -12,4 +13,5 @@ export interface ScheduledHandler {
 
 export const scheduledHandlers: Record<string, ScheduledHandler> = {
   releaseAbandonedUploads: { intervalMinutes: 60, runHandler: releaseAbandonedUploads },
+  sendDueReminders: { intervalMinutes: 1, runHandler: sendDueReminders },
 };

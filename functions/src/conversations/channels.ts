@@ -16,6 +16,7 @@ import { canCreateChannels, WORKSPACES_PATH, type Member } from '@domain/workspa
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
+import { assertNotBlocked } from '../moderation/blocks';
 import { assertActiveMembers } from '../workspaces/members';
 import {
   assertCanPost,
@@ -112,5 +113,6 @@ export const addChannelMembers: CallableHandler<'addChannelMembers'> = (request,
   modifyChannel(context, request, async (channel, transaction) => {
     assertCanPost(channel, context.caller.userId);
     await assertActiveMembers(context, transaction, request.workspaceId, request.userIds);
+    await assertNotBlocked(context, request.userIds);
     return { memberIds: union(channel.memberIds, request.userIds) };
   });

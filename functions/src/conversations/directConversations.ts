@@ -6,6 +6,7 @@ import { DomainError } from '@domain/common/errors';
 import { MAX_DM_MEMBER_COUNT } from '@domain/conversations/conversation';
 import type { CallableHandler } from '../common/callable';
 import { hashText } from '../common/crypto';
+import { assertNotBlocked } from '../moderation/blocks';
 import { assertActiveMembers } from '../workspaces/members';
 import { getConversationReference, insertConversation } from './conversationStore';
 
@@ -20,6 +21,7 @@ export const openDirectConversation: CallableHandler<'openDirectConversation'> =
   await firestore.runTransaction(async (transaction) => {
     if ((await transaction.get(getConversationReference(firestore, key))).exists) return;
     await assertActiveMembers(context, transaction, workspaceId, memberIds);
+    await assertNotBlocked(context, userIds);
     insertConversation(context, transaction, {
       id: key.conversationId,
       workspaceId,

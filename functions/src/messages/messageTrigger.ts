@@ -5,6 +5,7 @@ import type { Dependencies } from '../common/dependencies';
 import { updateLinkPreviews } from '../links/linkPreviews';
 import { settleMessageAttachments } from '../media/attachmentLifecycle';
 import { updateMessageNotifications } from '../notifications/messageNotifications';
+import { updateReminderNotifications } from '../saved/updateReminderNotifications';
 import { updateThread } from '../threads/updateThread';
 import type { MessageChange } from './messageChange';
 import { updateSummary } from './updateSummary';
@@ -15,6 +16,7 @@ const messageChangeHandlers: ((dependencies: Dependencies, change: MessageChange
   updateLinkPreviews,
   settleMessageAttachments,
   updateMessageNotifications,
+  updateReminderNotifications,
   updateSummary,
   updateThread,
 ];

@@ -11,6 +11,7 @@ import { getMembersPath } from '@domain/workspaces/workspace';
 import type { Dependencies } from '../common/dependencies';
 import { loadDocumentsById } from '../common/loadDocumentsById';
 import { canReadConversation } from '../conversations/conversationStore';
+import { listBlockerIds } from '../moderation/blocks';
 
 export interface NotificationOrigin {
   /** The person who caused the event, who is never notified of it. */
@@ -24,7 +25,7 @@ export interface Recipient {
   preferences: NotificationPreferences;
 }
 
-/** Returns the active members among `userIds` who may see an event of this origin. */
+/** Returns the active members among `userIds` who may see an event of this origin and have not blocked its actor. */
 export async function loadRecipients(
   { firestore }: Dependencies,
   workspaceId: string,
@@ -34,11 +35,12 @@ export async function loadRecipients(
   const readerIds = userIds.filter(
     (userId) => userId !== actorId && (conversation === null || canReadConversation(conversation, userId)),
   );
-  const [members, storedPreferences] = await Promise.all([
+  const [members, storedPreferences, blockerIds] = await Promise.all([
     loadDocumentsById(firestore, getMembersPath(workspaceId), readerIds),
     loadDocumentsById(firestore, getNotificationPreferencesPath(workspaceId), readerIds),
+    listBlockerIds(firestore, workspaceId, actorId, readerIds),
   ]);
   return readerIds
-    .filter((userId) => members.get(userId)?.status === 'active')
+    .filter((userId) => members.get(userId)?.status === 'active' && !blockerIds.includes(userId))
     .map((userId) => ({ userId, preferences: resolvePreferences(storedPreferences.get(userId)) }));
 }

@@ -30,8 +30,8 @@ export function PushCoordinator(): null {
   useEffect(() => pushService.onOpen(({ target }) => openTarget(target)), [openTarget, pushService]);
   useEffect(
     () =>
-      pushService.onNotification(({ title, body, target }) => {
-        if (isTargetVisible(target)) return;
+      pushService.onNotification(({ title, body, target, isAlwaysShown }) => {
+        if (!isAlwaysShown && isTargetVisible(target)) return;
         showToast({
           text: `${title}\n${body}`,
           action: { label: t('notifications.open'), onPress: () => openTarget(target) },

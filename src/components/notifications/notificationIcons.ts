@@ -8,5 +8,6 @@ export const NOTIFICATION_TYPE_ICONS: Record<PreferenceType, IconName> = {
   mention: 'at',
   reply: 'arrow-undo-outline',
   task: 'checkbox-outline',
+  reminder: 'alarm-outline',
   message: 'chatbubble-outline',
 };

@@ -26,8 +26,10 @@ export function useNotificationReadTracker(
   useEffect(() => {
     if (!isVisible) return;
     for (const notification of unreadNotifications) {
+      // A reminder concerns a message that the user has seen before, so only a tap marks it read.
       if (
         'messageCreatedAt' in notification &&
+        notification.type !== 'reminder' &&
         isTargetInTimeline(getNotificationTarget(notification), timelineKey) &&
         notification.messageCreatedAt <= viewedPosition
       )

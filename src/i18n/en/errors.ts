@@ -11,7 +11,10 @@ import { MAX_ATTACHMENT_COUNT, MAX_FILE_SIZE_BYTES } from '@domain/media/attachm
 import { formatFileSize } from '@domain/media/formatMedia';
 import { MAX_MENTION_COUNT } from '@domain/messages/mentions';
 import { MAX_MESSAGE_LENGTH } from '@domain/messages/message';
+import { MAX_REPORT_DETAILS_LENGTH } from '@domain/moderation/report';
 import { MAX_JOB_TITLE_LENGTH, MAX_STATUS_TEXT_LENGTH } from '@domain/people/memberProfile';
+import { MAX_PIN_COUNT } from '@domain/pins/pinCallables';
+import { MAX_SAVED_MESSAGE_COUNT } from '@domain/saved/savedMessage';
 import {
   MAX_WORKSPACE_MEMBER_COUNT,
   MAX_WORKSPACE_NAME_LENGTH,
@@ -71,6 +74,12 @@ export const errors = {
   'job-title-length': `Use up to ${MAX_JOB_TITLE_LENGTH} characters.`,
   'status-text-length': `Enter a status of up to ${MAX_STATUS_TEXT_LENGTH} characters.`,
 
+  // moderation
+  'recipient-blocked': '{{name}} isn’t accepting messages or calls from you.',
+  'report-reason-required': 'Choose a reason.',
+  'report-details-length': `Use up to ${MAX_REPORT_DETAILS_LENGTH.toLocaleString('en')} characters.`,
+  'report-closed': 'Another admin has already closed this report.',
+
   // conversations
   'channel-name-length': `Enter a name of up to ${MAX_CHANNEL_NAME_LENGTH} characters.`,
   'channel-name-characters': 'Use only letters, numbers, hyphens, underscores and full stops.',
@@ -109,5 +118,7 @@ export const errors = {
   'message-blank': 'Type a message first.',
   'message-deleted': 'This message has been deleted.',
   'reaction-limit': 'This message can’t take any more reactions.',
+  'pin-limit': `A conversation can have up to ${MAX_PIN_COUNT} pinned messages. Unpin one first.`,
+  'saved-message-limit': `You can save up to ${MAX_SAVED_MESSAGE_COUNT} messages. Remove one from Saved first.`,
   'message-length': `A message can have up to ${MAX_MESSAGE_LENGTH.toLocaleString('en')} characters.`,
 } satisfies Record<ErrorCode, string>;

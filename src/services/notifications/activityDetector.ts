@@ -22,7 +22,10 @@ function listActivities(conversations: ConversationSummary[], notifications: Use
     const target = getNotificationTarget(notification);
     if (!('messageCreatedAt' in notification)) return [{ ...notification, conversation: null, notification, target }];
     const conversation = conversations.find(({ id }) => id === notification.conversationId);
-    const id = `${notification.conversationId}:${notification.messageCreatedAt}`;
+    const id =
+      notification.type === 'reminder'
+        ? notification.id
+        : `${notification.conversationId}:${notification.messageCreatedAt}`;
     return conversation ? [{ ...notification, id, conversation, target }] : [];
   });
   const posted = conversations.flatMap((conversation): Activity[] => {

@@ -1,0 +1,91 @@
+// ─── sendDueReminders ────────────────────────────────────────────────────────
+// Notifies of every reminder whose time has come. Its delivery record makes a repeated run notify nobody twice.
+
+import type { Query, QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import { error as logError } from 'firebase-functions/logger';
+import { getMessageLocation } from '@domain/messages/message';
+import { buildMessagePreview } from '@domain/messages/messagePreview';
+import { formatMessagePush, formatReminderPush } from '@domain/notifications/push';
+import { SAVED_MESSAGES_COLLECTION_ID, type SavedMessage } from '@domain/saved/savedMessage';
+import { getMembersPath } from '@domain/workspaces/workspace';
+import { getCollection, getCollectionGroup } from '../common/collections';
+import type { Dependencies } from '../common/dependencies';
+import { getConversationReference } from '../conversations/conversationStore';
+import { getMessageReference } from '../messages/messageAccess';
+import { notifyUsers, type NotificationEvent } from '../notifications/notifyUsers';
+
+const PAGE_SIZE = 50;
+
+type ReminderSnapshot = QueryDocumentSnapshot<SavedMessage>;
+
+/** False once the user has changed the reminder or an overlapping run has sent it. */
+async function isStillPending(transaction: Transaction, reminder: ReminderSnapshot): Promise<boolean> {
+  return (await transaction.get(reminder.ref)).data()?.remindAt === reminder.data().remindAt;
+}
+
+async function loadReminderEvent(
+  { firestore, clock }: Dependencies,
+  transaction: Transaction,
+  reminder: ReminderSnapshot,
+): Promise<NotificationEvent | null> {
+  const saved = reminder.data();
+  const { workspaceId, conversationId, userId } = saved;
+  const message = (await transaction.get(getMessageReference(firestore, saved))).data();
+  const conversation = (await transaction.get(getConversationReference(firestore, saved))).data();
+  if (!conversation || message?.deletedAt !== null) return null;
+
+  const { id: targetId, authorId, parentId, createdAt: messageCreatedAt } = message;
+  const author = (await getCollection(firestore, getMembersPath(workspaceId)).doc(authorId).get()).data();
+  const preview = buildMessagePreview(message);
+  return {
+    actorId: null,
+    conversation,
+    createdAt: clock.getTime(),
+    audiences: [
+      {
+        userIds: [userId],
+        content: { type: 'reminder', targetId, conversationId, parentId, preview, messageCreatedAt },
+        isUpdateOnly: !(await isStillPending(transaction, reminder)),
+      },
+    ],
+    push: {
+      ...formatReminderPush(formatMessagePush(conversation, author?.displayName ?? '', preview)),
+      target: { kind: 'message', ...getMessageLocation(workspaceId, message) },
+    },
+  };
+}
+
+async function sendReminder(dependencies: Dependencies, reminder: ReminderSnapshot): Promise<void> {
+  const { workspaceId, remindAt } = reminder.data();
+  await notifyUsers(dependencies, {
+    workspaceId,
+    sourceKey: `${reminder.ref.path}@${remindAt}`,
+    loadEvent: (transaction) => loadReminderEvent(dependencies, transaction, reminder),
+  });
+  await dependencies.firestore.runTransaction(async (transaction) => {
+    if (await isStillPending(transaction, reminder)) transaction.update(reminder.ref, { remindAt: null });
+  });
+}
+
+/** A reminder that fails stays pending for the next run. */
+async function sendReminderPages(dependencies: Dependencies, pageQuery: Query<SavedMessage>): Promise<void> {
+  const { docs } = await pageQuery.get();
+  await Promise.all(
+    docs.map((reminder) =>
+      sendReminder(dependencies, reminder).catch((error: unknown) =>
+        logError(`Reminder ${reminder.ref.path} failed`, error),
+      ),
+    ),
+  );
+  if (docs.length === PAGE_SIZE) await sendReminderPages(dependencies, pageQuery.startAfter(docs.at(-1)));
+}
+
+export function sendDueReminders(dependencies: Dependencies): Promise<void> {
+  return sendReminderPages(
+    dependencies,
+    getCollectionGroup<SavedMessage>(dependencies.firestore, SAVED_MESSAGES_COLLECTION_ID)
+      .where('remindAt', '<=', new Date(dependencies.clock.getTime()))
+      .orderBy('remindAt')
+      .limit(PAGE_SIZE),
+  );
+}
