@@ -8,6 +8,8 @@ import { seedFormattedText } from './seedFormattedText';
 import { seedNotifications } from './seedNotifications';
 import { seedThreads } from './seedThreads';
 import { seedPeople } from './seedPeople';
+import { seedReports } from './seedReports';
+import { seedSavedMessages } from './seedSavedMessages';
 import type { Team } from './team';
 
 export async function seedDemoWorkspace(backend: LocalBackend, team: Team): Promise<DemoWorkspace> {
@@ -16,6 +18,8 @@ export async function seedDemoWorkspace(backend: LocalBackend, team: Team): Prom
   await seedFormattedText(backend, team);
   await seedNotifications(backend, demo);
   await seedThreads(backend, demo);
+  await seedSavedMessages(backend, demo);
+  await seedReports(backend, demo);
   await seedPeople(backend, demo);
   return demo;
 }

@@ -38,6 +38,8 @@ export interface ActionMenuOptions {
   header?: ReactNode;
   /** A row of round buttons, which replaces the visible title. */
   quickActions?: QuickAction[];
+  /** Halves the height of a long menu, so that it fits a small phone. Its labels must be short. */
+  hasTwoColumns?: boolean;
   actions: MenuAction[];
 }
 

@@ -17,9 +17,12 @@ import { media } from './en/media';
 import { mentions } from './en/mentions';
 import { messageActions } from './en/messageActions';
 import { messages } from './en/messages';
+import { moderation } from './en/moderation';
 import { notifications } from './en/notifications';
 import { people } from './en/people';
+import { pins } from './en/pins';
 import { reactions } from './en/reactions';
+import { saved } from './en/saved';
 import { security } from './en/security';
 import { settings } from './en/settings';
 import { tasks } from './en/tasks';
@@ -41,9 +44,12 @@ const translation = {
   media,
   messageActions,
   messages,
+  moderation,
   notifications,
   people,
+  pins,
   reactions,
+  saved,
   security,
   settings,
   tasks,

@@ -83,6 +83,24 @@ export const routeTable: { [Name in RouteName]: RouteDefinition<Name> } = {
     loadComponent: async () => (await import('@/screens/people/StatusEditScreen')).StatusEditScreen,
   },
 
+  // moderation
+  NewReport: {
+    path: 'w/:workspaceId/people/:userId/report',
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/moderation/NewReportScreen')).NewReportScreen,
+  },
+  ReportList: {
+    path: 'admin/reports',
+    access: 'admin',
+    loadComponent: async () => (await import('@/screens/moderation/ReportListScreen')).ReportListScreen,
+  },
+  BlockList: {
+    path: 'settings/blocked',
+    access: 'member',
+    loadComponent: async () => (await import('@/screens/moderation/BlockListScreen')).BlockListScreen,
+  },
+
   // conversations
   Conversation: { path: CONVERSATION_PATH, access: 'member', component: ConversationScreen },
   Thread: {
@@ -96,6 +114,18 @@ export const routeTable: { [Name in RouteName]: RouteDefinition<Name> } = {
     access: 'member',
     isSidePane: true,
     loadComponent: async () => (await import('@/screens/messages/ForwardMessageScreen')).ForwardMessageScreen,
+  },
+  ReminderEdit: {
+    path: `${CONVERSATION_PATH}/remind/:messageId`,
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/saved/ReminderEditScreen')).ReminderEditScreen,
+  },
+  PinnedMessages: {
+    path: `${CONVERSATION_PATH}/pins`,
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/pins/PinnedMessagesScreen')).PinnedMessagesScreen,
   },
   ConversationDetails: {
     path: `${CONVERSATION_PATH}/details`,

@@ -30,10 +30,17 @@ export type RouteParams = {
   MemberProfile: { workspaceId: string; userId: string };
   StatusEdit: undefined;
 
+  // moderation
+  NewReport: { workspaceId: string; userId: string; conversationId?: string; messageId?: string };
+  ReportList: undefined;
+  BlockList: undefined;
+
   // conversations
   Conversation: ConversationKey & { messageId?: string };
   Thread: ThreadKey & { messageId?: string };
   ForwardMessage: MessageKey;
+  ReminderEdit: MessageKey;
+  PinnedMessages: ConversationKey;
   ConversationDetails: ConversationKey;
   ConversationFiles: ConversationKey;
   ConversationMembers: ConversationKey;

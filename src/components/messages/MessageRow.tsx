@@ -11,6 +11,7 @@ import type { ListedMessage, TimelineRow } from '@/services/messages/timelineRow
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { UploadStatus } from '../media/uploads/lazyUploadControls';
 import { ProfileAvatarButton } from '../people/ProfileAvatarButton';
+import { PinnedLabel } from '../pins/PinnedLabel';
 import { ContextPressable } from '../ui/ContextPressable';
 import { ErrorText } from '../ui/ErrorText';
 import { Touchable } from '../ui/Touchable';
@@ -51,6 +52,9 @@ export const MessageRow = memo(function MessageRow({
           {isGroupStart && !isOwn && <ProfileAvatarButton userId={message.authorId} size={AVATAR_SIZE} />}
         </View>
         <View style={[styles.column, isOwn ? styles.ownColumn : styles.receivedColumn]}>
+          {message.pinnedById !== undefined && message.deletedAt === null && (
+            <PinnedLabel pinnedById={message.pinnedById} />
+          )}
           <ContextPressable
             menuLabel={t('messages.actions')}
             buttonSide={isOwn ? 'start' : 'end'}

@@ -18,6 +18,7 @@ import { spacing } from '@/theme/tokens';
 import { formatError } from '@/utils/formatError';
 import { ReadOnlyBar } from '../conversations/ReadOnlyBar';
 import { FileDropTarget } from '../media/uploads/lazyUploadControls';
+import { ComposerBlockGate } from '../moderation/ComposerBlockGate';
 import { Button } from '../ui/Button';
 import { ConnectionNotice } from '../ui/ConnectionNotice';
 import { NoticeBanner } from '../ui/NoticeBanner';
@@ -110,21 +111,26 @@ export function TimelinePane({
         messages={state.messages}
       />
       {canPost(conversation) ? (
-        <MessageComposer
-          key={editedMessage?.id}
+        <ComposerBlockGate
           conversation={conversation}
-          timelineKey={timelineKey}
-          placeholder={composerPlaceholder}
-          editedMessage={editedMessage}
-          isAutoFocused={hasEdited}
-          onEditLast={editLastMessage}
-          onEditEnd={() => setEditedMessage(null)}
-          onSend={handleSend}
-        />
+          hasRejectedMessage={rows.some(({ status }) => status === 'rejected')}
+        >
+          <MessageComposer
+            key={editedMessage?.id}
+            conversation={conversation}
+            timelineKey={timelineKey}
+            placeholder={composerPlaceholder}
+            editedMessage={editedMessage}
+            isAutoFocused={hasEdited}
+            onEditLast={editLastMessage}
+            onEditEnd={() => setEditedMessage(null)}
+            onSend={handleSend}
+          />
+          {editedMessage === null && <FileDropTarget timelineKey={timelineKey} />}
+        </ComposerBlockGate>
       ) : (
         <ReadOnlyBar channel={conversation} />
       )}
-      {canPost(conversation) && editedMessage === null && <FileDropTarget timelineKey={timelineKey} />}
     </TimelineContext>
   );
 }

@@ -12,7 +12,13 @@ import { LazyBottomSheet } from './LazyBottomSheet';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
-export function ActionMenuSheet({ title, header, quickActions, actions }: ActionMenuOptions): ReactElement {
+export function ActionMenuSheet({
+  title,
+  header,
+  quickActions,
+  hasTwoColumns,
+  actions,
+}: ActionMenuOptions): ReactElement {
   return (
     <LazyBottomSheet label={title} onClose={hideActionMenu}>
       {(closeSheet) => (
@@ -41,14 +47,14 @@ export function ActionMenuSheet({ title, header, quickActions, actions }: Action
               )}
             </View>
           )}
-          <View role="menu" aria-label={title}>
+          <View role="menu" aria-label={title} style={hasTwoColumns && styles.grid}>
             {actions.map((action, index) => (
               <Touchable
                 key={index}
                 role="menuitem"
                 aria-label={action.label}
                 onPress={() => closeSheet(action.onPress)}
-                style={styles.action}
+                style={[styles.action, hasTwoColumns && styles.cell]}
               >
                 <Icon name={action.icon} size={22} tone={action.isDestructive ? 'error' : 'link'} />
                 <ThemedText
@@ -81,5 +87,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.medium,
     borderRadius: radii.medium,
   },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { width: '50%', gap: spacing.small, paddingStart: spacing.small, paddingEnd: 0 },
   label: { flex: 1 },
 });

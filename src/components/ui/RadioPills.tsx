@@ -9,10 +9,11 @@ import { SelectablePill } from './SelectablePill';
 
 export function RadioPills<Value extends string | number>({
   label,
+  errorMessage,
   ...choices
-}: FilterPillsProps<Value> & { label: string }): ReactElement {
+}: FilterPillsProps<Value> & { label: string; errorMessage?: string }): ReactElement {
   return (
-    <FieldFrame label={label}>
+    <FieldFrame label={label} errorMessage={errorMessage}>
       <View role="radiogroup" aria-label={label} style={styles.group}>
         {choices.values.map((value) => (
           <SelectablePill

@@ -14,6 +14,7 @@ import {
 } from '@/context/WorkspaceContext';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useLiveConversationList } from '@/hooks/conversations/useLiveConversationList';
+import { createSavedMessagesSource } from '@/services/saved/savedMessageStore';
 import { createMembersSource, createWorkspaceSource } from '@/services/workspaces/workspaceSources';
 import { spacing } from '@/theme/tokens';
 import { createLazyComponent } from '@/utils/lazyComponents';
@@ -41,6 +42,8 @@ export function WorkspaceScope({ workspaceId, children }: { workspaceId: string;
   const members = useLiveQuery(createMembersSource(workspaceId)).data;
   const directory = useMemo(() => members && buildMemberDirectory(members, userId), [members, userId]);
   const conversationList = useLiveConversationList(workspaceId);
+  // Every message menu needs this source. Retaining it here means that opening a conversation does not read it again.
+  useLiveQuery(conversationList ? createSavedMessagesSource(workspaceId, userId) : null);
 
   if (!workspace || !directory || !conversationList) {
     return (

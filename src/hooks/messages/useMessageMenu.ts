@@ -16,8 +16,10 @@ import type { ListedMessage } from '@/services/messages/timelineRows';
 import { copyToClipboard } from '../common/copyToClipboard';
 import { useRootNavigation } from '../common/useRootNavigation';
 import { useStableCallback } from '../common/useStableCallback';
+import { usePinAction } from '../pins/usePinAction';
 import { useQuickReactions } from '../reactions/useQuickReactions';
 import { useReactionOperations } from '../reactions/useReactions';
+import { useSavedMessageActions } from '../saved/useSavedMessageActions';
 import { useOpenThread } from '../threads/useOpenThread';
 
 interface MessageMenuOptions {
@@ -41,6 +43,8 @@ export function useMessageMenu({
   const openThread = useOpenThread();
   const listQuickReactions = useQuickReactions();
   const { getReactions } = useReactionOperations();
+  const listSavedMessageActions = useSavedMessageActions();
+  const getPinAction = usePinAction();
   const { workspaceId, conversationId } = timelineKey;
 
   const confirmDeletion = async ({ id }: Message): Promise<void> => {
@@ -59,6 +63,7 @@ export function useMessageMenu({
     const isOwnSent = isSent && message.authorId === userId;
     const canRespond = isSent && canPost(conversation);
     const reactions = listReactions(getReactions(message));
+    const messageKey = { workspaceId, conversationId, messageId: message.id };
     const actions = compact<MenuAction | false>([
       canRespond &&
         timelineKey.parentId === null && {
@@ -74,8 +79,10 @@ export function useMessageMenu({
       isSent && {
         label: t('messageActions.forward'),
         icon: 'arrow-redo-outline',
-        onPress: () => navigation.navigate('ForwardMessage', { workspaceId, conversationId, messageId: message.id }),
+        onPress: () => navigation.navigate('ForwardMessage', messageKey),
       },
+      canRespond && getPinAction(message),
+      ...(isSent ? listSavedMessageActions(messageKey) : []),
       reactions.length > 0 && {
         label: t('reactions.showDetails'),
         icon: 'happy-outline',
@@ -105,6 +112,12 @@ export function useMessageMenu({
           icon: 'create-outline',
           onPress: () => onEdit(message),
         },
+      message.authorId !== userId && {
+        label: t('moderation.report'),
+        icon: 'flag-outline',
+        isDestructive: true,
+        onPress: () => navigation.navigate('NewReport', { ...messageKey, userId: message.authorId }),
+      },
       isOwnSent && {
         label: t('common.delete'),
         icon: 'trash-outline',
@@ -122,6 +135,7 @@ export function useMessageMenu({
     showActionMenu({
       title: t('messages.actions'),
       quickActions: canRespond ? listQuickReactions(message) : undefined,
+      hasTwoColumns: isSent,
       actions,
     });
   });

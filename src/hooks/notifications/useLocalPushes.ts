@@ -4,7 +4,7 @@
 import { useEffect, useState } from 'react';
 import type { Conversation } from '@domain/conversations/conversation';
 import { isNotificationEnabled, isPushSuspended } from '@domain/notifications/preferences';
-import { formatMessagePush, type PushMessage } from '@domain/notifications/push';
+import { formatMessagePush, formatReminderPush, type PushMessage } from '@domain/notifications/push';
 import { useServices } from '@/context/ServicesContext';
 import { useConversationList, useMemberDirectory } from '@/context/WorkspaceContext';
 import { ActivityDetector, type Activity } from '@/services/notifications/activityDetector';
@@ -12,16 +12,18 @@ import { createUnreadNotificationsSource } from '@/services/notifications/notifi
 import { formatMemberName, type MembersById } from '@/utils/formatNames';
 import { formatNotification } from '@/utils/formatNotification';
 import { useLiveQuery } from '../common/useLiveQuery';
+import { hasBlock, useMemberBlocks } from '../moderation/useMemberBlocks';
 import { useNotificationPreferences } from './useNotificationPreferences';
 
 function formatActivity(
   activity: Activity,
   conversations: Conversation[],
   membersById: MembersById,
-): Pick<PushMessage, 'title' | 'body'> {
+): Omit<PushMessage, 'id' | 'target'> {
   if (activity.conversation) {
     const { conversation, preview } = activity;
-    return formatMessagePush(conversation, formatMemberName(membersById.get(preview.authorId)), preview);
+    const push = formatMessagePush(conversation, formatMemberName(membersById.get(preview.authorId)), preview);
+    return activity.type === 'reminder' ? formatReminderPush(push) : push;
   }
   const { actorName, summary, body } = formatNotification(activity.notification, conversations, membersById);
   return { title: `${actorName} · ${summary}`, body };
@@ -34,12 +36,15 @@ export function useLocalPushes(): void {
   const unreadResult = useLiveQuery(createUnreadNotificationsSource(currentMember));
   const notifications = isSynchronized && unreadResult.isSynchronized ? unreadResult.data : undefined;
   const preferences = useNotificationPreferences().data;
+  const blocks = useMemberBlocks().data;
   const [detector] = useState(() => new ActivityDetector());
 
   useEffect(() => {
-    if (!deliverLocally || !notifications || !preferences) return;
+    if (!deliverLocally || !notifications || !preferences || !blocks) return;
+    const isIgnoredAuthor = (authorId: string): boolean =>
+      authorId === currentMember.userId || hasBlock(blocks, authorId);
     const isEnabled = (activity: Activity): boolean =>
-      (activity.conversation === null || activity.preview.authorId !== currentMember.userId) &&
+      (activity.conversation === null || activity.type === 'reminder' || !isIgnoredAuthor(activity.preview.authorId)) &&
       (activity.type !== 'message' ||
         conversations.some(({ id, isJoined }) => id === activity.conversation?.id && isJoined)) &&
       isNotificationEnabled(preferences, activity.type, activity.conversation) &&
@@ -50,5 +55,5 @@ export function useLocalPushes(): void {
         id: activity.id,
         target: activity.target,
       });
-  }, [conversations, currentMember.userId, deliverLocally, detector, membersById, notifications, preferences]);
+  }, [blocks, conversations, currentMember.userId, deliverLocally, detector, membersById, notifications, preferences]);
 }

@@ -20,7 +20,7 @@ export const conversations = {
   favorite: 'Favourite',
   favoriteDescription: 'Keep it at the top of Home',
   favorites: 'Favourites',
-  filters: { all: 'All', unread: 'Unread', threads: 'Threads' },
+  filters: { all: 'All', unread: 'Unread', threads: 'Threads', saved: 'Saved' },
   findChannel: 'Find a channel',
   joinChannel: 'Join channel',
   joinPrompt: 'You’re previewing this channel.',

@@ -30,6 +30,12 @@ function DetailsView({ conversation }: { conversation: ConversationListItem }): 
       />
       <ConversationLevelRow conversation={conversation} title={t('notifications.title')} />
       <ListRow
+        icon="pin-outline"
+        title={t('pins.title')}
+        description={t('pins.description')}
+        onPress={() => navigation.navigate('PinnedMessages', key)}
+      />
+      <ListRow
         icon="folder-open-outline"
         title={t('attachments.files')}
         description={t('attachments.filesDescription')}

@@ -1,7 +1,7 @@
 // ─── HomeScreen ──────────────────────────────────────────────────────────────
 // The Home tab: the workspace switcher, the filters and the user's conversations.
 
-import { useState, type ReactElement } from 'react';
+import { Suspense, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { HomeConversationList } from '@/components/conversations/HomeConversationList';
@@ -9,6 +9,7 @@ import { HomeThreadList } from '@/components/threads/HomeThreadList';
 import { PresenceAvatar } from '@/components/people/PresenceAvatar';
 import { FilterPills } from '@/components/ui/FilterPills';
 import { IconButton } from '@/components/ui/IconButton';
+import { Spinner } from '@/components/ui/StateViews';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSession } from '@/context/ServicesContext';
@@ -17,8 +18,13 @@ import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useFollowedThreads } from '@/hooks/threads/useFollowedThreads';
 import { useWorkspaceSwitcher } from '@/hooks/workspaces/useWorkspaceSwitcher';
 import { radii } from '@/theme/tokens';
+import { createLazyComponent } from '@/utils/lazyComponents';
 
-const HOME_FILTERS = ['all', 'unread', 'threads'] as const;
+const HOME_FILTERS = ['all', 'unread', 'threads', 'saved'] as const;
+
+const SavedMessageList = createLazyComponent(
+  async () => (await import('@/components/saved/SavedMessageList')).SavedMessageList,
+);
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -56,7 +62,9 @@ export function HomeScreen(): ReactElement {
         }
         onSelect={setFilter}
       />
-      {filter === 'threads' ? <HomeThreadList /> : <HomeConversationList isUnreadOnly={filter === 'unread'} />}
+      {(filter === 'all' || filter === 'unread') && <HomeConversationList isUnreadOnly={filter === 'unread'} />}
+      {filter === 'threads' && <HomeThreadList />}
+      <Suspense fallback={<Spinner />}>{filter === 'saved' && <SavedMessageList />}</Suspense>
     </TabScreen>
   );
 }

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Member } from '@domain/workspaces/workspace';
+import { MemberSafetyRows } from '@/components/moderation/MemberSafetyRows';
 import { MemberProfileCard } from '@/components/people/MemberProfileCard';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
@@ -52,6 +53,7 @@ export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>): Re
       ) : (
         <EmptyState icon="person-outline" title={t('errors.member-not-found')} />
       )}
+      {member?.status === 'active' && <MemberSafetyRows member={member} />}
     </DetailScreen>
   );
 }

@@ -46,6 +46,11 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
         onPress={() => navigation.navigate('NotificationPreferences')}
       />
       <ListRow
+        icon="ban-outline"
+        title={t('moderation.blockedPeople')}
+        onPress={() => navigation.navigate('BlockList')}
+      />
+      <ListRow
         icon="compass-outline"
         title={t('conversations.browseChannels')}
         onPress={() => navigation.navigate('ChannelDirectory')}

@@ -3,6 +3,7 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ReportsRow } from '@/components/moderation/ReportsRow';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -21,6 +22,7 @@ export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin
         title={t('workspaces.invitePeople')}
         onPress={() => navigation.navigate('Invites')}
       />
+      <ReportsRow />
       <SwitchRow
         icon="add-circle-outline"
         title={t('workspaces.channelPermission')}

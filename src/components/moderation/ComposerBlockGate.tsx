@@ -1,0 +1,62 @@
+// ─── ComposerBlockGate ───────────────────────────────────────────────────────
+// Replaces the composer of a DM with a blocked person, and explains a message that the other person's block refused.
+
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getDirectPeerId, type Conversation } from '@domain/conversations/conversation';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useLiveQuery } from '@/hooks/common/useLiveQuery';
+import { hasBlock, useBlockControl, useMemberBlocks } from '@/hooks/moderation/useMemberBlocks';
+import { createIncomingBlockSource } from '@/services/moderation/blockStore';
+import { spacing } from '@/theme/tokens';
+import { formatMemberName } from '@/utils/formatNames';
+import { Button } from '../ui/Button';
+import { NoticeBanner } from '../ui/NoticeBanner';
+
+interface ComposerBlockGateProps extends PropsWithChildren {
+  conversation: Conversation;
+  /** The other person's block is read only when this is true, so opening a DM needs no further listener. */
+  hasRejectedMessage: boolean;
+}
+
+function UnblockBar({ userId }: { userId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { name, toggleBlock } = useBlockControl(userId);
+  return (
+    <NoticeBanner icon="ban-outline" text={t('moderation.blocked', { name })} style={styles.bar}>
+      <Button isCompact variant="secondary" label={t('moderation.unblock')} onPress={toggleBlock} />
+    </NoticeBanner>
+  );
+}
+
+export function ComposerBlockGate({
+  conversation,
+  hasRejectedMessage,
+  children,
+}: ComposerBlockGateProps): ReactElement {
+  const { t } = useTranslation();
+  const { currentMember, membersById } = useMemberDirectory();
+  const peerId = getDirectPeerId(conversation, currentMember.userId);
+  const isPeerBlocked = hasBlock(useMemberBlocks().data, peerId);
+  const incomingBlock = useLiveQuery(
+    peerId !== null && hasRejectedMessage ? createIncomingBlockSource(currentMember, peerId) : null,
+  ).data;
+  if (peerId !== null && isPeerBlocked) return <UnblockBar userId={peerId} />;
+  return (
+    <>
+      {peerId !== null && incomingBlock && (
+        <NoticeBanner
+          icon="ban-outline"
+          text={t('errors.recipient-blocked', { name: formatMemberName(membersById.get(peerId)) })}
+          style={styles.bar}
+        />
+      )}
+      {children}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { margin: spacing.screenEdge, marginTop: 0, paddingVertical: spacing.tiny },
+});

@@ -1,0 +1,53 @@
+// ─── SavedMessageCard ────────────────────────────────────────────────────────
+// One saved message with its reminder, or the reason why it cannot be shown.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { SavedMessage } from '@domain/saved/savedMessage';
+import { useConversationList, useMemberDirectory } from '@/context/WorkspaceContext';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { formatDateTime } from '@/utils/formatDate';
+import { formatConversationTitle } from '@/utils/formatNames';
+import { MessageCard } from '../messages/MessageCard';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { ListRow } from '../ui/ListRow';
+
+export function SavedMessageCard({ saved, onRemove }: { saved: SavedMessage; onRemove: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { workspaceId, userId, conversationId, messageId, remindAt } = saved;
+  const { membersById } = useMemberDirectory();
+  const conversation = useConversationList().conversations.find(({ id }) => id === conversationId);
+  const removeButton = <IconButton variant="plain" icon="bookmark" label={t('saved.remove')} onPress={onRemove} />;
+  if (!conversation)
+    return (
+      <ListRow icon="lock-closed-outline" title={t('saved.unreadable')} titleLineCount={3} trailing={removeButton} />
+    );
+
+  const time = remindAt === null ? undefined : formatDateTime(remindAt);
+  return (
+    <MessageCard
+      conversationId={conversationId}
+      messageId={messageId}
+      conversationTitle={formatConversationTitle(conversation, membersById, userId)}
+      trailing={removeButton}
+      footer={
+        <Button
+          isCompact
+          variant={time ? 'primary' : 'secondary'}
+          icon="alarm-outline"
+          label={time ?? t('saved.remind')}
+          accessibleLabel={time && t('saved.reminderSet', { time })}
+          onPress={() => navigation.navigate('ReminderEdit', { workspaceId, conversationId, messageId })}
+          style={styles.reminder}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  reminder: { alignSelf: 'flex-start' },
+});

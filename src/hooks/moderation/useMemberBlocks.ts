@@ -1,0 +1,50 @@
+// ─── useMemberBlocks ─────────────────────────────────────────────────────────
+// The people whom the user has blocked, and the operation that blocks or unblocks one.
+
+import { useTranslation } from 'react-i18next';
+import type { MemberBlock } from '@domain/moderation/memberBlock';
+import { requestConfirmation, showErrorToast, showToast } from '@/context/overlayStore';
+import { useSession } from '@/context/ServicesContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
+import type { LiveResult } from '@/services/common/liveQueries';
+import { createOwnBlocksSource, saveBlock } from '@/services/moderation/blockStore';
+import { formatMemberName } from '@/utils/formatNames';
+import { useLiveQuery } from '../common/useLiveQuery';
+
+interface BlockControl {
+  name: string;
+  isBlocked: boolean;
+  /** Asks before blocking. The result or the failure is shown as a toast. */
+  toggleBlock: () => void;
+}
+
+export function useMemberBlocks(): LiveResult<MemberBlock[]> {
+  return useLiveQuery(createOwnBlocksSource(useMemberDirectory().currentMember));
+}
+
+export function hasBlock(blocks: MemberBlock[] | undefined, userId: string | null): boolean {
+  return blocks?.some(({ blockedUserId }) => blockedUserId === userId) ?? false;
+}
+
+export function useBlockControl(userId: string): BlockControl {
+  const { t } = useTranslation();
+  const { firebase } = useSession();
+  const { currentMember, membersById } = useMemberDirectory();
+  const name = formatMemberName(membersById.get(userId));
+  const isBlocked = hasBlock(useMemberBlocks().data, userId);
+
+  const confirmAndSave = async (): Promise<void> => {
+    const isConfirmed =
+      isBlocked ||
+      (await requestConfirmation({
+        title: t('moderation.blockTitle', { name }),
+        description: t('moderation.blockWarning'),
+        confirmLabel: t('moderation.block'),
+        isDestructive: true,
+      }));
+    if (!isConfirmed) return;
+    await saveBlock(firebase, currentMember, userId, !isBlocked);
+    showToast({ text: t(isBlocked ? 'moderation.unblocked' : 'moderation.blocked', { name }) });
+  };
+  return { name, isBlocked, toggleBlock: () => void confirmAndSave().catch(showErrorToast) };
+}

@@ -1,0 +1,23 @@
+export const saved = {
+  added: 'Added to Saved on Home',
+  cancelReminder: 'Cancel reminder',
+  customTime: 'Or choose a time',
+  emptyDescription: 'Choose Save or Remind me in a message’s menu to come back to it later. Only you see this list.',
+  emptyTitle: 'Nothing saved yet',
+  presets: {
+    twentyMinutes: 'In 20 minutes',
+    hour: 'In 1 hour',
+    threeHours: 'In 3 hours',
+    tomorrow: 'Tomorrow morning',
+    nextWeek: 'Next Monday',
+  },
+  remind: 'Remind me',
+  reminderCancelled: 'Reminder cancelled',
+  reminderSet: 'Reminder set for {{time}}',
+  remove: 'Remove from Saved',
+  removed: 'Removed from Saved',
+  setReminder: 'Set reminder',
+  undo: 'Undo',
+  unreadable: 'You no longer have access to this message.',
+  viewMessage: 'Go to message. {{name}}, {{description}}',
+};

@@ -1,0 +1,58 @@
+// ─── NewReportScreen ─────────────────────────────────────────────────────────
+// Reports a message or a person to the workspace's admins, and then offers to block the person.
+
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GENERAL_CHANNEL_ID } from '@domain/conversations/conversation';
+import { QuoteCard } from '@/components/messages/QuoteCard';
+import { ReportForm } from '@/components/moderation/ReportForm';
+import { Button } from '@/components/ui/Button';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { NoticeBanner } from '@/components/ui/NoticeBanner';
+import { EmptyState } from '@/components/ui/StateViews';
+import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
+import { useBlockControl } from '@/hooks/moderation/useMemberBlocks';
+import type { RouteParams, ScreenProps } from '@/types/navigation';
+
+function NewReportView({
+  userId,
+  conversationId = GENERAL_CHANNEL_ID,
+  messageId,
+  onClose,
+}: RouteParams['NewReport'] & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const [isSent, setIsSent] = useState(false);
+  const { name, isBlocked, toggleBlock } = useBlockControl(userId);
+  const { message } = useLiveMessage(conversationId, messageId ?? null);
+  // The report of a message that is deleted meanwhile becomes a report of its author.
+  const isDeleted = messageId !== undefined && message !== undefined && message?.deletedAt !== null;
+  const hasMessage = messageId !== undefined && !isDeleted;
+
+  return (
+    <DetailScreen title={hasMessage ? t('moderation.reportMessage') : t('moderation.reportName', { name })}>
+      {isSent ? (
+        <EmptyState icon="checkmark" title={t('moderation.sentTitle')} description={t('moderation.sentDescription')}>
+          <Button label={t('moderation.done')} onPress={onClose} />
+          {!isBlocked && (
+            <Button
+              variant="secondary"
+              icon="ban-outline"
+              label={t('moderation.blockName', { name })}
+              onPress={toggleBlock}
+            />
+          )}
+        </EmptyState>
+      ) : (
+        <>
+          {hasMessage && <QuoteCard conversationId={conversationId} quotedId={messageId} />}
+          {isDeleted && <NoticeBanner icon="trash-outline" text={t('moderation.deletedTarget', { name })} />}
+          <ReportForm target={hasMessage ? { conversationId, messageId } : { userId }} onSent={() => setIsSent(true)} />
+        </>
+      )}
+    </DetailScreen>
+  );
+}
+
+export function NewReportScreen({ navigation, route: { params } }: ScreenProps<'NewReport'>): ReactElement {
+  return <NewReportView key={params.messageId ?? params.userId} {...params} onClose={() => navigation.goBack()} />;
+}

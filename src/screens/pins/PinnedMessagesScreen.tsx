@@ -1,0 +1,62 @@
+// ─── PinnedMessagesScreen ────────────────────────────────────────────────────
+// A conversation's pinned messages, latest pin first.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getConversationKey } from '@domain/conversations/conversation';
+import { ConversationGate } from '@/components/conversations/ConversationGate';
+import { MessageCard } from '@/components/messages/MessageCard';
+import { Button } from '@/components/ui/Button';
+import { CardList } from '@/components/ui/CardList';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
+import { useCallable } from '@/hooks/common/useAction';
+import { useLiveQuery } from '@/hooks/common/useLiveQuery';
+import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
+import { createPinnedIdsSource } from '@/services/pins/pinnedIdsSource';
+import type { ScreenProps } from '@/types/navigation';
+
+function PinnedMessagesView({ conversation }: { conversation: ConversationListItem }): ReactElement {
+  const { t } = useTranslation();
+  const key = getConversationKey(conversation);
+  const { data: messageIds, error } = useLiveQuery(createPinnedIdsSource(key));
+  const pinning = useCallable('setMessagePinned');
+
+  const renderCard = (messageId: string): ReactElement => (
+    <MessageCard
+      conversationId={conversation.id}
+      messageId={messageId}
+      trailing={
+        canPost(conversation) && (
+          <Button
+            isCompact
+            variant="text"
+            label={t('pins.unpin')}
+            isLoading={pinning.isPending && pinning.variables.messageId === messageId}
+            onPress={() => pinning.mutate({ ...key, messageId, isPinned: false })}
+          />
+        )
+      }
+    />
+  );
+
+  return (
+    <DetailScreen title={t('pins.title')} subtitle={useConversationTitle(conversation)} isScrollable={false}>
+      <CardList
+        items={messageIds}
+        error={error}
+        emptyState={{ icon: 'pin-outline', title: t('pins.emptyTitle'), description: t('pins.emptyDescription') }}
+        getKey={(messageId) => messageId}
+        renderCard={renderCard}
+      />
+    </DetailScreen>
+  );
+}
+
+export function PinnedMessagesScreen({ route }: ScreenProps<'PinnedMessages'>): ReactElement {
+  return (
+    <ConversationGate conversationId={route.params.conversationId}>
+      {(conversation) => <PinnedMessagesView conversation={conversation} />}
+    </ConversationGate>
+  );
+}
