@@ -58,5 +58,6 @@ module.exports = {
     createPhoneProject('android'),
     createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),
     createNodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts']),
+    createNodeProject('services', ['<rootDir>/tests/services/**/*.test.ts']),
   ],
 };

@@ -14,6 +14,8 @@ export const uploadFaultSchema = z.object({
   firstPartNumber: z.int().default(1),
 });
 
-export async function setUploadFault(address: StackAddress, fault: z.input<typeof uploadFaultSchema>): Promise<void> {
+export type UploadFault = z.input<typeof uploadFaultSchema>;
+
+export async function setUploadFault(address: StackAddress, fault: UploadFault): Promise<void> {
   await fetch(getServiceUrl(address, 'objectStore') + FAULT_PATH, { method: 'POST', body: JSON.stringify(fault) });
 }

@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { brandColors, MAX_CONTENT_WIDTH, radii, spacing } from '@/theme/tokens';
 import { PushSection } from './PushSection';
 import { TestUserSection } from './TestUserSection';
+import { UploadFaultSection } from './UploadFaultSection';
 
 const PANEL_TITLE = 'Development panel';
 /** Screenshots show the product alone. */
@@ -40,6 +41,7 @@ export function DevelopmentPanel(): ReactElement {
           </ThemedText>
           <TestUserSection onSwitched={closePanel} />
           <PushSection onEmitted={closePanel} />
+          <UploadFaultSection onChanged={closePanel} />
           <Button variant="secondary" label="Close panel" onPress={closePanel} />
         </ScrollView>
       </ScreenFrame>

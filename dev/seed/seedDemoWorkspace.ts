@@ -6,6 +6,7 @@ import { seedConversations, type DemoWorkspace } from './seedConversations';
 import { seedMedia } from './seedMedia';
 import { seedFormattedText } from './seedFormattedText';
 import { seedNotifications } from './seedNotifications';
+import { seedProfilePhotos } from './seedProfilePhotos';
 import { seedThreads } from './seedThreads';
 import { seedPeople } from './seedPeople';
 import { seedReports } from './seedReports';
@@ -21,5 +22,6 @@ export async function seedDemoWorkspace(backend: LocalBackend, team: Team): Prom
   await seedSavedMessages(backend, demo);
   await seedReports(backend, demo);
   await seedPeople(backend, demo);
+  await seedProfilePhotos(backend, team);
   return demo;
 }

@@ -1,6 +1,7 @@
 // ─── runWithStack ────────────────────────────────────────────────────────────
-// Runs a command against a fresh stack: `runWithStack [--web] -- COMMAND`.
+// Runs a command against a fresh stack: `runWithStack [--web] [--services] -- COMMAND`.
 // `--web` adds the Functions emulator and serves a minified export of the development entry.
+// `--services` adds the real servers that production adapters talk to.
 
 import { parseArgs } from 'node:util';
 import sirv from 'sirv';
@@ -10,6 +11,7 @@ import { assertIndexCoverage } from './indexCoverage';
 import { runLauncher, type ProcessSupervisor } from './processSupervisor';
 import { applyStackEnvironment, getStackPath } from './stackEnvironment';
 import { startBackend } from './startBackend';
+import { startExternalServers } from './startExternalServers';
 
 /** Differs from the base of `npm run dev`, so that tests can run beside it. */
 const DEFAULT_PORT_BASE = 8200;
@@ -31,14 +33,18 @@ async function serveWebExport(supervisor: ProcessSupervisor): Promise<void> {
 
 runLauncher(async (supervisor) => {
   const { values, positionals } = parseArgs({
-    options: { web: { type: 'boolean', default: false } },
+    options: { web: { type: 'boolean', default: false }, services: { type: 'boolean', default: false } },
     allowPositionals: true,
   });
   const [command, ...args] = positionals;
-  if (command === undefined) throw new Error('Usage: runWithStack [--web] -- COMMAND');
+  if (command === undefined) throw new Error('Usage: runWithStack [--web] [--services] -- COMMAND');
   applyStackEnvironment(DEFAULT_PORT_BASE);
   await assertStackCanStart();
-  await Promise.all([startBackend(supervisor, { hasFunctions: values.web }), values.web && serveWebExport(supervisor)]);
+  await Promise.all([
+    startBackend(supervisor, { hasFunctions: values.web }),
+    values.web && serveWebExport(supervisor),
+    values.services && startExternalServers(supervisor),
+  ]);
   const exitCode = await supervisor.startProcess(command, args);
   await assertIndexCoverage();
   return exitCode;

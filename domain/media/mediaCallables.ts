@@ -46,7 +46,7 @@ export const mediaCallables = {
   },
   /** Null removes the photo. */
   setProfilePhoto: {
-    access: 'session',
+    access: 'account',
     // `/9j/` encodes the JPEG signature.
     request: z.object({ jpegBase64: z.base64().startsWith('/9j/').max(MAX_PROFILE_PHOTO_BASE64_LENGTH).nullable() }),
     response: z.void(),

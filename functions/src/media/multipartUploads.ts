@@ -6,7 +6,7 @@ import { HOUR_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
 import type { SignedPart } from '@domain/media/mediaCallables';
 import type { AttachmentObject } from './attachmentStore';
-import type { ObjectStore, StoredPart } from './objectStore';
+import type { MultipartUpload, ObjectStore, StoredPart } from './objectStore';
 
 /** S3 requires at least 5 MiB in every part but the last. */
 export const PART_SIZE_BYTES = 8 * 2 ** 20;
@@ -36,31 +36,36 @@ export async function createObjectUpload(
   return { ...object, uploadId: null };
 }
 
-export async function signMissingParts(objectStore: ObjectStore, object: AttachmentObject): Promise<SignedPart[]> {
-  const { variant, key, uploadId } = object;
-  if (uploadId === null) return [];
+/** Resolves to null once the object exists, or when the store has dropped its upload. */
+async function loadOpenUpload(
+  objectStore: ObjectStore,
+  { key, uploadId }: AttachmentObject,
+): Promise<(MultipartUpload & { storedParts: StoredPart[] }) | null> {
+  if (uploadId === null || (await objectStore.getObjectSize(key)) !== null) return null;
   const storedParts = await objectStore.listParts({ key, uploadId });
-  if (storedParts === null) return [];
+  return storedParts && { key, uploadId, storedParts };
+}
+
+export async function signMissingParts(objectStore: ObjectStore, object: AttachmentObject): Promise<SignedPart[]> {
+  const upload = await loadOpenUpload(objectStore, object);
+  if (!upload) return [];
   return Promise.all(
-    listMissingParts(object.sizeBytes, storedParts).map(async (part) => ({
-      variant,
+    listMissingParts(object.sizeBytes, upload.storedParts).map(async (part) => ({
+      variant: object.variant,
       offset: part.offset,
       sizeBytes: part.sizeBytes,
-      url: await objectStore.signPartUrl({ key, uploadId }, part, PART_URL_LIFETIME_MS),
+      url: await objectStore.signPartUrl(upload, part, PART_URL_LIFETIME_MS),
     })),
   );
 }
 
 /** Throws `upload-failed` while a part is missing. Resolves to whether the stored size equals the reserved size. */
-export async function joinParts(
-  objectStore: ObjectStore,
-  { key, uploadId, sizeBytes }: AttachmentObject,
-): Promise<boolean> {
-  const storedParts = uploadId === null ? null : await objectStore.listParts({ key, uploadId });
-  if (uploadId !== null && storedParts !== null) {
-    const missingCount = listMissingParts(sizeBytes, storedParts).length;
-    if (missingCount > 0) throw new DomainError('upload-failed', `Object ${key} lacks ${missingCount} parts`);
-    await objectStore.completeUpload({ key, uploadId }, storedParts);
+export async function joinParts(objectStore: ObjectStore, object: AttachmentObject): Promise<boolean> {
+  const upload = await loadOpenUpload(objectStore, object);
+  if (upload) {
+    const missingCount = listMissingParts(object.sizeBytes, upload.storedParts).length;
+    if (missingCount > 0) throw new DomainError('upload-failed', `Object ${object.key} lacks ${missingCount} parts`);
+    await objectStore.completeUpload(upload, upload.storedParts);
   }
-  return (await objectStore.getObjectSize(key)) === sizeBytes;
+  return (await objectStore.getObjectSize(object.key)) === object.sizeBytes;
 }

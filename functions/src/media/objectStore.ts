@@ -25,7 +25,7 @@ export interface ObjectStore {
   /** Resolves to the upload id. */
   createUpload: (key: string) => Promise<string>;
   signPartUrl: (upload: MultipartUpload, part: Omit<StoredPart, 'etag'>, lifetimeMs: number) => Promise<string>;
-  /** Resolves to null once the upload is completed or aborted. */
+  /** Once the upload is completed or aborted, resolves to null or, on some stores, to no parts. */
   listParts: (upload: MultipartUpload) => Promise<StoredPart[] | null>;
   completeUpload: (upload: MultipartUpload, parts: StoredPart[]) => Promise<void>;
   /** Succeeds for an upload that does not exist, as `deleteObject` does for an object. */

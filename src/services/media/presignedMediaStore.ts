@@ -26,13 +26,9 @@ async function sendParts(
   onProgress: (sentBytes: number) => void,
   callerSignal?: AbortSignal,
 ): Promise<void> {
-  const abortController = new AbortController();
-  const signal = AbortSignal.any([abortController.signal, ...(callerSignal ? [callerSignal] : [])]);
-  let isStalled = false;
-  const restartStallTimer = debounce(() => {
-    isStalled = true;
-    abortController.abort();
-  }, stallTimeoutMs);
+  const stallController = new AbortController();
+  const signal = AbortSignal.any([stallController.signal, ...(callerSignal ? [callerSignal] : [])]);
+  const restartStallTimer = debounce(() => stallController.abort(), stallTimeoutMs);
 
   const originalParts = parts.filter(({ variant }) => variant === 'original');
   const storedBytes = upload.original.sizeBytes - sumBy(originalParts, ({ sizeBytes }) => sizeBytes);
@@ -43,8 +39,9 @@ async function sendParts(
   };
 
   const remainingParts = [...parts];
+  const errors: unknown[] = [];
   const runWorker = async (): Promise<void> => {
-    for (let part = remainingParts.shift(); part; part = remainingParts.shift()) {
+    for (let part = remainingParts.shift(); part && errors.length === 0; part = remainingParts.shift()) {
       const currentPart = part;
       const file = upload[part.variant];
       if (!file) throw new Error(`The upload has no ${part.variant} file`);
@@ -61,16 +58,14 @@ async function sendParts(
 
   onProgress(storedBytes);
   restartStallTimer();
-  try {
-    await Promise.all(range(CONCURRENT_PART_COUNT).map(runWorker));
-  } catch (error) {
-    abortController.abort();
-    throw error instanceof DomainError
-      ? error
-      : new DomainError(isStalled ? 'upload-stalled' : 'upload-failed', String(error));
-  } finally {
-    restartStallTimer.cancel();
-  }
+  // After a failure no new part starts, but one in flight can finish, so that a retry need not repeat it.
+  await Promise.all(range(CONCURRENT_PART_COUNT).map(() => runWorker().catch((error: unknown) => errors.push(error))));
+  restartStallTimer.cancel();
+  if (errors.length === 0) return;
+  const [error] = errors;
+  throw error instanceof DomainError
+    ? error
+    : new DomainError(stallController.signal.aborted ? 'upload-stalled' : 'upload-failed', String(error));
 }
 
 export function createPresignedMediaStore(options: PresignedMediaStoreOptions): MediaStore {

@@ -10,6 +10,7 @@ import { useAction, useCallable } from '@/hooks/common/useAction';
 import { callFunction } from '@/services/common/requests';
 import { pickFromLibrary } from '@/services/media/uploads/filePickers';
 import { encodeProfilePhoto } from '@/services/media/uploads/photoEncoding';
+import { spacing } from '@/theme/tokens';
 import { Button } from '../../ui/Button';
 
 export function ProfilePhotoButtons(): ReactElement {
@@ -44,5 +45,5 @@ export function ProfilePhotoButtons(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.large },
 });

@@ -82,6 +82,6 @@ const styles = StyleSheet.create({
   card: { maxWidth: '100%', marginTop: spacing.tiny, paddingStart: spacing.medium, borderRadius: radii.medium },
   progress: { width: 260, flexDirection: 'row', alignItems: 'center' },
   meter: { flex: 1, gap: spacing.tiny, paddingVertical: 6 },
-  failure: { width: 320, paddingTop: spacing.small, paddingEnd: spacing.tiny },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  failure: { width: 320, paddingTop: spacing.small, paddingEnd: spacing.small },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: spacing.medium },
 });

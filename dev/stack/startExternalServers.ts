@@ -1,0 +1,9 @@
+// ─── startExternalServers ────────────────────────────────────────────────────
+// Starts the real servers that `npm run test:services` tests the production adapters against.
+
+import type { ProcessSupervisor } from './processSupervisor';
+import { startSeaweedFs } from './seaweedFs';
+
+export async function startExternalServers(supervisor: ProcessSupervisor): Promise<void> {
+  await startSeaweedFs(supervisor);
+}

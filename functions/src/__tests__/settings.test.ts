@@ -1,0 +1,18 @@
+import { readSettings, SECRET_NAME } from '../settings';
+
+const environment = { S3_BUCKET_URL: 'https://files.example.com/halyard', S3_REGION: 'us-east-1' };
+const secrets = { S3_ACCESS_KEY_ID: 'id', S3_SECRET_ACCESS_KEY: 'key' };
+
+test('settings combine the environment and the secret', () => {
+  expect(readSettings('objectStore', { ...environment, [SECRET_NAME]: JSON.stringify(secrets) })).toEqual({
+    ...environment,
+    ...secrets,
+  });
+});
+
+test('the error names every missing or invalid value', () => {
+  expect(() => readSettings('objectStore', { ...environment, S3_BUCKET_URL: 'files' })).toThrow(
+    'S3_BUCKET_URL, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY',
+  );
+  expect(() => readSettings('objectStore', { [SECRET_NAME]: '{' })).toThrow(SECRET_NAME);
+});

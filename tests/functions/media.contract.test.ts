@@ -1,0 +1,3 @@
+import { testMediaStoreContract } from '../support/mediaStoreContract';
+
+testMediaStoreContract('objectStore');
