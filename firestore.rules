@@ -158,6 +158,10 @@ service cloud.firestore {
         }
       }
 
+      match /purchases/{purchaseId} {
+        allow read: if isMember();
+      }
+
       match /attachments/{attachmentId} {
         allow read: if resource.data.status == 'sent' && canRead(getConversation(resource.data.conversationId));
       }

@@ -1,24 +1,28 @@
 // ─── computeEntitlements ─────────────────────────────────────────────────────
-// A workspace's plan and storage quota, as a pure function of its purchases and the time.
+// A workspace's plan and limits, as a pure function of its purchases and the time.
 
-import { FREE_STORAGE_QUOTA_BYTES, type Workspace } from '../workspaces/workspace';
-import { PLUS_STORAGE_QUOTA_BYTES, PRODUCTS, STORAGE_ADD_ON_BYTES } from './products';
-import type { Purchase } from './purchase';
+import type { Workspace } from '../workspaces/workspace';
+import { PLAN_LIMITS, type PlanLimits } from './plans';
+import { PRODUCTS, STORAGE_ADD_ON_BYTES, type PurchaseTerm } from './products';
 
-export type Entitlements = Pick<Workspace, 'plan' | 'storageQuotaBytes'>;
+export type Entitlements = Pick<Workspace, 'plan'> & PlanLimits;
 
-export function computeEntitlements(
-  purchases: Pick<Purchase, 'productId' | 'expiresAt'>[],
+export function isActiveSubscription<Term extends PurchaseTerm>(
+  term: Term,
   time: number,
-): Entitlements {
+): term is Term & { expiresAt: number } {
+  return term.expiresAt !== null && term.expiresAt > time;
+}
+
+export function computeEntitlements(purchases: PurchaseTerm[], time: number): Entitlements {
   const activeBenefits = purchases
-    .filter(({ expiresAt }) => expiresAt !== null && expiresAt > time)
+    .filter((purchase) => isActiveSubscription(purchase, time))
     .map(({ productId }) => PRODUCTS[productId].benefit);
-  const isPlus = activeBenefits.includes('plus');
+  const plan = activeBenefits.includes('plus') ? 'plus' : 'free';
   const addOnCount = activeBenefits.filter((benefit) => benefit === 'storage').length;
   return {
-    plan: isPlus ? 'plus' : 'free',
-    storageQuotaBytes:
-      (isPlus ? PLUS_STORAGE_QUOTA_BYTES : FREE_STORAGE_QUOTA_BYTES) + addOnCount * STORAGE_ADD_ON_BYTES,
+    ...PLAN_LIMITS[plan],
+    plan,
+    storageQuotaBytes: PLAN_LIMITS[plan].storageQuotaBytes + addOnCount * STORAGE_ADD_ON_BYTES,
   };
 }

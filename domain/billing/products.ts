@@ -1,14 +1,19 @@
 // ─── products ────────────────────────────────────────────────────────────────
 // What the app stores sell, by product id, and what each product gives a workspace.
 
-const HOUR_SEC = 3600;
+import { z } from 'zod';
+
+export const HOUR_SEC = 3600;
 
 export const PLUS_STORAGE_QUOTA_BYTES = 100e9;
 export const STORAGE_ADD_ON_BYTES = 100e9;
 
+/** The fields of a workspace that consumables add to. */
+export type BalanceName = 'aiCredits' | 'transcriptionSeconds';
+
 export type Product =
   | { kind: 'subscription'; benefit: 'plus' | 'storage'; period: 'month' | 'year' }
-  | { kind: 'consumable'; benefit: 'aiCredits' | 'transcriptionSeconds'; amount: number };
+  | { kind: 'consumable'; benefit: BalanceName; amount: number };
 
 export const PRODUCTS = {
   plus_monthly: { kind: 'subscription', benefit: 'plus', period: 'month' },
@@ -21,3 +26,14 @@ export const PRODUCTS = {
 } as const satisfies Record<string, Product>;
 
 export type ProductId = keyof typeof PRODUCTS;
+
+export const PRODUCT_IDS = Object.keys(PRODUCTS) as ProductId[];
+
+export const productIdSchema = z.enum(PRODUCT_IDS);
+
+/** The part of a purchase that entitlements depend on. */
+export interface PurchaseTerm {
+  productId: ProductId;
+  /** Null for a consumable. A refund moves it to the time of the refund. */
+  expiresAt: number | null;
+}

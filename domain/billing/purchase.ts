@@ -3,18 +3,26 @@
 
 import type { CollectionPath } from '../common/documents';
 import { WORKSPACES_PATH } from '../workspaces/workspace';
-import type { Product, ProductId } from './products';
+import type { Product, PurchaseTerm } from './products';
+import type { StoreName } from './receipt';
 
 /** A subscription has one document, whose `expiresAt` moves with each renewal. */
-export interface Purchase {
+export interface Purchase extends PurchaseTerm {
   id: string;
   workspaceId: string;
-  userId: string;
-  productId: ProductId;
+  /** The payer. Null once that account is deleted. */
+  userId: string | null;
   kind: Product['kind'];
+  store: StoreName;
+  /** The store's id of the latest payment. */
   transactionId: string;
-  /** Null for a consumable. */
-  expiresAt: number | null;
+  quantity: number;
+  willRenew: boolean;
+  /** When `transactionId` was paid. With `signedAt`, it orders reports that arrive out of order. */
+  purchasedAt: number;
+  /** When the store reported this state. */
+  signedAt: number;
+  refundedAt: number | null;
   createdAt: number;
 }
 

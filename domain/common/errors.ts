@@ -82,6 +82,20 @@ export const ERROR_STATUSES = {
   'photo-unreadable': 'invalid-argument',
   'camera-denied': 'permission-denied',
 
+  // billing
+  'ai-credits-exhausted': 'resource-exhausted',
+  'transcription-exhausted': 'resource-exhausted',
+  'plus-required': 'failed-precondition',
+  'plus-already-active': 'already-exists',
+  'plus-purchase-in-progress': 'aborted',
+  'payment-declined': 'failed-precondition',
+  'payment-not-allowed': 'permission-denied',
+  'payment-pending': 'failed-precondition',
+  'product-already-owned': 'already-exists',
+  'purchase-unconfirmed': 'unavailable',
+  'receipt-invalid': 'invalid-argument',
+  'store-unavailable': 'unavailable',
+
   // playback and recording
   'media-unreadable': 'unavailable',
   'microphone-blocked': 'permission-denied',

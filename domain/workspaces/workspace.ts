@@ -2,6 +2,7 @@
 // A workspace, its members and their limits.
 
 import type { PublicProfile } from '../auth/user';
+import type { PurchaseTerm } from '../billing/products';
 import type { CollectionPath } from '../common/documents';
 import { createLineSchema } from '../common/validation';
 import type { MemberProfile } from '../people/memberProfile';
@@ -21,6 +22,10 @@ export interface Workspace {
   storageUsedBytes: number;
   aiCredits: number;
   transcriptionSeconds: number;
+  /** A copy of the unexpired subscriptions, from which the app computes entitlements. Absent before the first. */
+  subscriptionTerms?: PurchaseTerm[];
+  /** When the stored `plan` and `storageQuotaBytes` become stale. */
+  entitlementsExpireAt?: number | null;
   membersCanCreateChannels: boolean;
   channelCount: number;
   createdAt: number;

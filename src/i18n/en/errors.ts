@@ -104,6 +104,21 @@ export const errors = {
   'photo-unreadable': 'This picture can’t be opened. Choose a JPEG or PNG.',
   'camera-denied': 'Halyard needs access to your camera. You can allow it in Settings.',
 
+  // billing
+  'ai-credits-exhausted': 'Your workspace has no AI credits left.',
+  'transcription-exhausted': 'Your workspace has no transcription time left.',
+  'plus-required': 'This needs Plus.',
+  'plus-already-active': 'This workspace already has Plus. You haven’t been charged.',
+  'plus-purchase-in-progress': 'Someone else is buying Plus for this workspace. Try again in a few minutes.',
+  'payment-declined': 'Your payment was declined. Check your payment method in the store and try again.',
+  'payment-not-allowed': 'Purchases are turned off on this device. You can allow them in its settings.',
+  'payment-pending': 'Your payment is waiting for approval. The purchase will be added once it goes through.',
+  'product-already-owned': 'Your store account already has this subscription. Another member can buy it instead.',
+  'purchase-unconfirmed':
+    'Your payment went through, but isn’t confirmed yet. Halyard will finish it when it next connects, so don’t buy it again.',
+  'receipt-invalid': 'The store couldn’t confirm this purchase. If you were charged, try Restore purchases.',
+  'store-unavailable': 'Can’t reach the store. Try again in a moment.',
+
   // playback and recording
   'media-unreadable': 'This file can’t be opened here. Try again, or save it and use another app.',
   'microphone-blocked':

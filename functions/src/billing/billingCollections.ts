@@ -1,0 +1,36 @@
+// ─── billingCollections ──────────────────────────────────────────────────────
+// The billing documents that no client reads or writes.
+
+import type { BalanceName } from '@domain/billing/products';
+import type { CollectionPath } from '@domain/common/documents';
+import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
+
+/** Who started a purchase, and for which workspace. Its id is the account token that the store embeds in receipts. */
+export interface PurchaseIntent {
+  id: string;
+  workspaceId: string;
+  userId: string | null;
+  /** Whether the payment sheet for Plus may still be open. */
+  reservesPlus: boolean;
+  createdAt: number;
+}
+
+/** Binds a purchase to one workspace. It has the id of the Purchase. */
+export interface PurchaseClaim {
+  id: string;
+  workspaceId: string;
+}
+
+export interface BalanceCharge {
+  id: string;
+  balanceName: BalanceName;
+  amount: number;
+  createdAt: number;
+}
+
+export const PURCHASE_INTENTS_PATH: CollectionPath<PurchaseIntent> = 'purchaseIntents';
+export const PURCHASE_CLAIMS_PATH: CollectionPath<PurchaseClaim> = 'purchaseClaims';
+
+export function getBalanceChargesPath(workspaceId: string): CollectionPath<BalanceCharge> {
+  return `${WORKSPACES_PATH}/${workspaceId}/balanceCharges`;
+}
