@@ -4,7 +4,9 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { buildMessage, EMPTY_MESSAGE_CONTENT } from '@domain/messages/message';
 import type { CallableHandler } from '../common/callable';
-import { assertCanPost, loadReadableConversation } from '../conversations/conversationStore';
+import { loadReadableConversation } from '../conversations/conversationStore';
+import { copyAttachments } from '../media/attachmentCopies';
+import { loadWritableConversation } from '../moderation/blocks';
 import { getMessageReference, loadUndeletedMessage } from './messageAccess';
 
 export const createForwardedMessage: CallableHandler<'createForwardedMessage'> = async (
@@ -13,18 +15,18 @@ export const createForwardedMessage: CallableHandler<'createForwardedMessage'> =
 ) => {
   const { firestore, caller } = context;
   const targetKey = { ...sourceKey, conversationId: targetConversationId, messageId: targetMessageId };
-  const [targetConversation] = await Promise.all([
-    loadReadableConversation(context, targetKey),
-    loadReadableConversation(context, sourceKey),
-  ]);
-  assertCanPost(targetConversation, caller.userId);
+  await Promise.all([loadWritableConversation(context, targetKey), loadReadableConversation(context, sourceKey)]);
   const source = await loadUndeletedMessage(firestore, sourceKey);
 
   const targetReference = getMessageReference(firestore, targetKey);
   await firestore.runTransaction(async (transaction) => {
     if ((await transaction.get(targetReference)).exists) return;
+    const files = await copyAttachments(context, transaction, source.attachmentIds, {
+      ...targetKey,
+      uploaderId: caller.userId,
+    });
     // The quote and the mentions belong to the source conversation.
-    const content = { ...EMPTY_MESSAGE_CONTENT, text: source.text };
+    const content = { ...EMPTY_MESSAGE_CONTENT, ...files, text: source.text };
     const outgoing = { ...targetKey, id: targetMessageId, parentId: null, authorId: caller.userId, content };
     transaction.create(targetReference, {
       ...buildMessage(outgoing, FieldValue.serverTimestamp()),

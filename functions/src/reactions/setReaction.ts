@@ -7,8 +7,8 @@ import { DomainError } from '@domain/common/errors';
 import { canAddReaction, hasReacted } from '@domain/reactions/reactions';
 import type { CallableHandler } from '../common/callable';
 import { requireData } from '../common/collections';
-import { assertCanPost, loadReadableConversation } from '../conversations/conversationStore';
 import { getMessageReference, loadUndeletedMessage } from '../messages/messageAccess';
+import { loadWritableConversation } from '../moderation/blocks';
 
 const EMOJI_PATTERN = createEmojiPattern();
 
@@ -16,7 +16,7 @@ export const setReaction: CallableHandler<'setReaction'> = async ({ emoji, isAct
   const { firestore, caller } = context;
   if (emoji.match(EMOJI_PATTERN)?.[0] !== emoji)
     throw new DomainError('invalid-request', `emoji ${JSON.stringify(emoji)} is not exactly one emoji`);
-  assertCanPost(await loadReadableConversation(context, key), caller.userId);
+  await loadWritableConversation(context, key);
   const message = await loadUndeletedMessage(firestore, key);
   if (hasReacted(message.reactions, emoji, caller.userId) === isActive) return { updatedAt: message.updatedAt };
   if (isActive && !canAddReaction(message.reactions, emoji)) throw new DomainError('reaction-limit');
