@@ -6,6 +6,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { AppLockOverlay } from '@/components/auth/AppLockOverlay';
 import { CrashBoundary } from '@/components/ui/CrashBoundary';
 import { GradientBackground } from '@/components/ui/GradientBackground';
 import { KeyboardRoot } from '@/components/ui/KeyboardArea';
@@ -44,6 +45,7 @@ export function App({ services, children }: AppProps): ReactElement {
                 <GradientBackground>{isRestored && <RootNavigator />}</GradientBackground>
               </CrashBoundary>
               {children}
+              <AppLockOverlay />
             </ThemeRoot>
           </KeyboardRoot>
         </SafeAreaProvider>

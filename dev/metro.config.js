@@ -1,7 +1,9 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const releaseConfig = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
+config.resolver.assetExts = releaseConfig.resolver.assetExts;
 
 module.exports = config;

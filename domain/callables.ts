@@ -3,6 +3,7 @@
 
 import type { z } from 'zod';
 import { authCallables } from './auth/authCallables';
+import { securityCallables } from './auth/securityCallables';
 import { conversationCallables } from './conversations/conversationCallables';
 import { linkCallables } from './messages/linkCallables';
 import { mediaCallables } from './media/mediaCallables';
@@ -15,6 +16,7 @@ import { workspaceCallables } from './workspaces/workspaceCallables';
 
 export const callableContracts = {
   ...authCallables,
+  ...securityCallables,
   ...conversationCallables,
   ...linkCallables,
   ...mediaCallables,

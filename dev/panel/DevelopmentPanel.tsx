@@ -9,6 +9,7 @@ import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { Touchable } from '@/components/ui/Touchable';
 import { brandColors, MAX_CONTENT_WIDTH, radii, spacing } from '@/theme/tokens';
+import { AuthenticatorSection } from './AuthenticatorSection';
 import { PushSection } from './PushSection';
 import { TestUserSection } from './TestUserSection';
 import { UploadFaultSection } from './UploadFaultSection';
@@ -40,6 +41,7 @@ export function DevelopmentPanel(): ReactElement {
             {PANEL_TITLE}
           </ThemedText>
           <TestUserSection onSwitched={closePanel} />
+          <AuthenticatorSection onCopy={closePanel} />
           <PushSection onEmitted={closePanel} />
           <UploadFaultSection onChanged={closePanel} />
           <Button variant="secondary" label="Close panel" onPress={closePanel} />

@@ -3,6 +3,7 @@
 
 import type { LocalBackend } from './localBackend';
 import { seedConversations, type DemoWorkspace } from './seedConversations';
+import { seedDevices } from './seedDevices';
 import { seedMedia } from './seedMedia';
 import { seedFormattedText } from './seedFormattedText';
 import { seedNotifications } from './seedNotifications';
@@ -15,6 +16,7 @@ import type { Team } from './team';
 
 export async function seedDemoWorkspace(backend: LocalBackend, team: Team): Promise<DemoWorkspace> {
   const demo = await seedConversations(backend, team);
+  await seedDevices(backend, team);
   await seedMedia(backend, demo);
   await seedFormattedText(backend, team);
   await seedNotifications(backend, demo);

@@ -6,7 +6,7 @@ import type { CollectionPath } from '../common/documents';
 import { createLineSchema } from '../common/validation';
 
 export const MAX_DEVICE_NAME_LENGTH = 100;
-/** Beyond this count a new sign-in revokes the oldest session, which bounds the grants document. */
+/** Beyond this count a new sign-in revokes an old session, which bounds the grants document. */
 export const MAX_SESSION_COUNT = 50;
 
 export const deviceSchema = z.object({
@@ -23,6 +23,8 @@ export interface SessionGrant {
   ssoWorkspaceId: string | null;
   /** The session that showed the login code, when `method` is `qr`. */
   issuerSessionId?: string;
+  /** When the first factor behind the session was last proven, if not at `createdAt`. */
+  authenticatedAt?: number;
   workspaceIds: string[];
   createdAt: number;
 }

@@ -36,6 +36,7 @@ export const ERROR_STATUSES = {
   'sign-in-challenge-expired': 'unauthenticated',
   'two-step-already-enabled': 'failed-precondition',
   'two-step-disabled': 'failed-precondition',
+  'screen-lock-required': 'failed-precondition',
   'login-code-expired': 'failed-precondition',
   'login-code-unrecognized': 'invalid-argument',
 

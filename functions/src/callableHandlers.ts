@@ -1,10 +1,19 @@
 // ─── callableHandlers ────────────────────────────────────────────────────────
 // The handler of each callable contract.
 
+import { changePassword } from './auth/changePassword';
 import { refreshEmailVerification } from './auth/emailVerification';
+import { createLoginCode, exchangeLoginCode } from './auth/loginCodes';
 import { exchangePasswordToken } from './auth/passwordSignIn';
 import { revokeAccountSessions, revokeSession } from './auth/sessions';
 import { completeSecondStep } from './auth/signInChallenges';
+import {
+  countRecoveryCodes,
+  disableTwoStep,
+  enableTwoStep,
+  regenerateRecoveryCodes,
+  startTwoStepSetup,
+} from './auth/twoStepSettings';
 import type { CallableHandlers } from './common/callable';
 import {
   addChannelMembers,
@@ -36,6 +45,16 @@ export const callableHandlers: CallableHandlers = {
   refreshEmailVerification,
   revokeAccountSessions,
   revokeSession,
+
+  // account security
+  changePassword,
+  countRecoveryCodes,
+  createLoginCode,
+  disableTwoStep,
+  enableTwoStep,
+  exchangeLoginCode,
+  regenerateRecoveryCodes,
+  startTwoStepSetup,
 
   // conversations
   addChannelMembers,

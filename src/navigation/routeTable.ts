@@ -35,7 +35,7 @@ export const routeTable: { [Name in RouteName]: RouteDefinition<Name> } = {
   TwoStepPrompt: {
     path: 'sign-in/verify',
     access: 'signedOut',
-    loadComponent: async () => (await import('@/screens/auth/TwoStepPromptScreen')).TwoStepPromptScreen,
+    loadComponent: async () => (await import('@/screens/auth/securityScreens')).TwoStepPromptScreen,
   },
   SignUp: {
     path: 'sign-up',
@@ -51,6 +51,43 @@ export const routeTable: { [Name in RouteName]: RouteDefinition<Name> } = {
     path: 'settings/email',
     access: 'account',
     loadComponent: async () => (await import('@/screens/auth/EmailVerificationScreen')).EmailVerificationScreen,
+  },
+
+  // account security
+  LoginCodeScanner: {
+    path: 'scan',
+    access: 'signedOut',
+    loadComponent: async () => (await import('@/screens/auth/LoginCodeScannerScreen')).LoginCodeScannerScreen,
+  },
+  SecuritySettings: {
+    path: 'settings/security',
+    access: 'account',
+    loadComponent: async () => (await import('@/screens/auth/securityScreens')).SecuritySettingsScreen,
+  },
+  TwoStepSetup: {
+    path: 'settings/security/two-step',
+    access: 'account',
+    loadComponent: async () => (await import('@/screens/auth/securityScreens')).TwoStepSetupScreen,
+  },
+  TwoStepDisable: {
+    path: 'settings/security/two-step/off',
+    access: 'account',
+    loadComponent: async () => (await import('@/screens/auth/securityScreens')).TwoStepDisableScreen,
+  },
+  RecoveryCodes: {
+    path: 'settings/security/recovery-codes',
+    access: 'account',
+    loadComponent: async () => (await import('@/screens/auth/securityScreens')).RecoveryCodesScreen,
+  },
+  PasswordChange: {
+    path: 'settings/security/password',
+    access: 'account',
+    loadComponent: async () => (await import('@/screens/auth/securityScreens')).PasswordChangeScreen,
+  },
+  LoginCode: {
+    path: 'settings/security/sign-in-code',
+    access: 'account',
+    loadComponent: async () => (await import('@/screens/auth/securityScreens')).LoginCodeScreen,
   },
 
   // workspaces

@@ -3,6 +3,7 @@
 
 import { onlineManager } from '@tanstack/react-query';
 import type { AppServices } from './appServices';
+import { restoreAppLock } from './auth/appLock';
 import { restorePendingLink } from './auth/pendingLinkStore';
 import { SessionController } from './auth/sessionController';
 import { connectivityStore, startConnectivityMonitor } from './common/connectivity';
@@ -18,9 +19,12 @@ export function startServices(services: AppServices): RunningServices {
   const sessionController = new SessionController(services);
   unregisterDeviceWhenSignedOut(services.pushService, sessionController);
   onlineManager.setEventListener((setOnline) => connectivityStore.subscribe(({ isOnline }) => setOnline(isOnline)));
-  const startup = Promise.all([startConnectivityMonitor(), restorePendingLink(), restoreAppearance()]).then(() =>
-    sessionController.restoreSession(),
-  );
+  const startup = Promise.all([
+    startConnectivityMonitor(),
+    restoreAppLock(),
+    restorePendingLink(),
+    restoreAppearance(),
+  ]).then(() => sessionController.restoreSession());
   const registration = registerBackgroundDelivery(async () => {
     await startup;
     const sendQueue = sessionController.store.getState().session?.sendQueue;

@@ -21,6 +21,15 @@ export type RouteParams = {
   PasswordReset: undefined;
   EmailVerification: undefined;
 
+  // account security
+  LoginCodeScanner: undefined;
+  SecuritySettings: undefined;
+  TwoStepSetup: undefined;
+  TwoStepDisable: undefined;
+  RecoveryCodes: undefined;
+  PasswordChange: undefined;
+  LoginCode: undefined;
+
   // workspaces
   WorkspaceSetup: { code?: string } | undefined;
   WorkspaceAdmin: undefined;

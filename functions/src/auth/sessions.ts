@@ -2,7 +2,7 @@
 // Creates and revokes sessions, and derives the workspaces that each one opens.
 
 import { randomUUID } from 'node:crypto';
-import { difference, mapValues, omit } from 'es-toolkit';
+import { difference, groupBy, mapValues, maxBy, minBy, omit } from 'es-toolkit';
 import type { SessionCredential } from '@domain/auth/authCallables';
 import { MAX_SESSION_COUNT, SESSION_GRANTS_PATH, type SessionGrant } from '@domain/auth/sessionGrants';
 import { USERS_PATH } from '@domain/auth/user';
@@ -53,6 +53,17 @@ export async function rebuildSessionGrants(
   });
 }
 
+export function getAuthenticationTime({ authenticatedAt, createdAt }: SessionGrant): number {
+  return authenticatedAt ?? createdAt;
+}
+
+/** Removes the oldest session of the most frequent `ssoWorkspaceId`, so one identity provider cannot evict the rest. */
+function evictSession(entries: [string, SessionGrant][]): [string, SessionGrant][] {
+  const groups = Object.values(groupBy(entries, ([, { ssoWorkspaceId }]) => ssoWorkspaceId ?? ''));
+  const evictedEntry = minBy(maxBy(groups, ({ length }) => length) ?? [], ([, { createdAt }]) => createdAt);
+  return entries.filter((entry) => entry !== evictedEntry);
+}
+
 /** The last step of every sign-in method. It revokes the sessions that are older than `passwordChangeTime`. */
 export async function createSession(
   dependencies: Dependencies,
@@ -65,11 +76,11 @@ export async function createSession(
     if (origin.issuerSessionId !== undefined && !sessions[origin.issuerSessionId]) {
       throw new DomainError('login-code-expired', 'issuerSessionId has been revoked');
     }
-    const newestFirst = Object.entries(sessions)
-      .filter(([, { createdAt }]) => createdAt >= passwordChangeTime)
-      .sort(([, left], [, right]) => right.createdAt - left.createdAt);
+    const validEntries = Object.entries(sessions).filter(
+      ([, session]) => getAuthenticationTime(session) >= passwordChangeTime,
+    );
     return {
-      ...Object.fromEntries(newestFirst.slice(0, MAX_SESSION_COUNT - 1)),
+      ...Object.fromEntries(validEntries.length < MAX_SESSION_COUNT ? validEntries : evictSession(validEntries)),
       [sessionId]: { ...origin, workspaceIds: [], createdAt: dependencies.clock.getTime() },
     };
   });

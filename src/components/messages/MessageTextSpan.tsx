@@ -3,13 +3,14 @@
 
 import { useLinkBuilder } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
-import { Platform, StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { CHANNEL_MENTION_ID, type LocatedMention } from '@domain/messages/mentions';
 import type { TextSpan } from '@domain/messages/textBlocks';
 import { usePalette } from '@/context/PaletteContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useOpenLink } from '@/hooks/messages/useOpenLink';
 import { useOpenMemberProfile } from '@/hooks/people/useOpenMemberProfile';
+import { MONOSPACE_FONT_FAMILY } from '@/theme/fonts';
 import { InlineLink } from '../ui/InlineLink';
 import type { BubbleColors } from './useBubbleColors';
 
@@ -80,11 +81,7 @@ export const spanStyles = StyleSheet.create({
   italic: { fontStyle: 'italic' },
   strikethrough: { textDecorationLine: 'line-through' },
   code: {
-    fontFamily: Platform.select({
-      ios: 'Menlo',
-      web: 'ui-monospace, Menlo, Consolas, monospace',
-      default: 'monospace',
-    }),
+    fontFamily: MONOSPACE_FONT_FAMILY,
     fontSize: 13,
     borderRadius: 4,
   },

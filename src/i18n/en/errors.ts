@@ -58,6 +58,7 @@ export const errors = {
   'sign-in-challenge-expired': 'That took too long. Please sign in again.',
   'two-step-already-enabled': 'Two-step verification is already on.',
   'two-step-disabled': 'Two-step verification is off.',
+  'screen-lock-required': 'Set up a face, fingerprint or passcode lock in your phone’s settings first.',
   'login-code-expired': 'Code expired, show a new one on your other device',
   'login-code-unrecognized': 'That isn’t a Halyard sign-in code. Scan the one shown in Halyard on your other device.',
 

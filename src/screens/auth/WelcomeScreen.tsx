@@ -33,6 +33,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         {hasPendingInvite && <NoticeBanner icon="mail-open-outline" text={t('auth.pendingInvite')} />}
         <GlassCard style={styles.options}>
           <Button
+            icon="qr-code-outline"
+            label={t('security.scanner.title')}
+            onPress={() => navigation.navigate('LoginCodeScanner')}
+          />
+          <Button
+            variant="secondary"
             icon="mail-outline"
             label={t('auth.emailSignIn')}
             onPress={() => navigation.navigate('EmailSignIn')}

@@ -80,6 +80,11 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
 
       <SectionHeader title={t('settings.account')} />
       <ListRow
+        icon="lock-closed-outline"
+        title={t('security.title')}
+        onPress={() => navigation.navigate('SecuritySettings')}
+      />
+      <ListRow
         isDestructive
         icon="log-out-outline"
         title={t('settings.signOut')}

@@ -1,0 +1,41 @@
+// ─── securityCallables ───────────────────────────────────────────────────────
+// Contracts for login codes, two-step verification and changing the password.
+
+import { z } from 'zod';
+import type { CallableContracts } from '../common/contract';
+import { sessionCredentialSchema } from './authCallables';
+import { loginCodeSchema } from './loginCode';
+import { reauthenticationSchema } from './reauthentication';
+import { deviceSchema } from './sessionGrants';
+import { totpCodeSchema } from './twoStep';
+import { newPasswordSchema } from './user';
+
+const reauthenticatedRequestSchema = z.object({ reauthentication: reauthenticationSchema });
+const recoveryCodesSchema = z.object({ recoveryCodes: z.array(z.string()) });
+
+export const securityCallables = {
+  createLoginCode: { access: 'session', request: z.object({}), response: z.object({ code: loginCodeSchema }) },
+  exchangeLoginCode: {
+    access: 'public',
+    request: z.object({ code: loginCodeSchema, device: deviceSchema }),
+    response: sessionCredentialSchema,
+  },
+  startTwoStepSetup: {
+    access: 'account',
+    request: z.object({}),
+    response: z.object({ secret: z.string(), uri: z.string() }),
+  },
+  enableTwoStep: { access: 'account', request: z.object({ code: totpCodeSchema }), response: recoveryCodesSchema },
+  disableTwoStep: { access: 'account', request: reauthenticatedRequestSchema, response: z.void() },
+  regenerateRecoveryCodes: { access: 'account', request: reauthenticatedRequestSchema, response: recoveryCodesSchema },
+  countRecoveryCodes: { access: 'account', request: z.object({}), response: z.object({ unusedCount: z.number() }) },
+  /** Only the current password is proof: an identity provider must not be able to replace it. */
+  changePassword: {
+    access: 'account',
+    request: z.object({
+      reauthentication: reauthenticationSchema.refine(({ proof }) => 'passwordToken' in proof),
+      newPassword: newPasswordSchema,
+    }),
+    response: z.void(),
+  },
+} as const satisfies CallableContracts;

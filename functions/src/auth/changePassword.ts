@@ -1,0 +1,22 @@
+// ─── changePassword ──────────────────────────────────────────────────────────
+// Replaces the password and revokes every session except the caller's.
+
+import { mapValues, pick } from 'es-toolkit';
+import { DomainError } from '@domain/common/errors';
+import type { CallableHandler } from '../common/callable';
+import { findPasswordUser, getPasswordChangeTime } from './identities';
+import { verifyReauthentication } from './reauthentication';
+import { rebuildSessionGrants } from './sessions';
+
+export const changePassword: CallableHandler<'changePassword'> = async ({ reauthentication, newPassword }, context) => {
+  const { userId, sessionId } = context.caller;
+  const passwordUser = await findPasswordUser(context, userId);
+  if (!passwordUser) throw new DomainError('sso-session-restricted', `userId ${userId} has no password identity`);
+  await verifyReauthentication(context, reauthentication);
+  const authenticatedAt = getPasswordChangeTime(
+    await context.auth.updateUser(passwordUser.uid, { password: newPassword }),
+  );
+  await rebuildSessionGrants(context, userId, (sessions) =>
+    mapValues(pick(sessions, [sessionId]), (session) => ({ ...session, authenticatedAt })),
+  );
+};

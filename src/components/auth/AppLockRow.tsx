@@ -1,0 +1,27 @@
+// ─── AppLockRow ──────────────────────────────────────────────────────────────
+// The switch of the biometric lock.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useSession } from '@/context/ServicesContext';
+import { useAction } from '@/hooks/common/useAction';
+import { appLockStore, saveAppLock } from '@/services/auth/appLock';
+import { SwitchRow } from '../ui/SwitchRow';
+
+export function AppLockRow(): ReactElement {
+  const { t } = useTranslation();
+  const { sessionId } = useSession();
+  const isEnabled = useStore(appLockStore, (state) => state.sessionId === sessionId);
+  const change = useAction(saveAppLock);
+  return (
+    <SwitchRow
+      icon="finger-print"
+      title={t('security.appLock.title')}
+      description={t('security.appLock.description')}
+      value={isEnabled}
+      isDisabled={change.isPending}
+      onChange={(shouldEnable) => change.mutate(shouldEnable ? sessionId : null)}
+    />
+  );
+}

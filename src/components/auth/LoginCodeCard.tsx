@@ -1,0 +1,58 @@
+// ─── LoginCodeCard ───────────────────────────────────────────────────────────
+// The current login code with its countdown. It is replaced shortly before it expires, while the screen is visible.
+
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatLoginQrText, LOGIN_CODE_LIFETIME_MS } from '@domain/auth/loginCode';
+import { SECOND_MS } from '@domain/common/durations';
+import { useSession } from '@/context/ServicesContext';
+import { useIsScreenVisible } from '@/hooks/common/useLayout';
+import { useRemainingSeconds } from '@/hooks/common/useRemainingSeconds';
+import { ACCOUNT_SCOPE } from '@/services/common/liveQueries';
+import { callFunction } from '@/services/common/requests';
+import { radii, spacing } from '@/theme/tokens';
+import { GlassCard } from '../ui/GlassCard';
+import { PendingState } from '../ui/StateViews';
+import { ThemedText } from '../ui/ThemedText';
+import { QR_IMAGE_SIZE, QrCodeImage } from './QrCodeImage';
+
+/** Leaves time to exchange a code that is scanned in its last displayed second. */
+const DISPLAY_DURATION_MS = LOGIN_CODE_LIFETIME_MS - 2 * SECOND_MS;
+
+export function LoginCodeCard(): ReactElement {
+  const { t } = useTranslation();
+  const { firebase } = useSession();
+  const { data, dataUpdatedAt, error, refetch } = useQuery({
+    queryKey: [ACCOUNT_SCOPE, 'loginCode'],
+    queryFn: () => callFunction(firebase, 'createLoginCode', {}),
+    enabled: useIsScreenVisible(),
+    refetchInterval: DISPLAY_DURATION_MS,
+    gcTime: 0,
+  });
+  const remainingSeconds = useRemainingSeconds(dataUpdatedAt + DISPLAY_DURATION_MS);
+  return (
+    <GlassCard style={styles.card}>
+      <ThemedText style={styles.text}>{t('security.loginCode.instructions')}</ThemedText>
+      <View style={styles.codeArea}>
+        {data && remainingSeconds > 0 ? (
+          <>
+            <QrCodeImage text={formatLoginQrText(data.code)} label={t('security.loginCode.imageLabel')} />
+            <ThemedText role="timer" variant="secondaryStrong" tone="secondaryText" style={styles.text}>
+              {t('security.loginCode.countdown', { count: remainingSeconds })}
+            </ThemedText>
+          </>
+        ) : (
+          <PendingState error={error} onRetry={refetch} />
+        )}
+      </View>
+    </GlassCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.large, padding: 20, borderRadius: radii.extraLarge },
+  codeArea: { minHeight: QR_IMAGE_SIZE + 30, gap: spacing.medium },
+  text: { textAlign: 'center', fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,31 @@
+// ─── TwoStepDisableScreen ────────────────────────────────────────────────────
+// Turns two-step verification off after a re-authentication.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReauthenticationCard } from '@/components/auth/ReauthenticationCard';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { showToast } from '@/context/overlayStore';
+import { useSession } from '@/context/ServicesContext';
+import { callFunction } from '@/services/common/requests';
+import type { ScreenProps } from '@/types/navigation';
+
+export function TwoStepDisableScreen({ navigation }: ScreenProps<'TwoStepDisable'>): ReactElement {
+  const { t } = useTranslation();
+  const { firebase } = useSession();
+  return (
+    <DetailScreen title={t('security.twoStep')}>
+      <ReauthenticationCard
+        title={t('security.disable.title')}
+        description={t('security.disable.description')}
+        submitLabel={t('security.disable.submit')}
+        submitVariant="destructive"
+        onSubmit={async (reauthentication) => {
+          await callFunction(firebase, 'disableTwoStep', { reauthentication });
+          showToast({ text: t('security.disable.done') });
+          navigation.goBack();
+        }}
+      />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,18 @@
+// ─── twoStep ─────────────────────────────────────────────────────────────────
+// The authenticator app's part in tests of two-step verification.
+
+import { TOTP } from 'otpauth';
+import type { LocalBackend, SeededAccount } from '@dev/seed/localBackend';
+
+export const TOTP_STEP_MS = 30_000;
+
+export function generateTotpCode(secret: string, timestamp = Date.now()) {
+  return new TOTP({ secret }).generate({ timestamp });
+}
+
+/** Consumes the current time step, so the next accepted code is that of a later one. */
+export async function enableTwoStep(backend: LocalBackend, account: SeededAccount) {
+  const { secret } = await backend.callFunction(account, 'startTwoStepSetup', {});
+  const setupCode = generateTotpCode(secret);
+  return { secret, setupCode, ...(await backend.callFunction(account, 'enableTwoStep', { code: setupCode })) };
+}
