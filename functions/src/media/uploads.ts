@@ -8,7 +8,7 @@ import { DomainError } from '@domain/common/errors';
 import { MAX_ATTACHMENT_COUNT, messageAttachmentSchema } from '@domain/media/attachment';
 import type { AttachmentKey } from '@domain/media/mediaCallables';
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
-import { assertCanPost, loadReadableConversation } from '../conversations/conversationStore';
+import { loadWritableConversation } from '../moderation/blocks';
 import { settleAttachment } from './attachmentLifecycle';
 import {
   buildManifest,
@@ -75,13 +75,9 @@ async function reserveAttachment(
 }
 
 export const startUpload: CallableHandler<'startUpload'> = async (request, context) => {
-  const { firestore, objectStore, clock, caller } = context;
+  const { firestore, objectStore, clock } = context;
   const key = { workspaceId: request.workspaceId, attachmentId: request.attachment.id };
-  const [conversation, previous] = await Promise.all([
-    loadReadableConversation(context, request),
-    loadOwnAttachment(context, key),
-  ]);
-  assertCanPost(conversation, caller.userId);
+  const [previous] = await Promise.all([loadOwnAttachment(context, key), loadWritableConversation(context, request)]);
   if (previous && (previous.conversationId !== request.conversationId || previous.messageId !== request.messageId))
     throw new DomainError('invalid-request', `attachmentId ${key.attachmentId} is bound to another message`);
 
