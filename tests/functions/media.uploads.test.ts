@@ -130,6 +130,26 @@ test('only the binding to a readable conversation grants a download or frees byt
   ]).toEqual(['not-found', 'access-denied', 'invalid-request']);
 });
 
+test('a forwarded file outlives its original, and its bytes are counted and freed once', async () => {
+  const { ana, cy, workspaceId, general } = team;
+  const channel = await backend.createChannel(workspaceId, 'hiring', ana, [], { isPublic: false });
+  const original = await postFiles(backend, ana, channel, [FILE]);
+  await backend.callFunction(ana, 'createForwardedMessage', {
+    ...channel,
+    messageId: original.id,
+    targetConversationId: general.conversationId,
+    targetMessageId: 'copy',
+  });
+  const copy = await backend.readMessage(general, 'copy');
+  expect(await signUrl(cy, original.attachmentIds[0])).toBeNull();
+
+  await settleMessageAttachments(dependencies, await deleteMessage(channel, original));
+  const url = await signUrl(cy, copy.attachments[0].id);
+  expect([await readUsedBytes(), (await fetch(url)).status]).toEqual([120, 200]);
+  await settleMessageAttachments(dependencies, await deleteMessage(general, copy));
+  expect([await readUsedBytes(), (await fetch(url)).status]).toEqual([0, 404]);
+});
+
 test('teammates get a profile photo until it is replaced', async () => {
   const setPhoto = (jpegBase64) => getOutcome(backend.callFunction(team.ana, 'setProfilePhoto', { jpegBase64 }));
   expect([await setPhoto(btoa('<svg/>')), await setPhoto('/9j/4AAQ')]).toEqual(['invalid-request', 'ok']);
