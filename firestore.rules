@@ -210,6 +210,19 @@ service cloud.firestore {
         allow read: if isAdmin();
       }
 
+      match /tasks/{taskId} {
+        function isStatusChange(task) {
+          return changesOnly(['status', 'completedAt', 'completerId'])
+            && ((task.status == 'done' && task.completedAt == request.time && task.completerId == request.auth.uid)
+              || (task.status == 'open' && task.completedAt == null && task.completerId == null));
+        }
+
+        // A listener on a task has to receive its deletion.
+        allow get: if isMember() && resource == null;
+        allow read: if isMember() && request.auth.uid in resource.data.readerIds;
+        allow update: if isOwner(resource.data.ownerId) && isStatusChange(request.resource.data);
+      }
+
       match /conversationSummaries/{conversationId} {
         allow read: if canRead(resource.data);
       }

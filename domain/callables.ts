@@ -12,6 +12,7 @@ import { moderationCallables } from './moderation/moderationCallables';
 import { notificationCallables } from './notifications/notificationCallables';
 import { peopleCallables } from './people/peopleCallables';
 import { pinCallables } from './pins/pinCallables';
+import { taskCallables } from './tasks/taskCallables';
 import { workspaceCallables } from './workspaces/workspaceCallables';
 
 export const callableContracts = {
@@ -25,6 +26,7 @@ export const callableContracts = {
   ...notificationCallables,
   ...peopleCallables,
   ...pinCallables,
+  ...taskCallables,
   ...workspaceCallables,
 };
 

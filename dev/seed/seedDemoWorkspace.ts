@@ -8,6 +8,7 @@ import { seedMedia } from './seedMedia';
 import { seedFormattedText } from './seedFormattedText';
 import { seedNotifications } from './seedNotifications';
 import { seedProfilePhotos } from './seedProfilePhotos';
+import { seedTasks } from './seedTasks';
 import { seedThreads } from './seedThreads';
 import { seedPeople } from './seedPeople';
 import { seedReports } from './seedReports';
@@ -20,6 +21,7 @@ export async function seedDemoWorkspace(backend: LocalBackend, team: Team): Prom
   await seedMedia(backend, demo);
   await seedFormattedText(backend, team);
   await seedNotifications(backend, demo);
+  await seedTasks(backend, demo);
   await seedThreads(backend, demo);
   await seedSavedMessages(backend, demo);
   await seedReports(backend, demo);

@@ -97,6 +97,12 @@ export const ERROR_STATUSES = {
   'receipt-invalid': 'invalid-argument',
   'store-unavailable': 'unavailable',
 
+  // tasks
+  'task-title-length': 'invalid-argument',
+  'task-owner-required': 'invalid-argument',
+  'task-due-date-range': 'invalid-argument',
+  'task-limit': 'resource-exhausted',
+
   // playback and recording
   'media-unreadable': 'unavailable',
   'microphone-blocked': 'permission-denied',

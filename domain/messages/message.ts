@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { CollectionPath } from '../common/documents';
 import { getConversationsPath, type ConversationKey } from '../conversations/conversation';
 import type { MessageAttachment } from '../media/attachment';
+import type { TaskSummary } from '../tasks/taskSummary';
 import type { LinkPreview } from './linkPreview';
 
 export const MAX_MESSAGE_LENGTH = 4000;
@@ -39,6 +40,8 @@ export interface Message extends MessageContent, MessagePosition {
   /** Written by functions, together with `removedCardUrls`, once a link has a preview or its card is removed. */
   linkPreviews?: LinkPreview[];
   removedCardUrls?: string[];
+  /** Written by a function: the tasks that were made from the message, oldest first. */
+  tasks?: TaskSummary[];
   /** Server time of the latest write by anyone. Clients synchronize by it, so every write must set it. */
   updatedAt: number;
   editedAt: number | null;

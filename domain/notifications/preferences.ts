@@ -1,8 +1,8 @@
 // ─── preferences ─────────────────────────────────────────────────────────────
 // A member's notification preferences, and the decisions that follow from them.
 
-import { attempt, memoize } from 'es-toolkit';
 import type { CollectionPath } from '../common/documents';
+import { getWallClockTime } from '../common/timeZones';
 import type { Conversation } from '../conversations/conversation';
 import { WORKSPACES_PATH } from '../workspaces/workspace';
 import type { NotificationType } from './notification';
@@ -72,17 +72,10 @@ export function isNotificationEnabled(
   return type === 'message' ? level === 'all' : level !== 'muted';
 }
 
-/** Rules cannot validate a zone's name, so an unknown one reads as UTC instead of failing every recipient. */
-const getLocalTimeFormat = memoize((timeZone: string): Intl.DateTimeFormat => {
-  const options = { weekday: 'short', hour: 'numeric', minute: 'numeric', hourCycle: 'h23', timeZone } as const;
-  return attempt(() => new Intl.DateTimeFormat('en-US', options))[1] ?? getLocalTimeFormat('UTC');
-});
-
 function isWithinQuietHours({ startMinute, endMinute, allDayWeekdays, timeZone }: QuietHours, time: number): boolean {
-  const parts = getLocalTimeFormat(timeZone).formatToParts(time);
-  const { weekday, hour, minute } = Object.fromEntries(parts.map(({ type, value }) => [type, value]));
-  if (allDayWeekdays.some((allDayWeekday) => allDayWeekday === weekday)) return true;
-  const localMinute = Number(hour) * 60 + Number(minute);
+  const localTime = getWallClockTime(time, timeZone);
+  if (allDayWeekdays.some((weekday) => weekday === WEEKDAYS.at(localTime.getUTCDay() - 1))) return true;
+  const localMinute = localTime.getUTCHours() * 60 + localTime.getUTCMinutes();
   return startMinute <= endMinute
     ? localMinute >= startMinute && localMinute < endMinute
     : localMinute >= startMinute || localMinute < endMinute;

@@ -33,6 +33,7 @@ import { createForwardedMessage } from './messages/createForwardedMessage';
 import { closeReport, createReport } from './moderation/reports';
 import { setMessagePinned } from './pins/setMessagePinned';
 import { setReaction } from './reactions/setReaction';
+import { createTask, deleteTask, updateTask } from './tasks/tasks';
 import { setThreadFollowed } from './threads/updateThread';
 import { updateMemberProfile } from './people/memberProfile';
 import { createInvite, joinWorkspace, listInvites, revokeInvite } from './workspaces/invites';
@@ -89,6 +90,11 @@ export const callableHandlers: CallableHandlers = {
 
   // people
   updateMemberProfile,
+
+  // tasks
+  createTask,
+  deleteTask,
+  updateTask,
 
   // workspaces
   createInvite,

@@ -7,11 +7,13 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { handleUserUpdate } from './auth/userTrigger';
 import { callableHandlers } from './callableHandlers';
 import { createCallableInvoker, createHttpsCallable } from './common/callable';
+import { decodeSnapshot } from './common/decodeSnapshot';
 import type { Dependencies } from './common/dependencies';
 import { decodeMessageChange } from './messages/messageChange';
 import { handleMessageChange } from './messages/messageTrigger';
 import { removeLostNotifications } from './notifications/removeLostNotifications';
 import { scheduledHandlers } from './scheduledHandlers';
+import { handleTaskChange } from './tasks/taskTrigger';
 
 export function createFunctions(dependencies: Dependencies): Record<string, unknown> {
   const invokeCallable = createCallableInvoker(callableHandlers, dependencies);
@@ -22,6 +24,10 @@ export function createFunctions(dependencies: Dependencies): Record<string, unkn
     ),
     processUserUpdate: onDocumentUpdated({ document: 'users/{userId}', retry: true }, ({ params }) =>
       handleUserUpdate(dependencies, params.userId),
+    ),
+    processTaskWrite: onDocumentWritten(
+      { document: 'workspaces/{workspaceId}/tasks/{taskId}', retry: true },
+      ({ data }) => handleTaskChange(dependencies, decodeSnapshot(data?.before), decodeSnapshot(data?.after)),
     ),
     processMembershipDeletion: onDocumentDeleted(
       { document: 'workspaces/{workspaceId}/members/{userId}/conversationMemberships/{conversationId}', retry: true },

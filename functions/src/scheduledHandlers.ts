@@ -4,6 +4,7 @@
 import type { Dependencies } from './common/dependencies';
 import { releaseAbandonedUploads } from './media/attachmentLifecycle';
 import { sendDueReminders } from './saved/sendDueReminders';
+import { announceDueTasks } from './tasks/announceDueTasks';
 
 export interface ScheduledHandler {
   intervalMinutes: number;
@@ -12,6 +13,7 @@ export interface ScheduledHandler {
 }
 
 export const scheduledHandlers: Record<string, ScheduledHandler> = {
+  announceDueTasks: { intervalMinutes: 15, runHandler: announceDueTasks },
   releaseAbandonedUploads: { intervalMinutes: 60, runHandler: releaseAbandonedUploads },
   sendDueReminders: { intervalMinutes: 1, runHandler: sendDueReminders },
 };

@@ -14,6 +14,9 @@ const Tabs = createBottomTabNavigator<TabParams>();
 const NotificationListScreen = createLazyComponent(
   async () => (await import('@/screens/notifications/NotificationListScreen')).NotificationListScreen,
 );
+const TaskListScreen = createLazyComponent(
+  async () => (await import('@/screens/tasks/taskScreens')).taskScreens.TaskListScreen,
+);
 
 export function MainTabs(): ReactElement {
   return (
@@ -25,6 +28,7 @@ export function MainTabs(): ReactElement {
         screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
       >
         <Tabs.Screen name="Home" component={HomeScreen} />
+        <Tabs.Screen name="Tasks" component={TaskListScreen} />
         <Tabs.Screen name="Notifications" component={NotificationListScreen} />
       </Tabs.Navigator>
     </ScreenFrame>

@@ -4,7 +4,7 @@
 import type { Route } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { GradientBackground } from '@/components/ui/GradientBackground';
 import { EmptyState } from '@/components/ui/StateViews';
 import { usePalette } from '@/context/PaletteContext';
@@ -36,10 +36,13 @@ export function PaneLayout({ routes, renderRoute }: PaneLayoutProps): ReactEleme
     if (index === mainIndex) return 'main';
     return index === routes.length - 1 ? 'side' : 'hidden';
   };
+  // Without a main screen, a side pane takes its space.
+  const getPaneStyle = (index: number): ViewStyle =>
+    styles[getPaneKind(index) === 'side' && mainIndex === 0 ? 'main' : getPaneKind(index)];
   const [listPane, ...otherPanes] = routes.map(
     ({ key }, index) =>
       (index === 0 || index >= firstMountedIndex) && (
-        <View key={key} style={[styles[getPaneKind(index)], borderStyle]}>
+        <View key={key} style={[getPaneStyle(index), borderStyle]}>
           <PaneContext value={getPaneKind(index)}>{renderRoute(key)}</PaneContext>
         </View>
       ),
@@ -50,7 +53,7 @@ export function PaneLayout({ routes, renderRoute }: PaneLayoutProps): ReactEleme
       <AdjacentConversationContext value={getRouteParam(routes[mainIndex], 'conversationId') ?? null}>
         {listPane}
       </AdjacentConversationContext>
-      {mainIndex === 0 && (
+      {routes.length === 1 && (
         <View style={styles.main}>
           <EmptyState
             icon="chatbubbles-outline"

@@ -215,6 +215,20 @@ export const routeTable: { [Name in RouteName]: RouteDefinition<Name> } = {
     loadComponent: async () => (await import('@/screens/billing/PlansScreen')).PlansScreen,
   },
 
+  // tasks
+  NewTask: {
+    path: 'w/:workspaceId/new-task',
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/tasks/taskScreens')).taskScreens.NewTaskScreen,
+  },
+  TaskEdit: {
+    path: 'w/:workspaceId/tasks/:taskId',
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/tasks/taskScreens')).taskScreens.TaskEditScreen,
+  },
+
   // notifications
   NotificationPreferences: {
     path: 'settings/notifications',

@@ -5,6 +5,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import type { MessageKey } from '@domain/messages/message';
+import type { TaskKey } from '@domain/tasks/task';
 import type { ThreadKey } from '@domain/threads/thread';
 
 export type TabParams = Record<'Home' | 'Search' | 'Tasks' | 'Notifications', undefined>;
@@ -60,6 +61,10 @@ export type RouteParams = {
 
   // billing
   Plans: undefined;
+
+  // tasks
+  NewTask: Partial<MessageKey> & { workspaceId: string; titleId?: string };
+  TaskEdit: TaskKey;
 
   // notifications
   NotificationPreferences: undefined;

@@ -2,9 +2,9 @@
 // One write to a message, as the trigger's handlers receive it.
 
 import type { Change, DocumentSnapshot } from 'firebase-functions/firestore';
-import { getDocumentConverter } from '@domain/common/documents';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import type { Message } from '@domain/messages/message';
+import { decodeSnapshot } from '../common/decodeSnapshot';
 
 /** Changes arrive at least once and in any order, so `after` may be stale: re-read what you derive text from. */
 export interface MessageChange extends ConversationKey {
@@ -12,18 +12,13 @@ export interface MessageChange extends ConversationKey {
   after: Message;
 }
 
-function decodeMessage(snapshot: DocumentSnapshot | undefined): Message | null {
-  const data = snapshot?.data();
-  return snapshot && data ? getDocumentConverter<Message>().fromFirestore({ id: snapshot.id, data: () => data }) : null;
-}
-
 /** Returns null when the document was removed, which happens only when its workspace is purged. */
 export function decodeMessageChange(
   { workspaceId, conversationId }: ConversationKey,
   change: Change<DocumentSnapshot> | undefined,
 ): MessageChange | null {
-  const after = decodeMessage(change?.after);
-  return after && { workspaceId, conversationId, before: decodeMessage(change?.before), after };
+  const after = decodeSnapshot<Message>(change?.after);
+  return after && { workspaceId, conversationId, before: decodeSnapshot<Message>(change?.before), after };
 }
 
 /** Whether the author created, edited or deleted the message, as opposed to a function annotating it. */

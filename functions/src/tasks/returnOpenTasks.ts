@@ -6,7 +6,8 @@ import { getTasksPath, type TaskKey } from '@domain/tasks/task';
 import { getMembersPath, type Member } from '@domain/workspaces/workspace';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
-import { buildAssignmentFields, buildDueFields } from './taskFields';
+import { getTaskReference, isActiveMember } from './taskAccess';
+import { buildReturnedTask } from './taskFields';
 
 const MAX_CONCURRENT_TRANSACTION_COUNT = 25;
 
@@ -15,18 +16,12 @@ async function returnTask(
   { workspaceId, taskId }: TaskKey,
   userId: string,
 ): Promise<void> {
-  const reference = getCollection(firestore, getTasksPath(workspaceId)).doc(taskId);
+  const reference = getTaskReference(firestore, { workspaceId, taskId });
   await firestore.runTransaction(async (transaction) => {
     const task = (await transaction.get(reference)).data();
     if (task?.ownerId !== userId || task.status !== 'open') return;
-    const { creatorId } = task;
-    const creator = await transaction.get(getCollection(firestore, getMembersPath(workspaceId)).doc(creatorId));
-    if (creator.data()?.status !== 'active') return;
-    transaction.set(reference, {
-      ...task,
-      ...buildAssignmentFields({ creatorId, ownerId: creatorId, assignerId: null }, clock.getTime()),
-      ...buildDueFields(task.dueAt),
-    });
+    if (await isActiveMember(firestore, transaction, workspaceId, task.creatorId))
+      transaction.set(reference, buildReturnedTask(task, clock.getTime()));
   });
 }
 

@@ -25,3 +25,21 @@ export function buildDueFields(
     dueNotifiedAt: null,
   };
 }
+
+export function buildStatusFields(
+  status: Task['status'],
+  actorId: string,
+  now: number,
+): Pick<Task, 'status' | 'completedAt' | 'completerId'> {
+  const isDone = status === 'done';
+  return { status, completedAt: isDone ? now : null, completerId: isDone ? actorId : null };
+}
+
+export function buildReturnedTask(task: Task, now: number): Task {
+  const { creatorId, dueAt } = task;
+  return {
+    ...task,
+    ...buildAssignmentFields({ creatorId, ownerId: creatorId, assignerId: null }, now),
+    ...buildDueFields(dueAt),
+  };
+}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Message } from '@domain/messages/message';
 import { spacing } from '@/theme/tokens';
 import { ReactionChips } from '../reactions/ReactionChips';
+import { TaskChip } from '../tasks/TaskChip';
 import { ReplyCountChip } from '../threads/ReplyCountChip';
 
 interface MessageChipsProps {
@@ -20,6 +21,9 @@ export function MessageChips({ message, isOwn, isThreadParent }: MessageChipsPro
     <View style={[styles.chips, isOwn && styles.own]}>
       {message.deletedAt === null && <ReactionChips message={message} />}
       {Boolean(message.replyCount) && !isThreadParent && <ReplyCountChip parent={message} />}
+      {message.tasks?.map((task) => (
+        <TaskChip key={task.id} task={task} />
+      ))}
     </View>
   );
 }

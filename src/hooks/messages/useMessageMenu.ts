@@ -20,6 +20,7 @@ import { usePinAction } from '../pins/usePinAction';
 import { useQuickReactions } from '../reactions/useQuickReactions';
 import { useReactionOperations } from '../reactions/useReactions';
 import { useSavedMessageActions } from '../saved/useSavedMessageActions';
+import { useTaskNavigation } from '../tasks/useTaskNavigation';
 import { useOpenThread } from '../threads/useOpenThread';
 
 interface MessageMenuOptions {
@@ -41,6 +42,7 @@ export function useMessageMenu({
   const { firebase, drafts, sendQueue, userId } = useSession();
   const navigation = useRootNavigation();
   const openThread = useOpenThread();
+  const { openNewTask } = useTaskNavigation();
   const listQuickReactions = useQuickReactions();
   const { getReactions } = useReactionOperations();
   const listSavedMessageActions = useSavedMessageActions();
@@ -75,6 +77,11 @@ export function useMessageMenu({
         label: t('messageActions.quote'),
         icon: 'arrow-undo-outline',
         onPress: () => drafts.updateDraft(timelineKey, { quotedId: message.id }),
+      },
+      isSent && {
+        label: t('tasks.makeTask'),
+        icon: 'checkbox-outline',
+        onPress: () => openNewTask({ conversationId, messageId: message.id }),
       },
       isSent && {
         label: t('messageActions.forward'),

@@ -5,10 +5,12 @@ import type { NotificationTarget } from '@domain/notifications/push';
 import { useRootNavigation } from '../common/useRootNavigation';
 import { useStableCallback } from '../common/useStableCallback';
 import { useOpenMessage } from '../messages/useOpenMessage';
+import { useTaskNavigation } from '../tasks/useTaskNavigation';
 
 export function useOpenNotificationTarget(): (target: NotificationTarget) => void {
   const navigation = useRootNavigation();
   const openMessage = useOpenMessage();
+  const { openTask } = useTaskNavigation();
   return useStableCallback((target) => {
     const { workspaceId } = target;
     switch (target.kind) {
@@ -21,7 +23,7 @@ export function useOpenNotificationTarget(): (target: NotificationTarget) => voi
       case 'message':
         return openMessage(target);
       case 'task':
-        return navigation.navigate('Tabs', { screen: 'Tasks' }, { pop: true });
+        return openTask({ workspaceId, taskId: target.taskId });
     }
   });
 }

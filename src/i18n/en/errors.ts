@@ -15,6 +15,7 @@ import { MAX_REPORT_DETAILS_LENGTH } from '@domain/moderation/report';
 import { MAX_JOB_TITLE_LENGTH, MAX_STATUS_TEXT_LENGTH } from '@domain/people/memberProfile';
 import { MAX_PIN_COUNT } from '@domain/pins/pinCallables';
 import { MAX_SAVED_MESSAGE_COUNT } from '@domain/saved/savedMessage';
+import { MAX_DUE_YEAR, MAX_TASK_TITLE_LENGTH, MAX_TASKS_PER_MESSAGE, MIN_DUE_YEAR } from '@domain/tasks/task';
 import {
   MAX_WORKSPACE_MEMBER_COUNT,
   MAX_WORKSPACE_NAME_LENGTH,
@@ -119,6 +120,12 @@ export const errors = {
     'Your payment went through, but isn’t confirmed yet. Halyard will finish it when it next connects, so don’t buy it again.',
   'receipt-invalid': 'The store couldn’t confirm this purchase. If you were charged, try Restore purchases.',
   'store-unavailable': 'Can’t reach the store. Try again in a moment.',
+
+  // tasks
+  'task-title-length': `Give the task a title of up to ${MAX_TASK_TITLE_LENGTH} characters.`,
+  'task-owner-required': 'Choose who owns this task.',
+  'task-due-date-range': `Choose a date between ${MIN_DUE_YEAR} and ${MAX_DUE_YEAR}.`,
+  'task-limit': `A message can have up to ${MAX_TASKS_PER_MESSAGE} tasks.`,
 
   // playback and recording
   'media-unreadable': 'This file can’t be opened here. Try again, or save it and use another app.',

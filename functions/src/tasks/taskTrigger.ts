@@ -1,0 +1,27 @@
+// ─── taskTrigger ─────────────────────────────────────────────────────────────
+// Runs everything that derives from a task: its notifications, and its chip on the source message.
+
+import { compact, uniq } from 'es-toolkit';
+import { getSourceLocation, getTaskKey, type Task } from '@domain/tasks/task';
+import type { Dependencies } from '../common/dependencies';
+import { updateMessageTasks } from './messageTasks';
+import { EVENT_TIME_FIELDS, updateTaskNotification } from './taskNotifications';
+
+/** `before` and `after` only select what to update. Each update reads the stored task, so order and repeats are harmless. */
+export async function handleTaskChange(
+  dependencies: Dependencies,
+  before: Task | null,
+  after: Task | null,
+): Promise<void> {
+  const task = after ?? before;
+  if (!task) return;
+  const source = getSourceLocation(task);
+  await Promise.all([
+    source && updateMessageTasks(dependencies, source),
+    ...EVENT_TIME_FIELDS.flatMap((field) =>
+      uniq(compact([before?.[field], after?.[field]])).map((time) =>
+        updateTaskNotification(dependencies, getTaskKey(task), field, time),
+      ),
+    ),
+  ]);
+}

@@ -1,0 +1,41 @@
+// ─── TaskChip ────────────────────────────────────────────────────────────────
+// The chip below a message: the status, owner and due date of a task that was made from it.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getTaskReaderIds } from '@domain/tasks/task';
+import { isTaskOverdue, type TaskSummary } from '@domain/tasks/taskSummary';
+import { showToast } from '@/context/overlayStore';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useTaskNavigation } from '@/hooks/tasks/useTaskNavigation';
+import { useToday } from '@/hooks/tasks/useToday';
+import { formatDueDate } from '@/utils/formatDueDate';
+import { formatFirstName } from '@/utils/formatNames';
+import { MessageChip } from '../messages/MessageChip';
+
+export function TaskChip({ task }: { task: TaskSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { currentMember, membersById } = useMemberDirectory();
+  const { openTask } = useTaskNavigation();
+  const today = useToday();
+  const { id, ownerId, dueAt, status } = task;
+  const isOverdue = isTaskOverdue(task, today);
+  const detail =
+    status === 'open' && dueAt !== null ? formatDueDate(dueAt, today, 'short') : t(`tasks.chipStatuses.${status}`);
+  const text = `${formatFirstName(membersById.get(ownerId))} · ${detail}`;
+  const handlePress = (): void => {
+    if (getTaskReaderIds(task).includes(currentMember.userId))
+      openTask({ workspaceId: currentMember.workspaceId, taskId: id });
+    else showToast({ text: t('tasks.readersOnly') });
+  };
+  return (
+    <MessageChip
+      testID="task-chip"
+      aria-label={t(isOverdue ? 'tasks.overdueChipLabel' : 'tasks.chipLabel', { text })}
+      icon={status === 'done' ? 'checkbox' : 'checkbox-outline'}
+      tone={isOverdue ? 'error' : 'text'}
+      text={text}
+      onPress={handlePress}
+    />
+  );
+}

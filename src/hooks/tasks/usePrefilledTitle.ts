@@ -1,0 +1,42 @@
+// ─── usePrefilledTitle ───────────────────────────────────────────────────────
+// The initial title of a new task: the given one, or else its source message's text, file name or kind of file.
+
+import { t } from 'i18next';
+import { useState } from 'react';
+import { DomainError } from '@domain/common/errors';
+import { summarizeFiles } from '@domain/media/fileSummary';
+import type { Message, MessageKey } from '@domain/messages/message';
+import { buildTaskTitle } from '@domain/tasks/taskTitle';
+import { useSession } from '@/context/ServicesContext';
+import type { RouteParams } from '@/types/navigation';
+import { useLiveMessage } from '../messages/useLiveMessage';
+import { usePlainText } from '../messages/useTextParser';
+import { getTitleQueryKey } from './useTaskNavigation';
+
+interface PrefilledTitle {
+  /** Undefined while the source loads, and after a failure. */
+  title: string | undefined;
+  error: Error | null;
+}
+
+function describeFiles({ attachments }: Message): string {
+  const files = summarizeFiles(attachments);
+  if (!files) return '';
+  const { kind, count, name } = files;
+  // The file name of a recording is generated.
+  return count === 1 && kind !== 'voice' ? name : t(`media.summaries.${kind}`, { count, name });
+}
+
+export function usePrefilledTitle({
+  workspaceId,
+  conversationId,
+  messageId,
+  titleId = '',
+}: RouteParams['NewTask'] & MessageKey): PrefilledTitle {
+  const { queryClient } = useSession();
+  const [givenTitle] = useState(() => queryClient.getQueryData<string>(getTitleQueryKey(workspaceId, titleId)));
+  const { message, error } = useLiveMessage(conversationId, messageId);
+  const plainText = usePlainText(message?.text ?? '');
+  if (!message) return { title: undefined, error: message === null ? new DomainError('not-found') : error };
+  return { title: buildTaskTitle(givenTitle ?? (plainText || describeFiles(message))), error: null };
+}
