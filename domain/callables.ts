@@ -12,6 +12,7 @@ import { moderationCallables } from './moderation/moderationCallables';
 import { notificationCallables } from './notifications/notificationCallables';
 import { peopleCallables } from './people/peopleCallables';
 import { pinCallables } from './pins/pinCallables';
+import { searchCallables } from './search/searchCallables';
 import { taskCallables } from './tasks/taskCallables';
 import { workspaceCallables } from './workspaces/workspaceCallables';
 
@@ -26,6 +27,7 @@ export const callableContracts = {
   ...notificationCallables,
   ...peopleCallables,
   ...pinCallables,
+  ...searchCallables,
   ...taskCallables,
   ...workspaceCallables,
 };

@@ -8,6 +8,7 @@ import { seedMedia } from './seedMedia';
 import { seedFormattedText } from './seedFormattedText';
 import { seedNotifications } from './seedNotifications';
 import { seedProfilePhotos } from './seedProfilePhotos';
+import { seedSearch } from './seedSearch';
 import { seedTasks } from './seedTasks';
 import { seedThreads } from './seedThreads';
 import { seedPeople } from './seedPeople';
@@ -21,6 +22,7 @@ export async function seedDemoWorkspace(backend: LocalBackend, team: Team): Prom
   await seedMedia(backend, demo);
   await seedFormattedText(backend, team);
   await seedNotifications(backend, demo);
+  await seedSearch(backend, demo);
   await seedTasks(backend, demo);
   await seedThreads(backend, demo);
   await seedSavedMessages(backend, demo);

@@ -12,6 +12,7 @@ import { getStackAddress } from './stackEnvironment';
  */
 const EQUALITY_FIELD_PATTERNS: Record<string, RegExp> = {
   identities: /^(userId|provider)$/,
+  searchEntries: /^(audienceId|authorId|conversationId|hasFile|terms\..+)$/,
 };
 
 const indexSchema = z.object({

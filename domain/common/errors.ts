@@ -97,6 +97,9 @@ export const ERROR_STATUSES = {
   'receipt-invalid': 'invalid-argument',
   'store-unavailable': 'unavailable',
 
+  // search
+  'search-query-length': 'invalid-argument',
+
   // tasks
   'task-title-length': 'invalid-argument',
   'task-owner-required': 'invalid-argument',

@@ -33,6 +33,7 @@ import { createForwardedMessage } from './messages/createForwardedMessage';
 import { closeReport, createReport } from './moderation/reports';
 import { setMessagePinned } from './pins/setMessagePinned';
 import { setReaction } from './reactions/setReaction';
+import { searchMessages } from './search/searchMessages';
 import { createTask, deleteTask, updateTask } from './tasks/tasks';
 import { setThreadFollowed } from './threads/updateThread';
 import { updateMemberProfile } from './people/memberProfile';
@@ -78,6 +79,7 @@ export const callableHandlers: CallableHandlers = {
   // messages
   createForwardedMessage,
   setMessagePinned,
+  searchMessages,
   setReaction,
   setThreadFollowed,
 

@@ -23,6 +23,7 @@ import { people } from './en/people';
 import { pins } from './en/pins';
 import { reactions } from './en/reactions';
 import { saved } from './en/saved';
+import { search } from './en/search';
 import { security } from './en/security';
 import { settings } from './en/settings';
 import { tasks } from './en/tasks';
@@ -50,6 +51,7 @@ const translation = {
   pins,
   reactions,
   saved,
+  search,
   security,
   settings,
   tasks,

@@ -11,6 +11,9 @@ import { FloatingTabBar } from './FloatingTabBar';
 import { TabScene } from './TabScene';
 
 const Tabs = createBottomTabNavigator<TabParams>();
+const WorkspaceSearchScreen = createLazyComponent(
+  async () => (await import('@/screens/search/searchScreens')).WorkspaceSearchScreen,
+);
 const NotificationListScreen = createLazyComponent(
   async () => (await import('@/screens/notifications/NotificationListScreen')).NotificationListScreen,
 );
@@ -28,6 +31,7 @@ export function MainTabs(): ReactElement {
         screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
       >
         <Tabs.Screen name="Home" component={HomeScreen} />
+        <Tabs.Screen name="Search" component={WorkspaceSearchScreen} />
         <Tabs.Screen name="Tasks" component={TaskListScreen} />
         <Tabs.Screen name="Notifications" component={NotificationListScreen} />
       </Tabs.Navigator>

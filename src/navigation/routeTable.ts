@@ -184,6 +184,12 @@ export const routeTable: { [Name in RouteName]: RouteDefinition<Name> } = {
     loadComponent: async () =>
       (await import('@/screens/conversations/ConversationMembersScreen')).ConversationMembersScreen,
   },
+  ConversationSearch: {
+    path: `${CONVERSATION_PATH}/search`,
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/search/searchScreens')).ConversationSearchScreen,
+  },
   AddChannelMembers: {
     path: `${CONVERSATION_PATH}/members/add`,
     access: 'member',

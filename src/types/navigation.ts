@@ -54,6 +54,7 @@ export type RouteParams = {
   ConversationDetails: ConversationKey;
   ConversationFiles: ConversationKey;
   ConversationMembers: ConversationKey;
+  ConversationSearch: ConversationKey;
   AddChannelMembers: ConversationKey;
   ChannelDirectory: undefined;
   NewChannel: undefined;

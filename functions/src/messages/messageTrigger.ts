@@ -6,6 +6,7 @@ import { updateLinkPreviews } from '../links/linkPreviews';
 import { settleMessageAttachments } from '../media/attachmentLifecycle';
 import { updateMessageNotifications } from '../notifications/messageNotifications';
 import { updateReminderNotifications } from '../saved/updateReminderNotifications';
+import { updateSearchEntries } from '../search/searchIndex';
 import { updateThread } from '../threads/updateThread';
 import type { MessageChange } from './messageChange';
 import { updateSummary } from './updateSummary';
@@ -17,6 +18,7 @@ const messageChangeHandlers: ((dependencies: Dependencies, change: MessageChange
   settleMessageAttachments,
   updateMessageNotifications,
   updateReminderNotifications,
+  updateSearchEntries,
   updateSummary,
   updateThread,
 ];

@@ -27,11 +27,16 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   const headerProps = {
     title: useConversationTitle(conversation),
     subtitle: useSubtitle(conversation),
+    // A narrow header has room for three buttons, so the title opens the details.
+    titleAction: {
+      label: t('conversations.details'),
+      onPress: () => navigation.navigate('ConversationDetails', getConversationKey(conversation)),
+    },
     actions: (
       <IconButton
-        icon="ellipsis-vertical"
-        label={t('conversations.details')}
-        onPress={() => navigation.navigate('ConversationDetails', getConversationKey(conversation))}
+        icon="search-outline"
+        label={t('search.inConversation')}
+        onPress={() => navigation.navigate('ConversationSearch', getConversationKey(conversation))}
       />
     ),
   };

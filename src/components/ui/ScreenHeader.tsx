@@ -9,19 +9,52 @@ import { usePalette } from '@/context/PaletteContext';
 import { PaneContext } from '@/context/PaneContext';
 import { usePageTitle } from '@/hooks/common/usePageTitle';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
-import { spacing } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { ThemedText } from './ThemedText';
+import { Touchable } from './Touchable';
 
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
+  /** Makes the title and subtitle a button. */
+  titleAction?: { label: string; onPress: () => void };
   /** Stands before the title. */
   leading?: ReactNode;
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, leading, actions }: ScreenHeaderProps): ReactElement {
+function HeaderTitles({ title, subtitle, titleAction }: ScreenHeaderProps): ReactElement {
+  const texts = (
+    <>
+      <View style={styles.titleLine}>
+        <ThemedText role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+          {title}
+        </ThemedText>
+        {titleAction && <Icon name="chevron-forward" size={14} tone="secondaryText" />}
+      </View>
+      {subtitle ? (
+        <ThemedText variant="secondary" tone="secondaryText" numberOfLines={1}>
+          {subtitle}
+        </ThemedText>
+      ) : null}
+    </>
+  );
+  if (!titleAction) return <View style={styles.titles}>{texts}</View>;
+  return (
+    <Touchable
+      aria-label={titleAction.label}
+      accessibilityHint={title}
+      onPress={titleAction.onPress}
+      style={styles.titles}
+    >
+      {texts}
+    </Touchable>
+  );
+}
+
+export function ScreenHeader({ leading, actions, ...titleProps }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const route = useRoute();
@@ -29,21 +62,12 @@ export function ScreenHeader({ title, subtitle, leading, actions }: ScreenHeader
   const isFirstRoute = useNavigationState(({ routes }) => routes[0]?.key === route.key);
   // Beside the list, a conversation is the base of its pane.
   const hasBackButton = !isFirstRoute && pane !== 'side' && (pane === 'stack' || route.name !== 'Conversation');
-  usePageTitle(title);
+  usePageTitle(titleProps.title);
   return (
     <View style={[styles.header, { borderBottomColor: usePalette().divider }]}>
       {hasBackButton && <IconButton icon="chevron-back" label={t('common.back')} onPress={() => navigation.goBack()} />}
       {leading}
-      <View style={styles.titles}>
-        <ThemedText role="heading" variant="heading" numberOfLines={1}>
-          {title}
-        </ThemedText>
-        {subtitle ? (
-          <ThemedText variant="secondary" tone="secondaryText" numberOfLines={1}>
-            {subtitle}
-          </ThemedText>
-        ) : null}
-      </View>
+      <HeaderTitles {...titleProps} />
       {actions}
       {pane === 'side' && <IconButton icon="close" label={t('common.close')} onPress={() => navigation.goBack()} />}
     </View>
@@ -59,5 +83,13 @@ const styles = StyleSheet.create({
     marginHorizontal: 11,
     borderBottomWidth: 1,
   },
-  titles: { flex: 1, minWidth: 0, paddingHorizontal: spacing.tiny },
+  titles: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.tiny,
+  },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  title: { flexShrink: 1 },
 });

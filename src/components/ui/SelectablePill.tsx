@@ -20,7 +20,7 @@ export function SelectablePill({ label, isSelected, surfaceStyle, ...props }: Se
   return (
     <Touchable {...props} style={styles.target}>
       <Surface style={[styles.pill, surfaceStyle]}>
-        <ThemedText variant="secondaryStrong" tone={isSelected ? 'onAccent' : 'text'}>
+        <ThemedText variant="secondaryStrong" tone={isSelected ? 'onAccent' : 'text'} numberOfLines={1}>
           {label}
         </ThemedText>
       </Surface>

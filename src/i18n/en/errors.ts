@@ -15,6 +15,7 @@ import { MAX_REPORT_DETAILS_LENGTH } from '@domain/moderation/report';
 import { MAX_JOB_TITLE_LENGTH, MAX_STATUS_TEXT_LENGTH } from '@domain/people/memberProfile';
 import { MAX_PIN_COUNT } from '@domain/pins/pinCallables';
 import { MAX_SAVED_MESSAGE_COUNT } from '@domain/saved/savedMessage';
+import { MAX_SEARCH_QUERY_LENGTH } from '@domain/search/searchCallables';
 import { MAX_DUE_YEAR, MAX_TASK_TITLE_LENGTH, MAX_TASKS_PER_MESSAGE, MIN_DUE_YEAR } from '@domain/tasks/task';
 import {
   MAX_WORKSPACE_MEMBER_COUNT,
@@ -120,6 +121,9 @@ export const errors = {
     'Your payment went through, but isn’t confirmed yet. Halyard will finish it when it next connects, so don’t buy it again.',
   'receipt-invalid': 'The store couldn’t confirm this purchase. If you were charged, try Restore purchases.',
   'store-unavailable': 'Can’t reach the store. Try again in a moment.',
+
+  // search
+  'search-query-length': `A search can have up to ${MAX_SEARCH_QUERY_LENGTH} characters. Try a few key words.`,
 
   // tasks
   'task-title-length': `Give the task a title of up to ${MAX_TASK_TITLE_LENGTH} characters.`,

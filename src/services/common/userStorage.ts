@@ -2,7 +2,7 @@
 // One user's JSON values in AsyncStorage: an evictable cache, and durable values that are never evicted.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { attempt, sumBy } from 'es-toolkit';
+import { attempt, compact, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { DomainError } from '@domain/common/errors';
 
@@ -30,6 +30,11 @@ async function listKeys(prefix: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
+async function listPairs(prefix: string): ReturnType<typeof AsyncStorage.multiGet> {
+  const storageKeys = await listKeys(prefix);
+  return storageKeys.length === 0 ? [] : AsyncStorage.multiGet(storageKeys);
+}
+
 export class UserStorage {
   private readonly cachePrefix: string;
   private readonly durablePrefix: string;
@@ -46,6 +51,12 @@ export class UserStorage {
     const usage = (await this.cacheIndex)?.get(this.cachePrefix + key);
     if (usage) usage.usedAt = Date.now();
     return parseCacheEntry(text)?.value as Value | undefined;
+  }
+
+  /** Returns the cached values whose key starts with `keyPrefix`. It does not change the order of eviction. */
+  async listCache<Value>(keyPrefix: string): Promise<Value[]> {
+    const pairs = await listPairs(this.cachePrefix + keyPrefix);
+    return compact(pairs.map(([, text]) => parseCacheEntry(text)?.value as Value | undefined));
   }
 
   /** A value that does not fit is dropped, together with its stale predecessor. */
@@ -77,8 +88,7 @@ export class UserStorage {
   /** Returns the valid durable values whose key starts with `keyPrefix`, by the rest of their key. */
   async listDurable<Value>(keyPrefix: string, schema: z.ZodType<Value>): Promise<Record<string, Value>> {
     const prefix = this.durablePrefix + keyPrefix;
-    const storageKeys = await listKeys(prefix);
-    const pairs = storageKeys.length === 0 ? [] : await AsyncStorage.multiGet(storageKeys);
+    const pairs = await listPairs(prefix);
     return Object.fromEntries(
       pairs.flatMap(([key, text]) => {
         const result = schema.safeParse(parseStoredJson(text));

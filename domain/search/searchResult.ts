@@ -1,0 +1,45 @@
+// ─── searchResult ────────────────────────────────────────────────────────────
+// What is searchable in a message, and the filters on it. The function and offline search both use it.
+
+import { attempt } from 'es-toolkit';
+import type { Message } from '../messages/message';
+import type { SearchFilters, SearchResult } from './searchCallables';
+
+export type SearchContent = Pick<SearchResult, 'text' | 'fileNames'>;
+
+/** A parameter, because the app loads the Markdown parser lazily. */
+export interface MarkdownReader {
+  convertToPlainText: (text: string) => string;
+  extractLinks: (text: string) => { url: string }[];
+}
+
+const URL_SCHEME_PATTERN = /^[a-z]+:\/*/i;
+
+/** The text as its readers see it, followed by each link address that a label or percent-encoding hides. */
+export function getMessageSearchContent({ text, attachments }: Message, reader: MarkdownReader): SearchContent {
+  const plainText = reader.convertToPlainText(text);
+  const hiddenUrls = reader
+    .extractLinks(text)
+    .map(({ url }) => attempt(() => decodeURIComponent(url))[1] ?? url)
+    .filter((url) => !plainText.includes(url.replace(URL_SCHEME_PATTERN, '')));
+  return { text: [plainText, ...hiddenUrls].join('\n'), fileNames: attachments.map(({ name }) => name) };
+}
+
+export function buildSearchResult(message: Message, content: SearchContent): SearchResult {
+  const { id: messageId, conversationId, parentId, authorId, createdAt } = message;
+  return { ...content, sourceType: 'message', partIndex: 0, conversationId, parentId, messageId, authorId, createdAt };
+}
+
+export function getSearchableText({ text, fileNames }: SearchContent): string {
+  return [text, ...fileNames].join('\n');
+}
+
+export function matchesFilters(result: SearchResult, filters: SearchFilters): boolean {
+  return (
+    (filters.conversationId === null || result.conversationId === filters.conversationId) &&
+    (filters.authorId === null || result.authorId === filters.authorId) &&
+    (filters.startTime === null || result.createdAt >= filters.startTime) &&
+    (filters.endTime === null || result.createdAt < filters.endTime) &&
+    (!filters.hasFile || result.fileNames.length > 0)
+  );
+}

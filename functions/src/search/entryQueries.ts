@@ -1,0 +1,53 @@
+// ─── entryQueries ────────────────────────────────────────────────────────────
+// The Firestore queries of a search. They have only equality filters and id bounds, which Firestore serves
+// by merging single-field indexes.
+
+import { chunk, compact } from 'es-toolkit';
+import { FieldPath, Filter, type Firestore, type Query } from 'firebase-admin/firestore';
+import type { CallableRequest } from '@domain/callables';
+import { searchCallables } from '@domain/search/searchCallables';
+import { getSearchEntriesPath, getTimeKey } from './searchEntry';
+import { listQueryTerms } from './searchTerms';
+
+const MAX_DISJUNCTION_COUNT = 30;
+/** Firestore allows 100 filters, orders and parent paths in the disjunctive normal form of a query. */
+const MAX_FILTER_COUNT = 98;
+const RESULT_FIELDS = Object.keys(searchCallables.searchMessages.response.shape.results.element.shape);
+
+/** The entries whose `field` has one of the values `ids`. */
+export interface SearchScope {
+  field: 'audienceId' | 'conversationId';
+  ids: string[];
+}
+
+/** Returns one query for each chunk of `scope`, in id order, without the terms of the entries. */
+export function buildEntryQueries(
+  firestore: Firestore,
+  { workspaceId, query, authorId, hasFile, startTime, endTime, cursor }: CallableRequest<'searchMessages'>,
+  scope: SearchScope,
+): Query[] {
+  const terms = listQueryTerms(query);
+  const lowerBound = compact([cursor, endTime !== null && getTimeKey(endTime - 1)])
+    .sort()
+    .at(-1);
+  const upperBound = startTime === null ? undefined : getTimeKey(startTime - 1);
+  const isEmptyRange = lowerBound !== undefined && upperBound !== undefined && lowerBound >= upperBound;
+  if (isEmptyRange || (query !== '' && terms.length === 0)) return [];
+
+  const filters = compact([
+    ...terms.map((term) => Filter.where(new FieldPath('terms', term), '==', true)),
+    authorId !== null && Filter.where('authorId', '==', authorId),
+    hasFile && Filter.where('hasFile', '==', true),
+  ]);
+  const chunkSize = Math.min(MAX_DISJUNCTION_COUNT, Math.floor(MAX_FILTER_COUNT / (filters.length + 1)));
+  return chunk(scope.ids, chunkSize).map((ids) => {
+    let entryQuery = firestore
+      .collection(getSearchEntriesPath(workspaceId))
+      .where(Filter.and(...filters, Filter.where(scope.field, 'in', ids)))
+      .orderBy(FieldPath.documentId())
+      .select(...RESULT_FIELDS);
+    if (lowerBound !== undefined) entryQuery = entryQuery.startAfter(lowerBound);
+    if (upperBound !== undefined) entryQuery = entryQuery.endBefore(upperBound);
+    return entryQuery;
+  });
+}

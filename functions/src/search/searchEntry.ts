@@ -1,0 +1,72 @@
+// ─── searchEntry ─────────────────────────────────────────────────────────────
+// A document of the search index. Its id sorts newest first, so no query needs an order or a range on a field.
+
+import type { CollectionPath } from '@domain/common/documents';
+import type { Conversation } from '@domain/conversations/conversation';
+import type { Message } from '@domain/messages/message';
+import { MAX_SEARCH_TIME, type SearchResult } from '@domain/search/searchCallables';
+import { buildSearchResult, getSearchableText, type SearchContent } from '@domain/search/searchResult';
+import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
+import { hashText } from '../common/crypto';
+import { listIndexTerms } from './searchTerms';
+
+/** Not a valid conversation id. */
+export const PUBLIC_AUDIENCE_ID = '*';
+
+const TIME_KEY_LENGTH = 16;
+const MESSAGE_HASH_LENGTH = 20;
+/** Up to 4,000 code points, ending at whitespace where the last 200 have any. */
+const PART_PATTERN = /.{1,4000}$|.{3800,3999}\s|.{4000}/gsu;
+
+export type SearchSourceType = SearchResult['sourceType'];
+
+export interface SearchEntry extends SearchResult {
+  id: string;
+  /** The number of entries of the same source. */
+  partCount: number;
+  audienceId: string;
+  hasFile: boolean;
+  terms: Record<string, true>;
+}
+
+export function getSearchEntriesPath(workspaceId: string): CollectionPath<SearchEntry> {
+  return `${WORKSPACES_PATH}/${workspaceId}/searchEntries`;
+}
+
+/** All public channels share one audience, so that their number does not add to the cost of a search. */
+export function getAudienceId({ id, isPublic }: Conversation): string {
+  return isPublic ? PUBLIC_AUDIENCE_ID : id;
+}
+
+/** The prefix of the ids of entries created at `time`. A later time has a smaller key. */
+export function getTimeKey(time: number): string {
+  return String(MAX_SEARCH_TIME - time).padStart(TIME_KEY_LENGTH, '0');
+}
+
+export function getSearchEntryId(message: Message, sourceType: SearchSourceType, partIndex: number): string {
+  const messageHash = hashText(`${message.conversationId}/${message.id}`).slice(0, MESSAGE_HASH_LENGTH);
+  return [getTimeKey(message.createdAt), messageHash, sourceType, partIndex].join('-');
+}
+
+/** A message has one entry. Any other source has one for each part of its text. */
+export function buildSearchEntries(
+  message: Message,
+  audienceId: string,
+  sourceType: SearchSourceType,
+  { text, fileNames }: SearchContent,
+): SearchEntry[] {
+  const parts = sourceType === 'message' ? [text] : (text.match(PART_PATTERN) ?? []);
+  return parts.map((part, partIndex) => {
+    const content = { text: part, fileNames };
+    return {
+      ...buildSearchResult(message, content),
+      id: getSearchEntryId(message, sourceType, partIndex),
+      sourceType,
+      partIndex,
+      partCount: parts.length,
+      audienceId,
+      hasFile: fileNames.length > 0,
+      terms: Object.fromEntries(listIndexTerms(getSearchableText(content)).map((term) => [term, true])),
+    };
+  });
+}

@@ -1,0 +1,67 @@
+// ─── searchIndex ─────────────────────────────────────────────────────────────
+// Keeps the search entries equal to the current content of their sources.
+
+import type { Transaction } from 'firebase-admin/firestore';
+import { convertToPlainText } from '@domain/messages/convertToPlainText';
+import { extractLinks } from '@domain/messages/extractLinks';
+import type { Message, MessageKey } from '@domain/messages/message';
+import { SEARCH_SOURCE_TYPES } from '@domain/search/searchCallables';
+import { getMessageSearchContent, type SearchContent } from '@domain/search/searchResult';
+import { getCollection } from '../common/collections';
+import type { Dependencies } from '../common/dependencies';
+import { getConversationReference } from '../conversations/conversationStore';
+import { getMessageReference } from '../messages/messageAccess';
+import { isAuthorChange, type MessageChange } from '../messages/messageChange';
+import {
+  buildSearchEntries,
+  getAudienceId,
+  getSearchEntriesPath,
+  getSearchEntryId,
+  type SearchSourceType,
+} from './searchEntry';
+
+/** Searchable content, identified by the message that its results lead to. */
+interface SearchSource extends MessageKey {
+  sourceType: SearchSourceType;
+}
+
+export function extractMessageContent(message: Message): SearchContent {
+  return getMessageSearchContent(message, { convertToPlainText, extractLinks });
+}
+
+/**
+ * Replaces all entries of `source`, or removes them if its message is deleted. `loadContent` must read the current
+ * content through `transaction`, so that a repeated or late call cannot restore earlier text.
+ */
+export async function replaceSearchEntries(
+  { firestore }: Dependencies,
+  source: SearchSource,
+  loadContent: (message: Message, transaction: Transaction) => SearchContent | Promise<SearchContent>,
+): Promise<void> {
+  const conversation = (await getConversationReference(firestore, source).get()).data();
+  if (!conversation) return;
+  const { workspaceId, sourceType } = source;
+  const collection = getCollection(firestore, getSearchEntriesPath(workspaceId));
+  await firestore.runTransaction(async (transaction) => {
+    const message = (await transaction.get(getMessageReference(firestore, source))).data();
+    if (!message) return;
+    const firstEntry = (await transaction.get(collection.doc(getSearchEntryId(message, sourceType, 0)))).data();
+    const entries =
+      message.deletedAt === null
+        ? buildSearchEntries(message, getAudienceId(conversation), sourceType, await loadContent(message, transaction))
+        : [];
+    for (const entry of entries) transaction.set(collection.doc(entry.id), entry);
+    for (let partIndex = entries.length; partIndex < (firstEntry?.partCount ?? 0); partIndex += 1)
+      transaction.delete(collection.doc(getSearchEntryId(message, sourceType, partIndex)));
+  });
+}
+
+/** A deletion also removes the entries of every other source that leads to the message. */
+export async function updateSearchEntries(dependencies: Dependencies, change: MessageChange): Promise<void> {
+  if (!isAuthorChange(change)) return;
+  const { workspaceId, conversationId, after } = change;
+  for (const sourceType of after.deletedAt === null ? (['message'] as const) : SEARCH_SOURCE_TYPES) {
+    const source = { workspaceId, conversationId, messageId: after.id, sourceType };
+    await replaceSearchEntries(dependencies, source, extractMessageContent);
+  }
+}

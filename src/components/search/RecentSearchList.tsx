@@ -1,0 +1,72 @@
+// ─── RecentSearchList ────────────────────────────────────────────────────────
+// What search shows before there is a query: the recent ones, or what can be searched.
+
+import { without } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { RecentSearches } from '@/hooks/search/useRecentSearches';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { Button } from '../ui/Button';
+import { GlassCard } from '../ui/GlassCard';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { rowStyles } from '../ui/ListRow';
+import { SectionHeader } from '../ui/SectionHeader';
+import { EmptyState } from '../ui/StateViews';
+import { ThemedText } from '../ui/ThemedText';
+import { Touchable } from '../ui/Touchable';
+
+interface RecentSearchListProps {
+  recentSearches: RecentSearches;
+  onSelect: (query: string) => void;
+}
+
+export function RecentSearchList({ recentSearches, onSelect }: RecentSearchListProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { queries, saveQueries } = recentSearches;
+  if (!queries) return null;
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
+      {queries.length === 0 ? (
+        <EmptyState icon="search-outline" title={t('search.introTitle')} description={t('search.introDescription')} />
+      ) : (
+        <SectionHeader title={t('search.recent')}>
+          <Button
+            isCompact
+            variant="text"
+            label={t('search.clear')}
+            accessibleLabel={t('search.clearRecent')}
+            onPress={() => saveQueries([])}
+          />
+        </SectionHeader>
+      )}
+      {queries.map((query) => (
+        <GlassCard key={query} style={styles.row}>
+          <Touchable
+            aria-label={query}
+            onPress={() => onSelect(query)}
+            style={[rowStyles.target, rowStyles.texts, styles.row, styles.query]}
+          >
+            <Icon name="time-outline" size={18} tone="link" />
+            <ThemedText numberOfLines={1} style={rowStyles.texts}>
+              {query}
+            </ThemedText>
+          </Touchable>
+          <IconButton
+            variant="plain"
+            icon="close"
+            label={t('search.removeRecent', { query })}
+            onPress={() => saveQueries(without(queries, query))}
+          />
+        </GlassCard>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  query: { gap: 10, minHeight: MIN_TOUCH_SIZE, paddingStart: spacing.medium },
+});

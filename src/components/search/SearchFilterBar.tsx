@@ -1,0 +1,92 @@
+// ─── SearchFilterBar ─────────────────────────────────────────────────────────
+// The pills for conversation, sender, date and has-file. They wrap, so that no set filter is out of view.
+
+import { isEqual } from 'es-toolkit';
+import { Suspense, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EMPTY_SEARCH_FILTERS, type SearchFilters } from '@domain/search/searchCallables';
+import { useConversationList, useMemberDirectory } from '@/context/WorkspaceContext';
+import { convertToDayRange, formatDayRange } from '@/utils/dayRange';
+import { formatConversationTitle, formatMemberName } from '@/utils/formatNames';
+import { Button } from '../ui/Button';
+import { SelectablePill } from '../ui/SelectablePill';
+import { SearchFilterSheet, type SheetFilterName } from './SearchFilterSheet';
+
+const SHEET_FILTER_NAMES: SheetFilterName[] = ['conversation', 'sender', 'date'];
+
+interface SearchFilterBarProps {
+  filters: SearchFilters;
+  onChange: (changes: Partial<SearchFilters>) => void;
+}
+
+/** Null for a filter that is not set. */
+function useFilterValueLabels(filters: SearchFilters): Record<SheetFilterName, string | null> {
+  const { t } = useTranslation();
+  const { membersById, currentMember } = useMemberDirectory();
+  const conversation = useConversationList().conversations.find(({ id }) => id === filters.conversationId);
+  const conversationTitle = conversation
+    ? formatConversationTitle(conversation, membersById, currentMember.userId)
+    : t('conversations.unavailableTitle');
+  return {
+    conversation: filters.conversationId === null ? null : conversationTitle,
+    sender: filters.authorId === null ? null : formatMemberName(membersById.get(filters.authorId)),
+    date: formatDayRange(convertToDayRange(filters)),
+  };
+}
+
+export function SearchFilterBar({ filters, onChange }: SearchFilterBarProps): ReactElement {
+  const { t } = useTranslation();
+  const valueLabels = useFilterValueLabels(filters);
+  const [openFilterName, setOpenFilterName] = useState<SheetFilterName | null>(null);
+  return (
+    <View style={styles.bar}>
+      {SHEET_FILTER_NAMES.map((name) => {
+        const label = t(`search.filters.${name}`);
+        const value = valueLabels[name];
+        return (
+          <SelectablePill
+            key={name}
+            label={value ?? label}
+            aria-label={value === null ? label : t('search.filterValue', { label, value })}
+            isSelected={value !== null}
+            surfaceStyle={styles.pill}
+            onPress={() => setOpenFilterName(name)}
+          />
+        );
+      })}
+      <SelectablePill
+        role="checkbox"
+        aria-checked={filters.hasFile}
+        label={t('search.filters.hasFile')}
+        isSelected={filters.hasFile}
+        surfaceStyle={styles.pill}
+        onPress={() => onChange({ hasFile: !filters.hasFile })}
+      />
+      {!isEqual(filters, EMPTY_SEARCH_FILTERS) && (
+        <Button
+          isCompact
+          variant="text"
+          label={t('search.clearFilters')}
+          onPress={() => onChange(EMPTY_SEARCH_FILTERS)}
+        />
+      )}
+      <Suspense>
+        {openFilterName !== null && (
+          <SearchFilterSheet
+            name={openFilterName}
+            filters={filters}
+            isFilterSet={valueLabels[openFilterName] !== null}
+            onChange={onChange}
+            onClose={() => setOpenFilterName(null)}
+          />
+        )}
+      </Suspense>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginTop: 4 },
+  pill: { maxWidth: 240, paddingHorizontal: 12 },
+});

@@ -1,0 +1,88 @@
+// ─── useSearchResults ────────────────────────────────────────────────────────
+// The paged results of a search, kept free of text that is edited, deleted or no longer readable.
+
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
+import { useEffect, useMemo } from 'react';
+import type { Conversation } from '@domain/conversations/conversation';
+import type { SearchCriteria, SearchResult } from '@domain/search/searchCallables';
+import { useSession } from '@/context/ServicesContext';
+import { useConversationList, useWorkspace } from '@/context/WorkspaceContext';
+import { fetchSearchPage } from '@/services/search/fetchSearchPage';
+import { OfflineSearch } from '@/services/search/offlineSearch';
+import { useIsOnline } from '../common/useIsOnline';
+import { loadTextParser } from '../messages/useTextParser';
+
+export interface SearchResultItem {
+  result: SearchResult;
+  conversation: Conversation;
+}
+
+export interface SearchResultsState {
+  /** Undefined until the first search has answered. During a later one, these are the previous results. */
+  items: SearchResultItem[] | undefined;
+  isOffline: boolean;
+  isFetching: boolean;
+  hasNextPage: boolean;
+  error: Error | null;
+  loadNextPage: () => void;
+  retrySearch: () => void;
+}
+
+export function useOfflineSearch(isActive: boolean): OfflineSearch {
+  const { storage } = useSession();
+  const workspaceId = useWorkspace().id;
+  const isOnline = useIsOnline();
+  const offlineSearch = useMemo(() => new OfflineSearch(storage, loadTextParser), [storage]);
+  useEffect(() => {
+    // A search repeats a failed load and reports its error.
+    if (isActive && !isOnline) offlineSearch.loadEntries(workspaceId).catch(noop);
+  }, [isActive, isOnline, offlineSearch, workspaceId]);
+  return offlineSearch;
+}
+
+/** No request runs while `isActive` is false, and the search runs again when it turns true. */
+export function useSearchResults(
+  criteria: SearchCriteria,
+  offlineSearch: OfflineSearch,
+  isActive: boolean,
+): SearchResultsState {
+  const { workspaceId } = criteria;
+  const { firebase, queryClient } = useSession();
+  const { conversations } = useConversationList();
+  const search = useInfiniteQuery({
+    queryKey: [workspaceId, 'search', criteria, useIsOnline()],
+    queryFn: ({ pageParam }) => fetchSearchPage(firebase, offlineSearch, criteria, pageParam),
+    initialPageParam: null as string | null,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    placeholderData: keepPreviousData,
+    enabled: isActive,
+    gcTime: 0,
+  });
+  const { data, error, isFetching, hasNextPage } = search;
+
+  const lastEditedAt = Math.max(0, ...conversations.map((conversation) => conversation.lastEditedAt ?? 0));
+  useEffect(() => {
+    void queryClient.invalidateQueries({ queryKey: [workspaceId, 'search'] });
+  }, [lastEditedAt, queryClient, workspaceId]);
+
+  const items = useMemo(() => {
+    const conversationsById = new Map(conversations.map((conversation) => [conversation.id, conversation]));
+    return data?.pages
+      .flatMap(({ results }) => results)
+      .flatMap((result) => {
+        const conversation = conversationsById.get(result.conversationId);
+        return conversation ? { result, conversation } : [];
+      });
+  }, [conversations, data]);
+
+  return {
+    items,
+    isOffline: data?.pages[0]?.isOffline === true,
+    isFetching,
+    hasNextPage,
+    error,
+    loadNextPage: () => void (hasNextPage && !isFetching && search.fetchNextPage()),
+    retrySearch: () => void (search.isFetchNextPageError ? search.fetchNextPage() : search.refetch()),
+  };
+}

@@ -1,0 +1,66 @@
+// ─── offlineSearch ───────────────────────────────────────────────────────────
+// Searches the messages in the device's cache, with the function's matcher and filters.
+
+import type { Message } from '@domain/messages/message';
+import { createQueryMatcher } from '@domain/search/matchesQuery';
+import type { SearchCriteria, SearchResult } from '@domain/search/searchCallables';
+import {
+  buildSearchResult,
+  getMessageSearchContent,
+  getSearchableText,
+  matchesFilters,
+  type MarkdownReader,
+} from '@domain/search/searchResult';
+import { joinTokens, tokenizeText } from '@domain/search/tokens';
+import type { UserStorage } from '../common/userStorage';
+import { getHistoryCacheKey, type CachedConversation } from '../messages/conversationHistory';
+
+interface OfflineEntry {
+  result: SearchResult;
+  tokenText: string;
+}
+
+function listUndeletedMessages({ timelines, referencedMessages = [] }: CachedConversation): Message[] {
+  return [...timelines.flatMap(({ messages }) => messages), ...referencedMessages].filter(
+    ({ deletedAt }) => deletedAt === null,
+  );
+}
+
+function buildOfflineEntry(message: Message, reader: MarkdownReader): OfflineEntry {
+  const result = buildSearchResult(message, getMessageSearchContent(message, reader));
+  return { result, tokenText: joinTokens(tokenizeText(getSearchableText(result))) };
+}
+
+export class OfflineSearch {
+  /** By message version, so that a message is parsed once although every search reads the cache again. */
+  private entries = new Map<string, OfflineEntry>();
+
+  constructor(
+    private readonly storage: UserStorage,
+    private readonly loadReader: () => Promise<MarkdownReader>,
+  ) {}
+
+  /** A call before the first search takes the parsing out of that search. */
+  async loadEntries(workspaceId: string): Promise<OfflineEntry[]> {
+    const [conversations, reader] = await Promise.all([
+      this.storage.listCache<CachedConversation>(getHistoryCacheKey({ workspaceId, conversationId: '' })),
+      this.loadReader(),
+    ]);
+    this.entries = new Map(
+      conversations.flatMap(listUndeletedMessages).map((message) => {
+        const versionKey = `${message.conversationId}/${message.id}/${message.updatedAt}`;
+        return [versionKey, this.entries.get(versionKey) ?? buildOfflineEntry(message, reader)];
+      }),
+    );
+    return [...this.entries.values()];
+  }
+
+  /** Returns every match, newest first. */
+  async findResults(criteria: SearchCriteria): Promise<SearchResult[]> {
+    const matchesTokenText = createQueryMatcher(criteria.query);
+    return (await this.loadEntries(criteria.workspaceId))
+      .filter(({ result, tokenText }) => matchesFilters(result, criteria) && matchesTokenText(tokenText))
+      .map(({ result }) => result)
+      .sort((left, right) => right.createdAt - left.createdAt);
+  }
+}

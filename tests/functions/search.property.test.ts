@@ -1,0 +1,73 @@
+import fc from 'fast-check';
+import { matchesQuery } from '@domain/search/matchesQuery';
+import { buildSearchResult, getSearchableText, matchesFilters } from '@domain/search/searchResult';
+import { createTeam } from '@dev/seed/team';
+import { extractMessageContent } from '@functions/search/searchIndex';
+import { backend } from '../support/functions';
+import { createFileContent, indexConversation } from '../support/searchIndex';
+import { listSearchPages } from '../support/searchRequests';
+
+const SEED = 5;
+const WORDS = [
+  ...'a on ship shipping Friday varié VARIE Straße κόσμος constructor __proto__ 42 v1.2 don’t **bold** 🎉 ???'.split(
+    ' ',
+  ),
+  ...'internationalization internationalized https://example.com/team/qwerty4 [plan](https://example.com/q3)'.split(
+    ' ',
+  ),
+  ...'我家在上海东边 海上 𠮷野家 明日の会議は3時です พรุ่งนี้มีประชุม 주간회의록'.split(' '),
+];
+
+const wordArbitrary = fc.constantFrom(...WORDS);
+const timeArbitrary = fc.nat(40).map((offset) => Date.UTC(2026, 0, 1) + offset);
+const createTextArbitrary = (part, maxLength) => fc.array(part, { maxLength }).map((parts) => parts.join(' '));
+const createRareArbitrary = (arbitrary, defaultValue = null) =>
+  fc.oneof({ arbitrary: fc.constant(defaultValue), weight: 4 }, arbitrary);
+const fragmentArbitrary = fc
+  .tuple(wordArbitrary, createRareArbitrary(fc.nat(4), 0), fc.integer({ min: 1, max: 16 }))
+  .map(([word, start, length]) => [...word].slice(start, start + length).join(''));
+const phraseArbitrary = createTextArbitrary(wordArbitrary, 2).map((phrase) => `"${phrase}"`);
+
+test('indexed search equals a brute-force scan with matchesQuery', async () => {
+  const { ana, bo, workspaceId, general } = await createTeam(backend);
+  const readableKeys = [general, await backend.createChannel(workspaceId, 'shared', ana, [bo], { isPublic: false })];
+  const unreadableKey = await backend.createChannel(workspaceId, 'closed', ana, [], { isPublic: false });
+  const authorArbitrary = fc.constantFrom(ana.userId, bo.userId);
+  const seedArbitrary = fc
+    .tuple(
+      fc.record({ authorId: authorArbitrary, text: createTextArbitrary(wordArbitrary, 10), createdAt: timeArbitrary }),
+      createRareArbitrary(wordArbitrary.map((word) => createFileContent(`${word}.txt`))),
+    )
+    .map(([seed, fileContent]) => ({ ...seed, ...fileContent }));
+  for (const [index, key] of [...readableKeys, unreadableKey].entries()) {
+    await backend.insertMessages(key, fc.sample(seedArbitrary, { seed: SEED + index, numRuns: 40 }));
+    await indexConversation(backend, key);
+  }
+  const readableResults = (await Promise.all(readableKeys.map((key) => backend.listMessages(key))))
+    .flat()
+    .map((message) => buildSearchResult(message, extractMessageContent(message)))
+    .sort((left, right) => right.createdAt - left.createdAt);
+
+  const criteriaArbitrary = fc.record({
+    query: createTextArbitrary(fc.oneof(wordArbitrary, fragmentArbitrary, phraseArbitrary), 2),
+    conversationId: createRareArbitrary(fc.constantFrom(...readableKeys.map(({ conversationId }) => conversationId))),
+    authorId: createRareArbitrary(authorArbitrary),
+    startTime: createRareArbitrary(timeArbitrary),
+    endTime: createRareArbitrary(timeArbitrary),
+    hasFile: createRareArbitrary(fc.constant(true), false),
+  });
+  let matchingQueryCount = 0;
+  await fc.assert(
+    fc.asyncProperty(criteriaArbitrary, async (criteria) => {
+      const expectedResults = readableResults.filter(
+        (result) => matchesFilters(result, criteria) && matchesQuery(getSearchableText(result), criteria.query),
+      );
+      const results = (await listSearchPages(bo, { ...criteria, workspaceId })).flat();
+      expect(results.map(({ createdAt }) => createdAt)).toEqual(expectedResults.map(({ createdAt }) => createdAt));
+      expect(new Set(results)).toEqual(new Set(expectedResults));
+      if (criteria.query !== '' && results.length > 0) matchingQueryCount += 1;
+    }),
+    { seed: SEED, numRuns: 120 },
+  );
+  expect(matchingQueryCount).toBeGreaterThan(20);
+});

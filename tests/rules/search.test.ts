@@ -1,0 +1,15 @@
+import { collection, getDocs, query, where } from 'firebase/firestore';
+import { listAllowedActors, listReaders, listWriters, WORKSPACE_PATH } from '../support/rules';
+
+test('no client reads or writes the search index, not even the entries of its own messages', async () => {
+  const indexPath = `${WORKSPACE_PATH}/searchEntries`;
+  const entryPath = `${indexPath}/entry`;
+  const entry = { conversationId: 'public', authorId: 'owner', text: 'Hi', terms: { h: true, hi: true } };
+  expect(await listReaders(entryPath, { [entryPath]: entry })).toEqual([]);
+  expect(
+    await listAllowedActors((firestore) =>
+      getDocs(query(collection(firestore, indexPath), where('conversationId', '==', 'public'))),
+    ),
+  ).toEqual([]);
+  expect(await listWriters(entryPath, entry, { text: 'Forged', audienceId: '*' })).toEqual([]);
+});
