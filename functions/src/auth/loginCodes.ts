@@ -22,7 +22,7 @@ interface LoginCode {
   usedAt: number | null;
 }
 
-const LOGIN_CODES_PATH: CollectionPath<LoginCode> = 'loginCodes';
+export const LOGIN_CODES_PATH: CollectionPath<LoginCode> = 'loginCodes';
 const CREATE_RATE_LIMIT: RateLimit = { name: 'createLoginCode', maxAttemptCount: 30, windowMs: 5 * MINUTE_MS };
 
 export const createLoginCode: CallableHandler<'createLoginCode'> = async (_request, context) => {

@@ -24,7 +24,7 @@ interface SignInChallenge {
   expiresAt: number;
 }
 
-const SIGN_IN_CHALLENGES_PATH: CollectionPath<SignInChallenge> = 'signInChallenges';
+export const SIGN_IN_CHALLENGES_PATH: CollectionPath<SignInChallenge> = 'signInChallenges';
 /** Longer than a lock, so the prompt still works when its countdown ends. */
 const CHALLENGE_LIFETIME_MS = SECOND_STEP_LOCK_DURATION_MS + 5 * MINUTE_MS;
 
