@@ -21,6 +21,8 @@ import type { MessageReplica, ReplicaEvent } from './messageReplica';
 import type { PageDirection } from './messageTransport';
 
 export const MAX_WINDOW_SIZE = 300;
+/** More than a page below the maximum: FlashList keeps its scroll position only if a prepend changes the row count. */
+const TRIMMED_WINDOW_SIZE = 200;
 /** New messages trim the window later than paging does, since the user may be reading its older end. */
 const MAX_LIVE_WINDOW_SIZE = 3 * MAX_WINDOW_SIZE;
 
@@ -168,12 +170,12 @@ export class MessageTimeline {
     );
   }
 
-  /** Drops the messages beyond MAX_WINDOW_SIZE at the end opposite to `growthDirection`. */
+  /** Shrinks a window that exceeds MAX_WINDOW_SIZE, at the end opposite to `growthDirection`. */
   private trimRange(range: MessageRange, growthDirection: PageDirection): MessageRange {
     const messages = this.listWindow(range);
     if (growthDirection === 'newer') messages.reverse();
-    const lastKept = messages[MAX_WINDOW_SIZE - 1];
-    if (!lastKept || messages.length === MAX_WINDOW_SIZE) return range;
+    const lastKept = messages[TRIMMED_WINDOW_SIZE - 1];
+    if (!lastKept || messages.length <= MAX_WINDOW_SIZE) return range;
     return { ...range, [growthDirection === 'older' ? 'newer' : 'older']: getMessagePosition(lastKept) };
   }
 
