@@ -14,7 +14,6 @@ import {
   type TimelineKey,
 } from '@domain/messages/message';
 import { useSession } from '@/context/ServicesContext';
-import { getDraftKey } from '@/services/messages/draftStore';
 import { editMessage } from '@/services/messages/messageStore';
 import { createTypingPublisher } from '@/services/messages/typingSignals';
 import { useDraft } from './useDraft';
@@ -71,10 +70,8 @@ export function useComposer({
 
   const sendDraft = async (): Promise<void> => {
     const files = await stagedFiles.waitForPreparedFiles(timelineKey);
-    const text = parseInput(
-      files.length > 0 ? captionSchema : messageTextSchema,
-      drafts.store.getState()[getDraftKey(timelineKey)]?.text ?? '',
-    );
+    const draftText = drafts.getText(timelineKey);
+    const text = parseInput(files.length > 0 ? captionSchema : messageTextSchema, draftText);
     const mentions = await resolveMentions(text, pickedIds);
     if (mentions === null) return;
     const message = {
@@ -86,7 +83,7 @@ export function useComposer({
     await (files.length > 0 ? uploadQueue.enqueueFiles(message, files) : sendQueue.enqueueMessage(message));
     stagedFiles.removeSentFiles(timelineKey, files);
     onSend();
-    await drafts.saveDraft(timelineKey, null);
+    await drafts.removeSentText(timelineKey, draftText);
   };
 
   const saveEdit = async (message: Message): Promise<void> => {

@@ -37,6 +37,17 @@ export class DraftStore {
     return this.saveDraft(key, draft.text === '' && draft.quotedId === undefined ? null : draft);
   }
 
+  getText(key: TimelineKey): string {
+    return this.store.getState()[getDraftKey(key)]?.text ?? '';
+  }
+
+  /** Queueing a message is asynchronous, so whatever was typed meanwhile becomes the next draft. */
+  removeSentText(key: TimelineKey, sentText: string): Promise<void> {
+    const currentText = this.getText(key);
+    const text = currentText.startsWith(sentText) ? currentText.slice(sentText.length) : currentText;
+    return this.saveDraft(key, text === '' ? null : { text });
+  }
+
   /** Null removes the draft. */
   saveDraft(key: TimelineKey, draft: Draft | null): Promise<void> {
     const draftKey = getDraftKey(key);
