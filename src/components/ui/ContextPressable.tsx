@@ -2,7 +2,7 @@
 // Opens a context menu on a long press.
 
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { LongPressContext } from '@/context/LongPressContext';
 import { createContextMenuProps } from './contextMenuProps';
 
@@ -10,22 +10,35 @@ export interface ContextPressableProps {
   /** The accessible name of the action that opens the menu. */
   menuLabel: string;
   onOpenMenu: () => void;
-  /** The side on which a browser shows the menu button. */
+  /** The side of the menu button. */
   buttonSide: 'start' | 'end';
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function ContextPressable({ menuLabel, onOpenMenu, style, children }: ContextPressableProps): ReactElement {
+export function ContextPressable({
+  menuLabel,
+  onOpenMenu,
+  buttonSide,
+  style,
+  children,
+}: ContextPressableProps): ReactElement {
   const menuProps = createContextMenuProps(onOpenMenu);
   return (
-    <Pressable
-      accessibilityActions={[{ name: 'longpress', label: menuLabel }]}
-      onAccessibilityAction={onOpenMenu}
-      {...menuProps}
-      style={style}
-    >
+    // An accessible container would hide the links and buttons inside it from screen readers.
+    <Pressable accessible={false} {...menuProps} style={style}>
       <LongPressContext value={menuProps.onLongPress}>{children}</LongPressContext>
+      <Pressable
+        role="button"
+        aria-label={menuLabel}
+        onPress={onOpenMenu}
+        style={[styles.menuButton, { [buttonSide]: 0 }]}
+      />
     </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  // Invisible, inside the content's padding: it exists for screen readers.
+  menuButton: { position: 'absolute', bottom: 0, width: 8, height: 8 },
+});
