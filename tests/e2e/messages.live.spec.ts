@@ -127,3 +127,15 @@ test('history pages in without moving the messages on screen', async ({ backend,
     await expect(getMessageRow(page, 'Note 0')).toBeInViewport({ timeout: 300 });
   }).toPass();
 });
+
+test('a picked emoji is inserted at the caret, and typing continues after it', async ({ team, openDevice }) => {
+  const page = await openDevice(team.ana, getConversationUrl(team.general));
+  await getComposer(page).pressSequentially('ab');
+  await getComposer(page).press('ArrowLeft');
+  await getButton(page, 'Insert emoji').click();
+  await page.getByLabel('Search emoji').fill('rocket');
+  await getButton(page, 'Rocket').click();
+  await expect(getComposer(page)).toBeFocused();
+  await page.keyboard.type('!');
+  await expect(getComposer(page)).toHaveValue('a🚀!b');
+});

@@ -6,8 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { MAX_MESSAGE_LENGTH } from '@domain/messages/message';
 import { useInitialCaretAtEnd } from '@/hooks/common/useInitialCaretAtEnd';
+import { showEmojiPicker } from '@/context/reactionSheetStore';
 import { useIsWideLayout } from '@/hooks/common/useLayout';
 import { useStagedFiles } from '@/hooks/media/useStagedFiles';
+import { useCaret } from '@/hooks/messages/useCaret';
 import { useComposer, type ComposerOptions } from '@/hooks/messages/useComposer';
 import { useComposerKeys } from '@/hooks/messages/useComposerKeys';
 import { useMentionSuggestions } from '@/hooks/messages/useMentionSuggestions';
@@ -41,7 +43,8 @@ export function MessageComposer({
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const { text, error, changeText, submitText } = useComposer(options);
-  const suggestions = useMentionSuggestions(options.conversation, inputRef, text, changeText);
+  const caret = useCaret(inputRef, text);
+  const suggestions = useMentionSuggestions(options.conversation, caret, text, changeText);
   const keyProps = useComposerKeys({
     Enter: submitText,
     ArrowUp: text === '' && options.editedMessage === null && onEditLast,
@@ -57,6 +60,13 @@ export function MessageComposer({
   const submitAndFocus = (): void => {
     submitText();
     inputRef.current?.focus();
+  };
+
+  const insertEmoji = (emoji: string): void => {
+    const prefix = text.slice(0, caret.caretIndex) + emoji;
+    const nextText = prefix + text.slice(caret.caretIndex);
+    changeText(nextText);
+    caret.moveCaret(nextText, prefix.length);
   };
 
   return (
@@ -97,6 +107,16 @@ export function MessageComposer({
           onChangeText={changeText}
           boxStyle={styles.inputBox}
           style={text === '' ? styles.emptyInput : styles.input}
+          trailing={
+            <IconButton
+              variant="plain"
+              icon="happy-outline"
+              label={t('messages.insertEmoji')}
+              onPress={() => showEmojiPicker(insertEmoji)}
+              style={styles.emojiButton}
+            />
+          }
+          {...caret.inputProps}
           {...suggestions.inputProps}
           {...keyProps}
         />
@@ -118,7 +138,8 @@ const styles = StyleSheet.create({
   counter: { alignSelf: 'flex-end' },
   controls: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
   inputBox: { flex: 1, minWidth: 0, borderRadius: radii.extraLarge },
-  input: { maxHeight: 160 },
+  emojiButton: { alignSelf: 'flex-end', marginVertical: -1 },
+  input: { maxHeight: 160, paddingEnd: 0 },
   // A long placeholder must not make the input grow.
-  emptyInput: { maxHeight: 42, overflow: 'hidden' },
+  emptyInput: { maxHeight: 42, paddingEnd: 0, overflow: 'hidden' },
 });

@@ -14,12 +14,7 @@ export function ReactionSheet({ options }: { options: ReactionSheetOptions }): R
     <ListSheet title={t(`reactions.${options.type}Title`)} onClose={hideReactionSheet}>
       {(closeSheet) =>
         options.type === 'picker' ? (
-          <EmojiPicker
-            onSelect={(emoji) => {
-              options.onSelect(emoji);
-              closeSheet();
-            }}
-          />
+          <EmojiPicker onSelect={(emoji) => closeSheet(() => options.onSelect(emoji))} />
         ) : (
           <ReactionDetails reactions={options.reactions} initialEmoji={options.initialEmoji} />
         )

@@ -33,11 +33,11 @@ export function BottomSheet({ label, isScrollable = true, onClose, children }: B
     actionRef.current = action;
     sheetRef.current?.hide();
   };
-  // The action runs after the sheet has closed: iOS cannot present a picker or move focus under a closing modal.
-  const handleClose = (): void => {
-    onClose();
-    setTimeout(() => void Promise.resolve().then(actionRef.current).catch(showErrorToast));
-  };
+  // The action runs after the unmount: a closing modal takes the focus back, and iOS presents no picker under it.
+  useEffect(
+    () => () => void setTimeout(() => void Promise.resolve().then(actionRef.current).catch(showErrorToast)),
+    [],
+  );
 
   const content = (
     <View ref={contentRef} style={styles.content}>
@@ -48,7 +48,7 @@ export function BottomSheet({ label, isScrollable = true, onClose, children }: B
     <ActionSheet
       ref={sheetRef}
       gestureEnabled={isScrollable}
-      onClose={handleClose}
+      onClose={onClose}
       containerStyle={{ ...styles.sheet, backgroundColor: palette.surface }}
       indicatorStyle={{ ...styles.indicator, backgroundColor: palette.divider }}
     >

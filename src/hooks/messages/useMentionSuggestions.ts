@@ -2,14 +2,15 @@
 // The composer's autocomplete: who matches the `@name` at the caret, the highlighted row, and picking one.
 
 import { sortBy } from 'es-toolkit';
-import { useId, useMemo, useState, type RefObject } from 'react';
+import { useId, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput, TextInputProps } from 'react-native';
+import type { TextInputProps } from 'react-native';
 import type { Conversation } from '@domain/conversations/conversation';
 import { CHANNEL_MENTION_ID, CHANNEL_MENTION_NAME, type MentionTarget } from '@domain/messages/mentions';
 import { filterMentionTargets, findMentionQuery, insertMention } from '@domain/messages/mentionSuggestions';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import type { ComposerKeyHandlers } from './useComposerKeys';
+import type { Caret } from './useCaret';
 
 const MAX_SUGGESTION_COUNT = 20;
 
@@ -51,12 +52,10 @@ function useMentionTargets({ type, isPublic, memberIds }: Conversation, isEnable
 
 export function useMentionSuggestions(
   conversation: Conversation,
-  inputRef: RefObject<TextInput | null>,
+  { caretIndex, moveCaret }: Caret,
   text: string,
   onPick: (text: string, pickedId: string) => void,
 ): MentionSuggestions {
-  const [caretIndex, setCaretIndex] = useState(0);
-  const [requestedSelection, setRequestedSelection] = useState<{ start: number; end: number }>();
   const [highlight, setHighlight] = useState({ text, index: 0 });
   // After a pick or Escape, the list stays closed for that `@` until the text before the caret is changed.
   const [dismissedText, setDismissedText] = useState('');
@@ -74,9 +73,7 @@ export function useMentionSuggestions(
     const next = insertMention(text, query, displayName);
     onPick(next.text, userId);
     setDismissedText(next.text.slice(0, next.caretIndex));
-    setCaretIndex(next.caretIndex);
-    setRequestedSelection({ start: next.caretIndex, end: next.caretIndex });
-    inputRef.current?.focus();
+    moveCaret(next.text, next.caretIndex);
   };
   const moveHighlight = (offset: number): void =>
     setHighlight({ text, index: (activeIndex + offset + items.length) % items.length });
@@ -96,11 +93,6 @@ export function useMentionSuggestions(
       : {},
     inputProps: {
       'aria-activedescendant': activeItem?.elementId,
-      selection: dismissedText === '' ? undefined : requestedSelection,
-      onSelectionChange: ({ nativeEvent }) => {
-        setCaretIndex(nativeEvent.selection.end);
-        setRequestedSelection(undefined);
-      },
     },
   };
 }

@@ -13,6 +13,7 @@ export const messages = {
   editing: 'Editing message',
   emptyDescription: 'Send the first one.',
   emptyTitle: 'No messages yet',
+  insertEmoji: 'Insert emoji',
   jumpToLatest: 'Jump to latest',
   newMessages: 'New messages',
   notSent: 'Not sent, tap to retry',
