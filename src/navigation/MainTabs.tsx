@@ -3,6 +3,7 @@
 
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { TaskListPrefetch } from '@/components/tasks/TaskListPrefetch';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { HomeScreen } from '@/screens/conversations/HomeScreen';
 import type { TabParams } from '@/types/navigation';
@@ -35,6 +36,7 @@ export function MainTabs(): ReactElement {
         <Tabs.Screen name="Tasks" component={TaskListScreen} />
         <Tabs.Screen name="Notifications" component={NotificationListScreen} />
       </Tabs.Navigator>
+      <TaskListPrefetch />
     </ScreenFrame>
   );
 }
