@@ -1,7 +1,7 @@
 // ─── blocks ──────────────────────────────────────────────────────────────────
 // Enforces members' blocks in callables and notifications. The rules enforce them for messages.
 
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 import { DomainError } from '@domain/common/errors';
 import { getDirectPeerId, type Conversation, type ConversationKey } from '@domain/conversations/conversation';
 import { BLOCKS_COLLECTION_ID, getBlocksPath } from '@domain/moderation/memberBlock';
@@ -48,9 +48,8 @@ export async function assertNotBlocked(
 export async function loadWritableConversation(
   context: CallContext<MemberCaller>,
   key: ConversationKey,
-  transaction?: Transaction,
 ): Promise<Conversation> {
-  const conversation = await loadReadableConversation(context, key, transaction);
+  const conversation = await loadReadableConversation(context, key);
   assertCanPost(conversation, context.caller.userId);
   const peerId = getDirectPeerId(conversation, context.caller.userId);
   if (peerId !== null) await assertNotBlocked(context, [peerId]);

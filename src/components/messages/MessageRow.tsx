@@ -67,6 +67,7 @@ export const MessageRow = memo(function MessageRow({
           {status === 'sent' && <MessageChips message={message} isOwn={isOwn} isThreadParent={isThreadParent} />}
           {(status === 'failed' || status === 'rejected') && (
             <Touchable
+              aria-label={t('messages.notSent')}
               onPress={() => void sendQueue.retryMessage(message.id).catch(showErrorToast)}
               style={styles.retry}
             >

@@ -1,7 +1,6 @@
 // ─── ReportForm ──────────────────────────────────────────────────────────────
 // The reason and details of a report. Leaving with typed details needs a confirmation.
 
-import { usePreventRemove } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -9,10 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { CallableInput } from '@domain/callables';
 import { REPORT_REASONS, reportFormSchema } from '@domain/moderation/report';
-import { requestConfirmation } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { callFunction } from '@/services/common/requests';
 import { FormCard } from '../ui/FormCard';
@@ -28,7 +26,6 @@ export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
   const { t } = useTranslation();
   const { firebase } = useSession();
   const workspaceId = useWorkspace().id;
-  const navigation = useRootNavigation();
   const [requestId] = useState(() => randomUUID());
   const form = useSchemaForm({
     schema: reportFormSchema,
@@ -38,15 +35,7 @@ export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
   });
   const { control } = form;
   const reason = useController({ control, name: 'reason' });
-
-  usePreventRemove(useWatch({ control, name: 'details' }).trim() !== '', ({ data }) => {
-    void requestConfirmation({
-      title: t('moderation.discardTitle'),
-      description: t('moderation.discardWarning'),
-      confirmLabel: t('moderation.discard'),
-      isDestructive: true,
-    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
-  });
+  useDiscardConfirmation(useWatch({ control, name: 'details' }).trim() !== '');
 
   return (
     <FormCard

@@ -26,12 +26,13 @@ export function SavedMessageCard({ saved, onRemove }: { saved: SavedMessage; onR
       <ListRow icon="lock-closed-outline" title={t('saved.unreadable')} titleLineCount={3} trailing={removeButton} />
     );
 
+  const title = formatConversationTitle(conversation, membersById, userId);
   const time = remindAt === null ? undefined : formatDateTime(remindAt);
   return (
     <MessageCard
       conversationId={conversationId}
       messageId={messageId}
-      conversationTitle={formatConversationTitle(conversation, membersById, userId)}
+      conversationTitle={conversation.type === 'dm' ? t('saved.directTitle', { title }) : title}
       trailing={removeButton}
       footer={
         <Button

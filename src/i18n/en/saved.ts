@@ -2,6 +2,7 @@ export const saved = {
   added: 'Added to Saved on Home',
   cancelReminder: 'Cancel reminder',
   customTime: 'Or choose a time',
+  directTitle: 'DM with {{title}}',
   emptyDescription: 'Choose Save or Remind me in a message’s menu to come back to it later. Only you see this list.',
   emptyTitle: 'Nothing saved yet',
   presets: {

@@ -3,6 +3,7 @@
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { GENERAL_CHANNEL_ID } from '@domain/conversations/conversation';
 import { QuoteCard } from '@/components/messages/QuoteCard';
 import { ReportForm } from '@/components/moderation/ReportForm';
@@ -32,13 +33,14 @@ function NewReportView({
     <DetailScreen title={hasMessage ? t('moderation.reportMessage') : t('moderation.reportName', { name })}>
       {isSent ? (
         <EmptyState icon="checkmark" title={t('moderation.sentTitle')} description={t('moderation.sentDescription')}>
-          <Button label={t('moderation.done')} onPress={onClose} />
+          <Button label={t('moderation.done')} onPress={onClose} style={styles.button} />
           {!isBlocked && (
             <Button
               variant="secondary"
               icon="ban-outline"
               label={t('moderation.blockName', { name })}
               onPress={toggleBlock}
+              style={styles.button}
             />
           )}
         </EmptyState>
@@ -56,3 +58,7 @@ function NewReportView({
 export function NewReportScreen({ navigation, route: { params } }: ScreenProps<'NewReport'>): ReactElement {
   return <NewReportView key={params.messageId ?? params.userId} {...params} onClose={() => navigation.goBack()} />;
 }
+
+const styles = StyleSheet.create({
+  button: { alignSelf: 'stretch' },
+});
