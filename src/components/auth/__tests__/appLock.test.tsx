@@ -1,10 +1,16 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import '@/i18n';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
 import { AppState } from 'react-native';
+import { ThemeRoot } from '@/components/ui/ThemeRoot';
 import { restoreAppLock, saveAppLock } from '@/services/auth/appLock';
-import { renderPhoneApp } from '../../../../tests/support/phoneApp';
+import { AppLockOverlay } from '../AppLockOverlay';
 
 jest.useFakeTimers();
+jest.mock('@/hooks/auth/useSessionState', () => ({
+  useSessionState: (selectState) => selectState({ session: { sessionId: 's1' } }),
+}));
 jest.mock('expo-local-authentication', () => ({
   authenticateAsync: jest.fn(),
   getEnrolledLevelAsync: jest.fn(),
@@ -16,7 +22,13 @@ const queryLockTitle = () => screen.queryByText('Halyard is locked');
 test('the lock engages at the start and after a minute in the background, until the owner authenticates', async () => {
   getEnrolledLevelAsync.mockResolvedValue(3);
   authenticateAsync.mockResolvedValue({ success: false }).mockResolvedValueOnce({ success: true });
-  await renderPhoneApp('');
+  render(
+    <QueryClientProvider client={new QueryClient()}>
+      <ThemeRoot>
+        <AppLockOverlay />
+      </ThemeRoot>
+    </QueryClientProvider>,
+  );
   await act(() => saveAppLock('s1'));
   expect(queryLockTitle()).toBeNull();
 
