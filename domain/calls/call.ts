@@ -1,0 +1,49 @@
+// ─── call ────────────────────────────────────────────────────────────────────
+// A voice or video call, and the copies of it that lists and messages show. Only functions write them.
+
+import type { CollectionPath } from '../common/documents';
+import { getConversationsPath, type ConversationKey } from '../conversations/conversation';
+import type { CallKind } from './callSummaries';
+
+export interface CallKey extends ConversationKey {
+  callId: string;
+}
+
+/** One device's presence in a call. A user has at most one: joining again replaces it. */
+export interface CallConnection {
+  userId: string;
+  connectionId: string;
+}
+
+export interface Call extends ConversationKey {
+  id: string;
+  /** Random, since a media server's room is addressed by it. */
+  roomName: string;
+  kind: CallKind;
+  status: 'ringing' | 'active' | 'ended' | 'missed';
+  callerId: string;
+  startedAt: number;
+  /** When the call became active, from which its duration counts. */
+  answeredAt: number | null;
+  /** When the plan's time limit ends the call. */
+  expiresAt: number | null;
+  endedAt: number | null;
+  /** Everyone who has joined at some time. */
+  participantIds: string[];
+  /** Who is in the call now, in order of joining. */
+  connections: CallConnection[];
+  ringingUserIds: string[];
+  missedUserIds: string[];
+}
+
+export function getCallsPath({ workspaceId, conversationId }: ConversationKey): CollectionPath<Call> {
+  return `${getConversationsPath(workspaceId)}/${conversationId}/calls`;
+}
+
+export function getCallKey({ workspaceId, conversationId, id }: Call): CallKey {
+  return { workspaceId, conversationId, callId: id };
+}
+
+export function isUserInCall({ connections }: Call, userId: string): boolean {
+  return connections.some((connection) => connection.userId === userId);
+}

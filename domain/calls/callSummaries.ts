@@ -1,0 +1,23 @@
+// ─── callSummaries ───────────────────────────────────────────────────────────
+// What a conversation's summary and a message hold of a call.
+
+export const CALL_KINDS = ['voice', 'video'] as const;
+
+export type CallKind = (typeof CALL_KINDS)[number];
+
+/** A call in progress. It is part of the conversation's summary, so ringing and Home need no listener of their own. */
+export interface OngoingCall {
+  callId: string;
+  kind: CallKind;
+  callerId: string;
+  connectedUserIds: string[];
+  ringingUserIds: string[];
+}
+
+/** A finished call. The id of its message is the call's id. */
+export interface CallOutcome {
+  kind: CallKind;
+  /** Null when nobody answered. */
+  durationSec: number | null;
+  participantIds: string[];
+}
