@@ -20,6 +20,7 @@ const services = startServices({
   crashReporter: createCrashReporter(configuration.EXPO_PUBLIC_SENTRY_DSN),
   firebase,
   pushService: createDevicePushService(),
+  storeBinding: null,
   webUrl: new URL(configuration.EXPO_PUBLIC_WEB_URL).origin,
 });
 

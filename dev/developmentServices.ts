@@ -7,6 +7,7 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 import { createFirebaseClient } from '@/config/firebaseClient';
 import type { AppServices } from '@/services/appServices';
 import { createCrashReporter } from '@/services/common/crashReporter';
+import { createFakeStoreBinding } from './billing/fakeStore';
 import { createDevelopmentPushService } from './push/developmentPushService';
 import { DEMO_PROJECT_ID, getServiceUrl, type StackAddress } from './stackAddresses';
 
@@ -22,6 +23,7 @@ export function createDevelopmentServices(address: StackAddress): AppServices {
     crashReporter: createCrashReporter(undefined),
     firebase,
     pushService: createDevelopmentPushService(address),
+    storeBinding: createFakeStoreBinding(address),
     webUrl: getServiceUrl(address, 'web'),
   };
 }

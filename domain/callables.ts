@@ -4,6 +4,7 @@
 import type { z } from 'zod';
 import { authCallables } from './auth/authCallables';
 import { securityCallables } from './auth/securityCallables';
+import { billingCallables } from './billing/billingCallables';
 import { conversationCallables } from './conversations/conversationCallables';
 import { linkCallables } from './messages/linkCallables';
 import { mediaCallables } from './media/mediaCallables';
@@ -19,6 +20,7 @@ import { workspaceCallables } from './workspaces/workspaceCallables';
 export const callableContracts = {
   ...authCallables,
   ...securityCallables,
+  ...billingCallables,
   ...conversationCallables,
   ...linkCallables,
   ...mediaCallables,

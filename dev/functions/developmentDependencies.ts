@@ -9,6 +9,7 @@ import { fetchWithinStack } from './stackOutboundFetch';
 import { createS3ObjectStore } from '@functions/media/s3ObjectStore';
 import { getObjectStoreSettings } from '../media/objectStoreSettings';
 import { createGorushSender } from '@functions/notifications/gorushSender';
+import { fakeReceiptVerifier } from '../billing/fakeReceiptVerifier';
 import { getFakeGatewaySettings } from '../push/fakePushGateway';
 
 export function createDevelopmentDependencies(app: App): Dependencies {
@@ -20,5 +21,6 @@ export function createDevelopmentDependencies(app: App): Dependencies {
     getEncryptionKey: () => Buffer.alloc(32, 'development'),
     objectStore: createS3ObjectStore(getObjectStoreSettings),
     pushSender: createGorushSender(getFakeGatewaySettings),
+    receiptVerifiers: { appStore: fakeReceiptVerifier, googlePlay: fakeReceiptVerifier },
   };
 }

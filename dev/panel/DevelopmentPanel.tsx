@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { brandColors, MAX_CONTENT_WIDTH, radii, spacing } from '@/theme/tokens';
 import { AuthenticatorSection } from './AuthenticatorSection';
 import { PushSection } from './PushSection';
+import { StoreSection } from './StoreSection';
 import { TestUserSection } from './TestUserSection';
 import { UploadFaultSection } from './UploadFaultSection';
 
@@ -43,6 +44,7 @@ export function DevelopmentPanel(): ReactElement {
           <TestUserSection onSwitched={closePanel} />
           <AuthenticatorSection onCopy={closePanel} />
           <PushSection onEmitted={closePanel} />
+          <StoreSection />
           <UploadFaultSection onChanged={closePanel} />
           <Button variant="secondary" label="Close panel" onPress={closePanel} />
         </ScrollView>

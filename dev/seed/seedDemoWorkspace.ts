@@ -2,6 +2,7 @@
 // Fills a team's workspace with believable content of every kind.
 
 import type { LocalBackend } from './localBackend';
+import { seedBilling } from './seedBilling';
 import { seedConversations, type DemoWorkspace } from './seedConversations';
 import { seedDevices } from './seedDevices';
 import { seedMedia } from './seedMedia';
@@ -20,6 +21,7 @@ export async function seedDemoWorkspace(backend: LocalBackend, team: Team): Prom
   const demo = await seedConversations(backend, team);
   await seedDevices(backend, team);
   await seedMedia(backend, demo);
+  await seedBilling(backend, team);
   await seedFormattedText(backend, team);
   await seedNotifications(backend, demo);
   await seedSearch(backend, demo);

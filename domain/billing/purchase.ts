@@ -23,6 +23,8 @@ export interface Purchase extends PurchaseTerm {
   /** When the store reported this state. */
   signedAt: number;
   refundedAt: number | null;
+  /** Whether a later subscription replaced it, after which no report changes it. */
+  isReplaced?: boolean;
   createdAt: number;
 }
 

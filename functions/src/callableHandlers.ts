@@ -14,6 +14,7 @@ import {
   regenerateRecoveryCodes,
   startTwoStepSetup,
 } from './auth/twoStepSettings';
+import { cancelPurchase, startPurchase, verifyPurchase } from './billing/purchases';
 import type { CallableHandlers } from './common/callable';
 import {
   addChannelMembers,
@@ -57,6 +58,11 @@ export const callableHandlers: CallableHandlers = {
   exchangeLoginCode,
   regenerateRecoveryCodes,
   startTwoStepSetup,
+
+  // billing
+  cancelPurchase,
+  startPurchase,
+  verifyPurchase,
 
   // conversations
   addChannelMembers,

@@ -5,6 +5,7 @@ import { mapValues } from 'es-toolkit';
 import { onDocumentDeleted, onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { handleUserUpdate } from './auth/userTrigger';
+import { createNotificationEndpoint } from './billing/storeNotifications';
 import { callableHandlers } from './callableHandlers';
 import { createCallableInvoker, createHttpsCallable } from './common/callable';
 import { decodeSnapshot } from './common/decodeSnapshot';
@@ -29,6 +30,8 @@ export function createFunctions(dependencies: Dependencies): Record<string, unkn
       { document: 'workspaces/{workspaceId}/tasks/{taskId}', retry: true },
       ({ data }) => handleTaskChange(dependencies, decodeSnapshot(data?.before), decodeSnapshot(data?.after)),
     ),
+    receiveAppStoreNotification: createNotificationEndpoint(dependencies, 'appStore'),
+    receiveGooglePlayNotification: createNotificationEndpoint(dependencies, 'googlePlay'),
     processMembershipDeletion: onDocumentDeleted(
       { document: 'workspaces/{workspaceId}/members/{userId}/conversationMemberships/{conversationId}', retry: true },
       ({ params }) => removeLostNotifications(dependencies, params),

@@ -6,6 +6,8 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';
+import { createAppStoreVerifier } from './billing/appStoreVerifier';
+import { createGooglePlayVerifier } from './billing/googlePlayVerifier';
 import { createOutboundFetch, isPublicDestination } from './common/outboundHttp';
 import { createFunctions } from './createFunctions';
 import { createS3ObjectStore } from './media/s3ObjectStore';
@@ -27,4 +29,8 @@ module.exports = createFunctions({
   getEncryptionKey: () => Buffer.from(readSettings('encryption').ENCRYPTION_KEY, 'hex'),
   objectStore: createS3ObjectStore(() => readSettings('objectStore')),
   pushSender: createGorushSender(() => readSettings('pushGateway')),
+  receiptVerifiers: {
+    appStore: createAppStoreVerifier(() => readSettings('appStore')),
+    googlePlay: createGooglePlayVerifier(() => readSettings('googlePlay')),
+  },
 });

@@ -1,6 +1,7 @@
 // ─── scheduledHandlers ───────────────────────────────────────────────────────
 // All periodic work by function name. Cloud Scheduler runs it in production, and `npm run dev` on a timer.
 
+import { refreshExpiredEntitlements } from './billing/entitlements';
 import type { Dependencies } from './common/dependencies';
 import { releaseAbandonedUploads } from './media/attachmentLifecycle';
 import { sendDueReminders } from './saved/sendDueReminders';
@@ -14,6 +15,7 @@ export interface ScheduledHandler {
 
 export const scheduledHandlers: Record<string, ScheduledHandler> = {
   announceDueTasks: { intervalMinutes: 15, runHandler: announceDueTasks },
+  refreshExpiredEntitlements: { intervalMinutes: 60, runHandler: refreshExpiredEntitlements },
   releaseAbandonedUploads: { intervalMinutes: 60, runHandler: releaseAbandonedUploads },
   sendDueReminders: { intervalMinutes: 1, runHandler: sendDueReminders },
 };

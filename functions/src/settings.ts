@@ -10,7 +10,25 @@ import { DomainError } from '@domain/common/errors';
 export const SECRET_NAME = 'HALYARD_SECRETS';
 
 const settingSchemas = {
+  appStore: z.object({
+    APP_STORE_ROOT_CERTIFICATE: z.base64().min(1),
+    APP_STORE_ENVIRONMENTS: z
+      .string()
+      .default('Production')
+      .transform((text) => text.split(','))
+      .pipe(z.array(z.enum(['Production', 'Sandbox']))),
+    IOS_BUNDLE_ID: z.string().min(1),
+  }),
   encryption: z.object({ ENCRYPTION_KEY: z.hex().length(64) }),
+  googlePlay: z.object({
+    ANDROID_PACKAGE_NAME: z.string().min(1),
+    GOOGLE_PLAY_API_URL: z.url(),
+    GOOGLE_PLAY_TOKEN_URL: z.url(),
+    GOOGLE_PLAY_CLIENT_EMAIL: z.email(),
+    GOOGLE_PLAY_PRIVATE_KEY: z.string().min(1),
+    GOOGLE_PLAY_PUSH_TOKEN: z.string().min(32),
+    GOOGLE_PLAY_ACCEPT_TEST_PURCHASES: z.stringbool().default(false),
+  }),
   objectStore: z.object({
     S3_BUCKET_URL: z.url(),
     S3_REGION: z.string().min(1),

@@ -2,6 +2,7 @@
 // Everything outside the app's own code. An entry point supplies it to App.
 
 import type { FirebaseClient } from '@/config/firebaseClient';
+import type { StoreBinding } from './billing/storeBinding';
 import type { CrashReporter } from './common/crashReporter';
 import type { PushService } from './notifications/pushService';
 
@@ -9,6 +10,8 @@ export interface AppServices {
   crashReporter: CrashReporter;
   firebase: FirebaseClient;
   pushService: PushService;
+  /** Null in a browser, and in a build without a store module. */
+  storeBinding: StoreBinding | null;
   /** Origin of the web app, which shareable links point to. */
   webUrl: string;
 }

@@ -60,7 +60,7 @@ test.beforeEach(async ({ team, openDevice }) => {
   page = await openDevice(team.ana, getConversationUrl(team.general));
 });
 
-test('an upload beyond the quota is refused with an upgrade option @acceptance-11', async ({
+test('an upload beyond the quota is refused with an upgrade option, and resumes after it @acceptance-11', async ({
   backend,
   team,
   expectedErrors,
@@ -80,6 +80,13 @@ test('an upload beyond the quota is refused with an upgrade option @acceptance-1
     9.9e9,
     [],
   ]);
+
+  // From here on, all 500 MB are transferred.
+  test.slow();
+  await getButton(page, /^Buy Plus monthly/).click();
+  await expect(getVisibleText(page, 'footage.zip')).toBeVisible();
+  await expect.poll(() => backend.listMessages(team.general), { timeout: 180_000 }).toHaveLength(1);
+  expect(await readUsedBytes(backend, team)).toBe(10.4e9);
 });
 
 test('chosen, pasted and dropped files keep their names and bytes, and a photo loses its GPS position', async ({

@@ -31,6 +31,9 @@ export interface BalanceCharge {
 export const PURCHASE_INTENTS_PATH: CollectionPath<PurchaseIntent> = 'purchaseIntents';
 export const PURCHASE_CLAIMS_PATH: CollectionPath<PurchaseClaim> = 'purchaseClaims';
 
+/** Refunds that a store reported before any workspace was known for the purchase. */
+export const UNCLAIMED_REFUNDS_PATH: CollectionPath<{ id: string; refundedAt: number }> = 'unclaimedRefunds';
+
 export function getBalanceChargesPath(workspaceId: string): CollectionPath<BalanceCharge> {
   return `${WORKSPACES_PATH}/${workspaceId}/balanceCharges`;
 }

@@ -3,6 +3,8 @@
 
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import type { StoreName } from '@domain/billing/receipt';
+import type { ReceiptVerifier } from '../billing/receiptVerifier';
 import type { OutboundFetch } from './outboundHttp';
 import type { ObjectStore } from '../media/objectStore';
 import type { PushSender } from '../notifications/pushSender';
@@ -22,4 +24,5 @@ export interface Dependencies {
   getEncryptionKey: () => Buffer;
   objectStore: ObjectStore;
   pushSender: PushSender;
+  receiptVerifiers: Record<StoreName, ReceiptVerifier>;
 }

@@ -2,29 +2,24 @@
 // The only writes to a workspace's `storageUsedBytes`.
 
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
-import { computeEntitlements } from '@domain/billing/computeEntitlements';
-import { getPurchasesPath } from '@domain/billing/purchase';
 import { DomainError } from '@domain/common/errors';
 import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
+import { loadEntitlements } from '../billing/entitlements';
 import { getCollection, requireData } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 
 /** Throws `storage-quota-exceeded`. The quota is computed here, so an expired subscription takes effect at once. */
 export async function reserveStorage(
-  { firestore, clock }: Dependencies,
+  dependencies: Dependencies,
   transaction: Transaction,
   workspaceId: string,
   sizeBytes: number,
 ): Promise<void> {
-  const reference = getCollection(firestore, WORKSPACES_PATH).doc(workspaceId);
-  const [workspace, subscriptions] = await Promise.all([
+  const reference = getCollection(dependencies.firestore, WORKSPACES_PATH).doc(workspaceId);
+  const [workspace, { storageQuotaBytes }] = await Promise.all([
     transaction.get(reference),
-    transaction.get(getCollection(firestore, getPurchasesPath(workspaceId)).where('kind', '==', 'subscription')),
+    loadEntitlements(dependencies, workspaceId, transaction),
   ]);
-  const { storageQuotaBytes } = computeEntitlements(
-    subscriptions.docs.map((document) => document.data()),
-    clock.getTime(),
-  );
   const storageUsedBytes = requireData(workspace).storageUsedBytes + sizeBytes;
   if (storageUsedBytes > storageQuotaBytes) {
     throw new DomainError(

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatFileSize } from '@domain/media/formatMedia';
-import { useWorkspace } from '@/context/WorkspaceContext';
+import { useEntitlements } from '@/hooks/billing/useEntitlements';
 import { spacing } from '@/theme/tokens';
 import { GlassCard } from '../ui/GlassCard';
 import { MeterBar } from '../ui/MeterBar';
@@ -20,7 +20,7 @@ function getStorageLevel(usedFraction: number): 'normal' | 'almostFull' | 'full'
 
 export function StorageMeter(): ReactElement {
   const { t } = useTranslation();
-  const { storageUsedBytes, storageQuotaBytes } = useWorkspace();
+  const { storageUsedBytes, storageQuotaBytes } = useEntitlements();
   const usedFraction = storageUsedBytes / storageQuotaBytes;
   const level = getStorageLevel(usedFraction);
   return (

@@ -22,6 +22,9 @@ import { ConnectionNotice } from '../ui/ConnectionNotice';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { PendingState } from '../ui/StateViews';
 
+const PurchaseRecovery = createLazyComponent(
+  async () => (await import('../billing/PurchaseRecovery')).PurchaseRecovery,
+);
 const PushCoordinator = createLazyComponent(
   async () => (await import('../notifications/PushCoordinator')).PushCoordinator,
 );
@@ -61,6 +64,7 @@ export function WorkspaceScope({ workspaceId, children }: { workspaceId: string;
           {/* A chunk that fails to load must not unmount the screens. */}
           <ErrorBoundary fallback={null} onError={crashReporter.reportError}>
             <Suspense>
+              <PurchaseRecovery />
               <PushCoordinator />
             </Suspense>
           </ErrorBoundary>

@@ -1,17 +1,34 @@
 // ─── useUpgradePrompt ────────────────────────────────────────────────────────
-// Explains a limit of the workspace's plan, and offers the Plans screen.
+// Opens the Plans screen for an action that a limit interrupted, with or without an explanation first.
 
 import { useTranslation } from 'react-i18next';
-import { requestConfirmation, type ConfirmationOptions } from '@/context/overlayStore';
+import type { UpgradeReason } from '@domain/billing/upgradeReasons';
+import { requestConfirmation } from '@/context/overlayStore';
+import { upgradeRequestStore } from '@/context/upgradeRequestStore';
 import { useRootNavigation } from '../common/useRootNavigation';
 import { useStableCallback } from '../common/useStableCallback';
+import { useEntitlements } from './useEntitlements';
 
-export function useUpgradePrompt(): (reason: Pick<ConfirmationOptions, 'title' | 'description'>) => void {
-  const { t } = useTranslation();
+/** Once the limit is lifted, Plans closes and `resumeAction` runs. */
+type UpgradeHandler = (reason: UpgradeReason, resumeAction?: () => void) => void;
+
+export function useOpenPlans(): UpgradeHandler {
   const navigation = useRootNavigation();
-  return useStableCallback((reason) => {
-    void requestConfirmation({ ...reason, confirmLabel: t('billing.upgrade') }).then(
-      (isConfirmed) => isConfirmed && navigation.navigate('Plans'),
-    );
+  const initialAllowance = useEntitlements();
+  return useStableCallback((reason: UpgradeReason, resumeAction?: () => void) => {
+    upgradeRequestStore.setState({ request: { reason, initialAllowance, resumeAction } });
+    navigation.navigate('Plans');
+  });
+}
+
+export function useUpgradePrompt(): UpgradeHandler {
+  const { t } = useTranslation();
+  const openPlans = useOpenPlans();
+  return useStableCallback((reason: UpgradeReason, resumeAction?: () => void) => {
+    void requestConfirmation({
+      title: t(`billing.prompts.${reason}.title`),
+      description: t(`billing.prompts.${reason}.description`),
+      confirmLabel: t('billing.upgrade'),
+    }).then((isConfirmed) => isConfirmed && openPlans(reason, resumeAction));
   });
 }

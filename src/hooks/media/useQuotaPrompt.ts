@@ -2,12 +2,10 @@
 // Offers the upgrade at the moment when the server refuses an upload for lack of storage.
 
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSession } from '@/context/ServicesContext';
 import { useUpgradePrompt } from '../billing/useUpgradePrompt';
 
 export function useQuotaPrompt(): void {
-  const { t } = useTranslation();
   const { uploadQueue } = useSession();
   const showUpgradePrompt = useUpgradePrompt();
   useEffect(
@@ -16,8 +14,8 @@ export function useQuotaPrompt(): void {
         const isRefused = Object.entries(errors).some(
           ([messageId, { code }]) => code === 'storage-quota-exceeded' && !previous.errors[messageId],
         );
-        if (isRefused) showUpgradePrompt({ title: t('media.quotaTitle'), description: t('media.quotaDescription') });
+        if (isRefused) showUpgradePrompt('storage', () => uploadQueue.retryUploadsOverQuota());
       }),
-    [showUpgradePrompt, t, uploadQueue],
+    [showUpgradePrompt, uploadQueue],
   );
 }

@@ -9,9 +9,6 @@ export const media = {
   openSettings: 'Settings',
   preparing: 'Preparing preview',
   progress: 'Upload progress',
-  quotaDescription:
-    'Your workspace doesn’t have room for this upload. Upgrade for more storage, or delete files you no longer need.',
-  quotaTitle: 'Not enough storage',
   removeFile: 'Remove {{name}}',
   removePhoto: 'Remove photo',
   retry: 'Retry',

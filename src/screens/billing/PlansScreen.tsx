@@ -1,42 +1,31 @@
 // ─── PlansScreen ─────────────────────────────────────────────────────────────
-// The workspace's plan and its use of storage.
+// The workspace's plan and balances, the store's offers, and the purchase history.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PLUS_STORAGE_QUOTA_BYTES, STORAGE_ADD_ON_BYTES } from '@domain/billing/products';
-import { formatFileSize } from '@domain/media/formatMedia';
-import { StorageMeter } from '@/components/billing/StorageMeter';
+import { PlanOverview } from '@/components/billing/PlanOverview';
+import { PurchaseHistory } from '@/components/billing/PurchaseHistory';
+import { StoreOffers } from '@/components/billing/StoreOffers';
 import { DetailScreen } from '@/components/ui/DetailScreen';
-import { ListRow } from '@/components/ui/ListRow';
-import { SectionHeader } from '@/components/ui/SectionHeader';
+import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useUpgradeReturn } from '@/hooks/billing/useUpgradeReturn';
 
+/** After an upgrade prompt, the offers come before the overview. */
 export function PlansScreen(): ReactElement {
   const { t } = useTranslation();
-  const { name, plan } = useWorkspace();
+  const { name } = useWorkspace();
+  const reason = useUpgradeReturn();
   return (
     <DetailScreen title={t('billing.title')} subtitle={name}>
-      <SectionHeader title={t('billing.currentPlan')} />
-      <ListRow
-        icon="ribbon-outline"
-        title={t(`billing.plans.${plan}`)}
-        description={t('billing.planScope', { name })}
-      />
-      <SectionHeader title={t('billing.storage')} />
-      <StorageMeter />
-      <SectionHeader title={t('billing.moreStorage')} />
-      {plan === 'free' && (
-        <ListRow
-          icon="sparkles-outline"
-          title={t('billing.plans.plus')}
-          description={t('billing.plusDescription', { size: formatFileSize(PLUS_STORAGE_QUOTA_BYTES) })}
-        />
+      {reason ? (
+        <NoticeBanner icon="information-circle-outline" text={t(`billing.prompts.${reason}.description`)} />
+      ) : (
+        <PlanOverview />
       )}
-      <ListRow
-        icon="server-outline"
-        title={t('billing.addOn', { size: formatFileSize(STORAGE_ADD_ON_BYTES) })}
-        description={t('billing.addOnDescription')}
-      />
+      <StoreOffers reason={reason} />
+      {reason && <PlanOverview />}
+      <PurchaseHistory />
     </DetailScreen>
   );
 }

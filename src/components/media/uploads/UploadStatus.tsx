@@ -11,7 +11,7 @@ import { formatFileSize } from '@domain/media/formatMedia';
 import type { Message } from '@domain/messages/message';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
-import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { useOpenPlans } from '@/hooks/billing/useUpgradePrompt';
 import { pickDocuments } from '@/services/media/uploads/filePickers';
 import { radii, spacing } from '@/theme/tokens';
 import { formatError } from '@/utils/formatError';
@@ -31,7 +31,7 @@ interface UploadFailureProps {
 function UploadFailure({ messageId, error, onDiscard }: UploadFailureProps): ReactElement {
   const { t } = useTranslation();
   const { uploadQueue } = useSession();
-  const navigation = useRootNavigation();
+  const openPlans = useOpenPlans();
   const isFileMissing = error.code === 'file-unavailable';
   const retryUpload = async (): Promise<void> =>
     uploadQueue.retryUpload(messageId, isFileMissing ? await pickDocuments() : []);
@@ -47,7 +47,12 @@ function UploadFailure({ messageId, error, onDiscard }: UploadFailureProps): Rea
           onPress={() => void retryUpload().catch(showErrorToast)}
         />
         {error.code === 'storage-quota-exceeded' && (
-          <Button isCompact variant="text" label={t('billing.upgrade')} onPress={() => navigation.navigate('Plans')} />
+          <Button
+            isCompact
+            variant="text"
+            label={t('billing.upgrade')}
+            onPress={() => openPlans('storage', () => uploadQueue.retryUploadsOverQuota())}
+          />
         )}
       </View>
     </GlassCard>

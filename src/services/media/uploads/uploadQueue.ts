@@ -98,6 +98,11 @@ export class UploadQueue {
     this.startTransfers();
   }
 
+  retryUploadsOverQuota(): void {
+    for (const [messageId, { code }] of Object.entries(this.store.getState().errors))
+      if (code === 'storage-quota-exceeded') this.retryUpload(messageId);
+  }
+
   async discardUpload(messageId: string): Promise<void> {
     const entry = this.findEntry(messageId);
     if (!entry) return;

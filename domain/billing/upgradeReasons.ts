@@ -1,0 +1,31 @@
+// ─── upgradeReasons ──────────────────────────────────────────────────────────
+// The limits that can interrupt an action, and the purchase that lifts each.
+
+import type { Entitlements } from './computeEntitlements';
+import { AI_SUMMARY_CREDIT_COST } from './plans';
+import type { BalanceName } from './products';
+
+export type UpgradeReason =
+  'storage' | 'callParticipants' | 'callDuration' | 'aiSummaries' | 'aiCredits' | 'transcription';
+
+export type WorkspaceAllowance = Entitlements & Record<BalanceName | 'storageUsedBytes', number>;
+
+/** Whether an action that was refused under `initial` can be tried again under `current`. */
+export function isLimitLifted(
+  reason: UpgradeReason,
+  initial: WorkspaceAllowance,
+  current: WorkspaceAllowance,
+): boolean {
+  switch (reason) {
+    case 'storage':
+      return current.storageQuotaBytes > Math.max(initial.storageQuotaBytes, current.storageUsedBytes);
+    case 'callParticipants':
+    case 'callDuration':
+      return current.plan === 'plus';
+    case 'aiSummaries':
+    case 'aiCredits':
+      return current.hasAiSummaries && current.aiCredits >= AI_SUMMARY_CREDIT_COST;
+    case 'transcription':
+      return current.transcriptionSeconds > initial.transcriptionSeconds;
+  }
+}

@@ -1,0 +1,87 @@
+// ─── googlePlayVerifier ──────────────────────────────────────────────────────
+// The ReceiptVerifier for Google Play purchase tokens and real-time developer notifications.
+
+import { attempt } from 'es-toolkit';
+import { z } from 'zod';
+import { PRODUCTS, type Product } from '@domain/billing/products';
+import { DomainError } from '@domain/common/errors';
+import { hashText } from '../common/crypto';
+import type { Settings } from '../settings';
+import { createGooglePlayClient } from './googlePlayClient';
+import { parseProductPurchase, parseSubscriptionPurchase, type PlayPurchase } from './googlePlayResources';
+import { parseStoreData, type ReceiptVerifier, type StoreTransaction } from './receiptVerifier';
+
+const VOIDED_SUBSCRIPTION_TYPE = 1;
+const FULL_REFUND_TYPE = 1;
+
+/** Consuming a product also acknowledges it, and lets the store sell it again. */
+const ENDPOINTS = {
+  subscription: {
+    resource: 'subscriptions',
+    acknowledgeMethod: 'acknowledge',
+    parseResource: parseSubscriptionPurchase,
+  },
+  consumable: { resource: 'products', acknowledgeMethod: 'consume', parseResource: parseProductPurchase },
+};
+
+const purchaseTokenSchema = z.string().regex(/^[\w-][\w.-]*$/);
+const tokenHolderSchema = z.object({ purchaseToken: z.string() });
+const pushBodySchema = z.object({ message: z.object({ data: z.base64() }) });
+const notificationSchema = z.object({
+  subscriptionNotification: tokenHolderSchema.optional(),
+  oneTimeProductNotification: tokenHolderSchema.optional(),
+  voidedPurchaseNotification: tokenHolderSchema.extend({ productType: z.number(), refundType: z.number() }).optional(),
+});
+
+function decodeNotification(body: unknown): z.output<typeof notificationSchema> {
+  const text = Buffer.from(parseStoreData(pushBodySchema, body).message.data, 'base64').toString();
+  return parseStoreData(notificationSchema, attempt((): unknown => JSON.parse(text))[1]);
+}
+
+export function createGooglePlayVerifier(getSettings: () => Settings<'googlePlay'>): ReceiptVerifier {
+  const requestResource = createGooglePlayClient(getSettings);
+
+  const fetchPurchase = async (kind: Product['kind'], token: string): Promise<PlayPurchase> => {
+    const { resource, parseResource } = ENDPOINTS[kind];
+    const response = await requestResource('GET', `${resource}v2/tokens/${parseStoreData(purchaseTokenSchema, token)}`);
+    return parseResource(await response.json(), Date.now());
+  };
+
+  const verifyToken = async (kind: Product['kind'], token: string): Promise<StoreTransaction> => {
+    const signedAt = Date.now();
+    const { isTest, needsAcknowledgement, ...purchase } = await fetchPurchase(kind, token);
+    if (isTest && !getSettings().GOOGLE_PLAY_ACCEPT_TEST_PURCHASES)
+      throw new DomainError('receipt-invalid', 'A test purchase needs GOOGLE_PLAY_ACCEPT_TEST_PURCHASES');
+    const acknowledgePurchase = async (): Promise<void> => {
+      const { resource, acknowledgeMethod } = ENDPOINTS[kind];
+      try {
+        await requestResource('POST', `${resource}/${purchase.productId}/tokens/${token}:${acknowledgeMethod}`);
+      } catch (error) {
+        // The app's submission and the store's notification can acknowledge concurrently.
+        if ((await fetchPurchase(kind, token)).needsAcknowledgement) throw error;
+      }
+    };
+    return { ...purchase, purchaseKey: token, signedAt, ...(needsAcknowledgement && { acknowledgePurchase }) };
+  };
+
+  return {
+    assertConfigured: () => void getSettings(),
+    verifyReceipt: ({ productId, token }) => verifyToken(PRODUCTS[productId].kind, token),
+    verifyNotification: async ({ body, query }) => {
+      // Hashes are compared, so that the duration of the comparison reveals nothing about the token.
+      if (typeof query.token !== 'string' || hashText(query.token) !== hashText(getSettings().GOOGLE_PLAY_PUSH_TOKEN))
+        throw new DomainError('receipt-invalid', 'Query parameter token is not GOOGLE_PLAY_PUSH_TOKEN');
+      const {
+        subscriptionNotification,
+        oneTimeProductNotification,
+        voidedPurchaseNotification: voided,
+      } = decodeNotification(body);
+      if (subscriptionNotification) return verifyToken('subscription', subscriptionNotification.purchaseToken);
+      if (oneTimeProductNotification) return verifyToken('consumable', oneTimeProductNotification.purchaseToken);
+      if (voided?.refundType !== FULL_REFUND_TYPE) return null;
+      if (voided.productType === VOIDED_SUBSCRIPTION_TYPE) return verifyToken('subscription', voided.purchaseToken);
+      const transaction = await verifyToken('consumable', voided.purchaseToken);
+      return { ...transaction, refundedAt: transaction.signedAt, acknowledgePurchase: undefined };
+    },
+  };
+}

@@ -1,0 +1,148 @@
+// ─── recordTransaction ───────────────────────────────────────────────────────
+// The one write path for receipts and store notifications. A purchase belongs to one workspace and grants once.
+
+import { groupBy, uniqBy } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
+import { PRODUCTS } from '@domain/billing/products';
+import { getPurchasesPath, type Purchase } from '@domain/billing/purchase';
+import type { StoreName } from '@domain/billing/receipt';
+import { DomainError } from '@domain/common/errors';
+import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
+import { getCollection, requireData } from '../common/collections';
+import { hashText } from '../common/crypto';
+import type { Dependencies } from '../common/dependencies';
+import { PURCHASE_CLAIMS_PATH, PURCHASE_INTENTS_PATH, UNCLAIMED_REFUNDS_PATH } from './billingCollections';
+import { loadActiveSubscriptions, writeEntitlementsCopy } from './entitlements';
+import { buildPurchaseState, isNewerReport } from './purchaseState';
+import type { StoreTransaction } from './receiptVerifier';
+
+type PurchaseOwner = Pick<Purchase, 'workspaceId' | 'userId'>;
+
+interface Submission {
+  store: StoreName;
+  report: StoreTransaction;
+  /** Owns a purchase that has no other owner. Null for a notification. */
+  submitter: PurchaseOwner | null;
+}
+
+interface RecordResult {
+  /** Null when no workspace is known for the purchase yet. */
+  workspaceId: string | null;
+  isNew: boolean;
+}
+
+function getDocumentId(store: StoreName, storeKey: string): string {
+  return hashText(`${store}:${storeKey}`);
+}
+
+async function loadPurchase(
+  { firestore }: Dependencies,
+  transaction: Transaction,
+  id: string,
+): Promise<Purchase | undefined> {
+  const claim = (await transaction.get(getCollection(firestore, PURCHASE_CLAIMS_PATH).doc(id))).data();
+  return (
+    claim && requireData(await transaction.get(getCollection(firestore, getPurchasesPath(claim.workspaceId)).doc(id)))
+  );
+}
+
+/** A refund takes back what is left of its pack. A pack that is first seen refunded changes nothing. */
+function computeBalance(balance: number, amount: number, isNew: boolean, isRefunded: boolean): number {
+  if (isNew) return isRefunded ? balance : balance + amount;
+  return Math.max(0, balance - amount);
+}
+
+async function writePurchase(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  { purchase, replaced, isNew }: { purchase: Purchase; replaced: Purchase | undefined; isNew: boolean },
+): Promise<void> {
+  const { firestore, clock } = dependencies;
+  const { id, workspaceId, quantity, refundedAt } = purchase;
+  const product = PRODUCTS[purchase.productId];
+  const changes = [purchase];
+  if (replaced)
+    changes.push({
+      ...replaced,
+      isReplaced: true,
+      willRenew: false,
+      expiresAt: Math.min(replaced.expiresAt ?? 0, clock.getTime()),
+    });
+
+  if (product.kind === 'consumable') {
+    const reference = getCollection(firestore, WORKSPACES_PATH).doc(workspaceId);
+    const workspace = requireData(await transaction.get(reference));
+    transaction.update(reference, {
+      [product.benefit]: computeBalance(
+        workspace[product.benefit],
+        product.amount * quantity,
+        isNew,
+        refundedAt !== null,
+      ),
+    });
+  } else {
+    const workspaceIds = [...new Set(changes.map((change) => change.workspaceId))];
+    const stored = await Promise.all(
+      workspaceIds.map((affectedId) => loadActiveSubscriptions(dependencies, affectedId, transaction)),
+    );
+    const subscriptions = uniqBy([...changes, ...stored.flat()], (subscription) => subscription.id);
+    for (const [affectedId, group] of Object.entries(
+      groupBy(subscriptions, (subscription) => subscription.workspaceId),
+    ))
+      writeEntitlementsCopy(dependencies, transaction, affectedId, group);
+  }
+  for (const change of changes)
+    transaction.set(getCollection(firestore, getPurchasesPath(change.workspaceId)).doc(change.id), change);
+  if (isNew) transaction.create(getCollection(firestore, PURCHASE_CLAIMS_PATH).doc(id), { id, workspaceId });
+}
+
+async function applySubmission(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  { store, report, submitter }: Submission,
+): Promise<RecordResult> {
+  const { firestore, clock } = dependencies;
+  const { accountToken, replacedPurchaseKey, transactionId, refundedAt } = report;
+  const id = getDocumentId(store, report.purchaseKey);
+  const stored = await loadPurchase(dependencies, transaction, id);
+  const state = buildPurchaseState(report);
+  if (stored) {
+    if (isNewerReport(report, stored))
+      await writePurchase(dependencies, transaction, {
+        purchase: { ...stored, ...state },
+        replaced: undefined,
+        isNew: false,
+      });
+    return { workspaceId: stored.workspaceId, isNew: false };
+  }
+
+  const intents = getCollection(firestore, PURCHASE_INTENTS_PATH);
+  const intent = accountToken === null ? undefined : (await transaction.get(intents.doc(accountToken))).data();
+  const replaced =
+    replacedPurchaseKey === undefined
+      ? undefined
+      : await loadPurchase(dependencies, transaction, getDocumentId(store, replacedPurchaseKey));
+  const owner = intent ?? replaced ?? submitter;
+  const refundReference = getCollection(firestore, UNCLAIMED_REFUNDS_PATH).doc(hashText(`${id}:${transactionId}`));
+  if (!owner) {
+    if (refundedAt !== null) transaction.set(refundReference, { id: refundReference.id, refundedAt });
+    return { workspaceId: null, isNew: false };
+  }
+  if ((await transaction.get(refundReference)).exists)
+    throw new DomainError('receipt-invalid', `transactionId ${transactionId} was refunded`);
+
+  const { workspaceId, userId } = owner;
+  const purchase = { ...state, id, workspaceId, userId, store, createdAt: clock.getTime() };
+  await writePurchase(dependencies, transaction, { purchase, replaced, isNew: true });
+  if (intent?.reservesPlus) transaction.update(intents.doc(intent.id), { reservesPlus: false });
+  return { workspaceId, isNew: true };
+}
+
+/** Acknowledges only after the grant is stored: the store refunds a purchase that is never acknowledged. */
+export async function recordTransaction(dependencies: Dependencies, submission: Submission): Promise<RecordResult> {
+  const result = await dependencies.firestore.runTransaction((transaction) =>
+    applySubmission(dependencies, transaction, submission),
+  );
+  if (result.workspaceId !== null) await submission.report.acknowledgePurchase?.();
+  return result;
+}

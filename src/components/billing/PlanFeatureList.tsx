@@ -1,0 +1,45 @@
+// ─── PlanFeatureList ─────────────────────────────────────────────────────────
+// What a plan includes.
+
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PLAN_LIMITS } from '@domain/billing/plans';
+import { MINUTE_MS } from '@domain/common/durations';
+import { formatFileSize } from '@domain/media/formatMedia';
+import type { Workspace } from '@domain/workspaces/workspace';
+import { spacing } from '@/theme/tokens';
+import { Icon } from '../ui/Icon';
+import { ThemedText, type Tone } from '../ui/ThemedText';
+
+export function PlanFeatureList({ plan, tone }: { plan: Workspace['plan']; tone: Tone }): ReactElement {
+  const { t } = useTranslation();
+  const { storageQuotaBytes, maxCallParticipantCount, maxCallDurationMs, hasAiSummaries } = PLAN_LIMITS[plan];
+  const features = compact([
+    t('billing.features.storage', { size: formatFileSize(storageQuotaBytes) }),
+    t('billing.features.callParticipants', { participantCount: maxCallParticipantCount }),
+    maxCallDurationMs === null
+      ? t('billing.features.unlimitedCalls')
+      : t('billing.features.callDuration', { minutes: maxCallDurationMs / MINUTE_MS }),
+    hasAiSummaries && t('billing.features.aiSummaries'),
+  ]);
+  return (
+    <View role="list" style={styles.list}>
+      {features.map((feature) => (
+        <View key={feature} role="listitem" style={styles.feature}>
+          <Icon name="checkmark-circle" tone={tone} />
+          <ThemedText tone={tone} style={styles.text}>
+            {feature}
+          </ThemedText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.tiny },
+  feature: { flexDirection: 'row', gap: spacing.small },
+  text: { flex: 1 },
+});

@@ -1,0 +1,27 @@
+// ─── PurchaseRecovery ────────────────────────────────────────────────────────
+// Submits paid but unverified purchases at start, on reconnection and on return to the app. It renders nothing.
+
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '@/context/overlayStore';
+import { useServices } from '@/context/ServicesContext';
+import { useBillingService } from '@/hooks/billing/useBillingService';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { useIsAppActive } from '@/hooks/common/useLayout';
+import { isConnectionError } from '@/services/common/normalizeError';
+
+export function PurchaseRecovery(): null {
+  const { t } = useTranslation();
+  const { crashReporter } = useServices();
+  const billingService = useBillingService();
+  const isOnline = useIsOnline();
+  const isAppActive = useIsAppActive();
+  useEffect(() => {
+    if (!billingService.isStoreAvailable || !isOnline || !isAppActive) return;
+    billingService.completeInterruptedPurchases().then(
+      (statuses) => statuses.includes('recorded') && showToast({ text: t('billing.interruptedPurchaseCompleted') }),
+      (error: unknown) => !isConnectionError(error) && crashReporter.reportError(error),
+    );
+  }, [billingService, crashReporter, isAppActive, isOnline, t]);
+  return null;
+}

@@ -1,0 +1,74 @@
+// ─── StoreOffers ─────────────────────────────────────────────────────────────
+// What the store sells to this workspace, and "Restore purchases"; or the reason why nothing can be bought.
+
+import { useQuery } from '@tanstack/react-query';
+import { union } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Product } from '@domain/billing/products';
+import type { UpgradeReason } from '@domain/billing/upgradeReasons';
+import { useBillingService } from '@/hooks/billing/useBillingService';
+import { useCheckout } from '@/hooks/billing/useCheckout';
+import { useEntitlements } from '@/hooks/billing/useEntitlements';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { ACCOUNT_SCOPE } from '@/services/common/liveQueries';
+import { Button } from '../ui/Button';
+import { NoticeBanner } from '../ui/NoticeBanner';
+import { PendingState } from '../ui/StateViews';
+import { ThemedText } from '../ui/ThemedText';
+import { OfferSection } from './OfferSection';
+
+const BENEFITS: Product['benefit'][] = ['plus', 'storage', 'aiCredits', 'transcriptionSeconds'];
+
+/** The benefits that move to the top, where the default order does not start with those that lift the limit. */
+const LEADING_BENEFITS: Partial<Record<UpgradeReason, Product['benefit'][]>> = {
+  aiSummaries: ['plus', 'aiCredits'],
+  aiCredits: ['plus', 'aiCredits'],
+  transcription: ['transcriptionSeconds'],
+};
+
+export function StoreOffers({ reason }: { reason: UpgradeReason | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const { isStoreAvailable, listProducts } = useBillingService();
+  const { plan } = useEntitlements();
+  const checkout = useCheckout();
+  const isOnline = useIsOnline();
+  const { data, error, refetch } = useQuery({
+    queryKey: [ACCOUNT_SCOPE, 'storeProducts'],
+    queryFn: listProducts,
+    enabled: isStoreAvailable,
+  });
+
+  if (!isStoreAvailable || data?.length === 0)
+    return <NoticeBanner icon="storefront-outline" text={t('billing.storeMissing')} />;
+  const offlineNotice = <NoticeBanner icon="cloud-offline-outline" text={t('billing.offline')} />;
+  if (!data) return isOnline ? <PendingState error={error} onRetry={refetch} /> : offlineNotice;
+
+  const benefits = union((reason && LEADING_BENEFITS[reason]) ?? [], BENEFITS).filter(
+    (benefit) => benefit !== 'plus' || plan === 'free',
+  );
+  return (
+    <>
+      {!isOnline && offlineNotice}
+      {benefits.map((benefit) => (
+        <OfferSection key={benefit} benefit={benefit} storeProducts={data} checkout={checkout} />
+      ))}
+      <Button
+        variant="secondary"
+        icon="refresh"
+        label={t('billing.restore')}
+        isDisabled={checkout.isDisabled}
+        isLoading={checkout.isRestoring}
+        onPress={checkout.restorePurchases}
+      />
+      <ThemedText variant="secondary" tone="secondaryText" style={styles.terms}>
+        {t('billing.renewalTerms')}
+      </ThemedText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  terms: { textAlign: 'center' },
+});

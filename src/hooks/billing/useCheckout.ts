@@ -1,0 +1,59 @@
+// ─── useCheckout ─────────────────────────────────────────────────────────────
+// Buys and restores products, one operation at a time, and reports each result.
+
+import { useTranslation } from 'react-i18next';
+import { PRODUCTS, type ProductId } from '@domain/billing/products';
+import { requestConfirmation, showToast } from '@/context/overlayStore';
+import { formatProductName } from '@/utils/formatPurchase';
+import { useAction } from '../common/useAction';
+import { useIsOnline } from '../common/useIsOnline';
+import { useBillingService } from './useBillingService';
+import { useEntitlements } from './useEntitlements';
+
+export interface Checkout {
+  buyProduct: (productId: ProductId) => void;
+  restorePurchases: () => void;
+  pendingProductId: ProductId | null;
+  isRestoring: boolean;
+  isDisabled: boolean;
+}
+
+export function useCheckout(): Checkout {
+  const { t } = useTranslation();
+  const billingService = useBillingService();
+  const { hasAiSummaries } = useEntitlements();
+  const isOnline = useIsOnline();
+
+  const confirmCreditsWithoutPlus = (): Promise<boolean> =>
+    requestConfirmation({
+      title: t('billing.prompts.aiSummaries.title'),
+      description: t('billing.creditsWithoutPlus'),
+      confirmLabel: t('billing.buyAnyway'),
+    });
+
+  const purchase = useAction(async (productId: ProductId) => {
+    const needsWarning = PRODUCTS[productId].benefit === 'aiCredits' && !hasAiSummaries;
+    if (needsWarning && !(await confirmCreditsWithoutPlus())) return;
+    const status = await billingService.purchase(productId);
+    if (status === 'cancelled') return;
+    const name = formatProductName(productId);
+    showToast({ text: status === 'otherWorkspace' ? t('billing.otherWorkspace') : t('billing.purchased', { name }) });
+  });
+
+  const restoration = useAction(async () => {
+    const statuses = await billingService.restore();
+    if (statuses.length === 0) return showToast({ text: t('billing.nothingToRestore') });
+    if (statuses.every((status) => status === 'otherWorkspace'))
+      return showToast({ text: t('billing.otherWorkspace') });
+    const { plan } = await billingService.currentEntitlements();
+    showToast({ text: t('billing.restored', { plan: t(`billing.plans.${plan}`) }) });
+  });
+
+  return {
+    buyProduct: purchase.mutate,
+    restorePurchases: restoration.mutate,
+    pendingProductId: purchase.isPending ? purchase.variables : null,
+    isRestoring: restoration.isPending,
+    isDisabled: !isOnline || purchase.isPending || restoration.isPending,
+  };
+}

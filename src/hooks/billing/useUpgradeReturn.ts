@@ -1,0 +1,30 @@
+// ─── useUpgradeReturn ────────────────────────────────────────────────────────
+// Closes the Plans screen and resumes the interrupted action once its limit is lifted, by any member's purchase.
+
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { isLimitLifted, type UpgradeReason } from '@domain/billing/upgradeReasons';
+import { upgradeRequestStore } from '@/context/upgradeRequestStore';
+import { useRootNavigation } from '../common/useRootNavigation';
+import { useEntitlements } from './useEntitlements';
+
+function clearUpgradeRequest(): void {
+  upgradeRequestStore.setState({ request: null });
+}
+
+/** Returns the reason for which the screen was opened, if any. */
+export function useUpgradeReturn(): UpgradeReason | undefined {
+  const navigation = useRootNavigation();
+  const isFocused = useIsFocused();
+  const allowance = useEntitlements();
+  const { request } = useStore(upgradeRequestStore);
+  useEffect(() => {
+    if (!request || !isFocused || !isLimitLifted(request.reason, request.initialAllowance, allowance)) return;
+    clearUpgradeRequest();
+    navigation.goBack();
+    request.resumeAction?.();
+  }, [allowance, isFocused, navigation, request]);
+  useEffect(() => clearUpgradeRequest, []);
+  return request?.reason;
+}

@@ -1,0 +1,68 @@
+import { DAY_MS } from '@domain/common/durations';
+import { createAppStoreVerifier } from '@functions/billing/appStoreVerifier';
+import { readSettings } from '@functions/settings';
+import { buildAppStoreTransaction, createTestAppStore } from '../support/appStore';
+import { connectVerifier, fixture, listPurchases, readEntitlements, readWorkspace } from '../support/billing';
+import { getOutcome } from '../support/functions';
+
+let appStore;
+let client;
+
+const notifyTransaction = async (transaction, renewal) =>
+  client.sendNotification(await appStore.signNotification(transaction, renewal));
+
+beforeAll(async () => {
+  appStore = await createTestAppStore();
+  client = connectVerifier('appStore', appStore.verifier);
+});
+
+test('notifications start, renew, cancel and refund a subscription, and older reports change nothing', async () => {
+  const appAccountToken = await client.startPurchase('plus_monthly');
+  const first = buildAppStoreTransaction({
+    productId: 'plus_monthly',
+    appAccountToken,
+    expiresDate: Date.now() + DAY_MS,
+  });
+  expect(await notifyTransaction(first, { autoRenewStatus: 1 })).toBe(200);
+  expect(await listPurchases()).toMatchObject([{ userId: fixture.payer.userId, willRenew: true }]);
+
+  const renewed = {
+    ...first,
+    transactionId: 'renewal',
+    purchaseDate: Date.now(),
+    expiresDate: first.expiresDate + DAY_MS,
+  };
+  const gracePeriodExpiresDate = renewed.expiresDate + DAY_MS;
+  await notifyTransaction(renewed, { autoRenewStatus: 0, gracePeriodExpiresDate });
+  await notifyTransaction(first, { autoRenewStatus: 1 });
+  const receipt = await appStore.signReceipt(renewed);
+  expect(await client.submitReceipt(receipt)).toBe('alreadyRecorded');
+  expect(await listPurchases()).toMatchObject([{ expiresAt: gracePeriodExpiresDate, willRenew: false }]);
+
+  await notifyTransaction({ ...renewed, revocationDate: Date.now() });
+  await client.submitReceipt(receipt);
+  expect([(await readEntitlements()).plan, (await readWorkspace()).plan]).toEqual(['free', 'free']);
+});
+
+test('a refund that arrives before its receipt prevents the grant', async () => {
+  for (const appAccountToken of [await client.startPurchase('ai_credits_50'), undefined]) {
+    const transaction = buildAppStoreTransaction({ appAccountToken });
+    const receipt = await appStore.signReceipt(transaction);
+    await notifyTransaction({ ...transaction, revocationDate: Date.now() });
+    await getOutcome(client.submitReceipt(receipt));
+  }
+  expect((await readWorkspace()).aiCredits).toBe(0);
+});
+
+test('a test notification is accepted, and an unsigned one is refused', async () => {
+  expect(await notifyTransaction()).toBe(200);
+  expect(await client.sendNotification({ body: { signedPayload: 'unsigned' } })).toBe(400);
+});
+
+test('no payment starts on a deployment without the store’s settings', async () => {
+  const unconfigured = connectVerifier(
+    'appStore',
+    createAppStoreVerifier(() => readSettings('appStore', {})),
+  );
+  expect(await getOutcome(unconfigured.startPurchase('plus_monthly'))).toBe('not-configured');
+});

@@ -1,0 +1,128 @@
+import { generateKeyPairSync, randomUUID } from 'node:crypto';
+import { text } from 'node:stream/consumers';
+import { jwtVerify } from 'jose';
+import { DAY_MS } from '@domain/common/durations';
+import { createFakeTransaction, encodeFakeReceipt } from '@dev/billing/fakeTransactions';
+import { createGooglePlayVerifier } from '@functions/billing/googlePlayVerifier';
+import { readSettings } from '@functions/settings';
+import { connectVerifier, listPurchases, readEntitlements, readWorkspace } from '../support/billing';
+import { getOutcome } from '../support/functions';
+import { startLoopbackServer } from '../support/loopbackServer';
+
+const PUSH_TOKEN = randomUUID();
+const CLIENT_EMAIL = 'billing@example.test';
+const PATH_PREFIX = '/androidpublisher/v3/applications/app.halyard.chat/purchases/';
+const { privateKey, publicKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
+
+let resources;
+let postedPaths;
+let postStatus;
+let client;
+
+async function handleRequest(request, response) {
+  if (request.url === '/token') {
+    await jwtVerify(new URLSearchParams(await text(request)).get('assertion'), publicKey, { issuer: CLIENT_EMAIL });
+    return response.end(JSON.stringify({ access_token: 'access', expires_in: 3600 }));
+  }
+  if (request.headers.authorization !== 'Bearer access') return response.writeHead(401).end();
+  const path = request.url.replace(PATH_PREFIX, '');
+  if (request.method === 'GET')
+    return response.writeHead(resources[path] ? 200 : 404).end(JSON.stringify(resources[path]));
+  postedPaths.push(path);
+  return response.writeHead(postStatus).end();
+}
+
+beforeEach(async () => {
+  [resources, postedPaths, postStatus] = [{}, [], 204];
+  const origin = `http://127.0.0.1:${(await startLoopbackServer(handleRequest)).port}`;
+  const settings = readSettings('googlePlay', {
+    ANDROID_PACKAGE_NAME: 'app.halyard.chat',
+    GOOGLE_PLAY_API_URL: origin,
+    GOOGLE_PLAY_TOKEN_URL: `${origin}/token`,
+    GOOGLE_PLAY_CLIENT_EMAIL: CLIENT_EMAIL,
+    GOOGLE_PLAY_PRIVATE_KEY: privateKey.export({ type: 'pkcs8', format: 'pem' }),
+    GOOGLE_PLAY_PUSH_TOKEN: PUSH_TOKEN,
+  });
+  client = connectVerifier(
+    'googlePlay',
+    createGooglePlayVerifier(() => settings),
+  );
+});
+
+function storeProduct(fields = {}) {
+  const token = randomUUID();
+  const productOfferDetails = { quantity: 2, consumptionState: 'CONSUMPTION_STATE_YET_TO_BE_CONSUMED' };
+  resources[`productsv2/tokens/${token}`] = {
+    purchaseStateContext: { purchaseState: 'PURCHASED' },
+    purchaseCompletionTime: '2026-10-02T15:01:23.045123456Z',
+    orderId: 'GPA.1',
+    productLineItem: [{ productId: 'ai_credits_50', productOfferDetails }],
+    ...fields,
+  };
+  return { store: 'googlePlay', productId: 'ai_credits_50', token };
+}
+
+function storeSubscription(token, expiresAt, fields = {}) {
+  const productId = 'storage_100gb_monthly';
+  resources[`subscriptionsv2/tokens/${token}`] = {
+    subscriptionState: 'SUBSCRIPTION_STATE_ACTIVE',
+    acknowledgementState: 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED',
+    startTime: '2026-10-02T15:01:23Z',
+    lineItems: [{ productId, expiryTime: new Date(expiresAt), autoRenewingPlan: { autoRenewEnabled: true } }],
+    ...fields,
+  };
+  return { store: 'googlePlay', productId, token };
+}
+
+const pushNotification = (notification, token = PUSH_TOKEN) =>
+  client.sendNotification({ query: { token }, body: { message: { data: btoa(JSON.stringify(notification)) } } });
+
+test('a pack is granted once although its first consumption fails, and a refund takes it back', async () => {
+  const receipt = storeProduct();
+  postStatus = 503;
+  expect(await getOutcome(client.submitReceipt(receipt))).toBe('store-unavailable');
+  postStatus = 204;
+  expect(await client.submitReceipt(receipt)).toBe('alreadyRecorded');
+  expect(postedPaths).toEqual(Array(2).fill(`products/ai_credits_50/tokens/${receipt.token}:consume`));
+
+  const refund = { voidedPurchaseNotification: { purchaseToken: receipt.token, productType: 2, refundType: 1 } };
+  expect(await pushNotification(refund, 'incorrect')).toBe(400);
+  expect((await readWorkspace()).aiCredits).toBe(100);
+  expect(await pushNotification(refund)).toBe(200);
+  await client.submitReceipt(receipt);
+  expect((await readWorkspace()).aiCredits).toBe(0);
+});
+
+test('a subscription is acknowledged, renewed, replaced without stacking, and revoked', async () => {
+  const [token, nextToken, expiresAt] = [randomUUID(), randomUUID(), Date.now() + DAY_MS];
+  const notifySubscription = (purchaseToken) => pushNotification({ subscriptionNotification: { purchaseToken } });
+  await client.submitReceipt(
+    storeSubscription(token, expiresAt, { acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING' }),
+  );
+  storeSubscription(token, expiresAt + DAY_MS);
+  await notifySubscription(token);
+  expect(await listPurchases()).toMatchObject([{ expiresAt: expiresAt + DAY_MS, willRenew: true }]);
+  expect(postedPaths).toEqual([`subscriptions/storage_100gb_monthly/tokens/${token}:acknowledge`]);
+
+  storeSubscription(nextToken, expiresAt, { linkedPurchaseToken: token });
+  await notifySubscription(nextToken);
+  await notifySubscription(token);
+  expect(await listPurchases()).toHaveLength(2);
+  expect((await readEntitlements()).storageQuotaBytes).toBe(110e9);
+
+  storeSubscription(nextToken, expiresAt, { subscriptionState: 'SUBSCRIPTION_STATE_EXPIRED' });
+  await notifySubscription(nextToken);
+  expect((await readEntitlements()).storageQuotaBytes).toBe(10e9);
+});
+
+test('pending, test, unknown and fake purchases grant and acknowledge nothing', async () => {
+  const receipts = [
+    storeProduct({ purchaseStateContext: { purchaseState: 'PENDING' }, purchaseCompletionTime: undefined }),
+    storeProduct({ testPurchaseContext: { fopType: 'TEST' } }),
+    { ...storeProduct(), token: 'unknown' },
+    { ...encodeFakeReceipt(createFakeTransaction('ai_credits_50', randomUUID())), store: 'googlePlay' },
+  ];
+  const outcomes = await Promise.all(receipts.map((receipt) => getOutcome(client.submitReceipt(receipt))));
+  expect(outcomes).toEqual(['payment-pending', ...Array(3).fill('receipt-invalid')]);
+  expect([await listPurchases(), postedPaths]).toEqual([[], []]);
+});
