@@ -10,7 +10,7 @@ import { MAX_CONTENT_WIDTH, radii, spacing } from '@/theme/tokens';
 import { useSheetBehavior } from './useSheetBehavior';
 
 /** Closes the sheet and then runs `action`, whose rejection is shown as a toast. */
-type CloseSheet = (action?: () => unknown) => void;
+export type CloseSheet = (action?: () => unknown) => void;
 
 interface BottomSheetProps {
   /** The accessible name. */

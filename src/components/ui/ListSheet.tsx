@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '@/theme/tokens';
 import { IconButton } from './IconButton';
+import type { CloseSheet } from './BottomSheet';
 import { LazyBottomSheet } from './LazyBottomSheet';
 import { ThemedText } from './ThemedText';
 
@@ -16,7 +17,7 @@ interface ListSheetProps {
   title: string;
   /** Must unmount the sheet. */
   onClose: () => void;
-  children: (closeSheet: () => void) => ReactNode;
+  children: (closeSheet: CloseSheet) => ReactNode;
 }
 
 export function ListSheet({ title, onClose, children }: ListSheetProps): ReactElement {
