@@ -236,6 +236,28 @@ service cloud.firestore {
       match /conversations/{conversationId} {
         allow get: if canRead(resource.data);
 
+        match /meetingNotes/{callId} {
+          function hasJoinedCall(userId) {
+            return userId in get(/databases/$(database)/documents/workspaces/$(workspaceId)/conversations/$(conversationId)/calls/$(callId)).data.participantIds;
+          }
+
+          allow get: if canRead(getConversation(conversationId));
+
+          match /noteSections/{userId} {
+            allow read: if canRead(getConversation(conversationId));
+            allow create, update: if isOwner(userId) && hasExactKeys(['body', 'updatedAt'])
+              && request.resource.data.body is string
+              && request.resource.data.body.size() <= 20000
+              && request.resource.data.updatedAt == request.time
+              && canPost(getConversation(conversationId))
+              && hasJoinedCall(userId);
+          }
+
+          match /transcriptSegments/{segmentId} {
+            allow read: if canRead(getConversation(conversationId));
+          }
+        }
+
         match /typingSignals/{userId} {
           allow read: if canRead(getConversation(conversationId));
           allow create, update: if isOwner(userId) && canPost(getConversation(conversationId))

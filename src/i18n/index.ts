@@ -18,6 +18,7 @@ import { mentions } from './en/mentions';
 import { messageActions } from './en/messageActions';
 import { messages } from './en/messages';
 import { moderation } from './en/moderation';
+import { notes } from './en/notes';
 import { notifications } from './en/notifications';
 import { people } from './en/people';
 import { pins } from './en/pins';
@@ -46,6 +47,7 @@ const translation = {
   messageActions,
   messages,
   moderation,
+  notes,
   notifications,
   people,
   pins,

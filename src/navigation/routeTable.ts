@@ -221,6 +221,14 @@ export const routeTable: { [Name in RouteName]: RouteDefinition<Name> } = {
     loadComponent: async () => (await import('@/screens/billing/PlansScreen')).PlansScreen,
   },
 
+  // notes
+  MeetingNotes: {
+    path: `${CONVERSATION_PATH}/notes/:callId`,
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/notes/MeetingNotesScreen')).MeetingNotesScreen,
+  },
+
   // tasks
   NewTask: {
     path: 'w/:workspaceId/new-task',

@@ -3,6 +3,7 @@
 
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CallKey } from '@domain/calls/call';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import type { MessageKey } from '@domain/messages/message';
 import type { TaskKey } from '@domain/tasks/task';
@@ -62,6 +63,9 @@ export type RouteParams = {
 
   // billing
   Plans: undefined;
+
+  // notes
+  MeetingNotes: CallKey;
 
   // tasks
   NewTask: Partial<MessageKey> & { workspaceId: string; titleId?: string };

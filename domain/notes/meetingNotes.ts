@@ -1,0 +1,53 @@
+// ─── meetingNotes ────────────────────────────────────────────────────────────
+// The notes of a call: one section for each author, the transcript, and the state that participants share.
+
+import type { CallKey } from '../calls/call';
+import type { CollectionPath } from '../common/documents';
+import { getConversationsPath, type ConversationKey } from '../conversations/conversation';
+
+export const MAX_NOTE_LENGTH = 20_000;
+
+export interface MeetingSummary {
+  overview: string;
+  decisions: string[];
+  actionItems: string[];
+}
+
+/** Written by functions. Its id is the call's id. */
+export interface MeetingNotes {
+  id: string;
+  /** `exhausted` is off because the balance reached 0. */
+  transcriptionStatus: 'off' | 'on' | 'exhausted';
+  /** Who last turned transcription on. */
+  transcriptionStarterId: string | null;
+  transcribedSeconds: number;
+  summary: MeetingSummary | null;
+  /** The latest card in the conversation. Its author can have deleted it. */
+  messageId: string | null;
+}
+
+/** One participant's text, which nobody else can write. Its id is the author's id. */
+export interface NoteSection {
+  id: string;
+  body: string;
+  updatedAt: number;
+}
+
+export interface TranscriptSegment {
+  id: string;
+  speakerId: string;
+  text: string;
+  startedAt: number;
+}
+
+export function getMeetingNotesPath({ workspaceId, conversationId }: ConversationKey): CollectionPath<MeetingNotes> {
+  return `${getConversationsPath(workspaceId)}/${conversationId}/meetingNotes`;
+}
+
+export function getNoteSectionsPath(key: CallKey): CollectionPath<NoteSection> {
+  return `${getMeetingNotesPath(key)}/${key.callId}/noteSections`;
+}
+
+export function getTranscriptSegmentsPath(key: CallKey): CollectionPath<TranscriptSegment> {
+  return `${getMeetingNotesPath(key)}/${key.callId}/transcriptSegments`;
+}

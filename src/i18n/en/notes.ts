@@ -1,0 +1,3 @@
+export const notes = {
+  title: 'Meeting Notes',
+};
