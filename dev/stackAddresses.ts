@@ -20,6 +20,7 @@ const PORT_OFFSETS = {
   linkSite: 11,
   pushGateway: 12,
   objectStore: 13,
+  identityProvider: 15,
   seaweedS3: 30,
   seaweedS3Grpc: 31,
   seaweedMaster: 32,

@@ -10,4 +10,7 @@ export const TEST_LOGINS = {
   dee: { displayName: 'Dee Marsh', email: 'dee@northwind.test' },
 };
 
+/** The admin of the workspace that uses the stack's identity provider. */
+export const SSO_TEST_LOGIN = { displayName: 'Fay Duarte', username: 'fay', domain: 'tidewater.test' };
+
 export type TestLoginName = keyof typeof TEST_LOGINS;

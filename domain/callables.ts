@@ -13,12 +13,14 @@ import { moderationCallables } from './moderation/moderationCallables';
 import { notificationCallables } from './notifications/notificationCallables';
 import { peopleCallables } from './people/peopleCallables';
 import { pinCallables } from './pins/pinCallables';
+import { ssoCallables } from './sso/ssoCallables';
 import { searchCallables } from './search/searchCallables';
 import { taskCallables } from './tasks/taskCallables';
 import { workspaceCallables } from './workspaces/workspaceCallables';
 
 export const callableContracts = {
   ...authCallables,
+  ...ssoCallables,
   ...securityCallables,
   ...billingCallables,
   ...conversationCallables,

@@ -11,6 +11,8 @@ import { getObjectStoreSettings } from '../media/objectStoreSettings';
 import { createGorushSender } from '@functions/notifications/gorushSender';
 import { fakeReceiptVerifier } from '../billing/fakeReceiptVerifier';
 import { getFakeGatewaySettings } from '../push/fakePushGateway';
+import { createFakeTxtResolver } from '../sso/fakeTxtResolver';
+import { getLocalSsoSettings } from '../sso/ssoSettings';
 
 export function createDevelopmentDependencies(app: App): Dependencies {
   return {
@@ -19,6 +21,8 @@ export function createDevelopmentDependencies(app: App): Dependencies {
     fetchOutbound: fetchWithinStack,
     firestore: getFirestore(app),
     getEncryptionKey: () => Buffer.alloc(32, 'development'),
+    getSsoSettings: getLocalSsoSettings,
+    resolveTxtRecords: createFakeTxtResolver(getFirestore(app)),
     objectStore: createS3ObjectStore(getObjectStoreSettings),
     pushSender: createGorushSender(getFakeGatewaySettings),
     receiptVerifiers: { appStore: fakeReceiptVerifier, googlePlay: fakeReceiptVerifier },

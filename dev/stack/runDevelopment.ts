@@ -5,9 +5,10 @@ import { rmSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { LocalBackend } from '../seed/localBackend';
 import { seedDemoWorkspace } from '../seed/seedDemoWorkspace';
+import { seedSsoWorkspace } from '../seed/seedSsoWorkspace';
 import { createTeam } from '../seed/team';
 import { getServiceUrl } from '../stackAddresses';
-import { TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
+import { SSO_TEST_LOGIN, TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
 import { assertStackCanStart } from './emulators';
 import { runLauncher, waitUntil } from './processSupervisor';
 import { applyStackEnvironment, getStackPath } from './stackEnvironment';
@@ -18,7 +19,9 @@ const DEFAULT_PORT_BASE = 8100;
 
 async function seedIfEmpty(backend: LocalBackend): Promise<void> {
   const { users } = await backend.dependencies.auth.listUsers(1);
-  if (users.length === 0) await seedDemoWorkspace(backend, await createTeam(backend, { hasTestLogins: true }));
+  if (users.length > 0) return;
+  await seedDemoWorkspace(backend, await createTeam(backend, { hasTestLogins: true }));
+  await seedSsoWorkspace(backend);
 }
 
 function printInstructions(webUrl: string): void {
@@ -28,6 +31,8 @@ Halyard is running at ${webUrl}
 
 Test logins (password: ${TEST_PASSWORD}). Ana is the admin. Use a private window for a second person.
 ${logins.join('\n')}
+
+Company SSO: enter ${SSO_TEST_LOGIN.domain}, then sign in as ${SSO_TEST_LOGIN.username}@${SSO_TEST_LOGIN.domain} with the same password.
 
 Function logs and the links of sent emails: ${getStackPath('emulators.log')}
 Press Ctrl-C to stop. The data is kept for the next run.

@@ -4,6 +4,7 @@
 import { handleLinkSiteRequest } from '../links/linkSite';
 import { startObjectServer } from '../media/startObjectServer';
 import { createFakePushGateway } from '../push/fakePushGateway';
+import { createIdentityProvider } from '../sso/identityProvider';
 import { startEmulators, type EmulatorOptions } from './emulators';
 import { startHttpServer } from './httpServers';
 import type { ProcessSupervisor } from './processSupervisor';
@@ -12,5 +13,6 @@ export async function startBackend(supervisor: ProcessSupervisor, options: Emula
   await startHttpServer(supervisor, 'linkSite', handleLinkSiteRequest);
   await startObjectServer(supervisor, options.dataDirectory);
   await startHttpServer(supervisor, 'pushGateway', createFakePushGateway());
+  if (options.hasFunctions) await startHttpServer(supervisor, 'identityProvider', await createIdentityProvider());
   await startEmulators(supervisor, options);
 }

@@ -22,7 +22,12 @@ export type SignInResult = z.output<typeof signInResultSchema>;
 export const authCallables = {
   exchangePasswordToken: {
     access: 'public',
-    request: z.object({ passwordToken: passwordTokenSchema, device: deviceSchema }),
+    request: z.object({
+      passwordToken: passwordTokenSchema,
+      device: deviceSchema,
+      /** After `sso-required`, continues to the account's other workspaces alone. */
+      skipsSsoWorkspaces: z.boolean().default(false),
+    }),
     response: signInResultSchema,
   },
   completeSecondStep: {

@@ -16,7 +16,7 @@ export const FREE_STORAGE_QUOTA_BYTES = 10e9;
 export interface Workspace {
   id: string;
   name: string;
-  ssoConfig: { protocol: 'saml' | 'oidc'; metadataUrl: string } | null;
+  ssoConfig: { protocol: 'saml' | 'oidc'; metadataUrl: string; domain: string } | null;
   plan: 'free' | 'plus';
   storageQuotaBytes: number;
   storageUsedBytes: number;

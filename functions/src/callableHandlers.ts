@@ -36,6 +36,17 @@ import { setMessagePinned } from './pins/setMessagePinned';
 import { setReaction } from './reactions/setReaction';
 import { searchMessages } from './search/searchMessages';
 import { createTask, deleteTask, updateTask } from './tasks/tasks';
+import { listSsoWorkspaces } from './sso/ssoPolicy';
+import {
+  completeSsoTest,
+  disableSso,
+  enableSso,
+  getSsoSetup,
+  saveSsoConnection,
+  startSsoTest,
+  verifySsoDomain,
+} from './sso/ssoSetup';
+import { exchangeSsoCode, startSso, startSsoReauthentication } from './sso/ssoSignIn';
 import { setThreadFollowed } from './threads/updateThread';
 import { updateMemberProfile } from './people/memberProfile';
 import { createInvite, joinWorkspace, listInvites, revokeInvite } from './workspaces/invites';
@@ -103,6 +114,19 @@ export const callableHandlers: CallableHandlers = {
   createTask,
   deleteTask,
   updateTask,
+
+  // sso
+  completeSsoTest,
+  disableSso,
+  enableSso,
+  exchangeSsoCode,
+  getSsoSetup,
+  listSsoWorkspaces,
+  saveSsoConnection,
+  startSso,
+  startSsoReauthentication,
+  startSsoTest,
+  verifySsoDomain,
 
   // workspaces
   createInvite,

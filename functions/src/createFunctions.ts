@@ -14,6 +14,8 @@ import { decodeMessageChange } from './messages/messageChange';
 import { handleMessageChange } from './messages/messageTrigger';
 import { removeLostNotifications } from './notifications/removeLostNotifications';
 import { scheduledHandlers } from './scheduledHandlers';
+import { createSsoCallback } from './sso/ssoCallback';
+import { applySsoPolicy } from './sso/ssoPolicy';
 import { handleTaskChange } from './tasks/taskTrigger';
 
 export function createFunctions(dependencies: Dependencies): Record<string, unknown> {
@@ -32,6 +34,14 @@ export function createFunctions(dependencies: Dependencies): Record<string, unkn
     ),
     receiveAppStoreNotification: createNotificationEndpoint(dependencies, 'appStore'),
     receiveGooglePlayNotification: createNotificationEndpoint(dependencies, 'googlePlay'),
+    handleSsoCallback: createSsoCallback(dependencies),
+    processSsoConnectionUpdate: onDocumentUpdated(
+      { document: 'ssoConnections/{workspaceId}', retry: true, timeoutSeconds: 540 },
+      async ({ params, data }) => {
+        if (data?.before.get('active.revision') !== data?.after.get('active.revision'))
+          await applySsoPolicy(dependencies, params.workspaceId);
+      },
+    ),
     processMembershipDeletion: onDocumentDeleted(
       { document: 'workspaces/{workspaceId}/members/{userId}/conversationMemberships/{conversationId}', retry: true },
       ({ params }) => removeLostNotifications(dependencies, params),

@@ -1,7 +1,7 @@
 // ─── index ───────────────────────────────────────────────────────────────────
 // Production entry of the functions.
 
-import { lookup } from 'node:dns/promises';
+import { lookup, Resolver } from 'node:dns/promises';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -27,6 +27,8 @@ module.exports = createFunctions({
   }),
   firestore: getFirestore(app),
   getEncryptionKey: () => Buffer.from(readSettings('encryption').ENCRYPTION_KEY, 'hex'),
+  getSsoSettings: () => readSettings('sso'),
+  resolveTxtRecords: (hostname) => new Resolver({ timeout: 3000, tries: 2 }).resolveTxt(hostname),
   objectStore: createS3ObjectStore(() => readSettings('objectStore')),
   pushSender: createGorushSender(() => readSettings('pushGateway')),
   receiptVerifiers: {

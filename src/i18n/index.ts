@@ -27,6 +27,7 @@ import { saved } from './en/saved';
 import { search } from './en/search';
 import { security } from './en/security';
 import { settings } from './en/settings';
+import { sso } from './en/sso';
 import { tasks } from './en/tasks';
 import { threads } from './en/threads';
 import { voice } from './en/voice';
@@ -56,6 +57,7 @@ const translation = {
   search,
   security,
   settings,
+  sso,
   tasks,
   threads,
   voice,

@@ -32,6 +32,11 @@ export const routeTable: { [Name in RouteName]: RouteDefinition<Name> } = {
     access: 'signedOut',
     loadComponent: async () => (await import('@/screens/auth/EmailSignInScreen')).EmailSignInScreen,
   },
+  SsoSignIn: {
+    path: 'sign-in/sso',
+    access: 'signedOut',
+    loadComponent: async () => (await import('@/screens/sso/SsoSignInScreen')).SsoSignInScreen,
+  },
   TwoStepPrompt: {
     path: 'sign-in/verify',
     access: 'signedOut',
@@ -100,6 +105,11 @@ export const routeTable: { [Name in RouteName]: RouteDefinition<Name> } = {
     path: 'admin',
     access: 'admin',
     loadComponent: async () => (await import('@/screens/workspaces/WorkspaceAdminScreen')).WorkspaceAdminScreen,
+  },
+  SsoSettings: {
+    path: 'admin/sso',
+    access: 'admin',
+    loadComponent: async () => (await import('@/screens/sso/SsoSettingsScreen')).SsoSettingsScreen,
   },
   Invites: {
     path: 'admin/invites',

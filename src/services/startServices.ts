@@ -10,6 +10,7 @@ import { connectivityStore, startConnectivityMonitor } from './common/connectivi
 import { registerBackgroundDelivery } from './messages/backgroundDelivery';
 import { unregisterDeviceWhenSignedOut } from './notifications/pushRegistration';
 import { restoreAppearance } from './settings/appearanceStore';
+import { forwardSsoReturn } from './sso/authWindow';
 
 export interface RunningServices extends AppServices {
   sessionController: SessionController;
@@ -23,6 +24,7 @@ export function startServices(services: AppServices): RunningServices {
     startConnectivityMonitor(),
     restoreAppLock(),
     restorePendingLink(),
+    forwardSsoReturn(),
     restoreAppearance(),
   ]).then(() => sessionController.restoreSession());
   const registration = registerBackgroundDelivery(async () => {

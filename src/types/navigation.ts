@@ -18,6 +18,7 @@ export type RouteParams = {
   // auth
   Welcome: undefined;
   EmailSignIn: undefined;
+  SsoSignIn: { domain?: string } | undefined;
   TwoStepPrompt: undefined;
   SignUp: undefined;
   PasswordReset: undefined;
@@ -36,6 +37,7 @@ export type RouteParams = {
   WorkspaceSetup: { code?: string } | undefined;
   WorkspaceAdmin: undefined;
   Invites: undefined;
+  SsoSettings: undefined;
 
   // people
   MemberProfile: { workspaceId: string; userId: string };

@@ -51,6 +51,9 @@ test.each([
   'loginCodes',
   'rateLimits',
   'signInChallenges',
+  'ssoAttempts',
+  'ssoCodes',
+  'ssoConnections',
   'twoStepSecrets',
   'unknownCollection',
 ])('no client reads or writes %s', async (collectionName) => {

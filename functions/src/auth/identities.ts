@@ -3,7 +3,8 @@
 // cannot change the password through the Auth API.
 
 import type { UserRecord } from 'firebase-admin/auth';
-import { displayNameSchema, MAX_DISPLAY_NAME_LENGTH, USERS_PATH } from '@domain/auth/user';
+import type { Transaction } from 'firebase-admin/firestore';
+import { displayNameSchema, MAX_DISPLAY_NAME_LENGTH, USERS_PATH, type User } from '@domain/auth/user';
 import type { CollectionPath } from '@domain/common/documents';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
@@ -11,42 +12,71 @@ import type { Dependencies } from '../common/dependencies';
 interface Identity {
   id: string;
   userId: string;
-  provider: 'password';
+  provider: 'password' | 'sso';
   /** The provider's own id of the person: the Firebase uid for `password`. */
   subject: string;
+  /** For `sso`, the workspace whose identity provider asserted `subject`. */
+  workspaceId?: string;
 }
 
-const IDENTITIES_PATH: CollectionPath<Identity> = 'identities';
+export const IDENTITIES_PATH: CollectionPath<Identity> = 'identities';
+
+function getPasswordIdentityId(uid: string): string {
+  return `password-${uid}`;
+}
+
+/** Creates an account. Without a valid `displayName` it is named after `email`. */
+export function insertUser(
+  { firestore, clock }: Dependencies,
+  transaction: Transaction,
+  { email, emailVerified, displayName }: Pick<User, 'email' | 'emailVerified'> & { displayName?: string },
+): User {
+  const reference = getCollection(firestore, USERS_PATH).doc();
+  const user = {
+    id: reference.id,
+    email,
+    emailVerified,
+    displayName:
+      displayNameSchema.safeParse(displayName).data ?? email.replace(/@.*/, '').slice(0, MAX_DISPLAY_NAME_LENGTH),
+    avatarUrl: null,
+    totpEnabled: false,
+    workspaceIds: [],
+    createdAt: clock.getTime(),
+    deletedAt: null,
+  };
+  transaction.create(reference, user);
+  return user;
+}
 
 /** Returns the id of the password user's account, and creates the account at the first sign-in. */
-export function resolvePasswordIdentity({ firestore, clock }: Dependencies, passwordUser: UserRecord): Promise<string> {
-  const identityReference = getCollection(firestore, IDENTITIES_PATH).doc(`password-${passwordUser.uid}`);
+export function resolvePasswordIdentity(dependencies: Dependencies, passwordUser: UserRecord): Promise<string> {
+  const { firestore } = dependencies;
+  const identityReference = getCollection(firestore, IDENTITIES_PATH).doc(getPasswordIdentityId(passwordUser.uid));
   return firestore.runTransaction(async (transaction) => {
     const identity = (await transaction.get(identityReference)).data();
     if (identity) return identity.userId;
 
     const { uid, email = '', emailVerified, displayName } = passwordUser;
-    const userReference = getCollection(firestore, USERS_PATH).doc();
-    transaction.create(identityReference, {
-      id: identityReference.id,
-      userId: userReference.id,
-      provider: 'password',
-      subject: uid,
-    });
-    transaction.create(userReference, {
-      id: userReference.id,
-      email,
-      emailVerified,
-      displayName:
-        displayNameSchema.safeParse(displayName).data ?? email.replace(/@.*/, '').slice(0, MAX_DISPLAY_NAME_LENGTH),
-      avatarUrl: null,
-      totpEnabled: false,
-      workspaceIds: [],
-      createdAt: clock.getTime(),
-      deletedAt: null,
-    });
-    return userReference.id;
+    const userId = insertUser(dependencies, transaction, { email, emailVerified, displayName }).id;
+    transaction.create(identityReference, { id: identityReference.id, userId, provider: 'password', subject: uid });
+    return userId;
   });
+}
+
+/**
+ * Gives an account that SSO created a password user without a password, so that the owner of `email` can set one with
+ * a password reset. Returns false if another account's password user has `email`.
+ */
+export async function ensurePasswordUser(dependencies: Dependencies, userId: string, email: string): Promise<boolean> {
+  if (await findPasswordUser(dependencies, userId)) return true;
+  const { firestore, auth } = dependencies;
+  // The uid is deterministic, so a repeated or parallel call recognizes the password user as this account's.
+  const subject = `account-${userId}`;
+  const passwordUser = await auth.createUser({ uid: subject, email }).catch(() => auth.getUserByEmail(email));
+  if (passwordUser.uid !== subject) return false;
+  const id = getPasswordIdentityId(subject);
+  await getCollection(firestore, IDENTITIES_PATH).doc(id).set({ id, userId, provider: 'password', subject });
+  return true;
 }
 
 export async function findPasswordUser({ firestore, auth }: Dependencies, userId: string): Promise<UserRecord | null> {

@@ -6,6 +6,7 @@ import { MINUTE_MS, SECOND_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
 import type { CallableHandler } from '../common/callable';
 import type { Dependencies } from '../common/dependencies';
+import { assertPasswordSignInAllowed } from '../sso/ssoPolicy';
 import { getPasswordChangeTime, resolvePasswordIdentity } from './identities';
 import { completeFirstFactor } from './signInChallenges';
 
@@ -28,11 +29,12 @@ export async function verifyPasswordToken({ auth, clock }: Dependencies, passwor
 }
 
 export const exchangePasswordToken: CallableHandler<'exchangePasswordToken'> = async (
-  { passwordToken, device },
+  { passwordToken, device, skipsSsoWorkspaces },
   context,
 ) => {
   const passwordUser = await verifyPasswordToken(context, passwordToken);
   const userId = await resolvePasswordIdentity(context, passwordUser);
+  await assertPasswordSignInAllowed(context, userId, skipsSsoWorkspaces);
   const origin = { method: 'password', device, ssoWorkspaceId: null } as const;
   return completeFirstFactor(context, userId, origin, getPasswordChangeTime(passwordUser));
 };

@@ -4,11 +4,13 @@
 import type { IdentityProof, Reauthentication } from '@domain/auth/reauthentication';
 import { DomainError } from '@domain/common/errors';
 import type { CallContext, SessionCaller } from '../common/callable';
+import { verifySsoProof } from '../sso/ssoSignIn';
 import { findPasswordUser } from './identities';
 import { verifyPasswordToken } from './passwordSignIn';
 import { verifySecondStep } from './secondStep';
 
 async function verifyIdentityProof(context: CallContext<SessionCaller>, proof: IdentityProof): Promise<void> {
+  if (proof.kind === 'sso') return verifySsoProof(context, proof);
   const [provenUser, passwordUser] = await Promise.all([
     verifyPasswordToken(context, proof.passwordToken),
     findPasswordUser(context, context.caller.userId),

@@ -17,7 +17,7 @@ type Sessions = Record<string, SessionGrant>;
 
 export type SessionOrigin = Omit<SessionGrant, 'workspaceIds' | 'createdAt'>;
 
-function canOpenWorkspace(session: SessionGrant, workspace: Workspace): boolean {
+export function canOpenWorkspace(session: SessionGrant, workspace: Workspace): boolean {
   return session.ssoWorkspaceId === null ? workspace.ssoConfig === null : session.ssoWorkspaceId === workspace.id;
 }
 

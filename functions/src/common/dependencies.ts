@@ -8,6 +8,7 @@ import type { ReceiptVerifier } from '../billing/receiptVerifier';
 import type { OutboundFetch } from './outboundHttp';
 import type { ObjectStore } from '../media/objectStore';
 import type { PushSender } from '../notifications/pushSender';
+import type { Settings } from '../settings';
 
 export interface Clock {
   /** Epoch milliseconds. */
@@ -22,6 +23,10 @@ export interface Dependencies {
   firestore: Firestore;
   /** The 256-bit key for secrets at rest. Throws `not-configured` without one. */
   getEncryptionKey: () => Buffer;
+  /** Throws `not-configured` without them. */
+  getSsoSettings: () => Settings<'sso'>;
+  /** The DNS TXT records of `hostname`, each as its list of chunks. */
+  resolveTxtRecords: (hostname: string) => Promise<string[][]>;
   objectStore: ObjectStore;
   pushSender: PushSender;
   receiptVerifiers: Record<StoreName, ReceiptVerifier>;

@@ -1,21 +1,21 @@
 // ─── invites ─────────────────────────────────────────────────────────────────
 // Issues, lists, revokes and redeems invite codes.
 
+import type { Transaction } from 'firebase-admin/firestore';
 import { USERS_PATH } from '@domain/auth/user';
 import type { CollectionPath } from '@domain/common/documents';
 import { DAY_MS, MINUTE_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
 import { TYPED_CODE_ALPHABET } from '@domain/common/typedCodes';
-import { GENERAL_CHANNEL_ID } from '@domain/conversations/conversation';
 import { INVITE_CODE_LENGTH } from '@domain/workspaces/inviteCode';
-import { MAX_WORKSPACE_MEMBER_COUNT } from '@domain/workspaces/workspace';
-import { rebuildSessionGrants } from '../auth/sessions';
+import { getMembersPath, WORKSPACES_PATH } from '@domain/workspaces/workspace';
+import { canOpenWorkspace, rebuildSessionGrants } from '../auth/sessions';
 import { assertAccountAccess, type CallableHandler } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import { generateCode } from '../common/crypto';
+import type { Dependencies } from '../common/dependencies';
 import { consumeRateLimit, type RateLimit } from '../common/rateLimit';
-import { getConversationReference, updateConversation } from '../conversations/conversationStore';
-import { writeMembership } from './membership';
+import { addMember, loadGeneralChannel } from './membership';
 
 interface InviteRecord {
   /** The invite code. */
@@ -26,7 +26,7 @@ interface InviteRecord {
   revokedAt: number | null;
 }
 
-const INVITES_PATH: CollectionPath<InviteRecord> = 'invites';
+export const INVITES_PATH: CollectionPath<InviteRecord> = 'invites';
 const JOIN_RATE_LIMIT: RateLimit = { name: 'joinWorkspace', maxAttemptCount: 10, windowMs: 15 * MINUTE_MS };
 const CREATE_RATE_LIMIT: RateLimit = { name: 'createInvite', maxAttemptCount: 100, windowMs: DAY_MS };
 
@@ -59,26 +59,44 @@ export const revokeInvite: CallableHandler<'revokeInvite'> = async ({ workspaceI
   await reference.update({ revokedAt: new Date(clock.getTime()) });
 };
 
+export async function loadInvite(
+  { firestore }: Dependencies,
+  transaction: Transaction,
+  code: string,
+): Promise<InviteRecord> {
+  const invite = (await transaction.get(getCollection(firestore, INVITES_PATH).doc(code))).data();
+  if (!invite) throw new DomainError('invite-invalid');
+  return invite;
+}
+
+/** A former member needs an invite that was created after their removal. */
+export async function assertInviteUsable(
+  { firestore, clock }: Dependencies,
+  transaction: Transaction,
+  invite: InviteRecord,
+  userId: string,
+): Promise<void> {
+  const member = (
+    await transaction.get(getCollection(firestore, getMembersPath(invite.workspaceId)).doc(userId))
+  ).data();
+  const predatesRemoval = member?.status === 'removed' && invite.createdAt < member.updatedAt;
+  if (invite.revokedAt !== null || predatesRemoval) throw new DomainError('invite-revoked');
+  if (invite.expiresAt <= clock.getTime()) throw new DomainError('invite-expired');
+}
+
 export const joinWorkspace: CallableHandler<'joinWorkspace'> = async ({ code }, context) => {
-  const { firestore, clock, caller } = context;
+  const { firestore, caller } = context;
   await consumeRateLimit(context, JOIN_RATE_LIMIT, caller.userId);
   const response = await firestore.runTransaction(async (transaction) => {
-    const invite = (await transaction.get(getCollection(firestore, INVITES_PATH).doc(code))).data();
-    if (!invite) throw new DomainError('invite-invalid');
+    const invite = await loadInvite(context, transaction, code);
     const { workspaceId } = invite;
     assertAccountAccess(caller, [workspaceId]);
     const user = requireData(await transaction.get(getCollection(firestore, USERS_PATH).doc(caller.userId)));
     if (user.workspaceIds.includes(workspaceId)) return { workspaceId };
-    if (invite.revokedAt !== null) throw new DomainError('invite-revoked');
-    if (invite.expiresAt <= clock.getTime()) throw new DomainError('invite-expired');
-
-    // Every member belongs to #general, so its member list is the workspace's.
-    const general = requireData(
-      await transaction.get(getConversationReference(firestore, { workspaceId, conversationId: GENERAL_CHANNEL_ID })),
-    );
-    if (general.memberIds.length >= MAX_WORKSPACE_MEMBER_COUNT) throw new DomainError('member-limit');
-    writeMembership(context, transaction, user, { workspaceId, role: 'member' });
-    updateConversation(context, transaction, general, { memberIds: [...general.memberIds, user.id] });
+    await assertInviteUsable(context, transaction, invite, user.id);
+    const workspace = requireData(await transaction.get(getCollection(firestore, WORKSPACES_PATH).doc(workspaceId)));
+    if (!canOpenWorkspace(caller.session, workspace)) throw new DomainError('sso-required');
+    addMember(context, transaction, user, await loadGeneralChannel(context, transaction, workspaceId));
     return { workspaceId };
   });
   await rebuildSessionGrants(context, caller.userId);

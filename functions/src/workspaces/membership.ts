@@ -4,9 +4,16 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { getPublicProfile, USERS_PATH, type User } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
-import { getMembersPath, MAX_WORKSPACES_PER_USER, type Member } from '@domain/workspaces/workspace';
-import { getCollection } from '../common/collections';
+import { GENERAL_CHANNEL_ID, type Conversation } from '@domain/conversations/conversation';
+import {
+  getMembersPath,
+  MAX_WORKSPACE_MEMBER_COUNT,
+  MAX_WORKSPACES_PER_USER,
+  type Member,
+} from '@domain/workspaces/workspace';
+import { getCollection, requireData } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
+import { getConversationReference, updateConversation } from '../conversations/conversationStore';
 
 export function writeMembership(
   { firestore, clock }: Dependencies,
@@ -28,4 +35,27 @@ export function writeMembership(
     joinedAt: clock.getTime(),
     updatedAt: FieldValue.serverTimestamp(),
   });
+}
+
+export async function loadGeneralChannel(
+  { firestore }: Dependencies,
+  transaction: Transaction,
+  workspaceId: string,
+): Promise<Conversation> {
+  return requireData(
+    await transaction.get(getConversationReference(firestore, { workspaceId, conversationId: GENERAL_CHANNEL_ID })),
+  );
+}
+
+/** Adds `user` to the workspace of `general`, and to that channel. */
+export function addMember(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  user: User,
+  general: Conversation,
+): void {
+  // Every member belongs to #general, so its member list is the workspace's.
+  if (general.memberIds.length >= MAX_WORKSPACE_MEMBER_COUNT) throw new DomainError('member-limit');
+  writeMembership(dependencies, transaction, user, { workspaceId: general.workspaceId, role: 'member' });
+  updateConversation(dependencies, transaction, general, { memberIds: [...general.memberIds, user.id] });
 }

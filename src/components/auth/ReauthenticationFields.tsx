@@ -1,10 +1,11 @@
 // ─── ReauthenticationFields ──────────────────────────────────────────────────
-// The part of a form that confirms who the user is: their password, and the second step if it is on.
+// The part of a form that confirms who the user is: their password or company SSO, and the second step if it is on.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReauthenticationState } from '@/hooks/auth/useReauthentication';
 import { FormField } from '../ui/FormField';
+import { NoticeBanner } from '../ui/NoticeBanner';
 import { PasswordField } from './CredentialFields';
 
 interface ReauthenticationFieldsProps {
@@ -15,16 +16,20 @@ interface ReauthenticationFieldsProps {
 
 export function ReauthenticationFields({ state, onSubmitEditing }: ReauthenticationFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { form, isSecondStepRequired } = state;
+  const { form, isSecondStepRequired, usesSso } = state;
   return (
     <>
-      <PasswordField
-        control={form.control}
-        name="password"
-        label={t('security.currentPassword')}
-        returnKeyType={isSecondStepRequired ? 'next' : 'go'}
-        onSubmitEditing={isSecondStepRequired ? () => form.setFocus('secondStepCode') : onSubmitEditing}
-      />
+      {usesSso ? (
+        <NoticeBanner icon="business-outline" text={t('sso.reauthenticationNotice')} />
+      ) : (
+        <PasswordField
+          control={form.control}
+          name="password"
+          label={t('security.currentPassword')}
+          returnKeyType={isSecondStepRequired ? 'next' : 'go'}
+          onSubmitEditing={isSecondStepRequired ? () => form.setFocus('secondStepCode') : onSubmitEditing}
+        />
+      )}
       {isSecondStepRequired && (
         <FormField
           control={form.control}

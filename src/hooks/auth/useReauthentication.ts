@@ -8,14 +8,19 @@ import type { IdentityProof, Reauthentication } from '@domain/auth/reauthenticat
 import { secondStepCodeSchema } from '@domain/auth/twoStep';
 import { currentPasswordSchema } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
-import { useSession } from '@/context/ServicesContext';
+import { useServices } from '@/context/ServicesContext';
 import { fetchPasswordToken } from '@/services/auth/passwordAuth';
 import { normalizeError } from '@/services/common/normalizeError';
+import { callFunction } from '@/services/common/requests';
+import { obtainSsoProof } from '@/services/sso/obtainSsoProof';
 import { useCurrentUser } from './useCurrentUser';
+import { useSessionGrants } from './useSessionGrants';
 
 export interface ReauthenticationState {
   form: UseFormReturn<{ password: string; secondStepCode: string }>;
   isSecondStepRequired: boolean;
+  /** Whether the identity provider confirms the user, in place of a password. */
+  usesSso: boolean;
   /**
    * Validates the fields, obtains the proof and runs `operation` with it. An error that belongs to a field is shown
    * there and the promise resolves, so whatever follows a success belongs inside `operation`.
@@ -24,16 +29,21 @@ export interface ReauthenticationState {
 }
 
 export function useReauthentication(): ReauthenticationState {
-  const { firebase } = useSession();
+  const { firebase, webUrl } = useServices();
+  const usesSso = Boolean(useSessionGrants().currentSession?.ssoWorkspaceId);
   const user = useCurrentUser();
   const isSecondStepRequired = user?.totpEnabled === true;
   const schema = z.object({
-    password: currentPasswordSchema,
+    password: usesSso ? z.string() : currentPasswordSchema,
     secondStepCode: isSecondStepRequired ? secondStepCodeSchema : z.string(),
   });
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { password: '', secondStepCode: '' } });
 
   const obtainProof = async (password: string): Promise<IdentityProof> => {
+    if (usesSso) {
+      const proof = await obtainSsoProof(webUrl, (start) => callFunction(firebase, 'startSsoReauthentication', start));
+      return { kind: 'sso', ...proof };
+    }
     if (!user) throw new DomainError('unreachable', 'The user document has not loaded');
     return { kind: 'password', passwordToken: await fetchPasswordToken(firebase, { email: user.email, password }) };
   };
@@ -51,5 +61,5 @@ export function useReauthentication(): ReauthenticationState {
       }
     })();
 
-  return { form, isSecondStepRequired, runReauthenticated };
+  return { form, isSecondStepRequired, usesSso, runReauthenticated };
 }

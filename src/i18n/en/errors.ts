@@ -64,6 +64,31 @@ export const errors = {
   'login-code-expired': 'Code expired, show a new one on your other device',
   'login-code-unrecognized': 'That isn’t a Halyard sign-in code. Scan the one shown in Halyard on your other device.',
 
+  // company SSO
+  'sso-required': 'Use company SSO',
+  'sso-domain-invalid': 'Enter a domain, like example.com.',
+  'sso-domain-unknown': 'No workspace uses company SSO for {{domain}}. Check the spelling, or use email sign-in.',
+  'sso-provider-unreachable': 'Your company’s sign-in service isn’t responding. Try again in a moment.',
+  'sso-popup-blocked': 'Your browser blocked the sign-in window. Allow pop-ups for Halyard and try again.',
+  'sso-cancelled': 'The sign-in window was closed before you finished.',
+  'sso-expired': 'That sign-in has expired. Please start again.',
+  'sso-refused': 'Your company didn’t confirm the sign-in. Try again, or ask your admin.',
+  'sso-email-outside-domain': 'Sign in with an account that has a verified {{domain}} email.',
+  'sso-account-mismatch': 'That work account belongs to someone else. Sign in with your own.',
+  'sso-invite-required': 'You’re no longer a member of this workspace. Ask an admin for a new invite.',
+  'sso-password-required': 'Enter your password once to link your account.',
+  'sso-url-invalid': 'Enter a full address that starts with https://.',
+  'sso-metadata-invalid':
+    'No provider settings were found at this address. Check it and the protocol. It must be a public https:// address.',
+  'sso-client-id-required': 'Enter the client ID from your provider.',
+  'sso-client-secret-required': 'Enter the client secret from your provider.',
+  'sso-record-missing': 'The record isn’t there yet. DNS changes can take a few hours.',
+  'sso-domain-taken': 'Another workspace already uses this domain for company SSO.',
+  'sso-test-failed': 'The test sign-in failed: {{reason}}',
+  'sso-setup-incomplete': 'Verify the domain and pass the test sign-in first.',
+  'sso-admin-lockout':
+    'Your email has a separate Halyard account, so you couldn’t sign back in. Ask another admin to turn SSO off.',
+
   // workspaces
   'workspace-name-length': `Use ${MIN_WORKSPACE_NAME_LENGTH} to ${MAX_WORKSPACE_NAME_LENGTH} characters.`,
   'workspace-limit': `You can be in up to ${MAX_WORKSPACES_PER_USER} workspaces.`,

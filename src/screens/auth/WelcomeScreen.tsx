@@ -39,6 +39,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           />
           <Button
             variant="secondary"
+            icon="business-outline"
+            label={t('sso.title')}
+            onPress={() => navigation.navigate('SsoSignIn')}
+          />
+          <Button
+            variant="secondary"
             icon="mail-outline"
             label={t('auth.emailSignIn')}
             onPress={() => navigation.navigate('EmailSignIn')}

@@ -4,6 +4,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReportsRow } from '@/components/moderation/ReportsRow';
+import { SsoSettingsRow } from '@/components/sso/SsoSettingsRow';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -23,6 +24,7 @@ export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin
         onPress={() => navigation.navigate('Invites')}
       />
       <ReportsRow />
+      <SsoSettingsRow />
       <SwitchRow
         icon="add-circle-outline"
         title={t('workspaces.channelPermission')}

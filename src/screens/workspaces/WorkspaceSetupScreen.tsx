@@ -4,6 +4,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { workspaceCallables } from '@domain/workspaces/workspaceCallables';
+import { SsoWorkspaceRows } from '@/components/sso/SsoWorkspaceRows';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
@@ -95,6 +96,7 @@ export function WorkspaceSetupScreen({ navigation, route }: ScreenProps<'Workspa
         !hasWorkspace && <Button isCompact variant="text" label={t('settings.signOut')} onPress={signOut.mutate} />
       }
     >
+      <SsoWorkspaceRows />
       {code === undefined && <CreationForm onComplete={enterWorkspace} />}
       <JoinForm key={code} code={code} onComplete={enterWorkspace} />
       {code !== undefined && (

@@ -37,8 +37,13 @@ async function runAsPasswordUser<Result>(
 function exchangePasswordToken(
   firebase: FirebaseClient,
   passwordToken: string,
+  skipsSsoWorkspaces: boolean = false,
 ): Promise<CallableResponse<'exchangePasswordToken'>> {
-  return callFunction(firebase, 'exchangePasswordToken', { passwordToken, device: describeDevice() });
+  return callFunction(firebase, 'exchangePasswordToken', {
+    passwordToken,
+    device: describeDevice(),
+    skipsSsoWorkspaces,
+  });
 }
 
 export function fetchPasswordToken(firebase: FirebaseClient, credentials: PasswordCredentials): Promise<string> {
@@ -48,8 +53,9 @@ export function fetchPasswordToken(firebase: FirebaseClient, credentials: Passwo
 export async function signInWithPassword(
   firebase: FirebaseClient,
   credentials: PasswordCredentials,
+  skipsSsoWorkspaces?: boolean,
 ): Promise<CallableResponse<'exchangePasswordToken'>> {
-  return exchangePasswordToken(firebase, await fetchPasswordToken(firebase, credentials));
+  return exchangePasswordToken(firebase, await fetchPasswordToken(firebase, credentials), skipsSsoWorkspaces);
 }
 
 export async function signUpWithPassword(

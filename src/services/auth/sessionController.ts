@@ -57,8 +57,8 @@ export class SessionController {
     await this.waitForState(({ workspaceIds }) => workspaceIds !== null);
   }
 
-  /** Revokes this device's session if the server is reachable, and removes all the user's local data. */
-  async signOut(): Promise<void> {
+  /** Revokes this device's session if the server is reachable, and removes the user's local data. */
+  async signOut({ keepsUnsentData = false }: { keepsUnsentData?: boolean } = {}): Promise<void> {
     const { session } = this.store.getState();
     if (!session) return;
     const { firebase } = this.services;
@@ -69,8 +69,7 @@ export class SessionController {
     );
     await Promise.all([
       this.closeSession(),
-      session.uploadQueue.clearEntries(),
-      session.storage.clearDurable(),
+      ...(keepsUnsentData ? [] : [session.uploadQueue.clearEntries(), session.storage.clearDurable()]),
       signOut(firebase.auth),
     ]);
   }

@@ -1,0 +1,91 @@
+// ─── SsoActivationSteps ──────────────────────────────────────────────────────
+// The steps between a saved connection and its use: prove the domain, pass a test sign-in, and turn it on.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getVerificationRecord, type SsoSetup } from '@domain/sso/ssoConnection';
+import { requestConfirmation } from '@/context/overlayStore';
+import { useServices } from '@/context/ServicesContext';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { useAction, useCallable } from '@/hooks/common/useAction';
+import { callFunction } from '@/services/common/requests';
+import { obtainSsoProof } from '@/services/sso/obtainSsoProof';
+import { Button } from '../ui/Button';
+import { NoticeBanner } from '../ui/NoticeBanner';
+import { TitledCard } from '../ui/TitledCard';
+import { CopyableValue } from './CopyableValue';
+import { OutsideDomainMembers } from './OutsideDomainMembers';
+
+interface SsoActivationStepsProps {
+  setup: SsoSetup;
+  domain: string;
+  onChanged: () => Promise<unknown>;
+}
+
+export function SsoActivationSteps({ setup, domain, onChanged }: SsoActivationStepsProps): ReactElement {
+  const { t } = useTranslation();
+  const { firebase, webUrl } = useServices();
+  const { id: workspaceId, ssoConfig } = useWorkspace();
+  const record = getVerificationRecord(workspaceId, domain);
+  const mode = ssoConfig ? 'update' : 'enable';
+
+  const verification = useCallable('verifySsoDomain', onChanged);
+  const testSignIn = useAction(async () => {
+    const proof = await obtainSsoProof(webUrl, (start) =>
+      callFunction(firebase, 'startSsoTest', { ...start, workspaceId }),
+    );
+    await callFunction(firebase, 'completeSsoTest', { ...proof, workspaceId });
+  }, onChanged);
+  const activation = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t(`sso.${mode}.question`),
+      description: t(`sso.${mode}.warning`),
+      confirmLabel: t(`sso.${mode}.action`),
+    });
+    if (isConfirmed) await callFunction(firebase, 'enableSso', { workspaceId });
+  }, onChanged);
+
+  return (
+    <>
+      <TitledCard
+        title={t('sso.domainStep')}
+        description={setup.isDomainVerified ? undefined : t('sso.domainDescription', { domain })}
+      >
+        {setup.isDomainVerified ? (
+          <NoticeBanner icon="checkmark-circle" text={t('sso.domainVerified', { domain })} />
+        ) : (
+          <>
+            <CopyableValue label={t('sso.recordName')} value={record.name} />
+            <CopyableValue label={t('sso.recordValue')} value={record.value} />
+            <Button
+              label={t('sso.verifyDomain')}
+              isLoading={verification.isPending}
+              onPress={() => verification.mutate({ workspaceId })}
+            />
+          </>
+        )}
+      </TitledCard>
+      <TitledCard title={t('sso.testStep')} description={setup.isTested ? undefined : t('sso.testDescription')}>
+        {setup.isTested ? (
+          <NoticeBanner icon="checkmark-circle" text={t('sso.testPassed')} />
+        ) : (
+          <Button
+            label={t('sso.runTest')}
+            isDisabled={!setup.isDomainVerified}
+            isLoading={testSignIn.isPending}
+            onPress={testSignIn.mutate}
+          />
+        )}
+      </TitledCard>
+      <OutsideDomainMembers domain={domain} />
+      <TitledCard title={t(`sso.${mode}.step`)} description={t(`sso.${mode}.description`)}>
+        <Button
+          label={t(`sso.${mode}.action`)}
+          isDisabled={!setup.isTested}
+          isLoading={activation.isPending}
+          onPress={activation.mutate}
+        />
+      </TitledCard>
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+// ─── SsoConnectionForm ───────────────────────────────────────────────────────
+// The first step of the SSO setup: the protocol, the domain and the identity provider's details.
+
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { SSO_PROTOCOLS, ssoConnectionInputSchema, type SsoSetup } from '@domain/sso/ssoConnection';
+import { useServices } from '@/context/ServicesContext';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { callFunction } from '@/services/common/requests';
+import { FormCard } from '../ui/FormCard';
+import { FormField } from '../ui/FormField';
+import { RadioPills } from '../ui/RadioPills';
+import { CopyableValue } from './CopyableValue';
+
+interface SsoConnectionFormProps {
+  setup: SsoSetup;
+  onSaved: () => Promise<unknown>;
+}
+
+export function SsoConnectionForm({ setup, onSaved }: SsoConnectionFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { firebase } = useServices();
+  const workspaceId = useWorkspace().id;
+  const form = useSchemaForm({
+    schema: ssoConnectionInputSchema,
+    defaultValues: {
+      protocol: 'oidc',
+      domain: '',
+      metadataUrl: '',
+      clientId: '',
+      clientSecret: '',
+      ...setup.connection,
+    },
+    fieldsByErrorCode: { 'sso-metadata-invalid': 'metadataUrl', 'sso-client-secret-required': 'clientSecret' },
+    onSubmit: (connection) => callFunction(firebase, 'saveSsoConnection', { workspaceId, connection }).then(onSaved),
+  });
+  const { value: protocol, onChange: setProtocol } = useController({ control: form.control, name: 'protocol' }).field;
+  const fieldProps = {
+    control: form.control,
+    autoCapitalize: 'none',
+    autoCorrect: false,
+    onSubmitEditing: form.submitForm,
+  } as const;
+  return (
+    <FormCard form={form} title={t('sso.connectionStep')} submitLabel={t('sso.saveConnection')}>
+      <RadioPills
+        label={t('sso.protocol')}
+        values={SSO_PROTOCOLS}
+        selectedValue={protocol}
+        getLabel={(value) => t(`sso.${value}.name`)}
+        onSelect={setProtocol}
+      />
+      <CopyableValue
+        label={t(`sso.${protocol}.callbackUrl`)}
+        value={setup.callbackUrl}
+        hint={t('sso.callbackUrlHint')}
+      />
+      <FormField
+        {...fieldProps}
+        name="domain"
+        inputMode="url"
+        label={t('sso.emailDomain')}
+        hint={t('sso.emailDomainHint')}
+      />
+      <FormField
+        {...fieldProps}
+        name="metadataUrl"
+        inputMode="url"
+        label={t(`sso.${protocol}.metadataUrl`)}
+        hint={t(`sso.${protocol}.metadataUrlHint`)}
+      />
+      {protocol === 'oidc' && (
+        <>
+          <FormField {...fieldProps} name="clientId" autoComplete="off" label={t('sso.clientId')} />
+          <FormField
+            {...fieldProps}
+            name="clientSecret"
+            secureTextEntry
+            autoComplete="new-password"
+            label={t('sso.clientSecret')}
+            hint={setup.connection?.protocol === 'oidc' ? t('sso.clientSecretHint') : undefined}
+          />
+        </>
+      )}
+    </FormCard>
+  );
+}

@@ -1,0 +1,33 @@
+// ─── SsoStatusCard ───────────────────────────────────────────────────────────
+// Says that company SSO is on, and turns it off after a confirmation.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { requestConfirmation } from '@/context/overlayStore';
+import { useCallable } from '@/hooks/common/useAction';
+import { Button } from '../ui/Button';
+import { TitledCard } from '../ui/TitledCard';
+
+export function SsoStatusCard({ workspaceId, domain }: { workspaceId: string; domain: string }): ReactElement {
+  const { t } = useTranslation();
+  const deactivation = useCallable('disableSso');
+  const confirmDeactivation = async (): Promise<void> => {
+    const isConfirmed = await requestConfirmation({
+      title: t('sso.disable.question'),
+      description: t('sso.disable.warning'),
+      confirmLabel: t('sso.disable.action'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deactivation.mutate({ workspaceId });
+  };
+  return (
+    <TitledCard title={t('sso.enabledHeadline')} description={t('sso.enabledDescription', { domain })}>
+      <Button
+        variant="secondary"
+        label={t('sso.disable.action')}
+        isLoading={deactivation.isPending}
+        onPress={() => void confirmDeactivation()}
+      />
+    </TitledCard>
+  );
+}

@@ -1,0 +1,69 @@
+// ─── SsoSettingsScreen ───────────────────────────────────────────────────────
+// Lets an admin connect the workspace to an identity provider, change that connection, or turn it off.
+
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SsoSetup } from '@domain/sso/ssoConnection';
+import { OutsideDomainMembers } from '@/components/sso/OutsideDomainMembers';
+import { SsoActivationSteps } from '@/components/sso/SsoActivationSteps';
+import { SsoConnectionForm } from '@/components/sso/SsoConnectionForm';
+import { SsoStatusCard } from '@/components/sso/SsoStatusCard';
+import { Button } from '@/components/ui/Button';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { NoticeBanner } from '@/components/ui/NoticeBanner';
+import { PendingState } from '@/components/ui/StateViews';
+import { TitledCard } from '@/components/ui/TitledCard';
+import { useServices } from '@/context/ServicesContext';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { callFunction } from '@/services/common/requests';
+
+function SetupSteps({ setup, onChanged }: { setup: SsoSetup; onChanged: () => Promise<unknown> }): ReactElement {
+  const { t } = useTranslation();
+  const [isEditing, setIsEditing] = useState(false);
+  const { connection, isActive } = setup;
+  if (!connection || isEditing) {
+    return (
+      <>
+        <SsoConnectionForm setup={setup} onSaved={() => onChanged().then(() => setIsEditing(false))} />
+        {isEditing && <Button variant="text" label={t('common.cancel')} onPress={() => setIsEditing(false)} />}
+      </>
+    );
+  }
+  const { protocol, domain, metadataUrl } = connection;
+  const summary = t('sso.connectionSummary', { protocol: t(`sso.${protocol}.name`), host: new URL(metadataUrl).host });
+  return (
+    <>
+      <TitledCard title={t(isActive ? 'sso.provider' : 'sso.connectionStep')}>
+        <NoticeBanner icon="checkmark-circle" text={summary}>
+          <Button isCompact variant="text" label={t('sso.editConnection')} onPress={() => setIsEditing(true)} />
+        </NoticeBanner>
+      </TitledCard>
+      {isActive ? (
+        <OutsideDomainMembers domain={domain} />
+      ) : (
+        <SsoActivationSteps setup={setup} domain={domain} onChanged={onChanged} />
+      )}
+    </>
+  );
+}
+
+export function SsoSettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { firebase } = useServices();
+  const { id: workspaceId, name, ssoConfig } = useWorkspace();
+  const setupQuery = useQuery({
+    queryKey: [workspaceId, 'ssoSetup'],
+    queryFn: () => callFunction(firebase, 'getSsoSetup', { workspaceId }),
+  });
+  return (
+    <DetailScreen title={t('sso.title')} subtitle={name}>
+      {ssoConfig && <SsoStatusCard workspaceId={workspaceId} domain={ssoConfig.domain} />}
+      {setupQuery.data ? (
+        <SetupSteps setup={setupQuery.data} onChanged={() => setupQuery.refetch({ throwOnError: true })} />
+      ) : (
+        <PendingState error={setupQuery.error} onRetry={() => setupQuery.refetch()} />
+      )}
+    </DetailScreen>
+  );
+}
