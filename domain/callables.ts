@@ -2,6 +2,7 @@
 // All callable contracts by function name.
 
 import type { z } from 'zod';
+import { accountDeletionCallables } from './auth/accountDeletion';
 import { authCallables } from './auth/authCallables';
 import { securityCallables } from './auth/securityCallables';
 import { billingCallables } from './billing/billingCallables';
@@ -19,6 +20,7 @@ import { taskCallables } from './tasks/taskCallables';
 import { workspaceCallables } from './workspaces/workspaceCallables';
 
 export const callableContracts = {
+  ...accountDeletionCallables,
   ...authCallables,
   ...ssoCallables,
   ...securityCallables,

@@ -5,6 +5,7 @@ import type { LocalBackend } from './localBackend';
 import { seedBilling } from './seedBilling';
 import { seedConversations, type DemoWorkspace } from './seedConversations';
 import { seedDevices } from './seedDevices';
+import { seedFormerMembers } from './seedFormerMembers';
 import { seedMedia } from './seedMedia';
 import { seedFormattedText } from './seedFormattedText';
 import { seedNotifications } from './seedNotifications';
@@ -30,6 +31,7 @@ export async function seedDemoWorkspace(backend: LocalBackend, team: Team): Prom
   await seedSavedMessages(backend, demo);
   await seedReports(backend, demo);
   await seedPeople(backend, demo);
+  await seedFormerMembers(backend, team);
   await seedProfilePhotos(backend, team);
   return demo;
 }

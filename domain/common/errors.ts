@@ -63,10 +63,15 @@ export const ERROR_STATUSES = {
   'sso-setup-incomplete': 'failed-precondition',
   'sso-admin-lockout': 'failed-precondition',
 
+  // account deletion
+  'deletion-unconfirmed': 'invalid-argument',
+  'deletion-preview-stale': 'failed-precondition',
+
   // workspaces
   'workspace-name-length': 'invalid-argument',
   'workspace-limit': 'resource-exhausted',
   'member-limit': 'resource-exhausted',
+  'last-admin': 'failed-precondition',
   'member-not-found': 'not-found',
   'invite-invalid': 'not-found',
   'invite-expired': 'failed-precondition',

@@ -43,6 +43,8 @@ export interface Member extends PublicProfile, MemberProfile {
   updatedAt: number;
 }
 
+export type MemberKey = Pick<Member, 'workspaceId' | 'userId'>;
+
 export const WORKSPACES_PATH: CollectionPath<Workspace> = 'workspaces';
 
 export function getMembersPath(workspaceId: string): CollectionPath<Member> {

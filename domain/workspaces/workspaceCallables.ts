@@ -9,6 +9,7 @@ import { workspaceNameSchema } from './workspace';
 
 export const workspaceKeySchema = z.object({ workspaceId: idSchema });
 
+const memberKeySchema = workspaceKeySchema.extend({ userId: idSchema });
 const inviteSchema = z.object({ code: z.string(), expiresAt: z.number() });
 
 export type Invite = z.output<typeof inviteSchema>;
@@ -28,6 +29,13 @@ export const workspaceCallables = {
     }),
     response: z.void(),
   },
+  setMemberRole: {
+    access: 'admin',
+    request: memberKeySchema.extend({ role: z.enum(['member', 'admin']) }),
+    response: z.void(),
+  },
+  removeWorkspaceMember: { access: 'admin', request: memberKeySchema, response: z.void() },
+  leaveWorkspace: { access: 'member', request: workspaceKeySchema, response: z.void() },
   createInvite: {
     access: 'admin',
     request: workspaceKeySchema.extend({ lifetimeDays: z.literal(INVITE_LIFETIME_DAYS) }),

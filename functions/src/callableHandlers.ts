@@ -1,6 +1,7 @@
 // ─── callableHandlers ────────────────────────────────────────────────────────
 // The handler of each callable contract.
 
+import { previewAccountDeletion, requestAccountDeletion } from './auth/accountDeletion';
 import { changePassword } from './auth/changePassword';
 import { refreshEmailVerification } from './auth/emailVerification';
 import { createLoginCode, exchangeLoginCode } from './auth/loginCodes';
@@ -50,6 +51,7 @@ import { exchangeSsoCode, startSso, startSsoReauthentication } from './sso/ssoSi
 import { setThreadFollowed } from './threads/updateThread';
 import { updateMemberProfile } from './people/memberProfile';
 import { createInvite, joinWorkspace, listInvites, revokeInvite } from './workspaces/invites';
+import { leaveWorkspace, removeWorkspaceMember, setMemberRole } from './workspaces/memberAdministration';
 import { createWorkspace, updateWorkspace } from './workspaces/workspaces';
 
 export const callableHandlers: CallableHandlers = {
@@ -59,6 +61,10 @@ export const callableHandlers: CallableHandlers = {
   refreshEmailVerification,
   revokeAccountSessions,
   revokeSession,
+
+  // account deletion
+  previewAccountDeletion,
+  requestAccountDeletion,
 
   // account security
   changePassword,
@@ -132,7 +138,10 @@ export const callableHandlers: CallableHandlers = {
   createInvite,
   createWorkspace,
   joinWorkspace,
+  leaveWorkspace,
   listInvites,
+  removeWorkspaceMember,
   revokeInvite,
+  setMemberRole,
   updateWorkspace,
 };

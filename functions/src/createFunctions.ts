@@ -17,6 +17,7 @@ import { scheduledHandlers } from './scheduledHandlers';
 import { createSsoCallback } from './sso/ssoCallback';
 import { applySsoPolicy } from './sso/ssoPolicy';
 import { handleTaskChange } from './tasks/taskTrigger';
+import { handleMemberStatusChange } from './workspaces/memberStatusTrigger';
 
 export function createFunctions(dependencies: Dependencies): Record<string, unknown> {
   const invokeCallable = createCallableInvoker(callableHandlers, dependencies);
@@ -40,6 +41,13 @@ export function createFunctions(dependencies: Dependencies): Record<string, unkn
       async ({ params, data }) => {
         if (data?.before.get('active.revision') !== data?.after.get('active.revision'))
           await applySsoPolicy(dependencies, params.workspaceId);
+      },
+    ),
+    processMemberUpdate: onDocumentUpdated(
+      { document: 'workspaces/{workspaceId}/members/{userId}', retry: true },
+      async ({ params, data }) => {
+        if (data?.before.get('status') !== data?.after.get('status'))
+          await handleMemberStatusChange(dependencies, params);
       },
     ),
     processMembershipDeletion: onDocumentDeleted(

@@ -4,6 +4,7 @@
 import { refreshExpiredEntitlements } from './billing/entitlements';
 import type { Dependencies } from './common/dependencies';
 import { releaseAbandonedUploads } from './media/attachmentLifecycle';
+import { runPurgeJobs } from './purge/purgeJobs';
 import { sendDueReminders } from './saved/sendDueReminders';
 import { announceDueTasks } from './tasks/announceDueTasks';
 
@@ -17,5 +18,6 @@ export const scheduledHandlers: Record<string, ScheduledHandler> = {
   announceDueTasks: { intervalMinutes: 15, runHandler: announceDueTasks },
   refreshExpiredEntitlements: { intervalMinutes: 60, runHandler: refreshExpiredEntitlements },
   releaseAbandonedUploads: { intervalMinutes: 60, runHandler: releaseAbandonedUploads },
+  runPurgeJobs: { intervalMinutes: 15, runHandler: runPurgeJobs },
   sendDueReminders: { intervalMinutes: 1, runHandler: sendDueReminders },
 };

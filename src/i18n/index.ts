@@ -4,6 +4,8 @@
 import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { accountDeletion } from './en/accountDeletion';
+import { administration } from './en/administration';
 import { attachments } from './en/attachments';
 import { appearance } from './en/appearance';
 import { auth } from './en/auth';
@@ -34,6 +36,8 @@ import { voice } from './en/voice';
 import { workspaces } from './en/workspaces';
 
 const translation = {
+  accountDeletion,
+  administration,
   attachments,
   appearance,
   auth,

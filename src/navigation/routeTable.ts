@@ -89,6 +89,11 @@ export const routeTable: { [Name in RouteName]: RouteDefinition<Name> } = {
     access: 'account',
     loadComponent: async () => (await import('@/screens/auth/securityScreens')).PasswordChangeScreen,
   },
+  AccountDeletion: {
+    path: 'settings/delete-account',
+    access: 'account',
+    loadComponent: async () => (await import('@/screens/auth/securityScreens')).AccountDeletionScreen,
+  },
   LoginCode: {
     path: 'settings/security/sign-in-code',
     access: 'account',
@@ -110,6 +115,16 @@ export const routeTable: { [Name in RouteName]: RouteDefinition<Name> } = {
     path: 'admin/sso',
     access: 'admin',
     loadComponent: async () => (await import('@/screens/sso/SsoSettingsScreen')).SsoSettingsScreen,
+  },
+  WorkspaceMembers: {
+    path: 'w/:workspaceId/admin/members',
+    access: 'admin',
+    loadComponent: async () => (await import('@/screens/workspaces/WorkspaceMembersScreen')).WorkspaceMembersScreen,
+  },
+  WorkspaceRename: {
+    path: 'admin/name',
+    access: 'admin',
+    loadComponent: async () => (await import('@/screens/workspaces/WorkspaceRenameScreen')).WorkspaceRenameScreen,
   },
   Invites: {
     path: 'admin/invites',

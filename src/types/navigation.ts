@@ -31,11 +31,14 @@ export type RouteParams = {
   TwoStepDisable: undefined;
   RecoveryCodes: undefined;
   PasswordChange: undefined;
+  AccountDeletion: undefined;
   LoginCode: undefined;
 
   // workspaces
   WorkspaceSetup: { code?: string } | undefined;
   WorkspaceAdmin: undefined;
+  WorkspaceMembers: { workspaceId: string };
+  WorkspaceRename: undefined;
   Invites: undefined;
   SsoSettings: undefined;
 

@@ -49,6 +49,7 @@ test.each([
   'identities',
   'invites',
   'loginCodes',
+  'purgeJobs',
   'rateLimits',
   'signInChallenges',
   'ssoAttempts',

@@ -1,11 +1,24 @@
 // ─── members ─────────────────────────────────────────────────────────────────
-// Checks on the members that a request names.
+// References to member documents, and checks on the members that a request names.
 
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import type { Stored } from '@domain/common/documents';
 import { DomainError } from '@domain/common/errors';
-import { getMembersPath } from '@domain/workspaces/workspace';
-import { getCollection } from '../common/collections';
+import { getMembersPath, type Member, type MemberKey } from '@domain/workspaces/workspace';
+import { getCollection, getCollectionGroup } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
+
+export function getMemberReference(
+  firestore: Firestore,
+  { workspaceId, userId }: MemberKey,
+): DocumentReference<Member, Stored<Member>> {
+  return getCollection(firestore, getMembersPath(workspaceId)).doc(userId);
+}
+
+/** The user's member documents of any status, in all workspaces. */
+export function getUserMembersQuery(firestore: Firestore, userId: string): Query<Member, Stored<Member>> {
+  return getCollectionGroup<Member>(firestore, 'members').where('userId', '==', userId);
+}
 
 /** Throws `member-not-found` unless every id in the non-empty `userIds` is an active member. */
 export async function assertActiveMembers(

@@ -1,5 +1,6 @@
 // ─── ComposerBlockGate ───────────────────────────────────────────────────────
-// Replaces the composer of a DM with a blocked person, and explains a message that the other person's block refused.
+// Replaces the composer of a DM with a blocked person or a former member, and explains a message that the other
+// person's block refused.
 
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,13 +43,16 @@ export function ComposerBlockGate({
   const incomingBlock = useLiveQuery(
     peerId !== null && hasRejectedMessage ? createIncomingBlockSource(currentMember, peerId) : null,
   ).data;
+  const peer = peerId === null ? undefined : membersById.get(peerId);
+  if (peer && peer.status !== 'active')
+    return <NoticeBanner icon="person-remove-outline" text={t('errors.member-not-found')} style={styles.bar} />;
   if (peerId !== null && isPeerBlocked) return <UnblockBar userId={peerId} />;
   return (
     <>
       {peerId !== null && incomingBlock && (
         <NoticeBanner
           icon="ban-outline"
-          text={t('errors.recipient-blocked', { name: formatMemberName(membersById.get(peerId)) })}
+          text={t('errors.recipient-blocked', { name: formatMemberName(peer) })}
           style={styles.bar}
         />
       )}

@@ -89,10 +89,15 @@ export const errors = {
   'sso-admin-lockout':
     'Your email has a separate Halyard account, so you couldn’t sign back in. Ask another admin to turn SSO off.',
 
+  // account deletion
+  'deletion-unconfirmed': 'Type DELETE in capital letters.',
+  'deletion-preview-stale': 'Your workspaces have changed. Check what will be deleted, then try again.',
+
   // workspaces
   'workspace-name-length': `Use ${MIN_WORKSPACE_NAME_LENGTH} to ${MAX_WORKSPACE_NAME_LENGTH} characters.`,
   'workspace-limit': `You can be in up to ${MAX_WORKSPACES_PER_USER} workspaces.`,
   'member-limit': `This workspace has reached its limit of ${MAX_WORKSPACE_MEMBER_COUNT.toLocaleString('en')} members.`,
+  'last-admin': 'A workspace needs an admin. Make someone else an admin first.',
   'member-not-found': 'That person is no longer in this workspace.',
   'invite-invalid': 'That invite code isn’t valid. Check it and try again.',
   'invite-expired': 'This invite has expired. Ask an admin for a new one.',

@@ -12,6 +12,7 @@ import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useCurrentUser, useEmailVerificationRefresh } from '@/hooks/auth/useCurrentUser';
 import { useSignOut } from '@/hooks/auth/useSignOut';
+import { useLeaveWorkspace } from '@/hooks/workspaces/useLeaveWorkspace';
 import type { ScreenProps } from '@/types/navigation';
 
 export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
@@ -20,6 +21,7 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
   const { currentMember } = useMemberDirectory();
   const user = useCurrentUser();
   const signOut = useSignOut();
+  const leaveWorkspace = useLeaveWorkspace();
   useEmailVerificationRefresh(user);
   return (
     <DetailScreen title={t('settings.title')}>
@@ -63,6 +65,13 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
           onPress={() => navigation.navigate('WorkspaceAdmin')}
         />
       )}
+      <ListRow
+        isDestructive
+        icon="exit-outline"
+        title={t('administration.leave')}
+        disabled={leaveWorkspace.isPending}
+        onPress={() => leaveWorkspace.mutate()}
+      />
 
       <SectionHeader title={t('settings.thisDevice')} />
       <ListRow
@@ -90,6 +99,12 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
         title={t('settings.signOut')}
         disabled={signOut.isPending}
         onPress={() => signOut.mutate()}
+      />
+      <ListRow
+        isDestructive
+        icon="trash-outline"
+        title={t('accountDeletion.title')}
+        onPress={() => navigation.navigate('AccountDeletion')}
       />
     </DetailScreen>
   );

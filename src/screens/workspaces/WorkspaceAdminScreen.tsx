@@ -3,27 +3,45 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StorageMeter } from '@/components/billing/StorageMeter';
 import { ReportsRow } from '@/components/moderation/ReportsRow';
 import { SsoSettingsRow } from '@/components/sso/SsoSettingsRow';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useWorkspace } from '@/context/WorkspaceContext';
+import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useCallable } from '@/hooks/common/useAction';
 import type { ScreenProps } from '@/types/navigation';
 
 export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin'>): ReactElement {
   const { t } = useTranslation();
   const workspace = useWorkspace();
+  const { activeMembers } = useMemberDirectory();
   const update = useCallable('updateWorkspace');
   return (
     <DetailScreen title={t('workspaces.adminTitle')} subtitle={workspace.name}>
+      <SectionHeader title={t('administration.people')} />
+      <ListRow
+        icon="people-outline"
+        title={t('administration.members')}
+        description={t('administration.memberCount', { count: activeMembers.length })}
+        onPress={() => navigation.navigate('WorkspaceMembers', { workspaceId: workspace.id })}
+      />
       <ListRow
         icon="person-add-outline"
         title={t('workspaces.invitePeople')}
         onPress={() => navigation.navigate('Invites')}
       />
       <ReportsRow />
+
+      <SectionHeader title={t('administration.workspace')} />
+      <ListRow
+        icon="create-outline"
+        title={t('administration.rename')}
+        description={workspace.name}
+        onPress={() => navigation.navigate('WorkspaceRename')}
+      />
       <SsoSettingsRow />
       <SwitchRow
         icon="add-circle-outline"
@@ -33,6 +51,10 @@ export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin
         isDisabled={update.isPending}
         onChange={(membersCanCreateChannels) => update.mutate({ workspaceId: workspace.id, membersCanCreateChannels })}
       />
+
+      <SectionHeader title={t('billing.storage')} />
+      <StorageMeter />
+      <ListRow icon="ribbon-outline" title={t('billing.title')} onPress={() => navigation.navigate('Plans')} />
     </DetailScreen>
   );
 }

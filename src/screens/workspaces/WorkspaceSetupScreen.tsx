@@ -106,6 +106,13 @@ export function WorkspaceSetupScreen({ navigation, route }: ScreenProps<'Workspa
           onPress={() => navigation.setParams({ code: undefined })}
         />
       )}
+      {!hasWorkspace && (
+        <Button
+          variant="text"
+          label={t('accountDeletion.title')}
+          onPress={() => navigation.navigate('AccountDeletion')}
+        />
+      )}
     </DetailScreen>
   );
 }

@@ -67,10 +67,15 @@ export class SessionController {
     await callFunction(firebase, 'revokeSession', { sessionId: session.sessionId }, REVOCATION_TIMEOUT_MS).catch(
       () => undefined,
     );
+    await this.eraseSession(session, keepsUnsentData);
+  }
+
+  /** Removes the credential and the user's local data, also if a revocation has already closed `session`. */
+  async eraseSession(session: UserSession, keepsUnsentData: boolean = false): Promise<void> {
     await Promise.all([
       this.closeSession(),
       ...(keepsUnsentData ? [] : [session.uploadQueue.clearEntries(), session.storage.clearDurable()]),
-      signOut(firebase.auth),
+      signOut(this.services.firebase.auth),
     ]);
   }
 

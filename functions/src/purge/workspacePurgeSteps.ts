@@ -1,0 +1,39 @@
+// ─── workspacePurgeSteps ─────────────────────────────────────────────────────
+// Everything that is removed with a workspace. A feature that stores a workspace's data outside
+// `workspaces/{workspaceId}/…`, such as in the object store, adds a step before the last one.
+
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import { getAttachmentsPath } from '@domain/media/attachment';
+import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
+import { IDENTITIES_PATH } from '../auth/identities';
+import { getCollection } from '../common/collections';
+import type { Dependencies } from '../common/dependencies';
+import { deleteObjects, type StoredAttachment } from '../media/attachmentStore';
+import { SSO_CONNECTIONS_PATH } from '../sso/connectionStore';
+import { INVITES_PATH } from '../workspaces/invites';
+import { createDeletionStep, deleteQueryResults, type PurgeStep } from './purgeStep';
+
+/** The documents that admit new members. They are deleted with the last member, so that nobody joins before the purge. */
+export async function listAdmissionReferences(
+  { firestore }: Dependencies,
+  transaction: Transaction,
+  workspaceId: string,
+): Promise<DocumentReference[]> {
+  const invites = await transaction.get(firestore.collection(INVITES_PATH).where('workspaceId', '==', workspaceId));
+  return [...invites.docs.map(({ ref }) => ref), firestore.collection(SSO_CONNECTIONS_PATH).doc(workspaceId)];
+}
+
+const deleteStoredFiles: PurgeStep = ({ firestore, objectStore }, workspaceId) =>
+  deleteQueryResults(
+    getCollection<StoredAttachment>(firestore, String(getAttachmentsPath(workspaceId))),
+    ({ objects }) => deleteObjects(objectStore, objects),
+  );
+
+const deleteWorkspaceDocuments: PurgeStep = ({ firestore }, workspaceId) =>
+  firestore.recursiveDelete(firestore.collection(WORKSPACES_PATH).doc(workspaceId));
+
+export const workspacePurgeSteps: PurgeStep[] = [
+  createDeletionStep(IDENTITIES_PATH, 'workspaceId'),
+  deleteStoredFiles,
+  deleteWorkspaceDocuments,
+];

@@ -1,0 +1,68 @@
+// ─── AccountDeletionForm ─────────────────────────────────────────────────────
+// Takes the typed confirmation and the re-authentication, deletes the account and erases this device's data.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  DELETION_CONFIRMATION_TEXT,
+  deletionConfirmationSchema,
+  listDeletedWorkspaceIds,
+  type DeletionEffect,
+} from '@domain/auth/accountDeletion';
+import { showToast } from '@/context/overlayStore';
+import { useServices, useSession } from '@/context/ServicesContext';
+import { useReauthentication } from '@/hooks/auth/useReauthentication';
+import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { normalizeError } from '@/services/common/normalizeError';
+import { callFunction } from '@/services/common/requests';
+import { FormCard } from '../ui/FormCard';
+import { FormField } from '../ui/FormField';
+import { ReauthenticationFields } from './ReauthenticationFields';
+
+interface AccountDeletionFormProps {
+  effects: DeletionEffect[];
+  /** Called when the server refuses the deletion because `effects` no longer applies. */
+  onEffectsStale: () => void;
+}
+
+export function AccountDeletionForm({ effects, onEffectsStale }: AccountDeletionFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { firebase, sessionController } = useServices();
+  const session = useSession();
+  const reauthenticationState = useReauthentication();
+  const acknowledgedWorkspaceIds = listDeletedWorkspaceIds(effects);
+  const form = useSchemaForm({
+    schema: deletionConfirmationSchema,
+    defaultValues: { confirmation: '' },
+    onSubmit: ({ confirmation }) =>
+      reauthenticationState
+        .runReauthenticated(async (reauthentication) => {
+          const request = { confirmation, reauthentication, acknowledgedWorkspaceIds };
+          await callFunction(firebase, 'requestAccountDeletion', request);
+          await sessionController.eraseSession(session);
+          showToast({ text: t('accountDeletion.done') });
+        })
+        .catch((error: unknown) => {
+          const { code } = normalizeError(error);
+          if (code === 'last-admin' || code === 'deletion-preview-stale') onEffectsStale();
+          throw error;
+        }),
+  });
+  return (
+    <FormCard form={form} submitLabel={t('accountDeletion.submit')} submitVariant="destructive">
+      <FormField
+        control={form.control}
+        name="confirmation"
+        label={t('accountDeletion.confirmationLabel', { text: DELETION_CONFIRMATION_TEXT })}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType={reauthenticationState.usesSso ? 'go' : 'next'}
+        onSubmitEditing={
+          reauthenticationState.usesSso ? form.submitForm : () => reauthenticationState.form.setFocus('password')
+        }
+      />
+      <ReauthenticationFields state={reauthenticationState} onSubmitEditing={form.submitForm} />
+    </FormCard>
+  );
+}

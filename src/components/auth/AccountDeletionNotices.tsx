@@ -1,0 +1,88 @@
+// ─── AccountDeletionNotices ──────────────────────────────────────────────────
+// The cards that say what an account's deletion does, and what prevents it.
+
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { DeletionEffect } from '@domain/auth/accountDeletion';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { radii, spacing } from '@/theme/tokens';
+import type { IconName } from '@/types/icons';
+import { Button } from '../ui/Button';
+import { GlassCard } from '../ui/GlassCard';
+import { Icon } from '../ui/Icon';
+import { ThemedText } from '../ui/ThemedText';
+
+interface ConsequenceRowProps {
+  icon: IconName;
+  text: string;
+  isWarning?: boolean;
+}
+
+function TitledCard({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+  return (
+    <GlassCard style={styles.card}>
+      <ThemedText role="heading" aria-level={2} variant="heading">
+        {title}
+      </ThemedText>
+      {children}
+    </GlassCard>
+  );
+}
+
+function ConsequenceRow({ icon, text, isWarning = false }: ConsequenceRowProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Icon name={icon} size={20} tone={isWarning ? 'error' : 'link'} />
+      <ThemedText tone={isWarning ? 'error' : 'text'} style={styles.text}>
+        {text}
+      </ThemedText>
+    </View>
+  );
+}
+
+export function DeletionConsequencesCard({ effects }: { effects: DeletionEffect[] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TitledCard title={t('accountDeletion.headline')}>
+      {effects
+        .filter(({ outcome }) => outcome === 'deleteWorkspace')
+        .map(({ workspaceId, workspaceName }) => (
+          <ConsequenceRow
+            key={workspaceId}
+            isWarning
+            icon="warning-outline"
+            text={t('accountDeletion.workspaceDeleted', { workspaceName })}
+          />
+        ))}
+      <ConsequenceRow icon="log-out-outline" text={t('accountDeletion.consequences.devices')} />
+      <ConsequenceRow icon="person-outline" text={t('accountDeletion.consequences.profile')} />
+      <ConsequenceRow icon="chatbubble-outline" text={t('accountDeletion.consequences.messages')} />
+      <ConsequenceRow icon="card-outline" text={t('accountDeletion.consequences.subscriptions')} />
+    </TitledCard>
+  );
+}
+
+export function AdminTransferCard({
+  effect: { workspaceId, workspaceName },
+}: {
+  effect: DeletionEffect;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  return (
+    <TitledCard title={t('accountDeletion.transferTitle')}>
+      <ThemedText>{t('accountDeletion.transferRequired', { workspaceName })}</ThemedText>
+      <Button
+        label={t('accountDeletion.chooseAdmin')}
+        onPress={() => navigation.navigate('WorkspaceMembers', { workspaceId })}
+      />
+    </TitledCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.medium, padding: 20, borderRadius: radii.extraLarge },
+  row: { flexDirection: 'row', gap: spacing.medium },
+  text: { flex: 1 },
+});

@@ -1,0 +1,78 @@
+// ─── useMemberMenu ───────────────────────────────────────────────────────────
+// The menu in which an admin changes a member's role or removes them.
+
+import { useTranslation } from 'react-i18next';
+import type { Member } from '@domain/workspaces/workspace';
+import { requestConfirmation, showActionMenu, showToast, type MenuAction } from '@/context/overlayStore';
+import { useSession } from '@/context/ServicesContext';
+import { callFunction } from '@/services/common/requests';
+import { useOpenMemberProfile } from '../people/useOpenMemberProfile';
+
+export function useMemberMenu(): (member: Member) => void {
+  const { t } = useTranslation();
+  const { firebase, userId: currentUserId } = useSession();
+  const openMemberProfile = useOpenMemberProfile();
+
+  const promoteMember = async ({ workspaceId, userId, displayName: name }: Member): Promise<void> => {
+    const isConfirmed = await requestConfirmation({
+      title: t('administration.promoteTitle', { name }),
+      description: t('administration.promoteWarning'),
+      confirmLabel: t('administration.promote'),
+    });
+    if (!isConfirmed) return;
+    await callFunction(firebase, 'setMemberRole', { workspaceId, userId, role: 'admin' });
+    showToast({ text: t('administration.promoted', { name }) });
+  };
+
+  const demoteMember = async ({ workspaceId, userId, displayName: name }: Member): Promise<void> => {
+    const isConfirmed =
+      userId !== currentUserId ||
+      (await requestConfirmation({
+        title: t('administration.stepDownTitle'),
+        description: t('administration.stepDownWarning'),
+        confirmLabel: t('administration.demote'),
+        isDestructive: true,
+      }));
+    if (!isConfirmed) return;
+    await callFunction(firebase, 'setMemberRole', { workspaceId, userId, role: 'member' });
+    showToast({ text: t('administration.demoted', { name }) });
+  };
+
+  const confirmRemoval = async ({ workspaceId, userId, displayName: name }: Member): Promise<void> => {
+    const isConfirmed = await requestConfirmation({
+      title: t('administration.removeTitle', { name }),
+      description: t('administration.removeWarning'),
+      confirmLabel: t('administration.removeConfirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await callFunction(firebase, 'removeWorkspaceMember', { workspaceId, userId });
+    showToast({ text: t('administration.removed', { name }) });
+  };
+
+  return (member) => {
+    const actions: MenuAction[] = [
+      {
+        label: t('administration.viewProfile'),
+        icon: 'person-outline',
+        onPress: () => openMemberProfile(member.userId),
+      },
+      member.role === 'admin'
+        ? { label: t('administration.demote'), icon: 'shield-outline', onPress: () => demoteMember(member) }
+        : {
+            label: t('administration.promote'),
+            icon: 'shield-checkmark-outline',
+            onPress: () => promoteMember(member),
+          },
+    ];
+    if (member.userId !== currentUserId) {
+      actions.push({
+        label: t('administration.remove'),
+        icon: 'person-remove-outline',
+        isDestructive: true,
+        onPress: () => confirmRemoval(member),
+      });
+    }
+    showActionMenu({ title: member.displayName, actions });
+  };
+}

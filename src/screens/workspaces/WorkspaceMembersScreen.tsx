@@ -1,0 +1,34 @@
+// ─── WorkspaceMembersScreen ──────────────────────────────────────────────────
+// The workspace's members. A tap opens the admin's menu for that person.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { IconButton } from '@/components/ui/IconButton';
+import { MemberList } from '@/components/workspaces/MemberList';
+import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
+import { useMemberMenu } from '@/hooks/workspaces/useMemberMenu';
+import type { ScreenProps } from '@/types/navigation';
+
+export function WorkspaceMembersScreen({ navigation }: ScreenProps<'WorkspaceMembers'>): ReactElement {
+  const { t } = useTranslation();
+  const { name } = useWorkspace();
+  const { activeMembers } = useMemberDirectory();
+  const openMemberMenu = useMemberMenu();
+  return (
+    <DetailScreen
+      title={t('administration.members')}
+      subtitle={name}
+      isScrollable={false}
+      actions={
+        <IconButton
+          icon="person-add-outline"
+          label={t('workspaces.invitePeople')}
+          onPress={() => navigation.navigate('Invites')}
+        />
+      }
+    >
+      <MemberList members={activeMembers} onPressMember={openMemberMenu} />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,45 @@
+// ─── WorkspaceRenameScreen ───────────────────────────────────────────────────
+// Changes the workspace's name.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { workspaceCallables } from '@domain/workspaces/workspaceCallables';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { FormCard } from '@/components/ui/FormCard';
+import { FormField } from '@/components/ui/FormField';
+import { showToast } from '@/context/overlayStore';
+import { useSession } from '@/context/ServicesContext';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { callFunction } from '@/services/common/requests';
+import type { ScreenProps } from '@/types/navigation';
+
+export function WorkspaceRenameScreen({ navigation }: ScreenProps<'WorkspaceRename'>): ReactElement {
+  const { t } = useTranslation();
+  const { firebase } = useSession();
+  const workspace = useWorkspace();
+  const form = useSchemaForm({
+    schema: workspaceCallables.createWorkspace.request,
+    defaultValues: { name: workspace.name },
+    onSubmit: async ({ name }) => {
+      await callFunction(firebase, 'updateWorkspace', { workspaceId: workspace.id, name });
+      showToast({ text: t('common.saved') });
+      navigation.goBack();
+    },
+  });
+  return (
+    <DetailScreen title={t('administration.rename')}>
+      <FormCard form={form} submitLabel={t('common.save')}>
+        <FormField
+          autoFocus
+          control={form.control}
+          name="name"
+          label={t('workspaces.name')}
+          autoCapitalize="words"
+          returnKeyType="done"
+          onSubmitEditing={form.submitForm}
+        />
+      </FormCard>
+    </DetailScreen>
+  );
+}
