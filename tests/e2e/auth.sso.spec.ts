@@ -87,7 +87,10 @@ test('an admin turns SSO on and off, and a member’s draft survives the switch'
   await expect(getConversationRow(page, 'general')).toBeVisible();
 });
 
-test('an SSO session re-authenticates at the provider', async ({ backend, openDevice }) => {
+test('an SSO session re-authenticates at a provider that has not linked its account yet', async ({
+  backend,
+  openDevice,
+}) => {
   const { admin } = await seedSsoWorkspace(backend, generateDomain());
   const { secret } = await backend.callFunction(admin, 'startTwoStepSetup', {});
   const { recoveryCodes } = await backend.callFunction(admin, 'enableTwoStep', {

@@ -10,7 +10,7 @@ import { completeFirstFactor } from '../auth/signInChallenges';
 import type { CallableHandler, CallContext, SessionCaller } from '../common/callable';
 import { consumeRateLimit, type RateLimit } from '../common/rateLimit';
 import { getConnectionRecords, queryActiveDomain } from './connectionStore';
-import { findLinkedAccount, resolveSsoAccount } from './ssoAccounts';
+import { findAccountByEmail, findLinkedAccount, resolveSsoAccount } from './ssoAccounts';
 import { redeemSsoCode, startAttempt } from './ssoAttempts';
 
 const SIGN_IN_INTENT = { purpose: 'signIn', sessionId: null } as const;
@@ -54,7 +54,11 @@ export const startSsoReauthentication: CallableHandler<'startSsoReauthentication
 export function verifySsoProof(context: CallContext<SessionCaller>, proof: SsoProof): Promise<void> {
   const { userId, sessionId } = context.caller;
   return redeemSsoCode(context, proof, { purpose: 'reauthentication', sessionId }, async (transaction, signIn) => {
-    const account = await findLinkedAccount(context, transaction, signIn);
-    if (account?.user.id !== userId) throw new DomainError('sso-account-mismatch');
+    const linkedAccount = await findLinkedAccount(context, transaction, signIn);
+    // A session outlives a change of provider, whose identities are not linked yet.
+    const account = linkedAccount ?? (await findAccountByEmail(context, transaction, signIn));
+    if (account?.user.id !== userId || !(linkedAccount || account.user.emailVerified)) {
+      throw new DomainError('sso-account-mismatch');
+    }
   });
 }
