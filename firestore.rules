@@ -258,6 +258,37 @@ service cloud.firestore {
           }
         }
 
+        match /calls/{callId} {
+          function getCall() {
+            return get(/databases/$(database)/documents/workspaces/$(workspaceId)/conversations/$(conversationId)/calls/$(callId)).data;
+          }
+
+          allow get: if canRead(getConversation(conversationId));
+
+          match /callMediaStates/{userId} {
+            allow read: if canRead(getConversation(conversationId));
+            allow create, update: if isOwner(userId) && hasExactKeys(['isMuted', 'videoSource'])
+              && request.resource.data.isMuted is bool
+              && request.resource.data.videoSource in ['none', 'camera', 'screen']
+              && userId in getCall().participantIds
+              && getCall().endedAt == null;
+          }
+
+          // Only two connections that functions have admitted can signal each other, so the caps hold for peer-to-peer media.
+          match /callSignals/{signalId} {
+            function isSignal(signal) {
+              return hasExactKeys(['sender', 'recipient', 'payload', 'expiresAt'])
+                && signalId == signal.sender.userId + ':' + signal.recipient.userId
+                && isText(signal.payload, 65536)
+                && signal.expiresAt is timestamp
+                && getCall().connections.hasAll([signal.sender, signal.recipient]);
+            }
+
+            allow read: if isOwner(resource.data.recipient.userId);
+            allow create, update: if isOwner(request.resource.data.sender.userId) && isSignal(request.resource.data);
+          }
+        }
+
         match /typingSignals/{userId} {
           allow read: if canRead(getConversation(conversationId));
           allow create, update: if isOwner(userId) && canPost(getConversation(conversationId))
@@ -307,6 +338,7 @@ service cloud.firestore {
           function isEdit(message) {
             return changesOnly(['text', 'mentions', 'editedAt', 'updatedAt'])
               && hasValidContent(message)
+              && !('call' in message)
               && !('forwardedAuthorId' in message)
               && message.editedAt == request.time;
           }

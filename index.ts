@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { readAppConfiguration } from '@/config/appConfiguration';
 import { createFirebaseClient } from '@/config/firebaseClient';
+import { createTransportFactory } from '@/services/calls/createTransportFactory';
 import { createCrashReporter } from '@/services/common/crashReporter';
 import { createDevicePushService } from '@/services/notifications/devicePushService';
 import { startServices } from '@/services/startServices';
@@ -18,6 +19,7 @@ const firebase = createFirebaseClient({
 
 const services = startServices({
   crashReporter: createCrashReporter(configuration.EXPO_PUBLIC_SENTRY_DSN),
+  createCallTransport: createTransportFactory(firebase),
   firebase,
   pushService: createDevicePushService(),
   storeBinding: null,

@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import appJson from '../app.json';
 
 // The asset paths in app.json are relative to the repository root.
-const config = JSON.parse(JSON.stringify(appJson.expo).replaceAll('./assets/', '../assets/')) as ExpoConfig;
+const config = JSON.parse(JSON.stringify(appJson.expo).replaceAll('"./', '"../')) as ExpoConfig;
 
 export default {
   ...config,

@@ -6,8 +6,10 @@ import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { createFirebaseClient } from '@/config/firebaseClient';
 import type { AppServices } from '@/services/appServices';
+import { createTransportFactory } from '@/services/calls/createTransportFactory';
 import { createCrashReporter } from '@/services/common/crashReporter';
 import { createFakeStoreBinding } from './billing/fakeStore';
+import { addSimulatedTransport } from './calls/fakeCallTransport';
 import { createDevelopmentPushService } from './push/developmentPushService';
 import { DEMO_PROJECT_ID, getServiceUrl, type StackAddress } from './stackAddresses';
 
@@ -21,6 +23,7 @@ export function createDevelopmentServices(address: StackAddress): AppServices {
 
   return {
     crashReporter: createCrashReporter(undefined),
+    createCallTransport: addSimulatedTransport(createTransportFactory(firebase)),
     firebase,
     pushService: createDevelopmentPushService(address),
     storeBinding: createFakeStoreBinding(address),

@@ -6,6 +6,7 @@ import { accountDeletionCallables } from './auth/accountDeletion';
 import { authCallables } from './auth/authCallables';
 import { securityCallables } from './auth/securityCallables';
 import { billingCallables } from './billing/billingCallables';
+import { callCallables } from './calls/callCallables';
 import { conversationCallables } from './conversations/conversationCallables';
 import { linkCallables } from './messages/linkCallables';
 import { mediaCallables } from './media/mediaCallables';
@@ -25,6 +26,7 @@ export const callableContracts = {
   ...ssoCallables,
   ...securityCallables,
   ...billingCallables,
+  ...callCallables,
   ...conversationCallables,
   ...linkCallables,
   ...mediaCallables,

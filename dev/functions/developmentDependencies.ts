@@ -4,6 +4,7 @@
 import type { App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { peerRoomProvider } from '@functions/calls/peerRoomProvider';
 import type { Dependencies } from '@functions/common/dependencies';
 import { fetchWithinStack } from './stackOutboundFetch';
 import { createS3ObjectStore } from '@functions/media/s3ObjectStore';
@@ -17,12 +18,14 @@ import { getLocalSsoSettings } from '../sso/ssoSettings';
 export function createDevelopmentDependencies(app: App): Dependencies {
   return {
     auth: getAuth(app),
+    callRoomProvider: peerRoomProvider,
     clock: { getTime: Date.now },
     fetchOutbound: fetchWithinStack,
     firestore: getFirestore(app),
     getEncryptionKey: () => Buffer.alloc(32, 'development'),
     getSsoSettings: getLocalSsoSettings,
     resolveTxtRecords: createFakeTxtResolver(getFirestore(app)),
+    listIceServers: () => [],
     objectStore: createS3ObjectStore(getObjectStoreSettings),
     pushSender: createGorushSender(getFakeGatewaySettings),
     receiptVerifiers: { appStore: fakeReceiptVerifier, googlePlay: fakeReceiptVerifier },

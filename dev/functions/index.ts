@@ -4,5 +4,6 @@
 import { initializeApp } from 'firebase-admin/app';
 import { createFunctions } from '@functions/createFunctions';
 import { createDevelopmentDependencies } from './developmentDependencies';
+import { simulateCallEvent } from './simulateCallEvent';
 
-module.exports = createFunctions(createDevelopmentDependencies(initializeApp()));
+module.exports = { ...createFunctions(createDevelopmentDependencies(initializeApp())), simulateCallEvent };

@@ -10,6 +10,7 @@ import { ThemedText } from '@/components/ui/ThemedText';
 import { Touchable } from '@/components/ui/Touchable';
 import { brandColors, MAX_CONTENT_WIDTH, radii, spacing } from '@/theme/tokens';
 import { AuthenticatorSection } from './AuthenticatorSection';
+import { CallSection } from './CallSection';
 import { PushSection } from './PushSection';
 import { StoreSection } from './StoreSection';
 import { TestUserSection } from './TestUserSection';
@@ -41,6 +42,7 @@ export function DevelopmentPanel(): ReactElement {
           <ThemedText role="heading" variant="title">
             {PANEL_TITLE}
           </ThemedText>
+          <CallSection onRequested={closePanel} />
           <TestUserSection onSwitched={closePanel} />
           <AuthenticatorSection onCopy={closePanel} />
           <PushSection onEmitted={closePanel} />

@@ -3,6 +3,7 @@
 
 import type { LocalBackend } from './localBackend';
 import { seedBilling } from './seedBilling';
+import { seedCalls } from './seedCalls';
 import { seedConversations, type DemoWorkspace } from './seedConversations';
 import { seedDevices } from './seedDevices';
 import { seedFormerMembers } from './seedFormerMembers';
@@ -30,6 +31,7 @@ export async function seedDemoWorkspace(backend: LocalBackend, team: Team): Prom
   await seedThreads(backend, demo);
   await seedSavedMessages(backend, demo);
   await seedReports(backend, demo);
+  await seedCalls(backend, demo);
   await seedPeople(backend, demo);
   await seedFormerMembers(backend, team);
   await seedProfilePhotos(backend, team);

@@ -1,7 +1,49 @@
 // ─── callCallables ───────────────────────────────────────────────────────────
 // The contracts for joining, staying in and leaving a call.
 
+import { z } from 'zod';
+import type { CallableContracts } from '../common/contract';
 import { idSchema } from '../common/validation';
 import { conversationKeySchema } from '../conversations/conversationCallables';
+import type { Call } from './call';
+import type { CallAdmission, IceServer } from './callAdmission';
+import { CALL_KINDS } from './callSummaries';
 
 export const callKeySchema = conversationKeySchema.extend({ callId: idSchema });
+
+const connectionKeySchema = callKeySchema.extend({ connectionId: idSchema });
+
+export const callCallables = {
+  /** Joins the conversation's call in progress, or starts one of `kind`. */
+  joinCall: {
+    access: 'member',
+    request: conversationKeySchema.extend({
+      kind: z.enum(CALL_KINDS),
+      connectionId: idSchema,
+      /** Fails with `call-ended` instead of starting or joining another call. */
+      callId: idSchema.nullable().default(null),
+      /** Fails with `call-moved` instead of replacing a connection of another of the user's sessions. */
+      isRejoin: z.boolean().default(false),
+    }),
+    response: z.custom<{
+      callId: string;
+      call: Call;
+      admission: CallAdmission;
+      iceServers: IceServer[];
+      serverTime: number;
+    }>(),
+  },
+  sendCallHeartbeat: {
+    access: 'member',
+    request: connectionKeySchema,
+    response: z.object({ isConnected: z.boolean(), serverTime: z.number() }),
+  },
+  leaveCall: { access: 'member', request: connectionKeySchema, response: z.void() },
+  declineCall: { access: 'member', request: callKeySchema, response: z.void() },
+  /** The most people that this deployment's transport carries in one call, whatever the plan. */
+  getCallCapacity: {
+    access: 'session',
+    request: z.object({}),
+    response: z.object({ maxParticipantCount: z.number() }),
+  },
+} as const satisfies CallableContracts;

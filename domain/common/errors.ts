@@ -125,6 +125,19 @@ export const ERROR_STATUSES = {
   'receipt-invalid': 'invalid-argument',
   'store-unavailable': 'unavailable',
 
+  // calls
+  'call-access-lost': 'permission-denied',
+  'call-connection-lost': 'unavailable',
+  'call-ended': 'failed-precondition',
+  'call-full': 'resource-exhausted',
+  'call-moved': 'aborted',
+  'call-offline': 'unavailable',
+  'call-time-limit': 'deadline-exceeded',
+  'call-transport-limit': 'resource-exhausted',
+  'call-unanswered': 'deadline-exceeded',
+  'call-upgrade-required': 'resource-exhausted',
+  'recording-during-call': 'failed-precondition',
+
   // search
   'search-query-length': 'invalid-argument',
 

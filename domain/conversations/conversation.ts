@@ -2,6 +2,7 @@
 // Channels and DMs, their list summaries, and each member's membership and read position.
 
 import { z } from 'zod';
+import type { CallOutcome, OngoingCall } from '../calls/callSummaries';
 import type { CollectionPath } from '../common/documents';
 import { createLineSchema } from '../common/validation';
 import type { FileSummary } from '../media/fileSummary';
@@ -36,6 +37,7 @@ export interface Conversation {
 export interface MessagePreview {
   authorId: string;
   text: string;
+  call?: CallOutcome;
   files?: FileSummary;
 }
 
@@ -46,6 +48,7 @@ export interface ConversationSummary extends Conversation {
   lastMessageAt: number | null;
   /** The time of the latest edit or deletion, which tells clients that their cached copy is stale. */
   lastEditedAt: number | null;
+  ongoingCall?: OngoingCall;
 }
 
 export interface ConversationMembership {

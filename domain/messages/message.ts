@@ -2,6 +2,7 @@
 // A message, the part of it that its author supplies, and the order of messages.
 
 import { z } from 'zod';
+import type { CallOutcome } from '../calls/callSummaries';
 import type { CollectionPath } from '../common/documents';
 import { getConversationsPath, type ConversationKey } from '../conversations/conversation';
 import type { MessageAttachment } from '../media/attachment';
@@ -32,6 +33,8 @@ export interface Message extends MessageContent, MessagePosition {
   reactions: Record<string, string[]>;
   /** Written by a function once the message has a thread. Deleted replies do not count. */
   replyCount?: number;
+  /** Written by a function on the card of a finished call, which has no text. */
+  call?: CallOutcome;
   /** Written by a function on a forwarded copy: the author of the original. */
   forwardedAuthorId?: string;
   /** Written by a function, together with `pinnedAt`, while the message is pinned. */

@@ -9,10 +9,11 @@ import type { Message } from './message';
 
 const MAX_PREVIEW_LENGTH = 140;
 
-export function buildMessagePreview({ authorId, text, attachments }: Message): MessagePreview {
+export function buildMessagePreview({ authorId, text, call, attachments }: Message): MessagePreview {
   const files = summarizeFiles(attachments);
   return {
     authorId,
+    ...(call && { call }),
     text: truncateText(convertToPlainText(text).replace(/\s+/g, ' '), MAX_PREVIEW_LENGTH),
     ...(files && { files }),
   };

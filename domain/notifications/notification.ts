@@ -1,6 +1,7 @@
 // ─── notification ────────────────────────────────────────────────────────────
 // An entry of the Notifications tab, and the screen that it opens.
 
+import type { CallKind } from '../calls/callSummaries';
 import type { CollectionPath } from '../common/documents';
 import type { MessagePreview } from '../conversations/conversation';
 import type { TaskEvent } from '../tasks/task';
@@ -26,8 +27,16 @@ interface TaskNotificationContent {
   title: string;
 }
 
+interface CallNotificationContent {
+  type: 'missed_call';
+  /** The call id. */
+  targetId: string;
+  conversationId: string;
+  kind: CallKind;
+}
+
 /** One member per kind of target. A notification with a `conversationId` is deleted when its user loses that conversation. */
-export type NotificationContent = MessageNotificationContent | TaskNotificationContent;
+export type NotificationContent = MessageNotificationContent | TaskNotificationContent | CallNotificationContent;
 
 export type NotificationType = NotificationContent['type'];
 
@@ -48,6 +57,8 @@ export function getNotificationsPath(workspaceId: string, userId: string): Colle
 export function getNotificationTarget(notification: UserNotification): NotificationTarget {
   const { workspaceId, targetId } = notification;
   if (notification.type === 'task') return { kind: 'task', workspaceId, taskId: targetId };
+  if (notification.type === 'missed_call')
+    return { kind: 'conversation', workspaceId, conversationId: notification.conversationId };
   const { conversationId, parentId } = notification;
   return { kind: 'message', workspaceId, conversationId, parentId, messageId: targetId };
 }

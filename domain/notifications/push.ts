@@ -10,6 +10,8 @@ export const ANDROID_CHANNEL_ID = 'activity';
 const conversationKeyShape = { workspaceId: idSchema, conversationId: idSchema };
 
 const notificationTargetSchema = z.discriminatedUnion('kind', [
+  // A call that is ringing.
+  z.object({ kind: z.literal('call'), ...conversationKeyShape }),
   z.object({ kind: z.literal('conversation'), ...conversationKeyShape }),
   z.object({ kind: z.literal('message'), ...conversationKeyShape, parentId: idSchema.nullable(), messageId: idSchema }),
   z.object({ kind: z.literal('task'), workspaceId: idSchema, taskId: idSchema }),

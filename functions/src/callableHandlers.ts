@@ -16,6 +16,8 @@ import {
   startTwoStepSetup,
 } from './auth/twoStepSettings';
 import { cancelPurchase, startPurchase, verifyPurchase } from './billing/purchases';
+import { joinCall } from './calls/joinCall';
+import { declineCall, getCallCapacity, leaveCall, sendCallHeartbeat } from './calls/participation';
 import type { CallableHandlers } from './common/callable';
 import {
   addChannelMembers,
@@ -80,6 +82,13 @@ export const callableHandlers: CallableHandlers = {
   cancelPurchase,
   startPurchase,
   verifyPurchase,
+
+  // calls
+  declineCall,
+  getCallCapacity,
+  joinCall,
+  leaveCall,
+  sendCallHeartbeat,
 
   // conversations
   addChannelMembers,

@@ -7,6 +7,8 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { handleUserUpdate } from './auth/userTrigger';
 import { createNotificationEndpoint } from './billing/storeNotifications';
 import { callableHandlers } from './callableHandlers';
+import { handleCallChange } from './calls/callTrigger';
+import { removeFormerMemberConnection, removeRevokedConnections } from './calls/removeLostConnections';
 import { createCallableInvoker, createHttpsCallable } from './common/callable';
 import { decodeSnapshot } from './common/decodeSnapshot';
 import type { Dependencies } from './common/dependencies';
@@ -28,6 +30,13 @@ export function createFunctions(dependencies: Dependencies): Record<string, unkn
     ),
     processUserUpdate: onDocumentUpdated({ document: 'users/{userId}', retry: true }, ({ params }) =>
       handleUserUpdate(dependencies, params.userId),
+    ),
+    processGrantsWrite: onDocumentWritten({ document: 'sessionGrants/{userId}', retry: true }, ({ params }) =>
+      removeRevokedConnections(dependencies, params.userId),
+    ),
+    processCallWrite: onDocumentWritten(
+      { document: 'workspaces/{workspaceId}/conversations/{conversationId}/calls/{callId}', retry: true },
+      ({ data }) => handleCallChange(dependencies, decodeSnapshot(data?.before), decodeSnapshot(data?.after)),
     ),
     processTaskWrite: onDocumentWritten(
       { document: 'workspaces/{workspaceId}/tasks/{taskId}', retry: true },
@@ -52,7 +61,11 @@ export function createFunctions(dependencies: Dependencies): Record<string, unkn
     ),
     processMembershipDeletion: onDocumentDeleted(
       { document: 'workspaces/{workspaceId}/members/{userId}/conversationMemberships/{conversationId}', retry: true },
-      ({ params }) => removeLostNotifications(dependencies, params),
+      ({ params }) =>
+        Promise.all([
+          removeLostNotifications(dependencies, params),
+          removeFormerMemberConnection(dependencies, params),
+        ]),
     ),
     processMessageWrite: onDocumentWritten(
       { document: 'workspaces/{workspaceId}/conversations/{conversationId}/messages/{messageId}', retry: true },

@@ -8,6 +8,8 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { createAppStoreVerifier } from './billing/appStoreVerifier';
 import { createGooglePlayVerifier } from './billing/googlePlayVerifier';
+import { createIceServerSource } from './calls/iceServers';
+import { peerRoomProvider } from './calls/peerRoomProvider';
 import { createOutboundFetch, isPublicDestination } from './common/outboundHttp';
 import { createFunctions } from './createFunctions';
 import { createS3ObjectStore } from './media/s3ObjectStore';
@@ -20,6 +22,7 @@ setGlobalOptions({ secrets: [SECRET_NAME] });
 // Firebase discovers functions among the properties of a CommonJS module.
 module.exports = createFunctions({
   auth: getAuth(app),
+  callRoomProvider: peerRoomProvider,
   clock: { getTime: Date.now },
   fetchOutbound: createOutboundFetch({
     resolveHostname: (hostname) => lookup(hostname, { all: true }),
@@ -29,6 +32,7 @@ module.exports = createFunctions({
   getEncryptionKey: () => Buffer.from(readSettings('encryption').ENCRYPTION_KEY, 'hex'),
   getSsoSettings: () => readSettings('sso'),
   resolveTxtRecords: (hostname) => new Resolver({ timeout: 3000, tries: 2 }).resolveTxt(hostname),
+  listIceServers: createIceServerSource(() => readSettings('iceServers')),
   objectStore: createS3ObjectStore(() => readSettings('objectStore')),
   pushSender: createGorushSender(() => readSettings('pushGateway')),
   receiptVerifiers: {

@@ -2,6 +2,7 @@
 // All periodic work by function name. Cloud Scheduler runs it in production, and `npm run dev` on a timer.
 
 import { refreshExpiredEntitlements } from './billing/entitlements';
+import { removeStaleCallConnections } from './calls/callTimeouts';
 import type { Dependencies } from './common/dependencies';
 import { releaseAbandonedUploads } from './media/attachmentLifecycle';
 import { runPurgeJobs } from './purge/purgeJobs';
@@ -19,5 +20,6 @@ export const scheduledHandlers: Record<string, ScheduledHandler> = {
   refreshExpiredEntitlements: { intervalMinutes: 60, runHandler: refreshExpiredEntitlements },
   releaseAbandonedUploads: { intervalMinutes: 60, runHandler: releaseAbandonedUploads },
   runPurgeJobs: { intervalMinutes: 15, runHandler: runPurgeJobs },
+  removeStaleCallConnections: { intervalMinutes: 1, runHandler: removeStaleCallConnections },
   sendDueReminders: { intervalMinutes: 1, runHandler: sendDueReminders },
 };

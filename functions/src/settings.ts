@@ -30,6 +30,7 @@ const settingSchemas = {
     GOOGLE_PLAY_ACCEPT_TEST_PURCHASES: z.stringbool().default(false),
   }),
   sso: z.object({ SSO_CALLBACK_URL: z.url({ protocol: /^https$/ }), WEB_URL: z.url({ protocol: /^https$/ }) }),
+  iceServers: z.object({ STUN_URL: z.url({ protocol: /^stuns?$/ }).optional() }),
   objectStore: z.object({
     S3_BUCKET_URL: z.url(),
     S3_REGION: z.string().min(1),

@@ -10,6 +10,7 @@ import { attachments } from './en/attachments';
 import { appearance } from './en/appearance';
 import { auth } from './en/auth';
 import { billing } from './en/billing';
+import { calls } from './en/calls';
 import { common } from './en/common';
 import { conversations } from './en/conversations';
 import { errors } from './en/errors';
@@ -42,6 +43,7 @@ const translation = {
   appearance,
   auth,
   billing,
+  calls,
   common,
   conversations,
   errors,

@@ -13,6 +13,7 @@ import { useSessionState } from '@/hooks/auth/useSessionState';
 import { useIsWideLayout } from '@/hooks/common/useLayout';
 import { getActiveWorkspaceId } from '@/services/auth/sessionController';
 import { BrowserIntegration } from './BrowserIntegration';
+import { CallLayer } from './CallLayer';
 import { getNavigationPhase } from './navigationPhase';
 import { PaneLayout, type PaneLayoutProps } from './PaneLayout';
 
@@ -23,6 +24,7 @@ export function RootLayout({ children, ...paneProps }: PropsWithChildren<PaneLay
   const content = (
     <>
       {isWide && workspaceId !== null ? <PaneLayout {...paneProps} /> : children}
+      {session && workspaceId !== null && <CallLayer routes={paneProps.routes} />}
       <OverlayHost />
     </>
   );

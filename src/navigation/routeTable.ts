@@ -239,6 +239,13 @@ export const routeTable: { [Name in RouteName]: RouteDefinition<Name> } = {
       (await import('@/screens/conversations/NewDirectConversationScreen')).NewDirectConversationScreen,
   },
 
+  // calls
+  Call: {
+    path: `${CONVERSATION_PATH}/call`,
+    access: 'member',
+    loadComponent: async () => (await import('@/screens/calls/callViews')).callViews.CallScreen,
+  },
+
   // billing
   Plans: {
     path: 'settings/plans',

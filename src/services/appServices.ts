@@ -3,11 +3,13 @@
 
 import type { FirebaseClient } from '@/config/firebaseClient';
 import type { StoreBinding } from './billing/storeBinding';
+import type { CallTransportFactory } from './calls/callTransport';
 import type { CrashReporter } from './common/crashReporter';
 import type { PushService } from './notifications/pushService';
 
 export interface AppServices {
   crashReporter: CrashReporter;
+  createCallTransport: CallTransportFactory;
   firebase: FirebaseClient;
   pushService: PushService;
   /** Null in a browser, and in a build without a store module. */

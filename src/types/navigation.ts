@@ -66,6 +66,9 @@ export type RouteParams = {
   NewChannel: undefined;
   NewDirectConversation: undefined;
 
+  // calls
+  Call: ConversationKey;
+
   // billing
   Plans: undefined;
 

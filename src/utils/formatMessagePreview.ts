@@ -5,8 +5,10 @@ import { compact } from 'es-toolkit';
 import { t } from 'i18next';
 import type { MessagePreview } from '@domain/conversations/conversation';
 import { formatDuration } from '@domain/media/formatMedia';
+import { formatCallOutcome } from './formatCall';
 
-export function formatMessagePreview({ text, files }: MessagePreview): string {
+export function formatMessagePreview({ text, call, files }: MessagePreview): string {
+  if (call) return formatCallOutcome(call);
   if (!files) return text;
   const { kind, count, name, durationSec } = files;
   return compact([

@@ -23,6 +23,8 @@ export function formatNotification(
   const actorName = actorId === null ? t('common.appName') : formatMemberName(membersById.get(actorId));
   if (notification.type === 'task')
     return { actorName, summary: t(`tasks.events.${notification.event}`), body: notification.title };
+  if (notification.type === 'missed_call')
+    return { actorName, summary: t(`calls.missed.${notification.kind}`), body: t('calls.missedHint') };
   const channelName = conversations.find(({ id }) => id === notification.conversationId)?.name;
   const location = channelName ? `#${channelName}` : t('notifications.directLocation');
   return {

@@ -10,6 +10,16 @@ jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(),
 }));
 jest.mock('expo-video', () => ({}));
+jest.mock('react-native-background-actions', () => ({
+  start: jest.fn(async () => undefined),
+  stop: jest.fn(async () => undefined),
+}));
+jest.mock('react-native-incall-manager', () => ({
+  start: jest.fn(),
+  stop: jest.fn(),
+  setForceSpeakerphoneOn: jest.fn(),
+}));
+jest.mock('react-native-webrtc', () => ({ MediaStream: class {}, RTCView: 'RTCView', registerGlobals: jest.fn() }));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock(
   'react-native-safe-area-context',

@@ -5,6 +5,8 @@ import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { StoreName } from '@domain/billing/receipt';
 import type { ReceiptVerifier } from '../billing/receiptVerifier';
+import type { CallRoomProvider } from '../calls/callRoomProvider';
+import type { IceServerSource } from '../calls/iceServers';
 import type { OutboundFetch } from './outboundHttp';
 import type { ObjectStore } from '../media/objectStore';
 import type { PushSender } from '../notifications/pushSender';
@@ -17,6 +19,7 @@ export interface Clock {
 
 export interface Dependencies {
   auth: Auth;
+  callRoomProvider: CallRoomProvider;
   clock: Clock;
   /** For every URL that a user supplies. */
   fetchOutbound: OutboundFetch;
@@ -27,6 +30,7 @@ export interface Dependencies {
   getSsoSettings: () => Settings<'sso'>;
   /** The DNS TXT records of `hostname`, each as its list of chunks. */
   resolveTxtRecords: (hostname: string) => Promise<string[][]>;
+  listIceServers: IceServerSource;
   objectStore: ObjectStore;
   pushSender: PushSender;
   receiptVerifiers: Record<StoreName, ReceiptVerifier>;

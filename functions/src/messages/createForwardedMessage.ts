@@ -2,6 +2,7 @@
 // Copies a message into a conversation. A function writes the copy, so that its attribution cannot be forged.
 
 import { FieldValue } from 'firebase-admin/firestore';
+import { DomainError } from '@domain/common/errors';
 import { buildMessage, EMPTY_MESSAGE_CONTENT } from '@domain/messages/message';
 import type { CallableHandler } from '../common/callable';
 import { loadReadableConversation } from '../conversations/conversationStore';
@@ -18,6 +19,7 @@ export const createForwardedMessage: CallableHandler<'createForwardedMessage'> =
   await Promise.all([loadWritableConversation(context, targetKey), loadReadableConversation(context, sourceKey)]);
   const source = await loadUndeletedMessage(firestore, sourceKey);
 
+  if (source.call) throw new DomainError('invalid-request', `messageId ${source.id} is a call card`);
   const targetReference = getMessageReference(firestore, targetKey);
   await firestore.runTransaction(async (transaction) => {
     if ((await transaction.get(targetReference)).exists) return;

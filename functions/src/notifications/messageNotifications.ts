@@ -88,7 +88,8 @@ async function loadMessageEvent(
 }
 
 export async function updateMessageNotifications(dependencies: Dependencies, change: MessageChange): Promise<void> {
-  if (!isAuthorChange(change)) return;
+  // A call notifies through its own trigger.
+  if (!isAuthorChange(change) || change.after.call) return;
   await notifyUsers(dependencies, {
     workspaceId: change.workspaceId,
     sourceKey: `${getMessagesPath(change)}/${change.after.id}`,

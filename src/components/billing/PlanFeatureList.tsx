@@ -9,6 +9,7 @@ import { PLAN_LIMITS } from '@domain/billing/plans';
 import { MINUTE_MS } from '@domain/common/durations';
 import { formatFileSize } from '@domain/media/formatMedia';
 import type { Workspace } from '@domain/workspaces/workspace';
+import { useCallCapacity } from '@/hooks/calls/useCallCapacity';
 import { spacing } from '@/theme/tokens';
 import { Icon } from '../ui/Icon';
 import { ThemedText, type Tone } from '../ui/ThemedText';
@@ -16,9 +17,10 @@ import { ThemedText, type Tone } from '../ui/ThemedText';
 export function PlanFeatureList({ plan, tone }: { plan: Workspace['plan']; tone: Tone }): ReactElement {
   const { t } = useTranslation();
   const { storageQuotaBytes, maxCallParticipantCount, maxCallDurationMs, hasAiSummaries } = PLAN_LIMITS[plan];
+  const participantCount = Math.min(maxCallParticipantCount, useCallCapacity());
   const features = compact([
     t('billing.features.storage', { size: formatFileSize(storageQuotaBytes) }),
-    t('billing.features.callParticipants', { participantCount: maxCallParticipantCount }),
+    t('billing.features.callParticipants', { participantCount }),
     maxCallDurationMs === null
       ? t('billing.features.unlimitedCalls')
       : t('billing.features.callDuration', { minutes: maxCallDurationMs / MINUTE_MS }),

@@ -8,6 +8,7 @@ import { getConversationKey, getDirectPeerId } from '@domain/conversations/conve
 import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
+import { CallButtons } from '../calls/CallButtons';
 import { DirectConversationHeader } from '../people/DirectConversationHeader';
 import { IconButton } from '../ui/IconButton';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -33,11 +34,14 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
       onPress: () => navigation.navigate('ConversationDetails', getConversationKey(conversation)),
     },
     actions: (
-      <IconButton
-        icon="search-outline"
-        label={t('search.inConversation')}
-        onPress={() => navigation.navigate('ConversationSearch', getConversationKey(conversation))}
-      />
+      <>
+        <IconButton
+          icon="search-outline"
+          label={t('search.inConversation')}
+          onPress={() => navigation.navigate('ConversationSearch', getConversationKey(conversation))}
+        />
+        <CallButtons conversation={conversation} />
+      </>
     ),
   };
   return peer ? <DirectConversationHeader {...headerProps} peer={peer} /> : <ScreenHeader {...headerProps} />;

@@ -1,11 +1,12 @@
 // ─── ConversationPreview ─────────────────────────────────────────────────────
-// The second line of a Home row: the user's draft, or the last message.
+// The second line of a Home row: a call in progress, the user's draft, or the last message.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getConversationKey, type ConversationSummary } from '@domain/conversations/conversation';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useDraft } from '@/hooks/messages/useDraft';
+import { formatOngoingCall } from '@/utils/formatCall';
 import { formatMessagePreview } from '@/utils/formatMessagePreview';
 import { formatFirstName } from '@/utils/formatNames';
 import { rowStyles } from '../ui/ListRow';
@@ -27,6 +28,13 @@ export function ConversationPreview({ conversation }: { conversation: Conversati
   const { t } = useTranslation();
   const draftText = useDraft({ ...getConversationKey(conversation), parentId: null })?.text.trim() ?? '';
   const lastMessageText = useLastMessageText(conversation);
+  if (conversation.ongoingCall) {
+    return (
+      <ThemedText variant="secondaryStrong" tone="link" numberOfLines={1} style={rowStyles.texts}>
+        {formatOngoingCall(conversation.ongoingCall)}
+      </ThemedText>
+    );
+  }
   return (
     <ThemedText variant="secondary" tone="secondaryText" numberOfLines={1} style={rowStyles.texts}>
       {draftText !== '' && (

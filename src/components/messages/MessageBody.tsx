@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Message } from '@domain/messages/message';
+import { CallCard } from '../calls/CallCard';
 import { MessageAttachments } from '../media/MessageAttachments';
 import { ThemedText } from '../ui/ThemedText';
 import { ForwardedLabel } from './ForwardedLabel';
@@ -27,6 +28,7 @@ export function MessageBody({ message, isOnAccent }: MessageBodyProps): ReactEle
       </ThemedText>
     );
   }
+  if (message.call) return <CallCard message={message} call={message.call} isOnAccent={isOnAccent} />;
   return (
     <>
       {message.forwardedAuthorId !== undefined && (

@@ -20,11 +20,12 @@ export function PushCoordinator(): null {
   const { pushService, crashReporter } = useServices();
   const { refreshRegistration } = usePushStatus();
   const openTarget = useOpenNotificationTarget();
+  const { currentMember } = useMemberDirectory();
   const isAppActive = useIsAppActive();
   useLocalPushes();
   useTimeZoneUpdate();
   // Keeps the cached first page current, so that deleted text leaves the device without a visit to the tab.
-  useLiveQuery(createNotificationPageSource(useMemberDirectory().currentMember));
+  useLiveQuery(createNotificationPageSource(currentMember));
 
   useEffect(() => pushService.onTokenChange?.(refreshRegistration), [pushService, refreshRegistration]);
   useEffect(() => pushService.onOpen(({ target }) => openTarget(target)), [openTarget, pushService]);
@@ -32,12 +33,14 @@ export function PushCoordinator(): null {
     () =>
       pushService.onNotification(({ title, body, target, isAlwaysShown }) => {
         if (!isAlwaysShown && isTargetVisible(target)) return;
+        // A call in the active workspace has its own dialog.
+        if (target.kind === 'call' && target.workspaceId === currentMember.workspaceId) return;
         showToast({
           text: `${title}\n${body}`,
           action: { label: t('notifications.open'), onPress: () => openTarget(target) },
         });
       }),
-    [openTarget, pushService, t],
+    [currentMember.workspaceId, openTarget, pushService, t],
   );
   useEffect(() => {
     if (isAppActive) pushService.dismissAll().catch(crashReporter.reportError);

@@ -8,6 +8,7 @@ export const NOTIFICATION_TYPE_ICONS: Record<PreferenceType, IconName> = {
   mention: 'at',
   reply: 'arrow-undo-outline',
   task: 'checkbox-outline',
+  missed_call: 'call-outline',
   reminder: 'alarm-outline',
   message: 'chatbubble-outline',
 };

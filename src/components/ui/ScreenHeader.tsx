@@ -10,6 +10,7 @@ import { PaneContext } from '@/context/PaneContext';
 import { usePageTitle } from '@/hooks/common/usePageTitle';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import type { IconName } from '@/types/icons';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { ThemedText } from './ThemedText';
@@ -20,6 +21,8 @@ export interface ScreenHeaderProps {
   subtitle?: string;
   /** Makes the title and subtitle a button. */
   titleAction?: { label: string; onPress: () => void };
+  /** Replaces the back button's icon and name. */
+  backButton?: { icon: IconName; label: string };
   /** Stands before the title. */
   leading?: ReactNode;
   actions?: ReactNode;
@@ -54,7 +57,7 @@ function HeaderTitles({ title, subtitle, titleAction }: ScreenHeaderProps): Reac
   );
 }
 
-export function ScreenHeader({ leading, actions, ...titleProps }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ backButton, leading, actions, ...titleProps }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const route = useRoute();
@@ -65,7 +68,9 @@ export function ScreenHeader({ leading, actions, ...titleProps }: ScreenHeaderPr
   usePageTitle(titleProps.title);
   return (
     <View style={[styles.header, { borderBottomColor: usePalette().divider }]}>
-      {hasBackButton && <IconButton icon="chevron-back" label={t('common.back')} onPress={() => navigation.goBack()} />}
+      {hasBackButton && (
+        <IconButton icon="chevron-back" label={t('common.back')} {...backButton} onPress={() => navigation.goBack()} />
+      )}
       {leading}
       <HeaderTitles {...titleProps} />
       {actions}

@@ -21,7 +21,7 @@ function formatInitials(name: string): string {
   return (truncateText(firstWord, 1) + truncateText(otherWords.at(-1) ?? '', 1)).toUpperCase();
 }
 
-function selectFill(userId: string): string | undefined {
+export function selectAvatarFill(userId: string): string | undefined {
   const { avatarFills } = brandColors;
   return avatarFills[sumBy(Array.from(userId), (character) => character.charCodeAt(0)) % avatarFills.length];
 }
@@ -29,7 +29,7 @@ function selectFill(userId: string): string | undefined {
 export function MemberAvatar({ userId, size = 44 }: MemberAvatarProps): ReactElement {
   const member = useMemberDirectory().membersById.get(userId);
   return (
-    <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor: selectFill(userId) }]}>
+    <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor: selectAvatarFill(userId) }]}>
       {member && member.status !== 'deleted' ? (
         <ThemedText
           variant="heading"

@@ -6,7 +6,7 @@ import { SECOND_MS } from '@domain/common/durations';
 
 const POLL_INTERVAL_MS = 250;
 
-function subscribeToClock(onChange: () => void): () => void {
+export function subscribeToClock(onChange: () => void): () => void {
   const timer = setInterval(onChange, POLL_INTERVAL_MS);
   return () => clearInterval(timer);
 }

@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { EMPTY_MESSAGE_CONTENT, type TimelineKey } from '@domain/messages/message';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { callStore, isDeviceInCall } from '@/services/calls/callStore';
 import { VoiceDraft, type VoiceDraftState } from '@/services/media/voice/voiceDraft';
 import { getDraftKey } from '@/services/messages/draftStore';
 import { useIsScreenInLayout } from '../common/useLayout';
@@ -26,7 +27,8 @@ export function useVoiceDraft(timelineKey: TimelineKey, onSend: () => void): Voi
   const draft = getVoiceDraft(`${sessionId}:${getDraftKey(timelineKey)}`);
   const quotedId = useDraft(timelineKey)?.quotedId ?? null;
   const isInLayout = useIsScreenInLayout();
-  useEffect(() => () => void draft.stopRecording('interruption'), [draft, isInLayout]);
+  const isInCall = useStore(callStore, isDeviceInCall);
+  useEffect(() => () => void draft.stopRecording('interruption'), [draft, isInCall, isInLayout]);
 
   const sendDraft = (): void =>
     void draft.sendRecording(async (recorded) => {

@@ -83,11 +83,12 @@ export function useMessageMenu({
         icon: 'checkbox-outline',
         onPress: () => openNewTask({ conversationId, messageId: message.id }),
       },
-      isSent && {
-        label: t('messageActions.forward'),
-        icon: 'arrow-redo-outline',
-        onPress: () => navigation.navigate('ForwardMessage', messageKey),
-      },
+      isSent &&
+        !message.call && {
+          label: t('messageActions.forward'),
+          icon: 'arrow-redo-outline',
+          onPress: () => navigation.navigate('ForwardMessage', messageKey),
+        },
       canRespond && getPinAction(message),
       ...(isSent ? listSavedMessageActions(messageKey) : []),
       reactions.length > 0 && {
@@ -113,6 +114,7 @@ export function useMessageMenu({
         onPress: () => copyToClipboard(message.text),
       },
       canPost(conversation) &&
+        !message.call &&
         message.forwardedAuthorId === undefined &&
         (isOwnSent || status === 'rejected') && {
           label: t('messages.edit'),

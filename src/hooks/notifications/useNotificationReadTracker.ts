@@ -28,10 +28,9 @@ export function useNotificationReadTracker(
     for (const notification of unreadNotifications) {
       // A reminder concerns a message that the user has seen before, so only a tap marks it read.
       if (
-        'messageCreatedAt' in notification &&
         notification.type !== 'reminder' &&
         isTargetInTimeline(getNotificationTarget(notification), timelineKey) &&
-        notification.messageCreatedAt <= viewedPosition
+        (!('messageCreatedAt' in notification) || notification.messageCreatedAt <= viewedPosition)
       )
         markNotificationRead(firebase, notification).catch(crashReporter.reportError);
     }

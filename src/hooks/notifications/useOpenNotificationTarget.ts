@@ -14,6 +14,7 @@ export function useOpenNotificationTarget(): (target: NotificationTarget) => voi
   return useStableCallback((target) => {
     const { workspaceId } = target;
     switch (target.kind) {
+      case 'call':
       case 'conversation':
         return navigation.navigate(
           'Conversation',

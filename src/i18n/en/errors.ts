@@ -152,6 +152,20 @@ export const errors = {
   'receipt-invalid': 'The store couldn’t confirm this purchase. If you were charged, try Restore purchases.',
   'store-unavailable': 'Can’t reach the store. Try again in a moment.',
 
+  // calls
+  'call-access-lost': 'You left the call because you’re no longer in its conversation.',
+  'call-connection-lost': 'You left the call because the connection was lost.',
+  'call-ended': 'This call has ended.',
+  'call-full': 'This call is full. It holds up to {{limit}} people.',
+  'call-moved': 'You joined this call on another device.',
+  'call-offline': 'Calls need a connection. Try again when you’re online.',
+  'call-time-limit': 'The call reached the Free plan’s time limit.',
+  'call-transport-limit':
+    'This call is full. Your Halyard server is set up for calls of up to {{limit}} people; larger ones need a media server.',
+  'call-unanswered': 'No answer.',
+  'call-upgrade-required': 'Calls on the Free plan hold up to {{limit}} people.',
+  'recording-during-call': 'You can’t record a voice message during a call.',
+
   // search
   'search-query-length': `A search can have up to ${MAX_SEARCH_QUERY_LENGTH} characters. Try a few key words.`,
 

@@ -53,6 +53,7 @@ export const notifications = {
     mention: { title: 'Mentions', description: 'Your name and @channel' },
     reply: { title: 'Replies', description: 'In threads you follow' },
     task: { title: 'Tasks', description: 'Assigned to you, due or completed' },
+    missed_call: { title: 'Calls', description: 'Incoming and missed calls in DMs' },
     reminder: { title: 'Reminders', description: 'The ones you set on messages' },
     message: { title: 'Messages', description: 'DMs, and channels set to all messages' },
   },

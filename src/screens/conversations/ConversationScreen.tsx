@@ -3,6 +3,7 @@
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OngoingCallBanner } from '@/components/calls/OngoingCallBanner';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { ConversationHeader } from '@/components/conversations/ConversationHeader';
 import { TimelinePane } from '@/components/messages/TimelinePane';
@@ -25,6 +26,7 @@ function ConversationView({ conversation, params }: ConversationViewProps): Reac
   return (
     <ScreenFrame>
       <ConversationHeader conversation={conversation} />
+      <OngoingCallBanner conversation={conversation} />
       <TimelinePane
         conversation={conversation}
         parentId={null}

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Member } from '@domain/workspaces/workspace';
+import { MemberCallButton } from '@/components/calls/MemberCallButton';
 import { MemberSafetyRows } from '@/components/moderation/MemberSafetyRows';
 import { MemberProfileCard } from '@/components/people/MemberProfileCard';
 import { Button } from '@/components/ui/Button';
@@ -30,6 +31,7 @@ function ContactButtons({ member: { userId } }: { member: Member }): ReactElemen
         onPress={() => opening.mutate(userId)}
         style={styles.button}
       />
+      {!isCurrentUser && <MemberCallButton userId={userId} style={styles.button} />}
       {isCurrentUser && (
         <Button
           variant="secondary"

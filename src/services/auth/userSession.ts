@@ -4,6 +4,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import type { AppServices } from '../appServices';
+import { callStore } from '../calls/callStore';
 import { connectivityStore, subscribeToReconnection } from '../common/connectivity';
 import { ACCOUNT_SCOPE, LiveQueryRegistry } from '../common/liveQueries';
 import { callFunction } from '../common/requests';
@@ -103,6 +104,7 @@ export function createUserSession({ firebase, crashReporter }: AppServices, iden
   );
 
   const dispose = (): void => {
+    callStore.getState().controls?.hangUp();
     unsubscribeFromReconnection();
     unsubscribeFromStorage();
     sendQueue.dispose();

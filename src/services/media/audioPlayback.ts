@@ -4,6 +4,7 @@
 import type { AudioPlayer, AudioStatus } from 'expo-audio';
 import { createStore } from 'zustand/vanilla';
 import { registerPreload } from '@/utils/lazyComponents';
+import { isDeviceInCall } from '../calls/callStore';
 import { createUrlRenewer, type PlaybackSource } from './playbackSource';
 
 const PLAYBACK_RATES = [1, 1.5, 2];
@@ -48,7 +49,8 @@ async function startPlayer(loadUrl: () => Promise<string> | string, renewUrl: ()
   setState({ status: 'loading', error: null });
   try {
     const [{ createAudioPlayer, setAudioModeAsync }, url] = await Promise.all([import('expo-audio'), loadUrl()]);
-    await setAudioModeAsync({ playsInSilentMode: true });
+    // On iOS this would reconfigure the audio session of a call.
+    if (!isDeviceInCall()) await setAudioModeAsync({ playsInSilentMode: true });
     if (signal.aborted) return;
     const player = createAudioPlayer(url, { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true });
     activePlayer = player;

@@ -30,7 +30,7 @@ function listActivities(conversations: ConversationSummary[], notifications: Use
   });
   const posted = conversations.flatMap((conversation): Activity[] => {
     const { lastMessage: preview, lastMessageAt: createdAt } = conversation;
-    if (preview === null || createdAt === null) return [];
+    if (preview === null || createdAt === null || preview.call) return [];
     const target = { kind: 'conversation', ...getConversationKey(conversation) } as const;
     return [{ id: `${conversation.id}:${createdAt}`, type: 'message', conversation, preview, target, createdAt }];
   });

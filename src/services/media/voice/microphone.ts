@@ -7,6 +7,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, Platform } from 'react-native';
 import { DomainError } from '@domain/common/errors';
 import { VOICE_FORMAT } from '@domain/media/voice';
+import { isDeviceInCall } from '../../calls/callStore';
 import { createLocalFile } from '../localFiles';
 import type { MicrophoneCapture } from './microphoneCapture';
 
@@ -23,7 +24,7 @@ export async function startCapture(baseName: string, onInterruption: () => void)
   const releaseRecorder = async (): Promise<void> => {
     recorder.release();
     await Promise.allSettled([
-      setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }),
+      isDeviceInCall() ? Promise.resolve() : setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }),
       deactivateKeepAwake(KEEP_AWAKE_TAG),
     ]);
   };

@@ -7,6 +7,7 @@ import { SECOND_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
 import { MAX_VOICE_DURATION_MS } from '@domain/media/voice';
 import type { LocalFile } from '@/types/localFile';
+import { isDeviceInCall } from '../../calls/callStore';
 import { buildPreview, type FilePreview } from '../previews/filePreview';
 import { generatePreview } from '../previews/generatePreview';
 import { startCapture } from './microphone';
@@ -52,6 +53,7 @@ export class VoiceDraft {
     const { generation } = this;
     this.store.setState({ ...IDLE_STATE, phase: 'starting', isHeld });
     try {
+      if (isDeviceInCall()) throw new DomainError('recording-during-call');
       const capture = await startCapture(baseName, () => void this.stopRecording('interruption'));
       if (generation !== this.generation) return await capture.cancelCapture();
       this.capture = capture;

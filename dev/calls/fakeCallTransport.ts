@@ -1,0 +1,49 @@
+// ─── fakeCallTransport ───────────────────────────────────────────────────────
+// A transport without media. Its participants connect at once and take turns to speak.
+
+import { noop, partition } from 'es-toolkit';
+import type { CallTransport, CallTransportFactory, CallTransportOptions } from '@/services/calls/callTransport';
+import { SIMULATED_CONNECTION_ID } from './simulatedConnections';
+
+export const SPEAKING_TURN_MS = 4000;
+const SPEECH_LEVEL = 0.1;
+
+export function createFakeTransport({ onRemoteMedia }: CallTransportOptions): CallTransport {
+  let userIds: string[] = [];
+  return {
+    setRemoteConnections: (connections) => {
+      userIds = connections.map(({ userId }) => userId);
+      for (const userId of userIds)
+        onRemoteMedia(userId, { status: 'connected', audioStream: null, videoStream: null });
+    },
+    setLocalTracks: noop,
+    setVisibleUserIds: noop,
+    readAudioLevels: () => {
+      const speakerId = userIds[Math.floor(Date.now() / SPEAKING_TURN_MS) % userIds.length];
+      return Promise.resolve(speakerId === undefined ? {} : { [speakerId]: SPEECH_LEVEL });
+    },
+    close: noop,
+  };
+}
+
+/** Gives simulated participants to the fake transport, and everyone else to the real one. */
+export function addSimulatedTransport(createTransport: CallTransportFactory): CallTransportFactory {
+  return async (options) => {
+    const real = await createTransport(options);
+    const fake = createFakeTransport(options);
+    return {
+      setRemoteConnections: (connections) => {
+        const [simulated, others] = partition(
+          connections,
+          ({ connectionId }) => connectionId === SIMULATED_CONNECTION_ID,
+        );
+        real.setRemoteConnections(others);
+        fake.setRemoteConnections(simulated);
+      },
+      setLocalTracks: (tracks) => real.setLocalTracks(tracks),
+      setVisibleUserIds: (userIds) => real.setVisibleUserIds(userIds),
+      readAudioLevels: async () => ({ ...(await real.readAudioLevels()), ...(await fake.readAudioLevels()) }),
+      close: () => real.close(),
+    };
+  };
+}

@@ -1,0 +1,36 @@
+// ─── CallSection ─────────────────────────────────────────────────────────────
+// Adds simulated participants to the current call, removes them, and moves the call towards its time limit.
+
+import { httpsCallable } from 'firebase/functions';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useServices } from '@/context/ServicesContext';
+import { useAction } from '@/hooks/common/useAction';
+import { callStore } from '@/services/calls/callStore';
+import { TIME_ADVANCE_MINUTES, type CallSimulation } from '../calls/callSimulation';
+
+const EVENT_CHOICES = [
+  { event: 'join', icon: 'person-add-outline', title: 'Add a simulated participant' },
+  { event: 'leave', icon: 'person-remove-outline', title: 'Remove simulated participants' },
+  { event: 'advanceTime', icon: 'timer-outline', title: `Skip ${TIME_ADVANCE_MINUTES} minutes` },
+] as const;
+
+export function CallSection({ onRequested }: { onRequested: () => void }): ReactElement | null {
+  const { functions } = useServices().firebase;
+  const callKey = useStore(callStore, (state) => state.callKey);
+  const simulation = useAction((request: CallSimulation) => {
+    onRequested();
+    return httpsCallable(functions, 'simulateCallEvent')(request);
+  });
+  if (!callKey) return null;
+  return (
+    <>
+      <SectionHeader title="Current call" />
+      {EVENT_CHOICES.map(({ event, ...row }) => (
+        <ListRow {...row} key={event} onPress={() => simulation.mutate({ callKey, event })} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+// ─── peerRoomProvider ────────────────────────────────────────────────────────
+// Peer-to-peer calls have no media server. The rules admit signals between a call's connections only.
+
+import { MAX_PEER_PARTICIPANT_COUNT } from '@domain/calls/callAdmission';
+import type { CallRoomProvider } from './callRoomProvider';
+
+export const peerRoomProvider: CallRoomProvider = {
+  getMaxParticipantCount: () => MAX_PEER_PARTICIPANT_COUNT,
+  createRoom: () => Promise.resolve(),
+  admitParticipant: () => Promise.resolve({ transport: 'peer' }),
+  removeParticipant: () => Promise.resolve(),
+  destroyRoom: () => Promise.resolve(),
+};

@@ -1,0 +1,26 @@
+// ─── CallButtons ─────────────────────────────────────────────────────────────
+// The voice and video buttons of a conversation's header.
+
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CALL_KINDS } from '@domain/calls/callSummaries';
+import { getConversationKey } from '@domain/conversations/conversation';
+import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
+import { useJoinCall } from '@/hooks/calls/useJoinCall';
+import { IconButton } from '../ui/IconButton';
+
+export const CALL_KIND_ICONS = { voice: 'call-outline', video: 'videocam-outline' } as const;
+
+export function CallButtons({ conversation }: { conversation: ConversationListItem }): ReactNode {
+  const { t } = useTranslation();
+  const joinCall = useJoinCall();
+  if (!canPost(conversation) || (conversation.type === 'dm' && conversation.memberCount === 1)) return null;
+  return CALL_KINDS.map((kind) => (
+    <IconButton
+      key={kind}
+      icon={CALL_KIND_ICONS[kind]}
+      label={t(`calls.start.${kind}`)}
+      onPress={() => joinCall({ ...getConversationKey(conversation), kind, callId: null })}
+    />
+  ));
+}

@@ -1,0 +1,53 @@
+// ─── CallHeader ──────────────────────────────────────────────────────────────
+// The Call screen's title, timer and size, with the buttons to minimize, share the screen and list the people.
+
+import { compact } from 'es-toolkit';
+import { Suspense, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { useStore } from 'zustand';
+import { useCallTimerText } from '@/hooks/calls/useCallClock';
+import { useIsTranscribing } from '@/hooks/notes/useIsTranscribing';
+import { callStore, type CallControls } from '@/services/calls/callStore';
+import { IconButton } from '../ui/IconButton';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { ParticipantSheet } from './ParticipantSheet';
+
+/** Browsers on phones have no `getDisplayMedia`. */
+const canShareScreen = Platform.OS === 'web' && 'getDisplayMedia' in (navigator.mediaDevices ?? {});
+
+export function CallHeader({ title, controls }: { title: string; controls: CallControls }): ReactElement {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const count = useStore(callStore, ({ call }) => (call?.status === 'active' ? call.connections.length : 0));
+  const isSharing = useStore(callStore, (state) => state.videoSource === 'screen');
+  const isTranscribing = useIsTranscribing(useStore(callStore, (state) => state.callKey));
+  const subtitleParts = [
+    useCallTimerText(),
+    count > 0 && t('calls.participantCount', { count }),
+    isTranscribing && t('calls.transcribing'),
+  ];
+  return (
+    <>
+      <ScreenHeader
+        title={title}
+        subtitle={compact(subtitleParts).join(' · ')}
+        backButton={{ icon: 'chevron-down', label: t('calls.minimize') }}
+        actions={
+          <>
+            {canShareScreen && (
+              <IconButton
+                variant={isSharing ? 'accent' : 'glass'}
+                icon="desktop-outline"
+                label={t(isSharing ? 'calls.stopSharing' : 'calls.shareScreen')}
+                onPress={() => controls.setVideoSource(isSharing ? 'none' : 'screen')}
+              />
+            )}
+            <IconButton icon="people-outline" label={t('calls.participants')} onPress={() => setIsSheetOpen(true)} />
+          </>
+        }
+      />
+      <Suspense>{isSheetOpen && <ParticipantSheet onClose={() => setIsSheetOpen(false)} />}</Suspense>
+    </>
+  );
+}

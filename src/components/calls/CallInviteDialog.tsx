@@ -1,0 +1,100 @@
+// ─── CallInviteDialog ────────────────────────────────────────────────────────
+// An incoming call, with accept and decline.
+
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { CallKind, OngoingCall } from '@domain/calls/callSummaries';
+import { RING_TIMEOUT_MS } from '@domain/calls/callTiming';
+import { getConversationKey, type Conversation } from '@domain/conversations/conversation';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useJoinCall } from '@/hooks/calls/useJoinCall';
+import { useRingAlert } from '@/hooks/calls/useRingAlert';
+import { useCallable } from '@/hooks/common/useAction';
+import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
+import { spacing } from '@/theme/tokens';
+import { formatMemberName } from '@/utils/formatNames';
+import { Button } from '../ui/Button';
+import { DialogFrame } from '../ui/DialogFrame';
+import { ThemedText } from '../ui/ThemedText';
+import { MemberAvatar } from '../workspaces/MemberAvatar';
+import { CALL_KIND_ICONS } from './CallButtons';
+
+interface CallInviteDialogProps {
+  conversation: Conversation;
+  call: OngoingCall;
+  /** Must unmount the dialog. By itself it silences this device only. */
+  onClose: () => void;
+}
+
+export function CallInviteDialog({ conversation, call, onClose }: CallInviteDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const { callId, callerId } = call;
+  const callKey = { ...getConversationKey(conversation), callId };
+  const callerName = formatMemberName(useMemberDirectory().membersById.get(callerId));
+  const names = useConversationTitle(conversation);
+  const joinCall = useJoinCall();
+  const declining = useCallable('declineCall');
+  useRingAlert(conversation, call, callerName);
+
+  // The server's timeout does not reach a device that has gone offline.
+  const handleTimeout = useEffectEvent(onClose);
+  useEffect(() => {
+    const timer = setTimeout(() => handleTimeout(), RING_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const acceptCall = (kind: CallKind): void => {
+    onClose();
+    joinCall({ ...callKey, kind });
+  };
+  const declineCall = (): void => {
+    onClose();
+    declining.mutate(callKey);
+  };
+  return (
+    <DialogFrame label={t(`calls.incoming.${call.kind}`)} onClose={onClose}>
+      <View style={styles.content}>
+        <MemberAvatar userId={callerId} size={88} />
+        <ThemedText role="heading" variant="title" numberOfLines={2} style={styles.text}>
+          {callerName}
+        </ThemedText>
+        <ThemedText tone="secondaryText" numberOfLines={3} style={styles.text}>
+          {t(`calls.incoming.${call.kind}`)}
+          {conversation.memberIds.length > 2 && `\n${t('calls.incomingGroup', { names })}`}
+        </ThemedText>
+        <View style={styles.choices}>
+          <Button
+            variant="destructive"
+            icon="close"
+            label={t('calls.decline')}
+            onPress={declineCall}
+            style={styles.choice}
+          />
+          <Button
+            icon={CALL_KIND_ICONS[call.kind]}
+            label={t('calls.accept')}
+            onPress={() => acceptCall(call.kind)}
+            style={styles.choice}
+          />
+        </View>
+        {call.kind === 'video' && (
+          <Button variant="text" label={t('calls.acceptWithoutVideo')} onPress={() => acceptCall('voice')} />
+        )}
+      </View>
+    </DialogFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'center', gap: spacing.small, paddingHorizontal: spacing.large, paddingBottom: spacing.large },
+  text: { textAlign: 'center' },
+  choices: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.small,
+    marginTop: spacing.small,
+  },
+  choice: { flexGrow: 1 },
+});

@@ -1,0 +1,82 @@
+// ─── TileGrid ────────────────────────────────────────────────────────────────
+// One page of a call's tiles, with the buttons that turn the page.
+
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useSession } from '@/context/ServicesContext';
+import { useTilePage } from '@/hooks/calls/useCallTiles';
+import { callStore } from '@/services/calls/callStore';
+import { selectColumnCount } from '@/services/calls/tileLayout';
+import { spacing } from '@/theme/tokens';
+import { IconButton } from '../ui/IconButton';
+import { ThemedText } from '../ui/ThemedText';
+import { ParticipantTile } from './ParticipantTile';
+
+const LARGE_GRID_MIN_WIDTH = 700;
+const PAGE_SIZES = { small: 4, large: 9 };
+const MAX_AVATAR_SIZE = 72;
+
+export function TileGrid(): ReactElement {
+  const { t } = useTranslation();
+  const localUserId = useSession().userId;
+  const flipCamera = useStore(callStore, (state) =>
+    state.videoSource === 'camera' ? state.controls?.flipCamera : undefined,
+  );
+  const [area, setArea] = useState<{ width: number; height: number }>(useWindowDimensions());
+  const [requestedIndex, setRequestedIndex] = useState(0);
+  const pageSize = area.width >= LARGE_GRID_MIN_WIDTH ? PAGE_SIZES.large : PAGE_SIZES.small;
+  const { userIds, pageIndex, pageCount } = useTilePage(pageSize, requestedIndex);
+  const columnCount = selectColumnCount(userIds.length, area);
+  const rowCount = Math.ceil(userIds.length / columnCount);
+  const cellSize = { flexBasis: `${Math.floor(100 / columnCount)}%`, height: `${100 / rowCount}%` } as const;
+  return (
+    <>
+      <View style={styles.area} onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>
+        <View style={[StyleSheet.absoluteFill, styles.grid]}>
+          {userIds.map((userId) => (
+            <View key={userId} style={[styles.cell, cellSize]}>
+              <ParticipantTile userId={userId} avatarSize={Math.min(MAX_AVATAR_SIZE, area.height / rowCount / 3)}>
+                {userId === localUserId && flipCamera && (
+                  <IconButton
+                    variant="opaque"
+                    icon="camera-reverse-outline"
+                    label={t('calls.flipCamera')}
+                    onPress={flipCamera}
+                  />
+                )}
+              </ParticipantTile>
+            </View>
+          ))}
+        </View>
+      </View>
+      {pageCount > 1 && (
+        <View style={styles.pager}>
+          <IconButton
+            icon="chevron-back"
+            label={t('calls.previousPage')}
+            disabled={pageIndex === 0}
+            onPress={() => setRequestedIndex(pageIndex - 1)}
+          />
+          <ThemedText role="status" variant="secondaryStrong">
+            {t('calls.page', { number: pageIndex + 1, total: pageCount })}
+          </ThemedText>
+          <IconButton
+            icon="chevron-forward"
+            label={t('calls.nextPage')}
+            disabled={pageIndex === pageCount - 1}
+            onPress={() => setRequestedIndex(pageIndex + 1)}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, marginHorizontal: spacing.screenEdge - spacing.tiny, marginVertical: spacing.tiny },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { flexGrow: 1, padding: spacing.tiny },
+  pager: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.medium },
+});

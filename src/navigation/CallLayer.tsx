@@ -1,0 +1,27 @@
+// ─── CallLayer ───────────────────────────────────────────────────────────────
+// Loads the overlays of calls, and tells them which Call screen can be seen.
+
+import { Suspense, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useServices } from '@/context/ServicesContext';
+import { useIsWideLayout } from '@/hooks/common/useLayout';
+import { createLazyComponent } from '@/utils/lazyComponents';
+import type { PaneLayoutProps } from './PaneLayout';
+import { routeTable } from './routeTable';
+
+const CallOverlays = createLazyComponent(
+  async () => (await import('@/screens/calls/callViews')).callViews.CallOverlays,
+);
+
+export function CallLayer({ routes }: Pick<PaneLayoutProps, 'routes'>): ReactElement {
+  const { crashReporter } = useServices();
+  const isWide = useIsWideLayout();
+  const mainRoute = routes.findLast(({ name }) => !isWide || !routeTable[name].isSidePane);
+  return (
+    <ErrorBoundary fallback={null} onError={crashReporter.reportError}>
+      <Suspense>
+        <CallOverlays visibleCall={{ ...(mainRoute?.name === 'Call' && mainRoute.params) }} />
+      </Suspense>
+    </ErrorBoundary>
+  );
+}

@@ -1,0 +1,95 @@
+// ─── CallScreen ──────────────────────────────────────────────────────────────
+// The call that this device is in. Opened by a link or a reload, it offers to join instead.
+
+import { StackActions } from '@react-navigation/native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { getConversationKey } from '@domain/conversations/conversation';
+import { CallButtons } from '@/components/calls/CallButtons';
+import { CallControlBar } from '@/components/calls/CallControlBar';
+import { CallHeader } from '@/components/calls/CallHeader';
+import { CallNotices } from '@/components/calls/CallNotices';
+import { TileGrid } from '@/components/calls/TileGrid';
+import { ConversationGate } from '@/components/conversations/ConversationGate';
+import { Button } from '@/components/ui/Button';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { EmptyState } from '@/components/ui/StateViews';
+import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
+import { useJoinCall } from '@/hooks/calls/useJoinCall';
+import { useIsScreenInLayout } from '@/hooks/common/useLayout';
+import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
+import { callStore, isCallInConversation, type CallControls } from '@/services/calls/callStore';
+import type { ScreenProps } from '@/types/navigation';
+import { formatOngoingCall } from '@/utils/formatCall';
+
+function CallLobby({ conversation }: { conversation: ConversationListItem }): ReactElement {
+  const { t } = useTranslation();
+  const joinCall = useJoinCall();
+  const { ongoingCall: call } = conversation;
+  return (
+    <ScreenFrame>
+      <ScreenHeader title={useConversationTitle(conversation)} actions={<CallButtons conversation={conversation} />} />
+      <EmptyState
+        icon="call-outline"
+        title={call ? formatOngoingCall(call) : t('calls.noCallTitle')}
+        description={!call && canPost(conversation) ? t('calls.noCallDescription') : undefined}
+      >
+        {call && canPost(conversation) && (
+          <Button
+            label={t('calls.joinCall')}
+            onPress={() => joinCall({ ...getConversationKey(conversation), kind: call.kind, callId: call.callId })}
+          />
+        )}
+      </EmptyState>
+    </ScreenFrame>
+  );
+}
+
+function JoinedCall({
+  conversation,
+  controls,
+}: {
+  conversation: ConversationListItem;
+  controls: CallControls;
+}): ReactElement {
+  // While another screen covers this one, the minimized view decides whose video is received.
+  const isInLayout = useIsScreenInLayout();
+  return (
+    <ScreenFrame>
+      <CallHeader title={useConversationTitle(conversation)} controls={controls} />
+      {isInLayout && (
+        <>
+          <CallNotices />
+          <TileGrid />
+          <CallControlBar controls={controls} />
+        </>
+      )}
+    </ScreenFrame>
+  );
+}
+
+export function CallScreen({ navigation, route }: ScreenProps<'Call'>): ReactElement {
+  const controls = useStore(callStore, (state) => (isCallInConversation(state, route.params) ? state.controls : null));
+  const wasJoined = useRef(false);
+
+  // Removes this screen only, so that notes which are open above it stay open.
+  useEffect(() => {
+    if (wasJoined.current && !controls)
+      navigation.dispatch({ ...StackActions.pop(), source: route.key, target: navigation.getState().key });
+    wasJoined.current = controls !== null;
+  }, [controls, navigation, route.key]);
+
+  return (
+    <ConversationGate conversationId={route.params.conversationId}>
+      {(conversation) =>
+        controls ? (
+          <JoinedCall conversation={conversation} controls={controls} />
+        ) : (
+          <CallLobby conversation={conversation} />
+        )
+      }
+    </ConversationGate>
+  );
+}

@@ -1,0 +1,41 @@
+// ─── callServer ──────────────────────────────────────────────────────────────
+// The requests and listeners of a call in progress.
+
+import { setDoc } from 'firebase/firestore';
+import type { CallableInput, CallableName, CallableResponse } from '@domain/callables';
+import type { Call, CallKey } from '@domain/calls/call';
+import { getMediaStatesPath, type CallMediaState } from '@domain/calls/callSignals';
+import { CALL_HEARTBEAT_INTERVAL_MS } from '@domain/calls/callTiming';
+import type { FirebaseClient } from '@/config/firebaseClient';
+import {
+  getCollection,
+  getDocumentReference,
+  subscribeToQuery,
+  type Observer,
+  type Unsubscribe,
+} from '../common/collections';
+import { callFunction } from '../common/requests';
+import { createCallSource } from './callSource';
+
+type Request<Name extends CallableName> = (input: CallableInput<Name>) => Promise<CallableResponse<Name>>;
+
+export interface CallServer {
+  joinCall: Request<'joinCall'>;
+  sendHeartbeat: Request<'sendCallHeartbeat'>;
+  leaveCall: Request<'leaveCall'>;
+  writeMediaState: (key: CallKey, state: CallMediaState) => Promise<void>;
+  subscribeToCall: (key: CallKey, observer: Observer<Call | null>) => Unsubscribe;
+  subscribeToMediaStates: (key: CallKey, observer: Observer<CallMediaState[]>) => Unsubscribe;
+}
+
+export function createCallServer(firebase: FirebaseClient): CallServer {
+  return {
+    joinCall: (input) => callFunction(firebase, 'joinCall', input),
+    sendHeartbeat: (input) => callFunction(firebase, 'sendCallHeartbeat', input, CALL_HEARTBEAT_INTERVAL_MS),
+    leaveCall: (input) => callFunction(firebase, 'leaveCall', input),
+    writeMediaState: (key, state) => setDoc(getDocumentReference(firebase, getMediaStatesPath(key), state.id), state),
+    subscribeToCall: (key, observer) => createCallSource(key).subscribe(firebase, observer, undefined),
+    subscribeToMediaStates: (key, observer) =>
+      subscribeToQuery(getCollection(firebase, getMediaStatesPath(key)), observer),
+  };
+}

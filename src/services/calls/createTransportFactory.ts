@@ -1,0 +1,17 @@
+// ─── createTransportFactory ──────────────────────────────────────────────────
+// Selects the transport that the server's admission names, and loads its code.
+
+import type { FirebaseClient } from '@/config/firebaseClient';
+import { registerPreload } from '@/utils/lazyComponents';
+import type { CallTransportFactory } from './callTransport';
+
+registerPreload(() => import('./peer/peerTransport'));
+
+export function createTransportFactory(firebase: FirebaseClient): CallTransportFactory {
+  return async (options) => {
+    switch (options.admission.transport) {
+      case 'peer':
+        return (await import('./peer/peerTransport')).createPeerTransport(firebase, options);
+    }
+  };
+}

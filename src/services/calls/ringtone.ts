@@ -1,0 +1,19 @@
+// ─── ringtone ────────────────────────────────────────────────────────────────
+// The system's ringtone and ringback tone on phones.
+
+import inCallManager from 'react-native-incall-manager';
+import { RING_TIMEOUT_MS } from '@domain/calls/callTiming';
+import { SECOND_MS } from '@domain/common/durations';
+
+const RING_TIMEOUT_SEC = RING_TIMEOUT_MS / SECOND_MS;
+const VIBRATION_PATTERN_MS = Array.from({ length: RING_TIMEOUT_SEC }, () => SECOND_MS);
+
+/** Returns the function that stops the tone. */
+export function playCallTone(direction: 'incoming' | 'outgoing'): () => void {
+  if (direction === 'outgoing') {
+    inCallManager.startRingback('_DTMF_');
+    return () => inCallManager.stopRingback();
+  }
+  inCallManager.startRingtone('_DEFAULT_', VIBRATION_PATTERN_MS, 'default', RING_TIMEOUT_SEC);
+  return () => inCallManager.stopRingtone();
+}

@@ -1,0 +1,94 @@
+import { MINUTE_MS } from '@domain/common/durations';
+import { advanceCallTime, joinSimulatedParticipant } from '@dev/calls/simulatedParticipants';
+import { seedPurchase } from '@dev/seed/seedBilling';
+import { confirmDialog, getButton, getConversationRow, getConversationUrl, getVisibleText } from '../support/browser';
+import { CALL_DEVICE_OPTIONS, getRemoteTile, installCallProbe, readCallKey } from '../support/calls';
+import { CONNECTION_ERROR_PATTERN, expect, REFUSAL_PATTERN, test } from '../support/fixtures';
+
+test('a DM rings on every device, is missed, and is called back without a microphone', async ({
+  team,
+  openDevice,
+  expectedErrors,
+}) => {
+  expectedErrors.push(CONNECTION_ERROR_PATTERN);
+  const { workspaceId } = team;
+  const [ana, bo, boTablet] = await Promise.all([
+    openDevice(team.ana, `/w/${workspaceId}/people/${team.bo.userId}`, CALL_DEVICE_OPTIONS),
+    openDevice(team.bo),
+    openDevice(team.bo),
+  ]);
+  await installCallProbe(ana);
+  await getButton(ana, 'Call').click();
+  await expect(getButton(boTablet, 'Accept')).toBeVisible();
+  await getButton(bo, 'Decline').click();
+  await expect(getButton(boTablet, 'Accept')).toBeHidden();
+  await expect(ana.getByRole('alert')).toHaveText('No answer.');
+
+  await getButton(ana, 'Call').click();
+  await expect(getButton(bo, 'Accept')).toBeVisible();
+  await getButton(ana, 'Hang up').click();
+  await bo.getByRole('tab', { name: 'Notifications' }).click();
+  await bo.getByTestId('notification-row').filter({ hasText: 'Missed voice call' }).click();
+  await getButton(bo, 'Call back').first().click();
+  await getButton(ana, 'Accept').click();
+  await expect(getVisibleText(bo, 'Nobody can hear you.')).toBeVisible();
+  await expect(getRemoteTile(ana, 'Bo Kim')).toHaveAccessibleName('Bo Kim, Muted');
+  await expect(getRemoteTile(ana, 'Bo Kim')).not.toContainText('Connecting…');
+  expect(await ana.evaluate(() => callProbe.constraints.filter(({ video }) => video))).toEqual([]);
+
+  await getConversationRow(boTablet, 'Ana Lee').click();
+  await getButton(boTablet, 'Join call').click();
+  await expect(getVisibleText(bo, 'You joined this call on another device.')).toBeVisible();
+  await bo.context().setOffline(true);
+  await getButton(bo, 'Start voice call').click();
+  await expect(getVisibleText(bo, 'Calls need a connection.')).toBeVisible();
+});
+
+test('the fifth participant of a free call gets the upgrade prompt @acceptance-10', async ({
+  backend,
+  team: { ana, bo, cy, dee },
+  openDevice,
+  expectedErrors,
+}) => {
+  expectedErrors.push(REFUSAL_PATTERN);
+  const eli = await backend.createAccount('Eli Stone');
+  const key = {
+    workspaceId: await backend.createWorkspace('Contoso', ana, [bo, cy, dee, eli]),
+    conversationId: 'general',
+  };
+  for (const account of [ana, bo, cy, dee]) await joinSimulatedParticipant(backend, account, key);
+  const page = await openDevice(eli, '/', CALL_DEVICE_OPTIONS);
+  await getConversationRow(page, 'general').getByText('Call in progress · 4 people').click();
+  await getButton(page, 'Join call').click();
+  await expect(page.getByRole('dialog')).toContainText('Calls on the Free plan hold up to 4 people.');
+  await confirmDialog(page, 'Upgrade');
+  await expect(getVisibleText(page, 'Calls with up to 8 people')).toBeVisible();
+
+  // The purchase resumes the join.
+  await seedPurchase(backend, eli, key.workspaceId, 'plus_monthly');
+  await expect(getVisibleText(page, /\d:\d\d · 5 people/)).toBeVisible();
+  await expect(page.getByTestId('remote-tile').first()).toHaveAccessibleName(/, Speaking$/);
+  await getButton(page, 'Next page').click();
+  await expect(page.getByTestId('local-tile')).toBeVisible();
+});
+
+test('a free call warns before its 40 minutes end', async ({ backend, team, openDevice }) => {
+  const page = await openDevice(team.ana, getConversationUrl(team.general), CALL_DEVICE_OPTIONS);
+  await getButton(page, 'Start voice call').click();
+  for (const control of ['Add a simulated participant', 'Skip 35 minutes']) {
+    await getButton(page, 'Development panel').click();
+    await page.getByText(control).click();
+    await expect(page.getByTestId('remote-tile')).toBeVisible();
+  }
+  await expect(getVisibleText(page, 'Less than 5 minutes left.')).toBeVisible();
+  await getButton(page, 'Minimize').click();
+  await getButton(page, 'Record a voice message').click();
+  await expect(getVisibleText(page, 'You can’t record a voice message during a call.')).toBeVisible();
+  const callKey = await readCallKey(backend, team.general);
+  await advanceCallTime(backend, callKey, 4 * MINUTE_MS);
+  await expect(getVisibleText(page, 'Less than 1 minute left.')).toBeVisible();
+  await advanceCallTime(backend, callKey, MINUTE_MS);
+  await expect(page.getByRole('dialog')).toContainText('Free calls have a time limit');
+  await expect(page.getByTestId('minimized-call')).toBeHidden();
+  await expect(page.getByTestId('call-card')).toContainText('Voice call · 40:00');
+});

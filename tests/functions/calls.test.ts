@@ -1,0 +1,164 @@
+import { setTimeout as delay } from 'node:timers/promises';
+import { range, retry } from 'es-toolkit';
+import { getCallsPath } from '@domain/calls/call';
+import { CALL_HEARTBEAT_TIMEOUT_MS, RING_TIMEOUT_MS } from '@domain/calls/callTiming';
+import { MINUTE_MS } from '@domain/common/durations';
+import { getSummariesPath } from '@domain/conversations/conversation';
+import { getNotificationsPath } from '@domain/notifications/notification';
+import { LocalBackend } from '@dev/seed/localBackend';
+import { seedPurchase } from '@dev/seed/seedBilling';
+import { createTeam } from '@dev/seed/team';
+import { removeStaleCallConnections } from '@functions/calls/callTimeouts';
+import { handleCallChange } from '@functions/calls/callTrigger';
+import { peerRoomProvider } from '@functions/calls/peerRoomProvider';
+import { insertBlock } from '../support/blocks';
+import { advanceClock, backend, clock, getOutcome, listDocuments, readDocument } from '../support/functions';
+import { registerTestDevice } from '../support/push';
+
+let team;
+beforeEach(async () => {
+  team = await createTeam(backend);
+});
+
+async function joinCall(account, key, fields = {}, server = backend) {
+  const { callId } = await server.callFunction(account, 'joinCall', {
+    ...key,
+    kind: 'video',
+    connectionId: 'c1',
+    ...fields,
+  });
+  return { ...key, callId };
+}
+const readCall = (key) => readDocument(getCallsPath(key), key.callId);
+const listConnectedIds = async (key) => (await readCall(key)).connections.map(({ userId }) => userId);
+const leaveCall = (account, key) => backend.callFunction(account, 'leaveCall', { ...key, connectionId: 'c1' });
+const sendHeartbeat = async (account, key) =>
+  (await backend.callFunction(account, 'sendCallHeartbeat', { ...key, connectionId: 'c1' })).isConnected;
+const openDm = (...accounts) =>
+  backend.callFunction(team.ana, 'openDirectConversation', {
+    workspaceId: team.workspaceId,
+    userIds: accounts.map(({ userId }) => userId),
+  });
+const buyPlus = (workspaceId = team.workspaceId) => seedPurchase(backend, team.ana, workspaceId, 'plus_monthly');
+const waitUntil = (assertState) => retry(assertState, { retries: 200, delay: 100 });
+const createServer = (overrides) =>
+  new LocalBackend({ clock, callRoomProvider: { ...peerRoomProvider, ...overrides } });
+
+test('simultaneous starts give one call and one room, and the fifth person is refused', async () => {
+  const accounts = [team.ana, team.bo, team.cy, team.dee, await backend.createAccount('Eli')];
+  const key = {
+    workspaceId: await backend.createWorkspace('Contoso', team.ana, accounts.slice(1)),
+    conversationId: 'general',
+  };
+  const roomNames = new Set();
+  const server = createServer({
+    createRoom: (roomName) => delay(50, roomNames.add(roomName)),
+    destroyRoom: async (roomName) => roomNames.delete(roomName),
+  });
+  const outcomes = await Promise.all(accounts.map((account) => getOutcome(joinCall(account, key, {}, server))));
+  expect(outcomes.sort()).toEqual(['call-upgrade-required', 'ok', 'ok', 'ok', 'ok']);
+  const calls = await listDocuments(getCallsPath(key));
+  expect(calls.map(({ connections }) => connections.length)).toEqual([4]);
+  expect([...roomNames]).toEqual([calls[0].roomName]);
+}, 90_000);
+
+test('Plus admits 8 people peer-to-peer, and 50 with a media server', async () => {
+  const accounts = await Promise.all(range(50).map((index) => backend.createAccount(`Guest ${index}`)));
+  const key = { workspaceId: await backend.createWorkspace('Contoso', team.ana, accounts), conversationId: 'general' };
+  await buyPlus(key.workspaceId);
+  for (const account of accounts.slice(0, 8)) await joinCall(account, key);
+  await expect(joinCall(team.ana, key)).rejects.toMatchObject({ code: 'call-transport-limit', values: { limit: 8 } });
+  const server = createServer({ getMaxParticipantCount: () => 50 });
+  for (const account of accounts.slice(8)) await joinCall(account, key, {}, server);
+  await expect(joinCall(team.ana, key, {}, server)).rejects.toMatchObject({ code: 'call-full', values: { limit: 50 } });
+  expect(await server.callFunction(team.ana, 'getCallCapacity', {})).toEqual({ maxParticipantCount: 50 });
+}, 120_000);
+
+test('a free call ends at 40 minutes, unless the workspace upgrades during it', async () => {
+  const key = await joinCall(team.ana, team.general);
+  advanceClock(39 * MINUTE_MS);
+  expect(await sendHeartbeat(team.ana, key)).toBe(true);
+  advanceClock(MINUTE_MS);
+  expect(await sendHeartbeat(team.ana, key)).toBe(false);
+  expect((await backend.readMessage(key, key.callId)).call).toEqual({
+    kind: 'video',
+    durationSec: 2400,
+    participantIds: [team.ana.userId],
+  });
+  expect(await getOutcome(joinCall(team.bo, key))).toBe('call-ended');
+
+  const nextKey = await joinCall(team.ana, team.general);
+  await buyPlus();
+  advanceClock(41 * MINUTE_MS);
+  expect(await sendHeartbeat(team.ana, nextKey)).toBe(true);
+});
+
+test('a participant without heartbeats is removed, and the schedule ends an abandoned call', async () => {
+  await joinCall(team.bo, team.general);
+  const key = await joinCall(team.ana, team.general);
+  const versions = [await readCall(key)];
+  advanceClock(CALL_HEARTBEAT_TIMEOUT_MS);
+  await sendHeartbeat(team.ana, key);
+  expect(await sendHeartbeat(team.bo, key)).toBe(false);
+  versions.push(await readCall(key));
+  advanceClock(CALL_HEARTBEAT_TIMEOUT_MS);
+  await removeStaleCallConnections(backend.dependencies);
+  versions.push(await readCall(key));
+  expect(versions.map(({ status }) => status)).toEqual(['active', 'active', 'ended']);
+  expect(await readDocument(getSummariesPath(key.workspaceId), key.conversationId)).not.toHaveProperty('ongoingCall');
+
+  const provider = { removeParticipant: jest.fn(), destroyRoom: jest.fn() };
+  for (const index of [0, 1])
+    await handleCallChange(createServer(provider).dependencies, versions[index], versions[index + 1]);
+  expect(provider.removeParticipant.mock.calls).toEqual([[versions[0].roomName, versions[0].connections[0]]]);
+  expect(provider.destroyRoom.mock.calls).toEqual([[versions[0].roomName]]);
+});
+
+test('a DM rings by push, and is missed after 30 seconds', async () => {
+  const device = await registerTestDevice(backend, team.bo);
+  const key = await joinCall(team.ana, await openDm(team.bo));
+  await waitUntil(async () => expect(await device.drainBodies()).toEqual(['📞 Incoming video call']));
+  advanceClock(RING_TIMEOUT_MS);
+  expect(await sendHeartbeat(team.ana, key)).toBe(false);
+  expect((await readCall(key)).status).toBe('missed');
+  await waitUntil(async () => expect(await device.drainBodies()).toEqual(['📞 Missed video call']));
+  expect(await listDocuments(getNotificationsPath(key.workspaceId, team.bo.userId))).toMatchObject([
+    { type: 'missed_call', targetId: key.callId },
+  ]);
+});
+
+test('a blocker cannot be called and is not rung in a group, and a decline is not a missed call', async () => {
+  const [direct, group] = [await openDm(team.bo), await openDm(team.bo, team.cy)];
+  await insertBlock(backend, team.workspaceId, team.bo, team.ana);
+  expect(await getOutcome(joinCall(team.ana, direct))).toBe('recipient-blocked');
+  const key = await joinCall(team.ana, group);
+  expect((await readCall(key)).ringingUserIds).toEqual([team.cy.userId]);
+  expect(await getOutcome(joinCall(team.dee, key))).toBe('not-found');
+  await backend.callFunction(team.cy, 'declineCall', key);
+  expect(await readCall(key)).toMatchObject({ status: 'missed', missedUserIds: [] });
+});
+
+test('a second device replaces the first, which can neither rejoin nor hang up for it', async () => {
+  const key = await joinCall(team.ana, team.general);
+  await joinCall(await backend.createSession(team.ana.userId), key, { connectionId: 'c2' });
+  expect(await getOutcome(joinCall(team.ana, key, { isRejoin: true }))).toBe('call-moved');
+  await leaveCall(team.ana, key);
+  expect((await readCall(key)).connections).toEqual([{ userId: team.ana.userId, connectionId: 'c2' }]);
+});
+
+test('leaving the channel or losing the session removes a participant', async () => {
+  const { ana, bo, cy, workspaceId } = team;
+  const channel = await backend.createChannel(workspaceId, 'hiring', ana, [bo, cy], { isPublic: false });
+  const key = await joinCall(ana, channel);
+  for (const account of [bo, cy]) await joinCall(account, key);
+  await backend.callFunction(bo, 'leaveChannel', channel);
+  await backend.callFunction(cy, 'revokeSession', { sessionId: cy.sessionId });
+  await waitUntil(async () => expect(await listConnectedIds(key)).toEqual([ana.userId]));
+});
+
+test.each(['createRoom', 'admitParticipant'])('a failure of %s leaves no call ringing', async (method) => {
+  const key = await openDm(team.bo);
+  const server = createServer({ [method]: () => Promise.reject(new Error('Connection refused')) });
+  await expect(joinCall(team.ana, key, {}, server)).rejects.toThrow('Connection refused');
+  expect((await listDocuments(getCallsPath(key))).filter(({ endedAt }) => endedAt === null)).toEqual([]);
+});

@@ -1,0 +1,76 @@
+import { collection, getDocs, query, serverTimestamp, where } from 'firebase/firestore';
+import { EMPTY_MESSAGE_CONTENT } from '@domain/messages/message';
+import {
+  listAllowedActors,
+  listCollectionReaders,
+  listCreators,
+  listReaders,
+  listUpdaters,
+  listWriters,
+  PRIVATE_CHANNEL_PATH,
+  PUBLIC_CHANNEL_PATH,
+  WORKSPACE_MEMBERS,
+  WORKSPACE_PATH,
+  writeDocuments,
+} from '../support/rules';
+
+const CALL_PATH = `${PUBLIC_CHANNEL_PATH}/calls/k1`;
+const SIGNAL_PATH = `${CALL_PATH}/callSignals/owner:member`;
+const [sender, recipient, outsider] = WORKSPACE_MEMBERS.map((userId) => ({ userId, connectionId: `${userId}-1` }));
+const call = { connections: [sender, recipient], participantIds: ['owner', 'member'], endedAt: null };
+const signal = { sender, recipient, payload: '{}', expiresAt: new Date() };
+const mediaState = { isMuted: true, videoSource: 'camera' };
+
+beforeEach(() => writeDocuments({ [CALL_PATH]: call }));
+
+test('a call is read by its conversation’s readers, and written by no client', async () => {
+  expect(await listReaders(CALL_PATH)).toEqual(WORKSPACE_MEMBERS);
+  expect(await listReaders(`${PRIVATE_CHANNEL_PATH}/calls/k1`)).toEqual(['owner']);
+  expect(await listWriters(CALL_PATH, call, { connections: [outsider], expiresAt: null })).toEqual([]);
+  expect(
+    await listUpdaters(`${WORKSPACE_PATH}/conversationSummaries/public`, { isPublic: true }, { ongoingCall: {} }),
+  ).toEqual([]);
+});
+
+test('heartbeats are closed to clients', async () => {
+  const path = 'callHeartbeats/k1:owner';
+  expect(await listWriters(path, { userId: 'owner' }, { receivedAt: new Date() })).toEqual([]);
+  expect(await listReaders(path)).toEqual([]);
+});
+
+test('a participant writes only their own media state', async () => {
+  const path = `${CALL_PATH}/callMediaStates`;
+  expect(await listCreators(`${path}/owner`, mediaState)).toEqual(['owner']);
+  expect(await listCreators(`${path}/admin`, mediaState)).toEqual([]);
+  expect(await listCreators(`${path}/owner`, { ...mediaState, videoSource: 'file' })).toEqual([]);
+  expect(await listCollectionReaders(`${PRIVATE_CHANNEL_PATH}/calls/k1/callMediaStates`)).toEqual(['owner']);
+});
+
+test('a signal is written by its sender and read by its recipient', async () => {
+  expect(await listCreators(SIGNAL_PATH, signal)).toEqual(['owner']);
+  expect(await listUpdaters(SIGNAL_PATH, signal, { payload: '[]' })).toEqual(['owner']);
+  expect(await listReaders(SIGNAL_PATH)).toEqual(['member']);
+  expect(await listCollectionReaders(`${CALL_PATH}/callSignals`)).toEqual([]);
+  const listSignals = (firestore) =>
+    getDocs(query(collection(firestore, `${CALL_PATH}/callSignals`), where('recipient.userId', '==', 'member')));
+  expect(await listAllowedActors(listSignals)).toEqual(['member']);
+});
+
+test.each([
+  ['from someone who was not admitted', 'admin:member', { sender: outsider }],
+  ['to someone who was not admitted', 'owner:admin', { recipient: outsider }],
+  ['from a replaced connection', 'owner:member', { sender: { ...sender, connectionId: 'old' } }],
+  ['under another sender’s id', 'member:owner', {}],
+  ['with an oversized payload', 'owner:member', { payload: 'x'.repeat(65537) }],
+])('a signal %s is refused', async (_title, id, changes) => {
+  expect(await listCreators(`${CALL_PATH}/callSignals/${id}`, { ...signal, ...changes })).toEqual([]);
+});
+
+test('a call card cannot be edited, and a message cannot become one', async () => {
+  const path = `${PUBLIC_CHANNEL_PATH}/messages/k1`;
+  const message = { ...EMPTY_MESSAGE_CONTENT, authorId: 'owner', deletedAt: null };
+  const edit = { text: 'Edited', editedAt: serverTimestamp(), updatedAt: serverTimestamp() };
+  expect(await listUpdaters(path, message, edit)).toEqual(['owner']);
+  expect(await listUpdaters(path, { ...message, call: {} }, edit)).toEqual([]);
+  expect(await listUpdaters(path, message, { ...edit, call: {} })).toEqual([]);
+});
