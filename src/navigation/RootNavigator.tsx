@@ -16,7 +16,8 @@ import { formatPageTitle } from './pageTitle';
 import { RootLayout } from './RootLayout';
 import { RouteGuard } from './RouteGuard';
 import { getRouteParam } from './routeParams';
-import { routeTable, type RouteDefinition } from './routeTable';
+import type { RouteDefinition } from './routes/routeDefinition';
+import { routeTable } from './routeTable';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 const navigationTheme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: 'transparent' } };

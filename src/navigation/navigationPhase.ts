@@ -3,7 +3,8 @@
 
 import type { SessionState } from '@/services/auth/sessionController';
 import type { RouteName } from '@/types/navigation';
-import { routeTable, type RouteAccess } from './routeTable';
+import type { RouteAccess } from './routes/routeDefinition';
+import { routeTable } from './routeTable';
 
 export const NAVIGATION_PHASES = {
   signedOut: { rootRoute: 'Welcome', accessLevels: ['signedOut'] },

@@ -1,0 +1,98 @@
+// ─── conversationRoutes ──────────────────────────────────────────────────────
+// The screens of conversations, their calls and their meeting notes.
+
+import { ConversationScreen } from '@/screens/conversations/ConversationScreen';
+import { CONVERSATION_PATH, type RouteTable } from './routeDefinition';
+
+export const conversationRoutes = {
+  // conversations
+  Conversation: { path: CONVERSATION_PATH, access: 'member', component: ConversationScreen },
+  Thread: {
+    path: `${CONVERSATION_PATH}/thread/:parentId`,
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/threads/ThreadScreen')).ThreadScreen,
+  },
+  ForwardMessage: {
+    path: `${CONVERSATION_PATH}/forward/:messageId`,
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/messages/ForwardMessageScreen')).ForwardMessageScreen,
+  },
+  ReminderEdit: {
+    path: `${CONVERSATION_PATH}/remind/:messageId`,
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/saved/ReminderEditScreen')).ReminderEditScreen,
+  },
+  PinnedMessages: {
+    path: `${CONVERSATION_PATH}/pins`,
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/pins/PinnedMessagesScreen')).PinnedMessagesScreen,
+  },
+  ConversationDetails: {
+    path: `${CONVERSATION_PATH}/details`,
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () =>
+      (await import('@/screens/conversations/ConversationDetailsScreen')).ConversationDetailsScreen,
+  },
+  ConversationFiles: {
+    path: `${CONVERSATION_PATH}/files`,
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/media/ConversationFilesScreen')).ConversationFilesScreen,
+  },
+  ConversationMembers: {
+    path: `${CONVERSATION_PATH}/members`,
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () =>
+      (await import('@/screens/conversations/ConversationMembersScreen')).ConversationMembersScreen,
+  },
+  ConversationSearch: {
+    path: `${CONVERSATION_PATH}/search`,
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/search/searchScreens')).ConversationSearchScreen,
+  },
+  AddChannelMembers: {
+    path: `${CONVERSATION_PATH}/members/add`,
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () =>
+      (await import('@/screens/conversations/AddChannelMembersScreen')).AddChannelMembersScreen,
+  },
+  ChannelDirectory: {
+    path: 'channels',
+    access: 'member',
+    loadComponent: async () => (await import('@/screens/conversations/ChannelDirectoryScreen')).ChannelDirectoryScreen,
+  },
+  NewChannel: {
+    path: 'channels/new',
+    access: 'member',
+    loadComponent: async () => (await import('@/screens/conversations/NewChannelScreen')).NewChannelScreen,
+  },
+  NewDirectConversation: {
+    path: 'dms/new',
+    access: 'member',
+    loadComponent: async () =>
+      (await import('@/screens/conversations/NewDirectConversationScreen')).NewDirectConversationScreen,
+  },
+
+  // calls
+  Call: {
+    path: `${CONVERSATION_PATH}/call`,
+    access: 'member',
+    loadComponent: async () => (await import('@/screens/calls/callViews')).callViews.CallScreen,
+  },
+
+  // notes
+  MeetingNotes: {
+    path: `${CONVERSATION_PATH}/notes/:callId`,
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/notes/MeetingNotesScreen')).MeetingNotesScreen,
+  },
+} satisfies Partial<RouteTable>;

@@ -1,0 +1,98 @@
+// ─── workspaceRoutes ─────────────────────────────────────────────────────────
+// The screens of a workspace, its people, plans, tasks and notifications.
+
+import type { RouteTable } from './routeDefinition';
+
+export const workspaceRoutes = {
+  // workspaces
+  WorkspaceSetup: {
+    path: 'join/:code?',
+    access: 'account',
+    loadComponent: async () => (await import('@/screens/workspaces/WorkspaceSetupScreen')).WorkspaceSetupScreen,
+  },
+  WorkspaceAdmin: {
+    path: 'admin',
+    access: 'admin',
+    loadComponent: async () => (await import('@/screens/workspaces/WorkspaceAdminScreen')).WorkspaceAdminScreen,
+  },
+  SsoSettings: {
+    path: 'admin/sso',
+    access: 'admin',
+    loadComponent: async () => (await import('@/screens/sso/SsoSettingsScreen')).SsoSettingsScreen,
+  },
+  WorkspaceMembers: {
+    path: 'w/:workspaceId/admin/members',
+    access: 'admin',
+    loadComponent: async () => (await import('@/screens/workspaces/WorkspaceMembersScreen')).WorkspaceMembersScreen,
+  },
+  WorkspaceRename: {
+    path: 'admin/name',
+    access: 'admin',
+    loadComponent: async () => (await import('@/screens/workspaces/WorkspaceRenameScreen')).WorkspaceRenameScreen,
+  },
+  Invites: {
+    path: 'admin/invites',
+    access: 'admin',
+    loadComponent: async () => (await import('@/screens/workspaces/InvitesScreen')).InvitesScreen,
+  },
+
+  // people
+  MemberProfile: {
+    path: 'w/:workspaceId/people/:userId',
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/people/MemberProfileScreen')).MemberProfileScreen,
+  },
+  StatusEdit: {
+    path: 'settings/status',
+    access: 'member',
+    loadComponent: async () => (await import('@/screens/people/StatusEditScreen')).StatusEditScreen,
+  },
+
+  // moderation
+  NewReport: {
+    path: 'w/:workspaceId/people/:userId/report',
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/moderation/NewReportScreen')).NewReportScreen,
+  },
+  ReportList: {
+    path: 'admin/reports',
+    access: 'admin',
+    loadComponent: async () => (await import('@/screens/moderation/ReportListScreen')).ReportListScreen,
+  },
+  BlockList: {
+    path: 'settings/blocked',
+    access: 'member',
+    loadComponent: async () => (await import('@/screens/moderation/BlockListScreen')).BlockListScreen,
+  },
+
+  // billing
+  Plans: {
+    path: 'settings/plans',
+    access: 'member',
+    loadComponent: async () => (await import('@/screens/billing/PlansScreen')).PlansScreen,
+  },
+
+  // tasks
+  NewTask: {
+    path: 'w/:workspaceId/new-task',
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/tasks/taskScreens')).taskScreens.NewTaskScreen,
+  },
+  TaskEdit: {
+    path: 'w/:workspaceId/tasks/:taskId',
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/tasks/taskScreens')).taskScreens.TaskEditScreen,
+  },
+
+  // notifications
+  NotificationPreferences: {
+    path: 'settings/notifications',
+    access: 'member',
+    loadComponent: async () =>
+      (await import('@/screens/notifications/NotificationPreferencesScreen')).NotificationPreferencesScreen,
+  },
+} satisfies Partial<RouteTable>;
