@@ -1,7 +1,19 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 // The browser's QR decoder.
 config.resolver.assetExts.push('wasm');
+
+// A library's modules are evaluated at their first use, so the start pays only for what it needs. The app's own
+// stay eager, because evaluating one registers the lazy code that is preloaded for offline use.
+const sourceDirectory = path.join(__dirname, 'src');
+const blockList = Object.fromEntries(
+  readdirSync(sourceDirectory, { recursive: true }).map((file) => [path.join(sourceDirectory, file), true]),
+);
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
+});
 
 module.exports = config;

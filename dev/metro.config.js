@@ -5,5 +5,6 @@ const releaseConfig = require('../metro.config');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
 config.resolver.assetExts = releaseConfig.resolver.assetExts;
+config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
 
 module.exports = config;
