@@ -11,6 +11,18 @@ import { getServiceUrl } from '@dev/stackAddresses';
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const WIDE_VIEWPORT = { width: 1360, height: 844 };
 
+const DISABLED_FEATURES = [
+  // Chromium otherwise spends a second of CPU on the address bar's popups for each new context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'PreloadTopChromeWebUI',
+  // The flag replaces Playwright's own, which turns off these background network users.
+  'DialMediaRouteProvider',
+  'MediaRouter',
+  'OptimizationHints',
+  'Translate',
+];
+
 export function getLaunchOptions(): LaunchOptions {
   const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true });
   if (!executablePath)
@@ -19,6 +31,7 @@ export function getLaunchOptions(): LaunchOptions {
     executablePath,
     args: [
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}`,
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--disable-gpu',
       '--disable-quic',
       '--use-fake-device-for-media-stream',
