@@ -6,10 +6,13 @@ import type { CallableContracts } from '../common/contract';
 import { idSchema } from '../common/validation';
 import { conversationKeySchema } from '../conversations/conversationCallables';
 
+/** A link can fill a message, and percent-encoding turns one character into up to nine. */
+const MAX_URL_LENGTH = 36_000;
+
 export const linkCallables = {
   removeLinkCard: {
     access: 'member',
-    request: conversationKeySchema.extend({ messageId: idSchema, url: z.string() }),
+    request: conversationKeySchema.extend({ messageId: idSchema, url: z.string().max(MAX_URL_LENGTH) }),
     response: z.void(),
   },
 } as const satisfies CallableContracts;
