@@ -62,5 +62,6 @@ module.exports = {
     createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),
     createNodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts']),
     createNodeProject('services', ['<rootDir>/tests/services/**/*.test.ts']),
+    createNodeProject('soak', ['<rootDir>/tests/soak/**/*.test.ts'], ['<rootDir>/tests/support/mockStorage.ts']),
   ],
 };
