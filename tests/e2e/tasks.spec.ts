@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { DAY_MS } from '@domain/common/durations';
+import { postFiles } from '@dev/seed/seedAttachments';
 import { insertTask } from '@dev/seed/seedTasks';
 import {
   chooseMenuItem,
@@ -156,4 +157,11 @@ test('a task is overdue after local midnight, and the list pages to its undated 
     await page.mouse.wheel(0, 5000);
     await expect(getTaskRow(page, 'Undated')).toBeInViewport({ timeout: 500 });
   }).toPass();
+});
+
+test('a message without text prefills the title with its file name', async ({ backend, team, openDevice }) => {
+  await postFiles(backend, team.bo, team.general, [{ name: 'Budget 2027.xlsx', content: Buffer.from('cells') }]);
+  const page = await openDevice(team.ana, getConversationUrl(team.general));
+  await chooseMessageAction(page, 'Budget 2027.xlsx', 'Make task');
+  await expect(getTextbox(page, 'Title')).toHaveValue('Budget 2027.xlsx');
 });
