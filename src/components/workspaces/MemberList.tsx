@@ -1,16 +1,16 @@
 // ─── MemberList ──────────────────────────────────────────────────────────────
 // A filterable, virtualized list of people, optionally with checkboxes.
 
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { matchesNameFilter } from '@domain/common/text';
 import type { Member } from '@domain/workspaces/workspace';
 import { useSession } from '@/context/ServicesContext';
 import { PresenceAvatar } from '../people/PresenceAvatar';
+import { FilteredRowList } from '../ui/FilteredRowList';
 import { FilterInput } from '../ui/FilterInput';
 import { Icon } from '../ui/Icon';
-import { ListRow, RowSeparator } from '../ui/ListRow';
+import { ListRow } from '../ui/ListRow';
 import { EmptyState } from '../ui/StateViews';
 import { ThemedText } from '../ui/ThemedText';
 
@@ -65,12 +65,8 @@ export function MemberList({ members, selectedIds, onPressMember }: MemberListPr
   return (
     <>
       <FilterInput label={t('workspaces.findPeople')} value={filter} onChangeText={setFilter} />
-      <FlashList
+      <FilteredRowList
         data={matches}
-        keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ItemSeparatorComponent={RowSeparator}
         ListEmptyComponent={
           <EmptyState
             icon="people-outline"

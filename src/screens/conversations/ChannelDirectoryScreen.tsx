@@ -1,7 +1,6 @@
 // ─── ChannelDirectoryScreen ──────────────────────────────────────────────────
 // Every channel that the user can read, to preview or join.
 
-import { FlashList } from '@shopify/flash-list';
 import { compact, sortBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,9 +9,10 @@ import { getConversationKey } from '@domain/conversations/conversation';
 import { canCreateChannels } from '@domain/workspaces/workspace';
 import { ConversationIcon } from '@/components/conversations/ConversationIcon';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { FilteredRowList } from '@/components/ui/FilteredRowList';
 import { FilterInput } from '@/components/ui/FilterInput';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListRow, RowSeparator } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { EmptyState } from '@/components/ui/StateViews';
 import {
@@ -55,12 +55,8 @@ export function ChannelDirectoryScreen({ navigation }: ScreenProps<'ChannelDirec
     >
       {!canCreate && <NoticeBanner icon="information-circle-outline" text={t('conversations.creationRestricted')} />}
       <FilterInput label={t('conversations.findChannel')} value={filter} onChangeText={setFilter} />
-      <FlashList
+      <FilteredRowList
         data={channels}
-        keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ItemSeparatorComponent={RowSeparator}
         ListEmptyComponent={
           <EmptyState
             icon="compass-outline"

@@ -1,7 +1,6 @@
 // ─── ForwardMessageScreen ───────────────────────────────────────────────────
 // Sends a copy of a message to conversations and people.
 
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { matchesNameFilter } from '@domain/common/text';
@@ -11,8 +10,9 @@ import { ConversationIcon } from '@/components/conversations/ConversationIcon';
 import { QuoteCard } from '@/components/messages/QuoteCard';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { FilteredRowList } from '@/components/ui/FilteredRowList';
 import { FilterInput } from '@/components/ui/FilterInput';
-import { ListRow, RowSeparator } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
 import { EmptyState } from '@/components/ui/StateViews';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { useForwarding } from '@/hooks/messages/useForwarding';
@@ -53,13 +53,9 @@ function ForwardView({ source }: { source: MessageKey }): ReactElement {
     <DetailScreen title={t('messageActions.forwardTitle')} isScrollable={false}>
       <QuoteCard conversationId={source.conversationId} quotedId={source.messageId} />
       <FilterInput label={t('messageActions.findTarget')} value={filter} onChangeText={setFilter} />
-      <FlashList
+      <FilteredRowList
         data={targets.filter(({ name }) => matchesNameFilter(name, filter))}
         renderItem={renderTarget}
-        keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ItemSeparatorComponent={RowSeparator}
         ListEmptyComponent={
           <EmptyState
             icon="search-outline"
