@@ -4,16 +4,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Modal, Platform } from 'react-native';
-import { FullWindowOverlay } from 'react-native-screens';
-import { useStore } from 'zustand';
-import { useSessionState } from '@/hooks/auth/useSessionState';
+import { BackHandler } from 'react-native';
+import { useIsAppLocked } from '@/hooks/auth/useIsAppLocked';
 import { useIsAppActive } from '@/hooks/common/useLayout';
-import { appLockStore, unlockApp } from '@/services/auth/appLock';
+import { unlockApp } from '@/services/auth/appLock';
 import { formatError } from '@/utils/formatError';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/ErrorText';
 import { GradientBackground } from '../ui/GradientBackground';
+import { ModalLayer } from '../ui/ModalLayer';
 import { EmptyState } from '../ui/StateViews';
 
 function UnlockView(): ReactElement {
@@ -22,9 +21,7 @@ function UnlockView(): ReactElement {
   const { mutate: requestUnlock, isIdle, isPending, error } = useMutation({ mutationFn: unlockApp });
   useEffect(() => {
     // Only the first prompt opens by itself, because closing a prompt makes the app active again.
-    if (!isAppActive || !isIdle) return;
-    Keyboard.dismiss();
-    requestUnlock();
+    if (isAppActive && isIdle) requestUnlock();
   }, [isAppActive, isIdle, requestUnlock]);
   return (
     <GradientBackground>
@@ -42,17 +39,11 @@ function UnlockView(): ReactElement {
 }
 
 export function AppLockOverlay(): ReactElement | null {
-  const sessionId = useSessionState(({ session }) => session?.sessionId);
-  const isLocked = useStore(appLockStore, (state) => state.isLocked && state.sessionId === sessionId);
-  if (!isLocked) return null;
-  // iOS cannot present a Modal while a sibling Modal is open.
-  return Platform.OS === 'ios' ? (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
+  const { t } = useTranslation();
+  if (!useIsAppLocked()) return null;
+  return (
+    <ModalLayer label={t('security.appLock.locked')} onRequestClose={() => BackHandler.exitApp()}>
       <UnlockView />
-    </FullWindowOverlay>
-  ) : (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={() => BackHandler.exitApp()}>
-      <UnlockView />
-    </Modal>
+    </ModalLayer>
   );
 }

@@ -2,9 +2,11 @@
 // An opaque, centred modal dialog. The backdrop, Escape and Android's back button close it.
 
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Modal, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Dialog } from 'react-native-paper';
+import { useIsAppLocked } from '@/hooks/auth/useIsAppLocked';
 import { radii } from '@/theme/tokens';
+import { ModalLayer } from './ModalLayer';
 
 interface DialogFrameProps {
   /** The accessible name. */
@@ -13,14 +15,20 @@ interface DialogFrameProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function DialogFrame({ label, onClose, style, children }: PropsWithChildren<DialogFrameProps>): ReactElement {
-  // React Native's Modal adds what Paper's Portal lacks in a browser: a focus trap and Escape.
+export function DialogFrame({
+  label,
+  onClose,
+  style,
+  children,
+}: PropsWithChildren<DialogFrameProps>): ReactElement | null {
+  // The latest layer is on top, so a dialog that opens during the lock has to wait for its end.
+  if (useIsAppLocked()) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <ModalLayer label={label} onRequestClose={onClose}>
       <Dialog visible onDismiss={onClose} style={[styles.dialog, style]}>
         {children}
       </Dialog>
-    </Modal>
+    </ModalLayer>
   );
 }
 
