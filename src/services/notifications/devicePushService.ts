@@ -1,15 +1,27 @@
 // ─── devicePushService ───────────────────────────────────────────────────────
 // The PushService of a phone: APNs and FCM device tokens through expo-notifications.
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
 import { ANDROID_CHANNEL_ID, pushAddressSchema, pushMessageSchema } from '@domain/notifications/push';
+import { STORAGE_PREFIX } from '../common/userStorage';
 import type { PushListener, PushService } from './pushService';
+
+const PERMISSION_REQUESTED_KEY = `${STORAGE_PREFIX}pushPermissionRequested`;
 
 function emitMessage({ request }: Notifications.Notification, listener: PushListener): void {
   const message = pushMessageSchema.safeParse(request.content.data).data;
   if (message) listener(message);
+}
+
+/** The first request is recorded, because Android reports the status `denied` before it as well as after a refusal. */
+async function obtainPermission(isUserInitiated: boolean): Promise<Notifications.NotificationPermissionsStatus> {
+  if (!isUserInitiated && (await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY)) !== null)
+    return Notifications.getPermissionsAsync();
+  await AsyncStorage.setItem(PERMISSION_REQUESTED_KEY, 'true');
+  return Notifications.requestPermissionsAsync();
 }
 
 const register: PushService['register'] = async (options) => {
@@ -20,10 +32,7 @@ const register: PushService['register'] = async (options) => {
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
-  const current = await Notifications.getPermissionsAsync();
-  const shouldRequest =
-    options?.isUserInitiated === true || current.status === Notifications.PermissionStatus.UNDETERMINED;
-  const { granted, canAskAgain } = shouldRequest ? await Notifications.requestPermissionsAsync() : current;
+  const { granted, canAskAgain } = await obtainPermission(options?.isUserInitiated === true);
   if (!granted) return { permission: canAskAgain ? 'prompt' : 'denied', address: null };
   const deviceToken: { type: string; data: unknown } = await Notifications.getDevicePushTokenAsync();
   return {

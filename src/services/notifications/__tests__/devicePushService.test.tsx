@@ -4,7 +4,6 @@ import { createDevicePushService } from '../devicePushService';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
-  PermissionStatus: { UNDETERMINED: 'undetermined' },
   addNotificationResponseReceivedListener: jest.fn(),
   addPushTokenListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -17,18 +16,19 @@ jest.mock('expo-notifications', () => ({
 
 const pushService = createDevicePushService();
 
-test('permission is requested once, and a grant yields the device token', async () => {
-  Notifications.getPermissionsAsync
-    .mockResolvedValueOnce({ status: 'undetermined' })
-    .mockResolvedValueOnce({ status: 'denied', granted: false, canAskAgain: false });
+test('permission is requested once even if the initial status is denied, and a grant yields the device token', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false, canAskAgain: true });
   Notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
   Notifications.getDevicePushTokenAsync.mockResolvedValue({ type: Platform.OS, data: 'a1:b-2' });
   expect(await pushService.register()).toEqual({
     permission: 'granted',
     address: { platform: Platform.OS, token: 'a1:b-2' },
   });
-  expect(await pushService.register()).toEqual({ permission: 'denied', address: null });
+  expect(await pushService.register()).toEqual({ permission: 'prompt', address: null });
   expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+
+  Notifications.requestPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+  expect(await pushService.register({ isUserInitiated: true })).toEqual({ permission: 'denied', address: null });
 });
 
 test('the tap that launched the app is delivered, and a malformed push is ignored', () => {
