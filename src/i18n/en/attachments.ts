@@ -19,6 +19,7 @@ export const attachments = {
   rate: '{{rate}}×',
   savedToLibrary: 'Saved to your photos',
   showMessage: 'Show {{name}} in the conversation',
+  videoDuringCall: 'You can watch this video after your call',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
 };

@@ -3,6 +3,7 @@
 
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import mimeTypes from 'mime/lite';
 import { Linking, Platform } from 'react-native';
 import { DomainError } from '@domain/common/errors';
 import type { MessageAttachment } from '@domain/media/attachment';
@@ -12,12 +13,23 @@ import { isRemoteUrl } from './playbackSource';
 /** With `system`, the share sheet or the browser reports the outcome. */
 export type SaveDestination = 'library' | 'system';
 
-async function downloadToCache({ id, name }: MessageAttachment, url: string): Promise<File> {
-  // The sender chose both segments, so neither may leave the directory.
-  const sanitizeSegment = (segment: string): string => segment.replace(/[/\\]|^\.+$/g, '_');
-  const directory = new Directory(Paths.cache, 'downloads', sanitizeSegment(id));
+/** The sender chose `segment`, so it must not leave the directory or hold a character that Android's URI parser rejects. */
+function sanitizeSegment(segment: string): string {
+  return segment.replace(/[/\\[\]|^]|^\.+$/g, '_');
+}
+
+/** The photo library infers the type from the extension alone. */
+function getDownloadName(attachment: MessageAttachment): string {
+  const { name, mime } = attachment;
+  const extension = mimeTypes.getExtension(mime);
+  return isVisual(attachment) && extension !== null && mimeTypes.getType(name) !== mime ? `${name}.${extension}` : name;
+}
+
+async function downloadToCache(attachment: MessageAttachment, url: string): Promise<File> {
+  const directory = new Directory(Paths.cache, 'downloads', sanitizeSegment(attachment.id));
   directory.create({ intermediates: true, idempotent: true });
-  return File.downloadFileAsync(url, new File(directory, sanitizeSegment(name)), { idempotent: true });
+  const destination = new File(directory, sanitizeSegment(getDownloadName(attachment)));
+  return File.downloadFileAsync(url, destination, { idempotent: true });
 }
 
 async function saveToLibrary(attachment: MessageAttachment, url: string): Promise<void> {

@@ -4,11 +4,14 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import type { MessageAttachment } from '@domain/media/attachment';
 import { useRenewableUrl } from '@/hooks/media/useRenewableUrl';
+import { callStore, isDeviceInCall } from '@/services/calls/callStore';
 import { pauseAudio } from '@/services/media/audioPlayback';
-import { PendingState } from '../../ui/StateViews';
+import { EmptyState, PendingState } from '../../ui/StateViews';
 
 interface VideoSurfaceProps {
   url: string;
@@ -42,12 +45,16 @@ function VideoSurface({ url, startSec, onFailure }: VideoSurfaceProps): ReactEle
 }
 
 export function StreamingVideo({ attachment }: { attachment: MessageAttachment }): ReactElement {
+  const { t } = useTranslation();
+  const isInCall = useStore(callStore, isDeviceInCall);
   const { url, error, reportFailure, retryLoad } = useRenewableUrl(attachment.id);
   const [startSec, setStartSec] = useState(0);
   const handleFailure = (positionSec: number): void => {
     setStartSec(positionSec);
     reportFailure();
   };
+  // expo-video sets the iOS audio session's category to `playback`, which would cut off the call's microphone.
+  if (Platform.OS === 'ios' && isInCall) return <EmptyState icon="call" title={t('attachments.videoDuringCall')} />;
   if (url === undefined) return <PendingState error={error} onRetry={retryLoad} />;
   return <VideoSurface url={url} startSec={startSec} onFailure={handleFailure} />;
 }

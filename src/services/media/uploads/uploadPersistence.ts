@@ -6,25 +6,30 @@ import type { UploadPersistence } from './uploadEntry';
 
 const DIRECTORY_NAME = 'pending-uploads';
 
-function getRetainedFile(fileKey: string): File {
-  return new File(Paths.document, DIRECTORY_NAME, fileKey);
+function getRetainedDirectory(fileKey: string): Directory {
+  return new Directory(Paths.document, DIRECTORY_NAME, fileKey);
+}
+
+/** The copy keeps the extension of `sourceUri`, from which the system's players and photo library infer the format. */
+function getRetainedFile(fileKey: string, sourceUri: string): File {
+  return new File(getRetainedDirectory(fileKey), `attachment${Paths.extname(sourceUri)}`);
 }
 
 export const uploadPersistence: UploadPersistence = {
   retainFile: async (fileKey, { uri }) => {
-    new Directory(Paths.document, DIRECTORY_NAME).create({ idempotent: true });
-    await new File(uri).copy(getRetainedFile(fileKey));
+    getRetainedDirectory(fileKey).create({ intermediates: true, idempotent: true });
+    await new File(uri).copy(getRetainedFile(fileKey, uri));
   },
   restoreFile: (fileKey, file) => {
     // The size excludes a copy that the restart interrupted.
-    const found = [new File(file.uri), getRetainedFile(fileKey)].find(
+    const found = [new File(file.uri), getRetainedFile(fileKey, file.uri)].find(
       (candidate) => candidate.exists && candidate.size === file.sizeBytes,
     );
     return Promise.resolve(found ? { ...file, uri: found.uri } : null);
   },
   releaseFile: (fileKey) => {
-    const file = getRetainedFile(fileKey);
-    if (file.exists) file.delete();
+    const directory = getRetainedDirectory(fileKey);
+    if (directory.exists) directory.delete();
     return Promise.resolve();
   },
   // A phone runs one instance of the app.
