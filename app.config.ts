@@ -1,0 +1,27 @@
+// ─── app.config ──────────────────────────────────────────────────────────────
+// Adds the native settings that differ between deployments to those of app.json.
+
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+
+/** Message links and invitations. Other paths, such as the return from SSO in a browser, must stay in the browser. */
+const APP_LINK_PATH_PREFIXES = ['/w/', '/join/'];
+
+export default function createAppConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+  const { EXPO_PUBLIC_WEB_URL: webUrl, GOOGLE_SERVICES_JSON: googleServicesFile } = process.env;
+  // Both systems verify a host over HTTPS only.
+  const appLinkHosts = webUrl?.startsWith('https://') ? [new URL(webUrl).hostname] : [];
+  return {
+    ...config,
+    ios: { ...config.ios, associatedDomains: appLinkHosts.map((host) => `applinks:${host}`) },
+    android: {
+      ...config.android,
+      googleServicesFile,
+      intentFilters: appLinkHosts.map((host) => ({
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: APP_LINK_PATH_PREFIXES.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+      })),
+    },
+  };
+}
