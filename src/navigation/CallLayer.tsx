@@ -17,10 +17,11 @@ export function CallLayer({ routes }: Pick<PaneLayoutProps, 'routes'>): ReactEle
   const { crashReporter } = useServices();
   const isWide = useIsWideLayout();
   const mainRoute = routes.findLast(({ name }) => !isWide || !routeTable[name].isSidePane);
+  const hasCallControls = mainRoute?.name === 'Call' || mainRoute?.name === 'MeetingNotes';
   return (
     <ErrorBoundary fallback={null} onError={crashReporter.reportError}>
       <Suspense>
-        <CallOverlays visibleCall={{ ...(mainRoute?.name === 'Call' && mainRoute.params) }} />
+        <CallOverlays visibleCall={{ ...(hasCallControls && mainRoute.params) }} />
       </Suspense>
     </ErrorBoundary>
   );

@@ -59,6 +59,16 @@ test('three people see and hear each other, mute silences, and a dropped partici
   await Promise.all([ana, cy].map((page) => expectLinks(page, [LIVE, LIVE])));
   await getButton(cy, 'Hang up').click();
 
+  // Loopback never drops a link, so Bo's link to Ana reports a disconnection until ICE has restarted.
+  const readIceUsername = () =>
+    bo.evaluate(() => /ice-ufrag:(\S+)/.exec(callProbe.connections[0].remoteDescription.sdp)[1]);
+  const initialUsername = await readIceUsername();
+  await bo.evaluate(() =>
+    Reflect.defineProperty(callProbe.connections[0], 'connectionState', { value: 'disconnected', configurable: true }),
+  );
+  await expect.poll(readIceUsername).not.toBe(initialUsername);
+  await bo.evaluate(() => delete callProbe.connections[0].connectionState);
+
   await getButton(ana, 'Share screen').click();
   await expect(getRemoteTile(bo, 'Ana Lee').locator('video')).toHaveCSS('object-fit', 'contain');
   await expectLinks(bo, [LIVE]);

@@ -9,7 +9,7 @@ import type { CallableRequest } from '@domain/callables';
 import { getCallKey, type Call } from '@domain/calls/call';
 import { MINUTE_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
-import { getConversationKey, type Conversation, type ConversationKey } from '@domain/conversations/conversation';
+import { getConversationKey, type Conversation } from '@domain/conversations/conversation';
 import { loadEntitlements } from '../billing/entitlements';
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
 import { requireData } from '../common/collections';
@@ -29,8 +29,8 @@ const START_RATE_LIMIT: RateLimit = { name: 'startCall', maxAttemptCount: 30, wi
 type JoinContext = CallContext<MemberCaller>;
 type JoinRequest = CallableRequest<'joinCall'>;
 
-async function hasOngoingCall(context: JoinContext, key: ConversationKey): Promise<boolean> {
-  const callId = (await getSummaryReference(context.firestore, key).get()).data()?.ongoingCall?.callId;
+async function hasOngoingCall(context: JoinContext, key: JoinRequest): Promise<boolean> {
+  const callId = key.callId ?? (await getSummaryReference(context.firestore, key).get()).data()?.ongoingCall?.callId;
   return callId !== undefined && (await enforceCallTimeouts(context, { ...key, callId }))?.endedAt === null;
 }
 

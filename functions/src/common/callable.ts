@@ -116,14 +116,13 @@ export function createCallableInvoker(handlers: CallableHandlers, dependencies: 
   };
 }
 
-export function createHttpsCallable(
-  invokeCallable: CallableInvoker,
-  name: CallableName,
+/** Passes the token's claims to `handleRequest`, and maps a DomainError to its status. */
+export function createErrorMappingCallable(
+  handleRequest: (input: unknown, claims: TokenClaims | null) => Promise<unknown>,
 ): CallableFunction<unknown, unknown> {
   return onCall(async ({ data, auth }) => {
     try {
-      return await invokeCallable(
-        name,
+      return await handleRequest(
         data,
         auth ? { userId: auth.uid, sessionId: auth.token.sessionId as string | undefined } : null,
       );
@@ -132,4 +131,11 @@ export function createHttpsCallable(
       throw new HttpsError(ERROR_STATUSES[error.code], error.message, { code: error.code, values: error.values });
     }
   });
+}
+
+export function createHttpsCallable(
+  invokeCallable: CallableInvoker,
+  name: CallableName,
+): CallableFunction<unknown, unknown> {
+  return createErrorMappingCallable((input, claims) => invokeCallable(name, input, claims));
 }
