@@ -245,7 +245,8 @@ service cloud.firestore {
 
           match /noteSections/{userId} {
             allow read: if canRead(getConversation(conversationId));
-            allow create, update: if isOwner(userId) && hasExactKeys(['body', 'updatedAt'])
+            allow create, update: if isOwner(userId) && hasExactKeys(['body', 'revision', 'updatedAt'])
+              && request.resource.data.revision == (resource == null ? 1 : resource.data.revision + 1)
               && request.resource.data.body is string
               && request.resource.data.body.size() <= 20000
               && request.resource.data.updatedAt == request.time
@@ -340,6 +341,7 @@ service cloud.firestore {
               && hasValidContent(message)
               && !('call' in message)
               && !('forwardedAuthorId' in message)
+              && !('notesCallId' in message)
               && message.editedAt == request.time;
           }
 

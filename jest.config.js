@@ -12,6 +12,7 @@ const TRANSFORMED_PACKAGES = [
   'mime/',
   'oauth4webapi',
   'openid-client',
+  'node-diff3',
   'p-timeout',
   'react-error-boundary',
   'standard-navigation',

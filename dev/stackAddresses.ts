@@ -21,6 +21,7 @@ const PORT_OFFSETS = {
   pushGateway: 12,
   objectStore: 13,
   identityProvider: 15,
+  modelServer: 27,
   seaweedS3: 30,
   seaweedS3Grpc: 31,
   seaweedMaster: 32,

@@ -12,6 +12,7 @@ import { linkCallables } from './messages/linkCallables';
 import { mediaCallables } from './media/mediaCallables';
 import { messageActionCallables } from './messages/messageActionCallables';
 import { moderationCallables } from './moderation/moderationCallables';
+import { notesCallables } from './notes/notesCallables';
 import { notificationCallables } from './notifications/notificationCallables';
 import { peopleCallables } from './people/peopleCallables';
 import { pinCallables } from './pins/pinCallables';
@@ -32,6 +33,7 @@ export const callableContracts = {
   ...mediaCallables,
   ...messageActionCallables,
   ...moderationCallables,
+  ...notesCallables,
   ...notificationCallables,
   ...peopleCallables,
   ...pinCallables,

@@ -9,6 +9,9 @@ import type { Dependencies } from '@functions/common/dependencies';
 import { fetchWithinStack } from './stackOutboundFetch';
 import { createS3ObjectStore } from '@functions/media/s3ObjectStore';
 import { getObjectStoreSettings } from '../media/objectStoreSettings';
+import { createLlamaSummarizer } from '@functions/notes/llamaSummarizer';
+import { createWhisperTranscriber } from '@functions/notes/whisperTranscriber';
+import { getFakeModelSettings } from '../notes/fakeModelServer';
 import { createGorushSender } from '@functions/notifications/gorushSender';
 import { fakeReceiptVerifier } from '../billing/fakeReceiptVerifier';
 import { getFakeGatewaySettings } from '../push/fakePushGateway';
@@ -29,5 +32,7 @@ export function createDevelopmentDependencies(app: App): Dependencies {
     objectStore: createS3ObjectStore(getObjectStoreSettings),
     pushSender: createGorushSender(getFakeGatewaySettings),
     receiptVerifiers: { appStore: fakeReceiptVerifier, googlePlay: fakeReceiptVerifier },
+    summarizer: createLlamaSummarizer(getFakeModelSettings),
+    transcriber: createWhisperTranscriber(getFakeModelSettings),
   };
 }

@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { brandColors, MAX_CONTENT_WIDTH, radii, spacing } from '@/theme/tokens';
 import { AuthenticatorSection } from './AuthenticatorSection';
 import { CallSection } from './CallSection';
+import { ModelFaultSection } from './ModelFaultSection';
 import { PushSection } from './PushSection';
 import { StoreSection } from './StoreSection';
 import { TestUserSection } from './TestUserSection';
@@ -47,6 +48,7 @@ export function DevelopmentPanel(): ReactElement {
           <AuthenticatorSection onCopy={closePanel} />
           <PushSection onEmitted={closePanel} />
           <StoreSection />
+          <ModelFaultSection onChanged={closePanel} />
           <UploadFaultSection onChanged={closePanel} />
           <Button variant="secondary" label="Close panel" onPress={closePanel} />
         </ScrollView>

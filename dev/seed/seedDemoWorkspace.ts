@@ -9,6 +9,7 @@ import { seedDevices } from './seedDevices';
 import { seedFormerMembers } from './seedFormerMembers';
 import { seedMedia } from './seedMedia';
 import { seedFormattedText } from './seedFormattedText';
+import { seedMeetingNotes } from './seedMeetingNotes';
 import { seedNotifications } from './seedNotifications';
 import { seedProfilePhotos } from './seedProfilePhotos';
 import { seedSearch } from './seedSearch';
@@ -30,6 +31,7 @@ export async function seedDemoWorkspace(backend: LocalBackend, team: Team): Prom
   await seedTasks(backend, demo);
   await seedThreads(backend, demo);
   await seedSavedMessages(backend, demo);
+  await seedMeetingNotes(backend, demo);
   await seedReports(backend, demo);
   await seedCalls(backend, demo);
   await seedPeople(backend, demo);

@@ -3,6 +3,7 @@
 
 import { handleLinkSiteRequest } from '../links/linkSite';
 import { startObjectServer } from '../media/startObjectServer';
+import { createFakeModelServer } from '../notes/fakeModelServer';
 import { createFakePushGateway } from '../push/fakePushGateway';
 import { createIdentityProvider } from '../sso/identityProvider';
 import { startEmulators, type EmulatorOptions } from './emulators';
@@ -11,6 +12,7 @@ import type { ProcessSupervisor } from './processSupervisor';
 
 export async function startBackend(supervisor: ProcessSupervisor, options: EmulatorOptions): Promise<void> {
   await startHttpServer(supervisor, 'linkSite', handleLinkSiteRequest);
+  await startHttpServer(supervisor, 'modelServer', createFakeModelServer());
   await startObjectServer(supervisor, options.dataDirectory);
   await startHttpServer(supervisor, 'pushGateway', createFakePushGateway());
   if (options.hasFunctions) await startHttpServer(supervisor, 'identityProvider', await createIdentityProvider());

@@ -138,6 +138,14 @@ export const ERROR_STATUSES = {
   'call-upgrade-required': 'resource-exhausted',
   'recording-during-call': 'failed-precondition',
 
+  // meeting notes
+  'call-participant-required': 'permission-denied',
+  'note-length': 'invalid-argument',
+  'notes-empty': 'failed-precondition',
+  'speech-capture-failed': 'unavailable',
+  'summary-failed': 'unavailable',
+  'transcription-failed': 'unavailable',
+
   // search
   'search-query-length': 'invalid-argument',
 

@@ -37,6 +37,8 @@ export interface Message extends MessageContent, MessagePosition {
   call?: CallOutcome;
   /** Written by a function on a forwarded copy: the author of the original. */
   forwardedAuthorId?: string;
+  /** Written by a function on the card of a call's notes, whose `text` is an excerpt of them. */
+  notesCallId?: string;
   /** Written by a function, together with `pinnedAt`, while the message is pinned. */
   pinnedById?: string;
   pinnedAt?: number;

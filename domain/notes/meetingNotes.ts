@@ -20,8 +20,15 @@ export interface MeetingNotes {
   transcriptionStatus: 'off' | 'on' | 'exhausted';
   /** Who last turned transcription on. */
   transcriptionStarterId: string | null;
+  /** When a participant turned it off. */
+  transcriptionStoppedAt: number | null;
   transcribedSeconds: number;
   summary: MeetingSummary | null;
+  summaryCount: number;
+  /** The hash of the text that `summary` was made from. */
+  summarySourceHash: string | null;
+  /** Set while a summary is being generated. */
+  summaryStartedAt: number | null;
   /** The latest card in the conversation. Its author can have deleted it. */
   messageId: string | null;
 }
@@ -30,6 +37,8 @@ export interface MeetingNotes {
 export interface NoteSection {
   id: string;
   body: string;
+  /** Increases by one with each write. */
+  revision: number;
   updatedAt: number;
 }
 
@@ -38,6 +47,22 @@ export interface TranscriptSegment {
   speakerId: string;
   text: string;
   startedAt: number;
+}
+
+/** The state of notes whose document does not exist yet. */
+export function createEmptyNotes(callId: string): MeetingNotes {
+  return {
+    id: callId,
+    transcriptionStatus: 'off',
+    transcriptionStarterId: null,
+    transcriptionStoppedAt: null,
+    transcribedSeconds: 0,
+    summary: null,
+    summaryCount: 0,
+    summarySourceHash: null,
+    summaryStartedAt: null,
+    messageId: null,
+  };
 }
 
 export function getMeetingNotesPath({ workspaceId, conversationId }: ConversationKey): CollectionPath<MeetingNotes> {

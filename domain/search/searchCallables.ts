@@ -8,7 +8,7 @@ import { createLineSchema, idSchema } from '../common/validation';
 export const MAX_SEARCH_QUERY_LENGTH = 200;
 /** Epoch milliseconds, beyond any year of four digits. */
 export const MAX_SEARCH_TIME = 1e15;
-export const SEARCH_SOURCE_TYPES = ['message', 'meetingNote'] as const;
+export const SEARCH_SOURCE_TYPES = ['message', 'meetingNote', 'transcript'] as const;
 
 const timeBoundSchema = z.int().min(-MAX_SEARCH_TIME).max(MAX_SEARCH_TIME).nullable().default(null);
 

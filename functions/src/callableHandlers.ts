@@ -32,6 +32,9 @@ import { removeLinkCard } from './links/linkPreviews';
 import { signMediaUrls } from './media/downloads';
 import { setProfilePhoto } from './media/profilePhotos';
 import { cancelUpload, completeUpload, startUpload } from './media/uploads';
+import { postNotes } from './notes/notesCard';
+import { summarizeNotes } from './notes/summarizeNotes';
+import { setTranscription, transcribeChunk } from './notes/transcription';
 import { registerPushToken } from './notifications/pushTokens';
 import { createForwardedMessage } from './messages/createForwardedMessage';
 import { closeReport, createReport } from './moderation/reports';
@@ -118,6 +121,12 @@ export const callableHandlers: CallableHandlers = {
   // moderation
   closeReport,
   createReport,
+
+  // notes
+  postNotes,
+  setTranscription,
+  summarizeNotes,
+  transcribeChunk,
 
   // notifications
   registerPushToken,

@@ -14,6 +14,7 @@ import { decodeSnapshot } from './common/decodeSnapshot';
 import type { Dependencies } from './common/dependencies';
 import { decodeMessageChange } from './messages/messageChange';
 import { handleMessageChange } from './messages/messageTrigger';
+import { finalizeCallNotes, refreshNotesCard } from './notes/notesCard';
 import { removeLostNotifications } from './notifications/removeLostNotifications';
 import { scheduledHandlers } from './scheduledHandlers';
 import { createSsoCallback } from './sso/ssoCallback';
@@ -36,7 +37,11 @@ export function createFunctions(dependencies: Dependencies): Record<string, unkn
     ),
     processCallWrite: onDocumentWritten(
       { document: 'workspaces/{workspaceId}/conversations/{conversationId}/calls/{callId}', retry: true },
-      ({ data }) => handleCallChange(dependencies, decodeSnapshot(data?.before), decodeSnapshot(data?.after)),
+      ({ data }) =>
+        Promise.all([
+          handleCallChange(dependencies, decodeSnapshot(data?.before), decodeSnapshot(data?.after)),
+          finalizeCallNotes(dependencies, decodeSnapshot(data?.after)),
+        ]),
     ),
     processTaskWrite: onDocumentWritten(
       { document: 'workspaces/{workspaceId}/tasks/{taskId}', retry: true },
@@ -58,6 +63,13 @@ export function createFunctions(dependencies: Dependencies): Record<string, unkn
         if (data?.before.get('status') !== data?.after.get('status'))
           await handleMemberStatusChange(dependencies, params);
       },
+    ),
+    processNoteSectionWrite: onDocumentWritten(
+      {
+        document: 'workspaces/{workspaceId}/conversations/{conversationId}/meetingNotes/{callId}/noteSections/{userId}',
+        retry: true,
+      },
+      ({ params }) => refreshNotesCard(dependencies, params),
     ),
     processMembershipDeletion: onDocumentDeleted(
       { document: 'workspaces/{workspaceId}/members/{userId}/conversationMemberships/{conversationId}', retry: true },

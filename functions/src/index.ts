@@ -13,6 +13,8 @@ import { peerRoomProvider } from './calls/peerRoomProvider';
 import { createOutboundFetch, isPublicDestination } from './common/outboundHttp';
 import { createFunctions } from './createFunctions';
 import { createS3ObjectStore } from './media/s3ObjectStore';
+import { createLlamaSummarizer } from './notes/llamaSummarizer';
+import { createWhisperTranscriber } from './notes/whisperTranscriber';
 import { createGorushSender } from './notifications/gorushSender';
 import { readSettings, SECRET_NAME } from './settings';
 
@@ -39,4 +41,6 @@ module.exports = createFunctions({
     appStore: createAppStoreVerifier(() => readSettings('appStore')),
     googlePlay: createGooglePlayVerifier(() => readSettings('googlePlay')),
   },
+  summarizer: createLlamaSummarizer(() => readSettings('summarizer')),
+  transcriber: createWhisperTranscriber(() => readSettings('transcriber')),
 });

@@ -42,6 +42,8 @@ const settingSchemas = {
     PUSH_GATEWAY_AUTHORIZATION: z.string().optional(),
     IOS_BUNDLE_ID: z.string().min(1),
   }),
+  summarizer: z.object({ SUMMARIZER_URL: z.url(), SUMMARIZER_AUTHORIZATION: z.string().optional() }),
+  transcriber: z.object({ TRANSCRIBER_URL: z.url(), TRANSCRIBER_AUTHORIZATION: z.string().optional() }),
 };
 
 type SettingGroup = keyof typeof settingSchemas;

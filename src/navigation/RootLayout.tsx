@@ -5,6 +5,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ReactionSheetHost } from '@/components/reactions/ReactionSheetHost';
 import { MediaHost } from '@/components/media/MediaHost';
+import { TranscriptionHost } from '@/components/notes/TranscriptionHost';
 import { PresenceHeartbeat } from '@/components/people/PresenceHeartbeat';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { WorkspaceScope } from '@/components/workspaces/WorkspaceScope';
@@ -33,6 +34,7 @@ export function RootLayout({ children, ...paneProps }: PropsWithChildren<PaneLay
   return (
     <SessionContext key={session.sessionId} value={session}>
       <QueryClientProvider client={session.queryClient}>
+        <TranscriptionHost />
         {workspaceId === null ? (
           content
         ) : (

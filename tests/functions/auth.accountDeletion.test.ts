@@ -37,13 +37,16 @@ const SHARED_COLLECTION_IDS = [
   'calls',
   'conversationSummaries',
   'conversations',
+  'meetingNotes',
   'members',
   'messages',
+  'noteSections',
   'notificationDeliveries',
   'notifications',
   'searchEntries',
   'tasks',
   'threads',
+  'transcriptSegments',
 ];
 
 async function deleteAccount(account, { email = account.email, secondStepCode = null, ...fields } = {}) {

@@ -12,6 +12,7 @@ import {
   type CallableResponse,
 } from '@domain/callables';
 import type { CallableContract } from '@domain/common/contract';
+import { MINUTE_MS, SECOND_MS } from '@domain/common/durations';
 import { DomainError, ERROR_STATUSES } from '@domain/common/errors';
 import { parseInput } from '@domain/common/validation';
 import { getMembersPath, type Member } from '@domain/workspaces/workspace';
@@ -120,7 +121,8 @@ export function createCallableInvoker(handlers: CallableHandlers, dependencies: 
 export function createErrorMappingCallable(
   handleRequest: (input: unknown, claims: TokenClaims | null) => Promise<unknown>,
 ): CallableFunction<unknown, unknown> {
-  return onCall(async ({ data, auth }) => {
+  const { timeoutMs = MINUTE_MS }: CallableContract = callableContracts[name];
+  return onCall({ timeoutSeconds: timeoutMs / SECOND_MS }, async ({ data, auth }) => {
     try {
       return await handleRequest(
         data,

@@ -9,6 +9,8 @@ import type { CallRoomProvider } from '../calls/callRoomProvider';
 import type { IceServerSource } from '../calls/iceServers';
 import type { OutboundFetch } from './outboundHttp';
 import type { ObjectStore } from '../media/objectStore';
+import type { Summarizer } from '../notes/summarizer';
+import type { Transcriber } from '../notes/transcriber';
 import type { PushSender } from '../notifications/pushSender';
 import type { Settings } from '../settings';
 
@@ -34,4 +36,6 @@ export interface Dependencies {
   objectStore: ObjectStore;
   pushSender: PushSender;
   receiptVerifiers: Record<StoreName, ReceiptVerifier>;
+  summarizer: Summarizer;
+  transcriber: Transcriber;
 }

@@ -60,6 +60,8 @@ export async function replaceSearchEntries(
 export async function updateSearchEntries(dependencies: Dependencies, change: MessageChange): Promise<void> {
   if (!isAuthorChange(change)) return;
   const { workspaceId, conversationId, after } = change;
+  // The text of a notes card is an excerpt of a source that has its own entries.
+  if (after.notesCallId !== undefined && after.deletedAt === null) return;
   for (const sourceType of after.deletedAt === null ? (['message'] as const) : SEARCH_SOURCE_TYPES) {
     const source = { workspaceId, conversationId, messageId: after.id, sourceType };
     await replaceSearchEntries(dependencies, source, extractMessageContent);

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import type { Message } from '@domain/messages/message';
 import { CallCard } from '../calls/CallCard';
 import { MessageAttachments } from '../media/MessageAttachments';
+import { NotesCard } from '../notes/NotesCard';
 import { ThemedText } from '../ui/ThemedText';
 import { ForwardedLabel } from './ForwardedLabel';
 import { LinkCardList } from './LinkCardList';
@@ -29,6 +30,8 @@ export function MessageBody({ message, isOnAccent }: MessageBodyProps): ReactEle
     );
   }
   if (message.call) return <CallCard message={message} call={message.call} isOnAccent={isOnAccent} />;
+  if (message.notesCallId !== undefined)
+    return <NotesCard message={message} callId={message.notesCallId} isOnAccent={isOnAccent} />;
   return (
     <>
       {message.forwardedAuthorId !== undefined && (

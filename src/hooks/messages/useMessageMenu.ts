@@ -116,6 +116,7 @@ export function useMessageMenu({
       canPost(conversation) &&
         !message.call &&
         message.forwardedAuthorId === undefined &&
+        message.notesCallId === undefined &&
         (isOwnSent || status === 'rejected') && {
           label: t('messages.edit'),
           icon: 'create-outline',

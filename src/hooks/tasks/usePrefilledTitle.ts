@@ -27,14 +27,18 @@ function describeFiles({ attachments }: Message): string {
   return count === 1 && kind !== 'voice' ? name : t(`media.summaries.${kind}`, { count, name });
 }
 
+export function useGivenTitle({ workspaceId, titleId = '' }: RouteParams['NewTask']): string | undefined {
+  const { queryClient } = useSession();
+  return useState(() => queryClient.getQueryData<string>(getTitleQueryKey(workspaceId, titleId)))[0];
+}
+
 export function usePrefilledTitle({
   workspaceId,
   conversationId,
   messageId,
-  titleId = '',
+  titleId,
 }: RouteParams['NewTask'] & MessageKey): PrefilledTitle {
-  const { queryClient } = useSession();
-  const [givenTitle] = useState(() => queryClient.getQueryData<string>(getTitleQueryKey(workspaceId, titleId)));
+  const givenTitle = useGivenTitle({ workspaceId, titleId });
   const { message, error } = useLiveMessage(conversationId, messageId);
   const plainText = usePlainText(message?.text ?? '');
   if (!message) return { title: undefined, error: message === null ? new DomainError('not-found') : error };

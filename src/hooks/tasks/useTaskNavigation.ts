@@ -13,7 +13,7 @@ import { useRootNavigation } from '../common/useRootNavigation';
 
 const TASK_ROUTES = ['TaskEdit', 'NewTask'] as const;
 
-interface NewTaskSource extends Omit<MessageKey, 'workspaceId'> {
+interface NewTaskSource extends Partial<Omit<MessageKey, 'workspaceId'>> {
   /** Replaces the title that the message would prefill. It stays in memory, and the URL holds only its random id. */
   title?: string;
 }
@@ -40,12 +40,10 @@ export function useTaskNavigation(): TaskNavigation {
   };
   return {
     openTask: (key) => openRoute('TaskEdit', key),
-    openNewTask: (source) => {
-      if (!source) return openRoute('NewTask', { workspaceId });
-      const { conversationId, messageId, title } = source;
+    openNewTask: ({ title, ...messageKey } = {}) => {
       const titleId = title && randomUUID();
       if (titleId) queryClient.setQueryData(getTitleQueryKey(workspaceId, titleId), title);
-      openRoute('NewTask', { workspaceId, conversationId, messageId, ...(titleId && { titleId }) });
+      openRoute('NewTask', { workspaceId, ...messageKey, ...(titleId && { titleId }) });
     },
   };
 }

@@ -15,6 +15,7 @@ import { MAX_REPORT_DETAILS_LENGTH } from '@domain/moderation/report';
 import { MAX_JOB_TITLE_LENGTH, MAX_STATUS_TEXT_LENGTH } from '@domain/people/memberProfile';
 import { MAX_PIN_COUNT } from '@domain/pins/pinCallables';
 import { MAX_SAVED_MESSAGE_COUNT } from '@domain/saved/savedMessage';
+import { MAX_NOTE_LENGTH } from '@domain/notes/meetingNotes';
 import { MAX_SEARCH_QUERY_LENGTH } from '@domain/search/searchCallables';
 import { MAX_DUE_YEAR, MAX_TASK_TITLE_LENGTH, MAX_TASKS_PER_MESSAGE, MIN_DUE_YEAR } from '@domain/tasks/task';
 import {
@@ -165,6 +166,14 @@ export const errors = {
   'call-unanswered': 'No answer.',
   'call-upgrade-required': 'Calls on the Free plan hold up to {{limit}} people.',
   'recording-during-call': 'You can’t record a voice message during a call.',
+
+  // meeting notes
+  'call-participant-required': 'Only people in this call can do that.',
+  'note-length': `Your notes can have up to ${MAX_NOTE_LENGTH.toLocaleString('en')} characters.`,
+  'notes-empty': 'Write some notes or transcribe the call first.',
+  'speech-capture-failed': 'Your microphone can’t be transcribed right now. No transcription time is used for it.',
+  'summary-failed': 'The summary couldn’t be written, and no credit was used. Please try again.',
+  'transcription-failed': 'Some of what you said couldn’t be transcribed. No transcription time is used for it.',
 
   // search
   'search-query-length': `A search can have up to ${MAX_SEARCH_QUERY_LENGTH} characters. Try a few key words.`,

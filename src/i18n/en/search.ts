@@ -23,7 +23,12 @@ export const search = {
   introDescription:
     'Type the start of a word, part of a link or a file name. Put “quotes” around words to find that exact phrase.',
   introTitle: 'Find what was said',
-  locations: { message: '{{location}}', reply: 'Thread in {{location}}', meetingNote: 'Meeting notes in {{location}}' },
+  locations: {
+    message: '{{location}}',
+    reply: 'Thread in {{location}}',
+    meetingNote: 'Meeting notes in {{location}}',
+    transcript: 'Call transcript in {{location}}',
+  },
   moreFiles_one: 'and {{count}} more file',
   moreFiles_other: 'and {{count}} more files',
   newestFirst: 'Newest first',

@@ -1,21 +1,88 @@
 // ─── MeetingNotesScreen ──────────────────────────────────────────────────────
-// The notes of a call, during and after it.
+// The notes and the transcript of a call, during and after it.
 
-import type { ReactElement } from 'react';
+import { compact } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { isUserInCall, type CallKey } from '@domain/calls/call';
+import { DomainError } from '@domain/common/errors';
+import { getConversationKey } from '@domain/conversations/conversation';
+import { createEmptyNotes } from '@domain/notes/meetingNotes';
+import { ConversationGate } from '@/components/conversations/ConversationGate';
+import { NotesCallButtons } from '@/components/notes/NotesCallButtons';
+import { NotesTab } from '@/components/notes/NotesTab';
+import { LiveTranscriptPanel, TranscriptList } from '@/components/notes/Transcript';
+import { TranscriptionControls } from '@/components/notes/TranscriptionControls';
 import { DetailScreen } from '@/components/ui/DetailScreen';
-import { PendingState } from '@/components/ui/StateViews';
-import { ThemedText } from '@/components/ui/ThemedText';
+import { FilterPills } from '@/components/ui/FilterPills';
+import { ErrorState } from '@/components/ui/StateViews';
+import { useSession } from '@/context/ServicesContext';
+import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
-import { createNoteSectionsSource } from '@/services/notes/notesSources';
+import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
+import { createCallSource } from '@/services/calls/callSource';
+import { callStore } from '@/services/calls/callStore';
+import { createMeetingNotesSource } from '@/services/notes/notesSources';
 import type { ScreenProps } from '@/types/navigation';
+import { formatDateTime } from '@/utils/formatDate';
 
-export function MeetingNotesScreen({ route }: ScreenProps<'MeetingNotes'>): ReactElement {
+const TABS = ['notes', 'transcript'] as const;
+
+function MeetingNotesView({
+  conversation,
+  callId,
+}: {
+  conversation: ConversationListItem;
+  callId: string;
+}): ReactElement {
   const { t } = useTranslation();
-  const { data: sections, error } = useLiveQuery(createNoteSectionsSource(route.params));
+  const { userId } = useSession();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('notes');
+  const callKey: CallKey = { ...getConversationKey(conversation), callId };
+  // The current call is also known offline.
+  const currentCall = useStore(callStore, (state) => (state.call?.id === callId ? state.call : undefined));
+  const { data: call = currentCall } = useLiveQuery(createCallSource(callKey));
+  const notes = useLiveQuery(createMeetingNotesSource(callKey)).data ?? createEmptyNotes(callId);
+  const subtitle = compact([useConversationTitle(conversation), call && formatDateTime(call.startedAt)]).join(' · ');
+
+  if (call === null) {
+    return (
+      <DetailScreen title={t('notes.title')} subtitle={subtitle}>
+        <ErrorState error={new DomainError('not-found')} />
+      </DetailScreen>
+    );
+  }
+  const isLive = call?.endedAt === null && notes.transcriptionStatus === 'on';
   return (
-    <DetailScreen title={t('notes.title')}>
-      {sections?.map(({ id, body }) => <ThemedText key={id}>{body}</ThemedText>) ?? <PendingState error={error} />}
+    <DetailScreen
+      title={t('notes.title')}
+      subtitle={subtitle}
+      actions={<NotesCallButtons conversationKey={callKey} />}
+      isScrollable={tab === 'notes'}
+    >
+      <FilterPills values={TABS} selectedValue={tab} getLabel={(value) => t(`notes.tabs.${value}`)} onSelect={setTab} />
+      {call && isUserInCall(call, userId) && <TranscriptionControls callKey={callKey} notes={notes} />}
+      {tab === 'notes' ? (
+        <>
+          <NotesTab
+            callKey={callKey}
+            notes={notes}
+            canWrite={call && call.participantIds.includes(userId) && canPost(conversation)}
+          />
+          {isLive && <LiveTranscriptPanel callKey={callKey} />}
+        </>
+      ) : (
+        <TranscriptList callKey={callKey} transcribedSeconds={notes.transcribedSeconds} isLive={isLive} />
+      )}
     </DetailScreen>
+  );
+}
+
+export function MeetingNotesScreen({ route: { params } }: ScreenProps<'MeetingNotes'>): ReactElement {
+  return (
+    <ConversationGate conversationId={params.conversationId}>
+      {(conversation) => <MeetingNotesView key={params.callId} conversation={conversation} callId={params.callId} />}
+    </ConversationGate>
   );
 }

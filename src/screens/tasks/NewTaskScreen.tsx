@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MessageKey } from '@domain/messages/message';
 import type { TaskFields } from '@domain/tasks/taskCallables';
+import { buildTaskTitle } from '@domain/tasks/taskTitle';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { TaskForm } from '@/components/tasks/TaskForm';
 import { DetailScreen } from '@/components/ui/DetailScreen';
@@ -13,7 +14,7 @@ import { PendingState } from '@/components/ui/StateViews';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
-import { usePrefilledTitle } from '@/hooks/tasks/usePrefilledTitle';
+import { useGivenTitle, usePrefilledTitle } from '@/hooks/tasks/usePrefilledTitle';
 import { callFunction } from '@/services/common/requests';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 import { formatConversationTitle } from '@/utils/formatNames';
@@ -38,6 +39,10 @@ function NewTaskForm({ title, source }: { title: string; source: MessageKey | nu
   );
 }
 
+function StandaloneTaskForm({ params }: { params: RouteParams['NewTask'] }): ReactElement {
+  return <NewTaskForm title={buildTaskTitle(useGivenTitle(params) ?? '')} source={null} />;
+}
+
 function MessageTaskForm({ params }: { params: RouteParams['NewTask'] & MessageKey }): ReactElement {
   const { title, error } = usePrefilledTitle(params);
   return title === undefined ? <PendingState error={error} /> : <NewTaskForm title={title} source={params} />;
@@ -50,7 +55,7 @@ export function NewTaskScreen({ route: { params } }: ScreenProps<'NewTask'>): Re
   if (!conversationId || !messageId) {
     return (
       <DetailScreen title={t('tasks.newTask')}>
-        <NewTaskForm title="" source={null} />
+        <StandaloneTaskForm key={titleId} params={params} />
       </DetailScreen>
     );
   }

@@ -7,7 +7,7 @@ import type { AppServices } from '../appServices';
 import { callStore } from '../calls/callStore';
 import { connectivityStore, subscribeToReconnection } from '../common/connectivity';
 import { ACCOUNT_SCOPE, LiveQueryRegistry } from '../common/liveQueries';
-import { callFunction } from '../common/requests';
+import { callFunction, runRequest } from '../common/requests';
 import { subscribeToExternalStorageChanges } from '../common/storageEvents';
 import { UserStorage } from '../common/userStorage';
 import { sendFileRange } from '../media/localFiles';
@@ -20,6 +20,7 @@ import { DraftStore } from '../messages/draftStore';
 import { HistoryRegistry } from '../messages/historyRegistry';
 import { createMessageReader, createMessageWriter } from '../messages/messageStore';
 import { QUEUE_KEY_PREFIX, SendQueue } from '../messages/sendQueue';
+import { NoteDraftStore } from '../notes/noteDraftStore';
 import { EmojiPreferences } from '../reactions/emojiPreferences';
 import { PendingReactions } from '../reactions/pendingReactions';
 
@@ -35,6 +36,7 @@ export interface UserSession extends SessionIdentity {
   histories: HistoryRegistry;
   liveQueries: LiveQueryRegistry;
   mediaStore: MediaStore;
+  noteDrafts: NoteDraftStore;
   pendingReactions: PendingReactions;
   /** Every query key starts with a workspace id or ACCOUNT_SCOPE. */
   queryClient: QueryClient;
@@ -65,6 +67,10 @@ export function createUserSession({ firebase, crashReporter }: AppServices, iden
   emojiPreferences.loadPreferences().catch(crashReporter.reportError);
   const histories = new HistoryRegistry((key) => createMessageReader(firebase, key), storage);
   const drafts = new DraftStore(storage);
+  const noteDrafts = new NoteDraftStore(storage, async () =>
+    (await runRequest(() => import('../notes/noteWriter'))).createNoteWriter(firebase, identity.userId),
+  );
+  noteDrafts.restoreDrafts().catch(crashReporter.reportError);
   const writer = createMessageWriter(firebase);
   const isOnline = (): boolean => connectivityStore.getState().isOnline;
   const sendQueue = new SendQueue({
@@ -91,6 +97,7 @@ export function createUserSession({ firebase, crashReporter }: AppServices, iden
       .then(() => {
         histories.retryFailedLoads();
         uploadQueue.startTransfers();
+        void noteDrafts.saveDrafts();
         return sendQueue.flushEntries();
       })
       .catch(crashReporter.reportError);
@@ -107,6 +114,7 @@ export function createUserSession({ firebase, crashReporter }: AppServices, iden
     callStore.getState().controls?.hangUp();
     unsubscribeFromReconnection();
     unsubscribeFromStorage();
+    noteDrafts.dispose();
     sendQueue.dispose();
     uploadQueue.dispose();
     histories.disposeHistories();
@@ -121,6 +129,7 @@ export function createUserSession({ firebase, crashReporter }: AppServices, iden
     histories,
     liveQueries,
     mediaStore,
+    noteDrafts,
     pendingReactions: new PendingReactions((request) => callFunction(firebase, 'setReaction', request)),
     queryClient,
     sendQueue,

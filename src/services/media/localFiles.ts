@@ -15,6 +15,10 @@ export function createLocalFile(
   return Promise.resolve({ ...description, uri: source, sizeBytes: new File(source).size });
 }
 
+export function deleteLocalFile({ uri }: LocalFile): void {
+  new File(uri).delete();
+}
+
 /** `File.slice` is no alternative: it reads the whole file. */
 export function readFileRange({ uri }: LocalFile, offset: number, sizeBytes: number): Promise<Uint8Array> {
   const file = new File(uri);

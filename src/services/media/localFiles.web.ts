@@ -18,6 +18,10 @@ export async function createLocalFile(
   };
 }
 
+export function deleteLocalFile({ uri }: LocalFile): void {
+  URL.revokeObjectURL(uri);
+}
+
 function sliceFile({ blob, uri }: LocalFile, offset: number, sizeBytes: number): Blob {
   if (!blob) throw new DomainError('file-unavailable', `File ${uri} has no blob`);
   return blob.slice(offset, offset + sizeBytes);

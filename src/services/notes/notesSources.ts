@@ -1,12 +1,15 @@
 // ─── notesSources ────────────────────────────────────────────────────────────
 // The live documents of a call's notes.
 
+import { limitToLast, orderBy, query } from 'firebase/firestore';
 import type { CallKey } from '@domain/calls/call';
 import {
   getMeetingNotesPath,
   getNoteSectionsPath,
+  getTranscriptSegmentsPath,
   type MeetingNotes,
   type NoteSection,
+  type TranscriptSegment,
 } from '@domain/notes/meetingNotes';
 import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
@@ -25,5 +28,16 @@ export function createNoteSectionsSource(key: CallKey): LiveSource<NoteSection[]
     key: [key.workspaceId, 'noteSections', key.conversationId, key.callId],
     isPersistent: false,
     subscribe: (firebase, observer) => subscribeToQuery(getCollection(firebase, getNoteSectionsPath(key)), observer),
+  };
+}
+
+/** Oldest first: all segments, or the latest `maxSegmentCount`. */
+export function createTranscriptSource(key: CallKey, maxSegmentCount?: number): LiveSource<TranscriptSegment[]> {
+  const constraints = [orderBy('startedAt'), ...(maxSegmentCount === undefined ? [] : [limitToLast(maxSegmentCount)])];
+  return {
+    key: [key.workspaceId, 'transcript', key.conversationId, key.callId, String(maxSegmentCount ?? 'all')],
+    isPersistent: false,
+    subscribe: (firebase, observer) =>
+      subscribeToQuery(query(getCollection(firebase, getTranscriptSegmentsPath(key)), ...constraints), observer),
   };
 }

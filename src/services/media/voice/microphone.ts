@@ -7,14 +7,20 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, Platform } from 'react-native';
 import { DomainError } from '@domain/common/errors';
 import { VOICE_FORMAT } from '@domain/media/voice';
-import { isDeviceInCall } from '../../calls/callStore';
+import { callStore, isDeviceInCall } from '../../calls/callStore';
 import { createLocalFile } from '../localFiles';
 import type { MicrophoneCapture } from './microphoneCapture';
 
 const KEEP_AWAKE_TAG = 'voice-recording';
+const RECORDING_MODE = { allowsRecording: true, playsInSilentMode: true, interruptionMode: 'doNotMix' } as const;
 const INTERRUPTION_POLL_INTERVAL_MS = 500;
 
-export async function startCapture(baseName: string, onInterruption: () => void): Promise<MicrophoneCapture> {
+/** With `callStream`, a call owns the audio session. react-native-webrtc cannot record the stream itself. */
+export async function startCapture(
+  baseName: string,
+  onInterruption: () => void,
+  callStream?: MediaStream,
+): Promise<MicrophoneCapture> {
   const { granted } = await requestRecordingPermissionsAsync();
   if (!granted) throw new DomainError('microphone-denied');
 
@@ -29,7 +35,12 @@ export async function startCapture(baseName: string, onInterruption: () => void)
     ]);
   };
   try {
-    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true, interruptionMode: 'doNotMix' });
+    // Only iOS needs the mode in order to record. On Android, setting it would reset a call's audio route.
+    if (!callStream || Platform.OS === 'ios')
+      await setAudioModeAsync({
+        ...RECORDING_MODE,
+        shouldRouteThroughEarpiece: isDeviceInCall() && !callStore.getState().isSpeakerOn,
+      });
     await recorder.prepareToRecordAsync();
     // The screen lock would interrupt a long recording.
     await activateKeepAwakeAsync(KEEP_AWAKE_TAG);

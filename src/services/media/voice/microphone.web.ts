@@ -21,21 +21,27 @@ async function openMicrophone(): Promise<MediaStream> {
   }
 }
 
-export async function startCapture(baseName: string, onInterruption: () => void): Promise<MicrophoneCapture> {
-  const stream = await openMicrophone();
+/** With `callStream`, records a call's microphone in the browser's own format, and leaves its tracks running. */
+export async function startCapture(
+  baseName: string,
+  onInterruption: () => void,
+  callStream?: MediaStream,
+): Promise<MicrophoneCapture> {
+  const stream = callStream ?? (await openMicrophone());
+  const ownTracks = callStream ? [] : stream.getTracks();
   const mimeType = RECORDING_MIME_TYPES.find((type) => MediaRecorder.isTypeSupported(type));
   const recorder = new MediaRecorder(stream, { mimeType, audioBitsPerSecond: VOICE_FORMAT.bitRate });
   const recording = new Promise<Blob>((resolve) => (recorder.ondataavailable = ({ data }) => resolve(data)));
   recorder.onstop = onInterruption;
-  for (const track of stream.getTracks()) track.onmute = onInterruption;
+  for (const track of ownTracks) track.onmute = onInterruption;
   recorder.start();
   // The encoder loads while the user speaks.
-  const codecs = import('../audioCodecs.web').catch(() => null);
+  const codecs = callStream ? Promise.resolve(null) : import('../audioCodecs.web').catch(() => null);
 
   const stopRecorder = (): Promise<Blob> => {
     recorder.onstop = null;
     recorder.stop();
-    for (const track of stream.getTracks()) track.stop();
+    for (const track of ownTracks) track.stop();
     return recording;
   };
   return {

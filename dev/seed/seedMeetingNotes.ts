@@ -1,0 +1,47 @@
+// ─── seedMeetingNotes ────────────────────────────────────────────────────────
+// A finished call with posted notes and a transcript.
+
+import type { CallKey } from '@domain/calls/call';
+import { SECOND_MS } from '@domain/common/durations';
+import { getNoteSectionsPath, getTranscriptSegmentsPath } from '@domain/notes/meetingNotes';
+import { getCollection } from '@functions/common/collections';
+import { updateNotes } from '@functions/notes/notesStore';
+import { advanceCallTime, joinSimulatedParticipant, removeSimulatedParticipants } from '../calls/simulatedParticipants';
+import type { LocalBackend, SeededAccount } from './localBackend';
+import type { DemoWorkspace } from './seedConversations';
+
+const CALL_DURATION_MS = 20 * SECOND_MS;
+
+export async function insertNoteSection(
+  backend: LocalBackend,
+  key: CallKey,
+  { userId }: SeededAccount,
+  body: string,
+): Promise<void> {
+  const sections = getCollection(backend.dependencies.firestore, getNoteSectionsPath(key));
+  await sections.doc(userId).set({ id: userId, body, revision: 1, updatedAt: Date.now() });
+}
+
+export async function seedMeetingNotes(backend: LocalBackend, { ana, bo, dee, launch }: DemoWorkspace): Promise<void> {
+  const { firestore } = backend.dependencies;
+  let time = Date.now() - CALL_DURATION_MS;
+  const key = await joinSimulatedParticipant(backend, ana, launch);
+  for (const account of [bo, dee]) await joinSimulatedParticipant(backend, account, launch);
+  await advanceCallTime(backend, key, CALL_DURATION_MS);
+  const script: [SeededAccount, string][] = [
+    [ana, 'Quick one: can we still launch on Friday?'],
+    [bo, 'Yes. The last fix is in review, and I’ll tag the release tomorrow.'],
+    [dee, 'Then I’ll brief the press on Wednesday, under embargo.'],
+    [ana, 'Perfect. Friday it is.'],
+  ];
+  for (const [{ userId }, text] of script) {
+    const reference = getCollection(firestore, getTranscriptSegmentsPath(key)).doc();
+    await reference.set({ id: reference.id, speakerId: userId, text, startedAt: time });
+    time += CALL_DURATION_MS / script.length;
+  }
+  await updateNotes(firestore, key, () => ({ transcribedSeconds: CALL_DURATION_MS / SECOND_MS }));
+  await insertNoteSection(backend, key, ana, 'Decided: we launch on Friday\n- Dee will brief the press on Wednesday');
+  await insertNoteSection(backend, key, bo, '- Bo will tag the release tomorrow\n- The last fix is in review');
+  await backend.callFunction(bo, 'postNotes', key);
+  await removeSimulatedParticipants(backend, key);
+}

@@ -1,0 +1,47 @@
+// ─── notesCallables ──────────────────────────────────────────────────────────
+// The contracts for transcribing a call, and for summarizing and posting its notes.
+
+import { z } from 'zod';
+import { callKeySchema } from '../calls/callCallables';
+import type { CallableContracts } from '../common/contract';
+import { SECOND_MS } from '../common/durations';
+import { idSchema } from '../common/validation';
+
+export const MIN_CHUNK_DURATION_MS = SECOND_MS;
+export const MAX_CHUNK_DURATION_MS = 15 * SECOND_MS;
+/** How long after its end a chunk is accepted, also when transcription or the call has ended meanwhile. */
+export const MAX_CHUNK_AGE_MS = 30 * SECOND_MS;
+export const SUMMARY_TIMEOUT_MS = 180 * SECOND_MS;
+
+const MAX_CHUNK_BASE64_LENGTH = 400_000;
+
+export const chunkMimeSchema = z.enum(['audio/mp4', 'audio/ogg', 'audio/webm']);
+
+export const notesCallables = {
+  setTranscription: {
+    access: 'member',
+    request: callKeySchema.extend({ isEnabled: z.boolean() }),
+    response: z.void(),
+  },
+  transcribeChunk: {
+    access: 'member',
+    request: callKeySchema.extend({
+      /** A repeated request with the same id adds and charges nothing. */
+      chunkId: idSchema,
+      audio: z.base64().min(1).max(MAX_CHUNK_BASE64_LENGTH),
+      mime: chunkMimeSchema,
+      durationMs: z.int().min(MIN_CHUNK_DURATION_MS).max(MAX_CHUNK_DURATION_MS),
+      /** The time since the chunk ended. It is relative, so the device's clock need not be correct. */
+      ageMs: z.int().min(0).max(MAX_CHUNK_AGE_MS),
+    }),
+    response: z.void(),
+  },
+  summarizeNotes: {
+    access: 'member',
+    timeoutMs: SUMMARY_TIMEOUT_MS,
+    request: callKeySchema,
+    /** Only `created` costs a credit. */
+    response: z.object({ outcome: z.enum(['created', 'inProgress', 'unchanged']) }),
+  },
+  postNotes: { access: 'member', request: callKeySchema, response: z.void() },
+} as const satisfies CallableContracts;

@@ -1,0 +1,68 @@
+import { buffer } from 'node:stream/consumers';
+import { startLoopbackServer } from '../../../../tests/support/loopbackServer';
+import { readSettings } from '../../settings';
+import { createLlamaSummarizer } from '../llamaSummarizer';
+import { createWhisperTranscriber } from '../whisperTranscriber';
+
+jest.mock('firebase-functions/logger');
+
+const audio = new Blob(['audio bytes'], { type: 'audio/webm' });
+const summary = { overview: 'The launch.', decisions: ['Ship on Friday'], actionItems: [] };
+const createCompletion = (content) => ({ choices: [{ index: 0, message: { role: 'assistant', content } }] });
+
+async function startModelServer(status, responseBody) {
+  const requests = [];
+  const { port } = await startLoopbackServer(async (request, response) => {
+    requests.push(new Response(await buffer(request), { headers: request.headers }));
+    response.writeHead(status, { 'Content-Type': 'application/json' }).end(JSON.stringify(responseBody));
+  });
+  const environment = {
+    TRANSCRIBER_URL: `http://127.0.0.1:${port}/inference`,
+    SUMMARIZER_URL: `http://127.0.0.1:${port}/v1/chat/completions`,
+    SUMMARIZER_AUTHORIZATION: 'Bearer test-key',
+  };
+  return {
+    requests,
+    transcriber: createWhisperTranscriber(() => readSettings('transcriber', environment)),
+    summarizer: createLlamaSummarizer(() => readSettings('summarizer', environment)),
+  };
+}
+
+test.each([
+  [' Ship on Friday\n (if we can), please.\n', 'Ship on Friday (if we can), please.'],
+  [' [BLANK_AUDIO]\n (keyboard clicking)\n', ''],
+])('whisper.cpp receives a multipart file, and its text %j becomes %j', async (text, expected) => {
+  const { transcriber, requests } = await startModelServer(200, { text });
+  expect(await transcriber.transcribeAudio(audio)).toBe(expected);
+  const form = await requests[0].formData();
+  expect([await form.get('file').text(), form.get('response_format')]).toEqual(['audio bytes', 'json']);
+});
+
+test('llama.cpp receives the meeting as the user message, with a schema and the API key', async () => {
+  const { summarizer, requests } = await startModelServer(200, createCompletion(JSON.stringify(summary)));
+  expect(await summarizer.summarizeMeeting('Meeting text')).toEqual(summary);
+  expect(Object.fromEntries(requests[0].headers)).toMatchObject({
+    authorization: 'Bearer test-key',
+    'content-type': 'application/json',
+  });
+  expect(await requests[0].json()).toMatchObject({
+    messages: [{ role: 'system' }, { role: 'user', content: 'Meeting text' }],
+    response_format: { type: 'json_object', schema: { required: Object.keys(summary) } },
+  });
+});
+
+test.each([
+  [200, { error: 'failed to read audio data' }],
+  [200, createCompletion('{"overview": "truncated')],
+  [200, createCompletion('{"overview": "Without lists"}')],
+  [503, { error: { code: 503, message: 'Loading model', type: 'unavailable_error' } }],
+])('status %d with body %j is a failure', async (status, body) => {
+  const { transcriber, summarizer } = await startModelServer(status, body);
+  await expect(transcriber.transcribeAudio(audio)).rejects.toMatchObject({ code: 'transcription-failed' });
+  await expect(summarizer.summarizeMeeting('Meeting text')).rejects.toMatchObject({ code: 'summary-failed' });
+});
+
+test('without an address, each adapter is not configured', () => {
+  expect(createWhisperTranscriber(() => readSettings('transcriber', {})).assertConfigured).toThrow('TRANSCRIBER_URL');
+  expect(createLlamaSummarizer(() => readSettings('summarizer', {})).assertConfigured).toThrow('SUMMARIZER_URL');
+});

@@ -1,0 +1,34 @@
+// ─── requestInference ────────────────────────────────────────────────────────
+// One request to a model server that the operator runs.
+
+import { error as logError } from 'firebase-functions/logger';
+import type { z } from 'zod';
+import { DomainError, type ErrorCode } from '@domain/common/errors';
+
+interface InferenceRequest<Result> {
+  url: string;
+  authorization: string | undefined;
+  /** Its type sets the Content-Type header. */
+  body: Blob | FormData;
+  timeoutMs: number;
+  responseSchema: z.ZodType<Result>;
+  errorCode: ErrorCode;
+}
+
+/** Throws `errorCode` for every failure. The cause goes only to the log, since it can name an internal host. */
+export async function requestInference<Result>(request: InferenceRequest<Result>): Promise<Result> {
+  const { url, authorization, body, timeoutMs, responseSchema, errorCode } = request;
+  try {
+    const response = await fetch(url, {
+      method: 'POST',
+      headers: authorization ? { Authorization: authorization } : {},
+      body,
+      signal: AbortSignal.timeout(timeoutMs),
+    });
+    if (!response.ok) throw new Error(`Status ${response.status}: ${await response.text()}`);
+    return responseSchema.parse(await response.json());
+  } catch (error) {
+    logError(errorCode, error);
+    throw new DomainError(errorCode, 'The request to the model server failed');
+  }
+}

@@ -1,0 +1,70 @@
+// ─── summarizeNotes ──────────────────────────────────────────────────────────
+// Summarizes a call's notes and transcript for one credit. A repeated or failed request costs nothing.
+
+import { uniq } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { CallKey } from '@domain/calls/call';
+import { DomainError } from '@domain/common/errors';
+import type { MeetingNotes } from '@domain/notes/meetingNotes';
+import { SUMMARY_TIMEOUT_MS } from '@domain/notes/notesCallables';
+import { getMembersPath } from '@domain/workspaces/workspace';
+import { reverseCharge, spendAiCredit } from '../billing/balances';
+import type { CallableHandler } from '../common/callable';
+import { hashText } from '../common/crypto';
+import { loadDocumentsById } from '../common/loadDocumentsById';
+import { loadWritableConversation } from '../moderation/blocks';
+import { refreshNotesCard } from './notesCard';
+import { loadJoinedCall, loadSectionTexts, loadTranscriptTexts, updateNotes, type AttributedText } from './notesStore';
+
+/** In code points. The notes take at most half, and the end of the transcript the rest. */
+const MAX_MEETING_TEXT_LENGTH = 100_000;
+
+async function loadMeetingText(firestore: Firestore, key: CallKey): Promise<string> {
+  const [sections, segments] = await Promise.all([
+    loadSectionTexts(firestore, key),
+    loadTranscriptTexts(firestore, key),
+  ]);
+  const userIds = uniq([...sections, ...segments].map(({ userId }) => userId));
+  if (userIds.length === 0) throw new DomainError('notes-empty', `callId ${key.callId} has no text to summarize`);
+  const members = await loadDocumentsById(firestore, getMembersPath(key.workspaceId), userIds);
+  const listCodePoints = (texts: AttributedText[]): string[] =>
+    Array.from(texts.map(({ userId, text }) => `## ${members.get(userId)?.displayName ?? ''}\n${text}`).join('\n'));
+  const notes = listCodePoints(sections).slice(0, MAX_MEETING_TEXT_LENGTH / 2);
+  const transcript = listCodePoints(segments).slice(notes.length - MAX_MEETING_TEXT_LENGTH);
+  return `# Notes\n${notes.join('')}\n\n# Transcript\n${transcript.join('')}`;
+}
+
+function getSkipReason(notes: MeetingNotes, sourceHash: string, time: number): 'inProgress' | 'unchanged' | null {
+  if (notes.summaryStartedAt !== null && time - notes.summaryStartedAt < SUMMARY_TIMEOUT_MS) return 'inProgress';
+  return notes.summarySourceHash === sourceHash ? 'unchanged' : null;
+}
+
+export const summarizeNotes: CallableHandler<'summarizeNotes'> = async (key, context) => {
+  const { firestore, clock, summarizer } = context;
+  await loadJoinedCall(context, key);
+  await loadWritableConversation(context, key);
+  summarizer.assertConfigured();
+  const meetingText = await loadMeetingText(firestore, key);
+  const summarySourceHash = hashText(meetingText);
+  const summaryStartedAt = clock.getTime();
+  const previous = await updateNotes(firestore, key, (notes) =>
+    getSkipReason(notes, summarySourceHash, summaryStartedAt) ? null : { summaryStartedAt },
+  );
+  const skipReason = getSkipReason(previous, summarySourceHash, summaryStartedAt);
+  if (skipReason) return { outcome: skipReason };
+
+  // If the process terminates before it reverses this charge, the next attempt has the same id and uses it.
+  const summaryCount = previous.summaryCount + 1;
+  const chargeKey = { workspaceId: key.workspaceId, chargeId: `summary:${key.callId}:${summaryCount}` };
+  try {
+    await spendAiCredit(context, chargeKey);
+    const summary = await summarizer.summarizeMeeting(meetingText);
+    await updateNotes(firestore, key, () => ({ summary, summaryCount, summarySourceHash, summaryStartedAt: null }));
+  } catch (error) {
+    await reverseCharge(context, chargeKey);
+    await updateNotes(firestore, key, () => ({ summaryStartedAt: null }));
+    throw error;
+  }
+  await refreshNotesCard(context, key);
+  return { outcome: 'created' };
+};

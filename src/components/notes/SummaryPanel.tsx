@@ -1,0 +1,48 @@
+// ─── SummaryPanel ────────────────────────────────────────────────────────────
+// The AI summary: an overview, the decisions, and the action items, each one tap from a task.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { MeetingSummary } from '@domain/notes/meetingNotes';
+import { spacing } from '@/theme/tokens';
+import { ThemedText } from '../ui/ThemedText';
+import { NoteLine } from './NoteLine';
+import { NotesPanel } from './NotesPanel';
+
+interface SummaryPanelProps {
+  summary: MeetingSummary;
+  onMakeTask: (title: string) => void;
+}
+
+export function SummaryPanel({ summary, onMakeTask }: SummaryPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const renderList = (listName: 'decisions' | 'actionItems'): ReactElement => (
+    <>
+      <ThemedText role="heading" aria-level={3} variant="bodyStrong" style={styles.heading}>
+        {t(`notes.${listName}`)}
+      </ThemedText>
+      {summary[listName].length === 0 && <ThemedText tone="secondaryText">{t('notes.noItems')}</ThemedText>}
+      {summary[listName].map((item, index) => (
+        <NoteLine key={index} text={item} onMakeTask={onMakeTask} />
+      ))}
+    </>
+  );
+  return (
+    <NotesPanel title={t('notes.summary')}>
+      <ThemedText selectable style={styles.paragraph}>
+        {summary.overview}
+      </ThemedText>
+      {renderList('decisions')}
+      {renderList('actionItems')}
+      <ThemedText variant="caption" tone="secondaryText" style={styles.paragraph}>
+        {t('notes.summaryCaution')}
+      </ThemedText>
+    </NotesPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: spacing.small },
+  paragraph: { marginVertical: spacing.tiny },
+});

@@ -1,0 +1,98 @@
+// ─── Transcript ──────────────────────────────────────────────────────────────
+// What was said in a call, with its speakers: the latest segments beside the notes, or all of them in a list.
+
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { CallKey } from '@domain/calls/call';
+import { formatDuration } from '@domain/media/formatMedia';
+import type { TranscriptSegment } from '@domain/notes/meetingNotes';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useLiveQuery } from '@/hooks/common/useLiveQuery';
+import { createTranscriptSource } from '@/services/notes/notesSources';
+import { spacing } from '@/theme/tokens';
+import { formatTime } from '@/utils/formatDate';
+import { formatMemberName } from '@/utils/formatNames';
+import { rowStyles } from '../ui/ListRow';
+import { SectionHeader } from '../ui/SectionHeader';
+import { EmptyState, PendingState } from '../ui/StateViews';
+import { ThemedText } from '../ui/ThemedText';
+import { MemberAvatar } from '../workspaces/MemberAvatar';
+import { NotesPanel } from './NotesPanel';
+
+const LIVE_SEGMENT_COUNT = 3;
+
+function SegmentRow({ segment: { speakerId, text, startedAt } }: { segment: TranscriptSegment }): ReactElement {
+  const speaker = useMemberDirectory().membersById.get(speakerId);
+  return (
+    <View testID="transcript-segment" style={styles.row}>
+      <MemberAvatar userId={speakerId} size={28} />
+      <View style={rowStyles.texts}>
+        <View style={styles.byline}>
+          <ThemedText variant="secondaryStrong" numberOfLines={1} style={styles.name}>
+            {formatMemberName(speaker)}
+          </ThemedText>
+          <ThemedText variant="caption" tone="secondaryText">
+            {formatTime(startedAt)}
+          </ThemedText>
+        </View>
+        <ThemedText selectable>{text}</ThemedText>
+      </View>
+    </View>
+  );
+}
+
+export function LiveTranscriptPanel({ callKey }: { callKey: CallKey }): ReactElement {
+  const { t } = useTranslation();
+  const { data: segments = [] } = useLiveQuery(createTranscriptSource(callKey, LIVE_SEGMENT_COUNT));
+  return (
+    <NotesPanel title={t('notes.liveTranscript')}>
+      {segments.length === 0 && <ThemedText tone="secondaryText">{t('notes.listening')}</ThemedText>}
+      {segments.map((segment) => (
+        <SegmentRow key={segment.id} segment={segment} />
+      ))}
+    </NotesPanel>
+  );
+}
+
+interface TranscriptListProps {
+  callKey: CallKey;
+  transcribedSeconds: number;
+  /** A live transcript opens at its end and follows new segments. */
+  isLive: boolean;
+}
+
+export function TranscriptList({ callKey, transcribedSeconds, isLive }: TranscriptListProps): ReactElement {
+  const { t } = useTranslation();
+  const { data: segments, error } = useLiveQuery(createTranscriptSource(callKey));
+  if (!segments) return <PendingState error={error} />;
+  if (segments.length === 0) {
+    return (
+      <EmptyState
+        icon="mic-outline"
+        title={t(isLive ? 'notes.listening' : 'notes.noTranscriptTitle')}
+        description={t('notes.noTranscriptDescription')}
+      />
+    );
+  }
+  return (
+    <FlashList
+      data={segments}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <SegmentRow segment={item} />}
+      ListHeaderComponent={
+        <SectionHeader title={t('notes.transcribedTime', { time: formatDuration(transcribedSeconds) })} />
+      }
+      initialScrollIndex={isLive ? segments.length - 1 : undefined}
+      maintainVisibleContentPosition={isLive ? { autoscrollToBottomThreshold: 0.2 } : { disabled: true }}
+      tabIndex={0}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.small, paddingVertical: 6 },
+  byline: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,61 @@
+// ─── TranscriptionControls ───────────────────────────────────────────────────
+// The Transcribe switch, which every participant shares, and the reasons why speech is not transcribed.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import type { CallKey } from '@domain/calls/call';
+import type { MeetingNotes } from '@domain/notes/meetingNotes';
+import { speechCaptureStore } from '@/context/speechCaptureStore';
+import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
+import { useOpenPlans, useUpgradePrompt } from '@/hooks/billing/useUpgradePrompt';
+import { useCallable } from '@/hooks/common/useAction';
+import { formatError } from '@/utils/formatError';
+import { formatFirstName } from '@/utils/formatNames';
+import { formatTranscriptionTime } from '@/utils/formatPurchase';
+import { Button } from '../ui/Button';
+import { NoticeBanner } from '../ui/NoticeBanner';
+import { SwitchRow } from '../ui/SwitchRow';
+
+export function TranscriptionControls({ callKey, notes }: { callKey: CallKey; notes: MeetingNotes }): ReactElement {
+  const { t } = useTranslation();
+  const { transcriptionSeconds } = useWorkspace();
+  const starter = useMemberDirectory().membersById.get(notes.transcriptionStarterId ?? '');
+  const captureError = useStore(speechCaptureStore, ({ error }) => error);
+  const openPlans = useOpenPlans();
+  const promptUpgrade = useUpgradePrompt();
+  const change = useCallable('setTranscription');
+  const isOn = notes.transcriptionStatus === 'on';
+
+  const startTranscription = (): void => change.mutate({ ...callKey, isEnabled: true });
+  const handleChange = (isEnabled: boolean): void => {
+    if (isEnabled && transcriptionSeconds === 0) promptUpgrade('transcription', startTranscription);
+    else change.mutate({ ...callKey, isEnabled });
+  };
+  return (
+    <>
+      <SwitchRow
+        icon="mic-outline"
+        title={t('notes.transcribe')}
+        description={t(isOn ? 'notes.transcribeOn' : 'notes.transcribeOff', {
+          name: formatFirstName(starter),
+          time: formatTranscriptionTime(transcriptionSeconds),
+        })}
+        value={change.isPending ? change.variables.isEnabled : isOn}
+        isDisabled={change.isPending}
+        onChange={handleChange}
+      />
+      {notes.transcriptionStatus === 'exhausted' && transcriptionSeconds === 0 && (
+        <NoticeBanner icon="hourglass-outline" text={t('notes.transcriptionNotices.exhausted')}>
+          <Button
+            isCompact
+            variant="text"
+            label={t('notes.addHours')}
+            onPress={() => openPlans('transcription', startTranscription)}
+          />
+        </NoticeBanner>
+      )}
+      {captureError && <NoticeBanner icon="mic-off-outline" text={formatError(captureError)} />}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+// ─── TranscriptionHost ───────────────────────────────────────────────────────
+// On any screen: sends the user's unmuted microphone while their call is transcribed, and announces changes.
+
+import { t } from 'i18next';
+import { useEffect, useRef } from 'react';
+import { useStore } from 'zustand';
+import { DomainError } from '@domain/common/errors';
+import { showToast } from '@/context/overlayStore';
+import { useSession } from '@/context/ServicesContext';
+import { setSpeechCaptureError } from '@/context/speechCaptureStore';
+import { useLiveQuery } from '@/hooks/common/useLiveQuery';
+import { callStore } from '@/services/calls/callStore';
+import { callFunction } from '@/services/common/requests';
+import { createMeetingNotesSource } from '@/services/notes/notesSources';
+
+export function TranscriptionHost(): null {
+  const { firebase } = useSession();
+  const callKey = useStore(callStore, (state) => state.callKey);
+  const callStream = useStore(callStore, (state) => (state.isMuted ? null : state.localAudioStream));
+  const status = useLiveQuery(callKey && createMeetingNotesSource(callKey)).data?.transcriptionStatus;
+
+  const previousStatus = useRef(status);
+  useEffect(() => {
+    if (status && (status === 'on' || previousStatus.current === 'on'))
+      showToast({ text: t(`notes.transcriptionNotices.${status}`) });
+    previousStatus.current = status;
+  }, [status]);
+
+  useEffect(() => {
+    if (status !== 'on' || !callKey || !callStream) return;
+    const abortController = new AbortController();
+    const { signal } = abortController;
+    const onResult = (error: DomainError | null): void => {
+      if (!signal.aborted) setSpeechCaptureError(error);
+    };
+    import('@/services/notes/captureSpeech')
+      .then(({ captureSpeech }) =>
+        captureSpeech({
+          callStream,
+          signal,
+          sendChunk: (request) => callFunction(firebase, 'transcribeChunk', { ...callKey, ...request }),
+          onResult,
+        }),
+      )
+      .catch((error: unknown) => onResult(new DomainError('speech-capture-failed', String(error))));
+    return () => {
+      abortController.abort();
+      setSpeechCaptureError(null);
+    };
+  }, [callKey, callStream, firebase, status]);
+  return null;
+}

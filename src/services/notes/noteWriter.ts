@@ -1,0 +1,28 @@
+// ─── noteWriter ──────────────────────────────────────────────────────────────
+// Writes the user's section in a transaction, so that it cannot overwrite an edit from their other device.
+
+import { runTransaction, serverTimestamp } from 'firebase/firestore';
+import { getNoteSectionsPath } from '@domain/notes/meetingNotes';
+import { mergeNoteBodies } from '@domain/notes/mergeNoteBodies';
+import type { FirebaseClient } from '@/config/firebaseClient';
+import { getDocumentReference } from '../common/collections';
+import { runRequest } from '../common/requests';
+import { EMPTY_NOTE_VERSION, type NoteWriter } from './noteDraftStore';
+
+export function createNoteWriter(firebase: FirebaseClient, userId: string): NoteWriter {
+  return {
+    mergeBodies: mergeNoteBodies,
+    updateSection: (key, getBody) =>
+      runRequest(() =>
+        runTransaction(firebase.firestore, async (transaction) => {
+          const reference = getDocumentReference(firebase, getNoteSectionsPath(key), userId);
+          const stored = (await transaction.get(reference)).data() ?? EMPTY_NOTE_VERSION;
+          const body = getBody(stored.body);
+          if (body === stored.body) return { body, revision: stored.revision };
+          const version = { body, revision: stored.revision + 1 };
+          transaction.set(reference, { ...version, id: userId, updatedAt: serverTimestamp() });
+          return version;
+        }),
+      ),
+  };
+}
