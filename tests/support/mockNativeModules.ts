@@ -18,6 +18,7 @@ jest.mock('react-native-incall-manager', () => ({
   start: jest.fn(),
   stop: jest.fn(),
   setForceSpeakerphoneOn: jest.fn(),
+  chooseAudioRoute: jest.fn(async () => undefined),
 }));
 jest.mock('react-native-webrtc', () => ({ MediaStream: class {}, RTCView: 'RTCView', registerGlobals: jest.fn() }));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));

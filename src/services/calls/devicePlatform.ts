@@ -3,11 +3,15 @@
 
 import { noop, once } from 'es-toolkit';
 import { t } from 'i18next';
-import { Platform } from 'react-native';
+import { PermissionsAndroid, Platform } from 'react-native';
 import backgroundService from 'react-native-background-actions';
 import inCallManager from 'react-native-incall-manager';
 import { MediaStream as NativeMediaStream, registerGlobals } from 'react-native-webrtc';
 import type { CallPlatform } from './callPlatform';
+
+const ANDROID_12_API_LEVEL = 31;
+/** In ascending priority. Android ignores a route that is not connected. */
+const HEADSET_ROUTES = ['WIRED_HEADSET', 'BLUETOOTH'];
 
 // The transports use the standard globals, so that phones and browsers share them.
 registerGlobals();
@@ -27,23 +31,41 @@ function startForegroundService(): void {
     .catch(noop);
 }
 
+/** The in-call manager ignores Bluetooth headsets unless the permission is granted when it starts. */
+const requestBluetoothPermission = once(async (): Promise<void> => {
+  if (Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL)
+    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT).catch(noop);
+});
+
+/** Operations keep their order. A capture waits too, because Android shows one permission prompt at a time. */
+function runAfterBluetoothPrompt<Result>(runOperation: () => Result | Promise<Result>): Promise<Result> {
+  return requestBluetoothPermission().then(runOperation);
+}
+
+function routeAudio(isSpeakerOn: boolean): void {
+  inCallManager.setForceSpeakerphoneOn(isSpeakerOn);
+  // On Android `false` selects the earpiece even if a headset is connected.
+  if (Platform.OS === 'android' && !isSpeakerOn)
+    for (const route of HEADSET_ROUTES) inCallManager.chooseAudioRoute(route).catch(noop);
+}
+
 export const devicePlatform: CallPlatform = {
-  captureDevice: (constraints) => navigator.mediaDevices.getUserMedia(constraints),
+  captureDevice: (constraints) => runAfterBluetoothPrompt(() => navigator.mediaDevices.getUserMedia(constraints)),
   captureScreen: () => navigator.mediaDevices.getDisplayMedia(),
   releaseStream: (stream) => {
     // `stop()` on a track only disables it, and keeps the native capturer.
     if (stream instanceof NativeMediaStream) stream.release();
   },
   startAudio: (kind) => {
-    inCallManager.start({ media: kind === 'video' ? 'video' : 'audio' });
+    void runAfterBluetoothPrompt(() => inCallManager.start({ media: kind === 'video' ? 'video' : 'audio' }));
     return {
       isSpeakerOnInitially: kind === 'video',
-      setSpeakerOn: (isSpeakerOn) => inCallManager.setForceSpeakerphoneOn(isSpeakerOn),
+      setSpeakerOn: (isSpeakerOn) => void runAfterBluetoothPrompt(() => routeAudio(isSpeakerOn)),
       // react-native-webrtc plays every remote audio track itself.
       setRemoteStreams: noop,
       enableBackgroundMode: once(startForegroundService),
       stopAudio: () => {
-        inCallManager.stop();
+        void runAfterBluetoothPrompt(() => inCallManager.stop());
         if (Platform.OS === 'android') backgroundService.stop().catch(noop);
       },
     };

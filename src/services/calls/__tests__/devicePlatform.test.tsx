@@ -1,0 +1,30 @@
+import { PermissionsAndroid, Platform } from 'react-native';
+import inCallManager from 'react-native-incall-manager';
+import { devicePlatform } from '../devicePlatform';
+
+jest.useFakeTimers();
+
+test('on Android 12 a call waits for the Bluetooth prompt, and prefers a headset to the earpiece', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(31);
+  let resolvePrompt;
+  const requestPermission = jest
+    .spyOn(PermissionsAndroid, 'request')
+    .mockReturnValue(new Promise((resolve) => (resolvePrompt = resolve)));
+  const getUserMedia = jest.fn();
+  globalThis.navigator = { ...globalThis.navigator, mediaDevices: { getUserMedia } };
+
+  const audio = devicePlatform.startAudio('video');
+  audio.setSpeakerOn(false);
+  const capture = devicePlatform.captureDevice({ audio: true });
+  await jest.advanceTimersByTimeAsync(0);
+  expect(inCallManager.start).not.toHaveBeenCalled();
+  expect(getUserMedia).not.toHaveBeenCalled();
+
+  resolvePrompt('denied');
+  await capture;
+  expect(requestPermission.mock.calls).toEqual([['android.permission.BLUETOOTH_CONNECT']]);
+  expect(inCallManager.start).toHaveBeenCalledWith({ media: 'video' });
+  expect(inCallManager.chooseAudioRoute.mock.calls).toEqual([['WIRED_HEADSET'], ['BLUETOOTH']]);
+  expect(getUserMedia).toHaveBeenCalledWith({ audio: true });
+});
