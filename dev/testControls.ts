@@ -1,10 +1,13 @@
 // ─── testControls ────────────────────────────────────────────────────────────
 // What browser tests and benchmarks can do from outside the screens, as `globalThis.halyardTestControls`.
 
+import { delay } from 'es-toolkit';
 import { terminate } from 'firebase/firestore';
 import type { SessionCredential } from '@domain/auth/authCallables';
 import type { RunningServices } from '@/services/startServices';
 import { preloadLazyComponents } from '@/utils/lazyComponents';
+
+const TARGET_REMOVAL_DELAY_MS = 150;
 
 interface TestControls {
   startSession: (credential: SessionCredential) => Promise<void>;
@@ -22,6 +25,11 @@ export function exposeTestControls({ firebase, sessionController }: RunningServi
   globalThis.halyardTestControls = {
     startSession: (credential) => sessionController.startSession(credential),
     preloadComponents: preloadLazyComponents,
-    closeListeners: () => terminate(firebase.firestore),
+    closeListeners: async () => {
+      // Terminating alone closes the stream without removing its targets.
+      sessionController.store.getState().session?.dispose();
+      await delay(TARGET_REMOVAL_DELAY_MS);
+      await terminate(firebase.firestore);
+    },
   };
 }
