@@ -120,8 +120,8 @@ export function createCallableInvoker(handlers: CallableHandlers, dependencies: 
 /** Passes the token's claims to `handleRequest`, and maps a DomainError to its status. */
 export function createErrorMappingCallable(
   handleRequest: (input: unknown, claims: TokenClaims | null) => Promise<unknown>,
+  timeoutMs: number = MINUTE_MS,
 ): CallableFunction<unknown, unknown> {
-  const { timeoutMs = MINUTE_MS }: CallableContract = callableContracts[name];
   return onCall({ timeoutSeconds: timeoutMs / SECOND_MS }, async ({ data, auth }) => {
     try {
       return await handleRequest(
@@ -139,5 +139,6 @@ export function createHttpsCallable(
   invokeCallable: CallableInvoker,
   name: CallableName,
 ): CallableFunction<unknown, unknown> {
-  return createErrorMappingCallable((input, claims) => invokeCallable(name, input, claims));
+  const { timeoutMs }: CallableContract = callableContracts[name];
+  return createErrorMappingCallable((input, claims) => invokeCallable(name, input, claims), timeoutMs);
 }
