@@ -18,6 +18,7 @@ import { formatError } from '@/utils/formatError';
 import { AttachButton, StagedFileTray } from '../media/uploads/lazyUploadControls';
 import { VoiceComposerRow } from '../media/voice/VoiceComposerRow';
 import { ErrorText } from '../ui/ErrorText';
+import { emptyInputStyle } from '../ui/growingInputProps';
 import { IconButton } from '../ui/IconButton';
 import { InputBox } from '../ui/InputBox';
 import { NoticeBanner } from '../ui/NoticeBanner';
@@ -106,7 +107,7 @@ export function MessageComposer({
           value={text}
           onChangeText={changeText}
           boxStyle={styles.inputBox}
-          style={text === '' ? styles.emptyInput : styles.input}
+          style={[styles.input, text === '' && emptyInputStyle]}
           trailing={
             <IconButton
               variant="plain"
@@ -140,6 +141,4 @@ const styles = StyleSheet.create({
   inputBox: { flex: 1, minWidth: 0, borderRadius: radii.extraLarge },
   emojiButton: { alignSelf: 'flex-end', marginVertical: -1 },
   input: { maxHeight: 160, paddingEnd: 0 },
-  // A long placeholder must not make the input grow.
-  emptyInput: { maxHeight: 42, paddingEnd: 0, overflow: 'hidden' },
 });

@@ -1,6 +1,9 @@
 // ─── growingInputProps ───────────────────────────────────────────────────────
 // On a phone a multiline input grows with its text by itself.
 
-import type { TextInputProps } from 'react-native';
+import { PixelRatio, type TextInputProps, type TextStyle } from 'react-native';
 
 export const growingInputProps: TextInputProps = { textAlignVertical: 'top' };
+
+/** Keeps a long placeholder from making the input grow. */
+export const emptyInputStyle: TextStyle = { maxHeight: 22 + 20 * PixelRatio.getFontScale() };
