@@ -39,7 +39,11 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/**/*.test.tsx'],
-    setupFiles: ['<rootDir>/tests/support/mockStorage.ts', '<rootDir>/tests/support/mockNativeModules.ts'],
+    setupFiles: [
+      '<rootDir>/tests/support/mockStorage.ts',
+      '<rootDir>/tests/support/mockNativeModules.ts',
+      '<rootDir>/tests/support/mockFirebase.ts',
+    ],
     transform: {
       '\\.m?[jt]sx?$': [
         'babel-jest',

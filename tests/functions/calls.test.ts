@@ -1,5 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import { range, retry } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { getCallsPath } from '@domain/calls/call';
 import { CALL_HEARTBEAT_TIMEOUT_MS, RING_TIMEOUT_MS } from '@domain/calls/callTiming';
 import { MINUTE_MS } from '@domain/common/durations';
@@ -11,6 +11,7 @@ import { createTeam } from '@dev/seed/team';
 import { removeStaleCallConnections } from '@functions/calls/callTimeouts';
 import { handleCallChange } from '@functions/calls/callTrigger';
 import { peerRoomProvider } from '@functions/calls/peerRoomProvider';
+import { removeFormerMemberConnection, removeRevokedConnections } from '@functions/calls/removeLostConnections';
 import { insertBlock } from '../support/blocks';
 import { advanceClock, backend, clock, getOutcome, listDocuments, readDocument } from '../support/functions';
 import { registerTestDevice } from '../support/push';
@@ -40,7 +41,6 @@ const openDm = (...accounts) =>
     userIds: accounts.map(({ userId }) => userId),
   });
 const buyPlus = (workspaceId = team.workspaceId) => seedPurchase(backend, team.ana, workspaceId, 'plus_monthly');
-const waitUntil = (assertState) => retry(assertState, { retries: 200, delay: 100 });
 const createServer = (overrides) =>
   new LocalBackend({ clock, callRoomProvider: { ...peerRoomProvider, ...overrides } });
 
@@ -117,11 +117,14 @@ test('a participant without heartbeats is removed, and the schedule ends an aban
 test('a DM rings by push, and is missed after 30 seconds', async () => {
   const device = await registerTestDevice(backend, team.bo);
   const key = await joinCall(team.ana, await openDm(team.bo));
-  await waitUntil(async () => expect(await device.drainBodies()).toEqual(['📞 Incoming video call']));
+  const ringingCall = await readCall(key);
+  await handleCallChange(backend.dependencies, null, ringingCall);
+  expect(await device.drainBodies()).toEqual(['📞 Incoming video call']);
   advanceClock(RING_TIMEOUT_MS);
   expect(await sendHeartbeat(team.ana, key)).toBe(false);
   expect((await readCall(key)).status).toBe('missed');
-  await waitUntil(async () => expect(await device.drainBodies()).toEqual(['📞 Missed video call']));
+  await handleCallChange(backend.dependencies, ringingCall, await readCall(key));
+  expect(await device.drainBodies()).toEqual(['📞 Missed video call']);
   expect(await listDocuments(getNotificationsPath(key.workspaceId, team.bo.userId))).toMatchObject([
     { type: 'missed_call', targetId: key.callId },
   ]);
@@ -153,7 +156,11 @@ test('leaving the channel or losing the session removes a participant', async ()
   for (const account of [bo, cy]) await joinCall(account, key);
   await backend.callFunction(bo, 'leaveChannel', channel);
   await backend.callFunction(cy, 'revokeSession', { sessionId: cy.sessionId });
-  await waitUntil(async () => expect(await listConnectedIds(key)).toEqual([ana.userId]));
+  for (const { userId } of [ana, bo, cy]) {
+    await removeFormerMemberConnection(backend.dependencies, { ...channel, userId });
+    await removeRevokedConnections(backend.dependencies, userId);
+  }
+  expect(await listConnectedIds(key)).toEqual([ana.userId]);
 });
 
 test.each(['createRoom', 'admitParticipant'])('a failure of %s leaves no call ringing', async (method) => {

@@ -14,17 +14,6 @@ import { createStackAddress } from '@dev/stackAddresses';
 import { App } from '../../App';
 import { createOutgoingMessage } from './memoryMessageServer';
 
-// No listener or request reaches a server, so the screens show what is cached.
-jest.mock('firebase/auth', () => ({
-  ...jest.requireActual('firebase/auth'),
-  getReactNativePersistence: () => jest.requireActual('firebase/auth').inMemoryPersistence,
-  onAuthStateChanged: () => () => undefined,
-}));
-jest.mock('firebase/firestore', () => ({
-  ...jest.requireActual('firebase/firestore'),
-  onSnapshot: () => () => undefined,
-  setDoc: async () => undefined,
-}));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path: string) => `halyard://${path}`,

@@ -1,0 +1,13 @@
+// ─── mockFirebase ────────────────────────────────────────────────────────────
+// Keeps listeners and writes from reaching a server, so that screens show what is cached.
+
+jest.mock('firebase/auth', () => ({
+  ...jest.requireActual('firebase/auth'),
+  getReactNativePersistence: () => jest.requireActual('firebase/auth').inMemoryPersistence,
+  onAuthStateChanged: () => () => undefined,
+}));
+jest.mock('firebase/firestore', () => ({
+  ...jest.requireActual('firebase/firestore'),
+  onSnapshot: () => () => undefined,
+  setDoc: async () => undefined,
+}));
