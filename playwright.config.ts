@@ -13,6 +13,7 @@ export default defineConfig({
   use: { actionTimeout: 20_000, launchOptions: getLaunchOptions() },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e' },
+    { name: 'services', testDir: 'tests/services', testMatch: '*.spec.ts', timeout: 300_000 },
     { name: 'screenshots', testDir: 'tests/screenshots', timeout: 300_000 },
   ],
 });

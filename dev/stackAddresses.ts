@@ -30,6 +30,9 @@ const PORT_OFFSETS = {
   seaweedVolumeGrpc: 35,
   seaweedFiler: 36,
   seaweedFilerGrpc: 37,
+  janusWebsocket: 38,
+  janusAdmin: 39,
+  coturn: 40,
 };
 
 export type StackPorts = Record<keyof typeof PORT_OFFSETS, number>;

@@ -4,7 +4,6 @@
 import type { App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { peerRoomProvider } from '@functions/calls/peerRoomProvider';
 import type { Dependencies } from '@functions/common/dependencies';
 import { fetchWithinStack } from './stackOutboundFetch';
 import { createS3ObjectStore } from '@functions/media/s3ObjectStore';
@@ -14,6 +13,7 @@ import { createWhisperTranscriber } from '@functions/notes/whisperTranscriber';
 import { getFakeModelSettings } from '../notes/fakeModelServer';
 import { createGorushSender } from '@functions/notifications/gorushSender';
 import { fakeReceiptVerifier } from '../billing/fakeReceiptVerifier';
+import { createCallDependencies } from '../calls/callServerSettings';
 import { getFakeGatewaySettings } from '../push/fakePushGateway';
 import { createFakeTxtResolver } from '../sso/fakeTxtResolver';
 import { getLocalSsoSettings } from '../sso/ssoSettings';
@@ -21,14 +21,13 @@ import { getLocalSsoSettings } from '../sso/ssoSettings';
 export function createDevelopmentDependencies(app: App): Dependencies {
   return {
     auth: getAuth(app),
-    callRoomProvider: peerRoomProvider,
+    ...createCallDependencies(),
     clock: { getTime: Date.now },
     fetchOutbound: fetchWithinStack,
     firestore: getFirestore(app),
     getEncryptionKey: () => Buffer.alloc(32, 'development'),
     getSsoSettings: getLocalSsoSettings,
     resolveTxtRecords: createFakeTxtResolver(getFirestore(app)),
-    listIceServers: () => [],
     objectStore: createS3ObjectStore(getObjectStoreSettings),
     pushSender: createGorushSender(getFakeGatewaySettings),
     receiptVerifiers: { appStore: fakeReceiptVerifier, googlePlay: fakeReceiptVerifier },

@@ -1,10 +1,12 @@
 // ─── runWithStack ────────────────────────────────────────────────────────────
-// Runs a command against a fresh stack: `runWithStack [--web] [--services] -- COMMAND`.
+// Runs a command against a fresh stack: `runWithStack [--web] [--services] [--call-servers] -- COMMAND`.
 // `--web` adds the Functions emulator and serves a minified export of the development entry.
 // `--services` adds the real servers that production adapters talk to.
+// `--call-servers` carries calls through Janus and coturn. It needs the namespace of isolateNetwork.sh.
 
 import { parseArgs } from 'node:util';
 import sirv from 'sirv';
+import { startCallServers } from './callServers';
 import { assertStackCanStart } from './emulators';
 import { startHttpServer } from './httpServers';
 import { assertIndexCoverage } from './indexCoverage';
@@ -33,13 +35,18 @@ async function serveWebExport(supervisor: ProcessSupervisor): Promise<void> {
 
 runLauncher(async (supervisor) => {
   const { values, positionals } = parseArgs({
-    options: { web: { type: 'boolean', default: false }, services: { type: 'boolean', default: false } },
+    options: {
+      web: { type: 'boolean', default: false },
+      services: { type: 'boolean', default: false },
+      'call-servers': { type: 'boolean', default: false },
+    },
     allowPositionals: true,
   });
   const [command, ...args] = positionals;
-  if (command === undefined) throw new Error('Usage: runWithStack [--web] [--services] -- COMMAND');
+  if (command === undefined) throw new Error('Usage: runWithStack [--web] [--services] [--call-servers] -- COMMAND');
   applyStackEnvironment(DEFAULT_PORT_BASE);
   await assertStackCanStart();
+  if (values['call-servers']) await startCallServers(supervisor);
   await Promise.all([
     startBackend(supervisor, { hasFunctions: values.web }),
     values.web && serveWebExport(supervisor),

@@ -132,6 +132,7 @@ export const ERROR_STATUSES = {
   'call-full': 'resource-exhausted',
   'call-moved': 'aborted',
   'call-offline': 'unavailable',
+  'call-server-unreachable': 'unavailable',
   'call-time-limit': 'deadline-exceeded',
   'call-transport-limit': 'resource-exhausted',
   'call-unanswered': 'deadline-exceeded',

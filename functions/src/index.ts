@@ -9,6 +9,7 @@ import { setGlobalOptions } from 'firebase-functions/options';
 import { createAppStoreVerifier } from './billing/appStoreVerifier';
 import { createGooglePlayVerifier } from './billing/googlePlayVerifier';
 import { createIceServerSource } from './calls/iceServers';
+import { createJanusRoomProvider } from './calls/janusRoomProvider';
 import { peerRoomProvider } from './calls/peerRoomProvider';
 import { createOutboundFetch, isPublicDestination } from './common/outboundHttp';
 import { createFunctions } from './createFunctions';
@@ -24,7 +25,7 @@ setGlobalOptions({ secrets: [SECRET_NAME] });
 // Firebase discovers functions among the properties of a CommonJS module.
 module.exports = createFunctions({
   auth: getAuth(app),
-  callRoomProvider: peerRoomProvider,
+  callRoomProvider: process.env.JANUS_URL ? createJanusRoomProvider(() => readSettings('janus')) : peerRoomProvider,
   clock: { getTime: Date.now },
   fetchOutbound: createOutboundFetch({
     resolveHostname: (hostname) => lookup(hostname, { all: true }),

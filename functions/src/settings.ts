@@ -30,7 +30,24 @@ const settingSchemas = {
     GOOGLE_PLAY_ACCEPT_TEST_PURCHASES: z.stringbool().default(false),
   }),
   sso: z.object({ SSO_CALLBACK_URL: z.url({ protocol: /^https$/ }), WEB_URL: z.url({ protocol: /^https$/ }) }),
-  iceServers: z.object({ STUN_URL: z.url({ protocol: /^stuns?$/ }).optional() }),
+  iceServers: z
+    .object({
+      STUN_URL: z.url({ protocol: /^stuns?$/ }).optional(),
+      TURN_URLS: z
+        .string()
+        .transform((text) => text.split(','))
+        .pipe(z.array(z.url({ protocol: /^turns?$/ })))
+        .optional(),
+      TURN_SECRET: z.string().min(16).optional(),
+    })
+    .refine(({ TURN_URLS, TURN_SECRET }) => !TURN_URLS || TURN_SECRET !== undefined, { path: ['TURN_SECRET'] }),
+  janus: z.object({
+    JANUS_URL: z.url({ protocol: /^wss?$/ }),
+    JANUS_ADMIN_URL: z.url({ protocol: /^https?$/ }),
+    JANUS_ADMIN_SECRET: z.string().min(16),
+    JANUS_ADMIN_KEY: z.string().min(16),
+    JANUS_TOKEN_SECRET: z.string().min(16),
+  }),
   objectStore: z.object({
     S3_BUCKET_URL: z.url(),
     S3_REGION: z.string().min(1),

@@ -10,6 +10,8 @@ export interface CallRoomProvider {
   /** Runs before the call exists, so nobody is rung if it fails. */
   createRoom: (roomName: string) => Promise<void>;
   admitParticipant: (roomName: string, connection: CallConnection) => Promise<CallAdmission>;
+  /** Runs on each heartbeat. Revokes the admissions that have been used, and removes whoever is not a connection. */
+  reconcileRoom: (roomName: string, loadConnections: () => Promise<CallConnection[]>) => Promise<void>;
   /** Retried until it resolves, so it must resolve if the connection or the room is gone. */
   removeParticipant: (roomName: string, connection: CallConnection) => Promise<void>;
   /** Retried until it resolves, so it must resolve if the room is gone. */

@@ -2,13 +2,21 @@
 // The operator's ICE servers. Without any, only devices that reach each other directly can connect.
 
 import type { IceServer } from '@domain/calls/callAdmission';
+import { HOUR_MS } from '@domain/common/durations';
 import type { Settings } from '../settings';
+import { computeExpiry, signText } from './callCredentials';
+
+/** A device allocates a relay for each new link, so the credential has to last until the call's last join. */
+const TURN_CREDENTIAL_LIFETIME_MS = 4 * HOUR_MS;
 
 export type IceServerSource = (userId: string) => IceServer[];
 
 export function createIceServerSource(getSettings: () => Settings<'iceServers'>): IceServerSource {
-  return () => {
-    const { STUN_URL } = getSettings();
-    return STUN_URL === undefined ? [] : [{ urls: [STUN_URL] }];
+  return (userId) => {
+    const { STUN_URL, TURN_URLS, TURN_SECRET } = getSettings();
+    const stunServers = STUN_URL === undefined ? [] : [{ urls: [STUN_URL] }];
+    if (TURN_URLS === undefined || TURN_SECRET === undefined) return stunServers;
+    const username = `${computeExpiry(TURN_CREDENTIAL_LIFETIME_MS)}:${userId}`;
+    return [...stunServers, { urls: TURN_URLS, username, credential: signText(TURN_SECRET, username) }];
   };
 }

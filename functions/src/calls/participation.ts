@@ -3,8 +3,11 @@
 
 import { isEqual } from 'es-toolkit';
 import { GrpcStatus } from 'firebase-admin/firestore';
+import { error as logError } from 'firebase-functions/logger';
+import type { CallConnection } from '@domain/calls/call';
 import type { CallableHandler } from '../common/callable';
 import { loadWritableConversation } from '../moderation/blocks';
+import { getCallReference } from './callAccess';
 import { getHeartbeatReference } from './callHeartbeats';
 import { enforceCallTimeouts } from './callTimeouts';
 import { removeConnections, removeRingingUser } from './callTransitions';
@@ -19,7 +22,13 @@ export const sendCallHeartbeat: CallableHandler<'sendCallHeartbeat'> = async ({ 
     .catch((error: Error & { code?: GrpcStatus }) => {
       if (error.code !== GrpcStatus.NOT_FOUND) throw error;
     });
-  const connections = (await enforceCallTimeouts(context, key))?.connections ?? [];
+  const call = await enforceCallTimeouts(context, key);
+  const connections = call?.connections ?? [];
+  const loadConnections = async (): Promise<CallConnection[]> =>
+    (await getCallReference(firestore, key).get()).data()?.connections ?? [];
+  // A failure must not end the call, and the next heartbeat repeats the attempt.
+  if (call?.endedAt === null)
+    await context.callRoomProvider.reconcileRoom(call.roomName, loadConnections).catch(logError);
   return {
     isConnected: connections.some((connection) => isEqual(connection, { userId, connectionId })),
     serverTime: clock.getTime(),

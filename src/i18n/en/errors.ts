@@ -160,6 +160,7 @@ export const errors = {
   'call-full': 'This call is full. It holds up to {{limit}} people.',
   'call-moved': 'You joined this call on another device.',
   'call-offline': 'Calls need a connection. Try again when you’re online.',
+  'call-server-unreachable': 'Can’t reach the call server. Try again in a moment, or on another network.',
   'call-time-limit': 'The call reached the Free plan’s time limit.',
   'call-transport-limit':
     'This call is full. Your Halyard server is set up for calls of up to {{limit}} people; larger ones need a media server.',

@@ -10,6 +10,8 @@ registerPreload(() => import('./peer/peerTransport'));
 export function createTransportFactory(firebase: FirebaseClient): CallTransportFactory {
   return async (options) => {
     switch (options.admission.transport) {
+      case 'janus':
+        return (await import('./janus/janusTransport')).createJanusTransport(options.admission, options);
       case 'peer':
         return (await import('./peer/peerTransport')).createPeerTransport(firebase, options);
     }

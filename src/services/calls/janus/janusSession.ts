@@ -1,0 +1,119 @@
+// ─── janusSession ────────────────────────────────────────────────────────────
+// One Janus session over a WebSocket: requests and their responses, plugin handles, and the keepalive.
+
+import { attempt } from 'es-toolkit';
+import pTimeout from 'p-timeout';
+import { z } from 'zod';
+import type { JanusAdmission } from '@domain/calls/callAdmission';
+import { assertJanusSuccess, JanusError, janusResponseSchema, VIDEO_ROOM_PLUGIN } from '@domain/calls/janus';
+import { SECOND_MS } from '@domain/common/durations';
+
+const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+/** Janus ends a session after 60 seconds without a request. */
+const KEEPALIVE_INTERVAL_MS = 20 * SECOND_MS;
+const TERMINATION_EVENTS = ['hangup', 'detached', 'timeout'];
+
+const messageSchema = janusResponseSchema.extend({
+  transaction: z.string().optional(),
+  sender: z.number().optional(),
+  data: z.object({ id: z.number() }).optional(),
+  jsep: z.object({ type: z.enum(['offer', 'answer']), sdp: z.string() }).optional(),
+});
+
+export type JanusMessage = z.output<typeof messageSchema>;
+
+type MessageListener = (message: JanusMessage) => void;
+
+export interface JanusHandle {
+  sendMessage: (body: object, jsep?: RTCSessionDescriptionInit) => Promise<JanusMessage>;
+  /** Null marks the end of gathering. */
+  sendCandidate: (candidate: RTCIceCandidate | null) => Promise<unknown>;
+}
+
+function applyTimeout<Result>(promise: Promise<Result>, operation: string): Promise<Result> {
+  const message = new JanusError(`Janus operation "${operation}" exceeded ${REQUEST_TIMEOUT_MS} ms`);
+  return pTimeout(promise, { milliseconds: REQUEST_TIMEOUT_MS, message });
+}
+
+export class JanusSession {
+  private readonly socket: WebSocket;
+  private readonly pendingRequests = new Map<string, { onResponse: MessageListener; reject: (error: Error) => void }>();
+  private readonly eventListeners = new Map<number | undefined, MessageListener>();
+  private keepaliveTimer: ReturnType<typeof setInterval> | undefined;
+  private sessionId: number | undefined;
+  private requestCount = 0;
+  private isClosed = false;
+
+  /** `onLost` is called at most once, when an open session ends other than by `close`. */
+  constructor(
+    private readonly admission: JanusAdmission,
+    private readonly onLost: () => void,
+  ) {
+    this.socket = new WebSocket(admission.url, 'janus-protocol');
+    this.socket.addEventListener('message', ({ data }) => this.dispatchMessage(String(data)));
+    this.socket.addEventListener('close', () => this.reportLoss());
+  }
+
+  async open(): Promise<void> {
+    const socketOpened = new Promise((resolve, reject) => {
+      this.socket.addEventListener('open', resolve);
+      this.socket.addEventListener('close', () => reject(new JanusError(`Cannot connect to ${this.admission.url}`)));
+    });
+    await applyTimeout(socketOpened, 'connect');
+    this.sessionId = (await this.sendRequest('create')).data?.id;
+    this.keepaliveTimer = setInterval(
+      () => void this.sendRequest('keepalive').catch(() => this.reportLoss()),
+      KEEPALIVE_INTERVAL_MS,
+    );
+  }
+
+  /** `onEvent` gets the handle's plugin events in order, including those that answer a request. */
+  async attachHandle(onEvent: MessageListener): Promise<JanusHandle> {
+    const handleId = (await this.sendRequest('attach', { plugin: VIDEO_ROOM_PLUGIN })).data?.id;
+    this.eventListeners.set(handleId, onEvent);
+    return {
+      sendMessage: (body, jsep) => this.sendRequest('message', { handle_id: handleId, body, jsep }),
+      sendCandidate: (candidate) =>
+        this.sendRequest('trickle', { handle_id: handleId, candidate: candidate ?? { completed: true } }),
+    };
+  }
+
+  reportLoss(): void {
+    if (this.isClosed) return;
+    this.close();
+    if (this.sessionId !== undefined) this.onLost();
+  }
+
+  /** Janus destroys the session and its handles when the socket closes. */
+  close(): void {
+    this.isClosed = true;
+    clearInterval(this.keepaliveTimer);
+    this.socket.close();
+    this.pendingRequests.forEach(({ reject }) => reject(new JanusError('The Janus session closed during a request')));
+  }
+
+  private async sendRequest(janus: string, fields: object = {}): Promise<JanusMessage> {
+    if (this.isClosed) throw new JanusError(`Janus request "${janus}" on a closed session`);
+    const transaction = String(++this.requestCount);
+    const token = this.admission.sessionToken;
+    const response = new Promise<JanusMessage>((resolve, reject) => {
+      const onResponse: MessageListener = (message) => {
+        // A plugin acknowledges a message first, and answers it with an event.
+        if (janus !== 'message' || message.janus !== 'ack') resolve(message);
+      };
+      this.pendingRequests.set(transaction, { onResponse, reject });
+      this.socket.send(JSON.stringify({ janus, transaction, token, session_id: this.sessionId, ...fields }));
+    });
+    const message = await applyTimeout(response, janus).finally(() => this.pendingRequests.delete(transaction));
+    assertJanusSuccess(message);
+    return message;
+  }
+
+  private dispatchMessage(text: string): void {
+    const message = messageSchema.safeParse(attempt((): unknown => JSON.parse(text))[1]).data;
+    if (!message || this.isClosed) return;
+    if (TERMINATION_EVENTS.includes(message.janus)) return this.reportLoss();
+    if (message.janus === 'event') this.eventListeners.get(message.sender)?.(message);
+    if (message.transaction !== undefined) this.pendingRequests.get(message.transaction)?.onResponse(message);
+  }
+}

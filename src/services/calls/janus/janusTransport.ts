@@ -1,0 +1,113 @@
+// ─── janusTransport ──────────────────────────────────────────────────────────
+// Carries a call through Janus, with one link that sends and one that receives.
+// It repairs nothing itself: after any loss the session asks for a new admission, so the server decides again.
+
+import { noop } from 'es-toolkit';
+import type { CallConnection } from '@domain/calls/call';
+import type { JanusAdmission } from '@domain/calls/callAdmission';
+import { getFeedId } from '@domain/calls/janus';
+import type { CallTransport, CallTransportOptions, LocalTracks } from '../callTransport';
+import { JanusLink } from './janusLink';
+import { startPublishing } from './janusPublisher';
+import { joinRoom, type Feeds } from './janusRoom';
+import { JanusSession } from './janusSession';
+import { JanusSubscriber, type FeedStream } from './janusSubscriber';
+
+class JanusTransport implements CallTransport {
+  setLocalTracks: (tracks: LocalTracks) => void = noop;
+  private readonly session: JanusSession;
+  private links: Record<'publisher' | 'subscriber', JanusLink> | null = null;
+  private subscriber: JanusSubscriber | null = null;
+  private feeds: Feeds = new Map();
+  private connections: CallConnection[] = [];
+  private visibleUserIds: string[] = [];
+
+  constructor(
+    private readonly admission: JanusAdmission,
+    private readonly options: CallTransportOptions,
+  ) {
+    this.session = new JanusSession(admission, options.onAdmissionLost);
+  }
+
+  async open(): Promise<void> {
+    const { session, admission } = this;
+    const { localConnection, iceServers, onFailure } = this.options;
+    await session.open();
+    const [{ handle, privateId }, subscriberHandle] = await Promise.all([
+      joinRoom(session, admission, getFeedId(localConnection), (feeds) => {
+        this.feeds = feeds;
+        this.updateStreams();
+      }),
+      session.attachHandle((message) => this.subscriber?.handleEvent(message)),
+    ]);
+    const linkOptions = { iceServers, onFailure, onLost: () => session.reportLoss() };
+    this.links = {
+      publisher: new JanusLink(handle, linkOptions),
+      subscriber: new JanusLink(subscriberHandle, linkOptions),
+    };
+    this.setLocalTracks = startPublishing(this.links.publisher);
+    const onChange = (): void => this.reportRemoteMedia();
+    this.subscriber = new JanusSubscriber(this.links.subscriber, { admission, privateId, onChange });
+  }
+
+  setRemoteConnections(connections: CallConnection[]): void {
+    this.connections = connections;
+    this.updateStreams();
+    this.reportRemoteMedia();
+  }
+
+  setVisibleUserIds(userIds: string[]): void {
+    this.visibleUserIds = userIds;
+    this.updateStreams();
+  }
+
+  async readAudioLevels(): Promise<Record<string, number>> {
+    const [localReports, remoteLevels] = await Promise.all([
+      this.links?.publisher.readAudioReports('media-source'),
+      this.subscriber?.readAudioLevels(),
+    ]);
+    const levels = { [this.options.localConnection.userId]: localReports?.[0]?.audioLevel ?? 0 };
+    for (const connection of this.connections)
+      levels[connection.userId] = remoteLevels?.get(getFeedId(connection)) ?? 0;
+    return levels;
+  }
+
+  close(): void {
+    this.links?.publisher.close();
+    this.links?.subscriber.close();
+    this.session.close();
+  }
+
+  /** Only the connections that the server lists are received, whatever else the room holds. */
+  private updateStreams(): void {
+    this.subscriber?.setStreams(this.connections.flatMap((connection) => this.listRequiredStreams(connection)));
+  }
+
+  private listRequiredStreams(connection: CallConnection): FeedStream[] {
+    const feed = getFeedId(connection);
+    const types = this.visibleUserIds.includes(connection.userId) ? ['audio', 'video'] : ['audio'];
+    return (this.feeds.get(feed) ?? [])
+      .filter(({ type, disabled }) => !disabled && types.includes(type))
+      .map(({ mid }) => ({ feed, mid }));
+  }
+
+  private reportRemoteMedia(): void {
+    const { subscriber } = this;
+    if (!subscriber) return;
+    for (const connection of this.connections)
+      this.options.onRemoteMedia(connection.userId, subscriber.getRemoteMedia(getFeedId(connection)));
+  }
+}
+
+/** Resolves once the room is joined, and rejects with `call-server-unreachable` if it cannot be. */
+export async function createJanusTransport(
+  admission: JanusAdmission,
+  options: CallTransportOptions,
+): Promise<CallTransport> {
+  const transport = new JanusTransport(admission, options);
+  await transport.open().catch((error: unknown) => {
+    transport.close();
+    throw error;
+  });
+  return transport;
+}

@@ -1,0 +1,106 @@
+// ─── callServers ─────────────────────────────────────────────────────────────
+// Participants and measurements for the tests against Janus and coturn.
+
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import { buildSync } from 'esbuild';
+import { getFeedId } from '@domain/calls/janus';
+import { HOUR_MS } from '@domain/common/durations';
+import type { ConversationKey } from '@domain/conversations/conversation';
+import { getJanusSettings } from '@dev/calls/callServerSettings';
+import type { LocalBackend, SeededAccount } from '@dev/seed/localBackend';
+import { getCallReference } from '@functions/calls/callAccess';
+import { getHeartbeatReference } from '@functions/calls/callHeartbeats';
+import { sendAdminRequest } from '@functions/calls/janusAdminApi';
+import { requireData } from '@functions/common/collections';
+import { getButton, getConversationUrl } from './browser';
+import { CALL_DEVICE_OPTIONS, installCallProbe, readCallKey } from './calls';
+
+type OpenDevice = (account: SeededAccount | null, url: string, options: object) => Promise<Page>;
+
+/** Opens a conversation on a device whose camera is small and slow, so that six of them fit on two cores. */
+export async function openCallDevice(
+  openDevice: OpenDevice,
+  account: SeededAccount,
+  key: ConversationKey,
+  options = {},
+) {
+  const page = await openDevice(account, getConversationUrl(key), { ...CALL_DEVICE_OPTIONS, ...options });
+  await installCallProbe(page);
+  await page.evaluate(() => {
+    const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = ({ audio, video } = {}) =>
+      getUserMedia({
+        audio: audio && { echoCancellation: false, noiseSuppression: false, autoGainControl: false },
+        video: video && { width: 160, height: 120, frameRate: 5 },
+      });
+  });
+  return page;
+}
+
+/** The first page starts a video call, and the others join it. */
+export async function joinVideoCall(pages: Page[]) {
+  for (const [index, page] of pages.entries())
+    await getButton(page, index === 0 ? 'Start video call' : 'Join call').click();
+}
+
+/** Opens a page that has `janusProtocolClient` instead of the app. */
+export async function openProtocolPage(openDevice: OpenDevice) {
+  const page = await openDevice(null, '/metadata.json', CALL_DEVICE_OPTIONS);
+  const { outputFiles } = buildSync({
+    entryPoints: ['tests/support/janusProtocolClient.ts'],
+    bundle: true,
+    write: false,
+  });
+  for (const { text } of outputFiles) await page.evaluate(text);
+  return page;
+}
+
+/** Joins through the real callable. The heartbeat is dated ahead, since no app sends any. */
+export async function admitProtocolClient(backend: LocalBackend, account: SeededAccount, key: ConversationKey) {
+  const connectionId = randomUUID();
+  const { callId, admission } = await backend.callFunction(account, 'joinCall', {
+    ...key,
+    kind: 'voice',
+    connectionId,
+  });
+  await getHeartbeatReference(backend.dependencies.firestore, callId, account.userId).update({
+    receivedAt: new Date(Date.now() + HOUR_MS),
+  });
+  const feedId = getFeedId({ userId: account.userId, connectionId });
+  return { admission, feedId, connectionKey: { ...key, callId, connectionId } };
+}
+
+export async function readOngoingCall(backend: LocalBackend, key: ConversationKey) {
+  return requireData(await getCallReference(backend.dependencies.firestore, await readCallKey(backend, key)).get());
+}
+
+export function queryRoom(room: string, request: 'exists' | 'listparticipants') {
+  return sendAdminRequest(getJanusSettings(), { request, room });
+}
+
+/** How many inbound streams decode video, carry sound, or get any packet during `durationMs`. */
+export function countInboundStreams(page: Page, durationMs = 2500) {
+  return page.evaluate(async (delayMs) => {
+    const readReports = async () => {
+      const reports = new Map<string, Record<string, number>>();
+      for (const [index, connection] of callProbe.connections.entries()) {
+        if (connection.connectionState === 'closed') continue;
+        (await connection.getStats()).forEach((report) => {
+          if (report.type === 'inbound-rtp') reports.set(`${index}:${report.id}`, report);
+        });
+      }
+      return reports;
+    };
+    const before = await readReports();
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    const after = [...(await readReports())];
+    const countIncreases = (field: string) =>
+      after.filter(([id, report]) => (report[field] ?? 0) - (before.get(id)?.[field] ?? 0) > 1e-6).length;
+    return {
+      videoCount: countIncreases('framesDecoded'),
+      audioCount: countIncreases('totalAudioEnergy'),
+      activeCount: countIncreases('packetsReceived'),
+    };
+  }, durationMs);
+}
