@@ -18,6 +18,7 @@ function extractDomain(input: string): string {
 /** Accepts a domain, an email address or a URL. */
 export const ssoDomainSchema = z
   .string()
+  .max(2048, { error: 'sso-domain-invalid', abort: true })
   .overwrite(extractDomain)
   .max(253, { error: 'sso-domain-invalid', abort: true })
   .regex(/^([a-z\d]([a-z\d-]{0,61}[a-z\d])?\.)+[a-z][a-z\d-]{1,62}$/, 'sso-domain-invalid');
