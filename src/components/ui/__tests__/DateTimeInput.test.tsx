@@ -4,11 +4,6 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { DateTimeInput } from '../DateTimeInput';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: () => null,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
 jest.mock('../Icon', () => ({ Icon: () => null }));
 
 const PICKED_DATE = new Date(2030, 4, 6, 9, 30, 45);
