@@ -8,11 +8,10 @@ export const MAX_JANUS_PARTICIPANT_COUNT = 50;
 export interface JanusAdmission {
   transport: 'janus';
   url: string;
-  roomName: string;
   /** Accompanies every request to Janus, and admits to no room. */
   sessionToken: string;
-  /** Admits one connection to `roomName`. */
-  roomToken: string;
+  /** The id of the session to create. The functions join only this session's handles to the room. */
+  sessionId: number;
 }
 
 /** One member per transport. `transport` selects the app's CallTransport, and the other fields are its own. */

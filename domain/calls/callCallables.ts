@@ -8,6 +8,7 @@ import { conversationKeySchema } from '../conversations/conversationCallables';
 import type { Call } from './call';
 import type { CallAdmission, IceServer } from './callAdmission';
 import { CALL_KINDS } from './callSummaries';
+import { roomJoinSchema } from './janus';
 
 export const callKeySchema = conversationKeySchema.extend({ callId: idSchema });
 
@@ -33,6 +34,8 @@ export const callCallables = {
       serverTime: number;
     }>(),
   },
+  /** Joins a current connection to the media server's room, for which clients have no credential. */
+  joinCallRoom: { access: 'member', request: connectionKeySchema.extend({ join: roomJoinSchema }), response: z.void() },
   sendCallHeartbeat: {
     access: 'member',
     request: connectionKeySchema,

@@ -7,7 +7,7 @@ import type { CallConnection } from './call';
 
 export const VIDEO_ROOM_PLUGIN = 'janus.plugin.videoroom';
 
-const JANUS_ERROR_CODES = { noSuchRoom: 426, roomExists: 427, noSuchFeed: 428 };
+const JANUS_ERROR_CODES = { noSuchRoom: 426, roomExists: 427, noSuchFeed: 428, noSuchSession: 458, noSuchHandle: 459 };
 
 export const janusResponseSchema = z.object({
   janus: z.string(),
@@ -16,6 +16,24 @@ export const janusResponseSchema = z.object({
   /** The Admin API's counterpart of `plugindata.data`. */
   response: z.unknown().optional(),
 });
+
+/** A `join` that the functions send on a client's handle. Janus answers the client, under `transaction`. */
+export const roomJoinSchema = z.object({
+  handleId: z.int().positive(),
+  transaction: z.string(),
+  /** Parsing drops every other field, so a client cannot choose its room or its feed id. */
+  role: z.discriminatedUnion('ptype', [
+    z.object({ ptype: z.literal('publisher') }),
+    z.object({
+      ptype: z.literal('subscriber'),
+      private_id: z.int().positive(),
+      autoupdate: z.boolean(),
+      streams: z.array(z.object({ feed: z.string(), mid: z.string() })),
+    }),
+  ]),
+});
+
+export type RoomJoin = z.output<typeof roomJoinSchema>;
 
 const pluginErrorSchema = z.object({ error_code: z.number(), error: z.string() });
 

@@ -17,6 +17,7 @@ import {
 } from './auth/twoStepSettings';
 import { cancelPurchase, startPurchase, verifyPurchase } from './billing/purchases';
 import { joinCall } from './calls/joinCall';
+import { joinCallRoom } from './calls/joinCallRoom';
 import { declineCall, getCallCapacity, leaveCall, sendCallHeartbeat } from './calls/participation';
 import type { CallableHandlers } from './common/callable';
 import {
@@ -90,6 +91,7 @@ export const callableHandlers: CallableHandlers = {
   declineCall,
   getCallCapacity,
   joinCall,
+  joinCallRoom,
   leaveCall,
   sendCallHeartbeat,
 

@@ -62,6 +62,21 @@ test('simultaneous starts give one call and one room, and the fifth person is re
   expect([...roomNames]).toEqual([calls[0].roomName]);
 }, 90_000);
 
+test('only a current connection is joined to the room', async () => {
+  const joinRoom = jest.fn(async () => undefined);
+  const server = createServer({ joinRoom });
+  const key = await joinCall(team.ana, team.general);
+  const join = { handleId: 1, transaction: '1', role: { ptype: 'publisher' } };
+  const requestJoin = (account, connectionId) =>
+    getOutcome(server.callFunction(account, 'joinCallRoom', { ...key, connectionId, join }));
+  expect(await requestJoin(team.ana, 'c1')).toBe('ok');
+  expect(await requestJoin(team.ana, 'c0')).toBe('call-moved');
+  expect(await requestJoin(team.bo, 'c1')).toBe('call-connection-lost');
+  await leaveCall(team.ana, key);
+  expect(await requestJoin(team.ana, 'c1')).toBe('call-ended');
+  expect(joinRoom).toHaveBeenCalledTimes(1);
+});
+
 test('Plus admits 8 people peer-to-peer, and 50 with a media server', async () => {
   const accounts = await Promise.all(range(50).map((index) => backend.createAccount(`Guest ${index}`)));
   const key = { workspaceId: await backend.createWorkspace('Contoso', team.ana, accounts), conversationId: 'general' };

@@ -4,19 +4,20 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { buildSync } from 'esbuild';
-import { getFeedId } from '@domain/calls/janus';
+import { getFeedId, type RoomJoin } from '@domain/calls/janus';
 import { HOUR_MS } from '@domain/common/durations';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import { getJanusSettings } from '@dev/calls/callServerSettings';
 import type { LocalBackend, SeededAccount } from '@dev/seed/localBackend';
 import { getCallReference } from '@functions/calls/callAccess';
 import { getHeartbeatReference } from '@functions/calls/callHeartbeats';
-import { sendAdminRequest } from '@functions/calls/janusAdminApi';
+import { sendPluginRequest } from '@functions/calls/janusApi';
 import { requireData } from '@functions/common/collections';
 import { getButton, getConversationUrl } from './browser';
 import { CALL_DEVICE_OPTIONS, installCallProbe, readCallKey } from './calls';
 
 type OpenDevice = (account: SeededAccount | null, url: string, options: object) => Promise<Page>;
+type ProtocolClient = Awaited<ReturnType<typeof admitProtocolClient>>;
 
 /** Opens a conversation on a device whose camera is small and slow, so that six of them fit on two cores. */
 export async function openCallDevice(
@@ -45,8 +46,12 @@ export async function joinVideoCall(pages: Page[]) {
 }
 
 /** Opens a page that has `janusProtocolClient` instead of the app. */
-export async function openProtocolPage(openDevice: OpenDevice) {
+export async function openProtocolPage(backend: LocalBackend, openDevice: OpenDevice) {
   const page = await openDevice(null, '/metadata.json', CALL_DEVICE_OPTIONS);
+  await installCallProbe(page);
+  await page.exposeFunction('sendRoomJoin', ({ account, connectionKey }: ProtocolClient, join: RoomJoin) =>
+    backend.callFunction(account, 'joinCallRoom', { ...connectionKey, join }),
+  );
   const { outputFiles } = buildSync({
     entryPoints: ['tests/support/janusProtocolClient.ts'],
     bundle: true,
@@ -59,7 +64,7 @@ export async function openProtocolPage(openDevice: OpenDevice) {
 /** Joins through the real callable. The heartbeat is dated ahead, since no app sends any. */
 export async function admitProtocolClient(backend: LocalBackend, account: SeededAccount, key: ConversationKey) {
   const connectionId = randomUUID();
-  const { callId, admission } = await backend.callFunction(account, 'joinCall', {
+  const { callId, call, admission } = await backend.callFunction(account, 'joinCall', {
     ...key,
     kind: 'voice',
     connectionId,
@@ -68,7 +73,7 @@ export async function admitProtocolClient(backend: LocalBackend, account: Seeded
     receivedAt: new Date(Date.now() + HOUR_MS),
   });
   const feedId = getFeedId({ userId: account.userId, connectionId });
-  return { admission, feedId, connectionKey: { ...key, callId, connectionId } };
+  return { account, admission, feedId, roomName: call.roomName, connectionKey: { ...key, callId, connectionId } };
 }
 
 export async function readOngoingCall(backend: LocalBackend, key: ConversationKey) {
@@ -76,7 +81,7 @@ export async function readOngoingCall(backend: LocalBackend, key: ConversationKe
 }
 
 export function queryRoom(room: string, request: 'exists' | 'listparticipants') {
-  return sendAdminRequest(getJanusSettings(), { request, room });
+  return sendPluginRequest(getJanusSettings(), { request, room });
 }
 
 /** How many inbound streams decode video, carry sound, or get any packet during `durationMs`. */

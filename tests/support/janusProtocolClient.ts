@@ -1,46 +1,82 @@
-// ─── janusProtocolClient ─────────────────────────────────────────────────────
+// ─── janusProtocolClient ────────────────────────────────────────────────────
 // Bundled into a blank page, where it talks to Janus without the app.
 
 import { noop } from 'es-toolkit';
 import type { JanusAdmission } from '@domain/calls/callAdmission';
-import type { JanusError } from '@domain/calls/janus';
+import type { JanusError, RoomJoin } from '@domain/calls/janus';
 import { JanusLink } from '@/services/calls/janus/janusLink';
 import { startPublishing } from '@/services/calls/janus/janusPublisher';
 import { joinRoom } from '@/services/calls/janus/janusRoom';
-import { JanusSession } from '@/services/calls/janus/janusSession';
+import { JanusSession, type JanusHandle } from '@/services/calls/janus/janusSession';
+import { JanusSubscriber } from '@/services/calls/janus/janusSubscriber';
 
 declare global {
-  var janusProtocolClient: { publishAudio: typeof publishAudio; sendRequest: typeof sendRequest };
+  var janusProtocolClient: typeof protocolClient;
+  /** Exposed by `openProtocolPage`. */
+  function sendRoomJoin(client: ProtocolClient, join: RoomJoin): Promise<void>;
 }
 
-async function openSession(admission: JanusAdmission): Promise<JanusSession> {
-  const session = new JanusSession(admission, noop);
+/** The result of `admitProtocolClient`. */
+interface ProtocolClient {
+  admission: JanusAdmission;
+}
+
+const LINK_OPTIONS = { iceServers: [], onLost: noop, onFailure: reportError };
+
+const sessions = new Map<number, JanusSession>();
+
+/** Opens the admission's session on first use, and keeps it open. */
+async function getSession(client: ProtocolClient): Promise<JanusSession> {
+  const existing = sessions.get(client.admission.sessionId);
+  if (existing) return existing;
+  const session = new JanusSession(client.admission, (join) => sendRoomJoin(client, join), noop);
   await session.open();
+  sessions.set(client.admission.sessionId, session);
   return session;
 }
 
 let microphone: Promise<MediaStream> | undefined;
 
 /** Publishes the microphone and receives nothing. */
-async function publishAudio(admission: JanusAdmission, feedId: string, isMuted: boolean): Promise<void> {
+async function publishAudio(client: ProtocolClient, isMuted: boolean): Promise<void> {
   microphone ??= navigator.mediaDevices.getUserMedia({ audio: true });
   const audio = (await microphone).clone().getAudioTracks()[0] ?? null;
   if (audio) audio.enabled = !isMuted;
-  const { handle } = await joinRoom(await openSession(admission), admission, feedId, noop);
-  startPublishing(new JanusLink(handle, { iceServers: [], onLost: noop, onFailure: reportError }))({
-    audio,
-    video: null,
+  const { handle } = await joinRoom(await getSession(client), noop);
+  startPublishing(new JanusLink(handle, LINK_OPTIONS))({ audio, video: null });
+}
+
+/** Subscribes to the audio of `feed`, and then leaves the room as a publisher. */
+async function subscribeAndLeave(client: ProtocolClient, feed: string): Promise<void> {
+  const session = await getSession(client);
+  // Only the server can end this session.
+  session.close = noop;
+  const { handle, privateId } = await joinRoom(session, noop);
+  let subscriber: JanusSubscriber | undefined;
+  const link = new JanusLink(await session.attachHandle((message) => subscriber?.handleEvent(message)), LINK_OPTIONS);
+  await new Promise<void>((resolve) => {
+    subscriber = new JanusSubscriber(link, { privateId, onChange: resolve });
+    subscriber.setStreams([{ feed, mid: '0' }]);
   });
+  await handle.sendMessage({ request: 'leave' });
 }
 
-/** Sends one VideoRoom request on a new session, which stays open. Returns "ok" or Janus's error code. */
-async function sendRequest(admission: JanusAdmission, body: object): Promise<'ok' | number | null> {
-  try {
-    await (await (await openSession(admission)).attachHandle(noop)).sendMessage(body);
-    return 'ok';
-  } catch (error) {
-    return (error as JanusError).janusCode;
-  }
+/** Returns "ok", Janus's error code, or the message of any other error. */
+function runOnNewHandle(client: ProtocolClient, runRequest: (handle: JanusHandle) => Promise<unknown>) {
+  return getSession(client)
+    .then((session) => session.attachHandle(noop))
+    .then(runRequest)
+    .then(
+      () => 'ok',
+      (error: JanusError) => error.janusCode ?? error.message,
+    );
 }
 
-globalThis.janusProtocolClient = { publishAudio, sendRequest };
+const protocolClient = {
+  publishAudio,
+  subscribeAndLeave,
+  sendRequest: (client: ProtocolClient, body: object) => runOnNewHandle(client, (handle) => handle.sendMessage(body)),
+  requestJoin: (client: ProtocolClient, role: RoomJoin['role']) => runOnNewHandle(client, (handle) => handle.requestJoin(role)),
+};
+
+globalThis.janusProtocolClient = protocolClient;

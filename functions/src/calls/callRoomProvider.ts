@@ -3,14 +3,16 @@
 
 import type { CallConnection } from '@domain/calls/call';
 import type { CallAdmission } from '@domain/calls/callAdmission';
+import type { RoomJoin } from '@domain/calls/janus';
 
-/** A failure of `createRoom` or `admitParticipant` reaches the user, so it should be a DomainError. */
+/** A failure of `createRoom`, `admitParticipant` or `joinRoom` reaches the user, so it should be a DomainError. */
 export interface CallRoomProvider {
   getMaxParticipantCount: () => number;
   /** Runs before the call exists, so nobody is rung if it fails. */
   createRoom: (roomName: string) => Promise<void>;
   admitParticipant: (roomName: string, connection: CallConnection) => Promise<CallAdmission>;
-  /** Runs on each heartbeat. Revokes the admissions that have been used, and removes whoever is not a connection. */
+  joinRoom: (roomName: string, connection: CallConnection, join: RoomJoin) => Promise<void>;
+  /** Runs on each heartbeat. Removes whoever sends or receives without being both a connection and a publisher. */
   reconcileRoom: (roomName: string, loadConnections: () => Promise<CallConnection[]>) => Promise<void>;
   /** Retried until it resolves, so it must resolve if the connection or the room is gone. */
   removeParticipant: (roomName: string, connection: CallConnection) => Promise<void>;

@@ -1,8 +1,8 @@
 // ─── janusRoomProvider ───────────────────────────────────────────────────────
-// One VideoRoom per call. Publishing needs a signed token that is on the room's `allowed` list,
-// and subscribing needs the private id that only a publisher's join returns.
+// One VideoRoom per call. Every join needs the room's PIN, which only the functions know. They join handles of
+// a connection's own session and of no other, so destroying that session ends all that it sends and receives.
 
-import { difference } from 'es-toolkit';
+import { difference, intersection } from 'es-toolkit';
 import { z } from 'zod';
 import { MAX_JANUS_PARTICIPANT_COUNT } from '@domain/calls/callAdmission';
 import { getFeedId, ignoreJanusErrors, VIDEO_ROOM_PLUGIN } from '@domain/calls/janus';
@@ -10,7 +10,8 @@ import { DAY_MS } from '@domain/common/durations';
 import type { Settings } from '../settings';
 import { computeExpiry, signText } from './callCredentials';
 import type { CallRoomProvider } from './callRoomProvider';
-import { sendAdminRequest } from './janusAdminApi';
+import { sendHandleMessage, sendPluginRequest } from './janusApi';
+import { computeSessionId, destroySession, hasRoomHandle, listTaggedSessionIds } from './janusSessions';
 
 /** Janus checks the expiry on every request, so a connection that outlasts it is admitted again. */
 const TOKEN_LIFETIME_MS = DAY_MS;
@@ -18,8 +19,6 @@ const TOKEN_LIFETIME_MS = DAY_MS;
 const ROOM_OPTIONS = {
   is_private: true,
   require_pvtid: true,
-  signed_tokens: true,
-  allowed: [],
   // `joinCall` applies the cap. A reconnecting participant has two feeds until the old one is removed.
   publishers: 2 * MAX_JANUS_PARTICIPANT_COUNT,
   bitrate: 600_000,
@@ -27,71 +26,66 @@ const ROOM_OPTIONS = {
   opus_dtx: true,
 };
 
-const allowedTokensSchema = z.object({ allowed: z.array(z.string()) });
+const existenceSchema = z.object({ exists: z.boolean() });
 const participantsSchema = z.object({ participants: z.array(z.object({ id: z.string() })) });
-
-function readFeedId(roomToken: string): string {
-  return /,feed=([^:]+):/.exec(roomToken)?.[1] ?? '';
-}
 
 export function createJanusRoomProvider(getSettings: () => Settings<'janus'>): CallRoomProvider {
   const sendRequest = (room: string, request: string, fields: object = {}): Promise<unknown> => {
     const settings = getSettings();
-    return sendAdminRequest(settings, { request, room, secret: signText(settings.JANUS_ADMIN_KEY, room), ...fields });
+    return sendPluginRequest(settings, { request, room, secret: signText(settings.JANUS_ADMIN_KEY, room), ...fields });
   };
 
-  const createToken = (...scopes: string[]): string => {
-    const data = [computeExpiry(TOKEN_LIFETIME_MS), ...scopes].join();
+  const computePin = (roomName: string): string => signText(getSettings().JANUS_ADMIN_KEY, `pin:${roomName}`);
+
+  const createSessionToken = (): string => {
+    const data = [computeExpiry(TOKEN_LIFETIME_MS), 'janus', VIDEO_ROOM_PLUGIN].join();
     return `${data}:${signText(getSettings().JANUS_TOKEN_SECRET, data)}`;
   };
 
   const createRoom = async (roomName: string): Promise<void> => {
-    const fields = { ...ROOM_OPTIONS, admin_key: getSettings().JANUS_ADMIN_KEY };
+    const fields = { ...ROOM_OPTIONS, pin: computePin(roomName), admin_key: getSettings().JANUS_ADMIN_KEY };
     await sendRequest(roomName, 'create', fields).catch(ignoreJanusErrors('roomExists'));
   };
 
-  const revokeTokens = async (roomName: string, isRevoked: (feedId: string) => boolean): Promise<void> => {
-    // No request only reads the list. `enable` returns it and changes nothing.
-    const { allowed } = allowedTokensSchema.parse(await sendRequest(roomName, 'allowed', { action: 'enable' }));
-    const tokens = allowed.filter((token) => isRevoked(readFeedId(token)));
-    if (tokens.length > 0) await sendRequest(roomName, 'allowed', { action: 'remove', allowed: tokens });
-  };
-
-  const kickFeed = (roomName: string, feedId: string): Promise<unknown> =>
-    sendRequest(roomName, 'kick', { id: feedId }).catch(ignoreJanusErrors('noSuchFeed', 'noSuchRoom'));
-
   const reconcileRoom: CallRoomProvider['reconcileRoom'] = async (roomName, loadConnections) => {
-    const { participants } = participantsSchema.parse(await sendRequest(roomName, 'listparticipants'));
-    const joinedIds = participants.map(({ id }) => id);
-    await revokeTokens(roomName, (feedId) => joinedIds.includes(feedId));
-    // Read after the participants, so that a connection admitted meanwhile is included.
-    const unknownIds = difference(joinedIds, (await loadConnections()).map(getFeedId));
-    for (const feedId of unknownIds) await kickFeed(roomName, feedId);
+    const settings = getSettings();
+    const listAdmittedSessionIds = async (): Promise<number[]> => {
+      const { participants } = participantsSchema.parse(await sendRequest(roomName, 'listparticipants'));
+      const joinedIds = participants.map(({ id }) => id);
+      const feedIds = intersection(joinedIds, (await loadConnections()).map(getFeedId));
+      return feedIds.map((feedId) => computeSessionId(settings, roomName, feedId));
+    };
+    const sessionIds = await listTaggedSessionIds(settings, roomName);
+    for (const sessionId of difference(sessionIds, await listAdmittedSessionIds())) {
+      if (!(await hasRoomHandle(settings, roomName, sessionId))) continue;
+      // Read again, since the session may have joined after the first read.
+      if (!(await listAdmittedSessionIds()).includes(sessionId)) await destroySession(settings, sessionId);
+    }
   };
 
   return {
     getMaxParticipantCount: () => MAX_JANUS_PARTICIPANT_COUNT,
     createRoom,
     admitParticipant: async (roomName, connection) => {
-      const roomToken = createToken(VIDEO_ROOM_PLUGIN, `room=${roomName}`, `feed=${getFeedId(connection)}`);
-      const allowToken = (): Promise<unknown> =>
-        sendRequest(roomName, 'allowed', { action: 'add', allowed: [roomToken] });
-      await allowToken().catch(async (error: unknown) => {
-        // Rooms are in memory, so a restart of Janus loses them.
-        ignoreJanusErrors('noSuchRoom')(error);
-        await createRoom(roomName);
-        await allowToken();
+      // Rooms are in memory, so a restart of Janus loses them.
+      if (!existenceSchema.parse(await sendRequest(roomName, 'exists')).exists) await createRoom(roomName);
+      const sessionId = computeSessionId(getSettings(), roomName, getFeedId(connection));
+      return { transport: 'janus', url: getSettings().JANUS_URL, sessionToken: createSessionToken(), sessionId };
+    },
+    joinRoom: (roomName, connection, { handleId, transaction, role }) => {
+      const feedId = getFeedId(connection);
+      return sendHandleMessage(getSettings(), {
+        transaction,
+        token: createSessionToken(),
+        session_id: computeSessionId(getSettings(), roomName, feedId),
+        handle_id: handleId,
+        body: { ...role, request: 'join', room: roomName, pin: computePin(roomName), id: feedId },
       });
-      const sessionToken = createToken('janus', VIDEO_ROOM_PLUGIN);
-      return { transport: 'janus', url: getSettings().JANUS_URL, roomName, sessionToken, roomToken };
     },
     reconcileRoom: (roomName, loadConnections) =>
       reconcileRoom(roomName, loadConnections).catch(ignoreJanusErrors('noSuchRoom')),
-    removeParticipant: async (roomName, connection) => {
-      const removedId = getFeedId(connection);
-      await revokeTokens(roomName, (feedId) => feedId === removedId).catch(ignoreJanusErrors('noSuchRoom'));
-      await kickFeed(roomName, removedId);
-    },
+    removeParticipant: (roomName, connection) =>
+      destroySession(getSettings(), computeSessionId(getSettings(), roomName, getFeedId(connection))),
     destroyRoom: async (roomName) => {
       await sendRequest(roomName, 'destroy').catch(ignoreJanusErrors('noSuchRoom'));
     },

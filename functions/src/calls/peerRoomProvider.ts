@@ -8,6 +8,7 @@ export const peerRoomProvider: CallRoomProvider = {
   getMaxParticipantCount: () => MAX_PEER_PARTICIPANT_COUNT,
   createRoom: () => Promise.resolve(),
   admitParticipant: () => Promise.resolve({ transport: 'peer' }),
+  joinRoom: () => Promise.resolve(),
   reconcileRoom: () => Promise.resolve(),
   removeParticipant: () => Promise.resolve(),
   destroyRoom: () => Promise.resolve(),

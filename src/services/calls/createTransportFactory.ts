@@ -11,7 +11,7 @@ export function createTransportFactory(firebase: FirebaseClient): CallTransportF
   return async (options) => {
     switch (options.admission.transport) {
       case 'janus':
-        return (await import('./janus/janusTransport')).createJanusTransport(options.admission, options);
+        return (await import('./janus/janusTransport')).createJanusTransport(firebase, options.admission, options);
       case 'peer':
         return (await import('./peer/peerTransport')).createPeerTransport(firebase, options);
     }

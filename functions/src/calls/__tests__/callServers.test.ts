@@ -43,3 +43,14 @@ test.each([
   }));
   await expect(provider.createRoom('room')).rejects.toMatchObject({ code: 'call-server-unreachable' });
 });
+
+test('joining a room reports a refused WebSocket as call-server-unreachable', async () => {
+  const { port } = await startLoopbackServer((_request, response) => response.writeHead(502).end());
+  const provider = createJanusRoomProvider(() => ({
+    JANUS_URL: `ws://127.0.0.1:${port}`,
+    JANUS_ADMIN_KEY: SECRET,
+    JANUS_TOKEN_SECRET: SECRET,
+  }));
+  const join = { handleId: 1, transaction: '1', role: { ptype: 'publisher' } };
+  await expect(provider.joinRoom('room', { userId: 'ana', connectionId: 'c1' }, join)).rejects.toMatchObject({ code: 'call-server-unreachable' });
+});

@@ -5,6 +5,7 @@ import { noop } from 'es-toolkit';
 import type { IceServer } from '@domain/calls/callAdmission';
 import { JanusError } from '@domain/calls/janus';
 import { SECOND_MS } from '@domain/common/durations';
+import { DomainError } from '@domain/common/errors';
 import type { JanusHandle } from './janusSession';
 
 /** Shorter than the ring timeout, so that a caller who cannot reach Janus is told so. */
@@ -13,7 +14,7 @@ const DISCONNECTION_TIMEOUT_MS = 3 * SECOND_MS;
 
 export interface JanusLinkOptions {
   iceServers: IceServer[];
-  /** A link that had connected has stopped working, as after a network change. */
+  /** A link that had connected has stopped working, as after a network change, or `joinCallRoom` has failed. */
   onLost: () => void;
   /** The link never connected, so another attempt would fail as well. */
   onFailure: (error: JanusError) => void;
@@ -23,6 +24,10 @@ interface AudioReport {
   type: string;
   mid?: string;
   audioLevel?: number;
+}
+
+function isCallableError(error: unknown): boolean {
+  return error instanceof DomainError && !(error instanceof JanusError);
 }
 
 export class JanusLink {
@@ -44,7 +49,7 @@ export class JanusLink {
   enqueueOperation(runOperation: () => Promise<void>): void {
     this.operationQueue = this.operationQueue
       .then(() => (this.isClosed ? undefined : runOperation()))
-      .catch((error: unknown) => this.reportError(String(error)));
+      .catch((error: unknown) => this.reportError(String(error), isCallableError(error)));
   }
 
   async setLocalDescription(description: RTCSessionDescriptionInit): Promise<void> {
@@ -82,9 +87,9 @@ export class JanusLink {
     this.timeoutTimer ??= setTimeout(() => this.reportError(`not connected after ${timeoutMs} ms`), timeoutMs);
   }
 
-  private reportError(reason: string): void {
+  private reportError(reason: string, isRecoverable = false): void {
     if (this.isClosed) return;
-    if (this.hasConnected) this.options.onLost();
+    if (this.hasConnected || isRecoverable) this.options.onLost();
     else this.options.onFailure(new JanusError(`The media connection to Janus failed: ${reason}`));
   }
 }

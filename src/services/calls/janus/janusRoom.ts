@@ -2,18 +2,15 @@
 // Joins a VideoRoom as a publisher, and keeps the list of what the others publish.
 
 import { z } from 'zod';
-import type { JanusAdmission } from '@domain/calls/callAdmission';
 import type { JanusHandle, JanusSession } from './janusSession';
 
 const streamSchema = z.object({ type: z.string(), mid: z.string(), disabled: z.boolean().default(false) });
 const roomEventSchema = z.object({
   videoroom: z.string(),
   publishers: z.array(z.object({ id: z.string(), streams: z.array(streamSchema) })).default([]),
-  /** Each of these three is the id of a feed that has ended. */
+  /** Each of these two is the id of a feed that has ended. */
   leaving: z.string().optional(),
   unpublished: z.string().optional(),
-  kicked: z.string().optional(),
-  reason: z.string().optional(),
 });
 const joinResponseSchema = z.object({ private_id: z.number() });
 
@@ -22,21 +19,19 @@ export type Feeds = ReadonlyMap<string, z.output<typeof streamSchema>[]>;
 
 export async function joinRoom(
   session: JanusSession,
-  { roomName: room, roomToken: token }: JanusAdmission,
-  feedId: string,
   onFeeds: (feeds: Feeds) => void,
 ): Promise<{ handle: JanusHandle; privateId: number }> {
   const feeds = new Map<string, z.output<typeof streamSchema>[]>();
   const handle = await session.attachHandle(({ plugindata }) => {
     const event = roomEventSchema.safeParse(plugindata?.data).data;
     if (!event) return;
-    // The subscriber's `connectionState` stays "connected" after both.
-    if (event.videoroom === 'destroyed' || event.reason === 'kicked') return session.reportLoss();
+    // The subscriber's `connectionState` stays "connected" in a destroyed room.
+    if (event.videoroom === 'destroyed') return session.reportLoss();
     for (const { id, streams } of event.publishers) feeds.set(id, streams);
-    const endedId = event.leaving ?? event.unpublished ?? event.kicked;
+    const endedId = event.leaving ?? event.unpublished;
     if (endedId !== undefined) feeds.delete(endedId);
     onFeeds(feeds);
   });
-  const { plugindata } = await handle.sendMessage({ request: 'join', ptype: 'publisher', room, token, id: feedId });
+  const { plugindata } = await handle.requestJoin({ ptype: 'publisher' });
   return { handle, privateId: joinResponseSchema.parse(plugindata?.data).private_id };
 }

@@ -5,7 +5,7 @@ import { attempt } from 'es-toolkit';
 import pTimeout from 'p-timeout';
 import { z } from 'zod';
 import type { JanusAdmission } from '@domain/calls/callAdmission';
-import { assertJanusSuccess, JanusError, janusResponseSchema, VIDEO_ROOM_PLUGIN } from '@domain/calls/janus';
+import { assertJanusSuccess, JanusError, janusResponseSchema, VIDEO_ROOM_PLUGIN, type RoomJoin } from '@domain/calls/janus';
 import { SECOND_MS } from '@domain/common/durations';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
@@ -24,7 +24,12 @@ export type JanusMessage = z.output<typeof messageSchema>;
 
 type MessageListener = (message: JanusMessage) => void;
 
+/** Calls `joinCallRoom`. */
+type RoomJoinSender = (join: RoomJoin) => Promise<void>;
+
 export interface JanusHandle {
+  /** Has the functions send the `join`, and resolves with Janus's response to it. */
+  requestJoin: (role: RoomJoin['role']) => Promise<JanusMessage>;
   sendMessage: (body: object, jsep?: RTCSessionDescriptionInit) => Promise<JanusMessage>;
   /** Null marks the end of gathering. */
   sendCandidate: (candidate: RTCIceCandidate | null) => Promise<unknown>;
@@ -47,6 +52,7 @@ export class JanusSession {
   /** `onLost` is called at most once, when an open session ends other than by `close`. */
   constructor(
     private readonly admission: JanusAdmission,
+    private readonly sendRoomJoin: RoomJoinSender,
     private readonly onLost: () => void,
   ) {
     this.socket = new WebSocket(admission.url, 'janus-protocol');
@@ -60,7 +66,7 @@ export class JanusSession {
       this.socket.addEventListener('close', () => reject(new JanusError(`Cannot connect to ${this.admission.url}`)));
     });
     await applyTimeout(socketOpened, 'connect');
-    this.sessionId = (await this.sendRequest('create')).data?.id;
+    this.sessionId = (await this.sendRequest('create', { id: this.admission.sessionId })).data?.id;
     this.keepaliveTimer = setInterval(
       () => void this.sendRequest('keepalive').catch(() => this.reportLoss()),
       KEEPALIVE_INTERVAL_MS,
@@ -70,8 +76,11 @@ export class JanusSession {
   /** `onEvent` gets the handle's plugin events in order, including those that answer a request. */
   async attachHandle(onEvent: MessageListener): Promise<JanusHandle> {
     const handleId = (await this.sendRequest('attach', { plugin: VIDEO_ROOM_PLUGIN })).data?.id;
+    if (handleId === undefined) throw new JanusError('The response to "attach" has no id');
     this.eventListeners.set(handleId, onEvent);
     return {
+      requestJoin: (role) =>
+        this.runTransaction('message', (transaction) => this.sendRoomJoin({ handleId, transaction, role })),
       sendMessage: (body, jsep) => this.sendRequest('message', { handle_id: handleId, body, jsep }),
       sendCandidate: (candidate) =>
         this.sendRequest('trickle', { handle_id: handleId, candidate: candidate ?? { completed: true } }),
@@ -92,17 +101,23 @@ export class JanusSession {
     this.pendingRequests.forEach(({ reject }) => reject(new JanusError('The Janus session closed during a request')));
   }
 
-  private async sendRequest(janus: string, fields: object = {}): Promise<JanusMessage> {
+  private sendRequest(janus: string, fields: object = {}): Promise<JanusMessage> {
+    const token = this.admission.sessionToken;
+    return this.runTransaction(janus, (transaction) =>
+      this.socket.send(JSON.stringify({ janus, transaction, token, session_id: this.sessionId, ...fields })),
+    );
+  }
+
+  private async runTransaction(janus: string, startRequest: (transaction: string) => Promise<void> | void): Promise<JanusMessage> {
     if (this.isClosed) throw new JanusError(`Janus request "${janus}" on a closed session`);
     const transaction = String(++this.requestCount);
-    const token = this.admission.sessionToken;
     const response = new Promise<JanusMessage>((resolve, reject) => {
       const onResponse: MessageListener = (message) => {
         // A plugin acknowledges a message first, and answers it with an event.
         if (janus !== 'message' || message.janus !== 'ack') resolve(message);
       };
       this.pendingRequests.set(transaction, { onResponse, reject });
-      this.socket.send(JSON.stringify({ janus, transaction, token, session_id: this.sessionId, ...fields }));
+      Promise.resolve(startRequest(transaction)).catch(reject);
     });
     const message = await applyTimeout(response, janus).finally(() => this.pendingRequests.delete(transaction));
     assertJanusSuccess(message);

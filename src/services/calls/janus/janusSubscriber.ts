@@ -3,7 +3,6 @@
 
 import { difference, differenceWith, isEqual } from 'es-toolkit';
 import { z } from 'zod';
-import type { JanusAdmission } from '@domain/calls/callAdmission';
 import { ignoreJanusErrors } from '@domain/calls/janus';
 import type { RemoteMedia } from '../callTransport';
 import type { JanusLink } from './janusLink';
@@ -28,7 +27,6 @@ interface ReceivedStream {
 }
 
 interface JanusSubscriberOptions {
-  admission: JanusAdmission;
   privateId: number;
   onChange: () => void;
 }
@@ -84,19 +82,15 @@ export class JanusSubscriber {
     // A renegotiation before the first handshake has finished can keep the link from ever connecting.
     // `autoupdate: false` stops Janus from starting one itself.
     if (this.hasJoined && this.link.connection.connectionState !== 'connected') return;
-    const { admission, privateId } = this.options;
+    const { handle } = this.link;
     const streams = this.requestedStreams;
     const subscribe = differenceWith(streams, this.subscribedStreams, isEqual);
     const unsubscribe = differenceWith(this.subscribedStreams, streams, isEqual);
     if (subscribe.length + unsubscribe.length === 0) return;
-    const { roomName: room, roomToken: token } = admission;
     // Janus refuses an empty list.
     const changes = { ...(subscribe.length > 0 && { subscribe }), ...(unsubscribe.length > 0 && { unsubscribe }) };
-    await this.link.handle.sendMessage(
-      this.hasJoined
-        ? { request: 'update', ...changes }
-        : { request: 'join', ptype: 'subscriber', room, token, private_id: privateId, autoupdate: false, streams },
-    );
+    if (this.hasJoined) await handle.sendMessage({ request: 'update', ...changes });
+    else await handle.requestJoin({ ptype: 'subscriber', private_id: this.options.privateId, autoupdate: false, streams });
     this.hasJoined = true;
     this.subscribedStreams = streams;
   }

@@ -6,6 +6,8 @@ import { noop } from 'es-toolkit';
 import type { CallConnection } from '@domain/calls/call';
 import type { JanusAdmission } from '@domain/calls/callAdmission';
 import { getFeedId } from '@domain/calls/janus';
+import type { FirebaseClient } from '@/config/firebaseClient';
+import { callFunction } from '../../common/requests';
 import type { CallTransport, CallTransportOptions, LocalTracks } from '../callTransport';
 import { JanusLink } from './janusLink';
 import { startPublishing } from './janusPublisher';
@@ -23,18 +25,20 @@ class JanusTransport implements CallTransport {
   private visibleUserIds: string[] = [];
 
   constructor(
-    private readonly admission: JanusAdmission,
+    firebase: FirebaseClient,
+    admission: JanusAdmission,
     private readonly options: CallTransportOptions,
   ) {
-    this.session = new JanusSession(admission, options.onAdmissionLost);
+    const connectionKey = { ...options.callKey, connectionId: options.localConnection.connectionId };
+    this.session = new JanusSession(admission, (join) => callFunction(firebase, 'joinCallRoom', { ...connectionKey, join }), options.onAdmissionLost);
   }
 
   async open(): Promise<void> {
-    const { session, admission } = this;
-    const { localConnection, iceServers, onFailure } = this.options;
+    const { session } = this;
+    const { iceServers, onFailure } = this.options;
     await session.open();
     const [{ handle, privateId }, subscriberHandle] = await Promise.all([
-      joinRoom(session, admission, getFeedId(localConnection), (feeds) => {
+      joinRoom(session, (feeds) => {
         this.feeds = feeds;
         this.updateStreams();
       }),
@@ -47,7 +51,7 @@ class JanusTransport implements CallTransport {
     };
     this.setLocalTracks = startPublishing(this.links.publisher);
     const onChange = (): void => this.reportRemoteMedia();
-    this.subscriber = new JanusSubscriber(this.links.subscriber, { admission, privateId, onChange });
+    this.subscriber = new JanusSubscriber(this.links.subscriber, { privateId, onChange });
   }
 
   setRemoteConnections(connections: CallConnection[]): void {
@@ -101,10 +105,11 @@ class JanusTransport implements CallTransport {
 
 /** Resolves once the room is joined, and rejects with `call-server-unreachable` if it cannot be. */
 export async function createJanusTransport(
+  firebase: FirebaseClient,
   admission: JanusAdmission,
   options: CallTransportOptions,
 ): Promise<CallTransport> {
-  const transport = new JanusTransport(admission, options);
+  const transport = new JanusTransport(firebase, admission, options);
   await transport.open().catch((error: unknown) => {
     transport.close();
     throw error;
