@@ -31,7 +31,9 @@ const sendRequest = (page, ...args) => page.evaluate((values) => janusProtocolCl
 const requestJoin = (page, ...args) => page.evaluate((values) => janusProtocolClient.requestJoin(...values), args);
 
 const expectSolePublisher = ({ roomName, feedId }) =>
-  expect.poll(() => queryRoom(roomName, 'listparticipants')).toMatchObject({ participants: [{ id: feedId, publisher: true }] });
+  expect
+    .poll(() => queryRoom(roomName, 'listparticipants'))
+    .toMatchObject({ participants: [{ id: feedId, publisher: true }] });
 
 async function publishAudio(page, client) {
   await page.evaluate((value) => janusProtocolClient.publishAudio(value, false), client);
@@ -100,6 +102,8 @@ test('50 audio participants are admitted, and the 51st is refused', async ({
 
   await getButton(ana, 'Join call').click();
   await expectStreams(ana, { activeCount: 49, audioCount: 1, videoCount: 0 });
+  // Ana's own microphone could otherwise remain the active speaker.
+  await getButton(ana, 'Mute').click();
   await expect(getRemoteTile(ana, 'Guest 49')).toBeVisible();
   await getButton(refusedPage, 'Join call').click();
   await expect(getVisibleText(refusedPage, 'This call is full. It holds up to 50 people.')).toBeVisible();
@@ -175,12 +179,19 @@ test('a call recovers from a lost link and a lost room, and its room ends at the
 
 test('removal ends a subscription whose publisher has left the room', async ({ backend, team, openDevice }) => {
   const { ana, page } = await createOrphanedSubscription(backend, team, openDevice);
-  await backend.callFunction(team.ana, 'removeWorkspaceMember', { workspaceId: team.workspaceId, userId: team.bo.userId });
+  await backend.callFunction(team.ana, 'removeWorkspaceMember', {
+    workspaceId: team.workspaceId,
+    userId: team.bo.userId,
+  });
   await expect.poll(() => countInboundStreams(page)).toMatchObject({ activeCount: 0 });
   await expectSolePublisher(ana);
 });
 
-test('a heartbeat ends a subscription without a publisher, and keeps a session that has yet to join', async ({ backend, team, openDevice }) => {
+test('a heartbeat ends a subscription without a publisher, and keeps a session that has yet to join', async ({
+  backend,
+  team,
+  openDevice,
+}) => {
   const { ana, page } = await createOrphanedSubscription(backend, team, openDevice);
   const cy = await admitProtocolClient(backend, team.cy, team.general);
   expect(await sendRequest(page, cy, { request: 'list' })).toBe('ok');
@@ -219,7 +230,11 @@ test('an admission gives one feed in one session, and none after leaving', async
   expect(await requestJoin(newPage, bo, { ptype: 'publisher' })).toContain('call-connection-lost');
 });
 
-test('a client cannot create or control a room, or join one without the functions', async ({ backend, team, openDevice }) => {
+test('a client cannot create or control a room, or join one without the functions', async ({
+  backend,
+  team,
+  openDevice,
+}) => {
   const otherKey = await backend.createChannel(team.workspaceId, 'board', team.ana, [], { isPublic: false });
   const ana = await admitProtocolClient(backend, team.ana, otherKey);
   const bo = await admitProtocolClient(backend, team.bo, team.general);

@@ -76,7 +76,8 @@ const protocolClient = {
   publishAudio,
   subscribeAndLeave,
   sendRequest: (client: ProtocolClient, body: object) => runOnNewHandle(client, (handle) => handle.sendMessage(body)),
-  requestJoin: (client: ProtocolClient, role: RoomJoin['role']) => runOnNewHandle(client, (handle) => handle.requestJoin(role)),
+  requestJoin: (client: ProtocolClient, role: RoomJoin['role']) =>
+    runOnNewHandle(client, (handle) => handle.requestJoin(role)),
 };
 
 globalThis.janusProtocolClient = protocolClient;

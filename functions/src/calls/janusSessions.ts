@@ -35,7 +35,11 @@ export async function listTaggedSessionIds(settings: Settings<'janus'>, roomName
 }
 
 /** Whether the session has a publisher or a subscriber in `roomName`. */
-export async function hasRoomHandle(settings: Settings<'janus'>, roomName: string, sessionId: number): Promise<boolean> {
+export async function hasRoomHandle(
+  settings: Settings<'janus'>,
+  roomName: string,
+  sessionId: number,
+): Promise<boolean> {
   const querySession = (janus: string, fields: object = {}): Promise<Record<string, unknown>> =>
     sendAdminRequest(settings, janus, { session_id: sessionId, ...fields }).catch((error: unknown) => {
       ignoreJanusErrors('noSuchSession', 'noSuchHandle')(error);
@@ -51,5 +55,7 @@ export async function hasRoomHandle(settings: Settings<'janus'>, roomName: strin
 
 /** Closes every link of the session, whatever state its handles are in. */
 export async function destroySession(settings: Settings<'janus'>, sessionId: number): Promise<void> {
-  await sendAdminRequest(settings, 'destroy_session', { session_id: sessionId }).catch(ignoreJanusErrors('noSuchSession'));
+  await sendAdminRequest(settings, 'destroy_session', { session_id: sessionId }).catch(
+    ignoreJanusErrors('noSuchSession'),
+  );
 }

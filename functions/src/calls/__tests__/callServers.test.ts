@@ -52,5 +52,7 @@ test('joining a room reports a refused WebSocket as call-server-unreachable', as
     JANUS_TOKEN_SECRET: SECRET,
   }));
   const join = { handleId: 1, transaction: '1', role: { ptype: 'publisher' } };
-  await expect(provider.joinRoom('room', { userId: 'ana', connectionId: 'c1' }, join)).rejects.toMatchObject({ code: 'call-server-unreachable' });
+  await expect(provider.joinRoom('room', { userId: 'ana', connectionId: 'c1' }, join)).rejects.toMatchObject({
+    code: 'call-server-unreachable',
+  });
 });

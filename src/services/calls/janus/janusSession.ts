@@ -5,7 +5,13 @@ import { attempt } from 'es-toolkit';
 import pTimeout from 'p-timeout';
 import { z } from 'zod';
 import type { JanusAdmission } from '@domain/calls/callAdmission';
-import { assertJanusSuccess, JanusError, janusResponseSchema, VIDEO_ROOM_PLUGIN, type RoomJoin } from '@domain/calls/janus';
+import {
+  assertJanusSuccess,
+  JanusError,
+  janusResponseSchema,
+  VIDEO_ROOM_PLUGIN,
+  type RoomJoin,
+} from '@domain/calls/janus';
 import { SECOND_MS } from '@domain/common/durations';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
@@ -108,7 +114,10 @@ export class JanusSession {
     );
   }
 
-  private async runTransaction(janus: string, startRequest: (transaction: string) => Promise<void> | void): Promise<JanusMessage> {
+  private async runTransaction(
+    janus: string,
+    startRequest: (transaction: string) => Promise<void> | void,
+  ): Promise<JanusMessage> {
     if (this.isClosed) throw new JanusError(`Janus request "${janus}" on a closed session`);
     const transaction = String(++this.requestCount);
     const response = new Promise<JanusMessage>((resolve, reject) => {

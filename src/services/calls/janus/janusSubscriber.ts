@@ -90,7 +90,8 @@ export class JanusSubscriber {
     // Janus refuses an empty list.
     const changes = { ...(subscribe.length > 0 && { subscribe }), ...(unsubscribe.length > 0 && { unsubscribe }) };
     if (this.hasJoined) await handle.sendMessage({ request: 'update', ...changes });
-    else await handle.requestJoin({ ptype: 'subscriber', private_id: this.options.privateId, autoupdate: false, streams });
+    else
+      await handle.requestJoin({ ptype: 'subscriber', private_id: this.options.privateId, autoupdate: false, streams });
     this.hasJoined = true;
     this.subscribedStreams = streams;
   }

@@ -30,7 +30,11 @@ class JanusTransport implements CallTransport {
     private readonly options: CallTransportOptions,
   ) {
     const connectionKey = { ...options.callKey, connectionId: options.localConnection.connectionId };
-    this.session = new JanusSession(admission, (join) => callFunction(firebase, 'joinCallRoom', { ...connectionKey, join }), options.onAdmissionLost);
+    this.session = new JanusSession(
+      admission,
+      (join) => callFunction(firebase, 'joinCallRoom', { ...connectionKey, join }),
+      options.onAdmissionLost,
+    );
   }
 
   async open(): Promise<void> {
