@@ -13,6 +13,14 @@ export const CONNECTION_ERROR_PATTERN = /net::ERR_|Could not reach Cloud Firesto
 /** What Chromium logs when a server refuses a request. */
 export const REFUSAL_PATTERN = /status of 4\d\d/;
 
+/** Errors that the test stack itself can cause in any test. */
+const STACK_ERROR_PATTERNS = [
+  // `closeListeners` terminates Firestore under the running app, whose pending timers then fail.
+  /client has already been terminated/,
+  // The SDK closes its streams when the user changes, and the emulator refuses a request that races with that.
+  /status of 400 .*Firestore\/(Listen|Write)\/channel\?.*&SID=/,
+];
+
 interface Fixtures {
   backend: LocalBackend;
   /** A new workspace with four members. */
@@ -48,9 +56,8 @@ export const test = base.extend<Fixtures>({
       return page;
     });
 
-    // `closeListeners` terminates Firestore under the running app, whose pending timers then fail.
     const unexpectedErrors = errors.filter(
-      (error) => ![...expectedErrors, /client has already been terminated/].some((pattern) => pattern.test(error)),
+      (error) => ![...expectedErrors, ...STACK_ERROR_PATTERNS].some((pattern) => pattern.test(error)),
     );
     for (const [index, page] of contexts.flatMap((context) => context.pages()).entries()) {
       if (testInfo.status !== 'passed') await page.screenshot({ path: testInfo.outputPath(`page-${index}.png`) });
