@@ -17,10 +17,13 @@ export const janusResponseSchema = z.object({
   response: z.unknown().optional(),
 });
 
+const MAX_STREAM_COUNT = 200;
+const janusIdSchema = z.string().max(512);
+
 /** A `join` that the functions send on a client's handle. Janus answers the client, under `transaction`. */
 export const roomJoinSchema = z.object({
   handleId: z.int().positive(),
-  transaction: z.string(),
+  transaction: janusIdSchema,
   /** Parsing drops every other field, so a client cannot choose its room or its feed id. */
   role: z.discriminatedUnion('ptype', [
     z.object({ ptype: z.literal('publisher') }),
@@ -28,7 +31,7 @@ export const roomJoinSchema = z.object({
       ptype: z.literal('subscriber'),
       private_id: z.int().positive(),
       autoupdate: z.boolean(),
-      streams: z.array(z.object({ feed: z.string(), mid: z.string() })),
+      streams: z.array(z.object({ feed: janusIdSchema, mid: janusIdSchema })).max(MAX_STREAM_COUNT),
     }),
   ]),
 });
