@@ -28,8 +28,12 @@ test('two people chat live, with typing, editing and copying', async ({ team, op
   const boPage = await openDevice(team.bo, getConversationUrl(team.general));
   await submitMessage(boPage, 'Ready?');
   await expect(getMessageRow(anaPage, 'Ready?')).toBeVisible();
+  // Only a signal written after Bo's listener has opened shows, so Ana keeps typing.
+  await expect(async () => {
+    await getComposer(anaPage).press('w');
+    await expect(boPage.getByText('Ana is typing…')).toBeVisible({ timeout: 1000 });
+  }).toPass();
   await getComposer(anaPage).fill('We ship on Thursday');
-  await expect(boPage.getByText('Ana is typing…')).toBeVisible();
   await getButton(anaPage, 'Send').click();
   await expect(getMessageRow(boPage, 'We ship on Thursday')).toContainText('Ana Lee');
   await expect(boPage.getByText('Ana is typing…')).toBeHidden();
