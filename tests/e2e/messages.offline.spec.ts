@@ -88,6 +88,7 @@ test('two tabs neither lose nor duplicate each other’s queued messages', async
   const secondTab = await page.context().newPage();
   await secondTab.goto(getConversationUrl(team.general));
   await expect(getMessageRow(secondTab, 'Earlier')).toBeVisible();
+  await secondTab.evaluate(() => halyardTestControls.preloadComponents());
   await page.context().setOffline(true);
   await submitMessage(page, 'First tab');
   await expect(getMessageRow(secondTab, 'First tab')).toBeVisible();
@@ -142,4 +143,16 @@ test('sign-out warns about unsent messages, and the next user neither sees nor s
   expect(await page.evaluate(() => JSON.stringify(localStorage) + document.body.textContent)).not.toContain(
     'Private thought',
   );
+});
+
+test('the cache stays readable while lazy code cannot be downloaded, and its screen opens afterwards', async () => {
+  const html = await (await page.request.get('/')).text();
+  const isLazyScript = ({ pathname }) => pathname.endsWith('.js') && !html.includes(pathname);
+  await page.route(isLazyScript, (route) => route.abort());
+  await restartApp(page);
+  await expect(getMessageRow(page, 'Earlier')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Settings').click();
+  await page.unroute(isLazyScript);
+  await expect(getButton(page, 'Sign out')).toBeVisible();
 });
