@@ -48,11 +48,14 @@ export function useSearchResults(
   isActive: boolean,
 ): SearchResultsState {
   const { workspaceId } = criteria;
-  const { firebase, queryClient } = useSession();
+  const { firebase, histories, queryClient } = useSession();
   const { conversations } = useConversationList();
   const search = useInfiniteQuery({
     queryKey: [workspaceId, 'search', criteria, useIsOnline()],
-    queryFn: ({ pageParam }) => fetchSearchPage(firebase, offlineSearch, criteria, pageParam),
+    queryFn: ({ pageParam }) => {
+      histories.flushCaches();
+      return fetchSearchPage(firebase, offlineSearch, criteria, pageParam);
+    },
     initialPageParam: null as string | null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     placeholderData: keepPreviousData,

@@ -110,6 +110,10 @@ export class ConversationHistory {
     for (const timeline of this.timelines.values()) void timeline.retryLoad();
   }
 
+  flushCache(): void {
+    this.scheduleSave.flush();
+  }
+
   dispose(): void {
     this.isDisposed = true;
     this.scheduleSave.cancel();

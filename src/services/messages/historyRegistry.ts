@@ -28,6 +28,11 @@ export class HistoryRegistry {
     return history;
   }
 
+  /** Starts the throttled cache writes now, so that a reader of the cache sees the latest edits and deletions. */
+  flushCaches(): void {
+    for (const history of this.histories.values()) history.flushCache();
+  }
+
   retryFailedLoads(): void {
     for (const history of this.histories.values()) history.retryFailedLoads();
   }
