@@ -35,7 +35,9 @@ const firebaseErrorSchema = z.object({
 
 export function normalizeError(error: unknown): DomainError {
   if (error instanceof DomainError) return error;
-  if (error instanceof TimeoutError) return new DomainError('unreachable', error.message);
+  // Expo throws an AsyncRequireError when it cannot download lazily loaded code.
+  if (error instanceof TimeoutError || (error instanceof Error && error.name === 'AsyncRequireError'))
+    return new DomainError('unreachable', error.message);
   const { code = '', details } = firebaseErrorSchema.safeParse(error).data ?? {};
   return new DomainError(
     details?.code ?? ERROR_CODES_BY_FIREBASE_CODE[code] ?? 'internal',
