@@ -145,6 +145,7 @@ test('a stalled upload lets text pass and can be cancelled, and a failed one res
   await setFault(team, 'fail', 2);
   await sendFiles(page, filePath, 'Failed');
   await expect(getMessageRow(page, 'Failed')).toContainText('Not sent. The upload failed.');
+  await expect(getMessageRow(page, 'Failed')).not.toContainText('Pending');
   await setFault(team, 'none');
   const partNumbers = recordPartNumbers(page);
   await getButton(page, 'Retry').click();

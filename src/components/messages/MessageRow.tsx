@@ -63,7 +63,7 @@ export const MessageRow = memo(function MessageRow({
           >
             <MessageBubble message={message} status={status} isOwn={isOwn} isGroupStart={isGroupStart} />
           </ContextPressable>
-          {status === 'pending' && message.attachments.length > 0 && <UploadStatus message={message} />}
+          {status !== 'sent' && message.attachments.length > 0 && <UploadStatus message={message} />}
           {status === 'sent' && <MessageChips message={message} isOwn={isOwn} isThreadParent={isThreadParent} />}
           {(status === 'failed' || status === 'rejected') && (
             <Touchable

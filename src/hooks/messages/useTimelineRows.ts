@@ -20,6 +20,7 @@ export function useTimelineRows(
   const { sendQueue, uploadQueue, userId } = useSession();
   const { entries, failureCounts } = useStore(sendQueue.store);
   const uploads = useStore(uploadQueue.store, (state) => state.entries);
+  const uploadErrors = useStore(uploadQueue.store, (state) => state.errors);
   return useMemo(() => {
     const uploadEntries = uploads.map((entry) => ({ ...entry, isRejected: false }));
     const queuedMessages = unionBy(entries, uploadEntries, ({ id }) => id)
@@ -32,7 +33,7 @@ export function useTimelineRows(
       )
       .map((entry) => ({
         message: buildMessage(entry, entry.queuedAt),
-        status: getDeliveryStatus(entry, failureCounts),
+        status: uploadErrors[entry.id] ? ('uploadFailed' as const) : getDeliveryStatus(entry, failureCounts),
       }));
     const firstUnread =
       dividerPosition === null
@@ -50,6 +51,7 @@ export function useTimelineRows(
     messages,
     parentId,
     threadParent,
+    uploadErrors,
     uploads,
     userId,
     workspaceId,

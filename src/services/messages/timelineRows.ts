@@ -10,7 +10,7 @@ const GROUP_INTERVAL_MS = 5 * MINUTE_MS;
 
 export interface ListedMessage {
   message: Message;
-  status: DeliveryStatus | 'sent';
+  status: DeliveryStatus | 'uploadFailed' | 'sent';
 }
 
 export interface TimelineRow extends ListedMessage {
