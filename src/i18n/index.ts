@@ -4,6 +4,7 @@
 import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { isolateText } from '@/utils/bidiText';
 import { accountDeletion } from './en/accountDeletion';
 import { administration } from './en/administration';
 import { attachments } from './en/attachments';
@@ -80,6 +81,6 @@ void i18next.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation } },
   initAsync: false,
-  // React renders strings as text, so HTML escaping would show entities.
-  interpolation: { escapeValue: false },
+  // Replaces HTML escaping, which React does not need.
+  interpolation: { escape: isolateText },
 });

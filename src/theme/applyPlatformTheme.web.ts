@@ -3,7 +3,8 @@
 
 import type { Palette } from './palettes';
 
-const PRESSABLE_SELECTOR = ':is(button, [role=tab], [role=radio], [role=checkbox], [role=menuitem])';
+const PRESSABLE_SELECTOR =
+  ':is(button, div:is([role=tab], [role=radio], [role=checkbox], [role=switch], [role=menuitem], [role=option]))';
 
 const styleElement = document.head.appendChild(document.createElement('style'));
 
@@ -14,6 +15,7 @@ export function applyPlatformTheme({ isDark, background, link, surface }: Palett
   styleElement.textContent = `
     :root { color-scheme: ${isDark ? 'dark' : 'light'}; background: ${background[0]}; }
     :where(:focus-visible) { outline: 2px solid ${link}; }
+    input[role=switch]:focus-visible { outline-offset: 3px; border-radius: 999px; }
     ${PRESSABLE_SELECTOR}:focus-visible { outline-color: transparent; }
     ${PRESSABLE_SELECTOR}:focus-visible::after {
       content: ''; position: absolute; inset: 0; z-index: 1; border-radius: inherit; pointer-events: none;

@@ -4,6 +4,7 @@
 import { t } from 'i18next';
 import type { Conversation } from '@domain/conversations/conversation';
 import type { Member } from '@domain/workspaces/workspace';
+import { joinTexts } from './bidiText';
 
 export type MembersById = ReadonlyMap<string, Member>;
 
@@ -22,13 +23,11 @@ export function formatConversationName(conversation: Conversation, membersById: 
   if (conversation.name !== null) return conversation.name;
   const otherIds = conversation.memberIds.filter((memberId) => memberId !== userId);
   if (otherIds.length === 0) return t('workspaces.you', { name: formatMemberName(membersById.get(userId)) });
-  return otherIds
-    .map((memberId) => formatMemberName(membersById.get(memberId)))
-    .sort()
-    .join(', ');
+  return joinTexts(otherIds.map((memberId) => formatMemberName(membersById.get(memberId))).sort(), ', ');
 }
 
 /** As `formatConversationName`, with `#` before a channel. */
 export function formatConversationTitle(conversation: Conversation, membersById: MembersById, userId: string): string {
-  return (conversation.type === 'channel' ? '#' : '') + formatConversationName(conversation, membersById, userId);
+  const name = formatConversationName(conversation, membersById, userId);
+  return conversation.type === 'channel' ? `#${name}` : name;
 }

@@ -14,5 +14,5 @@ export function InputSurface({ isFocused, style, ...props }: ViewProps & { isFoc
 
 const styles = StyleSheet.create({
   box: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.medium },
-  focused: { outlineStyle: 'solid', outlineWidth: 1.5, outlineOffset: -1.5 },
+  focused: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2 },
 });

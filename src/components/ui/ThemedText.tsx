@@ -2,7 +2,7 @@
 // Text in one of the theme's type styles and colours.
 
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import { usePalette } from '@/context/PaletteContext';
 import type { Palette } from '@/theme/palettes';
 import { brandColors, typography } from '@/theme/tokens';
@@ -19,5 +19,15 @@ export function getToneColor(palette: Palette, tone: Tone): string {
 }
 
 export function ThemedText({ variant = 'body', tone = 'text', style, ...props }: ThemedTextProps): ReactElement {
-  return <Text {...props} style={[typography[variant], { color: getToneColor(usePalette(), tone) }, style]} />;
+  const color = getToneColor(usePalette(), tone);
+  return <Text {...props} style={[styles.text, typography[variant], { color }, style]} />;
 }
+
+const styles = StyleSheet.create({
+  text: {
+    // A browser would move a right-to-left name to the far end of its row.
+    textAlign: 'left',
+    // As on phones: a long word wraps instead of widening the text, and text in a row shrinks only with `flexShrink`.
+    ...Platform.select({ web: { minWidth: 0, maxWidth: '100%', flexShrink: 0 } }),
+  },
+});

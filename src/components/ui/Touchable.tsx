@@ -4,6 +4,7 @@
 import { use, type ReactElement, type Ref } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 import { LongPressContext } from '@/context/LongPressContext';
+import { spaceKeyProps } from './spaceKeyProps';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -15,6 +16,7 @@ export function Touchable({ style, ...props }: TouchableProps): ReactElement {
     <Pressable
       role="button"
       onLongPress={use(LongPressContext)}
+      {...spaceKeyProps}
       {...props}
       style={({ pressed }) => [style, (pressed || props.disabled) && styles.dimmed]}
     />

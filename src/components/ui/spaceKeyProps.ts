@@ -1,0 +1,4 @@
+// ─── spaceKeyProps ───────────────────────────────────────────────────────────
+// A phone's system activates the focused control for a hardware keyboard.
+
+export const spaceKeyProps: object = {};

@@ -1,0 +1,46 @@
+// ─── bidiText ────────────────────────────────────────────────────────────────
+// Keeps right-to-left text that users wrote from reordering the left-to-right text around it.
+// Browsers, iOS and Android all take a paragraph's direction from its first strong character.
+
+import { compact } from 'es-toolkit';
+import type { TextStyle } from 'react-native';
+
+const LEFT_TO_RIGHT_MARK = '\u200E';
+const FIRST_STRONG_ISOLATE = '\u2068';
+const POP_ISOLATE = '\u2069';
+
+/** The high surrogates are those of the right-to-left blocks in the supplementary plane, such as Adlam. */
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\u200F\uD802\uD803\uD83A\uD83B\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+const LEFT_TO_RIGHT_PATTERN = /[A-Za-z\u00C0-\u02B8\u0370-\u0589\u0904-\u1FFC\u200E\u3041-\uD7FB]/;
+const CONTROL_PATTERN = /[\u202A-\u202E\u2066-\u2069]/;
+const ISOLATE_PATTERN = /[\u2066-\u2069]/g;
+
+const RIGHT_TO_LEFT_STYLE: TextStyle = { textAlign: 'right', writingDirection: 'rtl' };
+
+/**
+ * Prepares `text` to be part of a left-to-right line. Text without right-to-left or control characters is unchanged.
+ * The leading mark fixes the line's direction, because HTML's `dir="auto"` does not skip isolates.
+ */
+export function isolateText(text: string): string {
+  if (!RIGHT_TO_LEFT_PATTERN.test(text) && !CONTROL_PATTERN.test(text)) return text;
+  // An unmatched isolate character in `text` would end the isolation early or extend it.
+  let openCount = 0;
+  const balancedText = text.replace(ISOLATE_PATTERN, (character) => {
+    if (character === POP_ISOLATE && openCount === 0) return '';
+    openCount += character === POP_ISOLATE ? -1 : 1;
+    return character;
+  });
+  return LEFT_TO_RIGHT_MARK + FIRST_STRONG_ISOLATE + balancedText + POP_ISOLATE.repeat(openCount + 1);
+}
+
+/** Joins the non-empty `parts` so that they are displayed from left to right, each in its own direction. */
+export function joinTexts(parts: readonly (string | false | null | undefined)[], separator: string = ' · '): string {
+  const texts = compact(parts);
+  return (texts.length > 1 ? texts.map(isolateText) : texts).join(separator);
+}
+
+/** Right-aligns a body of user text whose first strong character is right-to-left. */
+export function getParagraphStyle(text: string): TextStyle | undefined {
+  const index = text.search(RIGHT_TO_LEFT_PATTERN);
+  return index === -1 || LEFT_TO_RIGHT_PATTERN.test(text.slice(0, index)) ? undefined : RIGHT_TO_LEFT_STYLE;
+}
