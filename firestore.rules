@@ -365,6 +365,10 @@ service cloud.firestore {
             && resource.data.deletedAt == null
             && ((isEdit(request.resource.data) && canPost(getConversation(conversationId)))
               || (isDeletion(request.resource.data) && canRead(getConversation(conversationId))));
+
+          match /linkImages/{imageId} {
+            allow get: if canRead(getConversation(conversationId));
+          }
         }
       }
     }

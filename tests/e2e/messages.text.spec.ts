@@ -64,11 +64,14 @@ test('links get cards, which an edit or their author removes', async ({ backend,
   await backend.insertMessage(team.general, { authorId: team.ana.userId, text: 'Earlier\n'.repeat(60) });
   const page = await openDevice(team.ana, getConversationUrl(team.general), { hasTouch: true });
   const cards = page.getByTestId('link-card');
+  const requestedUrls = [];
+  page.on('request', (request) => requestedUrls.push(request.url()));
   await submitMessage(page, `**Read** <b>${getLinkSiteUrl('/spring')} press@example.com https://meet.jit.si/standup`);
   await expect(getVisibleText(page, /^Read$/)).toHaveCSS('font-weight', '700');
   await expect(getMessageRow(page, 'Read')).toContainText('Read <b>http');
   await expect(cards).toContainText(['What’s new in the spring release', 'press@example.com', 'Jitsi meeting']);
   await expect(cards.locator('img')).toHaveJSProperty('naturalWidth', 640);
+  expect(requestedUrls.filter((url) => url.startsWith(getLinkSiteUrl('/')))).toEqual([]);
   await expect(cards.last()).toBeInViewport();
   await getButton(page, 'Copy press@example.com').click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('press@example.com');

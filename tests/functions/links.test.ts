@@ -1,11 +1,16 @@
+import { randomBytes } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import sharp from 'sharp';
 import { DAY_MS, MINUTE_MS } from '@domain/common/durations';
+import { getLinkImagesPath } from '@domain/messages/linkPreview';
 import { createTeam } from '@dev/seed/team';
 import { createOutboundFetch } from '@functions/common/outboundHttp';
 import { updateLinkPreviews } from '@functions/links/linkPreviews';
-import { advanceClock, backend, getOutcome } from '../support/functions';
+import { advanceClock, backend, getOutcome, listDocuments } from '../support/functions';
 import { resolveToLoopback, startLoopbackServer } from '../support/loopbackServer';
 import { writeCreation, writeDeletion, writeEdit } from '../support/messageChanges';
 
+const COVER_IMAGE = readFileSync('dev/links/cover.png');
 const WINDOWS_1251_TITLE = '<title>\xcf\xf0\xe8\xe2\xe5\xf2</title>';
 const RESPONSES = {
   '/header-charset': ['text/html; charset=windows-1251', Buffer.from(WINDOWS_1251_TITLE, 'latin1')],
@@ -14,7 +19,8 @@ const RESPONSES = {
     'text/html',
     '<title>Site</title><meta property="og:title" content="Café\n &amp; <b>"><meta name="description" content="About"><meta property="og:image" content="cover.png">',
   ],
-  '/posts/cover.png': ['image/png', 'png'],
+  '/posts/cover.png': ['image/png', COVER_IMAGE],
+  '/custom-image': ['text/html', '<title>Custom</title><meta property="og:image" content="/custom.png">'],
   '/missing-image': ['text/html', '<title>Plain</title><meta property="og:image" content="/gone.png">'],
   '/long': ['text/html', `<title>Long</title><!--${'a'.repeat(3e6)}`],
   '/file': ['application/zip', '<title>Archive</title>'],
@@ -22,7 +28,7 @@ const RESPONSES = {
   '/nested': ['text/html', `<title>Nested</title>${'<div>'.repeat(200_000)}`],
 };
 
-let team, site, origin, dependencies, beforeResponse;
+let team, site, origin, dependencies, beforeResponse, customImage;
 
 beforeAll(async () => {
   team = await createTeam(backend);
@@ -32,7 +38,7 @@ beforeEach(async () => {
   beforeResponse = undefined;
   site = await startLoopbackServer(async ({ url }, response) => {
     await beforeResponse?.();
-    const [contentType, body] = RESPONSES[url] ?? [];
+    const [contentType, body] = url === '/custom.png' ? ['image/png', customImage] : (RESPONSES[url] ?? []);
     if (url === '/short') response.writeHead(301, { Location: '/posts/one' }).end();
     else if (body) response.writeHead(200, { 'Content-Type': contentType }).end(body);
     else response.writeHead(404, { 'Content-Type': 'text/html' }).end('<title>Not found</title>');
@@ -47,6 +53,9 @@ beforeEach(async () => {
 
 const postMessage = (text) => writeCreation(backend, team.general, { authorId: team.ana.userId, text });
 
+const listImages = ({ id }) => listDocuments(getLinkImagesPath(team.general, id));
+const createImage = (width, height) => sharp({ create: { width, height, channels: 3, background: 'teal' } });
+
 async function runTrigger(...changes) {
   for (const change of changes) await updateLinkPreviews(dependencies, change);
   return backend.readMessage(team.general, changes[0].after.id);
@@ -58,10 +67,51 @@ test('a relative image is resolved against the page after a redirect', async () 
       url: `${origin}/short`,
       title: 'Café & <b>',
       description: 'About',
-      imageUrl: `${origin}/posts/cover.png`,
+      imageId: expect.any(String),
       fetchedAt: expect.any(Number),
     },
   ]);
+});
+
+test.each(['/custom-image', '/custom.png'])('%s stores a card-sized copy of an incompressible image', async (path) => {
+  const raw = { width: 800, height: 600, channels: 4 };
+  customImage = await sharp(randomBytes(raw.width * raw.height * raw.channels), { raw })
+    .png()
+    .toBuffer();
+  const message = await runTrigger(await postMessage(origin + path));
+  const images = await listImages(message);
+  expect(images).toEqual([
+    { id: message.linkPreviews[0].imageId, dataUrl: expect.stringMatching(/^data:image\/webp;/) },
+  ]);
+  const copy = sharp(Buffer.from(images[0].dataUrl.split(',')[1], 'base64'));
+  expect(await copy.metadata()).toMatchObject({ format: 'webp', width: 640, height: 335 });
+});
+
+test.each([
+  ['is an SVG', () => '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'],
+  ['is a TIFF', () => createImage(9, 9).tiff().toBuffer()],
+  ['is truncated', () => COVER_IMAGE.subarray(0, 2000)],
+  ['exceeds 5 MiB', () => Buffer.concat([COVER_IMAGE], 5 * 1024 * 1024 + 1)],
+  ['exceeds 16 megapixels', () => createImage(4001, 4000).png().toBuffer()],
+])('a page whose image %s gets a preview without it', async (_description, createBody) => {
+  customImage = await createBody();
+  const message = await runTrigger(await postMessage(`${origin}/custom-image`));
+  expect(message.linkPreviews).toMatchObject([{ title: 'Custom', imageId: null }]);
+  expect(await listImages(message)).toEqual([]);
+});
+
+test('an image that two previews share is deleted with the last of them', async () => {
+  const creation = await postMessage(`${origin}/short ${origin}/posts/one`);
+  const countImages = async (...changes) => (await listImages(await runTrigger(...changes))).length;
+  expect(await countImages(creation)).toBe(1);
+  expect(await countImages(await writeEdit(backend, creation, { text: `${origin}/short` }))).toBe(1);
+  expect(await countImages(await writeDeletion(backend, creation), creation)).toBe(0);
+});
+
+test('a second message gets the image from the cache', async () => {
+  await runTrigger(await postMessage(`${origin}/posts/one`));
+  expect(await listImages(await runTrigger(await postMessage(`${origin}/posts/one`)))).toHaveLength(1);
+  expect(site.requestedPaths).toEqual(['/posts/one', '/posts/cover.png']);
 });
 
 test.each([
@@ -70,7 +120,7 @@ test.each([
   ['/missing-image', 'Plain'],
   ['/long', 'Long'],
 ])('%s gives the title %s and no image', async (path, title) => {
-  expect((await runTrigger(await postMessage(origin + path))).linkPreviews).toMatchObject([{ title, imageUrl: null }]);
+  expect((await runTrigger(await postMessage(origin + path))).linkPreviews).toMatchObject([{ title, imageId: null }]);
 });
 
 test.each(['/gone', '/file', '/untitled', '/nested'])('%s leaves the message as it is', async (path) => {

@@ -5,36 +5,37 @@ import { MIMEType } from 'node:util';
 import { runInNewContext } from 'node:vm';
 import { SECOND_MS } from '@domain/common/durations';
 import { truncateText } from '@domain/common/text';
-import type { PageMetadata } from '@domain/messages/linkPreview';
 import { parseWebUrl } from '@domain/messages/linkUrls';
 import type { OutboundFetch, OutboundRequest } from '../common/outboundHttp';
+import { fetchPreviewImage, PREVIEW_USER_AGENT } from './fetchPreviewImage';
 
 const MAX_TITLE_LENGTH = 200;
 const MAX_DESCRIPTION_LENGTH = 300;
-const MAX_IMAGE_URL_LENGTH = 2000;
 const PARSE_TIMEOUT_MS = 3 * SECOND_MS;
 
 const PREVIEW_REQUEST: OutboundRequest = {
-  headers: { 'user-agent': 'Mozilla/5.0 (compatible; HalyardBot/1.0)', accept: 'text/html,*/*;q=0.8' },
+  headers: { 'user-agent': PREVIEW_USER_AGENT, accept: 'text/html,*/*;q=0.8' },
   isTruncationAllowed: true,
 };
+
+interface PageTexts {
+  title: string | null;
+  description: string | null;
+}
+
+interface ParsedPage extends PageTexts {
+  imageUrl: string | null;
+}
+
+export interface PageMetadata extends PageTexts {
+  imageDataUrl: string | null;
+}
 
 function normalizeField(text: string | undefined, maxLength: number): string | null {
   return truncateText(text?.replace(/[\s\p{Cc}]+/gu, ' ').trim() ?? '', maxLength) || null;
 }
 
-function isImageResponse(response: Response): boolean {
-  return response.ok && /^image\//i.test(response.headers.get('content-type') ?? '');
-}
-
-/** Readers' devices load the image, so it is kept only if it exists at an address that the client allows. */
-async function verifyImageUrl(fetchOutbound: OutboundFetch, imageUrl: string | null): Promise<string | null> {
-  if (imageUrl === null || imageUrl.length > MAX_IMAGE_URL_LENGTH) return null;
-  const response = await fetchOutbound(imageUrl, { ...PREVIEW_REQUEST, maxBodyBytes: 0 }).catch(() => null);
-  return response && isImageResponse(response) ? imageUrl : null;
-}
-
-async function parsePage(response: Response, charset: string | undefined): Promise<PageMetadata> {
+async function parsePage(response: Response, charset: string | undefined): Promise<ParsedPage> {
   const [{ decodeBuffer }, { default: scrapeMetadata }] = await Promise.all([
     import('encoding-sniffer'),
     import('open-graph-scraper'),
@@ -61,10 +62,15 @@ async function parsePage(response: Response, charset: string | undefined): Promi
 /** Resolves to null when the response has nothing to show, and rejects when the request or the parsing fails. */
 export async function fetchPageMetadata(fetchOutbound: OutboundFetch, url: string): Promise<PageMetadata | null> {
   const response = await fetchOutbound(url, PREVIEW_REQUEST);
-  if (isImageResponse(response)) return { title: null, description: null, imageUrl: url };
+  if (!response.ok) return null;
   const contentType = new MIMEType(response.headers.get('content-type') ?? 'text/html');
-  if (!response.ok || !contentType.subtype.includes('html')) return null;
-  const metadata = await parsePage(response, contentType.params.get('charset') ?? undefined);
-  if (metadata.title === null && metadata.description === null) return null;
-  return { ...metadata, imageUrl: await verifyImageUrl(fetchOutbound, metadata.imageUrl) };
+  // `response` is truncated at a page's size limit, which is below an image's.
+  if (contentType.type === 'image')
+    return { title: null, description: null, imageDataUrl: await fetchPreviewImage(fetchOutbound, response.url) };
+  if (!contentType.subtype.includes('html')) return null;
+
+  const { imageUrl, ...texts } = await parsePage(response, contentType.params.get('charset') ?? undefined);
+  if (texts.title === null && texts.description === null) return null;
+  const imageDataUrl = imageUrl === null ? null : await fetchPreviewImage(fetchOutbound, imageUrl).catch(() => null);
+  return { ...texts, imageDataUrl };
 }

@@ -1,21 +1,21 @@
 // ─── linkPreviews ────────────────────────────────────────────────────────────
 // Keeps a message's previews equal to the links in its current text, and lets its author remove a card.
 
-import { compact, intersection, isEqual, union } from 'es-toolkit';
-import { FieldValue, type DocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
-import type { Stored } from '@domain/common/documents';
+import { compact, difference, intersection, isEqual, union } from 'es-toolkit';
+import { FieldValue, type CollectionReference, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { DomainError } from '@domain/common/errors';
 import { extractLinks } from '@domain/messages/extractLinks';
 import { listLinkCards } from '@domain/messages/linkCards';
-import type { LinkPreview } from '@domain/messages/linkPreview';
-import type { Message } from '@domain/messages/message';
+import { getLinkImagesPath, type LinkImage, type LinkPreview } from '@domain/messages/linkPreview';
+import type { Message, MessageKey } from '@domain/messages/message';
 import type { CallableHandler } from '../common/callable';
-import { requireData } from '../common/collections';
+import { getCollection, requireData } from '../common/collections';
+import { hashText } from '../common/crypto';
 import type { Dependencies } from '../common/dependencies';
 import { loadReadableConversation } from '../conversations/conversationStore';
 import { getMessageReference } from '../messages/messageAccess';
 import { isAuthorChange, type MessageChange } from '../messages/messageChange';
-import { loadLinkPreview } from './previewCache';
+import { loadPage, type FetchedPage } from './previewCache';
 
 function listUrls({ text }: Message): string[] {
   return extractLinks(text).map(({ url }) => url);
@@ -27,51 +27,67 @@ function listPreviewUrls(message: Message): string[] {
     .map(({ url }) => url);
 }
 
-/** Merges the additions into the message, and drops everything about a link that its text no longer has. */
-function writeLinkFields(
+function buildPreview({ imageDataUrl, ...fields }: FetchedPage): LinkPreview {
+  return { ...fields, imageId: imageDataUrl ? hashText(imageDataUrl) : null };
+}
+
+function writeImages(
   transaction: Transaction,
-  snapshot: DocumentSnapshot<Message, Stored<Message>>,
-  { newPreviews = [], newRemovedUrls = [] }: { newPreviews?: LinkPreview[]; newRemovedUrls?: string[] },
+  images: CollectionReference<LinkImage>,
+  { previous, next, newPages }: { previous: LinkPreview[]; next: LinkPreview[]; newPages: FetchedPage[] },
 ): void {
-  const message = snapshot.data();
-  if (!message) return;
-  const stored = { linkPreviews: message.linkPreviews ?? [], removedCardUrls: message.removedCardUrls ?? [] };
-  const removedCardUrls = intersection(union(stored.removedCardUrls, newRemovedUrls), listUrls(message));
-  const linkPreviews = listPreviewUrls({ ...message, removedCardUrls }).flatMap(
-    (url) => [...stored.linkPreviews, ...newPreviews].find((preview) => preview.url === url) ?? [],
-  );
-  if (!isEqual({ linkPreviews, removedCardUrls }, stored))
-    transaction.update(snapshot.ref, { linkPreviews, removedCardUrls, updatedAt: FieldValue.serverTimestamp() });
+  const listImageIds = (previews: LinkPreview[]): string[] => compact(previews.map(({ imageId }) => imageId));
+  const nextIds = listImageIds(next);
+  for (const id of difference(listImageIds(previous), nextIds)) transaction.delete(images.doc(id));
+  for (const dataUrl of compact(newPages.map(({ imageDataUrl }) => imageDataUrl))) {
+    const id = hashText(dataUrl);
+    if (nextIds.includes(id)) transaction.set(images.doc(id), { id, dataUrl });
+  }
+}
+
+/** Merges the additions into the message, and drops everything about a link that its current text no longer has. */
+function writeLinkFields(
+  firestore: Firestore,
+  key: MessageKey,
+  { newPages = [], newRemovedUrls = [] }: { newPages?: FetchedPage[]; newRemovedUrls?: string[] },
+): Promise<void> {
+  const reference = getMessageReference(firestore, key);
+  const images = getCollection(firestore, getLinkImagesPath(key, key.messageId));
+  const newPreviews = newPages.map(buildPreview);
+  return firestore.runTransaction(async (transaction) => {
+    const message = (await transaction.get(reference)).data();
+    if (!message) return;
+    const stored = { linkPreviews: message.linkPreviews ?? [], removedCardUrls: message.removedCardUrls ?? [] };
+    const removedCardUrls = intersection(union(stored.removedCardUrls, newRemovedUrls), listUrls(message));
+    const linkPreviews = listPreviewUrls({ ...message, removedCardUrls }).flatMap(
+      (url) => [...stored.linkPreviews, ...newPreviews].find((preview) => preview.url === url) ?? [],
+    );
+    if (isEqual({ linkPreviews, removedCardUrls }, stored)) return;
+    transaction.update(reference, { linkPreviews, removedCardUrls, updatedAt: FieldValue.serverTimestamp() });
+    writeImages(transaction, images, { previous: stored.linkPreviews, next: linkPreviews, newPages });
+  });
 }
 
 export async function updateLinkPreviews(dependencies: Dependencies, change: MessageChange): Promise<void> {
-  const { after, workspaceId } = change;
+  const { after, workspaceId, conversationId } = change;
   const hasLinkFields = after.linkPreviews !== undefined;
   if (!isAuthorChange(change) || (!hasLinkFields && listPreviewUrls(after).length === 0)) return;
 
   const { firestore } = dependencies;
-  const reference = getMessageReference(firestore, { ...change, messageId: after.id });
-  const message = (await reference.get()).data();
+  const key = { workspaceId, conversationId, messageId: after.id };
+  const message = (await getMessageReference(firestore, key).get()).data();
   if (!message) return;
   const missingUrls = listPreviewUrls(message).filter(
     (url) => !message.linkPreviews?.some((preview) => preview.url === url),
   );
-  const newPreviews = compact(
-    await Promise.all(missingUrls.map((url) => loadLinkPreview(dependencies, workspaceId, url))),
-  );
-  // The author may have edited or deleted the message during the fetch.
-  await firestore.runTransaction(async (transaction) =>
-    writeLinkFields(transaction, await transaction.get(reference), { newPreviews }),
-  );
+  const newPages = compact(await Promise.all(missingUrls.map((url) => loadPage(dependencies, workspaceId, url))));
+  await writeLinkFields(firestore, key, { newPages });
 }
 
 export const removeLinkCard: CallableHandler<'removeLinkCard'> = async ({ url, ...key }, context) => {
   const { firestore, caller } = context;
   await loadReadableConversation(context, key);
-  await firestore.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(getMessageReference(firestore, key));
-    if (requireData(snapshot).authorId !== caller.userId)
-      throw new DomainError('access-denied', `userId ${caller.userId} is not the author of messageId ${key.messageId}`);
-    writeLinkFields(transaction, snapshot, { newRemovedUrls: [url] });
-  });
+  if (requireData(await getMessageReference(firestore, key).get()).authorId !== caller.userId)
+    throw new DomainError('access-denied', `userId ${caller.userId} is not the author of messageId ${key.messageId}`);
+  await writeLinkFields(firestore, key, { newRemovedUrls: [url] });
 };

@@ -5,12 +5,11 @@ import { delay } from 'es-toolkit';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import type { CollectionPath } from '@domain/common/documents';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@domain/common/durations';
-import type { LinkPreview, PageMetadata } from '@domain/messages/linkPreview';
 import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { getCollection } from '../common/collections';
 import { hashText } from '../common/crypto';
 import type { Dependencies } from '../common/dependencies';
-import { fetchPageMetadata } from './fetchPageMetadata';
+import { fetchPageMetadata, type PageMetadata } from './fetchPageMetadata';
 
 const PREVIEW_LIFETIME_MS = DAY_MS;
 const FAILURE_LIFETIME_MS = 10 * MINUTE_MS;
@@ -19,6 +18,12 @@ const LEASE_DURATION_MS = 20 * SECOND_MS;
 const POLL_INTERVAL_MS = 250;
 /** The entry changed after it was read. */
 const CONFLICT_CODES: unknown[] = [GrpcStatus.NOT_FOUND, GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION];
+
+export interface FetchedPage extends PageMetadata {
+  /** As it was passed to `loadPage`. */
+  url: string;
+  fetchedAt: number;
+}
 
 interface CacheEntry {
   /** The SHA-256 of the page's URL. */
@@ -36,16 +41,16 @@ function getCachePath(workspaceId: string): CollectionPath<CacheEntry> {
 }
 
 /** Resolves to null when the page has no preview or cannot be fetched. `url` must be a valid web URL. */
-export async function loadLinkPreview(
+export async function loadPage(
   dependencies: Dependencies,
   workspaceId: string,
   url: string,
-): Promise<LinkPreview | null> {
+): Promise<FetchedPage | null> {
   const { firestore, clock, fetchOutbound } = dependencies;
   const pageUrl = new URL(url).href.replace(/#.*/, '');
   const reference = getCollection(firestore, getCachePath(workspaceId)).doc(hashText(pageUrl));
-  const retryLoad = (): Promise<LinkPreview | null> =>
-    delay(POLL_INTERVAL_MS).then(() => loadLinkPreview(dependencies, workspaceId, url));
+  const retryLoad = (): Promise<FetchedPage | null> =>
+    delay(POLL_INTERVAL_MS).then(() => loadPage(dependencies, workspaceId, url));
 
   const snapshot = await reference.get();
   const entry = snapshot.data();

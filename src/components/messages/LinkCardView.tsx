@@ -1,12 +1,10 @@
 // ─── LinkCardView ────────────────────────────────────────────────────────────
 // One card in a bubble: a page's preview, a meeting to join or an email address. Its author can remove it.
 
-import { Image } from 'expo-image';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LinkCard } from '@domain/messages/linkCards';
-import type { LinkPreview } from '@domain/messages/linkPreview';
 import { getSiteName } from '@domain/messages/linkUrls';
 import type { Message } from '@domain/messages/message';
 import { requestConfirmation } from '@/context/overlayStore';
@@ -20,6 +18,7 @@ import type { IconName } from '@/types/icons';
 import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
+import { LinkPreviewImage } from './LinkPreviewImage';
 import { useBubbleColors, type BubbleColors } from './useBubbleColors';
 
 interface PartProps {
@@ -55,20 +54,6 @@ function CardTexts({ source, title, description = null, colors }: CardTextsProps
         </ThemedText>
       )}
     </View>
-  );
-}
-
-function PagePreview({ preview, colors }: PartProps & { preview: LinkPreview }): ReactElement {
-  const { url, title, description, imageUrl } = preview;
-  const openLink = useOpenLink();
-  const [hasImageFailed, setHasImageFailed] = useState(false);
-  return (
-    <Touchable onPress={() => openLink(url)}>
-      <CardTexts source={getSiteName(url)} title={title} description={description} colors={colors} />
-      {imageUrl !== null && !hasImageFailed && (
-        <Image accessibilityLabel="" source={imageUrl} onError={() => setHasImageFailed(true)} style={styles.image} />
-      )}
-    </Touchable>
   );
 }
 
@@ -132,7 +117,17 @@ export function LinkCardView({ card, message, isOnAccent }: LinkCardViewProps): 
   if (card.type === 'web' && !preview) return null;
   return (
     <View testID="link-card" style={[styles.card, { backgroundColor: colors.inset }]}>
-      {preview && <PagePreview preview={preview} colors={colors} />}
+      {preview && (
+        <Touchable onPress={() => openLink(card.url)}>
+          <CardTexts
+            source={getSiteName(card.url)}
+            title={preview.title}
+            description={preview.description}
+            colors={colors}
+          />
+          {preview.imageId ? <LinkPreviewImage message={message} imageId={preview.imageId} /> : null}
+        </Touchable>
+      )}
       {card.type === 'meeting' && (
         <ActionCard
           title={t('links.meeting', { provider: card.provider })}
@@ -175,7 +170,6 @@ const styles = StyleSheet.create({
   card: { width: 320, maxWidth: '100%', marginVertical: spacing.tiny, borderRadius: radii.small, overflow: 'hidden' },
   texts: { gap: 2, padding: 10 },
   source: { paddingEnd: spacing.extraLarge },
-  image: { aspectRatio: 1.91 },
   actions: { flexDirection: 'row', flexWrap: 'wrap' },
   action: {
     flexGrow: 1,
