@@ -94,7 +94,7 @@ service cloud.firestore {
 
       function canPost(conversation) {
         return isMember() && request.auth.uid in conversation.memberIds && conversation.archivedAt == null
-          && !isBlockedByPeer(conversation);
+          && !conversation.get('hasDepartedMember', false) && !isBlockedByPeer(conversation);
       }
 
       allow get: if isMember();

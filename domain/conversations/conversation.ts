@@ -32,6 +32,8 @@ export interface Conversation {
   creatorId: string;
   createdAt: number;
   archivedAt: number | null;
+  /** True for a one-to-one DM while one of its people is not an active member of the workspace. */
+  hasDepartedMember?: boolean;
 }
 
 export interface MessagePreview {

@@ -1,5 +1,6 @@
 import { getConversationMembershipsPath, getSummariesPath } from '@domain/conversations/conversation';
 import { createTeam } from '@dev/seed/team';
+import { handleMemberStatusChange } from '@functions/workspaces/memberStatusTrigger';
 import { backend, getOutcome, readDocument } from '../support/functions';
 
 let ana, bo, cy, workspaceId, general;
@@ -77,4 +78,23 @@ test('a set of people has one DM, whoever opens it, and it admits nobody else', 
   expect(await openDirect(ana, [cy, bo])).toEqual(await openDirect(cy, [ana, bo]));
   expect((await readSummary(await openDirect(ana, [ana]))).memberIds).toEqual([ana.userId]);
   expect(await tryCall(ana, 'addChannelMembers', { ...pair, userIds: [cy.userId] })).toBe('invalid-request');
+});
+
+test('a one-to-one DM is read-only while its other person is not a member, and a group DM is not', async () => {
+  const [pair, group] = await Promise.all(
+    [[cy.userId], [bo.userId, cy.userId]].map((userIds) =>
+      backend.callFunction(ana, 'openDirectConversation', { workspaceId, userIds }),
+    ),
+  );
+  const tryReaction = async (key) => {
+    await handleMemberStatusChange(backend.dependencies, { workspaceId, userId: cy.userId });
+    const { id: messageId } = await backend.insertMessage(key, { authorId: ana.userId, text: 'Hello' });
+    return tryCall(ana, 'setReaction', { ...key, messageId, emoji: '🎉', isActive: true });
+  };
+  await backend.callFunction(ana, 'removeWorkspaceMember', { workspaceId, userId: cy.userId });
+  expect([await tryReaction(pair), await tryReaction(group)]).toEqual(['member-not-found', 'ok']);
+
+  const { code } = await backend.callFunction(ana, 'createInvite', { workspaceId, lifetimeDays: 1 });
+  await backend.callFunction(cy, 'joinWorkspace', { code });
+  expect(await tryReaction(pair)).toBe('ok');
 });

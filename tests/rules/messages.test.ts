@@ -10,6 +10,8 @@ import {
   PRIVATE_CHANNEL_PATH,
   PUBLIC_CHANNEL_PATH,
   WORKSPACE_MEMBERS,
+  WORKSPACE_PATH,
+  writeDocuments,
 } from '../support/rules';
 
 const MESSAGE_PATH = `${PUBLIC_CHANNEL_PATH}/messages/m1`;
@@ -35,6 +37,29 @@ test('only the author creates, edits and deletes a message, and nobody removes i
   expect(await listUpdaters(MESSAGE_PATH, storedMessage, deletion)).toEqual(['owner']);
   expect(await listDeleters(MESSAGE_PATH, storedMessage)).toEqual([]);
 });
+
+test.each([
+  [true, []],
+  [false, ['owner']],
+])(
+  'a DM with hasDepartedMember %s accepts messages from %j, and deletions',
+  async (hasDepartedMember, expectedAuthors) => {
+    const directPath = `${WORKSPACE_PATH}/conversations/dm`;
+    await writeDocuments({
+      [directPath]: {
+        type: 'dm',
+        isPublic: false,
+        memberIds: ['member', 'owner'],
+        archivedAt: null,
+        hasDepartedMember,
+      },
+    });
+    expect(await listCreators(`${directPath}/messages/m1`, { ...message, conversationId: 'dm' })).toEqual(
+      expectedAuthors,
+    );
+    expect(await listUpdaters(`${directPath}/messages/m1`, storedMessage, deletion)).toEqual(['owner']);
+  },
+);
 
 test.each([
   ['a', 4000],

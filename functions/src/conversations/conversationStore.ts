@@ -18,7 +18,9 @@ import type { CallContext, MemberCaller } from '../common/callable';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 
-export type ConversationChanges = Partial<Pick<Conversation, 'name' | 'topic' | 'memberIds' | 'archivedAt'>>;
+export type ConversationChanges = Partial<
+  Pick<Conversation, 'name' | 'topic' | 'memberIds' | 'archivedAt' | 'hasDepartedMember'>
+>;
 
 export function getConversationReference(
   firestore: Firestore,
@@ -53,11 +55,13 @@ export async function loadReadableConversation(
   return conversation;
 }
 
-/** Throws unless `userId` has joined the conversation and it is not archived. */
+/** Throws unless `userId` has joined the conversation, and it is neither archived nor a DM with a former member. */
 export function assertCanPost(conversation: Conversation, userId: string): void {
   if (!conversation.memberIds.includes(userId))
     throw new DomainError('access-denied', `userId ${userId} has not joined conversationId ${conversation.id}`);
   if (conversation.archivedAt !== null) throw new DomainError('channel-archived');
+  if (conversation.hasDepartedMember)
+    throw new DomainError('member-not-found', `conversationId ${conversation.id} has a departed member`);
 }
 
 function writeConversation(

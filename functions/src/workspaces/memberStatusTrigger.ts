@@ -6,6 +6,7 @@ import {
   GENERAL_CHANNEL_ID,
   getConversationMembershipsPath,
   getConversationsPath,
+  getDirectPeerId,
 } from '@domain/conversations/conversation';
 import { getTypingSignalsPath } from '@domain/messages/typingSignal';
 import { getPresencePath } from '@domain/people/presence';
@@ -18,7 +19,7 @@ import { getMemberReference } from './members';
 
 const MAX_CONCURRENT_TRANSACTION_COUNT = 20;
 
-/** A DM keeps its `memberIds`, which determine its id and title. Only the membership document changes. */
+/** A DM keeps its `memberIds`, which determine its id and title. Its membership document and `hasDepartedMember` change. */
 function reconcileConversation(dependencies: Dependencies, key: MemberKey, conversationId: string): Promise<void> {
   const { firestore } = dependencies;
   const { workspaceId, userId } = key;
@@ -30,9 +31,16 @@ function reconcileConversation(dependencies: Dependencies, key: MemberKey, conve
     const conversation = (await transaction.get(getConversationReference(firestore, conversationKey))).data();
     const membership = (await transaction.get(membershipReference)).data();
     if (!member || !conversation) return;
+    const peerId = getDirectPeerId(conversation, userId);
+    const peer =
+      peerId && (await transaction.get(getMemberReference(firestore, { workspaceId, userId: peerId }))).data();
 
     const isActive = member.status === 'active';
     if (!isActive) transaction.delete(getCollection(firestore, getTypingSignalsPath(conversationKey)).doc(userId));
+    if (peer)
+      updateConversation(dependencies, transaction, conversation, {
+        hasDepartedMember: !isActive || peer.status !== 'active',
+      });
     if (conversation.type === 'channel') {
       // The member can rejoin before the event of their removal is handled.
       if (isActive && membership && membership.joinedAt >= member.joinedAt) return;
