@@ -15,8 +15,8 @@ export interface Thread extends ThreadKey {
   parentPreview: MessagePreview | null;
   lastReply: MessagePreview | null;
   lastReplyAt: number | null;
-  /** The time of the latest reply by anyone but the author of `lastReply`. */
-  lastOtherReplyAt: number | null;
+  /** By author id: the time of that author's latest reply, for the authors of the most recent replies. */
+  recentReplyTimes: Record<string, number>;
   replyCount: number;
   /** The parent's author and everyone who has replied up to `lastReplyAt`. */
   participantIds: string[];
@@ -40,7 +40,8 @@ export function getThreadId({ conversationId, parentId }: ThreadKey): string {
   return `${conversationId}:${parentId}`;
 }
 
-/** The user's own replies are never unread. */
-export function hasUnreadReplies(thread: Thread, userId: string, readPosition: number): boolean {
-  return ((thread.lastReply?.authorId === userId ? thread.lastOtherReplyAt : thread.lastReplyAt) ?? 0) > readPosition;
+export function hasUnreadReplies(thread: Thread, ignoredAuthorIds: readonly string[], readPosition: number): boolean {
+  return Object.entries(thread.recentReplyTimes).some(
+    ([authorId, replyTime]) => replyTime > readPosition && !ignoredAuthorIds.includes(authorId),
+  );
 }

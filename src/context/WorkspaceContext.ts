@@ -12,6 +12,8 @@ export interface MemberDirectory {
   membersById: MembersById;
   /** Sorted by name. */
   activeMembers: Member[];
+  /** The people whom `currentMember` has blocked. */
+  blockedUserIds: readonly string[];
 }
 
 export interface ConversationListItem extends ConversationSummary {
@@ -30,8 +32,12 @@ export interface ConversationList {
   isSynchronized: boolean;
 }
 
-export function canPost({ isJoined, archivedAt }: ConversationListItem): boolean {
+export function isListedOnHome({ isJoined, archivedAt }: ConversationListItem): boolean {
   return isJoined && archivedAt === null;
+}
+
+export function canPost(conversation: ConversationListItem): boolean {
+  return isListedOnHome(conversation) && !conversation.hasDepartedMember;
 }
 
 export const [WorkspaceContext, useWorkspace] = createRequiredContext<Workspace>('WorkspaceContext');

@@ -44,10 +44,11 @@ test.each([
     lastReply: { authorId: cy.userId, text: 'Final' },
     followerIds: listSortedIds(ana, bo, cy, dee),
   });
-  expect([0, changes[0].after.createdAt].map((position) => hasUnreadReplies(thread, cy.userId, position))).toEqual([
+  expect([0, changes[0].after.createdAt].map((position) => hasUnreadReplies(thread, [cy.userId], position))).toEqual([
     true,
     false,
   ]);
+  expect(hasUnreadReplies(thread, [cy.userId, changes[0].after.authorId], 0)).toBe(false);
   const storedParent = await backend.readMessage(general, parent.after.id);
   expect(storedParent.replyCount).toBe(2);
   await runTrigger(changes[0]);

@@ -1,6 +1,7 @@
 // ─── updateThread ───────────────────────────────────────────────────────────
 // Keeps a thread's document and its parent's reply count equal to the current messages.
 
+import { uniqBy } from 'es-toolkit';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { DomainError } from '@domain/common/errors';
 import { getMessagesPath } from '@domain/messages/message';
@@ -13,7 +14,7 @@ import { loadReadableConversation } from '../conversations/conversationStore';
 import { isAuthorChange, type MessageChange } from '../messages/messageChange';
 import { getThreadReference, loadThreadAudience } from './threadFollowers';
 
-/** How many replies are searched for `lastOtherReplyAt`. */
+/** How many replies are searched for `recentReplyTimes`. */
 const RECENT_REPLY_COUNT = 10;
 
 /** Resolves to false when `key.parentId` is not a top-level message. */
@@ -38,7 +39,8 @@ function rebuildThread(
       replies.limit(RECENT_REPLY_COUNT).get(),
       replies.count().get(),
     ]);
-    const [lastReply, ...earlierReplies] = newestReplies.docs.map((document) => document.data());
+    const recentReplies = newestReplies.docs.map((document) => document.data());
+    const [lastReply] = recentReplies;
     const replyCount = replyAggregate.data().count;
     const audience = await loadThreadAudience(firestore, key, {
       lastReplyAt: stored?.lastReplyAt,
@@ -55,7 +57,9 @@ function rebuildThread(
       parentPreview: parent.deletedAt === null ? buildMessagePreview(parent) : null,
       lastReply: lastReply ? buildMessagePreview(lastReply) : null,
       lastReplyAt: lastReply?.createdAt ?? null,
-      lastOtherReplyAt: earlierReplies.find(({ authorId }) => authorId !== lastReply?.authorId)?.createdAt ?? null,
+      recentReplyTimes: Object.fromEntries(
+        uniqBy(recentReplies, ({ authorId }) => authorId).map(({ authorId, createdAt }) => [authorId, createdAt]),
+      ),
       replyCount,
     });
     if (parent.replyCount !== replyCount)

@@ -13,13 +13,13 @@ import { formatListTime } from '@/utils/formatDate';
 import { formatConversationName } from '@/utils/formatNames';
 import { ConversationBadges } from '../notifications/ConversationBadges';
 import { StatusEmoji } from '../people/StatusEmoji';
-import { CountBadge } from '../ui/CountBadge';
 import { GlassCard } from '../ui/GlassCard';
 import { rowStyles } from '../ui/ListRow';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
 import { ConversationIcon } from './ConversationIcon';
 import { ConversationPreview } from './ConversationPreview';
+import { UnreadCountBadge } from './UnreadCountBadge';
 
 interface ConversationRowProps {
   conversation: ConversationListItem;
@@ -59,12 +59,7 @@ function ConversationRowView({ conversation, isOpen }: ConversationRowProps): Re
           <View style={styles.line}>
             <ConversationPreview conversation={conversation} />
             <ConversationBadges conversationId={conversation.id} />
-            {hasUnread && (
-              <CountBadge
-                count={unreadCount}
-                label={unreadCount ? t('common.unreadCount', { count: unreadCount }) : t('conversations.unread')}
-              />
-            )}
+            {hasUnread && <UnreadCountBadge count={unreadCount} />}
           </View>
         </View>
       </GlassCard>

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { canCreateChannels } from '@domain/workspaces/workspace';
 import {
+  isListedOnHome,
   useConversationList,
   useMemberDirectory,
   useWorkspace,
@@ -70,7 +71,7 @@ export function HomeConversationList({ isUnreadOnly }: { isUnreadOnly: boolean }
   const { t } = useTranslation();
   const openConversationId = useAdjacentConversationId();
   const listed = useConversationList().conversations.filter(
-    ({ isJoined, archivedAt, hasUnread }) => isJoined && archivedAt === null && (hasUnread || !isUnreadOnly),
+    (conversation) => isListedOnHome(conversation) && (conversation.hasUnread || !isUnreadOnly),
   );
   const items = HOME_SECTIONS.flatMap((section): (HomeSection | ConversationListItem)[] => {
     const conversations = listed.filter((conversation) => getHomeSection(conversation) === section);

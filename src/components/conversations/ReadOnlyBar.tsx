@@ -1,5 +1,5 @@
 // ─── ReadOnlyBar ─────────────────────────────────────────────────────────────
-// Replaces the composer in a channel that is archived or that the user has not joined.
+// Replaces the composer in a channel that is archived or that the user has not joined, and in a DM with a former member.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,8 @@ import { NoticeBanner } from '../ui/NoticeBanner';
 export function ReadOnlyBar({ channel }: { channel: Conversation }): ReactElement {
   const { t } = useTranslation();
   const join = useCallable('joinChannel');
+  if (channel.hasDepartedMember)
+    return <NoticeBanner icon="person-remove-outline" text={t('errors.member-not-found')} style={styles.bar} />;
   if (channel.archivedAt !== null)
     return <NoticeBanner icon="archive-outline" text={t('errors.channel-archived')} style={styles.bar} />;
   return (

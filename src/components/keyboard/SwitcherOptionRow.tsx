@@ -5,11 +5,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type View } from 'react-native';
 import { usePalette } from '@/context/PaletteContext';
-import { canPost } from '@/context/WorkspaceContext';
+import { isListedOnHome } from '@/context/WorkspaceContext';
 import type { SwitcherOption } from '@/hooks/keyboard/useSwitcherOptions';
 import { radii, spacing } from '@/theme/tokens';
 import { ConversationIcon } from '../conversations/ConversationIcon';
-import { CountBadge } from '../ui/CountBadge';
+import { UnreadCountBadge } from '../conversations/UnreadCountBadge';
 import { Icon } from '../ui/Icon';
 import { rowStyles } from '../ui/ListRow';
 import { ThemedText } from '../ui/ThemedText';
@@ -45,12 +45,12 @@ export function SwitcherOptionRow({ elementId, option, isSelected, onPress }: Sw
       <ThemedText variant="bodyStrong" numberOfLines={1} style={rowStyles.texts}>
         {name}
       </ThemedText>
-      {conversation && !canPost(conversation) && (
+      {conversation && !isListedOnHome(conversation) && (
         <ThemedText variant="secondary">
-          {t(conversation.archivedAt === null ? 'keyboard.notJoined' : 'keyboard.archived')}
+          {t(conversation.archivedAt === null ? 'keyboard.notJoined' : 'conversations.archived')}
         </ThemedText>
       )}
-      {conversation?.hasUnread && <CountBadge count={conversation.unreadCount} label={t('conversations.unread')} />}
+      {conversation?.hasUnread && <UnreadCountBadge count={conversation.unreadCount} />}
       {isSelected && <Icon name="return-down-back" size={18} tone="link" />}
     </Touchable>
   );

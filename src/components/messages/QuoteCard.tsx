@@ -8,11 +8,11 @@ import { truncateText } from '@domain/common/text';
 import { summarizeFiles } from '@domain/media/fileSummary';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
+import { usePreviewFormatter } from '@/hooks/messages/usePreviewFormatter';
 import { useQuoteJump } from '@/hooks/messages/useQuoteJump';
 import { usePlainText } from '@/hooks/messages/useTextParser';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import { formatError } from '@/utils/formatError';
-import { formatMessagePreview } from '@/utils/formatMessagePreview';
 import { formatMemberName } from '@/utils/formatNames';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
@@ -38,6 +38,7 @@ function useQuoteContent(conversationId: string, quotedId: string): QuoteContent
   const { membersById } = useMemberDirectory();
   const { message, error, retryLoad } = useLiveMessage(conversationId, quotedId);
   const plainText = usePlainText(message?.text ?? '');
+  const formatPreview = usePreviewFormatter();
   const jumpToOriginal = useQuoteJump();
   const title = t('messageActions.quotedMessage');
   if (error) return { title, text: formatError(error), onPress: retryLoad };
@@ -45,7 +46,7 @@ function useQuoteContent(conversationId: string, quotedId: string): QuoteContent
   if (message?.deletedAt !== null) return { title, text: t('messageActions.originalUnavailable') };
   return {
     title: formatMemberName(membersById.get(message.authorId)),
-    text: formatMessagePreview({
+    text: formatPreview({
       authorId: message.authorId,
       text: truncateText(plainText.replace(/\s+/g, ' '), MAX_EXCERPT_LENGTH),
       files: summarizeFiles(message.attachments),

@@ -21,7 +21,7 @@ interface TypingStatusLabelProps {
 export function TypingStatusLabel({ timelineKey, lastMessageAt, messages }: TypingStatusLabelProps): ReactElement {
   const { t } = useTranslation();
   const { firebase, userId } = useSession();
-  const { membersById } = useMemberDirectory();
+  const { membersById, blockedUserIds } = useMemberDirectory();
   const [since] = useState(lastMessageAt ?? 0);
   const [signals, setSignals] = useState<TypingSignal[]>([]);
   // The listener waits for the messages, which share its connection.
@@ -35,7 +35,7 @@ export function TypingStatusLabel({ timelineKey, lastMessageAt, messages }: Typi
   const hasSent = ({ id, updatedAt }: TypingSignal): boolean =>
     messages?.some(({ authorId, createdAt }) => authorId === id && createdAt >= updatedAt) ?? false;
   const names = signals
-    .filter((signal) => signal.id !== userId && !hasSent(signal))
+    .filter((signal) => signal.id !== userId && !blockedUserIds.includes(signal.id) && !hasSent(signal))
     .map(({ id }) => formatFirstName(membersById.get(id)));
   const [name, otherName] = names;
   const textKey = (['messages.typingOne', 'messages.typingTwo'] as const)[names.length - 1] ?? 'messages.typingMany';

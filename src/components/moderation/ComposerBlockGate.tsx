@@ -1,6 +1,5 @@
 // ─── ComposerBlockGate ───────────────────────────────────────────────────────
-// Replaces the composer of a DM with a blocked person or a former member, and explains a message that the other
-// person's block refused.
+// Replaces the composer of a DM with a blocked person, and explains a message that the other person's block refused.
 
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,8 +43,6 @@ export function ComposerBlockGate({
     peerId !== null && hasRejectedMessage ? createIncomingBlockSource(currentMember, peerId) : null,
   ).data;
   const peer = peerId === null ? undefined : membersById.get(peerId);
-  if (peer && peer.status !== 'active')
-    return <NoticeBanner icon="person-remove-outline" text={t('errors.member-not-found')} style={styles.bar} />;
   if (peerId !== null && isPeerBlocked) return <UnblockBar userId={peerId} />;
   return (
     <>

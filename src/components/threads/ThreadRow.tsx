@@ -4,17 +4,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
+import { usePreviewFormatter } from '@/hooks/messages/usePreviewFormatter';
 import type { ThreadListItem } from '@/hooks/threads/useFollowedThreads';
 import { useOpenThread } from '@/hooks/threads/useOpenThread';
 import { useUnreadReplyCount } from '@/hooks/threads/useUnreadReplyCount';
 import { spacing } from '@/theme/tokens';
 import { formatListTime } from '@/utils/formatDate';
-import { formatMessagePreview } from '@/utils/formatMessagePreview';
-import { formatFirstName } from '@/utils/formatNames';
 import { ConversationIcon } from '../conversations/ConversationIcon';
-import { CountBadge } from '../ui/CountBadge';
+import { MessagePreviewLine } from '../conversations/PreviewLine';
+import { UnreadCountBadge } from '../conversations/UnreadCountBadge';
 import { GlassCard } from '../ui/GlassCard';
 import { rowStyles } from '../ui/ListRow';
 import { ThemedText } from '../ui/ThemedText';
@@ -22,7 +21,7 @@ import { Touchable } from '../ui/Touchable';
 
 export function ThreadRow({ thread }: { thread: ThreadListItem }): ReactElement {
   const { t } = useTranslation();
-  const { membersById, currentMember } = useMemberDirectory();
+  const formatPreview = usePreviewFormatter();
   const openThread = useOpenThread();
   const { workspaceId, conversationId, parentId, conversation, parentPreview, lastReply, lastReplyAt } = thread;
   const conversationTitle = useConversationTitle(conversation);
@@ -45,22 +44,11 @@ export function ThreadRow({ thread }: { thread: ThreadListItem }): ReactElement 
             </ThemedText>
           </View>
           <ThemedText variant="bodyStrong" numberOfLines={1}>
-            {parentPreview ? formatMessagePreview(parentPreview) : t('messages.deleted')}
+            {parentPreview ? formatPreview(parentPreview) : t('messages.deleted')}
           </ThemedText>
           <View style={styles.line}>
-            <ThemedText variant="secondary" tone="secondaryText" numberOfLines={1} style={rowStyles.texts}>
-              {lastReply &&
-                t(lastReply.authorId === currentMember.userId ? 'conversations.ownPreview' : 'conversations.preview', {
-                  name: formatFirstName(membersById.get(lastReply.authorId)),
-                  text: formatMessagePreview(lastReply),
-                })}
-            </ThemedText>
-            {thread.hasUnread && (
-              <CountBadge
-                count={unreadCount}
-                label={unreadCount ? t('common.unreadCount', { count: unreadCount }) : t('conversations.unread')}
-              />
-            )}
+            {lastReply && <MessagePreviewLine preview={lastReply} />}
+            {thread.hasUnread && <UnreadCountBadge count={unreadCount} />}
           </View>
         </View>
       </GlassCard>

@@ -14,6 +14,7 @@ import {
 } from '@/context/WorkspaceContext';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useLiveConversationList } from '@/hooks/conversations/useLiveConversationList';
+import { useBlockedUserIds } from '@/hooks/moderation/useBlockedUserIds';
 import { createSavedMessagesSource } from '@/services/saved/savedMessageStore';
 import { createMembersSource, createWorkspaceSource } from '@/services/workspaces/workspaceSources';
 import { spacing } from '@/theme/tokens';
@@ -29,22 +30,31 @@ const PushCoordinator = createLazyComponent(
   async () => (await import('../notifications/PushCoordinator')).PushCoordinator,
 );
 
-function buildMemberDirectory(members: Member[], userId: string): MemberDirectory | undefined {
+function buildMemberDirectory(
+  members: Member[],
+  userId: string,
+  blockedUserIds: readonly string[],
+): MemberDirectory | undefined {
   const membersById = new Map(members.map((member) => [member.userId, member]));
   const currentMember = membersById.get(userId);
   const activeMembers = members
     .filter(({ status }) => status === 'active')
     .sort((left, right) => left.displayName.localeCompare(right.displayName));
-  return currentMember && { currentMember, membersById, activeMembers };
+  return currentMember && { currentMember, membersById, activeMembers, blockedUserIds };
 }
 
 export function WorkspaceScope({ workspaceId, children }: { workspaceId: string; children: ReactNode }): ReactElement {
   const { crashReporter } = useServices();
   const { userId } = useSession();
+  // Subscribed first, so that the blocks arrive before the content that they hide.
+  const blockedUserIds = useBlockedUserIds(workspaceId);
   const { data: workspace, error } = useLiveQuery(createWorkspaceSource(workspaceId));
   const members = useLiveQuery(createMembersSource(workspaceId)).data;
-  const directory = useMemo(() => members && buildMemberDirectory(members, userId), [members, userId]);
-  const conversationList = useLiveConversationList(workspaceId);
+  const directory = useMemo(
+    () => members && buildMemberDirectory(members, userId, blockedUserIds),
+    [blockedUserIds, members, userId],
+  );
+  const conversationList = useLiveConversationList(workspaceId, blockedUserIds);
   // Every message menu needs this source. Retaining it here means that opening a conversation does not read it again.
   useLiveQuery(conversationList ? createSavedMessagesSource(workspaceId, userId) : null);
 

@@ -23,8 +23,11 @@ function hasNewerMessages({ isJoined, lastMessageAt, readPosition }: PositionedS
   return isJoined && (lastMessageAt ?? 0) > readPosition;
 }
 
-function useUnreadCounts(summaries: PositionedSummary[] | undefined): Record<string, number> {
-  const { firebase, userId } = useSession();
+function useUnreadCounts(
+  summaries: PositionedSummary[] | undefined,
+  ignoredAuthorIds: string[],
+): Record<string, number> {
+  const { firebase } = useSession();
   const isOnline = useIsOnline();
   const counter = useMemo(
     () =>
@@ -32,11 +35,11 @@ function useUnreadCounts(summaries: PositionedSummary[] | undefined): Record<str
         countUnreadMessages(
           firebase,
           { ...getConversationKey(candidate), parentId: null },
-          userId,
+          ignoredAuthorIds,
           candidate.readPosition,
         ),
       ),
-    [firebase, userId],
+    [firebase, ignoredAuthorIds],
   );
   // `isOnline` is a dependency so that counts that failed offline are requested again.
   useEffect(() => counter.setCandidates(summaries?.filter(hasNewerMessages) ?? []), [counter, summaries, isOnline]);
@@ -44,7 +47,10 @@ function useUnreadCounts(summaries: PositionedSummary[] | undefined): Record<str
   return useStore(counter.store);
 }
 
-export function useLiveConversationList(workspaceId: string): ConversationList | undefined {
+export function useLiveConversationList(
+  workspaceId: string,
+  blockedUserIds: readonly string[],
+): ConversationList | undefined {
   const { crashReporter } = useServices();
   const { userId, histories } = useSession();
   const favorites = useLiveQuery(createFavoritesSource(workspaceId, userId)).data;
@@ -77,14 +83,16 @@ export function useLiveConversationList(workspaceId: string): ConversationList |
       }))
       .sort((left, right) => (right.lastMessageAt ?? right.createdAt) - (left.lastMessageAt ?? left.createdAt));
   }, [favorites, memberships, readStates, summaries]);
-  const unreadCounts = useUnreadCounts(positionedSummaries);
+  const ignoredAuthorIds = useMemo(() => [userId, ...blockedUserIds], [blockedUserIds, userId]);
+  const unreadCounts = useUnreadCounts(positionedSummaries, ignoredAuthorIds);
 
   return useMemo(() => {
     const conversations = positionedSummaries?.map((summary) => {
       if (!hasNewerMessages(summary)) return { ...summary, hasUnread: false, unreadCount: 0 };
       const unreadCount = unreadCounts[summary.id] ?? null;
-      return { ...summary, unreadCount, hasUnread: summary.lastMessage?.authorId !== userId || Boolean(unreadCount) };
+      const isLastMessageIgnored = ignoredAuthorIds.some((authorId) => authorId === summary.lastMessage?.authorId);
+      return { ...summary, unreadCount, hasUnread: !isLastMessageIgnored || Boolean(unreadCount) };
     });
     return conversations && { conversations, isSynchronized };
-  }, [isSynchronized, positionedSummaries, unreadCounts, userId]);
+  }, [ignoredAuthorIds, isSynchronized, positionedSummaries, unreadCounts]);
 }

@@ -1,9 +1,10 @@
 // ─── useConversationFiles ────────────────────────────────────────────────────
-// A conversation's files, newest first, live and loaded as the list scrolls.
+// A conversation's files, newest first, live and loaded as the list scrolls. Blocked people's files are omitted.
 
 import { useState } from 'react';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import type { Attachment } from '@domain/media/attachment';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { getConversationFilesSource, type FileFilter } from '@/services/media/conversationFiles';
 import { useLiveQuery } from '../common/useLiveQuery';
 
@@ -17,6 +18,7 @@ interface ConversationFiles {
 
 /** The component must be remounted when an argument changes. */
 export function useConversationFiles(key: ConversationKey, filter: FileFilter): ConversationFiles {
+  const { blockedUserIds } = useMemberDirectory();
   const [previousFiles, setPreviousFiles] = useState<Attachment[]>();
   // Each listener reads from the start again, so doubling keeps the total linear in the files shown.
   const fileCount = previousFiles ? previousFiles.length * 2 : INITIAL_FILE_COUNT;
@@ -24,5 +26,6 @@ export function useConversationFiles(key: ConversationKey, filter: FileFilter): 
   const loadMore = (): void => {
     if (data?.length === fileCount) setPreviousFiles(data);
   };
-  return { files: data ?? previousFiles, error, loadMore };
+  const files = (data ?? previousFiles)?.filter(({ uploaderId }) => !blockedUserIds.includes(uploaderId));
+  return { files, error, loadMore };
 }

@@ -1,5 +1,5 @@
 // ─── useSearchResults ────────────────────────────────────────────────────────
-// The paged results of a search, kept free of text that is edited, deleted or no longer readable.
+// The paged results of a search, kept free of text that is edited, deleted, no longer readable or by a blocked person.
 
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
@@ -7,7 +7,7 @@ import { useEffect, useMemo } from 'react';
 import type { Conversation } from '@domain/conversations/conversation';
 import type { SearchCriteria, SearchResult } from '@domain/search/searchCallables';
 import { useSession } from '@/context/ServicesContext';
-import { useConversationList, useWorkspace } from '@/context/WorkspaceContext';
+import { useConversationList, useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { fetchSearchPage } from '@/services/search/fetchSearchPage';
 import { OfflineSearch } from '@/services/search/offlineSearch';
 import { useIsOnline } from '../common/useIsOnline';
@@ -50,6 +50,7 @@ export function useSearchResults(
   const { workspaceId } = criteria;
   const { firebase, histories, queryClient } = useSession();
   const { conversations } = useConversationList();
+  const { blockedUserIds } = useMemberDirectory();
   const search = useInfiniteQuery({
     queryKey: [workspaceId, 'search', criteria, useIsOnline()],
     queryFn: ({ pageParam }) => {
@@ -75,9 +76,9 @@ export function useSearchResults(
       .flatMap(({ results }) => results)
       .flatMap((result) => {
         const conversation = conversationsById.get(result.conversationId);
-        return conversation ? { result, conversation } : [];
+        return conversation && !blockedUserIds.includes(result.authorId) ? { result, conversation } : [];
       });
-  }, [conversations, data]);
+  }, [blockedUserIds, conversations, data]);
 
   return {
     items,

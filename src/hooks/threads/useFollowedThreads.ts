@@ -4,7 +4,12 @@
 import { useMemo } from 'react';
 import { hasUnreadReplies, type Thread } from '@domain/threads/thread';
 import { useSession } from '@/context/ServicesContext';
-import { useConversationList, useWorkspace, type ConversationListItem } from '@/context/WorkspaceContext';
+import {
+  useConversationList,
+  useMemberDirectory,
+  useWorkspace,
+  type ConversationListItem,
+} from '@/context/WorkspaceContext';
 import { createFollowedThreadsSource, createThreadReadStatesSource } from '@/services/threads/threadSources';
 import { useLiveQuery } from '../common/useLiveQuery';
 
@@ -19,6 +24,7 @@ export function useFollowedThreads(): { threads: ThreadListItem[] | undefined; e
   const { userId } = useSession();
   const workspaceId = useWorkspace().id;
   const { conversations } = useConversationList();
+  const { blockedUserIds } = useMemberDirectory();
   const { data: followed, error } = useLiveQuery(createFollowedThreadsSource(workspaceId, userId));
   const { data: readStates, error: readStatesError } = useLiveQuery(createThreadReadStatesSource(workspaceId, userId));
   const threads = useMemo(() => {
@@ -28,8 +34,9 @@ export function useFollowedThreads(): { threads: ThreadListItem[] | undefined; e
       const conversation = conversations.find(({ id }) => id === thread.conversationId);
       if (!conversation || thread.lastReplyAt === null) return [];
       const readPosition = readPositions.get(thread.id) ?? 0;
-      return [{ ...thread, conversation, readPosition, hasUnread: hasUnreadReplies(thread, userId, readPosition) }];
+      const hasUnread = hasUnreadReplies(thread, [userId, ...blockedUserIds], readPosition);
+      return [{ ...thread, conversation, readPosition, hasUnread }];
     });
-  }, [conversations, followed, readStates, userId]);
+  }, [blockedUserIds, conversations, followed, readStates, userId]);
   return { threads, error: error ?? readStatesError };
 }

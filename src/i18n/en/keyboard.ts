@@ -15,7 +15,6 @@ export const keyboard = {
   macKeys: { Alt: 'Option', $mod: '⌘' },
   noMatches: 'No channel or person matches that.',
   notJoined: 'Not joined',
-  archived: 'Archived',
   switcherHint: '↑ ↓ to choose · Enter to open · Esc to close',
   title: 'Keyboard shortcuts',
 };

@@ -1,5 +1,6 @@
 export const messages = {
   actions: 'Message actions',
+  blocked: 'Blocked message',
   cancelEdit: 'Cancel editing',
   characterCount: '{{length, number}} / {{limit, number}}',
   composerPlaceholder: 'Message {{name}}',
@@ -13,6 +14,7 @@ export const messages = {
   editing: 'Editing message',
   emptyDescription: 'Send the first one.',
   emptyTitle: 'No messages yet',
+  hideBlocked: 'Hide',
   insertEmoji: 'Insert emoji',
   jumpToLatest: 'Jump to latest',
   newMessages: 'New messages',
@@ -20,6 +22,7 @@ export const messages = {
   pending: 'Pending',
   saveEdit: 'Save changes',
   send: 'Send',
+  showBlocked: 'Show',
   typingMany: 'Several people are typing…',
   typingOne: '{{name}} is typing…',
   typingTwo: '{{name}} and {{otherName}} are typing…',

@@ -3,7 +3,7 @@ export const moderation = {
   blockName: 'Block {{name}}',
   blockTitle: 'Block {{name}}?',
   blockWarning:
-    'They won’t be able to message, call or notify you in this workspace. You’ll still see what they post in channels and groups you share.',
+    'They won’t be able to message, call or notify you in this workspace. What they post in channels and groups you share will be hidden until you choose to show it.',
   blocked: 'You’ve blocked {{name}}.',
   blockedEmptyDescription: 'To block someone, open their profile. They won’t be able to message, call or notify you.',
   blockedEmptyTitle: 'You haven’t blocked anyone',

@@ -10,7 +10,7 @@ import { ConversationLevelRow } from '@/components/notifications/ConversationLev
 import { FavoriteSwitchRow } from '@/components/conversations/FavoriteSwitchRow';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ListRow } from '@/components/ui/ListRow';
-import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
+import { isListedOnHome, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import type { ScreenProps } from '@/types/navigation';
@@ -21,7 +21,7 @@ function DetailsView({ conversation }: { conversation: ConversationListItem }): 
   const key = getConversationKey(conversation);
   return (
     <DetailScreen title={useConversationTitle(conversation)} subtitle={t('conversations.details')}>
-      {canPost(conversation) && <FavoriteSwitchRow conversation={conversation} />}
+      {isListedOnHome(conversation) && <FavoriteSwitchRow conversation={conversation} />}
       <ListRow
         icon="people-outline"
         title={t('conversations.members')}

@@ -3,6 +3,7 @@
 
 import {
   getCountFromServer,
+  getDocsFromServer,
   limit,
   maximum,
   orderBy,
@@ -19,6 +20,9 @@ import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, getDocumentReference, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
 import { runRequest } from '../common/requests';
+
+/** Firestore's limit on the values of a `not-in` filter. */
+const MAX_EXCLUDED_VALUE_COUNT = 10;
 
 export function createReadStatesSource(workspaceId: string, userId: string): LiveSource<ReadState[]> {
   return {
@@ -59,11 +63,11 @@ export function resetReadPosition(
   return runRequest(() => setDoc(getReadStateReference(firebase, key, userId), { readPosition }, { merge: true }));
 }
 
-/** Counts other people's messages in a timeline after `readPosition`, up to MAX_UNREAD_COUNT. */
+/** Counts a timeline's messages after `readPosition` that are not by `ignoredAuthorIds`, up to MAX_UNREAD_COUNT. */
 export async function countUnreadMessages(
   firebase: FirebaseClient,
   key: TimelineKey,
-  userId: string,
+  ignoredAuthorIds: readonly string[],
   readPosition: number,
 ): Promise<number> {
   const unreadQuery = query(
@@ -71,10 +75,13 @@ export async function countUnreadMessages(
     where('parentId', '==', key.parentId),
     where('deletedAt', '==', null),
     where('createdAt', '>', new Date(readPosition)),
-    where('authorId', '!=', userId),
+    where('authorId', 'not-in', ignoredAuthorIds.slice(0, MAX_EXCLUDED_VALUE_COUNT)),
     // Puts `createdAt` before `authorId` in the index, so that the scan starts at the read position.
     orderBy('createdAt'),
     limit(MAX_UNREAD_COUNT),
   );
-  return (await runRequest(() => getCountFromServer(unreadQuery))).data().count;
+  if (ignoredAuthorIds.length <= MAX_EXCLUDED_VALUE_COUNT)
+    return (await runRequest(() => getCountFromServer(unreadQuery))).data().count;
+  const { docs } = await runRequest(() => getDocsFromServer(unreadQuery));
+  return docs.filter((document) => !ignoredAuthorIds.includes(document.data().authorId)).length;
 }

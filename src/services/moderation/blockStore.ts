@@ -3,13 +3,13 @@
 
 import { deleteDoc, setDoc } from 'firebase/firestore';
 import { getBlocksPath, type MemberBlock } from '@domain/moderation/memberBlock';
-import type { Member } from '@domain/workspaces/workspace';
+import type { MemberKey } from '@domain/workspaces/workspace';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
 import { runRequest } from '../common/requests';
 
-export function createOwnBlocksSource({ workspaceId, userId }: Member): LiveSource<MemberBlock[]> {
+export function createOwnBlocksSource({ workspaceId, userId }: MemberKey): LiveSource<MemberBlock[]> {
   return {
     key: [workspaceId, 'memberBlocks'],
     isPersistent: true,
@@ -20,7 +20,7 @@ export function createOwnBlocksSource({ workspaceId, userId }: Member): LiveSour
 
 /** Emits null unless `blockerId` has blocked the member. */
 export function createIncomingBlockSource(
-  { workspaceId, userId }: Member,
+  { workspaceId, userId }: MemberKey,
   blockerId: string,
 ): LiveSource<MemberBlock | null> {
   return {
@@ -33,7 +33,7 @@ export function createIncomingBlockSource(
 
 export function saveBlock(
   firebase: FirebaseClient,
-  { workspaceId, userId }: Member,
+  { workspaceId, userId }: MemberKey,
   blockedUserId: string,
   isBlocked: boolean,
 ): Promise<void> {
