@@ -12,7 +12,7 @@ import { getStackAddress } from './stackEnvironment';
  */
 const EQUALITY_FIELD_PATTERNS: Record<string, RegExp> = {
   identities: /^(userId|provider)$/,
-  searchEntries: /^(audienceId|authorId|conversationId|hasFile|terms\..+)$/,
+  searchEntries: /^(authorId|hasFile|(audiences|terms)\..+)$/,
 };
 
 const indexSchema = z.object({

@@ -34,6 +34,11 @@ export function getSearchableText({ text, fileNames }: SearchContent): string {
   return [text, ...fileNames].join('\n');
 }
 
+/** A call's card, for example, has neither text nor files. */
+export function isBlankContent(content: SearchContent): boolean {
+  return getSearchableText(content).trim() === '';
+}
+
 export function matchesFilters(result: SearchResult, filters: SearchFilters): boolean {
   return (
     (filters.conversationId === null || result.conversationId === filters.conversationId) &&

@@ -45,6 +45,7 @@ test('indexed search equals a brute-force scan with matchesQuery', async () => {
   }
   const readableResults = (await Promise.all(readableKeys.map((key) => backend.listMessages(key))))
     .flat()
+    .filter(({ text, attachments }) => text !== '' || attachments.length > 0)
     .map((message) => buildSearchResult(message, extractMessageContent(message)))
     .sort((left, right) => right.createdAt - left.createdAt);
 

@@ -62,6 +62,11 @@ test('finds replies, file names and the addresses of labelled links', async () =
   expect(await listPages('budget')).toMatchObject([[{ parentId: parent.after.id, fileNames: ['Q3_budget.xlsx'] }]]);
 });
 
+test('a search by filters alone omits a message without text or files', async () => {
+  for (const text of ['Agenda', '']) await writeIndexedMessage(team.general, { text });
+  expect(await listTexts('', team.general)).toEqual(['Agenda']);
+});
+
 test('returns only what the caller can read now, and refuses invalid requests', async () => {
   const { ana, bo, cy, workspaceId } = team;
   const privateKey = await backend.createChannel(workspaceId, 'hiring', ana, [bo], { isPublic: false });
@@ -78,6 +83,20 @@ test('returns only what the caller can read now, and refuses invalid requests', 
   expect(await getOutcome(backend.callFunction(ana, 'searchMessages', { workspaceId, query: '', cursor: 'a/b' }))).toBe(
     'invalid-request',
   );
+});
+
+test('finds a DM only for its members, and filters by conversation', async () => {
+  const { ana, bo, cy, dee, workspaceId } = team;
+  const userIds = [bo.userId, cy.userId];
+  const directKey = await backend.callFunction(ana, 'openDirectConversation', { workspaceId, userIds });
+  await writeIndexedMessage(directKey, { text: 'Salary direct' });
+  await writeIndexedMessage(team.general, { text: 'Salary public' });
+  for (const caller of [ana, bo, cy])
+    expect(await listTexts('salary', {}, caller)).toEqual(['Salary public', 'Salary direct']);
+  expect(await listTexts('salary', directKey)).toEqual(['Salary direct']);
+  expect(await listTexts('salary', team.general)).toEqual(['Salary public']);
+  expect(await listTexts('salary', {}, dee)).toEqual(['Salary public']);
+  expect(await getOutcome(listTexts('salary', directKey, dee))).toBe('not-found');
 });
 
 test('pages newest first across more conversations than one query can name', async () => {

@@ -8,7 +8,7 @@ import type { Message } from '@domain/messages/message';
 import type { LocalBackend } from '@dev/seed/localBackend';
 import { getCollection, requireData } from '@functions/common/collections';
 import { getConversationReference } from '@functions/conversations/conversationStore';
-import { buildSearchEntries, getAudienceId, getSearchEntriesPath } from '@functions/search/searchEntry';
+import { buildSearchEntries, getSearchEntriesPath } from '@functions/search/searchEntry';
 import { extractMessageContent } from '@functions/search/searchIndex';
 
 const BATCH_SIZE = 200;
@@ -28,10 +28,10 @@ export function createFileContent(name: string): Pick<Message, 'attachmentIds' |
 /** Much quicker than one trigger for each message. */
 export async function indexConversation(backend: LocalBackend, key: ConversationKey): Promise<void> {
   const { firestore } = backend.dependencies;
-  const audienceId = getAudienceId(requireData(await getConversationReference(firestore, key).get()));
+  const conversation = requireData(await getConversationReference(firestore, key).get());
   const collection = getCollection(firestore, getSearchEntriesPath(key.workspaceId));
   const entries = (await backend.listMessages(key)).flatMap((message) =>
-    buildSearchEntries(message, audienceId, 'message', extractMessageContent(message)),
+    buildSearchEntries(message, conversation, 'message', extractMessageContent(message)),
   );
   for (const batchEntries of chunk(entries, BATCH_SIZE)) {
     const batch = firestore.batch();

@@ -14,17 +14,15 @@ const MAX_DISJUNCTION_COUNT = 30;
 const MAX_FILTER_COUNT = 98;
 const RESULT_FIELDS = Object.keys(searchCallables.searchMessages.response.shape.results.element.shape);
 
-/** The entries whose `field` has one of the values `ids`. */
-export interface SearchScope {
-  field: 'audienceId' | 'conversationId';
-  ids: string[];
+function buildKeyFilter(field: 'terms' | 'audiences', key: string): Filter {
+  return Filter.where(new FieldPath(field, key), '==', true);
 }
 
-/** Returns one query for each chunk of `scope`, in id order, without the terms of the entries. */
+/** Returns one query for each chunk of `audienceIds`, in id order, without the terms of the entries. */
 export function buildEntryQueries(
   firestore: Firestore,
   { workspaceId, query, authorId, hasFile, startTime, endTime, cursor }: CallableRequest<'searchMessages'>,
-  scope: SearchScope,
+  audienceIds: string[],
 ): Query[] {
   const terms = listQueryTerms(query);
   const lowerBound = compact([cursor, endTime !== null && getTimeKey(endTime - 1)])
@@ -35,15 +33,15 @@ export function buildEntryQueries(
   if (isEmptyRange || (query !== '' && terms.length === 0)) return [];
 
   const filters = compact([
-    ...terms.map((term) => Filter.where(new FieldPath('terms', term), '==', true)),
+    ...terms.map((term) => buildKeyFilter('terms', term)),
     authorId !== null && Filter.where('authorId', '==', authorId),
     hasFile && Filter.where('hasFile', '==', true),
   ]);
   const chunkSize = Math.min(MAX_DISJUNCTION_COUNT, Math.floor(MAX_FILTER_COUNT / (filters.length + 1)));
-  return chunk(scope.ids, chunkSize).map((ids) => {
+  return chunk(audienceIds, chunkSize).map((ids) => {
     let entryQuery = firestore
       .collection(getSearchEntriesPath(workspaceId))
-      .where(Filter.and(...filters, Filter.where(scope.field, 'in', ids)))
+      .where(Filter.and(Filter.or(...ids.map((id) => buildKeyFilter('audiences', id))), ...filters))
       .orderBy(FieldPath.documentId())
       .select(...RESULT_FIELDS);
     if (lowerBound !== undefined) entryQuery = entryQuery.startAfter(lowerBound);

@@ -5,13 +5,11 @@ import type { CollectionPath } from '@domain/common/documents';
 import type { Conversation } from '@domain/conversations/conversation';
 import type { Message } from '@domain/messages/message';
 import { MAX_SEARCH_TIME, type SearchResult } from '@domain/search/searchCallables';
-import { buildSearchResult, getSearchableText, type SearchContent } from '@domain/search/searchResult';
+import { buildSearchResult, getSearchableText, isBlankContent, type SearchContent } from '@domain/search/searchResult';
 import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { hashText } from '../common/crypto';
+import { listAudienceIds } from './searchAudiences';
 import { listIndexTerms } from './searchTerms';
-
-/** Not a valid conversation id. */
-export const PUBLIC_AUDIENCE_ID = '*';
 
 const TIME_KEY_LENGTH = 16;
 const MESSAGE_HASH_LENGTH = 20;
@@ -24,7 +22,7 @@ export interface SearchEntry extends SearchResult {
   id: string;
   /** The number of entries of the same source. */
   partCount: number;
-  audienceId: string;
+  audiences: Record<string, true>;
   hasFile: boolean;
   terms: Record<string, true>;
 }
@@ -33,9 +31,9 @@ export function getSearchEntriesPath(workspaceId: string): CollectionPath<Search
   return `${WORKSPACES_PATH}/${workspaceId}/searchEntries`;
 }
 
-/** All public channels share one audience, so that their number does not add to the cost of a search. */
-export function getAudienceId({ id, isPublic }: Conversation): string {
-  return isPublic ? PUBLIC_AUDIENCE_ID : id;
+/** Firestore combines equalities on map keys without a composite index, unlike `array-contains`. */
+function buildKeyMap(keys: string[]): Record<string, true> {
+  return Object.fromEntries(keys.map((key) => [key, true]));
 }
 
 /** The prefix of the ids of entries created at `time`. A later time has a smaller key. */
@@ -51,10 +49,11 @@ export function getSearchEntryId(message: Message, sourceType: SearchSourceType,
 /** A message has one entry. Any other source has one for each part of its text. */
 export function buildSearchEntries(
   message: Message,
-  audienceId: string,
+  conversation: Conversation,
   sourceType: SearchSourceType,
   { text, fileNames }: SearchContent,
 ): SearchEntry[] {
+  if (isBlankContent({ text, fileNames })) return [];
   const parts = sourceType === 'message' ? [text] : (text.match(PART_PATTERN) ?? []);
   return parts.map((part, partIndex) => {
     const content = { text: part, fileNames };
@@ -64,9 +63,9 @@ export function buildSearchEntries(
       sourceType,
       partIndex,
       partCount: parts.length,
-      audienceId,
+      audiences: buildKeyMap(listAudienceIds(conversation)),
       hasFile: fileNames.length > 0,
-      terms: Object.fromEntries(listIndexTerms(getSearchableText(content)).map((term) => [term, true])),
+      terms: buildKeyMap(listIndexTerms(getSearchableText(content))),
     };
   });
 }

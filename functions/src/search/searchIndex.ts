@@ -12,13 +12,7 @@ import type { Dependencies } from '../common/dependencies';
 import { getConversationReference } from '../conversations/conversationStore';
 import { getMessageReference } from '../messages/messageAccess';
 import { isAuthorChange, type MessageChange } from '../messages/messageChange';
-import {
-  buildSearchEntries,
-  getAudienceId,
-  getSearchEntriesPath,
-  getSearchEntryId,
-  type SearchSourceType,
-} from './searchEntry';
+import { buildSearchEntries, getSearchEntriesPath, getSearchEntryId, type SearchSourceType } from './searchEntry';
 
 /** Searchable content, identified by the message that its results lead to. */
 interface SearchSource extends MessageKey {
@@ -48,7 +42,7 @@ export async function replaceSearchEntries(
     const firstEntry = (await transaction.get(collection.doc(getSearchEntryId(message, sourceType, 0)))).data();
     const entries =
       message.deletedAt === null
-        ? buildSearchEntries(message, getAudienceId(conversation), sourceType, await loadContent(message, transaction))
+        ? buildSearchEntries(message, conversation, sourceType, await loadContent(message, transaction))
         : [];
     for (const entry of entries) transaction.set(collection.doc(entry.id), entry);
     for (let partIndex = entries.length; partIndex < (firstEntry?.partCount ?? 0); partIndex += 1)

@@ -3,7 +3,6 @@
 // so each candidate is confirmed against its current message and conversation.
 
 import { compact, uniq } from 'es-toolkit';
-import type { CallableRequest } from '@domain/callables';
 import { getSummariesPath } from '@domain/conversations/conversation';
 import { matchesQuery } from '@domain/search/matchesQuery';
 import type { SearchResult } from '@domain/search/searchCallables';
@@ -11,43 +10,27 @@ import { buildSearchResult, getSearchableText } from '@domain/search/searchResul
 import type { Message } from '@domain/messages/message';
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
 import { loadDocumentsById } from '../common/loadDocumentsById';
-import { canReadConversation, loadReadableConversation } from '../conversations/conversationStore';
+import { canReadConversation } from '../conversations/conversationStore';
 import { getMessageReference } from '../messages/messageAccess';
-import { buildEntryQueries, type SearchScope } from './entryQueries';
+import { buildEntryQueries } from './entryQueries';
 import { EntryScanner } from './entryScanner';
-import { PUBLIC_AUDIENCE_ID } from './searchEntry';
+import { loadCallerAudienceIds } from './searchAudiences';
 import { extractMessageContent } from './searchIndex';
 
 const PAGE_SIZE = 20;
 
-async function loadSearchScope(
-  context: CallContext<MemberCaller>,
-  { workspaceId, conversationId }: CallableRequest<'searchMessages'>,
-): Promise<SearchScope> {
-  if (conversationId !== null) {
-    await loadReadableConversation(context, { workspaceId, conversationId });
-    return { field: 'conversationId', ids: [conversationId] };
-  }
-  const privateSummaries = await context.firestore
-    .collection(getSummariesPath(workspaceId))
-    .where('memberIds', 'array-contains', context.caller.userId)
-    .select()
-    .get();
-  return { field: 'audienceId', ids: [PUBLIC_AUDIENCE_ID, ...privateSummaries.docs.map(({ id }) => id)] };
-}
-
-/** Extends the ids of `scope`, whose access has been checked, by the other readable conversations of `candidates`. */
+/** Extends `audienceIds`, whose access has been checked, by the other readable conversations of `candidates`. */
 async function loadReadableIds(
   { firestore, caller }: CallContext<MemberCaller>,
-  scope: SearchScope,
+  audienceIds: string[],
   candidates: SearchResult[],
 ): Promise<Set<string>> {
   const uncheckedIds = uniq(candidates.map(({ conversationId }) => conversationId)).filter(
-    (conversationId) => !scope.ids.includes(conversationId),
+    (conversationId) => !audienceIds.includes(conversationId),
   );
   const summaries = await loadDocumentsById(firestore, getSummariesPath(caller.member.workspaceId), uncheckedIds);
   const readableSummaries = [...summaries.values()].filter((summary) => canReadConversation(summary, caller.userId));
-  return new Set([...scope.ids, ...readableSummaries.map(({ id }) => id)]);
+  return new Set([...audienceIds, ...readableSummaries.map(({ id }) => id)]);
 }
 
 /** Drops the candidates of deleted messages, and gives the others their message's current content. */
@@ -71,15 +54,15 @@ async function loadCurrentResults(
 }
 
 export const searchMessages: CallableHandler<'searchMessages'> = async (request, context) => {
-  const scope = await loadSearchScope(context, request);
-  const scanner = new EntryScanner(buildEntryQueries(context.firestore, request, scope), PAGE_SIZE);
+  const audienceIds = await loadCallerAudienceIds(context, request.conversationId);
+  const scanner = new EntryScanner(buildEntryQueries(context.firestore, request, audienceIds), PAGE_SIZE);
   const isMatch = (result: SearchResult): boolean => matchesQuery(getSearchableText(result), request.query);
   const results: SearchResult[] = [];
   while (results.length < PAGE_SIZE) {
     const candidates = await scanner.readMatches(PAGE_SIZE - results.length, isMatch);
     if (candidates.length === 0) break;
     const [readableIds, currentResults] = await Promise.all([
-      loadReadableIds(context, scope, candidates),
+      loadReadableIds(context, audienceIds, candidates),
       loadCurrentResults(context, candidates),
     ]);
     results.push(...currentResults.filter((result) => readableIds.has(result.conversationId) && isMatch(result)));

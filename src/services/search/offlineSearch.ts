@@ -8,6 +8,7 @@ import {
   buildSearchResult,
   getMessageSearchContent,
   getSearchableText,
+  isBlankContent,
   matchesFilters,
   type MarkdownReader,
 } from '@domain/search/searchResult';
@@ -61,6 +62,7 @@ export class OfflineSearch {
     return (await this.loadEntries(criteria.workspaceId))
       .filter(({ result, tokenText }) => matchesFilters(result, criteria) && matchesTokenText(tokenText))
       .map(({ result }) => result)
+      .filter((result) => !isBlankContent(result))
       .sort((left, right) => right.createdAt - left.createdAt);
   }
 }
