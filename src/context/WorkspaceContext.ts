@@ -36,6 +36,11 @@ export function isListedOnHome({ isJoined, archivedAt }: ConversationListItem): 
   return isJoined && archivedAt === null;
 }
 
+/** The read position after which the unread divider stands, or null if nothing is unread. */
+export function getDividerPosition({ hasUnread, readPosition }: ConversationListItem): number | null {
+  return hasUnread ? readPosition : null;
+}
+
 export function canPost(conversation: ConversationListItem): boolean {
   return isListedOnHome(conversation) && !conversation.hasDepartedMember;
 }

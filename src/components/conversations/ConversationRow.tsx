@@ -2,12 +2,11 @@
 // One row of Home: icon, name, time, preview and unread count.
 
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
-import { getConversationKey, getDirectPeerId } from '@domain/conversations/conversation';
+import { getDirectPeerId } from '@domain/conversations/conversation';
 import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
-import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { useOpenConversation } from '@/hooks/conversations/useOpenConversation';
 import { spacing } from '@/theme/tokens';
 import { formatListTime } from '@/utils/formatDate';
 import { formatConversationName } from '@/utils/formatNames';
@@ -28,14 +27,13 @@ interface ConversationRowProps {
 }
 
 function ConversationRowView({ conversation, isOpen }: ConversationRowProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useRootNavigation();
+  const openConversation = useOpenConversation();
   const { membersById, currentMember } = useMemberDirectory();
   const { hasUnread, unreadCount, lastMessageAt } = conversation;
   return (
     <Touchable
       testID="conversation-row"
-      onPress={() => navigation.navigate('Conversation', getConversationKey(conversation), { pop: true })}
+      onPress={() => void openConversation(conversation)}
       style={[rowStyles.target, styles.row]}
     >
       <GlassCard fill={isOpen ? 'field' : 'card'} style={rowStyles.card}>

@@ -3,16 +3,15 @@
 
 import { sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { getConversationKey } from '@domain/conversations/conversation';
 import { showToast } from '@/context/overlayStore';
 import { useConversationList } from '@/context/WorkspaceContext';
 import { getHomeSection, HOME_SECTIONS } from '@/utils/homeSections';
-import { useRootNavigation } from '../common/useRootNavigation';
+import { useOpenConversation } from './useOpenConversation';
 import { useUnmutedUnreadConversations } from './useUnmutedUnreadConversations';
 
 export function useUnreadNavigation(openConversationId: string | undefined): (direction: 'next' | 'previous') => void {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
+  const openConversation = useOpenConversation();
   const { conversations } = useConversationList();
   const unreadConversations = useUnmutedUnreadConversations();
   return (direction) => {
@@ -22,7 +21,7 @@ export function useUnreadNavigation(openConversationId: string | undefined): (di
     const target = [...ordered.slice(openIndex + 1), ...ordered.slice(0, Math.max(0, openIndex))].find((conversation) =>
       unreadConversations.includes(conversation),
     );
-    if (target) navigation.navigate('Conversation', getConversationKey(target), { pop: true });
+    if (target) void openConversation(target);
     else showToast({ text: t('conversations.allCaughtUp') });
   };
 }

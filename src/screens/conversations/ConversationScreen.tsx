@@ -8,7 +8,7 @@ import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { ConversationHeader } from '@/components/conversations/ConversationHeader';
 import { TimelinePane } from '@/components/messages/TimelinePane';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import type { ConversationListItem } from '@/context/WorkspaceContext';
+import { getDividerPosition, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { useTimelineTarget } from '@/hooks/messages/useTimelineTarget';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
@@ -21,7 +21,7 @@ interface ConversationViewProps {
 function ConversationView({ conversation, params }: ConversationViewProps): ReactElement {
   const { t } = useTranslation();
   const name = useConversationTitle(conversation);
-  const [dividerPosition] = useState(conversation.hasUnread ? conversation.readPosition : null);
+  const [dividerPosition] = useState(getDividerPosition(conversation));
   const target = useTimelineTarget(params, dividerPosition);
   return (
     <ScreenFrame>

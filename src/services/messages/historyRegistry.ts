@@ -1,6 +1,7 @@
 // ─── historyRegistry ─────────────────────────────────────────────────────────
 // Holds the histories of recently opened conversations, and removes stale text from cached ones.
 
+import { isEqual } from 'es-toolkit';
 import { getConversationKey, type ConversationKey, type ConversationSummary } from '@domain/conversations/conversation';
 import type { UserStorage } from '../common/userStorage';
 import { ConversationHistory, getHistoryCacheKey, type CachedConversation } from './conversationHistory';
@@ -12,6 +13,8 @@ export class HistoryRegistry {
   /** By cache key, least recently used first. */
   private readonly histories = new Map<string, ConversationHistory>();
   private readonly checkedEditTimes = new Map<string, number>();
+  /** The workspace's prefix and its sorted readable cache keys, as of the last removal. */
+  private reconciledKeys: string[] = [];
 
   constructor(
     private readonly createReader: (key: ConversationKey) => MessageReader,
@@ -42,12 +45,7 @@ export class HistoryRegistry {
    * others, and synchronizes each cached conversation that has had an edit or deletion since its cursor.
    */
   async reconcileSummaries(workspaceId: string, summaries: ConversationSummary[]): Promise<void> {
-    const workspacePrefix = getHistoryCacheKey({ workspaceId, conversationId: '' });
-    const readableKeys = new Set(summaries.map((summary) => getHistoryCacheKey(getConversationKey(summary))));
-    const isUnreadable = (cacheKey: string): boolean =>
-      cacheKey.startsWith(workspacePrefix) && !readableKeys.has(cacheKey);
-    this.disposeHistories(isUnreadable);
-    await this.storage.clearCache(isUnreadable);
+    await this.removeUnreadableHistories(workspaceId, summaries);
     await Promise.all(
       summaries.map((summary) => this.synchronizeEdits(getConversationKey(summary), summary.lastEditedAt)),
     );
@@ -59,6 +57,19 @@ export class HistoryRegistry {
       history.dispose();
       this.histories.delete(cacheKey);
     }
+  }
+
+  private async removeUnreadableHistories(workspaceId: string, summaries: ConversationSummary[]): Promise<void> {
+    const workspacePrefix = getHistoryCacheKey({ workspaceId, conversationId: '' });
+    const readableKeys = new Set(summaries.map((summary) => getHistoryCacheKey(getConversationKey(summary))));
+    const isUnreadable = (cacheKey: string): boolean =>
+      cacheKey.startsWith(workspacePrefix) && !readableKeys.has(cacheKey);
+    this.disposeHistories(isUnreadable);
+    // Summaries change with every message, and `clearCache` lists all keys of the device's storage.
+    const currentKeys = [workspacePrefix, ...readableKeys].sort();
+    if (isEqual(currentKeys, this.reconciledKeys)) return;
+    await this.storage.clearCache(isUnreadable);
+    this.reconciledKeys = currentKeys;
   }
 
   private async synchronizeEdits(key: ConversationKey, lastEditedAt: number | null): Promise<void> {

@@ -28,6 +28,11 @@ export function getKnownServerTime({ lastMessageAt, lastEditedAt }: Conversation
   return Math.max(lastMessageAt ?? 0, lastEditedAt ?? 0);
 }
 
+/** The first message after `dividerPosition`, or the newest without one. */
+export function getDefaultTarget(dividerPosition: number | null): TimelineTarget {
+  return dividerPosition === null ? { type: 'newest' } : { type: 'unread', readPosition: dividerPosition };
+}
+
 export function getMessagePosition({ id, createdAt }: MessagePosition): MessagePosition {
   return { id, createdAt };
 }

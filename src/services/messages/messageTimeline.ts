@@ -1,6 +1,7 @@
 // ─── messageTimeline ─────────────────────────────────────────────────────────
 // The bounded, contiguous window of messages that one list shows: a conversation's top level or a thread.
 
+import { isEqual } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { DomainError } from '@domain/common/errors';
@@ -37,6 +38,13 @@ export interface TimelineState {
   error: DomainError | null;
 }
 
+interface RangeLoad {
+  target: TimelineTarget;
+  /** The replica's count when the load started. */
+  invalidationCount: number;
+  range: Promise<MessageRange>;
+}
+
 const INITIAL_STATE: TimelineState = {
   messages: null,
   hasOlder: false,
@@ -57,7 +65,7 @@ export class MessageTimeline {
   private failedLoad: (() => Promise<unknown>) | null = null;
   /** Increases when the range is replaced, which discards the results of loads in progress. */
   private generation = 0;
-  private rangeLoadCount = 0;
+  private readonly rangeLoads = new Set<RangeLoad>();
 
   /** `getTailRange` returns the newest messages that the replica keeps wherever the window is, if any. */
   constructor(
@@ -70,7 +78,7 @@ export class MessageTimeline {
   }
 
   get isLoading(): boolean {
-    return this.rangeLoadCount > 0 || this.loadingDirections.size > 0;
+    return this.rangeLoads.size > 0 || this.loadingDirections.size > 0;
   }
 
   restoreRange(range: MessageRange): void {
@@ -95,20 +103,19 @@ export class MessageTimeline {
     }
 
     const generation = ++this.generation;
-    const { invalidationCount } = this.replica;
-    this.rangeLoadCount += 1;
+    const load = this.findOrStartLoad(target);
     try {
-      const range = await loadRange(this.source, target);
+      const range = await load.range;
       if (generation !== this.generation) return null;
       // An invalidation has dropped the pages that arrived before it.
-      if (invalidationCount !== this.replica.invalidationCount) return await this.moveToTarget(target);
+      if (load.invalidationCount !== this.replica.invalidationCount) return await this.moveToTarget(target);
       this.range = range;
       this.publishState(target);
       return null;
     } catch (cause) {
       return generation === this.generation ? this.recordFailure(cause, () => this.moveToTarget(target)) : null;
     } finally {
-      this.rangeLoadCount -= 1;
+      this.rangeLoads.delete(load);
     }
   }
 
@@ -143,6 +150,15 @@ export class MessageTimeline {
     if (this.store.getState().error === null) return;
     this.store.setState({ error: null });
     await this.failedLoad?.();
+  }
+
+  private findOrStartLoad(target: TimelineTarget): RangeLoad {
+    const { invalidationCount } = this.replica;
+    const load = [...this.rangeLoads].find(
+      (candidate) => candidate.invalidationCount === invalidationCount && isEqual(candidate.target, target),
+    ) ?? { target, invalidationCount, range: loadRange(this.source, target) };
+    this.rangeLoads.add(load);
+    return load;
   }
 
   private recordFailure(cause: unknown, failedLoad: () => Promise<unknown>): DomainError {

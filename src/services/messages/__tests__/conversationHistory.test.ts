@@ -46,6 +46,14 @@ test('opening reads one page whatever the size of the history', async () => {
   expect(server.readCount).toBe(31);
 });
 
+test('concurrent moves to one target share its page', async () => {
+  const server = createServer(100);
+  const timeline = createRegistry(server).getHistory(TEST_CONVERSATION).getTimeline(null);
+  await Promise.all([timeline.moveToTarget({ type: 'newest' }), timeline.moveToTarget({ type: 'newest' })]);
+  expect(timeline.store.getState().messages.at(-1).id).toBe('m99');
+  expect(server.readCount).toBe(31);
+});
+
 test('an empty conversation receives its first message', async () => {
   const server = createServer(0);
   const { listIds } = await openTimeline(server);
@@ -172,6 +180,18 @@ test('the cache of an unreadable conversation is removed', async () => {
   await (await openTimeline(server)).closeTimeline();
   await createRegistry(server).reconcileSummaries('w1', []);
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+test('storage is scanned only when the set of readable conversations changes', async () => {
+  const storage = new UserStorage('u1');
+  const clearCache = jest.spyOn(storage, 'clearCache');
+  const registry = new HistoryRegistry(() => createServer(0).reader, storage);
+  const [first, second] = ['c1', 'c2'].map((id) => ({ workspaceId: 'w1', id, lastEditedAt: null }));
+  await registry.reconcileSummaries('w1', [first, second]);
+  await registry.reconcileSummaries('w1', [second, first]);
+  expect(clearCache).toHaveBeenCalledTimes(1);
+  await registry.reconcileSummaries('w1', [second]);
+  expect(clearCache).toHaveBeenCalledTimes(2);
 });
 
 test('after any operations the window is a current, contiguous slice of the server', async () => {

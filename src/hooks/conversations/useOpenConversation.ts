@@ -1,0 +1,27 @@
+// ─── useOpenConversation ─────────────────────────────────────────────────────
+// Opens a listed conversation, and requests its first page so that the server works while the screen renders.
+
+import { delay } from 'es-toolkit';
+import { getConversationKey } from '@domain/conversations/conversation';
+import { useSession } from '@/context/ServicesContext';
+import { getDividerPosition, type ConversationListItem } from '@/context/WorkspaceContext';
+import { getDefaultTarget, getKnownServerTime } from '@/services/messages/messageRange';
+import { useRootNavigation } from '../common/useRootNavigation';
+
+export function useOpenConversation(): (conversation: ConversationListItem) => Promise<void> {
+  const navigation = useRootNavigation();
+  const { histories } = useSession();
+  return async (conversation) => {
+    const key = getConversationKey(conversation);
+    const history = histories.getHistory(key);
+    await history.restoration;
+    const timeline = history.getTimeline(null);
+    if (timeline.range === null) {
+      // The screen moves to the same target, and so takes over this load.
+      void timeline.moveToTarget(getDefaultTarget(getDividerPosition(conversation)), getKnownServerTime(conversation));
+      // The SDK sends from a chain of microtasks, which a render in this task would precede.
+      await delay(0);
+    }
+    navigation.navigate('Conversation', key, { pop: true });
+  };
+}
