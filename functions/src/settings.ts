@@ -2,21 +2,20 @@
 // The operator's settings for the deployed functions, in one group per external service.
 // A value comes from `functions/.env` or, if it is confidential, from the JSON object in one Secret Manager secret.
 
-import { attempt } from 'es-toolkit';
+import { attempt, compact } from 'es-toolkit';
 import { z } from 'zod';
 import { DomainError } from '@domain/common/errors';
+import { trimSettings } from '@domain/common/trimSettings';
 
 /** One secret holds all confidential values, since a deployment requires every declared secret to exist. */
 export const SECRET_NAME = 'HALYARD_SECRETS';
 
+const listSchema = z.string().transform((text) => compact(text.split(/[\s,]+/)));
+
 const settingSchemas = {
   appStore: z.object({
     APP_STORE_ROOT_CERTIFICATE: z.base64().min(1),
-    APP_STORE_ENVIRONMENTS: z
-      .string()
-      .default('Production')
-      .transform((text) => text.split(','))
-      .pipe(z.array(z.enum(['Production', 'Sandbox']))),
+    APP_STORE_ENVIRONMENTS: listSchema.pipe(z.array(z.enum(['Production', 'Sandbox']))).default(['Production']),
     IOS_BUNDLE_ID: z.string().min(1),
   }),
   encryption: z.object({ ENCRYPTION_KEY: z.hex().length(64) }),
@@ -33,11 +32,7 @@ const settingSchemas = {
   iceServers: z
     .object({
       STUN_URL: z.url({ protocol: /^stuns?$/ }).optional(),
-      TURN_URLS: z
-        .string()
-        .transform((text) => text.split(','))
-        .pipe(z.array(z.url({ protocol: /^turns?$/ })))
-        .optional(),
+      TURN_URLS: listSchema.pipe(z.array(z.url({ protocol: /^turns?$/ }))).optional(),
       TURN_SECRET: z.string().min(16).optional(),
     })
     .refine(({ TURN_URLS, TURN_SECRET }) => !TURN_URLS || TURN_SECRET !== undefined, { path: ['TURN_SECRET'] }),
@@ -81,7 +76,10 @@ export function readSettings<Group extends SettingGroup>(
   group: Group,
   environment: Record<string, string | undefined> = process.env,
 ): Settings<Group> {
-  const result = settingSchemas[group].safeParse({ ...environment, ...parseSecrets(environment[SECRET_NAME]) });
+  const result = settingSchemas[group].safeParse({
+    ...trimSettings(environment),
+    ...trimSettings(parseSecrets(environment[SECRET_NAME])),
+  });
   if (result.success) return result.data as Settings<Group>;
   const names = result.error.issues.map(({ path }) => path.join('.')).join(', ');
   throw new DomainError('not-configured', `Settings of ${group} are missing or invalid: ${names}`);

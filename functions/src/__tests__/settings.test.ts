@@ -16,3 +16,14 @@ test('the error names every missing or invalid value', () => {
   );
   expect(() => readSettings('objectStore', { [SECRET_NAME]: '{' })).toThrow(SECRET_NAME);
 });
+
+test('blank values are unset, and whitespace around values and list items is ignored', () => {
+  const secret = 's'.repeat(16);
+  expect(
+    readSettings('iceServers', {
+      STUN_URL: '',
+      TURN_URLS: 'turn:a.example.com, turns:b.example.com,',
+      [SECRET_NAME]: JSON.stringify({ TURN_SECRET: `${secret}\n` }),
+    }),
+  ).toEqual({ TURN_URLS: ['turn:a.example.com', 'turns:b.example.com'], TURN_SECRET: secret });
+});

@@ -5,6 +5,8 @@ export const common = {
   clearField: 'Clear {{label}}',
   close: 'Close',
   copied: 'Copied',
+  configurationDescription: 'These build variables are missing or invalid:\n{{variables}}',
+  configurationTitle: 'This build isn’t set up',
   crashDescription: 'Your messages and drafts are safe.',
   crashTitle: 'Something went wrong',
   dateTimePlaceholders: { date: 'Choose a date', time: 'Choose a time', datetime: 'Choose a date and time' },
