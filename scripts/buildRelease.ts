@@ -1,14 +1,12 @@
 // ─── buildRelease ────────────────────────────────────────────────────────────
-// `npm run build`: exports the production entries, and fails if a bundle contains development or test code.
+// Exports the app's production entry, and fails if that or the functions' bundle contains development or test code.
 
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { buildSync } from 'esbuild';
-import { getFunctionsBuildOptions } from './functionsBuildOptions';
+import { FUNCTIONS_BUNDLE } from './functionsBuildOptions';
 
 const OUTPUT_DIRECTORY = 'dist';
-const FUNCTIONS_BUNDLE = 'functions/lib/index.js';
 const DEVELOPMENT_SOURCE_PATTERN = /^(\/|(\.\.\/)*)(dev|tests|bench)\//;
 
 function assertNoDevelopmentSources(sourceMapPaths: string[]): void {
@@ -22,7 +20,6 @@ function assertNoDevelopmentSources(sourceMapPaths: string[]): void {
   console.log(`${sourceMapPaths.length} production bundles contain nothing from dev/ or tests/`);
 }
 
-buildSync(getFunctionsBuildOptions('functions/src/index.ts', FUNCTIONS_BUNDLE));
 // Hermes ships no compiler for Linux on Arm.
 const bytecodeFlags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 // `--clear` is needed because Metro's cache holds the EXPO_PUBLIC_* values of the previous build.

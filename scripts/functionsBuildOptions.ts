@@ -4,6 +4,8 @@
 import type { BuildOptions } from 'esbuild';
 import functionsManifest from '../functions/package.json';
 
+export const FUNCTIONS_BUNDLE = `functions/${functionsManifest.main}`;
+
 export function getFunctionsBuildOptions(entryPoint: string, outputFile: string): BuildOptions {
   return {
     entryPoints: [entryPoint],
