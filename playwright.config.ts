@@ -8,8 +8,6 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   fullyParallel: true,
   forbidOnly: true,
-  // A test that passes only on a retry is reported as flaky.
-  retries: process.env.CI ? 2 : 0,
   workers: '50%',
   reporter: 'list',
   use: { actionTimeout: 20_000, launchOptions: getLaunchOptions() },
