@@ -7,6 +7,7 @@ import { text } from 'node:stream/consumers';
 import { startCase } from 'es-toolkit';
 import type { Configuration, default as OidcProvider } from 'oidc-provider';
 import { TEST_PASSWORD } from '../testLogins';
+import { createProviderAdapter } from './providerAdapter';
 import { getLocalIssuer, getLocalSsoSettings, LOCAL_OIDC_CLIENT } from './ssoSettings';
 
 const LIFETIME_SECONDS = 3600;
@@ -48,6 +49,7 @@ async function handleLogin(provider: OidcProvider, request: IncomingMessage, res
 function createConfiguration(): Configuration {
   const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
   return {
+    adapter: createProviderAdapter,
     clients: [
       {
         client_id: LOCAL_OIDC_CLIENT.clientId,
@@ -78,6 +80,8 @@ export async function createIdentityProvider(): Promise<RequestListener> {
   provider.Client.prototype.redirectUriAllowed = (uri) => uri.startsWith(`${getLocalSsoSettings().SSO_CALLBACK_URL}/`);
   const handleProtocolRequest = provider.callback();
   return (request, response) => {
+    // As hosted providers do. It disconnects a popup from the window that opened it.
+    response.setHeader('Cross-Origin-Opener-Policy', 'same-origin');
     const completion = request.url?.startsWith('/interaction/')
       ? handleLogin(provider, request, response)
       : handleProtocolRequest(request, response);
