@@ -7,6 +7,7 @@ import { idSchema } from '../common/validation';
 import { APP_URL_SCHEME } from '../messages/linkUrls';
 
 export const SSO_RETURN_PATH = 'sso-return';
+export const PHONE_SSO_RETURN_URL = `${APP_URL_SCHEME}://${SSO_RETURN_PATH}`;
 
 export const ssoStartSchema = z.object({
   /** The SHA-256 of `codeVerifier` in hexadecimal. */
@@ -20,5 +21,5 @@ export type SsoStart = z.output<typeof ssoStartSchema>;
 export type SsoProof = z.output<typeof ssoProofSchema>;
 
 export function getSsoReturnUrl(platform: SsoStart['platform'], webUrl: string): string {
-  return platform === 'web' ? new URL(`/${SSO_RETURN_PATH}`, webUrl).href : `${APP_URL_SCHEME}://${SSO_RETURN_PATH}`;
+  return platform === 'web' ? new URL(`/${SSO_RETURN_PATH}`, webUrl).href : PHONE_SSO_RETURN_URL;
 }

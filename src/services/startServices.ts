@@ -10,7 +10,7 @@ import { connectivityStore, startConnectivityMonitor } from './common/connectivi
 import { registerBackgroundDelivery } from './messages/backgroundDelivery';
 import { unregisterDeviceWhenSignedOut } from './notifications/pushRegistration';
 import { restoreAppearance } from './settings/appearanceStore';
-import { forwardSsoReturn } from './sso/authWindow';
+import { forwardSsoReturn } from './sso/forwardSsoReturn';
 
 export interface RunningServices extends AppServices {
   sessionController: SessionController;

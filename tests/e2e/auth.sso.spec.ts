@@ -14,7 +14,7 @@ import {
 } from '../support/browser';
 import { expect, REFUSAL_PATTERN, test } from '../support/fixtures';
 import { submitSignIn, submitSignOut } from '../support/signIn';
-import { generateDomain, signInAtProvider, submitConnection } from '../support/ssoScreens';
+import { generateDomain, openProviderPopup, signInAtProvider, submitConnection } from '../support/ssoScreens';
 
 test.beforeEach(({ expectedErrors }) => void expectedErrors.push(REFUSAL_PATTERN));
 
@@ -32,12 +32,14 @@ test('a member links their account through OIDC, and their password opens only t
   await expect(getVisibleText(page, 'No workspace uses company SSO for unknown.test')).toBeVisible();
 
   await getTextbox(page, 'Workspace domain').fill(member.email);
-  const [popup] = await Promise.all([page.waitForEvent('popup'), getButton(page, 'Continue').click()]);
-  await popup.getByLabel('Email').waitFor();
+  const popup = await openProviderPopup(page, 'Continue');
+  expect(await popup.evaluate(() => window.opener)).toBeNull();
   await popup.close();
+  await confirmDialog(page, 'Cancel');
   await expect(getVisibleText(page, 'The sign-in window was closed')).toBeVisible();
 
-  await signInAtProvider(page, 'Continue', member.email);
+  await (await openProviderPopup(page, 'Continue')).close();
+  await signInAtProvider(page, 'Open it again', member.email);
   await getTextbox(page, 'Password').fill(TEST_PASSWORD);
   await getButton(page, 'Link and sign in').click();
   await expect(getVisibleText(page, 'Tidewater')).toBeVisible();

@@ -2,7 +2,7 @@ import { confirmDialog, getButton, getVisibleText } from '../support/browser';
 import { REFUSAL_PATTERN } from '../support/fixtures';
 import { defineTour } from '../support/screenshots';
 import { submitSignIn } from '../support/signIn';
-import { generateDomain, signInAtProvider, submitConnection } from '../support/ssoScreens';
+import { generateDomain, openProviderPopup, signInAtProvider, submitConnection } from '../support/ssoScreens';
 
 defineTour('company SSO', async ({ backend, team, expectedErrors, openDevice, captureScreen }) => {
   expectedErrors.push(REFUSAL_PATTERN);
@@ -37,7 +37,9 @@ defineTour('company SSO', async ({ backend, team, expectedErrors, openDevice, ca
   await captureScreen(page, 'sso-required');
   await getButton(page, 'Continue with SSO').click();
   await captureScreen(page, 'sso-sign-in');
-  await signInAtProvider(page, 'Continue', formerMember.email);
+  await (await openProviderPopup(page, 'Continue')).close();
+  await captureScreen(page, 'sso-popup');
+  await signInAtProvider(page, 'Open it again', formerMember.email);
   await getVisibleText(page, 'You need a new invite').waitFor();
   await captureScreen(page, 'sso-invite');
 });

@@ -9,11 +9,18 @@ import { getButton, getTextbox } from './browser';
 
 export const generateDomain = () => `tide-${randomUUID().slice(0, 6)}.test`;
 
-export async function signInAtProvider(page: Page, buttonName: string, email: string): Promise<void> {
+export async function openProviderPopup(page: Page, buttonName: string): Promise<Page> {
   const [popup] = await Promise.all([page.waitForEvent('popup'), getButton(page, buttonName).click()]);
+  await popup.getByLabel('Email').waitFor();
+  return popup;
+}
+
+export async function signInAtProvider(page: Page, buttonName: string, email: string): Promise<void> {
+  const popup = await openProviderPopup(page, buttonName);
   await popup.getByLabel('Email').fill(email);
   await popup.getByLabel('Password').fill(TEST_PASSWORD);
-  await Promise.all([popup.waitForEvent('close'), getButton(popup, 'Sign in').click()]);
+  // The popup can close itself before a click has finished waiting for its navigation.
+  await Promise.all([popup.waitForEvent('close'), getButton(popup, 'Sign in').click({ noWaitAfter: true })]);
 }
 
 export async function submitConnection(page: Page, domain: string): Promise<void> {

@@ -59,8 +59,10 @@ export async function processSsoResponse(
   const result = await verifyAttempt(dependencies, attempt, parameters).catch((error: unknown) =>
     reportFailure(attempt, error),
   );
-  const returnUrl = getSsoReturnUrl(attempt.binding.platform, dependencies.getSsoSettings().WEB_URL);
-  return `${returnUrl}?${new URLSearchParams(result).toString()}`;
+  const { platform, codeChallenge } = attempt.binding;
+  // In a browser, `codeChallenge` selects the tab that waits for this result.
+  const query = new URLSearchParams({ ...result, ...(platform === 'web' && { codeChallenge }) });
+  return `${getSsoReturnUrl(platform, dependencies.getSsoSettings().WEB_URL)}?${query.toString()}`;
 }
 
 export function createSsoCallback(dependencies: Dependencies): HttpsFunction {

@@ -8,8 +8,8 @@ import { requestConfirmation } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useAction, useCallable } from '@/hooks/common/useAction';
+import { requestSsoProof } from '@/hooks/sso/requestSsoProof';
 import { callFunction } from '@/services/common/requests';
-import { obtainSsoProof } from '@/services/sso/obtainSsoProof';
 import { Button } from '../ui/Button';
 import { NoticeBanner } from '../ui/NoticeBanner';
 import { TitledCard } from '../ui/TitledCard';
@@ -24,16 +24,14 @@ interface SsoActivationStepsProps {
 
 export function SsoActivationSteps({ setup, domain, onChanged }: SsoActivationStepsProps): ReactElement {
   const { t } = useTranslation();
-  const { firebase, webUrl } = useServices();
+  const { firebase } = useServices();
   const { id: workspaceId, ssoConfig } = useWorkspace();
   const record = getVerificationRecord(workspaceId, domain);
   const mode = ssoConfig ? 'update' : 'enable';
 
   const verification = useCallable('verifySsoDomain', onChanged);
   const testSignIn = useAction(async () => {
-    const proof = await obtainSsoProof(webUrl, (start) =>
-      callFunction(firebase, 'startSsoTest', { ...start, workspaceId }),
-    );
+    const proof = await requestSsoProof((start) => callFunction(firebase, 'startSsoTest', { ...start, workspaceId }));
     await callFunction(firebase, 'completeSsoTest', { ...proof, workspaceId });
   }, onChanged);
   const activation = useAction(async () => {

@@ -12,7 +12,7 @@ import { useServices } from '@/context/ServicesContext';
 import { fetchPasswordToken } from '@/services/auth/passwordAuth';
 import { normalizeError } from '@/services/common/normalizeError';
 import { callFunction } from '@/services/common/requests';
-import { obtainSsoProof } from '@/services/sso/obtainSsoProof';
+import { requestSsoProof } from '../sso/requestSsoProof';
 import { useCurrentUser } from './useCurrentUser';
 import { useSessionGrants } from './useSessionGrants';
 
@@ -29,7 +29,7 @@ export interface ReauthenticationState {
 }
 
 export function useReauthentication(): ReauthenticationState {
-  const { firebase, webUrl } = useServices();
+  const { firebase } = useServices();
   const usesSso = Boolean(useSessionGrants().currentSession?.ssoWorkspaceId);
   const user = useCurrentUser();
   const isSecondStepRequired = user?.totpEnabled === true;
@@ -41,7 +41,7 @@ export function useReauthentication(): ReauthenticationState {
 
   const obtainProof = async (password: string): Promise<IdentityProof> => {
     if (usesSso) {
-      const proof = await obtainSsoProof(webUrl, (start) => callFunction(firebase, 'startSsoReauthentication', start));
+      const proof = await requestSsoProof((start) => callFunction(firebase, 'startSsoReauthentication', start));
       return { kind: 'sso', ...proof };
     }
     if (!user) throw new DomainError('unreachable', 'The user document has not loaded');

@@ -10,6 +10,12 @@ export const sso = {
   link: 'Link and sign in',
   linkDescription: '{{email}} already has an account in this workspace. Enter its Halyard password once to link it.',
   linkHeadline: 'Link your account',
+  popup: {
+    title: 'Continue in the sign-in window',
+    description:
+      'Your company’s sign-in page opened in another window. Halyard carries on as soon as you finish there.',
+    reopen: 'Open it again',
+  },
   reauthenticationNotice: 'Your company’s sign-in page will open to confirm that it’s you.',
   requiredDescription: 'Your workspace signs in through {{domain}} instead of with a password.',
   signInDescription: 'We’ll take you to your company’s sign-in page.',

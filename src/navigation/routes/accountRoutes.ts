@@ -10,32 +10,32 @@ export const accountRoutes = {
   EmailSignIn: {
     path: 'sign-in',
     access: 'signedOut',
-    loadComponent: async () => (await import('@/screens/auth/EmailSignInScreen')).EmailSignInScreen,
+    loadComponent: async () => (await import('@/screens/auth/accountScreens')).EmailSignInScreen,
   },
   SsoSignIn: {
     path: 'sign-in/sso',
     access: 'signedOut',
-    loadComponent: async () => (await import('@/screens/sso/SsoSignInScreen')).SsoSignInScreen,
+    loadComponent: async () => (await import('@/screens/auth/accountScreens')).SsoSignInScreen,
   },
   TwoStepPrompt: {
     path: 'sign-in/verify',
     access: 'signedOut',
-    loadComponent: async () => (await import('@/screens/auth/securityScreens')).TwoStepPromptScreen,
+    loadComponent: async () => (await import('@/screens/auth/accountScreens')).TwoStepPromptScreen,
   },
   SignUp: {
     path: 'sign-up',
     access: 'signedOut',
-    loadComponent: async () => (await import('@/screens/auth/SignUpScreen')).SignUpScreen,
+    loadComponent: async () => (await import('@/screens/auth/accountScreens')).SignUpScreen,
   },
   PasswordReset: {
     path: 'reset-password',
     access: 'signedOut',
-    loadComponent: async () => (await import('@/screens/auth/PasswordResetScreen')).PasswordResetScreen,
+    loadComponent: async () => (await import('@/screens/auth/accountScreens')).PasswordResetScreen,
   },
   EmailVerification: {
     path: 'settings/email',
     access: 'account',
-    loadComponent: async () => (await import('@/screens/auth/EmailVerificationScreen')).EmailVerificationScreen,
+    loadComponent: async () => (await import('@/screens/auth/accountScreens')).EmailVerificationScreen,
   },
 
   // account security
@@ -47,37 +47,37 @@ export const accountRoutes = {
   SecuritySettings: {
     path: 'settings/security',
     access: 'account',
-    loadComponent: async () => (await import('@/screens/auth/securityScreens')).SecuritySettingsScreen,
+    loadComponent: async () => (await import('@/screens/auth/accountScreens')).SecuritySettingsScreen,
   },
   TwoStepSetup: {
     path: 'settings/security/two-step',
     access: 'account',
-    loadComponent: async () => (await import('@/screens/auth/securityScreens')).TwoStepSetupScreen,
+    loadComponent: async () => (await import('@/screens/auth/accountScreens')).TwoStepSetupScreen,
   },
   TwoStepDisable: {
     path: 'settings/security/two-step/off',
     access: 'account',
-    loadComponent: async () => (await import('@/screens/auth/securityScreens')).TwoStepDisableScreen,
+    loadComponent: async () => (await import('@/screens/auth/accountScreens')).TwoStepDisableScreen,
   },
   RecoveryCodes: {
     path: 'settings/security/recovery-codes',
     access: 'account',
-    loadComponent: async () => (await import('@/screens/auth/securityScreens')).RecoveryCodesScreen,
+    loadComponent: async () => (await import('@/screens/auth/accountScreens')).RecoveryCodesScreen,
   },
   PasswordChange: {
     path: 'settings/security/password',
     access: 'account',
-    loadComponent: async () => (await import('@/screens/auth/securityScreens')).PasswordChangeScreen,
+    loadComponent: async () => (await import('@/screens/auth/accountScreens')).PasswordChangeScreen,
   },
   AccountDeletion: {
     path: 'settings/delete-account',
     access: 'account',
-    loadComponent: async () => (await import('@/screens/auth/securityScreens')).AccountDeletionScreen,
+    loadComponent: async () => (await import('@/screens/auth/accountScreens')).AccountDeletionScreen,
   },
   LoginCode: {
     path: 'settings/security/sign-in-code',
     access: 'account',
-    loadComponent: async () => (await import('@/screens/auth/securityScreens')).LoginCodeScreen,
+    loadComponent: async () => (await import('@/screens/auth/accountScreens')).LoginCodeScreen,
   },
 
   // settings

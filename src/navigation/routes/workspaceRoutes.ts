@@ -18,7 +18,7 @@ export const workspaceRoutes = {
   SsoSettings: {
     path: 'admin/sso',
     access: 'admin',
-    loadComponent: async () => (await import('@/screens/sso/SsoSettingsScreen')).SsoSettingsScreen,
+    loadComponent: async () => (await import('@/screens/auth/accountScreens')).SsoSettingsScreen,
   },
   WorkspaceMembers: {
     path: 'w/:workspaceId/admin/members',

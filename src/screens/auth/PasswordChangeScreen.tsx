@@ -29,7 +29,7 @@ export function PasswordChangeScreen({ navigation }: ScreenProps<'PasswordChange
       reauthenticationState.runReauthenticated(async (reauthentication) => {
         await callFunction(firebase, 'changePassword', { reauthentication, newPassword });
         showToast({ text: t('security.passwordChanged') });
-        navigation.goBack();
+        if (navigation.isFocused()) navigation.goBack();
       }),
   });
   return (

@@ -23,7 +23,7 @@ export function TwoStepDisableScreen({ navigation }: ScreenProps<'TwoStepDisable
         onSubmit={async (reauthentication) => {
           await callFunction(firebase, 'disableTwoStep', { reauthentication });
           showToast({ text: t('security.disable.done') });
-          navigation.goBack();
+          if (navigation.isFocused()) navigation.goBack();
         }}
       />
     </DetailScreen>

@@ -16,10 +16,10 @@ import { FormField } from '@/components/ui/FormField';
 import { useServices } from '@/context/ServicesContext';
 import { useSignInCompletion } from '@/hooks/auth/useSignInCompletion';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { requestSsoProof } from '@/hooks/sso/requestSsoProof';
 import { describeDevice } from '@/services/auth/deviceDescription';
 import { normalizeError } from '@/services/common/normalizeError';
 import { callFunction } from '@/services/common/requests';
-import { obtainSsoProof } from '@/services/sso/obtainSsoProof';
 import type { ScreenProps } from '@/types/navigation';
 
 type ExchangeRequest = Omit<CallableInput<'exchangeSsoCode'>, 'device'>;
@@ -28,7 +28,7 @@ const domainFormSchema = z.object({ domain: ssoDomainSchema });
 
 export function SsoSignInScreen({ route }: ScreenProps<'SsoSignIn'>): ReactElement {
   const { t } = useTranslation();
-  const { firebase, webUrl } = useServices();
+  const { firebase } = useServices();
   const completeSignIn = useSignInCompletion();
   // An exchange that the server will accept with an invite code or a password.
   const [pendingExchange, setPendingExchange] = useState<{ request: ExchangeRequest; refusal: DomainError }>();
@@ -48,7 +48,7 @@ export function SsoSignInScreen({ route }: ScreenProps<'SsoSignIn'>): ReactEleme
     defaultValues: { domain: route.params?.domain ?? '' },
     fieldsByErrorCode: { 'sso-domain-unknown': 'domain' },
     onSubmit: ({ domain }) =>
-      obtainSsoProof(webUrl, (start) => callFunction(firebase, 'startSso', { ...start, domain })).then(exchangeCode),
+      requestSsoProof((start) => callFunction(firebase, 'startSso', { ...start, domain })).then(exchangeCode),
   });
 
   if (pendingExchange) {

@@ -1,20 +1,39 @@
 // ─── authWindow.web ──────────────────────────────────────────────────────────
-// The popup of a browser sign-in, and the hand-over of its result to the window that opened it.
+// The popup of a browser sign-in. A provider's Cross-Origin-Opener-Policy disconnects it: `opener` is then null and
+// `closed` is true. So the result arrives on a BroadcastChannel, and only the user can report a cancellation.
 
 import { DomainError } from '@domain/common/errors';
-import { SSO_RETURN_PATH } from '@domain/sso/ssoReturn';
 import type { AuthWindow } from '@/types/authWindow';
+import { openReturnChannel } from './forwardSsoReturn.web';
 
-const WINDOW_NAME = 'halyard-sso';
-
-/** Browsers allow a popup only right after a click, so it opens empty while the provider's URL is requested. */
-export function reserveAuthWindow(): AuthWindow | null {
-  const popup = window.open('', WINDOW_NAME, 'popup,width=500,height=650');
+function openPopup(url: string): Window {
+  const popup = window.open(url, '_blank', 'popup,width=500,height=650');
   if (!popup) throw new DomainError('sso-popup-blocked');
-  return { name: WINDOW_NAME, isClosed: () => popup.closed, close: () => popup.close() };
+  return popup;
 }
 
-/** Must finish before the navigator mounts, which replaces the URL. */
-export async function forwardSsoReturn(): Promise<void> {
-  if (window.location.pathname === `/${SSO_RETURN_PATH}`) (await import('expo-web-browser')).maybeCompleteAuthSession();
+/** Browsers allow a popup only right after a click, so it opens empty while the provider's URL is requested. */
+export function reserveAuthWindow(): AuthWindow {
+  let popup = openPopup('');
+  return {
+    waitForReturnUrl: async ({ authorizationUrl, codeChallenge, confirmReopening }) => {
+      if (popup.closed) return null;
+      const channel = openReturnChannel(codeChallenge);
+      const returnUrl = new Promise<string>((resolve) => {
+        channel.onmessage = ({ data }: MessageEvent<string>) => resolve(data);
+      });
+      try {
+        popup.location.replace(authorizationUrl);
+        for (;;) {
+          const result = await Promise.race([returnUrl, confirmReopening()]);
+          if (result !== true) return result || null;
+          popup.close();
+          popup = openPopup(authorizationUrl);
+        }
+      } finally {
+        channel.close();
+      }
+    },
+    close: () => popup.close(),
+  };
 }

@@ -3,10 +3,12 @@
 
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { DomainError, isErrorCode } from '@domain/common/errors';
-import { getSsoReturnUrl, type SsoProof, type SsoStart } from '@domain/sso/ssoReturn';
+import type { SsoProof, SsoStart } from '@domain/sso/ssoReturn';
 import { describeDevice } from '../auth/deviceDescription';
 import { assertOnline } from '../common/connectivity';
 import { reserveAuthWindow } from './authWindow';
+
+export type SsoAttemptStarter = (start: SsoStart) => Promise<{ authorizationUrl: string }>;
 
 function readReturnedCode(returnUrl: string): string {
   const { searchParams } = new URL(returnUrl);
@@ -20,8 +22,8 @@ function readReturnedCode(returnUrl: string): string {
 
 /** Call it directly from a press, before any request: in a browser it opens a popup. */
 export async function obtainSsoProof(
-  webUrl: string,
-  startAttempt: (start: SsoStart) => Promise<{ authorizationUrl: string }>,
+  startAttempt: SsoAttemptStarter,
+  confirmReopening: () => Promise<boolean>,
 ): Promise<SsoProof> {
   assertOnline();
   const authWindow = reserveAuthWindow();
@@ -29,17 +31,11 @@ export async function obtainSsoProof(
     const { platform } = describeDevice();
     const codeVerifier = randomUUID() + randomUUID();
     const codeChallenge = await digestStringAsync(CryptoDigestAlgorithm.SHA256, codeVerifier);
-    const [{ authorizationUrl }, { openAuthSessionAsync }] = await Promise.all([
-      startAttempt({ codeChallenge, platform }),
-      import('expo-web-browser'),
-    ]);
-    if (authWindow?.isClosed()) throw new DomainError('sso-cancelled');
-    const result = await openAuthSessionAsync(authorizationUrl, getSsoReturnUrl(platform, webUrl), {
-      windowName: authWindow?.name,
-    });
-    if (result.type !== 'success') throw new DomainError('sso-cancelled');
-    return { code: readReturnedCode(result.url), codeVerifier };
+    const { authorizationUrl } = await startAttempt({ codeChallenge, platform });
+    const returnUrl = await authWindow.waitForReturnUrl({ authorizationUrl, codeChallenge, confirmReopening });
+    if (returnUrl === null) throw new DomainError('sso-cancelled');
+    return { code: readReturnedCode(returnUrl), codeVerifier };
   } finally {
-    authWindow?.close();
+    authWindow.close();
   }
 }
