@@ -42,6 +42,12 @@ export const authCallables = {
     request: z.object({ sessionIds: z.array(idSchema).max(MAX_SESSION_COUNT) }),
     response: z.void(),
   },
+  /** Asked by a device whose session has ended, which has no credential left. */
+  checkDeviceErasure: {
+    access: 'public',
+    request: z.object({ userId: idSchema, sessionId: idSchema.nullable() }),
+    response: z.object({ isErasureRequired: z.boolean() }),
+  },
   refreshEmailVerification: {
     access: 'session',
     request: z.object({}),

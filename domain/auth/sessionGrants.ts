@@ -33,6 +33,8 @@ export interface SessionGrants {
   /** The user id. */
   id: string;
   sessions: Record<string, SessionGrant>;
+  /** The latest sessions that the user signed out from another device. Their devices erase all local data. */
+  signedOutSessionIds?: string[];
 }
 
 export const SESSION_GRANTS_PATH: CollectionPath<SessionGrants> = 'sessionGrants';

@@ -6,7 +6,7 @@ import { changePassword } from './auth/changePassword';
 import { refreshEmailVerification } from './auth/emailVerification';
 import { createLoginCode, exchangeLoginCode } from './auth/loginCodes';
 import { exchangePasswordToken } from './auth/passwordSignIn';
-import { revokeAccountSessions, revokeSession } from './auth/sessions';
+import { checkDeviceErasure, revokeAccountSessions, revokeSession } from './auth/sessionRevocation';
 import { completeSecondStep } from './auth/signInChallenges';
 import {
   countRecoveryCodes,
@@ -74,6 +74,7 @@ export const callableHandlers: CallableHandlers = {
 
   // account security
   changePassword,
+  checkDeviceErasure,
   countRecoveryCodes,
   createLoginCode,
   disableTwoStep,

@@ -11,6 +11,7 @@ import {
   getTextbox,
   getVisibleText,
 } from '../support/browser';
+import { readLocalStorage, typeDraft } from '../support/deviceStorage';
 import { expect, REFUSAL_PATTERN, test } from '../support/fixtures';
 
 async function submitDeletion(page, confirmation = 'DELETE', password = TEST_PASSWORD) {
@@ -29,7 +30,12 @@ test('the last admin transfers the role and deletes the account, and their messa
   const direct = await backend.callFunction(ana, 'openDirectConversation', { workspaceId, userIds: [bo.userId] });
   await backend.insertMessage(general, { authorId: ana.userId, text: 'Goodbye, everyone' });
   await backend.insertMessage(direct, { authorId: ana.userId, text: 'The keys are on my desk' });
-  const [page, otherDevicePage, boPage] = await Promise.all([openDevice(ana), openDevice(ana), openDevice(bo)]);
+  const [page, otherDevicePage, boPage] = await Promise.all([
+    openDevice(ana),
+    openDevice(ana, getConversationUrl(general)),
+    openDevice(bo),
+  ]);
+  await typeDraft(otherDevicePage, 'One last thing');
 
   await getButton(page, 'Settings').click();
   await getButton(page, 'Delete account').click();
@@ -51,7 +57,8 @@ test('the last admin transfers the role and deletes the account, and their messa
   await expect(page.getByText('Your account was deleted')).toBeVisible();
   await expect(getButton(page, 'Email sign-in')).toBeVisible();
   await expect(getButton(otherDevicePage, 'Email sign-in')).toBeVisible();
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(ana.userId);
+  for (const devicePage of [page, otherDevicePage])
+    await expect.poll(() => readLocalStorage(devicePage)).not.toContain(ana.userId);
 
   const directRow = getConversationRow(boPage, 'Deleted user');
   await expect(directRow.getByLabel('1 unread')).toBeVisible();
@@ -78,6 +85,7 @@ test('an admin renames the workspace and removes a member; another member leaves
     openDevice(bo, getConversationUrl(channel)),
     openDevice(cy, '/settings'),
   ]);
+  await typeDraft(boPage, 'Salary bands');
   await expect(page.getByText(/of 10 GB used/)).toBeVisible();
   await getButton(page, /^Rename workspace/).click();
   await getTextbox(page, 'Workspace name').fill('Southwind');
@@ -89,6 +97,7 @@ test('an admin renames the workspace and removes a member; another member leaves
   await chooseMenuItem(page, 'Remove from workspace');
   await confirmDialog(page, 'Remove');
   await expect(getButton(boPage, 'Create workspace')).toBeVisible();
+  await expect.poll(() => readLocalStorage(boPage)).not.toContain('Salary bands');
   const memberships = backend.dependencies.firestore.collection(getConversationMembershipsPath(workspaceId, bo.userId));
   await expect.poll(async () => (await memberships.get()).size).toBe(0);
 

@@ -9,6 +9,7 @@ import {
   getVisibleText,
   restartApp,
 } from '../support/browser';
+import { readLocalStorage, typeDraft } from '../support/deviceStorage';
 import { expect, REFUSAL_PATTERN, test } from '../support/fixtures';
 import { submitSignIn, submitSignOut, submitSignUp } from '../support/signIn';
 
@@ -72,13 +73,13 @@ test('a link opens after sign-in, and sign-out leaves nothing on the device', as
   await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
 });
 
-test('a revoked device returns to Welcome and loses its cache', async ({ backend, team, openDevice }) => {
-  const page = await openDevice(team.bo);
-  await expect(getConversationRow(page, 'general')).toBeVisible();
+test('a revoked device returns to Welcome and loses its cache and drafts', async ({ backend, team, openDevice }) => {
+  const page = await openDevice(team.bo, getConversationUrl(team.general));
+  await typeDraft(page, 'Half a thought');
   const { sessionId } = await page.evaluate(() => JSON.parse(localStorage['halyard:v1:session']));
   await backend.callFunction(team.bo, 'revokeAccountSessions', { sessionIds: [sessionId] });
   await expect(getButton(page, 'Email sign-in')).toBeVisible();
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Northwind');
+  await expect.poll(() => readLocalStorage(page)).toBe('{}');
 });
 
 test('a new display name reaches teammates', async ({ backend, team, openDevice }) => {

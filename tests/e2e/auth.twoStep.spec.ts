@@ -5,8 +5,17 @@ import { getMessagesPath } from '@domain/messages/message';
 import { getStackAddress } from '@dev/stack/stackEnvironment';
 import { DEMO_PROJECT_ID, getServiceUrl } from '@dev/stackAddresses';
 import { TEST_PASSWORD } from '@dev/testLogins';
-import { confirmDialog, getButton, getConversationRow, getTextbox, getVisibleText } from '../support/browser';
+import {
+  confirmDialog,
+  getButton,
+  getConversationRow,
+  getConversationUrl,
+  getTextbox,
+  getVisibleText,
+} from '../support/browser';
+import { typeDraft } from '../support/deviceStorage';
 import { expect, REFUSAL_PATTERN, test } from '../support/fixtures';
+import { pressControl } from '../support/keyboardNavigation';
 import { submitSignIn, submitSignOut } from '../support/signIn';
 import { enableTwoStep, generateTotpCode, TOTP_STEP_MS } from '../support/twoStep';
 
@@ -16,9 +25,10 @@ test.beforeEach(({ expectedErrors }) => void expectedErrors.push(REFUSAL_PATTERN
 
 async function signInWithRecoveryCode(page, email, code) {
   await submitSignIn(page, email);
-  await getButton(page, 'Use a recovery code').click();
-  await getTextbox(page, 'Recovery code').fill(code);
-  await getButton(page, 'Verify').click();
+  await pressControl(getButton(page, 'Use a recovery code'));
+  await expect(getTextbox(page, 'Recovery code')).toBeFocused();
+  await page.keyboard.insertText(code);
+  await page.keyboard.press('Enter');
 }
 
 test('a recovery code from the setup signs in once @acceptance-02', async ({ openDevice, team }) => {
@@ -103,13 +113,15 @@ test('a password alone reads nothing and calls nothing, and five failures lock t
 
 test('a password change and a remote sign-out each end another device’s session', async ({ openDevice, team }) => {
   const page = await openDevice(team.ana, '/settings/security');
-  const otherPage = await openDevice(team.ana);
+  const otherPage = await openDevice(team.ana, getConversationUrl(team.general));
+  await typeDraft(otherPage, 'Half a thought');
+
   await getButton(page, 'Change password').click();
   await getTextbox(page, 'Current password').fill(TEST_PASSWORD);
   await getTextbox(page, 'New password').fill('a new password');
   await getButton(page, 'Change password').click();
   await submitSignIn(otherPage, team.ana.email, 'a new password');
-  await expect(getConversationRow(otherPage, 'general')).toBeVisible();
+  await expect(getConversationRow(otherPage, 'general')).toContainText('Half a thought');
   await getButton(page, /^Sign out Browser on/).click();
   await confirmDialog(page, 'Sign out');
   await expect(getButton(otherPage, 'Email sign-in')).toBeVisible();

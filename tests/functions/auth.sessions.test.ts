@@ -1,9 +1,11 @@
+import { range } from 'es-toolkit';
 import { SESSION_GRANTS_PATH } from '@domain/auth/sessionGrants';
 import { USERS_PATH } from '@domain/auth/user';
 import { MINUTE_MS } from '@domain/common/durations';
 import { getMembersPath } from '@domain/workspaces/workspace';
 import { handleUserUpdate } from '@functions/auth/userTrigger';
 import { advanceClock, backend, fetchPasswordToken, getOutcome, readDocument } from '../support/functions';
+import { enableTwoStep } from '../support/twoStep';
 
 const { auth, firestore } = backend.dependencies;
 const exchangeToken = (passwordToken) =>
@@ -56,4 +58,19 @@ test('a profile change reaches the membership, and a repeated trigger writes not
   await handleUserUpdate(backend.dependencies, account.userId);
   expect(member.displayName).toBe('Ana Lee');
   expect(await readDocument(membersPath, account.userId)).toEqual(member);
+});
+
+test('a device erases its unsent data after a sign-out from another device, and keeps it when its session ends otherwise', async () => {
+  const account = await backend.createAccount('Ana');
+  const [signedOut, switched, expired] = await Promise.all(range(3).map(() => backend.createSession(account.userId)));
+  await backend.callFunction(account, 'revokeAccountSessions', { sessionIds: [signedOut.sessionId] });
+  await backend.callFunction(switched, 'revokeSession', { sessionId: switched.sessionId });
+  await enableTwoStep(backend, account);
+
+  const responses = await Promise.all(
+    [signedOut, switched, expired, account].map(({ userId, sessionId }) =>
+      backend.callFunction(null, 'checkDeviceErasure', { userId, sessionId }),
+    ),
+  );
+  expect(responses.map(({ isErasureRequired }) => isErasureRequired)).toEqual([true, false, false, false]);
 });

@@ -1,14 +1,13 @@
 // ─── sessions ────────────────────────────────────────────────────────────────
-// Creates and revokes sessions, and derives the workspaces that each one opens.
+// Creates sessions, and derives the workspaces that each one opens.
 
 import { randomUUID } from 'node:crypto';
-import { difference, groupBy, mapValues, maxBy, minBy, omit } from 'es-toolkit';
+import { difference, groupBy, mapValues, maxBy, minBy } from 'es-toolkit';
 import type { SessionCredential } from '@domain/auth/authCallables';
 import { MAX_SESSION_COUNT, SESSION_GRANTS_PATH, type SessionGrant } from '@domain/auth/sessionGrants';
 import { USERS_PATH } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
 import { WORKSPACES_PATH, type Workspace } from '@domain/workspaces/workspace';
-import type { CallableHandler } from '../common/callable';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { deletePushTokens } from '../notifications/pushTokens';
@@ -21,11 +20,15 @@ export function canOpenWorkspace(session: SessionGrant, workspace: Workspace): b
   return session.ssoWorkspaceId === null ? workspace.ssoConfig === null : session.ssoWorkspaceId === workspace.id;
 }
 
-/** Applies `updateSessions`, then recomputes every session's `workspaceIds` from the user's memberships. */
+/**
+ * Applies `updateSessions`, then recomputes every session's `workspaceIds` from the user's memberships.
+ * With `isRemoteSignOut`, the removed sessions are added to `signedOutSessionIds`.
+ */
 export async function rebuildSessionGrants(
   { firestore }: Dependencies,
   userId: string,
   updateSessions: (sessions: Sessions) => Sessions = (sessions) => sessions,
+  { isRemoteSignOut = false }: { isRemoteSignOut?: boolean } = {},
 ): Promise<void> {
   const grantsReference = getCollection(firestore, SESSION_GRANTS_PATH).doc(userId);
   await firestore.runTransaction(async (transaction) => {
@@ -48,8 +51,14 @@ export async function rebuildSessionGrants(
       ...session,
       workspaceIds: workspaces.filter((workspace) => canOpenWorkspace(session, workspace)).map(({ id }) => id),
     }));
-    transaction.set(grantsReference, { id: userId, sessions });
-    deletePushTokens(firestore, transaction, difference(Object.keys(previousSessions), Object.keys(sessions)));
+    const revokedIds = difference(Object.keys(previousSessions), Object.keys(sessions));
+    const signedOutIds = [...(grants.data()?.signedOutSessionIds ?? []), ...(isRemoteSignOut ? revokedIds : [])];
+    transaction.set(grantsReference, {
+      id: userId,
+      sessions,
+      signedOutSessionIds: signedOutIds.slice(-MAX_SESSION_COUNT),
+    });
+    deletePushTokens(firestore, transaction, revokedIds);
   });
 }
 
@@ -86,15 +95,3 @@ export async function createSession(
   });
   return { userId, sessionId, customToken: await dependencies.auth.createCustomToken(userId, { sessionId }) };
 }
-
-export const revokeSession: CallableHandler<'revokeSession'> = ({ sessionId }, { caller, ...dependencies }) =>
-  rebuildSessionGrants(dependencies, caller.userId, (sessions) => {
-    const session = sessions[sessionId];
-    if (session && ![sessionId, session.issuerSessionId].includes(caller.sessionId)) {
-      throw new DomainError('access-denied', `The caller did not issue sessionId ${sessionId}`);
-    }
-    return omit(sessions, [sessionId]);
-  });
-
-export const revokeAccountSessions: CallableHandler<'revokeAccountSessions'> = ({ sessionIds }, context) =>
-  rebuildSessionGrants(context, context.caller.userId, (sessions) => omit(sessions, sessionIds));

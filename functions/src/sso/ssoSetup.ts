@@ -116,7 +116,7 @@ export const enableSso: CallableHandler<'enableSso'> = async ({ workspaceId }, c
     const sessions = mapValues(requireData(grants).sessions, (session, sessionId) =>
       sessionId === caller.sessionId ? { ...session, method: 'sso' as const, ssoWorkspaceId: workspaceId } : session,
     );
-    transaction.set(grants.ref, { id: caller.userId, sessions });
+    transaction.set(grants.ref, { ...requireData(grants), sessions });
     transaction.update(reference, { active: draft });
     transaction.update(getCollection(firestore, WORKSPACES_PATH).doc(workspaceId), {
       ssoConfig: pick(draft, ['protocol', 'metadataUrl', 'domain']),

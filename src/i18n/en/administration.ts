@@ -5,7 +5,7 @@ export const administration = {
   leaveConfirm: 'Leave',
   leaveTitle: 'Leave {{workspaceName}}?',
   leaveWarning:
-    'Your messages stay, and your open tasks go back to whoever created them. You’ll need a new invite to come back.',
+    'Your messages stay, your drafts are deleted, and your open tasks go back to whoever created them. You’ll need a new invite to come back.',
   left: 'You left {{workspaceName}}',
   memberCount_one: '{{count}} person',
   memberCount_other: '{{count}} people',

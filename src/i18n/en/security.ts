@@ -14,8 +14,9 @@ export const security = {
     signOutAllTitle: 'Sign out all other devices?',
     signOutDevice: 'Sign out {{device}}',
     signOutTitle: 'Sign out {{device}}?',
-    signOutWarning_one: 'It will lose access to your account straight away.',
-    signOutWarning_other: '{{count}} devices will lose access to your account straight away.',
+    signOutWarning_one: 'It will lose access to your account straight away, along with its drafts and unsent messages.',
+    signOutWarning_other:
+      '{{count}} devices will lose access to your account straight away, along with their drafts and unsent messages.',
     title: 'Other devices',
   },
   disable: {

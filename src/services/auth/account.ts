@@ -1,7 +1,7 @@
 // ─── account ─────────────────────────────────────────────────────────────────
 // The signed-in user's own account document, and the reachability of Auth.
 
-import { updateDoc } from 'firebase/firestore';
+import { getDocFromServer, updateDoc } from 'firebase/firestore';
 import { USERS_PATH, type User } from '@domain/auth/user';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getDocumentReference, subscribeToDocument } from '../common/collections';
@@ -15,6 +15,10 @@ export function createUserSource(userId: string): LiveSource<User | null> {
     subscribe: (firebase, observer) =>
       subscribeToDocument(getDocumentReference(firebase, USERS_PATH, userId), observer),
   };
+}
+
+export async function fetchUser(firebase: FirebaseClient, userId: string): Promise<User | undefined> {
+  return (await runRequest(() => getDocFromServer(getDocumentReference(firebase, USERS_PATH, userId)))).data();
 }
 
 export function updateUserProfile(

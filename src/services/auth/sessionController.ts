@@ -8,10 +8,14 @@ import { SESSION_GRANTS_PATH } from '@domain/auth/sessionGrants';
 import { SECOND_MS } from '@domain/common/durations';
 import type { AppServices } from '../appServices';
 import { getDocumentReference, subscribeToDocument, type Unsubscribe } from '../common/collections';
-import { normalizeError } from '../common/normalizeError';
+import { subscribeToReconnection } from '../common/connectivity';
+import { isConnectionError, normalizeError } from '../common/normalizeError';
 import { callFunction, runRequest } from '../common/requests';
+import { clearDownloadedMedia, clearOutgoingMedia } from './clearMediaCache';
+import { clearLostWorkspaces } from './lostWorkspaces';
+import { eraseObsoleteUserData, eraseUserData, recordEndedSession } from './retainedData';
 import { readStoredSession, writeStoredSession, type StoredSession } from './storedSession';
-import { clearOtherWorkspaces, createUserSession, type SessionIdentity, type UserSession } from './userSession';
+import { createUserSession, type SessionIdentity, type UserSession } from './userSession';
 
 const REVOCATION_TIMEOUT_MS = 5 * SECOND_MS;
 const GRANTS_RESTART_DELAY_MS = 5 * SECOND_MS;
@@ -46,8 +50,9 @@ export class SessionController {
     if (stored) this.openSession(stored);
     this.store.setState({ isRestored: true });
     onAuthStateChanged(this.services.firebase.auth, (user) => {
-      this.handleAuthUser(user).catch(this.services.crashReporter.reportError);
+      this.handleAuthUser(user).then(() => this.reviewRetainedData(), this.services.crashReporter.reportError);
     });
+    subscribeToReconnection(() => this.reviewRetainedData());
   }
 
   /** The last step of every sign-in method. */
@@ -67,15 +72,18 @@ export class SessionController {
     await callFunction(firebase, 'revokeSession', { sessionId: session.sessionId }, REVOCATION_TIMEOUT_MS).catch(
       () => undefined,
     );
-    await this.eraseSession(session, keepsUnsentData);
+    await (keepsUnsentData ? Promise.all([this.suspendSession(), signOut(firebase.auth)]) : this.eraseSession(session));
   }
 
   /** Removes the credential and the user's local data, also if a revocation has already closed `session`. */
-  async eraseSession(session: UserSession, keepsUnsentData: boolean = false): Promise<void> {
+  async eraseSession(session: UserSession): Promise<void> {
     await Promise.all([
       this.closeSession(),
-      ...(keepsUnsentData ? [] : [session.uploadQueue.clearEntries(), session.storage.clearDurable()]),
-      signOut(this.services.firebase.auth),
+      session.uploadQueue.clearEntries().then(clearOutgoingMedia),
+      // Other tabs follow Auth, and must find nothing to retain.
+      eraseUserData(session.userId)
+        .catch(this.services.crashReporter.reportError)
+        .then(() => signOut(this.services.firebase.auth)),
     ]);
   }
 
@@ -98,7 +106,7 @@ export class SessionController {
   }
 
   private async handleAuthUser(user: FirebaseUser | null): Promise<void> {
-    if (!user) return this.closeSession();
+    if (!user) return this.suspendSession();
     if (this.store.getState().session?.userId === user.uid) return;
     const { claims } = await user.getIdTokenResult();
     if (this.services.firebase.auth.currentUser === user)
@@ -120,7 +128,29 @@ export class SessionController {
     this.subscribeToGrants(session);
   }
 
-  /** Clears the cache. Unsent messages and drafts stay under the user's id, for their next sign-in. */
+  /** Closes the session. Unsent messages and drafts stay under the user's id, for their next sign-in. */
+  private async suspendSession(): Promise<void> {
+    const { session } = this.store.getState();
+    if (session) await Promise.all([this.closeSession(), recordEndedSession(session)]);
+  }
+
+  /** A request that fails is repeated at the next start, sign-in or reconnection. */
+  private reviewRetainedData(): void {
+    eraseObsoleteUserData(this.services.firebase, () => this.store.getState().session?.userId).catch((error: unknown) =>
+      this.reportCleanupError(error),
+    );
+  }
+
+  private reportCleanupError(error: unknown): void {
+    if (!isConnectionError(error)) this.services.crashReporter.reportError(error);
+  }
+
+  private async applyGrants(session: UserSession, workspaceIds: string[]): Promise<void> {
+    const hasLostWorkspace = this.store.getState().workspaceIds?.some((id) => !workspaceIds.includes(id));
+    this.updateState({ workspaceIds });
+    await Promise.all([clearLostWorkspaces(session, workspaceIds), hasLostWorkspace && clearDownloadedMedia()]);
+  }
+
   private async closeSession(): Promise<void> {
     const { session } = this.store.getState();
     if (!session) return;
@@ -128,7 +158,7 @@ export class SessionController {
     session.dispose();
     this.services.crashReporter.setUserId(null);
     this.updateState({ session: null, workspaceIds: null, selectedWorkspaceId: null });
-    await session.storage.clearCache();
+    await Promise.all([session.storage.clearCache(), clearDownloadedMedia()]);
   }
 
   private subscribeToGrants(session: UserSession): void {
@@ -141,9 +171,8 @@ export class SessionController {
       {
         onData: (grants) => {
           const workspaceIds = grants?.sessions[session.sessionId]?.workspaceIds;
-          if (workspaceIds) this.updateState({ workspaceIds });
-          (workspaceIds ? clearOtherWorkspaces(session, workspaceIds) : signOut(firebase.auth)).catch(
-            crashReporter.reportError,
+          (workspaceIds ? this.applyGrants(session, workspaceIds) : signOut(firebase.auth)).catch((error: unknown) =>
+            this.reportCleanupError(error),
           );
         },
         onError: (error) => {

@@ -6,7 +6,7 @@ import type { FirebaseClient } from '@/config/firebaseClient';
 import type { AppServices } from '../appServices';
 import { callStore } from '../calls/callStore';
 import { connectivityStore, subscribeToReconnection } from '../common/connectivity';
-import { ACCOUNT_SCOPE, LiveQueryRegistry } from '../common/liveQueries';
+import { LiveQueryRegistry } from '../common/liveQueries';
 import { callFunction, runRequest } from '../common/requests';
 import { subscribeToExternalStorageChanges } from '../common/storageEvents';
 import { UserStorage } from '../common/userStorage';
@@ -139,16 +139,4 @@ export function createUserSession({ firebase, crashReporter }: AppServices, iden
     restartConnection,
     dispose,
   };
-}
-
-/** Removes the cached data of every workspace outside `workspaceIds`. Unsent messages and drafts stay. */
-export function clearOtherWorkspaces(
-  { histories, queryClient, storage }: UserSession,
-  workspaceIds: string[],
-): Promise<void> {
-  const grantedScopes = new Set<unknown>([ACCOUNT_SCOPE, ...workspaceIds]);
-  const isRevoked = (cacheKey: string): boolean => !grantedScopes.has(cacheKey.split(':')[0]);
-  histories.disposeHistories(isRevoked);
-  queryClient.removeQueries({ predicate: ({ queryKey }) => !grantedScopes.has(queryKey[0]) });
-  return storage.clearCache(isRevoked);
 }

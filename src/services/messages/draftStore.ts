@@ -37,6 +37,13 @@ export class DraftStore {
     return this.saveDraft(key, draft.text === '' && draft.quotedId === undefined ? null : draft);
   }
 
+  listKeys(): TimelineKey[] {
+    return Object.keys(this.store.getState()).map((draftKey) => {
+      const [workspaceId = '', conversationId = '', parentId = ''] = draftKey.split(':');
+      return { workspaceId, conversationId, parentId: parentId || null };
+    });
+  }
+
   getText(key: TimelineKey): string {
     return this.store.getState()[getDraftKey(key)]?.text ?? '';
   }

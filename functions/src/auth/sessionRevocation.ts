@@ -1,0 +1,43 @@
+// ─── sessionRevocation ───────────────────────────────────────────────────────
+// Signs devices out, and tells a device without a session whether to erase the unsent data that it has kept.
+
+import { omit } from 'es-toolkit';
+import { SESSION_GRANTS_PATH } from '@domain/auth/sessionGrants';
+import { USERS_PATH } from '@domain/auth/user';
+import { DomainError } from '@domain/common/errors';
+import type { CallableHandler } from '../common/callable';
+import { getCollection } from '../common/collections';
+import { rebuildSessionGrants } from './sessions';
+
+export const revokeSession: CallableHandler<'revokeSession'> = ({ sessionId }, { caller, ...dependencies }) =>
+  rebuildSessionGrants(
+    dependencies,
+    caller.userId,
+    (sessions) => {
+      const session = sessions[sessionId];
+      if (session && ![sessionId, session.issuerSessionId].includes(caller.sessionId)) {
+        throw new DomainError('access-denied', `The caller did not issue sessionId ${sessionId}`);
+      }
+      return omit(sessions, [sessionId]);
+    },
+    { isRemoteSignOut: sessionId !== caller.sessionId },
+  );
+
+export const revokeAccountSessions: CallableHandler<'revokeAccountSessions'> = ({ sessionIds }, context) =>
+  rebuildSessionGrants(context, context.caller.userId, (sessions) => omit(sessions, sessionIds), {
+    isRemoteSignOut: true,
+  });
+
+export const checkDeviceErasure: CallableHandler<'checkDeviceErasure'> = async (
+  { userId, sessionId },
+  { firestore },
+) => {
+  const [user, grants] = await Promise.all([
+    getCollection(firestore, USERS_PATH).doc(userId).get(),
+    getCollection(firestore, SESSION_GRANTS_PATH).doc(userId).get(),
+  ]);
+  // After the purge, a deleted account has no document.
+  const isAccountDeleted = user.data()?.deletedAt !== null;
+  const isSignedOut = sessionId !== null && grants.data()?.signedOutSessionIds?.includes(sessionId) === true;
+  return { isErasureRequired: isAccountDeleted || isSignedOut };
+};

@@ -1,0 +1,49 @@
+// ─── retainedData ────────────────────────────────────────────────────────────
+// The unsent messages and drafts that stay on a device after a session has ended, for the user's next sign-in.
+// They are erased once the server reports that the account is deleted or that the user signed this device out.
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { uniq } from 'es-toolkit';
+import { z } from 'zod';
+import type { FirebaseClient } from '@/config/firebaseClient';
+import { callFunction } from '../common/requests';
+import { STORAGE_PREFIX, UserStorage } from '../common/userStorage';
+import { uploadEntrySchema } from '../media/uploads/uploadEntry';
+import { uploadPersistence } from '../media/uploads/uploadPersistence';
+import { clearOutgoingMedia } from './clearMediaCache';
+import type { SessionIdentity } from './userSession';
+
+const ENDED_SESSION_KEY_PREFIX = 'endedSession:';
+const USER_KEY_PATTERN = new RegExp(`^${STORAGE_PREFIX}([^:]+):(cache|durable):`);
+
+/** Stores `sessionId` beside the user's durable values. Without any, no unsent message needs a cached file. */
+export async function recordEndedSession({ userId, sessionId }: SessionIdentity): Promise<void> {
+  const storage = new UserStorage(userId);
+  const durableKeys = Object.keys(await storage.listDurable('', z.unknown()));
+  if (durableKeys.length > 0) await storage.writeDurable(`${ENDED_SESSION_KEY_PREFIX}sessionId`, sessionId);
+  else clearOutgoingMedia();
+}
+
+/** Removes the user's cache, durable values and retained files. */
+export async function eraseUserData(userId: string): Promise<void> {
+  const storage = new UserStorage(userId);
+  const uploads = Object.values(await storage.listDurable('', uploadEntrySchema));
+  await Promise.allSettled(uploads.flatMap(({ files }) => Object.keys(files)).map(uploadPersistence.releaseFile));
+  await Promise.all([storage.clearCache(), storage.clearDurable()]);
+}
+
+/** Asks the server about each user who has data on this device and is not signed in. */
+export async function eraseObsoleteUserData(
+  firebase: FirebaseClient,
+  getSignedInUserId: () => string | undefined,
+): Promise<void> {
+  const userIds = uniq((await AsyncStorage.getAllKeys()).flatMap((key) => USER_KEY_PATTERN.exec(key)?.[1] ?? []));
+  for (const userId of userIds.filter((id) => id !== getSignedInUserId())) {
+    const { sessionId = null } = await new UserStorage(userId).listDurable(ENDED_SESSION_KEY_PREFIX, z.string());
+    const { isErasureRequired } = await callFunction(firebase, 'checkDeviceErasure', { userId, sessionId });
+    // The user can have signed in again during the request.
+    if (!isErasureRequired || userId === getSignedInUserId()) continue;
+    await eraseUserData(userId);
+    if (getSignedInUserId() === undefined) clearOutgoingMedia();
+  }
+}
