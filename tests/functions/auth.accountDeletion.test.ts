@@ -4,12 +4,14 @@ import { getPurchasesPath } from '@domain/billing/purchase';
 import { getAttachmentsPath } from '@domain/media/attachment';
 import { getNotificationPreferencesPath } from '@domain/notifications/preferences';
 import { getMembersPath } from '@domain/workspaces/workspace';
+import { LocalBackend } from '@dev/seed/localBackend';
 import { postFiles } from '@dev/seed/seedAttachments';
 import { seedDemoWorkspace } from '@dev/seed/seedDemoWorkspace';
 import { createTeam } from '@dev/seed/team';
 import { handleUserUpdate } from '@functions/auth/userTrigger';
 import { PURCHASE_INTENTS_PATH } from '@functions/billing/billingCollections';
 import { PURGE_DELAY_MS, runPurgeJobs } from '@functions/purge/purgeJobs';
+import { readSettings } from '@functions/settings';
 import { insertBlock } from '../support/blocks';
 import { findDocumentPaths } from '../support/databaseScan';
 import {
@@ -21,7 +23,16 @@ import {
   readDocument,
 } from '../support/functions';
 import { registerTestDevice } from '../support/push';
-import { authorizeAttempt, callFunction, createCompany, setUpSso, signInWithSso, SSO_START } from '../support/sso';
+import {
+  authorizeAttempt,
+  callFunction,
+  createCompany,
+  exchangeCode,
+  obtainProof,
+  setUpSso,
+  signInWithSso,
+  SSO_START,
+} from '../support/sso';
 import { enableTwoStep } from '../support/twoStep';
 
 const { auth, firestore, objectStore } = backend.dependencies;
@@ -59,6 +70,12 @@ async function deleteAccount(account, { email = account.email, secondStepCode = 
       ...fields,
     }),
   );
+}
+
+async function deleteSsoAccount({ workspaceId }, session, assertion) {
+  const attempt = callFunction(session, 'startSsoReauthentication', SSO_START);
+  const proof = { kind: 'sso', ...(await authorizeAttempt(workspaceId, attempt, assertion)) };
+  return deleteAccount(session, { email: assertion.email, reauthentication: { proof, secondStepCode: null } });
 }
 
 function runDuePurgeJobs(overrides = {}) {
@@ -173,12 +190,65 @@ test('an SSO user re-authenticates at the provider, and the next sign-in creates
   const company = await setUpSso(await createCompany());
   const email = `leaver@${company.domain}`;
   const session = await signInWithSso(company, { email });
-  const attempt = callFunction(session, 'startSsoReauthentication', SSO_START);
-  const proof = { kind: 'sso', ...(await authorizeAttempt(company.workspaceId, attempt, { email })) };
-  expect(await deleteAccount(session, { email, reauthentication: { proof, secondStepCode: null } })).toBe('ok');
+  expect(await deleteSsoAccount(company, session, { email })).toBe('ok');
   await runDuePurgeJobs();
   expect(await findDocumentPaths(email)).toEqual([]);
 
   advanceClock(-PURGE_DELAY_MS);
   expect((await signInWithSso(company, { email })).userId).not.toBe(session.userId);
+});
+
+test('a removal from an SSO workspace outlasts the account, without its email or subject, until a new invite', async () => {
+  const company = await setUpSso(await createCompany());
+  const { admin, workspaceId, domain } = company;
+  const createInvite = async () => (await callFunction(admin, 'createInvite', { workspaceId, lifetimeDays: 1 })).code;
+  const assertion = { email: `removed@${domain}`, subject: `subject-${domain}` };
+  const oldCode = await createInvite();
+  const session = await signInWithSso(company, assertion);
+  await callFunction(admin, 'removeWorkspaceMember', { workspaceId, userId: session.userId });
+  expect(await deleteSsoAccount(company, session, assertion)).toBe('ok');
+  await runDuePurgeJobs();
+  advanceClock(-PURGE_DELAY_MS);
+  expect(await findDocumentPaths(assertion.email, assertion.subject)).toEqual([]);
+
+  for (const changes of [{}, { email: `renamed@${domain}` }, { subject: 'new' }]) {
+    expect(await getOutcome(signInWithSso(company, { ...assertion, ...changes }))).toBe('sso-invite-required');
+  }
+  expect(await getOutcome(signInWithSso(company, { email: `colleague@${domain}` }))).toBe('ok');
+  const proof = await obtainProof(company, assertion);
+  expect(await getOutcome(exchangeCode({ ...proof, inviteCode: oldCode }))).toBe('invite-revoked');
+  expect(await getOutcome(exchangeCode({ ...proof, inviteCode: await createInvite() }))).toBe('ok');
+  expect(await listDocuments(`workspaces/${workspaceId}/removalRecords`)).toEqual([]);
+});
+
+test('a removal before SSO was turned on also outlasts the account', async () => {
+  const company = await createCompany();
+  const { admin, member, workspaceId } = company;
+  const oldInvite = await callFunction(admin, 'createInvite', { workspaceId, lifetimeDays: 1 });
+  await callFunction(admin, 'removeWorkspaceMember', { workspaceId, userId: member.userId });
+  expect(await deleteAccount(member)).toBe('ok');
+
+  const newAccount = await backend.createAccount('Bo', member.email);
+  expect(await getOutcome(callFunction(newAccount, 'joinWorkspace', oldInvite))).toBe('invite-revoked');
+  await setUpSso(company);
+  expect(await getOutcome(signInWithSso(company, { email: member.email }))).toBe('sso-invite-required');
+});
+
+test('without an encryption key a former member deletes their account, and its devices are told to erase their data', async () => {
+  const keylessBackend = new LocalBackend({ getEncryptionKey: () => readSettings('encryption', {}) });
+  const { bo, workspaceId } = await createTeam(keylessBackend);
+  await keylessBackend.callFunction(bo, 'leaveWorkspace', { workspaceId });
+  await keylessBackend.callFunction(bo, 'requestAccountDeletion', {
+    confirmation: 'DELETE',
+    reauthentication: {
+      proof: { kind: 'password', passwordToken: await fetchPasswordToken(bo.email) },
+      secondStepCode: null,
+    },
+    acknowledgedWorkspaceIds: [],
+  });
+
+  const checkErasure = () => backend.callFunction(null, 'checkDeviceErasure', { userId: bo.userId, sessionId: null });
+  expect(await checkErasure()).toEqual({ isErasureRequired: true });
+  await runDuePurgeJobs();
+  expect(await checkErasure()).toEqual({ isErasureRequired: true });
 });

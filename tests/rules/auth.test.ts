@@ -57,6 +57,7 @@ test.each([
   'ssoConnections',
   'twoStepSecrets',
   'unknownCollection',
+  'workspaces/w1/removalRecords',
 ])('no client reads or writes %s', async (collectionName) => {
   const path = `${collectionName}/owner`;
   expect(await listWriters(path, { userId: 'owner', workspaceId: 'w1' }, { userId: 'member' })).toEqual([]);

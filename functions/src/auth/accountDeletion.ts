@@ -18,6 +18,8 @@ import { listAdmissionReferences } from '../purge/workspacePurgeSteps';
 import { isLastAdmin, listAdminIds, writeFormerMember } from '../workspaces/memberAdministration';
 import { getUserMembersQuery } from '../workspaces/members';
 import { loadGeneralChannel } from '../workspaces/membership';
+import { insertRemovalRecord } from '../workspaces/removals';
+import { getIdentitiesQuery } from './identities';
 import { verifyReauthentication } from './reauthentication';
 
 interface PlannedEffect extends DeletionEffect {
@@ -61,6 +63,7 @@ function markAccountDeleted(context: CallContext<SessionCaller>, acknowledgedWor
     assertDeletable(effects, acknowledgedWorkspaceIds);
     const deletedWorkspaceIds = listDeletedWorkspaceIds(effects);
     const members = await transaction.get(getUserMembersQuery(firestore, userId));
+    const identities = await transaction.get(getIdentitiesQuery(context, userId));
     const admissionReferences = await Promise.all(
       deletedWorkspaceIds.map((workspaceId) => listAdmissionReferences(context, transaction, workspaceId)),
     );
@@ -72,7 +75,15 @@ function markAccountDeleted(context: CallContext<SessionCaller>, acknowledgedWor
       workspaceIds: [],
       deletedAt: new Date(clock.getTime()),
     });
-    for (const member of members.docs) writeFormerMember(context, transaction, member.data(), 'deleted');
+    for (const member of members.docs.map((document) => document.data())) {
+      if (member.status === 'removed') {
+        const identityIds = identities.docs
+          .filter((identity) => identity.data().workspaceId === member.workspaceId)
+          .map(({ id }) => id);
+        insertRemovalRecord(context, transaction, member, identityIds);
+      }
+      writeFormerMember(context, transaction, member, 'deleted');
+    }
     for (const { general } of effects) {
       updateConversation(context, transaction, general, { memberIds: without(general.memberIds, userId) });
     }

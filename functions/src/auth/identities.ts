@@ -3,9 +3,9 @@
 // cannot change the password through the Auth API.
 
 import type { UserRecord } from 'firebase-admin/auth';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { Query, Transaction } from 'firebase-admin/firestore';
 import { displayNameSchema, MAX_DISPLAY_NAME_LENGTH, USERS_PATH, type User } from '@domain/auth/user';
-import type { CollectionPath } from '@domain/common/documents';
+import type { CollectionPath, Stored } from '@domain/common/documents';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 
@@ -20,6 +20,10 @@ interface Identity {
 }
 
 export const IDENTITIES_PATH: CollectionPath<Identity> = 'identities';
+
+export function getIdentitiesQuery({ firestore }: Dependencies, userId: string): Query<Identity, Stored<Identity>> {
+  return getCollection(firestore, IDENTITIES_PATH).where('userId', '==', userId);
+}
 
 function getPasswordIdentityId(uid: string): string {
   return `password-${uid}`;
@@ -79,13 +83,10 @@ export async function ensurePasswordUser(dependencies: Dependencies, userId: str
   return true;
 }
 
-export async function findPasswordUser({ firestore, auth }: Dependencies, userId: string): Promise<UserRecord | null> {
-  const identities = await getCollection(firestore, IDENTITIES_PATH)
-    .where('userId', '==', userId)
-    .where('provider', '==', 'password')
-    .get();
+export async function findPasswordUser(dependencies: Dependencies, userId: string): Promise<UserRecord | null> {
+  const identities = await getIdentitiesQuery(dependencies, userId).where('provider', '==', 'password').get();
   const subject = identities.docs[0]?.data().subject;
-  return subject === undefined ? null : auth.getUser(subject);
+  return subject === undefined ? null : dependencies.auth.getUser(subject);
 }
 
 /** Firebase has no password-reset trigger, but a reset advances `tokensValidAfterTime`. */

@@ -8,7 +8,7 @@ import { BLOCKS_COLLECTION_ID } from '@domain/moderation/memberBlock';
 import { getReportsPath } from '@domain/moderation/report';
 import { getNotificationPreferencesPath } from '@domain/notifications/preferences';
 import type { MemberKey } from '@domain/workspaces/workspace';
-import { IDENTITIES_PATH } from '../auth/identities';
+import { getIdentitiesQuery } from '../auth/identities';
 import { LOGIN_CODES_PATH } from '../auth/loginCodes';
 import { getTwoStepReference } from '../auth/secondStep';
 import { rebuildSessionGrants } from '../auth/sessions';
@@ -65,10 +65,9 @@ function deleteFirebaseUser(auth: Auth, uid: string): Promise<void> {
 
 /** Ends every session of a deleted account, and frees its email for a new one. */
 export const revokeAccountAccess: PurgeStep = async (dependencies, userId) => {
-  const { firestore, auth } = dependencies;
+  const { auth } = dependencies;
   await rebuildSessionGrants(dependencies, userId);
-  const identities = getCollection(firestore, IDENTITIES_PATH).where('userId', '==', userId);
-  await deleteQueryResults(identities, async ({ provider, subject }) => {
+  await deleteQueryResults(getIdentitiesQuery(dependencies, userId), async ({ provider, subject }) => {
     if (provider === 'password') await deleteFirebaseUser(auth, subject);
   });
   // The first sign-in with a custom token created this user.

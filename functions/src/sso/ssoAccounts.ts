@@ -1,7 +1,7 @@
 // ─── ssoAccounts ─────────────────────────────────────────────────────────────
 // Maps a provider's subject to an account. Both the identity and the match by email are limited to one workspace.
 
-import { sortBy } from 'es-toolkit';
+import { compact, sortBy } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { USERS_PATH, type User } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
@@ -13,6 +13,7 @@ import { hashText } from '../common/crypto';
 import type { Dependencies } from '../common/dependencies';
 import { assertInviteUsable, loadInvite } from '../workspaces/invites';
 import { addMember, loadGeneralChannel } from '../workspaces/membership';
+import { deleteRemovalRecords, findRemoval, type Removal } from '../workspaces/removals';
 import type { VerifiedSignIn } from './ssoAttempts';
 
 interface MemberAccount {
@@ -92,6 +93,25 @@ export function linkIdentity(
   });
 }
 
+/** Returns the person's earlier removal, if any. Throws unless `inviteCode` was created after it. */
+async function verifyAdmission(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  signIn: VerifiedSignIn,
+  member: Member | undefined,
+  inviteCode: string | undefined,
+): Promise<Removal | null> {
+  const { workspaceId } = signIn.connection;
+  const identifiers = compact([getIdentityId(signIn), signIn.assertion.email]);
+  const removal = await findRemoval(dependencies, transaction, workspaceId, { member, identifiers });
+  if (!removal) return null;
+  if (inviteCode === undefined) throw new DomainError('sso-invite-required');
+  const invite = await loadInvite(dependencies, transaction, inviteCode);
+  if (invite.workspaceId !== workspaceId) throw new DomainError('invite-invalid');
+  assertInviteUsable(dependencies, invite, removal);
+  return removal;
+}
+
 /** Returns the id of the person's account. It links, creates or readmits the account where that is needed. */
 export async function resolveSsoAccount(
   dependencies: Dependencies,
@@ -104,12 +124,9 @@ export async function resolveSsoAccount(
   const account = linkedAccount ?? (await findAccountByEmail(dependencies, transaction, signIn));
   const isActiveMember = account?.member.status === 'active';
 
-  if (account && !isActiveMember) {
-    if (inviteCode === undefined) throw new DomainError('sso-invite-required');
-    const invite = await loadInvite(dependencies, transaction, inviteCode);
-    if (invite.workspaceId !== workspaceId) throw new DomainError('invite-invalid');
-    await assertInviteUsable(dependencies, transaction, invite, account.user.id);
-  }
+  const removal = isActiveMember
+    ? null
+    : await verifyAdmission(dependencies, transaction, signIn, account?.member, inviteCode);
   // Anyone can register an address without verifying it, so the address alone does not identify that account's owner.
   if (account && !linkedAccount && !account.user.emailVerified && passwordAccountId !== account.user.id) {
     throw new DomainError('sso-password-required', 'emailVerified is false', { email: account.user.email });
@@ -124,6 +141,7 @@ export async function resolveSsoAccount(
       displayName: signIn.assertion.displayName ?? undefined,
     });
   if (general) addMember(dependencies, transaction, user, general);
+  deleteRemovalRecords(transaction, removal);
   if (!linkedAccount) linkIdentity(dependencies, transaction, signIn, user.id);
   return user.id;
 }

@@ -8,14 +8,16 @@ import { DAY_MS, MINUTE_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
 import { TYPED_CODE_ALPHABET } from '@domain/common/typedCodes';
 import { INVITE_CODE_LENGTH } from '@domain/workspaces/inviteCode';
-import { getMembersPath, WORKSPACES_PATH } from '@domain/workspaces/workspace';
+import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { canOpenWorkspace, rebuildSessionGrants } from '../auth/sessions';
 import { assertAccountAccess, type CallableHandler } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import { generateCode } from '../common/crypto';
 import type { Dependencies } from '../common/dependencies';
 import { consumeRateLimit, type RateLimit } from '../common/rateLimit';
+import { getMemberReference } from './members';
 import { addMember, loadGeneralChannel } from './membership';
+import { deleteRemovalRecords, findRemoval, type Removal } from './removals';
 
 interface InviteRecord {
   /** The invite code. */
@@ -70,16 +72,8 @@ export async function loadInvite(
 }
 
 /** A former member needs an invite that was created after their removal. */
-export async function assertInviteUsable(
-  { firestore, clock }: Dependencies,
-  transaction: Transaction,
-  invite: InviteRecord,
-  userId: string,
-): Promise<void> {
-  const member = (
-    await transaction.get(getCollection(firestore, getMembersPath(invite.workspaceId)).doc(userId))
-  ).data();
-  const predatesRemoval = member?.status === 'removed' && invite.createdAt < member.updatedAt;
+export function assertInviteUsable({ clock }: Dependencies, invite: InviteRecord, removal: Removal | null): void {
+  const predatesRemoval = removal !== null && invite.createdAt < removal.removedAt;
   if (invite.revokedAt !== null || predatesRemoval) throw new DomainError('invite-revoked');
   if (invite.expiresAt <= clock.getTime()) throw new DomainError('invite-expired');
 }
@@ -93,10 +87,14 @@ export const joinWorkspace: CallableHandler<'joinWorkspace'> = async ({ code }, 
     assertAccountAccess(caller, [workspaceId]);
     const user = requireData(await transaction.get(getCollection(firestore, USERS_PATH).doc(caller.userId)));
     if (user.workspaceIds.includes(workspaceId)) return { workspaceId };
-    await assertInviteUsable(context, transaction, invite, user.id);
+    const member = (await transaction.get(getMemberReference(firestore, { workspaceId, userId: user.id }))).data();
+    const removal = await findRemoval(context, transaction, workspaceId, { member, identifiers: [user.email] });
+    assertInviteUsable(context, invite, removal);
     const workspace = requireData(await transaction.get(getCollection(firestore, WORKSPACES_PATH).doc(workspaceId)));
     if (!canOpenWorkspace(caller.session, workspace)) throw new DomainError('sso-required');
     addMember(context, transaction, user, await loadGeneralChannel(context, transaction, workspaceId));
+    // Anyone can register an address without verifying it, which must not lift its owner's removal.
+    if (user.emailVerified) deleteRemovalRecords(transaction, removal);
     return { workspaceId };
   });
   await rebuildSessionGrants(context, caller.userId);
