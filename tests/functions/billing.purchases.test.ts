@@ -107,3 +107,16 @@ test('the workspace keeps the purchases of a deleted account, and later reports 
   expect(await listPurchases()).toMatchObject([{ userId: null }, { userId: null }]);
   expect(await readWorkspace()).toMatchObject({ plan: 'plus', aiCredits: 50 });
 });
+
+test('receipts and notifications for a purged workspace are answered and grant nothing', async () => {
+  const { firestore } = dependencies;
+  const subscription = await buyProduct('plus_monthly');
+  const unverifiedPack = await payForProduct('ai_credits_50');
+  await firestore.recursiveDelete(firestore.doc(`workspaces/${fixture.workspaceId}`));
+  fixture.workspaceId = await backend.createWorkspace('Contoso', fixture.payer);
+
+  expect(await emitEvent(subscription, 'renew')).toBe(200);
+  for (const transaction of [subscription, unverifiedPack])
+    expect(await submitReceipt(encodeFakeReceipt(transaction))).toBe('otherWorkspace');
+  expect(await listPurchases()).toEqual([]);
+});

@@ -26,24 +26,26 @@ interface Submission {
 }
 
 interface RecordResult {
-  /** Null when no workspace is known for the purchase yet. */
+  /** Null when no workspace is known for the purchase yet, or its workspace has been purged. */
   workspaceId: string | null;
   isNew: boolean;
 }
+
+const UNOWNED_RESULT: RecordResult = { workspaceId: null, isNew: false };
 
 function getDocumentId(store: StoreName, storeKey: string): string {
   return hashText(`${store}:${storeKey}`);
 }
 
+/** Undefined for an unknown purchase, and null for one whose workspace has been purged. */
 async function loadPurchase(
   { firestore }: Dependencies,
   transaction: Transaction,
   id: string,
-): Promise<Purchase | undefined> {
+): Promise<Purchase | null | undefined> {
   const claim = (await transaction.get(getCollection(firestore, PURCHASE_CLAIMS_PATH).doc(id))).data();
-  return (
-    claim && requireData(await transaction.get(getCollection(firestore, getPurchasesPath(claim.workspaceId)).doc(id)))
-  );
+  if (!claim) return undefined;
+  return (await transaction.get(getCollection(firestore, getPurchasesPath(claim.workspaceId)).doc(id))).data() ?? null;
 }
 
 /** A refund takes back what is left of its pack. A pack that is first seen refunded changes nothing. */
@@ -55,7 +57,7 @@ function computeBalance(balance: number, amount: number, isNew: boolean, isRefun
 async function writePurchase(
   dependencies: Dependencies,
   transaction: Transaction,
-  { purchase, replaced, isNew }: { purchase: Purchase; replaced: Purchase | undefined; isNew: boolean },
+  { purchase, replaced, isNew }: { purchase: Purchase; replaced?: Purchase | null; isNew: boolean },
 ): Promise<void> {
   const { firestore, clock } = dependencies;
   const { id, workspaceId, quantity, refundedAt } = purchase;
@@ -105,12 +107,12 @@ async function applySubmission(
   const { accountToken, replacedPurchaseKey, transactionId, refundedAt } = report;
   const id = getDocumentId(store, report.purchaseKey);
   const stored = await loadPurchase(dependencies, transaction, id);
+  if (stored === null) return UNOWNED_RESULT;
   const state = buildPurchaseState(report);
   if (stored) {
     if (isNewerReport(report, stored))
       await writePurchase(dependencies, transaction, {
         purchase: { ...stored, ...state },
-        replaced: undefined,
         isNew: false,
       });
     return { workspaceId: stored.workspaceId, isNew: false };
@@ -126,12 +128,14 @@ async function applySubmission(
   const refundReference = getCollection(firestore, UNCLAIMED_REFUNDS_PATH).doc(hashText(`${id}:${transactionId}`));
   if (!owner) {
     if (refundedAt !== null) transaction.set(refundReference, { id: refundReference.id, refundedAt });
-    return { workspaceId: null, isNew: false };
+    return UNOWNED_RESULT;
   }
   if ((await transaction.get(refundReference)).exists)
     throw new DomainError('receipt-invalid', `transactionId ${transactionId} was refunded`);
 
   const { workspaceId, userId } = owner;
+  if (!(await transaction.get(getCollection(firestore, WORKSPACES_PATH).doc(workspaceId))).exists)
+    return UNOWNED_RESULT;
   const purchase = { ...state, id, workspaceId, userId, store, createdAt: clock.getTime() };
   await writePurchase(dependencies, transaction, { purchase, replaced, isNew: true });
   if (intent?.reservesPlus) transaction.update(intents.doc(intent.id), { reservesPlus: false });
