@@ -21,12 +21,17 @@ test('a member buys each product, and a second member sees every change live', a
   await buyProduct(buyer, '50 AI credits');
   await expect(buyer.getByRole('dialog')).toContainText('AI summaries need Plus and cost 1 credit each');
   await confirmDialog(buyer, 'Buy anyway');
+  // Each purchase disables the offers and can move them, so the next click waits for its result.
+  await expect(buyer.getByTestId('balance-aiCredits')).toContainText('50');
   await buyProduct(buyer, 'Plus monthly');
+  await expect(getCurrentPlan(buyer)).toContainText(/^Plus.*Paid by/s);
   await expect(getCurrentPlan(observer)).toContainText(/^Plus.*Paid by Bo Kim · Renews/s);
   await expect(getButton(observer, /^Buy Plus/)).toHaveCount(0);
 
-  for (const name of ['Storage +100 GB', '200 AI credits', '5 transcription hours', '20 transcription hours'])
-    await buyProduct(buyer, name);
+  await buyProduct(buyer, 'Storage +100 GB');
+  await expect(getVisibleText(buyer, /^Storage \+100 GB$/)).toHaveCount(3);
+  for (const name of ['200 AI credits', '5 transcription hours', '20 transcription hours'])
+    await Promise.all([buyer.waitForResponse(/verifyPurchase/), buyProduct(buyer, name)]);
   await expectText(observer, 'of 200 GB used');
   await expect(observer.getByTestId('balance-aiCredits')).toContainText('250');
   await expect(observer.getByTestId('balance-transcriptionSeconds')).toContainText('25 h');
@@ -38,6 +43,7 @@ test('a member buys each product, and a second member sees every change live', a
   await expect(getCurrentPlan(observer)).toContainText(/^Free/);
   await expectText(observer, 'of 110 GB used');
 
+  await expect(getCurrentPlan(buyer)).not.toContainText('Paid by');
   await buyProduct(buyer, 'Plus yearly');
   await expect(getCurrentPlan(observer)).toContainText(/^Plus/);
   await pressPanelControl(buyer, 'button', 'Refund Plus yearly');

@@ -10,6 +10,7 @@ import {
   restartApp,
 } from '../support/browser';
 import { expect, REFUSAL_PATTERN, test } from '../support/fixtures';
+import { pressControl } from '../support/keyboardNavigation';
 import { submitSignUp } from '../support/signIn';
 
 test('an invite link survives a restart and sign-up, and stops working once revoked', async ({
@@ -29,7 +30,7 @@ test('an invite link survives a restart and sign-up, and stops working once revo
   await restartApp(page, '/');
   await submitSignUp(page, 'Eli Novak', `${randomUUID()}@example.test`);
   await expect(getTextbox(page, 'Invite code')).toHaveValue(link.slice(-11));
-  await getButton(page, 'Join workspace').click();
+  await pressControl(getButton(page, 'Join workspace'));
   await expect(page.getByRole('heading', { name: 'Northwind' })).toBeVisible();
 
   expectedErrors.push(REFUSAL_PATTERN);

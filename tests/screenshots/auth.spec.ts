@@ -12,6 +12,7 @@ defineTour('first use', async ({ openDevice, captureScreen }) => {
   await getButton(page, 'Forgot password?').click();
   await captureScreen(page, 'password-reset');
   await page.goto('/sign-up');
+  await page.getByLabel('Your name').waitFor();
   await captureScreen(page, 'sign-up');
   await getButton(page, 'Back').click();
   await submitSignUp(page, 'Eli Novak', `eli-${Date.now()}@example.test`);

@@ -1,33 +1,22 @@
 // ─── AccountDeletionNotices ──────────────────────────────────────────────────
 // The cards that say what an account's deletion does, and what prevents it.
 
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DeletionEffect } from '@domain/auth/accountDeletion';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
-import { radii, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';
 import { Button } from '../ui/Button';
-import { GlassCard } from '../ui/GlassCard';
 import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';
+import { TitledCard } from '../ui/TitledCard';
 
 interface ConsequenceRowProps {
   icon: IconName;
   text: string;
   isWarning?: boolean;
-}
-
-function TitledCard({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
-  return (
-    <GlassCard style={styles.card}>
-      <ThemedText role="heading" aria-level={2} variant="heading">
-        {title}
-      </ThemedText>
-      {children}
-    </GlassCard>
-  );
 }
 
 function ConsequenceRow({ icon, text, isWarning = false }: ConsequenceRowProps): ReactElement {
@@ -71,8 +60,10 @@ export function AdminTransferCard({
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   return (
-    <TitledCard title={t('accountDeletion.transferTitle')}>
-      <ThemedText>{t('accountDeletion.transferRequired', { workspaceName })}</ThemedText>
+    <TitledCard
+      title={t('accountDeletion.transferTitle')}
+      description={t('accountDeletion.transferRequired', { workspaceName })}
+    >
       <Button
         label={t('accountDeletion.chooseAdmin')}
         onPress={() => navigation.navigate('WorkspaceMembers', { workspaceId })}
@@ -82,7 +73,6 @@ export function AdminTransferCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.medium, padding: 20, borderRadius: radii.extraLarge },
   row: { flexDirection: 'row', gap: spacing.medium },
   text: { flex: 1 },
 });

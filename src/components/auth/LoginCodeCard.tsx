@@ -12,10 +12,10 @@ import { useIsScreenVisible } from '@/hooks/common/useLayout';
 import { useRemainingSeconds } from '@/hooks/common/useRemainingSeconds';
 import { ACCOUNT_SCOPE } from '@/services/common/liveQueries';
 import { callFunction } from '@/services/common/requests';
-import { radii, spacing } from '@/theme/tokens';
-import { GlassCard } from '../ui/GlassCard';
+import { spacing } from '@/theme/tokens';
 import { PendingState } from '../ui/StateViews';
 import { ThemedText } from '../ui/ThemedText';
+import { TitledCard } from '../ui/TitledCard';
 import { QR_IMAGE_SIZE, QrCodeImage } from './QrCodeImage';
 
 /** Leaves time to exchange a code that is scanned in its last displayed second. */
@@ -33,7 +33,7 @@ export function LoginCodeCard(): ReactElement {
   });
   const remainingSeconds = useRemainingSeconds(dataUpdatedAt + DISPLAY_DURATION_MS);
   return (
-    <GlassCard style={styles.card}>
+    <TitledCard>
       <ThemedText style={styles.text}>{t('security.loginCode.instructions')}</ThemedText>
       <View style={styles.codeArea}>
         {data && remainingSeconds > 0 ? (
@@ -47,12 +47,11 @@ export function LoginCodeCard(): ReactElement {
           <PendingState error={error} onRetry={refetch} />
         )}
       </View>
-    </GlassCard>
+    </TitledCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.large, padding: 20, borderRadius: radii.extraLarge },
   codeArea: { minHeight: QR_IMAGE_SIZE + 30, gap: spacing.medium },
   text: { textAlign: 'center', fontVariant: ['tabular-nums'] },
 });

@@ -20,7 +20,7 @@ export function PurchaseRow({ purchase, time }: { purchase: Purchase; time: numb
     <ListRow
       icon={PRODUCT_ICONS[PRODUCTS[productId].benefit]}
       title={formatProductName(productId, quantity)}
-      description={compact([payment, formatPurchaseStatus(purchase, time)]).join('\n')}
+      description={compact([formatPurchaseStatus(purchase, time), payment]).join('\n')}
     />
   );
 }

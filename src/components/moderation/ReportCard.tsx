@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Report } from '@domain/moderation/report';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { radii, spacing } from '@/theme/tokens';
+import { getParagraphStyle, joinTexts } from '@/utils/bidiText';
 import { formatListTime } from '@/utils/formatDate';
 import { formatMemberName } from '@/utils/formatNames';
 import { ProfileAvatarButton } from '../people/ProfileAvatarButton';
@@ -40,10 +41,14 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
       {/* The copy is shown as it was typed, so that a reported link shows its address and cannot be opened by accident. */}
       {messageCopy && (
         <GlassCard fill="field" style={styles.copy}>
-          {messageCopy.text !== '' && <ThemedText selectable>{messageCopy.text}</ThemedText>}
+          {messageCopy.text !== '' && (
+            <ThemedText selectable style={getParagraphStyle(messageCopy.text)}>
+              {messageCopy.text}
+            </ThemedText>
+          )}
           {messageCopy.fileNames.length > 0 && (
             <ThemedText variant="secondary" tone="secondaryText">
-              {t('moderation.fileNames', { names: messageCopy.fileNames.join(', ') })}
+              {t('moderation.fileNames', { names: joinTexts(messageCopy.fileNames, ', ') })}
             </ThemedText>
           )}
         </GlassCard>
@@ -51,7 +56,11 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
       <ThemedText variant="secondary" tone="secondaryText">
         {t('moderation.reportedBy', formatAttribution(report.reporterId, report.createdAt))}
       </ThemedText>
-      {details !== '' && <ThemedText selectable>{details}</ThemedText>}
+      {details !== '' && (
+        <ThemedText selectable style={getParagraphStyle(details)}>
+          {details}
+        </ThemedText>
+      )}
       {outcome !== null && closedById !== null && closedAt !== null ? (
         <ThemedText variant="secondaryStrong">
           {t(`moderation.outcomes.${outcome}`, formatAttribution(closedById, closedAt))}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { SSO_PROTOCOLS, ssoConnectionInputSchema, type SsoSetup } from '@domain/sso/ssoConnection';
 import { useServices } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { callFunction } from '@/services/common/requests';
 import { FormCard } from '../ui/FormCard';
@@ -36,6 +37,7 @@ export function SsoConnectionForm({ setup, onSaved }: SsoConnectionFormProps): R
     fieldsByErrorCode: { 'sso-metadata-invalid': 'metadataUrl', 'sso-client-secret-required': 'clientSecret' },
     onSubmit: (connection) => callFunction(firebase, 'saveSsoConnection', { workspaceId, connection }).then(onSaved),
   });
+  useDiscardConfirmation(form.formState.isDirty);
   const { value: protocol, onChange: setProtocol } = useController({ control: form.control, name: 'protocol' }).field;
   const fieldProps = {
     control: form.control,

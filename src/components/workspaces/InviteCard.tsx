@@ -3,13 +3,13 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, Share, StyleSheet, View } from 'react-native';
 import { formatTypedCode } from '@domain/common/typedCodes';
 import type { Invite } from '@domain/workspaces/workspaceCallables';
 import { useServices } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { copyToClipboard } from '@/hooks/common/copyToClipboard';
-import { useCallable } from '@/hooks/common/useAction';
+import { useAction, useCallable } from '@/hooks/common/useAction';
 import { spacing } from '@/theme/tokens';
 import { formatDateTime } from '@/utils/formatDate';
 import { Button } from '../ui/Button';
@@ -19,38 +19,53 @@ import { ThemedText } from '../ui/ThemedText';
 export function InviteCard({ invite, onRevoked }: { invite: Invite; onRevoked: () => unknown }): ReactElement {
   const { t } = useTranslation();
   const { webUrl } = useServices();
-  const workspaceId = useWorkspace().id;
+  const { id: workspaceId, name } = useWorkspace();
   const revocation = useCallable('revokeInvite', onRevoked);
   const code = formatTypedCode(invite.code);
+  const link = `${webUrl}/join/${code}`;
+  const sharing = useAction(() => Share.share({ message: t('workspaces.inviteMessage', { name, link }) }));
   return (
     <GlassCard style={styles.card}>
       <ThemedText selectable testID="invite-code" variant="title" style={styles.code}>
         {code}
       </ThemedText>
-      <ThemedText variant="secondary" tone="secondaryText">
-        {t('workspaces.inviteExpiry', { date: formatDateTime(invite.expiresAt) })}
-      </ThemedText>
-      <View style={styles.actions}>
-        <Button
-          isCompact
-          variant="secondary"
-          icon="link-outline"
-          label={t('workspaces.copyLink')}
-          onPress={() => copyToClipboard(`${webUrl}/join/${code}`)}
-        />
-        <Button
-          isCompact
-          variant="secondary"
-          icon="copy-outline"
-          label={t('workspaces.copyCode')}
-          onPress={() => copyToClipboard(code)}
-        />
+      <View style={styles.expiry}>
+        <ThemedText variant="secondary" tone="secondaryText" style={styles.expiryText}>
+          {t('workspaces.inviteExpiry', { date: formatDateTime(invite.expiresAt) })}
+        </ThemedText>
         <Button
           isCompact
           variant="text"
           label={t('workspaces.revoke')}
           isLoading={revocation.isPending}
           onPress={() => revocation.mutate({ workspaceId, code })}
+        />
+      </View>
+      <View style={styles.actions}>
+        {Platform.OS === 'web' ? (
+          <Button
+            isCompact
+            icon="link-outline"
+            label={t('workspaces.copyLink')}
+            onPress={() => copyToClipboard(link)}
+            style={styles.action}
+          />
+        ) : (
+          <Button
+            isCompact
+            icon="share-outline"
+            label={t('workspaces.shareLink')}
+            onPress={sharing.mutate}
+            style={styles.action}
+          />
+        )}
+        <Button
+          isCompact
+          variant="secondary"
+          icon="copy-outline"
+          label={t('workspaces.copyCode')}
+          onPress={() => copyToClipboard(code)}
+          style={styles.action}
         />
       </View>
     </GlassCard>
@@ -60,5 +75,8 @@ export function InviteCard({ invite, onRevoked }: { invite: Invite; onRevoked: (
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.large, paddingVertical: spacing.medium },
   code: { letterSpacing: 1.5 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.small, marginTop: spacing.tiny },
+  expiry: { flexDirection: 'row', alignItems: 'center', marginTop: -spacing.small, marginEnd: -spacing.tiny },
+  expiryText: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.small },
+  action: { flexGrow: 1 },
 });

@@ -5,6 +5,7 @@ import { xor } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import type { Member } from '@domain/workspaces/workspace';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { joinTexts } from '@/utils/bidiText';
 import { formatMemberName } from '@/utils/formatNames';
 import { Button } from '../ui/Button';
 import { ThemedText } from '../ui/ThemedText';
@@ -29,7 +30,10 @@ export function MemberPicker({ members, submitLabel, isSubmitting, onSubmit }: M
       />
       {selectedIds.length > 0 && (
         <ThemedText variant="secondary" tone="secondaryText" numberOfLines={2}>
-          {selectedIds.map((userId) => formatMemberName(membersById.get(userId))).join(', ')}
+          {joinTexts(
+            selectedIds.map((userId) => formatMemberName(membersById.get(userId))),
+            ', ',
+          )}
         </ThemedText>
       )}
       <Button

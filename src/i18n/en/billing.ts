@@ -13,7 +13,7 @@ export const billing = {
   creditsWithoutPlus: `${SUMMARY_COST} This workspace is on Free, so it keeps these credits but can’t use them until it has Plus.`,
   currentPlan: 'Current plan',
   features: {
-    aiSummaries: `AI summaries of meetings, for ${AI_SUMMARY_CREDIT_COST} credit each`,
+    aiSummaries: `AI summaries, ${AI_SUMMARY_CREDIT_COST} credit each`,
     callDuration: 'Up to {{minutes}} minutes a call',
     callParticipants: 'Calls with up to {{participantCount}} people',
     storage: '{{size}} of storage',

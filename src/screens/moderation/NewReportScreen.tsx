@@ -13,6 +13,7 @@ import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { EmptyState } from '@/components/ui/StateViews';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { useBlockControl } from '@/hooks/moderation/useMemberBlocks';
+import { spacing } from '@/theme/tokens';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 
 function NewReportView({
@@ -33,7 +34,7 @@ function NewReportView({
     <DetailScreen title={hasMessage ? t('moderation.reportMessage') : t('moderation.reportName', { name })}>
       {isSent ? (
         <EmptyState icon="checkmark" title={t('moderation.sentTitle')} description={t('moderation.sentDescription')}>
-          <Button label={t('moderation.done')} onPress={onClose} style={styles.button} />
+          <Button label={t('moderation.done')} onPress={onClose} style={[styles.button, styles.firstButton]} />
           {!isBlocked && (
             <Button
               variant="secondary"
@@ -61,4 +62,5 @@ export function NewReportScreen({ navigation, route: { params } }: ScreenProps<'
 
 const styles = StyleSheet.create({
   button: { alignSelf: 'stretch' },
+  firstButton: { marginTop: spacing.medium },
 });

@@ -16,6 +16,7 @@ import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
+import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { updateUserProfile } from '@/services/auth/account';
 import { callFunction } from '@/services/common/requests';
@@ -38,15 +39,19 @@ export function ProfileEditScreen(): ReactElement {
         profile.jobTitle !== jobTitle &&
           callFunction(firebase, 'updateMemberProfile', { workspaceId: workspace.id, jobTitle: profile.jobTitle }),
       ]);
+      form.reset(profile);
       showToast({ text: t('common.saved') });
     },
   });
+  useDiscardConfirmation(form.formState.isDirty);
   return (
     <DetailScreen title={t('settings.profile')}>
       <View style={styles.identity}>
         <MemberAvatar userId={userId} size={96} />
         <ProfilePhotoButtons />
-        <ThemedText tone="secondaryText">{email}</ThemedText>
+        <ThemedText tone="secondaryText" style={styles.email}>
+          {email}
+        </ThemedText>
       </View>
       <FormCard form={form} submitLabel={t('common.save')}>
         <FormField
@@ -72,4 +77,5 @@ export function ProfileEditScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: spacing.small, paddingVertical: spacing.large },
+  email: { textAlign: 'center' },
 });

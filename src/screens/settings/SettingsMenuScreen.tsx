@@ -52,11 +52,6 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
         title={t('moderation.blockedPeople')}
         onPress={() => navigation.navigate('BlockList')}
       />
-      <ListRow
-        icon="compass-outline"
-        title={t('conversations.browseChannels')}
-        onPress={() => navigation.navigate('ChannelDirectory')}
-      />
       <ListRow icon="ribbon-outline" title={t('billing.title')} onPress={() => navigation.navigate('Plans')} />
       {currentMember.role === 'admin' && (
         <ListRow

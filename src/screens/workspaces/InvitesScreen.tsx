@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { INVITE_LIFETIME_DAYS } from '@domain/workspaces/inviteCode';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
-import { FilterPills } from '@/components/ui/FilterPills';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
+import { RadioPills } from '@/components/ui/RadioPills';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { PendingState } from '@/components/ui/StateViews';
-import { ThemedText } from '@/components/ui/ThemedText';
+import { TitledCard } from '@/components/ui/TitledCard';
 import { InviteCard } from '@/components/workspaces/InviteCard';
 import { useServices } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
@@ -35,20 +35,22 @@ export function InvitesScreen(): ReactElement {
   const creation = useCallable('createInvite', reloadInvites);
   return (
     <DetailScreen title={t('workspaces.invitePeople')} subtitle={name}>
-      <ThemedText tone="secondaryText">{t('workspaces.inviteDescription')}</ThemedText>
-      <FilterPills
-        values={INVITE_LIFETIME_DAYS}
-        selectedValue={lifetimeDays}
-        getLabel={(count) => t('workspaces.inviteLifetime', { count })}
-        onSelect={setLifetimeDays}
-      />
-      <Button
-        icon="add"
-        label={t('workspaces.createInvite')}
-        isDisabled={!invites}
-        isLoading={creation.isPending}
-        onPress={() => creation.mutate({ workspaceId, lifetimeDays })}
-      />
+      <TitledCard description={t('workspaces.inviteDescription')}>
+        <RadioPills
+          label={t('workspaces.inviteLifetimeLabel')}
+          values={INVITE_LIFETIME_DAYS}
+          selectedValue={lifetimeDays}
+          getLabel={(count) => t('workspaces.inviteLifetime', { count })}
+          onSelect={setLifetimeDays}
+        />
+        <Button
+          icon="add"
+          label={t('workspaces.createInvite')}
+          isDisabled={!invites}
+          isLoading={creation.isPending}
+          onPress={() => creation.mutate({ workspaceId, lifetimeDays })}
+        />
+      </TitledCard>
       <SectionHeader title={t('workspaces.activeInvites')} />
       {!invites && <PendingState error={error} onRetry={reloadInvites} />}
       {invites?.length === 0 && <NoticeBanner icon="mail-open-outline" text={t('workspaces.noInvites')} />}

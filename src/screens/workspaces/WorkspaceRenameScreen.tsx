@@ -10,11 +10,11 @@ import { FormField } from '@/components/ui/FormField';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { callFunction } from '@/services/common/requests';
-import type { ScreenProps } from '@/types/navigation';
 
-export function WorkspaceRenameScreen({ navigation }: ScreenProps<'WorkspaceRename'>): ReactElement {
+export function WorkspaceRenameScreen(): ReactElement {
   const { t } = useTranslation();
   const { firebase } = useSession();
   const workspace = useWorkspace();
@@ -24,9 +24,10 @@ export function WorkspaceRenameScreen({ navigation }: ScreenProps<'WorkspaceRena
     onSubmit: async ({ name }) => {
       await callFunction(firebase, 'updateWorkspace', { workspaceId: workspace.id, name });
       showToast({ text: t('common.saved') });
-      navigation.goBack();
+      closeScreen();
     },
   });
+  const closeScreen: () => void = useDiscardConfirmation(form.formState.isDirty);
   return (
     <DetailScreen title={t('administration.rename')}>
       <FormCard form={form} submitLabel={t('common.save')}>
