@@ -38,6 +38,7 @@ export const moderation = {
   reportedMessage: 'Message from {{name}}',
   reports: 'Reports',
   resolve: 'Mark resolved',
+  selfReport: 'You can’t report yourself',
   send: 'Send report',
   sentDescription: 'Thank you. Your workspace’s admins can now review it.',
   sentTitle: 'Report sent',

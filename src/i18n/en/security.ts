@@ -9,7 +9,7 @@ export const security = {
   currentPassword: 'Current password',
   devices: {
     browser: 'Browser on {{name}}',
-    methods: { password: 'Password · {{time}}', qr: 'Sign-in code · {{time}}', sso: 'Company SSO · {{time}}' },
+    methods: { password: 'Password\n{{time}}', qr: 'Sign-in code\n{{time}}', sso: 'Company SSO\n{{time}}' },
     signOutAll: 'Sign out all other devices',
     signOutAllTitle: 'Sign out all other devices?',
     signOutDevice: 'Sign out {{device}}',

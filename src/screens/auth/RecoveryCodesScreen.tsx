@@ -4,6 +4,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReauthenticationCard } from '@/components/auth/ReauthenticationCard';
+import { TwoStepGate } from '@/components/auth/TwoStepGate';
 import { RecoveryCodesCard } from '@/components/auth/RecoveryCodesCard';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { useSession } from '@/context/ServicesContext';
@@ -19,16 +20,18 @@ export function RecoveryCodesScreen({ navigation }: ScreenProps<'RecoveryCodes'>
       {recoveryCodes ? (
         <RecoveryCodesCard recoveryCodes={recoveryCodes} onDone={() => navigation.goBack()} />
       ) : (
-        <ReauthenticationCard
-          title={t('security.recovery.regenerateTitle')}
-          description={t('security.recovery.regenerateDescription')}
-          submitLabel={t('security.recovery.regenerate')}
-          onSubmit={async (reauthentication) =>
-            setRecoveryCodes(
-              (await callFunction(firebase, 'regenerateRecoveryCodes', { reauthentication })).recoveryCodes,
-            )
-          }
-        />
+        <TwoStepGate>
+          <ReauthenticationCard
+            title={t('security.recovery.regenerateTitle')}
+            description={t('security.recovery.regenerateDescription')}
+            submitLabel={t('security.recovery.regenerate')}
+            onSubmit={async (reauthentication) =>
+              setRecoveryCodes(
+                (await callFunction(firebase, 'regenerateRecoveryCodes', { reauthentication })).recoveryCodes,
+              )
+            }
+          />
+        </TwoStepGate>
       )}
     </DetailScreen>
   );

@@ -4,6 +4,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReauthenticationCard } from '@/components/auth/ReauthenticationCard';
+import { TwoStepGate } from '@/components/auth/TwoStepGate';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
@@ -15,17 +16,19 @@ export function TwoStepDisableScreen({ navigation }: ScreenProps<'TwoStepDisable
   const { firebase } = useSession();
   return (
     <DetailScreen title={t('security.twoStep')}>
-      <ReauthenticationCard
-        title={t('security.disable.title')}
-        description={t('security.disable.description')}
-        submitLabel={t('security.disable.submit')}
-        submitVariant="destructive"
-        onSubmit={async (reauthentication) => {
-          await callFunction(firebase, 'disableTwoStep', { reauthentication });
-          showToast({ text: t('security.disable.done') });
-          if (navigation.isFocused()) navigation.goBack();
-        }}
-      />
+      <TwoStepGate>
+        <ReauthenticationCard
+          title={t('security.disable.title')}
+          description={t('security.disable.description')}
+          submitLabel={t('security.disable.submit')}
+          submitVariant="destructive"
+          onSubmit={async (reauthentication) => {
+            await callFunction(firebase, 'disableTwoStep', { reauthentication });
+            showToast({ text: t('security.disable.done') });
+            if (navigation.isFocused()) navigation.goBack();
+          }}
+        />
+      </TwoStepGate>
     </DetailScreen>
   );
 }

@@ -4,7 +4,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform, View } from 'react-native';
+import { Linking, Platform, StyleSheet, View } from 'react-native';
 import { securityCallables } from '@domain/auth/securityCallables';
 import type { CallableResponse } from '@domain/callables';
 import { QrCodeImage } from '@/components/auth/QrCodeImage';
@@ -49,7 +49,9 @@ function SetupForm({ secret, uri, onEnabled }: SetupFormProps): ReactElement {
       >
         <QrCodeImage text={uri} label={t('security.setup.imageLabel')} />
         <View>
-          <SecretText testID="totp-secret">{secret.replace(/.{4}(?!$)/g, '$& ')}</SecretText>
+          <SecretText testID="totp-secret" style={styles.secret}>
+            {secret.replace(/.{4}(?!$)/g, '$& ')}
+          </SecretText>
           <Button
             variant="text"
             icon="copy-outline"
@@ -91,3 +93,8 @@ export function TwoStepSetupScreen({ navigation }: ScreenProps<'TwoStepSetup'>):
     </DetailScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Two lines of four groups.
+  secret: { maxWidth: 200, alignSelf: 'center' },
+});

@@ -11,17 +11,19 @@ import { GlassCard } from '@/components/ui/GlassCard';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { ThemedText } from '@/components/ui/ThemedText';
+import { useIsWideLayout } from '@/hooks/common/useLayout';
 import { pendingLinkStore } from '@/services/auth/pendingLinkStore';
 import { radii, spacing } from '@/theme/tokens';
 import type { ScreenProps } from '@/types/navigation';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
+  const isWide = useIsWideLayout();
   const hasPendingInvite = useStore(pendingLinkStore, ({ path }) => /^\/?join\/./.test(path ?? ''));
   return (
     <ScreenFrame>
       <ScrollView contentContainerStyle={styles.column}>
-        <View style={styles.brand}>
+        <View style={[styles.brand, !isWide && styles.growing]}>
           <BrandLogo size={104} />
           <ThemedText role="heading" variant="display" style={styles.name}>
             {t('common.appName')}
@@ -65,11 +67,14 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 440,
     alignSelf: 'center',
+    justifyContent: 'center',
     gap: spacing.medium,
     padding: 20,
     paddingBottom: 36,
   },
-  brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.large },
+  // On a phone the options stay at the bottom, within reach of the thumb.
+  growing: { flexGrow: 1 },
+  brand: { alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.large },
   name: { marginTop: spacing.large },
   tagline: { maxWidth: 260, marginTop: spacing.tiny, textAlign: 'center', fontSize: 16 },
   options: { gap: spacing.medium, padding: 20, paddingBottom: spacing.small, borderRadius: radii.extraLarge },

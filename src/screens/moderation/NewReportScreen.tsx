@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { EmptyState } from '@/components/ui/StateViews';
+import { useSession } from '@/context/ServicesContext';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { useBlockControl } from '@/hooks/moderation/useMemberBlocks';
 import { spacing } from '@/theme/tokens';
@@ -57,6 +58,14 @@ function NewReportView({
 }
 
 export function NewReportScreen({ navigation, route: { params } }: ScreenProps<'NewReport'>): ReactElement {
+  const { t } = useTranslation();
+  if (useSession().userId === params.userId) {
+    return (
+      <DetailScreen title={t('moderation.report')}>
+        <EmptyState icon="flag-outline" title={t('moderation.selfReport')} />
+      </DetailScreen>
+    );
+  }
   return <NewReportView key={params.messageId ?? params.userId} {...params} onClose={() => navigation.goBack()} />;
 }
 

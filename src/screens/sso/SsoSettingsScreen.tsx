@@ -56,8 +56,11 @@ export function SsoSettingsScreen(): ReactElement {
     queryKey: [workspaceId, 'ssoSetup'],
     queryFn: () => callFunction(firebase, 'getSsoSetup', { workspaceId }),
   });
+  // A new stage replaces the content, and the key returns the scroll position to its top.
+  const stageKey = `${Boolean(setupQuery.data?.connection)}:${setupQuery.data?.isActive === true}`;
+
   return (
-    <DetailScreen title={t('sso.title')} subtitle={name}>
+    <DetailScreen key={stageKey} title={t('sso.title')} subtitle={name}>
       {ssoConfig && <SsoStatusCard workspaceId={workspaceId} domain={ssoConfig.domain} />}
       {setupQuery.data ? (
         <SetupSteps setup={setupQuery.data} onChanged={() => setupQuery.refetch({ throwOnError: true })} />
