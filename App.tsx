@@ -15,9 +15,7 @@ import { ServicesContext } from '@/context/ServicesContext';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { createQueryClient } from '@/services/auth/userSession';
 import type { RunningServices } from '@/services/startServices';
-import { preloadLazyComponents } from '@/utils/lazyComponents';
-
-const PRELOAD_DELAY_MS = 500;
+import { startIdlePreload } from '@/utils/startIdlePreload';
 
 /** Serves the signed-out screens. Each session has a client of its own. */
 const signedOutQueryClient = createQueryClient();
@@ -30,10 +28,7 @@ interface AppProps {
 
 export function App({ services, children }: AppProps): ReactElement {
   const isRestored = useStore(services.sessionController.store, (state) => state.isRestored);
-  useEffect(() => {
-    const timer = setTimeout(() => void preloadLazyComponents(), PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useEffect(() => startIdlePreload(), []);
 
   return (
     <ServicesContext value={services}>

@@ -4,8 +4,9 @@
 import { delay } from 'es-toolkit';
 import { terminate } from 'firebase/firestore';
 import type { SessionCredential } from '@domain/auth/authCallables';
+import { routeTable, TAB_PATHS } from '@/navigation/routeTable';
 import type { RunningServices } from '@/services/startServices';
-import { preloadLazyComponents } from '@/utils/lazyComponents';
+import { pendingPreloads } from '@/utils/lazyComponents';
 
 const TARGET_REMOVAL_DELAY_MS = 150;
 
@@ -13,6 +14,7 @@ interface TestControls {
   startSession: (credential: SessionCredential) => Promise<void>;
   /** Resolves once every screen can open without the web server. */
   preloadComponents: () => Promise<void>;
+  listRoutes: () => { name: string; path: string; access: string }[];
   /** The emulator keeps a closed page's listeners for over a minute, and each one slows every write. */
   closeListeners: () => Promise<void>;
 }
@@ -21,10 +23,22 @@ declare global {
   var halyardTestControls: TestControls;
 }
 
+async function preloadComponents(): Promise<void> {
+  const preloads = [...pendingPreloads];
+  await Promise.all(preloads.map((runPreload) => runPreload()));
+  if ([...pendingPreloads].some((runPreload) => !preloads.includes(runPreload))) await preloadComponents();
+}
+
 export function exposeTestControls({ firebase, sessionController }: RunningServices): void {
   globalThis.halyardTestControls = {
     startSession: (credential) => sessionController.startSession(credential),
-    preloadComponents: preloadLazyComponents,
+    preloadComponents,
+    listRoutes: () => [
+      ...Object.entries(TAB_PATHS).map(([name, path]) => ({ name, path, access: 'member' })),
+      ...Object.entries(routeTable).flatMap(([name, { path, access }]) =>
+        name === 'Tabs' ? [] : { name, path, access },
+      ),
+    ],
     closeListeners: async () => {
       // Terminating alone closes the stream without removing its targets.
       sessionController.store.getState().session?.dispose();

@@ -9,13 +9,13 @@ import { savePendingLink } from '@/services/auth/pendingLinkStore';
 import type { RouteName, RouteParams } from '@/types/navigation';
 import { isRouteAvailable, NAVIGATION_PHASES, type NavigationPhase } from './navigationPhase';
 import { getRouteParam } from './routeParams';
-import { routeTable } from './routeTable';
+import { routeTable, TAB_PATHS } from './routeTable';
 
 type ParsedState = ReturnType<typeof getStateFromPath>;
 
 const screens = {
   ...mapValues(routeTable, ({ path }) => path),
-  Tabs: { screens: { Home: '', Search: 'search', Tasks: 'tasks', Notifications: 'notifications' } },
+  Tabs: { screens: TAB_PATHS },
 };
 
 /** Returns the stack that ends in the linked screen, so that Back works after a reload. */

@@ -1,6 +1,6 @@
 // ─── routeTable ──────────────────────────────────────────────────────────────
 // Every stack screen with its URL and the sign-in state that it needs.
-// Screens beyond the first ones load lazily, which keeps the initial script small.
+// Most load lazily, which keeps the initial script small. A browser preloads them in this order.
 
 import { MainTabs } from './MainTabs';
 import { accountRoutes } from './routes/accountRoutes';
@@ -8,9 +8,11 @@ import { conversationRoutes } from './routes/conversationRoutes';
 import type { RouteTable } from './routes/routeDefinition';
 import { workspaceRoutes } from './routes/workspaceRoutes';
 
+export const TAB_PATHS = { Home: '', Search: 'search', Tasks: 'tasks', Notifications: 'notifications' };
+
 export const routeTable: RouteTable = {
   Tabs: { path: '', access: 'member', component: MainTabs },
-  ...accountRoutes,
-  ...workspaceRoutes,
   ...conversationRoutes,
+  ...workspaceRoutes,
+  ...accountRoutes,
 };

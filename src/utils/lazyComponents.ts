@@ -1,16 +1,20 @@
 // ─── lazyComponents ──────────────────────────────────────────────────────────
-// Components whose code loads after the first screen. All are preloaded, so that they also open offline.
+// Components whose code loads on first use, and the list of lazy code that a browser preloads for offline use.
 
-import { delay } from 'es-toolkit';
-import { createElement, lazy, useState, type ComponentType, type ReactElement } from 'react';
+import { delay, noop } from 'es-toolkit';
+import { createElement, lazy, useLayoutEffect, useState, type ComponentType, type ReactNode } from 'react';
 
 const DOWNLOAD_RETRY_DELAY_MS = 2000;
+/** React shows a fallback for at least 300 ms, so code that loads within this time does not suspend. */
+const SUSPENSE_DELAY_MS = 100;
 
-const loaders: (() => Promise<unknown>)[] = [];
+/** Each entry loads one module, and removes itself on success. A loaded module can add entries. */
+export const pendingPreloads = new Set<() => Promise<unknown>>();
 
 /** Adds lazily loaded code other than a component to the preload. */
 export function registerPreload(loadModule: () => Promise<unknown>): void {
-  loaders.push(loadModule);
+  const runPreload = (): Promise<unknown> => loadModule().then(() => pendingPreloads.delete(runPreload), noop);
+  pendingPreloads.add(runPreload);
 }
 
 /** A browser can go offline before the preload ends. The component then keeps its fallback instead of crashing the app. */
@@ -32,19 +36,17 @@ export function createLazyComponent<Props extends object>(
     loadedComponent = await loadComponent();
     return { default: loadedComponent };
   };
-  loaders.push(loadModule);
+  registerPreload(loadModule);
   const suspendingComponent = lazy(() => retryUntilDownloaded(loadModule));
 
-  return function LazyComponent(props: Props): ReactElement {
-    // Suspending delays a screen by React's 300 ms fallback throttle, so a preloaded component bypasses it.
-    const [component] = useState<ComponentType<Props>>(() => loadedComponent ?? suspendingComponent);
-    return createElement(component, props);
+  return function LazyComponent(props: Props): ReactNode {
+    const [component, setComponent] = useState(() => loadedComponent);
+    useLayoutEffect(() => {
+      if (component) return;
+      // `suspendingComponent` repeats a failed load and throws its error.
+      const selectComponent = (): void => setComponent(() => loadedComponent ?? suspendingComponent);
+      Promise.race([loadModule(), delay(SUSPENSE_DELAY_MS)]).then(selectComponent, selectComponent);
+    }, [component]);
+    return component && createElement(component, props);
   };
-}
-
-export async function preloadLazyComponents(): Promise<void> {
-  // A failed preload is repeated when the component first renders.
-  const { length } = await Promise.allSettled(loaders.map((loadModule) => loadModule()));
-  // A loaded module can declare lazy components of its own.
-  if (loaders.length > length) await preloadLazyComponents();
 }
