@@ -7,6 +7,7 @@ import type { IconName } from '@/types/icons';
 import { formatError } from '@/utils/formatError';
 
 export interface ToastOptions {
+  title?: string;
   text: string;
   action?: { label: string; onPress: () => void };
 }
@@ -53,6 +54,10 @@ export const overlayStore = createStore<OverlayState>(() => ({ toast: null, conf
 
 export function showToast(options: ToastOptions): void {
   overlayStore.setState(({ toast }) => ({ toast: { ...options, id: (toast?.id ?? 0) + 1 } }));
+}
+
+export function hideToast(): void {
+  overlayStore.setState({ toast: null });
 }
 
 export function showErrorToast(error: unknown): void {

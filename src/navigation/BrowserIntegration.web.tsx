@@ -10,6 +10,7 @@ import { useUnmutedUnreadConversations } from '@/hooks/conversations/useUnmutedU
 import { useUnreadNavigation } from '@/hooks/conversations/useUnreadNavigation';
 import { useGlobalShortcuts } from '@/hooks/keyboard/useGlobalShortcuts';
 import { createLazyComponent } from '@/utils/lazyComponents';
+import { restoreLostFocus } from '@/utils/restoreLostFocus';
 import type { BrowserIntegrationProps } from './BrowserIntegration';
 import { formatPageTitle, setPageUnreadCount } from './pageTitle';
 import { getRouteParam } from './routeParams';
@@ -55,8 +56,7 @@ export function BrowserIntegration({ routes }: BrowserIntegrationProps): ReactEl
   // Modal cannot restore the focus itself: the switcher's input has taken it before Modal records it.
   useEffect(() => {
     if (isSwitcherOpen) return;
-    if (document.activeElement === document.body && previousFocusRef.current instanceof HTMLElement)
-      previousFocusRef.current.focus();
+    restoreLostFocus(previousFocusRef.current);
     previousFocusRef.current = null;
   }, [isSwitcherOpen]);
 

@@ -1,7 +1,7 @@
 // ─── PaneLayout ──────────────────────────────────────────────────────────────
 // Shows the root stack side by side on a wide screen: the tabs, the main screen, and a side pane.
 
-import type { Route } from '@react-navigation/native';
+import { getFocusedRouteNameFromRoute, type Route } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
@@ -10,20 +10,34 @@ import { EmptyState } from '@/components/ui/StateViews';
 import { usePalette } from '@/context/PaletteContext';
 import { PaneContext, type PaneKind } from '@/context/PaneContext';
 import { AdjacentConversationContext } from '@/hooks/conversations/useAdjacentConversationId';
-import type { RouteName } from '@/types/navigation';
+import type { RouteName, TabParams } from '@/types/navigation';
 import { getRouteParam } from './routeParams';
 import { routeTable } from './routeTable';
 
 /** Below this width a side pane takes the list's space. */
 const THREE_PANE_MIN_WIDTH = 1140;
 
+const NO_SELECTION_STATES = {
+  Home: { icon: 'chatbubbles-outline', area: 'conversations' },
+  Search: { icon: 'chatbubbles-outline', area: 'search' },
+  Tasks: { icon: 'create-outline', area: 'tasks' },
+  Notifications: { icon: 'chatbubbles-outline', area: 'notifications' },
+} as const;
+
 export interface PaneLayoutProps {
   routes: Route<RouteName>[];
   renderRoute: (routeKey: string) => ReactElement | undefined;
 }
 
-export function PaneLayout({ routes, renderRoute }: PaneLayoutProps): ReactElement {
+function NoSelectionState({ tabName }: { tabName: string | undefined }): ReactElement {
   const { t } = useTranslation();
+  const { icon, area } = NO_SELECTION_STATES[(tabName ?? 'Home') as keyof TabParams];
+  return (
+    <EmptyState icon={icon} title={t(`${area}.noSelectionTitle`)} description={t(`${area}.noSelectionDescription`)} />
+  );
+}
+
+export function PaneLayout({ routes, renderRoute }: PaneLayoutProps): ReactElement {
   const borderStyle = { borderColor: usePalette().divider };
   const { width } = useWindowDimensions();
   const mainIndex = routes.findLastIndex(({ name }) => !routeTable[name].isSidePane);
@@ -55,11 +69,7 @@ export function PaneLayout({ routes, renderRoute }: PaneLayoutProps): ReactEleme
       </AdjacentConversationContext>
       {routes.length === 1 && (
         <View style={styles.main}>
-          <EmptyState
-            icon="chatbubbles-outline"
-            title={t('conversations.noSelectionTitle')}
-            description={t('conversations.noSelectionDescription')}
-          />
+          <NoSelectionState tabName={routes[0] && getFocusedRouteNameFromRoute(routes[0])} />
         </View>
       )}
       {otherPanes}

@@ -5,8 +5,7 @@ import { useIsFocused, type Route } from '@react-navigation/native';
 import { Suspense, useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '@/components/ui/DetailScreen';
-import { GradientBackground } from '@/components/ui/GradientBackground';
-import { EmptyState, Spinner } from '@/components/ui/StateViews';
+import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { useServices } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
@@ -14,12 +13,16 @@ import { getActiveWorkspaceId } from '@/services/auth/sessionController';
 import type { RouteName } from '@/types/navigation';
 import { getRouteParam } from './routeParams';
 import { routeTable } from './routeTable';
+import { ScreenFocusAnchor } from './ScreenFocusAnchor';
 
-const loadingView = (
-  <GradientBackground>
-    <Spinner />
-  </GradientBackground>
-);
+function PendingScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <DetailScreen title={t('common.appName')}>
+      <PendingState />
+    </DetailScreen>
+  );
+}
 
 function AdminGuard({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
@@ -42,7 +45,7 @@ function WorkspaceGuard({ workspaceId, children }: PropsWithChildren<{ workspace
   }, [isActive, isFocused, isGranted, sessionController, workspaceId]);
 
   if (isActive) return children;
-  if (isGranted) return loadingView;
+  if (isGranted) return <PendingScreen />;
   return (
     <DetailScreen title={t('common.appName')}>
       <EmptyState
@@ -58,8 +61,11 @@ export function RouteGuard({ route, children }: PropsWithChildren<{ route: Route
   const workspaceId = getRouteParam(route, 'workspaceId');
   const content = routeTable[route.name].access === 'admin' ? <AdminGuard>{children}</AdminGuard> : children;
   return (
-    <Suspense fallback={loadingView}>
-      {workspaceId === undefined ? content : <WorkspaceGuard workspaceId={workspaceId}>{content}</WorkspaceGuard>}
-    </Suspense>
+    <>
+      <ScreenFocusAnchor />
+      <Suspense fallback={<PendingScreen />}>
+        {workspaceId === undefined ? content : <WorkspaceGuard workspaceId={workspaceId}>{content}</WorkspaceGuard>}
+      </Suspense>
+    </>
   );
 }

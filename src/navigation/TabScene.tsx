@@ -4,13 +4,13 @@
 import { useNavigationState } from '@react-navigation/native';
 import { Suspense, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Spinner } from '@/components/ui/StateViews';
+import { PendingState } from '@/components/ui/StateViews';
 
 export function TabScene({ routeKey, children }: PropsWithChildren<{ routeKey: string }>): ReactElement {
   const isSelected = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
   return (
     <View style={isSelected ? styles.selected : styles.hidden}>
-      <Suspense fallback={<Spinner />}>{children}</Suspense>
+      <Suspense fallback={<PendingState />}>{children}</Suspense>
     </View>
   );
 }

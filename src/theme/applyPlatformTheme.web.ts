@@ -2,6 +2,7 @@
 // Colours the browser's toolbar, scrollbars and controls, and draws the keyboard focus ring.
 
 import type { Palette } from './palettes';
+import { MIN_TOUCH_SIZE, radii } from './tokens';
 
 const PRESSABLE_SELECTOR =
   ':is(button, div:is([role=tab], [role=radio], [role=checkbox], [role=switch], [role=menuitem], [role=option]))';
@@ -12,10 +13,11 @@ export function applyPlatformTheme({ isDark, background, link, surface }: Palett
   document.querySelector('meta[name=theme-color]')?.setAttribute('content', background[0]);
   // A pressable's ring is inset, because a scroll view clips an outline, and has two colours, so that it shows on any
   // fill. Its transparent outline becomes visible in forced-colours mode.
+  // A switch's invisible input is its touch target, and is otherwise only 20 px high.
   styleElement.textContent = `
     :root { color-scheme: ${isDark ? 'dark' : 'light'}; background: ${background[0]}; }
     :where(:focus-visible) { outline: 2px solid ${link}; }
-    input[role=switch]:focus-visible { outline-offset: 3px; border-radius: 999px; }
+    input[role=switch] { inset: -12px -8px; width: 56px; height: ${MIN_TOUCH_SIZE}px; border-radius: ${radii.medium}px; }
     ${PRESSABLE_SELECTOR}:focus-visible { outline-color: transparent; }
     ${PRESSABLE_SELECTOR}:focus-visible::after {
       content: ''; position: absolute; inset: 0; z-index: 1; border-radius: inherit; pointer-events: none;

@@ -9,6 +9,8 @@ import { PHONE_VIEWPORT, WIDE_VIEWPORT } from './browser';
 import { expect, test } from './fixtures';
 
 const VIEWPORTS = { small: { width: 320, height: 568 }, phone: PHONE_VIEWPORT, wide: WIDE_VIEWPORT };
+/** Covers both layouts and both colour schemes in two runs. */
+const AXE_VARIANTS = ['phone-light', 'wide-dark'];
 const SETTLE_DELAY_MS = 500;
 
 interface TourContext {
@@ -18,6 +20,16 @@ interface TourContext {
   openDevice: (account: { userId: string } | null, url?: string, options?: BrowserContextOptions) => Promise<Page>;
   /** Writes `screenshots/NAME-SIZE-SCHEME.png` for both colour schemes. */
   captureScreen: (page: Page, name: string) => Promise<void>;
+}
+
+/** Fails the test at its end if axe reports a serious or critical violation. */
+export async function checkAccessibility(page: Page, name: string): Promise<void> {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect.soft(serious.map(({ id, nodes }) => `${name}: ${id}: ${nodes[0]?.html}`)).toEqual([]);
 }
 
 export function defineTour(title: string, runTour: (context: TourContext) => Promise<void>): void {
@@ -33,11 +45,8 @@ export function defineTour(title: string, runTour: (context: TourContext) => Pro
             await page.emulateMedia({ colorScheme });
             await page.waitForTimeout(SETTLE_DELAY_MS);
             await page.screenshot({ path: `screenshots/${name}-${size}-${colorScheme}.png` });
+            if (AXE_VARIANTS.includes(`${size}-${colorScheme}`)) await checkAccessibility(page, name);
           }
-          if (size !== 'phone') return;
-          const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-          const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-          expect.soft(serious.map(({ id, nodes }) => `${name}: ${id}: ${nodes[0]?.html}`)).toEqual([]);
         },
       }));
   }

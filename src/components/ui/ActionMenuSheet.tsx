@@ -2,7 +2,7 @@
 // The bottom sheet of actions that `showActionMenu` opens.
 
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { hideActionMenu, type ActionMenuOptions } from '@/context/overlayStore';
 import { radii, spacing } from '@/theme/tokens';
 import { EmojiButton } from './EmojiButton';
@@ -12,6 +12,9 @@ import { LazyBottomSheet } from './LazyBottomSheet';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
+/** Above this font scale, half of a phone's width truncates the labels. */
+const MAX_GRID_FONT_SCALE = 1.3;
+
 export function ActionMenuSheet({
   title,
   header,
@@ -19,6 +22,7 @@ export function ActionMenuSheet({
   hasTwoColumns,
   actions,
 }: ActionMenuOptions): ReactElement {
+  const isGrid = useWindowDimensions().fontScale <= MAX_GRID_FONT_SCALE && hasTwoColumns;
   return (
     <LazyBottomSheet label={title} onClose={hideActionMenu}>
       {(closeSheet) => (
@@ -47,14 +51,14 @@ export function ActionMenuSheet({
               )}
             </View>
           )}
-          <View role="menu" aria-label={title} style={hasTwoColumns && styles.grid}>
+          <View role="menu" aria-label={title} style={isGrid && styles.grid}>
             {actions.map((action, index) => (
               <Touchable
                 key={index}
                 role="menuitem"
                 aria-label={action.label}
                 onPress={() => closeSheet(action.onPress)}
-                style={[styles.action, hasTwoColumns && styles.cell]}
+                style={[styles.action, isGrid && styles.cell]}
               >
                 <Icon name={action.icon} size={22} tone={action.isDestructive ? 'error' : 'link'} />
                 <ThemedText

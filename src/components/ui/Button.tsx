@@ -1,11 +1,12 @@
 // ─── Button ──────────────────────────────────────────────────────────────────
 // A labelled button: filled, glass, red, or plain text.
 
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { usePalette } from '@/context/PaletteContext';
 import { brandColors, MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';
+import { restoreLostFocus } from '@/utils/restoreLostFocus';
 import { AccentSurface } from './AccentSurface';
 import { GlassCard } from './GlassCard';
 import { Icon } from './Icon';
@@ -45,12 +46,23 @@ export function Button({
 }: ButtonProps): ReactElement {
   const palette = usePalette();
   const { Surface, tone } = VARIANTS[variant];
+  const buttonRef = useRef<View>(null);
+  const wasPressedRef = useRef(false);
+  useEffect(() => {
+    if (isLoading) return;
+    if (wasPressedRef.current) restoreLostFocus(buttonRef.current);
+    wasPressedRef.current = false;
+  }, [isLoading]);
   return (
     <Touchable
+      ref={buttonRef}
       aria-label={accessibleLabel ?? label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={() => {
+        wasPressedRef.current = true;
+        onPress();
+      }}
       style={[styles.target, style]}
     >
       <Surface
@@ -75,7 +87,7 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', borderRadius: radii.medium },
+  target: { maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', borderRadius: radii.medium },
   surface: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -83,6 +95,7 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     minHeight: 50,
     paddingHorizontal: spacing.large,
+    paddingVertical: spacing.tiny,
     borderRadius: radii.medium,
   },
   compact: { minHeight: 34, gap: spacing.tiny, paddingHorizontal: spacing.medium, borderRadius: radii.full },

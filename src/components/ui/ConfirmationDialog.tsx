@@ -3,7 +3,7 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ConfirmationOptions } from '@/context/overlayStore';
 import { spacing } from '@/theme/tokens';
 import { Button } from './Button';
@@ -25,7 +25,7 @@ export function ConfirmationDialog({
   const cancelDialog = (): void => onClose(false);
   return (
     <DialogFrame label={title} onClose={cancelDialog}>
-      <View style={styles.content}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <ThemedText role="heading" variant="heading">
           {title}
         </ThemedText>
@@ -39,7 +39,7 @@ export function ConfirmationDialog({
             style={styles.button}
           />
         </View>
-      </View>
+      </ScrollView>
     </DialogFrame>
   );
 }

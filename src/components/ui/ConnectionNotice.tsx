@@ -2,10 +2,11 @@
 // Says that the device is offline, or that the backend does not answer, with a retry.
 
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { SECOND_MS } from '@domain/common/durations';
+import { PaneContext } from '@/context/PaneContext';
 import { useSession } from '@/context/ServicesContext';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { checkAuthConnection } from '@/services/auth/account';
@@ -32,6 +33,8 @@ export function ConnectionNotice({ style }: { style?: StyleProp<ViewStyle> }): R
     refetchInterval: ({ state }) => state.status === 'error' && RETRY_INTERVAL_MS,
   });
 
+  // The pane beside it already shows the notice.
+  if (use(PaneContext) === 'side') return null;
   if (!isOnline) return <NoticeBanner icon="cloud-offline-outline" text={t('common.offlineNotice')} style={style} />;
   if (check.errorUpdatedAt <= check.dataUpdatedAt) return null;
   return (

@@ -3,6 +3,7 @@
 
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { usePalette } from '@/context/PaletteContext';
 import { brandColors, radii } from '@/theme/tokens';
 import { ThemedText } from './ThemedText';
 
@@ -22,14 +23,13 @@ export function formatBadgeCount(count: number): string {
 }
 
 export function CountBadge({ count, label, prefix = '', color = 'accent', style }: CountBadgeProps): ReactElement {
+  const { link } = usePalette();
+  // Without a number on it, the accent colour is too faint on a dark card.
+  const backgroundColor = !count && color === 'accent' ? link : brandColors[color];
   return (
-    <View
-      role="img"
-      aria-label={label}
-      style={[count ? styles.badge : styles.dot, { backgroundColor: brandColors[color] }, style]}
-    >
+    <View role="img" aria-label={label} style={[count ? styles.badge : styles.dot, { backgroundColor }, style]}>
       {count ? (
-        <ThemedText variant="captionStrong" tone="onAccent">
+        <ThemedText variant="captionStrong" tone="onAccent" maxFontSizeMultiplier={1.5}>
           {prefix}
           {formatBadgeCount(count)}
         </ThemedText>

@@ -33,5 +33,12 @@ export function DialogFrame({
 }
 
 const styles = StyleSheet.create({
-  dialog: { width: '88%', maxWidth: 400, alignSelf: 'center', marginHorizontal: 0, borderRadius: radii.extraLarge },
+  dialog: {
+    width: '88%',
+    maxWidth: 400,
+    maxHeight: '90%',
+    alignSelf: 'center',
+    marginHorizontal: 0,
+    borderRadius: radii.extraLarge,
+  },
 });

@@ -11,15 +11,22 @@ interface EmojiButtonProps {
   emoji: string;
   /** The accessible name. */
   label: string;
-  /** Makes the button a checkbox. */
+  /** Gives the button `selectionRole`. */
   isSelected?: boolean;
+  selectionRole?: 'checkbox' | 'radio';
   onPress: () => void;
 }
 
-export function EmojiButton({ emoji, label, isSelected, onPress }: EmojiButtonProps): ReactElement {
+export function EmojiButton({
+  emoji,
+  label,
+  isSelected,
+  selectionRole = 'checkbox',
+  onPress,
+}: EmojiButtonProps): ReactElement {
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
+      role={isSelected === undefined ? 'button' : selectionRole}
       aria-checked={isSelected}
       aria-label={label}
       onPress={onPress}

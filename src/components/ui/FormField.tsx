@@ -4,9 +4,13 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { FieldFrame } from './FieldFrame';
 import { IconButton } from './IconButton';
 import { InputBox, type InputBoxProps } from './InputBox';
+
+/** Keeps the focus in the field when Enter submits a form that is then refused. */
+const browserProps = Platform.select({ web: { blurOnSubmit: false } });
 
 export interface FormFieldProps<Input extends FieldValues, Output> extends InputBoxProps {
   control: Control<Input, unknown, Output>;
@@ -39,6 +43,8 @@ export function FormField<Input extends FieldValues, Output>({
     <FieldFrame label={props.label} hint={hint} errorMessage={fieldState.error?.message}>
       <InputBox
         trailing={revealButton}
+        aria-invalid={fieldState.invalid}
+        {...browserProps}
         {...props}
         ref={ref}
         value={value}

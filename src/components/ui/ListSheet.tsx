@@ -28,7 +28,7 @@ export function ListSheet({ title, onClose, children }: ListSheetProps): ReactEl
       {(closeSheet) => (
         <View style={[styles.content, { height }]}>
           <View style={styles.header}>
-            <ThemedText role="heading" variant="heading">
+            <ThemedText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
               {title}
             </ThemedText>
             <IconButton variant="plain" icon="close" label={t('common.close')} onPress={() => closeSheet()} />
@@ -42,5 +42,6 @@ export function ListSheet({ title, onClose, children }: ListSheetProps): ReactEl
 
 const styles = StyleSheet.create({
   content: { flexShrink: 1, gap: spacing.tiny, paddingTop: spacing.small, paddingHorizontal: spacing.medium },
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingStart: spacing.small },
+  header: { flexDirection: 'row', alignItems: 'center', paddingStart: spacing.small },
+  title: { flex: 1 },
 });

@@ -2,24 +2,27 @@
 // Renders the toast, confirmation dialog and action menu of the overlay store.
 
 import { Suspense, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { overlayStore } from '@/context/overlayStore';
+import { hideToast, overlayStore } from '@/context/overlayStore';
+import { usePalette } from '@/context/PaletteContext';
 import { MAX_CONTENT_WIDTH, radii, shadows } from '@/theme/tokens';
 import { createLazyComponent } from '@/utils/lazyComponents';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { ThemedText } from './ThemedText';
 
-const TOAST_DURATION_MS = 4000;
 /** Keeps the toast clear of the header's buttons. */
 const TOAST_TOP_OFFSET = 62;
 
 const ActionMenuSheet = createLazyComponent(async () => (await import('./ActionMenuSheet')).ActionMenuSheet);
 
 export function OverlayHost(): ReactElement {
+  const { t } = useTranslation();
   const { toast, confirmation, actionMenu } = useStore(overlayStore);
+  const { bevel } = usePalette();
   const { top } = useSafeAreaInsets();
   const closeConfirmation = (isConfirmed: boolean): void => {
     overlayStore.setState({ confirmation: null });
@@ -34,13 +37,17 @@ export function OverlayHost(): ReactElement {
           key={toast.id}
           visible
           elevation={0}
-          duration={TOAST_DURATION_MS}
+          duration={toast.action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
           action={toast.action}
-          onDismiss={() => overlayStore.setState({ toast: null })}
+          icon="close"
+          iconAccessibilityLabel={t('common.hideToast')}
+          onIconPress={toast.action && hideToast}
+          onDismiss={hideToast}
           wrapperStyle={[styles.toastPosition, { top: top + TOAST_TOP_OFFSET }]}
-          style={styles.toast}
+          style={[styles.toast, bevel]}
         >
-          <ThemedText role="alert" numberOfLines={4}>
+          <ThemedText role="alert" numberOfLines={5}>
+            {toast.title !== undefined && <ThemedText variant="bodyStrong">{`${toast.title}\n`}</ThemedText>}
             {toast.text}
           </ThemedText>
         </Snackbar>

@@ -9,7 +9,7 @@ import { usePalette } from '@/context/PaletteContext';
 import { PaneContext } from '@/context/PaneContext';
 import { usePageTitle } from '@/hooks/common/usePageTitle';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
-import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: spacing.tiny,
+    borderRadius: radii.small,
   },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   title: { flexShrink: 1 },

@@ -29,7 +29,7 @@ export function SelectablePill({ label, isSelected, surfaceStyle, ...props }: Se
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', borderRadius: radii.full },
+  target: { maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', borderRadius: radii.full },
   pill: {
     minHeight: 34,
     minWidth: MIN_TOUCH_SIZE,

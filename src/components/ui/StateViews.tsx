@@ -1,13 +1,15 @@
 // ─── StateViews ──────────────────────────────────────────────────────────────
 // What fills a screen or list while it is empty, loading or failed.
 
-import type { ReactElement, ReactNode } from 'react';
+import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { SECOND_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
 import { usePalette } from '@/context/PaletteContext';
+import { SessionContext } from '@/context/ServicesContext';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
-import { isConnectionError } from '@/services/common/normalizeError';
+import { isConnectionError, normalizeError } from '@/services/common/normalizeError';
 import { radii, spacing } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';
 import { formatError } from '@/utils/formatError';
@@ -15,6 +17,8 @@ import { AccentSurface } from './AccentSurface';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
+
+const SLOW_LOAD_THRESHOLD_MS = 10 * SECOND_MS;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -25,7 +29,11 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, description, children }: EmptyStateProps): ReactElement {
   return (
-    <View style={styles.container}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
       <AccentSurface gradient="iconGradient" style={styles.tile}>
         <Icon name={icon} size={30} tone="onAccent" />
       </AccentSurface>
@@ -38,19 +46,25 @@ export function EmptyState({ icon, title, description, children }: EmptyStatePro
         </ThemedText>
       )}
       {children}
-    </View>
+    </ScrollView>
   );
+}
+
+function RetryButton({ onPress }: { onPress: () => unknown }): ReactElement {
+  const { t } = useTranslation();
+  return <Button isCompact variant="secondary" icon="refresh" label={t('common.retry')} onPress={onPress} />;
 }
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry?: () => unknown }): ReactElement {
   const { t } = useTranslation();
+  const isOffline = normalizeError(error).code === 'offline';
   return (
     <EmptyState
       icon={isConnectionError(error) ? 'cloud-offline-outline' : 'alert-circle-outline'}
-      title={t('common.loadFailed')}
-      description={formatError(error)}
+      title={t(isOffline ? 'common.offlineTitle' : 'common.loadFailed')}
+      description={isOffline ? t('common.offlineDescription') : formatError(error)}
     >
-      {onRetry && <Button isCompact variant="secondary" icon="refresh" label={t('common.retry')} onPress={onRetry} />}
+      {onRetry && <RetryButton onPress={onRetry} />}
     </EmptyState>
   );
 }
@@ -64,10 +78,37 @@ export function Spinner(): ReactElement {
   );
 }
 
+/** A listener reports no error while the backend is unreachable, so a spinner alone would never end. */
+function LoadingState({ onRetry }: { onRetry?: () => unknown }): ReactElement {
+  const { t } = useTranslation();
+  const session = use(SessionContext);
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    const timer = isSlow ? undefined : setTimeout(() => setIsSlow(true), SLOW_LOAD_THRESHOLD_MS);
+    return () => clearTimeout(timer);
+  }, [isSlow]);
+
+  if (!isSlow) return <Spinner />;
+  const retryLoad = (): void => {
+    setIsSlow(false);
+    session?.restartConnection();
+    onRetry?.();
+  };
+  return (
+    <EmptyState
+      icon="hourglass-outline"
+      title={t('common.slowLoadTitle')}
+      description={t('common.slowLoadDescription')}
+    >
+      <RetryButton onPress={retryLoad} />
+    </EmptyState>
+  );
+}
+
 /** Stands in for data that has not arrived: a spinner, or the reason why it cannot arrive. */
 export function PendingState({ error, onRetry }: { error?: unknown; onRetry?: () => unknown }): ReactElement {
   const failure = useIsOnline() ? error : new DomainError('offline');
-  return failure ? <ErrorState error={failure} onRetry={onRetry} /> : <Spinner />;
+  return failure ? <ErrorState error={failure} onRetry={onRetry} /> : <LoadingState onRetry={onRetry} />;
 }
 
 const styles = StyleSheet.create({

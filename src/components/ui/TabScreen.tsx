@@ -59,6 +59,8 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: spacing.small,
     minHeight: MIN_TOUCH_SIZE,
+    marginHorizontal: -6,
+    paddingHorizontal: 6,
     borderRadius: radii.small,
   },
   title: { flexShrink: 1 },

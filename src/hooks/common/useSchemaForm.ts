@@ -32,7 +32,8 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   const { isSubmitting, errors } = form.formState;
   const validateAndSubmit = form.handleSubmit((values) =>
     onSubmit(values).catch((error: unknown) => {
-      form.setError(fieldsByErrorCode?.[normalizeError(error).code] ?? 'root', { message: formatError(error) });
+      const fieldName = fieldsByErrorCode?.[normalizeError(error).code] ?? 'root';
+      form.setError(fieldName, { message: formatError(error) }, { shouldFocus: true });
     }),
   );
   const submitForm = (): void => {
