@@ -1,6 +1,11 @@
 // ─── calendarDates ───────────────────────────────────────────────────────────
 // Dates without a time zone. A calendar date is encoded as the epoch milliseconds of its midnight in UTC.
 
+/** An IANA name. */
+export function getDeviceTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
 /** The date that `time` has in this device's time zone. */
 export function convertToCalendarDate(time: number): number {
   const localDate = new Date(time);

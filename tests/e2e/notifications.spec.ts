@@ -16,6 +16,7 @@ import {
 } from '../support/browser';
 import { CONNECTION_ERROR_PATTERN, expect, test } from '../support/fixtures';
 import { registerTestDevice } from '../support/push';
+import { scrollToRow } from '../support/scrolling';
 
 const getTab = (page) => page.getByRole('tab', { name: /Notifications/ });
 const getNotificationRow = (page, text) =>
@@ -140,14 +141,10 @@ test('the list pages and marks all read, and preferences are saved', async ({
   await Promise.all(range(70).map(insertNotification));
   const page = await openDevice(bo, '/notifications', { timezoneId: 'Asia/Tokyo' });
   await getNotificationRow(page, 'Reply 69').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 5000);
-    await expect(getNotificationRow(page, 'Reply 0')).toBeInViewport({ timeout: 300 });
-  }).toPass();
+  await scrollToRow(getNotificationRow(page, 'Reply 0'));
   await insertNotification(70);
   await expect(getTab(page).getByLabel('71 unread')).toBeVisible();
-  await page.mouse.wheel(0, -20_000);
-  await expect(getNotificationRow(page, 'Reply 70')).toBeInViewport();
+  await scrollToRow(getNotificationRow(page, 'Reply 70'), 'up');
   await getButton(page, 'Mark all read').click();
   await expect(page.getByLabel(/unread/i)).toHaveCount(0);
 

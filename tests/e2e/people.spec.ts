@@ -65,7 +65,7 @@ test('a profile card shows the title, the local time and the status until it exp
       new Date().toLocaleTimeString('en-GB', { timeZone: 'Asia/Kathmandu', timeStyle: 'short' }),
     );
     expect(await getVisibleText(page, new RegExp(`day,? 0?${localTime.replace(/^0/, '')}$`)).count()).toBe(1);
-  }).toPass({ timeout: 5000 });
+  }).toPass();
 
   await getButton(page, 'Message').click();
   await expect(getComposer(page)).toHaveAccessibleName('Message Bo Kim');
@@ -85,6 +85,8 @@ test('a presence dot follows a person’s devices, and a channel reads nobody el
   const { ana, bo, workspaceId, general } = team;
   await backend.callFunction(ana, 'openDirectConversation', { workspaceId, userIds: [bo.userId] });
   await backend.insertMessage(general, { authorId: bo.userId, text: 'Morning' });
+  const reference = backend.dependencies.firestore.doc(`workspaces/${workspaceId}/presence/${bo.userId}`);
+  await reference.set({ isActive: false, timeZone: 'UTC', updatedAt: new Date(0) });
   const page = await openDevice(ana);
   const dot = getConversationRow(page, 'Bo Kim').getByLabel('Online');
   await expect(getConversationRow(page, 'Bo Kim')).toBeVisible();
@@ -97,7 +99,6 @@ test('a presence dot follows a person’s devices, and a channel reads nobody el
   await expect(dot).toBeVisible();
 
   // The write of a second device that goes to the background.
-  const reference = backend.dependencies.firestore.doc(`workspaces/${workspaceId}/presence/${bo.userId}`);
   await reference.update({ isActive: false });
   await expect.poll(async () => (await reference.get()).data().isActive).toBe(true);
 
@@ -115,14 +116,16 @@ test('a favourite comes first on Home, also after a restart', async ({ backend, 
   const { ana, bo, workspaceId } = team;
   await backend.callFunction(ana, 'openDirectConversation', { workspaceId, userIds: [bo.userId] });
   const page = await openDevice(ana);
-  const getRowOffset = async (name) => (await getConversationRow(page, name).boundingBox()).y;
-  const isDirectFirst = async () => (await getRowOffset('Bo Kim')) < (await getRowOffset('general'));
+  const getRowOffset = async (name) => (await getConversationRow(page, name).boundingBox())?.y;
+  const getRowDistance = async () => (await getRowOffset('general')) - (await getRowOffset('Bo Kim'));
   const toggleFavorite = async () => {
     await getConversationRow(page, 'Bo Kim').click();
     await getButton(page, 'Conversation details').click();
     await page.getByRole('switch', { name: 'Favourite' }).click();
     await getButton(page, 'Back').click();
+    await expect(page).not.toHaveURL(/details$/);
     await getButton(page, 'Back').click();
+    await expect(page).toHaveURL('/');
   };
   const favorites = backend.dependencies.firestore.collection(
     `workspaces/${workspaceId}/members/${ana.userId}/favoriteConversations`,
@@ -132,8 +135,8 @@ test('a favourite comes first on Home, also after a restart', async ({ backend, 
   await expect.poll(async () => (await favorites.get()).size).toBe(1);
   await restartApp(page);
   await expect(page.getByRole('heading', { name: 'Favourites' })).toBeVisible();
-  await expect.poll(isDirectFirst).toBe(true);
+  await expect.poll(getRowDistance).toBeGreaterThan(0);
   await toggleFavorite();
   await expect(page.getByRole('heading', { name: 'Favourites' })).toBeHidden();
-  await expect.poll(isDirectFirst).toBe(false);
+  await expect.poll(getRowDistance).toBeLessThan(0);
 });

@@ -11,6 +11,7 @@ import {
 } from '../support/browser';
 import { CONNECTION_ERROR_PATTERN, expect, test } from '../support/fixtures';
 import { blockServices } from '../support/network';
+import { scrollToRow } from '../support/scrolling';
 import { indexConversation } from '../support/searchIndex';
 import { chooseSearchFilter, getSearchInput, getSearchResults, openSearchTab } from '../support/searchScreen';
 
@@ -48,10 +49,7 @@ test('search pages, highlights, filters by local day, jumps to a result and keep
 
   await getSearchInput(page).fill('upd');
   await results.filter({ hasText: 'Update 32' }).hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 2000);
-    await expect(results.filter({ hasText: 'Update 10' })).toBeInViewport({ timeout: 300 });
-  }).toPass();
+  await scrollToRow(results.filter({ hasText: 'Update 10' }));
   await getSearchInput(page).fill('x'.repeat(201));
   await expect(page.getByRole('alert')).toContainText('up to 200 characters');
 

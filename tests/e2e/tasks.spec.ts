@@ -15,6 +15,7 @@ import {
 } from '../support/browser';
 import { CONNECTION_ERROR_PATTERN, expect, test } from '../support/fixtures';
 import { performLongPress } from '../support/gestures';
+import { scrollToRow } from '../support/scrolling';
 import { chooseTaskOwner, getTaskRow } from '../support/tasks';
 
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
@@ -50,6 +51,7 @@ test('a task made from a message reaches its owner and links back @acceptance-08
   await expect(getMessageRow(owner, text)).toBeInViewport();
   await getButton(owner, 'Back').click();
   await owner.getByRole('checkbox', { name: text }).click();
+  await getButton(owner, 'Hide notice').click();
   await expect(chip).toContainText('Bo · done');
   await openTab(owner, 'Done');
   await expect(owner.getByRole('checkbox', { name: text })).toBeChecked();
@@ -103,6 +105,7 @@ test('an edit survives a remote change, a lost connection and an attempt to leav
   await expect(getVisibleText(page, /up to 200 characters/)).toBeVisible();
   await getTextbox(page, 'Title').fill('Book a room');
   await getButton(page, 'Create task').click();
+  await expect(getTextbox(page, 'Title')).toBeHidden();
   await page.getByRole('checkbox', { name: 'Book a room' }).click();
   await getButton(page, 'Undo').click();
   await openTab(page, 'Assigned by me');
@@ -153,10 +156,7 @@ test('a task is overdue after local midnight, and the list pages to its undated 
   await expect(list.getByRole('heading', { name: 'Overdue' })).toBeVisible();
 
   await list.hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 5000);
-    await expect(getTaskRow(page, 'Undated')).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  await scrollToRow(getTaskRow(page, 'Undated'));
 });
 
 test('a message without text prefills the title with its file name', async ({ backend, team, openDevice }) => {
@@ -164,4 +164,28 @@ test('a message without text prefills the title with its file name', async ({ ba
   const page = await openDevice(team.ana, getConversationUrl(team.general));
   await chooseMessageAction(page, 'Budget 2027.xlsx', 'Make task');
   await expect(getTextbox(page, 'Title')).toHaveValue('Budget 2027.xlsx');
+});
+
+test('a task is created and completed by keyboard, and the focus returns from sheets, dialogs and screens', async ({
+  team,
+  openDevice,
+}) => {
+  const page = await openDevice(team.ana, '/tasks');
+  const dialog = page.getByRole('dialog');
+  await getButton(page, 'New task').press('Enter');
+  await expect(getTextbox(page, 'Title')).toBeFocused();
+  await page.keyboard.insertText('Book a room');
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Space');
+  await expect(dialog.getByText('Bo Kim')).toBeInViewport();
+  await page.keyboard.press('Escape');
+  await expect(getButton(page, 'Owner: Ana Lee')).toBeFocused();
+
+  await getButton(page, 'Back').press('Enter');
+  await getButton(dialog, 'Cancel').press('Enter');
+  await expect(getButton(page, 'Back')).toBeFocused();
+  await getButton(page, 'Create task').press('Enter');
+  await expect(getButton(page, 'New task')).toBeFocused();
+  await page.getByRole('checkbox', { name: 'Book a room' }).press('Space');
+  await expect(getVisibleText(page, 'Nothing to do')).toBeVisible();
 });

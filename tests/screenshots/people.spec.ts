@@ -10,6 +10,7 @@ defineTour('people, keyboard and appearance', async ({ backend, team, openDevice
   await page.keyboard.press('ControlOrMeta+k');
   await captureScreen(page, 'quick-switcher');
   await page.getByRole('option', { name: /Bo Kim/ }).click();
+  await page.getByTestId('message-row').first().waitFor();
   await captureScreen(page, 'direct-conversation');
   await getButton(page, 'View profile of Bo Kim').first().click();
   await captureScreen(page, 'member-profile');

@@ -14,6 +14,7 @@ import { usePushStatus } from '@/hooks/notifications/usePushStatus';
 import { useTimeZoneUpdate } from '@/hooks/notifications/useTimeZoneUpdate';
 import { createNotificationPageSource } from '@/services/notifications/notificationStore';
 import { isTargetVisible } from '@/services/notifications/visibleTimelines';
+import { isolateText } from '@/utils/bidiText';
 
 export function PushCoordinator(): null {
   const { t } = useTranslation();
@@ -36,7 +37,8 @@ export function PushCoordinator(): null {
         // A call in the active workspace has its own dialog.
         if (target.kind === 'call' && target.workspaceId === currentMember.workspaceId) return;
         showToast({
-          text: `${title}\n${body}`,
+          title: isolateText(title),
+          text: isolateText(body),
           action: { label: t('notifications.open'), onPress: () => openTarget(target) },
         });
       }),

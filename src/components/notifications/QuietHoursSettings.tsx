@@ -4,9 +4,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getDeviceTimeZone } from '@domain/common/calendarDates';
 import type { QuietHours } from '@domain/notifications/preferences';
 import { useSavePreferences } from '@/hooks/notifications/useNotificationPreferences';
-import { getDeviceTimeZone } from '@/hooks/notifications/useTimeZoneUpdate';
 import { spacing } from '@/theme/tokens';
 import { DateTimeInput } from '../ui/DateTimeInput';
 import { GlassCard } from '../ui/GlassCard';

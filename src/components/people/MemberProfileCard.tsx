@@ -47,6 +47,7 @@ export function MemberProfileCard({ member, buttons }: { member: Member; buttons
       <ListRow
         icon="mail-outline"
         title={email}
+        titleLineCount={4}
         description={t('people.email')}
         trailing={
           <IconButton
@@ -64,7 +65,7 @@ export function MemberProfileCard({ member, buttons }: { member: Member; buttons
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.tiny, padding: 20, borderRadius: radii.extraLarge },
   // The minimum height keeps the buttons in position when the presence arrives.
-  text: { maxWidth: '100%', minHeight: 18, textAlign: 'center' },
+  text: { minHeight: 18, textAlign: 'center' },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

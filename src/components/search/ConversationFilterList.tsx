@@ -1,15 +1,15 @@
 // ─── ConversationFilterList ──────────────────────────────────────────────────
 // The readable conversations, from which the user picks the one to search.
 
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { matchesNameFilter } from '@domain/common/text';
 import { useConversationList, useMemberDirectory } from '@/context/WorkspaceContext';
 import { formatConversationName } from '@/utils/formatNames';
 import { ConversationIcon } from '../conversations/ConversationIcon';
+import { FilteredRowList } from '../ui/FilteredRowList';
 import { FilterInput } from '../ui/FilterInput';
-import { ListRow, RowSeparator } from '../ui/ListRow';
+import { ListRow } from '../ui/ListRow';
 import { EmptyState } from '../ui/StateViews';
 
 export function ConversationFilterList({ onSelect }: { onSelect: (conversationId: string) => void }): ReactElement {
@@ -18,6 +18,7 @@ export function ConversationFilterList({ onSelect }: { onSelect: (conversationId
   const [filter, setFilter] = useState('');
   const options = useConversationList()
     .conversations.map((conversation) => ({
+      id: conversation.id,
       conversation,
       name: formatConversationName(conversation, membersById, currentMember.userId),
     }))
@@ -25,9 +26,8 @@ export function ConversationFilterList({ onSelect }: { onSelect: (conversationId
   return (
     <>
       <FilterInput label={t('search.findConversation')} value={filter} onChangeText={setFilter} />
-      <FlashList
+      <FilteredRowList
         data={options}
-        keyExtractor={({ conversation }) => conversation.id}
         renderItem={({ item: { conversation, name } }) => (
           <ListRow
             title={name}
@@ -37,10 +37,7 @@ export function ConversationFilterList({ onSelect }: { onSelect: (conversationId
             onPress={() => onSelect(conversation.id)}
           />
         )}
-        ItemSeparatorComponent={RowSeparator}
         ListEmptyComponent={<EmptyState icon="chatbubbles-outline" title={t('search.noConversations')} />}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </>
   );

@@ -26,21 +26,21 @@ export function RecentSearchList({ recentSearches, onSelect }: RecentSearchListP
   const { t } = useTranslation();
   const { queries, saveQueries } = recentSearches;
   if (!queries) return null;
+  if (queries.length === 0)
+    return (
+      <EmptyState icon="search-outline" title={t('search.introTitle')} description={t('search.introDescription')} />
+    );
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
-      {queries.length === 0 ? (
-        <EmptyState icon="search-outline" title={t('search.introTitle')} description={t('search.introDescription')} />
-      ) : (
-        <SectionHeader title={t('search.recent')}>
-          <Button
-            isCompact
-            variant="text"
-            label={t('search.clear')}
-            accessibleLabel={t('search.clearRecent')}
-            onPress={() => saveQueries([])}
-          />
-        </SectionHeader>
-      )}
+      <SectionHeader title={t('search.recent')}>
+        <Button
+          isCompact
+          variant="text"
+          label={t('search.clear')}
+          accessibleLabel={t('search.clearRecent')}
+          onPress={() => saveQueries([])}
+        />
+      </SectionHeader>
       {queries.map((query) => (
         <GlassCard key={query} style={styles.row}>
           <Touchable
@@ -66,7 +66,7 @@ export function RecentSearchList({ recentSearches, onSelect }: RecentSearchListP
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, gap: 6 },
+  list: { gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center' },
   query: { gap: 10, minHeight: MIN_TOUCH_SIZE, paddingStart: spacing.medium },
 });

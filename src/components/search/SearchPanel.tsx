@@ -9,9 +9,9 @@ import { EMPTY_SEARCH_FILTERS, type SearchFilters, type SearchResult } from '@do
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useStableCallback } from '@/hooks/common/useStableCallback';
 import { useOpenMessage } from '@/hooks/messages/useOpenMessage';
+import { useOfflineSearch } from '@/hooks/search/useOfflineSearch';
 import { useRecentSearches } from '@/hooks/search/useRecentSearches';
 import { useSearchInput } from '@/hooks/search/useSearchInput';
-import { useOfflineSearch } from '@/hooks/search/useSearchResults';
 import { ErrorText } from '../ui/ErrorText';
 import { FilterInput } from '../ui/FilterInput';
 import { IconButton } from '../ui/IconButton';
@@ -48,7 +48,7 @@ export function SearchPanel({ conversationId, isActive }: SearchPanelProps): Rea
   };
   const openResult = useStableCallback((result: SearchResult) => {
     Keyboard.dismiss();
-    recentSearches.addQuery(criteria.query);
+    recentSearches.addQuery(text);
     openMessage({ ...result, workspaceId });
   });
 

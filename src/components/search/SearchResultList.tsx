@@ -4,7 +4,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { SearchCriteria, SearchResult } from '@domain/search/searchCallables';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useSearchResults, type SearchResultItem, type SearchResultsState } from '@/hooks/search/useSearchResults';
@@ -105,16 +105,13 @@ export function SearchResultList({ criteria, offlineSearch, isActive, onOpen }: 
           onEndReached={search.error ? undefined : search.loadNextPage}
         />
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.status}>
-          {status}
-        </ScrollView>
+        status
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  status: { flexGrow: 1 },
   footer: { alignSelf: 'center', margin: spacing.medium },
   footerText: { textAlign: 'center' },
 });

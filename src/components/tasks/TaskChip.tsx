@@ -9,6 +9,7 @@ import { showToast } from '@/context/overlayStore';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useTaskNavigation } from '@/hooks/tasks/useTaskNavigation';
 import { useToday } from '@/hooks/tasks/useToday';
+import { joinTexts } from '@/utils/bidiText';
 import { formatDueDate } from '@/utils/formatDueDate';
 import { formatFirstName } from '@/utils/formatNames';
 import { MessageChip } from '../messages/MessageChip';
@@ -22,7 +23,7 @@ export function TaskChip({ task }: { task: TaskSummary }): ReactElement {
   const isOverdue = isTaskOverdue(task, today);
   const detail =
     status === 'open' && dueAt !== null ? formatDueDate(dueAt, today, 'short') : t(`tasks.chipStatuses.${status}`);
-  const text = `${formatFirstName(membersById.get(ownerId))} · ${detail}`;
+  const text = joinTexts([formatFirstName(membersById.get(ownerId)), detail]);
   const handlePress = (): void => {
     if (getTaskReaderIds(task).includes(currentMember.userId))
       openTask({ workspaceId: currentMember.workspaceId, taskId: id });

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { getSourceLocation, type Task } from '@domain/tasks/task';
 import { isTaskOverdue } from '@domain/tasks/taskSummary';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
-import { spacing } from '@/theme/tokens';
+import { radii, spacing } from '@/theme/tokens';
 import { formatDueDate } from '@/utils/formatDueDate';
 import { formatFirstName, formatMemberName } from '@/utils/formatNames';
 import { GlassCard } from '../ui/GlassCard';
@@ -52,7 +52,7 @@ export function TaskRow({ task, today, onOpen }: TaskRowProps): ReactElement {
         {/* The list recycles rows, and a pending change must not pass to another task. */}
         <TaskCheckbox key={id} task={task} />
         <View style={[rowStyles.texts, styles.column]}>
-          <Touchable aria-label={label} onPress={() => onOpen(task)}>
+          <Touchable aria-label={label} onPress={() => onOpen(task)} style={styles.title}>
             <ThemedText
               variant="bodyStrong"
               tone={status === 'done' ? 'secondaryText' : 'text'}
@@ -92,6 +92,8 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'flex-start', paddingEnd: spacing.medium },
   column: { gap: 2, paddingTop: spacing.medium, paddingBottom: 11 },
   avatar: { paddingStart: spacing.small, paddingVertical: spacing.small },
+  // The padding keeps the focus ring clear of the text.
+  title: { margin: -spacing.tiny, padding: spacing.tiny, borderRadius: radii.small },
   doneTitle: { textDecorationLine: 'line-through' },
   details: { flexDirection: 'row', alignItems: 'center', columnGap: 10 },
   ownerName: { flexShrink: 1 },

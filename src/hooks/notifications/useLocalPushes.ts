@@ -9,6 +9,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useConversationList, useMemberDirectory } from '@/context/WorkspaceContext';
 import { ActivityDetector, type Activity } from '@/services/notifications/activityDetector';
 import { createUnreadNotificationsSource } from '@/services/notifications/notificationStore';
+import { joinTexts } from '@/utils/bidiText';
 import { formatMemberName, type MembersById } from '@/utils/formatNames';
 import { formatNotification } from '@/utils/formatNotification';
 import { useLiveQuery } from '../common/useLiveQuery';
@@ -26,7 +27,7 @@ function formatActivity(
     return activity.type === 'reminder' ? formatReminderPush(push) : push;
   }
   const { actorName, summary, body } = formatNotification(activity.notification, conversations, membersById);
-  return { title: `${actorName} · ${summary}`, body };
+  return { title: joinTexts([actorName, summary]), body };
 }
 
 export function useLocalPushes(): void {

@@ -2,13 +2,10 @@
 // Keeps the quiet hours in the time zone of the device that the user opened last.
 
 import { useEffect, useEffectEvent } from 'react';
+import { getDeviceTimeZone } from '@domain/common/calendarDates';
 import { useIsOnline } from '../common/useIsOnline';
 import { useIsAppActive } from '../common/useLayout';
 import { useNotificationPreferences, useSavePreferences } from './useNotificationPreferences';
-
-export function getDeviceTimeZone(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
-}
 
 export function useTimeZoneUpdate(): void {
   const { data: preferences, isSynchronized } = useNotificationPreferences();

@@ -1,16 +1,13 @@
 // ─── useRecentSearches ───────────────────────────────────────────────────────
-// The user's latest queries in this workspace, kept on the device until sign-out.
+// The user's latest queries in this workspace, which leave the device with the workspace's cache.
 
 import { useQuery } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
-import { z } from 'zod';
 import { foldText } from '@domain/common/text';
 import { searchQuerySchema } from '@domain/search/searchCallables';
-import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 
-const KEY_PREFIX = 'recentSearches:';
 const MAX_RECENT_QUERY_COUNT = 8;
 
 export interface RecentSearches {
@@ -25,14 +22,15 @@ export function useRecentSearches(): RecentSearches {
   const { storage, queryClient } = useSession();
   const workspaceId = useWorkspace().id;
   const queryKey = [workspaceId, 'recentSearches'];
+  const cacheKey = queryKey.join(':');
   const { data: queries } = useQuery({
     queryKey,
-    queryFn: async () => (await storage.listDurable(KEY_PREFIX, z.array(z.string())))[workspaceId] ?? [],
+    queryFn: async () => (await storage.readCache<string[]>(cacheKey)) ?? [],
   });
 
   const saveQueries = (nextQueries: string[]): void => {
     queryClient.setQueryData(queryKey, nextQueries);
-    storage.writeDurable(KEY_PREFIX + workspaceId, nextQueries).catch(showErrorToast);
+    void storage.writeCache(cacheKey, nextQueries);
   };
   const addQuery = (text: string): void => {
     const query = searchQuerySchema.safeParse(text).data;

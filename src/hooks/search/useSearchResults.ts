@@ -2,16 +2,14 @@
 // The paged results of a search, kept free of text that is edited, deleted, no longer readable or by a blocked person.
 
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { noop } from 'es-toolkit';
 import { useEffect, useMemo } from 'react';
 import type { Conversation } from '@domain/conversations/conversation';
 import type { SearchCriteria, SearchResult } from '@domain/search/searchCallables';
 import { useSession } from '@/context/ServicesContext';
-import { useConversationList, useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
+import { useConversationList, useMemberDirectory } from '@/context/WorkspaceContext';
 import { fetchSearchPage } from '@/services/search/fetchSearchPage';
-import { OfflineSearch } from '@/services/search/offlineSearch';
+import type { OfflineSearch } from '@/services/search/offlineSearch';
 import { useIsOnline } from '../common/useIsOnline';
-import { loadTextParser } from '../messages/useTextParser';
 
 export interface SearchResultItem {
   result: SearchResult;
@@ -27,18 +25,6 @@ export interface SearchResultsState {
   error: Error | null;
   loadNextPage: () => void;
   retrySearch: () => void;
-}
-
-export function useOfflineSearch(isActive: boolean): OfflineSearch {
-  const { storage } = useSession();
-  const workspaceId = useWorkspace().id;
-  const isOnline = useIsOnline();
-  const offlineSearch = useMemo(() => new OfflineSearch(storage, loadTextParser), [storage]);
-  useEffect(() => {
-    // A search repeats a failed load and reports its error.
-    if (isActive && !isOnline) offlineSearch.loadEntries(workspaceId).catch(noop);
-  }, [isActive, isOnline, offlineSearch, workspaceId]);
-  return offlineSearch;
 }
 
 /** No request runs while `isActive` is false, and the search runs again when it turns true. */

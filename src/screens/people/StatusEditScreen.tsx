@@ -6,7 +6,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { STATUS_EMOJIS } from '@domain/people/memberProfile';
-import { buildCustomStatus, STATUS_DURATIONS, statusFormSchema } from '@domain/people/statusForm';
+import {
+  buildCustomStatus,
+  STATUS_DURATIONS,
+  statusFormSchema,
+  type StatusFormValues,
+} from '@domain/people/statusForm';
+import { StatusEmojiPicker } from '@/components/people/StatusEmojiPicker';
 import { Button } from '@/components/ui/Button';
 import { DateTimeField } from '@/components/ui/DateTimeInput';
 import { DetailScreen } from '@/components/ui/DetailScreen';
@@ -16,10 +22,10 @@ import { RadioPills } from '@/components/ui/RadioPills';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useCallable } from '@/hooks/common/useAction';
+import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { useCustomStatus } from '@/hooks/people/useCustomStatus';
 import { callFunction } from '@/services/common/requests';
-import type { ScreenProps } from '@/types/navigation';
 
 const SUGGESTIONS = [
   { name: 'meeting', emoji: '📅', duration: 'hour' },
@@ -29,27 +35,28 @@ const SUGGESTIONS = [
   { name: 'holiday', emoji: '🌴', duration: 'week' },
 ] as const;
 
-export function StatusEditScreen({ navigation }: ScreenProps<'StatusEdit'>): ReactElement {
+export function StatusEditScreen(): ReactElement {
   const { t } = useTranslation();
   const { firebase } = useSession();
   const workspaceId = useWorkspace().id;
   const status = useCustomStatus(useMemberDirectory().currentMember);
-  // The user can leave before the request ends.
-  const closeScreen = (): void => void (navigation.isFocused() && navigation.goBack());
-  const clearing = useCallable('updateMemberProfile', closeScreen);
+  const saveStatus = async (values: StatusFormValues): Promise<void> => {
+    const customStatus = buildCustomStatus(values, Date.now());
+    await callFunction(firebase, 'updateMemberProfile', { workspaceId, customStatus });
+    closeScreen();
+  };
   const form = useSchemaForm({
     schema: statusFormSchema,
     defaultValues: {
       ...(status ?? { emoji: STATUS_EMOJIS[0], text: '', expiresAt: null }),
       duration: status?.expiresAt ? 'custom' : 'never',
     },
-    onSubmit: (values) =>
-      callFunction(firebase, 'updateMemberProfile', {
-        workspaceId,
-        customStatus: buildCustomStatus(values, Date.now()),
-      }).then(closeScreen),
+    fieldsByErrorCode: { 'time-in-past': 'expiresAt' },
+    onSubmit: saveStatus,
   });
-  const { control } = form;
+  const { control, formState } = form;
+  const closeScreen = useDiscardConfirmation(formState.dirtyFields.text === true);
+  const clearing = useCallable('updateMemberProfile', closeScreen);
   const [emoji, duration] = useWatch({ control, name: ['emoji', 'duration'] });
 
   return (
@@ -70,19 +77,17 @@ export function StatusEditScreen({ navigation }: ScreenProps<'StatusEdit'>): Rea
       </View>
       <FormCard form={form} submitLabel={t('common.save')}>
         <FormField control={control} name="text" label={t('people.statusText')} onSubmitEditing={form.submitForm} />
-        <RadioPills
-          label={t('people.statusEmoji')}
-          values={STATUS_EMOJIS}
-          selectedValue={emoji}
-          getLabel={(value) => value}
-          onSelect={(value) => form.setValue('emoji', value)}
-        />
+        <StatusEmojiPicker selectedEmoji={emoji} onSelect={(value) => form.setValue('emoji', value)} />
         <RadioPills
           label={t('people.statusDuration')}
+          errorMessage={duration === 'custom' ? undefined : formState.errors.expiresAt?.message}
           values={STATUS_DURATIONS}
           selectedValue={duration}
           getLabel={(value) => t(`people.statusDurations.${value}`)}
-          onSelect={(value) => form.setValue('duration', value)}
+          onSelect={(value) => {
+            form.setValue('duration', value);
+            form.clearErrors('expiresAt');
+          }}
         />
         {duration === 'custom' && (
           <DateTimeField

@@ -2,6 +2,7 @@
 // Publishes the user's presence, and observes that of one member at a time.
 
 import { serverTimestamp, setDoc } from 'firebase/firestore';
+import { getDeviceTimeZone } from '@domain/common/calendarDates';
 import { getPresencePath, type Presence } from '@domain/people/presence';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getDocumentReference, subscribeToDocument } from '../common/collections';
@@ -27,13 +28,12 @@ export function publishPresence(
   userId: string,
   isActive: boolean,
 ): void {
-  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   // A failure is ignored: the next heartbeat, or PRESENCE_TIMEOUT_MS, corrects the state.
   runRequest(() =>
     setDoc(getDocumentReference(firebase, getPresencePath(workspaceId), userId), {
       id: userId,
       isActive,
-      timeZone,
+      timeZone: getDeviceTimeZone(),
       updatedAt: serverTimestamp(),
     }),
   ).catch(() => undefined);
