@@ -1,14 +1,15 @@
 // ─── testControls ────────────────────────────────────────────────────────────
 // What browser tests and benchmarks can do from outside the screens, as `globalThis.halyardTestControls`.
 
-import { delay } from 'es-toolkit';
-import { terminate } from 'firebase/firestore';
+import { noop } from 'es-toolkit';
+import { doc, getDocFromServer, terminate } from 'firebase/firestore';
 import type { SessionCredential } from '@domain/auth/authCallables';
 import { routeTable, TAB_PATHS } from '@/navigation/routeTable';
+import { runRequest } from '@/services/common/requests';
 import type { RunningServices } from '@/services/startServices';
 import { pendingPreloads } from '@/utils/lazyComponents';
 
-const TARGET_REMOVAL_DELAY_MS = 150;
+const TARGET_REMOVAL_TIMEOUT_MS = 2000;
 
 interface TestControls {
   startSession: (credential: SessionCredential) => Promise<void>;
@@ -42,7 +43,9 @@ export function exposeTestControls({ firebase, sessionController }: RunningServi
     closeListeners: async () => {
       // Terminating alone closes the stream without removing its targets.
       sessionController.store.getState().session?.dispose();
-      await delay(TARGET_REMOVAL_DELAY_MS);
+      // The stream keeps its order, so the refusal of this read proves that the removals have arrived.
+      const readDocument = (): Promise<unknown> => getDocFromServer(doc(firebase.firestore, 'barriers/barrier'));
+      await runRequest(readDocument, TARGET_REMOVAL_TIMEOUT_MS).catch(noop);
       await terminate(firebase.firestore);
     },
   };
