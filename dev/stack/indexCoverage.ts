@@ -12,7 +12,7 @@ import { getStackAddress } from './stackEnvironment';
  */
 const EQUALITY_FIELD_PATTERNS: Record<string, RegExp> = {
   identities: /^(userId|provider)$/,
-  searchEntries: /^(authorId|hasFile|(audiences|terms)\..+)$/,
+  searchEntries: /^(authorId|hasFile|`?audience:.+|terms\..+)$/,
 };
 
 const indexSchema = z.object({

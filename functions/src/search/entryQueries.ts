@@ -6,7 +6,7 @@ import { chunk, compact } from 'es-toolkit';
 import { FieldPath, Filter, type Firestore, type Query } from 'firebase-admin/firestore';
 import type { CallableRequest } from '@domain/callables';
 import { searchCallables } from '@domain/search/searchCallables';
-import { getSearchEntriesPath, getTimeKey } from './searchEntry';
+import { getAudienceField, getSearchEntriesPath, getTimeKey } from './searchEntry';
 import { listQueryTerms } from './searchTerms';
 
 const MAX_DISJUNCTION_COUNT = 30;
@@ -14,8 +14,8 @@ const MAX_DISJUNCTION_COUNT = 30;
 const MAX_FILTER_COUNT = 98;
 const RESULT_FIELDS = Object.keys(searchCallables.searchMessages.response.shape.results.element.shape);
 
-function buildKeyFilter(field: 'terms' | 'audiences', key: string): Filter {
-  return Filter.where(new FieldPath(field, key), '==', true);
+function buildKeyFilter(...pathSegments: string[]): Filter {
+  return Filter.where(new FieldPath(...pathSegments), '==', true);
 }
 
 /** Returns one query for each chunk of `audienceIds`, in id order, without the terms of the entries. */
@@ -41,7 +41,7 @@ export function buildEntryQueries(
   return chunk(audienceIds, chunkSize).map((ids) => {
     let entryQuery = firestore
       .collection(getSearchEntriesPath(workspaceId))
-      .where(Filter.and(Filter.or(...ids.map((id) => buildKeyFilter('audiences', id))), ...filters))
+      .where(Filter.and(Filter.or(...ids.map((id) => buildKeyFilter(getAudienceField(id)))), ...filters))
       .orderBy(FieldPath.documentId())
       .select(...RESULT_FIELDS);
     if (lowerBound !== undefined) entryQuery = entryQuery.startAfter(lowerBound);

@@ -22,16 +22,20 @@ export interface SearchEntry extends SearchResult {
   id: string;
   /** The number of entries of the same source. */
   partCount: number;
-  audiences: Record<string, true>;
   hasFile: boolean;
   terms: Record<string, true>;
+  [audienceField: `audience:${string}`]: true;
 }
 
 export function getSearchEntriesPath(workspaceId: string): CollectionPath<SearchEntry> {
   return `${WORKSPACES_PATH}/${workspaceId}/searchEntries`;
 }
 
-/** Firestore combines equalities on map keys without a composite index, unlike `array-contains`. */
+export function getAudienceField(audienceId: string): string {
+  return `audience:${audienceId}`;
+}
+
+/** Firestore combines equalities on such keys without a composite index, unlike `array-contains`. */
 function buildKeyMap(keys: string[]): Record<string, true> {
   return Object.fromEntries(keys.map((key) => [key, true]));
 }
@@ -63,7 +67,7 @@ export function buildSearchEntries(
       sourceType,
       partIndex,
       partCount: parts.length,
-      audiences: buildKeyMap(listAudienceIds(conversation)),
+      ...buildKeyMap(listAudienceIds(conversation).map(getAudienceField)),
       hasFile: fileNames.length > 0,
       terms: buildKeyMap(listIndexTerms(getSearchableText(content))),
     };
