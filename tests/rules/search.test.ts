@@ -11,5 +11,5 @@ test('no client reads or writes the search index, not even the entries of its ow
       getDocs(query(collection(firestore, indexPath), where('conversationId', '==', 'public'))),
     ),
   ).toEqual([]);
-  expect(await listWriters(entryPath, entry, { text: 'Forged', 'audience:*': true })).toEqual([]);
+  expect(await listWriters(entryPath, entry, { text: 'Forged', 'audience:@member': true })).toEqual([]);
 });
