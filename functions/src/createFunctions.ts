@@ -80,7 +80,12 @@ export function createFunctions(dependencies: Dependencies): Record<string, unkn
         ]),
     ),
     processMessageWrite: onDocumentWritten(
-      { document: 'workspaces/{workspaceId}/conversations/{conversationId}/messages/{messageId}', retry: true },
+      // Decoding the images of link previews needs more than the default memory.
+      {
+        document: 'workspaces/{workspaceId}/conversations/{conversationId}/messages/{messageId}',
+        retry: true,
+        memory: '1GiB',
+      },
       async ({ params, data }) => {
         const change = decodeMessageChange(params, data);
         if (change) await handleMessageChange(dependencies, change);
