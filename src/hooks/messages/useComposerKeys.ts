@@ -1,20 +1,14 @@
 // ─── useComposerKeys ─────────────────────────────────────────────────────────
-// Binds a hardware keyboard's keys in the composer; a phone reports only Enter. The on-screen return key breaks the line.
+// On a phone, Return always breaks the line. React Native reports no modifier keys, so an input that submits on Return
+// does so on Shift+Return too on iOS, and Android replaces its on-screen line break key with an action key.
 
 import type { TextInputProps } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-
-/** With a hardware keyboard attached, the system shows at most a suggestion bar. */
-const MAX_SUGGESTION_BAR_HEIGHT = 120;
 
 export type ComposerKey = 'Enter' | 'Escape' | 'Tab' | 'ArrowUp' | 'ArrowDown';
 
 /** A key without a handler keeps its default behaviour. */
 export type ComposerKeyHandlers = Partial<Record<ComposerKey, (() => void) | false>>;
 
-export function useComposerKeys({ Enter: onEnter }: ComposerKeyHandlers): TextInputProps {
-  const hasHardwareKeyboard = useKeyboardState(({ height }) => height < MAX_SUGGESTION_BAR_HEIGHT);
-  return hasHardwareKeyboard && onEnter
-    ? { submitBehavior: 'submit', onSubmitEditing: onEnter }
-    : { submitBehavior: 'newline' };
+export function useComposerKeys(_handlers: ComposerKeyHandlers): TextInputProps {
+  return { submitBehavior: 'newline' };
 }

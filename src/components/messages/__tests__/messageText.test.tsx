@@ -23,3 +23,10 @@ test('offline, a picked mention, formatting and a meeting card work in a pending
   fireEvent.press(await screen.findByRole('button', { name: 'Join the Jitsi meeting' }));
   expect(openUrl).toHaveBeenCalledWith('https://meet.jit.si/standup');
 });
+
+test('Return breaks the line, also while no on-screen keyboard is open', async () => {
+  await renderPhoneApp('w/w1/c/c1');
+  const input = await screen.findByLabelText('Message #launch');
+  expect(input.props).toMatchObject({ multiline: true, submitBehavior: 'newline' });
+  expect(input.props.onSubmitEditing).toBeUndefined();
+});
