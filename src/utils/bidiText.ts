@@ -33,6 +33,11 @@ export function isolateText(text: string): string {
   return LEFT_TO_RIGHT_MARK + FIRST_STRONG_ISOLATE + balancedText + POP_ISOLATE.repeat(openCount + 1);
 }
 
+/** Prepares `text`, of either direction, to be part of a right-to-left paragraph. */
+export function isolateInRightToLeft(text: string): string {
+  return FIRST_STRONG_ISOLATE + text + POP_ISOLATE;
+}
+
 /** Joins the non-empty `parts` so that they are displayed from left to right, each in its own direction. */
 export function joinTexts(parts: readonly (string | false | null | undefined)[], separator: string = ' · '): string {
   const texts = compact(parts);

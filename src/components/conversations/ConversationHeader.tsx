@@ -1,13 +1,13 @@
 // ─── ConversationHeader ──────────────────────────────────────────────────────
 // A conversation's title, its size or topic, and its actions.
 
-import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getConversationKey, getDirectPeerId } from '@domain/conversations/conversation';
 import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
+import { joinTexts } from '@/utils/bidiText';
 import { CallButtons } from '../calls/CallButtons';
 import { DirectConversationHeader } from '../people/DirectConversationHeader';
 import { IconButton } from '../ui/IconButton';
@@ -16,7 +16,7 @@ import { ScreenHeader } from '../ui/ScreenHeader';
 function useSubtitle({ type, memberCount, topic }: ConversationListItem): string | undefined {
   const { t } = useTranslation();
   if (type === 'dm' && memberCount <= 2) return memberCount === 1 ? t('conversations.selfSubtitle') : undefined;
-  return compact([t('conversations.memberCount', { count: memberCount }), topic]).join(' · ');
+  return joinTexts([t('conversations.memberCount', { count: memberCount }), topic]);
 }
 
 export function ConversationHeader({ conversation }: { conversation: ConversationListItem }): ReactElement {

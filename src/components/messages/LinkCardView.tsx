@@ -15,6 +15,7 @@ import { useCallable } from '@/hooks/common/useAction';
 import { useOpenLink } from '@/hooks/messages/useOpenLink';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';
+import { getParagraphStyle } from '@/utils/bidiText';
 import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
@@ -44,12 +45,17 @@ function CardTexts({ source, title, description = null, colors }: CardTextsProps
         {source}
       </ThemedText>
       {title !== null && (
-        <ThemedText variant="bodyStrong" tone={colors.textTone} numberOfLines={2}>
+        <ThemedText variant="bodyStrong" tone={colors.textTone} numberOfLines={2} style={getParagraphStyle(title)}>
           {title}
         </ThemedText>
       )}
       {description !== null && (
-        <ThemedText variant="secondary" tone={colors.secondaryTone} numberOfLines={3}>
+        <ThemedText
+          variant="secondary"
+          tone={colors.secondaryTone}
+          numberOfLines={3}
+          style={getParagraphStyle(description)}
+        >
           {description}
         </ThemedText>
       )}

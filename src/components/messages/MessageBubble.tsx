@@ -1,13 +1,13 @@
 // ─── MessageBubble ───────────────────────────────────────────────────────────
 // A message's bubble: author, content, time and delivery state.
 
-import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import type { ListedMessage } from '@/services/messages/timelineRows';
 import { spacing } from '@/theme/tokens';
+import { joinTexts } from '@/utils/bidiText';
 import { formatTime } from '@/utils/formatDate';
 import { formatMemberName } from '@/utils/formatNames';
 import { StatusEmoji } from '../people/StatusEmoji';
@@ -42,9 +42,7 @@ export function MessageBubble({ message, status, isOwn, isGroupStart }: MessageB
         <MessageBody message={message} isOnAccent />
         <View style={styles.footer}>
           <ThemedText variant="caption" tone="onAccent">
-            {compact([editedLabel, status === 'pending' ? t('messages.pending') : formatTime(message.createdAt)]).join(
-              ' · ',
-            )}
+            {joinTexts([editedLabel, status === 'pending' ? t('messages.pending') : formatTime(message.createdAt)])}
           </ThemedText>
           <Icon name={STATUS_ICONS[status]} size={13} tone="onAccent" />
         </View>

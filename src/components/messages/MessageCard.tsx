@@ -1,7 +1,6 @@
 // ─── MessageCard ─────────────────────────────────────────────────────────────
 // A message outside its timeline, kept current. Pressing the card opens the message in its conversation.
 
-import { compact } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { useOpenMessage } from '@/hooks/messages/useOpenMessage';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
+import { joinTexts } from '@/utils/bidiText';
 import { formatListTime } from '@/utils/formatDate';
 import { formatError } from '@/utils/formatError';
 import { formatMemberName } from '@/utils/formatNames';
@@ -61,7 +61,7 @@ export function MessageCard({
     return <ListRow icon="trash-outline" title={t('errors.message-deleted')} trailing={trailing} />;
 
   const name = formatMemberName(membersById.get(message.authorId));
-  const description = compact([conversationTitle, formatListTime(message.createdAt)]).join(' · ');
+  const description = joinTexts([conversationTitle, formatListTime(message.createdAt)]);
   const handlePress = (): void => openMessage(getMessageLocation(workspaceId, message));
   // The body has controls of its own, so keyboards and screen readers get the heading as the card's button.
   return (

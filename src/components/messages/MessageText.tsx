@@ -1,17 +1,20 @@
 // ─── MessageText ─────────────────────────────────────────────────────────────
 // A message's formatted text. A single paragraph, the common case, is one text element.
 
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { locateMentions } from '@domain/messages/mentions';
 import type { MessageContent } from '@domain/messages/message';
-import type { TextBlock, TextSpan } from '@domain/messages/textBlocks';
+import type { TextBlock } from '@domain/messages/textBlocks';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useTextBlocks } from '@/hooks/messages/useTextParser';
 import { radii, spacing } from '@/theme/tokens';
 import { ThemedText } from '../ui/ThemedText';
+import { getDirectionStyle } from './getDirectionStyle';
 import { MessageTextSpan, spanStyles } from './MessageTextSpan';
 import { useBubbleColors } from './useBubbleColors';
+
+const TEST_ID = 'message-text';
 
 interface MessageTextProps extends Pick<MessageContent, 'text' | 'mentions'> {
   isOnAccent: boolean;
@@ -22,17 +25,29 @@ export function MessageText({ text, mentions, isOnAccent }: MessageTextProps): R
   const { membersById } = useMemberDirectory();
   const blocks = useTextBlocks(text);
   const mentionsBySpan = useMemo(() => locateMentions(blocks, mentions, membersById), [blocks, membersById, mentions]);
+  const onlyParagraph = blocks.length === 1 ? blocks.find(({ type }) => type === 'paragraph') : undefined;
 
-  const renderSpan = (span: TextSpan, index: number): ReactNode => (
-    <MessageTextSpan key={index} span={span} mentions={mentionsBySpan.get(span) ?? []} colors={colors} />
-  );
-
-  const renderBlock = (block: TextBlock, index: number): ReactNode => {
+  const renderBlock = (block: TextBlock, index: number): ReactElement => {
+    const directionStyle = getDirectionStyle(block, mentionsBySpan);
+    const isRightToLeft = directionStyle !== undefined;
     switch (block.type) {
       case 'paragraph':
         return (
-          <ThemedText key={index} tone={colors.textTone}>
-            {block.spans.map(renderSpan)}
+          <ThemedText
+            key={index}
+            testID={block === onlyParagraph ? TEST_ID : undefined}
+            tone={colors.textTone}
+            style={directionStyle}
+          >
+            {block.spans.map((span, spanIndex) => (
+              <MessageTextSpan
+                key={spanIndex}
+                span={span}
+                mentions={mentionsBySpan.get(span) ?? []}
+                colors={colors}
+                isRightToLeft={isRightToLeft}
+              />
+            ))}
           </ThemedText>
         );
       case 'code':
@@ -45,7 +60,10 @@ export function MessageText({ text, mentions, isOnAccent }: MessageTextProps): R
         );
       case 'quote':
         return (
-          <View key={index} style={[styles.blocks, styles.quote, { borderColor: colors.link }]}>
+          <View
+            key={index}
+            style={[styles.blocks, isRightToLeft ? styles.mirroredQuote : styles.quote, { borderColor: colors.link }]}
+          >
             {block.blocks.map(renderBlock)}
           </View>
         );
@@ -53,8 +71,8 @@ export function MessageText({ text, mentions, isOnAccent }: MessageTextProps): R
         return (
           <View key={index} role="list">
             {block.items.map((item, itemIndex) => (
-              <View key={itemIndex} role="listitem" style={styles.listItem}>
-                <ThemedText tone={colors.textTone} style={styles.marker}>
+              <View key={itemIndex} role="listitem" style={[styles.listItem, isRightToLeft && styles.mirroredListItem]}>
+                <ThemedText tone={colors.textTone} style={[styles.marker, directionStyle]}>
                   {item.marker}
                 </ThemedText>
                 <View style={styles.itemContent}>{item.blocks.map(renderBlock)}</View>
@@ -65,13 +83,9 @@ export function MessageText({ text, mentions, isOnAccent }: MessageTextProps): R
     }
   };
 
-  const [firstBlock] = blocks;
-  return blocks.length === 1 && firstBlock?.type === 'paragraph' ? (
-    <ThemedText testID="message-text" tone={colors.textTone}>
-      {firstBlock.spans.map(renderSpan)}
-    </ThemedText>
-  ) : (
-    <View testID="message-text" style={styles.blocks}>
+  if (onlyParagraph) return renderBlock(onlyParagraph, 0);
+  return (
+    <View testID={TEST_ID} style={styles.blocks}>
       {blocks.map(renderBlock)}
     </View>
   );
@@ -81,7 +95,9 @@ const styles = StyleSheet.create({
   blocks: { gap: spacing.small },
   code: { padding: spacing.small, borderRadius: radii.small },
   quote: { paddingStart: spacing.small, borderStartWidth: 3 },
+  mirroredQuote: { paddingEnd: spacing.small, borderEndWidth: 3 },
   listItem: { flexDirection: 'row', gap: 6 },
+  mirroredListItem: { flexDirection: 'row-reverse' },
   marker: { minWidth: 12, fontVariant: ['tabular-nums'] },
   itemContent: { flexShrink: 1 },
 });

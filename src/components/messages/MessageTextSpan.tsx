@@ -11,6 +11,7 @@ import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useOpenLink } from '@/hooks/messages/useOpenLink';
 import { useOpenMemberProfile } from '@/hooks/people/useOpenMemberProfile';
 import { MONOSPACE_FONT_FAMILY } from '@/theme/fonts';
+import { isolateInRightToLeft, isolateText } from '@/utils/bidiText';
 import { InlineLink } from '../ui/InlineLink';
 import type { BubbleColors } from './useBubbleColors';
 
@@ -18,14 +19,23 @@ interface MessageTextSpanProps {
   span: TextSpan;
   mentions: LocatedMention[];
   colors: BubbleColors;
+  /** The direction of the span's paragraph. */
+  isRightToLeft: boolean;
 }
 
-function LinkSpan({ span, url, color }: { span: TextSpan; url: string; color: string }): ReactElement {
+interface LinkSpanProps {
+  span: TextSpan;
+  url: string;
+  color: string;
+  children: string;
+}
+
+function LinkSpan({ span, url, color, children }: LinkSpanProps): ReactElement {
   const openLink = useOpenLink();
   const textDecorationLine = span.marks.includes('strikethrough') ? 'underline line-through' : 'underline';
   return (
     <InlineLink href={url} onPress={() => openLink(url, span.text)} style={{ color, textDecorationLine }}>
-      {span.text}
+      {children}
     </InlineLink>
   );
 }
@@ -52,27 +62,29 @@ function MentionSpan({ text, userId, color }: { text: string; userId: string; co
   );
 }
 
-export function MessageTextSpan({ span, mentions, colors }: MessageTextSpanProps): ReactElement {
+export function MessageTextSpan({ span, mentions, colors, isRightToLeft }: MessageTextSpanProps): ReactElement {
   const { text, marks, url } = span;
+  const isolateRun = isRightToLeft ? isolateInRightToLeft : isolateText;
+  const isCode = marks.includes('code');
   const content =
     url === null ? (
       <>
         {mentions.map(({ startIndex, endIndex, userId }, index) => (
           <Fragment key={startIndex}>
             {text.slice(mentions[index - 1]?.endIndex, startIndex)}
-            <MentionSpan text={text.slice(startIndex, endIndex)} userId={userId} color={colors.link} />
+            <MentionSpan text={isolateRun(text.slice(startIndex, endIndex))} userId={userId} color={colors.link} />
           </Fragment>
         ))}
-        {text.slice(mentions.at(-1)?.endIndex)}
+        {isCode ? isolateRun(text) : text.slice(mentions.at(-1)?.endIndex)}
       </>
     ) : (
-      <LinkSpan span={span} url={url} color={colors.link} />
+      <LinkSpan span={span} url={url} color={colors.link}>
+        {isolateRun(text)}
+      </LinkSpan>
     );
   if (marks.length === 0) return content;
   return (
-    <Text style={[marks.map((mark) => spanStyles[mark]), marks.includes('code') && { backgroundColor: colors.inset }]}>
-      {content}
-    </Text>
+    <Text style={[marks.map((mark) => spanStyles[mark]), isCode && { backgroundColor: colors.inset }]}>{content}</Text>
   );
 }
 

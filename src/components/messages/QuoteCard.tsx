@@ -12,6 +12,7 @@ import { usePreviewFormatter } from '@/hooks/messages/usePreviewFormatter';
 import { useQuoteJump } from '@/hooks/messages/useQuoteJump';
 import { usePlainText } from '@/hooks/messages/useTextParser';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
+import { getParagraphStyle } from '@/utils/bidiText';
 import { formatError } from '@/utils/formatError';
 import { formatMemberName } from '@/utils/formatNames';
 import { ThemedText } from '../ui/ThemedText';
@@ -65,7 +66,12 @@ export function QuoteCard({ conversationId, quotedId, isOnAccent = false, style 
       <ThemedText variant="secondaryStrong" tone={linkTone} numberOfLines={1}>
         {title}
       </ThemedText>
-      <ThemedText variant="secondary" tone={textTone} numberOfLines={1} style={!onPress && styles.placeholder}>
+      <ThemedText
+        variant="secondary"
+        tone={textTone}
+        numberOfLines={1}
+        style={[getParagraphStyle(text), !onPress && styles.placeholder]}
+      >
         {text}
       </ThemedText>
     </>

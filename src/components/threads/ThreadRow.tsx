@@ -10,6 +10,7 @@ import type { ThreadListItem } from '@/hooks/threads/useFollowedThreads';
 import { useOpenThread } from '@/hooks/threads/useOpenThread';
 import { useUnreadReplyCount } from '@/hooks/threads/useUnreadReplyCount';
 import { spacing } from '@/theme/tokens';
+import { joinTexts } from '@/utils/bidiText';
 import { formatListTime } from '@/utils/formatDate';
 import { ConversationIcon } from '../conversations/ConversationIcon';
 import { MessagePreviewLine } from '../conversations/PreviewLine';
@@ -37,7 +38,7 @@ export function ThreadRow({ thread }: { thread: ThreadListItem }): ReactElement 
         <View style={rowStyles.texts}>
           <View style={styles.line}>
             <ThemedText variant="caption" tone="secondaryText" numberOfLines={1} style={rowStyles.texts}>
-              {`${conversationTitle} · ${t('threads.replyCount', { count: thread.replyCount })}`}
+              {joinTexts([conversationTitle, t('threads.replyCount', { count: thread.replyCount })])}
             </ThemedText>
             <ThemedText variant="caption" tone="secondaryText">
               {lastReplyAt !== null && formatListTime(lastReplyAt)}

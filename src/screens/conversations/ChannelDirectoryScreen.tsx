@@ -1,7 +1,7 @@
 // ─── ChannelDirectoryScreen ──────────────────────────────────────────────────
 // Every channel that the user can read, to preview or join.
 
-import { compact, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { matchesNameFilter } from '@domain/common/text';
@@ -22,6 +22,7 @@ import {
   type ConversationListItem,
 } from '@/context/WorkspaceContext';
 import type { ScreenProps } from '@/types/navigation';
+import { joinTexts } from '@/utils/bidiText';
 
 export function ChannelDirectoryScreen({ navigation }: ScreenProps<'ChannelDirectory'>): ReactElement {
   const { t } = useTranslation();
@@ -33,11 +34,11 @@ export function ChannelDirectoryScreen({ navigation }: ScreenProps<'ChannelDirec
   );
 
   const describeChannel = ({ archivedAt, isJoined, memberCount, topic }: ConversationListItem): string =>
-    compact([
+    joinTexts([
       archivedAt === null ? isJoined && t('conversations.joined') : t('conversations.archived'),
       t('conversations.memberCount', { count: memberCount }),
       topic,
-    ]).join(' · ');
+    ]);
 
   return (
     <DetailScreen
