@@ -37,6 +37,7 @@ test('an admin creates a private channel, adds a person, renames and archives it
   await getButton(page, 'Add to channel').click();
   await getConversationRow(boPage, 'board-prep').click();
 
+  await expect(getButton(page, 'Add to channel')).toBeHidden();
   await getTextbox(page, 'Channel name').fill('board');
   await getTextbox(page, 'Topic (optional)').fill('March meeting');
   await getButton(page, 'Save').click();

@@ -1,6 +1,7 @@
 import {
   getButton,
   getComposer,
+  getConversationRow,
   getConversationUrl,
   getMessageRow,
   submitMessage,
@@ -13,11 +14,58 @@ async function expectFocusedComposer(page, conversationTitle) {
   await expect(getComposer(page)).toBeFocused();
 }
 
+/** Presses `key` until `target` has the focus, and then Enter. */
+async function activateByKeyboard(page, target, key = 'Tab') {
+  await expect(target).toBeVisible();
+  const isFocused = () => target.evaluate((element) => element === document.activeElement);
+  for (let pressCount = 0; pressCount < 30 && !(await isFocused()); pressCount++) await page.keyboard.press(key);
+  await expect(target).toBeFocused();
+  await page.keyboard.press('Enter');
+}
+
 async function openGeneralChannel(openDevice, team) {
   const page = await openDevice(team.ana, getConversationUrl(team.general), { viewport: WIDE_VIEWPORT });
   await expectFocusedComposer(page, '#general');
   return page;
 }
+
+test('the keyboard alone opens a conversation, sends, reacts, edits and replies in a thread', async ({
+  team,
+  openDevice,
+}) => {
+  const page = await openDevice(team.ana, '/', { viewport: WIDE_VIEWPORT });
+  const row = getMessageRow(page, /^Lunch/);
+  const menuButton = getButton(row, 'Message actions');
+  const typeLine = async (text) => {
+    await expect(getComposer(page)).toBeFocused();
+    await page.keyboard.type(text);
+    await page.keyboard.press('Enter');
+  };
+
+  await activateByKeyboard(page, getConversationRow(page, 'general'));
+  await typeLine('Lunch');
+  await expect(row).not.toContainText('Pending');
+
+  await activateByKeyboard(page, menuButton, 'Shift+Tab');
+  await activateByKeyboard(page, page.getByRole('checkbox', { name: 'React with 👍' }));
+  await expect(row.getByRole('checkbox', { name: '👍 1: Ana Lee' })).toBeChecked();
+  await expect(menuButton).toBeFocused();
+
+  await page.keyboard.press('Enter');
+  await activateByKeyboard(page, page.getByRole('menuitem', { name: 'Edit' }));
+  await expect(getComposer(page)).toHaveValue('Lunch');
+  await typeLine('?');
+  await expect(getMessageRow(page, 'Lunch?')).toContainText('edited');
+  await expect(getComposer(page)).toHaveValue('');
+
+  await activateByKeyboard(page, menuButton, 'Shift+Tab');
+  await activateByKeyboard(page, page.getByRole('menuitem', { name: 'Reply in thread' }));
+  await expect(getComposer(page)).toHaveAccessibleName('Reply');
+  await typeLine('Noon');
+  await expect(getButton(page, '1 reply')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(getComposer(page)).toHaveAccessibleName('Message #general');
+});
 
 test('the quick switcher opens channels and people without the mouse', async ({ backend, team, openDevice }) => {
   await backend.createChannel(team.workspaceId, 'design', team.ana);
@@ -25,6 +73,7 @@ test('the quick switcher opens channels and people without the mouse', async ({ 
   const page = await openGeneralChannel(openDevice, team);
   const typeInSwitcher = async (text) => {
     await page.keyboard.press('ControlOrMeta+k');
+    await expect(page.getByRole('combobox')).toBeFocused();
     await page.keyboard.type(text);
   };
 
@@ -86,6 +135,7 @@ test('Up edits the last own message, Escape closes the innermost layer, and the 
   await expect(getMessageRow(page, 'When?')).toBeVisible();
   await page.keyboard.press('ArrowUp');
   await expect(getComposer(page)).toHaveValue('Ship on Firday');
+  await expect(getComposer(page)).toBeFocused();
   await page.keyboard.type(', I mean Friday');
   await page.keyboard.press('Enter');
   await expect(getMessageRow(page, 'Ship on Firday, I mean Friday')).toBeVisible();

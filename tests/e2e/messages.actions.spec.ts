@@ -87,6 +87,7 @@ test('reactions show at once, name their people, and say when they need a connec
   await performLongPress(getReaction(page, '👍 1'));
   await expect(page.getByRole('dialog')).toContainText('Cy Okafor');
   await getButton(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 
   expectedErrors.push(CONNECTION_ERROR_PATTERN);
   await page.context().setOffline(true);
@@ -129,6 +130,7 @@ test('quotes and copied links reach their message inside a long thread', async (
   await expect(getHighlight(page, 'Agenda')).toBeInViewport({ ratio: 1 });
 
   await chooseMessageAction(page, 'Note 2', 'Copy link');
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toContain('/thread/');
   await chooseMessageAction(page, 'Note 1', 'Quote');
   await expect(getButton(page, 'Remove quote')).toBeVisible();
   await submitMessage(page, 'Agreed');

@@ -38,6 +38,7 @@ test('two people chat live, with typing, editing and copying', async ({ team, op
   await expect(getMessageRow(boPage, 'We ship on Thursday')).toContainText('Ana Lee');
   await expect(boPage.getByText('Ana is typing…')).toBeHidden();
 
+  await expect(getVisibleText(anaPage, 'Pending')).toHaveCount(0);
   await performLongPress(getVisibleText(anaPage, 'We ship on Thursday'));
   await chooseMenuItem(anaPage, 'Edit');
   await expect(getComposer(anaPage)).toHaveValue('We ship on Thursday');
@@ -60,6 +61,7 @@ test('deleted text leaves Home’s preview and another device’s cache', async 
   await getButton(boPage, 'Back').click();
   await expect.poll(() => readStorage(boPage)).toContain('door code');
 
+  await expect(getVisibleText(anaPage, 'Pending')).toHaveCount(0);
   await chooseMessageAction(anaPage, 'The door code is secret', 'Delete');
   await confirmDialog(anaPage, 'Delete');
   await expect(getMessageRow(anaPage, 'Message deleted')).toBeVisible();
@@ -120,8 +122,14 @@ test('history pages in without moving the messages on screen', async ({ backend,
   const readContentHeight = () => page.getByTestId('message-list').evaluate(({ scrollHeight }) => scrollHeight);
   await expect(getMessageRow(page, 'Note 69')).toBeInViewport();
   await getMessageRow(page, 'Note 54').click({ trial: true });
-  await page.waitForTimeout(300);
-  const [initialTop, initialHeight] = [await readTop('Note 54'), await readContentHeight()];
+  // Rows are measured over several frames, so the layout is final once two successive readings are equal.
+  let initialTop, initialHeight;
+  await expect(async () => {
+    const previousLayout = [initialTop, initialHeight];
+    await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))));
+    [initialTop, initialHeight] = [await readTop('Note 54'), await readContentHeight()];
+    expect([initialTop, initialHeight]).toEqual(previousLayout);
+  }).toPass();
   await scrollMessageList(page, -500);
   await expect.poll(readContentHeight).toBeGreaterThan(initialHeight + 500);
   await expect.poll(async () => Math.abs((await readTop('Note 54')) - initialTop - 500)).toBeLessThan(3);

@@ -35,7 +35,7 @@ test('a message sent offline is pending, then delivered once @acceptance-09', as
   await page.context().setOffline(false);
   await expect(getMessageRow(page, 'From the plane')).not.toContainText('Pending');
   expect(await listStoredTexts(backend, team.general)).toEqual(['Earlier', 'From the plane']);
-  expect(await listMessageTexts(page)).toEqual(['Earlier', 'From the plane']);
+  await expect.poll(() => listMessageTexts(page)).toEqual(['Earlier', 'From the plane']);
 });
 
 test('with the backend unreachable at start, the cache is readable and three queued messages keep their order', async ({
@@ -113,6 +113,7 @@ test('a rejected message can be retried, edited or discarded', async ({ backend,
   await expect(getVisibleText(page, 'Not sent, tap to retry')).toHaveCount(3);
 
   await backend.callFunction(team.ana, 'setChannelArchived', { ...key, isArchived: false });
+  await expect(getComposer(page)).toBeVisible();
   await chooseMessageAction(page, 'Discard me', 'Discard');
   await getMessageRow(page, 'Retry me').getByText('Not sent, tap to retry').click();
   await chooseMessageAction(page, 'Edit me', 'Edit');

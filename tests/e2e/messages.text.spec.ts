@@ -34,6 +34,7 @@ test('mentions are completed, told apart, confirmed and kept by an edit', async 
   for (const key of ['ArrowDown', 'ArrowDown', 'Enter']) await composer.press(key);
   await page.keyboard.type('and @ki');
   await suggestions.filter({ hasText: namesake.email }).click();
+  await expect(composer).toBeFocused();
   await page.keyboard.type('review ');
   await expect(composer).toHaveValue('@Cy Okafor and @Bo Kim review please');
   await composer.press('Enter');
@@ -41,6 +42,7 @@ test('mentions are completed, told apart, confirmed and kept by an edit', async 
   await expect(getVisibleText(page, 'Pending')).toBeHidden();
 
   await chooseMessageAction(page, /review please/, 'Edit');
+  await expect(composer).toHaveValue(/review please/);
   await submitMessage(page, '@Bo Kim and @dee marsh, please');
   await expect.poll(listMentions).toEqual([[namesake.userId, team.dee.userId]]);
   await expect(getVisibleText(page, 'Editing message')).toBeHidden();
@@ -85,6 +87,7 @@ test('links get cards, which an edit or their author removes', async ({ backend,
   await expect(cards).toHaveCount(2);
   await performLongPress(cards.first());
   await chooseMenuItem(page, 'Edit');
+  await expect(getComposer(page)).toHaveValue(/Read/);
   await submitMessage(page, `${getLinkSiteUrl('/gone')} ${getLinkSiteUrl('/handbook')} https://meet.jit.si/standup`);
   await expect(cards).toHaveText([/Northwind handbook/]);
   await expect(cards.locator('img')).toHaveCount(0);
