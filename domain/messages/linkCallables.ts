@@ -3,8 +3,7 @@
 
 import { z } from 'zod';
 import type { CallableContracts } from '../common/contract';
-import { idSchema } from '../common/validation';
-import { conversationKeySchema } from '../conversations/conversationCallables';
+import { messageKeySchema } from './messageActionCallables';
 
 /** A link can fill a message, and percent-encoding turns one character into up to nine. */
 const MAX_URL_LENGTH = 36_000;
@@ -12,7 +11,7 @@ const MAX_URL_LENGTH = 36_000;
 export const linkCallables = {
   removeLinkCard: {
     access: 'member',
-    request: conversationKeySchema.extend({ messageId: idSchema, url: z.string().max(MAX_URL_LENGTH) }),
+    request: messageKeySchema.extend({ url: z.string().max(MAX_URL_LENGTH) }),
     response: z.void(),
   },
 } as const satisfies CallableContracts;

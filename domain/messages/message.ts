@@ -87,6 +87,11 @@ export function getMessageLocation(workspaceId: string, { conversationId, parent
   return { workspaceId, conversationId, parentId, messageId: id };
 }
 
+/** False for the messages whose content a function wrote: a forwarded copy, and the card of a call or its notes. */
+export function hasEditableText({ call, forwardedAuthorId, notesCallId }: Message): boolean {
+  return call === undefined && forwardedAuthorId === undefined && notesCallId === undefined;
+}
+
 /** The text of a message with files, which may be empty. */
 export const captionSchema = z.string().trim().max(MAX_MESSAGE_LENGTH, 'message-length');
 export const messageTextSchema = captionSchema.regex(/[^\s\p{Cf}]/u, 'message-blank');

@@ -8,7 +8,7 @@ import { conversationKeySchema } from '../conversations/conversationCallables';
 
 const MAX_EMOJI_LENGTH = 32;
 
-const messageKeySchema = conversationKeySchema.extend({ messageId: idSchema });
+export const messageKeySchema = conversationKeySchema.extend({ messageId: idSchema });
 
 export const messageActionCallables = {
   setReaction: {

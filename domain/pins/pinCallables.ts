@@ -3,15 +3,14 @@
 
 import { z } from 'zod';
 import type { CallableContracts } from '../common/contract';
-import { idSchema } from '../common/validation';
-import { conversationKeySchema } from '../conversations/conversationCallables';
+import { messageKeySchema } from '../messages/messageActionCallables';
 
 export const MAX_PIN_COUNT = 100;
 
 export const pinCallables = {
   setMessagePinned: {
     access: 'member',
-    request: conversationKeySchema.extend({ messageId: idSchema, isPinned: z.boolean() }),
+    request: messageKeySchema.extend({ isPinned: z.boolean() }),
     response: z.void(),
   },
 } as const satisfies CallableContracts;

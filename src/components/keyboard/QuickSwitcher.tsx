@@ -5,8 +5,9 @@ import { useId, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
 import { getConversationKey, type ConversationKey } from '@domain/conversations/conversation';
+import type { ConversationTarget } from '@/hooks/conversations/useConversationTargets';
 import { useOpenDirectConversation } from '@/hooks/conversations/useOpenDirectConversation';
-import { useSwitcherOptions, type SwitcherOption } from '@/hooks/keyboard/useSwitcherOptions';
+import { useSwitcherOptions } from '@/hooks/keyboard/useSwitcherOptions';
 import { MAX_CONTENT_WIDTH, spacing } from '@/theme/tokens';
 import { formatError } from '@/utils/formatError';
 import { DialogFrame } from '../ui/DialogFrame';
@@ -38,7 +39,7 @@ export function QuickSwitcher({ onSelect, onClose }: QuickSwitcherProps): ReactE
   const hasOptions = options.length > 0;
   const opening = useOpenDirectConversation(onSelect);
 
-  const openOption = (option: SwitcherOption | undefined): void => {
+  const openOption = (option: ConversationTarget | undefined): void => {
     if (option?.conversation) onSelect(getConversationKey(option.conversation));
     else if (option) opening.mutate(option.id);
   };

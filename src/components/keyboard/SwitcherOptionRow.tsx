@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type View } from 'react-native';
 import { usePalette } from '@/context/PaletteContext';
 import { isListedOnHome } from '@/context/WorkspaceContext';
-import type { SwitcherOption } from '@/hooks/keyboard/useSwitcherOptions';
+import type { ConversationTarget } from '@/hooks/conversations/useConversationTargets';
 import { radii, spacing } from '@/theme/tokens';
 import { ConversationIcon } from '../conversations/ConversationIcon';
 import { UnreadCountBadge } from '../conversations/UnreadCountBadge';
@@ -18,7 +18,7 @@ import { MemberAvatar } from '../workspaces/MemberAvatar';
 
 interface SwitcherOptionRowProps {
   elementId: string;
-  option: SwitcherOption;
+  option: ConversationTarget;
   isSelected: boolean;
   onPress: () => void;
 }

@@ -40,6 +40,8 @@ export const MessageRow = memo(function MessageRow({
   const palette = usePalette();
   const { userId, sendQueue } = useSession();
   const isOwn = message.authorId === userId;
+  const isDeleted = message.deletedAt !== null;
+  const bubble = <MessageBubble message={message} status={status} isOwn={isOwn} isGroupStart={isGroupStart} />;
   return (
     <View>
       {isDayStart && <DatePill time={message.createdAt} />}
@@ -52,17 +54,19 @@ export const MessageRow = memo(function MessageRow({
           {isGroupStart && !isOwn && <ProfileAvatarButton userId={message.authorId} size={AVATAR_SIZE} />}
         </View>
         <View style={[styles.column, isOwn ? styles.ownColumn : styles.receivedColumn]}>
-          {message.pinnedById !== undefined && message.deletedAt === null && (
-            <PinnedLabel pinnedById={message.pinnedById} />
+          {message.pinnedById !== undefined && !isDeleted && <PinnedLabel pinnedById={message.pinnedById} />}
+          {isDeleted ? (
+            <View style={styles.bubble}>{bubble}</View>
+          ) : (
+            <ContextPressable
+              menuLabel={t('messages.actions')}
+              buttonSide={isOwn ? 'start' : 'end'}
+              onOpenMenu={() => onOpenMenu({ message, status })}
+              style={styles.bubble}
+            >
+              {bubble}
+            </ContextPressable>
           )}
-          <ContextPressable
-            menuLabel={t('messages.actions')}
-            buttonSide={isOwn ? 'start' : 'end'}
-            onOpenMenu={() => onOpenMenu({ message, status })}
-            style={styles.bubble}
-          >
-            <MessageBubble message={message} status={status} isOwn={isOwn} isGroupStart={isGroupStart} />
-          </ContextPressable>
           {status !== 'sent' && message.attachments.length > 0 && <UploadStatus message={message} />}
           {status === 'sent' && <MessageChips message={message} isOwn={isOwn} isThreadParent={isThreadParent} />}
           {(status === 'failed' || status === 'rejected') && (

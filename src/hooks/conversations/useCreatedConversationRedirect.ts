@@ -1,25 +1,9 @@
 // ─── useCreatedConversationRedirect ──────────────────────────────────────────
-// Replaces the current screen with a new conversation once the list has it, which can be after its callable returns.
+// Replaces the current screen with a new conversation once the list has it.
 
-import { useEffect, useEffectEvent, useState } from 'react';
 import type { ConversationKey } from '@domain/conversations/conversation';
-import { useConversationList } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '../common/useRootNavigation';
-
-/** Returns a function that passes a key on to `onListed` as soon as the conversation list contains it. */
-export function useListedConversationCallback(
-  onListed: (key: ConversationKey) => void,
-): (key: ConversationKey) => void {
-  const [key, setKey] = useState<ConversationKey | null>(null);
-  const isListed = useConversationList().conversations.some(
-    ({ id, isJoined }) => isJoined && id === key?.conversationId,
-  );
-  const handleListed = useEffectEvent(onListed);
-  useEffect(() => {
-    if (key && isListed) handleListed(key);
-  }, [isListed, key]);
-  return setKey;
-}
+import { useListedConversationCallback } from './useListedConversationCallback';
 
 export function useCreatedConversationRedirect(): (key: ConversationKey) => void {
   const navigation = useRootNavigation();

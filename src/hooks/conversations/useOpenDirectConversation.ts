@@ -7,7 +7,7 @@ import { useSession } from '@/context/ServicesContext';
 import { useConversationList, useWorkspace } from '@/context/WorkspaceContext';
 import { callFunction } from '@/services/common/requests';
 import { useAction } from '../common/useAction';
-import { useListedConversationCallback } from './useCreatedConversationRedirect';
+import { useListedConversationCallback } from './useListedConversationCallback';
 
 /** The mutation takes the other person's user id. */
 export function useOpenDirectConversation(

@@ -8,13 +8,13 @@ import type { MessageKey } from '@domain/messages/message';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { callFunction } from '@/services/common/requests';
-import type { ForwardTarget } from './useForwardTargets';
+import type { ConversationTarget } from '../conversations/useConversationTargets';
 
 interface Forwarding {
   /** By target id. */
   statuses: Record<string, 'sending' | 'sent'>;
   /** A failure is shown as a toast. */
-  forwardToTarget: (target: ForwardTarget) => Promise<void>;
+  forwardToTarget: (target: ConversationTarget) => Promise<void>;
 }
 
 export function useForwarding(source: MessageKey): Forwarding {
@@ -23,12 +23,12 @@ export function useForwarding(source: MessageKey): Forwarding {
   // One id per target, so that trying again after a lost response creates no second copy.
   const [getCopyId] = useState(() => memoize((_targetId: string) => randomUUID()));
 
-  const resolveConversationId = async ({ id, conversation }: ForwardTarget): Promise<string> =>
+  const resolveConversationId = async ({ id, conversation }: ConversationTarget): Promise<string> =>
     conversation?.id ??
     (await callFunction(firebase, 'openDirectConversation', { workspaceId: source.workspaceId, userIds: [id] }))
       .conversationId;
 
-  const forwardToTarget = async (target: ForwardTarget): Promise<void> => {
+  const forwardToTarget = async (target: ConversationTarget): Promise<void> => {
     setStatuses((current) => ({ ...current, [target.id]: 'sending' }));
     try {
       await callFunction(firebase, 'createForwardedMessage', {

@@ -2,7 +2,7 @@
 // Which message of a timeline the composer edits.
 
 import { useState } from 'react';
-import type { Message } from '@domain/messages/message';
+import { hasEditableText, type Message } from '@domain/messages/message';
 import { useSession } from '@/context/ServicesContext';
 import type { ListedMessage } from '@/services/messages/timelineRows';
 
@@ -11,7 +11,7 @@ interface MessageEditing {
   /** True from the first edit on. The composer remounts around each edit, and must then take the focus again. */
   hasEdited: boolean;
   setEditedMessage: (message: Message | null) => void;
-  /** Does nothing while the user's last message is unsent or a forward, or may be outside `rows` (`hasNewer`). */
+  /** Does nothing while the user's last message is unsent or not editable, or may be outside `rows` (`hasNewer`). */
   editLastMessage: () => void;
 }
 
@@ -20,7 +20,7 @@ export function useMessageEditing(rows: ListedMessage[], hasNewer: boolean): Mes
   const [editedMessage, setEditedMessage] = useState<Message | null>();
   const editLastMessage = (): void => {
     const lastOwnRow = rows.findLast(({ message }) => message.authorId === userId && message.deletedAt === null);
-    if (!hasNewer && lastOwnRow?.status === 'sent' && lastOwnRow.message.forwardedAuthorId === undefined)
+    if (!hasNewer && lastOwnRow?.status === 'sent' && hasEditableText(lastOwnRow.message))
       setEditedMessage(lastOwnRow.message);
   };
   return {

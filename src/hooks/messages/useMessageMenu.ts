@@ -4,7 +4,7 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { getMessageLocation, type Message, type TimelineKey } from '@domain/messages/message';
+import { getMessageLocation, hasEditableText, type Message, type TimelineKey } from '@domain/messages/message';
 import { buildMessageLink } from '@domain/messages/messageLink';
 import { listReactions } from '@domain/reactions/reactions';
 import { requestConfirmation, showActionMenu, showToast, type MenuAction } from '@/context/overlayStore';
@@ -60,7 +60,6 @@ export function useMessageMenu({
   };
 
   return useStableCallback(({ message, status }) => {
-    if (message.deletedAt !== null) return;
     const isSent = status === 'sent';
     const isOwnSent = isSent && message.authorId === userId;
     const canRespond = isSent && canPost(conversation);
@@ -114,9 +113,7 @@ export function useMessageMenu({
         onPress: () => copyToClipboard(message.text),
       },
       canPost(conversation) &&
-        !message.call &&
-        message.forwardedAuthorId === undefined &&
-        message.notesCallId === undefined &&
+        hasEditableText(message) &&
         (isOwnSent || status === 'rejected') && {
           label: t('messages.edit'),
           icon: 'create-outline',

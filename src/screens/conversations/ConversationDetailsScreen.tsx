@@ -49,7 +49,7 @@ function DetailsView({ conversation }: { conversation: ConversationListItem }): 
 export function ConversationDetailsScreen({ route }: ScreenProps<'ConversationDetails'>): ReactElement {
   return (
     <ConversationGate conversationId={route.params.conversationId}>
-      {(conversation) => <DetailsView conversation={conversation} />}
+      {(conversation) => <DetailsView key={conversation.id} conversation={conversation} />}
     </ConversationGate>
   );
 }

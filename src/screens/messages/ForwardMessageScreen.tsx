@@ -15,18 +15,21 @@ import { FilterInput } from '@/components/ui/FilterInput';
 import { ListRow } from '@/components/ui/ListRow';
 import { EmptyState } from '@/components/ui/StateViews';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
+import { canPost } from '@/context/WorkspaceContext';
+import { useConversationTargets, type ConversationTarget } from '@/hooks/conversations/useConversationTargets';
 import { useForwarding } from '@/hooks/messages/useForwarding';
-import { useForwardTargets, type ForwardTarget } from '@/hooks/messages/useForwardTargets';
 import type { ScreenProps } from '@/types/navigation';
 
 function ForwardView({ source }: { source: MessageKey }): ReactElement {
   const { t } = useTranslation();
   // A forward changes the order of conversations, and the rows must not move under the user's finger.
-  const [targets] = useState(useForwardTargets());
+  const [targets] = useState(
+    useConversationTargets().filter(({ conversation }) => !conversation || canPost(conversation)),
+  );
   const [filter, setFilter] = useState('');
   const { statuses, forwardToTarget } = useForwarding(source);
 
-  const renderTarget = ({ item: target }: { item: ForwardTarget }): ReactElement => {
+  const renderTarget = ({ item: target }: { item: ConversationTarget }): ReactElement => {
     const { id, name, conversation } = target;
     const isSent = statuses[id] === 'sent';
     return (
