@@ -115,7 +115,11 @@ test('a conversation opens at the first unread message, and jumps to the latest'
   await expect(getConversationRow(page, 'general').getByLabel(/unread/i)).toBeHidden();
 });
 
-test('history pages in without moving the messages on screen', async ({ backend, team, openDevice }) => {
+test('history pages in without moving the messages on screen, and Tab follows its order', async ({
+  backend,
+  team,
+  openDevice,
+}) => {
   await backend.insertMessages(team.general, createSeeds(team.bo, 'Note', 70, Date.now() - 3_600_000, 5000));
   const page = await openDevice(team.ana, getConversationUrl(team.general));
   const readTop = async (text) => (await getMessageRow(page, text).boundingBox())?.y;
@@ -138,6 +142,13 @@ test('history pages in without moving the messages on screen', async ({ backend,
     await scrollMessageList(page, -1500);
     await expect(getMessageRow(page, 'Note 0')).toBeInViewport({ timeout: 300 });
   }).toPass();
+
+  const getMenuButton = (index) => getButton(getMessageRow(page, `Note ${index}`), 'Message actions');
+  await getMenuButton(0).focus();
+  for (const index of range(1, 8)) {
+    await page.keyboard.press('Tab');
+    await expect(getMenuButton(index)).toBeFocused();
+  }
 });
 
 test('a picked emoji is inserted at the caret, and typing continues after it', async ({ team, openDevice }) => {

@@ -18,6 +18,7 @@ import { useAdjacentConversationId } from '@/hooks/conversations/useAdjacentConv
 import { spacing } from '@/theme/tokens';
 import { getHomeSection, HOME_SECTIONS, type HomeSection } from '@/utils/homeSections';
 import { Button } from '../ui/Button';
+import { readingOrderProps } from '../ui/readingOrderProps';
 import { SectionHeader } from '../ui/SectionHeader';
 import { EmptyState } from '../ui/StateViews';
 import { ConversationRow } from './ConversationRow';
@@ -88,6 +89,7 @@ export function HomeConversationList({ isUnreadOnly }: { isUnreadOnly: boolean }
     );
   return (
     <FlashList
+      {...readingOrderProps}
       data={items}
       keyExtractor={(item) => (typeof item === 'string' ? `section:${item}` : item.id)}
       getItemType={(item) => typeof item}

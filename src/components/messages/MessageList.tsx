@@ -21,6 +21,7 @@ import { isProvisional } from '@/services/messages/messageReplica';
 import type { ListedMessage, TimelineRow } from '@/services/messages/timelineRows';
 import { spacing } from '@/theme/tokens';
 import { IconButton } from '../ui/IconButton';
+import { readingOrderProps } from '../ui/readingOrderProps';
 import { MessageRow } from './MessageRow';
 
 const HIGHLIGHT_DURATION_MS = 3000;
@@ -110,6 +111,7 @@ export function MessageList({
   return (
     <View style={styles.container}>
       <FlashList
+        {...readingOrderProps}
         ref={listRef}
         testID="message-list"
         data={rows}

@@ -20,6 +20,7 @@ import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { EmojiButton } from '../ui/EmojiButton';
 import { FilterInput } from '../ui/FilterInput';
 import { FilterPills } from '../ui/FilterPills';
+import { readingOrderProps } from '../ui/readingOrderProps';
 import { EmptyState } from '../ui/StateViews';
 
 const SKIN_TONE_SAMPLES = ['✋', '✋🏻', '✋🏼', '✋🏽', '✋🏾', '✋🏿'] as const;
@@ -78,6 +79,7 @@ export function EmojiPicker({ onSelect }: { onSelect: (emoji: string) => void })
       )}
       <View style={styles.grid}>
         <FlashList
+          {...readingOrderProps}
           key={isSearching ? `query:${query}` : tab}
           data={options}
           numColumns={Math.floor(gridWidth / MIN_TOUCH_SIZE)}

@@ -6,6 +6,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme/tokens';
 import { RowSeparator } from './ListRow';
+import { readingOrderProps } from './readingOrderProps';
 import { EmptyState, PendingState } from './StateViews';
 
 interface CardListProps<Item> {
@@ -22,6 +23,7 @@ export function CardList<Item>({ items, error, emptyState, getKey, renderCard }:
   if (items.length === 0) return <EmptyState {...emptyState} />;
   return (
     <FlashList
+      {...readingOrderProps}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item }) => renderCard(item)}
