@@ -40,14 +40,12 @@ function ConversationRowView({ conversation, isOpen }: ConversationRowProps): Re
         <ConversationIcon conversation={conversation} />
         <View style={rowStyles.texts}>
           <View style={styles.line}>
-            <ThemedText
-              variant="bodyStrong"
-              numberOfLines={1}
-              style={[rowStyles.texts, hasUnread && styles.unreadName]}
-            >
-              {formatConversationName(conversation, membersById, currentMember.userId)}
-            </ThemedText>
-            <StatusEmoji userId={getDirectPeerId(conversation, currentMember.userId)} />
+            <View style={[rowStyles.texts, styles.line]}>
+              <ThemedText variant="bodyStrong" numberOfLines={1} style={[styles.name, hasUnread && styles.unreadName]}>
+                {formatConversationName(conversation, membersById, currentMember.userId)}
+              </ThemedText>
+              <StatusEmoji userId={getDirectPeerId(conversation, currentMember.userId)} />
+            </View>
             {lastMessageAt !== null && (
               <ThemedText variant="caption" tone="secondaryText">
                 {formatListTime(lastMessageAt)}
@@ -74,5 +72,6 @@ export const ConversationRow = memo(
 const styles = StyleSheet.create({
   row: { marginBottom: spacing.small },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny, minHeight: 21 },
+  name: { flexShrink: 1 },
   unreadName: { fontWeight: '800' },
 });

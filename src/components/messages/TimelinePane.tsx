@@ -102,7 +102,7 @@ export function TimelinePane({
         <EmptyState
           icon="chatbubble-ellipses-outline"
           title={t('messages.emptyTitle')}
-          description={t('messages.emptyDescription')}
+          description={canPost(conversation) ? t('messages.emptyDescription') : undefined}
         />
       )}
       <TypingStatusLabel

@@ -7,7 +7,10 @@ import { listSpans, type TextBlock, type TextSpan } from '@domain/messages/textB
 import { getParagraphStyle } from '@/utils/bidiText';
 
 function removeMentions(text: string, mentions: LocatedMention[] = []): string {
-  return mentions.reduceRight((rest, { startIndex, endIndex }) => rest.slice(0, startIndex) + rest.slice(endIndex), text);
+  return mentions.reduceRight(
+    (rest, { startIndex, endIndex }) => rest.slice(0, startIndex) + rest.slice(endIndex),
+    text,
+  );
 }
 
 /** Undefined for a left-to-right block. */

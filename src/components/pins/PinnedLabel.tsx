@@ -3,6 +3,7 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { formatMemberName } from '@/utils/formatNames';
 import { Icon } from '../ui/Icon';
@@ -12,9 +13,13 @@ export function PinnedLabel({ pinnedById }: { pinnedById: string }): ReactElemen
   const { t } = useTranslation();
   const { membersById } = useMemberDirectory();
   return (
-    <ThemedText variant="captionStrong" tone="secondaryText" numberOfLines={1}>
-      <Icon name="pin" size={12} tone="link" />
+    <ThemedText variant="captionStrong" tone="secondaryText" numberOfLines={1} style={styles.label}>
+      <Icon name="pin" size={12} tone="link" />{' '}
       {t('pins.pinnedBy', { name: formatMemberName(membersById.get(pinnedById)) })}
     </ThemedText>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { marginBottom: 2 },
+});

@@ -6,4 +6,4 @@ import type { TextInputProps, TextStyle } from 'react-native';
 export const growingInputProps: TextInputProps = { numberOfLines: 1, style: { fieldSizing: 'content' } as TextStyle };
 
 /** Keeps a long placeholder on one line. */
-export const emptyInputStyle = { whiteSpace: 'nowrap', overflow: 'hidden' } as TextStyle;
+export const emptyInputStyle = { whiteSpace: 'nowrap', overflow: 'hidden', textOverflow: 'ellipsis' } as TextStyle;

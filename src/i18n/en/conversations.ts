@@ -18,6 +18,8 @@ export const conversations = {
   draft: 'Draft: ',
   emptyDescription: 'Say hello in #general, or message a teammate.',
   emptyTitle: 'Start a conversation',
+  everyoneAdded: 'Everyone’s already here',
+  everyoneAddedDescription: 'All the people in this workspace are in this channel.',
   favorite: 'Favourite',
   favoriteDescription: 'Keep it at the top of Home',
   favorites: 'Favourites',

@@ -4,7 +4,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '@/components/ui/DetailScreen';
-import { PendingState } from '@/components/ui/StateViews';
+import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { MemberPicker } from '@/components/workspaces/MemberPicker';
 import { useCallable } from '@/hooks/common/useAction';
 import { useConversationMembers } from '@/hooks/conversations/useConversationMembers';
@@ -19,15 +19,21 @@ export function AddChannelMembersScreen({
   const addition = useCallable('addChannelMembers', () => navigation.goBack());
   return (
     <DetailScreen title={t('conversations.addPeople')} isScrollable={false}>
-      {data ? (
+      {!data && <PendingState error={error} />}
+      {data?.nonMembers.length === 0 && (
+        <EmptyState
+          icon="people-outline"
+          title={t('conversations.everyoneAdded')}
+          description={t('conversations.everyoneAddedDescription')}
+        />
+      )}
+      {data && data.nonMembers.length > 0 && (
         <MemberPicker
           members={data.nonMembers}
           submitLabel={t('conversations.addSelected')}
           isSubmitting={addition.isPending}
           onSubmit={(userIds) => addition.mutate({ ...params, userIds })}
         />
-      ) : (
-        <PendingState error={error} />
       )}
     </DetailScreen>
   );

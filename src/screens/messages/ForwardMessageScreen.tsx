@@ -7,7 +7,7 @@ import { matchesNameFilter } from '@domain/common/text';
 import type { MessageKey } from '@domain/messages/message';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { ConversationIcon } from '@/components/conversations/ConversationIcon';
-import { QuoteCard } from '@/components/messages/QuoteCard';
+import { MessageGate } from '@/components/messages/MessageGate';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FilteredRowList } from '@/components/ui/FilteredRowList';
@@ -54,19 +54,20 @@ function ForwardView({ source }: { source: MessageKey }): ReactElement {
 
   return (
     <DetailScreen title={t('messageActions.forwardTitle')} isScrollable={false}>
-      <QuoteCard conversationId={source.conversationId} quotedId={source.messageId} />
-      <FilterInput label={t('messageActions.findTarget')} value={filter} onChangeText={setFilter} />
-      <FilteredRowList
-        data={targets.filter(({ name }) => matchesNameFilter(name, filter))}
-        renderItem={renderTarget}
-        ListEmptyComponent={
-          <EmptyState
-            icon="search-outline"
-            title={t('messageActions.noTargetsTitle')}
-            description={t('messageActions.noTargetsDescription')}
-          />
-        }
-      />
+      <MessageGate messageKey={source}>
+        <FilterInput label={t('messageActions.findTarget')} value={filter} onChangeText={setFilter} />
+        <FilteredRowList
+          data={targets.filter(({ name }) => matchesNameFilter(name, filter))}
+          renderItem={renderTarget}
+          ListEmptyComponent={
+            <EmptyState
+              icon="search-outline"
+              title={t('messageActions.noTargetsTitle')}
+              description={t('messageActions.noTargetsDescription')}
+            />
+          }
+        />
+      </MessageGate>
     </DetailScreen>
   );
 }

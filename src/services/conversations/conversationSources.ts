@@ -54,7 +54,7 @@ export function createConversationSource({
 }: ConversationKey): LiveSource<Conversation | null> {
   return {
     key: [workspaceId, 'conversation', conversationId],
-    isPersistent: false,
+    isPersistent: true,
     subscribe: (firebase, observer) =>
       subscribeToDocument(getDocumentReference(firebase, getConversationsPath(workspaceId), conversationId), observer),
   };
