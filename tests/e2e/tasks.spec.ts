@@ -182,7 +182,11 @@ test('a task is created and completed by keyboard, and the focus returns from sh
   await expect(getButton(page, 'Owner: Ana Lee')).toBeFocused();
 
   await getButton(page, 'Back').press('Enter');
-  await getButton(dialog, 'Cancel').press('Enter');
+  await expect(dialog).toBeVisible();
+  await page.keyboard.press('Space');
+  await page.keyboard.press('Tab');
+  await expect(getButton(dialog, 'Cancel')).toBeFocused();
+  await page.keyboard.press('Enter');
   await expect(getButton(page, 'Back')).toBeFocused();
   await getButton(page, 'Create task').press('Enter');
   await expect(getButton(page, 'New task')).toBeFocused();

@@ -87,7 +87,7 @@ export function CallInviteDialog({ conversation, call, onClose }: CallInviteDial
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: 'center', gap: spacing.small, paddingHorizontal: spacing.large, paddingBottom: spacing.large },
+  content: { alignItems: 'center', gap: spacing.small, padding: spacing.large, paddingTop: spacing.extraLarge },
   text: { textAlign: 'center' },
   choices: {
     alignSelf: 'stretch',

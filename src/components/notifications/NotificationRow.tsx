@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { UserNotification } from '@domain/notifications/notification';
 import { useConversationList, useMemberDirectory } from '@/context/WorkspaceContext';
 import { spacing } from '@/theme/tokens';
+import { getParagraphStyle } from '@/utils/bidiText';
 import { formatListTime } from '@/utils/formatDate';
 import { formatNotification } from '@/utils/formatNotification';
 import { CountBadge } from '../ui/CountBadge';
@@ -51,7 +52,11 @@ export function NotificationRow({ notification, onOpen }: NotificationRowProps):
               {summary}
             </ThemedText>
           </View>
-          <ThemedText tone={read ? 'secondaryText' : 'text'} numberOfLines={2} style={styles.preview}>
+          <ThemedText
+            tone={read ? 'secondaryText' : 'text'}
+            numberOfLines={2}
+            style={[styles.preview, getParagraphStyle(body)]}
+          >
             {body}
           </ThemedText>
         </View>

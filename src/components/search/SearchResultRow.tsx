@@ -12,6 +12,7 @@ import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import type { SearchResultItem } from '@/hooks/search/useSearchResults';
 import { spacing } from '@/theme/tokens';
+import { getParagraphStyle } from '@/utils/bidiText';
 import { formatListTime } from '@/utils/formatDate';
 import { formatMemberName } from '@/utils/formatNames';
 import { GlassCard } from '../ui/GlassCard';
@@ -95,7 +96,9 @@ export const SearchResultRow = memo(function SearchResultRow({
             {formatListTime(createdAt)}
           </ThemedText>
         </View>
-        {text !== '' && <ExcerptText text={text} query={query} numberOfLines={3} style={styles.excerpt} />}
+        {text !== '' && (
+          <ExcerptText text={text} query={query} numberOfLines={3} style={[styles.excerpt, getParagraphStyle(text)]} />
+        )}
         <FileNameList fileNames={fileNames} query={query} />
       </GlassCard>
     </Touchable>

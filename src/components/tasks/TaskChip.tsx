@@ -3,6 +3,7 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { truncateText } from '@domain/common/text';
 import { getTaskReaderIds } from '@domain/tasks/task';
 import { isTaskOverdue, type TaskSummary } from '@domain/tasks/taskSummary';
 import { showToast } from '@/context/overlayStore';
@@ -14,6 +15,9 @@ import { formatDueDate } from '@/utils/formatDueDate';
 import { formatFirstName } from '@/utils/formatNames';
 import { MessageChip } from '../messages/MessageChip';
 
+/** Leaves room for the due date on a small phone. */
+const MAX_NAME_LENGTH = 12;
+
 export function TaskChip({ task }: { task: TaskSummary }): ReactElement {
   const { t } = useTranslation();
   const { currentMember, membersById } = useMemberDirectory();
@@ -23,7 +27,9 @@ export function TaskChip({ task }: { task: TaskSummary }): ReactElement {
   const isOverdue = isTaskOverdue(task, today);
   const detail =
     status === 'open' && dueAt !== null ? formatDueDate(dueAt, today, 'short') : t(`tasks.chipStatuses.${status}`);
-  const text = joinTexts([formatFirstName(membersById.get(ownerId)), detail]);
+  const name = formatFirstName(membersById.get(ownerId));
+  const shortName = truncateText(name, MAX_NAME_LENGTH);
+  const text = joinTexts([shortName === name ? name : `${shortName}…`, detail]);
   const handlePress = (): void => {
     if (getTaskReaderIds(task).includes(currentMember.userId))
       openTask({ workspaceId: currentMember.workspaceId, taskId: id });

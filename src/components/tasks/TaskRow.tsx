@@ -95,8 +95,8 @@ const styles = StyleSheet.create({
   // The padding keeps the focus ring clear of the text.
   title: { margin: -spacing.tiny, padding: spacing.tiny, borderRadius: radii.small },
   doneTitle: { textDecorationLine: 'line-through' },
-  details: { flexDirection: 'row', alignItems: 'center', columnGap: 10 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2, alignItems: 'center', columnGap: 10 },
   ownerName: { flexShrink: 1 },
   // The touch target extends beyond its line, mostly downwards, without moving the text.
-  source: { marginTop: -6, marginBottom: -20, paddingBottom: 14 },
+  source: { maxWidth: '100%', marginTop: -6, marginBottom: -20, paddingBottom: 14 },
 });

@@ -45,7 +45,7 @@ export function ConfirmationDialog({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.small, paddingHorizontal: spacing.extraLarge, paddingBottom: 20 },
+  content: { gap: spacing.small, padding: spacing.extraLarge, paddingBottom: 20 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small, marginTop: spacing.medium },
   button: { flexGrow: 1 },
 });

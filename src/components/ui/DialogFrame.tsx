@@ -1,12 +1,14 @@
 // ─── DialogFrame ─────────────────────────────────────────────────────────────
 // An opaque, centred modal dialog. The backdrop, Escape and Android's back button close it.
 
-import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { useIsAppLocked } from '@/hooks/auth/useIsAppLocked';
 import { radii } from '@/theme/tokens';
 import { ModalLayer } from './ModalLayer';
+
+const focusProps = Platform.select({ web: { tabIndex: -1 } as const });
 
 interface DialogFrameProps {
   /** The accessible name. */
@@ -21,18 +23,31 @@ export function DialogFrame({
   style,
   children,
 }: PropsWithChildren<DialogFrameProps>): ReactElement | null {
+  const isAppLocked = useIsAppLocked();
+  const contentRef = useRef<View>(null);
+  // A browser would focus the backdrop first, where Space or Enter from a user who is typing closes the dialog.
+  useEffect(() => {
+    const content = contentRef.current;
+    if (Platform.OS === 'web' && content instanceof HTMLElement && !content.contains(document.activeElement))
+      content.focus();
+  }, [isAppLocked]);
+
   // The latest layer is on top, so a dialog that opens during the lock has to wait for its end.
-  if (useIsAppLocked()) return null;
+  if (isAppLocked) return null;
   return (
     <ModalLayer label={label} onRequestClose={onClose}>
       <Dialog visible onDismiss={onClose} style={[styles.dialog, style]}>
-        {children}
+        <View ref={contentRef} {...focusProps} style={styles.content}>
+          {children}
+        </View>
       </Dialog>
     </ModalLayer>
   );
 }
 
 const styles = StyleSheet.create({
+  // `marginTop` overrides the margin that Paper gives a dialog's first child.
+  content: { flexGrow: 1, flexShrink: 1, marginTop: 0, outlineStyle: 'solid', outlineWidth: 0 },
   dialog: {
     width: '88%',
     maxWidth: 400,

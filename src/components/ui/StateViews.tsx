@@ -45,7 +45,7 @@ export function EmptyState({ icon, title, description, children }: EmptyStatePro
           {description}
         </ThemedText>
       )}
-      {children}
+      {children ? <View style={styles.actions}>{children}</View> : null}
     </ScrollView>
   );
 }
@@ -127,5 +127,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  actions: { alignSelf: 'stretch', alignItems: 'center', gap: spacing.small, marginTop: spacing.small },
   text: { maxWidth: 320, textAlign: 'center' },
 });

@@ -14,7 +14,6 @@ import { EmptyState } from '@/components/ui/StateViews';
 import { useSession } from '@/context/ServicesContext';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { useBlockControl } from '@/hooks/moderation/useMemberBlocks';
-import { spacing } from '@/theme/tokens';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 
 function NewReportView({
@@ -35,7 +34,7 @@ function NewReportView({
     <DetailScreen title={hasMessage ? t('moderation.reportMessage') : t('moderation.reportName', { name })}>
       {isSent ? (
         <EmptyState icon="checkmark" title={t('moderation.sentTitle')} description={t('moderation.sentDescription')}>
-          <Button label={t('moderation.done')} onPress={onClose} style={[styles.button, styles.firstButton]} />
+          <Button label={t('moderation.done')} onPress={onClose} style={styles.button} />
           {!isBlocked && (
             <Button
               variant="secondary"
@@ -71,5 +70,4 @@ export function NewReportScreen({ navigation, route: { params } }: ScreenProps<'
 
 const styles = StyleSheet.create({
   button: { alignSelf: 'stretch' },
-  firstButton: { marginTop: spacing.medium },
 });
