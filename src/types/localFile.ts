@@ -1,6 +1,16 @@
 // ─── localFile ───────────────────────────────────────────────────────────────
 // A file on this device, by reference: its bytes are never held in memory.
 
+export interface ByteRange {
+  offset: number;
+  sizeBytes: number;
+}
+
+/** Every byte of the range reads as `value`. */
+export interface BytePatch extends ByteRange {
+  value: number;
+}
+
 export interface LocalFile {
   name: string;
   mime: string;
@@ -9,4 +19,6 @@ export interface LocalFile {
   uri: string;
   /** Set in a browser only. */
   blob?: Blob;
+  /** Applied to the bytes that are read or sent. The file itself is never written. */
+  patches?: BytePatch[];
 }

@@ -4,6 +4,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getConversationKey, type ConversationSummary } from '@domain/conversations/conversation';
+import { useHasVoiceDraft } from '@/hooks/media/useHasVoiceDraft';
 import { useDraft } from '@/hooks/messages/useDraft';
 import { formatOngoingCall } from '@/utils/formatCall';
 import { rowStyles } from '../ui/ListRow';
@@ -12,7 +13,9 @@ import { MessagePreviewLine, PreviewLine } from './PreviewLine';
 
 export function ConversationPreview({ conversation }: { conversation: ConversationSummary }): ReactElement {
   const { t } = useTranslation();
-  const draftText = useDraft({ ...getConversationKey(conversation), parentId: null })?.text.trim() ?? '';
+  const timelineKey = { ...getConversationKey(conversation), parentId: null };
+  const voiceDraftText = useHasVoiceDraft(timelineKey) ? t('voice.message') : '';
+  const draftText = useDraft(timelineKey)?.text.trim() || voiceDraftText;
   const { lastMessage, type, memberCount } = conversation;
   if (conversation.ongoingCall) {
     return (

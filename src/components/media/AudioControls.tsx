@@ -30,9 +30,17 @@ interface AudioControlsProps {
   /** Undefined for a voice message. */
   fileName?: string;
   isOnAccent: boolean;
+  /** Fills the composer's bar, where Send is the only accent button. */
+  isInComposer?: boolean;
 }
 
-export function AudioControls({ clip, metadata, fileName, isOnAccent }: AudioControlsProps): ReactElement {
+export function AudioControls({
+  clip,
+  metadata,
+  fileName,
+  isOnAccent,
+  isInComposer = false,
+}: AudioControlsProps): ReactElement {
   const { t } = useTranslation();
   const { status, positionSec, error } = useStore(audioPlaybackStore, (state) =>
     state.clipId === clip.id ? state : INACTIVE_CLIP_STATE,
@@ -42,10 +50,10 @@ export function AudioControls({ clip, metadata, fileName, isOnAccent }: AudioCon
   const isPaused = status === 'paused';
   const { linkTone, secondaryTone } = useBubbleColors(isOnAccent);
   return (
-    <View testID="audio-controls" style={styles.container}>
+    <View testID="audio-controls" style={isInComposer ? styles.composerContainer : styles.container}>
       <View style={styles.row}>
         <IconButton
-          variant={isOnAccent ? 'opaque' : 'accent'}
+          variant={isInComposer ? 'plain' : isOnAccent ? 'opaque' : 'accent'}
           icon={isPaused ? 'play' : status === 'loading' ? 'ellipsis-horizontal' : 'pause'}
           label={t(isPaused ? 'attachments.play' : 'attachments.pause', { name: fileName ?? t('voice.message') })}
           aria-busy={status === 'loading'}
@@ -81,7 +89,8 @@ export function AudioControls({ clip, metadata, fileName, isOnAccent }: AudioCon
 }
 
 const styles = StyleSheet.create({
-  container: { width: ATTACHMENT_WIDTH, maxWidth: '100%', flexShrink: 1 },
+  container: { width: ATTACHMENT_WIDTH, maxWidth: '100%', flexShrink: 1, gap: spacing.tiny },
+  composerContainer: { flex: 1, maxWidth: 320, marginEnd: spacing.tiny },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
   speed: {
     minWidth: MIN_TOUCH_SIZE,

@@ -1,20 +1,25 @@
 // ─── useVoiceDraft ───────────────────────────────────────────────────────────
 // A timeline's voice message. Leaving the screen stops the recording, which is there again on return.
 
-import { memoize } from 'es-toolkit';
-import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { EMPTY_MESSAGE_CONTENT, type TimelineKey } from '@domain/messages/message';
+import type { TimelineKey } from '@domain/messages/message';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import type { UserSession } from '@/services/auth/userSession';
 import { callStore, isDeviceInCall } from '@/services/calls/callStore';
 import { VoiceDraft, type VoiceDraftState } from '@/services/media/voice/voiceDraft';
 import { getDraftKey } from '@/services/messages/draftStore';
 import { useIsScreenInLayout } from '../common/useLayout';
 import { useDraft } from '../messages/useDraft';
 
-const getVoiceDraft = memoize((_cacheKey: string) => new VoiceDraft());
+const draftsBySession = new WeakMap<UserSession, Record<string, VoiceDraft>>();
+
+function getVoiceDraft(session: UserSession, timelineKey: TimelineKey): VoiceDraft {
+  const draftsByKey = draftsBySession.get(session) ?? {};
+  draftsBySession.set(session, draftsByKey);
+  return (draftsByKey[getDraftKey(timelineKey)] ??= new VoiceDraft(session.uploadQueue, timelineKey, session.userId));
+}
 
 interface VoiceDraftBinding {
   draft: VoiceDraft;
@@ -23,19 +28,18 @@ interface VoiceDraftBinding {
 }
 
 export function useVoiceDraft(timelineKey: TimelineKey, onSend: () => void): VoiceDraftBinding {
-  const { sessionId, userId, drafts, uploadQueue } = useSession();
-  const draft = getVoiceDraft(`${sessionId}:${getDraftKey(timelineKey)}`);
+  const session = useSession();
+  const draft = getVoiceDraft(session, timelineKey);
   const quotedId = useDraft(timelineKey)?.quotedId ?? null;
   const isInLayout = useIsScreenInLayout();
   const isInCall = useStore(callStore, isDeviceInCall);
   useEffect(() => () => void draft.stopRecording('interruption'), [draft, isInCall, isInLayout]);
 
   const sendDraft = (): void =>
-    void draft.sendRecording(async (recorded) => {
-      const content = { ...EMPTY_MESSAGE_CONTENT, quotedId };
-      await uploadQueue.enqueueFiles({ ...timelineKey, id: randomUUID(), authorId: userId, content }, [recorded]);
+    void draft.sendRecording(quotedId).then((isQueued) => {
+      if (!isQueued) return;
       onSend();
-      if (quotedId !== null) drafts.updateDraft(timelineKey, { quotedId: undefined }).catch(showErrorToast);
+      if (quotedId !== null) session.drafts.updateDraft(timelineKey, { quotedId: undefined }).catch(showErrorToast);
     });
   return { draft, state: useStore(draft.store), sendDraft };
 }

@@ -5,6 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import { File, FileMode, Paths } from 'expo-file-system';
 import { DomainError } from '@domain/common/errors';
 import type { LocalFile } from '@/types/localFile';
+import { applyPatches } from './bytePatches';
 import type { PartSender } from './mediaStore';
 
 export function createLocalFile(
@@ -16,17 +17,18 @@ export function createLocalFile(
 }
 
 export function deleteLocalFile({ uri }: LocalFile): void {
-  new File(uri).delete();
+  const file = new File(uri);
+  if (file.exists) file.delete();
 }
 
 /** `File.slice` is no alternative: it reads the whole file. */
-export function readFileRange({ uri }: LocalFile, offset: number, sizeBytes: number): Promise<Uint8Array> {
-  const file = new File(uri);
-  if (!file.exists) return Promise.reject(new DomainError('file-unavailable', `File ${uri} does not exist`));
+export function readFileRange(localFile: LocalFile, offset: number, sizeBytes: number): Promise<Uint8Array> {
+  const file = new File(localFile.uri);
+  if (!file.exists) return Promise.reject(new DomainError('file-unavailable', `File ${file.uri} does not exist`));
   const handle = file.open(FileMode.ReadOnly);
   try {
     handle.offset = offset;
-    return Promise.resolve(handle.readBytes(sizeBytes));
+    return Promise.resolve(applyPatches(localFile, offset, handle.readBytes(sizeBytes)));
   } finally {
     handle.close();
   }

@@ -3,6 +3,7 @@
 
 import { DomainError } from '@domain/common/errors';
 import type { LocalFile } from '@/types/localFile';
+import { applyPatches, listPatchesInRange } from './bytePatches';
 import type { PartSender } from './mediaStore';
 
 export async function createLocalFile(
@@ -27,9 +28,13 @@ function sliceFile({ blob, uri }: LocalFile, offset: number, sizeBytes: number):
   return blob.slice(offset, offset + sizeBytes);
 }
 
-export async function readFileRange(file: LocalFile, offset: number, sizeBytes: number): Promise<Uint8Array> {
+export async function readFileRange(
+  file: LocalFile,
+  offset: number,
+  sizeBytes: number,
+): Promise<Uint8Array<ArrayBuffer>> {
   try {
-    return new Uint8Array(await sliceFile(file, offset, sizeBytes).arrayBuffer());
+    return applyPatches(file, offset, new Uint8Array(await sliceFile(file, offset, sizeBytes).arrayBuffer()));
   } catch (error) {
     throw new DomainError('file-unavailable', String(error));
   }
@@ -39,6 +44,8 @@ export async function readFileRange(file: LocalFile, offset: number, sizeBytes: 
 export const sendFileRange: PartSender = async ({ file, offset, sizeBytes, url, signal, onProgress }) => {
   // The request would report a file that was changed or deleted on disk as a network error.
   await readFileRange(file, offset, 1);
+  const isPatched = listPatchesInRange(file, offset, sizeBytes).length > 0;
+  const body = isPatched ? await readFileRange(file, offset, sizeBytes) : sliceFile(file, offset, sizeBytes);
   signal.throwIfAborted();
   return new Promise((resolve) => {
     const request = new XMLHttpRequest();
@@ -51,6 +58,6 @@ export const sendFileRange: PartSender = async ({ file, offset, sizeBytes, url, 
       resolve(request.status);
     };
     request.open('PUT', url);
-    request.send(sliceFile(file, offset, sizeBytes));
+    request.send(body);
   });
 };

@@ -2,70 +2,15 @@
 // A MediaStore that transfers bytes straight to and from the object store, through URLs that functions sign.
 
 import DataLoader from 'dataloader';
-import { debounce, memoize, range, sum, sumBy } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 import type { CallableInput, CallableName, CallableResponse } from '@domain/callables';
-import { SECOND_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
-import { MAX_SIGNED_URL_COUNT, type MediaReference, type SignedPart } from '@domain/media/mediaCallables';
-import type { MediaStore, MediaUpload, PartSender, SignedUrl } from './mediaStore';
+import { MAX_SIGNED_URL_COUNT, type MediaReference } from '@domain/media/mediaCallables';
+import type { MediaStore, SignedUrl } from './mediaStore';
+import type { PartTransferOptions } from './sendParts';
 
-const CONCURRENT_PART_COUNT = 2;
-const DEFAULT_STALL_TIMEOUT_MS = 20 * SECOND_MS;
-
-interface PresignedMediaStoreOptions {
+interface PresignedMediaStoreOptions extends PartTransferOptions {
   callFunction: <Name extends CallableName>(name: Name, input: CallableInput<Name>) => Promise<CallableResponse<Name>>;
-  sendPart: PartSender;
-  /** An upload fails with `upload-stalled` after this time without progress. */
-  stallTimeoutMs?: number;
-}
-
-async function sendParts(
-  { sendPart, stallTimeoutMs = DEFAULT_STALL_TIMEOUT_MS }: PresignedMediaStoreOptions,
-  upload: MediaUpload,
-  parts: SignedPart[],
-  onProgress: (sentBytes: number) => void,
-  callerSignal?: AbortSignal,
-): Promise<void> {
-  const stallController = new AbortController();
-  const signal = AbortSignal.any([stallController.signal, ...(callerSignal ? [callerSignal] : [])]);
-  const restartStallTimer = debounce(() => stallController.abort(), stallTimeoutMs);
-
-  const originalParts = parts.filter(({ variant }) => variant === 'original');
-  const storedBytes = upload.original.sizeBytes - sumBy(originalParts, ({ sizeBytes }) => sizeBytes);
-  const sentBytesByOffset = new Map<number, number>();
-  const recordProgress = ({ variant, offset }: SignedPart, sentBytes: number): void => {
-    restartStallTimer();
-    if (variant === 'original') onProgress(storedBytes + sum([...sentBytesByOffset.set(offset, sentBytes).values()]));
-  };
-
-  const remainingParts = [...parts];
-  const errors: unknown[] = [];
-  const runWorker = async (): Promise<void> => {
-    for (let part = remainingParts.shift(); part && errors.length === 0; part = remainingParts.shift()) {
-      const currentPart = part;
-      const file = upload[part.variant];
-      if (!file) throw new Error(`The upload has no ${part.variant} file`);
-      const status = await sendPart({
-        ...part,
-        file,
-        signal,
-        onProgress: (sentBytes) => recordProgress(currentPart, sentBytes),
-      });
-      if (status !== 200) throw new Error(`The part at offset ${part.offset} got status ${status}`);
-      recordProgress(part, part.sizeBytes);
-    }
-  };
-
-  onProgress(storedBytes);
-  restartStallTimer();
-  // After a failure no new part starts, but one in flight can finish, so that a retry need not repeat it.
-  await Promise.all(range(CONCURRENT_PART_COUNT).map(() => runWorker().catch((error: unknown) => errors.push(error))));
-  restartStallTimer.cancel();
-  if (errors.length === 0) return;
-  const [error] = errors;
-  throw error instanceof DomainError
-    ? error
-    : new DomainError(stallController.signal.aborted ? 'upload-stalled' : 'upload-failed', String(error));
 }
 
 export function createPresignedMediaStore(options: PresignedMediaStoreOptions): MediaStore {
@@ -93,6 +38,7 @@ export function createPresignedMediaStore(options: PresignedMediaStoreOptions): 
   return {
     upload: async (upload, onProgress, signal) => {
       const { workspaceId, conversationId, messageId, attachment } = upload;
+      const { sendParts } = await import('./sendParts');
       const { missingParts } = await callFunction('startUpload', {
         workspaceId,
         conversationId,

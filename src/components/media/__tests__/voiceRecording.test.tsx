@@ -1,13 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AudioModule, requestRecordingPermissionsAsync } from 'expo-audio';
+import { File, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
+import { UserStorage } from '@/services/common/userStorage';
+import { uploadPersistence } from '@/services/media/uploads/uploadPersistence';
+import { UploadQueue } from '@/services/media/uploads/uploadQueue';
 import { renderPhoneApp } from '../../../../tests/support/phoneApp';
 
 jest.useFakeTimers();
-jest.mock('expo-file-system', () => ({
-  ...jest.requireActual('expo-file-system'),
-  File: jest.fn((uri) => ({ uri, size: 24_000 })),
-}));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('@dariyd/react-native-pdf-page-image', () => ({}));
 jest.mock('expo-image-manipulator', () => ({}));
 jest.mock('react-native-audio-api', () => ({
@@ -30,9 +31,27 @@ test('a denied microphone is explained, with a link to settings', async () => {
   expect(openSettings).toHaveBeenCalled();
 });
 
-test('a recording that the system pauses is stopped and kept', async () => {
+test('the second tap of a double tap on Send does not open the microphone', async () => {
+  jest.mocked(requestRecordingPermissionsAsync).mockClear().mockResolvedValue({ granted: false });
+  await renderPhoneApp('w/w1/c/c1');
+  fireEvent.changeText(await screen.findByTestId('composer-input'), 'Listen to this');
+  await act(async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+    await jest.advanceTimersByTimeAsync(0);
+  });
+  for (const expectedRequestCount of [0, 1]) {
+    fireEvent.press(screen.getByRole('button', { name: 'Record a voice message' }));
+    await act(() => jest.advanceTimersByTimeAsync(300));
+    expect(requestRecordingPermissionsAsync).toHaveBeenCalledTimes(expectedRequestCount);
+  }
+});
+
+test('a recording that the system pauses is stopped and kept, also after a restart with an emptied cache', async () => {
+  const recordedFile = new File(Paths.cache, 'voice.m4a');
+  recordedFile.create();
+  recordedFile.write('samples');
   const recorder = {
-    uri: 'file:///voice.m4a',
+    uri: recordedFile.uri,
     isRecording: true,
     prepareToRecordAsync: jest.fn(),
     record: jest.fn(),
@@ -47,4 +66,10 @@ test('a recording that the system pauses is stopped and kept', async () => {
   expect(await screen.findByText('0:07')).toBeOnTheScreen();
   expect(screen.getByText(/was interrupted/)).toBeOnTheScreen();
   expect(recorder.release).toHaveBeenCalled();
+
+  recordedFile.delete();
+  const queue = new UploadQueue({ storage: new UserStorage('u1'), persistence: uploadPersistence });
+  await queue.restoreEntries();
+  const { file, preview } = queue.drafts.findDraft({ workspaceId: 'w1', conversationId: 'c1', parentId: null });
+  expect([new File(file.uri).textSync(), preview.metadata.durationSec]).toEqual(['samples', 7]);
 });

@@ -1,12 +1,13 @@
 // ─── VoiceComposerRow ────────────────────────────────────────────────────────
 // The composer's row of controls with the microphone button. A recording takes the position of the controls.
 
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { TimelineKey } from '@domain/messages/message';
 import { useRecordGesture } from '@/hooks/media/useRecordGesture';
 import { useVoiceDraft } from '@/hooks/media/useVoiceDraft';
+import { pauseAudio } from '@/services/media/audioPlayback';
 import { GESTURE_AREA_STYLE, MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import { GlassCard } from '../../ui/GlassCard';
 import { Icon } from '../../ui/Icon';
@@ -33,14 +34,31 @@ export function VoiceComposerRow({
   const { t } = useTranslation();
   const { draft, state, sendDraft } = useVoiceDraft(timelineKey, onSend);
   const gestureProps = useRecordGesture(draft, canRecord, sendDraft);
-  const isActive = state.phase !== 'idle';
+  const buttonRef = useRef<View>(null);
+  // A stopped recording waits while the composer has an edit, text or files.
+  const isActive = state.phase === 'stopped' ? canRecord : state.phase !== 'idle';
   const isSendButton = isActive && !state.isHeld;
+
+  // Stop and Delete unmount when pressed, and would take a browser's keyboard focus with them.
+  const focusButton = (): void => {
+    if (Platform.OS === 'web') buttonRef.current?.focus();
+  };
+  const stopRecording = (): void => {
+    focusButton();
+    void draft.stopRecording();
+  };
+  const discardRecording = (): void => {
+    focusButton();
+    pauseAudio();
+    draft.discardRecording();
+  };
+
   return (
     <>
       <VoiceNotice error={state.error} stopReason={state.stopReason} onDismiss={() => draft.dismissNotice()} />
       <View style={style}>
         <View style={[style, isActive ? styles.hidden : styles.controls]}>{children}</View>
-        {isActive && <VoiceRecorderBar draft={draft} state={state} />}
+        {isActive && <VoiceRecorderBar state={state} onStop={stopRecording} onDiscard={discardRecording} />}
         {state.isHeld && (
           <GlassCard fill="surface" style={styles.lockHint}>
             <Icon name="lock-closed" size={18} tone="link" />
@@ -50,10 +68,11 @@ export function VoiceComposerRow({
         {(canRecord || isActive) && (
           <IconButton
             {...gestureProps}
+            ref={buttonRef}
             variant="accent"
             icon={isSendButton ? 'arrow-up' : 'mic'}
             label={t(isSendButton ? 'voice.send' : 'voice.record')}
-            disabled={state.phase === 'stopping'}
+            aria-busy={state.phase === 'stopping'}
             style={GESTURE_AREA_STYLE}
           />
         )}

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Animated, Platform, StyleSheet } from 'react-native';
 import { SECOND_MS } from '@domain/common/durations';
 import { formatDuration } from '@domain/media/formatMedia';
-import { pauseAudio } from '@/services/media/audioPlayback';
-import type { RecordedVoice, VoiceDraft, VoiceDraftState } from '@/services/media/voice/voiceDraft';
+import type { PreparedFile } from '@/services/media/uploads/uploadEntry';
+import type { VoiceDraftState } from '@/services/media/voice/voiceDraft';
 import { brandColors, MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import { GlassCard } from '../../ui/GlassCard';
 import { Icon } from '../../ui/Icon';
@@ -16,6 +16,12 @@ import { ThemedText } from '../../ui/ThemedText';
 import { AudioControls } from '../AudioControls';
 
 const PULSE_DURATION_MS = 600;
+
+interface VoiceRecorderBarProps {
+  state: VoiceDraftState;
+  onStop: () => void;
+  onDiscard: () => void;
+}
 
 function RecordingDot(): ReactElement {
   const [opacity] = useState(() => new Animated.Value(1));
@@ -30,9 +36,10 @@ function RecordingDot(): ReactElement {
   return <Animated.View style={[styles.dot, { opacity }]} />;
 }
 
-function RecordingReview({ file: { uri }, preview }: RecordedVoice): ReactElement {
+function RecordingReview({ file: { uri }, preview }: PreparedFile): ReactElement {
   return (
     <AudioControls
+      isInComposer
       clip={{ id: uri, cachedUrl: uri, fetchUrl: () => Promise.resolve(uri) }}
       metadata={preview.metadata}
       isOnAccent={false}
@@ -40,13 +47,9 @@ function RecordingReview({ file: { uri }, preview }: RecordedVoice): ReactElemen
   );
 }
 
-export function VoiceRecorderBar({ draft, state }: { draft: VoiceDraft; state: VoiceDraftState }): ReactElement {
+export function VoiceRecorderBar({ state, onStop, onDiscard }: VoiceRecorderBarProps): ReactElement {
   const { t } = useTranslation();
   const { phase, isHeld, durationMs, recorded } = state;
-  const discardDraft = (): void => {
-    pauseAudio();
-    draft.discardRecording();
-  };
   return (
     <GlassCard fill="field" style={[styles.bar, isHeld && styles.heldBar]}>
       {!isHeld && (
@@ -55,7 +58,7 @@ export function VoiceRecorderBar({ draft, state }: { draft: VoiceDraft; state: V
           icon="trash-outline"
           label={t('voice.discard')}
           disabled={phase === 'stopping'}
-          onPress={discardDraft}
+          onPress={onDiscard}
         />
       )}
       {recorded && <RecordingReview {...recorded} />}
@@ -75,7 +78,7 @@ export function VoiceRecorderBar({ draft, state }: { draft: VoiceDraft; state: V
               icon="stop-circle-outline"
               label={t('voice.stop')}
               disabled={phase !== 'recording'}
-              onPress={() => void draft.stopRecording()}
+              onPress={onStop}
             />
           )}
         </>

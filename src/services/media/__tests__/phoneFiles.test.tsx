@@ -39,6 +39,18 @@ describe('sendFileRange', () => {
     expect(part.onProgress).toHaveBeenCalledWith(2);
   });
 
+  test('applies patches to the sent bytes, not to the source', async () => {
+    let sentText;
+    uploadSpy.mockImplementationOnce(async function () {
+      sentText = this.textSync();
+      return { status: 200 };
+    });
+    const patches = [0, 6].map((offset) => ({ offset, sizeBytes: 4, value: '_'.charCodeAt(0) }));
+    const file = { ...(await writeSourceFile('patched.mp4')), patches };
+    await sendFileRange({ ...part, file });
+    expect([sentText, new File(file.uri).textSync()]).toEqual(['_45_', '0123456789']);
+  });
+
   test('rejects when the transfer fails or the source is missing', async () => {
     const file = await writeSourceFile('failed.m4a');
     uploadSpy.mockRejectedValueOnce(new Error('Connection reset'));

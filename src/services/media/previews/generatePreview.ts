@@ -6,11 +6,19 @@ import { SECOND_MS } from '@domain/common/durations';
 import { mediaMetadataSchema } from '@domain/media/attachment';
 import type { LocalFile } from '@/types/localFile';
 import { registerPreload } from '@/utils/lazyComponents';
-import { buildPreview, type FilePreview, type PreviewRenderers } from './filePreview';
+import { isConnectionError } from '../../common/normalizeError';
+import {
+  buildPreview,
+  type FilePreview,
+  type PreviewRenderer,
+  type RendererLoader,
+  type RendererName,
+} from './filePreview';
 
-const PREVIEW_TIMEOUT_MS = 20 * SECOND_MS;
+const DEFAULT_DOWNLOAD_TIMEOUT_MS = 5 * SECOND_MS;
+const RENDER_TIMEOUT_MS = 20 * SECOND_MS;
 
-const RENDERER_PATTERNS: [keyof PreviewRenderers, RegExp][] = [
+const RENDERER_PATTERNS: [RendererName, RegExp][] = [
   // SVG can carry scripts, so it is never rendered.
   ['image', /^image\/(?!svg)/i],
   ['video', /^video\//i],
@@ -18,22 +26,31 @@ const RENDERER_PATTERNS: [keyof PreviewRenderers, RegExp][] = [
   ['pdf', /^application\/pdf$/i],
 ];
 
-const loadRenderers = (): Promise<{ previewRenderers: PreviewRenderers }> => import('./previewRenderers');
-registerPreload(loadRenderers);
+const importRenderers = (): Promise<{ loadRenderer: RendererLoader }> => import('./previewRenderers');
+registerPreload(importRenderers);
 
-/** Never rejects: a file that is unsupported, damaged or too slow to read is described as a plain file. */
-export async function generatePreview(file: LocalFile): Promise<FilePreview> {
+/**
+ * Never rejects: a file that is unsupported, damaged or too slow to read is described as a plain file. The preview is
+ * incomplete if its renderer cannot be downloaded within `downloadTimeoutMs`.
+ */
+export async function generatePreview(
+  file: LocalFile,
+  downloadTimeoutMs: number = DEFAULT_DOWNLOAD_TIMEOUT_MS,
+): Promise<FilePreview> {
   const [rendererName] = RENDERER_PATTERNS.find(([, pattern]) => pattern.test(file.mime)) ?? [];
   if (rendererName === undefined || file.sizeBytes === 0) return buildPreview({});
   const abortController = new AbortController();
+  const { signal } = abortController;
+  let renderPreview: PreviewRenderer | undefined;
   try {
-    const { metadata, thumbnail } = await pTimeout(
-      loadRenderers().then(({ previewRenderers }) => previewRenderers[rendererName](file, abortController.signal)),
-      { milliseconds: PREVIEW_TIMEOUT_MS },
+    renderPreview = await pTimeout<PreviewRenderer>(
+      importRenderers().then(({ loadRenderer }) => loadRenderer(rendererName, file, signal)),
+      { milliseconds: downloadTimeoutMs },
     );
+    const { metadata, thumbnail } = await pTimeout(renderPreview(file, signal), { milliseconds: RENDER_TIMEOUT_MS });
     return { metadata: mediaMetadataSchema.parse(metadata), thumbnail };
-  } catch {
-    return buildPreview({});
+  } catch (error) {
+    return { ...buildPreview({}), isIncomplete: !renderPreview && isConnectionError(error) };
   } finally {
     abortController.abort();
   }

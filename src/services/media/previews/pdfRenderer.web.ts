@@ -1,7 +1,9 @@
 // ─── pdfRenderer.web ─────────────────────────────────────────────────────────
 // Draws the first page of a PDF with pdf.js, which reads only the byte ranges that the page needs.
 
+import { attempt } from 'es-toolkit';
 import { getDocument, PDFDataRangeTransport, PDFWorker, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { DomainError } from '@domain/common/errors';
 import { PDF_THUMBNAIL_MAX_LENGTH } from './filePreview';
 
 class BlobRangeTransport extends PDFDataRangeTransport {
@@ -17,25 +19,31 @@ class BlobRangeTransport extends PDFDataRangeTransport {
   }
 }
 
-async function startWorker(signal: AbortSignal): Promise<PDFWorker> {
-  try {
-    const port = new Worker(new URL('./pdfWorker.web', window.location.href));
-    signal.addEventListener('abort', () => port.terminate());
-    return PDFWorker.create({ port, verbosity: VerbosityLevel.ERRORS });
-  } catch {
+export async function startPdfWorker(signal: AbortSignal): Promise<PDFWorker> {
+  signal.throwIfAborted();
+  const [, port] = attempt(() => new Worker(new URL('./pdfWorker.web', window.location.href)));
+  if (!port) {
     // Metro emits no worker bundle while bundle splitting is off. pdf.js then runs this module on the main thread.
     await import('pdfjs-dist/legacy/build/pdf.worker.mjs');
     return PDFWorker.create({ verbosity: VerbosityLevel.ERRORS });
   }
+  signal.addEventListener('abort', () => port.terminate());
+  // The worker's first message says that it is ready. A failed download is a plain Event, and an exception an ErrorEvent.
+  await new Promise((resolve, reject) => {
+    port.addEventListener('message', resolve, { once: true });
+    port.addEventListener('error', (event: Event) =>
+      reject(new DomainError(event instanceof ErrorEvent ? 'internal' : 'unreachable', 'The PDF worker did not start')),
+    );
+  });
+  return PDFWorker.create({ port, verbosity: VerbosityLevel.ERRORS });
 }
 
 export async function renderFirstPage(
+  worker: PDFWorker,
   blob: Blob,
-  signal: AbortSignal,
 ): Promise<{ canvas: HTMLCanvasElement; pageCount: number }> {
-  signal.throwIfAborted();
   const loadingTask = getDocument({
-    worker: await startWorker(signal),
+    worker,
     range: new BlobRangeTransport(blob),
     disableAutoFetch: true,
     disableStream: true,

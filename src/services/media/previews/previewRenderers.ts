@@ -6,21 +6,21 @@ import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipula
 import { createVideoPlayer, type VideoThumbnail } from 'expo-video';
 import { AudioManager, decodeAudioData, getAudioDuration } from 'react-native-audio-api';
 import type { MediaMetadata } from '@domain/media/attachment';
-import { computeWaveform } from '@domain/media/waveform';
 import type { LocalFile } from '@/types/localFile';
 import { createLocalFile } from '../localFiles';
 import {
+  buildAudioPreview,
   buildPreview,
   getThumbnailSize,
   getThumbnailTimeSec,
   PDF_THUMBNAIL_MAX_LENGTH,
   THUMBNAIL_FILE,
   THUMBNAIL_QUALITY,
+  WAVEFORM_SAMPLE_RATE,
   type FilePreview,
-  type PreviewRenderers,
+  type RendererLoader,
 } from './filePreview';
 
-const WAVEFORM_SAMPLE_RATE = 8000;
 /** The decoder returns all samples at once: 58 MB a channel at this length. */
 const MAX_WAVEFORM_DURATION_SEC = 30 * 60;
 /** The same bound for a file whose header has no duration. */
@@ -53,11 +53,7 @@ async function renderAudio({ uri, sizeBytes }: LocalFile): Promise<FilePreview> 
   if (durationSec > MAX_WAVEFORM_DURATION_SEC) return buildPreview({ kind: 'audio', durationSec });
   if (durationSec === 0 && sizeBytes > MAX_UNMEASURED_SIZE_BYTES) return buildPreview({});
   const buffer = await decodeAudioData(uri, WAVEFORM_SAMPLE_RATE);
-  return buildPreview({
-    kind: 'audio',
-    durationSec: buffer.duration,
-    waveform: computeWaveform(buffer.getChannelData(0)),
-  });
+  return buildAudioPreview(buffer.duration, buffer.getChannelData(0));
 }
 
 async function renderVideo(file: LocalFile, signal: AbortSignal): Promise<FilePreview> {
@@ -86,9 +82,6 @@ async function renderPdf({ uri }: LocalFile): Promise<FilePreview> {
   }
 }
 
-export const previewRenderers: PreviewRenderers = {
-  image: renderImage,
-  video: renderVideo,
-  audio: renderAudio,
-  pdf: renderPdf,
-};
+const RENDERERS = { image: renderImage, video: renderVideo, audio: renderAudio, pdf: renderPdf };
+
+export const loadRenderer: RendererLoader = (name) => Promise.resolve(RENDERERS[name]);

@@ -1,22 +1,25 @@
 // ─── previewRenderers.web ────────────────────────────────────────────────────
 // Previews in a browser, from its own decoders. The PDF and streaming audio libraries load on demand.
 
-import { computeWaveform } from '@domain/media/waveform';
 import type { LocalFile } from '@/types/localFile';
 import { createLocalFile } from '../localFiles';
 import {
+  buildAudioPreview,
   buildPreview,
   getThumbnailSize,
   getThumbnailTimeSec,
   THUMBNAIL_FILE,
   THUMBNAIL_QUALITY,
+  WAVEFORM_SAMPLE_RATE,
   type FilePreview,
-  type PreviewRenderers,
+  type PreviewRenderer,
+  type RendererLoader,
 } from './filePreview';
 
 /** A larger file is sampled in windows instead. */
 const MAX_FULLY_DECODED_SIZE_BYTES = 2e6;
-const WAVEFORM_SAMPLE_RATE = 8000;
+/** Browsers give this type to every .webm file, also to one that has only sound. */
+const WEBM_MIME = 'video/webm';
 
 function requireBlob({ blob }: LocalFile): Blob {
   if (!blob) throw new Error('LocalFile.blob is undefined in a browser');
@@ -63,11 +66,7 @@ async function renderAudio(file: LocalFile, signal: AbortSignal): Promise<FilePr
     return buildPreview({ kind: 'audio', ...(await sampleAudio(blob, signal)) });
   }
   const buffer = await new OfflineAudioContext(1, 1, WAVEFORM_SAMPLE_RATE).decodeAudioData(await blob.arrayBuffer());
-  return buildPreview({
-    kind: 'audio',
-    durationSec: buffer.duration,
-    waveform: computeWaveform(buffer.getChannelData(0)),
-  });
+  return buildAudioPreview(buffer.duration, buffer.getChannelData(0));
 }
 
 async function renderVideo(file: LocalFile, signal: AbortSignal): Promise<FilePreview> {
@@ -83,8 +82,8 @@ async function renderVideo(file: LocalFile, signal: AbortSignal): Promise<FilePr
   });
   await waitForVideoEvent(video, 'loadedmetadata');
   if (video.videoWidth === 0) {
-    // Browsers label every .webm file as video. In another container, no picture means an unsupported codec.
-    return file.mime === 'video/webm' ? renderAudio(file, signal) : buildPreview({});
+    // In another container, no picture means an unsupported codec.
+    return file.mime === WEBM_MIME ? renderAudio(file, signal) : buildPreview({});
   }
   // A recorded stream has no duration in its header. Seeking past the end makes the browser find it.
   if (video.duration === Infinity) await seekVideo(video, Number.MAX_SAFE_INTEGER);
@@ -93,16 +92,21 @@ async function renderVideo(file: LocalFile, signal: AbortSignal): Promise<FilePr
   return buildPreview({ kind: 'video', width, height, durationSec }, await encodeThumbnail(video, width, height));
 }
 
-async function renderPdf(file: LocalFile, signal: AbortSignal): Promise<FilePreview> {
-  const { renderFirstPage } = await import('./pdfRenderer.web');
-  const { canvas, pageCount } = await renderFirstPage(requireBlob(file), signal);
-  const { width, height } = canvas;
-  return buildPreview({ kind: 'pdf', width, height, pageCount }, await encodeThumbnail(canvas, width, height));
+async function loadPdfRenderer(signal: AbortSignal): Promise<PreviewRenderer> {
+  const { renderFirstPage, startPdfWorker } = await import('./pdfRenderer.web');
+  const worker = await startPdfWorker(signal);
+  return async (file) => {
+    const { canvas, pageCount } = await renderFirstPage(worker, requireBlob(file));
+    const { width, height } = canvas;
+    return buildPreview({ kind: 'pdf', width, height, pageCount }, await encodeThumbnail(canvas, width, height));
+  };
 }
 
-export const previewRenderers: PreviewRenderers = {
-  image: renderImage,
-  video: renderVideo,
-  audio: renderAudio,
-  pdf: renderPdf,
+const RENDERERS = { image: renderImage, video: renderVideo, audio: renderAudio };
+
+export const loadRenderer: RendererLoader = async (name, { mime, sizeBytes }, signal) => {
+  if (name === 'pdf') return loadPdfRenderer(signal);
+  const canBeAudio = name === 'audio' || mime === WEBM_MIME;
+  if (canBeAudio && sizeBytes > MAX_FULLY_DECODED_SIZE_BYTES) await import('../audioCodecs.web');
+  return RENDERERS[name];
 };

@@ -1,7 +1,7 @@
 // ─── gpsDetection ────────────────────────────────────────────────────────────
-// Finds a GPS position in a photo of any format, by the byte sequences that introduce one.
+// Finds a GPS position in Exif or XMP metadata of any container, by the byte sequences that introduce one.
 
-import type { LocalFile } from '@/types/localFile';
+import type { ByteRange, LocalFile } from '@/types/localFile';
 import { readFileRange } from '../localFiles';
 
 const CHUNK_SIZE_BYTES = 2 ** 20;
@@ -16,9 +16,7 @@ const GPS_SIGNATURES = [
   'GPSLatitude',
   // Compressed metadata in a PNG, which may hold a position.
   'Raw profile type',
-].map((signature) => Uint8Array.from(signature, (character) => character.charCodeAt(0)));
-
-const OVERLAP_BYTES = Math.max(...GPS_SIGNATURES.map(({ length }) => length));
+];
 
 function includesSequence(bytes: Uint8Array, sequence: Uint8Array): boolean {
   const [firstByte = 0] = sequence;
@@ -28,15 +26,18 @@ function includesSequence(bytes: Uint8Array, sequence: Uint8Array): boolean {
   return false;
 }
 
-/** Scans the whole file, since WebP, PNG and HEIC can store their metadata after the pixels. */
-export async function hasGpsPosition(file: LocalFile): Promise<boolean> {
-  for (let offset = 0; offset < file.sizeBytes; offset += CHUNK_SIZE_BYTES) {
-    const bytes = await readFileRange(
-      file,
-      offset,
-      Math.min(CHUNK_SIZE_BYTES + OVERLAP_BYTES, file.sizeBytes - offset),
-    );
-    if (GPS_SIGNATURES.some((signature) => includesSequence(bytes, signature))) return true;
+/** Each character of a signature stands for one byte. */
+export async function hasSignature(file: LocalFile, range: ByteRange, signatures: string[]): Promise<boolean> {
+  const sequences = signatures.map((signature) => Uint8Array.from(signature, (character) => character.charCodeAt(0)));
+  const overlapBytes = Math.max(...signatures.map(({ length }) => length));
+  const endOffset = range.offset + range.sizeBytes;
+  for (let { offset } = range; offset < endOffset; offset += CHUNK_SIZE_BYTES) {
+    const bytes = await readFileRange(file, offset, Math.min(CHUNK_SIZE_BYTES + overlapBytes, endOffset - offset));
+    if (sequences.some((sequence) => includesSequence(bytes, sequence))) return true;
   }
   return false;
+}
+
+export function hasGpsPosition(file: LocalFile, range: ByteRange): Promise<boolean> {
+  return hasSignature(file, range, GPS_SIGNATURES);
 }

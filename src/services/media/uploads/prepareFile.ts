@@ -9,7 +9,9 @@ import type { PreparedFile } from './uploadEntry';
 
 /** A file without a GPS position keeps its bytes. */
 export async function prepareFile(chosenFile: LocalFile): Promise<PreparedFile> {
-  const needsEncoding = chosenFile.mime.startsWith('image/') && (await hasGpsPosition(chosenFile));
+  const { mime, sizeBytes } = chosenFile;
+  // The whole file is scanned, since WebP, PNG and HEIC can store their metadata after the pixels.
+  const needsEncoding = mime.startsWith('image/') && (await hasGpsPosition(chosenFile, { offset: 0, sizeBytes }));
   const file = needsEncoding ? await removePhotoMetadata(chosenFile) : chosenFile;
   return { file, preview: await generatePreview(file) };
 }

@@ -18,7 +18,7 @@ function getRetainedFile(fileKey: string, sourceUri: string): File {
 export const uploadPersistence: UploadPersistence = {
   retainFile: async (fileKey, { uri }) => {
     getRetainedDirectory(fileKey).create({ intermediates: true, idempotent: true });
-    await new File(uri).copy(getRetainedFile(fileKey, uri));
+    await new File(uri).copy(getRetainedFile(fileKey, uri), { overwrite: true });
   },
   restoreFile: (fileKey, file) => {
     // The size excludes a copy that the restart interrupted.

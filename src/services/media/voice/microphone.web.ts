@@ -1,16 +1,16 @@
 // ─── microphone.web ──────────────────────────────────────────────────────────
 // Records with MediaRecorder. expo-audio's browser recorder loses its data when the microphone is disconnected.
 
-import pTimeout from 'p-timeout';
-import { MINUTE_MS } from '@domain/common/durations';
+import { noop } from 'es-toolkit';
 import { DomainError } from '@domain/common/errors';
 import { VOICE_FORMAT } from '@domain/media/voice';
+import type { LocalFile } from '@/types/localFile';
 import { createLocalFile } from '../localFiles';
 import type { MicrophoneCapture } from './microphoneCapture';
 
 /** In order of preference. */
 const RECORDING_MIME_TYPES = ['audio/mp4;codecs=mp4a.40.2', 'audio/webm'];
-const TRANSCODE_TIMEOUT_MS = 2 * MINUTE_MS;
+const TIMESLICE_MS = 500;
 
 async function openMicrophone(): Promise<MediaStream> {
   try {
@@ -21,7 +21,7 @@ async function openMicrophone(): Promise<MediaStream> {
   }
 }
 
-/** With `callStream`, records a call's microphone in the browser's own format, and leaves its tracks running. */
+/** With `callStream`, records a call's microphone, and leaves its tracks running. */
 export async function startCapture(
   baseName: string,
   onInterruption: () => void,
@@ -31,29 +31,30 @@ export async function startCapture(
   const ownTracks = callStream ? [] : stream.getTracks();
   const mimeType = RECORDING_MIME_TYPES.find((type) => MediaRecorder.isTypeSupported(type));
   const recorder = new MediaRecorder(stream, { mimeType, audioBitsPerSecond: VOICE_FORMAT.bitRate });
-  const recording = new Promise<Blob>((resolve) => (recorder.ondataavailable = ({ data }) => resolve(data)));
+  const chunks: Blob[] = [];
+  recorder.ondataavailable = ({ data }) => chunks.push(data);
+  const stopEvent = new Promise((resolve) => recorder.addEventListener('stop', resolve));
   recorder.onstop = onInterruption;
   for (const track of ownTracks) track.onmute = onInterruption;
-  recorder.start();
-  // The encoder loads while the user speaks.
-  const codecs = callStream ? Promise.resolve(null) : import('../audioCodecs.web').catch(() => null);
+  recorder.start(callStream ? undefined : TIMESLICE_MS);
+  // The encoder that the upload needs loads while the user speaks.
+  if (!callStream) import('../audioCodecs.web').catch(noop);
 
-  const stopRecorder = (): Promise<Blob> => {
+  const stopRecorder = async (): Promise<void> => {
     recorder.onstop = null;
     recorder.stop();
     for (const track of ownTracks) track.stop();
-    return recording;
+    await stopEvent;
+  };
+  const joinChunks = (): Promise<LocalFile> => {
+    // Without parameters such as `;codecs=opus`.
+    const mime = chunks[0]?.type.replace(/;.*/, '') ?? '';
+    const name = baseName + (mime === VOICE_FORMAT.mime ? VOICE_FORMAT.extension : '.webm');
+    return createLocalFile(new Blob(chunks, { type: mime }), { name, mime });
   };
   return {
-    finishCapture: async () => {
-      const original = await stopRecorder();
-      const transcoding = codecs.then((loaded) => loaded?.transcodeRecording(original) ?? original);
-      // A recording that cannot be converted is kept in the browser's own format.
-      const blob = await pTimeout(transcoding, { milliseconds: TRANSCODE_TIMEOUT_MS }).catch(() => original);
-      const mime = blob.type.replace(/;.*/, '');
-      const name = baseName + (mime === VOICE_FORMAT.mime ? VOICE_FORMAT.extension : '.webm');
-      return createLocalFile(blob, { name, mime });
-    },
-    cancelCapture: async () => void (await stopRecorder()),
+    finishCapture: () => stopRecorder().then(joinChunks),
+    cancelCapture: stopRecorder,
+    createCheckpoint: joinChunks,
   };
 }

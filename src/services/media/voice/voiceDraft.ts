@@ -1,24 +1,27 @@
 // ─── voiceDraft ──────────────────────────────────────────────────────────────
 // The state machine of one timeline's voice message, from the first press until it is sent or discarded.
+// The recording is stored as an upload draft, so it is there again after a restart.
 
 import { noop } from 'es-toolkit';
+import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand/vanilla';
 import { SECOND_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
 import { MAX_VOICE_DURATION_MS } from '@domain/media/voice';
+import { EMPTY_MESSAGE_CONTENT, type OutgoingMessage, type TimelineKey } from '@domain/messages/message';
 import type { LocalFile } from '@/types/localFile';
 import { isDeviceInCall } from '../../calls/callStore';
-import { buildPreview, type FilePreview } from '../previews/filePreview';
-import { generatePreview } from '../previews/generatePreview';
+import { deleteLocalFile } from '../localFiles';
+import { buildPreview } from '../previews/filePreview';
+import type { UploadDraft } from '../uploads/uploadDrafts';
+import type { UploadQueue } from '../uploads/uploadQueue';
 import { startCapture } from './microphone';
 import type { MicrophoneCapture } from './microphoneCapture';
+import { measureRecording } from './voicePreview';
 
 const TICK_INTERVAL_MS = 200;
-
-export interface RecordedVoice {
-  file: LocalFile;
-  preview: FilePreview;
-}
+/** A checkpoint rewrites the whole recording, so the interval grows from one second to this share of its length. */
+const CHECKPOINT_INTERVAL_RATIO = 0.02;
 
 export interface VoiceDraftState {
   phase: 'idle' | 'starting' | 'recording' | 'stopping' | 'stopped';
@@ -27,7 +30,7 @@ export interface VoiceDraftState {
   durationMs: number;
   /** Null unless the recording stopped by itself. */
   stopReason: 'limit' | 'interruption' | null;
-  recorded: RecordedVoice | null;
+  recorded: UploadDraft | null;
   error: unknown;
 }
 
@@ -42,30 +45,37 @@ const IDLE_STATE: VoiceDraftState = {
 
 export class VoiceDraft {
   readonly store = createStore<VoiceDraftState>(() => IDLE_STATE);
+  /** Null while idle. A pending step whose message is no longer this one is obsolete. */
+  private message: OutgoingMessage | null = null;
   private capture: MicrophoneCapture | undefined;
   private tickTimer: ReturnType<typeof setInterval> | undefined;
-  /** Advances on each discard, which makes the pending start or stop obsolete. */
-  private generation = 0;
+  private stopCompletion = Promise.resolve();
+
+  constructor(
+    private readonly uploadQueue: UploadQueue,
+    private readonly timelineKey: TimelineKey,
+    private readonly authorId: string,
+  ) {
+    uploadQueue.drafts.store.subscribe(() => this.restoreRecording());
+    this.restoreRecording();
+  }
 
   /** `baseName` is the file's name without its extension. */
   async startRecording(baseName: string, isHeld: boolean): Promise<void> {
-    if (this.store.getState().phase !== 'idle') return;
-    const { generation } = this;
+    if (this.message) return;
+    const content = { ...EMPTY_MESSAGE_CONTENT, attachmentIds: [randomUUID()] };
+    const message = { ...this.timelineKey, id: randomUUID(), authorId: this.authorId, content };
+    this.message = message;
     this.store.setState({ ...IDLE_STATE, phase: 'starting', isHeld });
     try {
       if (isDeviceInCall()) throw new DomainError('recording-during-call');
       const capture = await startCapture(baseName, () => void this.stopRecording('interruption'));
-      if (generation !== this.generation) return await capture.cancelCapture();
+      if (message !== this.message) return await capture.cancelCapture();
       this.capture = capture;
-      const startTime = Date.now();
-      this.tickTimer = setInterval(() => {
-        const durationMs = Math.min(Date.now() - startTime, MAX_VOICE_DURATION_MS);
-        this.store.setState({ durationMs });
-        if (durationMs === MAX_VOICE_DURATION_MS) void this.stopRecording('limit');
-      }, TICK_INTERVAL_MS);
+      this.startTimer(() => void this.saveCheckpoint(message, capture).catch(noop));
       this.store.setState({ phase: 'recording' });
     } catch (error) {
-      if (generation === this.generation) this.store.setState({ ...IDLE_STATE, error });
+      if (message === this.message) this.resetState(error);
     }
   }
 
@@ -74,41 +84,78 @@ export class VoiceDraft {
   }
 
   /** Stops and keeps the recording. */
-  async stopRecording(stopReason: VoiceDraftState['stopReason'] = null): Promise<void> {
-    if (this.store.getState().phase === 'starting') return this.discardRecording();
+  stopRecording(stopReason: VoiceDraftState['stopReason'] = null): Promise<void> {
+    if (this.store.getState().phase === 'starting') this.discardRecording();
+    const { message } = this;
     const capture = this.takeCapture();
-    if (!capture) return;
-    const { generation } = this;
-    this.store.setState({ phase: 'stopping', isHeld: false, stopReason });
-    const result = await this.finishRecording(capture).then(
-      (recorded): Partial<VoiceDraftState> => ({ phase: 'stopped', recorded }),
-      (error: unknown) => ({ ...IDLE_STATE, error }),
-    );
-    if (generation === this.generation) this.store.setState(result);
+    if (message && capture) {
+      this.store.setState({ phase: 'stopping', isHeld: false, stopReason });
+      this.stopCompletion = this.finishRecording(message, capture).catch((error: unknown) => {
+        if (message === this.message) this.resetState(error);
+      });
+    }
+    return this.stopCompletion;
   }
 
-  /** The recording is kept if `enqueueVoice` rejects. */
-  async sendRecording(enqueueVoice: (recorded: RecordedVoice) => Promise<void>): Promise<void> {
+  /** Resolves to whether the message was queued. Otherwise the recording is kept. */
+  async sendRecording(quotedId: string | null): Promise<boolean> {
     await this.stopRecording();
     const { recorded } = this.store.getState();
-    if (!recorded) return;
+    if (!recorded) return false;
+    const { message } = recorded;
     this.store.setState({ phase: 'stopping', recorded: null });
     try {
-      await enqueueVoice(recorded);
-      this.store.setState(IDLE_STATE);
+      await this.uploadQueue.enqueueFiles({ ...message, content: { ...message.content, quotedId } }, [recorded]);
+      this.resetState();
+      return true;
     } catch (error) {
       this.store.setState({ phase: 'stopped', recorded, error });
+      return false;
     }
   }
 
   discardRecording(): void {
-    this.generation += 1;
+    const { recorded } = this.store.getState();
     this.takeCapture()?.cancelCapture().catch(noop);
-    this.store.setState(IDLE_STATE);
+    if (this.message)
+      this.uploadQueue.drafts
+        .discardDraft(this.message.id)
+        .then(() => recorded && deleteLocalFile(recorded.file))
+        .catch(noop);
+    this.resetState();
   }
 
   dismissNotice(): void {
     this.store.setState({ error: null, stopReason: null });
+  }
+
+  private resetState(error: unknown = null): void {
+    this.message = null;
+    this.store.setState({ ...IDLE_STATE, error });
+    this.restoreRecording();
+  }
+
+  private restoreRecording(): void {
+    const draft = this.uploadQueue.drafts.findDraft(this.timelineKey);
+    if (this.message || !draft) return;
+    this.message = draft.message;
+    this.store.setState({ phase: 'stopping', durationMs: (draft.preview.metadata.durationSec ?? 0) * SECOND_MS });
+    this.stopCompletion = this.keepRecording(draft);
+  }
+
+  private startTimer(onCheckpoint: () => void): void {
+    const startTime = Date.now();
+    let nextCheckpointMs = SECOND_MS;
+    this.tickTimer = setInterval(() => {
+      const durationMs = Math.min(Date.now() - startTime, MAX_VOICE_DURATION_MS);
+      this.store.setState({ durationMs });
+      if (durationMs === MAX_VOICE_DURATION_MS) {
+        void this.stopRecording('limit');
+      } else if (durationMs >= nextCheckpointMs) {
+        nextCheckpointMs = durationMs + Math.max(SECOND_MS, durationMs * CHECKPOINT_INTERVAL_RATIO);
+        onCheckpoint();
+      }
+    }, TICK_INTERVAL_MS);
   }
 
   private takeCapture(): MicrophoneCapture | undefined {
@@ -118,12 +165,40 @@ export class VoiceDraft {
     return capture;
   }
 
-  private async finishRecording(capture: MicrophoneCapture): Promise<RecordedVoice> {
+  /** A draft is incomplete until its upload, which converts it. */
+  private buildDraft(message: OutgoingMessage, file: LocalFile): UploadDraft {
+    const durationSec = this.store.getState().durationMs / SECOND_MS;
+    return { message, file, preview: { ...buildPreview({ kind: 'voice', durationSec }), isIncomplete: true } };
+  }
+
+  private async saveCheckpoint(message: OutgoingMessage, capture: MicrophoneCapture): Promise<void> {
+    const file = await capture.createCheckpoint?.();
+    if (!file) return;
+    if (capture === this.capture && file.sizeBytes > 0)
+      await this.uploadQueue.drafts.saveDraft(this.buildDraft(message, file));
+    deleteLocalFile(file);
+  }
+
+  private async finishRecording(message: OutgoingMessage, capture: MicrophoneCapture): Promise<void> {
     const file = await capture.finishCapture();
     if (file.sizeBytes === 0) throw new DomainError('recording-empty');
-    const { metadata } = await generatePreview(file);
-    const measuredSec = metadata.durationSec ?? this.store.getState().durationMs / SECOND_MS;
-    const durationSec = Math.min(measuredSec, MAX_VOICE_DURATION_MS / SECOND_MS);
-    return { file, preview: buildPreview({ ...metadata, kind: 'voice', durationSec }) };
+    const draft = this.buildDraft(message, file);
+    // Before it is decoded, since the system soon suspends a phone app in the background.
+    await this.saveRecording(draft);
+    await this.keepRecording(draft);
+  }
+
+  /** Adds the waveform, and offers the recording for review. */
+  private async keepRecording(draft: UploadDraft): Promise<void> {
+    const { metadata } = await measureRecording(draft.file, draft.preview.metadata);
+    const recorded = { ...draft, preview: { ...draft.preview, metadata } };
+    await this.saveRecording(recorded);
+    if (draft.message === this.message) this.store.setState({ phase: 'stopped', recorded });
+  }
+
+  /** A recording that cannot be stored is reported, and can still be sent. */
+  private async saveRecording(draft: UploadDraft): Promise<void> {
+    if (draft.message === this.message)
+      await this.uploadQueue.drafts.saveDraft(draft).catch((error: unknown) => this.store.setState({ error }));
   }
 }

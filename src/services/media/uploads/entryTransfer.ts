@@ -1,0 +1,72 @@
+// ─── entryTransfer ───────────────────────────────────────────────────────────
+// The steps of an upload that need a connection, and so load on demand: the rest of the preparation, and the transfer.
+
+import { sumBy } from 'es-toolkit';
+import { MINUTE_MS } from '@domain/common/durations';
+import { DomainError } from '@domain/common/errors';
+import type { MessageAttachment } from '@domain/media/attachment';
+import type { FileVariant } from '@domain/media/mediaCallables';
+import type { LocalFile } from '@/types/localFile';
+import type { MediaStore, MediaUpload } from '../mediaStore';
+import { generatePreview } from '../previews/generatePreview';
+import { convertRecording } from '../voice/convertRecording';
+import { measureRecording } from '../voice/voicePreview';
+import { buildUploadEntry, getFileKey, type PreparedFile, type UploadEntry } from './uploadEntry';
+import { removeVideoLocation } from './videoLocation';
+
+const DOWNLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
+
+type FilesByKey = UploadEntry['files'];
+
+function requireFiles({ id, hasThumbnail }: MessageAttachment, localFiles: FilesByKey): Pick<MediaUpload, FileVariant> {
+  const requireFile = (variant: FileVariant): LocalFile => {
+    const file = localFiles[getFileKey(variant, id)];
+    if (!file) throw new DomainError('file-unavailable', `The ${variant} of attachmentId ${id} was not retained`);
+    return file;
+  };
+  return { original: requireFile('original'), thumbnail: hasThumbnail ? requireFile('thumbnail') : null };
+}
+
+async function completeFile(file: LocalFile, attachment: MessageAttachment): Promise<PreparedFile> {
+  const isVoice = attachment.kind === 'voice';
+  const preview = await (isVoice
+    ? measureRecording(file, attachment, DOWNLOAD_TIMEOUT_MS)
+    : generatePreview(file, DOWNLOAD_TIMEOUT_MS));
+  if (preview.isIncomplete) throw new DomainError('unreachable', `Cannot download the renderer for mime ${file.mime}`);
+  return { file: isVoice ? await convertRecording(file) : file, preview };
+}
+
+/** Rejects with a connection error while code is missing, so that no file is sent in an inferior form. */
+export async function completeEntry(entry: UploadEntry, localFiles: FilesByKey): Promise<UploadEntry> {
+  const preparedFiles: PreparedFile[] = [];
+  for (const attachment of entry.content.attachments) {
+    const { original: file, thumbnail } = requireFiles(attachment, localFiles);
+    preparedFiles.push(
+      entry.incompleteIds.includes(attachment.id)
+        ? await completeFile(file, attachment)
+        : { file, preview: { metadata: attachment, thumbnail } },
+    );
+  }
+  return { ...buildUploadEntry(entry, preparedFiles), queuedAt: entry.queuedAt };
+}
+
+export async function uploadEntryFiles(
+  mediaStore: MediaStore,
+  { id: messageId, workspaceId, conversationId, content }: UploadEntry,
+  localFiles: FilesByKey,
+  onProgress: (percentage: number) => void,
+  signal: AbortSignal,
+): Promise<void> {
+  const uploads = content.attachments.map((attachment) => ({ attachment, ...requireFiles(attachment, localFiles) }));
+  const totalBytes = sumBy(uploads, ({ original }) => original.sizeBytes);
+  let completedBytes = 0;
+  const reportProgress = (sentBytes: number): void =>
+    onProgress(Math.floor((100 * (completedBytes + sentBytes)) / Math.max(totalBytes, 1)));
+  for (const upload of uploads) {
+    // At each attempt, so that it also covers a file that was restored or chosen again.
+    const original = await removeVideoLocation(upload.original);
+    if (signal.aborted) return;
+    await mediaStore.upload({ ...upload, original, workspaceId, conversationId, messageId }, reportProgress, signal);
+    completedBytes += original.sizeBytes;
+  }
+}
