@@ -1,6 +1,6 @@
 import { seedConversations } from '@dev/seed/seedConversations';
 import { seedMedia } from '@dev/seed/seedMedia';
-import { sendFiles } from '../support/attachments';
+import { getFixturePath, sendFiles } from '../support/attachments';
 import { getButton, getConversationUrl, restartApp } from '../support/browser';
 import { startTouch } from '../support/gestures';
 import { defineTour } from '../support/screenshots';
@@ -36,7 +36,7 @@ defineTour('previews', async ({ backend, team, openDevice, captureScreen }) => {
 
   await restartApp(page, getConversationUrl(demo.anaAndBo));
   for (const name of ['video-portrait-rotated.MOV', 'photo-exif-rotated-gps.JPG']) {
-    await sendFiles(page, [`tests/fixtures/media/${name}`]);
+    await sendFiles(page, getFixturePath(name));
     await page.getByTestId('message-row').getByLabel(name).locator('img').waitFor();
   }
   await captureScreen(page, 'previews-rotated');

@@ -1,11 +1,11 @@
 import { setUploadFault } from '@dev/media/uploadFaults';
 import { getStackAddress } from '@dev/stack/stackEnvironment';
-import { attachFiles, chooseFiles, createSparseFile, sendFiles } from '../support/attachments';
+import { attachFiles, chooseFiles, createSparseFile, getFixturePath, sendFiles } from '../support/attachments';
 import { confirmDialog, getButton, getConversationUrl, getVisibleText, restartApp } from '../support/browser';
 import { REFUSAL_PATTERN } from '../support/fixtures';
 import { defineTour } from '../support/screenshots';
 
-const PHOTO_PATH = 'tests/fixtures/media/photo-exif-rotated-gps.JPG';
+const PHOTO_PATH = getFixturePath('photo-exif-rotated-gps.JPG');
 
 defineTour('uploads', async ({ backend, team, expectedErrors, openDevice, captureScreen }) => {
   const { workspaceId } = team;
@@ -19,7 +19,7 @@ defineTour('uploads', async ({ backend, team, expectedErrors, openDevice, captur
 
   await setUploadFault(getStackAddress(), { workspaceId, mode: 'stall' });
   await sendFiles(page, createSparseFile('Press kit.zip', 40e6));
-  await attachFiles(page, [PHOTO_PATH, 'tests/fixtures/media/audio-speech.mp3']);
+  await attachFiles(page, [PHOTO_PATH, getFixturePath('audio-speech.mp3')]);
   await page.getByTestId('staged-file').locator('img').waitFor();
   await captureScreen(page, 'uploads');
   await getButton(page, 'Upgrade').click();

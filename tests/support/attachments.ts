@@ -9,6 +9,10 @@ import { chooseMenuItem, getButton, submitMessage } from './browser';
 
 type ChosenFiles = Parameters<FileChooser['setFiles']>[0];
 
+export function getFixturePath(name: string): string {
+  return `tests/fixtures/media/${name}`;
+}
+
 /** Creates a file of zeros that takes no disk space, and returns its path. */
 export function createSparseFile(name: string, sizeBytes: number): string {
   const filePath = getStackPath('files', name);

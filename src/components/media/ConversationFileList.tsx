@@ -13,6 +13,7 @@ import { useAction } from '@/hooks/common/useAction';
 import { useConversationFiles } from '@/hooks/media/useConversationFiles';
 import { useOpenMessage } from '@/hooks/messages/useOpenMessage';
 import { locateAttachment, type FileFilter } from '@/services/media/conversationFiles';
+import { spacing } from '@/theme/tokens';
 import { formatListTime } from '@/utils/formatDate';
 import { formatMemberName } from '@/utils/formatNames';
 import { GlassCard } from '../ui/GlassCard';
@@ -28,10 +29,15 @@ function FileListRow({ file, onShowMessage }: { file: Attachment; onShowMessage:
   return (
     <GlassCard testID="file-row" style={rowStyles.card}>
       <View style={[rowStyles.texts, styles.content]}>
+        <View style={styles.header}>
+          <ThemedText variant="secondaryStrong" tone="secondaryText" numberOfLines={1} style={styles.uploader}>
+            {formatMemberName(uploader)}
+          </ThemedText>
+          <ThemedText variant="caption" tone="secondaryText">
+            {formatListTime(file.createdAt)}
+          </ThemedText>
+        </View>
         <AttachmentRow key={file.id} attachment={file} isOnAccent={false} />
-        <ThemedText variant="caption" tone="secondaryText" numberOfLines={1}>
-          {formatMemberName(uploader)} · {formatListTime(file.createdAt)}
-        </ThemedText>
       </View>
       <IconButton
         icon="chatbubble-outline"
@@ -77,5 +83,7 @@ export function ConversationFileList({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 2 },
+  content: { gap: spacing.tiny },
+  header: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  uploader: { flexShrink: 1 },
 });

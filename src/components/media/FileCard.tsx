@@ -5,7 +5,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { MessageAttachment } from '@domain/media/attachment';
-import { isAudible, isVisual } from '@domain/media/attachmentGroups';
+import { isVisual } from '@domain/media/attachmentGroups';
 import { formatDuration, formatFileSize } from '@domain/media/formatMedia';
 import { showMediaViewer } from '@/context/mediaViewerStore';
 import { showErrorToast } from '@/context/overlayStore';
@@ -15,6 +15,7 @@ import { useBubbleColors } from '../messages/useBubbleColors';
 import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
+import { ICONS_BY_KIND } from './attachmentIcons';
 import { AttachmentThumbnail } from './AttachmentThumbnail';
 
 export interface AttachmentViewProps {
@@ -43,11 +44,7 @@ export function FileCard({ attachment, isOnAccent }: AttachmentViewProps): React
       style={styles.card}
     >
       <View style={[styles.tile, { backgroundColor: colors.inset }, kind === 'pdf' && styles.page]}>
-        <Icon
-          name={isAudible(attachment) ? 'musical-notes-outline' : 'document-outline'}
-          size={22}
-          tone={colors.linkTone}
-        />
+        <Icon name={ICONS_BY_KIND[kind]} size={22} tone={colors.linkTone} />
         <AttachmentThumbnail attachment={attachment} />
       </View>
       <View style={styles.texts}>

@@ -90,9 +90,12 @@ const styles = StyleSheet.create({
     backgroundColor: mediaColors.placeholder,
   },
   playBadge: {
-    padding: 10,
-    paddingStart: 12,
-    paddingEnd: 8,
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    // Centres the triangle optically.
+    paddingStart: 3,
     borderRadius: radii.full,
     backgroundColor: mediaColors.scrim,
   },

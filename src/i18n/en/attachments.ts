@@ -2,7 +2,7 @@ export const attachments = {
   download: 'Download {{name}}',
   files: 'Files',
   filesDescription: 'Photos, videos, documents and audio',
-  filters: { all: 'All', visual: 'Media', documents: 'Documents', audio: 'Audio' },
+  filters: { all: 'All', visual: 'Media', documents: 'Docs', audio: 'Audio' },
   genericType: 'File',
   next: 'Next',
   noFiles: 'No files here yet',

@@ -16,6 +16,7 @@ import { GlassCard } from '../../ui/GlassCard';
 import { IconButton } from '../../ui/IconButton';
 import { IconTile } from '../../ui/IconTile';
 import { ThemedText } from '../../ui/ThemedText';
+import { ICONS_BY_KIND } from '../attachmentIcons';
 
 function StagedThumbnail({ preview }: { preview: FilePreview | undefined }): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ function StagedThumbnail({ preview }: { preview: FilePreview | undefined }): Rea
   if (!preview)
     return <ActivityIndicator aria-label={t('media.preparing')} color={palette.link} style={styles.thumbnail} />;
   if (preview.thumbnail) return <Image accessibilityLabel="" source={preview.thumbnail.uri} style={styles.thumbnail} />;
-  return <IconTile icon={preview.metadata.kind === 'audio' ? 'musical-notes-outline' : 'document-outline'} />;
+  return <IconTile icon={ICONS_BY_KIND[preview.metadata.kind]} />;
 }
 
 export function StagedFileTray({ timelineKey }: { timelineKey: TimelineKey }): ReactElement | null {

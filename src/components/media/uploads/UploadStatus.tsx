@@ -1,7 +1,7 @@
 // ─── UploadStatus ────────────────────────────────────────────────────────────
 // Below a message whose files are not uploaded yet: the progress with cancel, or the failure with retry.
 
-import { sumBy } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -59,15 +59,21 @@ function UploadFailure({ messageId, error, onDiscard }: UploadFailureProps): Rea
   );
 }
 
-export function UploadStatus({ message: { id, attachments } }: { message: Message }): ReactElement | null {
+export function UploadStatus({ message: { id, text, attachments } }: { message: Message }): ReactElement | null {
   const { t } = useTranslation();
-  const { uploadQueue } = useSession();
+  const { drafts, uploadQueue } = useSession();
   const { entries, errors, percentages } = useStore(uploadQueue.store);
-  if (!entries.some((entry) => entry.id === id)) return null;
+  const entry = entries.find((candidate) => candidate.id === id);
+  if (!entry) return null;
   const discardUpload = (): void => void uploadQueue.discardUpload(id).catch(showErrorToast);
   const error = errors[id];
   if (error) return <UploadFailure messageId={id} error={error} onDiscard={discardUpload} />;
 
+  const cancelUpload = (): void => {
+    discardUpload();
+    // The caption returns to the composer.
+    drafts.updateDraft(entry, { text: compact([text, drafts.getText(entry)]).join('\n') }).catch(showErrorToast);
+  };
   const percentage = percentages[id];
   const size = formatFileSize(sumBy(attachments, ({ sizeBytes }) => sizeBytes));
   return (
@@ -78,7 +84,7 @@ export function UploadStatus({ message: { id, attachments } }: { message: Messag
         </ThemedText>
         <MeterBar label={t('media.progress')} fraction={(percentage ?? 0) / 100} />
       </View>
-      <IconButton variant="plain" icon="close" label={t('media.cancelUpload')} onPress={discardUpload} />
+      <IconButton variant="plain" icon="close" label={t('media.cancelUpload')} onPress={cancelUpload} />
     </GlassCard>
   );
 }

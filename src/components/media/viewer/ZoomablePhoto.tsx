@@ -71,7 +71,7 @@ export function ZoomablePhoto({ attachment }: { attachment: MessageAttachment })
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
+  container: { flex: 1, gap: spacing.small },
   notice: { marginHorizontal: spacing.screenEdge },
   // A browser would otherwise start dragging the image instead of panning it.
   images: { pointerEvents: 'none' },
