@@ -28,6 +28,10 @@ function listUnsentItems({ drafts, noteDrafts, sendQueue, storage, uploadQueue }
       workspaceId,
       discardItem: () => uploadQueue.discardUpload(id),
     })),
+    ...uploadQueue.drafts.store.getState().drafts.map(({ message }) => ({
+      workspaceId: message.workspaceId,
+      discardItem: () => uploadQueue.drafts.discardDraft(message.id),
+    })),
   ];
 }
 

@@ -6,6 +6,7 @@ import { createStackAddress } from '@dev/stackAddresses';
 import { createOutgoingMessage } from '../../../../tests/support/memoryMessageServer';
 import { connectivityStore } from '../../common/connectivity';
 import { callFunction } from '../../common/requests';
+import { buildPreview } from '../../media/previews/filePreview';
 import { uploadPersistence } from '../../media/uploads/uploadPersistence';
 import { fetchUser } from '../account';
 import { clearLostWorkspaces } from '../lostWorkspaces';
@@ -48,13 +49,7 @@ async function storeUnsentItems(workspaceId) {
   });
   await session.sendQueue.enqueueMessage({ ...createOutgoingMessage(`text-${workspaceId}`), ...key });
   await session.uploadQueue.enqueueFiles({ ...createOutgoingMessage(`file-${workspaceId}`), ...key }, [
-    {
-      file,
-      preview: {
-        metadata: { kind: 'file', width: null, height: null, durationSec: null, pageCount: null, waveform: null },
-        thumbnail: null,
-      },
-    },
+    { file, preview: buildPreview({}) },
   ]);
 }
 
@@ -88,6 +83,18 @@ test('unsent items are discarded with a membership, and stay when only the grant
   await clearLostWorkspaces(session, ['granted']);
   expect(await Promise.all(workspaceIds.map(countDurableValues))).toEqual([4, 4, 0]);
   expect(retainedFileKeys.size).toBe(2);
+});
+
+test('an unsent recording is discarded with the membership', async () => {
+  await session.uploadQueue.drafts.saveDraft({
+    message: { ...createOutgoingMessage('voice'), workspaceId: 'removed' },
+    file: { name: 'voice.m4a', mime: 'audio/mp4', sizeBytes: 1, uri: 'file:///voice.m4a' },
+    preview: buildPreview({ kind: 'voice' }),
+  });
+  expect([await countDurableValues('removed'), retainedFileKeys.size]).toEqual([1, 1]);
+  fetchUser.mockResolvedValue({ workspaceIds: [] });
+  await clearLostWorkspaces(session, []);
+  expect([await countDurableValues('removed'), retainedFileKeys.size]).toEqual([0, 0]);
 });
 
 test('an ended session loses its downloads at once, and its unsent items only when the server requires it', async () => {

@@ -97,7 +97,7 @@ export class UploadQueue {
 
   async discardUpload(messageId: string): Promise<void> {
     const entry = this.findEntry(messageId);
-    if (!entry) return this.drafts.discardDraft(messageId);
+    if (!entry) return;
     const transfer = [...this.transfers.values()].find((candidate) => candidate.messageId === messageId);
     transfer?.abortController.abort();
     await this.removeEntry(entry);
