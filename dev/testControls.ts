@@ -15,6 +15,7 @@ interface TestControls {
   startSession: (credential: SessionCredential) => Promise<void>;
   /** Resolves once every screen can open without the web server. */
   preloadComponents: () => Promise<void>;
+  getPendingPreloadCount: () => number;
   listRoutes: () => { name: string; path: string; access: string }[];
   /** The emulator keeps a closed page's listeners for over a minute, and each one slows every write. */
   closeListeners: () => Promise<void>;
@@ -34,6 +35,7 @@ export function exposeTestControls({ firebase, sessionController }: RunningServi
   globalThis.halyardTestControls = {
     startSession: (credential) => sessionController.startSession(credential),
     preloadComponents,
+    getPendingPreloadCount: () => pendingPreloads.size,
     listRoutes: () => [
       ...Object.entries(TAB_PATHS).map(([name, path]) => ({ name, path, access: 'member' })),
       ...Object.entries(routeTable).flatMap(([name, { path, access }]) =>

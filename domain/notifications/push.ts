@@ -3,6 +3,7 @@
 
 import { z } from 'zod';
 import { idSchema } from '../common/validation';
+import { isolateText } from '../common/isolateText';
 import type { Conversation, MessagePreview } from '../conversations/conversation';
 
 export const ANDROID_CHANNEL_ID = 'activity';
@@ -48,7 +49,10 @@ export function formatMessagePush(
   authorName: string,
   preview: MessagePreview,
 ): Pick<PushMessage, 'title' | 'body'> {
-  return { title: name === null ? authorName : `${authorName} · #${name}`, body: formatPushBody(preview) };
+  return {
+    title: name === null ? authorName : `${isolateText(authorName)} · ${isolateText(`#${name}`)}`,
+    body: formatPushBody(preview),
+  };
 }
 
 /** Marks the result of `formatMessagePush` as a reminder. */

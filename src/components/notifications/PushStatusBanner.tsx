@@ -3,7 +3,7 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform, type StyleProp, type ViewStyle } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { showErrorToast } from '@/context/overlayStore';
 import { usePushStatus } from '@/hooks/notifications/usePushStatus';
 import { Button } from '../ui/Button';
@@ -12,10 +12,9 @@ import { NoticeBanner } from '../ui/NoticeBanner';
 interface PushStatusBannerProps {
   /** Shows the banner only while permission can still be requested. */
   isPromptOnly?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function PushStatusBanner({ isPromptOnly = false, style }: PushStatusBannerProps): ReactElement | null {
+export function PushStatusBanner({ isPromptOnly = false }: PushStatusBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const { status, isRequesting, requestPermission } = usePushStatus();
   if (status === undefined || (isPromptOnly && status !== 'prompt')) return null;
@@ -24,7 +23,6 @@ export function PushStatusBanner({ isPromptOnly = false, style }: PushStatusBann
     <NoticeBanner
       icon={status === 'granted' ? 'checkmark-circle-outline' : 'notifications-off-outline'}
       text={t(`notifications.pushStatus.${textKey}`)}
-      style={style}
     >
       {(status === 'prompt' || status === 'failed') && (
         <Button

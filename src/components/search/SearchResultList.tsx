@@ -12,6 +12,7 @@ import type { OfflineSearch } from '@/services/search/offlineSearch';
 import { spacing } from '@/theme/tokens';
 import { Button } from '../ui/Button';
 import { RowSeparator } from '../ui/ListRow';
+import { readingOrderProps } from '../ui/readingOrderProps';
 import { SectionHeader } from '../ui/SectionHeader';
 import { EmptyState, ErrorState, Spinner } from '../ui/StateViews';
 import { ThemedText } from '../ui/ThemedText';
@@ -90,6 +91,7 @@ export function SearchResultList({ criteria, offlineSearch, isActive, onOpen }: 
       )}
       {search.items?.length ? (
         <FlashList
+          {...readingOrderProps}
           ref={listRef}
           testID="search-result-list"
           data={search.items}

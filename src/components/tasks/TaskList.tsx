@@ -15,6 +15,7 @@ import type { LiveResult } from '@/services/common/liveQueries';
 import { createTaskSource, type TaskFilter } from '@/services/tasks/taskStore';
 import { formatDay } from '@/utils/formatDate';
 import { Button } from '../ui/Button';
+import { readingOrderProps } from '../ui/readingOrderProps';
 import { SectionHeader } from '../ui/SectionHeader';
 import { EmptyState, PendingState } from '../ui/StateViews';
 import { TaskRow } from './TaskRow';
@@ -54,6 +55,7 @@ export function TaskList({ filter }: { filter: TaskFilter }): ReactElement {
   const groups = groupBy(tasks, (task) => formatGroupTitle(task, today));
   return (
     <FlashList
+      {...readingOrderProps}
       testID="task-list"
       data={Object.entries(groups).flat(2)}
       renderItem={({ item }) =>

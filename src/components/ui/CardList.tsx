@@ -16,9 +16,19 @@ interface CardListProps<Item> {
   emptyState: ComponentProps<typeof EmptyState>;
   getKey: (item: Item) => string;
   renderCard: (item: Item) => ReactElement;
+  isLoadingMore?: boolean;
+  onEndReached?: () => void;
 }
 
-export function CardList<Item>({ items, error, emptyState, getKey, renderCard }: CardListProps<Item>): ReactElement {
+export function CardList<Item>({
+  items,
+  error,
+  emptyState,
+  getKey,
+  renderCard,
+  isLoadingMore,
+  onEndReached,
+}: CardListProps<Item>): ReactElement {
   if (!items) return <PendingState error={error} />;
   if (items.length === 0) return <EmptyState {...emptyState} />;
   return (
@@ -28,6 +38,8 @@ export function CardList<Item>({ items, error, emptyState, getKey, renderCard }:
       keyExtractor={getKey}
       renderItem={({ item }) => renderCard(item)}
       ItemSeparatorComponent={RowSeparator}
+      ListFooterComponent={isLoadingMore ? <PendingState error={error} /> : null}
+      onEndReached={onEndReached}
       maintainVisibleContentPosition={{ disabled: true }}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}

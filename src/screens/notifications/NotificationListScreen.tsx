@@ -1,16 +1,13 @@
 // ─── NotificationListScreen ──────────────────────────────────────────────────
 // The Notifications tab: what needs the user's attention, newest first.
 
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { getNotificationTarget, type UserNotification } from '@domain/notifications/notification';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { PushStatusBanner } from '@/components/notifications/PushStatusBanner';
+import { CardList } from '@/components/ui/CardList';
 import { IconButton } from '@/components/ui/IconButton';
-import { RowSeparator } from '@/components/ui/ListRow';
-import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
@@ -21,7 +18,6 @@ import { useNotificationFeed } from '@/hooks/notifications/useNotificationFeed';
 import { useOpenNotificationTarget } from '@/hooks/notifications/useOpenNotificationTarget';
 import { useUnreadNotifications } from '@/hooks/notifications/useUnreadNotifications';
 import { markAllNotificationsRead, markNotificationRead } from '@/services/notifications/notificationStore';
-import { spacing } from '@/theme/tokens';
 
 function NotificationList(): ReactElement {
   const { t } = useTranslation();
@@ -32,29 +28,18 @@ function NotificationList(): ReactElement {
     if (!notification.read) markNotificationRead(firebase, notification).catch(showErrorToast);
     openTarget(getNotificationTarget(notification));
   };
-  const pendingState = isPending ? <PendingState error={error} /> : null;
-
-  if (notifications.length === 0) {
-    return (
-      pendingState ?? (
-        <EmptyState
-          icon="notifications-outline"
-          title={t('notifications.emptyTitle')}
-          description={t('notifications.emptyDescription')}
-        />
-      )
-    );
-  }
   return (
-    <FlashList
-      testID="notification-list"
-      data={notifications}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <NotificationRow notification={item} onOpen={openNotification} />}
-      ItemSeparatorComponent={RowSeparator}
-      ListFooterComponent={pendingState}
-      maintainVisibleContentPosition={{ disabled: true }}
-      showsVerticalScrollIndicator={false}
+    <CardList
+      items={isPending && notifications.length === 0 ? undefined : notifications}
+      error={error}
+      emptyState={{
+        icon: 'notifications-outline',
+        title: t('notifications.emptyTitle'),
+        description: t('notifications.emptyDescription'),
+      }}
+      getKey={({ id }) => id}
+      renderCard={(notification) => <NotificationRow notification={notification} onOpen={openNotification} />}
+      isLoadingMore={isPending}
       onEndReached={loadNextPage}
     />
   );
@@ -84,12 +69,8 @@ export function NotificationListScreen(): ReactElement {
   );
   return (
     <TabScreen title={t('notifications.title')} actions={actions}>
-      <PushStatusBanner isPromptOnly style={styles.banner} />
+      <PushStatusBanner isPromptOnly />
       <NotificationList />
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginBottom: spacing.small },
-});
