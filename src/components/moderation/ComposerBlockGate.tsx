@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { getDirectPeerId, type Conversation } from '@domain/conversations/conversation';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
-import { hasBlock, useBlockControl, useMemberBlocks } from '@/hooks/moderation/useMemberBlocks';
+import { useBlockControl } from '@/hooks/moderation/useMemberBlocks';
 import { createIncomingBlockSource } from '@/services/moderation/blockStore';
 import { spacing } from '@/theme/tokens';
 import { formatMemberName } from '@/utils/formatNames';
@@ -36,14 +36,13 @@ export function ComposerBlockGate({
   children,
 }: ComposerBlockGateProps): ReactElement {
   const { t } = useTranslation();
-  const { currentMember, membersById } = useMemberDirectory();
+  const { blockedUserIds, currentMember, membersById } = useMemberDirectory();
   const peerId = getDirectPeerId(conversation, currentMember.userId);
-  const isPeerBlocked = hasBlock(useMemberBlocks().data, peerId);
   const incomingBlock = useLiveQuery(
     peerId !== null && hasRejectedMessage ? createIncomingBlockSource(currentMember, peerId) : null,
   ).data;
   const peer = peerId === null ? undefined : membersById.get(peerId);
-  if (peerId !== null && isPeerBlocked) return <UnblockBar userId={peerId} />;
+  if (peerId !== null && blockedUserIds.includes(peerId)) return <UnblockBar userId={peerId} />;
   return (
     <>
       {peerId !== null && incomingBlock && (

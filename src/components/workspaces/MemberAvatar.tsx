@@ -11,6 +11,9 @@ import { ProfilePhoto } from '../media/ProfilePhoto';
 import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';
 
+const ARABIC_START_PATTERN = /^[\u0620-\u06D3]/;
+const ZERO_WIDTH_NON_JOINER = '\u200C';
+
 interface MemberAvatarProps {
   userId: string;
   size?: number;
@@ -18,7 +21,9 @@ interface MemberAvatarProps {
 
 function formatInitials(name: string): string {
   const [firstWord = '', ...otherWords] = name.split(' ');
-  return (truncateText(firstWord, 1) + truncateText(otherWords.at(-1) ?? '', 1)).toUpperCase();
+  // Adjacent Arabic letters would join and read as a word.
+  const separator = ARABIC_START_PATTERN.test(firstWord) ? ZERO_WIDTH_NON_JOINER : '';
+  return (truncateText(firstWord, 1) + separator + truncateText(otherWords.at(-1) ?? '', 1)).toUpperCase();
 }
 
 export function selectAvatarFill(userId: string): string | undefined {

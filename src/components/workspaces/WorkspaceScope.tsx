@@ -3,7 +3,6 @@
 
 import { Suspense, useMemo, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet } from 'react-native';
 import type { Member } from '@domain/workspaces/workspace';
 import { useServices, useSession } from '@/context/ServicesContext';
 import {
@@ -17,9 +16,7 @@ import { useLiveConversationList } from '@/hooks/conversations/useLiveConversati
 import { useBlockedUserIds } from '@/hooks/moderation/useBlockedUserIds';
 import { createSavedMessagesSource } from '@/services/saved/savedMessageStore';
 import { createMembersSource, createWorkspaceSource } from '@/services/workspaces/workspaceSources';
-import { spacing } from '@/theme/tokens';
 import { createLazyComponent } from '@/utils/lazyComponents';
-import { ConnectionNotice } from '../ui/ConnectionNotice';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { PendingState } from '../ui/StateViews';
 
@@ -45,7 +42,7 @@ function buildMemberDirectory(
 
 export function WorkspaceScope({ workspaceId, children }: { workspaceId: string; children: ReactNode }): ReactElement {
   const { crashReporter } = useServices();
-  const { userId } = useSession();
+  const { userId, restartConnection } = useSession();
   // Subscribed first, so that the blocks arrive before the content that they hide.
   const blockedUserIds = useBlockedUserIds(workspaceId);
   const { data: workspace, error } = useLiveQuery(createWorkspaceSource(workspaceId));
@@ -61,8 +58,7 @@ export function WorkspaceScope({ workspaceId, children }: { workspaceId: string;
   if (!workspace || !directory || !conversationList) {
     return (
       <ScreenFrame>
-        <ConnectionNotice style={styles.notice} />
-        <PendingState error={error} />
+        <PendingState error={error} onRetry={restartConnection} />
       </ScreenFrame>
     );
   }
@@ -83,7 +79,3 @@ export function WorkspaceScope({ workspaceId, children }: { workspaceId: string;
     </WorkspaceContext>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { margin: spacing.screenEdge },
-});

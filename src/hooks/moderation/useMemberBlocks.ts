@@ -22,16 +22,16 @@ export function useMemberBlocks(): LiveResult<MemberBlock[]> {
   return useLiveQuery(createOwnBlocksSource(useMemberDirectory().currentMember));
 }
 
-export function hasBlock(blocks: MemberBlock[] | undefined, userId: string | null): boolean {
-  return blocks?.some(({ blockedUserId }) => blockedUserId === userId) ?? false;
+export function hasBlock(blocks: MemberBlock[], userId: string): boolean {
+  return blocks.some(({ blockedUserId }) => blockedUserId === userId);
 }
 
 export function useBlockControl(userId: string): BlockControl {
   const { t } = useTranslation();
   const { firebase } = useSession();
-  const { currentMember, membersById } = useMemberDirectory();
+  const { blockedUserIds, currentMember, membersById } = useMemberDirectory();
   const name = formatMemberName(membersById.get(userId));
-  const isBlocked = hasBlock(useMemberBlocks().data, userId);
+  const isBlocked = blockedUserIds.includes(userId);
 
   const confirmAndSave = async (): Promise<void> => {
     const isConfirmed =
