@@ -49,7 +49,8 @@ export const test = base.extend<Fixtures>({
         'console',
         (message) => message.type() === 'error' && errors.push(`${message.text()} (${message.location().url})`),
       );
-      context.on('weberror', (webError) => errors.push(String(webError.error().stack)));
+      // Playwright reports some errors with an empty stack.
+      context.on('weberror', (webError) => errors.push(`${webError.error().message}\n${webError.error().stack}`));
       const page = await context.newPage();
       await page.goto(url);
       if (account) await startSession(page, await backend.createSession(account.userId));
