@@ -17,6 +17,7 @@ export function applyPlatformTheme({ isDark, background, link, surface }: Palett
   styleElement.textContent = `
     :root { color-scheme: ${isDark ? 'dark' : 'light'}; background: ${background[0]}; }
     :where(:focus-visible) { outline: 2px solid ${link}; }
+    textarea::placeholder { overflow: hidden; text-overflow: ellipsis; white-space: inherit; }
     input[role=switch] { inset: -12px -8px; width: 56px; height: ${MIN_TOUCH_SIZE}px; border-radius: ${radii.medium}px; }
     ${PRESSABLE_SELECTOR}:focus-visible { outline-color: transparent; }
     ${PRESSABLE_SELECTOR}:focus-visible::after {
