@@ -9,8 +9,8 @@ import type { TextBlock } from '@domain/messages/textBlocks';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useTextBlocks } from '@/hooks/messages/useTextParser';
 import { radii, spacing } from '@/theme/tokens';
+import { getDirectionStyle } from '@/utils/messageDirection';
 import { ThemedText } from '../ui/ThemedText';
-import { getDirectionStyle } from './getDirectionStyle';
 import { MessageTextSpan, spanStyles } from './MessageTextSpan';
 import { useBubbleColors } from './useBubbleColors';
 

@@ -5,10 +5,13 @@ import { useTranslation } from 'react-i18next';
 import type { MessagePreview } from '@domain/conversations/conversation';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { formatMessagePreview } from '@/utils/formatMessagePreview';
+import { isolateMentions } from '@/utils/messageDirection';
 
 export function usePreviewFormatter(): (preview: MessagePreview) => string {
   const { t } = useTranslation();
-  const { blockedUserIds } = useMemberDirectory();
+  const { activeMembers, blockedUserIds } = useMemberDirectory();
   return (preview) =>
-    blockedUserIds.includes(preview.authorId) ? t('messages.blocked') : formatMessagePreview(preview);
+    blockedUserIds.includes(preview.authorId)
+      ? t('messages.blocked')
+      : formatMessagePreview({ ...preview, text: isolateMentions(preview.text, activeMembers) });
 }
