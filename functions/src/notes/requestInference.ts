@@ -2,8 +2,11 @@
 // One request to a model server that the operator runs.
 
 import { error as logError } from 'firebase-functions/logger';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { DomainError, type ErrorCode } from '@domain/common/errors';
+
+/** whisper.cpp reports a failure in this form, with status 200. */
+const errorBodySchema = z.object({ error: z.string() });
 
 interface InferenceRequest<Result> {
   url: string;
@@ -26,7 +29,10 @@ export async function requestInference<Result>(request: InferenceRequest<Result>
       signal: AbortSignal.timeout(timeoutMs),
     });
     if (!response.ok) throw new Error(`Status ${response.status}: ${await response.text()}`);
-    return responseSchema.parse(await response.json());
+    const responseBody: unknown = await response.json();
+    const errorBody = errorBodySchema.safeParse(responseBody).data;
+    if (errorBody) throw new Error(errorBody.error);
+    return responseSchema.parse(responseBody);
   } catch (error) {
     logError(errorCode, error);
     throw new DomainError(errorCode, 'The request to the model server failed');

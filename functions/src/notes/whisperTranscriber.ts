@@ -11,7 +11,6 @@ const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
 /** Whisper describes other sound in brackets, or on a line of its own in parentheses: `[BLANK_AUDIO]`, `(typing)`. */
 const NON_SPEECH_PATTERN = /\[[^\]]*\]|^ *\([^)]*\) *$/gm;
 
-/** Some versions report a failure as `{ error }` with status 200, which this schema rejects. */
 const responseSchema = z.object({ text: z.string() });
 
 export function createWhisperTranscriber(readServerSettings: () => Settings<'transcriber'>): Transcriber {

@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { error as logError } from 'firebase-functions/logger';
 import { startLoopbackServer } from '../../../../tests/support/loopbackServer';
 import { readSettings } from '../../settings';
 import { createLlamaSummarizer } from '../llamaSummarizer';
@@ -60,6 +61,12 @@ test.each([
   const { transcriber, summarizer } = await startModelServer(status, body);
   await expect(transcriber.transcribeAudio(audio)).rejects.toMatchObject({ code: 'transcription-failed' });
   await expect(summarizer.summarizeMeeting('Meeting text')).rejects.toMatchObject({ code: 'summary-failed' });
+});
+
+test('the reason that whisper.cpp gives with status 200 is logged', async () => {
+  const { transcriber } = await startModelServer(200, { error: 'FFmpeg conversion failed.' });
+  await expect(transcriber.transcribeAudio(audio)).rejects.toThrow('The request to the model server failed');
+  expect(logError).toHaveBeenLastCalledWith('transcription-failed', new Error('FFmpeg conversion failed.'));
 });
 
 test('without an address, each adapter is not configured', () => {
