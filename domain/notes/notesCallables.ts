@@ -15,7 +15,9 @@ export const SUMMARY_TIMEOUT_MS = 180 * SECOND_MS;
 
 const MAX_CHUNK_BASE64_LENGTH = 400_000;
 
-export const chunkMimeSchema = z.enum(['audio/mp4', 'audio/ogg', 'audio/webm']);
+const chunkMimeSchema = z.enum(['audio/mp4', 'audio/wav', 'audio/webm']);
+
+export type ChunkMime = z.output<typeof chunkMimeSchema>;
 
 export const notesCallables = {
   setTranscription: {
