@@ -184,3 +184,12 @@ test.each(['createRoom', 'admitParticipant'])('a failure of %s leaves no call ri
   await expect(joinCall(team.ana, key, {}, server)).rejects.toThrow('Connection refused');
   expect((await listDocuments(getCallsPath(key))).filter(({ endedAt }) => endedAt === null)).toEqual([]);
 });
+
+test('a call outlasts an outage of the media server in which every rejoin fails', async () => {
+  const key = await joinCall(team.ana, team.general);
+  const server = createServer({ admitParticipant: () => Promise.reject(new Error('Connection refused')) });
+  const fields = { isRejoin: true, connectionId: 'c2' };
+  await expect(joinCall(team.ana, key, fields, server)).rejects.toThrow('Connection refused');
+  await joinCall(team.ana, key, { ...fields, connectionId: 'c3' });
+  expect(await readCall(key)).toMatchObject({ endedAt: null, connections: [{ connectionId: 'c3' }] });
+});

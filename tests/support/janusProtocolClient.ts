@@ -21,8 +21,6 @@ interface ProtocolClient {
   admission: JanusAdmission;
 }
 
-const LINK_OPTIONS = { iceServers: [], onLost: noop, onFailure: reportError };
-
 const sessions = new Map<number, JanusSession>();
 
 /** Opens the admission's session on first use, and keeps it open. */
@@ -35,15 +33,27 @@ async function getSession(client: ProtocolClient): Promise<JanusSession> {
   return session;
 }
 
+/** Resolves once the link has connected, so that a page negotiates one link at a time. */
+function connectLink(handle: JanusHandle, startNegotiation: (link: JanusLink) => void): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const link = new JanusLink(handle, { iceServers: [], onError: reject });
+    link.connection.addEventListener('connectionstatechange', () => link.hasConnected && resolve());
+    startNegotiation(link);
+  });
+}
+
 let microphone: Promise<MediaStream> | undefined;
 
 /** Publishes the microphone and receives nothing. */
 async function publishAudio(client: ProtocolClient, isMuted: boolean): Promise<void> {
-  microphone ??= navigator.mediaDevices.getUserMedia({ audio: true });
+  // Audio processing would treat the fake microphone's tone as noise.
+  microphone ??= navigator.mediaDevices.getUserMedia({
+    audio: { echoCancellation: false, noiseSuppression: false, autoGainControl: false },
+  });
   const audio = (await microphone).clone().getAudioTracks()[0] ?? null;
   if (audio) audio.enabled = !isMuted;
   const { handle } = await joinRoom(await getSession(client), noop);
-  startPublishing(new JanusLink(handle, LINK_OPTIONS))({ audio, video: null });
+  await connectLink(handle, (link) => startPublishing(link)({ audio, video: null }));
 }
 
 /** Subscribes to the audio of `feed`, and then leaves the room as a publisher. */
@@ -52,19 +62,16 @@ async function subscribeAndLeave(client: ProtocolClient, feed: string): Promise<
   // Only the server can end this session.
   session.close = noop;
   const { handle, privateId } = await joinRoom(session, noop);
-  let subscriber: JanusSubscriber | undefined;
-  const link = new JanusLink(await session.attachHandle((message) => subscriber?.handleEvent(message)), LINK_OPTIONS);
-  await new Promise<void>((resolve) => {
-    subscriber = new JanusSubscriber(link, { privateId, onChange: resolve });
-    subscriber.setStreams([{ feed, mid: '0' }]);
-  });
+  await connectLink(await session.attachHandle(), (link) =>
+    new JanusSubscriber(link, { privateId, onChange: noop }).setStreams([{ feed, mid: '0' }]),
+  );
   await handle.sendMessage({ request: 'leave' });
 }
 
 /** Returns "ok", Janus's error code, or the message of any other error. */
 function runOnNewHandle(client: ProtocolClient, runRequest: (handle: JanusHandle) => Promise<unknown>) {
   return getSession(client)
-    .then((session) => session.attachHandle(noop))
+    .then((session) => session.attachHandle())
     .then(runRequest)
     .then(
       () => 'ok',

@@ -6,7 +6,7 @@ import { assertJanusSuccess, JanusError, janusResponseSchema, VIDEO_ROOM_PLUGIN 
 import { SECOND_MS } from '@domain/common/durations';
 import type { Settings } from '../settings';
 
-const REQUEST_TIMEOUT_MS = 5 * SECOND_MS;
+const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
 const adminResponseSchema = janusResponseSchema.loose();
 

@@ -113,9 +113,10 @@ export const joinCall: CallableHandler<'joinCall'> = async (request, context) =>
     const admission = await callRoomProvider.admitParticipant(call.roomName, { userId: caller.userId, connectionId });
     return { callId: call.id, call, admission, iceServers, serverTime: clock.getTime() };
   } catch (error) {
-    if (call) await leaveCall({ ...getCallKey(call), connectionId }, context);
+    // A rejoin is retried. Leaving would end the call when an outage of the media server makes everyone rejoin.
+    if (call && !request.isRejoin) await leaveCall({ ...getCallKey(call), connectionId }, context);
     // The call ended after `hasOngoingCall`, and the request allows a new one.
-    else if (request.callId === null && error instanceof DomainError && error.code === 'call-ended')
+    if (!call && request.callId === null && error instanceof DomainError && error.code === 'call-ended')
       return joinCall(request, context);
     throw error;
   } finally {

@@ -5,7 +5,7 @@ import { setDoc } from 'firebase/firestore';
 import type { CallableInput, CallableName, CallableResponse } from '@domain/callables';
 import type { Call, CallKey } from '@domain/calls/call';
 import { getMediaStatesPath, type CallMediaState } from '@domain/calls/callSignals';
-import { CALL_HEARTBEAT_INTERVAL_MS } from '@domain/calls/callTiming';
+import { SECOND_MS } from '@domain/common/durations';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import {
   getCollection,
@@ -16,6 +16,9 @@ import {
 } from '../common/collections';
 import { callFunction } from '../common/requests';
 import { createCallSource } from './callSource';
+
+/** Leaves time for a second attempt within CALL_HEARTBEAT_TIMEOUT_MS. */
+const HEARTBEAT_REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
 
 type Request<Name extends CallableName> = (input: CallableInput<Name>) => Promise<CallableResponse<Name>>;
 
@@ -31,7 +34,7 @@ export interface CallServer {
 export function createCallServer(firebase: FirebaseClient): CallServer {
   return {
     joinCall: (input) => callFunction(firebase, 'joinCall', input),
-    sendHeartbeat: (input) => callFunction(firebase, 'sendCallHeartbeat', input, CALL_HEARTBEAT_INTERVAL_MS),
+    sendHeartbeat: (input) => callFunction(firebase, 'sendCallHeartbeat', input, HEARTBEAT_REQUEST_TIMEOUT_MS),
     leaveCall: (input) => callFunction(firebase, 'leaveCall', input),
     writeMediaState: (key, state) => setDoc(getDocumentReference(firebase, getMediaStatesPath(key), state.id), state),
     subscribeToCall: (key, observer) => createCallSource(key).subscribe(firebase, observer, undefined),

@@ -17,6 +17,10 @@ import { MediaRouter } from './mediaRouter';
 
 const RETRY_DELAY_MS = SECOND_MS;
 const RECOVERY_TIMEOUT_MS = 60 * SECOND_MS;
+/** The failures of a rejoin that a later one may not have, as while the media server restarts. */
+const TRANSIENT_REJOIN_CODES: ErrorCode[] = ['call-server-unreachable', 'call-connection-lost'];
+/** Longer than RETRY_DELAY_MS, since each rejoin writes the call, which every participant then reads. */
+const REJOIN_RETRY_DELAY_MS = 4 * SECOND_MS;
 
 export interface CallSessionOptions {
   userId: string;
@@ -46,6 +50,7 @@ export class CallSession {
   private admissionStatus: 'none' | 'granted' | 'confirmed' = 'none';
   private requestTimer: ReturnType<typeof setTimeout> | undefined;
   private isRequestPending = false;
+  private lastRequestTime = Date.now();
   private lastHeartbeatTime = Date.now();
   private isEnded = false;
 
@@ -82,30 +87,41 @@ export class CallSession {
   private async runNextRequest(): Promise<void> {
     const { callKey } = getState();
     this.isRequestPending = true;
+    this.lastRequestTime = Date.now();
     try {
       if (callKey && this.connection && this.admissionStatus !== 'none')
         await this.sendHeartbeat(callKey, this.connection);
       else await this.joinCall();
-      this.scheduleRequest(this.admissionStatus === 'none');
-    } catch (error) {
-      if (callKey && isConnectionError(error)) this.scheduleRequest(true);
-      else this.endSession(normalizeError(error));
+      if (this.admissionStatus === 'none') this.scheduleRecovery(RETRY_DELAY_MS);
+      else this.scheduleHeartbeat();
+    } catch (cause) {
+      const error = normalizeError(cause);
+      if (callKey && isConnectionError(error)) this.scheduleRecovery(RETRY_DELAY_MS);
+      else if (callKey && TRANSIENT_REJOIN_CODES.includes(error.code)) this.scheduleRecovery(REJOIN_RETRY_DELAY_MS);
+      else this.endSession(error);
     } finally {
       this.isRequestPending = false;
     }
   }
 
-  private scheduleRequest(isReconnecting: boolean): void {
+  /** The interval counts from the start of the previous request, so that a slow join does not cause a removal. */
+  private scheduleHeartbeat(): void {
     const { call, clockOffsetMs } = getState();
-    if (this.isEnded || !call) return;
-    if (isReconnecting && Date.now() - this.lastHeartbeatTime > RECOVERY_TIMEOUT_MS)
-      return this.endSession(new DomainError('call-connection-lost'));
-    setState({ isReconnecting });
+    if (!call) return;
     // A heartbeat makes the server apply a deadline, so one is sent as soon as a deadline passes.
-    const timeToDeadlineMs = Math.min(getRingDeadline(call), call.expiresAt ?? Infinity) - Date.now() - clockOffsetMs;
-    const delayMs = isReconnecting
-      ? RETRY_DELAY_MS
-      : clamp(timeToDeadlineMs, RETRY_DELAY_MS, CALL_HEARTBEAT_INTERVAL_MS);
+    const deadline = Math.min(getRingDeadline(call), call.expiresAt ?? Infinity) - clockOffsetMs;
+    const dueTime = Math.min(deadline, this.lastRequestTime + CALL_HEARTBEAT_INTERVAL_MS);
+    this.scheduleRequest(clamp(dueTime - Date.now(), RETRY_DELAY_MS, CALL_HEARTBEAT_INTERVAL_MS), false);
+  }
+
+  private scheduleRecovery(delayMs: number): void {
+    if (Date.now() - this.lastHeartbeatTime <= RECOVERY_TIMEOUT_MS) this.scheduleRequest(delayMs, true);
+    else this.endSession(new DomainError('call-connection-lost'));
+  }
+
+  private scheduleRequest(delayMs: number, isReconnecting: boolean): void {
+    if (this.isEnded) return;
+    setState({ isReconnecting });
     clearTimeout(this.requestTimer);
     this.requestTimer = setTimeout(() => void this.runNextRequest(), delayMs);
   }
@@ -186,7 +202,7 @@ export class CallSession {
   private dropAdmission(): void {
     this.admissionStatus = 'none';
     this.router.setTransport(null);
-    if (!this.isRequestPending) this.scheduleRequest(true);
+    if (!this.isRequestPending) this.scheduleRecovery(RETRY_DELAY_MS);
   }
 
   /** The rules refuse the write after a removal, and the next admission repeats it. */

@@ -42,6 +42,8 @@ export class LocalMedia {
     );
     if (requestNumber !== this.videoRequestCount) return this.releaseStream(stream);
     if (source === 'camera') setState({ isCameraUnavailable: !stream });
+    // `flipCamera` has already released the previous camera.
+    if (!stream && !getState().localVideoStream) this.replaceVideo('none', null);
     if (!stream) return;
     this.replaceVideo(source, stream);
     // The browser's own "Stop sharing" button, or an unplugged camera.

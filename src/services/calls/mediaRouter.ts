@@ -1,7 +1,7 @@
 // ─── mediaRouter ─────────────────────────────────────────────────────────────
 // Connects the call state to the current transport: local tracks out, remote media and the active speaker in.
 
-import { compact, maxBy, noop, pick, union } from 'es-toolkit';
+import { compact, maxBy, pick, union } from 'es-toolkit';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { CallAudio } from './callPlatform';
 import { callStore, type CurrentCallState } from './callStore';
@@ -17,9 +17,11 @@ const { getState, setState } = callStore;
 
 export class MediaRouter {
   private transport: CallTransport | null = null;
+  /** The transport whose `readAudioLevels` has not settled. */
+  private polledTransport: CallTransport | null = null;
   private visibleUserIds: string[] = [];
   private lastSpeechTime = 0;
-  private readonly levelTimer = setInterval(() => void this.detectSpeaker().catch(noop), LEVEL_POLL_INTERVAL_MS);
+  private readonly levelTimer = setInterval(() => void this.detectSpeaker(), LEVEL_POLL_INTERVAL_MS);
   private readonly unsubscribe = callStore.subscribe((state, previous) => this.handleChange(state, previous));
 
   constructor(
@@ -82,8 +84,12 @@ export class MediaRouter {
 
   private async detectSpeaker(): Promise<void> {
     const { transport } = this;
-    const levels = Object.entries((await transport?.readAudioLevels()) ?? {});
+    // On a slow device a poll can outlast the interval. Overlapping ones would queue up ahead of each negotiation.
+    if (!transport || transport === this.polledTransport) return;
+    this.polledTransport = transport;
+    const levels = Object.entries<number>(await transport.readAudioLevels().catch(() => ({})));
     if (transport !== this.transport) return;
+    this.polledTransport = null;
     const { activeSpeakerId, recentSpeakerIds } = getState();
     const speakerLevels = levels.filter(([, level]) => level >= MIN_SPEECH_LEVEL);
     const loudestId = maxBy(speakerLevels, ([, level]) => level)?.[0] ?? null;

@@ -1,5 +1,5 @@
-import { range } from 'es-toolkit';
-import { RING_TIMEOUT_MS } from '@domain/calls/callTiming';
+import { delay, range } from 'es-toolkit';
+import { CALL_HEARTBEAT_TIMEOUT_MS, RING_TIMEOUT_MS } from '@domain/calls/callTiming';
 import { MINUTE_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
 import { createFakeTransport, SPEAKING_TURN_MS } from '@dev/calls/fakeCallTransport';
@@ -124,6 +124,15 @@ test('denied devices are off, and unmuting asks again', async () => {
   expect(callStore.getState()).toMatchObject({ isMuted: false, isMicrophoneUnavailable: false });
 });
 
+test('video is off after a camera flip that fails', async () => {
+  const { startSession, platform } = createHarness();
+  await startSession();
+  platform.captureDevice.mockRejectedValue(new Error('NotReadableError'));
+  callStore.getState().controls.flipCamera();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(callStore.getState()).toMatchObject({ videoSource: 'none', isCameraUnavailable: true });
+});
+
 test('a lost admission is requested again, and a refusal ends the session', async () => {
   const { startSession, server, createTransport, listErrorCodes } = createHarness();
   await startSession();
@@ -137,6 +146,39 @@ test('a lost admission is requested again, and a refusal ends the session', asyn
   createTransport.mock.lastCall[0].onAdmissionLost();
   await jest.advanceTimersByTimeAsync(1000);
   expect(listErrorCodes()).toEqual(['call-access-lost']);
+});
+
+test('a rejoin is retried while the media server is unreachable, for up to 60 seconds', async () => {
+  const { startSession, createTransport, listErrorCodes } = createHarness();
+  const runOutage = async (durationMs) => {
+    createTransport.mockRejectedValue(new DomainError('call-server-unreachable'));
+    createTransport.mock.lastCall[0].onAdmissionLost();
+    await jest.advanceTimersByTimeAsync(durationMs);
+    createTransport.mockImplementation(async (options) => createFakeTransport(options));
+    await jest.advanceTimersByTimeAsync(15_000);
+  };
+  await startSession();
+  await runOutage(50_000);
+  expect(callStore.getState()).toMatchObject({ call: { id: 'k1' }, isReconnecting: false });
+  await runOutage(70_000);
+  expect(listErrorCodes()).toEqual(['call-connection-lost']);
+});
+
+test('the time that a transport takes to open counts towards the heartbeat interval', async () => {
+  const { startSession, server, createTransport } = createHarness();
+  createTransport.mockImplementation((options) => delay(40_000).then(() => createFakeTransport(options)));
+  void startSession();
+  await jest.advanceTimersByTimeAsync(CALL_HEARTBEAT_TIMEOUT_MS - 1);
+  expect(server.sendHeartbeat).toHaveBeenCalledTimes(1);
+});
+
+test('polls of the audio levels do not overlap, and continue after a failure', async () => {
+  const { startSession, createTransport } = createHarness();
+  const readAudioLevels = jest.fn(() => delay(3000).then(() => Promise.reject(new Error('getStats failed'))));
+  createTransport.mockImplementation(async (options) => ({ ...createFakeTransport(options), readAudioLevels }));
+  await startSession();
+  await jest.advanceTimersByTimeAsync(9000);
+  expect(readAudioLevels).toHaveBeenCalledTimes(3);
 });
 
 test('a transport failure leaves the call', async () => {

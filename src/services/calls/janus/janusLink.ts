@@ -5,19 +5,17 @@ import { noop } from 'es-toolkit';
 import type { IceServer } from '@domain/calls/callAdmission';
 import { JanusError } from '@domain/calls/janus';
 import { SECOND_MS } from '@domain/common/durations';
-import { DomainError } from '@domain/common/errors';
 import type { JanusHandle } from './janusSession';
 
 /** Shorter than the ring timeout, so that a caller who cannot reach Janus is told so. */
 const CONNECTION_TIMEOUT_MS = 25 * SECOND_MS;
-const DISCONNECTION_TIMEOUT_MS = 3 * SECOND_MS;
+/** A busy device or network is "disconnected" for seconds at a time, and a rejoin makes every participant renegotiate. */
+const DISCONNECTION_TIMEOUT_MS = 8 * SECOND_MS;
 
-export interface JanusLinkOptions {
+interface JanusLinkOptions {
   iceServers: IceServer[];
-  /** A link that had connected has stopped working, as after a network change, or `joinCallRoom` has failed. */
-  onLost: () => void;
-  /** The link never connected, so another attempt would fail as well. */
-  onFailure: (error: JanusError) => void;
+  /** An operation has failed, or the link does not carry media. */
+  onError: (error: unknown) => void;
 }
 
 interface AudioReport {
@@ -26,15 +24,12 @@ interface AudioReport {
   audioLevel?: number;
 }
 
-function isCallableError(error: unknown): boolean {
-  return error instanceof DomainError && !(error instanceof JanusError);
-}
-
 export class JanusLink {
   readonly connection: RTCPeerConnection;
+  /** Whether `connectionState` has ever been "connected". */
+  hasConnected = false;
   private operationQueue = Promise.resolve();
   private timeoutTimer: ReturnType<typeof setTimeout> | undefined;
-  private hasConnected = false;
   private isClosed = false;
 
   constructor(
@@ -49,12 +44,12 @@ export class JanusLink {
   enqueueOperation(runOperation: () => Promise<void>): void {
     this.operationQueue = this.operationQueue
       .then(() => (this.isClosed ? undefined : runOperation()))
-      .catch((error: unknown) => this.reportError(String(error), isCallableError(error)));
+      .catch((error: unknown) => this.reportError(error));
   }
 
   async setLocalDescription(description: RTCSessionDescriptionInit): Promise<void> {
-    if (!this.hasConnected) this.startTimeout(CONNECTION_TIMEOUT_MS);
     await this.connection.setLocalDescription(description);
+    if (!this.hasConnected && !this.isClosed) this.startTimeout(CONNECTION_TIMEOUT_MS);
   }
 
   /** The statistics of `type` that have an audio level. */
@@ -75,7 +70,7 @@ export class JanusLink {
 
   private handleStateChange(): void {
     const { connectionState } = this.connection;
-    if (connectionState === 'failed') this.reportError('connectionState is "failed"');
+    if (connectionState === 'failed') this.reportError(new JanusError('connectionState is "failed"'));
     if (connectionState === 'disconnected') this.startTimeout(DISCONNECTION_TIMEOUT_MS);
     if (connectionState !== 'connected') return;
     this.hasConnected = true;
@@ -84,12 +79,11 @@ export class JanusLink {
   }
 
   private startTimeout(timeoutMs: number): void {
-    this.timeoutTimer ??= setTimeout(() => this.reportError(`not connected after ${timeoutMs} ms`), timeoutMs);
+    const error = new JanusError(`connectionState is not "connected" after ${timeoutMs} ms`);
+    this.timeoutTimer ??= setTimeout(() => this.reportError(error), timeoutMs);
   }
 
-  private reportError(reason: string, isRecoverable = false): void {
-    if (this.isClosed) return;
-    if (this.hasConnected || isRecoverable) this.options.onLost();
-    else this.options.onFailure(new JanusError(`The media connection to Janus failed: ${reason}`));
+  private reportError(error: unknown): void {
+    if (!this.isClosed) this.options.onError(error);
   }
 }

@@ -1,7 +1,7 @@
 // ─── janusSession ────────────────────────────────────────────────────────────
 // One Janus session over a WebSocket: requests and their responses, plugin handles, and the keepalive.
 
-import { attempt } from 'es-toolkit';
+import { attempt, noop } from 'es-toolkit';
 import pTimeout from 'p-timeout';
 import { z } from 'zod';
 import type { JanusAdmission } from '@domain/calls/callAdmission';
@@ -26,7 +26,7 @@ const messageSchema = janusResponseSchema.extend({
   jsep: z.object({ type: z.enum(['offer', 'answer']), sdp: z.string() }).optional(),
 });
 
-export type JanusMessage = z.output<typeof messageSchema>;
+type JanusMessage = z.output<typeof messageSchema>;
 
 type MessageListener = (message: JanusMessage) => void;
 
@@ -64,6 +64,8 @@ export class JanusSession {
     this.socket = new WebSocket(admission.url, 'janus-protocol');
     this.socket.addEventListener('message', ({ data }) => this.dispatchMessage(String(data)));
     this.socket.addEventListener('close', () => this.reportLoss());
+    // Android ignores `close` on a socket that is still connecting.
+    this.socket.addEventListener('open', () => this.isClosed && this.socket.close());
   }
 
   async open(): Promise<void> {
@@ -80,7 +82,7 @@ export class JanusSession {
   }
 
   /** `onEvent` gets the handle's plugin events in order, including those that answer a request. */
-  async attachHandle(onEvent: MessageListener): Promise<JanusHandle> {
+  async attachHandle(onEvent: MessageListener = noop): Promise<JanusHandle> {
     const handleId = (await this.sendRequest('attach', { plugin: VIDEO_ROOM_PLUGIN })).data?.id;
     if (handleId === undefined) throw new JanusError('The response to "attach" has no id');
     this.eventListeners.set(handleId, onEvent);
@@ -126,9 +128,15 @@ export class JanusSession {
         if (janus !== 'message' || message.janus !== 'ack') resolve(message);
       };
       this.pendingRequests.set(transaction, { onResponse, reject });
-      Promise.resolve(startRequest(transaction)).catch(reject);
     });
-    const message = await applyTimeout(response, janus).finally(() => this.pendingRequests.delete(transaction));
+    // The timeout starts after `startRequest`, since `joinCallRoom` has a longer one that allows for a cold start.
+    const sendAndWait = async (): Promise<JanusMessage> => {
+      await startRequest(transaction);
+      return applyTimeout(response, janus);
+    };
+    const message = await Promise.race([response, sendAndWait()]).finally(() =>
+      this.pendingRequests.delete(transaction),
+    );
     assertJanusSuccess(message);
     return message;
   }

@@ -1,12 +1,11 @@
 // ─── janusSubscriber ─────────────────────────────────────────────────────────
 // Receives all remote media over one link. Janus makes every offer, and reuses the m-lines of dropped streams.
 
-import { difference, differenceWith, isEqual } from 'es-toolkit';
+import { differenceWith, isEqual, memoize } from 'es-toolkit';
 import { z } from 'zod';
 import { ignoreJanusErrors } from '@domain/calls/janus';
 import type { RemoteMedia } from '../callTransport';
 import type { JanusLink } from './janusLink';
-import type { JanusMessage } from './janusSession';
 
 const layoutSchema = z.object({
   /** An unused m-line has no `feed_id`. */
@@ -19,11 +18,11 @@ export interface FeedStream {
   mid: string;
 }
 
-interface ReceivedStream {
+interface ReceivedTrack {
   feedId: string;
   type: string;
   mid: string;
-  stream: MediaStream;
+  track: MediaStreamTrack;
 }
 
 interface JanusSubscriberOptions {
@@ -31,11 +30,17 @@ interface JanusSubscriberOptions {
   onChange: () => void;
 }
 
+function isSameAssignment(left: ReceivedTrack, right: ReceivedTrack): boolean {
+  return left.mid === right.mid && left.feedId === right.feedId;
+}
+
 export class JanusSubscriber {
   private requestedStreams: FeedStream[] = [];
   private subscribedStreams: FeedStream[] = [];
-  private receivedStreams: ReceivedStream[] = [];
+  private receivedTracks: ReceivedTrack[] = [];
   private hasJoined = false;
+  /** One stream per m-line, since react-native-webrtc's streams are native objects that are never garbage-collected. */
+  private readonly getTrackStream = memoize((track: MediaStreamTrack) => new MediaStream([track]));
 
   constructor(
     private readonly link: JanusLink,
@@ -54,17 +59,17 @@ export class JanusSubscriber {
     this.link.enqueueOperation(() => this.updateSubscription().catch(ignoreJanusErrors('noSuchFeed')));
   }
 
-  handleEvent({ jsep, plugindata }: JanusMessage): void {
-    if (jsep) this.link.enqueueOperation(() => this.answerOffer(jsep, layoutSchema.parse(plugindata?.data)));
-  }
-
   getRemoteMedia(feedId: string): RemoteMedia {
-    const streams = this.receivedStreams.filter((received) => received.feedId === feedId);
-    const isConnected = streams.length > 0 && this.link.connection.connectionState === 'connected';
+    const tracks = this.receivedTracks.filter((received) => received.feedId === feedId);
+    const findStream = (type: string): MediaStream | null => {
+      const track = tracks.find((received) => received.type === type)?.track;
+      return track ? this.getTrackStream(track) : null;
+    };
+    const isConnected = tracks.length > 0 && this.link.connection.connectionState === 'connected';
     return {
       status: isConnected ? 'connected' : 'connecting',
-      audioStream: streams.find(({ type }) => type === 'audio')?.stream ?? null,
-      videoStream: streams.find(({ type }) => type === 'video')?.stream ?? null,
+      audioStream: findStream('audio'),
+      videoStream: findStream('video'),
     };
   }
 
@@ -72,28 +77,31 @@ export class JanusSubscriber {
   async readAudioLevels(): Promise<Map<string, number>> {
     const levels = new Map<string, number>();
     for (const { mid, audioLevel = 0 } of await this.link.readAudioReports('inbound-rtp')) {
-      const feedId = this.receivedStreams.find((received) => received.mid === mid)?.feedId;
+      const feedId = this.receivedTracks.find((received) => received.mid === mid)?.feedId;
       if (feedId !== undefined) levels.set(feedId, audioLevel);
     }
     return levels;
   }
 
+  /** Answers the request's offer in the same operation, so that negotiations never overlap. */
   private async updateSubscription(): Promise<void> {
     // A renegotiation before the first handshake has finished can keep the link from ever connecting.
     // `autoupdate: false` stops Janus from starting one itself.
     if (this.hasJoined && this.link.connection.connectionState !== 'connected') return;
     const { handle } = this.link;
+    const { privateId } = this.options;
     const streams = this.requestedStreams;
     const subscribe = differenceWith(streams, this.subscribedStreams, isEqual);
     const unsubscribe = differenceWith(this.subscribedStreams, streams, isEqual);
     if (subscribe.length + unsubscribe.length === 0) return;
     // Janus refuses an empty list.
     const changes = { ...(subscribe.length > 0 && { subscribe }), ...(unsubscribe.length > 0 && { unsubscribe }) };
-    if (this.hasJoined) await handle.sendMessage({ request: 'update', ...changes });
-    else
-      await handle.requestJoin({ ptype: 'subscriber', private_id: this.options.privateId, autoupdate: false, streams });
+    const { jsep, plugindata } = await (this.hasJoined
+      ? handle.sendMessage({ request: 'update', ...changes })
+      : handle.requestJoin({ ptype: 'subscriber', private_id: privateId, autoupdate: false, streams }));
     this.hasJoined = true;
     this.subscribedStreams = streams;
+    if (jsep) await this.answerOffer(jsep, layoutSchema.parse(plugindata?.data));
   }
 
   private async answerOffer(offer: RTCSessionDescriptionInit, layout: z.output<typeof layoutSchema>): Promise<void> {
@@ -104,16 +112,14 @@ export class JanusSubscriber {
     await handle.sendMessage({ request: 'start' }, answer);
 
     const tracks = new Map(connection.getTransceivers().map(({ mid, receiver }) => [mid, receiver.track]));
-    const previousStreams = this.receivedStreams;
-    this.receivedStreams = layout.streams.flatMap(({ mid, type, feed_id: feedId }) => {
+    const previousTracks = this.receivedTracks;
+    this.receivedTracks = layout.streams.flatMap(({ mid, type, feed_id: feedId }) => {
       const track = tracks.get(mid);
-      if (!track || feedId === undefined) return [];
-      const existing = previousStreams.find((received) => received.mid === mid && received.feedId === feedId);
-      return existing ?? { feedId, type, mid, stream: new MediaStream([track]) };
+      return track && feedId !== undefined ? { feedId, type, mid, track } : [];
     });
     this.options.onChange();
     // `send` makes Janus request a key frame. Without one, a reused m-line goes on showing its previous feed.
-    const streams = difference(this.receivedStreams, previousStreams)
+    const streams = differenceWith(this.receivedTracks, previousTracks, isSameAssignment)
       .filter(({ type }) => type === 'video')
       .map(({ mid }) => ({ mid, send: true }));
     if (streams.length > 0) await handle.sendMessage({ request: 'configure', streams });

@@ -5,7 +5,8 @@
 import { noop } from 'es-toolkit';
 import type { CallConnection } from '@domain/calls/call';
 import type { JanusAdmission } from '@domain/calls/callAdmission';
-import { getFeedId } from '@domain/calls/janus';
+import { getFeedId, JanusError } from '@domain/calls/janus';
+import { DomainError } from '@domain/common/errors';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { callFunction } from '../../common/requests';
 import type { CallTransport, CallTransportOptions, LocalTracks } from '../callTransport';
@@ -14,6 +15,10 @@ import { startPublishing } from './janusPublisher';
 import { joinRoom, type Feeds } from './janusRoom';
 import { JanusSession } from './janusSession';
 import { JanusSubscriber, type FeedStream } from './janusSubscriber';
+
+function isCallableError(error: unknown): boolean {
+  return error instanceof DomainError && !(error instanceof JanusError);
+}
 
 class JanusTransport implements CallTransport {
   setLocalTracks: (tracks: LocalTracks) => void = noop;
@@ -39,16 +44,18 @@ class JanusTransport implements CallTransport {
 
   async open(): Promise<void> {
     const { session } = this;
-    const { iceServers, onFailure } = this.options;
     await session.open();
     const [{ handle, privateId }, subscriberHandle] = await Promise.all([
       joinRoom(session, (feeds) => {
         this.feeds = feeds;
         this.updateStreams();
       }),
-      session.attachHandle((message) => this.subscriber?.handleEvent(message)),
+      session.attachHandle(),
     ]);
-    const linkOptions = { iceServers, onFailure, onLost: () => session.reportLoss() };
+    const linkOptions = {
+      iceServers: this.options.iceServers,
+      onError: (error: unknown) => this.handleLinkError(error),
+    };
     this.links = {
       publisher: new JanusLink(handle, linkOptions),
       subscriber: new JanusLink(subscriberHandle, linkOptions),
@@ -84,6 +91,13 @@ class JanusTransport implements CallTransport {
     this.links?.publisher.close();
     this.links?.subscriber.close();
     this.session.close();
+  }
+
+  /** A link that has connected shows that the network carries media, so another admission can succeed. */
+  private handleLinkError(error: unknown): void {
+    const hasConnected = this.links?.publisher.hasConnected || this.links?.subscriber.hasConnected;
+    if (hasConnected || isCallableError(error)) this.session.reportLoss();
+    else this.options.onFailure(new JanusError(`No media link to Janus has connected: ${String(error)}`));
   }
 
   /** Only the connections that the server lists are received, whatever else the room holds. */

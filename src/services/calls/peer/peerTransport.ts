@@ -18,6 +18,7 @@ export function createPeerTransport(
   const signalsPath = getSignalsPath(callKey);
   const peers = new Map<string, { connection: CallConnection; link: PeerLink }>();
   let localTracks: LocalTracks = { audio: null, video: null };
+  let visibleUserIds: string[] = [];
   let hasInitialConnections = false;
   let signals: CallSignal[] = [];
 
@@ -65,6 +66,7 @@ export function createPeerTransport(
           onLocalState: (state) => sendSignal(connection, state),
           onRemoteMedia: (changes) => onRemoteMedia(connection.userId, changes),
         });
+        link.setVideoRequested(visibleUserIds.includes(connection.userId));
         peers.set(connection.userId, { connection, link });
       }
       hasInitialConnections = true;
@@ -74,8 +76,10 @@ export function createPeerTransport(
       localTracks = tracks;
       peers.forEach(({ link }) => link.updateTracks());
     },
-    setVisibleUserIds: (userIds) =>
-      peers.forEach(({ link }, userId) => link.setVideoRequested(userIds.includes(userId))),
+    setVisibleUserIds: (userIds) => {
+      visibleUserIds = userIds;
+      peers.forEach(({ link }, userId) => link.setVideoRequested(userIds.includes(userId)));
+    },
     readAudioLevels: async () => {
       const levels: Record<string, number> = {};
       for (const [userId, { link }] of peers) {
