@@ -1,14 +1,7 @@
 import { removeConnections } from '@functions/calls/callTransitions';
 import { updateCall } from '@functions/calls/callWrites';
-import {
-  getButton,
-  getConversationUrl,
-  getLaunchOptions,
-  getMessageRow,
-  getVisibleText,
-  submitMessage,
-} from '../support/browser';
-import { CALL_DEVICE_OPTIONS, getRemoteTile, installCallProbe, measureLinks, readCallKey } from '../support/calls';
+import { getButton, getLaunchOptions, getMessageRow, getVisibleText, submitMessage } from '../support/browser';
+import { getRemoteTile, joinVideoCall, measureLinks, openCallDevices, readCallKey } from '../support/calls';
 import { CONNECTION_ERROR_PATTERN, expect, test } from '../support/fixtures';
 
 // The flag answers the screen picker. It also grants every device, so the other specs run without it.
@@ -29,15 +22,9 @@ test('three people see and hear each other, mute silences, and a dropped partici
 }) => {
   test.slow();
   expectedErrors.push(CONNECTION_ERROR_PATTERN);
-  const pages = await Promise.all(
-    [team.ana, team.bo, team.cy].map((account) =>
-      openDevice(account, getConversationUrl(team.general), CALL_DEVICE_OPTIONS),
-    ),
-  );
+  const pages = await openCallDevices(openDevice, [team.ana, team.bo, team.cy], team.general);
   const [ana, bo, cy] = pages;
-  await Promise.all(pages.map(installCallProbe));
-  await getButton(ana, 'Start video call').click();
-  await getButton(bo, 'Join call').click();
+  await joinVideoCall([ana, bo]);
   await expect(getVisibleText(cy, 'Call in progress · 2 people')).toBeVisible();
   await getButton(cy, 'Join call').click();
   await Promise.all(pages.map((page) => expectLinks(page, [LIVE, LIVE])));

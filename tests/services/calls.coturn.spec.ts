@@ -1,6 +1,7 @@
 import { getStackAddress } from '@dev/stack/stackEnvironment';
 import { getServiceUrl } from '@dev/stackAddresses';
-import { countInboundStreams, joinVideoCall, openCallDevice } from '../support/callServers';
+import { joinVideoCall, openCallDevices } from '../support/calls';
+import { expectStreams } from '../support/callServers';
 import { expect, test } from '../support/fixtures';
 
 const LINK_COUNTS = { janus: 2, peer: 1 };
@@ -44,16 +45,12 @@ for (const [transport, linkCount] of Object.entries(LINK_COUNTS)) {
     team,
     openDevice,
   }) => {
-    const pages = await Promise.all(
-      [team.ana, team.bo].map((account) => openCallDevice(openDevice, account, team.general)),
-    );
+    const pages = await openCallDevices(openDevice, [team.ana, team.bo], team.general);
     await Promise.all(pages.map(requireRelay));
     if (transport === 'peer') await Promise.all(pages.map(selectPeerTransport));
     await joinVideoCall(pages);
     for (const page of pages) {
-      await expect
-        .poll(() => countInboundStreams(page), { timeout: 60_000 })
-        .toMatchObject({ videoCount: 1, audioCount: 1 });
+      await expectStreams(page, { videoCount: 1, audioCount: 1 });
       expect(await listSelectedCandidates(page)).toMatchObject(
         Array(linkCount).fill({ candidateType: 'relay', relayProtocol: 'tcp' }),
       );

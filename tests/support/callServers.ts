@@ -2,7 +2,7 @@
 // Participants and measurements for the tests against Janus and coturn.
 
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { buildSync } from 'esbuild';
 import { getFeedId, type RoomJoin } from '@domain/calls/janus';
 import { HOUR_MS } from '@domain/common/durations';
@@ -13,37 +13,9 @@ import { getCallReference } from '@functions/calls/callAccess';
 import { getHeartbeatReference } from '@functions/calls/callHeartbeats';
 import { sendPluginRequest } from '@functions/calls/janusApi';
 import { requireData } from '@functions/common/collections';
-import { getButton, getConversationUrl } from './browser';
-import { CALL_DEVICE_OPTIONS, installCallProbe, readCallKey } from './calls';
+import { CALL_DEVICE_OPTIONS, installCallProbe, readCallKey, type OpenDevice } from './calls';
 
-type OpenDevice = (account: SeededAccount | null, url: string, options: object) => Promise<Page>;
 type ProtocolClient = Awaited<ReturnType<typeof admitProtocolClient>>;
-
-/** Opens a conversation on a device whose camera is small and slow, so that six of them fit on two cores. */
-export async function openCallDevice(
-  openDevice: OpenDevice,
-  account: SeededAccount,
-  key: ConversationKey,
-  options = {},
-) {
-  const page = await openDevice(account, getConversationUrl(key), { ...CALL_DEVICE_OPTIONS, ...options });
-  await installCallProbe(page);
-  await page.evaluate(() => {
-    const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
-    navigator.mediaDevices.getUserMedia = ({ audio, video } = {}) =>
-      getUserMedia({
-        audio: audio && { echoCancellation: false, noiseSuppression: false, autoGainControl: false },
-        video: video && { width: 160, height: 120, frameRate: 5 },
-      });
-  });
-  return page;
-}
-
-/** The first page starts a video call, and the others join it. */
-export async function joinVideoCall(pages: Page[]) {
-  for (const [index, page] of pages.entries())
-    await getButton(page, index === 0 ? 'Start video call' : 'Join call').click();
-}
 
 /** Opens a page that has `janusProtocolClient` instead of the app. */
 export async function openProtocolPage(backend: LocalBackend, openDevice: OpenDevice) {
@@ -108,4 +80,8 @@ export function countInboundStreams(page: Page, durationMs = 2500) {
       activeCount: countIncreases('packetsReceived'),
     };
   }, durationMs);
+}
+
+export function expectStreams(page: Page, expectedCounts: Record<string, number>) {
+  return expect.poll(() => countInboundStreams(page), { timeout: 60_000 }).toMatchObject(expectedCounts);
 }

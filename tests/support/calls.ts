@@ -4,8 +4,11 @@
 import type { BrowserContextOptions, Locator, Page } from '@playwright/test';
 import type { CallKey } from '@domain/calls/call';
 import type { ConversationKey } from '@domain/conversations/conversation';
-import type { LocalBackend } from '@dev/seed/localBackend';
+import type { LocalBackend, SeededAccount } from '@dev/seed/localBackend';
 import { getSummaryReference } from '@functions/conversations/conversationStore';
+import { getButton, getConversationUrl } from './browser';
+
+export type OpenDevice = (account: SeededAccount | null, url: string, options: object) => Promise<Page>;
 
 export const CALL_DEVICE_OPTIONS: BrowserContextOptions = { permissions: ['camera', 'microphone'] };
 
@@ -46,6 +49,57 @@ export function installCallProbe(page: Page): Promise<void> {
   });
 }
 
+/**
+ * Gives the page an unprocessed microphone, and a camera of its own that is small and slow, so that six fit on two cores.
+ * All contexts share Chromium's fake camera, which stops for all of them once their previews hold its few frame buffers.
+ */
+function installCaptureDevices(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    const captureCanvas = (): MediaStream => {
+      const canvas = Object.assign(document.createElement('canvas'), { width: 160, height: 120 });
+      const context = canvas.getContext('2d');
+      if (!context) throw new Error('The canvas has no 2d context');
+      setInterval(() => {
+        context.fillStyle = `hsl(${(performance.now() / 20) % 360} 60% 50%)`;
+        context.fillRect(0, 0, canvas.width, canvas.height);
+      }, 200);
+      return canvas.captureStream();
+    };
+    const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = async ({ video } = {}) =>
+      video
+        ? captureCanvas()
+        : getUserMedia({ audio: { echoCancellation: false, noiseSuppression: false, autoGainControl: false } });
+  });
+}
+
+/** Opens a conversation on a device that has `callProbe` and its own camera. */
+export async function openCallDevice(
+  openDevice: OpenDevice,
+  account: SeededAccount,
+  key: ConversationKey,
+  options: BrowserContextOptions = {},
+): Promise<Page> {
+  const page = await openDevice(account, getConversationUrl(key), { ...CALL_DEVICE_OPTIONS, ...options });
+  await installCaptureDevices(page);
+  await installCallProbe(page);
+  return page;
+}
+
+export function openCallDevices(
+  openDevice: OpenDevice,
+  accounts: SeededAccount[],
+  key: ConversationKey,
+): Promise<Page[]> {
+  return Promise.all(accounts.map((account) => openCallDevice(openDevice, account, key)));
+}
+
+/** The first page starts a video call, and the others join it. */
+export async function joinVideoCall(pages: Page[]): Promise<void> {
+  for (const [index, page] of pages.entries())
+    await getButton(page, index === 0 ? 'Start video call' : 'Join call').click();
+}
+
 /** Whether each open link decodes video and carries sound during `durationMs`, in the order that the links were opened. */
 export function measureLinks(page: Page, durationMs = 1500): Promise<{ hasVideo: boolean; hasAudio: boolean }[]> {
   return page.evaluate((delayMs) => {
@@ -68,4 +122,21 @@ export function measureLinks(page: Page, durationMs = 1500): Promise<{ hasVideo:
       }),
     );
   }, durationMs);
+}
+
+/** A channel in a new workspace. Its guests have a long name, a long unbroken one and a right-to-left one. */
+export async function createLongNameChannel(
+  backend: LocalBackend,
+  admin: SeededAccount,
+  member: SeededAccount,
+): Promise<{ key: ConversationKey; guests: SeededAccount[] }> {
+  const names = [
+    'Maria Alexandrina Featherstonehaugh-Cholmondeley de la Torre',
+    'Wolfeschlegelsteinhausenbergerdorffwelchevoralternwarengewis',
+    'نور الهدى عبد الرحمن',
+  ];
+  const guests = await Promise.all(names.map((name) => backend.createAccount(name)));
+  const workspaceId = await backend.createWorkspace('Contoso', admin, [member, ...guests]);
+  const channelName = 'quarterly-planning-for-the-international-product-launch-and-its-follow-up';
+  return { guests, key: await backend.createChannel(workspaceId, channelName, admin, [member, ...guests]) };
 }
