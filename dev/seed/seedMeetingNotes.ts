@@ -22,24 +22,32 @@ export async function insertNoteSection(
   await sections.doc(userId).set({ id: userId, body, revision: 1, updatedAt: Date.now() });
 }
 
-export async function seedMeetingNotes(backend: LocalBackend, { ana, bo, dee, launch }: DemoWorkspace): Promise<void> {
+/** Spreads the segments over the last CALL_DURATION_MS. */
+export async function insertTranscript(
+  backend: LocalBackend,
+  key: CallKey,
+  segments: [speaker: SeededAccount, text: string][],
+): Promise<void> {
   const { firestore } = backend.dependencies;
-  let time = Date.now() - CALL_DURATION_MS;
+  let startedAt = Date.now() - CALL_DURATION_MS;
+  for (const [{ userId }, text] of segments) {
+    const reference = getCollection(firestore, getTranscriptSegmentsPath(key)).doc();
+    await reference.set({ id: reference.id, speakerId: userId, text, startedAt });
+    startedAt += CALL_DURATION_MS / segments.length;
+  }
+  await updateNotes(firestore, key, () => ({ transcribedSeconds: CALL_DURATION_MS / SECOND_MS }));
+}
+
+export async function seedMeetingNotes(backend: LocalBackend, { ana, bo, dee, launch }: DemoWorkspace): Promise<void> {
   const key = await joinSimulatedParticipant(backend, ana, launch);
   for (const account of [bo, dee]) await joinSimulatedParticipant(backend, account, launch);
   await advanceCallTime(backend, key, CALL_DURATION_MS);
-  const script: [SeededAccount, string][] = [
+  await insertTranscript(backend, key, [
     [ana, 'Quick one: can we still launch on Friday?'],
     [bo, 'Yes. The last fix is in review, and I’ll tag the release tomorrow.'],
     [dee, 'Then I’ll brief the press on Wednesday, under embargo.'],
     [ana, 'Perfect. Friday it is.'],
-  ];
-  for (const [{ userId }, text] of script) {
-    const reference = getCollection(firestore, getTranscriptSegmentsPath(key)).doc();
-    await reference.set({ id: reference.id, speakerId: userId, text, startedAt: time });
-    time += CALL_DURATION_MS / script.length;
-  }
-  await updateNotes(firestore, key, () => ({ transcribedSeconds: CALL_DURATION_MS / SECOND_MS }));
+  ]);
   await insertNoteSection(backend, key, ana, 'Decided: we launch on Friday\n- Dee will brief the press on Wednesday');
   await insertNoteSection(backend, key, bo, '- Bo will tag the release tomorrow\n- The last fix is in review');
   await backend.callFunction(bo, 'postNotes', key);

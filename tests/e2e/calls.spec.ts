@@ -1,9 +1,12 @@
 import { MINUTE_MS } from '@domain/common/durations';
 import { advanceCallTime, joinSimulatedParticipant } from '@dev/calls/simulatedParticipants';
 import { seedPurchase } from '@dev/seed/seedBilling';
+import { getCallReference } from '@functions/calls/callAccess';
 import { confirmDialog, getButton, getConversationRow, getConversationUrl, getVisibleText } from '../support/browser';
 import { CALL_DEVICE_OPTIONS, getRemoteTile, installCallProbe, readCallKey } from '../support/calls';
 import { CONNECTION_ERROR_PATTERN, expect, REFUSAL_PATTERN, test } from '../support/fixtures';
+import { pressControl, tabToControl } from '../support/keyboardNavigation';
+import { getNoteEditor } from '../support/notes';
 
 test('a DM rings on every device, is missed, and is called back without a microphone', async ({
   team,
@@ -21,8 +24,8 @@ test('a DM rings on every device, is missed, and is called back without a microp
   await getButton(ana, 'Call').click();
   await expect(getButton(boTablet, 'Accept')).toBeVisible();
   await getButton(bo, 'Decline').click();
-  await expect(getButton(boTablet, 'Accept')).toBeHidden();
   await expect(ana.getByRole('alert')).toHaveText('No answer.');
+  for (const page of [bo, boTablet]) await expect(getButton(page, 'Accept')).toBeHidden();
 
   await getButton(ana, 'Call').click();
   await expect(getButton(bo, 'Accept')).toBeVisible();
@@ -40,6 +43,7 @@ test('a DM rings on every device, is missed, and is called back without a microp
   await getButton(boTablet, 'Join call').click();
   await expect(getVisibleText(bo, 'You joined this call on another device.')).toBeVisible();
   await bo.context().setOffline(true);
+  await expect(getVisibleText(bo, 'You’re offline.')).toBeVisible();
   await getButton(bo, 'Start voice call').click();
   await expect(getVisibleText(bo, 'Calls need a connection.')).toBeVisible();
 });
@@ -85,10 +89,32 @@ test('a free call warns before its 40 minutes end', async ({ backend, team, open
   await getButton(page, 'Record a voice message').click();
   await expect(getVisibleText(page, 'You can’t record a voice message during a call.')).toBeVisible();
   const callKey = await readCallKey(backend, team.general);
-  await advanceCallTime(backend, callKey, 4 * MINUTE_MS);
+  const { expiresAt } = (await getCallReference(backend.dependencies.firestore, callKey).get()).data();
+  await advanceCallTime(backend, callKey, expiresAt - Date.now() - MINUTE_MS);
   await expect(getVisibleText(page, 'Less than 1 minute left.')).toBeVisible();
   await advanceCallTime(backend, callKey, MINUTE_MS);
   await expect(page.getByRole('dialog')).toContainText('Free calls have a time limit');
   await expect(page.getByTestId('minimized-call')).toBeHidden();
   await expect(page.getByTestId('call-card')).toContainText('Voice call · 40:00');
+});
+
+test('a call is started, controlled, minimized and ended by keyboard', async ({ team, openDevice }) => {
+  const page = await openDevice(team.ana, getConversationUrl(team.general), CALL_DEVICE_OPTIONS);
+  await pressControl(getButton(page, 'Start voice call'));
+  await pressControl(getButton(page, 'People in this call'));
+  await expect(page.getByRole('dialog')).toContainText('Ana Lee');
+  await page.keyboard.press('Escape');
+  await expect(getButton(page, 'People in this call')).toBeFocused();
+  await pressControl(getButton(page, 'Mute'));
+  await expect(getButton(page, 'Unmute')).toBeFocused();
+  await tabToControl(page.getByRole('switch', { name: 'Camera' }));
+  await page.keyboard.press('Space');
+  await expect(page.getByTestId('local-tile').locator('video')).toHaveCSS('opacity', '1');
+  await pressControl(getButton(page, 'Notes'));
+  await tabToControl(getNoteEditor(page));
+  await page.keyboard.type('Ship it');
+  await pressControl(getButton(page, 'Return to call'));
+  await pressControl(getButton(page, 'Minimize'));
+  await pressControl(getButton(page.getByTestId('minimized-call'), 'Hang up'));
+  await expect(page.getByTestId('call-card')).toBeVisible();
 });

@@ -1,8 +1,11 @@
-import { joinSimulatedParticipant } from '@dev/calls/simulatedParticipants';
+import { MINUTE_MS } from '@domain/common/durations';
+import { advanceCallTime, joinSimulatedParticipant } from '@dev/calls/simulatedParticipants';
+import { seedPurchase } from '@dev/seed/seedBilling';
 import { seedCalls } from '@dev/seed/seedCalls';
 import { seedConversations } from '@dev/seed/seedConversations';
-import { getButton, getConversationRow, getConversationUrl, restartApp } from '../support/browser';
-import { CALL_DEVICE_OPTIONS, getRemoteTile } from '../support/calls';
+import { getButton, getConversationRow, getConversationUrl, getVisibleText, restartApp } from '../support/browser';
+import { CALL_DEVICE_OPTIONS, createLongNameChannel, getRemoteTile } from '../support/calls';
+import { CONNECTION_ERROR_PATTERN } from '../support/fixtures';
 import { defineTour } from '../support/screenshots';
 
 defineTour('calls', async ({ backend, team, openDevice, captureScreen }) => {
@@ -32,4 +35,38 @@ defineTour('calls', async ({ backend, team, openDevice, captureScreen }) => {
   await getButton(page, 'Accept').click();
   await getButton(page, 'Flip camera').waitFor();
   await captureScreen(page, 'calls-video');
+});
+
+defineTour('call states', async ({ backend, team: { ana, bo }, openDevice, captureScreen, expectedErrors }) => {
+  expectedErrors.push(CONNECTION_ERROR_PATTERN);
+  const { key, guests } = await createLongNameChannel(backend, ana, bo);
+  const page = await openDevice(ana, `${getConversationUrl(key)}/call`);
+  await getVisibleText(page, 'No call in progress').waitFor();
+  await captureScreen(page, 'calls-lobby');
+
+  const [callKey] = await Promise.all(guests.map((guest) => joinSimulatedParticipant(backend, guest, key, 'video')));
+  await getButton(page, 'Join call').last().click();
+  await getVisibleText(page, /\d · 4 people/).waitFor();
+  await advanceCallTime(backend, callKey, 35 * MINUTE_MS);
+  await getButton(page, 'Upgrade').waitFor();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'calls-notices');
+  await page.context().setOffline(false);
+
+  await seedPurchase(backend, ana, key.workspaceId, 'plus_monthly');
+  await joinSimulatedParticipant(backend, bo, key);
+  await getVisibleText(page, /\d · 5 people/).waitFor();
+  await captureScreen(page, 'calls-long-names');
+  await getButton(page, 'People in this call').click();
+  await captureScreen(page, 'calls-long-people');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Hang up').click();
+
+  const groupKey = await backend.callFunction(ana, 'openDirectConversation', {
+    workspaceId: key.workspaceId,
+    userIds: guests.map(({ userId }) => userId),
+  });
+  await joinSimulatedParticipant(backend, guests[1], groupKey, 'video');
+  await getButton(page, 'Accept').waitFor();
+  await captureScreen(page, 'calls-long-incoming');
 });

@@ -10,6 +10,7 @@ import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useJoinCall } from '@/hooks/calls/useJoinCall';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
+import { joinTexts } from '@/utils/bidiText';
 import { formatCallOutcome } from '@/utils/formatCall';
 import { formatMemberName } from '@/utils/formatNames';
 import { useBubbleColors } from '../messages/useBubbleColors';
@@ -32,6 +33,7 @@ export function CallCard({ message, call, isOnAccent }: CallCardProps): ReactEle
   const joinCall = useJoinCall();
   const { kind, durationSec, participantIds } = call;
   const key = { workspaceId: currentMember.workspaceId, conversationId: message.conversationId };
+  const participantNames = participantIds.map((userId) => formatMemberName(membersById.get(userId)));
   const isMissed = durationSec === null;
   const isOwnAttempt = isMissed && message.authorId === currentMember.userId;
   const action = isMissed
@@ -50,7 +52,7 @@ export function CallCard({ message, call, isOnAccent }: CallCardProps): ReactEle
           </ThemedText>
           {!isMissed && (
             <ThemedText variant="secondary" tone={colors.secondaryTone} numberOfLines={4}>
-              {participantIds.map((userId) => formatMemberName(membersById.get(userId))).join(', ')}
+              {joinTexts(participantNames, ', ')}
             </ThemedText>
           )}
         </View>

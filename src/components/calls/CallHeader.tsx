@@ -1,7 +1,6 @@
 // ─── CallHeader ──────────────────────────────────────────────────────────────
 // The Call screen's title, timer and size, with the buttons to minimize, share the screen and list the people.
 
-import { compact } from 'es-toolkit';
 import { Suspense, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -9,6 +8,7 @@ import { useStore } from 'zustand';
 import { useCallTimerText } from '@/hooks/calls/useCallClock';
 import { useIsTranscribing } from '@/hooks/notes/useIsTranscribing';
 import { callStore, type CallControls } from '@/services/calls/callStore';
+import { joinTexts } from '@/utils/bidiText';
 import { IconButton } from '../ui/IconButton';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { ParticipantSheet } from './ParticipantSheet';
@@ -31,7 +31,7 @@ export function CallHeader({ title, controls }: { title: string; controls: CallC
     <>
       <ScreenHeader
         title={title}
-        subtitle={compact(subtitleParts).join(' · ')}
+        subtitle={joinTexts(subtitleParts)}
         backButton={{ icon: 'chevron-down', label: t('calls.minimize') }}
         actions={
           <>

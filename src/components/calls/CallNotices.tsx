@@ -3,7 +3,7 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform, StyleSheet } from 'react-native';
+import { Linking, Platform, ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useOpenPlans } from '@/hooks/billing/useUpgradePrompt';
 import { useLimitWarningMinutes } from '@/hooks/calls/useCallClock';
@@ -30,11 +30,10 @@ export function CallNotices(): ReactElement {
   const isAlone = useStore(callStore, ({ call }) => call?.connections.length === 1 && call.ringingUserIds.length === 0);
   const unavailableDevice = useStore(callStore, selectUnavailableDevice);
   const warningMinutes = useLimitWarningMinutes();
+  if (isReconnecting)
+    return <NoticeBanner icon="cloud-offline-outline" text={t('calls.reconnecting')} style={styles.banner} />;
   return (
-    <>
-      {isReconnecting && (
-        <NoticeBanner icon="cloud-offline-outline" text={t('calls.reconnecting')} style={styles.banner} />
-      )}
+    <ScrollView alwaysBounceVertical={false} style={styles.list}>
       {unavailableDevice && (
         <NoticeBanner
           icon={unavailableDevice === 'camera' ? 'videocam-off-outline' : 'mic-off-outline'}
@@ -51,13 +50,13 @@ export function CallNotices(): ReactElement {
           <Button isCompact variant="text" label={t('billing.upgrade')} onPress={() => openPlans('callDuration')} />
         </NoticeBanner>
       )}
-      {isAlone && !isReconnecting && (
-        <NoticeBanner icon="person-outline" text={t('calls.alone')} style={styles.banner} />
-      )}
-    </>
+      {isAlone && <NoticeBanner icon="person-outline" text={t('calls.alone')} style={styles.banner} />}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  // With large text the banners would push the tiles and the controls off the screen.
+  list: { flexGrow: 0, maxHeight: '40%' },
   banner: { marginHorizontal: spacing.screenEdge, marginTop: spacing.small },
 });

@@ -28,6 +28,8 @@ export function TileGrid(): ReactElement {
   const [requestedIndex, setRequestedIndex] = useState(0);
   const pageSize = area.width >= LARGE_GRID_MIN_WIDTH ? PAGE_SIZES.large : PAGE_SIZES.small;
   const { userIds, pageIndex, pageCount } = useTilePage(pageSize, requestedIndex);
+  // The pages wrap around, since a button that became disabled would lose the keyboard focus.
+  const turnPage = (offset: number): void => setRequestedIndex((pageIndex + offset + pageCount) % pageCount);
   const columnCount = selectColumnCount(userIds.length, area);
   const rowCount = Math.ceil(userIds.length / columnCount);
   const cellSize = { flexBasis: `${Math.floor(100 / columnCount)}%`, height: `${100 / rowCount}%` } as const;
@@ -53,21 +55,11 @@ export function TileGrid(): ReactElement {
       </View>
       {pageCount > 1 && (
         <View style={styles.pager}>
-          <IconButton
-            icon="chevron-back"
-            label={t('calls.previousPage')}
-            disabled={pageIndex === 0}
-            onPress={() => setRequestedIndex(pageIndex - 1)}
-          />
+          <IconButton icon="chevron-back" label={t('calls.previousPage')} onPress={() => turnPage(-1)} />
           <ThemedText role="status" variant="secondaryStrong">
             {t('calls.page', { number: pageIndex + 1, total: pageCount })}
           </ThemedText>
-          <IconButton
-            icon="chevron-forward"
-            label={t('calls.nextPage')}
-            disabled={pageIndex === pageCount - 1}
-            onPress={() => setRequestedIndex(pageIndex + 1)}
-          />
+          <IconButton icon="chevron-forward" label={t('calls.nextPage')} onPress={() => turnPage(1)} />
         </View>
       )}
     </>

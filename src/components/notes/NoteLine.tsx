@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { removeListMarker } from '@domain/notes/noteLines';
 import { spacing } from '@/theme/tokens';
+import { getParagraphStyle } from '@/utils/bidiText';
 import { Button } from '../ui/Button';
 import { ThemedText } from '../ui/ThemedText';
 
@@ -20,7 +21,7 @@ export function NoteLine({ text, maxLineCount, onMakeTask }: NoteLineProps): Rea
   const title = removeListMarker(text);
   return (
     <View style={styles.line}>
-      <ThemedText selectable numberOfLines={maxLineCount} style={styles.text}>
+      <ThemedText selectable numberOfLines={maxLineCount} style={[styles.text, getParagraphStyle(text)]}>
         {text}
       </ThemedText>
       <Button
@@ -37,5 +38,5 @@ export function NoteLine({ text, maxLineCount, onMakeTask }: NoteLineProps): Rea
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
-  text: { flex: 1, minWidth: 0, paddingVertical: spacing.tiny },
+  text: { flex: 1, paddingVertical: spacing.tiny },
 });

@@ -5,9 +5,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Message } from '@domain/messages/message';
+import { listNoteLines } from '@domain/notes/noteLines';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { ATTACHMENT_WIDTH, MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
+import { getParagraphStyle } from '@/utils/bidiText';
 import { useBubbleColors } from '../messages/useBubbleColors';
 import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';
@@ -24,6 +26,7 @@ export function NotesCard({ message: { conversationId, text }, callId, isOnAccen
   const navigation = useRootNavigation();
   const workspaceId = useWorkspace().id;
   const { textTone, linkTone, inset } = useBubbleColors(isOnAccent);
+  const lines = listNoteLines(text);
   return (
     <Touchable
       aria-label={t('notes.openCard', { excerpt: text })}
@@ -37,11 +40,17 @@ export function NotesCard({ message: { conversationId, text }, callId, isOnAccen
         </ThemedText>
         <Icon name="chevron-forward" size={16} tone={linkTone} />
       </View>
-      {text !== '' && (
-        <ThemedText variant="secondary" tone={textTone} numberOfLines={4}>
-          {text}
+      {lines.map((line, index) => (
+        <ThemedText
+          key={index}
+          variant="secondary"
+          tone={textTone}
+          numberOfLines={lines.length > 1 ? 2 : 4}
+          style={getParagraphStyle(line)}
+        >
+          {line}
         </ThemedText>
-      )}
+      ))}
     </Touchable>
   );
 }

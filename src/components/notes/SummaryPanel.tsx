@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { MeetingSummary } from '@domain/notes/meetingNotes';
 import { spacing } from '@/theme/tokens';
+import { getParagraphStyle } from '@/utils/bidiText';
 import { ThemedText } from '../ui/ThemedText';
 import { NoteLine } from './NoteLine';
 import { NotesPanel } from './NotesPanel';
@@ -30,7 +31,7 @@ export function SummaryPanel({ summary, onMakeTask }: SummaryPanelProps): ReactE
   );
   return (
     <NotesPanel title={t('notes.summary')}>
-      <ThemedText selectable style={styles.paragraph}>
+      <ThemedText selectable style={[styles.paragraph, getParagraphStyle(summary.overview)]}>
         {summary.overview}
       </ThemedText>
       {renderList('decisions')}

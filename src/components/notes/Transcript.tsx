@@ -12,6 +12,7 @@ import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { createTranscriptSource } from '@/services/notes/notesSources';
 import { spacing } from '@/theme/tokens';
+import { getParagraphStyle } from '@/utils/bidiText';
 import { formatTime } from '@/utils/formatDate';
 import { formatMemberName } from '@/utils/formatNames';
 import { rowStyles } from '../ui/ListRow';
@@ -37,7 +38,9 @@ function SegmentRow({ segment: { speakerId, text, startedAt } }: { segment: Tran
             {formatTime(startedAt)}
           </ThemedText>
         </View>
-        <ThemedText selectable>{text}</ThemedText>
+        <ThemedText selectable style={getParagraphStyle(text)}>
+          {text}
+        </ThemedText>
       </View>
     </View>
   );

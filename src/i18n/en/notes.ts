@@ -41,8 +41,8 @@ export const notes = {
   title: 'Meeting Notes',
   transcribe: 'Transcribe',
   transcribedTime: '{{time}} transcribed',
-  transcribeOff: 'For everyone in the call · {{time}} left',
-  transcribeOn: 'Turned on by {{name}} · {{time}} left',
+  transcribeOff: '{{time}} left · For everyone in the call',
+  transcribeOn: '{{time}} left · Turned on by {{name}}',
   transcriptionNotices: {
     exhausted: 'Transcription stopped because your workspace has no time left.',
     off: 'Transcription is off',

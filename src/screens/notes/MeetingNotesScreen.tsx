@@ -1,7 +1,6 @@
 // ─── MeetingNotesScreen ──────────────────────────────────────────────────────
 // The notes and the transcript of a call, during and after it.
 
-import { compact } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -25,6 +24,7 @@ import { createCallSource } from '@/services/calls/callSource';
 import { callStore } from '@/services/calls/callStore';
 import { createMeetingNotesSource } from '@/services/notes/notesSources';
 import type { ScreenProps } from '@/types/navigation';
+import { joinTexts } from '@/utils/bidiText';
 import { formatDateTime } from '@/utils/formatDate';
 
 const TABS = ['notes', 'transcript'] as const;
@@ -44,7 +44,7 @@ function MeetingNotesView({
   const currentCall = useStore(callStore, (state) => (state.call?.id === callId ? state.call : undefined));
   const { data: call = currentCall } = useLiveQuery(createCallSource(callKey));
   const notes = useLiveQuery(createMeetingNotesSource(callKey)).data ?? createEmptyNotes(callId);
-  const subtitle = compact([useConversationTitle(conversation), call && formatDateTime(call.startedAt)]).join(' · ');
+  const subtitle = joinTexts([call && formatDateTime(call.startedAt), useConversationTitle(conversation)]);
 
   if (call === null) {
     return (
