@@ -26,7 +26,7 @@ const MAX_WAVEFORM_DURATION_SEC = 30 * 60;
 /** The same bound for a file whose header has no duration. */
 const MAX_UNMEASURED_SIZE_BYTES = 8e6;
 
-// expo-audio owns the iOS audio session. This library only decodes.
+// Decoding needs no iOS audio session, which expo-audio or a call owns.
 AudioManager.disableSessionManagement();
 
 function loadBitmap(uri: string): Promise<ImageRef> {

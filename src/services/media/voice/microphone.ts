@@ -7,7 +7,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, Platform } from 'react-native';
 import { DomainError } from '@domain/common/errors';
 import { VOICE_FORMAT } from '@domain/media/voice';
-import { callStore, isDeviceInCall } from '../../calls/callStore';
+import { isDeviceInCall } from '../../calls/callStore';
 import { createLocalFile } from '../localFiles';
 import type { MicrophoneCapture } from './microphoneCapture';
 
@@ -15,12 +15,7 @@ const KEEP_AWAKE_TAG = 'voice-recording';
 const RECORDING_MODE = { allowsRecording: true, playsInSilentMode: true, interruptionMode: 'doNotMix' } as const;
 const INTERRUPTION_POLL_INTERVAL_MS = 500;
 
-/** With `callStream`, a call owns the audio session. react-native-webrtc cannot record the stream itself. */
-export async function startCapture(
-  baseName: string,
-  onInterruption: () => void,
-  callStream?: MediaStream,
-): Promise<MicrophoneCapture> {
+export async function startCapture(baseName: string, onInterruption: () => void): Promise<MicrophoneCapture> {
   const { granted } = await requestRecordingPermissionsAsync();
   if (!granted) throw new DomainError('microphone-denied');
 
@@ -35,12 +30,7 @@ export async function startCapture(
     ]);
   };
   try {
-    // Only iOS needs the mode in order to record. On Android, setting it would reset a call's audio route.
-    if (!callStream || Platform.OS === 'ios')
-      await setAudioModeAsync({
-        ...RECORDING_MODE,
-        shouldRouteThroughEarpiece: isDeviceInCall() && !callStore.getState().isSpeakerOn,
-      });
+    await setAudioModeAsync(RECORDING_MODE);
     await recorder.prepareToRecordAsync();
     // The screen lock would interrupt a long recording.
     await activateKeepAwakeAsync(KEEP_AWAKE_TAG);

@@ -21,29 +21,24 @@ async function openMicrophone(): Promise<MediaStream> {
   }
 }
 
-/** With `callStream`, records a call's microphone, and leaves its tracks running. */
-export async function startCapture(
-  baseName: string,
-  onInterruption: () => void,
-  callStream?: MediaStream,
-): Promise<MicrophoneCapture> {
-  const stream = callStream ?? (await openMicrophone());
-  const ownTracks = callStream ? [] : stream.getTracks();
+export async function startCapture(baseName: string, onInterruption: () => void): Promise<MicrophoneCapture> {
+  const stream = await openMicrophone();
+  const tracks = stream.getTracks();
   const mimeType = RECORDING_MIME_TYPES.find((type) => MediaRecorder.isTypeSupported(type));
   const recorder = new MediaRecorder(stream, { mimeType, audioBitsPerSecond: VOICE_FORMAT.bitRate });
   const chunks: Blob[] = [];
   recorder.ondataavailable = ({ data }) => chunks.push(data);
   const stopEvent = new Promise((resolve) => recorder.addEventListener('stop', resolve));
   recorder.onstop = onInterruption;
-  for (const track of ownTracks) track.onmute = onInterruption;
-  recorder.start(callStream ? undefined : TIMESLICE_MS);
+  for (const track of tracks) track.onmute = onInterruption;
+  recorder.start(TIMESLICE_MS);
   // The encoder that the upload needs loads while the user speaks.
-  if (!callStream) import('../audioCodecs.web').catch(noop);
+  import('../audioCodecs.web').catch(noop);
 
   const stopRecorder = async (): Promise<void> => {
     recorder.onstop = null;
     recorder.stop();
-    for (const track of ownTracks) track.stop();
+    for (const track of tracks) track.stop();
     await stopEvent;
   };
   const joinChunks = (): Promise<LocalFile> => {
