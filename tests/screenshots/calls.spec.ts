@@ -49,8 +49,9 @@ defineTour('call states', async ({ backend, team: { ana, bo }, openDevice, captu
   await getVisibleText(page, /\d · 4 people/).waitFor();
   await advanceCallTime(backend, callKey, 35 * MINUTE_MS);
   await getButton(page, 'Upgrade').waitFor();
-  await page.context().setOffline(true);
   await captureScreen(page, 'calls-notices');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'calls-offline');
   await page.context().setOffline(false);
 
   await seedPurchase(backend, ana, key.workspaceId, 'plus_monthly');
