@@ -83,6 +83,8 @@ export async function openCallDevice(
   const page = await openDevice(account, getConversationUrl(key), { ...CALL_DEVICE_OPTIONS, ...options });
   await installCaptureDevices(page);
   await installCallProbe(page);
+  // The conversation's listeners have their first results before any device starts a call.
+  await getButton(page, 'Start video call').waitFor();
   return page;
 }
 
