@@ -151,6 +151,28 @@ test('history pages in without moving the messages on screen, and Tab follows it
   }
 });
 
+test('the list stays at its end when the keyboard takes half of the screen or a row grows', async ({
+  backend,
+  team,
+  openDevice,
+}) => {
+  const { ana, general } = team;
+  const messageIds = await backend.insertMessages(general, createSeeds(ana, 'Row', 20, Date.now() - 60_000, 1000));
+  const page = await openDevice(ana, getConversationUrl(general));
+  const lastRow = getMessageRow(page, 'Row 19');
+  await expect(lastRow).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize({ width: 390, height: 400 });
+  await expect(lastRow).toBeInViewport({ ratio: 1 });
+
+  await backend.callFunction(ana, 'setReaction', {
+    ...general,
+    messageId: messageIds[19],
+    emoji: '👍',
+    isActive: true,
+  });
+  await expect(lastRow.getByText('👍')).toBeInViewport({ ratio: 0.8 });
+});
+
 test('a picked emoji is inserted at the caret, and typing continues after it', async ({ team, openDevice }) => {
   const page = await openDevice(team.ana, getConversationUrl(team.general));
   await getComposer(page).pressSequentially('ab');

@@ -15,6 +15,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useStableCallback } from '@/hooks/common/useStableCallback';
+import { getEndDistance, useEndPinning } from '@/hooks/messages/useEndPinning';
 import type { OpenTimeline } from '@/hooks/messages/useTimeline';
 import type { TimelineTarget } from '@/services/messages/messageRange';
 import { isProvisional } from '@/services/messages/messageReplica';
@@ -86,10 +87,11 @@ export function MessageList({
     return () => clearTimeout(timer);
   }, []);
 
-  const handleScroll = ({
-    nativeEvent: { contentOffset, contentSize, layoutMeasurement },
-  }: NativeSyntheticEvent<NativeScrollEvent>): void =>
-    setIsFarFromEnd(contentSize.height - layoutMeasurement.height - contentOffset.y > JUMP_BUTTON_MIN_DISTANCE);
+  const pinning = useEndPinning(listRef, anchorIndex === undefined && !state.hasNewer);
+  const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
+    pinning.trackScroll(nativeEvent, !state.hasNewer);
+    setIsFarFromEnd(getEndDistance(nativeEvent) > JUMP_BUTTON_MIN_DISTANCE);
+  };
   const handleViewableItems = useStableCallback(({ viewableItems }: { viewableItems: ViewToken<TimelineRow>[] }) =>
     setLastViewedId(viewableItems.at(-1)?.key),
   );
@@ -112,6 +114,7 @@ export function MessageList({
     <View style={styles.container}>
       <FlashList
         {...readingOrderProps}
+        {...pinning.listProps}
         ref={listRef}
         testID="message-list"
         data={rows}
