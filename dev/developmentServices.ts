@@ -15,7 +15,7 @@ import { DEMO_PROJECT_ID, getServiceUrl, type StackAddress } from './stackAddres
 
 export function createDevelopmentServices(address: StackAddress): AppServices {
   const firebase = createFirebaseClient({ apiKey: 'demo-api-key', projectId: DEMO_PROJECT_ID });
-  for (const auth of [firebase.auth, firebase.passwordAuth]) {
+  for (const auth of [firebase.auth, firebase.passwordAuth, firebase.probeAuth]) {
     connectAuthEmulator(auth, getServiceUrl(address, 'auth'), { disableWarnings: true });
   }
   connectFirestoreEmulator(firebase.firestore, address.host, address.ports.firestore);

@@ -12,15 +12,20 @@ export interface FirebaseClient {
   auth: Auth;
   /** Holds the password user, in memory only. Its token is proof of a password and opens nothing. */
   passwordAuth: Auth;
+  /** Holds a copy of the session's user during a connection check. */
+  probeAuth: Auth;
   firestore: Firestore;
   functions: Functions;
 }
 
 export function createFirebaseClient(options: FirebaseOptions): FirebaseClient {
   const app = initializeApp(options);
+  const createMemoryAuth = (appName: string): Auth =>
+    initializeAuth(initializeApp(options, appName), { persistence: inMemoryPersistence });
   return {
     auth: initializeAuth(app, { persistence: authPersistence }),
-    passwordAuth: initializeAuth(initializeApp(options, 'password'), { persistence: inMemoryPersistence }),
+    passwordAuth: createMemoryAuth('password'),
+    probeAuth: createMemoryAuth('probe'),
     firestore: getFirestore(app),
     functions: getFunctions(app),
   };

@@ -86,6 +86,7 @@ test('an admin renames the workspace and removes a member; another member leaves
     openDevice(cy, '/settings'),
   ]);
   await typeDraft(boPage, 'Salary bands');
+  await expect(getVisibleText(cyPage, 'Northwind')).toBeVisible();
   await expect(page.getByText(/of 10 GB used/)).toBeVisible();
   await getButton(page, /^Rename workspace/).click();
   await getTextbox(page, 'Workspace name').fill('Southwind');

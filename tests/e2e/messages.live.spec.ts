@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import {
   chooseMenuItem,
   chooseMessageAction,
+  closeListeners,
   confirmDialog,
   getButton,
   getComposer,
@@ -50,6 +51,21 @@ test('two people chat live, with typing, editing and copying', async ({ team, op
   await expect(boPage.getByRole('menuitem', { name: /Edit|Delete/ })).toHaveCount(0);
   await chooseMenuItem(boPage, 'Copy text');
   await expect.poll(() => boPage.evaluate(() => navigator.clipboard.readText())).toBe('We ship on Friday');
+});
+
+test('a start opens one listen stream and keeps it', async ({ backend, team, openDevice }) => {
+  const page = await openDevice(team.ana);
+  await expect(getConversationRow(page, 'general')).toBeVisible();
+  await closeListeners(page);
+  const requestUrls = [];
+  const countRequests = (pattern) => requestUrls.filter((url) => pattern.test(url)).length;
+  page.on('request', (request) => requestUrls.push(request.url()));
+  await page.goto(getConversationUrl(team.general));
+  // Auth restores the user, then the app checks the connection.
+  await expect.poll(() => countRequests(/accounts:lookup/)).toBe(2);
+  await submitMessage(page, 'Connected');
+  await expect.poll(() => backend.listMessages(team.general)).toHaveLength(1);
+  expect(countRequests(/Listen\/channel.*&CVER=/)).toBe(1);
 });
 
 test('deleted text leaves Home’s preview and another device’s cache', async ({ team, openDevice }) => {

@@ -29,10 +29,14 @@ export function updateUserProfile(
   return runRequest(() => updateDoc(getDocumentReference(firebase, USERS_PATH, userId), changes));
 }
 
-/** Rejects with `offline` or `unreachable` when Auth does not answer. */
-export function checkAuthConnection({ auth }: FirebaseClient): Promise<void> {
+/**
+ * Rejects with `offline` or `unreachable` when Auth does not answer. It reloads a copy of the user, since a reload
+ * notifies the token listeners, and Firestore then reopens its streams and repeats every query.
+ */
+export function checkAuthConnection({ auth, probeAuth }: FirebaseClient): Promise<void> {
   return runRequest(async () => {
     await auth.authStateReady();
-    await auth.currentUser?.reload();
+    await probeAuth.updateCurrentUser(auth.currentUser);
+    await probeAuth.currentUser?.reload().finally(() => probeAuth.signOut());
   });
 }
