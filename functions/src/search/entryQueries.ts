@@ -9,7 +9,8 @@ import { searchCallables } from '@domain/search/searchCallables';
 import { getAudienceField, getSearchEntriesPath, getTimeKey } from './searchEntry';
 import { listQueryTerms } from './searchTerms';
 
-const MAX_DISJUNCTION_COUNT = 30;
+/** Half of Firestore's limit. Queries run in parallel, whereas the emulator runs a query's disjunctions in sequence. */
+const MAX_DISJUNCTION_COUNT = 15;
 /** Firestore allows 100 filters, orders and parent paths in the disjunctive normal form of a query. */
 const MAX_FILTER_COUNT = 98;
 const RESULT_FIELDS = Object.keys(searchCallables.searchMessages.response.shape.results.element.shape);
