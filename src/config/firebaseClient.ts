@@ -12,7 +12,7 @@ export interface FirebaseClient {
   auth: Auth;
   /** Holds the password user, in memory only. Its token is proof of a password and opens nothing. */
   passwordAuth: Auth;
-  /** Holds a copy of the session's user during a connection check. */
+  /** Makes a copy of the session's user for a connection check. */
   probeAuth: Auth;
   firestore: Firestore;
   functions: Functions;

@@ -37,6 +37,8 @@ export function checkAuthConnection({ auth, probeAuth }: FirebaseClient): Promis
   return runRequest(async () => {
     await auth.authStateReady();
     await probeAuth.updateCurrentUser(auth.currentUser);
-    await probeAuth.currentUser?.reload().finally(() => probeAuth.signOut());
+    const userCopy = probeAuth.currentUser;
+    await probeAuth.signOut();
+    await userCopy?.reload();
   });
 }
