@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getTitleQueryKey } from '@/hooks/tasks/useTaskNavigation';
 import { UserStorage } from '@/services/common/userStorage';
 import { INITIAL_TASK_LIMIT } from '@/services/tasks/taskStore';
@@ -27,7 +27,9 @@ test('a cached task is listed and opens offline', async () => {
     createdAt: 1,
   };
   const source = { sourceConversationId: 'c1', sourceParentId: null, sourceMessageId: 'm1' };
-  await new UserStorage('u1').writeCache(`w1:tasks:mine:${INITIAL_TASK_LIMIT}`, [{ ...task, ...source, dueAt: 0 }]);
+  await act(() =>
+    new UserStorage('u1').writeCache(`w1:tasks:mine:${INITIAL_TASK_LIMIT}`, [{ ...task, ...source, dueAt: 0 }]),
+  );
   expect(await screen.findByText('Overdue')).toBeOnTheScreen();
   fireEvent.press(screen.getByText('Review'));
   expect(await screen.findByDisplayValue('Review')).toBeOnTheScreen();
