@@ -11,8 +11,8 @@ import { defineTour } from '../support/screenshots';
 const LONG_NAME = 'Quarterly planning review with the regional partners, final version';
 const UNBROKEN_NAME = 'Donaudampfschifffahrtsgesellschaftskapitänsmützenabzeichenentwurf';
 const ARABIC_NAME = 'تقرير المبيعات للربع الأول (نسخة نهائية)';
-/** expo-audio and expo-video do not handle the rejection of `play()`, which has no stack. */
-const PLAY_REJECTION_PATTERN = /^$/;
+/** expo-audio and expo-video do not handle the rejection of `play()`. */
+const PLAY_REJECTION_PATTERN = /no supported source was found/;
 
 const createChosenFile = (name: string) => ({ name, mimeType: 'text/plain', buffer: Buffer.from(name) });
 
