@@ -167,27 +167,31 @@ test('history pages in without moving the messages on screen, and Tab follows it
   }
 });
 
-test('the list stays at its end when the keyboard takes half of the screen or a row grows', async ({
-  backend,
-  team,
-  openDevice,
-}) => {
-  const { ana, general } = team;
-  const messageIds = await backend.insertMessages(general, createSeeds(ana, 'Row', 20, Date.now() - 60_000, 1000));
-  const page = await openDevice(ana, getConversationUrl(general));
-  const lastRow = getMessageRow(page, 'Row 19');
-  await expect(lastRow).toBeInViewport({ ratio: 1 });
-  await page.setViewportSize({ width: 390, height: 400 });
-  await expect(lastRow).toBeInViewport({ ratio: 1 });
+for (const [description, messageCount, unreadCount] of [
+  ['read', 20, 0],
+  ['long unread', 20, 2],
+  ['short unread', 8, 8],
+]) {
+  test(`a ${description} list stays at its end when the keyboard opens or a row grows`, async ({
+    backend,
+    team,
+    openDevice,
+  }) => {
+    const { ana, bo, general } = team;
+    const seeds = createSeeds(bo, 'Row', messageCount, Date.now(), 1);
+    const messageId = (await backend.insertMessages(general, seeds)).at(-1);
+    await backend.setReadPosition(general, ana.userId, seeds.at(-1).createdAt - unreadCount);
+    const page = await openDevice(ana);
+    await getConversationRow(page, 'general').getByText(seeds.at(-1).text).click();
+    const lastRow = getMessageRow(page, seeds.at(-1).text);
+    await expect(lastRow).toBeInViewport({ ratio: 1 });
+    await backend.callFunction(ana, 'setReaction', { ...general, messageId, emoji: '👍', isActive: true });
+    await expect(lastRow.getByText('👍')).toBeInViewport({ ratio: 0.8 });
 
-  await backend.callFunction(ana, 'setReaction', {
-    ...general,
-    messageId: messageIds[19],
-    emoji: '👍',
-    isActive: true,
+    await page.setViewportSize({ width: 390, height: 300 });
+    await expect(lastRow.getByText('👍')).toBeInViewport({ ratio: 0.8 });
   });
-  await expect(lastRow.getByText('👍')).toBeInViewport({ ratio: 0.8 });
-});
+}
 
 test('a picked emoji is inserted at the caret, and typing continues after it', async ({ team, openDevice }) => {
   const page = await openDevice(team.ana, getConversationUrl(team.general));

@@ -87,9 +87,9 @@ export function MessageList({
     return () => clearTimeout(timer);
   }, []);
 
-  const pinning = useEndPinning(listRef, anchorIndex === undefined && !state.hasNewer);
+  const pinning = useEndPinning(listRef, { isLive: !state.hasNewer, hasAnchor: anchorIndex !== undefined });
   const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
-    pinning.trackScroll(nativeEvent, !state.hasNewer);
+    pinning.trackScroll(nativeEvent);
     setIsFarFromEnd(getEndDistance(nativeEvent) > JUMP_BUTTON_MIN_DISTANCE);
   };
   const handleViewableItems = useStableCallback(({ viewableItems }: { viewableItems: ViewToken<TimelineRow>[] }) =>
