@@ -185,10 +185,12 @@ for (const [description, messageCount, unreadCount] of [
     await getConversationRow(page, 'general').getByText(seeds.at(-1).text).click();
     const lastRow = getMessageRow(page, seeds.at(-1).text);
     await expect(lastRow).toBeInViewport({ ratio: 1 });
-    await backend.callFunction(ana, 'setReaction', { ...general, messageId, emoji: '👍', isActive: true });
-    await expect(lastRow.getByText('👍')).toBeInViewport({ ratio: 0.8 });
-
+    // FlashList repeats its initial scroll for 100 ms. A timer in the page fires after FlashList's own.
+    await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 500)));
     await page.setViewportSize({ width: 390, height: 300 });
+    await expect(lastRow).toBeInViewport({ ratio: 1 });
+
+    await backend.callFunction(ana, 'setReaction', { ...general, messageId, emoji: '👍', isActive: true });
     await expect(lastRow.getByText('👍')).toBeInViewport({ ratio: 0.8 });
   });
 }
