@@ -1,6 +1,7 @@
 // ─── ConfigurationErrorScreen ────────────────────────────────────────────────
 // Replaces the app in a build whose variables are incomplete, and names them.
 
+import '@/i18n';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GradientBackground } from '@/components/ui/GradientBackground';
