@@ -5,6 +5,24 @@ function forbidImports(name, from, to) {
 module.exports = {
   forbidden: [
     { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
+    {
+      name: 'no-cycles-between-areas',
+      severity: 'error',
+      scope: 'folder',
+      from: { path: '^functions/src/[^/]+$' },
+      to: { circular: true },
+    },
+    forbidImports('areas-are-below-composition', '^functions/src/[^/]+/', '^functions/src/(?!settings)[^/]+$'),
+    forbidImports(
+      'stores-are-below-features',
+      '^functions/src/(messages|conversations)/',
+      '^functions/src/(?!(messages|conversations|access|jobs|common|ports)/)[^/]+/',
+    ),
+    forbidImports(
+      'foundations-are-below-stores',
+      '^functions/src/(access|jobs|common|ports)/',
+      '^functions/src/(?!(access|jobs|common|ports)/)[^/]+/',
+    ),
     forbidImports(
       'production-excludes-development',
       '^(src|domain|functions)/|^(App|index)\\.tsx?$',

@@ -2,7 +2,7 @@
 // Accepts the fake store's unsigned receipts. The body of a notification is such a receipt too.
 
 import { attempt, noop } from 'es-toolkit';
-import { parseStoreData, type ReceiptVerifier, type StoreTransaction } from '@functions/billing/receiptVerifier';
+import { parseStoreData, type ReceiptVerifier, type StoreTransaction } from '@functions/ports/receiptVerifier';
 import { fakeTransactionSchema } from './fakeTransactions';
 
 function decodeToken(token: string): Promise<StoreTransaction> {

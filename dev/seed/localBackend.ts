@@ -12,9 +12,10 @@ import { buildMessage, EMPTY_MESSAGE_CONTENT, getMessagesPath, type Message } fr
 import { resolvePasswordIdentity } from '@functions/auth/identities';
 import { createSession } from '@functions/auth/sessions';
 import { callableHandlers } from '@functions/callableHandlers';
-import { createCallableInvoker, type TokenClaims } from '@functions/common/callable';
+import type { TokenClaims } from '@functions/common/callable';
 import { getCollection, requireData } from '@functions/common/collections';
 import type { Dependencies } from '@functions/common/dependencies';
+import { createCallableInvoker } from '@functions/access/callableInvoker';
 import { createDevelopmentDependencies } from '../functions/developmentDependencies';
 import { DEMO_PROJECT_ID } from '../stackAddresses';
 import { TEST_PASSWORD } from '../testLogins';

@@ -1,8 +1,8 @@
 // ─── callableHandlers ────────────────────────────────────────────────────────
 // The handler of each callable contract.
 
-import { previewAccountDeletion, requestAccountDeletion } from './auth/accountDeletion';
-import { changePassword } from './auth/changePassword';
+import { previewAccountDeletion, requestAccountDeletion } from './purge/accountDeletion';
+import { changePassword } from './security/changePassword';
 import { refreshEmailVerification } from './auth/emailVerification';
 import { createLoginCode, exchangeLoginCode } from './auth/loginCodes';
 import { exchangePasswordToken } from './auth/passwordSignIn';
@@ -14,7 +14,7 @@ import {
   enableTwoStep,
   regenerateRecoveryCodes,
   startTwoStepSetup,
-} from './auth/twoStepSettings';
+} from './security/twoStepSettings';
 import { cancelPurchase, startPurchase, verifyPurchase } from './billing/purchases';
 import { joinCall } from './calls/joinCall';
 import { joinCallRoom } from './calls/joinCallRoom';
@@ -37,10 +37,10 @@ import { postNotes } from './notes/notesCard';
 import { summarizeNotes } from './notes/summarizeNotes';
 import { setTranscription, transcribeChunk } from './notes/transcription';
 import { registerPushToken } from './notifications/pushTokens';
-import { createForwardedMessage } from './messages/createForwardedMessage';
+import { createForwardedMessage } from './messageActions/createForwardedMessage';
 import { closeReport, createReport } from './moderation/reports';
-import { setMessagePinned } from './pins/setMessagePinned';
-import { setReaction } from './reactions/setReaction';
+import { setMessagePinned } from './messageActions/setMessagePinned';
+import { setReaction } from './messageActions/setReaction';
 import { searchMessages } from './search/searchMessages';
 import { createTask, deleteTask, updateTask } from './tasks/tasks';
 import { listSsoWorkspaces } from './sso/ssoPolicy';

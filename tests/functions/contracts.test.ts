@@ -2,7 +2,7 @@ import { mapValues } from 'es-toolkit';
 import { callableContracts } from '@domain/callables';
 import { isErrorCode } from '@domain/common/errors';
 import { createTeam } from '@dev/seed/team';
-import { createCallableInvoker } from '@functions/common/callable';
+import { createCallableInvoker } from '@functions/access/callableInvoker';
 import { backend, getOutcome } from '../support/functions';
 import { createSample, listInvalidVariants } from '../support/schemaSamples';
 

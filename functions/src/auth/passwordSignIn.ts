@@ -4,9 +4,9 @@
 import type { UserRecord } from 'firebase-admin/auth';
 import { MINUTE_MS, SECOND_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
+import { loadUserWorkspaces } from '../access/members';
 import type { CallableHandler } from '../common/callable';
 import type { Dependencies } from '../common/dependencies';
-import { assertPasswordSignInAllowed } from '../sso/ssoPolicy';
 import { getPasswordChangeTime, resolvePasswordIdentity } from './identities';
 import { completeFirstFactor } from './signInChallenges';
 
@@ -26,6 +26,23 @@ export async function verifyPasswordToken({ auth, clock }: Dependencies, passwor
     throw new DomainError('recent-sign-in-required', `auth_time is older than ${MAX_PASSWORD_TOKEN_AGE_MS} ms`);
   }
   return auth.getUser(claims.uid);
+}
+
+/** Throws `sso-required` for a member of an SSO workspace, unless they continue to their other workspaces alone. */
+async function assertPasswordSignInAllowed(
+  dependencies: Dependencies,
+  userId: string,
+  skipsSsoWorkspaces: boolean,
+): Promise<void> {
+  const workspaces = await loadUserWorkspaces(dependencies, userId);
+  const domains = workspaces.flatMap(({ ssoConfig }) => ssoConfig?.domain ?? []);
+  const [domain] = domains;
+  const otherWorkspaceCount = workspaces.length - domains.length;
+  if (domain === undefined || (skipsSsoWorkspaces && otherWorkspaceCount > 0)) return;
+  throw new DomainError('sso-required', `The workspace of domain ${domain} requires SSO`, {
+    domain,
+    otherWorkspaceCount,
+  });
 }
 
 export const exchangePasswordToken: CallableHandler<'exchangePasswordToken'> = async (

@@ -4,7 +4,7 @@
 import { z } from 'zod';
 import { productIdSchema, PRODUCTS } from '@domain/billing/products';
 import type { Settings } from '../settings';
-import { parseStoreData, type ReceiptVerifier, type StoreTransaction } from './receiptVerifier';
+import { parseStoreData, type ReceiptVerifier, type StoreTransaction } from '../ports/receiptVerifier';
 
 const transactionSchema = z.object({
   transactionId: z.string(),

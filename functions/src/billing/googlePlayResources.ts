@@ -4,7 +4,7 @@
 import { z } from 'zod';
 import { productIdSchema } from '@domain/billing/products';
 import { DomainError } from '@domain/common/errors';
-import { parseStoreData, type StoreTransaction } from './receiptVerifier';
+import { parseStoreData, type StoreTransaction } from '../ports/receiptVerifier';
 
 /** A cancelled subscription stays entitled until its `expiryTime`. */
 const ENTITLED_STATES = [

@@ -9,7 +9,7 @@ import { hashText } from '../common/crypto';
 import type { Settings } from '../settings';
 import { createGooglePlayClient } from './googlePlayClient';
 import { parseProductPurchase, parseSubscriptionPurchase, type PlayPurchase } from './googlePlayResources';
-import { parseStoreData, type ReceiptVerifier, type StoreTransaction } from './receiptVerifier';
+import { parseStoreData, type ReceiptVerifier, type StoreTransaction } from '../ports/receiptVerifier';
 
 const VOIDED_SUBSCRIPTION_TYPE = 1;
 const FULL_REFUND_TYPE = 1;

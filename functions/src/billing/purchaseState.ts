@@ -4,7 +4,7 @@
 import { pick } from 'es-toolkit';
 import { PRODUCTS } from '@domain/billing/products';
 import type { Purchase } from '@domain/billing/purchase';
-import type { StoreTransaction } from './receiptVerifier';
+import type { StoreTransaction } from '../ports/receiptVerifier';
 
 type PurchaseState = Omit<Purchase, 'id' | 'workspaceId' | 'userId' | 'store' | 'createdAt'>;
 

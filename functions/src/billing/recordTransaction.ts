@@ -14,7 +14,7 @@ import type { Dependencies } from '../common/dependencies';
 import { PURCHASE_CLAIMS_PATH, PURCHASE_INTENTS_PATH, UNCLAIMED_REFUNDS_PATH } from './billingCollections';
 import { loadActiveSubscriptions, writeEntitlementsCopy } from './entitlements';
 import { buildPurchaseState, isNewerReport } from './purchaseState';
-import type { StoreTransaction } from './receiptVerifier';
+import type { StoreTransaction } from '../ports/receiptVerifier';
 
 type PurchaseOwner = Pick<Purchase, 'workspaceId' | 'userId'>;
 

@@ -6,7 +6,7 @@ import { warn } from 'firebase-functions/logger';
 import type { StoreName } from '@domain/billing/receipt';
 import { DomainError } from '@domain/common/errors';
 import type { Dependencies } from '../common/dependencies';
-import type { StoreNotification } from './receiptVerifier';
+import type { StoreNotification } from '../ports/receiptVerifier';
 import { recordTransaction } from './recordTransaction';
 
 /** Resolves to the HTTP status. A store sends the notification again unless it is 200. */

@@ -1,15 +1,13 @@
 // ─── iceServers ──────────────────────────────────────────────────────────────
 // The operator's ICE servers. Without any, only devices that reach each other directly can connect.
 
-import type { IceServer } from '@domain/calls/callAdmission';
 import { HOUR_MS } from '@domain/common/durations';
+import type { IceServerSource } from '../ports/callRoomProvider';
 import type { Settings } from '../settings';
 import { computeExpiry, signText } from './callCredentials';
 
 /** A device allocates a relay for each new link, so the credential has to last until the call's last join. */
 const TURN_CREDENTIAL_LIFETIME_MS = 4 * HOUR_MS;
-
-export type IceServerSource = (userId: string) => IceServer[];
 
 export function createIceServerSource(getSettings: () => Settings<'iceServers'>): IceServerSource {
   return (userId) => {

@@ -9,7 +9,7 @@ import { getFeedId, ignoreJanusErrors, VIDEO_ROOM_PLUGIN } from '@domain/calls/j
 import { DAY_MS } from '@domain/common/durations';
 import type { Settings } from '../settings';
 import { computeExpiry, signText } from './callCredentials';
-import type { CallRoomProvider } from './callRoomProvider';
+import type { CallRoomProvider } from '../ports/callRoomProvider';
 import { sendHandleMessage, sendPluginRequest } from './janusApi';
 import { computeSessionId, destroySession, hasRoomHandle, listTaggedSessionIds } from './janusSessions';
 

@@ -14,8 +14,12 @@ import { loadEntitlements } from '../billing/entitlements';
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
 import { requireData } from '../common/collections';
 import { consumeRateLimit, type RateLimit } from '../common/rateLimit';
-import { assertCanPost, getSummaryReference, loadReadableConversation } from '../conversations/conversationStore';
-import { loadWritableConversation } from '../moderation/blocks';
+import {
+  assertCanPost,
+  getSummaryReference,
+  loadReadableConversation,
+  loadWritableConversation,
+} from '../conversations/conversationStore';
 import { loadRecipients } from '../notifications/recipients';
 import { getCallReference } from './callAccess';
 import { getHeartbeatReference } from './callHeartbeats';

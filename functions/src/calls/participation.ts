@@ -6,7 +6,7 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 import type { CallConnection } from '@domain/calls/call';
 import type { CallableHandler } from '../common/callable';
-import { loadWritableConversation } from '../moderation/blocks';
+import { loadWritableConversation } from '../conversations/conversationStore';
 import { getCallReference } from './callAccess';
 import { getHeartbeatReference } from './callHeartbeats';
 import { enforceCallTimeouts } from './callTimeouts';

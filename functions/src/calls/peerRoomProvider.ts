@@ -2,7 +2,7 @@
 // Peer-to-peer calls have no media server. The rules admit signals between a call's connections only.
 
 import { MAX_PEER_PARTICIPANT_COUNT } from '@domain/calls/callAdmission';
-import type { CallRoomProvider } from './callRoomProvider';
+import type { CallRoomProvider } from '../ports/callRoomProvider';
 
 export const peerRoomProvider: CallRoomProvider = {
   getMaxParticipantCount: () => MAX_PEER_PARTICIPANT_COUNT,

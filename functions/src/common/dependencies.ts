@@ -4,15 +4,14 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { StoreName } from '@domain/billing/receipt';
-import type { ReceiptVerifier } from '../billing/receiptVerifier';
-import type { CallRoomProvider } from '../calls/callRoomProvider';
-import type { IceServerSource } from '../calls/iceServers';
-import type { OutboundFetch } from './outboundHttp';
-import type { ObjectStore } from '../media/objectStore';
-import type { Summarizer } from '../notes/summarizer';
-import type { Transcriber } from '../notes/transcriber';
-import type { PushSender } from '../notifications/pushSender';
+import type { CallRoomProvider, IceServerSource } from '../ports/callRoomProvider';
+import type { ObjectStore } from '../ports/objectStore';
+import type { PushSender } from '../ports/pushSender';
+import type { ReceiptVerifier } from '../ports/receiptVerifier';
+import type { Summarizer } from '../ports/summarizer';
+import type { Transcriber } from '../ports/transcriber';
 import type { Settings } from '../settings';
+import type { OutboundFetch } from './outboundHttp';
 
 export interface Clock {
   /** Epoch milliseconds. */

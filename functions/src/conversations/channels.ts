@@ -16,8 +16,8 @@ import { canCreateChannels, WORKSPACES_PATH, type Member } from '@domain/workspa
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
-import { assertNotBlocked } from '../moderation/blocks';
-import { assertActiveMembers } from '../workspaces/members';
+import { assertNotBlocked } from '../access/blocks';
+import { assertActiveMembers } from '../access/members';
 import {
   assertCanPost,
   insertConversation,

@@ -9,11 +9,13 @@ import {
   getConversationKey,
   getConversationMembershipsPath,
   getConversationsPath,
+  getDirectPeerId,
   getSummariesPath,
   type Conversation,
   type ConversationKey,
   type ConversationSummary,
 } from '@domain/conversations/conversation';
+import { assertNotBlocked } from '../access/blocks';
 import type { CallContext, MemberCaller } from '../common/callable';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
@@ -62,6 +64,21 @@ export function assertCanPost(conversation: Conversation, userId: string): void 
   if (conversation.archivedAt !== null) throw new DomainError('channel-archived');
   if (conversation.hasDepartedMember)
     throw new DomainError('member-not-found', `conversationId ${conversation.id} has a departed member`);
+}
+
+/**
+ * The counterpart of `canPost` in the rules. Throws unless the caller has joined the conversation, it is not
+ * archived, and the other person of a one-to-one DM has not blocked the caller.
+ */
+export async function loadWritableConversation(
+  context: CallContext<MemberCaller>,
+  key: ConversationKey,
+): Promise<Conversation> {
+  const conversation = await loadReadableConversation(context, key);
+  assertCanPost(conversation, context.caller.userId);
+  const peerId = getDirectPeerId(conversation, context.caller.userId);
+  if (peerId !== null) await assertNotBlocked(context, [peerId]);
+  return conversation;
 }
 
 function writeConversation(

@@ -6,8 +6,8 @@ import { DomainError } from '@domain/common/errors';
 import { MAX_DM_MEMBER_COUNT } from '@domain/conversations/conversation';
 import type { CallableHandler } from '../common/callable';
 import { hashText } from '../common/crypto';
-import { assertNotBlocked } from '../moderation/blocks';
-import { assertActiveMembers } from '../workspaces/members';
+import { assertNotBlocked } from '../access/blocks';
+import { assertActiveMembers } from '../access/members';
 import { getConversationReference, insertConversation } from './conversationStore';
 
 export const openDirectConversation: CallableHandler<'openDirectConversation'> = async (

@@ -13,7 +13,7 @@ import { getCollection, requireData } from '../common/collections';
 import { hashText } from '../common/crypto';
 import type { Dependencies } from '../common/dependencies';
 import { loadReadableConversation } from '../conversations/conversationStore';
-import { getMessageReference } from '../messages/messageAccess';
+import { getMessageReference } from '../messages/messageStore';
 import { isAuthorChange, type MessageChange } from '../messages/messageChange';
 import { loadPage, type FetchedPage } from './previewCache';
 

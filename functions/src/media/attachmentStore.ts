@@ -9,7 +9,7 @@ import { getAttachmentsPath, type Attachment, type MessageAttachment } from '@do
 import type { AttachmentKey, FileVariant } from '@domain/media/mediaCallables';
 import type { Message } from '@domain/messages/message';
 import { getCollection } from '../common/collections';
-import type { ObjectStore } from './objectStore';
+import type { ObjectStore } from '../ports/objectStore';
 
 /** How long an attachment waits for its message after the uploader's last request. */
 export const RESERVATION_LIFETIME_MS = DAY_MS;

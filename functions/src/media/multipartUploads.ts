@@ -6,7 +6,7 @@ import { HOUR_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
 import type { SignedPart } from '@domain/media/mediaCallables';
 import type { AttachmentObject } from './attachmentStore';
-import type { MultipartUpload, ObjectStore, StoredPart } from './objectStore';
+import type { MultipartUpload, ObjectStore, StoredPart } from '../ports/objectStore';
 
 /** S3 requires at least 5 MiB in every part but the last. */
 export const PART_SIZE_BYTES = 8 * 2 ** 20;

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { MINUTE_MS, SECOND_MS } from '@domain/common/durations';
 import { GENERIC_MIME } from '@domain/media/attachment';
 import type { Settings } from '../settings';
-import type { ObjectStore } from './objectStore';
+import type { ObjectStore } from '../ports/objectStore';
 
 const REQUEST_TIMEOUT_MS = 50 * SECOND_MS;
 const DEFAULT_LIFETIME_MS = 5 * MINUTE_MS;

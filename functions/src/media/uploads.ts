@@ -8,7 +8,7 @@ import { DomainError } from '@domain/common/errors';
 import { MAX_ATTACHMENT_COUNT, messageAttachmentSchema } from '@domain/media/attachment';
 import type { AttachmentKey } from '@domain/media/mediaCallables';
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
-import { loadWritableConversation } from '../moderation/blocks';
+import { loadWritableConversation } from '../conversations/conversationStore';
 import { settleAttachment } from './attachmentLifecycle';
 import {
   buildManifest,

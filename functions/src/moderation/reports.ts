@@ -12,8 +12,8 @@ import { getCollection, requireData } from '../common/collections';
 import { hashText } from '../common/crypto';
 import { consumeRateLimit, type RateLimit } from '../common/rateLimit';
 import { loadReadableConversation } from '../conversations/conversationStore';
-import { getMessageReference, loadUndeletedMessage } from '../messages/messageAccess';
-import { assertActiveMembers } from '../workspaces/members';
+import { getMessageReference, loadUndeletedMessage } from '../messages/messageStore';
+import { assertActiveMembers } from '../access/members';
 
 const REPORT_RATE_LIMIT: RateLimit = { name: 'createReport', maxAttemptCount: 20, windowMs: HOUR_MS };
 

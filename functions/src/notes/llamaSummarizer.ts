@@ -6,7 +6,7 @@ import { SECOND_MS } from '@domain/common/durations';
 import { SUMMARY_TIMEOUT_MS } from '@domain/notes/notesCallables';
 import type { Settings } from '../settings';
 import { requestInference } from './requestInference';
-import type { Summarizer } from './summarizer';
+import type { Summarizer } from '../ports/summarizer';
 
 /** Leaves the function time to reverse the charge. */
 const REQUEST_TIMEOUT_MS = SUMMARY_TIMEOUT_MS - 30 * SECOND_MS;

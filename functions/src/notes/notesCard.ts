@@ -12,9 +12,9 @@ import { listNoteLines } from '@domain/notes/noteLines';
 import type { CallableHandler } from '../common/callable';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
-import { getConversationReference } from '../conversations/conversationStore';
-import { getMessageReference } from '../messages/messageAccess';
-import { listBlockerIds, loadWritableConversation } from '../moderation/blocks';
+import { getConversationReference, loadWritableConversation } from '../conversations/conversationStore';
+import { getMessageReference } from '../messages/messageStore';
+import { listBlockerIds } from '../access/blocks';
 import { indexNotes, indexTranscript } from './notesSearch';
 import {
   getNotesReference,

@@ -12,7 +12,7 @@ import { reverseCharge, spendAiCredit } from '../billing/balances';
 import type { CallableHandler } from '../common/callable';
 import { hashText } from '../common/crypto';
 import { loadDocumentsById } from '../common/loadDocumentsById';
-import { loadWritableConversation } from '../moderation/blocks';
+import { loadWritableConversation } from '../conversations/conversationStore';
 import { refreshNotesCard } from './notesCard';
 import { loadJoinedCall, loadSectionTexts, loadTranscriptTexts, updateNotes, type AttributedText } from './notesStore';
 

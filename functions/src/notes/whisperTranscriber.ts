@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { SECOND_MS } from '@domain/common/durations';
 import type { Settings } from '../settings';
 import { requestInference } from './requestInference';
-import type { Transcriber } from './transcriber';
+import type { Transcriber } from '../ports/transcriber';
 
 const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
 /** Whisper describes other sound in brackets, or on a line of its own in parentheses: `[BLANK_AUDIO]`, `(typing)`. */

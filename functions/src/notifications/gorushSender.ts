@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { SECOND_MS } from '@domain/common/durations';
 import { ANDROID_CHANNEL_ID, type PushAddress } from '@domain/notifications/push';
 import type { Settings } from '../settings';
-import type { PushDelivery, PushSender } from './pushSender';
+import type { PushDelivery, PushSender } from '../ports/pushSender';
 
 const PLATFORM_CODES = { ios: 1, android: 2 };
 /** FCM's limit per multicast message. */

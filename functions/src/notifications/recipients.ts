@@ -11,7 +11,7 @@ import { getMembersPath } from '@domain/workspaces/workspace';
 import type { Dependencies } from '../common/dependencies';
 import { loadDocumentsById } from '../common/loadDocumentsById';
 import { canReadConversation } from '../conversations/conversationStore';
-import { listBlockerIds } from '../moderation/blocks';
+import { listBlockerIds } from '../access/blocks';
 
 export interface NotificationOrigin {
   /** The person who caused the event, who is never notified of it. */

@@ -17,7 +17,7 @@ import { removePurchaserMapping } from '../billing/removePurchaserMapping';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { PUSH_TOKENS_PATH } from '../notifications/pushTokens';
-import { getMemberReference, getUserMembersQuery } from '../workspaces/members';
+import { getMemberReference, getUserMembersQuery } from '../access/members';
 import { handleMemberStatusChange } from '../workspaces/memberStatusTrigger';
 import { createDeletionStep, deleteQueryResults, type PurgeStep } from './purgeStep';
 

@@ -11,7 +11,7 @@ import { getMembersPath } from '@domain/workspaces/workspace';
 import { getCollection, getCollectionGroup } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { getConversationReference } from '../conversations/conversationStore';
-import { getMessageReference } from '../messages/messageAccess';
+import { getMessageReference } from '../messages/messageStore';
 import { notifyUsers, type NotificationEvent } from '../notifications/notifyUsers';
 
 const PAGE_SIZE = 50;

@@ -5,7 +5,7 @@ import { buildMessagePreview } from '@domain/messages/messagePreview';
 import type { UserNotification } from '@domain/notifications/notification';
 import { getCollectionGroup } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
-import { getMessageReference } from '../messages/messageAccess';
+import { getMessageReference } from '../messages/messageStore';
 import { isAuthorChange, type MessageChange } from '../messages/messageChange';
 
 export async function updateReminderNotifications({ firestore }: Dependencies, change: MessageChange): Promise<void> {

@@ -10,7 +10,7 @@ import { getMessageSearchContent, type SearchContent } from '@domain/search/sear
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { getConversationReference } from '../conversations/conversationStore';
-import { getMessageReference } from '../messages/messageAccess';
+import { getMessageReference } from '../messages/messageStore';
 import { isAuthorChange, type MessageChange } from '../messages/messageChange';
 import { buildSearchEntries, getSearchEntriesPath, getSearchEntryId, type SearchSourceType } from './searchEntry';
 

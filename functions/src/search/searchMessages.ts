@@ -11,7 +11,7 @@ import type { Message } from '@domain/messages/message';
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
 import { loadDocumentsById } from '../common/loadDocumentsById';
 import { canReadConversation } from '../conversations/conversationStore';
-import { getMessageReference } from '../messages/messageAccess';
+import { getMessageReference } from '../messages/messageStore';
 import { buildEntryQueries } from './entryQueries';
 import { EntryScanner } from './entryScanner';
 import { loadCallerAudienceIds } from './searchAudiences';

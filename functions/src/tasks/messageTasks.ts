@@ -8,7 +8,7 @@ import { getTasksPath, type Task } from '@domain/tasks/task';
 import type { TaskSummary } from '@domain/tasks/taskSummary';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
-import { getMessageReference } from '../messages/messageAccess';
+import { getMessageReference } from '../messages/messageStore';
 
 export async function listMessageTasks(
   firestore: Firestore,

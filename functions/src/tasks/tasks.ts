@@ -10,7 +10,7 @@ import type { TaskFields } from '@domain/tasks/taskCallables';
 import { taskTitleSchema } from '@domain/tasks/taskTitle';
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
 import { loadReadableConversation } from '../conversations/conversationStore';
-import { loadUndeletedMessage } from '../messages/messageAccess';
+import { loadUndeletedMessage } from '../messages/messageStore';
 import { listMessageTasks } from './messageTasks';
 import { getTaskReference, isActiveMember, loadEditableTask } from './taskAccess';
 import { buildAssignmentFields, buildDueFields, buildReturnedTask, buildStatusFields } from './taskFields';

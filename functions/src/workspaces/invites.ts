@@ -9,13 +9,14 @@ import { DomainError } from '@domain/common/errors';
 import { TYPED_CODE_ALPHABET } from '@domain/common/typedCodes';
 import { INVITE_CODE_LENGTH } from '@domain/workspaces/inviteCode';
 import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
+import { assertAccountAccess } from '../access/callableInvoker';
 import { canOpenWorkspace, rebuildSessionGrants } from '../auth/sessions';
-import { assertAccountAccess, type CallableHandler } from '../common/callable';
+import type { CallableHandler } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import { generateCode } from '../common/crypto';
 import type { Dependencies } from '../common/dependencies';
 import { consumeRateLimit, type RateLimit } from '../common/rateLimit';
-import { getMemberReference } from './members';
+import { getMemberReference } from '../access/members';
 import { addMember, loadGeneralChannel } from './membership';
 import { deleteRemovalRecords, findRemoval, type Removal } from './removals';
 

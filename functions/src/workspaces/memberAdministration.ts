@@ -11,7 +11,7 @@ import type { CallableHandler, CallContext, MemberCaller } from '../common/calla
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { updateConversation } from '../conversations/conversationStore';
-import { assertActiveMembers, getMemberReference } from './members';
+import { assertActiveMembers, getMemberReference } from '../access/members';
 import { loadGeneralChannel } from './membership';
 
 export async function listAdminIds(

@@ -15,7 +15,7 @@ import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { getConversationReference, updateConversation } from '../conversations/conversationStore';
 import { returnOpenTasks } from '../tasks/returnOpenTasks';
-import { getMemberReference } from './members';
+import { getMemberReference } from '../access/members';
 
 const MAX_CONCURRENT_TRANSACTION_COUNT = 20;
 

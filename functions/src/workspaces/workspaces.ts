@@ -4,8 +4,9 @@
 import { USERS_PATH } from '@domain/auth/user';
 import { GENERAL_CHANNEL_ID } from '@domain/conversations/conversation';
 import { FREE_STORAGE_QUOTA_BYTES, WORKSPACES_PATH } from '@domain/workspaces/workspace';
+import { assertAccountAccess } from '../access/callableInvoker';
 import { rebuildSessionGrants } from '../auth/sessions';
-import { assertAccountAccess, type CallableHandler } from '../common/callable';
+import type { CallableHandler } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import { insertConversation } from '../conversations/conversationStore';
 import { writeMembership } from './membership';

@@ -7,8 +7,8 @@ import { DomainError } from '@domain/common/errors';
 import { canAddReaction, hasReacted } from '@domain/reactions/reactions';
 import type { CallableHandler } from '../common/callable';
 import { requireData } from '../common/collections';
-import { getMessageReference, loadUndeletedMessage } from '../messages/messageAccess';
-import { loadWritableConversation } from '../moderation/blocks';
+import { loadWritableConversation } from '../conversations/conversationStore';
+import { getMessageReference, loadUndeletedMessage } from '../messages/messageStore';
 
 const EMOJI_PATTERN = createEmojiPattern();
 

@@ -1,12 +1,20 @@
 // ─── members ─────────────────────────────────────────────────────────────────
-// References to member documents, and checks on the members that a request names.
+// References to member documents, a user's workspaces, and checks on the members that a request names.
 
 import type { DocumentReference, Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import { USERS_PATH } from '@domain/auth/user';
 import type { Stored } from '@domain/common/documents';
 import { DomainError } from '@domain/common/errors';
-import { getMembersPath, type Member, type MemberKey } from '@domain/workspaces/workspace';
-import { getCollection, getCollectionGroup } from '../common/collections';
+import {
+  getMembersPath,
+  WORKSPACES_PATH,
+  type Member,
+  type MemberKey,
+  type Workspace,
+} from '@domain/workspaces/workspace';
+import { getCollection, getCollectionGroup, requireData } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
+import { loadDocumentsById } from '../common/loadDocumentsById';
 
 export function getMemberReference(
   firestore: Firestore,
@@ -18,6 +26,11 @@ export function getMemberReference(
 /** The user's member documents of any status, in all workspaces. */
 export function getUserMembersQuery(firestore: Firestore, userId: string): Query<Member, Stored<Member>> {
   return getCollectionGroup<Member>(firestore, 'members').where('userId', '==', userId);
+}
+
+export async function loadUserWorkspaces({ firestore }: Dependencies, userId: string): Promise<Workspace[]> {
+  const { workspaceIds } = requireData(await getCollection(firestore, USERS_PATH).doc(userId).get());
+  return [...(await loadDocumentsById(firestore, WORKSPACES_PATH, workspaceIds)).values()];
 }
 
 /** Throws `member-not-found` unless every id in the non-empty `userIds` is an active member. */

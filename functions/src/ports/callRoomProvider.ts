@@ -2,7 +2,7 @@
 // The server's side of a media transport. A deployment has one provider.
 
 import type { CallConnection } from '@domain/calls/call';
-import type { CallAdmission } from '@domain/calls/callAdmission';
+import type { CallAdmission, IceServer } from '@domain/calls/callAdmission';
 import type { RoomJoin } from '@domain/calls/janus';
 
 /** A failure of `createRoom`, `admitParticipant` or `joinRoom` reaches the user, so it should be a DomainError. */
@@ -19,3 +19,5 @@ export interface CallRoomProvider {
   /** Retried until it resolves, so it must resolve if the room is gone. */
   destroyRoom: (roomName: string) => Promise<void>;
 }
+
+export type IceServerSource = (userId: string) => IceServer[];

@@ -4,9 +4,9 @@
 import { mapValues, pick } from 'es-toolkit';
 import { DomainError } from '@domain/common/errors';
 import type { CallableHandler } from '../common/callable';
-import { findPasswordUser, getPasswordChangeTime } from './identities';
+import { findPasswordUser, getPasswordChangeTime } from '../auth/identities';
 import { verifyReauthentication } from './reauthentication';
-import { rebuildSessionGrants } from './sessions';
+import { rebuildSessionGrants } from '../auth/sessions';
 
 export const changePassword: CallableHandler<'changePassword'> = async ({ reauthentication, newPassword }, context) => {
   const { userId, sessionId } = context.caller;

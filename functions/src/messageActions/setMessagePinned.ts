@@ -5,8 +5,8 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { DomainError } from '@domain/common/errors';
 import { MAX_PIN_COUNT } from '@domain/pins/pinCallables';
 import type { CallableHandler } from '../common/callable';
-import { getMessageReference, loadUndeletedMessage } from '../messages/messageAccess';
-import { loadWritableConversation } from '../moderation/blocks';
+import { loadWritableConversation } from '../conversations/conversationStore';
+import { getMessageReference, loadUndeletedMessage } from '../messages/messageStore';
 
 export const setMessagePinned: CallableHandler<'setMessagePinned'> = async ({ isPinned, ...key }, context) => {
   const { firestore, caller } = context;

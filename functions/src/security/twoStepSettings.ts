@@ -8,9 +8,9 @@ import type { CallableHandler } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import { decryptSecret, encryptSecret } from '../common/secretEncryption';
 import { verifyReauthentication } from './reauthentication';
-import { getTwoStepReference } from './secondStep';
-import { findTotpTimeStep, formatTotpUri, generateRecoveryCodes, generateTotpSecret } from './secondStepCodes';
-import { rebuildSessionGrants } from './sessions';
+import { getTwoStepReference } from '../auth/secondStep';
+import { findTotpTimeStep, formatTotpUri, generateRecoveryCodes, generateTotpSecret } from '../auth/secondStepCodes';
+import { rebuildSessionGrants } from '../auth/sessions';
 
 export const startTwoStepSetup: CallableHandler<'startTwoStepSetup'> = async (_request, context) => {
   const { firestore, caller } = context;

@@ -1,15 +1,15 @@
 // ─── messageTrigger ──────────────────────────────────────────────────────────
 // Runs everything that derives from a message. One trigger serves all handlers, so a write costs one invocation.
 
-import type { Dependencies } from '../common/dependencies';
-import { updateLinkPreviews } from '../links/linkPreviews';
-import { settleMessageAttachments } from '../media/attachmentLifecycle';
-import { updateMessageNotifications } from '../notifications/messageNotifications';
-import { updateReminderNotifications } from '../saved/updateReminderNotifications';
-import { updateSearchEntries } from '../search/searchIndex';
-import { updateThread } from '../threads/updateThread';
-import type { MessageChange } from './messageChange';
-import { updateSummary } from './updateSummary';
+import type { Dependencies } from './common/dependencies';
+import { updateLinkPreviews } from './links/linkPreviews';
+import { settleMessageAttachments } from './media/attachmentLifecycle';
+import { updateMessageNotifications } from './notifications/messageNotifications';
+import { updateReminderNotifications } from './saved/updateReminderNotifications';
+import { updateSearchEntries } from './search/searchIndex';
+import { updateThread } from './threads/updateThread';
+import type { MessageChange } from './messages/messageChange';
+import { updateSummary } from './messages/updateSummary';
 
 /** Each handler is idempotent, since a failure of one retries all. */
 const messageChangeHandlers: ((dependencies: Dependencies, change: MessageChange) => Promise<void>)[] = [

@@ -12,15 +12,15 @@ import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import type { CallableHandler, CallContext, SessionCaller } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import { updateConversation } from '../conversations/conversationStore';
-import { revokeAccountAccess } from '../purge/accountPurgeSteps';
-import { enqueuePurgeJob } from '../purge/purgeJobs';
-import { listAdmissionReferences } from '../purge/workspacePurgeSteps';
+import { revokeAccountAccess } from './accountPurgeSteps';
+import { enqueuePurgeJob } from './purgeJobs';
+import { listAdmissionReferences } from './workspacePurgeSteps';
 import { isLastAdmin, listAdminIds, writeFormerMember } from '../workspaces/memberAdministration';
-import { getUserMembersQuery } from '../workspaces/members';
+import { getUserMembersQuery } from '../access/members';
 import { loadGeneralChannel } from '../workspaces/membership';
 import { insertRemovalRecord } from '../workspaces/removals';
-import { getIdentitiesQuery } from './identities';
-import { verifyReauthentication } from './reauthentication';
+import { getIdentitiesQuery } from '../auth/identities';
+import { verifyReauthentication } from '../security/reauthentication';
 
 interface PlannedEffect extends DeletionEffect {
   general: Conversation;

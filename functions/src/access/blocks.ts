@@ -3,12 +3,10 @@
 
 import type { Firestore } from 'firebase-admin/firestore';
 import { DomainError } from '@domain/common/errors';
-import { getDirectPeerId, type Conversation, type ConversationKey } from '@domain/conversations/conversation';
 import { BLOCKS_COLLECTION_ID, getBlocksPath } from '@domain/moderation/memberBlock';
 import { getMembersPath } from '@domain/workspaces/workspace';
 import type { CallContext, MemberCaller } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
-import { assertCanPost, loadReadableConversation } from '../conversations/conversationStore';
 
 /** Returns those of `userIds` who have blocked `actorId`. One query serves any number of `userIds`. */
 export async function listBlockerIds(
@@ -39,19 +37,4 @@ export async function assertNotBlocked(
   throw new DomainError('recipient-blocked', `userId ${blockerId} has blocked userId ${userId}`, {
     name: blocker.displayName,
   });
-}
-
-/**
- * The counterpart of `canPost` in the rules. Throws unless the caller has joined the conversation, it is not
- * archived, and the other person of a one-to-one DM has not blocked the caller.
- */
-export async function loadWritableConversation(
-  context: CallContext<MemberCaller>,
-  key: ConversationKey,
-): Promise<Conversation> {
-  const conversation = await loadReadableConversation(context, key);
-  assertCanPost(conversation, context.caller.userId);
-  const peerId = getDirectPeerId(conversation, context.caller.userId);
-  if (peerId !== null) await assertNotBlocked(context, [peerId]);
-  return conversation;
 }

@@ -1,4 +1,4 @@
-// ─── messageAccess ──────────────────────────────────────────────────────────
+// ─── messageStore ────────────────────────────────────────────────────────────
 // Locates and loads the message that a callable acts on.
 
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';

@@ -5,9 +5,9 @@ import type { IdentityProof, Reauthentication } from '@domain/auth/reauthenticat
 import { DomainError } from '@domain/common/errors';
 import type { CallContext, SessionCaller } from '../common/callable';
 import { verifySsoProof } from '../sso/ssoSignIn';
-import { findPasswordUser } from './identities';
-import { verifyPasswordToken } from './passwordSignIn';
-import { verifySecondStep } from './secondStep';
+import { findPasswordUser } from '../auth/identities';
+import { verifyPasswordToken } from '../auth/passwordSignIn';
+import { verifySecondStep } from '../auth/secondStep';
 
 async function verifyIdentityProof(context: CallContext<SessionCaller>, proof: IdentityProof): Promise<void> {
   if (proof.kind === 'sso') return verifySsoProof(context, proof);

@@ -5,10 +5,9 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { DomainError } from '@domain/common/errors';
 import { buildMessage, EMPTY_MESSAGE_CONTENT } from '@domain/messages/message';
 import type { CallableHandler } from '../common/callable';
-import { loadReadableConversation } from '../conversations/conversationStore';
+import { loadReadableConversation, loadWritableConversation } from '../conversations/conversationStore';
 import { copyAttachments } from '../media/attachmentCopies';
-import { loadWritableConversation } from '../moderation/blocks';
-import { getMessageReference, loadUndeletedMessage } from './messageAccess';
+import { getMessageReference, loadUndeletedMessage } from '../messages/messageStore';
 
 export const createForwardedMessage: CallableHandler<'createForwardedMessage'> = async (
   { targetConversationId, targetMessageId, ...sourceKey },
