@@ -1,5 +1,5 @@
 // ─── DialogFrame ─────────────────────────────────────────────────────────────
-// An opaque, centred modal dialog. The backdrop, Escape and Android's back button close it.
+// An opaque, centred modal dialog. The backdrop, Escape and Android's back button call `onClose`.
 
 import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -13,7 +13,8 @@ const focusProps = Platform.select({ web: { tabIndex: -1 } as const });
 interface DialogFrameProps {
   /** The accessible name. */
   label: string;
-  onClose: () => void;
+  /** Without it, only the dialog's own buttons answer it. */
+  onClose?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -35,8 +36,8 @@ export function DialogFrame({
   // The latest layer is on top, so a dialog that opens during the lock has to wait for its end.
   if (isAppLocked) return null;
   return (
-    <ModalLayer label={label} onRequestClose={onClose}>
-      <Dialog visible onDismiss={onClose} style={[styles.dialog, style]}>
+    <ModalLayer label={label} onRequestClose={() => onClose?.()}>
+      <Dialog visible dismissable={onClose !== undefined} onDismiss={onClose} style={[styles.dialog, style]}>
         <View ref={contentRef} {...focusProps} style={styles.content}>
           {children}
         </View>

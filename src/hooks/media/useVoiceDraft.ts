@@ -7,7 +7,7 @@ import type { TimelineKey } from '@domain/messages/message';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import type { UserSession } from '@/services/auth/userSession';
-import { callStore, isDeviceInCall } from '@/services/calls/callStore';
+import { audioSessionStore, isDeviceInCall } from '@/services/media/audioSession';
 import { VoiceDraft, type VoiceDraftState } from '@/services/media/voice/voiceDraft';
 import { getDraftKey } from '@/services/messages/draftStore';
 import { useIsScreenInLayout } from '../common/useLayout';
@@ -32,7 +32,7 @@ export function useVoiceDraft(timelineKey: TimelineKey, onSend: () => void): Voi
   const draft = getVoiceDraft(session, timelineKey);
   const quotedId = useDraft(timelineKey)?.quotedId ?? null;
   const isInLayout = useIsScreenInLayout();
-  const isInCall = useStore(callStore, isDeviceInCall);
+  const isInCall = useStore(audioSessionStore, isDeviceInCall);
   useEffect(() => () => void draft.stopRecording('interruption'), [draft, isInCall, isInLayout]);
 
   const sendDraft = (): void =>

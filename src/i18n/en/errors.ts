@@ -160,6 +160,8 @@ export const errors = {
   'call-full': 'This call is full. It holds up to {{limit}} people.',
   'call-moved': 'You joined this call on another device.',
   'call-offline': 'Calls need a connection. Try again when you’re online.',
+  'call-recipient-blocked': 'You’ve blocked this person. Unblock them to call.',
+  'call-recipient-unavailable': 'This person can’t join, because they’re no longer in this conversation.',
   'call-server-unreachable': 'Can’t reach the call server. Try again in a moment, or on another network.',
   'call-time-limit': 'The call reached the Free plan’s time limit.',
   'call-transport-limit':
@@ -172,6 +174,7 @@ export const errors = {
   'call-participant-required': 'Only people in this call can do that.',
   'note-length': `Your notes can have up to ${MAX_NOTE_LENGTH.toLocaleString('en')} characters.`,
   'notes-empty': 'Write some notes or transcribe the call first.',
+  'notes-writer-required': 'Several people wrote these notes. Choose whose lines to report.',
   'speech-capture-failed': 'Your microphone can’t be transcribed right now. No transcription time is used for it.',
   'summary-failed': 'The summary couldn’t be written, and no credit was used. Please try again.',
   'transcription-failed': 'Some of what you said couldn’t be transcribed. No transcription time is used for it.',

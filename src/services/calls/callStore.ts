@@ -6,6 +6,7 @@ import type { Call, CallKey } from '@domain/calls/call';
 import type { CallMediaState } from '@domain/calls/callSignals';
 import type { CallKind } from '@domain/calls/callSummaries';
 import type { ConversationKey } from '@domain/conversations/conversation';
+import { audioSessionStore } from '../media/audioSession';
 import type { RemoteMedia } from './callTransport';
 
 export interface CallRequest extends ConversationKey {
@@ -82,3 +83,5 @@ export function isDeviceInCall({ request }: CurrentCallState = callStore.getStat
 export function isCallInConversation({ request }: CurrentCallState, key: Partial<ConversationKey>): boolean {
   return request !== null && request.workspaceId === key.workspaceId && request.conversationId === key.conversationId;
 }
+
+callStore.subscribe((state) => audioSessionStore.setState({ isHeldByCall: isDeviceInCall(state) }));

@@ -4,7 +4,7 @@
 import type { AudioPlayer, AudioStatus } from 'expo-audio';
 import { createStore } from 'zustand/vanilla';
 import { registerPreload } from '@/utils/lazyComponents';
-import { isDeviceInCall } from '../calls/callStore';
+import { isDeviceInCall } from './audioSession';
 import { createUrlRenewer, type PlaybackSource } from './playbackSource';
 
 const PLAYBACK_RATES = [1, 1.5, 2];

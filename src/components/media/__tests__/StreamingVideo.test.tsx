@@ -3,7 +3,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { useVideoPlayer } from 'expo-video';
 import { Platform } from 'react-native';
 import { ThemeRoot } from '@/components/ui/ThemeRoot';
-import { callStore } from '@/services/calls/callStore';
+import { audioSessionStore } from '@/services/media/audioSession';
 import { StreamingVideo } from '../viewer/StreamingVideo';
 
 jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: jest.fn() }));
@@ -13,10 +13,10 @@ test('on iOS a video plays only after the call, whose audio session it would rep
   const isIos = Platform.OS === 'ios';
   const player = { play: jest.fn(), addListener: () => ({ remove: jest.fn() }) };
   useVideoPlayer.mockReturnValue(player);
-  callStore.setState({ request: { workspaceId: 'w1', conversationId: 'c1', kind: 'voice' } });
+  audioSessionStore.setState({ isHeldByCall: true });
   render(<StreamingVideo attachment={{ id: 'a1' }} />, { wrapper: ThemeRoot });
   expect(screen.queryAllByText('You can watch this video after your call')).toHaveLength(isIos ? 1 : 0);
   expect(player.play).toHaveBeenCalledTimes(isIos ? 0 : 1);
-  await act(async () => callStore.setState({ request: null }));
+  await act(async () => audioSessionStore.setState({ isHeldByCall: false }));
   expect(player.play).toHaveBeenCalledTimes(1);
 });

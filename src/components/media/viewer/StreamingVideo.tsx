@@ -9,7 +9,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { MessageAttachment } from '@domain/media/attachment';
 import { useRenewableUrl } from '@/hooks/media/useRenewableUrl';
-import { callStore, isDeviceInCall } from '@/services/calls/callStore';
+import { audioSessionStore, isDeviceInCall } from '@/services/media/audioSession';
 import { pauseAudio } from '@/services/media/audioPlayback';
 import { EmptyState, PendingState } from '../../ui/StateViews';
 
@@ -46,7 +46,7 @@ function VideoSurface({ url, startSec, onFailure }: VideoSurfaceProps): ReactEle
 
 export function StreamingVideo({ attachment }: { attachment: MessageAttachment }): ReactElement {
   const { t } = useTranslation();
-  const isInCall = useStore(callStore, isDeviceInCall);
+  const isInCall = useStore(audioSessionStore, isDeviceInCall);
   const { url, error, reportFailure, retryLoad } = useRenewableUrl(attachment.id);
   const [startSec, setStartSec] = useState(0);
   const handleFailure = (positionSec: number): void => {

@@ -7,7 +7,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, Platform } from 'react-native';
 import { DomainError } from '@domain/common/errors';
 import { VOICE_FORMAT } from '@domain/media/voice';
-import { isDeviceInCall } from '../../calls/callStore';
+import { isDeviceInCall } from '../audioSession';
 import { createLocalFile } from '../localFiles';
 import type { MicrophoneCapture } from './microphoneCapture';
 

@@ -10,7 +10,7 @@ import { DomainError } from '@domain/common/errors';
 import { MAX_VOICE_DURATION_MS } from '@domain/media/voice';
 import { EMPTY_MESSAGE_CONTENT, type OutgoingMessage, type TimelineKey } from '@domain/messages/message';
 import type { LocalFile } from '@/types/localFile';
-import { isDeviceInCall } from '../../calls/callStore';
+import { isDeviceInCall } from '../audioSession';
 import { deleteLocalFile } from '../localFiles';
 import { buildPreview } from '../previews/filePreview';
 import type { UploadDraft } from '../uploads/uploadDrafts';
