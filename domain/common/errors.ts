@@ -13,6 +13,8 @@ export const ERROR_STATUSES = {
   'admin-required': 'permission-denied',
   'not-found': 'not-found',
   'not-configured': 'failed-precondition',
+  'encryption-key-changed': 'unavailable',
+  'request-in-progress': 'unavailable',
   'rate-limited': 'resource-exhausted',
   'device-storage-full': 'resource-exhausted',
 
@@ -21,6 +23,8 @@ export const ERROR_STATUSES = {
   'email-in-use': 'already-exists',
   'password-required': 'invalid-argument',
   'password-length': 'invalid-argument',
+  'password-common': 'invalid-argument',
+  'email-link-invalid': 'failed-precondition',
   'credentials-invalid': 'unauthenticated',
   'recent-sign-in-required': 'unauthenticated',
   'display-name-length': 'invalid-argument',
@@ -35,6 +39,7 @@ export const ERROR_STATUSES = {
   'second-step-locked': 'resource-exhausted',
   'sign-in-challenge-expired': 'unauthenticated',
   'two-step-already-enabled': 'failed-precondition',
+  'two-step-setup-expired': 'failed-precondition',
   'two-step-disabled': 'failed-precondition',
   'screen-lock-required': 'failed-precondition',
   'login-code-expired': 'failed-precondition',
@@ -69,6 +74,7 @@ export const ERROR_STATUSES = {
 
   // workspaces
   'workspace-name-length': 'invalid-argument',
+  'workspace-name-mismatch': 'invalid-argument',
   'workspace-limit': 'resource-exhausted',
   'member-limit': 'resource-exhausted',
   'last-admin': 'failed-precondition',
@@ -85,6 +91,7 @@ export const ERROR_STATUSES = {
   'recipient-blocked': 'permission-denied',
   'report-reason-required': 'invalid-argument',
   'report-details-length': 'invalid-argument',
+  'report-about-caller': 'permission-denied',
   'report-closed': 'failed-precondition',
 
   // conversations

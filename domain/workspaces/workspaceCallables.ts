@@ -12,7 +12,16 @@ export const workspaceKeySchema = z.object({ workspaceId: idSchema });
 const memberKeySchema = workspaceKeySchema.extend({ userId: idSchema });
 const inviteSchema = z.object({ code: z.string(), expiresAt: z.number() });
 
+const invitePreviewSchema = z.object({
+  workspaceName: z.string(),
+  /** Null unless the inviter is known and still a member. */
+  inviterName: z.string().nullable(),
+  /** Set when the workspace requires company SSO. */
+  ssoDomain: z.string().nullable(),
+});
+
 export type Invite = z.output<typeof inviteSchema>;
+export type InvitePreview = z.output<typeof invitePreviewSchema>;
 
 export const workspaceCallables = {
   createWorkspace: {
@@ -20,6 +29,8 @@ export const workspaceCallables = {
     request: z.object({ name: workspaceNameSchema }),
     response: workspaceKeySchema,
   },
+  /** Refuses an unknown, expired or revoked code as `joinWorkspace` does, but needs no account. */
+  previewInvite: { access: 'public', request: z.object({ code: inviteCodeSchema }), response: invitePreviewSchema },
   joinWorkspace: { access: 'account', request: z.object({ code: inviteCodeSchema }), response: workspaceKeySchema },
   updateWorkspace: {
     access: 'admin',

@@ -56,7 +56,7 @@ import {
 import { exchangeSsoCode, startSso, startSsoReauthentication } from './sso/ssoSignIn';
 import { setThreadFollowed } from './threads/updateThread';
 import { updateMemberProfile } from './people/memberProfile';
-import { createInvite, joinWorkspace, listInvites, revokeInvite } from './workspaces/invites';
+import { createInvite, joinWorkspace, listInvites, previewInvite, revokeInvite } from './workspaces/invites';
 import { leaveWorkspace, removeWorkspaceMember, setMemberRole } from './workspaces/memberAdministration';
 import { createWorkspace, updateWorkspace } from './workspaces/workspaces';
 
@@ -161,6 +161,7 @@ export const callableHandlers: CallableHandlers = {
   joinWorkspace,
   leaveWorkspace,
   listInvites,
+  previewInvite,
   removeWorkspaceMember,
   revokeInvite,
   setMemberRole,

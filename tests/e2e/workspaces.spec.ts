@@ -26,7 +26,7 @@ test('an invite link survives a restart and sign-up, and stops working once revo
   const link = await adminPage.evaluate(() => navigator.clipboard.readText());
 
   const page = await openDevice(null, link);
-  await expect(page.getByText('You’ve been invited')).toBeVisible();
+  await expect(page.getByText(/ invited you/)).toBeVisible();
   await restartApp(page, '/');
   await submitSignUp(page, 'Eli Novak', `${randomUUID()}@example.test`);
   await expect(getTextbox(page, 'Invite code')).toHaveValue(link.slice(-11));

@@ -69,3 +69,26 @@ test('code guessing is limited to 10 attempts in 15 minutes, also in parallel', 
   advanceClock(15 * MINUTE_MS);
   expect(await joinWorkspace(code)).toBe('ok');
 });
+
+describe('previewInvite', () => {
+  const previewInvite = (typedCode = code) => backend.callFunction(null, 'previewInvite', { code: typedCode });
+
+  test('names the workspace and the inviter to a signed-out caller', async () => {
+    expect(await previewInvite()).toEqual({ workspaceName: 'North wind', inviterName: 'Ana', ssoDomain: null });
+  });
+
+  test('does not name an inviter who has left', async () => {
+    await joinWorkspace(code);
+    await backend.callFunction(admin, 'setMemberRole', { workspaceId, userId: invitee.userId, role: 'admin' });
+    await backend.callFunction(admin, 'leaveWorkspace', { workspaceId });
+    expect(await previewInvite()).toMatchObject({ inviterName: null });
+  });
+
+  test('refuses an unknown, an expired and a revoked code', async () => {
+    expect(await getOutcome(previewInvite('ABCDE12345'))).toBe('invite-invalid');
+    advanceClock(DAY_MS);
+    expect(await getOutcome(previewInvite())).toBe('invite-expired');
+    await backend.callFunction(admin, 'revokeInvite', { workspaceId, code });
+    expect(await getOutcome(previewInvite())).toBe('invite-revoked');
+  });
+});

@@ -3,6 +3,7 @@
 // `members/{userId}/…` adds a step to one of the two lists.
 
 import { FirebaseAuthError, type Auth } from 'firebase-admin/auth';
+import { FieldValue } from 'firebase-admin/firestore';
 import { USERS_PATH } from '@domain/auth/user';
 import { BLOCKS_COLLECTION_ID } from '@domain/moderation/memberBlock';
 import { getReportsPath } from '@domain/moderation/report';
@@ -18,6 +19,7 @@ import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { PUSH_TOKENS_PATH } from '../notifications/pushTokens';
 import { getMemberReference, getUserMembersQuery } from '../access/members';
+import { INVITES_PATH } from '../workspaces/invites';
 import { handleMemberStatusChange } from '../workspaces/memberStatusTrigger';
 import { createDeletionStep, deleteQueryResults, type PurgeStep } from './purgeStep';
 
@@ -79,6 +81,11 @@ const deleteTwoStepSecrets: PurgeStep = (dependencies, userId) => getTwoStepRefe
 const deleteIncomingBlocks: PurgeStep = ({ firestore }, userId) =>
   deleteQueryResults(firestore.collectionGroup(BLOCKS_COLLECTION_ID).where('blockedUserId', '==', userId));
 
+const anonymizeInvites: PurgeStep = async ({ firestore }, userId) => {
+  const { docs } = await getCollection(firestore, INVITES_PATH).where('inviterId', '==', userId).get();
+  await Promise.all(docs.map(({ ref }) => ref.update({ inviterId: FieldValue.delete() })));
+};
+
 const deleteProfile: PurgeStep = async ({ firestore, objectStore }, userId) => {
   const reference = getCollection(firestore, USERS_PATH).doc(userId);
   const photoKey = (await reference.get()).data()?.avatarUrl;
@@ -94,6 +101,7 @@ export const accountPurgeSteps: PurgeStep[] = [
   deleteTwoStepSecrets,
   removePurchaserMapping,
   deleteIncomingBlocks,
+  anonymizeInvites,
   purgeMemberships,
   deleteProfile,
 ];

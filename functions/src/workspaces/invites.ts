@@ -1,5 +1,5 @@
 // ─── invites ─────────────────────────────────────────────────────────────────
-// Issues, lists, revokes and redeems invite codes.
+// Issues, lists, revokes, previews and redeems invite codes.
 
 import type { Transaction } from 'firebase-admin/firestore';
 import { USERS_PATH } from '@domain/auth/user';
@@ -24,6 +24,8 @@ interface InviteRecord {
   /** The invite code. */
   id: string;
   workspaceId: string;
+  /** Absent when the inviter is unknown, as after their account's deletion. */
+  inviterId?: string;
   createdAt: number;
   expiresAt: number;
   revokedAt: number | null;
@@ -40,7 +42,7 @@ export const createInvite: CallableHandler<'createInvite'> = async ({ workspaceI
   const expiresAt = createdAt + lifetimeDays * DAY_MS;
   await getCollection(context.firestore, INVITES_PATH)
     .doc(code)
-    .create({ id: code, workspaceId, createdAt, expiresAt, revokedAt: null });
+    .create({ id: code, workspaceId, inviterId: context.caller.userId, createdAt, expiresAt, revokedAt: null });
   return { code, expiresAt };
 };
 
@@ -78,6 +80,27 @@ export function assertInviteUsable({ clock }: Dependencies, invite: InviteRecord
   if (invite.revokedAt !== null || predatesRemoval) throw new DomainError('invite-revoked');
   if (invite.expiresAt <= clock.getTime()) throw new DomainError('invite-expired');
 }
+
+export const previewInvite: CallableHandler<'previewInvite'> = ({ code }, context) =>
+  context.firestore.runTransaction(
+    async (transaction) => {
+      const { firestore } = context;
+      const invite = await loadInvite(context, transaction, code);
+      assertInviteUsable(context, invite, null);
+      const { workspaceId, inviterId } = invite;
+      const workspace = requireData(await transaction.get(getCollection(firestore, WORKSPACES_PATH).doc(workspaceId)));
+      const inviter =
+        inviterId === undefined
+          ? undefined
+          : (await transaction.get(getMemberReference(firestore, { workspaceId, userId: inviterId }))).data();
+      return {
+        workspaceName: workspace.name,
+        inviterName: inviter?.status === 'active' ? inviter.displayName : null,
+        ssoDomain: workspace.ssoConfig?.domain ?? null,
+      };
+    },
+    { readOnly: true },
+  );
 
 export const joinWorkspace: CallableHandler<'joinWorkspace'> = async ({ code }, context) => {
   const { firestore, caller } = context;

@@ -8,7 +8,6 @@ export const auth = {
   newHere: 'New here?',
   password: 'Password',
   passwordHint: 'At least {{count}} characters',
-  pendingInvite: 'You’ve been invited to a workspace. Sign in or create an account to join.',
   resetDescription: 'Enter your email and we’ll send you a link to choose a new password.',
   resetPassword: 'Reset password',
   resetSentDescription: 'If {{email}} has an account, a link to choose a new password is on its way.',

@@ -37,6 +37,8 @@ export const errors = {
   'admin-required': 'Only a workspace admin can do this.',
   'not-found': 'This is no longer available.',
   'not-configured': 'This feature isn’t set up on your server yet. Ask whoever runs Halyard for your team.',
+  'encryption-key-changed': 'Your server’s encryption key has changed. Tell whoever runs Halyard for your team.',
+  'request-in-progress': 'Still working on that. Try again in a moment.',
   'rate-limited': 'Too many attempts. Please wait a while and try again.',
   'device-storage-full': 'This device’s storage is full, so this couldn’t be saved.',
 
@@ -45,6 +47,8 @@ export const errors = {
   'email-in-use': 'This email already has an account. Sign in instead.',
   'password-required': 'Enter your password.',
   'password-length': `Use ${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters.`,
+  'password-common': 'That password is too common. Choose one that’s harder to guess.',
+  'email-link-invalid': 'This link has expired or has already been used.',
   'credentials-invalid': 'The email or password is incorrect.',
   'recent-sign-in-required': 'That took too long. Please enter your password again.',
   'display-name-length': `Enter a name of up to ${MAX_DISPLAY_NAME_LENGTH} characters.`,
@@ -60,6 +64,7 @@ export const errors = {
   'second-step-locked': 'Too many incorrect codes. Try again in {{remainingMinutes}} min.',
   'sign-in-challenge-expired': 'That took too long. Please sign in again.',
   'two-step-already-enabled': 'Two-step verification is already on.',
+  'two-step-setup-expired': 'This setup has expired, or was started again on another device. Please start over.',
   'two-step-disabled': 'Two-step verification is off.',
   'screen-lock-required': 'Set up a face, fingerprint or passcode lock in your phone’s settings first.',
   'login-code-expired': 'Code expired, show a new one on your other device',
@@ -96,6 +101,7 @@ export const errors = {
 
   // workspaces
   'workspace-name-length': `Use ${MIN_WORKSPACE_NAME_LENGTH} to ${MAX_WORKSPACE_NAME_LENGTH} characters.`,
+  'workspace-name-mismatch': 'That isn’t this workspace’s name.',
   'workspace-limit': `You can be in up to ${MAX_WORKSPACES_PER_USER} workspaces.`,
   'member-limit': `This workspace has reached its limit of ${MAX_WORKSPACE_MEMBER_COUNT.toLocaleString('en')} members.`,
   'last-admin': 'A workspace needs an admin. Make someone else an admin first.',
@@ -112,6 +118,7 @@ export const errors = {
   'recipient-blocked': '{{name}} isn’t accepting messages or calls from you.',
   'report-reason-required': 'Choose a reason.',
   'report-details-length': `Use up to ${MAX_REPORT_DETAILS_LENGTH.toLocaleString('en')} characters.`,
+  'report-about-caller': 'This report is about you, so another admin has to review it.',
   'report-closed': 'Another admin has already closed this report.',
 
   // conversations

@@ -13,6 +13,13 @@ export const workspaces = {
   createInvite: 'Create invite',
   deletedUser: 'Deleted user',
   findPeople: 'Find people',
+  invite: {
+    checking: 'Checking your invite…',
+    inviter: '{{inviterName}} invited you.',
+    signInHint: 'Sign in or create an account to join.',
+    title: 'Join {{workspaceName}}',
+    useSso: 'Continue with company SSO',
+  },
   inviteCode: 'Invite code',
   inviteDescription: 'Anyone with the code or link can join until it expires or you revoke it.',
   inviteExpiry: 'Expires {{date}}',

@@ -8,9 +8,9 @@ import { useStore } from 'zustand';
 import { BrandLogo } from '@/components/auth/BrandLogo';
 import { Button } from '@/components/ui/Button';
 import { GlassCard } from '@/components/ui/GlassCard';
-import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { ThemedText } from '@/components/ui/ThemedText';
+import { InviteSummary } from '@/components/workspaces/InviteSummary';
 import { useIsWideLayout } from '@/hooks/common/useLayout';
 import { pendingLinkStore } from '@/services/auth/pendingLinkStore';
 import { radii, spacing } from '@/theme/tokens';
@@ -19,7 +19,7 @@ import type { ScreenProps } from '@/types/navigation';
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
-  const hasPendingInvite = useStore(pendingLinkStore, ({ path }) => /^\/?join\/./.test(path ?? ''));
+  const inviteCode = useStore(pendingLinkStore, ({ path }) => /^\/?join\/([^/?#]+)/.exec(path ?? '')?.[1]);
   return (
     <ScreenFrame>
       <ScrollView contentContainerStyle={styles.column}>
@@ -32,7 +32,21 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             {t('auth.tagline')}
           </ThemedText>
         </View>
-        {hasPendingInvite && <NoticeBanner icon="mail-open-outline" text={t('auth.pendingInvite')} />}
+        {inviteCode !== undefined && (
+          <InviteSummary code={inviteCode}>
+            {({ ssoDomain }) =>
+              ssoDomain === null ? (
+                <ThemedText>{t('workspaces.invite.signInHint')}</ThemedText>
+              ) : (
+                <Button
+                  icon="business-outline"
+                  label={t('workspaces.invite.useSso')}
+                  onPress={() => navigation.navigate('SsoSignIn', { domain: ssoDomain })}
+                />
+              )
+            }
+          </InviteSummary>
+        )}
         <GlassCard style={styles.options}>
           <Button
             icon="qr-code-outline"

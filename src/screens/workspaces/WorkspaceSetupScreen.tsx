@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
+import { InviteSummary } from '@/components/workspaces/InviteSummary';
 import { useServices } from '@/context/ServicesContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { useSignOut } from '@/hooks/auth/useSignOut';
@@ -97,7 +98,7 @@ export function WorkspaceSetupScreen({ navigation, route }: ScreenProps<'Workspa
       }
     >
       <SsoWorkspaceRows />
-      {code === undefined && <CreationForm onComplete={enterWorkspace} />}
+      {code === undefined ? <CreationForm onComplete={enterWorkspace} /> : <InviteSummary code={code} />}
       <JoinForm key={code} code={code} onComplete={enterWorkspace} />
       {code !== undefined && (
         <Button

@@ -1,0 +1,43 @@
+// ─── InviteSummary ───────────────────────────────────────────────────────────
+// Names the workspace and the inviter of an invite link, or says why the link no longer works.
+
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { InvitePreview } from '@domain/workspaces/workspaceCallables';
+import { useInvitePreview } from '@/hooks/workspaces/useInvitePreview';
+import { isConnectionError } from '@/services/common/normalizeError';
+import { formatError } from '@/utils/formatError';
+import { Button } from '../ui/Button';
+import { NoticeBanner } from '../ui/NoticeBanner';
+import { TitledCard } from '../ui/TitledCard';
+
+interface InviteSummaryProps {
+  code: string;
+  /** The next step for a usable invite. */
+  children?: (preview: InvitePreview) => ReactNode;
+}
+
+export function InviteSummary({ code, children }: InviteSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { data: preview, error, refetch } = useInvitePreview(code);
+  if (error) {
+    return (
+      <NoticeBanner icon="alert-circle-outline" text={formatError(error)}>
+        {isConnectionError(error) && (
+          <Button isCompact variant="text" label={t('common.retry')} onPress={() => void refetch()} />
+        )}
+      </NoticeBanner>
+    );
+  }
+  if (!preview) return <NoticeBanner icon="mail-open-outline" text={t('workspaces.invite.checking')} />;
+  const { workspaceName, inviterName } = preview;
+  return (
+    <TitledCard
+      role="status"
+      title={t('workspaces.invite.title', { workspaceName })}
+      description={inviterName === null ? undefined : t('workspaces.invite.inviter', { inviterName })}
+    >
+      {children?.(preview)}
+    </TitledCard>
+  );
+}
