@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { CallableContracts } from '../common/contract';
 import { idSchema } from '../common/validation';
 import { passwordTokenSchema } from './reauthentication';
-import { deviceSchema, MAX_SESSION_COUNT } from './sessionGrants';
+import { deviceSchema, MAX_SESSION_COUNT, SESSION_END_REASONS } from './sessionGrants';
 import { secondStepCodeSchema } from './twoStep';
 
 export const sessionCredentialSchema = z.object({ customToken: z.string(), userId: idSchema, sessionId: idSchema });
@@ -46,7 +46,7 @@ export const authCallables = {
   checkDeviceErasure: {
     access: 'public',
     request: z.object({ userId: idSchema, sessionId: idSchema.nullable() }),
-    response: z.object({ isErasureRequired: z.boolean() }),
+    response: z.object({ isErasureRequired: z.boolean(), endReason: z.enum(SESSION_END_REASONS).nullable() }),
   },
   refreshEmailVerification: {
     access: 'session',

@@ -29,12 +29,24 @@ export interface SessionGrant {
   createdAt: number;
 }
 
+/** Why a session ended without a sign-out on its own device. */
+export const SESSION_END_REASONS = [
+  'accountDeleted',
+  'expired',
+  'passwordChanged',
+  'sessionLimit',
+  'signedOutRemotely',
+  'twoStepEnabled',
+] as const;
+
+export type SessionEndReason = (typeof SESSION_END_REASONS)[number];
+
 export interface SessionGrants {
   /** The user id. */
   id: string;
   sessions: Record<string, SessionGrant>;
-  /** The latest sessions that the user signed out from another device. Their devices erase all local data. */
-  signedOutSessionIds?: string[];
+  /** The latest ended sessions, oldest first. */
+  endedSessions: { sessionId: string; reason: SessionEndReason }[];
 }
 
 export const SESSION_GRANTS_PATH: CollectionPath<SessionGrants> = 'sessionGrants';

@@ -248,7 +248,7 @@ test('without an encryption key a former member deletes their account, and its d
   });
 
   const checkErasure = () => backend.callFunction(null, 'checkDeviceErasure', { userId: bo.userId, sessionId: null });
-  expect(await checkErasure()).toEqual({ isErasureRequired: true });
+  expect(await checkErasure()).toEqual({ isErasureRequired: true, endReason: 'accountDeleted' });
   await runDuePurgeJobs();
-  expect(await checkErasure()).toEqual({ isErasureRequired: true });
+  expect(await checkErasure()).toEqual({ isErasureRequired: true, endReason: 'accountDeleted' });
 });

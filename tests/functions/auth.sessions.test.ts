@@ -73,4 +73,5 @@ test('a device erases its unsent data after a sign-out from another device, and 
     ),
   );
   expect(responses.map(({ isErasureRequired }) => isErasureRequired)).toEqual([true, false, false, false]);
+  expect(responses.map(({ endReason }) => endReason)).toEqual(['signedOutRemotely', null, 'twoStepEnabled', null]);
 });

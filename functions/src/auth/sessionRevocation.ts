@@ -1,5 +1,5 @@
 // ─── sessionRevocation ───────────────────────────────────────────────────────
-// Signs devices out, and tells a device without a session whether to erase the unsent data that it has kept.
+// Signs devices out, and tells a device why its session ended and whether to erase the unsent data that it has kept.
 
 import { omit } from 'es-toolkit';
 import { SESSION_GRANTS_PATH } from '@domain/auth/sessionGrants';
@@ -20,13 +20,16 @@ export const revokeSession: CallableHandler<'revokeSession'> = ({ sessionId }, {
       }
       return omit(sessions, [sessionId]);
     },
-    { isRemoteSignOut: sessionId !== caller.sessionId },
+    () => (sessionId === caller.sessionId ? null : 'signedOutRemotely'),
   );
 
 export const revokeAccountSessions: CallableHandler<'revokeAccountSessions'> = ({ sessionIds }, context) =>
-  rebuildSessionGrants(context, context.caller.userId, (sessions) => omit(sessions, sessionIds), {
-    isRemoteSignOut: true,
-  });
+  rebuildSessionGrants(
+    context,
+    context.caller.userId,
+    (sessions) => omit(sessions, sessionIds),
+    () => 'signedOutRemotely',
+  );
 
 export const checkDeviceErasure: CallableHandler<'checkDeviceErasure'> = async (
   { userId, sessionId },
@@ -37,7 +40,9 @@ export const checkDeviceErasure: CallableHandler<'checkDeviceErasure'> = async (
     getCollection(firestore, SESSION_GRANTS_PATH).doc(userId).get(),
   ]);
   // After the purge, a deleted account has no document.
-  const isAccountDeleted = user.data()?.deletedAt !== null;
-  const isSignedOut = sessionId !== null && grants.data()?.signedOutSessionIds?.includes(sessionId) === true;
-  return { isErasureRequired: isAccountDeleted || isSignedOut };
+  const endReason =
+    user.data()?.deletedAt === null
+      ? (grants.data()?.endedSessions.find((session) => session.sessionId === sessionId)?.reason ?? null)
+      : 'accountDeleted';
+  return { endReason, isErasureRequired: endReason === 'accountDeleted' || endReason === 'signedOutRemotely' };
 };

@@ -2,15 +2,22 @@
 // Creates sessions, and derives the workspaces that each one opens.
 
 import { randomUUID } from 'node:crypto';
-import { difference, groupBy, mapValues, maxBy, minBy } from 'es-toolkit';
+import { groupBy, mapValues, maxBy, minBy, omit } from 'es-toolkit';
 import type { SessionCredential } from '@domain/auth/authCallables';
-import { MAX_SESSION_COUNT, SESSION_GRANTS_PATH, type SessionGrant } from '@domain/auth/sessionGrants';
+import {
+  MAX_SESSION_COUNT,
+  SESSION_GRANTS_PATH,
+  type SessionEndReason,
+  type SessionGrant,
+} from '@domain/auth/sessionGrants';
 import { USERS_PATH } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
 import { WORKSPACES_PATH, type Workspace } from '@domain/workspaces/workspace';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { deletePushTokens } from '../notifications/pushTokens';
+
+const MAX_ENDED_SESSION_COUNT = 2 * MAX_SESSION_COUNT;
 
 type Sessions = Record<string, SessionGrant>;
 
@@ -22,13 +29,13 @@ export function canOpenWorkspace(session: SessionGrant, workspace: Workspace): b
 
 /**
  * Applies `updateSessions`, then recomputes every session's `workspaceIds` from the user's memberships.
- * With `isRemoteSignOut`, the removed sessions are added to `signedOutSessionIds`.
+ * `getEndReason` says what a removed session's device is told, if anything.
  */
 export async function rebuildSessionGrants(
   { firestore }: Dependencies,
   userId: string,
   updateSessions: (sessions: Sessions) => Sessions = (sessions) => sessions,
-  { isRemoteSignOut = false }: { isRemoteSignOut?: boolean } = {},
+  getEndReason: (session: SessionGrant) => SessionEndReason | null = () => 'expired',
 ): Promise<void> {
   const grantsReference = getCollection(firestore, SESSION_GRANTS_PATH).doc(userId);
   await firestore.runTransaction(async (transaction) => {
@@ -51,14 +58,17 @@ export async function rebuildSessionGrants(
       ...session,
       workspaceIds: workspaces.filter((workspace) => canOpenWorkspace(session, workspace)).map(({ id }) => id),
     }));
-    const revokedIds = difference(Object.keys(previousSessions), Object.keys(sessions));
-    const signedOutIds = [...(grants.data()?.signedOutSessionIds ?? []), ...(isRemoteSignOut ? revokedIds : [])];
+    const revokedSessions: Sessions = omit(previousSessions, Object.keys(sessions));
+    const endedSessions = Object.entries(revokedSessions).flatMap(([sessionId, session]) => {
+      const reason = getEndReason(session);
+      return reason === null ? [] : { sessionId, reason };
+    });
     transaction.set(grantsReference, {
       id: userId,
       sessions,
-      signedOutSessionIds: signedOutIds.slice(-MAX_SESSION_COUNT),
+      endedSessions: [...(grants.data()?.endedSessions ?? []), ...endedSessions].slice(-MAX_ENDED_SESSION_COUNT),
     });
-    deletePushTokens(firestore, transaction, revokedIds);
+    deletePushTokens(firestore, transaction, Object.keys(revokedSessions));
   });
 }
 
@@ -81,17 +91,19 @@ export async function createSession(
   passwordChangeTime: number = 0,
 ): Promise<SessionCredential> {
   const sessionId = randomUUID();
-  await rebuildSessionGrants(dependencies, userId, (sessions) => {
+  const isStale = (session: SessionGrant): boolean => getAuthenticationTime(session) < passwordChangeTime;
+  const addSession = (sessions: Sessions): Sessions => {
     if (origin.issuerSessionId !== undefined && !sessions[origin.issuerSessionId]) {
       throw new DomainError('login-code-expired', 'issuerSessionId has been revoked');
     }
-    const validEntries = Object.entries(sessions).filter(
-      ([, session]) => getAuthenticationTime(session) >= passwordChangeTime,
-    );
+    const validEntries = Object.entries(sessions).filter(([, session]) => !isStale(session));
     return {
       ...Object.fromEntries(validEntries.length < MAX_SESSION_COUNT ? validEntries : evictSession(validEntries)),
       [sessionId]: { ...origin, workspaceIds: [], createdAt: dependencies.clock.getTime() },
     };
-  });
+  };
+  await rebuildSessionGrants(dependencies, userId, addSession, (session) =>
+    isStale(session) ? 'passwordChanged' : 'sessionLimit',
+  );
   return { userId, sessionId, customToken: await dependencies.auth.createCustomToken(userId, { sessionId }) };
 }

@@ -16,7 +16,10 @@ export const changePassword: CallableHandler<'changePassword'> = async ({ reauth
   const authenticatedAt = getPasswordChangeTime(
     await context.auth.updateUser(passwordUser.uid, { password: newPassword }),
   );
-  await rebuildSessionGrants(context, userId, (sessions) =>
-    mapValues(pick(sessions, [sessionId]), (session) => ({ ...session, authenticatedAt })),
+  await rebuildSessionGrants(
+    context,
+    userId,
+    (sessions) => mapValues(pick(sessions, [sessionId]), (session) => ({ ...session, authenticatedAt })),
+    () => 'passwordChanged',
   );
 };

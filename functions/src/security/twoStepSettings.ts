@@ -46,7 +46,12 @@ export const enableTwoStep: CallableHandler<'enableTwoStep'> = async ({ code }, 
     transaction.update(getCollection(firestore, USERS_PATH).doc(userId), { totpEnabled: true });
     return codes;
   });
-  await rebuildSessionGrants(context, userId, (sessions) => pick(sessions, [sessionId]));
+  await rebuildSessionGrants(
+    context,
+    userId,
+    (sessions) => pick(sessions, [sessionId]),
+    () => 'twoStepEnabled',
+  );
   return { recoveryCodes };
 };
 
