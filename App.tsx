@@ -13,7 +13,7 @@ import { KeyboardRoot } from '@/components/ui/KeyboardArea';
 import { ThemeRoot } from '@/components/ui/ThemeRoot';
 import { ServicesContext } from '@/context/ServicesContext';
 import { RootNavigator } from '@/navigation/RootNavigator';
-import { createQueryClient } from '@/services/auth/userSession';
+import { createQueryClient } from '@/services/session/userSession';
 import type { RunningServices } from '@/services/startServices';
 import { startIdlePreload } from '@/utils/startIdlePreload';
 

@@ -1,7 +1,7 @@
 // ─── ServicesContext ─────────────────────────────────────────────────────────
 // The app's services, and those of the signed-in user.
 
-import type { UserSession } from '@/services/auth/userSession';
+import type { UserSession } from '@/services/session/userSession';
 import type { RunningServices } from '@/services/startServices';
 import { createRequiredContext } from './createRequiredContext';
 

@@ -9,6 +9,7 @@ import { SessionController } from './auth/sessionController';
 import { connectivityStore, startConnectivityMonitor } from './common/connectivity';
 import { registerBackgroundDelivery } from './messages/backgroundDelivery';
 import { unregisterDeviceWhenSignedOut } from './notifications/pushRegistration';
+import { migrateDeviceStorage } from './session/deviceMigrations';
 import { restoreAppearance } from './settings/appearanceStore';
 import { forwardSsoReturn } from './sso/forwardSsoReturn';
 
@@ -20,19 +21,19 @@ export function startServices(services: AppServices): RunningServices {
   const sessionController = new SessionController(services);
   unregisterDeviceWhenSignedOut(services.pushService, sessionController);
   onlineManager.setEventListener((setOnline) => connectivityStore.subscribe(({ isOnline }) => setOnline(isOnline)));
-  const startup = Promise.all([
-    startConnectivityMonitor(),
-    restoreAppLock(),
-    restorePendingLink(),
-    forwardSsoReturn(),
-    restoreAppearance(),
-  ]).then(() => sessionController.restoreSession());
+  const { reportError } = services.crashReporter;
+  const restoration = migrateDeviceStorage(reportError)
+    .catch(reportError)
+    .then(() => Promise.all([restoreAppLock(), restorePendingLink(), restoreAppearance()]));
+  const startup = Promise.all([startConnectivityMonitor(), forwardSsoReturn(), restoration]).then(() =>
+    sessionController.restoreSession(),
+  );
   const registration = registerBackgroundDelivery(async () => {
     await startup;
     const sendQueue = sessionController.store.getState().session?.sendQueue;
     await sendQueue?.reloadEntries();
     await sendQueue?.flushEntries();
   });
-  Promise.all([startup, registration]).catch(services.crashReporter.reportError);
+  Promise.all([startup, registration]).catch(reportError);
   return { ...services, sessionController };
 }

@@ -76,7 +76,7 @@ test('a link opens after sign-in, and sign-out leaves nothing on the device', as
 test('a revoked device returns to Welcome and loses its cache and drafts', async ({ backend, team, openDevice }) => {
   const page = await openDevice(team.bo, getConversationUrl(team.general));
   await typeDraft(page, 'Half a thought');
-  const { sessionId } = await page.evaluate(() => JSON.parse(localStorage['halyard:v1:session']));
+  const { sessionId } = await page.evaluate(() => JSON.parse(localStorage['halyard:v2:session']));
   await backend.callFunction(team.bo, 'revokeAccountSessions', { sessionIds: [sessionId] });
   await expect(getButton(page, 'Email sign-in')).toBeVisible();
   await expect.poll(() => readLocalStorage(page)).toBe('{}');

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import type { TimelineKey } from '@domain/messages/message';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
-import type { UserSession } from '@/services/auth/userSession';
+import type { UserSession } from '@/services/session/userSession';
 import { audioSessionStore, isDeviceInCall } from '@/services/media/audioSession';
 import { VoiceDraft, type VoiceDraftState } from '@/services/media/voice/voiceDraft';
 import { getDraftKey } from '@/services/messages/draftStore';

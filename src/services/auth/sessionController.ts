@@ -11,11 +11,10 @@ import { getDocumentReference, subscribeToDocument, type Unsubscribe } from '../
 import { subscribeToReconnection } from '../common/connectivity';
 import { isConnectionError, normalizeError } from '../common/normalizeError';
 import { callFunction, runRequest } from '../common/requests';
+import { eraseObsoleteUserData, eraseUserData, recordEndedSession } from '../session/retainedData';
+import { createUserSession, type SessionIdentity, type UserSession } from '../session/userSession';
 import { clearDownloadedMedia, clearOutgoingMedia } from './clearMediaCache';
-import { clearLostWorkspaces } from './lostWorkspaces';
-import { eraseObsoleteUserData, eraseUserData, recordEndedSession } from './retainedData';
 import { readStoredSession, writeStoredSession, type StoredSession } from './storedSession';
-import { createUserSession, type SessionIdentity, type UserSession } from './userSession';
 
 const REVOCATION_TIMEOUT_MS = 5 * SECOND_MS;
 const GRANTS_RESTART_DELAY_MS = 5 * SECOND_MS;
@@ -148,7 +147,7 @@ export class SessionController {
   private async applyGrants(session: UserSession, workspaceIds: string[]): Promise<void> {
     const hasLostWorkspace = this.store.getState().workspaceIds?.some((id) => !workspaceIds.includes(id));
     this.updateState({ workspaceIds });
-    await Promise.all([clearLostWorkspaces(session, workspaceIds), hasLostWorkspace && clearDownloadedMedia()]);
+    await Promise.all([session.clearLostWorkspaces(workspaceIds), hasLostWorkspace && clearDownloadedMedia()]);
   }
 
   private async closeSession(): Promise<void> {

@@ -1,12 +1,19 @@
 // ─── userStorage ─────────────────────────────────────────────────────────────
-// One user's JSON values in AsyncStorage: an evictable cache, and durable values that are never evicted.
+// The layout of AsyncStorage, and one user's JSON values in it: a cache that may be evicted or dropped,
+// and durable values that are never evicted and are migrated.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { attempt, compact, sumBy } from 'es-toolkit';
+import { attempt, compact, noop, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { DomainError } from '@domain/common/errors';
+import { subscribeToExternalStorageChanges } from './storageEvents';
 
-export const STORAGE_PREFIX = 'halyard:v1:';
+/** A change to the shape of a durable value needs the next number, and a migration in session/deviceMigrations.ts. */
+export const DEVICE_FORMAT_VERSION = 2;
+/** A change to the shape of a cached value needs the next number, which drops the cache. */
+const CACHE_VERSION = 1;
+export const STORAGE_PREFIX = `halyard:v${DEVICE_FORMAT_VERSION}:`;
+const STORAGE_KEY_PATTERN = /^halyard:v(\d+):(?:([^:]+):(cache|durable):)?(.*)$/;
 /** Browsers hold about 5.2 million characters and Android 6 MB; the remainder is left to durable values. */
 const MAX_CACHE_LENGTH = 2_500_000;
 /** Android cannot read back a row above 2 MB. */
@@ -16,6 +23,34 @@ const cacheEntrySchema = z.object({ savedAt: z.number(), value: z.unknown() });
 
 type CacheEntry = z.output<typeof cacheEntrySchema>;
 type CacheIndex = Map<string, { length: number; usedAt: number }>;
+
+export interface StorageKeyParts {
+  formatVersion: number;
+  /** Null for a value of the device, such as the stored session. */
+  userId: string | null;
+  isCache: boolean;
+  key: string;
+}
+
+/** Returns undefined for a library's key. */
+export function parseStorageKey(storageKey: string): StorageKeyParts | undefined {
+  const [, version, userId = null, area, key = ''] = STORAGE_KEY_PATTERN.exec(storageKey) ?? [];
+  return version ? { formatVersion: Number(version), userId, isCache: area === 'cache', key } : undefined;
+}
+
+/** The current format's key of a user's durable value, or of a device's value if `userId` is null. */
+export function buildStorageKey(userId: string | null, key: string): string {
+  return STORAGE_PREFIX + (userId === null ? key : `${userId}:durable:${key}`);
+}
+
+function getCachePrefix(userId: string | null): string {
+  return `${STORAGE_PREFIX}${userId}:cache:${CACHE_VERSION}:`;
+}
+
+export function isObsoleteCacheKey(storageKey: string): boolean {
+  const parts = parseStorageKey(storageKey);
+  return parts?.isCache === true && !storageKey.startsWith(getCachePrefix(parts.userId));
+}
 
 /** Corrupt text reads as a missing value. */
 export function parseStoredJson(text: string | null): unknown {
@@ -39,11 +74,15 @@ export class UserStorage {
   private readonly cachePrefix: string;
   private readonly durablePrefix: string;
   private cacheIndex: Promise<CacheIndex> | null = null;
+  private readonly unsubscribers: (() => void)[] = [];
   private isClosed = false;
 
-  constructor(userId: string) {
-    this.cachePrefix = `${STORAGE_PREFIX}${userId}:cache:`;
-    this.durablePrefix = `${STORAGE_PREFIX}${userId}:durable:`;
+  constructor(
+    userId: string,
+    private readonly reportError: (error: unknown) => void = noop,
+  ) {
+    this.cachePrefix = getCachePrefix(userId);
+    this.durablePrefix = buildStorageKey(userId, '');
   }
 
   async readCache<Value>(key: string): Promise<Value | undefined> {
@@ -57,6 +96,10 @@ export class UserStorage {
   async listCache<Value>(keyPrefix: string): Promise<Value[]> {
     const pairs = await listPairs(this.cachePrefix + keyPrefix);
     return compact(pairs.map(([, text]) => parseCacheEntry(text)?.value as Value | undefined));
+  }
+
+  async listCacheKeys(): Promise<string[]> {
+    return (await listKeys(this.cachePrefix)).map((storageKey) => storageKey.slice(this.cachePrefix.length));
   }
 
   /** A value that does not fit is dropped, together with its stale predecessor. */
@@ -85,21 +128,35 @@ export class UserStorage {
     await this.removeKeys(storageKeys);
   }
 
-  /** Returns the valid durable values whose key starts with `keyPrefix`, by the rest of their key. */
+  async readDurable<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | undefined> {
+    return this.parseDurable(key, await AsyncStorage.getItem(this.durablePrefix + key), schema);
+  }
+
+  /** Returns the durable values whose key starts with `keyPrefix`, by the rest of their key. */
   async listDurable<Value>(keyPrefix: string, schema: z.ZodType<Value>): Promise<Record<string, Value>> {
     const prefix = this.durablePrefix + keyPrefix;
     const pairs = await listPairs(prefix);
     return Object.fromEntries(
-      pairs.flatMap(([key, text]) => {
-        const result = schema.safeParse(parseStoredJson(text));
-        return result.success ? [[key.slice(prefix.length), result.data]] : [];
+      pairs.flatMap(([storageKey, text]) => {
+        const value = this.parseDurable(storageKey, text, schema);
+        return value === undefined ? [] : [[storageKey.slice(prefix.length), value]];
+      }),
+    );
+  }
+
+  /** Until `close`, reports the rest of each durable key with `keyPrefix` that another browser tab changes. */
+  subscribeToDurable(keyPrefix: string, onChange: (keySuffix: string) => Promise<void>): void {
+    const prefix = this.durablePrefix + keyPrefix;
+    this.unsubscribers.push(
+      subscribeToExternalStorageChanges((storageKey) => {
+        if (storageKey.startsWith(prefix)) onChange(storageKey.slice(prefix.length)).catch(this.reportError);
       }),
     );
   }
 
   /** Gives up the cache when storage is full, and throws `device-storage-full` if that is not enough. */
   async writeDurable(key: string, value: unknown): Promise<void> {
-    if (this.isClosed) return;
+    this.assertOpen(key);
     const writeValue = (): Promise<void> => AsyncStorage.setItem(this.durablePrefix + key, JSON.stringify(value));
     await writeValue()
       .catch(() => this.clearCache().then(writeValue))
@@ -108,17 +165,34 @@ export class UserStorage {
       });
   }
 
-  removeDurable(key: string): Promise<void> {
-    return AsyncStorage.removeItem(this.durablePrefix + key);
+  async removeDurable(key: string): Promise<void> {
+    this.assertOpen(key);
+    await AsyncStorage.removeItem(this.durablePrefix + key);
   }
 
   async clearDurable(): Promise<void> {
     await this.removeKeys(await listKeys(this.durablePrefix));
   }
 
-  /** Ignores later writes, so that a pending timer cannot restore data after sign-out. */
+  /**
+   * Ignores later cache writes, so that a pending timer cannot restore data after sign-out.
+   * Later changes of durable values throw `session-expired`, so that no caller takes them for stored.
+   */
   close(): void {
     this.isClosed = true;
+    for (const unsubscribe of this.unsubscribers) unsubscribe();
+  }
+
+  private assertOpen(key: string): void {
+    if (this.isClosed) throw new DomainError('session-expired', `Cannot change key ${key} after close()`);
+  }
+
+  /** A value that does not match `schema` is reported, and stays stored. */
+  private parseDurable<Value>(key: string, text: string | null, schema: z.ZodType<Value>): Value | undefined {
+    if (text === null) return undefined;
+    const { data, success } = schema.safeParse(parseStoredJson(text));
+    if (!success) this.reportError(new Error(`The durable value of key ${key} does not match its schema`));
+    return data;
   }
 
   private async removeKeys(storageKeys: string[]): Promise<void> {

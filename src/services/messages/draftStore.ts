@@ -1,11 +1,12 @@
 // ─── draftStore ──────────────────────────────────────────────────────────────
-// Unsent composer text per timeline. It survives a restart and is never evicted.
+// Unsent composer text per timeline. It survives a restart, and all browser tabs show the same.
 
 import { omit } from 'es-toolkit';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { TimelineKey } from '@domain/messages/message';
 import type { UserStorage } from '../common/userStorage';
+import type { SessionPart } from '../session/sessionPart';
 
 const DRAFT_KEY_PREFIX = 'draft:';
 
@@ -21,14 +22,25 @@ export function getDraftKey({ workspaceId, conversationId, parentId }: TimelineK
   return `${workspaceId}:${conversationId}:${parentId ?? ''}`;
 }
 
-export class DraftStore {
+export class DraftStore implements SessionPart {
   readonly store = createStore<Record<string, Draft>>(() => ({}));
 
   constructor(private readonly storage: UserStorage) {}
 
-  async loadDrafts(): Promise<void> {
+  async restoreState(): Promise<void> {
+    this.storage.subscribeToDurable(DRAFT_KEY_PREFIX, async (draftKey) =>
+      this.setDraft(draftKey, await this.storage.readDurable(DRAFT_KEY_PREFIX + draftKey, draftSchema)),
+    );
     const stored = await this.storage.listDurable(DRAFT_KEY_PREFIX, draftSchema);
     this.store.setState((current) => ({ ...stored, ...current }));
+  }
+
+  listUnsentWorkspaceIds(): string[] {
+    return this.listKeys().map(({ workspaceId }) => workspaceId);
+  }
+
+  async clearWorkspace(workspaceId: string): Promise<void> {
+    for (const key of this.listKeys()) if (key.workspaceId === workspaceId) await this.saveDraft(key, null);
   }
 
   /** Merges `changes` into the draft, and removes a draft that has become empty. */
@@ -58,9 +70,13 @@ export class DraftStore {
   /** Null removes the draft. */
   saveDraft(key: TimelineKey, draft: Draft | null): Promise<void> {
     const draftKey = getDraftKey(key);
-    this.store.setState((drafts) => (draft ? { ...drafts, [draftKey]: draft } : omit(drafts, [draftKey])), true);
+    this.setDraft(draftKey, draft);
     return draft
       ? this.storage.writeDurable(DRAFT_KEY_PREFIX + draftKey, draft)
       : this.storage.removeDurable(DRAFT_KEY_PREFIX + draftKey);
+  }
+
+  private setDraft(draftKey: string, draft: Draft | null | undefined): void {
+    this.store.setState((drafts) => (draft ? { ...drafts, [draftKey]: draft } : omit(drafts, [draftKey])), true);
   }
 }

@@ -1,7 +1,7 @@
 // ─── noteDraftStore ──────────────────────────────────────────────────────────
 // The user's own meeting notes. Every edit is stored on the device at once, and stays until the server has it.
 
-import { debounce } from 'es-toolkit';
+import { debounce, limitAsync } from 'es-toolkit';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { CallKey } from '@domain/calls/call';
@@ -11,6 +11,7 @@ import { DomainError } from '@domain/common/errors';
 import { MAX_NOTE_LENGTH, type NoteSection } from '@domain/notes/meetingNotes';
 import { isConnectionError, normalizeError } from '../common/normalizeError';
 import type { UserStorage } from '../common/userStorage';
+import type { SessionPart } from '../session/sessionPart';
 
 const DRAFT_KEY_PREFIX = 'note:';
 const SAVE_DELAY_MS = SECOND_MS;
@@ -45,10 +46,9 @@ export function resolveDraft(key: CallKey, draft: NoteDraft | undefined, { body,
     : { key, body, base: { body, revision } };
 }
 
-export class NoteDraftStore {
+export class NoteDraftStore implements SessionPart {
   /** By call id. */
   readonly store = createStore<Record<string, NoteDraft>>(() => ({}));
-  private latestSave: Promise<void> = Promise.resolve();
   private readonly abortController = new AbortController();
   private readonly scheduleSave = debounce(() => void this.saveDrafts(), SAVE_DELAY_MS, {
     signal: this.abortController.signal,
@@ -62,7 +62,7 @@ export class NoteDraftStore {
     private readonly loadWriter: () => Promise<NoteWriter>,
   ) {}
 
-  async restoreDrafts(): Promise<void> {
+  async restoreState(): Promise<void> {
     const stored = await this.storage.listDurable(DRAFT_KEY_PREFIX, draftSchema);
     this.store.setState((current) => ({ ...stored, ...current }));
     await this.saveDrafts();
@@ -75,16 +75,9 @@ export class NoteDraftStore {
   }
 
   /** Resolves once every unsaved draft has been tried. A failure is recorded in the draft's `error`. */
-  saveDrafts(): Promise<void> {
-    this.latestSave = this.latestSave.then(async () => {
-      await Promise.all(
-        Object.values(this.store.getState())
-          .filter(hasUnsavedText)
-          .map((draft) => this.saveDraft(draft)),
-      );
-    });
-    return this.latestSave;
-  }
+  readonly saveDrafts = limitAsync(async (): Promise<void> => {
+    await Promise.all(this.listUnsavedDrafts().map((draft) => this.saveDraft(draft)));
+  }, 1);
 
   /** As `saveDrafts`, but throws the failure of the draft of `callId`. */
   async flushDraft(callId: string): Promise<void> {
@@ -93,8 +86,25 @@ export class NoteDraftStore {
     if (draft?.error && hasUnsavedText(draft)) throw draft.error;
   }
 
+  resumeRequests(): Promise<void> {
+    return this.saveDrafts();
+  }
+
+  listUnsentWorkspaceIds(): string[] {
+    return this.listUnsavedDrafts().map(({ key }) => key.workspaceId);
+  }
+
+  async clearWorkspace(workspaceId: string): Promise<void> {
+    for (const draft of this.listUnsavedDrafts())
+      if (draft.key.workspaceId === workspaceId) await this.storeDraft({ ...draft, body: draft.base.body });
+  }
+
   dispose(): void {
     this.abortController.abort();
+  }
+
+  private listUnsavedDrafts(): NoteDraft[] {
+    return Object.values(this.store.getState()).filter(hasUnsavedText);
   }
 
   private storeDraft(draft: NoteDraft): Promise<void> {

@@ -5,6 +5,7 @@ import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { UserStorage } from '../common/userStorage';
+import type { SessionPart } from '../session/sessionPart';
 
 const KEY_PREFIX = 'emoji:';
 const MAX_RECENT_EMOJI_COUNT = 14;
@@ -13,12 +14,12 @@ const preferencesSchema = z.object({ recentEmojis: z.array(z.string()), skinTone
 
 type Preferences = z.output<typeof preferencesSchema>;
 
-export class EmojiPreferences {
+export class EmojiPreferences implements SessionPart {
   readonly store = createStore<Preferences>(() => ({ recentEmojis: [], skinToneIndex: 0 }));
 
   constructor(private readonly storage: UserStorage) {}
 
-  async loadPreferences(): Promise<void> {
+  async restoreState(): Promise<void> {
     const { preferences } = await this.storage.listDurable(KEY_PREFIX, preferencesSchema);
     if (preferences) this.store.setState(preferences);
   }

@@ -34,13 +34,23 @@ test('a durable value that cannot be stored is reported', async () => {
   });
 });
 
-test('a corrupt value reads as missing and leaves the others intact', async () => {
+test('a closed storage refuses to write or remove a durable value', async () => {
   const storage = new UserStorage('u1');
+  await storage.writeDurable('draft', 'unsent');
+  storage.close();
+  await expect(storage.writeDurable('message', 'sent')).rejects.toMatchObject({ code: 'session-expired' });
+  await expect(storage.removeDurable('draft')).rejects.toMatchObject({ code: 'session-expired' });
+  expect(await storage.listDurable('', z.string())).toEqual({ draft: 'unsent' });
+});
+
+test('a corrupt value leaves the others intact, and is reported if it is durable', async () => {
+  const reportError = jest.fn();
+  const storage = new UserStorage('u1', reportError);
+  await storage.writeCache('page', 'cached');
+  await storage.writeDurable('corrupt', 'unsent');
+  await AsyncStorage.multiSet((await AsyncStorage.getAllKeys()).map((key) => [key, '"uns']));
   await storage.writeDurable('valid', 'unsent');
-  await AsyncStorage.multiSet([
-    ['halyard:v1:u1:cache:page', '{"savedAt'],
-    ['halyard:v1:u1:durable:corrupt', '"uns'],
-  ]);
   expect(await storage.readCache('page')).toBeUndefined();
   expect(await storage.listDurable('', z.string())).toEqual({ valid: 'unsent' });
+  expect(reportError.mock.calls).toEqual([[expect.objectContaining({ message: expect.stringContaining('corrupt') })]]);
 });

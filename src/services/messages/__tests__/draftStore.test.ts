@@ -13,6 +13,6 @@ test.each([
   await drafts.removeSentText(key, 'Sent');
 
   const restored = new DraftStore(new UserStorage('u1'));
-  await restored.loadDrafts();
+  await restored.restoreState();
   expect(Object.values(restored.store.getState())).toEqual(expected === '' ? [] : [{ text: expected }]);
 });

@@ -33,8 +33,8 @@ test('text typed just before closing is saved at the next start, merged with the
   await device.setBody('local');
   device.drafts.dispose();
   server.version = { body: 'remote', revision: 1 };
-  await createDevice(device.storageId).drafts.restoreDrafts();
-  await createDevice(device.storageId).drafts.restoreDrafts();
+  await createDevice(device.storageId).drafts.restoreState();
+  await createDevice(device.storageId).drafts.restoreState();
   expect(server.version).toEqual({ body: 'remote\nlocal', revision: 2 });
 });
 

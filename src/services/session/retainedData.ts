@@ -6,15 +6,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import type { FirebaseClient } from '@/config/firebaseClient';
+import { clearOutgoingMedia } from '../auth/clearMediaCache';
 import { callFunction } from '../common/requests';
-import { STORAGE_PREFIX, UserStorage } from '../common/userStorage';
+import { parseStorageKey, UserStorage } from '../common/userStorage';
 import { uploadEntrySchema } from '../media/uploads/uploadEntry';
 import { uploadPersistence } from '../media/uploads/uploadPersistence';
-import { clearOutgoingMedia } from './clearMediaCache';
 import type { SessionIdentity } from './userSession';
 
 const ENDED_SESSION_KEY_PREFIX = 'endedSession:';
-const USER_KEY_PATTERN = new RegExp(`^${STORAGE_PREFIX}([^:]+):(cache|durable):`);
 
 /** Stores `sessionId` beside the user's durable values. Without any, no unsent message needs a cached file. */
 export async function recordEndedSession({ userId, sessionId }: SessionIdentity): Promise<void> {
@@ -37,7 +36,7 @@ export async function eraseObsoleteUserData(
   firebase: FirebaseClient,
   getSignedInUserId: () => string | undefined,
 ): Promise<void> {
-  const userIds = uniq((await AsyncStorage.getAllKeys()).flatMap((key) => USER_KEY_PATTERN.exec(key)?.[1] ?? []));
+  const userIds = uniq((await AsyncStorage.getAllKeys()).flatMap((key) => parseStorageKey(key)?.userId ?? []));
   for (const userId of userIds.filter((id) => id !== getSignedInUserId())) {
     const { sessionId = null } = await new UserStorage(userId).listDurable(ENDED_SESSION_KEY_PREFIX, z.string());
     const { isErasureRequired } = await callFunction(firebase, 'checkDeviceErasure', { userId, sessionId });

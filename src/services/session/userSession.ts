@@ -1,14 +1,15 @@
 // ─── userSession ─────────────────────────────────────────────────────────────
-// The services and local data of the signed-in user. Nothing here outlives a sign-out.
+// Composes the services of the signed-in user, and runs their lifecycle. Nothing here outlives a sign-out.
 
 import { QueryClient } from '@tanstack/react-query';
+import { difference, uniq } from 'es-toolkit';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import type { AppServices } from '../appServices';
+import { fetchUser } from '../auth/account';
 import { callStore } from '../calls/callStore';
 import { connectivityStore, subscribeToReconnection } from '../common/connectivity';
-import { LiveQueryRegistry } from '../common/liveQueries';
+import { ACCOUNT_SCOPE, LiveQueryRegistry } from '../common/liveQueries';
 import { callFunction, runRequest } from '../common/requests';
-import { subscribeToExternalStorageChanges } from '../common/storageEvents';
 import { UserStorage } from '../common/userStorage';
 import { sendFileRange } from '../media/localFiles';
 import type { MediaStore } from '../media/mediaStore';
@@ -23,6 +24,7 @@ import { QUEUE_KEY_PREFIX, SendQueue } from '../messages/sendQueue';
 import { NoteDraftStore } from '../notes/noteDraftStore';
 import { EmojiPreferences } from '../reactions/emojiPreferences';
 import { PendingReactions } from '../reactions/pendingReactions';
+import type { SessionPart } from './sessionPart';
 
 export interface SessionIdentity {
   userId: string;
@@ -46,6 +48,8 @@ export interface UserSession extends SessionIdentity {
   uploadQueue: UploadQueue;
   /** Resumes loads and sends at once. The SDK alone waits out a backoff of up to a minute. */
   restartConnection: () => void;
+  /** Removes the local data of the workspaces that are not in `grantedIds`. */
+  clearLostWorkspaces: (grantedIds: string[]) => Promise<void>;
   dispose: () => void;
 }
 
@@ -60,17 +64,15 @@ export function createQueryClient(): QueryClient {
 }
 
 export function createUserSession({ firebase, crashReporter }: AppServices, identity: SessionIdentity): UserSession {
-  const storage = new UserStorage(identity.userId);
+  const storage = new UserStorage(identity.userId, crashReporter.reportError);
   const queryClient = createQueryClient();
   const liveQueries = new LiveQueryRegistry(firebase, queryClient, storage);
   const emojiPreferences = new EmojiPreferences(storage);
-  emojiPreferences.loadPreferences().catch(crashReporter.reportError);
   const histories = new HistoryRegistry((key) => createMessageReader(firebase, key), storage);
   const drafts = new DraftStore(storage);
   const noteDrafts = new NoteDraftStore(storage, async () =>
     (await runRequest(() => import('../notes/noteWriter'))).createNoteWriter(firebase, identity.userId),
   );
-  noteDrafts.restoreDrafts().catch(crashReporter.reportError);
   const writer = createMessageWriter(firebase);
   const isOnline = (): boolean => connectivityStore.getState().isOnline;
   const sendQueue = new SendQueue({
@@ -91,34 +93,84 @@ export function createUserSession({ firebase, crashReporter }: AppServices, iden
     sendMessage: (message) => sendQueue.enqueueMessage(message),
   });
 
+  const parts: SessionPart[] = [
+    drafts,
+    emojiPreferences,
+    liveQueries,
+    noteDrafts,
+    {
+      resumeRequests: () => histories.retryFailedLoads(),
+      clearWorkspace: (workspaceId) => histories.disposeHistories((cacheKey) => cacheKey.startsWith(`${workspaceId}:`)),
+      dispose: () => histories.disposeHistories(),
+    },
+    { dispose: () => callStore.getState().controls?.hangUp() },
+  ];
+  parts.push({
+    restoreState: () => {
+      storage.subscribeToDurable(QUEUE_KEY_PREFIX, () => sendQueue.reloadEntries());
+      uploadQueue.restoreEntries().catch(crashReporter.reportError);
+      return sendQueue.reloadEntries();
+    },
+    resumeRequests: () => {
+      uploadQueue.startTransfers();
+      return sendQueue.flushEntries();
+    },
+    listUnsentWorkspaceIds: () =>
+      [
+        ...sendQueue.store.getState().entries,
+        ...uploadQueue.store.getState().entries,
+        ...uploadQueue.drafts.store.getState().drafts.map(({ message }) => message),
+      ].map(({ workspaceId }) => workspaceId),
+    clearWorkspace: async (workspaceId) => {
+      for (const entry of sendQueue.store.getState().entries)
+        if (entry.workspaceId === workspaceId) await storage.removeDurable(QUEUE_KEY_PREFIX + entry.id);
+      for (const entry of uploadQueue.store.getState().entries)
+        if (entry.workspaceId === workspaceId) await uploadQueue.discardUpload(entry.id);
+      for (const { message } of uploadQueue.drafts.store.getState().drafts)
+        if (message.workspaceId === workspaceId) await uploadQueue.drafts.discardDraft(message.id);
+      await sendQueue.reloadEntries();
+    },
+    dispose: () => {
+      sendQueue.dispose();
+      uploadQueue.dispose();
+    },
+  });
+  const runOnParts = (runStep: (part: SessionPart) => Promise<void> | void): Promise<unknown> =>
+    Promise.all(parts.map(async (part) => runStep(part)));
+  const restoration = runOnParts((part) => part.restoreState?.()).catch(crashReporter.reportError);
+
   const restartConnection = (): void => {
     writer
       .restartConnection()
-      .then(() => {
-        histories.retryFailedLoads();
-        uploadQueue.startTransfers();
-        void noteDrafts.saveDrafts();
-        return sendQueue.flushEntries();
-      })
+      .then(() => runOnParts((part) => part.resumeRequests?.()))
       .catch(crashReporter.reportError);
   };
   const unsubscribeFromReconnection = subscribeToReconnection(restartConnection);
-  const unsubscribeFromStorage = subscribeToExternalStorageChanges((key) => {
-    if (key.includes(`:${QUEUE_KEY_PREFIX}`)) sendQueue.reloadEntries().catch(crashReporter.reportError);
-  });
-  Promise.all([drafts.loadDrafts(), sendQueue.reloadEntries(), uploadQueue.restoreEntries()]).catch(
-    crashReporter.reportError,
-  );
+
+  let previousGrantedIds: string[] = [];
+  const clearLostWorkspaces = async (grantedIds: string[]): Promise<void> => {
+    const queries = queryClient.getQueryCache().getAll();
+    const scopes = [...previousGrantedIds, ...queries.map(({ queryKey }) => String(queryKey[0]))];
+    previousGrantedIds = grantedIds;
+    scopes.push(...(await storage.listCacheKeys()).flatMap((cacheKey) => cacheKey.split(':', 1)));
+    for (const workspaceId of difference(uniq(scopes), [ACCOUNT_SCOPE, ...grantedIds])) {
+      await runOnParts((part) => (part.listUnsentWorkspaceIds ? undefined : part.clearWorkspace?.(workspaceId)));
+      queryClient.removeQueries({ queryKey: [workspaceId] });
+      await storage.clearCache((cacheKey) => cacheKey.startsWith(`${workspaceId}:`));
+    }
+
+    await restoration;
+    const unsentIds = difference(uniq(parts.flatMap((part) => part.listUnsentWorkspaceIds?.() ?? [])), grantedIds);
+    if (unsentIds.length === 0) return;
+    // A member whose workspace has switched to SSO loses the grant but not the membership, and keeps unsent work.
+    const user = await fetchUser(firebase, identity.userId);
+    for (const workspaceId of difference(unsentIds, user?.workspaceIds ?? []))
+      await runOnParts((part) => part.clearWorkspace?.(workspaceId));
+  };
 
   const dispose = (): void => {
-    callStore.getState().controls?.hangUp();
     unsubscribeFromReconnection();
-    unsubscribeFromStorage();
-    noteDrafts.dispose();
-    sendQueue.dispose();
-    uploadQueue.dispose();
-    histories.disposeHistories();
-    liveQueries.dispose();
+    for (const part of parts) part.dispose?.();
     storage.close();
   };
   return {
@@ -137,6 +189,7 @@ export function createUserSession({ firebase, crashReporter }: AppServices, iden
     storage,
     uploadQueue,
     restartConnection,
+    clearLostWorkspaces,
     dispose,
   };
 }

@@ -8,11 +8,10 @@ import { connectivityStore } from '../../common/connectivity';
 import { callFunction } from '../../common/requests';
 import { buildPreview } from '../../media/previews/filePreview';
 import { uploadPersistence } from '../../media/uploads/uploadPersistence';
-import { fetchUser } from '../account';
-import { clearLostWorkspaces } from '../lostWorkspaces';
+import { fetchUser } from '../../auth/account';
 import { eraseObsoleteUserData } from '../retainedData';
-import { SessionController } from '../sessionController';
-import { writeStoredSession } from '../storedSession';
+import { SessionController } from '../../auth/sessionController';
+import { writeStoredSession } from '../../auth/storedSession';
 
 const mockDeletedDirectoryNames = [];
 
@@ -23,7 +22,7 @@ jest.mock('expo-file-system', () => ({
   },
 }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-jest.mock('../account');
+jest.mock('../../auth/account');
 jest.mock('../../common/requests', () => ({ ...jest.requireActual('../../common/requests'), callFunction: jest.fn() }));
 
 const services = createDevelopmentServices(createStackAddress('127.0.0.1', 8200));
@@ -76,11 +75,11 @@ test('unsent items are discarded with a membership, and stay when only the grant
   for (const workspaceId of workspaceIds) await storeUnsentItems(workspaceId);
 
   fetchUser.mockRejectedValueOnce(new DomainError('unreachable'));
-  await expect(clearLostWorkspaces(session, ['granted'])).rejects.toMatchObject({ code: 'unreachable' });
+  await expect(session.clearLostWorkspaces(['granted'])).rejects.toMatchObject({ code: 'unreachable' });
   expect(await Promise.all(workspaceIds.map(countDurableValues))).toEqual([4, 4, 4]);
 
   fetchUser.mockResolvedValue({ workspaceIds: ['granted', 'switched'] });
-  await clearLostWorkspaces(session, ['granted']);
+  await session.clearLostWorkspaces(['granted']);
   expect(await Promise.all(workspaceIds.map(countDurableValues))).toEqual([4, 4, 0]);
   expect(retainedFileKeys.size).toBe(2);
 });
@@ -93,7 +92,7 @@ test('an unsent recording is discarded with the membership', async () => {
   });
   expect([await countDurableValues('removed'), retainedFileKeys.size]).toEqual([1, 1]);
   fetchUser.mockResolvedValue({ workspaceIds: [] });
-  await clearLostWorkspaces(session, []);
+  await session.clearLostWorkspaces([]);
   expect([await countDurableValues('removed'), retainedFileKeys.size]).toEqual([0, 0]);
 });
 
