@@ -1,96 +1,73 @@
 // ─── createFunctions ─────────────────────────────────────────────────────────
 // Builds every deployed function from the dependencies that an entry point supplies.
+// Each is a Cloud Run service that counts against the project's CPU quota, so a test limits their number.
 
-import { mapValues } from 'es-toolkit';
+import { mapValues, pick } from 'es-toolkit';
 import { onDocumentDeleted, onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
+import { onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
+import type { CallableRouterName } from '@domain/callableRoutes';
 import { createCallableInvoker } from './access/callableInvoker';
-import { handleUserUpdate } from './auth/userTrigger';
-import { createNotificationEndpoint } from './billing/storeNotifications';
+import { createNotificationHandler } from './billing/storeNotifications';
 import { callableHandlers } from './callableHandlers';
-import { handleCallChange } from './calls/callTrigger';
-import { removeFormerMemberConnection, removeRevokedConnections } from './calls/removeLostConnections';
-import { createHttpsCallable } from './common/callable';
-import { decodeSnapshot } from './common/decodeSnapshot';
-import type { Dependencies } from './common/dependencies';
-import { decodeMessageChange } from './messages/messageChange';
-import { handleMessageChange } from './messageTrigger';
-import { finalizeCallNotes, refreshNotesCard } from './notes/notesCard';
-import { removeLostNotifications } from './notifications/removeLostNotifications';
-import { scheduledHandlers } from './scheduledHandlers';
-import { createSsoCallback } from './sso/ssoCallback';
-import { applySsoPolicy } from './sso/ssoPolicy';
-import { handleTaskChange } from './tasks/taskTrigger';
-import { handleMemberStatusChange } from './workspaces/memberStatusTrigger';
+import { createCallableRouter } from './callableRouter';
+import type { Dependencies, HttpHandler } from './common/dependencies';
+import { runTrigger, type DocumentChange, type FunctionResources, type Trigger } from './common/trigger';
+import { runDueHandlers } from './scheduledHandlers';
+import { handleSsoCallback } from './sso/ssoCallback';
+import { triggers } from './triggers';
 
-export function createFunctions(dependencies: Dependencies): Record<string, unknown> {
+type FunctionOptions = Omit<FunctionResources, 'hasSecrets'> & { secrets: string[] };
+
+const DEFAULT_RESOURCES = { maxInstances: 10, memory: '512MiB', timeoutSeconds: 60 } as const;
+
+const callableRouters: Record<CallableRouterName, FunctionResources> = {
+  routeCallable: { hasSecrets: true, maxInstances: 20 },
+  routeLongCallable: { hasSecrets: true, memory: '1GiB', timeoutSeconds: 540 },
+};
+
+/** Other parties store these functions' URLs. A handler receives every path below its function's name. */
+const httpHandlers: Record<string, HttpHandler> = {
+  handleSsoCallback,
+  receiveAppStoreNotification: createNotificationHandler('appStore'),
+  receiveGooglePlayNotification: createNotificationHandler('googlePlay'),
+};
+
+function createTriggerFunction(dependencies: Dependencies, trigger: Trigger, functionOptions: FunctionOptions): unknown {
+  // A local stack needs no secret, so only withholding the services lets a test notice a wrong `hasSecrets`.
+  const availableDependencies = trigger.hasSecrets
+    ? dependencies
+    : (pick(dependencies, ['auth', 'clock', 'firestore']) as Dependencies);
+  const handleEvent = (time: string, change: DocumentChange): Promise<void> =>
+    runTrigger(availableDependencies, trigger, change, Date.parse(time));
+  const options = { ...functionOptions, document: trigger.document, retry: true };
+  if (trigger.eventType === 'delete')
+    return onDocumentDeleted(options, ({ time, params, data }) => handleEvent(time, { params, before: data, after: undefined }));
+  const createFunction = trigger.eventType === 'update' ? onDocumentUpdated : onDocumentWritten;
+  return createFunction(options, ({ time, params, data }) =>
+    handleEvent(time, { params, before: data?.before, after: data?.after }),
+  );
+}
+
+/** `secretNames` are the Secret Manager secrets from which `dependencies` read their settings. */
+export function createFunctions(dependencies: Dependencies, secretNames: string[] = []): Record<string, unknown> {
+  const getOptions = (resources: FunctionResources): FunctionOptions => ({
+    ...DEFAULT_RESOURCES,
+    ...pick(resources, ['concurrency', 'maxInstances', 'memory', 'timeoutSeconds']),
+    secrets: resources.hasSecrets ? secretNames : [],
+  });
   const invokeCallable = createCallableInvoker(callableHandlers, dependencies);
   return {
-    ...mapValues(callableHandlers, (_handler, name) => createHttpsCallable(invokeCallable, name)),
-    ...mapValues(scheduledHandlers, ({ intervalMinutes, runHandler }) =>
-      onSchedule({ schedule: `every ${intervalMinutes} minutes`, timeoutSeconds: 540 }, () => runHandler(dependencies)),
+    ...mapValues(callableRouters, (resources, routerName) =>
+      onCall(getOptions(resources), createCallableRouter(routerName, invokeCallable)),
     ),
-    processUserUpdate: onDocumentUpdated({ document: 'users/{userId}', retry: true }, ({ params }) =>
-      handleUserUpdate(dependencies, params.userId),
+    ...mapValues(httpHandlers, (handleRequest) =>
+      onRequest(getOptions({ hasSecrets: true }), (request, response) => handleRequest(dependencies, request, response)),
     ),
-    processGrantsWrite: onDocumentWritten({ document: 'sessionGrants/{userId}', retry: true }, ({ params }) =>
-      removeRevokedConnections(dependencies, params.userId),
-    ),
-    processCallWrite: onDocumentWritten(
-      { document: 'workspaces/{workspaceId}/conversations/{conversationId}/calls/{callId}', retry: true },
-      ({ data }) =>
-        Promise.all([
-          handleCallChange(dependencies, decodeSnapshot(data?.before), decodeSnapshot(data?.after)),
-          finalizeCallNotes(dependencies, decodeSnapshot(data?.after)),
-        ]),
-    ),
-    processTaskWrite: onDocumentWritten(
-      { document: 'workspaces/{workspaceId}/tasks/{taskId}', retry: true },
-      ({ data }) => handleTaskChange(dependencies, decodeSnapshot(data?.before), decodeSnapshot(data?.after)),
-    ),
-    receiveAppStoreNotification: createNotificationEndpoint(dependencies, 'appStore'),
-    receiveGooglePlayNotification: createNotificationEndpoint(dependencies, 'googlePlay'),
-    handleSsoCallback: createSsoCallback(dependencies),
-    processSsoConnectionUpdate: onDocumentUpdated(
-      { document: 'ssoConnections/{workspaceId}', retry: true, timeoutSeconds: 540 },
-      async ({ params, data }) => {
-        if (data?.before.get('active.revision') !== data?.after.get('active.revision'))
-          await applySsoPolicy(dependencies, params.workspaceId);
-      },
-    ),
-    processMemberUpdate: onDocumentUpdated(
-      { document: 'workspaces/{workspaceId}/members/{userId}', retry: true },
-      async ({ params, data }) => {
-        if (data?.before.get('status') !== data?.after.get('status'))
-          await handleMemberStatusChange(dependencies, params);
-      },
-    ),
-    processNoteSectionWrite: onDocumentWritten(
-      {
-        document: 'workspaces/{workspaceId}/conversations/{conversationId}/meetingNotes/{callId}/noteSections/{userId}',
-        retry: true,
-      },
-      ({ params }) => refreshNotesCard(dependencies, params),
-    ),
-    processMembershipDeletion: onDocumentDeleted(
-      { document: 'workspaces/{workspaceId}/members/{userId}/conversationMemberships/{conversationId}', retry: true },
-      ({ params }) =>
-        Promise.all([
-          removeLostNotifications(dependencies, params),
-          removeFormerMemberConnection(dependencies, params),
-        ]),
-    ),
-    processMessageWrite: onDocumentWritten(
-      // Decoding the images of link previews needs more than the default memory.
-      {
-        document: 'workspaces/{workspaceId}/conversations/{conversationId}/messages/{messageId}',
-        retry: true,
-        memory: '1GiB',
-      },
-      async ({ params, data }) => {
-        const change = decodeMessageChange(params, data);
-        if (change) await handleMessageChange(dependencies, change);
-      },
+    ...mapValues(triggers, (trigger) => createTriggerFunction(dependencies, trigger, getOptions(trigger))),
+    runSchedule: onSchedule(
+      { ...getOptions({ hasSecrets: true, maxInstances: 2, timeoutSeconds: 540 }), schedule: '* * * * *' },
+      ({ scheduleTime }) => runDueHandlers(dependencies, Date.parse(scheduleTime)),
     ),
   };
 }

@@ -5,12 +5,12 @@ import { lookup, Resolver } from 'node:dns/promises';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { setGlobalOptions } from 'firebase-functions/options';
 import { createAppStoreVerifier } from './billing/appStoreVerifier';
 import { createGooglePlayVerifier } from './billing/googlePlayVerifier';
 import { createIceServerSource } from './calls/iceServers';
 import { createJanusRoomProvider } from './calls/janusRoomProvider';
 import { peerRoomProvider } from './calls/peerRoomProvider';
+import type { Dependencies } from './common/dependencies';
 import { createOutboundFetch, isPublicDestination } from './common/outboundHttp';
 import { createFunctions } from './createFunctions';
 import { createS3ObjectStore } from './media/s3ObjectStore';
@@ -20,10 +20,8 @@ import { createGorushSender } from './notifications/gorushSender';
 import { readSettings, SECRET_NAME } from './settings';
 
 const app = initializeApp();
-setGlobalOptions({ secrets: [SECRET_NAME] });
 
-// Firebase discovers functions among the properties of a CommonJS module.
-module.exports = createFunctions({
+const dependencies: Dependencies = {
   auth: getAuth(app),
   callRoomProvider: process.env.JANUS_URL ? createJanusRoomProvider(() => readSettings('janus')) : peerRoomProvider,
   clock: { getTime: Date.now },
@@ -44,4 +42,7 @@ module.exports = createFunctions({
   },
   summarizer: createLlamaSummarizer(() => readSettings('summarizer')),
   transcriber: createWhisperTranscriber(() => readSettings('transcriber')),
-});
+};
+
+// Firebase discovers functions among the properties of a CommonJS module.
+module.exports = createFunctions(dependencies, [SECRET_NAME]);

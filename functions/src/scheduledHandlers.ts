@@ -1,6 +1,8 @@
 // ─── scheduledHandlers ───────────────────────────────────────────────────────
-// All periodic work by function name. Cloud Scheduler runs it in production, and `npm run dev` on a timer.
+// All periodic work. One Cloud Scheduler job runs what is due each minute, and `npm run dev` uses a timer.
 
+import { error as logError } from 'firebase-functions/logger';
+import { MINUTE_MS } from '@domain/common/durations';
 import { refreshExpiredEntitlements } from './billing/entitlements';
 import { removeStaleCallConnections } from './calls/callTimeouts';
 import type { Dependencies } from './common/dependencies';
@@ -23,3 +25,15 @@ export const scheduledHandlers: Record<string, ScheduledHandler> = {
   removeStaleCallConnections: { intervalMinutes: 1, runHandler: removeStaleCallConnections },
   sendDueReminders: { intervalMinutes: 1, runHandler: sendDueReminders },
 };
+
+/** Runs the handlers whose interval divides the minute of `scheduleTime`. A failure of one does not stop the others. */
+export async function runDueHandlers(dependencies: Dependencies, scheduleTime: number): Promise<void> {
+  const minuteIndex = Math.floor(scheduleTime / MINUTE_MS);
+  await Promise.all(
+    Object.entries(scheduledHandlers)
+      .filter(([, { intervalMinutes }]) => minuteIndex % intervalMinutes === 0)
+      .map(([name, { runHandler }]) =>
+        runHandler(dependencies).catch((error: unknown) => logError(`Scheduled handler ${name} failed`, error)),
+      ),
+  );
+}

@@ -7,6 +7,7 @@ import { restoreAppLock } from './auth/appLock';
 import { restorePendingLink } from './auth/pendingLinkStore';
 import { SessionController } from './auth/sessionController';
 import { connectivityStore, startConnectivityMonitor } from './common/connectivity';
+import { subscribeToCallableErrors } from './common/requests';
 import { registerBackgroundDelivery } from './messages/backgroundDelivery';
 import { unregisterDeviceWhenSignedOut } from './notifications/pushRegistration';
 import { migrateDeviceStorage } from './session/deviceMigrations';
@@ -20,6 +21,7 @@ export interface RunningServices extends AppServices {
 export function startServices(services: AppServices): RunningServices {
   const sessionController = new SessionController(services);
   unregisterDeviceWhenSignedOut(services.pushService, sessionController);
+  subscribeToCallableErrors((error) => error.code === 'server-error' && services.crashReporter.reportError(error));
   onlineManager.setEventListener((setOnline) => connectivityStore.subscribe(({ isOnline }) => setOnline(isOnline)));
   const { reportError } = services.crashReporter;
   const restoration = migrateDeviceStorage(reportError)

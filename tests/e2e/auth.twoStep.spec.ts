@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { range } from 'es-toolkit';
+import { formatCallablePath } from '@domain/callableRoutes';
 import { callableContracts } from '@domain/callables';
 import { getMessagesPath } from '@domain/messages/message';
 import { getStackAddress } from '@dev/stack/stackEnvironment';
@@ -88,7 +89,7 @@ test('a password alone reads nothing and calls nothing, and five failures lock t
   for (const path of [...accountPaths, `workspaces/${team.general.workspaceId}`, getMessagesPath(team.general)]) {
     expect((await request.get(`${documentsUrl}/${path}`, { headers })).status(), path).toBe(403);
   }
-  const callUrl = `${getServiceUrl(getStackAddress(), 'functions')}/${DEMO_PROJECT_ID}/us-central1/createLoginCode`;
+  const callUrl = `${getServiceUrl(getStackAddress(), 'functions')}/${DEMO_PROJECT_ID}/us-central1/${formatCallablePath('createLoginCode')}`;
   expect((await request.post(callUrl, { headers, data: { data: {} } })).status()).toBe(401);
   for (const [name] of Object.entries(callableContracts).filter(([, { access }]) => access !== 'public')) {
     await expect(backend.callFunction({ userId: localId }, name, {}), name).rejects.toMatchObject({

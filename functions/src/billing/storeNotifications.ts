@@ -1,11 +1,10 @@
 // ─── storeNotifications ──────────────────────────────────────────────────────
 // The endpoints to which the stores report renewals, cancellations and refunds.
 
-import { onRequest, type HttpsFunction } from 'firebase-functions/https';
 import { warn } from 'firebase-functions/logger';
 import type { StoreName } from '@domain/billing/receipt';
 import { DomainError } from '@domain/common/errors';
-import type { Dependencies } from '../common/dependencies';
+import type { Dependencies, HttpHandler } from '../common/dependencies';
 import type { StoreNotification } from '../ports/receiptVerifier';
 import { recordTransaction } from './recordTransaction';
 
@@ -28,8 +27,8 @@ export async function handleStoreNotification(
   }
 }
 
-export function createNotificationEndpoint(dependencies: Dependencies, store: StoreName): HttpsFunction {
-  return onRequest(async (request, response) => {
+export function createNotificationHandler(store: StoreName): HttpHandler {
+  return async (dependencies, request, response) => {
     response.sendStatus(request.method === 'POST' ? await handleStoreNotification(dependencies, store, request) : 405);
-  });
+  };
 }

@@ -3,6 +3,7 @@
 
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import type { onRequest } from 'firebase-functions/https';
 import type { StoreName } from '@domain/billing/receipt';
 import type { CallRoomProvider, IceServerSource } from '../ports/callRoomProvider';
 import type { ObjectStore } from '../ports/objectStore';
@@ -38,3 +39,9 @@ export interface Dependencies {
   summarizer: Summarizer;
   transcriber: Transcriber;
 }
+
+/** Takes Express's request and response after `dependencies`. */
+export type HttpHandler = (
+  dependencies: Dependencies,
+  ...exchange: Parameters<Parameters<typeof onRequest>[0]>
+) => Promise<void>;

@@ -1,13 +1,12 @@
 // ─── ssoCallback ─────────────────────────────────────────────────────────────
 // The HTTP endpoint that receives a provider's response, and redirects to the app with a code or an error.
 
-import { onRequest, type HttpsFunction } from 'firebase-functions/https';
 import { warn } from 'firebase-functions/logger';
 import { z } from 'zod';
 import { DomainError, type ErrorCode } from '@domain/common/errors';
 import { truncateText } from '@domain/common/text';
 import { getSsoReturnUrl } from '@domain/sso/ssoReturn';
-import type { Dependencies } from '../common/dependencies';
+import type { Dependencies, HttpHandler } from '../common/dependencies';
 import { getConnectionRecords } from './connectionStore';
 import { connectProvider } from './connectProvider';
 import { consumeAttempt, issueSsoCode, selectConnection, type SsoAttempt } from './ssoAttempts';
@@ -65,13 +64,11 @@ export async function processSsoResponse(
   return `${getSsoReturnUrl(platform, dependencies.getSsoSettings().WEB_URL)}?${query.toString()}`;
 }
 
-export function createSsoCallback(dependencies: Dependencies): HttpsFunction {
-  return onRequest(async (request, response) => {
+export const handleSsoCallback: HttpHandler = async (dependencies, request, response) => {
     const { pathname, searchParams } = new URL(request.url, dependencies.getSsoSettings().SSO_CALLBACK_URL);
     const parameters = request.method === 'POST' ? new URLSearchParams(String(request.rawBody)) : searchParams;
     const returnUrl = await processSsoResponse(dependencies, pathname.split('/').at(-1) ?? '', parameters);
     response.set('Cache-Control', 'no-store');
     if (returnUrl === null) response.status(400).type('text').send(UNKNOWN_ATTEMPT_TEXT);
     else response.redirect(303, returnUrl);
-  });
-}
+};

@@ -8,7 +8,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useBillingService } from '@/hooks/billing/useBillingService';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useIsAppActive } from '@/hooks/common/useLayout';
-import { isConnectionError } from '@/services/common/normalizeError';
+import { isTransientError } from '@/services/common/normalizeError';
 
 export function PurchaseRecovery(): null {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function PurchaseRecovery(): null {
     if (!billingService.isStoreAvailable || !isOnline || !isAppActive) return;
     billingService.completeInterruptedPurchases().then(
       (statuses) => statuses.includes('recorded') && showToast({ text: t('billing.interruptedPurchaseCompleted') }),
-      (error: unknown) => !isConnectionError(error) && crashReporter.reportError(error),
+      (error: unknown) => !isTransientError(error) && crashReporter.reportError(error),
     );
   }, [billingService, crashReporter, isAppActive, isOnline, t]);
   return null;

@@ -27,6 +27,9 @@ import {
 
 export const errors = {
   internal: 'Something went wrong. Please try again.',
+  'server-error': 'Halyard’s server ran into a problem. Please try again in a moment.',
+  'server-updating': 'Halyard is updating. Please try again in a few minutes.',
+  'client-outdated': 'This version of Halyard is out of date. Update it to continue.',
   offline: 'You’re offline. This needs a connection.',
   unreachable: 'Can’t reach Halyard. Check your connection and try again.',
   'invalid-request': 'That can’t be done. Check what you entered and try again.',

@@ -7,7 +7,7 @@ import { CALL_HEARTBEAT_INTERVAL_MS, getRingDeadline } from '@domain/calls/callT
 import { SECOND_MS } from '@domain/common/durations';
 import { DomainError, type ErrorCode } from '@domain/common/errors';
 import type { Unsubscribe } from '../common/collections';
-import { isConnectionError, normalizeError } from '../common/normalizeError';
+import { isTransientError, normalizeError } from '../common/normalizeError';
 import type { CallPlatform } from './callPlatform';
 import type { CallServer } from './callServer';
 import { callStore, type CallControls, type CallRequest } from './callStore';
@@ -96,7 +96,7 @@ export class CallSession {
       else this.scheduleHeartbeat();
     } catch (cause) {
       const error = normalizeError(cause);
-      if (callKey && isConnectionError(error)) this.scheduleRecovery(RETRY_DELAY_MS);
+      if (callKey && isTransientError(error)) this.scheduleRecovery(RETRY_DELAY_MS);
       else if (callKey && TRANSIENT_REJOIN_CODES.includes(error.code)) this.scheduleRecovery(REJOIN_RETRY_DELAY_MS);
       else this.endSession(error);
     } finally {

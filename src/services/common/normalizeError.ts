@@ -16,10 +16,7 @@ const ERROR_CODES_BY_FIREBASE_CODE: Record<string, ErrorCode> = {
   'auth/weak-password': 'password-length',
   'auth/wrong-password': 'credentials-invalid',
   'functions/deadline-exceeded': 'unreachable',
-  // The Functions SDK reports a failed fetch as `internal`.
-  'functions/internal': 'unreachable',
   'functions/unauthenticated': 'session-expired',
-  'functions/unavailable': 'unreachable',
   'deadline-exceeded': 'unreachable',
   'not-found': 'not-found',
   'permission-denied': 'access-denied',
@@ -33,6 +30,13 @@ const firebaseErrorSchema = z.object({
     .optional(),
 });
 
+function mapFirebaseCode(code: string, message: string): ErrorCode {
+  if (!code.startsWith('functions/')) return ERROR_CODES_BY_FIREBASE_CODE[code] ?? 'internal';
+  // The SDK reports a failed fetch as `functions/internal`, like a response with status 500. Only the HTTP status
+  // at the end of its message tells them apart.
+  return ERROR_CODES_BY_FIREBASE_CODE[code] ?? (message.endsWith('[0]') ? 'unreachable' : 'server-error');
+}
+
 export function normalizeError(error: unknown): DomainError {
   if (error instanceof DomainError) return error;
   // Expo throws an AsyncRequireError when it cannot download lazily loaded code.
@@ -40,7 +44,7 @@ export function normalizeError(error: unknown): DomainError {
     return new DomainError('unreachable', error.message);
   const { code = '', details } = firebaseErrorSchema.safeParse(error).data ?? {};
   return new DomainError(
-    details?.code ?? ERROR_CODES_BY_FIREBASE_CODE[code] ?? 'internal',
+    details?.code ?? mapFirebaseCode(code, String(error)),
     String(error),
     details?.values,
   );
@@ -49,4 +53,10 @@ export function normalizeError(error: unknown): DomainError {
 export function isConnectionError(error: unknown): boolean {
   const { code } = normalizeError(error);
   return code === 'offline' || code === 'unreachable';
+}
+
+/** Whether the same request can succeed later: the failure was the connection's or the server's. */
+export function isTransientError(error: unknown): boolean {
+  const { code } = normalizeError(error);
+  return isConnectionError(error) || code === 'server-error' || code === 'server-updating';
 }

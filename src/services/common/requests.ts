@@ -3,8 +3,10 @@
 
 import { httpsCallable } from 'firebase/functions';
 import pTimeout from 'p-timeout';
+import { formatCallablePath } from '@domain/callableRoutes';
 import { callableContracts, type CallableInput, type CallableName, type CallableResponse } from '@domain/callables';
 import { SECOND_MS } from '@domain/common/durations';
+import type { DomainError } from '@domain/common/errors';
 import { parseInput } from '@domain/common/validation';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { assertOnline } from './connectivity';
@@ -13,6 +15,14 @@ import { normalizeError } from './normalizeError';
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 /** Allows for a cold start. */
 const CALLABLE_TIMEOUT_MS = 30 * SECOND_MS;
+
+const callableErrorListeners = new Set<(error: DomainError) => void>();
+
+/** `onError` receives every failure of a callable, including those that the caller handles. */
+export function subscribeToCallableErrors(onError: (error: DomainError) => void): () => void {
+  callableErrorListeners.add(onError);
+  return () => callableErrorListeners.delete(onError);
+}
 
 export async function runRequest<Result>(
   startRequest: () => Promise<Result>,
@@ -34,8 +44,13 @@ export async function callFunction<Name extends CallableName>(
   timeoutMs: number = CALLABLE_TIMEOUT_MS,
 ): Promise<CallableResponse<Name>> {
   parseInput(callableContracts[name].request, input);
-  const callable = httpsCallable<CallableInput<Name>, CallableResponse<Name>>(firebase.functions, name, {
+  const callable = httpsCallable<CallableInput<Name>, CallableResponse<Name>>(firebase.functions, formatCallablePath(name), {
     timeout: timeoutMs,
   });
-  return (await runRequest(() => callable(input), timeoutMs)).data;
+  try {
+    return (await runRequest(() => callable(input), timeoutMs)).data;
+  } catch (error) {
+    for (const onError of callableErrorListeners) onError(normalizeError(error));
+    throw error;
+  }
 }

@@ -9,7 +9,7 @@ import type { CallKey } from '@domain/calls/call';
 import { SECOND_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
 import { MAX_CHUNK_AGE_MS } from '@domain/notes/notesCallables';
-import { isConnectionError } from '../common/normalizeError';
+import { isTransientError } from '../common/normalizeError';
 import type { AudioChunk, ChunkRecorderOptions } from './audioChunk';
 import { recordChunks } from './chunkRecorder';
 
@@ -33,7 +33,7 @@ async function deliverChunk(
     await options.sendChunk({ ...request, ageMs: clamp(Date.now() - endedAt, 0, MAX_CHUNK_AGE_MS) });
     options.onResult(null);
   } catch (error) {
-    if (!isConnectionError(error) || Date.now() + RETRY_DELAY_MS - endedAt > MAX_CHUNK_AGE_MS)
+    if (!isTransientError(error) || Date.now() + RETRY_DELAY_MS - endedAt > MAX_CHUNK_AGE_MS)
       return options.onResult(new DomainError('transcription-failed', String(error)));
     await delay(RETRY_DELAY_MS);
     await deliverChunk(request, endedAt, options);

@@ -1,0 +1,15 @@
+// ─── conversationHandlers ────────────────────────────────────────────────────
+// The handlers of this area's callables.
+
+import { addChannelMembers, createChannel, joinChannel, leaveChannel, setChannelArchived, updateChannel } from './channels';
+import { openDirectConversation } from './directConversations';
+
+export const conversationHandlers = {
+  addChannelMembers,
+  createChannel,
+  joinChannel,
+  leaveChannel,
+  openDirectConversation,
+  setChannelArchived,
+  updateChannel,
+};

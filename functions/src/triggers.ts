@@ -1,0 +1,89 @@
+// ─── triggers ────────────────────────────────────────────────────────────────
+// The Firestore triggers by function name. Each is a deployed function, so a collection has at most one.
+
+import { handleUserUpdate } from './auth/userTrigger';
+import { handleCallChange } from './calls/callTrigger';
+import { removeFormerMemberConnection, removeRevokedConnections } from './calls/removeLostConnections';
+import { decodeSnapshot } from './common/decodeSnapshot';
+import { defineTrigger, type Trigger } from './common/trigger';
+import { decodeMessageChange } from './messages/messageChange';
+import { handleMessageChange } from './messageTrigger';
+import { finalizeCallNotes, refreshNotesCard } from './notes/notesCard';
+import { removeLostNotifications } from './notifications/removeLostNotifications';
+import { applySsoPolicy } from './sso/ssoPolicy';
+import { handleTaskChange } from './tasks/taskTrigger';
+import { handleMemberStatusChange } from './workspaces/memberStatusTrigger';
+
+export const triggers: Record<string, Trigger> = {
+  processUserUpdate: defineTrigger({
+    document: 'users/{userId}',
+    eventType: 'update',
+    hasSecrets: false,
+    handleChange: (dependencies, { params }) => handleUserUpdate(dependencies, params.userId),
+  }),
+  processGrantsWrite: defineTrigger({
+    document: 'sessionGrants/{userId}',
+    eventType: 'write',
+    hasSecrets: false,
+    handleChange: (dependencies, { params }) => removeRevokedConnections(dependencies, params.userId),
+  }),
+  processSsoConnectionUpdate: defineTrigger({
+    document: 'ssoConnections/{workspaceId}',
+    eventType: 'update',
+    watchedField: 'active.revision',
+    hasSecrets: false,
+    timeoutSeconds: 540,
+    handleChange: (dependencies, { params }) => applySsoPolicy(dependencies, params.workspaceId),
+  }),
+  processMemberUpdate: defineTrigger({
+    document: 'workspaces/{workspaceId}/members/{userId}',
+    eventType: 'update',
+    watchedField: 'status',
+    hasSecrets: false,
+    handleChange: (dependencies, { params }) => handleMemberStatusChange(dependencies, params),
+  }),
+  processMembershipDeletion: defineTrigger({
+    document: 'workspaces/{workspaceId}/members/{userId}/conversationMemberships/{conversationId}',
+    eventType: 'delete',
+    hasSecrets: false,
+    handleChange: (dependencies, { params }) =>
+      Promise.all([removeLostNotifications(dependencies, params), removeFormerMemberConnection(dependencies, params)]),
+  }),
+  processTaskWrite: defineTrigger({
+    document: 'workspaces/{workspaceId}/tasks/{taskId}',
+    eventType: 'write',
+    hasSecrets: true,
+    handleChange: (dependencies, { before, after }) =>
+      handleTaskChange(dependencies, decodeSnapshot(before), decodeSnapshot(after)),
+  }),
+  processMessageWrite: defineTrigger({
+    document: 'workspaces/{workspaceId}/conversations/{conversationId}/messages/{messageId}',
+    eventType: 'write',
+    // Every write sets it, except a migration's.
+    watchedField: 'updatedAt',
+    hasSecrets: true,
+    maxInstances: 20,
+    // For decoding the images of link previews.
+    memory: '1GiB',
+    handleChange: async (dependencies, { params, before, after }) => {
+      const change = decodeMessageChange(params, before && after && { before, after });
+      if (change) await handleMessageChange(dependencies, change);
+    },
+  }),
+  processCallWrite: defineTrigger({
+    document: 'workspaces/{workspaceId}/conversations/{conversationId}/calls/{callId}',
+    eventType: 'write',
+    hasSecrets: true,
+    handleChange: (dependencies, { before, after }) =>
+      Promise.all([
+        handleCallChange(dependencies, decodeSnapshot(before), decodeSnapshot(after)),
+        finalizeCallNotes(dependencies, decodeSnapshot(after)),
+      ]),
+  }),
+  processNoteSectionWrite: defineTrigger({
+    document: 'workspaces/{workspaceId}/conversations/{conversationId}/meetingNotes/{callId}/noteSections/{userId}',
+    eventType: 'write',
+    hasSecrets: false,
+    handleChange: (dependencies, { params }) => refreshNotesCard(dependencies, params),
+  }),
+};

@@ -1,0 +1,19 @@
+// ─── workspaceHandlers ───────────────────────────────────────────────────────
+// The handlers of this area's callables.
+
+import { createInvite, joinWorkspace, listInvites, previewInvite, revokeInvite } from './invites';
+import { leaveWorkspace, removeWorkspaceMember, setMemberRole } from './memberAdministration';
+import { createWorkspace, updateWorkspace } from './workspaces';
+
+export const workspaceHandlers = {
+  createInvite,
+  createWorkspace,
+  joinWorkspace,
+  leaveWorkspace,
+  listInvites,
+  previewInvite,
+  removeWorkspaceMember,
+  revokeInvite,
+  setMemberRole,
+  updateWorkspace,
+};
