@@ -33,7 +33,11 @@ const httpHandlers: Record<string, HttpHandler> = {
   receiveGooglePlayNotification: createNotificationHandler('googlePlay'),
 };
 
-function createTriggerFunction(dependencies: Dependencies, trigger: Trigger, functionOptions: FunctionOptions): unknown {
+function createTriggerFunction(
+  dependencies: Dependencies,
+  trigger: Trigger,
+  functionOptions: FunctionOptions,
+): unknown {
   // A local stack needs no secret, so only withholding the services lets a test notice a wrong `hasSecrets`.
   const availableDependencies = trigger.hasSecrets
     ? dependencies
@@ -42,7 +46,9 @@ function createTriggerFunction(dependencies: Dependencies, trigger: Trigger, fun
     runTrigger(availableDependencies, trigger, change, Date.parse(time));
   const options = { ...functionOptions, document: trigger.document, retry: true };
   if (trigger.eventType === 'delete')
-    return onDocumentDeleted(options, ({ time, params, data }) => handleEvent(time, { params, before: data, after: undefined }));
+    return onDocumentDeleted(options, ({ time, params, data }) =>
+      handleEvent(time, { params, before: data, after: undefined }),
+    );
   const createFunction = trigger.eventType === 'update' ? onDocumentUpdated : onDocumentWritten;
   return createFunction(options, ({ time, params, data }) =>
     handleEvent(time, { params, before: data?.before, after: data?.after }),
@@ -62,7 +68,9 @@ export function createFunctions(dependencies: Dependencies, secretNames: string[
       onCall(getOptions(resources), createCallableRouter(routerName, invokeCallable)),
     ),
     ...mapValues(httpHandlers, (handleRequest) =>
-      onRequest(getOptions({ hasSecrets: true }), (request, response) => handleRequest(dependencies, request, response)),
+      onRequest(getOptions({ hasSecrets: true }), (request, response) =>
+        handleRequest(dependencies, request, response),
+      ),
     ),
     ...mapValues(triggers, (trigger) => createTriggerFunction(dependencies, trigger, getOptions(trigger))),
     runSchedule: onSchedule(

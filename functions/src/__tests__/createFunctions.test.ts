@@ -35,5 +35,8 @@ test('a failing event is retried until it is too old, then dropped with a report
   await expect(deliverEvent(MAX_EVENT_AGE_MS)).rejects.toThrow('Handler failed');
   expect(logError).not.toHaveBeenCalled();
   await deliverEvent(MAX_EVENT_AGE_MS + 1);
-  expect(logError).toHaveBeenCalledWith('Dropped an event of users/{userId}', expect.objectContaining({ userId: 'ana' }));
+  expect(logError).toHaveBeenCalledWith(
+    'Dropped an event of users/{userId}',
+    expect.objectContaining({ userId: 'ana' }),
+  );
 });

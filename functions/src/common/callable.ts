@@ -2,7 +2,7 @@
 // The types of a callable's handler and caller.
 
 import type { SessionGrant } from '@domain/auth/sessionGrants';
-import type {   CallableAccess,   CallableName,   CallableRequest,   CallableResponse, } from '@domain/callables';
+import type { CallableAccess, CallableName, CallableRequest, CallableResponse } from '@domain/callables';
 import type { Member } from '@domain/workspaces/workspace';
 import type { Dependencies } from './dependencies';
 

@@ -1,7 +1,14 @@
 // ─── conversationHandlers ────────────────────────────────────────────────────
 // The handlers of this area's callables.
 
-import { addChannelMembers, createChannel, joinChannel, leaveChannel, setChannelArchived, updateChannel } from './channels';
+import {
+  addChannelMembers,
+  createChannel,
+  joinChannel,
+  leaveChannel,
+  setChannelArchived,
+  updateChannel,
+} from './channels';
 import { openDirectConversation } from './directConversations';
 
 export const conversationHandlers = {

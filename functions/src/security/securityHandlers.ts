@@ -2,7 +2,13 @@
 // The handlers of this area's callables.
 
 import { changePassword } from './changePassword';
-import { countRecoveryCodes, disableTwoStep, enableTwoStep, regenerateRecoveryCodes, startTwoStepSetup } from './twoStepSettings';
+import {
+  countRecoveryCodes,
+  disableTwoStep,
+  enableTwoStep,
+  regenerateRecoveryCodes,
+  startTwoStepSetup,
+} from './twoStepSettings';
 
 export const securityHandlers = {
   changePassword,

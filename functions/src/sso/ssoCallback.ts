@@ -65,10 +65,10 @@ export async function processSsoResponse(
 }
 
 export const handleSsoCallback: HttpHandler = async (dependencies, request, response) => {
-    const { pathname, searchParams } = new URL(request.url, dependencies.getSsoSettings().SSO_CALLBACK_URL);
-    const parameters = request.method === 'POST' ? new URLSearchParams(String(request.rawBody)) : searchParams;
-    const returnUrl = await processSsoResponse(dependencies, pathname.split('/').at(-1) ?? '', parameters);
-    response.set('Cache-Control', 'no-store');
-    if (returnUrl === null) response.status(400).type('text').send(UNKNOWN_ATTEMPT_TEXT);
-    else response.redirect(303, returnUrl);
+  const { pathname, searchParams } = new URL(request.url, dependencies.getSsoSettings().SSO_CALLBACK_URL);
+  const parameters = request.method === 'POST' ? new URLSearchParams(String(request.rawBody)) : searchParams;
+  const returnUrl = await processSsoResponse(dependencies, pathname.split('/').at(-1) ?? '', parameters);
+  response.set('Cache-Control', 'no-store');
+  if (returnUrl === null) response.status(400).type('text').send(UNKNOWN_ATTEMPT_TEXT);
+  else response.redirect(303, returnUrl);
 };

@@ -2,7 +2,15 @@
 // The handlers of this area's callables.
 
 import { listSsoWorkspaces } from './ssoPolicy';
-import { completeSsoTest, disableSso, enableSso, getSsoSetup, saveSsoConnection, startSsoTest, verifySsoDomain } from './ssoSetup';
+import {
+  completeSsoTest,
+  disableSso,
+  enableSso,
+  getSsoSetup,
+  saveSsoConnection,
+  startSsoTest,
+  verifySsoDomain,
+} from './ssoSetup';
 import { exchangeSsoCode, startSso, startSsoReauthentication } from './ssoSignIn';
 
 export const ssoHandlers = {

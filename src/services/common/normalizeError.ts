@@ -43,11 +43,7 @@ export function normalizeError(error: unknown): DomainError {
   if (error instanceof TimeoutError || (error instanceof Error && error.name === 'AsyncRequireError'))
     return new DomainError('unreachable', error.message);
   const { code = '', details } = firebaseErrorSchema.safeParse(error).data ?? {};
-  return new DomainError(
-    details?.code ?? mapFirebaseCode(code, String(error)),
-    String(error),
-    details?.values,
-  );
+  return new DomainError(details?.code ?? mapFirebaseCode(code, String(error)), String(error), details?.values);
 }
 
 export function isConnectionError(error: unknown): boolean {

@@ -44,9 +44,13 @@ export async function callFunction<Name extends CallableName>(
   timeoutMs: number = CALLABLE_TIMEOUT_MS,
 ): Promise<CallableResponse<Name>> {
   parseInput(callableContracts[name].request, input);
-  const callable = httpsCallable<CallableInput<Name>, CallableResponse<Name>>(firebase.functions, formatCallablePath(name), {
-    timeout: timeoutMs,
-  });
+  const callable = httpsCallable<CallableInput<Name>, CallableResponse<Name>>(
+    firebase.functions,
+    formatCallablePath(name),
+    {
+      timeout: timeoutMs,
+    },
+  );
   try {
     return (await runRequest(() => callable(input), timeoutMs)).data;
   } catch (error) {

@@ -23,7 +23,14 @@ import {
 import { UploadEntryStore } from './uploadEntryStore';
 
 const MAX_ATTEMPT_COUNT = 3;
-const TRANSIENT_ERROR_CODES: ErrorCode[] = ['offline', 'unreachable', 'server-error', 'server-updating', 'upload-failed', 'upload-stalled'];
+const TRANSIENT_ERROR_CODES: ErrorCode[] = [
+  'offline',
+  'unreachable',
+  'server-error',
+  'server-updating',
+  'upload-failed',
+  'upload-stalled',
+];
 
 interface UploadQueueState {
   /** In sending order. */
