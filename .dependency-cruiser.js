@@ -2,27 +2,40 @@ function forbidImports(name, from, to) {
   return { name, severity: 'error', from: { path: from, pathNot: '__tests__' }, to: { path: to } };
 }
 
+// The areas of functions/src that other areas import. Each imports only those after it, so no cycle can form.
+const IMPORTED_AREAS = [
+  ...[
+    'security',
+    'sso',
+    'workspaces',
+    'calls',
+    'search',
+    'media',
+    'tasks',
+    'billing',
+    'auth',
+    'notifications',
+    'threads',
+  ],
+  ...['messages', 'conversations'],
+  ...['access', 'jobs', 'common', 'ports'],
+];
+
+function restrictAreaImports(areaPattern, allowedAreas) {
+  return {
+    name: 'no-cycles-between-areas',
+    severity: 'error',
+    from: { path: `^functions/src/(${areaPattern})/`, pathNot: '__tests__' },
+    to: { path: '^functions/src/[^/]+/', pathNot: `^functions/src/($1|${allowedAreas.join('|')})/` },
+  };
+}
+
 module.exports = {
   forbidden: [
     { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
-    {
-      name: 'no-cycles-between-areas',
-      severity: 'error',
-      scope: 'folder',
-      from: { path: '^functions/src/[^/]+$' },
-      to: { circular: true },
-    },
     forbidImports('areas-are-below-composition', '^functions/src/[^/]+/', '^functions/src/(?!settings)[^/]+$'),
-    forbidImports(
-      'stores-are-below-features',
-      '^functions/src/(messages|conversations)/',
-      '^functions/src/(?!(messages|conversations|access|jobs|common|ports)/)[^/]+/',
-    ),
-    forbidImports(
-      'foundations-are-below-stores',
-      '^functions/src/(access|jobs|common|ports)/',
-      '^functions/src/(?!(access|jobs|common|ports)/)[^/]+/',
-    ),
+    restrictAreaImports('[^/]+', IMPORTED_AREAS),
+    ...IMPORTED_AREAS.map((area, index) => restrictAreaImports(area, IMPORTED_AREAS.slice(index))),
     forbidImports(
       'production-excludes-development',
       '^(src|domain|functions)/|^(App|index)\\.tsx?$',

@@ -73,17 +73,27 @@ service cloud.firestore {
         return isMember() && request.auth.uid == userId;
       }
 
-      function isAdmin() {
+      // hasPermission, canRead and canPost restate domain/access. tests/rules/access.test.ts keeps them equal.
+      function hasPermission(permission) {
+        let rolesByPermission = {
+          'readPublicChannels': ['member', 'admin'],
+          'readDirectory': ['member', 'admin'],
+          'postMessages': ['member', 'admin'],
+          'makePurchases': ['member', 'admin'],
+          'manageReports': ['admin']
+        };
         return isMember()
-          && get(/databases/$(database)/documents/workspaces/$(workspaceId)/members/$(request.auth.uid)).data.role == 'admin';
+          && get(/databases/$(database)/documents/workspaces/$(workspaceId)/members/$(request.auth.uid)).data.role in rolesByPermission[permission];
       }
 
       function getConversation(conversationId) {
         return get(/databases/$(database)/documents/workspaces/$(workspaceId)/conversations/$(conversationId)).data;
       }
 
+      // A joined conversation is checked first, which saves the read of the role.
       function canRead(conversation) {
-        return isMember() && (conversation.isPublic == true || request.auth.uid in conversation.memberIds);
+        return (isMember() && request.auth.uid in conversation.memberIds)
+          || (conversation.isPublic == true && hasPermission('readPublicChannels'));
       }
 
       // Only a one-to-one DM is checked: a group's members would exceed the limit of 10 reads a request.
@@ -93,14 +103,15 @@ service cloud.firestore {
       }
 
       function canPost(conversation) {
-        return isMember() && request.auth.uid in conversation.memberIds && conversation.archivedAt == null
+        return hasPermission('postMessages') && request.auth.uid in conversation.memberIds && conversation.archivedAt == null
           && !conversation.get('hasDepartedMember', false) && !isBlockedByPeer(conversation);
       }
 
       allow get: if isMember();
 
       match /members/{userId} {
-        allow read: if isMember();
+        allow get: if isOwner(userId);
+        allow read: if hasPermission('readDirectory');
 
         match /conversationMemberships/{conversationId} {
           allow read: if isOwner(userId);
@@ -159,7 +170,7 @@ service cloud.firestore {
       }
 
       match /purchases/{purchaseId} {
-        allow read: if isMember();
+        allow read: if hasPermission('makePurchases');
       }
 
       match /attachments/{attachmentId} {
@@ -199,7 +210,7 @@ service cloud.firestore {
 
       // Without `list`, no client can listen to the presence of the whole workspace in one query.
       match /presence/{userId} {
-        allow get: if isMember();
+        allow get: if hasPermission('readDirectory');
         allow create, update: if isOwner(userId) && hasExactKeys(['isActive', 'timeZone', 'updatedAt'])
           && request.resource.data.isActive is bool
           && isText(request.resource.data.timeZone, 64)
@@ -207,7 +218,7 @@ service cloud.firestore {
       }
 
       match /reports/{reportId} {
-        allow read: if isAdmin();
+        allow read: if hasPermission('manageReports');
       }
 
       match /tasks/{taskId} {

@@ -13,17 +13,17 @@ export type VerificationStatus = z.output<typeof verificationStatusSchema>;
 
 export const billingCallables = {
   startPurchase: {
-    access: 'member',
+    access: 'makePurchases',
     request: z.object({ workspaceId: idSchema, store: storeNameSchema, productId: productIdSchema }),
     response: z.object({ accountToken: z.uuid() }),
   },
   cancelPurchase: {
-    access: 'member',
+    access: 'makePurchases',
     request: z.object({ workspaceId: idSchema, accountToken: z.uuid() }),
     response: z.void(),
   },
   verifyPurchase: {
-    access: 'member',
+    access: 'makePurchases',
     request: z.object({ workspaceId: idSchema, receipt: receiptSchema }),
     response: z.object({ status: verificationStatusSchema }),
   },

@@ -17,7 +17,7 @@ const connectionKeySchema = callKeySchema.extend({ connectionId: idSchema });
 export const callCallables = {
   /** Joins the conversation's call in progress, or starts one of `kind`. */
   joinCall: {
-    access: 'member',
+    access: 'joinCalls',
     request: conversationKeySchema.extend({
       kind: z.enum(CALL_KINDS),
       connectionId: idSchema,
@@ -35,14 +35,18 @@ export const callCallables = {
     }>(),
   },
   /** Joins a current connection to the media server's room, for which clients have no credential. */
-  joinCallRoom: { access: 'member', request: connectionKeySchema.extend({ join: roomJoinSchema }), response: z.void() },
+  joinCallRoom: {
+    access: 'joinCalls',
+    request: connectionKeySchema.extend({ join: roomJoinSchema }),
+    response: z.void(),
+  },
   sendCallHeartbeat: {
-    access: 'member',
+    access: 'joinCalls',
     request: connectionKeySchema,
     response: z.object({ isConnected: z.boolean(), serverTime: z.number() }),
   },
-  leaveCall: { access: 'member', request: connectionKeySchema, response: z.void() },
-  declineCall: { access: 'member', request: callKeySchema, response: z.void() },
+  leaveCall: { access: 'joinCalls', request: connectionKeySchema, response: z.void() },
+  declineCall: { access: 'joinCalls', request: callKeySchema, response: z.void() },
   /** The most people that this deployment's transport carries in one call, whatever the plan. */
   getCallCapacity: {
     access: 'session',

@@ -2,15 +2,22 @@
 // The declaration of one callable function: who may call it, its request and its response.
 
 import type { z } from 'zod';
+import type { Permission } from '../access/permissions';
 
 /**
  * `account` is a session that may change account-wide settings: see `canManageAccount`.
- * `member` and `admin` apply to the workspace in the request's `workspaceId`.
+ * A permission applies to the workspace in the request's `workspaceId`.
  * `timeoutMs` replaces the function's time limit of one minute.
  */
 export type CallableContract = { response: z.ZodType; timeoutMs?: number } & (
   | { access: 'public' | 'session' | 'account'; request: z.ZodType }
-  | { access: 'member' | 'admin'; request: z.ZodType<{ workspaceId: string }> }
+  | { access: Permission; request: z.ZodType<{ workspaceId: string }> }
 );
 
 export type CallableContracts = Record<string, CallableContract>;
+
+export function isWorkspaceContract(
+  contract: CallableContract,
+): contract is Extract<CallableContract, { access: Permission }> {
+  return !['public', 'session', 'account'].includes(contract.access);
+}

@@ -6,7 +6,7 @@ import type { CallOutcome, OngoingCall } from '../calls/callSummaries';
 import type { CollectionPath } from '../common/documents';
 import { createLineSchema } from '../common/validation';
 import type { FileSummary } from '../media/fileSummary';
-import { getMembersPath, WORKSPACES_PATH, type Member } from '../workspaces/workspace';
+import { getMembersPath, WORKSPACES_PATH } from '../workspaces/workspace';
 
 export const GENERAL_CHANNEL_ID = 'general';
 export const MAX_CHANNEL_NAME_LENGTH = 80;
@@ -111,8 +111,3 @@ export const channelNameSchema = z
   .regex(/^[\p{L}\p{M}\p{N}._-]*$/u, 'channel-name-characters');
 
 export const channelTopicSchema = createLineSchema(0, MAX_CHANNEL_TOPIC_LENGTH, 'channel-topic-length');
-
-/** Whether `member` may rename or archive `channel`. */
-export function canManageChannel(channel: Conversation, member: Member): boolean {
-  return member.role === 'admin' || channel.creatorId === member.userId;
-}

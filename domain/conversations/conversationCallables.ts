@@ -13,31 +13,31 @@ export const channelDetailsSchema = z.object({ name: channelNameSchema, topic: c
 
 export const conversationCallables = {
   createChannel: {
-    access: 'member',
+    access: 'createChannels',
     request: workspaceKeySchema.extend({ ...channelDetailsSchema.shape, isPublic: z.boolean() }),
     response: conversationKeySchema,
   },
   updateChannel: {
-    access: 'member',
+    access: 'editChannels',
     request: conversationKeySchema.extend(channelDetailsSchema.partial().shape),
     response: z.void(),
   },
   setChannelArchived: {
-    access: 'member',
+    access: 'editChannels',
     request: conversationKeySchema.extend({ isArchived: z.boolean() }),
     response: z.void(),
   },
-  joinChannel: { access: 'member', request: conversationKeySchema, response: z.void() },
-  leaveChannel: { access: 'member', request: conversationKeySchema, response: z.void() },
+  joinChannel: { access: 'readPublicChannels', request: conversationKeySchema, response: z.void() },
+  leaveChannel: { access: 'openWorkspace', request: conversationKeySchema, response: z.void() },
   addChannelMembers: {
-    access: 'member',
+    access: 'editChannels',
     request: conversationKeySchema.extend({
       userIds: z.array(idSchema).min(1).max(MAX_ADDED_MEMBER_COUNT, 'added-member-limit'),
     }),
     response: z.void(),
   },
   openDirectConversation: {
-    access: 'member',
+    access: 'openDirectConversations',
     request: workspaceKeySchema.extend({ userIds: z.array(idSchema).max(MAX_DM_MEMBER_COUNT, 'dm-member-limit') }),
     response: conversationKeySchema,
   },

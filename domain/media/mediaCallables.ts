@@ -28,7 +28,7 @@ export type SignedPart = z.output<typeof signedPartSchema>;
 export const mediaCallables = {
   /** Reserves the quota. A repeated call returns only the parts that the store does not have. */
   startUpload: {
-    access: 'member',
+    access: 'postMessages',
     request: conversationKeySchema.extend({
       messageId: idSchema,
       attachment: messageAttachmentSchema,
@@ -36,11 +36,11 @@ export const mediaCallables = {
     }),
     response: z.object({ missingParts: z.array(signedPartSchema) }),
   },
-  completeUpload: { access: 'member', request: attachmentKeySchema, response: z.void() },
-  cancelUpload: { access: 'member', request: attachmentKeySchema, response: z.void() },
+  completeUpload: { access: 'postMessages', request: attachmentKeySchema, response: z.void() },
+  cancelUpload: { access: 'postMessages', request: attachmentKeySchema, response: z.void() },
   /** A URL is null when the caller cannot read its file. */
   signMediaUrls: {
-    access: 'member',
+    access: 'openWorkspace',
     request: workspaceKeySchema.extend({ references: z.array(mediaReferenceSchema).max(MAX_SIGNED_URL_COUNT) }),
     response: z.object({ urls: z.array(z.string().nullable()), lifetimeMs: z.number() }),
   },

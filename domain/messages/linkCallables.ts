@@ -10,7 +10,7 @@ const MAX_URL_LENGTH = 36_000;
 
 export const linkCallables = {
   removeLinkCard: {
-    access: 'member',
+    access: 'postMessages',
     request: messageKeySchema.extend({ url: z.string().max(MAX_URL_LENGTH) }),
     response: z.void(),
   },

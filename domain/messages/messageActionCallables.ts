@@ -12,18 +12,18 @@ export const messageKeySchema = conversationKeySchema.extend({ messageId: idSche
 
 export const messageActionCallables = {
   setReaction: {
-    access: 'member',
+    access: 'postMessages',
     request: messageKeySchema.extend({ emoji: z.string().max(MAX_EMOJI_LENGTH), isActive: z.boolean() }),
     /** Every version of the message from `updatedAt` on includes the change. */
     response: z.object({ updatedAt: z.number() }),
   },
   setThreadFollowed: {
-    access: 'member',
+    access: 'openWorkspace',
     request: conversationKeySchema.extend({ parentId: idSchema, isFollowed: z.boolean() }),
     response: z.void(),
   },
   createForwardedMessage: {
-    access: 'member',
+    access: 'postMessages',
     /** The client chooses `targetMessageId`, so that a repeated call creates one copy. */
     request: messageKeySchema.extend({ targetConversationId: idSchema, targetMessageId: idSchema }),
     response: z.void(),

@@ -8,7 +8,7 @@ import { REPORT_OUTCOMES, reportFormSchema } from './report';
 
 export const moderationCallables = {
   createReport: {
-    access: 'member',
+    access: 'openWorkspace',
     request: reportFormSchema.extend({
       workspaceId: idSchema,
       /** Chosen by the client, so that a repeated call creates one report. */
@@ -18,7 +18,7 @@ export const moderationCallables = {
     response: z.void(),
   },
   closeReport: {
-    access: 'admin',
+    access: 'manageReports',
     request: z.object({ workspaceId: idSchema, reportId: idSchema, outcome: z.enum(REPORT_OUTCOMES) }),
     response: z.void(),
   },

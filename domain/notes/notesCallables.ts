@@ -21,12 +21,12 @@ export type ChunkMime = z.output<typeof chunkMimeSchema>;
 
 export const notesCallables = {
   setTranscription: {
-    access: 'member',
+    access: 'spendCredits',
     request: callKeySchema.extend({ isEnabled: z.boolean() }),
     response: z.void(),
   },
   transcribeChunk: {
-    access: 'member',
+    access: 'spendCredits',
     request: callKeySchema.extend({
       /** A repeated request with the same id adds and charges nothing. */
       chunkId: idSchema,
@@ -39,11 +39,11 @@ export const notesCallables = {
     response: z.void(),
   },
   summarizeNotes: {
-    access: 'member',
+    access: 'spendCredits',
     timeoutMs: SUMMARY_TIMEOUT_MS,
     request: callKeySchema,
     /** Only `created` costs a credit. */
     response: z.object({ outcome: z.enum(['created', 'inProgress', 'unchanged']) }),
   },
-  postNotes: { access: 'member', request: callKeySchema, response: z.void() },
+  postNotes: { access: 'postMessages', request: callKeySchema, response: z.void() },
 } as const satisfies CallableContracts;

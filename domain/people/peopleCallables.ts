@@ -8,7 +8,7 @@ import { customStatusSchema, jobTitleSchema } from './memberProfile';
 
 export const peopleCallables = {
   updateMemberProfile: {
-    access: 'member',
+    access: 'openWorkspace',
     request: workspaceKeySchema.extend({
       jobTitle: jobTitleSchema.optional(),
       customStatus: customStatusSchema.nullable().optional(),

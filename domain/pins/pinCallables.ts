@@ -9,7 +9,7 @@ export const MAX_PIN_COUNT = 100;
 
 export const pinCallables = {
   setMessagePinned: {
-    access: 'member',
+    access: 'postMessages',
     request: messageKeySchema.extend({ isPinned: z.boolean() }),
     response: z.void(),
   },

@@ -51,7 +51,7 @@ export const EMPTY_SEARCH_FILTERS: SearchFilters = searchFiltersSchema.parse({})
 
 export const searchCallables = {
   searchMessages: {
-    access: 'member',
+    access: 'openWorkspace',
     request: searchFiltersSchema.extend({
       workspaceId: idSchema,
       query: searchQuerySchema,

@@ -28,7 +28,7 @@ export type TaskFields = z.output<typeof taskFieldsSchema>;
 
 export const taskCallables = {
   createTask: {
-    access: 'member',
+    access: 'editTasks',
     /** The client chooses `taskId`, so that a repeated call creates one task. */
     request: taskKeySchema.extend({
       fields: taskFieldsSchema,
@@ -37,10 +37,10 @@ export const taskCallables = {
     response: z.void(),
   },
   updateTask: {
-    access: 'member',
+    access: 'editTasks',
     /** Omitted fields keep their values, so that edits of different fields by two people both apply. */
     request: taskKeySchema.extend({ changes: taskFieldsSchema.partial() }),
     response: z.void(),
   },
-  deleteTask: { access: 'member', request: taskKeySchema, response: z.void() },
+  deleteTask: { access: 'editTasks', request: taskKeySchema, response: z.void() },
 } as const satisfies CallableContracts;

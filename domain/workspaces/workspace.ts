@@ -31,12 +31,14 @@ export interface Workspace {
   createdAt: number;
 }
 
+export type Role = 'member' | 'admin';
+
 export interface Member extends PublicProfile, MemberProfile {
   /** Equal to `userId`. */
   id: string;
   userId: string;
   workspaceId: string;
-  role: 'member' | 'admin';
+  role: Role;
   /** A member document is never deleted: old messages need its name, and clients synchronize by `updatedAt`. */
   status: 'active' | 'removed' | 'deleted';
   joinedAt: number;
@@ -56,7 +58,3 @@ export const workspaceNameSchema = createLineSchema(
   MAX_WORKSPACE_NAME_LENGTH,
   'workspace-name-length',
 );
-
-export function canCreateChannels(workspace: Workspace, member: Member): boolean {
-  return member.role === 'admin' || workspace.membersCanCreateChannels;
-}

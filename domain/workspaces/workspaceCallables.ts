@@ -33,7 +33,7 @@ export const workspaceCallables = {
   previewInvite: { access: 'public', request: z.object({ code: inviteCodeSchema }), response: invitePreviewSchema },
   joinWorkspace: { access: 'account', request: z.object({ code: inviteCodeSchema }), response: workspaceKeySchema },
   updateWorkspace: {
-    access: 'admin',
+    access: 'manageWorkspace',
     request: workspaceKeySchema.extend({
       name: workspaceNameSchema.optional(),
       membersCanCreateChannels: z.boolean().optional(),
@@ -41,17 +41,21 @@ export const workspaceCallables = {
     response: z.void(),
   },
   setMemberRole: {
-    access: 'admin',
+    access: 'manageMembers',
     request: memberKeySchema.extend({ role: z.enum(['member', 'admin']) }),
     response: z.void(),
   },
-  removeWorkspaceMember: { access: 'admin', request: memberKeySchema, response: z.void() },
-  leaveWorkspace: { access: 'member', request: workspaceKeySchema, response: z.void() },
+  removeWorkspaceMember: { access: 'manageMembers', request: memberKeySchema, response: z.void() },
+  leaveWorkspace: { access: 'openWorkspace', request: workspaceKeySchema, response: z.void() },
   createInvite: {
-    access: 'admin',
+    access: 'manageInvites',
     request: workspaceKeySchema.extend({ lifetimeDays: z.literal(INVITE_LIFETIME_DAYS) }),
     response: inviteSchema,
   },
-  listInvites: { access: 'admin', request: workspaceKeySchema, response: z.array(inviteSchema) },
-  revokeInvite: { access: 'admin', request: workspaceKeySchema.extend({ code: inviteCodeSchema }), response: z.void() },
+  listInvites: { access: 'manageInvites', request: workspaceKeySchema, response: z.array(inviteSchema) },
+  revokeInvite: {
+    access: 'manageInvites',
+    request: workspaceKeySchema.extend({ code: inviteCodeSchema }),
+    response: z.void(),
+  },
 } as const satisfies CallableContracts;

@@ -1,6 +1,7 @@
 // ─── WorkspaceContext ────────────────────────────────────────────────────────
 // The active workspace, its members and its conversations. They change at different rates, so each has a context.
 
+import type { ErrorCode } from '@domain/common/errors';
 import type { ConversationSummary } from '@domain/conversations/conversation';
 import type { Member, Workspace } from '@domain/workspaces/workspace';
 import type { MembersById } from '@/utils/formatNames';
@@ -18,6 +19,8 @@ export interface MemberDirectory {
 
 export interface ConversationListItem extends ConversationSummary {
   isJoined: boolean;
+  /** Why the user cannot post. A block by the other person is not included: it is learned from a refused message. */
+  postingError: ErrorCode | null;
   isFavorite: boolean;
   readPosition: number;
   hasUnread: boolean;
@@ -41,8 +44,8 @@ export function getDividerPosition({ hasUnread, readPosition }: ConversationList
   return hasUnread ? readPosition : null;
 }
 
-export function canPost(conversation: ConversationListItem): boolean {
-  return isListedOnHome(conversation) && !conversation.hasDepartedMember;
+export function canPost({ postingError }: ConversationListItem): boolean {
+  return postingError === null;
 }
 
 export const [WorkspaceContext, useWorkspace] = createRequiredContext<Workspace>('WorkspaceContext');

@@ -1,9 +1,10 @@
 // ─── RouteGuard ──────────────────────────────────────────────────────────────
-// Wraps each screen: switches to the workspace of its URL, checks the role, and waits for its code.
+// Wraps each screen: switches to the workspace of its URL, checks its permission, and waits for its code.
 
 import { useIsFocused, type Route } from '@react-navigation/native';
 import { Suspense, useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getPermissionError, type Permission } from '@domain/access/permissions';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { useServices } from '@/context/ServicesContext';
@@ -24,12 +25,13 @@ function PendingScreen(): ReactElement {
   );
 }
 
-function AdminGuard({ children }: PropsWithChildren): ReactNode {
+function PermissionGuard({ permission, children }: PropsWithChildren<{ permission: Permission }>): ReactNode {
   const { t } = useTranslation();
-  if (useMemberDirectory().currentMember.role === 'admin') return children;
+  const errorCode = getPermissionError(useMemberDirectory().currentMember, permission);
+  if (errorCode === null) return children;
   return (
     <DetailScreen title={t('workspaces.adminTitle')}>
-      <EmptyState icon="shield-outline" title={t('errors.admin-required')} />
+      <EmptyState icon="shield-outline" title={t(`errors.${errorCode}`)} />
     </DetailScreen>
   );
 }
@@ -59,7 +61,8 @@ function WorkspaceGuard({ workspaceId, children }: PropsWithChildren<{ workspace
 
 export function RouteGuard({ route, children }: PropsWithChildren<{ route: Route<RouteName> }>): ReactElement {
   const workspaceId = getRouteParam(route, 'workspaceId');
-  const content = routeTable[route.name].access === 'admin' ? <AdminGuard>{children}</AdminGuard> : children;
+  const { permission } = routeTable[route.name];
+  const content = permission ? <PermissionGuard permission={permission}>{children}</PermissionGuard> : children;
   return (
     <>
       <ScreenFocusAnchor />

@@ -9,7 +9,7 @@ import { routeTable } from './routeTable';
 export const NAVIGATION_PHASES = {
   signedOut: { rootRoute: 'Welcome', accessLevels: ['signedOut'] },
   noWorkspace: { rootRoute: 'WorkspaceSetup', accessLevels: ['account'] },
-  workspace: { rootRoute: 'Tabs', accessLevels: ['account', 'member', 'admin'] },
+  workspace: { rootRoute: 'Tabs', accessLevels: ['account', 'member'] },
 } satisfies Record<string, { rootRoute: RouteName; accessLevels: RouteAccess[] }>;
 
 export type NavigationPhase = keyof typeof NAVIGATION_PHASES;

@@ -93,7 +93,7 @@ test('among 1,000 members an ordinary message costs at most one write, and @chan
   const userIds = range(996).map((index) => `member-${index}`);
   const batch = firestore.batch();
   for (const userId of userIds)
-    batch.set(firestore.doc(`${getMembersPath(workspaceId)}/${userId}`), { status: 'active' });
+    batch.set(firestore.doc(`${getMembersPath(workspaceId)}/${userId}`), { userId, role: 'member', status: 'active' });
   await batch
     .update(getConversationReference(firestore, general), { memberIds: FieldValue.arrayUnion(...userIds) })
     .commit();

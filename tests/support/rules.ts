@@ -92,6 +92,16 @@ beforeAll(async () => {
 beforeEach(() => writeDocuments(BASE_DOCUMENTS));
 afterAll(() => environment.cleanup());
 
+export async function isAllowed(actor: string, operation: (firestore: Firestore) => Promise<unknown>) {
+  try {
+    await operation(clients[actor]);
+    return true;
+  } catch (error) {
+    if (error.code !== 'permission-denied') throw error;
+    return false;
+  }
+}
+
 /** Runs `operation` as every actor, each time on `documents`, and returns the actors that the rules allow. */
 export async function listAllowedActors(
   operation: (firestore: Firestore) => Promise<unknown>,
@@ -99,14 +109,10 @@ export async function listAllowedActors(
 ) {
   const allowedActors = [];
   await writeDocuments(documents);
-  for (const [actor, firestore] of Object.entries(clients)) {
-    try {
-      await operation(firestore);
-      allowedActors.push(actor);
-      await writeDocuments(documents);
-    } catch (error) {
-      if (error.code !== 'permission-denied') throw error;
-    }
+  for (const actor of Object.keys(clients)) {
+    if (!(await isAllowed(actor, operation))) continue;
+    allowedActors.push(actor);
+    await writeDocuments(documents);
   }
   return allowedActors;
 }

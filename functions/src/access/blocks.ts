@@ -4,9 +4,10 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { DomainError } from '@domain/common/errors';
 import { BLOCKS_COLLECTION_ID, getBlocksPath } from '@domain/moderation/memberBlock';
-import { getMembersPath } from '@domain/workspaces/workspace';
-import type { CallContext, MemberCaller } from '../common/callable';
-import { getCollection, requireData } from '../common/collections';
+import type { Member } from '@domain/workspaces/workspace';
+import type { Actor, CallContext } from '../common/callable';
+import { requireData } from '../common/collections';
+import { getMemberReference } from './members';
 
 /** Returns those of `userIds` who have blocked `actorId`. One query serves any number of `userIds`. */
 export async function listBlockerIds(
@@ -25,16 +26,21 @@ export async function listBlockerIds(
   return userIds.filter((userId) => blocksPaths.has(getBlocksPath(workspaceId, userId)));
 }
 
-/** Throws `recipient-blocked` if one of `userIds` has blocked the caller. */
-export async function assertNotBlocked(
-  { firestore, caller }: CallContext<MemberCaller>,
+/** Resolves to the first of `userIds` who has blocked the caller, or to null. */
+export async function findBlocker(
+  { firestore, caller }: CallContext<Actor>,
   userIds: string[],
-): Promise<void> {
-  const { workspaceId, userId } = caller.member;
-  const [blockerId] = await listBlockerIds(firestore, workspaceId, userId, userIds);
-  if (blockerId === undefined) return;
-  const blocker = requireData(await getCollection(firestore, getMembersPath(workspaceId)).doc(blockerId).get());
-  throw new DomainError('recipient-blocked', `userId ${blockerId} has blocked userId ${userId}`, {
+): Promise<Member | null> {
+  const { workspaceId } = caller.member;
+  const [userId] = await listBlockerIds(firestore, workspaceId, caller.userId, userIds);
+  return userId === undefined ? null : requireData(await getMemberReference(firestore, { workspaceId, userId }).get());
+}
+
+/** Throws `recipient-blocked` if one of `userIds` has blocked the caller. */
+export async function assertNotBlocked(context: CallContext<Actor>, userIds: string[]): Promise<void> {
+  const blocker = await findBlocker(context, userIds);
+  if (!blocker) return;
+  throw new DomainError('recipient-blocked', `userId ${blocker.userId} has blocked userId ${context.caller.userId}`, {
     name: blocker.displayName,
   });
 }

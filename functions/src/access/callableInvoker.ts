@@ -1,10 +1,11 @@
 // ─── callableInvoker ─────────────────────────────────────────────────────────
 // Enforces a callable's contract: authenticates the caller, checks access and parses the request.
 
+import { getPermissionError } from '@domain/access/permissions';
 import { canManageAccount, SESSION_GRANTS_PATH } from '@domain/auth/sessionGrants';
 import { USERS_PATH } from '@domain/auth/user';
 import { callableContracts, type CallableAccess, type CallableName, type CallableRequest } from '@domain/callables';
-import type { CallableContract } from '@domain/common/contract';
+import { isWorkspaceContract, type CallableContract } from '@domain/common/contract';
 import { DomainError } from '@domain/common/errors';
 import { parseInput } from '@domain/common/validation';
 import { getMembersPath, type Member } from '@domain/workspaces/workspace';
@@ -60,12 +61,12 @@ async function authorizeCall(
   if (contract.access === 'public') return { request: parseInput(contract.request, input), caller: null };
   const caller = await authenticateCaller(dependencies, claims);
   if (contract.access === 'account') await authorizeAccountChange(dependencies, caller);
-  if (contract.access !== 'member' && contract.access !== 'admin')
-    return { request: parseInput(contract.request, input), caller };
+  if (!isWorkspaceContract(contract)) return { request: parseInput(contract.request, input), caller };
   const request = parseInput(contract.request, input);
   const member = await loadCallerMember(dependencies, caller, request.workspaceId);
-  if (contract.access === 'admin' && member.role !== 'admin') throw new DomainError('admin-required');
-  return { request, caller: { ...caller, member } };
+  const errorCode = getPermissionError(member, contract.access);
+  if (errorCode) throw new DomainError(errorCode, `role ${member.role} lacks permission ${contract.access}`);
+  return { request, caller: { ...caller, type: 'session', member } };
 }
 
 export function createCallableInvoker(handlers: CallableHandlers, dependencies: Dependencies): CallableInvoker {

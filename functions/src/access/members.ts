@@ -12,6 +12,7 @@ import {
   type MemberKey,
   type Workspace,
 } from '@domain/workspaces/workspace';
+import type { Actor, CallContext } from '../common/callable';
 import { getCollection, getCollectionGroup, requireData } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { loadDocumentsById } from '../common/loadDocumentsById';
@@ -31,6 +32,12 @@ export function getUserMembersQuery(firestore: Firestore, userId: string): Query
 export async function loadUserWorkspaces({ firestore }: Dependencies, userId: string): Promise<Workspace[]> {
   const { workspaceIds } = requireData(await getCollection(firestore, USERS_PATH).doc(userId).get());
   return [...(await loadDocumentsById(firestore, WORKSPACES_PATH, workspaceIds)).values()];
+}
+
+/** The context in which the system acts with the current access of a member. Throws `not-found` for an unknown one. */
+export async function loadSystemContext(dependencies: Dependencies, key: MemberKey): Promise<CallContext<Actor>> {
+  const member = requireData(await getMemberReference(dependencies.firestore, key).get());
+  return { ...dependencies, caller: { type: 'system', userId: key.userId, member } };
 }
 
 /** Throws `member-not-found` unless every id in the non-empty `userIds` is an active member. */

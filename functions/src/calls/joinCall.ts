@@ -14,12 +14,7 @@ import { loadEntitlements } from '../billing/entitlements';
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
 import { requireData } from '../common/collections';
 import { consumeRateLimit, type RateLimit } from '../common/rateLimit';
-import {
-  assertCanPost,
-  getSummaryReference,
-  loadReadableConversation,
-  loadWritableConversation,
-} from '../conversations/conversationStore';
+import { getSummaryReference, loadWritableConversation } from '../conversations/conversationStore';
 import { loadRecipients } from '../notifications/recipients';
 import { getCallReference } from './callAccess';
 import { getHeartbeatReference } from './callHeartbeats';
@@ -72,7 +67,7 @@ async function writeConnection(
   const { firestore, callRoomProvider, clock } = context;
   const { userId, sessionId } = context.caller;
   // Read under the lock, so that a simultaneous removal either refuses this join or finds its connection.
-  assertCanPost(await loadReadableConversation(context, request, transaction), userId);
+  await loadWritableConversation(context, request, transaction);
   const callId = requireData(await transaction.get(getSummaryReference(firestore, request))).ongoingCall?.callId;
   const call =
     callId === undefined

@@ -1,6 +1,7 @@
 // ─── callable ────────────────────────────────────────────────────────────────
 // The types of a callable's handler and caller.
 
+import type { Permission } from '@domain/access/permissions';
 import type { SessionGrant } from '@domain/auth/sessionGrants';
 import type { CallableAccess, CallableName, CallableRequest, CallableResponse } from '@domain/callables';
 import type { Member } from '@domain/workspaces/workspace';
@@ -19,15 +20,20 @@ export interface SessionCaller {
 }
 
 export interface MemberCaller extends SessionCaller {
+  type: 'session';
   member: Member;
 }
 
-export interface CallerByAccess {
+/**
+ * Who performs an operation in a workspace: a device's session, an app's token, or the system on behalf of a member
+ * who made no request. Each has the access of `member`.
+ */
+export type Actor = MemberCaller | { type: 'app' | 'system'; userId: string; member: Member };
+
+export interface CallerByAccess extends Record<Permission, MemberCaller> {
   public: null;
   session: SessionCaller;
   account: SessionCaller;
-  member: MemberCaller;
-  admin: MemberCaller;
 }
 
 export type CallContext<Caller> = Dependencies & { caller: Caller };

@@ -3,16 +3,16 @@
 
 import { union, without } from 'es-toolkit';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { canCreateChannels, canManageChannel } from '@domain/access/conversationAccess';
 import { DomainError } from '@domain/common/errors';
 import {
-  canManageChannel,
   GENERAL_CHANNEL_ID,
   getConversationsPath,
   MAX_CHANNEL_COUNT,
   type Conversation,
   type ConversationKey,
 } from '@domain/conversations/conversation';
-import { canCreateChannels, WORKSPACES_PATH, type Member } from '@domain/workspaces/workspace';
+import { WORKSPACES_PATH, type Member } from '@domain/workspaces/workspace';
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
@@ -40,7 +40,7 @@ async function assertNameAvailable(
 
 function assertCanManage(channel: Conversation, member: Member): void {
   if (channel.id === GENERAL_CHANNEL_ID) throw new DomainError('general-channel-protected');
-  if (!canManageChannel(channel, member)) throw new DomainError('channel-manager-required');
+  if (!canManageChannel(member, channel)) throw new DomainError('channel-manager-required');
 }
 
 function modifyChannel(
@@ -66,7 +66,7 @@ export const createChannel: CallableHandler<'createChannel'> = async (request, c
   const workspaceReference = getCollection(firestore, WORKSPACES_PATH).doc(workspaceId);
   await firestore.runTransaction(async (transaction) => {
     const workspace = requireData(await transaction.get(workspaceReference));
-    if (!canCreateChannels(workspace, caller.member)) throw new DomainError('channel-creation-restricted');
+    if (!canCreateChannels(caller.member, workspace)) throw new DomainError('channel-creation-restricted');
     if (workspace.channelCount >= MAX_CHANNEL_COUNT) throw new DomainError('channel-limit');
     await assertNameAvailable(context, transaction, workspaceId, request.name);
     transaction.update(workspaceReference, { channelCount: FieldValue.increment(1) });
@@ -83,7 +83,7 @@ export const createChannel: CallableHandler<'createChannel'> = async (request, c
 
 export const updateChannel: CallableHandler<'updateChannel'> = ({ workspaceId, conversationId, ...changes }, context) =>
   modifyChannel(context, { workspaceId, conversationId }, async (channel, transaction) => {
-    assertCanPost(channel, context.caller.userId);
+    await assertCanPost(context, channel);
     if (changes.name !== undefined && changes.name !== channel.name) {
       assertCanManage(channel, context.caller.member);
       await assertNameAvailable(context, transaction, workspaceId, changes.name);
@@ -111,7 +111,7 @@ export const leaveChannel: CallableHandler<'leaveChannel'> = (request, context) 
 
 export const addChannelMembers: CallableHandler<'addChannelMembers'> = (request, context) =>
   modifyChannel(context, request, async (channel, transaction) => {
-    assertCanPost(channel, context.caller.userId);
+    await assertCanPost(context, channel);
     await assertActiveMembers(context, transaction, request.workspaceId, request.userIds);
     await assertNotBlocked(context, request.userIds);
     return { memberIds: union(channel.memberIds, request.userIds) };

@@ -1,8 +1,9 @@
 // ─── conversationStore ───────────────────────────────────────────────────────
 // Reads and writes a conversation. Every write keeps its summary and membership documents in step.
 
-import { difference } from 'es-toolkit';
+import { compact, difference } from 'es-toolkit';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import { canReadConversation, getPostingError } from '@domain/access/conversationAccess';
 import type { Stored } from '@domain/common/documents';
 import { DomainError } from '@domain/common/errors';
 import {
@@ -15,8 +16,8 @@ import {
   type ConversationKey,
   type ConversationSummary,
 } from '@domain/conversations/conversation';
-import { assertNotBlocked } from '../access/blocks';
-import type { CallContext, MemberCaller } from '../common/callable';
+import { findBlocker } from '../access/blocks';
+import type { Actor, CallContext } from '../common/callable';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 
@@ -38,46 +39,37 @@ export function getSummaryReference(
   return getCollection(firestore, getSummariesPath(key.workspaceId)).doc(key.conversationId);
 }
 
-/** `userId` must be an active member of the conversation's workspace. */
-export function canReadConversation(conversation: Conversation, userId: string): boolean {
-  return conversation.isPublic || conversation.memberIds.includes(userId);
-}
-
 /** Throws `not-found` for a missing conversation and for a private one of other people alike. */
 export async function loadReadableConversation(
-  { firestore, caller }: CallContext<MemberCaller>,
+  { firestore, caller }: CallContext<Actor>,
   key: ConversationKey,
   transaction?: Transaction,
 ): Promise<Conversation> {
   const reference = getConversationReference(firestore, key);
   const conversation = (await (transaction ? transaction.get(reference) : reference.get())).data();
-  if (!conversation || !canReadConversation(conversation, caller.userId)) {
+  if (!conversation || !canReadConversation(caller.member, conversation)) {
     throw new DomainError('not-found', `conversationId ${key.conversationId} is not readable`);
   }
   return conversation;
 }
 
-/** Throws unless `userId` has joined the conversation, and it is neither archived nor a DM with a former member. */
-export function assertCanPost(conversation: Conversation, userId: string): void {
-  if (!conversation.memberIds.includes(userId))
-    throw new DomainError('access-denied', `userId ${userId} has not joined conversationId ${conversation.id}`);
-  if (conversation.archivedAt !== null) throw new DomainError('channel-archived');
-  if (conversation.hasDepartedMember)
-    throw new DomainError('member-not-found', `conversationId ${conversation.id} has a departed member`);
+/** Throws the error of `getPostingError`, if any. */
+export async function assertCanPost(context: CallContext<Actor>, conversation: Conversation): Promise<void> {
+  const { userId, member } = context.caller;
+  const blocker = await findBlocker(context, compact([getDirectPeerId(conversation, userId)]));
+  const errorCode = getPostingError(member, conversation, blocker !== null);
+  if (!errorCode) return;
+  const message = `userId ${userId} cannot post in conversationId ${conversation.id}`;
+  throw new DomainError(errorCode, message, blocker ? { name: blocker.displayName } : {});
 }
 
-/**
- * The counterpart of `canPost` in the rules. Throws unless the caller has joined the conversation, it is not
- * archived, and the other person of a one-to-one DM has not blocked the caller.
- */
 export async function loadWritableConversation(
-  context: CallContext<MemberCaller>,
+  context: CallContext<Actor>,
   key: ConversationKey,
+  transaction?: Transaction,
 ): Promise<Conversation> {
-  const conversation = await loadReadableConversation(context, key);
-  assertCanPost(conversation, context.caller.userId);
-  const peerId = getDirectPeerId(conversation, context.caller.userId);
-  if (peerId !== null) await assertNotBlocked(context, [peerId]);
+  const conversation = await loadReadableConversation(context, key, transaction);
+  await assertCanPost(context, conversation);
   return conversation;
 }
 

@@ -2,6 +2,7 @@
 // Signs short-lived download URLs for the files that the caller can read.
 
 import { memoize } from 'es-toolkit';
+import { canReadConversation } from '@domain/access/conversationAccess';
 import { MINUTE_MS } from '@domain/common/durations';
 import type { Attachment } from '@domain/media/attachment';
 import type { MediaReference } from '@domain/media/mediaCallables';
@@ -9,7 +10,7 @@ import { getMessagesPath } from '@domain/messages/message';
 import { getMembersPath } from '@domain/workspaces/workspace';
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
 import { getCollection } from '../common/collections';
-import { canReadConversation, getConversationReference } from '../conversations/conversationStore';
+import { getConversationReference } from '../conversations/conversationStore';
 import { getAttachmentReference, isEmbedded } from './attachmentStore';
 
 /** A file has one URL throughout a window, so that browsers can cache it. */
@@ -36,7 +37,7 @@ export const signMediaUrls: CallableHandler<'signMediaUrls'> = async ({ workspac
   const { firestore, objectStore, clock, caller } = context;
   const canRead = memoize(async (conversationId: string) => {
     const conversation = (await getConversationReference(firestore, { workspaceId, conversationId }).get()).data();
-    return conversation !== undefined && canReadConversation(conversation, caller.userId);
+    return conversation !== undefined && canReadConversation(caller.member, conversation);
   });
   const loadReadableAttachment = memoize(async (attachmentId: string) => {
     const attachment = (await getAttachmentReference(firestore, { workspaceId, attachmentId }).get()).data();

@@ -5,16 +5,15 @@ import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/fir
 import { getCallKey, type Call, type CallKey } from '@domain/calls/call';
 import { DomainError } from '@domain/common/errors';
 import { truncateText } from '@domain/common/text';
-import { getDirectPeerId } from '@domain/conversations/conversation';
 import { buildMessage, EMPTY_MESSAGE_CONTENT, getMessagesPath, type Message } from '@domain/messages/message';
 import type { MeetingNotes } from '@domain/notes/meetingNotes';
 import { listNoteLines } from '@domain/notes/noteLines';
+import { loadSystemContext } from '../access/members';
 import type { CallableHandler } from '../common/callable';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
-import { getConversationReference, loadWritableConversation } from '../conversations/conversationStore';
+import { loadWritableConversation } from '../conversations/conversationStore';
 import { getMessageReference } from '../messages/messageStore';
-import { listBlockerIds } from '../access/blocks';
 import { indexNotes, indexTranscript } from './notesSearch';
 import {
   getNotesReference,
@@ -103,13 +102,6 @@ export const postNotes: CallableHandler<'postNotes'> = async (key, context) => {
   await Promise.all([indexNotes(context, key), indexTranscript(context, key)]);
 };
 
-async function canAuthorPost(firestore: Firestore, key: CallKey, authorId: string): Promise<boolean> {
-  const conversation = (await getConversationReference(firestore, key).get()).data();
-  if (conversation?.archivedAt !== null || !conversation.memberIds.includes(authorId)) return false;
-  const peerId = getDirectPeerId(conversation, authorId);
-  return peerId === null || (await listBlockerIds(firestore, key.workspaceId, authorId, [peerId])).length === 0;
-}
-
 /** When a call ends, posts notes that nobody has posted, and indexes the complete transcript. */
 export async function finalizeCallNotes(dependencies: Dependencies, call: Call | null): Promise<void> {
   if (!call || call.endedAt === null) return;
@@ -117,7 +109,14 @@ export async function finalizeCallNotes(dependencies: Dependencies, call: Call |
   const key = getCallKey(call);
   if ((await loadNotes(firestore, key)).messageId === null) {
     const [firstText] = await loadLeadingTexts(firestore, key);
-    if (!firstText || !(await canAuthorPost(firestore, key, firstText.userId))) return;
+    if (!firstText) return;
+    try {
+      await loadWritableConversation(await loadSystemContext(dependencies, { ...key, userId: firstText.userId }), key);
+    } catch (error) {
+      // The author can no longer post here, which a retry would not change.
+      if (error instanceof DomainError) return;
+      throw error;
+    }
     await createCard(firestore, key, firstText.userId);
   }
   await Promise.all([indexNotes(dependencies, key), indexTranscript(dependencies, key)]);

@@ -1,6 +1,8 @@
 // ─── recipients ──────────────────────────────────────────────────────────────
 // Decides who may be notified. Every notification and every push passes through `loadRecipients`.
 
+import { canReadConversation } from '@domain/access/conversationAccess';
+import { hasPermission } from '@domain/access/permissions';
 import type { Conversation } from '@domain/conversations/conversation';
 import {
   getNotificationPreferencesPath,
@@ -10,7 +12,6 @@ import {
 import { getMembersPath } from '@domain/workspaces/workspace';
 import type { Dependencies } from '../common/dependencies';
 import { loadDocumentsById } from '../common/loadDocumentsById';
-import { canReadConversation } from '../conversations/conversationStore';
 import { listBlockerIds } from '../access/blocks';
 
 export interface NotificationOrigin {
@@ -32,15 +33,16 @@ export async function loadRecipients(
   { actorId, conversation }: NotificationOrigin,
   userIds: string[],
 ): Promise<Recipient[]> {
-  const readerIds = userIds.filter(
-    (userId) => userId !== actorId && (conversation === null || canReadConversation(conversation, userId)),
-  );
+  const candidateIds = userIds.filter((userId) => userId !== actorId);
   const [members, storedPreferences, blockerIds] = await Promise.all([
-    loadDocumentsById(firestore, getMembersPath(workspaceId), readerIds),
-    loadDocumentsById(firestore, getNotificationPreferencesPath(workspaceId), readerIds),
-    listBlockerIds(firestore, workspaceId, actorId, readerIds),
+    loadDocumentsById(firestore, getMembersPath(workspaceId), candidateIds),
+    loadDocumentsById(firestore, getNotificationPreferencesPath(workspaceId), candidateIds),
+    listBlockerIds(firestore, workspaceId, actorId, candidateIds),
   ]);
-  return readerIds
-    .filter((userId) => members.get(userId)?.status === 'active' && !blockerIds.includes(userId))
-    .map((userId) => ({ userId, preferences: resolvePreferences(storedPreferences.get(userId)) }));
+  return [...members.values()]
+    .filter((member) =>
+      conversation ? canReadConversation(member, conversation) : hasPermission(member, 'openWorkspace'),
+    )
+    .filter(({ id }) => !blockerIds.includes(id))
+    .map(({ id }) => ({ userId: id, preferences: resolvePreferences(storedPreferences.get(id)) }));
 }

@@ -1,12 +1,13 @@
 // ─── removeLostNotifications ─────────────────────────────────────────────────
 // Deletes a user's notifications from a conversation that they can no longer read.
 
+import { canReadConversation } from '@domain/access/conversationAccess';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import { getNotificationsPath } from '@domain/notifications/notification';
 import { getMembersPath } from '@domain/workspaces/workspace';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
-import { canReadConversation, getConversationReference } from '../conversations/conversationStore';
+import { getConversationReference } from '../conversations/conversationStore';
 
 export async function removeLostNotifications(
   { firestore }: Dependencies,
@@ -17,7 +18,8 @@ export async function removeLostNotifications(
     getCollection(firestore, getMembersPath(key.workspaceId)).doc(userId).get(),
   ]);
   const conversation = conversationSnapshot.data();
-  if (memberSnapshot.data()?.status === 'active' && conversation && canReadConversation(conversation, userId)) return;
+  const member = memberSnapshot.data();
+  if (member && conversation && canReadConversation(member, conversation)) return;
 
   const { docs } = await getCollection(firestore, getNotificationsPath(key.workspaceId, userId))
     .where('conversationId', '==', key.conversationId)

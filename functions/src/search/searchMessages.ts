@@ -3,6 +3,7 @@
 // so each candidate is confirmed against its current message and conversation.
 
 import { compact, uniq } from 'es-toolkit';
+import { canReadConversation } from '@domain/access/conversationAccess';
 import { getSummariesPath } from '@domain/conversations/conversation';
 import { matchesQuery } from '@domain/search/matchesQuery';
 import type { SearchResult } from '@domain/search/searchCallables';
@@ -10,7 +11,6 @@ import { buildSearchResult, getSearchableText } from '@domain/search/searchResul
 import type { Message } from '@domain/messages/message';
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
 import { loadDocumentsById } from '../common/loadDocumentsById';
-import { canReadConversation } from '../conversations/conversationStore';
 import { getMessageReference } from '../messages/messageStore';
 import { buildEntryQueries } from './entryQueries';
 import { EntryScanner } from './entryScanner';
@@ -29,7 +29,7 @@ async function loadReadableIds(
     (conversationId) => !audienceIds.includes(conversationId),
   );
   const summaries = await loadDocumentsById(firestore, getSummariesPath(caller.member.workspaceId), uncheckedIds);
-  const readableSummaries = [...summaries.values()].filter((summary) => canReadConversation(summary, caller.userId));
+  const readableSummaries = [...summaries.values()].filter((summary) => canReadConversation(caller.member, summary));
   return new Set([...audienceIds, ...readableSummaries.map(({ id }) => id)]);
 }
 

@@ -3,14 +3,17 @@
 
 import { compact, uniq } from 'es-toolkit';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import { canReadConversation } from '@domain/access/conversationAccess';
 import type { Stored } from '@domain/common/documents';
 import { MINUTE_MS } from '@domain/common/durations';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import { getMessagesPath } from '@domain/messages/message';
 import { getThreadId, getThreadsPath, type Thread, type ThreadKey } from '@domain/threads/thread';
+import { getMembersPath } from '@domain/workspaces/workspace';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
-import { canReadConversation, getConversationReference } from '../conversations/conversationStore';
+import { loadDocumentsById } from '../common/loadDocumentsById';
+import { getConversationReference } from '../conversations/conversationStore';
 
 /** A reply can become visible after one with a later `createdAt`. */
 const SCAN_OVERLAP_MS = MINUTE_MS;
@@ -41,13 +44,18 @@ export async function loadThreadAudience(
   const authorIds = compact([parentSnapshot, ...newReplies.docs].map((snapshot) => snapshot.data()?.authorId));
   const participantIds = uniq([...(known.participantIds ?? []), ...authorIds]).sort();
   const followOverrides = known.followOverrides ?? {};
-  const followerIds = uniq([...participantIds, ...Object.keys(followOverrides)])
-    .filter((userId) => followOverrides[userId] !== false && conversation && canReadConversation(conversation, userId))
+  const candidateIds = uniq([...participantIds, ...Object.keys(followOverrides)]).filter(
+    (userId) => followOverrides[userId] !== false,
+  );
+  const candidates = await loadDocumentsById(firestore, getMembersPath(key.workspaceId), candidateIds);
+  const followerIds = [...candidates.values()]
+    .filter((member) => conversation && canReadConversation(member, conversation))
+    .map(({ id }) => id)
     .sort();
   return { participantIds, followOverrides, followerIds };
 }
 
-/** The result includes the author of the latest reply, and may include people who have left the workspace. */
+/** The result includes the author of the latest reply. */
 export async function listThreadFollowerIds(
   { firestore }: Dependencies,
   { workspaceId, conversationId }: ConversationKey,

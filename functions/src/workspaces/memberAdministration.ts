@@ -80,7 +80,7 @@ export const setMemberRole: CallableHandler<'setMemberRole'> = ({ role, ...key }
     const adminIds = await listAdminIds(context, transaction, key.workspaceId);
     // The caller can have been demoted since the access check.
     if (!adminIds.includes(context.caller.userId)) throw new DomainError('admin-required');
-    if (role === 'member' && isLastAdmin(adminIds, key.userId)) throw new DomainError('last-admin');
+    if (role !== 'admin' && isLastAdmin(adminIds, key.userId)) throw new DomainError('last-admin');
     await assertActiveMembers(context, transaction, key.workspaceId, [key.userId]);
     transaction.update(getMemberReference(context.firestore, key), { role, updatedAt: FieldValue.serverTimestamp() });
   });

@@ -3,7 +3,8 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { canManageChannel, GENERAL_CHANNEL_ID, getConversationKey } from '@domain/conversations/conversation';
+import { canManageChannel } from '@domain/access/conversationAccess';
+import { GENERAL_CHANNEL_ID, getConversationKey } from '@domain/conversations/conversation';
 import { requestConfirmation, showToast } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
 import { canPost, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
@@ -20,7 +21,7 @@ export function ChannelSettings({ channel }: { channel: ConversationListItem }):
   const key = getConversationKey(channel);
   const isGeneral = channel.id === GENERAL_CHANNEL_ID;
   const isArchived = channel.archivedAt !== null;
-  const canManage = canManageChannel(channel, useMemberDirectory().currentMember) && !isGeneral;
+  const canManage = canManageChannel(useMemberDirectory().currentMember, channel) && !isGeneral;
 
   const confirmAction = (label: string, description: string): Promise<boolean> =>
     requestConfirmation({ title: `${label}?`, description, confirmLabel: label, isDestructive: true });

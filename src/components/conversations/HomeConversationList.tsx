@@ -5,7 +5,8 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { canCreateChannels } from '@domain/workspaces/workspace';
+import { canCreateChannels } from '@domain/access/conversationAccess';
+import { hasPermission } from '@domain/access/permissions';
 import {
   isListedOnHome,
   useConversationList,
@@ -26,7 +27,7 @@ import { ConversationRow } from './ConversationRow';
 function ConversationSectionHeader({ type }: { type: HomeSection }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const channelRoute = canCreateChannels(useWorkspace(), useMemberDirectory().currentMember)
+  const channelRoute = canCreateChannels(useMemberDirectory().currentMember, useWorkspace())
     ? 'NewChannel'
     : 'ChannelDirectory';
   if (type === 'favorite') return <SectionHeader title={t('conversations.favorites')} />;
@@ -49,14 +50,14 @@ function ConversationSectionHeader({ type }: { type: HomeSection }): ReactElemen
 function FirstConversationPrompt(): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const isAdmin = useMemberDirectory().currentMember.role === 'admin';
+  const canInvite = hasPermission(useMemberDirectory().currentMember, 'manageInvites');
   return (
     <EmptyState
       icon="chatbubbles-outline"
       title={t('conversations.emptyTitle')}
       description={t('conversations.emptyDescription')}
     >
-      {isAdmin && (
+      {canInvite && (
         <Button
           isCompact
           icon="person-add-outline"

@@ -4,18 +4,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getConversationKey, type Conversation } from '@domain/conversations/conversation';
+import { getConversationKey } from '@domain/conversations/conversation';
+import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { useCallable } from '@/hooks/common/useAction';
 import { spacing } from '@/theme/tokens';
 import { Button } from '../ui/Button';
 import { NoticeBanner } from '../ui/NoticeBanner';
 
-export function ReadOnlyBar({ channel }: { channel: Conversation }): ReactElement {
+export function ReadOnlyBar({ channel }: { channel: ConversationListItem }): ReactElement {
   const { t } = useTranslation();
   const join = useCallable('joinChannel');
-  if (channel.hasDepartedMember)
+  if (channel.postingError === 'member-not-found')
     return <NoticeBanner icon="person-remove-outline" text={t('errors.member-not-found')} style={styles.bar} />;
-  if (channel.archivedAt !== null)
+  if (channel.postingError === 'channel-archived')
     return <NoticeBanner icon="archive-outline" text={t('errors.channel-archived')} style={styles.bar} />;
   return (
     <NoticeBanner icon="eye-outline" text={t('conversations.joinPrompt')} style={styles.bar}>

@@ -5,6 +5,7 @@ import { pickBy } from 'es-toolkit';
 import { useEffect, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { canReadConversation } from '@domain/access/conversationAccess';
 import { taskFieldsSchema, type TaskFields } from '@domain/tasks/taskCallables';
 import { TASK_STATUSES } from '@domain/tasks/taskSummary';
 import { taskTitleSchema } from '@domain/tasks/taskTitle';
@@ -45,8 +46,7 @@ function SourceAccessNotice({
   const { t } = useTranslation();
   const owner = useMemberDirectory().membersById.get(ownerId);
   const conversation = useConversationList().conversations.find(({ id }) => id === conversationId);
-  if (owner?.status !== 'active' || !conversation || conversation.isPublic || conversation.memberIds.includes(ownerId))
-    return null;
+  if (owner?.status !== 'active' || !conversation || canReadConversation(owner, conversation)) return null;
   return (
     <NoticeBanner icon="lock-closed-outline" text={t('tasks.sourceUnreadable', { name: formatMemberName(owner) })} />
   );

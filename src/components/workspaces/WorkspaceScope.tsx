@@ -51,7 +51,7 @@ export function WorkspaceScope({ workspaceId, children }: { workspaceId: string;
     () => members && buildMemberDirectory(members, userId, blockedUserIds),
     [blockedUserIds, members, userId],
   );
-  const conversationList = useLiveConversationList(workspaceId, blockedUserIds);
+  const conversationList = useLiveConversationList(workspaceId, directory?.currentMember.role, blockedUserIds);
   // Every message menu needs this source. Retaining it here means that opening a conversation does not read it again.
   useLiveQuery(conversationList ? createSavedMessagesSource(workspaceId, userId) : null);
 

@@ -3,7 +3,9 @@
 
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { getPostingError } from '@domain/access/conversationAccess';
 import { getConversationKey } from '@domain/conversations/conversation';
+import type { Role } from '@domain/workspaces/workspace';
 import { useServices, useSession } from '@/context/ServicesContext';
 import type { ConversationList } from '@/context/WorkspaceContext';
 import {
@@ -49,6 +51,7 @@ function useUnreadCounts(
 
 export function useLiveConversationList(
   workspaceId: string,
+  role: Role | undefined,
   blockedUserIds: readonly string[],
 ): ConversationList | undefined {
   const { crashReporter } = useServices();
@@ -70,7 +73,9 @@ export function useLiveConversationList(
   }, [crashReporter, histories, isSynchronized, summaries, workspaceId]);
 
   const positionedSummaries = useMemo(() => {
-    if (!summaries || !memberships || !readStates) return undefined;
+    if (!summaries || !memberships || !readStates || !role) return undefined;
+    // The session opens only the workspaces in which the user is active.
+    const member = { userId, role, status: 'active' } as const;
     const favoriteIds = new Set(favorites?.map(({ id }) => id));
     const joinTimes = new Map(memberships.map(({ id, joinedAt }) => [id, joinedAt]));
     const readPositions = new Map(readStates.map(({ id, readPosition }) => [id, readPosition]));
@@ -78,11 +83,17 @@ export function useLiveConversationList(
       .map((summary) => ({
         ...summary,
         isJoined: joinTimes.has(summary.id),
+        // The summary of a public channel lists no members.
+        postingError: getPostingError(
+          member,
+          { ...summary, memberIds: joinTimes.has(summary.id) ? [userId] : [] },
+          false,
+        ),
         isFavorite: favoriteIds.has(summary.id),
         readPosition: readPositions.get(summary.id) ?? joinTimes.get(summary.id) ?? 0,
       }))
       .sort((left, right) => (right.lastMessageAt ?? right.createdAt) - (left.lastMessageAt ?? left.createdAt));
-  }, [favorites, memberships, readStates, summaries]);
+  }, [favorites, memberships, readStates, role, summaries, userId]);
   const ignoredAuthorIds = useMemo(() => [userId, ...blockedUserIds], [blockedUserIds, userId]);
   const unreadCounts = useUnreadCounts(positionedSummaries, ignoredAuthorIds);
 

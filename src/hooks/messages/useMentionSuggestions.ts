@@ -5,6 +5,7 @@ import { sortBy } from 'es-toolkit';
 import { useId, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
+import { canReadConversation } from '@domain/access/conversationAccess';
 import type { Conversation } from '@domain/conversations/conversation';
 import { CHANNEL_MENTION_ID, CHANNEL_MENTION_NAME, type MentionTarget } from '@domain/messages/mentions';
 import { filterMentionTargets, findMentionQuery, insertMention } from '@domain/messages/mentionSuggestions';
@@ -35,8 +36,9 @@ function useMentionTargets({ type, isPublic, memberIds }: Conversation, isEnable
   const { activeMembers, currentMember } = useMemberDirectory();
   return useMemo(() => {
     if (!isEnabled) return [];
-    const targets = activeMembers.map(({ userId, displayName, email }) => {
-      const canRead = isPublic || memberIds.includes(userId);
+    const targets = activeMembers.map((member) => {
+      const { userId, displayName, email } = member;
+      const canRead = canReadConversation(member, { isPublic, memberIds });
       return { userId, displayName, canRead, description: canRead ? email : t('mentions.notInConversation') };
     });
     if (type === 'channel') {

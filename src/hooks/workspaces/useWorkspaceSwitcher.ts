@@ -3,6 +3,7 @@
 
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasPermission } from '@domain/access/permissions';
 import type { Workspace } from '@domain/workspaces/workspace';
 import { showActionMenu, type MenuAction } from '@/context/overlayStore';
 import { useServices, useSession } from '@/context/ServicesContext';
@@ -37,7 +38,7 @@ export function useWorkspaceSwitcher(): () => void {
         sessionController.selectWorkspace(workspaceId);
       },
     }));
-    if (currentMember.role === 'admin') {
+    if (hasPermission(currentMember, 'manageInvites')) {
       actions.push({
         label: t('workspaces.invitePeople'),
         icon: 'person-add-outline',

@@ -2,14 +2,17 @@
 // The declaration of one stack screen.
 
 import type { ComponentType } from 'react';
+import type { Permission } from '@domain/access/permissions';
 import type { RouteName, ScreenProps } from '@/types/navigation';
 
-/** `account` needs a signed-in user, `member` a workspace as well, and `admin` that role in it. */
-export type RouteAccess = 'signedOut' | 'account' | 'member' | 'admin';
+/** `account` needs a signed-in user, and `member` a workspace as well. */
+export type RouteAccess = 'signedOut' | 'account' | 'member';
 
 export type RouteDefinition<Name extends RouteName> = {
   path: string;
   access: RouteAccess;
+  /** Required in the active workspace. */
+  permission?: Permission;
   /** In the wide layout, opens beside the conversation instead of covering it. */
   isSidePane?: boolean;
 } & (

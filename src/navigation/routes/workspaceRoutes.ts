@@ -12,27 +12,32 @@ export const workspaceRoutes = {
   },
   WorkspaceAdmin: {
     path: 'admin',
-    access: 'admin',
+    access: 'member',
+    permission: 'manageWorkspace',
     loadComponent: async () => (await import('@/screens/workspaces/WorkspaceAdminScreen')).WorkspaceAdminScreen,
   },
   SsoSettings: {
     path: 'admin/sso',
-    access: 'admin',
+    access: 'member',
+    permission: 'manageSso',
     loadComponent: async () => (await import('@/screens/auth/accountScreens')).SsoSettingsScreen,
   },
   WorkspaceMembers: {
     path: 'w/:workspaceId/admin/members',
-    access: 'admin',
+    access: 'member',
+    permission: 'manageMembers',
     loadComponent: async () => (await import('@/screens/workspaces/WorkspaceMembersScreen')).WorkspaceMembersScreen,
   },
   WorkspaceRename: {
     path: 'admin/name',
-    access: 'admin',
+    access: 'member',
+    permission: 'manageWorkspace',
     loadComponent: async () => (await import('@/screens/workspaces/WorkspaceRenameScreen')).WorkspaceRenameScreen,
   },
   Invites: {
     path: 'admin/invites',
-    access: 'admin',
+    access: 'member',
+    permission: 'manageInvites',
     loadComponent: async () => (await import('@/screens/workspaces/InvitesScreen')).InvitesScreen,
   },
 
@@ -58,7 +63,8 @@ export const workspaceRoutes = {
   },
   ReportList: {
     path: 'admin/reports',
-    access: 'admin',
+    access: 'member',
+    permission: 'manageReports',
     loadComponent: async () => (await import('@/screens/moderation/ReportListScreen')).ReportListScreen,
   },
   BlockList: {

@@ -4,9 +4,9 @@
 import { sortBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { canCreateChannels } from '@domain/access/conversationAccess';
 import { matchesNameFilter } from '@domain/common/text';
 import { getConversationKey } from '@domain/conversations/conversation';
-import { canCreateChannels } from '@domain/workspaces/workspace';
 import { ConversationIcon } from '@/components/conversations/ConversationIcon';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FilteredRowList } from '@/components/ui/FilteredRowList';
@@ -26,7 +26,7 @@ import { joinTexts } from '@/utils/bidiText';
 
 export function ChannelDirectoryScreen({ navigation }: ScreenProps<'ChannelDirectory'>): ReactElement {
   const { t } = useTranslation();
-  const canCreate = canCreateChannels(useWorkspace(), useMemberDirectory().currentMember);
+  const canCreate = canCreateChannels(useMemberDirectory().currentMember, useWorkspace());
   const [filter, setFilter] = useState('');
   const channels = sortBy(
     useConversationList().conversations.filter(({ name }) => name !== null && matchesNameFilter(name, filter)),

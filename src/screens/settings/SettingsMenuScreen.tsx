@@ -4,6 +4,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { hasPermission } from '@domain/access/permissions';
 import { OwnStatusRow } from '@/components/people/OwnStatusRow';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ListRow } from '@/components/ui/ListRow';
@@ -53,7 +54,7 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
         onPress={() => navigation.navigate('BlockList')}
       />
       <ListRow icon="ribbon-outline" title={t('billing.title')} onPress={() => navigation.navigate('Plans')} />
-      {currentMember.role === 'admin' && (
+      {hasPermission(currentMember, 'manageWorkspace') && (
         <ListRow
           icon="shield-outline"
           title={t('workspaces.adminTitle')}

@@ -1,0 +1,35 @@
+// ─── conversationAccess ──────────────────────────────────────────────────────
+// Who may read, post in, create and manage conversations. firestore.rules is the only other statement of it.
+
+import type { ErrorCode } from '../common/errors';
+import type { Conversation } from '../conversations/conversation';
+import type { Workspace } from '../workspaces/workspace';
+import { hasPermission, type Principal } from './permissions';
+
+function hasJoined({ userId, status }: Principal, { memberIds }: Pick<Conversation, 'memberIds'>): boolean {
+  return status === 'active' && memberIds.includes(userId);
+}
+
+export function canReadConversation(
+  member: Principal,
+  conversation: Pick<Conversation, 'isPublic' | 'memberIds'>,
+): boolean {
+  return hasJoined(member, conversation) || (conversation.isPublic && hasPermission(member, 'readPublicChannels'));
+}
+
+/** Null when `member` may post. `isBlocked` is whether the other person of a one-to-one DM has blocked `member`. */
+export function getPostingError(member: Principal, conversation: Conversation, isBlocked: boolean): ErrorCode | null {
+  if (!hasJoined(member, conversation) || !hasPermission(member, 'postMessages')) return 'access-denied';
+  if (conversation.archivedAt !== null) return 'channel-archived';
+  if (conversation.hasDepartedMember) return 'member-not-found';
+  return isBlocked ? 'recipient-blocked' : null;
+}
+
+export function canCreateChannels(member: Principal, workspace: Workspace): boolean {
+  return hasPermission(member, workspace.membersCanCreateChannels ? 'createChannels' : 'manageChannels');
+}
+
+/** Whether `member` may rename or archive `channel`. */
+export function canManageChannel(member: Principal, channel: Conversation): boolean {
+  return hasPermission(member, channel.creatorId === member.userId ? 'editChannels' : 'manageChannels');
+}

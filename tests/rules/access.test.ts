@@ -1,0 +1,110 @@
+import { mapValues, omit } from 'es-toolkit';
+import { collection, doc, getDoc, getDocs, serverTimestamp, setDoc } from 'firebase/firestore';
+import { canReadConversation, getPostingError } from '@domain/access/conversationAccess';
+import { hasPermission, ROLE_PERMISSIONS } from '@domain/access/permissions';
+import { buildMessage, EMPTY_MESSAGE_CONTENT } from '@domain/messages/message';
+import { isAllowed, OWNER_PATH, WORKSPACE_PATH, writeDocuments } from '../support/rules';
+
+const CONVERSATION_PATH = `${WORKSPACE_PATH}/conversations/c1`;
+const SUMMARY_PATH = `${WORKSPACE_PATH}/conversationSummaries/c1`;
+
+const MEMBERS = {
+  member: { userId: 'owner', role: 'member', status: 'active' },
+  admin: { userId: 'owner', role: 'admin', status: 'active' },
+  unknownRole: { userId: 'owner', role: 'constructor', status: 'active' },
+  removed: { userId: 'owner', role: 'member', status: 'removed' },
+};
+
+const channel = { type: 'channel', isPublic: true, memberIds: ['owner', 'member'], archivedAt: null };
+const dm = { ...channel, type: 'dm', isPublic: false };
+const CONVERSATIONS = {
+  publicJoined: channel,
+  publicNotJoined: { ...channel, memberIds: ['member'] },
+  privateJoined: { ...channel, isPublic: false },
+  privateNotJoined: { ...channel, isPublic: false, memberIds: ['member'] },
+  archivedJoined: { ...channel, archivedAt: new Date(0) },
+  archivedNotJoined: { ...channel, archivedAt: new Date(0), memberIds: ['member'] },
+  dm,
+  dmWithSelf: { ...dm, memberIds: ['owner'] },
+  dmOfGroup: { ...dm, memberIds: ['owner', 'member', 'admin'] },
+  dmOfOthers: { ...dm, memberIds: ['member', 'admin'] },
+  dmWithDeparted: { ...dm, hasDepartedMember: true },
+  dmWithBlocker: dm,
+};
+
+const POST = { canRead: true, postingError: null };
+const READ = { canRead: true, postingError: 'access-denied' };
+const NONE = { canRead: false, postingError: 'access-denied' };
+const ARCHIVED = { canRead: true, postingError: 'channel-archived' };
+const DEPARTED = { canRead: true, postingError: 'member-not-found' };
+const BLOCKED = { canRead: true, postingError: 'recipient-blocked' };
+
+const EXPECTED_ACCESS = {
+  publicJoined: { member: POST, admin: POST, unknownRole: READ, removed: NONE },
+  publicNotJoined: { member: READ, admin: READ, unknownRole: NONE, removed: NONE },
+  privateJoined: { member: POST, admin: POST, unknownRole: READ, removed: NONE },
+  privateNotJoined: { member: NONE, admin: NONE, unknownRole: NONE, removed: NONE },
+  archivedJoined: { member: ARCHIVED, admin: ARCHIVED, unknownRole: READ, removed: NONE },
+  archivedNotJoined: { member: READ, admin: READ, unknownRole: NONE, removed: NONE },
+  dm: { member: POST, admin: POST, unknownRole: READ, removed: NONE },
+  dmWithSelf: { member: POST, admin: POST, unknownRole: READ, removed: NONE },
+  dmOfGroup: { member: POST, admin: POST, unknownRole: READ, removed: NONE },
+  dmOfOthers: { member: NONE, admin: NONE, unknownRole: NONE, removed: NONE },
+  dmWithDeparted: { member: DEPARTED, admin: DEPARTED, unknownRole: READ, removed: NONE },
+  dmWithBlocker: { member: BLOCKED, admin: BLOCKED, unknownRole: READ, removed: NONE },
+};
+
+/** A permission, a document that it opens, and the entries of MEMBERS that hold it. */
+const EXPECTED_READERS = [
+  ['readDirectory', 'members/member', ['member', 'admin']],
+  ['readDirectory', 'presence/member', ['member', 'admin']],
+  ['makePurchases', 'purchases/p1', ['member', 'admin']],
+  ['manageReports', 'reports/r1', ['admin']],
+];
+
+function writeMember(member) {
+  const workspaceIds = member.status === 'active' ? ['w1'] : [];
+  return writeDocuments({ [OWNER_PATH]: member, 'sessionGrants/owner': { sessions: { active: { workspaceIds } } } });
+}
+
+function canGetDocument(path) {
+  return isAllowed('owner', (firestore) => getDoc(doc(firestore, path)));
+}
+
+function createMessage(firestore) {
+  const content = { ...EMPTY_MESSAGE_CONTENT, text: 'Hello' };
+  const message = buildMessage({ conversationId: 'c1', authorId: 'owner', parentId: null, content }, serverTimestamp());
+  return setDoc(doc(collection(firestore, `${CONVERSATION_PATH}/messages`)), omit(message, ['id']));
+}
+
+test('the tables cover every role and every conversation', () => {
+  expect(Object.keys(MEMBERS)).toEqual([...Object.keys(ROLE_PERMISSIONS), 'unknownRole', 'removed']);
+  expect(mapValues(EXPECTED_ACCESS, Object.keys)).toEqual(mapValues(CONVERSATIONS, () => Object.keys(MEMBERS)));
+});
+
+describe.each(Object.entries(MEMBERS))('%s', (memberName, member) => {
+  beforeEach(() => writeMember(member));
+
+  test.each(Object.entries(CONVERSATIONS))('the policy and the rules agree on %s', async (name, conversation) => {
+    const { canRead, postingError } = EXPECTED_ACCESS[name][memberName];
+    const isBlocked = name === 'dmWithBlocker';
+    expect(canReadConversation(member, conversation)).toBe(canRead);
+    expect(getPostingError(member, conversation, isBlocked)).toBe(postingError);
+
+    await writeDocuments({
+      [CONVERSATION_PATH]: conversation,
+      [SUMMARY_PATH]: conversation,
+      [`${WORKSPACE_PATH}/members/member/memberBlocks/owner`]: isBlocked ? { blockedUserId: 'owner' } : null,
+    });
+    const listMessages = (firestore) => getDocs(collection(firestore, `${CONVERSATION_PATH}/messages`));
+    expect(await canGetDocument(CONVERSATION_PATH)).toBe(canRead);
+    expect(await canGetDocument(SUMMARY_PATH)).toBe(canRead);
+    expect(await isAllowed('owner', listMessages)).toBe(canRead);
+    expect(await isAllowed('owner', createMessage)).toBe(postingError === null);
+  });
+
+  test.each(EXPECTED_READERS)('the policy and the rules agree on %s for %s', async (permission, path, readerNames) => {
+    expect(hasPermission(member, permission)).toBe(readerNames.includes(memberName));
+    expect(await canGetDocument(`${WORKSPACE_PATH}/${path}`)).toBe(readerNames.includes(memberName));
+  });
+});
