@@ -59,7 +59,7 @@ module.exports = {
       severity: 'error',
       from: { path: '^src/', pathNot: '__tests__|/textParser\\.ts$' },
       to: {
-        path: '/(textParser|parseMessageText|convertToPlainText|extractLinks|extractMentionIds|messagePreview)\\.ts$',
+        path: '/(textParser|parseMessageText|encodeMentions|convertToPlainText|extractLinks|extractMentionIds|messagePreview)\\.ts$',
         dependencyTypesNot: ['type-only', 'dynamic-import'],
       },
     },

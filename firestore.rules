@@ -40,6 +40,11 @@ service cloud.firestore {
       return value is string && value.trim().size() > 0 && value.size() <= maxLength;
     }
 
+    // A mention's token counts as one character, since it can be longer than the name that was typed.
+    function isMessageText(value) {
+      return isText(value, 8000) && value.replace('<@[A-Za-z0-9,_-]+>', '@').size() <= 4000;
+    }
+
     // Up to 50 user ids or '@channel'. Rules have no loops; only a list of strings survives join and split unchanged.
     function isMentionList(value) {
       return value == [] || (value is list && value.size() <= 50 && value.join(',').split(',') == value
@@ -311,7 +316,7 @@ service cloud.firestore {
 
         match /messages/{messageId} {
           function hasValidContent(message) {
-            return (isText(message.text, 4000) || (message.text == '' && message.attachmentIds != []))
+            return (isMessageText(message.text) || (message.text == '' && message.attachmentIds != []))
               && isOptionalId(message.quotedId)
               && isMentionList(message.mentions)
               && message.attachmentIds.size() == message.attachments.size();

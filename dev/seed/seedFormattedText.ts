@@ -3,7 +3,7 @@
 
 import { HOUR_MS, MINUTE_MS } from '@domain/common/durations';
 import type { ConversationKey } from '@domain/conversations/conversation';
-import { extractMentionIds } from '@domain/messages/extractMentionIds';
+import { encodeMentions } from '@domain/messages/encodeMentions';
 import { getLinkSiteUrl } from '../links/linkSite';
 import type { LocalBackend, SeededAccount } from './localBackend';
 import type { Team } from './team';
@@ -31,8 +31,7 @@ export async function seedFormattedText(backend: LocalBackend, team: Team): Prom
     key,
     lines.map(([author, text], index) => ({
       authorId: author.userId,
-      text,
-      mentions: extractMentionIds(text, members),
+      ...encodeMentions(text, members),
       createdAt: startTime + index * 4 * MINUTE_MS,
     })),
   );

@@ -2,6 +2,7 @@
 // Mentions of the test people, from which the message trigger derives their notifications.
 
 import { MINUTE_MS } from '@domain/common/durations';
+import { createMentionToken } from '@domain/messages/mentions';
 import type { LocalBackend } from './localBackend';
 import type { DemoWorkspace } from './seedConversations';
 
@@ -12,13 +13,13 @@ export async function seedNotifications(
   await backend.insertMessages(design, [
     {
       authorId: dee.userId,
-      text: `@${cy.displayName} the collapsed table looks right. @${bo.displayName} can it go out this week?`,
+      text: `${createMentionToken(cy.userId)} the collapsed table looks right. ${createMentionToken(bo.userId)} can it go out this week?`,
       mentions: [cy.userId, bo.userId],
       createdAt: Date.now() - 26 * MINUTE_MS,
     },
     {
       authorId: cy.userId,
-      text: `@${ana.displayName} could you sign off the pricing page today?`,
+      text: `${createMentionToken(ana.userId)} could you sign off the pricing page today?`,
       mentions: [ana.userId],
       createdAt: Date.now() - 18 * MINUTE_MS,
     },

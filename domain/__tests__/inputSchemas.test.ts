@@ -16,7 +16,7 @@ test.each([
   ['デザイン', channelNameSchema, 'デザイン'],
   [' abcde – 1o2l3 ', inviteCodeSchema, 'ABCDE10213'],
   ['https://chat.example.com/join/ABCDE-12345?from=mail', inviteCodeSchema, 'ABCDE12345'],
-  ['\n first\nsecond \n', messageTextSchema, 'first\nsecond'],
+  ['\n first\nsecond \n', messageTextSchema, ' first\nsecond'],
 ])('%j is normalized', (input, schema, expected) => {
   expect(parseInput(schema, input)).toBe(expected);
 });

@@ -6,9 +6,6 @@ import { MAX_DISPLAY_NAME_LENGTH } from '../auth/user';
 import { foldText } from '../common/text';
 import { isMentionStart, type MentionTarget } from './mentions';
 
-/** An underscore inside a word is not a delimiter. */
-const MARKDOWN_DELIMITER_PATTERN = /[*~`[\\]|\b_|_(?![a-z\d])/gi;
-
 export interface MentionQuery {
   atIndex: number;
   /** The text between the `@` and the caret. */
@@ -41,7 +38,7 @@ export function insertMention(
   { atIndex, namePrefix }: MentionQuery,
   displayName: string,
 ): { text: string; caretIndex: number } {
-  const precedingText = `${text.slice(0, atIndex)}@${displayName.replace(MARKDOWN_DELIMITER_PATTERN, '\\$&')} `;
+  const precedingText = `${text.slice(0, atIndex)}@${displayName} `;
   const followingText = text.slice(atIndex + 1 + namePrefix.length).replace(/^ /, '');
   return { text: precedingText + followingText, caretIndex: precedingText.length };
 }

@@ -1,62 +1,66 @@
 // ─── mentions ────────────────────────────────────────────────────────────────
-// Finds `@name` in a span of text. Names may contain spaces and punctuation, so the longest known name wins.
+// The stored form of a mention: the token `<@userId>`, which readers replace by the person's current name.
 
-import { MAX_DISPLAY_NAME_LENGTH } from '../auth/user';
-import { listSpans, type TextBlock, type TextSpan } from './textBlocks';
+import { compact, takeWhile, uniq } from 'es-toolkit';
+import { WORD_CHARACTER } from '../common/text';
+import type { MessageContent } from './message';
+import { listProseSpans, type TextBlock, type TextSpan } from './textBlocks';
 
 /** Stands for `@channel` in a message's `mentions`. It is not a valid user id. */
 export const CHANNEL_MENTION_ID = '@channel';
 export const CHANNEL_MENTION_NAME = 'channel';
 export const MAX_MENTION_COUNT = 50;
+/** The limit of a text with mentions in firestore.rules. A token can be longer than the name that was typed. */
+export const MAX_STORED_TEXT_LENGTH = 8000;
 /** From this many members, `@channel` asks for confirmation. */
 export const LARGE_CHANNEL_MEMBER_COUNT = 10;
+
+export type StoredText = Pick<MessageContent, 'text' | 'mentions'>;
 
 export interface MentionTarget {
   userId: string;
   displayName: string;
 }
 
-/** Maps a normalized name to the ids of everyone who has it. */
-export type MentionIndex = ReadonlyMap<string, string[]>;
-
-export interface MentionMatch {
-  /** The index of the `@`. */
+export interface LocatedMention {
   startIndex: number;
   endIndex: number;
-  /** The index's own entry, so matches of one name share one array. */
-  candidateIds: string[];
+  /** Several for a name that several people had. */
+  userIds: string[];
 }
 
-export interface LocatedMention extends MentionMatch {
-  userId: string;
-}
+/** Returns undefined or '' for an id that no member has. */
+export type NameLookup = (userId: string) => string | undefined;
 
-/** Thai, kana, Han and Hangul, which attach words and particles to a name without a space. */
-const UNSPACED_SCRIPT = '[\\u0e00-\\u0e7f\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af]';
-const WORD_CHARACTER = `(?!${UNSPACED_SCRIPT})[\\p{L}\\p{M}\\p{N}]`;
+/** A token names someone only if the id is a member's. Any other is text that looks like one. */
+const TOKEN_PATTERN = /<@([a-z\d][\w-]{0,127}(?:,[a-z\d][\w-]{0,127})*)>/gi;
+export const MENTION_PATTERN = new RegExp(`${TOKEN_PATTERN.source}|@${CHANNEL_MENTION_NAME}`, 'gi');
+const TYPICAL_NAME_LENGTH = 10;
 const ADDRESS_PREFIX_PATTERN = new RegExp(`(?:${WORD_CHARACTER}|@)$`, 'u');
 const NAME_CONTINUATION_PATTERN = new RegExp(`^[-._@]?${WORD_CHARACTER}`, 'u');
 
-function normalizeName(name: string): string {
-  return name.normalize('NFKC').toLowerCase().replaceAll('’', "'");
+export function createMentionToken(...userIds: string[]): string {
+  return `<@${userIds.join(',')}>`;
 }
 
-function groupIdsByName(targets: readonly MentionTarget[], wordCount?: number): [string, string[]][] {
-  const index = new Map<string, string[]>();
-  for (const { userId, displayName } of targets) {
-    const name = normalizeName(displayName).split(' ', wordCount).join(' ');
-    index.set(name, [...(index.get(name) ?? []), userId]);
-  }
-  return [...index];
+/** The ids whose names `formatMentions` needs for `text`. Unlike `mentions`, a forwarded copy has them too. */
+export function listTokenUserIds(text: string): string[] {
+  return uniq(Array.from(text.matchAll(TOKEN_PATTERN), ([, idList = '']) => idList.split(',')).flat());
 }
 
-/** A first name is included when only one target has it. Later entries win, so a whole name outranks it. */
-export function buildMentionIndex(targets: readonly MentionTarget[]): MentionIndex {
-  return new Map([
-    ...groupIdsByName(targets, 1).filter(([, userIds]) => userIds.length === 1),
-    ...groupIdsByName(targets),
-    [CHANNEL_MENTION_NAME, [CHANNEL_MENTION_ID]],
-  ]);
+/** Replaces each token of a stored text or preview by `@name`. */
+export function formatMentions(text: string, getName: NameLookup): string {
+  return text.replace(TOKEN_PATTERN, (token, idList: string) => {
+    const names = uniq(compact(idList.split(',').map((userId) => getName(userId))));
+    return names.length === 0 ? token : names.map((name) => `@${name}`).join(' ');
+  });
+}
+
+/** Like `truncateText`, but never cuts a token, and counts each as a name of typical length. */
+export function truncateStoredText(text: string, maxLength: number): string {
+  let length = 0;
+  const units = text.match(new RegExp(`${TOKEN_PATTERN.source}|[^]`, 'giu')) ?? [];
+  return takeWhile(units, (unit) => (length += unit.startsWith('<@') ? TYPICAL_NAME_LENGTH : 1) <= maxLength).join('');
 }
 
 /** Whether the `@` at `atIndex` can begin a mention, as opposed to standing inside a word or an address. */
@@ -64,44 +68,21 @@ export function isMentionStart(text: string, atIndex: number): boolean {
   return !ADDRESS_PREFIX_PATTERN.test(text.slice(Math.max(0, atIndex - 2), atIndex));
 }
 
-function matchMention(text: string, startIndex: number, index: MentionIndex): MentionMatch | null {
-  if (!isMentionStart(text, startIndex)) return null;
-  const nameIndex = startIndex + 1;
-  for (let endIndex = Math.min(text.length, nameIndex + MAX_DISPLAY_NAME_LENGTH); endIndex > nameIndex; endIndex--) {
-    const candidateIds = index.get(normalizeName(text.slice(nameIndex, endIndex)));
-    if (candidateIds && !NAME_CONTINUATION_PATTERN.test(text.slice(endIndex, endIndex + 3)))
-      return { startIndex, endIndex, candidateIds };
-  }
-  return null;
+export function isMentionEnd(text: string, endIndex: number): boolean {
+  return !NAME_CONTINUATION_PATTERN.test(text.slice(endIndex, endIndex + 3));
 }
 
-/** Code and links contain no mentions. */
-export function findMentions({ text, marks, url }: TextSpan, index: MentionIndex): MentionMatch[] {
-  if (url !== null || marks.includes('code')) return [];
-  const matches: MentionMatch[] = [];
-  let atIndex = text.indexOf('@');
-  while (atIndex >= 0) {
-    const match = matchMention(text, atIndex, index);
-    if (match) matches.push(match);
-    atIndex = text.indexOf('@', match?.endIndex ?? atIndex + 1);
-  }
-  return matches;
-}
-
-/** Finds where a sent message names its `mentionIds`. The nth occurrence of a shared name is the nth such person. */
+/** Finds the tokens and `@channel` in a stored text, and keeps the ids that `isMentionable` accepts. */
 export function locateMentions(
   blocks: TextBlock[],
-  mentionIds: string[],
-  targetsById: ReadonlyMap<string, MentionTarget>,
+  isMentionable: (mentionId: string) => boolean,
 ): Map<TextSpan, LocatedMention[]> {
-  if (mentionIds.length === 0) return new Map();
-  const index = buildMentionIndex(mentionIds.flatMap((userId) => targetsById.get(userId) ?? []));
-  const locatedIds = new Set<string>();
-  const locateMention = (match: MentionMatch): LocatedMention[] => {
-    const userId = match.candidateIds.find((id) => !locatedIds.has(id)) ?? match.candidateIds[0];
-    if (userId === undefined || !mentionIds.includes(userId)) return [];
-    locatedIds.add(userId);
-    return [{ ...match, userId }];
-  };
-  return new Map(listSpans(blocks).map((span) => [span, findMentions(span, index).flatMap(locateMention)]));
+  const findMentions = ({ text }: TextSpan): LocatedMention[] =>
+    [...text.matchAll(MENTION_PATTERN)].flatMap(({ 0: source, 1: idList, index: startIndex }) => {
+      const endIndex = startIndex + source.length;
+      if (idList === undefined && !(isMentionStart(text, startIndex) && isMentionEnd(text, endIndex))) return [];
+      const userIds = (idList?.split(',') ?? [CHANNEL_MENTION_ID]).filter(isMentionable);
+      return userIds.length === 0 ? [] : { startIndex, endIndex, userIds };
+    });
+  return new Map(listProseSpans(blocks).map((span) => [span, findMentions(span)]));
 }

@@ -4,6 +4,7 @@
 import { z } from 'zod';
 import type { CallOutcome } from '../calls/callSummaries';
 import type { CollectionPath } from '../common/documents';
+import { trimBlankLines } from '../common/text';
 import { getConversationsPath, type ConversationKey } from '../conversations/conversation';
 import type { MessageAttachment } from '../media/attachment';
 import type { TaskSummary } from '../tasks/taskSummary';
@@ -93,7 +94,7 @@ export function hasEditableText({ call, forwardedAuthorId, notesCallId }: Messag
 }
 
 /** The text of a message with files, which may be empty. */
-export const captionSchema = z.string().trim().max(MAX_MESSAGE_LENGTH, 'message-length');
+export const captionSchema = z.string().overwrite(trimBlankLines).max(MAX_MESSAGE_LENGTH, 'message-length');
 export const messageTextSchema = captionSchema.regex(/[^\s\p{Cf}]/u, 'message-blank');
 
 /** Builds the document of a new message. `time` is epoch milliseconds or an SDK's server timestamp. */

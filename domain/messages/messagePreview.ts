@@ -1,10 +1,10 @@
 // ─── messagePreview ──────────────────────────────────────────────────────────
 // The one-line form of a message that lists and notifications show.
 
-import { truncateText } from '../common/text';
 import type { MessagePreview } from '../conversations/conversation';
 import { summarizeFiles } from '../media/fileSummary';
 import { convertToPlainText } from './convertToPlainText';
+import { truncateStoredText } from './mentions';
 import type { Message } from './message';
 
 const MAX_PREVIEW_LENGTH = 140;
@@ -14,7 +14,7 @@ export function buildMessagePreview({ authorId, text, call, attachments }: Messa
   return {
     authorId,
     ...(call && { call }),
-    text: truncateText(convertToPlainText(text).replace(/\s+/g, ' '), MAX_PREVIEW_LENGTH),
+    text: truncateStoredText(convertToPlainText(text).replace(/\s+/g, ' '), MAX_PREVIEW_LENGTH),
     ...(files && { files }),
   };
 }

@@ -1,80 +1,98 @@
 // ─── parseMessageText ────────────────────────────────────────────────────────
-// Turns a message's Markdown into blocks. Rendering, links, mentions and previews all read this one result.
+// Turns a message's text into blocks. Rendering, links, mentions and previews all read this one result.
+// CommonMark's block rules do not apply: they drop signs, indentation and blank lines, and open no fence mid-line.
 
-import type { Token } from 'markdown-it';
-import { markdownTokenizer, MAX_NESTING_LEVEL } from './markdownTokenizer';
-import {
-  createPlainBlocks,
-  mayContainMarkup,
-  type ListItem,
-  type TextBlock,
-  type TextMark,
-  type TextSpan,
-} from './textBlocks';
+import { takeWhile } from 'es-toolkit';
+import { trimBlankLines } from '../common/text';
+import { parseSpans } from './parseSpans';
+import { createPlainBlocks, mayContainMarkup, type TextBlock } from './textBlocks';
 
-const MARKS_BY_TAG: Record<string, TextMark> = { strong: 'bold', em: 'italic', s: 'strikethrough' };
-const LANGUAGE_NAME_PATTERN = /^[a-z][a-z\d+#-]*$/;
+/** Markers of quotes and lists that are nested deeper than this stay text. */
+const MAX_NESTING_LEVEL = 6;
 
-function buildSpans(tokens: Token[]): TextSpan[] {
-  const spans: TextSpan[] = [];
-  let marks: TextMark[] = [];
-  let url: string | null = null;
-  for (const token of tokens) {
-    const mark = MARKS_BY_TAG[token.tag];
-    if (mark) marks = token.nesting > 0 ? [...marks, mark] : marks.slice(0, -1);
-    else if (token.type === 'link_open') url = String(token.attrGet('href'));
-    else if (token.type === 'link_close') {
-      if (url !== null && spans.at(-1)?.url !== url) spans.push({ text: url, marks, url });
-      url = null;
-    } else if (token.type === 'code_inline') spans.push({ text: token.content, marks: [...marks, 'code'], url });
-    // A backslash at the end of a line is kept, since every line break is shown anyway.
-    else if (token.type === 'hardbreak') spans.push({ text: '\\\n', marks, url });
-    else if (token.content !== '') spans.push({ text: token.content, marks, url });
+/** The first alternative skips a quoted line, whose fences are found once its marker is removed. */
+const FENCE_PATTERN = /^> .*|(?<![`\\])(`{3,})(?!`)([^]*?)\1(?!`)/gm;
+const QUOTE_START_PATTERN = /^> +\S/;
+const QUOTE_MARKER_PATTERN = /^>(?: |$)/;
+const LIST_MARKER_PATTERN = /^(-|\d{1,9}[.)]) (?=.*[^\s-])/;
+const MARKER_ESCAPE_PATTERN = /^\\(?=[->] )|(?<=^\d{1,9})\\(?=\. )/gm;
+const DIFF_LINE_PATTERN = /^(?:\+|@@ )/;
+
+/** Any other word after an opening fence is the first line of the code. */
+const LANGUAGE_NAMES = new Set(
+  `bash bat c c# c++ clojure cmake console cpp cs csharp css csv dart diff dockerfile elixir erlang fsharp go golang
+  gradle graphql groovy haskell hcl html http ini java javascript js json json5 jsonc jsx julia kotlin kt latex log lua
+  makefile markdown matlab md mermaid nginx objc objective-c ocaml perl php plaintext powershell proto protobuf ps1 py
+  python r rb rs ruby rust sass scala scss sh shell solidity sql svelte swift terraform tex text toml ts tsx txt
+  typescript vue xml yaml yml zig zsh`.split(/\s+/),
+);
+
+function getFencedCode(content: string): string {
+  const [firstLine = '', ...otherLines] = content.split('\n');
+  const remainder = trimBlankLines(otherLines.join('\n'));
+  return remainder !== '' && LANGUAGE_NAMES.has(firstLine.trim().toLowerCase()) ? remainder : trimBlankLines(content);
+}
+
+/** Whether the lines around `lineIndex`, up to a blank line, include one that only a diff has. */
+function isInDiff(lines: string[], lineIndex: number): boolean {
+  return [lines.slice(0, lineIndex).reverse(), lines.slice(lineIndex)].some((neighbors) =>
+    takeWhile(neighbors, (line) => line !== '').some((line) => DIFF_LINE_PATTERN.test(line)),
+  );
+}
+
+function parseLines(lines: string[], level: number): TextBlock[] {
+  const blocks: TextBlock[] = [];
+  let paragraphLines: string[] = [];
+  const closeParagraph = (): void => {
+    const paragraph = trimBlankLines(paragraphLines.join('\n')).replace(MARKER_ESCAPE_PATTERN, '');
+    if (paragraph !== '') blocks.push({ type: 'paragraph', spans: parseSpans(paragraph) });
+    paragraphLines = [];
+  };
+
+  for (let index = 0; index < lines.length; index++) {
+    const line = lines[index] ?? '';
+    const marker = LIST_MARKER_PATTERN.exec(line)?.[1];
+    if (QUOTE_START_PATTERN.test(line)) {
+      closeParagraph();
+      const quotedLines = takeWhile(lines.slice(index), (next) => QUOTE_MARKER_PATTERN.test(next));
+      const content = quotedLines.map((next) => next.replace(QUOTE_MARKER_PATTERN, '')).join('\n');
+      blocks.push({ type: 'quote', blocks: parseBlocks(content, level + 1) });
+      index += quotedLines.length - 1;
+    } else if (marker !== undefined && !(marker === '-' && isInDiff(lines, index))) {
+      closeParagraph();
+      const nestedLines = takeWhile(lines.slice(index + 1), (next) => /^[ \t]+\S/.test(next));
+      const indentWidth = Math.min(...nestedLines.map((next) => next.search(/\S/)));
+      const content = [line.slice(marker.length + 1), ...nestedLines.map((next) => next.slice(indentWidth))].join('\n');
+      const item = { marker: marker === '-' ? '•' : marker, blocks: parseBlocks(content, level + 1) };
+      const lastBlock = blocks.at(-1);
+      if (lastBlock?.type === 'list') lastBlock.items.push(item);
+      else blocks.push({ type: 'list', items: [item] });
+      index += nestedLines.length;
+    } else paragraphLines.push(line);
   }
-  return spans;
+  closeParagraph();
+  return blocks;
 }
 
-/** Accepts code on the lines of the fences too, where CommonMark would drop the first and not close at the last. */
-function getFencedCode({ info, content, markup }: Token): string {
-  const hasCodeInInfo = info.trim() !== '' && (content === '' || !LANGUAGE_NAME_PATTERN.test(info.trim()));
-  const code = (hasCodeInInfo ? `${info}\n${content}` : content).trimEnd();
-  return code.endsWith(markup) ? code.slice(0, -markup.length) : code;
-}
-
-/** Consumes `tokens` up to and including the one that closes the current container. */
-function readChildren<Child>(tokens: Iterator<Token, undefined>, readChild: (token: Token) => Child): Child[] {
-  const children: Child[] = [];
-  for (let token = tokens.next().value; token && token.nesting >= 0; token = tokens.next().value) {
-    children.push(readChild(token));
+function parseBlocks(text: string, level: number): TextBlock[] {
+  if (level === MAX_NESTING_LEVEL) return [{ type: 'paragraph', spans: parseSpans(text) }];
+  const blocks: TextBlock[] = [];
+  let proseIndex = 0;
+  const appendProse = (endIndex: number): void => {
+    const prose = text.slice(proseIndex, endIndex);
+    blocks.push(...parseLines((proseIndex === 0 ? prose : prose.replace(/^ +/, '')).split('\n'), level));
+  };
+  for (const { 0: source, 2: content = '', index } of text.matchAll(FENCE_PATTERN)) {
+    // Fences on one line are a code span.
+    if (!content.includes('\n') || content.trim() === '') continue;
+    appendProse(index);
+    blocks.push({ type: 'code', text: getFencedCode(content) });
+    proseIndex = index + source.length;
   }
-  return children;
+  appendProse(text.length);
+  return blocks;
 }
 
-function readBlocks(tokens: Iterator<Token, undefined>): TextBlock[] {
-  const readListItem = ({ info, markup }: Token): ListItem => ({
-    marker: info === '' ? '•' : info + markup,
-    blocks: readBlocks(tokens),
-  });
-  return readChildren(tokens, (token): TextBlock => {
-    switch (token.type) {
-      case 'fence':
-        return { type: 'code', text: getFencedCode(token) };
-      case 'blockquote_open':
-        return { type: 'quote', blocks: readBlocks(tokens) };
-      case 'bullet_list_open':
-      case 'ordered_list_open':
-        return { type: 'list', items: readChildren(tokens, readListItem) };
-      default:
-        return { type: 'paragraph', spans: readChildren(tokens, ({ children }) => buildSpans(children ?? [])).flat() };
-    }
-  });
-}
-
-/** A text that is nested too deeply, or that consists of markers only, is returned as it was typed. */
 export function parseMessageText(text: string): TextBlock[] {
-  if (!mayContainMarkup(text)) return createPlainBlocks(text);
-  const tokens = markdownTokenizer.parse(text, {});
-  const isComplete = tokens.every(({ level }) => level < MAX_NESTING_LEVEL - 1);
-  const hasContent = tokens.some(({ content, info }) => (content + info).trim() !== '');
-  return isComplete && hasContent ? readBlocks(tokens.values()) : createPlainBlocks(text);
+  return mayContainMarkup(text) ? parseBlocks(text.replaceAll('\r\n', '\n'), 0) : createPlainBlocks(text);
 }

@@ -23,7 +23,7 @@ export type TextBlock =
   | { type: 'list'; items: ListItem[] };
 
 /** A delimiter, a list marker, or the dot or scheme separator of an address. */
-const MARKUP_PATTERN = /[*_~`[>\\]|^[ \t]*(?:[-+]|\d+[.)])[ \t]|[^\s.][.:][^\s.]/m;
+const MARKUP_PATTERN = /[*_~`[>\\]|^(?:-|\d+[.)]) |[^\s.][.:][^\s.]/m;
 
 /** False guarantees that `text` has neither formatting nor links, so that it needs no parsing. */
 export function mayContainMarkup(text: string): boolean {
@@ -48,6 +48,11 @@ export function listSpans(blocks: TextBlock[]): TextSpan[] {
         return block.items.flatMap((item) => listSpans(item.blocks));
     }
   });
+}
+
+/** The spans outside code and links. */
+export function listProseSpans(blocks: TextBlock[]): TextSpan[] {
+  return listSpans(blocks).filter(({ url, marks }) => url === null && !marks.includes('code'));
 }
 
 export function listUrls(blocks: TextBlock[]): string[] {

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { idSchema } from '../common/validation';
 import { isolateText } from '../common/isolateText';
 import type { Conversation, MessagePreview } from '../conversations/conversation';
+import { formatMentions, type NameLookup } from '../messages/mentions';
 
 export const ANDROID_CHANNEL_ID = 'activity';
 
@@ -48,10 +49,11 @@ export function formatMessagePush(
   { name }: Conversation,
   authorName: string,
   preview: MessagePreview,
+  getName: NameLookup,
 ): Pick<PushMessage, 'title' | 'body'> {
   return {
     title: name === null ? authorName : `${isolateText(authorName)} · ${isolateText(`#${name}`)}`,
-    body: formatPushBody(preview),
+    body: formatMentions(formatPushBody(preview), getName),
   };
 }
 

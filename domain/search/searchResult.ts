@@ -2,6 +2,7 @@
 // What is searchable in a message, and the filters on it. The function and offline search both use it.
 
 import { attempt } from 'es-toolkit';
+import { formatMentions, type NameLookup } from '../messages/mentions';
 import type { Message } from '../messages/message';
 import type { SearchFilters, SearchResult } from './searchCallables';
 
@@ -16,8 +17,8 @@ export interface MarkdownReader {
 const URL_SCHEME_PATTERN = /^[a-z]+:\/*/i;
 
 /** The text as its readers see it, followed by each link address that a label or percent-encoding hides. */
-export function getMessageSearchContent({ text, attachments }: Message, reader: MarkdownReader): SearchContent {
-  const plainText = reader.convertToPlainText(text);
+export function getMessageSearchContent({ text, attachments }: Message, reader: MarkdownReader, getName: NameLookup): SearchContent {
+  const plainText = formatMentions(reader.convertToPlainText(text), getName);
   const hiddenUrls = reader
     .extractLinks(text)
     .map(({ url }) => attempt(() => decodeURIComponent(url))[1] ?? url)

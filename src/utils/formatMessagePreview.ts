@@ -6,9 +6,12 @@ import type { MessagePreview } from '@domain/conversations/conversation';
 import { formatDuration } from '@domain/media/formatMedia';
 import { joinTexts } from './bidiText';
 import { formatCallOutcome } from './formatCall';
+import type { MembersById } from './formatNames';
+import { formatExcerpt } from './messageDirection';
 
-export function formatMessagePreview({ text, call, files }: MessagePreview): string {
+export function formatMessagePreview({ text: excerpt, call, files }: MessagePreview, membersById: MembersById): string {
   if (call) return formatCallOutcome(call);
+  const text = formatExcerpt(excerpt, membersById);
   if (!files) return text;
   const { kind, count, name, durationSec } = files;
   return joinTexts([

@@ -3,6 +3,7 @@
 
 import { t } from 'i18next';
 import type { Conversation } from '@domain/conversations/conversation';
+import { formatMentions, type NameLookup } from '@domain/messages/mentions';
 import type { Member } from '@domain/workspaces/workspace';
 import { joinTexts } from './bidiText';
 
@@ -11,6 +12,15 @@ export type MembersById = ReadonlyMap<string, Member>;
 /** Empty while the member's document has not arrived. */
 export function formatMemberName(member: Member | undefined): string {
   return member?.status === 'deleted' ? t('workspaces.deletedUser') : (member?.displayName ?? '');
+}
+
+/** A message's text or preview with the current name in each mention. */
+export function formatStoredText(text: string, membersById: MembersById): string {
+  return formatMentions(text, createNameLookup(membersById));
+}
+
+export function createNameLookup(membersById: MembersById): NameLookup {
+  return (userId) => formatMemberName(membersById.get(userId));
 }
 
 export function formatFirstName(member: Member | undefined): string {

@@ -14,7 +14,7 @@ import {
 import { expect, test } from '../support/fixtures';
 import { performLongPress } from '../support/gestures';
 
-test('mentions are completed, told apart, confirmed and kept by an edit', async ({ backend, team, openDevice }) => {
+test('mentions are completed, told apart, confirmed, and follow a rename', async ({ backend, team, openDevice }) => {
   const namesake = await backend.createAccount('Bo Kim');
   const { code } = await backend.callFunction(team.ana, 'createInvite', {
     workspaceId: team.workspaceId,
@@ -58,7 +58,12 @@ test('mentions are completed, told apart, confirmed and kept by an edit', async 
   await confirmDialog(page, 'Notify everyone');
   await expect.poll(async () => (await listMentions()).slice(1)).toEqual([['@channel']]);
 
-  await page.getByRole('link', { name: '@Bo Kim' }).press('Enter');
+  await backend.dependencies.firestore.doc(`users/${namesake.userId}`).update({ displayName: 'Bo Park' });
+  await chooseMessageAction(page, '@Bo Park and @Dee Marsh, please', 'Edit');
+  await expect(composer).toHaveValue('@Bo Park and @Dee Marsh, please');
+  await submitMessage(page, '@Bo Park today');
+  await expect.poll(listMentions).toEqual([[namesake.userId], ['@channel']]);
+  await page.getByRole('link', { name: '@Bo Park' }).press('Enter');
   await expect(getVisibleText(page, namesake.email)).toBeVisible();
 });
 

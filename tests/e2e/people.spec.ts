@@ -29,7 +29,7 @@ test('a profile card shows the title, the local time and the status until it exp
   await backend.insertMessage(team.general, { authorId: team.bo.userId, text: 'Morning' });
   await backend.insertMessage(team.general, {
     authorId: team.cy.userId,
-    text: 'Ask @Dee Marsh',
+    text: `Ask <@${team.dee.userId}>`,
     mentions: [team.dee.userId],
   });
   const boPage = await openDevice(team.bo, '/settings/profile', { timezoneId: 'Asia/Kathmandu' });

@@ -75,6 +75,12 @@ test('a message mentions user ids and the channel', async () => {
   expect(await listUpdaters(MESSAGE_PATH, storedMessage, { ...edit, mentions })).toEqual(['owner']);
 });
 
+test('the token of a mention does not count towards the length', async () => {
+  const buildText = (length) => `${'a'.repeat(length)}<@${'u'.repeat(28)}>`;
+  expect(await listCreators(MESSAGE_PATH, { ...message, text: buildText(3998) })).toEqual(['owner']);
+  expect(await listCreators(MESSAGE_PATH, { ...message, text: buildText(4000) })).toEqual([]);
+});
+
 test('posting needs a joined channel that is not archived', async () => {
   expect(await listCreators(MESSAGE_PATH, { ...message, authorId: 'admin' })).toEqual([]);
   expect(

@@ -37,11 +37,11 @@ defineTour('long and right-to-left text in conversations', async ({ backend, tea
   await postMessage(longChannel, max, LONG_CHANNEL_NAME, { parentId: pinned.id });
   await postMessage(longChannel, ana, `- \`${LONG_CHANNEL_NAME}\``, { quotedId: pinned.id });
   await postMessage(longChannel, ana, 'Agreed', { forwardedAuthorId: max.userId });
-  const parent = await postMessage(arabicChannel, layla, '@Ana Lee هل يعمل `build()` الآن؟', {
+  const parent = await postMessage(arabicChannel, layla, `<@${ana.userId}> هل يعمل \`build()\` الآن؟`, {
     mentions: [ana.userId],
   });
   await postMessage(arabicChannel, layla, ARABIC_TEXT, { parentId: parent.id });
-  await postMessage(arabicChannel, ana, `@${ARABIC_NAME} 3 tests still fail.`, {
+  await postMessage(arabicChannel, ana, `<@${layla.userId}> 3 tests still fail.`, {
     mentions: [layla.userId],
     quotedId: parent.id,
   });

@@ -26,7 +26,7 @@ defineTour('tabs and profiles with long and right-to-left text', async ({ backen
     channels.push(channel);
     const { id } = await backend.insertMessage(channel, {
       authorId: author.userId,
-      text: `${text} @Ana Lee`,
+      text: `${text} <@${ana.userId}>`,
       mentions: [ana.userId],
     });
     await indexConversation(backend, channel);

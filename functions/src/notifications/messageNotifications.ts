@@ -16,6 +16,7 @@ import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { loadDocumentsById } from '../common/loadDocumentsById';
 import { getConversationReference } from '../conversations/conversationStore';
+import { loadNameLookup } from '../messages/loadNameLookup';
 import { isAuthorChange, type MessageChange } from '../messages/messageChange';
 import { notifyUsers, type NotificationEvent } from './notifyUsers';
 import { listReplyAudienceIds } from './replyAudience';
@@ -67,6 +68,7 @@ async function loadMessageEvent(
   );
   const addedMentionIds = difference(mentionIds, before?.mentions ?? []);
   const preview = buildMessagePreview(message);
+  const getName = await loadNameLookup(firestore, workspaceId, [preview.text]);
   const content = { targetId: messageId, conversationId, parentId, preview, messageCreatedAt: message.createdAt };
   const mention = { ...content, type: 'mention' } as const;
   const isEdit = before !== null;
@@ -81,7 +83,7 @@ async function loadMessageEvent(
       { userIds: subscriberIds, content: null, isUpdateOnly: isEdit },
     ],
     push: {
-      ...formatMessagePush(conversation, members.get(authorId)?.displayName ?? '', preview),
+      ...formatMessagePush(conversation, members.get(authorId)?.displayName ?? '', preview, getName),
       target: { kind: 'message', workspaceId, conversationId, parentId, messageId },
     },
   };

@@ -11,6 +11,7 @@ import { getMembersPath } from '@domain/workspaces/workspace';
 import { getCollection, getCollectionGroup } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { getConversationReference } from '../conversations/conversationStore';
+import { loadNameLookup } from '../messages/loadNameLookup';
 import { getMessageReference } from '../messages/messageStore';
 import { notifyUsers, type NotificationEvent } from '../notifications/notifyUsers';
 
@@ -37,6 +38,7 @@ async function loadReminderEvent(
   const { id: targetId, authorId, parentId, createdAt: messageCreatedAt } = message;
   const author = (await getCollection(firestore, getMembersPath(workspaceId)).doc(authorId).get()).data();
   const preview = buildMessagePreview(message);
+  const getName = await loadNameLookup(firestore, workspaceId, [preview.text]);
   return {
     actorId: null,
     conversation,
@@ -49,7 +51,7 @@ async function loadReminderEvent(
       },
     ],
     push: {
-      ...formatReminderPush(formatMessagePush(conversation, author?.displayName ?? '', preview)),
+      ...formatReminderPush(formatMessagePush(conversation, author?.displayName ?? '', preview, getName)),
       target: { kind: 'message', ...getMessageLocation(workspaceId, message) },
     },
   };

@@ -3,6 +3,7 @@
 
 import type { CollectionPath } from '@domain/common/documents';
 import type { Conversation } from '@domain/conversations/conversation';
+import { listTokenUserIds } from '@domain/messages/mentions';
 import type { Message } from '@domain/messages/message';
 import { MAX_SEARCH_TIME, type SearchResult } from '@domain/search/searchCallables';
 import { buildSearchResult, getSearchableText, isBlankContent, type SearchContent } from '@domain/search/searchResult';
@@ -23,6 +24,8 @@ export interface SearchEntry extends SearchResult {
   /** The number of entries of the same source. */
   partCount: number;
   hasFile: boolean;
+  /** The people whose names the entry contains, if any. It is rebuilt when one of those names changes. */
+  mentionedUserIds?: string[];
   terms: Record<string, true>;
   [audienceField: `audience:${string}`]: true;
 }
@@ -59,6 +62,7 @@ export function buildSearchEntries(
 ): SearchEntry[] {
   if (isBlankContent({ text, fileNames })) return [];
   const parts = sourceType === 'message' ? [text] : (text.match(PART_PATTERN) ?? []);
+  const mentionedUserIds = listTokenUserIds(message.text);
   return parts.map((part, partIndex) => {
     const content = { text: part, fileNames };
     return {
@@ -69,6 +73,7 @@ export function buildSearchEntries(
       partCount: parts.length,
       ...buildKeyMap(listAudienceIds(conversation).map(getAudienceField)),
       hasFile: fileNames.length > 0,
+      ...(mentionedUserIds.length > 0 && { mentionedUserIds }),
       terms: buildKeyMap(listIndexTerms(getSearchableText(content))),
     };
   });

@@ -4,12 +4,14 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { convertToPlainText } from '@domain/messages/convertToPlainText';
 import { extractLinks } from '@domain/messages/extractLinks';
+import type { NameLookup } from '@domain/messages/mentions';
 import type { Message, MessageKey } from '@domain/messages/message';
 import { SEARCH_SOURCE_TYPES } from '@domain/search/searchCallables';
 import { getMessageSearchContent, type SearchContent } from '@domain/search/searchResult';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { getConversationReference } from '../conversations/conversationStore';
+import { loadNameLookup } from '../messages/loadNameLookup';
 import { getMessageReference } from '../messages/messageStore';
 import { isAuthorChange, type MessageChange } from '../messages/messageChange';
 import { buildSearchEntries, getSearchEntriesPath, getSearchEntryId, type SearchSourceType } from './searchEntry';
@@ -19,8 +21,8 @@ interface SearchSource extends MessageKey {
   sourceType: SearchSourceType;
 }
 
-export function extractMessageContent(message: Message): SearchContent {
-  return getMessageSearchContent(message, { convertToPlainText, extractLinks });
+export function extractMessageContent(message: Message, getName: NameLookup): SearchContent {
+  return getMessageSearchContent(message, { convertToPlainText, extractLinks }, getName);
 }
 
 /**
@@ -58,6 +60,7 @@ export async function updateSearchEntries(dependencies: Dependencies, change: Me
   if (after.notesCallId !== undefined && after.deletedAt === null) return;
   for (const sourceType of after.deletedAt === null ? (['message'] as const) : SEARCH_SOURCE_TYPES) {
     const source = { workspaceId, conversationId, messageId: after.id, sourceType };
-    await replaceSearchEntries(dependencies, source, extractMessageContent);
+    await replaceSearchEntries(dependencies, source, async (message) =>
+ extractMessageContent(message, await loadNameLookup(dependencies.firestore, workspaceId, [message.text])));
   }
 }

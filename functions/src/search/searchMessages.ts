@@ -11,6 +11,7 @@ import { buildSearchResult, getSearchableText } from '@domain/search/searchResul
 import type { Message } from '@domain/messages/message';
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
 import { loadDocumentsById } from '../common/loadDocumentsById';
+import { loadNameLookup } from '../messages/loadNameLookup';
 import { getMessageReference } from '../messages/messageStore';
 import { buildEntryQueries } from './entryQueries';
 import { EntryScanner } from './entryScanner';
@@ -42,12 +43,14 @@ async function loadCurrentResults(
   const snapshots = await firestore.getAll(
     ...candidates.map((candidate) => getMessageReference(firestore, { ...candidate, workspaceId })),
   );
+  const messages = snapshots.map((snapshot) => snapshot.data() as Message | undefined);
+  const getName = await loadNameLookup(firestore, workspaceId, messages.map((message) => message?.text ?? ''));
   return compact(
     candidates.map((candidate, index) => {
-      const message = snapshots[index]?.data() as Message | undefined;
+      const message = messages[index];
       if (message?.deletedAt !== null) return null;
       return candidate.sourceType === 'message'
-        ? buildSearchResult(message, extractMessageContent(message))
+        ? buildSearchResult(message, extractMessageContent(message, getName))
         : candidate;
     }),
   );

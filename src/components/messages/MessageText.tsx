@@ -3,8 +3,7 @@
 
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { locateMentions } from '@domain/messages/mentions';
-import type { MessageContent } from '@domain/messages/message';
+import { locateMentions, type StoredText } from '@domain/messages/mentions';
 import type { TextBlock } from '@domain/messages/textBlocks';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useTextBlocks } from '@/hooks/messages/useTextParser';
@@ -16,7 +15,7 @@ import { useBubbleColors } from './useBubbleColors';
 
 const TEST_ID = 'message-text';
 
-interface MessageTextProps extends Pick<MessageContent, 'text' | 'mentions'> {
+interface MessageTextProps extends StoredText {
   isOnAccent: boolean;
 }
 
@@ -24,11 +23,11 @@ export function MessageText({ text, mentions, isOnAccent }: MessageTextProps): R
   const colors = useBubbleColors(isOnAccent);
   const { membersById } = useMemberDirectory();
   const blocks = useTextBlocks(text);
-  const mentionsBySpan = useMemo(() => locateMentions(blocks, mentions, membersById), [blocks, membersById, mentions]);
+  const mentionsBySpan = useMemo(() => locateMentions(blocks, (id) => membersById.has(id) || mentions.includes(id)), [blocks, membersById, mentions]);
   const onlyParagraph = blocks.length === 1 ? blocks.find(({ type }) => type === 'paragraph') : undefined;
 
   const renderBlock = (block: TextBlock, index: number): ReactElement => {
-    const directionStyle = getDirectionStyle(block, mentionsBySpan);
+    const directionStyle = getDirectionStyle(block);
     const isRightToLeft = directionStyle !== undefined;
     switch (block.type) {
       case 'paragraph':

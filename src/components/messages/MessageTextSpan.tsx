@@ -4,7 +4,7 @@
 import { useLinkBuilder } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { CHANNEL_MENTION_ID, type LocatedMention } from '@domain/messages/mentions';
+import { CHANNEL_MENTION_ID, formatMentions, type LocatedMention } from '@domain/messages/mentions';
 import type { TextSpan } from '@domain/messages/textBlocks';
 import { usePalette } from '@/context/PaletteContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
@@ -12,6 +12,7 @@ import { useOpenLink } from '@/hooks/messages/useOpenLink';
 import { useOpenMemberProfile } from '@/hooks/people/useOpenMemberProfile';
 import { MONOSPACE_FONT_FAMILY } from '@/theme/fonts';
 import { isolateInRightToLeft, isolateText } from '@/utils/bidiText';
+import { formatMemberName } from '@/utils/formatNames';
 import { InlineLink } from '../ui/InlineLink';
 import type { BubbleColors } from './useBubbleColors';
 
@@ -40,12 +41,22 @@ function LinkSpan({ span, url, color, children }: LinkSpanProps): ReactElement {
   );
 }
 
-function MentionSpan({ text, userId, color }: { text: string; userId: string; color: string }): ReactElement {
+interface MentionSpanProps {
+  /** The stored form. */
+  source: string;
+  userIds: string[];
+  color: string;
+  isolateRun: (text: string) => string;
+}
+
+function MentionSpan({ source, userIds, color, isolateRun }: MentionSpanProps): ReactElement {
   const palette = usePalette();
-  const { currentMember } = useMemberDirectory();
+  const { currentMember, membersById } = useMemberDirectory();
   const { buildHref } = useLinkBuilder();
   const openMemberProfile = useOpenMemberProfile();
-  const concernsUser = userId === currentMember.userId || userId === CHANNEL_MENTION_ID;
+  const [userId = ''] = userIds;
+  const text = isolateRun(formatMentions(source, (id) => formatMemberName(membersById.get(id)) || '…'));
+  const concernsUser = userIds.includes(currentMember.userId) || userId === CHANNEL_MENTION_ID;
   const style = [
     spanStyles.bold,
     concernsUser ? { color: palette.text, backgroundColor: palette.mentionFill, borderRadius: 4 } : { color },
@@ -69,10 +80,10 @@ export function MessageTextSpan({ span, mentions, colors, isRightToLeft }: Messa
   const content =
     url === null ? (
       <>
-        {mentions.map(({ startIndex, endIndex, userId }, index) => (
+        {mentions.map(({ startIndex, endIndex, userIds }, index) => (
           <Fragment key={startIndex}>
             {text.slice(mentions[index - 1]?.endIndex, startIndex)}
-            <MentionSpan text={isolateRun(text.slice(startIndex, endIndex))} userId={userId} color={colors.link} />
+            <MentionSpan source={text.slice(startIndex, endIndex)} userIds={userIds} isolateRun={isolateRun} color={colors.link} />
           </Fragment>
         ))}
         {isCode ? isolateRun(text) : text.slice(mentions.at(-1)?.endIndex)}

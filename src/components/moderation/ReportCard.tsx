@@ -9,7 +9,7 @@ import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { radii, spacing } from '@/theme/tokens';
 import { getParagraphStyle, joinTexts } from '@/utils/bidiText';
 import { formatListTime } from '@/utils/formatDate';
-import { formatMemberName } from '@/utils/formatNames';
+import { formatMemberName, formatStoredText } from '@/utils/formatNames';
 import { ProfileAvatarButton } from '../people/ProfileAvatarButton';
 import { GlassCard } from '../ui/GlassCard';
 import { rowStyles } from '../ui/ListRow';
@@ -21,6 +21,7 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
   const { membersById } = useMemberDirectory();
   const { reportedUserId, messageCopy, details, outcome, closedById, closedAt } = report;
   const name = formatMemberName(membersById.get(reportedUserId));
+  const copiedText = formatStoredText(messageCopy?.text ?? '', membersById);
   const formatAttribution = (userId: string, time: number): { name: string; time: string } => ({
     name: formatMemberName(membersById.get(userId)),
     time: formatListTime(time),
@@ -41,9 +42,9 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
       {/* The copy is shown as it was typed, so that a reported link shows its address and cannot be opened by accident. */}
       {messageCopy && (
         <GlassCard fill="field" style={styles.copy}>
-          {messageCopy.text !== '' && (
-            <ThemedText selectable style={getParagraphStyle(messageCopy.text)}>
-              {messageCopy.text}
+          {copiedText !== '' && (
+            <ThemedText selectable style={getParagraphStyle(copiedText)}>
+              {copiedText}
             </ThemedText>
           )}
           {messageCopy.fileNames.length > 0 && (

@@ -14,8 +14,10 @@ import {
   type TimelineKey,
 } from '@domain/messages/message';
 import { useSession } from '@/context/ServicesContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { editMessage } from '@/services/messages/messageStore';
 import { createTypingPublisher } from '@/services/messages/typingSignals';
+import { formatStoredText } from '@/utils/formatNames';
 import { useDraft } from './useDraft';
 import { useMentionResolver } from './useMentionResolver';
 
@@ -45,8 +47,9 @@ export function useComposer({
   onSend,
 }: ComposerOptions): ComposerState {
   const { firebase, drafts, sendQueue, stagedFiles, uploadQueue, userId } = useSession();
+  const { membersById } = useMemberDirectory();
   const draft = useDraft(timelineKey);
-  const [editedText, setEditedText] = useState(editedMessage?.text ?? '');
+  const [editedText, setEditedText] = useState(formatStoredText(editedMessage?.text ?? '', membersById));
   const [editPickedIds, setEditPickedIds] = useState<string[]>([]);
   const pickedIds = editedMessage ? editPickedIds : (draft?.pickedMentionIds ?? []);
   const resolveMentions = useMentionResolver(conversation);
@@ -72,13 +75,13 @@ export function useComposer({
     const files = await stagedFiles.waitForPreparedFiles(timelineKey);
     const draftText = drafts.getText(timelineKey);
     const text = parseInput(files.length > 0 ? captionSchema : messageTextSchema, draftText);
-    const mentions = await resolveMentions(text, pickedIds);
-    if (mentions === null) return;
+    const storedText = await resolveMentions(text, pickedIds);
+    if (storedText === null) return;
     const message = {
       ...timelineKey,
       id: randomUUID(),
       authorId: userId,
-      content: { ...EMPTY_MESSAGE_CONTENT, text, mentions, quotedId: draft?.quotedId ?? null },
+      content: { ...EMPTY_MESSAGE_CONTENT, ...storedText, quotedId: draft?.quotedId ?? null },
     };
     await (files.length > 0 ? uploadQueue.enqueueFiles(message, files) : sendQueue.enqueueMessage(message));
     stagedFiles.removeSentFiles(timelineKey, files);
@@ -88,12 +91,11 @@ export function useComposer({
 
   const saveEdit = async (message: Message): Promise<void> => {
     const text = parseInput(message.attachments.length > 0 ? captionSchema : messageTextSchema, editedText);
-    const mentions = await resolveMentions(text, pickedIds, message.mentions);
-    if (mentions === null) return;
-    const changes = { text, mentions };
+    const changes = await resolveMentions(text, pickedIds, message);
+    if (changes === null) return;
     const entry = sendQueue.findEntry(message.id);
     if (entry?.isRejected) await sendQueue.enqueueMessage({ ...entry, content: { ...entry.content, ...changes } });
-    else if (changes.text !== message.text || pickedIds.length > 0)
+    else if (changes.text !== message.text)
       await editMessage(firebase, timelineKey, message.id, changes);
     onEditEnd();
   };

@@ -10,9 +10,10 @@ import { listReactions } from '@domain/reactions/reactions';
 import { requestConfirmation, showActionMenu, showToast, type MenuAction } from '@/context/overlayStore';
 import { showReactionDetails } from '@/context/reactionSheetStore';
 import { useServices, useSession } from '@/context/ServicesContext';
-import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
+import { canPost, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { deleteMessage } from '@/services/messages/messageStore';
 import type { ListedMessage } from '@/services/messages/timelineRows';
+import { formatStoredText } from '@/utils/formatNames';
 import { copyToClipboard } from '../common/copyToClipboard';
 import { useRootNavigation } from '../common/useRootNavigation';
 import { useStableCallback } from '../common/useStableCallback';
@@ -38,6 +39,7 @@ export function useMessageMenu({
   onMarkUnread,
 }: MessageMenuOptions): (listed: ListedMessage) => void {
   const { t } = useTranslation();
+  const { membersById } = useMemberDirectory();
   const { webUrl } = useServices();
   const { firebase, drafts, sendQueue, userId } = useSession();
   const navigation = useRootNavigation();
@@ -110,7 +112,7 @@ export function useMessageMenu({
       message.text !== '' && {
         label: t('messages.copyText'),
         icon: 'copy-outline',
-        onPress: () => copyToClipboard(message.text),
+        onPress: () => copyToClipboard(formatStoredText(message.text, membersById)),
       },
       canPost(conversation) &&
         hasEditableText(message) &&

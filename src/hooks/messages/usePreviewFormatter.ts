@@ -5,13 +5,12 @@ import { useTranslation } from 'react-i18next';
 import type { MessagePreview } from '@domain/conversations/conversation';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { formatMessagePreview } from '@/utils/formatMessagePreview';
-import { isolateMentions } from '@/utils/messageDirection';
 
 export function usePreviewFormatter(): (preview: MessagePreview) => string {
   const { t } = useTranslation();
-  const { activeMembers, blockedUserIds } = useMemberDirectory();
+  const { membersById, blockedUserIds } = useMemberDirectory();
   return (preview) =>
     blockedUserIds.includes(preview.authorId)
       ? t('messages.blocked')
-      : formatMessagePreview({ ...preview, text: isolateMentions(preview.text, activeMembers) });
+      : formatMessagePreview(preview, membersById);
 }

@@ -10,7 +10,7 @@ import { useConversationList, useMemberDirectory } from '@/context/WorkspaceCont
 import { ActivityDetector, type Activity } from '@/services/notifications/activityDetector';
 import { createUnreadNotificationsSource } from '@/services/notifications/notificationStore';
 import { joinTexts } from '@/utils/bidiText';
-import { formatMemberName, type MembersById } from '@/utils/formatNames';
+import { createNameLookup, formatMemberName, type MembersById } from '@/utils/formatNames';
 import { formatNotification } from '@/utils/formatNotification';
 import { useLiveQuery } from '../common/useLiveQuery';
 import { hasBlock, useMemberBlocks } from '../moderation/useMemberBlocks';
@@ -23,7 +23,8 @@ function formatActivity(
 ): Omit<PushMessage, 'id' | 'target'> {
   if (activity.conversation) {
     const { conversation, preview } = activity;
-    const push = formatMessagePush(conversation, formatMemberName(membersById.get(preview.authorId)), preview);
+    const authorName = formatMemberName(membersById.get(preview.authorId));
+    const push = formatMessagePush(conversation, authorName, preview, createNameLookup(membersById));
     return activity.type === 'reminder' ? formatReminderPush(push) : push;
   }
   const { actorName, summary, body } = formatNotification(activity.notification, conversations, membersById);

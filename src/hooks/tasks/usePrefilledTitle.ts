@@ -8,7 +8,9 @@ import { summarizeFiles } from '@domain/media/fileSummary';
 import type { Message, MessageKey } from '@domain/messages/message';
 import { buildTaskTitle } from '@domain/tasks/taskTitle';
 import { useSession } from '@/context/ServicesContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
 import type { RouteParams } from '@/types/navigation';
+import { formatStoredText } from '@/utils/formatNames';
 import { useLiveMessage } from '../messages/useLiveMessage';
 import { usePlainText } from '../messages/useTextParser';
 import { getTitleQueryKey } from './useTaskNavigation';
@@ -40,7 +42,7 @@ export function usePrefilledTitle({
 }: RouteParams['NewTask'] & MessageKey): PrefilledTitle {
   const givenTitle = useGivenTitle({ workspaceId, titleId });
   const { message, error } = useLiveMessage(conversationId, messageId);
-  const plainText = usePlainText(message?.text ?? '');
+  const plainText = formatStoredText(usePlainText(message?.text ?? ''), useMemberDirectory().membersById);
   if (!message) return { title: undefined, error: message === null ? new DomainError('not-found') : error };
   return { title: buildTaskTitle(givenTitle ?? (plainText || describeFiles(message))), error: null };
 }

@@ -3,8 +3,8 @@
 
 import { memoize } from 'es-toolkit';
 import { convertToPlainText } from '@domain/messages/convertToPlainText';
+import { encodeMentions } from '@domain/messages/encodeMentions';
 import { extractLinks } from '@domain/messages/extractLinks';
-import { extractMentionIds, filterNamedMentionIds } from '@domain/messages/extractMentionIds';
 import { parseMessageText } from '@domain/messages/parseMessageText';
 import type { TextBlock } from '@domain/messages/textBlocks';
 
@@ -18,4 +18,4 @@ function getTextBlocks(text: string): TextBlock[] {
   return parseCachedText(text);
 }
 
-export const textParser = { convertToPlainText, extractLinks, extractMentionIds, filterNamedMentionIds, getTextBlocks };
+export const textParser = { convertToPlainText, encodeMentions, extractLinks, getTextBlocks };

@@ -1,6 +1,7 @@
 // ─── offlineSearch ───────────────────────────────────────────────────────────
 // Searches the messages in the device's cache, with the function's matcher and filters.
 
+import { listTokenUserIds, type NameLookup } from '@domain/messages/mentions';
 import type { Message } from '@domain/messages/message';
 import { createQueryMatcher } from '@domain/search/matchesQuery';
 import type { SearchCriteria, SearchResult } from '@domain/search/searchCallables';
@@ -27,8 +28,8 @@ function listUndeletedMessages({ timelines, referencedMessages = [] }: CachedCon
   );
 }
 
-function buildOfflineEntry(message: Message, reader: MarkdownReader): OfflineEntry {
-  const result = buildSearchResult(message, getMessageSearchContent(message, reader));
+function buildOfflineEntry(message: Message, reader: MarkdownReader, getName: NameLookup): OfflineEntry {
+  const result = buildSearchResult(message, getMessageSearchContent(message, reader, getName));
   return { result, tokenText: joinTokens(tokenizeText(getSearchableText(result))) };
 }
 
@@ -39,6 +40,7 @@ export class OfflineSearch {
   constructor(
     private readonly storage: UserStorage,
     private readonly loadReader: () => Promise<MarkdownReader>,
+    private readonly getName: NameLookup,
   ) {}
 
   /** A call before the first search takes the parsing out of that search. */
@@ -49,8 +51,9 @@ export class OfflineSearch {
     ]);
     this.entries = new Map(
       conversations.flatMap(listUndeletedMessages).map((message) => {
-        const versionKey = `${message.conversationId}/${message.id}/${message.updatedAt}`;
-        return [versionKey, this.entries.get(versionKey) ?? buildOfflineEntry(message, reader)];
+        const mentionedNames = listTokenUserIds(message.text).map((userId) => this.getName(userId));
+        const versionKey = [message.conversationId, message.id, message.updatedAt, ...mentionedNames].join('/');
+        return [versionKey, this.entries.get(versionKey) ?? buildOfflineEntry(message, reader, this.getName)];
       }),
     );
     return [...this.entries.values()];
