@@ -7,6 +7,9 @@ export const spacing = { tiny: 4, small: 8, medium: 12, large: 16, extraLarge: 2
 export const radii = { small: 10, medium: 14, large: 18, extraLarge: 24, full: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
+/** A tap this soon after the previous one, and this near to it, is the second half of a double tap. */
+export const SECOND_TAP_INTERVAL_MS = 500;
+export const SECOND_TAP_RADIUS = 20;
 export const MAX_CONTENT_WIDTH = 560;
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
 export const ATTACHMENT_WIDTH = 244;

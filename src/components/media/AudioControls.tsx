@@ -68,6 +68,7 @@ export function AudioControls({
         />
         <Touchable
           aria-label={t('attachments.playbackSpeed', { rate })}
+          isRepeatable
           onPress={cyclePlaybackRate}
           style={styles.speed}
         >
