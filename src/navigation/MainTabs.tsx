@@ -3,6 +3,7 @@
 
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { TaskListPrefetch } from '@/components/tasks/TaskListPrefetch';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { HomeScreen } from '@/screens/conversations/HomeScreen';
@@ -27,6 +28,8 @@ export function MainTabs(): ReactElement {
     <ScreenFrame>
       <Tabs.Navigator
         screenOptions={{ headerShown: false }}
+        // In a browser, a detached tab has `display: none`.
+        detachInactiveScreens={Platform.OS !== 'web'}
         backBehavior="history"
         tabBar={(props) => <FloatingTabBar {...props} />}
         screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}

@@ -4,16 +4,18 @@
 import { getFocusedRouteNameFromRoute, type Route } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GradientBackground } from '@/components/ui/GradientBackground';
 import { EmptyState } from '@/components/ui/StateViews';
 import { usePalette } from '@/context/PaletteContext';
 import { PaneContext, type PaneKind } from '@/context/PaneContext';
 import { AdjacentConversationContext } from '@/hooks/conversations/useAdjacentConversationId';
 import type { RouteName, TabParams } from '@/types/navigation';
+import { CoverableView } from './CoverableView';
 import { getRouteParam } from './routeParams';
 import { routeTable } from './routeTable';
 
+const PANE_WIDTH = 378;
 /** Below this width a side pane takes the list's space. */
 const THREE_PANE_MIN_WIDTH = 1140;
 
@@ -50,15 +52,20 @@ export function PaneLayout({ routes, renderRoute }: PaneLayoutProps): ReactEleme
     if (index === mainIndex) return 'main';
     return index === routes.length - 1 ? 'side' : 'hidden';
   };
-  // Without a main screen, a side pane takes its space.
-  const getPaneStyle = (index: number): ViewStyle =>
-    styles[getPaneKind(index) === 'side' && mainIndex === 0 ? 'main' : getPaneKind(index)];
+  const getPaneStyle = (index: number, name: RouteName): StyleProp<ViewStyle> => {
+    const kind = getPaneKind(index);
+    // A covered pane keeps its width, so that its rows keep their heights.
+    if (kind === 'hidden')
+      return [styles.hidden, index === 0 || routeTable[name].isSidePane ? styles.side : { width: width - PANE_WIDTH }];
+    // Without a main screen, a side pane takes its space.
+    return styles[kind === 'side' && mainIndex === 0 ? 'main' : kind];
+  };
   const [listPane, ...otherPanes] = routes.map(
-    ({ key }, index) =>
+    ({ key, name }, index) =>
       (index === 0 || index >= firstMountedIndex) && (
-        <View key={key} style={[getPaneStyle(index), borderStyle]}>
+        <CoverableView key={key} isCovered={getPaneKind(index) === 'hidden'} style={[getPaneStyle(index, name), borderStyle]}>
           <PaneContext value={getPaneKind(index)}>{renderRoute(key)}</PaneContext>
-        </View>
+        </CoverableView>
       ),
   );
 
@@ -79,8 +86,8 @@ export function PaneLayout({ routes, renderRoute }: PaneLayoutProps): ReactEleme
 
 const styles = StyleSheet.create({
   panes: { flexDirection: 'row' },
-  list: { width: 378, borderEndWidth: 1 },
+  list: { width: PANE_WIDTH, borderEndWidth: 1 },
   main: { flex: 1, minWidth: 0 },
-  side: { width: 378, borderStartWidth: 1 },
-  hidden: { display: 'none' },
+  side: { width: PANE_WIDTH, borderStartWidth: 1 },
+  hidden: { position: 'absolute', top: 0, bottom: 0 },
 });

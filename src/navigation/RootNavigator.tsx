@@ -5,6 +5,7 @@ import { DefaultTheme, NavigationContainer, useNavigationContainerRef, type Rout
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { sortBy } from 'es-toolkit';
 import { useEffect, useMemo, useState, type ComponentType, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useServices } from '@/context/ServicesContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { pendingLinkStore, savePendingLink } from '@/services/auth/pendingLinkStore';
@@ -21,6 +22,8 @@ import { routeTable } from './routeTable';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 const navigationTheme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: 'transparent' } };
+/** In a browser, the stack gives `display: none` to every screen below an opaque one. RouteGuard hides them instead. */
+const SCREEN_PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
 
 const stackScreens = (Object.entries(routeTable) as [RouteName, RouteDefinition<RouteName>][]).map(
   ([name, definition]) => ({
@@ -67,7 +70,7 @@ export function RootNavigator(): ReactElement {
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, presentation: SCREEN_PRESENTATION }}
         layout={({ state, descriptors, children }) => (
           <RootLayout routes={state.routes} renderRoute={(routeKey) => descriptors[routeKey]?.render()}>
             {children}

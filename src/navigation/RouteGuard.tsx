@@ -5,13 +5,16 @@ import { useIsFocused, type Route } from '@react-navigation/native';
 import { Suspense, useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getPermissionError, type Permission } from '@domain/access/permissions';
+import { Platform, StyleSheet } from 'react-native';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { useServices } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
+import { useIsScreenInLayout } from '@/hooks/common/useLayout';
 import { getActiveWorkspaceId } from '@/services/auth/sessionController';
 import type { RouteName } from '@/types/navigation';
+import { CoverableView } from './CoverableView';
 import { getRouteParam } from './routeParams';
 import { routeTable } from './routeTable';
 import { ScreenFocusAnchor } from './ScreenFocusAnchor';
@@ -63,12 +66,14 @@ export function RouteGuard({ route, children }: PropsWithChildren<{ route: Route
   const workspaceId = getRouteParam(route, 'workspaceId');
   const { permission } = routeTable[route.name];
   const content = permission ? <PermissionGuard permission={permission}>{children}</PermissionGuard> : children;
+  // A phone's stack covers screens itself, and shows the previous one during the back gesture.
+  const isCovered = !useIsScreenInLayout() && Platform.OS === 'web';
   return (
-    <>
+    <CoverableView isCovered={isCovered} style={StyleSheet.absoluteFill}>
       <ScreenFocusAnchor />
       <Suspense fallback={<PendingScreen />}>
         {workspaceId === undefined ? content : <WorkspaceGuard workspaceId={workspaceId}>{content}</WorkspaceGuard>}
       </Suspense>
-    </>
+    </CoverableView>
   );
 }

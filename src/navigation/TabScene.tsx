@@ -3,19 +3,15 @@
 
 import { useNavigationState } from '@react-navigation/native';
 import { Suspense, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { PendingState } from '@/components/ui/StateViews';
+import { CoverableView } from './CoverableView';
 
 export function TabScene({ routeKey, children }: PropsWithChildren<{ routeKey: string }>): ReactElement {
   const isSelected = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
   return (
-    <View style={isSelected ? styles.selected : styles.hidden}>
+    <CoverableView isCovered={!isSelected} style={StyleSheet.absoluteFill}>
       <Suspense fallback={<PendingState />}>{children}</Suspense>
-    </View>
+    </CoverableView>
   );
 }
-
-const styles = StyleSheet.create({
-  selected: { flex: 1 },
-  hidden: { display: 'none' },
-});
