@@ -1,7 +1,7 @@
 // ─── callables ───────────────────────────────────────────────────────────────
 // All callable contracts by function name.
 
-import type { z } from 'zod';
+import { z } from 'zod';
 import { accountDeletionCallables } from './auth/accountDeletion';
 import { authCallables } from './auth/authCallables';
 import { securityCallables } from './auth/securityCallables';
@@ -40,6 +40,7 @@ export const callableContracts = {
   ...searchCallables,
   ...taskCallables,
   ...workspaceCallables,
+  getServerTime: { access: 'session', request: z.object({}), response: z.object({ serverTime: z.number() }) } as const,
 };
 
 type Contracts = typeof callableContracts;

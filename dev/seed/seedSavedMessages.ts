@@ -36,6 +36,6 @@ export async function seedSavedMessages(
     backend,
     ana.userId,
     { ...anaAndBo, messageId: directMessage.id },
-    getPresetTime('tomorrow', Date.now()),
+    getPresetTime('tomorrow', Date.now(), Date.now()),
   );
 }

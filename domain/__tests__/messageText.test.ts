@@ -16,7 +16,9 @@ const extractUrls = (text) => extractLinks(text).map(({ url }) => url);
 const ORDINARY_WORDS = String.raw`2*3*4 a*b x**2 2**3**4 (a+b)*(c+d) *args **kwargs count(*) *.ts *.* **/*.js src/**
   **/dist/** */5 /*a*/ f*** ****1234 __init__ __init__.py __FILE__ snake_case _private _a_.b ~/a ~5 a~b C:\a\*.txt
   C:\_a\_b \\host\c$ \d+\.\d+ \[a\] a\*b /\*.*\*/ \n ¯\_(ツ)_/¯ ^_^ -_- *_* (*^_^*) a[i](x) List<T> &amp; <@U1>
-  <ana@example.com> <https://example.com> https://example.com/?q=(*a*) 长*宽*高 好的~~谢谢~~ 네~~ größer مرحبا 🦊`.split(/\s+/);
+  <ana@example.com> <https://example.com> https://example.com/?q=(*a*) 长*宽*高 好的~~谢谢~~ 네~~ größer مرحبا 🦊`.split(
+  /\s+/,
+);
 
 describe('formatting', () => {
   test('marks nest, and code keeps its content', () => {
@@ -103,7 +105,10 @@ describe('links', () => {
     { text: 'ftp://example.com //example.com [a](data:text/html,b) <file:///c>', expectedUrls: [] },
     { text: '```\nhttps://example.com\n```', expectedUrls: [] },
     { text: 'postgres://bo:pw@db.example.com/a /etc/example.com/a icon@2x.png ASP.NET System.IO', expectedUrls: [] },
-    { text: '请看example.com或写信给ana@example.com谢谢', expectedUrls: ['https://example.com', 'mailto:ana@example.com'] },
+    {
+      text: '请看example.com或写信给ana@example.com谢谢',
+      expectedUrls: ['https://example.com', 'mailto:ana@example.com'],
+    },
     { text: 'example.org/wiki/A–B: read it', expectedUrls: ['https://example.org/wiki/A–B'] },
     { text: 'https://example.com/aを見て https://example.com/a에서', expectedUrls: ['https://example.com/a'] },
   ])('$text', ({ text, expectedUrls }) => {
@@ -140,10 +145,41 @@ describe('properties', () => {
   });
 
   test('a link is found whole in any punctuation', () => {
-    const origin = fc.constantFrom('https://a_b.example.com', 'http://localhost:3000', 'http://[::1]', 'https://例え.jp');
-    const path = fc.constantFrom('', '/', '/A_(b)', '/A–B', '/wiki/東京', '/a?b[]=1&c=d|e', '/#/a:b', "/it's", '/@bo/a-');
+    const origin = fc.constantFrom(
+      'https://a_b.example.com',
+      'http://localhost:3000',
+      'http://[::1]',
+      'https://例え.jp',
+    );
+    const path = fc.constantFrom(
+      '',
+      '/',
+      '/A_(b)',
+      '/A–B',
+      '/wiki/東京',
+      '/a?b[]=1&c=d|e',
+      '/#/a:b',
+      "/it's",
+      '/@bo/a-',
+    );
     const frame = fc.constantFrom(
-      ...['(%)', '[%].', '<%>', '"%"', "'%'", '«%»', '%: a', '%, a', '%?', '%...', '%—a', '见%。好', '%،', '**%**', '~~%~~'],
+      ...[
+        '(%)',
+        '[%].',
+        '<%>',
+        '"%"',
+        "'%'",
+        '«%»',
+        '%: a',
+        '%, a',
+        '%?',
+        '%...',
+        '%—a',
+        '见%。好',
+        '%،',
+        '**%**',
+        '~~%~~',
+      ],
     );
     fc.assert(
       fc.property(origin, path, frame, (urlOrigin, urlPath, template) => {

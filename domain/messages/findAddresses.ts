@@ -19,7 +19,8 @@ const ORIGIN_PATTERN = new RegExp(
   'giu',
 );
 const UNSPACED_CHARACTERS_PATTERN = new RegExp(UNSPACED_CHARACTER, 'gu');
-const PATH_PATTERN = /^[/?#][^\s\p{Cc}<>"`“”„«»—…、。，：；！？（）「」『』【】《》〈〉\u200b\u200e\u200f\u2066-\u2069]*/u;
+const PATH_PATTERN =
+  /^[/?#][^\s\p{Cc}<>"`“”„«»—…、。，：；！？（）「」『』【】《》〈〉\u200b\u200e\u200f\u2066-\u2069]*/u;
 /** A Japanese or Korean particle after an ASCII path. In the title of a wiki page it belongs to the address. */
 const ATTACHED_PARTICLE_PATTERN = /^(?!\/wiki\/)([!-~]*[a-z\d])[\u3040-\u309f\uac00-\ud7af].*/i;
 const SENTENCE_PUNCTUATION = ".,:;!?'’*–،؛؟।";

@@ -31,7 +31,9 @@ function canOpenMark(run: string, precedingText: string, followingText: string):
   if (/^(?:$|[\s,;)])/.test(followingText) || GLOB_REMAINDER_PATTERN.test(followingText)) return false;
   if (isWordStart || WORD_JOINER_PATTERN.test(precedingText)) return true;
   // Many scripts attach words to each other. There, `~~` at the end of a phrase is a tone of voice.
-  return /(?![a-z])[\p{L}\p{M}]$/iu.test(precedingText) && (run !== '~~' || /^[^~\s]+~~[\p{L}。，]/u.test(followingText));
+  return (
+    /(?![a-z])[\p{L}\p{M}]$/iu.test(precedingText) && (run !== '~~' || /^[^~\s]+~~[\p{L}。，]/u.test(followingText))
+  );
 }
 
 function canCloseMark(run: string, precedingText: string, followingText: string): boolean {
@@ -60,7 +62,8 @@ function readBackslash(state: StateInline, isLookahead: boolean): boolean {
   const closers = escapedClosersByState.get(state) ?? new Map<number, number>();
   let runLength = closers.get(pos) ?? (ESCAPED_LINK_PATTERN.test(source) ? 2 : 0);
   const isWordStart = WORD_START_PATTERN.test(src.slice(Math.max(0, pos - CONTEXT_LENGTH), pos));
-  const [pair, opener = '', , , closer = ''] = (runLength === 0 && isWordStart && ESCAPED_PAIR_PATTERN.exec(source)) || [];
+  const [pair, opener = '', , , closer = ''] =
+    (runLength === 0 && isWordStart && ESCAPED_PAIR_PATTERN.exec(source)) || [];
   if (pair !== undefined && WORD_END_PATTERN.test(source.slice(pair.length))) {
     const escapeIndex = pair.indexOf('\\', pair.length - closer.length);
     if (escapeIndex > 0) escapedClosersByState.set(state, closers.set(pos + escapeIndex, pair.length - escapeIndex));

@@ -8,23 +8,25 @@ import { floorToMinute, HOUR_MS, MINUTE_MS } from '../common/durations';
 
 export const REMINDER_PRESETS = ['twentyMinutes', 'hour', 'threeHours', 'tomorrow', 'nextWeek'] as const;
 
+export type ReminderPreset = (typeof REMINDER_PRESETS)[number];
+
 const MORNING_HOUR = 9;
 
 export const reminderFormSchema = z.object({
-  remindAt: z
-    .number()
-    .nullable()
-    .pipe(z.number('time-required').refine((time) => time > Date.now(), 'time-in-past')),
+  remindAt: z.number().nullable().pipe(z.number('time-required')),
 });
 
-/** `tomorrow` and `nextWeek` count calendar days in the device's time zone, so a daylight-saving change keeps their hour. */
-export function getPresetTime(preset: (typeof REMINDER_PRESETS)[number], now: number): number {
-  const currentMinute = floorToMinute(now);
+/**
+ * A duration counts from `serverTime`. `tomorrow` and `nextWeek` count days in the device's calendar, so a
+ * daylight-saving change keeps their hour.
+ */
+export function getPresetTime(preset: ReminderPreset, serverTime: number, deviceTime: number): number {
+  const currentMinute = floorToMinute(serverTime);
   return {
     twentyMinutes: currentMinute + 20 * MINUTE_MS,
     hour: currentMinute + HOUR_MS,
     threeHours: currentMinute + 3 * HOUR_MS,
-    tomorrow: addDays(now, 1).setHours(MORNING_HOUR, 0, 0, 0),
-    nextWeek: nextMonday(now).setHours(MORNING_HOUR, 0, 0, 0),
+    tomorrow: addDays(deviceTime, 1).setHours(MORNING_HOUR, 0, 0, 0),
+    nextWeek: nextMonday(deviceTime).setHours(MORNING_HOUR, 0, 0, 0),
   }[preset];
 }

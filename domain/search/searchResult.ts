@@ -17,7 +17,11 @@ export interface MarkdownReader {
 const URL_SCHEME_PATTERN = /^[a-z]+:\/*/i;
 
 /** The text as its readers see it, followed by each link address that a label or percent-encoding hides. */
-export function getMessageSearchContent({ text, attachments }: Message, reader: MarkdownReader, getName: NameLookup): SearchContent {
+export function getMessageSearchContent(
+  { text, attachments }: Message,
+  reader: MarkdownReader,
+  getName: NameLookup,
+): SearchContent {
   const plainText = formatMentions(reader.convertToPlainText(text), getName);
   const hiddenUrls = reader
     .extractLinks(text)

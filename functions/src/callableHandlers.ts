@@ -42,4 +42,5 @@ export const callableHandlers: CallableHandlers = {
   requestAccountDeletion,
   searchMessages,
   setThreadFollowed,
+  getServerTime: (_request, { clock }) => Promise.resolve({ serverTime: clock.getTime() }),
 };

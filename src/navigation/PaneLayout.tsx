@@ -63,7 +63,11 @@ export function PaneLayout({ routes, renderRoute }: PaneLayoutProps): ReactEleme
   const [listPane, ...otherPanes] = routes.map(
     ({ key, name }, index) =>
       (index === 0 || index >= firstMountedIndex) && (
-        <CoverableView key={key} isCovered={getPaneKind(index) === 'hidden'} style={[getPaneStyle(index, name), borderStyle]}>
+        <CoverableView
+          key={key}
+          isCovered={getPaneKind(index) === 'hidden'}
+          style={[getPaneStyle(index, name), borderStyle]}
+        >
           <PaneContext value={getPaneKind(index)}>{renderRoute(key)}</PaneContext>
         </CoverableView>
       ),

@@ -46,7 +46,12 @@ test('indexed search equals a brute-force scan with matchesQuery', async () => {
   const readableResults = (await Promise.all(readableKeys.map((key) => backend.listMessages(key))))
     .flat()
     .filter(({ text, attachments }) => text !== '' || attachments.length > 0)
-    .map((message) => buildSearchResult(message, extractMessageContent(message, () => undefined)))
+    .map((message) =>
+      buildSearchResult(
+        message,
+        extractMessageContent(message, () => undefined),
+      ),
+    )
     .sort((left, right) => right.createdAt - left.createdAt);
 
   const criteriaArbitrary = fc.record({

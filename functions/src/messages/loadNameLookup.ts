@@ -11,7 +11,11 @@ const DELETED_USER_NAME = 'Deleted user';
 
 /** Reads nothing for texts without a mention. */
 export async function loadNameLookup(firestore: Firestore, workspaceId: string, texts: string[]): Promise<NameLookup> {
-  const members = await loadDocumentsById(firestore, getMembersPath(workspaceId), uniq(texts.flatMap(listTokenUserIds)));
+  const members = await loadDocumentsById(
+    firestore,
+    getMembersPath(workspaceId),
+    uniq(texts.flatMap(listTokenUserIds)),
+  );
   return (userId) => {
     const member = members.get(userId);
     return member?.status === 'deleted' ? DELETED_USER_NAME : member?.displayName;

@@ -61,6 +61,7 @@ export async function updateSearchEntries(dependencies: Dependencies, change: Me
   for (const sourceType of after.deletedAt === null ? (['message'] as const) : SEARCH_SOURCE_TYPES) {
     const source = { workspaceId, conversationId, messageId: after.id, sourceType };
     await replaceSearchEntries(dependencies, source, async (message) =>
- extractMessageContent(message, await loadNameLookup(dependencies.firestore, workspaceId, [message.text])));
+      extractMessageContent(message, await loadNameLookup(dependencies.firestore, workspaceId, [message.text])),
+    );
   }
 }

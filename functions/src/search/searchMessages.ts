@@ -44,7 +44,11 @@ async function loadCurrentResults(
     ...candidates.map((candidate) => getMessageReference(firestore, { ...candidate, workspaceId })),
   );
   const messages = snapshots.map((snapshot) => snapshot.data() as Message | undefined);
-  const getName = await loadNameLookup(firestore, workspaceId, messages.map((message) => message?.text ?? ''));
+  const getName = await loadNameLookup(
+    firestore,
+    workspaceId,
+    messages.map((message) => message?.text ?? ''),
+  );
   return compact(
     candidates.map((candidate, index) => {
       const message = messages[index];

@@ -5,31 +5,31 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { channelDetailsSchema } from '@domain/conversations/conversationCallables';
-import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { useEditForm } from '@/hooks/common/useEditForm';
 import { FormCard } from '../ui/FormCard';
 import { FormField } from '../ui/FormField';
 
 type ChannelDetails = z.output<typeof channelDetailsSchema>;
 
 interface ChannelDetailsFormProps {
-  defaultValues: ChannelDetails;
+  storedValues: ChannelDetails;
   canEditName: boolean;
   submitLabel: string;
-  onSubmit: (details: ChannelDetails) => Promise<void>;
+  onSubmit: (details: ChannelDetails, changes: Partial<ChannelDetails>) => Promise<void>;
   children?: ReactNode;
 }
 
 export function ChannelDetailsForm({
-  defaultValues,
+  storedValues,
   canEditName,
   submitLabel,
   onSubmit,
   children,
 }: ChannelDetailsFormProps): ReactElement {
   const { t } = useTranslation();
-  const form = useSchemaForm({
+  const form = useEditForm({
     schema: channelDetailsSchema,
-    defaultValues,
+    storedValues,
     fieldsByErrorCode: { 'channel-name-taken': 'name' },
     onSubmit,
   });

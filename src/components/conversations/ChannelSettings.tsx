@@ -53,11 +53,11 @@ export function ChannelSettings({ channel }: { channel: ConversationListItem }):
       )}
       {canPost(channel) && (
         <ChannelDetailsForm
-          defaultValues={{ name: channel.name ?? '', topic: channel.topic }}
+          storedValues={{ name: channel.name ?? '', topic: channel.topic }}
           canEditName={canManage}
           submitLabel={t('common.save')}
-          onSubmit={async ({ name, topic }) => {
-            await callFunction(firebase, 'updateChannel', { ...key, topic, ...(canManage && { name }) });
+          onSubmit={async (_details, changes) => {
+            await callFunction(firebase, 'updateChannel', { ...key, ...changes });
             showToast({ text: t('common.saved') });
           }}
         />

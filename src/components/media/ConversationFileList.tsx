@@ -10,9 +10,9 @@ import type { Attachment } from '@domain/media/attachment';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useAction } from '@/hooks/common/useAction';
-import { useConversationFiles } from '@/hooks/media/useConversationFiles';
+import { usePagedLiveQuery } from '@/hooks/common/usePagedLiveQuery';
 import { useOpenMessage } from '@/hooks/messages/useOpenMessage';
-import { locateAttachment, type FileFilter } from '@/services/media/conversationFiles';
+import { getConversationFilesSource, locateAttachment, type FileFilter } from '@/services/media/conversationFiles';
 import { spacing } from '@/theme/tokens';
 import { formatListTime } from '@/utils/formatDate';
 import { formatMemberName } from '@/utils/formatNames';
@@ -22,6 +22,8 @@ import { RowSeparator, rowStyles } from '../ui/ListRow';
 import { EmptyState, PendingState } from '../ui/StateViews';
 import { ThemedText } from '../ui/ThemedText';
 import { AttachmentRow } from './AttachmentRow';
+
+const INITIAL_FILE_LIMIT = 30;
 
 function FileListRow({ file, onShowMessage }: { file: Attachment; onShowMessage: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -58,7 +60,16 @@ export function ConversationFileList({
 }): ReactElement {
   const { t } = useTranslation();
   const { firebase } = useSession();
-  const { files, error, loadMore } = useConversationFiles(conversationKey, filter);
+  const { blockedUserIds } = useMemberDirectory();
+  const {
+    data: files,
+    error,
+    loadMore,
+  } = usePagedLiveQuery(
+    (fileLimit) => getConversationFilesSource(conversationKey, filter, fileLimit),
+    INITIAL_FILE_LIMIT,
+    ({ uploaderId }) => !blockedUserIds.includes(uploaderId),
+  );
   const showMessage = useAction((file: Attachment) => locateAttachment(firebase, file), useOpenMessage());
   if (!files) return <PendingState error={error} />;
   if (files.length === 0)

@@ -19,6 +19,7 @@ import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
+import { useSecondTapGuard } from '../ui/useSecondTapGuard';
 import { MessageBody } from './MessageBody';
 
 interface MessageCardProps {
@@ -44,6 +45,8 @@ export function MessageCard({
   const { membersById } = useMemberDirectory();
   const { message, error, retryLoad } = useLiveMessage(conversationId, messageId);
   const openMessage = useOpenMessage();
+  const handlePress = (): void => void (message && openMessage(getMessageLocation(workspaceId, message)));
+  const pressProps = useSecondTapGuard(handlePress, false);
 
   if (error) {
     const retryButton = <IconButton icon="refresh" label={t('common.retry')} onPress={retryLoad} />;
@@ -62,10 +65,9 @@ export function MessageCard({
 
   const name = formatMemberName(membersById.get(message.authorId));
   const description = joinTexts([conversationTitle, formatListTime(message.createdAt)]);
-  const handlePress = (): void => openMessage(getMessageLocation(workspaceId, message));
   // The body has controls of its own, so keyboards and screen readers get the heading as the card's button.
   return (
-    <Pressable testID="message-card" accessible={false} tabIndex={-1} onPress={handlePress}>
+    <Pressable testID="message-card" accessible={false} tabIndex={-1} {...pressProps}>
       {({ pressed }) => (
         <GlassCard fill={pressed ? 'card' : 'field'} style={styles.card}>
           <View style={styles.header}>

@@ -23,7 +23,10 @@ export function MessageText({ text, mentions, isOnAccent }: MessageTextProps): R
   const colors = useBubbleColors(isOnAccent);
   const { membersById } = useMemberDirectory();
   const blocks = useTextBlocks(text);
-  const mentionsBySpan = useMemo(() => locateMentions(blocks, (id) => membersById.has(id) || mentions.includes(id)), [blocks, membersById, mentions]);
+  const mentionsBySpan = useMemo(
+    () => locateMentions(blocks, (id) => membersById.has(id) || mentions.includes(id)),
+    [blocks, membersById, mentions],
+  );
   const onlyParagraph = blocks.length === 1 ? blocks.find(({ type }) => type === 'paragraph') : undefined;
 
   const renderBlock = (block: TextBlock, index: number): ReactElement => {

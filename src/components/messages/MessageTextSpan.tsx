@@ -83,7 +83,12 @@ export function MessageTextSpan({ span, mentions, colors, isRightToLeft }: Messa
         {mentions.map(({ startIndex, endIndex, userIds }, index) => (
           <Fragment key={startIndex}>
             {text.slice(mentions[index - 1]?.endIndex, startIndex)}
-            <MentionSpan source={text.slice(startIndex, endIndex)} userIds={userIds} isolateRun={isolateRun} color={colors.link} />
+            <MentionSpan
+              source={text.slice(startIndex, endIndex)}
+              userIds={userIds}
+              isolateRun={isolateRun}
+              color={colors.link}
+            />
           </Fragment>
         ))}
         {isCode ? isolateRun(text) : text.slice(mentions.at(-1)?.endIndex)}

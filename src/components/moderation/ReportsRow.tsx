@@ -4,20 +4,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useLiveQuery } from '@/hooks/common/useLiveQuery';
+import { usePagedLiveQuery } from '@/hooks/common/usePagedLiveQuery';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
-import { createReportsSource } from '@/services/moderation/reportsSource';
+import { createReportsSource, INITIAL_REPORT_LIMIT } from '@/services/moderation/reportsSource';
 import { ListRow } from '../ui/ListRow';
 
 export function ReportsRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const openReports = useLiveQuery(createReportsSource(useWorkspace().id, 'open')).data;
+  const workspaceId = useWorkspace().id;
+  const { data: openReports, hasMore } = usePagedLiveQuery(
+    (reportLimit) => createReportsSource(workspaceId, 'open', reportLimit),
+    INITIAL_REPORT_LIMIT,
+  );
   return (
     <ListRow
       icon={openReports?.length ? 'flag' : 'flag-outline'}
       title={t('moderation.reports')}
-      description={openReports && t('moderation.openCount', { count: openReports.length })}
+      description={
+        openReports &&
+        t(hasMore ? 'moderation.minimumOpenCount' : 'moderation.openCount', { count: openReports.length })
+      }
       onPress={() => navigation.navigate('ReportList')}
     />
   );

@@ -1,11 +1,14 @@
 // ─── PauseRow ────────────────────────────────────────────────────────────────
 // Pauses pushes for a chosen duration, or resumes them.
 
-import { useEffect, useState, type ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/common/durations';
 import { showActionMenu } from '@/context/overlayStore';
+import { subscribeToClock } from '@/hooks/common/useRemainingSeconds';
+import { useServerClock } from '@/hooks/common/useServerClock';
 import { useSavePreferences } from '@/hooks/notifications/useNotificationPreferences';
+import { getServerTime } from '@/services/common/serverClock';
 import { formatDateTime } from '@/utils/formatDate';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
@@ -23,13 +26,10 @@ const PAUSE_CHOICES = [
 export function PauseRow({ pausedUntil }: { pausedUntil: number }): ReactElement {
   const { t } = useTranslation();
   const savePreferences = useSavePreferences();
-  const [currentTime, setCurrentTime] = useState(Date.now);
-  useEffect(() => {
-    const timer = setTimeout(() => setCurrentTime(Date.now()), Math.max(pausedUntil - Date.now(), 0) + 1);
-    return () => clearTimeout(timer);
-  }, [pausedUntil]);
+  const loadServerTime = useServerClock();
+  const isPaused = useSyncExternalStore(subscribeToClock, () => pausedUntil > getServerTime());
 
-  if (pausedUntil > currentTime) {
+  if (isPaused) {
     return (
       <ListRow
         icon="pause"
@@ -47,7 +47,8 @@ export function PauseRow({ pausedUntil }: { pausedUntil: number }): ReactElement
       actions: PAUSE_CHOICES.map(([count, unit]) => ({
         label: t(`notifications.pauseDurations.${unit}`, { count }),
         icon: 'time-outline',
-        onPress: () => savePreferences({ pausedUntil: Date.now() + count * UNIT_DURATIONS_MS[unit] }),
+        onPress: async () =>
+          savePreferences({ pausedUntil: (await loadServerTime()) + count * UNIT_DURATIONS_MS[unit] }),
       })),
     });
   return (

@@ -3,12 +3,16 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DomainError } from '@domain/common/errors';
 import type { MessageKey } from '@domain/messages/message';
-import { getPresetTime, REMINDER_PRESETS, reminderFormSchema } from '@domain/saved/reminderTime';
-import { showToast } from '@/context/overlayStore';
+import { isNotificationEnabled } from '@domain/notifications/preferences';
+import { getPresetTime, REMINDER_PRESETS, reminderFormSchema, type ReminderPreset } from '@domain/saved/reminderTime';
+import { requestConfirmation, showToast } from '@/context/overlayStore';
 import { useAction } from '@/hooks/common/useAction';
 import { useCurrentMinute } from '@/hooks/common/useCurrentMinute';
-import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { useEditForm } from '@/hooks/common/useEditForm';
+import { useServerClock } from '@/hooks/common/useServerClock';
+import { useNotificationPreferences, useSavePreferences } from '@/hooks/notifications/useNotificationPreferences';
 import { useSavedMessages } from '@/hooks/saved/useSavedMessages';
 import { formatDateTime } from '@/utils/formatDate';
 import { Button } from '../ui/Button';
@@ -16,6 +20,25 @@ import { DateTimeField } from '../ui/DateTimeInput';
 import { FormCard } from '../ui/FormCard';
 import { ListRow } from '../ui/ListRow';
 import { NoticeBanner } from '../ui/NoticeBanner';
+
+/** Returns a function that offers to switch reminders on if they are off, and resolves to whether they are on. */
+function useReminderEnabling(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const preferences = useNotificationPreferences().data;
+  const savePreferences = useSavePreferences();
+  return async () => {
+    if (!preferences || isNotificationEnabled(preferences, 'reminder', null)) return true;
+    const isConfirmed = await requestConfirmation({
+      title: t('saved.remindersOffTitle'),
+      description: t('saved.remindersOffDescription'),
+      confirmLabel: t('saved.turnRemindersOn'),
+    });
+    if (!isConfirmed) return false;
+    return new Promise((resolve) =>
+      savePreferences({ enabledTypes: { reminder: true } }, { onSettled: (_result, error) => resolve(error === null) }),
+    );
+  };
+}
 
 export function ReminderChoices({
   messageKey,
@@ -25,20 +48,29 @@ export function ReminderChoices({
   onSaved: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const loadServerTime = useServerClock();
   const now = useCurrentMinute();
   const { findSavedMessage, saveMessage } = useSavedMessages();
+  const enableReminders = useReminderEnabling();
   const savedTime = findSavedMessage(messageKey)?.remindAt ?? null;
   const formatReminder = (time: number): string => t('saved.reminderSet', { time: formatDateTime(time) });
 
   const saveReminder = async (remindAt: number | null): Promise<void> => {
+    if (remindAt !== null) {
+      if (remindAt <= (await loadServerTime())) throw new DomainError('time-in-past');
+      if (!(await enableReminders())) return;
+    }
     await saveMessage(messageKey, remindAt);
     showToast({ text: remindAt === null ? t('saved.reminderCancelled') : formatReminder(remindAt) });
     onSaved();
   };
-  const saving = useAction(saveReminder);
-  const form = useSchemaForm({
+  const saving = useAction(async (preset: ReminderPreset | null) =>
+    saveReminder(preset && getPresetTime(preset, await loadServerTime(), Date.now())),
+  );
+  const form = useEditForm({
     schema: reminderFormSchema,
-    defaultValues: { remindAt: savedTime },
+    storedValues: { remindAt: savedTime },
+    fieldsByErrorCode: { 'time-in-past': 'remindAt' },
     onSubmit: ({ remindAt }) => saveReminder(remindAt),
   });
 
@@ -60,9 +92,9 @@ export function ReminderChoices({
         <ListRow
           key={preset}
           title={t(`saved.presets.${preset}`)}
-          description={formatDateTime(getPresetTime(preset, now))}
+          description={formatDateTime(getPresetTime(preset, now, Date.now()))}
           disabled={saving.isPending}
-          onPress={() => saving.mutate(getPresetTime(preset, Date.now()))}
+          onPress={() => saving.mutate(preset)}
         />
       ))}
       <FormCard form={form} submitLabel={t('saved.setReminder')}>

@@ -20,6 +20,8 @@ export function DateFilterForm({ initialBounds, onSubmit }: DateFilterFormProps)
   const { t } = useTranslation();
   const [range, setRange] = useState(() => convertToDayRange(initialBounds));
   const isReversed = (range.firstDay ?? -Infinity) > (range.lastDay ?? Infinity);
+  const getError = (day: number | null): string | undefined =>
+    Number.isNaN(day) ? t('common.invalidDate') : undefined;
   return (
     <ScrollView contentContainerStyle={styles.form}>
       <View style={styles.presets}>
@@ -38,6 +40,7 @@ export function DateFilterForm({ initialBounds, onSubmit }: DateFilterFormProps)
         mode="date"
         label={t('search.dates.firstDay')}
         value={range.firstDay}
+        errorMessage={getError(range.firstDay)}
         onChange={(firstDay) => setRange({ ...range, firstDay })}
       />
       <DateTimeInput
@@ -45,12 +48,12 @@ export function DateFilterForm({ initialBounds, onSubmit }: DateFilterFormProps)
         mode="date"
         label={t('search.dates.lastDay')}
         value={range.lastDay}
-        errorMessage={isReversed ? t('search.dates.reversed') : undefined}
+        errorMessage={isReversed ? t('search.dates.reversed') : getError(range.lastDay)}
         onChange={(lastDay) => setRange({ ...range, lastDay })}
       />
       <Button
         label={t('search.dates.apply')}
-        isDisabled={isReversed}
+        isDisabled={isReversed || [range.firstDay, range.lastDay].some(Number.isNaN)}
         onPress={() => onSubmit(convertToTimeBounds(range))}
       />
     </ScrollView>

@@ -1,8 +1,7 @@
 // ─── TaskForm ────────────────────────────────────────────────────────────────
 // The fields of a new or stored task. It closes its screen after a save or a deletion.
 
-import { pickBy } from 'es-toolkit';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { canReadConversation } from '@domain/access/conversationAccess';
@@ -13,7 +12,7 @@ import { requestConfirmation } from '@/context/overlayStore';
 import { useConversationList, useMemberDirectory } from '@/context/WorkspaceContext';
 import { useAction } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
-import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { useEditForm } from '@/hooks/common/useEditForm';
 import { formatMemberName } from '@/utils/formatNames';
 import { Button } from '../ui/Button';
 import { FormCard } from '../ui/FormCard';
@@ -30,7 +29,7 @@ interface TaskFormProps {
   baseValues: TaskFields;
   sourceConversationId: string | null;
   submitLabel: string;
-  /** `changes` has the fields of `values` that differ from `baseValues`. */
+  /** `changes` has the fields of `values` that the user has edited. */
   onSubmit: (values: TaskFields, changes: Partial<TaskFields>) => Promise<unknown>;
   /** Given for a stored task, whose form also has the status field. */
   onDelete?: () => Promise<void>;
@@ -83,28 +82,16 @@ export function TaskForm({
   onDelete,
 }: TaskFormProps): ReactElement {
   const { t } = useTranslation();
-  const defaultValues = { title, ownerId, dueAt, status };
-  const saveValues = async (values: TaskFields): Promise<void> => {
-    await onSubmit(
-      values,
-      pickBy(values, (value, name) => value !== defaultValues[name]),
-    );
-    closeScreen();
-  };
-  const form = useSchemaForm({
+  const form = useEditForm({
     schema: taskFormSchema,
-    defaultValues,
+    storedValues: { title, ownerId, dueAt, status },
     fieldsByErrorCode: { 'member-not-found': 'ownerId' },
-    onSubmit: saveValues,
+    onSubmit: (values, changes) => onSubmit(values, changes).then(closeScreen),
   });
-  const { control, reset, formState } = form;
-  const closeScreen = useDiscardConfirmation(Object.values(formState.dirtyFields).includes(true));
+  const { control, formState } = form;
+  const closeScreen: () => void = useDiscardConfirmation(Object.values(formState.dirtyFields).includes(true));
   const selectedOwnerId = useWatch({ control, name: 'ownerId' });
   const { value: selectedStatus, onChange: selectStatus } = useController({ control, name: 'status' }).field;
-  useEffect(
-    () => reset({ title, ownerId, dueAt, status }, { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true }),
-    [dueAt, ownerId, reset, status, title],
-  );
 
   return (
     <>

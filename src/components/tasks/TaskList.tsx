@@ -8,11 +8,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getTaskKey, type Task } from '@domain/tasks/task';
 import { useSession } from '@/context/ServicesContext';
-import { useTaskList } from '@/hooks/tasks/useTaskList';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { usePagedLiveQuery } from '@/hooks/common/usePagedLiveQuery';
 import { useTaskNavigation } from '@/hooks/tasks/useTaskNavigation';
 import { useToday } from '@/hooks/tasks/useToday';
 import type { LiveResult } from '@/services/common/liveQueries';
-import { createTaskSource, type TaskFilter } from '@/services/tasks/taskStore';
+import {
+  createTaskListSource,
+  createTaskSource,
+  INITIAL_TASK_LIMIT,
+  type TaskFilter,
+} from '@/services/tasks/taskStore';
 import { formatDay } from '@/utils/formatDate';
 import { Button } from '../ui/Button';
 import { readingOrderProps } from '../ui/readingOrderProps';
@@ -31,7 +37,13 @@ function formatGroupTitle({ status, dueAt, completedAt }: Task, today: number): 
 export function TaskList({ filter }: { filter: TaskFilter }): ReactElement {
   const { t } = useTranslation();
   const { queryClient } = useSession();
-  const { data: tasks, error, isLoadingMore, loadMoreTasks } = useTaskList(filter);
+  const { currentMember } = useMemberDirectory();
+  const {
+    data: tasks,
+    error,
+    isLoadingMore,
+    loadMore,
+  } = usePagedLiveQuery((taskLimit) => createTaskListSource(currentMember, filter, taskLimit), INITIAL_TASK_LIMIT);
   const { openTask, openNewTask } = useTaskNavigation();
   const today = useToday();
   const handleOpen = (task: Task): void => {
@@ -68,7 +80,7 @@ export function TaskList({ filter }: { filter: TaskFilter }): ReactElement {
       keyExtractor={(item) => (typeof item === 'string' ? `group:${item}` : item.id)}
       getItemType={(item) => typeof item}
       ListFooterComponent={isLoadingMore ? <PendingState error={error} /> : null}
-      onEndReached={loadMoreTasks}
+      onEndReached={loadMore}
       maintainVisibleContentPosition={{ disabled: true }}
       showsVerticalScrollIndicator={false}
     />

@@ -9,7 +9,7 @@ import { ThreadRow } from './ThreadRow';
 
 export function HomeThreadList(): ReactElement {
   const { t } = useTranslation();
-  const { threads, error } = useFollowedThreads();
+  const { threads, error, isLoadingMore, loadMore } = useFollowedThreads();
   return (
     <CardList
       items={threads}
@@ -19,6 +19,8 @@ export function HomeThreadList(): ReactElement {
         title: t('threads.emptyTitle'),
         description: t('threads.emptyDescription'),
       }}
+      isLoadingMore={isLoadingMore}
+      onEndReached={loadMore}
       getKey={({ id }) => id}
       renderCard={(thread) => <ThreadRow thread={thread} />}
     />

@@ -3,7 +3,7 @@
 
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { useState, type CSSProperties, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type CSSProperties, type PropsWithChildren, type ReactElement } from 'react';
 import { usePalette } from '@/context/PaletteContext';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import type { DateTimeBoxProps } from '@/types/dateTime';
@@ -32,24 +32,37 @@ export function DateTimeBox({
   const [isIncomplete, setIsIncomplete] = useState(false);
   const { type, pattern } = INPUT_FORMATS[mode];
 
-  const handleChange = (text: string): void => {
+  const inputRef = useRef<HTMLInputElement>(null);
+  // React sees '' both before and after an impossible date is cleared, so it leaves the segments as they are.
+  useEffect(() => {
+    if (value === null && !isFocused && inputRef.current?.validity.badInput) inputRef.current.value = '';
+  }, [isFocused, value]);
+
+  const handleChange = ({ value: text, validity }: HTMLInputElement): void => {
     const dayPrefix = mode === 'time' ? `${lightFormat(value ?? Date.now(), INPUT_FORMATS.date.pattern)}T` : '';
     const time = text === '' ? NaN : parseISO(dayPrefix + text).getTime();
     setIsIncomplete(Number.isNaN(time));
-    onChange(Number.isNaN(time) ? null : time);
+    onChange(text === '' && !validity.badInput ? null : time);
+  };
+  // A browser fires no change event between an empty input and one without a valid date.
+  const reportEmptyValue = (input: HTMLInputElement): void => {
+    if (input.value === '' && input.validity.badInput !== Number.isNaN(value)) handleChange(input);
   };
 
   return (
     <InputSurface isFocused={isFocused}>
       <input
+        ref={inputRef}
         type={type}
         aria-label={label}
-        value={value === null || isIncomplete ? '' : lightFormat(value, pattern)}
+        value={value === null || Number.isNaN(value) || isIncomplete ? '' : lightFormat(value, pattern)}
         min={minValue === undefined ? undefined : lightFormat(minValue, pattern)}
         max={lightFormat(maxValue, pattern)}
-        onChange={({ target }) => handleChange(target.value)}
+        onChange={({ target }) => handleChange(target)}
+        onKeyUp={({ currentTarget }) => reportEmptyValue(currentTarget)}
         onFocus={() => setIsFocused(true)}
-        onBlur={() => {
+        onBlur={({ currentTarget }) => {
+          reportEmptyValue(currentTarget);
           setIsFocused(false);
           setIsIncomplete(false);
         }}

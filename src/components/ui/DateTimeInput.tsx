@@ -27,7 +27,11 @@ export function DateTimeInput({ hint, errorMessage, isClearable = false, ...prop
   const { t } = useTranslation();
   const { label, value, onChange } = props;
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={errorMessage}>
+    <FieldFrame
+      label={label}
+      hint={hint}
+      errorMessage={errorMessage && (Number.isNaN(value) ? t('common.invalidDate') : errorMessage)}
+    >
       <DateTimeBox {...props}>
         {isClearable && value !== null && (
           <IconButton

@@ -17,13 +17,5 @@ export function InlineLink({ href, onPress, ...props }: InlineLinkProps): ReactE
     event.preventDefault();
     onPress();
   }, false);
-  return (
-    <Text
-      {...props}
-      {...anchorProps}
-      role="link"
-      onLongPress={use(LongPressContext)}
-      {...pressProps}
-    />
-  );
+  return <Text {...props} {...anchorProps} role="link" onLongPress={use(LongPressContext)} {...pressProps} />;
 }

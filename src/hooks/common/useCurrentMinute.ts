@@ -3,15 +3,16 @@
 
 import { useSyncExternalStore } from 'react';
 import { floorToMinute, MINUTE_MS } from '@domain/common/durations';
+import { getServerTime } from '@/services/common/serverClock';
 
 function getCurrentMinute(): number {
-  return floorToMinute(Date.now());
+  return floorToMinute(getServerTime());
 }
 
 function subscribeToMinutes(onChange: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
   const handleTick = (): void => {
-    timer = setTimeout(handleTick, getCurrentMinute() + MINUTE_MS - Date.now());
+    timer = setTimeout(handleTick, getCurrentMinute() + MINUTE_MS - getServerTime());
     onChange();
   };
   handleTick();

@@ -8,7 +8,7 @@ import type { ErrorCode } from '@domain/common/errors';
 import { normalizeError } from '@/services/common/normalizeError';
 import { formatError } from '@/utils/formatError';
 
-interface SchemaFormOptions<Input extends FieldValues, Output> {
+export interface SchemaFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
   defaultValues: DefaultValues<NoInfer<Input>>;
   /** The server errors that belong beside a field. */
@@ -22,12 +22,14 @@ export interface FormSubmission {
   submissionError: string | undefined;
 }
 
+export type SchemaForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> & FormSubmission;
+
 export function useSchemaForm<Input extends FieldValues, Output extends FieldValues>({
   schema,
   defaultValues,
   fieldsByErrorCode,
   onSubmit,
-}: SchemaFormOptions<Input, Output>): UseFormReturn<Input, unknown, Output> & FormSubmission {
+}: SchemaFormOptions<Input, Output>): SchemaForm<Input, Output> {
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   const { isSubmitting, errors } = form.formState;
   const validateAndSubmit = form.handleSubmit((values) =>

@@ -95,8 +95,7 @@ export function useComposer({
     if (changes === null) return;
     const entry = sendQueue.findEntry(message.id);
     if (entry?.isRejected) await sendQueue.enqueueMessage({ ...entry, content: { ...entry.content, ...changes } });
-    else if (changes.text !== message.text)
-      await editMessage(firebase, timelineKey, message.id, changes);
+    else if (changes.text !== message.text) await editMessage(firebase, timelineKey, message.id, changes);
     onEditEnd();
   };
 

@@ -10,7 +10,5 @@ export function usePreviewFormatter(): (preview: MessagePreview) => string {
   const { t } = useTranslation();
   const { membersById, blockedUserIds } = useMemberDirectory();
   return (preview) =>
-    blockedUserIds.includes(preview.authorId)
-      ? t('messages.blocked')
-      : formatMessagePreview(preview, membersById);
+    blockedUserIds.includes(preview.authorId) ? t('messages.blocked') : formatMessagePreview(preview, membersById);
 }

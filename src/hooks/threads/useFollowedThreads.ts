@@ -1,7 +1,6 @@
 // ─── useFollowedThreads ─────────────────────────────────────────────────────
 // The threads that the user follows, joined with their conversations and read positions.
 
-import { useMemo } from 'react';
 import { hasUnreadReplies, type Thread } from '@domain/threads/thread';
 import { useSession } from '@/context/ServicesContext';
 import {
@@ -10,8 +9,13 @@ import {
   useWorkspace,
   type ConversationListItem,
 } from '@/context/WorkspaceContext';
-import { createFollowedThreadsSource, createThreadReadStatesSource } from '@/services/threads/threadSources';
-import { useLiveQuery } from '../common/useLiveQuery';
+import {
+  createFollowedThreadsSource,
+  createThreadReadStatesSource,
+  INITIAL_READ_STATE_LIMIT,
+  INITIAL_THREAD_LIMIT,
+} from '@/services/threads/threadSources';
+import { usePagedLiveQuery, type PagedLiveResult } from '../common/usePagedLiveQuery';
 
 export interface ThreadListItem extends Thread {
   conversation: ConversationListItem;
@@ -19,24 +23,39 @@ export interface ThreadListItem extends Thread {
   hasUnread: boolean;
 }
 
-/** `threads` is undefined until it has loaded. It omits threads without replies and those of unreadable conversations. */
-export function useFollowedThreads(): { threads: ThreadListItem[] | undefined; error: unknown } {
+interface FollowedThreads extends Pick<PagedLiveResult<Thread>, 'error' | 'isLoadingMore' | 'loadMore'> {
+  /** Undefined until loaded. It omits threads without replies and those of unreadable conversations. */
+  threads: ThreadListItem[] | undefined;
+}
+
+export function useFollowedThreads(): FollowedThreads {
   const { userId } = useSession();
   const workspaceId = useWorkspace().id;
-  const { conversations } = useConversationList();
+  const conversationsById = new Map(useConversationList().conversations.map((item) => [item.id, item]));
   const { blockedUserIds } = useMemberDirectory();
-  const { data: followed, error } = useLiveQuery(createFollowedThreadsSource(workspaceId, userId));
-  const { data: readStates, error: readStatesError } = useLiveQuery(createThreadReadStatesSource(workspaceId, userId));
-  const threads = useMemo(() => {
-    if (!followed || !readStates) return undefined;
-    const readPositions = new Map(readStates.map(({ id, readPosition }) => [id, readPosition]));
-    return followed.flatMap((thread) => {
-      const conversation = conversations.find(({ id }) => id === thread.conversationId);
-      if (!conversation || thread.lastReplyAt === null) return [];
-      const readPosition = readPositions.get(thread.id) ?? 0;
-      const hasUnread = hasUnreadReplies(thread, [userId, ...blockedUserIds], readPosition);
-      return [{ ...thread, conversation, readPosition, hasUnread }];
-    });
-  }, [blockedUserIds, conversations, followed, readStates, userId]);
-  return { threads, error: error ?? readStatesError };
+  const followed = usePagedLiveQuery(
+    (threadLimit) => createFollowedThreadsSource(workspaceId, userId, threadLimit),
+    INITIAL_THREAD_LIMIT,
+    ({ conversationId, lastReplyAt }) => conversationsById.has(conversationId) && lastReplyAt !== null,
+  );
+  const readStates = usePagedLiveQuery(
+    (stateLimit) => createThreadReadStatesSource(workspaceId, userId, stateLimit),
+    INITIAL_READ_STATE_LIMIT,
+  );
+  const readPositions = new Map(readStates.data?.map(({ id, readPosition }) => [id, readPosition]));
+  const buildItem = (thread: Thread): ThreadListItem[] => {
+    const conversation = conversationsById.get(thread.conversationId);
+    const readPosition = readPositions.get(thread.id) ?? 0;
+    const hasUnread = hasUnreadReplies(thread, [userId, ...blockedUserIds], readPosition);
+    return conversation ? [{ ...thread, conversation, readPosition, hasUnread }] : [];
+  };
+  return {
+    threads: readStates.data && followed.data?.flatMap(buildItem),
+    error: followed.error ?? readStates.error,
+    isLoadingMore: followed.isLoadingMore,
+    loadMore: () => {
+      if (followed.hasMore) readStates.loadMore();
+      followed.loadMore();
+    },
+  };
 }

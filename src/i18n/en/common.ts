@@ -16,6 +16,7 @@ export const common = {
   discardWarning: 'They haven’t been saved.',
   hidePassword: 'Hide password',
   hideToast: 'Hide notice',
+  invalidDate: 'That date is incomplete or doesn’t exist.',
   loadFailed: 'Couldn’t load this',
   loading: 'Loading',
   offlineDescription: 'Connect to the internet to load this.',

@@ -17,6 +17,7 @@ export const moderation = {
   fileNames: 'Files: {{names}}',
   filters: { open: 'Open', closed: 'Closed' },
   messageDisclosure: 'Your workspace’s admins will see this report, your name and a copy of the message.',
+  minimumOpenCount: '{{count}} or more open reports',
   noReports: { open: 'No open reports', closed: 'No closed reports' },
   noReportsDescription: 'When someone reports a message or a person, every admin sees it here.',
   openCount_one: '{{count}} open report',

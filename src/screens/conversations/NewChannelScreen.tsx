@@ -21,7 +21,7 @@ export function NewChannelScreen(): ReactElement {
     <DetailScreen title={t('conversations.newChannel')}>
       <ChannelDetailsForm
         canEditName
-        defaultValues={{ name: '', topic: '' }}
+        storedValues={{ name: '', topic: '' }}
         submitLabel={t('conversations.createChannel')}
         onSubmit={(details) =>
           callFunction(firebase, 'createChannel', { ...details, workspaceId, isPublic: !isPrivate }).then(

@@ -8,14 +8,24 @@ import { CardList } from '@/components/ui/CardList';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FilterPills } from '@/components/ui/FilterPills';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useLiveQuery } from '@/hooks/common/useLiveQuery';
-import { createReportsSource, REPORT_STATUSES, type ReportStatus } from '@/services/moderation/reportsSource';
+import { usePagedLiveQuery } from '@/hooks/common/usePagedLiveQuery';
+import {
+  createReportsSource,
+  INITIAL_REPORT_LIMIT,
+  REPORT_STATUSES,
+  type ReportStatus,
+} from '@/services/moderation/reportsSource';
 
 export function ReportListScreen(): ReactElement {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const [status, setStatus] = useState<ReportStatus>('open');
-  const { data: reports, error } = useLiveQuery(createReportsSource(workspace.id, status));
+  const {
+    data: reports,
+    error,
+    isLoadingMore,
+    loadMore,
+  } = usePagedLiveQuery((reportLimit) => createReportsSource(workspace.id, status, reportLimit), INITIAL_REPORT_LIMIT);
   return (
     <DetailScreen title={t('moderation.reports')} subtitle={workspace.name} isScrollable={false}>
       <FilterPills
@@ -33,6 +43,8 @@ export function ReportListScreen(): ReactElement {
           title: t(`moderation.noReports.${status}`),
           description: t('moderation.noReportsDescription'),
         }}
+        isLoadingMore={isLoadingMore}
+        onEndReached={loadMore}
         getKey={({ id }) => id}
         renderCard={(report) => <ReportCard report={report} />}
       />

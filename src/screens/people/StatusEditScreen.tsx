@@ -23,7 +23,8 @@ import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useCallable } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
-import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { useEditForm } from '@/hooks/common/useEditForm';
+import { useServerClock } from '@/hooks/common/useServerClock';
 import { useCustomStatus } from '@/hooks/people/useCustomStatus';
 import { callFunction } from '@/services/common/requests';
 
@@ -40,14 +41,16 @@ export function StatusEditScreen(): ReactElement {
   const { firebase } = useSession();
   const workspaceId = useWorkspace().id;
   const status = useCustomStatus(useMemberDirectory().currentMember);
-  const saveStatus = async (values: StatusFormValues): Promise<void> => {
-    const customStatus = buildCustomStatus(values, Date.now());
-    await callFunction(firebase, 'updateMemberProfile', { workspaceId, customStatus });
+  const loadServerTime = useServerClock();
+  const saveStatus = async (values: StatusFormValues, changes: Partial<StatusFormValues>): Promise<void> => {
+    const customStatus = buildCustomStatus(values, await loadServerTime());
+    if (Object.keys(changes).length > 0)
+      await callFunction(firebase, 'updateMemberProfile', { workspaceId, customStatus });
     closeScreen();
   };
-  const form = useSchemaForm({
+  const form = useEditForm({
     schema: statusFormSchema,
-    defaultValues: {
+    storedValues: {
       ...(status ?? { emoji: STATUS_EMOJIS[0], text: '', expiresAt: null }),
       duration: status?.expiresAt ? 'custom' : 'never',
     },
@@ -86,6 +89,7 @@ export function StatusEditScreen(): ReactElement {
           getLabel={(value) => t(`people.statusDurations.${value}`)}
           onSelect={(value) => {
             form.setValue('duration', value);
+            if (value !== 'custom') form.setValue('expiresAt', null);
             form.clearErrors('expiresAt');
           }}
         />

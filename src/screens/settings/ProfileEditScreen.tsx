@@ -17,7 +17,7 @@ import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
-import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { useEditForm } from '@/hooks/common/useEditForm';
 import { updateUserProfile } from '@/services/auth/account';
 import { callFunction } from '@/services/common/requests';
 import { spacing } from '@/theme/tokens';
@@ -29,17 +29,15 @@ export function ProfileEditScreen(): ReactElement {
   const { firebase, userId } = useSession();
   const workspace = useWorkspace();
   const { displayName, email, jobTitle = '' } = useMemberDirectory().currentMember;
-  const form = useSchemaForm({
+  const form = useEditForm({
     schema: profileSchema,
-    defaultValues: { displayName, jobTitle },
-    onSubmit: async (profile) => {
+    storedValues: { displayName, jobTitle },
+    onSubmit: async (_profile, changes) => {
       await Promise.all([
-        profile.displayName !== displayName &&
-          updateUserProfile(firebase, userId, { displayName: profile.displayName }),
-        profile.jobTitle !== jobTitle &&
-          callFunction(firebase, 'updateMemberProfile', { workspaceId: workspace.id, jobTitle: profile.jobTitle }),
+        changes.displayName !== undefined && updateUserProfile(firebase, userId, { displayName: changes.displayName }),
+        changes.jobTitle !== undefined &&
+          callFunction(firebase, 'updateMemberProfile', { workspaceId: workspace.id, jobTitle: changes.jobTitle }),
       ]);
-      form.reset(profile);
       showToast({ text: t('common.saved') });
     },
   });

@@ -11,18 +11,18 @@ import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
-import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { useEditForm } from '@/hooks/common/useEditForm';
 import { callFunction } from '@/services/common/requests';
 
 export function WorkspaceRenameScreen(): ReactElement {
   const { t } = useTranslation();
   const { firebase } = useSession();
   const workspace = useWorkspace();
-  const form = useSchemaForm({
+  const form = useEditForm({
     schema: workspaceCallables.createWorkspace.request,
-    defaultValues: { name: workspace.name },
-    onSubmit: async ({ name }) => {
-      await callFunction(firebase, 'updateWorkspace', { workspaceId: workspace.id, name });
+    storedValues: { name: workspace.name },
+    onSubmit: async (_values, { name }) => {
+      if (name !== undefined) await callFunction(firebase, 'updateWorkspace', { workspaceId: workspace.id, name });
       showToast({ text: t('common.saved') });
       closeScreen();
     },

@@ -7,14 +7,17 @@ import { getCollection, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
 
 export const REPORT_STATUSES = ['open', 'closed'] as const;
-
-const MAX_LISTED_REPORT_COUNT = 200;
+export const INITIAL_REPORT_LIMIT = 50;
 
 export type ReportStatus = (typeof REPORT_STATUSES)[number];
 
-export function createReportsSource(workspaceId: string, status: ReportStatus): LiveSource<Report[]> {
+export function createReportsSource(
+  workspaceId: string,
+  status: ReportStatus,
+  reportLimit: number,
+): LiveSource<Report[]> {
   return {
-    key: [workspaceId, 'reports', status],
+    key: [workspaceId, 'reports', status, String(reportLimit)],
     isPersistent: false,
     subscribe: (firebase, observer) => {
       const constraints =
@@ -22,7 +25,7 @@ export function createReportsSource(workspaceId: string, status: ReportStatus): 
           ? [where('outcome', '==', null), orderBy('createdAt', 'desc')]
           : [where('closedAt', '!=', null), orderBy('closedAt', 'desc')];
       const reports = getCollection(firebase, getReportsPath(workspaceId));
-      return subscribeToQuery(query(reports, ...constraints, limit(MAX_LISTED_REPORT_COUNT)), observer);
+      return subscribeToQuery(query(reports, ...constraints, limit(reportLimit)), observer);
     },
   };
 }

@@ -32,7 +32,7 @@ export function createTaskListSource(
 ): LiveSource<Task[]> {
   return {
     key: [workspaceId, 'tasks', filter, String(taskLimit)],
-    isPersistent: taskLimit === INITIAL_TASK_LIMIT,
+    isPersistent: true,
     subscribe: (firebase, observer) =>
       subscribeToQuery(
         query(

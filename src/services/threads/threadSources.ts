@@ -13,14 +13,18 @@ import {
 import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
 
-const MAX_LISTED_THREAD_COUNT = 50;
+export const INITIAL_THREAD_LIMIT = 50;
 /** Exceeds the list, since threads that the user has unfollowed keep their read states. */
-const MAX_READ_STATE_COUNT = 4 * MAX_LISTED_THREAD_COUNT;
+export const INITIAL_READ_STATE_LIMIT = 4 * INITIAL_THREAD_LIMIT;
 
 /** Latest reply first. */
-export function createFollowedThreadsSource(workspaceId: string, userId: string): LiveSource<Thread[]> {
+export function createFollowedThreadsSource(
+  workspaceId: string,
+  userId: string,
+  threadLimit: number,
+): LiveSource<Thread[]> {
   return {
-    key: [workspaceId, 'followedThreads'],
+    key: [workspaceId, 'followedThreads', String(threadLimit)],
     isPersistent: true,
     subscribe: (firebase, observer) =>
       subscribeToQuery(
@@ -28,23 +32,24 @@ export function createFollowedThreadsSource(workspaceId: string, userId: string)
           getCollection(firebase, getThreadsPath(workspaceId)),
           where('followerIds', 'array-contains', userId),
           orderBy('lastReplyAt', 'desc'),
-          limit(MAX_LISTED_THREAD_COUNT),
+          limit(threadLimit),
         ),
         observer,
       ),
   };
 }
 
-export function createThreadReadStatesSource(workspaceId: string, userId: string): LiveSource<ReadState[]> {
+export function createThreadReadStatesSource(
+  workspaceId: string,
+  userId: string,
+  stateLimit: number,
+): LiveSource<ReadState[]> {
   return {
-    key: [workspaceId, 'threadReadStates'],
+    key: [workspaceId, 'threadReadStates', String(stateLimit)],
     isPersistent: true,
     subscribe: (firebase, observer) => {
       const readStates = getCollection(firebase, getThreadReadStatesPath(workspaceId, userId));
-      return subscribeToQuery(
-        query(readStates, orderBy('readPosition', 'desc'), limit(MAX_READ_STATE_COUNT)),
-        observer,
-      );
+      return subscribeToQuery(query(readStates, orderBy('readPosition', 'desc'), limit(stateLimit)), observer);
     },
   };
 }

@@ -1,0 +1,56 @@
+// ─── usePagedLiveQuery ───────────────────────────────────────────────────────
+// A live list whose limit grows on request.
+
+import { useEffect, useState } from 'react';
+import { useSession } from '@/context/ServicesContext';
+import type { LiveResult, LiveSource } from '@/services/common/liveQueries';
+import { useLiveQuery } from './useLiveQuery';
+
+export interface PagedLiveResult<Item> extends LiveResult<Item[]> {
+  /** Whether the limit is reached, so that further items may exist. */
+  hasMore: boolean;
+  isLoadingMore: boolean;
+  loadMore: () => void;
+}
+
+/** The key of `createSource`'s result must contain `itemLimit`. The limit starts over when the rest of it changes. */
+export function usePagedLiveQuery<Item>(
+  createSource: (itemLimit: number) => LiveSource<Item[]>,
+  initialLimit: number,
+  isListed: (item: Item) => boolean = () => true,
+): PagedLiveResult<Item> {
+  const { queryClient } = useSession();
+  const initialSource = createSource(initialLimit);
+  const listId = initialSource.key.join(':');
+  const [extension, setExtension] = useState({ listId, itemLimit: initialLimit });
+  const itemLimit = extension.listId === listId ? extension.itemLimit : initialLimit;
+  const isExtended = itemLimit > initialLimit;
+  // Only the first page is cached on the device, so it stays subscribed at any limit.
+  useLiveQuery(isExtended && initialSource.isPersistent ? initialSource : null);
+  const result = useLiveQuery(isExtended ? { ...createSource(itemLimit), isPersistent: false } : initialSource);
+  const hasMore = result.data?.length === itemLimit;
+
+  const loadMore = (): void => {
+    if (!hasMore) return;
+    // Each listener reads from the start again, so doubling keeps the total reads below twice the loaded items.
+    const nextLimit = itemLimit * 2;
+    queryClient.setQueryData<LiveResult<Item[]>>(
+      createSource(nextLimit).key,
+      (loaded) => loaded ?? { data: result.data },
+    );
+    setExtension({ listId, itemLimit: nextLimit });
+  };
+  const data = result.data?.filter(isListed);
+  // A page without a listed item has no end to scroll to, and must not look like an empty list.
+  const isPageUnlisted = hasMore && data?.length === 0;
+  useEffect(() => {
+    if (isPageUnlisted) loadMore();
+  });
+  return {
+    ...result,
+    data: isPageUnlisted ? undefined : data,
+    hasMore,
+    isLoadingMore: isExtended && !result.isSynchronized,
+    loadMore,
+  };
+}
