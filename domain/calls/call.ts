@@ -3,7 +3,7 @@
 
 import type { CollectionPath } from '../common/documents';
 import { getConversationsPath, type ConversationKey } from '../conversations/conversation';
-import type { CallKind } from './callSummaries';
+import type { CallInvitation, CallKind, CallOutcome, OngoingCall } from './callSummaries';
 
 export interface CallKey extends ConversationKey {
   callId: string;
@@ -15,11 +15,13 @@ export interface CallConnection {
   connectionId: string;
 }
 
-export interface Call extends ConversationKey {
+export interface Call extends ConversationKey, Pick<OngoingCall, 'invitations'>, Pick<CallOutcome, 'declinedUserIds'> {
   id: string;
   /** Random, since a media server's room is addressed by it. */
   roomName: string;
   kind: CallKind;
+  /** Set in a DM of two people, whose call ends when either leaves. */
+  isOneToOne?: true;
   status: 'ringing' | 'active' | 'ended' | 'missed';
   callerId: string;
   startedAt: number;
@@ -46,4 +48,9 @@ export function getCallKey({ workspaceId, conversationId, id }: Call): CallKey {
 
 export function isUserInCall({ connections }: Call, userId: string): boolean {
   return connections.some((connection) => connection.userId === userId);
+}
+
+/** Who rang `userId` last, and when. */
+export function getInvitation({ invitations, callerId, startedAt }: Call, userId: string): CallInvitation {
+  return invitations?.[userId] ?? { callerId, startTime: startedAt };
 }

@@ -47,6 +47,8 @@ export const callCallables = {
   },
   leaveCall: { access: 'joinCalls', request: connectionKeySchema, response: z.void() },
   declineCall: { access: 'joinCalls', request: callKeySchema, response: z.void() },
+  /** Rings a member of the conversation into the call that the caller is in. */
+  ringCallMember: { access: 'joinCalls', request: callKeySchema.extend({ userId: idSchema }), response: z.void() },
   /** The most people that this deployment's transport carries in one call, whatever the plan. */
   getCallCapacity: {
     access: 'session',

@@ -5,6 +5,12 @@ export const CALL_KINDS = ['voice', 'video'] as const;
 
 export type CallKind = (typeof CALL_KINDS)[number];
 
+/** One ringing of a user. */
+export interface CallInvitation {
+  callerId: string;
+  startTime: number;
+}
+
 /** A call in progress. It is part of the conversation's summary, so ringing and Home need no listener of their own. */
 export interface OngoingCall {
   callId: string;
@@ -12,6 +18,8 @@ export interface OngoingCall {
   callerId: string;
   connectedUserIds: string[];
   ringingUserIds: string[];
+  /** By user id, the latest ringing after the call's start. Absent until there is one. */
+  invitations?: Record<string, CallInvitation>;
 }
 
 /** A finished call. The id of its message is the call's id. */
@@ -20,4 +28,6 @@ export interface CallOutcome {
   /** Null when nobody answered. */
   durationSec: number | null;
   participantIds: string[];
+  /** Absent if nobody declined. */
+  declinedUserIds?: string[];
 }

@@ -2,7 +2,7 @@
 // The intervals and timeouts that the app and the functions agree on.
 
 import { MINUTE_MS, SECOND_MS } from '../common/durations';
-import type { Call } from './call';
+import { getInvitation, type Call } from './call';
 
 export const RING_TIMEOUT_MS = 30 * SECOND_MS;
 export const CALL_HEARTBEAT_INTERVAL_MS = 10 * SECOND_MS;
@@ -15,7 +15,7 @@ export function getLimitWarningMinutes(remainingMs: number): number | null {
   return LIMIT_WARNING_MINUTES.find((minutes) => remainingMs <= minutes * MINUTE_MS) ?? null;
 }
 
-/** When ringing stops. Infinity while nobody is being rung. */
-export function getRingDeadline({ ringingUserIds, startedAt }: Call): number {
-  return ringingUserIds.length > 0 ? startedAt + RING_TIMEOUT_MS : Infinity;
+/** When the first of `userIds` stops being rung. Infinity if there is none. */
+export function getRingDeadline(call: Call, userIds: string[] = call.ringingUserIds): number {
+  return Math.min(...userIds.map((userId) => getInvitation(call, userId).startTime + RING_TIMEOUT_MS));
 }

@@ -51,6 +51,8 @@ export interface ConversationSummary extends Conversation {
   /** The time of the latest edit or deletion, which tells clients that their cached copy is stale. */
   lastEditedAt: number | null;
   ongoingCall?: OngoingCall;
+  /** `createdAt` of the latest call's card. */
+  lastCallAt?: number;
 }
 
 export interface ConversationMembership {

@@ -1,13 +1,12 @@
 // ─── callTimeouts ────────────────────────────────────────────────────────────
 // Applies a call's timeouts. Joins and heartbeats run them, and a schedule covers calls that get neither.
 
-import { isEqual, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 import type { Call, CallKey } from '@domain/calls/call';
 import { CALL_HEARTBEAT_TIMEOUT_MS, getLimitWarningMinutes } from '@domain/calls/callTiming';
 import { loadEntitlements } from '../billing/entitlements';
 import type { Dependencies } from '../common/dependencies';
-import { getCallReference } from './callAccess';
 import { getHeartbeats, type CallHeartbeat } from './callHeartbeats';
 import { applyTimeouts } from './callTransitions';
 import { updateCall } from './callWrites';
@@ -23,20 +22,16 @@ async function loadExpiryTime(dependencies: Dependencies, { expiresAt, workspace
   return (await loadEntitlements(dependencies, workspaceId)).maxCallDurationMs === null ? null : expiresAt;
 }
 
-async function computeCurrentCall(dependencies: Dependencies, call: Call): Promise<Call> {
-  const [{ docs }, expiresAt] = await Promise.all([
-    queryStaleHeartbeats(dependencies).where('callId', '==', call.id).get(),
-    loadExpiryTime(dependencies, call),
-  ]);
-  const staleUserIds = docs.map((document) => document.data().userId);
-  return applyTimeouts({ ...call, expiresAt }, staleUserIds, dependencies.clock.getTime());
-}
-
-/** Returns the call as it is afterwards. It opens a transaction only when a timeout is due. */
-export async function enforceCallTimeouts(dependencies: Dependencies, key: CallKey): Promise<Call | undefined> {
-  const call = (await getCallReference(dependencies.firestore, key).get()).data();
-  if (call?.endedAt !== null || isEqual(await computeCurrentCall(dependencies, call), call)) return call;
-  return updateCall(dependencies.firestore, key, (locked) => computeCurrentCall(dependencies, locked));
+/** Returns the call as it is afterwards. */
+export function enforceCallTimeouts(dependencies: Dependencies, key: CallKey): Promise<Call | undefined> {
+  return updateCall(dependencies.firestore, key, async (call) => {
+    const [{ docs }, expiresAt] = await Promise.all([
+      queryStaleHeartbeats(dependencies).where('callId', '==', call.id).get(),
+      loadExpiryTime(dependencies, call),
+    ]);
+    const staleUserIds = docs.map((document) => document.data().userId);
+    return applyTimeouts({ ...call, expiresAt }, staleUserIds, dependencies.clock.getTime());
+  });
 }
 
 export async function removeStaleCallConnections(dependencies: Dependencies): Promise<void> {

@@ -3,13 +3,14 @@
 
 import { difference, union } from 'es-toolkit';
 import type { Entitlements } from '@domain/billing/computeEntitlements';
-import type { Call, CallConnection } from '@domain/calls/call';
+import { isUserInCall, type Call, type CallConnection } from '@domain/calls/call';
+import type { CallInvitation } from '@domain/calls/callSummaries';
 import { getRingDeadline } from '@domain/calls/callTiming';
 import { DomainError } from '@domain/common/errors';
 
 type NewCallFields = Pick<
   Call,
-  'id' | 'workspaceId' | 'conversationId' | 'roomName' | 'kind' | 'callerId' | 'ringingUserIds' | 'startedAt'
+  'id' | 'workspaceId' | 'conversationId' | 'roomName' | 'kind' | 'isOneToOne' | 'callerId' | 'ringingUserIds' | 'startedAt'
 >;
 
 export function buildCall(fields: NewCallFields): Call {
@@ -62,15 +63,35 @@ export function addConnection(
   };
 }
 
-function stopRinging(call: Call): Call {
-  return { ...call, ringingUserIds: [], missedUserIds: union(call.missedUserIds, call.ringingUserIds) };
+/** Does nothing if `userId` is in the call or is being rung. */
+export function startRinging(call: Call, userId: string, invitation: CallInvitation): Call {
+  if (isUserInCall(call, userId) || call.ringingUserIds.includes(userId)) return call;
+  return {
+    ...call,
+    ringingUserIds: [...call.ringingUserIds, userId],
+    missedUserIds: difference(call.missedUserIds, [userId]),
+    invitations: { ...call.invitations, [userId]: invitation },
+  };
 }
 
-/** Ends a call that has no connection left, or that is unanswered with nobody left to answer. */
+function markMissed(call: Call, userIds: string[]): Call {
+  return {
+    ...call,
+    ringingUserIds: difference(call.ringingUserIds, userIds),
+    missedUserIds: union(call.missedUserIds, userIds),
+  };
+}
+
+/** A one-to-one call needs both people: the next "call" would otherwise join the remaining one without ringing. */
+function canContinue({ answeredAt, connections, isOneToOne, ringingUserIds }: Call): boolean {
+  if (answeredAt === null) return connections.length > 0 && ringingUserIds.length > 0;
+  return connections.length >= (isOneToOne ? 2 : 1);
+}
+
 function endAbandonedCall(call: Call, time: number): Call {
-  const isUnanswered = call.answeredAt === null;
-  if (call.connections.length > 0 && !(isUnanswered && call.ringingUserIds.length === 0)) return call;
-  return { ...stopRinging(call), status: isUnanswered ? 'missed' : 'ended', connections: [], endedAt: time };
+  if (canContinue(call)) return call;
+  const status = call.answeredAt === null ? 'missed' : 'ended';
+  return { ...markMissed(call, call.ringingUserIds), status, connections: [], endedAt: time };
 }
 
 export function removeConnections(call: Call, isRemoved: (connection: CallConnection) => boolean, time: number): Call {
@@ -78,13 +99,15 @@ export function removeConnections(call: Call, isRemoved: (connection: CallConnec
 }
 
 /** Unlike a timeout, this does not count as a missed call for `userId`. */
-export function removeRingingUser(call: Call, userId: string, time: number): Call {
-  return endAbandonedCall({ ...call, ringingUserIds: difference(call.ringingUserIds, [userId]) }, time);
+export function markDeclined(call: Call, userId: string, time: number): Call {
+  if (!call.ringingUserIds.includes(userId)) return call;
+  const ringingUserIds = difference(call.ringingUserIds, [userId]);
+  return endAbandonedCall({ ...call, ringingUserIds, declinedUserIds: union(call.declinedUserIds ?? [], [userId]) }, time);
 }
 
-/** Applies the time limit, the ring timeout, and the heartbeat timeout of `staleUserIds`. */
+/** Applies the time limit, the ring timeouts, and the heartbeat timeout of `staleUserIds`. */
 export function applyTimeouts(call: Call, staleUserIds: string[], time: number): Call {
   if (call.expiresAt !== null && call.expiresAt <= time) return removeConnections(call, () => true, call.expiresAt);
-  const current = getRingDeadline(call) <= time ? stopRinging(call) : call;
-  return removeConnections(current, ({ userId }) => staleUserIds.includes(userId), time);
+  const unansweredUserIds = call.ringingUserIds.filter((userId) => getRingDeadline(call, [userId]) <= time);
+  return removeConnections(markMissed(call, unansweredUserIds), ({ userId }) => staleUserIds.includes(userId), time);
 }

@@ -1,11 +1,12 @@
 // ─── callTrigger ─────────────────────────────────────────────────────────────
-// Runs what follows from a change of a call: the room's cleanup, the ringing push and missed-call notifications.
+// Runs what follows from a change of a call: the room's cleanup, the summary, ringing pushes and missed calls.
 
-import { differenceWith, isEqual } from 'es-toolkit';
+import { difference, differenceWith, isEqual, uniqWith } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
-import { getCallKey, type Call } from '@domain/calls/call';
+import { getCallKey, getInvitation, type Call } from '@domain/calls/call';
 import { formatCallPush } from '@domain/calls/callPush';
-import { getRingDeadline } from '@domain/calls/callTiming';
+import type { CallInvitation } from '@domain/calls/callSummaries';
+import { RING_TIMEOUT_MS } from '@domain/calls/callTiming';
 import type { Conversation } from '@domain/conversations/conversation';
 import { getMembersPath } from '@domain/workspaces/workspace';
 import { getCollection } from '../common/collections';
@@ -15,54 +16,73 @@ import { getConversationReference } from '../conversations/conversationStore';
 import { notifyUsers } from '../notifications/notifyUsers';
 import { pushToUsers } from '../notifications/pushToUsers';
 import { getCallReference } from './callAccess';
+import { synchronizeOngoingCall } from './callWrites';
+
+type UserListName = 'ringingUserIds' | 'missedUserIds';
+
+/** The invitations of the users whom `call` has in that list and `other` does not. */
+function listAddedInvitations(call: Call | null, other: Call | null, listName: UserListName): CallInvitation[] {
+  if (!call) return [];
+  const userIds = difference(call[listName], other?.[listName] ?? []);
+  return uniqWith(userIds.map((userId) => getInvitation(call, userId)), isEqual);
+}
+
+function listInvitedUserIds(call: Call | undefined, invitation: CallInvitation, listName: UserListName): string[] {
+  return call?.[listName].filter((userId) => isEqual(getInvitation(call, userId), invitation)) ?? [];
+}
+
+function getSourceKey(call: Call, { callerId, startTime }: CallInvitation): string {
+  return `calls/${call.id}/${callerId}/${startTime}`;
+}
 
 async function loadOrigin(
   firestore: Firestore,
   call: Call,
+  { callerId }: CallInvitation,
 ): Promise<{ actorId: string; conversation: Conversation | null; callerName: string }> {
   const [conversation, caller] = await Promise.all([
     getConversationReference(firestore, call).get(),
-    getCollection(firestore, getMembersPath(call.workspaceId)).doc(call.callerId).get(),
+    getCollection(firestore, getMembersPath(call.workspaceId)).doc(callerId).get(),
   ]);
   return {
-    actorId: call.callerId,
+    actorId: callerId,
     conversation: conversation.data() ?? null,
     callerName: caller.data()?.displayName ?? '',
   };
 }
 
-async function pushRinging(dependencies: Dependencies, created: Call): Promise<void> {
+async function pushRinging(dependencies: Dependencies, call: Call, invitation: CallInvitation): Promise<void> {
   const { firestore, clock } = dependencies;
-  const { workspaceId, conversationId, kind } = created;
-  const reference = getCallReference(firestore, getCallKey(created));
-  const [snapshot, { callerName, ...origin }] = await Promise.all([reference.get(), loadOrigin(firestore, created)]);
-  const timeToLiveMs = getRingDeadline(created) - clock.getTime();
+  const { workspaceId, conversationId, kind } = call;
+  const reference = getCallReference(firestore, getCallKey(call));
+  const [snapshot, { callerName, ...origin }] = await Promise.all([reference.get(), loadOrigin(firestore, call, invitation)]);
+  const timeToLiveMs = invitation.startTime + RING_TIMEOUT_MS - clock.getTime();
   if (timeToLiveMs <= 0) return;
   await pushToUsers(dependencies, {
     ...origin,
     workspaceId,
     type: 'missed_call',
-    userIds: snapshot.data()?.ringingUserIds ?? [],
+    userIds: listInvitedUserIds(snapshot.data(), invitation, 'ringingUserIds'),
     timeToLiveMs,
     message: {
       ...formatCallPush('Incoming', kind, callerName),
       // The id that notifyUsers gives the missed-call push, which therefore replaces this one.
-      id: hashText(reference.path),
+      id: hashText(getSourceKey(call, invitation)),
       target: { kind: 'call', workspaceId, conversationId },
     },
   });
 }
 
-function notifyMissedUsers(dependencies: Dependencies, call: Call): Promise<void> {
+function notifyMissedUsers(dependencies: Dependencies, call: Call, invitation: CallInvitation): Promise<void> {
   const { firestore, clock } = dependencies;
   const { workspaceId, conversationId, kind } = call;
   const reference = getCallReference(firestore, getCallKey(call));
   return notifyUsers(dependencies, {
     workspaceId,
-    sourceKey: reference.path,
+    sourceKey: getSourceKey(call, invitation),
     loadEvent: async (transaction) => {
-      const userIds = (await transaction.get(reference)).data()?.missedUserIds ?? [];
-      const { callerName, ...origin } = await loadOrigin(firestore, call);
+      const userIds = listInvitedUserIds((await transaction.get(reference)).data(), invitation, 'missedUserIds');
+      const { callerName, ...origin } = await loadOrigin(firestore, call, invitation);
       return {
         ...origin,
         createdAt: clock.getTime(),
@@ -89,9 +109,15 @@ export async function handleCallChange(
   after: Call | null,
 ): Promise<void> {
   if (!after) return before?.endedAt === null ? dependencies.callRoomProvider.destroyRoom(before.roomName) : undefined;
+  const missedInvitations = [
+    ...listAddedInvitations(after, before, 'missedUserIds'),
+    // Joining late withdraws a missed call.
+    ...listAddedInvitations(before, after, 'missedUserIds'),
+  ];
   await Promise.all([
     updateRoom(dependencies, before, after),
-    !before && after.ringingUserIds.length > 0 && pushRinging(dependencies, after),
-    !isEqual(before?.missedUserIds ?? [], after.missedUserIds) && notifyMissedUsers(dependencies, after),
+    before && after.endedAt === null && synchronizeOngoingCall(dependencies.firestore, getCallKey(after)),
+    ...listAddedInvitations(after, before, 'ringingUserIds').map((item) => pushRinging(dependencies, after, item)),
+    ...missedInvitations.map((invitation) => notifyMissedUsers(dependencies, after, invitation)),
   ]);
 }

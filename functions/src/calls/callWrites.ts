@@ -1,55 +1,97 @@
 // ─── callWrites ──────────────────────────────────────────────────────────────
-// Writes a call. Every write keeps the conversation's summary, the heartbeats and the call card in step.
+// Writes a call together with its heartbeats and its card. Only its start and its end also write the conversation's
+// summary, which every message locks; the call's trigger copies the changes in between.
 
 import { isEqual } from 'es-toolkit';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { getCallKey, isUserInCall, type Call, type CallKey } from '@domain/calls/call';
 import type { CallOutcome, OngoingCall } from '@domain/calls/callSummaries';
+import { getDocumentConverter } from '@domain/common/documents';
 import { SECOND_MS } from '@domain/common/durations';
 import { buildMessage, EMPTY_MESSAGE_CONTENT, getMessagesPath } from '@domain/messages/message';
-import { getCollection } from '../common/collections';
+import { getCollection, requireData } from '../common/collections';
+import { retryOnConflict } from '../common/optimisticWrites';
 import { getSummaryReference } from '../conversations/conversationStore';
 import { getCallReference } from './callAccess';
 import { getHeartbeatReference } from './callHeartbeats';
 
-function summarizeOngoingCall({ id, kind, callerId, connections, ringingUserIds }: Call): OngoingCall {
-  return { callId: id, kind, callerId, ringingUserIds, connectedUserIds: connections.map(({ userId }) => userId) };
+function summarizeOngoingCall({ id, kind, callerId, connections, ringingUserIds, invitations }: Call): OngoingCall {
+  const connectedUserIds = connections.map(({ userId }) => userId);
+  return { callId: id, kind, callerId, ringingUserIds, connectedUserIds, ...(invitations && { invitations }) };
 }
 
 function writeCallCard(firestore: Firestore, transaction: Transaction, call: Call, endedAt: number): void {
-  const { kind, answeredAt, participantIds } = call;
+  const { kind, answeredAt, participantIds, declinedUserIds } = call;
   const durationSec = answeredAt === null ? null : Math.round((endedAt - answeredAt) / SECOND_MS);
   const outgoing = { ...call, parentId: null, authorId: call.callerId, content: EMPTY_MESSAGE_CONTENT };
   transaction.set(getCollection(firestore, getMessagesPath(call)).doc(call.id), {
     ...buildMessage(outgoing, FieldValue.serverTimestamp()),
-    call: { kind, durationSec, participantIds } satisfies CallOutcome,
+    call: { kind, durationSec, participantIds, ...(declinedUserIds && { declinedUserIds }) } satisfies CallOutcome,
   });
 }
 
-export function writeCall(firestore: Firestore, transaction: Transaction, previous: Call, next: Call): void {
-  transaction.set(getCallReference(firestore, getCallKey(next)), next);
-  transaction.update(getSummaryReference(firestore, next), {
-    ongoingCall: next.endedAt === null ? summarizeOngoingCall(next) : FieldValue.delete(),
+/** Adds writes that commit only together with `call`. It must not read. */
+type CallWriteExtension = (transaction: Transaction, call: Call) => void;
+
+/** Stores `call` unless its conversation has one in progress. Returns the id of the call in progress afterwards. */
+export function insertCall(firestore: Firestore, call: Call, extendWrite: CallWriteExtension): Promise<string> {
+  return retryOnConflict(async () => {
+    const summary = await getSummaryReference(firestore, call).get();
+    const { ongoingCall } = requireData(summary);
+    if (ongoingCall) return ongoingCall.callId;
+    await firestore.runTransaction((transaction) => {
+      const precondition = { lastUpdateTime: summary.updateTime };
+      transaction.update(summary.ref, { ongoingCall: summarizeOngoingCall(call) }, precondition);
+      transaction.create(getCallReference(firestore, getCallKey(call)), call);
+      return Promise.resolve(extendWrite(transaction, call));
+    });
+    return call.id;
   });
-  for (const { userId } of previous.connections) {
-    if (!isUserInCall(next, userId)) transaction.delete(getHeartbeatReference(firestore, next.id, userId));
-  }
-  if (next.endedAt !== null) writeCallCard(firestore, transaction, next, next.endedAt);
 }
 
-/** Does nothing for a call that is missing or over. Returns the call as it is afterwards. */
+/** Does nothing for a call that is missing or over. Returns the call as it is afterwards. `computeNext` can run repeatedly. */
 export function updateCall(
   firestore: Firestore,
   key: CallKey,
   computeNext: (call: Call) => Call | Promise<Call>,
+  extendWrite?: CallWriteExtension,
 ): Promise<Call | undefined> {
-  return firestore.runTransaction(async (transaction) => {
-    // joinCall locks the summary before the call, and the same order here avoids a deadlock.
-    await transaction.get(getSummaryReference(firestore, key));
-    const call = (await transaction.get(getCallReference(firestore, key))).data();
+  return retryOnConflict(async () => {
+    const snapshot = await getCallReference(firestore, key).get();
+    const call = snapshot.data();
     if (call?.endedAt !== null) return call;
     const next = await computeNext(call);
-    if (!isEqual(next, call)) writeCall(firestore, transaction, call, next);
+    if (isEqual(next, call)) return call;
+    await firestore.runTransaction((transaction) => {
+      const precondition = { lastUpdateTime: snapshot.updateTime };
+      transaction.update(snapshot.ref, getDocumentConverter<Call>().toFirestore(next), precondition);
+      for (const { userId } of call.connections) {
+        if (!isUserInCall(next, userId)) transaction.delete(getHeartbeatReference(firestore, next.id, userId));
+      }
+      if (next.endedAt !== null) {
+        writeCallCard(firestore, transaction, next, next.endedAt);
+        transaction.update(getSummaryReference(firestore, key), {
+          ongoingCall: FieldValue.delete(),
+          lastCallAt: FieldValue.serverTimestamp(),
+        });
+      }
+      return Promise.resolve(extendWrite?.(transaction, next));
+    });
     return next;
   });
+}
+
+/** Copies a call in progress to its summary. It compares again after a write, since the call can have changed meanwhile. */
+export async function synchronizeOngoingCall(firestore: Firestore, key: CallKey): Promise<void> {
+  const hasWritten = await retryOnConflict(async () => {
+    const summary = await getSummaryReference(firestore, key).get();
+    const storedCopy = summary.data()?.ongoingCall;
+    const call = (await getCallReference(firestore, key).get()).data();
+    if (call?.endedAt !== null || storedCopy?.callId !== call.id) return false;
+    const ongoingCall = summarizeOngoingCall(call);
+    if (isEqual(ongoingCall, storedCopy)) return false;
+    await summary.ref.update({ ongoingCall }, { lastUpdateTime: summary.updateTime });
+    return true;
+  });
+  if (hasWritten) await synchronizeOngoingCall(firestore, key);
 }

@@ -1,5 +1,5 @@
 // ─── joinCall ────────────────────────────────────────────────────────────────
-// Starts or joins a conversation's call. One transaction on the summary gives simultaneous requests one call and one cap.
+// Starts or joins a conversation's call. Conditional writes give simultaneous requests one call and one cap.
 
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -9,33 +9,43 @@ import type { CallableRequest } from '@domain/callables';
 import { getCallKey, type Call } from '@domain/calls/call';
 import { MINUTE_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
-import { getConversationKey, type Conversation } from '@domain/conversations/conversation';
+import { getConversationKey, getDirectPeerId, type Conversation } from '@domain/conversations/conversation';
 import { loadEntitlements } from '../billing/entitlements';
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
-import { requireData } from '../common/collections';
 import { consumeRateLimit, type RateLimit } from '../common/rateLimit';
 import { getSummaryReference, loadWritableConversation } from '../conversations/conversationStore';
 import { loadRecipients } from '../notifications/recipients';
-import { getCallReference } from './callAccess';
+import { assertRecipientNotBlocked } from './callAccess';
 import { getHeartbeatReference } from './callHeartbeats';
 import { enforceCallTimeouts } from './callTimeouts';
 import { addConnection, assertCallCapacity, buildCall } from './callTransitions';
-import { writeCall } from './callWrites';
+import { insertCall, updateCall } from './callWrites';
 import { leaveCall } from './participation';
 
 const START_RATE_LIMIT: RateLimit = { name: 'startCall', maxAttemptCount: 30, windowMs: 10 * MINUTE_MS };
 
-type JoinContext = CallContext<MemberCaller>;
-type JoinRequest = CallableRequest<'joinCall'>;
-
-async function hasOngoingCall(context: JoinContext, key: JoinRequest): Promise<boolean> {
-  const callId = key.callId ?? (await getSummaryReference(context.firestore, key).get()).data()?.ongoingCall?.callId;
-  return callId !== undefined && (await enforceCallTimeouts(context, { ...key, callId }))?.endedAt === null;
+interface JoinContext extends CallContext<MemberCaller> {
+  request: CallableRequest<'joinCall'>;
+  conversation: Conversation;
+  entitlements: Entitlements;
 }
 
-/** Builds a call and creates its room, without storing the call. */
-async function prepareCall(context: JoinContext, conversation: Conversation, { kind }: JoinRequest): Promise<Call> {
-  const { callRoomProvider, caller, clock } = context;
+function addCaller({ request, caller: { userId }, callRoomProvider, clock, entitlements }: JoinContext, call: Call): Call {
+  assertCallCapacity(call, userId, entitlements, callRoomProvider.getMaxParticipantCount());
+  return addConnection(call, { userId, connectionId: request.connectionId }, entitlements, clock.getTime());
+}
+
+function writeHeartbeat({ firestore, clock, caller }: JoinContext, transaction: Transaction, call: Call): void {
+  const { userId, sessionId } = caller;
+  const reference = getHeartbeatReference(firestore, call.id, userId);
+  transaction.set(reference, { ...getCallKey(call), id: reference.id, userId, sessionId, receivedAt: clock.getTime() });
+}
+
+/** Returns null if another request has started a call first. */
+async function startNewCall(context: JoinContext): Promise<Call | null> {
+  const { firestore, callRoomProvider, caller, clock, conversation, request } = context;
+  const peerId = getDirectPeerId(conversation, caller.userId);
+  const isOneToOne = peerId !== null && peerId !== caller.userId;
   const [recipients] = await Promise.all([
     loadRecipients(
       context,
@@ -43,83 +53,74 @@ async function prepareCall(context: JoinContext, conversation: Conversation, { k
       { actorId: caller.userId, conversation },
       conversation.type === 'dm' ? conversation.memberIds : [],
     ),
+    isOneToOne && assertRecipientNotBlocked(context, peerId),
     consumeRateLimit(context, START_RATE_LIMIT, caller.userId),
   ]);
   const roomName = randomUUID();
   await callRoomProvider.createRoom(roomName);
-  return buildCall({
+  const emptyCall = buildCall({
     ...getConversationKey(conversation),
+    ...(isOneToOne && { isOneToOne }),
     id: randomUUID(),
     roomName,
-    kind,
+    kind: request.kind,
     callerId: caller.userId,
     ringingUserIds: recipients.map(({ userId }) => userId),
     startedAt: clock.getTime(),
   });
+  const call = addCaller(context, emptyCall);
+  let ongoingCallId: string | undefined;
+  try {
+    ongoingCallId = await insertCall(firestore, call, (transaction) => writeHeartbeat(context, transaction, call));
+    return ongoingCallId === call.id ? call : null;
+  } finally {
+    if (ongoingCallId !== call.id) await callRoomProvider.destroyRoom(roomName).catch(logError);
+  }
 }
 
-async function writeConnection(
-  context: JoinContext,
-  transaction: Transaction,
-  request: JoinRequest,
-  { preparedCall, entitlements }: { preparedCall: Call | null; entitlements: Entitlements },
-): Promise<Call> {
-  const { firestore, callRoomProvider, clock } = context;
-  const { userId, sessionId } = context.caller;
-  // Read under the lock, so that a simultaneous removal either refuses this join or finds its connection.
-  await loadWritableConversation(context, request, transaction);
-  const callId = requireData(await transaction.get(getSummaryReference(firestore, request))).ongoingCall?.callId;
-  const call =
-    callId === undefined
-      ? preparedCall
-      : requireData(await transaction.get(getCallReference(firestore, { ...request, callId })));
-  if (!call || (request.callId ?? call.id) !== call.id) throw new DomainError('call-ended');
+/** Returns null if the call is over. */
+async function joinOngoingCall(context: JoinContext, callId: string): Promise<Call | null> {
+  const { firestore, caller, request } = context;
+  const key = { ...request, callId };
+  if (!(await enforceCallTimeouts(context, key))) throw new DomainError('call-ended', `callId ${callId} is missing`);
+  const call = await updateCall(
+    firestore,
+    key,
+    async (current) => {
+      const heartbeat = request.isRejoin && (await getHeartbeatReference(firestore, callId, caller.userId).get()).data();
+      if (heartbeat && heartbeat.sessionId !== caller.sessionId) throw new DomainError('call-moved');
+      return addCaller(context, current);
+    },
+    (transaction, next) => writeHeartbeat(context, transaction, next),
+  );
+  return call?.endedAt === null ? call : null;
+}
 
-  const heartbeatReference = getHeartbeatReference(firestore, call.id, userId);
-  const heartbeat = request.isRejoin ? (await transaction.get(heartbeatReference)).data() : undefined;
-  if (heartbeat && heartbeat.sessionId !== sessionId) throw new DomainError('call-moved');
-  assertCallCapacity(call, userId, entitlements, callRoomProvider.getMaxParticipantCount());
-
-  const receivedAt = clock.getTime();
-  const next = addConnection(call, { userId, connectionId: request.connectionId }, entitlements, receivedAt);
-  writeCall(firestore, transaction, call, next);
-  transaction.set(heartbeatReference, {
-    ...getCallKey(call),
-    id: heartbeatReference.id,
-    userId,
-    sessionId,
-    receivedAt,
-  });
-  return next;
+async function storeConnection(context: JoinContext): Promise<Call> {
+  const { firestore, request } = context;
+  const callId = request.callId ?? (await getSummaryReference(firestore, request).get()).data()?.ongoingCall?.callId;
+  const call = callId === undefined ? await startNewCall(context) : await joinOngoingCall(context, callId);
+  if (!call && request.callId !== null) throw new DomainError('call-ended');
+  return call ?? storeConnection(context);
 }
 
 export const joinCall: CallableHandler<'joinCall'> = async (request, context) => {
-  const { firestore, callRoomProvider, caller, clock } = context;
+  const { callRoomProvider, caller, clock } = context;
   const { connectionId } = request;
   const iceServers = context.listIceServers(caller.userId);
-  const [conversation, entitlements, isOngoing] = await Promise.all([
+  const [conversation, entitlements] = await Promise.all([
     loadWritableConversation(context, request),
     loadEntitlements(context, request.workspaceId),
-    hasOngoingCall(context, request),
   ]);
-  const preparedCall = isOngoing || request.callId !== null ? null : await prepareCall(context, conversation, request);
-
-  let call: Call | undefined;
-  try {
-    call = await firestore.runTransaction((transaction) =>
-      writeConnection(context, transaction, request, { preparedCall, entitlements }),
-    );
-    const admission = await callRoomProvider.admitParticipant(call.roomName, { userId: caller.userId, connectionId });
-    return { callId: call.id, call, admission, iceServers, serverTime: clock.getTime() };
-  } catch (error) {
-    // A rejoin is retried. Leaving would end the call when an outage of the media server makes everyone rejoin.
-    if (call && !request.isRejoin) await leaveCall({ ...getCallKey(call), connectionId }, context);
-    // The call ended after `hasOngoingCall`, and the request allows a new one.
-    if (!call && request.callId === null && error instanceof DomainError && error.code === 'call-ended')
-      return joinCall(request, context);
+  const call = await storeConnection({ ...context, request, conversation, entitlements });
+  const revertJoin = async (error: unknown): Promise<never> => {
+    await leaveCall({ ...getCallKey(call), connectionId }, context);
     throw error;
-  } finally {
-    if (preparedCall && preparedCall.id !== call?.id)
-      await callRoomProvider.destroyRoom(preparedCall.roomName).catch(logError);
-  }
+  };
+  // Read again, so that a simultaneous removal from the conversation either finds this connection or is found here.
+  await loadWritableConversation(context, request).catch(revertJoin);
+  const admitting = callRoomProvider.admitParticipant(call.roomName, { userId: caller.userId, connectionId });
+  // A rejoin is retried. Leaving would end the call when an outage of the media server makes everyone rejoin.
+  const admission = await (request.isRejoin ? admitting : admitting.catch(revertJoin));
+  return { callId: call.id, call, admission, iceServers, serverTime: clock.getTime() };
 };

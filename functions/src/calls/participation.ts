@@ -1,5 +1,5 @@
 // ─── participation ───────────────────────────────────────────────────────────
-// The callables of a participant other than joining: the heartbeat, leaving and declining.
+// The callables of a participant other than joining: the heartbeat and leaving.
 
 import { isEqual } from 'es-toolkit';
 import { GrpcStatus } from 'firebase-admin/firestore';
@@ -10,7 +10,7 @@ import { loadWritableConversation } from '../conversations/conversationStore';
 import { getCallReference } from './callAccess';
 import { getHeartbeatReference } from './callHeartbeats';
 import { enforceCallTimeouts } from './callTimeouts';
-import { removeConnections, removeRingingUser } from './callTransitions';
+import { removeConnections } from './callTransitions';
 import { updateCall } from './callWrites';
 
 export const sendCallHeartbeat: CallableHandler<'sendCallHeartbeat'> = async ({ connectionId, ...key }, context) => {
@@ -42,10 +42,6 @@ export const leaveCall: CallableHandler<'leaveCall'> = async (
   await updateCall(firestore, key, (call) =>
     removeConnections(call, (connection) => isEqual(connection, { userId, connectionId }), clock.getTime()),
   );
-};
-
-export const declineCall: CallableHandler<'declineCall'> = async (key, { firestore, clock, caller }) => {
-  await updateCall(firestore, key, (call) => removeRingingUser(call, caller.userId, clock.getTime()));
 };
 
 export const getCallCapacity: CallableHandler<'getCallCapacity'> = (_request, { callRoomProvider }) =>

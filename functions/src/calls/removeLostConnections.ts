@@ -23,7 +23,7 @@ export async function removeFormerMemberConnection(
 ): Promise<void> {
   const { firestore } = dependencies;
   const ongoingCall = (await getSummaryReference(firestore, key).get()).data()?.ongoingCall;
-  if (!ongoingCall?.connectedUserIds.includes(userId)) return;
+  if (!ongoingCall) return;
   if ((await getConversationReference(firestore, key).get()).data()?.memberIds.includes(userId)) return;
   await removeUser(dependencies, { ...key, callId: ongoingCall.callId }, userId);
 }
