@@ -3,7 +3,7 @@
 
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
-import { connectFunctionsEmulator } from 'firebase/functions';
+import { getFunctions } from 'firebase/functions';
 import { createFirebaseClient } from '@/config/firebaseClient';
 import type { AppServices } from '@/services/appServices';
 import { createTransportFactory } from '@/services/calls/createTransportFactory';
@@ -19,7 +19,9 @@ export function createDevelopmentServices(address: StackAddress): AppServices {
     connectAuthEmulator(auth, getServiceUrl(address, 'auth'), { disableWarnings: true });
   }
   connectFirestoreEmulator(firebase.firestore, address.host, address.ports.firestore);
-  connectFunctionsEmulator(firebase.functions, address.host, address.ports.functions);
+  // Unlike `connectFunctionsEmulator`, a custom domain is readable by `callFunctionOnExit`.
+  const { app, region } = firebase.functions;
+  firebase.functions = getFunctions(app, `${getServiceUrl(address, 'functions')}/${DEMO_PROJECT_ID}/${region}`);
 
   return {
     crashReporter: createCrashReporter(undefined),

@@ -2,13 +2,11 @@
 // Adds simulated participants to the current call, removes them, and moves the call towards its time limit.
 
 import { httpsCallable } from 'firebase/functions';
-import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useServices } from '@/context/ServicesContext';
 import { useAction } from '@/hooks/common/useAction';
-import { callStore } from '@/services/calls/callStore';
 import { TIME_ADVANCE_MINUTES, type CallSimulation } from '../calls/callSimulation';
 
 const EVENT_CHOICES = [
@@ -18,11 +16,15 @@ const EVENT_CHOICES = [
 ] as const;
 
 export function CallSection({ onRequested }: { onRequested: () => void }): ReactElement | null {
-  const { functions } = useServices().firebase;
-  const callKey = useStore(callStore, (state) => state.callKey);
+  const { firebase, sessionController } = useServices();
+  const store = sessionController.store.getState().session?.calls.store;
+  const callKey = useSyncExternalStore(
+    store?.subscribe ?? sessionController.store.subscribe,
+    () => store?.getState().callKey,
+  );
   const simulation = useAction((request: CallSimulation) => {
     onRequested();
-    return httpsCallable(functions, 'simulateCallEvent')(request);
+    return httpsCallable(firebase.functions, 'simulateCallEvent')(request);
   });
   if (!callKey) return null;
   return (

@@ -9,6 +9,7 @@ export interface CallMediaState {
   id: string;
   isMuted: boolean;
   videoSource: 'none' | 'camera' | 'screen';
+  handRaisedAt: number | null;
 }
 
 /** The sender's whole side of one link. Each write replaces the last, so a delayed or skipped one does no harm. */

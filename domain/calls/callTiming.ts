@@ -7,6 +7,8 @@ import { getInvitation, type Call } from './call';
 export const RING_TIMEOUT_MS = 30 * SECOND_MS;
 export const CALL_HEARTBEAT_INTERVAL_MS = 10 * SECOND_MS;
 export const CALL_HEARTBEAT_TIMEOUT_MS = 45 * SECOND_MS;
+/** How long a device stays in a call that has nobody else, unless its user chooses to stay. */
+export const ALONE_TIMEOUT_MS = 3 * MINUTE_MS;
 /** Minutes before `expiresAt` at which participants are warned, in ascending order. */
 export const LIMIT_WARNING_MINUTES = [1, 5];
 

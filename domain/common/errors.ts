@@ -137,6 +137,7 @@ export const ERROR_STATUSES = {
 
   // calls
   'call-access-lost': 'permission-denied',
+  'call-alone': 'deadline-exceeded',
   'call-connection-lost': 'unavailable',
   'call-ended': 'failed-precondition',
   'call-full': 'resource-exhausted',

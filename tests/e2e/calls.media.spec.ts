@@ -1,7 +1,14 @@
 import { removeConnections } from '@functions/calls/callTransitions';
 import { updateCall } from '@functions/calls/callWrites';
 import { getButton, getLaunchOptions, getMessageRow, getVisibleText, submitMessage } from '../support/browser';
-import { getRemoteTile, joinVideoCall, measureLinks, openCallDevices, readCallKey } from '../support/calls';
+import {
+  getRemoteTile,
+  joinVideoCall,
+  measureLinks,
+  openCallDevices,
+  readCallKey,
+  joinOngoingCall,
+} from '../support/calls';
 import { CONNECTION_ERROR_PATTERN, expect, test } from '../support/fixtures';
 
 // The flag answers the screen picker. It also grants every device, so the other specs run without it.
@@ -26,7 +33,7 @@ test('three people see and hear each other, mute silences, and a dropped partici
   const [ana, bo, cy] = pages;
   await joinVideoCall([ana, bo]);
   await expect(getVisibleText(cy, 'Call in progress · 2 people')).toBeVisible();
-  await getButton(cy, 'Join call').click();
+  await joinOngoingCall(cy, true);
   await Promise.all(pages.map((page) => expectLinks(page, [LIVE, LIVE])));
   await expect(getRemoteTile(ana, 'Cy Okafor').locator('video')).toHaveCSS('opacity', '1');
 
@@ -60,6 +67,8 @@ test('three people see and hear each other, mute silences, and a dropped partici
   await expect(getRemoteTile(bo, 'Ana Lee').locator('video')).toHaveCSS('object-fit', 'contain');
   await expectLinks(bo, [LIVE]);
   await getButton(ana, 'Stop sharing').click();
+  await expect(getRemoteTile(bo, 'Ana Lee').locator('video')).toHaveCSS('object-fit', 'cover');
+  await ana.getByRole('switch', { name: 'Camera' }).click();
 
   await getButton(bo, 'Minimize').click();
   await submitMessage(bo, 'Still listening');

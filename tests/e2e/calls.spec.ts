@@ -3,7 +3,14 @@ import { advanceCallTime, joinSimulatedParticipant } from '@dev/calls/simulatedP
 import { seedPurchase } from '@dev/seed/seedBilling';
 import { getCallReference } from '@functions/calls/callAccess';
 import { confirmDialog, getButton, getConversationRow, getConversationUrl, getVisibleText } from '../support/browser';
-import { CALL_DEVICE_OPTIONS, getRemoteTile, installCallProbe, readCallKey } from '../support/calls';
+import {
+  CALL_DEVICE_OPTIONS,
+  getRemoteTile,
+  installCallProbe,
+  openCallDevices,
+  readCallKey,
+  joinOngoingCall,
+} from '../support/calls';
 import { CONNECTION_ERROR_PATTERN, expect, REFUSAL_PATTERN, test } from '../support/fixtures';
 import { pressControl, tabToControl } from '../support/keyboardNavigation';
 import { getNoteEditor } from '../support/notes';
@@ -40,7 +47,7 @@ test('a DM rings on every device, is missed, and is called back without a microp
   expect(await ana.evaluate(() => callProbe.constraints.filter(({ video }) => video))).toEqual([]);
 
   await getConversationRow(boTablet, 'Ana Lee').click();
-  await getButton(boTablet, 'Join call').click();
+  await joinOngoingCall(boTablet);
   await expect(getVisibleText(bo, 'You joined this call on another device.')).toBeVisible();
   await bo.context().setOffline(true);
   await expect(getVisibleText(bo, 'You’re offline.')).toBeVisible();
@@ -63,7 +70,7 @@ test('the fifth participant of a free call gets the upgrade prompt @acceptance-1
   for (const account of [ana, bo, cy, dee]) await joinSimulatedParticipant(backend, account, key);
   const page = await openDevice(eli, '/', CALL_DEVICE_OPTIONS);
   await getConversationRow(page, 'general').getByText('Call in progress · 4 people').click();
-  await getButton(page, 'Join call').click();
+  await joinOngoingCall(page);
   await expect(page.getByRole('dialog')).toContainText('Calls on the Free plan hold up to 4 people.');
   await confirmDialog(page, 'Upgrade');
   await expect(getVisibleText(page, 'Calls with up to 8 people')).toBeVisible();
@@ -117,4 +124,62 @@ test('a call is started, controlled, minimized and ended by keyboard', async ({ 
   await pressControl(getButton(page, 'Minimize'));
   await pressControl(getButton(page.getByTestId('minimized-call'), 'Hang up'));
   await expect(page.getByTestId('call-card')).toBeVisible();
+});
+
+const listLiveTrackKinds = (page) =>
+  page.evaluate(() => callProbe.tracks.filter(({ readyState }) => readyState === 'live').map(({ kind }) => kind));
+
+test('a minimized one-to-one call ends when the other person hangs up or closes the tab', async ({
+  backend,
+  team,
+  openDevice,
+}) => {
+  const key = await backend.callFunction(team.ana, 'openDirectConversation', {
+    workspaceId: team.workspaceId,
+    userIds: [team.bo.userId],
+  });
+  const [ana, bo] = await openCallDevices(openDevice, [team.ana, team.bo], key);
+  await getButton(ana, 'Start video call').click();
+  await getButton(bo, 'Accept').click();
+  await getButton(ana, 'Minimize').click();
+  await expect(getRemoteTile(bo, 'Ana Lee').locator('video')).toHaveCSS('opacity', '1');
+  await getButton(bo, 'Hang up').click();
+  await expect(ana.getByTestId('call-card')).toContainText(/Video call · \d:\d\d/);
+  await expect(ana.getByTestId('minimized-call')).toBeHidden();
+  expect(await listLiveTrackKinds(ana)).toEqual([]);
+
+  await getButton(bo, 'Start video call').click();
+  await getButton(ana, 'Accept').waitFor();
+  await ana.mouse.click(5, 5);
+  await getButton(ana, 'Accept').click();
+  await expect(getVisibleText(bo, /2 people/)).toBeVisible();
+  await bo.close({ runBeforeUnload: true });
+  await expect(ana.getByTestId('call-card')).toHaveCount(2);
+});
+
+test('a channel call is previewed with the camera off, a hand is raised, and a member is rung in', async ({
+  backend,
+  team,
+  openDevice,
+}) => {
+  const [ana, cy] = await openCallDevices(openDevice, [team.ana, team.cy], team.general);
+  await joinSimulatedParticipant(backend, team.bo, team.general, 'video');
+  await getButton(ana, 'Join call').click();
+  await getButton(ana, /^Microphone/).click();
+  await ana.getByRole('menuitem', { name: 'Fake Audio Input 2' }).click();
+  await expect(getButton(ana, /^Microphone/)).toContainText('Fake Audio Input 2');
+  await getButton(ana, 'Back').last().click();
+  await expect.poll(() => listLiveTrackKinds(ana)).toEqual([]);
+
+  await joinOngoingCall(ana);
+  await expect(getRemoteTile(ana, 'Bo Kim')).toBeVisible();
+  expect(await listLiveTrackKinds(ana)).toEqual(['audio']);
+  expect(await ana.evaluate(() => callProbe.constraints.at(-1))).toHaveProperty('audio.deviceId.exact');
+  await ana.getByRole('switch', { name: 'Raise hand' }).click();
+  await getButton(ana, 'People in this call').click();
+  await getButton(ana, 'Ring someone').click();
+  await getButton(ana, /Cy Okafor/).click();
+  await expect(cy.getByRole('dialog')).toContainText(/Ana Lee.*In # ?general/s);
+  await getButton(cy, 'Accept without video').click();
+  await expect(getRemoteTile(cy, 'Ana Lee')).toHaveAccessibleName(/Hand raised/);
 });

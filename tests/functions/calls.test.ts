@@ -12,6 +12,7 @@ import { removeStaleCallConnections } from '@functions/calls/callTimeouts';
 import { handleCallChange } from '@functions/calls/callTrigger';
 import { peerRoomProvider } from '@functions/calls/peerRoomProvider';
 import { removeFormerMemberConnection, removeRevokedConnections } from '@functions/calls/removeLostConnections';
+import { getSummaryReference } from '@functions/conversations/conversationStore';
 import { insertBlock } from '../support/blocks';
 import { advanceClock, backend, clock, getOutcome, listDocuments, readDocument } from '../support/functions';
 import { registerTestDevice } from '../support/push';
@@ -31,6 +32,8 @@ async function joinCall(account, key, fields = {}, server = backend) {
   return { ...key, callId };
 }
 const readCall = (key) => readDocument(getCallsPath(key), key.callId);
+const readOngoingCall = async (key) =>
+  (await readDocument(getSummariesPath(key.workspaceId), key.conversationId)).ongoingCall;
 const listConnectedIds = async (key) => (await readCall(key)).connections.map(({ userId }) => userId);
 const leaveCall = (account, key) => backend.callFunction(account, 'leaveCall', { ...key, connectionId: 'c1' });
 const sendHeartbeat = async (account, key) =>
@@ -77,14 +80,17 @@ test('only a current connection is joined to the room', async () => {
   expect(joinRoom).toHaveBeenCalledTimes(1);
 });
 
-test('Plus admits 8 people peer-to-peer, and 50 with a media server', async () => {
+test('Plus admits 8 people peer-to-peer, and 50 at once with a media server', async () => {
   const accounts = await Promise.all(range(50).map((index) => backend.createAccount(`Guest ${index}`)));
   const key = { workspaceId: await backend.createWorkspace('Contoso', team.ana, accounts), conversationId: 'general' };
   await buyPlus(key.workspaceId);
   for (const account of accounts.slice(0, 8)) await joinCall(account, key);
   await expect(joinCall(team.ana, key)).rejects.toMatchObject({ code: 'call-transport-limit', values: { limit: 8 } });
   const server = createServer({ getMaxParticipantCount: () => 50 });
-  for (const account of accounts.slice(8)) await joinCall(account, key, {}, server);
+  const peerKey = { ...key, callId: (await readOngoingCall(key)).callId };
+  await Promise.all(accounts.slice(0, 8).map((account) => leaveCall(account, peerKey)));
+  const callKeys = await Promise.all(accounts.map((account) => joinCall(account, key, {}, server)));
+  expect(await listConnectedIds(callKeys[0])).toHaveLength(50);
   await expect(joinCall(team.ana, key, {}, server)).rejects.toMatchObject({ code: 'call-full', values: { limit: 50 } });
   expect(await server.callFunction(team.ana, 'getCallCapacity', {})).toEqual({ maxParticipantCount: 50 });
 }, 120_000);
@@ -120,7 +126,7 @@ test('a participant without heartbeats is removed, and the schedule ends an aban
   await removeStaleCallConnections(backend.dependencies);
   versions.push(await readCall(key));
   expect(versions.map(({ status }) => status)).toEqual(['active', 'active', 'ended']);
-  expect(await readDocument(getSummariesPath(key.workspaceId), key.conversationId)).not.toHaveProperty('ongoingCall');
+  expect(await readOngoingCall(key)).toBeUndefined();
 
   const provider = { removeParticipant: jest.fn(), destroyRoom: jest.fn() };
   for (const index of [0, 1])
@@ -154,6 +160,7 @@ test('a blocker cannot be called and is not rung in a group, and a decline is no
   expect(await getOutcome(joinCall(team.dee, key))).toBe('not-found');
   await backend.callFunction(team.cy, 'declineCall', key);
   expect(await readCall(key)).toMatchObject({ status: 'missed', missedUserIds: [] });
+  expect((await backend.readMessage(key, key.callId)).call.declinedUserIds).toEqual([team.cy.userId]);
 });
 
 test('a second device replaces the first, which can neither rejoin nor hang up for it', async () => {
@@ -192,4 +199,62 @@ test('a call outlasts an outage of the media server in which every rejoin fails'
   await expect(joinCall(team.ana, key, fields, server)).rejects.toThrow('Connection refused');
   await joinCall(team.ana, key, { ...fields, connectionId: 'c3' });
   expect(await readCall(key)).toMatchObject({ endedAt: null, connections: [{ connectionId: 'c3' }] });
+});
+
+test.each([
+  ['the caller hangs up', (key) => leaveCall(team.ana, key)],
+  ['the callee hangs up', (key) => leaveCall(team.bo, key)],
+  [
+    'one side stops its heartbeats',
+    (key) => {
+      advanceClock(CALL_HEARTBEAT_TIMEOUT_MS);
+      return sendHeartbeat(team.ana, key);
+    },
+  ],
+])('a one-to-one call ends for both when %s, and the next call rings', async (_title, endCall) => {
+  const direct = await openDm(team.bo);
+  const key = await joinCall(team.ana, direct);
+  await joinCall(team.bo, key);
+  await endCall(key);
+  expect(await readCall(key)).toMatchObject({ status: 'ended', connections: [] });
+  expect((await backend.readMessage(key, key.callId)).call.participantIds).toHaveLength(2);
+  expect(await readCall(await joinCall(team.bo, direct))).toMatchObject({
+    status: 'ringing',
+    ringingUserIds: [team.ana.userId],
+    connections: [{ userId: team.bo.userId }],
+  });
+});
+
+test('a group DM’s call continues with one person', async () => {
+  const key = await joinCall(team.ana, await openDm(team.bo, team.cy));
+  await joinCall(team.bo, key);
+  await leaveCall(team.ana, key);
+  expect(await listConnectedIds(key)).toEqual([team.bo.userId]);
+});
+
+test('a blocker cannot call the person they blocked', async () => {
+  const direct = await openDm(team.bo);
+  await insertBlock(backend, team.workspaceId, team.ana, team.bo);
+  expect(await getOutcome(joinCall(team.ana, direct))).toBe('call-recipient-blocked');
+  expect(await listDocuments(getCallsPath(direct))).toEqual([]);
+});
+
+test('joining and leaving proceed while the summary is locked, and the trigger then updates it', async () => {
+  const { firestore } = backend.dependencies;
+  const key = await joinCall(team.ana, team.general);
+  const firstVersion = await readCall(key);
+  await firestore.runTransaction(
+    async (transaction) => {
+      await transaction.get(getSummaryReference(firestore, key));
+      await joinCall(team.bo, team.general);
+      await leaveCall(team.ana, key);
+    },
+    { maxAttempts: 1 },
+  );
+  expect((await readOngoingCall(key)).connectedUserIds).toEqual([team.ana.userId]);
+  await handleCallChange(backend.dependencies, firstVersion, firstVersion);
+  expect((await readOngoingCall(key)).connectedUserIds).toEqual([team.bo.userId]);
+  await leaveCall(team.bo, key);
+  await handleCallChange(backend.dependencies, firstVersion, firstVersion);
+  expect(await readOngoingCall(key)).toBeUndefined();
 });

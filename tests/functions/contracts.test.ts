@@ -58,6 +58,7 @@ const EXPECTED_ACCESS = {
   revokeAccountSessions: 'account',
   revokeInvite: 'manageInvites',
   revokeSession: 'session',
+  ringCallMember: 'joinCalls',
   saveSsoConnection: 'manageSso',
   searchMessages: 'openWorkspace',
   sendCallHeartbeat: 'joinCalls',

@@ -19,7 +19,7 @@ const SIGNAL_PATH = `${CALL_PATH}/callSignals/owner:member`;
 const [sender, recipient, outsider] = WORKSPACE_MEMBERS.map((userId) => ({ userId, connectionId: `${userId}-1` }));
 const call = { connections: [sender, recipient], participantIds: ['owner', 'member'], endedAt: null };
 const signal = { sender, recipient, payload: '{}', expiresAt: new Date() };
-const mediaState = { isMuted: true, videoSource: 'camera' };
+const mediaState = { isMuted: true, videoSource: 'camera', handRaisedAt: new Date() };
 
 beforeEach(() => writeDocuments({ [CALL_PATH]: call }));
 
@@ -43,6 +43,7 @@ test('a participant writes only their own media state', async () => {
   expect(await listCreators(`${path}/owner`, mediaState)).toEqual(['owner']);
   expect(await listCreators(`${path}/admin`, mediaState)).toEqual([]);
   expect(await listCreators(`${path}/owner`, { ...mediaState, videoSource: 'file' })).toEqual([]);
+  expect(await listCreators(`${path}/owner`, { ...mediaState, handRaisedAt: 'first' })).toEqual([]);
   expect(await listCollectionReaders(`${PRIVATE_CHANNEL_PATH}/calls/k1/callMediaStates`)).toEqual(['owner']);
 });
 

@@ -1,10 +1,20 @@
 import { MINUTE_MS } from '@domain/common/durations';
-import { advanceCallTime, joinSimulatedParticipant } from '@dev/calls/simulatedParticipants';
+import {
+  advanceCallTime,
+  joinSimulatedParticipant,
+  removeSimulatedParticipants,
+} from '@dev/calls/simulatedParticipants';
 import { seedPurchase } from '@dev/seed/seedBilling';
 import { seedCalls } from '@dev/seed/seedCalls';
 import { seedConversations } from '@dev/seed/seedConversations';
 import { getButton, getConversationRow, getConversationUrl, getVisibleText, restartApp } from '../support/browser';
-import { CALL_DEVICE_OPTIONS, createLongNameChannel, getRemoteTile } from '../support/calls';
+import {
+  CALL_DEVICE_OPTIONS,
+  createLongNameChannel,
+  getRemoteTile,
+  joinOngoingCall,
+  readCallKey,
+} from '../support/calls';
 import { CONNECTION_ERROR_PATTERN } from '../support/fixtures';
 import { defineTour } from '../support/screenshots';
 
@@ -16,14 +26,28 @@ defineTour('calls', async ({ backend, team, openDevice, captureScreen }) => {
   await page.getByTestId('call-card').waitFor();
   await captureScreen(page, 'calls-banner');
   await getButton(page, 'Join call').click();
+  await page.getByRole('switch', { name: 'Camera' }).click();
+  await getButton(page, 'Flip camera').waitFor();
+  await captureScreen(page, 'calls-preview');
+  await getButton(page, 'Join now').click();
   await getRemoteTile(page, 'Dee Marsh').waitFor();
   await getButton(page, 'Mute').click();
+  await page.getByRole('switch', { name: 'Raise hand' }).click();
   await captureScreen(page, 'calls-screen');
   await getButton(page, 'People in this call').click();
   await captureScreen(page, 'calls-people');
   await getButton(page, 'Close').click();
   await getButton(page, 'Minimize').click();
   await captureScreen(page, 'calls-minimized');
+  await removeSimulatedParticipants(backend, await readCallKey(backend, demo.design));
+  await getVisibleText(page, /unless you stay/).waitFor();
+  await captureScreen(page, 'calls-alone-minimized');
+  await getButton(page, 'Return to call').click();
+  await captureScreen(page, 'calls-alone');
+  await getButton(page, 'People in this call').click();
+  await getButton(page, 'Ring someone').click();
+  await captureScreen(page, 'calls-ring');
+  await getButton(page, 'Close').click();
   await getButton(page, 'Hang up').click();
 
   await restartApp(page, getConversationUrl(demo.anaAndDee));
@@ -45,7 +69,7 @@ defineTour('call states', async ({ backend, team: { ana, bo }, openDevice, captu
   await captureScreen(page, 'calls-lobby');
 
   const [callKey] = await Promise.all(guests.map((guest) => joinSimulatedParticipant(backend, guest, key, 'video')));
-  await getButton(page, 'Join call').last().click();
+  await joinOngoingCall(page);
   await getVisibleText(page, /\d · 4 people/).waitFor();
   await advanceCallTime(backend, callKey, 35 * MINUTE_MS);
   await getButton(page, 'Upgrade').waitFor();

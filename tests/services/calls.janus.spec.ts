@@ -5,7 +5,14 @@ import { getJanusSettings } from '@dev/calls/callServerSettings';
 import { advanceCallTime } from '@dev/calls/simulatedParticipants';
 import { seedPurchase } from '@dev/seed/seedBilling';
 import { getButton, getVisibleText, PHONE_VIEWPORT, restartApp } from '../support/browser';
-import { getRemoteTile, joinVideoCall, openCallDevice, openCallDevices, readCallKey } from '../support/calls';
+import {
+  getRemoteTile,
+  joinVideoCall,
+  openCallDevice,
+  openCallDevices,
+  readCallKey,
+  joinOngoingCall,
+} from '../support/calls';
 import {
   admitProtocolClient,
   countInboundStreams,
@@ -68,12 +75,12 @@ test('50 audio participants are admitted, and the 51st is refused', async ({
       await janusProtocolClient.publishAudio(client, index < admitted.length - 1);
   }, clients);
 
-  await getButton(ana, 'Join call').click();
+  await joinOngoingCall(ana);
   await expectStreams(ana, { activeCount: 49, audioCount: 1, videoCount: 0 });
   // Ana's own microphone could otherwise remain the active speaker.
   await getButton(ana, 'Mute').click();
   await expect(getRemoteTile(ana, 'Guest 49')).toBeVisible();
-  await getButton(refusedPage, 'Join call').click();
+  await joinOngoingCall(refusedPage);
   await expect(getVisibleText(refusedPage, 'This call is full. It holds up to 50 people.')).toBeVisible();
   const { participants } = await queryRoom(clients[0].roomName, 'listparticipants');
   expect(participants.map(({ publisher }) => publisher)).toEqual(Array(50).fill(true));

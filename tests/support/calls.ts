@@ -96,10 +96,17 @@ export function openCallDevices(
   return Promise.all(accounts.map((account) => openCallDevice(openDevice, account, key)));
 }
 
+/** Joins the conversation's call in progress through its preview. */
+export async function joinOngoingCall(page: Page, isCameraOn = false): Promise<void> {
+  await getButton(page, 'Join call').last().click();
+  if (isCameraOn) await page.getByRole('switch', { name: 'Camera' }).click();
+  await getButton(page, 'Join now').click();
+}
+
 /** The first page starts a video call, and the others join it. */
 export async function joinVideoCall(pages: Page[]): Promise<void> {
   for (const [index, page] of pages.entries())
-    await getButton(page, index === 0 ? 'Start video call' : 'Join call').click();
+    await (index === 0 ? getButton(page, 'Start video call').click() : joinOngoingCall(page, true));
 }
 
 /** Whether each open link decodes video and carries sound during `durationMs`, in the order that the links were opened. */

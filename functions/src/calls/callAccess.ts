@@ -27,7 +27,10 @@ export async function loadReadableCall(
 }
 
 /** Throws `call-recipient-blocked` if the caller has blocked `userId`. */
-export async function assertRecipientNotBlocked({ firestore, caller }: CallContext<MemberCaller>, userId: string): Promise<void> {
+export async function assertRecipientNotBlocked(
+  { firestore, caller }: CallContext<MemberCaller>,
+  userId: string,
+): Promise<void> {
   if ((await listBlockerIds(firestore, caller.member.workspaceId, userId, [caller.userId])).length > 0)
     throw new DomainError('call-recipient-blocked', `userId ${caller.userId} has blocked userId ${userId}`);
 }

@@ -3,7 +3,8 @@
 
 import { joinCall } from './joinCall';
 import { joinCallRoom } from './joinCallRoom';
-import { declineCall, getCallCapacity, leaveCall, sendCallHeartbeat } from './participation';
+import { getCallCapacity, leaveCall, sendCallHeartbeat } from './participation';
+import { declineCall, ringCallMember } from './ringing';
 
 export const callHandlers = {
   declineCall,
@@ -11,5 +12,6 @@ export const callHandlers = {
   joinCall,
   joinCallRoom,
   leaveCall,
+  ringCallMember,
   sendCallHeartbeat,
 };

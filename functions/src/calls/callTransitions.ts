@@ -10,7 +10,15 @@ import { DomainError } from '@domain/common/errors';
 
 type NewCallFields = Pick<
   Call,
-  'id' | 'workspaceId' | 'conversationId' | 'roomName' | 'kind' | 'isOneToOne' | 'callerId' | 'ringingUserIds' | 'startedAt'
+  | 'id'
+  | 'workspaceId'
+  | 'conversationId'
+  | 'roomName'
+  | 'kind'
+  | 'isOneToOne'
+  | 'callerId'
+  | 'ringingUserIds'
+  | 'startedAt'
 >;
 
 export function buildCall(fields: NewCallFields): Call {
@@ -102,7 +110,10 @@ export function removeConnections(call: Call, isRemoved: (connection: CallConnec
 export function markDeclined(call: Call, userId: string, time: number): Call {
   if (!call.ringingUserIds.includes(userId)) return call;
   const ringingUserIds = difference(call.ringingUserIds, [userId]);
-  return endAbandonedCall({ ...call, ringingUserIds, declinedUserIds: union(call.declinedUserIds ?? [], [userId]) }, time);
+  return endAbandonedCall(
+    { ...call, ringingUserIds, declinedUserIds: union(call.declinedUserIds ?? [], [userId]) },
+    time,
+  );
 }
 
 /** Applies the time limit, the ring timeouts, and the heartbeat timeout of `staleUserIds`. */

@@ -24,7 +24,10 @@ type UserListName = 'ringingUserIds' | 'missedUserIds';
 function listAddedInvitations(call: Call | null, other: Call | null, listName: UserListName): CallInvitation[] {
   if (!call) return [];
   const userIds = difference(call[listName], other?.[listName] ?? []);
-  return uniqWith(userIds.map((userId) => getInvitation(call, userId)), isEqual);
+  return uniqWith(
+    userIds.map((userId) => getInvitation(call, userId)),
+    isEqual,
+  );
 }
 
 function listInvitedUserIds(call: Call | undefined, invitation: CallInvitation, listName: UserListName): string[] {
@@ -55,7 +58,10 @@ async function pushRinging(dependencies: Dependencies, call: Call, invitation: C
   const { firestore, clock } = dependencies;
   const { workspaceId, conversationId, kind } = call;
   const reference = getCallReference(firestore, getCallKey(call));
-  const [snapshot, { callerName, ...origin }] = await Promise.all([reference.get(), loadOrigin(firestore, call, invitation)]);
+  const [snapshot, { callerName, ...origin }] = await Promise.all([
+    reference.get(),
+    loadOrigin(firestore, call, invitation),
+  ]);
   const timeToLiveMs = invitation.startTime + RING_TIMEOUT_MS - clock.getTime();
   if (timeToLiveMs <= 0) return;
   await pushToUsers(dependencies, {

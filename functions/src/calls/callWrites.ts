@@ -41,7 +41,7 @@ export function insertCall(firestore: Firestore, call: Call, extendWrite: CallWr
     if (ongoingCall) return ongoingCall.callId;
     await firestore.runTransaction((transaction) => {
       const precondition = { lastUpdateTime: summary.updateTime };
-      transaction.update(summary.ref, { ongoingCall: summarizeOngoingCall(call) }, precondition);
+      transaction.update(summary.ref, 'ongoingCall', summarizeOngoingCall(call), precondition);
       transaction.create(getCallReference(firestore, getCallKey(call)), call);
       return Promise.resolve(extendWrite(transaction, call));
     });
@@ -90,7 +90,7 @@ export async function synchronizeOngoingCall(firestore: Firestore, key: CallKey)
     if (call?.endedAt !== null || storedCopy?.callId !== call.id) return false;
     const ongoingCall = summarizeOngoingCall(call);
     if (isEqual(ongoingCall, storedCopy)) return false;
-    await summary.ref.update({ ongoingCall }, { lastUpdateTime: summary.updateTime });
+    await summary.ref.update('ongoingCall', ongoingCall, { lastUpdateTime: summary.updateTime });
     return true;
   });
   if (hasWritten) await synchronizeOngoingCall(firestore, key);

@@ -30,7 +30,10 @@ interface JoinContext extends CallContext<MemberCaller> {
   entitlements: Entitlements;
 }
 
-function addCaller({ request, caller: { userId }, callRoomProvider, clock, entitlements }: JoinContext, call: Call): Call {
+function addCaller(
+  { request, caller: { userId }, callRoomProvider, clock, entitlements }: JoinContext,
+  call: Call,
+): Call {
   assertCallCapacity(call, userId, entitlements, callRoomProvider.getMaxParticipantCount());
   return addConnection(call, { userId, connectionId: request.connectionId }, entitlements, clock.getTime());
 }
@@ -87,7 +90,8 @@ async function joinOngoingCall(context: JoinContext, callId: string): Promise<Ca
     firestore,
     key,
     async (current) => {
-      const heartbeat = request.isRejoin && (await getHeartbeatReference(firestore, callId, caller.userId).get()).data();
+      const heartbeat =
+        request.isRejoin && (await getHeartbeatReference(firestore, callId, caller.userId).get()).data();
       if (heartbeat && heartbeat.sessionId !== caller.sessionId) throw new DomainError('call-moved');
       return addCaller(context, current);
     },

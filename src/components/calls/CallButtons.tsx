@@ -15,12 +15,13 @@ export function CallButtons({ conversation }: { conversation: ConversationListIt
   const { t } = useTranslation();
   const joinCall = useJoinCall();
   if (!canPost(conversation) || (conversation.type === 'dm' && conversation.memberCount === 1)) return null;
+  const callId = conversation.ongoingCall?.callId ?? null;
   return CALL_KINDS.map((kind) => (
     <IconButton
       key={kind}
       icon={CALL_KIND_ICONS[kind]}
       label={t(`calls.start.${kind}`)}
-      onPress={() => joinCall({ ...getConversationKey(conversation), kind, callId: null })}
+      onPress={() => joinCall({ ...getConversationKey(conversation), kind, callId, hasPreview: callId !== null })}
     />
   ));
 }

@@ -1,12 +1,12 @@
 // ─── CallControlBar ──────────────────────────────────────────────────────────
-// The floating bar of the Call screen: microphone, camera, speaker, notes and hang up.
+// The floating bar of the Call screen: microphone, camera, speaker, hand, notes and hang up.
 
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
-import { callStore, type CallControls } from '@/services/calls/callStore';
+import { useCallState } from '@/hooks/calls/useCallState';
+import type { CallControls } from '@/services/calls/callState';
 import { brandColors, radii, spacing } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';
 import { AccentSurface } from '../ui/AccentSurface';
@@ -23,7 +23,7 @@ interface ControlProps extends Omit<TouchableProps, 'children'> {
 
 function Control({ icon, label, fill = false, ...props }: ControlProps): ReactElement {
   return (
-    <Touchable {...props} aria-label={label} style={styles.control}>
+    <Touchable aria-label={label} {...props} style={styles.control}>
       <View style={[styles.iconArea, fill === 'danger' && styles.danger]}>
         {fill === 'accent' && (
           <AccentSurface gradient="iconGradient" style={[StyleSheet.absoluteFill, styles.iconArea]} />
@@ -37,15 +37,14 @@ function Control({ icon, label, fill = false, ...props }: ControlProps): ReactEl
   );
 }
 
-export function CallControlBar({ controls }: { controls: CallControls }): ReactElement {
+/** The switches of the microphone, the camera and the speaker, followed by `children`. */
+export function DeviceControlBar({ controls, children }: PropsWithChildren<{ controls: CallControls }>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
-  const callKey = useStore(callStore, (state) => state.callKey);
-  const isMuted = useStore(callStore, (state) => state.isMuted);
-  const isCameraOn = useStore(callStore, (state) => state.videoSource === 'camera');
-  const isSpeakerOn = useStore(callStore, (state) => state.isSpeakerOn);
+  const isMuted = useCallState((state) => state.isMuted);
+  const isCameraOn = useCallState((state) => state.videoSource === 'camera');
+  const isSpeakerOn = useCallState((state) => state.isSpeakerOn);
   return (
-    <GlassCard style={styles.bar}>
+    <GlassCard style={[styles.bar, !children && styles.shortBar]}>
       <Control
         icon={isMuted ? 'mic-off' : 'mic'}
         label={t(isMuted ? 'calls.unmute' : 'calls.mute')}
@@ -68,6 +67,27 @@ export function CallControlBar({ controls }: { controls: CallControls }): ReactE
         fill={isSpeakerOn && 'accent'}
         onPress={() => controls.setSpeakerOn(!isSpeakerOn)}
       />
+      {children}
+    </GlassCard>
+  );
+}
+
+export function CallControlBar({ controls }: { controls: CallControls }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const callKey = useCallState((state) => state.callKey);
+  const isHandRaised = useCallState((state) => state.handRaisedAt !== null);
+  return (
+    <DeviceControlBar controls={controls}>
+      <Control
+        role="switch"
+        aria-checked={isHandRaised}
+        aria-label={t('calls.raiseHand')}
+        icon="hand-right"
+        label={t('calls.hand')}
+        fill={isHandRaised && 'accent'}
+        onPress={() => controls.setHandRaised(!isHandRaised)}
+      />
       <Control
         icon="document-text"
         label={t('calls.notes')}
@@ -75,7 +95,7 @@ export function CallControlBar({ controls }: { controls: CallControls }): ReactE
         onPress={() => callKey && navigation.navigate('MeetingNotes', callKey)}
       />
       <Control icon="call" label={t('calls.hangUp')} fill="danger" onPress={controls.hangUp} />
-    </GlassCard>
+    </DeviceControlBar>
   );
 }
 
@@ -83,15 +103,16 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignSelf: 'center',
-    width: '92%',
-    maxWidth: 420,
+    width: '96%',
+    maxWidth: 440,
     marginTop: 6,
     marginBottom: spacing.medium,
-    paddingHorizontal: spacing.screenEdge,
+    paddingHorizontal: 10,
     paddingVertical: spacing.small,
-    borderRadius: radii.full,
+    borderRadius: radii.extraLarge,
   },
+  shortBar: { maxWidth: 240 },
   control: { flex: 1, alignItems: 'center', gap: 3, borderRadius: radii.medium },
-  iconArea: { alignItems: 'center', justifyContent: 'center', width: 46, height: 40, borderRadius: radii.medium },
+  iconArea: { alignItems: 'center', justifyContent: 'center', width: 44, height: 40, borderRadius: radii.medium },
   danger: { backgroundColor: brandColors.danger },
 });

@@ -1,13 +1,15 @@
 // ─── CallHeader ──────────────────────────────────────────────────────────────
-// The Call screen's title, timer and size, with the buttons to minimize, share the screen and list the people.
+// The Call screen's title, timer and size, with the buttons to minimize, share, choose devices and list the people.
 
 import { Suspense, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { useStore } from 'zustand';
+import { showActionMenu } from '@/context/overlayStore';
+import { useDeviceMenus } from '@/hooks/calls/useDeviceMenus';
 import { useCallTimerText } from '@/hooks/calls/useCallClock';
 import { useIsTranscribing } from '@/hooks/notes/useIsTranscribing';
-import { callStore, type CallControls } from '@/services/calls/callStore';
+import { useCallState } from '@/hooks/calls/useCallState';
+import type { CallControls } from '@/services/calls/callState';
 import { joinTexts } from '@/utils/bidiText';
 import { IconButton } from '../ui/IconButton';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -19,9 +21,14 @@ const canShareScreen = Platform.OS === 'web' && 'getDisplayMedia' in (navigator.
 export function CallHeader({ title, controls }: { title: string; controls: CallControls }): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const count = useStore(callStore, ({ call }) => (call?.status === 'active' ? call.connections.length : 0));
-  const isSharing = useStore(callStore, (state) => state.videoSource === 'screen');
-  const isTranscribing = useIsTranscribing(useStore(callStore, (state) => state.callKey));
+  const count = useCallState(({ call }) => (call?.status === 'active' ? call.connections.length : 0));
+  const isSharing = useCallState((state) => state.videoSource === 'screen');
+  const isTranscribing = useIsTranscribing(useCallState((state) => state.callKey));
+  const deviceActions = useDeviceMenus(controls).map((menu) => ({
+    icon: menu.icon,
+    label: joinTexts([menu.title, menu.deviceName]),
+    onPress: menu.openMenu,
+  }));
   const subtitleParts = [
     useCallTimerText(),
     count > 0 && t('calls.participantCount', { count }),
@@ -40,7 +47,14 @@ export function CallHeader({ title, controls }: { title: string; controls: CallC
                 variant={isSharing ? 'accent' : 'glass'}
                 icon="desktop-outline"
                 label={t(isSharing ? 'calls.stopSharing' : 'calls.shareScreen')}
-                onPress={() => controls.setVideoSource(isSharing ? 'none' : 'screen')}
+                onPress={isSharing ? controls.stopSharing : () => controls.setVideoSource('screen')}
+              />
+            )}
+            {deviceActions.length > 0 && (
+              <IconButton
+                icon="options-outline"
+                label={t('calls.devices')}
+                onPress={() => showActionMenu({ title: t('calls.devices'), actions: deviceActions })}
               />
             )}
             <IconButton icon="people-outline" label={t('calls.participants')} onPress={() => setIsSheetOpen(true)} />

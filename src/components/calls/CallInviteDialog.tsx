@@ -1,12 +1,12 @@
 // ─── CallInviteDialog ────────────────────────────────────────────────────────
-// An incoming call, with accept and decline.
+// An incoming call, which stays until it is accepted, declined or over.
 
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CallKind, OngoingCall } from '@domain/calls/callSummaries';
 import { RING_TIMEOUT_MS } from '@domain/calls/callTiming';
-import { getConversationKey, type Conversation } from '@domain/conversations/conversation';
+import { getConversationKey, getDirectPeerId, type Conversation } from '@domain/conversations/conversation';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useJoinCall } from '@/hooks/calls/useJoinCall';
 import { useRingAlert } from '@/hooks/calls/useRingAlert';
@@ -23,16 +23,18 @@ import { CALL_KIND_ICONS } from './CallButtons';
 interface CallInviteDialogProps {
   conversation: Conversation;
   call: OngoingCall;
-  /** Must unmount the dialog. By itself it silences this device only. */
+  /** Must unmount the dialog. */
   onClose: () => void;
 }
 
 export function CallInviteDialog({ conversation, call, onClose }: CallInviteDialogProps): ReactElement {
   const { t } = useTranslation();
-  const { callId, callerId } = call;
-  const callKey = { ...getConversationKey(conversation), callId };
-  const callerName = formatMemberName(useMemberDirectory().membersById.get(callerId));
+  const { currentMember, membersById } = useMemberDirectory();
+  const { callerId } = call.invitations?.[currentMember.userId] ?? call;
+  const callKey = { ...getConversationKey(conversation), callId: call.callId };
+  const callerName = formatMemberName(membersById.get(callerId));
   const names = useConversationTitle(conversation);
+  const isGroup = getDirectPeerId(conversation, currentMember.userId) === null;
   const joinCall = useJoinCall();
   const declining = useCallable('declineCall');
   useRingAlert(conversation, call, callerName);
@@ -53,7 +55,7 @@ export function CallInviteDialog({ conversation, call, onClose }: CallInviteDial
     declining.mutate(callKey);
   };
   return (
-    <DialogFrame label={t(`calls.incoming.${call.kind}`)} onClose={onClose}>
+    <DialogFrame label={t(`calls.incoming.${call.kind}`)}>
       <View style={styles.content}>
         <MemberAvatar userId={callerId} size={88} />
         <ThemedText role="heading" variant="title" numberOfLines={2} style={styles.text}>
@@ -61,7 +63,7 @@ export function CallInviteDialog({ conversation, call, onClose }: CallInviteDial
         </ThemedText>
         <ThemedText tone="secondaryText" numberOfLines={3} style={styles.text}>
           {t(`calls.incoming.${call.kind}`)}
-          {conversation.memberIds.length > 2 && `\n${t('calls.incomingGroup', { names })}`}
+          {isGroup && `\n${t(`calls.incomingGroup.${conversation.type}`, { names })}`}
         </ThemedText>
         <View style={styles.choices}>
           <Button

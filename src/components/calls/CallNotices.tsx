@@ -4,11 +4,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform, ScrollView, StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 import { useOpenPlans } from '@/hooks/billing/useUpgradePrompt';
-import { useLimitWarningMinutes } from '@/hooks/calls/useCallClock';
+import { useAloneRemainingMinutes, useLimitWarningMinutes } from '@/hooks/calls/useCallClock';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
-import { callStore, type LocalMediaState } from '@/services/calls/callStore';
+import { useCallState } from '@/hooks/calls/useCallState';
+import { isAloneInCall, type CallControls, type LocalMediaState } from '@/services/calls/callState';
 import { spacing } from '@/theme/tokens';
 import { formatLimitWarning } from '@/utils/formatCall';
 import { Button } from '../ui/Button';
@@ -22,35 +22,52 @@ function selectUnavailableDevice({
   return isCameraUnavailable ? 'camera' : null;
 }
 
-export function CallNotices(): ReactElement {
+export function UnavailableDeviceNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const unavailableDevice = useCallState(selectUnavailableDevice);
+  if (!unavailableDevice) return null;
+  return (
+    <NoticeBanner
+      icon={unavailableDevice === 'camera' ? 'videocam-off-outline' : 'mic-off-outline'}
+      text={t(`calls.unavailable.${unavailableDevice}`)}
+      style={styles.banner}
+    >
+      {Platform.OS !== 'web' && (
+        <Button isCompact variant="text" label={t('settings.title')} onPress={() => void Linking.openSettings()} />
+      )}
+    </NoticeBanner>
+  );
+}
+
+export function CallNotices({ controls }: { controls: CallControls }): ReactElement {
   const { t } = useTranslation();
   const openPlans = useOpenPlans();
   const isOnline = useIsOnline();
-  const isReconnecting = useStore(callStore, (state) => state.isReconnecting) || !isOnline;
-  const isAlone = useStore(callStore, ({ call }) => call?.connections.length === 1 && call.ringingUserIds.length === 0);
-  const unavailableDevice = useStore(callStore, selectUnavailableDevice);
+  const isReconnecting = useCallState((state) => state.status === 'reconnecting') || !isOnline;
+  const isAlone = useCallState(isAloneInCall);
+  const aloneMinutes = useAloneRemainingMinutes();
   const warningMinutes = useLimitWarningMinutes();
   if (isReconnecting)
     return <NoticeBanner icon="cloud-offline-outline" text={t('calls.reconnecting')} style={styles.banner} />;
   return (
     <ScrollView alwaysBounceVertical={false} style={styles.list}>
-      {unavailableDevice && (
-        <NoticeBanner
-          icon={unavailableDevice === 'camera' ? 'videocam-off-outline' : 'mic-off-outline'}
-          text={t(`calls.unavailable.${unavailableDevice}`)}
-          style={styles.banner}
-        >
-          {Platform.OS !== 'web' && (
-            <Button isCompact variant="text" label={t('settings.title')} onPress={() => void Linking.openSettings()} />
-          )}
-        </NoticeBanner>
-      )}
+      <UnavailableDeviceNotice />
       {warningMinutes !== null && (
         <NoticeBanner icon="timer-outline" text={formatLimitWarning(warningMinutes)} style={styles.banner}>
           <Button isCompact variant="text" label={t('billing.upgrade')} onPress={() => openPlans('callDuration')} />
         </NoticeBanner>
       )}
-      {isAlone && <NoticeBanner icon="person-outline" text={t('calls.alone')} style={styles.banner} />}
+      {isAlone && (
+        <NoticeBanner
+          icon="person-outline"
+          text={aloneMinutes === null ? t('calls.alone') : t('calls.aloneWarning', { count: aloneMinutes })}
+          style={styles.banner}
+        >
+          {aloneMinutes !== null && (
+            <Button isCompact variant="text" label={t('calls.stay')} onPress={controls.stayInCall} />
+          )}
+        </NoticeBanner>
+      )}
     </ScrollView>
   );
 }

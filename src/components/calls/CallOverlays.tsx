@@ -3,17 +3,16 @@
 
 import { noop } from 'es-toolkit';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
+import { useEffect, useState, type ReactElement } from 'react';
+import type { OngoingCall } from '@domain/calls/callSummaries';
 import type { ConversationKey } from '@domain/conversations/conversation';
-import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useConversationList } from '@/context/WorkspaceContext';
-import { useLimitWarningMinutes } from '@/hooks/calls/useCallClock';
+import { useCallAnnouncements } from '@/hooks/calls/useCallAnnouncements';
 import { useIsAppActive } from '@/hooks/common/useLayout';
-import { callStore, isCallInConversation } from '@/services/calls/callStore';
+import { useCallState } from '@/hooks/calls/useCallState';
+import { hasJoinedCall, isCallInConversation } from '@/services/calls/callState';
 import { playCallTone } from '@/services/calls/ringtone';
-import { formatLimitWarning } from '@/utils/formatCall';
 import { CallInviteDialog } from './CallInviteDialog';
 import { MinimizedCallView } from './MinimizedCallView';
 
@@ -21,8 +20,8 @@ const KEEP_AWAKE_TAG = 'call';
 
 function CallEffects({ isMinimized }: { isMinimized: boolean }): null {
   const isAppActive = useIsAppActive();
-  const isRinging = useStore(callStore, ({ call }) => call?.status === 'ringing');
-  const warningMinutes = useLimitWarningMinutes();
+  const isRinging = useCallState(({ call }) => call?.status === 'ringing');
+  useCallAnnouncements(isMinimized);
 
   // A browser may refuse the wake lock, and releases it whenever the page is hidden.
   useEffect(() => {
@@ -32,35 +31,31 @@ function CallEffects({ isMinimized }: { isMinimized: boolean }): null {
   }, [isAppActive]);
 
   useEffect(() => (isRinging ? playCallTone('outgoing') : undefined), [isRinging]);
-
-  // The Call screen has a banner instead.
-  const showWarning = useEffectEvent(
-    (minutes: number) => isMinimized && showToast({ text: formatLimitWarning(minutes) }),
-  );
-  useEffect(() => {
-    if (warningMinutes !== null) showWarning(warningMinutes);
-  }, [warningMinutes]);
   return null;
 }
 
 function CallInvites(): ReactElement | null {
   const { userId } = useSession();
   const { conversations, isSynchronized } = useConversationList();
-  const [closedCallIds, setClosedCallIds] = useState<string[]>([]);
+  const [closedKeys, setClosedKeys] = useState<string[]>([]);
+  // The same call can ring again.
+  const getInviteKey = ({ callId, invitations }: OngoingCall): string =>
+    `${callId}:${invitations?.[userId]?.startTime}`;
   const conversation = conversations.find(
-    ({ ongoingCall }) => ongoingCall?.ringingUserIds.includes(userId) && !closedCallIds.includes(ongoingCall.callId),
+    ({ ongoingCall }) =>
+      ongoingCall?.ringingUserIds.includes(userId) && !closedKeys.includes(getInviteKey(ongoingCall)),
   );
   const call = conversation?.ongoingCall;
   if (!isSynchronized || !call) return null;
-  const closeInvite = (): void => setClosedCallIds([...closedCallIds, call.callId]);
-  return <CallInviteDialog key={call.callId} conversation={conversation} call={call} onClose={closeInvite} />;
+  const closeInvite = (): void => setClosedKeys([...closedKeys, getInviteKey(call)]);
+  return <CallInviteDialog key={getInviteKey(call)} conversation={conversation} call={call} onClose={closeInvite} />;
 }
 
 /** `visibleCall` identifies the conversation whose Call screen can be seen, and is empty if there is none. */
 export function CallOverlays({ visibleCall }: { visibleCall: Partial<ConversationKey> }): ReactElement {
-  const request = useStore(callStore, (state) => state.request);
-  const controls = useStore(callStore, (state) => state.controls);
-  const isMinimized = useStore(callStore, (state) => !isCallInConversation(state, visibleCall));
+  const request = useCallState((state) => (hasJoinedCall(state) ? state.request : null));
+  const controls = useCallState((state) => state.controls);
+  const isMinimized = useCallState((state) => !isCallInConversation(state, visibleCall));
   return (
     <>
       {request && <CallEffects isMinimized={isMinimized} />}

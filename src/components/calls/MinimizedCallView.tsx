@@ -13,13 +13,14 @@ import {
   type GestureResponderHandlers,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 import { useCallTimerText } from '@/hooks/calls/useCallClock';
 import { useTilePage } from '@/hooks/calls/useCallTiles';
 import { useJoinCall } from '@/hooks/calls/useJoinCall';
 import { useIsTranscribing } from '@/hooks/notes/useIsTranscribing';
-import { callStore, type CallControls, type CallRequest } from '@/services/calls/callStore';
+import { useCallState } from '@/hooks/calls/useCallState';
+import { isAloneInCall, type CallControls, type CallRequest } from '@/services/calls/callState';
 import { brandColors, GESTURE_AREA_STYLE, MIN_TOUCH_SIZE, radii, shadows, spacing } from '@/theme/tokens';
+import { Button } from '../ui/Button';
 import { GlassCard } from '../ui/GlassCard';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -28,7 +29,7 @@ import { Touchable } from '../ui/Touchable';
 import { ParticipantTile } from './ParticipantTile';
 
 const VIEW_WIDTH = 104;
-const MAX_VIEW_HEIGHT = 180;
+const MAX_VIEW_HEIGHT = 226;
 /** Keeps the view clear of a header's buttons. */
 const TOP_OFFSET = 74;
 const DRAG_THRESHOLD = 6;
@@ -66,8 +67,10 @@ export function MinimizedCallView({
   const { top, right } = useSafeAreaInsets();
   const { offset, handlers } = useDragOffset();
   const joinCall = useJoinCall();
-  const isMuted = useStore(callStore, (state) => state.isMuted);
-  const isTranscribing = useIsTranscribing(useStore(callStore, (state) => state.callKey));
+  const isMuted = useCallState((state) => state.isMuted);
+  const isTranscribing = useIsTranscribing(useCallState((state) => state.callKey));
+  const isAlone = useCallState(isAloneInCall);
+  const isLeavingSoon = useCallState(({ aloneDeadline }) => aloneDeadline !== null);
   const timerText = useCallTimerText();
   const [userId] = useTilePage(1, 0).userIds;
   const position = { top: top + TOP_OFFSET, right: right + spacing.small, transform: offset.getTranslateTransform() };
@@ -77,10 +80,11 @@ export function MinimizedCallView({
         <Touchable aria-label={t('calls.returnToCall')} onPress={() => joinCall(request)}>
           <View style={styles.picture}>{userId && <ParticipantTile isCompact userId={userId} avatarSize={40} />}</View>
           <ThemedText variant="captionStrong" numberOfLines={2} style={styles.status}>
-            {timerText}
+            {isAlone ? t('calls.onlyYou') : timerText}
             {isTranscribing && `\n${t('calls.transcribing')}`}
           </ThemedText>
         </Touchable>
+        {isLeavingSoon && <Button isCompact label={t('calls.stay')} onPress={controls.stayInCall} />}
         <View style={styles.buttons}>
           <IconButton
             variant="plain"

@@ -4,11 +4,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 import { getConversationKey } from '@domain/conversations/conversation';
 import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useJoinCall } from '@/hooks/calls/useJoinCall';
-import { callStore, isCallInConversation } from '@/services/calls/callStore';
+import { useCallState } from '@/hooks/calls/useCallState';
+import { isCallInConversation } from '@/services/calls/callState';
 import { spacing } from '@/theme/tokens';
 import { formatOngoingCall } from '@/utils/formatCall';
 import { Button } from '../ui/Button';
@@ -19,7 +19,7 @@ export function OngoingCallBanner({ conversation }: { conversation: Conversation
   const { t } = useTranslation();
   const joinCall = useJoinCall();
   const key = getConversationKey(conversation);
-  const isJoined = useStore(callStore, (state) => isCallInConversation(state, key));
+  const isJoined = useCallState((state) => isCallInConversation(state, key));
   const { ongoingCall } = conversation;
   if (!ongoingCall || isJoined) return null;
   const { kind, callId } = ongoingCall;
@@ -30,7 +30,7 @@ export function OngoingCallBanner({ conversation }: { conversation: Conversation
           isCompact
           label={t('calls.join')}
           accessibleLabel={t('calls.joinCall')}
-          onPress={() => joinCall({ ...key, kind, callId })}
+          onPress={() => joinCall({ ...key, kind, callId, hasPreview: true })}
         />
       )}
     </NoticeBanner>

@@ -1,46 +1,92 @@
 // ─── ParticipantSheet ────────────────────────────────────────────────────────
-// Lists everyone in the current call, with their microphone's state.
+// Lists everyone in the current call, raised hands first, and rings other members of its conversation.
 
-import type { ReactElement } from 'react';
+import { union } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
+import { getCallKey, isUserInCall, type Call } from '@domain/calls/call';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useCallState } from '@/hooks/calls/useCallState';
 import { useTileContent } from '@/hooks/calls/useCallTiles';
-import { callStore } from '@/services/calls/callStore';
+import { useCallable } from '@/hooks/common/useAction';
+import { useConversationMembers } from '@/hooks/conversations/useConversationMembers';
+import { listRaisedHandUserIds } from '@/services/calls/callState';
 import { spacing } from '@/theme/tokens';
+import { joinTexts } from '@/utils/bidiText';
 import { formatMemberName } from '@/utils/formatNames';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { ListSheet } from '../ui/ListSheet';
+import { EmptyState, PendingState } from '../ui/StateViews';
 import { MemberAvatar } from '../workspaces/MemberAvatar';
+import { MemberList } from '../workspaces/MemberList';
 
 function ParticipantRow({ userId }: { userId: string }): ReactElement {
   const { t } = useTranslation();
   const name = formatMemberName(useMemberDirectory().membersById.get(userId));
-  const { isLocal, isMuted } = useTileContent(userId);
+  const { isLocal, isMuted, isHandRaised, status } = useTileContent(userId);
+  const isRinging = status === 'ringing';
+  const microphoneIcon = isMuted ? 'mic-off-outline' : 'mic-outline';
   return (
     <ListRow
       title={isLocal ? t('workspaces.you', { name }) : name}
-      description={isMuted ? t('calls.muted') : undefined}
+      description={
+        isRinging ? t('calls.calling') : joinTexts([isHandRaised && t('calls.handRaised'), isMuted && t('calls.muted')])
+      }
       leading={<MemberAvatar userId={userId} />}
-      trailing={<Icon name={isMuted ? 'mic-off-outline' : 'mic-outline'} tone="secondaryText" />}
+      trailing={
+        !isRinging && (
+          <Icon name={isHandRaised ? 'hand-right' : microphoneIcon} tone={isHandRaised ? 'link' : 'secondaryText'} />
+        )
+      }
     />
   );
 }
 
+function AbsentMemberList({ call, onSelect }: { call: Call; onSelect: (userId: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const { data, error } = useConversationMembers(call);
+  if (!data) return <PendingState error={error} />;
+  const members = data.members.filter(
+    ({ userId }) => !isUserInCall(call, userId) && !call.ringingUserIds.includes(userId),
+  );
+  if (members.length === 0)
+    return (
+      <EmptyState icon="people-outline" title={t('calls.nobodyToRing')} description={t('calls.nobodyToRingHint')} />
+    );
+  return <MemberList members={members} onPressMember={({ userId }) => onSelect(userId)} />;
+}
+
 export function ParticipantSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const connections = useStore(callStore, ({ call }) => call?.connections);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const call = useCallState((state) => state.call);
+  const mediaStates = useCallState((state) => state.mediaStates);
+  const ringing = useCallable('ringCallMember');
+  const userIds = union(listRaisedHandUserIds({ call, mediaStates }), [
+    ...(call?.connections.map(({ userId }) => userId) ?? []),
+    ...(call?.ringingUserIds ?? []),
+  ]);
   return (
-    <ListSheet title={t('calls.participants')} onClose={onClose}>
-      {() => (
-        <ScrollView tabIndex={0} contentContainerStyle={styles.list}>
-          {connections?.map(({ userId }) => (
-            <ParticipantRow key={userId} userId={userId} />
-          ))}
-        </ScrollView>
-      )}
+    <ListSheet title={t(isChoosing ? 'calls.ringSomeone' : 'calls.participants')} onClose={onClose}>
+      {(closeSheet) =>
+        call && isChoosing ? (
+          <AbsentMemberList
+            call={call}
+            onSelect={(userId) => closeSheet(() => ringing.mutate({ ...getCallKey(call), userId }))}
+          />
+        ) : (
+          <ScrollView tabIndex={0} contentContainerStyle={styles.list}>
+            {call && !call.isOneToOne && (
+              <ListRow icon="person-add-outline" title={t('calls.ringSomeone')} onPress={() => setIsChoosing(true)} />
+            )}
+            {userIds.map((userId) => (
+              <ParticipantRow key={userId} userId={userId} />
+            ))}
+          </ScrollView>
+        )
+      }
     </ListSheet>
   );
 }

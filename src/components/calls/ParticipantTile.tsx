@@ -1,5 +1,5 @@
 // ─── ParticipantTile ─────────────────────────────────────────────────────────
-// One person in a call: their video or avatar, their name and microphone, and a ring while they speak.
+// One person in a call: their video or avatar, their name, microphone and hand, and a ring while they speak.
 
 import { compact } from 'es-toolkit';
 import { LinearGradient } from 'expo-linear-gradient';
@@ -11,6 +11,7 @@ import { useTileContent } from '@/hooks/calls/useCallTiles';
 import { darkPalette } from '@/theme/palettes';
 import { brandColors, mediaColors, radii, spacing } from '@/theme/tokens';
 import { formatMemberName } from '@/utils/formatNames';
+import { AccentSurface } from '../ui/AccentSurface';
 import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';
 import { MemberAvatar, selectAvatarFill } from '../workspaces/MemberAvatar';
@@ -20,6 +21,7 @@ const STATUS_TEXT_KEYS = {
   ringing: 'calls.calling',
   connecting: 'calls.connecting',
   failed: 'calls.linkFailed',
+  lost: 'calls.linkLost',
 } as const;
 
 interface ParticipantTileProps {
@@ -39,7 +41,8 @@ export function ParticipantTile({
 }: ParticipantTileProps): ReactElement {
   const { t } = useTranslation();
   const member = useMemberDirectory().membersById.get(userId);
-  const { isLocal, status, isMuted, isSpeaking, isMirrored, videoSource, videoStream } = useTileContent(userId);
+  const { isLocal, status, isMuted, isSpeaking, isHandRaised, isMirrored, videoSource, videoStream } =
+    useTileContent(userId);
   const name = isLocal ? t('calls.you') : formatMemberName(member);
   const isPresenting = videoSource === 'screen';
   const statusText = status === 'connected' ? isPresenting && t('calls.sharingScreen') : t(STATUS_TEXT_KEYS[status]);
@@ -48,7 +51,12 @@ export function ParticipantTile({
     <View
       testID={isLocal ? 'local-tile' : 'remote-tile'}
       role="group"
-      aria-label={compact([name, isMuted && t('calls.muted'), isSpeaking && t('calls.speaking')]).join(', ')}
+      aria-label={compact([
+        name,
+        isHandRaised && t('calls.handRaised'),
+        isMuted && t('calls.muted'),
+        isSpeaking && t('calls.speaking'),
+      ]).join(', ')}
       style={styles.tile}
     >
       <LinearGradient colors={[`${fill}80`, `${fill}14`]} style={StyleSheet.absoluteFill} />
@@ -69,6 +77,11 @@ export function ParticipantTile({
             {name}
           </ThemedText>
         </View>
+      )}
+      {isHandRaised && (
+        <AccentSurface style={styles.hand}>
+          <Icon name="hand-right" size={16} tone="onAccent" />
+        </AccentSurface>
       )}
       <View style={styles.corner}>{children}</View>
     </View>
@@ -101,5 +114,6 @@ const styles = StyleSheet.create({
     backgroundColor: mediaColors.scrim,
   },
   name: { flexShrink: 1 },
+  hand: { position: 'absolute', top: spacing.small, start: spacing.small, padding: 7, borderRadius: radii.full },
   corner: { position: 'absolute', top: spacing.tiny, end: spacing.tiny },
 });

@@ -4,10 +4,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useStore } from 'zustand';
 import { useSession } from '@/context/ServicesContext';
 import { useTilePage } from '@/hooks/calls/useCallTiles';
-import { callStore } from '@/services/calls/callStore';
+import { useCallState } from '@/hooks/calls/useCallState';
 import { selectColumnCount } from '@/services/calls/tileLayout';
 import { spacing } from '@/theme/tokens';
 import { IconButton } from '../ui/IconButton';
@@ -21,9 +20,7 @@ const MAX_AVATAR_SIZE = 72;
 export function TileGrid(): ReactElement {
   const { t } = useTranslation();
   const localUserId = useSession().userId;
-  const flipCamera = useStore(callStore, (state) =>
-    state.videoSource === 'camera' ? state.controls?.flipCamera : undefined,
-  );
+  const flipCamera = useCallState((state) => (state.videoSource === 'camera' ? state.controls?.flipCamera : undefined));
   const [area, setArea] = useState<{ width: number; height: number }>(useWindowDimensions());
   const [requestedIndex, setRequestedIndex] = useState(0);
   const pageSize = area.width >= LARGE_GRID_MIN_WIDTH ? PAGE_SIZES.large : PAGE_SIZES.small;

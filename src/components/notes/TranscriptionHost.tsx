@@ -3,20 +3,19 @@
 
 import { t } from 'i18next';
 import { useEffect, useRef } from 'react';
-import { useStore } from 'zustand';
 import { DomainError } from '@domain/common/errors';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { setSpeechCaptureError } from '@/context/speechCaptureStore';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
-import { callStore } from '@/services/calls/callStore';
+import { useCallState } from '@/hooks/calls/useCallState';
 import { callFunction } from '@/services/common/requests';
 import { createMeetingNotesSource } from '@/services/notes/notesSources';
 
 export function TranscriptionHost(): null {
   const { firebase } = useSession();
-  const callKey = useStore(callStore, (state) => state.callKey);
-  const callStream = useStore(callStore, (state) => (state.isMuted ? null : state.localAudioStream));
+  const callKey = useCallState((state) => state.callKey);
+  const callStream = useCallState((state) => (state.isMuted ? null : state.localAudioStream));
   const status = useLiveQuery(callKey && createMeetingNotesSource(callKey)).data?.transcriptionStatus;
 
   const previousStatus = useRef(status);

@@ -1,30 +1,38 @@
 // ─── useCallClock ────────────────────────────────────────────────────────────
-// The current call's duration and time-limit warning, on the server's clock.
+// The current call's duration, its time-limit warning, and the time until a user who is alone leaves it.
 
 import { t } from 'i18next';
 import { useSyncExternalStore } from 'react';
 import { getLimitWarningMinutes } from '@domain/calls/callTiming';
-import { SECOND_MS } from '@domain/common/durations';
+import { MINUTE_MS, SECOND_MS } from '@domain/common/durations';
 import { formatDuration } from '@domain/media/formatMedia';
-import { callStore } from '@/services/calls/callStore';
+import { useSession } from '@/context/ServicesContext';
+import type { CurrentCallState } from '@/services/calls/callState';
 import { subscribeToClock } from '../common/useRemainingSeconds';
 
-function getServerTime(): number {
-  return Date.now() + callStore.getState().clockOffsetMs;
+function useClockValue<Value>(selectValue: (state: CurrentCallState, serverTime: number) => Value): Value {
+  const { store } = useSession().calls;
+  return useSyncExternalStore(subscribeToClock, () =>
+    selectValue(store.getState(), Date.now() + store.getState().clockOffsetMs),
+  );
 }
 
 /** "12:04", or what precedes the timer: "Connecting…" or "Calling…". */
 export function useCallTimerText(): string {
-  return useSyncExternalStore(subscribeToClock, () => {
-    const { call } = callStore.getState();
+  return useClockValue(({ call }, serverTime) => {
     if (!call) return t('calls.connecting');
     if (call.answeredAt === null) return t('calls.calling');
-    return formatDuration(Math.max(0, Math.floor((getServerTime() - call.answeredAt) / SECOND_MS)));
+    return formatDuration(Math.max(0, Math.floor((serverTime - call.answeredAt) / SECOND_MS)));
   });
 }
 
 export function useLimitWarningMinutes(): number | null {
-  return useSyncExternalStore(subscribeToClock, () =>
-    getLimitWarningMinutes((callStore.getState().call?.expiresAt ?? Infinity) - getServerTime()),
+  return useClockValue(({ call }, serverTime) => getLimitWarningMinutes((call?.expiresAt ?? Infinity) - serverTime));
+}
+
+/** Whole minutes, since a screen reader announces each change. */
+export function useAloneRemainingMinutes(): number | null {
+  return useClockValue(({ aloneDeadline }) =>
+    aloneDeadline === null ? null : Math.max(1, Math.ceil((aloneDeadline - Date.now()) / MINUTE_MS)),
   );
 }

@@ -2,35 +2,43 @@
 // The tiles of the current call, and what each one shows.
 
 import { useEffect, useEffectEvent } from 'react';
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { CallMediaState } from '@domain/calls/callSignals';
 import { useSession } from '@/context/ServicesContext';
-import { callStore, type CurrentCallState } from '@/services/calls/callStore';
+import { useCallState } from './useCallState';
+import type { CurrentCallState } from '@/services/calls/callState';
 import type { RemoteMedia } from '@/services/calls/callTransport';
 import { paginateTiles } from '@/services/calls/tileLayout';
 import { useIsAppActive } from '../common/useLayout';
 
-interface TileContent extends Omit<CallMediaState, 'id'> {
+interface TileContent extends Pick<CallMediaState, 'isMuted' | 'videoSource'> {
   isLocal: boolean;
-  status: RemoteMedia['status'] | 'ringing';
+  status: RemoteMedia['status'] | 'ringing' | 'lost';
+  isHandRaised: boolean;
   videoStream: MediaStream | null;
   isMirrored: boolean;
   isSpeaking: boolean;
 }
 
 function selectTileContent(state: CurrentCallState, userId: string, isLocal: boolean): TileContent {
-  const { isMuted = false, videoSource = 'none' } = (isLocal ? state : state.mediaStates[userId]) ?? {};
+  const {
+    isMuted = false,
+    videoSource = 'none',
+    handRaisedAt = null,
+  } = (isLocal ? state : state.mediaStates[userId]) ?? {};
   const { status = 'connecting', videoStream = null } = isLocal
     ? { status: 'connected' as const, videoStream: state.localVideoStream }
     : (state.remoteMedia[userId] ?? {});
+  const isRinging = state.call?.ringingUserIds.includes(userId);
+  const isLost = status !== 'connected' && state.remoteMedia[userId]?.hasConnected;
   // One's own screen would show itself recursively.
   const hasVideo = isLocal ? videoSource === 'camera' : videoSource !== 'none';
   return {
     isLocal,
     isMuted,
     videoSource,
-    status: state.call?.ringingUserIds.includes(userId) ? 'ringing' : status,
+    status: isRinging ? 'ringing' : isLost ? 'lost' : status,
+    isHandRaised: handRaisedAt !== null && !isRinging,
     videoStream: hasVideo && status === 'connected' ? videoStream : null,
     isMirrored: isLocal && state.isFrontCamera,
     isSpeaking: !isMuted && state.activeSpeakerId === userId,
@@ -39,10 +47,7 @@ function selectTileContent(state: CurrentCallState, userId: string, isLocal: boo
 
 export function useTileContent(userId: string): TileContent {
   const isLocal = userId === useSession().userId;
-  return useStore(
-    callStore,
-    useShallow((state) => selectTileContent(state, userId, isLocal)),
-  );
+  return useCallState(useShallow((state) => selectTileContent(state, userId, isLocal)));
 }
 
 /** Returns one page of tiles, and tells the transport that they are on screen. `requestedIndex` is clamped. */
@@ -50,8 +55,7 @@ export function useTilePage(
   pageSize: number,
   requestedIndex: number,
 ): { userIds: string[]; pageIndex: number; pageCount: number } {
-  const { controls, ...state } = useStore(
-    callStore,
+  const { controls, ...state } = useCallState(
     useShallow(({ call, mediaStates, recentSpeakerIds, controls }) => ({
       call,
       mediaStates,

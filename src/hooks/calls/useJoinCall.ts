@@ -4,20 +4,19 @@
 import { useTranslation } from 'react-i18next';
 import { DomainError } from '@domain/common/errors';
 import { requestConfirmation, showErrorToast } from '@/context/overlayStore';
-import { useServices, useSession } from '@/context/ServicesContext';
-import { callStore, isCallInConversation, isDeviceInCall, type CallRequest } from '@/services/calls/callStore';
+import { useSession } from '@/context/ServicesContext';
+import { hasJoinedCall, isCallInConversation, type CallRequest } from '@/services/calls/callState';
 import { connectivityStore } from '@/services/common/connectivity';
 import { registerPreload } from '@/utils/lazyComponents';
 import { useUpgradePrompt } from '../billing/useUpgradePrompt';
 import { useRootNavigation } from '../common/useRootNavigation';
 import { useStableCallback } from '../common/useStableCallback';
 
-registerPreload(() => import('@/services/calls/startCallSession'));
+registerPreload(() => import('@/services/calls/deviceSessionFactory'));
 
 export function useJoinCall(): (request: CallRequest) => void {
   const { t } = useTranslation();
-  const services = useServices();
-  const { userId } = useSession();
+  const { calls } = useSession();
   const navigation = useRootNavigation();
   const showUpgradePrompt = useUpgradePrompt();
 
@@ -29,18 +28,19 @@ export function useJoinCall(): (request: CallRequest) => void {
     });
   const joinCall = async (request: CallRequest): Promise<void> => {
     const { workspaceId, conversationId } = request;
-    const isJoined = (): boolean => isCallInConversation(callStore.getState(), request);
+    const state = calls.store.getState();
     const onInterrupted = (error: DomainError): void => {
       if (error.code === 'call-upgrade-required') showUpgradePrompt('callParticipants', () => requestCall(request));
       else if (error.code === 'call-time-limit') showUpgradePrompt('callDuration');
       else showErrorToast(error);
     };
-    if (!isJoined()) {
+    if (!isCallInConversation(state, request)) {
       if (!connectivityStore.getState().isOnline) throw new DomainError('call-offline');
-      if (isDeviceInCall() && !(await confirmSwitch())) return;
-      const { startCallSession } = await import('@/services/calls/startCallSession');
-      // A second press can arrive while the code loads.
-      if (!isJoined()) startCallSession(services, { userId, request, onInterrupted });
+      if (hasJoinedCall(state) && !(await confirmSwitch())) return;
+      await calls.openCall(request, onInterrupted);
+    } else if (!request.hasPreview) {
+      // The user has accepted a ringing during the preview.
+      state.controls?.confirmJoin();
     }
     navigation.navigate('Call', { workspaceId, conversationId }, { pop: true });
   };

@@ -7,7 +7,7 @@ import type { OngoingCall } from '@domain/calls/callSummaries';
 import { getConversationKey, type Conversation } from '@domain/conversations/conversation';
 import { isNotificationEnabled, isPushSuspended } from '@domain/notifications/preferences';
 import { useServices } from '@/context/ServicesContext';
-import { isDeviceInCall } from '@/services/calls/callStore';
+import { isDeviceInCall } from '@/services/media/audioSession';
 import { playCallTone } from '@/services/calls/ringtone';
 import { useCurrentMinute } from '../common/useCurrentMinute';
 import { useNotificationPreferences } from '../notifications/useNotificationPreferences';

@@ -165,6 +165,7 @@ export const errors = {
 
   // calls
   'call-access-lost': 'You left the call because you’re no longer in its conversation.',
+  'call-alone': 'The call ended because you were the only one in it.',
   'call-connection-lost': 'You left the call because the connection was lost.',
   'call-ended': 'This call has ended.',
   'call-full': 'This call is full. It holds up to {{limit}} people.',

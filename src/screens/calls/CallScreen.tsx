@@ -1,26 +1,28 @@
 // ─── CallScreen ──────────────────────────────────────────────────────────────
-// The call that this device is in. Opened by a link or a reload, it offers to join instead.
+// The call that this device is in, or its preview. Opened by a link or a reload, it offers to join instead.
 
 import { StackActions } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { getConversationKey } from '@domain/conversations/conversation';
 import { CallButtons } from '@/components/calls/CallButtons';
 import { CallControlBar } from '@/components/calls/CallControlBar';
 import { CallHeader } from '@/components/calls/CallHeader';
 import { CallNotices } from '@/components/calls/CallNotices';
+import { CallPreview } from '@/components/calls/CallPreview';
 import { TileGrid } from '@/components/calls/TileGrid';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { Button } from '@/components/ui/Button';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { EmptyState } from '@/components/ui/StateViews';
+import { useSession } from '@/context/ServicesContext';
 import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useJoinCall } from '@/hooks/calls/useJoinCall';
 import { useIsScreenInLayout } from '@/hooks/common/useLayout';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
-import { callStore, isCallInConversation, type CallControls } from '@/services/calls/callStore';
+import { useCallState } from '@/hooks/calls/useCallState';
+import { isCallInConversation, type CallControls } from '@/services/calls/callState';
 import type { ScreenProps } from '@/types/navigation';
 import { formatOngoingCall } from '@/utils/formatCall';
 
@@ -39,7 +41,9 @@ function CallLobby({ conversation }: { conversation: ConversationListItem }): Re
         {call && canPost(conversation) && (
           <Button
             label={t('calls.joinCall')}
-            onPress={() => joinCall({ ...getConversationKey(conversation), kind: call.kind, callId: call.callId })}
+            onPress={() =>
+              joinCall({ ...getConversationKey(conversation), kind: call.kind, callId: call.callId, hasPreview: true })
+            }
           />
         )}
       </EmptyState>
@@ -61,7 +65,7 @@ function JoinedCall({
       <CallHeader title={useConversationTitle(conversation)} controls={controls} />
       {isInLayout && (
         <>
-          <CallNotices />
+          <CallNotices controls={controls} />
           <TileGrid />
           <CallControlBar controls={controls} />
         </>
@@ -71,8 +75,19 @@ function JoinedCall({
 }
 
 export function CallScreen({ navigation, route }: ScreenProps<'Call'>): ReactElement {
-  const controls = useStore(callStore, (state) => (isCallInConversation(state, route.params) ? state.controls : null));
+  const controls = useCallState((state) => (isCallInConversation(state, route.params) ? state.controls : null));
+  const CallView = useCallState(({ status }) => status === 'previewing') ? CallPreview : JoinedCall;
+  const { store } = useSession().calls;
+  const isInLayout = useIsScreenInLayout();
   const wasJoined = useRef(false);
+
+  // A preview has no minimized form, so leaving its screen closes its devices.
+  useEffect(() => {
+    if (!isInLayout) return;
+    return () => {
+      if (store.getState().status === 'previewing') controls?.hangUp();
+    };
+  }, [controls, isInLayout, store]);
 
   // Removes this screen only, so that notes which are open above it stay open.
   useEffect(() => {
@@ -85,7 +100,7 @@ export function CallScreen({ navigation, route }: ScreenProps<'Call'>): ReactEle
     <ConversationGate conversationId={route.params.conversationId}>
       {(conversation) =>
         controls ? (
-          <JoinedCall conversation={conversation} controls={controls} />
+          <CallView conversation={conversation} controls={controls} />
         ) : (
           <CallLobby conversation={conversation} />
         )

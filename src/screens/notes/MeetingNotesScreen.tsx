@@ -3,7 +3,6 @@
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { isUserInCall, type CallKey } from '@domain/calls/call';
 import { DomainError } from '@domain/common/errors';
 import { getConversationKey } from '@domain/conversations/conversation';
@@ -21,7 +20,7 @@ import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { createCallSource } from '@/services/calls/callSource';
-import { callStore } from '@/services/calls/callStore';
+import { useCallState } from '@/hooks/calls/useCallState';
 import { createMeetingNotesSource } from '@/services/notes/notesSources';
 import type { ScreenProps } from '@/types/navigation';
 import { joinTexts } from '@/utils/bidiText';
@@ -41,7 +40,7 @@ function MeetingNotesView({
   const [tab, setTab] = useState<(typeof TABS)[number]>('notes');
   const callKey: CallKey = { ...getConversationKey(conversation), callId };
   // The current call is also known offline.
-  const currentCall = useStore(callStore, (state) => (state.call?.id === callId ? state.call : undefined));
+  const currentCall = useCallState((state) => (state.call?.id === callId ? state.call : undefined));
   const { data: call = currentCall } = useLiveQuery(createCallSource(callKey));
   const notes = useLiveQuery(createMeetingNotesSource(callKey)).data ?? createEmptyNotes(callId);
   const subtitle = joinTexts([call && formatDateTime(call.startedAt), useConversationTitle(conversation)]);

@@ -2,11 +2,17 @@
 // What a call needs from the device beyond the standard WebRTC globals.
 
 import type { CallKind } from '@domain/calls/callSummaries';
+import type { Unsubscribe } from '../common/collections';
+
+export type CallDevice = Pick<MediaDeviceInfo, 'deviceId' | 'kind' | 'label'>;
+
+/** The `deviceId` that the user has chosen for each kind. The system's default serves the others. */
+export type DeviceChoices = Partial<Record<MediaDeviceKind, string>>;
 
 export interface CallAudio {
-  isSpeakerOnInitially: boolean;
   /** Phones switch between the loudspeaker and the earpiece or headset. Browsers switch the sound on and off. */
   setSpeakerOn: (isSpeakerOn: boolean) => void;
+  setOutputDevice: (deviceId: string) => void;
   setRemoteStreams: (streams: MediaStream[]) => void;
   /** Called once the microphone is open, which Android requires of a background call. */
   enableBackgroundMode: () => void;
@@ -17,5 +23,11 @@ export interface CallPlatform {
   captureDevice: (constraints: MediaStreamConstraints) => Promise<MediaStream>;
   captureScreen: () => Promise<MediaStream>;
   releaseStream: (stream: MediaStream) => void;
+  /** Empty on phones, where the audio route selects the microphone and the speaker. */
+  listDevices: () => Promise<CallDevice[]>;
+  subscribeToDeviceChanges: (onChange: () => void) => Unsubscribe;
+  /** `onExit` runs as a browser's page closes. */
+  subscribeToExit: (onExit: () => void) => Unsubscribe;
+  isSpeakerOnInitially: (kind: CallKind) => boolean;
   startAudio: (kind: CallKind) => CallAudio;
 }

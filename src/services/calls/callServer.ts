@@ -1,6 +1,7 @@
 // ─── callServer ──────────────────────────────────────────────────────────────
 // The requests and listeners of a call in progress.
 
+import { noop } from 'es-toolkit';
 import { setDoc } from 'firebase/firestore';
 import type { CallableInput, CallableName, CallableResponse } from '@domain/callables';
 import type { Call, CallKey } from '@domain/calls/call';
@@ -14,7 +15,8 @@ import {
   type Observer,
   type Unsubscribe,
 } from '../common/collections';
-import { callFunction } from '../common/requests';
+import { isTransientError } from '../common/normalizeError';
+import { callFunction, callFunctionOnExit } from '../common/requests';
 import { createCallSource } from './callSource';
 
 /** Leaves time for a second attempt within CALL_HEARTBEAT_TIMEOUT_MS. */
@@ -25,17 +27,38 @@ type Request<Name extends CallableName> = (input: CallableInput<Name>) => Promis
 export interface CallServer {
   joinCall: Request<'joinCall'>;
   sendHeartbeat: Request<'sendCallHeartbeat'>;
-  leaveCall: Request<'leaveCall'>;
+  /** After a connection error the request is kept for `resendLeaves`. */
+  leaveCall: (input: CallableInput<'leaveCall'>, isPageClosing: boolean) => void;
+  resendLeaves: () => Promise<void>;
   writeMediaState: (key: CallKey, state: CallMediaState) => Promise<void>;
   subscribeToCall: (key: CallKey, observer: Observer<Call | null>) => Unsubscribe;
   subscribeToMediaStates: (key: CallKey, observer: Observer<CallMediaState[]>) => Unsubscribe;
 }
 
 export function createCallServer(firebase: FirebaseClient): CallServer {
+  const unconfirmedLeaves = new Set<CallableInput<'leaveCall'>>();
+  const sendLeaves = async (): Promise<void> => {
+    for (const input of unconfirmedLeaves) {
+      await callFunction(firebase, 'leaveCall', input).catch((error: unknown) => {
+        if (isTransientError(error)) throw error;
+      });
+      unconfirmedLeaves.delete(input);
+    }
+  };
+  const resendLeaves = (): Promise<void> => sendLeaves().catch(noop);
   return {
-    joinCall: (input) => callFunction(firebase, 'joinCall', input),
+    joinCall: async (input) => {
+      // A join that overtook the hang-up would continue the previous call instead of ringing.
+      await sendLeaves();
+      return callFunction(firebase, 'joinCall', input);
+    },
     sendHeartbeat: (input) => callFunction(firebase, 'sendCallHeartbeat', input, HEARTBEAT_REQUEST_TIMEOUT_MS),
-    leaveCall: (input) => callFunction(firebase, 'leaveCall', input),
+    leaveCall: (input, isPageClosing) => {
+      unconfirmedLeaves.add(input);
+      if (isPageClosing) callFunctionOnExit(firebase, 'leaveCall', input).catch(noop);
+      else void resendLeaves();
+    },
+    resendLeaves,
     writeMediaState: (key, state) => setDoc(getDocumentReference(firebase, getMediaStatesPath(key), state.id), state),
     subscribeToCall: (key, observer) => createCallSource(key).subscribe(firebase, observer, undefined),
     subscribeToMediaStates: (key, observer) =>

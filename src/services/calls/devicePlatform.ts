@@ -56,11 +56,15 @@ export const devicePlatform: CallPlatform = {
     // `stop()` on a track only disables it, and keeps the native capturer.
     if (stream instanceof NativeMediaStream) stream.release();
   },
+  listDevices: () => Promise.resolve([]),
+  subscribeToDeviceChanges: () => noop,
+  subscribeToExit: () => noop,
+  isSpeakerOnInitially: (kind) => kind === 'video',
   startAudio: (kind) => {
     void runAfterBluetoothPrompt(() => inCallManager.start({ media: kind === 'video' ? 'video' : 'audio' }));
     return {
-      isSpeakerOnInitially: kind === 'video',
       setSpeakerOn: (isSpeakerOn) => void runAfterBluetoothPrompt(() => routeAudio(isSpeakerOn)),
+      setOutputDevice: noop,
       // react-native-webrtc plays every remote audio track itself.
       setRemoteStreams: noop,
       enableBackgroundMode: once(startForegroundService),

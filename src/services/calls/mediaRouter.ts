@@ -4,36 +4,43 @@
 import { compact, maxBy, pick, union } from 'es-toolkit';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { CallAudio } from './callPlatform';
-import { callStore, type CurrentCallState } from './callStore';
+import { IDLE_CALL_STATE, INITIAL_REMOTE_MEDIA, type CurrentCallState, type RemoteMediaState } from './callState';
 import type { CallTransport, RemoteMedia } from './callTransport';
 
 const LEVEL_POLL_INTERVAL_MS = 400;
 const MIN_SPEECH_LEVEL = 0.02;
 /** How long a speaker stays active after their last speech, so that a pause between words changes nothing. */
 const SPEAKER_HOLD_MS = 1200;
-const INITIAL_REMOTE_MEDIA: RemoteMedia = { status: 'connecting', audioStream: null, videoStream: null };
-
-const { getState, setState } = callStore;
+const PENDING_MEDIA: RemoteMedia = { status: 'connecting', audioStream: null, videoStream: null };
 
 export class MediaRouter {
+  private state = INITIAL_REMOTE_MEDIA;
   private transport: CallTransport | null = null;
   /** The transport whose `readAudioLevels` has not settled. */
   private polledTransport: CallTransport | null = null;
   private visibleUserIds: string[] = [];
   private lastSpeechTime = 0;
   private readonly levelTimer = setInterval(() => void this.detectSpeaker(), LEVEL_POLL_INTERVAL_MS);
-  private readonly unsubscribe = callStore.subscribe((state, previous) => this.handleChange(state, previous));
+  private callState: CurrentCallState;
 
   constructor(
     private readonly userId: string,
     private readonly audio: CallAudio,
-  ) {}
+    isSpeakerOn: boolean,
+    private readonly onChange: () => void,
+  ) {
+    this.callState = { ...IDLE_CALL_STATE, isSpeakerOn };
+  }
+
+  getState(): RemoteMediaState {
+    return this.state;
+  }
 
   /** Closes the previous transport. */
   setTransport(transport: CallTransport | null): void {
     this.transport?.close();
     this.transport = transport;
-    if (!transport) return setState({ remoteMedia: {} });
+    if (!transport) return this.updateState({ remoteMedia: {} });
     this.sendLocalTracks();
     transport.setVisibleUserIds(this.visibleUserIds);
     this.sendRemoteConnections();
@@ -45,30 +52,41 @@ export class MediaRouter {
   }
 
   updateRemoteMedia(userId: string, changes: Partial<RemoteMedia>): void {
-    const { remoteMedia } = getState();
-    const next = { ...INITIAL_REMOTE_MEDIA, ...remoteMedia[userId], ...changes };
-    if (!shallow(next, remoteMedia[userId])) setState({ remoteMedia: { ...remoteMedia, [userId]: next } });
+    const { remoteMedia } = this.state;
+    const hasConnected = remoteMedia[userId]?.hasConnected === true || changes.status === 'connected';
+    const next = { ...PENDING_MEDIA, ...remoteMedia[userId], ...changes, hasConnected };
+    if (!shallow(next, remoteMedia[userId])) this.updateState({ remoteMedia: { ...remoteMedia, [userId]: next } });
   }
 
   dispose(): void {
     clearInterval(this.levelTimer);
     this.setTransport(null);
-    this.unsubscribe();
     this.audio.stopAudio();
   }
 
-  private handleChange(state: CurrentCallState, previous: CurrentCallState): void {
+  applyCallState(state: CurrentCallState): void {
+    const previous = this.callState;
+    this.callState = state;
     const hasChanged = (key: keyof CurrentCallState): boolean => state[key] !== previous[key];
     if (hasChanged('localAudioStream') || hasChanged('localVideoStream')) this.sendLocalTracks();
     if (hasChanged('localAudioStream') && state.localAudioStream) this.audio.enableBackgroundMode();
     if (hasChanged('isSpeakerOn')) this.audio.setSpeakerOn(state.isSpeakerOn);
+    const outputId = state.deviceChoices.audiooutput;
+    // An empty id selects the default output, as when the chosen one has been unplugged.
+    if (outputId !== undefined && (hasChanged('deviceChoices') || hasChanged('devices')))
+      this.audio.setOutputDevice(state.devices.some(({ deviceId }) => deviceId === outputId) ? outputId : '');
     if (hasChanged('remoteMedia'))
       this.audio.setRemoteStreams(compact(Object.values(state.remoteMedia).map(({ audioStream }) => audioStream)));
     if (hasChanged('call')) this.sendRemoteConnections();
   }
 
+  private updateState(changes: Partial<RemoteMediaState>): void {
+    this.state = { ...this.state, ...changes };
+    this.onChange();
+  }
+
   private sendLocalTracks(): void {
-    const { localAudioStream, localVideoStream } = getState();
+    const { localAudioStream, localVideoStream } = this.callState;
     this.transport?.setLocalTracks({
       audio: localAudioStream?.getAudioTracks()[0] ?? null,
       video: localVideoStream?.getVideoTracks()[0] ?? null,
@@ -76,10 +94,10 @@ export class MediaRouter {
   }
 
   private sendRemoteConnections(): void {
-    const connections = getState().call?.connections.filter(({ userId }) => userId !== this.userId) ?? [];
+    const connections = this.callState.call?.connections.filter(({ userId }) => userId !== this.userId) ?? [];
     this.transport?.setRemoteConnections(connections);
     const userIds = connections.map(({ userId }) => userId);
-    setState({ remoteMedia: pick(getState().remoteMedia, userIds) });
+    this.updateState({ remoteMedia: pick(this.state.remoteMedia, userIds) });
   }
 
   private async detectSpeaker(): Promise<void> {
@@ -90,7 +108,7 @@ export class MediaRouter {
     const levels = Object.entries<number>(await transport.readAudioLevels().catch(() => ({})));
     if (transport !== this.transport) return;
     this.polledTransport = null;
-    const { activeSpeakerId, recentSpeakerIds } = getState();
+    const { activeSpeakerId, recentSpeakerIds } = this.state;
     const speakerLevels = levels.filter(([, level]) => level >= MIN_SPEECH_LEVEL);
     const loudestId = maxBy(speakerLevels, ([, level]) => level)?.[0] ?? null;
     const isHeld = activeSpeakerId !== null && Date.now() - this.lastSpeechTime < SPEAKER_HOLD_MS;
@@ -98,7 +116,7 @@ export class MediaRouter {
     this.lastSpeechTime = Date.now();
     if (loudestId === activeSpeakerId) return;
     const isRemote = loudestId !== null && loudestId !== this.userId;
-    setState({
+    this.updateState({
       activeSpeakerId: loudestId,
       recentSpeakerIds: isRemote ? union([loudestId], recentSpeakerIds) : recentSpeakerIds,
     });

@@ -2,7 +2,7 @@
 // Orders a call's tiles into pages, and fits one page to the available area.
 
 import { chunk, difference, intersection, minBy, range, union } from 'es-toolkit';
-import type { CurrentCallState } from './callStore';
+import type { CurrentCallState } from './callState';
 
 type TileState = Pick<CurrentCallState, 'call' | 'mediaStates' | 'recentSpeakerIds'>;
 

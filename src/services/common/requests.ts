@@ -58,3 +58,18 @@ export async function callFunction<Name extends CallableName>(
     throw error;
   }
 }
+
+/** For a page that is closing. A browser cancels the SDK's requests then, but not one with `keepalive`. */
+export async function callFunctionOnExit<Name extends CallableName>(
+  { auth, functions: { app, customDomain, region } }: FirebaseClient,
+  name: Name,
+  input: CallableInput<Name>,
+): Promise<void> {
+  const baseUrl = customDomain ?? `https://${region}-${app.options.projectId}.cloudfunctions.net`;
+  await fetch(`${baseUrl}/${formatCallablePath(name)}`, {
+    method: 'POST',
+    keepalive: true,
+    headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${await auth.currentUser?.getIdToken()}` },
+    body: JSON.stringify({ data: input }),
+  });
+}

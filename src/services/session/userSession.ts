@@ -6,7 +6,8 @@ import { difference, uniq } from 'es-toolkit';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import type { AppServices } from '../appServices';
 import { fetchUser } from '../auth/account';
-import { callStore } from '../calls/callStore';
+import { CallController } from '../calls/callController';
+import { createCallServer } from '../calls/callServer';
 import { connectivityStore, subscribeToReconnection } from '../common/connectivity';
 import { ACCOUNT_SCOPE, LiveQueryRegistry } from '../common/liveQueries';
 import { callFunction, runRequest } from '../common/requests';
@@ -32,6 +33,7 @@ export interface SessionIdentity {
 }
 
 export interface UserSession extends SessionIdentity {
+  calls: CallController;
   drafts: DraftStore;
   emojiPreferences: EmojiPreferences;
   firebase: FirebaseClient;
@@ -63,12 +65,18 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-export function createUserSession({ firebase, crashReporter }: AppServices, identity: SessionIdentity): UserSession {
+export function createUserSession(
+  { firebase, crashReporter, createCallTransport }: AppServices,
+  identity: SessionIdentity,
+): UserSession {
   const storage = new UserStorage(identity.userId, crashReporter.reportError);
   const queryClient = createQueryClient();
   const liveQueries = new LiveQueryRegistry(firebase, queryClient, storage);
   const emojiPreferences = new EmojiPreferences(storage);
   const histories = new HistoryRegistry((key) => createMessageReader(firebase, key), storage);
+  const calls = new CallController(storage, createCallServer(firebase), async () =>
+    (await import('../calls/deviceSessionFactory')).createDeviceSessionFactory(identity.userId, createCallTransport),
+  );
   const drafts = new DraftStore(storage);
   const noteDrafts = new NoteDraftStore(storage, async () =>
     (await runRequest(() => import('../notes/noteWriter'))).createNoteWriter(firebase, identity.userId),
@@ -94,6 +102,7 @@ export function createUserSession({ firebase, crashReporter }: AppServices, iden
   });
 
   const parts: SessionPart[] = [
+    calls,
     drafts,
     emojiPreferences,
     liveQueries,
@@ -103,7 +112,6 @@ export function createUserSession({ firebase, crashReporter }: AppServices, iden
       clearWorkspace: (workspaceId) => histories.disposeHistories((cacheKey) => cacheKey.startsWith(`${workspaceId}:`)),
       dispose: () => histories.disposeHistories(),
     },
-    { dispose: () => callStore.getState().controls?.hangUp() },
   ];
   parts.push({
     restoreState: () => {
@@ -175,6 +183,7 @@ export function createUserSession({ firebase, crashReporter }: AppServices, iden
   };
   return {
     ...identity,
+    calls,
     drafts,
     emojiPreferences,
     firebase,

@@ -1,0 +1,50 @@
+// ─── useCallAnnouncements ────────────────────────────────────────────────────
+// Toasts for what happens in a call outside the user's view.
+
+import { difference } from 'es-toolkit';
+import { t } from 'i18next';
+import { useEffect, useEffectEvent } from 'react';
+import { isUserInCall } from '@domain/calls/call';
+import { showToast, type ToastOptions } from '@/context/overlayStore';
+import { useSession } from '@/context/ServicesContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { listRaisedHandUserIds, type CurrentCallState } from '@/services/calls/callState';
+import { formatLimitWarning } from '@/utils/formatCall';
+import { formatFirstName } from '@/utils/formatNames';
+import { useAloneRemainingMinutes, useLimitWarningMinutes } from './useCallClock';
+
+export function useCallAnnouncements(isMinimized: boolean): void {
+  const { calls, userId: localUserId } = useSession();
+  const { membersById } = useMemberDirectory();
+  const warningMinutes = useLimitWarningMinutes();
+  const aloneMinutes = useAloneRemainingMinutes();
+
+  // The Call screen has banners instead.
+  const showWarning = useEffectEvent((options: ToastOptions) => isMinimized && showToast(options));
+  useEffect(() => {
+    if (warningMinutes !== null) showWarning({ text: formatLimitWarning(warningMinutes) });
+  }, [warningMinutes]);
+  useEffect(() => {
+    if (aloneMinutes === null) return;
+    const action = { label: t('calls.stay'), onPress: () => calls.store.getState().controls?.stayInCall() };
+    showWarning({ text: t('calls.aloneWarning', { count: aloneMinutes }), action });
+  }, [aloneMinutes, calls]);
+
+  const announceChanges = useEffectEvent((state: CurrentCallState, previous: CurrentCallState) => {
+    const { call } = state;
+    if (!call) return;
+    const announceFirst = (textKey: 'calls.raisedHand' | 'calls.didNotJoin', [userId = '']: string[]): void => {
+      // The directory is the active workspace's, which need not be the call's.
+      const member = membersById.get(userId);
+      if (member) showToast({ text: t(textKey, { name: formatFirstName(member) }) });
+    };
+    const knownUserIds = [...listRaisedHandUserIds(previous), localUserId];
+    announceFirst('calls.raisedHand', difference(listRaisedHandUserIds(state), knownUserIds));
+    const rungUserIds = difference(previous.call?.ringingUserIds ?? [], call.ringingUserIds);
+    announceFirst(
+      'calls.didNotJoin',
+      rungUserIds.filter((userId) => !isUserInCall(call, userId)),
+    );
+  });
+  useEffect(() => calls.store.subscribe((state, previous) => announceChanges(state, previous)), [calls]);
+}
