@@ -8,7 +8,14 @@ import { passwordTokenSchema } from './reauthentication';
 import { deviceSchema, MAX_SESSION_COUNT, SESSION_END_REASONS } from './sessionGrants';
 import { secondStepCodeSchema } from './twoStep';
 
-export const sessionCredentialSchema = z.object({ customToken: z.string(), userId: idSchema, sessionId: idSchema });
+/** `revocationToken` can end its session and nothing else, so a signed-out device can keep it. */
+export const sessionRevocationSchema = z.object({
+  userId: idSchema,
+  sessionId: idSchema,
+  revocationToken: z.hex().length(64),
+});
+
+export const sessionCredentialSchema = sessionRevocationSchema.extend({ customToken: z.string() });
 
 /** `lockRemainingMs` is 0 unless failed attempts have locked the second step. */
 const signInChallengeSchema = z.object({ challengeToken: idSchema, lockRemainingMs: z.number() });
@@ -16,6 +23,7 @@ const signInChallengeSchema = z.object({ challengeToken: idSchema, lockRemaining
 /** The response of every first factor. */
 export const signInResultSchema = z.union([sessionCredentialSchema, signInChallengeSchema]);
 
+export type SessionRevocation = z.output<typeof sessionRevocationSchema>;
 export type SessionCredential = z.output<typeof sessionCredentialSchema>;
 export type SignInResult = z.output<typeof signInResultSchema>;
 
@@ -37,6 +45,9 @@ export const authCallables = {
   },
   /** For the caller's own session, or one that it issued with a login code. */
   revokeSession: { access: 'session', request: z.object({ sessionId: idSchema }), response: z.void() },
+  getRevocationToken: { access: 'session', request: z.object({}), response: sessionRevocationSchema },
+  /** Completes a sign-out that could not reach the server. */
+  revokeSessionByToken: { access: 'public', request: sessionRevocationSchema, response: z.void() },
   revokeAccountSessions: {
     access: 'account',
     request: z.object({ sessionIds: z.array(idSchema).max(MAX_SESSION_COUNT) }),
@@ -48,6 +59,8 @@ export const authCallables = {
     request: z.object({ userId: idSchema, sessionId: idSchema.nullable() }),
     response: z.object({ isErasureRequired: z.boolean(), endReason: z.enum(SESSION_END_REASONS).nullable() }),
   },
+  /** Ends the sessions from before the latest change of the password that `passwordToken` proves. */
+  reportPasswordReset: { access: 'public', request: z.object({ passwordToken: passwordTokenSchema }), response: z.void() },
   refreshEmailVerification: {
     access: 'session',
     request: z.object({}),

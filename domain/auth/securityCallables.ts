@@ -11,6 +11,7 @@ import { totpCodeSchema } from './twoStep';
 import { newPasswordSchema } from './user';
 
 const reauthenticatedRequestSchema = z.object({ reauthentication: reauthenticationSchema });
+const twoStepSetupSchema = z.object({ secret: z.string(), uri: z.string() });
 const recoveryCodesSchema = z.object({ recoveryCodes: z.array(z.string()) });
 
 export const securityCallables = {
@@ -20,15 +21,23 @@ export const securityCallables = {
     request: z.object({ code: loginCodeSchema, device: deviceSchema }),
     response: sessionCredentialSchema,
   },
-  startTwoStepSetup: {
-    access: 'account',
-    request: z.object({}),
-    response: z.object({ secret: z.string(), uri: z.string() }),
-  },
+  startTwoStepSetup: { access: 'account', request: reauthenticatedRequestSchema, response: twoStepSetupSchema },
+  /** The unfinished setup that the caller's session has started, if any. */
+  getTwoStepSetup: { access: 'account', request: z.object({}), response: twoStepSetupSchema.nullable() },
   enableTwoStep: { access: 'account', request: z.object({ code: totpCodeSchema }), response: recoveryCodesSchema },
   disableTwoStep: { access: 'account', request: reauthenticatedRequestSchema, response: z.void() },
-  regenerateRecoveryCodes: { access: 'account', request: reauthenticatedRequestSchema, response: recoveryCodesSchema },
-  countRecoveryCodes: { access: 'account', request: z.object({}), response: z.object({ unusedCount: z.number() }) },
+  /** `reauthentication` is not needed while the status says `canReplaceWithoutProof`. */
+  regenerateRecoveryCodes: {
+    access: 'account',
+    request: z.object({ reauthentication: reauthenticationSchema.nullable() }),
+    response: recoveryCodesSchema,
+  },
+  confirmRecoveryCodesSaved: { access: 'account', request: z.object({}), response: z.void() },
+  getRecoveryCodeStatus: {
+    access: 'account',
+    request: z.object({}),
+    response: z.object({ unusedCount: z.number(), isSaved: z.boolean(), canReplaceWithoutProof: z.boolean() }),
+  },
   /** Only the current password is proof: an identity provider must not be able to replace it. */
   changePassword: {
     access: 'account',

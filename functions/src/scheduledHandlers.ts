@@ -3,6 +3,7 @@
 
 import { error as logError } from 'firebase-functions/logger';
 import { MINUTE_MS } from '@domain/common/durations';
+import { scanPasswordResets } from './auth/passwordResets';
 import { refreshExpiredEntitlements } from './billing/entitlements';
 import { removeStaleCallConnections } from './calls/callTimeouts';
 import type { Dependencies } from './common/dependencies';
@@ -23,6 +24,7 @@ export const scheduledHandlers: Record<string, ScheduledHandler> = {
   releaseAbandonedUploads: { intervalMinutes: 60, runHandler: releaseAbandonedUploads },
   runPurgeJobs: { intervalMinutes: 15, runHandler: runPurgeJobs },
   removeStaleCallConnections: { intervalMinutes: 1, runHandler: removeStaleCallConnections },
+  scanPasswordResets: { intervalMinutes: 2, runHandler: scanPasswordResets },
   sendDueReminders: { intervalMinutes: 1, runHandler: sendDueReminders },
 };
 

@@ -21,6 +21,7 @@ export function getNavigationPhase({ workspaceIds }: SessionState): NavigationPh
 }
 
 export function isRouteAvailable(name: RouteName, phase: NavigationPhase): boolean {
+  if (routeTable[name].access === 'public') return true;
   const accessLevels: RouteAccess[] = NAVIGATION_PHASES[phase].accessLevels;
   return accessLevels.includes(routeTable[name].access);
 }

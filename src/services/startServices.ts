@@ -6,6 +6,7 @@ import type { AppServices } from './appServices';
 import { restoreAppLock } from './auth/appLock';
 import { restorePendingLink } from './auth/pendingLinkStore';
 import { SessionController } from './auth/sessionController';
+import { sendPendingRevocations } from './auth/sessionRevocations';
 import { connectivityStore, startConnectivityMonitor } from './common/connectivity';
 import { subscribeToCallableErrors } from './common/requests';
 import { registerBackgroundDelivery } from './messages/backgroundDelivery';
@@ -32,6 +33,7 @@ export function startServices(services: AppServices): RunningServices {
   );
   const registration = registerBackgroundDelivery(async () => {
     await startup;
+    await sendPendingRevocations(services.firebase);
     const sendQueue = sessionController.store.getState().session?.sendQueue;
     await sendQueue?.reloadEntries();
     await sendQueue?.flushEntries();

@@ -22,6 +22,8 @@ export type RouteParams = {
   TwoStepPrompt: undefined;
   SignUp: undefined;
   PasswordReset: undefined;
+  /** Firebase appends these parameters to the action URL. */
+  EmailLink: { mode?: string; oobCode?: string } | undefined;
   EmailVerification: undefined;
 
   // account security

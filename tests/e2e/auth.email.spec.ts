@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { DEMO_PROJECT_ID } from '@dev/stackAddresses';
+import { findEmailLink } from '../support/authEmulator';
 import {
+  confirmDialog,
   getButton,
   getConversationRow,
   getConversationUrl,
@@ -10,15 +11,8 @@ import {
   restartApp,
 } from '../support/browser';
 import { readLocalStorage, typeDraft } from '../support/deviceStorage';
-import { expect, REFUSAL_PATTERN, test } from '../support/fixtures';
+import { CONNECTION_ERROR_PATTERN, expect, REFUSAL_PATTERN, test } from '../support/fixtures';
 import { submitSignIn, submitSignOut, submitSignUp } from '../support/signIn';
-
-async function findEmailLink(email, requestType) {
-  const { oobCodes } = await (
-    await fetch(`http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/emulator/v1/projects/${DEMO_PROJECT_ID}/oobCodes`)
-  ).json();
-  return oobCodes.findLast((code) => code.email === email && code.requestType === requestType).oobLink;
-}
 
 test('a new account creates a workspace, and verifies its email later @acceptance-03', async ({ openDevice }) => {
   const email = `${randomUUID()}@example.test`;
@@ -34,7 +28,8 @@ test('a new account creates a workspace, and verifies its email later @acceptanc
 
   await getButton(page, 'Settings').click();
   await expect(getButton(page, 'Verify your email')).toBeVisible();
-  await fetch(await findEmailLink(email, 'VERIFY_EMAIL'));
+  await restartApp(page, `/email-link${new URL(await findEmailLink(email, 'VERIFY_EMAIL')).search}`);
+  await expect(page.getByText('Your email is verified')).toBeVisible();
   await restartApp(page, '/settings/email');
   await expect(page.getByText('Your email is verified')).toBeVisible();
 });
@@ -89,4 +84,46 @@ test('a new display name reaches teammates', async ({ backend, team, openDevice 
   await getTextbox(boPage, 'Your name').fill('Bo Kim-Larsen');
   await getButton(boPage, 'Save').click();
   await expect(getVisibleText(anaPage, 'Bo Kim-Larsen')).toBeVisible();
+});
+
+test('the app’s reset page refuses a common password, signs out the old device and works once', async ({
+  backend,
+  team,
+  openDevice,
+  expectedErrors,
+}) => {
+  expectedErrors.push(REFUSAL_PATTERN);
+  const oldPage = await openDevice(team.bo);
+  const linkUrl = `/email-link${new URL(await backend.dependencies.auth.generatePasswordResetLink(team.bo.email)).search}`;
+  const page = await openDevice(null, linkUrl);
+  await getTextbox(page, 'New password').fill('password');
+  await getButton(page, 'Change password').click();
+  await expect(page.getByText('That password is too common')).toBeVisible();
+  await getTextbox(page, 'New password').fill('a new password');
+  await getTextbox(page, 'New password').press('Enter');
+  await expect(page.getByText('Your password has been changed')).toBeVisible();
+  await expect(oldPage.getByText('because your password was changed')).toBeVisible();
+  await restartApp(page, linkUrl);
+  await getButton(page, 'Get a new link').click();
+  await expect(getButton(page, 'Send reset link')).toBeVisible();
+});
+
+test('a sign-out without a connection ends the session once there is one', async ({
+  backend,
+  team,
+  openDevice,
+  expectedErrors,
+}) => {
+  expectedErrors.push(CONNECTION_ERROR_PATTERN);
+  const countSessions = async () =>
+    Object.keys((await backend.dependencies.firestore.doc(`sessionGrants/${team.bo.userId}`).get()).get('sessions')).length;
+  const page = await openDevice(team.bo, '/settings');
+  await getButton(page, 'Sign out').click();
+  await page.context().setOffline(true);
+  await confirmDialog(page, 'Sign out');
+  await expect(getButton(page, 'Email sign-in')).toBeVisible();
+  expect(await countSessions()).toBe(2);
+  await page.context().setOffline(false);
+  await expect.poll(countSessions).toBe(1);
+  await expect.poll(() => readLocalStorage(page)).not.toContain(team.bo.userId);
 });

@@ -1,4 +1,3 @@
-import { TOTP } from 'otpauth';
 import { seedSsoWorkspace } from '@dev/seed/seedSsoWorkspace';
 import { TEST_PASSWORD } from '@dev/testLogins';
 import {
@@ -15,6 +14,7 @@ import {
 import { expect, REFUSAL_PATTERN, test } from '../support/fixtures';
 import { submitSignIn, submitSignOut } from '../support/signIn';
 import { generateDomain, openProviderPopup, signInAtProvider, submitConnection } from '../support/ssoScreens';
+import { enableTwoStep } from '../support/twoStep';
 
 test.beforeEach(({ expectedErrors }) => void expectedErrors.push(REFUSAL_PATTERN));
 
@@ -94,10 +94,7 @@ test('an SSO session re-authenticates at a provider that has not linked its acco
   openDevice,
 }) => {
   const { admin } = await seedSsoWorkspace(backend, generateDomain());
-  const { secret } = await backend.callFunction(admin, 'startTwoStepSetup', {});
-  const { recoveryCodes } = await backend.callFunction(admin, 'enableTwoStep', {
-    code: new TOTP({ secret }).generate(),
-  });
+  const { recoveryCodes } = await enableTwoStep(backend, admin);
   const page = await openDevice(null);
   await startSession(page, admin);
   await restartApp(page, '/settings/security/two-step/off');

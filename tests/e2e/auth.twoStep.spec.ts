@@ -13,6 +13,7 @@ import {
   getConversationUrl,
   getTextbox,
   getVisibleText,
+  restartApp,
 } from '../support/browser';
 import { typeDraft } from '../support/deviceStorage';
 import { expect, REFUSAL_PATTERN, test } from '../support/fixtures';
@@ -36,8 +37,18 @@ test('a recovery code from the setup signs in once @acceptance-02', async ({ ope
   const page = await openDevice(team.ana, '/settings/security');
   const otherPage = await openDevice(team.ana);
   await getButton(page, /^Two-step verification/).click();
+  await getTextbox(page, 'Current password').fill(TEST_PASSWORD);
+  await getButton(page, 'Continue').click();
   const secret = await page.getByTestId('totp-secret').innerText();
+  await restartApp(page, '/settings/security');
+  await getButton(page, /^Two-step verification/).click();
+  await expect(page.getByTestId('totp-secret')).toHaveText(secret);
   await getTextbox(page, '6-digit code').pressSequentially(generateTotpCode(secret));
+  await expect(page.getByTestId('recovery-code')).toHaveCount(10);
+  await getButton(page, 'Back').click();
+  await confirmDialog(page, 'Leave');
+  await getButton(page, /^Recovery codes.*Not saved yet/).click();
+  await getButton(page, 'Get new codes').click();
   await expect(page.getByTestId('recovery-code')).toHaveCount(10);
   const codes = await page.getByTestId('recovery-code').allInnerTexts();
   const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Save').click()]);
@@ -121,9 +132,10 @@ test('a password change and a remote sign-out each end another device’s sessio
   await getTextbox(page, 'Current password').fill(TEST_PASSWORD);
   await getTextbox(page, 'New password').fill('a new password');
   await getButton(page, 'Change password').click();
+  await expect(otherPage.getByText('because your password was changed')).toBeVisible();
   await submitSignIn(otherPage, team.ana.email, 'a new password');
   await expect(getConversationRow(otherPage, 'general')).toContainText('Half a thought');
   await getButton(page, /^Sign out Browser on/).click();
   await confirmDialog(page, 'Sign out');
-  await expect(getButton(otherPage, 'Email sign-in')).toBeVisible();
+  await expect(otherPage.getByText('signed out from another of your devices')).toBeVisible();
 });

@@ -52,7 +52,7 @@ test('an SSO session and its QR session manage the account only while it has no 
   const workspaceId = await backend.createWorkspace('Northwind', account);
   const ssoSession = await createSsoSession(account, workspaceId);
   const qrSession = await exchangeCode(await createCode(ssoSession));
-  expect(await getOutcome(backend.callFunction(qrSession, 'startTwoStepSetup', {}))).toBe('ok');
+  expect(await getOutcome(backend.callFunction(qrSession, 'getTwoStepSetup', {}))).toBe('ok');
   expect(await getOutcome(backend.callFunction(qrSession, 'createWorkspace', { name: 'Other' }))).toBe(
     'sso-session-restricted',
   );

@@ -75,3 +75,17 @@ test('a device erases its unsent data after a sign-out from another device, and 
   expect(responses.map(({ isErasureRequired }) => isErasureRequired)).toEqual([true, false, false, false]);
   expect(responses.map(({ endReason }) => endReason)).toEqual(['signedOutRemotely', null, 'twoStepEnabled', null]);
 });
+
+test('a revocation token ends its own session, with its push token, and no other', async () => {
+  const account = await backend.createAccount('Ana');
+  const phone = await backend.createSession(account.userId);
+  await backend.callFunction(phone, 'registerPushToken', { platform: 'ios', token: phone.sessionId });
+  const revocation = await backend.callFunction(phone, 'getRevocationToken', {});
+  expect(revocation.revocationToken).toBe(phone.revocationToken);
+  const revokeByToken = (request) => getOutcome(backend.callFunction(null, 'revokeSessionByToken', request));
+
+  expect(await revokeByToken({ ...revocation, sessionId: account.sessionId })).toBe('access-denied');
+  expect([await revokeByToken(revocation), await revokeByToken(revocation)]).toEqual(['ok', 'ok']);
+  expect(Object.keys((await readDocument(SESSION_GRANTS_PATH, account.userId)).sessions)).toEqual([account.sessionId]);
+  expect(await readDocument('pushTokens', phone.sessionId)).toBeUndefined();
+});

@@ -1,5 +1,4 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { TOTP } from 'otpauth';
 import { MINUTE_MS } from '@domain/common/durations';
 import { advanceClock, fetchPasswordToken, getOutcome } from '../support/functions';
 import {
@@ -15,6 +14,7 @@ import {
   SSO_START,
   ssoBackend,
 } from '../support/sso';
+import { enableTwoStep } from '../support/twoStep';
 
 const { firestore } = ssoBackend.dependencies;
 let company;
@@ -115,8 +115,7 @@ test('a removed member returns only with an invite that is newer than the remova
 
 test('SSO keeps the second step, and re-authenticates only its own account and session', async () => {
   const session = await signInWithSso(company, { email: member.email });
-  const { secret } = await callFunction(session, 'startTwoStepSetup', {});
-  const { recoveryCodes } = await callFunction(session, 'enableTwoStep', { code: new TOTP({ secret }).generate() });
+  const { recoveryCodes } = await enableTwoStep(ssoBackend, { ...member, ...session });
   const { challengeToken } = await signInWithSso(company, { email: member.email });
   const otherSession = await callFunction(null, 'completeSecondStep', { challengeToken, code: recoveryCodes[0] });
 

@@ -1,3 +1,4 @@
+import { TEST_PASSWORD } from '@dev/testLogins';
 import { seedDevices } from '@dev/seed/seedDevices';
 import { getButton, getTextbox } from '../support/browser';
 import { defineTour } from '../support/screenshots';
@@ -20,6 +21,9 @@ defineTour('account security', async ({ backend, team, openDevice, captureScreen
   await captureScreen(page, 'security-login-code-used');
   await getButton(page, 'Done').click();
   await getButton(page, /^Two-step verification/).click();
+  await getTextbox(page, 'Current password').fill(TEST_PASSWORD);
+  await captureScreen(page, 'security-setup-password');
+  await getButton(page, 'Continue').click();
   const secret = await page.getByTestId('totp-secret').innerText();
   await captureScreen(page, 'security-setup');
   await getTextbox(page, '6-digit code').fill(generateTotpCode(secret));

@@ -3,7 +3,6 @@
 
 import type { CollectionPath, Identified } from '@domain/common/documents';
 import { LocalBackend } from '@dev/seed/localBackend';
-import { TEST_PASSWORD } from '@dev/testLogins';
 import { getCollection } from '@functions/common/collections';
 
 let clockOffsetMs = 0;
@@ -36,15 +35,4 @@ export function getOutcome(call: Promise<unknown>): Promise<string> {
   );
 }
 
-/** Signs in to the Auth emulator and returns the password user's ID token. */
-export async function fetchPasswordToken(email: string, password = TEST_PASSWORD): Promise<string> {
-  const response = await fetch(
-    `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=demo-api-key`,
-    {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ email, password, returnSecureToken: true }),
-    },
-  );
-  return (await response.json()).idToken;
-}
+export { fetchPasswordToken } from './authEmulator';

@@ -107,6 +107,11 @@ export function testMediaStoreContract(service: 'objectStore' | 'seaweedS3') {
     expect([thumbnail.headers.get('Content-Type'), await thumbnail.text()]).toEqual(['image/jpeg', 'frame']);
   });
 
+  test('a browser may not keep a file in its HTTP cache', async () => {
+    const { headers } = await fetch(await getUrl(await storeFile(Buffer.from('photo'), 'photo.png', 'image/png')));
+    expect(headers.get('Cache-Control')).toBe('no-store');
+  });
+
   test.each(['text/html', 'image/svg+xml', 'video/x+xml'])('%s is served as a binary download', async (mime) => {
     const { headers } = await fetch(await getUrl(await storeFile(Buffer.from('<p>Hello</p>'), 'page', mime)));
     expect(headers.get('Content-Type')).toBe('application/octet-stream');

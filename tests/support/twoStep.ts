@@ -3,6 +3,7 @@
 
 import { TOTP } from 'otpauth';
 import type { LocalBackend, SeededAccount } from '@dev/seed/localBackend';
+import { createPasswordReauthentication } from './authEmulator';
 
 export const TOTP_STEP_MS = 30_000;
 
@@ -11,8 +12,12 @@ export function generateTotpCode(secret: string, timestamp = Date.now()) {
 }
 
 /** Consumes the current time step, so the next accepted code is that of a later one. */
-export async function enableTwoStep(backend: LocalBackend, account: SeededAccount) {
-  const { secret } = await backend.callFunction(account, 'startTwoStepSetup', {});
+export async function enableTwoStep(backend: LocalBackend, account: SeededAccount, reauthentication?) {
+  const { secret } = await backend.callFunction(account, 'startTwoStepSetup', {
+    reauthentication: reauthentication ?? (await createPasswordReauthentication(account)),
+  });
   const setupCode = generateTotpCode(secret);
-  return { secret, setupCode, ...(await backend.callFunction(account, 'enableTwoStep', { code: setupCode })) };
+  const { recoveryCodes } = await backend.callFunction(account, 'enableTwoStep', { code: setupCode });
+  await backend.callFunction(account, 'confirmRecoveryCodesSaved', {});
+  return { secret, setupCode, recoveryCodes };
 }

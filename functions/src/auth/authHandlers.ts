@@ -3,8 +3,9 @@
 
 import { refreshEmailVerification } from './emailVerification';
 import { createLoginCode, exchangeLoginCode } from './loginCodes';
+import { reportPasswordReset } from './passwordResets';
 import { exchangePasswordToken } from './passwordSignIn';
-import { checkDeviceErasure, revokeAccountSessions, revokeSession } from './sessionRevocation';
+import { checkDeviceErasure, getRevocationToken, revokeAccountSessions, revokeSession, revokeSessionByToken } from './sessionRevocation';
 import { completeSecondStep } from './signInChallenges';
 
 export const authHandlers = {
@@ -13,7 +14,10 @@ export const authHandlers = {
   createLoginCode,
   exchangeLoginCode,
   exchangePasswordToken,
+  getRevocationToken,
   refreshEmailVerification,
+  reportPasswordReset,
   revokeAccountSessions,
   revokeSession,
+  revokeSessionByToken,
 };

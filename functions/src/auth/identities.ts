@@ -29,6 +29,10 @@ function getPasswordIdentityId(uid: string): string {
   return `password-${uid}`;
 }
 
+export async function findPasswordAccountId({ firestore }: Dependencies, uid: string): Promise<string | null> {
+  return (await getCollection(firestore, IDENTITIES_PATH).doc(getPasswordIdentityId(uid)).get()).data()?.userId ?? null;
+}
+
 /** Creates an account. Without a valid `displayName` it is named after `email`. */
 export function insertUser(
   { firestore, clock }: Dependencies,

@@ -12,7 +12,7 @@ import type { Dependencies } from '../common/dependencies';
 import { decryptSecret } from '../common/secretEncryption';
 import { findTotpTimeStep, hashRecoveryCode, type RecoveryCode } from './secondStepCodes';
 
-interface TwoStepSecrets {
+export interface TwoStepSecrets {
   /** The user id. */
   id: string;
   /** False until the user has confirmed the setup with a code. */
@@ -21,6 +21,11 @@ interface TwoStepSecrets {
   /** The time step of the last accepted authenticator code. Only later steps are accepted. */
   lastTimeStep: number;
   recoveryCodes: RecoveryCode[];
+  /**
+   * Present from a re-authentication for a setup or for new recovery codes until the user has saved those codes.
+   * `expiryTime` is in epoch milliseconds.
+   */
+  pendingChange?: { sessionId: string; expiryTime: number };
   failureCount: number;
   lockEndsAt: number | null;
 }

@@ -1,13 +1,14 @@
 // ─── sessionRevocation ───────────────────────────────────────────────────────
 // Signs devices out, and tells a device why its session ended and whether to erase the unsent data that it has kept.
 
+import { timingSafeEqual } from 'node:crypto';
 import { omit } from 'es-toolkit';
 import { SESSION_GRANTS_PATH } from '@domain/auth/sessionGrants';
 import { USERS_PATH } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
 import type { CallableHandler } from '../common/callable';
 import { getCollection } from '../common/collections';
-import { rebuildSessionGrants } from './sessions';
+import { computeRevocationToken, rebuildSessionGrants } from './sessions';
 
 export const revokeSession: CallableHandler<'revokeSession'> = ({ sessionId }, { caller, ...dependencies }) =>
   rebuildSessionGrants(
@@ -22,6 +23,21 @@ export const revokeSession: CallableHandler<'revokeSession'> = ({ sessionId }, {
     },
     () => (sessionId === caller.sessionId ? null : 'signedOutRemotely'),
   );
+
+export const getRevocationToken: CallableHandler<'getRevocationToken'> = (_request, context) => {
+  const { userId, sessionId } = context.caller;
+  return Promise.resolve({ userId, sessionId, revocationToken: computeRevocationToken(context, userId, sessionId) });
+};
+
+export const revokeSessionByToken: CallableHandler<'revokeSessionByToken'> = async (
+  { userId, sessionId, revocationToken },
+  context,
+) => {
+  const expectedToken = computeRevocationToken(context, userId, sessionId);
+  if (!timingSafeEqual(Buffer.from(revocationToken), Buffer.from(expectedToken)))
+    throw new DomainError('access-denied', `revocationToken does not belong to sessionId ${sessionId}`);
+  await rebuildSessionGrants(context, userId, (sessions) => omit(sessions, [sessionId]), () => null);
+};
 
 export const revokeAccountSessions: CallableHandler<'revokeAccountSessions'> = ({ sessionIds }, context) =>
   rebuildSessionGrants(

@@ -15,6 +15,7 @@ import { DomainError } from '@domain/common/errors';
 import { WORKSPACES_PATH, type Workspace } from '@domain/workspaces/workspace';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
+import { computeKeyedHash } from '../common/secretEncryption';
 import { deletePushTokens } from '../notifications/pushTokens';
 
 const MAX_ENDED_SESSION_COUNT = 2 * MAX_SESSION_COUNT;
@@ -83,6 +84,10 @@ function evictSession(entries: [string, SessionGrant][]): [string, SessionGrant]
   return entries.filter((entry) => entry !== evictedEntry);
 }
 
+export function computeRevocationToken(dependencies: Dependencies, userId: string, sessionId: string): string {
+  return computeKeyedHash(dependencies, userId, 'sessionRevocation', sessionId);
+}
+
 /** The last step of every sign-in method. It revokes the sessions that are older than `passwordChangeTime`. */
 export async function createSession(
   dependencies: Dependencies,
@@ -105,5 +110,5 @@ export async function createSession(
   await rebuildSessionGrants(dependencies, userId, addSession, (session) =>
     isStale(session) ? 'passwordChanged' : 'sessionLimit',
   );
-  return { userId, sessionId, customToken: await dependencies.auth.createCustomToken(userId, { sessionId }) };
+  return { userId, sessionId, revocationToken: computeRevocationToken(dependencies, userId, sessionId), customToken: await dependencies.auth.createCustomToken(userId, { sessionId }) };
 }

@@ -1,10 +1,11 @@
 // ─── secretEncryption ────────────────────────────────────────────────────────
 // AES-256-GCM for secrets at rest. A ciphertext is bound to `ownerId`, so it is useless in another document.
 
-import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+import { createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes } from 'node:crypto';
 import type { Dependencies } from './dependencies';
 
 const ALGORITHM = 'aes-256-gcm';
+const HASH_KEY_LENGTH = 32;
 const NONCE_LENGTH = 12;
 const TAG_LENGTH = 16;
 
@@ -24,4 +25,10 @@ export function decryptSecret({ getEncryptionKey }: KeySource, ownerId: string, 
     .setAAD(Buffer.from(ownerId))
     .setAuthTag(bytes.subarray(-TAG_LENGTH));
   return Buffer.concat([decipher.update(bytes.subarray(NONCE_LENGTH, -TAG_LENGTH)), decipher.final()]).toString();
+}
+
+/** HMAC-SHA-256 in hexadecimal, under a key that is derived for `ownerId` and `purpose`. */
+export function computeKeyedHash({ getEncryptionKey }: KeySource, ownerId: string, purpose: string, text: string): string {
+  const key = Buffer.from(hkdfSync('sha256', getEncryptionKey(), ownerId, purpose, HASH_KEY_LENGTH));
+  return createHmac('sha256', key).update(text).digest('hex');
 }

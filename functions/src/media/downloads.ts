@@ -13,7 +13,7 @@ import { getCollection } from '../common/collections';
 import { getConversationReference } from '../conversations/conversationStore';
 import { getAttachmentReference, isEmbedded } from './attachmentStore';
 
-/** A file has one URL throughout a window, so that browsers can cache it. */
+/** A file has one URL throughout a window, so that an open page can reuse its image. */
 const SIGNING_WINDOW_MS = 10 * MINUTE_MS;
 const URL_LIFETIME_MS = 2 * SIGNING_WINDOW_MS;
 const JPEG_DESCRIPTION = { fileName: 'image.jpg', mime: 'image/jpeg' };

@@ -126,7 +126,8 @@ export function createS3ObjectStore(getSettings: () => Settings<'objectStore'>):
         method: 'GET',
         key,
         query: {
-          'response-cache-control': `private, max-age=${lifetimeMs / SECOND_MS}`,
+          // A page cannot clear the browser's HTTP cache at sign-out.
+          'response-cache-control': 'no-store',
           'response-content-disposition': formatContentDisposition(fileName, {
             fallback: fileName.replace(/[^\w .-]/g, '_'),
           }),

@@ -16,7 +16,7 @@ export interface StoredPart {
 export interface DownloadOptions {
   fileName: string;
   mime: string;
-  /** Equal options give an equal URL, which a browser's cache can serve. */
+  /** Equal options give an equal URL, whose image an open page reuses. */
   signedAt: number;
   lifetimeMs: number;
 }

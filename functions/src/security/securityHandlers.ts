@@ -3,18 +3,22 @@
 
 import { changePassword } from './changePassword';
 import {
-  countRecoveryCodes,
+  confirmRecoveryCodesSaved,
   disableTwoStep,
   enableTwoStep,
+  getRecoveryCodeStatus,
+  getTwoStepSetup,
   regenerateRecoveryCodes,
   startTwoStepSetup,
 } from './twoStepSettings';
 
 export const securityHandlers = {
   changePassword,
-  countRecoveryCodes,
+  confirmRecoveryCodesSaved,
   disableTwoStep,
   enableTwoStep,
+  getRecoveryCodeStatus,
+  getTwoStepSetup,
   regenerateRecoveryCodes,
   startTwoStepSetup,
 };

@@ -8,7 +8,8 @@ import { formatTypedCode } from '@domain/common/typedCodes';
 import { showToast } from '@/context/overlayStore';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { copyToClipboard } from '@/hooks/common/copyToClipboard';
-import { useAction } from '@/hooks/common/useAction';
+import { useAction, useCallable } from '@/hooks/common/useAction';
+import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { saveTextFile } from '@/services/common/saveTextFile';
 import { spacing } from '@/theme/tokens';
 import { Button } from '../ui/Button';
@@ -16,12 +17,7 @@ import { FormCard } from '../ui/FormCard';
 import { GlassCard } from '../ui/GlassCard';
 import { SecretText } from './SecretText';
 
-interface RecoveryCodesCardProps {
-  recoveryCodes: string[];
-  onDone: () => void;
-}
-
-export function RecoveryCodesCard({ recoveryCodes, onDone }: RecoveryCodesCardProps): ReactElement {
+export function RecoveryCodesCard({ recoveryCodes }: { recoveryCodes: string[] }): ReactElement {
   const { t } = useTranslation();
   const email = useCurrentUser()?.email ?? '';
   const formattedCodes = recoveryCodes.map(formatTypedCode);
@@ -31,9 +27,15 @@ export function RecoveryCodesCard({ recoveryCodes, onDone }: RecoveryCodesCardPr
     () => saveTextFile(`halyard-recovery-codes-${Date.now()}.txt`, t('security.recovery.fileText', { email, codes })),
     (isSaved) => isSaved && showToast({ text: t('common.saved') }),
   );
+  const closeScreen = useDiscardConfirmation(true, {
+    title: t('security.recovery.leaveTitle'),
+    description: t('security.recovery.leaveWarning'),
+    confirmLabel: t('security.recovery.leave'),
+  });
+  const confirmation = useCallable('confirmRecoveryCodesSaved', closeScreen);
   return (
     <FormCard
-      form={{ submitForm: onDone, isSubmitting: false, submissionError: undefined }}
+      form={{ submitForm: () => confirmation.mutate({}), isSubmitting: confirmation.isPending, submissionError: undefined }}
       title={t('security.recovery.saveTitle')}
       description={t('security.recovery.saveDescription')}
       submitLabel={t('security.recovery.done')}

@@ -1,26 +1,17 @@
 // ─── TwoStepRows ─────────────────────────────────────────────────────────────
 // The settings rows of two-step verification: its state, and how many recovery codes are left.
 
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RECOVERY_CODE_COUNT } from '@domain/auth/twoStep';
-import { useSession } from '@/context/ServicesContext';
-import { useIsScreenVisible } from '@/hooks/common/useLayout';
+import { useRecoveryCodes } from '@/hooks/auth/useTwoStep';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
-import { ACCOUNT_SCOPE } from '@/services/common/liveQueries';
-import { callFunction } from '@/services/common/requests';
 import { ListRow } from '../ui/ListRow';
 
 export function TwoStepRows({ isEnabled }: { isEnabled: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { firebase } = useSession();
-  const { data } = useQuery({
-    queryKey: [ACCOUNT_SCOPE, 'recoveryCodeCount'],
-    queryFn: () => callFunction(firebase, 'countRecoveryCodes', {}),
-    enabled: useIsScreenVisible() && isEnabled,
-  });
+  const { data } = useRecoveryCodes().status;
   return (
     <>
       <ListRow
@@ -34,7 +25,7 @@ export function TwoStepRows({ isEnabled }: { isEnabled: boolean }): ReactElement
           icon="document-lock-outline"
           title={t('security.recovery.title')}
           description={
-            data && t('security.recovery.unusedCount', { count: data.unusedCount, total: RECOVERY_CODE_COUNT })
+            data && (data.isSaved ? t('security.recovery.unusedCount', { count: data.unusedCount, total: RECOVERY_CODE_COUNT }) : t('security.recovery.unsaved'))
           }
           onPress={() => navigation.navigate('RecoveryCodes')}
         />

@@ -4,11 +4,11 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { requestConfirmation } from '@/context/overlayStore';
+import { requestConfirmation, type ConfirmationOptions } from '@/context/overlayStore';
 import { useRootNavigation } from './useRootNavigation';
 
 /** Returns a function that closes the screen without asking, for use after a save. */
-export function useDiscardConfirmation(hasUnsavedChanges: boolean): () => void {
+export function useDiscardConfirmation(hasUnsavedChanges: boolean, texts?: ConfirmationOptions): () => void {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const isSavedRef = useRef(false);
@@ -19,6 +19,7 @@ export function useDiscardConfirmation(hasUnsavedChanges: boolean): () => void {
       description: t('common.discardWarning'),
       confirmLabel: t('common.discard'),
       isDestructive: true,
+      ...texts,
     }).then((isConfirmed) => isConfirmed && navigation.dispatch(action));
   });
   return () => {

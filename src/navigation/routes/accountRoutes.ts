@@ -32,6 +32,11 @@ export const accountRoutes = {
     access: 'signedOut',
     loadComponent: async () => (await import('@/screens/auth/accountScreens')).PasswordResetScreen,
   },
+  EmailLink: {
+    path: 'email-link',
+    access: 'public',
+    loadComponent: async () => (await import('@/screens/auth/accountScreens')).EmailLinkScreen,
+  },
   EmailVerification: {
     path: 'settings/email',
     access: 'account',

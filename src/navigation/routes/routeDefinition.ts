@@ -6,7 +6,7 @@ import type { Permission } from '@domain/access/permissions';
 import type { RouteName, ScreenProps } from '@/types/navigation';
 
 /** `account` needs a signed-in user, and `member` a workspace as well. */
-export type RouteAccess = 'signedOut' | 'account' | 'member';
+export type RouteAccess = 'public' | 'signedOut' | 'account' | 'member';
 
 export type RouteDefinition<Name extends RouteName> = {
   path: string;

@@ -25,6 +25,7 @@ export function PasswordChangeScreen({ navigation }: ScreenProps<'PasswordChange
   const form = useSchemaForm({
     schema: passwordChangeSchema,
     defaultValues: { newPassword: '' },
+    fieldsByErrorCode: { 'password-common': 'newPassword' },
     onSubmit: ({ newPassword }) =>
       reauthenticationState.runReauthenticated(async (reauthentication) => {
         await callFunction(firebase, 'changePassword', { reauthentication, newPassword });

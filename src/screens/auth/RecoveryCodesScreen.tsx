@@ -1,38 +1,49 @@
 // ─── RecoveryCodesScreen ─────────────────────────────────────────────────────
-// Replaces the recovery codes after a re-authentication, and shows the new set once.
+// Replaces the recovery codes, and shows the new set once.
 
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReauthenticationCard } from '@/components/auth/ReauthenticationCard';
-import { TwoStepGate } from '@/components/auth/TwoStepGate';
 import { RecoveryCodesCard } from '@/components/auth/RecoveryCodesCard';
+import { TwoStepGate } from '@/components/auth/TwoStepGate';
+import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
-import { useSession } from '@/context/ServicesContext';
-import { callFunction } from '@/services/common/requests';
-import type { ScreenProps } from '@/types/navigation';
+import { PendingState } from '@/components/ui/StateViews';
+import { TitledCard } from '@/components/ui/TitledCard';
+import { useRecoveryCodes } from '@/hooks/auth/useTwoStep';
+import { useAction } from '@/hooks/common/useAction';
 
-export function RecoveryCodesScreen({ navigation }: ScreenProps<'RecoveryCodes'>): ReactElement {
+function ReplacementStep(): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useSession();
-  const [recoveryCodes, setRecoveryCodes] = useState<string[]>();
+  const { status, recoveryCodes, replaceCodes } = useRecoveryCodes();
+  const replacement = useAction(() => replaceCodes(null));
+  if (recoveryCodes) return <RecoveryCodesCard recoveryCodes={recoveryCodes} />;
+  if (!status.data) return <PendingState error={status.error} onRetry={status.refetch} />;
+  const title = t(status.data.isSaved ? 'security.recovery.regenerateTitle' : 'security.recovery.unsavedTitle');
+  if (status.data.canReplaceWithoutProof) {
+    return (
+      <TitledCard title={title} description={t('security.recovery.unsavedDescription')}>
+        <Button label={t('security.recovery.regenerate')} isLoading={replacement.isPending} onPress={() => replacement.mutate()} />
+      </TitledCard>
+    );
+  }
+  return (
+    <ReauthenticationCard
+      title={title}
+      description={t('security.recovery.regenerateDescription')}
+      submitLabel={t('security.recovery.regenerate')}
+      onSubmit={replaceCodes}
+    />
+  );
+}
+
+export function RecoveryCodesScreen(): ReactElement {
+  const { t } = useTranslation();
   return (
     <DetailScreen title={t('security.recovery.title')}>
-      {recoveryCodes ? (
-        <RecoveryCodesCard recoveryCodes={recoveryCodes} onDone={() => navigation.goBack()} />
-      ) : (
-        <TwoStepGate>
-          <ReauthenticationCard
-            title={t('security.recovery.regenerateTitle')}
-            description={t('security.recovery.regenerateDescription')}
-            submitLabel={t('security.recovery.regenerate')}
-            onSubmit={async (reauthentication) =>
-              setRecoveryCodes(
-                (await callFunction(firebase, 'regenerateRecoveryCodes', { reauthentication })).recoveryCodes,
-              )
-            }
-          />
-        </TwoStepGate>
-      )}
+      <TwoStepGate>
+        <ReplacementStep />
+      </TwoStepGate>
     </DetailScreen>
   );
 }

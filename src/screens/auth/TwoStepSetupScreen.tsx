@@ -1,13 +1,13 @@
 // ─── TwoStepSetupScreen ──────────────────────────────────────────────────────
-// Connects an authenticator app, verifies its first code, and shows the recovery codes once.
+// After a re-authentication, connects an authenticator app, verifies its first code, and shows the recovery codes once.
 
-import { useQuery } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform, StyleSheet, View } from 'react-native';
 import { securityCallables } from '@domain/auth/securityCallables';
 import type { CallableResponse } from '@domain/callables';
 import { QrCodeImage } from '@/components/auth/QrCodeImage';
+import { ReauthenticationCard } from '@/components/auth/ReauthenticationCard';
 import { RecoveryCodesCard } from '@/components/auth/RecoveryCodesCard';
 import { SecretText } from '@/components/auth/SecretText';
 import { TotpCodeField } from '@/components/auth/TotpCodeField';
@@ -15,27 +15,25 @@ import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
-import { PendingState } from '@/components/ui/StateViews';
+import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { showToast } from '@/context/overlayStore';
-import { useSession } from '@/context/ServicesContext';
+import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
+import { useTwoStepSetup } from '@/hooks/auth/useTwoStep';
 import { copyToClipboard } from '@/hooks/common/copyToClipboard';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
-import { ACCOUNT_SCOPE } from '@/services/common/liveQueries';
-import { callFunction } from '@/services/common/requests';
-import type { ScreenProps } from '@/types/navigation';
 
 interface SetupFormProps extends CallableResponse<'startTwoStepSetup'> {
-  onEnabled: (recoveryCodes: string[]) => void;
+  onSubmit: (request: { code: string }) => Promise<void>;
 }
 
-function SetupForm({ secret, uri, onEnabled }: SetupFormProps): ReactElement {
+function SetupForm({ secret, uri, onSubmit }: SetupFormProps): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useSession();
   const form = useSchemaForm({
     schema: securityCallables.enableTwoStep.request,
     defaultValues: { code: '' },
     fieldsByErrorCode: { 'second-step-invalid': 'code' },
-    onSubmit: async (request) => onEnabled((await callFunction(firebase, 'enableTwoStep', request)).recoveryCodes),
+    onSubmit,
   });
   const openAuthenticator = (): void =>
     void Linking.openURL(uri).catch(() => showToast({ text: t('security.setup.noAuthenticator') }));
@@ -74,22 +72,36 @@ function SetupForm({ secret, uri, onEnabled }: SetupFormProps): ReactElement {
   );
 }
 
-export function TwoStepSetupScreen({ navigation }: ScreenProps<'TwoStepSetup'>): ReactElement {
+function SetupStep(): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useSession();
-  const [recoveryCodes, setRecoveryCodes] = useState<string[]>();
-  // A second request would replace the secret that the authenticator app already has.
-  const setup = useQuery({
-    queryKey: [ACCOUNT_SCOPE, 'twoStepSetup'],
-    queryFn: () => callFunction(firebase, 'startTwoStepSetup', {}),
-    staleTime: Infinity,
-    gcTime: 0,
-  });
+  const navigation = useRootNavigation();
+  const user = useCurrentUser();
+  const { setup, recoveryCodes, startSetup, completeSetup } = useTwoStepSetup();
+  if (recoveryCodes) return <RecoveryCodesCard recoveryCodes={recoveryCodes} />;
+  if (setup.data) return <SetupForm {...setup.data} onSubmit={completeSetup} />;
+  if (!user || setup.data === undefined) return <PendingState error={setup.error} onRetry={setup.refetch} />;
+  if (user.totpEnabled) {
+    return (
+      <EmptyState icon="shield-checkmark-outline" title={t('security.setup.enabled')}>
+        <Button label={t('security.recovery.title')} onPress={() => navigation.replace('RecoveryCodes')} />
+      </EmptyState>
+    );
+  }
+  return (
+    <ReauthenticationCard
+      title={t('security.setup.confirmTitle')}
+      description={t('security.setup.confirmDescription')}
+      submitLabel={t('security.setup.continue')}
+      onSubmit={startSetup}
+    />
+  );
+}
+
+export function TwoStepSetupScreen(): ReactElement {
+  const { t } = useTranslation();
   return (
     <DetailScreen title={t('security.twoStep')}>
-      {!setup.data && <PendingState error={setup.error} onRetry={setup.refetch} />}
-      {setup.data && !recoveryCodes && <SetupForm {...setup.data} onEnabled={setRecoveryCodes} />}
-      {recoveryCodes && <RecoveryCodesCard recoveryCodes={recoveryCodes} onDone={() => navigation.goBack()} />}
+      <SetupStep />
     </DetailScreen>
   );
 }

@@ -8,9 +8,11 @@ import { useStore } from 'zustand';
 import { BrandLogo } from '@/components/auth/BrandLogo';
 import { Button } from '@/components/ui/Button';
 import { GlassCard } from '@/components/ui/GlassCard';
+import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { InviteSummary } from '@/components/workspaces/InviteSummary';
+import { useSessionState } from '@/hooks/auth/useSessionState';
 import { useIsWideLayout } from '@/hooks/common/useLayout';
 import { pendingLinkStore } from '@/services/auth/pendingLinkStore';
 import { radii, spacing } from '@/theme/tokens';
@@ -19,6 +21,7 @@ import type { ScreenProps } from '@/types/navigation';
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
+  const endReason = useSessionState((state) => state.endReason);
   const inviteCode = useStore(pendingLinkStore, ({ path }) => /^\/?join\/([^/?#]+)/.exec(path ?? '')?.[1]);
   return (
     <ScreenFrame>
@@ -32,6 +35,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             {t('auth.tagline')}
           </ThemedText>
         </View>
+        {endReason !== null && <NoticeBanner icon="log-out-outline" text={t(`auth.endReasons.${endReason}`)} />}
         {inviteCode !== undefined && (
           <InviteSummary code={inviteCode}>
             {({ ssoDomain }) =>

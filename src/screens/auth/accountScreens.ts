@@ -5,6 +5,7 @@
 export { SsoSettingsScreen } from '../sso/SsoSettingsScreen';
 export { SsoSignInScreen } from '../sso/SsoSignInScreen';
 export { AccountDeletionScreen } from './AccountDeletionScreen';
+export { EmailLinkScreen } from './EmailLinkScreen';
 export { EmailSignInScreen } from './EmailSignInScreen';
 export { EmailVerificationScreen } from './EmailVerificationScreen';
 export { LoginCodeScreen } from './LoginCodeScreen';

@@ -2,17 +2,22 @@
 // Operations on the Firebase password user, who stays signed in only for the length of one operation.
 
 import {
+  applyActionCode,
+  confirmPasswordReset,
   createUserWithEmailAndPassword,
   sendEmailVerification,
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
   signOut,
   updateProfile,
+  verifyPasswordResetCode,
   type User as FirebaseUser,
 } from 'firebase/auth';
+import { assertUncommonPassword } from '@domain/auth/commonPasswords';
 import type { CallableResponse } from '@domain/callables';
+import { DomainError } from '@domain/common/errors';
 import type { FirebaseClient } from '@/config/firebaseClient';
-import { normalizeError } from '../common/normalizeError';
+import { isConnectionError, normalizeError } from '../common/normalizeError';
 import { callFunction, runRequest } from '../common/requests';
 import { describeDevice } from './deviceDescription';
 
@@ -58,19 +63,29 @@ export async function signInWithPassword(
   return exchangePasswordToken(firebase, await fetchPasswordToken(firebase, credentials), skipsSsoWorkspaces);
 }
 
+/** An earlier attempt whose response was lost has already created the user, with the same password. */
+const createOrSignInUser: typeof signInWithEmailAndPassword = (...parameters) =>
+  createUserWithEmailAndPassword(...parameters).catch((error: unknown) => {
+    if (normalizeError(error).code !== 'email-in-use') throw error;
+    return signInWithEmailAndPassword(...parameters).catch((signInError: unknown) => {
+      throw isConnectionError(signInError) ? signInError : error;
+    });
+  });
+
 export async function signUpWithPassword(
   firebase: FirebaseClient,
   { displayName, ...credentials }: PasswordCredentials & { displayName: string },
 ): Promise<CallableResponse<'exchangePasswordToken'>> {
+  await runRequest(() => assertUncommonPassword(credentials.password));
   const initializeUser = async (user: FirebaseUser): Promise<string> => {
-    await updateProfile(user, { displayName });
+    if (!user.displayName) await updateProfile(user, { displayName });
     // Verification does not block first use, and Settings can send the email again.
-    await sendEmailVerification(user).catch(() => undefined);
+    if (!user.emailVerified) await sendEmailVerification(user).catch(() => undefined);
     return user.getIdToken();
   };
   return exchangePasswordToken(
     firebase,
-    await runAsPasswordUser(firebase, credentials, initializeUser, createUserWithEmailAndPassword),
+    await runAsPasswordUser(firebase, credentials, initializeUser, createOrSignInUser),
   );
 }
 
@@ -83,4 +98,33 @@ export async function requestPasswordReset({ passwordAuth }: FirebaseClient, ema
   await runRequest(() => sendPasswordResetEmail(passwordAuth, email)).catch((error: unknown) => {
     if (normalizeError(error).code !== 'credentials-invalid') throw error;
   });
+}
+
+/** Sets the password with the code of a reset link, and signs out every device of the account. */
+export async function completePasswordReset(
+  firebase: FirebaseClient,
+  linkCode: string,
+  credentials: PasswordCredentials,
+): Promise<void> {
+  await runRequest(() => assertUncommonPassword(credentials.password));
+  // An earlier attempt whose response was lost has used the code, which the sign-in below then shows.
+  await runRequest(() => confirmPasswordReset(firebase.passwordAuth, linkCode, credentials.password)).catch(
+    (error: unknown) => {
+      if (normalizeError(error).code !== 'email-link-invalid') throw error;
+    },
+  );
+  const passwordToken = await fetchPasswordToken(firebase, credentials).catch((error: unknown) => {
+    throw normalizeError(error).code === 'credentials-invalid' ? new DomainError('email-link-invalid') : error;
+  });
+  await callFunction(firebase, 'reportPasswordReset', { passwordToken });
+}
+
+/** Resolves to the email whose password the code of a reset link can set. */
+export function fetchResetLinkEmail({ passwordAuth }: FirebaseClient, linkCode: string): Promise<string> {
+  return runRequest(() => verifyPasswordResetCode(passwordAuth, linkCode));
+}
+
+/** Applies the code of a link that verifies or restores an email. */
+export function confirmEmailLink({ passwordAuth }: FirebaseClient, linkCode: string): Promise<void> {
+  return runRequest(() => applyActionCode(passwordAuth, linkCode));
 }

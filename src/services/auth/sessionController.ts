@@ -4,7 +4,7 @@
 import { onAuthStateChanged, signInWithCustomToken, signOut, type User as FirebaseUser } from 'firebase/auth';
 import { createStore } from 'zustand/vanilla';
 import type { SessionCredential } from '@domain/auth/authCallables';
-import { SESSION_GRANTS_PATH } from '@domain/auth/sessionGrants';
+import { SESSION_GRANTS_PATH, type SessionEndReason } from '@domain/auth/sessionGrants';
 import { SECOND_MS } from '@domain/common/durations';
 import type { AppServices } from '../appServices';
 import { getDocumentReference, subscribeToDocument, type Unsubscribe } from '../common/collections';
@@ -14,9 +14,9 @@ import { callFunction, runRequest } from '../common/requests';
 import { eraseObsoleteUserData, eraseUserData, recordEndedSession } from '../session/retainedData';
 import { createUserSession, type SessionIdentity, type UserSession } from '../session/userSession';
 import { clearDownloadedMedia, clearOutgoingMedia } from './clearMediaCache';
+import { ensureRevocationToken, revokeOwnSession, sendPendingRevocations, storeRevocationToken } from './sessionRevocations';
 import { readStoredSession, writeStoredSession, type StoredSession } from './storedSession';
 
-const REVOCATION_TIMEOUT_MS = 5 * SECOND_MS;
 const GRANTS_RESTART_DELAY_MS = 5 * SECOND_MS;
 
 export interface SessionState {
@@ -25,6 +25,8 @@ export interface SessionState {
   /** Null until the stored session or the server has supplied them. */
   workspaceIds: string[] | null;
   selectedWorkspaceId: string | null;
+  /** Why the last session ended, unless the user signed out on this device. */
+  endReason: SessionEndReason | null;
 }
 
 export function getActiveWorkspaceId({ workspaceIds, selectedWorkspaceId }: SessionState): string | null {
@@ -37,6 +39,7 @@ export class SessionController {
     session: null,
     workspaceIds: null,
     selectedWorkspaceId: null,
+    endReason: null,
   }));
 
   private unsubscribeFromGrants: Unsubscribe | null = null;
@@ -57,6 +60,7 @@ export class SessionController {
   /** The last step of every sign-in method. */
   async startSession({ customToken, ...identity }: SessionCredential): Promise<void> {
     await runRequest(() => signInWithCustomToken(this.services.firebase.auth, customToken));
+    await storeRevocationToken(identity).catch(this.services.crashReporter.reportError);
     this.openSession(identity);
     await this.waitForState(({ workspaceIds }) => workspaceIds !== null);
   }
@@ -67,10 +71,7 @@ export class SessionController {
     if (!session) return;
     const { firebase } = this.services;
     this.unsubscribeFromGrants?.();
-    // If the revocation fails, the session's only credential is still destroyed below.
-    await callFunction(firebase, 'revokeSession', { sessionId: session.sessionId }, REVOCATION_TIMEOUT_MS).catch(
-      () => undefined,
-    );
+    await revokeOwnSession(firebase, session.sessionId).catch(this.services.crashReporter.reportError);
     await (keepsUnsentData ? Promise.all([this.suspendSession(), signOut(firebase.auth)]) : this.eraseSession(session));
   }
 
@@ -105,7 +106,7 @@ export class SessionController {
   }
 
   private async handleAuthUser(user: FirebaseUser | null): Promise<void> {
-    if (!user) return this.suspendSession();
+    if (!user) return this.handleSessionLoss();
     if (this.store.getState().session?.userId === user.uid) return;
     const { claims } = await user.getIdTokenResult();
     if (this.services.firebase.auth.currentUser === user)
@@ -123,7 +124,7 @@ export class SessionController {
     previous?.dispose();
     const session = createUserSession(this.services, { userId, sessionId });
     this.services.crashReporter.setUserId(userId);
-    this.updateState({ session, workspaceIds, selectedWorkspaceId });
+    this.updateState({ session, workspaceIds, selectedWorkspaceId, endReason: null });
     this.subscribeToGrants(session);
   }
 
@@ -133,11 +134,25 @@ export class SessionController {
     if (session) await Promise.all([this.closeSession(), recordEndedSession(session)]);
   }
 
+  private async handleSessionLoss(): Promise<void> {
+    const { session } = this.store.getState();
+    if (!session) return;
+    await this.suspendSession();
+    const { userId, sessionId } = session;
+    const endReason = await callFunction(this.services.firebase, 'checkDeviceErasure', { userId, sessionId }).then(
+      (response) => response.endReason,
+      (): SessionEndReason => 'expired',
+    );
+    if (!this.store.getState().session) this.store.setState({ endReason });
+  }
+
   /** A request that fails is repeated at the next start, sign-in or reconnection. */
   private reviewRetainedData(): void {
-    eraseObsoleteUserData(this.services.firebase, () => this.store.getState().session?.userId).catch((error: unknown) =>
-      this.reportCleanupError(error),
-    );
+    const { firebase } = this.services;
+    Promise.all([
+      sendPendingRevocations(firebase),
+      eraseObsoleteUserData(firebase, () => this.store.getState().session?.userId),
+    ]).catch((error: unknown) => this.reportCleanupError(error));
   }
 
   private reportCleanupError(error: unknown): void {
@@ -147,7 +162,7 @@ export class SessionController {
   private async applyGrants(session: UserSession, workspaceIds: string[]): Promise<void> {
     const hasLostWorkspace = this.store.getState().workspaceIds?.some((id) => !workspaceIds.includes(id));
     this.updateState({ workspaceIds });
-    await Promise.all([session.clearLostWorkspaces(workspaceIds), hasLostWorkspace && clearDownloadedMedia()]);
+    await Promise.all([session.clearLostWorkspaces(workspaceIds), hasLostWorkspace && clearDownloadedMedia(), ensureRevocationToken(session.firebase, () => this.store.getState().session === session)]);
   }
 
   private async closeSession(): Promise<void> {
@@ -157,7 +172,7 @@ export class SessionController {
     session.dispose();
     this.services.crashReporter.setUserId(null);
     this.updateState({ session: null, workspaceIds: null, selectedWorkspaceId: null });
-    await Promise.all([session.storage.clearCache(), clearDownloadedMedia()]);
+    await Promise.all([session.storage.clearCache(), clearDownloadedMedia(), storeRevocationToken(null)]);
   }
 
   private subscribeToGrants(session: UserSession): void {

@@ -7,6 +7,8 @@ import { DomainError, isErrorCode, type ErrorCode } from '@domain/common/errors'
 
 const ERROR_CODES_BY_FIREBASE_CODE: Record<string, ErrorCode> = {
   'auth/email-already-in-use': 'email-in-use',
+  'auth/expired-action-code': 'email-link-invalid',
+  'auth/invalid-action-code': 'email-link-invalid',
   'auth/invalid-credential': 'credentials-invalid',
   'auth/invalid-email': 'email-invalid',
   'auth/network-request-failed': 'unreachable',

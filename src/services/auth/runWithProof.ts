@@ -1,0 +1,29 @@
+// ─── runWithProof ────────────────────────────────────────────────────────────
+// Repeats a request whose outcome is unknown with the proof of identity that it carried. A new proof can be out of
+// reach, since the request may have changed the password or deleted the account.
+
+import type { ErrorCode } from '@domain/common/errors';
+import { isTransientError, normalizeError } from '../common/normalizeError';
+
+const STALE_PROOF_CODES: ErrorCode[] = ['recent-sign-in-required', 'sso-expired'];
+
+let retainedProof: { proofKey: string; proof: unknown } | null = null;
+
+/** `proofKey` identifies what `obtainProof` would prove, and from which input. */
+export async function runWithProof<Proof, Result>(
+  proofKey: string,
+  obtainProof: () => Promise<Proof>,
+  operation: (proof: Proof) => Promise<Result>,
+): Promise<Result> {
+  const previous = retainedProof?.proofKey === proofKey ? retainedProof : null;
+  retainedProof = null;
+  const proof = previous ? (previous.proof as Proof) : await obtainProof();
+  try {
+    return await operation(proof);
+  } catch (error) {
+    if (previous && STALE_PROOF_CODES.includes(normalizeError(error).code))
+      return runWithProof(proofKey, obtainProof, operation);
+    if (isTransientError(error)) retainedProof = { proofKey, proof };
+    throw error;
+  }
+}
