@@ -30,7 +30,13 @@ const sharedOptions = {
 
 function createNodeProject(displayName, testMatch, setupFiles = []) {
   const transform = { '\\.m?[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] };
-  return { ...sharedOptions, displayName, testMatch, setupFiles, transform };
+  return {
+    ...sharedOptions,
+    displayName,
+    testMatch,
+    setupFiles: ['<rootDir>/tests/support/mockCrypto.ts', ...setupFiles],
+    transform,
+  };
 }
 
 function createPhoneProject(platform) {

@@ -29,6 +29,7 @@ export const accountDeletionCallables = {
   previewAccountDeletion: { access: 'account', request: z.object({}), response: z.array(deletionEffectSchema) },
   requestAccountDeletion: {
     access: 'account',
+    isDeduplicated: true,
     request: deletionConfirmationSchema.extend({
       reauthentication: reauthenticationSchema,
       /** The workspaces whose deletion the user was shown. No other workspace is deleted. */

@@ -40,6 +40,7 @@ export const authCallables = {
   },
   completeSecondStep: {
     access: 'public',
+    isDeduplicated: true,
     request: z.object({ challengeToken: idSchema, code: secondStepCodeSchema }),
     response: sessionCredentialSchema,
   },
@@ -60,7 +61,11 @@ export const authCallables = {
     response: z.object({ isErasureRequired: z.boolean(), endReason: z.enum(SESSION_END_REASONS).nullable() }),
   },
   /** Ends the sessions from before the latest change of the password that `passwordToken` proves. */
-  reportPasswordReset: { access: 'public', request: z.object({ passwordToken: passwordTokenSchema }), response: z.void() },
+  reportPasswordReset: {
+    access: 'public',
+    request: z.object({ passwordToken: passwordTokenSchema }),
+    response: z.void(),
+  },
   refreshEmailVerification: {
     access: 'session',
     request: z.object({}),

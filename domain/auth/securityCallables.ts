@@ -18,6 +18,7 @@ export const securityCallables = {
   createLoginCode: { access: 'session', request: z.object({}), response: z.object({ code: loginCodeSchema }) },
   exchangeLoginCode: {
     access: 'public',
+    isDeduplicated: true,
     request: z.object({ code: loginCodeSchema, device: deviceSchema }),
     response: sessionCredentialSchema,
   },
@@ -25,7 +26,12 @@ export const securityCallables = {
   /** The unfinished setup that the caller's session has started, if any. */
   getTwoStepSetup: { access: 'account', request: z.object({}), response: twoStepSetupSchema.nullable() },
   enableTwoStep: { access: 'account', request: z.object({ code: totpCodeSchema }), response: recoveryCodesSchema },
-  disableTwoStep: { access: 'account', request: reauthenticatedRequestSchema, response: z.void() },
+  disableTwoStep: {
+    access: 'account',
+    isDeduplicated: true,
+    request: reauthenticatedRequestSchema,
+    response: z.void(),
+  },
   /** `reauthentication` is not needed while the status says `canReplaceWithoutProof`. */
   regenerateRecoveryCodes: {
     access: 'account',
@@ -41,6 +47,7 @@ export const securityCallables = {
   /** Only the current password is proof: an identity provider must not be able to replace it. */
   changePassword: {
     access: 'account',
+    isDeduplicated: true,
     request: z.object({
       reauthentication: reauthenticationSchema.refine(({ proof }) => 'passwordToken' in proof),
       newPassword: newPasswordSchema,

@@ -8,8 +8,9 @@ import type { Permission } from '../access/permissions';
  * `account` is a session that may change account-wide settings: see `canManageAccount`.
  * A permission applies to the workspace in the request's `workspaceId`.
  * `timeoutMs` replaces the function's time limit of one minute.
+ * `isDeduplicated` runs a request once and answers its repeats with the first response: for a handler that is not idempotent.
  */
-export type CallableContract = { response: z.ZodType; timeoutMs?: number } & (
+export type CallableContract = { response: z.ZodType; timeoutMs?: number; isDeduplicated?: boolean } & (
   | { access: 'public' | 'session' | 'account'; request: z.ZodType }
   | { access: Permission; request: z.ZodType<{ workspaceId: string }> }
 );

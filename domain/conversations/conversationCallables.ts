@@ -14,6 +14,7 @@ export const channelDetailsSchema = z.object({ name: channelNameSchema, topic: c
 export const conversationCallables = {
   createChannel: {
     access: 'createChannels',
+    isDeduplicated: true,
     request: workspaceKeySchema.extend({ ...channelDetailsSchema.shape, isPublic: z.boolean() }),
     response: conversationKeySchema,
   },
@@ -28,7 +29,7 @@ export const conversationCallables = {
     response: z.void(),
   },
   joinChannel: { access: 'readPublicChannels', request: conversationKeySchema, response: z.void() },
-  leaveChannel: { access: 'openWorkspace', request: conversationKeySchema, response: z.void() },
+  leaveChannel: { access: 'openWorkspace', isDeduplicated: true, request: conversationKeySchema, response: z.void() },
   addChannelMembers: {
     access: 'editChannels',
     request: conversationKeySchema.extend({

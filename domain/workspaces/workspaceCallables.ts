@@ -26,6 +26,7 @@ export type InvitePreview = z.output<typeof invitePreviewSchema>;
 export const workspaceCallables = {
   createWorkspace: {
     access: 'account',
+    isDeduplicated: true,
     request: z.object({ name: workspaceNameSchema }),
     response: workspaceKeySchema,
   },
@@ -46,9 +47,10 @@ export const workspaceCallables = {
     response: z.void(),
   },
   removeWorkspaceMember: { access: 'manageMembers', request: memberKeySchema, response: z.void() },
-  leaveWorkspace: { access: 'openWorkspace', request: workspaceKeySchema, response: z.void() },
+  leaveWorkspace: { access: 'openWorkspace', isDeduplicated: true, request: workspaceKeySchema, response: z.void() },
   createInvite: {
     access: 'manageInvites',
+    isDeduplicated: true,
     request: workspaceKeySchema.extend({ lifetimeDays: z.literal(INVITE_LIFETIME_DAYS) }),
     response: inviteSchema,
   },

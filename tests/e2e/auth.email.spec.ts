@@ -116,7 +116,8 @@ test('a sign-out without a connection ends the session once there is one', async
 }) => {
   expectedErrors.push(CONNECTION_ERROR_PATTERN);
   const countSessions = async () =>
-    Object.keys((await backend.dependencies.firestore.doc(`sessionGrants/${team.bo.userId}`).get()).get('sessions')).length;
+    Object.keys((await backend.dependencies.firestore.doc(`sessionGrants/${team.bo.userId}`).get()).get('sessions'))
+      .length;
   const page = await openDevice(team.bo, '/settings');
   await getButton(page, 'Sign out').click();
   await page.context().setOffline(true);

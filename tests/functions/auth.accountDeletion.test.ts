@@ -234,11 +234,11 @@ test('a removal before SSO was turned on also outlasts the account', async () =>
   expect(await getOutcome(signInWithSso(company, { email: member.email }))).toBe('sso-invite-required');
 });
 
-test('without an encryption key a former member deletes their account, and its devices are told to erase their data', async () => {
+test('a former member’s deletion never skips the removal record, and its devices are told to erase their data', async () => {
   const keylessBackend = new LocalBackend({ getEncryptionKey: () => readSettings('encryption', {}) });
-  const { bo, workspaceId } = await createTeam(keylessBackend);
+  const { bo, workspaceId } = await createTeam(backend);
   await keylessBackend.callFunction(bo, 'leaveWorkspace', { workspaceId });
-  await keylessBackend.callFunction(bo, 'requestAccountDeletion', {
+  const keylessDeletion = keylessBackend.callFunction(bo, 'requestAccountDeletion', {
     confirmation: 'DELETE',
     reauthentication: {
       proof: { kind: 'password', passwordToken: await fetchPasswordToken(bo.email) },
@@ -246,6 +246,8 @@ test('without an encryption key a former member deletes their account, and its d
     },
     acknowledgedWorkspaceIds: [],
   });
+  expect(await getOutcome(keylessDeletion)).toBe('not-configured');
+  expect(await deleteAccount(bo)).toBe('ok');
 
   const checkErasure = () => backend.callFunction(null, 'checkDeviceErasure', { userId: bo.userId, sessionId: null });
   expect(await checkErasure()).toEqual({ isErasureRequired: true, endReason: 'accountDeleted' });

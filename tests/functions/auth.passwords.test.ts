@@ -22,7 +22,8 @@ async function resetPassword({ email }) {
 test('the report of a reset ends the older sessions at once, and needs the new password', async () => {
   const account = await backend.createAccount('Ana');
   await resetPassword(account);
-  const reportReset = (passwordToken) => getOutcome(backend.callFunction(null, 'reportPasswordReset', { passwordToken }));
+  const reportReset = (passwordToken) =>
+    getOutcome(backend.callFunction(null, 'reportPasswordReset', { passwordToken }));
   expect(await reportReset('not-a-token')).toBe('recent-sign-in-required');
   expect(await reportReset(await fetchPasswordToken(account.email, NEW_PASSWORD))).toBe('ok');
   expect([await checkAccess(account), await getEndReason(account)]).toEqual(['session-expired', 'passwordChanged']);

@@ -34,7 +34,9 @@ test('enabling revokes other sessions, stores no plaintext, and cannot be repeat
   const storedText = JSON.stringify(await readDocument('twoStepSecrets', account.userId));
   expect([account.secret, ...account.recoveryCodes].filter((text) => storedText.includes(text))).toEqual([]);
   const request = await createReauthentication(account, account.recoveryCodes[0]);
-  expect(await getOutcome(backend.callFunction(account, 'startTwoStepSetup', request))).toBe('two-step-already-enabled');
+  expect(await getOutcome(backend.callFunction(account, 'startTwoStepSetup', request))).toBe(
+    'two-step-already-enabled',
+  );
 });
 
 test('an authenticator code, a recovery code and a challenge each work once', async () => {

@@ -24,6 +24,9 @@ export async function findEmailLink(email: string, requestType: string): Promise
   return oobCodes.findLast((code) => code.email === email && code.requestType === requestType).oobLink;
 }
 
-export async function createPasswordReauthentication({ email }: { email: string }, secondStepCode: string | null = null) {
+export async function createPasswordReauthentication(
+  { email }: { email: string },
+  secondStepCode: string | null = null,
+) {
   return { proof: { kind: 'password' as const, passwordToken: await fetchPasswordToken(email) }, secondStepCode };
 }

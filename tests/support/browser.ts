@@ -54,7 +54,10 @@ export function getConversationUrl({ workspaceId, conversationId }: Conversation
 }
 
 /** Signs in without the sign-in screens, on a page that shows the signed-out app. */
-export async function startSession(page: Page, { customToken, userId, sessionId, revocationToken }: SessionCredential): Promise<void> {
+export async function startSession(
+  page: Page,
+  { customToken, userId, sessionId, revocationToken }: SessionCredential,
+): Promise<void> {
   await getButton(page, 'Email sign-in').waitFor();
   await page.evaluate(
     (credential) =>

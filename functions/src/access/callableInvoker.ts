@@ -19,6 +19,7 @@ import type {
 } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
+import { deduplicateRequests } from './requestDeduplication';
 
 async function authenticateCaller({ firestore }: Dependencies, claims: TokenClaims | null): Promise<SessionCaller> {
   if (claims?.sessionId === undefined) throw new DomainError('session-expired', 'The token has no sessionId claim');
@@ -70,11 +71,16 @@ async function authorizeCall(
 }
 
 export function createCallableInvoker(handlers: CallableHandlers, dependencies: Dependencies): CallableInvoker {
-  return async <Name extends CallableName>(name: Name, input: unknown, claims: TokenClaims | null) => {
+  const invokeCallable: CallableInvoker = async <Name extends CallableName>(
+    name: Name,
+    input: unknown,
+    claims: TokenClaims | null,
+  ) => {
     const { request, caller } = await authorizeCall(dependencies, callableContracts[name], input, claims);
     return handlers[name](request as CallableRequest<Name>, {
       ...dependencies,
       caller: caller as CallerByAccess[CallableAccess<Name>],
     });
   };
+  return deduplicateRequests(invokeCallable, dependencies);
 }

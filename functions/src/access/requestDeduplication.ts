@@ -54,15 +54,16 @@ async function acquireReceipt(
 
 export function deduplicateRequests(invokeCallable: CallableInvoker, dependencies: Dependencies): CallableInvoker {
   return async <Name extends CallableName>(name: Name, input: unknown, claims: Parameters<CallableInvoker>[2]) => {
-    const { deduplication, timeoutMs = MINUTE_MS }: CallableContract = callableContracts[name];
-    const idempotencyKey = deduplication && keyedRequestSchema.safeParse(input).data?.idempotencyKey;
+    const { isDeduplicated, timeoutMs = MINUTE_MS }: CallableContract = callableContracts[name];
+    const idempotencyKey = isDeduplicated && keyedRequestSchema.safeParse(input).data?.idempotencyKey;
     if (!idempotencyKey) return invokeCallable(name, input, claims);
 
     const id = hashText(JSON.stringify([name, claims, idempotencyKey]));
     const keySource = { getEncryptionKey: () => Buffer.from(hashText(idempotencyKey), 'hex') };
     const reference = getCollection(dependencies.firestore, REQUEST_RECEIPTS_PATH).doc(id);
     const storedResponse = await acquireReceipt(dependencies, reference, timeoutMs);
-    if (storedResponse !== null) return JSON.parse(decryptSecret(keySource, id, storedResponse)) as CallableResponse<Name>;
+    if (storedResponse !== null)
+      return JSON.parse(decryptSecret(keySource, id, storedResponse)) as CallableResponse<Name>;
 
     const response = await invokeCallable(name, input, claims).catch(async (error: unknown) => {
       await reference.delete();

@@ -5,7 +5,13 @@ import { refreshEmailVerification } from './emailVerification';
 import { createLoginCode, exchangeLoginCode } from './loginCodes';
 import { reportPasswordReset } from './passwordResets';
 import { exchangePasswordToken } from './passwordSignIn';
-import { checkDeviceErasure, getRevocationToken, revokeAccountSessions, revokeSession, revokeSessionByToken } from './sessionRevocation';
+import {
+  checkDeviceErasure,
+  getRevocationToken,
+  revokeAccountSessions,
+  revokeSession,
+  revokeSessionByToken,
+} from './sessionRevocation';
 import { completeSecondStep } from './signInChallenges';
 
 export const authHandlers = {

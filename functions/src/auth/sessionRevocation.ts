@@ -36,7 +36,12 @@ export const revokeSessionByToken: CallableHandler<'revokeSessionByToken'> = asy
   const expectedToken = computeRevocationToken(context, userId, sessionId);
   if (!timingSafeEqual(Buffer.from(revocationToken), Buffer.from(expectedToken)))
     throw new DomainError('access-denied', `revocationToken does not belong to sessionId ${sessionId}`);
-  await rebuildSessionGrants(context, userId, (sessions) => omit(sessions, [sessionId]), () => null);
+  await rebuildSessionGrants(
+    context,
+    userId,
+    (sessions) => omit(sessions, [sessionId]),
+    () => null,
+  );
 };
 
 export const revokeAccountSessions: CallableHandler<'revokeAccountSessions'> = ({ sessionIds }, context) =>

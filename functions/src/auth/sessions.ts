@@ -110,5 +110,10 @@ export async function createSession(
   await rebuildSessionGrants(dependencies, userId, addSession, (session) =>
     isStale(session) ? 'passwordChanged' : 'sessionLimit',
   );
-  return { userId, sessionId, revocationToken: computeRevocationToken(dependencies, userId, sessionId), customToken: await dependencies.auth.createCustomToken(userId, { sessionId }) };
+  return {
+    userId,
+    sessionId,
+    revocationToken: computeRevocationToken(dependencies, userId, sessionId),
+    customToken: await dependencies.auth.createCustomToken(userId, { sessionId }),
+  };
 }

@@ -28,7 +28,12 @@ export function decryptSecret({ getEncryptionKey }: KeySource, ownerId: string, 
 }
 
 /** HMAC-SHA-256 in hexadecimal, under a key that is derived for `ownerId` and `purpose`. */
-export function computeKeyedHash({ getEncryptionKey }: KeySource, ownerId: string, purpose: string, text: string): string {
+export function computeKeyedHash(
+  { getEncryptionKey }: KeySource,
+  ownerId: string,
+  purpose: string,
+  text: string,
+): string {
   const key = Buffer.from(hkdfSync('sha256', getEncryptionKey(), ownerId, purpose, HASH_KEY_LENGTH));
   return createHmac('sha256', key).update(text).digest('hex');
 }

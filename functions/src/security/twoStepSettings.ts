@@ -84,7 +84,12 @@ export const enableTwoStep: CallableHandler<'enableTwoStep'> = async ({ code }, 
     transaction.update(getCollection(firestore, USERS_PATH).doc(userId), { totpEnabled: true });
     return codes;
   });
-  await rebuildSessionGrants(context, userId, (sessions) => pick(sessions, [sessionId]), () => 'twoStepEnabled');
+  await rebuildSessionGrants(
+    context,
+    userId,
+    (sessions) => pick(sessions, [sessionId]),
+    () => 'twoStepEnabled',
+  );
   return { recoveryCodes };
 };
 

@@ -50,8 +50,7 @@ export async function findRemoval(
 ): Promise<Removal | null> {
   const hashes = hashIdentifiers(dependencies, workspaceId, identifiers);
   const records = getCollection(dependencies.firestore, getRemovalRecordsPath(workspaceId));
-  const matches =
-(await transaction.get(records.where('identifierHashes', 'array-contains-any', hashes))).docs;
+  const matches = (await transaction.get(records.where('identifierHashes', 'array-contains-any', hashes))).docs;
   const removalTimes = matches.map((match) => match.data().removedAt);
   if (member?.status === 'removed') removalTimes.push(member.updatedAt);
   if (removalTimes.length === 0) return null;

@@ -35,7 +35,11 @@ export function RecoveryCodesCard({ recoveryCodes }: { recoveryCodes: string[] }
   const confirmation = useCallable('confirmRecoveryCodesSaved', closeScreen);
   return (
     <FormCard
-      form={{ submitForm: () => confirmation.mutate({}), isSubmitting: confirmation.isPending, submissionError: undefined }}
+      form={{
+        submitForm: () => confirmation.mutate({}),
+        isSubmitting: confirmation.isPending,
+        submissionError: undefined,
+      }}
       title={t('security.recovery.saveTitle')}
       description={t('security.recovery.saveDescription')}
       submitLabel={t('security.recovery.done')}

@@ -25,7 +25,10 @@ export function TwoStepRows({ isEnabled }: { isEnabled: boolean }): ReactElement
           icon="document-lock-outline"
           title={t('security.recovery.title')}
           description={
-            data && (data.isSaved ? t('security.recovery.unusedCount', { count: data.unusedCount, total: RECOVERY_CODE_COUNT }) : t('security.recovery.unsaved'))
+            data &&
+            (data.isSaved
+              ? t('security.recovery.unusedCount', { count: data.unusedCount, total: RECOVERY_CODE_COUNT })
+              : t('security.recovery.unsaved'))
           }
           onPress={() => navigation.navigate('RecoveryCodes')}
         />

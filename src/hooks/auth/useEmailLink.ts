@@ -21,7 +21,12 @@ interface ResetLinkState {
 
 /** A code works once, so its result is never fetched again. */
 function useLinkQuery<Data>(linkCode: string, sendRequest: () => Promise<Data>): UseQueryResult<Data> {
-  return useQuery({ queryKey: [ACCOUNT_SCOPE, 'emailLink', linkCode], queryFn: () => linkCode ? sendRequest() : Promise.reject(new DomainError('email-link-invalid', 'linkCode is empty')), staleTime: Infinity });
+  return useQuery({
+    queryKey: [ACCOUNT_SCOPE, 'emailLink', linkCode],
+    queryFn: () =>
+      linkCode ? sendRequest() : Promise.reject(new DomainError('email-link-invalid', 'linkCode is empty')),
+    staleTime: Infinity,
+  });
 }
 
 export function useResetLink(linkCode: string): ResetLinkState {
@@ -30,7 +35,8 @@ export function useResetLink(linkCode: string): ResetLinkState {
   return {
     email: useLinkQuery(linkCode, () => fetchResetLinkEmail(firebase, linkCode)),
     isComplete,
-    setPassword: (credentials) => completePasswordReset(firebase, linkCode, credentials).then(() => setIsComplete(true)),
+    setPassword: (credentials) =>
+      completePasswordReset(firebase, linkCode, credentials).then(() => setIsComplete(true)),
   };
 }
 

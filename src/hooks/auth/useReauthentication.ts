@@ -2,6 +2,7 @@
 // The state behind ReauthenticationFields. A form calls `runReauthenticated` in its `onSubmit`.
 
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useId } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import type { IdentityProof, Reauthentication } from '@domain/auth/reauthentication';
@@ -10,6 +11,7 @@ import { currentPasswordSchema } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
 import { useServices } from '@/context/ServicesContext';
 import { fetchPasswordToken } from '@/services/auth/passwordAuth';
+import { runWithProof } from '@/services/auth/runWithProof';
 import { normalizeError } from '@/services/common/normalizeError';
 import { callFunction } from '@/services/common/requests';
 import { requestSsoProof } from '../sso/requestSsoProof';
@@ -33,6 +35,7 @@ export function useReauthentication(): ReauthenticationState {
   const usesSso = Boolean(useSessionGrants().currentSession?.ssoWorkspaceId);
   const user = useCurrentUser();
   const isSecondStepRequired = user?.totpEnabled === true;
+  const formId = useId();
   const schema = z.object({
     password: usesSso ? z.string() : currentPasswordSchema,
     secondStepCode: isSecondStepRequired ? secondStepCodeSchema : z.string(),
@@ -51,8 +54,14 @@ export function useReauthentication(): ReauthenticationState {
   const runReauthenticated: ReauthenticationState['runReauthenticated'] = (operation) =>
     form.handleSubmit(async ({ password, secondStepCode }) => {
       try {
-        const proof = await obtainProof(password);
-        await operation({ proof, secondStepCode: isSecondStepRequired ? secondStepCode : null });
+        await runWithProof(
+          JSON.stringify([formId, password]),
+          async () => ({
+            proof: await obtainProof(password),
+            secondStepCode: isSecondStepRequired ? secondStepCode : null,
+          }),
+          operation,
+        );
       } catch (error) {
         const { code } = normalizeError(error);
         if (code === 'credentials-invalid') form.setError('password', { message: 'password-incorrect' });

@@ -42,7 +42,10 @@ export function useTwoStepSetup(): TwoStepSetupState {
     setup,
     recoveryCodes,
     startSetup: async (reauthentication) => {
-      queryClient.setQueryData(SETUP_QUERY_KEY, await callFunction(firebase, 'startTwoStepSetup', { reauthentication }));
+      queryClient.setQueryData(
+        SETUP_QUERY_KEY,
+        await callFunction(firebase, 'startTwoStepSetup', { reauthentication }),
+      );
     },
     completeSetup: async (request) => {
       try {

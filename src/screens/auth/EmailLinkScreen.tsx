@@ -60,7 +60,11 @@ function ResetForm({ linkCode }: { linkCode: string }): ReactElement {
   if (email.data === undefined) return <PendingLink isReset error={email.error} onRetry={email.refetch} />;
   if (isComplete) {
     return (
-      <EmptyState icon="checkmark-circle-outline" title={t('security.passwordChanged')} description={t('auth.link.devicesSignedOut')}>
+      <EmptyState
+        icon="checkmark-circle-outline"
+        title={t('security.passwordChanged')}
+        description={t('auth.link.devicesSignedOut')}
+      >
         <NextStepButton signedOutRoute="EmailSignIn" />
       </EmptyState>
     );

@@ -23,7 +23,11 @@ function ReplacementStep(): ReactElement {
   if (status.data.canReplaceWithoutProof) {
     return (
       <TitledCard title={title} description={t('security.recovery.unsavedDescription')}>
-        <Button label={t('security.recovery.regenerate')} isLoading={replacement.isPending} onPress={() => replacement.mutate()} />
+        <Button
+          label={t('security.recovery.regenerate')}
+          isLoading={replacement.isPending}
+          onPress={() => replacement.mutate()}
+        />
       </TitledCard>
     );
   }

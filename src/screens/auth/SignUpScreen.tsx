@@ -23,7 +23,12 @@ export function SignUpScreen(): ReactElement {
   const form = useSchemaForm({
     schema: signUpSchema,
     defaultValues: { displayName: '', email: '', password: '' },
-    fieldsByErrorCode: { 'email-in-use': 'email', 'email-invalid': 'email', 'password-common': 'password', 'password-length': 'password' },
+    fieldsByErrorCode: {
+      'email-in-use': 'email',
+      'email-invalid': 'email',
+      'password-common': 'password',
+      'password-length': 'password',
+    },
     onSubmit: async (account) => completeSignIn(await signUpWithPassword(firebase, account)),
   });
   return (

@@ -5,7 +5,7 @@
 import type { ErrorCode } from '@domain/common/errors';
 import { isTransientError, normalizeError } from '../common/normalizeError';
 
-const STALE_PROOF_CODES: ErrorCode[] = ['recent-sign-in-required', 'sso-expired'];
+const STALE_PROOF_CODES: ErrorCode[] = ['recent-sign-in-required', 'second-step-invalid', 'sso-expired'];
 
 let retainedProof: { proofKey: string; proof: unknown } | null = null;
 

@@ -14,7 +14,12 @@ import { callFunction, runRequest } from '../common/requests';
 import { eraseObsoleteUserData, eraseUserData, recordEndedSession } from '../session/retainedData';
 import { createUserSession, type SessionIdentity, type UserSession } from '../session/userSession';
 import { clearDownloadedMedia, clearOutgoingMedia } from './clearMediaCache';
-import { ensureRevocationToken, revokeOwnSession, sendPendingRevocations, storeRevocationToken } from './sessionRevocations';
+import {
+  ensureRevocationToken,
+  revokeOwnSession,
+  sendPendingRevocations,
+  storeRevocationToken,
+} from './sessionRevocations';
 import { readStoredSession, writeStoredSession, type StoredSession } from './storedSession';
 
 const GRANTS_RESTART_DELAY_MS = 5 * SECOND_MS;
@@ -162,7 +167,11 @@ export class SessionController {
   private async applyGrants(session: UserSession, workspaceIds: string[]): Promise<void> {
     const hasLostWorkspace = this.store.getState().workspaceIds?.some((id) => !workspaceIds.includes(id));
     this.updateState({ workspaceIds });
-    await Promise.all([session.clearLostWorkspaces(workspaceIds), hasLostWorkspace && clearDownloadedMedia(), ensureRevocationToken(session.firebase, () => this.store.getState().session === session)]);
+    await Promise.all([
+      session.clearLostWorkspaces(workspaceIds),
+      hasLostWorkspace && clearDownloadedMedia(),
+      ensureRevocationToken(session.firebase, () => this.store.getState().session === session),
+    ]);
   }
 
   private async closeSession(): Promise<void> {

@@ -56,5 +56,5 @@ export function isConnectionError(error: unknown): boolean {
 /** Whether the same request can succeed later: the failure was the connection's or the server's. */
 export function isTransientError(error: unknown): boolean {
   const { code } = normalizeError(error);
-  return isConnectionError(error) || code === 'server-error' || code === 'server-updating';
+  return isConnectionError(error) || ['server-error', 'server-updating', 'request-in-progress'].includes(code);
 }

@@ -5,11 +5,13 @@ import { httpsCallable } from 'firebase/functions';
 import pTimeout from 'p-timeout';
 import { formatCallablePath } from '@domain/callableRoutes';
 import { callableContracts, type CallableInput, type CallableName, type CallableResponse } from '@domain/callables';
+import type { CallableContract } from '@domain/common/contract';
 import { SECOND_MS } from '@domain/common/durations';
 import type { DomainError } from '@domain/common/errors';
 import { parseInput } from '@domain/common/validation';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { assertOnline } from './connectivity';
+import { runWithIdempotencyKey } from './idempotencyKeys';
 import { normalizeError } from './normalizeError';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
@@ -43,7 +45,8 @@ export async function callFunction<Name extends CallableName>(
   input: CallableInput<Name>,
   timeoutMs: number = CALLABLE_TIMEOUT_MS,
 ): Promise<CallableResponse<Name>> {
-  parseInput(callableContracts[name].request, input);
+  const contract: CallableContract = callableContracts[name];
+  parseInput(contract.request, input);
   const callable = httpsCallable<CallableInput<Name>, CallableResponse<Name>>(
     firebase.functions,
     formatCallablePath(name),
@@ -51,8 +54,11 @@ export async function callFunction<Name extends CallableName>(
       timeout: timeoutMs,
     },
   );
+  const sendRequest = async (data: CallableInput<Name>): Promise<CallableResponse<Name>> =>
+    (await runRequest(() => callable(data), timeoutMs)).data;
   try {
-    return (await runRequest(() => callable(input), timeoutMs)).data;
+    if (!contract.isDeduplicated) return await sendRequest(input);
+    return await runWithIdempotencyKey([name, input], (idempotencyKey) => sendRequest({ ...input, idempotencyKey }));
   } catch (error) {
     for (const onError of callableErrorListeners) onError(normalizeError(error));
     throw error;

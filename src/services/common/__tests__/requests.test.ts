@@ -36,7 +36,10 @@ const createWorkspace = () => callFunction(firebase, 'createWorkspace', { name: 
 
 test('a request reaches the callable that it names', async () => {
   await connectRouter(async (name, input) => ({ name, input }));
-  expect(await createWorkspace()).toEqual({ name: 'createWorkspace', input: { name: 'Northwind' } });
+  expect(await createWorkspace()).toEqual({
+    name: 'createWorkspace',
+    input: { name: 'Northwind', idempotencyKey: expect.any(String) },
+  });
 });
 
 test('a refusal keeps its code and values', async () => {

@@ -1,0 +1,4 @@
+// ─── mockCrypto ──────────────────────────────────────────────────────────────
+// Replaces expo-crypto, a native module, in the projects that run in Node.
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
