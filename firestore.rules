@@ -55,6 +55,12 @@ service cloud.firestore {
       return value == null || (value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}'));
     }
 
+    // ─── Server status ───────────────────────────────────────────────────────
+
+    match /system/status {
+      allow get: if hasSession();
+    }
+
     // ─── Accounts ────────────────────────────────────────────────────────────
 
     match /sessionGrants/{userId} {

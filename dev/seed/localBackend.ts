@@ -36,7 +36,10 @@ export class LocalBackend {
     if (!process.env.FIRESTORE_EMULATOR_HOST)
       throw new Error('FIRESTORE_EMULATOR_HOST is not set: run through an npm script that starts the stack');
     this.dependencies = {
-      ...createDevelopmentDependencies(getApps()[0] ?? initializeApp({ projectId: DEMO_PROJECT_ID })),
+      ...createDevelopmentDependencies(
+        getApps().find(({ options }) => options.projectId === DEMO_PROJECT_ID) ??
+          initializeApp({ projectId: DEMO_PROJECT_ID }),
+      ),
       ...overrides,
     };
   }

@@ -11,11 +11,9 @@ import { getServiceUrl } from '../stackAddresses';
 import { SSO_TEST_LOGIN, TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
 import { assertStackCanStart } from './emulators';
 import { runLauncher, waitUntil } from './processSupervisor';
-import { applyStackEnvironment, getStackPath } from './stackEnvironment';
+import { applyStackEnvironment, DEVELOPMENT_PORT_BASE, getStackPath } from './stackEnvironment';
 import { startBackend } from './startBackend';
 import { startScheduler } from './startScheduler';
-
-const DEFAULT_PORT_BASE = 8100;
 
 async function seedIfEmpty(backend: LocalBackend): Promise<void> {
   const { users } = await backend.dependencies.auth.listUsers(1);
@@ -41,7 +39,7 @@ Press Ctrl-C to stop. The data is kept for the next run.
 
 runLauncher(async (supervisor) => {
   const { host, reset } = parseArgs({ options: { host: { type: 'string' }, reset: { type: 'boolean' } } }).values;
-  const address = applyStackEnvironment(DEFAULT_PORT_BASE, host);
+  const address = applyStackEnvironment(DEVELOPMENT_PORT_BASE, host);
   const webUrl = getServiceUrl(address, 'web');
   await assertStackCanStart();
   const dataDirectory = getStackPath('data');

@@ -3,9 +3,11 @@
 
 import path from 'node:path';
 import { z } from 'zod';
-import { createStackAddress, DEMO_PROJECT_ID, type StackAddress } from '../stackAddresses';
+import { createStackAddress, DEMO_PROJECT_ID, getServiceUrl, type StackAddress } from '../stackAddresses';
 
 export const LOOPBACK_HOST = '127.0.0.1';
+/** The default of `npm run dev`. */
+export const DEVELOPMENT_PORT_BASE = 8100;
 
 const portBaseSchema = z.coerce.number().int().min(1024).max(65000);
 
@@ -38,4 +40,16 @@ export function applyStackEnvironment(defaultPortBase: number, host: string = LO
     EXPO_UNSTABLE_HEADLESS: '1',
   });
   return address;
+}
+
+/** Points this process at a stack that another one started, and resolves to its project id. */
+export async function connectRunningStack(): Promise<string> {
+  const { HALYARD_HOST }: NodeJS.Dict<string> = process.env;
+  const firestoreUrl = getServiceUrl(applyStackEnvironment(DEVELOPMENT_PORT_BASE, HALYARD_HOST), 'firestore');
+  await fetch(firestoreUrl).catch((cause: unknown) => {
+    throw new Error(`No emulator answers at ${firestoreUrl}. Start \`npm run dev\`, or set HALYARD_PORT_BASE.`, {
+      cause,
+    });
+  });
+  return DEMO_PROJECT_ID;
 }

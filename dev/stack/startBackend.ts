@@ -1,10 +1,12 @@
 // ─── startBackend ────────────────────────────────────────────────────────────
-// Starts everything that the app talks to: the emulators and the stand-in servers.
+// Starts everything that the app talks to: the emulators and the stand-in servers. Kept data is migrated.
 
+import { runMigrations } from '@functions/migrations/runMigrations';
 import { handleLinkSiteRequest } from '../links/linkSite';
 import { startObjectServer } from '../media/startObjectServer';
 import { createFakeModelServer } from '../notes/fakeModelServer';
 import { createFakePushGateway } from '../push/fakePushGateway';
+import { LocalBackend } from '../seed/localBackend';
 import { createIdentityProvider } from '../sso/identityProvider';
 import { startEmulators, type EmulatorOptions } from './emulators';
 import { startHttpServer } from './httpServers';
@@ -17,4 +19,5 @@ export async function startBackend(supervisor: ProcessSupervisor, options: Emula
   await startHttpServer(supervisor, 'pushGateway', createFakePushGateway());
   if (options.hasFunctions) await startHttpServer(supervisor, 'identityProvider', await createIdentityProvider());
   await startEmulators(supervisor, options);
+  if (options.hasFunctions) await runMigrations(new LocalBackend().dependencies, console.log);
 }

@@ -11,8 +11,11 @@ import { createCallableInvoker } from './access/callableInvoker';
 import { createNotificationHandler } from './billing/storeNotifications';
 import { callableHandlers } from './callableHandlers';
 import { createCallableRouter } from './callableRouter';
+import type { CallableInvoker } from './common/callable';
 import type { Dependencies, HttpHandler } from './common/dependencies';
 import { runTrigger, type DocumentChange, type FunctionResources, type Trigger } from './common/trigger';
+import { requeueDueJobs } from './jobs/jobStore';
+import { assertMigrated, isMigrated } from './migrations/migrationJob';
 import { runDueHandlers } from './scheduledHandlers';
 import { handleSsoCallback } from './sso/ssoCallback';
 import { triggers } from './triggers';
@@ -20,6 +23,7 @@ import { triggers } from './triggers';
 type FunctionOptions = Omit<FunctionResources, 'hasSecrets'> & { secrets: string[] };
 
 const DEFAULT_RESOURCES = { maxInstances: 10, memory: '512MiB', timeoutSeconds: 60 } as const;
+const UPDATING_TEXT = 'Halyard is updating. Please try again in a few minutes.';
 
 const callableRouters: Record<CallableRouterName, FunctionResources> = {
   routeCallable: { hasSecrets: true, maxInstances: 20 },
@@ -42,8 +46,12 @@ function createTriggerFunction(
   const availableDependencies = trigger.hasSecrets
     ? dependencies
     : (pick(dependencies, ['auth', 'clock', 'firestore']) as Dependencies);
+  const handleChange: Trigger['handleChange'] = async (...parameters) => {
+    if (!trigger.isActiveDuringMigration) await assertMigrated(dependencies.firestore);
+    return trigger.handleChange(...parameters);
+  };
   const handleEvent = (time: string, change: DocumentChange): Promise<void> =>
-    runTrigger(availableDependencies, trigger, change, Date.parse(time));
+    runTrigger(availableDependencies, { ...trigger, handleChange }, change, Date.parse(time));
   const options = { ...functionOptions, document: trigger.document, retry: true };
   if (trigger.eventType === 'delete')
     return onDocumentDeleted(options, ({ time, params, data }) =>
@@ -63,19 +71,27 @@ export function createFunctions(dependencies: Dependencies, secretNames: string[
     secrets: resources.hasSecrets ? secretNames : [],
   });
   const invokeCallable = createCallableInvoker(callableHandlers, dependencies);
+  const invokeWhenMigrated: CallableInvoker = async (name, input, claims) => {
+    await assertMigrated(dependencies.firestore);
+    return invokeCallable(name, input, claims);
+  };
   return {
     ...mapValues(callableRouters, (resources, routerName) =>
-      onCall(getOptions(resources), createCallableRouter(routerName, invokeCallable)),
+      onCall(getOptions(resources), createCallableRouter(routerName, invokeWhenMigrated)),
     ),
     ...mapValues(httpHandlers, (handleRequest) =>
-      onRequest(getOptions({ hasSecrets: true }), (request, response) =>
-        handleRequest(dependencies, request, response),
-      ),
+      onRequest(getOptions({ hasSecrets: true }), async (request, response) => {
+        if (await isMigrated(dependencies.firestore)) await handleRequest(dependencies, request, response);
+        else response.status(503).type('text').send(UPDATING_TEXT);
+      }),
     ),
     ...mapValues(triggers, (trigger) => createTriggerFunction(dependencies, trigger, getOptions(trigger))),
     runSchedule: onSchedule(
       { ...getOptions({ hasSecrets: true, maxInstances: 2, timeoutSeconds: 540 }), schedule: '* * * * *' },
-      ({ scheduleTime }) => runDueHandlers(dependencies, Date.parse(scheduleTime)),
+      async ({ scheduleTime }) => {
+        if (await isMigrated(dependencies.firestore)) await runDueHandlers(dependencies, Date.parse(scheduleTime));
+        else await requeueDueJobs(dependencies);
+      },
     ),
   };
 }

@@ -7,8 +7,8 @@ import { scanPasswordResets } from './auth/passwordResets';
 import { refreshExpiredEntitlements } from './billing/entitlements';
 import { removeStaleCallConnections } from './calls/callTimeouts';
 import type { Dependencies } from './common/dependencies';
+import { enqueueJob, requeueDueJobs, type JobDefinition } from './jobs/jobStore';
 import { releaseAbandonedUploads } from './media/attachmentLifecycle';
-import { runPurgeJobs } from './purge/purgeJobs';
 import { sendDueReminders } from './saved/sendDueReminders';
 import { announceDueTasks } from './tasks/announceDueTasks';
 
@@ -22,20 +22,38 @@ export const scheduledHandlers: Record<string, ScheduledHandler> = {
   announceDueTasks: { intervalMinutes: 15, runHandler: announceDueTasks },
   refreshExpiredEntitlements: { intervalMinutes: 60, runHandler: refreshExpiredEntitlements },
   releaseAbandonedUploads: { intervalMinutes: 60, runHandler: releaseAbandonedUploads },
-  runPurgeJobs: { intervalMinutes: 15, runHandler: runPurgeJobs },
+  requeueDueJobs: { intervalMinutes: 1, runHandler: requeueDueJobs },
   removeStaleCallConnections: { intervalMinutes: 1, runHandler: removeStaleCallConnections },
   scanPasswordResets: { intervalMinutes: 2, runHandler: scanPasswordResets },
   sendDueReminders: { intervalMinutes: 1, runHandler: sendDueReminders },
 };
 
-/** Runs the handlers whose interval divides the minute of `scheduleTime`. A failure of one does not stop the others. */
+export const scheduledJob: JobDefinition<{ name: string }> = {
+  kind: 'scheduled',
+  runStep: async (dependencies, { name }) => {
+    await scheduledHandlers[name]?.runHandler(dependencies);
+    return { nextCursor: null };
+  },
+};
+
+/** Cloud Scheduler starts no run before the previous one has ended, so the infrequent, slower handlers run as jobs. */
+function startHandler(dependencies: Dependencies, name: string, handler: ScheduledHandler): Promise<void> {
+  if (handler.intervalMinutes === 1) return handler.runHandler(dependencies);
+  return dependencies.firestore.runTransaction((transaction) =>
+    Promise.resolve(enqueueJob(dependencies, transaction, scheduledJob, name, { name })),
+  );
+}
+
+/** Starts the handlers whose interval divides the minute of `scheduleTime`. A failure of one does not stop the others. */
 export async function runDueHandlers(dependencies: Dependencies, scheduleTime: number): Promise<void> {
   const minuteIndex = Math.floor(scheduleTime / MINUTE_MS);
   await Promise.all(
     Object.entries(scheduledHandlers)
       .filter(([, { intervalMinutes }]) => minuteIndex % intervalMinutes === 0)
-      .map(([name, { runHandler }]) =>
-        runHandler(dependencies).catch((error: unknown) => logError(`Scheduled handler ${name} failed`, error)),
+      .map(([name, handler]) =>
+        startHandler(dependencies, name, handler).catch((error: unknown) =>
+          logError(`Scheduled handler ${name} failed`, error),
+        ),
       ),
   );
 }

@@ -1,13 +1,17 @@
 // ─── triggers ────────────────────────────────────────────────────────────────
 // The Firestore triggers by function name. Each is a deployed function, so a collection has at most one.
 
+import { SECOND_MS } from '@domain/common/durations';
 import { handleUserUpdate } from './auth/userTrigger';
 import { handleCallChange } from './calls/callTrigger';
 import { removeFormerMemberConnection, removeRevokedConnections } from './calls/removeLostConnections';
 import { decodeSnapshot } from './common/decodeSnapshot';
 import { defineTrigger, type Trigger } from './common/trigger';
+import { jobDefinitions } from './jobDefinitions';
+import { JOB_LEASE_MS, MAX_JOB_RUN_DURATION_MS, runJob } from './jobs/runJob';
 import { decodeMessageChange } from './messages/messageChange';
 import { handleMessageChange } from './messageTrigger';
+import { isMigrated, MIGRATION_JOB_ID } from './migrations/migrationJob';
 import { finalizeCallNotes, refreshNotesCard } from './notes/notesCard';
 import { removeLostNotifications } from './notifications/removeLostNotifications';
 import { applySsoPolicy } from './sso/ssoPolicy';
@@ -15,6 +19,22 @@ import { handleTaskChange } from './tasks/taskTrigger';
 import { handleMemberStatusChange } from './workspaces/memberStatusTrigger';
 
 export const triggers: Record<string, Trigger> = {
+  processJobWrite: defineTrigger({
+    document: 'jobs/{jobId}',
+    eventType: 'write',
+    watchedField: 'queuedAt',
+    isActiveDuringMigration: true,
+    hasSecrets: true,
+    concurrency: 4,
+    maxInstances: 20,
+    memory: '1GiB',
+    timeoutSeconds: (MAX_JOB_RUN_DURATION_MS + JOB_LEASE_MS) / SECOND_MS,
+    handleChange: async (dependencies, { params: { jobId } }) => {
+      // Any other job stays due, and the schedule queues it again.
+      if (jobId === MIGRATION_JOB_ID || (await isMigrated(dependencies.firestore)))
+        await runJob(dependencies, jobDefinitions, jobId);
+    },
+  }),
   processUserUpdate: defineTrigger({
     document: 'users/{userId}',
     eventType: 'update',

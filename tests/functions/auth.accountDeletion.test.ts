@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { USERS_PATH } from '@domain/auth/user';
 import { getPurchasesPath } from '@domain/billing/purchase';
+import { MINUTE_MS } from '@domain/common/durations';
 import { getAttachmentsPath } from '@domain/media/attachment';
 import { getNotificationPreferencesPath } from '@domain/notifications/preferences';
 import { getMembersPath } from '@domain/workspaces/workspace';
@@ -10,7 +11,7 @@ import { seedDemoWorkspace } from '@dev/seed/seedDemoWorkspace';
 import { createTeam } from '@dev/seed/team';
 import { handleUserUpdate } from '@functions/auth/userTrigger';
 import { PURCHASE_INTENTS_PATH } from '@functions/billing/billingCollections';
-import { PURGE_DELAY_MS, runPurgeJobs } from '@functions/purge/purgeJobs';
+import { FINAL_PASS_DELAY_MS } from '@functions/purge/purgeJob';
 import { readSettings } from '@functions/settings';
 import { insertBlock } from '../support/blocks';
 import { findDocumentPaths } from '../support/databaseScan';
@@ -22,6 +23,7 @@ import {
   listDocuments,
   readDocument,
 } from '../support/functions';
+import { runDueJobs } from '../support/jobs';
 import { registerTestDevice } from '../support/push';
 import {
   authorizeAttempt,
@@ -78,9 +80,11 @@ async function deleteSsoAccount({ workspaceId }, session, assertion) {
   return deleteAccount(session, { email: assertion.email, reauthentication: { proof, secondStepCode: null } });
 }
 
-function runDuePurgeJobs(overrides = {}) {
-  advanceClock(PURGE_DELAY_MS);
-  return runPurgeJobs({ ...backend.dependencies, ...overrides });
+async function runDuePurgeJobs(overrides = {}) {
+  const dependencies = { ...backend.dependencies, ...overrides };
+  await runDueJobs(dependencies);
+  advanceClock(FINAL_PASS_DELAY_MS);
+  await runDueJobs(dependencies);
 }
 
 /** Adds the personal data that the demo seed lacks, and returns a recovery code. */
@@ -181,6 +185,7 @@ test('a sole member’s workspace is deleted too, and an interrupted purge resum
   const failingStore = { ...objectStore, deleteObject: () => Promise.reject(new Error('deleteObject failed')) };
   await expect(runDuePurgeJobs({ objectStore: failingStore })).rejects.toThrow('deleteObject failed');
   expect(await objectStore.getObjectSize(objectKey)).toBe(8);
+  advanceClock(MINUTE_MS);
   await runDuePurgeJobs();
   expect(await objectStore.getObjectSize(objectKey)).toBeNull();
   expect(await findDocumentPaths(workspaceId, account.userId)).toEqual([]);
@@ -194,7 +199,7 @@ test('an SSO user re-authenticates at the provider, and the next sign-in creates
   await runDuePurgeJobs();
   expect(await findDocumentPaths(email)).toEqual([]);
 
-  advanceClock(-PURGE_DELAY_MS);
+  advanceClock(-FINAL_PASS_DELAY_MS);
   expect((await signInWithSso(company, { email })).userId).not.toBe(session.userId);
 });
 
@@ -208,7 +213,7 @@ test('a removal from an SSO workspace outlasts the account, without its email or
   await callFunction(admin, 'removeWorkspaceMember', { workspaceId, userId: session.userId });
   expect(await deleteSsoAccount(company, session, assertion)).toBe('ok');
   await runDuePurgeJobs();
-  advanceClock(-PURGE_DELAY_MS);
+  advanceClock(-FINAL_PASS_DELAY_MS);
   expect(await findDocumentPaths(assertion.email, assertion.subject)).toEqual([]);
 
   for (const changes of [{}, { email: `renamed@${domain}` }, { subject: 'new' }]) {

@@ -48,8 +48,8 @@ test('no client writes session grants', async () => {
 test.each([
   'identities',
   'invites',
+  'jobs',
   'loginCodes',
-  'purgeJobs',
   'rateLimits',
   'signInChallenges',
   'ssoAttempts',

@@ -32,6 +32,8 @@ export interface Trigger<Document extends string = string> extends FunctionResou
   eventType: 'write' | 'update' | 'delete';
   /** An update that leaves this field unchanged is ignored. */
   watchedField?: string;
+  /** Otherwise an event is rejected, and so delivered again, until the migrations have finished. */
+  isActiveDuringMigration?: boolean;
   handleChange: (dependencies: Dependencies, change: DocumentChange<ParamsOf<Document>>) => Promise<unknown>;
 }
 

@@ -13,7 +13,7 @@ import type { CallableHandler, CallContext, SessionCaller } from '../common/call
 import { getCollection, requireData } from '../common/collections';
 import { updateConversation } from '../conversations/conversationStore';
 import { revokeAccountAccess } from './accountPurgeSteps';
-import { enqueuePurgeJob } from './purgeJobs';
+import { enqueuePurgeJob } from './purgeJob';
 import { listAdmissionReferences } from './workspacePurgeSteps';
 import { isLastAdmin, listAdminIds, writeFormerMember } from '../workspaces/memberAdministration';
 import { getUserMembersQuery } from '../access/members';

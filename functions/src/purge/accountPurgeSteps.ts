@@ -21,7 +21,7 @@ import { PUSH_TOKENS_PATH } from '../notifications/pushTokens';
 import { getMemberReference, getUserMembersQuery } from '../access/members';
 import { INVITES_PATH } from '../workspaces/invites';
 import { handleMemberStatusChange } from '../workspaces/memberStatusTrigger';
-import { createDeletionStep, deleteQueryResults, type PurgeStep } from './purgeStep';
+import { createDeletionStep, deleteQueryPage, type PurgeStep } from './purgeStep';
 
 type MemberPurgeStep = (dependencies: Dependencies, key: MemberKey) => Promise<unknown>;
 
@@ -69,17 +69,17 @@ function deleteFirebaseUser(auth: Auth, uid: string): Promise<void> {
 export const revokeAccountAccess: PurgeStep = async (dependencies, userId) => {
   const { auth } = dependencies;
   await rebuildSessionGrants(dependencies, userId);
-  await deleteQueryResults(getIdentitiesQuery(dependencies, userId), async ({ provider, subject }) => {
-    if (provider === 'password') await deleteFirebaseUser(auth, subject);
-  });
   // The first sign-in with a custom token created this user.
   await deleteFirebaseUser(auth, userId);
+  return deleteQueryPage(getIdentitiesQuery(dependencies, userId), async ({ provider, subject }) => {
+    if (provider === 'password') await deleteFirebaseUser(auth, subject);
+  });
 };
 
 const deleteTwoStepSecrets: PurgeStep = (dependencies, userId) => getTwoStepReference(dependencies, userId).delete();
 
 const deleteIncomingBlocks: PurgeStep = ({ firestore }, userId) =>
-  deleteQueryResults(firestore.collectionGroup(BLOCKS_COLLECTION_ID).where('blockedUserId', '==', userId));
+  deleteQueryPage(firestore.collectionGroup(BLOCKS_COLLECTION_ID).where('blockedUserId', '==', userId));
 
 const anonymizeInvites: PurgeStep = async ({ firestore }, userId) => {
   const { docs } = await getCollection(firestore, INVITES_PATH).where('inviterId', '==', userId).get();

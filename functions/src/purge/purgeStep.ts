@@ -4,31 +4,32 @@
 import type { DocumentData, Query } from 'firebase-admin/firestore';
 import type { Dependencies } from '../common/dependencies';
 
-const PAGE_SIZE = 100;
+export const PURGE_PAGE_SIZE = 100;
+export const INCOMPLETE = Symbol('incomplete');
 
-/** `subjectId` is a user id or a workspace id. Must be idempotent: an interrupted job restarts at its first step. */
+/**
+ * `subjectId` is a user id or a workspace id. A step must be idempotent and bounded.
+ * It runs again for as long as it resolves to INCOMPLETE.
+ */
 export type PurgeStep = (dependencies: Dependencies, subjectId: string) => Promise<unknown>;
 
 /** A document is deleted only after `releaseResources` has resolved for it. */
-export async function deleteQueryResults<Model, StoredModel extends DocumentData>(
+export async function deleteQueryPage<Model, StoredModel extends DocumentData>(
   query: Query<Model, StoredModel>,
   releaseResources?: (model: Model) => Promise<void>,
-): Promise<void> {
-  let documentCount: number;
-  do {
-    const { docs } = await query.limit(PAGE_SIZE).get();
-    await Promise.all(
-      docs.map(async (document) => {
-        await releaseResources?.(document.data());
-        await document.ref.delete();
-      }),
-    );
-    documentCount = docs.length;
-  } while (documentCount === PAGE_SIZE);
+): Promise<typeof INCOMPLETE | null> {
+  const { docs } = await query.limit(PURGE_PAGE_SIZE).get();
+  await Promise.all(
+    docs.map(async (document) => {
+      await releaseResources?.(document.data());
+      await document.ref.delete();
+    }),
+  );
+  return docs.length === PURGE_PAGE_SIZE ? INCOMPLETE : null;
 }
 
 /** Returns a step that deletes the documents of `collectionPath` whose `fieldName` equals the subject's id. */
 export function createDeletionStep(collectionPath: string, fieldName: string): PurgeStep {
   return ({ firestore }, subjectId) =>
-    deleteQueryResults(firestore.collection(collectionPath).where(fieldName, '==', subjectId));
+    deleteQueryPage(firestore.collection(collectionPath).where(fieldName, '==', subjectId));
 }

@@ -11,7 +11,7 @@ import type { Dependencies } from '../common/dependencies';
 import { deleteObjects, type StoredAttachment } from '../media/attachmentStore';
 import { SSO_CONNECTIONS_PATH } from '../sso/connectionStore';
 import { INVITES_PATH } from '../workspaces/invites';
-import { createDeletionStep, deleteQueryResults, type PurgeStep } from './purgeStep';
+import { createDeletionStep, deleteQueryPage, INCOMPLETE, PURGE_PAGE_SIZE, type PurgeStep } from './purgeStep';
 
 /** The documents that admit new members. They are deleted with the last member, so that nobody joins before the purge. */
 export async function listAdmissionReferences(
@@ -24,13 +24,31 @@ export async function listAdmissionReferences(
 }
 
 const deleteStoredFiles: PurgeStep = ({ firestore, objectStore }, workspaceId) =>
-  deleteQueryResults(
-    getCollection<StoredAttachment>(firestore, String(getAttachmentsPath(workspaceId))),
-    ({ objects }) => deleteObjects(objectStore, objects),
+  deleteQueryPage(getCollection<StoredAttachment>(firestore, String(getAttachmentsPath(workspaceId))), ({ objects }) =>
+    deleteObjects(objectStore, objects),
   );
 
+/** Deletes a page of the documents below `reference` or, if none is left, the document itself. */
+async function deleteSubtreePage(reference: DocumentReference): Promise<unknown> {
+  const { firestore } = reference;
+  const [collection] = await reference.listCollections();
+  if (!collection) return reference.delete();
+  // Only a conversation can have an unbounded number of descendants.
+  const isConversationCollection = collection.id === 'conversations';
+  const { docs } = await collection
+    .select()
+    .limit(isConversationCollection ? 1 : PURGE_PAGE_SIZE)
+    .get();
+  // A listed collection without documents holds the descendants of deleted ones.
+  if (docs.length === 0) await firestore.recursiveDelete(collection);
+  await Promise.all(
+    docs.map(({ ref }) => (isConversationCollection ? deleteSubtreePage(ref) : firestore.recursiveDelete(ref))),
+  );
+  return INCOMPLETE;
+}
+
 const deleteWorkspaceDocuments: PurgeStep = ({ firestore }, workspaceId) =>
-  firestore.recursiveDelete(firestore.collection(WORKSPACES_PATH).doc(workspaceId));
+  deleteSubtreePage(firestore.collection(WORKSPACES_PATH).doc(workspaceId));
 
 export const workspacePurgeSteps: PurgeStep[] = [
   createDeletionStep(IDENTITIES_PATH, 'workspaceId'),

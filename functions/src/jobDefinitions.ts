@@ -1,0 +1,14 @@
+// ─── jobDefinitions ──────────────────────────────────────────────────────────
+// Every kind of job that the runner can execute.
+
+import type { JobDefinition } from './jobs/jobStore';
+import { migrationJob } from './migrations/migrationJob';
+import { purgeJob } from './purge/purgeJob';
+import { scheduledJob } from './scheduledHandlers';
+
+export const jobDefinitions: JobDefinition[] = [
+  // A stored job names its kind, so a released kind keeps its name and its cursor.
+  migrationJob,
+  purgeJob,
+  scheduledJob,
+];

@@ -1,0 +1,15 @@
+// ─── migrations ──────────────────────────────────────────────────────────────
+// Every migration, in the order in which they run. A migration's number is its index plus 1, so only append.
+// Each is idempotent, notifies nobody, and leaves `updatedAt` and `editedAt` as they are.
+
+import { convertFormat1Messages } from './convertFormat1Messages';
+import { convertPurgeJobs } from './convertPurgeJobs';
+import type { Migration } from './migration';
+
+export const MIGRATIONS: Migration[] = [
+  // Format 2
+  convertPurgeJobs,
+  convertFormat1Messages,
+];
+
+export const LAST_MIGRATION_NUMBER = MIGRATIONS.length;

@@ -1,0 +1,15 @@
+// ─── index ───────────────────────────────────────────────────────────────────
+// `npm run operator -- COMMAND`: the commands with which an operator maintains a deployment.
+
+import { Command } from 'commander';
+import { runMigrationsCommand } from './runMigrationsCommand';
+
+const program = new Command('operator').description(
+  'Maintains a Halyard deployment. Run it as: npm run operator -- COMMAND',
+);
+
+program.addCommand(runMigrationsCommand);
+
+program
+  .parseAsync()
+  .catch((error: unknown) => program.error(`error: ${error instanceof Error ? error.message : String(error)}`));
