@@ -85,6 +85,8 @@ describe('formatting', () => {
     '- - -',
     '```\nnever closed',
     'don`t and can`t',
+    '**kwargs 长*宽*高',
+    '**a* b',
     ...ORDINARY_WORDS,
   ])('%j stays as typed', (text) => {
     expect(convertToPlainText(text)).toBe(text);
@@ -126,6 +128,8 @@ describe('properties', () => {
     fc.assert(
       fc.property(createParts(ordinaryPart), (parts) => {
         const text = `  see${joinParts(parts, 'source')}`;
+        // `*a **b c***` is nested formatting.
+        fc.pre(!/\*args[^]*\*\*kwargs[^]*f\*{3}/.test(text));
         expect(convertToPlainText(text)).toBe(text);
       }),
       options,

@@ -36,10 +36,22 @@ function canOpenMark(run: string, precedingText: string, followingText: string):
   );
 }
 
+/** Whether a delimiter is one of several between letters, as in `长*宽*高`. */
+function isInProduct(precedingText: string, followingText: string): boolean {
+  return (
+    /^\p{L}+\*\p{L}/u.test(followingText) || (/^\p{L}/u.test(followingText) && /\p{L}\*\p{L}+$/u.test(precedingText))
+  );
+}
+
 function canCloseMark(run: string, precedingText: string, followingText: string): boolean {
   const openUrl = OPEN_URL_PATTERN.exec(precedingText)?.[0];
   if (openUrl?.includes(run) && run !== '_') return false;
-  if (run.length === 1) return ITALIC_END_PATTERN.test(precedingText) && WORD_END_PATTERN.test(followingText);
+  if (run.length === 1)
+    return (
+      ITALIC_END_PATTERN.test(precedingText) &&
+      WORD_END_PATTERN.test(followingText) &&
+      !isInProduct(precedingText, followingText)
+    );
   const isGlob = openUrl === undefined && /(?:^|\s)(?:[^\s*~]|\*+(?=\/))*\/$/.test(precedingText);
   const isPower = /[\w)]$/.test(precedingText) && /^\d/.test(followingText);
   return /[^\s(]$/.test(precedingText) && !isGlob && !isPower;

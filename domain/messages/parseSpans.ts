@@ -13,17 +13,28 @@ const WORD_PATTERN = /[\p{L}\p{N}\p{So}\p{Sc}!?]/u;
 /** Returns the pairs that are text after all: around no word, of unequal length, or single ones on different lines. */
 function findLiteralDelimiters(tokens: Token[]): Set<Token> {
   const literals = new Set<Token>();
-  const openMarks: { opener: Token; startIndex: number }[] = [];
+  const openMarks: { opener: Token; startIndex: number; isPartialOpener: boolean }[] = [];
   let text = '';
   for (const [index, token] of tokens.entries()) {
     text += token.content;
     if (!MARKS_BY_TAG[token.tag]) continue;
-    if (token.nesting > 0) openMarks.push({ opener: token, startIndex: text.length });
+    if (token.nesting > 0) {
+      const outerMark = openMarks.at(-1);
+      // One `**` that two single delimiters close.
+      const isSplitRun = outerMark?.startIndex === text.length && outerMark.opener.markup === token.markup;
+      if (isSplitRun) outerMark.isPartialOpener = true;
+      openMarks.push({
+        opener: token,
+        startIndex: text.length,
+        isPartialOpener: isSplitRun || text.endsWith(token.markup.charAt(0)),
+      });
+    }
     const mark = token.nesting < 0 && openMarks.pop();
     if (!mark) continue;
     const content = text.slice(mark.startIndex);
     const nextToken = tokens.slice(index + 1, index + 4).find((next) => next.content !== '');
-    const isPartialRun = nextToken?.type === 'text' && nextToken.content.startsWith(token.markup.charAt(0));
+    const isPartialRun =
+      mark.isPartialOpener || (nextToken?.type === 'text' && nextToken.content.startsWith(token.markup.charAt(0)));
     if (!WORD_PATTERN.test(content) || isPartialRun || (token.tag === 'em' && content.includes('\n')))
       literals.add(mark.opener).add(token);
   }

@@ -10,6 +10,7 @@ export const MIN_TOUCH_SIZE = 44;
 /** A tap this soon after the previous one, and this near to it, is the second half of a double tap. */
 export const SECOND_TAP_INTERVAL_MS = 500;
 export const SECOND_TAP_RADIUS = 20;
+export const SECOND_CLICK_RADIUS = 6;
 export const MAX_CONTENT_WIDTH = 560;
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
 export const ATTACHMENT_WIDTH = 244;

@@ -11,7 +11,7 @@ import {
   restartApp,
 } from '../support/browser';
 import { expect, test } from '../support/fixtures';
-import { scrollMessageList } from '../support/gestures';
+import { performDoubleTap, scrollMessageList } from '../support/gestures';
 import { scrollToRow } from '../support/scrolling';
 import { getTaskRow } from '../support/tasks';
 
@@ -52,7 +52,7 @@ test('Back and a change of tab keep the position of a list', async ({ backend, t
   await expect(lastTask).toBeInViewport();
 });
 
-test('a second tap does not hit what moved under the finger, and a toggle takes both', async ({
+test('a second tap does not hit what moved under the finger, and a toggle or Back takes both', async ({
   backend,
   team,
   openDevice,
@@ -60,26 +60,23 @@ test('a second tap does not hit what moved under the finger, and a toggle takes 
   const { ana, workspaceId } = team;
   for (const title of ['First', 'Second', 'Third']) await insertTask(backend, ana, { workspaceId, title });
   const page = await openDevice(ana, '/tasks', { hasTouch: true });
-  // The interval of a double tap is an animation, so pausing animations keeps it open on a slow machine.
-  const session = await page.context().newCDPSession(page);
-  const tapTwice = async (control, waitForEffect) => {
-    await control.tap({ trial: true });
-    const { x, y, width, height } = await control.boundingBox();
-    await session.send('Animation.setPlaybackRate', { playbackRate: 0 });
-    await page.touchscreen.tap(x + width / 2, y + height / 2);
-    await waitForEffect();
-    await page.touchscreen.tap(x + width / 2 + 3, y + height / 2 + 3);
-    await session.send('Animation.setPlaybackRate', { playbackRate: 1 });
-  };
-
-  await tapTwice(page.getByRole('checkbox', { name: 'First' }), () => expect(getTaskRow(page, 'First')).toBeHidden());
+  await performDoubleTap(page.getByRole('checkbox', { name: 'First' }), () =>
+    expect(getTaskRow(page, 'First')).toBeHidden(),
+  );
   await page.getByRole('checkbox', { name: 'Third' }).tap();
   await expect(page.getByTestId('task-row').filter({ visible: true })).toHaveText([/Second/]);
 
   await page.getByRole('tab', { name: 'Search' }).tap();
   const fileFilter = page.getByRole('checkbox');
-  await tapTwice(fileFilter, () => expect(fileFilter).toBeChecked());
+  await performDoubleTap(fileFilter, () => expect(fileFilter).toBeChecked());
   await expect(fileFilter).not.toBeChecked();
+
+  const mousePage = await openDevice(ana, getConversationUrl(team.general));
+  const detailsButton = getButton(mousePage, 'Conversation details');
+  await detailsButton.click();
+  await expect(detailsButton).toBeHidden();
+  await performDoubleTap(getButton(mousePage, 'Back'), () => expect(detailsButton).toBeVisible());
+  await expect(mousePage.getByRole('tab', { name: 'Tasks' })).toBeVisible();
 });
 
 test('the lists of threads and reports page to their oldest entry', async ({ backend, team, openDevice }) => {

@@ -5,6 +5,7 @@ import { test as base, expect, type BrowserContext, type BrowserContextOptions, 
 import { LocalBackend } from '@dev/seed/localBackend';
 import { createTeam, type Team } from '@dev/seed/team';
 import { closeListeners, getContextOptions, startSession } from './browser';
+import { hideSecondTapOverlay } from './gestures';
 
 const EXTERNAL_URL_PATTERN = /^https?:\/\/(?!127\.0\.0\.1[:/])/;
 
@@ -41,6 +42,7 @@ export const test = base.extend<Fixtures>({
     await provide(async (account, url = '/', options = {}) => {
       const context = await browser.newContext({ ...getContextOptions(), ...options });
       contexts.push(context);
+      await hideSecondTapOverlay(context);
       await context.route(EXTERNAL_URL_PATTERN, (route) => {
         errors.push(`Request beyond loopback: ${route.request().url()}`);
         return route.abort();

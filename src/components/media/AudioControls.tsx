@@ -56,6 +56,7 @@ export function AudioControls({
           variant={isInComposer ? 'plain' : isOnAccent ? 'opaque' : 'accent'}
           icon={isPaused ? 'play' : status === 'loading' ? 'ellipsis-horizontal' : 'pause'}
           label={t(isPaused ? 'attachments.play' : 'attachments.pause', { name: fileName ?? t('voice.message') })}
+          isRepeatable
           aria-busy={status === 'loading'}
           onPress={() => (isPaused ? playAudio(clip) : pauseAudio())}
         />

@@ -19,7 +19,7 @@ import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
-import { useSecondTapGuard } from '../ui/useSecondTapGuard';
+import { getGuardedPressProps } from '../ui/secondTapGuard';
 import { MessageBody } from './MessageBody';
 
 interface MessageCardProps {
@@ -46,7 +46,7 @@ export function MessageCard({
   const { message, error, retryLoad } = useLiveMessage(conversationId, messageId);
   const openMessage = useOpenMessage();
   const handlePress = (): void => void (message && openMessage(getMessageLocation(workspaceId, message)));
-  const pressProps = useSecondTapGuard(handlePress, false);
+  const pressProps = getGuardedPressProps(handlePress);
 
   if (error) {
     const retryButton = <IconButton icon="refresh" label={t('common.retry')} onPress={retryLoad} />;

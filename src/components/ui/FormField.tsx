@@ -36,6 +36,7 @@ export function FormField<Input extends FieldValues, Output>({
       variant="plain"
       icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
       label={t(isRevealed ? 'common.hidePassword' : 'common.showPassword')}
+      isRepeatable
       onPress={() => setIsRevealed(!isRevealed)}
     />
   );

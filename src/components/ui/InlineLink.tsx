@@ -4,7 +4,7 @@
 import { use, type ReactElement } from 'react';
 import { Platform, Text, type TextProps } from 'react-native';
 import { LongPressContext } from '@/context/LongPressContext';
-import { useSecondTapGuard } from './useSecondTapGuard';
+import { getGuardedPressProps } from './secondTapGuard';
 
 interface InlineLinkProps extends TextProps {
   href: string | undefined;
@@ -13,9 +13,9 @@ interface InlineLinkProps extends TextProps {
 
 export function InlineLink({ href, onPress, ...props }: InlineLinkProps): ReactElement {
   const anchorProps = Platform.select({ web: { href, hrefAttrs: { rel: 'noreferrer' } } });
-  const pressProps = useSecondTapGuard((event) => {
+  const pressProps = getGuardedPressProps((event) => {
     event.preventDefault();
     onPress();
-  }, false);
+  });
   return <Text {...props} {...anchorProps} role="link" onLongPress={use(LongPressContext)} {...pressProps} />;
 }

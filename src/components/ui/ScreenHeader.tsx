@@ -69,7 +69,13 @@ export function ScreenHeader({ backButton, leading, actions, ...titleProps }: Sc
   return (
     <View style={[styles.header, { borderBottomColor: usePalette().divider }]}>
       {hasBackButton && (
-        <IconButton icon="chevron-back" label={t('common.back')} {...backButton} onPress={() => navigation.goBack()} />
+        <IconButton
+          icon="chevron-back"
+          label={t('common.back')}
+          repeatGroup="back"
+          {...backButton}
+          onPress={() => navigation.goBack()}
+        />
       )}
       {leading}
       <HeaderTitles {...titleProps} />

@@ -1,11 +1,11 @@
 // ─── Touchable ───────────────────────────────────────────────────────────────
 // A pressable with the button role, which dims while pressed or disabled and ignores the second half of a double tap.
 
-import { use, type ReactElement, type Ref } from 'react';
+import { use, useId, type ReactElement, type Ref } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 import { LongPressContext } from '@/context/LongPressContext';
+import { getGuardedPressProps } from './secondTapGuard';
 import { spaceKeyProps } from './spaceKeyProps';
-import { useSecondTapGuard } from './useSecondTapGuard';
 
 const STATE_PROP_NAMES = ['aria-checked', 'aria-expanded', 'aria-pressed', 'aria-selected'];
 
@@ -14,10 +14,14 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   ref?: Ref<View>;
   /** Accepts quick taps in a row. By default, a control that shows its state does. */
   isRepeatable?: boolean;
+  /** Accepts a quick tap after one on any control of the same group, such as the previous screen's Back button. */
+  repeatGroup?: string;
 }
 
-export function Touchable({ style, onPress, isRepeatable, ...props }: TouchableProps): ReactElement {
-  const pressProps = useSecondTapGuard(onPress, isRepeatable ?? STATE_PROP_NAMES.some((name) => name in props));
+export function Touchable({ style, onPress, isRepeatable, repeatGroup, ...props }: TouchableProps): ReactElement {
+  const controlId = useId();
+  const acceptsRepeat = isRepeatable ?? STATE_PROP_NAMES.some((name) => name in props);
+  const pressProps = getGuardedPressProps(onPress, repeatGroup ?? (acceptsRepeat ? controlId : undefined));
   return (
     <Pressable
       role="button"

@@ -82,11 +82,21 @@ export function MediaViewer({ attachment, siblings }: MediaViewerProps): ReactEl
           <Content key={attachment.id} attachment={attachment} />
           {siblings.length > 1 && (
             <View style={styles.row}>
-              <IconButton icon="chevron-back" label={t('attachments.previous')} onPress={() => showSibling(-1)} />
+              <IconButton
+                icon="chevron-back"
+                label={t('attachments.previous')}
+                isRepeatable
+                onPress={() => showSibling(-1)}
+              />
               <ThemedText variant="secondaryStrong">
                 {t('attachments.position', { position: index + 1, total: siblings.length })}
               </ThemedText>
-              <IconButton icon="chevron-forward" label={t('attachments.next')} onPress={() => showSibling(1)} />
+              <IconButton
+                icon="chevron-forward"
+                label={t('attachments.next')}
+                isRepeatable
+                onPress={() => showSibling(1)}
+              />
             </View>
           )}
         </View>

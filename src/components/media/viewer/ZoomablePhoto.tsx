@@ -62,9 +62,16 @@ export function ZoomablePhoto({ attachment }: { attachment: MessageAttachment })
           variant="opaque"
           icon="add"
           label={t('attachments.zoomIn')}
+          isRepeatable
           onPress={() => changeZoom(1, MAX_ZOOM)}
         />
-        <IconButton variant="opaque" icon="remove" label={t('attachments.zoomOut')} onPress={() => changeZoom(-1, 1)} />
+        <IconButton
+          variant="opaque"
+          icon="remove"
+          label={t('attachments.zoomOut')}
+          isRepeatable
+          onPress={() => changeZoom(-1, 1)}
+        />
       </View>
     </View>
   );
