@@ -2,7 +2,7 @@
 // A thread's followers and what lists show of it. Its replies are messages with a `parentId`.
 
 import type { CollectionPath } from '../common/documents';
-import type { ConversationKey, MessagePreview, ReadState } from '../conversations/conversation';
+import type { Conversation, ConversationKey, MessagePreview, ReadState } from '../conversations/conversation';
 import { getMembersPath, WORKSPACES_PATH } from '../workspaces/workspace';
 
 export interface ThreadKey extends ConversationKey {
@@ -38,6 +38,11 @@ export function getThreadReadStatesPath(workspaceId: string, userId: string): Co
 /** A message id is unique only within its conversation. */
 export function getThreadId({ conversationId, parentId }: ThreadKey): string {
   return `${conversationId}:${parentId}`;
+}
+
+/** The users who follow each thread of `conversation` without taking part in it. A DM addresses all its members. */
+export function listDefaultFollowerIds({ type, memberIds }: Conversation): string[] {
+  return type === 'dm' ? memberIds : [];
 }
 
 export function hasUnreadReplies(thread: Thread, ignoredAuthorIds: readonly string[], readPosition: number): boolean {

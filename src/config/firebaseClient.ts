@@ -3,9 +3,10 @@
 
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, inMemoryPersistence, type Auth } from 'firebase/auth';
-import { getFirestore, type Firestore } from 'firebase/firestore';
+import { initializeFirestore, type Firestore } from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 import { authPersistence } from './authPersistence';
+import { createFirestoreSettings } from './firestoreSettings';
 
 export interface FirebaseClient {
   /** Holds the session's custom-token user, which Firestore and callables see. */
@@ -26,7 +27,7 @@ export function createFirebaseClient(options: FirebaseOptions): FirebaseClient {
     auth: initializeAuth(app, { persistence: authPersistence }),
     passwordAuth: createMemoryAuth('password'),
     probeAuth: createMemoryAuth('probe'),
-    firestore: getFirestore(app),
+    firestore: initializeFirestore(app, createFirestoreSettings()),
     functions: getFunctions(app),
   };
 }

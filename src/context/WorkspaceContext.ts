@@ -39,9 +39,13 @@ export function isListedOnHome({ isJoined, archivedAt }: ConversationListItem): 
   return isJoined && archivedAt === null;
 }
 
-/** The read position after which the unread divider stands, or null if nothing is unread. */
-export function getDividerPosition({ hasUnread, readPosition }: ConversationListItem): number | null {
-  return hasUnread ? readPosition : null;
+export function compareByRecency(left: ConversationSummary, right: ConversationSummary): number {
+  return (right.lastMessageAt ?? right.createdAt) - (left.lastMessageAt ?? left.createdAt);
+}
+
+/** Null in a channel that the user has not joined. */
+export function getReadPosition({ isJoined, readPosition }: ConversationListItem): number | null {
+  return isJoined ? readPosition : null;
 }
 
 export function canPost({ postingError }: ConversationListItem): boolean {

@@ -88,6 +88,18 @@ test('a reply notifies each follower once, also from concurrent triggers', async
   expect(await device.drainBodies()).toEqual(['First', '@Bo Kim second']);
 });
 
+test('replies under the author’s own DM message notify the other member, until they unfollow', async () => {
+  const { ana, bo, workspaceId } = await createTeam(backend);
+  const direct = await backend.callFunction(ana, 'openDirectConversation', { workspaceId, userIds: [bo.userId] });
+  const parentId = (await postMessage(direct, ana, 'Plan')).after.id;
+  const first = await writeCreation(backend, direct, { authorId: ana.userId, text: 'First', parentId });
+  await postMessage(direct, ana, 'Second', { parentId });
+  await processChange(first);
+  await backend.callFunction(bo, 'setThreadFollowed', { ...direct, parentId, isFollowed: false });
+  await postMessage(direct, ana, 'Third', { parentId });
+  expect(await listNotifications(direct, bo)).toEqual(['reply: First', 'reply: Second']);
+});
+
 test('among 1,000 members an ordinary message costs at most one write, and @channel reaches all', async () => {
   const { ana, bo, cy, workspaceId, general } = await createTeam(backend);
   const userIds = range(996).map((index) => `member-${index}`);

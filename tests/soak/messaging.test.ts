@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { SimpleFaker } from '@faker-js/faker';
-import { delay, range } from 'es-toolkit';
+import { delay, isEqual, range, unionBy } from 'es-toolkit';
 import { setLogLevel } from 'firebase/firestore';
 import { EMPTY_MESSAGE_CONTENT } from '@domain/messages/message';
 import { deleteMessage, editMessage } from '@/services/messages/messageStore';
@@ -105,22 +105,39 @@ async function runDevice(device, random) {
 async function readWholeTimeline({ replica, timeline, retryFailedLoads }, newestUpdateTime) {
   await waitUntil('the listener', async () => {
     retryFailedLoads();
-    return timeline.range !== null && replica.isSynchronized && replica.cursor >= newestUpdateTime;
+    await timeline.moveToTarget({ type: 'newest' });
+    return timeline.range?.newer === null && replica.isSynchronized && replica.cursor >= newestUpdateTime;
   });
   let messages = timeline.store.getState().messages;
   await waitUntil('the first message', async () => {
     await timeline.loadPage('older');
-    const window = timeline.store.getState().messages;
-    messages = [
-      ...window.slice(
-        0,
-        window.findIndex(({ id }) => id === messages[0].id),
-      ),
-      ...messages,
-    ];
+    messages = unionBy(timeline.store.getState().messages, messages, ({ id }) => id);
     return !timeline.store.getState().hasOlder;
   });
   return messages;
+}
+
+/** A timeline may differ from the server only until its replica has verified the latest changes. */
+async function expectTimeline(client, expected) {
+  const newestUpdateTime = Math.max(...expected.map(({ updatedAt }) => updatedAt));
+  const { replica } = client;
+  const { invalidationCount } = replica;
+  let messages = await readWholeTimeline(client, newestUpdateTime);
+  if (
+    !isEqual(messages, expected) &&
+    (replica.isAwaitingVerification || replica.invalidationCount > invalidationCount)
+  ) {
+    await waitUntil('the verification of changes', async () => !replica.isAwaitingVerification);
+    messages = await readWholeTimeline(client, newestUpdateTime);
+  }
+  expect(messages).toEqual(expected);
+}
+
+/** Unlike `Promise.all`, it rejects only when no device is running, since a running one keeps Jest from exiting. */
+async function runOnDevices(runTask) {
+  const tasks = devices.map(runTask);
+  await Promise.allSettled(tasks);
+  return Promise.all(tasks);
 }
 
 const devices = [];
@@ -135,21 +152,17 @@ test(
       for (const account of [ana, bo, cy, dee])
         devices.push({ account, key: general, proxy: await startFaultProxy(), sentIds: [] });
     }
-    const outcomes = await Promise.all(
-      devices.map((device, index) => runDevice(device, new SimpleFaker({ seed: Number(SOAK_SEED) + index }))),
+    const outcomes = await runOnDevices((device, index) =>
+      runDevice(device, new SimpleFaker({ seed: Number(SOAK_SEED) + index })),
     );
     expect(outcomes.flat()).toContain('ok');
     expect(outcomes.flat()).not.toContain('invalid-request');
 
-    await Promise.all(
-      devices.map(async ({ account, key, client, sentIds }) => {
-        const expected = await backend.listMessages(key);
-        expect(expected.filter(({ authorId }) => authorId === account.userId).map(({ id }) => id)).toEqual(sentIds);
-        expect(await readWholeTimeline(client, Math.max(...expected.map(({ updatedAt }) => updatedAt)))).toEqual(
-          expected,
-        );
-      }),
-    );
+    await runOnDevices(async ({ account, key, client, sentIds }) => {
+      const expected = await backend.listMessages(key);
+      expect(expected.filter(({ authorId }) => authorId === account.userId).map(({ id }) => id)).toEqual(sentIds);
+      await expectTimeline(client, expected);
+    });
   },
   SOAK_TIMEOUT_MS,
 );

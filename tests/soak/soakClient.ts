@@ -3,7 +3,8 @@
 
 import { randomUUID } from 'node:crypto';
 import { deleteApp, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { connectFirestoreEmulator, initializeFirestore } from 'firebase/firestore';
+import { createFirestoreSettings } from '@/config/firestoreSettings';
 import { UserStorage } from '@/services/common/userStorage';
 import { HistoryRegistry } from '@/services/messages/historyRegistry';
 import { createMessageReader, createMessageWriter } from '@/services/messages/messageStore';
@@ -12,7 +13,7 @@ import { DEMO_PROJECT_ID } from '@dev/stackAddresses';
 
 export async function startClient({ account: { userId, sessionId }, key, proxy }) {
   const app = initializeApp({ projectId: DEMO_PROJECT_ID }, randomUUID());
-  const firebase = { firestore: getFirestore(app) };
+  const firebase = { firestore: initializeFirestore(app, createFirestoreSettings()) };
   connectFirestoreEmulator(firebase.firestore, proxy.host, proxy.port, { mockUserToken: { sub: userId, sessionId } });
 
   const storage = new UserStorage(userId);
@@ -28,6 +29,7 @@ export async function startClient({ account: { userId, sessionId }, key, proxy }
   history.retainListener();
   await Promise.all([history.restoration, queue.reloadEntries()]);
   const timeline = history.getTimeline(null);
+  timeline.retainView();
   void timeline.moveToTarget({ type: 'newest' });
 
   return {
@@ -35,12 +37,12 @@ export async function startClient({ account: { userId, sessionId }, key, proxy }
     queue,
     replica: history.replica,
     timeline,
-    retryFailedLoads: () => histories.retryFailedLoads(),
+    retryFailedLoads: () => histories.resumeRequests(),
     /** Ends the run at once, as when the system kills the app. */
     stop: () => {
       storage.close();
       queue.dispose();
-      histories.disposeHistories();
+      histories.dispose();
       return deleteApp(app);
     },
   };

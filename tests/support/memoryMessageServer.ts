@@ -7,9 +7,10 @@ import {
   compareMessagePositions,
   EMPTY_MESSAGE_CONTENT,
   type Message,
+  type MessagePosition,
   type OutgoingMessage,
 } from '@domain/messages/message';
-import type { MessageReader } from '@/services/messages/messageTransport';
+import type { MessageReader, PageRequest } from '@/services/messages/messageTransport';
 
 export const TEST_CONVERSATION = { workspaceId: 'w1', conversationId: 'c1' };
 
@@ -28,48 +29,91 @@ export class MemoryMessageServer {
   /** Oldest first. */
   readonly messages: Message[] = [];
   readCount = 0;
-  isReachable = true;
+  /** The time between writes. */
+  intervalMs = 5000;
   time = 1_000_000;
 
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Map<() => void, (error: unknown) => void>();
+  private isConnected = true;
 
   readonly reader: MessageReader = {
     fetchMessage: async (messageId) =>
       this.serveMessages(this.messages.filter(({ id }) => id === messageId))[0] ?? null,
-    fetchPage: async ({ parentId, direction, from, count }) => {
-      const sign = direction === 'older' ? -1 : 1;
-      const isAfterStart = (message: Message) =>
-        from === null || sign * compareMessagePositions(message, { id: message.id, ...from }) > 0;
-      const matches = this.messages.filter((message) => message.parentId === parentId && isAfterStart(message));
-      return this.serveMessages((sign < 0 ? matches.reverse() : matches).slice(0, count));
+    fetchPage: async (request) => {
+      const messages = this.serveMessages(this.listPage(request));
+      return { messages, isFull: messages.length === request.count };
     },
-    subscribeToChanges: (since, count, { onData }) => {
+    countPage: async (request, until) => this.serveCount(this.listPage(request, until)),
+    countChanges: async (since, until) =>
+      this.serveCount(this.messages.filter(({ updatedAt }) => updatedAt > since && updatedAt <= until)),
+    subscribeToChanges: (since, count, { onData, onError }) => {
       const emitSnapshot = () => {
         if (!this.listeners.has(emitSnapshot) || !this.isReachable) return;
         const changed = this.messages
           .filter(({ updatedAt }) => updatedAt > since)
           .sort((left, right) => right.updatedAt - left.updatedAt);
-        onData({ messages: changed.slice(0, count), isFull: changed.length >= count });
+        onData({ messages: changed.slice(0, count), isFull: changed.length >= count, hasPendingWrites: false });
       };
-      this.listeners.add(emitSnapshot);
+      this.listeners.set(emitSnapshot, onError);
       setTimeout(emitSnapshot);
       return () => this.listeners.delete(emitSnapshot);
     },
   };
 
+  get isReachable() {
+    return this.isConnected;
+  }
+
+  set isReachable(isReachable) {
+    this.isConnected = isReachable;
+    this.emitSnapshots();
+  }
+
   /** Message number N has the id and text `mN`. */
   addMessages(count: number, overrides: Partial<OutgoingMessage> = {}) {
     for (let index = 0; index < count; index += 1) {
       this.messages.push(
-        buildMessage(createOutgoingMessage(`m${this.messages.length}`, overrides), (this.time += 5000)),
+        buildMessage(createOutgoingMessage(`m${this.messages.length}`, overrides), (this.time += this.intervalMs)),
       );
     }
-    this.listeners.forEach((emitSnapshot) => emitSnapshot());
+    this.emitSnapshots();
   }
 
   updateMessage(index: number, changes: Partial<Message>) {
-    this.messages[index] = { ...this.messages[index]!, ...changes, updatedAt: (this.time += 5000) };
-    this.listeners.forEach((emitSnapshot) => emitSnapshot());
+    this.messages[index] = { ...this.messages[index]!, ...changes, updatedAt: (this.time += this.intervalMs) };
+    this.emitSnapshots();
+  }
+
+  /** Commits a change whose server timestamp was taken `delayMs` ago. */
+  commitLateUpdate(index: number, changes: Partial<Message>, delayMs: number) {
+    this.messages[index] = { ...this.messages[index]!, ...changes, updatedAt: this.time - delayMs };
+    this.emitSnapshots();
+  }
+
+  failListeners(error: unknown) {
+    for (const onError of [...this.listeners.values()]) onError(error);
+  }
+
+  private emitSnapshots() {
+    for (const emitSnapshot of this.listeners.keys()) emitSnapshot();
+  }
+
+  private listPage({ parentId, direction, from, count }: PageRequest, until?: MessagePosition | null) {
+    const sign = direction === 'older' ? -1 : 1;
+    const matches = this.messages.filter(
+      (message) =>
+        message.parentId === parentId &&
+        (from === null || sign * compareMessagePositions(message, { id: message.id, ...from }) > 0) &&
+        (!until || sign * compareMessagePositions(message, until) <= 0),
+    );
+    return (sign < 0 ? matches.reverse() : matches).slice(0, count);
+  }
+
+  /** A count costs one read. */
+  private serveCount(messages: Message[]) {
+    this.serveMessages([]);
+    this.readCount += 1;
+    return messages.length;
   }
 
   private serveMessages(messages: Message[]) {

@@ -59,7 +59,7 @@ async function loadMessageEvent(
   const claimedUserIds = message.mentions.filter((id) => idSchema.safeParse(id).success);
   const [members, followerIds, subscriberIds] = await Promise.all([
     loadDocumentsById(firestore, getMembersPath(workspaceId), union([authorId], claimedUserIds)),
-    listReplyAudienceIds(dependencies, change, message),
+    listReplyAudienceIds(dependencies, conversation, message),
     listSubscriberIds(firestore, conversation, message),
   ]);
   const mentionIds = filterNamedMentionIds(

@@ -1,8 +1,9 @@
 // ─── replyAudience ───────────────────────────────────────────────────────────
 // The followers of a thread at the time of one reply.
 
-import type { ConversationKey } from '@domain/conversations/conversation';
+import { getConversationKey, type Conversation } from '@domain/conversations/conversation';
 import { getMessagesPath, type Message } from '@domain/messages/message';
+import { listDefaultFollowerIds } from '@domain/threads/thread';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { getThreadReference, listThreadFollowerIds } from '../threads/threadFollowers';
@@ -10,11 +11,12 @@ import { getThreadReference, listThreadFollowerIds } from '../threads/threadFoll
 /** Omits those who follow only because of a later reply, so that a late trigger notifies the same people. */
 export async function listReplyAudienceIds(
   dependencies: Dependencies,
-  key: ConversationKey,
+  conversation: Conversation,
   { parentId, createdAt }: Message,
 ): Promise<string[]> {
   if (parentId === null) return [];
   const { firestore } = dependencies;
+  const key = getConversationKey(conversation);
   const followerIds = await listThreadFollowerIds(dependencies, key, parentId);
   const messages = getCollection(firestore, getMessagesPath(key));
   const replies = messages.where('parentId', '==', parentId);
@@ -29,5 +31,8 @@ export async function listReplyAudienceIds(
   ]);
   const earlierAuthorIds = new Set([parent, ...earlierReplies.docs].map((snapshot) => snapshot.data()?.authorId));
   const followOverrides = thread.data()?.followOverrides;
-  return followerIds.filter((userId) => earlierAuthorIds.has(userId) || followOverrides?.[userId]);
+  const defaultFollowerIds = listDefaultFollowerIds(conversation);
+  return followerIds.filter(
+    (userId) => earlierAuthorIds.has(userId) || defaultFollowerIds.includes(userId) || followOverrides?.[userId],
+  );
 }

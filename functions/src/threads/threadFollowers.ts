@@ -8,7 +8,13 @@ import type { Stored } from '@domain/common/documents';
 import { MINUTE_MS } from '@domain/common/durations';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import { getMessagesPath } from '@domain/messages/message';
-import { getThreadId, getThreadsPath, type Thread, type ThreadKey } from '@domain/threads/thread';
+import {
+  getThreadId,
+  getThreadsPath,
+  listDefaultFollowerIds,
+  type Thread,
+  type ThreadKey,
+} from '@domain/threads/thread';
 import { getMembersPath } from '@domain/workspaces/workspace';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
@@ -44,7 +50,8 @@ export async function loadThreadAudience(
   const authorIds = compact([parentSnapshot, ...newReplies.docs].map((snapshot) => snapshot.data()?.authorId));
   const participantIds = uniq([...(known.participantIds ?? []), ...authorIds]).sort();
   const followOverrides = known.followOverrides ?? {};
-  const candidateIds = uniq([...participantIds, ...Object.keys(followOverrides)]).filter(
+  const defaultFollowerIds = conversation ? listDefaultFollowerIds(conversation) : [];
+  const candidateIds = uniq([...participantIds, ...defaultFollowerIds, ...Object.keys(followOverrides)]).filter(
     (userId) => followOverrides[userId] !== false,
   );
   const candidates = await loadDocumentsById(firestore, getMembersPath(key.workspaceId), candidateIds);

@@ -7,15 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { canCreateChannels } from '@domain/access/conversationAccess';
 import { hasPermission } from '@domain/access/permissions';
-import {
-  isListedOnHome,
-  useConversationList,
-  useMemberDirectory,
-  useWorkspace,
-  type ConversationListItem,
-} from '@/context/WorkspaceContext';
+import { useMemberDirectory, useWorkspace, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useAdjacentConversationId } from '@/hooks/conversations/useAdjacentConversationId';
+import { useHomeConversations } from '@/hooks/conversations/useHomeConversations';
 import { spacing } from '@/theme/tokens';
 import { getHomeSection, HOME_SECTIONS, type HomeSection } from '@/utils/homeSections';
 import { Button } from '../ui/Button';
@@ -72,9 +67,7 @@ function FirstConversationPrompt(): ReactElement {
 export function HomeConversationList({ isUnreadOnly }: { isUnreadOnly: boolean }): ReactElement {
   const { t } = useTranslation();
   const openConversationId = useAdjacentConversationId();
-  const listed = useConversationList().conversations.filter(
-    (conversation) => isListedOnHome(conversation) && (conversation.hasUnread || !isUnreadOnly),
-  );
+  const listed = useHomeConversations(isUnreadOnly);
   const items = HOME_SECTIONS.flatMap((section): (HomeSection | ConversationListItem)[] => {
     const conversations = listed.filter((conversation) => getHomeSection(conversation) === section);
     return conversations.length === 0 && (isUnreadOnly || section === 'favorite') ? [] : [section, ...conversations];

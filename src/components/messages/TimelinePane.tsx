@@ -1,19 +1,19 @@
 // ─── TimelinePane ────────────────────────────────────────────────────────────
 // A timeline with its composer. A conversation and a thread both consist of one.
 
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TimelineContext } from '@/context/TimelineContext';
 import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
-import { useReadTracker } from '@/hooks/conversations/useReadTracker';
+import { useIsScreenVisible } from '@/hooks/common/useLayout';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { useMessageEditing } from '@/hooks/messages/useMessageEditing';
 import { useMessageMenu } from '@/hooks/messages/useMessageMenu';
-import { useTimeline } from '@/hooks/messages/useTimeline';
+import { useTimeline, type TimelineOptions } from '@/hooks/messages/useTimeline';
 import { useTimelineRows } from '@/hooks/messages/useTimelineRows';
-import { useNotificationReadTracker } from '@/hooks/notifications/useNotificationReadTracker';
-import type { TimelineTarget } from '@/services/messages/messageRange';
+import { isFarFromEnd } from '@/services/messages/listViewport';
+import { registerVisibleTimeline } from '@/services/notifications/visibleTimelines';
 import { spacing } from '@/theme/tokens';
 import { formatError } from '@/utils/formatError';
 import { ReadOnlyBar } from '../conversations/ReadOnlyBar';
@@ -25,25 +25,23 @@ import { NoticeBanner } from '../ui/NoticeBanner';
 import { EmptyState, PendingState } from '../ui/StateViews';
 import { MessageComposer } from './MessageComposer';
 import { MessageList, type MessageListHandle } from './MessageList';
+import { TimelineControls } from './TimelineControls';
 import { TypingStatusLabel } from './TypingStatusLabel';
 
-interface TimelinePaneProps {
+interface TimelinePaneProps extends TimelineOptions {
   conversation: ConversationListItem;
   parentId: string | null;
-  /** The list moves whenever the identity of this changes. */
-  target: TimelineTarget;
-  /** Null where the user keeps none: in a channel that they have not joined, or a thread that they do not follow. */
-  readPosition: number | null;
-  dividerPosition: number | null;
+  /** The `createdAt` of this timeline's newest message, loaded or not. */
+  lastMessageAt: number | null;
   composerPlaceholder: string;
 }
 
 export function TimelinePane({
   conversation,
   parentId,
-  target,
-  readPosition,
-  dividerPosition,
+  params,
+  readState,
+  lastMessageAt,
   composerPlaceholder,
 }: TimelinePaneProps): ReactElement {
   const { t } = useTranslation();
@@ -52,27 +50,33 @@ export function TimelinePane({
     () => ({ workspaceId, conversationId, parentId }),
     [conversationId, parentId, workspaceId],
   );
-  const { timeline, state } = useTimeline(conversation, parentId, target);
+  const { timeline, state, tracker, dividerPosition, markUnread } = useTimeline(timelineKey, {
+    conversation,
+    params,
+    readState,
+  });
   const parent = useLiveMessage(conversationId, parentId);
-  const { onViewPosition, markedPosition, markUnread, resumeTracking } = useReadTracker(timelineKey, readPosition);
-  const trackViewPosition = useNotificationReadTracker(timelineKey, onViewPosition);
-  const rows = useTimelineRows(timelineKey, state, markedPosition ?? dividerPosition, parent.message);
+  const isVisible = useIsScreenVisible();
+  useEffect(() => (isVisible ? registerVisibleTimeline(timelineKey) : undefined), [isVisible, timelineKey]);
+  const rows = useTimelineRows(timelineKey, state, dividerPosition, parent.message);
   const listRef = useRef<MessageListHandle>(null);
   const { editedMessage, hasEdited, setEditedMessage, editLastMessage } = useMessageEditing(rows, state.hasNewer);
   const openMenu = useMessageMenu({
     conversation,
     timelineKey,
     onEdit: setEditedMessage,
-    onMarkUnread: readPosition === null ? null : markUnread,
+    onMarkUnread: readState.readPosition === null ? null : markUnread,
   });
   const retryLoad = (): void => {
     parent.retryLoad();
     void timeline.retryLoad();
   };
-  const handleSend = (): void => {
-    resumeTracking();
-    listRef.current?.scrollToNewest();
+  const jumpToLatest = async (): Promise<void> => {
+    if (!state.hasNewer && !isFarFromEnd(tracker.store.getState().viewport)) listRef.current?.scrollToEnd();
+    else if (await timeline.moveToTarget({ type: 'newest' })) return;
+    tracker.markRead();
   };
+  const error = state.error ?? state.listenerError;
   const isParentLoading = parent.message === undefined && parent.error === null;
   // Queued messages are listed without a history only when it cannot be loaded.
   const hasList = rows.length > 0 && !isParentLoading && (state.messages !== null || state.error !== null);
@@ -81,21 +85,36 @@ export function TimelinePane({
   return (
     <TimelineContext value={timeline}>
       <ConnectionNotice style={styles.notice} />
-      {hasList && state.error && state.error.code !== 'offline' && (
-        <NoticeBanner icon="alert-circle-outline" text={formatError(state.error)} style={styles.notice}>
+      {(hasList || isLoaded) && error && error.code !== 'offline' && (
+        <NoticeBanner
+          icon="alert-circle-outline"
+          text={state.error ? formatError(error) : t('messages.listenerFailed')}
+          style={styles.notice}
+        >
           <Button isCompact variant="text" label={t('common.retry')} onPress={retryLoad} />
         </NoticeBanner>
       )}
       {hasList && (
-        <MessageList
-          key={state.anchor.revision}
-          ref={listRef}
-          timeline={timeline}
-          state={state}
-          rows={rows}
-          onOpenMenu={openMenu}
-          onViewPosition={trackViewPosition}
-        />
+        <View style={styles.list}>
+          <MessageList
+            key={state.anchor.revision}
+            ref={listRef}
+            timeline={timeline}
+            state={state}
+            rows={rows}
+            tracker={tracker}
+            onOpenMenu={openMenu}
+          />
+          <TimelineControls
+            timelineKey={timelineKey}
+            timeline={timeline}
+            state={state}
+            tracker={tracker}
+            parent={parent.message}
+            lastMessageAt={lastMessageAt}
+            onJumpToLatest={() => void jumpToLatest()}
+          />
+        </View>
       )}
       {!hasList && !isLoaded && <PendingState error={state.error ?? parent.error} onRetry={retryLoad} />}
       {!hasList && isLoaded && (
@@ -124,7 +143,7 @@ export function TimelinePane({
             isAutoFocused={hasEdited}
             onEditLast={editLastMessage}
             onEditEnd={() => setEditedMessage(null)}
-            onSend={handleSend}
+            onSend={() => void jumpToLatest()}
           />
           {editedMessage === null && <FileDropTarget timelineKey={timelineKey} />}
         </ComposerBlockGate>
@@ -136,5 +155,6 @@ export function TimelinePane({
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   notice: { marginHorizontal: spacing.screenEdge, marginTop: spacing.small },
 });

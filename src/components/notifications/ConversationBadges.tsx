@@ -1,25 +1,37 @@
 // ─── ConversationBadges ──────────────────────────────────────────────────────
-// The mention count and the muted icon of a Home row.
+// The counts of unread mentions and replies, and the muted icon of a Home row.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNotificationPreferences } from '@/hooks/notifications/useNotificationPreferences';
 import { useUnreadNotifications } from '@/hooks/notifications/useUnreadNotifications';
-import { CountBadge } from '../ui/CountBadge';
+import { CountBadge, formatBadgeCount } from '../ui/CountBadge';
 import { Icon } from '../ui/Icon';
+import { ThemedText } from '../ui/ThemedText';
 
 export function ConversationBadges({ conversationId }: { conversationId: string }): ReactElement {
   const { t } = useTranslation();
   const isMuted = useNotificationPreferences().data?.conversationLevels[conversationId] === 'muted';
-  const count = useUnreadNotifications().filter(
-    (notification) => notification.type === 'mention' && notification.conversationId === conversationId,
-  ).length;
+  const notifications = useUnreadNotifications();
+  const countNotifications = (type: 'mention' | 'reply'): number =>
+    notifications.filter((notification) => notification.type === type && notification.conversationId === conversationId)
+      .length;
+  const count = countNotifications('mention');
+  const replyCount = countNotifications('reply');
   return (
     <>
       {isMuted && (
         <View role="img" aria-label={t('notifications.levels.muted')}>
           <Icon name="notifications-off-outline" size={16} tone="secondaryText" />
+        </View>
+      )}
+      {replyCount > 0 && (
+        <View role="img" aria-label={t('notifications.replyCount', { count: replyCount })} style={styles.replies}>
+          <Icon name="chatbubbles" size={16} tone="link" />
+          <ThemedText variant="captionStrong" tone="link">
+            {formatBadgeCount(replyCount)}
+          </ThemedText>
         </View>
       )}
       {count > 0 && (
@@ -28,3 +40,7 @@ export function ConversationBadges({ conversationId }: { conversationId: string 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  replies: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+});

@@ -7,7 +7,7 @@ import { getPostingError } from '@domain/access/conversationAccess';
 import { getConversationKey } from '@domain/conversations/conversation';
 import type { Role } from '@domain/workspaces/workspace';
 import { useServices, useSession } from '@/context/ServicesContext';
-import type { ConversationList } from '@/context/WorkspaceContext';
+import { compareByRecency, type ConversationList } from '@/context/WorkspaceContext';
 import {
   createConversationMembershipsSource,
   createPrivateSummariesSource,
@@ -92,7 +92,7 @@ export function useLiveConversationList(
         isFavorite: favoriteIds.has(summary.id),
         readPosition: readPositions.get(summary.id) ?? joinTimes.get(summary.id) ?? 0,
       }))
-      .sort((left, right) => (right.lastMessageAt ?? right.createdAt) - (left.lastMessageAt ?? left.createdAt));
+      .sort(compareByRecency);
   }, [favorites, memberships, readStates, role, summaries, userId]);
   const ignoredAuthorIds = useMemo(() => [userId, ...blockedUserIds], [blockedUserIds, userId]);
   const unreadCounts = useUnreadCounts(positionedSummaries, ignoredAuthorIds);

@@ -4,7 +4,7 @@
 import { delay } from 'es-toolkit';
 import { getConversationKey } from '@domain/conversations/conversation';
 import { useSession } from '@/context/ServicesContext';
-import { getDividerPosition, type ConversationListItem } from '@/context/WorkspaceContext';
+import { getReadPosition, type ConversationListItem } from '@/context/WorkspaceContext';
 import { getDefaultTarget, getKnownServerTime } from '@/services/messages/messageRange';
 import { useRootNavigation } from '../common/useRootNavigation';
 
@@ -18,7 +18,7 @@ export function useOpenConversation(): (conversation: ConversationListItem) => P
     const timeline = history.getTimeline(null);
     if (timeline.range === null) {
       // The screen moves to the same target, and so takes over this load.
-      void timeline.moveToTarget(getDefaultTarget(getDividerPosition(conversation)), getKnownServerTime(conversation));
+      void timeline.moveToTarget(getDefaultTarget(getReadPosition(conversation)), getKnownServerTime(conversation));
       // The SDK sends from a chain of microtasks, which a render in this task would precede.
       await delay(0);
     }

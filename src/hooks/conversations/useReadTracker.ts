@@ -1,31 +1,34 @@
 // ─── useReadTracker ─────────────────────────────────────────────────────────
-// Advances a timeline's read position to the newest message that the user has seen, unless they mark one unread.
+// Connects an open timeline's ReadTracker to the stored read position.
 
 import { throttle } from 'es-toolkit';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
 import type { Message, TimelineKey } from '@domain/messages/message';
 import { useSession } from '@/context/ServicesContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { advanceReadPosition, resetReadPosition } from '@/services/conversations/readStates';
-import { useIsScreenVisible } from '../common/useLayout';
+import { ReadTracker, type StoredReadState } from '@/services/conversations/readTracker';
+import type { MessageTimeline } from '@/services/messages/messageTimeline';
 
 const WRITE_INTERVAL_MS = 500;
 
-interface ReadTracker {
-  /** Takes the `createdAt` of the newest message in the viewport. */
-  onViewPosition: (createdAt: number) => void;
-  /** The position that `markUnread` has set. Tracking is paused until `resumeTracking` clears it. */
-  markedPosition: number | null;
+export interface ReadTracking {
+  tracker: ReadTracker;
+  openingPosition: number | null;
+  dividerPosition: number | null;
   markUnread: (message: Message) => Promise<void>;
-  resumeTracking: () => void;
 }
 
-/** `timelineKey` must keep its identity between renders. A null `readPosition` turns tracking off. */
-export function useReadTracker(timelineKey: TimelineKey, readPosition: number | null): ReadTracker {
+/** `timelineKey` and `timeline` must not change while the component is mounted. */
+export function useReadTracker(
+  timelineKey: TimelineKey,
+  timeline: MessageTimeline,
+  { readPosition, isSynchronized }: StoredReadState,
+): ReadTracking {
   const { firebase, userId } = useSession();
-  const [viewedPosition, setViewedPosition] = useState(0);
-  const [markedPosition, setMarkedPosition] = useState<number | null>(null);
-  const isTracking = useIsScreenVisible() && readPosition !== null && markedPosition === null;
-  const writePosition = useMemo(
+  const { blockedUserIds } = useMemberDirectory();
+  const savePosition = useMemo(
     () =>
       throttle(
         // A refused write means that access has ended, which the grants listener handles.
@@ -35,26 +38,26 @@ export function useReadTracker(timelineKey: TimelineKey, readPosition: number | 
       ),
     [firebase, timelineKey, userId],
   );
-
-  // A change of `readPosition` alone causes no write, which would undo "Mark unread" from another device.
-  const saveViewedPosition = useEffectEvent(() => {
-    if (viewedPosition > (readPosition ?? 0)) writePosition(viewedPosition);
+  const [tracker] = useState(() => {
+    const isCounted = ({ authorId, deletedAt }: Message): boolean =>
+      deletedAt === null && authorId !== userId && !blockedUserIds.includes(authorId);
+    return new ReadTracker({ timeline, isCounted, savePosition }, { readPosition, isSynchronized });
   });
-  useEffect(() => {
-    if (isTracking) saveViewedPosition();
-  }, [isTracking, viewedPosition]);
-  useEffect(() => () => writePosition.flush(), [writePosition]);
+  useEffect(() => tracker.observeTimeline(), [tracker]);
+  useEffect(() => tracker.setStoredState({ readPosition, isSynchronized }), [isSynchronized, readPosition, tracker]);
+  useEffect(() => () => savePosition.flush(), [savePosition]);
 
-  const resumeTracking = (): void => setMarkedPosition(null);
-  const markUnread = async ({ createdAt }: Message): Promise<void> => {
-    writePosition.cancel();
-    setMarkedPosition(createdAt - 1);
-    try {
-      await resetReadPosition(firebase, timelineKey, userId, createdAt - 1);
-    } catch (error) {
-      resumeTracking();
+  const markUnread = ({ createdAt }: Message): Promise<void> => {
+    // Messages that are unread above it stay so.
+    const position = Math.min(createdAt - 1, tracker.store.getState().readPosition);
+    savePosition.cancel();
+    tracker.markUnread(position);
+    return resetReadPosition(firebase, timelineKey, userId, position).catch((error: unknown) => {
+      tracker.restoreStoredPosition();
       throw error;
-    }
+    });
   };
-  return { onViewPosition: setViewedPosition, markedPosition, markUnread, resumeTracking };
+  const openingPosition = useStore(tracker.store, (state) => state.openingPosition);
+  const dividerPosition = useStore(tracker.store, (state) => state.dividerPosition);
+  return { tracker, openingPosition, dividerPosition, markUnread };
 }

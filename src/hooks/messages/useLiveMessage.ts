@@ -2,7 +2,7 @@
 // One message by id, kept current: a quote's original, a thread's parent, or any message outside its timeline.
 
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import type { Message } from '@domain/messages/message';
 import { useSession } from '@/context/ServicesContext';
 import { useConversationList, useWorkspace } from '@/context/WorkspaceContext';
@@ -28,6 +28,10 @@ export function useLiveMessage(conversationId: string, messageId: string | null)
     messageId === null ? null : history.replica.getMessage(messageId),
   );
 
+  // The replica drops its messages when it reloads, and what shows one must not unmount meanwhile.
+  const [lastMessage, setLastMessage] = useState(message);
+  if (message !== undefined && message !== lastMessage) setLastMessage(message);
+
   // The query yields only whether the message exists. Its text stays in the replica, where a deletion reaches it.
   const fetchMessage = async (id: string): Promise<boolean> => {
     await history.restoration;
@@ -46,5 +50,6 @@ export function useLiveMessage(conversationId: string, messageId: string | null)
   });
   const retryLoad = (): void => void (error && refetch());
   if (message !== undefined) return { message, error: null, retryLoad };
-  return { message: isFound === false ? null : undefined, error, retryLoad };
+  if (isFound === false) return { message: null, error, retryLoad };
+  return { message: !error && lastMessage?.id === messageId ? lastMessage : undefined, error, retryLoad };
 }

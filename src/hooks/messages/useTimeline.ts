@@ -1,45 +1,63 @@
 // ─── useTimeline ─────────────────────────────────────────────────────────────
-// Opens a timeline at a target and keeps it current while the component is mounted.
+// Opens a timeline at the linked message, else at the first unread one, and keeps it current and tracked.
 
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import type { ConversationSummary } from '@domain/conversations/conversation';
+import type { TimelineKey } from '@domain/messages/message';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
-import { getKnownServerTime, type TimelineTarget } from '@/services/messages/messageRange';
+import type { StoredReadState } from '@/services/conversations/readTracker';
+import { getKnownServerTime } from '@/services/messages/messageRange';
 import type { MessageTimeline, TimelineState } from '@/services/messages/messageTimeline';
+import { useReadTracker, type ReadTracking } from '../conversations/useReadTracker';
 
-export interface OpenTimeline {
+export interface TimelineOptions {
+  conversation: ConversationSummary;
+  /** The screen's parameters. Each navigation with a `messageId` moves the list, even to the same message. */
+  params: { messageId?: string };
+  readState: StoredReadState;
+}
+
+interface OpenTimeline extends ReadTracking {
   timeline: MessageTimeline;
   state: TimelineState;
 }
 
-/** Moves to `target` again whenever its identity changes. */
+/** `timelineKey` must not change while the component is mounted. */
 export function useTimeline(
-  conversation: ConversationSummary,
-  parentId: string | null,
-  target: TimelineTarget,
+  timelineKey: TimelineKey,
+  { conversation, params, readState }: TimelineOptions,
 ): OpenTimeline {
   const { histories } = useSession();
-  const { workspaceId, id: conversationId } = conversation;
-  const history = useMemo(
-    () => histories.getHistory({ workspaceId, conversationId }),
-    [conversationId, histories, workspaceId],
-  );
-  const timeline = history.getTimeline(parentId);
+  const history = useMemo(() => histories.getHistory(timelineKey), [histories, timelineKey]);
+  const timeline = history.getTimeline(timelineKey.parentId);
   const staleRevision = useMemo(() => timeline.store.getState().anchor.revision, [timeline]);
+  const tracking = useReadTracker(timelineKey, timeline, readState);
+  const [linkParams, setLinkParams] = useState(params);
+  if (params !== linkParams && params.messageId !== undefined) setLinkParams(params);
+  const { messageId } = linkParams;
 
   const openTimeline = useEffectEvent(async () => {
+    const knownServerTime = getKnownServerTime(conversation);
     await history.restoration;
-    const error = await timeline.moveToTarget(target, getKnownServerTime(conversation));
-    if (!error || target.type === 'newest') return;
-    if (target.type === 'message') showErrorToast(error);
-    await timeline.moveToTarget({ type: 'newest' });
+    if (messageId !== undefined) {
+      const error = await timeline.moveToTarget({ type: 'message', messageId }, knownServerTime);
+      if (!error) return;
+      showErrorToast(error);
+    }
+    await timeline.moveToReadPosition(tracking.openingPosition, knownServerTime);
   });
+  const targetKey = messageId === undefined ? tracking.openingPosition : linkParams;
   useEffect(() => history.retainListener(), [history]);
-  useEffect(() => void openTimeline(), [target, timeline]);
+  useEffect(() => timeline.retainView(), [timeline]);
+  useEffect(() => void openTimeline(), [targetKey, timeline]);
 
   const state = useStore(timeline.store);
   // The timeline outlives the screen, and its previous position must not flash before this one applies.
-  return { timeline, state: state.anchor.revision === staleRevision ? { ...state, messages: null } : state };
+  return {
+    ...tracking,
+    timeline,
+    state: state.anchor.revision === staleRevision ? { ...state, messages: null } : state,
+  };
 }

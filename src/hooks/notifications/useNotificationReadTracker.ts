@@ -1,46 +1,65 @@
 // ─── useNotificationReadTracker ──────────────────────────────────────────────
-// Marks the notifications of a visible timeline read, up to the newest message that the user has seen.
+// Marks a notification read once its message has been on screen, and lists the others of a timeline and its threads.
 
-import { useCallback, useEffect, useState } from 'react';
-import type { TimelineKey } from '@domain/messages/message';
-import { getNotificationTarget } from '@domain/notifications/notification';
+import { useEffect, useRef } from 'react';
+import type { Message, TimelineKey } from '@domain/messages/message';
+import { getNotificationTarget, type UserNotification } from '@domain/notifications/notification';
 import { useServices } from '@/context/ServicesContext';
 import { markNotificationRead } from '@/services/notifications/notificationStore';
-import { isTargetInTimeline, registerVisibleTimeline } from '@/services/notifications/visibleTimelines';
-import { useIsScreenVisible } from '../common/useLayout';
+import { isTargetInTimeline } from '@/services/notifications/visibleTimelines';
+import { useStableCallback } from '../common/useStableCallback';
 import { useUnreadNotifications } from './useUnreadNotifications';
 
-type PositionListener = (createdAt: number) => void;
+/** A notification is written after its message, which may have left the screen by then. */
+const MAX_SHOWN_MESSAGE_COUNT = 200;
 
-/** Returns the listener for the list's viewed position, which also calls `onViewPosition`. */
+interface NotificationReadTracker {
+  notifications: UserNotification[];
+  markRead: (notification: UserNotification) => void;
+}
+
+/** An edit can add a mention to a message that the user has seen before. */
+function isShownBy(notification: UserNotification, message: Message): boolean {
+  return (
+    notification.targetId === message.id &&
+    (notification.type !== 'mention' || notification.createdAt <= (message.editedAt ?? message.createdAt))
+  );
+}
+
 export function useNotificationReadTracker(
   timelineKey: TimelineKey,
-  onViewPosition: PositionListener,
-): PositionListener {
+  visibleMessages: Message[],
+): NotificationReadTracker {
   const { firebase, crashReporter } = useServices();
-  const isVisible = useIsScreenVisible();
-  const unreadNotifications = useUnreadNotifications();
-  const [viewedPosition, setViewedPosition] = useState(0);
-
-  useEffect(() => (isVisible ? registerVisibleTimeline(timelineKey) : undefined), [isVisible, timelineKey]);
-  useEffect(() => {
-    if (!isVisible) return;
-    for (const notification of unreadNotifications) {
-      // A reminder concerns a message that the user has seen before, so only a tap marks it read.
-      if (
-        notification.type !== 'reminder' &&
-        isTargetInTimeline(getNotificationTarget(notification), timelineKey) &&
-        (!('messageCreatedAt' in notification) || notification.messageCreatedAt <= viewedPosition)
-      )
-        markNotificationRead(firebase, notification).catch(crashReporter.reportError);
-    }
-  }, [crashReporter, firebase, isVisible, timelineKey, unreadNotifications, viewedPosition]);
-
-  return useCallback(
-    (createdAt) => {
-      setViewedPosition(createdAt);
-      onViewPosition(createdAt);
-    },
-    [onViewPosition],
+  const shownMessagesRef = useRef<Message[]>([]);
+  // A reminder concerns a message that the user has seen before, so only a tap marks it read.
+  const notifications = useUnreadNotifications().filter(
+    (notification) =>
+      notification.type !== 'reminder' &&
+      (timelineKey.parentId === null
+        ? 'conversationId' in notification && notification.conversationId === timelineKey.conversationId
+        : notification.targetId === timelineKey.parentId ||
+          isTargetInTimeline(getNotificationTarget(notification), timelineKey)),
   );
+  const markedNotificationsRef = useRef(new WeakSet<UserNotification>());
+  const markRead = useStableCallback((notification: UserNotification) => {
+    // After an offline start the list comes from the cache, and does not reflect the queued write.
+    if (markedNotificationsRef.current.has(notification)) return;
+    markedNotificationsRef.current.add(notification);
+    markNotificationRead(firebase, notification).catch(crashReporter.reportError);
+  });
+
+  useEffect(() => {
+    const shownMessages = [...new Set([...visibleMessages, ...shownMessagesRef.current])];
+    shownMessagesRef.current = shownMessages.slice(0, MAX_SHOWN_MESSAGE_COUNT);
+    for (const notification of notifications) {
+      if (shownMessages.some((message) => isShownBy(notification, message))) markRead(notification);
+    }
+  });
+  return {
+    notifications: notifications.filter(
+      (notification) => !visibleMessages.some((message) => isShownBy(notification, message)),
+    ),
+    markRead,
+  };
 }

@@ -41,6 +41,8 @@ export const notifications = {
   },
   quietHours: 'Quiet hours',
   quietHoursDescription: 'No alerts at set times',
+  replyCount_one: '{{count}} new reply',
+  replyCount_other: '{{count}} new replies',
   resume: 'Resume',
   startMinute: 'From',
   summaries: {

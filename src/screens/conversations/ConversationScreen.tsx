@@ -1,16 +1,18 @@
 // ─── ConversationScreen ──────────────────────────────────────────────────────
 // A channel or DM. It opens at the linked message, else at the first unread one, else at the newest.
 
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OngoingCallBanner } from '@/components/calls/OngoingCallBanner';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { ConversationHeader } from '@/components/conversations/ConversationHeader';
 import { TimelinePane } from '@/components/messages/TimelinePane';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { getDividerPosition, type ConversationListItem } from '@/context/WorkspaceContext';
+import { useSession } from '@/context/ServicesContext';
+import { getReadPosition, type ConversationListItem } from '@/context/WorkspaceContext';
+import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
-import { useTimelineTarget } from '@/hooks/messages/useTimelineTarget';
+import { createReadStatesSource } from '@/services/conversations/readStates';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 
 interface ConversationViewProps {
@@ -21,8 +23,8 @@ interface ConversationViewProps {
 function ConversationView({ conversation, params }: ConversationViewProps): ReactElement {
   const { t } = useTranslation();
   const name = useConversationTitle(conversation);
-  const [dividerPosition] = useState(getDividerPosition(conversation));
-  const target = useTimelineTarget(params, dividerPosition);
+  const { userId } = useSession();
+  const { isSynchronized = false } = useLiveQuery(createReadStatesSource(conversation.workspaceId, userId));
   return (
     <ScreenFrame>
       <ConversationHeader conversation={conversation} />
@@ -30,9 +32,9 @@ function ConversationView({ conversation, params }: ConversationViewProps): Reac
       <TimelinePane
         conversation={conversation}
         parentId={null}
-        target={target}
-        readPosition={conversation.isJoined ? conversation.readPosition : null}
-        dividerPosition={dividerPosition}
+        params={params}
+        readState={{ readPosition: getReadPosition(conversation), isSynchronized }}
+        lastMessageAt={conversation.lastMessageAt}
         composerPlaceholder={t('messages.composerPlaceholder', { name })}
       />
     </ScreenFrame>

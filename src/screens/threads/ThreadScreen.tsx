@@ -1,9 +1,8 @@
 // ─── ThreadScreen ───────────────────────────────────────────────────────────
 // A message with its replies and a composer. It opens at the linked reply, else at the first unread one.
 
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getThreadId } from '@domain/threads/thread';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { TimelinePane } from '@/components/messages/TimelinePane';
 import { Button } from '@/components/ui/Button';
@@ -16,8 +15,6 @@ import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { useOpenMessage } from '@/hooks/messages/useOpenMessage';
-import { useTimelineTarget } from '@/hooks/messages/useTimelineTarget';
-import { useFollowedThreads } from '@/hooks/threads/useFollowedThreads';
 import { useThreadFollowing } from '@/hooks/threads/useThreadFollowing';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 
@@ -33,10 +30,11 @@ function ThreadView({ conversation, params }: ThreadViewProps): ReactElement {
   const conversationTitle = useConversationTitle(conversation);
   const openMessage = useOpenMessage();
   const parent = useLiveMessage(conversationId, parentId).message;
-  const listedThread = useFollowedThreads().threads?.find(({ id }) => id === getThreadId(threadKey));
-  const { isFollowed, isSaving, toggleFollowing } = useThreadFollowing(threadKey, parent ?? undefined, listedThread);
-  const [dividerPosition] = useState(listedThread?.hasUnread ? listedThread.readPosition : null);
-  const target = useTimelineTarget(params, dividerPosition);
+  const { isFollowed, readState, lastReplyAt, isSaving, toggleFollowing } = useThreadFollowing(
+    threadKey,
+    conversation,
+    parent ?? undefined,
+  );
 
   if (parent === null || parent?.parentId) {
     return (
@@ -71,9 +69,9 @@ function ThreadView({ conversation, params }: ThreadViewProps): ReactElement {
       <TimelinePane
         conversation={conversation}
         parentId={parentId}
-        target={target}
-        readPosition={isFollowed ? (listedThread?.readPosition ?? 0) : null}
-        dividerPosition={dividerPosition}
+        params={params}
+        readState={readState}
+        lastMessageAt={lastReplyAt}
         composerPlaceholder={t('threads.composerPlaceholder')}
       />
     </ScreenFrame>

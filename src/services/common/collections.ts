@@ -11,13 +11,15 @@ import {
   type Query,
 } from 'firebase/firestore';
 import { getDocumentConverter, type CollectionPath, type Identified, type Stored } from '@domain/common/documents';
+import { SECOND_MS } from '@domain/common/durations';
 import type { FirebaseClient } from '@/config/firebaseClient';
 
 /**
- * How far before its cursor a listener on `updatedAt` starts. A server timestamp is taken before its
- * commit, so a write can become visible after a later-stamped one.
+ * How far before its cursor a listener on `updatedAt` starts. A server timestamp is taken before its commit,
+ * which can wait 20 seconds for a lock, so a write can become visible after a later-stamped one.
  */
-export const CURSOR_OVERLAP_MS = 3000;
+export const CURSOR_OVERLAP_MS = 30 * SECOND_MS;
+const MAX_RESTART_DELAY_MS = 60 * SECOND_MS;
 
 export interface Observer<Data> {
   onData: (data: Data) => void;
@@ -25,6 +27,11 @@ export interface Observer<Data> {
 }
 
 export type Unsubscribe = () => void;
+
+/** Firestore never restarts a listener that has failed. `failureCount` counts its earlier consecutive failures. */
+export function getRestartDelay(failureCount: number): number {
+  return Math.min(SECOND_MS * 2 ** failureCount, MAX_RESTART_DELAY_MS);
+}
 
 export function getCollection<Model extends Identified>(
   { firestore }: FirebaseClient,

@@ -6,7 +6,7 @@ import { throttle } from 'es-toolkit';
 import { SECOND_MS } from '@domain/common/durations';
 import type { DomainError } from '@domain/common/errors';
 import type { FirebaseClient } from '@/config/firebaseClient';
-import type { Observer, Unsubscribe } from './collections';
+import { getRestartDelay, type Observer, type Unsubscribe } from './collections';
 import { normalizeError } from './normalizeError';
 import type { UserStorage } from './userStorage';
 
@@ -15,7 +15,6 @@ export const ACCOUNT_SCOPE = 'account';
 
 const CACHE_WRITE_INTERVAL_MS = 500;
 const RELEASE_DELAY_MS = 2 * SECOND_MS;
-const MAX_RESTART_DELAY_MS = 60 * SECOND_MS;
 
 export interface LiveSource<Data> {
   /** Starts with a workspace id or ACCOUNT_SCOPE, by which the data is cleared when access ends. */
@@ -28,7 +27,7 @@ export interface LiveSource<Data> {
 export interface LiveResult<Data> {
   /** Undefined until the cache or the server has answered. */
   data?: Data;
-  /** Whether `data` came from the server during this run of the app. */
+  /** Whether `data` came from a listener that is still open. */
   isSynchronized?: boolean;
   error?: DomainError;
 }
@@ -95,8 +94,7 @@ export class LiveQueryRegistry {
           unsubscribe();
           unsubscribe = undefined;
           setResult({ data: getResult()?.data, error: normalizeError(cause) });
-          // Firestore never restarts a listener that has failed.
-          setTimeout(startListener, Math.min(SECOND_MS * 2 ** failureCount++, MAX_RESTART_DELAY_MS));
+          setTimeout(startListener, getRestartDelay(failureCount++));
         },
       };
       unsubscribe = source.subscribe(this.firebase, observer, getResult()?.data);
@@ -113,6 +111,8 @@ export class LiveQueryRegistry {
     return () => {
       abortController.abort();
       unsubscribe?.();
+      const result = getResult();
+      if (result?.isSynchronized) setResult({ data: result.data });
     };
   }
 }

@@ -15,9 +15,9 @@ import {
 import type { Stored } from '@domain/common/documents';
 import { getReadStatesPath, MAX_UNREAD_COUNT, type ReadState } from '@domain/conversations/conversation';
 import { getMessagesPath, type TimelineKey } from '@domain/messages/message';
-import { getThreadId, getThreadReadStatesPath } from '@domain/threads/thread';
+import { getThreadId, getThreadReadStatesPath, type ThreadKey } from '@domain/threads/thread';
 import type { FirebaseClient } from '@/config/firebaseClient';
-import { getCollection, getDocumentReference, subscribeToQuery } from '../common/collections';
+import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
 import { runRequest } from '../common/requests';
 
@@ -41,6 +41,14 @@ function getReadStateReference(
   if (parentId === null) return getDocumentReference(firebase, getReadStatesPath(workspaceId, userId), conversationId);
   const threadId = getThreadId({ workspaceId, conversationId, parentId });
   return getDocumentReference(firebase, getThreadReadStatesPath(workspaceId, userId), threadId);
+}
+
+export function createThreadReadStateSource(key: ThreadKey, userId: string): LiveSource<ReadState | null> {
+  return {
+    key: [key.workspaceId, 'threadReadState', getThreadId(key)],
+    isPersistent: false,
+    subscribe: (firebase, observer) => subscribeToDocument(getReadStateReference(firebase, key, userId), observer),
+  };
 }
 
 /** Never moves the position back, so a write that was queued offline cannot undo reading on another device. */

@@ -1,7 +1,7 @@
 // ─── conversationHistory ─────────────────────────────────────────────────────
 // One conversation's replica and timelines, restored from and saved to the device's cache.
 
-import { compact, throttle, uniq } from 'es-toolkit';
+import { compact, difference, throttle, uniq } from 'es-toolkit';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import type { Message, MessagePosition } from '@domain/messages/message';
 import type { Unsubscribe } from '../common/collections';
@@ -59,9 +59,9 @@ export class ConversationHistory {
   ) {
     this.replica = new MessageReplica(reader);
     this.restoration = this.restoreFromCache();
-    this.replica.subscribe(({ type }) => {
-      if (type === 'invalidated') this.tailBounds.clear();
-      if (type !== 'failed') this.handleChange();
+    this.replica.subscribe((event) => {
+      if (event === 'invalidated') this.tailBounds.clear();
+      this.handleChange();
     });
   }
 
@@ -107,7 +107,7 @@ export class ConversationHistory {
   retryFailedLoads(): void {
     if (!this.isRetained) return;
     this.startListenerIfLoaded();
-    for (const timeline of this.timelines.values()) void timeline.retryLoad();
+    for (const timeline of this.timelines.values()) void timeline.retryLoad().then(() => timeline.verifyWindow());
   }
 
   flushCache(): void {
@@ -144,7 +144,8 @@ export class ConversationHistory {
 
   private handleChange(): void {
     if (this.isDisposed) return;
-    this.startListenerIfLoaded();
+    // A failed listener restarts after its own delay.
+    if (!this.replica.error) this.startListenerIfLoaded();
     this.scheduleSave();
   }
 
@@ -161,23 +162,25 @@ export class ConversationHistory {
       [...cached.timelines.flatMap(({ messages }) => messages), ...(cached.referencedMessages ?? [])],
       cached.cursor,
     );
-    for (const { parentId, older } of cached.timelines) this.getTimeline(parentId).restoreRange({ older, newer: null });
+    for (const { parentId, older, messages } of cached.timelines)
+      this.getTimeline(parentId).restoreTail(older, messages);
   }
 
   private saveAndPrune(): void {
     const timelines = [...this.tailBounds].map(([parentId, older]) => ({
       parentId,
       older,
-      messages: this.replica.listMessages(parentId).filter((message) => this.isInTail(message)),
+      messages: this.timelines.get(parentId)?.listWindow({ older, newer: null }) ?? [],
     }));
     const referencedIds = uniq(
       compact(timelines.flatMap(({ parentId, messages }) => [parentId, ...listQuotedIds(messages)])),
     );
-    const referencedMessages = compact(referencedIds.map((id) => this.replica.getMessage(id))).filter(
-      (message) => !this.isInTail(message),
+    const referencedMessages = difference(
+      compact(referencedIds.map((id) => this.replica.getMessage(id))),
+      timelines.flatMap(({ messages }) => messages),
     );
     const cached: CachedConversation | undefined =
-      timelines.length > 0 ? { cursor: this.replica.cursor, timelines, referencedMessages } : undefined;
+      timelines.length > 0 ? { cursor: this.replica.resumeCursor, timelines, referencedMessages } : undefined;
     void this.storage.writeCache(getHistoryCacheKey(this.key), cached);
     this.pruneReplica(referencedIds);
   }

@@ -4,12 +4,13 @@
 import { isEqual } from 'es-toolkit';
 import { getConversationKey, type ConversationKey, type ConversationSummary } from '@domain/conversations/conversation';
 import type { UserStorage } from '../common/userStorage';
+import type { SessionPart } from '../session/sessionPart';
 import { ConversationHistory, getHistoryCacheKey, type CachedConversation } from './conversationHistory';
 import type { MessageReader } from './messageTransport';
 
 const MAX_IDLE_HISTORY_COUNT = 10;
 
-export class HistoryRegistry {
+export class HistoryRegistry implements SessionPart {
   /** By cache key, least recently used first. */
   private readonly histories = new Map<string, ConversationHistory>();
   private readonly checkedEditTimes = new Map<string, number>();
@@ -36,7 +37,7 @@ export class HistoryRegistry {
     for (const history of this.histories.values()) history.flushCache();
   }
 
-  retryFailedLoads(): void {
+  resumeRequests(): void {
     for (const history of this.histories.values()) history.retryFailedLoads();
   }
 
@@ -51,7 +52,15 @@ export class HistoryRegistry {
     );
   }
 
-  disposeHistories(shouldDispose: (cacheKey: string) => boolean = () => true): void {
+  clearWorkspace(workspaceId: string): void {
+    this.disposeHistories((cacheKey) => cacheKey.startsWith(`${workspaceId}:`));
+  }
+
+  dispose(): void {
+    this.disposeHistories(() => true);
+  }
+
+  private disposeHistories(shouldDispose: (cacheKey: string) => boolean): void {
     for (const [cacheKey, history] of this.histories) {
       if (!shouldDispose(cacheKey)) continue;
       history.dispose();
@@ -83,8 +92,8 @@ export class HistoryRegistry {
 
     const history = this.getHistory(key);
     const releaseListener = history.retainListener();
-    const unsubscribe = history.replica.subscribe(({ type }) => {
-      if (type !== 'failed' && !history.replica.isSynchronized) return;
+    const unsubscribe = history.replica.subscribe(() => {
+      if (!history.replica.error && !history.replica.isSynchronized) return;
       unsubscribe();
       releaseListener();
     });

@@ -10,12 +10,16 @@ import type { PageDirection, PageRequest } from './messageTransport';
 export const PAGE_SIZE = 30;
 const READ_CONTEXT_SIZE = 10;
 const JUMP_CONTEXT_SIZE = 20;
+const MAX_PAGE_ATTEMPT_COUNT = 3;
 
 /** The inclusive bound in each direction. Null means that the range reaches that end of the timeline. */
 export type MessageRange = Record<PageDirection, MessagePosition | null>;
 
 export type TimelineTarget =
   { type: 'newest' } | { type: 'unread'; readPosition: number } | { type: 'message'; messageId: string };
+
+/** `reload` is `count` messages from `start` on, or from the first message if `start` is null. */
+export type RangeTarget = TimelineTarget | { type: 'reload'; start: MessagePosition | null; count: number };
 
 export interface RangeSource {
   replica: MessageReplica;
@@ -28,9 +32,9 @@ export function getKnownServerTime({ lastMessageAt, lastEditedAt }: Conversation
   return Math.max(lastMessageAt ?? 0, lastEditedAt ?? 0);
 }
 
-/** The first message after `dividerPosition`, or the newest without one. */
-export function getDefaultTarget(dividerPosition: number | null): TimelineTarget {
-  return dividerPosition === null ? { type: 'newest' } : { type: 'unread', readPosition: dividerPosition };
+/** The first message after `readPosition`, or the newest where the user keeps no position. */
+export function getDefaultTarget(readPosition: number | null): TimelineTarget {
+  return readPosition === null ? { type: 'newest' } : { type: 'unread', readPosition };
 }
 
 export function getMessagePosition({ id, createdAt }: MessagePosition): MessagePosition {
@@ -44,22 +48,46 @@ export function isInRange(message: Message, { older, newer }: MessageRange): boo
   );
 }
 
-/** Loads one page into the replica and returns the range's new bound in that direction. */
+/** Whether no message after `time` lies before the range. */
+export function startsBefore({ older }: MessageRange, time: number): boolean {
+  return older === null || older.createdAt <= time;
+}
+
+/**
+ * Loads one page into the replica and returns the range's new bound in that direction.
+ * A short page is the timeline's end only if the server's count agrees.
+ */
 export async function loadBound(
   { replica, parentId, knownServerTime }: RangeSource,
   direction: PageDirection,
   from: PageRequest['from'],
   count: number,
 ): Promise<MessagePosition | null> {
-  // The extra row tells a last page from a full one. It also covers one row lost to this device's unacknowledged write.
-  const page = await replica.fetchPage({ parentId, direction, from, count: count + 1 }, knownServerTime);
-  const last = page.at(-1);
-  return last && page.length >= count ? getMessagePosition(last) : null;
+  const request = { parentId, direction, from, count };
+  for (let attemptIndex = 0; attemptIndex < MAX_PAGE_ATTEMPT_COUNT; attemptIndex += 1) {
+    const serverCount = replica.reader.countPage(request).catch(() => Infinity);
+    const { messages, isFull } = await replica.fetchPage(request, knownServerTime);
+    const last = messages.at(-1);
+    if (isFull && last) return getMessagePosition(last);
+    if (messages.length >= (await serverCount)) return null;
+  }
+  throw new DomainError('unreachable', `The server's count did not confirm the page ${JSON.stringify(request)}`);
 }
 
-export async function loadRange(source: RangeSource, target: TimelineTarget): Promise<MessageRange> {
+export async function loadRange(source: RangeSource, target: RangeTarget): Promise<MessageRange> {
   if (target.type === 'newest') return { older: await loadBound(source, 'older', null, PAGE_SIZE), newer: null };
+  if (target.type === 'reload') {
+    const { start, count } = target;
+    const [older, newer] = await Promise.all([
+      start && loadBound(source, 'older', start, 1),
+      loadBound(source, 'newer', start && { createdAt: start.createdAt - 1 }, count),
+    ]);
+    return { older, newer };
+  }
   if (target.type === 'unread') {
+    // The summary may be stale, so only the newest page tells how much is unread.
+    const newestRange = await loadRange(source, { type: 'newest' });
+    if (startsBefore(newestRange, target.readPosition)) return newestRange;
     const [older, newer] = await Promise.all([
       loadBound(source, 'older', { createdAt: target.readPosition + 1 }, READ_CONTEXT_SIZE),
       loadBound(source, 'newer', { createdAt: target.readPosition }, PAGE_SIZE),

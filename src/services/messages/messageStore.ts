@@ -5,6 +5,8 @@ import {
   disableNetwork,
   documentId,
   enableNetwork,
+  endAt,
+  getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
   limit,
@@ -16,6 +18,7 @@ import {
   startAfter,
   updateDoc,
   where,
+  type QueryConstraint,
 } from 'firebase/firestore';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import {
@@ -28,7 +31,7 @@ import {
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, getDocumentReference } from '../common/collections';
 import { runRequest } from '../common/requests';
-import type { MessageReader, MessageWriter } from './messageTransport';
+import type { MessageReader, MessageWriter, PageRequest } from './messageTransport';
 
 function fetchMessage(firebase: FirebaseClient, key: ConversationKey, messageId: string): Promise<Message | null> {
   return runRequest(
@@ -37,40 +40,49 @@ function fetchMessage(firebase: FirebaseClient, key: ConversationKey, messageId:
   );
 }
 
+function listPageConstraints({ parentId, direction, from, count }: PageRequest): QueryConstraint[] {
+  const order = direction === 'older' ? 'desc' : 'asc';
+  return [
+    where('parentId', '==', parentId),
+    orderBy('createdAt', order),
+    orderBy(documentId(), order),
+    ...(from === null ? [] : [startAfter(new Date(from.createdAt), ...(from.id === undefined ? [] : [from.id]))]),
+    limit(count),
+  ];
+}
+
+function listChangeConstraints(since: number): QueryConstraint[] {
+  return [where('updatedAt', '>', new Date(since)), orderBy('updatedAt', 'desc')];
+}
+
 export function createMessageReader(firebase: FirebaseClient, key: ConversationKey): MessageReader {
   const messages = getCollection(firebase, getMessagesPath(key));
+  const countMessages = async (...constraints: QueryConstraint[]): Promise<number> =>
+    (await runRequest(() => getCountFromServer(query(messages, ...constraints)))).data().count;
   return {
     fetchMessage: (messageId) => fetchMessage(firebase, key, messageId),
-    fetchPage: async ({ parentId, direction, from, count }) => {
-      const order = direction === 'older' ? 'desc' : 'asc';
-      const cursor =
-        from === null ? [] : [startAfter(new Date(from.createdAt), ...(from.id === undefined ? [] : [from.id]))];
-      const pageQuery = query(
-        messages,
-        where('parentId', '==', parentId),
-        orderBy('createdAt', order),
-        orderBy(documentId(), order),
-        ...cursor,
-        limit(count),
-      );
-      return (
-        (await runRequest(() => getDocsFromServer(pageQuery))).docs
-          .map((document) => document.data())
-          // The SDK merges this device's unacknowledged messages into results; they have no server time yet.
-          .filter(({ createdAt }) => Number.isFinite(createdAt))
-      );
+    fetchPage: async (request) => {
+      const { docs } = await runRequest(() => getDocsFromServer(query(messages, ...listPageConstraints(request))));
+      return {
+        // The SDK merges this device's unacknowledged messages into results; they have no server time yet.
+        messages: docs.map((document) => document.data()).filter(({ createdAt }) => Number.isFinite(createdAt)),
+        isFull: docs.length === request.count,
+      };
     },
+    countPage: (request, until) =>
+      countMessages(...listPageConstraints(request), ...(until ? [endAt(new Date(until.createdAt), until.id)] : [])),
+    countChanges: (since, until) =>
+      countMessages(...listChangeConstraints(since), where('updatedAt', '<=', new Date(until))),
     subscribeToChanges: (since, count, { onData, onError }) =>
       onSnapshot(
-        query(messages, where('updatedAt', '>', new Date(since)), orderBy('updatedAt', 'desc'), limit(count)),
+        query(messages, ...listChangeConstraints(since), limit(count)),
         { includeMetadataChanges: true },
-        (snapshot) => {
-          if (snapshot.metadata.fromCache) return;
+        ({ docs, metadata: { fromCache, hasPendingWrites } }) => {
+          if (fromCache) return;
           onData({
-            messages: snapshot.docs
-              .filter(({ metadata }) => !metadata.hasPendingWrites)
-              .map((document) => document.data()),
-            isFull: snapshot.size === count,
+            messages: docs.filter(({ metadata }) => !metadata.hasPendingWrites).map((document) => document.data()),
+            isFull: docs.length === count,
+            hasPendingWrites,
           });
         },
         onError,

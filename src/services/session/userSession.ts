@@ -49,7 +49,7 @@ export interface UserSession extends SessionIdentity {
   storage: UserStorage;
   uploadQueue: UploadQueue;
   /** Resumes loads and sends at once. The SDK alone waits out a backoff of up to a minute. */
-  restartConnection: () => void;
+  restartConnection: () => Promise<void>;
   /** Removes the local data of the workspaces that are not in `grantedIds`. */
   clearLostWorkspaces: (grantedIds: string[]) => Promise<void>;
   dispose: () => void;
@@ -101,18 +101,7 @@ export function createUserSession(
     sendMessage: (message) => sendQueue.enqueueMessage(message),
   });
 
-  const parts: SessionPart[] = [
-    calls,
-    drafts,
-    emojiPreferences,
-    liveQueries,
-    noteDrafts,
-    {
-      resumeRequests: () => histories.retryFailedLoads(),
-      clearWorkspace: (workspaceId) => histories.disposeHistories((cacheKey) => cacheKey.startsWith(`${workspaceId}:`)),
-      dispose: () => histories.disposeHistories(),
-    },
-  ];
+  const parts: SessionPart[] = [calls, drafts, emojiPreferences, liveQueries, noteDrafts, histories];
   parts.push({
     restoreState: () => {
       storage.subscribeToDurable(QUEUE_KEY_PREFIX, () => sendQueue.reloadEntries());
@@ -147,13 +136,11 @@ export function createUserSession(
     Promise.all(parts.map(async (part) => runStep(part)));
   const restoration = runOnParts((part) => part.restoreState?.()).catch(crashReporter.reportError);
 
-  const restartConnection = (): void => {
-    writer
-      .restartConnection()
-      .then(() => runOnParts((part) => part.resumeRequests?.()))
-      .catch(crashReporter.reportError);
-  };
-  const unsubscribeFromReconnection = subscribeToReconnection(restartConnection);
+  const resumeRequests = (): void =>
+    void runOnParts((part) => part.resumeRequests?.()).catch(crashReporter.reportError);
+  const restartConnection = (): Promise<void> =>
+    writer.restartConnection().then(resumeRequests, crashReporter.reportError);
+  const unsubscribeFromReconnection = subscribeToReconnection(() => void restartConnection());
 
   let previousGrantedIds: string[] = [];
   const clearLostWorkspaces = async (grantedIds: string[]): Promise<void> => {

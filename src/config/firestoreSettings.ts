@@ -1,0 +1,9 @@
+// ─── firestoreSettings ───────────────────────────────────────────────────────
+// The Firestore client's settings.
+
+import { memoryEagerGarbageCollector, memoryLocalCache, type FirestoreSettings } from 'firebase/firestore';
+
+/** The SDK's default cache keeps 40 MB of documents that no listener needs, and merges them into later results. */
+export function createFirestoreSettings(): FirestoreSettings {
+  return { localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }) };
+}
