@@ -20,10 +20,10 @@ service cloud.firestore {
       return hasSession() && request.auth.uid == userId;
     }
 
-    // An SSO session changes account-wide settings only if the account has no other workspace.
+    // Without the account's own sign-in, a session changes account-wide settings only if it opens every workspace.
     function canManageAccount(accountWorkspaceIds) {
-      let ssoWorkspaceId = getSessions()[request.auth.token.sessionId].ssoWorkspaceId;
-      return ssoWorkspaceId == null || accountWorkspaceIds.hasOnly([ssoWorkspaceId]);
+      let session = getSessions()[request.auth.token.sessionId];
+      return session.hasAccountAccess || accountWorkspaceIds.hasOnly(session.workspaceIds);
     }
 
     // ─── Field checks ────────────────────────────────────────────────────────

@@ -72,7 +72,8 @@ export class LocalBackend {
     return createSession(this.dependencies, userId, {
       method: 'password',
       device: { name: 'Pixel 9', platform: 'android' },
-      ssoWorkspaceId: null,
+      hasPasswordProof: true,
+      ssoConfirmationIds: {},
     });
   }
 

@@ -10,8 +10,8 @@ import { TEST_PASSWORD } from '../testLogins';
 import { createProviderAdapter } from './providerAdapter';
 import { getLocalIssuer, getLocalSsoSettings, LOCAL_OIDC_CLIENT } from './ssoSettings';
 
-const LIFETIME_SECONDS = 3600;
-const EXPIRING_MODELS = ['AccessToken', 'Grant', 'IdToken', 'Interaction', 'Session'];
+const LIFETIME_SECONDS = 30 * 24 * 3600;
+const EXPIRING_MODELS = ['AccessToken', 'Grant', 'IdToken', 'Interaction', 'RefreshToken', 'Session'];
 
 /** The library's own pages load a font from the internet. */
 function renderLoginPage(isRetry: boolean): string {
@@ -54,17 +54,20 @@ function createConfiguration(): Configuration {
       {
         client_id: LOCAL_OIDC_CLIENT.clientId,
         client_secret: LOCAL_OIDC_CLIENT.clientSecret,
+        grant_types: ['authorization_code', 'refresh_token'],
         redirect_uris: [getLocalSsoSettings().SSO_CALLBACK_URL],
         token_endpoint_auth_method: 'client_secret_post',
       },
     ],
     claims: { email: ['email', 'email_verified'], profile: ['name'] },
     cookies: { keys: [randomUUID()] },
+    expiresWithSession: () => false,
     features: { devInteractions: { enabled: false } },
     findAccount: (_context, email) => ({
       accountId: email,
       claims: () => ({ sub: email, email, email_verified: true, name: startCase(email.replace(/@.*/, '')) }),
     }),
+    issueRefreshToken: () => true,
     jwks: { keys: [privateKey.export({ format: 'jwk' })] },
     renderError: (context, details) => {
       context.body = details;

@@ -26,9 +26,10 @@ export const deletionConfirmationSchema = z.object({
 });
 
 export const accountDeletionCallables = {
-  previewAccountDeletion: { access: 'account', request: z.object({}), response: z.array(deletionEffectSchema) },
+  previewAccountDeletion: { access: 'session', request: z.object({}), response: z.array(deletionEffectSchema) },
+  /** Open to every session, since a re-authentication proves the whole account. */
   requestAccountDeletion: {
-    access: 'account',
+    access: 'session',
     isDeduplicated: true,
     request: deletionConfirmationSchema.extend({
       reauthentication: reauthenticationSchema,

@@ -33,11 +33,13 @@ export const authCallables = {
     request: z.object({
       passwordToken: passwordTokenSchema,
       device: deviceSchema,
-      /** After `sso-required`, continues to the account's other workspaces alone. */
+      /** After `sso-required`, continues without the workspaces that use SSO. */
       skipsSsoWorkspaces: z.boolean().default(false),
     }),
     response: signInResultSchema,
   },
+  /** Lets a session that SSO started open the workspaces without SSO. */
+  addPasswordToSession: { access: 'session', request: z.object({ passwordToken: passwordTokenSchema }), response: z.void() },
   completeSecondStep: {
     access: 'public',
     isDeduplicated: true,

@@ -3,7 +3,9 @@
 
 import { z } from 'zod';
 import { ssoProofSchema } from '../sso/ssoReturn';
+import type { SessionGrant } from './sessionGrants';
 import { secondStepCodeSchema } from './twoStep';
+import type { User } from './user';
 
 /** The ID token of the Firebase password user. */
 export const passwordTokenSchema = z.string().max(4096);
@@ -22,3 +24,12 @@ export const reauthenticationSchema = z.object({
 
 export type IdentityProof = z.output<typeof identityProofSchema>;
 export type Reauthentication = z.output<typeof reauthenticationSchema>;
+
+/**
+ * The workspace whose identity provider re-authenticates `session`, or undefined if the password does. A provider
+ * speaks for the whole account only if it created the account, or if the account has no other workspace.
+ */
+export function getReauthenticationWorkspaceId(session: SessionGrant, user: User): string | undefined {
+  if (session.hasPasswordProof) return undefined;
+  return user.primarySsoWorkspaceId ?? (user.workspaceIds.length === 1 ? session.workspaceIds[0] : undefined);
+}

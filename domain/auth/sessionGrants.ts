@@ -17,10 +17,14 @@ export const deviceSchema = z.object({
 export type DeviceDescription = z.output<typeof deviceSchema>;
 
 export interface SessionGrant {
+  /** The sign-in that started the session. Further ones can be added to it. */
   method: 'password' | 'qr' | 'sso';
   device: DeviceDescription;
-  /** Set when a workspace's identity provider authenticated the session, which then opens that workspace only. */
-  ssoWorkspaceId: string | null;
+  hasPasswordProof: boolean;
+  /** By workspace id, the confirmation of that workspace's identity provider. */
+  ssoConfirmationIds: Record<string, string>;
+  /** Derived: whether the account's own sign-in is proven, which is its password or the provider that created it. */
+  hasAccountAccess: boolean;
   /** The session that showed the login code, when `method` is `qr`. */
   issuerSessionId?: string;
   /** When the first factor behind the session was last proven, if not at `createdAt`. */
@@ -36,6 +40,7 @@ export const SESSION_END_REASONS = [
   'passwordChanged',
   'sessionLimit',
   'signedOutRemotely',
+  'ssoExpired',
   'twoStepEnabled',
 ] as const;
 
@@ -53,8 +58,9 @@ export const SESSION_GRANTS_PATH: CollectionPath<SessionGrants> = 'sessionGrants
 
 /**
  * Whether `session` may change account-wide settings of an account with `accountWorkspaceIds`. A workspace's admin
- * controls its identity provider, so an SSO session must not affect another workspace. The rules have the same check.
+ * controls its identity provider, so a session must not affect a workspace that it cannot open.
+ * The rules have the same check.
  */
-export function canManageAccount({ ssoWorkspaceId }: SessionGrant, accountWorkspaceIds: string[]): boolean {
-  return ssoWorkspaceId === null || accountWorkspaceIds.every((workspaceId) => workspaceId === ssoWorkspaceId);
+export function canManageAccount(session: SessionGrant, accountWorkspaceIds: string[]): boolean {
+  return session.hasAccountAccess || accountWorkspaceIds.every((id) => session.workspaceIds.includes(id));
 }

@@ -20,6 +20,8 @@ export interface User extends PublicProfile {
   id: string;
   emailVerified: boolean;
   totpEnabled: boolean;
+  /** The workspace whose identity provider created the account. It takes the place of a password. */
+  primarySsoWorkspaceId?: string;
   workspaceIds: string[];
   createdAt: number;
   deletedAt: number | null;

@@ -63,6 +63,7 @@ export const ERROR_STATUSES = {
   'sso-password-required': 'unauthenticated',
   'sso-url-invalid': 'invalid-argument',
   'sso-metadata-invalid': 'invalid-argument',
+  'sso-metadata-file-invalid': 'invalid-argument',
   'sso-client-id-required': 'invalid-argument',
   'sso-client-secret-required': 'invalid-argument',
   'sso-record-missing': 'failed-precondition',

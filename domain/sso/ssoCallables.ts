@@ -12,8 +12,18 @@ import { ssoConnectionInputSchema, ssoDomainSchema, type SsoSetup } from './ssoC
 import { ssoProofSchema, ssoStartSchema } from './ssoReturn';
 
 const authorizationSchema = z.object({ authorizationUrl: z.string() });
+const admissionSchema = ssoProofSchema.extend({
+  inviteCode: inviteCodeSchema.optional(),
+  /** Signs in to an account that this provider created, without rejoining its workspace. */
+  skipsWorkspace: z.boolean().default(false),
+});
 
 export const ssoCallables = {
+  checkSsoDomain: {
+    access: 'public',
+    request: z.object({ domain: ssoDomainSchema }),
+    response: z.object({ ssoDomain: z.string().nullable() }),
+  },
   startSso: {
     access: 'public',
     request: ssoStartSchema.extend({ domain: ssoDomainSchema }),
@@ -22,19 +32,30 @@ export const ssoCallables = {
   /** After `sso-password-required` or `sso-invite-required` the code stays valid, for a call with that field. */
   exchangeSsoCode: {
     access: 'public',
-    request: ssoProofSchema.extend({
+    isDeduplicated: true,
+    request: admissionSchema.extend({
       device: deviceSchema,
       passwordToken: passwordTokenSchema.optional(),
-      inviteCode: inviteCodeSchema.optional(),
+      /** Creates a new account although a password account outside the workspace has the same email. */
+      skipsLinking: z.boolean().default(false),
     }),
     response: signInResultSchema,
   },
   startSsoReauthentication: { access: 'session', request: ssoStartSchema, response: authorizationSchema },
-  /** The caller's workspaces that need company SSO. */
-  listSsoWorkspaces: {
-    access: 'account',
+  /** A `domain` of null selects the provider that created the account. */
+  startSessionSso: {
+    access: 'session',
+    request: ssoStartSchema.extend({ domain: ssoDomainSchema.nullable() }),
+    response: authorizationSchema,
+  },
+  /** Lets the caller's session open an SSO workspace, and joins the caller to it if needed. */
+  addSsoToSession: { access: 'session', isDeduplicated: true, request: admissionSchema, response: workspaceKeySchema },
+  leaveLockedWorkspace: { access: 'account', request: workspaceKeySchema, response: z.void() },
+  /** Includes the workspaces that the session cannot open. */
+  listAccountWorkspaces: {
+    access: 'session',
     request: z.object({}),
-    response: z.array(z.object({ name: z.string(), domain: z.string() })),
+    response: z.array(z.object({ id: z.string(), name: z.string(), ssoDomain: z.string().nullable() })),
   },
   getSsoSetup: { access: 'manageSso', request: workspaceKeySchema, response: z.custom<SsoSetup>() },
   saveSsoConnection: {

@@ -4,6 +4,9 @@
 import { z } from 'zod';
 
 export const SSO_PROTOCOLS = ['oidc', 'saml'] as const;
+export const MAX_METADATA_FILE_BYTES = 200_000;
+/** How long a session keeps an SSO workspace after the provider has last confirmed the person. */
+export const SSO_CONFIRMATION_LIFETIME_DAYS = 7;
 
 function extractDomain(input: string): string {
   return input
@@ -23,18 +26,27 @@ export const ssoDomainSchema = z
   .max(253, { error: 'sso-domain-invalid', abort: true })
   .regex(/^([a-z\d]([a-z\d-]{0,61}[a-z\d])?\.)+[a-z][a-z\d-]{1,62}$/, 'sso-domain-invalid');
 
+const providerUrlSchema = z.url({ protocol: /^https?$/ });
+
 export const ssoConnectionInputSchema = z
   .object({
     protocol: z.enum(SSO_PROTOCOLS),
     domain: ssoDomainSchema,
-    /** The URL of the metadata, or an entity ID or OIDC issuer that is a URL. */
-    metadataUrl: z
-      .string()
-      .trim()
-      .pipe(z.url({ protocol: /^https?$/, error: 'sso-url-invalid' }).max(2048, 'sso-url-invalid')),
+    /** The URL of the metadata, or an entity ID or OIDC issuer that is a URL. Unused with `metadataFile`. */
+    metadataUrl: z.string().trim().max(2048, 'sso-url-invalid'),
+    /** For a SAML provider that publishes its metadata at no URL. */
+    metadataFile: z
+      .object({ name: z.string().max(255), xml: z.string().max(MAX_METADATA_FILE_BYTES, 'sso-metadata-file-invalid') })
+      .nullable()
+      .default(null),
     clientId: z.string().trim().max(512, 'sso-client-id-required'),
     /** Empty keeps the stored secret, if `metadataUrl` and `clientId` are unchanged. */
     clientSecret: z.string().trim().max(2048, 'sso-client-secret-required'),
+  })
+  .overwrite((connection) => (connection.protocol === 'saml' ? connection : { ...connection, metadataFile: null }))
+  .refine(({ metadataUrl, metadataFile }) => metadataFile !== null || providerUrlSchema.safeParse(metadataUrl).success, {
+    path: ['metadataUrl'],
+    error: 'sso-url-invalid',
   })
   .refine(({ protocol, clientId }) => protocol !== 'oidc' || clientId !== '', {
     path: ['clientId'],

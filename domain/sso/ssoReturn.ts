@@ -13,6 +13,8 @@ export const ssoStartSchema = z.object({
   /** The SHA-256 of `codeVerifier` in hexadecimal. */
   codeChallenge: z.string().regex(/^[\da-f]{64}$/),
   platform: deviceSchema.shape.platform,
+  /** Makes the provider ask for an account although it has a session. */
+  choosesAccount: z.boolean().default(false),
 });
 
 export const ssoProofSchema = z.object({ code: idSchema, codeVerifier: z.string().min(43).max(128) });

@@ -32,7 +32,7 @@ export const workspaceCallables = {
   },
   /** Refuses an unknown, expired or revoked code as `joinWorkspace` does, but needs no account. */
   previewInvite: { access: 'public', request: z.object({ code: inviteCodeSchema }), response: invitePreviewSchema },
-  joinWorkspace: { access: 'account', request: z.object({ code: inviteCodeSchema }), response: workspaceKeySchema },
+  joinWorkspace: { access: 'session', request: z.object({ code: inviteCodeSchema }), response: workspaceKeySchema },
   updateWorkspace: {
     access: 'manageWorkspace',
     request: workspaceKeySchema.extend({

@@ -10,6 +10,7 @@ import type { Dependencies } from './common/dependencies';
 import { enqueueJob, requeueDueJobs, type JobDefinition } from './jobs/jobStore';
 import { releaseAbandonedUploads } from './media/attachmentLifecycle';
 import { sendDueReminders } from './saved/sendDueReminders';
+import { checkSsoConfirmations } from './sso/ssoConfirmations';
 import { announceDueTasks } from './tasks/announceDueTasks';
 
 export interface ScheduledHandler {
@@ -20,6 +21,7 @@ export interface ScheduledHandler {
 
 export const scheduledHandlers: Record<string, ScheduledHandler> = {
   announceDueTasks: { intervalMinutes: 15, runHandler: announceDueTasks },
+  checkSsoConfirmations: { intervalMinutes: 1, runHandler: checkSsoConfirmations },
   refreshExpiredEntitlements: { intervalMinutes: 60, runHandler: refreshExpiredEntitlements },
   releaseAbandonedUploads: { intervalMinutes: 60, runHandler: releaseAbandonedUploads },
   requeueDueJobs: { intervalMinutes: 1, runHandler: requeueDueJobs },

@@ -43,6 +43,7 @@ export type RouteParams = {
   WorkspaceRename: undefined;
   Invites: undefined;
   SsoSettings: undefined;
+  WorkspaceSignIn: { lockedWorkspaceId?: string; domain?: string; inviteCode?: string } | undefined;
 
   // people
   MemberProfile: { workspaceId: string; userId: string };

@@ -1,5 +1,8 @@
 import { seedSsoWorkspace } from '@dev/seed/seedSsoWorkspace';
 import { TEST_PASSWORD } from '@dev/testLogins';
+import { updateSession } from '@functions/auth/sessions';
+import { getSsoConfirmations } from '@functions/auth/ssoConfirmationStore';
+import { checkSsoConfirmations } from '@functions/sso/ssoConfirmations';
 import {
   confirmDialog,
   getButton,
@@ -16,9 +19,16 @@ import { submitSignIn, submitSignOut } from '../support/signIn';
 import { generateDomain, openProviderPopup, signInAtProvider, submitConnection } from '../support/ssoScreens';
 import { enableTwoStep } from '../support/twoStep';
 
+const getSwitcher = (page, workspaceName) => getButton(page, new RegExp(`${workspaceName}.*[Ss]witch|[Ss]witch.*${workspaceName}`));
+
+async function chooseInSwitcher(page, currentName, label) {
+  await getSwitcher(page, currentName).click();
+  await page.getByRole('menuitem', { name: label }).or(page.getByRole('dialog').getByRole('button', { name: label })).click();
+}
+
 test.beforeEach(({ expectedErrors }) => void expectedErrors.push(REFUSAL_PATTERN));
 
-test('a member links their account through OIDC, and their password opens only the other workspace', async ({
+test('a member links their account through OIDC, and reaches each workspace from either sign-in', async ({
   backend,
   openDevice,
 }) => {
@@ -47,8 +57,69 @@ test('a member links their account through OIDC, and their password opens only t
   await submitSignOut(page);
   await submitSignIn(page, member.email);
   await expect(getVisibleText(page, 'Use company SSO')).toBeVisible();
-  await getButton(page, 'Open my other workspace').click();
-  await expect(getVisibleText(page, 'Book club')).toBeVisible();
+  await getButton(page, 'Continue without that workspace').click();
+  await chooseInSwitcher(page, 'Book club', 'Tidewater (sign in)');
+  await getButton(page, 'Continue with SSO').click();
+  await chooseInSwitcher(page, 'Tidewater', 'Book club');
+  await expect(getSwitcher(page, 'Book club')).toBeVisible();
+
+  await submitSignOut(page);
+  await getButton(page, 'Company SSO').click();
+  await getTextbox(page, 'Workspace domain').fill(member.email);
+  await getButton(page, 'Continue').click();
+  await chooseInSwitcher(page, 'Tidewater', 'Book club (sign in)');
+  await getTextbox(page, 'Password').fill(TEST_PASSWORD);
+  await getButton(page, 'Continue').click();
+  await expect(getSwitcher(page, 'Book club')).toBeVisible();
+});
+
+test('someone without a password is led to SSO, and changes account after choosing the wrong one', async ({
+  backend,
+  openDevice,
+}) => {
+  const domain = generateDomain();
+  await seedSsoWorkspace(backend, domain);
+  const email = `noor@${domain}`;
+  const page = await openDevice(null);
+  await submitSignIn(page, email);
+  await expect(getVisibleText(page, 'Use company SSO')).toBeVisible();
+  await getButton(page, 'Try my password again').click();
+  await getButton(page, 'Forgot password?').click();
+  await getButton(page, 'Send reset link').waitFor();
+  await getTextbox(page, 'Email').fill(email);
+  await getButton(page, 'Send reset link').click();
+  await getButton(page, 'Continue with SSO').click();
+
+  await signInAtProvider(page, 'Continue', 'noor@personal.test');
+  await expect(getVisibleText(page, `That isn’t a ${domain} work account`)).toBeVisible();
+  await signInAtProvider(page, 'Use a different work account', email);
+  await expect(getSwitcher(page, 'Tidewater')).toBeVisible();
+});
+
+test('an invite leads a signed-in user through SSO, and a draft outlasts the expiry of that sign-in', async ({
+  backend,
+  team,
+  openDevice,
+}) => {
+  const domain = generateDomain();
+  const { admin, workspaceId } = await seedSsoWorkspace(backend, domain);
+  const { code } = await backend.callFunction(admin, 'createInvite', { workspaceId, lifetimeDays: 1 });
+  const page = await openDevice(team.bo, `/join/${code}`);
+  await getButton(page, /^Join/).click();
+  await signInAtProvider(page, 'Continue with SSO', `bo@${domain}`);
+  await expect(getSwitcher(page, 'Tidewater')).toBeVisible();
+  await getConversationRow(page, 'general').click();
+  await getComposer(page).fill('Half a thought');
+
+  const { docs } = await getSsoConfirmations(backend.dependencies, { workspaceId, userId: team.bo.userId }).get();
+  expect(docs[0].data().refreshToken).not.toBeNull();
+  await docs[0].ref.update({ nextCheckAt: new Date(0), expiresAt: new Date(0) });
+  await checkSsoConfirmations(backend.dependencies);
+  await getButton(page, /^Tidewater Sign in to open it/).click();
+  await getButton(page, 'Continue with SSO').click();
+  await expect(getSwitcher(page, 'Tidewater')).toBeVisible();
+  await getConversationRow(page, 'general').click();
+  await expect(getComposer(page)).toHaveValue('Half a thought');
 });
 
 test('an admin turns SSO on and off, and a member’s draft survives the switch', async ({
@@ -77,16 +148,16 @@ test('an admin turns SSO on and off, and a member’s draft survives the switch'
   await confirmDialog(page, 'Turn on SSO');
   await expect(getVisibleText(page, 'Company SSO is on')).toBeVisible();
 
-  await getButton(memberPage, /^Northwind uses company SSO/).click();
-  await signInAtProvider(memberPage, 'Continue', member.email);
+  await getButton(memberPage, /^Northwind Sign in to open it/).click();
+  await signInAtProvider(memberPage, 'Continue with SSO', member.email);
   await getConversationRow(memberPage, 'general').click();
   await expect(getComposer(memberPage)).toHaveValue('Half a thought');
 
   await getButton(page, 'Turn off SSO').click();
   await confirmDialog(page, 'Turn off SSO');
-  await expect(getButton(memberPage, 'Email sign-in')).toBeVisible();
-  await submitSignIn(page, team.ana.email);
-  await expect(getConversationRow(page, 'general')).toBeVisible();
+  await expect(getVisibleText(page, 'Company SSO is on')).toBeHidden();
+  await expect(getButton(page, 'Turn on SSO')).toBeDisabled();
+  await expect(getComposer(memberPage)).toHaveValue('Half a thought');
 });
 
 test('an SSO session re-authenticates at a provider that has not linked its account yet', async ({
@@ -95,6 +166,7 @@ test('an SSO session re-authenticates at a provider that has not linked its acco
 }) => {
   const { admin } = await seedSsoWorkspace(backend, generateDomain());
   const { recoveryCodes } = await enableTwoStep(backend, admin);
+  await updateSession(backend.dependencies, admin, () => ({ hasPasswordProof: false }));
   const page = await openDevice(null);
   await startSession(page, admin);
   await restartApp(page, '/settings/security/two-step/off');

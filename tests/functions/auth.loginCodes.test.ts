@@ -1,16 +1,15 @@
 import { range } from 'es-toolkit';
 import { MAX_SESSION_COUNT, SESSION_GRANTS_PATH } from '@domain/auth/sessionGrants';
 import { MINUTE_MS } from '@domain/common/durations';
-import { createSession, rebuildSessionGrants } from '@functions/auth/sessions';
+import { rebuildSessionGrants } from '@functions/auth/sessions';
 import { advanceClock, backend, fetchPasswordToken, getOutcome, readDocument } from '../support/functions';
+import { createCompany, setUpSso, signInWithSso } from '../support/sso';
 
 const { auth, firestore } = backend.dependencies;
 const device = { name: 'iPhone', platform: 'ios' };
 const createCode = (issuer) => backend.callFunction(issuer, 'createLoginCode', {});
 const exchangeCode = ({ code }) => backend.callFunction(null, 'exchangeLoginCode', { code, device });
 const readSessions = async ({ userId }) => (await readDocument(SESSION_GRANTS_PATH, userId)).sessions;
-const createSsoSession = ({ userId }, ssoWorkspaceId) =>
-  createSession(backend.dependencies, userId, { method: 'sso', device, ssoWorkspaceId });
 
 test('a code gives one session, also under a race', async () => {
   const account = await backend.createAccount('Ana');
@@ -48,20 +47,20 @@ test('a password reset also revokes a session that an older one issued after it'
 });
 
 test('an SSO session and its QR session manage the account only while it has no other workspace', async () => {
-  const account = await backend.createAccount('Ana');
-  const workspaceId = await backend.createWorkspace('Northwind', account);
-  const ssoSession = await createSsoSession(account, workspaceId);
+  const company = await setUpSso(await createCompany());
+  const { member: account, workspaceId } = company;
+  const ssoSession = await signInWithSso(company, { email: account.email });
   const qrSession = await exchangeCode(await createCode(ssoSession));
   expect(await getOutcome(backend.callFunction(qrSession, 'getTwoStepSetup', {}))).toBe('ok');
   expect(await getOutcome(backend.callFunction(qrSession, 'createWorkspace', { name: 'Other' }))).toBe(
     'sso-session-restricted',
   );
 
-  await backend.createWorkspace('Other', account);
+  const otherWorkspaceId = await backend.createWorkspace('Other', account);
   expect((await readSessions(account))[qrSession.sessionId].workspaceIds).toEqual([workspaceId]);
   const requests = {
     createWorkspace: { name: 'Third' },
-    joinWorkspace: { code: '0123456789' },
+    joinWorkspace: await backend.callFunction(account, 'createInvite', { workspaceId: otherWorkspaceId, lifetimeDays: 1 }),
     revokeAccountSessions: { sessionIds: [account.sessionId] },
     setProfilePhoto: { jpegBase64: null },
     startTwoStepSetup: {},
@@ -79,13 +78,14 @@ test('an SSO session and its QR session manage the account only while it has no 
 });
 
 test('SSO sessions at the session limit do not evict an older password session', async () => {
-  const account = await backend.createAccount('Ana');
-  const { sessionId } = await createSsoSession(account, 'w1');
+  const company = await setUpSso(await createCompany());
+  const account = company.member;
+  const { sessionId } = await signInWithSso(company, { email: account.email });
   await rebuildSessionGrants(backend.dependencies, account.userId, (sessions) => ({
     ...sessions,
     ...Object.fromEntries(range(MAX_SESSION_COUNT - 2).map((index) => [`copy${index}`, sessions[sessionId]])),
   }));
-  await createSsoSession(account, 'w1');
+  await signInWithSso(company, { email: account.email });
   const sessionIds = Object.keys(await readSessions(account));
   expect(sessionIds).toHaveLength(MAX_SESSION_COUNT);
   expect(sessionIds).toContain(account.sessionId);

@@ -2,7 +2,6 @@ import { HOUR_MS } from '@domain/common/durations';
 import { resolvePreferences, WEEKDAYS } from '@domain/notifications/preferences';
 import { LocalBackend } from '@dev/seed/localBackend';
 import { createTeam } from '@dev/seed/team';
-import { createSession } from '@functions/auth/sessions';
 import { createGorushSender } from '@functions/notifications/gorushSender';
 import { PUSH_TOKENS_PATH } from '@functions/notifications/pushTokens';
 import { pushToUsers } from '@functions/notifications/pushToUsers';
@@ -10,6 +9,7 @@ import { readSettings } from '@functions/settings';
 import { advanceClock, backend, clock, readDocument } from '../support/functions';
 import { listNotifications, postMessage, setPreferences } from '../support/notifications';
 import { registerTestDevice } from '../support/push';
+import { addSsoToSession, createCompany, setUpSso, signInWithSso } from '../support/sso';
 
 test('a type or a mute suppresses everything, and a pause or quiet hours only the push', async () => {
   const { ana, bo, general } = await createTeam(backend);
@@ -34,14 +34,12 @@ test('a type or a mute suppresses everything, and a pause or quiet hours only th
 
 test('a token receives pushes only while its session opens the workspace', async () => {
   const { ana, bo, cy, workspaceId, general } = await createTeam(backend);
-  const ssoWorkspaceId = await backend.createWorkspace('Other', bo);
+  const company = await setUpSso(await createCompany());
+  const assertion = { email: `kim@${company.domain}` };
+  await addSsoToSession(bo, company, assertion);
   const sessions = {
     active: bo,
-    otherWorkspace: await createSession(backend.dependencies, bo.userId, {
-      method: 'sso',
-      device: { name: 'iPhone', platform: 'ios' },
-      ssoWorkspaceId,
-    }),
+    otherWorkspace: await signInWithSso(company, assertion),
     revoked: await backend.createSession(bo.userId),
     reassigned: await backend.createSession(bo.userId),
   };

@@ -39,26 +39,69 @@ async function createSigner() {
 
 const signers = { published: createSigner(), unpublished: createSigner() };
 
-/** An OutboundFetch that opens no socket. The authorization code is the ID token itself. */
+export const GOOGLE_ISSUER = 'https://accounts.google.com';
+export const OKTA_ISSUER = 'https://company.okta.test';
+export const ENTRA_ORIGIN = 'https://login.microsoftonline.com';
+
+/** What the token endpoint does with refresh tokens. Each works once, and names its subject. */
+export const refreshTokenState = {
+  validTokens: new Set(),
+  disabledSubjects: new Set(),
+  requestedTokens: [],
+  isUnavailable: false,
+};
+
+function issueRefreshToken(subject) {
+  const token = `${subject} ${randomUUID()}`;
+  refreshTokenState.validTokens.add(token);
+  return token;
+}
+
+function redeemRefreshToken(token) {
+  const { validTokens, disabledSubjects, requestedTokens, isUnavailable } = refreshTokenState;
+  requestedTokens.push(token);
+  if (isUnavailable) return new Response(null, { status: 503 });
+  const [subject] = token.split(' ');
+  return validTokens.delete(token) && !disabledSubjects.has(subject)
+    ? Response.json({ token_type: 'bearer', access_token: 'unused', refresh_token: issueRefreshToken(subject) })
+    : Response.json({ error: 'invalid_grant' }, { status: 400 });
+}
+
+function handleTokenRequest(body, headers) {
+  if (headers.authorization !== `Basic ${btoa(`${OIDC_CLIENT.clientId}:${OIDC_CLIENT.clientSecret}`)}`) {
+    return Response.json({ error: 'invalid_client' }, { status: 400 });
+  }
+  if (body.has('refresh_token')) return redeemRefreshToken(body.get('refresh_token'));
+  const tokenResponse = JSON.parse(body.get('code'));
+  return Response.json(tokenResponse, { status: tokenResponse.error ? 400 : 200 });
+}
+
+export const getEntraTenantId = (domain) => `tenant-${domain}`;
+
+function createDiscoveryDocument({ origin, pathname }) {
+  const [, tenant] = pathname.split('/');
+  const tenantId = ['common', 'organizations'].includes(tenant) ? '{tenantid}' : getEntraTenantId(tenant);
+  return {
+    issuer: origin === ENTRA_ORIGIN ? `${origin}/${tenantId}/v2.0` : origin,
+    authorization_endpoint: `${origin}/auth`,
+    token_endpoint: `${origin}/token`,
+    jwks_uri: `${origin}/jwks`,
+    scopes_supported: ['openid', 'email', 'profile', ...(origin === GOOGLE_ISSUER ? [] : ['offline_access'])],
+    ...(origin === OKTA_ISSUER && { userinfo_endpoint: `${origin}/userinfo` }),
+  };
+}
+
+/** An OutboundFetch that opens no socket. A code is the token response, and an access token the UserInfo response. */
 export async function fetchFromProvider(url, { body, headers } = {}) {
   const { publicJwk, samlProvider } = await signers.published;
-  const issuer = PROVIDER_URLS.oidc;
   const routes = {
-    '/.well-known/openid-configuration': () =>
-      Response.json({
-        issuer,
-        authorization_endpoint: `${issuer}/auth`,
-        token_endpoint: `${issuer}/token`,
-        jwks_uri: `${issuer}/jwks`,
-      }),
-    '/jwks': () => Response.json({ keys: [publicJwk] }),
-    '/token': () =>
-      headers.authorization === `Basic ${btoa(`${OIDC_CLIENT.clientId}:${OIDC_CLIENT.clientSecret}`)}`
-        ? Response.json({ token_type: 'bearer', access_token: 'unused', id_token: body.get('code') })
-        : Response.json({ error: 'invalid_client' }, { status: 400 }),
-    '/saml': () => new Response(samlProvider.getMetadata()),
+    'openid-configuration': () => Response.json(createDiscoveryDocument(new URL(url))),
+    jwks: () => Response.json({ keys: [publicJwk] }),
+    token: () => handleTokenRequest(body, headers),
+    userinfo: () => Response.json(JSON.parse(atob(headers.authorization.replace('Bearer ', '')))),
+    saml: () => new Response(samlProvider.getMetadata()),
   };
-  const response = routes[new URL(url).pathname]?.() ?? new Response(null, { status: 404 });
+  const response = routes[new URL(url).pathname.split('/').at(-1)]?.() ?? new Response(null, { status: 404 });
   return Object.defineProperty(response, 'url', { value: url });
 }
 
@@ -75,8 +118,14 @@ interface ResponseOptions {
   modifiedEmail?: string;
   /** OIDC only. */
   isEmailVerified?: boolean;
+  claims?: object;
+  userInfo?: object;
+  hasRefreshToken?: boolean;
+  tokenResponse?: object;
   /** SAML only. */
   signedElement?: 'assertion' | 'response' | 'none';
+  attributes?: Record<string, string>;
+  nameFormat?: keyof typeof NAME_FORMATS;
 }
 
 function replaceEmail(encoded, encoding, { email, modifiedEmail = email }: ResponseOptions) {
@@ -90,16 +139,24 @@ async function createOidcResponse(request: URLSearchParams, options: ResponseOpt
     sub: options.subject,
     nonce: options.requestId ?? request.get('nonce'),
     email: options.email,
-    email_verified: options.isEmailVerified,
+    email_verified: options.isEmailVerified ?? true,
     auth_time: Math.floor(Date.now() / 1000),
     name: 'Noor Haddad',
+    ...options.claims,
   })
     .setProtectedHeader({ alg: 'RS256' })
     .setIssuedAt()
     .setExpirationTime(new Date(Date.now() + options.lifetimeMs))
     .sign((await signers[options.signer]).privateKey);
   const [header, payload, signature] = token.split('.');
-  const code = [header, replaceEmail(payload, 'base64url', options).toString('base64url'), signature].join('.');
+  const idToken = [header, replaceEmail(payload, 'base64url', options).toString('base64url'), signature].join('.');
+  const code = JSON.stringify({
+    token_type: 'bearer',
+    access_token: btoa(JSON.stringify({ sub: options.subject, ...options.userInfo })),
+    id_token: idToken,
+    ...(options.hasRefreshToken && { refresh_token: issueRefreshToken(options.subject) }),
+    ...options.tokenResponse,
+  });
   return new URLSearchParams({ code, state: request.get('state') });
 }
 
@@ -108,7 +165,7 @@ async function createSamlResponse(request: URLSearchParams, options: ResponseOpt
   const callbackUrl = /AssertionConsumerServiceURL="(.+?)"/.exec(requestXml)[1];
   const issueTime = new Date(Date.now() + options.lifetimeMs - 5 * MINUTE_MS).toISOString();
   const expiryTime = new Date(Date.now() + options.lifetimeMs).toISOString();
-  const attributes = Object.entries({ email: options.email, firstName: 'Noor', lastName: 'Haddad' }).map(
+  const attributes = Object.entries(options.attributes ?? { email: options.email, firstName: 'Noor', lastName: 'Haddad' }).map(
     ([name, value]) =>
       `<saml:Attribute Name="${name}"><saml:AttributeValue>${value}</saml:AttributeValue></saml:Attribute>`,
   );
@@ -125,7 +182,7 @@ async function createSamlResponse(request: URLSearchParams, options: ResponseOpt
     ConditionsNotBefore: issueTime,
     ConditionsNotOnOrAfter: expiryTime,
     SubjectConfirmationDataNotOnOrAfter: expiryTime,
-    NameIDFormat: NAME_FORMATS.persistent,
+    NameIDFormat: NAME_FORMATS[options.nameFormat ?? 'persistent'],
     NameID: options.subject,
     AuthnStatement: '',
     AttributeStatement: `<saml:AttributeStatement>${attributes.join('')}</saml:AttributeStatement>`,

@@ -40,13 +40,13 @@ export const PUBLIC_CHANNEL_PATH = `${WORKSPACE_PATH}/conversations/public`;
 export const PRIVATE_CHANNEL_PATH = `${WORKSPACE_PATH}/conversations/private`;
 export const ARCHIVED_CHANNEL_PATH = `${WORKSPACE_PATH}/conversations/archived`;
 
-const createGrant = (workspaceId: string, ssoWorkspaceId: string | null = null) => ({
+const createGrant = (workspaceId: string, hasAccountAccess = true) => ({
   workspaceIds: [workspaceId],
-  ssoWorkspaceId,
+  hasAccountAccess,
 });
 
 const BASE_DOCUMENTS: Documents = {
-  'sessionGrants/owner': { sessions: { active: createGrant('w1'), sso: createGrant('w2', 'w2') } },
+  'sessionGrants/owner': { sessions: { active: createGrant('w1'), sso: createGrant('w2', false) } },
   'sessionGrants/member': { sessions: { active: createGrant('w1') } },
   'sessionGrants/admin': { sessions: { active: createGrant('w1') } },
   'sessionGrants/nonMember': { sessions: { active: createGrant('w2') } },

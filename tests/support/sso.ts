@@ -7,7 +7,7 @@ import { DomainError } from '@domain/common/errors';
 import { LocalBackend } from '@dev/seed/localBackend';
 import { hashText } from '@functions/common/crypto';
 import { processSsoResponse } from '@functions/sso/ssoCallback';
-import { clock, readDocument } from './functions';
+import { clock, fetchPasswordToken, readDocument } from './functions';
 import { createProviderResponse, fetchFromProvider, OIDC_CLIENT, PROVIDER_URLS } from './identityProviders';
 
 const codeVerifier = 'v'.repeat(64);
@@ -64,4 +64,34 @@ export async function setUpSso(company, protocol = 'oidc') {
 /** Undefined for a revoked session. */
 export async function listGrantedWorkspaces({ userId, sessionId }) {
   return (await readDocument(SESSION_GRANTS_PATH, userId)).sessions[sessionId]?.workspaceIds;
+}
+
+export async function signInWithPassword({ email }, skipsSsoWorkspaces = true) {
+  const passwordToken = await fetchPasswordToken(email);
+  return callFunction(null, 'exchangePasswordToken', { passwordToken, device, skipsSsoWorkspaces });
+}
+
+/** A `domain` of null selects the provider that created the account. */
+export async function addSsoToSession(session, { workspaceId, domain }, options, request = {}) {
+  const attempt = callFunction(session, 'startSessionSso', { ...SSO_START, domain });
+  const proof = await authorizeAttempt(workspaceId, attempt, options);
+  return callFunction(session, 'addSsoToSession', { ...proof, ...request });
+}
+
+export async function addPasswordToSession(session, { email }) {
+  return callFunction(session, 'addPasswordToSession', { passwordToken: await fetchPasswordToken(email) });
+}
+
+export async function obtainReauthenticationProof(session, { workspaceId }, options) {
+  const attempt = callFunction(session, 'startSsoReauthentication', SSO_START);
+  return { kind: 'sso', ...(await authorizeAttempt(workspaceId, attempt, options)) };
+}
+
+export function requestDeletion(session, proof, acknowledgedWorkspaceIds = []) {
+  const reauthentication = { proof, secondStepCode: null };
+  return callFunction(session, 'requestAccountDeletion', { confirmation: 'DELETE', reauthentication, acknowledgedWorkspaceIds });
+}
+
+export async function createInviteCode({ admin, workspaceId }) {
+  return (await callFunction(admin, 'createInvite', { workspaceId, lifetimeDays: 1 })).code;
 }

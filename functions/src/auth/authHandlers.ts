@@ -4,7 +4,7 @@
 import { refreshEmailVerification } from './emailVerification';
 import { createLoginCode, exchangeLoginCode } from './loginCodes';
 import { reportPasswordReset } from './passwordResets';
-import { exchangePasswordToken } from './passwordSignIn';
+import { addPasswordToSession, exchangePasswordToken } from './passwordSignIn';
 import {
   checkDeviceErasure,
   getRevocationToken,
@@ -15,6 +15,7 @@ import {
 import { completeSecondStep } from './signInChallenges';
 
 export const authHandlers = {
+  addPasswordToSession,
   checkDeviceErasure,
   completeSecondStep,
   createLoginCode,

@@ -37,13 +37,13 @@ export async function findPasswordAccountId({ firestore }: Dependencies, uid: st
 export function insertUser(
   { firestore, clock }: Dependencies,
   transaction: Transaction,
-  { email, emailVerified, displayName }: Pick<User, 'email' | 'emailVerified'> & { displayName?: string },
+  { email, displayName, ...fields }: Pick<User, 'email' | 'emailVerified' | 'primarySsoWorkspaceId'> & { displayName?: string },
 ): User {
   const reference = getCollection(firestore, USERS_PATH).doc();
   const user = {
+    ...fields,
     id: reference.id,
     email,
-    emailVerified,
     displayName:
       displayNameSchema.safeParse(displayName).data ?? email.replace(/@.*/, '').slice(0, MAX_DISPLAY_NAME_LENGTH),
     avatarUrl: null,
@@ -85,6 +85,13 @@ export async function ensurePasswordUser(dependencies: Dependencies, userId: str
   const id = getPasswordIdentityId(subject);
   await getCollection(firestore, IDENTITIES_PATH).doc(id).set({ id, userId, provider: 'password', subject });
   return true;
+}
+
+/** The account that signs in with `email` and a password, if any. */
+export async function findAccountIdByEmail(dependencies: Dependencies, email: string): Promise<string | undefined> {
+  const uid = (await dependencies.auth.getUsers([{ email }])).users[0]?.uid;
+  if (uid === undefined) return undefined;
+  return (await findPasswordAccountId(dependencies, uid)) ?? undefined;
 }
 
 export async function findPasswordUser(dependencies: Dependencies, userId: string): Promise<UserRecord | null> {

@@ -36,7 +36,8 @@ export const createLoginCode: CallableHandler<'createLoginCode'> = async (_reque
     origin: {
       method: 'qr',
       issuerSessionId: sessionId,
-      ssoWorkspaceId: session.ssoWorkspaceId,
+      hasPasswordProof: session.hasPasswordProof,
+      ssoConfirmationIds: session.ssoConfirmationIds,
       // A password reset that revokes the issuer then revokes the new session too.
       authenticatedAt: getAuthenticationTime(session),
     },

@@ -7,7 +7,8 @@ import { DomainError } from '@domain/common/errors';
 import { loadUserWorkspaces } from '../access/members';
 import type { CallableHandler } from '../common/callable';
 import type { Dependencies } from '../common/dependencies';
-import { getPasswordChangeTime, resolvePasswordIdentity } from './identities';
+import { findPasswordUser, getPasswordChangeTime, resolvePasswordIdentity } from './identities';
+import { updateSession } from './sessions';
 import { completeFirstFactor } from './signInChallenges';
 
 const MAX_PASSWORD_TOKEN_AGE_MS = 5 * MINUTE_MS;
@@ -28,21 +29,21 @@ export async function verifyPasswordToken({ auth, clock }: Dependencies, passwor
   return auth.getUser(claims.uid);
 }
 
-/** Throws `sso-required` for a member of an SSO workspace, unless they continue to their other workspaces alone. */
-async function assertPasswordSignInAllowed(
-  dependencies: Dependencies,
-  userId: string,
-  skipsSsoWorkspaces: boolean,
-): Promise<void> {
-  const workspaces = await loadUserWorkspaces(dependencies, userId);
-  const domains = workspaces.flatMap(({ ssoConfig }) => ssoConfig?.domain ?? []);
-  const [domain] = domains;
-  const otherWorkspaceCount = workspaces.length - domains.length;
-  if (domain === undefined || (skipsSsoWorkspaces && otherWorkspaceCount > 0)) return;
-  throw new DomainError('sso-required', `The workspace of domain ${domain} requires SSO`, {
-    domain,
-    otherWorkspaceCount,
-  });
+export async function verifyAccountPassword(dependencies: Dependencies, userId: string, passwordToken: string): Promise<void> {
+  const [provenUser, passwordUser] = await Promise.all([
+    verifyPasswordToken(dependencies, passwordToken),
+    findPasswordUser(dependencies, userId),
+  ]);
+  if (provenUser.uid !== passwordUser?.uid) {
+    throw new DomainError('credentials-invalid', 'passwordToken belongs to another account');
+  }
+}
+
+async function assertNoSsoWorkspace(dependencies: Dependencies, userId: string): Promise<void> {
+  const [domain] = (await loadUserWorkspaces(dependencies, userId)).flatMap(({ ssoConfig }) => ssoConfig?.domain ?? []);
+  if (domain !== undefined) {
+    throw new DomainError('sso-required', `The workspace of domain ${domain} requires SSO`, { domain });
+  }
 }
 
 export const exchangePasswordToken: CallableHandler<'exchangePasswordToken'> = async (
@@ -51,7 +52,13 @@ export const exchangePasswordToken: CallableHandler<'exchangePasswordToken'> = a
 ) => {
   const passwordUser = await verifyPasswordToken(context, passwordToken);
   const userId = await resolvePasswordIdentity(context, passwordUser);
-  await assertPasswordSignInAllowed(context, userId, skipsSsoWorkspaces);
-  const origin = { method: 'password', device, ssoWorkspaceId: null } as const;
+  if (!skipsSsoWorkspaces) await assertNoSsoWorkspace(context, userId);
+  const origin = { method: 'password', device, hasPasswordProof: true, ssoConfirmationIds: {} } as const;
   return completeFirstFactor(context, userId, origin, getPasswordChangeTime(passwordUser));
+};
+
+/** No second step is needed: the session has passed it. */
+export const addPasswordToSession: CallableHandler<'addPasswordToSession'> = async ({ passwordToken }, context) => {
+  await verifyAccountPassword(context, context.caller.userId, passwordToken);
+  await updateSession(context, context.caller, () => ({ hasPasswordProof: true, authenticatedAt: context.clock.getTime() }));
 };

@@ -10,6 +10,7 @@ import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { deleteObjects, type StoredAttachment } from '../media/attachmentStore';
 import { SSO_CONNECTIONS_PATH } from '../sso/connectionStore';
+import { releaseSsoAccounts } from '../sso/ssoPolicy';
 import { INVITES_PATH } from '../workspaces/invites';
 import { createDeletionStep, deleteQueryPage, INCOMPLETE, PURGE_PAGE_SIZE, type PurgeStep } from './purgeStep';
 
@@ -51,6 +52,7 @@ const deleteWorkspaceDocuments: PurgeStep = ({ firestore }, workspaceId) =>
   deleteSubtreePage(firestore.collection(WORKSPACES_PATH).doc(workspaceId));
 
 export const workspacePurgeSteps: PurgeStep[] = [
+  releaseSsoAccounts,
   createDeletionStep(IDENTITIES_PATH, 'workspaceId'),
   deleteStoredFiles,
   deleteWorkspaceDocuments,

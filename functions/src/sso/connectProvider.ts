@@ -16,6 +16,6 @@ export async function connectProvider(
   const createClient = connection.protocol === 'oidc' ? createOidcClient : createSamlClient;
   return createClient(dependencies, connection).catch((error: unknown) => {
     if (error instanceof DomainError) throw error;
-    throw new DomainError(errorCode, `metadataUrl gave no usable metadata: ${String(error)}`);
+    throw new DomainError(errorCode, `The provider's metadata is unusable: ${String(error)}`);
   });
 }

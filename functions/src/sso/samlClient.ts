@@ -2,13 +2,13 @@
 // SAML 2.0 sign-in that the app starts. The response or its assertion must be signed.
 
 import type { Profile, SAML as ServiceProvider } from '@node-saml/node-saml';
-import { emailSchema } from '@domain/auth/user';
 import { SECOND_MS } from '@domain/common/durations';
 import type { Dependencies } from '../common/dependencies';
 import { getCallbackUrl, type SsoConnection } from './connectionStore';
 import {
   assertProviderUrl,
   CLOCK_TOLERANCE_SECONDS,
+  selectDomainEmail,
   type AuthorizationRequest,
   type ProtocolClient,
   type SsoAssertion,
@@ -16,9 +16,18 @@ import {
 import { parseSamlMetadata } from './samlMetadata';
 
 const TRANSIENT_NAME_FORMAT = 'urn:oasis:names:tc:SAML:2.0:nameid-format:transient';
+const EMAIL_NAME_FORMAT = 'urn:oasis:names:tc:SAML:1.1:nameid-format:emailAddress';
 const CLAIMS_NAMESPACE = 'http://schemas.xmlsoap.org/ws/2005/05/identity/claims';
 const ATTRIBUTE_NAMES = {
-  email: ['email', `${CLAIMS_NAMESPACE}/emailaddress`, 'nameID'],
+  email: [
+    'email',
+    'mail',
+    'User.email',
+    `${CLAIMS_NAMESPACE}/emailaddress`,
+    'urn:oid:0.9.2342.19200300.100.1.3',
+    'urn:oid:1.2.840.113549.1.9.1',
+  ],
+  username: [`${CLAIMS_NAMESPACE}/upn`, `${CLAIMS_NAMESPACE}/name`],
   displayName: [
     'displayName',
     'name',
@@ -29,31 +38,47 @@ const ATTRIBUTE_NAMES = {
   surname: ['lastName', 'surname', `${CLAIMS_NAMESPACE}/surname`, 'urn:oid:2.5.4.4'],
 };
 
-function readAssertion(profile: Profile): SsoAssertion {
-  const readAttribute = (attribute: keyof typeof ATTRIBUTE_NAMES): string =>
-    ATTRIBUTE_NAMES[attribute].map((name) => profile[name]).find((value) => typeof value === 'string') ?? '';
-  const email = emailSchema.safeParse(readAttribute('email')).data ?? null;
+function readAssertion(profile: Profile, domain: string): SsoAssertion {
+  const listValues = (attribute: keyof typeof ATTRIBUTE_NAMES): string[] =>
+    ATTRIBUTE_NAMES[attribute].flatMap((name) => profile[name]).filter((value) => typeof value === 'string');
+  const readAttribute = (attribute: keyof typeof ATTRIBUTE_NAMES): string => listValues(attribute)[0] ?? '';
+  // SAML has no verification flag, so a value that the provider labels as an email counts as verified.
+  const { email, isEmailVerified } = selectDomainEmail(
+    [
+      ...listValues('email').map((value) => ({ value, isVerified: true })),
+      { value: profile.nameID, isVerified: profile.nameIDFormat === EMAIL_NAME_FORMAT },
+      ...listValues('username').map((value) => ({ value, isVerified: false })),
+    ],
+    domain,
+  );
   const subject = profile.nameIDFormat === TRANSIENT_NAME_FORMAT ? email : profile.nameID;
   if (!subject) throw new Error('The assertion has neither a stable NameID nor an email attribute');
   return {
     issuer: profile.issuer,
     subject,
     email,
+    isEmailVerified,
+    refreshToken: null,
     displayName: readAttribute('displayName') || `${readAttribute('givenName')} ${readAttribute('surname')}`,
   };
+}
+
+async function fetchMetadata(dependencies: Dependencies, metadataUrl: string): Promise<string> {
+  assertProviderUrl(dependencies, metadataUrl);
+  const response = await dependencies.fetchOutbound(metadataUrl);
+  if (!response.ok) throw new Error(`The response status is ${response.status}, expected 200`);
+  assertProviderUrl(dependencies, response.url);
+  return response.text();
 }
 
 export async function createSamlClient(dependencies: Dependencies, connection: SsoConnection): Promise<ProtocolClient> {
   const { SAML, ValidateInResponseTo } = await import('@node-saml/node-saml');
   const callbackUrl = getCallbackUrl(dependencies, connection.workspaceId);
-  assertProviderUrl(dependencies, connection.metadataUrl);
-  const response = await dependencies.fetchOutbound(connection.metadataUrl);
-  if (!response.ok) throw new Error(`The response status is ${response.status}, expected 200`);
-  assertProviderUrl(dependencies, response.url);
-  const { entityId, signInUrl, certificates } = await parseSamlMetadata(await response.text());
+  const xml = connection.metadataFile?.xml ?? (await fetchMetadata(dependencies, connection.metadataUrl));
+  const { entityId, signInUrl, certificates } = await parseSamlMetadata(xml);
   assertProviderUrl(dependencies, signInUrl);
 
-  const createServiceProvider = ({ nonce, isLoginForced }: AuthorizationRequest): ServiceProvider => {
+  const createServiceProvider = ({ nonce, loginMode }: AuthorizationRequest): ServiceProvider => {
     // An XML id cannot start with a digit.
     const requestId = `_${nonce}`;
     const getRequestTime = (key: string): Promise<string | null> =>
@@ -71,7 +96,7 @@ export async function createSamlClient(dependencies: Dependencies, connection: S
       acceptedClockSkewMs: CLOCK_TOLERANCE_SECONDS * SECOND_MS,
       identifierFormat: null,
       disableRequestedAuthnContext: true,
-      forceAuthn: isLoginForced,
+      forceAuthn: loginMode !== 'reuse',
       generateUniqueId: () => requestId,
       validateInResponseTo: ValidateInResponseTo.always,
       // A signed InResponseTo must be `requestId`, and the attempt's document enforces its expiry and single use.
@@ -92,7 +117,7 @@ export async function createSamlClient(dependencies: Dependencies, connection: S
         SAMLResponse: parameters.get('SAMLResponse') ?? '',
       });
       if (!profile) throw new Error('SAMLResponse has no assertion');
-      return readAssertion(profile);
+      return readAssertion(profile, connection.domain);
     },
   };
 }

@@ -11,7 +11,7 @@ const keyDescriptorSchema = z.object({
   KeyInfo: z.object({ X509Data: z.object({ X509Certificate: z.array(z.object({ '#text': z.string() })) }) }),
 });
 
-const metadataSchema = z.object({
+const entitySchema = z.object({
   EntityDescriptor: z.object({
     entityID: z.string().min(1),
     IDPSSODescriptor: z.object({
@@ -20,6 +20,12 @@ const metadataSchema = z.object({
     }),
   }),
 });
+
+/** Keycloak's exported file wraps its one entity. */
+const metadataSchema = z.union([
+  entitySchema,
+  z.object({ EntitiesDescriptor: entitySchema }).transform(({ EntitiesDescriptor }) => EntitiesDescriptor),
+]);
 
 interface SamlMetadata {
   entityId: string;

@@ -1,96 +1,124 @@
 // ─── ssoAccounts ─────────────────────────────────────────────────────────────
-// Maps a provider's subject to an account. Both the identity and the match by email are limited to one workspace.
+// Maps a provider's subject to an account. An identity is limited to one workspace.
 
 import { compact, sortBy } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { USERS_PATH, type User } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
-import { isEmailInDomain } from '@domain/sso/ssoConnection';
 import { getMembersPath, type Member } from '@domain/workspaces/workspace';
-import { IDENTITIES_PATH, insertUser } from '../auth/identities';
+import { findAccountIdByEmail, getIdentitiesQuery, IDENTITIES_PATH, insertUser } from '../auth/identities';
+import { getSsoConfirmations } from '../auth/ssoConfirmationStore';
 import { getCollection } from '../common/collections';
 import { hashText } from '../common/crypto';
 import type { Dependencies } from '../common/dependencies';
 import { assertInviteUsable, loadInvite } from '../workspaces/invites';
 import { addMember, loadGeneralChannel } from '../workspaces/membership';
 import { deleteRemovalRecords, findRemoval, type Removal } from '../workspaces/removals';
+import { createOutsideDomainError } from './protocolClient';
 import type { VerifiedSignIn } from './ssoAttempts';
+import { writeConfirmation } from './ssoConfirmations';
 
-interface MemberAccount {
-  member: Member;
+interface Account {
   user: User;
+  /** Undefined if the user has never belonged to the workspace. */
+  member: Member | undefined;
 }
 
-interface AdditionalProofs {
-  /** The account whose password the person has given. */
-  passwordAccountId: string | undefined;
+interface ResolutionOptions {
+  /** The account that is signed in. The identity may belong to no other. */
+  expectedAccountId?: string;
+  /** The account whose own sign-in the person has passed. */
+  provenAccountId: string | undefined;
   inviteCode: string | undefined;
+  /** After `sso-invite-required`, signs in to an account that this provider created without rejoining. */
+  skipsWorkspace: boolean;
+  /** After `sso-password-required` for an account outside the workspace, creates a separate one. */
+  skipsLinking?: boolean;
+}
+
+export interface ConfirmedAccount {
+  userId: string;
+  workspaceId: string;
+  ssoConfirmationIds: Record<string, string>;
 }
 
 function getIdentityId({ connection, assertion }: VerifiedSignIn): string {
   return `sso-${hashText(JSON.stringify([connection.workspaceId, assertion.issuer, assertion.subject]))}`;
 }
 
-/** Undefined if the account has been deleted. */
-async function loadMemberAccount(
+/** Undefined without `userId`, or if the account has been deleted. */
+async function loadAccount(
   { firestore }: Dependencies,
   transaction: Transaction,
-  workspaceId: string,
-  userId: string,
-): Promise<MemberAccount | undefined> {
+  { connection: { workspaceId } }: VerifiedSignIn,
+  userId: string | undefined,
+): Promise<Account | undefined> {
+  if (userId === undefined) return undefined;
   const user = (await transaction.get(getCollection(firestore, USERS_PATH).doc(userId))).data();
   const member = (await transaction.get(getCollection(firestore, getMembersPath(workspaceId)).doc(userId))).data();
-  return member && user?.deletedAt === null ? { member, user } : undefined;
+  return user?.deletedAt === null ? { member, user } : undefined;
 }
 
 export async function findLinkedAccount(
   dependencies: Dependencies,
   transaction: Transaction,
   signIn: VerifiedSignIn,
-): Promise<MemberAccount | undefined> {
+): Promise<Account | undefined> {
   const reference = getCollection(dependencies.firestore, IDENTITIES_PATH).doc(getIdentityId(signIn));
-  const identity = (await transaction.get(reference)).data();
-  return identity && loadMemberAccount(dependencies, transaction, signIn.connection.workspaceId, identity.userId);
+  return loadAccount(dependencies, transaction, signIn, (await transaction.get(reference)).data()?.userId);
 }
 
-function requireDomainEmail({ connection: { domain }, assertion: { email } }: VerifiedSignIn): string {
-  if (email !== null && isEmailInDomain(email, domain)) return email;
-  throw new DomainError('sso-email-outside-domain', `The assertion has no email in domain ${domain}`, { domain });
+function requireDomainEmail({ connection, assertion }: VerifiedSignIn): string {
+  if (assertion.email === null) throw createOutsideDomainError(connection.domain);
+  return assertion.email;
 }
 
-/** Throws unless the asserted email is in the domain. Among several matches it prefers an active, verified one. */
-export async function findAccountByEmail(
+/** Throws unless the asserted email is in the domain. Among several members it prefers an active, verified one. */
+export async function findMemberByEmail(
   dependencies: Dependencies,
   transaction: Transaction,
   signIn: VerifiedSignIn,
-): Promise<MemberAccount | undefined> {
+): Promise<Account | undefined> {
   const { workspaceId } = signIn.connection;
   const members = await transaction.get(
     getCollection(dependencies.firestore, getMembersPath(workspaceId)).where('email', '==', requireDomainEmail(signIn)),
   );
-  const accounts = await Promise.all(
-    members.docs.map(({ id }) => loadMemberAccount(dependencies, transaction, workspaceId, id)),
-  );
-  return sortBy(
-    accounts.filter((account) => account !== undefined),
-    [({ member }) => member.status !== 'active', ({ user }) => !user.emailVerified],
-  )[0];
+  const accounts = await Promise.all(members.docs.map(({ id }) => loadAccount(dependencies, transaction, signIn, id)));
+  return sortBy(compact(accounts), [({ member }) => member?.status !== 'active', ({ user }) => !user.emailVerified])[0];
 }
 
-export function linkIdentity(
-  { firestore }: Dependencies,
+/** An address identifies a member only if both sides have verified it: anyone can enter an unverified one. */
+export function isIdentifiedByEmail({ user, member }: Account, { assertion }: VerifiedSignIn): boolean {
+  return member?.email === assertion.email && user.emailVerified && assertion.isEmailVerified;
+}
+
+/** Links the identity of `signIn` to `userId`, and records the provider's confirmation of it. */
+export function confirmIdentity(
+  dependencies: Dependencies,
   transaction: Transaction,
   signIn: VerifiedSignIn,
   userId: string,
-): void {
+): ConfirmedAccount {
+  const { connection, assertion } = signIn;
+  const { workspaceId } = connection;
   const id = getIdentityId(signIn);
-  transaction.set(getCollection(firestore, IDENTITIES_PATH).doc(id), {
-    id,
-    userId,
-    provider: 'sso',
-    subject: signIn.assertion.subject,
-    workspaceId: signIn.connection.workspaceId,
-  });
+  const identity = { id, userId, provider: 'sso', subject: assertion.subject, workspaceId } as const;
+  transaction.set(getCollection(dependencies.firestore, IDENTITIES_PATH).doc(id), identity);
+  writeConfirmation(dependencies, transaction, connection, identity, assertion.refreshToken);
+  return { userId, workspaceId, ssoConfirmationIds: { [workspaceId]: id } };
+}
+
+/** The existing account that a new identity would be linked to. */
+async function findLinkableAccount(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  signIn: VerifiedSignIn,
+  { expectedAccountId, skipsLinking }: ResolutionOptions,
+): Promise<Account | undefined> {
+  const memberAccount = await findMemberByEmail(dependencies, transaction, signIn);
+  if (memberAccount ?? skipsLinking) return memberAccount;
+  const userId = expectedAccountId ?? (await findAccountIdByEmail(dependencies, requireDomainEmail(signIn)));
+  return loadAccount(dependencies, transaction, signIn, userId);
 }
 
 /** Returns the person's earlier removal, if any. Throws unless `inviteCode` was created after it. */
@@ -98,50 +126,81 @@ async function verifyAdmission(
   dependencies: Dependencies,
   transaction: Transaction,
   signIn: VerifiedSignIn,
-  member: Member | undefined,
-  inviteCode: string | undefined,
+  { account, inviteCode, isSkippable }: { account?: Account; inviteCode?: string; isSkippable: boolean },
 ): Promise<Removal | null> {
   const { workspaceId } = signIn.connection;
-  const identifiers = compact([getIdentityId(signIn), signIn.assertion.email]);
-  const removal = await findRemoval(dependencies, transaction, workspaceId, { member, identifiers });
+  const identifiers = compact([getIdentityId(signIn), signIn.assertion.email, account?.user.email]);
+  const removal = await findRemoval(dependencies, transaction, workspaceId, { member: account?.member, identifiers });
   if (!removal) return null;
-  if (inviteCode === undefined) throw new DomainError('sso-invite-required');
+  if (inviteCode === undefined) {
+    throw new DomainError('sso-invite-required', 'inviteCode is missing', { isSkippable: Number(isSkippable) });
+  }
   const invite = await loadInvite(dependencies, transaction, inviteCode);
   if (invite.workspaceId !== workspaceId) throw new DomainError('invite-invalid');
   assertInviteUsable(dependencies, invite, removal);
   return removal;
 }
 
-/** Returns the id of the person's account. It links, creates or readmits the account where that is needed. */
+/**
+ * Throws unless the person may link a new identity to `account`. Returns the ids of the identities that it replaces,
+ * since someone else may have claimed an unverified address before its owner.
+ */
+async function authorizeLink(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  signIn: VerifiedSignIn,
+  account: Account,
+  provenAccountId: string | undefined,
+): Promise<string[]> {
+  if (isIdentifiedByEmail(account, signIn)) return [];
+  const { id: userId, email } = account.user;
+  if (provenAccountId !== userId) {
+    const values = { userId, email, isSkippable: Number(account.member === undefined) };
+    throw new DomainError('sso-password-required', `The asserted email does not identify userId ${userId}`, values);
+  }
+  const identities = await transaction.get(
+    getIdentitiesQuery(dependencies, userId).where('workspaceId', '==', signIn.connection.workspaceId),
+  );
+  return identities.docs.map(({ id }) => id);
+}
+
+/** Finds the person's account. It links, creates or readmits the account where that is needed. */
 export async function resolveSsoAccount(
   dependencies: Dependencies,
   transaction: Transaction,
   signIn: VerifiedSignIn,
-  { passwordAccountId, inviteCode }: AdditionalProofs,
-): Promise<string> {
+  options: ResolutionOptions,
+): Promise<ConfirmedAccount> {
+  const { expectedAccountId, provenAccountId, inviteCode, skipsWorkspace } = options;
   const { workspaceId } = signIn.connection;
   const linkedAccount = await findLinkedAccount(dependencies, transaction, signIn);
-  const account = linkedAccount ?? (await findAccountByEmail(dependencies, transaction, signIn));
-  const isActiveMember = account?.member.status === 'active';
-
-  const removal = isActiveMember
-    ? null
-    : await verifyAdmission(dependencies, transaction, signIn, account?.member, inviteCode);
-  // Anyone can register an address without verifying it, so the address alone does not identify that account's owner.
-  if (account && !linkedAccount && !account.user.emailVerified && passwordAccountId !== account.user.id) {
-    throw new DomainError('sso-password-required', 'emailVerified is false', { email: account.user.email });
+  const account = linkedAccount ?? (await findLinkableAccount(dependencies, transaction, signIn, options));
+  if (expectedAccountId !== undefined && account?.user.id !== expectedAccountId) {
+    throw new DomainError('sso-account-mismatch');
   }
 
-  const general = isActiveMember ? null : await loadGeneralChannel(dependencies, transaction, workspaceId);
+  const isSkippable = account?.user.primarySsoWorkspaceId === workspaceId;
+  const isJoining = account?.member?.status !== 'active' && !(isSkippable && skipsWorkspace);
+  const removal = isJoining
+    ? await verifyAdmission(dependencies, transaction, signIn, { account, inviteCode, isSkippable })
+    : null;
+  const replacedIdentityIds =
+    account && !linkedAccount ? await authorizeLink(dependencies, transaction, signIn, account, provenAccountId) : [];
+  const general = isJoining ? await loadGeneralChannel(dependencies, transaction, workspaceId) : null;
+
   const user =
     account?.user ??
     insertUser(dependencies, transaction, {
       email: requireDomainEmail(signIn),
-      emailVerified: true,
+      emailVerified: signIn.assertion.isEmailVerified,
       displayName: signIn.assertion.displayName ?? undefined,
+      primarySsoWorkspaceId: workspaceId,
     });
   if (general) addMember(dependencies, transaction, user, general);
   deleteRemovalRecords(transaction, removal);
-  if (!linkedAccount) linkIdentity(dependencies, transaction, signIn, user.id);
-  return user.id;
+  for (const id of replacedIdentityIds) {
+    transaction.delete(getCollection(dependencies.firestore, IDENTITIES_PATH).doc(id));
+    transaction.delete(getSsoConfirmations(dependencies, { workspaceId, userId: user.id }).doc(id));
+  }
+  return confirmIdentity(dependencies, transaction, signIn, user.id);
 }

@@ -13,12 +13,12 @@ import type { Dependencies } from '../common/dependencies';
 import { decryptSecret, encryptSecret } from '../common/secretEncryption';
 import { getConnectionRecords, type SsoConnection, type SsoConnectionRecord } from './connectionStore';
 import { connectProvider } from './connectProvider';
-import type { AuthorizationRequest, SsoAssertion } from './protocolClient';
+import type { AuthorizationOptions, AuthorizationRequest, SsoAssertion } from './protocolClient';
 
 /** What a code may be used for, and by which session. */
-type SsoIntent = { purpose: 'signIn'; sessionId: null } | { purpose: 'test' | 'reauthentication'; sessionId: string };
+type SsoIntent = { purpose: 'signIn'; sessionId: null } | { purpose: 'session' | 'test' | 'reauthentication'; sessionId: string };
 
-type SsoBinding = SsoIntent & SsoStart & Pick<SsoConnection, 'workspaceId' | 'revision'>;
+type SsoBinding = SsoIntent & Omit<SsoStart, 'choosesAccount'> & Pick<SsoConnection, 'workspaceId' | 'revision'>;
 
 export interface SsoAttempt {
   /** The hash of `request.state`. */
@@ -56,26 +56,39 @@ export function selectConnection(record: SsoConnectionRecord | undefined, bindin
   return connection;
 }
 
-export async function startAttempt(
+/** Stores a new attempt, and returns the provider's URL for it. */
+export async function createAttempt(
   dependencies: Dependencies,
   connection: SsoConnection,
-  { codeChallenge, platform }: SsoStart,
-  intent: SsoIntent,
+  binding: SsoBinding,
+  options: AuthorizationOptions,
 ): Promise<{ authorizationUrl: string }> {
   const request = {
+    ...options,
     state: randomUUID(),
     nonce: randomUUID(),
     providerCodeVerifier: randomBytes(32).toString('base64url'),
-    isLoginForced: intent.purpose === 'reauthentication',
   };
   const authorizationUrl = await (await connectProvider(dependencies, connection)).buildAuthorizationUrl(request);
   const id = hashText(request.state);
-  const { workspaceId, revision } = connection;
-  const binding = { ...intent, codeChallenge, platform, workspaceId, revision };
   await getCollection(dependencies.firestore, SSO_ATTEMPTS_PATH)
     .doc(id)
     .create({ id, binding, request, expiresAt: dependencies.clock.getTime() + ATTEMPT_LIFETIME_MS });
   return { authorizationUrl };
+}
+
+export function startAttempt(
+  dependencies: Dependencies,
+  connection: SsoConnection,
+  { codeChallenge, platform, choosesAccount }: SsoStart,
+  intent: SsoIntent,
+): Promise<{ authorizationUrl: string }> {
+  const { workspaceId, revision } = connection;
+  const options: AuthorizationOptions =
+    intent.purpose === 'reauthentication'
+      ? { loginMode: 'fresh', requestsRefreshToken: false }
+      : { loginMode: choosesAccount || intent.purpose === 'test' ? 'choose' : 'reuse', requestsRefreshToken: true };
+  return createAttempt(dependencies, connection, { ...intent, codeChallenge, platform, workspaceId, revision }, options);
 }
 
 /** Deletes and returns the attempt, so that it takes one response only. */

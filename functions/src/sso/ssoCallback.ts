@@ -9,11 +9,14 @@ import { getSsoReturnUrl } from '@domain/sso/ssoReturn';
 import type { Dependencies, HttpHandler } from '../common/dependencies';
 import { getConnectionRecords } from './connectionStore';
 import { connectProvider } from './connectProvider';
-import { consumeAttempt, issueSsoCode, selectConnection, type SsoAttempt } from './ssoAttempts';
+import { consumeAttempt, createAttempt, issueSsoCode, selectConnection, type SsoAttempt } from './ssoAttempts';
 
 const MAX_REASON_LENGTH = 200;
 /** Without an attempt the platform is unknown, so the app cannot show this text. */
 const UNKNOWN_ATTEMPT_TEXT = 'This sign-in is no longer valid. Open Halyard and choose Company SSO to start again.';
+
+/** How a provider refuses `offline_access` to a client or, in Keycloak, to a user. */
+const SCOPE_ERRORS: unknown[] = ['invalid_scope', 'not_allowed'];
 
 /** `error` is the OAuth error code, such as `invalid_client`. openid-client names the failed check in `cause`. */
 const failureSchema = z.object({
@@ -27,15 +30,21 @@ async function verifyAttempt(
   dependencies: Dependencies,
   { binding, request, expiresAt }: SsoAttempt,
   parameters: URLSearchParams,
-): Promise<{ code: string }> {
+): Promise<{ code: string } | { authorizationUrl: string }> {
   if (expiresAt <= dependencies.clock.getTime()) throw new DomainError('sso-expired');
   const record = (await getConnectionRecords(dependencies).doc(binding.workspaceId).get()).data();
-  const client = await connectProvider(dependencies, selectConnection(record, binding));
-  return { code: await issueSsoCode(dependencies, binding, await client.verifyResponse(request, parameters)) };
+  const connection = selectConnection(record, binding);
+  const client = await connectProvider(dependencies, connection);
+  try {
+    return { code: await issueSsoCode(dependencies, binding, await client.verifyResponse(request, parameters)) };
+  } catch (error) {
+    if (!request.requestsRefreshToken || !SCOPE_ERRORS.includes(failureSchema.safeParse(error).data?.error)) throw error;
+    return createAttempt(dependencies, connection, binding, { loginMode: 'reuse', requestsRefreshToken: false });
+  }
 }
 
 /** Only an admin's test sign-in is told the reason. */
-function reportFailure({ binding }: SsoAttempt, error: unknown): { error: ErrorCode; reason?: string } {
+function reportFailure({ binding }: SsoAttempt, error: unknown): { error: ErrorCode; reason?: string; domain?: string } {
   const failure = failureSchema.safeParse(error).data;
   const cause = failureSchema.safeParse(failure?.cause).data;
   const reason = truncateText(
@@ -43,11 +52,11 @@ function reportFailure({ binding }: SsoAttempt, error: unknown): { error: ErrorC
     MAX_REASON_LENGTH,
   );
   warn('An SSO response was refused', { workspaceId: binding.workspaceId, reason });
-  if (error instanceof DomainError) return { error: error.code };
+  if (error instanceof DomainError) return { ...error.values, error: error.code };
   return binding.purpose === 'test' ? { error: 'sso-test-failed', reason } : { error: 'sso-refused' };
 }
 
-/** Returns the app link to redirect to, or null if `parameters` answer no attempt of `workspaceId`. */
+/** Returns the URL to redirect to, or null if `parameters` answer no attempt of `workspaceId`. */
 export async function processSsoResponse(
   dependencies: Dependencies,
   workspaceId: string,
@@ -58,6 +67,7 @@ export async function processSsoResponse(
   const result = await verifyAttempt(dependencies, attempt, parameters).catch((error: unknown) =>
     reportFailure(attempt, error),
   );
+  if ('authorizationUrl' in result) return result.authorizationUrl;
   const { platform, codeChallenge } = attempt.binding;
   // In a browser, `codeChallenge` selects the tab that waits for this result.
   const query = new URLSearchParams({ ...result, ...(platform === 'web' && { codeChallenge }) });

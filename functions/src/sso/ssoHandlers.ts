@@ -1,7 +1,7 @@
 // ─── ssoHandlers ─────────────────────────────────────────────────────────────
 // The handlers of this area's callables.
 
-import { listSsoWorkspaces } from './ssoPolicy';
+import { leaveLockedWorkspace, listAccountWorkspaces } from './lockedWorkspaces';
 import {
   completeSsoTest,
   disableSso,
@@ -11,16 +11,20 @@ import {
   startSsoTest,
   verifySsoDomain,
 } from './ssoSetup';
-import { exchangeSsoCode, startSso, startSsoReauthentication } from './ssoSignIn';
+import { addSsoToSession, checkSsoDomain, exchangeSsoCode, startSessionSso, startSso, startSsoReauthentication } from './ssoSignIn';
 
 export const ssoHandlers = {
+  addSsoToSession,
+  checkSsoDomain,
   completeSsoTest,
   disableSso,
   enableSso,
   exchangeSsoCode,
   getSsoSetup,
-  listSsoWorkspaces,
+  leaveLockedWorkspace,
+  listAccountWorkspaces,
   saveSsoConnection,
+  startSessionSso,
   startSso,
   startSsoReauthentication,
   startSsoTest,

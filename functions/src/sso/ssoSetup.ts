@@ -2,8 +2,7 @@
 // An admin's steps to company SSO: save the connection, prove the domain, pass a test sign-in, and turn it on or off.
 
 import { randomUUID } from 'node:crypto';
-import { mapValues, pick } from 'es-toolkit';
-import { SESSION_GRANTS_PATH } from '@domain/auth/sessionGrants';
+import { pick } from 'es-toolkit';
 import { HOUR_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
 import { getVerificationRecord, type SsoConnectionInput } from '@domain/sso/ssoConnection';
@@ -16,12 +15,13 @@ import { consumeRateLimit, type RateLimit } from '../common/rateLimit';
 import { encryptSecret } from '../common/secretEncryption';
 import { getCallbackUrl, getConnectionRecords, queryActiveDomain } from './connectionStore';
 import { connectProvider } from './connectProvider';
-import { findAccountByEmail, findLinkedAccount, linkIdentity } from './ssoAccounts';
+import { confirmIdentity, findLinkedAccount, findMemberByEmail } from './ssoAccounts';
 import { redeemSsoCode, startAttempt } from './ssoAttempts';
+import { addConfirmationsToSession } from './ssoConfirmations';
 import { applySsoPolicy } from './ssoPolicy';
 
 const LOOKUP_RATE_LIMIT: RateLimit = { name: 'ssoSetupLookup', maxAttemptCount: 100, windowMs: HOUR_MS };
-const VISIBLE_FIELDS = ['protocol', 'domain', 'metadataUrl', 'clientId'] as const;
+const VISIBLE_FIELDS = ['protocol', 'domain', 'metadataUrl', 'metadataFile', 'clientId'] as const;
 
 export const getSsoSetup: CallableHandler<'getSsoSetup'> = async ({ workspaceId }, context) => {
   const callbackUrl = getCallbackUrl(context, workspaceId);
@@ -59,7 +59,7 @@ export const saveSsoConnection: CallableHandler<'saveSsoConnection'> = async ({ 
     revision: randomUUID(),
     encryptedClientSecret: await resolveClientSecret(context, workspaceId, connection),
   };
-  await connectProvider(context, draft, 'sso-metadata-invalid');
+  await connectProvider(context, draft, draft.metadataFile ? 'sso-metadata-file-invalid' : 'sso-metadata-invalid');
   const reference = getConnectionRecords(context).doc(workspaceId);
   await context.firestore.runTransaction(async (transaction) => {
     const { active = null, verifiedDomain = null } = (await transaction.get(reference)).data() ?? {};
@@ -85,22 +85,27 @@ export const startSsoTest: CallableHandler<'startSsoTest'> = async ({ workspaceI
   return startAttempt(context, draft, start, { purpose: 'test', sessionId: context.caller.sessionId });
 };
 
-/** Links the tested identity to the admin, who can then sign in even if their own email is outside the domain. */
-export const completeSsoTest: CallableHandler<'completeSsoTest'> = ({ workspaceId, ...proof }, context) => {
+/**
+ * Links the tested identity to the admin, who can then sign in even if their own email is outside the domain. Their
+ * session keeps the workspace when SSO is turned on.
+ */
+export const completeSsoTest: CallableHandler<'completeSsoTest'> = async ({ workspaceId, ...proof }, context) => {
   const { userId, sessionId } = context.caller;
-  return redeemSsoCode(context, proof, { purpose: 'test', sessionId }, async (transaction, signIn) => {
+  const intent = { purpose: 'test', sessionId } as const;
+  const { ssoConfirmationIds } = await redeemSsoCode(context, proof, intent, async (transaction, signIn) => {
     if (signIn.connection.workspaceId !== workspaceId) {
       throw new DomainError('sso-refused', `code was not issued for workspaceId ${workspaceId}`);
     }
     const accounts = [
       await findLinkedAccount(context, transaction, signIn),
-      await findAccountByEmail(context, transaction, signIn),
+      await findMemberByEmail(context, transaction, signIn),
     ];
     if (accounts.some((account) => account && account.user.id !== userId))
       throw new DomainError('sso-account-mismatch');
-    linkIdentity(context, transaction, signIn, userId);
     transaction.update(getConnectionRecords(context).doc(workspaceId), { testedSessionId: sessionId });
+    return confirmIdentity(context, transaction, signIn, userId);
   });
+  await addConfirmationsToSession(context, context.caller, ssoConfirmationIds);
 };
 
 export const enableSso: CallableHandler<'enableSso'> = async ({ workspaceId }, context) => {
@@ -111,12 +116,6 @@ export const enableSso: CallableHandler<'enableSso'> = async ({ workspaceId }, c
   await firestore.runTransaction(async (transaction) => {
     const claims = await transaction.get(queryActiveDomain(context, draft.domain));
     if (claims.docs.some(({ id }) => id !== workspaceId)) throw new DomainError('sso-domain-taken');
-    const grants = await transaction.get(getCollection(firestore, SESSION_GRANTS_PATH).doc(caller.userId));
-    // The provider authenticated this session in the test, so it continues as an SSO session.
-    const sessions = mapValues(requireData(grants).sessions, (session, sessionId) =>
-      sessionId === caller.sessionId ? { ...session, method: 'sso' as const, ssoWorkspaceId: workspaceId } : session,
-    );
-    transaction.set(grants.ref, { ...requireData(grants), sessions });
     transaction.update(reference, { active: draft });
     transaction.update(getCollection(firestore, WORKSPACES_PATH).doc(workspaceId), {
       ssoConfig: pick(draft, ['protocol', 'metadataUrl', 'domain']),

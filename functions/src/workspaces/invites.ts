@@ -9,8 +9,7 @@ import { DomainError } from '@domain/common/errors';
 import { TYPED_CODE_ALPHABET } from '@domain/common/typedCodes';
 import { INVITE_CODE_LENGTH } from '@domain/workspaces/inviteCode';
 import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
-import { assertAccountAccess } from '../access/callableInvoker';
-import { canOpenWorkspace, rebuildSessionGrants } from '../auth/sessions';
+import { assertWorkspaceOpenable, rebuildSessionGrants } from '../auth/sessions';
 import type { CallableHandler } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import { generateCode } from '../common/crypto';
@@ -108,14 +107,14 @@ export const joinWorkspace: CallableHandler<'joinWorkspace'> = async ({ code }, 
   const response = await firestore.runTransaction(async (transaction) => {
     const invite = await loadInvite(context, transaction, code);
     const { workspaceId } = invite;
-    assertAccountAccess(caller, [workspaceId]);
     const user = requireData(await transaction.get(getCollection(firestore, USERS_PATH).doc(caller.userId)));
-    if (user.workspaceIds.includes(workspaceId)) return { workspaceId };
+    const isMember = user.workspaceIds.includes(workspaceId);
     const member = (await transaction.get(getMemberReference(firestore, { workspaceId, userId: user.id }))).data();
     const removal = await findRemoval(context, transaction, workspaceId, { member, identifiers: [user.email] });
-    assertInviteUsable(context, invite, removal);
+    if (!isMember) assertInviteUsable(context, invite, removal);
     const workspace = requireData(await transaction.get(getCollection(firestore, WORKSPACES_PATH).doc(workspaceId)));
-    if (!canOpenWorkspace(caller.session, workspace)) throw new DomainError('sso-required');
+    assertWorkspaceOpenable(caller.session, workspace);
+    if (isMember) return { workspaceId };
     addMember(context, transaction, user, await loadGeneralChannel(context, transaction, workspaceId));
     // Anyone can register an address without verifying it, which must not lift its owner's removal.
     if (user.emailVerified) deleteRemovalRecords(transaction, removal);

@@ -7,7 +7,7 @@ import { USERS_PATH } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
 import { getMembersPath, type Member, type MemberKey } from '@domain/workspaces/workspace';
 import { rebuildSessionGrants } from '../auth/sessions';
-import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
+import type { CallableHandler, CallContext, SessionCaller } from '../common/callable';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { updateConversation } from '../conversations/conversationStore';
@@ -48,7 +48,7 @@ export function writeFormerMember(
   });
 }
 
-async function endMembership(context: CallContext<MemberCaller>, key: MemberKey): Promise<void> {
+export async function endMembership(context: CallContext<SessionCaller>, key: MemberKey): Promise<void> {
   const { firestore, caller } = context;
   const { workspaceId, userId } = key;
   await firestore.runTransaction(async (transaction) => {

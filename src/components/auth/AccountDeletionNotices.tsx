@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DeletionEffect } from '@domain/auth/accountDeletion';
+import { useSessionState } from '@/hooks/auth/useSessionState';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { spacing } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';
@@ -59,15 +60,17 @@ export function AdminTransferCard({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const isGranted = useSessionState(({ workspaceIds }) => workspaceIds?.includes(workspaceId) === true);
   return (
     <TitledCard
       title={t('accountDeletion.transferTitle')}
       description={t('accountDeletion.transferRequired', { workspaceName })}
     >
-      <Button
-        label={t('accountDeletion.chooseAdmin')}
-        onPress={() => navigation.navigate('WorkspaceMembers', { workspaceId })}
-      />
+      {isGranted ? (
+        <Button label={t('accountDeletion.chooseAdmin')} onPress={() => navigation.navigate('WorkspaceMembers', { workspaceId })} />
+      ) : (
+        <Button label={t('sso.locked.signInOrLeave')} onPress={() => navigation.navigate('WorkspaceSignIn', { lockedWorkspaceId: workspaceId })} />
+      )}
     </TitledCard>
   );
 }

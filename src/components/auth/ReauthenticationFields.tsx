@@ -7,6 +7,7 @@ import type { ReauthenticationState } from '@/hooks/auth/useReauthentication';
 import { FormField } from '../ui/FormField';
 import { NoticeBanner } from '../ui/NoticeBanner';
 import { PasswordField } from './CredentialFields';
+import { ResetLinkButton } from './ResetLinkButton';
 
 interface ReauthenticationFieldsProps {
   state: ReauthenticationState;
@@ -16,7 +17,7 @@ interface ReauthenticationFieldsProps {
 
 export function ReauthenticationFields({ state, onSubmitEditing }: ReauthenticationFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { form, isSecondStepRequired, usesSso } = state;
+  const { form, isSecondStepRequired, usesSso, resetEmail } = state;
   return (
     <>
       {usesSso ? (
@@ -30,6 +31,7 @@ export function ReauthenticationFields({ state, onSubmitEditing }: Reauthenticat
           onSubmitEditing={isSecondStepRequired ? () => form.setFocus('secondStepCode') : onSubmitEditing}
         />
       )}
+      {resetEmail !== undefined && <ResetLinkButton email={resetEmail} />}
       {isSecondStepRequired && (
         <FormField
           control={form.control}

@@ -14,6 +14,7 @@ import { FormCard } from '../ui/FormCard';
 import { FormField } from '../ui/FormField';
 import { RadioPills } from '../ui/RadioPills';
 import { CopyableValue } from './CopyableValue';
+import { MetadataFileField } from './MetadataFileField';
 
 interface SsoConnectionFormProps {
   setup: SsoSetup;
@@ -30,15 +31,17 @@ export function SsoConnectionForm({ setup, onSaved }: SsoConnectionFormProps): R
       protocol: 'oidc',
       domain: '',
       metadataUrl: '',
+      metadataFile: null,
       clientId: '',
       clientSecret: '',
       ...setup.connection,
     },
-    fieldsByErrorCode: { 'sso-metadata-invalid': 'metadataUrl', 'sso-client-secret-required': 'clientSecret' },
+    fieldsByErrorCode: { 'sso-metadata-invalid': 'metadataUrl', 'sso-metadata-file-invalid': 'metadataFile', 'sso-client-secret-required': 'clientSecret' },
     onSubmit: (connection) => callFunction(firebase, 'saveSsoConnection', { workspaceId, connection }).then(onSaved),
   });
   useDiscardConfirmation(form.formState.isDirty);
   const { value: protocol, onChange: setProtocol } = useController({ control: form.control, name: 'protocol' }).field;
+  const metadataFile = useController({ control: form.control, name: 'metadataFile' });
   const fieldProps = {
     control: form.control,
     autoCapitalize: 'none',
@@ -66,13 +69,22 @@ export function SsoConnectionForm({ setup, onSaved }: SsoConnectionFormProps): R
         label={t('sso.emailDomain')}
         hint={t('sso.emailDomainHint')}
       />
-      <FormField
-        {...fieldProps}
-        name="metadataUrl"
-        inputMode="url"
-        label={t(`sso.${protocol}.metadataUrl`)}
-        hint={t(`sso.${protocol}.metadataUrlHint`)}
-      />
+      {(protocol === 'oidc' || !metadataFile.field.value) && (
+        <FormField
+          {...fieldProps}
+          name="metadataUrl"
+          inputMode="url"
+          label={t(`sso.${protocol}.metadataUrl`)}
+          hint={t(`sso.${protocol}.metadataUrlHint`)}
+        />
+      )}
+      {protocol === 'saml' && (
+        <MetadataFileField
+          fileName={metadataFile.field.value?.name}
+          errorMessage={metadataFile.fieldState.error?.message}
+          onChange={metadataFile.field.onChange}
+        />
+      )}
       {protocol === 'oidc' && (
         <>
           <FormField {...fieldProps} name="clientId" autoComplete="off" label={t('sso.clientId')} />

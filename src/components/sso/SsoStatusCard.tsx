@@ -8,9 +8,15 @@ import { useCallable } from '@/hooks/common/useAction';
 import { Button } from '../ui/Button';
 import { TitledCard } from '../ui/TitledCard';
 
-export function SsoStatusCard({ workspaceId, domain }: { workspaceId: string; domain: string }): ReactElement {
+interface SsoStatusCardProps {
+  workspaceId: string;
+  domain: string;
+  onDisabled: () => unknown;
+}
+
+export function SsoStatusCard({ workspaceId, domain, onDisabled }: SsoStatusCardProps): ReactElement {
   const { t } = useTranslation();
-  const deactivation = useCallable('disableSso');
+  const deactivation = useCallable('disableSso', onDisabled);
   const confirmDeactivation = async (): Promise<void> => {
     const isConfirmed = await requestConfirmation({
       title: t('sso.disable.question'),

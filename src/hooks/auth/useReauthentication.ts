@@ -5,7 +5,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useId } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import type { IdentityProof, Reauthentication } from '@domain/auth/reauthentication';
+import { getReauthenticationWorkspaceId, type IdentityProof, type Reauthentication } from '@domain/auth/reauthentication';
 import { secondStepCodeSchema } from '@domain/auth/twoStep';
 import { currentPasswordSchema } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
@@ -23,6 +23,8 @@ export interface ReauthenticationState {
   isSecondStepRequired: boolean;
   /** Whether the identity provider confirms the user, in place of a password. */
   usesSso: boolean;
+  /** Set if a user who signed in with SSO is asked for a password, which they may have forgotten. */
+  resetEmail: string | undefined;
   /**
    * Validates the fields, obtains the proof and runs `operation` with it. An error that belongs to a field is shown
    * there and the promise resolves, so whatever follows a success belongs inside `operation`.
@@ -32,8 +34,10 @@ export interface ReauthenticationState {
 
 export function useReauthentication(): ReauthenticationState {
   const { firebase } = useServices();
-  const usesSso = Boolean(useSessionGrants().currentSession?.ssoWorkspaceId);
+  const { currentSession } = useSessionGrants();
   const user = useCurrentUser();
+  const usesSso = Boolean(currentSession && user && getReauthenticationWorkspaceId(currentSession, user));
+  const resetEmail = !usesSso && currentSession?.hasPasswordProof === false ? user?.email : undefined;
   const isSecondStepRequired = user?.totpEnabled === true;
   const formId = useId();
   const schema = z.object({
@@ -70,5 +74,5 @@ export function useReauthentication(): ReauthenticationState {
       }
     })();
 
-  return { form, isSecondStepRequired, usesSso, runReauthenticated };
+  return { form, isSecondStepRequired, usesSso, resetEmail, runReauthenticated };
 }

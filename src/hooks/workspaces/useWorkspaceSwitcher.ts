@@ -1,39 +1,30 @@
 // ─── useWorkspaceSwitcher ────────────────────────────────────────────────────
 // Opens the menu of the user's workspaces.
 
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasPermission } from '@domain/access/permissions';
-import type { Workspace } from '@domain/workspaces/workspace';
-import { showActionMenu, type MenuAction } from '@/context/overlayStore';
-import { useServices, useSession } from '@/context/ServicesContext';
+import { overlayStore, showActionMenu, type ActionMenuOptions, type MenuAction } from '@/context/overlayStore';
+import { useServices } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
-import type { LiveResult } from '@/services/common/liveQueries';
-import { createWorkspaceSource } from '@/services/workspaces/workspaceSources';
-import { useSessionState } from '../auth/useSessionState';
 import { useRootNavigation } from '../common/useRootNavigation';
+import { useAccountWorkspaces } from './useAccountWorkspaces';
 
 export function useWorkspaceSwitcher(): () => void {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { sessionController } = useServices();
-  const { liveQueries, queryClient } = useSession();
   const { currentMember } = useMemberDirectory();
-  const workspaceIds = useSessionState((state) => state.workspaceIds);
+  const { workspaces, summaryQuery } = useAccountWorkspaces();
+  const shownMenu = useRef<ActionMenuOptions>(undefined);
 
-  useEffect(() => {
-    const releases = workspaceIds?.map((workspaceId) => liveQueries.retainSource(createWorkspaceSource(workspaceId)));
-    return () => releases?.forEach((releaseSource) => releaseSource());
-  }, [liveQueries, workspaceIds]);
-
-  return () => {
-    const actions = (workspaceIds ?? []).map((workspaceId): MenuAction => ({
-      label:
-        queryClient.getQueryData<LiveResult<Workspace | null>>(createWorkspaceSource(workspaceId).key)?.data?.name ??
-        t('common.loading'),
-      icon: 'business-outline',
+  const showMenu = (): void => {
+    const actions = workspaces.map(({ id: workspaceId, label, isLocked }): MenuAction => ({
+      label: isLocked ? t('sso.locked.menuLabel', { name: label }) : label,
+      icon: isLocked ? 'lock-closed-outline' : 'business-outline',
       isSelected: workspaceId === currentMember.workspaceId,
       onPress: () => {
+        if (isLocked) return navigation.navigate('WorkspaceSignIn', { lockedWorkspaceId: workspaceId });
         navigation.popTo('Tabs');
         sessionController.selectWorkspace(workspaceId);
       },
@@ -50,6 +41,18 @@ export function useWorkspaceSwitcher(): () => void {
       icon: 'add',
       onPress: () => navigation.navigate('WorkspaceSetup'),
     });
-    showActionMenu({ title: t('workspaces.switcher'), actions });
+    shownMenu.current = { title: t('workspaces.switcher'), actions };
+    showActionMenu(shownMenu.current);
+  };
+
+  const refreshOpenMenu = useEffectEvent(() => {
+    if (overlayStore.getState().actionMenu === shownMenu.current) showMenu();
+  });
+  const contentKey = JSON.stringify(workspaces);
+  useEffect(() => refreshOpenMenu(), [contentKey]);
+
+  return () => {
+    if (workspaces.some(({ isNamed }) => !isNamed)) void summaryQuery.refetch();
+    showMenu();
   };
 }

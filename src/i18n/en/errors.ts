@@ -58,7 +58,7 @@ export const errors = {
 
   // account security
   'sso-session-restricted':
-    'Company SSO covers only your company’s workspace. To do this, sign in with an email and password.',
+    'Company SSO covers only your company’s workspace. To do this, first sign in to your other workspaces from the workspace menu.',
   'password-incorrect': 'That password is incorrect.',
   'totp-code-format': 'Enter the 6 digits from your authenticator app.',
   'recovery-code-format': 'Enter a recovery code, like 7K2MQ-X9D4T.',
@@ -82,13 +82,14 @@ export const errors = {
   'sso-cancelled': 'The sign-in window was closed before you finished.',
   'sso-expired': 'That sign-in has expired. Please start again.',
   'sso-refused': 'Your company didn’t confirm the sign-in. Try again, or ask your admin.',
-  'sso-email-outside-domain': 'Sign in with an account that has a verified {{domain}} email.',
-  'sso-account-mismatch': 'That work account belongs to someone else. Sign in with your own.',
+  'sso-email-outside-domain': 'That isn’t a {{domain}} work account. Choose “Use a different work account”.',
+  'sso-account-mismatch': 'That work account belongs to another Halyard account. Sign in with your own.',
   'sso-invite-required': 'You’re no longer a member of this workspace. Ask an admin for a new invite.',
   'sso-password-required': 'Enter your password once to link your account.',
   'sso-url-invalid': 'Enter a full address that starts with https://.',
   'sso-metadata-invalid':
     'No provider settings were found at this address. Check it and the protocol. It must be a public https:// address.',
+  'sso-metadata-file-invalid': 'Choose the SAML metadata file from your provider: an XML file of up to 200 kB.',
   'sso-client-id-required': 'Enter the client ID from your provider.',
   'sso-client-secret-required': 'Enter the client secret from your provider.',
   'sso-record-missing': 'The record isn’t there yet. DNS changes can take a few hours.',

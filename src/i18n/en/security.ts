@@ -103,7 +103,7 @@ export const security = {
   },
   signingIn: 'Signing in',
   ssoRestriction:
-    'Your account is also in other workspaces. Sign in with your email and password to manage two-step verification and your devices.',
+    'Your account is also in other workspaces. Sign in to them from the workspace menu to manage two-step verification and your devices.',
   title: 'Security',
   totpCode: '6-digit code',
   twoStep: 'Two-step verification',

@@ -2,14 +2,15 @@ export const sso = {
   title: 'Company SSO',
 
   // signing in
+  chooseAccount: 'Use a different work account',
   continue: 'Continue',
-  continueToOthers_one: 'Open my other workspace',
-  continueToOthers_other: 'Open my other workspaces',
+  continueWithout: 'Continue without that workspace',
   continueWithSso: 'Continue with SSO',
   inviteHeadline: 'You need a new invite',
   link: 'Link and sign in',
-  linkDescription: '{{email}} already has an account in this workspace. Enter its Halyard password once to link it.',
+  linkDescription: '{{email}} already has a Halyard account. Enter its password once to link it.',
   linkHeadline: 'Link your account',
+  passwordMismatchDescription: 'That email and password don’t match. People at {{domain}} sign in with their work account.',
   popup: {
     title: 'Continue in the sign-in window',
     description:
@@ -18,17 +19,36 @@ export const sso = {
   },
   reauthenticationNotice: 'Your company’s sign-in page will open to confirm that it’s you.',
   requiredDescription: 'Your workspace signs in through {{domain}} instead of with a password.',
+  resetAnyway: 'Reset a Halyard password',
+  resetDescription: 'People at {{domain}} sign in with their work account, so you may not have a Halyard password.',
+  retryPassword: 'Try my password again',
   signInDescription: 'We’ll take you to your company’s sign-in page.',
   signInHeadline: 'Sign in with your work account',
+  skipLinking: 'That isn’t my account',
   startAgain: 'Start again',
-  switchDescription: 'Sign in again to open it. Drafts and unsent messages are kept.',
-  switchTitle: '{{name}} uses company SSO',
   useAnotherEmail: 'Use another email',
   workspaceDomain: 'Workspace domain',
   workspaceDomainHint: 'Like example.com. Your work email works too.',
+  locked: {
+    confirmed: 'Thanks. You can carry on now.',
+    confirmTitle: 'Confirm that it’s you',
+    leave: 'Leave this workspace',
+    leaveWarning:
+      'You’ll need a new invite to come back. If you’re its only admin, its longest-standing member becomes the admin.',
+    menuLabel: '{{name}} (sign in)',
+    notNeeded: 'This sign-in is no longer needed',
+    passwordDescription: 'Company SSO opens only your company’s workspace. For the others, enter the Halyard password of {{email}}.',
+    primaryDescription: 'Sign in with {{email}}, the work account that you joined Halyard with.',
+    rowDescription: 'Sign in to open it. Drafts and unsent messages are kept.',
+    signInOrLeave: 'Sign in or leave',
+    ssoDescription: 'This workspace signs in through {{domain}}. You stay signed in to your others.',
+    title: 'Sign in to {{name}}',
+    unknownName: 'Another workspace',
+  },
 
   // setup
   callbackUrlHint: 'Create an app for Halyard at your identity provider, and paste this there.',
+  chooseFile: 'Use a metadata file instead',
   clientId: 'Client ID',
   clientSecret: 'Client secret',
   clientSecretHint: 'Leave empty to keep the saved secret.',
@@ -45,6 +65,9 @@ export const sso = {
   enabledDescription: 'Members sign in with their {{domain}} account. New people join on their first sign-in.',
   enabledFor: 'On for {{domain}}',
   enabledHeadline: 'Company SSO is on',
+  fileConnectionSummary: '{{protocol}} from {{fileName}}',
+  metadataFile: 'Metadata file',
+  metadataFileHint: 'Choose a new file whenever your provider changes its certificate.',
   outsideDescription:
     'Company SSO can’t match these accounts by email, so they can’t open this workspace while it’s on.',
   outsideTitle_one: '{{count}} member is outside {{domain}}',
@@ -53,6 +76,7 @@ export const sso = {
   provider: 'Identity provider',
   recordName: 'Record name',
   recordValue: 'Record value',
+  removeFile: 'Remove',
   runTest: 'Test sign-in',
   saveConnection: 'Save connection',
   showMore: 'Show more',
@@ -77,7 +101,7 @@ export const sso = {
     description: 'From then on, members can’t open this workspace with a password.',
     action: 'Turn on SSO',
     question: 'Turn on company SSO?',
-    warning: 'Everyone else must sign in again with company SSO. This device stays signed in, to this workspace only.',
+    warning: 'Everyone else must sign in again with company SSO. This device stays signed in.',
   },
   update: {
     step: '4. Apply your changes',
@@ -90,6 +114,6 @@ export const sso = {
     action: 'Turn off SSO',
     question: 'Turn off company SSO?',
     warning:
-      'Everyone, including you, is signed out and returns to email sign-in. People without a password can set one with “Forgot password?”.',
+      'Everyone returns to email sign-in, and devices that used only SSO are signed out. People without a password can set one with “Forgot password?”.',
   },
 };

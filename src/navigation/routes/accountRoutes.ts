@@ -17,6 +17,11 @@ export const accountRoutes = {
     access: 'signedOut',
     loadComponent: async () => (await import('@/screens/auth/accountScreens')).SsoSignInScreen,
   },
+  WorkspaceSignIn: {
+    path: 'sign-in/workspace',
+    access: 'account',
+    loadComponent: async () => (await import('@/screens/auth/accountScreens')).WorkspaceSignInScreen,
+  },
   TwoStepPrompt: {
     path: 'sign-in/verify',
     access: 'signedOut',

@@ -6,12 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { emailSchema } from '@domain/auth/user';
 import { EmailField } from '@/components/auth/CredentialFields';
+import { SsoRequiredCard } from '@/components/sso/SsoRequiredCard';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { EmptyState } from '@/components/ui/StateViews';
 import { useServices } from '@/context/ServicesContext';
+import { useAction } from '@/hooks/common/useAction';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { useSsoDomainLookup } from '@/hooks/sso/useSsoDomainLookup';
 import { requestPasswordReset } from '@/services/auth/passwordAuth';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -21,11 +24,29 @@ export function PasswordResetScreen({ navigation }: ScreenProps<'PasswordReset'>
   const { t } = useTranslation();
   const { firebase } = useServices();
   const [recipient, setRecipient] = useState<string | null>(null);
+  const [ssoMatch, setSsoMatch] = useState<{ email: string; domain: string }>();
+  const findSsoDomain = useSsoDomainLookup();
+  const sendLink = (email: string): Promise<void> => requestPasswordReset(firebase, email).then(() => setRecipient(email));
+  const linkRequest = useAction(sendLink);
   const form = useSchemaForm({
     schema: resetSchema,
     defaultValues: { email: '' },
-    onSubmit: ({ email }) => requestPasswordReset(firebase, email).then(() => setRecipient(email)),
+    onSubmit: async ({ email }) => {
+      const domain = await findSsoDomain(email);
+      if (domain === null) await sendLink(email);
+      else setSsoMatch({ email, domain });
+    },
   });
+
+  if (ssoMatch && recipient === null) {
+    return (
+      <DetailScreen title={t('auth.resetPassword')}>
+        <SsoRequiredCard domain={ssoMatch.domain} description={t('sso.resetDescription', { domain: ssoMatch.domain })}>
+          <Button variant="secondary" label={t('sso.resetAnyway')} isLoading={linkRequest.isPending} onPress={() => linkRequest.mutate(ssoMatch.email)} />
+        </SsoRequiredCard>
+      </DetailScreen>
+    );
+  }
   return (
     <DetailScreen title={t('auth.resetPassword')}>
       {recipient === null ? (

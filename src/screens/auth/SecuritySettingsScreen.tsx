@@ -34,7 +34,7 @@ function SecuritySections(): ReactElement {
       ) : (
         <NoticeBanner icon="business-outline" text={t('security.ssoRestriction')} />
       )}
-      {currentSession.ssoWorkspaceId === null && (
+      {currentSession.hasPasswordProof && (
         <ListRow
           icon="key-outline"
           title={t('security.changePassword')}

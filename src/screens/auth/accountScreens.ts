@@ -4,6 +4,7 @@
 
 export { SsoSettingsScreen } from '../sso/SsoSettingsScreen';
 export { SsoSignInScreen } from '../sso/SsoSignInScreen';
+export { WorkspaceSignInScreen } from '../sso/WorkspaceSignInScreen';
 export { AccountDeletionScreen } from './AccountDeletionScreen';
 export { EmailLinkScreen } from './EmailLinkScreen';
 export { EmailSignInScreen } from './EmailSignInScreen';

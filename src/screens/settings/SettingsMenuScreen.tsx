@@ -34,7 +34,7 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
         onPress={() => navigation.navigate('ProfileEdit')}
       />
       <OwnStatusRow />
-      {user?.emailVerified === false && (
+      {user?.emailVerified === false && user.primarySsoWorkspaceId === undefined && (
         <ListRow
           icon="mail-unread-outline"
           title={t('auth.verifyEmail')}

@@ -30,8 +30,11 @@ function SetupSteps({ setup, onChanged }: { setup: SsoSetup; onChanged: () => Pr
       </>
     );
   }
-  const { protocol, domain, metadataUrl } = connection;
-  const summary = t('sso.connectionSummary', { protocol: t(`sso.${protocol}.name`), host: new URL(metadataUrl).host });
+  const { protocol, domain, metadataUrl, metadataFile } = connection;
+  const protocolName = t(`sso.${protocol}.name`);
+  const summary = metadataFile
+    ? t('sso.fileConnectionSummary', { protocol: protocolName, fileName: metadataFile.name })
+    : t('sso.connectionSummary', { protocol: protocolName, host: new URL(metadataUrl).host });
   return (
     <>
       <TitledCard title={t(isActive ? 'sso.provider' : 'sso.connectionStep')}>
@@ -61,7 +64,7 @@ export function SsoSettingsScreen(): ReactElement {
 
   return (
     <DetailScreen key={stageKey} title={t('sso.title')} subtitle={name}>
-      {ssoConfig && <SsoStatusCard workspaceId={workspaceId} domain={ssoConfig.domain} />}
+      {ssoConfig && <SsoStatusCard workspaceId={workspaceId} domain={ssoConfig.domain} onDisabled={() => setupQuery.refetch()} />}
       {setupQuery.data ? (
         <SetupSteps setup={setupQuery.data} onChanged={() => setupQuery.refetch({ throwOnError: true })} />
       ) : (

@@ -4,7 +4,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { workspaceCallables } from '@domain/workspaces/workspaceCallables';
-import { SsoWorkspaceRows } from '@/components/sso/SsoWorkspaceRows';
+import { LockedWorkspaceRows } from '@/components/sso/LockedWorkspaceRows';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
@@ -14,20 +14,18 @@ import { useServices } from '@/context/ServicesContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { useSignOut } from '@/hooks/auth/useSignOut';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { useWorkspaceEntry } from '@/hooks/workspaces/useWorkspaceEntry';
 import { callFunction } from '@/services/common/requests';
 import type { ScreenProps } from '@/types/navigation';
 
-interface SetupFormProps {
-  onComplete: (response: { workspaceId: string }) => Promise<void>;
-}
-
-function CreationForm({ onComplete }: SetupFormProps): ReactElement {
+function CreationForm(): ReactElement {
   const { t } = useTranslation();
+  const enterWorkspace = useWorkspaceEntry();
   const { firebase } = useServices();
   const form = useSchemaForm({
     schema: workspaceCallables.createWorkspace.request,
     defaultValues: { name: '' },
-    onSubmit: (request) => callFunction(firebase, 'createWorkspace', request).then(onComplete),
+    onSubmit: (request) => enterWorkspace(callFunction(firebase, 'createWorkspace', request)),
   });
   return (
     <FormCard
@@ -47,14 +45,15 @@ function CreationForm({ onComplete }: SetupFormProps): ReactElement {
   );
 }
 
-function JoinForm({ code, onComplete }: SetupFormProps & { code: string | undefined }): ReactElement {
+function JoinForm({ code }: { code: string | undefined }): ReactElement {
   const { t } = useTranslation();
+  const enterWorkspace = useWorkspaceEntry();
   const { firebase } = useServices();
   const form = useSchemaForm({
     schema: workspaceCallables.joinWorkspace.request,
     defaultValues: { code: code ?? '' },
     fieldsByErrorCode: { 'invite-invalid': 'code', 'invite-expired': 'code', 'invite-revoked': 'code' },
-    onSubmit: (request) => callFunction(firebase, 'joinWorkspace', request).then(onComplete),
+    onSubmit: (request) => enterWorkspace(callFunction(firebase, 'joinWorkspace', request), request.code),
   });
   return (
     <FormCard
@@ -78,17 +77,9 @@ function JoinForm({ code, onComplete }: SetupFormProps & { code: string | undefi
 
 export function WorkspaceSetupScreen({ navigation, route }: ScreenProps<'WorkspaceSetup'>): ReactElement {
   const { t } = useTranslation();
-  const { sessionController } = useServices();
   const hasWorkspace = useSessionState(({ workspaceIds }) => Boolean(workspaceIds?.length));
   const signOut = useSignOut();
   const code = route.params?.code;
-
-  // With a first workspace the navigator replaces this screen by itself.
-  const enterWorkspace: SetupFormProps['onComplete'] = async ({ workspaceId }) => {
-    await sessionController.waitForWorkspace(workspaceId);
-    if (hasWorkspace) navigation.popTo('Tabs');
-    sessionController.selectWorkspace(workspaceId);
-  };
 
   return (
     <DetailScreen
@@ -97,9 +88,9 @@ export function WorkspaceSetupScreen({ navigation, route }: ScreenProps<'Workspa
         !hasWorkspace && <Button isCompact variant="text" label={t('settings.signOut')} onPress={signOut.mutate} />
       }
     >
-      <SsoWorkspaceRows />
-      {code === undefined ? <CreationForm onComplete={enterWorkspace} /> : <InviteSummary code={code} />}
-      <JoinForm key={code} code={code} onComplete={enterWorkspace} />
+      <LockedWorkspaceRows />
+      {code === undefined ? <CreationForm /> : <InviteSummary code={code} />}
+      <JoinForm key={code} code={code} />
       {code !== undefined && (
         <Button
           variant="text"

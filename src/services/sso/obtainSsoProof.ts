@@ -8,7 +8,7 @@ import { describeDevice } from '../auth/deviceDescription';
 import { assertOnline } from '../common/connectivity';
 import { reserveAuthWindow } from './authWindow';
 
-export type SsoAttemptStarter = (start: SsoStart) => Promise<{ authorizationUrl: string }>;
+export type SsoAttemptStarter = (start: Omit<SsoStart, 'choosesAccount'>) => Promise<{ authorizationUrl: string }>;
 
 function readReturnedCode(returnUrl: string): string {
   const { searchParams } = new URL(returnUrl);
@@ -17,6 +17,7 @@ function readReturnedCode(returnUrl: string): string {
   const error = searchParams.get('error');
   throw new DomainError(isErrorCode(error) ? error : 'sso-refused', `returnUrl has error ${error}`, {
     reason: searchParams.get('reason') ?? '',
+    domain: searchParams.get('domain') ?? '',
   });
 }
 

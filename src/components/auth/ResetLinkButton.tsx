@@ -1,0 +1,15 @@
+// ─── ResetLinkButton ─────────────────────────────────────────────────────────
+// "Forgot password?" for a form that already knows the account's email.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useResetLinkRequest } from '@/hooks/auth/useResetLinkRequest';
+import { Button } from '../ui/Button';
+
+export function ResetLinkButton({ email }: { email: string }): ReactElement {
+  const { t } = useTranslation();
+  const request = useResetLinkRequest(email);
+  return (
+    <Button variant="text" label={t('auth.forgotPassword')} isLoading={request.isPending} onPress={request.mutate} />
+  );
+}
