@@ -16,7 +16,11 @@ interface SsoWorkspace {
 }
 
 /** Stores the result of a test sign-in, which itself needs a browser. */
-async function recordTestSignIn({ dependencies }: LocalBackend, workspaceId: string, admin: SeededAccount): Promise<void> {
+async function recordTestSignIn(
+  { dependencies }: LocalBackend,
+  workspaceId: string,
+  admin: SeededAccount,
+): Promise<void> {
   const reference = getConnectionRecords(dependencies).doc(workspaceId);
   const confirmationKey = { id: 'seed', userId: admin.userId };
   await dependencies.firestore.runTransaction(async (transaction) => {

@@ -39,7 +39,11 @@ export const authCallables = {
     response: signInResultSchema,
   },
   /** Lets a session that SSO started open the workspaces without SSO. */
-  addPasswordToSession: { access: 'session', request: z.object({ passwordToken: passwordTokenSchema }), response: z.void() },
+  addPasswordToSession: {
+    access: 'session',
+    request: z.object({ passwordToken: passwordTokenSchema }),
+    response: z.void(),
+  },
   completeSecondStep: {
     access: 'public',
     isDeduplicated: true,

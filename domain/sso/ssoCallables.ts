@@ -71,6 +71,7 @@ export const ssoCallables = {
   },
   completeSsoTest: {
     access: 'manageSso',
+    isDeduplicated: true,
     request: workspaceKeySchema.extend(ssoProofSchema.shape),
     response: z.void(),
   },

@@ -44,10 +44,13 @@ export const ssoConnectionInputSchema = z
     clientSecret: z.string().trim().max(2048, 'sso-client-secret-required'),
   })
   .overwrite((connection) => (connection.protocol === 'saml' ? connection : { ...connection, metadataFile: null }))
-  .refine(({ metadataUrl, metadataFile }) => metadataFile !== null || providerUrlSchema.safeParse(metadataUrl).success, {
-    path: ['metadataUrl'],
-    error: 'sso-url-invalid',
-  })
+  .refine(
+    ({ metadataUrl, metadataFile }) => metadataFile !== null || providerUrlSchema.safeParse(metadataUrl).success,
+    {
+      path: ['metadataUrl'],
+      error: 'sso-url-invalid',
+    },
+  )
   .refine(({ protocol, clientId }) => protocol !== 'oidc' || clientId !== '', {
     path: ['clientId'],
     error: 'sso-client-id-required',

@@ -19,11 +19,15 @@ import { submitSignIn, submitSignOut } from '../support/signIn';
 import { generateDomain, openProviderPopup, signInAtProvider, submitConnection } from '../support/ssoScreens';
 import { enableTwoStep } from '../support/twoStep';
 
-const getSwitcher = (page, workspaceName) => getButton(page, new RegExp(`${workspaceName}.*[Ss]witch|[Ss]witch.*${workspaceName}`));
+const getSwitcher = (page, workspaceName) =>
+  getButton(page, new RegExp(`${workspaceName}.*[Ss]witch|[Ss]witch.*${workspaceName}`));
 
 async function chooseInSwitcher(page, currentName, label) {
   await getSwitcher(page, currentName).click();
-  await page.getByRole('menuitem', { name: label }).or(page.getByRole('dialog').getByRole('button', { name: label })).click();
+  await page
+    .getByRole('menuitem', { name: label })
+    .or(page.getByRole('dialog').getByRole('button', { name: label }))
+    .click();
 }
 
 test.beforeEach(({ expectedErrors }) => void expectedErrors.push(REFUSAL_PATTERN));

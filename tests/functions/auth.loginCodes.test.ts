@@ -60,7 +60,10 @@ test('an SSO session and its QR session manage the account only while it has no 
   expect((await readSessions(account))[qrSession.sessionId].workspaceIds).toEqual([workspaceId]);
   const requests = {
     createWorkspace: { name: 'Third' },
-    joinWorkspace: await backend.callFunction(account, 'createInvite', { workspaceId: otherWorkspaceId, lifetimeDays: 1 }),
+    joinWorkspace: await backend.callFunction(account, 'createInvite', {
+      workspaceId: otherWorkspaceId,
+      lifetimeDays: 1,
+    }),
     revokeAccountSessions: { sessionIds: [account.sessionId] },
     setProfilePhoto: { jpegBase64: null },
     startTwoStepSetup: {},

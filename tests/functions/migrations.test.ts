@@ -18,6 +18,11 @@ import { FORMAT_1, loadFormat1, loadMigratedFormat1, migrateDatabase } from '../
 const REWRITTEN_VALUES = [
   // Format 2
   'purgeJobs',
+  'loginCodes',
+  'sessionGrants.sessions',
+  'sessionGrants.signedOutSessionIds',
+  'ssoConnections.active',
+  'ssoConnections.draft',
 ];
 
 const getCollectionId = (path) => path.split('/').at(-2);

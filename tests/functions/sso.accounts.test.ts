@@ -67,8 +67,13 @@ test('an invite names the SSO domain, and SSO then joins the signed-in account',
 test('a first sign-in links a password account outside the workspace only with its password', async () => {
   const account = await ssoBackend.createAccount('Cy', `cy@${company.domain}`);
   const proof = await obtainProof(company, { email: account.email });
-  await expect(exchangeCode(proof)).rejects.toMatchObject({ code: 'sso-password-required', values: { isSkippable: 1 } });
-  expect((await exchangeCode({ ...proof, passwordToken: await fetchPasswordToken(account.email) })).userId).toBe(account.userId);
+  await expect(exchangeCode(proof)).rejects.toMatchObject({
+    code: 'sso-password-required',
+    values: { isSkippable: 1 },
+  });
+  expect((await exchangeCode({ ...proof, passwordToken: await fetchPasswordToken(account.email) })).userId).toBe(
+    account.userId,
+  );
 });
 
 test('a password added to an SSO session opens the other workspaces', async () => {
@@ -128,7 +133,9 @@ test('one workspace’s identity provider reaches no other workspace', async () 
     ].map(getOutcome),
   );
   expect(outcomes).toEqual(Array(3).fill('sso-session-restricted'));
-  expect(await getOutcome(addSsoToSession(session, otherCompany, { email: `bo@${otherCompany.domain}` }))).toBe('sso-password-required');
+  expect(await getOutcome(addSsoToSession(session, otherCompany, { email: `bo@${otherCompany.domain}` }))).toBe(
+    'sso-password-required',
+  );
   expect(await getOutcome(signInWithSso(otherCompany, { email: member.email }))).toBe('sso-email-outside-domain');
   const sameSubject = await signInWithSso(otherCompany, { email: `bo@${otherCompany.domain}`, subject: member.email });
   expect(sameSubject.userId).not.toBe(member.userId);
@@ -136,10 +143,7 @@ test('one workspace’s identity provider reaches no other workspace', async () 
 });
 
 test('a first sign-in needs an email in exactly the verified domain', async () => {
-  for (const options of [
-    { email: `cy@sub.${company.domain}` },
-    { email: `cy@not${company.domain}` },
-  ]) {
+  for (const options of [{ email: `cy@sub.${company.domain}` }, { email: `cy@not${company.domain}` }]) {
     expect(await getOutcome(signInWithSso(company, options))).toBe('sso-email-outside-domain');
   }
 });

@@ -59,7 +59,11 @@ test('a refresh token keeps a session beyond 7 days, until the provider disables
 
 test.each([
   ['no refresh token', {}, false],
-  ['a refresh token that lasts 30 minutes', { hasRefreshToken: true, tokenResponse: { refresh_expires_in: 1800 } }, false],
+  [
+    'a refresh token that lasts 30 minutes',
+    { hasRefreshToken: true, tokenResponse: { refresh_expires_in: 1800 } },
+    false,
+  ],
   ['a provider that is unavailable', { hasRefreshToken: true }, true],
 ])('with %s a session lasts 7 days', async (_name, options, isUnavailable) => {
   const session = await signInWithSso(company, { email, ...options });

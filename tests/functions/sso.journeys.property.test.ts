@@ -37,7 +37,12 @@ const scenarioArbitrary = fc.record({
 
 /** The only workspace is left; and two SSO workspaces are administered, entered through the last provider. */
 const EXAMPLES = [
-  { isOnlyAdmin: false, otherMemberships: [], joinedKind: 'plain', indexes: { firstMethod: 1, leftWorkspace: 0, lastMethod: 0 } },
+  {
+    isOnlyAdmin: false,
+    otherMemberships: [],
+    joinedKind: 'plain',
+    indexes: { firstMethod: 1, leftWorkspace: 0, lastMethod: 0 },
+  },
   {
     isOnlyAdmin: true,
     otherMemberships: [{ kind: 'sso', isOnlyAdmin: true }],
@@ -88,11 +93,18 @@ class Person {
 
   /** Signs in on a new device, with one of the methods that the person has. */
   async signIn(methodIndex) {
-    const company = selectItem([this.primaryCompany, ...this.workspaces.filter(({ hasIdentity }) => hasIdentity)], methodIndex);
+    const company = selectItem(
+      [this.primaryCompany, ...this.workspaces.filter(({ hasIdentity }) => hasIdentity)],
+      methodIndex,
+    );
     const proof = company && (await obtainProof(company, this.getAssertion(company)));
     const submitFirstFactor = (isSkipping) =>
       proof ? exchangeCode({ ...proof, skipsWorkspace: isSkipping }) : signInWithPassword(this, isSkipping);
-    const session = await runWithRecovery(() => submitFirstFactor(false), ['sso-required', 'sso-invite-required'], () => submitFirstFactor(true));
+    const session = await runWithRecovery(
+      () => submitFirstFactor(false),
+      ['sso-required', 'sso-invite-required'],
+      () => submitFirstFactor(true),
+    );
     expect(session.userId).toBe(this.session.userId);
     this.session = session;
     if (company && company.workspaceId !== this.primaryCompany?.workspaceId) {
@@ -103,12 +115,16 @@ class Person {
   addOwnSignIn() {
     const company = this.primaryCompany;
     return company
-      ? addSsoToSession(this.session, { ...company, domain: null }, this.getAssertion(company), { skipsWorkspace: true })
+      ? addSsoToSession(this.session, { ...company, domain: null }, this.getAssertion(company), {
+          skipsWorkspace: true,
+        })
       : addPasswordToSession(this.session, this);
   }
 
   runWithOwnSignIn(operation) {
-    return runWithRecovery(operation, ['sso-session-restricted', 'sso-password-required'], () => this.addOwnSignIn().then(operation));
+    return runWithRecovery(operation, ['sso-session-restricted', 'sso-password-required'], () =>
+      this.addOwnSignIn().then(operation),
+    );
   }
 
   /** Returns false for an SSO workspace at whose provider the person has no account. */
@@ -122,7 +138,11 @@ class Person {
   async expectAllWorkspaces() {
     const summaries = await callFunction(this.session, 'listAccountWorkspaces', {});
     expect(summaries).toEqual(
-      this.workspaces.map(({ workspaceId, domain }) => ({ id: workspaceId, name: expect.any(String), ssoDomain: domain })),
+      this.workspaces.map(({ workspaceId, domain }) => ({
+        id: workspaceId,
+        name: expect.any(String),
+        ssoDomain: domain,
+      })),
     );
     for (const workspace of this.workspaces) await this.openWorkspace(workspace);
     const openable = this.workspaces.filter(({ domain, hasIdentity }) => domain === null || hasIdentity);
@@ -138,8 +158,11 @@ class Person {
     if (kind === 'sso') await setUpSso(company);
     const code = await createInviteCode(company);
     await this.runWithOwnSignIn(() =>
-      runWithRecovery(() => callFunction(this.session, 'joinWorkspace', { code }), ['sso-required'], ({ values }) =>
-        addSsoToSession(this.session, { ...company, ...values }, this.getAssertion(company), { inviteCode: code }),
+      runWithRecovery(
+        () => callFunction(this.session, 'joinWorkspace', { code }),
+        ['sso-required'],
+        ({ values }) =>
+          addSsoToSession(this.session, { ...company, ...values }, this.getAssertion(company), { inviteCode: code }),
       ),
     );
     const hasIdentity = kind === 'sso';
@@ -153,12 +176,16 @@ class Person {
       await this.runWithOwnSignIn(() => callFunction(this.session, 'leaveLockedWorkspace', { workspaceId }));
       return false;
     }
-    if (isOnlyAdmin) await callFunction(this.session, 'setMemberRole', { workspaceId, userId: admin.userId, role: 'admin' });
+    if (isOnlyAdmin)
+      await callFunction(this.session, 'setMemberRole', { workspaceId, userId: admin.userId, role: 'admin' });
     return true;
   }
 
   async leaveWorkspace(index) {
-    const workspace = selectItem(this.workspaces.filter(({ admin }) => admin), index);
+    const workspace = selectItem(
+      this.workspaces.filter(({ admin }) => admin),
+      index,
+    );
     if (await this.releaseWorkspace(workspace)) {
       await callFunction(this.session, 'leaveWorkspace', { workspaceId: workspace.workspaceId });
     }
@@ -173,7 +200,8 @@ class Person {
     }
     const { sessions } = await readDocument(SESSION_GRANTS_PATH, userId);
     const workspaceId = getReauthenticationWorkspaceId(sessions[sessionId], await readDocument(USERS_PATH, userId));
-    const company = workspaceId && [this.primaryCompany, ...this.workspaces].find((other) => other?.workspaceId === workspaceId);
+    const company =
+      workspaceId && [this.primaryCompany, ...this.workspaces].find((other) => other?.workspaceId === workspaceId);
     const proof = company
       ? await obtainReauthenticationProof(this.session, company, this.getAssertion(company))
       : { kind: 'password', passwordToken: await fetchPasswordToken(this.email) };

@@ -46,7 +46,11 @@ async function enableProvider(protocol, connection, adminResponse) {
 }
 
 async function getRequestParameters(choosesAccount) {
-  const { authorizationUrl } = await callFunction(null, 'startSso', { ...SSO_START, domain: company.domain, choosesAccount });
+  const { authorizationUrl } = await callFunction(null, 'startSso', {
+    ...SSO_START,
+    domain: company.domain,
+    choosesAccount,
+  });
   return Object.fromEntries(new URL(authorizationUrl).searchParams);
 }
 
@@ -75,7 +79,9 @@ describe('Google', () => {
     expect((await signInWithSso(company, createResponse(email))).userId).toBe(userId);
     for (const hd of [undefined, 'other.test']) {
       for (const address of [email, `outsider@${company.domain}`]) {
-        expect(await getOutcome(signInWithSso(company, createResponse(address, { hd })))).toBe('sso-email-outside-domain');
+        expect(await getOutcome(signInWithSso(company, createResponse(address, { hd })))).toBe(
+          'sso-email-outside-domain',
+        );
       }
     }
   });
@@ -98,7 +104,14 @@ describe.each(['organizations/v2.0', 'common/v2.0/.well-known/openid-configurati
   const createResponse = (email, claims = {}, tid = getEntraTenantId(company.domain)) => ({
     email,
     issuer: `${ENTRA_ORIGIN}/${tid}/v2.0`,
-    claims: { tid, email: undefined, email_verified: undefined, preferred_username: email, ...UNKNOWN_LOGIN_TIME, ...claims },
+    claims: {
+      tid,
+      email: undefined,
+      email_verified: undefined,
+      preferred_username: email,
+      ...UNKNOWN_LOGIN_TIME,
+      ...claims,
+    },
   });
   beforeEach(() =>
     enableProvider('oidc', { metadataUrl: `${ENTRA_ORIGIN}/${path}` }, createResponse(`ana@${company.domain}`)),
@@ -148,7 +161,10 @@ test('a sign-in continues without offline_access when Keycloak refuses that scop
   const { workspaceId, member } = await setUpSso(company);
   const firstUrl = (await startSignIn(company)).authorizationUrl;
   expect(new URL(firstUrl).searchParams.get('scope')).toBe('openid email profile offline_access');
-  const refusal = await createProviderResponse(firstUrl, { email: member.email, tokenResponse: { error: 'not_allowed' } });
+  const refusal = await createProviderResponse(firstUrl, {
+    email: member.email,
+    tokenResponse: { error: 'not_allowed' },
+  });
   const secondUrl = await processSsoResponse(ssoBackend.dependencies, workspaceId, refusal);
   expect(new URL(secondUrl).searchParams.get('scope')).toBe('openid email profile');
   const proof = await submitResponse(workspaceId, await createProviderResponse(secondUrl, { email: member.email }));
@@ -167,7 +183,8 @@ describe('SAML', () => {
       ...attributeNames.map((name) => ({ subject: name, attributes: { [name]: email } })),
       { nameFormat: 'emailAddress', attributes: { firstName: 'Bo' } },
     ];
-    for (const response of responses) expect((await signInWithSso(company, { email, ...response })).userId).toBe(userId);
+    for (const response of responses)
+      expect((await signInWithSso(company, { email, ...response })).userId).toBe(userId);
   });
 
   test('a NameID that is a username joins, and links after the password', async () => {

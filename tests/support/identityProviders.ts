@@ -165,7 +165,9 @@ async function createSamlResponse(request: URLSearchParams, options: ResponseOpt
   const callbackUrl = /AssertionConsumerServiceURL="(.+?)"/.exec(requestXml)[1];
   const issueTime = new Date(Date.now() + options.lifetimeMs - 5 * MINUTE_MS).toISOString();
   const expiryTime = new Date(Date.now() + options.lifetimeMs).toISOString();
-  const attributes = Object.entries(options.attributes ?? { email: options.email, firstName: 'Noor', lastName: 'Haddad' }).map(
+  const attributes = Object.entries(
+    options.attributes ?? { email: options.email, firstName: 'Noor', lastName: 'Haddad' },
+  ).map(
     ([name, value]) =>
       `<saml:Attribute Name="${name}"><saml:AttributeValue>${value}</saml:AttributeValue></saml:Attribute>`,
   );

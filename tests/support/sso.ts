@@ -89,7 +89,11 @@ export async function obtainReauthenticationProof(session, { workspaceId }, opti
 
 export function requestDeletion(session, proof, acknowledgedWorkspaceIds = []) {
   const reauthentication = { proof, secondStepCode: null };
-  return callFunction(session, 'requestAccountDeletion', { confirmation: 'DELETE', reauthentication, acknowledgedWorkspaceIds });
+  return callFunction(session, 'requestAccountDeletion', {
+    confirmation: 'DELETE',
+    reauthentication,
+    acknowledgedWorkspaceIds,
+  });
 }
 
 export async function createInviteCode({ admin, workspaceId }) {

@@ -32,7 +32,10 @@ async function authenticateCaller({ firestore }: Dependencies, claims: TokenClai
 
 export function assertAccountAccess({ session }: SessionCaller, accountWorkspaceIds: string[]): void {
   if (!canManageAccount(session, accountWorkspaceIds)) {
-    throw new DomainError('sso-session-restricted', `The session is limited to workspaceIds ${session.workspaceIds.join()}`);
+    throw new DomainError(
+      'sso-session-restricted',
+      `The session is limited to workspaceIds ${session.workspaceIds.join()}`,
+    );
   }
 }
 

@@ -37,7 +37,11 @@ export async function findPasswordAccountId({ firestore }: Dependencies, uid: st
 export function insertUser(
   { firestore, clock }: Dependencies,
   transaction: Transaction,
-  { email, displayName, ...fields }: Pick<User, 'email' | 'emailVerified' | 'primarySsoWorkspaceId'> & { displayName?: string },
+  {
+    email,
+    displayName,
+    ...fields
+  }: Pick<User, 'email' | 'emailVerified' | 'primarySsoWorkspaceId'> & { displayName?: string },
 ): User {
   const reference = getCollection(firestore, USERS_PATH).doc();
   const user = {

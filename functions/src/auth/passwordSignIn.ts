@@ -29,7 +29,11 @@ export async function verifyPasswordToken({ auth, clock }: Dependencies, passwor
   return auth.getUser(claims.uid);
 }
 
-export async function verifyAccountPassword(dependencies: Dependencies, userId: string, passwordToken: string): Promise<void> {
+export async function verifyAccountPassword(
+  dependencies: Dependencies,
+  userId: string,
+  passwordToken: string,
+): Promise<void> {
   const [provenUser, passwordUser] = await Promise.all([
     verifyPasswordToken(dependencies, passwordToken),
     findPasswordUser(dependencies, userId),
@@ -60,5 +64,8 @@ export const exchangePasswordToken: CallableHandler<'exchangePasswordToken'> = a
 /** No second step is needed: the session has passed it. */
 export const addPasswordToSession: CallableHandler<'addPasswordToSession'> = async ({ passwordToken }, context) => {
   await verifyAccountPassword(context, context.caller.userId, passwordToken);
-  await updateSession(context, context.caller, () => ({ hasPasswordProof: true, authenticatedAt: context.clock.getTime() }));
+  await updateSession(context, context.caller, () => ({
+    hasPasswordProof: true,
+    authenticatedAt: context.clock.getTime(),
+  }));
 };

@@ -46,9 +46,14 @@ async function removeEndedConfirmations(
   userId: string,
   sessions: Sessions,
 ): Promise<Sessions> {
-  const entries = uniqBy(Object.values(sessions).flatMap(({ ssoConfirmationIds }) => Object.entries(ssoConfirmationIds)), String);
+  const entries = uniqBy(
+    Object.values(sessions).flatMap(({ ssoConfirmationIds }) => Object.entries(ssoConfirmationIds)),
+    String,
+  );
   const snapshots = await Promise.all(
-    entries.map(([workspaceId, id]) => transaction.get(getSsoConfirmations(dependencies, { workspaceId, userId }).doc(id))),
+    entries.map(([workspaceId, id]) =>
+      transaction.get(getSsoConfirmations(dependencies, { workspaceId, userId }).doc(id)),
+    ),
   );
   const confirmations = snapshots
     .flatMap((snapshot) => snapshot.data() ?? [])
@@ -98,8 +103,9 @@ export async function rebuildSessionGrants(
     );
     const workspaces = snapshots.flatMap((snapshot) => snapshot.data() ?? []);
     const updatedSessions = updateSessions(previousSessions);
-    const sessions = mapValues(await removeEndedConfirmations(dependencies, transaction, userId, updatedSessions), (session) =>
-      deriveAccess(session, user, workspaces),
+    const sessions = mapValues(
+      await removeEndedConfirmations(dependencies, transaction, userId, updatedSessions),
+      (session) => deriveAccess(session, user, workspaces),
     );
     const revokedSessions: Sessions = omit(previousSessions, Object.keys(sessions));
     const endedSessions = Object.entries(revokedSessions).flatMap(([sessionId, session]) => {
@@ -132,7 +138,9 @@ export function getAuthenticationTime({ authenticatedAt, createdAt }: SessionGra
 
 /** Removes the oldest session with the most frequent proofs, so one identity provider cannot evict the rest. */
 function evictSession(entries: [string, SessionGrant][]): [string, SessionGrant][] {
-  const groups = Object.values(groupBy(entries, ([, session]) => [session.hasPasswordProof, ...Object.keys(session.ssoConfirmationIds)].join()));
+  const groups = Object.values(
+    groupBy(entries, ([, session]) => [session.hasPasswordProof, ...Object.keys(session.ssoConfirmationIds)].join()),
+  );
   const evictedEntry = minBy(maxBy(groups, ({ length }) => length) ?? [], ([, { createdAt }]) => createdAt);
   return entries.filter((entry) => entry !== evictedEntry);
 }

@@ -54,7 +54,7 @@ export const completeSecondStep: CallableHandler<'completeSecondStep'> = async (
   if (!challenge || challenge.expiresAt <= clock.getTime()) throw new DomainError('sign-in-challenge-expired');
 
   const { userId, origin, createdAt } = challenge;
-  const passwordUser = origin.method === 'password' ? await findPasswordUser(context, userId) : null;
+  const passwordUser = origin.hasPasswordProof ? await findPasswordUser(context, userId) : null;
   const passwordChangeTime = passwordUser ? getPasswordChangeTime(passwordUser) : 0;
   if (passwordChangeTime > createdAt) {
     throw new DomainError('sign-in-challenge-expired', 'The password changed after the challenge was created');

@@ -4,12 +4,14 @@
 
 import { convertFormat1Messages } from './convertFormat1Messages';
 import { convertPurgeJobs } from './convertPurgeJobs';
+import { signInMigrations } from './signInMigrations';
 import type { Migration } from './migration';
 
 export const MIGRATIONS: Migration[] = [
   // Format 2
   convertPurgeJobs,
   convertFormat1Messages,
+  ...signInMigrations,
 ];
 
 export const LAST_MIGRATION_NUMBER = MIGRATIONS.length;

@@ -19,17 +19,26 @@ export const listAccountWorkspaces: CallableHandler<'listAccountWorkspaces'> = a
   }));
 
 /** Someone whom the provider may have disabled neither sees the members nor chooses among them. */
-function promoteSuccessor(dependencies: Dependencies, { workspaceId, userId }: MemberKey, domain: string): Promise<void> {
+function promoteSuccessor(
+  dependencies: Dependencies,
+  { workspaceId, userId }: MemberKey,
+  domain: string,
+): Promise<void> {
   const { firestore } = dependencies;
   return firestore.runTransaction(async (transaction) => {
     if (!isLastAdmin(await listAdminIds(dependencies, transaction, workspaceId), userId)) return;
-    const members = await transaction.get(getCollection(firestore, getMembersPath(workspaceId)).where('status', '==', 'active'));
+    const members = await transaction.get(
+      getCollection(firestore, getMembersPath(workspaceId)).where('status', '==', 'active'),
+    );
     const [successor] = sortBy(
       members.docs.map((member) => member.data()).filter(({ role }) => role === 'member'),
       [({ email }) => !isEmailInDomain(email, domain), 'joinedAt'],
     );
     if (!successor) return;
-    transaction.update(getMemberReference(firestore, successor), { role: 'admin', updatedAt: FieldValue.serverTimestamp() });
+    transaction.update(getMemberReference(firestore, successor), {
+      role: 'admin',
+      updatedAt: FieldValue.serverTimestamp(),
+    });
   });
 }
 

@@ -16,7 +16,8 @@ import { connectProvider } from './connectProvider';
 import type { AuthorizationOptions, AuthorizationRequest, SsoAssertion } from './protocolClient';
 
 /** What a code may be used for, and by which session. */
-type SsoIntent = { purpose: 'signIn'; sessionId: null } | { purpose: 'session' | 'test' | 'reauthentication'; sessionId: string };
+type SsoIntent =
+  { purpose: 'signIn'; sessionId: null } | { purpose: 'session' | 'test' | 'reauthentication'; sessionId: string };
 
 type SsoBinding = SsoIntent & Omit<SsoStart, 'choosesAccount'> & Pick<SsoConnection, 'workspaceId' | 'revision'>;
 
@@ -88,7 +89,12 @@ export function startAttempt(
     intent.purpose === 'reauthentication'
       ? { loginMode: 'fresh', requestsRefreshToken: false }
       : { loginMode: choosesAccount || intent.purpose === 'test' ? 'choose' : 'reuse', requestsRefreshToken: true };
-  return createAttempt(dependencies, connection, { ...intent, codeChallenge, platform, workspaceId, revision }, options);
+  return createAttempt(
+    dependencies,
+    connection,
+    { ...intent, codeChallenge, platform, workspaceId, revision },
+    options,
+  );
 }
 
 /** Deletes and returns the attempt, so that it takes one response only. */

@@ -38,13 +38,17 @@ async function verifyAttempt(
   try {
     return { code: await issueSsoCode(dependencies, binding, await client.verifyResponse(request, parameters)) };
   } catch (error) {
-    if (!request.requestsRefreshToken || !SCOPE_ERRORS.includes(failureSchema.safeParse(error).data?.error)) throw error;
+    if (!request.requestsRefreshToken || !SCOPE_ERRORS.includes(failureSchema.safeParse(error).data?.error))
+      throw error;
     return createAttempt(dependencies, connection, binding, { loginMode: 'reuse', requestsRefreshToken: false });
   }
 }
 
 /** Only an admin's test sign-in is told the reason. */
-function reportFailure({ binding }: SsoAttempt, error: unknown): { error: ErrorCode; reason?: string; domain?: string } {
+function reportFailure(
+  { binding }: SsoAttempt,
+  error: unknown,
+): { error: ErrorCode; reason?: string; domain?: string } {
   const failure = failureSchema.safeParse(error).data;
   const cause = failureSchema.safeParse(failure?.cause).data;
   const reason = truncateText(

@@ -57,7 +57,9 @@ export function addConfirmationsToSession(
   caller: { userId: string; sessionId: string },
   ssoConfirmationIds: Record<string, string>,
 ): Promise<void> {
-  return updateSession(dependencies, caller, (session) => ({ ssoConfirmationIds: { ...session.ssoConfirmationIds, ...ssoConfirmationIds } }));
+  return updateSession(dependencies, caller, (session) => ({
+    ssoConfirmationIds: { ...session.ssoConfirmationIds, ...ssoConfirmationIds },
+  }));
 }
 
 function getClientKey({ metadataUrl, clientId }: SsoConnection): string {

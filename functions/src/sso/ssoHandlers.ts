@@ -11,7 +11,14 @@ import {
   startSsoTest,
   verifySsoDomain,
 } from './ssoSetup';
-import { addSsoToSession, checkSsoDomain, exchangeSsoCode, startSessionSso, startSso, startSsoReauthentication } from './ssoSignIn';
+import {
+  addSsoToSession,
+  checkSsoDomain,
+  exchangeSsoCode,
+  startSessionSso,
+  startSso,
+  startSsoReauthentication,
+} from './ssoSignIn';
 
 export const ssoHandlers = {
   addSsoToSession,

@@ -67,9 +67,15 @@ export function AdminTransferCard({
       description={t('accountDeletion.transferRequired', { workspaceName })}
     >
       {isGranted ? (
-        <Button label={t('accountDeletion.chooseAdmin')} onPress={() => navigation.navigate('WorkspaceMembers', { workspaceId })} />
+        <Button
+          label={t('accountDeletion.chooseAdmin')}
+          onPress={() => navigation.navigate('WorkspaceMembers', { workspaceId })}
+        />
       ) : (
-        <Button label={t('sso.locked.signInOrLeave')} onPress={() => navigation.navigate('WorkspaceSignIn', { lockedWorkspaceId: workspaceId })} />
+        <Button
+          label={t('sso.locked.signInOrLeave')}
+          onPress={() => navigation.navigate('WorkspaceSignIn', { lockedWorkspaceId: workspaceId })}
+        />
       )}
     </TitledCard>
   );

@@ -36,7 +36,11 @@ export function SsoConnectionForm({ setup, onSaved }: SsoConnectionFormProps): R
       clientSecret: '',
       ...setup.connection,
     },
-    fieldsByErrorCode: { 'sso-metadata-invalid': 'metadataUrl', 'sso-metadata-file-invalid': 'metadataFile', 'sso-client-secret-required': 'clientSecret' },
+    fieldsByErrorCode: {
+      'sso-metadata-invalid': 'metadataUrl',
+      'sso-metadata-file-invalid': 'metadataFile',
+      'sso-client-secret-required': 'clientSecret',
+    },
     onSubmit: (connection) => callFunction(firebase, 'saveSsoConnection', { workspaceId, connection }).then(onSaved),
   });
   useDiscardConfirmation(form.formState.isDirty);

@@ -13,7 +13,11 @@ interface SsoRequiredCardProps {
 }
 
 /** `children` are the alternatives to SSO. */
-export function SsoRequiredCard({ domain, description, children }: PropsWithChildren<SsoRequiredCardProps>): ReactElement {
+export function SsoRequiredCard({
+  domain,
+  description,
+  children,
+}: PropsWithChildren<SsoRequiredCardProps>): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   return (

@@ -5,7 +5,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useId } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { getReauthenticationWorkspaceId, type IdentityProof, type Reauthentication } from '@domain/auth/reauthentication';
+import {
+  getReauthenticationWorkspaceId,
+  type IdentityProof,
+  type Reauthentication,
+} from '@domain/auth/reauthentication';
 import { secondStepCodeSchema } from '@domain/auth/twoStep';
 import { currentPasswordSchema } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';

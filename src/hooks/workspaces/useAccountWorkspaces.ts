@@ -35,7 +35,10 @@ export function useAccountWorkspaces(): AccountWorkspaces {
     return () => releases.forEach((releaseSource) => releaseSource());
   }, [liveQueries, grantedIds]);
   const grantedWorkspaces = useQueries({
-    queries: grantedIds.map((workspaceId) => ({ queryKey: createWorkspaceSource(workspaceId).key, queryFn: skipToken })),
+    queries: grantedIds.map((workspaceId) => ({
+      queryKey: createWorkspaceSource(workspaceId).key,
+      queryFn: skipToken,
+    })),
   }).flatMap(({ data }) => (data as LiveResult<Workspace | null> | undefined)?.data ?? []);
   const summaryQuery = useQuery({
     queryKey: [ACCOUNT_SCOPE, 'workspaceSummaries', lockedIds],

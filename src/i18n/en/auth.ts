@@ -10,7 +10,8 @@ export const auth = {
     passwordChanged: 'You were signed out because your password was changed. Sign in with the new one.',
     sessionLimit: 'You were signed out because your account is signed in on too many devices.',
     signedOutRemotely: 'This device was signed out from another of your devices.',
-    ssoExpired: 'Your company sign-in has expired. Sign in with company SSO again; drafts and unsent messages are kept.',
+    ssoExpired:
+      'Your company sign-in has expired. Sign in with company SSO again; drafts and unsent messages are kept.',
     twoStepEnabled: 'You were signed out because two-step verification was turned on. Sign in again with a code.',
   },
   forgotPassword: 'Forgot password?',

@@ -10,7 +10,8 @@ export const sso = {
   link: 'Link and sign in',
   linkDescription: '{{email}} already has a Halyard account. Enter its password once to link it.',
   linkHeadline: 'Link your account',
-  passwordMismatchDescription: 'That email and password don’t match. People at {{domain}} sign in with their work account.',
+  passwordMismatchDescription:
+    'That email and password don’t match. People at {{domain}} sign in with their work account.',
   popup: {
     title: 'Continue in the sign-in window',
     description:
@@ -37,7 +38,8 @@ export const sso = {
       'You’ll need a new invite to come back. If you’re its only admin, its longest-standing member becomes the admin.',
     menuLabel: '{{name}} (sign in)',
     notNeeded: 'This sign-in is no longer needed',
-    passwordDescription: 'Company SSO opens only your company’s workspace. For the others, enter the Halyard password of {{email}}.',
+    passwordDescription:
+      'Company SSO opens only your company’s workspace. For the others, enter the Halyard password of {{email}}.',
     primaryDescription: 'Sign in with {{email}}, the work account that you joined Halyard with.',
     rowDescription: 'Sign in to open it. Drafts and unsent messages are kept.',
     signInOrLeave: 'Sign in or leave',

@@ -25,7 +25,12 @@ function SsoRefusalView({ domain, skipSso, onDismiss }: SsoRefusal & { onDismiss
     <>
       <SsoRequiredCard domain={domain} description={description}>
         {skipSso && (
-          <Button variant="secondary" label={t('sso.continueWithout')} isLoading={signIn.isPending} onPress={signIn.mutate} />
+          <Button
+            variant="secondary"
+            label={t('sso.continueWithout')}
+            isLoading={signIn.isPending}
+            onPress={signIn.mutate}
+          />
         )}
       </SsoRequiredCard>
       <Button variant="text" label={t(skipSso ? 'sso.useAnotherEmail' : 'sso.retryPassword')} onPress={onDismiss} />

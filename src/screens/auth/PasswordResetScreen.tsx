@@ -26,7 +26,8 @@ export function PasswordResetScreen({ navigation }: ScreenProps<'PasswordReset'>
   const [recipient, setRecipient] = useState<string | null>(null);
   const [ssoMatch, setSsoMatch] = useState<{ email: string; domain: string }>();
   const findSsoDomain = useSsoDomainLookup();
-  const sendLink = (email: string): Promise<void> => requestPasswordReset(firebase, email).then(() => setRecipient(email));
+  const sendLink = (email: string): Promise<void> =>
+    requestPasswordReset(firebase, email).then(() => setRecipient(email));
   const linkRequest = useAction(sendLink);
   const form = useSchemaForm({
     schema: resetSchema,
@@ -42,7 +43,12 @@ export function PasswordResetScreen({ navigation }: ScreenProps<'PasswordReset'>
     return (
       <DetailScreen title={t('auth.resetPassword')}>
         <SsoRequiredCard domain={ssoMatch.domain} description={t('sso.resetDescription', { domain: ssoMatch.domain })}>
-          <Button variant="secondary" label={t('sso.resetAnyway')} isLoading={linkRequest.isPending} onPress={() => linkRequest.mutate(ssoMatch.email)} />
+          <Button
+            variant="secondary"
+            label={t('sso.resetAnyway')}
+            isLoading={linkRequest.isPending}
+            onPress={() => linkRequest.mutate(ssoMatch.email)}
+          />
         </SsoRequiredCard>
       </DetailScreen>
     );

@@ -64,7 +64,9 @@ export function SsoSettingsScreen(): ReactElement {
 
   return (
     <DetailScreen key={stageKey} title={t('sso.title')} subtitle={name}>
-      {ssoConfig && <SsoStatusCard workspaceId={workspaceId} domain={ssoConfig.domain} onDisabled={() => setupQuery.refetch()} />}
+      {ssoConfig && (
+        <SsoStatusCard workspaceId={workspaceId} domain={ssoConfig.domain} onDisabled={() => setupQuery.refetch()} />
+      )}
       {setupQuery.data ? (
         <SetupSteps setup={setupQuery.data} onChanged={() => setupQuery.refetch({ throwOnError: true })} />
       ) : (
