@@ -17,6 +17,8 @@ const SIMULATED_SENTENCES = [
   'The first draft looks good to me.',
   'Can we come back to that at the end?',
 ];
+/** The stand-in does not decode the audio. */
+const SIMULATED_DURATION_SEC = 5;
 const DECISION_PATTERN = /\b(agreed|decided|decision)\b/i;
 const ACTION_PATTERN = /\b(will|needs? to|action)\b/i;
 
@@ -35,7 +37,8 @@ async function simulateTranscription(request: IncomingMessage): Promise<object> 
   const headers = { 'Content-Type': request.headers['content-type'] ?? '' };
   const file = (await new Response(await buffer(request), { headers }).formData()).get('file');
   if (file === null || typeof file === 'string') return { error: "no 'file' field in the request" };
-  return { text: ` Simulated speech: ${SIMULATED_SENTENCES[file.size % SIMULATED_SENTENCES.length]}\n` };
+  const text = ` Simulated speech: ${SIMULATED_SENTENCES[file.size % SIMULATED_SENTENCES.length]}`;
+  return { text, duration: SIMULATED_DURATION_SEC, segments: [{ id: 0, text, no_speech_prob: 0 }] };
 }
 
 async function simulateCompletion(request: IncomingMessage): Promise<object> {

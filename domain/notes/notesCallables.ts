@@ -7,7 +7,6 @@ import type { CallableContracts } from '../common/contract';
 import { SECOND_MS } from '../common/durations';
 import { idSchema } from '../common/validation';
 
-export const MIN_CHUNK_DURATION_MS = SECOND_MS;
 export const MAX_CHUNK_DURATION_MS = 15 * SECOND_MS;
 /** How long after its end a chunk is accepted, also when transcription or the call has ended meanwhile. */
 export const MAX_CHUNK_AGE_MS = 30 * SECOND_MS;
@@ -32,7 +31,6 @@ export const notesCallables = {
       chunkId: idSchema,
       audio: z.base64().min(1).max(MAX_CHUNK_BASE64_LENGTH),
       mime: chunkMimeSchema,
-      durationMs: z.int().min(MIN_CHUNK_DURATION_MS).max(MAX_CHUNK_DURATION_MS),
       /** The time since the chunk ended. It is relative, so the device's clock need not be correct. */
       ageMs: z.int().min(0).max(MAX_CHUNK_AGE_MS),
     }),

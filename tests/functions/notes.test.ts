@@ -50,10 +50,12 @@ const sendChunk = (account, fields = {}, overrides = {}) =>
     chunkId: randomUUID(),
     audio: 'AAAA',
     mime: 'audio/webm',
-    durationMs: 5000,
     ageMs: 0,
     ...fields,
   });
+const createTranscriberOverride = (text, durationMs) => ({
+  transcriber: { transcribeAudio: async () => ({ text, durationMs }) },
+});
 
 test('each second is charged once for all speakers, and transcription stops when the balance reaches 0', async () => {
   const { ana, bo } = team;
@@ -88,16 +90,26 @@ test('silence, a failure and a chunk outside the transcription cost nothing', as
   await setBalances({ transcriptionSeconds: 60 });
   await sendChunk(ana);
   await setTranscription(ana, true);
-  await sendChunk(ana, {}, { transcriber: { transcribeAudio: async () => '' } });
+  await sendChunk(ana, {}, createTranscriberOverride('', 5000));
   const transcriber = { transcribeAudio: () => Promise.reject(new DomainError('transcription-failed')) };
   expect(await getOutcome(sendChunk(ana, {}, { transcriber }))).toBe('transcription-failed');
   expect(await getOutcome(sendChunk(ana, { audio: 'not base64' }))).toBe('invalid-request');
   await setTranscription(ana, false);
-  await sendChunk(ana, { durationMs: 2000 });
+  await sendChunk(ana, {}, createTranscriberOverride('Goodbye', 2000));
   time += 31_000;
   await sendChunk(ana);
   expect(await listSegments()).toMatchObject([{ speakerId: ana.userId }]);
   expect((await readWorkspace()).transcriptionSeconds).toBe(58);
+});
+
+test('the charge follows the decoded duration, whatever the device states', async () => {
+  const { ana } = team;
+  await setBalances({ transcriptionSeconds: 60 });
+  await setTranscription(ana, true);
+  await sendChunk(ana, { durationMs: 1000 }, createTranscriberOverride('Twelve seconds', 12_000));
+  expect(await getOutcome(sendChunk(ana, {}, createTranscriberOverride('Five minutes', 300_000)))).toBe('invalid-request');
+  expect(await listSegments()).toMatchObject([{ text: 'Twelve seconds' }]);
+  expect((await readWorkspace()).transcriptionSeconds).toBe(48);
 });
 
 test.each([

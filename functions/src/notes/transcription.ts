@@ -13,7 +13,7 @@ import {
   type MeetingNotes,
   type TranscriptSegment,
 } from '@domain/notes/meetingNotes';
-import { MAX_CHUNK_AGE_MS } from '@domain/notes/notesCallables';
+import { MAX_CHUNK_AGE_MS, MAX_CHUNK_DURATION_MS } from '@domain/notes/notesCallables';
 import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { spendTranscriptionSeconds, type ChargeResult } from '../billing/balances';
 import { getCallReference } from '../calls/callAccess';
@@ -110,7 +110,7 @@ async function chargeSegment(
 
 /** Ignores a chunk that arrives while transcription is off, and charges nothing for one without speech. */
 export const transcribeChunk: CallableHandler<'transcribeChunk'> = async (
-  { chunkId, audio, mime, durationMs, ageMs, ...key },
+  { chunkId, audio, mime, ageMs, ...key },
   context,
 ) => {
   const { firestore, clock, transcriber, caller } = context;
@@ -118,7 +118,9 @@ export const transcribeChunk: CallableHandler<'transcribeChunk'> = async (
   const [call, notes] = await Promise.all([loadJoinedCall(context, key), loadNotes(firestore, key)]);
   if (!isAcceptingChunks(call, notes, receivedAt)) return;
   await consumeRateLimit(context, CHUNK_RATE_LIMIT, caller.userId);
-  const text = await transcriber.transcribeAudio(new Blob([Buffer.from(audio, 'base64')], { type: mime }));
+  const { text, durationMs } = await transcriber.transcribeAudio(new Blob([Buffer.from(audio, 'base64')], { type: mime }));
+  if (durationMs > MAX_CHUNK_DURATION_MS)
+    throw new DomainError('invalid-request', `audio has durationMs ${durationMs}, above ${MAX_CHUNK_DURATION_MS}`);
   if (text === '') return;
 
   const endedAt = receivedAt - ageMs;

@@ -8,10 +8,16 @@ import { requestInference } from './requestInference';
 import type { Transcriber } from '../ports/transcriber';
 
 const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
-/** Whisper describes other sound in brackets, or on a line of its own in parentheses: `[BLANK_AUDIO]`, `(typing)`. */
+/** Whisper describes other sound in brackets, or as a segment of its own in parentheses: `[BLANK_AUDIO]`, `(typing)`. */
 const NON_SPEECH_PATTERN = /\[[^\]]*\]|^ *\([^)]*\) *$/gm;
+/** Whisper's default `no_speech_threshold`. The server alone keeps such a segment if it is confident of the invented text. */
+const MAX_NO_SPEECH_PROBABILITY = 0.6;
 
-const responseSchema = z.object({ text: z.string() });
+const responseSchema = z.object({
+  /** In seconds. */
+  duration: z.number().nonnegative(),
+  segments: z.array(z.object({ text: z.string(), no_speech_prob: z.number() })),
+});
 
 export function createWhisperTranscriber(readServerSettings: () => Settings<'transcriber'>): Transcriber {
   return {
@@ -20,8 +26,12 @@ export function createWhisperTranscriber(readServerSettings: () => Settings<'tra
       const settings = readServerSettings();
       const body = new FormData();
       body.append('file', audio);
-      body.append('response_format', 'json');
-      const { text } = await requestInference({
+      body.append('response_format', 'verbose_json');
+      // With timestamps, the server wraps segments between tokens, also inside a multi-byte character.
+      body.append('no_timestamps', 'true');
+      // They cost a second pass of the model.
+      body.append('no_language_probabilities', 'true');
+      const { duration, segments } = await requestInference({
         url: settings.TRANSCRIBER_URL,
         authorization: settings.TRANSCRIBER_AUTHORIZATION,
         body,
@@ -29,7 +39,11 @@ export function createWhisperTranscriber(readServerSettings: () => Settings<'tra
         responseSchema,
         errorCode: 'transcription-failed',
       });
-      return text.replace(NON_SPEECH_PATTERN, '').replace(/\s+/g, ' ').trim();
+      const text = segments
+        .filter((segment) => segment.no_speech_prob <= MAX_NO_SPEECH_PROBABILITY)
+        .map((segment) => segment.text.replace(NON_SPEECH_PATTERN, ''))
+        .join('');
+      return { text: text.replace(/\s+/g, ' ').trim(), durationMs: Math.round(duration * SECOND_MS) };
     },
   };
 }

@@ -4,6 +4,6 @@
 export interface Transcriber {
   /** Throws `not-configured` on a deployment without the service. */
   assertConfigured: () => void;
-  /** Resolves to an empty string for audio without speech. Must not store `audio`. */
-  transcribeAudio: (audio: Blob) => Promise<string>;
+  /** `text` is empty for audio without speech, and `durationMs` is that of the decoded audio. Must not store `audio`. */
+  transcribeAudio: (audio: Blob) => Promise<{ text: string; durationMs: number }>;
 }

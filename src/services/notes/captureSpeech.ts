@@ -42,8 +42,8 @@ async function deliverChunk(
 
 export async function captureSpeech(options: SpeechCaptureOptions): Promise<void> {
   const { callStream, signal, onResult } = options;
-  const onChunk = ({ bytes, ...format }: AudioChunk): void =>
-    void deliverChunk({ ...format, chunkId: randomUUID(), audio: fromByteArray(bytes) }, Date.now(), options);
+  const onChunk = ({ bytes, mime }: AudioChunk): void =>
+    void deliverChunk({ mime, chunkId: randomUUID(), audio: fromByteArray(bytes) }, Date.now(), options);
   while (!signal.aborted) {
     try {
       await recordChunks({ callStream, signal, onChunk });

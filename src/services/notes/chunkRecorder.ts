@@ -6,18 +6,13 @@ import encodeWav from 'audiobuffer-to-wav';
 import { delay, Mutex, noop } from 'es-toolkit';
 import { AudioManager, AudioRecorder, type AudioBuffer, type Result } from 'react-native-audio-api';
 import { SECOND_MS } from '@domain/common/durations';
-import { MIN_CHUNK_DURATION_MS } from '@domain/notes/notesCallables';
-import { CHUNK_DURATION_MS, type ChunkRecorderOptions } from './audioChunk';
+import { canContainSpeech, CHUNK_DURATION_MS, SAMPLE_RATE, type ChunkRecorderOptions } from './audioChunk';
 
-/** The input rate of Whisper models. */
-const SAMPLE_RATE = 16_000;
 const BUFFER_OPTIONS = {
   sampleRate: SAMPLE_RATE,
   channelCount: 1,
   bufferLength: (SAMPLE_RATE * CHUNK_DURATION_MS) / SECOND_MS,
 };
-/** -46 dBFS. A chunk is uncompressed, so one whose peak is lower is not uploaded. */
-const MIN_PEAK_AMPLITUDE = 0.005;
 /** An interruption by a phone call stops the buffers without an error event. */
 const BUFFER_TIMEOUT_MS = 2 * CHUNK_DURATION_MS;
 /** The last buffer's event passes through another thread, and can arrive after `stop` has resolved. */
@@ -33,18 +28,13 @@ function assertSuccess(result: Result<object>): void {
   if (result.status === 'error') throw new Error(result.message);
 }
 
-function hasSound(buffer: AudioBuffer): boolean {
-  return buffer.getChannelData(0).some((sample) => Math.abs(sample) >= MIN_PEAK_AMPLITUDE);
-}
-
 async function runRecorder({ signal, onChunk }: ChunkRecorderOptions): Promise<void> {
   const recorder = new AudioRecorder();
   let bufferCount = 0;
   const handleBuffer = ({ buffer }: { buffer: AudioBuffer }): void => {
     bufferCount += 1;
-    const durationMs = Math.round(buffer.duration * SECOND_MS);
-    if (durationMs >= MIN_CHUNK_DURATION_MS && hasSound(buffer))
-      onChunk({ bytes: new Uint8Array(encodeWav(buffer)), mime: 'audio/wav', durationMs });
+    if (canContainSpeech(buffer.getChannelData(0)))
+      onChunk({ bytes: new Uint8Array(encodeWav(buffer)), mime: 'audio/wav' });
   };
   try {
     assertSuccess(recorder.onAudioReady(BUFFER_OPTIONS, handleBuffer));
