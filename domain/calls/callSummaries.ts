@@ -31,3 +31,20 @@ export interface CallOutcome {
   /** Absent if nobody declined. */
   declinedUserIds?: string[];
 }
+
+export type CallResult = 'answered' | 'declined' | 'unanswered' | 'missed';
+
+/** How the call ended for `userId`. The only participant of a call that nobody answered is its caller. */
+export function getCallResult(
+  { durationSec, participantIds, declinedUserIds = [] }: CallOutcome,
+  userId: string,
+): CallResult {
+  if (durationSec !== null) return 'answered';
+  if (declinedUserIds.includes(userId)) return 'declined';
+  return participantIds.includes(userId) ? 'unanswered' : 'missed';
+}
+
+/** Whether `message`, or its preview, is the card of a call that `userId` joined. Such a card is never unread. */
+export function isAttendedCallCard(message: { authorId: string; call?: CallOutcome }, userId: string): boolean {
+  return message.call?.participantIds.includes(userId) === true;
+}

@@ -3,7 +3,7 @@
 
 import { t } from 'i18next';
 import { PLAN_LIMITS } from '@domain/billing/plans';
-import type { CallOutcome, OngoingCall } from '@domain/calls/callSummaries';
+import { getCallResult, type CallOutcome, type OngoingCall } from '@domain/calls/callSummaries';
 import { MINUTE_MS } from '@domain/common/durations';
 import { formatDuration } from '@domain/media/formatMedia';
 
@@ -11,10 +11,15 @@ export function formatOngoingCall({ connectedUserIds }: OngoingCall): string {
   return `${t('calls.inProgress')} · ${t('calls.participantCount', { count: connectedUserIds.length })}`;
 }
 
-export function formatCallOutcome({ kind, durationSec }: CallOutcome): string {
-  return durationSec === null
-    ? t(`calls.missed.${kind}`)
-    : `${t(`calls.kinds.${kind}`)} · ${formatDuration(durationSec)}`;
+export function formatCallOutcome(call: CallOutcome, userId: string): string {
+  const result = getCallResult(call, userId);
+  if (result === 'missed') return t(`calls.missed.${call.kind}`);
+  const details = {
+    answered: formatDuration(call.durationSec ?? 0),
+    declined: t('calls.declined'),
+    unanswered: t('calls.noAnswer'),
+  };
+  return `${t(`calls.kinds.${call.kind}`)} · ${details[result]}`;
 }
 
 export function formatLimitWarning(remainingMinutes: number): string {

@@ -9,8 +9,12 @@ import { formatCallOutcome } from './formatCall';
 import type { MembersById } from './formatNames';
 import { formatExcerpt } from './messageDirection';
 
-export function formatMessagePreview({ text: excerpt, call, files }: MessagePreview, membersById: MembersById): string {
-  if (call) return formatCallOutcome(call);
+export function formatMessagePreview(
+  { text: excerpt, call, files }: MessagePreview,
+  membersById: MembersById,
+  userId: string,
+): string {
+  if (call) return formatCallOutcome(call, userId);
   const text = formatExcerpt(excerpt, membersById);
   if (!files) return text;
   const { kind, count, name, durationSec } = files;

@@ -30,6 +30,6 @@ export function formatNotification(
   return {
     actorName,
     summary: t(`notifications.summaries.${notification.type}`, { location }),
-    body: formatMessagePreview(notification.preview, membersById),
+    body: formatMessagePreview(notification.preview, membersById, notification.userId),
   };
 }

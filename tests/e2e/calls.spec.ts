@@ -1,5 +1,9 @@
 import { MINUTE_MS } from '@domain/common/durations';
-import { advanceCallTime, joinSimulatedParticipant } from '@dev/calls/simulatedParticipants';
+import {
+  advanceCallTime,
+  joinSimulatedParticipant,
+  removeSimulatedParticipants,
+} from '@dev/calls/simulatedParticipants';
 import { seedPurchase } from '@dev/seed/seedBilling';
 import { getCallReference } from '@functions/calls/callAccess';
 import { confirmDialog, getButton, getConversationRow, getConversationUrl, getVisibleText } from '../support/browser';
@@ -33,10 +37,12 @@ test('a DM rings on every device, is missed, and is called back without a microp
   await getButton(bo, 'Decline').click();
   await expect(ana.getByRole('alert')).toHaveText('No answer.');
   for (const page of [bo, boTablet]) await expect(getButton(page, 'Accept')).toBeHidden();
+  await expect(getConversationRow(bo, 'Ana Lee')).toContainText('Voice call · Declined');
 
   await getButton(ana, 'Call').click();
   await expect(getButton(bo, 'Accept')).toBeVisible();
   await getButton(ana, 'Hang up').click();
+  await expect(getConversationRow(bo, 'Ana Lee')).toContainText('Missed voice call');
   await bo.getByRole('tab', { name: 'Notifications' }).click();
   await bo.getByTestId('notification-row').filter({ hasText: 'Missed voice call' }).click();
   await getButton(bo, 'Call back').first().click();
@@ -182,4 +188,15 @@ test('a channel call is previewed with the camera off, a hand is raised, and a m
   await expect(cy.getByRole('dialog')).toContainText(/Ana Lee.*In # ?general/s);
   await getButton(cy, 'Accept without video').click();
   await expect(getRemoteTile(cy, 'Ana Lee')).toHaveAccessibleName(/Hand raised/);
+});
+
+test('the card of an attended call is not counted as unread', async ({ backend, team, openDevice }) => {
+  const { ana, bo, general } = team;
+  await backend.insertMessage(general, { authorId: bo.userId, text: 'Shall we talk?' });
+  const key = await joinSimulatedParticipant(backend, bo, general);
+  await joinSimulatedParticipant(backend, ana, key);
+  await removeSimulatedParticipants(backend, key);
+  const row = getConversationRow(await openDevice(ana), 'general');
+  await expect(row).toContainText(/Voice call · \d:\d\d/);
+  await expect(row.getByLabel(/^1 unread/)).toBeVisible();
 });

@@ -107,7 +107,9 @@ test('the charge follows the decoded duration, whatever the device states', asyn
   await setBalances({ transcriptionSeconds: 60 });
   await setTranscription(ana, true);
   await sendChunk(ana, { durationMs: 1000 }, createTranscriberOverride('Twelve seconds', 12_000));
-  expect(await getOutcome(sendChunk(ana, {}, createTranscriberOverride('Five minutes', 300_000)))).toBe('invalid-request');
+  expect(await getOutcome(sendChunk(ana, {}, createTranscriberOverride('Five minutes', 300_000)))).toBe(
+    'invalid-request',
+  );
   expect(await listSegments()).toMatchObject([{ text: 'Twelve seconds' }]);
   expect((await readWorkspace()).transcriptionSeconds).toBe(48);
 });

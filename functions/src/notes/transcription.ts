@@ -118,7 +118,9 @@ export const transcribeChunk: CallableHandler<'transcribeChunk'> = async (
   const [call, notes] = await Promise.all([loadJoinedCall(context, key), loadNotes(firestore, key)]);
   if (!isAcceptingChunks(call, notes, receivedAt)) return;
   await consumeRateLimit(context, CHUNK_RATE_LIMIT, caller.userId);
-  const { text, durationMs } = await transcriber.transcribeAudio(new Blob([Buffer.from(audio, 'base64')], { type: mime }));
+  const { text, durationMs } = await transcriber.transcribeAudio(
+    new Blob([Buffer.from(audio, 'base64')], { type: mime }),
+  );
   if (durationMs > MAX_CHUNK_DURATION_MS)
     throw new DomainError('invalid-request', `audio has durationMs ${durationMs}, above ${MAX_CHUNK_DURATION_MS}`);
   if (text === '') return;

@@ -4,7 +4,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { CallOutcome } from '@domain/calls/callSummaries';
+import { getCallResult, type CallOutcome } from '@domain/calls/callSummaries';
 import type { Message } from '@domain/messages/message';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useJoinCall } from '@/hooks/calls/useJoinCall';
@@ -31,26 +31,26 @@ export function CallCard({ message, call, isOnAccent }: CallCardProps): ReactEle
   const { membersById, currentMember } = useMemberDirectory();
   const navigation = useRootNavigation();
   const joinCall = useJoinCall();
-  const { kind, durationSec, participantIds } = call;
+  const { kind, participantIds } = call;
   const key = { workspaceId: currentMember.workspaceId, conversationId: message.conversationId };
   const participantNames = participantIds.map((userId) => formatMemberName(membersById.get(userId)));
-  const isMissed = durationSec === null;
-  const isOwnAttempt = isMissed && message.authorId === currentMember.userId;
-  const action = isMissed
-    ? {
-        label: t(isOwnAttempt ? 'calls.callAgain' : 'calls.callBack'),
-        onPress: () => joinCall({ ...key, kind, callId: null }),
-      }
-    : { label: t('calls.notes'), onPress: () => navigation.navigate('MeetingNotes', { ...key, callId: message.id }) };
+  const result = getCallResult(call, currentMember.userId);
+  const action =
+    result !== 'answered'
+      ? {
+          label: t(result === 'unanswered' ? 'calls.callAgain' : 'calls.callBack'),
+          onPress: () => joinCall({ ...key, kind, callId: null }),
+        }
+      : { label: t('calls.notes'), onPress: () => navigation.navigate('MeetingNotes', { ...key, callId: message.id }) };
   return (
     <View testID="call-card" style={styles.card}>
       <View style={styles.summary}>
-        <Icon name={CALL_KIND_ICONS[kind]} size={24} tone={isMissed && !isOnAccent ? 'error' : colors.linkTone} />
+        <Icon name={CALL_KIND_ICONS[kind]} size={24} tone={result === 'missed' ? 'error' : colors.linkTone} />
         <View style={styles.texts}>
           <ThemedText variant="bodyStrong" tone={colors.textTone}>
-            {isOwnAttempt ? `${t(`calls.kinds.${kind}`)} · ${t('calls.noAnswer')}` : formatCallOutcome(call)}
+            {formatCallOutcome(call, currentMember.userId)}
           </ThemedText>
-          {!isMissed && (
+          {result === 'answered' && (
             <ThemedText variant="secondary" tone={colors.secondaryTone} numberOfLines={4}>
               {joinTexts(participantNames, ', ')}
             </ThemedText>

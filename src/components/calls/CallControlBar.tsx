@@ -46,6 +46,7 @@ export function DeviceControlBar({ controls, children }: PropsWithChildren<{ con
   return (
     <GlassCard style={[styles.bar, !children && styles.shortBar]}>
       <Control
+        isRepeatable
         icon={isMuted ? 'mic-off' : 'mic'}
         label={t(isMuted ? 'calls.unmute' : 'calls.mute')}
         fill={!isMuted && 'accent'}

@@ -88,6 +88,7 @@ export function MinimizedCallView({
         <View style={styles.buttons}>
           <IconButton
             variant="plain"
+            isRepeatable
             icon={isMuted ? 'mic-off' : 'mic'}
             label={t(isMuted ? 'calls.unmute' : 'calls.mute')}
             onPress={() => controls.setMuted(!isMuted)}

@@ -40,6 +40,7 @@ export function TileGrid(): ReactElement {
                 {userId === localUserId && flipCamera && (
                   <IconButton
                     variant="opaque"
+                    isRepeatable
                     icon="camera-reverse-outline"
                     label={t('calls.flipCamera')}
                     onPress={flipCamera}
@@ -52,11 +53,11 @@ export function TileGrid(): ReactElement {
       </View>
       {pageCount > 1 && (
         <View style={styles.pager}>
-          <IconButton icon="chevron-back" label={t('calls.previousPage')} onPress={() => turnPage(-1)} />
+          <IconButton isRepeatable icon="chevron-back" label={t('calls.previousPage')} onPress={() => turnPage(-1)} />
           <ThemedText role="status" variant="secondaryStrong">
             {t('calls.page', { number: pageIndex + 1, total: pageCount })}
           </ThemedText>
-          <IconButton icon="chevron-forward" label={t('calls.nextPage')} onPress={() => turnPage(1)} />
+          <IconButton isRepeatable icon="chevron-forward" label={t('calls.nextPage')} onPress={() => turnPage(1)} />
         </View>
       )}
     </>

@@ -20,6 +20,7 @@ export function NotesCallButtons({ conversationKey }: { conversationKey: Convers
   return (
     <>
       <IconButton
+        isRepeatable
         icon={isMuted ? 'mic-off' : 'mic'}
         label={t(isMuted ? 'calls.unmute' : 'calls.mute')}
         onPress={() => controls?.setMuted(!isMuted)}

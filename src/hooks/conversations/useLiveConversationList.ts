@@ -4,7 +4,8 @@
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { getPostingError } from '@domain/access/conversationAccess';
-import { getConversationKey } from '@domain/conversations/conversation';
+import { isAttendedCallCard } from '@domain/calls/callSummaries';
+import { getConversationKey, MAX_UNREAD_COUNT } from '@domain/conversations/conversation';
 import type { Role } from '@domain/workspaces/workspace';
 import { useServices, useSession } from '@/context/ServicesContext';
 import { compareByRecency, type ConversationList } from '@/context/WorkspaceContext';
@@ -14,7 +15,11 @@ import {
   createPublicSummariesSource,
 } from '@/services/conversations/conversationSources';
 import { createFavoritesSource } from '@/services/conversations/favorites';
-import { countUnreadMessages, createReadStatesSource } from '@/services/conversations/readStates';
+import {
+  countAttendedCallCards,
+  countUnreadMessages,
+  createReadStatesSource,
+} from '@/services/conversations/readStates';
 import { UnreadCounter, type UnreadCandidate } from '@/services/conversations/unreadCounter';
 import { useIsOnline } from '../common/useIsOnline';
 import { useLiveQuery } from '../common/useLiveQuery';
@@ -29,19 +34,19 @@ function useUnreadCounts(
   summaries: PositionedSummary[] | undefined,
   ignoredAuthorIds: string[],
 ): Record<string, number> {
-  const { firebase } = useSession();
+  const { firebase, userId } = useSession();
   const isOnline = useIsOnline();
   const counter = useMemo(
     () =>
-      new UnreadCounter((candidate) =>
-        countUnreadMessages(
-          firebase,
-          { ...getConversationKey(candidate), parentId: null },
-          ignoredAuthorIds,
-          candidate.readPosition,
-        ),
-      ),
-    [firebase, ignoredAuthorIds],
+      new UnreadCounter(async (candidate) => {
+        const key = { ...getConversationKey(candidate), parentId: null };
+        const [messageCount, attendedCallCount] = await Promise.all([
+          countUnreadMessages(firebase, key, ignoredAuthorIds, candidate.readPosition),
+          countAttendedCallCards(firebase, candidate, userId, ignoredAuthorIds),
+        ]);
+        return messageCount === MAX_UNREAD_COUNT ? messageCount : Math.max(messageCount - attendedCallCount, 0);
+      }),
+    [firebase, ignoredAuthorIds, userId],
   );
   // `isOnline` is a dependency so that counts that failed offline are requested again.
   useEffect(() => counter.setCandidates(summaries?.filter(hasNewerMessages) ?? []), [counter, summaries, isOnline]);
@@ -101,9 +106,12 @@ export function useLiveConversationList(
     const conversations = positionedSummaries?.map((summary) => {
       if (!hasNewerMessages(summary)) return { ...summary, hasUnread: false, unreadCount: 0 };
       const unreadCount = unreadCounts[summary.id] ?? null;
-      const isLastMessageIgnored = ignoredAuthorIds.some((authorId) => authorId === summary.lastMessage?.authorId);
+      const { lastMessage } = summary;
+      const isLastMessageIgnored =
+        lastMessage !== null &&
+        (ignoredAuthorIds.includes(lastMessage.authorId) || isAttendedCallCard(lastMessage, userId));
       return { ...summary, unreadCount, hasUnread: !isLastMessageIgnored || Boolean(unreadCount) };
     });
     return conversations && { conversations, isSynchronized };
-  }, [ignoredAuthorIds, isSynchronized, positionedSummaries, unreadCounts]);
+  }, [ignoredAuthorIds, isSynchronized, positionedSummaries, unreadCounts, userId]);
 }

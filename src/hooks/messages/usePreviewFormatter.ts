@@ -8,7 +8,9 @@ import { formatMessagePreview } from '@/utils/formatMessagePreview';
 
 export function usePreviewFormatter(): (preview: MessagePreview) => string {
   const { t } = useTranslation();
-  const { membersById, blockedUserIds } = useMemberDirectory();
+  const { membersById, blockedUserIds, currentMember } = useMemberDirectory();
   return (preview) =>
-    blockedUserIds.includes(preview.authorId) ? t('messages.blocked') : formatMessagePreview(preview, membersById);
+    blockedUserIds.includes(preview.authorId)
+      ? t('messages.blocked')
+      : formatMessagePreview(preview, membersById, currentMember.userId);
 }

@@ -3,6 +3,7 @@
 
 import { unionBy } from 'es-toolkit';
 import { useMemo } from 'react';
+import { isAttendedCallCard } from '@domain/calls/callSummaries';
 import { useStore } from 'zustand';
 import { buildMessage, type Message, type TimelineKey } from '@domain/messages/message';
 import { useSession } from '@/context/ServicesContext';
@@ -38,7 +39,12 @@ export function useTimelineRows(
     const firstUnread =
       dividerPosition === null
         ? undefined
-        : messages?.find(({ createdAt, authorId }) => createdAt > dividerPosition && authorId !== userId);
+        : messages?.find(
+            (message) =>
+              message.createdAt > dividerPosition &&
+              message.authorId !== userId &&
+              !isAttendedCallCard(message, userId),
+          );
     const leadingMessages = threadParent && !hasOlder ? [threadParent] : [];
     return buildTimelineRows([...leadingMessages, ...(messages ?? [])], queuedMessages, firstUnread?.id, parentId);
   }, [

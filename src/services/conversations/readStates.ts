@@ -13,13 +13,19 @@ import {
   type DocumentReference,
 } from 'firebase/firestore';
 import type { Stored } from '@domain/common/documents';
-import { getReadStatesPath, MAX_UNREAD_COUNT, type ReadState } from '@domain/conversations/conversation';
+import {
+  getConversationKey,
+  getReadStatesPath,
+  MAX_UNREAD_COUNT,
+  type ReadState,
+} from '@domain/conversations/conversation';
 import { getMessagesPath, type TimelineKey } from '@domain/messages/message';
 import { getThreadId, getThreadReadStatesPath, type ThreadKey } from '@domain/threads/thread';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
 import { runRequest } from '../common/requests';
+import type { UnreadCandidate } from './unreadCounter';
 
 /** Firestore's limit on the values of a `not-in` filter. */
 const MAX_EXCLUDED_VALUE_COUNT = 10;
@@ -91,5 +97,23 @@ export async function countUnreadMessages(
   if (ignoredAuthorIds.length <= MAX_EXCLUDED_VALUE_COUNT)
     return (await runRequest(() => getCountFromServer(unreadQuery))).data().count;
   const { docs } = await runRequest(() => getDocsFromServer(unreadQuery));
+  return docs.filter((document) => !ignoredAuthorIds.includes(document.data().authorId)).length;
+}
+
+/** How many of the messages that `countUnreadMessages` counts are cards of calls that `userId` joined. */
+export async function countAttendedCallCards(
+  firebase: FirebaseClient,
+  candidate: UnreadCandidate,
+  userId: string,
+  ignoredAuthorIds: readonly string[],
+): Promise<number> {
+  if ((candidate.lastCallAt ?? 0) <= candidate.readPosition) return 0;
+  const cardsQuery = query(
+    getCollection(firebase, getMessagesPath(getConversationKey(candidate))),
+    where('call.participantIds', 'array-contains', userId),
+    where('createdAt', '>', new Date(candidate.readPosition)),
+    limit(MAX_UNREAD_COUNT),
+  );
+  const { docs } = await runRequest(() => getDocsFromServer(cardsQuery));
   return docs.filter((document) => !ignoredAuthorIds.includes(document.data().authorId)).length;
 }

@@ -2,7 +2,13 @@
 // Records a call's microphone in a browser. Each chunk has its own MediaRecorder, since a time slice has no file header.
 
 import { delay, noop } from 'es-toolkit';
-import { canContainSpeech, CHUNK_DURATION_MS, MIN_CHUNK_DURATION_MS, SAMPLE_RATE, type ChunkRecorderOptions } from './audioChunk';
+import {
+  canContainSpeech,
+  CHUNK_DURATION_MS,
+  MIN_CHUNK_DURATION_MS,
+  SAMPLE_RATE,
+  type ChunkRecorderOptions,
+} from './audioChunk';
 
 const BIT_RATE = 64_000;
 
