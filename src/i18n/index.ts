@@ -24,6 +24,7 @@ import { messages } from './en/messages';
 import { moderation } from './en/moderation';
 import { notes } from './en/notes';
 import { notifications } from './en/notifications';
+import { outbox } from './en/outbox';
 import { people } from './en/people';
 import { pins } from './en/pins';
 import { reactions } from './en/reactions';
@@ -57,6 +58,7 @@ const translation = {
   moderation,
   notes,
   notifications,
+  outbox,
   people,
   pins,
   reactions,

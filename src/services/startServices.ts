@@ -9,8 +9,8 @@ import { SessionController } from './auth/sessionController';
 import { sendPendingRevocations } from './auth/sessionRevocations';
 import { connectivityStore, startConnectivityMonitor } from './common/connectivity';
 import { subscribeToCallableErrors } from './common/requests';
-import { registerBackgroundDelivery } from './messages/backgroundDelivery';
 import { unregisterDeviceWhenSignedOut } from './notifications/pushRegistration';
+import { registerBackgroundDelivery } from './outbox/backgroundDelivery';
 import { migrateDeviceStorage } from './session/deviceMigrations';
 import { restoreAppearance } from './settings/appearanceStore';
 import { forwardSsoReturn } from './sso/forwardSsoReturn';
@@ -34,9 +34,9 @@ export function startServices(services: AppServices): RunningServices {
   const registration = registerBackgroundDelivery(async () => {
     await startup;
     await sendPendingRevocations(services.firebase);
-    const sendQueue = sessionController.store.getState().session?.sendQueue;
-    await sendQueue?.reloadEntries();
-    await sendQueue?.flushEntries();
+    const { session } = sessionController.store.getState();
+    await session?.restoration;
+    await session?.outbox.resumeRequests();
   });
   Promise.all([startup, registration]).catch(reportError);
   return { ...services, sessionController };

@@ -85,6 +85,7 @@ test('an upload beyond the quota is refused with an upgrade option, and resumes 
   // The transfer itself uses a small file.
   await page.goBack();
   await getButton(page, 'Discard').click();
+  await confirmDialog(page, 'Discard');
   await getWorkspaceReference(backend, team).update({ storageUsedBytes: 10e9 });
   await sendFiles(page, createSparseFile('stills.zip', 1e6));
   await confirmDialog(page, 'Upgrade');
@@ -144,6 +145,7 @@ test('a stalled upload lets text pass and can be cancelled, and a failed one res
   await submitMessage(page, 'Text passes');
   await expect.poll(() => backend.listMessages(team.general)).toMatchObject([{ text: 'Text passes' }]);
   await getButton(page, 'Cancel upload').click();
+  await confirmDialog(page, 'Discard');
   await expect(getMessageRow(page, 'Stalled')).toHaveCount(0);
   await expect(getComposer(page)).toHaveValue('Stalled');
   await expect.poll(() => readUsedBytes(backend, team)).toBe(0);

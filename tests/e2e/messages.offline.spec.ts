@@ -1,5 +1,6 @@
 import {
   chooseMessageAction,
+  confirmDialog,
   getButton,
   getComposer,
   getConversationRow,
@@ -58,7 +59,7 @@ test('a lost acknowledgement gives one message', async ({ backend, team }) => {
   await page.context().setOffline(true);
   await submitMessage(page, 'Only once');
   await expect(getMessageRow(page, 'Only once')).toContainText('Pending');
-  const readQueue = () => page.evaluate(() => Object.entries(localStorage).filter(([key]) => key.includes(':queue:')));
+  const readQueue = () => page.evaluate(() => Object.entries(localStorage).filter(([key]) => key.includes(':outbox:')));
   const [storedEntry] = await readQueue();
   await page.context().setOffline(false);
   await expect.poll(readQueue).toEqual([]);
@@ -115,6 +116,7 @@ test('a rejected message can be retried, edited or discarded', async ({ backend,
   await backend.callFunction(team.ana, 'setChannelArchived', { ...key, isArchived: false });
   await expect(getComposer(page)).toBeVisible();
   await chooseMessageAction(page, 'Discard me', 'Discard');
+  await confirmDialog(page, 'Discard');
   await getMessageRow(page, 'Retry me').getByText('Not sent, tap to retry').click();
   await chooseMessageAction(page, 'Edit me', 'Edit');
   await expect(getComposer(page)).toHaveValue('Edit me');

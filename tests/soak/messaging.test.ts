@@ -3,7 +3,6 @@ import { SimpleFaker } from '@faker-js/faker';
 import { delay, isEqual, range, unionBy } from 'es-toolkit';
 import { setLogLevel } from 'firebase/firestore';
 import { EMPTY_MESSAGE_CONTENT } from '@domain/messages/message';
-import { deleteMessage, editMessage } from '@/services/messages/messageStore';
 import { createTeam } from '@dev/seed/team';
 import { waitUntil } from '@dev/stack/processSupervisor';
 import { backend, getOutcome } from '../support/functions';
@@ -37,7 +36,7 @@ async function runDevice(device, random) {
     sentIds.length > 0 && pendingRequests.push(getOutcome(runRequest(random.helpers.arrayElement(sentIds))));
   const enqueueMessage = async () => {
     const id = `${account.userId}-${random.string.alphanumeric(12)}`;
-    await device.client.queue.enqueueMessage({
+    await device.client.outbox.enqueueMessage({
       ...key,
       id,
       parentId: null,
@@ -56,9 +55,11 @@ async function runDevice(device, random) {
     {
       weight: 6,
       value: () =>
-        startRequest((id) => editMessage(device.client.firebase, key, id, { text: `${id} edited`, mentions: [] })),
+        startRequest((id) =>
+          device.client.writer.editMessage({ ...key, messageId: id }, { text: `${id} edited`, mentions: [] }),
+        ),
     },
-    { weight: 3, value: () => startRequest((id) => deleteMessage(device.client.firebase, key, id)) },
+    { weight: 3, value: () => startRequest((id) => device.client.writer.deleteMessage({ ...key, messageId: id })) },
     {
       weight: 4,
       value: () =>
@@ -90,7 +91,7 @@ async function runDevice(device, random) {
   ];
 
   const waitForQueueLength = (maxLength) =>
-    waitUntil('the send queue', async () => device.client.queue.store.getState().entries.length <= maxLength);
+    waitUntil('the outbox', async () => device.client.outbox.store.getState().entries.length <= maxLength);
   device.client = await startClient(device);
   while (sentIds.length < MESSAGE_COUNT_PER_CLIENT) {
     await random.helpers.weightedArrayElement(operations)();

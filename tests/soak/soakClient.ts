@@ -1,5 +1,5 @@
 // ─── soakClient ──────────────────────────────────────────────────────────────
-// One run of the app on a device: its real send queue, cache and timeline on the real Firestore SDK.
+// One run of the app on a device: its real outbox, cache and timeline on the real Firestore SDK.
 
 import { randomUUID } from 'node:crypto';
 import { deleteApp, initializeApp } from 'firebase/app';
@@ -8,8 +8,9 @@ import { createFirestoreSettings } from '@/config/firestoreSettings';
 import { UserStorage } from '@/services/common/userStorage';
 import { HistoryRegistry } from '@/services/messages/historyRegistry';
 import { createMessageReader, createMessageWriter } from '@/services/messages/messageStore';
-import { SendQueue } from '@/services/messages/sendQueue';
+import { Outbox } from '@/services/outbox/outbox';
 import { DEMO_PROJECT_ID } from '@dev/stackAddresses';
+import { createMemoryPlatform } from '../support/memoryOutbox';
 
 export async function startClient({ account: { userId, sessionId }, key, proxy }) {
   const app = initializeApp({ projectId: DEMO_PROJECT_ID }, randomUUID());
@@ -20,28 +21,33 @@ export async function startClient({ account: { userId, sessionId }, key, proxy }
   const histories = new HistoryRegistry(() => createMessageReader(firebase, key), storage);
   const history = histories.getHistory(key);
   const writer = createMessageWriter(firebase);
-  const queue = new SendQueue({
+  const outbox = new Outbox({
+    platform: createMemoryPlatform(),
+    reportError: (error) => {
+      throw error;
+    },
     storage,
     writer,
     isOnline: () => true,
     onAcknowledged: (message) => history.replica.addProvisionalMessage(message),
   });
   history.retainListener();
-  await Promise.all([history.restoration, queue.reloadEntries()]);
+  await Promise.all([history.restoration, outbox.restoreState()]);
   const timeline = history.getTimeline(null);
   timeline.retainView();
   void timeline.moveToTarget({ type: 'newest' });
 
   return {
     firebase,
-    queue,
+    outbox,
+    writer,
     replica: history.replica,
     timeline,
     retryFailedLoads: () => histories.resumeRequests(),
     /** Ends the run at once, as when the system kills the app. */
     stop: () => {
       storage.close();
-      queue.dispose();
+      outbox.dispose();
       histories.dispose();
       return deleteApp(app);
     },

@@ -4,11 +4,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/context/overlayStore';
-import { useServices } from '@/context/ServicesContext';
+import { useServices, useSession } from '@/context/ServicesContext';
 import { useBillingService } from '@/hooks/billing/useBillingService';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useIsAppActive } from '@/hooks/common/useLayout';
-import { isTransientError } from '@/services/common/normalizeError';
+import { normalizeError } from '@/services/common/normalizeError';
 
 export function PurchaseRecovery(): null {
   const { t } = useTranslation();
@@ -16,11 +16,20 @@ export function PurchaseRecovery(): null {
   const billingService = useBillingService();
   const isOnline = useIsOnline();
   const isAppActive = useIsAppActive();
+  const { outbox } = useSession();
+  useEffect(
+    () =>
+      outbox.store.subscribe(({ lastDeliveredEntry }, previous) => {
+        if (lastDeliveredEntry?.kind === 'payment' && lastDeliveredEntry !== previous.lastDeliveredEntry)
+          showToast({ text: t('billing.interruptedPurchaseCompleted') });
+      }),
+    [outbox, t],
+  );
   useEffect(() => {
     if (!billingService.isStoreAvailable || !isOnline || !isAppActive) return;
     billingService.completeInterruptedPurchases().then(
       (statuses) => statuses.includes('recorded') && showToast({ text: t('billing.interruptedPurchaseCompleted') }),
-      (error: unknown) => !isTransientError(error) && crashReporter.reportError(error),
+      (error: unknown) => normalizeError(error).code !== 'purchase-unconfirmed' && crashReporter.reportError(error),
     );
   }, [billingService, crashReporter, isAppActive, isOnline, t]);
   return null;

@@ -12,7 +12,11 @@ import { useBillingService } from '@/hooks/billing/useBillingService';
 import { useCheckout } from '@/hooks/billing/useCheckout';
 import { useEntitlements } from '@/hooks/billing/useEntitlements';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { useEntryActions } from '@/hooks/outbox/useEntryActions';
 import { ACCOUNT_SCOPE } from '@/services/common/liveQueries';
+import { getEntryError, type EntryOfKind } from '@/services/outbox/outboxEntry';
+import { formatError } from '@/utils/formatError';
+import { formatProductName } from '@/utils/formatPurchase';
 import { Button } from '../ui/Button';
 import { NoticeBanner } from '../ui/NoticeBanner';
 import { PendingState } from '../ui/StateViews';
@@ -27,6 +31,19 @@ const LEADING_BENEFITS: Partial<Record<UpgradeReason, Product['benefit'][]>> = {
   aiCredits: ['plus', 'aiCredits'],
   transcription: ['transcriptionSeconds'],
 };
+
+function PaymentNotice({ payment }: { payment: EntryOfKind<'payment'> }): ReactElement {
+  const { t } = useTranslation();
+  const { discardEntry } = useEntryActions();
+  const name = formatProductName(payment.receipt.productId);
+  const error = getEntryError(payment);
+  if (!error) return <NoticeBanner icon="time-outline" text={t('outbox.paymentPending', { name })} />;
+  return (
+    <NoticeBanner icon="alert-circle-outline" text={t('outbox.paymentRejected', { name, reason: formatError(error) })}>
+      <Button isCompact variant="text" label={t('common.close')} onPress={() => discardEntry(payment)} />
+    </NoticeBanner>
+  );
+}
 
 export function StoreOffers({ reason }: { reason: UpgradeReason | undefined }): ReactElement {
   const { t } = useTranslation();
@@ -51,6 +68,9 @@ export function StoreOffers({ reason }: { reason: UpgradeReason | undefined }): 
   return (
     <>
       {!isOnline && offlineNotice}
+      {checkout.unconfirmedPayments.map((payment) => (
+        <PaymentNotice key={payment.id} payment={payment} />
+      ))}
       {benefits.map((benefit) => (
         <OfferSection key={benefit} benefit={benefit} storeProducts={data} checkout={checkout} />
       ))}

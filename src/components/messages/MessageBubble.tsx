@@ -22,7 +22,6 @@ const STATUS_ICONS = {
   pending: 'time-outline',
   failed: 'alert-circle',
   rejected: 'alert-circle',
-  uploadFailed: 'alert-circle',
 } as const;
 
 interface MessageBubbleProps extends ListedMessage {

@@ -4,17 +4,15 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { showErrorToast } from '@/context/overlayStore';
 import { usePalette } from '@/context/PaletteContext';
 import { useSession } from '@/context/ServicesContext';
+import { useEditedMessage, useMessageEntry } from '@/hooks/outbox/useOutboxEntries';
 import type { ListedMessage, TimelineRow } from '@/services/messages/timelineRows';
-import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
-import { UploadStatus } from '../media/uploads/lazyUploadControls';
+import { spacing } from '@/theme/tokens';
+import { DeliveryNotice } from '../outbox/DeliveryNotice';
 import { ProfileAvatarButton } from '../people/ProfileAvatarButton';
 import { PinnedLabel } from '../pins/PinnedLabel';
 import { ContextPressable } from '../ui/ContextPressable';
-import { ErrorText } from '../ui/ErrorText';
-import { Touchable } from '../ui/Touchable';
 import { MessageBubble } from './MessageBubble';
 import { MessageChips } from './MessageChips';
 import { DatePill, RepliesDivider, UnreadDivider } from './TimelineMarkers';
@@ -27,7 +25,7 @@ interface MessageRowProps extends TimelineRow {
 }
 
 export const MessageRow = memo(function MessageRow({
-  message,
+  message: storedMessage,
   status,
   isDayStart,
   isFirstUnread,
@@ -38,10 +36,14 @@ export const MessageRow = memo(function MessageRow({
 }: MessageRowProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { userId, sendQueue } = useSession();
+  const { userId } = useSession();
+  const message = useEditedMessage(storedMessage);
+  const entry = useMessageEntry({ message, status });
   const isOwn = message.authorId === userId;
   const isDeleted = message.deletedAt !== null;
-  const bubble = <MessageBubble message={message} status={status} isOwn={isOwn} isGroupStart={isGroupStart} />;
+  const bubble = (
+    <MessageBubble message={message} status={entry?.status ?? status} isOwn={isOwn} isGroupStart={isGroupStart} />
+  );
   return (
     <View>
       {isDayStart && <DatePill time={message.createdAt} />}
@@ -67,17 +69,8 @@ export const MessageRow = memo(function MessageRow({
               {bubble}
             </ContextPressable>
           )}
-          {status !== 'sent' && message.attachments.length > 0 && <UploadStatus message={message} />}
+          {entry && !isDeleted && <DeliveryNotice entry={entry} />}
           {status === 'sent' && <MessageChips message={message} isOwn={isOwn} isThreadParent={isThreadParent} />}
-          {(status === 'failed' || status === 'rejected') && (
-            <Touchable
-              aria-label={t('messages.notSent')}
-              onPress={() => void sendQueue.retryMessage(message.id).catch(showErrorToast)}
-              style={styles.retry}
-            >
-              <ErrorText text={t('messages.notSent')} />
-            </Touchable>
-          )}
         </View>
       </View>
       {isThreadParent && <RepliesDivider replyCount={message.replyCount ?? 0} />}
@@ -93,5 +86,4 @@ const styles = StyleSheet.create({
   ownColumn: { alignItems: 'flex-end', marginStart: 'auto' },
   receivedColumn: { alignItems: 'flex-start', marginEnd: spacing.extraLarge },
   bubble: { maxWidth: '100%' },
-  retry: { minHeight: MIN_TOUCH_SIZE, paddingTop: spacing.tiny },
 });

@@ -60,8 +60,8 @@ export function ReminderChoices({
       if (remindAt <= (await loadServerTime())) throw new DomainError('time-in-past');
       if (!(await enableReminders())) return;
     }
-    await saveMessage(messageKey, remindAt);
-    showToast({ text: remindAt === null ? t('saved.reminderCancelled') : formatReminder(remindAt) });
+    if (await saveMessage(messageKey, remindAt))
+      showToast({ text: remindAt === null ? t('saved.reminderCancelled') : formatReminder(remindAt) });
     onSaved();
   };
   const saving = useAction(async (preset: ReminderPreset | null) =>

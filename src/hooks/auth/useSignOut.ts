@@ -5,14 +5,15 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '@/context/overlayStore';
 import { useServices, useSession } from '@/context/ServicesContext';
+import { isUnsentWork } from '@/services/outbox/outboxEntry';
 import { useAction } from '../common/useAction';
 
 export function useSignOut(): UseMutationResult<void, Error, void> {
   const { t } = useTranslation();
   const { sessionController } = useServices();
-  const { sendQueue, uploadQueue } = useSession();
+  const { outbox } = useSession();
   return useAction(async () => {
-    const count = sendQueue.store.getState().entries.length + uploadQueue.store.getState().entries.length;
+    const count = outbox.store.getState().entries.filter(isUnsentWork).length;
     const isConfirmed = await requestConfirmation({
       title: t('settings.signOutTitle'),
       description: count > 0 ? t('settings.signOutUnsentWarning', { count }) : t('settings.signOutWarning'),

@@ -4,9 +4,12 @@
 import { useTranslation } from 'react-i18next';
 import { PRODUCTS, type ProductId } from '@domain/billing/products';
 import { requestConfirmation, showToast } from '@/context/overlayStore';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { listPayments, type EntryOfKind } from '@/services/outbox/outboxEntry';
 import { formatProductName } from '@/utils/formatPurchase';
 import { useAction } from '../common/useAction';
 import { useIsOnline } from '../common/useIsOnline';
+import { useOutboxEntries } from '../outbox/useOutboxEntries';
 import { useBillingService } from './useBillingService';
 import { useEntitlements } from './useEntitlements';
 
@@ -14,6 +17,8 @@ export interface Checkout {
   buyProduct: (productId: ProductId) => void;
   restorePurchases: () => void;
   pendingProductId: ProductId | null;
+  /** Paid in the store, but not recorded by the server. */
+  unconfirmedPayments: EntryOfKind<'payment'>[];
   isRestoring: boolean;
   isDisabled: boolean;
 }
@@ -23,6 +28,9 @@ export function useCheckout(): Checkout {
   const billingService = useBillingService();
   const { hasAiSummaries } = useEntitlements();
   const isOnline = useIsOnline();
+  const { id: workspaceId } = useWorkspace();
+  const unconfirmedPayments = useOutboxEntries((entries) => listPayments(entries, workspaceId));
+  const isConfirming = unconfirmedPayments.some(({ status }) => status === 'pending');
 
   const confirmCreditsWithoutPlus = (): Promise<boolean> =>
     requestConfirmation({
@@ -53,7 +61,8 @@ export function useCheckout(): Checkout {
     buyProduct: purchase.mutate,
     restorePurchases: restoration.mutate,
     pendingProductId: purchase.isPending ? purchase.variables : null,
+    unconfirmedPayments,
     isRestoring: restoration.isPending,
-    isDisabled: !isOnline || purchase.isPending || restoration.isPending,
+    isDisabled: !isOnline || isConfirming || purchase.isPending || restoration.isPending,
   };
 }

@@ -6,6 +6,6 @@ import type { TimelineKey } from '@domain/messages/message';
 import { useSession } from '@/context/ServicesContext';
 
 export function useHasVoiceDraft(timelineKey: TimelineKey): boolean {
-  const { drafts } = useSession().uploadQueue;
-  return useStore(drafts.store, () => drafts.findDraft(timelineKey) !== undefined);
+  const { outbox } = useSession();
+  return useStore(outbox.store, () => outbox.findVoiceDraft(timelineKey) !== undefined);
 }

@@ -12,7 +12,7 @@ import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { isConnectionError } from '@/services/common/normalizeError';
 import type { SignedUrl } from '@/services/media/mediaStore';
-import { getFileKey } from '@/services/media/uploads/uploadEntry';
+import { getFileKey } from '@/services/outbox/outboxEntry';
 
 /** Longer than the time for which an unused URL stays in the query cache. */
 const RENEWAL_MARGIN_MS = 6 * MINUTE_MS;
@@ -57,7 +57,7 @@ function useSignedSource(reference: MediaReference | null, cacheKey: string, loc
 /** A null `attachmentId` loads nothing. An attachment that this device is uploading resolves to its local file. */
 export function useMediaSource(variant: FileVariant, attachmentId: string | null): MediaSourceState {
   const fileKey = getFileKey(variant, attachmentId ?? '');
-  const localUri = useStore(useSession().uploadQueue.store, ({ localFiles }) => localFiles[fileKey]?.uri);
+  const localUri = useStore(useSession().outbox.store, ({ localFiles }) => localFiles[fileKey]?.uri);
   return useSignedSource(attachmentId === null ? null : { variant, id: attachmentId }, fileKey, localUri);
 }
 

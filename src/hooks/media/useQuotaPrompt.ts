@@ -2,20 +2,24 @@
 // Offers the upgrade at the moment when the server refuses an upload for lack of storage.
 
 import { useEffect } from 'react';
+import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useUpgradePrompt } from '../billing/useUpgradePrompt';
 
 export function useQuotaPrompt(): void {
-  const { uploadQueue } = useSession();
+  const { outbox } = useSession();
   const showUpgradePrompt = useUpgradePrompt();
   useEffect(
     () =>
-      uploadQueue.store.subscribe(({ errors }, previous) => {
-        const isRefused = Object.entries(errors).some(
-          ([messageId, { code }]) => code === 'storage-quota-exceeded' && !previous.errors[messageId],
+      outbox.store.subscribe(({ entries, heldIds }, previous) => {
+        const isRefused = entries.some(
+          (entry) =>
+            entry.error?.code === 'storage-quota-exceeded' &&
+            heldIds.includes(entry.id) &&
+            !previous.entries.includes(entry),
         );
-        if (isRefused) showUpgradePrompt('storage', () => uploadQueue.retryUploadsOverQuota());
+        if (isRefused) showUpgradePrompt('storage', () => void outbox.retryUploadsOverQuota().catch(showErrorToast));
       }),
-    [showUpgradePrompt, uploadQueue],
+    [showUpgradePrompt, outbox],
   );
 }

@@ -18,7 +18,7 @@ const draftsBySession = new WeakMap<UserSession, Record<string, VoiceDraft>>();
 function getVoiceDraft(session: UserSession, timelineKey: TimelineKey): VoiceDraft {
   const draftsByKey = draftsBySession.get(session) ?? {};
   draftsBySession.set(session, draftsByKey);
-  return (draftsByKey[getDraftKey(timelineKey)] ??= new VoiceDraft(session.uploadQueue, timelineKey, session.userId));
+  return (draftsByKey[getDraftKey(timelineKey)] ??= new VoiceDraft(session.outbox, timelineKey, session.userId));
 }
 
 interface VoiceDraftBinding {

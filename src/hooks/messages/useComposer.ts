@@ -2,20 +2,18 @@
 // The composer's text and submission: a new message from the draft, or an edit of an existing one.
 
 import { without } from 'es-toolkit';
-import { randomUUID } from 'expo-crypto';
 import { useMemo, useRef, useState } from 'react';
 import { parseInput } from '@domain/common/validation';
 import type { ConversationSummary } from '@domain/conversations/conversation';
 import {
   captionSchema,
-  EMPTY_MESSAGE_CONTENT,
+  getMessageLocation,
   messageTextSchema,
   type Message,
   type TimelineKey,
 } from '@domain/messages/message';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
-import { editMessage } from '@/services/messages/messageStore';
 import { createTypingPublisher } from '@/services/messages/typingSignals';
 import { formatStoredText } from '@/utils/formatNames';
 import { useDraft } from './useDraft';
@@ -46,7 +44,7 @@ export function useComposer({
   onEditEnd,
   onSend,
 }: ComposerOptions): ComposerState {
-  const { firebase, drafts, sendQueue, stagedFiles, uploadQueue, userId } = useSession();
+  const { firebase, drafts, outbox, stagedFiles, userId } = useSession();
   const { membersById } = useMemberDirectory();
   const draft = useDraft(timelineKey);
   const [editedText, setEditedText] = useState(formatStoredText(editedMessage?.text ?? '', membersById));
@@ -72,19 +70,14 @@ export function useComposer({
   };
 
   const sendDraft = async (): Promise<void> => {
-    const files = await stagedFiles.waitForPreparedFiles(timelineKey);
+    await stagedFiles.waitForPreparation(timelineKey);
+    const message = stagedFiles.getNextMessage(timelineKey);
     const draftText = drafts.getText(timelineKey);
-    const text = parseInput(files.length > 0 ? captionSchema : messageTextSchema, draftText);
+    const text = parseInput(message.content.attachments.length > 0 ? captionSchema : messageTextSchema, draftText);
     const storedText = await resolveMentions(text, pickedIds);
     if (storedText === null) return;
-    const message = {
-      ...timelineKey,
-      id: randomUUID(),
-      authorId: userId,
-      content: { ...EMPTY_MESSAGE_CONTENT, ...storedText, quotedId: draft?.quotedId ?? null },
-    };
-    await (files.length > 0 ? uploadQueue.enqueueFiles(message, files) : sendQueue.enqueueMessage(message));
-    stagedFiles.removeSentFiles(timelineKey, files);
+    const content = { ...message.content, ...storedText, quotedId: draft?.quotedId ?? null };
+    await outbox.enqueueMessage({ ...message, content });
     onSend();
     await drafts.removeSentText(timelineKey, draftText);
   };
@@ -93,9 +86,8 @@ export function useComposer({
     const text = parseInput(message.attachments.length > 0 ? captionSchema : messageTextSchema, editedText);
     const changes = await resolveMentions(text, pickedIds, message);
     if (changes === null) return;
-    const entry = sendQueue.findEntry(message.id);
-    if (entry?.isRejected) await sendQueue.enqueueMessage({ ...entry, content: { ...entry.content, ...changes } });
-    else if (changes.text !== message.text) await editMessage(firebase, timelineKey, message.id, changes);
+    if (changes.text !== message.text)
+      await outbox.editMessage(getMessageLocation(timelineKey.workspaceId, message), changes, message.editedAt);
     onEditEnd();
   };
 

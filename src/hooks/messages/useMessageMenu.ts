@@ -11,12 +11,12 @@ import { requestConfirmation, showActionMenu, showToast, type MenuAction } from 
 import { showReactionDetails } from '@/context/reactionSheetStore';
 import { useServices, useSession } from '@/context/ServicesContext';
 import { canPost, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
-import { deleteMessage } from '@/services/messages/messageStore';
 import type { ListedMessage } from '@/services/messages/timelineRows';
 import { formatStoredText } from '@/utils/formatNames';
 import { copyToClipboard } from '../common/copyToClipboard';
 import { useRootNavigation } from '../common/useRootNavigation';
 import { useStableCallback } from '../common/useStableCallback';
+import { useEntryActions } from '../outbox/useEntryActions';
 import { usePinAction } from '../pins/usePinAction';
 import { useQuickReactions } from '../reactions/useQuickReactions';
 import { useReactionOperations } from '../reactions/useReactions';
@@ -41,7 +41,8 @@ export function useMessageMenu({
   const { t } = useTranslation();
   const { membersById } = useMemberDirectory();
   const { webUrl } = useServices();
-  const { firebase, drafts, sendQueue, userId } = useSession();
+  const { drafts, outbox, userId } = useSession();
+  const { discardEntry } = useEntryActions();
   const navigation = useRootNavigation();
   const openThread = useOpenThread();
   const { openNewTask } = useTaskNavigation();
@@ -51,18 +52,19 @@ export function useMessageMenu({
   const getPinAction = usePinAction();
   const { workspaceId, conversationId } = timelineKey;
 
-  const confirmDeletion = async ({ id }: Message): Promise<void> => {
+  const confirmDeletion = async (message: Message): Promise<void> => {
     const isConfirmed = await requestConfirmation({
       title: t('messages.deleteTitle'),
       description: t('messages.deleteWarning'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) await deleteMessage(firebase, timelineKey, id);
+    if (isConfirmed) await outbox.deleteMessage(getMessageLocation(workspaceId, message));
   };
 
   return useStableCallback(({ message, status }) => {
     const isSent = status === 'sent';
+    const queuedEntry = isSent ? undefined : outbox.store.getState().entries.find(({ id }) => id === message.id);
     const isOwnSent = isSent && message.authorId === userId;
     const canRespond = isSent && canPost(conversation);
     const reactions = listReactions(getReactions(message));
@@ -116,7 +118,7 @@ export function useMessageMenu({
       },
       canPost(conversation) &&
         hasEditableText(message) &&
-        (isOwnSent || status === 'rejected') && {
+        message.authorId === userId && {
           label: t('messages.edit'),
           icon: 'create-outline',
           onPress: () => onEdit(message),
@@ -133,11 +135,11 @@ export function useMessageMenu({
         isDestructive: true,
         onPress: () => confirmDeletion(message),
       },
-      status === 'rejected' && {
-        label: t('messages.discard'),
+      queuedEntry !== undefined && {
+        label: t(status === 'pending' ? 'outbox.cancelSending' : 'messages.discard'),
         icon: 'trash-outline',
         isDestructive: true,
-        onPress: () => sendQueue.discardMessage(message.id),
+        onPress: () => discardEntry(queuedEntry),
       },
     ]);
     void impactAsync(ImpactFeedbackStyle.Light);

@@ -1,15 +1,13 @@
 // ─── useTimelineRows ─────────────────────────────────────────────────────────
 // The rows of a timeline, followed by the user's queued messages for it.
 
-import { unionBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { isAttendedCallCard } from '@domain/calls/callSummaries';
-import { useStore } from 'zustand';
-import { buildMessage, type Message, type TimelineKey } from '@domain/messages/message';
+import type { Message, TimelineKey } from '@domain/messages/message';
 import { useSession } from '@/context/ServicesContext';
 import type { TimelineState } from '@/services/messages/messageTimeline';
-import { getDeliveryStatus } from '@/services/messages/sendQueue';
 import { buildTimelineRows, type TimelineRow } from '@/services/messages/timelineRows';
+import { useQueuedMessages } from '../outbox/useOutboxEntries';
 
 /** The unread divider stands before the first message of another person after `dividerPosition`. */
 export function useTimelineRows(
@@ -18,24 +16,9 @@ export function useTimelineRows(
   dividerPosition: number | null,
   threadParent: Message | null | undefined,
 ): TimelineRow[] {
-  const { sendQueue, uploadQueue, userId } = useSession();
-  const { entries, failureCounts } = useStore(sendQueue.store);
-  const uploads = useStore(uploadQueue.store, (state) => state.entries);
-  const uploadErrors = useStore(uploadQueue.store, (state) => state.errors);
+  const { userId } = useSession();
+  const queuedMessages = useQueuedMessages({ workspaceId, conversationId, parentId });
   return useMemo(() => {
-    const uploadEntries = uploads.map((entry) => ({ ...entry, isRejected: false }));
-    const queuedMessages = unionBy(entries, uploadEntries, ({ id }) => id)
-      .filter(
-        (entry) =>
-          !hasNewer &&
-          entry.workspaceId === workspaceId &&
-          entry.conversationId === conversationId &&
-          entry.parentId === parentId,
-      )
-      .map((entry) => ({
-        message: buildMessage(entry, entry.queuedAt),
-        status: uploadErrors[entry.id] ? ('uploadFailed' as const) : getDeliveryStatus(entry, failureCounts),
-      }));
     const firstUnread =
       dividerPosition === null
         ? undefined
@@ -46,20 +29,11 @@ export function useTimelineRows(
               !isAttendedCallCard(message, userId),
           );
     const leadingMessages = threadParent && !hasOlder ? [threadParent] : [];
-    return buildTimelineRows([...leadingMessages, ...(messages ?? [])], queuedMessages, firstUnread?.id, parentId);
-  }, [
-    conversationId,
-    dividerPosition,
-    entries,
-    failureCounts,
-    hasNewer,
-    hasOlder,
-    messages,
-    parentId,
-    threadParent,
-    uploadErrors,
-    uploads,
-    userId,
-    workspaceId,
-  ]);
+    return buildTimelineRows(
+      [...leadingMessages, ...(messages ?? [])],
+      hasNewer ? [] : queuedMessages,
+      firstUnread?.id,
+      parentId,
+    );
+  }, [dividerPosition, hasNewer, hasOlder, messages, parentId, queuedMessages, threadParent, userId]);
 }

@@ -19,7 +19,8 @@ export function useSavedMessageActions(): (key: MessageKey) => MenuAction[] {
         : {
             label: t('common.save'),
             icon: 'bookmark-outline',
-            onPress: () => saveMessage(key, null).then(() => showToast({ text: t('saved.added') })),
+            onPress: () =>
+              saveMessage(key, null).then((isApplied) => isApplied && showToast({ text: t('saved.added') })),
           },
       { label: t('saved.remind'), icon: 'alarm-outline', onPress: () => navigation.navigate('ReminderEdit', key) },
     ];

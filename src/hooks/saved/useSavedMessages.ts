@@ -1,6 +1,8 @@
 // ─── useSavedMessages ────────────────────────────────────────────────────────
 // The user's saved messages in the active workspace, and the operations on them.
 
+import { orderBy } from 'es-toolkit';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DomainError } from '@domain/common/errors';
 import type { MessageKey } from '@domain/messages/message';
@@ -8,24 +10,45 @@ import { getSavedMessageId, MAX_SAVED_MESSAGE_COUNT, type SavedMessage } from '@
 import { showErrorToast, showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { createSavedMessagesSource, deleteSavedMessage, writeSavedMessage } from '@/services/saved/savedMessageStore';
+import { createSavedMessagesSource } from '@/services/saved/savedMessageStore';
 import { useLiveQuery } from '../common/useLiveQuery';
+import { useOutboxEntries } from '../outbox/useOutboxEntries';
 
 interface SavedMessages {
   /** Latest first. Undefined while loading. */
   savedMessages: SavedMessage[] | undefined;
   error: DomainError | undefined;
   findSavedMessage: (key: MessageKey) => SavedMessage | undefined;
-  /** Also replaces the reminder of a message that is already saved. */
-  saveMessage: (key: MessageKey, remindAt: number | null) => Promise<void>;
+  /** Also replaces the reminder of a message that is already saved. Resolves to false, after a toast, if it is pending. */
+  saveMessage: (key: MessageKey, remindAt: number | null) => Promise<boolean>;
   /** Confirms with a toast that offers to undo the removal. */
   removeSavedMessage: (saved: SavedMessage) => Promise<void>;
 }
 
 export function useSavedMessages(): SavedMessages {
   const { t } = useTranslation();
-  const { firebase, userId } = useSession();
-  const { data: savedMessages, error } = useLiveQuery(createSavedMessagesSource(useWorkspace().id, userId));
+  const { outbox, userId } = useSession();
+  const workspace = useWorkspace();
+  const { data, error } = useLiveQuery(createSavedMessagesSource(workspace.id, userId));
+  const changes = useOutboxEntries((entries) =>
+    entries
+      .filter((entry) => entry.kind === 'savedMessage')
+      .filter(({ workspaceId, status }) => workspaceId === workspace.id && status === 'pending'),
+  );
+  const savedMessages = useMemo(() => {
+    const unchanged = data?.filter(({ id }) => changes.every(({ saved }) => saved.id !== id));
+    const changed = changes.flatMap(({ saved, isRemoved }) => (isRemoved ? [] : saved));
+    return unchanged && orderBy([...unchanged, ...changed], ['savedAt'], ['desc']);
+  }, [changes, data]);
+
+  const submitChange = (saved: SavedMessage, isRemoved = false): Promise<boolean> =>
+    outbox.submitOperation({
+      kind: 'savedMessage',
+      id: `saved:${saved.id}`,
+      workspaceId: saved.workspaceId,
+      saved,
+      isRemoved,
+    });
 
   const findSavedMessage: SavedMessages['findSavedMessage'] = ({ conversationId, messageId }) =>
     savedMessages?.find(({ id }) => id === getSavedMessageId(conversationId, messageId));
@@ -36,16 +59,18 @@ export function useSavedMessages(): SavedMessages {
     if (!previous && savedMessages?.length === MAX_SAVED_MESSAGE_COUNT) throw new DomainError('saved-message-limit');
     const id = getSavedMessageId(conversationId, messageId);
     const savedAt = previous?.savedAt ?? Date.now();
-    await writeSavedMessage(firebase, { id, workspaceId, userId, conversationId, messageId, savedAt, remindAt });
+    const isApplied = await submitChange({ id, workspaceId, userId, conversationId, messageId, savedAt, remindAt });
+    if (!isApplied) showToast({ text: t('outbox.changePending') });
+    return isApplied;
   };
 
   const removeSavedMessage: SavedMessages['removeSavedMessage'] = async (saved) => {
     const undoRemoval = (): void => {
       const remindAt = saved.remindAt !== null && saved.remindAt > Date.now() ? saved.remindAt : null;
-      writeSavedMessage(firebase, { ...saved, remindAt }).catch(showErrorToast);
+      submitChange({ ...saved, remindAt }).catch(showErrorToast);
     };
-    await deleteSavedMessage(firebase, saved);
-    showToast({ text: t('saved.removed'), action: { label: t('saved.undo'), onPress: undoRemoval } });
+    const text = t((await submitChange(saved, true)) ? 'saved.removed' : 'outbox.changePending');
+    showToast({ text, action: { label: t('saved.undo'), onPress: undoRemoval } });
   };
 
   return { savedMessages, error, findSavedMessage, saveMessage, removeSavedMessage };

@@ -23,5 +23,5 @@ test('a message sent offline is queued and shown as pending', async () => {
   fireEvent.changeText(screen.getByLabelText('Message #launch'), 'On my way');
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
-  expect(session.sendQueue.store.getState().entries).toMatchObject([{ content: { text: 'On my way' } }]);
+  expect(session.outbox.store.getState().entries).toMatchObject([{ content: { text: 'On my way' } }]);
 });

@@ -74,7 +74,8 @@ export class SessionController {
   async signOut({ keepsUnsentData = false }: { keepsUnsentData?: boolean } = {}): Promise<void> {
     const { session } = this.store.getState();
     if (!session) return;
-    const { firebase } = this.services;
+    const { firebase, crashReporter } = this.services;
+    if (!keepsUnsentData) await session.outbox.cancelUploads().catch(crashReporter.reportError);
     this.unsubscribeFromGrants?.();
     await revokeOwnSession(firebase, session.sessionId).catch(this.services.crashReporter.reportError);
     await (keepsUnsentData ? Promise.all([this.suspendSession(), signOut(firebase.auth)]) : this.eraseSession(session));
@@ -84,9 +85,9 @@ export class SessionController {
   async eraseSession(session: UserSession): Promise<void> {
     await Promise.all([
       this.closeSession(),
-      session.uploadQueue.clearEntries().then(clearOutgoingMedia),
       // Other tabs follow Auth, and must find nothing to retain.
       eraseUserData(session.userId)
+        .then(clearOutgoingMedia)
         .catch(this.services.crashReporter.reportError)
         .then(() => signOut(this.services.firebase.auth)),
     ]);

@@ -1,8 +1,9 @@
 // ─── billingService ──────────────────────────────────────────────────────────
 // Buys and restores products for one workspace. A transaction is finished only after the server has recorded it,
-// so the store itself keeps an interrupted purchase until the next start.
+// so the store itself keeps an interrupted purchase. The outbox repeats a receipt that the server has not answered.
 
 import { noop, uniqBy } from 'es-toolkit';
+import { randomUUID } from 'expo-crypto';
 import type { VerificationStatus } from '@domain/billing/billingCallables';
 import type { Entitlements } from '@domain/billing/computeEntitlements';
 import { PRODUCT_IDS, type ProductId } from '@domain/billing/products';
@@ -11,6 +12,8 @@ import { DomainError } from '@domain/common/errors';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { normalizeError } from '../common/normalizeError';
 import { callFunction, runRequest } from '../common/requests';
+import type { Outbox } from '../outbox/outbox';
+import { isPaymentRefusal, listPayments } from '../outbox/outboxEntry';
 import { fetchEntitlements } from './billingSources';
 import type { StoreBinding, StoreProduct } from './storeBinding';
 
@@ -25,9 +28,21 @@ export interface BillingService {
   completeInterruptedPurchases: () => Promise<VerificationStatus[]>;
 }
 
+export async function verifyReceipt(
+  firebase: FirebaseClient,
+  storeBinding: StoreBinding | null,
+  workspaceId: string,
+  receipt: Receipt,
+): Promise<VerificationStatus> {
+  const { status } = await callFunction(firebase, 'verifyPurchase', { workspaceId, receipt });
+  await storeBinding?.finishTransaction(receipt);
+  return status;
+}
+
 export function createBillingService(
   firebase: FirebaseClient,
   storeBinding: StoreBinding | null,
+  outbox: Outbox,
   workspaceId: string,
 ): BillingService {
   const requireStore = (): StoreBinding => {
@@ -35,10 +50,19 @@ export function createBillingService(
     return storeBinding;
   };
 
+  const listQueuedPayments = (): ReturnType<typeof listPayments> =>
+    listPayments(outbox.store.getState().entries, workspaceId);
+
   const submitReceipt = async (receipt: Receipt): Promise<VerificationStatus> => {
-    const { status } = await callFunction(firebase, 'verifyPurchase', { workspaceId, receipt });
-    await requireStore().finishTransaction(receipt);
-    return status;
+    try {
+      return await verifyReceipt(firebase, storeBinding, workspaceId, receipt);
+    } catch (cause) {
+      const error = normalizeError(cause);
+      if (isPaymentRefusal(error)) throw error;
+      if (listQueuedPayments().every((queued) => queued.receipt.token !== receipt.token))
+        await outbox.enqueueOperation({ kind: 'payment', id: randomUUID(), workspaceId, receipt });
+      throw new DomainError('purchase-unconfirmed', error.message);
+    }
   };
 
   const submitReceipts = (receipts: Receipt[]): Promise<VerificationStatus[]> =>
@@ -46,6 +70,7 @@ export function createBillingService(
 
   const requestPayment = async (productId: ProductId): Promise<Receipt | null> => {
     const binding = requireStore();
+    if (listQueuedPayments().some(({ status }) => status === 'pending')) throw new DomainError('purchase-unconfirmed');
     const { accountToken } = await callFunction(firebase, 'startPurchase', {
       workspaceId,
       store: binding.store,
@@ -69,14 +94,7 @@ export function createBillingService(
     listProducts: () => runRequest(() => requireStore().fetchProducts(PRODUCT_IDS)),
     purchase: async (productId) => {
       const receipt = await requestPayment(productId);
-      if (!receipt) return 'cancelled';
-      try {
-        return await submitReceipt(receipt);
-      } catch (cause) {
-        const error = normalizeError(cause);
-        const isStoreAnswer = error.code === 'receipt-invalid' || error.code === 'payment-pending';
-        throw isStoreAnswer ? error : new DomainError('purchase-unconfirmed', error.message);
-      }
+      return receipt ? submitReceipt(receipt) : 'cancelled';
     },
     restore: async () => {
       const binding = requireStore();

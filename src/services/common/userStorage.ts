@@ -170,8 +170,9 @@ export class UserStorage {
     await AsyncStorage.removeItem(this.durablePrefix + key);
   }
 
-  async clearDurable(): Promise<void> {
-    await this.removeKeys(await listKeys(this.durablePrefix));
+  async clearDurable(keptKeys: string[] = []): Promise<void> {
+    const storageKeys = await listKeys(this.durablePrefix);
+    await this.removeKeys(storageKeys.filter((key) => !keptKeys.includes(key.slice(this.durablePrefix.length))));
   }
 
   /**

@@ -21,17 +21,12 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore';
 import type { ConversationKey } from '@domain/conversations/conversation';
-import {
-  buildMessage,
-  EMPTY_MESSAGE_CONTENT,
-  getMessagesPath,
-  type Message,
-  type MessageContent,
-} from '@domain/messages/message';
+import { buildMessage, EMPTY_MESSAGE_CONTENT, getMessagesPath, type Message } from '@domain/messages/message';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, getDocumentReference } from '../common/collections';
 import { runRequest } from '../common/requests';
-import type { MessageReader, MessageWriter, PageRequest } from './messageTransport';
+import type { MessageWriter } from '../outbox/entryRequests';
+import type { MessageReader, PageRequest } from './messageTransport';
 
 function fetchMessage(firebase: FirebaseClient, key: ConversationKey, messageId: string): Promise<Message | null> {
   return runRequest(
@@ -97,29 +92,22 @@ export function createMessageWriter(firebase: FirebaseClient): MessageWriter {
         getDocumentReference(firebase, getMessagesPath(message), message.id),
         buildMessage(message, serverTimestamp()),
       ),
-    fetchStoredMessage: (message) => fetchMessage(firebase, message, message.id),
+    editMessage: (key, changes) =>
+      updateDoc(getDocumentReference(firebase, getMessagesPath(key), key.messageId), {
+        ...changes,
+        editedAt: serverTimestamp(),
+        updatedAt: serverTimestamp(),
+      }),
+    deleteMessage: (key) =>
+      updateDoc(getDocumentReference(firebase, getMessagesPath(key), key.messageId), {
+        ...EMPTY_MESSAGE_CONTENT,
+        deletedAt: serverTimestamp(),
+        updatedAt: serverTimestamp(),
+      }),
+    fetchStoredMessage: (key) => fetchMessage(firebase, key, key.messageId),
     restartConnection: async () => {
       await disableNetwork(firebase.firestore);
       await enableNetwork(firebase.firestore);
     },
   };
-}
-
-export function editMessage(
-  firebase: FirebaseClient,
-  key: ConversationKey,
-  messageId: string,
-  changes: Pick<MessageContent, 'text' | 'mentions'>,
-): Promise<void> {
-  const reference = getDocumentReference(firebase, getMessagesPath(key), messageId);
-  return runRequest(() =>
-    updateDoc(reference, { ...changes, editedAt: serverTimestamp(), updatedAt: serverTimestamp() }),
-  );
-}
-
-export function deleteMessage(firebase: FirebaseClient, key: ConversationKey, messageId: string): Promise<void> {
-  const reference = getDocumentReference(firebase, getMessagesPath(key), messageId);
-  return runRequest(() =>
-    updateDoc(reference, { ...EMPTY_MESSAGE_CONTENT, deletedAt: serverTimestamp(), updatedAt: serverTimestamp() }),
-  );
 }

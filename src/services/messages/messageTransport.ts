@@ -1,7 +1,7 @@
 // ─── messageTransport ────────────────────────────────────────────────────────
-// What the timeline and the send queue need from the server.
+// What the timeline needs from the server.
 
-import type { Message, MessagePosition, OutgoingMessage } from '@domain/messages/message';
+import type { Message, MessagePosition } from '@domain/messages/message';
 import type { Observer, Unsubscribe } from '../common/collections';
 
 export type PageDirection = 'older' | 'newer';
@@ -36,11 +36,4 @@ export interface MessageReader {
   countChanges: (since: number, until: number) => Promise<number>;
   /** Observes the `count` most recently written messages with `updatedAt > since`. */
   subscribeToChanges: (since: number, count: number, observer: Observer<ChangeSnapshot>) => Unsubscribe;
-}
-
-export interface MessageWriter {
-  /** Settles when the server answers. It cannot be cancelled, and stays pending while disconnected. */
-  writeMessage: (message: OutgoingMessage) => Promise<void>;
-  fetchStoredMessage: (message: OutgoingMessage) => Promise<Message | null>;
-  restartConnection: () => Promise<void>;
 }

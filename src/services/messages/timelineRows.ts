@@ -4,13 +4,13 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { MINUTE_MS } from '@domain/common/durations';
 import type { Message } from '@domain/messages/message';
-import type { DeliveryStatus } from './sendQueue';
+import type { DeliveryStatus } from '../outbox/outboxEntry';
 
 const GROUP_INTERVAL_MS = 5 * MINUTE_MS;
 
 export interface ListedMessage {
   message: Message;
-  status: DeliveryStatus | 'uploadFailed' | 'sent';
+  status: DeliveryStatus | 'sent';
 }
 
 export interface TimelineRow extends ListedMessage {

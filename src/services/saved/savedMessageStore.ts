@@ -7,7 +7,7 @@ import { getSavedMessagesPath, MAX_SAVED_MESSAGE_COUNT, type SavedMessage } from
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, getDocumentReference, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
-import { runRequest } from '../common/requests';
+import { normalizeError } from '../common/normalizeError';
 
 export function createSavedMessagesSource(workspaceId: string, userId: string): LiveSource<SavedMessage[]> {
   const path = getSavedMessagesPath(workspaceId, userId);
@@ -22,14 +22,13 @@ export function createSavedMessagesSource(workspaceId: string, userId: string): 
   };
 }
 
-export function writeSavedMessage(firebase: FirebaseClient, saved: SavedMessage): Promise<void> {
-  const path = getSavedMessagesPath(saved.workspaceId, saved.userId);
-  return runRequest(() => setDoc(getDocumentReference(firebase, path, saved.id), saved)).catch((error: DomainError) => {
-    // The rules compare `remindAt` with the server's clock, which can be ahead of the device's.
-    throw error.code === 'access-denied' && saved.remindAt !== null ? new DomainError('time-in-past') : error;
+/** Settles when the server answers, and stays pending while disconnected. */
+export function writeSavedMessage(firebase: FirebaseClient, saved: SavedMessage, isRemoved: boolean): Promise<void> {
+  const reference = getDocumentReference(firebase, getSavedMessagesPath(saved.workspaceId, saved.userId), saved.id);
+  if (isRemoved) return deleteDoc(reference);
+  return setDoc(reference, saved).catch((error: unknown) => {
+    // The rules refuse a `remindAt` that has passed by the time the write arrives.
+    const isPast = normalizeError(error).code === 'access-denied' && saved.remindAt !== null;
+    throw isPast ? new DomainError('time-in-past') : error;
   });
-}
-
-export function deleteSavedMessage(firebase: FirebaseClient, { workspaceId, userId, id }: SavedMessage): Promise<void> {
-  return runRequest(() => deleteDoc(getDocumentReference(firebase, getSavedMessagesPath(workspaceId, userId), id)));
 }

@@ -20,8 +20,21 @@ interface DurableRecord {
 
 type DeviceMigration = (record: DurableRecord) => DurableRecord;
 
+/** Format 1 had one queue for messages and one for uploads. */
+function mergeQueuesIntoOutbox({ key, value }: DurableRecord): DurableRecord {
+  const [, queueName, messageId] = /^(queue|upload):(.+)$/.exec(key) ?? [];
+  if (!queueName) return { key, value };
+  // A rejected message is sent again, since the current rules refuse every message of a format 1 app.
+  const { isDraft, isRejected, ...message } = value as Record<string, unknown>;
+  const state = { status: isDraft ? 'draft' : 'pending', error: null, isUploaded: queueName === 'queue' };
+  return {
+    key: `outbox:${messageId}`,
+    value: { kind: 'message', files: {}, incompleteIds: [], isCorrected: false, ...message, ...state },
+  };
+}
+
 /** The migration at index N converts format N + 1 to format N + 2. It returns a record that it does not know as is. */
-const DEVICE_MIGRATIONS: DeviceMigration[] = [];
+const DEVICE_MIGRATIONS: DeviceMigration[] = [mergeQueuesIntoOutbox];
 
 async function migrateValue(storageKey: string, { formatVersion, userId, key }: StorageKeyParts): Promise<void> {
   const text = await AsyncStorage.getItem(storageKey);

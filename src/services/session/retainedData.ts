@@ -9,8 +9,8 @@ import type { FirebaseClient } from '@/config/firebaseClient';
 import { clearOutgoingMedia } from '../auth/clearMediaCache';
 import { callFunction } from '../common/requests';
 import { parseStorageKey, UserStorage } from '../common/userStorage';
-import { uploadEntrySchema } from '../media/uploads/uploadEntry';
-import { uploadPersistence } from '../media/uploads/uploadPersistence';
+import { outboxPlatform } from '../outbox/outboxPlatform';
+import { releaseOutboxFiles } from '../outbox/outboxStore';
 import type { SessionIdentity } from './userSession';
 
 const ENDED_SESSION_KEY_PREFIX = 'endedSession:';
@@ -23,12 +23,11 @@ export async function recordEndedSession({ userId, sessionId }: SessionIdentity)
   else clearOutgoingMedia();
 }
 
-/** Removes the user's cache, durable values and retained files. */
+/** Removes the user's cache, retained files and durable values, except the cancellations of uploads. */
 export async function eraseUserData(userId: string): Promise<void> {
   const storage = new UserStorage(userId);
-  const uploads = Object.values(await storage.listDurable('', uploadEntrySchema));
-  await Promise.allSettled(uploads.flatMap(({ files }) => Object.keys(files)).map(uploadPersistence.releaseFile));
-  await Promise.all([storage.clearCache(), storage.clearDurable()]);
+  const keptKeys = await releaseOutboxFiles(storage, outboxPlatform);
+  await Promise.all([storage.clearCache(), storage.clearDurable(keptKeys)]);
 }
 
 /** Asks the server about each user who has data on this device and is not signed in. */
@@ -43,6 +42,7 @@ export async function eraseObsoleteUserData(
     // The user can have signed in again during the request.
     if (!isErasureRequired || userId === getSignedInUserId()) continue;
     await eraseUserData(userId);
+    await new UserStorage(userId).clearDurable();
     if (getSignedInUserId() === undefined) clearOutgoingMedia();
   }
 }

@@ -6,6 +6,7 @@ import { difference, uniq } from 'es-toolkit';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import type { AppServices } from '../appServices';
 import { fetchUser } from '../auth/account';
+import { verifyReceipt } from '../billing/billingService';
 import { CallController } from '../calls/callController';
 import { createCallServer } from '../calls/callServer';
 import { connectivityStore, subscribeToReconnection } from '../common/connectivity';
@@ -16,15 +17,15 @@ import { sendFileRange } from '../media/localFiles';
 import type { MediaStore } from '../media/mediaStore';
 import { createPresignedMediaStore } from '../media/presignedMediaStore';
 import { StagedFileStore } from '../media/uploads/stagedFiles';
-import { uploadPersistence } from '../media/uploads/uploadPersistence';
-import { UploadQueue } from '../media/uploads/uploadQueue';
 import { DraftStore } from '../messages/draftStore';
 import { HistoryRegistry } from '../messages/historyRegistry';
 import { createMessageReader, createMessageWriter } from '../messages/messageStore';
-import { QUEUE_KEY_PREFIX, SendQueue } from '../messages/sendQueue';
 import { NoteDraftStore } from '../notes/noteDraftStore';
+import { Outbox } from '../outbox/outbox';
+import { outboxPlatform } from '../outbox/outboxPlatform';
 import { EmojiPreferences } from '../reactions/emojiPreferences';
 import { PendingReactions } from '../reactions/pendingReactions';
+import { writeSavedMessage } from '../saved/savedMessageStore';
 import type { SessionPart } from './sessionPart';
 
 export interface SessionIdentity {
@@ -41,13 +42,14 @@ export interface UserSession extends SessionIdentity {
   liveQueries: LiveQueryRegistry;
   mediaStore: MediaStore;
   noteDrafts: NoteDraftStore;
+  outbox: Outbox;
   pendingReactions: PendingReactions;
   /** Every query key starts with a workspace id or ACCOUNT_SCOPE. */
   queryClient: QueryClient;
-  sendQueue: SendQueue;
+  /** Resolves once every part has read its values from the device. */
+  restoration: Promise<unknown>;
   stagedFiles: StagedFileStore;
   storage: UserStorage;
-  uploadQueue: UploadQueue;
   /** Resumes loads and sends at once. The SDK alone waits out a backoff of up to a minute. */
   restartConnection: () => Promise<void>;
   /** Removes the local data of the workspaces that are not in `grantedIds`. */
@@ -66,7 +68,7 @@ export function createQueryClient(): QueryClient {
 }
 
 export function createUserSession(
-  { firebase, crashReporter, createCallTransport }: AppServices,
+  { firebase, crashReporter, createCallTransport, storeBinding }: AppServices,
   identity: SessionIdentity,
 ): UserSession {
   const storage = new UserStorage(identity.userId, crashReporter.reportError);
@@ -82,56 +84,23 @@ export function createUserSession(
     (await runRequest(() => import('../notes/noteWriter'))).createNoteWriter(firebase, identity.userId),
   );
   const writer = createMessageWriter(firebase);
-  const isOnline = (): boolean => connectivityStore.getState().isOnline;
-  const sendQueue = new SendQueue({
-    storage,
-    writer,
-    isOnline,
-    onAcknowledged: (message) => histories.getHistory(message).replica.addProvisionalMessage(message),
-  });
   const mediaStore = createPresignedMediaStore({
     callFunction: (name, input) => callFunction(firebase, name, input),
     sendPart: sendFileRange,
   });
-  const uploadQueue = new UploadQueue({
-    mediaStore,
-    persistence: uploadPersistence,
+  const outbox = new Outbox({
     storage,
-    isOnline,
-    sendMessage: (message) => sendQueue.enqueueMessage(message),
+    platform: outboxPlatform,
+    writer,
+    mediaStore,
+    writeSavedMessage: (saved, isRemoved) => writeSavedMessage(firebase, saved, isRemoved),
+    submitReceipt: (workspaceId, receipt) => verifyReceipt(firebase, storeBinding, workspaceId, receipt),
+    isOnline: () => connectivityStore.getState().isOnline,
+    onAcknowledged: (message) => histories.getHistory(message).replica.addProvisionalMessage(message),
+    reportError: crashReporter.reportError,
   });
 
-  const parts: SessionPart[] = [calls, drafts, emojiPreferences, liveQueries, noteDrafts, histories];
-  parts.push({
-    restoreState: () => {
-      storage.subscribeToDurable(QUEUE_KEY_PREFIX, () => sendQueue.reloadEntries());
-      uploadQueue.restoreEntries().catch(crashReporter.reportError);
-      return sendQueue.reloadEntries();
-    },
-    resumeRequests: () => {
-      uploadQueue.startTransfers();
-      return sendQueue.flushEntries();
-    },
-    listUnsentWorkspaceIds: () =>
-      [
-        ...sendQueue.store.getState().entries,
-        ...uploadQueue.store.getState().entries,
-        ...uploadQueue.drafts.store.getState().drafts.map(({ message }) => message),
-      ].map(({ workspaceId }) => workspaceId),
-    clearWorkspace: async (workspaceId) => {
-      for (const entry of sendQueue.store.getState().entries)
-        if (entry.workspaceId === workspaceId) await storage.removeDurable(QUEUE_KEY_PREFIX + entry.id);
-      for (const entry of uploadQueue.store.getState().entries)
-        if (entry.workspaceId === workspaceId) await uploadQueue.discardUpload(entry.id);
-      for (const { message } of uploadQueue.drafts.store.getState().drafts)
-        if (message.workspaceId === workspaceId) await uploadQueue.drafts.discardDraft(message.id);
-      await sendQueue.reloadEntries();
-    },
-    dispose: () => {
-      sendQueue.dispose();
-      uploadQueue.dispose();
-    },
-  });
+  const parts: SessionPart[] = [calls, drafts, emojiPreferences, liveQueries, noteDrafts, histories, outbox];
   const runOnParts = (runStep: (part: SessionPart) => Promise<void> | void): Promise<unknown> =>
     Promise.all(parts.map(async (part) => runStep(part)));
   const restoration = runOnParts((part) => part.restoreState?.()).catch(crashReporter.reportError);
@@ -178,12 +147,12 @@ export function createUserSession(
     liveQueries,
     mediaStore,
     noteDrafts,
+    outbox,
     pendingReactions: new PendingReactions((request) => callFunction(firebase, 'setReaction', request)),
     queryClient,
-    sendQueue,
-    stagedFiles: new StagedFileStore(),
+    restoration,
+    stagedFiles: new StagedFileStore(outbox, identity.userId),
     storage,
-    uploadQueue,
     restartConnection,
     clearLostWorkspaces,
     dispose,

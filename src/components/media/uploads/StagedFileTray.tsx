@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { formatFileSize } from '@domain/media/formatMedia';
 import type { TimelineKey } from '@domain/messages/message';
+import { showErrorToast } from '@/context/overlayStore';
 import { usePalette } from '@/context/PaletteContext';
 import { useSession } from '@/context/ServicesContext';
-import { useStagedFiles } from '@/hooks/media/useStagedFiles';
-import type { FilePreview } from '@/services/media/previews/filePreview';
+import { useStagedFiles, type StagedFile } from '@/hooks/media/useStagedFiles';
 import { radii, spacing } from '@/theme/tokens';
 import { GlassCard } from '../../ui/GlassCard';
 import { IconButton } from '../../ui/IconButton';
@@ -18,13 +18,13 @@ import { IconTile } from '../../ui/IconTile';
 import { ThemedText } from '../../ui/ThemedText';
 import { ICONS_BY_KIND } from '../attachmentIcons';
 
-function StagedThumbnail({ preview }: { preview: FilePreview | undefined }): ReactElement {
+function StagedThumbnail({ kind, thumbnailUri }: StagedFile): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  if (!preview)
+  if (!kind)
     return <ActivityIndicator aria-label={t('media.preparing')} color={palette.link} style={styles.thumbnail} />;
-  if (preview.thumbnail) return <Image accessibilityLabel="" source={preview.thumbnail.uri} style={styles.thumbnail} />;
-  return <IconTile icon={ICONS_BY_KIND[preview.metadata.kind]} />;
+  if (thumbnailUri) return <Image accessibilityLabel="" source={thumbnailUri} style={styles.thumbnail} />;
+  return <IconTile icon={ICONS_BY_KIND[kind]} />;
 }
 
 export function StagedFileTray({ timelineKey }: { timelineKey: TimelineKey }): ReactElement | null {
@@ -34,9 +34,9 @@ export function StagedFileTray({ timelineKey }: { timelineKey: TimelineKey }): R
   if (files.length === 0) return null;
   return (
     <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.tray}>
-      {files.map(({ file, prepared }) => (
-        <GlassCard key={file.uri} testID="staged-file" fill="field" style={styles.card}>
-          <StagedThumbnail preview={prepared?.preview} />
+      {files.map((file) => (
+        <GlassCard key={file.id} testID="staged-file" fill="field" style={styles.card}>
+          <StagedThumbnail {...file} />
           <View style={styles.texts}>
             <ThemedText variant="secondaryStrong" numberOfLines={1} ellipsizeMode="middle">
               {file.name}
@@ -49,7 +49,7 @@ export function StagedFileTray({ timelineKey }: { timelineKey: TimelineKey }): R
             variant="plain"
             icon="close"
             label={t('media.removeFile', { name: file.name })}
-            onPress={() => stagedFiles.removeFile(timelineKey, file)}
+            onPress={() => void stagedFiles.removeFile(timelineKey, file.id).catch(showErrorToast)}
           />
         </GlassCard>
       ))}

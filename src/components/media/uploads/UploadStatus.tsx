@@ -1,18 +1,19 @@
 // ─── UploadStatus ────────────────────────────────────────────────────────────
 // Below a message whose files are not uploaded yet: the progress with cancel, or the failure with retry.
 
-import { compact, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { DomainError } from '@domain/common/errors';
 import { formatFileSize } from '@domain/media/formatMedia';
-import type { Message } from '@domain/messages/message';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useOpenPlans } from '@/hooks/billing/useUpgradePrompt';
+import { useEntryActions } from '@/hooks/outbox/useEntryActions';
 import { pickDocuments } from '@/services/media/uploads/filePickers';
+import { getEntryError, type MessageEntry } from '@/services/outbox/outboxEntry';
 import { radii, spacing } from '@/theme/tokens';
 import { formatError } from '@/utils/formatError';
 import { Button } from '../../ui/Button';
@@ -30,11 +31,11 @@ interface UploadFailureProps {
 
 function UploadFailure({ messageId, error, onDiscard }: UploadFailureProps): ReactElement {
   const { t } = useTranslation();
-  const { uploadQueue } = useSession();
+  const { outbox } = useSession();
   const openPlans = useOpenPlans();
   const isFileMissing = error.code === 'file-unavailable';
   const retryUpload = async (): Promise<void> =>
-    uploadQueue.retryUpload(messageId, isFileMissing ? await pickDocuments() : []);
+    outbox.retryEntry(messageId, isFileMissing ? await pickDocuments() : []);
   return (
     <GlassCard fill="field" style={[styles.card, styles.failure]}>
       <ErrorText text={t('media.notSent', { reason: formatError(error) })} />
@@ -51,7 +52,7 @@ function UploadFailure({ messageId, error, onDiscard }: UploadFailureProps): Rea
             isCompact
             variant="text"
             label={t('billing.upgrade')}
-            onPress={() => openPlans('storage', () => uploadQueue.retryUploadsOverQuota())}
+            onPress={() => openPlans('storage', () => void outbox.retryUploadsOverQuota().catch(showErrorToast))}
           />
         )}
       </View>
@@ -59,23 +60,15 @@ function UploadFailure({ messageId, error, onDiscard }: UploadFailureProps): Rea
   );
 }
 
-export function UploadStatus({ message: { id, text, attachments } }: { message: Message }): ReactElement | null {
+export function UploadStatus({ entry }: { entry: MessageEntry }): ReactElement {
   const { t } = useTranslation();
-  const { drafts, uploadQueue } = useSession();
-  const { entries, errors, percentages } = useStore(uploadQueue.store);
-  const entry = entries.find((candidate) => candidate.id === id);
-  if (!entry) return null;
-  const discardUpload = (): void => void uploadQueue.discardUpload(id).catch(showErrorToast);
-  const error = errors[id];
-  if (error) return <UploadFailure messageId={id} error={error} onDiscard={discardUpload} />;
+  const percentage = useStore(useSession().outbox.store, ({ percentages }) => percentages[entry.id]);
+  const { discardEntry } = useEntryActions();
+  const cancelUpload = (): void => discardEntry(entry);
+  const error = getEntryError(entry);
+  if (error) return <UploadFailure messageId={entry.id} error={error} onDiscard={cancelUpload} />;
 
-  const cancelUpload = (): void => {
-    discardUpload();
-    // The caption returns to the composer.
-    drafts.updateDraft(entry, { text: compact([text, drafts.getText(entry)]).join('\n') }).catch(showErrorToast);
-  };
-  const percentage = percentages[id];
-  const size = formatFileSize(sumBy(attachments, ({ sizeBytes }) => sizeBytes));
+  const size = formatFileSize(sumBy(entry.content.attachments, ({ sizeBytes }) => sizeBytes));
   return (
     <GlassCard fill="field" style={[styles.card, styles.progress]}>
       <View style={styles.meter}>

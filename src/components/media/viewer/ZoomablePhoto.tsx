@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MessageAttachment } from '@domain/media/attachment';
 import { useRenewableUrl } from '@/hooks/media/useRenewableUrl';
-import { getFileKey } from '@/services/media/uploads/uploadEntry';
+import { getFileKey } from '@/services/outbox/outboxEntry';
 import { GESTURE_AREA_STYLE, spacing } from '@/theme/tokens';
 import { formatError } from '@/utils/formatError';
 import { Button } from '../../ui/Button';

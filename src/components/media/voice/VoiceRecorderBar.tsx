@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, Platform, StyleSheet } from 'react-native';
 import { SECOND_MS } from '@domain/common/durations';
 import { formatDuration } from '@domain/media/formatMedia';
-import type { PreparedFile } from '@/services/media/uploads/uploadEntry';
+import type { PreparedFile } from '@/services/media/uploads/messageFiles';
 import type { VoiceDraftState } from '@/services/media/voice/voiceDraft';
 import { brandColors, MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import { GlassCard } from '../../ui/GlassCard';

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { createLocalFile, sendFileRange } from '../localFiles';
 import { saveAttachment } from '../saveAttachment';
-import { uploadPersistence } from '../uploads/uploadPersistence';
+import { outboxPlatform } from '../../outbox/outboxPlatform';
 
 jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn() }, requestPermissionsAsync: jest.fn() }));
 
@@ -62,13 +62,13 @@ describe('sendFileRange', () => {
 
 test('a retained copy replaces an evicted source, with its extension, until it is released', async () => {
   const file = await writeSourceFile('voice.m4a');
-  await uploadPersistence.retainFile('a1', file);
+  await outboxPlatform.retainFile('a1', file);
   new File(file.uri).delete();
-  const { uri } = await uploadPersistence.restoreFile('a1', file);
+  const { uri } = await outboxPlatform.restoreFile('a1', file);
   expect(uri).toMatch(/\.m4a$/);
   expect(new File(uri).textSync()).toBe('0123456789');
-  await uploadPersistence.releaseFile('a1');
-  expect(await uploadPersistence.restoreFile('a1', file)).toBeNull();
+  await outboxPlatform.releaseFile('a1');
+  expect(await outboxPlatform.restoreFile('a1', file)).toBeNull();
 });
 
 describe('saveAttachment', () => {

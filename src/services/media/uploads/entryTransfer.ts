@@ -7,24 +7,22 @@ import { DomainError } from '@domain/common/errors';
 import type { MessageAttachment } from '@domain/media/attachment';
 import type { FileVariant } from '@domain/media/mediaCallables';
 import type { LocalFile } from '@/types/localFile';
-import type { MediaStore, MediaUpload } from '../mediaStore';
+import { getFileKey, type MessageWithFiles } from '../../outbox/outboxEntry';
+import type { MediaStore } from '../mediaStore';
 import { generatePreview } from '../previews/generatePreview';
 import { convertRecording } from '../voice/convertRecording';
 import { measureRecording } from '../voice/voicePreview';
-import { buildUploadEntry, getFileKey, type PreparedFile, type UploadEntry } from './uploadEntry';
+import { attachFile, type PreparedFile } from './messageFiles';
 import { removeVideoLocation } from './videoLocation';
 
 const DOWNLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 
-type FilesByKey = UploadEntry['files'];
+type FilesByKey = Record<string, LocalFile>;
 
-function requireFiles({ id, hasThumbnail }: MessageAttachment, localFiles: FilesByKey): Pick<MediaUpload, FileVariant> {
-  const requireFile = (variant: FileVariant): LocalFile => {
-    const file = localFiles[getFileKey(variant, id)];
-    if (!file) throw new DomainError('file-unavailable', `The ${variant} of attachmentId ${id} was not retained`);
-    return file;
-  };
-  return { original: requireFile('original'), thumbnail: hasThumbnail ? requireFile('thumbnail') : null };
+function requireFile(variant: FileVariant, { id }: MessageAttachment, localFiles: FilesByKey): LocalFile {
+  const file = localFiles[getFileKey(variant, id)];
+  if (!file) throw new DomainError('file-unavailable', `The ${variant} of attachmentId ${id} was not retained`);
+  return file;
 }
 
 async function completeFile(file: LocalFile, attachment: MessageAttachment): Promise<PreparedFile> {
@@ -37,27 +35,30 @@ async function completeFile(file: LocalFile, attachment: MessageAttachment): Pro
 }
 
 /** Rejects with a connection error while code is missing, so that no file is sent in an inferior form. */
-export async function completeEntry(entry: UploadEntry, localFiles: FilesByKey): Promise<UploadEntry> {
-  const preparedFiles: PreparedFile[] = [];
-  for (const attachment of entry.content.attachments) {
-    const { original: file, thumbnail } = requireFiles(attachment, localFiles);
-    preparedFiles.push(
-      entry.incompleteIds.includes(attachment.id)
-        ? await completeFile(file, attachment)
-        : { file, preview: { metadata: attachment, thumbnail } },
-    );
+export async function completeEntry(
+  entry: Required<MessageWithFiles>,
+  localFiles: FilesByKey,
+): Promise<Required<MessageWithFiles>> {
+  let completed = entry;
+  for (const attachment of entry.content.attachments.filter(({ id }) => entry.incompleteIds.includes(id))) {
+    const prepared = await completeFile(requireFile('original', attachment, localFiles), attachment);
+    completed = attachFile(completed, attachment.id, prepared);
   }
-  return { ...buildUploadEntry(entry, preparedFiles), queuedAt: entry.queuedAt };
+  return completed;
 }
 
 export async function uploadEntryFiles(
   mediaStore: MediaStore,
-  { id: messageId, workspaceId, conversationId, content }: UploadEntry,
+  { id: messageId, workspaceId, conversationId, content }: MessageWithFiles,
   localFiles: FilesByKey,
   onProgress: (percentage: number) => void,
   signal: AbortSignal,
 ): Promise<void> {
-  const uploads = content.attachments.map((attachment) => ({ attachment, ...requireFiles(attachment, localFiles) }));
+  const uploads = content.attachments.map((attachment) => ({
+    attachment,
+    original: requireFile('original', attachment, localFiles),
+    thumbnail: attachment.hasThumbnail ? requireFile('thumbnail', attachment, localFiles) : null,
+  }));
   const totalBytes = sumBy(uploads, ({ original }) => original.sizeBytes);
   let completedBytes = 0;
   const reportProgress = (sentBytes: number): void =>

@@ -5,7 +5,7 @@ import type { LocalFile } from '@/types/localFile';
 import { generatePreview } from '../previews/generatePreview';
 import { hasGpsPosition } from './gpsDetection';
 import { removePhotoMetadata } from './photoEncoding';
-import type { PreparedFile } from './uploadEntry';
+import type { PreparedFile } from './messageFiles';
 
 /** A file without a GPS position keeps its bytes. */
 export async function prepareFile(chosenFile: LocalFile): Promise<PreparedFile> {

@@ -1,6 +1,6 @@
 // ─── voiceDraft ──────────────────────────────────────────────────────────────
 // The state machine of one timeline's voice message, from the first press until it is sent or discarded.
-// The recording is stored as an upload draft, so it is there again after a restart.
+// The recording is stored as a draft in the outbox, so it is there again after a restart.
 
 import { noop } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
@@ -10,11 +10,12 @@ import { DomainError } from '@domain/common/errors';
 import { MAX_VOICE_DURATION_MS } from '@domain/media/voice';
 import { EMPTY_MESSAGE_CONTENT, type OutgoingMessage, type TimelineKey } from '@domain/messages/message';
 import type { LocalFile } from '@/types/localFile';
+import type { Outbox } from '../../outbox/outbox';
+import { getFileKey, type MessageWithFiles } from '../../outbox/outboxEntry';
 import { isDeviceInCall } from '../audioSession';
 import { deleteLocalFile } from '../localFiles';
 import { buildPreview } from '../previews/filePreview';
-import type { UploadDraft } from '../uploads/uploadDrafts';
-import type { UploadQueue } from '../uploads/uploadQueue';
+import { attachFile, type PreparedFile } from '../uploads/messageFiles';
 import { startCapture } from './microphone';
 import type { MicrophoneCapture } from './microphoneCapture';
 import { measureRecording } from './voicePreview';
@@ -23,6 +24,11 @@ const TICK_INTERVAL_MS = 200;
 /** A checkpoint rewrites the whole recording, so the interval grows from one second to this share of its length. */
 const CHECKPOINT_INTERVAL_RATIO = 0.02;
 
+interface Recording extends PreparedFile {
+  /** Its `attachmentIds` has the id of `file`. */
+  message: OutgoingMessage;
+}
+
 export interface VoiceDraftState {
   phase: 'idle' | 'starting' | 'recording' | 'stopping' | 'stopped';
   /** Whether a finger holds the button. Otherwise the recording is locked. */
@@ -30,7 +36,7 @@ export interface VoiceDraftState {
   durationMs: number;
   /** Null unless the recording stopped by itself. */
   stopReason: 'limit' | 'interruption' | null;
-  recorded: UploadDraft | null;
+  recorded: Recording | null;
   error: unknown;
 }
 
@@ -43,20 +49,28 @@ const IDLE_STATE: VoiceDraftState = {
   error: null,
 };
 
+function attachRecording(recording: Recording, quotedId: string | null = null): MessageWithFiles {
+  const { message } = recording;
+  const [attachmentId = randomUUID()] = message.content.attachmentIds;
+  return attachFile({ ...message, content: { ...message.content, quotedId } }, attachmentId, recording);
+}
+
 export class VoiceDraft {
   readonly store = createStore<VoiceDraftState>(() => IDLE_STATE);
   /** Null while idle. A pending step whose message is no longer this one is obsolete. */
   private message: OutgoingMessage | null = null;
+  /** The outbox lists a discarded draft until it is removed from the device. */
+  private discardedId: string | undefined;
   private capture: MicrophoneCapture | undefined;
   private tickTimer: ReturnType<typeof setInterval> | undefined;
   private stopCompletion = Promise.resolve();
 
   constructor(
-    private readonly uploadQueue: UploadQueue,
+    private readonly outbox: Outbox,
     private readonly timelineKey: TimelineKey,
     private readonly authorId: string,
   ) {
-    uploadQueue.drafts.store.subscribe(() => this.restoreRecording());
+    outbox.store.subscribe(() => this.restoreRecording());
     this.restoreRecording();
   }
 
@@ -102,10 +116,9 @@ export class VoiceDraft {
     await this.stopRecording();
     const { recorded } = this.store.getState();
     if (!recorded) return false;
-    const { message } = recorded;
     this.store.setState({ phase: 'stopping', recorded: null });
     try {
-      await this.uploadQueue.enqueueFiles({ ...message, content: { ...message.content, quotedId } }, [recorded]);
+      await this.outbox.enqueueMessage(attachRecording(recorded, quotedId));
       this.resetState();
       return true;
     } catch (error) {
@@ -117,9 +130,10 @@ export class VoiceDraft {
   discardRecording(): void {
     const { recorded } = this.store.getState();
     this.takeCapture()?.cancelCapture().catch(noop);
+    this.discardedId = this.message?.id;
     if (this.message)
-      this.uploadQueue.drafts
-        .discardDraft(this.message.id)
+      this.outbox
+        .updateDraft(this.message.id, () => undefined)
         .then(() => recorded && deleteLocalFile(recorded.file))
         .catch(noop);
     this.resetState();
@@ -136,11 +150,15 @@ export class VoiceDraft {
   }
 
   private restoreRecording(): void {
-    const draft = this.uploadQueue.drafts.findDraft(this.timelineKey);
-    if (this.message || !draft) return;
-    this.message = draft.message;
-    this.store.setState({ phase: 'stopping', durationMs: (draft.preview.metadata.durationSec ?? 0) * SECOND_MS });
-    this.stopCompletion = this.keepRecording(draft);
+    const entry = this.message ? undefined : this.outbox.findVoiceDraft(this.timelineKey);
+    const attachment = entry?.content.attachments[0];
+    if (!attachment || entry.id === this.discardedId) return;
+    this.message = entry;
+    const file = this.outbox.store.getState().localFiles[getFileKey('original', attachment.id)];
+    if (!file) return this.discardRecording();
+    const preview = { ...buildPreview(attachment), isIncomplete: entry.incompleteIds.length > 0 };
+    this.store.setState({ phase: 'stopping', durationMs: (attachment.durationSec ?? 0) * SECOND_MS });
+    this.stopCompletion = this.keepRecording({ message: entry, file, preview });
   }
 
   private startTimer(onCheckpoint: () => void): void {
@@ -166,7 +184,7 @@ export class VoiceDraft {
   }
 
   /** A draft is incomplete until its upload, which converts it. */
-  private buildDraft(message: OutgoingMessage, file: LocalFile): UploadDraft {
+  private buildDraft(message: OutgoingMessage, file: LocalFile): Recording {
     const durationSec = this.store.getState().durationMs / SECOND_MS;
     return { message, file, preview: { ...buildPreview({ kind: 'voice', durationSec }), isIncomplete: true } };
   }
@@ -174,8 +192,8 @@ export class VoiceDraft {
   private async saveCheckpoint(message: OutgoingMessage, capture: MicrophoneCapture): Promise<void> {
     const file = await capture.createCheckpoint?.();
     if (!file) return;
-    if (capture === this.capture && file.sizeBytes > 0)
-      await this.uploadQueue.drafts.saveDraft(this.buildDraft(message, file));
+    const draft = attachRecording(this.buildDraft(message, file));
+    if (capture === this.capture && file.sizeBytes > 0) await this.outbox.updateDraft(message.id, () => draft);
     deleteLocalFile(file);
   }
 
@@ -189,7 +207,7 @@ export class VoiceDraft {
   }
 
   /** Adds the waveform, and offers the recording for review. */
-  private async keepRecording(draft: UploadDraft): Promise<void> {
+  private async keepRecording(draft: Recording): Promise<void> {
     const { metadata } = await measureRecording(draft.file, draft.preview.metadata);
     const recorded = { ...draft, preview: { ...draft.preview, metadata } };
     await this.saveRecording(recorded);
@@ -197,8 +215,10 @@ export class VoiceDraft {
   }
 
   /** A recording that cannot be stored is reported, and can still be sent. */
-  private async saveRecording(draft: UploadDraft): Promise<void> {
+  private async saveRecording(draft: Recording): Promise<void> {
     if (draft.message === this.message)
-      await this.uploadQueue.drafts.saveDraft(draft).catch((error: unknown) => this.store.setState({ error }));
+      await this.outbox
+        .updateDraft(draft.message.id, () => attachRecording(draft))
+        .catch((error: unknown) => this.store.setState({ error }));
   }
 }

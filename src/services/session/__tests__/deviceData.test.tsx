@@ -7,7 +7,8 @@ import { createOutgoingMessage } from '../../../../tests/support/memoryMessageSe
 import { connectivityStore } from '../../common/connectivity';
 import { callFunction } from '../../common/requests';
 import { buildPreview } from '../../media/previews/filePreview';
-import { uploadPersistence } from '../../media/uploads/uploadPersistence';
+import { attachFile } from '../../media/uploads/messageFiles';
+import { outboxPlatform } from '../../outbox/outboxPlatform';
 import { fetchUser } from '../../auth/account';
 import { eraseObsoleteUserData } from '../retainedData';
 import { SessionController } from '../../auth/sessionController';
@@ -29,10 +30,8 @@ const services = createDevelopmentServices(createStackAddress('127.0.0.1', 8200)
 const retainedFileKeys = new Set();
 const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
 jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
-jest.spyOn(uploadPersistence, 'retainFile').mockImplementation(async (fileKey) => void retainedFileKeys.add(fileKey));
-jest
-  .spyOn(uploadPersistence, 'releaseFile')
-  .mockImplementation(async (fileKey) => void retainedFileKeys.delete(fileKey));
+jest.spyOn(outboxPlatform, 'retainFile').mockImplementation(async (fileKey) => void retainedFileKeys.add(fileKey));
+jest.spyOn(outboxPlatform, 'releaseFile').mockImplementation(async (fileKey) => void retainedFileKeys.delete(fileKey));
 
 let controller, session;
 
@@ -46,10 +45,9 @@ async function storeUnsentItems(workspaceId) {
     body: 'Note',
     base: { body: '', revision: 0 },
   });
-  await session.sendQueue.enqueueMessage({ ...createOutgoingMessage(`text-${workspaceId}`), ...key });
-  await session.uploadQueue.enqueueFiles({ ...createOutgoingMessage(`file-${workspaceId}`), ...key }, [
-    { file, preview: buildPreview({}) },
-  ]);
+  await session.outbox.enqueueMessage({ ...createOutgoingMessage(`text-${workspaceId}`), ...key });
+  const message = { ...createOutgoingMessage(`file-${workspaceId}`), ...key };
+  await session.outbox.enqueueMessage(attachFile(message, message.id, { file, preview: buildPreview({}) }));
 }
 
 async function countDurableValues(text) {
@@ -85,11 +83,11 @@ test('unsent items are discarded with a membership, and stay when only the grant
 });
 
 test('an unsent recording is discarded with the membership', async () => {
-  await session.uploadQueue.drafts.saveDraft({
-    message: { ...createOutgoingMessage('voice'), workspaceId: 'removed' },
+  const recording = attachFile({ ...createOutgoingMessage('voice'), workspaceId: 'removed' }, 'voice', {
     file: { name: 'voice.m4a', mime: 'audio/mp4', sizeBytes: 1, uri: 'file:///voice.m4a' },
     preview: buildPreview({ kind: 'voice' }),
   });
+  await session.outbox.updateDraft('voice', () => recording);
   expect([await countDurableValues('removed'), retainedFileKeys.size]).toEqual([1, 1]);
   fetchUser.mockResolvedValue({ workspaceIds: [] });
   await session.clearLostWorkspaces([]);
@@ -112,4 +110,20 @@ test('an ended session loses its downloads at once, and its unsent items only wh
   await eraseObsoleteUserData(services.firebase, () => undefined);
   expect([await countDurableValues('u1'), retainedFileKeys.size]).toEqual([0, 0]);
   expect(mockDeletedDirectoryNames).toContain('ImagePicker');
+});
+
+test('an offline sign-out keeps only the cancellation that frees an upload’s storage', async () => {
+  await storeUnsentItems('granted');
+  await controller.signOut();
+  expect([await countDurableValues('u1'), await countDurableValues('"cancellation"')]).toEqual([1, 1]);
+  expect([await countDurableValues('plan.txt'), retainedFileKeys.size]).toEqual([0, 0]);
+});
+
+test('a send after the sign-in has ended is refused, and its draft stays', async () => {
+  const message = createOutgoingMessage('Late');
+  await session.drafts.saveDraft(message, { text: 'Late' });
+  await controller.signOut({ keepsUnsentData: true });
+  await expect(session.outbox.enqueueMessage(message)).rejects.toMatchObject({ code: 'session-expired' });
+  await expect(session.drafts.removeSentText(message, 'Late')).rejects.toMatchObject({ code: 'session-expired' });
+  expect(await countDurableValues('{"text":"Late"}')).toBe(1);
 });

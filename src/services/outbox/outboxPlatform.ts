@@ -1,8 +1,8 @@
-// ─── uploadPersistence ───────────────────────────────────────────────────────
+// ─── outboxPlatform ──────────────────────────────────────────────────────────
 // Keeps copies of unsent files in the app's documents, since the system can empty the pickers' cache.
 
 import { Directory, File, Paths } from 'expo-file-system';
-import type { UploadPersistence } from './uploadEntry';
+import type { OutboxPlatform } from './outboxEntry';
 
 const DIRECTORY_NAME = 'pending-uploads';
 
@@ -15,7 +15,7 @@ function getRetainedFile(fileKey: string, sourceUri: string): File {
   return new File(getRetainedDirectory(fileKey), `attachment${Paths.extname(sourceUri)}`);
 }
 
-export const uploadPersistence: UploadPersistence = {
+export const outboxPlatform: OutboxPlatform = {
   retainFile: async (fileKey, { uri }) => {
     getRetainedDirectory(fileKey).create({ intermediates: true, idempotent: true });
     await new File(uri).copy(getRetainedFile(fileKey, uri), { overwrite: true });
@@ -33,5 +33,8 @@ export const uploadPersistence: UploadPersistence = {
     return Promise.resolve();
   },
   // A phone runs one instance of the app.
-  lockMessage: () => Promise.resolve(() => undefined),
+  lockEntry: (_entryId, _shouldSteal, onChange) => {
+    onChange(true);
+    return () => undefined;
+  },
 };

@@ -1,5 +1,5 @@
 // ─── backgroundDelivery ──────────────────────────────────────────────────────
-// Sends queued messages while the app is in the background or closed, at times that the system chooses.
+// Sends the outbox's entries while the app is in the background or closed, at times that the system chooses.
 
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';

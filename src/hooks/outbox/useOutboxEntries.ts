@@ -1,0 +1,55 @@
+// ─── useOutboxEntries ────────────────────────────────────────────────────────
+// Views of the outbox. Each renders again only when its own entries change.
+
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { buildMessage, type Message, type TimelineKey } from '@domain/messages/message';
+import { useSession } from '@/context/ServicesContext';
+import type { ListedMessage } from '@/services/messages/timelineRows';
+import {
+  getChangeId,
+  isUnsentWork,
+  listTimelineMessages,
+  type OutboxEntry,
+  type UnsentEntry,
+} from '@/services/outbox/outboxEntry';
+
+export function useOutboxEntries<Entry>(selectEntries: (entries: OutboxEntry[]) => Entry[]): Entry[] {
+  return useStore(
+    useSession().outbox.store,
+    useShallow(({ entries }) => selectEntries(entries)),
+  );
+}
+
+export function useQueuedMessages(timelineKey: TimelineKey): ListedMessage[] {
+  const entries = useOutboxEntries((allEntries) => listTimelineMessages(allEntries, timelineKey));
+  return useMemo(
+    () =>
+      entries.flatMap((entry) =>
+        entry.status === 'draft' ? [] : { message: buildMessage(entry, entry.queuedAt), status: entry.status },
+      ),
+    [entries],
+  );
+}
+
+/** The entry that sends, edits or deletes a message. */
+export function useMessageEntry({ message, status }: ListedMessage): UnsentEntry | undefined {
+  const entryId = status === 'sent' ? getChangeId(message.id) : message.id;
+  return useStore(useSession().outbox.store, ({ entries }) =>
+    entries.filter(isUnsentWork).find(({ id }) => id === entryId),
+  );
+}
+
+/** `message` with the text of its queued edit, if it has one. */
+export function useEditedMessage<Value extends Message | null>(message: Value): Value {
+  const content = useStore(useSession().outbox.store, ({ entries, lastDeliveredEntry }) => {
+    if (message?.deletedAt !== null) return undefined;
+    const queued = entries.find(({ id }) => id === getChangeId(message.id));
+    const edit = queued ?? lastDeliveredEntry;
+    if (edit?.kind !== 'edit' || edit.messageId !== message.id) return undefined;
+    // The acknowledgement of an edit arrives before the listener's copy of it.
+    return queued || edit.previousEditedAt === message.editedAt ? edit.content : undefined;
+  });
+  return useMemo(() => (message && content ? { ...message, ...content } : message), [content, message]);
+}

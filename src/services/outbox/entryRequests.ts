@@ -1,0 +1,90 @@
+// ─── entryRequests ───────────────────────────────────────────────────────────
+// The requests that apply each kind of outbox entry. All are safe to repeat after a lost response.
+
+import { isEqual, pick } from 'es-toolkit';
+import type { Receipt } from '@domain/billing/receipt';
+import type { Message, MessageContent, MessageKey, OutgoingMessage } from '@domain/messages/message';
+import type { SavedMessage } from '@domain/saved/savedMessage';
+import type { MediaStore } from '../media/mediaStore';
+import type { EntryOfKind, MessageEntry, OutboxEntry } from './outboxEntry';
+
+/** A write settles when the server answers. It cannot be cancelled, and stays pending while disconnected. */
+export interface MessageWriter {
+  writeMessage: (message: OutgoingMessage) => Promise<void>;
+  editMessage: (key: MessageKey, changes: Pick<MessageContent, 'text' | 'mentions'>) => Promise<void>;
+  deleteMessage: (key: MessageKey) => Promise<void>;
+  fetchStoredMessage: (key: MessageKey) => Promise<Message | null>;
+  restartConnection: () => Promise<void>;
+}
+
+export interface OutboxServer {
+  writer: MessageWriter;
+  mediaStore: MediaStore;
+  /** Settles as the writes of `writer` do. */
+  writeSavedMessage: (saved: SavedMessage, isRemoved: boolean) => Promise<void>;
+  submitReceipt: (workspaceId: string, receipt: Receipt) => Promise<unknown>;
+  onAcknowledged: (message: OutgoingMessage) => void;
+}
+
+interface RequestContext extends OutboxServer {
+  /** Settles as `write` does, and counts the timeouts until then. */
+  waitForWrite: (write: Promise<void>) => Promise<void>;
+}
+
+async function sendChange(
+  entry: EntryOfKind<'edit' | 'deletion'>,
+  { writer, waitForWrite }: RequestContext,
+): Promise<void> {
+  try {
+    await waitForWrite(entry.kind === 'edit' ? writer.editMessage(entry, entry.content) : writer.deleteMessage(entry));
+  } catch (refusal) {
+    // The rules refuse any change of a message that is already deleted.
+    if ((await writer.fetchStoredMessage(entry))?.deletedAt === null) throw refusal;
+  }
+}
+
+async function sendMessage(
+  entry: MessageEntry,
+  { writer, waitForWrite, onAcknowledged }: RequestContext,
+): Promise<void> {
+  try {
+    await waitForWrite(writer.writeMessage(entry));
+  } catch (refusal) {
+    // After a lost acknowledgement the repeated write is refused although the message is stored.
+    const key = { ...entry, messageId: entry.id };
+    const stored = await writer.fetchStoredMessage(key);
+    if (!stored) throw refusal;
+    const changes = pick(entry.content, ['text', 'mentions']);
+    if (entry.isCorrected && stored.deletedAt === null && !isEqual(changes, pick(stored, ['text', 'mentions'])))
+      await waitForWrite(writer.editMessage(key, changes));
+    return;
+  }
+  onAcknowledged(entry);
+}
+
+async function sendCancellation(
+  entry: EntryOfKind<'cancellation'>,
+  { writer, mediaStore, waitForWrite }: RequestContext,
+): Promise<void> {
+  const key = { ...entry, messageId: entry.id };
+  if (entry.isUploaded && (await writer.fetchStoredMessage(key))?.deletedAt === null)
+    await waitForWrite(writer.deleteMessage(key));
+  for (const attachmentId of entry.attachmentIds)
+    await mediaStore.remove({ workspaceId: entry.workspaceId, attachmentId });
+}
+
+/** Resolves once the server has applied `entry`. The files of a message must be uploaded already. */
+export async function sendEntry(entry: OutboxEntry, context: RequestContext): Promise<unknown> {
+  switch (entry.kind) {
+    case 'message':
+      return sendMessage(entry, context);
+    case 'cancellation':
+      return sendCancellation(entry, context);
+    case 'savedMessage':
+      return context.waitForWrite(context.writeSavedMessage(entry.saved, entry.isRemoved));
+    case 'payment':
+      return context.submitReceipt(entry.workspaceId, entry.receipt);
+    default:
+      return sendChange(entry, context);
+  }
+}

@@ -1,0 +1,137 @@
+// ─── outboxEntry ─────────────────────────────────────────────────────────────
+// An operation of the user that the server has not acknowledged, as the device stores it.
+
+import { z } from 'zod';
+import { receiptSchema } from '@domain/billing/receipt';
+import { DomainError, isErrorCode, type ErrorCode } from '@domain/common/errors';
+import type { FileVariant } from '@domain/media/mediaCallables';
+import type { MessageContent, OutgoingMessage, TimelineKey } from '@domain/messages/message';
+import type { SavedMessage } from '@domain/saved/savedMessage';
+import type { LocalFile } from '@/types/localFile';
+
+const commonSchema = z.object({
+  id: z.string(),
+  workspaceId: z.string(),
+  queuedAt: z.number(),
+  /**
+   * `draft`: the user has not sent it. `failed`: a new message that is still retried after three failures.
+   * `rejected`: it was not applied and will not be. It waits for the user, and does not block later entries.
+   */
+  status: z.enum(['draft', 'pending', 'failed', 'rejected']),
+  /** The cause of the status `rejected`. */
+  error: z
+    .object({
+      code: z.custom<ErrorCode>(isErrorCode).catch('internal'),
+      values: z.record(z.string(), z.union([z.string(), z.number()])),
+    })
+    .nullable(),
+});
+const timelineEntrySchema = commonSchema.extend({ conversationId: z.string(), parentId: z.string().nullable() });
+const fileSchema: z.ZodType<LocalFile> = z.object({
+  name: z.string(),
+  mime: z.string(),
+  sizeBytes: z.number(),
+  uri: z.string(),
+});
+
+export const outboxEntrySchema = z.discriminatedUnion('kind', [
+  // `id` is the id of the message's document, so the rules refuse a repeated write.
+  timelineEntrySchema.extend({
+    kind: z.literal('message'),
+    authorId: z.string(),
+    content: z.custom<MessageContent>((content) => z.object({ text: z.string() }).safeParse(content).success),
+    /** By `getFileKey`. */
+    files: z.record(z.string(), fileSchema),
+    /** The attachments whose preparation must be completed before the upload. */
+    incompleteIds: z.array(z.string()),
+    /** True for a message without files. */
+    isUploaded: z.boolean(),
+    /** Whether `content` has changed since it was queued, so that the server may get the earlier text first. */
+    isCorrected: z.boolean(),
+  }),
+  // Replaces the entry of a message that the user has cancelled, and undoes what the server may have got of it.
+  timelineEntrySchema.extend({
+    kind: z.literal('cancellation'),
+    attachmentIds: z.array(z.string()),
+    isUploaded: z.boolean(),
+  }),
+  timelineEntrySchema.extend({
+    kind: z.literal('edit'),
+    messageId: z.string(),
+    content: z.object({ text: z.string(), mentions: z.array(z.string()) }),
+    /** The message's `editedAt` before this edit. */
+    previousEditedAt: z.number().nullable(),
+  }),
+  timelineEntrySchema.extend({ kind: z.literal('deletion'), messageId: z.string() }),
+  commonSchema.extend({ kind: z.literal('savedMessage'), saved: z.custom<SavedMessage>(), isRemoved: z.boolean() }),
+  commonSchema.extend({ kind: z.literal('payment'), receipt: receiptSchema }),
+]);
+
+export type OutboxEntry = z.output<typeof outboxEntrySchema>;
+export type EntryOfKind<Kind extends OutboxEntry['kind']> = Extract<OutboxEntry, { kind: Kind }>;
+export type MessageEntry = EntryOfKind<'message'>;
+export type DeliveryStatus = Exclude<OutboxEntry['status'], 'draft'>;
+export type UnsentEntry = EntryOfKind<'message' | 'edit' | 'deletion' | 'savedMessage'> & { status: DeliveryStatus };
+export type MessageWithFiles = OutgoingMessage & Partial<Pick<MessageEntry, 'files' | 'incompleteIds'>>;
+/** An entry without the fields that the outbox assigns. */
+export type Operation<Entry = OutboxEntry> = Entry extends unknown
+  ? Omit<Entry, 'queuedAt' | 'status' | 'error'>
+  : never;
+
+/** Keeps files across a restart of the app, and gives each entry to one browser tab. */
+export interface OutboxPlatform {
+  retainFile: (fileKey: string, file: LocalFile) => Promise<void>;
+  /** Resolves to null when the content of `file` is gone. */
+  restoreFile: (fileKey: string, file: LocalFile) => Promise<LocalFile | null>;
+  releaseFile: (fileKey: string) => Promise<void>;
+  /** Waits for the lock, or steals it. Reports each gain and loss of it until the returned function is called. */
+  lockEntry: (entryId: string, shouldSteal: boolean, onChange: (isHeld: boolean) => void) => () => void;
+}
+
+export function getFileKey(variant: FileVariant, attachmentId: string): string {
+  return `${attachmentId}.${variant}`;
+}
+
+/** A message has at most one queued change: a later edit or a deletion replaces it. */
+export function getChangeId(messageId: string): string {
+  return `change:${messageId}`;
+}
+
+export function getEntryFiles(entry: OutboxEntry | undefined): MessageEntry['files'] {
+  return entry?.kind === 'message' ? entry.files : {};
+}
+
+export function getEntryError({ error }: OutboxEntry): DomainError | null {
+  return error && new DomainError(error.code, error.code, error.values);
+}
+
+export function isAwaitingUpload(entry: OutboxEntry): entry is MessageEntry & { isUploaded: false } {
+  return entry.kind === 'message' && !entry.isUploaded;
+}
+
+/** Whether the user expects the entry to take effect. The store keeps a payment, so signing out does not lose one. */
+export function isUnsentWork(entry: OutboxEntry): entry is UnsentEntry {
+  return entry.status !== 'draft' && entry.kind !== 'cancellation' && entry.kind !== 'payment';
+}
+
+export function listTimelineMessages(entries: OutboxEntry[], key: TimelineKey): MessageEntry[] {
+  return entries
+    .filter((entry) => entry.kind === 'message')
+    .filter(
+      ({ workspaceId, conversationId, parentId }) =>
+        workspaceId === key.workspaceId && conversationId === key.conversationId && parentId === key.parentId,
+    );
+}
+
+export function isVoiceDraft(entry: OutboxEntry): boolean {
+  return entry.kind === 'message' && entry.status === 'draft' && entry.content.attachments[0]?.kind === 'voice';
+}
+
+export function listPayments(entries: OutboxEntry[], workspaceId: string): EntryOfKind<'payment'>[] {
+  return entries.filter((entry) => entry.kind === 'payment').filter((entry) => entry.workspaceId === workspaceId);
+}
+
+/** Whether the store has answered for the receipt. After any other failure the user may have paid. */
+export function isPaymentRefusal({ code }: DomainError): boolean {
+  return code === 'receipt-invalid' || code === 'payment-pending';
+}
