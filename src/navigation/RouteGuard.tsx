@@ -8,6 +8,7 @@ import { getPermissionError, type Permission } from '@domain/access/permissions'
 import { Platform, StyleSheet } from 'react-native';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState, PendingState } from '@/components/ui/StateViews';
+import { UnavailableWorkspace } from '@/components/workspaces/UnavailableWorkspace';
 import { useServices } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
@@ -50,16 +51,7 @@ function WorkspaceGuard({ workspaceId, children }: PropsWithChildren<{ workspace
   }, [isActive, isFocused, isGranted, sessionController, workspaceId]);
 
   if (isActive) return children;
-  if (isGranted) return <PendingScreen />;
-  return (
-    <DetailScreen title={t('common.appName')}>
-      <EmptyState
-        icon="lock-closed-outline"
-        title={t('workspaces.noAccessTitle')}
-        description={t('workspaces.noAccessDescription')}
-      />
-    </DetailScreen>
-  );
+  return isGranted ? <PendingScreen /> : <UnavailableWorkspace workspaceId={workspaceId} />;
 }
 
 export function RouteGuard({ route, children }: PropsWithChildren<{ route: Route<RouteName> }>): ReactElement {

@@ -16,8 +16,10 @@ export function useWorkspaceEntry(): WorkspaceEntry {
     try {
       const { workspaceId } = await request;
       await sessionController.waitForWorkspace(workspaceId);
+      const previousParams = navigation.getState().routes.at(-2)?.params ?? {};
+      if ('workspaceId' in previousParams && previousParams.workspaceId === workspaceId) navigation.goBack();
       // With a first workspace the navigator replaces the screen by itself.
-      if (hasWorkspace) navigation.popTo('Tabs');
+      else if (hasWorkspace) navigation.popTo('Tabs');
       sessionController.selectWorkspace(workspaceId);
     } catch (error) {
       const { code, values } = normalizeError(error);

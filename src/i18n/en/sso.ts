@@ -36,6 +36,7 @@ export const sso = {
     leave: 'Leave this workspace',
     leaveWarning:
       'You’ll need a new invite to come back. If you’re its only admin, its longest-standing member becomes the admin.',
+    linkTitle: 'This workspace needs a sign-in',
     menuLabel: '{{name}} (sign in)',
     notNeeded: 'This sign-in is no longer needed',
     passwordDescription:
