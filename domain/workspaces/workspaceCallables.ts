@@ -12,7 +12,7 @@ export const workspaceKeySchema = z.object({ workspaceId: idSchema });
 const memberKeySchema = workspaceKeySchema.extend({ userId: idSchema });
 const inviteSchema = z.object({ code: z.string(), expiresAt: z.number() });
 
-const invitePreviewSchema = z.object({
+const invitePreviewSchema = workspaceKeySchema.extend({
   workspaceName: z.string(),
   /** Null unless the inviter is known and still a member. */
   inviterName: z.string().nullable(),

@@ -18,7 +18,7 @@ export type RouteParams = {
   // auth
   Welcome: undefined;
   EmailSignIn: undefined;
-  SsoSignIn: { domain?: string } | undefined;
+  SsoSignIn: { domain?: string; inviteCode?: string } | undefined;
   TwoStepPrompt: undefined;
   SignUp: undefined;
   PasswordReset: undefined;

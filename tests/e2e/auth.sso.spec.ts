@@ -77,12 +77,12 @@ test('a member links their account through OIDC, and reaches each workspace from
   await expect(getSwitcher(page, 'Book club')).toBeVisible();
 });
 
-test('someone without a password is led to SSO, and changes account after choosing the wrong one', async ({
+test('a password, a reset or an invite leads to SSO, where a wrong account can be changed', async ({
   backend,
   openDevice,
 }) => {
   const domain = generateDomain();
-  await seedSsoWorkspace(backend, domain);
+  const { admin, workspaceId } = await seedSsoWorkspace(backend, domain);
   const email = `noor@${domain}`;
   const page = await openDevice(null);
   await submitSignIn(page, email);
@@ -98,6 +98,14 @@ test('someone without a password is led to SSO, and changes account after choosi
   await expect(getVisibleText(page, `That isn’t a ${domain} work account`)).toBeVisible();
   await signInAtProvider(page, 'Use a different work account', email);
   await expect(getSwitcher(page, 'Tidewater')).toBeVisible();
+
+  const { code } = await backend.callFunction(admin, 'createInvite', { workspaceId, lifetimeDays: 1 });
+  const inviteePage = await openDevice(null, `/join/${code}`);
+  await getButton(inviteePage, 'Continue with company SSO').click();
+  await signInAtProvider(inviteePage, 'Continue', `omar@${domain}`);
+  await expect(getSwitcher(inviteePage, 'Tidewater')).toBeVisible();
+  await getConversationRow(inviteePage, 'general').click();
+  await expect(getComposer(inviteePage)).toBeVisible();
 });
 
 test('an invite leads a signed-in user through SSO, and a draft outlasts the expiry of that sign-in', async ({

@@ -74,7 +74,12 @@ describe('previewInvite', () => {
   const previewInvite = (typedCode = code) => backend.callFunction(null, 'previewInvite', { code: typedCode });
 
   test('names the workspace and the inviter to a signed-out caller', async () => {
-    expect(await previewInvite()).toEqual({ workspaceName: 'North wind', inviterName: 'Ana', ssoDomain: null });
+    expect(await previewInvite()).toEqual({
+      workspaceId,
+      workspaceName: 'North wind',
+      inviterName: 'Ana',
+      ssoDomain: null,
+    });
   });
 
   test('does not name an inviter who has left', async () => {

@@ -158,10 +158,10 @@ async function authorizeLink(
     const values = { userId, email, isSkippable: Number(account.member === undefined) };
     throw new DomainError('sso-password-required', `The asserted email does not identify userId ${userId}`, values);
   }
-  const identities = await transaction.get(
-    getIdentitiesQuery(dependencies, userId).where('workspaceId', '==', signIn.connection.workspaceId),
-  );
-  return identities.docs.map(({ id }) => id);
+  const identities = await transaction.get(getIdentitiesQuery(dependencies, userId));
+  return identities.docs
+    .filter((identity) => identity.data().workspaceId === signIn.connection.workspaceId)
+    .map(({ id }) => id);
 }
 
 /** Finds the person's account. It links, creates or readmits the account where that is needed. */

@@ -93,6 +93,7 @@ export const previewInvite: CallableHandler<'previewInvite'> = ({ code }, contex
           ? undefined
           : (await transaction.get(getMemberReference(firestore, { workspaceId, userId: inviterId }))).data();
       return {
+        workspaceId,
         workspaceName: workspace.name,
         inviterName: inviter?.status === 'active' ? inviter.displayName : null,
         ssoDomain: workspace.ssoConfig?.domain ?? null,

@@ -27,7 +27,8 @@ interface SsoSignIn {
   pendingExchange: PendingExchange | undefined;
 }
 
-export function useSsoSignIn(): SsoSignIn {
+/** `inviteCode` readmits someone who was removed from the workspace. */
+export function useSsoSignIn(inviteCode: string | undefined): SsoSignIn {
   const { firebase } = useServices();
   const completeSignIn = useSignInCompletion();
   const [pendingExchange, setPendingExchange] = useState<PendingExchange>();
@@ -50,8 +51,8 @@ export function useSsoSignIn(): SsoSignIn {
   };
 
   const signIn: SsoSignIn['signIn'] = (domain, choosesAccount) =>
-    requestSsoProof((start) => callFunction(firebase, 'startSso', { ...start, domain, choosesAccount })).then(
-      exchangeCode,
+    requestSsoProof((start) => callFunction(firebase, 'startSso', { ...start, domain, choosesAccount })).then((proof) =>
+      exchangeCode({ ...proof, ...(inviteCode !== undefined && { inviteCode }) }),
     );
   return { signIn, pendingExchange };
 }

@@ -42,7 +42,7 @@ export const sso = {
     passwordDescription:
       'Company SSO opens only your company’s workspace. For the others, enter the Halyard password of {{email}}.',
     primaryDescription: 'Sign in with {{email}}, the work account that you joined Halyard with.',
-    rowDescription: 'Sign in to open it. Drafts and unsent messages are kept.',
+    rowDescription: 'Sign in to open it. Unsent work is kept.',
     signInOrLeave: 'Sign in or leave',
     ssoDescription: 'This workspace signs in through {{domain}}. You stay signed in to your others.',
     title: 'Sign in to {{name}}',

@@ -45,7 +45,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
                 <Button
                   icon="business-outline"
                   label={t('workspaces.invite.useSso')}
-                  onPress={() => navigation.navigate('SsoSignIn', { domain: ssoDomain })}
+                  onPress={() => navigation.navigate('SsoSignIn', { domain: ssoDomain, inviteCode })}
                 />
               )
             }

@@ -51,7 +51,7 @@ function ExchangeStep({ refusal, repeatExchange, linkAccount, cancelExchange }: 
 
 export function SsoSignInScreen({ route }: ScreenProps<'SsoSignIn'>): ReactElement {
   const { t } = useTranslation();
-  const { signIn, pendingExchange } = useSsoSignIn();
+  const { signIn, pendingExchange } = useSsoSignIn(route.params?.inviteCode);
   const form = useSchemaForm({
     schema: domainFormSchema,
     defaultValues: { domain: route.params?.domain ?? '', choosesAccount: false },

@@ -1,7 +1,7 @@
 // ─── WorkspaceSetupScreen ────────────────────────────────────────────────────
 // Creates a workspace, or joins one with an invite code or link.
 
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { workspaceCallables } from '@domain/workspaces/workspaceCallables';
 import { LockedWorkspaceRows } from '@/components/sso/LockedWorkspaceRows';
@@ -14,6 +14,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { useSignOut } from '@/hooks/auth/useSignOut';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { useInvitePreview } from '@/hooks/workspaces/useInvitePreview';
 import { useWorkspaceEntry } from '@/hooks/workspaces/useWorkspaceEntry';
 import { callFunction } from '@/services/common/requests';
 import type { ScreenProps } from '@/types/navigation';
@@ -75,6 +76,19 @@ function JoinForm({ code }: { code: string | undefined }): ReactElement {
   );
 }
 
+/** Skips the form if the session already opens the invite's workspace, as it does after signing in through its SSO. */
+function OpenedInvite({ code }: { code: string }): ReactElement {
+  const enterWorkspace = useWorkspaceEntry();
+  const [initialWorkspaceIds] = useState(useSessionState(({ workspaceIds }) => workspaceIds));
+  const { data: preview } = useInvitePreview(code);
+  const joinedWorkspaceId = initialWorkspaceIds?.find((id) => id === preview?.workspaceId);
+  const openWorkspace = useEffectEvent((workspaceId: string) => enterWorkspace(Promise.resolve({ workspaceId })));
+  useEffect(() => {
+    if (joinedWorkspaceId !== undefined) void openWorkspace(joinedWorkspaceId);
+  }, [joinedWorkspaceId]);
+  return <InviteSummary code={code} />;
+}
+
 export function WorkspaceSetupScreen({ navigation, route }: ScreenProps<'WorkspaceSetup'>): ReactElement {
   const { t } = useTranslation();
   const hasWorkspace = useSessionState(({ workspaceIds }) => Boolean(workspaceIds?.length));
@@ -89,7 +103,7 @@ export function WorkspaceSetupScreen({ navigation, route }: ScreenProps<'Workspa
       }
     >
       <LockedWorkspaceRows />
-      {code === undefined ? <CreationForm /> : <InviteSummary code={code} />}
+      {code === undefined ? <CreationForm /> : <OpenedInvite code={code} />}
       <JoinForm key={code} code={code} />
       {code !== undefined && (
         <Button
