@@ -229,7 +229,7 @@ service cloud.firestore {
       }
 
       match /reports/{reportId} {
-        allow read: if hasPermission('manageReports');
+        allow read: if hasPermission('manageReports') && resource.data.reportedUserId != request.auth.uid;
       }
 
       match /tasks/{taskId} {

@@ -29,7 +29,7 @@ export function canCreateChannels(member: Principal, workspace: Workspace): bool
   return hasPermission(member, workspace.membersCanCreateChannels ? 'createChannels' : 'manageChannels');
 }
 
-/** Whether `member` may rename or archive `channel`. */
+/** Whether `member` may rename or archive `channel`, and remove its members. */
 export function canManageChannel(member: Principal, channel: Conversation): boolean {
   return hasPermission(member, channel.creatorId === member.userId ? 'editChannels' : 'manageChannels');
 }

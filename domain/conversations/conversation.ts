@@ -34,6 +34,8 @@ export interface Conversation {
   archivedAt: number | null;
   /** True for a one-to-one DM while one of its people is not an active member of the workspace. */
   hasDepartedMember?: boolean;
+  /** The last member to leave a private channel. Only they can restore it, and only while it has no members. */
+  lastMemberId?: string;
 }
 
 export interface MessagePreview {

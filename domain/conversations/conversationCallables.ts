@@ -11,6 +11,10 @@ export const conversationKeySchema = workspaceKeySchema.extend({ conversationId:
 
 export const channelDetailsSchema = z.object({ name: channelNameSchema, topic: channelTopicSchema });
 
+const restorableChannelSchema = z.object({ conversationId: idSchema, name: z.string() });
+
+export type RestorableChannel = z.output<typeof restorableChannelSchema>;
+
 export const conversationCallables = {
   createChannel: {
     access: 'createChannels',
@@ -37,6 +41,19 @@ export const conversationCallables = {
     }),
     response: z.void(),
   },
+  removeChannelMember: {
+    access: 'editChannels',
+    request: conversationKeySchema.extend({ userId: idSchema }),
+    response: z.void(),
+  },
+  /** The private channels that the caller was the last to leave. */
+  listRestorableChannels: {
+    access: 'openWorkspace',
+    request: workspaceKeySchema,
+    response: z.array(restorableChannelSchema),
+  },
+  /** The name gets a numeric suffix if another channel has taken it. */
+  restoreChannel: { access: 'openWorkspace', request: conversationKeySchema, response: restorableChannelSchema },
   openDirectConversation: {
     access: 'openDirectConversations',
     request: workspaceKeySchema.extend({ userIds: z.array(idSchema).max(MAX_DM_MEMBER_COUNT, 'dm-member-limit') }),

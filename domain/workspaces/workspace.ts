@@ -58,3 +58,13 @@ export const workspaceNameSchema = createLineSchema(
   MAX_WORKSPACE_NAME_LENGTH,
   'workspace-name-length',
 );
+
+/** Ignores case, spacing and punctuation, which keyboards change. */
+export function matchesWorkspaceName(typedName: string, name: string): boolean {
+  const normalizeName = (text: string): string =>
+    text
+      .normalize('NFKC')
+      .toLowerCase()
+      .replace(/[\s\p{P}\p{Cf}]/gu, '');
+  return typedName.trim() !== '' && normalizeName(typedName) === normalizeName(name);
+}

@@ -2,6 +2,7 @@
 // Contracts for creating, joining and configuring a workspace.
 
 import { z } from 'zod';
+import { reauthenticationSchema } from '../auth/reauthentication';
 import type { CallableContracts } from '../common/contract';
 import { idSchema } from '../common/validation';
 import { INVITE_LIFETIME_DAYS, inviteCodeSchema } from './inviteCode';
@@ -48,6 +49,23 @@ export const workspaceCallables = {
   },
   removeWorkspaceMember: { access: 'manageMembers', request: memberKeySchema, response: z.void() },
   leaveWorkspace: { access: 'openWorkspace', isDeduplicated: true, request: workspaceKeySchema, response: z.void() },
+  /** Null while the caller is a member. A workspace that the caller never joined counts as deleted. */
+  getWorkspaceLoss: {
+    access: 'session',
+    request: workspaceKeySchema,
+    response: z
+      .union([
+        z.object({ reason: z.literal('removed'), workspaceName: z.string() }),
+        z.object({ reason: z.literal('deleted') }),
+      ])
+      .nullable(),
+  },
+  deleteWorkspace: {
+    access: 'manageWorkspace',
+    isDeduplicated: true,
+    request: workspaceKeySchema.extend({ reauthentication: reauthenticationSchema }),
+    response: z.void(),
+  },
   createInvite: {
     access: 'manageInvites',
     isDeduplicated: true,

@@ -14,6 +14,7 @@ import { notesHandlers } from './notes/notesHandlers';
 import { registerPushToken } from './notifications/pushTokens';
 import { updateMemberProfile } from './people/memberProfile';
 import { previewAccountDeletion, requestAccountDeletion } from './purge/accountDeletion';
+import { deleteWorkspace } from './purge/workspaceDeletion';
 import { searchMessages } from './search/searchMessages';
 import { securityHandlers } from './security/securityHandlers';
 import { ssoHandlers } from './sso/ssoHandlers';
@@ -38,6 +39,7 @@ export const callableHandlers: CallableHandlers = {
   createReport,
   registerPushToken,
   updateMemberProfile,
+  deleteWorkspace,
   previewAccountDeletion,
   requestAccountDeletion,
   searchMessages,

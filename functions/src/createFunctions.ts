@@ -17,6 +17,7 @@ import { runTrigger, type DocumentChange, type FunctionResources, type Trigger }
 import { requeueDueJobs } from './jobs/jobStore';
 import { assertMigrated, isMigrated } from './migrations/migrationJob';
 import { runDueHandlers } from './scheduledHandlers';
+import { createEncryptionKeyCheck } from './security/encryptionKeyCheck';
 import { handleSsoCallback } from './sso/ssoCallback';
 import { triggers } from './triggers';
 
@@ -70,9 +71,11 @@ export function createFunctions(dependencies: Dependencies, secretNames: string[
     ...pick(resources, ['concurrency', 'maxInstances', 'memory', 'timeoutSeconds']),
     secrets: resources.hasSecrets ? secretNames : [],
   });
+  const assertEncryptionKey = createEncryptionKeyCheck(dependencies);
   const invokeCallable = createCallableInvoker(callableHandlers, dependencies);
   const invokeWhenMigrated: CallableInvoker = async (name, input, claims) => {
     await assertMigrated(dependencies.firestore);
+    await assertEncryptionKey();
     return invokeCallable(name, input, claims);
   };
   return {

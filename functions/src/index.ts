@@ -17,7 +17,7 @@ import { createS3ObjectStore } from './media/s3ObjectStore';
 import { createLlamaSummarizer } from './notes/llamaSummarizer';
 import { createWhisperTranscriber } from './notes/whisperTranscriber';
 import { createGorushSender } from './notifications/gorushSender';
-import { readSettings, SECRET_NAME } from './settings';
+import { KEY_SECRET_NAME, readSettings, SECRET_NAME } from './settings';
 
 const app = initializeApp();
 
@@ -45,4 +45,4 @@ const dependencies: Dependencies = {
 };
 
 // Firebase discovers functions among the properties of a CommonJS module.
-module.exports = createFunctions(dependencies, [SECRET_NAME]);
+module.exports = createFunctions(dependencies, [SECRET_NAME, KEY_SECRET_NAME]);

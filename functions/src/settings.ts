@@ -7,8 +7,10 @@ import { z } from 'zod';
 import { DomainError } from '@domain/common/errors';
 import { trimSettings } from '@domain/common/trimSettings';
 
-/** One secret holds all confidential values, since a deployment requires every declared secret to exist. */
+/** One secret holds all optional confidential values, since a deployment requires every declared secret to exist. */
 export const SECRET_NAME = 'HALYARD_SECRETS';
+/** The key has its own secret, because setting any value of the other one replaces all of its values. */
+export const KEY_SECRET_NAME = 'ENCRYPTION_KEY';
 
 const listSchema = z.string().transform((text) => compact(text.split(/[\s,]+/)));
 
@@ -78,7 +80,7 @@ export function readSettings<Group extends SettingGroup>(
 ): Settings<Group> {
   const result = settingSchemas[group].safeParse({
     ...trimSettings(environment),
-    ...trimSettings(parseSecrets(environment[SECRET_NAME])),
+    ...trimSettings(group === 'encryption' ? {} : parseSecrets(environment[SECRET_NAME])),
   });
   if (result.success) return result.data as Settings<Group>;
   const names = result.error.issues.map(({ path }) => path.join('.')).join(', ');

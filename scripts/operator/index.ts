@@ -2,12 +2,14 @@
 // `npm run operator -- COMMAND`: the commands with which an operator maintains a deployment.
 
 import { Command } from 'commander';
+import { acceptEncryptionKeyCommand } from './acceptEncryptionKeyCommand';
 import { runMigrationsCommand } from './runMigrationsCommand';
 
 const program = new Command('operator').description(
   'Maintains a Halyard deployment. Run it as: npm run operator -- COMMAND',
 );
 
+program.addCommand(acceptEncryptionKeyCommand);
 program.addCommand(runMigrationsCommand);
 
 program

@@ -41,6 +41,7 @@ export type RouteParams = {
   WorkspaceAdmin: undefined;
   WorkspaceMembers: { workspaceId: string };
   WorkspaceRename: undefined;
+  WorkspaceDeletion: undefined;
   Invites: undefined;
   SsoSettings: undefined;
   WorkspaceSignIn: { lockedWorkspaceId?: string; domain?: string; inviteCode?: string } | undefined;

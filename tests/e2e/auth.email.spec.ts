@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { USERS_PATH } from '@domain/auth/user';
+import { TEST_PASSWORD } from '@dev/testLogins';
 import { findEmailLink } from '../support/authEmulator';
 import {
   confirmDialog,
@@ -127,4 +129,43 @@ test('a sign-out without a connection ends the session once there is one', async
   await page.context().setOffline(false);
   await expect.poll(countSessions).toBe(1);
   await expect.poll(() => readLocalStorage(page)).not.toContain(team.bo.userId);
+});
+
+test('sign-up, creating a workspace and a password change are safe to repeat after a lost response', async ({
+  backend,
+  openDevice,
+  expectedErrors,
+}) => {
+  expectedErrors.push(CONNECTION_ERROR_PATTERN, REFUSAL_PATTERN);
+  const email = `${randomUUID()}@example.test`;
+  const page = await openDevice(null);
+  const dropNextResponse = (urlPattern) =>
+    page.route(urlPattern, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  const repeatSubmission = async (label) => {
+    await expect(page.getByRole('alert')).toBeVisible();
+    await getButton(page, label).click();
+  };
+  await dropNextResponse(/accounts:signUp/);
+  await submitSignUp(page, 'Eli Novak', email);
+  await repeatSubmission('Create account');
+
+  await getTextbox(page, 'Workspace name').fill('Acme');
+  await getButton(page, 'Create workspace').click();
+  await expect(getConversationRow(page, 'general')).toBeVisible();
+  await restartApp(page, '/join');
+  await getTextbox(page, 'Workspace name').fill('Acme Labs');
+  await dropNextResponse(/createWorkspace$/);
+  await getButton(page, 'Create workspace').click();
+  await repeatSubmission('Create workspace');
+  await expect(getConversationRow(page, 'general')).toBeVisible();
+  const users = await backend.dependencies.firestore.collection(USERS_PATH).where('email', '==', email).get();
+  expect(users.docs.map((user) => user.get('workspaceIds').length)).toEqual([2]);
+
+  await restartApp(page, '/settings/security/password');
+  await getTextbox(page, 'Current password').fill(TEST_PASSWORD);
+  await getTextbox(page, 'New password').fill('seven herons at dusk');
+  await dropNextResponse(/changePassword$/);
+  await getButton(page, 'Change password').click();
+  await repeatSubmission('Change password');
+  await expect(page.getByText('Your password has been changed')).toBeVisible();
 });

@@ -104,6 +104,7 @@ describe.each(Object.entries(MEMBERS))('%s', (memberName, member) => {
   });
 
   test.each(EXPECTED_READERS)('the policy and the rules agree on %s for %s', async (permission, path, readerNames) => {
+    await writeDocuments({ [`${WORKSPACE_PATH}/reports/r1`]: { reportedUserId: 'member' } });
     expect(hasPermission(member, permission)).toBe(readerNames.includes(memberName));
     expect(await canGetDocument(`${WORKSPACE_PATH}/${path}`)).toBe(readerNames.includes(memberName));
   });

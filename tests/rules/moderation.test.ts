@@ -1,7 +1,8 @@
 import { omit } from 'es-toolkit';
-import { serverTimestamp } from 'firebase/firestore';
+import { collection, getDocs, query, serverTimestamp, where } from 'firebase/firestore';
 import { buildMessage, EMPTY_MESSAGE_CONTENT } from '@domain/messages/message';
 import {
+  listAllowedActors,
   listCollectionReaders,
   listCreators,
   listReaders,
@@ -56,8 +57,16 @@ test('a block denies messages, edits and typing signals in the DM, and still all
   expect(await listWritersByOperation()).toEqual([['owner'], ['owner'], ['owner'], ['owner']]);
 });
 
-test('only admins read reports, and no client writes one', async () => {
-  expect(await listCollectionReaders(`${WORKSPACE_PATH}/reports`)).toEqual(['admin']);
+test('only admins read reports, none about themselves, and no client writes one', async () => {
+  const path = `${WORKSPACE_PATH}/reports`;
+  expect(await listReaders(`${path}/r1`, { [`${path}/r1`]: { reportedUserId: 'member' } })).toEqual(['admin']);
+  expect(await listReaders(`${path}/r1`, { [`${path}/r1`]: { reportedUserId: 'admin' } })).toEqual([]);
+  expect(await listCollectionReaders(path)).toEqual([]);
+  expect(
+    await listAllowedActors((firestore) =>
+      getDocs(query(collection(firestore, path), where('reportedUserId', '!=', 'admin'))),
+    ),
+  ).toEqual(['admin']);
   expect(
     await listWriters(`${WORKSPACE_PATH}/reports/r1`, { reporterId: 'owner', outcome: null }, { outcome: 'dismissed' }),
   ).toEqual([]);

@@ -74,7 +74,7 @@ defineTour(
       await captureScreen(page, name);
       await getButton(page, 'Back').click();
     };
-    await captureRow(/^Reports/, 'every admin sees it here', 'reports-empty');
+    await captureRow(/^Reports/, 'it appears here for every admin', 'reports-empty');
     const restoreServices = await blockServices(page, ['functions']);
     await captureRow('Invite people', 'Try again', 'invites-error');
     await restoreServices();

@@ -27,3 +27,12 @@ test('blank values are unset, and whitespace around values and list items is ign
     }),
   ).toEqual({ TURN_URLS: ['turn:a.example.com', 'turns:b.example.com'], TURN_SECRET: secret });
 });
+
+test('the encryption key comes only from its own secret', () => {
+  const [ownKey, sharedKey] = ['a'.repeat(64), 'b'.repeat(64)];
+  const sharedSecret = { [SECRET_NAME]: JSON.stringify({ ENCRYPTION_KEY: sharedKey }) };
+  expect(readSettings('encryption', { ...sharedSecret, ENCRYPTION_KEY: `${ownKey}\n` })).toEqual({
+    ENCRYPTION_KEY: ownKey,
+  });
+  expect(() => readSettings('encryption', sharedSecret)).toThrow('ENCRYPTION_KEY');
+});

@@ -30,7 +30,7 @@ export interface TwoStepSecrets {
   lockEndsAt: number | null;
 }
 
-const TWO_STEP_SECRETS_PATH: CollectionPath<TwoStepSecrets> = 'twoStepSecrets';
+export const TWO_STEP_SECRETS_PATH: CollectionPath<TwoStepSecrets> = 'twoStepSecrets';
 
 export function getTwoStepReference(
   { firestore }: Dependencies,

@@ -1,7 +1,7 @@
 // ─── channels ────────────────────────────────────────────────────────────────
 // Creates channels and changes their details and members.
 
-import { union, without } from 'es-toolkit';
+import { union } from 'es-toolkit';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { canCreateChannels, canManageChannel } from '@domain/access/conversationAccess';
 import { DomainError } from '@domain/common/errors';
@@ -9,6 +9,7 @@ import {
   GENERAL_CHANNEL_ID,
   getConversationsPath,
   MAX_CHANNEL_COUNT,
+  MAX_CHANNEL_NAME_LENGTH,
   type Conversation,
   type ConversationKey,
 } from '@domain/conversations/conversation';
@@ -20,22 +21,29 @@ import { assertNotBlocked } from '../access/blocks';
 import { assertActiveMembers } from '../access/members';
 import {
   assertCanPost,
+  computeRemovalChanges,
+  getConversationReference,
   insertConversation,
   loadReadableConversation,
   updateConversation,
   type ConversationChanges,
 } from './conversationStore';
 
-async function assertNameAvailable(
+/** A private channel without members does not reserve its name. */
+async function isNameTaken(
   { firestore }: Dependencies,
   transaction: Transaction,
   workspaceId: string,
   name: string,
-): Promise<void> {
-  const matches = await transaction.get(
-    getCollection(firestore, getConversationsPath(workspaceId)).where('name', '==', name).limit(1),
+): Promise<boolean> {
+  const { docs } = await transaction.get(
+    getCollection(firestore, getConversationsPath(workspaceId)).where('name', '==', name),
   );
-  if (!matches.empty) throw new DomainError('channel-name-taken');
+  return docs.map((document) => document.data()).some(({ isPublic, memberIds }) => isPublic || memberIds.length > 0);
+}
+
+async function assertNameAvailable(...parameters: Parameters<typeof isNameTaken>): Promise<void> {
+  if (await isNameTaken(...parameters)) throw new DomainError('channel-name-taken');
 }
 
 function assertCanManage(channel: Conversation, member: Member): void {
@@ -106,7 +114,7 @@ export const joinChannel: CallableHandler<'joinChannel'> = (request, context) =>
 export const leaveChannel: CallableHandler<'leaveChannel'> = (request, context) =>
   modifyChannel(context, request, (channel) => {
     if (channel.id === GENERAL_CHANNEL_ID) throw new DomainError('general-channel-protected');
-    return { memberIds: without(channel.memberIds, context.caller.userId) };
+    return computeRemovalChanges(context, channel, context.caller.userId);
   });
 
 export const addChannelMembers: CallableHandler<'addChannelMembers'> = (request, context) =>
@@ -115,4 +123,41 @@ export const addChannelMembers: CallableHandler<'addChannelMembers'> = (request,
     await assertActiveMembers(context, transaction, request.workspaceId, request.userIds);
     await assertNotBlocked(context, request.userIds);
     return { memberIds: union(channel.memberIds, request.userIds) };
+  });
+
+export const removeChannelMember: CallableHandler<'removeChannelMember'> = (request, context) =>
+  modifyChannel(context, request, (channel) => {
+    assertCanManage(channel, context.caller.member);
+    return computeRemovalChanges(context, channel, request.userId);
+  });
+
+export const listRestorableChannels: CallableHandler<'listRestorableChannels'> = async (
+  { workspaceId },
+  { firestore, caller },
+) => {
+  const { docs } = await getCollection(firestore, getConversationsPath(workspaceId))
+    .where('lastMemberId', '==', caller.userId)
+    .get();
+  return docs
+    .map((document) => document.data())
+    .filter(({ memberIds }) => memberIds.length === 0)
+    .map(({ id, name }) => ({ conversationId: id, name: name ?? '' }));
+};
+
+export const restoreChannel: CallableHandler<'restoreChannel'> = (key, context) =>
+  context.firestore.runTransaction(async (transaction) => {
+    const { workspaceId, conversationId } = key;
+    const { userId } = context.caller;
+    const channel = (await transaction.get(getConversationReference(context.firestore, key))).data();
+    if (channel?.name && channel.memberIds.includes(userId)) return { conversationId, name: channel.name };
+    if (!channel?.name || channel.lastMemberId !== userId || channel.memberIds.length > 0)
+      throw new DomainError('not-found', `userId ${userId} cannot restore conversationId ${conversationId}`);
+
+    let { name } = channel;
+    for (let suffixNumber = 2; await isNameTaken(context, transaction, workspaceId, name); suffixNumber++) {
+      const suffix = `-${suffixNumber}`;
+      name = channel.name.slice(0, MAX_CHANNEL_NAME_LENGTH - suffix.length).replace(/\p{Surrogate}$/u, '') + suffix;
+    }
+    updateConversation(context, transaction, channel, { name, memberIds: [userId], archivedAt: null });
+    return { conversationId, name };
   });

@@ -6,6 +6,9 @@ import {
   createChannel,
   joinChannel,
   leaveChannel,
+  listRestorableChannels,
+  removeChannelMember,
+  restoreChannel,
   setChannelArchived,
   updateChannel,
 } from './channels';
@@ -16,7 +19,10 @@ export const conversationHandlers = {
   createChannel,
   joinChannel,
   leaveChannel,
+  listRestorableChannels,
   openDirectConversation,
+  removeChannelMember,
+  restoreChannel,
   setChannelArchived,
   updateChannel,
 };

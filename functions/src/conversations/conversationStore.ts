@@ -1,7 +1,7 @@
 // ─── conversationStore ───────────────────────────────────────────────────────
 // Reads and writes a conversation. Every write keeps its summary and membership documents in step.
 
-import { compact, difference } from 'es-toolkit';
+import { compact, difference, without } from 'es-toolkit';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { canReadConversation, getPostingError } from '@domain/access/conversationAccess';
 import type { Stored } from '@domain/common/documents';
@@ -22,7 +22,7 @@ import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 
 export type ConversationChanges = Partial<
-  Pick<Conversation, 'name' | 'topic' | 'memberIds' | 'archivedAt' | 'hasDepartedMember'>
+  Pick<Conversation, 'name' | 'topic' | 'memberIds' | 'archivedAt' | 'hasDepartedMember' | 'lastMemberId'>
 >;
 
 export function getConversationReference(
@@ -121,4 +121,17 @@ export function updateConversation(
   changes: ConversationChanges,
 ): void {
   writeConversation(dependencies, transaction, conversation, { ...conversation, ...changes });
+}
+
+/** The changes that take `userId` out of `channel`. A private channel is archived with its last member's departure. */
+export function computeRemovalChanges(
+  { clock }: Dependencies,
+  channel: Conversation,
+  userId: string,
+): ConversationChanges {
+  const memberIds = without(channel.memberIds, userId);
+  const isLastMember = memberIds.length === 0 && channel.memberIds.length > 0;
+  return isLastMember && !channel.isPublic
+    ? { memberIds, archivedAt: channel.archivedAt ?? clock.getTime(), lastMemberId: userId }
+    : { memberIds };
 }

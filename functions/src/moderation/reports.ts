@@ -68,6 +68,8 @@ export const closeReport: CallableHandler<'closeReport'> = (
   firestore.runTransaction(async (transaction) => {
     const reference = getCollection(firestore, getReportsPath(workspaceId)).doc(reportId);
     const report = requireData(await transaction.get(reference));
+    if (report.reportedUserId === caller.userId)
+      throw new DomainError('not-found', `reportId ${reportId} is not readable`);
     if (report.outcome === outcome) return;
     if (report.outcome !== null)
       throw new DomainError('report-closed', `reportId ${reportId} has outcome ${report.outcome}`);

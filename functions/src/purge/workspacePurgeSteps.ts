@@ -4,8 +4,9 @@
 
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { getAttachmentsPath } from '@domain/media/attachment';
-import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
+import { getMembersPath, WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { IDENTITIES_PATH } from '../auth/identities';
+import { rebuildSessionGrants } from '../auth/sessions';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { deleteObjects, type StoredAttachment } from '../media/attachmentStore';
@@ -23,6 +24,11 @@ export async function listAdmissionReferences(
   const invites = await transaction.get(firestore.collection(INVITES_PATH).where('workspaceId', '==', workspaceId));
   return [...invites.docs.map(({ ref }) => ref), firestore.collection(SSO_CONNECTIONS_PATH).doc(workspaceId)];
 }
+
+const deleteMembers: PurgeStep = (dependencies, workspaceId) =>
+  deleteQueryPage(getCollection(dependencies.firestore, getMembersPath(workspaceId)), ({ userId }) =>
+    rebuildSessionGrants(dependencies, userId),
+  );
 
 const deleteStoredFiles: PurgeStep = ({ firestore, objectStore }, workspaceId) =>
   deleteQueryPage(getCollection<StoredAttachment>(firestore, String(getAttachmentsPath(workspaceId))), ({ objects }) =>
@@ -54,6 +60,7 @@ const deleteWorkspaceDocuments: PurgeStep = ({ firestore }, workspaceId) =>
 export const workspacePurgeSteps: PurgeStep[] = [
   releaseSsoAccounts,
   createDeletionStep(IDENTITIES_PATH, 'workspaceId'),
+  deleteMembers,
   deleteStoredFiles,
   deleteWorkspaceDocuments,
 ];

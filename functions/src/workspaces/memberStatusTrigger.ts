@@ -1,7 +1,7 @@
 // ─── memberStatusTrigger ─────────────────────────────────────────────────────
 // Updates conversations and tasks after a member has left, been removed, been deleted or rejoined.
 
-import { chunk, without } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import {
   GENERAL_CHANNEL_ID,
   getConversationMembershipsPath,
@@ -13,7 +13,11 @@ import { getPresencePath } from '@domain/people/presence';
 import type { MemberKey } from '@domain/workspaces/workspace';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
-import { getConversationReference, updateConversation } from '../conversations/conversationStore';
+import {
+  computeRemovalChanges,
+  getConversationReference,
+  updateConversation,
+} from '../conversations/conversationStore';
 import { returnOpenTasks } from '../tasks/returnOpenTasks';
 import { getMemberReference } from '../access/members';
 
@@ -44,9 +48,12 @@ function reconcileConversation(dependencies: Dependencies, key: MemberKey, conve
     if (conversation.type === 'channel') {
       // The member can rejoin before the event of their removal is handled.
       if (isActive && membership && membership.joinedAt >= member.joinedAt) return;
-      updateConversation(dependencies, transaction, conversation, {
-        memberIds: without(conversation.memberIds, userId),
-      });
+      updateConversation(
+        dependencies,
+        transaction,
+        conversation,
+        computeRemovalChanges(dependencies, conversation, userId),
+      );
     } else if (!isActive) {
       transaction.delete(membershipReference);
     } else if (!membership) {

@@ -3,11 +3,12 @@
 
 import { createInvite, joinWorkspace, listInvites, previewInvite, revokeInvite } from './invites';
 import { leaveWorkspace, removeWorkspaceMember, setMemberRole } from './memberAdministration';
-import { createWorkspace, updateWorkspace } from './workspaces';
+import { createWorkspace, getWorkspaceLoss, updateWorkspace } from './workspaces';
 
 export const workspaceHandlers = {
   createInvite,
   createWorkspace,
+  getWorkspaceLoss,
   joinWorkspace,
   leaveWorkspace,
   listInvites,

@@ -5,6 +5,7 @@ import { USERS_PATH } from '@domain/auth/user';
 import { GENERAL_CHANNEL_ID } from '@domain/conversations/conversation';
 import { FREE_STORAGE_QUOTA_BYTES, WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { assertAccountAccess } from '../access/callableInvoker';
+import { getMemberReference } from '../access/members';
 import { rebuildSessionGrants } from '../auth/sessions';
 import type { CallableHandler } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
@@ -53,4 +54,20 @@ export const updateWorkspace: CallableHandler<'updateWorkspace'> = async (
   { firestore },
 ) => {
   if (Object.keys(changes).length > 0) await getCollection(firestore, WORKSPACES_PATH).doc(workspaceId).update(changes);
+};
+
+export const getWorkspaceLoss: CallableHandler<'getWorkspaceLoss'> = async (
+  { workspaceId },
+  { firestore, caller: { userId } },
+) => {
+  const [user, member, workspace] = await Promise.all([
+    getCollection(firestore, USERS_PATH).doc(userId).get(),
+    getMemberReference(firestore, { workspaceId, userId }).get(),
+    getCollection(firestore, WORKSPACES_PATH).doc(workspaceId).get(),
+  ]);
+  if (requireData(user).workspaceIds.includes(workspaceId)) return null;
+  const workspaceName = workspace.data()?.name;
+  return workspaceName && member.data()?.status === 'removed'
+    ? { reason: 'removed', workspaceName }
+    : { reason: 'deleted' };
 };

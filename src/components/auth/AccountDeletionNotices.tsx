@@ -20,7 +20,7 @@ interface ConsequenceRowProps {
   isWarning?: boolean;
 }
 
-function ConsequenceRow({ icon, text, isWarning = false }: ConsequenceRowProps): ReactElement {
+export function ConsequenceRow({ icon, text, isWarning = false }: ConsequenceRowProps): ReactElement {
   return (
     <View style={styles.row}>
       <Icon name={icon} size={20} tone={isWarning ? 'error' : 'link'} />

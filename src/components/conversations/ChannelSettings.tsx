@@ -22,6 +22,8 @@ export function ChannelSettings({ channel }: { channel: ConversationListItem }):
   const isGeneral = channel.id === GENERAL_CHANNEL_ID;
   const isArchived = channel.archivedAt !== null;
   const canManage = canManageChannel(useMemberDirectory().currentMember, channel) && !isGeneral;
+  const privateWarningKey =
+    channel.memberCount === 1 ? 'conversations.leaveLastWarning' : 'conversations.leavePrivateWarning';
 
   const confirmAction = (label: string, description: string): Promise<boolean> =>
     requestConfirmation({ title: `${label}?`, description, confirmLabel: label, isDestructive: true });
@@ -30,11 +32,11 @@ export function ChannelSettings({ channel }: { channel: ConversationListItem }):
       await callFunction(firebase, 'setChannelArchived', { ...key, isArchived: !isArchived });
     }
   });
-  const departure = useAction(async () => {
+  const leaveMutation = useAction(async () => {
     if (
       !(await confirmAction(
         t('conversations.leave'),
-        t(channel.isPublic ? 'conversations.leavePublicWarning' : 'conversations.leavePrivateWarning'),
+        t(channel.isPublic ? 'conversations.leavePublicWarning' : privateWarningKey),
       ))
     )
       return;
@@ -76,8 +78,8 @@ export function ChannelSettings({ channel }: { channel: ConversationListItem }):
           isDestructive
           icon="exit-outline"
           title={t('conversations.leave')}
-          disabled={departure.isPending}
-          onPress={() => departure.mutate()}
+          disabled={leaveMutation.isPending}
+          onPress={() => leaveMutation.mutate()}
         />
       )}
     </>

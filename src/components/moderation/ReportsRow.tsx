@@ -3,7 +3,7 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWorkspace } from '@/context/WorkspaceContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { usePagedLiveQuery } from '@/hooks/common/usePagedLiveQuery';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { createReportsSource, INITIAL_REPORT_LIMIT } from '@/services/moderation/reportsSource';
@@ -12,9 +12,9 @@ import { ListRow } from '../ui/ListRow';
 export function ReportsRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const workspaceId = useWorkspace().id;
+  const { currentMember } = useMemberDirectory();
   const { data: openReports, hasMore } = usePagedLiveQuery(
-    (reportLimit) => createReportsSource(workspaceId, 'open', reportLimit),
+    (reportLimit) => createReportsSource(currentMember, 'open', reportLimit),
     INITIAL_REPORT_LIMIT,
   );
   return (

@@ -1,21 +1,36 @@
 // ─── useLeaveWorkspace ───────────────────────────────────────────────────────
-// Leaves the active workspace after a confirmation.
+// Leaves the active workspace after a confirmation, or deletes it.
 
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import type { Reauthentication } from '@domain/auth/reauthentication';
 import { DomainError } from '@domain/common/errors';
 import { requestConfirmation, showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { callFunction } from '@/services/common/requests';
 import { useAction } from '../common/useAction';
+import { useRootNavigation } from '../common/useRootNavigation';
+import { suppressWorkspaceLoss } from './useWorkspaceLoss';
 
 export function useLeaveWorkspace(): UseMutationResult<void, Error, void> {
   const { t } = useTranslation();
-  const { firebase, userId } = useSession();
+  const { queryClient, firebase, userId } = useSession();
   const { id: workspaceId, name: workspaceName } = useWorkspace();
   const { activeMembers } = useMemberDirectory();
+  const navigation = useRootNavigation();
+
+  const offerDeletion = async (): Promise<void> => {
+    const isConfirmed = await requestConfirmation({
+      title: t('administration.deletion.onlyMemberTitle'),
+      description: t('administration.deletion.onlyMemberDescription'),
+      confirmLabel: t('administration.deletion.title'),
+    });
+    if (isConfirmed) navigation.navigate('WorkspaceDeletion');
+  };
+
   return useAction(async () => {
+    if (activeMembers.length === 1) return offerDeletion();
     if (!activeMembers.some(({ id, role }) => role === 'admin' && id !== userId)) throw new DomainError('last-admin');
     const isConfirmed = await requestConfirmation({
       title: t('administration.leaveTitle', { workspaceName }),
@@ -25,6 +40,18 @@ export function useLeaveWorkspace(): UseMutationResult<void, Error, void> {
     });
     if (!isConfirmed) return;
     await callFunction(firebase, 'leaveWorkspace', { workspaceId });
+    suppressWorkspaceLoss(queryClient, workspaceId);
     showToast({ text: t('administration.left', { workspaceName }) });
   });
+}
+
+export function useDeleteWorkspace(): (reauthentication: Reauthentication) => Promise<void> {
+  const { t } = useTranslation();
+  const { queryClient, firebase } = useSession();
+  const { id: workspaceId, name: workspaceName } = useWorkspace();
+  return async (reauthentication) => {
+    await callFunction(firebase, 'deleteWorkspace', { workspaceId, reauthentication });
+    suppressWorkspaceLoss(queryClient, workspaceId);
+    showToast({ text: t('administration.deletion.done', { workspaceName }) });
+  };
 }

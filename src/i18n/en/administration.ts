@@ -1,4 +1,16 @@
 export const administration = {
+  deletion: {
+    content: 'Every message, file, task and meeting note in this workspace is deleted, with its unused credits.',
+    done: '{{workspaceName}} was deleted',
+    headline: 'This can’t be undone',
+    members_one: '{{count}} other person loses access straight away. Their account stays.',
+    members_other: '{{count, number}} other people lose access straight away. Their accounts stay.',
+    onlyMemberDescription: 'A workspace can’t be left empty. You can delete it instead.',
+    onlyMemberTitle: 'You’re the only member',
+    section: 'Closing down',
+    submit: 'Delete for everyone',
+    title: 'Delete workspace',
+  },
   demote: 'Remove admin role',
   demoted: '{{name}} is no longer an admin',
   leave: 'Leave workspace',

@@ -16,10 +16,14 @@ export const moderation = {
   done: 'Done',
   fileNames: 'Files: {{names}}',
   filters: { open: 'Open', closed: 'Closed' },
-  messageDisclosure: 'Your workspace’s admins will see this report, your name and a copy of the message.',
+  messageDisclosure:
+    'Your workspace’s admins will see this report, your name and a copy of the message. The person you report won’t.',
   minimumOpenCount: '{{count}} or more open reports',
   noReports: { open: 'No open reports', closed: 'No closed reports' },
-  noReportsDescription: 'When someone reports a message or a person, every admin sees it here.',
+  noReportsDescription:
+    'When someone reports a message or a person, it appears here for every admin except the one it’s about.',
+  noReviewer:
+    '{{name}} is the only admin and won’t see this report. It waits until there’s another admin, so tell someone you trust as well.',
   openCount_one: '{{count}} open report',
   openCount_other: '{{count}} open reports',
   openCount_zero: 'No open reports',
@@ -28,7 +32,7 @@ export const moderation = {
     dismissed: 'Dismissed by {{name}} · {{time}}',
     messageDeleted: 'Message deleted by {{name}} · {{time}}',
   },
-  personDisclosure: 'Your workspace’s admins will see this report and your name.',
+  personDisclosure: 'Your workspace’s admins will see this report and your name. The person you report won’t.',
   reason: 'Reason',
   reasons: { harassment: 'Harassment', inappropriate: 'Inappropriate content', spam: 'Spam', other: 'Something else' },
   report: 'Report',

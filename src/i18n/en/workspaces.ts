@@ -31,6 +31,11 @@ export const workspaces = {
   join: 'Join workspace',
   joinDescription: 'Enter the code or paste the link that an admin sent you.',
   joinHeadline: 'Join your team',
+  loss: {
+    deleted: 'The workspace you were in was deleted by one of its admins.',
+    dismiss: 'OK',
+    removed: 'You’re no longer a member of {{workspaceName}}. To come back, ask one of its admins for a new invite.',
+  },
   name: 'Workspace name',
   noAccessDescription: 'This link is for a workspace that you’re not signed in to.',
   noAccessTitle: 'Workspace unavailable',

@@ -28,6 +28,12 @@ export const workspaceRoutes = {
     permission: 'manageMembers',
     loadComponent: async () => (await import('@/screens/workspaces/WorkspaceMembersScreen')).WorkspaceMembersScreen,
   },
+  WorkspaceDeletion: {
+    path: 'admin/delete',
+    access: 'member',
+    permission: 'manageWorkspace',
+    loadComponent: async () => (await import('@/screens/workspaces/WorkspaceDeletionScreen')).WorkspaceDeletionScreen,
+  },
   WorkspaceRename: {
     path: 'admin/name',
     access: 'member',

@@ -1,5 +1,5 @@
 // ─── ChannelDirectoryScreen ──────────────────────────────────────────────────
-// Every channel that the user can read, to preview or join.
+// Every channel that the user can read, to preview or join, and those that only the user can restore.
 
 import { sortBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
@@ -14,13 +14,16 @@ import { FilterInput } from '@/components/ui/FilterInput';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { EmptyState } from '@/components/ui/StateViews';
+import { ThemedText } from '@/components/ui/ThemedText';
 import {
   useConversationList,
   useMemberDirectory,
   useWorkspace,
   type ConversationListItem,
 } from '@/context/WorkspaceContext';
+import { useRestorableChannels } from '@/hooks/conversations/useRestorableChannels';
 import type { ScreenProps } from '@/types/navigation';
 import { joinTexts } from '@/utils/bidiText';
 
@@ -32,6 +35,8 @@ export function ChannelDirectoryScreen({ navigation }: ScreenProps<'ChannelDirec
     useConversationList().conversations.filter(({ name }) => name !== null && matchesNameFilter(name, filter)),
     [({ archivedAt }) => archivedAt !== null, 'name'],
   );
+  const { channels: restorableChannels, restoreMutation } = useRestorableChannels();
+  const restorableMatches = restorableChannels.filter(({ name }) => matchesNameFilter(name, filter));
 
   const describeChannel = ({ archivedAt, isJoined, memberCount, topic }: ConversationListItem): string =>
     joinTexts([
@@ -58,12 +63,34 @@ export function ChannelDirectoryScreen({ navigation }: ScreenProps<'ChannelDirec
       <FilterInput label={t('conversations.findChannel')} value={filter} onChangeText={setFilter} />
       <FilteredRowList
         data={channels}
+        ListFooterComponent={
+          <>
+            {restorableMatches.length > 0 && <SectionHeader title={t('conversations.restorable')} />}
+            {restorableMatches.map((channel) => (
+              <ListRow
+                key={channel.conversationId}
+                icon="lock-closed-outline"
+                title={channel.name}
+                description={t('conversations.restorableDescription')}
+                trailing={
+                  <ThemedText variant="secondaryStrong" tone="link">
+                    {t('conversations.restore')}
+                  </ThemedText>
+                }
+                disabled={restoreMutation.isPending}
+                onPress={() => restoreMutation.mutate(channel)}
+              />
+            ))}
+          </>
+        }
         ListEmptyComponent={
-          <EmptyState
-            icon="compass-outline"
-            title={t('conversations.noChannelsFound')}
-            description={t('conversations.noChannelsFoundDescription')}
-          />
+          restorableMatches.length > 0 ? null : (
+            <EmptyState
+              icon="compass-outline"
+              title={t('conversations.noChannelsFound')}
+              description={t('conversations.noChannelsFoundDescription')}
+            />
+          )
         }
         renderItem={({ item }) => (
           <ListRow

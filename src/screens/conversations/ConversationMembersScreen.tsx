@@ -1,26 +1,22 @@
 // ─── ConversationMembersScreen ───────────────────────────────────────────────
-// The people in a conversation. A tap opens that person's profile card.
+// The people in a conversation.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { PendingState } from '@/components/ui/StateViews';
 import { MemberList } from '@/components/workspaces/MemberList';
+import { useChannelMemberMenu } from '@/hooks/conversations/useChannelMemberMenu';
 import { useConversationMembers } from '@/hooks/conversations/useConversationMembers';
-import { useOpenMemberProfile } from '@/hooks/people/useOpenMemberProfile';
 import type { ScreenProps } from '@/types/navigation';
 
 export function ConversationMembersScreen({ route: { params } }: ScreenProps<'ConversationMembers'>): ReactElement {
   const { t } = useTranslation();
   const { data, error } = useConversationMembers(params);
-  const openMemberProfile = useOpenMemberProfile();
+  const openMemberMenu = useChannelMemberMenu(params);
   return (
     <DetailScreen title={t('conversations.members')} isScrollable={false}>
-      {data ? (
-        <MemberList members={data.members} onPressMember={({ userId }) => openMemberProfile(userId)} />
-      ) : (
-        <PendingState error={error} />
-      )}
+      {data ? <MemberList members={data.members} onPressMember={openMemberMenu} /> : <PendingState error={error} />}
     </DetailScreen>
   );
 }

@@ -12,12 +12,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Spinner } from '@/components/ui/StateViews';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { Touchable } from '@/components/ui/Touchable';
+import { WorkspaceLossBanner } from '@/components/workspaces/WorkspaceLossBanner';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useFollowedThreads } from '@/hooks/threads/useFollowedThreads';
 import { useWorkspaceSwitcher } from '@/hooks/workspaces/useWorkspaceSwitcher';
-import { radii } from '@/theme/tokens';
+import { radii, spacing } from '@/theme/tokens';
 import { createLazyComponent } from '@/utils/lazyComponents';
 
 const HOME_FILTERS = ['all', 'unread', 'threads', 'saved'] as const;
@@ -52,6 +53,7 @@ export function HomeScreen(): ReactElement {
       titleMenu={{ label: t('workspaces.switchFrom', { name }), onPress: openSwitcher }}
       actions={actions}
     >
+      <WorkspaceLossBanner style={styles.notice} />
       <FilterPills
         values={HOME_FILTERS}
         selectedValue={filter}
@@ -71,4 +73,5 @@ export function HomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   avatar: { padding: 3, borderRadius: radii.full },
+  notice: { marginBottom: spacing.tiny },
 });

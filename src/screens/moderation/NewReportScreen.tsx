@@ -4,6 +4,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { hasPermission } from '@domain/access/permissions';
 import { GENERAL_CHANNEL_ID } from '@domain/conversations/conversation';
 import { QuoteCard } from '@/components/messages/QuoteCard';
 import { ReportForm } from '@/components/moderation/ReportForm';
@@ -12,6 +13,7 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { EmptyState } from '@/components/ui/StateViews';
 import { useSession } from '@/context/ServicesContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { useBlockControl } from '@/hooks/moderation/useMemberBlocks';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
@@ -29,11 +31,18 @@ function NewReportView({
   // The report of a message that is deleted meanwhile becomes a report of its author.
   const isDeleted = messageId !== undefined && message !== undefined && message?.deletedAt !== null;
   const hasMessage = messageId !== undefined && !isDeleted;
+  const hasReviewer = useMemberDirectory().activeMembers.some(
+    (member) => member.userId !== userId && hasPermission(member, 'manageReports'),
+  );
 
   return (
     <DetailScreen title={hasMessage ? t('moderation.reportMessage') : t('moderation.reportName', { name })}>
       {isSent ? (
-        <EmptyState icon="checkmark" title={t('moderation.sentTitle')} description={t('moderation.sentDescription')}>
+        <EmptyState
+          icon="checkmark"
+          title={t('moderation.sentTitle')}
+          description={hasReviewer ? t('moderation.sentDescription') : t('moderation.noReviewer', { name })}
+        >
           <Button label={t('moderation.done')} onPress={onClose} style={styles.button} />
           {!isBlocked && (
             <Button
@@ -49,6 +58,9 @@ function NewReportView({
         <>
           {hasMessage && <QuoteCard conversationId={conversationId} quotedId={messageId} />}
           {isDeleted && <NoticeBanner icon="trash-outline" text={t('moderation.deletedTarget', { name })} />}
+          {!hasReviewer && (
+            <NoticeBanner icon="information-circle-outline" text={t('moderation.noReviewer', { name })} />
+          )}
           <ReportForm target={hasMessage ? { conversationId, messageId } : { userId }} onSent={() => setIsSent(true)} />
         </>
       )}

@@ -7,7 +7,7 @@ import { ReportCard } from '@/components/moderation/ReportCard';
 import { CardList } from '@/components/ui/CardList';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FilterPills } from '@/components/ui/FilterPills';
-import { useWorkspace } from '@/context/WorkspaceContext';
+import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { usePagedLiveQuery } from '@/hooks/common/usePagedLiveQuery';
 import {
   createReportsSource,
@@ -19,13 +19,14 @@ import {
 export function ReportListScreen(): ReactElement {
   const { t } = useTranslation();
   const workspace = useWorkspace();
+  const { currentMember } = useMemberDirectory();
   const [status, setStatus] = useState<ReportStatus>('open');
   const {
     data: reports,
     error,
     isLoadingMore,
     loadMore,
-  } = usePagedLiveQuery((reportLimit) => createReportsSource(workspace.id, status, reportLimit), INITIAL_REPORT_LIMIT);
+  } = usePagedLiveQuery((reportLimit) => createReportsSource(currentMember, status, reportLimit), INITIAL_REPORT_LIMIT);
   return (
     <DetailScreen title={t('moderation.reports')} subtitle={workspace.name} isScrollable={false}>
       <FilterPills

@@ -55,6 +55,14 @@ export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin
       <SectionHeader title={t('billing.storage')} />
       <StorageMeter />
       <ListRow icon="ribbon-outline" title={t('billing.title')} onPress={() => navigation.navigate('Plans')} />
+
+      <SectionHeader title={t('administration.deletion.section')} />
+      <ListRow
+        isDestructive
+        icon="trash-outline"
+        title={t('administration.deletion.title')}
+        onPress={() => navigation.navigate('WorkspaceDeletion')}
+      />
     </DetailScreen>
   );
 }

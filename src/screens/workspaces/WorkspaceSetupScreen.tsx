@@ -10,6 +10,7 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { InviteSummary } from '@/components/workspaces/InviteSummary';
+import { WorkspaceLossBanner } from '@/components/workspaces/WorkspaceLossBanner';
 import { useServices } from '@/context/ServicesContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { useSignOut } from '@/hooks/auth/useSignOut';
@@ -102,6 +103,7 @@ export function WorkspaceSetupScreen({ navigation, route }: ScreenProps<'Workspa
         !hasWorkspace && <Button isCompact variant="text" label={t('settings.signOut')} onPress={signOut.mutate} />
       }
     >
+      <WorkspaceLossBanner />
       <LockedWorkspaceRows />
       {code === undefined ? <CreationForm /> : <OpenedInvite code={code} />}
       <JoinForm key={code} code={code} />

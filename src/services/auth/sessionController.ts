@@ -32,6 +32,8 @@ export interface SessionState {
   selectedWorkspaceId: string | null;
   /** Why the last session ended, unless the user signed out on this device. */
   endReason: SessionEndReason | null;
+  /** The workspace that was active when the session lost its access. */
+  lostWorkspaceId: string | null;
 }
 
 export function getActiveWorkspaceId({ workspaceIds, selectedWorkspaceId }: SessionState): string | null {
@@ -45,6 +47,7 @@ export class SessionController {
     workspaceIds: null,
     selectedWorkspaceId: null,
     endReason: null,
+    lostWorkspaceId: null,
   }));
 
   private unsubscribeFromGrants: Unsubscribe | null = null;
@@ -130,7 +133,7 @@ export class SessionController {
     previous?.dispose();
     const session = createUserSession(this.services, { userId, sessionId });
     this.services.crashReporter.setUserId(userId);
-    this.updateState({ session, workspaceIds, selectedWorkspaceId, endReason: null });
+    this.updateState({ session, workspaceIds, selectedWorkspaceId, endReason: null, lostWorkspaceId: null });
     this.subscribeToGrants(session);
   }
 
@@ -166,8 +169,13 @@ export class SessionController {
   }
 
   private async applyGrants(session: UserSession, workspaceIds: string[]): Promise<void> {
-    const hasLostWorkspace = this.store.getState().workspaceIds?.some((id) => !workspaceIds.includes(id));
-    this.updateState({ workspaceIds });
+    const state = this.store.getState();
+    const isLost = (id: string | null): boolean => id !== null && !workspaceIds.includes(id);
+    const hasLostWorkspace = state.workspaceIds?.some(isLost);
+    this.updateState({
+      workspaceIds,
+      lostWorkspaceId: [getActiveWorkspaceId(state), state.lostWorkspaceId].find(isLost) ?? null,
+    });
     await Promise.all([
       session.clearLostWorkspaces(workspaceIds),
       hasLostWorkspace && clearDownloadedMedia(),

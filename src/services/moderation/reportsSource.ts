@@ -1,8 +1,9 @@
 // ─── reportsSource ───────────────────────────────────────────────────────────
-// A workspace's newest open or closed reports, which only its admins can read.
+// A workspace's newest open or closed reports, for an admin, who cannot read those about themselves.
 
 import { limit, orderBy, query, where } from 'firebase/firestore';
 import { getReportsPath, type Report } from '@domain/moderation/report';
+import type { MemberKey } from '@domain/workspaces/workspace';
 import { getCollection, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
 
@@ -12,7 +13,7 @@ export const INITIAL_REPORT_LIMIT = 50;
 export type ReportStatus = (typeof REPORT_STATUSES)[number];
 
 export function createReportsSource(
-  workspaceId: string,
+  { workspaceId, userId }: MemberKey,
   status: ReportStatus,
   reportLimit: number,
 ): LiveSource<Report[]> {
@@ -23,9 +24,18 @@ export function createReportsSource(
       const constraints =
         status === 'open'
           ? [where('outcome', '==', null), orderBy('createdAt', 'desc')]
-          : [where('closedAt', '!=', null), orderBy('closedAt', 'desc')];
+          : [where('closedAt', '>', new Date(0)), orderBy('closedAt', 'desc')];
       const reports = getCollection(firebase, getReportsPath(workspaceId));
-      return subscribeToQuery(query(reports, ...constraints, limit(reportLimit)), observer);
+      return subscribeToQuery(
+        query(
+          reports,
+          ...constraints,
+          where('reportedUserId', '!=', userId),
+          orderBy('reportedUserId', 'desc'),
+          limit(reportLimit),
+        ),
+        observer,
+      );
     },
   };
 }
