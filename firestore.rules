@@ -290,7 +290,8 @@ service cloud.firestore {
 
           match /callMediaStates/{userId} {
             allow read: if canRead(getConversation(conversationId));
-            allow create, update: if isOwner(userId) && hasExactKeys(['isMuted', 'videoSource'])
+            allow create, update: if isOwner(userId) && hasExactKeys(['isMuted', 'videoSource', 'handRaisedAt'])
+              && (request.resource.data.handRaisedAt == null || request.resource.data.handRaisedAt is timestamp)
               && request.resource.data.isMuted is bool
               && request.resource.data.videoSource in ['none', 'camera', 'screen']
               && userId in getCall().participantIds
