@@ -14,6 +14,7 @@ import { handleMessageChange } from './messageTrigger';
 import { isMigrated, MIGRATION_JOB_ID } from './migrations/migrationJob';
 import { finalizeCallNotes, refreshNotesCard } from './notes/notesCard';
 import { removeLostNotifications } from './notifications/removeLostNotifications';
+import { enqueueMentionReindex } from './search/mentionReindexJob';
 import { applySsoPolicy } from './sso/ssoPolicy';
 import { handleTaskChange } from './tasks/taskTrigger';
 import { handleMemberStatusChange } from './workspaces/memberStatusTrigger';
@@ -58,9 +59,11 @@ export const triggers: Record<string, Trigger> = {
   processMemberUpdate: defineTrigger({
     document: 'workspaces/{workspaceId}/members/{userId}',
     eventType: 'update',
-    watchedField: 'status',
     hasSecrets: false,
-    handleChange: (dependencies, { params }) => handleMemberStatusChange(dependencies, params),
+    handleChange: async (dependencies, { params, before, after }) => {
+      if (before?.get('displayName') !== after?.get('displayName')) await enqueueMentionReindex(dependencies, params);
+      if (before?.get('status') !== after?.get('status')) await handleMemberStatusChange(dependencies, params);
+    },
   }),
   processMembershipDeletion: defineTrigger({
     document: 'workspaces/{workspaceId}/members/{userId}/conversationMemberships/{conversationId}',

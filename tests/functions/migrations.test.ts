@@ -23,6 +23,10 @@ const REWRITTEN_VALUES = [
   'sessionGrants.signedOutSessionIds',
   'ssoConnections.active',
   'ssoConnections.draft',
+  'messages.text',
+  'conversationSummaries.lastMessage',
+  'threads.lastReply',
+  'notifications.preview',
 ];
 
 const getCollectionId = (path) => path.split('/').at(-2);

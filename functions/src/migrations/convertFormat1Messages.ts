@@ -1,8 +1,10 @@
 // ─── convertFormat1Messages ──────────────────────────────────────────────────
 // The one scan in which every message is brought from format 1 to format 2.
 
+import { convertMessageMentions } from './convertMentions';
 import { migrateFields } from './migration';
 
 export const convertFormat1Messages = migrateFields('messages', [
   // Applied in this order.
+  convertMessageMentions,
 ]);

@@ -3,6 +3,7 @@
 // Each is idempotent, notifies nobody, and leaves `updatedAt` and `editedAt` as they are.
 
 import { convertFormat1Messages } from './convertFormat1Messages';
+import { TEXT_COPY_MIGRATIONS } from './convertMentions';
 import { convertPurgeJobs } from './convertPurgeJobs';
 import { signInMigrations } from './signInMigrations';
 import type { Migration } from './migration';
@@ -12,6 +13,7 @@ export const MIGRATIONS: Migration[] = [
   convertPurgeJobs,
   convertFormat1Messages,
   ...signInMigrations,
+  ...TEXT_COPY_MIGRATIONS,
 ];
 
 export const LAST_MIGRATION_NUMBER = MIGRATIONS.length;

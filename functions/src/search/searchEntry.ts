@@ -53,6 +53,16 @@ export function getSearchEntryId(message: Message, sourceType: SearchSourceType,
   return [getTimeKey(message.createdAt), messageHash, sourceType, partIndex].join('-');
 }
 
+/** The fields of an entry that depend on its text. */
+export function buildTextFields(message: Message, content: SearchContent): Pick<SearchEntry, 'text' | 'mentionedUserIds' | 'terms'> {
+  const mentionedUserIds = listTokenUserIds(message.text);
+  return {
+    text: content.text,
+    ...(mentionedUserIds.length > 0 && { mentionedUserIds }),
+    terms: buildKeyMap(listIndexTerms(getSearchableText(content))),
+  };
+}
+
 /** A message has one entry. Any other source has one for each part of its text. */
 export function buildSearchEntries(
   message: Message,
@@ -62,7 +72,6 @@ export function buildSearchEntries(
 ): SearchEntry[] {
   if (isBlankContent({ text, fileNames })) return [];
   const parts = sourceType === 'message' ? [text] : (text.match(PART_PATTERN) ?? []);
-  const mentionedUserIds = listTokenUserIds(message.text);
   return parts.map((part, partIndex) => {
     const content = { text: part, fileNames };
     return {
@@ -73,8 +82,7 @@ export function buildSearchEntries(
       partCount: parts.length,
       ...buildKeyMap(listAudienceIds(conversation).map(getAudienceField)),
       hasFile: fileNames.length > 0,
-      ...(mentionedUserIds.length > 0 && { mentionedUserIds }),
-      terms: buildKeyMap(listIndexTerms(getSearchableText(content))),
+      ...buildTextFields(message, content),
     };
   });
 }

@@ -52,6 +52,12 @@ export async function replaceSearchEntries(
   });
 }
 
+export function replaceMessageEntries(dependencies: Dependencies, key: MessageKey, sourceType: SearchSourceType = 'message'): Promise<void> {
+  return replaceSearchEntries(dependencies, { ...key, sourceType }, async (message) =>
+    extractMessageContent(message, await loadNameLookup(dependencies.firestore, key.workspaceId, [message.text])),
+  );
+}
+
 /** A deletion also removes the entries of every other source that leads to the message. */
 export async function updateSearchEntries(dependencies: Dependencies, change: MessageChange): Promise<void> {
   if (!isAuthorChange(change)) return;
@@ -59,9 +65,6 @@ export async function updateSearchEntries(dependencies: Dependencies, change: Me
   // The text of a notes card is an excerpt of a source that has its own entries.
   if (after.notesCallId !== undefined && after.deletedAt === null) return;
   for (const sourceType of after.deletedAt === null ? (['message'] as const) : SEARCH_SOURCE_TYPES) {
-    const source = { workspaceId, conversationId, messageId: after.id, sourceType };
-    await replaceSearchEntries(dependencies, source, async (message) =>
-      extractMessageContent(message, await loadNameLookup(dependencies.firestore, workspaceId, [message.text])),
-    );
+    await replaceMessageEntries(dependencies, { workspaceId, conversationId, messageId: after.id }, sourceType);
   }
 }
