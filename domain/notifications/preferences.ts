@@ -38,6 +38,9 @@ export interface NotificationPreferences {
 /** Holds only the fields that the member has changed. `id` is the user id. */
 export type StoredPreferences = Partial<NotificationPreferences> & { id: string };
 
+/** Is merged into the stored preferences, map by map. */
+export type PreferenceChanges = Partial<Omit<NotificationPreferences, 'quietHours'> & { quietHours: Partial<QuietHours> }>;
+
 const DEFAULT_PREFERENCES: NotificationPreferences = {
   enabledTypes: {},
   conversationLevels: {},

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { BufferSource, Input, MP4 } from 'mediabunny';
-import { getButton, getComposer, getConversationRow, getConversationUrl, restartApp } from '../support/browser';
+import { confirmDialog, getButton, getComposer, getConversationRow, getConversationUrl, restartApp } from '../support/browser';
 import { CONNECTION_ERROR_PATTERN, expect, test } from '../support/fixtures';
 import { startTouch } from '../support/gestures';
 
@@ -37,6 +37,7 @@ test('hold records, a slide cancels or locks, and release sends AAC', async ({ b
   await holdAndSlide(0, -100);
   await expect(getButton(page, 'Stop recording')).toBeEnabled();
   await getButton(page, 'Delete recording').click();
+  await confirmDialog(page, 'Delete');
   await holdAndSlide(0, 0);
 
   expect(await playVoiceMessage(boPage)).toMatchObject({ codec: 'aac' });
@@ -80,6 +81,7 @@ test('the keyboard records, and a reload during a recording leaves a draft', asy
   const page = await openDevice(team.ana, getConversationUrl(team.general), { permissions: ['microphone'] });
   await getMicrophoneButton(page).press('Enter');
   await getButton(page, 'Delete recording').press('Enter');
+  await getButton(page.getByRole('dialog'), 'Delete').press('Enter');
   await expect(getMicrophoneButton(page)).toBeFocused();
   await page.keyboard.press('Enter');
   // The stored entry describes a checkpoint only after that checkpoint's bytes are stored, except for the first.

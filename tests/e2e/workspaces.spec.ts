@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   chooseMenuItem,
+  confirmDialog,
   getButton,
   getComposer,
   getConversationRow,
@@ -36,6 +37,7 @@ test('an invite link survives a restart and sign-up, and stops working once revo
 
   expectedErrors.push(REFUSAL_PATTERN);
   await getButton(adminPage, 'Revoke').click();
+  await confirmDialog(adminPage, 'Revoke');
   await expect(adminPage.getByText('No active invites')).toBeVisible();
   await expect((await openDevice(null, link)).getByText('This invite was withdrawn')).toBeVisible();
   const latePage = await openDevice(await backend.createAccount('Fay'), link);

@@ -1,11 +1,12 @@
 // ─── QuietHoursSettings ──────────────────────────────────────────────────────
 // The switch, the daily range and the all-day weekdays of the quiet hours.
 
+import { isEqual } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getDeviceTimeZone } from '@domain/common/calendarDates';
-import type { QuietHours } from '@domain/notifications/preferences';
+import { resolvePreferences, type QuietHours } from '@domain/notifications/preferences';
 import { useSavePreferences } from '@/hooks/notifications/useNotificationPreferences';
 import { spacing } from '@/theme/tokens';
 import { DateTimeInput } from '../ui/DateTimeInput';
@@ -33,9 +34,12 @@ export function QuietHoursSettings({ savedHours }: { savedHours: QuietHours }): 
   const [pendingHours, setPendingHours] = useState<QuietHours | null>(null);
   const quietHours = pendingHours ?? savedHours;
   const saveChanges = (changes: Partial<QuietHours>): void => {
-    const nextHours = { ...quietHours, ...changes, timeZone: getDeviceTimeZone() };
+    const changedFields = { ...changes, timeZone: getDeviceTimeZone() };
+    const nextHours = { ...quietHours, ...changedFields };
+    // The rules require every field, so the first write includes the defaults.
+    const isFirstWrite = isEqual(savedHours, resolvePreferences().quietHours);
     setPendingHours(nextHours);
-    savePreferences({ quietHours: nextHours }, { onSettled: () => setPendingHours(null) });
+    savePreferences({ quietHours: isFirstWrite ? nextHours : changedFields }, { onSettled: () => setPendingHours(null) });
   };
   const isRangeEmpty = quietHours.startMinute === quietHours.endMinute;
   return (

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, Share, StyleSheet, View } from 'react-native';
 import { formatTypedCode } from '@domain/common/typedCodes';
 import type { Invite } from '@domain/workspaces/workspaceCallables';
+import { requestConfirmation } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { copyToClipboard } from '@/hooks/common/copyToClipboard';
@@ -24,6 +25,15 @@ export function InviteCard({ invite, onRevoked }: { invite: Invite; onRevoked: (
   const code = formatTypedCode(invite.code);
   const link = `${webUrl}/join/${code}`;
   const sharing = useAction(() => Share.share({ message: t('workspaces.inviteMessage', { name, link }) }));
+  const confirmRevocation = async (): Promise<void> => {
+    const isConfirmed = await requestConfirmation({
+      title: t('workspaces.revokeTitle'),
+      description: t('workspaces.revokeWarning'),
+      confirmLabel: t('workspaces.revoke'),
+      isDestructive: true,
+    });
+    if (isConfirmed) revocation.mutate({ workspaceId, code });
+  };
   return (
     <GlassCard style={styles.card}>
       <ThemedText selectable testID="invite-code" variant="title" style={styles.code}>
@@ -38,7 +48,7 @@ export function InviteCard({ invite, onRevoked }: { invite: Invite; onRevoked: (
           variant="text"
           label={t('workspaces.revoke')}
           isLoading={revocation.isPending}
-          onPress={() => revocation.mutate({ workspaceId, code })}
+          onPress={() => void confirmRevocation()}
         />
       </View>
       <View style={styles.actions}>

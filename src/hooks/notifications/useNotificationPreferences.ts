@@ -3,7 +3,7 @@
 
 import type { UseMutateFunction } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { resolvePreferences, type NotificationPreferences } from '@domain/notifications/preferences';
+import { resolvePreferences, type NotificationPreferences, type PreferenceChanges } from '@domain/notifications/preferences';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import type { LiveResult } from '@/services/common/liveQueries';
@@ -17,9 +17,9 @@ export function useNotificationPreferences(): LiveResult<NotificationPreferences
 }
 
 /** A failure, such as a missing connection, is shown as a toast. */
-export function useSavePreferences(): UseMutateFunction<void, Error, Partial<NotificationPreferences>> {
+export function useSavePreferences(): UseMutateFunction<void, Error, PreferenceChanges> {
   const { firebase } = useSession();
   const { currentMember } = useMemberDirectory();
-  return useAction((changes: Partial<NotificationPreferences>) => savePreferences(firebase, currentMember, changes))
+  return useAction((changes: PreferenceChanges) => savePreferences(firebase, currentMember, changes))
     .mutate;
 }

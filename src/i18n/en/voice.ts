@@ -1,6 +1,9 @@
 export const voice = {
   cancelHint: 'Slide to cancel',
   discard: 'Delete recording',
+  discardConfirm: 'Delete',
+  discardTitle: 'Delete this recording?',
+  discardWarning: 'It hasn’t been sent, and you can’t get it back.',
   message: 'Voice message',
   openSettings: 'Open settings',
   phases: { starting: 'Starting…', recording: 'Recording', stopping: 'Saving…' },

@@ -43,6 +43,8 @@ export const workspaces = {
   noPeopleFound: 'Nobody found',
   noPeopleFoundDescription: 'Try another name, or ask an admin to invite them.',
   revoke: 'Revoke',
+  revokeTitle: 'Revoke this invite?',
+  revokeWarning: 'Its code and link stop working for everyone you’ve sent them to. People who have joined stay.',
   setupTitle: 'Your workspace',
   shareLink: 'Share link',
   switcher: 'Workspaces',

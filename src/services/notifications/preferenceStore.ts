@@ -4,7 +4,7 @@
 import { setDoc } from 'firebase/firestore';
 import {
   getNotificationPreferencesPath,
-  type NotificationPreferences,
+  type PreferenceChanges,
   type StoredPreferences,
 } from '@domain/notifications/preferences';
 import type { FirebaseClient } from '@/config/firebaseClient';
@@ -32,7 +32,7 @@ export function createPreferencesSource({
 export function savePreferences(
   firebase: FirebaseClient,
   { workspaceId, userId }: NotificationOwner,
-  changes: Partial<NotificationPreferences>,
+  changes: PreferenceChanges,
 ): Promise<void> {
   const reference = getDocumentReference(firebase, getNotificationPreferencesPath(workspaceId), userId);
   return runRequest(() => setDoc(reference, changes, { merge: true }));

@@ -5,6 +5,7 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { TimelineKey } from '@domain/messages/message';
+import { requestConfirmation } from '@/context/overlayStore';
 import { useRecordGesture } from '@/hooks/media/useRecordGesture';
 import { useVoiceDraft } from '@/hooks/media/useVoiceDraft';
 import { pauseAudio } from '@/services/media/audioPlayback';
@@ -47,10 +48,16 @@ export function VoiceComposerRow({
     focusButton();
     void draft.stopRecording();
   };
-  const discardRecording = (): void => {
+  const discardRecording = async (): Promise<void> => {
     focusButton();
     pauseAudio();
-    draft.discardRecording();
+    const isConfirmed = await requestConfirmation({
+      title: t('voice.discardTitle'),
+      description: t('voice.discardWarning'),
+      confirmLabel: t('voice.discardConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) draft.discardRecording();
   };
 
   return (
@@ -58,7 +65,7 @@ export function VoiceComposerRow({
       <VoiceNotice error={state.error} stopReason={state.stopReason} onDismiss={() => draft.dismissNotice()} />
       <View style={style}>
         <View style={[style, isActive ? styles.hidden : styles.controls]}>{children}</View>
-        {isActive && <VoiceRecorderBar state={state} onStop={stopRecording} onDiscard={discardRecording} />}
+        {isActive && <VoiceRecorderBar state={state} onStop={stopRecording} onDiscard={() => void discardRecording()} />}
         {state.isHeld && (
           <GlassCard fill="surface" style={styles.lockHint}>
             <Icon name="lock-closed" size={18} tone="link" />
