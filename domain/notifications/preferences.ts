@@ -39,7 +39,9 @@ export interface NotificationPreferences {
 export type StoredPreferences = Partial<NotificationPreferences> & { id: string };
 
 /** Is merged into the stored preferences, map by map. */
-export type PreferenceChanges = Partial<Omit<NotificationPreferences, 'quietHours'> & { quietHours: Partial<QuietHours> }>;
+export type PreferenceChanges = Partial<
+  Omit<NotificationPreferences, 'quietHours'> & { quietHours: Partial<QuietHours> }
+>;
 
 const DEFAULT_PREFERENCES: NotificationPreferences = {
   enabledTypes: {},

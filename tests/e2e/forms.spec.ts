@@ -77,7 +77,9 @@ test('a reminder asks to be switched on, and counts from the server’s time', a
   await confirmDialog(page, 'Turn on');
   await expect(getVisibleText(page, /^Reminder set/).last()).toBeVisible();
   const loadReminderTime = async () =>
-    (await firestore.collection(getSavedMessagesPath(workspaceId, ana.userId)).get()).docs[0]?.get('remindAt').toMillis() ?? 0;
+    (await firestore.collection(getSavedMessagesPath(workspaceId, ana.userId)).get()).docs[0]
+      ?.get('remindAt')
+      .toMillis() ?? 0;
   await expect.poll(loadReminderTime).toBeGreaterThan(startTime + 18 * MINUTE_MS);
   expect(await loadReminderTime()).toBeLessThanOrEqual(Date.now() + 20 * MINUTE_MS);
   expect((await preferencesReference.get()).get('enabledTypes.reminder')).toBe(true);

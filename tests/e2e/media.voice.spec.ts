@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 import { BufferSource, Input, MP4 } from 'mediabunny';
-import { confirmDialog, getButton, getComposer, getConversationRow, getConversationUrl, restartApp } from '../support/browser';
+import {
+  confirmDialog,
+  getButton,
+  getComposer,
+  getConversationRow,
+  getConversationUrl,
+  restartApp,
+} from '../support/browser';
 import { CONNECTION_ERROR_PATTERN, expect, test } from '../support/fixtures';
 import { startTouch } from '../support/gestures';
 

@@ -30,18 +30,35 @@ function mayContainFormerName(text: string, writtenAt: number, { displayName, up
 }
 
 /** Without `mentionIds`, which a forwarded or reported copy lacks, `text` can name any member. */
-async function encodeText(text: string, writtenAt: number, mentionIds: string[] | null, context: DocumentContext): Promise<string> {
+async function encodeText(
+  text: string,
+  writtenAt: number,
+  mentionIds: string[] | null,
+  context: DocumentContext,
+): Promise<string> {
   if (!text.includes('@')) return text;
   const { firestore } = context.dependencies;
   const membersPath = getMembersPath(getWorkspaceId(context));
   const members = mentionIds
-    ? [...(await loadDocumentsById(firestore, membersPath, mentionIds.map(String).filter((id) => USER_ID_PATTERN.test(id)))).values()]
+    ? [
+        ...(
+          await loadDocumentsById(
+            firestore,
+            membersPath,
+            mentionIds.map(String).filter((id) => USER_ID_PATTERN.test(id)),
+          )
+        ).values(),
+      ]
     : (await getCollection(firestore, membersPath).get()).docs.map((document) => document.data());
-  const targets = members.filter((member) => member.displayName !== '' && !mayContainFormerName(text, writtenAt, member));
+  const targets = members.filter(
+    (member) => member.displayName !== '' && !mayContainFormerName(text, writtenAt, member),
+  );
   const encodedText = encodeMentions(text, targets).text;
   // The nth occurrence of a shared name is the nth such person, unless that would leave one of them out.
   const picked = encodeMentions(text, targets, mentionIds ?? []);
-  return targets.every(({ userId }) => picked.mentions.includes(userId) || !encodedText.includes(userId)) ? picked.text : encodedText;
+  return targets.every(({ userId }) => picked.mentions.includes(userId) || !encodedText.includes(userId))
+    ? picked.text
+    : encodedText;
 }
 
 export const convertMessageMentions: FieldConverter = async (message, context) => {
@@ -56,12 +73,20 @@ const convertReports = migrateDocuments('reports', async ({ messageCopy, created
   return text === messageCopy.text ? null : { 'messageCopy.text': text };
 });
 
-async function loadMessage(context: DocumentContext, conversationId: string, messageId: string): Promise<Message | undefined> {
+async function loadMessage(
+  context: DocumentContext,
+  conversationId: string,
+  messageId: string,
+): Promise<Message | undefined> {
   const path = getMessagesPath({ workspaceId: getWorkspaceId(context), conversationId });
   return (await getCollection(context.dependencies.firestore, path).doc(messageId).get()).data();
 }
 
-async function loadNewestMessage(context: DocumentContext, conversationId: string, parentId: string | null): Promise<Message | undefined> {
+async function loadNewestMessage(
+  context: DocumentContext,
+  conversationId: string,
+  parentId: string | null,
+): Promise<Message | undefined> {
   const path = getMessagesPath({ workspaceId: getWorkspaceId(context), conversationId });
   const { docs } = await getCollection(context.dependencies.firestore, path)
     .where('parentId', '==', parentId)
@@ -73,7 +98,10 @@ async function loadNewestMessage(context: DocumentContext, conversationId: strin
 }
 
 /** `sourcesByField` maps each preview field of `data` to the message that it shows. */
-function getPreviewChanges(data: DocumentData, sourcesByField: Record<string, Message | undefined>): DocumentData | null {
+function getPreviewChanges(
+  data: DocumentData,
+  sourcesByField: Record<string, Message | undefined>,
+): DocumentData | null {
   const changes = Object.entries(sourcesByField).flatMap(([fieldName, message]) => {
     const preview: MessagePreview | null = data[fieldName];
     if (!preview || message?.deletedAt !== null) return [];
@@ -96,7 +124,9 @@ const convertThreads = migrateDocuments('threads', async (thread, context) =>
 
 const convertNotifications = migrateDocuments('notifications', async (notification, context) => {
   const { preview, conversationId, targetId } = notification;
-  return preview ? getPreviewChanges(notification, { preview: await loadMessage(context, conversationId, targetId) }) : null;
+  return preview
+    ? getPreviewChanges(notification, { preview: await loadMessage(context, conversationId, targetId) })
+    : null;
 });
 
 const convertSearchEntries = migrateDocuments('searchEntries', async (entry, context) => {

@@ -30,7 +30,11 @@ export const mentionReindexJob: JobDefinition<ReindexCursor> = {
     const { docs } = await (lastEntryId === null ? query : query.startAfter(lastEntryId)).get();
     await Promise.all(
       docs.map((entry) =>
-        replaceMessageEntries(dependencies, { workspaceId, conversationId: entry.get('conversationId'), messageId: entry.get('messageId') }),
+        replaceMessageEntries(dependencies, {
+          workspaceId,
+          conversationId: entry.get('conversationId'),
+          messageId: entry.get('messageId'),
+        }),
       ),
     );
     const lastEntry = docs[PAGE_SIZE - 1];
@@ -38,7 +42,10 @@ export const mentionReindexJob: JobDefinition<ReindexCursor> = {
   },
 };
 
-export async function enqueueMentionReindex(dependencies: Dependencies, { workspaceId, userId }: MemberKey): Promise<void> {
+export async function enqueueMentionReindex(
+  dependencies: Dependencies,
+  { workspaceId, userId }: MemberKey,
+): Promise<void> {
   const cursor = { workspaceId, userId, lastEntryId: null };
   if ((await buildEntryQuery(dependencies.firestore, cursor).limit(1).get()).empty) return;
   await dependencies.firestore.runTransaction(async (transaction) =>

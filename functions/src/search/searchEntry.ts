@@ -54,7 +54,10 @@ export function getSearchEntryId(message: Message, sourceType: SearchSourceType,
 }
 
 /** The fields of an entry that depend on its text. */
-export function buildTextFields(message: Message, content: SearchContent): Pick<SearchEntry, 'text' | 'mentionedUserIds' | 'terms'> {
+export function buildTextFields(
+  message: Message,
+  content: SearchContent,
+): Pick<SearchEntry, 'text' | 'mentionedUserIds' | 'terms'> {
   const mentionedUserIds = listTokenUserIds(message.text);
   return {
     text: content.text,

@@ -52,7 +52,11 @@ export async function replaceSearchEntries(
   });
 }
 
-export function replaceMessageEntries(dependencies: Dependencies, key: MessageKey, sourceType: SearchSourceType = 'message'): Promise<void> {
+export function replaceMessageEntries(
+  dependencies: Dependencies,
+  key: MessageKey,
+  sourceType: SearchSourceType = 'message',
+): Promise<void> {
   return replaceSearchEntries(dependencies, { ...key, sourceType }, async (message) =>
     extractMessageContent(message, await loadNameLookup(dependencies.firestore, key.workspaceId, [message.text])),
   );

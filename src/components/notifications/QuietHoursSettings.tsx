@@ -39,7 +39,10 @@ export function QuietHoursSettings({ savedHours }: { savedHours: QuietHours }): 
     // The rules require every field, so the first write includes the defaults.
     const isFirstWrite = isEqual(savedHours, resolvePreferences().quietHours);
     setPendingHours(nextHours);
-    savePreferences({ quietHours: isFirstWrite ? nextHours : changedFields }, { onSettled: () => setPendingHours(null) });
+    savePreferences(
+      { quietHours: isFirstWrite ? nextHours : changedFields },
+      { onSettled: () => setPendingHours(null) },
+    );
   };
   const isRangeEmpty = quietHours.startMinute === quietHours.endMinute;
   return (

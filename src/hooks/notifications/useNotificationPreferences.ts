@@ -3,7 +3,11 @@
 
 import type { UseMutateFunction } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { resolvePreferences, type NotificationPreferences, type PreferenceChanges } from '@domain/notifications/preferences';
+import {
+  resolvePreferences,
+  type NotificationPreferences,
+  type PreferenceChanges,
+} from '@domain/notifications/preferences';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import type { LiveResult } from '@/services/common/liveQueries';
@@ -20,6 +24,5 @@ export function useNotificationPreferences(): LiveResult<NotificationPreferences
 export function useSavePreferences(): UseMutateFunction<void, Error, PreferenceChanges> {
   const { firebase } = useSession();
   const { currentMember } = useMemberDirectory();
-  return useAction((changes: PreferenceChanges) => savePreferences(firebase, currentMember, changes))
-    .mutate;
+  return useAction((changes: PreferenceChanges) => savePreferences(firebase, currentMember, changes)).mutate;
 }

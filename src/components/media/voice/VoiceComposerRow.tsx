@@ -65,7 +65,9 @@ export function VoiceComposerRow({
       <VoiceNotice error={state.error} stopReason={state.stopReason} onDismiss={() => draft.dismissNotice()} />
       <View style={style}>
         <View style={[style, isActive ? styles.hidden : styles.controls]}>{children}</View>
-        {isActive && <VoiceRecorderBar state={state} onStop={stopRecording} onDiscard={() => void discardRecording()} />}
+        {isActive && (
+          <VoiceRecorderBar state={state} onStop={stopRecording} onDiscard={() => void discardRecording()} />
+        )}
         {state.isHeld && (
           <GlassCard fill="surface" style={styles.lockHint}>
             <Icon name="lock-closed" size={18} tone="link" />
