@@ -57,6 +57,7 @@ test.each([
   'ssoConnections',
   'twoStepSecrets',
   'unknownCollection',
+  'workspaces/w1/members/owner/ssoConfirmations',
   'workspaces/w1/removalRecords',
 ])('no client reads or writes %s', async (collectionName) => {
   const path = `${collectionName}/owner`;
