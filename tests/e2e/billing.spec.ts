@@ -75,7 +75,10 @@ test('cancelled, failed, unconfirmed and interrupted purchases', async ({ team, 
   await page.route(/verifyPurchase/, (route) => route.abort());
   await buyProduct(page, 'Plus yearly');
   await expectText(page, 'Your payment went through');
+  await expectText(page, 'is being confirmed');
+  await expect(getButton(page, /^Buy Plus monthly/)).toBeDisabled();
   await page.unroute(/verifyPurchase/);
+  await expect(getVisibleText(page, 'is being confirmed')).toHaveCount(0);
   await restoreButton.click();
   await expectText(page, 'Purchases restored. This workspace is on Plus.');
   await expect(page.getByTestId('balance-transcriptionSeconds')).toContainText('5 h');

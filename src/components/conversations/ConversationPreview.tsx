@@ -4,8 +4,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getConversationKey, type ConversationSummary } from '@domain/conversations/conversation';
+import { buildMessage } from '@domain/messages/message';
+import { buildMessagePreview } from '@domain/messages/messagePreview';
 import { useHasVoiceDraft } from '@/hooks/media/useHasVoiceDraft';
+import { useStagedFiles } from '@/hooks/media/useStagedFiles';
 import { useDraft } from '@/hooks/messages/useDraft';
+import { usePreviewFormatter } from '@/hooks/messages/usePreviewFormatter';
+import { useUnsentEntries } from '@/hooks/outbox/useOutboxEntries';
 import { formatOngoingCall } from '@/utils/formatCall';
 import { rowStyles } from '../ui/ListRow';
 import { ThemedText } from '../ui/ThemedText';
@@ -15,7 +20,16 @@ export function ConversationPreview({ conversation }: { conversation: Conversati
   const { t } = useTranslation();
   const timelineKey = { ...getConversationKey(conversation), parentId: null };
   const voiceDraftText = useHasVoiceDraft(timelineKey) ? t('voice.message') : '';
-  const draftText = useDraft(timelineKey)?.text.trim() || voiceDraftText;
+  const stagedFileName = useStagedFiles(timelineKey)[0]?.name;
+  const draftText = useDraft(timelineKey)?.text.trim() || (stagedFileName ?? voiceDraftText);
+  const formatPreview = usePreviewFormatter();
+  const unsentMessages = useUnsentEntries(
+    (entry) =>
+      entry.kind === 'message' &&
+      entry.workspaceId === conversation.workspaceId &&
+      entry.conversationId === conversation.id,
+  );
+  const unsent = unsentMessages.find(({ status }) => status !== 'pending') ?? unsentMessages.at(-1);
   const { lastMessage, type, memberCount } = conversation;
   if (conversation.ongoingCall) {
     return (
@@ -24,7 +38,13 @@ export function ConversationPreview({ conversation }: { conversation: Conversati
       </ThemedText>
     );
   }
-  if (draftText !== '') return <PreviewLine isPrefixEmphasized prefix={t('conversations.draft')} text={draftText} />;
+  if (unsent?.kind === 'message') {
+    const text = formatPreview(buildMessagePreview(buildMessage(unsent, unsent.queuedAt)));
+    if (unsent.status !== 'pending')
+      return <PreviewLine prefixTone="error" prefix={t('outbox.notSentPrefix')} text={text} />;
+    if (draftText === '') return <PreviewLine prefixTone="link" prefix={t('outbox.pendingPrefix')} text={text} />;
+  }
+  if (draftText !== '') return <PreviewLine prefixTone="link" prefix={t('conversations.draft')} text={draftText} />;
   if (!lastMessage) return <PreviewLine text={t('conversations.noMessages')} />;
   return <MessagePreviewLine preview={lastMessage} isAuthorImplied={type === 'dm' && memberCount === 2} />;
 }

@@ -14,7 +14,8 @@ import { ThemedText } from '../ui/ThemedText';
 
 interface PreviewLineProps {
   prefix?: string;
-  isPrefixEmphasized?: boolean;
+  /** Emphasizes the prefix. */
+  prefixTone?: 'link' | 'error';
   text: string;
 }
 
@@ -24,13 +25,13 @@ interface MessagePreviewLineProps {
   isAuthorImplied?: boolean;
 }
 
-export function PreviewLine({ prefix, isPrefixEmphasized = false, text }: PreviewLineProps): ReactElement {
+export function PreviewLine({ prefix, prefixTone, text }: PreviewLineProps): ReactElement {
   return (
     <View style={[rowStyles.texts, styles.line]}>
       {prefix !== undefined && (
         <ThemedText
-          variant={isPrefixEmphasized ? 'secondaryStrong' : 'secondary'}
-          tone={isPrefixEmphasized ? 'link' : 'secondaryText'}
+          variant={prefixTone ? 'secondaryStrong' : 'secondary'}
+          tone={prefixTone ?? 'secondaryText'}
           numberOfLines={1}
           style={styles.prefix}
         >

@@ -60,7 +60,11 @@ export function TimelinePane({
   useEffect(() => (isVisible ? registerVisibleTimeline(timelineKey) : undefined), [isVisible, timelineKey]);
   const rows = useTimelineRows(timelineKey, state, dividerPosition, parent.message);
   const listRef = useRef<MessageListHandle>(null);
-  const { editedMessage, hasEdited, setEditedMessage, editLastMessage } = useMessageEditing(rows, state.hasNewer);
+  const { editedMessage, hasEdited, setEditedMessage, editLastMessage } = useMessageEditing(
+    timelineKey,
+    rows,
+    state.hasNewer,
+  );
   const openMenu = useMessageMenu({
     conversation,
     timelineKey,

@@ -6,6 +6,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Message, TimelineKey } from '@domain/messages/message';
 import { useSession } from '@/context/ServicesContext';
+import { normalizeError } from '@/services/common/normalizeError';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { advanceReadPosition, resetReadPosition } from '@/services/conversations/readStates';
 import { ReadTracker, type StoredReadState } from '@/services/conversations/readTracker';
@@ -53,7 +54,7 @@ export function useReadTracker(
     savePosition.cancel();
     tracker.markUnread(position);
     return resetReadPosition(firebase, timelineKey, userId, position).catch((error: unknown) => {
-      tracker.restoreStoredPosition();
+      if (normalizeError(error).code !== 'change-pending') tracker.restoreStoredPosition();
       throw error;
     });
   };

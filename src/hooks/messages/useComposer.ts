@@ -14,8 +14,10 @@ import {
 } from '@domain/messages/message';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { getDraftKey } from '@/services/messages/draftStore';
 import { createTypingPublisher } from '@/services/messages/typingSignals';
 import { formatStoredText } from '@/utils/formatNames';
+import { useDiscardConfirmation } from '../common/useDiscardConfirmation';
 import { useDraft } from './useDraft';
 import { useMentionResolver } from './useMentionResolver';
 
@@ -47,8 +49,11 @@ export function useComposer({
   const { firebase, drafts, outbox, stagedFiles, userId } = useSession();
   const { membersById } = useMemberDirectory();
   const draft = useDraft(timelineKey);
-  const [editedText, setEditedText] = useState(formatStoredText(editedMessage?.text ?? '', membersById));
-  const [editPickedIds, setEditPickedIds] = useState<string[]>([]);
+  const originalText = formatStoredText(editedMessage?.text ?? '', membersById);
+  const unsavedEdit = drafts.unsavedEdits.get(getDraftKey(timelineKey));
+  const [editedText, setEditedText] = useState(unsavedEdit?.text ?? originalText);
+  const [editPickedIds, setEditPickedIds] = useState(unsavedEdit?.pickedMentionIds ?? []);
+  useDiscardConfirmation(editedMessage !== null && editedText !== originalText, { onDiscard: onEditEnd });
   const pickedIds = editedMessage ? editPickedIds : (draft?.pickedMentionIds ?? []);
   const resolveMentions = useMentionResolver(conversation);
   const [error, setError] = useState<unknown>(null);
@@ -62,6 +67,7 @@ export function useComposer({
     const pickedMentionIds = pickedId === undefined ? pickedIds : [...without(pickedIds, pickedId), pickedId];
     setError(null);
     if (editedMessage) {
+      drafts.unsavedEdits.set(getDraftKey(timelineKey), { message: editedMessage, text, pickedMentionIds });
       setEditPickedIds(pickedMentionIds);
       return setEditedText(text);
     }

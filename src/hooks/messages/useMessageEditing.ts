@@ -2,9 +2,12 @@
 // Which message of a timeline the composer edits.
 
 import { useState } from 'react';
-import { hasEditableText, type Message } from '@domain/messages/message';
+import { hasEditableText, type Message, type TimelineKey } from '@domain/messages/message';
 import { useSession } from '@/context/ServicesContext';
+import { getDraftKey } from '@/services/messages/draftStore';
 import type { ListedMessage } from '@/services/messages/timelineRows';
+import { confirmDiscard } from '../common/useDiscardConfirmation';
+import { useEditedMessage } from '../outbox/useOutboxEntries';
 
 interface MessageEditing {
   editedMessage: Message | null;
@@ -15,17 +18,30 @@ interface MessageEditing {
   editLastMessage: () => void;
 }
 
-export function useMessageEditing(rows: ListedMessage[], hasNewer: boolean): MessageEditing {
-  const { userId } = useSession();
-  const [editedMessage, setEditedMessage] = useState<Message | null>();
+export function useMessageEditing(timelineKey: TimelineKey, rows: ListedMessage[], hasNewer: boolean): MessageEditing {
+  const { drafts, userId } = useSession();
+  const draftKey = getDraftKey(timelineKey);
+  const [selectedMessage, setSelectedMessage] = useState<Message | null | undefined>(
+    drafts.unsavedEdits.get(draftKey)?.message,
+  );
+  const editedMessage = useEditedMessage(selectedMessage ?? null);
+  const replaceEdit = (message: Message | null): void => {
+    drafts.unsavedEdits.delete(draftKey);
+    setSelectedMessage(message);
+  };
+  const setEditedMessage = (message: Message | null): void => {
+    if (message === null || !drafts.unsavedEdits.has(draftKey)) replaceEdit(message);
+    else if (message.id !== editedMessage?.id)
+      void confirmDiscard().then((isConfirmed) => isConfirmed && replaceEdit(message));
+  };
   const editLastMessage = (): void => {
     const lastOwnRow = rows.findLast(({ message }) => message.authorId === userId && message.deletedAt === null);
     if (!hasNewer && lastOwnRow?.status === 'sent' && hasEditableText(lastOwnRow.message))
       setEditedMessage(lastOwnRow.message);
   };
   return {
-    editedMessage: editedMessage ?? null,
-    hasEdited: editedMessage !== undefined,
+    editedMessage,
+    hasEdited: selectedMessage !== undefined,
     setEditedMessage,
     editLastMessage,
   };

@@ -1,9 +1,10 @@
 // ─── useOutboxEntries ────────────────────────────────────────────────────────
 // Views of the outbox. Each renders again only when its own entries change.
 
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { SECOND_MS } from '@domain/common/durations';
 import { buildMessage, type Message, type TimelineKey } from '@domain/messages/message';
 import { useSession } from '@/context/ServicesContext';
 import type { ListedMessage } from '@/services/messages/timelineRows';
@@ -15,11 +16,26 @@ import {
   type UnsentEntry,
 } from '@/services/outbox/outboxEntry';
 
+const PENDING_DISPLAY_DELAY_MS = 2 * SECOND_MS;
+
 export function useOutboxEntries<Entry>(selectEntries: (entries: OutboxEntry[]) => Entry[]): Entry[] {
   return useStore(
     useSession().outbox.store,
     useShallow(({ entries }) => selectEntries(entries)),
   );
+}
+
+/** Omits an entry for its first PENDING_DISPLAY_DELAY_MS, so that Home does not flicker at each sent message. */
+export function useUnsentEntries(isIncluded: (entry: UnsentEntry) => boolean): UnsentEntry[] {
+  const entries = useOutboxEntries((allEntries) => allEntries.filter(isUnsentWork).filter(isIncluded));
+  const [maxQueuedAt, setMaxQueuedAt] = useState(Date.now);
+  const lastQueuedAt = entries.at(-1)?.queuedAt;
+  useEffect(() => {
+    if (lastQueuedAt === undefined) return;
+    const timer = setTimeout(() => setMaxQueuedAt(lastQueuedAt), PENDING_DISPLAY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [lastQueuedAt]);
+  return entries.filter(({ status, queuedAt }) => status !== 'pending' || queuedAt <= maxQueuedAt);
 }
 
 export function useQueuedMessages(timelineKey: TimelineKey): ListedMessage[] {

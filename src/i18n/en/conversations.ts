@@ -23,7 +23,7 @@ export const conversations = {
   favorite: 'Favourite',
   favoriteDescription: 'Keep it at the top of Home',
   favorites: 'Favourites',
-  filters: { all: 'All', unread: 'Unread', threads: 'Threads', saved: 'Saved' },
+  filters: { all: 'All', unread: 'Unread', threads: 'Threads', saved: 'Saved', unsent: 'Unsent' },
   findChannel: 'Find a channel',
   joinChannel: 'Join channel',
   joinPrompt: 'You’re previewing this channel.',

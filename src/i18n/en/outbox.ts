@@ -1,4 +1,5 @@
 export const outbox = {
+  archived: 'This channel is archived.',
   cancelSending: 'Cancel sending',
   changePending: 'Pending. This will be saved as soon as Halyard is connected.',
   discardFilesWarning: 'Its files won’t be sent. Its text goes back to your draft.',
@@ -6,7 +7,6 @@ export const outbox = {
   discardWarning: 'It won’t be sent. This can’t be undone.',
   emptyDescription: 'Messages and changes that are waiting or couldn’t be sent appear here.',
   emptyTitle: 'Everything is sent',
-  filter: 'Unsent',
   noAccess: 'You no longer have access to this conversation.',
   notSentCount_one: '{{count, number}} item wasn’t sent',
   notSentCount_other: '{{count, number}} items weren’t sent',
@@ -20,8 +20,6 @@ export const outbox = {
     deletion: 'Deletion pending',
     savedMessage: 'Change to Saved pending',
   },
-  pendingCount_one: '{{count, number}} item is waiting to be sent',
-  pendingCount_other: '{{count, number}} items are waiting to be sent',
   pendingPrefix: 'Pending:',
   rejected: {
     message: 'Not sent.',
@@ -31,6 +29,7 @@ export const outbox = {
   },
   reminder: 'Reminder for {{time}}',
   review: 'Review',
+  stillTrying: 'Halyard keeps trying.',
   undoChange: 'Keep original',
   unknownConversation: 'Unavailable conversation',
 };

@@ -6,7 +6,7 @@ import { USERS_PATH, type User } from '@domain/auth/user';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getDocumentReference, subscribeToDocument } from '../common/collections';
 import { ACCOUNT_SCOPE, type LiveSource } from '../common/liveQueries';
-import { runRequest } from '../common/requests';
+import { runRequest, runWrite } from '../common/requests';
 
 export function createUserSource(userId: string): LiveSource<User | null> {
   return {
@@ -26,7 +26,7 @@ export function updateUserProfile(
   userId: string,
   changes: Pick<User, 'displayName'>,
 ): Promise<void> {
-  return runRequest(() => updateDoc(getDocumentReference(firebase, USERS_PATH, userId), changes));
+  return runWrite(() => updateDoc(getDocumentReference(firebase, USERS_PATH, userId), changes));
 }
 
 /**

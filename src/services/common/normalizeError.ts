@@ -50,7 +50,7 @@ export function normalizeError(error: unknown): DomainError {
 
 export function isConnectionError(error: unknown): boolean {
   const { code } = normalizeError(error);
-  return code === 'offline' || code === 'unreachable';
+  return code === 'offline' || code === 'unreachable' || code === 'change-pending';
 }
 
 /** Whether the same request can succeed later: the failure was the connection's or the server's. */

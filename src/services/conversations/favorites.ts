@@ -7,7 +7,7 @@ import { getFavoritesPath, type FavoriteConversation } from '@domain/conversatio
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, getDocumentReference, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
-import { runRequest } from '../common/requests';
+import { runWrite } from '../common/requests';
 
 export function createFavoritesSource(workspaceId: string, userId: string): LiveSource<FavoriteConversation[]> {
   return {
@@ -25,5 +25,5 @@ export function saveFavorite(
   isFavorite: boolean,
 ): Promise<void> {
   const reference = getDocumentReference(firebase, getFavoritesPath(workspaceId, userId), conversationId);
-  return runRequest(() => (isFavorite ? setDoc(reference, { id: conversationId }) : deleteDoc(reference)));
+  return runWrite(() => (isFavorite ? setDoc(reference, { id: conversationId }) : deleteDoc(reference)));
 }

@@ -24,7 +24,7 @@ import { getThreadId, getThreadReadStatesPath, type ThreadKey } from '@domain/th
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
-import { runRequest } from '../common/requests';
+import { runRequest, runWrite } from '../common/requests';
 import type { UnreadCandidate } from './unreadCounter';
 
 /** Firestore's limit on the values of a `not-in` filter. */
@@ -74,7 +74,7 @@ export function resetReadPosition(
   userId: string,
   readPosition: number,
 ): Promise<void> {
-  return runRequest(() => setDoc(getReadStateReference(firebase, key, userId), { readPosition }, { merge: true }));
+  return runWrite(() => setDoc(getReadStateReference(firebase, key, userId), { readPosition }, { merge: true }));
 }
 
 /** Counts a timeline's messages after `readPosition` that are not by `ignoredAuthorIds`, up to MAX_UNREAD_COUNT. */

@@ -7,7 +7,7 @@ import type { MemberKey } from '@domain/workspaces/workspace';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
-import { runRequest } from '../common/requests';
+import { runWrite } from '../common/requests';
 
 export function createOwnBlocksSource({ workspaceId, userId }: MemberKey): LiveSource<MemberBlock[]> {
   return {
@@ -39,5 +39,5 @@ export function saveBlock(
 ): Promise<void> {
   const reference = getDocumentReference(firebase, getBlocksPath(workspaceId, userId), blockedUserId);
   const block = { id: blockedUserId, blockedUserId, createdAt: Date.now() };
-  return runRequest(() => (isBlocked ? setDoc(reference, block) : deleteDoc(reference)));
+  return runWrite(() => (isBlocked ? setDoc(reference, block) : deleteDoc(reference)));
 }

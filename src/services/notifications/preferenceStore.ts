@@ -10,7 +10,7 @@ import {
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getDocumentReference, subscribeToDocument } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
-import { runRequest } from '../common/requests';
+import { runWrite } from '../common/requests';
 import type { NotificationOwner } from './notificationStore';
 
 export function createPreferencesSource({
@@ -35,5 +35,5 @@ export function savePreferences(
   changes: PreferenceChanges,
 ): Promise<void> {
   const reference = getDocumentReference(firebase, getNotificationPreferencesPath(workspaceId), userId);
-  return runRequest(() => setDoc(reference, changes, { merge: true }));
+  return runWrite(() => setDoc(reference, changes, { merge: true }));
 }

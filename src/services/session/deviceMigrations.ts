@@ -4,11 +4,15 @@
 // a browser tab with the previous release writes after a run is converted too.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { encodeMentions } from '@domain/messages/encodeMentions';
+import type { MentionTarget } from '@domain/messages/mentions';
+import type { OutgoingMessage } from '@domain/messages/message';
 import {
   buildStorageKey,
   DEVICE_FORMAT_VERSION,
   isObsoleteCacheKey,
   parseStorageKey,
+  parseStoredJson,
   type StorageKeyParts,
 } from '../common/userStorage';
 
@@ -18,25 +22,33 @@ interface DurableRecord {
   value: unknown;
 }
 
-type DeviceMigration = (record: DurableRecord) => DurableRecord;
+/** `members` are those of the obsolete caches. */
+type DeviceMigration = (record: DurableRecord, members: MentionTarget[]) => DurableRecord;
 
-/** Format 1 had one queue for messages and one for uploads. */
-function mergeQueuesIntoOutbox({ key, value }: DurableRecord): DurableRecord {
+/** Format 1 had one queue for messages and one for uploads, and stored a mention as `@name`. */
+function mergeQueuesIntoOutbox({ key, value }: DurableRecord, members: MentionTarget[]): DurableRecord {
   const [, queueName, messageId] = /^(queue|upload):(.+)$/.exec(key) ?? [];
   if (!queueName) return { key, value };
   // A rejected message is sent again, since the current rules refuse every message of a format 1 app.
-  const { isDraft, isRejected, ...message } = value as Record<string, unknown>;
+  const { isDraft, isRejected, ...message } = value as OutgoingMessage & Record<string, unknown>;
+  const { text, mentions } = message.content;
+  const targets = mentions.flatMap((mentionId) => members.find(({ userId }) => userId === mentionId) ?? []);
+  const content = { ...message.content, text: encodeMentions(text, targets).text };
   const state = { status: isDraft ? 'draft' : 'pending', error: null, isUploaded: queueName === 'queue' };
   return {
     key: `outbox:${messageId}`,
-    value: { kind: 'message', files: {}, incompleteIds: [], isCorrected: false, ...message, ...state },
+    value: { kind: 'message', files: {}, incompleteIds: [], isCorrected: false, ...message, content, ...state },
   };
 }
 
 /** The migration at index N converts format N + 1 to format N + 2. It returns a record that it does not know as is. */
 const DEVICE_MIGRATIONS: DeviceMigration[] = [mergeQueuesIntoOutbox];
 
-async function migrateValue(storageKey: string, { formatVersion, userId, key }: StorageKeyParts): Promise<void> {
+async function migrateValue(
+  storageKey: string,
+  { formatVersion, userId, key }: StorageKeyParts,
+  members: MentionTarget[],
+): Promise<void> {
   const text = await AsyncStorage.getItem(storageKey);
   // Another browser tab has converted it.
   if (text === null) return;
@@ -44,7 +56,7 @@ async function migrateValue(storageKey: string, { formatVersion, userId, key }: 
     await AsyncStorage.setItem(buildStorageKey(null, key), text);
   } else {
     const record = DEVICE_MIGRATIONS.slice(formatVersion - 1).reduce<DurableRecord>(
-      (previous, migrateRecord) => migrateRecord(previous),
+      (previous, migrateRecord) => migrateRecord(previous, members),
       { key, value: JSON.parse(text) },
     );
     await AsyncStorage.setItem(buildStorageKey(userId, record.key), JSON.stringify(record.value));
@@ -52,16 +64,26 @@ async function migrateValue(storageKey: string, { formatVersion, userId, key }: 
   await AsyncStorage.removeItem(storageKey);
 }
 
+async function readCachedMembers(cacheKeys: string[]): Promise<MentionTarget[]> {
+  const texts = await Promise.all(
+    cacheKeys.filter((key) => key.endsWith(':members')).map((key) => AsyncStorage.getItem(key).catch(() => null)),
+  );
+  return texts.flatMap((text) => (parseStoredJson(text) as { value?: MentionTarget[] } | null)?.value ?? []);
+}
+
 /** Must finish before anything reads the device's storage. A value that cannot be converted stays, and is reported. */
 export async function migrateDeviceStorage(reportError: (error: unknown) => void): Promise<void> {
   const storageKeys = await AsyncStorage.getAllKeys();
   const obsoleteKeys = storageKeys.filter(isObsoleteCacheKey);
+  const members = await readCachedMembers(obsoleteKeys);
   // First, since a value exists twice while it is converted.
   if (obsoleteKeys.length > 0) await AsyncStorage.multiRemove(obsoleteKeys);
   for (const storageKey of storageKeys) {
     const parts = parseStorageKey(storageKey);
     if (!parts || parts.isCache || parts.formatVersion >= DEVICE_FORMAT_VERSION) continue;
     // The cause is omitted, since a syntax error quotes the stored text.
-    await migrateValue(storageKey, parts).catch(() => reportError(new Error(`Cannot migrate key ${storageKey}`)));
+    await migrateValue(storageKey, parts, members).catch(() =>
+      reportError(new Error(`Cannot migrate key ${storageKey}`)),
+    );
   }
 }

@@ -8,7 +8,7 @@ import type { Member } from '@domain/workspaces/workspace';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
-import { callFunction, runRequest } from '../common/requests';
+import { callFunction, runWrite } from '../common/requests';
 
 export const TASK_FILTERS = ['mine', 'assigned', 'done'] as const;
 export const INITIAL_TASK_LIMIT = 40;
@@ -63,7 +63,7 @@ export function setTaskStatus(firebase: FirebaseClient, userId: string, task: Ta
     status === 'done'
       ? { completedAt: serverTimestamp(), completerId: userId }
       : { completedAt: null, completerId: null };
-  return runRequest(() =>
+  return runWrite(() =>
     updateDoc(getDocumentReference(firebase, getTasksPath(task.workspaceId), task.id), { status, ...completion }),
   );
 }

@@ -49,3 +49,16 @@ test('a value that a tab with the previous release writes later is converted at 
   await migrateDeviceStorage(reportError);
   expect(Object.values(await listDurableValues())).toEqual([{ text: 'Draft' }, { text: 'Later' }]);
 });
+
+test('a mention in a queued message gets its token', async () => {
+  const members = [
+    { userId: 'bo', displayName: 'Bo Kim' },
+    { userId: 'cy', displayName: 'Cy Lee' },
+  ];
+  await AsyncStorage.multiSet([
+    ['halyard:v1:u1:cache:w1:members', JSON.stringify({ savedAt: 1, value: members })],
+    ['halyard:v1:u1:durable:queue:m1', JSON.stringify({ content: { text: '@Bo Kim, not @Cy Lee', mentions: ['bo'] } })],
+  ]);
+  await migrateDeviceStorage(reportError);
+  expect((await listDurableValues())['outbox:m1'].content).toEqual({ text: '<@bo>, not @Cy Lee', mentions: ['bo'] });
+});

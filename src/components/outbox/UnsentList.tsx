@@ -1,0 +1,113 @@
+// ─── UnsentList ──────────────────────────────────────────────────────────────
+// Home's list of the outbox. It also reaches the entries of a conversation that is archived or no longer readable.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useConversationList, useMemberDirectory } from '@/context/WorkspaceContext';
+import { copyToClipboard } from '@/hooks/common/copyToClipboard';
+import { useOpenConversation } from '@/hooks/conversations/useOpenConversation';
+import { useEntryActions } from '@/hooks/outbox/useEntryActions';
+import { useOpenThread } from '@/hooks/threads/useOpenThread';
+import { getEntryError, type UnsentEntry } from '@/services/outbox/outboxEntry';
+import { radii, spacing } from '@/theme/tokens';
+import { formatDateTime, formatListTime } from '@/utils/formatDate';
+import { formatError } from '@/utils/formatError';
+import { formatConversationTitle, formatStoredText } from '@/utils/formatNames';
+import { Button } from '../ui/Button';
+import { CardList } from '../ui/CardList';
+import { ErrorText } from '../ui/ErrorText';
+import { GlassCard } from '../ui/GlassCard';
+import { ThemedText } from '../ui/ThemedText';
+
+function UnsentCard({ entry }: { entry: UnsentEntry }): ReactElement {
+  const { t } = useTranslation();
+  const { membersById, currentMember } = useMemberDirectory();
+  const { retryEntry, discardEntry } = useEntryActions();
+  const openConversation = useOpenConversation();
+  const openThread = useOpenThread();
+  const { workspaceId, conversationId, parentId } =
+    entry.kind === 'savedMessage' ? { ...entry.saved, parentId: null } : entry;
+  const conversation = useConversationList().conversations.find(({ id }) => id === conversationId);
+  const text = 'content' in entry ? formatStoredText(entry.content.text, membersById) : '';
+  const attachments = entry.kind === 'message' ? entry.content.attachments : [];
+  const remindAt = entry.kind === 'savedMessage' && !entry.isRemoved ? entry.saved.remindAt : null;
+
+  const formatReason = (): string => {
+    if (!conversation) return t('outbox.noAccess');
+    if (conversation.archivedAt !== null) return t('outbox.archived');
+    return entry.error ? formatError(getEntryError(entry)) : t('outbox.stillTrying');
+  };
+  const renderAction = (label: string, onPress: () => unknown): ReactElement => (
+    <Button isCompact variant="text" label={label} onPress={() => void onPress()} />
+  );
+
+  return (
+    <GlassCard testID="unsent-card" style={styles.card}>
+      <View style={styles.header}>
+        <ThemedText variant="bodyStrong" numberOfLines={1} style={styles.title}>
+          {conversation
+            ? formatConversationTitle(conversation, membersById, currentMember.userId)
+            : t('outbox.unknownConversation')}
+        </ThemedText>
+        <ThemedText variant="caption" tone="secondaryText">
+          {formatListTime(entry.queuedAt)}
+        </ThemedText>
+      </View>
+      {text !== '' && <ThemedText numberOfLines={6}>{text}</ThemedText>}
+      {attachments.map(({ id, kind, name }) => (
+        <ThemedText key={id} variant="secondary" numberOfLines={1}>
+          {kind === 'voice' ? t('voice.message') : name}
+        </ThemedText>
+      ))}
+      {remindAt !== null && <ThemedText>{t('outbox.reminder', { time: formatDateTime(remindAt) })}</ThemedText>}
+      {entry.status === 'pending' ? (
+        <ThemedText variant="secondary" tone="secondaryText">
+          {t(`outbox.pending.${entry.kind}`)}
+        </ThemedText>
+      ) : (
+        <ErrorText text={`${t(`outbox.rejected.${entry.kind}`)} ${formatReason()}`} />
+      )}
+      <View style={styles.actions}>
+        {conversation &&
+          renderAction(t('outbox.open'), () =>
+            parentId === null ? openConversation(conversation) : openThread({ workspaceId, conversationId, parentId }),
+          )}
+        {text !== '' && renderAction(t('messages.copyText'), () => copyToClipboard(text))}
+        {(entry.kind === 'message' || entry.status === 'rejected') &&
+          renderAction(t('common.discard'), () => discardEntry(entry))}
+        {entry.status !== 'pending' && renderAction(t('media.retry'), () => retryEntry(entry))}
+      </View>
+    </GlassCard>
+  );
+}
+
+export function UnsentList({ entries }: { entries: UnsentEntry[] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <CardList
+      items={entries}
+      error={undefined}
+      emptyState={{
+        icon: 'checkmark-done-outline',
+        title: t('outbox.emptyTitle'),
+        description: t('outbox.emptyDescription'),
+      }}
+      getKey={({ id }) => id}
+      renderCard={(entry) => <UnsentCard entry={entry} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.tiny, paddingHorizontal: spacing.medium, paddingTop: spacing.medium, borderRadius: radii.large },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  title: { flex: 1 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.medium,
+    minHeight: spacing.small,
+  },
+});
