@@ -344,11 +344,17 @@ service cloud.firestore {
               && get(/databases/$(database)/documents/workspaces/$(workspaceId)/conversations/$(conversationId)/messages/$(id)).data.parentId == null;
           }
 
+          function listRequiredFields() {
+            return [
+              'kind', 'origin', 'conversationId', 'authorId', 'parentId', 'text', 'quotedId', 'mentions',
+              'attachmentIds', 'attachments', 'reactions', 'createdAt', 'updatedAt', 'editedAt', 'deletedAt'
+            ];
+          }
+
           function isNewMessage(message) {
-            return hasExactKeys([
-                'conversationId', 'authorId', 'parentId', 'text', 'quotedId', 'mentions', 'attachmentIds',
-                'attachments', 'reactions', 'createdAt', 'updatedAt', 'editedAt', 'deletedAt'
-              ])
+            return hasExactKeys(listRequiredFields())
+              && message.kind == 'text'
+              && message.origin == 'user'
               && hasValidContent(message)
               && message.conversationId == conversationId
               && (message.parentId == null || isTopLevelMessage(message.parentId))
@@ -359,17 +365,22 @@ service cloud.firestore {
               && message.deletedAt == null;
           }
 
+          // Restates `isEditable` of domain/messages/messageKinds.ts. tests/rules/messages.kinds.test.ts keeps them equal.
           function isEdit(message) {
             return changesOnly(['text', 'mentions', 'editedAt', 'updatedAt'])
               && hasValidContent(message)
-              && !('call' in message)
-              && !('forwardedAuthorId' in message)
-              && !('notesCallId' in message)
+              && message.kind == 'text'
+              && message.origin in ['user', 'import']
               && message.editedAt == request.time;
           }
 
+          // Leaves only the common fields, whatever the kind was.
           function isDeletion(message) {
-            return changesOnly(['text', 'quotedId', 'mentions', 'attachmentIds', 'attachments', 'deletedAt', 'updatedAt'])
+            let keptFields = ['origin', 'conversationId', 'authorId', 'parentId', 'createdAt', 'editedAt', 'replyCount', 'tasks'];
+            return message.keys().hasOnly(listRequiredFields().concat(keptFields))
+              && !message.diff(resource.data).affectedKeys().hasAny(keptFields)
+              && message.kind == 'deleted'
+              && message.reactions == {}
               && message.text == ''
               && message.quotedId == null
               && message.mentions == []

@@ -111,7 +111,8 @@ export class LocalBackend {
         authorId: seed.authorId,
         content: EMPTY_MESSAGE_CONTENT,
       };
-      return { ...buildMessage(outgoing, seed.createdAt ?? FieldValue.serverTimestamp()), ...seed };
+      const message = buildMessage(outgoing, seed.createdAt ?? FieldValue.serverTimestamp());
+      return { ...message, ...(seed.deletedAt && { kind: 'deleted' }), ...seed } as Message;
     });
     for (const batchMessages of chunk(messages, BATCH_SIZE)) {
       const batch = firestore.batch();

@@ -45,6 +45,6 @@ export function getCallResult(
 }
 
 /** Whether `message`, or its preview, is the card of a call that `userId` joined. Such a card is never unread. */
-export function isAttendedCallCard(message: { authorId: string; call?: CallOutcome }, userId: string): boolean {
-  return message.call?.participantIds.includes(userId) === true;
+export function isAttendedCallCard(message: { kind: string; call?: CallOutcome }, userId: string): boolean {
+  return message.kind === 'call' && message.call?.participantIds.includes(userId) === true;
 }

@@ -2,10 +2,11 @@
 // Channels and DMs, their list summaries, and each member's membership and read position.
 
 import { z } from 'zod';
-import type { CallOutcome, OngoingCall } from '../calls/callSummaries';
+import type { OngoingCall } from '../calls/callSummaries';
 import type { CollectionPath } from '../common/documents';
 import { createLineSchema } from '../common/validation';
 import type { FileSummary } from '../media/fileSummary';
+import type { MessageOrigin, PreviewKindFields } from '../messages/messageKinds';
 import { getMembersPath, WORKSPACES_PATH } from '../workspaces/workspace';
 
 export const GENERAL_CHANNEL_ID = 'general';
@@ -38,12 +39,12 @@ export interface Conversation {
   lastMemberId?: string;
 }
 
-export interface MessagePreview {
+export type MessagePreview = {
   authorId: string;
+  origin: MessageOrigin;
   text: string;
-  call?: CallOutcome;
   files?: FileSummary;
-}
+} & PreviewKindFields;
 
 /** What lists show of a conversation. `memberIds` is empty for a public channel, whose list can be long. */
 export interface ConversationSummary extends Conversation {
@@ -52,6 +53,8 @@ export interface ConversationSummary extends Conversation {
   lastMessageAt: number | null;
   /** The time of the latest edit or deletion, which tells clients that their cached copy is stale. */
   lastEditedAt: number | null;
+  /** `createdAt` of the newest imported message. */
+  lastImportedAt?: number;
   ongoingCall?: OngoingCall;
   /** `createdAt` of the latest call's card. */
   lastCallAt?: number;

@@ -2,13 +2,13 @@
 // A message, the part of it that its author supplies, and the order of messages.
 
 import { z } from 'zod';
-import type { CallOutcome } from '../calls/callSummaries';
 import type { CollectionPath } from '../common/documents';
 import { trimBlankLines } from '../common/text';
 import { getConversationsPath, type ConversationKey } from '../conversations/conversation';
 import type { MessageAttachment } from '../media/attachment';
 import type { TaskSummary } from '../tasks/taskSummary';
 import type { LinkPreview } from './linkPreview';
+import type { MessageKind, MessageKindFields, MessageOrigin } from './messageKinds';
 
 export const MAX_MESSAGE_LENGTH = 4000;
 
@@ -27,25 +27,15 @@ export interface MessagePosition {
   createdAt: number;
 }
 
-export interface Message extends MessageContent, MessagePosition {
+/** The fields of every kind, and the only ones that a deleted message has. */
+interface CommonMessageFields extends MessageContent, MessagePosition {
   conversationId: string;
   authorId: string;
+  origin: MessageOrigin;
   parentId: string | null;
   reactions: Record<string, string[]>;
   /** Written by a function once the message has a thread. Deleted replies do not count. */
   replyCount?: number;
-  /** Written by a function on the card of a finished call, which has no text. */
-  call?: CallOutcome;
-  /** Written by a function on a forwarded copy: the author of the original. */
-  forwardedAuthorId?: string;
-  /** Written by a function on the card of a call's notes, whose `text` is an excerpt of them. */
-  notesCallId?: string;
-  /** Written by a function, together with `pinnedAt`, while the message is pinned. */
-  pinnedById?: string;
-  pinnedAt?: number;
-  /** Written by functions, together with `removedCardUrls`, once a link has a preview or its card is removed. */
-  linkPreviews?: LinkPreview[];
-  removedCardUrls?: string[];
   /** Written by a function: the tasks that were made from the message, oldest first. */
   tasks?: TaskSummary[];
   /** Server time of the latest write by anyone. Clients synchronize by it, so every write must set it. */
@@ -53,6 +43,26 @@ export interface Message extends MessageContent, MessagePosition {
   editedAt: number | null;
   deletedAt: number | null;
 }
+
+/** What functions add to an undeleted message. */
+interface MessageAnnotations {
+  /** Present, together with `pinnedAt`, while the message is pinned. */
+  pinnedById?: string;
+  pinnedAt?: number;
+  /** Present, together with `removedCardUrls`, once a link has a preview or its card is removed. */
+  linkPreviews?: LinkPreview[];
+  removedCardUrls?: string[];
+}
+
+export type Message<Kind extends MessageKind = MessageKind> = CommonMessageFields &
+  MessageAnnotations &
+  Extract<MessageKindFields, { kind: Kind }>;
+
+type FieldName<Fields> = Fields extends unknown ? keyof Fields : never;
+type ErasedFieldName = Exclude<FieldName<MessageKindFields | MessageAnnotations>, 'kind'>;
+
+type DeletionChanges<Sentinel> = Pick<Message<'deleted'>, keyof MessageContent | 'kind' | 'reactions'> &
+  Record<ErasedFieldName | 'deletedAt' | 'updatedAt', Sentinel>;
 
 /** Identifies a message list: a conversation's top level when `parentId` is null, otherwise one thread. */
 export interface TimelineKey extends ConversationKey {
@@ -88,23 +98,20 @@ export function getMessageLocation(workspaceId: string, { conversationId, parent
   return { workspaceId, conversationId, parentId, messageId: id };
 }
 
-/** False for the messages whose content a function wrote: a forwarded copy, and the card of a call or its notes. */
-export function hasEditableText({ call, forwardedAuthorId, notesCallId }: Message): boolean {
-  return call === undefined && forwardedAuthorId === undefined && notesCallId === undefined;
-}
-
 /** The text of a message with files, which may be empty. */
 export const captionSchema = z.string().overwrite(trimBlankLines).max(MAX_MESSAGE_LENGTH, 'message-length');
 export const messageTextSchema = captionSchema.regex(/[^\s\p{Cf}]/u, 'message-blank');
 
-/** Builds the document of a new message. `time` is epoch milliseconds or an SDK's server timestamp. */
+/** Builds the document of a user's new message. `time` is epoch milliseconds or an SDK's server timestamp. */
 export function buildMessage<Time>(
   { id, conversationId, authorId, parentId, content }: OutgoingMessage,
   time: Time,
-): Omit<Message, 'createdAt' | 'updatedAt'> & { createdAt: Time; updatedAt: Time } {
+): Omit<Message<'text'>, 'createdAt' | 'updatedAt'> & { createdAt: Time; updatedAt: Time } {
   return {
     ...content,
     id,
+    kind: 'text',
+    origin: 'user',
     conversationId,
     authorId,
     parentId,
@@ -113,6 +120,27 @@ export function buildMessage<Time>(
     updatedAt: time,
     editedAt: null,
     deletedAt: null,
+  };
+}
+
+/** The update that leaves only the common fields. The parameters are an SDK's `FieldValue` sentinels. */
+export function buildDeletionChanges<Sentinel>(
+  serverTime: Sentinel,
+  fieldDeletion: Sentinel,
+): DeletionChanges<Sentinel> {
+  return {
+    ...EMPTY_MESSAGE_CONTENT,
+    kind: 'deleted',
+    reactions: {},
+    deletedAt: serverTime,
+    updatedAt: serverTime,
+    forwardedAuthorId: fieldDeletion,
+    call: fieldDeletion,
+    notesCallId: fieldDeletion,
+    pinnedById: fieldDeletion,
+    pinnedAt: fieldDeletion,
+    linkPreviews: fieldDeletion,
+    removedCardUrls: fieldDeletion,
   };
 }
 

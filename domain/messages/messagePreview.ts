@@ -6,14 +6,17 @@ import { summarizeFiles } from '../media/fileSummary';
 import { convertToPlainText } from './convertToPlainText';
 import { truncateStoredText } from './mentions';
 import type { Message } from './message';
+import { getPreviewKindFields } from './messageKinds';
 
 const MAX_PREVIEW_LENGTH = 140;
 
-export function buildMessagePreview({ authorId, text, call, attachments }: Message): MessagePreview {
+export function buildMessagePreview(message: Message): MessagePreview {
+  const { authorId, origin, text, attachments } = message;
   const files = summarizeFiles(attachments);
   return {
     authorId,
-    ...(call && { call }),
+    origin,
+    ...getPreviewKindFields(message),
     text: truncateStoredText(convertToPlainText(text).replace(/\s+/g, ' '), MAX_PREVIEW_LENGTH),
     ...(files && { files }),
   };

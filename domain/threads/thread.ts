@@ -15,6 +15,8 @@ export interface Thread extends ThreadKey {
   parentPreview: MessagePreview | null;
   lastReply: MessagePreview | null;
   lastReplyAt: number | null;
+  /** No imported reply has a later `createdAt`. */
+  lastImportedAt?: number;
   /** By author id: the time of that author's latest reply, for the authors of the most recent replies. */
   recentReplyTimes: Record<string, number>;
   replyCount: number;

@@ -7,10 +7,9 @@ import { handleCallChange } from './calls/callTrigger';
 import { removeFormerMemberConnection, removeRevokedConnections } from './calls/removeLostConnections';
 import { decodeSnapshot } from './common/decodeSnapshot';
 import { defineTrigger, type Trigger } from './common/trigger';
+import { handleMessageWrite } from './derivedData/messageTrigger';
 import { jobDefinitions } from './jobDefinitions';
 import { JOB_LEASE_MS, MAX_JOB_RUN_DURATION_MS, runJob } from './jobs/runJob';
-import { decodeMessageChange } from './messages/messageChange';
-import { handleMessageChange } from './messageTrigger';
 import { isMigrated, MIGRATION_JOB_ID } from './migrations/migrationJob';
 import { finalizeCallNotes, refreshNotesCard } from './notes/notesCard';
 import { removeLostNotifications } from './notifications/removeLostNotifications';
@@ -88,10 +87,8 @@ export const triggers: Record<string, Trigger> = {
     maxInstances: 20,
     // For decoding the images of link previews.
     memory: '1GiB',
-    handleChange: async (dependencies, { params, before, after }) => {
-      const change = decodeMessageChange(params, before && after && { before, after });
-      if (change) await handleMessageChange(dependencies, change);
-    },
+    handleChange: (dependencies, { params, before, after }) =>
+      handleMessageWrite(dependencies, params, decodeSnapshot(before), decodeSnapshot(after)),
   }),
   processCallWrite: defineTrigger({
     document: 'workspaces/{workspaceId}/conversations/{conversationId}/calls/{callId}',

@@ -4,17 +4,16 @@
 import { t } from 'i18next';
 import type { MessagePreview } from '@domain/conversations/conversation';
 import { formatDuration } from '@domain/media/formatMedia';
+import { isKnownMessageKind } from '@domain/messages/messageKinds';
 import { joinTexts } from './bidiText';
 import { formatCallOutcome } from './formatCall';
 import type { MembersById } from './formatNames';
 import { formatExcerpt } from './messageDirection';
 
-export function formatMessagePreview(
-  { text: excerpt, call, files }: MessagePreview,
-  membersById: MembersById,
-  userId: string,
-): string {
-  if (call) return formatCallOutcome(call, userId);
+export function formatMessagePreview(preview: MessagePreview, membersById: MembersById, userId: string): string {
+  if (preview.kind === 'call') return formatCallOutcome(preview.call, userId);
+  if (!isKnownMessageKind(preview.kind)) return t('messages.unsupported');
+  const { text: excerpt, files } = preview;
   const text = formatExcerpt(excerpt, membersById);
   if (!files) return text;
   const { kind, count, name, durationSec } = files;

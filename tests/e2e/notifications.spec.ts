@@ -134,7 +134,7 @@ test('the list pages and marks all read, and preferences are saved', async ({
       type: 'reply',
       userId: bo.userId,
       actorId: ana.userId,
-      preview: { authorId: ana.userId, text: `Reply ${index}` },
+      preview: { kind: 'text', origin: 'user', authorId: ana.userId, text: `Reply ${index}` },
       read: false,
       createdAt: new Date(index * 1000),
     });

@@ -1,6 +1,6 @@
 import { getSummariesPath } from '@domain/conversations/conversation';
 import { createTeam } from '@dev/seed/team';
-import { handleMessageChange } from '@functions/messageTrigger';
+import { handleMessageChange } from '@functions/derivedData/messageTrigger';
 import { backend, readDocument } from '../support/functions';
 import { writeCreation, writeDeletion, writeEdit } from '../support/messageChanges';
 

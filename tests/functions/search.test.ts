@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { createTeam } from '@dev/seed/team';
-import { handleMessageChange } from '@functions/messageTrigger';
+import { handleMessageChange } from '@functions/derivedData/messageTrigger';
 import { MAX_SCANNED_ENTRY_COUNT } from '@functions/search/entryScanner';
 import { getSearchEntriesPath } from '@functions/search/searchEntry';
 import { replaceSearchEntries, updateSearchEntries } from '@functions/search/searchIndex';

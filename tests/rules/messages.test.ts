@@ -1,6 +1,6 @@
 import { omit } from 'es-toolkit';
-import { serverTimestamp } from 'firebase/firestore';
-import { buildMessage, EMPTY_MESSAGE_CONTENT } from '@domain/messages/message';
+import { deleteField, serverTimestamp } from 'firebase/firestore';
+import { buildDeletionChanges, buildMessage, EMPTY_MESSAGE_CONTENT } from '@domain/messages/message';
 import {
   ARCHIVED_CHANNEL_PATH,
   listCollectionReaders,
@@ -24,7 +24,7 @@ const outgoing = {
 const message = omit(buildMessage(outgoing, serverTimestamp()), ['id']);
 const storedMessage = omit(buildMessage(outgoing, new Date(0)), ['id']);
 const edit = { text: 'Edited', editedAt: serverTimestamp(), updatedAt: serverTimestamp() };
-const deletion = { ...EMPTY_MESSAGE_CONTENT, deletedAt: serverTimestamp(), updatedAt: serverTimestamp() };
+const deletion = buildDeletionChanges(serverTimestamp(), deleteField());
 
 test('messages are read as their conversation is', async () => {
   expect(await listCollectionReaders(`${PUBLIC_CHANNEL_PATH}/messages`)).toEqual(WORKSPACE_MEMBERS);
@@ -118,5 +118,7 @@ test('a repeated send cannot overwrite the stored message', async () => {
 
 test('a deletion erases the text and is final', async () => {
   expect(await listUpdaters(MESSAGE_PATH, storedMessage, { ...deletion, text: 'Hello' })).toEqual([]);
-  expect(await listUpdaters(MESSAGE_PATH, { ...storedMessage, ...deletion }, edit)).toEqual([]);
+  expect(
+    await listUpdaters(MESSAGE_PATH, { ...storedMessage, kind: 'deleted', text: '', deletedAt: new Date(1) }, edit),
+  ).toEqual([]);
 });

@@ -45,7 +45,12 @@ test('a block denies messages, edits and typing signals in the DM, and still all
     await listCreators(messagePath, message),
     await listUpdaters(messagePath, message, { text: 'Edited', editedAt: updatedAt, updatedAt }),
     await listCreators(`${DM_PATH}/typingSignals/owner`, { parentId: null, updatedAt }),
-    await listUpdaters(messagePath, message, { ...EMPTY_MESSAGE_CONTENT, deletedAt: updatedAt, updatedAt }),
+    await listUpdaters(messagePath, message, {
+      ...EMPTY_MESSAGE_CONTENT,
+      kind: 'deleted',
+      deletedAt: updatedAt,
+      updatedAt,
+    }),
   ];
 
   await writeDocuments({

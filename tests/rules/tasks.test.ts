@@ -55,6 +55,8 @@ test('no client creates, deletes, reassigns or edits a task', async () => {
 test('no client writes the tasks of a message', async () => {
   const path = `${PUBLIC_CHANNEL_PATH}/messages/m1`;
   const message = {
+    kind: 'text',
+    origin: 'user',
     authorId: 'owner',
     text: 'Hello',
     quotedId: null,

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { countUnreadMessages } from '@/services/conversations/readStates';
-import { listAllowedActors, PRIVATE_CHANNEL_PATH } from '../support/rules';
+import { isAllowed, listAllowedActors, PRIVATE_CHANNEL_PATH, writeDocuments } from '../support/rules';
 
 jest.mock('@/services/common/requests', () => ({ runRequest: (startRequest) => startRequest() }));
 
@@ -20,4 +20,22 @@ test.each([1, 10, 11])('only a reader counts unread messages, without those of %
   }, MESSAGES_BY_PATH);
   expect(actors).toEqual(['owner']);
   expect(counts).toEqual([AUTHOR_IDS.length - ignoredCount]);
+});
+
+test('imported messages are not counted, and do not hide the unread ones after them', async () => {
+  const origins = ['user', ...Array(150).fill('import'), 'app', 'system', 'import'];
+  await writeDocuments(
+    Object.fromEntries(
+      origins.map((origin, index) => [
+        `${PRIVATE_CHANNEL_PATH}/messages/reply${index}`,
+        { origin, authorId: 'member', parentId: 'parent', deletedAt: null, createdAt: new Date(index + 1) },
+      ]),
+    ),
+  );
+  const threadKey = { ...TIMELINE_KEY, parentId: 'parent' };
+  let unreadCount;
+  await isAllowed('owner', async (firestore) => {
+    unreadCount = await countUnreadMessages({ firestore }, threadKey, ['owner'], 0, origins.length);
+  });
+  expect(unreadCount).toBe(3);
 });

@@ -36,7 +36,7 @@ defineTour('long and right-to-left text in conversations', async ({ backend, tea
   });
   await postMessage(longChannel, max, LONG_CHANNEL_NAME, { parentId: pinned.id });
   await postMessage(longChannel, ana, `- \`${LONG_CHANNEL_NAME}\``, { quotedId: pinned.id });
-  await postMessage(longChannel, ana, 'Agreed', { forwardedAuthorId: max.userId });
+  await postMessage(longChannel, ana, 'Agreed', { kind: 'forward', forwardedAuthorId: max.userId });
   const parent = await postMessage(arabicChannel, layla, `<@${ana.userId}> هل يعمل \`build()\` الآن؟`, {
     mentions: [ana.userId],
   });

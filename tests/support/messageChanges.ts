@@ -3,7 +3,7 @@
 
 import { FieldValue } from 'firebase-admin/firestore';
 import type { ConversationKey } from '@domain/conversations/conversation';
-import { EMPTY_MESSAGE_CONTENT, getMessagesPath } from '@domain/messages/message';
+import { buildDeletionChanges, getMessagesPath } from '@domain/messages/message';
 import type { LocalBackend, MessageSeed } from '@dev/seed/localBackend';
 import type { MessageChange } from '@functions/messages/messageChange';
 
@@ -29,5 +29,5 @@ export function writeEdit(backend: LocalBackend, previous: MessageChange, change
 }
 
 export function writeDeletion(backend: LocalBackend, previous: MessageChange) {
-  return writeUpdate(backend, previous, { ...EMPTY_MESSAGE_CONTENT, deletedAt: FieldValue.serverTimestamp() });
+  return writeUpdate(backend, previous, buildDeletionChanges(FieldValue.serverTimestamp(), FieldValue.delete()));
 }

@@ -5,13 +5,14 @@
 import { isEqual } from 'es-toolkit';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { getCallKey, isUserInCall, type Call, type CallKey } from '@domain/calls/call';
-import type { CallOutcome, OngoingCall } from '@domain/calls/callSummaries';
+import type { OngoingCall } from '@domain/calls/callSummaries';
 import { getDocumentConverter } from '@domain/common/documents';
 import { SECOND_MS } from '@domain/common/durations';
-import { buildMessage, EMPTY_MESSAGE_CONTENT, getMessagesPath } from '@domain/messages/message';
-import { getCollection, requireData } from '../common/collections';
+import { EMPTY_MESSAGE_CONTENT } from '@domain/messages/message';
+import { requireData } from '../common/collections';
 import { retryOnConflict } from '../common/optimisticWrites';
 import { getSummaryReference } from '../conversations/conversationStore';
+import { insertMessage } from '../messages/messageWrites';
 import { getCallReference } from './callAccess';
 import { getHeartbeatReference } from './callHeartbeats';
 
@@ -23,11 +24,24 @@ function summarizeOngoingCall({ id, kind, callerId, connections, ringingUserIds,
 function writeCallCard(firestore: Firestore, transaction: Transaction, call: Call, endedAt: number): void {
   const { kind, answeredAt, participantIds, declinedUserIds } = call;
   const durationSec = answeredAt === null ? null : Math.round((endedAt - answeredAt) / SECOND_MS);
-  const outgoing = { ...call, parentId: null, authorId: call.callerId, content: EMPTY_MESSAGE_CONTENT };
-  transaction.set(getCollection(firestore, getMessagesPath(call)).doc(call.id), {
-    ...buildMessage(outgoing, FieldValue.serverTimestamp()),
-    call: { kind, durationSec, participantIds, ...(declinedUserIds && { declinedUserIds }) } satisfies CallOutcome,
-  });
+  insertMessage(
+    firestore,
+    transaction,
+    {
+      ...getCallKey(call),
+      id: call.id,
+      parentId: null,
+      authorId: call.callerId,
+      origin: 'system',
+      kindFields: {
+        kind: 'call',
+        call: { kind, durationSec, participantIds, ...(declinedUserIds && { declinedUserIds }) },
+      },
+      content: EMPTY_MESSAGE_CONTENT,
+    },
+    // Members know the call's id, and a message under it must not keep the call from ending.
+    { shouldOverwrite: true },
+  );
 }
 
 /** Adds writes that commit only together with `call`. It must not read. */

@@ -8,6 +8,7 @@ import { extractLinks } from '@domain/messages/extractLinks';
 import { listLinkCards } from '@domain/messages/linkCards';
 import { getLinkImagesPath, type LinkImage, type LinkPreview } from '@domain/messages/linkPreview';
 import type { Message, MessageKey } from '@domain/messages/message';
+import { getMessagePolicy } from '@domain/messages/messageKinds';
 import type { CallableHandler } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import { hashText } from '../common/crypto';
@@ -22,6 +23,7 @@ function listUrls({ text }: Message): string[] {
 }
 
 function listPreviewUrls(message: Message): string[] {
+  if (!getMessagePolicy(message).hasLinkPreviews) return [];
   return listLinkCards(listUrls(message), message.removedCardUrls)
     .filter(({ type }) => type === 'web')
     .map(({ url }) => url);
@@ -31,12 +33,15 @@ function buildPreview({ imageDataUrl, ...fields }: FetchedPage): LinkPreview {
   return { ...fields, imageId: imageDataUrl ? hashText(imageDataUrl) : null };
 }
 
+function listImageIds(previews: LinkPreview[]): string[] {
+  return compact(previews.map(({ imageId }) => imageId));
+}
+
 function writeImages(
   transaction: Transaction,
   images: CollectionReference<LinkImage>,
   { previous, next, newPages }: { previous: LinkPreview[]; next: LinkPreview[]; newPages: FetchedPage[] },
 ): void {
-  const listImageIds = (previews: LinkPreview[]): string[] => compact(previews.map(({ imageId }) => imageId));
   const nextIds = listImageIds(next);
   for (const id of difference(listImageIds(previous), nextIds)) transaction.delete(images.doc(id));
   for (const dataUrl of compact(newPages.map(({ imageDataUrl }) => imageDataUrl))) {
@@ -56,7 +61,7 @@ function writeLinkFields(
   const newPreviews = newPages.map(buildPreview);
   return firestore.runTransaction(async (transaction) => {
     const message = (await transaction.get(reference)).data();
-    if (!message) return;
+    if (message?.deletedAt !== null) return;
     const stored = { linkPreviews: message.linkPreviews ?? [], removedCardUrls: message.removedCardUrls ?? [] };
     const removedCardUrls = intersection(union(stored.removedCardUrls, newRemovedUrls), listUrls(message));
     const linkPreviews = listPreviewUrls({ ...message, removedCardUrls }).flatMap(
@@ -69,11 +74,15 @@ function writeLinkFields(
 }
 
 export async function updateLinkPreviews(dependencies: Dependencies, change: MessageChange): Promise<void> {
-  const { after, workspaceId, conversationId } = change;
-  const hasLinkFields = after.linkPreviews !== undefined;
-  if (!isAuthorChange(change) || (!hasLinkFields && listPreviewUrls(after).length === 0)) return;
-
   const { firestore } = dependencies;
+  const { before, after, workspaceId, conversationId } = change;
+  if (after.deletedAt !== null) {
+    const images = getCollection(firestore, getLinkImagesPath(change, after.id));
+    await Promise.all(listImageIds(before?.linkPreviews ?? []).map((id) => images.doc(id).delete()));
+    return;
+  }
+  if (!isAuthorChange(change) || (after.linkPreviews === undefined && listUrls(after).length === 0)) return;
+
   const key = { workspaceId, conversationId, messageId: after.id };
   const message = (await getMessageReference(firestore, key).get()).data();
   if (!message) return;

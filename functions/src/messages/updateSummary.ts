@@ -2,6 +2,8 @@
 // Keeps a conversation summary's preview and times equal to its current messages.
 
 import { isEqual } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { ConversationKey, ConversationSummary } from '@domain/conversations/conversation';
 import { getMessagesPath } from '@domain/messages/message';
 import { buildMessagePreview } from '@domain/messages/messagePreview';
 import { getCollection } from '../common/collections';
@@ -9,12 +11,14 @@ import type { Dependencies } from '../common/dependencies';
 import { getSummaryReference } from '../conversations/conversationStore';
 import { isAuthorChange, type MessageChange } from './messageChange';
 
-export async function updateSummary({ firestore }: Dependencies, change: MessageChange): Promise<void> {
-  const editedAt = change.after.deletedAt ?? change.after.editedAt;
-  if (!isAuthorChange(change) || (change.after.parentId !== null && editedAt === null)) return;
-
-  const summaryReference = getSummaryReference(firestore, change);
-  const newestQuery = getCollection(firestore, getMessagesPath(change))
+/** `lastEditedAt` and `lastImportedAt` only move the stored times forward. */
+export async function rebuildSummary(
+  firestore: Firestore,
+  key: ConversationKey,
+  { lastEditedAt, lastImportedAt }: Partial<Pick<ConversationSummary, 'lastEditedAt' | 'lastImportedAt'>>,
+): Promise<void> {
+  const summaryReference = getSummaryReference(firestore, key);
+  const newestQuery = getCollection(firestore, getMessagesPath(key))
     .where('parentId', '==', null)
     .where('deletedAt', '==', null)
     .orderBy('createdAt', 'desc')
@@ -29,8 +33,15 @@ export async function updateSummary({ firestore }: Dependencies, change: Message
       ...summary,
       lastMessage: newest ? buildMessagePreview(newest) : null,
       lastMessageAt: newest?.createdAt ?? null,
-      lastEditedAt: editedAt === null ? summary.lastEditedAt : Math.max(editedAt, summary.lastEditedAt ?? 0),
+      ...(lastEditedAt && { lastEditedAt: Math.max(lastEditedAt, summary.lastEditedAt ?? 0) }),
+      ...(lastImportedAt && { lastImportedAt: Math.max(lastImportedAt, summary.lastImportedAt ?? 0) }),
     };
     if (!isEqual(next, summary)) transaction.set(summaryReference, next);
   });
+}
+
+export async function updateSummary({ firestore }: Dependencies, change: MessageChange): Promise<void> {
+  const lastEditedAt = change.after.deletedAt ?? change.after.editedAt;
+  if (isAuthorChange(change) && (change.after.parentId === null || lastEditedAt !== null))
+    await rebuildSummary(firestore, change, { lastEditedAt });
 }

@@ -2,9 +2,11 @@
 // The one scan in which every message is brought from format 1 to format 2.
 
 import { convertMessageMentions } from './convertMentions';
+import { convertMessageKind } from './convertMessageKinds';
 import { migrateFields } from './migration';
 
 export const convertFormat1Messages = migrateFields('messages', [
   // Applied in this order.
   convertMessageMentions,
+  convertMessageKind,
 ]);

@@ -4,6 +4,7 @@
 
 import { convertFormat1Messages } from './convertFormat1Messages';
 import { TEXT_COPY_MIGRATIONS } from './convertMentions';
+import { PREVIEW_KIND_MIGRATIONS } from './convertMessageKinds';
 import { convertPurgeJobs } from './convertPurgeJobs';
 import { signInMigrations } from './signInMigrations';
 import type { Migration } from './migration';
@@ -14,6 +15,7 @@ export const MIGRATIONS: Migration[] = [
   convertFormat1Messages,
   ...signInMigrations,
   ...TEXT_COPY_MIGRATIONS,
+  ...PREVIEW_KIND_MIGRATIONS,
 ];
 
 export const LAST_MIGRATION_NUMBER = MIGRATIONS.length;

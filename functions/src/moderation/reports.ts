@@ -1,11 +1,10 @@
 // ─── reports ─────────────────────────────────────────────────────────────────
 // Files a member's report, and closes it with an admin's decision.
 
-import { FieldValue } from 'firebase-admin/firestore';
 import type { CallableRequest } from '@domain/callables';
 import { HOUR_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
-import { EMPTY_MESSAGE_CONTENT, getMessageLocation } from '@domain/messages/message';
+import { getMessageLocation } from '@domain/messages/message';
 import { getReportsPath, type Report } from '@domain/moderation/report';
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
@@ -13,6 +12,7 @@ import { hashText } from '../common/crypto';
 import { consumeRateLimit, type RateLimit } from '../common/rateLimit';
 import { loadReadableConversation } from '../conversations/conversationStore';
 import { getMessageReference, loadUndeletedMessage } from '../messages/messageStore';
+import { deleteMessage } from '../messages/messageWrites';
 import { assertActiveMembers } from '../access/members';
 
 const REPORT_RATE_LIMIT: RateLimit = { name: 'createReport', maxAttemptCount: 20, windowMs: HOUR_MS };
@@ -77,10 +77,8 @@ export const closeReport: CallableHandler<'closeReport'> = (
     if (outcome === 'messageDeleted') {
       if (report.messageLocation === null)
         throw new DomainError('invalid-request', `reportId ${reportId} has no messageLocation`);
-      const message = await transaction.get(getMessageReference(firestore, report.messageLocation));
-      const time = FieldValue.serverTimestamp();
-      if (message.data()?.deletedAt === null)
-        transaction.update(message.ref, { ...EMPTY_MESSAGE_CONTENT, deletedAt: time, updatedAt: time });
+      const message = (await transaction.get(getMessageReference(firestore, report.messageLocation))).data();
+      if (message) deleteMessage(firestore, transaction, workspaceId, message);
     }
     transaction.update(reference, {
       outcome,

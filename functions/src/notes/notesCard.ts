@@ -1,11 +1,11 @@
 // ─── notesCard ───────────────────────────────────────────────────────────────
 // The message that opens a call's notes. Its text is an excerpt, and the notes' search entries lead to it.
 
-import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { getCallKey, type Call, type CallKey } from '@domain/calls/call';
 import { DomainError } from '@domain/common/errors';
 import { truncateText } from '@domain/common/text';
-import { buildMessage, EMPTY_MESSAGE_CONTENT, getMessagesPath, type Message } from '@domain/messages/message';
+import { EMPTY_MESSAGE_CONTENT, getMessagesPath, type Message } from '@domain/messages/message';
 import type { MeetingNotes } from '@domain/notes/meetingNotes';
 import { listNoteLines } from '@domain/notes/noteLines';
 import { loadSystemContext } from '../access/members';
@@ -14,6 +14,7 @@ import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { loadWritableConversation } from '../conversations/conversationStore';
 import { getMessageReference } from '../messages/messageStore';
+import { editMessage, insertMessage } from '../messages/messageWrites';
 import { indexNotes, indexTranscript } from './notesSearch';
 import {
   getNotesReference,
@@ -67,13 +68,17 @@ function createCard(firestore: Firestore, key: CallKey, authorId: string): Promi
     const { notes, card, excerpt } = await loadCardState(firestore, key, transaction);
     if (card) return;
     if (excerpt === '') throw new DomainError('notes-empty', `callId ${key.callId} has no text to post`);
-    const reference = getCollection(firestore, getMessagesPath(key)).doc();
-    const content = { ...EMPTY_MESSAGE_CONTENT, text: excerpt };
-    transaction.create(reference, {
-      ...buildMessage({ ...key, id: reference.id, parentId: null, authorId, content }, FieldValue.serverTimestamp()),
-      notesCallId: key.callId,
+    const { id } = getCollection(firestore, getMessagesPath(key)).doc();
+    insertMessage(firestore, transaction, {
+      ...key,
+      id,
+      parentId: null,
+      authorId,
+      origin: 'system',
+      kindFields: { kind: 'notes', notesCallId: key.callId },
+      content: { ...EMPTY_MESSAGE_CONTENT, text: excerpt },
     });
-    transaction.set(getNotesReference(firestore, key), { ...notes, messageId: reference.id });
+    transaction.set(getNotesReference(firestore, key), { ...notes, messageId: id });
   });
 }
 
@@ -85,12 +90,7 @@ export async function refreshNotesCard(dependencies: Dependencies, key: CallKey)
   await firestore.runTransaction(async (transaction) => {
     const { card, excerpt } = await loadCardState(firestore, key, transaction);
     if (!card || card.text === excerpt) return;
-    // `editedAt` makes previews and notifications follow the text.
-    transaction.update(getMessageReference(firestore, { ...key, messageId: card.id }), {
-      text: excerpt,
-      editedAt: FieldValue.serverTimestamp(),
-      updatedAt: FieldValue.serverTimestamp(),
-    });
+    editMessage(firestore, transaction, { ...key, messageId: card.id }, { text: excerpt, mentions: [] });
   });
   await indexNotes(dependencies, key);
 }

@@ -8,6 +8,7 @@ import type { Conversation } from '@domain/conversations/conversation';
 import { CHANNEL_MENTION_ID } from '@domain/messages/mentions';
 import { filterNamedMentionIds } from '@domain/messages/extractMentionIds';
 import { getMessagesPath, type Message } from '@domain/messages/message';
+import { getMessagePolicy } from '@domain/messages/messageKinds';
 import { buildMessagePreview } from '@domain/messages/messagePreview';
 import { getNotificationPreferencesPath } from '@domain/notifications/preferences';
 import { formatMessagePush } from '@domain/notifications/push';
@@ -18,7 +19,7 @@ import { loadDocumentsById } from '../common/loadDocumentsById';
 import { getConversationReference } from '../conversations/conversationStore';
 import { loadNameLookup } from '../messages/loadNameLookup';
 import { isAuthorChange, type MessageChange } from '../messages/messageChange';
-import { notifyUsers, type NotificationEvent } from './notifyUsers';
+import { deleteNotifications, notifyUsers, type NotificationEvent } from './notifyUsers';
 import { listReplyAudienceIds } from './replyAudience';
 
 function expandMentionIds(mentionIds: string[], { memberIds }: Conversation): string[] {
@@ -53,7 +54,7 @@ async function loadMessageEvent(
   ]);
   const message = messageSnapshot.data();
   const conversation = conversationSnapshot.data();
-  if (!conversation || message?.deletedAt !== null) return null;
+  if (!conversation || !message || !getMessagePolicy(message).isNotified) return null;
 
   const { id: messageId, authorId, parentId } = message;
   const claimedUserIds = message.mentions.filter((id) => idSchema.safeParse(id).success);
@@ -90,11 +91,11 @@ async function loadMessageEvent(
 }
 
 export async function updateMessageNotifications(dependencies: Dependencies, change: MessageChange): Promise<void> {
-  // A call notifies through its own trigger.
-  if (!isAuthorChange(change) || change.after.call) return;
+  if (!isAuthorChange(change)) return;
+  const source = { workspaceId: change.workspaceId, sourceKey: `${getMessagesPath(change)}/${change.after.id}` };
+  if (change.after.deletedAt !== null) return deleteNotifications(dependencies, source);
   await notifyUsers(dependencies, {
-    workspaceId: change.workspaceId,
-    sourceKey: `${getMessagesPath(change)}/${change.after.id}`,
+    ...source,
     loadEvent: (transaction) => loadMessageEvent(dependencies, transaction, change),
   });
 }

@@ -149,3 +149,14 @@ export async function notifyUsers(dependencies: Dependencies, source: Notificati
     }
   } while (batch.userIds.length === MAX_USERS_PER_TRANSACTION);
 }
+
+/** Removes the notifications and the delivery record of a source that is gone for good. */
+export async function deleteNotifications(
+  dependencies: Dependencies,
+  source: Omit<NotificationSource, 'loadEvent'>,
+): Promise<void> {
+  await notifyUsers(dependencies, { ...source, loadEvent: () => Promise.resolve(null) });
+  await getCollection(dependencies.firestore, getDeliveriesPath(source.workspaceId))
+    .doc(hashText(source.sourceKey))
+    .delete();
+}

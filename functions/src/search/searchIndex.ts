@@ -6,6 +6,7 @@ import { convertToPlainText } from '@domain/messages/convertToPlainText';
 import { extractLinks } from '@domain/messages/extractLinks';
 import type { NameLookup } from '@domain/messages/mentions';
 import type { Message, MessageKey } from '@domain/messages/message';
+import { getMessagePolicy } from '@domain/messages/messageKinds';
 import { SEARCH_SOURCE_TYPES } from '@domain/search/searchCallables';
 import { getMessageSearchContent, type SearchContent } from '@domain/search/searchResult';
 import { getCollection } from '../common/collections';
@@ -19,6 +20,8 @@ import { buildSearchEntries, getSearchEntriesPath, getSearchEntryId, type Search
 /** Searchable content, identified by the message that its results lead to. */
 interface SearchSource extends MessageKey {
   sourceType: SearchSourceType;
+  /** Locates the entries if the message's document is missing. */
+  tombstone?: Message;
 }
 
 export function extractMessageContent(message: Message, getName: NameLookup): SearchContent {
@@ -39,7 +42,7 @@ export async function replaceSearchEntries(
   const { workspaceId, sourceType } = source;
   const collection = getCollection(firestore, getSearchEntriesPath(workspaceId));
   await firestore.runTransaction(async (transaction) => {
-    const message = (await transaction.get(getMessageReference(firestore, source))).data();
+    const message = (await transaction.get(getMessageReference(firestore, source))).data() ?? source.tombstone;
     if (!message) return;
     const firstEntry = (await transaction.get(collection.doc(getSearchEntryId(message, sourceType, 0)))).data();
     const entries =
@@ -54,11 +57,13 @@ export async function replaceSearchEntries(
 
 export function replaceMessageEntries(
   dependencies: Dependencies,
-  key: MessageKey,
+  key: Omit<SearchSource, 'sourceType'>,
   sourceType: SearchSourceType = 'message',
 ): Promise<void> {
   return replaceSearchEntries(dependencies, { ...key, sourceType }, async (message) =>
-    extractMessageContent(message, await loadNameLookup(dependencies.firestore, key.workspaceId, [message.text])),
+    getMessagePolicy(message).isIndexed
+      ? extractMessageContent(message, await loadNameLookup(dependencies.firestore, key.workspaceId, [message.text]))
+      : { text: '', fileNames: [] },
   );
 }
 
@@ -66,9 +71,12 @@ export function replaceMessageEntries(
 export async function updateSearchEntries(dependencies: Dependencies, change: MessageChange): Promise<void> {
   if (!isAuthorChange(change)) return;
   const { workspaceId, conversationId, after } = change;
-  // The text of a notes card is an excerpt of a source that has its own entries.
-  if (after.notesCallId !== undefined && after.deletedAt === null) return;
-  for (const sourceType of after.deletedAt === null ? (['message'] as const) : SEARCH_SOURCE_TYPES) {
-    await replaceMessageEntries(dependencies, { workspaceId, conversationId, messageId: after.id }, sourceType);
+  const tombstone = after.deletedAt === null ? undefined : after;
+  for (const sourceType of tombstone ? SEARCH_SOURCE_TYPES : (['message'] as const)) {
+    await replaceMessageEntries(
+      dependencies,
+      { workspaceId, conversationId, messageId: after.id, tombstone },
+      sourceType,
+    );
   }
 }

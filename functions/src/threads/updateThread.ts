@@ -5,6 +5,7 @@ import { uniqBy } from 'es-toolkit';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { DomainError } from '@domain/common/errors';
 import { getMessagesPath } from '@domain/messages/message';
+import { getMessagePolicy } from '@domain/messages/messageKinds';
 import { buildMessagePreview } from '@domain/messages/messagePreview';
 import type { Thread, ThreadKey } from '@domain/threads/thread';
 import type { CallableHandler } from '../common/callable';
@@ -18,10 +19,14 @@ import { getThreadReference, loadThreadAudience } from './threadFollowers';
 const RECENT_REPLY_COUNT = 10;
 
 /** Resolves to false when `key.parentId` is not a top-level message. */
-function rebuildThread(
+export function rebuildThread(
   firestore: Firestore,
   key: ThreadKey,
-  { participantIds = [], followOverrides }: Partial<Pick<Thread, 'participantIds' | 'followOverrides'>>,
+  {
+    participantIds = [],
+    followOverrides,
+    lastImportedAt = 0,
+  }: Partial<Pick<Thread, 'participantIds' | 'followOverrides' | 'lastImportedAt'>>,
 ): Promise<boolean> {
   const messages = getCollection(firestore, getMessagesPath(key));
   const replies = messages
@@ -48,8 +53,11 @@ function rebuildThread(
       followOverrides: { ...stored?.followOverrides, ...followOverrides },
     });
     const parent = (await transaction.get(parentReference)).data();
+    if (!parent && stored) transaction.delete(threadReference);
     if (parent?.parentId !== null) return false;
 
+    const importTime = Math.max(lastImportedAt, stored?.lastImportedAt ?? 0);
+    const countedReplies = recentReplies.filter((reply) => getMessagePolicy(reply).canBeUnread);
     transaction.set(threadReference, {
       ...key,
       ...audience,
@@ -57,8 +65,9 @@ function rebuildThread(
       parentPreview: parent.deletedAt === null ? buildMessagePreview(parent) : null,
       lastReply: lastReply ? buildMessagePreview(lastReply) : null,
       lastReplyAt: lastReply?.createdAt ?? null,
+      ...(importTime > 0 && { lastImportedAt: importTime }),
       recentReplyTimes: Object.fromEntries(
-        uniqBy(recentReplies, ({ authorId }) => authorId).map(({ authorId, createdAt }) => [authorId, createdAt]),
+        uniqBy(countedReplies, ({ authorId }) => authorId).map(({ authorId, createdAt }) => [authorId, createdAt]),
       ),
       replyCount,
     });

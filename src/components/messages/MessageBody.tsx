@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Message } from '@domain/messages/message';
+import { isKnownMessageKind, type MessageKind } from '@domain/messages/messageKinds';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { CallCard } from '../calls/CallCard';
 import { MessageAttachments } from '../media/MessageAttachments';
@@ -15,22 +16,17 @@ import { ForwardedLabel } from './ForwardedLabel';
 import { LinkCardList } from './LinkCardList';
 import { MessageText } from './MessageText';
 import { QuoteCard } from './QuoteCard';
+import { useBubbleColors } from './useBubbleColors';
 
-interface MessageBodyProps {
-  message: Message;
+interface MessageBodyProps<Kind extends MessageKind = MessageKind> {
+  message: Message<Kind>;
   /** Whether it stands on the accent fill of the user's own bubble. */
   isOnAccent: boolean;
 }
 
-function UndeletedContent({ message, isOnAccent }: MessageBodyProps): ReactElement {
-  if (message.call) return <CallCard message={message} call={message.call} isOnAccent={isOnAccent} />;
-  if (message.notesCallId !== undefined)
-    return <NotesCard message={message} callId={message.notesCallId} isOnAccent={isOnAccent} />;
+function TextContent({ message, isOnAccent }: MessageBodyProps): ReactElement {
   return (
     <>
-      {message.forwardedAuthorId !== undefined && (
-        <ForwardedLabel authorId={message.forwardedAuthorId} isOnAccent={isOnAccent} />
-      )}
       {message.quotedId !== null && (
         <QuoteCard conversationId={message.conversationId} quotedId={message.quotedId} isOnAccent={isOnAccent} />
       )}
@@ -42,21 +38,47 @@ function UndeletedContent({ message, isOnAccent }: MessageBodyProps): ReactEleme
   );
 }
 
-export function MessageBody({ message, isOnAccent }: MessageBodyProps): ReactElement {
+function ContentNotice({
+  reason,
+  isOnAccent,
+}: {
+  reason: 'deleted' | 'unsupported';
+  isOnAccent: boolean;
+}): ReactElement {
   const { t } = useTranslation();
-  const isBlocked = useMemberDirectory().blockedUserIds.includes(message.authorId);
-  if (message.deletedAt !== null) {
-    return (
-      <ThemedText tone="secondaryText" style={styles.deleted}>
-        {t('messages.deleted')}
-      </ThemedText>
-    );
-  }
-  const content = <UndeletedContent message={message} isOnAccent={isOnAccent} />;
+  const { secondaryTone } = useBubbleColors(isOnAccent);
+  return (
+    <ThemedText tone={secondaryTone} style={styles.notice}>
+      {t(`messages.${reason}`)}
+    </ThemedText>
+  );
+}
+
+const MESSAGE_RENDERERS: { [Kind in MessageKind]: (props: MessageBodyProps<Kind>) => ReactElement } = {
+  text: (props) => <TextContent {...props} />,
+  forward: (props) => (
+    <>
+      <ForwardedLabel authorId={props.message.forwardedAuthorId} isOnAccent={props.isOnAccent} />
+      <TextContent {...props} />
+    </>
+  ),
+  call: (props) => <CallCard {...props} call={props.message.call} />,
+  notes: (props) => <NotesCard {...props} callId={props.message.notesCallId} />,
+  deleted: ({ isOnAccent }) => <ContentNotice reason="deleted" isOnAccent={isOnAccent} />,
+};
+
+function renderContent<Kind extends MessageKind>(kind: Kind, props: MessageBodyProps<Kind>): ReactElement {
+  if (!isKnownMessageKind(kind)) return <ContentNotice reason="unsupported" isOnAccent={props.isOnAccent} />;
+  return MESSAGE_RENDERERS[kind](props);
+}
+
+export function MessageBody({ message, isOnAccent }: MessageBodyProps): ReactElement {
+  const isBlocked = useMemberDirectory().blockedUserIds.includes(message.authorId) && message.kind !== 'deleted';
+  const content = renderContent(message.kind, { message, isOnAccent });
   // The key keeps a recycled row from revealing another message.
   return isBlocked ? <BlockedContent key={message.id}>{content}</BlockedContent> : content;
 }
 
 const styles = StyleSheet.create({
-  deleted: { fontStyle: 'italic' },
+  notice: { fontStyle: 'italic' },
 });

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { truncateText } from '@domain/common/text';
 import { summarizeFiles } from '@domain/media/fileSummary';
+import { getPreviewKindFields } from '@domain/messages/messageKinds';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { usePreviewFormatter } from '@/hooks/messages/usePreviewFormatter';
@@ -48,6 +49,8 @@ function useQuoteContent(conversationId: string, quotedId: string): QuoteContent
   return {
     title: formatMemberName(membersById.get(message.authorId)),
     text: formatPreview({
+      ...getPreviewKindFields(message),
+      origin: message.origin,
       authorId: message.authorId,
       text: truncateText(plainText.replace(/\s+/g, ' '), MAX_EXCERPT_LENGTH),
       files: summarizeFiles(message.attachments),

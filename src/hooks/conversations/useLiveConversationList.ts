@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { getPostingError } from '@domain/access/conversationAccess';
 import { isAttendedCallCard } from '@domain/calls/callSummaries';
 import { getConversationKey, MAX_UNREAD_COUNT } from '@domain/conversations/conversation';
+import { getMessagePolicy } from '@domain/messages/messageKinds';
 import type { Role } from '@domain/workspaces/workspace';
 import { useServices, useSession } from '@/context/ServicesContext';
 import { compareByRecency, type ConversationList } from '@/context/WorkspaceContext';
@@ -41,7 +42,7 @@ function useUnreadCounts(
       new UnreadCounter(async (candidate) => {
         const key = { ...getConversationKey(candidate), parentId: null };
         const [messageCount, attendedCallCount] = await Promise.all([
-          countUnreadMessages(firebase, key, ignoredAuthorIds, candidate.readPosition),
+          countUnreadMessages(firebase, key, ignoredAuthorIds, candidate.readPosition, candidate.lastImportedAt),
           countAttendedCallCards(firebase, candidate, userId, ignoredAuthorIds),
         ]);
         return messageCount === MAX_UNREAD_COUNT ? messageCount : Math.max(messageCount - attendedCallCount, 0);
@@ -109,7 +110,9 @@ export function useLiveConversationList(
       const { lastMessage } = summary;
       const isLastMessageIgnored =
         lastMessage !== null &&
-        (ignoredAuthorIds.includes(lastMessage.authorId) || isAttendedCallCard(lastMessage, userId));
+        (ignoredAuthorIds.includes(lastMessage.authorId) ||
+          !getMessagePolicy(lastMessage).canBeUnread ||
+          isAttendedCallCard(lastMessage, userId));
       return { ...summary, unreadCount, hasUnread: !isLastMessageIgnored || Boolean(unreadCount) };
     });
     return conversations && { conversations, isSynchronized };

@@ -5,6 +5,7 @@ import { throttle } from 'es-toolkit';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Message, TimelineKey } from '@domain/messages/message';
+import { getMessagePolicy } from '@domain/messages/messageKinds';
 import { useSession } from '@/context/ServicesContext';
 import { normalizeError } from '@/services/common/normalizeError';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
@@ -40,8 +41,10 @@ export function useReadTracker(
     [firebase, timelineKey, userId],
   );
   const [tracker] = useState(() => {
-    const isCounted = ({ authorId, deletedAt }: Message): boolean =>
-      deletedAt === null && authorId !== userId && !blockedUserIds.includes(authorId);
+    const isCounted = (message: Message): boolean =>
+      getMessagePolicy(message).canBeUnread &&
+      message.authorId !== userId &&
+      !blockedUserIds.includes(message.authorId);
     return new ReadTracker({ timeline, isCounted, savePosition }, { readPosition, isSynchronized });
   });
   useEffect(() => tracker.observeTimeline(), [tracker]);

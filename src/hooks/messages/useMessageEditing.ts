@@ -2,7 +2,8 @@
 // Which message of a timeline the composer edits.
 
 import { useState } from 'react';
-import { hasEditableText, type Message, type TimelineKey } from '@domain/messages/message';
+import type { Message, TimelineKey } from '@domain/messages/message';
+import { getMessagePolicy } from '@domain/messages/messageKinds';
 import { useSession } from '@/context/ServicesContext';
 import { getDraftKey } from '@/services/messages/draftStore';
 import type { ListedMessage } from '@/services/messages/timelineRows';
@@ -36,7 +37,7 @@ export function useMessageEditing(timelineKey: TimelineKey, rows: ListedMessage[
   };
   const editLastMessage = (): void => {
     const lastOwnRow = rows.findLast(({ message }) => message.authorId === userId && message.deletedAt === null);
-    if (!hasNewer && lastOwnRow?.status === 'sent' && hasEditableText(lastOwnRow.message))
+    if (!hasNewer && lastOwnRow?.status === 'sent' && getMessagePolicy(lastOwnRow.message).isEditable)
       setEditedMessage(lastOwnRow.message);
   };
   return {

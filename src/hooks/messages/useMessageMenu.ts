@@ -4,7 +4,8 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { getMessageLocation, hasEditableText, type Message, type TimelineKey } from '@domain/messages/message';
+import { getMessageLocation, type Message, type TimelineKey } from '@domain/messages/message';
+import { getMessagePolicy, isKnownMessageKind } from '@domain/messages/messageKinds';
 import { buildMessageLink } from '@domain/messages/messageLink';
 import { listReactions } from '@domain/reactions/reactions';
 import { requestConfirmation, showActionMenu, showToast, type MenuAction } from '@/context/overlayStore';
@@ -67,6 +68,7 @@ export function useMessageMenu({
     const queuedEntry = isSent ? undefined : outbox.store.getState().entries.find(({ id }) => id === message.id);
     const isOwnSent = isSent && message.authorId === userId;
     const canRespond = isSent && canPost(conversation);
+    const { isEditable, isForwardable } = getMessagePolicy(message);
     const reactions = listReactions(getReactions(message));
     const messageKey = { workspaceId, conversationId, messageId: message.id };
     const actions = compact<MenuAction | false>([
@@ -87,7 +89,7 @@ export function useMessageMenu({
         onPress: () => openNewTask({ conversationId, messageId: message.id }),
       },
       isSent &&
-        !message.call && {
+        isForwardable && {
           label: t('messageActions.forward'),
           icon: 'arrow-redo-outline',
           onPress: () => navigation.navigate('ForwardMessage', messageKey),
@@ -117,7 +119,7 @@ export function useMessageMenu({
         onPress: () => copyToClipboard(formatStoredText(message.text, membersById)),
       },
       canPost(conversation) &&
-        hasEditableText(message) &&
+        isEditable &&
         message.authorId === userId && {
           label: t('messages.edit'),
           icon: 'create-outline',
@@ -129,12 +131,14 @@ export function useMessageMenu({
         isDestructive: true,
         onPress: () => navigation.navigate('NewReport', { ...messageKey, userId: message.authorId }),
       },
-      isOwnSent && {
-        label: t('common.delete'),
-        icon: 'trash-outline',
-        isDestructive: true,
-        onPress: () => confirmDeletion(message),
-      },
+      // A deletion must name the fields of the kind.
+      isOwnSent &&
+        isKnownMessageKind(message.kind) && {
+          label: t('common.delete'),
+          icon: 'trash-outline',
+          isDestructive: true,
+          onPress: () => confirmDeletion(message),
+        },
       queuedEntry !== undefined && {
         label: t(status === 'pending' ? 'outbox.cancelSending' : 'messages.discard'),
         icon: 'trash-outline',

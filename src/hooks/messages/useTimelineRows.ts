@@ -4,6 +4,7 @@
 import { useMemo } from 'react';
 import { isAttendedCallCard } from '@domain/calls/callSummaries';
 import type { Message, TimelineKey } from '@domain/messages/message';
+import { getMessagePolicy } from '@domain/messages/messageKinds';
 import { useSession } from '@/context/ServicesContext';
 import type { TimelineState } from '@/services/messages/messageTimeline';
 import { buildTimelineRows, type TimelineRow } from '@/services/messages/timelineRows';
@@ -26,6 +27,7 @@ export function useTimelineRows(
             (message) =>
               message.createdAt > dividerPosition &&
               message.authorId !== userId &&
+              getMessagePolicy(message).canBeUnread &&
               !isAttendedCallCard(message, userId),
           );
     const leadingMessages = threadParent && !hasOlder ? [threadParent] : [];

@@ -14,7 +14,8 @@ export function useUnreadReplyCount(thread: ThreadListItem): number | null {
   const { workspaceId, id, readPosition, lastReplyAt, replyCount, hasUnread } = thread;
   const { data } = useQuery({
     queryKey: [workspaceId, 'unreadReplyCount', id, readPosition, lastReplyAt, replyCount, blockedUserIds],
-    queryFn: () => countUnreadMessages(firebase, thread, [userId, ...blockedUserIds], readPosition),
+    queryFn: () =>
+      countUnreadMessages(firebase, thread, [userId, ...blockedUserIds], readPosition, thread.lastImportedAt),
     enabled: hasUnread,
     staleTime: Infinity,
   });

@@ -8,6 +8,7 @@ export const messages = {
   deleteTitle: 'Delete this message?',
   deleteWarning: 'It will be removed for everyone. This can’t be undone.',
   deleted: 'Message deleted',
+  unsupported: 'Update Halyard to see this message',
   discard: 'Discard',
   edit: 'Edit',
   edited: 'edited',

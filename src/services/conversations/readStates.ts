@@ -1,6 +1,7 @@
 // ─── readStates ──────────────────────────────────────────────────────────────
 // The user's read positions, and the unread counts that derive from them.
 
+import { sum } from 'es-toolkit';
 import {
   getCountFromServer,
   getDocsFromServer,
@@ -11,6 +12,7 @@ import {
   setDoc,
   where,
   type DocumentReference,
+  type QueryConstraint,
 } from 'firebase/firestore';
 import type { Stored } from '@domain/common/documents';
 import {
@@ -20,6 +22,7 @@ import {
   type ReadState,
 } from '@domain/conversations/conversation';
 import { getMessagesPath, type TimelineKey } from '@domain/messages/message';
+import { UNREAD_ORIGINS } from '@domain/messages/messageKinds';
 import { getThreadId, getThreadReadStatesPath, type ThreadKey } from '@domain/threads/thread';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQuery } from '../common/collections';
@@ -77,18 +80,17 @@ export function resetReadPosition(
   return runWrite(() => setDoc(getReadStateReference(firebase, key, userId), { readPosition }, { merge: true }));
 }
 
-/** Counts a timeline's messages after `readPosition` that are not by `ignoredAuthorIds`, up to MAX_UNREAD_COUNT. */
-export async function countUnreadMessages(
+async function countMatchingMessages(
   firebase: FirebaseClient,
   key: TimelineKey,
   ignoredAuthorIds: readonly string[],
-  readPosition: number,
+  filters: QueryConstraint[],
 ): Promise<number> {
   const unreadQuery = query(
     getCollection(firebase, getMessagesPath(key)),
     where('parentId', '==', key.parentId),
     where('deletedAt', '==', null),
-    where('createdAt', '>', new Date(readPosition)),
+    ...filters,
     where('authorId', 'not-in', ignoredAuthorIds.slice(0, MAX_EXCLUDED_VALUE_COUNT)),
     // Puts `createdAt` before `authorId` in the index, so that the scan starts at the read position.
     orderBy('createdAt'),
@@ -98,6 +100,26 @@ export async function countUnreadMessages(
     return (await runRequest(() => getCountFromServer(unreadQuery))).data().count;
   const { docs } = await runRequest(() => getDocsFromServer(unreadQuery));
   return docs.filter((document) => !ignoredAuthorIds.includes(document.data().authorId)).length;
+}
+
+/** Counts a timeline's messages after `readPosition`, up to MAX_UNREAD_COUNT, except imported ones and those by `ignoredAuthorIds`. */
+export async function countUnreadMessages(
+  firebase: FirebaseClient,
+  key: TimelineKey,
+  ignoredAuthorIds: readonly string[],
+  readPosition: number,
+  lastImportedAt = 0,
+): Promise<number> {
+  const timeFilter = where('createdAt', '>', new Date(readPosition));
+  // A query for each origin, since Firestore combines `not-in` with neither `in` nor `!=`.
+  const filterSets =
+    lastImportedAt > readPosition
+      ? UNREAD_ORIGINS.map((origin) => [where('origin', '==', origin), timeFilter])
+      : [[timeFilter]];
+  const counts = await Promise.all(
+    filterSets.map((filters) => countMatchingMessages(firebase, key, ignoredAuthorIds, filters)),
+  );
+  return Math.min(sum(counts), MAX_UNREAD_COUNT);
 }
 
 /** How many of the messages that `countUnreadMessages` counts are cards of calls that `userId` joined. */

@@ -2,6 +2,7 @@
 // Firestore reads and writes of messages.
 
 import {
+  deleteField,
   disableNetwork,
   documentId,
   enableNetwork,
@@ -21,7 +22,7 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore';
 import type { ConversationKey } from '@domain/conversations/conversation';
-import { buildMessage, EMPTY_MESSAGE_CONTENT, getMessagesPath, type Message } from '@domain/messages/message';
+import { buildDeletionChanges, buildMessage, getMessagesPath, type Message } from '@domain/messages/message';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, getDocumentReference } from '../common/collections';
 import { runRequest } from '../common/requests';
@@ -99,11 +100,10 @@ export function createMessageWriter(firebase: FirebaseClient): MessageWriter {
         updatedAt: serverTimestamp(),
       }),
     deleteMessage: (key) =>
-      updateDoc(getDocumentReference(firebase, getMessagesPath(key), key.messageId), {
-        ...EMPTY_MESSAGE_CONTENT,
-        deletedAt: serverTimestamp(),
-        updatedAt: serverTimestamp(),
-      }),
+      updateDoc(
+        getDocumentReference(firebase, getMessagesPath(key), key.messageId),
+        buildDeletionChanges(serverTimestamp(), deleteField()),
+      ),
     fetchStoredMessage: (key) => fetchMessage(firebase, key, key.messageId),
     restartConnection: async () => {
       await disableNetwork(firebase.firestore);

@@ -2,6 +2,7 @@
 // Finds the notifications and messages that are new in the live data, for a device that no gateway can reach.
 
 import { getConversationKey, type ConversationSummary, type MessagePreview } from '@domain/conversations/conversation';
+import { getMessagePolicy } from '@domain/messages/messageKinds';
 import { getNotificationTarget, type UserNotification } from '@domain/notifications/notification';
 import type { PreferenceType } from '@domain/notifications/preferences';
 import type { NotificationTarget } from '@domain/notifications/push';
@@ -30,7 +31,7 @@ function listActivities(conversations: ConversationSummary[], notifications: Use
   });
   const posted = conversations.flatMap((conversation): Activity[] => {
     const { lastMessage: preview, lastMessageAt: createdAt } = conversation;
-    if (preview === null || createdAt === null || preview.call) return [];
+    if (preview === null || createdAt === null || !getMessagePolicy(preview).isNotified) return [];
     const target = { kind: 'conversation', ...getConversationKey(conversation) } as const;
     return [{ id: `${conversation.id}:${createdAt}`, type: 'message', conversation, preview, target, createdAt }];
   });

@@ -3,6 +3,7 @@
 
 import { listTokenUserIds, type NameLookup } from '@domain/messages/mentions';
 import type { Message } from '@domain/messages/message';
+import { getMessagePolicy } from '@domain/messages/messageKinds';
 import { createQueryMatcher } from '@domain/search/matchesQuery';
 import type { SearchCriteria, SearchResult } from '@domain/search/searchCallables';
 import {
@@ -22,9 +23,9 @@ interface OfflineEntry {
   tokenText: string;
 }
 
-function listUndeletedMessages({ timelines, referencedMessages = [] }: CachedConversation): Message[] {
+function listIndexedMessages({ timelines, referencedMessages = [] }: CachedConversation): Message[] {
   return [...timelines.flatMap(({ messages }) => messages), ...referencedMessages].filter(
-    ({ deletedAt }) => deletedAt === null,
+    (message) => getMessagePolicy(message).isIndexed,
   );
 }
 
@@ -50,7 +51,7 @@ export class OfflineSearch {
       this.loadReader(),
     ]);
     this.entries = new Map(
-      conversations.flatMap(listUndeletedMessages).map((message) => {
+      conversations.flatMap(listIndexedMessages).map((message) => {
         const mentionedNames = listTokenUserIds(message.text).map((userId) => this.getName(userId));
         const versionKey = [message.conversationId, message.id, message.updatedAt, ...mentionedNames].join('/');
         return [versionKey, this.entries.get(versionKey) ?? buildOfflineEntry(message, reader, this.getName)];

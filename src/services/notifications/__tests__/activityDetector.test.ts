@@ -4,7 +4,7 @@ const createSummary = (lastMessageAt) => ({
   id: 'c1',
   workspaceId: 'w1',
   lastMessageAt,
-  lastMessage: { text: 'Hello' },
+  lastMessage: { kind: 'text', origin: 'user', text: 'Hello' },
 });
 const createMention = (createdAt) => ({
   type: 'mention',
