@@ -13,6 +13,8 @@ import { KeyboardRoot } from '@/components/ui/KeyboardArea';
 import { ThemeRoot } from '@/components/ui/ThemeRoot';
 import { ServicesContext } from '@/context/ServicesContext';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { UpdateRequiredScreen } from '@/screens/settings/UpdateRequiredScreen';
+import { connectivityStore, isClientOutdated } from '@/services/common/connectivity';
 import { createQueryClient } from '@/services/session/userSession';
 import type { RunningServices } from '@/services/startServices';
 import { startIdlePreload } from '@/utils/startIdlePreload';
@@ -28,6 +30,7 @@ interface AppProps {
 
 export function App({ services, children }: AppProps): ReactElement {
   const isRestored = useStore(services.sessionController.store, (state) => state.isRestored);
+  const isOutdated = useStore(connectivityStore, isClientOutdated);
   useEffect(() => startIdlePreload(), []);
 
   return (
@@ -37,7 +40,9 @@ export function App({ services, children }: AppProps): ReactElement {
           <KeyboardRoot>
             <ThemeRoot>
               <CrashBoundary>
-                <GradientBackground>{isRestored && <RootNavigator />}</GradientBackground>
+                <GradientBackground>
+                  {isOutdated ? <UpdateRequiredScreen /> : isRestored && <RootNavigator />}
+                </GradientBackground>
               </CrashBoundary>
               {children}
               <AppLockOverlay />

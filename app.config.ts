@@ -7,12 +7,16 @@ import type { ConfigContext, ExpoConfig } from 'expo/config';
 const APP_LINK_PATH_PREFIXES = ['/w/', '/join/'];
 
 export default function createAppConfig({ config }: ConfigContext): Partial<ExpoConfig> {
-  const { EXPO_PUBLIC_WEB_URL: webUrl, GOOGLE_SERVICES_JSON: googleServicesFile } = process.env;
+  const {
+    APP_STORE_URL: appStoreUrl,
+    EXPO_PUBLIC_WEB_URL: webUrl,
+    GOOGLE_SERVICES_JSON: googleServicesFile,
+  } = process.env;
   // Both systems verify a host over HTTPS only.
   const appLinkHosts = webUrl?.startsWith('https://') ? [new URL(webUrl).hostname] : [];
   return {
     ...config,
-    ios: { ...config.ios, associatedDomains: appLinkHosts.map((host) => `applinks:${host}`) },
+    ios: { ...config.ios, appStoreUrl, associatedDomains: appLinkHosts.map((host) => `applinks:${host}`) },
     android: {
       ...config.android,
       googleServicesFile,

@@ -14,6 +14,7 @@ const TRANSFORMED_PACKAGES = [
   'openid-client',
   'node-diff3',
   'p-timeout',
+  'quick-lru',
   'react-error-boundary',
   'standard-navigation',
 ];

@@ -28,3 +28,11 @@ export const FORMAT_1_STATUS: ServerStatus = {
   lastMigrationNumber: 0,
   minimumClientVersion: 1,
 };
+
+export type CompatibilityError = 'client-outdated' | 'server-updating';
+
+/** Why this release's app cannot use a server with `status`, or null if it can. */
+export function getCompatibilityError(status: ServerStatus): CompatibilityError | null {
+  if (CLIENT_VERSION < status.minimumClientVersion) return 'client-outdated';
+  return status.formatVersion < FORMAT_VERSION ? 'server-updating' : null;
+}

@@ -7,7 +7,12 @@ import { restoreAppLock } from './auth/appLock';
 import { restorePendingLink } from './auth/pendingLinkStore';
 import { SessionController } from './auth/sessionController';
 import { sendPendingRevocations } from './auth/sessionRevocations';
-import { connectivityStore, startConnectivityMonitor } from './common/connectivity';
+import {
+  connectivityStore,
+  isClientOutdated,
+  setCompatibilityError,
+  startConnectivityMonitor,
+} from './common/connectivity';
 import { subscribeToCallableErrors } from './common/requests';
 import { unregisterDeviceWhenSignedOut } from './notifications/pushRegistration';
 import { registerBackgroundDelivery } from './outbox/backgroundDelivery';
@@ -23,6 +28,11 @@ export function startServices(services: AppServices): RunningServices {
   const sessionController = new SessionController(services);
   unregisterDeviceWhenSignedOut(services.pushService, sessionController);
   subscribeToCallableErrors((error) => error.code === 'server-error' && services.crashReporter.reportError(error));
+  subscribeToCallableErrors(({ code }) => code === 'client-outdated' && setCompatibilityError(code));
+  // The update screen has no controls with which to mute or leave a call.
+  connectivityStore.subscribe((state) => {
+    if (isClientOutdated(state)) sessionController.store.getState().session?.calls.dispose();
+  });
   onlineManager.setEventListener((setOnline) => connectivityStore.subscribe(({ isOnline }) => setOnline(isOnline)));
   const { reportError } = services.crashReporter;
   const restoration = migrateDeviceStorage(reportError)

@@ -1,6 +1,7 @@
 // ─── startIdlePreload.web ────────────────────────────────────────────────────
 // Downloads the lazy code so that every screen opens offline: one chunk per idle period, to keep input responsive.
 
+import { limitAsync } from 'es-toolkit';
 import { pendingPreloads } from './lazyComponents';
 
 /** Leaves the network to the first screen's data. */
@@ -21,15 +22,14 @@ function waitUntilIdle(): Promise<unknown> {
 /** Returns the function that stops the preload. Failed downloads are repeated when the browser comes online. */
 export function startIdlePreload(): (() => void) | undefined {
   let isStopped = false;
-  let lastPass = Promise.resolve();
-  const runPass = async (): Promise<void> => {
+  const runPass = limitAsync(async (): Promise<void> => {
     for (const runPreload of pendingPreloads) {
       await waitUntilIdle();
       if (isStopped) return;
       await runPreload();
     }
-  };
-  const enqueuePass = (): void => void (lastPass = lastPass.then(runPass));
+  }, 1);
+  const enqueuePass = (): void => void runPass();
 
   const timer = setTimeout(enqueuePass, START_DELAY_MS);
   window.addEventListener('online', enqueuePass);

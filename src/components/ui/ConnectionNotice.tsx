@@ -6,18 +6,21 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { PaneContext } from '@/context/PaneContext';
 import { useConnectionCheck } from '@/hooks/common/useConnectionCheck';
-import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { useOfflineReason } from '@/hooks/common/useIsOnline';
 import { Button } from './Button';
 import { NoticeBanner } from './NoticeBanner';
 
 export function ConnectionNotice({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const { isUnreachable, isChecking, retryCheck } = useConnectionCheck();
 
   // The pane beside it already shows the notice.
   if (use(PaneContext) === 'side') return null;
-  if (!isOnline) return <NoticeBanner icon="cloud-offline-outline" text={t('common.offlineNotice')} style={style} />;
+  if (offlineReason === 'server-updating')
+    return <NoticeBanner icon="construct-outline" text={t('common.updatingNotice')} style={style} />;
+  if (offlineReason)
+    return <NoticeBanner icon="cloud-offline-outline" text={t('common.offlineNotice')} style={style} />;
   if (!isUnreachable) return null;
   return (
     <NoticeBanner icon="cloud-offline-outline" text={t('common.unreachableNotice')} style={style}>

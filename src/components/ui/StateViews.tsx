@@ -8,7 +8,7 @@ import { SECOND_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
 import { usePalette } from '@/context/PaletteContext';
 import { SessionContext } from '@/context/ServicesContext';
-import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { useOfflineReason } from '@/hooks/common/useIsOnline';
 import { isConnectionError, normalizeError } from '@/services/common/normalizeError';
 import { radii, spacing } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';
@@ -107,7 +107,8 @@ function LoadingState({ onRetry }: { onRetry?: () => unknown }): ReactElement {
 
 /** Stands in for data that has not arrived: a spinner, or the reason why it cannot arrive. */
 export function PendingState({ error, onRetry }: { error?: unknown; onRetry?: () => unknown }): ReactElement {
-  const failure = useIsOnline() ? error : new DomainError('offline');
+  const offlineReason = useOfflineReason();
+  const failure = offlineReason ? new DomainError(offlineReason) : error;
   return failure ? <ErrorState error={failure} onRetry={onRetry} /> : <LoadingState onRetry={onRetry} />;
 }
 

@@ -6,7 +6,7 @@ import { DomainError } from '@domain/common/errors';
 import { requestConfirmation, showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { hasJoinedCall, isCallInConversation, type CallRequest } from '@/services/calls/callState';
-import { connectivityStore } from '@/services/common/connectivity';
+import { connectivityStore, getOfflineReason } from '@/services/common/connectivity';
 import { registerPreload } from '@/utils/lazyComponents';
 import { useUpgradePrompt } from '../billing/useUpgradePrompt';
 import { useRootNavigation } from '../common/useRootNavigation';
@@ -35,7 +35,8 @@ export function useJoinCall(): (request: CallRequest) => void {
       else showErrorToast(error);
     };
     if (!isCallInConversation(state, request)) {
-      if (!connectivityStore.getState().isOnline) throw new DomainError('call-offline');
+      const offlineReason = getOfflineReason(connectivityStore.getState());
+      if (offlineReason) throw new DomainError(offlineReason === 'offline' ? 'call-offline' : offlineReason);
       if (hasJoinedCall(state) && !(await confirmSwitch())) return;
       await calls.openCall(request, onInterrupted);
     } else if (!request.hasPreview) {

@@ -33,5 +33,11 @@ export const common = {
   today: 'Today',
   unreachableNotice: 'Can’t reach Halyard. Showing what’s saved on this device.',
   unreadCount: '{{count}} unread',
+  updateApp: 'Update Halyard',
+  updateRequiredDescription:
+    'This version is out of date. Your drafts and unsent messages will still be here after you update.',
+  updateRequiredTitle: 'Halyard needs an update',
+  updateStoreFailed: 'Couldn’t open the store. Update Halyard where you installed it.',
+  updatingNotice: 'Halyard is updating. Messages will be sent when it’s done.',
   yesterday: 'Yesterday',
 };

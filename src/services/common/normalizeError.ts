@@ -48,13 +48,14 @@ export function normalizeError(error: unknown): DomainError {
   return new DomainError(details?.code ?? mapFirebaseCode(code, String(error)), String(error), details?.values);
 }
 
+/** Whether the request failed because the app cannot use the server at present. */
 export function isConnectionError(error: unknown): boolean {
   const { code } = normalizeError(error);
-  return code === 'offline' || code === 'unreachable' || code === 'change-pending';
+  return ['offline', 'unreachable', 'change-pending', 'server-updating', 'client-outdated'].includes(code);
 }
 
 /** Whether the same request can succeed later: the failure was the connection's or the server's. */
 export function isTransientError(error: unknown): boolean {
   const { code } = normalizeError(error);
-  return isConnectionError(error) || ['server-error', 'server-updating', 'request-in-progress'].includes(code);
+  return isConnectionError(error) || ['server-error', 'request-in-progress'].includes(code);
 }

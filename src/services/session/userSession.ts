@@ -12,6 +12,7 @@ import { createCallServer } from '../calls/callServer';
 import { connectivityStore, subscribeToReconnection } from '../common/connectivity';
 import { ACCOUNT_SCOPE, LiveQueryRegistry } from '../common/liveQueries';
 import { callFunction, runRequest } from '../common/requests';
+import { serverStatusSource } from '../common/serverStatusMonitor';
 import { UserStorage } from '../common/userStorage';
 import { sendFileRange } from '../media/localFiles';
 import type { MediaStore } from '../media/mediaStore';
@@ -74,6 +75,7 @@ export function createUserSession(
   const storage = new UserStorage(identity.userId, crashReporter.reportError);
   const queryClient = createQueryClient();
   const liveQueries = new LiveQueryRegistry(firebase, queryClient, storage);
+  liveQueries.retainSource(serverStatusSource);
   const emojiPreferences = new EmojiPreferences(storage);
   const histories = new HistoryRegistry((key) => createMessageReader(firebase, key), storage);
   const calls = new CallController(storage, createCallServer(firebase), async () =>

@@ -1,7 +1,7 @@
 // ─── janusLink ───────────────────────────────────────────────────────────────
 // One RTCPeerConnection to Janus, with its plugin handle. It runs operations in order, and reports when media stops.
 
-import { noop } from 'es-toolkit';
+import { limitAsync, noop } from 'es-toolkit';
 import type { IceServer } from '@domain/calls/callAdmission';
 import { JanusError } from '@domain/calls/janus';
 import { SECOND_MS } from '@domain/common/durations';
@@ -28,7 +28,10 @@ export class JanusLink {
   readonly connection: RTCPeerConnection;
   /** Whether `connectionState` has ever been "connected". */
   hasConnected = false;
-  private operationQueue = Promise.resolve();
+  private readonly runSerially = limitAsync(
+    async (runOperation: () => Promise<void>) => (this.isClosed ? undefined : runOperation()),
+    1,
+  );
   private timeoutTimer: ReturnType<typeof setTimeout> | undefined;
   private isClosed = false;
 
@@ -42,9 +45,7 @@ export class JanusLink {
   }
 
   enqueueOperation(runOperation: () => Promise<void>): void {
-    this.operationQueue = this.operationQueue
-      .then(() => (this.isClosed ? undefined : runOperation()))
-      .catch((error: unknown) => this.reportError(error));
+    this.runSerially(runOperation).catch((error: unknown) => this.reportError(error));
   }
 
   async setLocalDescription(description: RTCSessionDescriptionInit): Promise<void> {

@@ -3,7 +3,7 @@
 // Only one side ever offers, and both tracks are negotiated at the start, so offers never collide
 // and a camera or screen is switched with `replaceTrack` alone.
 
-import { debounce, noop } from 'es-toolkit';
+import { debounce, limitAsync, noop } from 'es-toolkit';
 import { z } from 'zod';
 import type { IceServer } from '@domain/calls/callAdmission';
 import { SECOND_MS } from '@domain/common/durations';
@@ -41,7 +41,10 @@ export class PeerLink {
   private readonly publishState = debounce(() => this.options.onLocalState(this.localState), PUBLISH_DELAY_MS);
   private localState: LinkState = { revision: 0, sdp: '', candidates: [], isVideoRequested: true };
   private remoteState: LinkState = { ...this.localState, candidates: [] };
-  private operationQueue = Promise.resolve();
+  private readonly runSerially = limitAsync(
+    async (runOperation: () => Promise<void>) => (this.isClosed ? undefined : runOperation()),
+    1,
+  );
   private lastOfferTime = Date.now();
   private lastConnectedTime = Date.now();
   private isClosed = false;
@@ -109,9 +112,9 @@ export class PeerLink {
 
   /** A failure affects this link only, and the next ICE restart tries again. */
   private enqueueOperation(runOperation: () => Promise<void>): void {
-    this.operationQueue = this.operationQueue
-      .then(() => (this.isClosed ? undefined : runOperation()))
-      .catch(() => (this.isClosed ? undefined : this.options.onRemoteMedia({ status: 'failed' })));
+    this.runSerially(runOperation).catch(() =>
+      this.isClosed ? undefined : this.options.onRemoteMedia({ status: 'failed' }),
+    );
   }
 
   private async attachTracks(): Promise<void> {

@@ -1,0 +1,23 @@
+// ─── UpdateRequiredScreen ────────────────────────────────────────────────────
+// Replaces an app that is older than the server's `minimumClientVersion`.
+
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/StateViews';
+import { startAppUpdate } from '@/services/settings/startAppUpdate';
+
+export function UpdateRequiredScreen(): ReactElement {
+  const { t } = useTranslation();
+  const update = useMutation({ mutationFn: startAppUpdate });
+  return (
+    <EmptyState
+      icon="refresh"
+      title={t('common.updateRequiredTitle')}
+      description={t(update.isError ? 'common.updateStoreFailed' : 'common.updateRequiredDescription')}
+    >
+      <Button label={t('common.updateApp')} onPress={() => update.mutate()} />
+    </EmptyState>
+  );
+}
