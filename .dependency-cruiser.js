@@ -9,6 +9,7 @@ const IMPORTED_AREAS = [
     'sso',
     'workspaces',
     'derivedData',
+    'notes',
     'links',
     'saved',
     'calls',

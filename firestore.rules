@@ -267,10 +267,12 @@ service cloud.firestore {
 
           match /noteSections/{userId} {
             allow read: if canRead(getConversation(conversationId));
-            allow create, update: if isOwner(userId) && hasExactKeys(['body', 'revision', 'updatedAt'])
+            allow create, update: if isOwner(userId) && hasExactKeys(['body', 'lineIds', 'revision', 'updatedAt'])
               && request.resource.data.revision == (resource == null ? 1 : resource.data.revision + 1)
               && request.resource.data.body is string
               && request.resource.data.body.size() <= 20000
+              && request.resource.data.lineIds is list
+              && request.resource.data.lineIds.join(',').size() <= 120000
               && request.resource.data.updatedAt == request.time
               && canPost(getConversation(conversationId))
               && hasJoinedCall(userId);

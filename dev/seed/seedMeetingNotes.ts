@@ -4,6 +4,7 @@
 import type { CallKey } from '@domain/calls/call';
 import { SECOND_MS } from '@domain/common/durations';
 import { getNoteSectionsPath, getTranscriptSegmentsPath } from '@domain/notes/meetingNotes';
+import { assignLineIds } from '@domain/notes/noteLines';
 import { getCollection } from '@functions/common/collections';
 import { updateNotes } from '@functions/notes/notesStore';
 import { advanceCallTime, joinSimulatedParticipant, removeSimulatedParticipants } from '../calls/simulatedParticipants';
@@ -19,7 +20,9 @@ export async function insertNoteSection(
   body: string,
 ): Promise<void> {
   const sections = getCollection(backend.dependencies.firestore, getNoteSectionsPath(key));
-  await sections.doc(userId).set({ id: userId, body, revision: 1, updatedAt: Date.now() });
+  await sections
+    .doc(userId)
+    .set({ id: userId, body, lineIds: assignLineIds([], body, 1), revision: 1, updatedAt: Date.now() });
 }
 
 /** Spreads the segments over the last CALL_DURATION_MS. */

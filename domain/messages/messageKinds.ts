@@ -10,8 +10,10 @@ export type MessageKindFields =
   | { kind: 'forward'; forwardedAuthorId: string }
   // A finished call, with the call's id and without text.
   | { kind: 'call'; call: CallOutcome }
-  // A call's notes, of which `text` is an excerpt.
+  // The author's own section of a call's notes, of which `text` is an excerpt.
   | { kind: 'notes'; notesCallId: string }
+  // A call's transcript and AI summary. `text` is the summary's overview, or empty.
+  | { kind: 'recap'; notesCallId: string }
   | { kind: 'deleted' };
 
 export type MessageKind = MessageKindFields['kind'];
@@ -70,6 +72,8 @@ export const MESSAGE_KIND_POLICIES: Record<MessageKind, MessagePolicy> = {
     canBeUnread: true,
     hasLinkPreviews: false,
   },
+  // A copy would present the text as its author's words.
+  recap: DENY_ALL_POLICY,
   deleted: DENY_ALL_POLICY,
 };
 

@@ -6,6 +6,8 @@ import type { CollectionPath } from '../common/documents';
 import { getConversationsPath, type ConversationKey } from '../conversations/conversation';
 
 export const MAX_NOTE_LENGTH = 20_000;
+/** The source id of the summary and the transcript, which share a card. A section's source id is its author's id. */
+export const RECAP_SOURCE_ID = 'recap';
 
 export interface MeetingSummary {
   overview: string;
@@ -29,14 +31,18 @@ export interface MeetingNotes {
   summarySourceHash: string | null;
   /** Set while a summary is being generated. */
   summaryStartedAt: number | null;
-  /** The latest card in the conversation. Its author can have deleted it. */
-  messageId: string | null;
+  /** True from the first card on. Text that is written afterwards gets a card without a further request. */
+  isPosted: boolean;
+  /** The message id of each source's card, by source id. */
+  cardIds: Record<string, string>;
 }
 
 /** One participant's text, which nobody else can write. Its id is the author's id. */
 export interface NoteSection {
   id: string;
   body: string;
+  /** One for each line of `listNoteLines(body)`. */
+  lineIds: string[];
   /** Increases by one with each write. */
   revision: number;
   updatedAt: number;
@@ -61,8 +67,14 @@ export function createEmptyNotes(callId: string): MeetingNotes {
     summaryCount: 0,
     summarySourceHash: null,
     summaryStartedAt: null,
-    messageId: null,
+    isPosted: false,
+    cardIds: {},
   };
+}
+
+/** What the recap's card with `cardText` presents. */
+export function getRecapContent(cardText: string): 'summary' | 'transcript' {
+  return cardText === '' ? 'transcript' : 'summary';
 }
 
 export function getMeetingNotesPath({ workspaceId, conversationId }: ConversationKey): CollectionPath<MeetingNotes> {

@@ -11,7 +11,7 @@ import { handleMessageWrite } from './derivedData/messageTrigger';
 import { jobDefinitions } from './jobDefinitions';
 import { JOB_LEASE_MS, MAX_JOB_RUN_DURATION_MS, runJob } from './jobs/runJob';
 import { isMigrated, MIGRATION_JOB_ID } from './migrations/migrationJob';
-import { finalizeCallNotes, refreshNotesCard } from './notes/notesCard';
+import { finalizeCallNotes, handleNotesChange } from './notes/postNotes';
 import { removeLostNotifications } from './notifications/removeLostNotifications';
 import { enqueueMentionReindex } from './search/mentionReindexJob';
 import { applySsoPolicy } from './sso/ssoPolicy';
@@ -103,7 +103,10 @@ export const triggers: Record<string, Trigger> = {
   processNoteSectionWrite: defineTrigger({
     document: 'workspaces/{workspaceId}/conversations/{conversationId}/meetingNotes/{callId}/noteSections/{userId}',
     eventType: 'write',
+    // Every write increases it, except a migration's.
+    watchedField: 'revision',
     hasSecrets: false,
-    handleChange: (dependencies, { params }) => refreshNotesCard(dependencies, params),
+    handleChange: (dependencies, { params: { userId, ...key } }) =>
+      handleNotesChange(dependencies, key, { sourceId: userId, userId }),
   }),
 };

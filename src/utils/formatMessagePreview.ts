@@ -5,6 +5,7 @@ import { t } from 'i18next';
 import type { MessagePreview } from '@domain/conversations/conversation';
 import { formatDuration } from '@domain/media/formatMedia';
 import { isKnownMessageKind } from '@domain/messages/messageKinds';
+import { getRecapContent } from '@domain/notes/meetingNotes';
 import { joinTexts } from './bidiText';
 import { formatCallOutcome } from './formatCall';
 import type { MembersById } from './formatNames';
@@ -15,6 +16,7 @@ export function formatMessagePreview(preview: MessagePreview, membersById: Membe
   if (!isKnownMessageKind(preview.kind)) return t('messages.unsupported');
   const { text: excerpt, files } = preview;
   const text = formatExcerpt(excerpt, membersById);
+  if (preview.kind === 'recap') return joinTexts([t(`notes.cardTitles.${getRecapContent(excerpt)}`), text]);
   if (!files) return text;
   const { kind, count, name, durationSec } = files;
   return joinTexts([

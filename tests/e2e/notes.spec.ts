@@ -56,9 +56,11 @@ test('two people write, transcribe, summarize and post notes, which a third find
 
   const cyPage = await openDevice(cy, '/search');
   await getSearchInput(cyPage).fill('zeppelin');
-  await expect(getSearchResults(cyPage)).toContainText('Meeting notes in #general');
-  await getSearchResults(cyPage).click();
-  await getButton(cyPage, /^Open Meeting Notes/).click();
+  const sectionResult = getSearchResults(cyPage).filter({ hasText: 'Bo Kim' });
+  await expect(sectionResult).toContainText('Meeting notes in #general');
+  await sectionResult.click();
+  await expect(cyPage.getByTestId('message-row').filter({ hasText: 'zeppelin' })).toContainText('Bo Kim');
+  await getButton(cyPage, /^Open AI summary/).click();
   await expect(getNotesPanel(cyPage, 'Notes by Ana Lee')).toBeVisible();
   await expect(getNoteEditor(cyPage)).toHaveCount(0);
   await getButton(getNotesPanel(cyPage, 'Summary'), 'Make task: Bo will book the zeppelin').click();
@@ -102,4 +104,36 @@ test('notes typed offline or just before closing are saved, and AI summary opens
   await getButton(page, 'Create task').click();
   await getButton(page, 'AI summary').click();
   await expect(page.getByRole('heading', { name: 'Plans and Purchases' })).toBeVisible();
+});
+
+test('a browser sends no silence, and a line typed just before Hang up is posted', async ({
+  backend,
+  team,
+  openDevice,
+}) => {
+  await seedPurchase(backend, team.ana, team.workspaceId, 'transcription_hours_5');
+  const page = await openDevice(team.ana, getConversationUrl(team.general), CALL_DEVICE_OPTIONS);
+  await page.evaluate(() => {
+    globalThis.recordingCount = 0;
+    globalThis.MediaRecorder = class extends MediaRecorder {
+      constructor(stream, options) {
+        const silentStream = stream.clone();
+        for (const track of silentStream.getTracks()) track.enabled = false;
+        super(silentStream, options);
+        globalThis.recordingCount += 1;
+      }
+    };
+  });
+  const chunkRequests = [];
+  page.on('request', (request) => request.url().includes('transcribeChunk') && chunkRequests.push(request.url()));
+  await openCallNotes(page, 'Start voice call');
+  await page.getByRole('switch', { name: 'Transcribe' }).click();
+  await page.waitForFunction(() => globalThis.recordingCount > 1);
+  await expect(getNotesPanel(page, 'Live transcript')).toContainText('Listening…');
+
+  await getNoteEditor(page).fill('One last line');
+  await getButton(page, /^Return to/).click();
+  await getButton(page, 'Hang up').click();
+  await expect(getButton(page, 'Open Meeting Notes: One last line')).toBeVisible();
+  expect(chunkRequests).toEqual([]);
 });

@@ -18,6 +18,10 @@ import { FORMAT_1, loadFormat1, loadMigratedFormat1, migrateDatabase } from '../
 const REWRITTEN_VALUES = [
   // Format 2
   'purgeJobs',
+  'meetingNotes.messageId',
+  'searchEntries',
+  'searchEntries.terms',
+  'searchEntries.text',
   'loginCodes',
   'sessionGrants.sessions',
   'sessionGrants.signedOutSessionIds',

@@ -126,7 +126,7 @@ test('a page that reaches the scan limit carries a cursor', async () => {
 test('a long source has one entry per 4,000 characters, which its message’s deletion removes', async () => {
   const card = await writeIndexedMessage(team.general, { text: 'Card' });
   const source = { ...team.general, messageId: card.after.id, sourceType: 'meetingNote' };
-  const replaceText = (text) => replaceSearchEntries(backend.dependencies, source, () => ({ text, fileNames: [] }));
+  const replaceText = (text) => replaceSearchEntries(backend.dependencies, source, () => [{ text, fileNames: [] }]);
   await replaceText(`${'item '.repeat(799)}boundary ${'item '.repeat(900)}conclusion`);
   expect(await listEntries()).toHaveLength(4);
   for (const query of ['boundary', 'conclusion'])

@@ -16,7 +16,7 @@ import {
 
 const NOTES_PATH = `${PUBLIC_CHANNEL_PATH}/meetingNotes/call1`;
 const SECTION_PATH = `${NOTES_PATH}/noteSections/owner`;
-const section = { body: 'Ship on Friday', revision: 1, updatedAt: serverTimestamp() };
+const section = { body: 'Ship on Friday', lineIds: ['1-0'], revision: 1, updatedAt: serverTimestamp() };
 
 beforeEach(() =>
   writeDocuments({
@@ -28,7 +28,9 @@ beforeEach(() =>
 
 test('a participant writes only their own section', async () => {
   expect(await listCreators(SECTION_PATH, { ...section, body: 'x'.repeat(MAX_NOTE_LENGTH) })).toEqual(['owner']);
-  expect(await listUpdaters(SECTION_PATH, section, { ...section, body: '', revision: 2 })).toEqual(['owner']);
+  expect(await listUpdaters(SECTION_PATH, section, { ...section, body: '', lineIds: [], revision: 2 })).toEqual([
+    'owner',
+  ]);
   expect(await listDeleters(SECTION_PATH, section)).toEqual([]);
   expect(await listCreators(`${PUBLIC_CHANNEL_PATH}/meetingNotes/call2/noteSections/owner`, section)).toEqual([]);
   expect(await listCreators(`${ARCHIVED_CHANNEL_PATH}/meetingNotes/call1/noteSections/owner`, section)).toEqual([]);
@@ -37,6 +39,8 @@ test('a participant writes only their own section', async () => {
 test.each([
   ['a body above the maximum length', { body: 'x'.repeat(MAX_NOTE_LENGTH + 1) }],
   ['a body that is not a string', { body: ['x'] }],
+  ['line ids that are not a list', { lineIds: '1-0' }],
+  ['line ids above the maximum length', { lineIds: ['x'.repeat(120_001)] }],
   ['a stale revision', { revision: 1 }],
   ['a client timestamp', { updatedAt: new Date(0) }],
   ['an unknown field', { summary: 'x' }],

@@ -31,12 +31,7 @@ export async function indexConversation(backend: LocalBackend, key: Conversation
   const conversation = requireData(await getConversationReference(firestore, key).get());
   const collection = getCollection(firestore, getSearchEntriesPath(key.workspaceId));
   const entries = (await backend.listMessages(key)).flatMap((message) =>
-    buildSearchEntries(
-      message,
-      conversation,
-      'message',
-      extractMessageContent(message, () => undefined),
-    ),
+    buildSearchEntries(message, conversation, 'message', [extractMessageContent(message, () => undefined)]),
   );
   for (const batchEntries of chunk(entries, BATCH_SIZE)) {
     const batch = firestore.batch();

@@ -7,6 +7,7 @@ import type { Dependencies } from '../common/dependencies';
 import { getSummaryReference } from '../conversations/conversationStore';
 import { updateLinkPreviews } from '../links/linkPreviews';
 import { settleMessageAttachments } from '../media/attachmentLifecycle';
+import { eraseDeletedNotes } from '../notes/notesCards';
 import { updateMessageNotifications } from '../notifications/messageNotifications';
 import { updateReminderNotifications } from '../saved/updateReminderNotifications';
 import { updateSearchEntries } from '../search/searchIndex';
@@ -19,6 +20,7 @@ const messageChangeHandlers: ((dependencies: Dependencies, change: MessageChange
   // Handlers run concurrently.
   updateLinkPreviews,
   settleMessageAttachments,
+  eraseDeletedNotes,
   updateMessageNotifications,
   updateReminderNotifications,
   updateSearchEntries,

@@ -8,6 +8,7 @@ import { PREVIEW_KIND_MIGRATIONS } from './convertMessageKinds';
 import { convertPurgeJobs } from './convertPurgeJobs';
 import { signInMigrations } from './signInMigrations';
 import type { Migration } from './migration';
+import { addNoteLineIds, splitNotesCards } from './notesMigrations';
 
 export const MIGRATIONS: Migration[] = [
   // Format 2
@@ -16,6 +17,8 @@ export const MIGRATIONS: Migration[] = [
   ...signInMigrations,
   ...TEXT_COPY_MIGRATIONS,
   ...PREVIEW_KIND_MIGRATIONS,
+  addNoteLineIds,
+  splitNotesCards,
 ];
 
 export const LAST_MIGRATION_NUMBER = MIGRATIONS.length;

@@ -13,6 +13,7 @@ import { consumeRateLimit, type RateLimit } from '../common/rateLimit';
 import { loadReadableConversation } from '../conversations/conversationStore';
 import { getMessageReference, loadUndeletedMessage } from '../messages/messageStore';
 import { deleteMessage } from '../messages/messageWrites';
+import { loadSectionBody } from '../notes/notesStore';
 import { assertActiveMembers } from '../access/members';
 
 const REPORT_RATE_LIMIT: RateLimit = { name: 'createReport', maxAttemptCount: 20, windowMs: HOUR_MS };
@@ -25,10 +26,15 @@ async function loadReportSubject(
   const key = { ...target, workspaceId };
   await loadReadableConversation(context, key);
   const message = await loadUndeletedMessage(context.firestore, key);
+  // The text of a notes card is only an excerpt.
+  const text =
+    message.kind === 'notes'
+      ? await loadSectionBody(context.firestore, { ...key, callId: message.notesCallId }, message.authorId)
+      : message.text;
   return {
     reportedUserId: message.authorId,
     messageLocation: getMessageLocation(workspaceId, message),
-    messageCopy: { text: message.text, fileNames: message.attachments.map(({ name }) => name) },
+    messageCopy: { text, fileNames: message.attachments.map(({ name }) => name) },
   };
 }
 

@@ -1,7 +1,7 @@
 // ─── notesHandlers ───────────────────────────────────────────────────────────
 // The handlers of this area's callables.
 
-import { postNotes } from './notesCard';
+import { postNotes } from './postNotes';
 import { summarizeNotes } from './summarizeNotes';
 import { setTranscription, transcribeChunk } from './transcription';
 

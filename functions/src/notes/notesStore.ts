@@ -48,29 +48,27 @@ export function updateNotes(
   });
 }
 
-/** Omits blank sections. */
-export async function loadSectionTexts(
+export async function loadSectionBody(
   firestore: Firestore,
   key: CallKey,
+  authorId: string,
   transaction?: Transaction,
-): Promise<AttributedText[]> {
-  const query = getCollection(firestore, getNoteSectionsPath(key));
-  const { docs } = await (transaction ? transaction.get(query) : query.get());
+): Promise<string> {
+  const reference = getCollection(firestore, getNoteSectionsPath(key)).doc(authorId);
+  return (await (transaction ? transaction.get(reference) : reference.get())).data()?.body.trim() ?? '';
+}
+
+/** Omits blank sections. */
+export async function loadSectionTexts(firestore: Firestore, key: CallKey): Promise<AttributedText[]> {
+  const { docs } = await getCollection(firestore, getNoteSectionsPath(key)).get();
   return docs
     .map((section) => ({ userId: section.id, text: section.data().body.trim() }))
     .filter(({ text }) => text !== '');
 }
 
 /** Oldest first. */
-export async function loadTranscriptTexts(
-  firestore: Firestore,
-  key: CallKey,
-  transaction?: Transaction,
-  maxSegmentCount?: number,
-): Promise<AttributedText[]> {
-  const orderedQuery = getCollection(firestore, getTranscriptSegmentsPath(key)).orderBy('startedAt');
-  const query = maxSegmentCount === undefined ? orderedQuery : orderedQuery.limit(maxSegmentCount);
-  const { docs } = await (transaction ? transaction.get(query) : query.get());
+export async function loadTranscriptTexts(firestore: Firestore, key: CallKey): Promise<AttributedText[]> {
+  const { docs } = await getCollection(firestore, getTranscriptSegmentsPath(key)).orderBy('startedAt').get();
   return docs.map((segment) => segment.data()).map(({ speakerId, text }) => ({ userId: speakerId, text }));
 }
 

@@ -5,7 +5,7 @@ import { uniq } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { CallKey } from '@domain/calls/call';
 import { DomainError } from '@domain/common/errors';
-import type { MeetingNotes } from '@domain/notes/meetingNotes';
+import { RECAP_SOURCE_ID, type MeetingNotes } from '@domain/notes/meetingNotes';
 import { SUMMARY_TIMEOUT_MS } from '@domain/notes/notesCallables';
 import { getMembersPath } from '@domain/workspaces/workspace';
 import { reverseCharge, spendAiCredit } from '../billing/balances';
@@ -13,8 +13,8 @@ import type { CallableHandler } from '../common/callable';
 import { hashText } from '../common/crypto';
 import { loadDocumentsById } from '../common/loadDocumentsById';
 import { loadWritableConversation } from '../conversations/conversationStore';
-import { refreshNotesCard } from './notesCard';
 import { loadJoinedCall, loadSectionTexts, loadTranscriptTexts, updateNotes, type AttributedText } from './notesStore';
+import { handleNotesChange } from './postNotes';
 
 /** In code points. The notes take at most half, and the end of the transcript the rest. */
 const MAX_MEETING_TEXT_LENGTH = 100_000;
@@ -65,6 +65,6 @@ export const summarizeNotes: CallableHandler<'summarizeNotes'> = async (key, con
     await updateNotes(firestore, key, () => ({ summaryStartedAt: null }));
     throw error;
   }
-  await refreshNotesCard(context, key);
+  await handleNotesChange(context, key, { sourceId: RECAP_SOURCE_ID, userId: context.caller.userId });
   return { outcome: 'created' };
 };

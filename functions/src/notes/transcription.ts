@@ -10,6 +10,7 @@ import { DomainError } from '@domain/common/errors';
 import {
   getMeetingNotesPath,
   getTranscriptSegmentsPath,
+  RECAP_SOURCE_ID,
   type MeetingNotes,
   type TranscriptSegment,
 } from '@domain/notes/meetingNotes';
@@ -21,8 +22,8 @@ import type { CallableHandler } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { consumeRateLimit } from '../common/rateLimit';
-import { finalizeCallNotes } from './notesCard';
 import { loadJoinedCall, loadNotes, updateNotes } from './notesStore';
+import { handleNotesChange } from './postNotes';
 
 const CHUNK_RATE_LIMIT = { name: 'transcribeChunk', maxAttemptCount: 40, windowMs: MINUTE_MS };
 /** Exceeds a chunk's maximum duration, age and processing time together. */
@@ -129,6 +130,11 @@ export const transcribeChunk: CallableHandler<'transcribeChunk'> = async (
   const segment = { id: chunkId, speakerId: caller.userId, text, startedAt: endedAt - durationMs };
   const newSecondCount = await insertSegment(firestore, key, segment, endedAt);
   if (newSecondCount > 0) await chargeSegment(context, key, segment.id, newSecondCount);
-  // The call can have ended before this segment was stored.
-  await finalizeCallNotes(context, requireData(await getCallReference(firestore, key).get()));
+  // The end of the call indexes the segments that were stored before it.
+  if (requireData(await getCallReference(firestore, key).get()).endedAt === null) return;
+  await handleNotesChange(context, key, {
+    sourceId: RECAP_SOURCE_ID,
+    userId: caller.userId,
+    segmentTime: segment.startedAt,
+  });
 };

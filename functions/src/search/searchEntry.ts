@@ -19,6 +19,9 @@ const PART_PATTERN = /.{1,4000}$|.{3800,3999}\s|.{4000}/gsu;
 
 export type SearchSourceType = SearchResult['sourceType'];
 
+/** Without `authorId`, the content is by the author of its message. */
+export type AttributedContent = SearchContent & { authorId?: string };
+
 export interface SearchEntry extends SearchResult {
   id: string;
   /** The number of entries of the same source. */
@@ -66,26 +69,30 @@ export function buildTextFields(
   };
 }
 
-/** A message has one entry. Any other source has one for each part of its text. */
+/** A message has one entry. Any other source has one for each part of each of its texts. */
 export function buildSearchEntries(
   message: Message,
   conversation: Conversation,
   sourceType: SearchSourceType,
-  { text, fileNames }: SearchContent,
+  contents: AttributedContent[],
+  firstPartIndex = 0,
 ): SearchEntry[] {
-  if (isBlankContent({ text, fileNames })) return [];
-  const parts = sourceType === 'message' ? [text] : (text.match(PART_PATTERN) ?? []);
-  return parts.map((part, partIndex) => {
-    const content = { text: part, fileNames };
-    return {
-      ...buildSearchResult(message, content),
-      id: getSearchEntryId(message, sourceType, partIndex),
-      sourceType,
-      partIndex,
-      partCount: parts.length,
-      ...buildKeyMap(listAudienceIds(conversation).map(getAudienceField)),
-      hasFile: fileNames.length > 0,
-      ...buildTextFields(message, content),
-    };
-  });
+  const parts = contents
+    .filter((content) => !isBlankContent(content))
+    .flatMap((content) =>
+      sourceType === 'message'
+        ? content
+        : (content.text.match(PART_PATTERN) ?? []).map((text) => ({ ...content, text })),
+    );
+  return parts.map(({ authorId = message.authorId, ...content }, index) => ({
+    ...buildSearchResult(message, content),
+    id: getSearchEntryId(message, sourceType, firstPartIndex + index),
+    authorId,
+    sourceType,
+    partIndex: firstPartIndex + index,
+    partCount: parts.length,
+    ...buildKeyMap(listAudienceIds(conversation).map(getAudienceField)),
+    hasFile: content.fileNames.length > 0,
+    terms: buildKeyMap(listIndexTerms(getSearchableText(content))),
+  }));
 }

@@ -15,11 +15,19 @@ import { getConversationReference } from '../conversations/conversationStore';
 import { loadNameLookup } from '../messages/loadNameLookup';
 import { getMessageReference } from '../messages/messageStore';
 import { isAuthorChange, type MessageChange } from '../messages/messageChange';
-import { buildSearchEntries, getSearchEntriesPath, getSearchEntryId, type SearchSourceType } from './searchEntry';
+import {
+  buildSearchEntries,
+  getSearchEntriesPath,
+  getSearchEntryId,
+  type AttributedContent,
+  type SearchSourceType,
+} from './searchEntry';
 
 /** Searchable content, identified by the message that its results lead to. */
 interface SearchSource extends MessageKey {
   sourceType: SearchSourceType;
+  /** Separates the entries of sources that have the same message and type. */
+  firstPartIndex?: number;
   /** Locates the entries if the message's document is missing. */
   tombstone?: Message;
 }
@@ -35,23 +43,25 @@ export function extractMessageContent(message: Message, getName: NameLookup): Se
 export async function replaceSearchEntries(
   { firestore }: Dependencies,
   source: SearchSource,
-  loadContent: (message: Message, transaction: Transaction) => SearchContent | Promise<SearchContent>,
+  loadContent: (message: Message, transaction: Transaction) => Promise<AttributedContent[]>,
 ): Promise<void> {
   const conversation = (await getConversationReference(firestore, source).get()).data();
   if (!conversation) return;
-  const { workspaceId, sourceType } = source;
+  const { workspaceId, sourceType, firstPartIndex = 0 } = source;
   const collection = getCollection(firestore, getSearchEntriesPath(workspaceId));
   await firestore.runTransaction(async (transaction) => {
     const message = (await transaction.get(getMessageReference(firestore, source))).data() ?? source.tombstone;
     if (!message) return;
-    const firstEntry = (await transaction.get(collection.doc(getSearchEntryId(message, sourceType, 0)))).data();
+    const firstEntry = (
+      await transaction.get(collection.doc(getSearchEntryId(message, sourceType, firstPartIndex)))
+    ).data();
     const entries =
       message.deletedAt === null
-        ? buildSearchEntries(message, conversation, sourceType, await loadContent(message, transaction))
+        ? buildSearchEntries(message, conversation, sourceType, await loadContent(message, transaction), firstPartIndex)
         : [];
     for (const entry of entries) transaction.set(collection.doc(entry.id), entry);
     for (let partIndex = entries.length; partIndex < (firstEntry?.partCount ?? 0); partIndex += 1)
-      transaction.delete(collection.doc(getSearchEntryId(message, sourceType, partIndex)));
+      transaction.delete(collection.doc(getSearchEntryId(message, sourceType, firstPartIndex + partIndex)));
   });
 }
 
@@ -62,8 +72,8 @@ export function replaceMessageEntries(
 ): Promise<void> {
   return replaceSearchEntries(dependencies, { ...key, sourceType }, async (message) =>
     getMessagePolicy(message).isIndexed
-      ? extractMessageContent(message, await loadNameLookup(dependencies.firestore, key.workspaceId, [message.text]))
-      : { text: '', fileNames: [] },
+      ? [extractMessageContent(message, await loadNameLookup(dependencies.firestore, key.workspaceId, [message.text]))]
+      : [],
   );
 }
 

@@ -63,7 +63,8 @@ const MESSAGE_RENDERERS: { [Kind in MessageKind]: (props: MessageBodyProps<Kind>
     </>
   ),
   call: (props) => <CallCard {...props} call={props.message.call} />,
-  notes: (props) => <NotesCard {...props} callId={props.message.notesCallId} />,
+  notes: (props) => <NotesCard {...props} />,
+  recap: (props) => <NotesCard {...props} />,
   deleted: ({ isOnAccent }) => <ContentNotice reason="deleted" isOnAccent={isOnAccent} />,
 };
 

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Message } from '@domain/messages/message';
+import { getRecapContent } from '@domain/notes/meetingNotes';
 import { listNoteLines } from '@domain/notes/noteLines';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
@@ -15,28 +16,35 @@ import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
 
+const CONTENT_ICONS = {
+  notes: 'document-text-outline',
+  summary: 'sparkles-outline',
+  transcript: 'mic-outline',
+} as const;
+
 interface NotesCardProps {
-  message: Message;
-  callId: string;
+  message: Message<'notes' | 'recap'>;
   isOnAccent: boolean;
 }
 
-export function NotesCard({ message: { conversationId, text }, callId, isOnAccent }: NotesCardProps): ReactElement {
+export function NotesCard({ message, isOnAccent }: NotesCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const workspaceId = useWorkspace().id;
   const { textTone, linkTone, inset } = useBubbleColors(isOnAccent);
+  const { kind, conversationId, notesCallId: callId, text } = message;
   const lines = listNoteLines(text);
+  const content = kind === 'notes' ? kind : getRecapContent(text);
   return (
     <Touchable
-      aria-label={t('notes.openCard', { excerpt: text })}
+      aria-label={t(`notes.openCard.${content}`, { excerpt: text })}
       onPress={() => navigation.navigate('MeetingNotes', { workspaceId, conversationId, callId })}
       style={[styles.card, { backgroundColor: inset }]}
     >
       <View style={styles.titleLine}>
-        <Icon name="document-text-outline" tone={linkTone} />
+        <Icon name={CONTENT_ICONS[content]} tone={linkTone} />
         <ThemedText variant="bodyStrong" tone={textTone} style={styles.title}>
-          {t('notes.title')}
+          {t(`notes.cardTitles.${content}`)}
         </ThemedText>
         <Icon name="chevron-forward" size={16} tone={linkTone} />
       </View>

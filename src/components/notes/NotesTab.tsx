@@ -5,12 +5,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { CallKey } from '@domain/calls/call';
-import type { MeetingNotes } from '@domain/notes/meetingNotes';
+import { RECAP_SOURCE_ID, type MeetingNotes } from '@domain/notes/meetingNotes';
 import { useSession } from '@/context/ServicesContext';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useStableCallback } from '@/hooks/common/useStableCallback';
-import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { useTaskNavigation } from '@/hooks/tasks/useTaskNavigation';
 import { createNoteSectionsSource } from '@/services/notes/notesSources';
 import { EmptyState, PendingState } from '../ui/StateViews';
@@ -26,19 +25,18 @@ interface NotesTabProps {
   canWrite: boolean | undefined;
 }
 
-export function NotesTab({ callKey, notes: { messageId, summary }, canWrite }: NotesTabProps): ReactElement {
+export function NotesTab({ callKey, notes: { isPosted, cardIds, summary }, canWrite }: NotesTabProps): ReactElement {
   const { t } = useTranslation();
   const { userId, noteDrafts } = useSession();
   const isOnline = useIsOnline();
   const { data: sections, error } = useLiveQuery(createNoteSectionsSource(callKey));
   const hasDraft = useStore(noteDrafts.store, (drafts) => Object.hasOwn(drafts, callKey.callId));
   const { conversationId } = callKey;
-  const { message: card } = useLiveMessage(conversationId, messageId);
-  const isPosted = messageId !== null && !card?.deletedAt;
   const { openNewTask } = useTaskNavigation();
-  const makeTask = useStableCallback((title: string) =>
-    openNewTask({ title, ...(isPosted && { conversationId, messageId }) }),
-  );
+  const makeTask = useStableCallback((title: string, sourceId: string) => {
+    const messageId = cardIds[sourceId];
+    openNewTask({ title, ...(messageId !== undefined && { conversationId, messageId }) });
+  });
 
   // A draft stays accessible offline, and after the user has lost the right to save it.
   const hasEditor = hasDraft || (canWrite === true && (sections !== undefined || !isOnline));
@@ -57,12 +55,16 @@ export function NotesTab({ callKey, notes: { messageId, summary }, canWrite }: N
   return (
     <>
       {canWrite && <NotesActions callKey={callKey} isPosted={isPosted} />}
-      {summary && <SummaryPanel summary={summary} onMakeTask={makeTask} />}
+      {summary && <SummaryPanel summary={summary} onMakeTask={(title) => makeTask(title, RECAP_SOURCE_ID)} />}
       {hasEditor && (
-        <NoteEditor callKey={callKey} section={sections?.find(({ id }) => id === userId)} onMakeTask={makeTask} />
+        <NoteEditor
+          callKey={callKey}
+          section={sections?.find(({ id }) => id === userId)}
+          onMakeTask={(title) => makeTask(title, userId)}
+        />
       )}
-      {readOnlySections.map(({ id, body }) => (
-        <SectionPanel key={id} authorId={id} body={body} onMakeTask={makeTask} />
+      {readOnlySections.map((section) => (
+        <SectionPanel key={section.id} section={section} onMakeTask={makeTask} />
       ))}
     </>
   );

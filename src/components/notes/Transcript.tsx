@@ -15,6 +15,7 @@ import { spacing } from '@/theme/tokens';
 import { getParagraphStyle } from '@/utils/bidiText';
 import { formatTime } from '@/utils/formatDate';
 import { formatMemberName } from '@/utils/formatNames';
+import { BlockedContent } from '../messages/BlockedContent';
 import { rowStyles } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
 import { EmptyState, PendingState } from '../ui/StateViews';
@@ -24,23 +25,26 @@ import { NotesPanel } from './NotesPanel';
 
 const LIVE_SEGMENT_COUNT = 3;
 
-function SegmentRow({ segment: { speakerId, text, startedAt } }: { segment: TranscriptSegment }): ReactElement {
-  const speaker = useMemberDirectory().membersById.get(speakerId);
+function SegmentRow({ segment: { id, speakerId, text, startedAt } }: { segment: TranscriptSegment }): ReactElement {
+  const { membersById, blockedUserIds } = useMemberDirectory();
+  const speech = (
+    <ThemedText selectable style={getParagraphStyle(text)}>
+      {text}
+    </ThemedText>
+  );
   return (
     <View testID="transcript-segment" style={styles.row}>
       <MemberAvatar userId={speakerId} size={28} />
       <View style={rowStyles.texts}>
         <View style={styles.byline}>
           <ThemedText variant="secondaryStrong" numberOfLines={1} style={styles.name}>
-            {formatMemberName(speaker)}
+            {formatMemberName(membersById.get(speakerId))}
           </ThemedText>
           <ThemedText variant="caption" tone="secondaryText">
             {formatTime(startedAt)}
           </ThemedText>
         </View>
-        <ThemedText selectable style={getParagraphStyle(text)}>
-          {text}
-        </ThemedText>
+        {blockedUserIds.includes(speakerId) ? <BlockedContent key={id}>{speech}</BlockedContent> : speech}
       </View>
     </View>
   );

@@ -56,7 +56,11 @@ export function useMessageMenu({
   const confirmDeletion = async (message: Message): Promise<void> => {
     const isConfirmed = await requestConfirmation({
       title: t('messages.deleteTitle'),
-      description: t('messages.deleteWarning'),
+      description: t(
+        message.kind === 'notes' || message.kind === 'recap'
+          ? `notes.deleteWarnings.${message.kind}`
+          : 'messages.deleteWarning',
+      ),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

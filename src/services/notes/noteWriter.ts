@@ -4,6 +4,7 @@
 import { runTransaction, serverTimestamp } from 'firebase/firestore';
 import { getNoteSectionsPath } from '@domain/notes/meetingNotes';
 import { mergeNoteBodies } from '@domain/notes/mergeNoteBodies';
+import { assignLineIds, listSectionLines } from '@domain/notes/noteLines';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getDocumentReference } from '../common/collections';
 import { runRequest } from '../common/requests';
@@ -16,11 +17,13 @@ export function createNoteWriter(firebase: FirebaseClient, userId: string): Note
       runRequest(() =>
         runTransaction(firebase.firestore, async (transaction) => {
           const reference = getDocumentReference(firebase, getNoteSectionsPath(key), userId);
-          const stored = (await transaction.get(reference)).data() ?? EMPTY_NOTE_VERSION;
+          const section = (await transaction.get(reference)).data();
+          const stored = section ?? EMPTY_NOTE_VERSION;
           const body = getBody(stored.body);
           if (body === stored.body) return { body, revision: stored.revision };
           const version = { body, revision: stored.revision + 1 };
-          transaction.set(reference, { ...version, id: userId, updatedAt: serverTimestamp() });
+          const lineIds = assignLineIds(section ? listSectionLines(section) : [], body, version.revision);
+          transaction.set(reference, { ...version, id: userId, lineIds, updatedAt: serverTimestamp() });
           return version;
         }),
       ),
