@@ -30,6 +30,7 @@ export type SignInResult = z.output<typeof signInResultSchema>;
 export const authCallables = {
   exchangePasswordToken: {
     access: 'public',
+    isDeduplicated: true,
     request: z.object({
       passwordToken: passwordTokenSchema,
       device: deviceSchema,

@@ -14,6 +14,7 @@ export type VerificationStatus = z.output<typeof verificationStatusSchema>;
 export const billingCallables = {
   startPurchase: {
     access: 'makePurchases',
+    isDeduplicated: true,
     request: z.object({ workspaceId: idSchema, store: storeNameSchema, productId: productIdSchema }),
     response: z.object({ accountToken: z.uuid() }),
   },

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { SESSION_GRANTS_PATH } from '@domain/auth/sessionGrants';
 import { USERS_PATH } from '@domain/auth/user';
 import { TEST_PASSWORD } from '@dev/testLogins';
 import { findEmailLink } from '../support/authEmulator';
@@ -147,6 +148,11 @@ test('sign-up, creating a workspace and a password change are safe to repeat aft
   };
   await dropNextResponse(/accounts:signUp/);
   await submitSignUp(page, 'Eli Novak', email);
+  await dropNextResponse(/exchangePasswordToken$/);
+  await Promise.all([
+    page.waitForEvent('requestfailed', (request) => request.url().endsWith('exchangePasswordToken')),
+    repeatSubmission('Create account'),
+  ]);
   await repeatSubmission('Create account');
 
   await getTextbox(page, 'Workspace name').fill('Acme');
@@ -160,6 +166,8 @@ test('sign-up, creating a workspace and a password change are safe to repeat aft
   await expect(getConversationRow(page, 'general')).toBeVisible();
   const users = await backend.dependencies.firestore.collection(USERS_PATH).where('email', '==', email).get();
   expect(users.docs.map((user) => user.get('workspaceIds').length)).toEqual([2]);
+  const grants = await backend.dependencies.firestore.collection(SESSION_GRANTS_PATH).doc(users.docs[0].id).get();
+  expect(Object.keys(grants.get('sessions'))).toHaveLength(1);
 
   await restartApp(page, '/settings/security/password');
   await getTextbox(page, 'Current password').fill(TEST_PASSWORD);

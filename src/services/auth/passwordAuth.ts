@@ -20,6 +20,7 @@ import type { FirebaseClient } from '@/config/firebaseClient';
 import { isConnectionError, normalizeError } from '../common/normalizeError';
 import { callFunction, runRequest } from '../common/requests';
 import { describeDevice } from './deviceDescription';
+import { runWithProof } from './runWithProof';
 
 export interface PasswordCredentials {
   email: string;
@@ -39,16 +40,16 @@ async function runAsPasswordUser<Result>(
   }
 }
 
+/** A repeat after a lost response sends the same token, so it creates no second session. */
 function exchangePasswordToken(
   firebase: FirebaseClient,
-  passwordToken: string,
+  credentials: PasswordCredentials,
+  fetchToken: () => Promise<string>,
   skipsSsoWorkspaces: boolean = false,
 ): Promise<CallableResponse<'exchangePasswordToken'>> {
-  return callFunction(firebase, 'exchangePasswordToken', {
-    passwordToken,
-    device: describeDevice(),
-    skipsSsoWorkspaces,
-  });
+  return runWithProof(JSON.stringify(credentials), fetchToken, (passwordToken) =>
+    callFunction(firebase, 'exchangePasswordToken', { passwordToken, device: describeDevice(), skipsSsoWorkspaces }),
+  );
 }
 
 export function fetchPasswordToken(firebase: FirebaseClient, credentials: PasswordCredentials): Promise<string> {
@@ -60,7 +61,7 @@ export async function signInWithPassword(
   credentials: PasswordCredentials,
   skipsSsoWorkspaces?: boolean,
 ): Promise<CallableResponse<'exchangePasswordToken'>> {
-  return exchangePasswordToken(firebase, await fetchPasswordToken(firebase, credentials), skipsSsoWorkspaces);
+  return exchangePasswordToken(firebase, credentials, () => fetchPasswordToken(firebase, credentials), skipsSsoWorkspaces);
 }
 
 /** An earlier attempt whose response was lost has already created the user, with the same password. */
@@ -85,7 +86,8 @@ export async function signUpWithPassword(
   };
   return exchangePasswordToken(
     firebase,
-    await runAsPasswordUser(firebase, credentials, initializeUser, createOrSignInUser),
+    credentials,
+    () => runAsPasswordUser(firebase, credentials, initializeUser, createOrSignInUser),
   );
 }
 
