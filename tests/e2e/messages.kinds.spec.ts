@@ -45,6 +45,8 @@ test('an unknown kind asks for an update, an import is not unread, and a pinned 
   await chooseMessageAction(page, 'Budget draft', 'Delete');
   await confirmDialog(page, 'Delete');
   await expect(getVisibleText(page, 'Message deleted')).toBeVisible();
-  await page.emulateMedia({ colorScheme: 'dark' }); await page.waitForTimeout(500); await page.screenshot({ path: '/tmp/access-3.png' });
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.waitForTimeout(500);
+  await page.screenshot({ path: '/tmp/access-3.png' });
   expect(await backend.readMessage(general, forward.id)).not.toHaveProperty('forwardedAuthorId');
 });

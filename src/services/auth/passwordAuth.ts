@@ -61,7 +61,12 @@ export async function signInWithPassword(
   credentials: PasswordCredentials,
   skipsSsoWorkspaces?: boolean,
 ): Promise<CallableResponse<'exchangePasswordToken'>> {
-  return exchangePasswordToken(firebase, credentials, () => fetchPasswordToken(firebase, credentials), skipsSsoWorkspaces);
+  return exchangePasswordToken(
+    firebase,
+    credentials,
+    () => fetchPasswordToken(firebase, credentials),
+    skipsSsoWorkspaces,
+  );
 }
 
 /** An earlier attempt whose response was lost has already created the user, with the same password. */
@@ -84,10 +89,8 @@ export async function signUpWithPassword(
     if (!user.emailVerified) await sendEmailVerification(user).catch(() => undefined);
     return user.getIdToken();
   };
-  return exchangePasswordToken(
-    firebase,
-    credentials,
-    () => runAsPasswordUser(firebase, credentials, initializeUser, createOrSignInUser),
+  return exchangePasswordToken(firebase, credentials, () =>
+    runAsPasswordUser(firebase, credentials, initializeUser, createOrSignInUser),
   );
 }
 

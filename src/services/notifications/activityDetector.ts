@@ -7,6 +7,8 @@ import { getNotificationTarget, type UserNotification } from '@domain/notificati
 import type { PreferenceType } from '@domain/notifications/preferences';
 import type { NotificationTarget } from '@domain/notifications/push';
 
+const MAX_REPORTED_ID_COUNT = 200;
+
 export type Activity = {
   /** Equal for a message's summary and its notification, which arrive in either order. */
   id: string;
@@ -47,7 +49,7 @@ export class ActivityDetector {
   private startTime: number | null = null;
   /** A deletion moves a summary back to an older message, which is not new. */
   private readonly latestTimes = new Map<string, number>();
-  private readonly reportedIds = new Set<string>();
+  private reportedIds: string[] = [];
 
   /** Returns each activity that satisfies `isEnabled` once. The first call returns nothing. */
   detectActivities(
@@ -63,8 +65,8 @@ export class ActivityDetector {
     for (const activity of activities) {
       if (activity.createdAt <= (this.latestTimes.get(getStreamKey(activity)) ?? this.startTime)) continue;
       this.latestTimes.set(getStreamKey(activity), activity.createdAt);
-      if (this.reportedIds.has(activity.id) || !isEnabled(activity)) continue;
-      this.reportedIds.add(activity.id);
+      if (this.reportedIds.includes(activity.id) || !isEnabled(activity)) continue;
+      this.reportedIds = [...this.reportedIds, activity.id].slice(-MAX_REPORTED_ID_COUNT);
       detected.push(activity);
     }
     return detected;
