@@ -7,6 +7,7 @@ import {
   useCallback,
   useEffect,
   useImperativeHandle,
+  useLayoutEffect,
   useMemo,
   useRef,
   useState,
@@ -28,6 +29,8 @@ import { MessageRow } from './MessageRow';
 const HIGHLIGHT_DURATION_MS = 3000;
 /** Rows have estimated heights until they have rendered, so the viewport is measured after a delay. */
 const MEASURE_INTERVAL_MS = 100;
+/** When the first row changes, FlashList corrects its offset and ignores scroll events for 100 ms. */
+const OFFSET_CORRECTION_DURATION_MS = 200;
 const ANCHOR_SCROLL_PARAMS = { viewOffset: -ANCHOR_MARGIN };
 
 export interface MessageListHandle {
@@ -97,7 +100,20 @@ export function MessageList({ timeline, state, rows, tracker, onOpenMenu, ref }:
     if (layout) viewport[action](layout, state);
     scheduleReport();
   };
-  const followEnd = (): void => updateViewport('followEnd');
+  const isCorrectingOffsetRef = useRef(false);
+  const followEnd = useStableCallback(() => {
+    if (!isCorrectingOffsetRef.current) updateViewport('followEnd');
+  });
+  const firstRowId = rows[0]?.message.id;
+  useLayoutEffect(() => {
+    if (!isLoadedRef.current) return undefined;
+    isCorrectingOffsetRef.current = true;
+    const timer = setTimeout(() => {
+      isCorrectingOffsetRef.current = false;
+      followEnd();
+    }, OFFSET_CORRECTION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [firstRowId, followEnd]);
   useImperativeHandle(ref, () => ({ scrollToEnd: () => updateViewport('scrollToEnd') }));
 
   // A short conversation stands at the bottom, and a short thread at the top.

@@ -100,7 +100,7 @@ export function TimelineControls({
           )}
           {mentionButton}
           {replyButton}
-          <Button isCompact variant="text" icon="checkmark-done" label={t('messages.markRead')} onPress={markAllRead} />
+          <IconButton variant="plain" icon="checkmark-done" label={t('messages.markRead')} onPress={markAllRead} />
         </GlassCard>
       )}
       {(state.hasNewer || belowCount > 0 || isFarFromEnd(viewport)) && (

@@ -56,7 +56,8 @@ export class ListViewport {
   private releasedPosition: number;
   /** The `createdAt` of the newest received message that has been on screen. */
   private shownPosition = 0;
-  private scrollOffset = 0;
+  /** The offset at the previous scroll event, and the last row with its distance from the viewport's top. */
+  private previousScroll: { offset: number; rowId?: string; rowTop: number } = { offset: 0, rowTop: 0 };
 
   constructor(
     private readonly options: ListViewportOptions,
@@ -95,8 +96,12 @@ export class ListViewport {
     const isAtEnd = getRowOffset(rows.length) - viewportHeight - offset <= END_TOLERANCE;
     if (isAtEnd && !this.isFollowing && this.getHeldOffset(layout) < offset) this.releaseRows(rows);
     if (isAtEnd) this.isFollowing = !hasNewer;
-    else if (offset < this.scrollOffset) this.isFollowing = false;
-    this.scrollOffset = offset;
+    else if (this.hasScrolledBack(layout)) this.isFollowing = false;
+    this.previousScroll = {
+      offset,
+      rowId: rows.at(-1)?.message.id,
+      rowTop: getRowOffset(Math.max(0, rows.length - 1)) - offset,
+    };
   }
 
   /** Call it while the list can be seen. A row is on screen once its lower edge is. */
@@ -112,6 +117,13 @@ export class ListViewport {
     if (state.isSynchronized) setTimeout(() => this.releaseRows(rows.slice(0, endIndex)), MIN_DISPLAY_TIME_MS);
     const rowIds = rows.map(({ message }) => message.id);
     return { revision: this.revision, rowIds, startIndex, endIndex, isAtEnd: this.isFollowing };
+  }
+
+  /** The offset also decreases when the window drops its oldest rows, but then no row moves on the screen. */
+  private hasScrolledBack({ rows, offset, getRowOffset }: ListLayout): boolean {
+    const { offset: previousOffset, rowId, rowTop } = this.previousScroll;
+    const index = rows.findLastIndex(({ message }) => message.id === rowId);
+    return offset < previousOffset && (index < 0 || getRowOffset(index) - offset >= rowTop + 1);
   }
 
   private getLastPosition(rows: readonly TimelineRow[]): number {

@@ -4,6 +4,7 @@ import { MemoryMessageServer, TEST_CONVERSATION } from '../../../../tests/suppor
 import { READER_ID, SimulatedTimelineScreen, VIEWPORT_HEIGHT } from '../../../../tests/support/simulatedTimelineScreen';
 import { UserStorage } from '../../common/userStorage';
 import { HistoryRegistry } from '../../messages/historyRegistry';
+import { MAX_WINDOW_SIZE } from '../../messages/messageTimeline';
 
 jest.useFakeTimers();
 
@@ -187,9 +188,9 @@ test('a message marked unread stays the first unread one when more arrive', asyn
   model.expectDividerAt('m58');
 });
 
-test('messages that arrive one at a time at the end are read', async () => {
+test('messages that arrive one at a time at the end are read, also when the window drops its oldest', async () => {
   const model = await new ReaderModel().startApp(60);
-  for (let index = 0; index < 30; index += 1) await model.receiveMessages(1);
+  for (let index = 0; index < MAX_WINDOW_SIZE; index += 1) await model.receiveMessages(1);
   expect(model.listUnreadIds()).toEqual([]);
 });
 
