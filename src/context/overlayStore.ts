@@ -37,9 +37,11 @@ export interface ActionMenuOptions {
   title: string;
   /** Replaces the visible title. */
   header?: ReactNode;
+  /** What the menu acts on, shown above a sheet. */
+  preview?: { title: string; text: string };
   /** A row of round buttons, which replaces the visible title. */
   quickActions?: QuickAction[];
-  /** Halves the height of a long menu, so that it fits a small phone. Its labels must be short. */
+  /** Halves the height of a long sheet, so that it fits a small phone. Its labels must be short. */
   hasTwoColumns?: boolean;
   actions: MenuAction[];
 }

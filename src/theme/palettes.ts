@@ -17,8 +17,12 @@ export interface Palette {
   card: string;
   /** Inputs and received bubbles. */
   field: string;
-  /** Opaque: sheets, menus and dialogs. */
+  /** Opaque: sheets and dialogs. */
   surface: string;
+  /** Opaque: popovers and the hover bar. */
+  popover: string;
+  /** Behind the row or menu item under the pointer. */
+  hover: string;
   divider: string;
   highlight: string;
   /** Opaque: behind a mention of the user. */
@@ -45,6 +49,8 @@ export const lightPalette: Palette = {
   card: 'rgba(255,255,255,0.22)',
   field: 'rgba(255,255,255,0.62)',
   surface: '#E8F6FF',
+  popover: '#ffffff',
+  hover: 'rgba(10,77,122,0.08)',
   divider: 'rgba(10,77,122,0.16)',
   highlight: 'rgba(255,214,102,0.55)',
   mentionFill: '#ffe7a3',
@@ -66,6 +72,8 @@ export const darkPalette: Palette = {
   card: 'rgba(255,255,255,0.04)',
   field: 'rgba(255,255,255,0.08)',
   surface: '#203a43',
+  popover: '#182f38',
+  hover: 'rgba(255,255,255,0.08)',
   divider: 'rgba(179,224,255,0.16)',
   highlight: 'rgba(245,158,11,0.22)',
   mentionFill: '#7a5410',

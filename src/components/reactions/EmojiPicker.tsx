@@ -4,11 +4,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
-import { useIsWideLayout } from '@/hooks/common/useLayout';
 import {
   describeEmoji,
   EMOJI_CATEGORIES,
@@ -16,13 +15,15 @@ import {
   searchEmojis,
   type EmojiCategory,
 } from '@/services/reactions/emojiCatalog';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 import { EmojiButton } from '../ui/EmojiButton';
 import { FilterInput } from '../ui/FilterInput';
 import { FilterPills } from '../ui/FilterPills';
 import { readingOrderProps } from '../ui/readingOrderProps';
 import { EmptyState } from '../ui/StateViews';
 
+/** Fits a popover and most phones. */
+const INITIAL_COLUMN_COUNT = 8;
 const SKIN_TONE_SAMPLES = ['✋', '✋🏻', '✋🏼', '✋🏽', '✋🏾', '✋🏿'] as const;
 
 type PickerTab = EmojiCategory | 'recent';
@@ -35,8 +36,7 @@ export function EmojiPicker({ onSelect }: { onSelect: (emoji: string) => void })
   const [recentOptions] = useState(() => recentEmojis.map(describeEmoji));
   const [tab, setTab] = useState<PickerTab>('people');
   const [query, setQuery] = useState('');
-  const isWide = useIsWideLayout();
-  const gridWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * spacing.medium;
+  const [columnCount, setColumnCount] = useState(INITIAL_COLUMN_COUNT);
   const isSearching = query.trim() !== '';
   const options = useMemo(() => {
     if (isSearching) return searchEmojis(query, skinToneIndex);
@@ -57,7 +57,6 @@ export function EmojiPicker({ onSelect }: { onSelect: (emoji: string) => void })
     <>
       <FilterInput
         label={t('reactions.search')}
-        autoFocus={isWide}
         value={query}
         onChangeText={setQuery}
         onSubmitEditing={() => isSearching && options[0] && selectEmoji(options[0].emoji)}
@@ -77,12 +76,17 @@ export function EmojiPicker({ onSelect }: { onSelect: (emoji: string) => void })
           onSelect={setTab}
         />
       )}
-      <View style={styles.grid}>
+      <View
+        style={styles.grid}
+        onLayout={({ nativeEvent }) =>
+          setColumnCount(Math.max(1, Math.floor(nativeEvent.layout.width / MIN_TOUCH_SIZE)))
+        }
+      >
         <FlashList
           {...readingOrderProps}
           key={isSearching ? `query:${query}` : tab}
           data={options}
-          numColumns={Math.floor(gridWidth / MIN_TOUCH_SIZE)}
+          numColumns={columnCount}
           keyExtractor={({ emoji }) => emoji}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}

@@ -4,44 +4,37 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
-import { showErrorToast } from '@/context/overlayStore';
 import { usePalette } from '@/context/PaletteContext';
 import { MAX_CONTENT_WIDTH, radii, spacing } from '@/theme/tokens';
 import { useSheetBehavior } from './useSheetBehavior';
 
-/** Closes the sheet and then runs `action`, whose rejection is shown as a toast. */
-export type CloseSheet = (action?: () => unknown) => void;
-
 interface BottomSheetProps {
   /** The accessible name. */
   label: string;
-  /** False when the content has its own virtualized list. The sheet then cannot be dragged either. */
-  isScrollable?: boolean;
-  /** Must unmount the sheet. */
+  isOpen: boolean;
+  isScrollable: boolean;
+  preview?: ReactNode;
+  /** Called once the sheet has slid out. Must unmount it. */
   onClose: () => void;
-  children: (closeSheet: CloseSheet) => ReactNode;
+  children: ReactNode;
 }
 
-export function BottomSheet({ label, isScrollable = true, onClose, children }: BottomSheetProps): ReactElement {
+export function BottomSheet({
+  label,
+  isOpen,
+  isScrollable,
+  preview,
+  onClose,
+  children,
+}: BottomSheetProps): ReactElement {
   const palette = usePalette();
   const sheetRef = useRef<ActionSheetRef>(null);
-  const actionRef = useRef<() => unknown>(undefined);
   const contentRef = useSheetBehavior(label);
-  useEffect(() => sheetRef.current?.show(), []);
-
-  const closeSheet: CloseSheet = (action) => {
-    actionRef.current = action;
-    sheetRef.current?.hide();
-  };
-  // The action runs after the unmount: a closing modal takes the focus back, and iOS presents no picker under it.
-  useEffect(
-    () => () => void setTimeout(() => void Promise.resolve().then(actionRef.current).catch(showErrorToast)),
-    [],
-  );
+  useEffect(() => (isOpen ? sheetRef.current?.show() : sheetRef.current?.hide()), [isOpen]);
 
   const content = (
     <View ref={contentRef} style={styles.content}>
-      {children(closeSheet)}
+      {children}
     </View>
   );
   return (
@@ -52,6 +45,7 @@ export function BottomSheet({ label, isScrollable = true, onClose, children }: B
       containerStyle={{ ...styles.sheet, backgroundColor: palette.surface }}
       indicatorStyle={{ ...styles.indicator, backgroundColor: palette.divider }}
     >
+      {preview !== undefined && <View style={styles.preview}>{preview}</View>}
       {isScrollable ? <ScrollView>{content}</ScrollView> : content}
     </ActionSheet>
   );
@@ -61,4 +55,5 @@ const styles = StyleSheet.create({
   sheet: { maxWidth: MAX_CONTENT_WIDTH, borderTopLeftRadius: radii.extraLarge, borderTopRightRadius: radii.extraLarge },
   indicator: { width: 44, height: 5, marginTop: spacing.small },
   content: { flexShrink: 1 },
+  preview: { position: 'absolute', bottom: '100%', start: 0, end: 0, padding: spacing.medium, pointerEvents: 'none' },
 });

@@ -1,7 +1,7 @@
 // ─── OverlayHost ─────────────────────────────────────────────────────────────
 // Renders the toast, confirmation dialog and action menu of the overlay store.
 
-import { Suspense, type ReactElement } from 'react';
+import { Suspense, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
@@ -12,25 +12,27 @@ import { usePalette } from '@/context/PaletteContext';
 import { MAX_CONTENT_WIDTH, radii, shadows } from '@/theme/tokens';
 import { createLazyComponent } from '@/utils/lazyComponents';
 import { ConfirmationDialog } from './ConfirmationDialog';
+import { trackInputAnchor } from './inputAnchor';
 import { ThemedText } from './ThemedText';
 
 /** Keeps the toast clear of the header's buttons. */
 const TOAST_TOP_OFFSET = 62;
 
-const ActionMenuSheet = createLazyComponent(async () => (await import('./ActionMenuSheet')).ActionMenuSheet);
+const ActionMenu = createLazyComponent(async () => (await import('./ActionMenu')).ActionMenu);
 
 export function OverlayHost(): ReactElement {
   const { t } = useTranslation();
   const { toast, confirmation, actionMenu } = useStore(overlayStore);
   const { bevel } = usePalette();
   const { top } = useSafeAreaInsets();
+  useEffect(() => trackInputAnchor(), []);
   const closeConfirmation = (isConfirmed: boolean): void => {
     overlayStore.setState({ confirmation: null });
     confirmation?.resolve(isConfirmed);
   };
   return (
     <>
-      <Suspense>{actionMenu && <ActionMenuSheet {...actionMenu} />}</Suspense>
+      <Suspense>{actionMenu && <ActionMenu {...actionMenu} />}</Suspense>
       {confirmation && <ConfirmationDialog {...confirmation} onClose={closeConfirmation} />}
       {toast && (
         <Snackbar
