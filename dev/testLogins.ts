@@ -1,5 +1,5 @@
 // ─── testLogins ──────────────────────────────────────────────────────────────
-// The accounts of the demo workspace.
+// The accounts of the demo workspaces.
 
 export const TEST_PASSWORD = 'halyard-demo';
 
@@ -14,3 +14,10 @@ export const TEST_LOGINS = {
 export const SSO_TEST_LOGIN = { displayName: 'Fay Duarte', username: 'fay', domain: 'tidewater.test' };
 
 export type TestLoginName = keyof typeof TEST_LOGINS;
+
+/** Three of the 30 people of the company workspace. Maya is its admin, and Noor may not create channels. */
+export const COMPANY_LOGINS = {
+  maya: { displayName: 'Maya Chen', email: 'maya@larkspur.test' },
+  tomas: { displayName: 'Tomás Rivera', email: 'tomas@larkspur.test' },
+  noor: { displayName: 'Noor Haddad', email: 'noor@larkspur.test' },
+};

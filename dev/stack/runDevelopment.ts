@@ -3,13 +3,14 @@
 
 import { rmSync } from 'node:fs';
 import { parseArgs } from 'node:util';
+import { seedCompany } from '../seed/company/seedCompany';
 import { LocalBackend } from '../seed/localBackend';
 import { seedDemoWorkspace } from '../seed/seedDemoWorkspace';
 import { seedSsoWorkspace } from '../seed/seedSsoWorkspace';
 import { createTeam } from '../seed/team';
 import { getServiceUrl } from '../stackAddresses';
-import { SSO_TEST_LOGIN, TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
-import { assertStackCanStart } from './emulators';
+import { COMPANY_LOGINS, SSO_TEST_LOGIN, TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
+import { assertStackCanStart, runWithoutTriggers } from './emulators';
 import { runLauncher, waitUntil } from './processSupervisor';
 import { applyStackEnvironment, DEVELOPMENT_PORT_BASE, getStackPath } from './stackEnvironment';
 import { startBackend } from './startBackend';
@@ -18,17 +19,26 @@ import { startScheduler } from './startScheduler';
 async function seedIfEmpty(backend: LocalBackend): Promise<void> {
   const { users } = await backend.dependencies.auth.listUsers(1);
   if (users.length > 0) return;
+  await runWithoutTriggers(() => seedCompany(backend, { hasTestLogins: true, hasHistory: true }));
   await seedDemoWorkspace(backend, await createTeam(backend, { hasTestLogins: true }));
   await seedSsoWorkspace(backend);
 }
 
+function formatLogins(logins: Record<string, { displayName: string; email: string }>): string {
+  return Object.values(logins)
+    .map(({ displayName, email }) => `  ${email.padEnd(24)}${displayName}`)
+    .join('\n');
+}
+
 function printInstructions(webUrl: string): void {
-  const logins = Object.values(TEST_LOGINS).map(({ displayName, email }) => `  ${email.padEnd(24)}${displayName}`);
   console.log(`
 Halyard is running at ${webUrl}
 
 Test logins (password: ${TEST_PASSWORD}). Ana is the admin. Use a private window for a second person.
-${logins.join('\n')}
+${formatLogins(TEST_LOGINS)}
+
+A company of 30, with months of messages. Maya is the admin.
+${formatLogins(COMPANY_LOGINS)}
 
 Company SSO: enter ${SSO_TEST_LOGIN.domain}, then sign in as ${SSO_TEST_LOGIN.username}@${SSO_TEST_LOGIN.domain} with the same password.
 
