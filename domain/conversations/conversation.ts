@@ -49,6 +49,8 @@ export type MessagePreview = {
 /** What lists show of a conversation. `memberIds` is empty for a public channel, whose list can be long. */
 export interface ConversationSummary extends Conversation {
   memberCount: number;
+  /** Stored for a public channel. See domain/search/nameIndex.ts. */
+  nameKeys?: string[];
   lastMessage: MessagePreview | null;
   lastMessageAt: number | null;
   /** The time of the latest edit or deletion, which tells clients that their cached copy is stale. */
@@ -95,6 +97,10 @@ export function getReadStatesPath(workspaceId: string, userId: string): Collecti
 
 export function getConversationKey({ workspaceId, id }: Conversation): ConversationKey {
   return { workspaceId, conversationId: id };
+}
+
+export function compareByRecency(left: ConversationSummary, right: ConversationSummary): number {
+  return (right.lastMessageAt ?? right.createdAt) - (left.lastMessageAt ?? left.createdAt);
 }
 
 /** The other person of a one-to-one DM, or `userId` in the DM with oneself. Null for a channel or a group. */

@@ -6,6 +6,7 @@ import type { PurchaseTerm } from '../billing/products';
 import type { CollectionPath } from '../common/documents';
 import { createLineSchema } from '../common/validation';
 import type { MemberProfile } from '../people/memberProfile';
+import type { MemberNameIndex } from '../search/nameIndex';
 
 export const MIN_WORKSPACE_NAME_LENGTH = 2;
 export const MAX_WORKSPACE_NAME_LENGTH = 50;
@@ -33,7 +34,7 @@ export interface Workspace {
 
 export type Role = 'member' | 'admin';
 
-export interface Member extends PublicProfile, MemberProfile {
+export interface Member extends PublicProfile, MemberProfile, Partial<MemberNameIndex> {
   /** Equal to `userId`. */
   id: string;
   userId: string;

@@ -1,18 +1,20 @@
 // ─── WorkspaceContext ────────────────────────────────────────────────────────
 // The active workspace, its members and its conversations. They change at different rates, so each has a context.
 
+import { useMemo, useSyncExternalStore } from 'react';
+import { useStore, type StoreApi } from 'zustand';
+import { getPostingError } from '@domain/access/conversationAccess';
 import type { ErrorCode } from '@domain/common/errors';
 import type { ConversationSummary } from '@domain/conversations/conversation';
 import type { Member, Workspace } from '@domain/workspaces/workspace';
+import { createLookupSelector, type MemberStore } from '@/services/people/memberStore';
 import type { MembersById } from '@/utils/formatNames';
 import { createRequiredContext } from './createRequiredContext';
 
 export interface MemberDirectory {
   currentMember: Member;
-  /** Includes removed and deleted members. */
+  /** Loads a member on first use, and then renders the component again. Includes removed and deleted members. */
   membersById: MembersById;
-  /** Sorted by name. */
-  activeMembers: Member[];
   /** The people whom `currentMember` has blocked. */
   blockedUserIds: readonly string[];
 }
@@ -29,9 +31,9 @@ export interface ConversationListItem extends ConversationSummary {
 }
 
 export interface ConversationList {
-  /** Every conversation that the user can read, latest activity first. */
+  /** The conversations that the user has joined, latest activity first. An item keeps its identity until it changes. */
   conversations: ConversationListItem[];
-  /** Whether the list is the server's, so that a missing conversation really is unreadable. */
+  /** Whether the list is the server's, not the cache's. */
   isSynchronized: boolean;
 }
 
@@ -39,8 +41,16 @@ export function isListedOnHome({ isJoined, archivedAt }: ConversationListItem): 
   return isJoined && archivedAt === null;
 }
 
-export function compareByRecency(left: ConversationSummary, right: ConversationSummary): number {
-  return (right.lastMessageAt ?? right.createdAt) - (left.lastMessageAt ?? left.createdAt);
+export function buildUnjoinedItem(summary: ConversationSummary, member: Member): ConversationListItem {
+  return {
+    ...summary,
+    isJoined: false,
+    postingError: getPostingError(member, summary, false),
+    isFavorite: false,
+    readPosition: 0,
+    hasUnread: false,
+    unreadCount: 0,
+  };
 }
 
 /** Null in a channel that the user has not joined. */
@@ -53,7 +63,24 @@ export function canPost({ postingError }: ConversationListItem): boolean {
 }
 
 export const [WorkspaceContext, useWorkspace] = createRequiredContext<Workspace>('WorkspaceContext');
-export const [MemberDirectoryContext, useMemberDirectory] =
-  createRequiredContext<MemberDirectory>('MemberDirectoryContext');
-export const [ConversationListContext, useConversationList] =
-  createRequiredContext<ConversationList>('ConversationListContext');
+const [MemberDirectoryContext, useDirectoryContext] = createRequiredContext<
+  Omit<MemberDirectory, 'membersById'> & { store: MemberStore }
+>('MemberDirectoryContext');
+export { MemberDirectoryContext };
+export const [ConversationListContext, useConversationListStore] =
+  createRequiredContext<StoreApi<ConversationList>>('ConversationListContext');
+
+export function useMemberStore(): MemberStore {
+  return useDirectoryContext().store;
+}
+
+export function useMemberDirectory(): MemberDirectory {
+  const { store, currentMember, blockedUserIds } = useDirectoryContext();
+  const getLookup = useMemo(() => createLookupSelector(store), [store]);
+  return { currentMember, blockedUserIds, membersById: useSyncExternalStore(store.state.subscribe, getLookup) };
+}
+
+/** Renders the component again with every message in a joined conversation. For one, use `useConversation`. */
+export function useConversationList(): ConversationList {
+  return useStore(useConversationListStore());
+}

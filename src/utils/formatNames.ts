@@ -7,7 +7,7 @@ import { formatMentions, type NameLookup } from '@domain/messages/mentions';
 import type { Member } from '@domain/workspaces/workspace';
 import { joinTexts } from './bidiText';
 
-export type MembersById = ReadonlyMap<string, Member>;
+export type MembersById = Pick<ReadonlyMap<string, Member>, 'get'>;
 
 /** Empty while the member's document has not arrived. */
 export function formatMemberName(member: Member | undefined): string {

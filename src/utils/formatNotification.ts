@@ -16,7 +16,7 @@ interface NotificationText {
 
 export function formatNotification(
   notification: UserNotification,
-  conversations: Conversation[],
+  conversation: Conversation | undefined,
   membersById: MembersById,
 ): NotificationText {
   const { actorId } = notification;
@@ -25,7 +25,7 @@ export function formatNotification(
     return { actorName, summary: t(`tasks.events.${notification.event}`), body: notification.title };
   if (notification.type === 'missed_call')
     return { actorName, summary: t(`calls.missed.${notification.kind}`), body: t('calls.missedHint') };
-  const channelName = conversations.find(({ id }) => id === notification.conversationId)?.name;
+  const channelName = conversation?.name;
   const location = channelName ? `#${channelName}` : t('notifications.directLocation');
   return {
     actorName,

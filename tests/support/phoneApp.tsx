@@ -45,7 +45,7 @@ const CACHED_VALUES = {
     transcriptionSeconds: 0,
     membersCanCreateChannels: false,
   },
-  'w1:members': [member],
+  'w1:ownMember': member,
   'w1:publicSummaries': [
     {
       id: 'c1',

@@ -4,6 +4,7 @@
 import { isEqual } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { getPublicProfile, USERS_PATH } from '@domain/auth/user';
+import { buildMemberNameIndex } from '@domain/search/nameIndex';
 import { getMembersPath } from '@domain/workspaces/workspace';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
@@ -20,7 +21,11 @@ function copyProfileToMemberships({ firestore }: Dependencies, userId: string): 
     for (const snapshot of snapshots) {
       const member = snapshot.data();
       if (member && !isEqual(getPublicProfile(member), profile)) {
-        transaction.update(snapshot.ref, { ...profile, updatedAt: FieldValue.serverTimestamp() });
+        transaction.update(snapshot.ref, {
+          ...profile,
+          ...buildMemberNameIndex(profile),
+          updatedAt: FieldValue.serverTimestamp(),
+        });
       }
     }
   });

@@ -16,6 +16,7 @@ import {
   type ConversationKey,
   type ConversationSummary,
 } from '@domain/conversations/conversation';
+import { buildNameKeys } from '@domain/search/nameIndex';
 import { findBlocker } from '../access/blocks';
 import type { Actor, CallContext } from '../common/callable';
 import { getCollection } from '../common/collections';
@@ -87,6 +88,7 @@ function writeConversation(
       ...next,
       memberIds: next.isPublic ? [] : next.memberIds,
       memberCount: next.memberIds.length,
+      ...(next.isPublic && { nameKeys: buildNameKeys(next.name ?? '') }),
       ...(previous === null && { lastMessage: null, lastMessageAt: null, lastEditedAt: null }),
     },
     { merge: true },

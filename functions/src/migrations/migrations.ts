@@ -2,6 +2,7 @@
 // Every migration, in the order in which they run. A migration's number is its index plus 1, so only append.
 // Each is idempotent, notifies nobody, and leaves `updatedAt` and `editedAt` as they are.
 
+import { NAME_INDEX_MIGRATIONS } from './addNameIndexes';
 import { convertFormat1Messages } from './convertFormat1Messages';
 import { TEXT_COPY_MIGRATIONS } from './convertMentions';
 import { PREVIEW_KIND_MIGRATIONS } from './convertMessageKinds';
@@ -19,6 +20,7 @@ export const MIGRATIONS: Migration[] = [
   ...PREVIEW_KIND_MIGRATIONS,
   addNoteLineIds,
   splitNotesCards,
+  ...NAME_INDEX_MIGRATIONS,
 ];
 
 export const LAST_MIGRATION_NUMBER = MIGRATIONS.length;

@@ -5,6 +5,7 @@ import { without } from 'es-toolkit';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { USERS_PATH } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
+import { buildMemberNameIndex } from '@domain/search/nameIndex';
 import { getMembersPath, type Member, type MemberKey } from '@domain/workspaces/workspace';
 import { rebuildSessionGrants } from '../auth/sessions';
 import type { CallableHandler, CallContext, SessionCaller } from '../common/callable';
@@ -35,8 +36,10 @@ export function writeFormerMember(
   status: Exclude<Member['status'], 'active'>,
 ): void {
   const { id, userId, workspaceId, joinedAt, displayName, email } = member;
+  const profile = status === 'removed' ? { displayName, email } : { displayName: '', email: '' };
   transaction.set(getMemberReference(firestore, member), {
-    ...(status === 'removed' ? { displayName, email } : { displayName: '', email: '' }),
+    ...profile,
+    ...buildMemberNameIndex(profile),
     id,
     userId,
     workspaceId,

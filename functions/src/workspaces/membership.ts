@@ -5,6 +5,7 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { getPublicProfile, USERS_PATH, type User } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
 import { GENERAL_CHANNEL_ID, type Conversation } from '@domain/conversations/conversation';
+import { buildMemberNameIndex } from '@domain/search/nameIndex';
 import {
   getMembersPath,
   MAX_WORKSPACE_MEMBER_COUNT,
@@ -27,6 +28,7 @@ export function writeMembership(
   });
   transaction.set(getCollection(firestore, getMembersPath(workspaceId)).doc(user.id), {
     ...getPublicProfile(user),
+    ...buildMemberNameIndex(user),
     id: user.id,
     userId: user.id,
     workspaceId,

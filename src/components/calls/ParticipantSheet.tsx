@@ -48,14 +48,12 @@ function AbsentMemberList({ call, onSelect }: { call: Call; onSelect: (userId: s
   const { t } = useTranslation();
   const { data, error } = useConversationMembers(call);
   if (!data) return <PendingState error={error} />;
-  const members = data.members.filter(
-    ({ userId }) => !isUserInCall(call, userId) && !call.ringingUserIds.includes(userId),
-  );
-  if (members.length === 0)
+  const absentIds = data.filter((userId) => !isUserInCall(call, userId) && !call.ringingUserIds.includes(userId));
+  if (absentIds.length === 0)
     return (
       <EmptyState icon="people-outline" title={t('calls.nobodyToRing')} description={t('calls.nobodyToRingHint')} />
     );
-  return <MemberList members={members} onPressMember={({ userId }) => onSelect(userId)} />;
+  return <MemberList userIds={absentIds} onPressMember={({ userId }) => onSelect(userId)} />;
 }
 
 export function ParticipantSheet({ onClose }: { onClose: () => void }): ReactElement {

@@ -1,9 +1,10 @@
 // ─── ConversationGate ────────────────────────────────────────────────────────
 // Resolves a route's conversation, or shows why it cannot be opened.
 
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConversationList, type ConversationListItem } from '@/context/WorkspaceContext';
+import { type ConversationListItem } from '@/context/WorkspaceContext';
+import { useConversationLookup } from '@/hooks/conversations/useConversation';
 import { DetailScreen } from '../ui/DetailScreen';
 import { EmptyState, PendingState } from '../ui/StateViews';
 
@@ -14,19 +15,22 @@ interface ConversationGateProps {
 
 export function ConversationGate({ conversationId, children }: ConversationGateProps): ReactElement {
   const { t } = useTranslation();
-  const { conversations, isSynchronized } = useConversationList();
-  const conversation = conversations.find(({ id }) => id === conversationId);
+  const { conversation: current, isUnavailable, error } = useConversationLookup(conversationId, true);
+  // A public channel that the user leaves stays on screen while its summary is read.
+  const [previous, setPrevious] = useState(current);
+  if (current && current !== previous) setPrevious(current);
+  const conversation = current ?? (previous?.id === conversationId && previous.isPublic && !isUnavailable && previous);
   if (conversation) return children(conversation);
   return (
     <DetailScreen title={t('common.appName')}>
-      {isSynchronized ? (
+      {isUnavailable ? (
         <EmptyState
           icon="lock-closed-outline"
           title={t('conversations.unavailableTitle')}
           description={t('conversations.unavailableDescription')}
         />
       ) : (
-        <PendingState />
+        <PendingState error={error} />
       )}
     </DetailScreen>
   );

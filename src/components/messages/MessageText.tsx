@@ -24,7 +24,7 @@ export function MessageText({ text, mentions, isOnAccent }: MessageTextProps): R
   const { membersById } = useMemberDirectory();
   const blocks = useTextBlocks(text);
   const mentionsBySpan = useMemo(
-    () => locateMentions(blocks, (id) => membersById.has(id) || mentions.includes(id)),
+    () => locateMentions(blocks, (id) => mentions.includes(id) || membersById.get(id) !== undefined),
     [blocks, membersById, mentions],
   );
   const onlyParagraph = blocks.length === 1 ? blocks.find(({ type }) => type === 'paragraph') : undefined;

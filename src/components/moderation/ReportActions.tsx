@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Report, ReportOutcome } from '@domain/moderation/report';
 import { requestConfirmation, showToast } from '@/context/overlayStore';
-import { useConversationList, useWorkspace } from '@/context/WorkspaceContext';
+import { useWorkspace } from '@/context/WorkspaceContext';
 import { useCallable } from '@/hooks/common/useAction';
+import { useConversation } from '@/hooks/conversations/useConversation';
 import { useOpenMessage } from '@/hooks/messages/useOpenMessage';
 import { spacing } from '@/theme/tokens';
 import { Button } from '../ui/Button';
@@ -22,7 +23,7 @@ export function ReportActions({ report: { id: reportId, messageLocation } }: { r
   const { t } = useTranslation();
   const workspaceId = useWorkspace().id;
   const openMessage = useOpenMessage();
-  const isReadable = useConversationList().conversations.some(({ id }) => id === messageLocation?.conversationId);
+  const isReadable = useConversation(messageLocation?.conversationId) !== undefined;
   const closing = useCallable('closeReport', () => showToast({ text: t('moderation.reportClosed') }));
 
   const closeReport = async (outcome: ReportOutcome): Promise<void> => {

@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { UserNotification } from '@domain/notifications/notification';
-import { useConversationList, useMemberDirectory } from '@/context/WorkspaceContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useConversation } from '@/hooks/conversations/useConversation';
 import { spacing } from '@/theme/tokens';
 import { getParagraphStyle } from '@/utils/bidiText';
 import { formatListTime } from '@/utils/formatDate';
@@ -29,8 +30,8 @@ export function NotificationRow({ notification, onOpen }: NotificationRowProps):
   const { t } = useTranslation();
   const { type, actorId, read, createdAt } = notification;
   const { membersById } = useMemberDirectory();
-  const { conversations } = useConversationList();
-  const { actorName, summary, body } = formatNotification(notification, conversations, membersById);
+  const conversation = useConversation('messageCreatedAt' in notification ? notification.conversationId : null);
+  const { actorName, summary, body } = formatNotification(notification, conversation, membersById);
   const icon = NOTIFICATION_TYPE_ICONS[type];
   return (
     <Touchable testID="notification-row" onPress={() => onOpen(notification)} style={rowStyles.target}>

@@ -4,8 +4,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useConversationList, useMemberDirectory } from '@/context/WorkspaceContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { copyToClipboard } from '@/hooks/common/copyToClipboard';
+import { useConversation } from '@/hooks/conversations/useConversation';
 import { useOpenConversation } from '@/hooks/conversations/useOpenConversation';
 import { useEntryActions } from '@/hooks/outbox/useEntryActions';
 import { useOpenThread } from '@/hooks/threads/useOpenThread';
@@ -28,7 +29,7 @@ function UnsentCard({ entry }: { entry: UnsentEntry }): ReactElement {
   const openThread = useOpenThread();
   const { workspaceId, conversationId, parentId } =
     entry.kind === 'savedMessage' ? { ...entry.saved, parentId: null } : entry;
-  const conversation = useConversationList().conversations.find(({ id }) => id === conversationId);
+  const conversation = useConversation(conversationId);
   const text = 'content' in entry ? formatStoredText(entry.content.text, membersById) : '';
   const attachments = entry.kind === 'message' ? entry.content.attachments : [];
   const remindAt = entry.kind === 'savedMessage' && !entry.isRemoved ? entry.saved.remindAt : null;

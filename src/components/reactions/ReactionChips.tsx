@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import type { Message } from '@domain/messages/message';
 import type { Reaction } from '@domain/reactions/reactions';
 import { showReactionDetails } from '@/context/reactionSheetStore';
-import { canPost, useConversationList, useMemberDirectory } from '@/context/WorkspaceContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useCanPost } from '@/hooks/conversations/useConversation';
 import { useReactionOperations, useReactions } from '@/hooks/reactions/useReactions';
 import { formatMemberName } from '@/utils/formatNames';
 import { MessageChip } from '../messages/MessageChip';
@@ -18,9 +19,7 @@ function ReactionChipList({ message, reactions }: { message: Message; reactions:
   const { t } = useTranslation();
   const { membersById, currentMember } = useMemberDirectory();
   const { setReaction, pickReaction } = useReactionOperations();
-  const canReact = useConversationList().conversations.some(
-    (conversation) => conversation.id === message.conversationId && canPost(conversation),
-  );
+  const canReact = useCanPost(message.conversationId);
   return (
     <>
       {reactions.map(({ emoji, userIds }) => {

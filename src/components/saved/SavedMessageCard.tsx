@@ -5,8 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { SavedMessage } from '@domain/saved/savedMessage';
-import { useConversationList, useMemberDirectory } from '@/context/WorkspaceContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { useConversation } from '@/hooks/conversations/useConversation';
 import { formatDateTime } from '@/utils/formatDate';
 import { formatConversationTitle } from '@/utils/formatNames';
 import { MessageCard } from '../messages/MessageCard';
@@ -19,7 +20,7 @@ export function SavedMessageCard({ saved, onRemove }: { saved: SavedMessage; onR
   const navigation = useRootNavigation();
   const { workspaceId, userId, conversationId, messageId, remindAt } = saved;
   const { membersById } = useMemberDirectory();
-  const conversation = useConversationList().conversations.find(({ id }) => id === conversationId);
+  const conversation = useConversation(conversationId);
   const removeButton = <IconButton variant="plain" icon="bookmark" label={t('saved.remove')} onPress={onRemove} />;
   if (!conversation)
     return (

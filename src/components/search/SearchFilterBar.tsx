@@ -6,7 +6,8 @@ import { Suspense, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EMPTY_SEARCH_FILTERS, type SearchFilters } from '@domain/search/searchCallables';
-import { useConversationList, useMemberDirectory } from '@/context/WorkspaceContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useConversation } from '@/hooks/conversations/useConversation';
 import { convertToDayRange, formatDayRange } from '@/utils/dayRange';
 import { formatConversationTitle, formatMemberName } from '@/utils/formatNames';
 import { Button } from '../ui/Button';
@@ -24,7 +25,7 @@ interface SearchFilterBarProps {
 function useFilterValueLabels(filters: SearchFilters): Record<SheetFilterName, string | null> {
   const { t } = useTranslation();
   const { membersById, currentMember } = useMemberDirectory();
-  const conversation = useConversationList().conversations.find(({ id }) => id === filters.conversationId);
+  const conversation = useConversation(filters.conversationId);
   const conversationTitle = conversation
     ? formatConversationTitle(conversation, membersById, currentMember.userId)
     : t('conversations.unavailableTitle');

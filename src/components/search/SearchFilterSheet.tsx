@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SearchFilters } from '@domain/search/searchCallables';
-import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { spacing } from '@/theme/tokens';
 import { Button } from '../ui/Button';
 import { ListSheet } from '../ui/ListSheet';
@@ -33,13 +32,11 @@ interface SearchFilterSheetProps extends FilterControlProps {
 }
 
 function FilterControl({ name, filters, onChange }: FilterControlProps): ReactElement {
-  const { activeMembers, membersById } = useMemberDirectory();
   if (name === 'date') return <DateFilterForm initialBounds={filters} onSubmit={onChange} />;
   if (name === 'conversation')
     return <ConversationFilterList onSelect={(conversationId) => onChange({ conversationId })} />;
   // The messages of people who have left stay searchable.
-  const senders = [...activeMembers, ...[...membersById.values()].filter(({ status }) => status === 'removed')];
-  return <MemberList members={senders} onPressMember={({ userId }) => onChange({ authorId: userId })} />;
+  return <MemberList includesRemoved onPressMember={({ userId }) => onChange({ authorId: userId })} />;
 }
 
 export function SearchFilterSheet({

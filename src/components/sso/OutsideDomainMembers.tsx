@@ -6,7 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isEmailInDomain } from '@domain/sso/ssoConnection';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useMemberSearch } from '@/hooks/people/useMemberSearch';
 import { Button } from '../ui/Button';
+import { PendingState } from '../ui/StateViews';
 import { ThemedText } from '../ui/ThemedText';
 import { TitledCard } from '../ui/TitledCard';
 
@@ -15,10 +17,14 @@ const PAGE_ROW_COUNT = 50;
 
 export function OutsideDomainMembers({ domain }: { domain: string }): ReactElement | null {
   const { t } = useTranslation();
-  const { activeMembers, currentMember } = useMemberDirectory();
+  const { currentMember } = useMemberDirectory();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   // The test sign-in links the admin's own account, whatever its email.
-  const members = activeMembers.filter(({ id, email }) => id !== currentMember.id && !isEmailInDomain(email, domain));
+  const { members, isSearching, error, retrySearch } = useMemberSearch('', {
+    isListed: ({ id, email }) => id !== currentMember.id && !isEmailInDomain(email, domain),
+    minMatchCount: Infinity,
+  });
+  if (isSearching || error) return <PendingState error={error} onRetry={retrySearch} />;
   if (members.length === 0) return null;
   return (
     <TitledCard

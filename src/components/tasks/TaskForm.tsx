@@ -9,10 +9,11 @@ import { taskFieldsSchema, type TaskFields } from '@domain/tasks/taskCallables';
 import { TASK_STATUSES } from '@domain/tasks/taskSummary';
 import { taskTitleSchema } from '@domain/tasks/taskTitle';
 import { requestConfirmation } from '@/context/overlayStore';
-import { useConversationList, useMemberDirectory } from '@/context/WorkspaceContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useAction } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';
+import { useConversation } from '@/hooks/conversations/useConversation';
 import { formatMemberName } from '@/utils/formatNames';
 import { Button } from '../ui/Button';
 import { FormCard } from '../ui/FormCard';
@@ -44,7 +45,7 @@ function SourceAccessNotice({
 }): ReactElement | null {
   const { t } = useTranslation();
   const owner = useMemberDirectory().membersById.get(ownerId);
-  const conversation = useConversationList().conversations.find(({ id }) => id === conversationId);
+  const conversation = useConversation(conversationId);
   if (owner?.status !== 'active' || !conversation || canReadConversation(owner, conversation)) return null;
   return (
     <NoticeBanner icon="lock-closed-outline" text={t('tasks.sourceUnreadable', { name: formatMemberName(owner) })} />

@@ -1,7 +1,7 @@
 // ─── TaskOwnerField ──────────────────────────────────────────────────────────
 // The form field that picks a task's owner from the workspace's members.
 
-import { Suspense, useMemo, useState, type ReactElement } from 'react';
+import { Suspense, useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -21,16 +21,12 @@ import { MemberList } from '../workspaces/MemberList';
 
 export function TaskOwnerField({ control }: { control: Control<TaskFields> }): ReactElement {
   const { t } = useTranslation();
-  const { activeMembers, currentMember, membersById } = useMemberDirectory();
+  const { currentMember, membersById } = useMemberDirectory();
   const {
     field: { value: ownerId, onChange },
     fieldState,
   } = useController({ control, name: 'ownerId' });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const candidates = useMemo(
-    () => [currentMember, ...activeMembers.filter(({ userId }) => userId !== currentMember.userId)],
-    [activeMembers, currentMember],
-  );
   const name = ownerId === '' ? t('tasks.chooseOwner') : formatMemberName(membersById.get(ownerId));
   const openPicker = (): void => {
     Keyboard.dismiss();
@@ -55,7 +51,7 @@ export function TaskOwnerField({ control }: { control: Control<TaskFields> }): R
             {(closeSheet) => (
               <View style={styles.members}>
                 <MemberList
-                  members={candidates}
+                  firstMember={currentMember}
                   onPressMember={({ userId }) => {
                     onChange(userId);
                     closeSheet();

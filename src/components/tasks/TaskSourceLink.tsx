@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { MessageLocation } from '@domain/messages/message';
-import { useConversationList, useMemberDirectory } from '@/context/WorkspaceContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useConversation } from '@/hooks/conversations/useConversation';
 import { useOpenMessage } from '@/hooks/messages/useOpenMessage';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import { formatConversationTitle } from '@/utils/formatNames';
@@ -21,7 +22,7 @@ interface TaskSourceLinkProps {
 export function TaskSourceLink({ source, style }: TaskSourceLinkProps): ReactElement {
   const { t } = useTranslation();
   const { currentMember, membersById } = useMemberDirectory();
-  const conversation = useConversationList().conversations.find(({ id }) => id === source.conversationId);
+  const conversation = useConversation(source.conversationId);
   const openMessage = useOpenMessage();
   const name = conversation && formatConversationTitle(conversation, membersById, currentMember.userId);
   const tone = conversation ? 'link' : 'secondaryText';

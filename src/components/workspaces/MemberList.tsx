@@ -1,21 +1,23 @@
 // ─── MemberList ──────────────────────────────────────────────────────────────
-// A filterable, virtualized list of people, optionally with checkboxes.
+// A searchable, paged list of people, optionally with checkboxes.
 
-import { useMemo, useState, type ReactElement } from 'react';
+import { unionBy } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { matchesNameFilter } from '@domain/common/text';
 import type { Member } from '@domain/workspaces/workspace';
 import { useSession } from '@/context/ServicesContext';
+import { useMemberSearch, type MemberScope } from '@/hooks/people/useMemberSearch';
 import { PresenceAvatar } from '../people/PresenceAvatar';
-import { FilteredRowList } from '../ui/FilteredRowList';
 import { FilterInput } from '../ui/FilterInput';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
+import { SearchedRowList } from '../ui/SearchedRowList';
 import { EmptyState } from '../ui/StateViews';
 import { ThemedText } from '../ui/ThemedText';
 
-interface MemberListProps {
-  members: Member[];
+interface MemberListProps extends MemberScope {
+  /** Listed before everyone else while no filter is typed. */
+  firstMember?: Member;
   /** Turns the rows into checkboxes. */
   selectedIds?: string[];
   onPressMember: (member: Member) => void;
@@ -55,19 +57,19 @@ function MemberRow({ member, isChecked, onPress }: MemberRowProps): ReactElement
   );
 }
 
-export function MemberList({ members, selectedIds, onPressMember }: MemberListProps): ReactElement {
+export function MemberList({ firstMember, selectedIds, onPressMember, ...scope }: MemberListProps): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState('');
-  const matches = useMemo(
-    () => members.filter(({ displayName, email }) => matchesNameFilter(`${displayName} ${email}`, filter)),
-    [filter, members],
-  );
+  const { pagedMembers, ...search } = useMemberSearch(filter, scope);
+  const isUnfiltered = filter.trim() === '';
+  const members = isUnfiltered && firstMember ? unionBy([firstMember], pagedMembers, ({ id }) => id) : pagedMembers;
   return (
     <>
       <FilterInput label={t('workspaces.findPeople')} value={filter} onChangeText={setFilter} />
-      <FilteredRowList
-        data={matches}
-        ListEmptyComponent={
+      <SearchedRowList
+        data={members}
+        search={search}
+        emptyState={
           <EmptyState
             icon="people-outline"
             title={t('workspaces.noPeopleFound')}

@@ -3,28 +3,27 @@
 
 import { xor } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import type { Member } from '@domain/workspaces/workspace';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
+import type { MemberScope } from '@/hooks/people/useMemberSearch';
 import { joinTexts } from '@/utils/bidiText';
 import { formatMemberName } from '@/utils/formatNames';
 import { Button } from '../ui/Button';
 import { ThemedText } from '../ui/ThemedText';
 import { MemberList } from './MemberList';
 
-interface MemberPickerProps {
-  members: Member[];
+interface MemberPickerProps extends MemberScope {
   submitLabel: string;
   isSubmitting: boolean;
   onSubmit: (userIds: string[]) => void;
 }
 
-export function MemberPicker({ members, submitLabel, isSubmitting, onSubmit }: MemberPickerProps): ReactElement {
+export function MemberPicker({ submitLabel, isSubmitting, onSubmit, ...scope }: MemberPickerProps): ReactElement {
   const { membersById } = useMemberDirectory();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   return (
     <>
       <MemberList
-        members={members}
+        {...scope}
         selectedIds={selectedIds}
         onPressMember={({ userId }) => setSelectedIds(xor(selectedIds, [userId]))}
       />

@@ -1,21 +1,24 @@
 // ─── WorkspaceScope ──────────────────────────────────────────────────────────
 // Loads a workspace with its members and conversations, and supplies them to the screens.
 
-import { Suspense, useMemo, type ReactElement, type ReactNode } from 'react';
+import { Suspense, useEffect, useLayoutEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import type { Member } from '@domain/workspaces/workspace';
+import { createStore, useStore } from 'zustand';
 import { useServices, useSession } from '@/context/ServicesContext';
 import {
   ConversationListContext,
   MemberDirectoryContext,
   WorkspaceContext,
-  type MemberDirectory,
+  type ConversationList,
 } from '@/context/WorkspaceContext';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useLiveConversationList } from '@/hooks/conversations/useLiveConversationList';
 import { useBlockedUserIds } from '@/hooks/moderation/useBlockedUserIds';
+import { subscribeToReconnection } from '@/services/common/connectivity';
+import { createFirestoreMemberSource } from '@/services/people/memberSource';
+import { MemberStore } from '@/services/people/memberStore';
 import { createSavedMessagesSource } from '@/services/saved/savedMessageStore';
-import { createMembersSource, createWorkspaceSource } from '@/services/workspaces/workspaceSources';
+import { createOwnMemberSource, createWorkspaceSource } from '@/services/workspaces/workspaceSources';
 import { createLazyComponent } from '@/utils/lazyComponents';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { PendingState } from '../ui/StateViews';
@@ -27,17 +30,22 @@ const PushCoordinator = createLazyComponent(
   async () => (await import('../notifications/PushCoordinator')).PushCoordinator,
 );
 
-function buildMemberDirectory(
-  members: Member[],
-  userId: string,
-  blockedUserIds: readonly string[],
-): MemberDirectory | undefined {
-  const membersById = new Map(members.map((member) => [member.userId, member]));
-  const currentMember = membersById.get(userId);
-  const activeMembers = members
-    .filter(({ status }) => status === 'active')
-    .sort((left, right) => left.displayName.localeCompare(right.displayName));
-  return currentMember && { currentMember, membersById, activeMembers, blockedUserIds };
+/** Supplies the list as a store, so that a reader of one conversation ignores changes to the others. */
+function ConversationListProvider({ list, children }: { list: ConversationList; children: ReactNode }): ReactElement {
+  const [store] = useState(() => createStore(() => list));
+  useLayoutEffect(() => store.setState(list, true), [list, store]);
+  return <ConversationListContext value={store}>{children}</ConversationListContext>;
+}
+
+function useStartedMemberStore(workspaceId: string): MemberStore | null {
+  const { firebase, storage } = useSession();
+  const store = useMemo(
+    () => new MemberStore(workspaceId, createFirestoreMemberSource(firebase, workspaceId), storage),
+    [firebase, storage, workspaceId],
+  );
+  useEffect(() => store.start(), [store]);
+  useEffect(() => subscribeToReconnection(() => store.resumeRequests()), [store]);
+  return useStore(store.state, ({ isRestored }) => isRestored) ? store : null;
 }
 
 export function WorkspaceScope({ workspaceId, children }: { workspaceId: string; children: ReactNode }): ReactElement {
@@ -46,11 +54,15 @@ export function WorkspaceScope({ workspaceId, children }: { workspaceId: string;
   // Subscribed first, so that the blocks arrive before the content that they hide.
   const blockedUserIds = useBlockedUserIds(workspaceId);
   const { data: workspace, error } = useLiveQuery(createWorkspaceSource(workspaceId));
-  const members = useLiveQuery(createMembersSource(workspaceId)).data;
+  const currentMember = useLiveQuery(createOwnMemberSource(workspaceId, userId)).data;
+  const store = useStartedMemberStore(workspaceId);
   const directory = useMemo(
-    () => members && buildMemberDirectory(members, userId, blockedUserIds),
-    [blockedUserIds, members, userId],
+    () => store && currentMember && { store, currentMember, blockedUserIds },
+    [blockedUserIds, currentMember, store],
   );
+  useLayoutEffect(() => {
+    if (currentMember) store?.addMember(currentMember);
+  }, [currentMember, store]);
   const conversationList = useLiveConversationList(workspaceId, directory?.currentMember.role, blockedUserIds);
   // Every message menu needs this source. Retaining it here means that opening a conversation does not read it again.
   useLiveQuery(conversationList ? createSavedMessagesSource(workspaceId, userId) : null);
@@ -65,7 +77,7 @@ export function WorkspaceScope({ workspaceId, children }: { workspaceId: string;
   return (
     <WorkspaceContext value={workspace}>
       <MemberDirectoryContext value={directory}>
-        <ConversationListContext value={conversationList}>
+        <ConversationListProvider key={workspaceId} list={conversationList}>
           {children}
           {/* A chunk that fails to load must not unmount the screens. */}
           <ErrorBoundary fallback={null} onError={crashReporter.reportError}>
@@ -74,7 +86,7 @@ export function WorkspaceScope({ workspaceId, children }: { workspaceId: string;
               <PushCoordinator />
             </Suspense>
           </ErrorBoundary>
-        </ConversationListContext>
+        </ConversationListProvider>
       </MemberDirectoryContext>
     </WorkspaceContext>
   );

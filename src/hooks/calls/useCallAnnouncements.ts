@@ -7,7 +7,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { isUserInCall } from '@domain/calls/call';
 import { showToast, type ToastOptions } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
-import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useMemberStore } from '@/context/WorkspaceContext';
 import { listRaisedHandUserIds, type CurrentCallState } from '@/services/calls/callState';
 import { formatLimitWarning } from '@/utils/formatCall';
 import { formatFirstName } from '@/utils/formatNames';
@@ -15,7 +15,7 @@ import { useAloneRemainingMinutes, useLimitWarningMinutes } from './useCallClock
 
 export function useCallAnnouncements(isMinimized: boolean): void {
   const { calls, userId: localUserId } = useSession();
-  const { membersById } = useMemberDirectory();
+  const memberStore = useMemberStore();
   const warningMinutes = useLimitWarningMinutes();
   const aloneMinutes = useAloneRemainingMinutes();
 
@@ -33,10 +33,14 @@ export function useCallAnnouncements(isMinimized: boolean): void {
   const announceChanges = useEffectEvent((state: CurrentCallState, previous: CurrentCallState) => {
     const { call } = state;
     if (!call) return;
-    const announceFirst = (textKey: 'calls.raisedHand' | 'calls.didNotJoin', [userId = '']: string[]): void => {
+    const announceFirst = (textKey: 'calls.raisedHand' | 'calls.didNotJoin', [userId]: string[]): void => {
+      if (userId === undefined) return;
       // The directory is the active workspace's, which need not be the call's.
-      const member = membersById.get(userId);
-      if (member) showToast({ text: t(textKey, { name: formatFirstName(member) }) });
+      void memberStore
+        .formatWithMembers((membersById) => formatFirstName(membersById.get(userId)))
+        .then((name) => {
+          if (name !== '') showToast({ text: t(textKey, { name }) });
+        });
     };
     const knownUserIds = [...listRaisedHandUserIds(previous), localUserId];
     announceFirst('calls.raisedHand', difference(listRaisedHandUserIds(state), knownUserIds));

@@ -7,17 +7,16 @@ import { GENERAL_CHANNEL_ID, type Conversation, type ConversationKey } from '@do
 import type { Member } from '@domain/workspaces/workspace';
 import { requestConfirmation, showActionMenu, showToast } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
-import { useConversationList, useMemberDirectory } from '@/context/WorkspaceContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { callFunction } from '@/services/common/requests';
 import { useOpenMemberProfile } from '../people/useOpenMemberProfile';
+import { useConversation } from './useConversation';
 
 export function useChannelMemberMenu({ workspaceId, conversationId }: ConversationKey): (member: Member) => void {
   const { t } = useTranslation();
   const { firebase } = useServices();
   const { currentMember } = useMemberDirectory();
-  const channel = useConversationList().conversations.find(
-    ({ id, type }) => id === conversationId && type === 'channel',
-  );
+  const channel = useConversation(conversationId);
   const openMemberProfile = useOpenMemberProfile();
 
   const confirmRemoval = async ({ isPublic }: Conversation, { userId, displayName: name }: Member): Promise<void> => {
@@ -35,7 +34,7 @@ export function useChannelMemberMenu({ workspaceId, conversationId }: Conversati
   return (member) => {
     const viewProfile = (): void => openMemberProfile(member.userId);
     const canRemove =
-      channel &&
+      channel?.type === 'channel' &&
       channel.id !== GENERAL_CHANNEL_ID &&
       member.userId !== currentMember.userId &&
       canManageChannel(currentMember, channel);

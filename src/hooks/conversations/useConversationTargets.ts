@@ -1,10 +1,13 @@
 // ─── useConversationTargets ──────────────────────────────────────────────────
-// What the user can open or send to: conversations by latest activity, then the people who have no DM with them yet.
+// What the user can open or send to, by name: joined conversations, people without a DM, then other channels.
 
-import { useMemo } from 'react';
+import { matchesNameFilter } from '@domain/common/text';
 import { getDirectPeerId } from '@domain/conversations/conversation';
 import { useConversationList, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { formatConversationName } from '@/utils/formatNames';
+import type { NameSearchState } from '../common/useNameSearch';
+import { useMemberSearch } from '../people/useMemberSearch';
+import { useChannelSearch } from './useChannelSearch';
 
 export interface ConversationTarget {
   /** The conversation's id, or the person's user id when `conversation` is null. */
@@ -13,21 +16,40 @@ export interface ConversationTarget {
   conversation: ConversationListItem | null;
 }
 
-export function useConversationTargets(): ConversationTarget[] {
-  const { conversations } = useConversationList();
-  const { activeMembers, membersById, currentMember } = useMemberDirectory();
+interface TargetOptions {
+  /** Replaces the live list of joined conversations. */
+  conversations?: ConversationListItem[];
+  includesPeople: boolean;
+  includesUnjoinedChannels: boolean;
+}
+
+export function useConversationTargets(
+  filter: string,
+  { includesPeople, includesUnjoinedChannels, ...options }: TargetOptions,
+): NameSearchState & { targets: ConversationTarget[] } {
+  const liveList = useConversationList();
+  const { conversations = liveList.conversations } = options;
+  const { membersById, currentMember } = useMemberDirectory();
   const { userId } = currentMember;
-  return useMemo(() => {
-    const peerIds = new Set(conversations.map((conversation) => getDirectPeerId(conversation, userId)));
-    return [
-      ...conversations.map((conversation) => ({
-        id: conversation.id,
-        name: formatConversationName(conversation, membersById, userId),
-        conversation,
-      })),
-      ...activeMembers
-        .filter(({ id }) => !peerIds.has(id))
-        .map(({ id, displayName }) => ({ id, name: displayName, conversation: null })),
-    ];
-  }, [activeMembers, conversations, membersById, userId]);
+  const peerIds = new Set(conversations.map((conversation) => getDirectPeerId(conversation, userId)));
+  const memberSearch = useMemberSearch(includesPeople ? filter : null, { isListed: ({ id }) => !peerIds.has(id) });
+  const channelSearch = useChannelSearch(includesUnjoinedChannels ? filter : null);
+  const searches = [memberSearch, channelSearch];
+  const buildTarget = (conversation: ConversationListItem): ConversationTarget => ({
+    id: conversation.id,
+    name: formatConversationName(conversation, membersById, userId),
+    conversation,
+  });
+  return {
+    targets: [
+      ...conversations.map(buildTarget),
+      ...memberSearch.pagedMembers.map(({ id, displayName }) => ({ id, name: displayName, conversation: null })),
+      ...channelSearch.channels.filter(({ isJoined }) => !isJoined).map(buildTarget),
+    ].filter(({ name }) => matchesNameFilter(name, filter)),
+    isSearching: searches.some(({ isSearching }) => isSearching),
+    hasMore: searches.some(({ hasMore }) => hasMore),
+    error: memberSearch.error ?? channelSearch.error,
+    loadMore: () => searches.forEach(({ loadMore }) => loadMore()),
+    retrySearch: () => searches.forEach(({ error, retrySearch }) => error && retrySearch()),
+  };
 }

@@ -2,12 +2,8 @@
 // The conversations that Home lists, most recent first. In a DM, a thread's reply counts as the latest message.
 
 import { maxBy } from 'es-toolkit';
-import {
-  compareByRecency,
-  isListedOnHome,
-  useConversationList,
-  type ConversationListItem,
-} from '@/context/WorkspaceContext';
+import { compareByRecency } from '@domain/conversations/conversation';
+import { isListedOnHome, useConversationList, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useFollowedThreads } from '../threads/useFollowedThreads';
 
 export function useHomeConversations(isUnreadOnly: boolean): ConversationListItem[] {

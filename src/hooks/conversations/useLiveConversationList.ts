@@ -1,19 +1,20 @@
 // ─── useLiveConversationList ─────────────────────────────────────────────────
 // Joins summaries, memberships, read positions and unread counts into the workspace's conversation list.
 
-import { useEffect, useMemo } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { getPostingError } from '@domain/access/conversationAccess';
 import { isAttendedCallCard } from '@domain/calls/callSummaries';
-import { getConversationKey, MAX_UNREAD_COUNT } from '@domain/conversations/conversation';
+import { compareByRecency, getConversationKey, MAX_UNREAD_COUNT } from '@domain/conversations/conversation';
 import { getMessagePolicy } from '@domain/messages/messageKinds';
 import type { Role } from '@domain/workspaces/workspace';
 import { useServices, useSession } from '@/context/ServicesContext';
-import { compareByRecency, type ConversationList } from '@/context/WorkspaceContext';
+import type { ConversationList, ConversationListItem } from '@/context/WorkspaceContext';
 import {
   createConversationMembershipsSource,
+  createJoinedPublicSummariesSource,
   createPrivateSummariesSource,
-  createPublicSummariesSource,
 } from '@/services/conversations/conversationSources';
 import { createFavoritesSource } from '@/services/conversations/favorites';
 import {
@@ -55,6 +56,16 @@ function useUnreadCounts(
   return useStore(counter.store);
 }
 
+/** Returns a function that replaces each item by the equal one of its previous result. */
+function createItemMemoizer(): (items: ConversationListItem[]) => ConversationListItem[] {
+  let previousItems = new Map<string, ConversationListItem>();
+  return (items) => {
+    const sharedItems = items.map((item) => replaceEqualDeep(previousItems.get(item.id), item));
+    previousItems = new Map(sharedItems.map((item) => [item.id, item]));
+    return sharedItems;
+  };
+}
+
 export function useLiveConversationList(
   workspaceId: string,
   role: Role | undefined,
@@ -63,7 +74,7 @@ export function useLiveConversationList(
   const { crashReporter } = useServices();
   const { userId, histories } = useSession();
   const favorites = useLiveQuery(createFavoritesSource(workspaceId, userId)).data;
-  const publicResult = useLiveQuery(createPublicSummariesSource(workspaceId));
+  const publicResult = useLiveQuery(createJoinedPublicSummariesSource(workspaceId, userId));
   const privateResult = useLiveQuery(createPrivateSummariesSource(workspaceId, userId));
   const memberships = useLiveQuery(createConversationMembershipsSource(workspaceId, userId)).data;
   const readStates = useLiveQuery(createReadStatesSource(workspaceId, userId)).data;
@@ -74,8 +85,9 @@ export function useLiveConversationList(
     [publicResult.data, privateResult.data],
   );
   useEffect(() => {
-    if (isSynchronized && summaries)
-      histories.reconcileSummaries(workspaceId, summaries).catch(crashReporter.reportError);
+    if (!summaries) return;
+    histories.recordPrivateConversations(summaries);
+    if (isSynchronized) histories.reconcileSummaries(workspaceId, summaries).catch(crashReporter.reportError);
   }, [crashReporter, histories, isSynchronized, summaries, workspaceId]);
 
   const positionedSummaries = useMemo(() => {
@@ -102,6 +114,7 @@ export function useLiveConversationList(
   }, [favorites, memberships, readStates, role, summaries, userId]);
   const ignoredAuthorIds = useMemo(() => [userId, ...blockedUserIds], [blockedUserIds, userId]);
   const unreadCounts = useUnreadCounts(positionedSummaries, ignoredAuthorIds);
+  const [memoizeItems] = useState(createItemMemoizer);
 
   return useMemo(() => {
     const conversations = positionedSummaries?.map((summary) => {
@@ -115,6 +128,6 @@ export function useLiveConversationList(
           isAttendedCallCard(lastMessage, userId));
       return { ...summary, unreadCount, hasUnread: !isLastMessageIgnored || Boolean(unreadCount) };
     });
-    return conversations && { conversations, isSynchronized };
-  }, [ignoredAuthorIds, isSynchronized, positionedSummaries, unreadCounts, userId]);
+    return conversations && { conversations: memoizeItems(conversations), isSynchronized };
+  }, [ignoredAuthorIds, isSynchronized, memoizeItems, positionedSummaries, unreadCounts, userId]);
 }

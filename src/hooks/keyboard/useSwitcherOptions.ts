@@ -1,9 +1,8 @@
 // ─── useSwitcherOptions ──────────────────────────────────────────────────────
-// The conversations and people that match the quick switcher's text. It reads only what is in memory.
+// The conversations and people that match the quick switcher's text.
 
 import { sortBy } from 'es-toolkit';
-import { useMemo } from 'react';
-import { foldText, matchesNameFilter } from '@domain/common/text';
+import { foldText } from '@domain/common/text';
 import { canPost } from '@/context/WorkspaceContext';
 import { useConversationTargets, type ConversationTarget } from '../conversations/useConversationTargets';
 
@@ -25,13 +24,11 @@ function getMatchRank({ name }: ConversationTarget, foldedQuery: string): number
 
 /** A leading `#` in `filter` keeps only channels, and a leading `@` only people and DMs. */
 export function useSwitcherOptions(filter: string): ConversationTarget[] {
-  const options = useConversationTargets();
-  return useMemo(() => {
-    const [, prefix, query = ''] = /^([#@]?)(.*)/.exec(foldText(filter).trim()) ?? [];
-    const matches = options.filter(
-      ({ name, conversation }) =>
-        prefix !== (conversation?.type === 'channel' ? '@' : '#') && matchesNameFilter(name, query),
-    );
-    return sortBy(matches, [(option) => getMatchRank(option, query), getKindRank]).slice(0, MAX_OPTION_COUNT);
-  }, [filter, options]);
+  const [, prefix, query = ''] = /^([#@]?)(.*)/.exec(foldText(filter).trim()) ?? [];
+  const { targets } = useConversationTargets(query, {
+    includesPeople: prefix !== '#',
+    includesUnjoinedChannels: prefix !== '@',
+  });
+  const matches = targets.filter(({ conversation }) => prefix !== (conversation?.type === 'channel' ? '@' : '#'));
+  return sortBy(matches, [(option) => getMatchRank(option, query), getKindRank]).slice(0, MAX_OPTION_COUNT);
 }

@@ -5,7 +5,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import type { Message } from '@domain/messages/message';
 import { useSession } from '@/context/ServicesContext';
-import { useConversationList, useWorkspace } from '@/context/WorkspaceContext';
+import { useConversationListStore, useWorkspace } from '@/context/WorkspaceContext';
 import { getKnownServerTime } from '@/services/messages/messageRange';
 
 interface LiveMessage {
@@ -18,7 +18,7 @@ interface LiveMessage {
 export function useLiveMessage(conversationId: string, messageId: string | null): LiveMessage {
   const { histories } = useSession();
   const workspaceId = useWorkspace().id;
-  const { conversations } = useConversationList();
+  const listStore = useConversationListStore();
   const history = useMemo(
     () => histories.getHistory({ workspaceId, conversationId }),
     [conversationId, histories, workspaceId],
@@ -35,7 +35,7 @@ export function useLiveMessage(conversationId: string, messageId: string | null)
   // The query yields only whether the message exists. Its text stays in the replica, where a deletion reaches it.
   const fetchMessage = async (id: string): Promise<boolean> => {
     await history.restoration;
-    const summary = conversations.find((conversation) => conversation.id === conversationId);
+    const summary = listStore.getState().conversations.find((conversation) => conversation.id === conversationId);
     return (await history.replica.fetchMessage(id, summary ? getKnownServerTime(summary) : 0)) !== null;
   };
   const {

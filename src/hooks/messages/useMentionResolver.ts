@@ -14,7 +14,7 @@ import {
   type StoredText,
 } from '@domain/messages/mentions';
 import { requestConfirmation } from '@/context/overlayStore';
-import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useMemberStore } from '@/context/WorkspaceContext';
 import { formatMemberName } from '@/utils/formatNames';
 import { loadTextParser } from './useTextParser';
 
@@ -23,13 +23,14 @@ type MentionResolver = (typedText: string, pickedIds?: string[], previous?: Stor
 
 export function useMentionResolver({ name, memberCount }: ConversationSummary): MentionResolver {
   const { t } = useTranslation();
-  const { activeMembers, membersById } = useMemberDirectory();
+  const memberStore = useMemberStore();
 
   return async (typedText, pickedIds = [], previous = { text: '', mentions: [] }) => {
     if (!typedText.includes('@')) return { text: typedText, mentions: [] };
+    const activeMembers = await memberStore.loadMentionCandidates(typedText, pickedIds);
     // An edit keeps the mention of someone who has since left.
     const previousTargets = listTokenUserIds(previous.text)
-      .flatMap((userId) => membersById.get(userId) ?? [])
+      .flatMap((userId) => memberStore.peekMember(userId) ?? [])
       .map((member) => ({ userId: member.userId, displayName: formatMemberName(member) }));
     const targets = unionBy(previousTargets, activeMembers, ({ userId }) => userId);
     const stored = (await loadTextParser()).encodeMentions(typedText, targets, pickedIds, previous.text);

@@ -2,14 +2,16 @@
 // The composer's autocomplete: who matches the `@name` at the caret, the highlighted row, and picking one.
 
 import { sortBy } from 'es-toolkit';
-import { useId, useMemo, useState } from 'react';
+import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 import { canReadConversation } from '@domain/access/conversationAccess';
 import type { Conversation } from '@domain/conversations/conversation';
 import { CHANNEL_MENTION_ID, CHANNEL_MENTION_NAME, type MentionTarget } from '@domain/messages/mentions';
 import { filterMentionTargets, findMentionQuery, insertMention } from '@domain/messages/mentionSuggestions';
+import type { Member } from '@domain/workspaces/workspace';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useMemberSearch } from '../people/useMemberSearch';
 import type { ComposerKeyHandlers } from './useComposerKeys';
 import type { Caret } from './useCaret';
 
@@ -30,26 +32,33 @@ export interface MentionSuggestions {
 }
 
 /** People who can read the conversation come first, then the user, `@channel` and everyone else. */
-function useMentionTargets({ type, isPublic, memberIds }: Conversation, isEnabled: boolean): MentionSuggestion[] {
+function useMentionTargets(
+  { type, isPublic, memberIds }: Conversation,
+  namePrefix: string | null,
+): MentionSuggestion[] {
   const { t } = useTranslation();
   const listId = useId();
-  const { activeMembers, currentMember } = useMemberDirectory();
-  return useMemo(() => {
-    if (!isEnabled) return [];
-    const targets = activeMembers.map((member) => {
-      const { userId, displayName, email } = member;
-      const canRead = canReadConversation(member, { isPublic, memberIds });
-      return { userId, displayName, canRead, description: canRead ? email : t('mentions.notInConversation') };
-    });
-    if (type === 'channel') {
-      const description = t('mentions.channelDescription');
-      targets.push({ userId: CHANNEL_MENTION_ID, displayName: CHANNEL_MENTION_NAME, canRead: true, description });
-    }
-    return sortBy(targets, [
-      ({ canRead }) => !canRead,
-      ({ userId }) => userId === currentMember.userId || userId === CHANNEL_MENTION_ID,
-    ]).map((target) => ({ ...target, elementId: listId + target.userId }));
-  }, [activeMembers, currentMember.userId, isEnabled, isPublic, listId, memberIds, t, type]);
+  const { currentMember } = useMemberDirectory();
+  // The text after a name still counts as its prefix, so only the first word selects what is read.
+  const filter = namePrefix?.split(/\s/, 1)[0] ?? null;
+  const isListed = (member: Member): boolean => filterMentionTargets([member], namePrefix ?? '').length > 0;
+  const { members } = useMemberSearch(filter, { isListed, minMatchCount: 1 });
+  // Loads a private conversation's people, who may be beyond the first page of the search.
+  useMemberSearch(isPublic ? null : filter, { userIds: memberIds, isListed, minMatchCount: 1 });
+  if (namePrefix === null) return [];
+  const targets = members.map((member) => {
+    const { userId, displayName, email } = member;
+    const canRead = canReadConversation(member, { isPublic, memberIds });
+    return { userId, displayName, canRead, description: canRead ? email : t('mentions.notInConversation') };
+  });
+  if (type === 'channel') {
+    const description = t('mentions.channelDescription');
+    targets.push({ userId: CHANNEL_MENTION_ID, displayName: CHANNEL_MENTION_NAME, canRead: true, description });
+  }
+  return sortBy(targets, [
+    ({ canRead }) => !canRead,
+    ({ userId }) => userId === currentMember.userId || userId === CHANNEL_MENTION_ID,
+  ]).map((target) => ({ ...target, elementId: listId + target.userId }));
 }
 
 export function useMentionSuggestions(
@@ -65,7 +74,7 @@ export function useMentionSuggestions(
 
   const typedQuery = findMentionQuery(text, caretIndex);
   const query = typedQuery?.atIndex === dismissedText.lastIndexOf('@') ? null : typedQuery;
-  const targets = useMentionTargets(conversation, query !== null);
+  const targets = useMentionTargets(conversation, query?.namePrefix ?? null);
   const items = query ? filterMentionTargets(targets, query.namePrefix).slice(0, MAX_SUGGESTION_COUNT) : [];
   const activeIndex = highlight.text === text ? Math.min(highlight.index, items.length - 1) : 0;
   const activeItem = items[activeIndex];

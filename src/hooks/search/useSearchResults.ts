@@ -6,10 +6,11 @@ import { useEffect, useMemo } from 'react';
 import type { Conversation } from '@domain/conversations/conversation';
 import type { SearchCriteria, SearchResult } from '@domain/search/searchCallables';
 import { useSession } from '@/context/ServicesContext';
-import { useConversationList, useMemberDirectory } from '@/context/WorkspaceContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { fetchSearchPage } from '@/services/search/fetchSearchPage';
 import type { OfflineSearch } from '@/services/search/offlineSearch';
 import { useIsOnline } from '../common/useIsOnline';
+import { useReferencedConversations } from '../conversations/useConversation';
 
 export interface SearchResultItem {
   result: SearchResult;
@@ -35,10 +36,10 @@ export function useSearchResults(
 ): SearchResultsState {
   const { workspaceId } = criteria;
   const { firebase, histories, queryClient } = useSession();
-  const { conversations } = useConversationList();
   const { blockedUserIds } = useMemberDirectory();
+  const isOnline = useIsOnline();
   const search = useInfiniteQuery({
-    queryKey: [workspaceId, 'search', criteria, useIsOnline()],
+    queryKey: [workspaceId, 'search', criteria, isOnline],
     queryFn: ({ pageParam }) => {
       histories.flushCaches();
       return fetchSearchPage(firebase, offlineSearch, criteria, pageParam);
@@ -50,8 +51,12 @@ export function useSearchResults(
     gcTime: 0,
   });
   const { data, error, isFetching, hasNextPage } = search;
+  const resultIds = data?.pages.flatMap(({ results }) => results.map(({ conversationId }) => conversationId)) ?? [];
+  const { conversations, isLoading } = useReferencedConversations(resultIds);
+  const liveConversations = useReferencedConversations(isActive ? resultIds : [], true).conversations;
+  const isResolving = isLoading && isOnline;
 
-  const lastEditedAt = Math.max(0, ...conversations.map((conversation) => conversation.lastEditedAt ?? 0));
+  const lastEditedAt = Math.max(0, ...liveConversations.map((conversation) => conversation.lastEditedAt ?? 0));
   useEffect(() => {
     void queryClient.invalidateQueries({ queryKey: [workspaceId, 'search'] });
   }, [lastEditedAt, queryClient, workspaceId]);
@@ -67,9 +72,9 @@ export function useSearchResults(
   }, [blockedUserIds, conversations, data]);
 
   return {
-    items,
+    items: isResolving && items?.length === 0 ? undefined : items,
     isOffline: data?.pages[0]?.isOffline === true,
-    isFetching,
+    isFetching: isFetching || isResolving,
     hasNextPage,
     error,
     loadNextPage: () => void (hasNextPage && !isFetching && search.fetchNextPage()),

@@ -3,12 +3,7 @@
 
 import { hasUnreadReplies, type Thread } from '@domain/threads/thread';
 import { useSession } from '@/context/ServicesContext';
-import {
-  useConversationList,
-  useMemberDirectory,
-  useWorkspace,
-  type ConversationListItem,
-} from '@/context/WorkspaceContext';
+import { useMemberDirectory, useWorkspace, type ConversationListItem } from '@/context/WorkspaceContext';
 import {
   createFollowedThreadsSource,
   createThreadReadStatesSource,
@@ -16,6 +11,7 @@ import {
   INITIAL_THREAD_LIMIT,
 } from '@/services/threads/threadSources';
 import { usePagedLiveQuery, type PagedLiveResult } from '../common/usePagedLiveQuery';
+import { useReferencedConversations } from '../conversations/useConversation';
 
 export interface ThreadListItem extends Thread {
   conversation: ConversationListItem;
@@ -31,13 +27,16 @@ interface FollowedThreads extends Pick<PagedLiveResult<Thread>, 'error' | 'isLoa
 export function useFollowedThreads(): FollowedThreads {
   const { userId } = useSession();
   const workspaceId = useWorkspace().id;
-  const conversationsById = new Map(useConversationList().conversations.map((item) => [item.id, item]));
   const { blockedUserIds } = useMemberDirectory();
   const followed = usePagedLiveQuery(
     (threadLimit) => createFollowedThreadsSource(workspaceId, userId, threadLimit),
     INITIAL_THREAD_LIMIT,
-    ({ conversationId, lastReplyAt }) => conversationsById.has(conversationId) && lastReplyAt !== null,
+    ({ lastReplyAt }) => lastReplyAt !== null,
   );
+  const { conversations } = useReferencedConversations(
+    followed.data?.map(({ conversationId }) => conversationId) ?? [],
+  );
+  const conversationsById = new Map(conversations.map((item) => [item.id, item]));
   const readStates = usePagedLiveQuery(
     (stateLimit) => createThreadReadStatesSource(workspaceId, userId, stateLimit),
     INITIAL_READ_STATE_LIMIT,

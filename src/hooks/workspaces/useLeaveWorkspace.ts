@@ -7,17 +7,19 @@ import type { Reauthentication } from '@domain/auth/reauthentication';
 import { DomainError } from '@domain/common/errors';
 import { requestConfirmation, showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
-import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
+import { useMemberStore, useWorkspace } from '@/context/WorkspaceContext';
 import { callFunction } from '@/services/common/requests';
 import { useAction } from '../common/useAction';
 import { useRootNavigation } from '../common/useRootNavigation';
+import { useActiveMemberCount } from '../people/useMemberSearch';
 import { suppressWorkspaceLoss } from './useWorkspaceLoss';
 
 export function useLeaveWorkspace(): UseMutationResult<void, Error, void> {
   const { t } = useTranslation();
   const { queryClient, firebase, userId } = useSession();
   const { id: workspaceId, name: workspaceName } = useWorkspace();
-  const { activeMembers } = useMemberDirectory();
+  const memberCount = useActiveMemberCount();
+  const memberStore = useMemberStore();
   const navigation = useRootNavigation();
 
   const offerDeletion = async (): Promise<void> => {
@@ -30,8 +32,8 @@ export function useLeaveWorkspace(): UseMutationResult<void, Error, void> {
   };
 
   return useAction(async () => {
-    if (activeMembers.length === 1) return offerDeletion();
-    if (!activeMembers.some(({ id, role }) => role === 'admin' && id !== userId)) throw new DomainError('last-admin');
+    if (memberCount === 1) return offerDeletion();
+    if (!(await memberStore.hasOtherAdmin(userId))) throw new DomainError('last-admin');
     const isConfirmed = await requestConfirmation({
       title: t('administration.leaveTitle', { workspaceName }),
       description: t('administration.leaveWarning'),

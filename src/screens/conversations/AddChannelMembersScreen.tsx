@@ -8,6 +8,7 @@ import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { MemberPicker } from '@/components/workspaces/MemberPicker';
 import { useCallable } from '@/hooks/common/useAction';
 import { useConversationMembers } from '@/hooks/conversations/useConversationMembers';
+import { useActiveMemberCount } from '@/hooks/people/useMemberSearch';
 import type { ScreenProps } from '@/types/navigation';
 
 export function AddChannelMembersScreen({
@@ -16,20 +17,22 @@ export function AddChannelMembersScreen({
 }: ScreenProps<'AddChannelMembers'>): ReactElement {
   const { t } = useTranslation();
   const { data, error } = useConversationMembers(params);
+  const memberIds = new Set(data);
+  const hasEveryone = useActiveMemberCount() <= memberIds.size;
   const addition = useCallable('addChannelMembers', () => navigation.goBack());
   return (
     <DetailScreen title={t('conversations.addPeople')} isScrollable={false}>
       {!data && <PendingState error={error} />}
-      {data?.nonMembers.length === 0 && (
+      {data && hasEveryone && (
         <EmptyState
           icon="people-outline"
           title={t('conversations.everyoneAdded')}
           description={t('conversations.everyoneAddedDescription')}
         />
       )}
-      {data && data.nonMembers.length > 0 && (
+      {data && !hasEveryone && (
         <MemberPicker
-          members={data.nonMembers}
+          isListed={({ userId }) => !memberIds.has(userId)}
           submitLabel={t('conversations.addSelected')}
           isSubmitting={addition.isPending}
           onSubmit={(userIds) => addition.mutate({ ...params, userIds })}

@@ -9,20 +9,16 @@ import { matchesNameFilter } from '@domain/common/text';
 import { getConversationKey } from '@domain/conversations/conversation';
 import { ConversationIcon } from '@/components/conversations/ConversationIcon';
 import { DetailScreen } from '@/components/ui/DetailScreen';
-import { FilteredRowList } from '@/components/ui/FilteredRowList';
 import { FilterInput } from '@/components/ui/FilterInput';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
+import { SearchedRowList } from '@/components/ui/SearchedRowList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { EmptyState } from '@/components/ui/StateViews';
 import { ThemedText } from '@/components/ui/ThemedText';
-import {
-  useConversationList,
-  useMemberDirectory,
-  useWorkspace,
-  type ConversationListItem,
-} from '@/context/WorkspaceContext';
+import { useMemberDirectory, useWorkspace, type ConversationListItem } from '@/context/WorkspaceContext';
+import { useChannelSearch } from '@/hooks/conversations/useChannelSearch';
 import { useRestorableChannels } from '@/hooks/conversations/useRestorableChannels';
 import type { ScreenProps } from '@/types/navigation';
 import { joinTexts } from '@/utils/bidiText';
@@ -31,10 +27,7 @@ export function ChannelDirectoryScreen({ navigation }: ScreenProps<'ChannelDirec
   const { t } = useTranslation();
   const canCreate = canCreateChannels(useMemberDirectory().currentMember, useWorkspace());
   const [filter, setFilter] = useState('');
-  const channels = sortBy(
-    useConversationList().conversations.filter(({ name }) => name !== null && matchesNameFilter(name, filter)),
-    [({ archivedAt }) => archivedAt !== null, 'name'],
-  );
+  const { channels, ...search } = useChannelSearch(filter);
   const { channels: restorableChannels, restoreMutation } = useRestorableChannels();
   const restorableMatches = restorableChannels.filter(({ name }) => matchesNameFilter(name, filter));
 
@@ -61,9 +54,10 @@ export function ChannelDirectoryScreen({ navigation }: ScreenProps<'ChannelDirec
     >
       {!canCreate && <NoticeBanner icon="information-circle-outline" text={t('conversations.creationRestricted')} />}
       <FilterInput label={t('conversations.findChannel')} value={filter} onChangeText={setFilter} />
-      <FilteredRowList
-        data={channels}
-        ListFooterComponent={
+      <SearchedRowList
+        search={search}
+        data={sortBy(channels, [({ archivedAt }) => archivedAt !== null])}
+        footer={
           <>
             {restorableMatches.length > 0 && <SectionHeader title={t('conversations.restorable')} />}
             {restorableMatches.map((channel) => (
@@ -83,7 +77,7 @@ export function ChannelDirectoryScreen({ navigation }: ScreenProps<'ChannelDirec
             ))}
           </>
         }
-        ListEmptyComponent={
+        emptyState={
           restorableMatches.length > 0 ? null : (
             <EmptyState
               icon="compass-outline"

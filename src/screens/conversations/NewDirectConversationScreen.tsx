@@ -5,19 +5,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { MemberPicker } from '@/components/workspaces/MemberPicker';
-import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
+import { useWorkspace } from '@/context/WorkspaceContext';
 import { useCallable } from '@/hooks/common/useAction';
 import { useCreatedConversationRedirect } from '@/hooks/conversations/useCreatedConversationRedirect';
 
 export function NewDirectConversationScreen(): ReactElement {
   const { t } = useTranslation();
   const workspaceId = useWorkspace().id;
-  const { activeMembers } = useMemberDirectory();
   const opening = useCallable('openDirectConversation', useCreatedConversationRedirect());
   return (
     <DetailScreen title={t('conversations.newDirect')} isScrollable={false}>
       <MemberPicker
-        members={activeMembers}
         submitLabel={t('conversations.openDirect')}
         isSubmitting={opening.isPending}
         onSubmit={(userIds) => opening.mutate({ workspaceId, userIds })}

@@ -3,30 +3,32 @@
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { matchesNameFilter } from '@domain/common/text';
 import type { MessageKey } from '@domain/messages/message';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { ConversationIcon } from '@/components/conversations/ConversationIcon';
 import { MessageGate } from '@/components/messages/MessageGate';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
-import { FilteredRowList } from '@/components/ui/FilteredRowList';
 import { FilterInput } from '@/components/ui/FilterInput';
 import { ListRow } from '@/components/ui/ListRow';
+import { SearchedRowList } from '@/components/ui/SearchedRowList';
 import { EmptyState } from '@/components/ui/StateViews';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
-import { canPost } from '@/context/WorkspaceContext';
+import { canPost, useConversationList } from '@/context/WorkspaceContext';
 import { useConversationTargets, type ConversationTarget } from '@/hooks/conversations/useConversationTargets';
 import { useForwarding } from '@/hooks/messages/useForwarding';
 import type { ScreenProps } from '@/types/navigation';
 
 function ForwardView({ source }: { source: MessageKey }): ReactElement {
   const { t } = useTranslation();
-  // A forward changes the order of conversations, and the rows must not move under the user's finger.
-  const [targets] = useState(
-    useConversationTargets().filter(({ conversation }) => !conversation || canPost(conversation)),
-  );
   const [filter, setFilter] = useState('');
+  // A forward reorders conversations and can create one, and the rows must not move under the user's finger.
+  const [conversations] = useState(useConversationList().conversations);
+  const { targets, ...search } = useConversationTargets(filter, {
+    conversations,
+    includesPeople: true,
+    includesUnjoinedChannels: false,
+  });
   const { statuses, forwardToTarget } = useForwarding(source);
 
   const renderTarget = ({ item: target }: { item: ConversationTarget }): ReactElement => {
@@ -56,10 +58,11 @@ function ForwardView({ source }: { source: MessageKey }): ReactElement {
     <DetailScreen title={t('messageActions.forwardTitle')} isScrollable={false}>
       <MessageGate messageKey={source}>
         <FilterInput label={t('messageActions.findTarget')} value={filter} onChangeText={setFilter} />
-        <FilteredRowList
-          data={targets.filter(({ name }) => matchesNameFilter(name, filter))}
+        <SearchedRowList
+          search={search}
+          data={targets.filter(({ conversation }) => !conversation || canPost(conversation))}
           renderItem={renderTarget}
-          ListEmptyComponent={
+          emptyState={
             <EmptyState
               icon="search-outline"
               title={t('messageActions.noTargetsTitle')}

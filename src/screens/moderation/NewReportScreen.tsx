@@ -4,7 +4,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { hasPermission } from '@domain/access/permissions';
 import { GENERAL_CHANNEL_ID } from '@domain/conversations/conversation';
 import { QuoteCard } from '@/components/messages/QuoteCard';
 import { ReportForm } from '@/components/moderation/ReportForm';
@@ -13,9 +12,9 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { EmptyState } from '@/components/ui/StateViews';
 import { useSession } from '@/context/ServicesContext';
-import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { useBlockControl } from '@/hooks/moderation/useMemberBlocks';
+import { useHasOtherAdmin } from '@/hooks/people/useMemberSearch';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 
 function NewReportView({
@@ -31,9 +30,7 @@ function NewReportView({
   // The report of a message that is deleted meanwhile becomes a report of its author.
   const isDeleted = messageId !== undefined && message !== undefined && message?.deletedAt !== null;
   const hasMessage = messageId !== undefined && !isDeleted;
-  const hasReviewer = useMemberDirectory().activeMembers.some(
-    (member) => member.userId !== userId && hasPermission(member, 'manageReports'),
-  );
+  const hasReviewer = useHasOtherAdmin(userId) !== false;
 
   return (
     <DetailScreen title={hasMessage ? t('moderation.reportMessage') : t('moderation.reportName', { name })}>

@@ -10,14 +10,15 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
+import { useWorkspace } from '@/context/WorkspaceContext';
 import { useCallable } from '@/hooks/common/useAction';
+import { useActiveMemberCount } from '@/hooks/people/useMemberSearch';
 import type { ScreenProps } from '@/types/navigation';
 
 export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin'>): ReactElement {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const { activeMembers } = useMemberDirectory();
+  const memberCount = useActiveMemberCount();
   const update = useCallable('updateWorkspace');
   return (
     <DetailScreen title={t('workspaces.adminTitle')} subtitle={workspace.name}>
@@ -25,7 +26,7 @@ export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin
       <ListRow
         icon="people-outline"
         title={t('administration.members')}
-        description={t('administration.memberCount', { count: activeMembers.length })}
+        description={t('administration.memberCount', { count: memberCount })}
         onPress={() => navigation.navigate('WorkspaceMembers', { workspaceId: workspace.id })}
       />
       <ListRow

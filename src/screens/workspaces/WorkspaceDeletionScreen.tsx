@@ -11,15 +11,16 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { TitledCard } from '@/components/ui/TitledCard';
-import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
+import { useWorkspace } from '@/context/WorkspaceContext';
 import { useReauthentication } from '@/hooks/auth/useReauthentication';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { useActiveMemberCount } from '@/hooks/people/useMemberSearch';
 import { useDeleteWorkspace } from '@/hooks/workspaces/useLeaveWorkspace';
 
 export function WorkspaceDeletionScreen(): ReactElement {
   const { t } = useTranslation();
   const { name: workspaceName } = useWorkspace();
-  const otherMemberCount = useMemberDirectory().activeMembers.length - 1;
+  const otherMemberCount = useActiveMemberCount() - 1;
   const reauthenticationState = useReauthentication();
   const deleteWorkspace = useDeleteWorkspace();
   const form = useSchemaForm({

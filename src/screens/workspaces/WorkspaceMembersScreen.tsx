@@ -6,14 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { IconButton } from '@/components/ui/IconButton';
 import { MemberList } from '@/components/workspaces/MemberList';
-import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
+import { useWorkspace } from '@/context/WorkspaceContext';
 import { useMemberMenu } from '@/hooks/workspaces/useMemberMenu';
 import type { ScreenProps } from '@/types/navigation';
 
 export function WorkspaceMembersScreen({ navigation }: ScreenProps<'WorkspaceMembers'>): ReactElement {
   const { t } = useTranslation();
   const { name } = useWorkspace();
-  const { activeMembers } = useMemberDirectory();
   const openMemberMenu = useMemberMenu();
   return (
     <DetailScreen
@@ -28,7 +27,7 @@ export function WorkspaceMembersScreen({ navigation }: ScreenProps<'WorkspaceMem
         />
       }
     >
-      <MemberList members={activeMembers} onPressMember={openMemberMenu} />
+      <MemberList onPressMember={openMemberMenu} />
     </DetailScreen>
   );
 }

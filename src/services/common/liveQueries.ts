@@ -21,6 +21,8 @@ export interface LiveSource<Data> {
   key: readonly [scope: string, ...parts: string[]];
   /** Whether the data is kept in the device's cache for offline starts. */
   isPersistent: boolean;
+  /** Bounds the cached copy of data that can outgrow a cache entry. */
+  selectCachedData?: (data: Data) => Data;
   subscribe: (firebase: FirebaseClient, observer: Observer<Data>, previousData: Data | undefined) => Unsubscribe;
 }
 
@@ -75,9 +77,10 @@ export class LiveQueryRegistry {
     const getResult = (): LiveResult<Data> | undefined => this.queryClient.getQueryData(source.key);
     const setResult = (result: LiveResult<Data>): void => void this.queryClient.setQueryData(source.key, result);
     const persistData = throttle(
-      (data: Data | undefined) => void this.storage.writeCache(cacheKey, data),
+      (data: Data) => void this.storage.writeCache(cacheKey, source.selectCachedData?.(data) ?? data),
       CACHE_WRITE_INTERVAL_MS,
     );
+    const releaseCacheKey = this.storage.retainCacheKey(cacheKey);
     let unsubscribe: Unsubscribe | undefined;
     let failureCount = 0;
 
@@ -110,6 +113,7 @@ export class LiveQueryRegistry {
     }
     return () => {
       abortController.abort();
+      releaseCacheKey();
       unsubscribe?.();
       const result = getResult();
       if (result?.isSynchronized) setResult({ data: result.data });

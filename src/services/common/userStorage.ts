@@ -3,7 +3,7 @@
 // and durable values that are never evicted and are migrated.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { attempt, compact, noop, sumBy } from 'es-toolkit';
+import { attempt, compact, noop, once, sortBy, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { DomainError } from '@domain/common/errors';
 import { subscribeToExternalStorageChanges } from './storageEvents';
@@ -11,18 +11,21 @@ import { subscribeToExternalStorageChanges } from './storageEvents';
 /** A change to the shape of a durable value needs the next number, and a migration in session/deviceMigrations.ts. */
 export const DEVICE_FORMAT_VERSION = 2;
 /** A change to the shape of a cached value needs the next number, which drops the cache. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 export const STORAGE_PREFIX = `halyard:v${DEVICE_FORMAT_VERSION}:`;
 const STORAGE_KEY_PATTERN = /^halyard:v(\d+):(?:([^:]+):(cache|durable):)?(.*)$/;
-/** Browsers hold about 5.2 million characters and Android 6 MB; the remainder is left to durable values. */
-const MAX_CACHE_LENGTH = 2_500_000;
+/**
+ * Browsers hold about 5.2 million characters and Android 6 MB; the remainder is left to durable values.
+ * Sizes are UTF-8 bytes, which Android counts and which are never fewer than the characters.
+ */
+const MAX_CACHE_BYTES = 2_500_000;
 /** Android cannot read back a row above 2 MB. */
-const MAX_CACHE_ENTRY_LENGTH = 900_000;
+const MAX_CACHE_ENTRY_BYTES = 1_500_000;
 
 const cacheEntrySchema = z.object({ savedAt: z.number(), value: z.unknown() });
 
 type CacheEntry = z.output<typeof cacheEntrySchema>;
-type CacheIndex = Map<string, { length: number; usedAt: number }>;
+type CacheIndex = Map<string, { sizeBytes: number; usedAt: number }>;
 
 export interface StorageKeyParts {
   formatVersion: number;
@@ -61,6 +64,10 @@ function parseCacheEntry(text: string | null): CacheEntry | undefined {
   return cacheEntrySchema.safeParse(parseStoredJson(text)).data;
 }
 
+function countBytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
 async function listKeys(prefix: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
@@ -74,6 +81,7 @@ export class UserStorage {
   private readonly cachePrefix: string;
   private readonly durablePrefix: string;
   private cacheIndex: Promise<CacheIndex> | null = null;
+  private readonly retainedKeys: string[] = [];
   private readonly unsubscribers: (() => void)[] = [];
   private isClosed = false;
 
@@ -102,16 +110,23 @@ export class UserStorage {
     return (await listKeys(this.cachePrefix)).map((storageKey) => storageKey.slice(this.cachePrefix.length));
   }
 
+  /** Until the returned function is called, the entry is evicted after all that are not retained. */
+  retainCacheKey(key: string): () => void {
+    this.retainedKeys.push(this.cachePrefix + key);
+    return once(() => void this.retainedKeys.splice(this.retainedKeys.indexOf(this.cachePrefix + key), 1));
+  }
+
   /** A value that does not fit is dropped, together with its stale predecessor. */
   async writeCache(key: string, value: unknown): Promise<void> {
     const storageKey = this.cachePrefix + key;
     const text = JSON.stringify({ savedAt: Date.now(), value } satisfies CacheEntry);
     const index = await this.loadCacheIndex();
     if (this.isClosed) return;
-    if (text.length > MAX_CACHE_ENTRY_LENGTH) return AsyncStorage.removeItem(storageKey);
+    const sizeBytes = countBytes(text);
     index.delete(storageKey);
-    const eviction = this.evictLeastRecentlyUsed(index, MAX_CACHE_LENGTH - text.length);
-    index.set(storageKey, { length: text.length, usedAt: Date.now() });
+    if (sizeBytes > MAX_CACHE_ENTRY_BYTES) return AsyncStorage.removeItem(storageKey);
+    const eviction = this.evictLeastRecentlyUsed(index, MAX_CACHE_BYTES - sizeBytes);
+    index.set(storageKey, { sizeBytes, usedAt: Date.now() });
     await Promise.all([
       eviction,
       AsyncStorage.setItem(storageKey, text).catch(() => AsyncStorage.removeItem(storageKey)),
@@ -159,6 +174,7 @@ export class UserStorage {
     this.assertOpen(key);
     const writeValue = (): Promise<void> => AsyncStorage.setItem(this.durablePrefix + key, JSON.stringify(value));
     await writeValue()
+      .catch(() => this.clearCache((cacheKey) => !this.isRetained(this.cachePrefix + cacheKey)).then(writeValue))
       .catch(() => this.clearCache().then(writeValue))
       .catch((error: unknown) => {
         throw new DomainError('device-storage-full', `Cannot write key ${key}: ${String(error)}`);
@@ -205,20 +221,25 @@ export class UserStorage {
       const index: CacheIndex = new Map();
       for (const storageKey of storageKeys) {
         const text = await AsyncStorage.getItem(storageKey).catch(() => null);
-        index.set(storageKey, { length: text?.length ?? 0, usedAt: parseCacheEntry(text)?.savedAt ?? 0 });
+        index.set(storageKey, { sizeBytes: countBytes(text ?? ''), usedAt: parseCacheEntry(text)?.savedAt ?? 0 });
       }
       return index;
     });
     return this.cacheIndex;
   }
 
-  private evictLeastRecentlyUsed(index: CacheIndex, maxLength: number): Promise<void> {
-    const oldestFirst = [...index].sort(([, left], [, right]) => left.usedAt - right.usedAt);
-    let totalLength = sumBy(oldestFirst, ([, { length }]) => length);
+  private isRetained(storageKey: string): boolean {
+    return this.retainedKeys.includes(storageKey);
+  }
+
+  private evictLeastRecentlyUsed(index: CacheIndex, maxBytes: number): Promise<void> {
+    let totalBytes = sumBy([...index.values()], ({ sizeBytes }) => sizeBytes);
+    if (totalBytes <= maxBytes) return Promise.resolve();
+    const candidates = sortBy([...index], [([storageKey]) => this.isRetained(storageKey), ([, { usedAt }]) => usedAt]);
     const evictedKeys: string[] = [];
-    for (const [storageKey, { length }] of oldestFirst) {
-      if (totalLength <= maxLength) break;
-      totalLength -= length;
+    for (const [storageKey, { sizeBytes }] of candidates) {
+      if (totalBytes <= maxBytes) break;
+      totalBytes -= sizeBytes;
       index.delete(storageKey);
       evictedKeys.push(storageKey);
     }

@@ -14,7 +14,8 @@ export class HistoryRegistry implements SessionPart {
   /** By cache key, least recently used first. */
   private readonly histories = new Map<string, ConversationHistory>();
   private readonly checkedEditTimes = new Map<string, number>();
-  /** The workspace's prefix and its sorted readable cache keys, as of the last removal. */
+  private readonly privateKeys = new Set<string>();
+  /** The workspace's prefix and its sorted listed cache keys, as of the last removal. */
   private reconciledKeys: string[] = [];
 
   constructor(
@@ -41,12 +42,18 @@ export class HistoryRegistry implements SessionPart {
     for (const history of this.histories.values()) history.retryFailedLoads();
   }
 
+  /** Takes the conversations that the app lists, from the cache or the server. */
+  recordPrivateConversations(summaries: ConversationSummary[]): void {
+    for (const summary of summaries)
+      if (!summary.isPublic) this.privateKeys.add(getHistoryCacheKey(getConversationKey(summary)));
+  }
+
   /**
-   * Takes the server's complete list of a workspace's readable conversations. Drops the messages of all
+   * Takes the server's complete list of a workspace's joined conversations. Drops the cached messages of all
    * others, and synchronizes each cached conversation that has had an edit or deletion since its cursor.
    */
   async reconcileSummaries(workspaceId: string, summaries: ConversationSummary[]): Promise<void> {
-    await this.removeUnreadableHistories(workspaceId, summaries);
+    await this.removeUnlistedHistories(workspaceId, summaries);
     await Promise.all(
       summaries.map((summary) => this.synchronizeEdits(getConversationKey(summary), summary.lastEditedAt)),
     );
@@ -68,16 +75,16 @@ export class HistoryRegistry implements SessionPart {
     }
   }
 
-  private async removeUnreadableHistories(workspaceId: string, summaries: ConversationSummary[]): Promise<void> {
+  private async removeUnlistedHistories(workspaceId: string, summaries: ConversationSummary[]): Promise<void> {
     const workspacePrefix = getHistoryCacheKey({ workspaceId, conversationId: '' });
-    const readableKeys = new Set(summaries.map((summary) => getHistoryCacheKey(getConversationKey(summary))));
-    const isUnreadable = (cacheKey: string): boolean =>
-      cacheKey.startsWith(workspacePrefix) && !readableKeys.has(cacheKey);
-    this.disposeHistories(isUnreadable);
+    const listedKeys = new Set(summaries.map((summary) => getHistoryCacheKey(getConversationKey(summary))));
+    const isUnlisted = (cacheKey: string): boolean => cacheKey.startsWith(workspacePrefix) && !listedKeys.has(cacheKey);
+    // A public channel that is not joined can be on screen.
+    this.disposeHistories((cacheKey) => isUnlisted(cacheKey) && this.privateKeys.has(cacheKey));
     // Summaries change with every message, and `clearCache` lists all keys of the device's storage.
-    const currentKeys = [workspacePrefix, ...readableKeys].sort();
+    const currentKeys = [workspacePrefix, ...listedKeys].sort();
     if (isEqual(currentKeys, this.reconciledKeys)) return;
-    await this.storage.clearCache(isUnreadable);
+    await this.storage.clearCache(isUnlisted);
     this.reconciledKeys = currentKeys;
   }
 

@@ -1,16 +1,8 @@
 // ─── workspaceSources ────────────────────────────────────────────────────────
-// Live data of a workspace and its members.
+// Live data of a workspace and the user's own member document.
 
-import { uniqBy } from 'es-toolkit';
-import { query, where } from 'firebase/firestore';
 import { getMembersPath, WORKSPACES_PATH, type Member, type Workspace } from '@domain/workspaces/workspace';
-import {
-  CURSOR_OVERLAP_MS,
-  getCollection,
-  getDocumentReference,
-  subscribeToDocument,
-  subscribeToQuery,
-} from '../common/collections';
+import { getDocumentReference, subscribeToDocument } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
 
 export function createWorkspaceSource(workspaceId: string): LiveSource<Workspace | null> {
@@ -22,25 +14,11 @@ export function createWorkspaceSource(workspaceId: string): LiveSource<Workspace
   };
 }
 
-/** Reads only the members that changed since the cached copy, so a start costs the same in a large workspace. */
-export function createMembersSource(workspaceId: string): LiveSource<Member[]> {
+export function createOwnMemberSource(workspaceId: string, userId: string): LiveSource<Member | null> {
   return {
-    key: [workspaceId, 'members'],
+    key: [workspaceId, 'ownMember'],
     isPersistent: true,
-    subscribe: (firebase, { onData, onError }, cachedMembers = []) => {
-      const since = Math.max(0, ...cachedMembers.map(({ updatedAt }) => updatedAt - CURSOR_OVERLAP_MS));
-      return subscribeToQuery(
-        query(getCollection(firebase, getMembersPath(workspaceId)), where('updatedAt', '>', new Date(since))),
-        {
-          onData: (changedMembers) =>
-            onData(
-              uniqBy([...changedMembers, ...cachedMembers], ({ id }) => id).sort((left, right) =>
-                left.id < right.id ? -1 : 1,
-              ),
-            ),
-          onError,
-        },
-      );
-    },
+    subscribe: (firebase, observer) =>
+      subscribeToDocument(getDocumentReference(firebase, getMembersPath(workspaceId), userId), observer),
   };
 }

@@ -18,6 +18,23 @@ test('the least recently used cache entry is evicted, and durable values are not
   expect(await storage.listDurable('', z.string())).toEqual({ draft: 'unsent' });
 });
 
+test('a retained entry outlasts eviction and full storage', async () => {
+  const storage = new UserStorage('u1');
+  storage.retainCacheKey('workspace');
+  await storage.writeCache('workspace', 'x'.repeat(200_000));
+  for (const key of ['a', 'b', 'c', 'd']) await storage.writeCache(key, 'x'.repeat(800_000));
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('QuotaExceededError'));
+  await storage.writeDurable('draft', 'unsent');
+  expect(await storage.listCacheKeys()).toEqual(['workspace']);
+});
+
+test('cache sizes are counted in bytes', async () => {
+  const storage = new UserStorage('u1');
+  await storage.writeCache('oversized', '語'.repeat(700_000));
+  for (const key of ['a', 'b', 'c']) await storage.writeCache(key, '語'.repeat(400_000));
+  expect(await storage.listCacheKeys()).toEqual(['b', 'c']);
+});
+
 test('full storage costs the cache, not the durable value', async () => {
   const storage = new UserStorage('u1');
   await storage.writeCache('page', 'cached');
@@ -28,7 +45,7 @@ test('full storage costs the cache, not the durable value', async () => {
 });
 
 test('a durable value that cannot be stored is reported', async () => {
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('full')).mockRejectedValueOnce(new Error('full'));
+  for (let attempt = 0; attempt < 3; attempt++) AsyncStorage.setItem.mockRejectedValueOnce(new Error('full'));
   await expect(new UserStorage('u1').writeDurable('draft', 'unsent')).rejects.toMatchObject({
     code: 'device-storage-full',
   });

@@ -1,0 +1,100 @@
+// ─── useConversation ─────────────────────────────────────────────────────────
+// Conversations by id. A joined one comes from the list; any other public channel is read on demand.
+
+import { skipToken, useQueries } from '@tanstack/react-query';
+import { uniq } from 'es-toolkit';
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import type { ConversationSummary } from '@domain/conversations/conversation';
+import { useSession } from '@/context/ServicesContext';
+import {
+  buildUnjoinedItem,
+  canPost,
+  useConversationList,
+  useConversationListStore,
+  useMemberDirectory,
+  useWorkspace,
+  type ConversationListItem,
+} from '@/context/WorkspaceContext';
+import type { LiveResult } from '@/services/common/liveQueries';
+import { createPublicSummarySource } from '@/services/conversations/conversationSources';
+import { useLiveQuery } from '../common/useLiveQuery';
+
+interface ConversationLookup {
+  conversation: ConversationListItem | undefined;
+  /** Whether the server has said that the user cannot read the conversation. */
+  isUnavailable: boolean;
+  error?: Error;
+}
+
+/** With `isLive`, a channel that is not joined follows its messages too, which costs a read for each. */
+export function useConversationLookup(conversationId: string | null, isLive: boolean): ConversationLookup {
+  const listStore = useConversationListStore();
+  const { currentMember } = useMemberDirectory();
+  const listed = useStore(listStore, ({ conversations }) => conversations.find(({ id }) => id === conversationId));
+  const isListSynchronized = useStore(listStore, ({ isSynchronized }) => listed !== undefined || isSynchronized);
+  const { data, isSynchronized, error } = useLiveQuery(
+    listed || conversationId === null
+      ? null
+      : createPublicSummarySource({ workspaceId: currentMember.workspaceId, conversationId }, isLive),
+  );
+  const unjoined = useMemo(() => (data ? buildUnjoinedItem(data, currentMember) : undefined), [currentMember, data]);
+  const conversation = listed ?? unjoined;
+  return { conversation, isUnavailable: !conversation && isListSynchronized && isSynchronized === true, error };
+}
+
+/** Undefined while loading and when unreadable. The caller renders again only when this conversation changes. */
+export function useConversation(conversationId: string | null | undefined): ConversationListItem | undefined {
+  return useConversationLookup(conversationId ?? null, false).conversation;
+}
+
+/** Unlike `useConversation`, it does not render the caller again with each message. */
+export function useCanPost(conversationId: string): boolean {
+  return useStore(useConversationListStore(), ({ conversations }) =>
+    conversations.some((conversation) => conversation.id === conversationId && canPost(conversation)),
+  );
+}
+
+/** The joined conversations, and the readable ones among `referencedIds`. */
+export function useReferencedConversations(
+  referencedIds: readonly string[],
+  isLive = false,
+): {
+  conversations: ConversationListItem[];
+  isLoading: boolean;
+} {
+  const { liveQueries } = useSession();
+  const workspaceId = useWorkspace().id;
+  const { currentMember } = useMemberDirectory();
+  const joined = useConversationList().conversations;
+  const unjoinedIdsText = uniq(referencedIds)
+    .filter((referencedId) => !joined.some(({ id }) => id === referencedId))
+    .sort()
+    .join();
+  const sources = useMemo(
+    () =>
+      unjoinedIdsText
+        .split(',')
+        .filter(Boolean)
+        .map((conversationId) => createPublicSummarySource({ workspaceId, conversationId }, isLive)),
+    [isLive, unjoinedIdsText, workspaceId],
+  );
+  useEffect(() => {
+    const releases = sources.map((source) => liveQueries.retainSource(source));
+    return () => releases.forEach((release) => release());
+  }, [liveQueries, sources]);
+  const results = useQueries({
+    queries: sources.map(({ key }) => ({ queryKey: key, queryFn: skipToken })),
+    combine: (queries) => queries.map(({ data }) => data as LiveResult<ConversationSummary | null> | undefined),
+  });
+  return useMemo(
+    () => ({
+      conversations: [
+        ...joined,
+        ...results.flatMap((result) => (result?.data ? buildUnjoinedItem(result.data, currentMember) : [])),
+      ],
+      isLoading: results.some((result) => result?.data === undefined && !result?.error),
+    }),
+    [currentMember, joined, results],
+  );
+}

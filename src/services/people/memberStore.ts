@@ -1,0 +1,262 @@
+// ─── memberStore ─────────────────────────────────────────────────────────────
+// The members of one workspace that this device has needed. Each is loaded on first use, cached and kept current.
+
+import { chunk, noop, partition, throttle, uniq, without } from 'es-toolkit';
+import pTimeout from 'p-timeout';
+import { createStore } from 'zustand/vanilla';
+import { SECOND_MS } from '@domain/common/durations';
+import { CHANNEL_MENTION_NAME, isMentionStart, MAX_MENTION_COUNT } from '@domain/messages/mentions';
+import { getFilterKey, getFirstWordKey } from '@domain/search/nameIndex';
+import type { Member } from '@domain/workspaces/workspace';
+import type { MembersById } from '@/utils/formatNames';
+import { CURSOR_OVERLAP_MS, getRestartDelay, MAX_IN_FILTER_SIZE, type Unsubscribe } from '../common/collections';
+import type { UserStorage } from '../common/userStorage';
+import type { MemberPageRequest, MemberSource } from './memberSource';
+
+export const MAX_CACHED_MEMBER_COUNT = 1000;
+export const MAX_LISTENER_COUNT = 20;
+/** Loaded once per device, so that everyone in a small team can be mentioned offline. */
+const PRELOADED_MEMBER_COUNT = 50;
+const MAX_NAMESAKE_COUNT = 500;
+/** The composer waits for this lookup. */
+const MENTION_LOOKUP_TIMEOUT_MS = 3 * SECOND_MS;
+
+interface MemberEntry {
+  /** Null when no such member exists. */
+  member: Member | null;
+  /** A server time up to which `member` is known to be current. */
+  verifiedAt: number;
+}
+
+interface ChangeListener {
+  userIds: string[];
+  unsubscribe: Unsubscribe;
+}
+
+export class MemberStore {
+  /** `version` changes with any member. */
+  readonly state = createStore(() => ({ isRestored: false, version: 0 }));
+
+  /** The most recently requested are last. */
+  private readonly entries = new Map<string, MemberEntry>();
+  /** The ids that are queued, being fetched or listened to. */
+  private readonly requestedIds = new Set<string>();
+  private readonly queuedIds = new Set<string>();
+  private listeners: ChangeListener[] = [];
+  private latestUpdateTime = 0;
+  private failureCount = 0;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private isStarted = false;
+  private readonly cacheKey: string;
+  private readonly persistEntries = throttle(() => {
+    const [usedEntries, otherEntries] = partition([...this.entries], ([userId]) => this.requestedIds.has(userId));
+    void this.storage.writeCache(this.cacheKey, [...otherEntries, ...usedEntries].slice(-MAX_CACHED_MEMBER_COUNT));
+  }, SECOND_MS);
+
+  constructor(
+    workspaceId: string,
+    private readonly source: MemberSource,
+    private readonly storage: UserStorage,
+  ) {
+    this.cacheKey = `${workspaceId}:knownMembers`;
+  }
+
+  /** Returns the function that stops the listeners. */
+  start(): Unsubscribe {
+    this.isStarted = true;
+    const releaseCacheKey = this.storage.retainCacheKey(this.cacheKey);
+    void this.restoreEntries();
+    return () => {
+      this.isStarted = false;
+      releaseCacheKey();
+      this.persistEntries.cancel();
+      for (const listener of this.listeners) this.closeListener(listener);
+    };
+  }
+
+  /** Returns what is known without requesting it. */
+  peekMember(userId: string): Member | undefined {
+    return this.entries.get(userId)?.member ?? undefined;
+  }
+
+  /** Returns what is known, and starts to load the member and to follow their changes. */
+  requestMember(userId: string): Member | undefined {
+    if (userId !== '' && !this.requestedIds.has(userId)) this.enqueueIds([userId], 0);
+    return this.peekMember(userId);
+  }
+
+  /** Takes a member that was read elsewhere. */
+  addMember(member: Member): void {
+    if (member.updatedAt > (this.peekMember(member.id)?.updatedAt ?? -1)) this.recordMembers([member], [], 0);
+  }
+
+  listKnownMembers(): Member[] {
+    return [...this.entries.values()].flatMap(({ member }) => member ?? []);
+  }
+
+  /** Fetches those of `userIds` that are not known. */
+  async loadMembers(userIds: readonly string[]): Promise<Member[]> {
+    const unknownIds = userIds.filter((userId) => !this.entries.has(userId));
+    await Promise.all(
+      chunk(unknownIds, MAX_IN_FILTER_SIZE).map((ids) => this.recordFetch(() => this.source.fetchMembers(ids), ids)),
+    );
+    return userIds.flatMap((userId) => this.peekMember(userId) ?? []);
+  }
+
+  /** For text that is not rendered again, such as a toast: loads the members that `formatText` reads, if it can. */
+  async formatWithMembers<Result>(formatText: (membersById: MembersById) => Result): Promise<Result> {
+    const userIds = new Set<string>();
+    formatText({ get: (userId) => void userIds.add(userId) });
+    await this.loadMembers([...userIds]).catch(noop);
+    return formatText({ get: (userId) => this.requestMember(userId) });
+  }
+
+  searchMembers(request: MemberPageRequest): Promise<Member[]> {
+    return this.recordFetch(() => this.source.searchMembers(request));
+  }
+
+  /** The active members, including everyone whom an `@name` in `typedText` can mean. Offline, only the known ones. */
+  async loadMentionCandidates(typedText: string, pickedIds: readonly string[]): Promise<Member[]> {
+    const pickedNames = pickedIds.flatMap((userId) => this.peekMember(userId)?.displayName ?? []);
+    const nameKeys = [...typedText.matchAll(/@(?=(\S+))/g)]
+      .filter(({ index }) => isMentionStart(typedText, index))
+      .filter(({ index }) => !pickedNames.some((name) => typedText.startsWith(name, index + 1)))
+      .map(([, name = '']) => getFirstWordKey(name));
+    const searches = without(uniq(nameKeys), getFirstWordKey(CHANNEL_MENTION_NAME))
+      .slice(0, MAX_MENTION_COUNT + 1)
+      .map((nameKey) =>
+        this.searchMembers({ nameKey, statuses: ['active'], pageSize: MAX_NAMESAKE_COUNT, after: null }),
+      );
+    await pTimeout(Promise.allSettled(searches), { milliseconds: MENTION_LOOKUP_TIMEOUT_MS, message: false });
+    return this.listKnownMembers().filter(({ status }) => status === 'active');
+  }
+
+  async hasOtherAdmin(userId: string): Promise<boolean> {
+    return (await this.source.fetchAdmins(2)).some(({ id }) => id !== userId);
+  }
+
+  /** Repeats failed requests without waiting for their backoff. */
+  resumeRequests(): void {
+    clearTimeout(this.timer);
+    this.timer = undefined;
+    this.enqueueIds([], 0);
+  }
+
+  private async restoreEntries(): Promise<void> {
+    const cachedEntries = await this.storage.readCache<[string, MemberEntry][]>(this.cacheKey);
+    for (const [userId, entry] of cachedEntries ?? []) {
+      if (!this.entries.has(userId)) this.entries.set(userId, entry);
+      this.latestUpdateTime = Math.max(this.latestUpdateTime, entry.verifiedAt);
+    }
+    this.state.setState(({ version }) => ({ isRestored: true, version: version + 1 }));
+    this.resumeRequests();
+    if (cachedEntries) return;
+    const request = { nameKey: getFilterKey(''), pageSize: PRELOADED_MEMBER_COUNT, after: null };
+    await this.searchMembers({ ...request, statuses: ['active'] }).catch(noop);
+  }
+
+  private async recordFetch(fetchMembers: () => Promise<Member[]>, userIds: string[] = []): Promise<Member[]> {
+    const startTime = this.latestUpdateTime;
+    const members = await fetchMembers();
+    this.recordMembers(members, userIds, startTime);
+    return members;
+  }
+
+  /** The server's answer about `userIds` is at least as recent as `startTime` and as every member in it. */
+  private recordMembers(members: Member[], userIds: string[], startTime: number): void {
+    const verifiedAt = Math.max(startTime, ...members.map(({ updatedAt }) => updatedAt));
+    this.latestUpdateTime = Math.max(this.latestUpdateTime, verifiedAt);
+    const changedMembers = members.filter(({ id, updatedAt }) => updatedAt > (this.peekMember(id)?.updatedAt ?? -1));
+    for (const member of changedMembers) this.entries.set(member.id, { member, verifiedAt });
+    for (const userId of [...userIds, ...members.map(({ id }) => id)])
+      this.entries.set(userId, { member: this.peekMember(userId) ?? null, verifiedAt });
+    if (changedMembers.length > 0) this.state.setState(({ version }) => ({ version: version + 1 }));
+    if (this.isStarted) this.persistEntries();
+  }
+
+  private enqueueIds(userIds: string[], delayMs: number): void {
+    for (const userId of userIds) {
+      this.requestedIds.add(userId);
+      this.queuedIds.add(userId);
+    }
+    if (this.queuedIds.size > 0) this.timer ??= setTimeout(() => this.flushQueue(), delayMs);
+  }
+
+  private retryIds(userIds: string[]): void {
+    this.enqueueIds(userIds, getRestartDelay(this.failureCount++));
+  }
+
+  private flushQueue(): void {
+    this.timer = undefined;
+    if (!this.isStarted) return;
+    const [knownIds, unknownIds] = partition([...this.queuedIds], (userId) => this.entries.has(userId));
+    this.queuedIds.clear();
+    this.listenToChanges(knownIds);
+    if (unknownIds.length === 0) return;
+    this.loadMembers(unknownIds).then(
+      () => this.enqueueIds(unknownIds, 0),
+      () => this.retryIds(unknownIds),
+    );
+  }
+
+  /** Fills the last listener before it opens another. A reopened listener reads only what has changed. */
+  private listenToChanges(addedIds: string[]): void {
+    if (addedIds.length === 0) return;
+    for (const userId of addedIds) {
+      const entry = this.entries.get(userId);
+      if (entry && this.entries.delete(userId)) this.entries.set(userId, entry);
+    }
+    const unfilledListener = this.listeners.find(({ userIds }) => userIds.length < MAX_IN_FILTER_SIZE);
+    if (unfilledListener) this.closeListener(unfilledListener);
+    for (const userIds of chunk([...(unfilledListener?.userIds ?? []), ...addedIds], MAX_IN_FILTER_SIZE))
+      this.openListener(userIds);
+    for (const listener of this.listeners.slice(0, -MAX_LISTENER_COUNT)) this.closeListener(listener);
+  }
+
+  private openListener(userIds: string[]): void {
+    const startTime = this.latestUpdateTime;
+    const verifiedAt = Math.min(...userIds.map((userId) => this.entries.get(userId)?.verifiedAt ?? 0));
+    const listener: ChangeListener = {
+      userIds,
+      unsubscribe: this.source.subscribeToChanges(userIds, Math.max(0, verifiedAt - CURSOR_OVERLAP_MS), {
+        onData: (members) => {
+          this.failureCount = 0;
+          this.recordMembers(members, userIds, startTime);
+        },
+        onError: () => {
+          this.closeListener(listener);
+          this.retryIds(userIds);
+        },
+      }),
+    };
+    this.listeners.push(listener);
+    for (const userId of userIds) this.requestedIds.add(userId);
+  }
+
+  private closeListener(listener: ChangeListener): void {
+    listener.unsubscribe();
+    this.listeners = this.listeners.filter((other) => other !== listener);
+    for (const userId of listener.userIds) this.requestedIds.delete(userId);
+  }
+}
+
+/** Returns a `getSnapshot` function, whose lookup is replaced only when a member that was read through it changes. */
+export function createLookupSelector(store: MemberStore): () => MembersById {
+  const readMembers = new Map<string, Member | undefined>();
+  const createLookup = (): MembersById => ({
+    get: (userId) => {
+      const member = store.requestMember(userId);
+      if (!readMembers.has(userId)) readMembers.set(userId, member);
+      return member;
+    },
+  });
+  let lookup = createLookup();
+  return () => {
+    for (const [userId, member] of readMembers) {
+      if (store.peekMember(userId) === member) continue;
+      readMembers.set(userId, store.peekMember(userId));
+      lookup = createLookup();
+    }
+    return lookup;
+  };
+}
