@@ -20,6 +20,7 @@ const IMPORTED_AREAS = [
     'auth',
     'notifications',
     'threads',
+    'slack',
   ],
   ...['messages', 'conversations'],
   ...['access', 'jobs', 'common', 'ports'],

@@ -42,6 +42,7 @@ export type MediaMetadata = z.output<typeof mediaMetadataSchema>;
 export type AttachmentKind = MediaMetadata['kind'];
 /** The display metadata that a message embeds. */
 export type MessageAttachment = z.output<typeof messageAttachmentSchema>;
+export type MissingFile = Pick<MessageAttachment, 'id' | 'name'>;
 
 /** Bound at reservation to its uploader, conversation and message. Only functions write it. */
 export interface Attachment extends MessageAttachment, ConversationKey {

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { CollectionPath } from '../common/documents';
 import { trimBlankLines } from '../common/text';
 import { getConversationsPath, type ConversationKey } from '../conversations/conversation';
-import type { MessageAttachment } from '../media/attachment';
+import type { MessageAttachment, MissingFile } from '../media/attachment';
 import type { TaskSummary } from '../tasks/taskSummary';
 import type { LinkPreview } from './linkPreview';
 import type { MessageKind, MessageKindFields, MessageOrigin } from './messageKinds';
@@ -52,6 +52,10 @@ interface MessageAnnotations {
   /** Present, together with `removedCardUrls`, once a link has a preview or its card is removed. */
   linkPreviews?: LinkPreview[];
   removedCardUrls?: string[];
+  /** The files of an imported message whose bytes are not stored. */
+  missingFiles?: MissingFile[];
+  /** The placeholders that an imported message names anywhere, by which a claim finds it. */
+  placeholderIds?: string[];
 }
 
 export type Message<Kind extends MessageKind = MessageKind> = CommonMessageFields &
@@ -141,6 +145,10 @@ export function buildDeletionChanges<Sentinel>(
     pinnedAt: fieldDeletion,
     linkPreviews: fieldDeletion,
     removedCardUrls: fieldDeletion,
+    senderName: fieldDeletion,
+    cards: fieldDeletion,
+    missingFiles: fieldDeletion,
+    placeholderIds: fieldDeletion,
   };
 }
 

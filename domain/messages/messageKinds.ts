@@ -2,6 +2,7 @@
 // The kinds and origins of messages: the fields of each kind, and what each kind and origin allows.
 
 import type { CallOutcome } from '../calls/callSummaries';
+import type { AppCard } from './appCards';
 
 /** A client creates only `text`. A deletion turns any kind into `deleted`. */
 export type MessageKindFields =
@@ -14,6 +15,8 @@ export type MessageKindFields =
   | { kind: 'notes'; notesCallId: string }
   // A call's transcript and AI summary. `text` is the summary's overview, or empty.
   | { kind: 'recap'; notesCallId: string }
+  // By an app, and labelled so. `senderName` is a name that it chose for this message in addition to its own.
+  | { kind: 'app'; senderName: string | null; cards: AppCard[] }
   | { kind: 'deleted' };
 
 export type MessageKind = MessageKindFields['kind'];
@@ -74,6 +77,7 @@ export const MESSAGE_KIND_POLICIES: Record<MessageKind, MessagePolicy> = {
   },
   // A copy would present the text as its author's words.
   recap: DENY_ALL_POLICY,
+  app: { ...DENY_ALL_POLICY, isForwardable: true, isIndexed: true, isNotified: true, canBeUnread: true },
   deleted: DENY_ALL_POLICY,
 };
 

@@ -2,6 +2,7 @@
 // The one-line form of a message that lists and notifications show.
 
 import type { MessagePreview } from '../conversations/conversation';
+import { PLAIN_FILE_METADATA } from '../media/attachment';
 import { summarizeFiles } from '../media/fileSummary';
 import { convertToPlainText } from './convertToPlainText';
 import { truncateStoredText } from './mentions';
@@ -11,8 +12,8 @@ import { getPreviewKindFields } from './messageKinds';
 const MAX_PREVIEW_LENGTH = 140;
 
 export function buildMessagePreview(message: Message): MessagePreview {
-  const { authorId, origin, text, attachments } = message;
-  const files = summarizeFiles(attachments);
+  const { authorId, origin, text, attachments, missingFiles = [] } = message;
+  const files = summarizeFiles([...attachments, ...missingFiles.map(({ name }) => ({ ...PLAIN_FILE_METADATA, name }))]);
   return {
     authorId,
     origin,

@@ -18,7 +18,7 @@ const URL_SCHEME_PATTERN = /^[a-z]+:\/*/i;
 
 /** The text as its readers see it, followed by each link address that a label or percent-encoding hides. */
 export function getMessageSearchContent(
-  { text, attachments }: Message,
+  { text, attachments, missingFiles = [] }: Message,
   reader: MarkdownReader,
   getName: NameLookup,
 ): SearchContent {
@@ -27,7 +27,10 @@ export function getMessageSearchContent(
     .extractLinks(text)
     .map(({ url }) => attempt(() => decodeURIComponent(url))[1] ?? url)
     .filter((url) => !plainText.includes(url.replace(URL_SCHEME_PATTERN, '')));
-  return { text: [plainText, ...hiddenUrls].join('\n'), fileNames: attachments.map(({ name }) => name) };
+  return {
+    text: [plainText, ...hiddenUrls].join('\n'),
+    fileNames: [...attachments, ...missingFiles].map(({ name }) => name),
+  };
 }
 
 export function buildSearchResult(message: Message, content: SearchContent): SearchResult {

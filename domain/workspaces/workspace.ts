@@ -40,8 +40,11 @@ export interface Member extends PublicProfile, MemberProfile, Partial<MemberName
   userId: string;
   workspaceId: string;
   role: Role;
-  /** A member document is never deleted: old messages need its name, and clients synchronize by `updatedAt`. */
-  status: 'active' | 'removed' | 'deleted';
+  /**
+   * A member document is never deleted: old messages need its name, and clients synchronize by `updatedAt`.
+   * A `placeholder` is an imported person or app without an account.
+   */
+  status: 'active' | 'removed' | 'deleted' | 'placeholder';
   joinedAt: number;
   updatedAt: number;
 }

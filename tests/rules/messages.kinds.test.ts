@@ -10,11 +10,20 @@ const FIELDS_BY_KIND = {
   forward: { forwardedAuthorId: 'admin' },
   call: { call: { kind: 'voice', durationSec: 5, participantIds: ['owner'] } },
   notes: { notesCallId: 'call1' },
+  app: { senderName: 'Deploys', cards: [{ lineIndex: 0, color: null }] },
+  recap: { notesCallId: 'call1' },
   deleted: { deletedAt: new Date(1) },
 };
 const ORIGINS = ['user', 'app', 'import', 'system'];
 const UNKNOWN_VALUE = 'constructor';
-const ANNOTATIONS = { pinnedById: 'admin', pinnedAt: new Date(1), linkPreviews: [{}], removedCardUrls: ['url'] };
+const ANNOTATIONS = {
+  pinnedById: 'admin',
+  pinnedAt: new Date(1),
+  linkPreviews: [{}],
+  removedCardUrls: ['url'],
+  missingFiles: [{}],
+  placeholderIds: ['p1'],
+};
 
 const EXPECTED_CREATABLE = ['text/user'];
 const EXPECTED_EDITABLE = ['text/user', 'text/import'];
@@ -61,8 +70,16 @@ test('an edit changes neither the kind nor the origin', async () => {
 });
 
 test('a deletion must erase every field that is not common', async () => {
-  const { forward, call, notes } = FIELDS_BY_KIND;
-  const storedFields = { ...forward, ...call, ...notes, ...ANNOTATIONS, kind: 'call', reactions: { '👍': ['admin'] } };
+  const { forward, call, notes, app } = FIELDS_BY_KIND;
+  const storedFields = {
+    ...forward,
+    ...call,
+    ...notes,
+    ...app,
+    ...ANNOTATIONS,
+    kind: 'call',
+    reactions: { '👍': ['admin'] },
+  };
   expect(await canUpdate(storedFields, deletion)).toBe(true);
   for (const fieldName of Object.keys(storedFields))
     expect([fieldName, await canUpdate(storedFields, omit(deletion, [fieldName]))]).toEqual([fieldName, false]);

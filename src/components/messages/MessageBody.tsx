@@ -11,10 +11,12 @@ import { CallCard } from '../calls/CallCard';
 import { MessageAttachments } from '../media/MessageAttachments';
 import { NotesCard } from '../notes/NotesCard';
 import { ThemedText } from '../ui/ThemedText';
+import { AppContent } from './AppContent';
 import { BlockedContent } from './BlockedContent';
 import { ForwardedLabel } from './ForwardedLabel';
 import { LinkCardList } from './LinkCardList';
 import { MessageText } from './MessageText';
+import { MissingFileList } from './MissingFileList';
 import { QuoteCard } from './QuoteCard';
 import { useBubbleColors } from './useBubbleColors';
 
@@ -65,6 +67,7 @@ const MESSAGE_RENDERERS: { [Kind in MessageKind]: (props: MessageBodyProps<Kind>
   call: (props) => <CallCard {...props} call={props.message.call} />,
   notes: (props) => <NotesCard {...props} />,
   recap: (props) => <NotesCard {...props} />,
+  app: (props) => <AppContent {...props} />,
   deleted: ({ isOnAccent }) => <ContentNotice reason="deleted" isOnAccent={isOnAccent} />,
 };
 
@@ -75,7 +78,12 @@ function renderContent<Kind extends MessageKind>(kind: Kind, props: MessageBodyP
 
 export function MessageBody({ message, isOnAccent }: MessageBodyProps): ReactElement {
   const isBlocked = useMemberDirectory().blockedUserIds.includes(message.authorId) && message.kind !== 'deleted';
-  const content = renderContent(message.kind, { message, isOnAccent });
+  const content = (
+    <>
+      {renderContent(message.kind, { message, isOnAccent })}
+      {message.missingFiles && <MissingFileList files={message.missingFiles} isOnAccent={isOnAccent} />}
+    </>
+  );
   // The key keeps a recycled row from revealing another message.
   return isBlocked ? <BlockedContent key={message.id}>{content}</BlockedContent> : content;
 }

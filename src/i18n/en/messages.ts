@@ -1,5 +1,6 @@
 export const messages = {
   actions: 'Message actions',
+  app: 'App',
   blocked: 'Blocked message',
   cancelEdit: 'Cancel editing',
   characterCount: '{{length, number}} / {{limit, number}}',
@@ -15,6 +16,7 @@ export const messages = {
   editing: 'Editing message',
   emptyDescription: 'Send the first one.',
   emptyTitle: 'No messages yet',
+  fileNotImported: 'This file hasn’t been imported',
   hideBlocked: 'Hide',
   insertEmoji: 'Insert emoji',
   jumpToLatest: 'Jump to latest',

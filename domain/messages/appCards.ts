@@ -1,0 +1,24 @@
+// ─── appCards ────────────────────────────────────────────────────────────────
+// The cards of an app's message. They are ranges of its text, so previews, pushes, search and mentions include them.
+
+export interface AppCard {
+  /** The card holds the lines from this one up to the next card's. */
+  lineIndex: number;
+  /** `#rrggbb`. */
+  color: string | null;
+}
+
+interface AppText {
+  leadingText: string;
+  cardTexts: (AppCard & { text: string })[];
+}
+
+export function splitAppText(text: string, cards: AppCard[]): AppText {
+  const lines = text.split('\n');
+  const joinLines = (startIndex: number, nextCard?: AppCard): string =>
+    lines.slice(startIndex, nextCard?.lineIndex).join('\n').trimEnd();
+  return {
+    leadingText: joinLines(0, cards[0]),
+    cardTexts: cards.map((card, index) => ({ ...card, text: joinLines(card.lineIndex, cards[index + 1]) })),
+  };
+}

@@ -1,0 +1,85 @@
+// ─── markupLines ─────────────────────────────────────────────────────────────
+// The form between Slack's markup and a message's text: a flat list of lines, which can be split at any index.
+
+import type { AppCard } from '@domain/messages/appCards';
+import { isOpenableUrl } from '@domain/messages/linkUrls';
+import { CHANNEL_MENTION_ID, CHANNEL_MENTION_NAME, createMentionToken } from '@domain/messages/mentions';
+import type { TextMark, TextSpan } from '@domain/messages/textBlocks';
+
+/** A longer address would not fit in one message together with its label. */
+const MAX_URL_LENGTH = 1800;
+
+export interface MarkupSpan extends TextSpan {
+  /** Set if `text` is the stored form of a mention. */
+  mentionId?: string;
+}
+
+export interface MarkupLine {
+  /** The markers of its quote and list, such as `> ` or `  1. `. */
+  prefix: string;
+  spans: MarkupSpan[];
+  /** The line is a code block, whose text can contain line breaks. */
+  isCodeBlock?: boolean;
+  /** The lines of one card share this object. */
+  card?: Pick<AppCard, 'color'>;
+}
+
+export interface MarkupContext {
+  /** The member whom an id in the markup names. Undefined shows the mention as plain text. */
+  getUserId: (slackUserId: string) => string | undefined;
+  /** Undefined for a channel that is unknown or private. */
+  getChannelName: (slackChannelId: string) => string | undefined;
+  /** Such as `@oncall`. A `rich_text` block has only the id of a user group. */
+  getGroupLabel?: (slackGroupId: string) => string | undefined;
+}
+
+export function createTextSpan(text: string, marks: TextMark[] = []): MarkupSpan {
+  return { text, marks, url: null };
+}
+
+export function createLinkSpan(url: string, label: string): MarkupSpan {
+  if (isOpenableUrl(url) && url.length <= MAX_URL_LENGTH) return { text: label.trim() ? label : url, marks: [], url };
+  return createTextSpan(label === '' || url === '' || url.endsWith(label) ? label || url : `${label} (${url})`);
+}
+
+export function createUserSpan({ getUserId }: MarkupContext, slackUserId: string, label = ''): MarkupSpan {
+  const mentionId = getUserId(slackUserId);
+  return mentionId === undefined
+    ? createTextSpan(`@${label.replace(/^@/, '') || slackUserId}`)
+    : { ...createTextSpan(createMentionToken(mentionId)), mentionId };
+}
+
+export function createChannelSpan({ getChannelName }: MarkupContext, slackChannelId: string, label = ''): MarkupSpan {
+  return createTextSpan(`#${getChannelName(slackChannelId) ?? (label || 'private-channel')}`);
+}
+
+export function createBroadcastSpan(range: string): MarkupSpan {
+  return range === 'here'
+    ? createTextSpan('@here')
+    : { ...createTextSpan(`@${CHANNEL_MENTION_NAME}`), mentionId: CHANNEL_MENTION_ID };
+}
+
+/** Starts a line at each line break in `spans`. */
+export function splitIntoLines(spans: MarkupSpan[], prefix = '', continuationPrefix = prefix): MarkupLine[] {
+  const lines: MarkupLine[] = [{ prefix, spans: [] }];
+  for (const span of spans) {
+    for (const [index, text] of span.text.split(/\r\n?|\n/).entries()) {
+      if (index > 0) lines.push({ prefix: continuationPrefix, spans: [] });
+      if (text !== '') lines.at(-1)?.spans.push({ ...span, text });
+    }
+  }
+  return lines;
+}
+
+export function createCodeBlock(code: string, prefix = ''): MarkupLine[] {
+  const text = code.replaceAll('\r\n', '\n').replace(/^\n/, '').trimEnd();
+  return text === '' ? [] : [{ prefix, isCodeBlock: true, spans: [createTextSpan(text)] }];
+}
+
+export function getLineText({ spans }: Pick<MarkupLine, 'spans'>): string {
+  return spans.map(({ text }) => text).join('');
+}
+
+export function hasVisibleText(lines: MarkupLine[]): boolean {
+  return lines.some((line) => getLineText(line).trim() !== '');
+}

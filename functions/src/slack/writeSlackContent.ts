@@ -1,0 +1,123 @@
+// ─── writeSlackContent ───────────────────────────────────────────────────────
+// Converts a message's text to Slack's `text` and `rich_text` block. A user id is written as it is stored.
+
+import { splitAppText, type AppCard } from '@domain/messages/appCards';
+import { CHANNEL_MENTION_ID, locateMentions, type StoredText } from '@domain/messages/mentions';
+import { parseMessageText } from '@domain/messages/parseMessageText';
+import type { TextBlock, TextMark, TextSpan } from '@domain/messages/textBlocks';
+import { STYLE_NAMES } from './readRichText';
+import type { JsonObject } from './slackJson';
+
+const DELIMITERS: Record<TextMark, string> = { bold: '*', italic: '_', strikethrough: '~', code: '`' };
+
+interface Fragment {
+  mrkdwn: string;
+  elements: JsonObject[];
+}
+
+type SpanWriter = (span: TextSpan) => Fragment;
+
+export function encodeEntities(text: string): string {
+  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
+}
+
+function joinFragments(fragments: Fragment[], separator: string): Fragment {
+  return {
+    mrkdwn: fragments.map(({ mrkdwn }) => mrkdwn).join(separator),
+    elements: fragments.flatMap(({ elements }) => elements),
+  };
+}
+
+function writeText(text: string): Fragment {
+  return { mrkdwn: encodeEntities(text), elements: text === '' ? [] : [{ type: 'text', text }] };
+}
+
+function writeMention(userId: string): Fragment {
+  return userId === CHANNEL_MENTION_ID
+    ? { mrkdwn: '<!channel>', elements: [{ type: 'broadcast', range: 'channel' }] }
+    : { mrkdwn: `<@${userId}>`, elements: [{ type: 'user', user_id: userId }] };
+}
+
+function createSpanWriter(blocks: TextBlock[], mentions: string[]): SpanWriter {
+  const mentionsBySpan = locateMentions(blocks, (id) => id !== CHANNEL_MENTION_ID || mentions.includes(id));
+  const writeContent: SpanWriter = (span) => {
+    const { text, url } = span;
+    if (url !== null) {
+      const label = text === url ? '' : `|${encodeEntities(text)}`;
+      const mrkdwn = `<${encodeEntities(url).replaceAll('|', '%7C')}${label}>`;
+      return { mrkdwn, elements: [{ type: 'link', url, text }] };
+    }
+    const located = mentionsBySpan.get(span) ?? [];
+    const fragments = located.flatMap(({ startIndex, userIds }, index) => [
+      writeText(text.slice(located[index - 1]?.endIndex ?? 0, startIndex)),
+      ...userIds.map(writeMention),
+    ]);
+    return joinFragments([...fragments, writeText(text.slice(located.at(-1)?.endIndex))], '');
+  };
+  return (span) => {
+    const { mrkdwn, elements } = writeContent(span);
+    const content = mrkdwn.trim();
+    if (span.marks.length === 0 || content === '') return { mrkdwn, elements };
+    const style = Object.fromEntries(span.marks.map((mark) => [STYLE_NAMES[mark], true]));
+    const marked = span.marks.reduceRight((inner, mark) => DELIMITERS[mark] + inner + DELIMITERS[mark], content);
+    return { mrkdwn: mrkdwn.replace(content, () => marked), elements: elements.map((item) => ({ ...item, style })) };
+  };
+}
+
+function writeBlocks(blocks: TextBlock[], writeSpan: SpanWriter, isQuoted: boolean, indent: number): Fragment {
+  const border = Number(isQuoted);
+  const writeSection = (type: string, { mrkdwn, elements }: Fragment): Fragment => ({
+    mrkdwn,
+    elements: [{ type, elements }],
+  });
+  const writeBlock = (block: TextBlock): Fragment => {
+    switch (block.type) {
+      case 'paragraph':
+        return writeSection(
+          isQuoted ? 'rich_text_quote' : 'rich_text_section',
+          joinFragments(block.spans.map(writeSpan), ''),
+        );
+      case 'code': {
+        const { mrkdwn, elements } = writeText(block.text);
+        return { mrkdwn: `\`\`\`${mrkdwn}\`\`\``, elements: [{ type: 'rich_text_preformatted', border, elements }] };
+      }
+      case 'quote': {
+        const { mrkdwn, elements } = writeBlocks(block.blocks, writeSpan, true, indent);
+        return { mrkdwn: mrkdwn.replace(/^/gm, '&gt; '), elements };
+      }
+      case 'list':
+        return joinFragments(
+          block.items.flatMap(({ marker, blocks: itemBlocks }) => {
+            const [first] = itemBlocks;
+            const spans = first?.type === 'paragraph' ? first.spans : [];
+            const item = writeSection('rich_text_section', joinFragments(spans.map(writeSpan), ''));
+            const style = marker === '•' ? { style: 'bullet' } : { style: 'ordered', offset: parseInt(marker, 10) - 1 };
+            const nestedBlocks = itemBlocks.slice(spans.length > 0 ? 1 : 0);
+            return [
+              {
+                mrkdwn: `${'    '.repeat(indent)}${marker} ${item.mrkdwn}`,
+                elements: [{ type: 'rich_text_list', ...style, indent, border, elements: item.elements }],
+              },
+              ...(nestedBlocks.length > 0 ? [writeBlocks(nestedBlocks, writeSpan, isQuoted, indent + 1)] : []),
+            ];
+          }),
+          '\n',
+        );
+    }
+  };
+  return joinFragments(blocks.map(writeBlock), '\n');
+}
+
+function writeBody(text: string, mentions: string[]): { text: string; blocks?: JsonObject[] } {
+  if (text === '') return { text };
+  const blocks = parseMessageText(text);
+  const { mrkdwn, elements } = writeBlocks(blocks, createSpanWriter(blocks, mentions), false, 0);
+  return { text: mrkdwn, blocks: [{ type: 'rich_text', elements }] };
+}
+
+/** Each of `cards` becomes an attachment. */
+export function writeSlackContent({ text, mentions }: StoredText, cards: AppCard[] = []): JsonObject {
+  const { leadingText, cardTexts } = splitAppText(text, cards);
+  const attachments = cardTexts.map(({ color, text: cardText }) => ({ color, ...writeBody(cardText, mentions) }));
+  return { ...writeBody(leadingText, mentions), ...(attachments.length > 0 && { attachments }) };
+}
