@@ -142,6 +142,27 @@ service cloud.firestore {
           allow create, update: if isOwner(userId) && isReadState();
         }
 
+        match /settings/homeLayout {
+          function isLineList(value, maxSize, linePattern) {
+            return value == [] || (value is list && value.size() <= maxSize && value.join('\n').split('\n') == value
+              && (value.join('\n') + '\n').matches('(' + linePattern + '\n)+'));
+          }
+
+          function isHomeLayout(data) {
+            let sectionNames = data.get('sectionNames', {});
+            let collapsedSections = data.get('collapsedSections', {});
+            return data.keys().hasOnly(['sectionNames', 'sectionOrder', 'conversationSections', 'collapsedSections', 'isRecentFirst'])
+              && isLineList(sectionNames.values(), 20, '.{1,40}')
+              && isLineList(data.get('sectionOrder', []), 40, '[A-Za-z0-9-]{1,36}')
+              && isLineList(data.get('conversationSections', {}).values(), 5000, '[A-Za-z0-9-]{1,36}')
+              && collapsedSections.size() <= 100 && collapsedSections.values().hasOnly([true, false])
+              && data.get('isRecentFirst', false) is bool;
+          }
+
+          allow get: if isOwner(userId);
+          allow create, update: if isOwner(userId) && isHomeLayout(request.resource.data);
+        }
+
         match /favoriteConversations/{conversationId} {
           allow read, delete: if isOwner(userId);
           allow create, update: if isOwner(userId) && hasExactKeys([]) && canRead(getConversation(conversationId));

@@ -100,6 +100,9 @@ export const ERROR_STATUSES = {
   'report-closed': 'failed-precondition',
 
   // conversations
+  'section-name-length': 'invalid-argument',
+  'section-name-taken': 'already-exists',
+  'section-limit': 'resource-exhausted',
   'channel-name-length': 'invalid-argument',
   'channel-name-characters': 'invalid-argument',
   'channel-name-taken': 'already-exists',

@@ -58,11 +58,15 @@ export function resolvePreferences(stored?: Partial<NotificationPreferences> | n
   return { ...DEFAULT_PREFERENCES, ...stored };
 }
 
+export function getDefaultLevel(type: Conversation['type']): ConversationLevel {
+  return type === 'dm' ? 'all' : 'mentions';
+}
+
 export function getConversationLevel(
   { conversationLevels }: NotificationPreferences,
   { id, type }: Conversation,
 ): ConversationLevel {
-  return conversationLevels[id] ?? (type === 'dm' ? 'all' : 'mentions');
+  return conversationLevels[id] ?? getDefaultLevel(type);
 }
 
 export function isNotificationEnabled(

@@ -15,6 +15,7 @@ import { calls } from './en/calls';
 import { common } from './en/common';
 import { conversations } from './en/conversations';
 import { errors } from './en/errors';
+import { home } from './en/home';
 import { keyboard } from './en/keyboard';
 import { links } from './en/links';
 import { media } from './en/media';
@@ -49,6 +50,7 @@ const translation = {
   common,
   conversations,
   errors,
+  home,
   keyboard,
   links,
   mentions,

@@ -2,13 +2,14 @@
 // The workspace's keyboard shortcuts, its quick switcher, and the unread count in the page title.
 
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { sumBy } from 'es-toolkit';
+import { sum, sumBy } from 'es-toolkit';
 import { Suspense, use, useEffect, useRef, useState, type ReactElement } from 'react';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useUnmutedUnreadConversations } from '@/hooks/conversations/useUnmutedUnreadConversations';
 import { useUnreadNavigation } from '@/hooks/conversations/useUnreadNavigation';
 import { useGlobalShortcuts } from '@/hooks/keyboard/useGlobalShortcuts';
+import { useOtherMentionCounts } from '@/hooks/workspaces/useOtherMentionCounts';
 import { createLazyComponent } from '@/utils/lazyComponents';
 import { restoreLostFocus } from '@/utils/restoreLostFocus';
 import type { BrowserIntegrationProps } from './BrowserIntegration';
@@ -23,8 +24,9 @@ const QuickSwitcher = createLazyComponent(
 function useUnreadPageTitle(): void {
   const container = use(NavigationContainerRefContext);
   const unreadConversations = useUnmutedUnreadConversations();
+  const otherMentionCount = sum(Object.values(useOtherMentionCounts()));
   // A conversation whose count has not arrived has at least one unread message.
-  const totalCount = sumBy(unreadConversations, ({ unreadCount }) => unreadCount || 1);
+  const totalCount = sumBy(unreadConversations, ({ unreadCount }) => unreadCount || 1) + otherMentionCount;
   useEffect(() => {
     const showCount = (count: number): void => {
       setPageUnreadCount(count);

@@ -1,15 +1,16 @@
 // ─── MainTabs ────────────────────────────────────────────────────────────────
-// The four tabs.
+// The four tabs. In the wide layout they fill the main pane, and the rail selects them.
 
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { TaskListPrefetch } from '@/components/tasks/TaskListPrefetch';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { HomeScreen } from '@/screens/conversations/HomeScreen';
-import type { TabParams } from '@/types/navigation';
+import { useIsWideLayout } from '@/hooks/common/useLayout';
+import { HomeScreen } from '@/screens/home/HomeScreen';
+import type { TabName, TabParams } from '@/types/navigation';
 import { createLazyComponent } from '@/utils/lazyComponents';
-import { FloatingTabBar } from './FloatingTabBar';
+import { TabButtons } from './TabButtons';
 import { TabScene } from './TabScene';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -24,6 +25,7 @@ const TaskListScreen = createLazyComponent(
 );
 
 export function MainTabs(): ReactElement {
+  const isWide = useIsWideLayout();
   return (
     <ScreenFrame>
       <Tabs.Navigator
@@ -31,7 +33,14 @@ export function MainTabs(): ReactElement {
         // In a browser, a detached tab has `display: none`.
         detachInactiveScreens={Platform.OS !== 'web'}
         backBehavior="history"
-        tabBar={(props) => <FloatingTabBar {...props} />}
+        tabBar={({ state, navigation }) =>
+          !isWide && (
+            <TabButtons
+              selectedTab={state.routeNames[state.index] as TabName}
+              onSelectTab={(name) => navigation.navigate(name, undefined, { merge: true })}
+            />
+          )
+        }
         screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
       >
         <Tabs.Screen name="Home" component={HomeScreen} />

@@ -1,97 +1,87 @@
 // ─── PaneLayout ──────────────────────────────────────────────────────────────
-// Shows the root stack side by side on a wide screen: the tabs, the main screen, and a side pane.
+// Shows the root stack in a browser and on a tablet: one screen at a time, or, when wide, a main and a side pane beside
+// the rail and the sidebar. A screen keeps its position in the tree, so that resizing or rotating does not remount it.
 
-import { getFocusedRouteNameFromRoute, type Route } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { Route } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GradientBackground } from '@/components/ui/GradientBackground';
-import { EmptyState } from '@/components/ui/StateViews';
 import { usePalette } from '@/context/PaletteContext';
 import { PaneContext, type PaneKind } from '@/context/PaneContext';
-import { AdjacentConversationContext } from '@/hooks/conversations/useAdjacentConversationId';
-import type { RouteName, TabParams } from '@/types/navigation';
+import { useIsWideLayout } from '@/hooks/common/useLayout';
+import { spacing } from '@/theme/tokens';
+import type { RouteName } from '@/types/navigation';
 import { CoverableView } from './CoverableView';
-import { getRouteParam } from './routeParams';
 import { routeTable } from './routeTable';
+import { WideNavigation } from './WideNavigation';
 
-const PANE_WIDTH = 378;
-/** Below this width a side pane takes the list's space. */
+const SIDE_PANE_WIDTH = 378;
+const MAX_COLUMN_WIDTH = 800 + 2 * spacing.screenEdge;
+/** Below this width a side pane takes the sidebar's space. */
 const THREE_PANE_MIN_WIDTH = 1140;
-
-const NO_SELECTION_STATES = {
-  Home: { icon: 'chatbubbles-outline', area: 'conversations' },
-  Search: { icon: 'chatbubbles-outline', area: 'search' },
-  Tasks: { icon: 'create-outline', area: 'tasks' },
-  Notifications: { icon: 'chatbubbles-outline', area: 'notifications' },
-} as const;
 
 export interface PaneLayoutProps {
   routes: Route<RouteName>[];
   renderRoute: (routeKey: string) => ReactElement | undefined;
 }
 
-function NoSelectionState({ tabName }: { tabName: string | undefined }): ReactElement {
-  const { t } = useTranslation();
-  const { icon, area } = NO_SELECTION_STATES[(tabName ?? 'Home') as keyof TabParams];
-  return (
-    <EmptyState icon={icon} title={t(`${area}.noSelectionTitle`)} description={t(`${area}.noSelectionDescription`)} />
-  );
-}
-
 export function PaneLayout({ routes, renderRoute }: PaneLayoutProps): ReactElement {
   const borderStyle = { borderColor: usePalette().divider };
   const { width } = useWindowDimensions();
-  const mainIndex = routes.findLastIndex(({ name }) => !routeTable[name].isSidePane);
-  const hasSidePane = mainIndex < routes.length - 1;
-  // Earlier conversations stay in the history, but are unmounted so that they hold no listeners.
-  const firstMountedIndex = routes.findLastIndex(({ name }) => name === 'Conversation');
+  const isWide = useIsWideLayout();
+  const panesRef = useRef<View>(null);
+  const topIndex = routes.length - 1;
+  const mainIndex = isWide ? routes.findLastIndex(({ name }) => !routeTable[name].isSidePane) : topIndex;
+  const hasSidePane = mainIndex < topIndex;
+  // The sidebar adds a conversation at each click. Earlier ones stay in the history, but hold no listeners.
+  const firstMountedIndex = isWide ? routes.findLastIndex(({ name }) => name === 'Conversation') : 0;
 
-  const getPaneKind = (index: number): Exclude<PaneKind, 'stack'> => {
-    if (index === 0) return hasSidePane && mainIndex > 0 && width < THREE_PANE_MIN_WIDTH ? 'hidden' : 'list';
+  const getPaneKind = (index: number): PaneKind => {
+    if (!isWide) return 'stack';
     if (index === mainIndex) return 'main';
-    return index === routes.length - 1 ? 'side' : 'hidden';
+    return index === topIndex ? 'side' : 'hidden';
   };
+  // A covered pane keeps its width, so that its rows keep their heights.
   const getPaneStyle = (index: number, name: RouteName): StyleProp<ViewStyle> => {
-    const kind = getPaneKind(index);
-    // A covered pane keeps its width, so that its rows keep their heights.
-    if (kind === 'hidden')
-      return [styles.hidden, index === 0 || routeTable[name].isSidePane ? styles.side : { width: width - PANE_WIDTH }];
-    // Without a main screen, a side pane takes its space.
-    return styles[kind === 'side' && mainIndex === 0 ? 'main' : kind];
+    if (isWide && routeTable[name].isSidePane) return [styles.side, borderStyle];
+    return [StyleSheet.absoluteFill, hasSidePane && index === mainIndex && styles.narrowed];
   };
-  const [listPane, ...otherPanes] = routes.map(
-    ({ key, name }, index) =>
-      (index === 0 || index >= firstMountedIndex) && (
-        <CoverableView
-          key={key}
-          isCovered={getPaneKind(index) === 'hidden'}
-          style={[getPaneStyle(index, name), borderStyle]}
-        >
-          <PaneContext value={getPaneKind(index)}>{renderRoute(key)}</PaneContext>
-        </CoverableView>
-      ),
-  );
 
   return (
-    <GradientBackground style={styles.panes}>
-      <AdjacentConversationContext value={getRouteParam(routes[mainIndex], 'conversationId') ?? null}>
-        {listPane}
-      </AdjacentConversationContext>
-      {routes.length === 1 && (
-        <View style={styles.main}>
-          <NoSelectionState tabName={routes[0] && getFocusedRouteNameFromRoute(routes[0])} />
-        </View>
+    <GradientBackground style={styles.layout}>
+      {isWide && (
+        <WideNavigation
+          routes={routes}
+          mainRoute={routes[mainIndex]}
+          isSidebarCovered={hasSidePane && width < THREE_PANE_MIN_WIDTH}
+          onSkip={() => panesRef.current?.focus()}
+        />
       )}
-      {otherPanes}
+      <View ref={panesRef} role="main" tabIndex={isWide ? -1 : undefined} style={styles.panes}>
+        {routes.map(
+          ({ key, name }, index) =>
+            (index === 0 || index >= firstMountedIndex) && (
+              <CoverableView
+                key={key}
+                isCovered={index !== mainIndex && index !== topIndex}
+                style={getPaneStyle(index, name)}
+              >
+                <View style={[styles.content, isWide && !routeTable[name].isFullWidth && styles.column]}>
+                  <PaneContext value={getPaneKind(index)}>{renderRoute(key)}</PaneContext>
+                </View>
+              </CoverableView>
+            ),
+        )}
+      </View>
     </GradientBackground>
   );
 }
 
 const styles = StyleSheet.create({
-  panes: { flexDirection: 'row' },
-  list: { width: PANE_WIDTH, borderEndWidth: 1 },
-  main: { flex: 1, minWidth: 0 },
-  side: { width: PANE_WIDTH, borderStartWidth: 1 },
-  hidden: { position: 'absolute', top: 0, bottom: 0 },
+  layout: { flexDirection: 'row' },
+  panes: { flex: 1, minWidth: 0, outlineStyle: 'solid', outlineWidth: 0 },
+  narrowed: { right: SIDE_PANE_WIDTH },
+  side: { position: 'absolute', top: 0, bottom: 0, right: 0, width: SIDE_PANE_WIDTH, borderStartWidth: 1 },
+  content: { flex: 1, width: '100%', alignSelf: 'center' },
+  column: { maxWidth: MAX_COLUMN_WIDTH },
 });

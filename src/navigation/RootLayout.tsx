@@ -3,6 +3,7 @@
 
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { ReactionSheetHost } from '@/components/reactions/ReactionSheetHost';
 import { MediaHost } from '@/components/media/MediaHost';
 import { TranscriptionHost } from '@/components/notes/TranscriptionHost';
@@ -11,7 +12,7 @@ import { OverlayHost } from '@/components/ui/OverlayHost';
 import { WorkspaceScope } from '@/components/workspaces/WorkspaceScope';
 import { SessionContext } from '@/context/ServicesContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
-import { useIsWideLayout } from '@/hooks/common/useLayout';
+import { isPhoneScreen } from '@/hooks/common/useLayout';
 import { getActiveWorkspaceId } from '@/services/auth/sessionController';
 import { BrowserIntegration } from './BrowserIntegration';
 import { CallLayer } from './CallLayer';
@@ -21,10 +22,11 @@ import { PaneLayout, type PaneLayoutProps } from './PaneLayout';
 export function RootLayout({ children, ...paneProps }: PropsWithChildren<PaneLayoutProps>): ReactElement {
   const session = useSessionState((state) => (getNavigationPhase(state) === 'signedOut' ? null : state.session));
   const workspaceId = useSessionState(getActiveWorkspaceId);
-  const isWide = useIsWideLayout();
+  // The choice does not depend on the window, since a change of container remounts every screen.
+  const hasNativeStack = Platform.OS !== 'web' && isPhoneScreen();
   const content = (
     <>
-      {isWide && workspaceId !== null ? <PaneLayout {...paneProps} /> : children}
+      {!hasNativeStack && workspaceId !== null ? <PaneLayout {...paneProps} /> : children}
       {session && workspaceId !== null && <CallLayer routes={paneProps.routes} />}
       <OverlayHost />
     </>

@@ -19,6 +19,7 @@ import { RouteGuard } from './RouteGuard';
 import { getRouteParam } from './routeParams';
 import type { RouteDefinition } from './routes/routeDefinition';
 import { routeTable } from './routeTable';
+import { preventReordering } from './stackRouter';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 const navigationTheme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: 'transparent' } };
@@ -70,6 +71,7 @@ export function RootNavigator(): ReactElement {
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator
+        UNSTABLE_router={preventReordering}
         screenOptions={{ headerShown: false, presentation: SCREEN_PRESENTATION }}
         layout={({ state, descriptors, children }) => (
           <RootLayout routes={state.routes} renderRoute={(routeKey) => descriptors[routeKey]?.render()}>

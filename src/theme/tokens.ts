@@ -13,6 +13,9 @@ export const SECOND_TAP_RADIUS = 20;
 export const SECOND_CLICK_RADIUS = 6;
 export const MAX_CONTENT_WIDTH = 560;
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
+/** Of the screen's shorter side. */
+export const TABLET_MIN_SCREEN_SIZE = 600;
+export const POINTER_ROW_HEIGHT = 30;
 export const ATTACHMENT_WIDTH = 244;
 
 /** Stops a browser from scrolling or zooming the page during a gesture. React Native's types lack the property. */

@@ -9,7 +9,12 @@ import type { MessageKey } from '@domain/messages/message';
 import type { TaskKey } from '@domain/tasks/task';
 import type { ThreadKey } from '@domain/threads/thread';
 
-export type TabParams = Record<'Home' | 'Search' | 'Tasks' | 'Notifications', undefined>;
+/** `view` names an entry of HOME_VIEWS. */
+export type TabParams = { Home: { view?: string } | undefined } & Record<
+  'Search' | 'Tasks' | 'Notifications',
+  undefined
+>;
+export type TabName = keyof TabParams;
 
 /** A route with a `workspaceId` parameter switches to that workspace when it gains focus. */
 export type RouteParams = {
@@ -56,7 +61,8 @@ export type RouteParams = {
   BlockList: undefined;
 
   // conversations
-  Conversation: ConversationKey & { messageId?: string };
+  /** `tab` names an entry of CONVERSATION_TABS. */
+  Conversation: ConversationKey & { messageId?: string; tab?: string };
   Thread: ThreadKey & { messageId?: string };
   ForwardMessage: MessageKey;
   ReminderEdit: MessageKey;
@@ -69,6 +75,9 @@ export type RouteParams = {
   ChannelDirectory: undefined;
   NewChannel: undefined;
   NewDirectConversation: undefined;
+
+  // home
+  SectionEdit: { sectionId?: string; movedConversationId?: string } | undefined;
 
   // calls
   Call: ConversationKey;

@@ -10,6 +10,7 @@ import { useServices } from '@/context/ServicesContext';
 import { canPost, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useAction } from '@/hooks/common/useAction';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { canLeaveChannel, useLeaveChannel } from '@/hooks/conversations/useLeaveChannel';
 import { callFunction } from '@/services/common/requests';
 import { ListRow } from '../ui/ListRow';
 import { ChannelDetailsForm } from './ChannelDetailsForm';
@@ -22,8 +23,7 @@ export function ChannelSettings({ channel }: { channel: ConversationListItem }):
   const isGeneral = channel.id === GENERAL_CHANNEL_ID;
   const isArchived = channel.archivedAt !== null;
   const canManage = canManageChannel(useMemberDirectory().currentMember, channel) && !isGeneral;
-  const privateWarningKey =
-    channel.memberCount === 1 ? 'conversations.leaveLastWarning' : 'conversations.leavePrivateWarning';
+  const leaveChannel = useLeaveChannel();
 
   const confirmAction = (label: string, description: string): Promise<boolean> =>
     requestConfirmation({ title: `${label}?`, description, confirmLabel: label, isDestructive: true });
@@ -33,15 +33,7 @@ export function ChannelSettings({ channel }: { channel: ConversationListItem }):
     }
   });
   const leaveMutation = useAction(async () => {
-    if (
-      !(await confirmAction(
-        t('conversations.leave'),
-        t(channel.isPublic ? 'conversations.leavePublicWarning' : privateWarningKey),
-      ))
-    )
-      return;
-    await callFunction(firebase, 'leaveChannel', key);
-    navigation.popTo('Tabs');
+    if (await leaveChannel(channel)) navigation.popTo('Tabs');
   });
 
   return (
@@ -73,7 +65,7 @@ export function ChannelSettings({ channel }: { channel: ConversationListItem }):
           onPress={() => archiveToggle.mutate()}
         />
       )}
-      {channel.isJoined && !isGeneral && (
+      {canLeaveChannel(channel) && (
         <ListRow
           isDestructive
           icon="exit-outline"

@@ -5,7 +5,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CountBadge } from '../ui/CountBadge';
 
-export function UnreadCountBadge({ count }: { count: number | null }): ReactElement {
+export function UnreadCountBadge({
+  count,
+  color,
+}: {
+  count: number | null;
+  color?: 'accent' | 'danger';
+}): ReactElement {
   const { t } = useTranslation();
-  return <CountBadge count={count} label={count ? t('common.unreadCount', { count }) : t('conversations.unread')} />;
+  return (
+    <CountBadge
+      color={color}
+      count={count}
+      label={count ? t('common.unreadCount', { count }) : t('conversations.unread')}
+    />
+  );
 }

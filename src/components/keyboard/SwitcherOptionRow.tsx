@@ -3,11 +3,11 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type View } from 'react-native';
+import { Platform, StyleSheet, type View } from 'react-native';
 import { usePalette } from '@/context/PaletteContext';
 import { isListedOnHome } from '@/context/WorkspaceContext';
 import type { ConversationTarget } from '@/hooks/conversations/useConversationTargets';
-import { radii, spacing } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import { ConversationIcon } from '../conversations/ConversationIcon';
 import { UnreadCountBadge } from '../conversations/UnreadCountBadge';
 import { Icon } from '../ui/Icon';
@@ -15,6 +15,8 @@ import { rowStyles } from '../ui/ListRow';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
 import { MemberAvatar } from '../workspaces/MemberAvatar';
+
+const ICON_SIZE = 28;
 
 interface SwitcherOptionRowProps {
   elementId: string;
@@ -24,7 +26,7 @@ interface SwitcherOptionRowProps {
 }
 
 function revealRow(row: View | null): void {
-  if (row instanceof HTMLElement) row.scrollIntoView({ block: 'nearest' });
+  if (Platform.OS === 'web' && row instanceof HTMLElement) row.scrollIntoView({ block: 'nearest' });
 }
 
 export function SwitcherOptionRow({ elementId, option, isSelected, onPress }: SwitcherOptionRowProps): ReactElement {
@@ -41,7 +43,11 @@ export function SwitcherOptionRow({ elementId, option, isSelected, onPress }: Sw
       onPress={onPress}
       style={[styles.row, isSelected && { backgroundColor: divider }]}
     >
-      {conversation ? <ConversationIcon conversation={conversation} /> : <MemberAvatar userId={id} />}
+      {conversation ? (
+        <ConversationIcon conversation={conversation} size={ICON_SIZE} />
+      ) : (
+        <MemberAvatar userId={id} size={ICON_SIZE} />
+      )}
       <ThemedText variant="bodyStrong" numberOfLines={1} style={rowStyles.texts}>
         {name}
       </ThemedText>
@@ -61,6 +67,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
+    minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.small,
     paddingVertical: spacing.tiny,
     borderRadius: radii.medium,

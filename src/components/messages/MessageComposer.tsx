@@ -7,7 +7,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { MAX_MESSAGE_LENGTH } from '@domain/messages/message';
 import { useInitialCaretAtEnd } from '@/hooks/common/useInitialCaretAtEnd';
 import { showEmojiPicker } from '@/context/reactionSheetStore';
-import { useIsWideLayout } from '@/hooks/common/useLayout';
+import { useHasFinePointer, useIsWideLayout } from '@/hooks/common/useLayout';
 import { useStagedFiles } from '@/hooks/media/useStagedFiles';
 import { useCaret } from '@/hooks/messages/useCaret';
 import { useComposer, type ComposerOptions } from '@/hooks/messages/useComposer';
@@ -54,6 +54,7 @@ export function MessageComposer({
   });
   useInitialCaretAtEnd(inputRef);
   const isWide = useIsWideLayout();
+  const hasFinePointer = useHasFinePointer();
   const isEditing = options.editedMessage !== null;
   const { length } = text.trim();
   const canRecord = useStagedFiles(options.timelineKey).length === 0 && text === '' && !isEditing;
@@ -103,7 +104,7 @@ export function MessageComposer({
           testID="composer-input"
           label={placeholder}
           placeholder={placeholder}
-          autoFocus={isAutoFocused || isWide}
+          autoFocus={isAutoFocused || (isWide && hasFinePointer)}
           value={text}
           onChangeText={changeText}
           boxStyle={styles.inputBox}

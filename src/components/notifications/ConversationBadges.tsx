@@ -8,9 +8,15 @@ import { useNotificationPreferences } from '@/hooks/notifications/useNotificatio
 import { useUnreadNotifications } from '@/hooks/notifications/useUnreadNotifications';
 import { CountBadge, formatBadgeCount } from '../ui/CountBadge';
 import { Icon } from '../ui/Icon';
-import { ThemedText } from '../ui/ThemedText';
+import { ThemedText, type Tone } from '../ui/ThemedText';
 
-export function ConversationBadges({ conversationId }: { conversationId: string }): ReactElement {
+interface ConversationBadgesProps {
+  conversationId: string;
+  /** Replaces the colours of the icons. */
+  tone?: Tone;
+}
+
+export function ConversationBadges({ conversationId, tone }: ConversationBadgesProps): ReactElement {
   const { t } = useTranslation();
   const isMuted = useNotificationPreferences().data?.conversationLevels[conversationId] === 'muted';
   const notifications = useUnreadNotifications();
@@ -23,13 +29,13 @@ export function ConversationBadges({ conversationId }: { conversationId: string 
     <>
       {isMuted && (
         <View role="img" aria-label={t('notifications.levels.muted')}>
-          <Icon name="notifications-off-outline" size={16} tone="secondaryText" />
+          <Icon name="notifications-off-outline" size={16} tone={tone ?? 'secondaryText'} />
         </View>
       )}
       {replyCount > 0 && (
         <View role="img" aria-label={t('notifications.replyCount', { count: replyCount })} style={styles.replies}>
-          <Icon name="chatbubbles" size={16} tone="link" />
-          <ThemedText variant="captionStrong" tone="link">
+          <Icon name="chatbubbles" size={16} tone={tone ?? 'link'} />
+          <ThemedText variant="captionStrong" tone={tone ?? 'link'}>
             {formatBadgeCount(replyCount)}
           </ThemedText>
         </View>

@@ -8,7 +8,7 @@ import { useMemberPresence } from '@/hooks/people/useMemberPresence';
 import { brandColors, radii } from '@/theme/tokens';
 import { MemberAvatar } from '../workspaces/MemberAvatar';
 
-const MIN_DOT_SIZE = 14;
+const DOT_SIZE = 14;
 
 function PresenceDot({ userId, size }: { userId: string; size: number }): ReactElement | null {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function PresenceAvatar({ userId, size = 44 }: { userId: string; size?: n
   return (
     <View>
       <MemberAvatar userId={userId} size={size} />
-      <PresenceDot userId={userId} size={Math.max(MIN_DOT_SIZE, size / 4)} />
+      <PresenceDot userId={userId} size={Math.max(Math.min(DOT_SIZE, size * 0.45), size / 4)} />
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { Touchable } from './Touchable';
 interface TabScreenProps {
   title: string;
   /** Makes the title a button that opens a menu. */
-  titleMenu?: { label: string; onPress: () => void };
+  titleMenu?: { label: string; badge?: ReactNode; onPress: () => void };
   actions?: ReactNode;
   children: ReactNode;
 }
@@ -32,6 +32,7 @@ export function TabScreen({ title, titleMenu, actions, children }: TabScreenProp
           <Touchable aria-label={titleMenu.label} onPress={titleMenu.onPress} style={styles.titleButton}>
             {titleText}
             <Icon name="chevron-down" />
+            {titleMenu.badge}
           </Touchable>
         ) : (
           titleText

@@ -34,7 +34,14 @@ export function selectAvatarFill(userId: string): string | undefined {
 export function MemberAvatar({ userId, size = 44 }: MemberAvatarProps): ReactElement {
   const member = useMemberDirectory().membersById.get(userId);
   return (
-    <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor: selectAvatarFill(userId) }]}>
+    <View
+      aria-hidden
+      style={[
+        styles.avatar,
+        { width: size, height: size, backgroundColor: selectAvatarFill(userId) },
+        size <= 20 && styles.small,
+      ]}
+    >
       {member && member.status !== 'deleted' ? (
         <ThemedText
           variant="heading"
@@ -54,6 +61,7 @@ export function MemberAvatar({ userId, size = 44 }: MemberAvatarProps): ReactEle
 }
 
 const styles = StyleSheet.create({
+  small: { borderWidth: 1 },
   avatar: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,25 +1,21 @@
 // ─── useUnreadNavigation ─────────────────────────────────────────────────────
 // Opens the next or previous unread conversation in the order of Home, wrapping at either end.
 
-import { sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/context/overlayStore';
-import { useConversationList } from '@/context/WorkspaceContext';
-import { getHomeSection, HOME_SECTIONS } from '@/utils/homeSections';
+import { useHomeSections } from '../home/useHomeSections';
 import { useOpenConversation } from './useOpenConversation';
-import { useUnmutedUnreadConversations } from './useUnmutedUnreadConversations';
 
 export function useUnreadNavigation(openConversationId: string | undefined): (direction: 'next' | 'previous') => void {
   const { t } = useTranslation();
   const openConversation = useOpenConversation();
-  const { conversations } = useConversationList();
-  const unreadConversations = useUnmutedUnreadConversations();
+  const { sections, mutedIds } = useHomeSections(openConversationId ?? null);
   return (direction) => {
-    const ordered = sortBy(conversations, [(conversation) => HOME_SECTIONS.indexOf(getHomeSection(conversation))]);
+    const ordered = sections.flatMap(({ conversations }) => conversations);
     if (direction === 'previous') ordered.reverse();
     const openIndex = ordered.findIndex(({ id }) => id === openConversationId);
-    const target = [...ordered.slice(openIndex + 1), ...ordered.slice(0, Math.max(0, openIndex))].find((conversation) =>
-      unreadConversations.includes(conversation),
+    const target = [...ordered.slice(openIndex + 1), ...ordered.slice(0, Math.max(0, openIndex))].find(
+      ({ id, hasUnread }) => hasUnread && !mutedIds.has(id),
     );
     if (target) void openConversation(target);
     else showToast({ text: t('conversations.allCaughtUp') });

@@ -1,33 +1,64 @@
 // ─── useWorkspaceSwitcher ────────────────────────────────────────────────────
-// Opens the menu of the user's workspaces.
+// The user's workspaces with their unread mentions, and the menu that switches between them.
 
+import { StackActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasPermission } from '@domain/access/permissions';
 import { overlayStore, showActionMenu, type ActionMenuOptions, type MenuAction } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { joinTexts } from '@/utils/bidiText';
 import { useRootNavigation } from '../common/useRootNavigation';
 import { useAccountWorkspaces } from './useAccountWorkspaces';
+import { useOtherMentionCounts } from './useOtherMentionCounts';
 
-export function useWorkspaceSwitcher(): () => void {
+export interface WorkspaceChoice {
+  id: string;
+  name: string;
+  /** The name with the workspace's state. */
+  label: string;
+  isLocked: boolean;
+  isActive: boolean;
+  /** Zero in the active workspace. */
+  mentionCount: number;
+}
+
+interface WorkspaceSwitcher {
+  choices: WorkspaceChoice[];
+  selectWorkspace: (choice: WorkspaceChoice) => void;
+  openMenu: () => void;
+}
+
+export function useWorkspaceSwitcher(): WorkspaceSwitcher {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { sessionController } = useServices();
   const { currentMember } = useMemberDirectory();
   const { workspaces, summaryQuery } = useAccountWorkspaces();
   const shownMenu = useRef<ActionMenuOptions>(undefined);
+  const mentionCounts = useOtherMentionCounts();
+  const choices = workspaces.map(({ id, label: name, isLocked }): WorkspaceChoice => {
+    const mentionCount = mentionCounts[id] ?? 0;
+    const label = isLocked
+      ? t('sso.locked.menuLabel', { name })
+      : joinTexts([name, mentionCount > 0 && t('notifications.mentionCount', { count: mentionCount })]);
+    return { id, name, label, isLocked, mentionCount, isActive: id === currentMember.workspaceId };
+  });
+
+  const selectWorkspace = ({ id, isLocked, isActive }: WorkspaceChoice): void => {
+    if (isActive) return;
+    if (isLocked) return navigation.navigate('WorkspaceSignIn', { lockedWorkspaceId: id });
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home', params: {} }));
+    sessionController.selectWorkspace(id);
+  };
 
   const showMenu = (): void => {
-    const actions = workspaces.map(({ id: workspaceId, label, isLocked }): MenuAction => ({
-      label: isLocked ? t('sso.locked.menuLabel', { name: label }) : label,
-      icon: isLocked ? 'lock-closed-outline' : 'business-outline',
-      isSelected: workspaceId === currentMember.workspaceId,
-      onPress: () => {
-        if (isLocked) return navigation.navigate('WorkspaceSignIn', { lockedWorkspaceId: workspaceId });
-        navigation.popTo('Tabs');
-        sessionController.selectWorkspace(workspaceId);
-      },
+    const actions = choices.map((choice): MenuAction => ({
+      label: choice.label,
+      icon: choice.isLocked ? 'lock-closed-outline' : 'business-outline',
+      isSelected: choice.isActive,
+      onPress: () => selectWorkspace(choice),
     }));
     if (hasPermission(currentMember, 'manageInvites')) {
       actions.push({
@@ -48,11 +79,12 @@ export function useWorkspaceSwitcher(): () => void {
   const refreshOpenMenu = useEffectEvent(() => {
     if (overlayStore.getState().actionMenu === shownMenu.current) showMenu();
   });
-  const contentKey = JSON.stringify(workspaces);
+  const contentKey = JSON.stringify(choices);
   useEffect(() => refreshOpenMenu(), [contentKey]);
 
-  return () => {
+  const openMenu = (): void => {
     if (workspaces.some(({ isNamed }) => !isNamed)) void summaryQuery.refetch();
     showMenu();
   };
+  return { choices, selectWorkspace, openMenu };
 }

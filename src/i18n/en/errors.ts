@@ -7,6 +7,7 @@ import {
   MAX_CHANNEL_TOPIC_LENGTH,
   MAX_DM_MEMBER_COUNT,
 } from '@domain/conversations/conversation';
+import { MAX_SECTION_COUNT, MAX_SECTION_NAME_LENGTH } from '@domain/home/homeLayout';
 import { MAX_ATTACHMENT_COUNT, MAX_FILE_SIZE_BYTES } from '@domain/media/attachment';
 import { formatFileSize } from '@domain/media/formatMedia';
 import { MAX_MENTION_COUNT } from '@domain/messages/mentions';
@@ -127,6 +128,9 @@ export const errors = {
   'report-closed': 'Another admin has already closed this report.',
 
   // conversations
+  'section-name-length': `Enter a name of up to ${MAX_SECTION_NAME_LENGTH} characters.`,
+  'section-name-taken': 'You already have a section with this name.',
+  'section-limit': `You can have up to ${MAX_SECTION_COUNT} sections. Delete one first.`,
   'channel-name-length': `Enter a name of up to ${MAX_CHANNEL_NAME_LENGTH} characters.`,
   'channel-name-characters': 'Use only letters, numbers, hyphens, underscores and full stops.',
   'channel-name-taken': 'A channel with this name already exists.',

@@ -13,8 +13,6 @@ export const notifications = {
   markAllRead: 'Mark all read',
   mentionCount_one: '{{count}} mention',
   mentionCount_other: '{{count}} mentions',
-  noSelectionDescription: 'Choose one to see its message, task or call.',
-  noSelectionTitle: 'Notifications open here',
   open: 'Open',
   openSettings: 'Open settings',
   pause: 'Pause notifications',

@@ -41,8 +41,6 @@ export const search = {
     },
     partial: { title: 'No results so far', description: 'Older messages haven’t been searched yet.' },
   },
-  noSelectionDescription: 'Choose one to read it in its conversation.',
-  noSelectionTitle: 'Results open here',
   offlineResults: 'Offline results',
   recent: 'Recent searches',
   removeFilter: 'Remove filter',

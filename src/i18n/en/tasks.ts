@@ -32,8 +32,6 @@ export const tasks = {
   groups: { overdue: 'Overdue', upcoming: 'Upcoming', undated: 'No due date', done: 'Completed · {{day}}' },
   makeTask: 'Make task',
   newTask: 'New task',
-  noSelectionDescription: 'Choose one to change its owner, due date or status.',
-  noSelectionTitle: 'Tasks open here',
   overdueChipLabel: 'Overdue task: {{text}}',
   ownedBy: 'owned by {{name}}',
   owner: 'Owner',

@@ -14,5 +14,4 @@ export const threads = {
   unavailableTitle: 'This thread isn’t available',
   unfollow: 'Unfollow',
   unfollowed: 'You won’t be notified about new replies.',
-  unreadFilter: 'Threads · {{count}}',
 };

@@ -48,6 +48,8 @@ export const workspaces = {
   setupTitle: 'Your workspace',
   shareLink: 'Share link',
   switcher: 'Workspaces',
+  otherMentionCount_one: '{{count, number}} mention in another workspace',
+  otherMentionCount_other: '{{count, number}} mentions in other workspaces',
   switchFrom: '{{name}}, switch workspace',
   you: '{{name}} (you)',
 };

@@ -81,10 +81,19 @@ export const conversationRoutes = {
       (await import('@/screens/conversations/NewDirectConversationScreen')).NewDirectConversationScreen,
   },
 
+  // home
+  SectionEdit: {
+    path: 'sections/:sectionId?',
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/home/SectionEditScreen')).SectionEditScreen,
+  },
+
   // calls
   Call: {
     path: `${CONVERSATION_PATH}/call`,
     access: 'member',
+    isFullWidth: true,
     loadComponent: async () => (await import('@/screens/calls/callViews')).callViews.CallScreen,
   },
 

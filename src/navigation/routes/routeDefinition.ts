@@ -15,6 +15,8 @@ export type RouteDefinition<Name extends RouteName> = {
   permission?: Permission;
   /** In the wide layout, opens beside the conversation instead of covering it. */
   isSidePane?: boolean;
+  /** In the wide layout, fills the main pane instead of its centred column. */
+  isFullWidth?: boolean;
 } & (
   { component: ComponentType<ScreenProps<Name>> } | { loadComponent: () => Promise<ComponentType<ScreenProps<Name>>> }
 );

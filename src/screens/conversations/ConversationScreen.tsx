@@ -6,14 +6,19 @@ import { useTranslation } from 'react-i18next';
 import { OngoingCallBanner } from '@/components/calls/OngoingCallBanner';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { ConversationHeader } from '@/components/conversations/ConversationHeader';
+import { ConversationTabs, type ConversationTab } from '@/components/conversations/ConversationTabs';
 import { TimelinePane } from '@/components/messages/TimelinePane';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useSession } from '@/context/ServicesContext';
 import { getReadPosition, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { createReadStatesSource } from '@/services/conversations/readStates';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
+
+/** The tabs after Messages. Each `Content` should come from `createLazyComponent`. */
+const CONVERSATION_TABS: ConversationTab[] = [];
 
 interface ConversationViewProps {
   conversation: ConversationListItem;
@@ -22,6 +27,7 @@ interface ConversationViewProps {
 
 function ConversationView({ conversation, params }: ConversationViewProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const name = useConversationTitle(conversation);
   const { userId } = useSession();
   const { isSynchronized = false } = useLiveQuery(createReadStatesSource(conversation.workspaceId, userId));
@@ -29,14 +35,21 @@ function ConversationView({ conversation, params }: ConversationViewProps): Reac
     <ScreenFrame>
       <ConversationHeader conversation={conversation} />
       <OngoingCallBanner conversation={conversation} />
-      <TimelinePane
+      <ConversationTabs
         conversation={conversation}
-        parentId={null}
-        params={params}
-        readState={{ readPosition: getReadPosition(conversation), isSynchronized }}
-        lastMessageAt={conversation.lastMessageAt}
-        composerPlaceholder={t('messages.composerPlaceholder', { name })}
-      />
+        tabs={CONVERSATION_TABS}
+        selectedName={params.tab}
+        onSelect={(tab) => navigation.setParams({ tab })}
+      >
+        <TimelinePane
+          conversation={conversation}
+          parentId={null}
+          params={params}
+          readState={{ readPosition: getReadPosition(conversation), isSynchronized }}
+          lastMessageAt={conversation.lastMessageAt}
+          composerPlaceholder={t('messages.composerPlaceholder', { name })}
+        />
+      </ConversationTabs>
     </ScreenFrame>
   );
 }

@@ -3,7 +3,7 @@
 
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { GlassCard } from '@/components/ui/GlassCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -11,23 +11,18 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { KEY_BINDINGS } from '@/config/keyBindings';
 import { radii, spacing } from '@/theme/tokens';
+import { listKeyLabels } from '@/utils/formatKeyBinding';
 
 const GROUP_NAMES = ['navigation', 'composer'] as const;
 
 type ActionName = keyof typeof KEY_BINDINGS.navigation | keyof typeof KEY_BINDINGS.composer;
 
 function KeyCaps({ binding }: { binding: string }): ReactElement {
-  const { t } = useTranslation();
-  const isApple = Platform.OS === 'web' && /Mac|iPhone|iPad/.test(navigator.platform);
-  const keyLabels: Record<string, string> = {
-    ...t('keyboard.keys', { returnObjects: true }),
-    ...(isApple && t('keyboard.macKeys', { returnObjects: true })),
-  };
   return (
     <View style={styles.keys}>
-      {binding.split('+').map((key) => (
+      {listKeyLabels(binding).map((key) => (
         <GlassCard key={key} fill="field" style={styles.key}>
-          <ThemedText variant="secondaryStrong">{keyLabels[key] ?? key}</ThemedText>
+          <ThemedText variant="secondaryStrong">{key}</ThemedText>
         </GlassCard>
       ))}
     </View>

@@ -74,9 +74,10 @@ export function createNotificationPageSource(
 export async function markNotificationRead(
   firebase: FirebaseClient,
   { id, workspaceId, userId }: UserNotification,
+  read: boolean = true,
 ): Promise<boolean> {
   try {
-    await updateDoc(getDocumentReference(firebase, getNotificationsPath(workspaceId, userId), id), { read: true });
+    await updateDoc(getDocumentReference(firebase, getNotificationsPath(workspaceId, userId), id), { read });
     return true;
   } catch (error) {
     if (['not-found', 'access-denied'].includes(normalizeError(error).code)) return false;

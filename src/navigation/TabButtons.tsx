@@ -1,7 +1,6 @@
-// ─── FloatingTabBar ──────────────────────────────────────────────────────────
-// The glass bar of tabs, with a gradient tile on the selected one and count badges.
+// ─── TabButtons ──────────────────────────────────────────────────────────────
+// The four tabs with their count badges: a floating glass bar on a phone, and a column in the rail.
 
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,11 +13,15 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useUnmutedUnreadConversations } from '@/hooks/conversations/useUnmutedUnreadConversations';
 import { useUnreadNotifications } from '@/hooks/notifications/useUnreadNotifications';
 import { radii, spacing } from '@/theme/tokens';
-import type { TabParams } from '@/types/navigation';
-
-type TabName = keyof TabParams;
+import type { TabName } from '@/types/navigation';
 
 const TAB_ICONS = { Home: 'chatbubbles', Search: 'search', Tasks: 'checkbox', Notifications: 'notifications' } as const;
+
+export interface TabButtonsProps {
+  selectedTab: TabName | null;
+  onSelectTab: (name: TabName) => void;
+  isVertical?: boolean;
+}
 
 function useBadgeCounts(): Partial<Record<TabName, number>> {
   return {
@@ -27,21 +30,25 @@ function useBadgeCounts(): Partial<Record<TabName, number>> {
   };
 }
 
-export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+export function TabButtons({ selectedTab, onSelectTab, isVertical = false }: TabButtonsProps): ReactElement {
   const { t } = useTranslation();
   const badgeCounts = useBadgeCounts();
+  const Container = isVertical ? View : GlassCard;
   return (
-    <GlassCard role="tablist" style={styles.bar}>
-      {state.routes.map((route, index) => {
-        const name = route.name as TabName;
-        const isSelected = index === state.index;
+    <Container
+      role="tablist"
+      aria-orientation={isVertical ? 'vertical' : undefined}
+      style={isVertical ? styles.column : styles.bar}
+    >
+      {(Object.keys(TAB_ICONS) as TabName[]).map((name) => {
+        const isSelected = name === selectedTab;
         const count = badgeCounts[name] ?? 0;
         return (
           <Touchable
-            key={route.key}
+            key={name}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => onSelectTab(name)}
             style={styles.tab}
           >
             <View style={styles.tile}>
@@ -69,7 +76,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
           </Touchable>
         );
       })}
-    </GlassCard>
+    </Container>
   );
 }
 
@@ -83,6 +90,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.small,
     borderRadius: radii.full,
   },
+  column: { alignSelf: 'stretch', gap: spacing.large, marginTop: spacing.tiny },
   tab: { flexGrow: 1, minWidth: 56, alignItems: 'center', gap: 3, borderRadius: radii.medium },
   tile: { width: 46, height: 40, borderRadius: radii.medium, alignItems: 'center', justifyContent: 'center' },
   badge: { position: 'absolute', top: -4, end: -6 },

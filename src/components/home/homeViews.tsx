@@ -1,0 +1,64 @@
+// ─── homeViews ───────────────────────────────────────────────────────────────
+// The lists that Home offers besides its conversations: pills on a phone, and rows of the sidebar in the wide layout.
+// A new one needs an entry in HOME_VIEWS, its name under `home.views`, and optionally a count in `useHomeViews`.
+
+import { Suspense, type ComponentType, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { useUnsentEntries } from '@/hooks/outbox/useOutboxEntries';
+import { useFollowedThreads } from '@/hooks/threads/useFollowedThreads';
+import type { UnsentEntry } from '@/services/outbox/outboxEntry';
+import type { IconName } from '@/types/icons';
+import { createLazyComponent } from '@/utils/lazyComponents';
+import { HomeThreadList } from '../threads/HomeThreadList';
+import { Spinner } from '../ui/StateViews';
+
+const SavedMessageList = createLazyComponent(async () => (await import('../saved/SavedMessageList')).SavedMessageList);
+const UnsentList = createLazyComponent(async () => (await import('../outbox/UnsentList')).UnsentList);
+
+function useWorkspaceUnsentEntries(): UnsentEntry[] {
+  const workspaceId = useWorkspace().id;
+  return useUnsentEntries((entry) => entry.workspaceId === workspaceId);
+}
+
+function UnsentView(): ReactElement {
+  return <UnsentList entries={useWorkspaceUnsentEntries()} />;
+}
+
+const HOME_VIEWS = {
+  threads: { icon: 'chatbubbles-outline', Content: HomeThreadList },
+  saved: { icon: 'bookmark-outline', Content: SavedMessageList },
+  unsent: { icon: 'alert-circle-outline', Content: UnsentView },
+} satisfies Record<string, { icon: IconName; Content: ComponentType }>;
+
+type HomeViewName = keyof typeof HOME_VIEWS;
+
+export interface HomeView {
+  name: HomeViewName;
+  label: string;
+  icon: IconName;
+  /** How many of its items need attention. */
+  count: number;
+}
+
+/** Unsent is listed only while it has entries or is selected. */
+export function useHomeViews(selectedName: string | undefined): HomeView[] {
+  const { t } = useTranslation();
+  const unsentEntries = useWorkspaceUnsentEntries();
+  const counts: Partial<Record<HomeViewName, number>> = {
+    threads: useFollowedThreads().threads?.filter(({ hasUnread }) => hasUnread).length,
+    unsent: unsentEntries.filter(({ status }) => status !== 'pending').length,
+  };
+  return (Object.keys(HOME_VIEWS) as HomeViewName[])
+    .filter((name) => name !== 'unsent' || name === selectedName || unsentEntries.length > 0)
+    .map((name) => ({ name, label: t(`home.views.${name}`), icon: HOME_VIEWS[name].icon, count: counts[name] ?? 0 }));
+}
+
+export function HomeViewContent({ name }: { name: HomeViewName }): ReactElement {
+  const { Content } = HOME_VIEWS[name];
+  return (
+    <Suspense fallback={<Spinner />}>
+      <Content />
+    </Suspense>
+  );
+}

@@ -1,0 +1,169 @@
+// ─── ConversationSwitcher ────────────────────────────────────────────────────
+// A field that opens a conversation, or the DM with a person, by name, and its list of matches.
+
+import {
+  useEffect,
+  useId,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, ScrollView, StyleSheet, type Role, type TextInputKeyPressEvent } from 'react-native';
+import { getConversationKey, type ConversationKey } from '@domain/conversations/conversation';
+import type { ConversationTarget } from '@/hooks/conversations/useConversationTargets';
+import { useOpenDirectConversation } from '@/hooks/conversations/useOpenDirectConversation';
+import { useSwitcherOptions } from '@/hooks/keyboard/useSwitcherOptions';
+import { spacing } from '@/theme/tokens';
+import { formatError } from '@/utils/formatError';
+import { ErrorText } from '../ui/ErrorText';
+import { FilterInput } from '../ui/FilterInput';
+import { IconButton } from '../ui/IconButton';
+import type { InputBoxProps } from '../ui/InputBox';
+import { EmptyState, Spinner } from '../ui/StateViews';
+import { SwitcherOptionRow } from './SwitcherOptionRow';
+
+const INDEX_OFFSETS_BY_KEY: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
+/** React Native has no `listbox` role. */
+const LIST_ROLE = Platform.select<Role>({ web: 'listbox' as Role, default: 'list' });
+
+interface MatchListHandle {
+  moveSelection: (offset: number) => void;
+  openSelection: () => void;
+}
+
+interface MatchListProps {
+  ref: Ref<MatchListHandle>;
+  listId: string;
+  filter: string;
+  onSelectionChange: (elementId: string | undefined) => void;
+  onSelect: (key: ConversationKey) => void;
+}
+
+interface ConversationSwitcherProps {
+  inputProps?: Partial<InputBoxProps>;
+  onSelect: (key: ConversationKey) => void;
+  /** Shown instead of the matches while the field is empty. */
+  children?: ReactNode;
+}
+
+function MatchList({ ref, listId, filter, onSelectionChange, onSelect }: MatchListProps): ReactElement {
+  const { t } = useTranslation();
+  const options = useSwitcherOptions(filter);
+  // The selection is kept by id, because a new message can reorder the options.
+  const [selection, setSelection] = useState<{ filter: string; id: string | undefined }>();
+  const selectedId = selection?.filter === filter ? selection.id : undefined;
+  const selectedIndex = Math.max(
+    0,
+    options.findIndex(({ id }) => id === selectedId),
+  );
+  const selectedElementId = options.length > 0 ? `${listId}-${selectedIndex}` : undefined;
+  useEffect(() => {
+    onSelectionChange(selectedElementId);
+    return () => onSelectionChange(undefined);
+  }, [onSelectionChange, selectedElementId]);
+
+  const opening = useOpenDirectConversation(onSelect);
+  const openOption = (option: ConversationTarget | undefined): void => {
+    if (option?.conversation) onSelect(getConversationKey(option.conversation));
+    else if (option) opening.mutate(option.id);
+  };
+  useImperativeHandle(ref, () => ({
+    moveSelection: (offset) => setSelection({ filter, id: options.at((selectedIndex + offset) % options.length)?.id }),
+    openSelection: () => openOption(options[selectedIndex]),
+  }));
+
+  if (opening.isPending) return <Spinner />;
+  if (options.length === 0) return <EmptyState icon="search-outline" title={t('keyboard.noMatches')} />;
+  return (
+    <>
+      {opening.error && <ErrorText text={formatError(opening.error)} />}
+      <ScrollView
+        id={listId}
+        role={LIST_ROLE}
+        aria-label={t('keyboard.actions.openSwitcher')}
+        tabIndex={-1}
+        keyboardShouldPersistTaps="handled"
+        style={styles.list}
+      >
+        {options.map((option, index) => (
+          <SwitcherOptionRow
+            key={option.id}
+            elementId={`${listId}-${index}`}
+            option={option}
+            isSelected={index === selectedIndex}
+            onPress={() => openOption(option)}
+          />
+        ))}
+      </ScrollView>
+    </>
+  );
+}
+
+export function ConversationSwitcher({ inputProps, onSelect, children }: ConversationSwitcherProps): ReactElement {
+  const { t } = useTranslation();
+  const listId = useId();
+  const listRef = useRef<MatchListHandle>(null);
+  const [filter, setFilter] = useState('');
+  const [selectedElementId, setSelectedElementId] = useState<string>();
+  const handleKeyPress = (event: TextInputKeyPressEvent): void => {
+    const { key } = event.nativeEvent;
+    const offset = INDEX_OFFSETS_BY_KEY[key];
+    if (key === 'Escape') setFilter('');
+    if (offset === undefined) return;
+    event.preventDefault();
+    listRef.current?.moveSelection(offset);
+  };
+  const selectConversation = (key: ConversationKey): void => {
+    setFilter('');
+    onSelect(key);
+  };
+  const clearButton = (
+    <IconButton
+      variant="plain"
+      icon="close"
+      label={t('search.clearQuery')}
+      onPress={() => setFilter('')}
+      style={styles.clear}
+    />
+  );
+  return (
+    <>
+      <FilterInput
+        role="combobox"
+        aria-expanded={selectedElementId !== undefined}
+        aria-controls={selectedElementId && listId}
+        aria-activedescendant={selectedElementId}
+        autoComplete="off"
+        blurOnSubmit={false}
+        returnKeyType="go"
+        label={t('keyboard.actions.openSwitcher')}
+        {...inputProps}
+        trailing={filter === '' ? inputProps?.trailing : clearButton}
+        value={filter}
+        onChangeText={setFilter}
+        onKeyPress={handleKeyPress}
+        onSubmitEditing={() => listRef.current?.openSelection()}
+      />
+      {children && filter.trim() === '' ? (
+        children
+      ) : (
+        <MatchList
+          ref={listRef}
+          listId={listId}
+          filter={filter}
+          onSelectionChange={setSelectedElementId}
+          onSelect={selectConversation}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1, marginTop: spacing.small },
+  clear: { height: 'auto', alignSelf: 'stretch' },
+});

@@ -1,0 +1,100 @@
+// ─── useHomeLayout ───────────────────────────────────────────────────────────
+// The user's arrangement of Home, and the changes that they can make to it.
+
+import { useMemo } from 'react';
+import { DomainError } from '@domain/common/errors';
+import { foldText } from '@domain/common/text';
+import {
+  DEFAULT_HOME_LAYOUT,
+  HOME_LAYOUT_ID,
+  listOwnSectionIds,
+  MAX_SECTION_COUNT,
+  type HomeLayout,
+  type StoredHomeLayout,
+} from '@domain/home/homeLayout';
+import { FAVORITE_SECTION_ID } from '@domain/home/homeSections';
+import { showErrorToast } from '@/context/overlayStore';
+import { useSession } from '@/context/ServicesContext';
+import { useWorkspace, type ConversationListItem } from '@/context/WorkspaceContext';
+import type { LiveResult } from '@/services/common/liveQueries';
+import { runWrite } from '@/services/common/requests';
+import { saveFavorite } from '@/services/conversations/favorites';
+import { createHomeLayoutSource, writeHomeLayout, type HomeLayoutChanges } from '@/services/home/homeLayoutStore';
+import { useLiveQuery } from '../common/useLiveQuery';
+
+interface HomeLayoutState {
+  layout: HomeLayout;
+  /** False while `layout` is the default because neither the cache nor the server has answered. */
+  isLoaded: boolean;
+  setRecentFirst: (isRecentFirst: boolean) => Promise<void>;
+  /** Also works offline. */
+  toggleSection: (sectionId: string) => void;
+  saveSection: (sectionId: string, name: string) => Promise<void>;
+  moveSection: (sectionId: string, offset: -1 | 1) => Promise<void>;
+  deleteSection: (sectionId: string) => Promise<void>;
+  moveConversation: (conversation: ConversationListItem, sectionId: string) => Promise<void>;
+}
+
+export function useHomeLayout(): HomeLayoutState {
+  const { firebase, queryClient, userId } = useSession();
+  const owner = { workspaceId: useWorkspace().id, userId };
+  const source = createHomeLayoutSource(owner);
+  const stored = useLiveQuery(source).data;
+  const layout = useMemo(() => ({ ...DEFAULT_HOME_LAYOUT, ...stored }), [stored]);
+  const sectionIds = listOwnSectionIds(layout);
+  const saveChanges = (changes: HomeLayoutChanges): Promise<void> =>
+    runWrite(() => writeHomeLayout(firebase, owner, changes));
+
+  return {
+    layout,
+    isLoaded: stored !== undefined,
+    setRecentFirst: (isRecentFirst) => saveChanges({ isRecentFirst }),
+    toggleSection: (sectionId) => {
+      const isCollapsed = !layout.collapsedSections[sectionId];
+      // After an offline start the listener has no result to apply the queued write to.
+      queryClient.setQueryData<LiveResult<StoredHomeLayout>>(source.key, (result) => ({
+        ...result,
+        data: {
+          ...layout,
+          id: HOME_LAYOUT_ID,
+          collapsedSections: { ...layout.collapsedSections, [sectionId]: isCollapsed },
+        },
+      }));
+      writeHomeLayout(firebase, owner, { collapsedSections: { [sectionId]: isCollapsed || null } }).catch(
+        showErrorToast,
+      );
+    },
+    saveSection: async (sectionId, name) => {
+      const otherIds = sectionIds.filter((id) => id !== sectionId);
+      if (otherIds.length >= MAX_SECTION_COUNT)
+        throw new DomainError('section-limit', `The layout has ${otherIds.length} sections`);
+      if (otherIds.some((id) => foldText(layout.sectionNames[id] ?? '') === foldText(name)))
+        throw new DomainError('section-name-taken', 'Another section has the same name');
+      await saveChanges({
+        sectionNames: { [sectionId]: name },
+        ...(!sectionIds.includes(sectionId) && { sectionOrder: [...sectionIds, sectionId] }),
+      });
+    },
+    moveSection: (sectionId, offset) => {
+      const sectionOrder = sectionIds.filter((id) => id !== sectionId);
+      sectionOrder.splice(sectionIds.indexOf(sectionId) + offset, 0, sectionId);
+      return saveChanges({ sectionOrder });
+    },
+    deleteSection: (sectionId) => {
+      const entries = Object.entries(layout.conversationSections).filter(([, id]) => id === sectionId);
+      return saveChanges({
+        sectionNames: { [sectionId]: null },
+        collapsedSections: { [sectionId]: null },
+        ...(entries.length > 0 && { conversationSections: Object.fromEntries(entries.map(([id]) => [id, null])) }),
+      });
+    },
+    moveConversation: async ({ id, type, isFavorite }, sectionId) => {
+      const isFavoriteTarget = sectionId === FAVORITE_SECTION_ID;
+      const key = { workspaceId: owner.workspaceId, conversationId: id };
+      await Promise.all([
+        isFavorite !== isFavoriteTarget && saveFavorite(firebase, key, userId, isFavoriteTarget),
+        !isFavoriteTarget && saveChanges({ conversationSections: { [id]: sectionId === type ? null : sectionId } }),
+      ]);
+    },
+  };
+}
