@@ -1,13 +1,13 @@
 // ─── messageTimeline ─────────────────────────────────────────────────────────
 // The bounded, contiguous window of messages that one list shows: a conversation's top level or a thread.
 
-import { isEqual } from 'es-toolkit';
+import { debounce, isEqual } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { DomainError } from '@domain/common/errors';
 import { compareMessagePositions, type Message, type MessagePosition } from '@domain/messages/message';
 import type { Unsubscribe } from '../common/collections';
-import { normalizeError } from '../common/normalizeError';
+import { isTransientError, normalizeError } from '../common/normalizeError';
 import {
   getDefaultTarget,
   getMessagePosition,
@@ -27,6 +27,7 @@ import type { PageDirection } from './messageTransport';
 export const MAX_WINDOW_SIZE = 300;
 /** More than a page below the maximum: FlashList keeps its scroll position only if a prepend changes the row count. */
 const TRIMMED_WINDOW_SIZE = 200;
+const LOAD_RETRY_DELAY_MS = 5000;
 
 export interface TimelineState {
   /** Oldest first. Null until a range has loaded. */
@@ -77,6 +78,7 @@ export class MessageTimeline {
   /** The generation whose range is still loading. */
   private loadingGeneration: number | null = null;
   private readonly rangeLoads = new Set<RangeLoad>();
+  private readonly scheduleRetry = debounce(() => void (this.viewCount > 0 && this.retryLoad()), LOAD_RETRY_DELAY_MS);
 
   /** `getTailRange` returns the newest messages that the replica keeps wherever the window is, if any. */
   constructor(
@@ -208,6 +210,8 @@ export class MessageTimeline {
     const error = normalizeError(cause);
     this.failedLoad = failedLoad;
     this.store.setState({ error });
+    // A reconnection also retries, but misses a load that fails after it.
+    if (this.viewCount > 0 && isTransientError(error)) this.scheduleRetry();
     return error;
   }
 

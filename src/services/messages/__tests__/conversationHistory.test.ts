@@ -300,3 +300,14 @@ test('after any operations the window is a current, contiguous slice of the serv
     { seed: 2027, numRuns: 40 },
   );
 });
+
+test('a displayed timeline repeats a load that failed while the device was online', async () => {
+  const server = createServer(10);
+  const timeline = createRegistry(server).getHistory(TEST_CONVERSATION).getTimeline(null);
+  timeline.retainView();
+  server.isReachable = false;
+  await timeline.moveToTarget({ type: 'newest' });
+  server.isReachable = true;
+  await jest.runAllTimersAsync();
+  expect(timeline.store.getState()).toMatchObject({ error: null, messages: { length: 10 } });
+});
