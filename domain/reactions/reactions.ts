@@ -31,6 +31,6 @@ export function canAddReaction(reactions: Message['reactions'], emoji: string): 
   const listed = listReactions(reactions);
   return (
     sumBy(listed, ({ userIds }) => userIds.length) < MAX_REACTION_COUNT &&
-    listed.filter((reaction) => reaction.emoji !== emoji).length < MAX_DISTINCT_EMOJI_COUNT
+    (listed.length < MAX_DISTINCT_EMOJI_COUNT || listed.some((reaction) => reaction.emoji === emoji))
   );
 }

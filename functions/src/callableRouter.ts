@@ -4,9 +4,13 @@
 import { HttpsError, type CallableRequest } from 'firebase-functions/https';
 import { error as logError } from 'firebase-functions/logger';
 import { getRouterName, parseCallablePath, type CallableRouterName } from '@domain/callableRoutes';
+import { MINUTE_MS } from '@domain/common/durations';
 import { DomainError, ERROR_STATUSES } from '@domain/common/errors';
 import { MINIMUM_CLIENT_VERSION } from '@domain/common/serverStatus';
 import type { CallableInvoker, TokenClaims } from './common/callable';
+import { createLocalRateLimiter, type RateLimit } from './common/rateLimit';
+
+const REQUEST_RATE_LIMIT: RateLimit = { name: 'callable', maxAttemptCount: 600, windowMs: MINUTE_MS };
 
 type RequestHandler = (request: CallableRequest<unknown>) => Promise<unknown>;
 
@@ -35,7 +39,9 @@ export function mapRequestErrors(
 }
 
 export function createCallableRouter(routerName: CallableRouterName, invokeCallable: CallableInvoker): RequestHandler {
+  const countRequest = createLocalRateLimiter(REQUEST_RATE_LIMIT);
   return mapRequestErrors(({ data, rawRequest }, claims) => {
+    if (claims) countRequest(`${claims.userId}:${claims.sessionId}`, Date.now());
     const { clientVersion, name } = parseCallablePath(rawRequest.path);
     if (clientVersion < MINIMUM_CLIENT_VERSION)
       throw new DomainError('client-outdated', `clientVersion ${clientVersion} is below ${MINIMUM_CLIENT_VERSION}`);

@@ -15,6 +15,7 @@ import { removeFormerMemberConnection, removeRevokedConnections } from '@functio
 import { getSummaryReference } from '@functions/conversations/conversationStore';
 import { insertBlock } from '../support/blocks';
 import { advanceClock, backend, clock, getOutcome, listDocuments, readDocument } from '../support/functions';
+import { runUnderMessageLoad } from '../support/serverLoad';
 import { registerTestDevice } from '../support/push';
 
 let team;
@@ -89,7 +90,7 @@ test('Plus admits 8 people peer-to-peer, and 50 at once with a media server', as
   const server = createServer({ getMaxParticipantCount: () => 50 });
   const peerKey = { ...key, callId: (await readOngoingCall(key)).callId };
   await Promise.all(accounts.slice(0, 8).map((account) => leaveCall(account, peerKey)));
-  const callKeys = await Promise.all(accounts.map((account) => joinCall(account, key, {}, server)));
+  const callKeys = await runUnderMessageLoad(key, team.ana, Promise.all(accounts.map((account) => joinCall(account, key, {}, server))));
   expect(await listConnectedIds(callKeys[0])).toHaveLength(50);
   await expect(joinCall(team.ana, key, {}, server)).rejects.toMatchObject({ code: 'call-full', values: { limit: 50 } });
   expect(await server.callFunction(team.ana, 'getCallCapacity', {})).toEqual({ maxParticipantCount: 50 });

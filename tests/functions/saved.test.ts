@@ -1,4 +1,5 @@
-import { HOUR_MS } from '@domain/common/durations';
+import { range } from 'es-toolkit';
+import { HOUR_MS, MINUTE_MS } from '@domain/common/durations';
 import { MAX_PIN_COUNT } from '@domain/pins/pinCallables';
 import { getSavedMessagesPath } from '@domain/saved/savedMessage';
 import { insertSavedMessage } from '@dev/seed/seedSavedMessages';
@@ -57,6 +58,22 @@ test('a reminder about a deleted or unreadable message ends without a notificati
     { remindAt: null },
     { remindAt: null },
   ]);
+});
+
+test('a member’s backlog of reminders is spread over later runs, behind other members’ reminders', async () => {
+  const { workspaceId, general, cy, dee } = team;
+  await Promise.all(range(120).map((index) => insertSavedMessage(backend, cy.userId, { ...general, messageId: `missing${index}` }, Date.now())));
+  await createReminder(general, dee, 'On time');
+  const countPending = async () => (await listDocuments(getSavedMessagesPath(workspaceId, cy.userId))).filter(({ remindAt }) => remindAt !== null).length;
+  advanceClock(HOUR_MS);
+  await sendDueReminders(backend.dependencies);
+  expect(await listNotifications(team, dee)).toEqual(['reminder: On time']);
+  expect(await countPending()).toBe(70);
+  for (const expectedCount of [20, 0]) {
+    advanceClock(MINUTE_MS);
+    await sendDueReminders(backend.dependencies);
+    expect(await countPending()).toBe(expectedCount);
+  }
 });
 
 test('members pin undeleted messages up to the limit, and a deleted pin does not count', async () => {

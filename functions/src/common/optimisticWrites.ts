@@ -3,7 +3,7 @@
 // deadlock and abort each other, whereas one of several conditional writes always succeeds.
 
 import { random, retry } from 'es-toolkit';
-import { GrpcStatus } from 'firebase-admin/firestore';
+import { GrpcStatus, type Firestore, type Transaction } from 'firebase-admin/firestore';
 
 const MAX_RETRY_COUNT = 100;
 const RETRY_DELAY_STEP_MS = 100;
@@ -17,4 +17,12 @@ export function retryOnConflict<Result>(runAttempt: () => Promise<Result>): Prom
     delay: (attemptIndex) => random(Math.min((attemptIndex + 1) * RETRY_DELAY_STEP_MS, MAX_RETRY_DELAY_MS)),
     shouldRetry: (error) => CONFLICT_STATUSES.includes((error as { code?: unknown }).code),
   });
+}
+
+/** A transaction on a document that many write at once. It also runs again when a precondition of its writes fails. */
+export function runContendedTransaction<Result>(
+  firestore: Firestore,
+  runAttempt: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return retryOnConflict(() => firestore.runTransaction(runAttempt));
 }

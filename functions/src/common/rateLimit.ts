@@ -1,6 +1,7 @@
 // ─── rateLimit ───────────────────────────────────────────────────────────────
 // Fixed-window rate limits that hold under parallel requests.
 
+import QuickLRU from 'quick-lru';
 import type { CollectionPath } from '@domain/common/documents';
 import { DomainError } from '@domain/common/errors';
 import { getCollection } from './collections';
@@ -13,7 +14,20 @@ export interface RateLimit {
   windowMs: number;
 }
 
-const RATE_LIMITS_PATH: CollectionPath<{ id: string; attemptCount: number; expiresAt: number }> = 'rateLimits';
+interface RateWindow {
+  attemptCount: number;
+  expiresAt: number;
+}
+
+const RATE_LIMITS_PATH: CollectionPath<RateWindow & { id: string }> = 'rateLimits';
+
+function countAttempt(stored: RateWindow | undefined, limit: RateLimit, time: number): RateWindow {
+  const { attemptCount, expiresAt } =
+    stored && stored.expiresAt > time ? stored : { attemptCount: 0, expiresAt: time + limit.windowMs };
+  if (attemptCount >= limit.maxAttemptCount)
+    throw new DomainError('rate-limited', `${limit.name} exceeds maxAttemptCount ${limit.maxAttemptCount}`);
+  return { attemptCount: attemptCount + 1, expiresAt };
+}
 
 /** Counts one attempt by `subject`, or throws `rate-limited` when the current window is full. */
 export async function consumeRateLimit(
@@ -23,15 +37,15 @@ export async function consumeRateLimit(
 ): Promise<void> {
   const reference = getCollection(firestore, RATE_LIMITS_PATH).doc(hashText(`${limit.name}:${subject}`));
   await firestore.runTransaction(async (transaction) => {
-    const now = clock.getTime();
     const stored = (await transaction.get(reference)).data();
-    const window =
-      stored && stored.expiresAt > now
-        ? stored
-        : { id: reference.id, attemptCount: 0, expiresAt: now + limit.windowMs };
-    if (window.attemptCount >= limit.maxAttemptCount) {
-      throw new DomainError('rate-limited', `${limit.name} exceeds maxAttemptCount ${limit.maxAttemptCount}`);
-    }
-    transaction.set(reference, { ...window, attemptCount: window.attemptCount + 1 });
+    transaction.set(reference, { ...countAttempt(stored, limit, clock.getTime()), id: reference.id });
   });
+}
+
+const MAX_LOCAL_SUBJECT_COUNT = 10_000;
+
+/** Like `consumeRateLimit`, but counts in this instance's memory, so a request costs no read or write. */
+export function createLocalRateLimiter(limit: RateLimit): (subject: string, time: number) => void {
+  const windows = new QuickLRU<string, RateWindow>({ maxSize: MAX_LOCAL_SUBJECT_COUNT });
+  return (subject, time) => void windows.set(subject, countAttempt(windows.get(subject), limit, time));
 }

@@ -4,6 +4,8 @@
 import { union } from 'es-toolkit';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { canCreateChannels, canManageChannel } from '@domain/access/conversationAccess';
+import { hasPermission } from '@domain/access/permissions';
+import { HOUR_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
 import {
   GENERAL_CHANNEL_ID,
@@ -17,17 +19,23 @@ import { WORKSPACES_PATH, type Member } from '@domain/workspaces/workspace';
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
+import { runContendedTransaction } from '../common/optimisticWrites';
+import { consumeRateLimit, type RateLimit } from '../common/rateLimit';
 import { assertNotBlocked } from '../access/blocks';
 import { assertActiveMembers } from '../access/members';
 import {
+  appendPublicChannelMember,
   assertCanPost,
   computeRemovalChanges,
   getConversationReference,
+  getMembershipReference,
   insertConversation,
   loadReadableConversation,
   updateConversation,
   type ConversationChanges,
 } from './conversationStore';
+
+const CREATE_RATE_LIMIT: RateLimit = { name: 'createChannel', maxAttemptCount: 50, windowMs: HOUR_MS };
 
 /** A private channel without members does not reserve its name. */
 async function isNameTaken(
@@ -51,6 +59,13 @@ function assertCanManage(channel: Conversation, member: Member): void {
   if (!canManageChannel(member, channel)) throw new DomainError('channel-manager-required');
 }
 
+async function loadChannel(...parameters: Parameters<typeof loadReadableConversation>): Promise<Conversation> {
+  const channel = await loadReadableConversation(...parameters);
+  if (channel.type !== 'channel')
+    throw new DomainError('invalid-request', `conversationId ${channel.id} is not a channel`);
+  return channel;
+}
+
 function modifyChannel(
   context: CallContext<MemberCaller>,
   key: ConversationKey,
@@ -59,10 +74,8 @@ function modifyChannel(
     transaction: Transaction,
   ) => ConversationChanges | Promise<ConversationChanges>,
 ): Promise<void> {
-  return context.firestore.runTransaction(async (transaction) => {
-    const channel = await loadReadableConversation(context, key, transaction);
-    if (channel.type !== 'channel')
-      throw new DomainError('invalid-request', `conversationId ${channel.id} is not a channel`);
+  return runContendedTransaction(context.firestore, async (transaction) => {
+    const channel = await loadChannel(context, key, transaction);
     updateConversation(context, transaction, channel, await computeChanges(channel, transaction));
   });
 }
@@ -70,6 +83,7 @@ function modifyChannel(
 export const createChannel: CallableHandler<'createChannel'> = async (request, context) => {
   const { firestore, caller } = context;
   const { workspaceId } = request;
+  if (!hasPermission(caller.member, 'manageChannels')) await consumeRateLimit(context, CREATE_RATE_LIMIT, caller.userId);
   const conversationId = getCollection(firestore, getConversationsPath(workspaceId)).doc().id;
   const workspaceReference = getCollection(firestore, WORKSPACES_PATH).doc(workspaceId);
   await firestore.runTransaction(async (transaction) => {
@@ -105,11 +119,17 @@ export const setChannelArchived: CallableHandler<'setChannelArchived'> = (reques
     return { archivedAt: request.isArchived ? context.clock.getTime() : null };
   });
 
-export const joinChannel: CallableHandler<'joinChannel'> = (request, context) =>
-  modifyChannel(context, request, (channel) => {
-    if (channel.archivedAt !== null) throw new DomainError('channel-archived');
-    return { memberIds: union(channel.memberIds, [context.caller.userId]) };
+export const joinChannel: CallableHandler<'joinChannel'> = async (key, context) => {
+  const { firestore, caller } = context;
+  const channel = await loadChannel(context, key);
+  if (channel.archivedAt !== null) throw new DomainError('channel-archived');
+  // Only its members can read a private channel, so it always returns here.
+  if (channel.memberIds.includes(caller.userId)) return;
+  await runContendedTransaction(firestore, async (transaction) => {
+    if (!(await transaction.get(getMembershipReference(firestore, key, caller.userId))).exists)
+      appendPublicChannelMember(context, transaction, key, caller.userId);
   });
+};
 
 export const leaveChannel: CallableHandler<'leaveChannel'> = (request, context) =>
   modifyChannel(context, request, (channel) => {

@@ -2,7 +2,7 @@
 // Reads and writes a conversation. Every write keeps its summary and membership documents in step.
 
 import { compact, difference, without } from 'es-toolkit';
-import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentReference, type Firestore, type Precondition, type Transaction } from 'firebase-admin/firestore';
 import { canReadConversation, getPostingError } from '@domain/access/conversationAccess';
 import type { Stored } from '@domain/common/documents';
 import { DomainError } from '@domain/common/errors';
@@ -14,6 +14,7 @@ import {
   getSummariesPath,
   type Conversation,
   type ConversationKey,
+  type ConversationMembership,
   type ConversationSummary,
 } from '@domain/conversations/conversation';
 import { buildNameKeys } from '@domain/search/nameIndex';
@@ -21,6 +22,7 @@ import { findBlocker } from '../access/blocks';
 import type { Actor, CallContext } from '../common/callable';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
+import { invalidatePrivateChannelIds } from './privateChannelCache';
 
 export type ConversationChanges = Partial<
   Pick<Conversation, 'name' | 'topic' | 'memberIds' | 'archivedAt' | 'hasDepartedMember' | 'lastMemberId'>
@@ -38,6 +40,14 @@ export function getSummaryReference(
   key: ConversationKey,
 ): DocumentReference<ConversationSummary, Stored<ConversationSummary>> {
   return getCollection(firestore, getSummariesPath(key.workspaceId)).doc(key.conversationId);
+}
+
+export function getMembershipReference(
+  firestore: Firestore,
+  { workspaceId, conversationId }: ConversationKey,
+  userId: string,
+): DocumentReference<ConversationMembership, Stored<ConversationMembership>> {
+  return getCollection(firestore, getConversationMembershipsPath(workspaceId, userId)).doc(conversationId);
 }
 
 /** Throws `not-found` for a missing conversation and for a private one of other people alike. */
@@ -94,14 +104,29 @@ function writeConversation(
     { merge: true },
   );
 
-  const previousMemberIds = previous?.memberIds ?? [];
-  for (const userId of difference(next.memberIds, previousMemberIds)) {
-    const memberships = getCollection(firestore, getConversationMembershipsPath(next.workspaceId, userId));
-    transaction.set(memberships.doc(next.id), { id: next.id, joinedAt: clock.getTime() });
-  }
-  for (const userId of difference(previousMemberIds, next.memberIds)) {
-    transaction.delete(getCollection(firestore, getConversationMembershipsPath(next.workspaceId, userId)).doc(next.id));
-  }
+  const addedIds = difference(next.memberIds, previous?.memberIds ?? []);
+  const removedIds = difference(previous?.memberIds ?? [], next.memberIds);
+  for (const userId of addedIds)
+    transaction.set(getMembershipReference(firestore, key, userId), { id: next.id, joinedAt: clock.getTime() });
+  for (const userId of removedIds) transaction.delete(getMembershipReference(firestore, key, userId));
+  if (next.type === 'channel' && !next.isPublic)
+    invalidatePrivateChannelIds(firestore, transaction, next.workspaceId, [...addedIds, ...removedIds]);
+}
+
+/**
+ * Adds `userId`, whom `transaction` has found not to be a member, to a public channel. The transforms commute, so
+ * the transaction need not read the channel, and simultaneous joins do not abort each other.
+ */
+export function appendPublicChannelMember(
+  { firestore, clock }: Dependencies,
+  transaction: Transaction,
+  key: ConversationKey,
+  userId: string,
+  precondition: Precondition = { exists: true },
+): void {
+  transaction.update(getConversationReference(firestore, key), { memberIds: FieldValue.arrayUnion(userId) }, precondition);
+  transaction.update(getSummaryReference(firestore, key), { memberCount: FieldValue.increment(1) });
+  transaction.set(getMembershipReference(firestore, key, userId), { id: key.conversationId, joinedAt: clock.getTime() });
 }
 
 export function insertConversation(

@@ -1,5 +1,6 @@
 // ─── setReaction ────────────────────────────────────────────────────────────
 // Adds or removes the caller's reaction. Array transforms commute, so simultaneous reactions need no transaction.
+// Only the first use of an emoji is a conditional write, which keeps the number of distinct emoji within its limit.
 
 import createEmojiPattern from 'emoji-regex';
 import { FieldPath, FieldValue, GrpcStatus } from 'firebase-admin/firestore';
@@ -7,8 +8,9 @@ import { DomainError } from '@domain/common/errors';
 import { canAddReaction, hasReacted } from '@domain/reactions/reactions';
 import type { CallableHandler } from '../common/callable';
 import { requireData } from '../common/collections';
+import { retryOnConflict } from '../common/optimisticWrites';
 import { loadWritableConversation } from '../conversations/conversationStore';
-import { getMessageReference, loadUndeletedMessage } from '../messages/messageStore';
+import { getMessageReference, requireUndeletedMessage } from '../messages/messageStore';
 
 const EMOJI_PATTERN = createEmojiPattern();
 
@@ -17,14 +19,17 @@ export const setReaction: CallableHandler<'setReaction'> = async ({ emoji, isAct
   if (emoji.match(EMOJI_PATTERN)?.[0] !== emoji)
     throw new DomainError('invalid-request', `emoji ${JSON.stringify(emoji)} is not exactly one emoji`);
   await loadWritableConversation(context, key);
-  const message = await loadUndeletedMessage(firestore, key);
-  if (hasReacted(message.reactions, emoji, caller.userId) === isActive) return { updatedAt: message.updatedAt };
-  if (isActive && !canAddReaction(message.reactions, emoji)) throw new DomainError('reaction-limit');
-
   const reference = getMessageReference(firestore, key);
   const field = new FieldPath('reactions', emoji);
   const transform = isActive ? FieldValue.arrayUnion(caller.userId) : FieldValue.arrayRemove(caller.userId);
-  await reference.update(field, transform, 'updatedAt', FieldValue.serverTimestamp());
+  await retryOnConflict(async () => {
+    const current = await reference.get();
+    const { reactions } = requireUndeletedMessage(current);
+    if (hasReacted(reactions, emoji, caller.userId) === isActive) return;
+    if (isActive && !canAddReaction(reactions, emoji)) throw new DomainError('reaction-limit');
+    const precondition = reactions[emoji]?.length ? { exists: true } : { lastUpdateTime: current.updateTime };
+    await reference.update(field, transform, 'updatedAt', FieldValue.serverTimestamp(), precondition);
+  });
 
   const snapshot = await reference.get();
   const { reactions, updatedAt } = requireData(snapshot);

@@ -1,12 +1,16 @@
 // ─── replyAudience ───────────────────────────────────────────────────────────
 // The followers of a thread at the time of one reply.
 
+import { filterAsync } from 'es-toolkit';
 import { getConversationKey, type Conversation } from '@domain/conversations/conversation';
 import { getMessagesPath, type Message } from '@domain/messages/message';
 import { listDefaultFollowerIds } from '@domain/threads/thread';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { getThreadReference, listThreadFollowerIds } from '../threads/threadFollowers';
+
+/** With this many later replies, each follower is checked with one read instead of reading them all. */
+const MAX_LATER_REPLY_COUNT = 10;
 
 /** Omits those who follow only because of a later reply, so that a late trigger notifies the same people. */
 export async function listReplyAudienceIds(
@@ -22,17 +26,19 @@ export async function listReplyAudienceIds(
   const replies = messages.where('parentId', '==', parentId);
   // `createdAt` is the stored time rounded down to a millisecond.
   const boundary = new Date(createdAt + 1);
-  if ((await replies.where('createdAt', '>=', boundary).limit(1).get()).empty) return followerIds;
+  const laterReplies = await replies.where('createdAt', '>=', boundary).limit(MAX_LATER_REPLY_COUNT).get();
+  if (laterReplies.empty) return followerIds;
 
-  const [thread, parent, earlierReplies] = await Promise.all([
+  const [thread, parent] = await Promise.all([
     getThreadReference(firestore, { ...key, parentId }).get(),
     messages.doc(parentId).get(),
-    replies.where('createdAt', '<', boundary).get(),
   ]);
-  const earlierAuthorIds = new Set([parent, ...earlierReplies.docs].map((snapshot) => snapshot.data()?.authorId));
+  const laterAuthorIds =
+    laterReplies.size < MAX_LATER_REPLY_COUNT ? laterReplies.docs.map((reply) => reply.data().authorId) : followerIds;
+  const unconditionalIds = [parent.data()?.authorId, ...listDefaultFollowerIds(conversation)];
   const followOverrides = thread.data()?.followOverrides;
-  const defaultFollowerIds = listDefaultFollowerIds(conversation);
-  return followerIds.filter(
-    (userId) => earlierAuthorIds.has(userId) || defaultFollowerIds.includes(userId) || followOverrides?.[userId],
-  );
+  return filterAsync(followerIds, async (userId) => {
+    if (!laterAuthorIds.includes(userId) || unconditionalIds.includes(userId) || followOverrides?.[userId]) return true;
+    return !(await replies.where('authorId', '==', userId).where('createdAt', '<', boundary).limit(1).get()).empty;
+  });
 }

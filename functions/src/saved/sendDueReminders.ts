@@ -1,8 +1,10 @@
 // ─── sendDueReminders ────────────────────────────────────────────────────────
 // Notifies of every reminder whose time has come. Its delivery record makes a repeated run notify nobody twice.
 
-import type { Query, QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import { forEachAsync, groupBy, sortBy } from 'es-toolkit';
+import type { QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
+import { floorToMinute, MINUTE_MS } from '@domain/common/durations';
 import { getMessageLocation } from '@domain/messages/message';
 import { buildMessagePreview } from '@domain/messages/messagePreview';
 import { formatMessagePush, formatReminderPush } from '@domain/notifications/push';
@@ -15,7 +17,10 @@ import { loadNameLookup } from '../messages/loadNameLookup';
 import { getMessageReference } from '../messages/messageStore';
 import { notifyUsers, type NotificationEvent } from '../notifications/notifyUsers';
 
-const PAGE_SIZE = 50;
+const MAX_REMINDERS_PER_RUN = 10_000;
+/** In one run. */
+const MAX_REMINDERS_PER_USER = 50;
+const CONCURRENCY = 50;
 
 type ReminderSnapshot = QueryDocumentSnapshot<SavedMessage>;
 
@@ -69,25 +74,30 @@ async function sendReminder(dependencies: Dependencies, reminder: ReminderSnapsh
   });
 }
 
-/** A reminder that fails stays pending for the next run. */
-async function sendReminderPages(dependencies: Dependencies, pageQuery: Query<SavedMessage>): Promise<void> {
-  const { docs } = await pageQuery.get();
-  await Promise.all(
-    docs.map((reminder) =>
-      sendReminder(dependencies, reminder).catch((error: unknown) =>
-        logError(`Reminder ${reminder.ref.path} failed`, error),
-      ),
-    ),
-  );
-  if (docs.length === PAGE_SIZE) await sendReminderPages(dependencies, pageQuery.startAfter(docs.at(-1)));
+/** Moves `reminder` to the run that has room for it. A reminder that its owner has changed meanwhile stays as it is. */
+function postponeReminder({ clock }: Dependencies, reminder: ReminderSnapshot, runCount: number): Promise<unknown> {
+  const remindAt = new Date(floorToMinute(clock.getTime()) + runCount * MINUTE_MS);
+  return reminder.ref.update({ remindAt }, { lastUpdateTime: reminder.updateTime });
 }
 
-export function sendDueReminders(dependencies: Dependencies): Promise<void> {
-  return sendReminderPages(
-    dependencies,
-    getCollectionGroup<SavedMessage>(dependencies.firestore, SAVED_MESSAGES_COLLECTION_ID)
-      .where('remindAt', '<=', new Date(dependencies.clock.getTime()))
-      .orderBy('remindAt')
-      .limit(PAGE_SIZE),
+/** Takes the members' reminders in turn, so that one member's backlog delays nobody else. A failed one stays pending. */
+export async function sendDueReminders(dependencies: Dependencies): Promise<void> {
+  const { docs } = await getCollectionGroup<SavedMessage>(dependencies.firestore, SAVED_MESSAGES_COLLECTION_ID)
+    .where('remindAt', '<=', new Date(dependencies.clock.getTime()))
+    .orderBy('remindAt')
+    .limit(MAX_REMINDERS_PER_RUN)
+    .get();
+  const rankedReminders = Object.values(groupBy(docs, (reminder) => reminder.data().userId)).flatMap((reminders) =>
+    reminders.map((reminder, rank) => ({ reminder, rank })),
+  );
+  await forEachAsync(
+    sortBy(rankedReminders, ['rank']),
+    async ({ reminder, rank }) => {
+      const runCount = Math.floor(rank / MAX_REMINDERS_PER_USER);
+      await (runCount === 0 ? sendReminder(dependencies, reminder) : postponeReminder(dependencies, reminder, runCount)).catch(
+        (error: unknown) => logError(`Reminder ${reminder.ref.path} failed`, error),
+      );
+    },
+    { concurrency: CONCURRENCY },
   );
 }

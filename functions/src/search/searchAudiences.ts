@@ -2,9 +2,10 @@
 // The keys that select search entries by access. All public channels share one audience, and so do all DMs
 // of a user, so that only private channels add to the cost of a search.
 
-import { getSummariesPath, type Conversation } from '@domain/conversations/conversation';
+import type { Conversation } from '@domain/conversations/conversation';
 import type { CallContext, MemberCaller } from '../common/callable';
 import { loadReadableConversation } from '../conversations/conversationStore';
+import { listPrivateChannelIds } from '../conversations/privateChannelCache';
 
 /** Neither this nor a user's audience is a valid conversation id. */
 const PUBLIC_AUDIENCE_ID = '*';
@@ -26,11 +27,6 @@ export async function loadCallerAudienceIds(
 ): Promise<string[]> {
   const { workspaceId, userId } = context.caller.member;
   if (conversationId !== null) return [(await loadReadableConversation(context, { workspaceId, conversationId })).id];
-  const privateChannels = await context.firestore
-    .collection(getSummariesPath(workspaceId))
-    .where('memberIds', 'array-contains', userId)
-    .where('type', '==', 'channel')
-    .select()
-    .get();
-  return [PUBLIC_AUDIENCE_ID, getUserAudienceId(userId), ...privateChannels.docs.map(({ id }) => id)];
+  const privateChannelIds = await listPrivateChannelIds(context.firestore, { workspaceId, userId });
+  return [PUBLIC_AUDIENCE_ID, getUserAudienceId(userId), ...privateChannelIds];
 }

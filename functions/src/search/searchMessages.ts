@@ -20,18 +20,15 @@ import { extractMessageContent } from './searchIndex';
 
 const PAGE_SIZE = 20;
 
-/** Extends `audienceIds`, whose access has been checked, by the other readable conversations of `candidates`. */
+/** The conversations of `candidates` that the caller can read. Access never rests on a cached audience. */
 async function loadReadableIds(
   { firestore, caller }: CallContext<MemberCaller>,
-  audienceIds: string[],
   candidates: SearchResult[],
 ): Promise<Set<string>> {
-  const uncheckedIds = uniq(candidates.map(({ conversationId }) => conversationId)).filter(
-    (conversationId) => !audienceIds.includes(conversationId),
-  );
-  const summaries = await loadDocumentsById(firestore, getSummariesPath(caller.member.workspaceId), uncheckedIds);
+  const conversationIds = uniq(candidates.map(({ conversationId }) => conversationId));
+  const summaries = await loadDocumentsById(firestore, getSummariesPath(caller.member.workspaceId), conversationIds);
   const readableSummaries = [...summaries.values()].filter((summary) => canReadConversation(caller.member, summary));
-  return new Set([...audienceIds, ...readableSummaries.map(({ id }) => id)]);
+  return new Set(readableSummaries.map(({ id }) => id));
 }
 
 /** Drops the candidates of deleted messages, and gives the others their message's current content. */
@@ -69,7 +66,7 @@ export const searchMessages: CallableHandler<'searchMessages'> = async (request,
     const candidates = await scanner.readMatches(PAGE_SIZE - results.length, isMatch);
     if (candidates.length === 0) break;
     const [readableIds, currentResults] = await Promise.all([
-      loadReadableIds(context, audienceIds, candidates),
+      request.conversationId === null ? loadReadableIds(context, candidates) : new Set(audienceIds),
       loadCurrentResults(context, candidates),
     ]);
     results.push(...currentResults.filter((result) => readableIds.has(result.conversationId) && isMatch(result)));

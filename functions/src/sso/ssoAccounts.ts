@@ -12,7 +12,7 @@ import { getCollection } from '../common/collections';
 import { hashText } from '../common/crypto';
 import type { Dependencies } from '../common/dependencies';
 import { assertInviteUsable, loadInvite } from '../workspaces/invites';
-import { addMember, loadGeneralChannel } from '../workspaces/membership';
+import { addMember } from '../workspaces/membership';
 import { deleteRemovalRecords, findRemoval, type Removal } from '../workspaces/removals';
 import { createOutsideDomainError } from './protocolClient';
 import type { VerifiedSignIn } from './ssoAttempts';
@@ -186,7 +186,6 @@ export async function resolveSsoAccount(
     : null;
   const replacedIdentityIds =
     account && !linkedAccount ? await authorizeLink(dependencies, transaction, signIn, account, provenAccountId) : [];
-  const general = isJoining ? await loadGeneralChannel(dependencies, transaction, workspaceId) : null;
 
   const user =
     account?.user ??
@@ -196,7 +195,7 @@ export async function resolveSsoAccount(
       displayName: signIn.assertion.displayName ?? undefined,
       primarySsoWorkspaceId: workspaceId,
     });
-  if (general) addMember(dependencies, transaction, user, general);
+  if (isJoining) await addMember(dependencies, transaction, user, workspaceId);
   deleteRemovalRecords(transaction, removal);
   for (const id of replacedIdentityIds) {
     transaction.delete(getCollection(dependencies.firestore, IDENTITIES_PATH).doc(id));

@@ -10,6 +10,7 @@ import type { SsoProof, SsoStart } from '@domain/sso/ssoReturn';
 import { getCollection } from '../common/collections';
 import { hashText } from '../common/crypto';
 import type { Dependencies } from '../common/dependencies';
+import { runContendedTransaction } from '../common/optimisticWrites';
 import { decryptSecret, encryptSecret } from '../common/secretEncryption';
 import { getConnectionRecords, type SsoConnection, type SsoConnectionRecord } from './connectionStore';
 import { connectProvider } from './connectProvider';
@@ -130,7 +131,7 @@ export function redeemSsoCode<Result>(
 ): Promise<Result> {
   const { firestore, clock } = dependencies;
   const reference = getCollection(firestore, SSO_CODES_PATH).doc(hashText(code));
-  return firestore.runTransaction(async (transaction) => {
+  return runContendedTransaction(firestore, async (transaction) => {
     const stored = (await transaction.get(reference)).data();
     if (!stored || stored.expiresAt <= clock.getTime()) throw new DomainError('sso-expired');
     const { id, binding, encryptedAssertion } = stored;

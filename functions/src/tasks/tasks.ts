@@ -2,6 +2,7 @@
 // Creates, edits and deletes tasks. The task trigger derives notifications and message chips from these writes.
 
 import type { Transaction } from 'firebase-admin/firestore';
+import { MINUTE_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
 import { parseInput } from '@domain/common/validation';
 import type { Message, MessageKey } from '@domain/messages/message';
@@ -9,11 +10,14 @@ import { getTaskKey, MAX_TASKS_PER_MESSAGE, type Task } from '@domain/tasks/task
 import type { TaskFields } from '@domain/tasks/taskCallables';
 import { taskTitleSchema } from '@domain/tasks/taskTitle';
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
+import { consumeRateLimit, type RateLimit } from '../common/rateLimit';
 import { loadReadableConversation } from '../conversations/conversationStore';
 import { loadUndeletedMessage } from '../messages/messageStore';
 import { listMessageTasks } from './messageTasks';
 import { getTaskReference, isActiveMember, loadEditableTask } from './taskAccess';
 import { buildAssignmentFields, buildDueFields, buildReturnedTask, buildStatusFields } from './taskFields';
+
+const ASSIGN_RATE_LIMIT: RateLimit = { name: 'assignTask', maxAttemptCount: 200, windowMs: 10 * MINUTE_MS };
 
 async function writeTaskChanges(
   { firestore, clock, caller }: CallContext<MemberCaller>,
@@ -57,6 +61,7 @@ export const createTask: CallableHandler<'createTask'> = async ({ fields, source
   const { workspaceId, taskId } = key;
   const { ownerId, dueAt, status } = fields;
   const title = parseInput(taskTitleSchema, fields.title);
+  await consumeRateLimit(context, ASSIGN_RATE_LIMIT, caller.userId);
   await firestore.runTransaction(async (transaction) => {
     const storedTask = await loadEditableTask(context, transaction, key);
     // The user can edit the form between a lost response and the retry.
@@ -82,12 +87,14 @@ export const createTask: CallableHandler<'createTask'> = async ({ fields, source
   });
 };
 
-export const updateTask: CallableHandler<'updateTask'> = ({ changes, ...key }, context) =>
-  context.firestore.runTransaction(async (transaction) => {
+export const updateTask: CallableHandler<'updateTask'> = async ({ changes, ...key }, context) => {
+  if (changes.ownerId !== undefined) await consumeRateLimit(context, ASSIGN_RATE_LIMIT, context.caller.userId);
+  await context.firestore.runTransaction(async (transaction) => {
     const task = await loadEditableTask(context, transaction, key);
     if (!task) throw new DomainError('not-found', `taskId ${key.taskId} does not exist`);
     await writeTaskChanges(context, transaction, task, changes);
   });
+};
 
 export const deleteTask: CallableHandler<'deleteTask'> = (key, context) =>
   context.firestore.runTransaction(async (transaction) => {

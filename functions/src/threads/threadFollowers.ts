@@ -23,6 +23,8 @@ import { getConversationReference } from '../conversations/conversationStore';
 
 /** A reply can become visible after one with a later `createdAt`. */
 const SCAN_OVERLAP_MS = MINUTE_MS;
+/** Bounds the overlap in a busy thread. The trigger of a reply beyond it adds that reply's author. */
+const MAX_OVERLAP_REPLY_COUNT = 10;
 
 type ThreadAudience = Pick<Thread, 'participantIds' | 'followOverrides' | 'followerIds'>;
 type KnownAudience = Partial<Pick<Thread, 'participantIds' | 'followOverrides' | 'lastReplyAt'>>;
@@ -38,16 +40,16 @@ export async function loadThreadAudience(
   known: KnownAudience = {},
 ): Promise<ThreadAudience> {
   const messages = getCollection(firestore, getMessagesPath(key));
-  const [conversationSnapshot, parentSnapshot, newReplies] = await Promise.all([
+  const replies = messages.where('parentId', '==', key.parentId).orderBy('createdAt', 'desc');
+  const scannedTime = known.lastReplyAt ?? 0;
+  const [conversationSnapshot, parentSnapshot, newReplies, overlapReplies] = await Promise.all([
     getConversationReference(firestore, key).get(),
     messages.doc(key.parentId).get(),
-    messages
-      .where('parentId', '==', key.parentId)
-      .where('createdAt', '>', new Date((known.lastReplyAt ?? 0) - SCAN_OVERLAP_MS))
-      .get(),
+    replies.endBefore(new Date(scannedTime)).get(),
+    replies.startAt(new Date(scannedTime)).endBefore(new Date(scannedTime - SCAN_OVERLAP_MS)).limit(MAX_OVERLAP_REPLY_COUNT).get(),
   ]);
   const conversation = conversationSnapshot.data();
-  const authorIds = compact([parentSnapshot, ...newReplies.docs].map((snapshot) => snapshot.data()?.authorId));
+  const authorIds = compact([parentSnapshot, ...newReplies.docs, ...overlapReplies.docs].map((snapshot) => snapshot.data()?.authorId));
   const participantIds = uniq([...(known.participantIds ?? []), ...authorIds]).sort();
   const followOverrides = known.followOverrides ?? {};
   const defaultFollowerIds = conversation ? listDefaultFollowerIds(conversation) : [];

@@ -14,9 +14,10 @@ import type { CallableHandler } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import { generateCode } from '../common/crypto';
 import type { Dependencies } from '../common/dependencies';
+import { runContendedTransaction } from '../common/optimisticWrites';
 import { consumeRateLimit, type RateLimit } from '../common/rateLimit';
 import { getMemberReference } from '../access/members';
-import { addMember, loadGeneralChannel } from './membership';
+import { addMember } from './membership';
 import { deleteRemovalRecords, findRemoval, type Removal } from './removals';
 
 interface InviteRecord {
@@ -105,7 +106,7 @@ export const previewInvite: CallableHandler<'previewInvite'> = ({ code }, contex
 export const joinWorkspace: CallableHandler<'joinWorkspace'> = async ({ code }, context) => {
   const { firestore, caller } = context;
   await consumeRateLimit(context, JOIN_RATE_LIMIT, caller.userId);
-  const response = await firestore.runTransaction(async (transaction) => {
+  const response = await runContendedTransaction(firestore, async (transaction) => {
     const invite = await loadInvite(context, transaction, code);
     const { workspaceId } = invite;
     const user = requireData(await transaction.get(getCollection(firestore, USERS_PATH).doc(caller.userId)));
@@ -116,7 +117,7 @@ export const joinWorkspace: CallableHandler<'joinWorkspace'> = async ({ code }, 
     const workspace = requireData(await transaction.get(getCollection(firestore, WORKSPACES_PATH).doc(workspaceId)));
     assertWorkspaceOpenable(caller.session, workspace);
     if (isMember) return { workspaceId };
-    addMember(context, transaction, user, await loadGeneralChannel(context, transaction, workspaceId));
+    await addMember(context, transaction, user, workspaceId);
     // Anyone can register an address without verifying it, which must not lift its owner's removal.
     if (user.emailVerified) deleteRemovalRecords(transaction, removal);
     return { workspaceId };

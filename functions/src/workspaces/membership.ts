@@ -14,7 +14,13 @@ import {
 } from '@domain/workspaces/workspace';
 import { getCollection, requireData } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
-import { getConversationReference, updateConversation } from '../conversations/conversationStore';
+import { appendPublicChannelMember, getConversationReference } from '../conversations/conversationStore';
+
+/**
+ * Within this distance of the member limit, joins commit one at a time and cannot exceed it. A wider margin would
+ * make a large burst outlast its requests' timeout.
+ */
+const MEMBER_LIMIT_MARGIN = 10;
 
 export function writeMembership(
   { firestore, clock }: Dependencies,
@@ -49,15 +55,22 @@ export async function loadGeneralChannel(
   );
 }
 
-/** Adds `user` to the workspace of `general`, and to that channel. */
-export function addMember(
+/**
+ * Adds `user`, whom `transaction` has found not to be an active member, to the workspace and its #general.
+ * It needs `runContendedTransaction`, and locks no shared document before the commit.
+ */
+export async function addMember(
   dependencies: Dependencies,
   transaction: Transaction,
   user: User,
-  general: Conversation,
-): void {
+  workspaceId: string,
+): Promise<void> {
+  const key = { workspaceId, conversationId: GENERAL_CHANNEL_ID };
+  const general = await getConversationReference(dependencies.firestore, key).get();
   // Every member belongs to #general, so its member list is the workspace's.
-  if (general.memberIds.length >= MAX_WORKSPACE_MEMBER_COUNT) throw new DomainError('member-limit');
-  writeMembership(dependencies, transaction, user, { workspaceId: general.workspaceId, role: 'member' });
-  updateConversation(dependencies, transaction, general, { memberIds: [...general.memberIds, user.id] });
+  const remainingCount = MAX_WORKSPACE_MEMBER_COUNT - requireData(general).memberIds.length;
+  if (remainingCount <= 0) throw new DomainError('member-limit');
+  writeMembership(dependencies, transaction, user, { workspaceId, role: 'member' });
+  const precondition = remainingCount > MEMBER_LIMIT_MARGIN ? undefined : { lastUpdateTime: general.updateTime };
+  appendPublicChannelMember(dependencies, transaction, key, user.id, precondition);
 }
