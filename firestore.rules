@@ -51,8 +51,16 @@ service cloud.firestore {
         && (value.join(',') + ',').matches('((@channel|[A-Za-z0-9][A-Za-z0-9_-]{0,127}),)+'));
     }
 
+    function isId(value) {
+      return value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
+    }
+
     function isOptionalId(value) {
-      return value == null || (value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}'));
+      return value == null || isId(value);
+    }
+
+    function isLine(value, maxLength) {
+      return isText(value, maxLength) && value.matches('[^\\n\\v\\f\\r\\x{85}\\x{2028}\\x{2029}]*');
     }
 
     // ─── Server status ───────────────────────────────────────────────────────
@@ -70,7 +78,7 @@ service cloud.firestore {
     match /users/{userId} {
       allow get: if isUser(userId);
       allow update: if isUser(userId) && canManageAccount(resource.data.workspaceIds)
-        && changesOnly(['displayName']) && isText(request.resource.data.displayName, 60);
+        && changesOnly(['displayName']) && isLine(request.resource.data.displayName, 60);
     }
 
     // ─── Workspaces ──────────────────────────────────────────────────────────
@@ -118,6 +126,11 @@ service cloud.firestore {
           && !conversation.get('hasDepartedMember', false) && !isBlockedByPeer(conversation);
       }
 
+      function isReadableMessage(conversationId, messageId) {
+        return isId(messageId) && canRead(getConversation(conversationId))
+          && exists(/databases/$(database)/documents/workspaces/$(workspaceId)/conversations/$(conversationId)/messages/$(messageId));
+      }
+
       allow get: if isMember();
 
       match /members/{userId} {
@@ -133,13 +146,42 @@ service cloud.firestore {
           allow update: if isOwner(userId) && changesOnly(['read']) && request.resource.data.read is bool;
         }
 
+        // Restates the limits of domain/messages/messageCounter.ts.
+        match /messageCounters/current {
+          function isIncrement(counter, previous) {
+            return counter.diff(previous).affectedKeys().hasOnly(['messageKey', 'hasChannelMention', 'countedAt', 'messageCount', 'channelMentionCount'])
+              && isText(counter.messageKey, 257)
+              && counter.countedAt == request.time
+              && counter.messageCount == previous.get('messageCount', 0) + 1
+              && counter.messageCount <= 300
+              && counter.channelMentionCount == previous.get('channelMentionCount', 0) + (counter.hasChannelMention ? 1 : 0)
+              && counter.channelMentionCount <= 20;
+          }
+
+          function isReset(counter) {
+            return changesOnly(['messageCount', 'channelMentionCount', 'resetAt'])
+              && counter.messageCount == 0
+              && counter.channelMentionCount == 0
+              && counter.resetAt == request.time
+              && request.time >= resource.data.get('resetAt', timestamp.value(0)) + duration.value(10, 'm');
+          }
+
+          allow get: if isOwner(userId);
+          allow create: if isOwner(userId) && isIncrement(request.resource.data, {});
+          allow update: if isOwner(userId) && (isIncrement(request.resource.data, resource.data) || isReset(request.resource.data));
+        }
+
+        // The range, in epoch milliseconds, excludes NaN and the infinities.
         function isReadState() {
-          return hasExactKeys(['readPosition']) && request.resource.data.readPosition is number;
+          let position = request.resource.data.readPosition;
+          return hasExactKeys(['readPosition']) && position is number && position >= -1 && position < 10000000000000;
         }
 
         match /threadReadStates/{threadId} {
           allow read: if isOwner(userId);
-          allow create, update: if isOwner(userId) && isReadState();
+          allow create: if isOwner(userId) && isReadState() && threadId.split(':').size() == 2
+            && isReadableMessage(threadId.split(':')[0], threadId.split(':')[1]);
+          allow update: if isOwner(userId) && isReadState();
         }
 
         match /settings/homeLayout {
@@ -173,7 +215,6 @@ service cloud.firestore {
             return hasExactKeys(['workspaceId', 'userId', 'conversationId', 'messageId', 'savedAt', 'remindAt'])
               && saved.workspaceId == workspaceId
               && saved.userId == userId
-              && isOptionalId(saved.messageId)
               && savedMessageId == saved.conversationId + ':' + saved.messageId
               && saved.savedAt is timestamp
               && (saved.remindAt == null || saved.remindAt > request.time);
@@ -181,7 +222,7 @@ service cloud.firestore {
 
           allow read, delete: if isOwner(userId);
           allow create, update: if isOwner(userId) && isSavedMessage(request.resource.data)
-            && canRead(getConversation(request.resource.data.conversationId));
+            && isReadableMessage(request.resource.data.conversationId, request.resource.data.messageId);
         }
 
         // The blocked person can get the one document, so that the app can say why their message was refused.
@@ -197,7 +238,8 @@ service cloud.firestore {
 
         match /readStates/{conversationId} {
           allow read: if isOwner(userId);
-          allow create, update: if isOwner(userId) && isReadState();
+          allow create: if isOwner(userId) && isReadState() && canRead(getConversation(conversationId));
+          allow update: if isOwner(userId) && isReadState();
         }
       }
 
@@ -210,8 +252,9 @@ service cloud.firestore {
       }
 
       match /notificationPreferences/{userId} {
-        function isMapOf(value, allowedValues, maxSize) {
-          return value is map && value.size() <= maxSize && value.values().hasOnly(allowedValues);
+        function isMapOf(value, allowedValues, maxSize, maxKeysLength) {
+          return value is map && value.size() <= maxSize && value.values().hasOnly(allowedValues)
+            && value.keys().join('').toUtf8().size() <= maxKeysLength;
         }
 
         function isMinuteOfDay(value) {
@@ -230,8 +273,8 @@ service cloud.firestore {
 
         function isPreferences(data) {
           return data.keys().hasOnly(['enabledTypes', 'conversationLevels', 'pausedUntil', 'quietHours'])
-            && isMapOf(data.get('enabledTypes', {}), [true, false], 20)
-            && isMapOf(data.get('conversationLevels', {}), ['all', 'mentions', 'muted'], 5000)
+            && isMapOf(data.get('enabledTypes', {}), [true, false], 20, 400)
+            && isMapOf(data.get('conversationLevels', {}), ['all', 'mentions', 'muted'], 3000, 75000)
             && data.get('pausedUntil', 0) is int
             && (!('quietHours' in data) || isQuietHours(data.quietHours));
         }
@@ -341,7 +384,8 @@ service cloud.firestore {
           allow create, update: if isOwner(userId) && canPost(getConversation(conversationId))
             && hasExactKeys(['parentId', 'updatedAt'])
             && isOptionalId(request.resource.data.parentId)
-            && request.resource.data.updatedAt == request.time;
+            && request.resource.data.updatedAt == request.time
+            && (resource == null || request.time >= resource.data.updatedAt + duration.value(500, 'ms'));
         }
 
         match /messages/{messageId} {
@@ -367,6 +411,14 @@ service cloud.firestore {
               && get(/databases/$(database)/documents/workspaces/$(workspaceId)/conversations/$(conversationId)/messages/$(id)).data.parentId == null;
           }
 
+          // A counter names one message, so a batch holds no second one.
+          function isCounted(message) {
+            let counter = getAfter(/databases/$(database)/documents/workspaces/$(workspaceId)/members/$(request.auth.uid)/messageCounters/current).data;
+            return counter.countedAt == request.time
+              && counter.messageKey == conversationId + ':' + messageId
+              && counter.hasChannelMention == ('@channel' in message.mentions);
+          }
+
           function listRequiredFields() {
             return [
               'kind', 'origin', 'conversationId', 'authorId', 'parentId', 'text', 'quotedId', 'mentions',
@@ -376,6 +428,7 @@ service cloud.firestore {
 
           function isNewMessage(message) {
             return hasExactKeys(listRequiredFields())
+              && isId(messageId)
               && message.kind == 'text'
               && message.origin == 'user'
               && hasValidContent(message)
@@ -416,11 +469,12 @@ service cloud.firestore {
           allow create: if isOwner(request.resource.data.authorId)
             && request.resource.data.updatedAt == request.time
             && isNewMessage(request.resource.data)
+            && isCounted(request.resource.data)
             && canPost(getConversation(conversationId));
           allow update: if isOwner(resource.data.authorId)
             && request.resource.data.updatedAt == request.time
             && resource.data.deletedAt == null
-            && ((isEdit(request.resource.data) && canPost(getConversation(conversationId)))
+            && ((isEdit(request.resource.data) && isCounted(request.resource.data) && canPost(getConversation(conversationId)))
               || (isDeletion(request.resource.data) && canRead(getConversation(conversationId))));
 
           match /linkImages/{imageId} {

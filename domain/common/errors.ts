@@ -190,6 +190,8 @@ export const ERROR_STATUSES = {
   'reaction-limit': 'resource-exhausted',
   'pin-limit': 'resource-exhausted',
   'saved-message-limit': 'resource-exhausted',
+  'message-rate-limit': 'resource-exhausted',
+  'channel-mention-rate-limit': 'resource-exhausted',
   'message-length': 'invalid-argument',
 } as const;
 

@@ -11,7 +11,12 @@ export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/);
 export function createLineSchema(minLength: number, maxLength: number, errorCode: ErrorCode): z.ZodString {
   return z
     .string()
-    .overwrite((text) => text.normalize('NFC').replace(/\s+/g, ' ').trim())
+    .overwrite((text) =>
+      text
+        .normalize('NFC')
+        .replace(/[\s\u0085]+/g, ' ')
+        .trim(),
+    )
     .min(minLength, errorCode)
     .max(maxLength, errorCode);
 }

@@ -1,3 +1,4 @@
+import { getMessageCountersPath, MAX_MESSAGES_PER_WINDOW, MESSAGE_COUNTER_ID } from '@domain/messages/messageCounter';
 import {
   chooseMessageAction,
   confirmDialog,
@@ -158,4 +159,17 @@ test('the cache stays readable while lazy code cannot be downloaded, and its scr
   await getButton(page, 'Settings').click();
   await page.unroute(isLazyScript);
   await expect(getButton(page, 'Sign out')).toBeVisible();
+});
+
+test('a message past the rate limit says why, and goes out once the window has passed', async ({ backend, team }) => {
+  const writeFullCounter = (resetAt) =>
+    backend.dependencies.firestore
+      .doc(`${getMessageCountersPath(team.workspaceId, team.ana.userId)}/${MESSAGE_COUNTER_ID}`)
+      .set({ messageCount: MAX_MESSAGES_PER_WINDOW, channelMentionCount: 0, resetAt });
+  await writeFullCounter(new Date());
+  await submitMessage(page, 'One too many');
+  await expect(getMessageRow(page, 'One too many')).toContainText('You can send or edit 300 messages in 10 minutes');
+  await writeFullCounter(new Date(0));
+  await getButton(page, 'Not sent, tap to retry').click();
+  await expect.poll(() => listStoredTexts(backend, team.general)).toEqual(['Earlier', 'One too many']);
 });

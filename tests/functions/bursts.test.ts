@@ -10,7 +10,9 @@ const BURST_SIZE = 50;
 
 let admin, accounts;
 beforeAll(async () => {
-  [admin, ...accounts] = await Promise.all(range(BURST_SIZE + 1).map((index) => backend.createAccount(`Person ${index}`)));
+  [admin, ...accounts] = await Promise.all(
+    range(BURST_SIZE + 1).map((index) => backend.createAccount(`Person ${index}`)),
+  );
 });
 
 async function createWorkspace() {
@@ -36,14 +38,24 @@ test('50 people accept an invite, join a channel and react at once', async () =>
   expect(await readMemberCounts(general)).toEqual([BURST_SIZE + 1, BURST_SIZE + 1]);
 
   const channel = await backend.createChannel(general.workspaceId, 'launch', admin);
-  expect(await runBurst(channel, [accounts[0], ...accounts], 'joinChannel', () => channel)).toEqual({ ok: BURST_SIZE + 1 });
+  expect(await runBurst(channel, [accounts[0], ...accounts], 'joinChannel', () => channel)).toEqual({
+    ok: BURST_SIZE + 1,
+  });
   expect(await readMemberCounts(channel)).toEqual([BURST_SIZE + 1, BURST_SIZE + 1]);
 
   const { id: messageId } = await backend.insertMessage(channel, { authorId: admin.userId, text: 'Shipped' });
   const addReactions = (getEmoji) =>
-    runBurst(channel, accounts, 'setReaction', (index) => ({ ...channel, messageId, emoji: getEmoji(index), isActive: true }));
+    runBurst(channel, accounts, 'setReaction', (index) => ({
+      ...channel,
+      messageId,
+      emoji: getEmoji(index),
+      isActive: true,
+    }));
   const readReactions = async () => listReactions((await backend.readMessage(channel, messageId)).reactions);
-  expect(await addReactions((index) => String.fromCodePoint(0x1f600 + index))).toEqual({ ok: 30, 'reaction-limit': 20 });
+  expect(await addReactions((index) => String.fromCodePoint(0x1f600 + index))).toEqual({
+    ok: 30,
+    'reaction-limit': 20,
+  });
   const [{ emoji }] = await readReactions();
   expect(await addReactions(() => emoji)).toEqual({ ok: BURST_SIZE });
   expect((await readReactions()).map(({ userIds }) => userIds.length)).toEqual([BURST_SIZE, ...Array(29).fill(1)]);
@@ -52,10 +64,17 @@ test('50 people accept an invite, join a channel and react at once', async () =>
 test.each([
   [50, 50, { ok: 50 }],
   [8, 3, { ok: 3, 'member-limit': 5 }],
-])('%i simultaneous acceptances fill a workspace with room for %i', async (callerCount, remainingCount, expectedOutcomes) => {
-  const { code, general } = await createWorkspace();
-  const memberIds = range(MAX_WORKSPACE_MEMBER_COUNT - remainingCount - 1).map((index) => `member${index}`);
-  await getConversationReference(backend.dependencies.firestore, general).update({ memberIds: [admin.userId, ...memberIds] });
-  expect(await runBurst(general, accounts.slice(0, callerCount), 'joinWorkspace', () => ({ code }))).toEqual(expectedOutcomes);
-  expect((await readMemberCounts(general))[0]).toBe(MAX_WORKSPACE_MEMBER_COUNT);
-});
+])(
+  '%i simultaneous acceptances fill a workspace with room for %i',
+  async (callerCount, remainingCount, expectedOutcomes) => {
+    const { code, general } = await createWorkspace();
+    const memberIds = range(MAX_WORKSPACE_MEMBER_COUNT - remainingCount - 1).map((index) => `member${index}`);
+    await getConversationReference(backend.dependencies.firestore, general).update({
+      memberIds: [admin.userId, ...memberIds],
+    });
+    expect(await runBurst(general, accounts.slice(0, callerCount), 'joinWorkspace', () => ({ code }))).toEqual(
+      expectedOutcomes,
+    );
+    expect((await readMemberCounts(general))[0]).toBe(MAX_WORKSPACE_MEMBER_COUNT);
+  },
+);

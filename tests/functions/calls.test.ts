@@ -90,7 +90,11 @@ test('Plus admits 8 people peer-to-peer, and 50 at once with a media server', as
   const server = createServer({ getMaxParticipantCount: () => 50 });
   const peerKey = { ...key, callId: (await readOngoingCall(key)).callId };
   await Promise.all(accounts.slice(0, 8).map((account) => leaveCall(account, peerKey)));
-  const callKeys = await runUnderMessageLoad(key, team.ana, Promise.all(accounts.map((account) => joinCall(account, key, {}, server))));
+  const callKeys = await runUnderMessageLoad(
+    key,
+    team.ana,
+    Promise.all(accounts.map((account) => joinCall(account, key, {}, server))),
+  );
   expect(await listConnectedIds(callKeys[0])).toHaveLength(50);
   await expect(joinCall(team.ana, key, {}, server)).rejects.toMatchObject({ code: 'call-full', values: { limit: 50 } });
   expect(await server.callFunction(team.ana, 'getCallCapacity', {})).toEqual({ maxParticipantCount: 50 });

@@ -13,7 +13,8 @@ beforeEach(async () => {
   team = await createTeam(backend);
 });
 
-const writeMessage = (key, author, fields = {}) => writeCreation(backend, key, { authorId: author.userId, text: 'Budget', ...fields });
+const writeMessage = (key, author, fields = {}) =>
+  writeCreation(backend, key, { authorId: author.userId, text: 'Budget', ...fields });
 const countTriggerReads = (change) => countReads(() => handleMessageChange(backend.dependencies, change));
 
 // The cost estimate in docs/architecture.md rests on these counts.
@@ -25,26 +26,39 @@ test('the trigger of a message reads a few documents, and a few more for each no
     channel: await countTriggerReads(parent),
     direct: await countTriggerReads(await writeMessage(direct, ana)),
     reply: await countTriggerReads(await writeMessage(general, ana, { parentId: parent.after.id })),
-    channelMention: await countTriggerReads(await writeMessage(general, ana, { text: '@channel Budget', mentions: [CHANNEL_MENTION_ID] })),
+    channelMention: await countTriggerReads(
+      await writeMessage(general, ana, { text: '@channel Budget', mentions: [CHANNEL_MENTION_ID] }),
+    ),
   };
   const maxCounts = { channel: 10, direct: 15, reply: 32, channelMention: 22 };
   expect(Object.entries(readCounts).filter(([name, count]) => count === 0 || count > maxCounts[name])).toEqual([]);
 });
 
-test.each([2, 30])('a reply after 1,000 others and before %i more reads few of them, and notifies only earlier followers', async (laterCount) => {
-  const { general, ana, bo, cy, dee } = team;
-  const parentId = (await writeMessage(general, ana)).after.id;
-  const startTime = Date.now() - 5000;
-  await backend.insertMessages(general, range(1000).map((index) => ({ authorId: bo.userId, text: 'Earlier', parentId, createdAt: startTime + index })));
-  await handleMessageChange(backend.dependencies, await writeMessage(general, ana, { parentId, text: 'Indexed' }));
-  const reply = await writeMessage(general, cy, { parentId });
-  const laterSeeds = range(laterCount).map((index) => ({ authorId: [bo, dee][index % 2].userId, text: 'Later', parentId, createdAt: reply.after.createdAt + 5 + index }));
-  await backend.insertMessages(general, laterSeeds);
+test.each([2, 30])(
+  'a reply after 1,000 others and before %i more reads few of them, and notifies only earlier followers',
+  async (laterCount) => {
+    const { general, ana, bo, cy, dee } = team;
+    const parentId = (await writeMessage(general, ana)).after.id;
+    const startTime = Date.now() - 5000;
+    await backend.insertMessages(
+      general,
+      range(1000).map((index) => ({ authorId: bo.userId, text: 'Earlier', parentId, createdAt: startTime + index })),
+    );
+    await handleMessageChange(backend.dependencies, await writeMessage(general, ana, { parentId, text: 'Indexed' }));
+    const reply = await writeMessage(general, cy, { parentId });
+    const laterSeeds = range(laterCount).map((index) => ({
+      authorId: [bo, dee][index % 2].userId,
+      text: 'Later',
+      parentId,
+      createdAt: reply.after.createdAt + 5 + index,
+    }));
+    await backend.insertMessages(general, laterSeeds);
 
-  expect(await countTriggerReads(reply)).toBeLessThan(100 + 2 * laterCount);
-  expect(await listNotifications(team, bo)).toContain('reply: Budget');
-  expect(await listNotifications(team, dee)).toEqual([]);
-});
+    expect(await countTriggerReads(reply)).toBeLessThan(100 + 2 * laterCount);
+    expect(await listNotifications(team, bo)).toContain('reply: Budget');
+    expect(await listNotifications(team, dee)).toEqual([]);
+  },
+);
 
 test('a search in 200 private channels reads their ids once, and follows joining and leaving', async () => {
   const { workspaceId, ana, bo } = team;
@@ -55,8 +69,12 @@ test('a search in 200 private channels reads their ids once, and follows joining
     }
   });
   for (const index of range(40))
-    await handleMessageChange(backend.dependencies, await writeMessage({ workspaceId, conversationId: `private${5 * index}` }, ana));
-  const listResults = async (caller) => (await backend.callFunction(caller, 'searchMessages', { workspaceId, query: 'budget' })).results;
+    await handleMessageChange(
+      backend.dependencies,
+      await writeMessage({ workspaceId, conversationId: `private${5 * index}` }, ana),
+    );
+  const listResults = async (caller) =>
+    (await backend.callFunction(caller, 'searchMessages', { workspaceId, query: 'budget' })).results;
   expect(await listResults(ana)).toHaveLength(20);
   expect(await countReads(() => listResults(ana))).toBeLessThanOrEqual(100);
 

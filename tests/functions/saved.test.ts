@@ -62,9 +62,15 @@ test('a reminder about a deleted or unreadable message ends without a notificati
 
 test('a member’s backlog of reminders is spread over later runs, behind other members’ reminders', async () => {
   const { workspaceId, general, cy, dee } = team;
-  await Promise.all(range(120).map((index) => insertSavedMessage(backend, cy.userId, { ...general, messageId: `missing${index}` }, Date.now())));
+  await Promise.all(
+    range(120).map((index) =>
+      insertSavedMessage(backend, cy.userId, { ...general, messageId: `missing${index}` }, Date.now()),
+    ),
+  );
   await createReminder(general, dee, 'On time');
-  const countPending = async () => (await listDocuments(getSavedMessagesPath(workspaceId, cy.userId))).filter(({ remindAt }) => remindAt !== null).length;
+  const countPending = async () =>
+    (await listDocuments(getSavedMessagesPath(workspaceId, cy.userId))).filter(({ remindAt }) => remindAt !== null)
+      .length;
   advanceClock(HOUR_MS);
   await sendDueReminders(backend.dependencies);
   expect(await listNotifications(team, dee)).toEqual(['reminder: On time']);

@@ -1,9 +1,9 @@
 import { mapValues, omit } from 'es-toolkit';
-import { collection, doc, getDoc, getDocs, serverTimestamp, setDoc } from 'firebase/firestore';
+import { collection, doc, getDoc, getDocs, serverTimestamp } from 'firebase/firestore';
 import { canReadConversation, getPostingError } from '@domain/access/conversationAccess';
 import { hasPermission, ROLE_PERMISSIONS } from '@domain/access/permissions';
 import { buildMessage, EMPTY_MESSAGE_CONTENT } from '@domain/messages/message';
-import { isAllowed, OWNER_PATH, WORKSPACE_PATH, writeDocuments } from '../support/rules';
+import { commitWrite, isAllowed, OWNER_PATH, WORKSPACE_PATH, writeDocuments } from '../support/rules';
 
 const CONVERSATION_PATH = `${WORKSPACE_PATH}/conversations/c1`;
 const SUMMARY_PATH = `${WORKSPACE_PATH}/conversationSummaries/c1`;
@@ -74,7 +74,12 @@ function canGetDocument(path) {
 function createMessage(firestore) {
   const content = { ...EMPTY_MESSAGE_CONTENT, text: 'Hello' };
   const message = buildMessage({ conversationId: 'c1', authorId: 'owner', parentId: null, content }, serverTimestamp());
-  return setDoc(doc(collection(firestore, `${CONVERSATION_PATH}/messages`)), omit(message, ['id']));
+  return commitWrite(
+    firestore,
+    'set',
+    doc(collection(firestore, `${CONVERSATION_PATH}/messages`)).path,
+    omit(message, ['id']),
+  );
 }
 
 test('the tables cover every role and every conversation', () => {

@@ -13,14 +13,17 @@ test.each(['users', 'sessionGrants'])(
 
 test('the owner changes their display name, from an SSO session only if the account has no other workspace', async () => {
   const listNameUpdaters = (workspaceIds) =>
-    listUpdaters('users/owner', { ...user, workspaceIds }, { displayName: 'Ana' });
+    listUpdaters('users/owner', { ...user, workspaceIds }, { displayName: 'Ana van der Nuñez 語 🎉' });
   expect(await listNameUpdaters(['w1', 'w2'])).toEqual(['owner']);
   expect(await listNameUpdaters(['w2'])).toEqual(ACCOUNT_SESSIONS);
 });
 
-test.each([' ', 'a'.repeat(61), 7])('the display name %j is refused', async (displayName) => {
-  expect(await listUpdaters('users/owner', user, { displayName })).toEqual([]);
-});
+test.each([' ', 'a'.repeat(61), 7, 'Ana\nSilva', 'Ana\rSilva', 'Ana\u0085Silva', 'Ana\u2028Silva'])(
+  'the display name %j is refused',
+  async (displayName) => {
+    expect(await listUpdaters('users/owner', user, { displayName })).toEqual([]);
+  },
+);
 
 test('no client writes the server’s fields of a user', async () => {
   const changes = {

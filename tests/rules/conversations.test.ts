@@ -4,6 +4,7 @@ import {
   listCollectionReaders,
   listCreators,
   listReaders,
+  listUpdaters,
   listWriters,
   OWNER_PATH,
   PRIVATE_CHANNEL_PATH,
@@ -48,8 +49,29 @@ test.each([
   expect(await listWriters(`${OWNER_PATH}/${collectionName}/public`, data, data)).toEqual(expectedWriters);
 });
 
-test.each([{ readPosition: '5' }, { readPosition: 5, extra: 1 }, {}])('the read state %j is refused', async (data) => {
+test.each([
+  { readPosition: '5' },
+  { readPosition: NaN },
+  { readPosition: Infinity },
+  { readPosition: 5, extra: 1 },
+  {},
+])('the read state %j is refused', async (data) => {
   expect(await listCreators(`${OWNER_PATH}/readStates/public`, data)).toEqual([]);
+});
+
+test('a read state needs its conversation', async () => {
+  expect(await listCreators(`${OWNER_PATH}/readStates/missing`, { readPosition: 5 })).toEqual([]);
+});
+
+test('a typing signal is not refreshed before its interval has passed', async () => {
+  const listRefreshers = (offsetMs) =>
+    listUpdaters(
+      `${PUBLIC_CHANNEL_PATH}/typingSignals/owner`,
+      { parentId: null, updatedAt: new Date(Date.now() + offsetMs) },
+      { updatedAt: serverTimestamp() },
+    );
+  expect(await listRefreshers(-1000)).toEqual(['owner']);
+  expect(await listRefreshers(600_000)).toEqual([]);
 });
 
 test('a typing signal is written by its owner with server time, and read as its conversation is', async () => {

@@ -1,8 +1,8 @@
 import { omit } from 'es-toolkit';
-import { deleteField, doc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
+import { deleteField, serverTimestamp } from 'firebase/firestore';
 import { buildDeletionChanges, buildMessage, EMPTY_MESSAGE_CONTENT } from '@domain/messages/message';
 import { getMessagePolicy, MESSAGE_KIND_POLICIES, MESSAGE_ORIGIN_RESTRICTIONS } from '@domain/messages/messageKinds';
-import { isAllowed, PUBLIC_CHANNEL_PATH, writeDocuments } from '../support/rules';
+import { commitWrite, isAllowed, PUBLIC_CHANNEL_PATH, writeDocuments } from '../support/rules';
 
 const MESSAGE_PATH = `${PUBLIC_CHANNEL_PATH}/messages/m1`;
 const FIELDS_BY_KIND = {
@@ -40,12 +40,12 @@ const deletion = buildDeletionChanges(serverTimestamp(), deleteField());
 
 async function canCreate(fields) {
   await writeDocuments({ [MESSAGE_PATH]: null });
-  return isAllowed('owner', (firestore) => setDoc(doc(firestore, MESSAGE_PATH), { ...message, ...fields }));
+  return isAllowed('owner', (firestore) => commitWrite(firestore, 'set', MESSAGE_PATH, { ...message, ...fields }));
 }
 
 async function canUpdate(storedFields, changes) {
   await writeDocuments({ [MESSAGE_PATH]: { ...message, ...storedFields } });
-  return isAllowed('owner', (firestore) => updateDoc(doc(firestore, MESSAGE_PATH), changes));
+  return isAllowed('owner', (firestore) => commitWrite(firestore, 'update', MESSAGE_PATH, changes));
 }
 
 test('the tables cover every kind and origin', () => {

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { resolvePreferences } from '@domain/notifications/preferences';
 import {
   listCollectionReaders,
@@ -38,6 +39,15 @@ test.each([
   { quietHours: { ...quietHours, allDayWeekdays: 'Sun' } },
 ])('preferences %j are refused', async (preferences) => {
   expect(await listCreators(`${PREFERENCES_PATH}/owner`, preferences)).toEqual([]);
+});
+
+test('preferences hold a level for every channel, but no oversized keys', async () => {
+  const listWritersOf = (preferences) => listCreators(`${PREFERENCES_PATH}/owner`, preferences);
+  const buildLevels = (count, keyLength) =>
+    Object.fromEntries(range(count).map((index) => [String(index).padStart(keyLength, 'c'), 'muted']));
+  expect(await listWritersOf({ conversationLevels: buildLevels(3000, 25) })).toEqual(['owner']);
+  expect(await listWritersOf({ conversationLevels: buildLevels(100, 1000) })).toEqual([]);
+  expect(await listWritersOf({ enabledTypes: { ['t'.repeat(1000)]: true } })).toEqual([]);
 });
 
 test.each(['pushTokens/active', `${WORKSPACE_PATH}/notificationDeliveries/d1`])(

@@ -10,6 +10,7 @@ import {
   OWNER_PATH,
   PUBLIC_CHANNEL_PATH,
   WORKSPACE_PATH,
+  writeDocuments,
 } from '../support/rules';
 
 const SAVED_PATH = `${OWNER_PATH}/savedMessages/public:m1`;
@@ -21,6 +22,19 @@ const saved = {
   savedAt: new Date(),
   remindAt: null,
 };
+
+beforeEach(() =>
+  writeDocuments({
+    [`${PUBLIC_CHANNEL_PATH}/messages/m1`]: {},
+    [`${WORKSPACE_PATH}/conversations/private/messages/m1`]: {},
+  }),
+);
+
+test('a missing message cannot be saved', async () => {
+  expect(await listCreators(`${OWNER_PATH}/savedMessages/public:missing`, { ...saved, messageId: 'missing' })).toEqual(
+    [],
+  );
+});
 
 test('only the owner reads and writes a saved message and its reminder', async () => {
   const reminder = { remindAt: new Date(Date.now() + HOUR_MS) };

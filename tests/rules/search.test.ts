@@ -13,3 +13,9 @@ test('no client reads or writes the search index, not even the entries of its ow
   ).toEqual([]);
   expect(await listWriters(entryPath, entry, { text: 'Forged', 'audience:@member': true })).toEqual([]);
 });
+
+test('no client accesses the cached ids of a member’s private channels', async () => {
+  const path = `${WORKSPACE_PATH}/members/owner/memberCaches/privateChannels`;
+  expect(await listReaders(path)).toEqual([]);
+  expect(await listWriters(path, { conversationIds: [] }, { conversationIds: ['private'] })).toEqual([]);
+});

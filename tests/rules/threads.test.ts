@@ -54,6 +54,10 @@ test('a thread is read as its conversation is, listed by its followers, and writ
 
 test('only its owner reads and writes a thread’s read position', async () => {
   const path = `${OWNER_PATH}/threadReadStates/public:m1`;
+  await writeDocuments({ [`${WORKSPACE_PATH}/conversations/public/messages/m1`]: { parentId: null } });
+  expect(await listCreators(path, { readPosition: 1 })).toEqual(['owner']);
+  for (const threadId of ['public:missing', 'missing:m1', 'public:m1:1', 'public'])
+    expect(await listCreators(`${OWNER_PATH}/threadReadStates/${threadId}`, { readPosition: 1 })).toEqual([]);
   expect(await listCollectionReaders(`${OWNER_PATH}/threadReadStates`)).toEqual(['owner']);
   expect(await listWriters(path, { readPosition: 2 }, { readPosition: 1 })).toEqual(['owner']);
   expect(await listCreators(path, { readPosition: 'latest' })).toEqual([]);

@@ -20,7 +20,7 @@ export async function startClient({ account: { userId, sessionId }, key, proxy }
   const storage = new UserStorage(userId);
   const histories = new HistoryRegistry(() => createMessageReader(firebase, key), storage);
   const history = histories.getHistory(key);
-  const writer = createMessageWriter(firebase);
+  const writer = createMessageWriter(firebase, userId);
   const outbox = new Outbox({
     platform: createMemoryPlatform(),
     reportError: (error) => {

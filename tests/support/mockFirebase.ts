@@ -10,4 +10,6 @@ jest.mock('firebase/firestore', () => ({
   ...jest.requireActual('firebase/firestore'),
   onSnapshot: () => () => undefined,
   setDoc: async () => undefined,
+  writeBatch: (firestore) =>
+    Object.assign(jest.requireActual('firebase/firestore').writeBatch(firestore), { commit: async () => undefined }),
 }));

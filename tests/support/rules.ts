@@ -3,19 +3,20 @@
 
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { mapValues } from 'es-toolkit';
+import { findKey, mapValues } from 'es-toolkit';
 import {
   collection,
   deleteDoc,
   doc,
   getDoc,
   getDocs,
-  setDoc,
+  increment,
+  serverTimestamp,
   setLogLevel,
-  updateDoc,
   writeBatch,
   type Firestore,
 } from 'firebase/firestore';
+import { buildCounterChanges } from '@domain/messages/messageCounter';
 
 /** `owner`, `member` and `admin` are in workspace `w1`. The other actors with a token are `owner` too, except `nonMember`. */
 const ACTOR_TOKENS = {
@@ -40,6 +41,8 @@ export const PUBLIC_CHANNEL_PATH = `${WORKSPACE_PATH}/conversations/public`;
 export const PRIVATE_CHANNEL_PATH = `${WORKSPACE_PATH}/conversations/private`;
 export const ARCHIVED_CHANNEL_PATH = `${WORKSPACE_PATH}/conversations/archived`;
 
+export const COUNTER_PATH = `${OWNER_PATH}/messageCounters/current`;
+
 const createGrant = (workspaceId: string, hasAccountAccess = true) => ({
   workspaceIds: [workspaceId],
   hasAccountAccess,
@@ -52,6 +55,7 @@ const BASE_DOCUMENTS: Documents = {
   'sessionGrants/nonMember': { sessions: { active: createGrant('w2') } },
   'users/owner': { displayName: 'Owner', workspaceIds: ['w1', 'w2'] },
   [WORKSPACE_PATH]: { name: 'Northwind', plan: 'free' },
+  [COUNTER_PATH]: null,
   [OWNER_PATH]: { role: 'member', status: 'active' },
   [`${WORKSPACE_PATH}/members/member`]: { role: 'member', status: 'active' },
   [`${WORKSPACE_PATH}/members/admin`]: { role: 'admin', status: 'active' },
@@ -92,6 +96,19 @@ beforeAll(async () => {
 beforeEach(() => writeDocuments(BASE_DOCUMENTS));
 afterAll(() => environment.cleanup());
 
+/** Sets or updates a document. As in the app, a message's batch also increments the counter of the client's user. */
+export function commitWrite(firestore: Firestore, method: 'set' | 'update', path: string, data) {
+  const batch = writeBatch(firestore)[method](doc(firestore, path), data);
+  const [, conversationId, messageId] = /conversations\/([^/]+)\/messages\/([^/]+)$/.exec(path) ?? [];
+  const userId = ACTOR_TOKENS[findKey(clients, (client) => client === firestore)]?.userId;
+  if (messageId && userId && data.kind !== 'deleted') {
+    const mentions = Array.isArray(data.mentions) ? data.mentions : [];
+    const changes = buildCounterChanges({ conversationId, messageId }, mentions, serverTimestamp(), increment);
+    batch.set(doc(firestore, `${WORKSPACE_PATH}/members/${userId}/messageCounters/current`), changes, { merge: true });
+  }
+  return batch.commit();
+}
+
 export async function isAllowed(actor: string, operation: (firestore: Firestore) => Promise<unknown>) {
   try {
     await operation(clients[actor]);
@@ -122,9 +139,9 @@ export const listReaders = (path: string, documents?: Documents) =>
 export const listCollectionReaders = (path: string) =>
   listAllowedActors((firestore) => getDocs(collection(firestore, path)));
 export const listCreators = (path: string, data: object) =>
-  listAllowedActors((firestore) => setDoc(doc(firestore, path), data), { [path]: null });
+  listAllowedActors((firestore) => commitWrite(firestore, 'set', path, data), { [path]: null });
 export const listUpdaters = (path: string, stored: object, changes: object) =>
-  listAllowedActors((firestore) => updateDoc(doc(firestore, path), changes), { [path]: stored });
+  listAllowedActors((firestore) => commitWrite(firestore, 'update', path, changes), { [path]: stored });
 export const listDeleters = (path: string, stored: object) =>
   listAllowedActors((firestore) => deleteDoc(doc(firestore, path)), { [path]: stored });
 

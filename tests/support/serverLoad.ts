@@ -12,7 +12,10 @@ export async function runUnderMessageLoad(key, author, pendingResult) {
   let isRunning = true;
   const sendMessages = async () => {
     while (isRunning)
-      await updateSummary(backend.dependencies, await writeCreation(backend, key, { authorId: author.userId, text: 'Hi' }));
+      await updateSummary(
+        backend.dependencies,
+        await writeCreation(backend, key, { authorId: author.userId, text: 'Hi' }),
+      );
   };
   const [result] = await Promise.all([pendingResult.finally(() => (isRunning = false)), sendMessages()]);
   return result;

@@ -83,7 +83,8 @@ function modifyChannel(
 export const createChannel: CallableHandler<'createChannel'> = async (request, context) => {
   const { firestore, caller } = context;
   const { workspaceId } = request;
-  if (!hasPermission(caller.member, 'manageChannels')) await consumeRateLimit(context, CREATE_RATE_LIMIT, caller.userId);
+  if (!hasPermission(caller.member, 'manageChannels'))
+    await consumeRateLimit(context, CREATE_RATE_LIMIT, caller.userId);
   const conversationId = getCollection(firestore, getConversationsPath(workspaceId)).doc().id;
   const workspaceReference = getCollection(firestore, WORKSPACES_PATH).doc(workspaceId);
   await firestore.runTransaction(async (transaction) => {

@@ -2,7 +2,13 @@
 // Reads and writes a conversation. Every write keeps its summary and membership documents in step.
 
 import { compact, difference, without } from 'es-toolkit';
-import { FieldValue, type DocumentReference, type Firestore, type Precondition, type Transaction } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type DocumentReference,
+  type Firestore,
+  type Precondition,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import { canReadConversation, getPostingError } from '@domain/access/conversationAccess';
 import type { Stored } from '@domain/common/documents';
 import { DomainError } from '@domain/common/errors';
@@ -124,9 +130,16 @@ export function appendPublicChannelMember(
   userId: string,
   precondition: Precondition = { exists: true },
 ): void {
-  transaction.update(getConversationReference(firestore, key), { memberIds: FieldValue.arrayUnion(userId) }, precondition);
+  transaction.update(
+    getConversationReference(firestore, key),
+    { memberIds: FieldValue.arrayUnion(userId) },
+    precondition,
+  );
   transaction.update(getSummaryReference(firestore, key), { memberCount: FieldValue.increment(1) });
-  transaction.set(getMembershipReference(firestore, key, userId), { id: key.conversationId, joinedAt: clock.getTime() });
+  transaction.set(getMembershipReference(firestore, key, userId), {
+    id: key.conversationId,
+    joinedAt: clock.getTime(),
+  });
 }
 
 export function insertConversation(

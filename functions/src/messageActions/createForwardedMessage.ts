@@ -12,7 +12,11 @@ import { copyAttachments } from '../media/attachmentCopies';
 import { loadUndeletedMessage } from '../messages/messageStore';
 import { postMessage } from '../messages/messageWrites';
 
-const FORWARD_RATE_LIMIT: RateLimit = { name: 'createForwardedMessage', maxAttemptCount: 100, windowMs: 10 * MINUTE_MS };
+const FORWARD_RATE_LIMIT: RateLimit = {
+  name: 'createForwardedMessage',
+  maxAttemptCount: 100,
+  windowMs: 10 * MINUTE_MS,
+};
 
 export const createForwardedMessage: CallableHandler<'createForwardedMessage'> = async (
   { targetConversationId, targetMessageId, ...sourceKey },
@@ -20,7 +24,10 @@ export const createForwardedMessage: CallableHandler<'createForwardedMessage'> =
 ) => {
   const { firestore, caller } = context;
   const targetKey = { ...sourceKey, conversationId: targetConversationId, messageId: targetMessageId };
-  await Promise.all([loadReadableConversation(context, sourceKey), consumeRateLimit(context, FORWARD_RATE_LIMIT, caller.userId)]);
+  await Promise.all([
+    loadReadableConversation(context, sourceKey),
+    consumeRateLimit(context, FORWARD_RATE_LIMIT, caller.userId),
+  ]);
   const source = await loadUndeletedMessage(firestore, sourceKey);
   if (!getMessagePolicy(source).isForwardable)
     throw new DomainError('invalid-request', `messageId ${source.id} of kind ${source.kind} is not forwardable`);

@@ -94,9 +94,9 @@ export async function sendDueReminders(dependencies: Dependencies): Promise<void
     sortBy(rankedReminders, ['rank']),
     async ({ reminder, rank }) => {
       const runCount = Math.floor(rank / MAX_REMINDERS_PER_USER);
-      await (runCount === 0 ? sendReminder(dependencies, reminder) : postponeReminder(dependencies, reminder, runCount)).catch(
-        (error: unknown) => logError(`Reminder ${reminder.ref.path} failed`, error),
-      );
+      await (
+        runCount === 0 ? sendReminder(dependencies, reminder) : postponeReminder(dependencies, reminder, runCount)
+      ).catch((error: unknown) => logError(`Reminder ${reminder.ref.path} failed`, error));
     },
     { concurrency: CONCURRENCY },
   );

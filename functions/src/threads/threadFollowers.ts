@@ -46,10 +46,16 @@ export async function loadThreadAudience(
     getConversationReference(firestore, key).get(),
     messages.doc(key.parentId).get(),
     replies.endBefore(new Date(scannedTime)).get(),
-    replies.startAt(new Date(scannedTime)).endBefore(new Date(scannedTime - SCAN_OVERLAP_MS)).limit(MAX_OVERLAP_REPLY_COUNT).get(),
+    replies
+      .startAt(new Date(scannedTime))
+      .endBefore(new Date(scannedTime - SCAN_OVERLAP_MS))
+      .limit(MAX_OVERLAP_REPLY_COUNT)
+      .get(),
   ]);
   const conversation = conversationSnapshot.data();
-  const authorIds = compact([parentSnapshot, ...newReplies.docs, ...overlapReplies.docs].map((snapshot) => snapshot.data()?.authorId));
+  const authorIds = compact(
+    [parentSnapshot, ...newReplies.docs, ...overlapReplies.docs].map((snapshot) => snapshot.data()?.authorId),
+  );
   const participantIds = uniq([...(known.participantIds ?? []), ...authorIds]).sort();
   const followOverrides = known.followOverrides ?? {};
   const defaultFollowerIds = conversation ? listDefaultFollowerIds(conversation) : [];

@@ -4,9 +4,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ERROR_STATUSES } from '@domain/common/errors';
 import { useEntryActions } from '@/hooks/outbox/useEntryActions';
-import { isAwaitingUpload, type OutboxEntry } from '@/services/outbox/outboxEntry';
+import { getEntryError, isAwaitingUpload, type OutboxEntry } from '@/services/outbox/outboxEntry';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { formatError } from '@/utils/formatError';
 import { UploadStatus } from '../media/uploads/lazyUploadControls';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/ErrorText';
@@ -24,19 +26,28 @@ export function DeliveryNotice({ entry }: { entry: OutboxEntry }): ReactElement 
       </ThemedText>
     ) : null;
   }
+  const error = getEntryError(entry);
+  // Of the rules' refusals, only a limit has a known reason.
+  const reason = error && ERROR_STATUSES[error.code] === 'resource-exhausted' && (
+    <ErrorText text={formatError(error)} />
+  );
   if (entry.kind === 'edit' || entry.kind === 'deletion') {
     return (
       <View style={styles.rejection}>
         <ErrorText text={t(`outbox.rejected.${entry.kind}`)} />
+        {reason}
         <Button isCompact variant="text" label={t('outbox.undoChange')} onPress={() => discardEntry(entry)} />
         <Button isCompact variant="text" label={t('common.retry')} onPress={() => retryEntry(entry)} />
       </View>
     );
   }
   return (
-    <Touchable aria-label={t('messages.notSent')} onPress={() => retryEntry(entry)} style={styles.retry}>
-      <ErrorText text={t('messages.notSent')} />
-    </Touchable>
+    <>
+      {reason}
+      <Touchable aria-label={t('messages.notSent')} onPress={() => retryEntry(entry)} style={styles.retry}>
+        <ErrorText text={t('messages.notSent')} />
+      </Touchable>
+    </>
   );
 }
 

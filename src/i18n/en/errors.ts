@@ -12,6 +12,11 @@ import { MAX_ATTACHMENT_COUNT, MAX_FILE_SIZE_BYTES } from '@domain/media/attachm
 import { formatFileSize } from '@domain/media/formatMedia';
 import { MAX_MENTION_COUNT } from '@domain/messages/mentions';
 import { MAX_MESSAGE_LENGTH } from '@domain/messages/message';
+import {
+  MAX_CHANNEL_MENTIONS_PER_WINDOW,
+  MAX_MESSAGES_PER_WINDOW,
+  RATE_WINDOW_MINUTES,
+} from '@domain/messages/messageCounter';
 import { MAX_REPORT_DETAILS_LENGTH } from '@domain/moderation/report';
 import { MAX_JOB_TITLE_LENGTH, MAX_STATUS_TEXT_LENGTH } from '@domain/people/memberProfile';
 import { MAX_PIN_COUNT } from '@domain/pins/pinCallables';
@@ -221,5 +226,7 @@ export const errors = {
   'reaction-limit': 'This message can’t take any more reactions.',
   'pin-limit': `A conversation can have up to ${MAX_PIN_COUNT} pinned messages. Unpin one first.`,
   'saved-message-limit': `You can save up to ${MAX_SAVED_MESSAGE_COUNT} messages. Remove one from Saved first.`,
+  'message-rate-limit': `You can send or edit ${MAX_MESSAGES_PER_WINDOW} messages in ${RATE_WINDOW_MINUTES} minutes. Try again in a few minutes.`,
+  'channel-mention-rate-limit': `You can use @channel ${MAX_CHANNEL_MENTIONS_PER_WINDOW} times in ${RATE_WINDOW_MINUTES} minutes. Remove it, or try again in a few minutes.`,
   'message-length': `A message can have up to ${MAX_MESSAGE_LENGTH.toLocaleString('en')} characters.`,
 } satisfies Record<ErrorCode, string>;

@@ -10,19 +10,36 @@ import {
   getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
+  increment,
   limit,
   onSnapshot,
   orderBy,
   query,
   serverTimestamp,
-  setDoc,
   startAfter,
   updateDoc,
   where,
+  writeBatch,
+  type DocumentReference,
   type QueryConstraint,
+  type WriteBatch,
 } from 'firebase/firestore';
+import type { Stored } from '@domain/common/documents';
+import { DomainError } from '@domain/common/errors';
 import type { ConversationKey } from '@domain/conversations/conversation';
-import { buildDeletionChanges, buildMessage, getMessagesPath, type Message } from '@domain/messages/message';
+import {
+  buildDeletionChanges,
+  buildMessage,
+  getMessagesPath,
+  type Message,
+  type MessageKey,
+} from '@domain/messages/message';
+import {
+  buildCounterChanges,
+  getMessageCountersPath,
+  getRateLimitError,
+  MESSAGE_COUNTER_ID,
+} from '@domain/messages/messageCounter';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, getDocumentReference } from '../common/collections';
 import { runRequest } from '../common/requests';
@@ -86,19 +103,52 @@ export function createMessageReader(firebase: FirebaseClient, key: ConversationK
   };
 }
 
-export function createMessageWriter(firebase: FirebaseClient): MessageWriter {
+/** Commits the write of `addWrite` together with the user's message counter, which it resets when that is full. */
+async function commitCountedWrite(
+  firebase: FirebaseClient,
+  userId: string,
+  key: MessageKey,
+  mentions: string[],
+  addWrite: (batch: WriteBatch, reference: DocumentReference<Message, Stored<Message>>) => WriteBatch,
+): Promise<void> {
+  const counterReference = getDocumentReference(
+    firebase,
+    getMessageCountersPath(key.workspaceId, userId),
+    MESSAGE_COUNTER_ID,
+  );
+  const commitBatch = (): Promise<void> =>
+    addWrite(writeBatch(firebase.firestore), getDocumentReference(firebase, getMessagesPath(key), key.messageId))
+      .set(counterReference, buildCounterChanges(key, mentions, serverTimestamp(), increment), { merge: true })
+      .commit();
+  try {
+    await commitBatch();
+  } catch (refusal) {
+    const counter = (await runRequest(() => getDocFromServer(counterReference))).data();
+    const errorCode = counter && getRateLimitError(counter, mentions);
+    if (!errorCode) throw refusal;
+    await updateDoc(counterReference, { messageCount: 0, channelMentionCount: 0, resetAt: serverTimestamp() }).catch(
+      (cause: unknown) => {
+        throw new DomainError(errorCode, `The counter of userId ${userId} was not reset: ${String(cause)}`);
+      },
+    );
+    await commitBatch();
+  }
+}
+
+export function createMessageWriter(firebase: FirebaseClient, userId: string): MessageWriter {
   return {
     writeMessage: (message) =>
-      setDoc(
-        getDocumentReference(firebase, getMessagesPath(message), message.id),
-        buildMessage(message, serverTimestamp()),
+      commitCountedWrite(
+        firebase,
+        userId,
+        { ...message, messageId: message.id },
+        message.content.mentions,
+        (batch, reference) => batch.set(reference, buildMessage(message, serverTimestamp())),
       ),
     editMessage: (key, changes) =>
-      updateDoc(getDocumentReference(firebase, getMessagesPath(key), key.messageId), {
-        ...changes,
-        editedAt: serverTimestamp(),
-        updatedAt: serverTimestamp(),
-      }),
+      commitCountedWrite(firebase, userId, key, changes.mentions, (batch, reference) =>
+        batch.update(reference, { ...changes, editedAt: serverTimestamp(), updatedAt: serverTimestamp() }),
+      ),
     deleteMessage: (key) =>
       updateDoc(
         getDocumentReference(firebase, getMessagesPath(key), key.messageId),

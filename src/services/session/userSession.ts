@@ -85,7 +85,7 @@ export function createUserSession(
   const noteDrafts = new NoteDraftStore(storage, async () =>
     (await runRequest(() => import('../notes/noteWriter'))).createNoteWriter(firebase, identity.userId),
   );
-  const writer = createMessageWriter(firebase);
+  const writer = createMessageWriter(firebase, identity.userId);
   const mediaStore = createPresignedMediaStore({
     callFunction: (name, input) => callFunction(firebase, name, input),
     sendPart: sendFileRange,
