@@ -243,6 +243,10 @@ service cloud.firestore {
         }
       }
 
+      match /usage/current {
+        allow get: if isMember();
+      }
+
       match /purchases/{purchaseId} {
         allow read: if hasPermission('makePurchases');
       }

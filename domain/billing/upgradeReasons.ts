@@ -3,18 +3,16 @@
 
 import type { Entitlements } from './computeEntitlements';
 import { AI_SUMMARY_CREDIT_COST } from './plans';
-import type { BalanceName } from './products';
+import type { WorkspaceUsage } from './usage';
 
 export type UpgradeReason =
   'storage' | 'callParticipants' | 'callDuration' | 'aiSummaries' | 'aiCredits' | 'transcription';
 
-export type WorkspaceAllowance = Entitlements & Record<BalanceName | 'storageUsedBytes', number>;
-
 /** Whether an action that was refused under `initial` can be tried again under `current`. */
 export function isLimitLifted(
   reason: UpgradeReason,
-  initial: WorkspaceAllowance,
-  current: WorkspaceAllowance,
+  initial: Entitlements,
+  current: Entitlements & WorkspaceUsage,
 ): boolean {
   switch (reason) {
     case 'storage':
@@ -26,6 +24,6 @@ export function isLimitLifted(
     case 'aiCredits':
       return current.hasAiSummaries && current.aiCredits >= AI_SUMMARY_CREDIT_COST;
     case 'transcription':
-      return current.transcriptionSeconds > initial.transcriptionSeconds;
+      return current.transcriptionSeconds > 0;
   }
 }

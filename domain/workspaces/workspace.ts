@@ -20,9 +20,6 @@ export interface Workspace {
   ssoConfig: { protocol: 'saml' | 'oidc'; metadataUrl: string; domain: string } | null;
   plan: 'free' | 'plus';
   storageQuotaBytes: number;
-  storageUsedBytes: number;
-  aiCredits: number;
-  transcriptionSeconds: number;
   /** A copy of the unexpired subscriptions, from which the app computes entitlements. Absent before the first. */
   subscriptionTerms?: PurchaseTerm[];
   /** When the stored `plan` and `storageQuotaBytes` become stale. */

@@ -2,11 +2,12 @@
 // The action that a limit interrupted, while the Plans screen is open for it.
 
 import { createStore } from 'zustand/vanilla';
-import type { UpgradeReason, WorkspaceAllowance } from '@domain/billing/upgradeReasons';
+import type { Entitlements } from '@domain/billing/computeEntitlements';
+import type { UpgradeReason } from '@domain/billing/upgradeReasons';
 
 interface UpgradeRequest {
   reason: UpgradeReason;
-  initialAllowance: WorkspaceAllowance;
+  initialEntitlements: Entitlements;
   resumeAction?: () => void;
 }
 

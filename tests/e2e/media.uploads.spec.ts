@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { setUploadFault } from '@dev/media/uploadFaults';
 import { getStackAddress } from '@dev/stack/stackEnvironment';
+import { getUsageReference } from '@functions/common/usage';
 import { attachFiles, chooseFiles, createSparseFile, getFixturePath, sendFiles } from '../support/attachments';
 import {
   confirmDialog,
@@ -24,10 +25,8 @@ const createFile = (name, content = name) => ({
   mimeType: 'application/octet-stream',
   buffer: Buffer.from(content),
 });
-const getWorkspaceReference = (backend, { workspaceId }) =>
-  backend.dependencies.firestore.doc(`workspaces/${workspaceId}`);
 const readUsedBytes = async (backend, team) =>
-  (await getWorkspaceReference(backend, team).get()).get('storageUsedBytes');
+  (await getUsageReference(backend.dependencies.firestore, team.workspaceId).get()).get('storageUsedBytes');
 const setFault = ({ workspaceId }, mode, firstPartNumber = 1) =>
   setUploadFault(getStackAddress(), { workspaceId, mode, firstPartNumber });
 
@@ -67,7 +66,7 @@ test('an upload beyond the quota is refused with an upgrade option, and resumes 
   expectedErrors,
 }) => {
   expectedErrors.push(REFUSAL_PATTERN);
-  await getWorkspaceReference(backend, team).update({ storageUsedBytes: 9.9e9 });
+  await getUsageReference(backend.dependencies.firestore, team.workspaceId).update({ storageUsedBytes: 9.9e9 });
   const partNumbers = recordPartNumbers(page);
   await attachFiles(page, createSparseFile('oversized.zip', 2e9 + 1));
   await expect(getVisibleText(page, 'A file can be up to 2 GB.')).toBeVisible();
@@ -86,7 +85,7 @@ test('an upload beyond the quota is refused with an upgrade option, and resumes 
   await page.goBack();
   await getButton(page, 'Discard').click();
   await confirmDialog(page, 'Discard');
-  await getWorkspaceReference(backend, team).update({ storageUsedBytes: 10e9 });
+  await getUsageReference(backend.dependencies.firestore, team.workspaceId).update({ storageUsedBytes: 10e9 });
   await sendFiles(page, createSparseFile('stills.zip', 1e6));
   await confirmDialog(page, 'Upgrade');
   await getButton(page, /^Buy Plus monthly/).click();

@@ -1,6 +1,6 @@
-import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { joinSimulatedParticipant, removeSimulatedParticipants } from '@dev/calls/simulatedParticipants';
 import { seedPurchase } from '@dev/seed/seedBilling';
+import { getUsageReference } from '@functions/common/usage';
 import { getButton, getConversationUrl, getTextbox, getVisibleText, restartApp } from '../support/browser';
 import { CALL_DEVICE_OPTIONS } from '../support/calls';
 import { CONNECTION_ERROR_PATTERN, expect, test } from '../support/fixtures';
@@ -14,7 +14,7 @@ test('two people write, transcribe, summarize and post notes, which a third find
   openDevice,
 }) => {
   const { ana, bo, cy, general, workspaceId } = team;
-  const workspaceReference = backend.dependencies.firestore.collection(WORKSPACES_PATH).doc(workspaceId);
+  const usageReference = getUsageReference(backend.dependencies.firestore, workspaceId);
   for (const productId of ['plus_monthly', 'ai_credits_50', 'transcription_hours_5'] as const)
     await seedPurchase(backend, ana, workspaceId, productId);
   const anaPage = await openDevice(ana, getConversationUrl(general), CALL_DEVICE_OPTIONS);
@@ -44,11 +44,11 @@ test('two people write, transcribe, summarize and post notes, which a third find
   const mutedRequests = [];
   boPage.on('request', (request) => request.url().includes('transcribeChunk') && mutedRequests.push(request));
   await anaPage.waitForRequest(/transcribeChunk/);
-  await workspaceReference.update({ transcriptionSeconds: 1 });
+  await usageReference.update({ transcriptionSeconds: 1 });
   await expect(getVisibleText(boPage, /^Transcription stopped/)).toBeVisible();
   await expect(getButton(anaPage, 'Add hours')).toBeVisible();
   expect(mutedRequests).toEqual([]);
-  expect((await workspaceReference.get()).data()).toMatchObject({ aiCredits: 49, transcriptionSeconds: 0 });
+  expect((await usageReference.get()).data()).toMatchObject({ aiCredits: 49, transcriptionSeconds: 0 });
 
   await getButton(anaPage, 'Post').click();
   await expect(getVisibleText(anaPage, 'Notes posted to the conversation')).toBeVisible();

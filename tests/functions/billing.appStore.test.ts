@@ -2,7 +2,14 @@ import { DAY_MS } from '@domain/common/durations';
 import { createAppStoreVerifier } from '@functions/billing/appStoreVerifier';
 import { readSettings } from '@functions/settings';
 import { buildAppStoreTransaction, createTestAppStore } from '../support/appStore';
-import { connectVerifier, fixture, listPurchases, readEntitlements, readWorkspace } from '../support/billing';
+import {
+  connectVerifier,
+  fixture,
+  listPurchases,
+  readEntitlements,
+  readUsage,
+  readWorkspace,
+} from '../support/billing';
 import { getOutcome } from '../support/functions';
 
 let appStore;
@@ -51,7 +58,7 @@ test('a refund that arrives before its receipt prevents the grant', async () => 
     await notifyTransaction({ ...transaction, revocationDate: Date.now() });
     await getOutcome(client.submitReceipt(receipt));
   }
-  expect((await readWorkspace()).aiCredits).toBe(0);
+  expect((await readUsage()).aiCredits).toBe(0);
 });
 
 test('a test notification is accepted, and an unsigned one is refused', async () => {

@@ -5,7 +5,7 @@ import { DAY_MS } from '@domain/common/durations';
 import { createFakeTransaction, encodeFakeReceipt } from '@dev/billing/fakeTransactions';
 import { createGooglePlayVerifier } from '@functions/billing/googlePlayVerifier';
 import { readSettings } from '@functions/settings';
-import { connectVerifier, listPurchases, readEntitlements, readWorkspace } from '../support/billing';
+import { connectVerifier, listPurchases, readEntitlements, readUsage } from '../support/billing';
 import { getOutcome } from '../support/functions';
 import { startLoopbackServer } from '../support/loopbackServer';
 
@@ -87,10 +87,10 @@ test('a pack is granted once although its first consumption fails, and a refund 
 
   const refund = { voidedPurchaseNotification: { purchaseToken: receipt.token, productType: 2, refundType: 1 } };
   expect(await pushNotification(refund, 'incorrect')).toBe(400);
-  expect((await readWorkspace()).aiCredits).toBe(100);
+  expect((await readUsage()).aiCredits).toBe(100);
   expect(await pushNotification(refund)).toBe(200);
   await client.submitReceipt(receipt);
-  expect((await readWorkspace()).aiCredits).toBe(0);
+  expect((await readUsage()).aiCredits).toBe(0);
 });
 
 test('a subscription is acknowledged, renewed, replaced without stacking, and revoked', async () => {

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { USERS_PATH } from '@domain/auth/user';
 import { getPurchasesPath } from '@domain/billing/purchase';
+import { getUsagePath, USAGE_ID } from '@domain/billing/usage';
 import { DAY_MS } from '@domain/common/durations';
 import { getAttachmentsPath, PLAIN_FILE_METADATA } from '@domain/media/attachment';
-import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { LocalBackend } from '@dev/seed/localBackend';
 import { postFiles, uploadFileSeed } from '@dev/seed/seedAttachments';
 import { createTeam } from '@dev/seed/team';
 import { handleUserUpdate } from '@functions/auth/userTrigger';
+import { getUsageReference } from '@functions/common/usage';
 import { settleMessageAttachments } from '@functions/media/attachmentLifecycle';
 import { scheduledHandlers } from '@functions/scheduledHandlers';
 import { advanceClock, backend, getOutcome, listDocuments, readDocument } from '../support/functions';
@@ -27,9 +28,9 @@ const startUpload = (sizeBytes, caller = team.ana, key = team.general, id = rand
       thumbnailSizeBytes: 0,
     }),
   );
-const readUsedBytes = async () => (await readDocument(WORKSPACES_PATH, team.workspaceId)).storageUsedBytes;
+const readUsedBytes = async () => (await readDocument(getUsagePath(team.workspaceId), USAGE_ID)).storageUsedBytes;
 const writeUsedBytes = (storageUsedBytes) =>
-  dependencies.firestore.doc(`workspaces/${team.workspaceId}`).update({ storageUsedBytes });
+  getUsageReference(dependencies.firestore, team.workspaceId).update({ storageUsedBytes });
 const signUrl = async (caller, id, variant = 'original') =>
   (
     await backend.callFunction(caller, 'signMediaUrls', {

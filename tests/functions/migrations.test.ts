@@ -1,4 +1,4 @@
-import { isEqual, union, uniq } from 'es-toolkit';
+import { isEqual, pick, union, uniq } from 'es-toolkit';
 import { FORMAT_VERSION, MINIMUM_CLIENT_VERSION } from '@domain/common/serverStatus';
 import { runTrigger } from '@functions/common/trigger';
 import { jobDefinitions } from '@functions/jobDefinitions';
@@ -36,6 +36,9 @@ const REWRITTEN_VALUES = [
   'conversationSummaries.lastMessage',
   'threads.lastReply',
   'notifications.preview',
+  'workspaces.storageUsedBytes',
+  'workspaces.aiCredits',
+  'workspaces.transcriptionSeconds',
 ];
 
 const getCollectionId = (path) => path.split('/').at(-2);
@@ -66,6 +69,20 @@ test('every document and field of format 1 is kept, except those that a migratio
       .map((name) => `${getCollectionId(path)}.${name}`);
   });
   expect(uniq(rewrittenValues).sort()).toEqual(uniq(REWRITTEN_VALUES).sort());
+});
+
+test('usage counters keep their values, and members and channels are found by name', async () => {
+  const { projectId, firestore } = await loadMigratedFormat1();
+  const workspacePath = `workspaces/${FORMAT_1.workspaceId}`;
+  expect((await dumpDocuments(projectId))[`${workspacePath}/usage/current`]).toEqual(
+    pick(FORMAT_1.documents[workspacePath], ['storageUsedBytes', 'aiCredits', 'transcriptionSeconds']),
+  );
+  const listMatches = async (collectionId, nameKey, field) => {
+    const query = firestore.collection(`${workspacePath}/${collectionId}`).where('nameKeys', 'array-contains', nameKey);
+    return (await query.get()).docs.map((document) => document.get(field));
+  };
+  expect(await listMatches('members', 'le', 'sortName')).toEqual(['ana lee']);
+  expect(await listMatches('conversationSummaries', 'gen', 'name')).toEqual(['general']);
 });
 
 test('accounts, sessions, search and files work after the migration', async () => {

@@ -4,11 +4,11 @@ import { getCallsPath } from '@domain/calls/call';
 import { HOUR_MS } from '@domain/common/durations';
 import { getMeetingNotesPath, getNoteSectionsPath, getTranscriptSegmentsPath } from '@domain/notes/meetingNotes';
 import { getReportsPath } from '@domain/moderation/report';
-import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { joinSimulatedParticipant, removeSimulatedParticipants } from '@dev/calls/simulatedParticipants';
 import { LocalBackend } from '@dev/seed/localBackend';
 import { insertNoteSection, insertTranscript } from '@dev/seed/seedMeetingNotes';
 import { createTeam } from '@dev/seed/team';
+import { getUsageReference } from '@functions/common/usage';
 import { handleMessageWrite } from '@functions/derivedData/messageTrigger';
 import { finalizeCallNotes, handleNotesChange } from '@functions/notes/postNotes';
 import { updateNotes } from '@functions/notes/notesStore';
@@ -151,7 +151,7 @@ test('speech is found under its speaker, and the recap’s deletion erases the t
 
 test('a line and a chunk that arrive after the end of the call are posted', async () => {
   const { ana, bo } = team;
-  await firestore.collection(WORKSPACES_PATH).doc(key.workspaceId).update({ transcriptionSeconds: 60 });
+  await getUsageReference(firestore, key.workspaceId).update({ transcriptionSeconds: 60 });
   await backend.callFunction(ana, 'setTranscription', { ...key, isEnabled: true });
   await endCall();
   await writeSection(bo, 'Typed before hanging up');

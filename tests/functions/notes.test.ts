@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { getUsagePath, USAGE_ID } from '@domain/billing/usage';
 import { DomainError } from '@domain/common/errors';
 import { getMeetingNotesPath, getTranscriptSegmentsPath } from '@domain/notes/meetingNotes';
-import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { joinSimulatedParticipant, removeSimulatedParticipants } from '@dev/calls/simulatedParticipants';
 import { LocalBackend } from '@dev/seed/localBackend';
 import { seedPurchase } from '@dev/seed/seedBilling';
 import { insertNoteSection } from '@dev/seed/seedMeetingNotes';
 import { createTeam } from '@dev/seed/team';
+import { getUsageReference } from '@functions/common/usage';
 import { getOutcome, listDocuments, readDocument } from '../support/functions';
 
 let time = Date.now();
@@ -28,9 +29,8 @@ beforeEach(async () => {
 });
 afterEach(() => endCall());
 
-const setBalances = (balances) =>
-  dependencies.firestore.collection(WORKSPACES_PATH).doc(key.workspaceId).update(balances);
-const readWorkspace = () => readDocument(WORKSPACES_PATH, key.workspaceId);
+const setBalances = (balances) => getUsageReference(dependencies.firestore, key.workspaceId).update(balances);
+const readUsage = () => readDocument(getUsagePath(key.workspaceId), USAGE_ID);
 const readNotes = () => readDocument(getMeetingNotesPath(key), key.callId);
 const listSegments = () => listDocuments(getTranscriptSegmentsPath(key));
 const setTranscription = (account, isEnabled) =>
@@ -54,20 +54,20 @@ test('each second is charged once for all speakers, and transcription stops when
   await setTranscription(ana, true);
   time += 5000;
   await Promise.all([sendChunk(ana, { chunkId: 'repeated' }), sendChunk(bo)]);
-  expect((await readWorkspace()).transcriptionSeconds).toBe(5);
+  expect((await readUsage()).transcriptionSeconds).toBe(5);
 
   time += 2000;
   await sendChunk(ana, { chunkId: 'repeated' });
   await sendChunk(bo, { ageMs: 2000 });
-  expect((await readWorkspace()).transcriptionSeconds).toBe(5);
+  expect((await readUsage()).transcriptionSeconds).toBe(5);
   await sendChunk(ana);
-  expect((await readWorkspace()).transcriptionSeconds).toBe(3);
+  expect((await readUsage()).transcriptionSeconds).toBe(3);
 
   time += 5000;
   await sendChunk(ana);
   time += 5000;
   await sendChunk(bo);
-  expect((await readWorkspace()).transcriptionSeconds).toBe(0);
+  expect((await readUsage()).transcriptionSeconds).toBe(0);
   expect(await readNotes()).toMatchObject({ transcriptionStatus: 'exhausted', transcribedSeconds: 10 });
   expect(await listSegments()).toHaveLength(5);
   expect(await getOutcome(setTranscription(bo, true))).toBe('transcription-exhausted');
@@ -90,7 +90,7 @@ test('silence, a failure and a chunk outside the transcription cost nothing', as
   time += 31_000;
   await sendChunk(ana);
   expect(await listSegments()).toMatchObject([{ speakerId: ana.userId }]);
-  expect((await readWorkspace()).transcriptionSeconds).toBe(58);
+  expect((await readUsage()).transcriptionSeconds).toBe(58);
 });
 
 test('the charge follows the decoded duration, whatever the device states', async () => {
@@ -102,7 +102,7 @@ test('the charge follows the decoded duration, whatever the device states', asyn
     'invalid-request',
   );
   expect(await listSegments()).toMatchObject([{ text: 'Twelve seconds' }]);
-  expect((await readWorkspace()).transcriptionSeconds).toBe(48);
+  expect((await readUsage()).transcriptionSeconds).toBe(48);
 });
 
 test.each([
@@ -134,12 +134,12 @@ test('a summary needs Plus and a credit; a double tap charges once, and a failur
     summarizeMeeting: () => Promise.reject(new DomainError('summary-failed')),
   };
   expect(await getOutcome(requestSummary({ summarizer }))).toBe('summary-failed');
-  expect((await readWorkspace()).aiCredits).toBe(2);
+  expect((await readUsage()).aiCredits).toBe(2);
 
   const responses = await Promise.all([requestSummary(), requestSummary()]);
   expect(responses.filter(({ outcome }) => outcome === 'created')).toHaveLength(1);
   expect(await requestSummary()).toEqual({ outcome: 'unchanged' });
-  expect((await readWorkspace()).aiCredits).toBe(1);
+  expect((await readUsage()).aiCredits).toBe(1);
   expect((await readNotes()).summary).toMatchObject({
     decisions: ['Decided to ship'],
     actionItems: expect.arrayContaining(['Bo will tag it']),

@@ -54,9 +54,7 @@ test('no client writes attachments, manifests, purchases, storage figures or its
   expect(
     await listWriters(`${WORKSPACE_PATH}/purchases/p1`, { userId: 'owner' }, { productId: 'plus_yearly' }),
   ).toEqual([]);
-  expect(
-    await listWriters(WORKSPACE_PATH, { storageUsedBytes: 5 }, { storageUsedBytes: 0, storageQuotaBytes: 1e12 }),
-  ).toEqual([]);
+  expect(await listWriters(WORKSPACE_PATH, { storageQuotaBytes: 5 }, { storageQuotaBytes: 1e12 })).toEqual([]);
   expect(await listUpdaters('users/owner', { displayName: 'Owner' }, { avatarUrl: 'attachments/w1/key' })).toEqual([]);
 });
 

@@ -13,19 +13,23 @@ test('only members read a workspace and its members', async () => {
   expect(await listCollectionReaders('workspaces')).toEqual([]);
 });
 
-test('no client writes a workspace’s plan, quota, balances or settings', async () => {
+test('no client writes a workspace’s plan, quota or settings', async () => {
   const changes = {
     name: 'Other',
     plan: 'plus',
     storageQuotaBytes: 1e15,
-    storageUsedBytes: 0,
-    aiCredits: 99,
-    transcriptionSeconds: 99,
     ssoConfig: null,
     membersCanCreateChannels: true,
     channelCount: 0,
   };
   expect(await listWriters(WORKSPACE_PATH, { plan: 'free' }, changes)).toEqual([]);
+});
+
+test('members read the usage counters, and no client writes them', async () => {
+  const usagePath = `${WORKSPACE_PATH}/usage/current`;
+  const changes = { storageUsedBytes: 0, aiCredits: 99, transcriptionSeconds: 99 };
+  expect(await listWriters(usagePath, { storageUsedBytes: 5 }, changes)).toEqual([]);
+  expect(await listReaders(usagePath)).toEqual(WORKSPACE_MEMBERS);
 });
 
 test('no client writes a membership or a role', async () => {

@@ -1,5 +1,6 @@
 import { setUploadFault } from '@dev/media/uploadFaults';
 import { getStackAddress } from '@dev/stack/stackEnvironment';
+import { getUsageReference } from '@functions/common/usage';
 import { attachFiles, chooseFiles, createSparseFile, getFixturePath, sendFiles } from '../support/attachments';
 import { confirmDialog, getButton, getConversationUrl, getVisibleText, restartApp } from '../support/browser';
 import { REFUSAL_PATTERN } from '../support/fixtures';
@@ -10,7 +11,7 @@ const PHOTO_PATH = getFixturePath('photo-exif-rotated-gps.JPG');
 defineTour('uploads', async ({ backend, team, expectedErrors, openDevice, captureScreen }) => {
   const { workspaceId } = team;
   expectedErrors.push(REFUSAL_PATTERN);
-  await backend.dependencies.firestore.doc(`workspaces/${workspaceId}`).update({ storageUsedBytes: 9.6e9 });
+  await getUsageReference(backend.dependencies.firestore, workspaceId).update({ storageUsedBytes: 9.6e9 });
   const page = await openDevice(team.ana, getConversationUrl(team.general));
   await sendFiles(page, createSparseFile('Launch footage.zip', 500e6), 'All the raw clips');
   await getVisibleText(page, 'Not enough storage').waitFor();

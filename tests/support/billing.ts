@@ -2,6 +2,7 @@
 // A new workspace for each billing test of the functions. Importing this module registers its jest hooks.
 
 import { getPurchasesPath } from '@domain/billing/purchase';
+import { getUsagePath, USAGE_ID } from '@domain/billing/usage';
 import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { LocalBackend } from '@dev/seed/localBackend';
 import { loadEntitlements } from '@functions/billing/entitlements';
@@ -18,6 +19,7 @@ beforeEach(async () => {
 });
 
 export const readWorkspace = (workspaceId = fixture.workspaceId) => readDocument(WORKSPACES_PATH, workspaceId);
+export const readUsage = (workspaceId = fixture.workspaceId) => readDocument(getUsagePath(workspaceId), USAGE_ID);
 export const readEntitlements = () => loadEntitlements(backend.dependencies, fixture.workspaceId);
 export const listPurchases = () => listDocuments(getPurchasesPath(fixture.workspaceId));
 

@@ -40,11 +40,9 @@ const CACHED_VALUES = {
     plan: 'free',
     ssoConfig: null,
     storageQuotaBytes: 10e9,
-    storageUsedBytes: 0,
-    aiCredits: 0,
-    transcriptionSeconds: 0,
     membersCanCreateChannels: false,
   },
+  'w1:usage': { id: 'current', storageUsedBytes: 0, aiCredits: 0, transcriptionSeconds: 0 },
   'w1:ownMember': member,
   'w1:publicSummaries': [
     {

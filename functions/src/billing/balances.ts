@@ -6,10 +6,10 @@ import { AI_SUMMARY_CREDIT_COST } from '@domain/billing/plans';
 import type { BalanceName } from '@domain/billing/products';
 import type { Stored } from '@domain/common/documents';
 import { DomainError } from '@domain/common/errors';
-import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { getCollection, requireData } from '../common/collections';
 import { hashText } from '../common/crypto';
 import type { Dependencies } from '../common/dependencies';
+import { getUsageReference } from '../common/usage';
 import { getBalanceChargesPath, type BalanceCharge } from './billingCollections';
 import { loadEntitlements } from './entitlements';
 
@@ -45,10 +45,10 @@ async function spendBalance(
   if (!Number.isSafeInteger(requestedAmount) || requestedAmount <= 0)
     throw new RangeError(`requestedAmount ${requestedAmount} of ${balanceName} is not a positive integer`);
   const { firestore, clock } = dependencies;
-  const workspaceReference = getCollection(firestore, WORKSPACES_PATH).doc(key.workspaceId);
+  const usageReference = getUsageReference(firestore, key.workspaceId);
   const chargeReference = getChargeReference(dependencies, key);
   return firestore.runTransaction(async (transaction) => {
-    const balance = requireData(await transaction.get(workspaceReference))[balanceName];
+    const balance = requireData(await transaction.get(usageReference))[balanceName];
     const charge = (await transaction.get(chargeReference)).data();
     if (charge) return { chargedAmount: charge.amount, remainingAmount: balance };
     if (balance === 0)
@@ -58,7 +58,7 @@ async function spendBalance(
       );
     const amount = Math.min(requestedAmount, balance);
     transaction.create(chargeReference, { id: chargeReference.id, balanceName, amount, createdAt: clock.getTime() });
-    transaction.update(workspaceReference, { [balanceName]: balance - amount });
+    transaction.update(usageReference, { [balanceName]: balance - amount });
     return { chargedAmount: amount, remainingAmount: balance - amount };
   });
 }
@@ -87,7 +87,7 @@ export function reverseCharge(dependencies: Dependencies, key: ChargeKey): Promi
     const charge = (await transaction.get(chargeReference)).data();
     if (!charge) return;
     transaction.delete(chargeReference);
-    transaction.update(getCollection(firestore, WORKSPACES_PATH).doc(key.workspaceId), {
+    transaction.update(getUsageReference(firestore, key.workspaceId), {
       [charge.balanceName]: FieldValue.increment(charge.amount),
     });
   });

@@ -11,6 +11,7 @@ import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { getCollection, requireData } from '../common/collections';
 import { hashText } from '../common/crypto';
 import type { Dependencies } from '../common/dependencies';
+import { getUsageReference } from '../common/usage';
 import { PURCHASE_CLAIMS_PATH, PURCHASE_INTENTS_PATH, UNCLAIMED_REFUNDS_PATH } from './billingCollections';
 import { loadActiveSubscriptions, writeEntitlementsCopy } from './entitlements';
 import { buildPurchaseState, isNewerReport } from './purchaseState';
@@ -72,15 +73,10 @@ async function writePurchase(
     });
 
   if (product.kind === 'consumable') {
-    const reference = getCollection(firestore, WORKSPACES_PATH).doc(workspaceId);
-    const workspace = requireData(await transaction.get(reference));
+    const reference = getUsageReference(firestore, workspaceId);
+    const usage = requireData(await transaction.get(reference));
     transaction.update(reference, {
-      [product.benefit]: computeBalance(
-        workspace[product.benefit],
-        product.amount * quantity,
-        isNew,
-        refundedAt !== null,
-      ),
+      [product.benefit]: computeBalance(usage[product.benefit], product.amount * quantity, isNew, refundedAt !== null),
     });
   } else {
     const workspaceIds = [...new Set(changes.map((change) => change.workspaceId))];

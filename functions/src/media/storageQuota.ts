@@ -3,10 +3,10 @@
 
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { DomainError } from '@domain/common/errors';
-import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { loadEntitlements } from '../billing/entitlements';
-import { getCollection, requireData } from '../common/collections';
+import { requireData } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
+import { getUsageReference } from '../common/usage';
 
 /** Throws `storage-quota-exceeded`. The quota is computed here, so an expired subscription takes effect at once. */
 export async function reserveStorage(
@@ -15,12 +15,12 @@ export async function reserveStorage(
   workspaceId: string,
   sizeBytes: number,
 ): Promise<void> {
-  const reference = getCollection(dependencies.firestore, WORKSPACES_PATH).doc(workspaceId);
-  const [workspace, { storageQuotaBytes }] = await Promise.all([
+  const reference = getUsageReference(dependencies.firestore, workspaceId);
+  const [usage, { storageQuotaBytes }] = await Promise.all([
     transaction.get(reference),
     loadEntitlements(dependencies, workspaceId, transaction),
   ]);
-  const storageUsedBytes = requireData(workspace).storageUsedBytes + sizeBytes;
+  const storageUsedBytes = requireData(usage).storageUsedBytes + sizeBytes;
   if (storageUsedBytes > storageQuotaBytes) {
     throw new DomainError(
       'storage-quota-exceeded',
@@ -36,7 +36,7 @@ export function releaseStorage(
   workspaceId: string,
   sizeBytes: number,
 ): void {
-  transaction.update(getCollection(firestore, WORKSPACES_PATH).doc(workspaceId), {
+  transaction.update(getUsageReference(firestore, workspaceId), {
     storageUsedBytes: FieldValue.increment(-sizeBytes),
   });
 }

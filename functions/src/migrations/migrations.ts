@@ -7,6 +7,7 @@ import { convertFormat1Messages } from './convertFormat1Messages';
 import { TEXT_COPY_MIGRATIONS } from './convertMentions';
 import { PREVIEW_KIND_MIGRATIONS } from './convertMessageKinds';
 import { convertPurgeJobs } from './convertPurgeJobs';
+import { moveUsageCounters } from './moveUsageCounters';
 import { signInMigrations } from './signInMigrations';
 import type { Migration } from './migration';
 import { addNoteLineIds, splitNotesCards } from './notesMigrations';
@@ -21,6 +22,7 @@ export const MIGRATIONS: Migration[] = [
   addNoteLineIds,
   splitNotesCards,
   ...NAME_INDEX_MIGRATIONS,
+  moveUsageCounters,
 ];
 
 export const LAST_MIGRATION_NUMBER = MIGRATIONS.length;

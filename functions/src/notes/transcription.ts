@@ -15,13 +15,13 @@ import {
   type TranscriptSegment,
 } from '@domain/notes/meetingNotes';
 import { MAX_CHUNK_AGE_MS, MAX_CHUNK_DURATION_MS } from '@domain/notes/notesCallables';
-import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { spendTranscriptionSeconds, type ChargeResult } from '../billing/balances';
 import { getCallReference } from '../calls/callAccess';
 import type { CallableHandler } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { consumeRateLimit } from '../common/rateLimit';
+import { getUsageReference } from '../common/usage';
 import { loadJoinedCall, loadNotes, updateNotes } from './notesStore';
 import { handleNotesChange } from './postNotes';
 
@@ -45,8 +45,8 @@ export const setTranscription: CallableHandler<'setTranscription'> = async ({ is
     throw new DomainError('call-participant-required', `userId ${caller.userId} has left callId ${key.callId}`);
   if (isEnabled) {
     transcriber.assertConfigured();
-    const workspace = requireData(await getCollection(firestore, WORKSPACES_PATH).doc(key.workspaceId).get());
-    if (workspace.transcriptionSeconds === 0) throw new DomainError('transcription-exhausted');
+    const usage = requireData(await getUsageReference(firestore, key.workspaceId).get());
+    if (usage.transcriptionSeconds === 0) throw new DomainError('transcription-exhausted');
   }
   await updateNotes(firestore, key, ({ transcriptionStatus }) => {
     if (isEnabled === (transcriptionStatus === 'on')) return null;

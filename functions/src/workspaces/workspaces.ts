@@ -2,6 +2,7 @@
 // Creates a workspace with its #general channel, and changes its settings.
 
 import { USERS_PATH } from '@domain/auth/user';
+import { USAGE_ID } from '@domain/billing/usage';
 import { GENERAL_CHANNEL_ID } from '@domain/conversations/conversation';
 import { FREE_STORAGE_QUOTA_BYTES, WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { assertAccountAccess } from '../access/callableInvoker';
@@ -9,6 +10,7 @@ import { getMemberReference } from '../access/members';
 import { rebuildSessionGrants } from '../auth/sessions';
 import type { CallableHandler } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
+import { getUsageReference } from '../common/usage';
 import { insertConversation } from '../conversations/conversationStore';
 import { writeMembership } from './membership';
 
@@ -26,12 +28,15 @@ export const createWorkspace: CallableHandler<'createWorkspace'> = async ({ name
       ssoConfig: null,
       plan: 'free',
       storageQuotaBytes: FREE_STORAGE_QUOTA_BYTES,
-      storageUsedBytes: 0,
-      aiCredits: 0,
-      transcriptionSeconds: 0,
       membersCanCreateChannels: false,
       channelCount: 1,
       createdAt: clock.getTime(),
+    });
+    transaction.create(getUsageReference(firestore, workspaceId), {
+      id: USAGE_ID,
+      storageUsedBytes: 0,
+      aiCredits: 0,
+      transcriptionSeconds: 0,
     });
     writeMembership(context, transaction, user, { workspaceId, role: 'admin' });
     insertConversation(context, transaction, {

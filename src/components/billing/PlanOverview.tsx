@@ -9,6 +9,7 @@ import { isActiveSubscription } from '@domain/billing/computeEntitlements';
 import { PRODUCTS, type BalanceName } from '@domain/billing/products';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useEntitlements, useLatestExpiryTime } from '@/hooks/billing/useEntitlements';
+import { useUsage } from '@/hooks/billing/useUsage';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { createSubscriptionsSource } from '@/services/billing/billingSources';
 import { spacing } from '@/theme/tokens';
@@ -39,7 +40,8 @@ export function PlanOverview(): ReactElement {
   const { t } = useTranslation();
   const { id: workspaceId, name } = useWorkspace();
   const { membersById } = useMemberDirectory();
-  const { plan, aiCredits, transcriptionSeconds } = useEntitlements();
+  const { plan } = useEntitlements();
+  const usage = useUsage().data;
   const subscriptions = useLiveQuery(createSubscriptionsSource(workspaceId)).data;
   const time = useLatestExpiryTime(subscriptions);
   const [plusSubscriptions, addOns] = partition(
@@ -62,8 +64,11 @@ export function PlanOverview(): ReactElement {
       ))}
       <SectionHeader title={t('billing.balancesTitle')} />
       <View style={styles.balances}>
-        <BalanceCard name="aiCredits" value={aiCredits.toLocaleString()} />
-        <BalanceCard name="transcriptionSeconds" value={formatTranscriptionTime(transcriptionSeconds)} />
+        <BalanceCard name="aiCredits" value={usage ? usage.aiCredits.toLocaleString() : '…'} />
+        <BalanceCard
+          name="transcriptionSeconds"
+          value={usage ? formatTranscriptionTime(usage.transcriptionSeconds) : '…'}
+        />
       </View>
     </>
   );

@@ -6,9 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatFileSize } from '@domain/media/formatMedia';
 import { useEntitlements } from '@/hooks/billing/useEntitlements';
+import { useUsage } from '@/hooks/billing/useUsage';
 import { spacing } from '@/theme/tokens';
 import { GlassCard } from '../ui/GlassCard';
 import { MeterBar } from '../ui/MeterBar';
+import { PendingState } from '../ui/StateViews';
 import { ThemedText } from '../ui/ThemedText';
 
 const ALMOST_FULL_FRACTION = 0.9;
@@ -20,7 +22,10 @@ function getStorageLevel(usedFraction: number): 'normal' | 'almostFull' | 'full'
 
 export function StorageMeter(): ReactElement {
   const { t } = useTranslation();
-  const { storageUsedBytes, storageQuotaBytes } = useEntitlements();
+  const { storageQuotaBytes } = useEntitlements();
+  const { data: usage, error } = useUsage();
+  if (!usage) return <PendingState error={error} />;
+  const { storageUsedBytes } = usage;
   const usedFraction = storageUsedBytes / storageQuotaBytes;
   const level = getStorageLevel(usedFraction);
   return (

@@ -11,6 +11,7 @@ import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useEntitlements } from '@/hooks/billing/useEntitlements';
 import { useOpenPlans } from '@/hooks/billing/useUpgradePrompt';
+import { useUsage } from '@/hooks/billing/useUsage';
 import { useAction } from '@/hooks/common/useAction';
 import { callFunction } from '@/services/common/requests';
 import { spacing } from '@/theme/tokens';
@@ -20,7 +21,8 @@ import { ThemedText } from '../ui/ThemedText';
 export function NotesActions({ callKey, isPosted }: { callKey: CallKey; isPosted: boolean }): ReactElement {
   const { t } = useTranslation();
   const { firebase, noteDrafts } = useSession();
-  const { hasAiSummaries, aiCredits } = useEntitlements();
+  const { hasAiSummaries } = useEntitlements();
+  const aiCredits = useUsage().data?.aiCredits;
   const openPlans = useOpenPlans();
   const summarizing = useAction(async () => {
     await noteDrafts.flushDraft(callKey.callId);
@@ -35,7 +37,7 @@ export function NotesActions({ callKey, isPosted }: { callKey: CallKey; isPosted
 
   const requestSummary = (): void => {
     if (!hasAiSummaries) openPlans('aiSummaries', summarizing.mutate);
-    else if (aiCredits < AI_SUMMARY_CREDIT_COST) openPlans('aiCredits', summarizing.mutate);
+    else if (aiCredits !== undefined && aiCredits < AI_SUMMARY_CREDIT_COST) openPlans('aiCredits', summarizing.mutate);
     else summarizing.mutate();
   };
   return (
@@ -62,7 +64,7 @@ export function NotesActions({ callKey, isPosted }: { callKey: CallKey; isPosted
       <ThemedText variant="caption" tone="secondaryText" style={styles.hint}>
         {t(hasAiSummaries ? 'notes.summaryCost' : 'notes.summaryNeedsPlus', {
           cost: AI_SUMMARY_CREDIT_COST,
-          balance: aiCredits,
+          balance: aiCredits ?? '…',
         })}
       </ThemedText>
     </View>

@@ -7,8 +7,9 @@ import { useStore } from 'zustand';
 import type { CallKey } from '@domain/calls/call';
 import type { MeetingNotes } from '@domain/notes/meetingNotes';
 import { speechCaptureStore } from '@/context/speechCaptureStore';
-import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useOpenPlans, useUpgradePrompt } from '@/hooks/billing/useUpgradePrompt';
+import { useUsage } from '@/hooks/billing/useUsage';
 import { useCallable } from '@/hooks/common/useAction';
 import { formatError } from '@/utils/formatError';
 import { formatFirstName } from '@/utils/formatNames';
@@ -19,7 +20,7 @@ import { SwitchRow } from '../ui/SwitchRow';
 
 export function TranscriptionControls({ callKey, notes }: { callKey: CallKey; notes: MeetingNotes }): ReactElement {
   const { t } = useTranslation();
-  const { transcriptionSeconds } = useWorkspace();
+  const transcriptionSeconds = useUsage().data?.transcriptionSeconds;
   const starter = useMemberDirectory().membersById.get(notes.transcriptionStarterId ?? '');
   const captureError = useStore(speechCaptureStore, ({ error }) => error);
   const openPlans = useOpenPlans();
@@ -39,7 +40,7 @@ export function TranscriptionControls({ callKey, notes }: { callKey: CallKey; no
         title={t('notes.transcribe')}
         description={t(isOn ? 'notes.transcribeOn' : 'notes.transcribeOff', {
           name: formatFirstName(starter),
-          time: formatTranscriptionTime(transcriptionSeconds),
+          time: transcriptionSeconds === undefined ? '…' : formatTranscriptionTime(transcriptionSeconds),
         })}
         value={change.isPending ? change.variables.isEnabled : isOn}
         isDisabled={change.isPending}

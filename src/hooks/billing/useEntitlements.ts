@@ -1,10 +1,9 @@
 // ─── useEntitlements ─────────────────────────────────────────────────────────
-// The workspace's current entitlements and balances. The component renders again when a subscription expires.
+// The workspace's current entitlements. The component renders again when a subscription expires.
 
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
-import { computeEntitlements } from '@domain/billing/computeEntitlements';
+import { computeEntitlements, type Entitlements } from '@domain/billing/computeEntitlements';
 import type { PurchaseTerm } from '@domain/billing/products';
-import type { WorkspaceAllowance } from '@domain/billing/upgradeReasons';
 import { MINUTE_MS } from '@domain/common/durations';
 import { useWorkspace } from '@/context/WorkspaceContext';
 
@@ -31,16 +30,11 @@ export function useLatestExpiryTime(terms: PurchaseTerm[] | undefined): number {
   );
 }
 
-export function useEntitlements(): WorkspaceAllowance {
-  const { subscriptionTerms, aiCredits, transcriptionSeconds, storageUsedBytes } = useWorkspace();
+export function useEntitlements(): Entitlements {
+  const { subscriptionTerms } = useWorkspace();
   const latestExpiryTime = useLatestExpiryTime(subscriptionTerms);
   return useMemo(
-    () => ({
-      ...computeEntitlements(subscriptionTerms ?? [], latestExpiryTime),
-      aiCredits,
-      transcriptionSeconds,
-      storageUsedBytes,
-    }),
-    [aiCredits, latestExpiryTime, storageUsedBytes, subscriptionTerms, transcriptionSeconds],
+    () => computeEntitlements(subscriptionTerms ?? [], latestExpiryTime),
+    [latestExpiryTime, subscriptionTerms],
   );
 }

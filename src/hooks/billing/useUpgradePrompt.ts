@@ -14,9 +14,9 @@ type UpgradeHandler = (reason: UpgradeReason, resumeAction?: () => void) => void
 
 export function useOpenPlans(): UpgradeHandler {
   const navigation = useRootNavigation();
-  const initialAllowance = useEntitlements();
+  const initialEntitlements = useEntitlements();
   return useStableCallback((reason: UpgradeReason, resumeAction?: () => void) => {
-    upgradeRequestStore.setState({ request: { reason, initialAllowance, resumeAction } });
+    upgradeRequestStore.setState({ request: { reason, initialEntitlements, resumeAction } });
     navigation.navigate('Plans');
   });
 }

@@ -8,6 +8,7 @@ import { isLimitLifted, type UpgradeReason } from '@domain/billing/upgradeReason
 import { upgradeRequestStore } from '@/context/upgradeRequestStore';
 import { useRootNavigation } from '../common/useRootNavigation';
 import { useEntitlements } from './useEntitlements';
+import { useUsage } from './useUsage';
 
 function clearUpgradeRequest(): void {
   upgradeRequestStore.setState({ request: null });
@@ -17,14 +18,16 @@ function clearUpgradeRequest(): void {
 export function useUpgradeReturn(): UpgradeReason | undefined {
   const navigation = useRootNavigation();
   const isFocused = useIsFocused();
-  const allowance = useEntitlements();
+  const entitlements = useEntitlements();
+  const { data: usage, isSynchronized } = useUsage();
   const { request } = useStore(upgradeRequestStore);
   useEffect(() => {
-    if (!request || !isFocused || !isLimitLifted(request.reason, request.initialAllowance, allowance)) return;
+    if (!request || !isFocused || !usage || !isSynchronized) return;
+    if (!isLimitLifted(request.reason, request.initialEntitlements, { ...entitlements, ...usage })) return;
     clearUpgradeRequest();
     navigation.goBack();
     request.resumeAction?.();
-  }, [allowance, isFocused, navigation, request]);
+  }, [entitlements, isFocused, isSynchronized, navigation, request, usage]);
   useEffect(() => clearUpgradeRequest, []);
   return request?.reason;
 }
