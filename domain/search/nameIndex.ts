@@ -8,7 +8,7 @@ import { isUnspacedToken, tokenizeText } from './tokens';
 const MAX_KEY_LENGTH = 10;
 const MAX_UNSPACED_KEY_LENGTH = 2;
 /** Every indexed document has this key. */
-const EMPTY_FILTER_KEY = '';
+export const EMPTY_FILTER_KEY = '';
 
 export interface MemberNameIndex {
   nameKeys: string[];
@@ -38,9 +38,11 @@ export function buildNameKeys(name: string): string[] {
   return uniq([EMPTY_FILTER_KEY, ...tokenizeText(name).flatMap(listTokenKeys)]);
 }
 
-/** The key that every name with a word that starts with each word of `filter` has. */
-export function getFilterKey(filter: string): string {
-  return getTokenKey(maxBy(tokenizeText(removeEmailDomain(filter)), ({ length }) => length) ?? EMPTY_FILTER_KEY);
+/** A key of every name in which each word of `filter` starts a word. Null for a filter of punctuation only. */
+export function getFilterKey(filter: string): string | null {
+  const longestToken = maxBy(tokenizeText(removeEmailDomain(filter)), ({ length }) => length);
+  if (longestToken !== undefined) return getTokenKey(longestToken);
+  return /^\s*[#@]?\s*$/.test(filter) ? EMPTY_FILTER_KEY : null;
 }
 
 /** The key of the members whose name starts with the same word as `text`, which is the text after an `@`. */

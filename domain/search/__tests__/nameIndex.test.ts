@@ -14,6 +14,10 @@ test.each([
   expect(nameKeys).toContain(getFilterKey(filter));
 });
 
+test('a filter of punctuation has no key, so it does not read every name', () => {
+  expect(getFilterKey('?!')).toBeNull();
+});
+
 test('an email domain is not indexed', () => {
   expect(buildMemberNameIndex({ displayName: 'Ana', email: 'ana@example.test' }).nameKeys).not.toContain('example');
 });

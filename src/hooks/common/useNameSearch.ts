@@ -1,7 +1,7 @@
 // ─── useNameSearch ───────────────────────────────────────────────────────────
 // Pages through the documents that have one key of the name index, until enough of them match.
 
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { SECOND_MS } from '@domain/common/durations';
 import { getFilterKey } from '@domain/search/nameIndex';
@@ -21,14 +21,19 @@ export interface NameSearchState {
   retrySearch: () => void;
 }
 
-interface NameSearchOptions<Item> {
+export interface NameSearchLimits {
+  /** Pages are read without `loadMore` until this many items match. */
+  minMatchCount?: number;
+  /** Ends that reading early. */
+  maxPageCount?: number;
+}
+
+interface NameSearchOptions<Item> extends NameSearchLimits {
   queryKey: readonly unknown[];
   /** Null reads nothing. */
   filter: string | null;
   fetchPage: (nameKey: string, pageSize: number, after: Item | null) => Promise<Item[]>;
   isMatch: (item: Item) => boolean;
-  /** Pages are read without `loadMore` until this many items match. */
-  minMatchCount?: number;
 }
 
 export function useNameSearch<Item>({
@@ -37,6 +42,7 @@ export function useNameSearch<Item>({
   fetchPage,
   isMatch,
   minMatchCount = FIRST_PAGE_SIZE / 2,
+  maxPageCount = Infinity,
 }: NameSearchOptions<Item>): NameSearchState & { items: Item[] } {
   const isOnline = useIsOnline();
   const typedKey = filter === null ? null : getFilterKey(filter);
@@ -47,27 +53,30 @@ export function useNameSearch<Item>({
   }, [typedKey]);
 
   const isEnabled = isOnline && typedKey !== null;
-  const { data, error, isFetching, isPending, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: [...queryKey, nameKey],
-    queryFn: ({ pageParam }) => fetchPage(nameKey ?? '', pageParam.pageSize, pageParam.after),
-    initialPageParam: { pageSize: FIRST_PAGE_SIZE, after: null as Item | null },
-    getNextPageParam: (page, _pages, { pageSize }) =>
-      page.length < pageSize ? null : { pageSize: Math.min(pageSize * 2, MAX_PAGE_SIZE), after: page.at(-1) ?? null },
-    enabled: isEnabled && nameKey === typedKey,
-    // A stale result would be read again with all of its pages, so it is dropped instead.
-    staleTime: Infinity,
-    gcTime: STALE_TIME_MS,
-  });
+  const { data, error, isFetching, isPending, isPlaceholderData, hasNextPage, fetchNextPage, refetch } =
+    useInfiniteQuery({
+      queryKey: [...queryKey, nameKey],
+      queryFn: ({ pageParam }) => fetchPage(nameKey ?? '', pageParam.pageSize, pageParam.after),
+      initialPageParam: { pageSize: FIRST_PAGE_SIZE, after: null as Item | null },
+      getNextPageParam: (page, _pages, { pageSize }) =>
+        page.length < pageSize ? null : { pageSize: Math.min(pageSize * 2, MAX_PAGE_SIZE), after: page.at(-1) ?? null },
+      enabled: isEnabled && nameKey === typedKey,
+      placeholderData: keepPreviousData,
+      // A stale result would be read again with all of its pages, so it is dropped instead.
+      staleTime: Infinity,
+      gcTime: STALE_TIME_MS,
+    });
   const items = useMemo(() => data?.pages.flat() ?? [], [data]);
-  const canLoadMore = isEnabled && nameKey === typedKey && hasNextPage && !isFetching;
-  const needsMore = hasNextPage && items.filter(isMatch).length < minMatchCount;
+  const canLoadMore = isEnabled && nameKey === typedKey && hasNextPage && !isFetching && !isPlaceholderData;
+  const needsMore =
+    hasNextPage && (data?.pages.length ?? 0) < maxPageCount && items.filter(isMatch).length < minMatchCount;
   useEffect(() => {
     if (needsMore && canLoadMore && !error) void fetchNextPage();
   }, [canLoadMore, error, fetchNextPage, items, needsMore]);
 
   return {
     items,
-    isSearching: isEnabled && (nameKey !== typedKey || (!error && (isPending || needsMore))),
+    isSearching: isEnabled && (nameKey !== typedKey || (!error && (isPending || isPlaceholderData || needsMore))),
     hasMore: isEnabled && hasNextPage,
     error,
     loadMore: () => void (canLoadMore && fetchNextPage()),

@@ -16,6 +16,7 @@ import type { ComposerKeyHandlers } from './useComposerKeys';
 import type { Caret } from './useCaret';
 
 const MAX_SUGGESTION_COUNT = 20;
+const SEARCH_LIMITS = { minMatchCount: 1, maxPageCount: 3 };
 
 export interface MentionSuggestion extends MentionTarget {
   description: string;
@@ -40,11 +41,11 @@ function useMentionTargets(
   const listId = useId();
   const { currentMember } = useMemberDirectory();
   // The text after a name still counts as its prefix, so only the first word selects what is read.
-  const filter = namePrefix?.split(/\s/, 1)[0] ?? null;
+  const filter = namePrefix === '' ? '' : (namePrefix?.match(/^\S+/)?.[0] ?? null);
   const isListed = (member: Member): boolean => filterMentionTargets([member], namePrefix ?? '').length > 0;
-  const { members } = useMemberSearch(filter, { isListed, minMatchCount: 1 });
+  const { members } = useMemberSearch(filter, { isListed, ...SEARCH_LIMITS });
   // Loads a private conversation's people, who may be beyond the first page of the search.
-  useMemberSearch(isPublic ? null : filter, { userIds: memberIds, isListed, minMatchCount: 1 });
+  useMemberSearch(isPublic ? null : filter, { userIds: memberIds, isListed, ...SEARCH_LIMITS });
   if (namePrefix === null) return [];
   const targets = members.map((member) => {
     const { userId, displayName, email } = member;

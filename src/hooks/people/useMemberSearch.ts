@@ -9,9 +9,8 @@ import { matchesNameFilter } from '@domain/common/text';
 import { GENERAL_CHANNEL_ID } from '@domain/conversations/conversation';
 import { getSortName } from '@domain/search/nameIndex';
 import type { Member } from '@domain/workspaces/workspace';
-import { useMemberStore, useWorkspace } from '@/context/WorkspaceContext';
-import { useNameSearch, type NameSearchState } from '../common/useNameSearch';
-import { useConversation } from '../conversations/useConversation';
+import { useConversationListStore, useMemberStore, useWorkspace } from '@/context/WorkspaceContext';
+import { useNameSearch, type NameSearchLimits, type NameSearchState } from '../common/useNameSearch';
 
 /** A longer list of ids is searched through the name index, in which at least 1 member in 25 is then on it. */
 const MAX_LOADED_ID_COUNT = 200;
@@ -33,7 +32,7 @@ interface MemberSearch extends NameSearchState {
 /** A null `filter` reads and returns nothing. */
 export function useMemberSearch(
   filter: string | null,
-  { userIds, isListed, includesRemoved = false, minMatchCount }: MemberScope & { minMatchCount?: number } = {},
+  { userIds, isListed, includesRemoved = false, ...limits }: MemberScope & NameSearchLimits = {},
 ): MemberSearch {
   const store = useMemberStore();
   const workspaceId = useWorkspace().id;
@@ -53,11 +52,12 @@ export function useMemberSearch(
     gcTime: 0,
   });
   const { items, ...search } = useNameSearch<Member>({
-    queryKey: [workspaceId, 'memberSearch', statuses],
+    // An arrival or a departure outdates the pages.
+    queryKey: [workspaceId, 'memberSearch', statuses, useActiveMemberCount()],
     filter: loadedIds ? null : filter,
     fetchPage: (nameKey, pageSize, after) => store.searchMembers({ nameKey, statuses, pageSize, after }),
     isMatch,
-    minMatchCount,
+    ...limits,
   });
 
   const version = useStore(store.state, (state) => (filter === null ? null : state.version));
@@ -97,5 +97,8 @@ export function useHasOtherAdmin(userId: string): boolean | undefined {
 
 /** Every active member belongs to #general. */
 export function useActiveMemberCount(): number {
-  return useConversation(GENERAL_CHANNEL_ID)?.memberCount ?? 0;
+  return useStore(
+    useConversationListStore(),
+    ({ conversations }) => conversations.find(({ id }) => id === GENERAL_CHANNEL_ID)?.memberCount ?? 0,
+  );
 }

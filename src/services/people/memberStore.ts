@@ -6,7 +6,7 @@ import pTimeout from 'p-timeout';
 import { createStore } from 'zustand/vanilla';
 import { SECOND_MS } from '@domain/common/durations';
 import { CHANNEL_MENTION_NAME, isMentionStart, MAX_MENTION_COUNT } from '@domain/messages/mentions';
-import { getFilterKey, getFirstWordKey } from '@domain/search/nameIndex';
+import { EMPTY_FILTER_KEY, getFirstWordKey } from '@domain/search/nameIndex';
 import type { Member } from '@domain/workspaces/workspace';
 import type { MembersById } from '@/utils/formatNames';
 import { CURSOR_OVERLAP_MS, getRestartDelay, MAX_IN_FILTER_SIZE, type Unsubscribe } from '../common/collections';
@@ -151,7 +151,7 @@ export class MemberStore {
     this.state.setState(({ version }) => ({ isRestored: true, version: version + 1 }));
     this.resumeRequests();
     if (cachedEntries) return;
-    const request = { nameKey: getFilterKey(''), pageSize: PRELOADED_MEMBER_COUNT, after: null };
+    const request = { nameKey: EMPTY_FILTER_KEY, pageSize: PRELOADED_MEMBER_COUNT, after: null };
     await this.searchMembers({ ...request, statuses: ['active'] }).catch(noop);
   }
 
