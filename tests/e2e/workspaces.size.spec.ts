@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import { buildMemberNameIndex } from '@domain/search/nameIndex';
 import { getMembersPath } from '@domain/workspaces/workspace';
+import { insertConversation } from '@functions/conversations/conversationStore';
 import { recordFirestoreTraffic } from '../../bench/firestoreTraffic';
 import {
   getButton,
@@ -30,7 +31,22 @@ test('people and unjoined channels are read on demand, and what was seen starts 
     batch.set(members.doc(profile.userId), { ...template, ...profile, ...buildMemberNameIndex(profile) });
   }
   await batch.commit();
-  const unjoined = await backend.createChannel(workspaceId, 'garden-club', bo);
+  const unjoined = await backend.createChannel(workspaceId, 'garden-club', ana, [bo]);
+  await backend.callFunction(ana, 'leaveChannel', unjoined);
+  // More channels than the rules may read documents for one request.
+  await firestore.runTransaction(async (transaction) => {
+    const channel = {
+      workspaceId,
+      type: 'channel',
+      topic: '',
+      isPublic: true,
+      creatorId: ana.userId,
+      memberIds: [ana.userId],
+    };
+    for (const id of range(25).map((index) => `team-${index}`))
+      insertConversation(backend.dependencies, transaction, { ...channel, id, name: id });
+  });
+  await backend.insertMessage(general, { authorId: ana.userId, text: 'Welcome' });
   const page = await openDevice(ana);
   await getConversationRow(page, 'general').waitFor();
   await page.addInitScript(recordFirestoreTraffic);

@@ -19,8 +19,6 @@ import type { FirebaseClient } from '@/config/firebaseClient';
  * which can wait 20 seconds for a lock, so a write can become visible after a later-stamped one.
  */
 export const CURSOR_OVERLAP_MS = 30 * SECOND_MS;
-/** Firestore's limit on the values of an `in` filter. */
-export const MAX_IN_FILTER_SIZE = 30;
 const MAX_RESTART_DELAY_MS = 60 * SECOND_MS;
 
 export interface Observer<Data> {

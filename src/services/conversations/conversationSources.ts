@@ -1,17 +1,9 @@
 // ─── conversationSources ─────────────────────────────────────────────────────
 // Live data of conversations: their summaries, and the user's memberships.
 
-import { chunk, difference, noop, omit, partition } from 'es-toolkit';
-import {
-  documentId,
-  getDocsFromServer,
-  limit,
-  orderBy,
-  query,
-  startAfter,
-  where,
-  type Query,
-} from 'firebase/firestore';
+import { compact, difference, isEqual, noop, omit } from 'es-toolkit';
+import { getDocsFromServer, limit, orderBy, query, startAfter, where } from 'firebase/firestore';
+import type { Identified } from '@domain/common/documents';
 import { idSchema } from '@domain/common/validation';
 import {
   compareByRecency,
@@ -27,7 +19,6 @@ import type { FirebaseClient } from '@/config/firebaseClient';
 import {
   getCollection,
   getDocumentReference,
-  MAX_IN_FILTER_SIZE,
   subscribeToDocument,
   subscribeToQuery,
   type Observer,
@@ -41,9 +32,8 @@ import { runRequest } from '../common/requests';
 const MAX_CACHED_SUMMARY_COUNT = 500;
 
 interface SummaryListener {
-  conversationIds: string[];
   /** Undefined until the server has answered. */
-  summaries?: ConversationSummary[];
+  summary?: ConversationSummary | null;
   unsubscribe: Unsubscribe;
 }
 
@@ -51,24 +41,19 @@ function selectRecentSummaries(summaries: ConversationSummary[]): ConversationSu
   return [...summaries].sort(compareByRecency).slice(0, MAX_CACHED_SUMMARY_COUNT);
 }
 
-/** The rules allow a query only if it has this filter, or one on `memberIds`. */
-function queryPublicSummaries(firebase: FirebaseClient, workspaceId: string): Query<ConversationSummary> {
-  return query(getCollection(firebase, getSummariesPath(workspaceId)), where('isPublic', '==', true));
-}
-
-function subscribeToPublicSummaries(
+/**
+ * Emits null unless the conversation is a public channel. A query on several document ids cannot replace these
+ * listeners: the rules run for each of its documents, and exceed their limit of reads for one request.
+ */
+function subscribeToPublicSummary(
   firebase: FirebaseClient,
-  workspaceId: string,
-  conversationIds: string[],
-  { onData, onError }: Observer<ConversationSummary[]>,
+  { workspaceId, conversationId }: ConversationKey,
+  { onData, onError }: Observer<ConversationSummary | null>,
 ): Unsubscribe {
-  return subscribeToQuery(
-    query(queryPublicSummaries(firebase, workspaceId), where(documentId(), 'in', conversationIds)),
-    {
-      onData: (summaries) => onData(summaries.map((summary) => omit(summary, ['nameKeys']))),
-      onError,
-    },
-  );
+  return subscribeToDocument(getDocumentReference(firebase, getSummariesPath(workspaceId), conversationId), {
+    onData: (summary) => onData(summary?.isPublic ? omit(summary, ['nameKeys']) : null),
+    onError: (error) => (normalizeError(error).code === 'access-denied' ? onData(null) : onError(error)),
+  });
 }
 
 /** Follows the user's memberships, and listens to no other channel. */
@@ -81,46 +66,55 @@ export function createJoinedPublicSummariesSource(
     isPersistent: true,
     selectCachedData: selectRecentSummaries,
     subscribe: (firebase, { onData, onError }) => {
-      let listeners: SummaryListener[] = [];
+      const listeners = new Map<string, SummaryListener>();
+      const listedIds: { joined?: string[]; private?: string[] } = {};
       const emitSummaries = (): void => {
-        if (listeners.every(({ summaries }) => summaries)) onData(listeners.flatMap(({ summaries = [] }) => summaries));
+        const summaries = [...listeners.values()].map(({ summary }) => summary);
+        if (!summaries.includes(undefined)) onData(compact(summaries));
       };
-      const openListener = (conversationIds: string[]): SummaryListener => {
+      const openListener = (conversationId: string): void => {
         const listener: SummaryListener = {
-          conversationIds,
-          unsubscribe: subscribeToPublicSummaries(firebase, workspaceId, conversationIds, {
-            onData: (summaries) => {
-              listener.summaries = summaries;
-              emitSummaries();
+          unsubscribe: subscribeToPublicSummary(
+            firebase,
+            { workspaceId, conversationId },
+            {
+              onData: (summary) => {
+                listener.summary = summary;
+                emitSummaries();
+              },
+              onError,
             },
-            onError,
-          }),
+          ),
         };
-        return listener;
+        listeners.set(conversationId, listener);
       };
-      const followMemberships = (memberships: ConversationMembership[]): void => {
-        const joinedIds = memberships.map(({ id }) => id);
-        const [keptListeners, outdatedListeners] = partition(
-          listeners,
-          ({ conversationIds }) => difference(conversationIds, joinedIds).length === 0,
-        );
-        const addedIds = difference(
-          joinedIds,
-          keptListeners.flatMap(({ conversationIds }) => conversationIds),
-        );
-        listeners = [...keptListeners, ...chunk(addedIds, MAX_IN_FILTER_SIZE).map(openListener)];
-        for (const { unsubscribe } of outdatedListeners) unsubscribe();
-        emitSummaries();
-      };
-      // The SDK serves equal queries from one listener, so the memberships are read once.
-      const unsubscribeFromMemberships = createConversationMembershipsSource(workspaceId, userId).subscribe(
-        firebase,
-        { onData: followMemberships, onError },
-        undefined,
-      );
+      const createObserver = (listName: keyof typeof listedIds): Observer<Identified[]> => ({
+        onData: (documents) => {
+          const previousIds = listedIds[listName];
+          listedIds[listName] = documents.map(({ id }) => id);
+          if (!listedIds.joined || !listedIds.private || isEqual(previousIds, listedIds[listName])) return;
+          const publicIds = difference(listedIds.joined, listedIds.private);
+          for (const conversationId of difference([...listeners.keys()], publicIds)) {
+            listeners.get(conversationId)?.unsubscribe();
+            listeners.delete(conversationId);
+          }
+          for (const conversationId of difference(publicIds, [...listeners.keys()])) openListener(conversationId);
+          emitSummaries();
+        },
+        onError,
+      });
+      // The SDK serves equal queries from one listener, so these two are not read twice.
+      const unsubscribers = [
+        createConversationMembershipsSource(workspaceId, userId).subscribe(
+          firebase,
+          createObserver('joined'),
+          undefined,
+        ),
+        createPrivateSummariesSource(workspaceId, userId).subscribe(firebase, createObserver('private'), undefined),
+      ];
       return () => {
-        unsubscribeFromMemberships();
-        for (const { unsubscribe } of listeners) unsubscribe();
+        for (const unsubscribe of unsubscribers) unsubscribe();
+        for (const { unsubscribe } of listeners.values()) unsubscribe();
       };
     },
   };
@@ -154,13 +148,17 @@ export function createPublicSummarySource(
         onData(null);
         return noop;
       }
-      const unsubscribe = subscribeToPublicSummaries(firebase, workspaceId, [conversationId], {
-        onData: ([summary = null]) => {
-          if (!isLive) unsubscribe();
-          onData(summary);
+      const unsubscribe = subscribeToPublicSummary(
+        firebase,
+        { workspaceId, conversationId },
+        {
+          onData: (summary) => {
+            if (!isLive) unsubscribe();
+            onData(summary);
+          },
+          onError,
         },
-        onError: (error) => (normalizeError(error).code === 'access-denied' ? onData(null) : onError(error)),
-      });
+      );
       return unsubscribe;
     },
   };
@@ -175,7 +173,8 @@ export async function searchPublicChannels(
   after: ConversationSummary | null,
 ): Promise<ConversationSummary[]> {
   const pageQuery = query(
-    queryPublicSummaries(firebase, workspaceId),
+    getCollection(firebase, getSummariesPath(workspaceId)),
+    where('isPublic', '==', true),
     where('nameKeys', 'array-contains', nameKey),
     orderBy('name'),
     ...(after ? [startAfter(after.name)] : []),

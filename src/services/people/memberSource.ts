@@ -10,6 +10,9 @@ import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, subscribeToQuery, type Observer, type Unsubscribe } from '../common/collections';
 import { runRequest } from '../common/requests';
 
+/** Firestore's limit on the values of an `in` filter. */
+export const MAX_IN_FILTER_SIZE = 30;
+
 export interface MemberPageRequest {
   /** A key of domain/search/nameIndex.ts. */
   nameKey: string;

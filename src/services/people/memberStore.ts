@@ -9,9 +9,9 @@ import { CHANNEL_MENTION_NAME, isMentionStart, MAX_MENTION_COUNT } from '@domain
 import { EMPTY_FILTER_KEY, getFirstWordKey } from '@domain/search/nameIndex';
 import type { Member } from '@domain/workspaces/workspace';
 import type { MembersById } from '@/utils/formatNames';
-import { CURSOR_OVERLAP_MS, getRestartDelay, MAX_IN_FILTER_SIZE, type Unsubscribe } from '../common/collections';
+import { CURSOR_OVERLAP_MS, getRestartDelay, type Unsubscribe } from '../common/collections';
 import type { UserStorage } from '../common/userStorage';
-import type { MemberPageRequest, MemberSource } from './memberSource';
+import { MAX_IN_FILTER_SIZE, type MemberPageRequest, type MemberSource } from './memberSource';
 
 export const MAX_CACHED_MEMBER_COUNT = 1000;
 export const MAX_LISTENER_COUNT = 20;
