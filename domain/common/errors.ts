@@ -176,6 +176,10 @@ export const ERROR_STATUSES = {
   'task-limit': 'resource-exhausted',
 
   // playback and recording
+  'file-missing': 'not-found',
+  'file-server-unreachable': 'unavailable',
+  'file-too-large-to-view': 'failed-precondition',
+  'pdf-password-required': 'failed-precondition',
   'media-unreadable': 'unavailable',
   'microphone-blocked': 'permission-denied',
   'microphone-denied': 'permission-denied',

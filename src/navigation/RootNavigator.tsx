@@ -72,7 +72,8 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Navigator
         UNSTABLE_router={preventReordering}
-        screenOptions={{ headerShown: false, presentation: SCREEN_PRESENTATION }}
+        // iOS 26 otherwise goes back on a drag anywhere, such as on a waveform. The screen's edge still does.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, presentation: SCREEN_PRESENTATION }}
         layout={({ state, descriptors, children }) => (
           <RootLayout routes={state.routes} renderRoute={(routeKey) => descriptors[routeKey]?.render()}>
             {children}

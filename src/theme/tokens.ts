@@ -49,6 +49,9 @@ export const brandColors = {
 
 export const mediaColors = {
   backdrop: '#08141a',
+  /** Behind a transparent picture. Both black and white have a contrast of 3 or more on it. */
+  matte: '#8a959d',
+  paper: '#ffffff',
   placeholder: 'rgba(10,40,70,0.35)',
   scrim: 'rgba(0,0,0,0.65)',
 } as const;

@@ -76,7 +76,7 @@ test('a PDF shows its first page and page count, and is listed in Files @accepta
   const [anaPage, boPage] = await Promise.all([team.ana, team.bo].map((account) => openDevice(account, url)));
   await sendFiles(anaPage, ['document-7-pages.pdf', 'document-truncated.pdf'].map(getFixturePath));
 
-  const pdf = getButton(boPage, 'Download document-7-pages.pdf');
+  const pdf = getButton(boPage, 'Open document-7-pages.pdf');
   await expect(pdf).toContainText('7 pages · 2.7 KB');
   const { red, blue } = (await readThumbnail(pdf)).getColor(0.9, 0.03);
   expect(blue - red).toBeGreaterThan(100);
@@ -85,6 +85,7 @@ test('a PDF shows its first page and page count, and is listed in Files @accepta
   await expect(truncated.locator('img')).toHaveCount(0);
   const download = boPage.waitForEvent('download');
   await pdf.click();
+  await getButton(boPage, 'Save').click();
   expect(await readFile(await (await download).path())).toEqual(await readFile(getFixturePath('document-7-pages.pdf')));
 
   await restartApp(boPage, `${url}/files`);

@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 import { BufferSource, Input, MP4 } from 'mediabunny';
+import { createAudio } from '@dev/seed/demoFiles';
+import { postFiles } from '@dev/seed/seedAttachments';
+import { deleteMessage } from '@functions/messages/messageWrites';
 import {
   confirmDialog,
   getButton,
@@ -9,7 +12,7 @@ import {
   restartApp,
 } from '../support/browser';
 import { CONNECTION_ERROR_PATTERN, expect, test } from '../support/fixtures';
-import { startTouch } from '../support/gestures';
+import { performLongPress, startTouch } from '../support/gestures';
 
 const VOICE_MESSAGE = { attachments: [{ kind: 'voice', mime: 'audio/mp4', waveform: expect.any(Array) }] };
 
@@ -52,6 +55,29 @@ test('hold records, a slide cancels or locks, and release sends AAC', async ({ b
 
   await getMicrophoneButton(boPage).click();
   await expect(boPage.getByText(/blocking the microphone/)).toBeVisible();
+});
+
+test('releasing the mouse sends, a long press on the waveform opens the menu, and deletion stops the sound', async ({ backend, team, openDevice }) => {
+  const page = await openDevice(team.ana, getConversationUrl(team.general), { permissions: ['microphone'] });
+  await getMicrophoneButton(page).hover();
+  await page.mouse.down();
+  await waitForRecordedSecond(page);
+  await page.mouse.up();
+  await expect.poll(() => backend.listMessages(team.general)).toMatchObject([VOICE_MESSAGE]);
+
+  const { id } = await postFiles(backend, team.bo, team.general, [await createAudio('Long.wav', 'audio', 200)]);
+  await getButton(page, 'Play Long.wav').click();
+  const getLockScreenTitle = () => page.evaluate(() => navigator.mediaSession.metadata?.title);
+  await expect.poll(getLockScreenTitle).toBe('Long.wav');
+  const { firestore } = backend.dependencies;
+  const message = await backend.readMessage(team.general, id);
+  await firestore.runTransaction(async (transaction) => deleteMessage(firestore, transaction, team.workspaceId, message));
+  await expect.poll(getLockScreenTitle).toBeUndefined();
+
+  const phone = await openDevice(team.bo, getConversationUrl(team.general), { hasTouch: true });
+  await performLongPress(phone.getByRole('slider'));
+  await expect(phone.getByRole('menuitem', { name: 'Forward' })).toBeVisible();
+  await expect(phone.locator('[role="slider"]')).toHaveAttribute('aria-valuenow', '0');
 });
 
 test('a disconnected microphone keeps a first recording made offline, which is sent as AAC', async ({

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import type { Attachment } from '@domain/media/attachment';
+import { AttachmentOwnerContext } from '@/context/mediaViewerStore';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useAction } from '@/hooks/common/useAction';
@@ -39,7 +40,7 @@ function FileListRow({ file, onShowMessage }: { file: Attachment; onShowMessage:
             {formatListTime(file.createdAt)}
           </ThemedText>
         </View>
-        <AttachmentRow key={file.id} attachment={file} isOnAccent={false} />
+        <AttachmentOwnerContext value={file}><AttachmentRow key={file.id} attachment={file} isOnAccent={false} /></AttachmentOwnerContext>
       </View>
       <IconButton
         icon="chatbubble-outline"

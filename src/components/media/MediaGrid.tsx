@@ -2,12 +2,12 @@
 // A message's photos and videos. Sizes come from the metadata, so nothing moves when a thumbnail loads.
 
 import { clamp } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MessageAttachment } from '@domain/media/attachment';
 import { formatDuration } from '@domain/media/formatMedia';
-import { showMediaViewer } from '@/context/mediaViewerStore';
+import { AttachmentOwnerContext, showMediaViewer } from '@/context/mediaViewerStore';
 import { usePlaybackSource } from '@/hooks/media/usePlaybackSource';
 import { ATTACHMENT_WIDTH, mediaColors, radii, spacing } from '@/theme/tokens';
 import { Icon } from '../ui/Icon';
@@ -61,6 +61,7 @@ function MediaTile({ attachment, height, onPress }: MediaTileProps): ReactElemen
 }
 
 export function MediaGrid({ attachments }: { attachments: MessageAttachment[] }): ReactElement | null {
+  const owner = use(AttachmentOwnerContext);
   const [firstAttachment] = attachments;
   if (!firstAttachment) return null;
   const { width, height } = attachments.length === 1 ? getSingleTileSize(firstAttachment) : GRID_SIZE;
@@ -71,7 +72,7 @@ export function MediaGrid({ attachments }: { attachments: MessageAttachment[] })
           key={attachment.id}
           attachment={attachment}
           height={height}
-          onPress={() => showMediaViewer(attachments, index)}
+          onPress={() => showMediaViewer(attachments, index, owner)}
         />
       ))}
     </View>

@@ -1,25 +1,41 @@
 // ─── MediaHost ───────────────────────────────────────────────────────────────
-// Renders the full-screen viewer, and ends playback whose controls are no longer on screen.
+// Renders the full-screen viewer, and ends it or playback when the screen changes or the message is deleted.
 
 import { Suspense, useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { hideMediaViewer, mediaViewerStore } from '@/context/mediaViewerStore';
-import { pauseAudio, stopAudio } from '@/services/media/audioPlayback';
+import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
+import { audioPlaybackStore, pauseAudio, stopAudio, unloadAudio } from '@/services/media/audioPlayback';
+import type { AttachmentOwner } from '@/services/media/playbackSource';
 import { createLazyComponent } from '@/utils/lazyComponents';
 
 const MediaViewer = createLazyComponent(async () => (await import('./viewer/MediaViewer')).MediaViewer);
 
+/** Watches the message itself, since its row may have been recycled. */
+function DeletionWatcher({ owner, onDeleted }: { owner: AttachmentOwner; onDeleted: () => void }): null {
+  const isDeleted = useLiveMessage(owner.conversationId, owner.messageId).message?.kind === 'deleted';
+  useEffect(() => {
+    if (isDeleted) onDeleted();
+  }, [isDeleted, onDeleted]);
+  return null;
+}
+
 /** `routeKey` identifies the top screen. */
 export function MediaHost({ routeKey }: { routeKey: string | undefined }): ReactElement {
-  const { attachments, index } = useStore(mediaViewerStore);
+  const { attachments, index, owner } = useStore(mediaViewerStore);
+  const clipOwner = useStore(audioPlaybackStore, (state) => state.owner);
   useEffect(
     () => () => {
       hideMediaViewer();
       pauseAudio();
+      unloadAudio();
     },
     [routeKey],
   );
   useEffect(() => stopAudio, []);
   const attachment = attachments[index];
-  return <Suspense>{attachment && <MediaViewer attachment={attachment} siblings={attachments} />}</Suspense>;
+  return (<>
+{owner && <DeletionWatcher owner={owner} onDeleted={hideMediaViewer} />}
+{clipOwner && <DeletionWatcher owner={clipOwner} onDeleted={stopAudio} />}
+<Suspense>{attachment && <MediaViewer attachment={attachment} siblings={attachments} />}</Suspense></>);
 }

@@ -3,27 +3,28 @@
 
 import { partition } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
-import type { MessageAttachment } from '@domain/media/attachment';
 import { isVisual } from '@domain/media/attachmentGroups';
+import type { Message } from '@domain/messages/message';
+import { AttachmentOwnerContext } from '@/context/mediaViewerStore';
 import { AttachmentRow } from './AttachmentRow';
 import { MediaGrid } from './MediaGrid';
 
 interface MessageAttachmentsProps {
-  attachments: MessageAttachment[];
+  message: Message;
   isOnAccent: boolean;
   /** The caption. */
   children: ReactNode;
 }
 
-export function MessageAttachments({ attachments, isOnAccent, children }: MessageAttachmentsProps): ReactElement {
-  const [visualAttachments, otherAttachments] = partition(attachments, isVisual);
+export function MessageAttachments({ message, isOnAccent, children }: MessageAttachmentsProps): ReactElement {
+  const [visualAttachments, otherAttachments] = partition(message.attachments, isVisual);
   return (
-    <>
+    <AttachmentOwnerContext value={{ conversationId: message.conversationId, messageId: message.id }}>
       <MediaGrid attachments={visualAttachments} />
       {children}
       {otherAttachments.map((attachment) => (
         <AttachmentRow key={attachment.id} attachment={attachment} isOnAccent={isOnAccent} />
       ))}
-    </>
+    </AttachmentOwnerContext>
   );
 }

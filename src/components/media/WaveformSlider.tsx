@@ -1,17 +1,22 @@
 // ─── WaveformSlider ──────────────────────────────────────────────────────────
 // A waveform that shows the playback position, and seeks by tap, drag, arrow keys or a screen reader.
+// A long press opens the message's menu.
 
 import { clamp } from 'es-toolkit';
-import { useRef, useState, type ReactElement } from 'react';
+import { use, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { formatDuration } from '@domain/media/formatMedia';
 import { WAVEFORM_BAR_COUNT } from '@domain/media/waveform';
+import { LongPressContext } from '@/context/LongPressContext';
 import { usePalette } from '@/context/PaletteContext';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { getToneColor, type Tone } from '../ui/ThemedText';
 
 const SEEK_STEP_SEC = 5;
+const LONG_PRESS_DELAY_MS = 350;
+/** A finger that stays within this distance is not dragging. */
+const MAX_PRESS_DISTANCE = 8;
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_HEIGHT = 30;
 const FLAT_WAVEFORM = Array<number>(WAVEFORM_BAR_COUNT).fill(0);
@@ -37,6 +42,10 @@ export function WaveformSlider({
   const { t } = useTranslation();
   const backgroundColor = getToneColor(usePalette(), tone);
   const trackRef = useRef({ pageX: 0, width: 1 });
+  const onLongPress = use(LongPressContext);
+  const pressRef = useRef<{ pageX: number; timer?: ReturnType<typeof setTimeout>; isLong?: boolean }>({ pageX: 0 });
+  const cancelLongPress = (): void => clearTimeout(pressRef.current.timer);
+  useEffect(() => () => clearTimeout(pressRef.current.timer), []);
   const [draggedSec, setDraggedSec] = useState<number | null>(null);
   const levels = waveform ?? FLAT_WAVEFORM;
   const playedBarCount = ((draggedSec ?? positionSec) / durationSec) * levels.length;
@@ -46,6 +55,25 @@ export function WaveformSlider({
   const stepPosition = (name: string): void => {
     const direction = SEEK_DIRECTIONS[name];
     if (direction) onSeek(clamp(positionSec + direction * SEEK_STEP_SEC, 0, durationSec));
+  };
+  const handleGrant = (event: GestureResponderEvent): void => {
+    const { pageX, locationX } = event.nativeEvent;
+    trackRef.current.pageX = pageX - locationX;
+    const handleLongPress = (): void => {
+      pressRef.current.isLong = true;
+      setDraggedSec(null);
+      onLongPress?.(event);
+    };
+    pressRef.current = { pageX, timer: onLongPress && setTimeout(handleLongPress, LONG_PRESS_DELAY_MS) };
+  };
+  const handleMove = (event: GestureResponderEvent): void => {
+    if (pressRef.current.isLong) return;
+    if (Math.abs(event.nativeEvent.pageX - pressRef.current.pageX) > MAX_PRESS_DISTANCE) cancelLongPress();
+    setDraggedSec(getPointerPositionSec(event));
+  };
+  const endPress = (): void => {
+    cancelLongPress();
+    setDraggedSec(null);
   };
   const keyboardProps: object = { onKeyDown: ({ key }: KeyboardEvent) => stepPosition(key) };
 
@@ -67,15 +95,13 @@ export function WaveformSlider({
       onAccessibilityAction={({ nativeEvent }) => stepPosition(nativeEvent.actionName)}
       onLayout={({ nativeEvent }) => (trackRef.current.width = Math.max(1, nativeEvent.layout.width))}
       onStartShouldSetResponder={() => true}
-      onResponderGrant={({ nativeEvent }) => {
-        trackRef.current.pageX = nativeEvent.pageX - nativeEvent.locationX;
-      }}
-      onResponderMove={(event) => setDraggedSec(getPointerPositionSec(event))}
+      onResponderGrant={handleGrant}
+      onResponderMove={handleMove}
       onResponderRelease={(event) => {
-        setDraggedSec(null);
-        onSeek(getPointerPositionSec(event));
+        endPress();
+        if (!pressRef.current.isLong) onSeek(getPointerPositionSec(event));
       }}
-      onResponderTerminate={() => setDraggedSec(null)}
+      onResponderTerminate={endPress}
       style={styles.track}
     >
       {levels.map((level, index) => (

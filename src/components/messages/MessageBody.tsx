@@ -32,7 +32,7 @@ function TextContent({ message, isOnAccent }: MessageBodyProps): ReactElement {
       {message.quotedId !== null && (
         <QuoteCard conversationId={message.conversationId} quotedId={message.quotedId} isOnAccent={isOnAccent} />
       )}
-      <MessageAttachments attachments={message.attachments} isOnAccent={isOnAccent}>
+      <MessageAttachments message={message} isOnAccent={isOnAccent}>
         {message.text !== '' && <MessageText text={message.text} mentions={message.mentions} isOnAccent={isOnAccent} />}
       </MessageAttachments>
       <LinkCardList message={message} isOnAccent={isOnAccent} />

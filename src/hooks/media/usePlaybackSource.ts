@@ -3,6 +3,7 @@
 
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { fetchFileStart } from '@/services/media/fetchFile';
 import { isRemoteUrl, type PlaybackSource } from '@/services/media/playbackSource';
 import { useStableCallback } from '../common/useStableCallback';
 import { useMediaSource } from './useMediaSource';
@@ -14,7 +15,10 @@ export function usePlaybackSource(attachmentId: string): PlaybackSource {
   const fetchUrl = useStableCallback(async () => {
     // An attachment that is still uploading is read from the device.
     if (cachedUrl !== undefined && !isRemoteUrl(cachedUrl)) return cachedUrl;
-    return (await mediaStore.urlFor({ workspaceId, variant: 'original', id: attachmentId })).url;
+    const { url } = await mediaStore.urlFor({ workspaceId, variant: 'original', id: attachmentId });
+    // Players and a browser's download manager do not report that the file server has failed.
+    await fetchFileStart(url, 1);
+    return url;
   });
   return { cachedUrl, fetchUrl };
 }

@@ -3,8 +3,8 @@
 
 import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PressableProps } from 'react-native';
-import { pauseAudio } from '@/services/media/audioPlayback';
+import type { NativePointerEvent, PointerEvent, PressableProps } from 'react-native';
+import { unloadAudio } from '@/services/media/audioPlayback';
 import type { VoiceDraft } from '@/services/media/voice/voiceDraft';
 
 const HOLD_DELAY_MS = 200;
@@ -17,12 +17,18 @@ const LOCK_DISTANCE = 70;
 
 type GestureProps = Pick<
   PressableProps,
-  'delayLongPress' | 'onPress' | 'onLongPress' | 'onTouchStart' | 'onTouchMove' | 'onTouchEnd' | 'onTouchCancel'
+  'delayLongPress' | 'onPress' | 'onLongPress' | 'onTouchStart' | 'onTouchMove' | 'onTouchEnd' | 'onTouchCancel' | 'onPointerDown' | 'onPointerMove' | 'onPointerUp' | 'onPointerCancel'
 >;
+type Point = Pick<NativePointerEvent, 'pageX' | 'pageY'>;
+
+/** A finger also fires touch events, which are the only ones on a phone. */
+function isMouseEvent({ nativeEvent }: PointerEvent): boolean {
+  return nativeEvent.pointerType === 'mouse';
+}
 
 export function useRecordGesture(draft: VoiceDraft, canRecord: boolean, sendDraft: () => void): GestureProps {
   const { t } = useTranslation();
-  const touchOriginRef = useRef<{ pageX: number; pageY: number }>(undefined);
+  const originRef = useRef<Point>(undefined);
   const sendReplacementTimeRef = useRef(0);
   useLayoutEffect(
     () => () => {
@@ -33,35 +39,45 @@ export function useRecordGesture(draft: VoiceDraft, canRecord: boolean, sendDraf
 
   const handlePress = (isHeld: boolean): void => {
     if (Date.now() - sendReplacementTimeRef.current < DOUBLE_TAP_INTERVAL_MS) return;
-    pauseAudio();
+    unloadAudio();
     if (draft.store.getState().phase === 'idle') void draft.startRecording(t('voice.message'), isHeld);
     else sendDraft();
   };
-  const endTouch = (): void => {
-    touchOriginRef.current = undefined;
+  const startHold = (point: Point | undefined): void => {
+    originRef.current = point && { pageX: point.pageX, pageY: point.pageY };
+  };
+  const moveHold = (point: Point | undefined): void => {
+    const origin = originRef.current;
+    if (!point || !origin || !draft.store.getState().isHeld) return;
+    if (origin.pageX - point.pageX > CANCEL_DISTANCE) draft.discardRecording();
+    else if (origin.pageY - point.pageY > LOCK_DISTANCE) draft.lockRecording();
+  };
+  const cancelHold = (): void => {
+    originRef.current = undefined;
     draft.lockRecording();
+  };
+  const releaseHold = (): void => {
+    const { isHeld, durationMs } = draft.store.getState();
+    if (isHeld && durationMs >= MIN_HELD_DURATION_MS) sendDraft();
+    cancelHold();
   };
 
   return {
     delayLongPress: HOLD_DELAY_MS,
     onPress: () => handlePress(false),
-    onLongPress: () => handlePress(touchOriginRef.current !== undefined),
-    onTouchStart: ({ nativeEvent }) => {
-      const touch = nativeEvent.changedTouches[0];
-      touchOriginRef.current = touch && { pageX: touch.pageX, pageY: touch.pageY };
+    onLongPress: () => handlePress(originRef.current !== undefined),
+    onTouchStart: ({ nativeEvent }) => startHold(nativeEvent.changedTouches[0]),
+    onTouchMove: ({ nativeEvent }) => moveHold(nativeEvent.changedTouches[0]),
+    onTouchEnd: releaseHold,
+    onTouchCancel: cancelHold,
+    onPointerDown: (event) => {
+      if (!isMouseEvent(event) || event.nativeEvent.button !== 0) return;
+      // The release then arrives also outside the button.
+      (event.currentTarget as unknown as Element).setPointerCapture(event.nativeEvent.pointerId);
+      startHold(event.nativeEvent);
     },
-    onTouchMove: ({ nativeEvent }) => {
-      const touch = nativeEvent.changedTouches[0];
-      const origin = touchOriginRef.current;
-      if (!touch || !origin || !draft.store.getState().isHeld) return;
-      if (origin.pageX - touch.pageX > CANCEL_DISTANCE) draft.discardRecording();
-      else if (origin.pageY - touch.pageY > LOCK_DISTANCE) draft.lockRecording();
-    },
-    onTouchEnd: () => {
-      const { isHeld, durationMs } = draft.store.getState();
-      if (isHeld && durationMs >= MIN_HELD_DURATION_MS) sendDraft();
-      endTouch();
-    },
-    onTouchCancel: endTouch,
+    onPointerMove: (event) => isMouseEvent(event) && moveHold(event.nativeEvent),
+    onPointerUp: (event) => isMouseEvent(event) && releaseHold(),
+    onPointerCancel: (event) => isMouseEvent(event) && cancelHold(),
   };
 }

@@ -211,6 +211,10 @@ export const errors = {
   'task-limit': `A message can have up to ${MAX_TASKS_PER_MESSAGE} tasks.`,
 
   // playback and recording
+  'file-missing': 'This file is missing from the file server. Ask its sender to share it again.',
+  'file-server-unreachable': 'The file server isn’t responding. Try again in a moment.',
+  'file-too-large-to-view': 'This file is too large to open here. Save it and use another app.',
+  'pdf-password-required': 'This PDF needs a password. Save it and use another app.',
   'media-unreadable': 'This file can’t be opened here. Try again, or save it and use another app.',
   'microphone-blocked':
     'Your browser is blocking the microphone. Allow it in the site settings beside the address bar.',

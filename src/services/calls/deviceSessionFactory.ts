@@ -2,7 +2,7 @@
 // Creates CallSessions on this device's media. The app loads it lazily.
 
 import { randomUUID } from 'expo-crypto';
-import { pauseAudio } from '../media/audioPlayback';
+import { unloadAudio } from '../media/audioPlayback';
 import type { CallSessionFactory } from './callController';
 import { CallSession } from './callSession';
 import type { CallTransportFactory } from './callTransport';
@@ -10,7 +10,7 @@ import { devicePlatform } from './devicePlatform';
 
 export function createDeviceSessionFactory(userId: string, createTransport: CallTransportFactory): CallSessionFactory {
   return (options) => {
-    pauseAudio();
+    unloadAudio();
     return new CallSession({
       ...options,
       userId,

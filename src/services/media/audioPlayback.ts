@@ -2,16 +2,24 @@
 // The app's one audio player. It lives outside the list, whose rows are recycled while a clip plays.
 
 import type { AudioPlayer, AudioStatus } from 'expo-audio';
+import { noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
+import { Platform } from 'react-native';
 import { registerPreload } from '@/utils/lazyComponents';
 import { isDeviceInCall } from './audioSession';
-import { createUrlRenewer, type PlaybackSource } from './playbackSource';
+import { createUrlRenewer, type AttachmentOwner, type PlaybackSource } from './playbackSource';
 
 const PLAYBACK_RATES = [1, 1.5, 2];
 const STATUS_INTERVAL_MS = 100;
+/** Pauses other apps' sound, and continues when the screen locks. */
+const PLAYBACK_MODE = { playsInSilentMode: true, interruptionMode: 'doNotMix', shouldPlayInBackground: true } as const;
 
 export interface AudioClip extends PlaybackSource {
   id: string;
+  /** Shown on the lock screen. */
+  title: string;
+  /** Null for an unsent recording. */
+  owner: AttachmentOwner | null;
 }
 
 export interface ClipState {
@@ -22,9 +30,15 @@ export interface ClipState {
 
 export const INACTIVE_CLIP_STATE: ClipState = { status: 'paused', positionSec: 0, error: null };
 
-export const audioPlaybackStore = createStore<ClipState & { clipId: string | null; rate: number }>(() => ({
+interface PlaybackState extends ClipState, Pick<AudioClip, 'owner'> {
+  clipId: string | null;
+  rate: number;
+}
+
+export const audioPlaybackStore = createStore<PlaybackState>(() => ({
   ...INACTIVE_CLIP_STATE,
   clipId: null,
+  owner: null,
   rate: 1,
 }));
 const { getState, setState } = audioPlaybackStore;
@@ -41,8 +55,17 @@ function releasePlayer(): void {
   activePlayer = undefined;
 }
 
+/**
+ * Lets the music that a clip interrupted resume. Android does so by itself. The player's own deactivation is off,
+ * since it runs after a delay and would end a recording or a call that has started meanwhile.
+ */
+function deactivateAudioSession(): void {
+  if (Platform.OS !== 'ios' || !activePlayer || getState().status === 'paused' || isDeviceInCall()) return;
+  import('expo-audio').then(({ setIsAudioActiveAsync }) => setIsAudioActiveAsync(false)).catch(noop);
+}
+
 /** Plays from the stored position. */
-async function startPlayer(loadUrl: () => Promise<string> | string, renewUrl: () => Promise<string>): Promise<void> {
+async function startPlayer(title: string, loadUrl: () => Promise<string> | string, renewUrl: () => Promise<string>): Promise<void> {
   releasePlayer();
   abortController = new AbortController();
   const { signal } = abortController;
@@ -50,7 +73,7 @@ async function startPlayer(loadUrl: () => Promise<string> | string, renewUrl: ()
   try {
     const [{ createAudioPlayer, setAudioModeAsync }, url] = await Promise.all([import('expo-audio'), loadUrl()]);
     // On iOS this would reconfigure the audio session of a call.
-    if (!isDeviceInCall()) await setAudioModeAsync({ playsInSilentMode: true });
+    if (!isDeviceInCall()) await setAudioModeAsync(PLAYBACK_MODE);
     if (signal.aborted) return;
     const player = createAudioPlayer(url, { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true });
     activePlayer = player;
@@ -62,7 +85,7 @@ async function startPlayer(loadUrl: () => Promise<string> | string, renewUrl: ()
       if (signal.aborted) return;
       if (error) {
         if (getState().status === 'paused') releasePlayer();
-        else void startPlayer(renewUrl, renewUrl);
+        else void startPlayer(title, renewUrl, renewUrl);
       } else if (didJustFinish) {
         stopAudio();
       } else if (player.muted) {
@@ -77,6 +100,8 @@ async function startPlayer(loadUrl: () => Promise<string> | string, renewUrl: ()
     };
     player.addListener('playbackStatusUpdate', handleStatus);
     player.setPlaybackRate(getState().rate, 'high');
+    // Without the lock screen's controls, Android ends background playback after three minutes.
+    if (!isDeviceInCall()) player.setActiveForLockScreen(true, { title });
     player.play();
   } catch (error) {
     if (signal.aborted) return;
@@ -88,25 +113,34 @@ async function startPlayer(loadUrl: () => Promise<string> | string, renewUrl: ()
 function selectClip(clipId: string): void {
   if (getState().clipId === clipId) return;
   releasePlayer();
-  setState({ ...INACTIVE_CLIP_STATE, clipId });
+  setState({ ...INACTIVE_CLIP_STATE, clipId, owner: null });
 }
 
-export function playAudio({ id, cachedUrl, fetchUrl }: AudioClip): void {
+export function playAudio({ id, title, owner, cachedUrl, fetchUrl }: AudioClip): void {
   selectClip(id);
-  if (!activePlayer) return void startPlayer(() => cachedUrl ?? fetchUrl(), createUrlRenewer(fetchUrl));
+  setState({ owner });
+  if (!activePlayer) return void startPlayer(title, () => cachedUrl ?? fetchUrl(), createUrlRenewer(fetchUrl));
   activePlayer.play();
   setState({ status: 'playing' });
 }
 
 export function pauseAudio(): void {
+  deactivateAudioSession();
   if (activePlayer) activePlayer.pause();
   else releasePlayer();
   setState({ status: 'paused' });
 }
 
-export function stopAudio(): void {
+/** Pauses for a recorder, a video or a call, which reconfigures the audio session. The position is kept. */
+export function unloadAudio(): void {
   releasePlayer();
-  setState({ ...INACTIVE_CLIP_STATE, clipId: null });
+  setState({ status: 'paused' });
+}
+
+export function stopAudio(): void {
+  deactivateAudioSession();
+  releasePlayer();
+  setState({ ...INACTIVE_CLIP_STATE, clipId: null, owner: null });
 }
 
 export function seekAudio(clipId: string, positionSec: number): void {

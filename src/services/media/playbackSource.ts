@@ -3,13 +3,18 @@
 
 import { MINUTE_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
+import type { MessageKey } from '@domain/messages/message';
 
 /** Shorter than a signed URL's lifetime: a URL that fails sooner than this has not expired. */
 const MIN_RENEWAL_INTERVAL_MS = 2 * MINUTE_MS;
 
+/** The message whose deletion ends the playing or viewing of a file. */
+export type AttachmentOwner = Omit<MessageKey, 'workspaceId'>;
+
 export interface PlaybackSource {
   /** Available at once, but may have expired. */
   cachedUrl: string | undefined;
+  /** Rejects unless the file server serves the URL. */
   fetchUrl: () => Promise<string>;
 }
 

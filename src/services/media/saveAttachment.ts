@@ -25,11 +25,13 @@ function getDownloadName(attachment: MessageAttachment): string {
   return isVisual(attachment) && extension !== null && mimeTypes.getType(name) !== mime ? `${name}.${extension}` : name;
 }
 
-async function downloadToCache(attachment: MessageAttachment, url: string): Promise<File> {
+export async function downloadToCache(attachment: MessageAttachment, url: string): Promise<File> {
   const directory = new Directory(Paths.cache, 'downloads', sanitizeSegment(attachment.id));
   directory.create({ intermediates: true, idempotent: true });
   const destination = new File(directory, sanitizeSegment(getDownloadName(attachment)));
-  return File.downloadFileAsync(url, destination, { idempotent: true });
+  return File.downloadFileAsync(url, destination, { idempotent: true }).catch((error: unknown) => {
+    throw new DomainError('file-server-unreachable', String(error));
+  });
 }
 
 async function saveToLibrary(attachment: MessageAttachment, url: string): Promise<void> {

@@ -1,5 +1,5 @@
 // ─── MediaViewer ─────────────────────────────────────────────────────────────
-// The full-screen view of a message's photos and videos.
+// The full-screen view of a message's photos and videos, or of one PDF or text file.
 
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MessageAttachment } from '@domain/media/attachment';
-import { hideMediaViewer, showMediaViewer } from '@/context/mediaViewerStore';
+import { hideMediaViewer, stepMediaViewer } from '@/context/mediaViewerStore';
 import { PaletteContext } from '@/context/PaletteContext';
 import { useSaveAttachment } from '@/hooks/media/useSaveAttachment';
 import { darkPalette } from '@/theme/palettes';
@@ -17,7 +17,10 @@ import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { NoticeBanner } from '../../ui/NoticeBanner';
 import { ThemedText } from '../../ui/ThemedText';
+import { PdfReader } from './PdfReader';
 import { StreamingVideo } from './StreamingVideo';
+import { TextReader } from './TextReader';
+import { useViewerControls } from './useViewerControls';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 interface MediaViewerProps {
@@ -49,18 +52,33 @@ function ViewerHeader({ attachment }: { attachment: MessageAttachment }): ReactE
       {save.data === 'library' && (
         <NoticeBanner icon="checkmark-circle-outline" text={t('attachments.savedToLibrary')} />
       )}
-      {save.error && <NoticeBanner icon="alert-circle-outline" text={formatError(save.error)} />}
+      {save.error && (
+        <NoticeBanner icon="alert-circle-outline" text={formatError(save.error)}>
+          <Button isCompact variant="text" label={t('common.retry')} onPress={() => save.mutate()} />
+        </NoticeBanner>
+      )}
     </View>
   );
+}
+
+function ViewerContent({ attachment }: { attachment: MessageAttachment }): ReactElement {
+  switch (attachment.kind) {
+    case 'image':
+      return <ZoomablePhoto attachment={attachment} onSwipe={stepMediaViewer} />;
+    case 'video':
+      return <StreamingVideo attachment={attachment} />;
+    case 'pdf':
+      return <PdfReader attachment={attachment} />;
+    default:
+      return <TextReader attachment={attachment} />;
+  }
 }
 
 export function MediaViewer({ attachment, siblings }: MediaViewerProps): ReactElement {
   const { t } = useTranslation();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const index = siblings.indexOf(attachment);
-  const showSibling = (offset: number): void =>
-    showMediaViewer(siblings, (index + offset + siblings.length) % siblings.length);
-  const Content = attachment.kind === 'video' ? StreamingVideo : ZoomablePhoto;
+  useViewerControls(hideMediaViewer, stepMediaViewer);
   return (
     <Modal
       transparent
@@ -79,14 +97,14 @@ export function MediaViewer({ attachment, siblings }: MediaViewerProps): ReactEl
           ]}
         >
           <ViewerHeader key={`header:${attachment.id}`} attachment={attachment} />
-          <Content key={attachment.id} attachment={attachment} />
+          <ViewerContent key={attachment.id} attachment={attachment} />
           {siblings.length > 1 && (
             <View style={styles.row}>
               <IconButton
                 icon="chevron-back"
                 label={t('attachments.previous')}
                 isRepeatable
-                onPress={() => showSibling(-1)}
+                onPress={() => stepMediaViewer(-1)}
               />
               <ThemedText variant="secondaryStrong">
                 {t('attachments.position', { position: index + 1, total: siblings.length })}
@@ -95,7 +113,7 @@ export function MediaViewer({ attachment, siblings }: MediaViewerProps): ReactEl
                 icon="chevron-forward"
                 label={t('attachments.next')}
                 isRepeatable
-                onPress={() => showSibling(1)}
+                onPress={() => stepMediaViewer(1)}
               />
             </View>
           )}

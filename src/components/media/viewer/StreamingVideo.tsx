@@ -10,7 +10,7 @@ import { useStore } from 'zustand';
 import type { MessageAttachment } from '@domain/media/attachment';
 import { useRenewableUrl } from '@/hooks/media/useRenewableUrl';
 import { audioSessionStore, isDeviceInCall } from '@/services/media/audioSession';
-import { pauseAudio } from '@/services/media/audioPlayback';
+import { unloadAudio } from '@/services/media/audioPlayback';
 import { EmptyState, PendingState } from '../../ui/StateViews';
 
 interface VideoSurfaceProps {
@@ -26,7 +26,7 @@ function VideoSurface({ url, startSec, onFailure }: VideoSurfaceProps): ReactEle
   });
   // In a browser the player ignores commands until its view has mounted, so the setup callback is too early.
   useEffect(() => {
-    pauseAudio();
+    unloadAudio();
     if (startSec > 0) player.currentTime = startSec;
     player.play();
   }, [player, startSec]);

@@ -37,10 +37,11 @@ function RecordingDot(): ReactElement {
 }
 
 function RecordingReview({ file: { uri }, preview }: PreparedFile): ReactElement {
+  const { t } = useTranslation();
   return (
     <AudioControls
       isInComposer
-      clip={{ id: uri, cachedUrl: uri, fetchUrl: () => Promise.resolve(uri) }}
+      clip={{ id: uri, title: t('voice.message'), owner: null, cachedUrl: uri, fetchUrl: () => Promise.resolve(uri) }}
       metadata={preview.metadata}
       isOnAccent={false}
     />

@@ -2,13 +2,14 @@ import { delay } from 'es-toolkit';
 import { audioPlaybackStore, pauseAudio, playAudio, stopAudio } from '../audioPlayback';
 
 const mockPlayers = [];
+jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: async () => undefined,
   createAudioPlayer: (url) => {
     const player = {
       url,
       ...Object.fromEntries(
-        ['play', 'pause', 'remove', 'release', 'seekTo', 'setPlaybackRate'].map((name) => [
+        ['play', 'pause', 'remove', 'release', 'seekTo', 'setPlaybackRate', 'setActiveForLockScreen'].map((name) => [
           name,
           jest.fn(async () => undefined),
         ]),

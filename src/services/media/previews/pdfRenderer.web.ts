@@ -1,8 +1,8 @@
 // ─── pdfRenderer.web ─────────────────────────────────────────────────────────
-// Draws the first page of a PDF with pdf.js, which reads only the byte ranges that the page needs.
+// Draws PDF pages with pdf.js. For a thumbnail it reads only the byte ranges that the first page needs.
 
 import { attempt } from 'es-toolkit';
-import { getDocument, PDFDataRangeTransport, PDFWorker, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { getDocument, PDFDataRangeTransport, PDFWorker, VerbosityLevel, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { DomainError } from '@domain/common/errors';
 import { PDF_THUMBNAIL_MAX_LENGTH } from './filePreview';
 
@@ -38,6 +38,16 @@ export async function startPdfWorker(signal: AbortSignal): Promise<PDFWorker> {
   return PDFWorker.create({ port, verbosity: VerbosityLevel.ERRORS });
 }
 
+/** `pixelLength` is that of the canvas's longer side. */
+export async function drawPage(page: PDFPageProxy, pixelLength: number): Promise<HTMLCanvasElement> {
+  const { width, height } = page.getViewport({ scale: 1 });
+  const viewport = page.getViewport({ scale: pixelLength / Math.max(width, height) });
+  const canvas = Object.assign(document.createElement('canvas'), { width: viewport.width, height: viewport.height });
+  // The `display` intent waits for animation frames, which a background tab does not get.
+  await page.render({ canvas, viewport, intent: 'print' }).promise;
+  return canvas;
+}
+
 export async function renderFirstPage(
   worker: PDFWorker,
   blob: Blob,
@@ -51,13 +61,7 @@ export async function renderFirstPage(
   });
   try {
     const pdf = await loadingTask.promise;
-    const page = await pdf.getPage(1);
-    const { width, height } = page.getViewport({ scale: 1 });
-    const viewport = page.getViewport({ scale: PDF_THUMBNAIL_MAX_LENGTH / Math.max(width, height) });
-    const canvas = Object.assign(document.createElement('canvas'), { width: viewport.width, height: viewport.height });
-    // The `display` intent waits for animation frames, which a background tab does not get.
-    await page.render({ canvas, viewport, intent: 'print' }).promise;
-    return { canvas, pageCount: pdf.numPages };
+    return { canvas: await drawPage(await pdf.getPage(1), PDF_THUMBNAIL_MAX_LENGTH), pageCount: pdf.numPages };
   } finally {
     await loadingTask.destroy();
   }

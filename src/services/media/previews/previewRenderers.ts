@@ -2,12 +2,13 @@
 // Previews on phones. Native decoders read each file from its URI.
 
 import { PdfPageImage } from '@dariyd/react-native-pdf-page-image';
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { ImageManipulator, type ImageRef } from 'expo-image-manipulator';
 import { createVideoPlayer, type VideoThumbnail } from 'expo-video';
 import { AudioManager, decodeAudioData, getAudioDuration } from 'react-native-audio-api';
 import type { MediaMetadata } from '@domain/media/attachment';
 import type { LocalFile } from '@/types/localFile';
 import { createLocalFile } from '../localFiles';
+import { saveAsJpeg } from '../saveAsJpeg';
 import {
   buildAudioPreview,
   buildPreview,
@@ -33,19 +34,19 @@ function loadBitmap(uri: string): Promise<ImageRef> {
   return ImageManipulator.manipulate(uri).renderAsync();
 }
 
-async function renderBitmap(bitmap: ImageRef | VideoThumbnail, metadata: Partial<MediaMetadata>): Promise<FilePreview> {
+async function renderBitmap(bitmap: ImageRef | VideoThumbnail, metadata: Partial<MediaMetadata>, sourceMime: string = THUMBNAIL_FILE.mime): Promise<FilePreview> {
   const { width, height } = bitmap;
   try {
     const thumbnail = await ImageManipulator.manipulate(bitmap).resize(getThumbnailSize(width, height)).renderAsync();
-    const { uri } = await thumbnail.saveAsync({ format: SaveFormat.JPEG, compress: THUMBNAIL_QUALITY });
+    const { uri } = await saveAsJpeg(thumbnail, sourceMime, { compress: THUMBNAIL_QUALITY });
     return buildPreview({ ...metadata, width, height }, await createLocalFile(uri, THUMBNAIL_FILE));
   } finally {
     bitmap.release();
   }
 }
 
-async function renderImage({ uri }: LocalFile): Promise<FilePreview> {
-  return renderBitmap(await loadBitmap(uri), { kind: 'image' });
+async function renderImage({ uri, mime }: LocalFile): Promise<FilePreview> {
+  return renderBitmap(await loadBitmap(uri), { kind: 'image' }, mime);
 }
 
 async function renderAudio({ uri, sizeBytes }: LocalFile): Promise<FilePreview> {

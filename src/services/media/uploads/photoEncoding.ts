@@ -5,21 +5,22 @@ import {
   ImageManipulator,
   SaveFormat,
   type ImageManipulatorContext,
+  type ImageRef,
   type ImageResult,
-  type SaveOptions,
 } from 'expo-image-manipulator';
 import { DomainError } from '@domain/common/errors';
 import type { LocalFile } from '@/types/localFile';
 import { createLocalFile } from '../localFiles';
+import { saveAsJpeg } from '../saveAsJpeg';
 
 const PHOTO_QUALITY = 0.92;
 const PROFILE_PHOTO_QUALITY = 0.8;
 const PROFILE_PHOTO_SIZE = { width: 384, height: 384 };
 
-async function saveImage(context: ImageManipulatorContext, options: SaveOptions): Promise<ImageResult> {
+async function saveImage(context: ImageManipulatorContext, encodeImage: (image: ImageRef) => Promise<ImageResult>): Promise<ImageResult> {
   const image = await context.renderAsync();
   try {
-    return await image.saveAsync(options);
+    return await encodeImage(image);
   } finally {
     image.release();
     context.release();
@@ -30,7 +31,7 @@ async function saveImage(context: ImageManipulatorContext, options: SaveOptions)
 export async function removePhotoMetadata(file: LocalFile): Promise<LocalFile> {
   const format = file.mime === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
   const mime = `image/${format}`;
-  const { uri } = await saveImage(ImageManipulator.manipulate(file.uri), { format, compress: PHOTO_QUALITY }).catch(
+  const { uri } = await saveImage(ImageManipulator.manipulate(file.uri), (image) => image.saveAsync({ format, compress: PHOTO_QUALITY })).catch(
     (error: unknown) => {
       throw new DomainError('photo-location-kept', String(error), { name: file.name });
     },
@@ -55,11 +56,7 @@ export async function encodeProfilePhoto(file: LocalFile): Promise<string> {
         height: side,
       })
       .resize(PROFILE_PHOTO_SIZE);
-    const { base64 = '' } = await saveImage(context, {
-      format: SaveFormat.JPEG,
-      compress: PROFILE_PHOTO_QUALITY,
-      base64: true,
-    });
+    const { base64 = '' } = await saveImage(context, (image) => saveAsJpeg(image, file.mime, { compress: PROFILE_PHOTO_QUALITY, base64: true }));
     return base64;
   } catch (error) {
     throw new DomainError('photo-unreadable', String(error));
