@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import { getNotificationsPath } from '@domain/notifications/notification';
 import { getNotificationPreferencesPath } from '@domain/notifications/preferences';
 import { PUSH_STORAGE_KEYS } from '@dev/push/pushStorageKeys';
+import { getCollection } from '@functions/common/collections';
 import {
   chooseMenuItem,
   chooseMessageAction,
@@ -48,6 +49,37 @@ test('a mention notifies, and a tap opens the message @acceptance-04', async ({ 
   await expect(getMessageRow(reader, /review$/)).toBeInViewport();
   await expect(mentionBadge).toBeHidden();
   await expect(getTab(secondDevice).getByLabel(/unread/)).toBeHidden();
+});
+
+test('a thread longer than a page is one row, and filters find older notifications', async ({ backend, team, openDevice }) => {
+  const { ana, bo, cy, general, workspaceId } = team;
+  const parent = await backend.insertMessage(general, { authorId: bo.userId, text: 'Ship today?' });
+  const mention = { authorId: ana.userId, mentions: [bo.userId] };
+  await backend.insertMessage(general, { ...mention, text: '@Bo Kim lunch?' });
+  await backend.insertMessage(general, { ...mention, text: '@Bo Kim your call', parentId: parent.id });
+  const notifications = getCollection(backend.dependencies.firestore, getNotificationsPath(workspaceId, bo.userId));
+  await expect.poll(async () => (await notifications.get()).size).toBe(2);
+  const template = (await notifications.where('parentId', '==', parent.id).get()).docs[0].data();
+  await Promise.all(
+    range(35).map((index) => {
+      const reply = { id: `reply${index}`, type: 'reply', actorId: cy.userId, createdAt: template.createdAt + 1000 + index };
+      return notifications.doc(reply.id).set({ ...template, ...reply, preview: { ...template.preview, text: `Reply ${index}` } });
+    }),
+  );
+  const page = await openDevice(bo, '/notifications');
+  const rows = page.getByTestId('notification-row').filter({ visible: true });
+  const selectFilter = (name) => page.getByRole('tab', { name, exact: true }).first().click();
+  await expect(getNotificationRow(page, '@Bo Kim your call')).toContainText('35 more in this thread');
+  await expect(rows).toHaveCount(2);
+  await selectFilter('Replies');
+  await expect(rows).toHaveText([/Reply 34.*34 more in this thread/]);
+  await selectFilter('Calls');
+  await expect(page.getByText('No missed calls')).toBeVisible();
+  await selectFilter('Unread');
+  await expect(rows).toHaveCount(2);
+  await getNotificationRow(page, '@Bo Kim your call').click();
+  await expect(getMessageRow(page, /your call$/)).toBeInViewport();
+  await expect.poll(async () => (await notifications.where('read', '==', true).get()).size).toBeGreaterThanOrEqual(36);
 });
 
 test('a push shows a toast outside its conversation, and opens from a cold start', async ({

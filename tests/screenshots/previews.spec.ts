@@ -21,6 +21,14 @@ defineTour('previews', async ({ backend, team, openDevice, captureScreen }) => {
   await page.getByTestId('file-row').locator('img').first().waitFor();
   await captureScreen(page, 'previews-files');
 
+  await getButton(page, 'Open Press list.csv').last().click();
+  await page.getByTestId('document-scroller').waitFor();
+  await captureScreen(page, 'previews-text-reader');
+  await getButton(page.getByRole('dialog'), 'Close').click();
+  await getButton(page, 'Open Launch plan.pdf').last().click();
+  await page.getByRole('img', { name: 'Page 1 of 3' }).waitFor();
+  await captureScreen(page, 'previews-pdf-reader');
+
   await restartApp(page, getConversationUrl(demo.design));
   await getButton(page, 'Open Hero, evening.jpg').click();
   await captureScreen(page, 'previews-photo-viewer');

@@ -28,7 +28,7 @@ export function AppContent({ message, isOnAccent }: { message: Message<'app'>; i
       >
         {joinTexts([t('messages.app'), message.senderName ?? false])}
       </ThemedText>
-      <MessageAttachments attachments={message.attachments} isOnAccent={isOnAccent}>
+      <MessageAttachments message={message} isOnAccent={isOnAccent}>
         {leadingText !== '' && <MessageText text={leadingText} {...textProps} />}
       </MessageAttachments>
       {cardTexts.map(({ lineIndex, color, text }) => (

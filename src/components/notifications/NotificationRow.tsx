@@ -1,15 +1,17 @@
 // ─── NotificationRow ─────────────────────────────────────────────────────────
-// One row of the Notifications tab: who, what and where, the message, and whether it is unread.
+// One row of the Notifications tab: who, what and where, the message, and what else its thread has.
 
+import { uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { UserNotification } from '@domain/notifications/notification';
+import { getLeadingNotification, type NotificationGroup } from '@domain/notifications/notificationGroups';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useConversation } from '@/hooks/conversations/useConversation';
 import { spacing } from '@/theme/tokens';
-import { getParagraphStyle } from '@/utils/bidiText';
+import { getParagraphStyle, joinTexts } from '@/utils/bidiText';
 import { formatListTime } from '@/utils/formatDate';
+import { formatFirstName } from '@/utils/formatNames';
 import { formatNotification } from '@/utils/formatNotification';
 import { CountBadge } from '../ui/CountBadge';
 import { GlassCard } from '../ui/GlassCard';
@@ -22,19 +24,24 @@ import { MemberAvatar } from '../workspaces/MemberAvatar';
 import { NOTIFICATION_TYPE_ICONS } from './notificationIcons';
 
 interface NotificationRowProps {
-  notification: UserNotification;
-  onOpen: (notification: UserNotification) => void;
+  group: NotificationGroup;
+  onOpen: (group: NotificationGroup) => void;
 }
 
-export function NotificationRow({ notification, onOpen }: NotificationRowProps): ReactElement {
+export function NotificationRow({ group, onOpen }: NotificationRowProps): ReactElement {
   const { t } = useTranslation();
-  const { type, actorId, read, createdAt } = notification;
+  const notification = getLeadingNotification(group);
+  const { type, actorId } = notification;
+  const others = group.notifications.filter((item) => item !== notification);
+  const unreadCount = group.notifications.filter((item) => !item.read).length;
+  const read = unreadCount === 0;
   const { membersById } = useMemberDirectory();
   const conversation = useConversation('messageCreatedAt' in notification ? notification.conversationId : null);
   const { actorName, summary, body } = formatNotification(notification, conversation, membersById);
+  const otherNames = uniq(others.flatMap((item) => item.actorId ?? [])).map((id) => formatFirstName(membersById.get(id)));
   const icon = NOTIFICATION_TYPE_ICONS[type];
   return (
-    <Touchable testID="notification-row" onPress={() => onOpen(notification)} style={rowStyles.target}>
+    <Touchable testID="notification-row" onPress={() => onOpen(group)} style={rowStyles.target}>
       <GlassCard fill={read ? 'card' : 'field'} style={[rowStyles.card, styles.card]}>
         {actorId === null ? <IconTile icon={icon} /> : <MemberAvatar userId={actorId} />}
         <View style={rowStyles.texts}>
@@ -43,9 +50,10 @@ export function NotificationRow({ notification, onOpen }: NotificationRowProps):
               {actorName}
             </ThemedText>
             <ThemedText variant="caption" tone="secondaryText">
-              {formatListTime(createdAt)}
+              {formatListTime(group.notifications[0].createdAt)}
             </ThemedText>
-            {!read && <CountBadge count={null} label={t('notifications.unread')} />}
+            {unreadCount === 1 && <CountBadge count={null} label={t('notifications.unread')} />}
+{unreadCount > 1 && <CountBadge count={unreadCount} label={t('notifications.unreadCount', { count: unreadCount })} />}
           </View>
           <View style={styles.line}>
             <Icon name={icon} size={14} tone="link" />
@@ -60,6 +68,11 @@ export function NotificationRow({ notification, onOpen }: NotificationRowProps):
           >
             {body}
           </ThemedText>
+          {others.length > 0 && (
+            <ThemedText variant="secondaryStrong" tone="link" numberOfLines={1} style={styles.preview}>
+              {joinTexts([t('notifications.groupedCount', { count: others.length }), joinTexts(otherNames, ', ')])}
+            </ThemedText>
+          )}
         </View>
       </GlassCard>
     </Touchable>

@@ -26,7 +26,7 @@ export function PushCoordinator(): null {
   useLocalPushes();
   useTimeZoneUpdate();
   // Keeps the cached first page current, so that deleted text leaves the device without a visit to the tab.
-  useLiveQuery(createNotificationPageSource(currentMember));
+  useLiveQuery(createNotificationPageSource(currentMember, 'all'));
 
   useEffect(() => pushService.onTokenChange?.(refreshRegistration), [pushService, refreshRegistration]);
   useEffect(() => pushService.onOpen(({ target }) => openTarget(target)), [openTarget, pushService]);

@@ -1,10 +1,11 @@
 // ─── useNotificationFeed ─────────────────────────────────────────────────────
-// The user's notifications, newest first, in pages that all stay live.
+// The user's notifications, grouped by thread and newest first, in pages that all stay live.
 
 import { queryOptions, skipToken, useQueries } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import type { DomainError } from '@domain/common/errors';
 import type { UserNotification } from '@domain/notifications/notification';
+import { groupNotifications, type NotificationFilter, type NotificationGroup } from '@domain/notifications/notificationGroups';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { LiveResult } from '@/services/common/liveQueries';
@@ -14,26 +15,30 @@ import {
   type PageCursor,
 } from '@/services/notifications/notificationStore';
 
+/** A shorter list may not scroll, and so would never ask for its next page. */
+const MIN_GROUP_COUNT = 12;
+
 type PageResult = LiveResult<UserNotification[]>;
 
 interface NotificationFeed {
-  notifications: UserNotification[];
+  groups: NotificationGroup[];
   /** Whether the last requested page has not arrived. */
   isPending: boolean;
   error: DomainError | undefined;
   loadNextPage: () => void;
 }
 
-export function useNotificationFeed(): NotificationFeed {
+/** The component must be remounted when `filter` changes. */
+export function useNotificationFeed(filter: NotificationFilter): NotificationFeed {
   const { liveQueries, queryClient, userId } = useSession();
   const workspaceId = useWorkspace().id;
   const [endCursors, setEndCursors] = useState<PageCursor[]>([]);
   const sources = useMemo(
     () =>
       [undefined, ...endCursors].map((startCursor, index) =>
-        createNotificationPageSource({ workspaceId, userId }, startCursor, endCursors[index]),
+        createNotificationPageSource({ workspaceId, userId }, filter, startCursor, endCursors[index]),
       ),
-    [endCursors, userId, workspaceId],
+    [endCursors, filter, userId, workspaceId],
   );
   useEffect(() => {
     const releases = sources.map((source) => liveQueries.retainSource(source));
@@ -48,12 +53,16 @@ export function useNotificationFeed(): NotificationFeed {
     const endCursor = lastPage?.[NOTIFICATION_PAGE_SIZE - 1];
     if (!endCursor) return;
     // A full page gets a fixed end, or a new notification would push its last entry out of every page.
-    const { key } = createNotificationPageSource({ workspaceId, userId }, endCursors.at(-1), endCursor);
+    const { key } = createNotificationPageSource({ workspaceId, userId }, filter, endCursors.at(-1), endCursor);
     queryClient.setQueryData<PageResult>(key, { data: lastPage });
     setEndCursors([...endCursors, endCursor]);
   };
+  const groups = groupNotifications(pages.flatMap(({ data }) => data ?? []));
+  useEffect(() => {
+    if (groups.length < MIN_GROUP_COUNT) loadNextPage();
+  });
   return {
-    notifications: pages.flatMap(({ data }) => data ?? []),
+    groups,
     isPending: lastPage === undefined,
     error,
     loadNextPage,

@@ -7,8 +7,12 @@ export const notifications = {
   doNotDisturb: 'Do not disturb',
   emptyDescription: 'Mentions, replies, tasks and missed calls will appear here.',
   emptyRange: 'These times are the same, so only the days you choose below are quiet.',
-  emptyTitle: 'No notifications yet',
+  emptyTitles: {
+ all: 'No notifications yet', unread: 'You’re all caught up', mention: 'No mentions', reply: 'No replies', task: 'No task updates', missed_call: 'No missed calls', reminder: 'No reminders' },
   endMinute: 'Until',
+  filters: {
+ all: 'All', unread: 'Unread', mention: 'Mentions', reply: 'Replies', task: 'Tasks', missed_call: 'Calls', reminder: 'Reminders' },
+  groupedCount: '{{count}} more in this thread',
   levels: { all: 'All messages', mentions: 'Mentions and replies', muted: 'Muted' },
   markAllRead: 'Mark all read',
   mentionCount_one: '{{count}} mention',
@@ -61,5 +65,6 @@ export const notifications = {
   },
   typesTitle: 'Notify me about',
   unread: 'Unread',
+  unreadCount: '{{count}} unread',
   weekdays: { Mon: 'Mon', Tue: 'Tue', Wed: 'Wed', Thu: 'Thu', Fri: 'Fri', Sat: 'Sat', Sun: 'Sun' },
 };

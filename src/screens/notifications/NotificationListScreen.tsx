@@ -1,12 +1,14 @@
 // ─── NotificationListScreen ──────────────────────────────────────────────────
 // The Notifications tab: what needs the user's attention, newest first.
 
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getNotificationTarget, type UserNotification } from '@domain/notifications/notification';
+import { getNotificationTarget } from '@domain/notifications/notification';
+import { getLeadingNotification, NOTIFICATION_FILTERS, type NotificationFilter, type NotificationGroup } from '@domain/notifications/notificationGroups';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { PushStatusBanner } from '@/components/notifications/PushStatusBanner';
 import { CardList } from '@/components/ui/CardList';
+import { FilterPills } from '@/components/ui/FilterPills';
 import { IconButton } from '@/components/ui/IconButton';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { showErrorToast } from '@/context/overlayStore';
@@ -19,26 +21,27 @@ import { useOpenNotificationTarget } from '@/hooks/notifications/useOpenNotifica
 import { useUnreadNotifications } from '@/hooks/notifications/useUnreadNotifications';
 import { markAllNotificationsRead, markNotificationRead } from '@/services/notifications/notificationStore';
 
-function NotificationList(): ReactElement {
+function NotificationList({ filter }: { filter: NotificationFilter }): ReactElement {
   const { t } = useTranslation();
   const { firebase } = useSession();
-  const { notifications, isPending, error, loadNextPage } = useNotificationFeed();
+  const { groups, isPending, error, loadNextPage } = useNotificationFeed(filter);
   const openTarget = useOpenNotificationTarget();
-  const openNotification = (notification: UserNotification): void => {
-    if (!notification.read) markNotificationRead(firebase, notification).catch(showErrorToast);
-    openTarget(getNotificationTarget(notification));
+  const openGroup = (group: NotificationGroup): void => {
+    const unreadNotifications = group.notifications.filter(({ read }) => !read);
+    Promise.all(unreadNotifications.map((item) => markNotificationRead(firebase, item))).catch(showErrorToast);
+    openTarget(getNotificationTarget(getLeadingNotification(group)));
   };
   return (
     <CardList
-      items={isPending && notifications.length === 0 ? undefined : notifications}
+      items={isPending && groups.length === 0 ? undefined : groups}
       error={error}
       emptyState={{
         icon: 'notifications-outline',
-        title: t('notifications.emptyTitle'),
+        title: t(`notifications.emptyTitles.${filter}`),
         description: t('notifications.emptyDescription'),
       }}
       getKey={({ id }) => id}
-      renderCard={(notification) => <NotificationRow notification={notification} onOpen={openNotification} />}
+      renderCard={(group) => <NotificationRow group={group} onOpen={openGroup} />}
       isLoadingMore={isPending}
       onEndReached={loadNextPage}
     />
@@ -50,6 +53,7 @@ export function NotificationListScreen(): ReactElement {
   const navigation = useRootNavigation();
   const { firebase } = useSession();
   const { currentMember } = useMemberDirectory();
+  const [filter, setFilter] = useState<NotificationFilter>('all');
   const hasUnread = useUnreadNotifications().length > 0;
   const markAllRead = useAction(() => markAllNotificationsRead(firebase, currentMember));
   const actions = (
@@ -70,7 +74,8 @@ export function NotificationListScreen(): ReactElement {
   return (
     <TabScreen title={t('notifications.title')} actions={actions}>
       <PushStatusBanner isPromptOnly />
-      <NotificationList />
+      <FilterPills values={NOTIFICATION_FILTERS} selectedValue={filter} getLabel={(value) => t(`notifications.filters.${value}`)} onSelect={setFilter} />
+      <NotificationList key={filter} filter={filter} />
     </TabScreen>
   );
 }

@@ -4,7 +4,10 @@
 import type { CallKind } from '@domain/calls/callSummaries';
 import type { Unsubscribe } from '../common/collections';
 
-export type CallDevice = Pick<MediaDeviceInfo, 'deviceId' | 'kind' | 'label'>;
+export type CallDevice = Pick<MediaDeviceInfo, 'deviceId' | 'kind' | 'label'> & {
+  /** Present for a phone's audio route, which the system also changes and which is therefore not a stored choice. */
+  route?: { isActive: boolean; isLoudspeaker: boolean };
+};
 
 /** The `deviceId` that the user has chosen for each kind. The system's default serves the others. */
 export type DeviceChoices = Partial<Record<MediaDeviceKind, string>>;
@@ -23,8 +26,9 @@ export interface CallPlatform {
   captureDevice: (constraints: MediaStreamConstraints) => Promise<MediaStream>;
   captureScreen: () => Promise<MediaStream>;
   releaseStream: (stream: MediaStream) => void;
-  /** Empty on phones, where the audio route selects the microphone and the speaker. */
+  /** On phones only Android's audio routes, each of which selects a microphone and a speaker. */
   listDevices: () => Promise<CallDevice[]>;
+  selectAudioRoute: (deviceId: string) => void;
   subscribeToDeviceChanges: (onChange: () => void) => Unsubscribe;
   /** `onExit` runs as a browser's page closes. */
   subscribeToExit: (onExit: () => void) => Unsubscribe;

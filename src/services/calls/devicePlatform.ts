@@ -3,15 +3,25 @@
 
 import { noop, once } from 'es-toolkit';
 import { t } from 'i18next';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { DeviceEventEmitter, PermissionsAndroid, Platform } from 'react-native';
 import backgroundService from 'react-native-background-actions';
 import inCallManager from 'react-native-incall-manager';
 import { MediaStream as NativeMediaStream, registerGlobals } from 'react-native-webrtc';
-import type { CallPlatform } from './callPlatform';
+import type { CallDevice, CallPlatform } from './callPlatform';
 
 const ANDROID_12_API_LEVEL = 31;
 /** In ascending priority. Android ignores a route that is not connected. */
 const HEADSET_ROUTES = ['WIRED_HEADSET', 'BLUETOOTH'];
+const AUDIO_ROUTES = ['EARPIECE', 'SPEAKER_PHONE', 'WIRED_HEADSET', 'BLUETOOTH'] as const;
+
+/** The payload of the in-call manager's `onAudioDeviceChanged`, which only Android emits. */
+interface AudioRouteStatus {
+  /** A JSON array. */
+  availableAudioDeviceList: string;
+  selectedAudioDevice: string;
+}
+
+let audioRoutes: CallDevice[] = [];
 
 // The transports use the standard globals, so that phones and browsers share them.
 registerGlobals();
@@ -49,6 +59,16 @@ function routeAudio(isSpeakerOn: boolean): void {
     for (const route of HEADSET_ROUTES) inCallManager.chooseAudioRoute(route).catch(noop);
 }
 
+function listAudioRoutes({ availableAudioDeviceList, selectedAudioDevice }: AudioRouteStatus): CallDevice[] {
+  const availableIds = JSON.parse(availableAudioDeviceList) as string[];
+  return AUDIO_ROUTES.filter((deviceId) => availableIds.includes(deviceId)).map((deviceId) => ({
+    deviceId,
+    kind: 'audiooutput',
+    label: t(`calls.audioRoutes.${deviceId}`),
+    route: { isActive: deviceId === selectedAudioDevice, isLoudspeaker: deviceId === 'SPEAKER_PHONE' },
+  }));
+}
+
 export const devicePlatform: CallPlatform = {
   captureDevice: (constraints) => runAfterBluetoothPrompt(() => navigator.mediaDevices.getUserMedia(constraints)),
   captureScreen: () => navigator.mediaDevices.getDisplayMedia(),
@@ -56,8 +76,18 @@ export const devicePlatform: CallPlatform = {
     // `stop()` on a track only disables it, and keeps the native capturer.
     if (stream instanceof NativeMediaStream) stream.release();
   },
-  listDevices: () => Promise.resolve([]),
-  subscribeToDeviceChanges: () => noop,
+  listDevices: () => Promise.resolve(audioRoutes),
+  selectAudioRoute: (deviceId) => void runAfterBluetoothPrompt(() => inCallManager.chooseAudioRoute(deviceId)).catch(noop),
+  subscribeToDeviceChanges: (onChange) => {
+    const subscription = DeviceEventEmitter.addListener('onAudioDeviceChanged', (status: AudioRouteStatus) => {
+      audioRoutes = listAudioRoutes(status);
+      onChange();
+    });
+    return () => {
+ subscription.remove();
+ audioRoutes = [];
+};
+  },
   subscribeToExit: () => noop,
   isSpeakerOnInitially: (kind) => kind === 'video',
   startAudio: (kind) => {

@@ -51,6 +51,7 @@ export const devicePlatform: CallPlatform = {
   releaseStream: (stream) => stream.getTracks().forEach((track) => track.stop()),
   // A device has no `deviceId` until its permission is granted. Only browsers with `setSinkId` list outputs.
   listDevices: async () => (await navigator.mediaDevices.enumerateDevices()).filter(({ deviceId }) => deviceId !== ''),
+  selectAudioRoute: noop,
   subscribeToDeviceChanges: (onChange) => subscribeToEvent(navigator.mediaDevices, 'devicechange', onChange),
   subscribeToExit: (onExit) => subscribeToEvent(window, 'pagehide', onExit),
   isSpeakerOnInitially: () => true,

@@ -80,7 +80,11 @@ export class LocalMedia {
   }
 
   /** Choosing a device does not turn it on. */
-  selectDevice({ kind, deviceId }: CallDevice): void {
+  selectDevice({ kind, deviceId, route }: CallDevice): void {
+    if (route) {
+      this.setSpeakerOn(route.isLoudspeaker);
+      return this.platform.selectAudioRoute(deviceId);
+    }
     this.updateState({ deviceChoices: { ...this.state.deviceChoices, [kind]: deviceId } });
     if (kind === 'audioinput') void this.openMicrophone();
     if (kind === 'videoinput' && this.state.videoSource === 'camera') this.reopenCamera();

@@ -15,6 +15,7 @@ import {
 } from 'firebase/firestore';
 import type { Stored } from '@domain/common/documents';
 import { getNotificationsPath, type UserNotification } from '@domain/notifications/notification';
+import type { NotificationFilter } from '@domain/notifications/notificationGroups';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, getDocumentReference, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
@@ -50,16 +51,18 @@ export function createUnreadNotificationsSource(owner: NotificationOwner): LiveS
 /** Newest first, after `startCursor` and up to and including `endCursor`. Without `endCursor` it has one page's size. */
 export function createNotificationPageSource(
   { workspaceId, userId }: NotificationOwner,
+  filter: NotificationFilter,
   startCursor?: PageCursor,
   endCursor?: PageCursor,
 ): LiveSource<UserNotification[]> {
   return {
-    key: [workspaceId, 'notifications', startCursor?.id ?? '', endCursor?.id ?? ''],
+    key: [workspaceId, 'notifications', filter, startCursor?.id ?? '', endCursor?.id ?? ''],
     isPersistent: !startCursor && !endCursor,
     subscribe: (firebase, observer) =>
       subscribeToQuery(
         query(
           getCollection(firebase, getNotificationsPath(workspaceId, userId)),
+          ...(filter === 'all' ? [] : [filter === 'unread' ? where('read', '==', false) : where('type', '==', filter)]),
           orderBy('createdAt', 'desc'),
           orderBy(documentId(), 'desc'),
           ...(startCursor ? [startAfter(new Date(startCursor.createdAt), startCursor.id)] : []),

@@ -1,6 +1,8 @@
-import { PermissionsAndroid, Platform } from 'react-native';
+import '@/i18n';
+import { DeviceEventEmitter, PermissionsAndroid, Platform } from 'react-native';
 import inCallManager from 'react-native-incall-manager';
 import { devicePlatform } from '../devicePlatform';
+import { LocalMedia } from '../localMedia';
 
 jest.useFakeTimers();
 
@@ -27,4 +29,20 @@ test('on Android 12 a call waits for the Bluetooth prompt, and prefers a headset
   expect(inCallManager.start).toHaveBeenCalledWith({ media: 'video' });
   expect(inCallManager.chooseAudioRoute.mock.calls).toEqual([['WIRED_HEADSET'], ['BLUETOOTH']]);
   expect(getUserMedia).toHaveBeenCalledWith({ audio: true });
+});
+
+test('the routes that the in-call manager reports can be chosen, and set the Speaker switch', async () => {
+  const media = new LocalMedia(devicePlatform, { isSpeakerOn: true, deviceChoices: {}, devices: [] }, jest.fn());
+  DeviceEventEmitter.emit('onAudioDeviceChanged', {
+    availableAudioDeviceList: '["BLUETOOTH","SPEAKER_PHONE","EARPIECE"]',
+    selectedAudioDevice: 'SPEAKER_PHONE',
+  });
+  await jest.advanceTimersByTimeAsync(0);
+  const { devices } = media.getState();
+  expect(devices.map(({ label, route }) => [label, route.isActive])).toEqual([['Phone', false], ['Loudspeaker', true], ['Bluetooth', false]]);
+  media.selectDevice(devices[0]);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(inCallManager.chooseAudioRoute).toHaveBeenLastCalledWith('EARPIECE');
+  expect(media.getState()).toEqual({ isSpeakerOn: false, deviceChoices: {}, devices });
+  media.releaseDevices();
 });

@@ -1,3 +1,4 @@
+import upng from '@pdf-lib/upng';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { encodeProfilePhoto, removePhotoMetadata } from '../uploads/photoEncoding';
@@ -54,6 +55,18 @@ test('a profile photo is the centred square, cropped at whole pixels', async () 
   expect(await encodeProfilePhoto(photo)).toBe('MTIz');
   expect(context.crop).toHaveBeenCalledWith({ originX: 200, originY: 0, width: 600, height: 600 });
   expect(context.resize).toHaveBeenCalledWith({ width: 384, height: 384 });
+});
+
+test('transparent pixels of a profile photo become white before the JPEG encoder sees them', async () => {
+  const { image } = mockManipulator();
+  const pixels = new Uint8Array(16 * 16 * 4);
+  pixels.set([255, 0, 0, 255, 0, 0, 0, 51]);
+  image.saveAsync.mockResolvedValueOnce({ base64: Buffer.from(upng.encode([pixels.buffer], 16, 16, 0)).toString('base64') });
+  expect(await encodeProfilePhoto({ ...photo, mime: 'image/png' })).toBe('MTIz');
+  const flatPng = Buffer.from(ImageManipulator.manipulate.mock.lastCall[0].split(',')[1], 'base64');
+  const flatPixels = new Uint8Array(upng.toRGBA8(upng.decode(flatPng))[0]);
+  expect([...flatPixels.subarray(0, 12)]).toEqual([255, 0, 0, 255, 204, 204, 204, 255, 255, 255, 255, 255]);
+  expect(image.saveAsync).toHaveBeenLastCalledWith(expect.objectContaining({ format: 'jpeg' }));
 });
 
 test('a photo that cannot be decoded is rejected', async () => {
