@@ -16,7 +16,9 @@ test.each([
 });
 
 test('binary data is refused', () => {
-  expect(() => decodeTextFile(Buffer.from([0x47, 0, 0xb0]))).toThrow(expect.objectContaining({ code: 'media-unreadable' }));
+  expect(() => decodeTextFile(Buffer.from([0x47, 0, 0xb0]))).toThrow(
+    expect.objectContaining({ code: 'media-unreadable' }),
+  );
 });
 
 test.each([

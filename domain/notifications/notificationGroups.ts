@@ -3,7 +3,15 @@
 
 import type { NotificationType, UserNotification } from './notification';
 
-export const NOTIFICATION_FILTERS = ['all', 'unread', 'mention', 'reply', 'task', 'missed_call', 'reminder'] as const satisfies readonly ('all' | 'unread' | NotificationType)[];
+export const NOTIFICATION_FILTERS = [
+  'all',
+  'unread',
+  'mention',
+  'reply',
+  'task',
+  'missed_call',
+  'reminder',
+] as const satisfies readonly ('all' | 'unread' | NotificationType)[];
 
 export type NotificationFilter = (typeof NOTIFICATION_FILTERS)[number];
 

@@ -9,7 +9,12 @@ import { getButton, getConversationUrl } from '../support/browser';
 import { expect, test } from '../support/fixtures';
 import { startTouch } from '../support/gestures';
 
-test('a PDF and a log open in the app, and a failed file server can be retried', async ({ backend, team, expectedErrors, openDevice }) => {
+test('a PDF and a log open in the app, and a failed file server can be retried', async ({
+  backend,
+  team,
+  expectedErrors,
+  openDevice,
+}) => {
   expectedErrors.push(/status of 503/);
   const logLines = range(3000).map((index) => `\u001b[31mERROR\u001b[0m <b>request ${index}</b>`);
   await postFiles(backend, team.bo, team.general, [
@@ -52,9 +57,15 @@ test('a PDF and a log open in the app, and a failed file server can be retried',
   await expect(viewer.getByText('Page 7 of 7', { exact: true }).last()).toBeVisible();
 });
 
-test('photos step by swipe and arrow key, transparency is legible, and Back closes only the viewer', async ({ backend, team, openDevice }) => {
+test('photos step by swipe and arrow key, transparency is legible, and Back closes only the viewer', async ({
+  backend,
+  team,
+  openDevice,
+}) => {
   const size = { width: 200, height: 200 };
-  const logo = await sharp({ create: { ...size, channels: 4, background: '#0000' } }).png().toBuffer();
+  const logo = await sharp({ create: { ...size, channels: 4, background: '#0000' } })
+    .png()
+    .toBuffer();
   await postFiles(backend, team.bo, team.general, [
     await createPhoto('Harbour.jpg', drawHarbour(['#1E9CF0', '#C5E8F7', '#ffffff'], '#0a72c4')),
     { name: 'Logo.png', mime: 'image/png', content: logo, metadata: { kind: 'image', ...size } },
@@ -68,7 +79,10 @@ test('photos step by swipe and arrow key, transparency is legible, and Back clos
   await touch.release();
   await expect(viewer).toHaveAccessibleName('Logo.png');
   const readCenterLevel = async () => {
-    const { data, info } = await sharp(await photoArea.screenshot()).greyscale().raw().toBuffer({ resolveWithObject: true });
+    const { data, info } = await sharp(await photoArea.screenshot())
+      .greyscale()
+      .raw()
+      .toBuffer({ resolveWithObject: true });
     return data[Math.floor(info.height / 2) * info.width + Math.floor(info.width / 2)];
   };
   await expect.poll(readCenterLevel).toBeCloseTo(147, -1);

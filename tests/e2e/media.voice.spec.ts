@@ -57,7 +57,11 @@ test('hold records, a slide cancels or locks, and release sends AAC', async ({ b
   await expect(boPage.getByText(/blocking the microphone/)).toBeVisible();
 });
 
-test('releasing the mouse sends, a long press on the waveform opens the menu, and deletion stops the sound', async ({ backend, team, openDevice }) => {
+test('releasing the mouse sends, a long press on the waveform opens the menu, and deletion stops the sound', async ({
+  backend,
+  team,
+  openDevice,
+}) => {
   const page = await openDevice(team.ana, getConversationUrl(team.general), { permissions: ['microphone'] });
   await getMicrophoneButton(page).hover();
   await page.mouse.down();
@@ -71,7 +75,9 @@ test('releasing the mouse sends, a long press on the waveform opens the menu, an
   await expect.poll(getLockScreenTitle).toBe('Long.wav');
   const { firestore } = backend.dependencies;
   const message = await backend.readMessage(team.general, id);
-  await firestore.runTransaction(async (transaction) => deleteMessage(firestore, transaction, team.workspaceId, message));
+  await firestore.runTransaction(async (transaction) =>
+    deleteMessage(firestore, transaction, team.workspaceId, message),
+  );
   await expect.poll(getLockScreenTitle).toBeUndefined();
 
   const phone = await openDevice(team.bo, getConversationUrl(team.general), { hasTouch: true });

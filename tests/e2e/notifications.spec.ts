@@ -51,7 +51,11 @@ test('a mention notifies, and a tap opens the message @acceptance-04', async ({ 
   await expect(getTab(secondDevice).getByLabel(/unread/)).toBeHidden();
 });
 
-test('a thread longer than a page is one row, and filters find older notifications', async ({ backend, team, openDevice }) => {
+test('a thread longer than a page is one row, and filters find older notifications', async ({
+  backend,
+  team,
+  openDevice,
+}) => {
   const { ana, bo, cy, general, workspaceId } = team;
   const parent = await backend.insertMessage(general, { authorId: bo.userId, text: 'Ship today?' });
   const mention = { authorId: ana.userId, mentions: [bo.userId] };
@@ -62,8 +66,15 @@ test('a thread longer than a page is one row, and filters find older notificatio
   const template = (await notifications.where('parentId', '==', parent.id).get()).docs[0].data();
   await Promise.all(
     range(35).map((index) => {
-      const reply = { id: `reply${index}`, type: 'reply', actorId: cy.userId, createdAt: template.createdAt + 1000 + index };
-      return notifications.doc(reply.id).set({ ...template, ...reply, preview: { ...template.preview, text: `Reply ${index}` } });
+      const reply = {
+        id: `reply${index}`,
+        type: 'reply',
+        actorId: cy.userId,
+        createdAt: template.createdAt + 1000 + index,
+      };
+      return notifications
+        .doc(reply.id)
+        .set({ ...template, ...reply, preview: { ...template.preview, text: `Reply ${index}` } });
     }),
   );
   const page = await openDevice(bo, '/notifications');

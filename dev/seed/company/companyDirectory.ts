@@ -2,13 +2,14 @@
 // The people and channels of Larkspur, a company that sells ferry tickets.
 
 import type { ConversationKey } from '@domain/conversations/conversation';
+import type { MentionTarget } from '@domain/messages/mentions';
 import { COMPANY_LOGINS } from '../../testLogins';
 import type { SeededAccount } from '../localBackend';
 
 export interface Company extends Record<keyof typeof COMPANY_LOGINS, SeededAccount> {
   workspaceId: string;
   /** By the index in COMPANY_PEOPLE. */
-  getPerson: (index: number) => SeededAccount;
+  getPerson: (index: number) => MentionTarget;
   getChannel: (name: string) => ConversationKey;
   /** Maya's DM with the person at `index`, from 1 to 22. */
   getDirect: (index: number) => ConversationKey;

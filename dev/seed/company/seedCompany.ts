@@ -2,8 +2,8 @@
 // A workspace of 30 people, in which Maya has 40 channels and 25 DMs. Documents are written in bulk.
 
 import { base, en, Faker } from '@faker-js/faker';
-import { chunk, compact, limitAsync, range, union, uniq } from 'es-toolkit';
-import { USERS_PATH } from '@domain/auth/user';
+import { chunk, compact, deburr, limitAsync, range, union, uniq } from 'es-toolkit';
+import { USERS_PATH, type User } from '@domain/auth/user';
 import { DAY_MS } from '@domain/common/durations';
 import {
   GENERAL_CHANNEL_ID,
@@ -11,8 +11,10 @@ import {
   type Conversation,
   type ConversationKey,
 } from '@domain/conversations/conversation';
+import type { MentionTarget } from '@domain/messages/mentions';
 import { getThreadId, getThreadReadStatesPath } from '@domain/threads/thread';
 import { getMembersPath, WORKSPACES_PATH } from '@domain/workspaces/workspace';
+import { insertUser } from '@functions/auth/identities';
 import { rebuildSessionGrants } from '@functions/auth/sessions';
 import { getCollection, requireData } from '@functions/common/collections';
 import {
@@ -43,7 +45,7 @@ const MAX_CONCURRENT_CONVERSATION_COUNT = 8;
 interface CompanyOptions {
   /** Otherwise the emails are random, so that companies can be created side by side. */
   hasTestLogins?: boolean;
-  /** Adds about 1,800 messages over four months. Wrap the call in `runWithoutTriggers`, since each starts a trigger. */
+  /** Adds about 1,600 messages over four months. Wrap the call in `runWithoutTriggers`, since each starts a trigger. */
   hasHistory?: boolean;
 }
 
@@ -52,33 +54,38 @@ function requireValue<Value>(value: Value | undefined, description: string): Val
   return value;
 }
 
-async function createAccounts(backend: LocalBackend, hasTestLogins: boolean): Promise<SeededAccount[]> {
-  const logins = Object.values(COMPANY_LOGINS);
-  return Promise.all(
-    COMPANY_PEOPLE.map(([displayName], index) =>
-      backend.createAccount(
-        displayName,
-        hasTestLogins ? (logins[index]?.email ?? `person${index}@larkspur.test`) : undefined,
-      ),
-    ),
-  );
-}
-
-/** The first of `userIds` is a member already. */
-async function addMembers({ dependencies }: LocalBackend, workspaceId: string, userIds: string[]): Promise<void> {
+/**
+ * Adds everyone to the workspace that the first of `accounts` has created. The people beyond `accounts` get no
+ * sign-in, and join in the commit that creates them, which starts no trigger.
+ */
+async function addMembers(
+  { dependencies }: LocalBackend,
+  workspaceId: string,
+  accounts: SeededAccount[],
+): Promise<User[]> {
   const { firestore } = dependencies;
-  await firestore.runTransaction(async (transaction) => {
+  const people = await firestore.runTransaction(async (transaction) => {
     const general = await loadGeneralChannel(dependencies, transaction, workspaceId);
-    const users = await transaction.getAll(...userIds.map((id) => getCollection(firestore, USERS_PATH).doc(id)));
-    for (const [index, snapshot] of users.entries()) {
-      const user = requireData(snapshot);
+    const references = accounts.map(({ userId }) => getCollection(firestore, USERS_PATH).doc(userId));
+    const storedUsers = (await transaction.getAll(...references)).map(requireData);
+    const users = COMPANY_PEOPLE.map(([displayName, jobTitle], index) => {
+      const email = `${
+        deburr(displayName)
+          .toLowerCase()
+          .match(/[a-z]+/g)
+          ?.join('.') ?? `person${index}`
+      }@larkspur.test`;
+      const user =
+        storedUsers[index] ?? insertUser(dependencies, transaction, { displayName, email, emailVerified: true });
       if (index > 0) writeMembership(dependencies, transaction, user, { workspaceId, role: 'member' });
-      const memberReference = getCollection(firestore, getMembersPath(workspaceId)).doc(user.id);
-      transaction.update(memberReference, { jobTitle: COMPANY_PEOPLE[index]?.[1] });
-    }
-    updateConversation(dependencies, transaction, general, { memberIds: userIds });
+      transaction.update(getCollection(firestore, getMembersPath(workspaceId)).doc(user.id), { jobTitle });
+      return user;
+    });
+    updateConversation(dependencies, transaction, general, { memberIds: users.map(({ id }) => id) });
+    return users;
   });
-  await Promise.all(userIds.map((userId) => rebuildSessionGrants(dependencies, userId)));
+  await Promise.all(accounts.slice(1).map(({ userId }) => rebuildSessionGrants(dependencies, userId)));
+  return people;
 }
 
 async function createChannels(
@@ -116,7 +123,7 @@ async function insertHistory(
   backend: LocalBackend,
   conversation: Conversation,
   seeds: DatedSeed[],
-  people: SeededAccount[],
+  people: MentionTarget[],
   readerIds: string[],
 ): Promise<void> {
   const { firestore } = backend.dependencies;
@@ -154,17 +161,22 @@ export async function seedCompany(
 ): Promise<Company> {
   const faker = new Faker({ locale: [en, base], seed: 30 });
   const now = Date.now();
-  const people = await createAccounts(backend, hasTestLogins);
-  const userIds = people.map(({ userId }) => userId);
-  const getPerson = (index: number): SeededAccount => requireValue(people[index], `person at index ${index}`);
-  const [maya, tomas, noor] = [getPerson(0), getPerson(1), getPerson(2)];
-
+  const createAccount = ({ displayName, email }: typeof COMPANY_LOGINS.maya): Promise<SeededAccount> =>
+    backend.createAccount(displayName, hasTestLogins ? email : undefined);
+  const [maya, tomas, noor] = await Promise.all([
+    createAccount(COMPANY_LOGINS.maya),
+    createAccount(COMPANY_LOGINS.tomas),
+    createAccount(COMPANY_LOGINS.noor),
+  ]);
   const pastBackend = new LocalBackend({
     ...backend.dependencies,
     clock: { getTime: () => now - (HISTORY_DAY_COUNT + 1) * DAY_MS },
   });
   const workspaceId = await pastBackend.createWorkspace('Larkspur', maya);
-  await addMembers(pastBackend, workspaceId, userIds);
+  const users = await addMembers(pastBackend, workspaceId, [maya, tomas, noor]);
+  const people = users.map(({ id, displayName }) => ({ userId: id, displayName }));
+  const userIds = people.map(({ userId }) => userId);
+  const getPerson = (index: number): MentionTarget => requireValue(people[index], `person at index ${index}`);
   await createChannels(pastBackend, faker, workspaceId, userIds);
   const directKeys = await Promise.all(
     [...chunk(range(1, PAIR_COUNT + 1), 1), ...GROUP_INDEXES].map((indexes) =>
@@ -184,6 +196,7 @@ export async function seedCompany(
     [conversationId, subject, activity]: (typeof plans)[number],
     index: number,
   ): Promise<void> => {
+    if (!hasHistory && subject !== 'direct') return;
     const reference = getConversationReference(backend.dependencies.firestore, { workspaceId, conversationId });
     const conversation = requireData(await reference.get());
     const { memberIds } = conversation;
@@ -194,7 +207,14 @@ export async function seedCompany(
       now,
     });
     const readerIds = userIds.slice(0, 3).filter((userId) => memberIds.includes(userId));
-    await insertHistory(backend, conversation, hasHistory ? seeds : seeds.slice(0, 1), people, readerIds);
+    // The message trigger returns at once for an imported message.
+    await insertHistory(
+      backend,
+      conversation,
+      hasHistory ? seeds : seeds.slice(0, 1).map((seed) => ({ ...seed, origin: 'import' })),
+      people,
+      readerIds,
+    );
   };
   await Promise.all(plans.map(limitAsync(seedConversation, MAX_CONCURRENT_CONVERSATION_COUNT)));
 

@@ -12,7 +12,7 @@ import { getCollection } from '@functions/common/collections';
 import { handleMessageChange } from '@functions/derivedData/messageTrigger';
 import { drawDocumentPage, drawHarbour } from '../demoArtwork';
 import { createAudio, createPdf, createPhoto } from '../demoFiles';
-import type { LocalBackend, SeededAccount } from '../localBackend';
+import type { LocalBackend } from '../localBackend';
 import { postFiles, type FileSeed } from '../seedAttachments';
 import { insertTask } from '../seedTasks';
 import type { Company } from './companyDirectory';
@@ -29,7 +29,7 @@ export async function seedRecentActivity(backend: LocalBackend, company: Company
   const postMessage = async (
     key: ConversationKey,
     ageInMinutes: number,
-    author: SeededAccount,
+    author: { userId: string },
     text: string,
     { files = [], ...fields }: Partial<Message> & { files?: FileSeed[] } = {},
   ): Promise<string> => {
@@ -55,7 +55,7 @@ export async function seedRecentActivity(backend: LocalBackend, company: Company
   ]);
   const log = { name: 'checkout.log', mime: 'text/plain', content: Buffer.from(createLogText(400)) };
 
-  await postMessage(launch, 95, kwame, 'The plan, with the dates we agreed.', { files: [plan] });
+  await postMessage(launch, 95, noor, 'The plan, with the dates we agreed.', { files: [plan] });
   const parentId = await postMessage(launch, 50, tomas, '@Maya Chen can you review the fares before Friday?', {
     reactions: { '👍': [noor.userId, kwame.userId, tomas.userId] },
   });
@@ -65,7 +65,7 @@ export async function seedRecentActivity(backend: LocalBackend, company: Company
   await postMessage(launch, 38, maya, 'Looks good to me.');
   await backend.setReadPosition(launch, maya.userId, now - 38 * MINUTE_MS);
   await postMessage(launch, 20, tomas, `Staging is timing out again:\n\`\`\`\n${createLogText(60)}\n\`\`\``);
-  await postMessage(incidents, 32, priya, 'Checkout is slow in Bergen. The full log is attached.', { files: [log] });
+  await postMessage(incidents, 32, tomas, 'Checkout is slow in Bergen. The full log is attached.', { files: [log] });
   await postMessage(incidents, 12, priya, 'Resolved: the pool was exhausted. @Maya Chen 14 bookings were retried.');
   await postMessage(design, 130, noor, 'Two options for the summer page', { files: [morning, evening] });
   await postMessage(design, 120, noor, 'My favourite, at full size', { files: [evening] });

@@ -11,7 +11,12 @@ import { FileCard, type AttachmentViewProps } from './FileCard';
 
 function AttachedAudio({ attachment, isOnAccent }: AttachmentViewProps): ReactElement {
   const { id, kind, name } = attachment;
-  const clip = { id, title: kind === 'voice' ? t('voice.message') : name, owner: use(AttachmentOwnerContext), ...usePlaybackSource(id) };
+  const clip = {
+    id,
+    title: kind === 'voice' ? t('voice.message') : name,
+    owner: use(AttachmentOwnerContext),
+    ...usePlaybackSource(id),
+  };
   return (
     <AudioControls
       clip={clip}

@@ -40,7 +40,9 @@ function FileListRow({ file, onShowMessage }: { file: Attachment; onShowMessage:
             {formatListTime(file.createdAt)}
           </ThemedText>
         </View>
-        <AttachmentOwnerContext value={file}><AttachmentRow key={file.id} attachment={file} isOnAccent={false} /></AttachmentOwnerContext>
+        <AttachmentOwnerContext value={file}>
+          <AttachmentRow key={file.id} attachment={file} isOnAccent={false} />
+        </AttachmentOwnerContext>
       </View>
       <IconButton
         icon="chatbubble-outline"

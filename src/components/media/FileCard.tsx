@@ -58,7 +58,8 @@ function TextExcerpt({ attachment, isOnAccent }: AttachmentViewProps): ReactElem
 export function FileCard({ attachment, isOnAccent }: AttachmentViewProps): ReactElement {
   const colors = useBubbleColors(isOnAccent);
   const save = useSaveAttachment(attachment, (error) =>
- showToast({ text: formatError(error), action: { label: t('common.retry'), onPress: () => save.mutate() } }));
+    showToast({ text: formatError(error), action: { label: t('common.retry'), onPress: () => save.mutate() } }),
+  );
   const owner = use(AttachmentOwnerContext);
   const { name, kind, sizeBytes } = attachment;
   const isViewable = isVisual(attachment) || kind === 'pdf' || isTextFile(attachment);
@@ -69,22 +70,22 @@ export function FileCard({ attachment, isOnAccent }: AttachmentViewProps): React
       onPress={() => (isViewable ? showMediaViewer([attachment], 0, owner) : save.mutate())}
       style={styles.card}
     >
-<View style={styles.row}>
-      <View style={[styles.tile, { backgroundColor: colors.inset }, kind === 'pdf' && styles.page]}>
-        <Icon name={ICONS_BY_KIND[kind]} size={22} tone={colors.linkTone} />
-        <AttachmentThumbnail attachment={attachment} />
+      <View style={styles.row}>
+        <View style={[styles.tile, { backgroundColor: colors.inset }, kind === 'pdf' && styles.page]}>
+          <Icon name={ICONS_BY_KIND[kind]} size={22} tone={colors.linkTone} />
+          <AttachmentThumbnail attachment={attachment} />
+        </View>
+        <View style={styles.texts}>
+          <ThemedText variant="bodyStrong" tone={colors.textTone} numberOfLines={2}>
+            {name}
+          </ThemedText>
+          <ThemedText variant="secondary" tone={colors.secondaryTone}>
+            {formatContentSummary(attachment)} · {formatFileSize(sizeBytes)}
+          </ThemedText>
+        </View>
+        {save.isPending && <ActivityIndicator aria-hidden color={colors.link} />}
       </View>
-      <View style={styles.texts}>
-        <ThemedText variant="bodyStrong" tone={colors.textTone} numberOfLines={2}>
-          {name}
-        </ThemedText>
-        <ThemedText variant="secondary" tone={colors.secondaryTone}>
-          {formatContentSummary(attachment)} · {formatFileSize(sizeBytes)}
-        </ThemedText>
-      </View>
-      {save.isPending && <ActivityIndicator aria-hidden color={colors.link} />}
-</View>
-{isTextFile(attachment) && sizeBytes > 0 && <TextExcerpt attachment={attachment} isOnAccent={isOnAccent} />}
+      {isTextFile(attachment) && sizeBytes > 0 && <TextExcerpt attachment={attachment} isOnAccent={isOnAccent} />}
     </Touchable>
   );
 }

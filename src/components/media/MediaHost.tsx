@@ -34,8 +34,11 @@ export function MediaHost({ routeKey }: { routeKey: string | undefined }): React
   );
   useEffect(() => stopAudio, []);
   const attachment = attachments[index];
-  return (<>
-{owner && <DeletionWatcher owner={owner} onDeleted={hideMediaViewer} />}
-{clipOwner && <DeletionWatcher owner={clipOwner} onDeleted={stopAudio} />}
-<Suspense>{attachment && <MediaViewer attachment={attachment} siblings={attachments} />}</Suspense></>);
+  return (
+    <>
+      {owner && <DeletionWatcher owner={owner} onDeleted={hideMediaViewer} />}
+      {clipOwner && <DeletionWatcher owner={clipOwner} onDeleted={stopAudio} />}
+      <Suspense>{attachment && <MediaViewer attachment={attachment} siblings={attachments} />}</Suspense>
+    </>
+  );
 }

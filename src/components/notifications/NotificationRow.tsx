@@ -38,7 +38,9 @@ export function NotificationRow({ group, onOpen }: NotificationRowProps): ReactE
   const { membersById } = useMemberDirectory();
   const conversation = useConversation('messageCreatedAt' in notification ? notification.conversationId : null);
   const { actorName, summary, body } = formatNotification(notification, conversation, membersById);
-  const otherNames = uniq(others.flatMap((item) => item.actorId ?? [])).map((id) => formatFirstName(membersById.get(id)));
+  const otherNames = uniq(others.flatMap((item) => item.actorId ?? [])).map((id) =>
+    formatFirstName(membersById.get(id)),
+  );
   const icon = NOTIFICATION_TYPE_ICONS[type];
   return (
     <Touchable testID="notification-row" onPress={() => onOpen(group)} style={rowStyles.target}>
@@ -53,7 +55,9 @@ export function NotificationRow({ group, onOpen }: NotificationRowProps): ReactE
               {formatListTime(group.notifications[0].createdAt)}
             </ThemedText>
             {unreadCount === 1 && <CountBadge count={null} label={t('notifications.unread')} />}
-{unreadCount > 1 && <CountBadge count={unreadCount} label={t('notifications.unreadCount', { count: unreadCount })} />}
+            {unreadCount > 1 && (
+              <CountBadge count={unreadCount} label={t('notifications.unreadCount', { count: unreadCount })} />
+            )}
           </View>
           <View style={styles.line}>
             <Icon name={icon} size={14} tone="link" />

@@ -27,7 +27,8 @@ export function useDeviceMenus({ selectDevice }: CallControls): DeviceMenu[] {
   return DEVICE_KINDS.flatMap(({ kind, icon }) => {
     const devices = allDevices.filter((device) => device.kind === kind);
     // Browsers list the default first.
-    const selected = devices.find(({ deviceId, route }) => route?.isActive ?? deviceId === deviceChoices[kind]) ?? devices[0];
+    const selected =
+      devices.find(({ deviceId, route }) => route?.isActive ?? deviceId === deviceChoices[kind]) ?? devices[0];
     if (!selected) return [];
     const title = t(`calls.deviceKinds.${kind}`);
     const actions = devices.map((device) => ({

@@ -16,7 +16,11 @@ export interface OpenPdf extends Pick<PdfDocument, 'pageCount'> {
   renderPage: (pageIndex: number, pixelLength: number, signal: AbortSignal) => Promise<PdfPageImage>;
 }
 
-async function loadPdf(attachment: MessageAttachment, fetchUrl: () => Promise<string>, signal: AbortSignal): Promise<OpenPdf> {
+async function loadPdf(
+  attachment: MessageAttachment,
+  fetchUrl: () => Promise<string>,
+  signal: AbortSignal,
+): Promise<OpenPdf> {
   if (attachment.sizeBytes > MAX_PDF_SIZE_BYTES) throw new DomainError('file-too-large-to-view');
   const [{ openPdf }, url] = await Promise.all([import('@/services/media/openPdf'), fetchUrl()]);
   const { pageCount, renderPage, closeDocument } = await openPdf(attachment, url, signal);
@@ -36,7 +40,11 @@ async function loadPdf(attachment: MessageAttachment, fetchUrl: () => Promise<st
 }
 
 /** The component must be remounted when `attachment` changes. */
-export function usePdfDocument(attachment: MessageAttachment): { pdf?: OpenPdf; error?: unknown; retryLoad: () => void } {
+export function usePdfDocument(attachment: MessageAttachment): {
+  pdf?: OpenPdf;
+  error?: unknown;
+  retryLoad: () => void;
+} {
   const { fetchUrl } = usePlaybackSource(attachment.id);
   const [attemptCount, setAttemptCount] = useState(0);
   const [state, setState] = useState<{ pdf?: OpenPdf; error?: unknown }>({});

@@ -17,7 +17,17 @@ const LOCK_DISTANCE = 70;
 
 type GestureProps = Pick<
   PressableProps,
-  'delayLongPress' | 'onPress' | 'onLongPress' | 'onTouchStart' | 'onTouchMove' | 'onTouchEnd' | 'onTouchCancel' | 'onPointerDown' | 'onPointerMove' | 'onPointerUp' | 'onPointerCancel'
+  | 'delayLongPress'
+  | 'onPress'
+  | 'onLongPress'
+  | 'onTouchStart'
+  | 'onTouchMove'
+  | 'onTouchEnd'
+  | 'onTouchCancel'
+  | 'onPointerDown'
+  | 'onPointerMove'
+  | 'onPointerUp'
+  | 'onPointerCancel'
 >;
 type Point = Pick<NativePointerEvent, 'pageX' | 'pageY'>;
 

@@ -5,7 +5,11 @@ import { queryOptions, skipToken, useQueries } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import type { DomainError } from '@domain/common/errors';
 import type { UserNotification } from '@domain/notifications/notification';
-import { groupNotifications, type NotificationFilter, type NotificationGroup } from '@domain/notifications/notificationGroups';
+import {
+  groupNotifications,
+  type NotificationFilter,
+  type NotificationGroup,
+} from '@domain/notifications/notificationGroups';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { LiveResult } from '@/services/common/liveQueries';

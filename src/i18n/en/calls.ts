@@ -7,7 +7,12 @@ export const calls = {
   alone: 'You’re the only one here. Others can join from the conversation.',
   aloneWarning_one: 'You’re the only one in this call. It ends in 1 minute unless you stay.',
   aloneWarning_other: 'You’re the only one in this call. It ends in {{count}} minutes unless you stay.',
-  audioRoutes: { BLUETOOTH: 'Bluetooth', EARPIECE: 'Phone', SPEAKER_PHONE: 'Loudspeaker', WIRED_HEADSET: 'Wired headset' },
+  audioRoutes: {
+    BLUETOOTH: 'Bluetooth',
+    EARPIECE: 'Phone',
+    SPEAKER_PHONE: 'Loudspeaker',
+    WIRED_HEADSET: 'Wired headset',
+  },
   call: 'Call',
   callBack: 'Call back',
   callAgain: 'Call again',

@@ -4,7 +4,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getNotificationTarget } from '@domain/notifications/notification';
-import { getLeadingNotification, NOTIFICATION_FILTERS, type NotificationFilter, type NotificationGroup } from '@domain/notifications/notificationGroups';
+import {
+  getLeadingNotification,
+  NOTIFICATION_FILTERS,
+  type NotificationFilter,
+  type NotificationGroup,
+} from '@domain/notifications/notificationGroups';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { PushStatusBanner } from '@/components/notifications/PushStatusBanner';
 import { CardList } from '@/components/ui/CardList';
@@ -74,7 +79,12 @@ export function NotificationListScreen(): ReactElement {
   return (
     <TabScreen title={t('notifications.title')} actions={actions}>
       <PushStatusBanner isPromptOnly />
-      <FilterPills values={NOTIFICATION_FILTERS} selectedValue={filter} getLabel={(value) => t(`notifications.filters.${value}`)} onSelect={setFilter} />
+      <FilterPills
+        values={NOTIFICATION_FILTERS}
+        selectedValue={filter}
+        getLabel={(value) => t(`notifications.filters.${value}`)}
+        onSelect={setFilter}
+      />
       <NotificationList key={filter} filter={filter} />
     </TabScreen>
   );

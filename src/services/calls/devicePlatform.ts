@@ -77,16 +77,17 @@ export const devicePlatform: CallPlatform = {
     if (stream instanceof NativeMediaStream) stream.release();
   },
   listDevices: () => Promise.resolve(audioRoutes),
-  selectAudioRoute: (deviceId) => void runAfterBluetoothPrompt(() => inCallManager.chooseAudioRoute(deviceId)).catch(noop),
+  selectAudioRoute: (deviceId) =>
+    void runAfterBluetoothPrompt(() => inCallManager.chooseAudioRoute(deviceId)).catch(noop),
   subscribeToDeviceChanges: (onChange) => {
     const subscription = DeviceEventEmitter.addListener('onAudioDeviceChanged', (status: AudioRouteStatus) => {
       audioRoutes = listAudioRoutes(status);
       onChange();
     });
     return () => {
- subscription.remove();
- audioRoutes = [];
-};
+      subscription.remove();
+      audioRoutes = [];
+    };
   },
   subscribeToExit: () => noop,
   isSpeakerOnInitially: (kind) => kind === 'video',

@@ -65,7 +65,11 @@ function deactivateAudioSession(): void {
 }
 
 /** Plays from the stored position. */
-async function startPlayer(title: string, loadUrl: () => Promise<string> | string, renewUrl: () => Promise<string>): Promise<void> {
+async function startPlayer(
+  title: string,
+  loadUrl: () => Promise<string> | string,
+  renewUrl: () => Promise<string>,
+): Promise<void> {
   releasePlayer();
   abortController = new AbortController();
   const { signal } = abortController;

@@ -21,7 +21,10 @@ export const openPdf: PdfOpener = async (attachment, url) => {
   };
   const { pageCount } = await PdfPageImage.open(uri).catch(async (error: unknown) => {
     await closeDocument();
-    throw new DomainError(/password/i.test(String(error)) ? 'pdf-password-required' : 'media-unreadable', String(error));
+    throw new DomainError(
+      /password/i.test(String(error)) ? 'pdf-password-required' : 'media-unreadable',
+      String(error),
+    );
   });
   return {
     pageCount,

@@ -2,7 +2,13 @@
 // Encodes a bitmap as a JPEG on white. The platforms' encoders turn transparent pixels black.
 
 import { fromByteArray, toByteArray } from 'base64-js';
-import { ImageManipulator, SaveFormat, type ImageRef, type ImageResult, type SaveOptions } from 'expo-image-manipulator';
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageRef,
+  type ImageResult,
+  type SaveOptions,
+} from 'expo-image-manipulator';
 
 /** Resolves to a data URI, or to null if `pngBase64` is opaque. */
 async function flattenPng(pngBase64: string): Promise<string | null> {

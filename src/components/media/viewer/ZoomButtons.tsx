@@ -12,7 +12,13 @@ export function ZoomButtons({ onZoom }: { onZoom: (direction: 1 | -1) => void })
   return (
     <View style={styles.buttons}>
       <IconButton variant="opaque" icon="add" label={t('attachments.zoomIn')} isRepeatable onPress={() => onZoom(1)} />
-      <IconButton variant="opaque" icon="remove" label={t('attachments.zoomOut')} isRepeatable onPress={() => onZoom(-1)} />
+      <IconButton
+        variant="opaque"
+        icon="remove"
+        label={t('attachments.zoomOut')}
+        isRepeatable
+        onPress={() => onZoom(-1)}
+      />
     </View>
   );
 }

@@ -39,7 +39,11 @@ test('the routes that the in-call manager reports can be chosen, and set the Spe
   });
   await jest.advanceTimersByTimeAsync(0);
   const { devices } = media.getState();
-  expect(devices.map(({ label, route }) => [label, route.isActive])).toEqual([['Phone', false], ['Loudspeaker', true], ['Bluetooth', false]]);
+  expect(devices.map(({ label, route }) => [label, route.isActive])).toEqual([
+    ['Phone', false],
+    ['Loudspeaker', true],
+    ['Bluetooth', false],
+  ]);
   media.selectDevice(devices[0]);
   await jest.advanceTimersByTimeAsync(0);
   expect(inCallManager.chooseAudioRoute).toHaveBeenLastCalledWith('EARPIECE');

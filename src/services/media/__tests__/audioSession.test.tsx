@@ -25,9 +25,16 @@ beforeEach(() => jest.clearAllMocks());
 
 test('a clip pauses music, continues when the screen locks, and lets the music resume', async () => {
   const player = await startClip();
-  expect(setAudioModeAsync).toHaveBeenCalledWith({ playsInSilentMode: true, interruptionMode: 'doNotMix', shouldPlayInBackground: true });
+  expect(setAudioModeAsync).toHaveBeenCalledWith({
+    playsInSilentMode: true,
+    interruptionMode: 'doNotMix',
+    shouldPlayInBackground: true,
+  });
   expect(player.setActiveForLockScreen).toHaveBeenCalledWith(true, { title: 'Voice message' });
-  expect(appConfig.expo.plugins).toContainEqual(['expo-audio', expect.objectContaining({ enableBackgroundPlayback: true })]);
+  expect(appConfig.expo.plugins).toContainEqual([
+    'expo-audio',
+    expect.objectContaining({ enableBackgroundPlayback: true }),
+  ]);
 
   player.addListener.mock.lastCall[1]({ didJustFinish: true });
   await jest.advanceTimersByTimeAsync(0);

@@ -61,7 +61,9 @@ test('transparent pixels of a profile photo become white before the JPEG encoder
   const { image } = mockManipulator();
   const pixels = new Uint8Array(16 * 16 * 4);
   pixels.set([255, 0, 0, 255, 0, 0, 0, 51]);
-  image.saveAsync.mockResolvedValueOnce({ base64: Buffer.from(upng.encode([pixels.buffer], 16, 16, 0)).toString('base64') });
+  image.saveAsync.mockResolvedValueOnce({
+    base64: Buffer.from(upng.encode([pixels.buffer], 16, 16, 0)).toString('base64'),
+  });
   expect(await encodeProfilePhoto({ ...photo, mime: 'image/png' })).toBe('MTIz');
   const flatPng = Buffer.from(ImageManipulator.manipulate.mock.lastCall[0].split(',')[1], 'base64');
   const flatPixels = new Uint8Array(upng.toRGBA8(upng.decode(flatPng))[0]);

@@ -2,7 +2,13 @@
 // Draws PDF pages with pdf.js. For a thumbnail it reads only the byte ranges that the first page needs.
 
 import { attempt } from 'es-toolkit';
-import { getDocument, PDFDataRangeTransport, PDFWorker, VerbosityLevel, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {
+  getDocument,
+  PDFDataRangeTransport,
+  PDFWorker,
+  VerbosityLevel,
+  type PDFPageProxy,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { DomainError } from '@domain/common/errors';
 import { PDF_THUMBNAIL_MAX_LENGTH } from './filePreview';
 

@@ -34,7 +34,11 @@ function loadBitmap(uri: string): Promise<ImageRef> {
   return ImageManipulator.manipulate(uri).renderAsync();
 }
 
-async function renderBitmap(bitmap: ImageRef | VideoThumbnail, metadata: Partial<MediaMetadata>, sourceMime: string = THUMBNAIL_FILE.mime): Promise<FilePreview> {
+async function renderBitmap(
+  bitmap: ImageRef | VideoThumbnail,
+  metadata: Partial<MediaMetadata>,
+  sourceMime: string = THUMBNAIL_FILE.mime,
+): Promise<FilePreview> {
   const { width, height } = bitmap;
   try {
     const thumbnail = await ImageManipulator.manipulate(bitmap).resize(getThumbnailSize(width, height)).renderAsync();

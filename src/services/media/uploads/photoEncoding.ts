@@ -17,7 +17,10 @@ const PHOTO_QUALITY = 0.92;
 const PROFILE_PHOTO_QUALITY = 0.8;
 const PROFILE_PHOTO_SIZE = { width: 384, height: 384 };
 
-async function saveImage(context: ImageManipulatorContext, encodeImage: (image: ImageRef) => Promise<ImageResult>): Promise<ImageResult> {
+async function saveImage(
+  context: ImageManipulatorContext,
+  encodeImage: (image: ImageRef) => Promise<ImageResult>,
+): Promise<ImageResult> {
   const image = await context.renderAsync();
   try {
     return await encodeImage(image);
@@ -31,11 +34,11 @@ async function saveImage(context: ImageManipulatorContext, encodeImage: (image: 
 export async function removePhotoMetadata(file: LocalFile): Promise<LocalFile> {
   const format = file.mime === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
   const mime = `image/${format}`;
-  const { uri } = await saveImage(ImageManipulator.manipulate(file.uri), (image) => image.saveAsync({ format, compress: PHOTO_QUALITY })).catch(
-    (error: unknown) => {
-      throw new DomainError('photo-location-kept', String(error), { name: file.name });
-    },
-  );
+  const { uri } = await saveImage(ImageManipulator.manipulate(file.uri), (image) =>
+    image.saveAsync({ format, compress: PHOTO_QUALITY }),
+  ).catch((error: unknown) => {
+    throw new DomainError('photo-location-kept', String(error), { name: file.name });
+  });
   return createLocalFile(uri, {
     mime,
     name: mime === file.mime ? file.name : `${file.name.replace(/\.\w+$/, '')}.jpg`,
@@ -56,7 +59,9 @@ export async function encodeProfilePhoto(file: LocalFile): Promise<string> {
         height: side,
       })
       .resize(PROFILE_PHOTO_SIZE);
-    const { base64 = '' } = await saveImage(context, (image) => saveAsJpeg(image, file.mime, { compress: PROFILE_PHOTO_QUALITY, base64: true }));
+    const { base64 = '' } = await saveImage(context, (image) =>
+      saveAsJpeg(image, file.mime, { compress: PROFILE_PHOTO_QUALITY, base64: true }),
+    );
     return base64;
   } catch (error) {
     throw new DomainError('photo-unreadable', String(error));
