@@ -456,7 +456,7 @@ service cloud.firestore {
 
           // Leaves only the common fields, whatever the kind was.
           function isDeletion(message) {
-            let keptFields = ['origin', 'conversationId', 'authorId', 'parentId', 'createdAt', 'editedAt', 'replyCount', 'tasks'];
+            let keptFields = ['origin', 'conversationId', 'authorId', 'parentId', 'createdAt', 'editedAt', 'replyCount', 'replySummary', 'tasks'];
             return message.keys().hasOnly(listRequiredFields().concat(keptFields))
               && !message.diff(resource.data).affectedKeys().hasAny(keptFields)
               && message.kind == 'deleted'

@@ -17,6 +17,9 @@ const TRANSFORMED_PACKAGES = [
   'quick-lru',
   'react-error-boundary',
   'standard-navigation',
+  // refractor and its dependencies
+  'refractor|hast|parse-entities|character-|decode-named|is-(alpha|decimal|hexadecimal)|property-information',
+  '(comma|space)-separated-tokens',
 ];
 
 const sharedOptions = {

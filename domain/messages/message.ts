@@ -27,6 +27,12 @@ export interface MessagePosition {
   createdAt: number;
 }
 
+export interface ReplySummary {
+  lastReplyAt: number;
+  /** The authors of the latest replies, the latest first. */
+  authorIds: string[];
+}
+
 /** The fields of every kind, and the only ones that a deleted message has. */
 interface CommonMessageFields extends MessageContent, MessagePosition {
   conversationId: string;
@@ -36,6 +42,8 @@ interface CommonMessageFields extends MessageContent, MessagePosition {
   reactions: Record<string, string[]>;
   /** Written by a function once the message has a thread. Deleted replies do not count. */
   replyCount?: number;
+  /** Written by a function while the thread has replies. */
+  replySummary?: ReplySummary;
   /** Written by a function: the tasks that were made from the message, oldest first. */
   tasks?: TaskSummary[];
   /** Server time of the latest write by anyone. Clients synchronize by it, so every write must set it. */

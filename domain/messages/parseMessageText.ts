@@ -27,10 +27,11 @@ const LANGUAGE_NAMES = new Set(
   typescript vue xml yaml yml zig zsh`.split(/\s+/),
 );
 
-function getFencedCode(content: string): string {
+function parseFencedCode(content: string): TextBlock {
   const [firstLine = '', ...otherLines] = content.split('\n');
   const remainder = trimBlankLines(otherLines.join('\n'));
-  return remainder !== '' && LANGUAGE_NAMES.has(firstLine.trim().toLowerCase()) ? remainder : trimBlankLines(content);
+  const language = firstLine.trim().toLowerCase();
+  return remainder !== '' && LANGUAGE_NAMES.has(language) ? { type: 'code', text: remainder, language } : { type: 'code', text: trimBlankLines(content) };
 }
 
 /** Whether the lines around `lineIndex`, up to a blank line, include one that only a diff has. */
@@ -86,7 +87,7 @@ function parseBlocks(text: string, level: number): TextBlock[] {
     // Fences on one line are a code span.
     if (!content.includes('\n') || content.trim() === '') continue;
     appendProse(index);
-    blocks.push({ type: 'code', text: getFencedCode(content) });
+    blocks.push(parseFencedCode(content));
     proseIndex = index + source.length;
   }
   appendProse(text.length);

@@ -18,7 +18,7 @@ export interface ListItem {
 
 export type TextBlock =
   | { type: 'paragraph'; spans: TextSpan[] }
-  | { type: 'code'; text: string }
+  | { type: 'code'; text: string; language?: string }
   | { type: 'quote'; blocks: TextBlock[] }
   | { type: 'list'; items: ListItem[] };
 

@@ -3,7 +3,10 @@
 
 import type { CollectionPath } from '../common/documents';
 import type { Conversation, ConversationKey, MessagePreview, ReadState } from '../conversations/conversation';
+import type { ReplySummary } from '../messages/message';
 import { getMembersPath, WORKSPACES_PATH } from '../workspaces/workspace';
+
+const SUMMARY_AUTHOR_COUNT = 3;
 
 export interface ThreadKey extends ConversationKey {
   parentId: string;
@@ -45,6 +48,14 @@ export function getThreadId({ conversationId, parentId }: ThreadKey): string {
 /** The users who follow each thread of `conversation` without taking part in it. A DM addresses all its members. */
 export function listDefaultFollowerIds({ type, memberIds }: Conversation): string[] {
   return type === 'dm' ? memberIds : [];
+}
+
+/** Undefined for a thread without replies. */
+export function buildReplySummary({ lastReplyAt, recentReplyTimes }: Pick<Thread, 'lastReplyAt' | 'recentReplyTimes'>): ReplySummary | undefined {
+  const authorIds = Object.entries(recentReplyTimes)
+    .sort(([, leftTime], [, rightTime]) => rightTime - leftTime)
+    .map(([authorId]) => authorId);
+  return lastReplyAt === null ? undefined : { lastReplyAt, authorIds: authorIds.slice(0, SUMMARY_AUTHOR_COUNT) };
 }
 
 export function hasUnreadReplies(thread: Thread, ignoredAuthorIds: readonly string[], readPosition: number): boolean {

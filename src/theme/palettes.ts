@@ -7,6 +7,8 @@ export const COLOR_MODES = ['system', 'light', 'dark'] as const;
 
 export type ColorMode = (typeof COLOR_MODES)[number];
 
+export type SyntaxCategory = 'comment' | 'keyword' | 'string' | 'constant' | 'name';
+
 export interface Palette {
   isDark: boolean;
   background: readonly [string, string, string];
@@ -25,8 +27,12 @@ export interface Palette {
   hover: string;
   divider: string;
   highlight: string;
-  /** Opaque: behind a mention of the user. */
+  /** Opaque: behind a search match. */
   mentionFill: string;
+  /** A bubble that mentions the user. */
+  mentionBubble: string;
+  code: string;
+  syntax: Record<SyntaxCategory, string>;
   bevel: ViewStyle;
 }
 
@@ -54,6 +60,9 @@ export const lightPalette: Palette = {
   divider: 'rgba(10,77,122,0.16)',
   highlight: 'rgba(255,214,102,0.55)',
   mentionFill: '#ffe7a3',
+  mentionBubble: '#fff4d6',
+  code: 'rgba(10,77,122,0.08)',
+  syntax: { comment: '#465a6e', keyword: '#a3173a', string: '#14602f', constant: '#074f8c', name: '#6427b0' },
   bevel: createBevel(
     'rgba(255,255,255,0.85)',
     'rgba(255,255,255,0.55)',
@@ -77,6 +86,9 @@ export const darkPalette: Palette = {
   divider: 'rgba(179,224,255,0.16)',
   highlight: 'rgba(245,158,11,0.22)',
   mentionFill: '#7a5410',
+  mentionBubble: 'rgba(245,158,11,0.2)',
+  code: 'rgba(0,0,0,0.28)',
+  syntax: { comment: '#b8c9d4', keyword: '#ffb3c1', string: '#9be9b4', constant: '#a5d8ff', name: '#dcc2ff' },
   bevel: createBevel(
     'rgba(255,255,255,0.45)',
     'rgba(255,255,255,0.3)',

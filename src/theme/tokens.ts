@@ -58,5 +58,6 @@ export const mediaColors = {
 
 export const shadows = {
   glow: '0 4px 12px rgba(30,156,240,0.35)',
+  toolbar: '0 2px 8px rgba(10,40,70,0.22)',
   overlay: '0 8px 28px rgba(10,40,70,0.3)',
 } as const;

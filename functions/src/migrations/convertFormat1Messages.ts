@@ -1,6 +1,7 @@
 // ─── convertFormat1Messages ──────────────────────────────────────────────────
 // The one scan in which every message is brought from format 1 to format 2.
 
+import { addReplySummary } from './addReplySummary';
 import { convertMessageMentions } from './convertMentions';
 import { convertMessageKind } from './convertMessageKinds';
 import { migrateFields } from './migration';
@@ -9,4 +10,5 @@ export const convertFormat1Messages = migrateFields('messages', [
   // Applied in this order.
   convertMessageMentions,
   convertMessageKind,
+  addReplySummary,
 ]);

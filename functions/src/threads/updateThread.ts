@@ -1,13 +1,13 @@
 // ─── updateThread ───────────────────────────────────────────────────────────
-// Keeps a thread's document and its parent's reply count equal to the current messages.
+// Keeps a thread's document and its parent's reply count and summary equal to the current messages.
 
-import { uniqBy } from 'es-toolkit';
+import { isEqual, uniqBy } from 'es-toolkit';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { DomainError } from '@domain/common/errors';
-import { getMessagesPath } from '@domain/messages/message';
+import { getMessagesPath, type Message } from '@domain/messages/message';
 import { getMessagePolicy } from '@domain/messages/messageKinds';
 import { buildMessagePreview } from '@domain/messages/messagePreview';
-import type { Thread, ThreadKey } from '@domain/threads/thread';
+import { buildReplySummary, type Thread, type ThreadKey } from '@domain/threads/thread';
 import type { CallableHandler } from '../common/callable';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
@@ -17,6 +17,11 @@ import { getThreadReference, loadThreadAudience } from './threadFollowers';
 
 /** How many replies are searched for `recentReplyTimes`. */
 const RECENT_REPLY_COUNT = 10;
+
+/** `replies` are ordered from the latest. */
+function getReplyTimes(replies: Message[]): Thread['recentReplyTimes'] {
+  return Object.fromEntries(uniqBy(replies, ({ authorId }) => authorId).map(({ authorId, createdAt }) => [authorId, createdAt]));
+}
 
 /** Resolves to false when `key.parentId` is not a top-level message. */
 export function rebuildThread(
@@ -58,21 +63,21 @@ export function rebuildThread(
 
     const importTime = Math.max(lastImportedAt, stored?.lastImportedAt ?? 0);
     const countedReplies = recentReplies.filter((reply) => getMessagePolicy(reply).canBeUnread);
+    const lastReplyAt = lastReply?.createdAt ?? null;
     transaction.set(threadReference, {
       ...key,
       ...audience,
       id: threadReference.id,
       parentPreview: parent.deletedAt === null ? buildMessagePreview(parent) : null,
       lastReply: lastReply ? buildMessagePreview(lastReply) : null,
-      lastReplyAt: lastReply?.createdAt ?? null,
+      lastReplyAt,
       ...(importTime > 0 && { lastImportedAt: importTime }),
-      recentReplyTimes: Object.fromEntries(
-        uniqBy(countedReplies, ({ authorId }) => authorId).map(({ authorId, createdAt }) => [authorId, createdAt]),
-      ),
+      recentReplyTimes: getReplyTimes(countedReplies),
       replyCount,
     });
-    if (parent.replyCount !== replyCount)
-      transaction.update(parentReference, { replyCount, updatedAt: FieldValue.serverTimestamp() });
+    const replySummary = buildReplySummary({ lastReplyAt, recentReplyTimes: getReplyTimes(recentReplies) });
+    if (parent.replyCount !== replyCount || !isEqual(parent.replySummary, replySummary))
+      transaction.update(parentReference, { replyCount, replySummary: replySummary ?? FieldValue.delete(), updatedAt: FieldValue.serverTimestamp() });
     return true;
   });
 }

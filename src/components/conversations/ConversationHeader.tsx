@@ -7,16 +7,16 @@ import { getConversationKey, getDirectPeerId } from '@domain/conversations/conve
 import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
-import { joinTexts } from '@/utils/bidiText';
 import { CallButtons } from '../calls/CallButtons';
 import { DirectConversationHeader } from '../people/DirectConversationHeader';
 import { IconButton } from '../ui/IconButton';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { TopicText } from './TopicText';
 
-function useSubtitle({ type, memberCount, topic }: ConversationListItem): string | undefined {
+function useSubtitle({ type, memberCount }: ConversationListItem): string | undefined {
   const { t } = useTranslation();
   if (type === 'dm' && memberCount <= 2) return memberCount === 1 ? t('conversations.selfSubtitle') : undefined;
-  return joinTexts([t('conversations.memberCount', { count: memberCount }), topic]);
+  return t('conversations.memberCount', { count: memberCount });
 }
 
 export function ConversationHeader({ conversation }: { conversation: ConversationListItem }): ReactElement {
@@ -28,6 +28,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   const headerProps = {
     title: useConversationTitle(conversation),
     subtitle: useSubtitle(conversation),
+    subtitleSuffix: conversation.topic === '' ? undefined : <TopicText topic={conversation.topic} />,
     // A narrow header has room for three buttons, so the title opens the details.
     titleAction: {
       label: t('conversations.details'),

@@ -9,29 +9,31 @@ import type { MessageAttachment } from '@domain/media/attachment';
 import { formatDuration } from '@domain/media/formatMedia';
 import { AttachmentOwnerContext, showMediaViewer } from '@/context/mediaViewerStore';
 import { usePlaybackSource } from '@/hooks/media/usePlaybackSource';
-import { ATTACHMENT_WIDTH, mediaColors, radii, spacing } from '@/theme/tokens';
+import { mediaColors, radii, spacing } from '@/theme/tokens';
 import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
 import { AttachmentThumbnail } from './AttachmentThumbnail';
 
-const MAX_TILE_HEIGHT = 280;
-const GRID_SIZE = { width: ATTACHMENT_WIDTH, height: 120 };
+const MAX_WIDTH = 480;
+const MIN_WIDTH = 120;
+const MAX_TILE_HEIGHT = 360;
+const GRID_TILE_RATIO = 4 / 3;
 
 interface MediaTileProps {
   attachment: MessageAttachment;
-  height: number;
+  aspectRatio: number;
   onPress: () => void;
 }
 
-/** Panoramas and long screenshots are cropped. */
-function getSingleTileSize({ width, height }: MessageAttachment): { width: number; height: number } {
+/** Panoramas and long screenshots are cropped. A narrower bubble scales the tile down. */
+function getSingleTileSize({ width, height }: MessageAttachment): { width: number; aspectRatio: number } {
   const aspectRatio = width && height ? clamp(width / height, 0.5, 2.5) : 1;
-  const tileHeight = Math.min(MAX_TILE_HEIGHT, ATTACHMENT_WIDTH / aspectRatio);
-  return { width: Math.round(tileHeight * aspectRatio), height: Math.round(tileHeight) };
+  const tileWidth = Math.min(width ?? MAX_WIDTH, MAX_TILE_HEIGHT * aspectRatio);
+  return { width: Math.round(clamp(tileWidth, MIN_WIDTH, MAX_WIDTH)), aspectRatio };
 }
 
-function MediaTile({ attachment, height, onPress }: MediaTileProps): ReactElement {
+function MediaTile({ attachment, aspectRatio, onPress }: MediaTileProps): ReactElement {
   const { t } = useTranslation();
   const { id, kind, name, durationSec } = attachment;
   // Requests the URL that the viewer will need.
@@ -40,7 +42,7 @@ function MediaTile({ attachment, height, onPress }: MediaTileProps): ReactElemen
     <Touchable
       aria-label={t(kind === 'video' ? 'attachments.play' : 'attachments.open', { name })}
       onPress={onPress}
-      style={[styles.tile, { height }]}
+      style={[styles.tile, { aspectRatio }]}
     >
       {kind === 'image' && <Icon name="image-outline" size={28} tone="onAccent" />}
       <AttachmentThumbnail attachment={attachment} />
@@ -64,14 +66,17 @@ export function MediaGrid({ attachments }: { attachments: MessageAttachment[] })
   const owner = use(AttachmentOwnerContext);
   const [firstAttachment] = attachments;
   if (!firstAttachment) return null;
-  const { width, height } = attachments.length === 1 ? getSingleTileSize(firstAttachment) : GRID_SIZE;
+  const isSingle = attachments.length === 1;
+  const { width, aspectRatio } = isSingle ? getSingleTileSize(firstAttachment) : { width: MAX_WIDTH, aspectRatio: GRID_TILE_RATIO };
+  // The last tile of an odd number fills its row.
+  const wideTileIndex = !isSingle && attachments.length % 2 === 1 ? attachments.length - 1 : -1;
   return (
     <View style={[styles.grid, { width }]}>
       {attachments.map((attachment, index) => (
         <MediaTile
           key={attachment.id}
           attachment={attachment}
-          height={height}
+          aspectRatio={index === wideTileIndex ? 2 * aspectRatio : aspectRatio}
           onPress={() => showMediaViewer(attachments, index, owner)}
         />
       ))}

@@ -24,16 +24,18 @@ interface MessageBodyProps<Kind extends MessageKind = MessageKind> {
   message: Message<Kind>;
   /** Whether it stands on the accent fill of the user's own bubble. */
   isOnAccent: boolean;
+  /** The width that stays free at the end of the text's last line. */
+  trailingWidth?: number;
 }
 
-function TextContent({ message, isOnAccent }: MessageBodyProps): ReactElement {
+function TextContent({ message, isOnAccent, trailingWidth }: MessageBodyProps): ReactElement {
   return (
     <>
       {message.quotedId !== null && (
         <QuoteCard conversationId={message.conversationId} quotedId={message.quotedId} isOnAccent={isOnAccent} />
       )}
       <MessageAttachments message={message} isOnAccent={isOnAccent}>
-        {message.text !== '' && <MessageText text={message.text} mentions={message.mentions} isOnAccent={isOnAccent} />}
+        {message.text !== '' && <MessageText text={message.text} mentions={message.mentions} isOnAccent={isOnAccent} trailingWidth={trailingWidth} />}
       </MessageAttachments>
       <LinkCardList message={message} isOnAccent={isOnAccent} />
     </>
@@ -76,11 +78,12 @@ function renderContent<Kind extends MessageKind>(kind: Kind, props: MessageBodyP
   return MESSAGE_RENDERERS[kind](props);
 }
 
-export function MessageBody({ message, isOnAccent }: MessageBodyProps): ReactElement {
+export function MessageBody(props: MessageBodyProps): ReactElement {
+  const { message } = props;
   const isBlocked = useMemberDirectory().blockedUserIds.includes(message.authorId) && message.kind !== 'deleted';
   const content = (
     <>
-      {renderContent(message.kind, { message, isOnAccent })}
+      {renderContent(message.kind, props)}
       {message.missingFiles && <MissingFileList files={message.missingFiles} isOnAccent={isOnAccent} />}
     </>
   );

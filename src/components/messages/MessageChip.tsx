@@ -1,7 +1,7 @@
 // ─── MessageChip ────────────────────────────────────────────────────────────
 // A small pill below a bubble, inside a full-size touch target.
 
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';
@@ -18,14 +18,17 @@ interface MessageChipProps extends Omit<TouchableProps, 'children' | 'style'> {
   icon?: IconName;
   tone?: Tone;
   isSelected?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
 }
 
-export function MessageChip({ text, icon, tone = 'text', isSelected, ...props }: MessageChipProps): ReactElement {
+export function MessageChip({ text, icon, tone = 'text', isSelected, leading, trailing, ...props }: MessageChipProps): ReactElement {
   const Surface = isSelected ? AccentSurface : GlassCard;
   const contentTone = isSelected ? 'onAccent' : tone;
   return (
     <Touchable {...props} style={styles.target}>
       <Surface style={styles.chip}>
+{leading}
         {icon && <Icon name={icon} size={16} tone={contentTone} />}
         {text !== undefined && (
           <ThemedText
@@ -38,6 +41,7 @@ export function MessageChip({ text, icon, tone = 'text', isSelected, ...props }:
             {text}
           </ThemedText>
         )}
+{trailing}
       </Surface>
     </Touchable>
   );

@@ -16,12 +16,14 @@ import {
 } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSession } from '@/context/ServicesContext';
+import { RowExpansionContext } from '@/context/TimelineContext';
 import { useIsScreenVisible } from '@/hooks/common/useLayout';
 import { useStableCallback } from '@/hooks/common/useStableCallback';
+import type { MessageActions } from '@/hooks/messages/useMessageActions';
 import type { ReadTracker } from '@/services/conversations/readTracker';
 import { ANCHOR_MARGIN, findAnchorIndex, ListViewport, type ListLayout } from '@/services/messages/listViewport';
 import type { MessageTimeline, TimelineState } from '@/services/messages/messageTimeline';
-import type { ListedMessage, TimelineRow } from '@/services/messages/timelineRows';
+import type { TimelineRow } from '@/services/messages/timelineRows';
 import { spacing } from '@/theme/tokens';
 import { readingOrderProps } from '../ui/readingOrderProps';
 import { MessageRow } from './MessageRow';
@@ -42,7 +44,7 @@ interface MessageListProps {
   state: TimelineState;
   rows: TimelineRow[];
   tracker: ReadTracker;
-  onOpenMenu: (listed: ListedMessage) => void;
+  actions: MessageActions;
   ref: Ref<MessageListHandle>;
 }
 
@@ -59,7 +61,7 @@ function readLayout(list: FlashListRef<TimelineRow>): ListLayout {
   };
 }
 
-export function MessageList({ timeline, state, rows, tracker, onOpenMenu, ref }: MessageListProps): ReactElement {
+export function MessageList({ timeline, state, rows, tracker, actions, ref }: MessageListProps): ReactElement {
   const { userId } = useSession();
   const isVisible = useIsScreenVisible();
   const { target } = state.anchor;
@@ -104,6 +106,7 @@ export function MessageList({ timeline, state, rows, tracker, onOpenMenu, ref }:
   const followEnd = useStableCallback(() => {
     if (!isCorrectingOffsetRef.current) updateViewport('followEnd');
   });
+  const stopFollowing = useCallback(() => viewport.stopFollowing(), [viewport]);
   const firstRowId = rows[0]?.message.id;
   useLayoutEffect(() => {
     if (!isLoadedRef.current) return undefined;
@@ -119,11 +122,12 @@ export function MessageList({ timeline, state, rows, tracker, onOpenMenu, ref }:
   // A short conversation stands at the bottom, and a short thread at the top.
   const positioning = useMemo(() => ({ startRenderingFromBottom: timeline.parentId === null }), [timeline]);
   const renderRow = useCallback<ListRenderItem<TimelineRow>>(
-    ({ item }) => <MessageRow {...item} isHighlighted={item.message.id === highlightedId} onOpenMenu={onOpenMenu} />,
-    [highlightedId, onOpenMenu],
+    ({ item }) => <MessageRow {...item} isHighlighted={item.message.id === highlightedId} actions={actions} />,
+    [highlightedId, actions],
   );
 
   return (
+    <RowExpansionContext value={stopFollowing}>
     <FlashList
       {...readingOrderProps}
       ref={listRef}
@@ -148,6 +152,7 @@ export function MessageList({ timeline, state, rows, tracker, onOpenMenu, ref }:
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
+</RowExpansionContext>
   );
 }
 

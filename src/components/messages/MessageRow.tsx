@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/context/PaletteContext';
 import { useSession } from '@/context/ServicesContext';
+import type { MessageActions } from '@/hooks/messages/useMessageActions';
 import { useEditedMessage, useMessageEntry } from '@/hooks/outbox/useOutboxEntries';
-import type { ListedMessage, TimelineRow } from '@/services/messages/timelineRows';
+import type { TimelineRow } from '@/services/messages/timelineRows';
 import { spacing } from '@/theme/tokens';
 import { DeliveryNotice } from '../outbox/DeliveryNotice';
 import { ProfileAvatarButton } from '../people/ProfileAvatarButton';
@@ -15,13 +16,15 @@ import { PinnedLabel } from '../pins/PinnedLabel';
 import { ContextPressable } from '../ui/ContextPressable';
 import { MessageBubble } from './MessageBubble';
 import { MessageChips } from './MessageChips';
+import { MessageHoverArea } from './MessageHoverArea';
+import { SwipeToQuote } from './SwipeToQuote';
 import { DatePill, RepliesDivider, UnreadDivider } from './TimelineMarkers';
 
 const AVATAR_SIZE = 32;
 
 interface MessageRowProps extends TimelineRow {
   isHighlighted: boolean;
-  onOpenMenu: (listed: ListedMessage) => void;
+  actions: MessageActions;
 }
 
 export const MessageRow = memo(function MessageRow({
@@ -32,7 +35,7 @@ export const MessageRow = memo(function MessageRow({
   isGroupStart,
   isThreadParent,
   isHighlighted,
-  onOpenMenu,
+  actions,
 }: MessageRowProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -41,6 +44,7 @@ export const MessageRow = memo(function MessageRow({
   const entry = useMessageEntry({ message, status });
   const isOwn = message.authorId === userId;
   const isDeleted = message.deletedAt !== null;
+  const isQuotable = actions.canRespond && status === 'sent' && !isDeleted;
   const bubble = (
     <MessageBubble message={message} status={entry?.status ?? status} isOwn={isOwn} isGroupStart={isGroupStart} />
   );
@@ -48,7 +52,9 @@ export const MessageRow = memo(function MessageRow({
     <View>
       {isDayStart && <DatePill time={message.createdAt} />}
       {isFirstUnread && <UnreadDivider />}
-      <View testID="message-row" style={[styles.row, isGroupStart && styles.groupStart]}>
+      {isGroupStart && <View style={styles.groupGap} />}
+<MessageHoverArea message={message} status={status} actions={actions} toolbarSide={isOwn ? 'start' : 'end'}>
+<SwipeToQuote onQuote={isQuotable ? () => actions.quoteMessage(message) : null} style={styles.row}>
         {isHighlighted && (
           <View testID="message-highlight" style={[StyleSheet.absoluteFill, { backgroundColor: palette.highlight }]} />
         )}
@@ -63,7 +69,7 @@ export const MessageRow = memo(function MessageRow({
             <ContextPressable
               menuLabel={t('messages.actions')}
               buttonSide={isOwn ? 'start' : 'end'}
-              onOpenMenu={() => onOpenMenu({ message, status })}
+              onOpenMenu={() => actions.openMenu({ message, status })}
               style={styles.bubble}
             >
               {bubble}
@@ -72,7 +78,7 @@ export const MessageRow = memo(function MessageRow({
           {entry && !isDeleted && <DeliveryNotice entry={entry} />}
           {status === 'sent' && <MessageChips message={message} isOwn={isOwn} isThreadParent={isThreadParent} />}
         </View>
-      </View>
+</SwipeToQuote></MessageHoverArea>
       {isThreadParent && <RepliesDivider replyCount={message.replyCount ?? 0} />}
     </View>
   );
@@ -80,10 +86,10 @@ export const MessageRow = memo(function MessageRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.small, paddingHorizontal: spacing.screenEdge, paddingVertical: 2 },
-  groupStart: { marginTop: 6 },
+  groupGap: { height: 6 },
   avatar: { width: AVATAR_SIZE },
-  column: { flex: 1, minWidth: 0, maxWidth: 640 },
-  ownColumn: { alignItems: 'flex-end', marginStart: 'auto' },
-  receivedColumn: { alignItems: 'flex-start', marginEnd: spacing.extraLarge },
+  column: { flex: 1, minWidth: 0 },
+  ownColumn: { alignItems: 'flex-end', maxWidth: 640, marginStart: 'auto' },
+  receivedColumn: { alignItems: 'flex-start', marginEnd: spacing.small },
   bubble: { maxWidth: '100%' },
 });

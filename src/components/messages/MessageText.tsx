@@ -1,33 +1,47 @@
 // ─── MessageText ─────────────────────────────────────────────────────────────
 // A message's formatted text. A single paragraph, the common case, is one text element.
 
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { locateMentions, type StoredText } from '@domain/messages/mentions';
 import type { TextBlock } from '@domain/messages/textBlocks';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useTextBlocks } from '@/hooks/messages/useTextParser';
-import { radii, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
+import { collapseBlocks } from '@/utils/collapseText';
 import { getDirectionStyle } from '@/utils/messageDirection';
 import { ThemedText } from '../ui/ThemedText';
-import { MessageTextSpan, spanStyles } from './MessageTextSpan';
+import { CodeBlock } from './CodeBlock';
+import { MessageTextSpan } from './MessageTextSpan';
+import { ShowAllButton } from './ShowAllButton';
 import { useBubbleColors } from './useBubbleColors';
 
 const TEST_ID = 'message-text';
 
 interface MessageTextProps extends StoredText {
   isOnAccent: boolean;
+  /** The width that stays free at the end of the last paragraph. */
+  trailingWidth?: number;
 }
 
-export function MessageText({ text, mentions, isOnAccent }: MessageTextProps): ReactElement {
+export function MessageText({ text, mentions, isOnAccent, trailingWidth }: MessageTextProps): ReactElement {
+  const { t } = useTranslation();
   const colors = useBubbleColors(isOnAccent);
   const { membersById } = useMemberDirectory();
-  const blocks = useTextBlocks(text);
+  const allBlocks = useTextBlocks(text);
+  // A recycled row receives another text, which starts collapsed.
+  const [expandedText, setExpandedText] = useState<string | null>(null);
+  const blocks = useMemo(
+    () => (expandedText === text ? allBlocks : (collapseBlocks(allBlocks) ?? allBlocks)),
+    [allBlocks, expandedText, text],
+  );
+  const isCollapsed = blocks !== allBlocks;
   const mentionsBySpan = useMemo(
     () => locateMentions(blocks, (id) => mentions.includes(id) || membersById.get(id) !== undefined),
     [blocks, membersById, mentions],
   );
-  const onlyParagraph = blocks.length === 1 ? blocks.find(({ type }) => type === 'paragraph') : undefined;
+  const onlyParagraph = blocks.length === 1 && !isCollapsed ? blocks.find(({ type }) => type === 'paragraph') : undefined;
 
   const renderBlock = (block: TextBlock, index: number): ReactElement => {
     const directionStyle = getDirectionStyle(block);
@@ -50,16 +64,11 @@ export function MessageText({ text, mentions, isOnAccent }: MessageTextProps): R
                 isRightToLeft={isRightToLeft}
               />
             ))}
+{trailingWidth !== undefined && block === blocks.at(-1) && <View style={{ width: trailingWidth, height: 1 }} />}
           </ThemedText>
         );
       case 'code':
-        return (
-          <View key={index} style={[styles.code, { backgroundColor: colors.inset }]}>
-            <ThemedText variant="secondary" tone={colors.textTone} style={spanStyles.code}>
-              {block.text}
-            </ThemedText>
-          </View>
-        );
+        return <CodeBlock key={index} text={block.text} language={block.language} isOnAccent={isOnAccent} />;
       case 'quote':
         return (
           <View
@@ -89,13 +98,13 @@ export function MessageText({ text, mentions, isOnAccent }: MessageTextProps): R
   return (
     <View testID={TEST_ID} style={styles.blocks}>
       {blocks.map(renderBlock)}
+{isCollapsed && <ShowAllButton label={t('messages.showMore')} tone={colors.linkTone} onPress={() => setExpandedText(text)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   blocks: { gap: spacing.small },
-  code: { padding: spacing.small, borderRadius: radii.small },
   quote: { paddingStart: spacing.small, borderStartWidth: 3 },
   mirroredQuote: { paddingEnd: spacing.small, borderEndWidth: 3 },
   listItem: { flexDirection: 'row', gap: 6 },

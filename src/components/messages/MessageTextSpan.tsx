@@ -6,7 +6,6 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { CHANNEL_MENTION_ID, formatMentions, type LocatedMention } from '@domain/messages/mentions';
 import type { TextSpan } from '@domain/messages/textBlocks';
-import { usePalette } from '@/context/PaletteContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useOpenLink } from '@/hooks/messages/useOpenLink';
 import { useOpenMemberProfile } from '@/hooks/people/useOpenMemberProfile';
@@ -50,17 +49,12 @@ interface MentionSpanProps {
 }
 
 function MentionSpan({ source, userIds, color, isolateRun }: MentionSpanProps): ReactElement {
-  const palette = usePalette();
   const { currentMember, membersById } = useMemberDirectory();
   const { buildHref } = useLinkBuilder();
   const openMemberProfile = useOpenMemberProfile();
   const [userId = ''] = userIds;
   const text = isolateRun(formatMentions(source, (id) => formatMemberName(membersById.get(id)) || '…'));
-  const concernsUser = userIds.includes(currentMember.userId) || userId === CHANNEL_MENTION_ID;
-  const style = [
-    spanStyles.bold,
-    concernsUser ? { color: palette.text, backgroundColor: palette.mentionFill, borderRadius: 4 } : { color },
-  ];
+  const style = [spanStyles.bold, { color }];
   if (userId === CHANNEL_MENTION_ID) return <Text style={style}>{text}</Text>;
   return (
     <InlineLink

@@ -4,12 +4,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { truncateText } from '@domain/common/text';
-import { summarizeFiles } from '@domain/media/fileSummary';
-import { getPreviewKindFields } from '@domain/messages/messageKinds';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
-import { usePreviewFormatter } from '@/hooks/messages/usePreviewFormatter';
+import { useExcerptFormatter } from '@/hooks/messages/usePreviewFormatter';
 import { useQuoteJump } from '@/hooks/messages/useQuoteJump';
 import { usePlainText } from '@/hooks/messages/useTextParser';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
@@ -19,8 +16,6 @@ import { formatMemberName } from '@/utils/formatNames';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
 import { useBubbleColors } from './useBubbleColors';
-
-const MAX_EXCERPT_LENGTH = 200;
 
 interface QuoteCardProps {
   conversationId: string;
@@ -40,7 +35,7 @@ function useQuoteContent(conversationId: string, quotedId: string): QuoteContent
   const { membersById } = useMemberDirectory();
   const { message, error, retryLoad } = useLiveMessage(conversationId, quotedId);
   const plainText = usePlainText(message?.text ?? '');
-  const formatPreview = usePreviewFormatter();
+  const formatExcerpt = useExcerptFormatter();
   const jumpToOriginal = useQuoteJump();
   const title = t('messageActions.quotedMessage');
   if (error) return { title, text: formatError(error), onPress: retryLoad };
@@ -48,13 +43,7 @@ function useQuoteContent(conversationId: string, quotedId: string): QuoteContent
   if (message?.deletedAt !== null) return { title, text: t('messageActions.originalUnavailable') };
   return {
     title: formatMemberName(membersById.get(message.authorId)),
-    text: formatPreview({
-      ...getPreviewKindFields(message),
-      origin: message.origin,
-      authorId: message.authorId,
-      text: truncateText(plainText.replace(/\s+/g, ' '), MAX_EXCERPT_LENGTH),
-      files: summarizeFiles(message.attachments),
-    }),
+    text: formatExcerpt(message, plainText),
     onPress: () => jumpToOriginal(message),
   };
 }

@@ -9,7 +9,7 @@ import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useIsScreenVisible } from '@/hooks/common/useLayout';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { useMessageEditing } from '@/hooks/messages/useMessageEditing';
-import { useMessageMenu } from '@/hooks/messages/useMessageMenu';
+import { useMessageActions } from '@/hooks/messages/useMessageActions';
 import { useTimeline, type TimelineOptions } from '@/hooks/messages/useTimeline';
 import { useTimelineRows } from '@/hooks/messages/useTimelineRows';
 import { isFarFromEnd } from '@/services/messages/listViewport';
@@ -65,7 +65,7 @@ export function TimelinePane({
     rows,
     state.hasNewer,
   );
-  const openMenu = useMessageMenu({
+  const actions = useMessageActions({
     conversation,
     timelineKey,
     onEdit: setEditedMessage,
@@ -107,7 +107,7 @@ export function TimelinePane({
             state={state}
             rows={rows}
             tracker={tracker}
-            onOpenMenu={openMenu}
+            actions={actions}
           />
           <TimelineControls
             timelineKey={timelineKey}

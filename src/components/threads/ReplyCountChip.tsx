@@ -1,22 +1,56 @@
 // ─── ReplyCountChip ─────────────────────────────────────────────────────────
-// The reply count below a message, which opens its thread.
+// The chip that opens a message's thread: who replied last, the reply count, the last reply's time and an unread mark.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Message } from '@domain/messages/message';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useHasUnreadReplies } from '@/hooks/threads/useHasUnreadReplies';
 import { useOpenThread } from '@/hooks/threads/useOpenThread';
+import { brandColors, radii } from '@/theme/tokens';
+import { formatListTime } from '@/utils/formatDate';
 import { MessageChip } from '../messages/MessageChip';
+import { ThemedText } from '../ui/ThemedText';
+import { MemberAvatar } from '../workspaces/MemberAvatar';
 
-export function ReplyCountChip({ parent: { id, conversationId, replyCount = 0 } }: { parent: Message }): ReactElement {
+const FACE_SIZE = 20;
+
+export function ReplyCountChip({ parent }: { parent: Message }): ReactElement {
   const { t } = useTranslation();
-  const workspaceId = useWorkspace().id;
+  const { id, conversationId, replyCount = 0, replySummary } = parent;
+  const threadKey = { workspaceId: useWorkspace().id, conversationId, parentId: id };
   const openThread = useOpenThread();
+  const hasUnread = useHasUnreadReplies(threadKey);
+  const text = t('threads.replyCount', { count: replyCount });
+  const time = replySummary && formatListTime(replySummary.lastReplyAt);
+  const labelParts = [text, hasUnread && t('threads.unreadMark'), time && t('threads.lastReply', { time })];
   return (
     <MessageChip
       tone="link"
-      text={t('threads.replyCount', { count: replyCount })}
-      onPress={() => openThread({ workspaceId, conversationId, parentId: id })}
+      text={text}
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      leading={
+        <View style={styles.faces}>
+          {replySummary?.authorIds.map((userId) => (
+            <MemberAvatar key={userId} userId={userId} size={FACE_SIZE} />
+          ))}
+        </View>
+      }
+      trailing={
+        <>
+          <ThemedText variant="caption" tone="secondaryText" selectable={false}>
+            {time}
+          </ThemedText>
+          {hasUnread && <View style={styles.unreadMark} />}
+        </>
+      }
+      onPress={() => openThread(threadKey)}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  faces: { flexDirection: 'row', gap: 1, marginStart: -4 },
+  unreadMark: { width: 8, height: 8, borderRadius: radii.full, backgroundColor: brandColors.danger },
+});

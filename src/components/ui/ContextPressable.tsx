@@ -10,7 +10,7 @@ export interface ContextPressableProps {
   /** The accessible name of the action that opens the menu. */
   menuLabel: string;
   onOpenMenu: () => void;
-  /** The side of the menu button. */
+  /** The side of a phone's screen reader button. */
   buttonSide: 'start' | 'end';
   style?: StyleProp<ViewStyle>;
   children: ReactNode;

@@ -7,7 +7,7 @@ import { usePalette } from '@/context/PaletteContext';
 import { radii } from '@/theme/tokens';
 
 interface GlassCardProps extends ViewProps {
-  fill?: 'card' | 'field' | 'surface';
+  fill?: 'card' | 'field' | 'surface' | 'mentionBubble';
 }
 
 export function GlassCard({ fill = 'card', style, ...props }: GlassCardProps): ReactElement {

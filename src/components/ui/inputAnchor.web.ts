@@ -5,7 +5,7 @@ import type { InputAnchor } from './inputAnchor';
 
 let latestAnchor: InputAnchor | null = null;
 
-function isInPopover(target: EventTarget | null): boolean {
+export function isInPopover(target: EventTarget | null): boolean {
   return target instanceof Element && target.closest('[data-popover]') !== null;
 }
 

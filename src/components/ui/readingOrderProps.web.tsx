@@ -6,6 +6,8 @@ import { useEffect, type ReactElement, type RefObject } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import type { ReadingOrderProps } from './readingOrderProps';
 
+const CELL_PROPS: object = { dataSet: { listCell: '' } };
+
 interface OrderedCellProps extends ViewProps {
   index: number;
   ref: RefObject<View | null>;
@@ -17,7 +19,7 @@ function OrderedCell({ index, style, ref, ...props }: OrderedCellProps): ReactEl
     if (ref.current instanceof HTMLElement)
       ref.current.parentElement?.style.setProperty('reading-flow', 'source-order');
   }, [ref]);
-  return <View {...props} ref={ref} style={[style, { readingOrder: String(index) } as ViewStyle]} />;
+  return <View {...props} {...CELL_PROPS} ref={ref} style={[style, { readingOrder: String(index) } as ViewStyle]} />;
 }
 
 export const readingOrderProps: ReadingOrderProps = { CellRendererComponent: OrderedCell };

@@ -37,6 +37,11 @@ export function useTextBlocks(text: string): TextBlock[] {
   return useMemo(() => parser?.getTextBlocks(text) ?? createPlainBlocks(text), [parser, text]);
 }
 
+/** Like `usePlainText`, for a text that is already on screen, so that the parser has loaded if it is needed. */
+export function getPlainText(text: string): string {
+  return parserStore.getState().parser?.convertToPlainText(text) ?? text;
+}
+
 /** A message's text without Markdown syntax, for excerpts. */
 export function usePlainText(text: string): string {
   const parser = useTextParser(text);

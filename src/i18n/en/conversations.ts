@@ -58,6 +58,7 @@ export const conversations = {
   restored: '#{{name}} is back',
   restoredRenamed: 'Its name was taken, so the channel is back as #{{name}}',
   selfSubtitle: 'Notes to yourself',
+  topicTitle: 'Topic',
   topic: 'Topic (optional)',
   unarchive: 'Unarchive channel',
   unavailableDescription: 'It may be private, or you may have left it.',

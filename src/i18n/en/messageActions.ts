@@ -4,6 +4,7 @@ export const messageActions = {
   forward: 'Forward',
   forwardTitle: 'Forward message',
   forwardedFrom: 'Forwarded from {{name}}',
+  linkedMessageLabel: 'Open linked message. {{title}}: {{text}}',
   markUnread: 'Mark unread',
   markedUnread: 'Marked as unread',
   noTargetsDescription: 'Check the spelling. You can forward to channels that you’ve joined.',
@@ -16,4 +17,5 @@ export const messageActions = {
   sendTo: 'Send to {{name}}',
   sent: 'Sent',
   sentTo: 'Sent to {{name}}',
+  toolbar: 'Quick actions',
 };

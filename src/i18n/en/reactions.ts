@@ -15,6 +15,7 @@ export const reactions = {
   chip: '{{emoji}} {{count, number}}',
   chipLabel: '{{emoji}} {{count, number}}: {{names}}',
   detailsTitle: 'Reactions',
+  more: 'More reactions',
   noResultsDescription: 'Try another word.',
   noResultsTitle: 'No emoji found',
   pickerTitle: 'Choose an emoji',

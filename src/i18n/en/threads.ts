@@ -4,6 +4,7 @@ export const threads = {
   emptyTitle: 'No threads yet',
   follow: 'Follow',
   followed: 'You’ll be notified about new replies.',
+  lastReply: 'last reply {{time}}',
   noReplies: 'No replies yet',
   reply: 'Reply in thread',
   replyCount_one: '{{count, number}} reply',
@@ -14,4 +15,5 @@ export const threads = {
   unavailableTitle: 'This thread isn’t available',
   unfollow: 'Unfollow',
   unfollowed: 'You won’t be notified about new replies.',
+  unreadMark: 'unread',
 };

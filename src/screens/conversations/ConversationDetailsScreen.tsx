@@ -8,12 +8,16 @@ import { ChannelSettings } from '@/components/conversations/ChannelSettings';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { ConversationLevelRow } from '@/components/notifications/ConversationLevelRow';
 import { FavoriteSwitchRow } from '@/components/conversations/FavoriteSwitchRow';
+import { TopicText } from '@/components/conversations/TopicText';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ListRow } from '@/components/ui/ListRow';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { TitledCard } from '@/components/ui/TitledCard';
 import { isListedOnHome, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import type { ScreenProps } from '@/types/navigation';
+import { getParagraphStyle } from '@/utils/bidiText';
 
 function DetailsView({ conversation }: { conversation: ConversationListItem }): ReactElement {
   const { t } = useTranslation();
@@ -21,6 +25,7 @@ function DetailsView({ conversation }: { conversation: ConversationListItem }): 
   const key = getConversationKey(conversation);
   return (
     <DetailScreen title={useConversationTitle(conversation)} subtitle={t('conversations.details')}>
+      {conversation.topic !== '' && (<TitledCard title={t('conversations.topicTitle')}><ThemedText testID="topic" selectable style={getParagraphStyle(conversation.topic)}><TopicText topic={conversation.topic} /></ThemedText></TitledCard>)}
       {isListedOnHome(conversation) && <FavoriteSwitchRow conversation={conversation} />}
       <ListRow
         icon="people-outline"

@@ -13,9 +13,9 @@ import { KEY_BINDINGS } from '@/config/keyBindings';
 import { radii, spacing } from '@/theme/tokens';
 import { listKeyLabels } from '@/utils/formatKeyBinding';
 
-const GROUP_NAMES = ['navigation', 'composer'] as const;
+const GROUP_NAMES = ['navigation', 'composer', 'messages'] as const;
 
-type ActionName = keyof typeof KEY_BINDINGS.navigation | keyof typeof KEY_BINDINGS.composer;
+type ActionName = keyof typeof KEY_BINDINGS.navigation | keyof typeof KEY_BINDINGS.composer | keyof typeof KEY_BINDINGS.messages;
 
 function KeyCaps({ binding }: { binding: string }): ReactElement {
   return (

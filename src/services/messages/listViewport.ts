@@ -78,6 +78,11 @@ export class ListViewport {
     this.followEnd(layout);
   }
 
+  /** Call it before the user expands a row, whose start must stay on screen. */
+  stopFollowing(): void {
+    this.isFollowing = false;
+  }
+
   /** Call it when the height of the rows or of the viewport has changed. */
   followEnd(layout: ListLayout): void {
     if (!this.isFollowing) return;

@@ -1,19 +1,20 @@
-// ─── useMessageMenu ──────────────────────────────────────────────────────────
-// Opens the menu of what the user can do with a message.
+// ─── useMessageActions ───────────────────────────────────────────────────────
+// What the user can do with a timeline's messages: the menu, the hover toolbar and the swipe.
 
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { compact } from 'es-toolkit';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getMessageLocation, type Message, type TimelineKey } from '@domain/messages/message';
 import { getMessagePolicy, isKnownMessageKind } from '@domain/messages/messageKinds';
 import { buildMessageLink } from '@domain/messages/messageLink';
 import { listReactions } from '@domain/reactions/reactions';
-import { requestConfirmation, showActionMenu, showToast, type MenuAction } from '@/context/overlayStore';
+import { requestConfirmation, showActionMenu, showToast, type MenuAction, type QuickAction } from '@/context/overlayStore';
 import { showReactionDetails } from '@/context/reactionSheetStore';
 import { useServices, useSession } from '@/context/ServicesContext';
 import { canPost, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import type { ListedMessage } from '@/services/messages/timelineRows';
-import { formatStoredText } from '@/utils/formatNames';
+import { formatMemberName, formatStoredText } from '@/utils/formatNames';
 import { copyToClipboard } from '../common/copyToClipboard';
 import { useRootNavigation } from '../common/useRootNavigation';
 import { useStableCallback } from '../common/useStableCallback';
@@ -24,8 +25,20 @@ import { useReactionOperations } from '../reactions/useReactions';
 import { useSavedMessageActions } from '../saved/useSavedMessageActions';
 import { useTaskNavigation } from '../tasks/useTaskNavigation';
 import { useOpenThread } from '../threads/useOpenThread';
+import { useExcerptFormatter } from './usePreviewFormatter';
+import { getPlainText } from './useTextParser';
 
-interface MessageMenuOptions {
+const TOOLBAR_EMOJIS = ['👍', '✅'];
+
+/** Keeps its identity while `canRespond` is unchanged, so it does not re-render the rows. */
+export interface MessageActions {
+  canRespond: boolean;
+  openMenu: (listed: ListedMessage) => void;
+  listToolbarActions: (listed: ListedMessage) => QuickAction[];
+  quoteMessage: (message: Message) => void;
+}
+
+interface MessageActionsOptions {
   conversation: ConversationListItem;
   /** The timeline that shows the message. A thread also shows its parent. */
   timelineKey: TimelineKey;
@@ -33,12 +46,12 @@ interface MessageMenuOptions {
   onMarkUnread: ((message: Message) => Promise<void>) | null;
 }
 
-export function useMessageMenu({
+export function useMessageActions({
   conversation,
   timelineKey,
   onEdit,
   onMarkUnread,
-}: MessageMenuOptions): (listed: ListedMessage) => void {
+}: MessageActionsOptions): MessageActions {
   const { t } = useTranslation();
   const { membersById } = useMemberDirectory();
   const { webUrl } = useServices();
@@ -48,10 +61,12 @@ export function useMessageMenu({
   const openThread = useOpenThread();
   const { openNewTask } = useTaskNavigation();
   const listQuickReactions = useQuickReactions();
-  const { getReactions } = useReactionOperations();
+  const { getReactions, pickReaction } = useReactionOperations();
   const listSavedMessageActions = useSavedMessageActions();
   const getPinAction = usePinAction();
+  const formatExcerpt = useExcerptFormatter();
   const { workspaceId, conversationId } = timelineKey;
+  const isWritable = canPost(conversation);
 
   const confirmDeletion = async (message: Message): Promise<void> => {
     const isConfirmed = await requestConfirmation({
@@ -67,31 +82,45 @@ export function useMessageMenu({
     if (isConfirmed) await outbox.deleteMessage(getMessageLocation(workspaceId, message));
   };
 
-  return useStableCallback(({ message, status }) => {
+  const quoteMessage = useStableCallback(({ id }: Message) => drafts.updateDraft(timelineKey, { quotedId: id }));
+  const getReplyAction = ({ id }: Message): MenuAction | false =>
+    isWritable &&
+    timelineKey.parentId === null && {
+      label: t('threads.reply'),
+      icon: 'chatbubbles-outline',
+      onPress: () => openThread({ workspaceId, conversationId, parentId: id }),
+    };
+  const getTaskAction = ({ id }: Message): MenuAction => ({
+    label: t('tasks.makeTask'),
+    icon: 'checkbox-outline',
+    onPress: () => openNewTask({ conversationId, messageId: id }),
+  });
+
+  const listToolbarActions = useStableCallback(({ message, status }: ListedMessage): QuickAction[] => {
+    if (status !== 'sent') return [];
+    const reactionActions: QuickAction[] = [
+      ...listQuickReactions(message).filter((action) => 'emoji' in action && TOOLBAR_EMOJIS.includes(action.emoji)),
+      { label: t('reactions.more'), icon: 'happy-outline', onPress: () => pickReaction(message) },
+    ];
+    return compact([...(isWritable ? reactionActions : []), getReplyAction(message), getTaskAction(message)]);
+  });
+
+  const openMenu = useStableCallback(({ message, status }: ListedMessage) => {
     const isSent = status === 'sent';
     const queuedEntry = isSent ? undefined : outbox.store.getState().entries.find(({ id }) => id === message.id);
     const isOwnSent = isSent && message.authorId === userId;
-    const canRespond = isSent && canPost(conversation);
+    const canRespond = isSent && isWritable;
     const { isEditable, isForwardable } = getMessagePolicy(message);
     const reactions = listReactions(getReactions(message));
     const messageKey = { workspaceId, conversationId, messageId: message.id };
     const actions = compact<MenuAction | false>([
-      canRespond &&
-        timelineKey.parentId === null && {
-          label: t('threads.reply'),
-          icon: 'chatbubbles-outline',
-          onPress: () => openThread({ workspaceId, conversationId, parentId: message.id }),
-        },
+      isSent && getReplyAction(message),
       canRespond && {
         label: t('messageActions.quote'),
         icon: 'arrow-undo-outline',
-        onPress: () => drafts.updateDraft(timelineKey, { quotedId: message.id }),
+        onPress: () => quoteMessage(message),
       },
-      isSent && {
-        label: t('tasks.makeTask'),
-        icon: 'checkbox-outline',
-        onPress: () => openNewTask({ conversationId, messageId: message.id }),
-      },
+      isSent && getTaskAction(message),
       isSent &&
         isForwardable && {
           label: t('messageActions.forward'),
@@ -122,7 +151,7 @@ export function useMessageMenu({
         icon: 'copy-outline',
         onPress: () => copyToClipboard(formatStoredText(message.text, membersById)),
       },
-      canPost(conversation) &&
+      isWritable &&
         isEditable &&
         message.authorId === userId && {
           label: t('messages.edit'),
@@ -153,9 +182,14 @@ export function useMessageMenu({
     void impactAsync(ImpactFeedbackStyle.Light);
     showActionMenu({
       title: t('messages.actions'),
+      preview: {
+ title: formatMemberName(membersById.get(message.authorId)), text: formatExcerpt(message, getPlainText(message.text)) },
       quickActions: canRespond ? listQuickReactions(message) : undefined,
       hasTwoColumns: isSent,
       actions,
     });
   });
+
+  return useMemo(
+() => ({ canRespond: isWritable, openMenu, listToolbarActions, quoteMessage }), [isWritable, listToolbarActions, openMenu, quoteMessage]);
 }
