@@ -126,7 +126,7 @@ test('a reply under the author’s own DM message reaches the other person', asy
   await getButton(page, 'Back').click();
 
   await backend.insertMessages(key, createSeeds(ana, 'Reply', 25, { parentId: parent.id }));
-  await getButton(page, '26 replies').click();
+  await getButton(page, /^26 replies/).click();
   await expectDividerAt(page, 'Reply 0');
   await page.screenshot({ path: '/tmp/tl/d.png' });
 });

@@ -95,7 +95,7 @@ test.each([
   ['replyCount', 0],
   ['tasks', []],
 ])('a deletion must keep %s', async (fieldName, value) => {
-  const storedFields = { replyCount: 2, tasks: [{ id: 't1' }] };
+  const storedFields = { replyCount: 2, replySummary: { lastReplyAt: 1, authorIds: ['admin'] }, tasks: [{ id: 't1' }] };
   expect(await canUpdate(storedFields, deletion)).toBe(true);
   expect(await canUpdate(storedFields, { ...deletion, [fieldName]: value })).toBe(false);
   expect(await canUpdate(storedFields, { ...deletion, [fieldName]: deleteField() })).toBe(false);

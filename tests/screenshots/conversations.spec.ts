@@ -1,13 +1,11 @@
 import { seedDemoWorkspace } from '@dev/seed/seedDemoWorkspace';
-import {
+import { clickToolbarButton,
   chooseMenuItem,
   getButton,
   getConversationRow,
-  getMessageRow,
   getVisibleText,
   restartApp,
-  submitMessage,
-} from '../support/browser';
+  submitMessage} from '../support/browser';
 import { CONNECTION_ERROR_PATTERN } from '../support/fixtures';
 import { defineTour } from '../support/screenshots';
 
@@ -39,7 +37,7 @@ defineTour('conversations', async ({ backend, team, expectedErrors, openDevice, 
 
   await submitMessage(page, 'Thank you all');
   await getVisibleText(page, 'Pending').waitFor({ state: 'hidden' });
-  await getButton(getMessageRow(page, 'Thank you all'), 'Message actions').click();
+  await clickToolbarButton(page, 'Thank you all', 'Message actions');
   await captureScreen(page, 'message-menu');
   await chooseMenuItem(page, 'Delete');
   await captureScreen(page, 'confirmation');

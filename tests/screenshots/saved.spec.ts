@@ -1,12 +1,10 @@
 import { seedDemoWorkspace } from '@dev/seed/seedDemoWorkspace';
-import {
+import { clickToolbarButton,
   chooseMenuItem,
   chooseMessageAction,
   getButton,
   getConversationUrl,
-  getMessageRow,
-  restartApp,
-} from '../support/browser';
+  restartApp} from '../support/browser';
 import { expect } from '../support/fixtures';
 import { defineTour } from '../support/screenshots';
 
@@ -22,7 +20,7 @@ defineTour('pins, saved messages and reminders', async ({ backend, team, openDev
   await captureScreen(page, 'reminder');
 
   await restartApp(page, getConversationUrl(anaAndBo));
-  await getButton(getMessageRow(page, text), 'Message actions').click();
+  await clickToolbarButton(page, text, 'Message actions');
   await expect(page.getByRole('menuitem').last()).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'full-message-menu');
   await chooseMenuItem(page, 'Save');

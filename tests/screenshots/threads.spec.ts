@@ -1,6 +1,6 @@
 import { seedConversations } from '@dev/seed/seedConversations';
 import { seedThreads } from '@dev/seed/seedThreads';
-import { chooseMenuItem, chooseMessageAction, getButton, getMessageRow } from '../support/browser';
+import { clickToolbarButton, chooseMenuItem, chooseMessageAction, getButton, getMessageRow } from '../support/browser';
 import { defineTour } from '../support/screenshots';
 
 const QUOTING_TEXT = 'This is done and live.';
@@ -29,7 +29,7 @@ defineTour('threads', async ({ backend, team, openDevice, captureScreen }) => {
   await chooseMessageAction(page, QUOTING_TEXT, 'See who reacted');
   await captureScreen(page, 'threads-reaction-details');
   await closeSheet();
-  await getButton(getMessageRow(page, QUOTING_TEXT), 'Message actions').click();
+  await clickToolbarButton(page, QUOTING_TEXT, 'Message actions');
   await captureScreen(page, 'threads-menu');
   await chooseMenuItem(page, 'Forward');
   await getButton(page, 'Send to design').click();

@@ -124,8 +124,17 @@ export async function chooseMenuItem(page: Page, name: string | RegExp): Promise
   await menuItem.waitFor({ state: 'detached' });
 }
 
+/** The toolbar takes clicks only while its row is hovered. */
+export async function clickToolbarButton(page: Page, messageText: string | RegExp, name: string): Promise<void> {
+  const row = getMessageRow(page, messageText);
+  // The previous position's toolbar could cover the row.
+  await page.mouse.move(0, 0);
+  await row.hover();
+  await getButton(row, name).click();
+}
+
 export async function chooseMessageAction(page: Page, messageText: string | RegExp, action: string): Promise<void> {
-  await getButton(getMessageRow(page, messageText), 'Message actions').click();
+  await clickToolbarButton(page, messageText, 'Message actions');
   await chooseMenuItem(page, action);
 }
 

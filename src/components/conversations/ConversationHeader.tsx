@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getConversationKey, getDirectPeerId } from '@domain/conversations/conversation';
 import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
+import { useIsWideLayout } from '@/hooks/common/useLayout';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { CallButtons } from '../calls/CallButtons';
@@ -23,12 +24,13 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { membersById, currentMember } = useMemberDirectory();
+  const isWide = useIsWideLayout();
   const peerId = getDirectPeerId(conversation, currentMember.userId);
   const peer = peerId !== null && membersById.get(peerId);
   const headerProps = {
     title: useConversationTitle(conversation),
     subtitle: useSubtitle(conversation),
-    subtitleSuffix: conversation.topic === '' ? undefined : <TopicText topic={conversation.topic} />,
+    subtitleSuffix: isWide && conversation.topic !== '' ? <TopicText topic={conversation.topic} /> : undefined,
     // A narrow header has room for three buttons, so the title opens the details.
     titleAction: {
       label: t('conversations.details'),

@@ -6,7 +6,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { MessageLocation } from '@domain/messages/message';
-import { useConversationList, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
+import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
+import { useConversation } from '@/hooks/conversations/useConversation';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { useOpenMessage } from '@/hooks/messages/useOpenMessage';
@@ -62,7 +63,7 @@ function ReadableMessageCard({
 }
 
 export function LinkedMessageCard(props: LinkedMessageCardProps): ReactNode {
-  const conversation = useConversationList().conversations.find(({ id }) => id === props.location.conversationId);
+  const conversation = useConversation(props.location.conversationId);
   return conversation && <ReadableMessageCard {...props} conversation={conversation} />;
 }
 

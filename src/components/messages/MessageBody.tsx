@@ -79,7 +79,7 @@ function renderContent<Kind extends MessageKind>(kind: Kind, props: MessageBodyP
 }
 
 export function MessageBody(props: MessageBodyProps): ReactElement {
-  const { message } = props;
+  const { message, isOnAccent } = props;
   const isBlocked = useMemberDirectory().blockedUserIds.includes(message.authorId) && message.kind !== 'deleted';
   const content = (
     <>

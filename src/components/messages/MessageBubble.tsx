@@ -40,12 +40,13 @@ interface MessageBubbleProps extends ListedMessage {
 }
 
 /** Whether the bubble ends with a left-to-right paragraph, and has no card, file or button below it. */
-function endsWithParagraph({ kind, text, attachments }: Message, blocks: TextBlock[]): boolean {
+function endsWithParagraph({ kind, text, attachments, missingFiles }: Message, blocks: TextBlock[]): boolean {
   const lastBlock = blocks.at(-1);
   return (
     (kind === 'text' || kind === 'forward') &&
     text !== '' &&
     lastBlock?.type === 'paragraph' &&
+    missingFiles === undefined &&
     attachments.every(isVisual) &&
     listUrls(blocks).length === 0 &&
     getDirectionStyle(lastBlock) === undefined &&

@@ -19,6 +19,8 @@ import { Touchable } from './Touchable';
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
+  /** Text runs that follow the subtitle and can contain links. The subtitle is then outside the title's button. */
+  subtitleSuffix?: ReactNode;
   /** Makes the title and subtitle a button. */
   titleAction?: { label: string; onPress: () => void };
   /** Replaces the back button's icon and name. */
@@ -28,7 +30,17 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
-function HeaderTitles({ title, subtitle, titleAction }: ScreenHeaderProps): ReactElement {
+function HeaderTitles({ title, subtitle, subtitleSuffix, titleAction }: ScreenHeaderProps): ReactElement {
+  if (subtitleSuffix !== undefined) {
+    return (
+      <View style={styles.linkedTitles}>
+        <HeaderTitles title={title} subtitle={'\u00A0'} titleAction={titleAction} />
+        <ThemedText variant="secondary" tone="secondaryText" numberOfLines={1} style={styles.linkedSubtitle}>
+          {subtitle} · {subtitleSuffix}
+        </ThemedText>
+      </View>
+    );
+  }
   const texts = (
     <>
       <View style={styles.titleLine}>
@@ -102,6 +114,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.tiny,
     borderRadius: radii.small,
   },
+  linkedTitles: { flex: 1, flexDirection: 'row', minWidth: 0 },
+  // Covers the button's blank second line.
+  linkedSubtitle: { position: 'absolute', start: 0, bottom: 2, paddingHorizontal: spacing.tiny },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   title: { flexShrink: 1 },
 });
