@@ -26,5 +26,8 @@ export function listLinkedMessages(urls: string[], webUrl: string, workspaceId: 
     if (linkedWorkspaceId !== workspaceId || conversationId === undefined || messageId === undefined) return [];
     return [{ workspaceId, conversationId, messageId, parentId: parentId === messageId ? null : (parentId ?? null) }];
   });
-  return uniqBy(locations, ({ conversationId, messageId }) => `${conversationId}:${messageId}`).slice(0, MAX_LINKED_MESSAGE_COUNT);
+  return uniqBy(locations, ({ conversationId, messageId }) => `${conversationId}:${messageId}`).slice(
+    0,
+    MAX_LINKED_MESSAGE_COUNT,
+  );
 }

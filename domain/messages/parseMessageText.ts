@@ -31,7 +31,9 @@ function parseFencedCode(content: string): TextBlock {
   const [firstLine = '', ...otherLines] = content.split('\n');
   const remainder = trimBlankLines(otherLines.join('\n'));
   const language = firstLine.trim().toLowerCase();
-  return remainder !== '' && LANGUAGE_NAMES.has(language) ? { type: 'code', text: remainder, language } : { type: 'code', text: trimBlankLines(content) };
+  return remainder !== '' && LANGUAGE_NAMES.has(language)
+    ? { type: 'code', text: remainder, language }
+    : { type: 'code', text: trimBlankLines(content) };
 }
 
 /** Whether the lines around `lineIndex`, up to a blank line, include one that only a diff has. */

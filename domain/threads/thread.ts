@@ -51,7 +51,10 @@ export function listDefaultFollowerIds({ type, memberIds }: Conversation): strin
 }
 
 /** Undefined for a thread without replies. */
-export function buildReplySummary({ lastReplyAt, recentReplyTimes }: Pick<Thread, 'lastReplyAt' | 'recentReplyTimes'>): ReplySummary | undefined {
+export function buildReplySummary({
+  lastReplyAt,
+  recentReplyTimes,
+}: Pick<Thread, 'lastReplyAt' | 'recentReplyTimes'>): ReplySummary | undefined {
   const authorIds = Object.entries(recentReplyTimes)
     .sort(([, leftTime], [, rightTime]) => rightTime - leftTime)
     .map(([authorId]) => authorId);

@@ -12,5 +12,11 @@ export const KEY_BINDINGS = {
   /** Listed for the user only; the composer handles these keys itself. */
   composer: { send: 'Enter', breakLine: 'Shift+Enter', editLastMessage: 'ArrowUp', cancelEdit: 'Escape' },
   /** Listed for the user only; a message's toolbar handles these keys itself. */
-  messages: { focusMessages: 'Shift+Tab', focusPreviousMessage: 'ArrowUp', focusNextMessage: 'ArrowDown', focusQuickActions: 'ArrowLeft', openMessageMenu: 'Enter' },
+  messages: {
+    focusMessages: 'Shift+Tab',
+    focusPreviousMessage: 'ArrowUp',
+    focusNextMessage: 'ArrowDown',
+    focusQuickActions: 'ArrowLeft',
+    openMessageMenu: 'Enter',
+  },
 } as const;

@@ -13,7 +13,10 @@ const COLLAPSED_CODE_LINE_COUNT = 8;
 /** Between a phone's line and a wide window's. */
 const LINE_LENGTH = 60;
 /** One displayed line. It ends between words where it can, so it splits neither a mention nor a surrogate pair. */
-const LINE_PATTERN = new RegExp(`.{0,${LINE_LENGTH}}(?:\\n|$)|.{1,${LINE_LENGTH}} |(?:<@[^<>]*>|[^]){1,${LINE_LENGTH}}`, 'gu');
+const LINE_PATTERN = new RegExp(
+  `.{0,${LINE_LENGTH}}(?:\\n|$)|.{1,${LINE_LENGTH}} |[^]{1,${LINE_LENGTH}}(?:(?<=<[@\\w,-]*)[@\\w,-]*>)?`,
+  'gu',
+);
 
 export function countLines(text: string): number {
   return text.split('\n').length;
@@ -66,7 +69,8 @@ export function collapseBlocks(blocks: TextBlock[]): TextBlock[] | null {
       const items = block.items.map((item) => ({ ...item, blocks: item.blocks.flatMap(truncateBlock) }));
       return [{ ...block, items: items.filter((item) => item.blocks.length > 0) }];
     }
-    const shownBlock = block.type === 'code' ? block : { ...block, spans: truncateSpans(block.spans, remainingLineCount) };
+    const shownBlock =
+      block.type === 'code' ? block : { ...block, spans: truncateSpans(block.spans, remainingLineCount) };
     remainingLineCount -= countBlockLines([block]);
     return [shownBlock];
   };

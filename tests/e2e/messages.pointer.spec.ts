@@ -17,7 +17,11 @@ async function insertTexts(backend, { bo, general }, texts) {
   for (const text of texts) await backend.insertMessage(general, { authorId: bo.userId, text });
 }
 
-test('a mouse reacts with one click and gets menus at the pointer, and arrow keys do the same', async ({ backend, team, openDevice }) => {
+test('a mouse reacts with one click and gets menus at the pointer, and arrow keys do the same', async ({
+  backend,
+  team,
+  openDevice,
+}) => {
   await insertTexts(backend, team, ['First', 'Second']);
   const page = await openDevice(team.ana, getConversationUrl(team.general), { viewport: WIDE_VIEWPORT });
   const [firstRow, secondRow] = [getMessageRow(page, 'First'), getMessageRow(page, 'Second')];
@@ -68,12 +72,18 @@ test('a finger swipes to quote, and gets a sheet below the chosen message', asyn
   await expect(page.getByTestId('popover')).toBeHidden();
 });
 
-test('long text expands in place, code is copied whole, and only readers see a linked message', async ({ backend, team, openDevice }) => {
+test('long text expands in place, code is copied whole, and only readers see a linked message', async ({
+  backend,
+  team,
+  openDevice,
+}) => {
   const { ana, bo, cy, general, workspaceId } = team;
-  const hiring = await backend.createChannel(workspaceId, 'hiring', bo, [ana], { isPublic: false });
+  const hiring = await backend.createChannel(workspaceId, 'hiring', ana, [bo], { isPublic: false });
   const { id: messageId } = await backend.insertMessage(hiring, { authorId: bo.userId, text: 'Offer sent' });
   const link = buildMessageLink(getContextOptions().baseURL, { ...hiring, parentId: null, messageId });
-  const code = range(30).map((index) => `const value${index} = '${'wide '.repeat(15)}';`).join('\n');
+  const code = range(30)
+    .map((index) => `const value${index} = '${'wide '.repeat(15)}';`)
+    .join('\n');
   await insertTexts(backend, team, [`\`\`\`js\n${code}\n\`\`\``, link]);
   const page = await openDevice(ana, getConversationUrl(general));
   const cyPage = await openDevice(cy, getConversationUrl(general));
@@ -81,7 +91,9 @@ test('long text expands in place, code is copied whole, and only readers see a l
   await expect(getMessageRow(cyPage, link)).toBeVisible();
 
   await expect(page.getByText('const', { exact: true })).toHaveCount(8);
-  expect(await page.getByRole('group', { name: 'Code' }).evaluate((element) => element.scrollWidth / element.clientWidth)).toBeGreaterThan(2);
+  expect(
+    await page.getByRole('group', { name: 'Code' }).evaluate((element) => element.scrollWidth / element.clientWidth),
+  ).toBeGreaterThan(2);
   await getButton(page, 'Copy code').click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(code);
   await getButton(page, 'Show all 30 lines').click();

@@ -26,12 +26,17 @@ test('a tombstone of format 1 keeps only the common fields', async () => {
   const { backend } = await loadMigratedFormat1();
   const messages = keyBy(await backend.listMessages(FORMAT_1.conversations.cases), ({ id }) => id);
   for (const messageId of ['deleted', 'deleted-forwarded', 'deleted-parent']) {
-    expect(Object.keys(omit(messages[messageId], ['replyCount', 'replySummary'])).sort()).toEqual(Object.keys(messages.plain).sort());
+    expect(Object.keys(omit(messages[messageId], ['replyCount', 'replySummary'])).sort()).toEqual(
+      Object.keys(messages.plain).sort(),
+    );
     expect(messages[messageId].reactions).toEqual({});
   }
   expect(messages['deleted-parent'].replyCount).toBe(1);
   const reply = Object.values(messages).find(({ parentId }) => parentId === 'deleted-parent');
-  expect(messages['deleted-parent'].replySummary).toEqual({ lastReplyAt: reply.createdAt, authorIds: [reply.authorId] });
+  expect(messages['deleted-parent'].replySummary).toEqual({
+    lastReplyAt: reply.createdAt,
+    authorIds: [reply.authorId],
+  });
   expect(messages.mention).toHaveProperty('pinnedById');
 });
 

@@ -51,7 +51,10 @@ test.each([
   expect(hasUnreadReplies(thread, [cy.userId, changes[0].after.authorId], 0)).toBe(false);
   const storedParent = await backend.readMessage(general, parent.after.id);
   expect(storedParent.replyCount).toBe(2);
-  expect(storedParent.replySummary).toEqual({ lastReplyAt: thread.lastReplyAt, authorIds: [cy.userId, changes[0].after.authorId] });
+  expect(storedParent.replySummary).toEqual({
+    lastReplyAt: thread.lastReplyAt,
+    authorIds: [cy.userId, changes[0].after.authorId],
+  });
   await runTrigger(changes[0]);
   expect(await backend.readMessage(general, parent.after.id)).toEqual(storedParent);
 });

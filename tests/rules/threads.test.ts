@@ -31,10 +31,13 @@ test('a reply needs a top-level parent, which may be deleted', async () => {
   expect(await listCreators(`${MESSAGES_PATH}/m1`, { ...message, parentId: 'reply' })).toEqual([]);
 });
 
-test.each([{ replyCount: 3 }, { replySummary: { lastReplyAt: 1, authorIds: [] } }, { forwardedAuthorId: 'admin' }])('an author cannot write %j', async (fields) => {
-  expect(await listCreators(`${MESSAGES_PATH}/m1`, { ...message, ...fields })).toEqual([]);
-  expect(await listUpdaters(`${MESSAGES_PATH}/m1`, message, { ...edit, ...fields })).toEqual([]);
-});
+test.each([{ replyCount: 3 }, { replySummary: { lastReplyAt: 1, authorIds: [] } }, { forwardedAuthorId: 'admin' }])(
+  'an author cannot write %j',
+  async (fields) => {
+    expect(await listCreators(`${MESSAGES_PATH}/m1`, { ...message, ...fields })).toEqual([]);
+    expect(await listUpdaters(`${MESSAGES_PATH}/m1`, message, { ...edit, ...fields })).toEqual([]);
+  },
+);
 
 test('a parent can be edited', async () => {
   expect(await listUpdaters(`${MESSAGES_PATH}/m1`, { ...message, replyCount: 3 }, edit)).toEqual(['owner']);

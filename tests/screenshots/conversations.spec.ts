@@ -1,11 +1,13 @@
 import { seedDemoWorkspace } from '@dev/seed/seedDemoWorkspace';
-import { clickToolbarButton,
+import {
+  clickToolbarButton,
   chooseMenuItem,
   getButton,
   getConversationRow,
   getVisibleText,
   restartApp,
-  submitMessage} from '../support/browser';
+  submitMessage,
+} from '../support/browser';
 import { CONNECTION_ERROR_PATTERN } from '../support/fixtures';
 import { defineTour } from '../support/screenshots';
 

@@ -1,10 +1,12 @@
 import { seedDemoWorkspace } from '@dev/seed/seedDemoWorkspace';
-import { clickToolbarButton,
+import {
+  clickToolbarButton,
   chooseMenuItem,
   chooseMessageAction,
   getButton,
   getConversationUrl,
-  restartApp} from '../support/browser';
+  restartApp,
+} from '../support/browser';
 import { expect } from '../support/fixtures';
 import { defineTour } from '../support/screenshots';
 

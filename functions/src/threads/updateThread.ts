@@ -20,7 +20,9 @@ const RECENT_REPLY_COUNT = 10;
 
 /** `replies` are ordered from the latest. */
 function getReplyTimes(replies: Message[]): Thread['recentReplyTimes'] {
-  return Object.fromEntries(uniqBy(replies, ({ authorId }) => authorId).map(({ authorId, createdAt }) => [authorId, createdAt]));
+  return Object.fromEntries(
+    uniqBy(replies, ({ authorId }) => authorId).map(({ authorId, createdAt }) => [authorId, createdAt]),
+  );
 }
 
 /** Resolves to false when `key.parentId` is not a top-level message. */
@@ -77,7 +79,11 @@ export function rebuildThread(
     });
     const replySummary = buildReplySummary({ lastReplyAt, recentReplyTimes: getReplyTimes(recentReplies) });
     if (parent.replyCount !== replyCount || !isEqual(parent.replySummary, replySummary))
-      transaction.update(parentReference, { replyCount, replySummary: replySummary ?? FieldValue.delete(), updatedAt: FieldValue.serverTimestamp() });
+      transaction.update(parentReference, {
+        replyCount,
+        replySummary: replySummary ?? FieldValue.delete(),
+        updatedAt: FieldValue.serverTimestamp(),
+      });
     return true;
   });
 }

@@ -67,7 +67,9 @@ export function MediaGrid({ attachments }: { attachments: MessageAttachment[] })
   const [firstAttachment] = attachments;
   if (!firstAttachment) return null;
   const isSingle = attachments.length === 1;
-  const { width, aspectRatio } = isSingle ? getSingleTileSize(firstAttachment) : { width: MAX_WIDTH, aspectRatio: GRID_TILE_RATIO };
+  const { width, aspectRatio } = isSingle
+    ? getSingleTileSize(firstAttachment)
+    : { width: MAX_WIDTH, aspectRatio: GRID_TILE_RATIO };
   // The last tile of an odd number fills its row.
   const wideTileIndex = !isSingle && attachments.length % 2 === 1 ? attachments.length - 1 : -1;
   return (

@@ -31,7 +31,14 @@ export function CodeBlock({ text, language, isOnAccent }: CodeBlockProps): React
   const tokens = useCodeTokens(shownText, language);
   return (
     <View testID="code-block" style={[styles.block, { backgroundColor: isOnAccent ? palette.surface : palette.code }]}>
-      <ScrollView key={text} horizontal tabIndex={0} role="group" aria-label={t('messages.code')} style={styles.scroller}>
+      <ScrollView
+        key={text}
+        horizontal
+        tabIndex={0}
+        role="group"
+        aria-label={t('messages.code')}
+        style={styles.scroller}
+      >
         <ThemedText variant="secondary" style={[spanStyles.code, styles.code]}>
           {tokens?.map((token, index) =>
             token.category === null ? (

@@ -24,7 +24,10 @@ export function LinkCardList({ message, isOnAccent }: { message: Message; isOnAc
       listLinkCards(listUrls(blocks), message.removedCardUrls).filter(({ url }) => getAppPath(url, webUrl) === null),
     [blocks, message.removedCardUrls, webUrl],
   );
-  const locations = useMemo(() => listLinkedMessages(listUrls(blocks), webUrl, workspaceId), [blocks, webUrl, workspaceId]);
+  const locations = useMemo(
+    () => listLinkedMessages(listUrls(blocks), webUrl, workspaceId),
+    [blocks, webUrl, workspaceId],
+  );
   const messageCards = locations.map((location) => (
     <Suspense key={`${message.id} ${location.conversationId} ${location.messageId}`}>
       <LinkedMessageCard location={location} isOnAccent={isOnAccent} />

@@ -35,7 +35,14 @@ function TextContent({ message, isOnAccent, trailingWidth }: MessageBodyProps): 
         <QuoteCard conversationId={message.conversationId} quotedId={message.quotedId} isOnAccent={isOnAccent} />
       )}
       <MessageAttachments message={message} isOnAccent={isOnAccent}>
-        {message.text !== '' && <MessageText text={message.text} mentions={message.mentions} isOnAccent={isOnAccent} trailingWidth={trailingWidth} />}
+        {message.text !== '' && (
+          <MessageText
+            text={message.text}
+            mentions={message.mentions}
+            isOnAccent={isOnAccent}
+            trailingWidth={trailingWidth}
+          />
+        )}
       </MessageAttachments>
       <LinkCardList message={message} isOnAccent={isOnAccent} />
     </>

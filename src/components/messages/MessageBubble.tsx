@@ -63,7 +63,9 @@ export function MessageBubble({ message, status, isOwn, isGroupStart }: MessageB
   const isOnAccent = isOwn && !isDeleted;
   const hasHeader = isGroupStart && !isOwn;
   const time = status === 'pending' ? t('messages.pending') : formatTime(message.createdAt);
-  const footerText = isDeleted ? '' : joinTexts([message.editedAt !== null && t('messages.edited'), !hasHeader && time]);
+  const footerText = isDeleted
+    ? ''
+    : joinTexts([message.editedAt !== null && t('messages.edited'), !hasHeader && time]);
   const isFooterInline = footerText !== '' && !isBlocked && endsWithParagraph(message, blocks);
   const footerWidth =
     footerText.length * FOOTER_CHARACTER_WIDTH * PixelRatio.getFontScale() +
@@ -83,9 +85,15 @@ export function MessageBubble({ message, status, isOwn, isGroupStart }: MessageB
       )}
     </>
   );
-  if (isOnAccent) return <AccentSurface testID="message-bubble" style={[styles.bubble, styles.own]}>{content}</AccentSurface>;
+  if (isOnAccent)
+    return (
+      <AccentSurface testID="message-bubble" style={[styles.bubble, styles.own]}>
+        {content}
+      </AccentSurface>
+    );
 
-  const mentionsUser = !isBlocked && message.mentions.some((id) => id === currentMember.userId || id === CHANNEL_MENTION_ID);
+  const mentionsUser =
+    !isBlocked && message.mentions.some((id) => id === currentMember.userId || id === CHANNEL_MENTION_ID);
   const receivedFill = mentionsUser ? 'mentionBubble' : 'field';
   return (
     <GlassCard

@@ -22,13 +22,21 @@ interface MessageChipProps extends Omit<TouchableProps, 'children' | 'style'> {
   trailing?: ReactNode;
 }
 
-export function MessageChip({ text, icon, tone = 'text', isSelected, leading, trailing, ...props }: MessageChipProps): ReactElement {
+export function MessageChip({
+  text,
+  icon,
+  tone = 'text',
+  isSelected,
+  leading,
+  trailing,
+  ...props
+}: MessageChipProps): ReactElement {
   const Surface = isSelected ? AccentSurface : GlassCard;
   const contentTone = isSelected ? 'onAccent' : tone;
   return (
     <Touchable {...props} style={styles.target}>
       <Surface style={styles.chip}>
-{leading}
+        {leading}
         {icon && <Icon name={icon} size={16} tone={contentTone} />}
         {text !== undefined && (
           <ThemedText
@@ -41,7 +49,7 @@ export function MessageChip({ text, icon, tone = 'text', isSelected, leading, tr
             {text}
           </ThemedText>
         )}
-{trailing}
+        {trailing}
       </Surface>
     </Touchable>
   );

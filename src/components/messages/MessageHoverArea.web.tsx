@@ -43,7 +43,11 @@ function handleToolbarKeyDown(event: KeyboardEvent<HTMLElement>): void {
   focusAdjacentMessage(currentTarget, key === 'ArrowUp' ? -1 : 1);
 }
 
-function ToolbarButtons({ message, status, actions }: Omit<MessageHoverAreaProps, 'toolbarSide' | 'children'>): ReactNode {
+function ToolbarButtons({
+  message,
+  status,
+  actions,
+}: Omit<MessageHoverAreaProps, 'toolbarSide' | 'children'>): ReactNode {
   const { hover } = usePalette();
   // The selected state of an emoji follows the reactions.
   useReactions(message);

@@ -128,31 +128,31 @@ export function MessageList({ timeline, state, rows, tracker, actions, ref }: Me
 
   return (
     <RowExpansionContext value={stopFollowing}>
-    <FlashList
-      {...readingOrderProps}
-      ref={listRef}
-      testID="message-list"
-      data={rows}
-      keyExtractor={getRowKey}
-      renderItem={renderRow}
-      initialScrollIndex={anchorIndex < 0 ? rows.length - 1 : anchorIndex}
-      initialScrollIndexParams={anchorIndex < 0 ? undefined : ANCHOR_SCROLL_PARAMS}
-      maintainVisibleContentPosition={positioning}
-      onStartReached={() => void timeline.loadPage('older')}
-      onStartReachedThreshold={0.5}
-      onEndReached={() => void timeline.loadPage('newer')}
-      onLoad={() => {
-        isLoadedRef.current = true;
-        followEnd();
-      }}
-      onLayout={followEnd}
-      onContentSizeChange={followEnd}
-      onCommitLayoutEffect={scheduleReport}
-      onScroll={() => updateViewport('trackScroll')}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
-</RowExpansionContext>
+      <FlashList
+        {...readingOrderProps}
+        ref={listRef}
+        testID="message-list"
+        data={rows}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
+        initialScrollIndex={anchorIndex < 0 ? rows.length - 1 : anchorIndex}
+        initialScrollIndexParams={anchorIndex < 0 ? undefined : ANCHOR_SCROLL_PARAMS}
+        maintainVisibleContentPosition={positioning}
+        onStartReached={() => void timeline.loadPage('older')}
+        onStartReachedThreshold={0.5}
+        onEndReached={() => void timeline.loadPage('newer')}
+        onLoad={() => {
+          isLoadedRef.current = true;
+          followEnd();
+        }}
+        onLayout={followEnd}
+        onContentSizeChange={followEnd}
+        onCommitLayoutEffect={scheduleReport}
+        onScroll={() => updateViewport('trackScroll')}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </RowExpansionContext>
   );
 }
 

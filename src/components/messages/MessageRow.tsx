@@ -53,32 +53,36 @@ export const MessageRow = memo(function MessageRow({
       {isDayStart && <DatePill time={message.createdAt} />}
       {isFirstUnread && <UnreadDivider />}
       {isGroupStart && <View style={styles.groupGap} />}
-<MessageHoverArea message={message} status={status} actions={actions} toolbarSide={isOwn ? 'start' : 'end'}>
-<SwipeToQuote onQuote={isQuotable ? () => actions.quoteMessage(message) : null} style={styles.row}>
-        {isHighlighted && (
-          <View testID="message-highlight" style={[StyleSheet.absoluteFill, { backgroundColor: palette.highlight }]} />
-        )}
-        <View style={styles.avatar}>
-          {isGroupStart && !isOwn && <ProfileAvatarButton userId={message.authorId} size={AVATAR_SIZE} />}
-        </View>
-        <View style={[styles.column, isOwn ? styles.ownColumn : styles.receivedColumn]}>
-          {message.pinnedById !== undefined && !isDeleted && <PinnedLabel pinnedById={message.pinnedById} />}
-          {isDeleted ? (
-            <View style={styles.bubble}>{bubble}</View>
-          ) : (
-            <ContextPressable
-              menuLabel={t('messages.actions')}
-              buttonSide={isOwn ? 'start' : 'end'}
-              onOpenMenu={() => actions.openMenu({ message, status })}
-              style={styles.bubble}
-            >
-              {bubble}
-            </ContextPressable>
+      <MessageHoverArea message={message} status={status} actions={actions} toolbarSide={isOwn ? 'start' : 'end'}>
+        <SwipeToQuote onQuote={isQuotable ? () => actions.quoteMessage(message) : null} style={styles.row}>
+          {isHighlighted && (
+            <View
+              testID="message-highlight"
+              style={[StyleSheet.absoluteFill, { backgroundColor: palette.highlight }]}
+            />
           )}
-          {entry && !isDeleted && <DeliveryNotice entry={entry} />}
-          {status === 'sent' && <MessageChips message={message} isOwn={isOwn} isThreadParent={isThreadParent} />}
-        </View>
-</SwipeToQuote></MessageHoverArea>
+          <View style={styles.avatar}>
+            {isGroupStart && !isOwn && <ProfileAvatarButton userId={message.authorId} size={AVATAR_SIZE} />}
+          </View>
+          <View style={[styles.column, isOwn ? styles.ownColumn : styles.receivedColumn]}>
+            {message.pinnedById !== undefined && !isDeleted && <PinnedLabel pinnedById={message.pinnedById} />}
+            {isDeleted ? (
+              <View style={styles.bubble}>{bubble}</View>
+            ) : (
+              <ContextPressable
+                menuLabel={t('messages.actions')}
+                buttonSide={isOwn ? 'start' : 'end'}
+                onOpenMenu={() => actions.openMenu({ message, status })}
+                style={styles.bubble}
+              >
+                {bubble}
+              </ContextPressable>
+            )}
+            {entry && !isDeleted && <DeliveryNotice entry={entry} />}
+            {status === 'sent' && <MessageChips message={message} isOwn={isOwn} isThreadParent={isThreadParent} />}
+          </View>
+        </SwipeToQuote>
+      </MessageHoverArea>
       {isThreadParent && <RepliesDivider replyCount={message.replyCount ?? 0} />}
     </View>
   );

@@ -41,7 +41,8 @@ export function MessageText({ text, mentions, isOnAccent, trailingWidth }: Messa
     () => locateMentions(blocks, (id) => mentions.includes(id) || membersById.get(id) !== undefined),
     [blocks, membersById, mentions],
   );
-  const onlyParagraph = blocks.length === 1 && !isCollapsed ? blocks.find(({ type }) => type === 'paragraph') : undefined;
+  const onlyParagraph =
+    blocks.length === 1 && !isCollapsed ? blocks.find(({ type }) => type === 'paragraph') : undefined;
 
   const renderBlock = (block: TextBlock, index: number): ReactElement => {
     const directionStyle = getDirectionStyle(block);
@@ -64,7 +65,9 @@ export function MessageText({ text, mentions, isOnAccent, trailingWidth }: Messa
                 isRightToLeft={isRightToLeft}
               />
             ))}
-{trailingWidth !== undefined && block === blocks.at(-1) && <View style={{ width: trailingWidth, height: 1 }} />}
+            {trailingWidth !== undefined && block === blocks.at(-1) && (
+              <View style={{ width: trailingWidth, height: 1 }} />
+            )}
           </ThemedText>
         );
       case 'code':
@@ -98,7 +101,9 @@ export function MessageText({ text, mentions, isOnAccent, trailingWidth }: Messa
   return (
     <View testID={TEST_ID} style={styles.blocks}>
       {blocks.map(renderBlock)}
-{isCollapsed && <ShowAllButton label={t('messages.showMore')} tone={colors.linkTone} onPress={() => setExpandedText(text)} />}
+      {isCollapsed && (
+        <ShowAllButton label={t('messages.showMore')} tone={colors.linkTone} onPress={() => setExpandedText(text)} />
+      )}
     </View>
   );
 }

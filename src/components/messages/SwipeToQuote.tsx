@@ -55,7 +55,10 @@ export function SwipeToQuote({ onQuote, style, children }: SwipeToQuoteProps): R
       {children}
       {isSwiping && (
         <Animated.View
-          style={[styles.hint, { opacity: offset.interpolate({ inputRange: [-QUOTE_DISTANCE, 0], outputRange: [1, 0] }) }]}
+          style={[
+            styles.hint,
+            { opacity: offset.interpolate({ inputRange: [-QUOTE_DISTANCE, 0], outputRange: [1, 0] }) },
+          ]}
         >
           <Icon name="arrow-undo" size={22} tone="link" />
         </Animated.View>

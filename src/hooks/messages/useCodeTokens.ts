@@ -15,7 +15,10 @@ export function useCodeTokens(code: string, language: string | undefined): CodeT
   useEffect(() => {
     // A failed load is repeated for the next block.
     if (language !== undefined && !tokenizer.tokenizeCode)
-      import('@/services/messages/tokenizeCode').then(({ tokenizeCode }) => tokenizerStore.setState({ tokenizeCode }), noop);
+      import('@/services/messages/tokenizeCode').then(
+        ({ tokenizeCode }) => tokenizerStore.setState({ tokenizeCode }),
+        noop,
+      );
   }, [language, tokenizer]);
   return useMemo(
     () => (language === undefined ? null : (tokenizer.tokenizeCode?.(code, language) ?? null)),

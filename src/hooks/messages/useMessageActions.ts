@@ -9,7 +9,13 @@ import { getMessageLocation, type Message, type TimelineKey } from '@domain/mess
 import { getMessagePolicy, isKnownMessageKind } from '@domain/messages/messageKinds';
 import { buildMessageLink } from '@domain/messages/messageLink';
 import { listReactions } from '@domain/reactions/reactions';
-import { requestConfirmation, showActionMenu, showToast, type MenuAction, type QuickAction } from '@/context/overlayStore';
+import {
+  requestConfirmation,
+  showActionMenu,
+  showToast,
+  type MenuAction,
+  type QuickAction,
+} from '@/context/overlayStore';
 import { showReactionDetails } from '@/context/reactionSheetStore';
 import { useServices, useSession } from '@/context/ServicesContext';
 import { canPost, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
@@ -183,7 +189,9 @@ export function useMessageActions({
     showActionMenu({
       title: t('messages.actions'),
       preview: {
- title: formatMemberName(membersById.get(message.authorId)), text: formatExcerpt(message, getPlainText(message.text)) },
+        title: formatMemberName(membersById.get(message.authorId)),
+        text: formatExcerpt(message, getPlainText(message.text)),
+      },
       quickActions: canRespond ? listQuickReactions(message) : undefined,
       hasTwoColumns: isSent,
       actions,
@@ -191,5 +199,7 @@ export function useMessageActions({
   });
 
   return useMemo(
-() => ({ canRespond: isWritable, openMenu, listToolbarActions, quoteMessage }), [isWritable, listToolbarActions, openMenu, quoteMessage]);
+    () => ({ canRespond: isWritable, openMenu, listToolbarActions, quoteMessage }),
+    [isWritable, listToolbarActions, openMenu, quoteMessage],
+  );
 }

@@ -25,7 +25,13 @@ function DetailsView({ conversation }: { conversation: ConversationListItem }): 
   const key = getConversationKey(conversation);
   return (
     <DetailScreen title={useConversationTitle(conversation)} subtitle={t('conversations.details')}>
-      {conversation.topic !== '' && (<TitledCard title={t('conversations.topicTitle')}><ThemedText testID="topic" selectable style={getParagraphStyle(conversation.topic)}><TopicText topic={conversation.topic} /></ThemedText></TitledCard>)}
+      {conversation.topic !== '' && (
+        <TitledCard title={t('conversations.topicTitle')}>
+          <ThemedText testID="topic" selectable style={getParagraphStyle(conversation.topic)}>
+            <TopicText topic={conversation.topic} />
+          </ThemedText>
+        </TitledCard>
+      )}
       {isListedOnHome(conversation) && <FavoriteSwitchRow conversation={conversation} />}
       <ListRow
         icon="people-outline"

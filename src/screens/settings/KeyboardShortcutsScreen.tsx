@@ -15,7 +15,8 @@ import { listKeyLabels } from '@/utils/formatKeyBinding';
 
 const GROUP_NAMES = ['navigation', 'composer', 'messages'] as const;
 
-type ActionName = keyof typeof KEY_BINDINGS.navigation | keyof typeof KEY_BINDINGS.composer | keyof typeof KEY_BINDINGS.messages;
+type ActionName =
+  keyof typeof KEY_BINDINGS.navigation | keyof typeof KEY_BINDINGS.composer | keyof typeof KEY_BINDINGS.messages;
 
 function KeyCaps({ binding }: { binding: string }): ReactElement {
   return (

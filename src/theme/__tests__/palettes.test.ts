@@ -21,7 +21,9 @@ test.each(palettes)('text has a contrast of 4.5 on every fill of $name (isDark: 
 
 test.each(palettes)('highlighted code has a contrast of 4.5 in every bubble of $name (isDark: $isDark)', (palette) => {
   const fills = palette.background.flatMap((background) =>
-    [palette.field, palette.mentionBubble].map((bubble) => flattenColors(palette.code, flattenColors(bubble, background))),
+    [palette.field, palette.mentionBubble].map((bubble) =>
+      flattenColors(palette.code, flattenColors(bubble, background)),
+    ),
   );
   for (const fill of [...fills, palette.surface]) {
     for (const color of Object.values(palette.syntax)) expect(computeContrast(color, fill)).toBeGreaterThanOrEqual(4.5);

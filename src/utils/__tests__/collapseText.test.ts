@@ -3,8 +3,14 @@ import { parseMessageText } from '@domain/messages/parseMessageText';
 import { listSpans } from '@domain/messages/textBlocks';
 import { collapseBlocks, collapseCode } from '../collapseText';
 
-const createLines = (count, prefix = '') => range(count).map((index) => `${prefix}${index}`).join('\n');
-const getCollapsedText = (text) => listSpans(collapseBlocks(parseMessageText(text))).map((span) => span.text).join('');
+const createLines = (count, prefix = '') =>
+  range(count)
+    .map((index) => `${prefix}${index}`)
+    .join('\n');
+const getCollapsedText = (text) =>
+  listSpans(collapseBlocks(parseMessageText(text)))
+    .map((span) => span.text)
+    .join('');
 
 test('24 lines show whole, and 25 collapse to 12', () => {
   expect(collapseBlocks(parseMessageText(createLines(24)))).toBeNull();
