@@ -1,4 +1,7 @@
+import { range } from 'es-toolkit';
+import { collection, getDocs, query, where } from 'firebase/firestore';
 import {
+  listAllowedActors,
   listCollectionReaders,
   listReaders,
   listWriters,
@@ -11,6 +14,17 @@ test('only members read a workspace and its members', async () => {
   expect(await listReaders(WORKSPACE_PATH)).toEqual(WORKSPACE_MEMBERS);
   expect(await listCollectionReaders(`${WORKSPACE_PATH}/members`)).toEqual(WORKSPACE_MEMBERS);
   expect(await listCollectionReaders('workspaces')).toEqual([]);
+});
+
+test('only members fetch a full batch of people by id, and search them by name', async () => {
+  const userIds = range(30).map((index) => `user${index}`);
+  for (const filters of [
+    [where('userId', 'in', userIds), where('updatedAt', '>=', new Date(0))],
+    [where('nameKeys', 'array-contains', 'an'), where('status', 'in', ['active', 'removed'])],
+  ]) {
+    const readMembers = (firestore) => getDocs(query(collection(firestore, `${WORKSPACE_PATH}/members`), ...filters));
+    expect(await listAllowedActors(readMembers)).toEqual(WORKSPACE_MEMBERS);
+  }
 });
 
 test('no client writes a workspace’s plan, quota or settings', async () => {

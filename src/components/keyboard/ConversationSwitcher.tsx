@@ -23,7 +23,7 @@ import { ErrorText } from '../ui/ErrorText';
 import { FilterInput } from '../ui/FilterInput';
 import { IconButton } from '../ui/IconButton';
 import type { InputBoxProps } from '../ui/InputBox';
-import { EmptyState, Spinner } from '../ui/StateViews';
+import { EmptyState, PendingState, Spinner } from '../ui/StateViews';
 import { SwitcherOptionRow } from './SwitcherOptionRow';
 
 const INDEX_OFFSETS_BY_KEY: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
@@ -52,7 +52,7 @@ interface ConversationSwitcherProps {
 
 function MatchList({ ref, listId, filter, onSelectionChange, onSelect }: MatchListProps): ReactElement {
   const { t } = useTranslation();
-  const options = useSwitcherOptions(filter);
+  const { options, isSearching, error, retrySearch } = useSwitcherOptions(filter);
   // The selection is kept by id, because a new message can reorder the options.
   const [selection, setSelection] = useState<{ filter: string; id: string | undefined }>();
   const selectedId = selection?.filter === filter ? selection.id : undefined;
@@ -71,12 +71,23 @@ function MatchList({ ref, listId, filter, onSelectionChange, onSelect }: MatchLi
     if (option?.conversation) onSelect(getConversationKey(option.conversation));
     else if (option) opening.mutate(option.id);
   };
+  // Enter before the server's first match opens that match when it arrives.
+  const submittedFilterRef = useRef<string | null>(null);
+  useEffect(() => {
+    if (submittedFilterRef.current === filter && isSearching) return;
+    if (submittedFilterRef.current === filter) openOption(options[0]);
+    submittedFilterRef.current = null;
+  });
   useImperativeHandle(ref, () => ({
     moveSelection: (offset) => setSelection({ filter, id: options.at((selectedIndex + offset) % options.length)?.id }),
-    openSelection: () => openOption(options[selectedIndex]),
+    openSelection: () => {
+      if (options.length === 0 && isSearching) submittedFilterRef.current = filter;
+      else openOption(options[selectedIndex]);
+    },
   }));
 
   if (opening.isPending) return <Spinner />;
+  if (options.length === 0 && (isSearching || error)) return <PendingState error={error} onRetry={retrySearch} />;
   if (options.length === 0) return <EmptyState icon="search-outline" title={t('keyboard.noMatches')} />;
   return (
     <>

@@ -4,6 +4,7 @@
 import { sortBy } from 'es-toolkit';
 import { foldText } from '@domain/common/text';
 import { canPost } from '@/context/WorkspaceContext';
+import type { NameSearchState } from '../common/useNameSearch';
 import { useConversationTargets, type ConversationTarget } from '../conversations/useConversationTargets';
 
 const MAX_OPTION_COUNT = 12;
@@ -23,12 +24,13 @@ function getMatchRank({ name }: ConversationTarget, foldedQuery: string): number
 }
 
 /** A leading `#` in `filter` keeps only channels, and a leading `@` only people and DMs. */
-export function useSwitcherOptions(filter: string): ConversationTarget[] {
+export function useSwitcherOptions(filter: string): NameSearchState & { options: ConversationTarget[] } {
   const [, prefix, query = ''] = /^([#@]?)(.*)/.exec(foldText(filter).trim()) ?? [];
-  const { targets } = useConversationTargets(query, {
+  const { targets, ...search } = useConversationTargets(query, {
     includesPeople: prefix !== '#',
     includesUnjoinedChannels: prefix !== '@',
   });
   const matches = targets.filter(({ conversation }) => prefix !== (conversation?.type === 'channel' ? '@' : '#'));
-  return sortBy(matches, [(option) => getMatchRank(option, query), getKindRank]).slice(0, MAX_OPTION_COUNT);
+  const ranked = sortBy(matches, [(option) => getMatchRank(option, query), getKindRank]);
+  return { ...search, options: ranked.slice(0, MAX_OPTION_COUNT) };
 }
