@@ -3,7 +3,7 @@
 
 import '@/i18n';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { AppLockOverlay } from '@/components/auth/AppLockOverlay';
@@ -17,7 +17,6 @@ import { UpdateRequiredScreen } from '@/screens/settings/UpdateRequiredScreen';
 import { connectivityStore, isClientOutdated } from '@/services/common/connectivity';
 import { createQueryClient } from '@/services/session/userSession';
 import type { RunningServices } from '@/services/startServices';
-import { startIdlePreload } from '@/utils/startIdlePreload';
 
 /** Serves the signed-out screens. Each session has a client of its own. */
 const signedOutQueryClient = createQueryClient();
@@ -31,7 +30,6 @@ interface AppProps {
 export function App({ services, children }: AppProps): ReactElement {
   const isRestored = useStore(services.sessionController.store, (state) => state.isRestored);
   const isOutdated = useStore(connectivityStore, isClientOutdated);
-  useEffect(() => startIdlePreload(), []);
 
   return (
     <ServicesContext value={services}>

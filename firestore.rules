@@ -141,6 +141,15 @@ service cloud.firestore {
           allow read: if isOwner(userId);
         }
 
+        match /pushState/unread {
+          allow get: if isOwner(userId);
+        }
+
+        match /pushState/desk {
+          allow create, update: if isOwner(userId) && hasExactKeys(['updatedAt'])
+            && request.resource.data.updatedAt == request.time;
+        }
+
         match /notifications/{notificationId} {
           allow read: if isOwner(userId);
           allow update: if isOwner(userId) && changesOnly(['read']) && request.resource.data.read is bool;
@@ -275,8 +284,17 @@ service cloud.firestore {
             && isText(value.timeZone, 64);
         }
 
+        // The server finds changed keywords by their time.
+        function hasValidKeywords(data, previous) {
+          return !data.diff(previous).affectedKeys().hasAny(['keywords', 'keywordsUpdatedAt'])
+            || (data.keywords is string && data.keywords.size() <= 500 && data.keywordsUpdatedAt == request.time);
+        }
+
         function isPreferences(data) {
-          return data.keys().hasOnly(['enabledTypes', 'conversationLevels', 'pausedUntil', 'quietHours'])
+          return data.keys().hasOnly(['enabledTypes', 'conversationLevels', 'pausedUntil', 'quietHours',
+              'isEmailEnabled', 'keywords', 'keywordsUpdatedAt'])
+            && data.get('isEmailEnabled', true) is bool
+            && hasValidKeywords(data, resource == null ? {} : resource.data)
             && isMapOf(data.get('enabledTypes', {}), [true, false], 20, 400)
             && isMapOf(data.get('conversationLevels', {}), ['all', 'mentions', 'muted'], 3000, 75000)
             && data.get('pausedUntil', 0) is int

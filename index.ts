@@ -7,6 +7,7 @@ import { readAppConfiguration, type AppConfiguration } from '@/config/appConfigu
 import { createFirebaseClient } from '@/config/firebaseClient';
 import { ConfigurationErrorScreen } from '@/screens/settings/ConfigurationErrorScreen';
 import { createTransportFactory } from '@/services/calls/createTransportFactory';
+import { registerServiceWorker } from '@/services/common/appUpdates';
 import { createCrashReporter } from '@/services/common/crashReporter';
 import { createDevicePushService } from '@/services/notifications/devicePushService';
 import { startServices } from '@/services/startServices';
@@ -25,6 +26,7 @@ function createApp(configuration: AppConfiguration): ReactElement {
     storeBinding: null,
     webUrl: new URL(configuration.EXPO_PUBLIC_WEB_URL).origin,
   });
+  registerServiceWorker().catch(services.crashReporter.reportError);
   return createElement(App, { services });
 }
 

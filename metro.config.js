@@ -7,7 +7,7 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 
 // A library's modules are evaluated at their first use, so the start pays only for what it needs. The app's own
-// stay eager, because evaluating one registers the lazy code that is preloaded for offline use.
+// stay eager, because some install listeners or globals when they are evaluated.
 const sourceDirectory = path.join(__dirname, 'src');
 const blockList = Object.fromEntries(
   readdirSync(sourceDirectory, { recursive: true }).map((file) => [path.join(sourceDirectory, file), true]),

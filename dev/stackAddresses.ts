@@ -4,6 +4,8 @@
 import { mapValues } from 'es-toolkit';
 
 export const DEMO_PROJECT_ID = 'demo-halyard';
+/** Served by the test stack only. */
+export const LAZY_CHUNKS_PATH = '/_expo/lazyChunks.js';
 
 const PORT_OFFSETS = {
   web: 0,
@@ -21,6 +23,8 @@ const PORT_OFFSETS = {
   pushGateway: 12,
   objectStore: 13,
   identityProvider: 15,
+  smtp: 21,
+  mailInbox: 22,
   modelServer: 27,
   seaweedS3: 30,
   seaweedS3Grpc: 31,
@@ -33,6 +37,8 @@ const PORT_OFFSETS = {
   janusWebsocket: 38,
   janusAdmin: 39,
   coturn: 40,
+  mailpitSmtp: 23,
+  mailpitApi: 24,
 };
 
 export type StackPorts = Record<keyof typeof PORT_OFFSETS, number>;

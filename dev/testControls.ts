@@ -1,13 +1,13 @@
 // ─── testControls ────────────────────────────────────────────────────────────
 // What browser tests and benchmarks can do from outside the screens, as `globalThis.halyardTestControls`.
 
-import { noop } from 'es-toolkit';
+import { noop, once } from 'es-toolkit';
 import { doc, getDocFromServer, terminate } from 'firebase/firestore';
 import type { SessionCredential } from '@domain/auth/authCallables';
 import { routeTable, TAB_PATHS } from '@/navigation/routeTable';
 import { runRequest } from '@/services/common/requests';
 import type { RunningServices } from '@/services/startServices';
-import { pendingPreloads } from '@/utils/lazyComponents';
+import { LAZY_CHUNKS_PATH } from './stackAddresses';
 
 const TARGET_REMOVAL_TIMEOUT_MS = 2000;
 
@@ -15,7 +15,6 @@ interface TestControls {
   startSession: (credential: SessionCredential) => Promise<void>;
   /** Resolves once every screen can open without the web server. */
   preloadComponents: () => Promise<void>;
-  getPendingPreloadCount: () => number;
   listRoutes: () => { name: string; path: string; access: string }[];
   /** The emulator keeps a closed page's listeners for over a minute, and each one slows every write. */
   closeListeners: () => Promise<void>;
@@ -25,17 +24,19 @@ declare global {
   var halyardTestControls: TestControls;
 }
 
-async function preloadComponents(): Promise<void> {
-  const preloads = [...pendingPreloads];
-  await Promise.all(preloads.map((runPreload) => runPreload()));
-  if ([...pendingPreloads].some((runPreload) => !preloads.includes(runPreload))) await preloadComponents();
-}
+const preloadComponents = once(
+  () =>
+    new Promise<void>((resolve) => {
+      const script = Object.assign(document.createElement('script'), { src: LAZY_CHUNKS_PATH });
+      for (const name of ['load', 'error']) script.addEventListener(name, () => resolve());
+      document.head.append(script);
+    }),
+);
 
 export function exposeTestControls({ firebase, sessionController }: RunningServices): void {
   globalThis.halyardTestControls = {
     startSession: (credential) => sessionController.startSession(credential),
     preloadComponents,
-    getPendingPreloadCount: () => pendingPreloads.size,
     listRoutes: () => [
       ...Object.entries(TAB_PATHS).map(([name, path]) => ({ name, path, access: 'member' })),
       ...Object.entries(routeTable).flatMap(([name, { path, access }]) =>

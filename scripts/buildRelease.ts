@@ -4,6 +4,7 @@
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { buildWebApp } from './buildWebApp';
 import { FUNCTIONS_BUNDLE } from './functionsBuildOptions';
 
 const OUTPUT_DIRECTORY = 'dist';
@@ -38,3 +39,5 @@ assertNoDevelopmentSources([
   `${FUNCTIONS_BUNDLE}.map`,
   ...exportedMaps.map((file) => path.join(OUTPUT_DIRECTORY, file)),
 ]);
+// A rejection ends the process with an error.
+void buildWebApp(OUTPUT_DIRECTORY);

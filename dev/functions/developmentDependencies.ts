@@ -14,7 +14,10 @@ import { getFakeModelSettings } from '../notes/fakeModelServer';
 import { createGorushSender } from '@functions/notifications/gorushSender';
 import { fakeReceiptVerifier } from '../billing/fakeReceiptVerifier';
 import { createCallDependencies } from '../calls/callServerSettings';
-import { getFakeGatewaySettings } from '../push/fakePushGateway';
+import { createSmtpSender } from '@functions/notifications/smtpSender';
+import { createWebPushSender } from '@functions/notifications/webPushSender';
+import { getLocalMailSettings } from '../mail/mailSettings';
+import { getFakeGatewaySettings, getLocalWebPushSettings } from '../push/fakePushGateway';
 import { createFakeTxtResolver } from '../sso/fakeTxtResolver';
 import { getLocalSsoSettings } from '../sso/ssoSettings';
 
@@ -28,10 +31,13 @@ export function createDevelopmentDependencies(app: App): Dependencies {
     getEncryptionKey: () => Buffer.alloc(32, 'development'),
     getSsoSettings: getLocalSsoSettings,
     resolveTxtRecords: createFakeTxtResolver(getFirestore(app)),
+    mailSender: createSmtpSender(getLocalMailSettings),
+    getMailLinks: getLocalMailSettings,
     objectStore: createS3ObjectStore(getObjectStoreSettings),
     pushSender: createGorushSender(getFakeGatewaySettings),
     receiptVerifiers: { appStore: fakeReceiptVerifier, googlePlay: fakeReceiptVerifier },
     summarizer: createLlamaSummarizer(getFakeModelSettings),
     transcriber: createWhisperTranscriber(getFakeModelSettings),
+    webPushSender: createWebPushSender(getLocalWebPushSettings, fetchWithinStack),
   };
 }

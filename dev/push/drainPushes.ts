@@ -4,7 +4,12 @@
 import { pushMessageSchema, type PushMessage } from '@domain/notifications/push';
 import { getServiceUrl, type StackAddress } from '../stackAddresses';
 
-export async function drainPushes(address: StackAddress, token: string): Promise<PushMessage[]> {
+export async function drainQueue(address: StackAddress, token: string): Promise<unknown[]> {
   const response = await fetch(`${getServiceUrl(address, 'pushGateway')}/devices/${token}/drain`, { method: 'POST' });
-  return pushMessageSchema.array().parse(await response.json());
+  return (await response.json()) as unknown[];
+}
+
+/** Omits the silent pushes. */
+export async function drainPushes(address: StackAddress, token: string): Promise<PushMessage[]> {
+  return (await drainQueue(address, token)).flatMap((payload) => pushMessageSchema.safeParse(payload).data ?? []);
 }

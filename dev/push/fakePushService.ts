@@ -31,7 +31,7 @@ async function emitLaunchMessage(): Promise<void> {
 export function createFakePushService(address: StackAddress): PushService {
   return {
     register: async (options) => {
-      if (options?.isUserInitiated) await AsyncStorage.setItem(PUSH_STORAGE_KEYS.token, randomUUID());
+      if (options.isUserInitiated) await AsyncStorage.setItem(PUSH_STORAGE_KEYS.token, randomUUID());
       const token = await AsyncStorage.getItem(PUSH_STORAGE_KEYS.token);
       return token === null
         ? { permission: 'prompt', address: null }
@@ -39,6 +39,8 @@ export function createFakePushService(address: StackAddress): PushService {
     },
     unregister: () => AsyncStorage.removeItem(PUSH_STORAGE_KEYS.token),
     dismissAll: () => Promise.resolve(),
+    dismissGroups: () => Promise.resolve(),
+    setBadgeCount: () => Promise.resolve(),
     onNotification: (listener) => {
       const timer = setInterval(() => void pollGateway(address), POLL_INTERVAL_MS);
       const unsubscribe = fakePushEvents.received.subscribe(listener);

@@ -6,6 +6,6 @@ export const PUSH_STORAGE_KEYS = {
   token: 'halyard-dev:pushToken',
   /** A PushMessage in JSON, which the next start treats as the tap that launched the app. */
   launchMessage: 'halyard-dev:launchPush',
-  /** If `true`, a browser uses the production adapter instead of the fake. */
+  /** If `true`, a browser uses the production adapter and the service worker instead of the fake. */
   useBrowserAdapter: 'halyard-dev:useBrowserPush',
 };

@@ -1,8 +1,9 @@
 // ─── seedNotifications ───────────────────────────────────────────────────────
-// Mentions of the test people, from which the message trigger derives their notifications.
+// Mentions of the test people, from which the message trigger derives their notifications, and Ana's keywords.
 
 import { MINUTE_MS } from '@domain/common/durations';
 import { createMentionToken } from '@domain/messages/mentions';
+import { getNotificationPreferencesPath } from '@domain/notifications/preferences';
 import type { LocalBackend } from './localBackend';
 import type { DemoWorkspace } from './seedConversations';
 
@@ -10,6 +11,9 @@ export async function seedNotifications(
   backend: LocalBackend,
   { ana, bo, cy, dee, design }: DemoWorkspace,
 ): Promise<void> {
+  await backend.dependencies.firestore
+    .doc(`${getNotificationPreferencesPath(design.workspaceId)}/${ana.userId}`)
+    .set({ keywords: 'outage, invoice', keywordsUpdatedAt: new Date() }, { merge: true });
   await backend.insertMessages(design, [
     {
       authorId: dee.userId,

@@ -12,7 +12,7 @@ import { getServiceUrl } from '../stackAddresses';
 import { COMPANY_LOGINS, SSO_TEST_LOGIN, TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
 import { assertStackCanStart, runWithoutTriggers } from './emulators';
 import { runLauncher, waitUntil } from './processSupervisor';
-import { applyStackEnvironment, DEVELOPMENT_PORT_BASE, getStackPath } from './stackEnvironment';
+import { applyStackEnvironment, DEVELOPMENT_PORT_BASE, getStackAddress, getStackPath } from './stackEnvironment';
 import { startBackend } from './startBackend';
 import { startScheduler } from './startScheduler';
 
@@ -42,7 +42,8 @@ ${formatLogins(COMPANY_LOGINS)}
 
 Company SSO: enter ${SSO_TEST_LOGIN.domain}, then sign in as ${SSO_TEST_LOGIN.username}@${SSO_TEST_LOGIN.domain} with the same password.
 
-Function logs and the links of sent emails: ${getStackPath('emulators.log')}
+Mail that Halyard sent: ${getServiceUrl(getStackAddress(), 'mailInbox')}
+Function logs, and the links that verify an address or reset a password: ${getStackPath('emulators.log')}
 Press Ctrl-C to stop. The data is kept for the next run.
 `);
 }

@@ -4,8 +4,11 @@
 // `--services` adds the real servers that production adapters talk to.
 // `--call-servers` carries calls through Janus and coturn. It needs the namespace of isolateNetwork.sh.
 
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import sirv from 'sirv';
+import { buildWebApp } from '../../scripts/buildWebApp';
+import { LAZY_CHUNKS_PATH } from '../stackAddresses';
 import { startCallServers } from './callServers';
 import { assertStackCanStart } from './emulators';
 import { startHttpServer } from './httpServers';
@@ -17,6 +20,18 @@ import { startExternalServers } from './startExternalServers';
 
 /** Differs from the base of `npm run dev`, so that tests can run beside it. */
 const DEFAULT_PORT_BASE = 8200;
+/** The PDF renderer and the audio codecs are most of the lazy code, and no screen needs them to open. */
+const MEDIA_CHUNK_PATTERN = /^(pdf|audioCodecs)/;
+
+/** Lets a test without the service worker load the screens' lazy code in one request, and then go offline. */
+function joinLazyChunks(outputDirectory: string): void {
+  const chunkDirectory = `${outputDirectory}/_expo/static/js/web`;
+  const page = readFileSync(`${outputDirectory}/index.html`, 'utf8');
+  const chunks = readdirSync(chunkDirectory)
+    .filter((name) => !page.includes(name) && !MEDIA_CHUNK_PATTERN.test(name))
+    .map((name) => readFileSync(`${chunkDirectory}/${name}`, 'utf8'));
+  writeFileSync(outputDirectory + LAZY_CHUNKS_PATH, chunks.filter((code) => code.startsWith('__d(')).join('\n'));
+}
 
 async function serveWebExport(supervisor: ProcessSupervisor): Promise<void> {
   const outputDirectory = getStackPath('web');
@@ -26,6 +41,8 @@ async function serveWebExport(supervisor: ProcessSupervisor): Promise<void> {
     { stdio: ['ignore', 'ignore', 'inherit'] },
   );
   if (exitCode !== 0) throw new Error(`expo export failed with exit code ${exitCode}`);
+  await buildWebApp(outputDirectory);
+  joinLazyChunks(outputDirectory);
   const setHeaders = (response: { setHeader: (name: string, value: string) => unknown }, pathname: string): void => {
     if (/^\/(_expo|assets)\//.test(pathname))
       response.setHeader('Cache-Control', 'public, max-age=31536000, immutable');

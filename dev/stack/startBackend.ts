@@ -3,6 +3,7 @@
 
 import { runMigrations } from '@functions/migrations/runMigrations';
 import { handleLinkSiteRequest } from '../links/linkSite';
+import { startMailInbox } from '../mail/mailInbox';
 import { startObjectServer } from '../media/startObjectServer';
 import { createFakeModelServer } from '../notes/fakeModelServer';
 import { createFakePushGateway } from '../push/fakePushGateway';
@@ -15,6 +16,7 @@ import type { ProcessSupervisor } from './processSupervisor';
 export async function startBackend(supervisor: ProcessSupervisor, options: EmulatorOptions): Promise<void> {
   await startHttpServer(supervisor, 'linkSite', handleLinkSiteRequest);
   await startHttpServer(supervisor, 'modelServer', createFakeModelServer());
+  await startMailInbox(supervisor);
   await startObjectServer(supervisor, options.dataDirectory);
   await startHttpServer(supervisor, 'pushGateway', createFakePushGateway());
   if (options.hasFunctions) await startHttpServer(supervisor, 'identityProvider', await createIdentityProvider());

@@ -1,9 +1,10 @@
 // ─── startExternalServers ────────────────────────────────────────────────────
 // Starts the real servers that `npm run test:services` tests the production adapters against.
 
+import { startMailpit } from './mailpit';
 import type { ProcessSupervisor } from './processSupervisor';
 import { startSeaweedFs } from './seaweedFs';
 
 export async function startExternalServers(supervisor: ProcessSupervisor): Promise<void> {
-  await startSeaweedFs(supervisor);
+  await Promise.all([startSeaweedFs(supervisor), startMailpit(supervisor)]);
 }

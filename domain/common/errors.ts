@@ -107,6 +107,7 @@ export const ERROR_STATUSES = {
   'channel-name-characters': 'invalid-argument',
   'channel-name-taken': 'already-exists',
   'channel-topic-length': 'invalid-argument',
+  'keywords-length': 'invalid-argument',
   'channel-limit': 'resource-exhausted',
   'channel-creation-restricted': 'permission-denied',
   'channel-manager-required': 'permission-denied',

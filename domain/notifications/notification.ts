@@ -9,7 +9,7 @@ import { getMembersPath } from '../workspaces/workspace';
 import type { NotificationTarget } from './push';
 
 interface MessageNotificationContent {
-  type: 'mention' | 'reply' | 'reminder';
+  type: 'mention' | 'reply' | 'keyword' | 'reminder';
   /** The message id. */
   targetId: string;
   conversationId: string;

@@ -8,6 +8,8 @@ import { WORKSPACES_PATH } from '../workspaces/workspace';
 import type { NotificationType } from './notification';
 
 export const CONVERSATION_LEVELS = ['all', 'mentions', 'muted'] as const;
+export const MAX_KEYWORDS_LENGTH = 500;
+export const EMAIL_DELAY_MINUTES = 15;
 export const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'] as const;
 
 export type ConversationLevel = (typeof CONVERSATION_LEVELS)[number];
@@ -33,10 +35,13 @@ export interface NotificationPreferences {
   /** Epoch milliseconds. */
   pausedUntil: number;
   quietHours: QuietHours;
+  /** Words and phrases as the member typed them, separated by commas. */
+  keywords: string;
+  isEmailEnabled: boolean;
 }
 
 /** Holds only the fields that the member has changed. `id` is the user id. */
-export type StoredPreferences = Partial<NotificationPreferences> & { id: string };
+export type StoredPreferences = Partial<NotificationPreferences> & { id: string; keywordsUpdatedAt?: number };
 
 /** Is merged into the stored preferences, map by map. */
 export type PreferenceChanges = Partial<
@@ -47,6 +52,8 @@ const DEFAULT_PREFERENCES: NotificationPreferences = {
   enabledTypes: {},
   conversationLevels: {},
   pausedUntil: 0,
+  keywords: '',
+  isEmailEnabled: true,
   quietHours: { isEnabled: false, startMinute: 22 * 60, endMinute: 8 * 60, allDayWeekdays: [], timeZone: 'UTC' },
 };
 

@@ -7,13 +7,21 @@ import { isolateText } from '../common/isolateText';
 import type { Conversation, MessagePreview } from '../conversations/conversation';
 import { formatMentions, type NameLookup } from '../messages/mentions';
 
-export const ANDROID_CHANNEL_ID = 'activity';
+export const ANDROID_CHANNEL_IDS = { activity: 'activity', call: 'calls' };
+/** The notification category that has the Answer and Decline buttons. */
+export const CALL_CATEGORY_ID = 'call';
+export const RINGTONE_FILE_NAME = 'ringtone.wav';
 
 const conversationKeyShape = { workspaceId: idSchema, conversationId: idSchema };
 
 const notificationTargetSchema = z.discriminatedUnion('kind', [
   // A call that is ringing.
-  z.object({ kind: z.literal('call'), ...conversationKeyShape }),
+  z.object({
+    kind: z.literal('call'),
+    ...conversationKeyShape,
+    callId: idSchema,
+    callKind: z.enum(['voice', 'video']),
+  }),
   z.object({ kind: z.literal('conversation'), ...conversationKeyShape }),
   z.object({ kind: z.literal('message'), ...conversationKeyShape, parentId: idSchema.nullable(), messageId: idSchema }),
   z.object({ kind: z.literal('task'), workspaceId: idSchema, taskId: idSchema }),
@@ -27,15 +35,26 @@ export const pushMessageSchema = z.object({
   target: notificationTargetSchema,
   /** Shows the push in the foreground even while its target is on screen. */
   isAlwaysShown: z.boolean().optional(),
+  badgeCount: z.int().optional(),
 });
 
-export const pushAddressSchema = z.object({
-  platform: z.enum(['ios', 'android']),
-  token: z.string().regex(/^[\w:.-]{1,1024}$/),
-});
+/** A silent push that removes the notifications of some groups from a phone. */
+export const pushDismissalSchema = z.object({ dismissedGroupIds: z.array(z.string()), badgeCount: z.int() });
+
+export const pushAddressSchema = z.discriminatedUnion('platform', [
+  z.object({ platform: z.enum(['ios', 'android']), token: z.string().regex(/^[\w:.-]{1,1024}$/) }),
+  z.object({
+    platform: z.literal('web'),
+    /** The endpoint of the Web Push subscription. */
+    token: z.url({ protocol: /^https?$/ }).max(1400),
+    keys: z.object({ p256dh: z.base64url().length(87), auth: z.base64url().length(22) }),
+  }),
+]);
 
 export type NotificationTarget = z.output<typeof notificationTargetSchema>;
+export type CallTarget = Extract<NotificationTarget, { kind: 'call' }>;
 export type PushMessage = z.output<typeof pushMessageSchema>;
+export type PushDismissal = z.output<typeof pushDismissalSchema>;
 export type PushAddress = z.output<typeof pushAddressSchema>;
 
 function formatPushBody({ text, files }: MessagePreview): string {

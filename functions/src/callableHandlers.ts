@@ -11,7 +11,7 @@ import { mediaHandlers } from './media/mediaHandlers';
 import { messageActionHandlers } from './messageActions/messageActionHandlers';
 import { closeReport, createReport } from './moderation/reports';
 import { notesHandlers } from './notes/notesHandlers';
-import { registerPushToken } from './notifications/pushTokens';
+import { notificationHandlers } from './notifications/notificationHandlers';
 import { updateMemberProfile } from './people/memberProfile';
 import { previewAccountDeletion, requestAccountDeletion } from './purge/accountDeletion';
 import { deleteWorkspace } from './purge/workspaceDeletion';
@@ -37,7 +37,7 @@ export const callableHandlers: CallableHandlers = {
   removeLinkCard,
   closeReport,
   createReport,
-  registerPushToken,
+  ...notificationHandlers,
   updateMemberProfile,
   deleteWorkspace,
   previewAccountDeletion,

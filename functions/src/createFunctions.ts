@@ -16,6 +16,7 @@ import type { Dependencies, HttpHandler } from './common/dependencies';
 import { runTrigger, type DocumentChange, type FunctionResources, type Trigger } from './common/trigger';
 import { requeueDueJobs } from './jobs/jobStore';
 import { assertMigrated, isMigrated } from './migrations/migrationJob';
+import { handleUnsubscribe } from './notifications/unsubscribe';
 import { runDueHandlers } from './scheduledHandlers';
 import { createEncryptionKeyCheck } from './security/encryptionKeyCheck';
 import { handleSsoCallback } from './sso/ssoCallback';
@@ -34,6 +35,7 @@ const callableRouters: Record<CallableRouterName, FunctionResources> = {
 /** Other parties store these functions' URLs. A handler receives every path below its function's name. */
 const httpHandlers: Record<string, HttpHandler> = {
   handleSsoCallback,
+  handleUnsubscribe,
   receiveAppStoreNotification: createNotificationHandler('appStore'),
   receiveGooglePlayNotification: createNotificationHandler('googlePlay'),
 };

@@ -17,23 +17,28 @@ import { createS3ObjectStore } from './media/s3ObjectStore';
 import { createLlamaSummarizer } from './notes/llamaSummarizer';
 import { createWhisperTranscriber } from './notes/whisperTranscriber';
 import { createGorushSender } from './notifications/gorushSender';
+import { createSmtpSender } from './notifications/smtpSender';
+import { createWebPushSender } from './notifications/webPushSender';
 import { KEY_SECRET_NAME, readSettings, SECRET_NAME } from './settings';
 
 const app = initializeApp();
+const fetchOutbound = createOutboundFetch({
+  resolveHostname: (hostname) => lookup(hostname, { all: true }),
+  isAllowedDestination: isPublicDestination,
+});
 
 const dependencies: Dependencies = {
   auth: getAuth(app),
   callRoomProvider: process.env.JANUS_URL ? createJanusRoomProvider(() => readSettings('janus')) : peerRoomProvider,
   clock: { getTime: Date.now },
-  fetchOutbound: createOutboundFetch({
-    resolveHostname: (hostname) => lookup(hostname, { all: true }),
-    isAllowedDestination: isPublicDestination,
-  }),
+  fetchOutbound,
   firestore: getFirestore(app),
   getEncryptionKey: () => Buffer.from(readSettings('encryption').ENCRYPTION_KEY, 'hex'),
   getSsoSettings: () => readSettings('sso'),
   resolveTxtRecords: (hostname) => new Resolver({ timeout: 3000, tries: 2 }).resolveTxt(hostname),
   listIceServers: createIceServerSource(() => readSettings('iceServers')),
+  mailSender: createSmtpSender(() => readSettings('mail')),
+  getMailLinks: () => readSettings('mail'),
   objectStore: createS3ObjectStore(() => readSettings('objectStore')),
   pushSender: createGorushSender(() => readSettings('pushGateway')),
   receiptVerifiers: {
@@ -42,6 +47,7 @@ const dependencies: Dependencies = {
   },
   summarizer: createLlamaSummarizer(() => readSettings('summarizer')),
   transcriber: createWhisperTranscriber(() => readSettings('transcriber')),
+  webPushSender: createWebPushSender(() => readSettings('webPush'), fetchOutbound),
 };
 
 // Firebase discovers functions among the properties of a CommonJS module.

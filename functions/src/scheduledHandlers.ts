@@ -3,12 +3,15 @@
 
 import { error as logError } from 'firebase-functions/logger';
 import { MINUTE_MS } from '@domain/common/durations';
+import { loadVerifiedEmail } from './auth/emailVerification';
 import { scanPasswordResets } from './auth/passwordResets';
 import { refreshExpiredEntitlements } from './billing/entitlements';
 import { removeStaleCallConnections } from './calls/callTimeouts';
 import type { Dependencies } from './common/dependencies';
 import { enqueueJob, requeueDueJobs, type JobDefinition } from './jobs/jobStore';
 import { releaseAbandonedUploads } from './media/attachmentLifecycle';
+import { sendDueEmails } from './notifications/pendingEmails';
+import { sendDuePushes } from './notifications/pendingPushes';
 import { sendDueReminders } from './saved/sendDueReminders';
 import { checkSsoConfirmations } from './sso/ssoConfirmations';
 import { announceDueTasks } from './tasks/announceDueTasks';
@@ -27,6 +30,8 @@ export const scheduledHandlers: Record<string, ScheduledHandler> = {
   requeueDueJobs: { intervalMinutes: 1, runHandler: requeueDueJobs },
   removeStaleCallConnections: { intervalMinutes: 1, runHandler: removeStaleCallConnections },
   scanPasswordResets: { intervalMinutes: 2, runHandler: scanPasswordResets },
+  sendDueEmails: { intervalMinutes: 1, runHandler: (dependencies) => sendDueEmails(dependencies, loadVerifiedEmail) },
+  sendDuePushes: { intervalMinutes: 1, runHandler: sendDuePushes },
   sendDueReminders: { intervalMinutes: 1, runHandler: sendDueReminders },
 };
 

@@ -45,6 +45,12 @@ const settingSchemas = {
     JANUS_ADMIN_KEY: z.string().min(16),
     JANUS_TOKEN_SECRET: z.string().min(16),
   }),
+  mail: z.object({
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    MAIL_FROM: z.email(),
+    UNSUBSCRIBE_URL: z.url({ protocol: /^https$/ }),
+    WEB_URL: z.url({ protocol: /^https$/ }),
+  }),
   objectStore: z.object({
     S3_BUCKET_URL: z.url(),
     S3_REGION: z.string().min(1),
@@ -58,6 +64,11 @@ const settingSchemas = {
   }),
   summarizer: z.object({ SUMMARIZER_URL: z.url(), SUMMARIZER_AUTHORIZATION: z.string().optional() }),
   transcriber: z.object({ TRANSCRIBER_URL: z.url(), TRANSCRIBER_AUTHORIZATION: z.string().optional() }),
+  webPush: z.object({
+    VAPID_PUBLIC_KEY: z.base64url().length(87),
+    VAPID_PRIVATE_KEY: z.base64url().length(43),
+    WEB_URL: z.url({ protocol: /^https$/ }),
+  }),
 };
 
 type SettingGroup = keyof typeof settingSchemas;

@@ -6,6 +6,7 @@ import { sum, sumBy } from 'es-toolkit';
 import { Suspense, use, useEffect, useRef, useState, type ReactElement } from 'react';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { useUpdateOffer } from '@/hooks/common/useUpdateOffer';
 import { useUnmutedUnreadConversations } from '@/hooks/conversations/useUnmutedUnreadConversations';
 import { useUnreadNavigation } from '@/hooks/conversations/useUnreadNavigation';
 import { useGlobalShortcuts } from '@/hooks/keyboard/useGlobalShortcuts';
@@ -44,6 +45,7 @@ export function BrowserIntegration({ routes }: BrowserIntegrationProps): ReactEl
   const mainRoute = routes.findLast(({ name }) => !routeTable[name].isSidePane);
   const openUnread = useUnreadNavigation(getRouteParam(mainRoute, 'conversationId'));
   useUnreadPageTitle();
+  useUpdateOffer();
   useGlobalShortcuts({
     openSwitcher: () => {
       previousFocusRef.current = document.activeElement;

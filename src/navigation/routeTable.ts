@@ -1,6 +1,6 @@
 // ─── routeTable ──────────────────────────────────────────────────────────────
 // Every stack screen with its URL and the sign-in state that it needs.
-// Most load lazily, which keeps the initial script small. A browser preloads them in this order.
+// Most load lazily, which keeps the initial script small.
 
 import { MainTabs } from './MainTabs';
 import { accountRoutes } from './routes/accountRoutes';

@@ -13,7 +13,7 @@ import {
   setCompatibilityError,
   startConnectivityMonitor,
 } from './common/connectivity';
-import { subscribeToCallableErrors } from './common/requests';
+import { callFunction, subscribeToCallableErrors } from './common/requests';
 import { unregisterDeviceWhenSignedOut } from './notifications/pushRegistration';
 import { registerBackgroundDelivery } from './outbox/backgroundDelivery';
 import { migrateDeviceStorage } from './session/deviceMigrations';
@@ -48,6 +48,11 @@ export function startServices(services: AppServices): RunningServices {
     await session?.restoration;
     await session?.outbox.resumeRequests();
   });
+  services.pushService.setDeclineHandler?.(({ workspaceId, conversationId, callId }) =>
+    startup
+      .then(() => callFunction(services.firebase, 'declineCall', { workspaceId, conversationId, callId }))
+      .catch(reportError),
+  );
   Promise.all([startup, registration]).catch(reportError);
   return { ...services, sessionController };
 }

@@ -1,23 +1,14 @@
 // ─── lazyComponents ──────────────────────────────────────────────────────────
-// Components whose code loads on first use, and the list of lazy code that a browser preloads for offline use.
+// Components whose code loads on first use.
 
-import { delay, noop } from 'es-toolkit';
+import { delay } from 'es-toolkit';
 import { createElement, lazy, useLayoutEffect, useState, type ComponentType, type ReactNode } from 'react';
 
 const DOWNLOAD_RETRY_DELAY_MS = 2000;
 /** React shows a fallback for at least 300 ms, so code that loads within this time does not suspend. */
 const SUSPENSE_DELAY_MS = 100;
 
-/** Each entry loads one module, and removes itself on success. A loaded module can add entries. */
-export const pendingPreloads = new Set<() => Promise<unknown>>();
-
-/** Adds lazily loaded code other than a component to the preload. */
-export function registerPreload(loadModule: () => Promise<unknown>): void {
-  const runPreload = (): Promise<unknown> => loadModule().then(() => pendingPreloads.delete(runPreload), noop);
-  pendingPreloads.add(runPreload);
-}
-
-/** A browser can go offline before the preload ends. The component then keeps its fallback instead of crashing the app. */
+/** A browser can go offline before its service worker has cached the code. The component then keeps its fallback instead of crashing the app. */
 async function retryUntilDownloaded<Module>(loadModule: () => Promise<Module>): Promise<Module> {
   try {
     return await loadModule();
@@ -36,7 +27,6 @@ export function createLazyComponent<Props extends object>(
     loadedComponent = await loadComponent();
     return { default: loadedComponent };
   };
-  registerPreload(loadModule);
   const suspendingComponent = lazy(() => retryUntilDownloaded(loadModule));
 
   return function LazyComponent(props: Props): ReactNode {

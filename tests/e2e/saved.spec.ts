@@ -10,7 +10,7 @@ import {
 } from '../support/browser';
 import { expect, test } from '../support/fixtures';
 import { writeCreation, writeDeletion, writeEdit } from '../support/messageChanges';
-import { getBrowserAdapterState } from '../support/push';
+import { getFakePushState, waitForPushToken } from '../support/push';
 
 test('pinned and saved messages open their message, and follow edits, deletions and lost access', async ({
   backend,
@@ -66,8 +66,9 @@ test('a reminder refuses a past time, and arrives at 9:00 across a daylight-savi
   const change = await writeCreation(backend, team.general, { authorId: team.ana.userId, text: 'Renew the domain' });
   const page = await openDevice(team.ana, getConversationUrl(team.general), {
     timezoneId: 'America/New_York',
-    storageState: getBrowserAdapterState(),
+    storageState: getFakePushState(),
   });
+  await waitForPushToken(backend, team.ana.userId);
   const runScheduler = (time) =>
     sendDueReminders({ ...backend.dependencies, clock: { getTime: () => Date.parse(time) } });
   await chooseMessageAction(page, 'Renew the domain', 'Remind me');

@@ -63,6 +63,8 @@ const EXPECTED_ACCESS = {
   refreshEmailVerification: 'session',
   regenerateRecoveryCodes: 'account',
   registerPushToken: 'session',
+  getNotificationSetup: 'session',
+  dismissReadPushes: 'openWorkspace',
   removeChannelMember: 'editChannels',
   removeLinkCard: 'postMessages',
   removeWorkspaceMember: 'manageMembers',

@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { serverTimestamp } from 'firebase/firestore';
 import { resolvePreferences } from '@domain/notifications/preferences';
 import {
   listCollectionReaders,
@@ -32,6 +33,9 @@ test('only the owner reads and writes preferences', async () => {
 test.each([
   { role: 'admin' },
   { pausedUntil: 'later' },
+  { isEmailEnabled: 'yes' },
+  { keywords: 'outage' },
+  { keywords: 'a'.repeat(501), keywordsUpdatedAt: serverTimestamp() },
   { enabledTypes: null },
   { conversationLevels: { c1: 'unknown' } },
   { quietHours: { isEnabled: true } },
@@ -50,10 +54,26 @@ test('preferences hold a level for every channel, but no oversized keys', async 
   expect(await listWritersOf({ enabledTypes: { ['t'.repeat(1000)]: true } })).toEqual([]);
 });
 
-test.each(['pushTokens/active', `${WORKSPACE_PATH}/notificationDeliveries/d1`])(
-  'no client accesses %s',
-  async (path) => {
-    expect(await listReaders(path)).toEqual([]);
-    expect(await listWriters(path, { userId: 'owner' }, { userId: 'member' })).toEqual([]);
-  },
-);
+test('only the owner sets keywords and the email switch', async () => {
+  const changes = { keywords: 'outage', keywordsUpdatedAt: serverTimestamp(), isEmailEnabled: false };
+  expect(await listCreators(`${PREFERENCES_PATH}/owner`, changes)).toEqual(['owner']);
+  const stored = { keywords: 'outage', keywordsUpdatedAt: new Date(0) };
+  expect(await listUpdaters(`${PREFERENCES_PATH}/owner`, stored, { pausedUntil: 0 })).toEqual(['owner']);
+});
+
+test('the owner reads unread pushes, and reports desk activity at the time of the server', async () => {
+  expect(await listReaders(`${OWNER_PATH}/pushState/unread`)).toEqual(['owner']);
+  expect(await listCreators(`${OWNER_PATH}/pushState/unread`, { updatedAt: serverTimestamp() })).toEqual([]);
+  expect(await listCreators(`${OWNER_PATH}/pushState/desk`, { updatedAt: serverTimestamp() })).toEqual(['owner']);
+  expect(await listCreators(`${OWNER_PATH}/pushState/desk`, { updatedAt: new Date(2100, 0) })).toEqual([]);
+});
+
+test.each([
+  'pushTokens/active',
+  `${WORKSPACE_PATH}/pendingPushes/p1`,
+  `${OWNER_PATH}/pendingEmails/e1`,
+  `${WORKSPACE_PATH}/notificationDeliveries/d1`,
+])('no client accesses %s', async (path) => {
+  expect(await listReaders(path)).toEqual([]);
+  expect(await listWriters(path, { userId: 'owner' }, { userId: 'member' })).toEqual([]);
+});

@@ -43,6 +43,12 @@ export const test = base.extend<Fixtures>({
       const context = await browser.newContext({ ...getContextOptions(), ...options });
       contexts.push(context);
       await hideSecondTapOverlay(context);
+      // Stands in for the service worker's cache, which only the tests of the installed app pay for.
+      await context.addInitScript(() =>
+        addEventListener('load', () => {
+          if (!navigator.serviceWorker?.controller) void globalThis.halyardTestControls?.preloadComponents();
+        }),
+      );
       await context.route(EXTERNAL_URL_PATTERN, (route) => {
         errors.push(`Request beyond loopback: ${route.request().url()}`);
         return route.abort();

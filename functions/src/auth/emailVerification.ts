@@ -3,17 +3,24 @@
 
 import { USERS_PATH } from '@domain/auth/user';
 import type { CallableHandler } from '../common/callable';
-import { getCollection, requireData } from '../common/collections';
+import { getCollection } from '../common/collections';
+import type { Dependencies } from '../common/dependencies';
 import { findPasswordUser } from './identities';
 
-export const refreshEmailVerification: CallableHandler<'refreshEmailVerification'> = async (_request, context) => {
-  const userReference = getCollection(context.firestore, USERS_PATH).doc(context.caller.userId);
-  const user = requireData(await userReference.get());
-  if (user.emailVerified) return { emailVerified: true };
+/** Null while the account's address is unverified, and for a deleted account. */
+export async function loadVerifiedEmail(dependencies: Dependencies, userId: string): Promise<string | null> {
+  const userReference = getCollection(dependencies.firestore, USERS_PATH).doc(userId);
+  const user = (await userReference.get()).data();
+  if (user?.deletedAt !== null) return null;
+  if (user.emailVerified) return user.email;
 
-  const passwordUser = await findPasswordUser(context, user.id);
+  const passwordUser = await findPasswordUser(dependencies, userId);
   // The Auth API lets a password user change their address; verifying another one proves nothing about `user.email`.
-  const emailVerified = passwordUser?.emailVerified === true && passwordUser.email === user.email;
-  if (emailVerified) await userReference.update({ emailVerified });
-  return { emailVerified };
-};
+  if (passwordUser?.emailVerified !== true || passwordUser.email !== user.email) return null;
+  await userReference.update({ emailVerified: true });
+  return user.email;
+}
+
+export const refreshEmailVerification: CallableHandler<'refreshEmailVerification'> = async (_request, context) => ({
+  emailVerified: (await loadVerifiedEmail(context, context.caller.userId)) !== null,
+});

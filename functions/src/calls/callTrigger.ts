@@ -8,13 +8,15 @@ import { formatCallPush } from '@domain/calls/callPush';
 import type { CallInvitation } from '@domain/calls/callSummaries';
 import { RING_TIMEOUT_MS } from '@domain/calls/callTiming';
 import type { Conversation } from '@domain/conversations/conversation';
+import type { CallTarget } from '@domain/notifications/push';
+import { getPushGroupId } from '@domain/notifications/pushGroups';
 import { getMembersPath } from '@domain/workspaces/workspace';
 import { getCollection } from '../common/collections';
 import { hashText } from '../common/crypto';
 import type { Dependencies } from '../common/dependencies';
 import { getConversationReference } from '../conversations/conversationStore';
 import { notifyUsers } from '../notifications/notifyUsers';
-import { pushToUsers } from '../notifications/pushToUsers';
+import { dismissOnPhones } from '../notifications/unreadPushes';
 import { getCallReference } from './callAccess';
 import { synchronizeOngoingCall } from './callWrites';
 
@@ -54,29 +56,40 @@ async function loadOrigin(
   };
 }
 
-async function pushRinging(dependencies: Dependencies, call: Call, invitation: CallInvitation): Promise<void> {
-  const { firestore, clock } = dependencies;
-  const { workspaceId, conversationId, kind } = call;
+function getRingingTarget({ workspaceId, conversationId, id, kind }: Call): CallTarget {
+  return { kind: 'call', workspaceId, conversationId, callId: id, callKind: kind };
+}
+
+/** Rings each invited user once, and withdraws a queued push from those who are no longer being rung. */
+function updateRinging(dependencies: Dependencies, call: Call, invitation: CallInvitation): Promise<void> {
+  const { firestore } = dependencies;
   const reference = getCallReference(firestore, getCallKey(call));
-  const [snapshot, { callerName, ...origin }] = await Promise.all([
-    reference.get(),
-    loadOrigin(firestore, call, invitation),
-  ]);
-  const timeToLiveMs = invitation.startTime + RING_TIMEOUT_MS - clock.getTime();
-  if (timeToLiveMs <= 0) return;
-  await pushToUsers(dependencies, {
-    ...origin,
-    workspaceId,
-    type: 'missed_call',
-    userIds: listInvitedUserIds(snapshot.data(), invitation, 'ringingUserIds'),
-    timeToLiveMs,
-    message: {
-      ...formatCallPush('Incoming', kind, callerName),
-      // The id that notifyUsers gives the missed-call push, which therefore replaces this one.
-      id: hashText(getSourceKey(call, invitation)),
-      target: { kind: 'call', workspaceId, conversationId },
+  return notifyUsers(dependencies, {
+    workspaceId: call.workspaceId,
+    sourceKey: `${getSourceKey(call, invitation)}/ringing`,
+    loadEvent: async (transaction) => {
+      const userIds = listInvitedUserIds((await transaction.get(reference)).data(), invitation, 'ringingUserIds');
+      const { callerName, ...origin } = await loadOrigin(firestore, call, invitation);
+      return {
+        ...origin,
+        createdAt: invitation.startTime,
+        audiences: [{ userIds, content: null, preferenceType: 'missed_call' }],
+        pushExpiryTime: invitation.startTime + RING_TIMEOUT_MS,
+        push: {
+          ...formatCallPush('Incoming', call.kind, callerName),
+          // The id that notifyUsers gives the missed-call push, which therefore replaces this one.
+          id: hashText(getSourceKey(call, invitation)),
+          target: getRingingTarget(call),
+        },
+      };
     },
   });
+}
+
+/** Stops the other phones of those who have answered or declined. */
+async function dismissRinging(dependencies: Dependencies, before: Call | null, after: Call): Promise<void> {
+  const userIds = difference(before?.ringingUserIds ?? [], [...after.ringingUserIds, ...after.missedUserIds]);
+  await dismissOnPhones(dependencies, after.workspaceId, userIds, [getPushGroupId(getRingingTarget(after))]);
 }
 
 function notifyMissedUsers(dependencies: Dependencies, call: Call, invitation: CallInvitation): Promise<void> {
@@ -120,10 +133,15 @@ export async function handleCallChange(
     // Joining late withdraws a missed call.
     ...listAddedInvitations(before, after, 'missedUserIds'),
   ];
+  const ringingInvitations = [
+    ...listAddedInvitations(after, before, 'ringingUserIds'),
+    ...listAddedInvitations(before, after, 'ringingUserIds'),
+  ];
   await Promise.all([
     updateRoom(dependencies, before, after),
     before && after.endedAt === null && synchronizeOngoingCall(dependencies.firestore, getCallKey(after)),
-    ...listAddedInvitations(after, before, 'ringingUserIds').map((item) => pushRinging(dependencies, after, item)),
+    dismissRinging(dependencies, before, after),
+    ...ringingInvitations.map((invitation) => updateRinging(dependencies, after, invitation)),
     ...missedInvitations.map((invitation) => notifyMissedUsers(dependencies, after, invitation)),
   ]);
 }

@@ -6,8 +6,9 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { onRequest } from 'firebase-functions/https';
 import type { StoreName } from '@domain/billing/receipt';
 import type { CallRoomProvider, IceServerSource } from '../ports/callRoomProvider';
+import type { MailSender } from '../ports/mailSender';
 import type { ObjectStore } from '../ports/objectStore';
-import type { PushSender } from '../ports/pushSender';
+import type { PushSender, WebPushSender } from '../ports/pushSender';
 import type { ReceiptVerifier } from '../ports/receiptVerifier';
 import type { Summarizer } from '../ports/summarizer';
 import type { Transcriber } from '../ports/transcriber';
@@ -33,11 +34,15 @@ export interface Dependencies {
   /** The DNS TXT records of `hostname`, each as its list of chunks. */
   resolveTxtRecords: (hostname: string) => Promise<string[][]>;
   listIceServers: IceServerSource;
+  mailSender: MailSender;
+  /** The addresses that a mail links to. Throws `not-configured` without them. */
+  getMailLinks: () => Pick<Settings<'mail'>, 'UNSUBSCRIBE_URL' | 'WEB_URL'>;
   objectStore: ObjectStore;
   pushSender: PushSender;
   receiptVerifiers: Record<StoreName, ReceiptVerifier>;
   summarizer: Summarizer;
   transcriber: Transcriber;
+  webPushSender: WebPushSender;
 }
 
 /** Takes Express's request and response after `dependencies`. */

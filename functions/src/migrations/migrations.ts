@@ -8,6 +8,7 @@ import { TEXT_COPY_MIGRATIONS } from './convertMentions';
 import { PREVIEW_KIND_MIGRATIONS } from './convertMessageKinds';
 import { convertPurgeJobs } from './convertPurgeJobs';
 import { moveUsageCounters } from './moveUsageCounters';
+import { expireDeliveries } from './expireDeliveries';
 import { signInMigrations } from './signInMigrations';
 import type { Migration } from './migration';
 import { addNoteLineIds, splitNotesCards } from './notesMigrations';
@@ -23,6 +24,7 @@ export const MIGRATIONS: Migration[] = [
   splitNotesCards,
   ...NAME_INDEX_MIGRATIONS,
   moveUsageCounters,
+  expireDeliveries,
 ];
 
 export const LAST_MIGRATION_NUMBER = MIGRATIONS.length;

@@ -1,5 +1,6 @@
 // ─── messageNotifications ────────────────────────────────────────────────────
-// Derives who hears of a message: the people it mentions, its thread's followers, and those who get every message.
+// Derives who hears of a message: the people it mentions, its thread's followers, those whose keyword it contains,
+// and those who get every message.
 
 import { difference, union } from 'es-toolkit';
 import { FieldPath, type Firestore, type Transaction } from 'firebase-admin/firestore';
@@ -19,6 +20,7 @@ import { loadDocumentsById } from '../common/loadDocumentsById';
 import { getConversationReference } from '../conversations/conversationStore';
 import { loadNameLookup } from '../messages/loadNameLookup';
 import { isAuthorChange, type MessageChange } from '../messages/messageChange';
+import { listKeywordAudienceIds } from './keywordAudience';
 import { deleteNotifications, notifyUsers, type NotificationEvent } from './notifyUsers';
 import { listReplyAudienceIds } from './replyAudience';
 
@@ -58,9 +60,10 @@ async function loadMessageEvent(
 
   const { id: messageId, authorId, parentId } = message;
   const claimedUserIds = message.mentions.filter((id) => idSchema.safeParse(id).success);
-  const [members, followerIds, subscriberIds] = await Promise.all([
+  const [members, followerIds, keywordUserIds, subscriberIds] = await Promise.all([
     loadDocumentsById(firestore, getMembersPath(workspaceId), union([authorId], claimedUserIds)),
     listReplyAudienceIds(dependencies, conversation, message),
+    listKeywordAudienceIds(firestore, conversation, message.text),
     listSubscriberIds(firestore, conversation, message),
   ]);
   const mentionIds = filterNamedMentionIds(
@@ -81,6 +84,7 @@ async function loadMessageEvent(
       { userIds: expandMentionIds(addedMentionIds, conversation), content: mention },
       { userIds: expandMentionIds(mentionIds, conversation), content: mention, isUpdateOnly: true },
       { userIds: followerIds, content: { ...content, type: 'reply' }, isUpdateOnly: isEdit },
+      { userIds: keywordUserIds, content: { ...content, type: 'keyword' }, isUpdateOnly: isEdit },
       { userIds: subscriberIds, content: null, isUpdateOnly: isEdit },
     ],
     push: {

@@ -1,30 +1,38 @@
 // ─── notifyUsers ─────────────────────────────────────────────────────────────
 // Makes the notifications of one source, such as a message, equal to its current state.
-// A delivery record per source lists who was notified, so a repeated or late call pushes to nobody twice.
+// A delivery record per source lists who was notified, so a repeated or late call queues nothing twice.
 
-import { difference, isEqual, union } from 'es-toolkit';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { difference, isEqual, pickBy, union } from 'es-toolkit';
+import type { Firestore, QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import { error as logError } from 'firebase-functions/logger';
 import type { CollectionPath } from '@domain/common/documents';
+import { DAY_MS } from '@domain/common/durations';
 import {
   getNotificationsPath,
   type NotificationContent,
   type UserNotification,
 } from '@domain/notifications/notification';
-import { isNotificationEnabled } from '@domain/notifications/preferences';
+import { isNotificationEnabled, isPushSuspended, type PreferenceType } from '@domain/notifications/preferences';
 import type { PushMessage } from '@domain/notifications/push';
 import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { getCollection } from '../common/collections';
 import { hashText } from '../common/crypto';
 import type { Dependencies } from '../common/dependencies';
-import { pushToRecipients } from './pushToUsers';
+import { insertPendingEmail, isEmailedType } from './pendingEmails';
+import { getPendingPushesPath, insertPendingPush, sendNewPush, type PendingPush } from './pendingPushes';
 import { loadRecipients, type NotificationOrigin, type Recipient } from './recipients';
 
 const MAX_USERS_PER_TRANSACTION = 400;
+const PUSH_LIFETIME_MS = DAY_MS;
+/** Longer than MAX_EVENT_AGE_MS, for which a trigger can be repeated. */
+export const PUSH_ONLY_RECORD_LIFETIME_MS = 2 * DAY_MS;
 
 export interface NotificationAudience {
   userIds: string[];
-  /** Null is an ordinary message: a push without an entry in the Notifications tab. */
+  /** Null is a push without an entry in the Notifications tab. */
   content: NotificationContent | null;
+  /** The preference that governs a null `content`. Defaults to `message`. */
+  preferenceType?: PreferenceType;
   /** Updates existing notifications, and notifies nobody new. */
   isUpdateOnly?: boolean;
 }
@@ -32,7 +40,10 @@ export interface NotificationAudience {
 export interface NotificationEvent extends NotificationOrigin {
   /** A user in several audiences belongs to the first. */
   audiences: NotificationAudience[];
-  push: Omit<PushMessage, 'id'>;
+  /** `id` defaults to that of the source. */
+  push: Omit<PushMessage, 'id'> & { id?: string };
+  /** When the push is stale. Defaults to PUSH_LIFETIME_MS from now. */
+  pushExpiryTime?: number;
   createdAt: number;
 }
 
@@ -40,20 +51,32 @@ interface NotificationSource {
   workspaceId: string;
   /** Unique per source, such as its document path. */
   sourceKey: string;
-  /** Reads the source's current state through `transaction`. Null removes all its notifications. */
+  /** Reads the source's current state through `transaction`. Null removes its notifications and its record. */
   loadEvent: (transaction: Transaction) => Promise<NotificationEvent | null>;
 }
 
 interface BatchResult {
-  event: NotificationEvent | null;
   userIds: string[];
-  newRecipients: Recipient[];
+  pendingPush: PendingPush | null;
 }
+
+interface Delivery {
+  id: string;
+  notifiedUserIds: string[];
+  /** Absent once the source has had an entry, since the record then locates text that its deletion must erase. */
+  expiresAt?: number;
+}
+
+type NewRecipient = Recipient & { type: PreferenceType };
 
 type NotificationKey = Pick<UserNotification, 'id' | 'workspaceId' | 'userId'>;
 
-export function getDeliveriesPath(workspaceId: string): CollectionPath<{ id: string; notifiedUserIds: string[] }> {
+export function getDeliveriesPath(workspaceId: string): CollectionPath<Delivery> {
   return `${WORKSPACES_PATH}/${workspaceId}/notificationDeliveries`;
+}
+
+function getAudienceType({ content, preferenceType = 'message' }: NotificationAudience): PreferenceType {
+  return content?.type ?? preferenceType;
 }
 
 /** Preferences decide on new notifications only: an existing one must follow its source's text regardless. */
@@ -63,10 +86,10 @@ function selectAudience(
   hasNotification: boolean,
 ): NotificationAudience | undefined {
   return audiences.find(
-    ({ userIds, content, isUpdateOnly }) =>
-      userIds.includes(userId) &&
+    (audience) =>
+      audience.userIds.includes(userId) &&
       (hasNotification ||
-        (!isUpdateOnly && isNotificationEnabled(preferences, content?.type ?? 'message', conversation))),
+        (!audience.isUpdateOnly && isNotificationEnabled(preferences, getAudienceType(audience), conversation))),
   );
 }
 
@@ -93,6 +116,48 @@ function buildNotification(
   return { ...content, ...key, actorId, read: previous?.read ?? false, createdAt: previous?.createdAt ?? createdAt };
 }
 
+function enqueueAlerts(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  sourceId: string,
+  { actorId, conversation, createdAt, push, pushExpiryTime }: NotificationEvent,
+  recipients: NewRecipient[],
+): PendingPush | null {
+  const { target } = push;
+  const time = dependencies.clock.getTime();
+  if (target.kind !== 'call' && dependencies.mailSender.isConfigured()) {
+    const alert = { sourceId, target, time: createdAt, actorId, workspaceId: target.workspaceId };
+    for (const { userId, type, preferences } of recipients)
+      if (preferences.isEmailEnabled && isEmailedType(type, conversation))
+        insertPendingEmail(dependencies, transaction, { ...alert, userId, type, isListed: type !== 'message' });
+  }
+  const pushRecipients = recipients.filter(({ preferences }) => !isPushSuspended(preferences, time));
+  if (pushRecipients.length === 0) return null;
+  return insertPendingPush(dependencies, transaction, {
+    sourceId,
+    actorId,
+    createdAt,
+    message: { id: sourceId, ...push },
+    typesByUserId: Object.fromEntries(pushRecipients.map(({ userId, type }) => [userId, type])),
+    expiresAt: pushExpiryTime ?? time + PUSH_LIFETIME_MS,
+  });
+}
+
+/** A push that still waits follows its source: it takes the current text, and loses those whom it no longer concerns. */
+function updatePendingPushes(
+  transaction: Transaction,
+  snapshots: QueryDocumentSnapshot<PendingPush>[],
+  event: NotificationEvent | null,
+): void {
+  const audienceIds = new Set(event?.audiences.flatMap(({ userIds }) => userIds));
+  for (const snapshot of snapshots) {
+    const push = snapshot.data();
+    const typesByUserId = pickBy(push.typesByUserId, (_, userId) => audienceIds.has(userId));
+    if (!event || Object.keys(typesByUserId).length === 0) transaction.delete(snapshot.ref);
+    else transaction.update(snapshot.ref, { typesByUserId, message: { id: push.sourceId, ...event.push } });
+  }
+}
+
 async function writeNextBatch(
   dependencies: Dependencies,
   transaction: Transaction,
@@ -106,16 +171,21 @@ async function writeNextBatch(
   const allUserIds = union(notifiedUserIds, event?.audiences.flatMap((audience) => audience.userIds) ?? []);
   const userIds = difference(allUserIds, processedUserIds).slice(0, MAX_USERS_PER_TRANSACTION);
   const keys = userIds.map((userId) => ({ id, workspaceId, userId }));
-  const [recipients, notifications] = await Promise.all([
+  const pendingQuery = getCollection(firestore, getPendingPushesPath(workspaceId)).where('sourceId', '==', id);
+  const [recipients, notifications, pendingPushes] = await Promise.all([
     event ? loadRecipients(dependencies, workspaceId, event, userIds) : [],
     loadNotifications(
       firestore,
       transaction,
       keys.filter(({ userId }) => notifiedUserIds.includes(userId)),
     ),
+    delivery.exists && processedUserIds.length === 0 ? transaction.get(pendingQuery) : null,
   ]);
 
-  const newRecipients: Recipient[] = [];
+  updatePendingPushes(transaction, pendingPushes?.docs ?? [], event);
+  const wasListed = delivery.exists && delivery.data()?.expiresAt === undefined;
+  let isListed = wasListed;
+  const newRecipients: NewRecipient[] = [];
   for (const key of keys) {
     const reference = getCollection(firestore, getNotificationsPath(workspaceId, key.userId)).doc(id);
     const previous = notifications.find(({ userId }) => userId === key.userId);
@@ -124,39 +194,48 @@ async function writeNextBatch(
     const next = event && audience?.content && buildNotification(key, event, audience.content, previous);
     if (next && !isEqual(next, previous)) transaction.set(reference, next);
     if (!next && previous) transaction.delete(reference);
-    if (audience && !notifiedUserIds.includes(key.userId)) newRecipients.push(recipient);
+    if (next) isListed = true;
+    if (audience && !notifiedUserIds.includes(key.userId))
+      newRecipients.push({ ...recipient, type: getAudienceType(audience) });
   }
-  if (newRecipients.length > 0) {
-    const newUserIds = newRecipients.map(({ userId }) => userId);
-    transaction.set(deliveryReference, { id, notifiedUserIds: [...notifiedUserIds, ...newUserIds] });
+  if (newRecipients.length > 0 || isListed !== wasListed) {
+    transaction.set(deliveryReference, {
+      id,
+      notifiedUserIds: [...notifiedUserIds, ...newRecipients.map(({ userId }) => userId)],
+      ...(!isListed && { expiresAt: dependencies.clock.getTime() + PUSH_ONLY_RECORD_LIFETIME_MS }),
+    });
   }
-  return { event, userIds, newRecipients };
+  if (!event && delivery.exists && userIds.length < MAX_USERS_PER_TRANSACTION) transaction.delete(deliveryReference);
+  return { userIds, pendingPush: event && enqueueAlerts(dependencies, transaction, id, event, newRecipients) };
 }
 
-/** Applies access and preferences, creates, updates or deletes each user's notification, and pushes once per user. */
+/** Applies access and preferences, creates, updates or deletes each user's notification, and alerts each user once. */
 export async function notifyUsers(dependencies: Dependencies, source: NotificationSource): Promise<void> {
   const id = hashText(source.sourceKey);
   const processedUserIds: string[] = [];
-  let batch: BatchResult;
-  do {
-    batch = await dependencies.firestore.runTransaction((transaction) =>
-      writeNextBatch(dependencies, transaction, { ...source, id }, processedUserIds),
-    );
-    processedUserIds.push(...batch.userIds);
-    if (batch.event) {
-      const message = { ...batch.event.push, id };
-      await pushToRecipients(dependencies, batch.newRecipients, { workspaceId: source.workspaceId, message });
-    }
-  } while (batch.userIds.length === MAX_USERS_PER_TRANSACTION);
+  const pushes: Promise<void>[] = [];
+  try {
+    let batch: BatchResult;
+    do {
+      batch = await dependencies.firestore.runTransaction((transaction) =>
+        writeNextBatch(dependencies, transaction, { ...source, id }, processedUserIds),
+      );
+      processedUserIds.push(...batch.userIds);
+      // A push that fails stays queued for the schedule.
+      if (batch.pendingPush)
+        pushes.push(
+          sendNewPush(dependencies, batch.pendingPush).catch((error: unknown) => logError(`Push ${id} failed`, error)),
+        );
+    } while (batch.userIds.length === MAX_USERS_PER_TRANSACTION);
+  } finally {
+    await Promise.all(pushes);
+  }
 }
 
 /** Removes the notifications and the delivery record of a source that is gone for good. */
-export async function deleteNotifications(
+export function deleteNotifications(
   dependencies: Dependencies,
   source: Omit<NotificationSource, 'loadEvent'>,
 ): Promise<void> {
-  await notifyUsers(dependencies, { ...source, loadEvent: () => Promise.resolve(null) });
-  await getCollection(dependencies.firestore, getDeliveriesPath(source.workspaceId))
-    .doc(hashText(source.sourceKey))
-    .delete();
+  return notifyUsers(dependencies, { ...source, loadEvent: () => Promise.resolve(null) });
 }

@@ -1,17 +1,25 @@
-// ─── pushSender ──────────────────────────────────────────────────────────────
-// The interface to a push gateway.
+// ─── pushSender ─────────────────────────────────────────────────────────────
+// The interface to a push gateway, or to the push services of browsers.
 
-import type { PushAddress, PushMessage } from '@domain/notifications/push';
+import type { PushAddress, PushDismissal, PushMessage } from '@domain/notifications/push';
 
-export interface PushDelivery {
-  addresses: PushAddress[];
-  message: PushMessage;
-  /** How long APNs and FCM keep the push for an offline device. */
+export interface PushDelivery<Address extends PushAddress = PushAddress> {
+  address: Address;
+  payload: PushMessage | PushDismissal;
+  /** How long the push service keeps the push for an offline device. */
   timeToLiveMs: number;
 }
 
-export interface PushSender {
+/** `invalid`: the address will never accept a push again. `failed`: a later attempt can succeed. */
+export type PushOutcome = 'sent' | 'invalid' | 'failed';
+
+export interface PushSender<Address extends PushAddress = PushAddress> {
   isConfigured: () => boolean;
-  /** `invalidTokens` are those that APNs or FCM no longer accepts. */
-  sendPush: (delivery: PushDelivery) => Promise<{ invalidTokens: string[] }>;
+  /** Resolves to one outcome per delivery, in order. It logs failures and does not reject. */
+  sendPushes: (deliveries: PushDelivery<Address>[]) => Promise<PushOutcome[]>;
+}
+
+export interface WebPushSender extends PushSender<Extract<PushAddress, { platform: 'web' }>> {
+  /** The VAPID key that a browser subscribes with. Null unless configured. */
+  getPublicKey: () => string | null;
 }

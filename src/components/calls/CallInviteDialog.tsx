@@ -37,7 +37,7 @@ export function CallInviteDialog({ conversation, call, onClose }: CallInviteDial
   const isGroup = getDirectPeerId(conversation, currentMember.userId) === null;
   const joinCall = useJoinCall();
   const declining = useCallable('declineCall');
-  useRingAlert(conversation, call, callerName);
+  useRingAlert(conversation, call);
 
   // The server's timeout does not reach a device that has gone offline.
   const handleTimeout = useEffectEvent(onClose);

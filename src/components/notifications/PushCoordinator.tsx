@@ -1,35 +1,56 @@
 // ─── PushCoordinator ─────────────────────────────────────────────────────────
-// Connects the push service to the app: registration, foreground toasts and taps. It renders nothing.
+// Connects the push service to the app: registration, foreground toasts, taps and the badge. It renders nothing.
 
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DESK_REPORT_INTERVAL_MS } from '@domain/notifications/pushState';
 import { showToast } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useJoinCall } from '@/hooks/calls/useJoinCall';
 import { useIsAppActive } from '@/hooks/common/useLayout';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
-import { useLocalPushes } from '@/hooks/notifications/useLocalPushes';
 import { useOpenNotificationTarget } from '@/hooks/notifications/useOpenNotificationTarget';
 import { usePushStatus } from '@/hooks/notifications/usePushStatus';
 import { useTimeZoneUpdate } from '@/hooks/notifications/useTimeZoneUpdate';
+import { useUnreadPushes } from '@/hooks/notifications/useUnreadPushes';
 import { createNotificationPageSource } from '@/services/notifications/notificationStore';
+import { reportDeskActivity } from '@/services/notifications/pushStateStore';
 import { isTargetVisible } from '@/services/notifications/visibleTimelines';
 import { isolateText } from '@/utils/bidiText';
 
 export function PushCoordinator(): null {
   const { t } = useTranslation();
-  const { pushService, crashReporter } = useServices();
-  const { refreshRegistration } = usePushStatus();
+  const { firebase, pushService, crashReporter } = useServices();
+  const { status, refreshRegistration } = usePushStatus();
   const openTarget = useOpenNotificationTarget();
   const { currentMember } = useMemberDirectory();
   const isAppActive = useIsAppActive();
-  useLocalPushes();
+  const joinCall = useJoinCall();
+  useUnreadPushes(status === 'granted');
   useTimeZoneUpdate();
   // Keeps the cached first page current, so that deleted text leaves the device without a visit to the tab.
   useLiveQuery(createNotificationPageSource(currentMember, 'all'));
 
   useEffect(() => pushService.onTokenChange?.(refreshRegistration), [pushService, refreshRegistration]);
-  useEffect(() => pushService.onOpen(({ target }) => openTarget(target)), [openTarget, pushService]);
+  useEffect(
+    () =>
+      pushService.onOpen(({ target, isAnswer }) => {
+        openTarget(target);
+        if (!isAnswer || target.kind !== 'call') return;
+        const { workspaceId, conversationId, callId, callKind } = target;
+        joinCall({ workspaceId, conversationId, callId, kind: callKind });
+      }),
+    [joinCall, openTarget, pushService],
+  );
+  useEffect(() => {
+    let reportTime = 0;
+    return pushService.onDeskActivity?.(() => {
+      if (Date.now() - reportTime < DESK_REPORT_INTERVAL_MS) return;
+      reportTime = Date.now();
+      reportDeskActivity(firebase, currentMember);
+    });
+  }, [currentMember, firebase, pushService]);
   useEffect(
     () =>
       pushService.onNotification(({ title, body, target, isAlwaysShown }) => {

@@ -7,6 +7,7 @@ import type { IconName } from '@/types/icons';
 export const NOTIFICATION_TYPE_ICONS: Record<PreferenceType, IconName> = {
   mention: 'at',
   reply: 'arrow-undo-outline',
+  keyword: 'pricetag-outline',
   task: 'checkbox-outline',
   missed_call: 'call-outline',
   reminder: 'alarm-outline',

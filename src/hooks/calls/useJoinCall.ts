@@ -7,12 +7,9 @@ import { requestConfirmation, showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { hasJoinedCall, isCallInConversation, type CallRequest } from '@/services/calls/callState';
 import { connectivityStore, getOfflineReason } from '@/services/common/connectivity';
-import { registerPreload } from '@/utils/lazyComponents';
 import { useUpgradePrompt } from '../billing/useUpgradePrompt';
 import { useRootNavigation } from '../common/useRootNavigation';
 import { useStableCallback } from '../common/useStableCallback';
-
-registerPreload(() => import('@/services/calls/deviceSessionFactory'));
 
 export function useJoinCall(): (request: CallRequest) => void {
   const { t } = useTranslation();

@@ -7,7 +7,6 @@ import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 import { createPlainBlocks, mayContainMarkup, type TextBlock } from '@domain/messages/textBlocks';
 import type { textParser } from '@/services/messages/textParser';
-import { registerPreload } from '@/utils/lazyComponents';
 
 type TextParser = typeof textParser;
 
@@ -18,8 +17,6 @@ export async function loadTextParser(): Promise<TextParser> {
   parserStore.setState({ parser });
   return parser;
 }
-
-registerPreload(loadTextParser);
 
 /** Returns null while the parser loads, and for a text that needs none. */
 function useTextParser(text: string): TextParser | null {

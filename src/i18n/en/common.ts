@@ -40,4 +40,6 @@ export const common = {
   updateStoreFailed: 'Couldn’t open the store. Update Halyard where you installed it.',
   updatingNotice: 'Halyard is updating. Messages will be sent when it’s done.',
   yesterday: 'Yesterday',
+  loadUpdate: 'Update',
+  updateReady: 'A new version of Halyard is ready. Your drafts are kept.',
 };

@@ -22,6 +22,7 @@ import { MAX_JOB_TITLE_LENGTH, MAX_STATUS_TEXT_LENGTH } from '@domain/people/mem
 import { MAX_PIN_COUNT } from '@domain/pins/pinCallables';
 import { MAX_SAVED_MESSAGE_COUNT } from '@domain/saved/savedMessage';
 import { MAX_NOTE_LENGTH } from '@domain/notes/meetingNotes';
+import { MAX_KEYWORDS_LENGTH } from '@domain/notifications/preferences';
 import { MAX_SEARCH_QUERY_LENGTH } from '@domain/search/searchCallables';
 import { MAX_DUE_YEAR, MAX_TASK_TITLE_LENGTH, MAX_TASKS_PER_MESSAGE, MIN_DUE_YEAR } from '@domain/tasks/task';
 import {
@@ -139,6 +140,7 @@ export const errors = {
   'channel-name-length': `Enter a name of up to ${MAX_CHANNEL_NAME_LENGTH} characters.`,
   'channel-name-characters': 'Use only letters, numbers, hyphens, underscores and full stops.',
   'channel-name-taken': 'A channel with this name already exists.',
+  'keywords-length': `Use up to ${MAX_KEYWORDS_LENGTH} characters.`,
   'channel-topic-length': `Use up to ${MAX_CHANNEL_TOPIC_LENGTH} characters.`,
   'channel-limit': `This workspace has reached its limit of ${MAX_CHANNEL_COUNT.toLocaleString('en')} channels.`,
   'channel-creation-restricted': 'Only admins can create channels in this workspace.',

@@ -11,6 +11,8 @@ import {
   type PreferenceType,
 } from '@domain/notifications/preferences';
 import { ConversationLevelRow } from '@/components/notifications/ConversationLevelRow';
+import { EmailSettings } from '@/components/notifications/EmailSettings';
+import { KeywordSettings } from '@/components/notifications/KeywordSettings';
 import { NOTIFICATION_TYPE_ICONS } from '@/components/notifications/notificationIcons';
 import { PauseRow } from '@/components/notifications/PauseRow';
 import { PushStatusBanner } from '@/components/notifications/PushStatusBanner';
@@ -51,6 +53,10 @@ function PreferenceSections({ preferences }: { preferences: NotificationPreferen
           onChange={(isEnabled) => savePreferences({ enabledTypes: { [type]: isEnabled } })}
         />
       ))}
+      {preferences.enabledTypes.keyword !== false && <KeywordSettings keywords={preferences.keywords} />}
+
+      <SectionHeader title={t('notifications.email.sectionTitle')} />
+      <EmailSettings isEnabled={preferences.isEmailEnabled} />
 
       <SectionHeader title={t('notifications.conversationsTitle')} />
       {customizedConversations.map((conversation) => (

@@ -2,10 +2,7 @@
 // Selects the transport that the server's admission names, and loads its code.
 
 import type { FirebaseClient } from '@/config/firebaseClient';
-import { registerPreload } from '@/utils/lazyComponents';
 import type { CallTransportFactory } from './callTransport';
-
-registerPreload(() => import('./peer/peerTransport'));
 
 export function createTransportFactory(firebase: FirebaseClient): CallTransportFactory {
   return async (options) => {

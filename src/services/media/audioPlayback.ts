@@ -5,7 +5,6 @@ import type { AudioPlayer, AudioStatus } from 'expo-audio';
 import { noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { Platform } from 'react-native';
-import { registerPreload } from '@/utils/lazyComponents';
 import { isDeviceInCall } from './audioSession';
 import { createUrlRenewer, type AttachmentOwner, type PlaybackSource } from './playbackSource';
 
@@ -42,8 +41,6 @@ export const audioPlaybackStore = createStore<PlaybackState>(() => ({
   rate: 1,
 }));
 const { getState, setState } = audioPlaybackStore;
-
-registerPreload(() => import('expo-audio'));
 
 let activePlayer: AudioPlayer | undefined;
 let abortController = new AbortController();

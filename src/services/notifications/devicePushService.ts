@@ -3,17 +3,79 @@
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
+import * as TaskManager from 'expo-task-manager';
+import { attempt } from 'es-toolkit';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
-import { ANDROID_CHANNEL_ID, pushAddressSchema, pushMessageSchema } from '@domain/notifications/push';
+import {
+  ANDROID_CHANNEL_IDS,
+  CALL_CATEGORY_ID,
+  pushAddressSchema,
+  pushDismissalSchema,
+  pushMessageSchema,
+  RINGTONE_FILE_NAME,
+  type CallTarget,
+  type PushMessage,
+} from '@domain/notifications/push';
+import { getPushGroupId } from '@domain/notifications/pushGroups';
 import { STORAGE_PREFIX } from '../common/userStorage';
-import type { PushListener, PushService } from './pushService';
+import type { PushService } from './pushService';
 
 const PERMISSION_REQUESTED_KEY = `${STORAGE_PREFIX}pushPermissionRequested`;
+const TASK_NAME = 'halyard-push';
+const ANSWER_ACTION_ID = 'answer';
+const DECLINE_ACTION_ID = 'decline';
 
-function emitMessage({ request }: Notifications.Notification, listener: PushListener): void {
-  const message = pushMessageSchema.safeParse(request.content.data).data;
-  if (message) listener(message);
+function parseJson(text: unknown): unknown {
+  return attempt((): unknown => JSON.parse(String(text)))[1];
+}
+
+/** A background task receives Android's content as `dataString`, which only the listeners decode. */
+function parseMessage({ request: { content } }: Notifications.Notification): PushMessage | undefined {
+  return pushMessageSchema.safeParse(content.data ?? parseJson('dataString' in content && content.dataString)).data;
+}
+
+async function dismissGroups(groupIds: string[]): Promise<void> {
+  for (const notification of await Notifications.getPresentedNotificationsAsync()) {
+    const message = parseMessage(notification);
+    if (message && groupIds.includes(getPushGroupId(message.target)))
+      await Notifications.dismissNotificationAsync(notification.request.identifier);
+  }
+}
+
+/** On Android, the launcher derives the badge from the notifications, and a count of 0 would remove them all. */
+function setBadgeCount(count: number): Promise<unknown> {
+  return Platform.OS === 'ios' ? Notifications.setBadgeCountAsync(count) : Promise.resolve();
+}
+
+async function applyDismissal(dataString: string | undefined): Promise<void> {
+  const dismissal = pushDismissalSchema.safeParse(parseJson(dataString)).data;
+  if (dismissal) await Promise.all([dismissGroups(dismissal.dismissedGroupIds), setBadgeCount(dismissal.badgeCount)]);
+}
+
+async function declareNotificationKinds(): Promise<void> {
+  await Notifications.setNotificationCategoryAsync(CALL_CATEGORY_ID, [
+    { identifier: ANSWER_ACTION_ID, buttonTitle: t('notifications.answer'), options: { opensAppToForeground: true } },
+    {
+      identifier: DECLINE_ACTION_ID,
+      buttonTitle: t('calls.decline'),
+      options: { opensAppToForeground: false, isDestructive: true },
+    },
+  ]);
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_IDS.activity, {
+    name: t('notifications.androidChannel'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_IDS.call, {
+    name: t('notifications.androidCallChannel'),
+    importance: Notifications.AndroidImportance.MAX,
+    sound: RINGTONE_FILE_NAME,
+    audioAttributes: { usage: Notifications.AndroidAudioUsage.NOTIFICATION_RINGTONE },
+    enableVibrate: true,
+    vibrationPattern: [0, 1000, 1000, 1000, 1000, 1000],
+    showBadge: false,
+  });
 }
 
 /** The first request is recorded, because Android reports the status `denied` before it as well as after a refusal. */
@@ -24,16 +86,12 @@ async function obtainPermission(isUserInitiated: boolean): Promise<Notifications
   return Notifications.requestPermissionsAsync();
 }
 
-const register: PushService['register'] = async (options) => {
+const register: PushService['register'] = async ({ isUserInitiated }) => {
   // Android 13 shows the permission prompt only once a channel exists.
-  if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-      name: t('notifications.androidChannel'),
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-  }
-  const { granted, canAskAgain } = await obtainPermission(options?.isUserInitiated === true);
+  await declareNotificationKinds();
+  const { granted, canAskAgain } = await obtainPermission(isUserInitiated);
   if (!granted) return { permission: canAskAgain ? 'prompt' : 'denied', address: null };
+  await Notifications.registerTaskAsync(TASK_NAME);
   const deviceToken: { type: string; data: unknown } = await Notifications.getDevicePushTokenAsync();
   return {
     permission: 'granted',
@@ -41,21 +99,48 @@ const register: PushService['register'] = async (options) => {
   };
 };
 
-/** No notification handler is set, so the system shows nothing in the foreground. */
+/**
+ * No notification handler is set, so the system shows nothing in the foreground. Call it at module load: the system
+ * can start the task without mounting any component.
+ */
 export function createDevicePushService(): PushService {
+  let declineCall: ((target: CallTarget) => Promise<void>) | undefined;
+  const handleDecline = async (response: Notifications.NotificationResponse | null): Promise<void> => {
+    if (response?.actionIdentifier !== DECLINE_ACTION_ID) return;
+    Notifications.clearLastNotificationResponse();
+    const target = parseMessage(response.notification)?.target;
+    await Notifications.dismissNotificationAsync(response.notification.request.identifier);
+    if (target?.kind === 'call') await declineCall?.(target);
+  };
+  TaskManager.defineTask<Notifications.NotificationTaskPayload>(TASK_NAME, ({ data }) =>
+    'actionIdentifier' in data ? handleDecline(data) : applyDismissal(data.data.dataString),
+  );
+
   return {
     register,
+    dismissGroups,
+    setBadgeCount,
     unregister: Notifications.unregisterForNotificationsAsync,
     dismissAll: Notifications.dismissAllNotificationsAsync,
+    setDeclineHandler: (handler) => {
+      declineCall = handler;
+      // Android runs the task for a button outside the foreground. iOS starts the app in the background instead.
+      Notifications.addNotificationResponseReceivedListener((response) => void handleDecline(response));
+      void handleDecline(Notifications.getLastNotificationResponse());
+    },
     onNotification: (listener) => {
-      const subscription = Notifications.addNotificationReceivedListener((received) => emitMessage(received, listener));
+      const subscription = Notifications.addNotificationReceivedListener((notification) => {
+        const message = parseMessage(notification);
+        if (message) listener(message);
+      });
       return () => subscription.remove();
     },
     onOpen: (listener) => {
       const handleResponse = (response: Notifications.NotificationResponse | null): void => {
-        if (!response) return;
+        if (!response || response.actionIdentifier === DECLINE_ACTION_ID) return;
         Notifications.clearLastNotificationResponse();
-        emitMessage(response.notification, listener);
+        const message = parseMessage(response.notification);
+        if (message) listener({ ...message, isAnswer: response.actionIdentifier === ANSWER_ACTION_ID });
       };
       handleResponse(Notifications.getLastNotificationResponse());
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);

@@ -1,7 +1,7 @@
 // ─── preferenceStore ─────────────────────────────────────────────────────────
 // Reads and writes the user's notification preferences in a workspace.
 
-import { setDoc } from 'firebase/firestore';
+import { serverTimestamp, setDoc } from 'firebase/firestore';
 import {
   getNotificationPreferencesPath,
   type PreferenceChanges,
@@ -35,5 +35,6 @@ export function savePreferences(
   changes: PreferenceChanges,
 ): Promise<void> {
   const reference = getDocumentReference(firebase, getNotificationPreferencesPath(workspaceId), userId);
-  return runWrite(() => setDoc(reference, changes, { merge: true }));
+  const keywordTime = changes.keywords !== undefined && { keywordsUpdatedAt: serverTimestamp() };
+  return runWrite(() => setDoc(reference, { ...changes, ...keywordTime }, { merge: true }));
 }

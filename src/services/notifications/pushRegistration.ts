@@ -7,15 +7,18 @@ import { subscribeToReconnection } from '../common/connectivity';
 import { callFunction } from '../common/requests';
 import type { PushRegistration, PushService } from './pushService';
 
-/** `unconfigured`: the device allows pushes, but the server has no gateway. */
+/** `unconfigured`: the device allows pushes, but the server cannot send to it. */
 export type PushStatus = PushRegistration['permission'] | 'unconfigured';
 
 export async function registerDevice(
   { firebase, pushService }: AppServices,
   isUserInitiated: boolean,
 ): Promise<PushStatus> {
-  const { permission, address } = await pushService.register({ isUserInitiated });
-  if (!address) return permission;
+  const { permission, address } = await pushService.register({
+    isUserInitiated,
+    loadVapidKey: async () => (await callFunction(firebase, 'getNotificationSetup', {})).vapidPublicKey,
+  });
+  if (!address) return permission === 'granted' ? 'unconfigured' : permission;
   const { isGatewayConfigured } = await callFunction(firebase, 'registerPushToken', address);
   return isGatewayConfigured ? 'granted' : 'unconfigured';
 }
@@ -25,7 +28,8 @@ export function unregisterDeviceWhenSignedOut(pushService: PushService, { store 
   const unregisterDevice = (): void => {
     const { isRestored, session } = store.getState();
     // A failure is repeated at the next reconnection or start.
-    if (isRestored && !session) void Promise.allSettled([pushService.unregister(), pushService.dismissAll()]);
+    if (isRestored && !session)
+      void Promise.allSettled([pushService.unregister(), pushService.dismissAll(), pushService.setBadgeCount(0)]);
   };
   subscribeToReconnection(unregisterDevice);
   store.subscribe(unregisterDevice);

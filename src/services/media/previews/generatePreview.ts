@@ -5,7 +5,6 @@ import pTimeout from 'p-timeout';
 import { SECOND_MS } from '@domain/common/durations';
 import { mediaMetadataSchema } from '@domain/media/attachment';
 import type { LocalFile } from '@/types/localFile';
-import { registerPreload } from '@/utils/lazyComponents';
 import { isConnectionError } from '../../common/normalizeError';
 import {
   buildPreview,
@@ -27,7 +26,6 @@ const RENDERER_PATTERNS: [RendererName, RegExp][] = [
 ];
 
 const importRenderers = (): Promise<{ loadRenderer: RendererLoader }> => import('./previewRenderers');
-registerPreload(importRenderers);
 
 /**
  * Never rejects: a file that is unsupported, damaged or too slow to read is described as a plain file. The preview is

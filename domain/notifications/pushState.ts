@@ -1,0 +1,42 @@
+// ─── pushState ──────────────────────────────────────────────────────────────
+// What the server knows of a member's devices: the pushes that are still unread, and activity at a computer.
+
+import type { CollectionPath } from '../common/documents';
+import { MINUTE_MS } from '../common/durations';
+import { getMembersPath } from '../workspaces/workspace';
+import type { NotificationTarget } from './push';
+
+export const UNREAD_PUSHES_ID = 'unread';
+export const DESK_ACTIVITY_ID = 'desk';
+export const DESK_REPORT_INTERVAL_MS = MINUTE_MS;
+/** Phones receive nothing but calls for this long after the last report. */
+export const DESK_TIMEOUT_MS = 2 * MINUTE_MS;
+
+/** Identifies what one user was told, without its text. */
+export interface Alert {
+  sourceId: string;
+  target: NotificationTarget;
+  /** Whether the Notifications tab has an entry for it, whose id is `sourceId`. */
+  isListed: boolean;
+  /** Epoch milliseconds. */
+  time: number;
+}
+
+export interface UnreadPushes {
+  id: string;
+  /** The latest alert of each push group. The app's badge is their number. */
+  alertsByGroupId: Record<string, Alert>;
+}
+
+interface DeskActivity {
+  id: string;
+  updatedAt: number;
+}
+
+export function getUnreadPushesPath(workspaceId: string, userId: string): CollectionPath<UnreadPushes> {
+  return `${getMembersPath(workspaceId)}/${userId}/pushState`;
+}
+
+export function getDeskActivityPath(workspaceId: string, userId: string): CollectionPath<DeskActivity> {
+  return `${getMembersPath(workspaceId)}/${userId}/pushState`;
+}

@@ -1,0 +1,11 @@
+// ─── targetPath ─────────────────────────────────────────────────────────────
+// The path of the screen that a notification opens from outside the app.
+
+import { buildMessageLink } from '../messages/messageLink';
+import type { NotificationTarget } from './push';
+
+export function getTargetPath(target: NotificationTarget): string {
+  if (target.kind === 'message') return buildMessageLink('', target);
+  const screenPath = target.kind === 'task' ? `tasks/${target.taskId}` : `c/${target.conversationId}`;
+  return `/w/${target.workspaceId}/${screenPath}`;
+}

@@ -1,0 +1,10 @@
+// ─── appUpdates ─────────────────────────────────────────────────────────────
+// A phone's store installs new versions, so only the web twin has work to do.
+
+import { createStore } from 'zustand/vanilla';
+
+export const appUpdateStore = createStore(() => ({ isUpdateReady: false }));
+
+export function registerServiceWorker(): Promise<void> {
+  return Promise.resolve();
+}

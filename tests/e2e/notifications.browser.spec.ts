@@ -1,0 +1,129 @@
+import {
+  closeListeners,
+  getButton,
+  getComposer,
+  getConversationRow,
+  getConversationUrl,
+  getMessageRow,
+  getVisibleText,
+  restartApp,
+} from '../support/browser';
+import { CONNECTION_ERROR_PATTERN, expect, test } from '../support/fixtures';
+import { createTestSubscription, getBrowserAdapterState, registerTestDevice } from '../support/push';
+
+const waitForWorker = (page) => page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+
+test('the app starts offline from a closed tab, and an update keeps the draft', async ({
+  backend,
+  team,
+  openDevice,
+  expectedErrors,
+}) => {
+  expectedErrors.push(CONNECTION_ERROR_PATTERN);
+  await backend.insertMessage(team.general, { authorId: team.bo.userId, text: 'Written online' });
+  const url = getConversationUrl(team.general);
+  const page = await openDevice(team.ana, url, { storageState: getBrowserAdapterState() });
+  const context = page.context();
+  await getComposer(page).fill('Half a thought');
+  await waitForWorker(page);
+  const { errors, data } = await (await context.newCDPSession(page)).send('Page.getAppManifest');
+  expect([errors, JSON.parse(data).display]).toEqual([[], 'standalone']);
+
+  // A script at another URL is a new version to the browser.
+  await page.evaluate(() => navigator.serviceWorker.register('/service-worker.js?version=2').then(() => undefined));
+  await expect(page.getByRole('alert')).toContainText('A new version of Halyard is ready');
+  await Promise.all([page.waitForEvent('load'), getButton(page, 'Update').click()]);
+  await expect(getComposer(page)).toHaveValue('Half a thought');
+  expect(await page.evaluate(() => navigator.serviceWorker.controller.scriptURL)).toContain('version=2');
+  await expect(getMessageRow(page, 'Written online')).toBeVisible();
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Written online'));
+
+  await closeListeners(page);
+  await page.close();
+  await context.setOffline(true);
+  const offlinePage = await context.newPage();
+  expect((await offlinePage.goto(url)).fromServiceWorker()).toBe(true);
+  await expect(getMessageRow(offlinePage, 'Written online')).toBeVisible();
+  await expect(getComposer(offlinePage)).toHaveValue('Half a thought');
+  await getButton(offlinePage, 'Conversation details').click();
+  await expect(getButton(offlinePage, /Mentions and replies/)).toBeVisible();
+  expect(await offlinePage.evaluate(() => [...document.fonts].filter(({ status }) => status === 'error').length)).toBe(
+    0,
+  );
+});
+
+test('a Web Push shows while no tab is open, and reading its message clears the phone', async ({
+  backend,
+  team,
+  openDevice,
+}) => {
+  const { ana, bo, workspaceId } = team;
+  const direct = await backend.callFunction(ana, 'openDirectConversation', { workspaceId, userIds: [bo.userId] });
+  const { drainRequests, ...subscription } = createTestSubscription();
+  const phone = await registerTestDevice(backend, bo);
+  const page = await openDevice(bo, '/', { storageState: getBrowserAdapterState() });
+  const context = page.context();
+  await waitForWorker(page);
+  // The browser's own push service is never contacted.
+  await context.addInitScript((json) => {
+    if (globalThis.PushManager) PushManager.prototype.subscribe = async () => ({ toJSON: () => json });
+  }, subscription);
+  await restartApp(page, 'about:blank');
+  await context.grantPermissions(['notifications']);
+  await page.goto('/settings/notifications');
+  await expect(getVisibleText(page, 'Notifications are on for this device.')).toBeVisible();
+  await restartApp(page, 'about:blank');
+
+  const devTools = await context.newCDPSession(page);
+  const registrationEvent = new Promise((resolve) =>
+    devTools.on('ServiceWorker.workerRegistrationUpdated', ({ registrations: [first] }) => first && resolve(first)),
+  );
+  await devTools.send('ServiceWorker.enable');
+  const { registrationId, scopeURL } = await registrationEvent;
+  const deliverPush = async (text) => {
+    await backend.insertMessage(direct, { authorId: ana.userId, text });
+    const requests = [];
+    await expect.poll(async () => requests.push(...(await drainRequests()))).toBe(1);
+    const origin = new URL(scopeURL).origin;
+    await devTools.send('ServiceWorker.deliverPushMessage', { origin, registrationId, data: requests[0].text });
+  };
+  const listNotifications = () =>
+    context
+      .serviceWorkers()
+      .at(-1)
+      .evaluate(async () => (await registration.getNotifications()).map(({ title, body }) => `${title}: ${body}`));
+  await deliverPush('Got a minute?');
+  await expect.poll(listNotifications).toEqual(['Ana Lee: Got a minute?']);
+  await expect.poll(phone.drainBodies).toEqual(['Got a minute?']);
+  const message = await context
+    .serviceWorkers()
+    .at(-1)
+    .evaluate(async () => (await registration.getNotifications())[0].data);
+
+  await page.goto('/');
+  await expect(getConversationRow(page, 'Ana Lee')).toBeVisible();
+  await context
+    .serviceWorkers()
+    .at(-1)
+    .evaluate((data) => {
+      const click = Object.assign(new Event('notificationclick'), {
+        notification: { data, close: () => undefined },
+        action: '',
+      });
+      // Only a real click may focus a window.
+      click.waitUntil = (promise) => promise.catch(() => undefined);
+      dispatchEvent(click);
+    }, message);
+  await expect(getMessageRow(page, 'Got a minute?')).toBeInViewport();
+  await expect.poll(phone.drainPayloads).toMatchObject([{ badgeCount: 0 }]);
+  await expect.poll(listNotifications).toEqual([]);
+
+  await getButton(page, 'Back').click();
+  const deskActivity = backend.dependencies.firestore.doc(
+    `workspaces/${workspaceId}/members/${bo.userId}/pushState/desk`,
+  );
+  await expect.poll(async () => (await deskActivity.get()).exists).toBe(true);
+  await deliverPush('At your desk?');
+  await expect(page.getByRole('alert')).toContainText('At your desk?');
+  expect([await listNotifications(), await phone.drainBodies()]).toEqual([[], []]);
+});
