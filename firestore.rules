@@ -99,6 +99,7 @@ service cloud.firestore {
           'readDirectory': ['member', 'admin'],
           'postMessages': ['member', 'admin'],
           'makePurchases': ['member', 'admin'],
+          'importHistory': ['admin'],
           'manageReports': ['admin']
         };
         return isMember()
@@ -312,6 +313,20 @@ service cloud.firestore {
           && request.resource.data.isActive is bool
           && isText(request.resource.data.timeZone, 64)
           && request.resource.data.updatedAt == request.time;
+      }
+
+      match /exports/{exportId} {
+        allow get: if isOwner(exportId.split(':')[1]);
+      }
+
+      // A report names private channels, so other admins do not read it.
+      match /imports/{importId} {
+        allow read: if hasPermission('importHistory') && resource.data.creatorId == request.auth.uid;
+
+        match /skippedItems/{itemId} {
+          allow read: if hasPermission('importHistory')
+            && get(/databases/$(database)/documents/workspaces/$(workspaceId)/imports/$(importId)).data.creatorId == request.auth.uid;
+        }
       }
 
       match /reports/{reportId} {

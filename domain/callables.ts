@@ -8,6 +8,8 @@ import { securityCallables } from './auth/securityCallables';
 import { billingCallables } from './billing/billingCallables';
 import { callCallables } from './calls/callCallables';
 import { conversationCallables } from './conversations/conversationCallables';
+import { exportCallables } from './exports/dataExport';
+import { importCallables } from './imports/importCallables';
 import { linkCallables } from './messages/linkCallables';
 import { mediaCallables } from './media/mediaCallables';
 import { messageActionCallables } from './messages/messageActionCallables';
@@ -29,6 +31,8 @@ export const callableContracts = {
   ...billingCallables,
   ...callCallables,
   ...conversationCallables,
+  ...exportCallables,
+  ...importCallables,
   ...linkCallables,
   ...mediaCallables,
   ...messageActionCallables,

@@ -133,7 +133,7 @@ export class MemoryObjectServer {
       if (fault && fault.mode !== 'none' && partNumber >= fault.firstPartNumber)
         return fault.mode === 'fail' ? { status: 503 } : null;
       parts.set(partNumber, content);
-      return { status: 200 };
+      return { status: 200, headers: { ETag: `"${partNumber}"` } };
     }
     const sortedParts = sortBy([...parts], [([partNumber]) => partNumber]);
     if (request.method === 'GET') {

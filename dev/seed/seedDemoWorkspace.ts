@@ -13,6 +13,7 @@ import { seedMeetingNotes } from './seedMeetingNotes';
 import { seedNotifications } from './seedNotifications';
 import { seedProfilePhotos } from './seedProfilePhotos';
 import { seedSearch } from './seedSearch';
+import { seedSlackImport } from './seedSlackImport';
 import { seedTasks } from './seedTasks';
 import { seedThreads } from './seedThreads';
 import { seedPeople } from './seedPeople';
@@ -36,6 +37,7 @@ export async function seedDemoWorkspace(backend: LocalBackend, team: Team): Prom
   await seedCalls(backend, demo);
   await seedPeople(backend, demo);
   await seedFormerMembers(backend, team);
+  await seedSlackImport(backend, team);
   await seedProfilePhotos(backend, team);
   return demo;
 }

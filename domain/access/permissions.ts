@@ -30,6 +30,8 @@ const ADMIN_PERMISSIONS = [
   'manageInvites',
   'manageReports',
   'manageSso',
+  'importHistory',
+  'exportWorkspace',
 ] as const;
 
 export type Permission = (typeof MEMBER_PERMISSIONS | typeof ADMIN_PERMISSIONS)[number];

@@ -176,6 +176,20 @@ export const ERROR_STATUSES = {
   'task-due-date-range': 'invalid-argument',
   'task-limit': 'resource-exhausted',
 
+  // imports
+  'import-not-zip': 'invalid-argument',
+  'import-damaged': 'invalid-argument',
+  'import-encrypted': 'invalid-argument',
+  'import-compression': 'invalid-argument',
+  'import-not-export': 'invalid-argument',
+  'import-several-exports': 'invalid-argument',
+  'import-list-invalid': 'invalid-argument',
+  'import-list-too-large': 'invalid-argument',
+  'import-too-large': 'invalid-argument',
+  'import-too-many-entries': 'invalid-argument',
+  'import-expansion': 'invalid-argument',
+  'import-running': 'failed-precondition',
+
   // playback and recording
   'file-missing': 'not-found',
   'file-server-unreachable': 'unavailable',

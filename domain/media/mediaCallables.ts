@@ -18,7 +18,12 @@ const attachmentKeySchema = workspaceKeySchema.extend({ attachmentId: idSchema }
 const mediaReferenceSchema = z.object({ variant: z.enum([...fileVariantSchema.options, 'avatar']), id: idSchema });
 
 /** A byte range of a file, and the URL that accepts exactly `sizeBytes` for it in a PUT request. */
-const signedPartSchema = z.object({ variant: fileVariantSchema, offset: z.int(), sizeBytes: z.int(), url: z.string() });
+export const signedPartSchema = z.object({
+  variant: fileVariantSchema,
+  offset: z.int(),
+  sizeBytes: z.int(),
+  url: z.string(),
+});
 
 export type FileVariant = z.output<typeof fileVariantSchema>;
 export type AttachmentKey = z.output<typeof attachmentKeySchema>;

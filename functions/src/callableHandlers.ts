@@ -6,6 +6,8 @@ import { billingHandlers } from './billing/billingHandlers';
 import { callHandlers } from './calls/callHandlers';
 import type { CallableHandlers } from './common/callable';
 import { conversationHandlers } from './conversations/conversationHandlers';
+import { exportHandlers } from './exports/exportHandlers';
+import { importHandlers } from './imports/importHandlers';
 import { removeLinkCard } from './links/linkPreviews';
 import { mediaHandlers } from './media/mediaHandlers';
 import { messageActionHandlers } from './messageActions/messageActionHandlers';
@@ -27,6 +29,8 @@ export const callableHandlers: CallableHandlers = {
   ...billingHandlers,
   ...callHandlers,
   ...conversationHandlers,
+  ...exportHandlers,
+  ...importHandlers,
   ...mediaHandlers,
   ...messageActionHandlers,
   ...notesHandlers,

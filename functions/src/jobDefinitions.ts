@@ -1,6 +1,9 @@
 // ─── jobDefinitions ──────────────────────────────────────────────────────────
 // Every kind of job that the runner can execute.
 
+import { exportJob } from './exports/exportJob';
+import { claimJob } from './imports/claimJob';
+import { importJob } from './imports/importJob';
 import type { JobDefinition } from './jobs/jobStore';
 import { migrationJob } from './migrations/migrationJob';
 import { purgeJob } from './purge/purgeJob';
@@ -9,6 +12,9 @@ import { mentionReindexJob } from './search/mentionReindexJob';
 
 export const jobDefinitions: JobDefinition[] = [
   // A stored job names its kind, so a released kind keeps its name and its cursor.
+  claimJob,
+  exportJob,
+  importJob,
   mentionReindexJob,
   migrationJob,
   purgeJob,

@@ -8,6 +8,8 @@ import { scanPasswordResets } from './auth/passwordResets';
 import { refreshExpiredEntitlements } from './billing/entitlements';
 import { removeStaleCallConnections } from './calls/callTimeouts';
 import type { Dependencies } from './common/dependencies';
+import { deleteExpiredExports } from './exports/exportStore';
+import { deleteExpiredImports } from './imports/importStore';
 import { enqueueJob, requeueDueJobs, type JobDefinition } from './jobs/jobStore';
 import { releaseAbandonedUploads } from './media/attachmentLifecycle';
 import { sendDueEmails } from './notifications/pendingEmails';
@@ -25,6 +27,8 @@ export interface ScheduledHandler {
 export const scheduledHandlers: Record<string, ScheduledHandler> = {
   announceDueTasks: { intervalMinutes: 15, runHandler: announceDueTasks },
   checkSsoConfirmations: { intervalMinutes: 1, runHandler: checkSsoConfirmations },
+  deleteExpiredExports: { intervalMinutes: 60, runHandler: deleteExpiredExports },
+  deleteExpiredImports: { intervalMinutes: 60, runHandler: deleteExpiredImports },
   refreshExpiredEntitlements: { intervalMinutes: 60, runHandler: refreshExpiredEntitlements },
   releaseAbandonedUploads: { intervalMinutes: 60, runHandler: releaseAbandonedUploads },
   requeueDueJobs: { intervalMinutes: 1, runHandler: requeueDueJobs },

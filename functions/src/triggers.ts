@@ -8,6 +8,7 @@ import { removeFormerMemberConnection, removeRevokedConnections } from './calls/
 import { decodeSnapshot } from './common/decodeSnapshot';
 import { defineTrigger, type Trigger } from './common/trigger';
 import { handleMessageWrite } from './derivedData/messageTrigger';
+import { claimImportedPeople } from './imports/claimJob';
 import { jobDefinitions } from './jobDefinitions';
 import { JOB_LEASE_MS, MAX_JOB_RUN_DURATION_MS, runJob } from './jobs/runJob';
 import { isMigrated, MIGRATION_JOB_ID } from './migrations/migrationJob';
@@ -37,9 +38,13 @@ export const triggers: Record<string, Trigger> = {
   }),
   processUserUpdate: defineTrigger({
     document: 'users/{userId}',
-    eventType: 'update',
+    // An SSO sign-in creates an account that is a verified member already.
+    eventType: 'write',
     hasSecrets: false,
-    handleChange: (dependencies, { params }) => handleUserUpdate(dependencies, params.userId),
+    handleChange: async (dependencies, { params, before, after }) => {
+      if (before?.exists && after?.exists) await handleUserUpdate(dependencies, params.userId);
+      await claimImportedPeople(dependencies, params.userId);
+    },
   }),
   processGrantsWrite: defineTrigger({
     document: 'sessionGrants/{userId}',

@@ -4,12 +4,15 @@
 import { Command } from 'commander';
 import { acceptEncryptionKeyCommand } from './acceptEncryptionKeyCommand';
 import { runMigrationsCommand } from './runMigrationsCommand';
+import { importSlackCommand, previewSlackImportCommand } from './slackImportCommands';
 
 const program = new Command('operator').description(
   'Maintains a Halyard deployment. Run it as: npm run operator -- COMMAND',
 );
 
 program.addCommand(acceptEncryptionKeyCommand);
+program.addCommand(importSlackCommand);
+program.addCommand(previewSlackImportCommand);
 program.addCommand(runMigrationsCommand);
 
 program

@@ -16,6 +16,8 @@ import { common } from './en/common';
 import { conversations } from './en/conversations';
 import { errors } from './en/errors';
 import { home } from './en/home';
+import { dataExports } from './en/exports';
+import { imports } from './en/imports';
 import { keyboard } from './en/keyboard';
 import { links } from './en/links';
 import { media } from './en/media';
@@ -51,6 +53,8 @@ const translation = {
   conversations,
   errors,
   home,
+  exports: dataExports,
+  imports,
   keyboard,
   links,
   mentions,

@@ -48,6 +48,9 @@ export type RouteParams = {
   WorkspaceRename: undefined;
   WorkspaceDeletion: undefined;
   Invites: undefined;
+  SlackImport: undefined;
+  WorkspaceExport: undefined;
+  PersonalExport: undefined;
   SsoSettings: undefined;
   WorkspaceSignIn: { lockedWorkspaceId?: string; domain?: string; inviteCode?: string } | undefined;
 

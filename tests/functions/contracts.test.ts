@@ -11,12 +11,14 @@ const EXPECTED_ACCESS = {
   addChannelMembers: 'editChannels',
   addPasswordToSession: 'session',
   addSsoToSession: 'session',
+  cancelImport: 'importHistory',
   cancelPurchase: 'makePurchases',
   cancelUpload: 'postMessages',
   changePassword: 'account',
   checkDeviceErasure: 'public',
   checkSsoDomain: 'public',
   closeReport: 'manageReports',
+  completeImportUpload: 'importHistory',
   completeSecondStep: 'public',
   completeSsoTest: 'manageSso',
   completeUpload: 'postMessages',
@@ -29,6 +31,7 @@ const EXPECTED_ACCESS = {
   createTask: 'editTasks',
   createWorkspace: 'account',
   declineCall: 'joinCalls',
+  deleteExport: 'openWorkspace',
   deleteTask: 'editTasks',
   deleteWorkspace: 'manageWorkspace',
   disableSso: 'manageSso',
@@ -39,6 +42,7 @@ const EXPECTED_ACCESS = {
   exchangePasswordToken: 'public',
   exchangeSsoCode: 'public',
   getCallCapacity: 'session',
+  getImportPreview: 'importHistory',
   getRecoveryCodeStatus: 'account',
   getRevocationToken: 'session',
   getServerTime: 'session',
@@ -71,6 +75,7 @@ const EXPECTED_ACCESS = {
   reportPasswordReset: 'public',
   requestAccountDeletion: 'session',
   restoreChannel: 'openWorkspace',
+  retryImportFiles: 'importHistory',
   revokeAccountSessions: 'account',
   revokeInvite: 'manageInvites',
   revokeSession: 'session',
@@ -86,7 +91,11 @@ const EXPECTED_ACCESS = {
   setReaction: 'postMessages',
   setThreadFollowed: 'openWorkspace',
   setTranscription: 'spendCredits',
+  signExportUrl: 'openWorkspace',
   signMediaUrls: 'openWorkspace',
+  startImport: 'importHistory',
+  startImportUpload: 'importHistory',
+  startPersonalExport: 'openWorkspace',
   startPurchase: 'makePurchases',
   startSessionSso: 'session',
   startSso: 'public',
@@ -94,6 +103,7 @@ const EXPECTED_ACCESS = {
   startSsoTest: 'manageSso',
   startTwoStepSetup: 'account',
   startUpload: 'postMessages',
+  startWorkspaceExport: 'exportWorkspace',
   summarizeNotes: 'spendCredits',
   transcribeChunk: 'spendCredits',
   updateChannel: 'editChannels',
@@ -104,7 +114,15 @@ const EXPECTED_ACCESS = {
   verifySsoDomain: 'manageSso',
 };
 
-const EXPECTED_ADMIN_PERMISSIONS = ['manageInvites', 'manageMembers', 'manageReports', 'manageSso', 'manageWorkspace'];
+const EXPECTED_ADMIN_PERMISSIONS = [
+  'exportWorkspace',
+  'importHistory',
+  'manageInvites',
+  'manageMembers',
+  'manageReports',
+  'manageSso',
+  'manageWorkspace',
+];
 
 // The wrapper only reads, so a call that does not reach its handler changes nothing.
 const runHandler = jest.fn(async () => undefined);

@@ -145,12 +145,12 @@ export function appendPublicChannelMember(
 export function insertConversation(
   dependencies: Dependencies,
   transaction: Transaction,
-  fields: Omit<Conversation, 'createdAt' | 'archivedAt'>,
+  fields: Omit<Conversation, 'createdAt' | 'archivedAt'> & Partial<Pick<Conversation, 'archivedAt'>>,
 ): void {
   writeConversation(dependencies, transaction, null, {
     ...fields,
     createdAt: dependencies.clock.getTime(),
-    archivedAt: null,
+    archivedAt: fields.archivedAt ?? null,
   });
 }
 

@@ -10,6 +10,10 @@ import { assertNotBlocked } from '../access/blocks';
 import { assertActiveMembers } from '../access/members';
 import { getConversationReference, insertConversation } from './conversationStore';
 
+export function getDirectConversationId(sortedMemberIds: string[]): string {
+  return `dm-${hashText(sortedMemberIds.join(',')).slice(0, 32)}`;
+}
+
 export const openDirectConversation: CallableHandler<'openDirectConversation'> = async (
   { workspaceId, userIds },
   context,
@@ -17,7 +21,7 @@ export const openDirectConversation: CallableHandler<'openDirectConversation'> =
   const { firestore, caller } = context;
   const memberIds = union(userIds, [caller.userId]).sort();
   if (memberIds.length > MAX_DM_MEMBER_COUNT) throw new DomainError('dm-member-limit');
-  const key = { workspaceId, conversationId: `dm-${hashText(memberIds.join(',')).slice(0, 32)}` };
+  const key = { workspaceId, conversationId: getDirectConversationId(memberIds) };
   await firestore.runTransaction(async (transaction) => {
     if ((await transaction.get(getConversationReference(firestore, key))).exists) return;
     await assertActiveMembers(context, transaction, workspaceId, memberIds);

@@ -1,56 +1,182 @@
 // ─── insertImportedMessages ──────────────────────────────────────────────────
-// Inserts a page of imported history and derives its data in bulk. The message trigger ignores these insertions,
-// since each of its runs would lock the same summary.
+// Inserts imported history together with its search entries and threads. The message trigger ignores these
+// insertions, since each of its runs would lock the same summary.
 
-import { groupBy, limitAsync } from 'es-toolkit';
-import type { ConversationKey } from '@domain/conversations/conversation';
-import { getMessagesPath } from '@domain/messages/message';
+import { chunk, compact, groupBy, maxBy, pick, uniq } from 'es-toolkit';
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { canReadConversation } from '@domain/access/conversationAccess';
+import { getConversationKey, type Conversation, type ConversationKey } from '@domain/conversations/conversation';
+import { buildMessage, getMessagesPath, type Message } from '@domain/messages/message';
+import { getMessagePolicy } from '@domain/messages/messageKinds';
+import { buildMessagePreview } from '@domain/messages/messagePreview';
+import { getThreadId, getThreadsPath, listDefaultFollowerIds, type Thread } from '@domain/threads/thread';
+import { getMembersPath } from '@domain/workspaces/workspace';
+import { getCollection, requireData } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { loadDocumentsById } from '../common/loadDocumentsById';
-import { settleMessageAttachments } from '../media/attachmentLifecycle';
+import { getConversationReference } from '../conversations/conversationStore';
+import { loadNameLookup } from '../messages/loadNameLookup';
 import { getMessageReference } from '../messages/messageStore';
 import { insertMessage, type NewMessage } from '../messages/messageWrites';
 import { rebuildSummary } from '../messages/updateSummary';
-import { updateSearchEntries } from '../search/searchIndex';
-import { rebuildThread } from '../threads/updateThread';
+import { buildSearchEntries, getSearchEntriesPath } from '../search/searchEntry';
+import { extractMessageContent } from '../search/searchIndex';
 
-const MAX_CONCURRENT_INDEX_COUNT = 20;
+/** With the longest texts, a page and its search entries stay below Firestore's 10 MiB for a commit. */
+const PAGE_SIZE = 200;
 
-type ImportedMessage = Required<Omit<NewMessage, keyof ConversationKey | 'origin'>>;
+export type ImportedMessage = Required<Omit<NewMessage, keyof ConversationKey | 'origin'>>;
+
+/** A stub stands for the parent of imported replies, which the archive lacks. The real parent replaces it. */
+export function isParentStub({ createdAt, deletedAt }: ImportedMessage['history']): boolean {
+  return deletedAt === createdAt;
+}
+
+function convertToMessage(key: ConversationKey, imported: ImportedMessage): Message {
+  const { history, kindFields } = imported;
+  return { ...buildMessage({ ...imported, ...key }, history.createdAt), ...history, ...kindFields, origin: 'import' };
+}
+
+async function writeSearchEntries(
+  firestore: Firestore,
+  transaction: Transaction,
+  conversation: Conversation,
+  messages: Message[],
+): Promise<void> {
+  const { workspaceId } = conversation;
+  const getName = await loadNameLookup(
+    firestore,
+    workspaceId,
+    messages.map(({ text }) => text),
+  );
+  const entries = getCollection(firestore, getSearchEntriesPath(workspaceId));
+  for (const message of messages.filter((candidate) => getMessagePolicy(candidate).isIndexed)) {
+    for (const entry of buildSearchEntries(message, conversation, 'message', [extractMessageContent(message, getName)]))
+      transaction.set(entries.doc(entry.id), entry);
+  }
+}
+
+/** Extends each stored thread by its new replies, without the queries of `rebuildThread`. */
+async function writeThreads(
+  firestore: Firestore,
+  transaction: Transaction,
+  conversation: Conversation,
+  changes: { parent: Message; stored: Thread | undefined; replies: Message[] }[],
+): Promise<void> {
+  const key = getConversationKey(conversation);
+  const threads = changes.map(({ parent, stored, replies }): Thread => {
+    const newestReply = maxBy(replies, ({ createdAt }) => createdAt);
+    const lastReply = newestReply && newestReply.createdAt >= (stored?.lastReplyAt ?? 0) ? newestReply : undefined;
+    const authorIds = [parent, ...replies].map(({ authorId }) => authorId);
+    return {
+      ...key,
+      id: getThreadId({ ...key, parentId: parent.id }),
+      parentId: parent.id,
+      parentPreview: parent.deletedAt === null ? buildMessagePreview(parent) : null,
+      lastReply: lastReply ? buildMessagePreview(lastReply) : (stored?.lastReply ?? null),
+      lastReplyAt: lastReply?.createdAt ?? stored?.lastReplyAt ?? null,
+      lastImportedAt: Math.max(newestReply?.createdAt ?? 0, stored?.lastImportedAt ?? 0),
+      recentReplyTimes: stored?.recentReplyTimes ?? {},
+      replyCount: (stored?.replyCount ?? 0) + replies.length,
+      participantIds: uniq([...(stored?.participantIds ?? []), ...authorIds]).sort(),
+      followOverrides: stored?.followOverrides ?? {},
+      followerIds: stored?.followerIds ?? [],
+    };
+  });
+  const listCandidateIds = ({ participantIds, followerIds, followOverrides }: Thread): string[] =>
+    uniq([...participantIds, ...followerIds, ...listDefaultFollowerIds(conversation)]).filter(
+      (userId) => followOverrides[userId] !== false,
+    );
+  const members = await loadDocumentsById(
+    firestore,
+    getMembersPath(key.workspaceId),
+    uniq(threads.flatMap(listCandidateIds)),
+  );
+  for (const thread of threads) {
+    const followerIds = compact(listCandidateIds(thread).map((userId) => members.get(userId)))
+      .filter((member) => canReadConversation(member, conversation))
+      .map(({ id }) => id)
+      .sort();
+    transaction.set(getCollection(firestore, getThreadsPath(key.workspaceId)).doc(thread.id), {
+      ...thread,
+      followerIds,
+    });
+    transaction.update(getMessageReference(firestore, { ...key, messageId: thread.parentId }), {
+      ...pick(thread, ['replyCount']),
+      updatedAt: FieldValue.serverTimestamp(),
+    });
+  }
+}
+
+async function insertPage(
+  firestore: Firestore,
+  transaction: Transaction,
+  conversation: Conversation,
+  page: ImportedMessage[],
+): Promise<ImportedMessage[]> {
+  const key = getConversationKey(conversation);
+  const parentIds = uniq(compact(page.map(({ parentId }) => parentId)));
+  const messageIds = uniq([...page.map(({ id }) => id), ...parentIds]);
+  const messages = await loadDocumentsById(firestore, getMessagesPath(key), messageIds, transaction);
+  const insertions: ImportedMessage[] = [];
+  const replacedIds: string[] = [];
+  for (const imported of page) {
+    const stored = messages.get(imported.id);
+    if (stored && (!isParentStub(stored) || isParentStub(imported.history))) continue;
+    if (stored) replacedIds.push(stored.id);
+    // Threads have one level.
+    const parent = stored ? undefined : messages.get(imported.parentId ?? '');
+    const insertion = { ...imported, parentId: parent ? (parent.parentId ?? parent.id) : null };
+    insertions.push(insertion);
+    messages.set(imported.id, convertToMessage(key, insertion));
+  }
+  const inserted = compact(insertions.map(({ id }) => messages.get(id)));
+  const replies = inserted.filter(({ parentId, deletedAt }) => parentId !== null && deletedAt === null);
+  const repliesByParentId = new Map(Object.entries(groupBy(replies, ({ parentId }) => parentId ?? '')));
+  const changedIds = uniq([...repliesByParentId.keys(), ...replacedIds]);
+  const getId = (parentId: string): string => getThreadId({ ...key, parentId });
+  const [threads, otherParents] = await Promise.all([
+    loadDocumentsById(firestore, getThreadsPath(key.workspaceId), changedIds.map(getId), transaction),
+    loadDocumentsById(
+      firestore,
+      getMessagesPath(key),
+      changedIds.filter((id) => !messages.has(id)),
+      transaction,
+    ),
+  ]);
+
+  for (const insertion of insertions)
+    insertMessage(firestore, transaction, { ...insertion, ...key, origin: 'import' }, { shouldOverwrite: true });
+  const changes = compact(changedIds.map((id) => messages.get(id) ?? otherParents.get(id))).map((parent) => ({
+    parent,
+    stored: threads.get(getId(parent.id)),
+    replies: repliesByParentId.get(parent.id) ?? [],
+  }));
+  await Promise.all([
+    writeSearchEntries(firestore, transaction, conversation, inserted),
+    writeThreads(firestore, transaction, conversation, changes),
+  ]);
+  return insertions;
+}
 
 /**
- * Keeps a message whose id exists, so a call that failed midway can be repeated. `messages` must fit in one
- * transaction, and a reply's parent must be among them or stored already.
+ * Resolves to the messages that were new. One whose id exists is kept, so a call that failed midway can be repeated.
+ * A reply's parent must precede it or be stored already.
  */
 export async function insertImportedMessages(
-  dependencies: Dependencies,
+  { firestore }: Dependencies,
   { workspaceId, conversationId }: ConversationKey,
   messages: ImportedMessage[],
-): Promise<void> {
-  if (messages.length === 0) return;
-  const { firestore } = dependencies;
+): Promise<ImportedMessage[]> {
+  const newest = maxBy(messages, ({ history }) => history.createdAt);
+  if (!newest) return [];
   const key = { workspaceId, conversationId };
-  const messageIds = messages.map(({ id }) => id);
-  await firestore.runTransaction(async (transaction) => {
-    const snapshots = await transaction.getAll(
-      ...messageIds.map((messageId) => getMessageReference(firestore, { ...key, messageId })),
+  const conversation = requireData(await getConversationReference(firestore, key).get());
+  const insertions: ImportedMessage[] = [];
+  for (const page of chunk(messages, PAGE_SIZE))
+    insertions.push(
+      ...(await firestore.runTransaction((transaction) => insertPage(firestore, transaction, conversation, page))),
     );
-    for (const message of messages.filter((_message, index) => !snapshots[index]?.exists))
-      insertMessage(firestore, transaction, { ...message, ...key, origin: 'import' });
-  });
-
-  const storedMessages = [...(await loadDocumentsById(firestore, getMessagesPath(key), messageIds)).values()];
-  const changes = storedMessages.map((after) => ({ ...key, before: null, after }));
-  const lastImportedAt = Math.max(...messages.map(({ history }) => history.createdAt));
-  await rebuildSummary(firestore, key, { lastImportedAt });
-  const indexMessage = limitAsync(updateSearchEntries, MAX_CONCURRENT_INDEX_COUNT);
-  await Promise.all(changes.map((change) => indexMessage(dependencies, change)));
-  for (const change of changes) await settleMessageAttachments(dependencies, change);
-  const replies = storedMessages.flatMap(({ parentId, authorId }) => (parentId === null ? [] : { parentId, authorId }));
-  await Promise.all(
-    Object.entries(groupBy(replies, ({ parentId }) => parentId)).map(([parentId, threadReplies]) => {
-      const participantIds = threadReplies.map(({ authorId }) => authorId);
-      return rebuildThread(firestore, { ...key, parentId }, { participantIds, lastImportedAt });
-    }),
-  );
+  await rebuildSummary(firestore, key, { lastImportedAt: newest.history.createdAt });
+  return insertions;
 }

@@ -17,6 +17,10 @@ const OUTPUT_HEIGHT = Math.round(OUTPUT_WIDTH / LINK_IMAGE_ASPECT_RATIO);
 const SIGNATURE_PATTERN = /^(?:\xff\xd8\xff|\x89PNG\r\n.\n|GIF8[79]a|RIFF.{4}WEBP)/s;
 const SIGNATURE_LENGTH = 12;
 
+export function hasWebImageSignature(content: Buffer): boolean {
+  return SIGNATURE_PATTERN.test(content.toString('latin1', 0, SIGNATURE_LENGTH));
+}
+
 /** Resolves to a `data:` URL of a still WebP image. Rejects when the source is missing, too large or of another type. */
 export async function fetchPreviewImage(fetchOutbound: OutboundFetch, imageUrl: string): Promise<string> {
   const response = await fetchOutbound(imageUrl, {
@@ -25,8 +29,7 @@ export async function fetchPreviewImage(fetchOutbound: OutboundFetch, imageUrl: 
   });
   if (!response.ok) throw new Error(`The request for imageUrl failed with status ${response.status}`);
   const source = Buffer.from(await response.arrayBuffer());
-  if (!SIGNATURE_PATTERN.test(source.toString('latin1', 0, SIGNATURE_LENGTH)))
-    throw new Error('The body of imageUrl has no JPEG, PNG, GIF or WebP signature');
+  if (!hasWebImageSignature(source)) throw new Error('The body of imageUrl has no JPEG, PNG, GIF or WebP signature');
 
   const { default: sharp } = await import('sharp');
   const output = await sharp(source, { autoOrient: true, limitInputPixels: MAX_SOURCE_PIXEL_COUNT })

@@ -68,9 +68,10 @@ export function createS3ObjectStore(getSettings: () => Settings<'objectStore'>):
     return url.href.replaceAll('+', '%20');
   };
 
-  const sendRequest = async (request: S3Request, body?: BodyInit): Promise<Response> =>
+  const sendRequest = async (request: S3Request, body?: BodyInit, unsignedHeaders?: HeadersInit): Promise<Response> =>
     fetch(await signRequest(request), {
       method: request.method,
+      headers: unsignedHeaders,
       body,
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
@@ -101,6 +102,11 @@ export function createS3ObjectStore(getSettings: () => Settings<'objectStore'>):
       const { Part } = (await parseXml(response, partListSchema)).ListPartsResult;
       return Part.map(({ PartNumber, Size, ETag }) => ({ partNumber: PartNumber, sizeBytes: Size, etag: ETag }));
     },
+    putPart: async ({ key, uploadId }, partNumber, content) => {
+      const query = { uploadId, partNumber: String(partNumber) };
+      const { headers } = assertSuccess(await sendRequest({ method: 'PUT', key, query }, content));
+      return { partNumber, sizeBytes: content.length, etag: headers.get('ETag') ?? '' };
+    },
     completeUpload: async ({ key, uploadId }, parts) => {
       const { XMLBuilder } = await import('fast-xml-parser');
       const body = new XMLBuilder().build({
@@ -116,6 +122,11 @@ export function createS3ObjectStore(getSettings: () => Settings<'objectStore'>):
     },
     putObject: async (key, content) => {
       assertSuccess(await sendRequest({ method: 'PUT', key }, content));
+    },
+    readObject: async (key, range) => {
+      const headers = range && { Range: `bytes=${range.offset}-${range.offset + range.sizeBytes - 1}` };
+      const response = await sendRequest({ method: 'GET', key }, undefined, headers);
+      return Buffer.from(await assertSuccess(response).arrayBuffer());
     },
     getObjectSize: async (key) => {
       const response = await sendOptionalRequest({ method: 'HEAD', key });

@@ -9,15 +9,15 @@ import type { Dependencies } from '../common/dependencies';
 import { getUsageReference } from '../common/usage';
 
 /** Throws `storage-quota-exceeded`. The quota is computed here, so an expired subscription takes effect at once. */
-export async function reserveStorage(
+export async function assertStorageAvailable(
   dependencies: Dependencies,
-  transaction: Transaction,
   workspaceId: string,
   sizeBytes: number,
+  transaction?: Transaction,
 ): Promise<void> {
   const reference = getUsageReference(dependencies.firestore, workspaceId);
   const [usage, { storageQuotaBytes }] = await Promise.all([
-    transaction.get(reference),
+    transaction ? transaction.get(reference) : reference.get(),
     loadEntitlements(dependencies, workspaceId, transaction),
   ]);
   const storageUsedBytes = requireData(usage).storageUsedBytes + sizeBytes;
@@ -27,7 +27,18 @@ export async function reserveStorage(
       `storageUsedBytes ${storageUsedBytes} would exceed storageQuotaBytes ${storageQuotaBytes}`,
     );
   }
-  transaction.update(reference, { storageUsedBytes });
+}
+
+export async function reserveStorage(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  workspaceId: string,
+  sizeBytes: number,
+): Promise<void> {
+  await assertStorageAvailable(dependencies, workspaceId, sizeBytes, transaction);
+  transaction.update(getUsageReference(dependencies.firestore, workspaceId), {
+    storageUsedBytes: FieldValue.increment(sizeBytes),
+  });
 }
 
 export function releaseStorage(

@@ -14,6 +14,7 @@ import {
   type MessageLocation,
   type OutgoingMessage,
 } from '@domain/messages/message';
+import { MAX_STORED_TEXT_LENGTH } from '@domain/messages/mentions';
 import type { MessageKindFields, MessageOrigin } from '@domain/messages/messageKinds';
 import type { Actor, CallContext } from '../common/callable';
 import { loadWritableConversation } from '../conversations/conversationStore';
@@ -25,13 +26,18 @@ interface MessagePayload {
   content: MessageContent;
 }
 
-export interface NewMessage extends OutgoingMessage, MessagePayload {
+type HistoryFieldName =
+  'editedAt' | 'deletedAt' | 'reactions' | 'pinnedById' | 'pinnedAt' | 'missingFiles' | 'placeholderIds' | 'tasks';
+
+export interface NewMessage extends OutgoingMessage, Omit<MessagePayload, 'kindFields'> {
+  /** Only an import inserts a `deleted` one, as the parent of replies. */
+  kindFields: MessageKindFields;
   /** What an imported message brings along. Any other message is created at the server's time. */
-  history?: Pick<Message, 'createdAt'> & Partial<Pick<Message, 'editedAt' | 'reactions' | 'pinnedById' | 'pinnedAt'>>;
+  history?: Pick<Message, 'createdAt'> & Partial<Pick<Message, HistoryFieldName>>;
 }
 
-function assertTextLength(messageId: string, { length }: string): void {
-  if (length > MAX_MESSAGE_LENGTH)
+function assertTextLength(messageId: string, { length }: string, maxLength = MAX_MESSAGE_LENGTH): void {
+  if (length > maxLength)
     throw new DomainError('message-length', `text of messageId ${messageId} has length ${length}`);
 }
 
@@ -46,7 +52,8 @@ export function insertMessage(
   { shouldOverwrite = false } = {},
 ): void {
   const { id, kindFields, origin, content, history } = message;
-  assertTextLength(id, content.text);
+  // Imported history is inserted again when its DM moves, with the edits that its author has made since.
+  assertTextLength(id, content.text, origin === 'import' ? MAX_STORED_TEXT_LENGTH : MAX_MESSAGE_LENGTH);
   const reference = getMessageReference(firestore, { ...message, messageId: id });
   const document = { ...buildMessage(message, FieldValue.serverTimestamp()), ...history, ...kindFields, origin };
   if (shouldOverwrite) transaction.set(reference, document);

@@ -27,10 +27,13 @@ export interface ObjectStore {
   signPartUrl: (upload: MultipartUpload, part: Omit<StoredPart, 'etag'>, lifetimeMs: number) => Promise<string>;
   /** Once the upload is completed or aborted, resolves to null or, on some stores, to no parts. */
   listParts: (upload: MultipartUpload) => Promise<StoredPart[] | null>;
-  completeUpload: (upload: MultipartUpload, parts: StoredPart[]) => Promise<void>;
+  putPart: (upload: MultipartUpload, partNumber: number, content: Uint8Array<ArrayBuffer>) => Promise<StoredPart>;
+  completeUpload: (upload: MultipartUpload, parts: Omit<StoredPart, 'sizeBytes'>[]) => Promise<void>;
   /** Succeeds for an upload that does not exist, as `deleteObject` does for an object. */
   abortUpload: (upload: MultipartUpload) => Promise<void>;
   putObject: (key: string, content: Uint8Array<ArrayBuffer>) => Promise<void>;
+  /** `range` must be within the object and not empty. */
+  readObject: (key: string, range?: { offset: number; sizeBytes: number }) => Promise<Buffer>;
   /** Resolves to null for an object that does not exist. */
   getObjectSize: (key: string) => Promise<number | null>;
   /** A browser that navigates to the URL downloads the file and never renders it. */

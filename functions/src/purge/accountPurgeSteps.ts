@@ -17,6 +17,8 @@ import { SIGN_IN_CHALLENGES_PATH } from '../auth/signInChallenges';
 import { removePurchaserMapping } from '../billing/removePurchaserMapping';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
+import { deleteMemberExports } from '../exports/exportStore';
+import { eraseImportedPerson } from '../imports/importedPeople';
 import { PUSH_TOKENS_PATH } from '../notifications/pushTokens';
 import { getMemberReference, getUserMembersQuery } from '../access/members';
 import { INVITES_PATH } from '../workspaces/invites';
@@ -51,6 +53,8 @@ const memberPurgeSteps: MemberPurgeStep[] = [
   deleteMemberSubcollections,
   deleteNotificationPreferences,
   deleteReports,
+  deleteMemberExports,
+  eraseImportedPerson,
 ];
 
 const purgeMemberships: PurgeStep = async (dependencies, userId) => {

@@ -3,12 +3,16 @@
 // `workspaces/{workspaceId}/…`, such as in the object store, adds a step before the last one.
 
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import { getExportsPath } from '@domain/exports/dataExport';
+import { getImportsPath } from '@domain/imports/slackImport';
 import { getAttachmentsPath } from '@domain/media/attachment';
 import { getMembersPath, WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { IDENTITIES_PATH } from '../auth/identities';
 import { rebuildSessionGrants } from '../auth/sessions';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
+import { deleteExportObjects } from '../exports/exportStore';
+import { deleteImport } from '../imports/importStore';
 import { deleteObjects, type StoredAttachment } from '../media/attachmentStore';
 import { SSO_CONNECTIONS_PATH } from '../sso/connectionStore';
 import { releaseSsoAccounts } from '../sso/ssoPolicy';
@@ -33,6 +37,16 @@ const deleteMembers: PurgeStep = (dependencies, workspaceId) =>
 const deleteStoredFiles: PurgeStep = ({ firestore, objectStore }, workspaceId) =>
   deleteQueryPage(getCollection<StoredAttachment>(firestore, String(getAttachmentsPath(workspaceId))), ({ objects }) =>
     deleteObjects(objectStore, objects),
+  );
+
+const deleteExports: PurgeStep = (dependencies, workspaceId) =>
+  deleteQueryPage(getCollection(dependencies.firestore, getExportsPath(workspaceId)), (dataExport) =>
+    deleteExportObjects(dependencies, dataExport),
+  );
+
+const deleteImports: PurgeStep = (dependencies, workspaceId) =>
+  deleteQueryPage(getCollection(dependencies.firestore, getImportsPath(workspaceId)), (slackImport) =>
+    deleteImport(dependencies, slackImport),
   );
 
 /** Deletes a page of the documents below `reference` or, if none is left, the document itself. */
@@ -62,5 +76,7 @@ export const workspacePurgeSteps: PurgeStep[] = [
   createDeletionStep(IDENTITIES_PATH, 'workspaceId'),
   deleteMembers,
   deleteStoredFiles,
+  deleteExports,
+  deleteImports,
   deleteWorkspaceDocuments,
 ];

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getConversationKey } from '@domain/conversations/conversation';
-import type { ConversationListItem } from '@/context/WorkspaceContext';
+import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useCallable } from '@/hooks/common/useAction';
 import { spacing } from '@/theme/tokens';
 import { Button } from '../ui/Button';
@@ -14,6 +14,9 @@ import { NoticeBanner } from '../ui/NoticeBanner';
 export function ReadOnlyBar({ channel }: { channel: ConversationListItem }): ReactElement {
   const { t } = useTranslation();
   const join = useCallable('joinChannel');
+  const { membersById } = useMemberDirectory();
+  if (channel.type === 'dm' && channel.memberIds.some((userId) => membersById.get(userId)?.status === 'placeholder'))
+    return <NoticeBanner icon="time-outline" text={t('imports.placeholderConversation')} style={styles.bar} />;
   if (channel.postingError === 'member-not-found')
     return <NoticeBanner icon="person-remove-outline" text={t('errors.member-not-found')} style={styles.bar} />;
   if (channel.postingError === 'channel-archived')

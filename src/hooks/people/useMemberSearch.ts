@@ -36,7 +36,7 @@ export function useMemberSearch(
 ): MemberSearch {
   const store = useMemberStore();
   const workspaceId = useWorkspace().id;
-  const statuses: Member['status'][] = includesRemoved ? ['active', 'removed'] : ['active'];
+  const statuses: Member['status'][] = includesRemoved ? ['active', 'removed', 'placeholder'] : ['active'];
   const scopeIds = useMemo(() => userIds && new Set(userIds), [userIds]);
   const isMatch = (member: Member): boolean =>
     statuses.includes(member.status) &&

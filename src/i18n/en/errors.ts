@@ -31,6 +31,7 @@ import {
   MAX_WORKSPACES_PER_USER,
   MIN_WORKSPACE_NAME_LENGTH,
 } from '@domain/workspaces/workspace';
+import { importErrors } from './importErrors';
 
 export const errors = {
   internal: 'Something went wrong. Please try again.',
@@ -211,6 +212,8 @@ export const errors = {
   'task-owner-required': 'Choose who owns this task.',
   'task-due-date-range': `Choose a date between ${MIN_DUE_YEAR} and ${MAX_DUE_YEAR}.`,
   'task-limit': `A message can have up to ${MAX_TASKS_PER_MESSAGE} tasks.`,
+
+  ...importErrors,
 
   // playback and recording
   'file-missing': 'This file is missing from the file server. Ask its sender to share it again.',

@@ -47,6 +47,25 @@ export const workspaceRoutes = {
     loadComponent: async () => (await import('@/screens/workspaces/InvitesScreen')).InvitesScreen,
   },
 
+  // imports and exports
+  SlackImport: {
+    path: 'admin/import',
+    access: 'member',
+    permission: 'importHistory',
+    loadComponent: async () => (await import('@/screens/imports/SlackImportScreen')).SlackImportScreen,
+  },
+  WorkspaceExport: {
+    path: 'admin/export',
+    access: 'member',
+    permission: 'exportWorkspace',
+    loadComponent: async () => (await import('@/screens/exports/ExportScreens')).WorkspaceExportScreen,
+  },
+  PersonalExport: {
+    path: 'settings/export',
+    access: 'member',
+    loadComponent: async () => (await import('@/screens/exports/ExportScreens')).PersonalExportScreen,
+  },
+
   // people
   MemberProfile: {
     path: 'w/:workspaceId/people/:userId',

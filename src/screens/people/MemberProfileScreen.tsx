@@ -53,7 +53,12 @@ export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>): Re
       {member?.status === 'active' ? (
         <MemberProfileCard key={member.userId} member={member} buttons={<ContactButtons member={member} />} />
       ) : (
-        <EmptyState icon="person-outline" title={t('errors.member-not-found')} />
+        <EmptyState
+          icon="person-outline"
+          {...(member?.status === 'placeholder'
+            ? { title: member.displayName, description: t('imports.placeholder') }
+            : { title: t('errors.member-not-found') })}
+        />
       )}
       {member?.status === 'active' && <MemberSafetyRows member={member} />}
     </DetailScreen>

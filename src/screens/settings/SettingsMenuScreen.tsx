@@ -54,6 +54,11 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
         onPress={() => navigation.navigate('BlockList')}
       />
       <ListRow icon="ribbon-outline" title={t('billing.title')} onPress={() => navigation.navigate('Plans')} />
+      <ListRow
+        icon="download-outline"
+        title={t('exports.personal.title')}
+        onPress={() => navigation.navigate('PersonalExport')}
+      />
       {hasPermission(currentMember, 'manageWorkspace') && (
         <ListRow
           icon="shield-outline"

@@ -53,6 +53,18 @@ export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin
         onChange={(membersCanCreateChannels) => update.mutate({ workspaceId: workspace.id, membersCanCreateChannels })}
       />
 
+      <SectionHeader title={t('imports.section')} />
+      <ListRow
+        icon="cloud-upload-outline"
+        title={t('imports.title')}
+        onPress={() => navigation.navigate('SlackImport')}
+      />
+      <ListRow
+        icon="download-outline"
+        title={t('exports.workspace.title')}
+        onPress={() => navigation.navigate('WorkspaceExport')}
+      />
+
       <SectionHeader title={t('billing.storage')} />
       <StorageMeter />
       <ListRow icon="ribbon-outline" title={t('billing.title')} onPress={() => navigation.navigate('Plans')} />

@@ -18,7 +18,7 @@ export interface PartTransferOptions {
 
 export async function sendParts(
   { sendPart, stallTimeoutMs = DEFAULT_STALL_TIMEOUT_MS }: PartTransferOptions,
-  upload: MediaUpload,
+  upload: Pick<MediaUpload, 'original' | 'thumbnail'>,
   parts: SignedPart[],
   onProgress: (sentBytes: number) => void,
   callerSignal?: AbortSignal,

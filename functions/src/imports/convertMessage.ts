@@ -1,0 +1,117 @@
+// ─── convertMessage ──────────────────────────────────────────────────────────
+// Converts a message of an archive to the messages that are stored for it.
+
+import { chunk, compact, range, union } from 'es-toolkit';
+import { MAX_DISPLAY_NAME_LENGTH } from '@domain/auth/user';
+import { MAX_ATTACHMENT_COUNT } from '@domain/media/attachment';
+import { EMPTY_MESSAGE_CONTENT, type Message } from '@domain/messages/message';
+import { canAddReaction } from '@domain/reactions/reactions';
+import { hashText } from '../common/crypto';
+import type { ImportedMessage } from '../derivedData/insertImportedMessages';
+import { readSlackContent } from '../slack/readSlackContent';
+import { convertShortName } from '../slack/slackEmoji';
+import { getObject, getText, listObjects, listTexts } from '../slack/slackJson';
+import { parseId, parseLine, parseTime, type ArchiveConversation, type ArchivePerson } from './archiveCatalog';
+import type { ArchiveFile, ArchiveMessage } from './archiveMessages';
+import { getAuthorId, type ImportedPerson } from './importedPeople';
+
+const MAX_EMOJI_NAME_LENGTH = 100;
+const PART_NUMBER_LENGTH = 5;
+
+export interface ConversionContext {
+  recordId: string;
+  pins: ArchiveConversation['pins'];
+  archivePeople: Map<string, ArchivePerson>;
+  /** Has everyone whom the message names, its author included. */
+  people: Map<string, ImportedPerson>;
+  getChannelName: (slackChannelId: string) => string | undefined;
+}
+
+export interface ConvertedMessage {
+  /** Several for a long text or many files, and none if nothing is left to show. */
+  parts: ImportedMessage[];
+  files: (ArchiveFile & { id: string; messageId: string })[];
+}
+
+/** Stands for a parent that is deleted or outside the archive. It is dropped if the parent is stored. */
+export function buildParentStub(
+  { id, createdAt }: { id: string; createdAt: number },
+  authorId: string,
+): ImportedMessage {
+  const history = { createdAt, deletedAt: createdAt };
+  return { id, authorId, parentId: null, kindFields: { kind: 'deleted' }, content: EMPTY_MESSAGE_CONTENT, history };
+}
+
+export function convertMessage(context: ConversionContext, message: ArchiveMessage): ConvertedMessage {
+  const { id, createdAt, author, fields } = message;
+  const placeholderIds = new Set<string>();
+  const getUserId = (slackId: string | null): string | undefined => {
+    const person = context.people.get(parseId(slackId) ?? '');
+    if (person?.authorId === null) placeholderIds.add(person.placeholderId);
+    return person && getAuthorId(person);
+  };
+  const authorId = getUserId(author.id);
+  if (authorId === undefined) throw new Error(`The author ${author.id} of messageId ${id} is not registered`);
+
+  const reactions: Message['reactions'] = {};
+  for (const { name, users } of listObjects(fields.reactions)) {
+    const emoji = convertShortName(parseLine(getText(name), MAX_EMOJI_NAME_LENGTH));
+    const userIds = compact(listTexts(users).map(getUserId));
+    if (userIds.length > 0 && canAddReaction(reactions, emoji))
+      reactions[emoji] = union(reactions[emoji] ?? [], userIds);
+  }
+  const pinInfo = getObject(fields.pinned_info);
+  const pin =
+    context.pins.find(({ ts }) => ts === fields.ts) ??
+    (listTexts(fields.pinned_to).length > 0 && {
+      userId: getText(pinInfo.pinned_by),
+      pinnedAt: parseTime(pinInfo.pinned_ts),
+    });
+  const pinFields = pin && { pinnedById: getUserId(pin.userId) ?? authorId, pinnedAt: pin.pinnedAt || createdAt };
+
+  const registered = context.archivePeople.get(author.id);
+  const senderName = parseLine(getText(fields.username), MAX_DISPLAY_NAME_LENGTH);
+  const textParts = readSlackContent({ getUserId, getChannelName: context.getChannelName }, fields);
+  // The first files accompany the end of the text.
+  const firstFileIndex = Math.max(textParts.length - 1, 0);
+  const fileGroups = chunk(message.files, MAX_ATTACHMENT_COUNT);
+  const getPartId = (index: number): string =>
+    index === 0 ? id : `${id.slice(0, 100)}-${String(index).padStart(PART_NUMBER_LENGTH, '0')}`;
+  const files = message.files.map((file, index) => ({
+    ...file,
+    // The ids of a message's files sort in their order.
+    id: hashText(`${context.recordId}/${id}`).slice(0, 28) + String(index).padStart(PART_NUMBER_LENGTH, '0'),
+    messageId: getPartId(firstFileIndex + Math.floor(index / MAX_ATTACHMENT_COUNT)),
+  }));
+  const partCount = fileGroups.length > 0 ? firstFileIndex + fileGroups.length : textParts.length;
+
+  const parts = range(partCount).map((index): ImportedMessage => {
+    const { text = '', mentions = [], cards = [] } = textParts[index] ?? {};
+    const missingFiles = files
+      .filter(({ messageId }) => messageId === getPartId(index))
+      .map((file) => ({ id: file.id, name: file.name }));
+    return {
+      id: getPartId(index),
+      authorId,
+      parentId: message.parent?.id ?? null,
+      kindFields:
+        author.isApp || registered?.isApp
+          ? { kind: 'app', cards, senderName: senderName === '' || senderName === registered?.name ? null : senderName }
+          : { kind: 'text' },
+      content: {
+        ...EMPTY_MESSAGE_CONTENT,
+        text,
+        mentions,
+        quotedId: index === 0 ? parseId(fields.halyard_quoted_id) : null,
+      },
+      history: {
+        createdAt,
+        editedAt: parseTime(getObject(fields.edited).ts),
+        ...(index === 0 && { reactions, ...pinFields }),
+        ...(missingFiles.length > 0 && { missingFiles }),
+        ...(placeholderIds.size > 0 && { placeholderIds: [...placeholderIds] }),
+      },
+    };
+  });
+  return { parts, files };
+}

@@ -1,0 +1,227 @@
+// ─── importedConversations ───────────────────────────────────────────────────
+// Decides which conversation receives a Slack conversation's history, and who becomes its member.
+
+import { compact, difference, union, uniq, xor } from 'es-toolkit';
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import type { CollectionPath } from '@domain/common/documents';
+import {
+  channelNameSchema,
+  getConversationsPath,
+  MAX_CHANNEL_COUNT,
+  MAX_CHANNEL_NAME_LENGTH,
+  MAX_CHANNEL_TOPIC_LENGTH,
+  MAX_DM_MEMBER_COUNT,
+  type Conversation,
+} from '@domain/conversations/conversation';
+import type { SlackImport } from '@domain/imports/slackImport';
+import { getMembersPath, WORKSPACES_PATH } from '@domain/workspaces/workspace';
+import { getCollection, requireData } from '../common/collections';
+import { hashText } from '../common/crypto';
+import type { Dependencies } from '../common/dependencies';
+import { loadDocumentsById } from '../common/loadDocumentsById';
+import { getConversationReference, insertConversation, updateConversation } from '../conversations/conversationStore';
+import { getDirectConversationId } from '../conversations/directConversations';
+import { readMrkdwn } from '../slack/readMrkdwn';
+import { parseLine, type ArchiveConversation } from './archiveCatalog';
+import type { Skip } from './archiveMessages';
+import { getImportedPeoplePath, type ImportedPerson } from './importedPeople';
+
+const SUFFIX_RESERVE_LENGTH = 12;
+
+export interface ImportedConversation {
+  id: string;
+  conversationId: string;
+  /** The Slack members that imports have handled. A later import does not add again one who has left. */
+  personIds: string[];
+  /** Those of a channel who become members when they claim their account. */
+  pendingPersonIds: string[];
+}
+
+interface Resolution {
+  /** Null if the conversation is skipped. */
+  conversationId: string | null;
+  skips: Skip[];
+}
+
+export function getImportedConversationsPath(workspaceId: string): CollectionPath<ImportedConversation> {
+  return `${WORKSPACES_PATH}/${workspaceId}/importedConversations`;
+}
+
+/** A channel that has become private since an earlier import has another record, and so another channel. */
+export function getRecordId({ id, type }: ArchiveConversation): string {
+  return hashText(`${type}/${id}`).slice(0, 32);
+}
+
+export function convertChannelName(name: string): string {
+  const allowedText = name.normalize('NFKC').replace(/[^\p{L}\p{M}\p{N}._-]+/gu, '-');
+  return channelNameSchema.safeParse(parseLine(allowedText.toLowerCase(), MAX_CHANNEL_NAME_LENGTH)).data ?? 'channel';
+}
+
+async function listChannelsByName(
+  firestore: Firestore,
+  transaction: Transaction,
+  workspaceId: string,
+  name: string,
+): Promise<Conversation[]> {
+  const { docs } = await transaction.get(
+    getCollection(firestore, getConversationsPath(workspaceId)).where('name', '==', name),
+  );
+  return docs.map((document) => document.data());
+}
+
+/** `name`, or else `name-slack`, `name-slack-2` and so on, so that no other channel than `ownId` has it. */
+export async function findAvailableName(
+  firestore: Firestore,
+  transaction: Transaction,
+  { workspaceId, id: ownId, name }: Pick<Conversation, 'workspaceId' | 'id'> & { name: string },
+): Promise<string> {
+  const base = `${parseLine(name, MAX_CHANNEL_NAME_LENGTH - SUFFIX_RESERVE_LENGTH)}-slack`;
+  for (let index = 0; ; index++) {
+    const candidate = [name, base][index] ?? `${base}-${index}`;
+    if ((await listChannelsByName(firestore, transaction, workspaceId, candidate)).every(({ id }) => id === ownId))
+      return candidate;
+  }
+}
+
+/** A DM with a placeholder is read-only, so that it can move to its real id when the placeholder is claimed. */
+export async function ensureDirectConversation(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  workspaceId: string,
+  userIds: string[],
+): Promise<string> {
+  const { firestore } = dependencies;
+  const memberIds = uniq(userIds).sort();
+  const id = getDirectConversationId(memberIds);
+  if ((await transaction.get(getConversationReference(firestore, { workspaceId, conversationId: id }))).exists)
+    return id;
+  const members = [
+    ...(await loadDocumentsById(firestore, getMembersPath(workspaceId), memberIds, transaction)).values(),
+  ];
+  const hasDepartedMember = members.some(
+    ({ status }) => status === 'placeholder' || (status !== 'active' && memberIds.length <= 2),
+  );
+  const fields = { id, workspaceId, name: null, topic: '', isPublic: false, creatorId: memberIds[0] ?? '' };
+  insertConversation(dependencies, transaction, { ...fields, type: 'dm', memberIds, hasDepartedMember });
+  return id;
+}
+
+function convertTopic(topic: string): string {
+  const lines = readMrkdwn({ getUserId: () => undefined, getChannelName: () => undefined }, topic);
+  const words = lines.map(({ spans }) =>
+    spans.map(({ text, url }) => (url === null || url.endsWith(text) ? text : `${text} ${url}`)).join(''),
+  );
+  return parseLine(words.join(' '), MAX_CHANNEL_TOPIC_LENGTH);
+}
+
+/** Merging must show neither side's private messages to anyone new, so private channels need the same members. */
+async function findMergeTarget(
+  firestore: Firestore,
+  transaction: Transaction,
+  workspaceId: string,
+  source: ArchiveConversation,
+  people: ImportedPerson[],
+): Promise<Conversation | undefined> {
+  const channels = await listChannelsByName(firestore, transaction, workspaceId, convertChannelName(source.name));
+  if (source.type === 'public') return channels.find(({ isPublic }) => isPublic);
+  const userIds = people.map(({ accessUserId, placeholderId }) => accessUserId ?? placeholderId);
+  const target = channels.find(
+    ({ isPublic, memberIds }) => !isPublic && memberIds.length > 0 && xor(memberIds, userIds).length === 0,
+  );
+  if (!target) return undefined;
+  const records = getCollection(firestore, getImportedConversationsPath(workspaceId));
+  const { docs } = await transaction.get(records.where('conversationId', '==', target.id));
+  return docs.some((record) => record.data().pendingPersonIds.length > 0) ? undefined : target;
+}
+
+async function resolveChannel(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  { workspaceId, creatorId: importerId }: SlackImport,
+  source: ArchiveConversation,
+  people: Map<string, ImportedPerson>,
+  record: ImportedConversation | undefined,
+): Promise<Resolution> {
+  const { firestore, clock } = dependencies;
+  const id = getRecordId(source);
+  const description = `#${source.name}`;
+  const newPeople = compact(
+    difference(source.memberIds, record?.personIds ?? []).map((personId) => people.get(personId)),
+  );
+  const accessUserIds = uniq(compact(newPeople.map(({ accessUserId }) => accessUserId)));
+  const members = await loadDocumentsById(firestore, getMembersPath(workspaceId), accessUserIds, transaction);
+  const memberIds = accessUserIds.filter((userId) => members.get(userId)?.status === 'active');
+  const existing = record
+    ? requireData(await transaction.get(getConversationReference(firestore, { workspaceId, ...record })))
+    : await findMergeTarget(firestore, transaction, workspaceId, source, newPeople);
+  const skips: Skip[] = [];
+  const conversationId = existing?.id ?? `slack-${id}`;
+
+  if (existing) {
+    // An admin can write any archive, so it opens a private channel only as far as that admin could in the app.
+    const canAddMembers = existing.isPublic || importerId === null || existing.memberIds.includes(importerId);
+    if (record && !canAddMembers && newPeople.length > 0)
+      return { conversationId, skips: [{ reason: 'membersWithheld', description }] };
+    const topic = record || existing.topic !== '' ? existing.topic : convertTopic(source.topic);
+    updateConversation(dependencies, transaction, existing, { topic, memberIds: union(existing.memberIds, memberIds) });
+  } else {
+    const workspaceReference = getCollection(firestore, WORKSPACES_PATH).doc(workspaceId);
+    if (requireData(await transaction.get(workspaceReference)).channelCount >= MAX_CHANNEL_COUNT)
+      return { conversationId: null, skips: [{ reason: 'channelLimit', description }] };
+    const originalName = convertChannelName(source.name);
+    const name = await findAvailableName(firestore, transaction, {
+      workspaceId,
+      id: conversationId,
+      name: originalName,
+    });
+    if (name !== originalName) skips.push({ reason: 'channelRenamed', description: `${description} → #${name}` });
+    transaction.update(workspaceReference, { channelCount: FieldValue.increment(1) });
+    insertConversation(dependencies, transaction, {
+      id: conversationId,
+      workspaceId,
+      type: 'channel',
+      name,
+      topic: convertTopic(source.topic),
+      isPublic: source.type === 'public',
+      memberIds,
+      creatorId: people.get(source.creatorId ?? '')?.accessUserId ?? '',
+      archivedAt: source.isArchived ? clock.getTime() : null,
+    });
+  }
+  const pendingIds = newPeople.filter(({ accessUserId }) => accessUserId === null).map((person) => person.id);
+  transaction.set(getCollection(firestore, getImportedConversationsPath(workspaceId)).doc(id), {
+    id,
+    conversationId,
+    personIds: union(record?.personIds ?? [], source.memberIds),
+    pendingPersonIds: union(record?.pendingPersonIds ?? [], pendingIds),
+  });
+  return { conversationId, skips };
+}
+
+/** Creates or updates the conversation that receives `source`. Its people must have been registered. */
+export function resolveConversation(
+  dependencies: Dependencies,
+  slackImport: SlackImport,
+  source: ArchiveConversation,
+): Promise<Resolution> {
+  const { firestore } = dependencies;
+  const { workspaceId } = slackImport;
+  const reference = getCollection(firestore, getImportedConversationsPath(workspaceId)).doc(getRecordId(source));
+  return firestore.runTransaction(async (transaction): Promise<Resolution> => {
+    const record = (await transaction.get(reference)).data();
+    if (record && (source.type === 'direct' || difference(source.memberIds, record.personIds).length === 0))
+      return { conversationId: record.conversationId, skips: [] };
+    const personIds = compact([...source.memberIds, source.creatorId]);
+    const people = await loadDocumentsById(firestore, getImportedPeoplePath(workspaceId), uniq(personIds), transaction);
+    if (source.type !== 'direct') return resolveChannel(dependencies, transaction, slackImport, source, people, record);
+
+    const userIds = compact(source.memberIds.map((id) => people.get(id))).map(
+      (person) => person.accessUserId ?? person.placeholderId,
+    );
+    if (userIds.length === 0 || uniq(userIds).length > MAX_DM_MEMBER_COUNT)
+      return { conversationId: null, skips: [{ reason: 'directMembersInvalid', description: source.name }] };
+    const conversationId = await ensureDirectConversation(dependencies, transaction, workspaceId, userIds);
+    transaction.set(reference, { id: reference.id, conversationId, personIds: source.memberIds, pendingPersonIds: [] });
+    return { conversationId, skips: [] };
+  });
+}

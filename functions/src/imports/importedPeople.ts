@@ -1,0 +1,151 @@
+// ─── importedPeople ──────────────────────────────────────────────────────────
+// Whom each Slack user id stands for in a workspace. The records outlive an import, so later ones agree with it.
+
+import { chunk, compact, uniq } from 'es-toolkit';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { USERS_PATH } from '@domain/auth/user';
+import type { CollectionPath } from '@domain/common/documents';
+import { buildMemberNameIndex } from '@domain/search/nameIndex';
+import { getMembersPath, WORKSPACES_PATH, type MemberKey } from '@domain/workspaces/workspace';
+import { getMemberReference } from '../access/members';
+import { getCollection } from '../common/collections';
+import { hashText } from '../common/crypto';
+import type { Dependencies } from '../common/dependencies';
+import { loadDocumentsById } from '../common/loadDocumentsById';
+import type { ArchivePerson } from './archiveCatalog';
+import type { StoredSelection } from './importStore';
+
+const MAX_DISJUNCTION_COUNT = 30;
+const UNNAMED_PERSON_NAME = 'Slack user';
+const UNNAMED_APP_NAME = 'Slack app';
+
+export interface ImportedPerson {
+  /** The Slack user or bot id. */
+  id: string;
+  /** The member document that stands for the person wherever `authorId` or `accessUserId` is null. */
+  placeholderId: string;
+  /** From the first archive that had the person. A later one cannot redirect their private conversations. */
+  email: string | null;
+  /** The member who has the person's messages. It never changes once set. */
+  authorId: string | null;
+  /** The member who has the person's conversations: by verified email, or by the operator. */
+  accessUserId: string | null;
+  /** Stored data still names the placeholder where it should name one of those members. */
+  isTransferPending: boolean;
+  /** The DM that the transfer is moving, and its destination. */
+  directMove: { sourceId: string; targetId: string } | null;
+}
+
+export function getImportedPeoplePath(workspaceId: string): CollectionPath<ImportedPerson> {
+  return `${WORKSPACES_PATH}/${workspaceId}/importedPeople`;
+}
+
+export function getAuthorId({ authorId, placeholderId }: ImportedPerson): string {
+  return authorId ?? placeholderId;
+}
+
+/** The active member of each of `people` whose account has that verified email, by email. */
+export async function findVerifiedMembers(
+  firestore: Firestore,
+  workspaceId: string,
+  people: Pick<ArchivePerson, 'email'>[],
+): Promise<Map<string, string>> {
+  const emails = uniq(compact(people.map(({ email }) => email)));
+  const members = getCollection(firestore, getMembersPath(workspaceId));
+  const snapshots = await Promise.all(
+    chunk(emails, MAX_DISJUNCTION_COUNT).map((part) => members.where('email', 'in', part).get()),
+  );
+  const userIds = snapshots.flatMap(({ docs }) =>
+    docs.filter((member) => member.data().status === 'active').map(({ id }) => id),
+  );
+  const users = await loadDocumentsById(firestore, USERS_PATH, userIds);
+  return new Map([...users.values()].filter(({ emailVerified }) => emailVerified).map(({ email, id }) => [email, id]));
+}
+
+/** Creates the records and placeholders of new people, and adds matches to known ones. Resolves to the records. */
+export async function registerPeople(
+  { firestore, clock }: Dependencies,
+  workspaceId: string,
+  people: ArchivePerson[],
+  { matches, grants }: StoredSelection,
+): Promise<ImportedPerson[]> {
+  const path = getImportedPeoplePath(workspaceId);
+  const authorIdsByPerson = new Map(matches.map(({ personId, userId }) => [personId, userId]));
+  const accessIdsByPerson = new Map(grants.map(({ personId, userId }) => [personId, userId]));
+  return firestore.runTransaction(async (transaction) => {
+    const storedPeople = await loadDocumentsById(
+      firestore,
+      path,
+      people.map(({ id }) => id),
+      transaction,
+    );
+    const userIdsByEmail = await findVerifiedMembers(
+      firestore,
+      workspaceId,
+      people.map((person) => storedPeople.get(person.id) ?? person),
+    );
+    return people.map((person) => {
+      const { id, name, isApp } = person;
+      const stored = storedPeople.get(id);
+      const { email } = stored ?? person;
+      const accessUserId = stored?.accessUserId ?? accessIdsByPerson.get(id) ?? userIdsByEmail.get(email ?? '') ?? null;
+      const authorId = stored?.authorId ?? accessUserId ?? authorIdsByPerson.get(id) ?? null;
+      if (stored?.accessUserId === accessUserId && stored.authorId === authorId) return stored;
+      const placeholderId = `slack-${hashText(`${workspaceId}/${id}`).slice(0, 14)}`;
+      const record = {
+        id,
+        placeholderId,
+        email,
+        directMove: null,
+        ...stored,
+        authorId,
+        accessUserId,
+        isTransferPending: !!stored,
+      };
+      transaction.set(getCollection(firestore, path).doc(id), record);
+      if (stored || accessUserId !== null) return record;
+      const profile = {
+        displayName: name || (isApp ? UNNAMED_APP_NAME : UNNAMED_PERSON_NAME),
+        avatarUrl: null,
+        email: '',
+      };
+      transaction.set(getMemberReference(firestore, { workspaceId, userId: placeholderId }), {
+        ...profile,
+        ...buildMemberNameIndex(profile),
+        id: placeholderId,
+        userId: placeholderId,
+        workspaceId,
+        role: 'member',
+        status: 'placeholder',
+        joinedAt: clock.getTime(),
+        updatedAt: FieldValue.serverTimestamp(),
+      });
+      return record;
+    });
+  });
+}
+
+/** With an account, its imported name and email are erased. */
+export async function eraseImportedPerson(
+  { firestore }: Dependencies,
+  { workspaceId, userId }: MemberKey,
+): Promise<void> {
+  const { docs } = await getCollection(firestore, getImportedPeoplePath(workspaceId))
+    .where('accessUserId', '==', userId)
+    .get();
+  for (const document of docs) {
+    const placeholder = await getMemberReference(firestore, {
+      workspaceId,
+      userId: document.data().placeholderId,
+    }).get();
+    const profile = { displayName: '', email: '' };
+    if (placeholder.exists)
+      await placeholder.ref.update({
+        ...profile,
+        ...buildMemberNameIndex(profile),
+        status: 'deleted',
+        updatedAt: FieldValue.serverTimestamp(),
+      });
+    await document.ref.update({ email: null });
+  }
+}

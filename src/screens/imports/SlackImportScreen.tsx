@@ -1,0 +1,111 @@
+// ─── SlackImportScreen ───────────────────────────────────────────────────────
+// Takes an admin from choosing a Slack export to the report of its import.
+
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DomainError } from '@domain/common/errors';
+import { MAX_ARCHIVE_SIZE_GB, type SlackImport } from '@domain/imports/slackImport';
+import { ImportPreviewForm } from '@/components/imports/ImportPreviewForm';
+import { ImportCancelButton, ImportProgressCard } from '@/components/imports/ImportProgressCard';
+import { ImportReport } from '@/components/imports/ImportReport';
+import { Button } from '@/components/ui/Button';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { PendingState } from '@/components/ui/StateViews';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { TitledCard } from '@/components/ui/TitledCard';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { useArchiveUpload, useSentBytes, useSlackImports } from '@/hooks/imports/useSlackImports';
+import { formatDateTime } from '@/utils/formatDate';
+import { formatError } from '@/utils/formatError';
+
+function hasReport({ status }: SlackImport): boolean {
+  return status === 'completed' || status === 'cancelled';
+}
+
+/** `unfinished` has failed, or its upload was interrupted. */
+function ArchiveChoiceCard({
+  unfinished,
+  isFirst,
+}: {
+  unfinished: SlackImport | undefined;
+  isFirst: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const upload = useArchiveUpload(unfinished);
+  const variant = isFirst ? 'first' : 'next';
+  const { fileName = '', errorCode } = unfinished ?? {};
+  return (
+    <TitledCard title={t(`imports.choice.${variant}Title`)} description={t(`imports.choice.${variant}Description`)}>
+      <ThemedText variant="secondary" tone="secondaryText">
+        {t('imports.choice.instructions', { maxSizeGb: MAX_ARCHIVE_SIZE_GB })}
+      </ThemedText>
+      {unfinished && (
+        <ErrorText
+          text={
+            errorCode
+              ? formatError(new DomainError(errorCode, errorCode, unfinished.errorValues))
+              : t('imports.choice.interrupted', { fileName })
+          }
+        />
+      )}
+      <Button
+        icon="folder-open-outline"
+        variant={isFirst ? 'primary' : 'secondary'}
+        label={t('imports.choice.label')}
+        isLoading={upload.isPending}
+        onPress={() => upload.mutate()}
+      />
+      {unfinished?.status === 'uploading' && <ImportCancelButton slackImport={unfinished} />}
+    </TitledCard>
+  );
+}
+
+function ImportStages({ imports }: { imports: SlackImport[] }): ReactElement {
+  const { t } = useTranslation();
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const unfinished =
+    imports.find(({ status }) => status === 'running') ?? imports.find((candidate) => !hasReport(candidate));
+  const sentBytes = useSentBytes(unfinished?.id);
+  if (unfinished?.status === 'ready') return <ImportPreviewForm key={unfinished.id} slackImport={unfinished} />;
+  if (
+    unfinished?.status === 'reading' ||
+    unfinished?.status === 'running' ||
+    (unfinished?.status === 'uploading' && sentBytes !== null)
+  )
+    return <ImportProgressCard slackImport={unfinished} stage={unfinished.status} sentBytes={sentBytes ?? 0} />;
+
+  const reports = imports.filter(hasReport);
+  const report = reports.find(({ id }) => id === chosenId) ?? reports[0];
+  const otherReports = reports.filter((candidate) => candidate !== report);
+  const choiceCard = <ArchiveChoiceCard unfinished={unfinished} isFirst={!report} />;
+  return (
+    <>
+      {unfinished && choiceCard}
+      {report && <ImportReport slackImport={report} />}
+      {!unfinished && choiceCard}
+      {otherReports.length > 0 && <SectionHeader title={t('imports.report.others')} />}
+      {otherReports.map(({ id, fileName, createdAt }) => (
+        <ListRow
+          key={id}
+          icon="reader-outline"
+          title={fileName}
+          description={formatDateTime(createdAt)}
+          onPress={() => setChosenId(id)}
+        />
+      ))}
+    </>
+  );
+}
+
+export function SlackImportScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { data: imports, error } = useSlackImports();
+  return (
+    <DetailScreen title={t('imports.title')} subtitle={useWorkspace().name}>
+      {imports ? <ImportStages key={imports[0]?.id} imports={imports} /> : <PendingState error={error} />}
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,348 @@
+import { randomUUID } from 'node:crypto';
+import { range } from 'es-toolkit';
+import { USERS_PATH } from '@domain/auth/user';
+import { DAY_MS, HOUR_MS } from '@domain/common/durations';
+import { getConversationKey, getConversationsPath, getSummariesPath } from '@domain/conversations/conversation';
+import { getImportKey, getImportsPath, getSkippedItemsPath } from '@domain/imports/slackImport';
+import { formatMentions } from '@domain/messages/mentions';
+import { getThreadsPath } from '@domain/threads/thread';
+import { getMembersPath } from '@domain/workspaces/workspace';
+import { LocalBackend } from '@dev/seed/localBackend';
+import { createZip, finishImportJob, FULL_SELECTION, importArchive, uploadArchive } from '@dev/seed/slackArchive';
+import { createTeam } from '@dev/seed/team';
+import { createOutboundFetch } from '@functions/common/outboundHttp';
+import { claimImportedPeople } from '@functions/imports/claimJob';
+import { deleteExpiredImports, getImportObjectKey } from '@functions/imports/importStore';
+import { jobDefinitions } from '@functions/jobDefinitions';
+import { runJob } from '@functions/jobs/runJob';
+import { deleteMessage } from '@functions/messages/messageWrites';
+import { advanceClock, backend, clock, getOutcome, listDocuments, readDocument } from '../support/functions';
+import { resolveToLoopback, startLoopbackServer } from '../support/loopbackServer';
+import { listNotifications } from '../support/notifications';
+import { listSearchPages } from '../support/searchRequests';
+import { createSlackEntries, createSlackMessage, getTs } from '../support/slackExport';
+
+const { firestore, objectStore } = backend.dependencies;
+
+let team, workspaceId, entries, zedEmail;
+
+beforeEach(async () => {
+  team = await createTeam(backend);
+  ({ workspaceId } = team);
+  zedEmail = `zed-${randomUUID()}@example.test`;
+  entries = createSlackEntries({ anaEmail: team.ana.email, boEmail: team.bo.email, zedEmail });
+});
+
+const runImport = async (changes = {}, selection = {}, importer = backend) =>
+  importArchive(importer, team.ana, workspaceId, await createZip({ ...entries, ...changes }), selection);
+const listConversations = () => listDocuments(getConversationsPath(workspaceId));
+const findChannel = async (name) => (await listConversations()).find((channel) => channel.name === name);
+const listMessages = (conversation) => backend.listMessages(getConversationKey(conversation));
+const search = async (account, query) => (await listSearchPages(account, { workspaceId, query })).flat();
+const listSkips = async (result) =>
+  (await listDocuments(getSkippedItemsPath(getImportKey(result))))
+    .map(({ reason, description }) => `${reason}: ${description}`)
+    .sort();
+
+async function describeMessages(conversation) {
+  const names = new Map(
+    (await listDocuments(getMembersPath(workspaceId))).map(({ id, displayName }) => [id, displayName]),
+  );
+  return (await listMessages(conversation)).map(
+    ({ authorId, parentId, kind, text }) =>
+      `${parentId ? '↳ ' : ''}${names.get(authorId)}: ${kind === 'deleted' ? kind : formatMentions(text, (id) => names.get(id))}`,
+  );
+}
+
+async function joinAsZed({ isVerified = true } = {}) {
+  const zed = await backend.createAccount('Zed O.', zedEmail);
+  await firestore.collection(USERS_PATH).doc(zed.userId).update({ emailVerified: isVerified });
+  const { code } = await backend.callFunction(team.ana, 'createInvite', { workspaceId, lifetimeDays: 1 });
+  await backend.callFunction(zed, 'joinWorkspace', { code });
+  await claimImportedPeople(backend.dependencies, zed.userId);
+  await runJob(backend.dependencies, jobDefinitions, `importClaim-${workspaceId}`);
+  return zed;
+}
+
+const deleteStored = (message) =>
+  firestore.runTransaction(async (transaction) => deleteMessage(firestore, transaction, workspaceId, message));
+
+test('imports conversations, threads, reactions, pins, app messages and files, and notifies nobody', async () => {
+  const { ana, bo } = team;
+  const result = await runImport();
+  expect(result).toMatchObject({
+    status: 'completed',
+    addedMessageCount: 12,
+    addedFileCount: 2,
+    processedCount: 14,
+    totalCount: 14,
+  });
+  expect(await listSkips(result)).toEqual([
+    'fileNotExported: invoice.pdf (#café, 2021-03-01 09:03 UTC)',
+    'parentMissing: #café, 2021-03-01 08:10 UTC',
+  ]);
+  const channel = await findChannel('café');
+  expect(channel).toMatchObject({ topic: 'Beans & more', isPublic: true, memberIds: [ana.userId] });
+  expect(await describeMessages(channel)).toEqual([
+    `${bo.displayName}: deleted`,
+    `Zed Okafor: **Espresso** machine for @${ana.displayName}`,
+    `↳ ${ana.displayName}: Thanks @Zed Okafor`,
+    'Zed Okafor: The menu',
+    'Alertmanager: **[Grinder is down](https://status.example/1)**\nSince 09:00',
+    '↳ Eve External: From next door',
+    `↳ ${bo.displayName}: A late answer`,
+  ]);
+  const [, parent, , fileMessage, appMessage] = await listMessages(channel);
+  expect(parent).toMatchObject({
+    origin: 'import',
+    replyCount: 2,
+    createdAt: Date.UTC(2021, 2, 1, 9, 1),
+    editedAt: Date.UTC(2021, 2, 1, 9, 2),
+    pinnedById: parent.authorId,
+    mentions: [ana.userId],
+    reactions: { '👍': [ana.userId, parent.authorId, expect.any(String)], ':party_parrot:': [bo.userId] },
+  });
+  expect(fileMessage).toMatchObject({
+    attachments: [{ name: 'menu.png', kind: 'image', hasThumbnail: true }],
+    missingFiles: [{ name: 'invoice.pdf' }],
+  });
+  expect(appMessage).toMatchObject({ kind: 'app', cards: [{ lineIndex: 0, color: '#a30200' }] });
+  expect(await describeMessages(await findChannel('general'))).toEqual(['Kim Sørensen: Welcome to #café, @channel']);
+  expect((await findChannel('old-launch')).archivedAt).not.toBeNull();
+  expect(await readDocument(getSummariesPath(workspaceId), channel.id)).toMatchObject({
+    lastMessage: { origin: 'import' },
+  });
+
+  for (const query of ['espresso', 'grinder', 'invoice']) expect(await search(team.cy, query)).toHaveLength(1);
+  expect(
+    [await search(ana, 'confidential'), await search(ana, 'between'), await search(bo, 'between')].map(
+      ({ length }) => length,
+    ),
+  ).toEqual([0, 0, 1]);
+  expect(await listNotifications(team, ana)).toEqual([]);
+  const members = await listDocuments(getMembersPath(workspaceId));
+  expect(members.filter(({ status }) => status === 'active')).toHaveLength(4);
+  expect(members.filter(({ role }) => role === 'admin').map(({ id }) => id)).toEqual([ana.userId]);
+  expect(await objectStore.getObjectSize(getImportObjectKey(getImportKey(result), 'archive'))).toBeNull();
+});
+
+test('a repeat adds nothing, a later export only what is new, and deletions and departures stay', async () => {
+  await runImport();
+  const channel = await findChannel('café');
+  await deleteStored((await listMessages(channel))[3]);
+  await backend.callFunction(team.ana, 'leaveChannel', getConversationKey(channel));
+  const messages = await listMessages(channel);
+  expect(await runImport()).toMatchObject({ addedMessageCount: 0, addedFileCount: 0 });
+  expect(await listMessages(channel)).toEqual(messages);
+
+  entries['channels.json'][1].members.push('UBO');
+  const later = await runImport({
+    'café/2021-02-28.json': [createSlackMessage(-50, 'UZED', 'The early question')],
+    'café/2021-03-05.json': [
+      createSlackMessage(6000, 'UBO', 'Newest', { thread_ts: getTs(1) }),
+      createSlackMessage(6001, 'UBO', 'word '.repeat(2000)),
+    ],
+  });
+  expect(later.addedMessageCount).toBe(3);
+  const laterMessages = await listMessages(channel);
+  expect(laterMessages.slice(0, 2)).toMatchObject([{ text: 'The early question', replyCount: 1 }, { replyCount: 3 }]);
+  expect(laterMessages.slice(-3).flatMap(({ text }) => text.split(' '))).toHaveLength(2000);
+  expect((await findChannel('café')).memberIds).toEqual([team.bo.userId]);
+});
+
+test('a verified email claims messages, channels and DMs, which merge with an existing DM', async () => {
+  const { bo } = team;
+  await runImport();
+  const placeholderDm = (await listConversations()).find(
+    ({ type, memberIds }) => type === 'dm' && memberIds.length === 2,
+  );
+  expect(placeholderDm.hasDepartedMember).toBe(true);
+  await deleteStored((await listMessages(placeholderDm))[2]);
+
+  const zed = await joinAsZed({ isVerified: false });
+  expect(await search(zed, 'confidential')).toEqual([]);
+  const dmKey = await backend.callFunction(bo, 'openDirectConversation', { workspaceId, userIds: [zed.userId] });
+  await backend.insertMessage(dmKey, { authorId: bo.userId, text: 'Welcome over' });
+  await firestore.collection(USERS_PATH).doc(zed.userId).update({ emailVerified: true });
+  await claimImportedPeople(backend.dependencies, zed.userId);
+  await runJob(backend.dependencies, jobDefinitions, `importClaim-${workspaceId}`);
+  expect((await runImport()).addedMessageCount).toBe(0);
+
+  const directs = (await listConversations()).filter(({ type }) => type === 'dm');
+  expect(
+    directs.map(({ memberIds, hasDepartedMember }) => [memberIds.includes(zed.userId), !!hasDepartedMember]),
+  ).toEqual([
+    [true, false],
+    [true, false],
+  ]);
+  const name = bo.displayName;
+  expect(await describeMessages({ workspaceId, id: dmKey.conversationId })).toEqual([
+    'Zed O.: Between us',
+    `↳ ${name}: Understood`,
+    `${name}: deleted`,
+    `${name}: Welcome over`,
+  ]);
+  expect(await listMessages(placeholderDm)).toEqual([]);
+  const [{ attachmentIds, replyCount }] = await backend.listMessages(dmKey);
+  const { urls } = await backend.callFunction(zed, 'signMediaUrls', {
+    workspaceId,
+    references: [{ variant: 'original', id: attachmentIds[0] }],
+  });
+  expect([replyCount, await (await fetch(urls[0])).text()]).toEqual([1, 'private note']);
+  expect(await search(zed, 'confidential')).toMatchObject([{ authorId: zed.userId }]);
+  expect(await search(bo, 'between')).toMatchObject([{ conversationId: dmKey.conversationId }]);
+  const [, parent, reply] = await listMessages(await findChannel('café'));
+  expect(parent).toMatchObject({
+    authorId: zed.userId,
+    pinnedById: zed.userId,
+    reactions: { '👍': expect.arrayContaining([zed.userId]) },
+  });
+  expect(reply).toMatchObject({ text: `Thanks <@${zed.userId}>`, mentions: [zed.userId] });
+  expect(
+    (await listDocuments(getThreadsPath(workspaceId))).filter(({ followerIds }) => followerIds.includes(zed.userId)),
+  ).toHaveLength(2);
+});
+
+test("an admin's match and a rewritten archive open nothing private", async () => {
+  const { ana, cy } = team;
+  await runImport({}, { matches: [{ personId: 'UZED', userId: cy.userId }] });
+  expect((await listMessages(await findChannel('café')))[1].authorId).toBe(cy.userId);
+  entries['users.json'][2].profile.email = ana.email;
+  entries['groups.json'][0].members.push('UANA');
+  entries['dms.json'][0].members = ['UANA', 'UBO'];
+  expect(await listSkips(await runImport())).toContain('membersWithheld: #leads');
+  for (const account of [ana, cy])
+    expect([...(await search(account, 'confidential')), ...(await search(account, 'between'))]).toEqual([]);
+  expect(await search(await joinAsZed(), 'between')).toHaveLength(1);
+});
+
+test('merges a channel of the same name only if no private message gains a reader', async () => {
+  const { ana, bo, cy } = team;
+  const createPrivate = (name, members) => backend.createChannel(workspaceId, name, ana, members, { isPublic: false });
+  await Promise.all([
+    createPrivate('café', []),
+    createPrivate('equal', [bo]),
+    createPrivate('wider', [bo, cy]),
+    createPrivate('narrower', []),
+  ]);
+  await backend.createChannel(workspaceId, 'open', ana);
+  const groups = ['equal', 'wider', 'narrower', 'open'].map((name) => ({
+    id: `G${name}`,
+    name,
+    members: ['UANA', 'UBO'],
+  }));
+  const result = await runImport(
+    { 'groups.json': groups },
+    { excludedChannelIds: ['C3'], includesDirectMessages: false },
+  );
+  expect((await listConversations()).map(({ name }) => name).sort()).toEqual([
+    'café',
+    'café-slack',
+    'equal',
+    'general',
+    'narrower',
+    'narrower-slack',
+    'open',
+    'open-slack',
+    'wider',
+    'wider-slack',
+  ]);
+  expect(result.skipCounts).toMatchObject({ channelRenamed: 4, channelExcluded: 1, directoryUnlisted: 1 });
+});
+
+test('downloads files in ranges through the guarded client, and retries those that failed', async () => {
+  const content = Buffer.alloc(9 * 2 ** 20, 'large');
+  let isTokenValid = false;
+  const site = await startLoopbackServer(({ headers }, response) => {
+    if (!isTokenValid) return void response.writeHead(200, { 'Content-Type': 'text/html' }).end('Sign in');
+    const [start, end] = headers.range.match(/\d+/g).map(Number);
+    const part = content.subarray(start, end + 1);
+    response
+      .writeHead(206, { 'Content-Range': `bytes ${start}-${start + part.length - 1}/${content.length}` })
+      .end(part);
+  });
+  const refusedSite = await startLoopbackServer((_request, response) => response.end('internal'));
+  const fetchOutbound = createOutboundFetch({
+    resolveHostname: resolveToLoopback,
+    isAllowedDestination: ({ port }) => port === site.port,
+  });
+  const importer = new LocalBackend({ clock, fetchOutbound });
+  const files = [
+    { id: 'F7', name: 'large.bin', url_private: `http://files.test:${site.port}/large` },
+    { id: 'F8', name: 'refused.txt', url_private: `http://files.test:${refusedSite.port}/` },
+    { id: 'F9', name: 'too-much.bin', size: 1.9e9, url_private: `http://files.test:${site.port}/too-much` },
+  ];
+  await firestore.doc(`workspaces/${workspaceId}/usage/current`).update({ storageUsedBytes: 9e9 });
+  const result = await runImport(
+    { 'general/2021-03-01.json': [createSlackMessage(0, 'UBO', '', { files })] },
+    {},
+    importer,
+  );
+  expect(result.skipCounts).toMatchObject({ fileDownloadFailed: 2, fileQuotaExceeded: 1 });
+
+  isTokenValid = true;
+  const key = getImportKey(result);
+  await backend.callFunction(team.ana, 'retryImportFiles', key);
+  expect((await finishImportJob(importer, key)).skipCounts).toMatchObject({
+    fileDownloadFailed: 1,
+    fileQuotaExceeded: 1,
+  });
+  const [message] = await backend.listMessages(team.general);
+  expect(message).toMatchObject({
+    attachments: [{ sizeBytes: content.length }],
+    missingFiles: [{ name: 'refused.txt' }, { name: 'too-much.bin' }],
+  });
+  expect([refusedSite.requestedPaths, site.requestedPaths.includes('/too-much')]).toEqual([[], false]);
+
+  advanceClock(15 * DAY_MS);
+  await deleteExpiredImports(backend.dependencies);
+  expect([
+    await listDocuments(getImportsPath(workspaceId)),
+    await objectStore.getObjectSize(getImportObjectKey(key, 'archive')),
+  ]).toEqual([[], null]);
+});
+
+test('resumes after a step that died midway, and stops when cancelled', async () => {
+  const { ana, bo } = team;
+  const replies = range(1, 450).map((index) =>
+    createSlackMessage(index, 'UBO', `Reply ${index}`, { thread_ts: getTs(0) }),
+  );
+  const zip = await createZip({ ...entries, 'general/2021-03-02.json': replies });
+  const key = await uploadArchive(backend, ana, workspaceId, zip);
+  await backend.callFunction(ana, 'setMemberRole', { workspaceId, userId: bo.userId, role: 'admin' });
+  expect(await getOutcome(backend.callFunction(bo, 'getImportPreview', key))).toBe('not-found');
+  expect((await backend.callFunction(ana, 'getImportPreview', key)).people.map(({ userId }) => userId)).toEqual([
+    ana.userId,
+    bo.userId,
+    null,
+    null,
+    null,
+  ]);
+  await backend.callFunction(ana, 'startImport', { ...key, selection: FULL_SELECTION });
+
+  const runTransaction = firestore.runTransaction.bind(firestore);
+  const spy = jest.spyOn(firestore, 'runTransaction').mockImplementation(async (...parameters) => {
+    if ((await backend.listMessages(team.general)).length === 0) return runTransaction(...parameters);
+    throw new Error('killed');
+  });
+  await expect(finishImportJob(backend, key)).rejects.toThrow('killed');
+  spy.mockRestore();
+  expect(await backend.listMessages(team.general)).toHaveLength(200);
+  advanceClock(HOUR_MS);
+  expect((await finishImportJob(backend, key)).status).toBe('completed');
+  const messages = await backend.listMessages(team.general);
+  expect([messages.length, messages[0].replyCount]).toEqual([450, 449]);
+
+  const secondKey = await uploadArchive(
+    backend,
+    ana,
+    workspaceId,
+    await createZip({ 'channels.json': [{ id: 'C9', name: 'never' }] }),
+  );
+  await backend.callFunction(ana, 'startImport', { ...secondKey, selection: FULL_SELECTION });
+  await backend.callFunction(ana, 'cancelImport', secondKey);
+  expect([(await finishImportJob(backend, secondKey)).status, await findChannel('never')]).toEqual([
+    'cancelled',
+    undefined,
+  ]);
+});
