@@ -176,6 +176,11 @@ test('a channel call is previewed with the camera off, a hand is raised, and a m
   await getButton(ana, /^Microphone/).click();
   await ana.getByRole('menuitem', { name: 'Fake Audio Input 2' }).click();
   await expect(getButton(ana, /^Microphone/)).toContainText('Fake Audio Input 2');
+  await getButton(ana, /^Speaker/).click();
+  await ana.getByRole('menuitem', { name: 'Fake Audio Output 2' }).click();
+  await expect(getButton(ana, /^Speaker/)).toContainText('Fake Audio Output 2');
+  await ana.getByRole('switch', { name: 'Camera' }).click();
+  await expect(getButton(ana, /^Camera/)).toContainText('fake_device');
   await getButton(ana, 'Back').last().click();
   await expect.poll(() => listLiveTrackKinds(ana)).toEqual([]);
 
