@@ -58,7 +58,7 @@ test('people and unjoined channels are read on demand, and what was seen starts 
   expect(await readListenStream(page)).not.toMatch(/garden-club|Yara|extra51/);
 
   await getConversationRow(page, 'general').click();
-  await getComposer(page).fill('@angs');
+  await getComposer(page).pressSequentially('@angs');
   await page.getByRole('menuitem', { name: /Zoë Ångström/ }).click();
   await getComposer(page).press('End');
   await submitMessage(page, `${await getComposer(page).inputValue()}meet @yara`);
