@@ -34,7 +34,9 @@ export function PaneLayout({ routes, renderRoute }: PaneLayoutProps): ReactEleme
   const mainIndex = isWide ? routes.findLastIndex(({ name }) => !routeTable[name].isSidePane) : topIndex;
   const hasSidePane = mainIndex < topIndex;
   // The sidebar adds a conversation at each click. Earlier ones stay in the history, but hold no listeners.
-  const firstMountedIndex = isWide ? routes.findLastIndex(({ name }) => name === 'Conversation') : 0;
+  // With one pane, Back also finds the previous conversation at its position.
+  const conversationIndexes = routes.flatMap(({ name }, index) => (name === 'Conversation' ? index : []));
+  const firstMountedIndex = conversationIndexes.at(isWide ? -1 : -2) ?? 0;
 
   const getPaneKind = (index: number): PaneKind => {
     if (!isWide) return 'stack';

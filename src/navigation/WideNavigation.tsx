@@ -7,7 +7,7 @@ import {
   type NavigationState,
   type Route,
 } from '@react-navigation/native';
-import { use, useEffect, useEffectEvent, type ReactElement } from 'react';
+import { use, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HomeSidebar } from '@/components/home/HomeSidebar';
@@ -62,10 +62,14 @@ export function WideNavigation({ routes, mainRoute, isSidebarCovered, onSkip }: 
     if (conversation) await openConversation(conversation);
     else showTab('Home', {});
   };
-  const fillMainPane = useEffectEvent(() => {
-    if (routes.length === 1 && tab?.name === 'Home' && !tab.view) void reopenConversation();
-  });
-  useEffect(() => fillMainPane(), []);
+  const isMainPaneEmpty = routes.length === 1 && tab?.name === 'Home' && !tab.view;
+  // Only until a conversation has been open: after that, the browser's Back must be able to leave it.
+  const hasShownConversationRef = useRef(false);
+  const fillMainPane = useEffectEvent(() => void reopenConversation());
+  useEffect(() => {
+    if (openId !== null) hasShownConversationRef.current = true;
+    if (isMainPaneEmpty && !hasShownConversationRef.current) fillMainPane();
+  }, [isMainPaneEmpty, openId]);
 
   return (
     <View style={[styles.navigation, { paddingTop: top, paddingBottom: bottom, paddingLeft: left }]}>

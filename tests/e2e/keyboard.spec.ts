@@ -33,7 +33,7 @@ test('the keyboard alone opens a conversation, sends, reacts, edits and replies 
   team,
   openDevice,
 }) => {
-  const page = await openDevice(team.ana, '/', { viewport: WIDE_VIEWPORT });
+  const page = await openDevice(team.ana, '/tasks', { viewport: WIDE_VIEWPORT });
   const row = getMessageRow(page, /^Lunch/);
   const menuButton = getButton(row, 'Message actions');
   const typeLine = async (text) => {
@@ -73,7 +73,7 @@ test('the quick switcher opens channels and people without the mouse', async ({ 
   const page = await openGeneralChannel(openDevice, team);
   const typeInSwitcher = async (text) => {
     await page.keyboard.press('ControlOrMeta+k');
-    await expect(page.getByRole('combobox')).toBeFocused();
+    await expect(page.getByRole('dialog').getByRole('combobox')).toBeFocused();
     await page.keyboard.type(text);
   };
 

@@ -33,7 +33,8 @@ test('a manager empties a private channel, leaves it and restores it', async ({
   await expect(page.getByText('You’re the last member')).toBeVisible();
   await confirmDialog(page, 'Leave channel');
   await expect(getConversationRow(page, 'general')).toBeVisible();
-  await getButton(page, 'Browse channels').click();
+  await getButton(page, 'Home options').click();
+  await chooseMenuItem(page, 'Browse channels');
   await getButton(page, /^plans/).click();
   await expect(getMessageRow(page, 'The draft budget')).toBeVisible();
   await expect(getComposer(page)).toBeVisible();

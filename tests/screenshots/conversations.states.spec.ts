@@ -6,8 +6,7 @@ import {
   getConversationUrl,
   getMessageRow,
   getVisibleText,
-  restartApp,
-} from '../support/browser';
+  restartApp, openHomeView } from '../support/browser';
 import { CONNECTION_ERROR_PATTERN } from '../support/fixtures';
 import { defineTour } from '../support/screenshots';
 
@@ -58,7 +57,7 @@ defineTour('long and right-to-left text in conversations', async ({ backend, tea
   const page = await openDevice(ana);
   await getConversationRow(page, 'الإطلاق').getByLabel('3 unread').waitFor();
   await captureScreen(page, 'home-mixed-text');
-  await page.getByRole('tab', { name: 'Threads · 2' }).click();
+  await openHomeView(page, 'Threads');
   await captureScreen(page, 'threads-mixed-text');
   await restartApp(page, getConversationUrl(arabicChannel));
   await getMessageRow(page, ARABIC_TEXT).waitFor();
@@ -111,13 +110,13 @@ defineTour(
     }
 
     await restartApp(page, '/');
-    await page.getByRole('tab', { name: 'Saved' }).click();
+    await openHomeView(page, 'Saved');
     await getVisibleText(page, 'Nothing saved yet').waitFor();
     await captureScreen(page, 'saved-empty');
     await page.evaluate(() => halyardTestControls.preloadComponents());
     expectedErrors.push(CONNECTION_ERROR_PATTERN);
     await page.context().setOffline(true);
-    await page.getByRole('tab', { name: 'All' }).click();
+    if (page.viewportSize().width < 900) await openHomeView(page, 'All');
     await captureScreen(page, 'home-offline');
     await getConversationRow(page, 'general').click();
     await captureScreen(page, 'conversation-uncached');

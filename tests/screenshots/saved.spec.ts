@@ -5,6 +5,7 @@ import {
   chooseMessageAction,
   getButton,
   getConversationUrl,
+  openHomeView,
   restartApp,
 } from '../support/browser';
 import { expect } from '../support/fixtures';
@@ -15,7 +16,7 @@ defineTour('pins, saved messages and reminders', async ({ backend, team, openDev
   const text = 'The release checklist is in the shared drive.';
   await backend.insertMessage(anaAndBo, { authorId: team.bo.userId, text, reactions: { '👍': [team.ana.userId] } });
   const page = await openDevice(team.ana);
-  await page.getByRole('tab', { name: 'Saved' }).click();
+  await openHomeView(page, 'Saved');
   await getButton(page, /^Reminder set/).waitFor();
   await captureScreen(page, 'saved-messages');
   await getButton(page, /^Reminder set/).click();

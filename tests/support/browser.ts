@@ -93,6 +93,24 @@ export function getConversationRow(page: Page, name: string): Locator {
   return page.getByTestId('conversation-row').filter({ has: page.getByText(name, { exact: true }), visible: true });
 }
 
+/** Opens one of Home's views: a pill on a phone, and a row of the sidebar in the wide layout. */
+export async function openHomeView(page: Page, name: string): Promise<void> {
+  const options = { name: new RegExp(`^${name}`) };
+  await page.getByRole('tab', options).or(page.getByRole('navigation').getByRole('button', options)).click();
+}
+
+/** The names of Home's rendered section headers and conversations, from top to bottom. */
+export function listHomeRows(page: Page): Promise<string[]> {
+  return page
+    .locator('[data-home-row]:is([aria-expanded], [data-testid=conversation-row])')
+    .filter({ visible: true })
+    .evaluateAll((rows) =>
+      rows
+        .sort((left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top)
+        .map((row) => row.ariaLabel ?? row.querySelector('[dir]:not([aria-hidden], [aria-hidden] *)').textContent),
+    );
+}
+
 export function getMessageRow(page: Page, text: string | RegExp): Locator {
   return page.getByTestId('message-row').filter({ has: page.getByText(text, { exact: true }), visible: true });
 }

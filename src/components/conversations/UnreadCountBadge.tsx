@@ -1,9 +1,13 @@
 // ─── UnreadCountBadge ────────────────────────────────────────────────────────
 // The unread count of a conversation or thread, or a dot while the count is unknown.
 
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CountBadge } from '../ui/CountBadge';
+
+export function formatUnreadCount(count: number | null): string {
+  return count ? t('common.unreadCount', { count }) : t('conversations.unread');
+}
 
 export function UnreadCountBadge({
   count,
@@ -12,12 +16,11 @@ export function UnreadCountBadge({
   count: number | null;
   color?: 'accent' | 'danger';
 }): ReactElement {
-  const { t } = useTranslation();
   return (
     <CountBadge
       color={color}
       count={count}
-      label={count ? t('common.unreadCount', { count }) : t('conversations.unread')}
+      label={formatUnreadCount(count)}
     />
   );
 }

@@ -19,7 +19,7 @@ import { formatListTime } from '@/utils/formatDate';
 import { formatConversationName } from '@/utils/formatNames';
 import { ConversationIcon, SymbolIcon } from '../conversations/ConversationIcon';
 import { ConversationPreview } from '../conversations/ConversationPreview';
-import { UnreadCountBadge } from '../conversations/UnreadCountBadge';
+import { formatUnreadCount, UnreadCountBadge } from '../conversations/UnreadCountBadge';
 import { ConversationBadges } from '../notifications/ConversationBadges';
 import { StatusEmoji } from '../people/StatusEmoji';
 import { Button } from '../ui/Button';
@@ -166,7 +166,7 @@ function SidebarContent({
       <ConversationBadges conversationId={id} tone={openTone} />
       {hasCountBadge && <UnreadCountBadge count={unreadCount} color="danger" />}
       {/* A screen reader does not announce bold text. */}
-      {hasUnread && !hasCountBadge && <View role="img" aria-label={t('conversations.unread')} style={styles.unseen} />}
+      {hasUnread && !hasCountBadge && <View role="img" aria-label={formatUnreadCount(unreadCount)} style={styles.unseen} />}
     </SidebarRow>
   );
 }
