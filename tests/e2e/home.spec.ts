@@ -21,7 +21,10 @@ const countRowsInView = (page) =>
     .getByTestId('conversation-row')
     .evaluateAll((rows) => rows.filter((row) => row.getBoundingClientRect().bottom < innerHeight - 12).length);
 
-test('a desk shows 20 of 65 conversations, and both layouts show an unread DM and pass axe', async ({ backend, openDevice }) => {
+test('a desk shows 20 of 65 conversations, and both layouts show an unread DM and pass axe', async ({
+  backend,
+  openDevice,
+}) => {
   test.slow();
   const company = await seedCompany(backend);
   const sender = company.getPerson(20);
@@ -50,7 +53,11 @@ test('a desk shows 20 of 65 conversations, and both layouts show an unread DM an
   await checkAccessibility(page, 'narrow');
 });
 
-test('the keyboard arranges the sidebar, and the arrangement and the open conversation survive a restart', async ({ backend, team, openDevice }) => {
+test('the keyboard arranges the sidebar, and the arrangement and the open conversation survive a restart', async ({
+  backend,
+  team,
+  openDevice,
+}) => {
   const { ana, bo, workspaceId } = team;
   const alpha = await backend.createChannel(workspaceId, 'alpha', ana, [bo]);
   const zulu = await backend.createChannel(workspaceId, 'zulu', ana, [bo]);
@@ -94,7 +101,11 @@ test('the keyboard arranges the sidebar, and the arrangement and the open conver
   await expect(getComposer(page)).toHaveAccessibleName('Message Cy Okafor');
 });
 
-test('a phone marks all read and undoes it, swipes a row, and shows the mentions of another workspace', async ({ backend, team, openDevice }) => {
+test('a phone marks all read and undoes it, swipes a row, and shows the mentions of another workspace', async ({
+  backend,
+  team,
+  openDevice,
+}) => {
   const { ana, bo, workspaceId } = team;
   const design = await backend.createChannel(workspaceId, 'design', ana, [bo]);
   const otherId = await backend.createWorkspace('Harbour', ana, [bo]);

@@ -50,10 +50,7 @@ test('pinned and saved messages open their message, and follow edits, deletions 
   await backend.callFunction(ana, 'leaveChannel', hiring);
   await expect(getVisibleText(page, 'Nothing pinned yet')).toBeVisible();
   await getButton(page, 'Saved').click();
-  for (const text of [
-    'This message has been deleted.',
-    'You no longer have access to this message.',
-  ])
+  for (const text of ['This message has been deleted.', 'You no longer have access to this message.'])
     await expect(getVisibleText(page, text)).toBeVisible();
   await expect(page.getByText(/Agenda|Offer details/)).toHaveCount(0);
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Agenda|Offer details/);

@@ -22,7 +22,9 @@ defineTour('calls', async ({ backend, team, openDevice, captureScreen }) => {
   const demo = await seedConversations(backend, team);
   await seedCalls(backend, demo);
   const page = await openDevice(team.ana, '/', CALL_DEVICE_OPTIONS);
-  await getConversationRow(page, 'design').getByText(/^(Call in progress · 3 people|3 in call)$/).click();
+  await getConversationRow(page, 'design')
+    .getByText(/^(Call in progress · 3 people|3 in call)$/)
+    .click();
   await page.getByTestId('call-card').waitFor();
   await captureScreen(page, 'calls-banner');
   await getButton(page, 'Join call').click();

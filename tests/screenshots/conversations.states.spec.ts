@@ -6,7 +6,9 @@ import {
   getConversationUrl,
   getMessageRow,
   getVisibleText,
-  restartApp, openHomeView } from '../support/browser';
+  restartApp,
+  openHomeView,
+} from '../support/browser';
 import { CONNECTION_ERROR_PATTERN } from '../support/fixtures';
 import { defineTour } from '../support/screenshots';
 

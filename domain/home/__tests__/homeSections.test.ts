@@ -3,11 +3,15 @@ import { buildHomeSections } from '../homeSections';
 
 const createItem = (id, fields = {}) => ({ id, type: 'channel', isFavorite: false, ...fields });
 const listSections = (conversations, layout = {}) =>
-  buildHomeSections(conversations, { ...DEFAULT_HOME_LAYOUT, ...layout }, {
-    getName: ({ id }) => id,
-    hasCall: (item) => item.hasCall,
-    isPrioritized: (item) => item.isUnread,
-  })
+  buildHomeSections(
+    conversations,
+    { ...DEFAULT_HOME_LAYOUT, ...layout },
+    {
+      getName: ({ id }) => id,
+      hasCall: (item) => item.hasCall,
+      isPrioritized: (item) => item.isUnread,
+    },
+  )
     .filter((section) => section.conversations.length > 0)
     .map((section) => `${section.id}: ${section.conversations.map(({ id }) => id).join(' ')}`);
 

@@ -16,11 +16,5 @@ export function UnreadCountBadge({
   count: number | null;
   color?: 'accent' | 'danger';
 }): ReactElement {
-  return (
-    <CountBadge
-      color={color}
-      count={count}
-      label={formatUnreadCount(count)}
-    />
-  );
+  return <CountBadge color={color} count={count} label={formatUnreadCount(count)} />;
 }

@@ -166,7 +166,9 @@ function SidebarContent({
       <ConversationBadges conversationId={id} tone={openTone} />
       {hasCountBadge && <UnreadCountBadge count={unreadCount} color="danger" />}
       {/* A screen reader does not announce bold text. */}
-      {hasUnread && !hasCountBadge && <View role="img" aria-label={formatUnreadCount(unreadCount)} style={styles.unseen} />}
+      {hasUnread && !hasCountBadge && (
+        <View role="img" aria-label={formatUnreadCount(unreadCount)} style={styles.unseen} />
+      )}
     </SidebarRow>
   );
 }
