@@ -222,12 +222,13 @@ function ConversationRowView(props: ConversationRowProps): ReactElement {
     </View>
   );
   if (variant === 'sidebar') return row;
+  // The border widths are inline, because in a browser the bevel's inline style overrides a style sheet.
   return (
     <GlassCard
       style={[
         styles.card,
-        !isFirst && styles.joinedTop,
-        !isLast && [styles.joinedBottom, { borderBottomColor: divider }],
+        !isFirst && [styles.joinedTop, { borderTopWidth: 0 }],
+        !isLast && [styles.joinedBottom, { borderBottomWidth: 1, borderBottomColor: divider }],
       ]}
     >
       <SwipeActions rowId={conversation.id} listActions={() => listActions(conversation)}>
@@ -246,8 +247,8 @@ export const ConversationRow = memo(
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden' },
-  joinedTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  joinedBottom: { borderBottomWidth: 1, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  joinedTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  joinedBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   cardRow: {
     flex: 1,
     flexDirection: 'row',
