@@ -107,7 +107,9 @@ export function listHomeRows(page: Page): Promise<string[]> {
     .evaluateAll((rows) =>
       rows
         .sort((left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top)
-        .map((row) => row.ariaLabel ?? row.querySelector('[dir]:not([aria-hidden], [aria-hidden] *)').textContent),
+        .map(
+          (row) => row.ariaLabel ?? row.querySelector('[dir]:not([aria-hidden], [aria-hidden] *)')?.textContent ?? '',
+        ),
     );
 }
 

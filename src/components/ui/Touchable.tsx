@@ -16,12 +16,21 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   isRepeatable?: boolean;
   /** Accepts a quick tap after one on any control of the same group, such as the previous screen's Back button. */
   repeatGroup?: string;
+  /** The element's `data-` attributes in a browser. */
+  dataSet?: object;
 }
 
-export function Touchable({ style, onPress, isRepeatable, repeatGroup, ...props }: TouchableProps): ReactElement {
+export function Touchable({
+  style,
+  onPress,
+  isRepeatable,
+  repeatGroup,
+  dataSet,
+  ...props
+}: TouchableProps): ReactElement {
   const controlId = useId();
   const acceptsRepeat = isRepeatable ?? STATE_PROP_NAMES.some((name) => name in props);
-  const pressProps = getGuardedPressProps(onPress, repeatGroup ?? (acceptsRepeat ? controlId : undefined));
+  const pressProps = getGuardedPressProps(onPress, repeatGroup ?? (acceptsRepeat ? controlId : undefined), dataSet);
   return (
     <Pressable
       role="button"

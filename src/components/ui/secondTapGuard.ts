@@ -9,7 +9,11 @@ export type PressHandler = (event: GestureResponderEvent) => void;
 let previousTap: { pageX: number; pageY: number; timestamp: number; repeatGroup: string | undefined } | undefined;
 
 /** A second tap is accepted only if the controls of both taps have the same `repeatGroup`. */
-export function getGuardedPressProps(onPress: PressHandler | null | undefined, repeatGroup?: string): object {
+export function getGuardedPressProps(
+  onPress: PressHandler | null | undefined,
+  repeatGroup?: string,
+  _dataSet?: object,
+): object {
   const handlePress: PressHandler = (event) => {
     // A press by a screen reader or a keyboard has no position.
     const { pageX = NaN, pageY = NaN, timestamp = NaN } = event?.nativeEvent ?? {};

@@ -62,6 +62,10 @@ document.addEventListener(
 // Two taps with other input between them are not a double tap.
 for (const eventType of ['keydown', 'wheel']) document.addEventListener(eventType, removeOverlay, listenerOptions);
 
-export function getGuardedPressProps(onPress: PressHandler | null | undefined, repeatGroup = ''): object {
-  return { onPress, dataSet: { repeatGroup } };
+export function getGuardedPressProps(
+  onPress: PressHandler | null | undefined,
+  repeatGroup = '',
+  dataSet?: object,
+): object {
+  return { onPress, dataSet: { ...dataSet, repeatGroup } };
 }
