@@ -101,6 +101,10 @@ export function WaveformSlider({
         endPress();
         if (!pressRef.current.isLong) onSeek(getPointerPositionSec(event));
       }}
+      // A sideways drag seeks, so the row's swipe must not take it.
+      onResponderTerminationRequest={({ nativeEvent }) =>
+        Math.abs(nativeEvent.pageX - pressRef.current.pageX) <= MAX_PRESS_DISTANCE
+      }
       onResponderTerminate={endPress}
       style={styles.track}
     >
