@@ -4,10 +4,10 @@ import { buildMessageLink } from '@domain/messages/messageLink';
 import {
   clickToolbarButton,
   getButton,
-  getComposer,
   getContextOptions,
   getConversationUrl,
   getMessageRow,
+  submitMessage,
   WIDE_VIEWPORT,
 } from '../support/browser';
 import { expect, test } from '../support/fixtures';
@@ -100,10 +100,10 @@ test('long text expands in place, code is copied whole, and only readers see a l
   await expect(page.getByText('const', { exact: true })).toHaveCount(30);
   await expect(cyPage.getByText('Offer sent')).toHaveCount(0);
 
-  await getComposer(page).fill('x\n'.repeat(1999) + 'y');
-  await getComposer(page).press('Enter');
+  await backend.insertMessage(general, { authorId: ana.userId, text: 'x\n'.repeat(1999) + 'y' });
+  await submitMessage(page, 'End');
   const longRow = page.getByTestId('message-row').filter({ hasText: 'x x x' });
-  await expect(longRow).not.toContainText('Pending');
+  await expect(getMessageRow(page, 'End')).not.toContainText('Pending');
   await expect(longRow).toBeInViewport({ ratio: 0.99 });
   await getButton(longRow, 'Show more').click();
   await expect(longRow).toContainText('x y');

@@ -106,6 +106,8 @@ test('the app’s own links open inside it, and a misleading label asks first', 
   const page = await openDevice(team.ana, getConversationUrl(team.general));
   const webLink = new URL(path, page.url());
   await submitMessage(page, `[web](${webLink}) halyard:/${path} [example.com](${getLinkSiteUrl('/gone')})`);
+  // The preview moves the links when it loads.
+  await expect(getButton(page, 'Open linked message. Ana Lee: The plan')).toBeVisible();
 
   for (const name of [/^web$/, /^halyard:/]) {
     await page.getByRole('link', { name }).click();

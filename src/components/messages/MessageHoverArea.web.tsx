@@ -121,7 +121,8 @@ export function MessageHoverArea({ toolbarSide, children, ...props }: MessageHov
 const rowStyle: CSSProperties = { position: 'relative', borderRadius: radii.small };
 const toolbarStyle: CSSProperties = {
   position: 'absolute',
-  top: -12,
+  // Ends in the bubble's padding, so that it covers no link on the first line.
+  top: -24,
   display: 'flex',
   padding: 2,
   borderRadius: radii.medium,
