@@ -42,7 +42,10 @@ test('an admin creates a private channel, adds a person, renames and archives it
   await getTextbox(page, 'Topic (optional)').fill('March meeting');
   await getButton(page, 'Save').click();
   await expect(boPage.getByRole('heading', { name: '#board', exact: true })).toBeVisible();
-  await expect(getVisibleText(boPage, '2 members · March meeting')).toBeVisible();
+  await expect(getVisibleText(boPage, '2 members')).toBeVisible();
+  await getButton(boPage, 'Conversation details').click();
+  await expect(getTextbox(boPage, 'Topic (optional)')).toHaveValue('March meeting');
+  await getButton(boPage, 'Back').click();
   await getButton(page, 'Archive channel').click();
   await confirmDialog(page, 'Archive channel');
   await expect(getVisibleText(boPage, 'This channel is archived.')).toBeVisible();
@@ -56,7 +59,7 @@ test('a member without the right to create channels gets the directory, joins an
 }) => {
   await backend.createChannel(team.workspaceId, 'design', team.ana);
   const page = await openDevice(team.bo);
-  await getButton(page, 'New channel').click();
+  await getButton(page, 'Browse channels').click();
   await expect(page.getByText('Only admins can create channels')).toBeVisible();
   await getButton(page, /^design/).click();
   await getButton(page, 'Join channel').click();
