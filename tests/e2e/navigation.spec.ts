@@ -84,7 +84,7 @@ test('the lists of threads and reports page to their oldest entry', async ({ bac
   const { firestore } = backend.dependencies;
   const batch = firestore.batch();
   for (const index of range(60)) {
-    const preview = { authorId: ana.userId, text: `Entry ${index}.` };
+    const preview = { kind: 'text', origin: 'user', authorId: ana.userId, text: `Entry ${index}.` };
     batch.set(firestore.doc(`${getThreadsPath(workspaceId)}/${general.conversationId}:m${index}`), {
       ...general,
       parentId: `m${index}`,
