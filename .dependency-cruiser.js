@@ -11,6 +11,8 @@ const IMPORTED_AREAS = [
     'sso',
     'workspaces',
     'derivedData',
+    'apps',
+    'messageActions',
     'notes',
     'links',
     'saved',

@@ -96,8 +96,8 @@ service cloud.firestore {
       function hasPermission(permission) {
         let rolesByPermission = {
           'readPublicChannels': ['member', 'admin'],
-          'readDirectory': ['member', 'admin'],
-          'postMessages': ['member', 'admin'],
+          'readDirectory': ['member', 'admin', 'app'],
+          'postMessages': ['member', 'admin', 'app'],
           'makePurchases': ['member', 'admin'],
           'importHistory': ['admin'],
           'manageReports': ['admin']
@@ -149,6 +149,10 @@ service cloud.firestore {
         match /pushState/desk {
           allow create, update: if isOwner(userId) && hasExactKeys(['updatedAt'])
             && request.resource.data.updatedAt == request.time;
+        }
+
+        match /commandRuns/{runId} {
+          allow get: if isOwner(userId);
         }
 
         match /notifications/{notificationId} {

@@ -23,6 +23,8 @@ const PORT_OFFSETS = {
   pushGateway: 12,
   objectStore: 13,
   identityProvider: 15,
+  localApp: 16,
+  alertmanager: 17,
   smtp: 21,
   mailInbox: 22,
   modelServer: 27,

@@ -2,6 +2,7 @@
 // All callable contracts by function name.
 
 import { z } from 'zod';
+import { appCallables } from './apps/appCallables';
 import { accountDeletionCallables } from './auth/accountDeletion';
 import { authCallables } from './auth/authCallables';
 import { securityCallables } from './auth/securityCallables';
@@ -25,6 +26,7 @@ import { workspaceCallables } from './workspaces/workspaceCallables';
 
 export const callableContracts = {
   ...accountDeletionCallables,
+  ...appCallables,
   ...authCallables,
   ...ssoCallables,
   ...securityCallables,

@@ -5,6 +5,7 @@ import type { App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import type { Dependencies } from '@functions/common/dependencies';
+import { getLocalAppSettings } from '../apps/appSettings';
 import { fetchWithinStack } from './stackOutboundFetch';
 import { createS3ObjectStore } from '@functions/media/s3ObjectStore';
 import { getObjectStoreSettings } from '../media/objectStoreSettings';
@@ -28,6 +29,7 @@ export function createDevelopmentDependencies(app: App): Dependencies {
     clock: { getTime: Date.now },
     fetchOutbound: fetchWithinStack,
     firestore: getFirestore(app),
+    getAppSettings: getLocalAppSettings,
     getEncryptionKey: () => Buffer.alloc(32, 'development'),
     getSsoSettings: getLocalSsoSettings,
     resolveTxtRecords: createFakeTxtResolver(getFirestore(app)),

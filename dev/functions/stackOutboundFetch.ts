@@ -5,7 +5,7 @@ import { createOutboundFetch } from '@functions/common/outboundHttp';
 import { getStackAddress } from '../stack/stackEnvironment';
 import type { StackPorts } from '../stackAddresses';
 
-const REACHABLE_SERVICES: (keyof StackPorts)[] = ['identityProvider', 'linkSite', 'pushGateway'];
+const REACHABLE_SERVICES: (keyof StackPorts)[] = ['identityProvider', 'linkSite', 'localApp', 'pushGateway'];
 
 export const fetchWithinStack = createOutboundFetch({
   resolveHostname: () => Promise.resolve([]),

@@ -2,6 +2,7 @@
 // Fills a team's workspace with believable content of every kind.
 
 import type { LocalBackend } from './localBackend';
+import { seedApps } from './seedApps';
 import { seedBilling } from './seedBilling';
 import { seedCalls } from './seedCalls';
 import { seedConversations, type DemoWorkspace } from './seedConversations';
@@ -36,6 +37,7 @@ export async function seedDemoWorkspace(backend: LocalBackend, team: Team): Prom
   await seedReports(backend, demo);
   await seedCalls(backend, demo);
   await seedPeople(backend, demo);
+  await seedApps(backend, team);
   await seedFormerMembers(backend, team);
   await seedSlackImport(backend, team);
   await seedProfilePhotos(backend, team);

@@ -30,6 +30,7 @@ const ADMIN_PERMISSIONS = [
   'manageInvites',
   'manageReports',
   'manageSso',
+  'manageApps',
   'importHistory',
   'exportWorkspace',
 ] as const;
@@ -43,6 +44,7 @@ export type Principal = Pick<Member, 'userId' | 'role' | 'status'>;
 export const ROLE_PERMISSIONS: Record<Role, readonly Permission[]> = {
   member: MEMBER_PERMISSIONS,
   admin: [...MEMBER_PERMISSIONS, ...ADMIN_PERMISSIONS],
+  app: ['readDirectory', 'postMessages', 'openDirectConversations', 'editTasks'],
 };
 
 /** False for a former member, and for a role that this release does not know. */

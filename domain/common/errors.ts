@@ -158,6 +158,18 @@ export const ERROR_STATUSES = {
   'call-upgrade-required': 'resource-exhausted',
   'recording-during-call': 'failed-precondition',
 
+  // apps
+  'app-command-description-length': 'invalid-argument',
+  'app-command-failed': 'failed-precondition',
+  'app-command-limit': 'resource-exhausted',
+  'app-command-name': 'invalid-argument',
+  'app-command-taken': 'already-exists',
+  'app-command-unknown': 'not-found',
+  'app-credentials-required': 'failed-precondition',
+  'app-limit': 'resource-exhausted',
+  'app-url-invalid': 'invalid-argument',
+  'app-url-unverified': 'failed-precondition',
+
   // meeting notes
   'call-participant-required': 'permission-denied',
   'note-length': 'invalid-argument',

@@ -8,6 +8,15 @@ export interface AppCard {
   color: string | null;
 }
 
+export interface AppImage {
+  url: string;
+  altText: string;
+  /** The line that links to `url`. */
+  lineIndex: number;
+  /** The id of one of the message's `LinkImage` documents, once the server has copied the image. */
+  imageId: string | null;
+}
+
 interface AppText {
   leadingText: string;
   cardTexts: (AppCard & { text: string })[];

@@ -155,6 +155,7 @@ export function buildDeletionChanges<Sentinel>(
     removedCardUrls: fieldDeletion,
     senderName: fieldDeletion,
     cards: fieldDeletion,
+    images: fieldDeletion,
     missingFiles: fieldDeletion,
     placeholderIds: fieldDeletion,
   };

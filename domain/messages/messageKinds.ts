@@ -2,7 +2,7 @@
 // The kinds and origins of messages: the fields of each kind, and what each kind and origin allows.
 
 import type { CallOutcome } from '../calls/callSummaries';
-import type { AppCard } from './appCards';
+import type { AppCard, AppImage } from './appCards';
 
 /** A client creates only `text`. A deletion turns any kind into `deleted`. */
 export type MessageKindFields =
@@ -16,7 +16,7 @@ export type MessageKindFields =
   // A call's transcript and AI summary. `text` is the summary's overview, or empty.
   | { kind: 'recap'; notesCallId: string }
   // By an app, and labelled so. `senderName` is a name that it chose for this message in addition to its own.
-  | { kind: 'app'; senderName: string | null; cards: AppCard[] }
+  | { kind: 'app'; senderName: string | null; cards: AppCard[]; images?: AppImage[] }
   | { kind: 'deleted' };
 
 export type MessageKind = MessageKindFields['kind'];

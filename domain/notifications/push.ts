@@ -70,8 +70,9 @@ export function formatMessagePush(
   preview: MessagePreview,
   getName: NameLookup,
 ): Pick<PushMessage, 'title' | 'body'> {
+  const sender = preview.kind === 'app' ? `${isolateText(authorName)} (App)` : authorName;
   return {
-    title: name === null ? authorName : `${isolateText(authorName)} · ${isolateText(`#${name}`)}`,
+    title: name === null ? sender : `${isolateText(sender)} · ${isolateText(`#${name}`)}`,
     body: formatMentions(formatPushBody(preview), getName),
   };
 }

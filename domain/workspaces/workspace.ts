@@ -29,7 +29,7 @@ export interface Workspace {
   createdAt: number;
 }
 
-export type Role = 'member' | 'admin';
+export type Role = 'member' | 'admin' | 'app';
 
 export interface Member extends PublicProfile, MemberProfile, Partial<MemberNameIndex> {
   /** Equal to `userId`. */

@@ -1,6 +1,7 @@
 // ─── callableHandlers ────────────────────────────────────────────────────────
 // The handler of each callable contract. An area with several lists them in a table of its own.
 
+import { appHandlers } from './apps/appHandlers';
 import { authHandlers } from './auth/authHandlers';
 import { billingHandlers } from './billing/billingHandlers';
 import { callHandlers } from './calls/callHandlers';
@@ -25,6 +26,7 @@ import { setThreadFollowed } from './threads/updateThread';
 import { workspaceHandlers } from './workspaces/workspaceHandlers';
 
 export const callableHandlers: CallableHandlers = {
+  ...appHandlers,
   ...authHandlers,
   ...billingHandlers,
   ...callHandlers,

@@ -8,6 +8,7 @@ import { onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import type { CallableRouterName } from '@domain/callableRoutes';
 import { createCallableInvoker } from './access/callableInvoker';
+import { serveAppRequest } from './apps/serveAppRequest';
 import { createNotificationHandler } from './billing/storeNotifications';
 import { callableHandlers } from './callableHandlers';
 import { createCallableRouter } from './callableRouter';
@@ -38,6 +39,7 @@ const httpHandlers: Record<string, HttpHandler> = {
   handleUnsubscribe,
   receiveAppStoreNotification: createNotificationHandler('appStore'),
   receiveGooglePlayNotification: createNotificationHandler('googlePlay'),
+  serveAppRequest,
 };
 
 function createTriggerFunction(

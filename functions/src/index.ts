@@ -33,6 +33,7 @@ const dependencies: Dependencies = {
   clock: { getTime: Date.now },
   fetchOutbound,
   firestore: getFirestore(app),
+  getAppSettings: () => readSettings('apps'),
   getEncryptionKey: () => Buffer.from(readSettings('encryption').ENCRYPTION_KEY, 'hex'),
   getSsoSettings: () => readSettings('sso'),
   resolveTxtRecords: (hostname) => new Resolver({ timeout: 3000, tries: 2 }).resolveTxt(hostname),

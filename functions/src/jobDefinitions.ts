@@ -1,6 +1,7 @@
 // ─── jobDefinitions ──────────────────────────────────────────────────────────
 // Every kind of job that the runner can execute.
 
+import { appEventJob } from './apps/appEvents';
 import { exportJob } from './exports/exportJob';
 import { claimJob } from './imports/claimJob';
 import { importJob } from './imports/importJob';
@@ -12,6 +13,7 @@ import { mentionReindexJob } from './search/mentionReindexJob';
 
 export const jobDefinitions: JobDefinition[] = [
   // A stored job names its kind, so a released kind keeps its name and its cursor.
+  appEventJob,
   claimJob,
   exportJob,
   importJob,

@@ -15,6 +15,10 @@ export const KEY_SECRET_NAME = 'ENCRYPTION_KEY';
 const listSchema = z.string().transform((text) => compact(text.split(/[\s,]+/)));
 
 const settingSchemas = {
+  apps: z.object({
+    APPS_URL: z.url({ protocol: /^https$/ }).transform((url) => url.replace(/\/+$/, '')),
+    WEB_URL: z.url({ protocol: /^https$/ }),
+  }),
   appStore: z.object({
     APP_STORE_ROOT_CERTIFICATE: z.base64().min(1),
     APP_STORE_ENVIRONMENTS: listSchema.pipe(z.array(z.enum(['Production', 'Sandbox']))).default(['Production']),

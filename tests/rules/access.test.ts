@@ -11,6 +11,7 @@ const SUMMARY_PATH = `${WORKSPACE_PATH}/conversationSummaries/c1`;
 const MEMBERS = {
   member: { userId: 'owner', role: 'member', status: 'active' },
   admin: { userId: 'owner', role: 'admin', status: 'active' },
+  app: { userId: 'owner', role: 'app', status: 'active' },
   unknownRole: { userId: 'owner', role: 'constructor', status: 'active' },
   removed: { userId: 'owner', role: 'member', status: 'removed' },
 };
@@ -40,24 +41,24 @@ const DEPARTED = { canRead: true, postingError: 'member-not-found' };
 const BLOCKED = { canRead: true, postingError: 'recipient-blocked' };
 
 const EXPECTED_ACCESS = {
-  publicJoined: { member: POST, admin: POST, unknownRole: READ, removed: NONE },
-  publicNotJoined: { member: READ, admin: READ, unknownRole: NONE, removed: NONE },
-  privateJoined: { member: POST, admin: POST, unknownRole: READ, removed: NONE },
-  privateNotJoined: { member: NONE, admin: NONE, unknownRole: NONE, removed: NONE },
-  archivedJoined: { member: ARCHIVED, admin: ARCHIVED, unknownRole: READ, removed: NONE },
-  archivedNotJoined: { member: READ, admin: READ, unknownRole: NONE, removed: NONE },
-  dm: { member: POST, admin: POST, unknownRole: READ, removed: NONE },
-  dmWithSelf: { member: POST, admin: POST, unknownRole: READ, removed: NONE },
-  dmOfGroup: { member: POST, admin: POST, unknownRole: READ, removed: NONE },
-  dmOfOthers: { member: NONE, admin: NONE, unknownRole: NONE, removed: NONE },
-  dmWithDeparted: { member: DEPARTED, admin: DEPARTED, unknownRole: READ, removed: NONE },
-  dmWithBlocker: { member: BLOCKED, admin: BLOCKED, unknownRole: READ, removed: NONE },
+  publicJoined: { member: POST, admin: POST, app: POST, unknownRole: READ, removed: NONE },
+  publicNotJoined: { member: READ, admin: READ, app: NONE, unknownRole: NONE, removed: NONE },
+  privateJoined: { member: POST, admin: POST, app: POST, unknownRole: READ, removed: NONE },
+  privateNotJoined: { member: NONE, admin: NONE, app: NONE, unknownRole: NONE, removed: NONE },
+  archivedJoined: { member: ARCHIVED, admin: ARCHIVED, app: ARCHIVED, unknownRole: READ, removed: NONE },
+  archivedNotJoined: { member: READ, admin: READ, app: NONE, unknownRole: NONE, removed: NONE },
+  dm: { member: POST, admin: POST, app: POST, unknownRole: READ, removed: NONE },
+  dmWithSelf: { member: POST, admin: POST, app: POST, unknownRole: READ, removed: NONE },
+  dmOfGroup: { member: POST, admin: POST, app: POST, unknownRole: READ, removed: NONE },
+  dmOfOthers: { member: NONE, admin: NONE, app: NONE, unknownRole: NONE, removed: NONE },
+  dmWithDeparted: { member: DEPARTED, admin: DEPARTED, app: DEPARTED, unknownRole: READ, removed: NONE },
+  dmWithBlocker: { member: BLOCKED, admin: BLOCKED, app: BLOCKED, unknownRole: READ, removed: NONE },
 };
 
 /** A permission, a document that it opens, and the entries of MEMBERS that hold it. */
 const EXPECTED_READERS = [
-  ['readDirectory', 'members/member', ['member', 'admin']],
-  ['readDirectory', 'presence/member', ['member', 'admin']],
+  ['readDirectory', 'members/member', ['member', 'admin', 'app']],
+  ['readDirectory', 'presence/member', ['member', 'admin', 'app']],
   ['makePurchases', 'purchases/p1', ['member', 'admin']],
   ['manageReports', 'reports/r1', ['admin']],
 ];

@@ -43,6 +43,12 @@ export type CallableHandler<Name extends CallableName> = (
   context: CallContext<CallerByAccess[CallableAccess<Name>]>,
 ) => Promise<CallableResponse<Name>>;
 
+/** A handler that an app's token can run too. */
+export type ActorHandler<Name extends CallableName> = (
+  request: CallableRequest<Name>,
+  context: CallContext<Actor>,
+) => Promise<CallableResponse<Name>>;
+
 export type CallableHandlers = { [Name in CallableName]: CallableHandler<Name> };
 
 export type CallableInvoker = <Name extends CallableName>(

@@ -27,6 +27,8 @@ export interface Dependencies {
   /** For every URL that a user supplies. */
   fetchOutbound: OutboundFetch;
   firestore: Firestore;
+  /** Throws `not-configured` without them. */
+  getAppSettings: () => Settings<'apps'>;
   /** The 256-bit key for secrets at rest. Throws `not-configured` without one. */
   getEncryptionKey: () => Buffer;
   /** Throws `not-configured` without them. */

@@ -3,6 +3,7 @@
 
 import QuickLRU from 'quick-lru';
 import type { CollectionPath } from '@domain/common/documents';
+import { SECOND_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
 import { getCollection } from './collections';
 import { hashText } from './crypto';
@@ -25,7 +26,9 @@ function countAttempt(stored: RateWindow | undefined, limit: RateLimit, time: nu
   const { attemptCount, expiresAt } =
     stored && stored.expiresAt > time ? stored : { attemptCount: 0, expiresAt: time + limit.windowMs };
   if (attemptCount >= limit.maxAttemptCount)
-    throw new DomainError('rate-limited', `${limit.name} exceeds maxAttemptCount ${limit.maxAttemptCount}`);
+    throw new DomainError('rate-limited', `${limit.name} exceeds maxAttemptCount ${limit.maxAttemptCount}`, {
+      retryAfterSeconds: Math.ceil((expiresAt - time) / SECOND_MS),
+    });
   return { attemptCount: attemptCount + 1, expiresAt };
 }
 

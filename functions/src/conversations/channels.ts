@@ -5,6 +5,7 @@ import { union } from 'es-toolkit';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { canCreateChannels, canManageChannel } from '@domain/access/conversationAccess';
 import { hasPermission } from '@domain/access/permissions';
+import { isAppId } from '@domain/apps/appId';
 import { HOUR_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
 import {
@@ -141,6 +142,7 @@ export const leaveChannel: CallableHandler<'leaveChannel'> = (request, context) 
 export const addChannelMembers: CallableHandler<'addChannelMembers'> = (request, context) =>
   modifyChannel(context, request, async (channel, transaction) => {
     await assertCanPost(context, channel);
+    if (request.userIds.some(isAppId)) throw new DomainError('admin-required', 'userIds includes an app');
     await assertActiveMembers(context, transaction, request.workspaceId, request.userIds);
     await assertNotBlocked(context, request.userIds);
     return { memberIds: union(channel.memberIds, request.userIds) };

@@ -10,6 +10,7 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 import { canReadConversation, getPostingError } from '@domain/access/conversationAccess';
+import { listPersonIds } from '@domain/apps/appId';
 import type { Stored } from '@domain/common/documents';
 import { DomainError } from '@domain/common/errors';
 import {
@@ -103,7 +104,7 @@ function writeConversation(
     {
       ...next,
       memberIds: next.isPublic ? [] : next.memberIds,
-      memberCount: next.memberIds.length,
+      memberCount: listPersonIds(next.memberIds).length,
       ...(next.isPublic && { nameKeys: buildNameKeys(next.name ?? '') }),
       ...(previous === null && { lastMessage: null, lastMessageAt: null, lastEditedAt: null }),
     },
@@ -163,15 +164,15 @@ export function updateConversation(
   writeConversation(dependencies, transaction, conversation, { ...conversation, ...changes });
 }
 
-/** The changes that take `userId` out of `channel`. A private channel is archived with its last member's departure. */
+/** The changes that take `userId` out of `channel`. A private channel is archived, and loses its apps, when its last person leaves. */
 export function computeRemovalChanges(
   { clock }: Dependencies,
   channel: Conversation,
   userId: string,
 ): ConversationChanges {
   const memberIds = without(channel.memberIds, userId);
-  const isLastMember = memberIds.length === 0 && channel.memberIds.length > 0;
+  const isLastMember = listPersonIds(memberIds).length === 0 && listPersonIds(channel.memberIds).length > 0;
   return isLastMember && !channel.isPublic
-    ? { memberIds, archivedAt: channel.archivedAt ?? clock.getTime(), lastMemberId: userId }
+    ? { memberIds: [], archivedAt: channel.archivedAt ?? clock.getTime(), lastMemberId: userId }
     : { memberIds };
 }

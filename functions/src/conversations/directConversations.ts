@@ -4,7 +4,7 @@
 import { union } from 'es-toolkit';
 import { DomainError } from '@domain/common/errors';
 import { MAX_DM_MEMBER_COUNT } from '@domain/conversations/conversation';
-import type { CallableHandler } from '../common/callable';
+import type { ActorHandler } from '../common/callable';
 import { hashText } from '../common/crypto';
 import { assertNotBlocked } from '../access/blocks';
 import { assertActiveMembers } from '../access/members';
@@ -14,7 +14,7 @@ export function getDirectConversationId(sortedMemberIds: string[]): string {
   return `dm-${hashText(sortedMemberIds.join(',')).slice(0, 32)}`;
 }
 
-export const openDirectConversation: CallableHandler<'openDirectConversation'> = async (
+export const openDirectConversation: ActorHandler<'openDirectConversation'> = async (
   { workspaceId, userIds },
   context,
 ) => {

@@ -3,6 +3,8 @@
 
 import type { ConversationKey } from '@domain/conversations/conversation';
 import { EMPTY_MESSAGE_CONTENT, type Message } from '@domain/messages/message';
+import { enqueueAppEvents } from '../apps/appEvents';
+import { updateAppImages } from '../apps/appImages';
 import type { Dependencies } from '../common/dependencies';
 import { getSummaryReference } from '../conversations/conversationStore';
 import { updateLinkPreviews } from '../links/linkPreviews';
@@ -18,6 +20,8 @@ import { updateSummary } from '../messages/updateSummary';
 /** Each handler also deletes what it derived. It is idempotent, since a failure of one retries all. */
 const messageChangeHandlers: ((dependencies: Dependencies, change: MessageChange) => Promise<void>)[] = [
   // Handlers run concurrently.
+  enqueueAppEvents,
+  updateAppImages,
   updateLinkPreviews,
   settleMessageAttachments,
   eraseDeletedNotes,

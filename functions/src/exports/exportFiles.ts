@@ -72,7 +72,7 @@ async function* listUsers({
       real_name: name,
       deleted: status !== 'active',
       is_admin: role === 'admin',
-      is_bot: false,
+      is_bot: role === 'app',
       profile,
     };
   }

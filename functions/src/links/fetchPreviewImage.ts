@@ -22,7 +22,11 @@ export function hasWebImageSignature(content: Buffer): boolean {
 }
 
 /** Resolves to a `data:` URL of a still WebP image. Rejects when the source is missing, too large or of another type. */
-export async function fetchPreviewImage(fetchOutbound: OutboundFetch, imageUrl: string): Promise<string> {
+export async function fetchPreviewImage(
+  fetchOutbound: OutboundFetch,
+  imageUrl: string,
+  fit: 'cover' | 'inside' = 'cover',
+): Promise<string> {
   const response = await fetchOutbound(imageUrl, {
     headers: { 'user-agent': PREVIEW_USER_AGENT, accept: 'image/webp,image/jpeg,image/png,image/gif' },
     maxBodyBytes: MAX_SOURCE_BYTES,
@@ -34,7 +38,7 @@ export async function fetchPreviewImage(fetchOutbound: OutboundFetch, imageUrl: 
   const { default: sharp } = await import('sharp');
   const output = await sharp(source, { autoOrient: true, limitInputPixels: MAX_SOURCE_PIXEL_COUNT })
     .timeout({ seconds: ENCODING_TIMEOUT_SEC })
-    .resize(OUTPUT_WIDTH, OUTPUT_HEIGHT, { withoutEnlargement: true })
+    .resize(OUTPUT_WIDTH, OUTPUT_HEIGHT, { fit, withoutEnlargement: true })
     .webp()
     .toBuffer();
   return `data:image/webp;base64,${output.toString('base64')}`;

@@ -6,7 +6,7 @@ import createEmojiPattern from 'emoji-regex';
 import { FieldPath, FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import { DomainError } from '@domain/common/errors';
 import { canAddReaction, hasReacted } from '@domain/reactions/reactions';
-import type { CallableHandler } from '../common/callable';
+import type { ActorHandler } from '../common/callable';
 import { requireData } from '../common/collections';
 import { retryOnConflict } from '../common/optimisticWrites';
 import { loadWritableConversation } from '../conversations/conversationStore';
@@ -14,7 +14,7 @@ import { getMessageReference, requireUndeletedMessage } from '../messages/messag
 
 const EMOJI_PATTERN = createEmojiPattern();
 
-export const setReaction: CallableHandler<'setReaction'> = async ({ emoji, isActive, ...key }, context) => {
+export const setReaction: ActorHandler<'setReaction'> = async ({ emoji, isActive, ...key }, context) => {
   const { firestore, caller } = context;
   if (emoji.match(EMOJI_PATTERN)?.[0] !== emoji)
     throw new DomainError('invalid-request', `emoji ${JSON.stringify(emoji)} is not exactly one emoji`);

@@ -90,11 +90,13 @@ export function editMessage(
   transaction: Transaction,
   key: MessageKey,
   content: Pick<MessageContent, 'text' | 'mentions'>,
+  appFields?: Pick<Message<'app'>, 'cards' | 'images'>,
 ): void {
   assertTextLength(key.messageId, content.text);
   const time = FieldValue.serverTimestamp();
   transaction.update(getMessageReference(firestore, key), {
     ...pick(content, ['text', 'mentions']),
+    ...appFields,
     editedAt: time,
     updatedAt: time,
   });

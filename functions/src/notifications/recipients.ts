@@ -3,6 +3,7 @@
 
 import { canReadConversation } from '@domain/access/conversationAccess';
 import { hasPermission } from '@domain/access/permissions';
+import { listPersonIds } from '@domain/apps/appId';
 import type { Conversation } from '@domain/conversations/conversation';
 import {
   getNotificationPreferencesPath,
@@ -33,7 +34,7 @@ export async function loadRecipients(
   { actorId, conversation }: NotificationOrigin,
   userIds: string[],
 ): Promise<Recipient[]> {
-  const candidateIds = userIds.filter((userId) => userId !== actorId);
+  const candidateIds = listPersonIds(userIds).filter((userId) => userId !== actorId);
   const [members, storedPreferences, blockerIds] = await Promise.all([
     loadDocumentsById(firestore, getMembersPath(workspaceId), candidateIds),
     loadDocumentsById(firestore, getNotificationPreferencesPath(workspaceId), candidateIds),

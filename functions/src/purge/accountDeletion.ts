@@ -4,6 +4,7 @@
 import { difference, without } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
+import { listPersonIds } from '@domain/apps/appId';
 import { listDeletedWorkspaceIds, type DeletionEffect } from '@domain/auth/accountDeletion';
 import { USERS_PATH } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
@@ -41,7 +42,7 @@ async function planDeletion(context: CallContext<SessionCaller>, transaction: Tr
         loadGeneralChannel(context, transaction, workspaceId),
         listAdminIds(context, transaction, workspaceId),
       ]);
-      const outcome = getOutcome(user.id, general.memberIds, adminIds);
+      const outcome = getOutcome(user.id, listPersonIds(general.memberIds), adminIds);
       return { workspaceId, workspaceName: requireData(workspace).name, outcome, general };
     }),
   );

@@ -4,6 +4,7 @@
 import { limitAsync } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
+import { listPersonIds } from '@domain/apps/appId';
 import { USERS_PATH } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
 import { rebuildSessionGrants } from '../auth/sessions';
@@ -29,12 +30,13 @@ export const deleteWorkspace: CallableHandler<'deleteWorkspace'> = async (
     const general = await loadGeneralChannel(context, transaction, workspaceId);
     for (const reference of await listAdmissionReferences(context, transaction, workspaceId))
       transaction.delete(reference);
-    for (const userId of general.memberIds)
+    const personIds = listPersonIds(general.memberIds);
+    for (const userId of personIds)
       transaction.update(getCollection(firestore, USERS_PATH).doc(userId), {
         workspaceIds: FieldValue.arrayRemove(workspaceId),
       });
     enqueuePurgeJob(context, transaction, 'workspace', workspaceId);
-    return general.memberIds;
+    return personIds;
   });
   const revokeAccess = limitAsync(
     (userId: string) => rebuildSessionGrants(context, userId),

@@ -3,6 +3,7 @@
 // `workspaces/{workspaceId}/…`, such as in the object store, adds a step before the last one.
 
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import { isAppId } from '@domain/apps/appId';
 import { getExportsPath } from '@domain/exports/dataExport';
 import { getImportsPath } from '@domain/imports/slackImport';
 import { getAttachmentsPath } from '@domain/media/attachment';
@@ -29,10 +30,12 @@ export async function listAdmissionReferences(
   return [...invites.docs.map(({ ref }) => ref), firestore.collection(SSO_CONNECTIONS_PATH).doc(workspaceId)];
 }
 
+/** An app's picture belongs to the workspace, and a person's to their account. */
 const deleteMembers: PurgeStep = (dependencies, workspaceId) =>
-  deleteQueryPage(getCollection(dependencies.firestore, getMembersPath(workspaceId)), ({ userId }) =>
-    rebuildSessionGrants(dependencies, userId),
-  );
+  deleteQueryPage(getCollection(dependencies.firestore, getMembersPath(workspaceId)), async ({ userId, avatarUrl }) => {
+    if (!isAppId(userId)) await rebuildSessionGrants(dependencies, userId);
+    else if (avatarUrl !== null) await dependencies.objectStore.deleteObject(avatarUrl);
+  });
 
 const deleteStoredFiles: PurgeStep = ({ firestore, objectStore }, workspaceId) =>
   deleteQueryPage(getCollection<StoredAttachment>(firestore, String(getAttachmentsPath(workspaceId))), ({ objects }) =>

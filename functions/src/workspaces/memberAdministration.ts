@@ -3,6 +3,7 @@
 
 import { without } from 'es-toolkit';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { isAppId } from '@domain/apps/appId';
 import { USERS_PATH } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
 import { buildMemberNameIndex } from '@domain/search/nameIndex';
@@ -59,7 +60,7 @@ export async function endMembership(context: CallContext<SessionCaller>, key: Me
     if (userId !== caller.userId && !adminIds.includes(caller.userId)) throw new DomainError('admin-required');
     if (isLastAdmin(adminIds, userId)) throw new DomainError('last-admin');
     const member = (await transaction.get(getMemberReference(firestore, key))).data();
-    if (!member) throw new DomainError('member-not-found', `userId ${userId} has no member document`);
+    if (!member || isAppId(userId)) throw new DomainError('member-not-found', `userId ${userId} is not a person's`);
     if (member.status !== 'active') return;
 
     const general = await loadGeneralChannel(context, transaction, workspaceId);
@@ -84,6 +85,7 @@ export const setMemberRole: CallableHandler<'setMemberRole'> = ({ role, ...key }
     // The caller can have been demoted since the access check.
     if (!adminIds.includes(context.caller.userId)) throw new DomainError('admin-required');
     if (role !== 'admin' && isLastAdmin(adminIds, key.userId)) throw new DomainError('last-admin');
+    if (isAppId(key.userId)) throw new DomainError('member-not-found', `userId ${key.userId} is not a person's`);
     await assertActiveMembers(context, transaction, key.workspaceId, [key.userId]);
     transaction.update(getMemberReference(context.firestore, key), { role, updatedAt: FieldValue.serverTimestamp() });
   });

@@ -31,9 +31,11 @@ import {
   MAX_WORKSPACES_PER_USER,
   MIN_WORKSPACE_NAME_LENGTH,
 } from '@domain/workspaces/workspace';
+import { appErrors } from './appErrors';
 import { importErrors } from './importErrors';
 
 export const errors = {
+  ...appErrors,
   internal: 'Something went wrong. Please try again.',
   'server-error': 'Halyard’s server ran into a problem. Please try again in a moment.',
   'server-updating': 'Halyard is updating. Please try again in a few minutes.',

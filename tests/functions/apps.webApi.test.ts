@@ -1,0 +1,130 @@
+import { range } from 'es-toolkit';
+import { installApp } from '@dev/seed/seedApps';
+import { createTeam } from '@dev/seed/team';
+import { backend, createClient, getClientOptions, getErrorName, postBody } from '../support/apps';
+
+let team, key, channel, app, client;
+
+beforeAll(async () => {
+  team = await createTeam(backend);
+  key = await backend.createChannel(team.workspaceId, 'builds', team.ana, [team.bo]);
+  channel = key.conversationId;
+  app = await installApp(backend, team.ana, 'Builder', key);
+  client = createClient(app.token);
+});
+
+async function collectPages(methodName, args, fieldName) {
+  const pages = [];
+  for await (const page of client.paginate(methodName, args)) pages.push(page[fieldName]);
+  return pages;
+}
+
+test('a bot posts, replies, reacts, updates and deletes by ts', async () => {
+  expect(await client.auth.test()).toMatchObject({ team: 'Northwind', user: 'Builder', user_id: app.key.appId });
+  const attachments = [{ color: 'good', text: '12 tests' }];
+  const { ts, message } = await client.chat.postMessage({ channel: '#builds', text: '*Build* started', attachments });
+  expect(ts).toMatch(/^\d{10}\.\d{6}$/);
+  expect(message).toMatchObject({
+    text: '*Build* started',
+    bot_id: app.key.appId,
+    attachments: [{ text: '12 tests' }],
+  });
+  const reply = await client.chat.postMessage({ channel, thread_ts: ts, text: 'Step 1' });
+  await client.chat.postMessage({ channel, thread_ts: reply.ts, text: 'Step 2' });
+  await client.reactions.add({ channel, timestamp: ts, name: '+1' });
+  expect(await getErrorName(client.reactions.add({ channel, timestamp: ts, name: '+1' }))).toBe('already_reacted');
+  expect(await getErrorName(client.reactions.add({ channel, timestamp: ts, name: 'nope' }))).toBe('invalid_name');
+  expect((await client.chat.update({ channel, ts, text: 'Build passed' })).ts).toBe(ts);
+
+  expect((await client.conversations.replies({ channel, ts })).messages).toMatchObject([
+    { ts, text: 'Build passed', attachments: [{ color: '#2eb886', text: '12 tests' }], reactions: [{ name: '+1' }] },
+    { ts: reply.ts, text: 'Step 1', thread_ts: ts },
+    { text: 'Step 2', thread_ts: ts },
+  ]);
+  const [parent, firstReply] = await backend.listMessages(key);
+  expect((await client.chat.getPermalink({ channel, message_ts: reply.ts })).permalink).toBe(
+    `https://chat.example.test/w/${team.workspaceId}/c/${channel}/thread/${parent.id}?messageId=${firstReply.id}`,
+  );
+  await client.chat.delete({ channel, ts: reply.ts });
+  expect(await backend.readMessage(key, firstReply.id)).toMatchObject({ kind: 'deleted', text: '' });
+  expect(await getErrorName(client.chat.delete({ channel, ts: reply.ts }))).toBe('message_not_found');
+});
+
+test('history pages newest first within its bounds, and a person’s message cannot be changed', async () => {
+  const historyKey = await backend.createChannel(team.workspaceId, 'history', team.ana);
+  await backend.callFunction(team.ana, 'addAppToChannel', { ...app.key, ...historyKey });
+  const args = { channel: historyKey.conversationId };
+  // Pairs of messages share a millisecond.
+  const seeds = range(6).map((index) => ({
+    id: `m${index}`,
+    authorId: team.ana.userId,
+    text: `Text ${index}`,
+    createdAt: Date.UTC(2026, 0) + Math.floor(index / 2),
+    ...(index === 2 && { text: '', deletedAt: 1 }),
+  }));
+  await backend.insertMessages(historyKey, seeds);
+  const pages = await collectPages('conversations.history', { ...args, limit: 2 }, 'messages');
+  expect(pages.map((page) => page.map(({ text }) => text.at(-1)).join(''))).toEqual(['54', '31', '0']);
+
+  const timestamps = pages.flat().map(({ ts }) => ts);
+  const listTimestamps = async (bounds) =>
+    (await client.conversations.history({ ...args, ...bounds })).messages.map(({ ts }) => ts);
+  const [ts] = timestamps;
+  expect(await listTimestamps({ latest: ts, oldest: timestamps[4] })).toEqual(timestamps.slice(1, 4));
+  expect(await listTimestamps({ latest: timestamps[1], inclusive: true, limit: 1 })).toEqual([timestamps[1]]);
+  expect([
+    await getErrorName(client.chat.update({ ...args, ts, text: 'Forged' })),
+    await getErrorName(client.chat.delete({ ...args, ts })),
+    await getErrorName(client.conversations.history({ ...args, cursor: 'wrong' })),
+    await getErrorName(client.conversations.history({ ...args, oldest: 'today' })),
+  ]).toEqual(['cant_update_message', 'cant_delete_message', 'invalid_cursor', 'invalid_ts_oldest']);
+});
+
+test('a bot finds people and writes to them', async () => {
+  const { bo } = team;
+  expect((await collectPages('users.list', { limit: 2 }, 'members')).map(({ length }) => length)).toEqual([2, 2, 1]);
+  const { user } = await client.users.lookupByEmail({ email: ` ${bo.email.toUpperCase()}` });
+  expect(user).toMatchObject({ id: bo.userId, real_name: bo.displayName, is_bot: false, profile: { email: bo.email } });
+  expect((await client.users.info({ user: app.key.appId })).user.is_bot).toBe(true);
+  const { channel: direct } = await client.conversations.open({ users: bo.userId });
+  expect(direct).toMatchObject({ is_im: true, user: bo.userId });
+  expect((await client.chat.postMessage({ channel: bo.userId, text: 'Your build failed' })).channel).toBe(direct.id);
+  expect((await client.conversations.list({ types: 'im' })).channels).toMatchObject([{ id: direct.id }]);
+  expect([
+    await getErrorName(client.users.info({ user: '../general' })),
+    await getErrorName(client.users.lookupByEmail({ email: 'nobody@example.test' })),
+    await getErrorName(client.conversations.open({ users: 'nobody' })),
+    await getErrorName(client.apiCall('views.open')),
+  ]).toEqual(['user_not_found', 'users_not_found', 'user_not_found', 'unknown_method']);
+});
+
+test('a token opens only the conversations of its app, and nothing once it is replaced or revoked', async () => {
+  const { workspaceId, ana } = team;
+  const secret = await backend.createChannel(workspaceId, 'secret', ana, [], { isPublic: false });
+  const otherAdmin = await backend.createAccount('Eli');
+  const otherWorkspaceId = await backend.createWorkspace('Other', otherAdmin);
+  const otherApp = await installApp(backend, otherAdmin, 'Other', { ...team.general, workspaceId: otherWorkspaceId });
+  const listOutcomes = async (token, conversationId) => {
+    const methodNames = ['conversations.info', 'conversations.history', 'chat.postMessage', 'reactions.add'];
+    const args = { channel: conversationId, text: 'Hello' };
+    const calls = methodNames.map((methodName) => getErrorName(createClient(token).apiCall(methodName, args)));
+    return [...new Set(await Promise.all(calls))];
+  };
+  expect(await listOutcomes(app.token, 'general')).toEqual(['not_in_channel']);
+  expect(await listOutcomes(app.token, secret.conversationId)).toEqual(['channel_not_found']);
+  expect(await listOutcomes(app.token, '#secret')).toEqual(['channel_not_found']);
+  expect(await listOutcomes(otherApp.token, channel)).toEqual(['channel_not_found']);
+  expect(await listOutcomes(otherApp.token.replace(otherWorkspaceId, workspaceId), channel)).toEqual(['invalid_auth']);
+  expect(await listOutcomes(undefined, channel)).toEqual(['not_authed']);
+  const { channels } = await client.conversations.list({ types: 'public_channel,private_channel' });
+  expect(channels.filter(({ name }) => ['general', 'secret', 'builds'].includes(name))).toMatchObject([
+    { id: channel },
+  ]);
+
+  const { token } = await backend.callFunction(otherAdmin, 'rotateAppCredentials', otherApp.key);
+  expect(await listOutcomes(otherApp.token, 'general')).toEqual(['invalid_auth']);
+  const testUrl = `${getClientOptions().slackApiUrl}auth.test`;
+  expect(await postBody(testUrl, new URLSearchParams({ token }))).toContain('"ok":true');
+  await backend.callFunction(otherAdmin, 'revokeAppCredentials', otherApp.key);
+  expect(await listOutcomes(token, 'general')).toEqual(['invalid_auth']);
+});
