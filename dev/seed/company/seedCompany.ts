@@ -5,12 +5,7 @@ import { base, en, Faker } from '@faker-js/faker';
 import { chunk, compact, deburr, limitAsync, range, union, uniq } from 'es-toolkit';
 import { USERS_PATH, type User } from '@domain/auth/user';
 import { DAY_MS } from '@domain/common/durations';
-import {
-  GENERAL_CHANNEL_ID,
-  getReadStatesPath,
-  type Conversation,
-  type ConversationKey,
-} from '@domain/conversations/conversation';
+import { GENERAL_CHANNEL_ID, getReadStatesPath, type Conversation } from '@domain/conversations/conversation';
 import type { MentionTarget } from '@domain/messages/mentions';
 import { getThreadId, getThreadReadStatesPath } from '@domain/threads/thread';
 import { getMembersPath, WORKSPACES_PATH } from '@domain/workspaces/workspace';

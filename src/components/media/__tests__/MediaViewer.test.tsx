@@ -2,10 +2,14 @@ import { PdfPageImage } from '@dariyd/react-native-pdf-page-image';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
-import { Modal, PixelRatio } from 'react-native';
+import { Dimensions, Modal, PixelRatio } from 'react-native';
 import { PLAIN_FILE_METADATA } from '@domain/media/attachment';
 import { hideMediaViewer, showMediaViewer } from '@/context/mediaViewerStore';
 import { renderPhoneApp } from '../../../../tests/support/phoneApp';
+
+// The presets' screen is a tablet's, which has no native stack.
+const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
 
 jest.useFakeTimers();
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
