@@ -62,7 +62,7 @@ test('people and unjoined channels are read on demand, and what was seen starts 
   await page.getByRole('menuitem', { name: /Zoë Ångström/ }).click();
   await getComposer(page).press('End');
   await submitMessage(page, `${await getComposer(page).inputValue()}meet @yara`);
-  await expect(getMessageRow(page, 'meet')).toContainText('@Yara Diaz');
+  await expect(getMessageRow(page, /meet/)).toContainText('@Yara Diaz');
   await expect.poll(async () => (await backend.listMessages(general)).at(-1).mentions).toEqual(['extra51', 'extra50']);
 
   await restartApp(page, '/channels');
@@ -78,5 +78,5 @@ test('people and unjoined channels are read on demand, and what was seen starts 
   await page.context().route(/google\.firestore|\/v1\/projects/, (route) => route.abort());
   await restartApp(page, '/');
   await getConversationRow(page, 'general').click();
-  await expect(getMessageRow(page, 'meet')).toContainText('@Yara Diaz');
+  await expect(getMessageRow(page, /meet/)).toContainText('@Yara Diaz');
 });
