@@ -8,6 +8,7 @@ export const NOTIFICATION_FILTERS = [
   'unread',
   'mention',
   'reply',
+  'keyword',
   'task',
   'missed_call',
   'reminder',
@@ -23,7 +24,7 @@ export interface NotificationGroup {
 
 /** A mention in a thread's first message belongs to that thread. */
 function getGroupId(notification: UserNotification): string {
-  return notification.type === 'mention' || notification.type === 'reply'
+  return 'parentId' in notification && notification.type !== 'reminder'
     ? `${notification.conversationId}:${notification.parentId ?? notification.targetId}`
     : notification.id;
 }
