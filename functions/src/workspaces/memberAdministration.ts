@@ -9,6 +9,7 @@ import { DomainError } from '@domain/common/errors';
 import { buildMemberNameIndex } from '@domain/search/nameIndex';
 import { getMembersPath, type Member, type MemberKey } from '@domain/workspaces/workspace';
 import { rebuildSessionGrants } from '../auth/sessions';
+import { recordAuditEntry } from '../common/auditLog';
 import type { CallableHandler, CallContext, SessionCaller } from '../common/callable';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
@@ -69,6 +70,8 @@ export async function endMembership(context: CallContext<SessionCaller>, key: Me
     transaction.update(getCollection(firestore, USERS_PATH).doc(userId), {
       workspaceIds: FieldValue.arrayRemove(workspaceId),
     });
+    const action = userId === caller.userId ? 'memberLeft' : 'memberRemoved';
+    recordAuditEntry(context, transaction, { workspaceId, action, actorId: caller.userId, targetId: userId });
   });
   await rebuildSessionGrants(context, userId);
 }

@@ -1,0 +1,37 @@
+// ─── auditLog ────────────────────────────────────────────────────────────────
+// The only writer of audit entries. No code updates or deletes one, except the purge of its workspace.
+
+import { uniq } from 'es-toolkit';
+import type { DocumentReference } from 'firebase-admin/firestore';
+import { AUDIT_ACTION_CATEGORIES, getAuditEntriesPath, type AuditEntry } from '@domain/audit/auditEntry';
+import { getCollection } from './collections';
+import type { Dependencies } from './dependencies';
+
+/** `subject` and `value` must not contain message text, a secret or an invite code. */
+export type AuditEvent = { workspaceId: string } & Pick<AuditEntry, 'action' | 'actorId'> &
+  Partial<Pick<AuditEntry, 'targetId' | 'subject' | 'value'>>;
+
+/** A Transaction or a WriteBatch. */
+interface DocumentCreator {
+  create(reference: DocumentReference<AuditEntry>, entry: AuditEntry): unknown;
+}
+
+/** `writer` must be the transaction or batch that makes the change. It reads nothing. */
+export function recordAuditEntry(
+  { firestore, clock }: Pick<Dependencies, 'clock' | 'firestore'>,
+  writer: DocumentCreator,
+  { workspaceId, action, actorId, targetId = null, subject = null, value = null }: AuditEvent,
+): void {
+  const reference = getCollection(firestore, getAuditEntriesPath(workspaceId)).doc();
+  writer.create(reference, {
+    id: reference.id,
+    action,
+    category: AUDIT_ACTION_CATEGORIES[action],
+    actorId,
+    targetId,
+    userIds: uniq([actorId, targetId].filter((userId) => userId !== null)),
+    subject,
+    value,
+    createdAt: clock.getTime(),
+  });
+}
