@@ -347,7 +347,13 @@ service cloud.firestore {
         // A listener on a task has to receive its deletion.
         allow get: if isMember() && resource == null;
         allow read: if isMember() && request.auth.uid in resource.data.readerIds;
+        allow read: if resource.data.isPrivate == false && canRead(getConversation(resource.data.sourceConversationId));
         allow update: if isOwner(resource.data.ownerId) && isStatusChange(request.resource.data);
+      }
+
+      match /decisions/{decisionId} {
+        allow get: if isMember() && resource == null;
+        allow read: if canRead(getConversation(resource.data.sourceConversationId));
       }
 
       match /conversationSummaries/{conversationId} {

@@ -9,10 +9,12 @@ import { securityCallables } from './auth/securityCallables';
 import { billingCallables } from './billing/billingCallables';
 import { callCallables } from './calls/callCallables';
 import { conversationCallables } from './conversations/conversationCallables';
+import { decisionCallables } from './decisions/decisionCallables';
 import { exportCallables } from './exports/dataExport';
 import { importCallables } from './imports/importCallables';
 import { linkCallables } from './messages/linkCallables';
 import { mediaCallables } from './media/mediaCallables';
+import { meetingCallables } from './meetings/meetingCallables';
 import { messageActionCallables } from './messages/messageActionCallables';
 import { moderationCallables } from './moderation/moderationCallables';
 import { notesCallables } from './notes/notesCallables';
@@ -33,10 +35,12 @@ export const callableContracts = {
   ...billingCallables,
   ...callCallables,
   ...conversationCallables,
+  ...decisionCallables,
   ...exportCallables,
   ...importCallables,
   ...linkCallables,
   ...mediaCallables,
+  ...meetingCallables,
   ...messageActionCallables,
   ...moderationCallables,
   ...notesCallables,

@@ -6,12 +6,13 @@ import { convertToCalendarDate } from '@domain/common/calendarDates';
 import { DAY_MS } from '@domain/common/durations';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import type { MessageKey } from '@domain/messages/message';
+import type { RecordSource } from '@domain/tasks/recordSource';
 import type { TaskKey } from '@domain/tasks/task';
 import type { TaskFields } from '@domain/tasks/taskCallables';
 import type { LocalBackend, SeededAccount } from './localBackend';
 import type { DemoWorkspace } from './seedConversations';
 
-type TaskSeed = Partial<TaskFields> & { workspaceId: string; title: string; source?: MessageKey };
+type TaskSeed = Partial<TaskFields> & { workspaceId: string; title: string; source?: RecordSource };
 
 /** By default the task is open, undated and owned by `creator`. */
 export async function insertTask(

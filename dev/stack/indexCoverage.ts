@@ -11,6 +11,8 @@ import { getStackAddress } from './stackEnvironment';
  * fields alone like any other, but Firestore serves it by merging single-field indexes.
  */
 const EQUALITY_FIELD_PATTERNS: Record<string, RegExp> = {
+  decisions: /^source\w+Id$/,
+  tasks: /^(source\w+Id|nextTaskId|isPrivate)$/,
   identities: /^(userId|provider)$/,
   searchEntries: /^(authorId|hasFile|`?audience:.+|terms\..+)$/,
 };

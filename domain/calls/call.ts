@@ -3,7 +3,7 @@
 
 import type { CollectionPath } from '../common/documents';
 import { getConversationsPath, type ConversationKey } from '../conversations/conversation';
-import type { CallInvitation, CallKind, CallOutcome, OngoingCall } from './callSummaries';
+import type { CallInvitation, CallKind, CallOutcome, MeetingDetails, OngoingCall } from './callSummaries';
 
 export interface CallKey extends ConversationKey {
   callId: string;
@@ -15,7 +15,8 @@ export interface CallConnection {
   connectionId: string;
 }
 
-export interface Call extends ConversationKey, Pick<OngoingCall, 'invitations'>, Pick<CallOutcome, 'declinedUserIds'> {
+export interface Call
+  extends ConversationKey, MeetingDetails, Pick<OngoingCall, 'invitations'>, Pick<CallOutcome, 'declinedUserIds'> {
   id: string;
   /** Random, since a media server's room is addressed by it. */
   roomName: string;

@@ -22,8 +22,16 @@ export interface OngoingCall {
   invitations?: Record<string, CallInvitation>;
 }
 
+/** What participants add to a call, during or after it. */
+export interface MeetingDetails {
+  /** Absent or empty for a call without one. */
+  title?: string;
+  /** Whether a participant has finished the review of its notes. */
+  isReviewed?: boolean;
+}
+
 /** A finished call. The id of its message is the call's id. */
-export interface CallOutcome {
+export interface CallOutcome extends MeetingDetails {
   kind: CallKind;
   /** Null when nobody answered. */
   durationSec: number | null;

@@ -187,6 +187,17 @@ export const ERROR_STATUSES = {
   'task-owner-required': 'invalid-argument',
   'task-due-date-range': 'invalid-argument',
   'task-limit': 'resource-exhausted',
+  'task-description-length': 'invalid-argument',
+  'task-recurrence-date': 'invalid-argument',
+  'task-read-only': 'permission-denied',
+
+  // decisions and meetings
+  'decision-statement-length': 'invalid-argument',
+  'decision-exists': 'already-exists',
+  'decision-not-replaceable': 'failed-precondition',
+  'decision-read-only': 'permission-denied',
+  'meeting-title-length': 'invalid-argument',
+  'note-line-missing': 'not-found',
 
   // imports
   'import-not-zip': 'invalid-argument',

@@ -44,7 +44,7 @@ interface CommonMessageFields extends MessageContent, MessagePosition {
   replyCount?: number;
   /** Written by a function while the thread has replies. */
   replySummary?: ReplySummary;
-  /** Written by a function: the tasks that were made from the message, oldest first. */
+  /** Written by a function: the shared tasks that were made from the message, oldest first. */
   tasks?: TaskSummary[];
   /** Server time of the latest write by anyone. Clients synchronize by it, so every write must set it. */
   updatedAt: number;
@@ -54,6 +54,8 @@ interface CommonMessageFields extends MessageContent, MessagePosition {
 
 /** What functions add to an undeleted message. */
 interface MessageAnnotations {
+  /** Present while the message is marked as a decision. */
+  decision?: { id: string; isReplaced: boolean };
   /** Present, together with `pinnedAt`, while the message is pinned. */
   pinnedById?: string;
   pinnedAt?: number;
@@ -148,6 +150,7 @@ export function buildDeletionChanges<Sentinel>(
     updatedAt: serverTime,
     forwardedAuthorId: fieldDeletion,
     call: fieldDeletion,
+    decision: fieldDeletion,
     notesCallId: fieldDeletion,
     pinnedById: fieldDeletion,
     pinnedAt: fieldDeletion,

@@ -1,31 +1,43 @@
 // ─── task ────────────────────────────────────────────────────────────────────
-// A task, who may read it, and the message that it was made from.
+// A task, who may read it, and who may edit it.
 
 import { uniq } from 'es-toolkit';
+import { hasPermission, type Principal } from '../access/permissions';
 import type { CollectionPath } from '../common/documents';
-import type { MessageLocation } from '../messages/message';
 import { WORKSPACES_PATH } from '../workspaces/workspace';
+import type { SourceFields } from './recordSource';
 import type { TaskSummary } from './taskSummary';
 
 export const MAX_TASK_TITLE_LENGTH = 200;
+export const MAX_TASK_DESCRIPTION_LENGTH = 4000;
 export const MAX_TASKS_PER_MESSAGE = 50;
 export const MIN_DUE_YEAR = 2000;
 export const MAX_DUE_YEAR = 2100;
+export const TASK_RECURRENCES = ['daily', 'weekdays', 'weekly', 'monthly', 'yearly'] as const;
+
+export type TaskRecurrence = (typeof TASK_RECURRENCES)[number];
 
 /** `returned` is an assignment to the creator after the owner has left the workspace. */
-export type TaskEvent = 'assigned' | 'returned' | 'due' | 'completed';
+export type TaskEvent = 'assigned' | 'returned' | 'due' | 'completed' | 'reopened';
 
-export interface Task extends TaskSummary {
+export interface Task extends TaskSummary, SourceFields {
   workspaceId: string;
   title: string;
-  /** The creator and the owner. Nobody else reads the task, since its title may be private text. */
+  description: string;
+  /** The creator and the owner, who always read the task. */
   readerIds: string[];
+  /** If false, the readers of `sourceConversationId` also read it. True for a task without a source. */
+  isPrivate: boolean;
+  /** The audiences of its conversation. Empty for a private task. */
+  audienceIds: string[];
+  recurrence: TaskRecurrence | null;
+  /** The due date from which occurrences are counted, so that "the 31st" survives a short month. */
+  recurrenceStartAt: number | null;
+  /** The occurrence that completing this one created. Lists by source show only the tasks without one. */
+  nextTaskId: string | null;
   /** Who chose the current owner. Null when the task returned to its creator. */
   assignerId: string | null;
   assignedAt: number;
-  sourceConversationId: string | null;
-  sourceParentId: string | null;
-  sourceMessageId: string | null;
   /** Sorts by `dueAt` with undated tasks last, whereas Firestore sorts null first. */
   dueOrder: number;
   /** When the scheduler next compares `dueAt` with the owner's local time. Null when nothing is left to announce. */
@@ -34,6 +46,9 @@ export interface Task extends TaskSummary {
   createdAt: number;
   completedAt: number | null;
   completerId: string | null;
+  /** Set with `reopenerId` when a function reopens the task. */
+  reopenedAt: number | null;
+  reopenerId: string | null;
 }
 
 export interface TaskKey {
@@ -53,12 +68,7 @@ export function getTaskKey({ workspaceId, id }: Task): TaskKey {
   return { workspaceId, taskId: id };
 }
 
-export function getSourceLocation(task: Task): MessageLocation | null {
-  const {
-    workspaceId,
-    sourceConversationId: conversationId,
-    sourceParentId: parentId,
-    sourceMessageId: messageId,
-  } = task;
-  return conversationId === null || messageId === null ? null : { workspaceId, conversationId, parentId, messageId };
+/** Its other readers can only look. An admin who reads a shared task can edit it, since both people may have left. */
+export function canEditTask(member: Principal, task: Pick<Task, 'readerIds' | 'isPrivate'>): boolean {
+  return task.readerIds.includes(member.userId) || (!task.isPrivate && hasPermission(member, 'manageChannels'));
 }

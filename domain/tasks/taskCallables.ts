@@ -1,12 +1,15 @@
 // ─── taskCallables ───────────────────────────────────────────────────────────
-// Contracts for creating, editing and deleting a task.
+// Contracts for creating, editing, deleting and listing tasks.
 
 import { z } from 'zod';
 import type { CallableContracts } from '../common/contract';
 import { DAY_MS } from '../common/durations';
+import { createPageSchema, pageRequestSchema } from '../common/pages';
+import { trimBlankLines } from '../common/text';
 import { createLineSchema, idSchema } from '../common/validation';
 import { MAX_MESSAGE_LENGTH } from '../messages/message';
-import { MAX_DUE_YEAR, MIN_DUE_YEAR } from './task';
+import { recordSourceSchema } from './recordSource';
+import { MAX_DUE_YEAR, MAX_TASK_DESCRIPTION_LENGTH, MIN_DUE_YEAR, TASK_RECURRENCES, type Task } from './task';
 import { TASK_STATUSES } from './taskSummary';
 
 const taskKeySchema = z.object({ workspaceId: idSchema, taskId: idSchema });
@@ -22,6 +25,9 @@ export const taskFieldsSchema = z.object({
     .refine((dueAt) => dueAt % DAY_MS === 0)
     .nullable(),
   status: z.enum(TASK_STATUSES),
+  description: z.string().overwrite(trimBlankLines).max(MAX_TASK_DESCRIPTION_LENGTH, 'task-description-length'),
+  recurrence: z.enum(TASK_RECURRENCES).nullable(),
+  isPrivate: z.boolean(),
 });
 
 export type TaskFields = z.output<typeof taskFieldsSchema>;
@@ -31,8 +37,9 @@ export const taskCallables = {
     access: 'editTasks',
     /** The client chooses `taskId`, so that a repeated call creates one task. */
     request: taskKeySchema.extend({
-      fields: taskFieldsSchema,
-      source: z.object({ conversationId: idSchema, messageId: idSchema }).nullable(),
+      /** A task with a source is shared with its conversation unless `isPrivate`. */
+      fields: taskFieldsSchema.partial({ description: true, recurrence: true, isPrivate: true }),
+      source: recordSourceSchema.nullable(),
     }),
     response: z.void(),
   },
@@ -43,4 +50,13 @@ export const taskCallables = {
     response: z.void(),
   },
   deleteTask: { access: 'editTasks', request: taskKeySchema, response: z.void() },
+  /** The shared tasks that the caller can read, by owner id and then by due date. */
+  listTasks: {
+    access: 'openWorkspace',
+    request: pageRequestSchema.extend({
+      ownerId: idSchema.nullable().default(null),
+      status: z.enum(TASK_STATUSES).default('open'),
+    }),
+    response: createPageSchema<Task>(),
+  },
 } as const satisfies CallableContracts;

@@ -1,5 +1,5 @@
 // ─── taskSummary ─────────────────────────────────────────────────────────────
-// The part of a task that its source message shows. It omits the title, which only the task's readers see.
+// The part of a shared task that its source message shows.
 
 export const TASK_STATUSES = ['open', 'done'] as const;
 

@@ -7,10 +7,12 @@ import { billingHandlers } from './billing/billingHandlers';
 import { callHandlers } from './calls/callHandlers';
 import type { CallableHandlers } from './common/callable';
 import { conversationHandlers } from './conversations/conversationHandlers';
+import { decisionHandlers } from './decisions/decisionHandlers';
 import { exportHandlers } from './exports/exportHandlers';
 import { importHandlers } from './imports/importHandlers';
 import { removeLinkCard } from './links/linkPreviews';
 import { mediaHandlers } from './media/mediaHandlers';
+import { reviewMeeting, setMeetingTitle } from './meetings/meetings';
 import { messageActionHandlers } from './messageActions/messageActionHandlers';
 import { closeReport, createReport } from './moderation/reports';
 import { notesHandlers } from './notes/notesHandlers';
@@ -31,6 +33,7 @@ export const callableHandlers: CallableHandlers = {
   ...billingHandlers,
   ...callHandlers,
   ...conversationHandlers,
+  ...decisionHandlers,
   ...exportHandlers,
   ...importHandlers,
   ...mediaHandlers,
@@ -41,6 +44,8 @@ export const callableHandlers: CallableHandlers = {
   ...taskHandlers,
   ...workspaceHandlers,
   removeLinkCard,
+  reviewMeeting,
+  setMeetingTitle,
   closeReport,
   createReport,
   ...notificationHandlers,

@@ -6,6 +6,7 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 import type { CallKey } from '@domain/calls/call';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import type { MessageKey } from '@domain/messages/message';
+import type { RecordSource } from '@domain/tasks/recordSource';
 import type { TaskKey } from '@domain/tasks/task';
 import type { ThreadKey } from '@domain/threads/thread';
 
@@ -92,7 +93,7 @@ export type RouteParams = {
   MeetingNotes: CallKey;
 
   // tasks
-  NewTask: Partial<MessageKey> & { workspaceId: string; titleId?: string };
+  NewTask: Partial<RecordSource> & { workspaceId: string; titleId?: string };
   TaskEdit: TaskKey;
 
   // notifications

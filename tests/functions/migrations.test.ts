@@ -28,6 +28,7 @@ const REWRITTEN_VALUES = [
   'ssoConnections.active',
   'ssoConnections.draft',
   'messages.text',
+  'messages.tasks',
   'messages.forwardedAuthorId',
   'messages.pinnedAt',
   'messages.pinnedById',

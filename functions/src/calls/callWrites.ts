@@ -22,7 +22,7 @@ function summarizeOngoingCall({ id, kind, callerId, connections, ringingUserIds,
 }
 
 function writeCallCard(firestore: Firestore, transaction: Transaction, call: Call, endedAt: number): void {
-  const { kind, answeredAt, participantIds, declinedUserIds } = call;
+  const { kind, answeredAt, participantIds, declinedUserIds, title, isReviewed } = call;
   const durationSec = answeredAt === null ? null : Math.round((endedAt - answeredAt) / SECOND_MS);
   insertMessage(
     firestore,
@@ -35,7 +35,14 @@ function writeCallCard(firestore: Firestore, transaction: Transaction, call: Cal
       origin: 'system',
       kindFields: {
         kind: 'call',
-        call: { kind, durationSec, participantIds, ...(declinedUserIds && { declinedUserIds }) },
+        call: {
+          kind,
+          durationSec,
+          participantIds,
+          ...(declinedUserIds && { declinedUserIds }),
+          ...(title && { title }),
+          ...(isReviewed && { isReviewed }),
+        },
       },
       content: EMPTY_MESSAGE_CONTENT,
     },

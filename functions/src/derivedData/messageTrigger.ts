@@ -7,8 +7,10 @@ import { enqueueAppEvents } from '../apps/appEvents';
 import { updateAppImages } from '../apps/appImages';
 import type { Dependencies } from '../common/dependencies';
 import { getSummaryReference } from '../conversations/conversationStore';
+import { detachMessageDecision } from '../decisions/deletedSources';
 import { updateLinkPreviews } from '../links/linkPreviews';
 import { settleMessageAttachments } from '../media/attachmentLifecycle';
+import { eraseMeetingTitle } from '../meetings/meetings';
 import { eraseDeletedNotes } from '../notes/notesCards';
 import { updateMessageNotifications } from '../notifications/messageNotifications';
 import { updateReminderNotifications } from '../saved/updateReminderNotifications';
@@ -24,7 +26,9 @@ const messageChangeHandlers: ((dependencies: Dependencies, change: MessageChange
   updateAppImages,
   updateLinkPreviews,
   settleMessageAttachments,
+  detachMessageDecision,
   eraseDeletedNotes,
+  eraseMeetingTitle,
   updateMessageNotifications,
   updateReminderNotifications,
   updateSearchEntries,

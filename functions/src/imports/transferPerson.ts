@@ -7,10 +7,12 @@ import { getConversationMembershipsPath, getConversationsPath } from '@domain/co
 import { createMentionToken } from '@domain/messages/mentions';
 import { getMessagesPath, type Message } from '@domain/messages/message';
 import { getSavedMessagesPath } from '@domain/saved/savedMessage';
+import { getDecisionsPath } from '@domain/decisions/decision';
 import { getTasksPath } from '@domain/tasks/task';
 import { getMemberReference } from '../access/members';
 import { getCollection, getCollectionGroup, requireData } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
+import { listAudienceIds } from '../conversations/audiences';
 import { getConversationReference, getSummaryReference, updateConversation } from '../conversations/conversationStore';
 import { insertImportedMessages, type ImportedMessage } from '../derivedData/insertImportedMessages';
 import { getAttachmentReference } from '../media/attachmentStore';
@@ -121,6 +123,7 @@ function convertToImported(message: Message): ImportedMessage {
     'missingFiles',
     'placeholderIds',
     'tasks',
+    'decision',
   ]);
   return {
     id,
@@ -135,7 +138,7 @@ function convertToImported(message: Message): ImportedMessage {
   };
 }
 
-/** Points the tasks and saved messages of a moved DM at its new id. */
+/** Points the tasks, decisions and saved messages of a moved DM at its new id. */
 async function moveReferences(
   { firestore }: Dependencies,
   workspaceId: string,
@@ -143,14 +146,16 @@ async function moveReferences(
   targetId: string,
 ): Promise<void> {
   const batch = firestore.batch();
-  const tasks = await firestore
-    .collection(getTasksPath(workspaceId))
-    .where('sourceConversationId', '==', sourceId)
-    .get();
-  for (const { ref } of tasks.docs) batch.update(ref, { sourceConversationId: targetId });
-  const { memberIds } = requireData(
+  const target = requireData(
     await getConversationReference(firestore, { workspaceId, conversationId: targetId }).get(),
   );
+  for (const path of [getTasksPath(workspaceId), getDecisionsPath(workspaceId)]) {
+    for (const record of (await firestore.collection(path).where('sourceConversationId', '==', sourceId).get()).docs) {
+      const audienceIds = record.get('isPrivate') ? [] : listAudienceIds(target);
+      batch.update(record.ref, { sourceConversationId: targetId, audienceIds });
+    }
+  }
+  const { memberIds } = target;
   for (const userId of memberIds) {
     const savedMessages = firestore.collection(getSavedMessagesPath(workspaceId, userId));
     for (const saved of (await savedMessages.where('conversationId', '==', sourceId).get()).docs)

@@ -27,7 +27,15 @@ interface MessagePayload {
 }
 
 type HistoryFieldName =
-  'editedAt' | 'deletedAt' | 'reactions' | 'pinnedById' | 'pinnedAt' | 'missingFiles' | 'placeholderIds' | 'tasks';
+  | 'editedAt'
+  | 'deletedAt'
+  | 'reactions'
+  | 'pinnedById'
+  | 'pinnedAt'
+  | 'missingFiles'
+  | 'placeholderIds'
+  | 'tasks'
+  | 'decision';
 
 export interface NewMessage extends OutgoingMessage, Omit<MessagePayload, 'kindFields'> {
   /** Only an import inserts a `deleted` one, as the parent of replies. */

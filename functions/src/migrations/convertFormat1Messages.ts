@@ -4,6 +4,7 @@
 import { addReplySummary } from './addReplySummary';
 import { convertMessageMentions } from './convertMentions';
 import { convertMessageKind } from './convertMessageKinds';
+import { removePrivateTaskChips } from './keepTasksPrivate';
 import { migrateFields } from './migration';
 
 export const convertFormat1Messages = migrateFields('messages', [
@@ -11,4 +12,5 @@ export const convertFormat1Messages = migrateFields('messages', [
   convertMessageMentions,
   convertMessageKind,
   addReplySummary,
+  removePrivateTaskChips,
 ]);

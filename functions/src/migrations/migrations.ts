@@ -9,6 +9,7 @@ import { PREVIEW_KIND_MIGRATIONS } from './convertMessageKinds';
 import { convertPurgeJobs } from './convertPurgeJobs';
 import { moveUsageCounters } from './moveUsageCounters';
 import { expireDeliveries } from './expireDeliveries';
+import { keepTasksPrivate } from './keepTasksPrivate';
 import { signInMigrations } from './signInMigrations';
 import type { Migration } from './migration';
 import { addNoteLineIds, splitNotesCards } from './notesMigrations';
@@ -25,6 +26,7 @@ export const MIGRATIONS: Migration[] = [
   ...NAME_INDEX_MIGRATIONS,
   moveUsageCounters,
   expireDeliveries,
+  keepTasksPrivate,
 ];
 
 export const LAST_MIGRATION_NUMBER = MIGRATIONS.length;

@@ -11,6 +11,7 @@ import { getNoteSectionsPath, getTranscriptSegmentsPath, RECAP_SOURCE_ID } from 
 import { listNoteLines } from '@domain/notes/noteLines';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
+import { detachLineDecisions } from '../decisions/deletedSources';
 import type { MessageChange } from '../messages/messageChange';
 import { getMessageReference } from '../messages/messageStore';
 import { editMessage, insertMessage, type NewMessage } from '../messages/messageWrites';
@@ -51,6 +52,7 @@ export function buildCard(key: CallKey & MessageKey, sourceId: string, authorId:
 /** The card's id is removed last, so that the content cannot be posted again in between. */
 async function eraseSource(firestore: Firestore, key: CallKey & MessageKey, sourceId: string): Promise<void> {
   const isRecap = sourceId === RECAP_SOURCE_ID;
+  await detachLineDecisions(firestore, key, sourceId);
   if (isRecap) {
     await firestore.recursiveDelete(firestore.collection(getTranscriptSegmentsPath(key)));
     await deleteTranscriptEntries(firestore, key);
@@ -92,7 +94,10 @@ export async function synchronizeCard(
     const cardKey = { ...key, messageId: cardId ?? getCollection(firestore, getMessagesPath(key)).doc().id };
     if (cardId === undefined) {
       if (excerpt === null || posterId === undefined) return { cardKey, status: 'unposted' } as const;
-      insertMessage(firestore, transaction, buildCard(cardKey, sourceId, posterId, excerpt));
+      // A finished call has one card in the timeline, and its notes go to that card's thread.
+      const callCard = await transaction.get(getMessageReference(firestore, { ...key, messageId: key.callId }));
+      const parentId = callCard.data()?.kind === 'call' ? key.callId : null;
+      insertMessage(firestore, transaction, { ...buildCard(cardKey, sourceId, posterId, excerpt), parentId });
       const cardIds = { ...notes.cardIds, [sourceId]: cardKey.messageId };
       transaction.set(getNotesReference(firestore, key), { ...notes, isPosted: true, cardIds });
       return { cardKey, status: 'posted' } as const;

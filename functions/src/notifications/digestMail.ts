@@ -26,6 +26,7 @@ const TASK_LABELS: Record<TaskEvent, string> = {
   returned: 'Task returned to you',
   due: 'Task due',
   completed: 'Task completed',
+  reopened: 'Task reopened',
 };
 
 export type DigestItem = Pick<PushMessage, 'id' | 'title' | 'body' | 'target'>;

@@ -9,7 +9,7 @@ import { MAX_SEARCH_TIME, type SearchResult } from '@domain/search/searchCallabl
 import { buildSearchResult, getSearchableText, isBlankContent, type SearchContent } from '@domain/search/searchResult';
 import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { hashText } from '../common/crypto';
-import { listAudienceIds } from './searchAudiences';
+import { listAudienceIds } from '../conversations/audiences';
 import { listIndexTerms } from './searchTerms';
 
 const TIME_KEY_LENGTH = 16;

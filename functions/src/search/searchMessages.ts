@@ -15,7 +15,7 @@ import { loadNameLookup } from '../messages/loadNameLookup';
 import { getMessageReference } from '../messages/messageStore';
 import { buildEntryQueries } from './entryQueries';
 import { EntryScanner } from './entryScanner';
-import { loadCallerAudienceIds } from './searchAudiences';
+import { loadCallerAudienceIds } from '../conversations/audiences';
 import { extractMessageContent } from './searchIndex';
 
 const PAGE_SIZE = 20;

@@ -1,5 +1,5 @@
 // ─── messageTasks ────────────────────────────────────────────────────────────
-// Keeps a message's `tasks` equal to the tasks that were made from it.
+// Keeps a message's `tasks` equal to the shared tasks that were made from it.
 
 import { isEqual, pick, sortBy } from 'es-toolkit';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
@@ -16,7 +16,9 @@ export async function listMessageTasks(
   { workspaceId, conversationId, messageId }: MessageKey,
 ): Promise<Task[]> {
   const { docs } = await transaction.get(
-    getCollection(firestore, getTasksPath(workspaceId)).where('sourceMessageId', '==', messageId),
+    getCollection(firestore, getTasksPath(workspaceId))
+      .where('sourceMessageId', '==', messageId)
+      .where('nextTaskId', '==', null),
   );
   // A message id is unique only within its conversation.
   return docs.map((snapshot) => snapshot.data()).filter((task) => task.sourceConversationId === conversationId);
@@ -26,7 +28,8 @@ export async function updateMessageTasks({ firestore }: Dependencies, key: Messa
   const reference = getMessageReference(firestore, key);
   await firestore.runTransaction(async (transaction) => {
     const message = (await transaction.get(reference)).data();
-    const tasks = sortBy(await listMessageTasks(firestore, transaction, key), ['createdAt']).map((task): TaskSummary =>
+    const sharedTasks = (await listMessageTasks(firestore, transaction, key)).filter(({ isPrivate }) => !isPrivate);
+    const tasks = sortBy(sharedTasks, ['createdAt']).map((task): TaskSummary =>
       pick(task, ['id', 'creatorId', 'ownerId', 'dueAt', 'status']),
     );
     if (message && !isEqual(tasks, message.tasks ?? []))

@@ -40,8 +40,8 @@ export async function returnOpenTasks(
   for (const snapshots of chunk(docs, MAX_CONCURRENT_TRANSACTION_COUNT)) {
     await Promise.all(
       snapshots.map(async (snapshot) => {
-        const { id: taskId, creatorId, status } = snapshot.data();
-        if (creatorId === userId && member.status === 'deleted') await snapshot.ref.delete();
+        const { id: taskId, creatorId, status, isPrivate } = snapshot.data();
+        if (creatorId === userId && isPrivate && member.status === 'deleted') await snapshot.ref.delete();
         if (creatorId !== userId && status === 'open') await returnTask(dependencies, { workspaceId, taskId }, userId);
       }),
     );

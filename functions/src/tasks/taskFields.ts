@@ -2,10 +2,25 @@
 // The groups of task fields that always change together.
 
 import { HOUR_MS } from '@domain/common/durations';
+import { DomainError } from '@domain/common/errors';
+import { EMPTY_SOURCE_FIELDS } from '@domain/tasks/recordSource';
 import { getTaskReaderIds, type Task } from '@domain/tasks/task';
 
 /** The offset of the time zone in which a date begins first. */
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
+
+/** Those of a private task without a source, description or recurrence. */
+export const DEFAULT_TASK_FIELDS = {
+  ...EMPTY_SOURCE_FIELDS,
+  description: '',
+  isPrivate: true,
+  audienceIds: [],
+  recurrence: null,
+  recurrenceStartAt: null,
+  nextTaskId: null,
+  reopenedAt: null,
+  reopenerId: null,
+} satisfies Partial<Task>;
 
 export function buildAssignmentFields(
   { creatorId, ownerId, assignerId }: Pick<Task, 'creatorId' | 'ownerId' | 'assignerId'>,
@@ -24,6 +39,14 @@ export function buildDueFields(
     dueCheckAt: dueAt === null ? null : dueAt - MAX_UTC_OFFSET_MS,
     dueNotifiedAt: null,
   };
+}
+
+export function buildRecurrenceFields(
+  recurrence: Task['recurrence'],
+  dueAt: number | null,
+): Pick<Task, 'recurrence' | 'recurrenceStartAt'> {
+  if (recurrence !== null && dueAt === null) throw new DomainError('task-recurrence-date', 'recurrence needs dueAt');
+  return { recurrence, recurrenceStartAt: recurrence && dueAt };
 }
 
 export function buildStatusFields(

@@ -9,12 +9,18 @@ import type { Dependencies } from '../common/dependencies';
 import { notifyUsers, type NotificationEvent } from '../notifications/notifyUsers';
 import { getTaskReference } from './taskAccess';
 
-export const EVENT_TIME_FIELDS = ['assignedAt', 'dueNotifiedAt', 'completedAt'] as const;
+export const EVENT_TIME_FIELDS = ['assignedAt', 'dueNotifiedAt', 'completedAt', 'reopenedAt'] as const;
 
 type EventTimeField = (typeof EVENT_TIME_FIELDS)[number];
 
 /** A push consists of a name, a symbol and the title, so it needs no translation. */
-const PUSH_SYMBOLS: Record<TaskEvent, string> = { assigned: '📋', returned: '↩️', due: '⏰', completed: '✅' };
+const PUSH_SYMBOLS: Record<TaskEvent, string> = {
+  assigned: '📋',
+  returned: '↩️',
+  due: '⏰',
+  completed: '✅',
+  reopened: '🔄',
+};
 
 function describeEvent(
   task: Task,
@@ -31,6 +37,8 @@ function describeEvent(
       return { event: 'due', userId: task.ownerId, actorId: null };
     case 'completedAt':
       return { event: 'completed', userId: task.creatorId, actorId: task.completerId };
+    case 'reopenedAt':
+      return { event: 'reopened', userId: task.ownerId, actorId: task.reopenerId };
   }
 }
 

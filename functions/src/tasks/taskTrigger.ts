@@ -1,10 +1,12 @@
 // ─── taskTrigger ─────────────────────────────────────────────────────────────
-// Runs everything that derives from a task: its notifications, and its chip on the source message.
+// Runs everything that derives from a task: its notifications, its chip on the source message and its next occurrence.
 
 import { compact, uniq } from 'es-toolkit';
-import { getSourceLocation, getTaskKey, type Task } from '@domain/tasks/task';
+import { getSourceLocation } from '@domain/tasks/recordSource';
+import { getTaskKey, type Task } from '@domain/tasks/task';
 import type { Dependencies } from '../common/dependencies';
 import { updateMessageTasks } from './messageTasks';
+import { updateNextOccurrence } from './taskOccurrences';
 import { EVENT_TIME_FIELDS, updateTaskNotification } from './taskNotifications';
 
 /** `before` and `after` only select what to update. Each update reads the stored task, so order and repeats are harmless. */
@@ -17,6 +19,7 @@ export async function handleTaskChange(
   if (!task) return;
   const source = getSourceLocation(task);
   await Promise.all([
+    after?.recurrence && before?.status !== after.status && updateNextOccurrence(dependencies, getTaskKey(after)),
     source && updateMessageTasks(dependencies, source),
     ...EVENT_TIME_FIELDS.flatMap((field) =>
       uniq(compact([before?.[field], after?.[field]])).map((time) =>

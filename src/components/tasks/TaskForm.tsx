@@ -76,7 +76,7 @@ function DeleteButton({ onDelete, onDeleted }: { onDelete: () => Promise<void>; 
 }
 
 export function TaskForm({
-  baseValues: { title, ownerId, dueAt, status },
+  baseValues: { title, ownerId, dueAt, status, description, recurrence, isPrivate },
   sourceConversationId,
   submitLabel,
   onSubmit,
@@ -85,7 +85,7 @@ export function TaskForm({
   const { t } = useTranslation();
   const form = useEditForm({
     schema: taskFormSchema,
-    storedValues: { title, ownerId, dueAt, status },
+    storedValues: { title, ownerId, dueAt, status, description, recurrence, isPrivate },
     fieldsByErrorCode: { 'member-not-found': 'ownerId' },
     onSubmit: (values, changes) => onSubmit(values, changes).then(closeScreen),
   });

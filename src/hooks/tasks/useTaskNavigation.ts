@@ -4,7 +4,7 @@
 import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { use } from 'react';
-import type { MessageKey } from '@domain/messages/message';
+import type { RecordSource } from '@domain/tasks/recordSource';
 import type { TaskKey } from '@domain/tasks/task';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
@@ -13,7 +13,7 @@ import { useRootNavigation } from '../common/useRootNavigation';
 
 const TASK_ROUTES = ['TaskEdit', 'NewTask'] as const;
 
-interface NewTaskSource extends Partial<Omit<MessageKey, 'workspaceId'>> {
+interface NewTaskSource extends Partial<RecordSource> {
   /** Replaces the title that the message would prefill. It stays in memory, and the URL holds only its random id. */
   title?: string;
 }

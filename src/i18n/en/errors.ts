@@ -24,7 +24,15 @@ import { MAX_SAVED_MESSAGE_COUNT } from '@domain/saved/savedMessage';
 import { MAX_NOTE_LENGTH } from '@domain/notes/meetingNotes';
 import { MAX_KEYWORDS_LENGTH } from '@domain/notifications/preferences';
 import { MAX_SEARCH_QUERY_LENGTH } from '@domain/search/searchCallables';
-import { MAX_DUE_YEAR, MAX_TASK_TITLE_LENGTH, MAX_TASKS_PER_MESSAGE, MIN_DUE_YEAR } from '@domain/tasks/task';
+import { MAX_STATEMENT_LENGTH } from '@domain/decisions/decision';
+import { MAX_MEETING_TITLE_LENGTH } from '@domain/meetings/meetingCallables';
+import {
+  MAX_DUE_YEAR,
+  MAX_TASK_DESCRIPTION_LENGTH,
+  MAX_TASK_TITLE_LENGTH,
+  MAX_TASKS_PER_MESSAGE,
+  MIN_DUE_YEAR,
+} from '@domain/tasks/task';
 import {
   MAX_WORKSPACE_MEMBER_COUNT,
   MAX_WORKSPACE_NAME_LENGTH,
@@ -214,6 +222,17 @@ export const errors = {
   'task-owner-required': 'Choose who owns this task.',
   'task-due-date-range': `Choose a date between ${MIN_DUE_YEAR} and ${MAX_DUE_YEAR}.`,
   'task-limit': `A message can have up to ${MAX_TASKS_PER_MESSAGE} tasks.`,
+  'task-description-length': `Keep the description to ${MAX_TASK_DESCRIPTION_LENGTH} characters.`,
+  'task-recurrence-date': 'A repeating task needs a due date.',
+  'task-read-only': 'Only its owner and its creator can change this task.',
+
+  // decisions and meetings
+  'decision-statement-length': `Say what was decided in up to ${MAX_STATEMENT_LENGTH} characters.`,
+  'decision-exists': 'Someone has already marked this as a decision.',
+  'decision-not-replaceable': 'Choose an earlier decision that hasn’t been replaced or removed.',
+  'decision-read-only': 'Only the people who wrote or marked this decision can change it.',
+  'meeting-title-length': `Keep the title to ${MAX_MEETING_TITLE_LENGTH} characters.`,
+  'note-line-missing': 'That line is no longer in the notes.',
 
   ...importErrors,
 

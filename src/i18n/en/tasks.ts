@@ -26,6 +26,7 @@ export const tasks = {
     returned: 'Back with you: its owner left',
     due: 'Your task is due',
     completed: 'Completed a task',
+    reopened: 'Reopened your task',
   },
   filters: { mine: 'Mine', assigned: 'Assigned by me', done: 'Done' },
   fromSource: 'From {{name}}',

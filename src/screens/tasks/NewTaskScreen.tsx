@@ -31,7 +31,15 @@ function NewTaskForm({ title, source }: { title: string; source: MessageKey | nu
   return (
     <TaskForm
       // A task from a message is as often for someone else, so its owner has no default.
-      baseValues={{ title, ownerId: source ? '' : userId, dueAt: null, status: 'open' }}
+      baseValues={{
+        title,
+        ownerId: source ? '' : userId,
+        dueAt: null,
+        status: 'open',
+        description: '',
+        recurrence: null,
+        isPrivate: !source,
+      }}
       sourceConversationId={source?.conversationId ?? null}
       submitLabel={t('tasks.create')}
       onSubmit={createTask}

@@ -4,7 +4,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getSourceLocation, getTaskKey, type Task } from '@domain/tasks/task';
+import { getSourceLocation } from '@domain/tasks/recordSource';
+import { getTaskKey, type Task } from '@domain/tasks/task';
 import { TaskForm } from '@/components/tasks/TaskForm';
 import { TaskSourceLink } from '@/components/tasks/TaskSourceLink';
 import { DetailScreen } from '@/components/ui/DetailScreen';

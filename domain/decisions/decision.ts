@@ -1,0 +1,65 @@
+// ─── decision ────────────────────────────────────────────────────────────────
+// A decision: a one-line statement on a message or a line of notes. Its readers are its conversation's.
+
+import { canManageChannel } from '../access/conversationAccess';
+import type { Principal } from '../access/permissions';
+import type { CollectionPath } from '../common/documents';
+import { foldText } from '../common/text';
+import type { Conversation } from '../conversations/conversation';
+import type { SourceFields } from '../tasks/recordSource';
+import { WORKSPACES_PATH } from '../workspaces/workspace';
+
+export const MAX_STATEMENT_LENGTH = 200;
+const MIN_QUOTED_WORD_SHARE = 0.8;
+
+export interface Decision extends SourceFields {
+  id: string;
+  workspaceId: string;
+  sourceConversationId: string;
+  audienceIds: string[];
+  statement: string;
+  /** Who wrote the source. For a line of the AI summary, `creatorId`. */
+  authorId: string;
+  /** Who marked it. */
+  creatorId: string;
+  /** The time of the source. */
+  decidedAt: number;
+  /** When it was marked. */
+  createdAt: number;
+  /** Whether `statement` repeats the source's words, in which case deleting the source deletes the decision. */
+  isQuotation: boolean;
+  isSourceDeleted: boolean;
+  replacesId: string | null;
+  replacedById: string | null;
+}
+
+export interface DecisionKey {
+  workspaceId: string;
+  decisionId: string;
+}
+
+export function getDecisionsPath(workspaceId: string): CollectionPath<Decision> {
+  return `${WORKSPACES_PATH}/${workspaceId}/decisions`;
+}
+
+export function getDecisionKey({ workspaceId, id }: Decision): DecisionKey {
+  return { workspaceId, decisionId: id };
+}
+
+/** Whether `member` may reword or remove `decision`. */
+export function canEditDecision(member: Principal, decision: Decision, conversation: Conversation): boolean {
+  return (
+    [decision.creatorId, decision.authorId].includes(member.userId) ||
+    (conversation.type === 'channel' && canManageChannel(member, conversation))
+  );
+}
+
+export function isEarlierDecision(left: Decision, right: Pick<Decision, 'decidedAt' | 'createdAt'>): boolean {
+  return (left.decidedAt - right.decidedAt || left.createdAt - right.createdAt) < 0;
+}
+
+export function isQuotedFrom(statement: string, sourceText: string): boolean {
+  const foldedSource = foldText(sourceText);
+  const words = foldText(statement).match(/[\p{L}\p{N}]+/gu) ?? [foldText(statement)];
+  return words.filter((word) => foldedSource.includes(word)).length >= words.length * MIN_QUOTED_WORD_SHARE;
+}
