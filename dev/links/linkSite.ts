@@ -6,7 +6,7 @@ import type { RequestListener } from 'node:http';
 import { getStackAddress } from '../stack/stackEnvironment';
 import { getServiceUrl } from '../stackAddresses';
 
-const ARTICLE_PATH = '/blog/spring-release/';
+export const ARTICLE_PATH = '/blog/spring-release/';
 
 function buildPage(title: string, description: string, imagePath: string): string {
   return `<!doctype html><html lang="en"><meta charset="utf-8"><title>${title}</title>

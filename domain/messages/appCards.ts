@@ -6,6 +6,8 @@ export interface AppCard {
   lineIndex: number;
   /** `#rrggbb`. */
   color: string | null;
+  /** The short fields, which stand side by side. Absent without any. */
+  fields?: { lineIndex: number; lineCount: number }[];
 }
 
 export interface AppImage {
@@ -30,4 +32,19 @@ export function splitAppText(text: string, cards: AppCard[]): AppText {
     leadingText: joinLines(0, cards[0]),
     cardTexts: cards.map((card, index) => ({ ...card, text: joinLines(card.lineIndex, cards[index + 1]) })),
   };
+}
+
+/** Each row is one text, or the texts of adjacent short fields. */
+export function listCardRows({ lineIndex, text, fields = [] }: AppText['cardTexts'][number]): string[][] {
+  const lines = text.split('\n');
+  const rows: string[][] = [];
+  let endIndex = 0;
+  for (const field of fields) {
+    const startIndex = field.lineIndex - lineIndex;
+    if (startIndex > endIndex) rows.push([lines.slice(endIndex, startIndex).join('\n')]);
+    if (startIndex > endIndex || rows.length === 0) rows.push([]);
+    endIndex = startIndex + field.lineCount;
+    rows.at(-1)?.push(lines.slice(startIndex, endIndex).join('\n'));
+  }
+  return [...rows, [lines.slice(endIndex).join('\n')]].filter((row) => row.join('').trim() !== '');
 }

@@ -7,6 +7,7 @@ import { initReactI18next } from 'react-i18next';
 import { isolateText } from '@/utils/bidiText';
 import { accountDeletion } from './en/accountDeletion';
 import { administration } from './en/administration';
+import { apps } from './en/apps';
 import { attachments } from './en/attachments';
 import { appearance } from './en/appearance';
 import { auth } from './en/auth';
@@ -46,6 +47,7 @@ const translation = {
   administration,
   attachments,
   appearance,
+  apps,
   auth,
   billing,
   calls,

@@ -3,6 +3,7 @@
 
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AppKey } from '@domain/apps/app';
 import type { CallKey } from '@domain/calls/call';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import type { MessageKey } from '@domain/messages/message';
@@ -54,6 +55,13 @@ export type RouteParams = {
   PersonalExport: undefined;
   SsoSettings: undefined;
   WorkspaceSignIn: { lockedWorkspaceId?: string; domain?: string; inviteCode?: string } | undefined;
+
+  // apps
+  AppList: undefined;
+  AppDetails: AppKey;
+  AppChannelPicker: AppKey;
+  AppEvents: AppKey;
+  AppCommandEdit: AppKey & { commandName?: string };
 
   // people
   MemberProfile: { workspaceId: string; userId: string };

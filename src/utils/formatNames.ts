@@ -14,6 +14,11 @@ export function formatMemberName(member: Member | undefined): string {
   return member?.status === 'deleted' ? t('workspaces.deletedUser') : (member?.displayName ?? '');
 }
 
+/** What tells members with the same name apart. */
+export function formatMemberDetail({ role, email }: Member): string {
+  return role === 'app' ? t('messages.app') : email;
+}
+
 /** A message's text or preview with the current name in each mention. */
 export function formatStoredText(text: string, membersById: MembersById): string {
   return formatMentions(text, createNameLookup(membersById));

@@ -26,7 +26,7 @@ import { findMessage } from './slackMessages';
 const MAX_TEXT_LENGTH = 40_000;
 const MAX_BLOCK_COUNT = 50;
 const MAX_CARD_COUNT = 100;
-/** Holds MAX_TEXT_LENGTH, and gives each part's id one letter. */
+/** Holds MAX_TEXT_LENGTH, and keeps the last character of each part's id a letter. */
 const MAX_PART_COUNT = 20;
 
 export const MAX_POSTS_PER_MINUTE = 120;

@@ -76,13 +76,19 @@ function buildPart(untrimmedLines: MarkupLine[]): MessagePart {
   const textLines: string[] = [];
   const cards: AppCard[] = [];
   for (const [index, text] of formatLines(lines).entries()) {
-    const card = lines[index]?.card;
+    const { card, field } = lines[index] ?? {};
     if (card && card !== lines[index - 1]?.card) {
       // The blank line keeps a list or a quote from continuing into the card.
       if (index > 0) textLines.push('');
       cards.push({ lineIndex: textLines.length, color: card.color });
     }
+    const startIndex = textLines.length;
     textLines.push(...text.split('\n'));
+    const lastCard = cards.at(-1);
+    if (!card || !field || !lastCard) continue;
+    const fields = (lastCard.fields ??= []);
+    const lineIndex = (field === lines[index - 1]?.field ? fields.pop()?.lineIndex : undefined) ?? startIndex;
+    fields.push({ lineIndex, lineCount: textLines.length - lineIndex });
   }
   const mentions = uniq(compact(lines.flatMap(({ spans }) => spans.map(({ mentionId }) => mentionId))));
   return { text: textLines.join('\n').trimEnd(), mentions: mentions.slice(0, MAX_MENTION_COUNT), cards };

@@ -22,6 +22,8 @@ export interface MarkupLine {
   isCodeBlock?: boolean;
   /** The lines of one card share this object. */
   card?: Pick<AppCard, 'color'>;
+  /** The lines of one short field share this symbol. */
+  field?: symbol;
 }
 
 export interface MarkupContext {

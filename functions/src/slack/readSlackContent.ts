@@ -25,6 +25,11 @@ function applyBold(lines: MarkupLine[]): MarkupLine[] {
   return lines.map((line) => ({ ...line, spans: line.spans.map((span) => ({ ...span, marks: ['bold'] })) }));
 }
 
+function markAsField(lines: MarkupLine[]): MarkupLine[] {
+  const field = Symbol('field');
+  return lines.map((line) => ({ ...line, field }));
+}
+
 function readLink(url: unknown, label: unknown): MarkupLine[] {
   const span = createLinkSpan(getText(url), readPlainText(getText(label)).map(getLineText).join(' '));
   return span.text === '' ? [] : splitIntoLines([span]);
@@ -51,7 +56,11 @@ function readBlock(context: MarkupContext, block: JsonObject): MarkupLine[] | nu
     case 'rich_text':
       return readRichText(context, block);
     case 'section':
-      return readElements([block.text, ...listObjects(block.fields), block.accessory]);
+      return [
+        ...readElement(context, block.text),
+        ...listObjects(block.fields).flatMap((field) => markAsField(readElement(context, field))),
+        ...readElement(context, block.accessory),
+      ];
     case 'header':
       return applyBold(readElement(context, block.text));
     case 'context':
@@ -92,10 +101,10 @@ function readAttachment(context: MarkupContext, attachment: JsonObject): MarkupL
       attachment.title_link ? readLink(attachment.title_link, attachment.title) : readText(attachment.title),
     ),
     ...readBlocks(context, attachment.blocks, () => readText(attachment.text)),
-    ...listObjects(attachment.fields).flatMap(({ title, value }) => [
-      ...applyBold(readPlainText(getText(title))),
-      ...readText(value),
-    ]),
+    ...listObjects(attachment.fields).flatMap(({ title, value, short }) => {
+      const fieldLines = [...applyBold(readPlainText(getText(title))), ...readText(value)];
+      return short === true ? markAsField(fieldLines) : fieldLines;
+    }),
     ...(attachment.image_url ? readLink(attachment.image_url, '') : []),
     ...joinLines(listObjects(attachment.actions).flatMap((action) => readElement(context, action))),
     ...readText(attachment.footer),

@@ -1,5 +1,5 @@
 // ─── LinkPreviewImage ────────────────────────────────────────────────────────
-// The image of a link's card. It has its full height while loading, so rows do not move when it arrives.
+// The image of a link's card or of an app's message. It has its full height while loading, so rows do not move when it arrives.
 
 import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
@@ -11,7 +11,19 @@ import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { fetchLinkImage } from '@/services/links/fetchLinkImage';
 
-export function LinkPreviewImage({ message, imageId }: { message: Message; imageId: string }): ReactElement | null {
+interface LinkPreviewImageProps {
+  message: Message;
+  imageId: string;
+  altText?: string;
+  contentFit?: 'cover' | 'contain';
+}
+
+export function LinkPreviewImage({
+  message,
+  imageId,
+  altText = '',
+  contentFit,
+}: LinkPreviewImageProps): ReactElement | null {
   const { firebase } = useSession();
   const workspaceId = useWorkspace().id;
   const { data: dataUrl, isPending } = useQuery({
@@ -20,7 +32,15 @@ export function LinkPreviewImage({ message, imageId }: { message: Message; image
     staleTime: Infinity,
   });
   if (dataUrl)
-    return <Image accessibilityLabel="" source={{ uri: dataUrl }} cachePolicy="memory" style={styles.image} />;
+    return (
+      <Image
+        accessibilityLabel={altText}
+        contentFit={contentFit}
+        source={{ uri: dataUrl }}
+        cachePolicy="memory"
+        style={styles.image}
+      />
+    );
   return isPending ? <View style={styles.image} /> : null;
 }
 

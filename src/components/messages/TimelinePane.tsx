@@ -16,6 +16,7 @@ import { isFarFromEnd } from '@/services/messages/listViewport';
 import { registerVisibleTimeline } from '@/services/notifications/visibleTimelines';
 import { spacing } from '@/theme/tokens';
 import { formatError } from '@/utils/formatError';
+import { PrivateAppReplies } from '../apps/PrivateAppReplies';
 import { ReadOnlyBar } from '../conversations/ReadOnlyBar';
 import { FileDropTarget } from '../media/uploads/lazyUploadControls';
 import { ComposerBlockGate } from '../moderation/ComposerBlockGate';
@@ -133,6 +134,7 @@ export function TimelinePane({
         lastMessageAt={conversation.lastMessageAt}
         messages={state.messages}
       />
+      <PrivateAppReplies timelineKey={timelineKey} />
       {canPost(conversation) ? (
         <ComposerBlockGate
           conversation={conversation}

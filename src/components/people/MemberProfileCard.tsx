@@ -38,26 +38,32 @@ export function MemberProfileCard({ member, buttons }: { member: Member; buttons
         </ThemedText>
         {jobTitle ? <ThemedText style={styles.text}>{jobTitle}</ThemedText> : null}
         <ThemedText variant="secondary" tone="secondaryText" style={styles.text}>
-          {compact([role === 'admin' && t('workspaces.admin'), presence && formatPresence(presence)]).join(' · ')}
+          {compact([
+            role === 'admin' && t('workspaces.admin'),
+            role === 'app' && t('messages.app'),
+            presence && formatPresence(presence),
+          ]).join(' · ')}
         </ThemedText>
         <View style={styles.buttons}>{buttons}</View>
       </GlassCard>
       {isCurrentUser ? <OwnStatusRow /> : status && <CustomStatusRow status={status} />}
       {localTime !== null && <ListRow icon="time-outline" title={localTime} description={t('people.localTime')} />}
-      <ListRow
-        icon="mail-outline"
-        title={email}
-        titleLineCount={4}
-        description={t('people.email')}
-        trailing={
-          <IconButton
-            variant="plain"
-            icon="copy-outline"
-            label={t('people.copyEmail')}
-            onPress={() => copyToClipboard(email)}
-          />
-        }
-      />
+      {email !== '' && (
+        <ListRow
+          icon="mail-outline"
+          title={email}
+          titleLineCount={4}
+          description={t('people.email')}
+          trailing={
+            <IconButton
+              variant="plain"
+              icon="copy-outline"
+              label={t('people.copyEmail')}
+              onPress={() => copyToClipboard(email)}
+            />
+          }
+        />
+      )}
     </>
   );
 }

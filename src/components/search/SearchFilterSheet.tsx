@@ -36,7 +36,7 @@ function FilterControl({ name, filters, onChange }: FilterControlProps): ReactEl
   if (name === 'conversation')
     return <ConversationFilterList onSelect={(conversationId) => onChange({ conversationId })} />;
   // The messages of people who have left stay searchable.
-  return <MemberList includesRemoved onPressMember={({ userId }) => onChange({ authorId: userId })} />;
+  return <MemberList includesApps includesRemoved onPressMember={({ userId }) => onChange({ authorId: userId })} />;
 }
 
 export function SearchFilterSheet({

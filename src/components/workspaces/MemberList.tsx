@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { Member } from '@domain/workspaces/workspace';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberSearch, type MemberScope } from '@/hooks/people/useMemberSearch';
+import { formatMemberDetail } from '@/utils/formatNames';
 import { PresenceAvatar } from '../people/PresenceAvatar';
 import { FilterInput } from '../ui/FilterInput';
 import { Icon } from '../ui/Icon';
@@ -49,7 +50,7 @@ function MemberRow({ member, isChecked, onPress }: MemberRowProps): ReactElement
   return (
     <ListRow
       title={isCurrentUser ? t('workspaces.you', { name: member.displayName }) : member.displayName}
-      description={member.email}
+      description={formatMemberDetail(member)}
       leading={<PresenceAvatar userId={member.userId} />}
       onPress={onPress}
       {...rowProps}

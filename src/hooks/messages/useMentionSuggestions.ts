@@ -11,6 +11,7 @@ import { CHANNEL_MENTION_ID, CHANNEL_MENTION_NAME, type MentionTarget } from '@d
 import { filterMentionTargets, findMentionQuery, insertMention } from '@domain/messages/mentionSuggestions';
 import type { Member } from '@domain/workspaces/workspace';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { formatMemberDetail } from '@/utils/formatNames';
 import { useMemberSearch } from '../people/useMemberSearch';
 import type { ComposerKeyHandlers } from './useComposerKeys';
 import type { Caret } from './useCaret';
@@ -43,14 +44,19 @@ function useMentionTargets(
   // The text after a name still counts as its prefix, so only the first word selects what is read.
   const filter = namePrefix === '' ? '' : (namePrefix?.match(/^\S+/)?.[0] ?? null);
   const isListed = (member: Member): boolean => filterMentionTargets([member], namePrefix ?? '').length > 0;
-  const { members } = useMemberSearch(filter, { isListed, ...SEARCH_LIMITS });
+  const { members } = useMemberSearch(filter, { isListed, includesApps: true, ...SEARCH_LIMITS });
   // Loads a private conversation's people, who may be beyond the first page of the search.
   useMemberSearch(isPublic ? null : filter, { userIds: memberIds, isListed, ...SEARCH_LIMITS });
   if (namePrefix === null) return [];
   const targets = members.map((member) => {
-    const { userId, displayName, email } = member;
+    const { userId, displayName } = member;
     const canRead = canReadConversation(member, { isPublic, memberIds });
-    return { userId, displayName, canRead, description: canRead ? email : t('mentions.notInConversation') };
+    return {
+      userId,
+      displayName,
+      canRead,
+      description: canRead ? formatMemberDetail(member) : t('mentions.notInConversation'),
+    };
   });
   if (type === 'channel') {
     const description = t('mentions.channelDescription');

@@ -20,6 +20,7 @@ export interface MemberScope {
   userIds?: readonly string[];
   isListed?: (member: Member) => boolean;
   includesRemoved?: boolean;
+  includesApps?: boolean;
 }
 
 interface MemberSearch extends NameSearchState {
@@ -32,7 +33,7 @@ interface MemberSearch extends NameSearchState {
 /** A null `filter` reads and returns nothing. */
 export function useMemberSearch(
   filter: string | null,
-  { userIds, isListed, includesRemoved = false, ...limits }: MemberScope & NameSearchLimits = {},
+  { userIds, isListed, includesRemoved = false, includesApps = false, ...limits }: MemberScope & NameSearchLimits = {},
 ): MemberSearch {
   const store = useMemberStore();
   const workspaceId = useWorkspace().id;
@@ -40,6 +41,7 @@ export function useMemberSearch(
   const scopeIds = useMemo(() => userIds && new Set(userIds), [userIds]);
   const isMatch = (member: Member): boolean =>
     statuses.includes(member.status) &&
+    (includesApps || member.role !== 'app') &&
     scopeIds?.has(member.id) !== false &&
     isListed?.(member) !== false &&
     matchesNameFilter(`${member.displayName} ${member.email}`, filter ?? '');

@@ -66,6 +66,38 @@ export const workspaceRoutes = {
     loadComponent: async () => (await import('@/screens/exports/ExportScreens')).PersonalExportScreen,
   },
 
+  // apps
+  AppList: {
+    path: 'admin/apps',
+    access: 'member',
+    permission: 'manageApps',
+    loadComponent: async () => (await import('@/screens/apps/appScreens')).AppListScreen,
+  },
+  AppDetails: {
+    path: 'w/:workspaceId/admin/apps/:appId',
+    access: 'member',
+    permission: 'manageApps',
+    loadComponent: async () => (await import('@/screens/apps/appScreens')).AppDetailsScreen,
+  },
+  AppChannelPicker: {
+    path: 'w/:workspaceId/admin/apps/:appId/channels',
+    access: 'member',
+    permission: 'manageApps',
+    loadComponent: async () => (await import('@/screens/apps/appScreens')).AppChannelPickerScreen,
+  },
+  AppEvents: {
+    path: 'w/:workspaceId/admin/apps/:appId/events',
+    access: 'member',
+    permission: 'manageApps',
+    loadComponent: async () => (await import('@/screens/apps/appScreens')).AppEventsScreen,
+  },
+  AppCommandEdit: {
+    path: 'w/:workspaceId/admin/apps/:appId/command',
+    access: 'member',
+    permission: 'manageApps',
+    loadComponent: async () => (await import('@/screens/apps/appScreens')).AppCommandEditScreen,
+  },
+
   // people
   MemberProfile: {
     path: 'w/:workspaceId/people/:userId',

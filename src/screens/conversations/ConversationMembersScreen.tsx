@@ -16,7 +16,11 @@ export function ConversationMembersScreen({ route: { params } }: ScreenProps<'Co
   const openMemberMenu = useChannelMemberMenu(params);
   return (
     <DetailScreen title={t('conversations.members')} isScrollable={false}>
-      {data ? <MemberList userIds={data} onPressMember={openMemberMenu} /> : <PendingState error={error} />}
+      {data ? (
+        <MemberList includesApps userIds={data} onPressMember={openMemberMenu} />
+      ) : (
+        <PendingState error={error} />
+      )}
     </DetailScreen>
   );
 }

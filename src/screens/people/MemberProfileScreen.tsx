@@ -17,7 +17,7 @@ import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useOpenDirectConversation } from '@/hooks/conversations/useOpenDirectConversation';
 import type { ScreenProps } from '@/types/navigation';
 
-function ContactButtons({ member: { userId } }: { member: Member }): ReactElement {
+function ContactButtons({ member: { userId, role } }: { member: Member }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const isCurrentUser = userId === useSession().userId;
@@ -31,7 +31,7 @@ function ContactButtons({ member: { userId } }: { member: Member }): ReactElemen
         onPress={() => opening.mutate(userId)}
         style={styles.button}
       />
-      {!isCurrentUser && <MemberCallButton userId={userId} style={styles.button} />}
+      {!isCurrentUser && role !== 'app' && <MemberCallButton userId={userId} style={styles.button} />}
       {isCurrentUser && (
         <Button
           variant="secondary"

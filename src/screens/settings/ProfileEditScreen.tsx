@@ -46,7 +46,10 @@ export function ProfileEditScreen(): ReactElement {
     <DetailScreen title={t('settings.profile')}>
       <View style={styles.identity}>
         <MemberAvatar userId={userId} size={96} />
-        <ProfilePhotoButtons />
+        <ProfilePhotoButtons
+          userId={userId}
+          savePhoto={(jpegBase64) => callFunction(firebase, 'setProfilePhoto', { jpegBase64 })}
+        />
         <ThemedText tone="secondaryText" style={styles.email}>
           {email}
         </ThemedText>

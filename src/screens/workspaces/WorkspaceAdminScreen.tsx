@@ -44,6 +44,12 @@ export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin
         onPress={() => navigation.navigate('WorkspaceRename')}
       />
       <SsoSettingsRow />
+      <ListRow
+        icon="extension-puzzle-outline"
+        title={t('apps.title')}
+        description={t('apps.rowHint')}
+        onPress={() => navigation.navigate('AppList')}
+      />
       <SwitchRow
         icon="add-circle-outline"
         title={t('workspaces.channelPermission')}

@@ -1,26 +1,29 @@
 // ─── ProfilePhotoButtons ─────────────────────────────────────────────────────
-// Sets or removes the user's profile photo.
+// Sets or removes the user's profile photo or an app's picture.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
-import { useAction, useCallable } from '@/hooks/common/useAction';
-import { callFunction } from '@/services/common/requests';
+import { useAction } from '@/hooks/common/useAction';
 import { pickFromLibrary } from '@/services/media/uploads/filePickers';
 import { encodeProfilePhoto } from '@/services/media/uploads/photoEncoding';
 import { spacing } from '@/theme/tokens';
 import { Button } from '../../ui/Button';
 
-export function ProfilePhotoButtons(): ReactElement {
+interface ProfilePhotoButtonsProps {
+  userId: string;
+  /** Null removes the photo. */
+  savePhoto: (jpegBase64: string | null) => Promise<void>;
+}
+
+export function ProfilePhotoButtons({ userId, savePhoto }: ProfilePhotoButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useServices();
-  const hasPhoto = useMemberDirectory().currentMember.avatarUrl !== null;
-  const removal = useCallable('setProfilePhoto');
+  const hasPhoto = Boolean(useMemberDirectory().membersById.get(userId)?.avatarUrl);
+  const removal = useAction(savePhoto);
   const change = useAction(async () => {
     const [file] = await pickFromLibrary('images', 1);
-    if (file) await callFunction(firebase, 'setProfilePhoto', { jpegBase64: await encodeProfilePhoto(file) });
+    if (file) await savePhoto(await encodeProfilePhoto(file));
   });
   return (
     <View style={styles.buttons}>
@@ -37,7 +40,7 @@ export function ProfilePhotoButtons(): ReactElement {
           variant="text"
           label={t('media.removePhoto')}
           isLoading={removal.isPending}
-          onPress={() => removal.mutate({ jpegBase64: null })}
+          onPress={() => removal.mutate(null)}
         />
       )}
     </View>
