@@ -97,7 +97,7 @@ service cloud.firestore {
         let rolesByPermission = {
           'readPublicChannels': ['member', 'admin'],
           'readDirectory': ['member', 'admin', 'app'],
-          'postMessages': ['member', 'admin', 'app'],
+          'postMessages': ['guest', 'member', 'admin', 'app'],
           'makePurchases': ['member', 'admin'],
           'importHistory': ['admin'],
           'manageReports': ['admin']
@@ -125,6 +125,11 @@ service cloud.firestore {
       function canPost(conversation) {
         return hasPermission('postMessages') && request.auth.uid in conversation.memberIds && conversation.archivedAt == null
           && !conversation.get('hasDepartedMember', false) && !isBlockedByPeer(conversation);
+      }
+
+      function canPostIn(conversation, parentId) {
+        return canPost(conversation)
+          && (parentId != null || conversation.get('posterIds', null) == null || request.auth.uid in conversation.posterIds);
       }
 
       function isReadableMessage(conversationId, messageId) {
@@ -258,7 +263,7 @@ service cloud.firestore {
       }
 
       match /usage/current {
-        allow get: if isMember();
+        allow get: if hasPermission('makePurchases');
       }
 
       match /purchases/{purchaseId} {
@@ -358,6 +363,9 @@ service cloud.firestore {
 
       match /conversationSummaries/{conversationId} {
         allow read: if canRead(resource.data);
+        // The summary of a public channel lists no members.
+        allow get: if isMember()
+          && exists(/databases/$(database)/documents/workspaces/$(workspaceId)/members/$(request.auth.uid)/conversationMemberships/$(conversationId));
       }
 
       // A thread's id is its conversation's id, a colon, and its parent's id.
@@ -368,6 +376,7 @@ service cloud.firestore {
 
       match /conversations/{conversationId} {
         allow get: if canRead(resource.data);
+        allow list: if isMember() && request.auth.uid in resource.data.memberIds;
 
         match /meetingNotes/{callId} {
           function hasJoinedCall(userId) {
@@ -517,11 +526,11 @@ service cloud.firestore {
             && request.resource.data.updatedAt == request.time
             && isNewMessage(request.resource.data)
             && isCounted(request.resource.data)
-            && canPost(getConversation(conversationId));
+            && canPostIn(getConversation(conversationId), request.resource.data.parentId);
           allow update: if isOwner(resource.data.authorId)
             && request.resource.data.updatedAt == request.time
             && resource.data.deletedAt == null
-            && ((isEdit(request.resource.data) && isCounted(request.resource.data) && canPost(getConversation(conversationId)))
+            && ((isEdit(request.resource.data) && isCounted(request.resource.data) && canPostIn(getConversation(conversationId), resource.data.parentId))
               || (isDeletion(request.resource.data) && canRead(getConversation(conversationId))));
 
           match /linkImages/{imageId} {

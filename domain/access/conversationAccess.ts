@@ -25,6 +25,14 @@ export function getPostingError(member: Principal, conversation: Conversation, i
   return isBlocked ? 'recipient-blocked' : null;
 }
 
+/**
+ * False for those who may only react and reply in an announcement channel. It applies in addition to
+ * `getPostingError`. An admin has chosen every app in a channel.
+ */
+export function canPostTopLevel({ userId, role }: Principal, { posterIds }: Pick<Conversation, 'posterIds'>): boolean {
+  return !posterIds || posterIds.includes(userId) || role === 'app';
+}
+
 export function canCreateChannels(member: Principal, workspace: Workspace): boolean {
   return hasPermission(member, workspace.membersCanCreateChannels ? 'createChannels' : 'manageChannels');
 }

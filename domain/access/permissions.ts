@@ -42,6 +42,8 @@ export type Principal = Pick<Member, 'userId' | 'role' | 'status'>;
 
 /** `hasPermission` in firestore.rules repeats the permissions that rules check. */
 export const ROLE_PERMISSIONS: Record<Role, readonly Permission[]> = {
+  // A guest's DMs and tasks are limited to the people with whom they share a conversation.
+  guest: ['openWorkspace', 'postMessages', 'openDirectConversations', 'joinCalls', 'editTasks'],
   member: MEMBER_PERMISSIONS,
   admin: [...MEMBER_PERMISSIONS, ...ADMIN_PERMISSIONS],
   app: ['readDirectory', 'postMessages', 'openDirectConversations', 'editTasks'],

@@ -15,6 +15,7 @@ export const MAX_CHANNEL_TOPIC_LENGTH = 250;
 export const MAX_CHANNEL_COUNT = 2000;
 export const MAX_DM_MEMBER_COUNT = 9;
 export const MAX_ADDED_MEMBER_COUNT = 200;
+export const MAX_POSTER_COUNT = 50;
 export const MAX_UNREAD_COUNT = 100;
 
 export interface ConversationKey {
@@ -37,6 +38,10 @@ export interface Conversation {
   hasDepartedMember?: boolean;
   /** The last member to leave a private channel. Only they can restore it, and only while it has no members. */
   lastMemberId?: string;
+  /** In an announcement channel, the only people who post outside threads. */
+  posterIds?: string[] | null;
+  /** Whether `@channel` and `@here` are limited to the channel's managers and posters. */
+  isMentionRestricted?: boolean;
 }
 
 export type MessagePreview = {

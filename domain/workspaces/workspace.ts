@@ -25,11 +25,16 @@ export interface Workspace {
   /** When the stored `plan` and `storageQuotaBytes` become stale. */
   entitlementsExpireAt?: number | null;
   membersCanCreateChannels: boolean;
+  /** The public channels that a new member joins besides #general. */
+  defaultChannelIds?: string[];
   channelCount: number;
   createdAt: number;
 }
 
-export type Role = 'member' | 'admin' | 'app';
+export const PERSON_ROLES = ['member', 'guest', 'admin'] as const;
+
+export type PersonRole = (typeof PERSON_ROLES)[number];
+export type Role = PersonRole | 'app';
 
 export interface Member extends PublicProfile, MemberProfile, Partial<MemberNameIndex> {
   /** Equal to `userId`. */
@@ -40,8 +45,11 @@ export interface Member extends PublicProfile, MemberProfile, Partial<MemberName
   /**
    * A member document is never deleted: old messages need its name, and clients synchronize by `updatedAt`.
    * A `placeholder` is an imported person or app without an account.
+   * `restricted` is never stored: it is what a guest receives of someone who is only named in their conversations.
    */
-  status: 'active' | 'removed' | 'deleted' | 'placeholder';
+  status: 'active' | 'removed' | 'deleted' | 'placeholder' | 'restricted';
+  /** When a guest is removed. */
+  accessEndsAt?: number;
   joinedAt: number;
   updatedAt: number;
 }

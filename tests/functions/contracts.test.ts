@@ -150,6 +150,14 @@ const EXPECTED_ADMIN_PERMISSIONS = [
   'manageWorkspace',
 ];
 
+const EXPECTED_GUEST_PERMISSIONS = [
+  'editTasks',
+  'joinCalls',
+  'openDirectConversations',
+  'openWorkspace',
+  'postMessages',
+];
+
 // The wrapper only reads, so a call that does not reach its handler changes nothing.
 const runHandler = jest.fn(async () => undefined);
 const invokeCallable = createCallableInvoker(
@@ -157,7 +165,7 @@ const invokeCallable = createCallableInvoker(
   backend.dependencies,
 );
 
-let team, revokedDevice, otherAdmin, unknownRole;
+let team, revokedDevice, otherAdmin, unknownRole, guest;
 
 beforeAll(async () => {
   team = await createTeam(backend);
@@ -165,6 +173,8 @@ beforeAll(async () => {
   await backend.callFunction(revokedDevice, 'revokeSession', { sessionId: revokedDevice.sessionId });
   otherAdmin = await backend.createAccount('Eli');
   await backend.createWorkspace('Other', otherAdmin);
+  guest = team.dee;
+  await getMemberReference(backend.dependencies.firestore, { ...team, ...guest }).update({ role: 'guest' });
   unknownRole = team.cy;
   await getMemberReference(backend.dependencies.firestore, { ...team, ...unknownRole }).update({ role: 'unknown' });
 });
@@ -182,6 +192,7 @@ function listExpectedOutcomes(access) {
     [revokedDevice, sessionCode],
     [otherAdmin, workspaceCode],
     [unknownRole, adminCode ?? workspaceCode],
+    [guest, EXPECTED_GUEST_PERMISSIONS.includes(access) ? 'ok' : (adminCode ?? workspaceCode)],
     [team.bo, adminCode ?? 'ok'],
     [team.ana, 'ok'],
   ];

@@ -9,6 +9,7 @@ const CONVERSATION_PATH = `${WORKSPACE_PATH}/conversations/c1`;
 const SUMMARY_PATH = `${WORKSPACE_PATH}/conversationSummaries/c1`;
 
 const MEMBERS = {
+  guest: { userId: 'owner', role: 'guest', status: 'active' },
   member: { userId: 'owner', role: 'member', status: 'active' },
   admin: { userId: 'owner', role: 'admin', status: 'active' },
   app: { userId: 'owner', role: 'app', status: 'active' },
@@ -41,18 +42,32 @@ const DEPARTED = { canRead: true, postingError: 'member-not-found' };
 const BLOCKED = { canRead: true, postingError: 'recipient-blocked' };
 
 const EXPECTED_ACCESS = {
-  publicJoined: { member: POST, admin: POST, app: POST, unknownRole: READ, removed: NONE },
-  publicNotJoined: { member: READ, admin: READ, app: NONE, unknownRole: NONE, removed: NONE },
-  privateJoined: { member: POST, admin: POST, app: POST, unknownRole: READ, removed: NONE },
-  privateNotJoined: { member: NONE, admin: NONE, app: NONE, unknownRole: NONE, removed: NONE },
-  archivedJoined: { member: ARCHIVED, admin: ARCHIVED, app: ARCHIVED, unknownRole: READ, removed: NONE },
-  archivedNotJoined: { member: READ, admin: READ, app: NONE, unknownRole: NONE, removed: NONE },
-  dm: { member: POST, admin: POST, app: POST, unknownRole: READ, removed: NONE },
-  dmWithSelf: { member: POST, admin: POST, app: POST, unknownRole: READ, removed: NONE },
-  dmOfGroup: { member: POST, admin: POST, app: POST, unknownRole: READ, removed: NONE },
-  dmOfOthers: { member: NONE, admin: NONE, app: NONE, unknownRole: NONE, removed: NONE },
-  dmWithDeparted: { member: DEPARTED, admin: DEPARTED, app: DEPARTED, unknownRole: READ, removed: NONE },
-  dmWithBlocker: { member: BLOCKED, admin: BLOCKED, app: BLOCKED, unknownRole: READ, removed: NONE },
+  publicJoined: { guest: POST, member: POST, admin: POST, app: POST, unknownRole: READ, removed: NONE },
+  publicNotJoined: { guest: NONE, member: READ, admin: READ, app: NONE, unknownRole: NONE, removed: NONE },
+  privateJoined: { guest: POST, member: POST, admin: POST, app: POST, unknownRole: READ, removed: NONE },
+  privateNotJoined: { guest: NONE, member: NONE, admin: NONE, app: NONE, unknownRole: NONE, removed: NONE },
+  archivedJoined: {
+    guest: ARCHIVED,
+    member: ARCHIVED,
+    admin: ARCHIVED,
+    app: ARCHIVED,
+    unknownRole: READ,
+    removed: NONE,
+  },
+  archivedNotJoined: { guest: NONE, member: READ, admin: READ, app: NONE, unknownRole: NONE, removed: NONE },
+  dm: { guest: POST, member: POST, admin: POST, app: POST, unknownRole: READ, removed: NONE },
+  dmWithSelf: { guest: POST, member: POST, admin: POST, app: POST, unknownRole: READ, removed: NONE },
+  dmOfGroup: { guest: POST, member: POST, admin: POST, app: POST, unknownRole: READ, removed: NONE },
+  dmOfOthers: { guest: NONE, member: NONE, admin: NONE, app: NONE, unknownRole: NONE, removed: NONE },
+  dmWithDeparted: {
+    guest: DEPARTED,
+    member: DEPARTED,
+    admin: DEPARTED,
+    app: DEPARTED,
+    unknownRole: READ,
+    removed: NONE,
+  },
+  dmWithBlocker: { guest: BLOCKED, member: BLOCKED, admin: BLOCKED, app: BLOCKED, unknownRole: READ, removed: NONE },
 };
 
 /** A permission, a document that it opens, and the entries of MEMBERS that hold it. */
@@ -60,6 +75,7 @@ const EXPECTED_READERS = [
   ['readDirectory', 'members/member', ['member', 'admin', 'app']],
   ['readDirectory', 'presence/member', ['member', 'admin', 'app']],
   ['makePurchases', 'purchases/p1', ['member', 'admin']],
+  ['makePurchases', 'usage/current', ['member', 'admin']],
   ['manageReports', 'reports/r1', ['admin']],
 ];
 
@@ -99,7 +115,8 @@ describe.each(Object.entries(MEMBERS))('%s', (memberName, member) => {
 
     await writeDocuments({
       [CONVERSATION_PATH]: conversation,
-      [SUMMARY_PATH]: conversation,
+      [SUMMARY_PATH]: { ...conversation, memberIds: conversation.isPublic ? [] : conversation.memberIds },
+      [`${OWNER_PATH}/conversationMemberships/c1`]: conversation.memberIds.includes('owner') ? { joinedAt: 0 } : null,
       [`${WORKSPACE_PATH}/members/member/memberBlocks/owner`]: isBlocked ? { blockedUserId: 'owner' } : null,
     });
     const listMessages = (firestore) => getDocs(collection(firestore, `${CONVERSATION_PATH}/messages`));

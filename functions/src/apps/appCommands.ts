@@ -17,7 +17,11 @@ import { getCollection, requireData } from '../common/collections';
 import { hashText } from '../common/crypto';
 import { loadDocumentsById } from '../common/loadDocumentsById';
 import { consumeRateLimit, type RateLimit } from '../common/rateLimit';
-import { loadReadableConversation, loadWritableConversation } from '../conversations/conversationStore';
+import {
+  loadReadableConversation,
+  assertCanPostTopLevel,
+  loadWritableConversation,
+} from '../conversations/conversationStore';
 import { getMessageReference } from '../messages/messageStore';
 import { postMessage } from '../messages/messageWrites';
 import type { JsonObject } from '../slack/slackJson';
@@ -92,6 +96,7 @@ export const runAppCommand: CallableHandler<'runAppCommand'> = async ({ name, te
   const { firestore, clock, caller } = context;
   const { workspaceId, conversationId, parentId } = timeline;
   const conversation = await loadWritableConversation(context, timeline);
+  if (parentId === null) assertCanPostTopLevel(caller, conversation);
   const parent = parentId && (await getMessageReference(firestore, { ...timeline, messageId: parentId }).get());
   if (parent && parent.data()?.parentId !== null)
     throw new DomainError('not-found', `parentId ${parentId} is not a top-level message`);

@@ -13,7 +13,11 @@ import { getConversationKey, getDirectPeerId, type Conversation } from '@domain/
 import { loadEntitlements } from '../billing/entitlements';
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
 import { consumeRateLimit, type RateLimit } from '../common/rateLimit';
-import { getSummaryReference, loadWritableConversation } from '../conversations/conversationStore';
+import {
+  assertCanPostTopLevel,
+  getSummaryReference,
+  loadWritableConversation,
+} from '../conversations/conversationStore';
 import { loadRecipients } from '../notifications/recipients';
 import { assertRecipientNotBlocked } from './callAccess';
 import { getHeartbeatReference } from './callHeartbeats';
@@ -47,6 +51,7 @@ function writeHeartbeat({ firestore, clock, caller }: JoinContext, transaction: 
 /** Returns null if another request has started a call first. */
 async function startNewCall(context: JoinContext): Promise<Call | null> {
   const { firestore, callRoomProvider, caller, clock, conversation, request } = context;
+  assertCanPostTopLevel(caller, conversation);
   const peerId = getDirectPeerId(conversation, caller.userId);
   const isOneToOne = peerId !== null && peerId !== caller.userId;
   const [recipients] = await Promise.all([

@@ -9,7 +9,7 @@ import {
   type Precondition,
   type Transaction,
 } from 'firebase-admin/firestore';
-import { canReadConversation, getPostingError } from '@domain/access/conversationAccess';
+import { canPostTopLevel, canReadConversation, getPostingError } from '@domain/access/conversationAccess';
 import { listPersonIds } from '@domain/apps/appId';
 import type { Stored } from '@domain/common/documents';
 import { DomainError } from '@domain/common/errors';
@@ -32,7 +32,7 @@ import type { Dependencies } from '../common/dependencies';
 import { invalidatePrivateChannelIds } from './privateChannelCache';
 
 export type ConversationChanges = Partial<
-  Pick<Conversation, 'name' | 'topic' | 'memberIds' | 'archivedAt' | 'hasDepartedMember' | 'lastMemberId'>
+  Omit<Conversation, 'id' | 'workspaceId' | 'type' | 'creatorId' | 'createdAt'>
 >;
 
 export function getConversationReference(
@@ -81,6 +81,11 @@ export async function assertCanPost(context: CallContext<Actor>, conversation: C
   throw new DomainError(errorCode, message, blocker ? { name: blocker.displayName } : {});
 }
 
+export function assertCanPostTopLevel({ member }: Actor, conversation: Conversation): void {
+  if (!canPostTopLevel(member, conversation))
+    throw new DomainError('poster-required', `userId ${member.userId} is not in posterIds of ${conversation.id}`);
+}
+
 export async function loadWritableConversation(
   context: CallContext<Actor>,
   key: ConversationKey,
@@ -117,7 +122,10 @@ function writeConversation(
     transaction.set(getMembershipReference(firestore, key, userId), { id: next.id, joinedAt: clock.getTime() });
   for (const userId of removedIds) transaction.delete(getMembershipReference(firestore, key, userId));
   if (next.type === 'channel' && !next.isPublic)
-    invalidatePrivateChannelIds(firestore, transaction, next.workspaceId, [...addedIds, ...removedIds]);
+    invalidatePrivateChannelIds(firestore, transaction, next.workspaceId, [
+      ...(previous?.isPublic ? next.memberIds : addedIds),
+      ...removedIds,
+    ]);
 }
 
 /**

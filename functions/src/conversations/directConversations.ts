@@ -8,6 +8,7 @@ import type { ActorHandler } from '../common/callable';
 import { hashText } from '../common/crypto';
 import { assertNotBlocked } from '../access/blocks';
 import { assertActiveMembers } from '../access/members';
+import { assertMembersVisible } from '../access/visibleMembers';
 import { getConversationReference, insertConversation } from './conversationStore';
 
 export function getDirectConversationId(sortedMemberIds: string[]): string {
@@ -24,6 +25,7 @@ export const openDirectConversation: ActorHandler<'openDirectConversation'> = as
   const key = { workspaceId, conversationId: getDirectConversationId(memberIds) };
   await firestore.runTransaction(async (transaction) => {
     if ((await transaction.get(getConversationReference(firestore, key))).exists) return;
+    await assertMembersVisible(context, userIds);
     await assertActiveMembers(context, transaction, workspaceId, memberIds);
     await assertNotBlocked(context, userIds);
     insertConversation(context, transaction, {

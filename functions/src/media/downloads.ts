@@ -1,13 +1,14 @@
 // ─── downloads ───────────────────────────────────────────────────────────────
 // Signs short-lived download URLs for the files that the caller can read.
 
-import { memoize } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 import { canReadConversation } from '@domain/access/conversationAccess';
 import { MINUTE_MS } from '@domain/common/durations';
 import type { Attachment } from '@domain/media/attachment';
 import type { MediaReference } from '@domain/media/mediaCallables';
 import { getMessagesPath } from '@domain/messages/message';
 import { getMembersPath } from '@domain/workspaces/workspace';
+import { loadVisibilityCheck } from '../access/visibleMembers';
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
 import { getCollection } from '../common/collections';
 import { getConversationReference } from '../conversations/conversationStore';
@@ -45,8 +46,11 @@ export const signMediaUrls: CallableHandler<'signMediaUrls'> = async ({ workspac
       attachment && (await canRead(attachment.conversationId)) && (await isAvailable(context, attachment));
     return isReadable ? attachment : undefined;
   });
+  const loadVisibility = once(() => loadVisibilityCheck(context));
   const resolveDownload = async ({ variant, id }: MediaReference): Promise<Download> => {
     if (variant === 'avatar') {
+      const isVisible = await loadVisibility();
+      if (!isVisible(id)) return { ...JPEG_DESCRIPTION, key: null };
       const member = await getCollection(firestore, getMembersPath(workspaceId)).doc(id).get();
       return { ...JPEG_DESCRIPTION, key: member.data()?.avatarUrl };
     }

@@ -5,12 +5,12 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { DomainError } from '@domain/common/errors';
 import { MAX_PIN_COUNT } from '@domain/pins/pinCallables';
 import type { CallableHandler } from '../common/callable';
-import { loadWritableConversation } from '../conversations/conversationStore';
+import { assertCanPostTopLevel, loadWritableConversation } from '../conversations/conversationStore';
 import { getMessageReference, loadUndeletedMessage } from '../messages/messageStore';
 
 export const setMessagePinned: CallableHandler<'setMessagePinned'> = async ({ isPinned, ...key }, context) => {
   const { firestore, caller } = context;
-  await loadWritableConversation(context, key);
+  assertCanPostTopLevel(caller, await loadWritableConversation(context, key));
   const { pinnedById } = await loadUndeletedMessage(firestore, key);
   if ((pinnedById !== undefined) === isPinned) return;
 

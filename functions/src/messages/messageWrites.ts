@@ -17,7 +17,7 @@ import {
 import { MAX_STORED_TEXT_LENGTH } from '@domain/messages/mentions';
 import type { MessageKindFields, MessageOrigin } from '@domain/messages/messageKinds';
 import type { Actor, CallContext } from '../common/callable';
-import { loadWritableConversation } from '../conversations/conversationStore';
+import { assertCanPostTopLevel, loadWritableConversation } from '../conversations/conversationStore';
 import { getMessageReference } from './messageStore';
 
 interface MessagePayload {
@@ -79,8 +79,10 @@ export async function postMessage(
 ): Promise<void> {
   const { firestore, caller } = context;
   const { messageId, parentId } = location;
-  await loadWritableConversation(context, location);
-  if (parentId !== null) {
+  const conversation = await loadWritableConversation(context, location);
+  if (parentId === null) {
+    assertCanPostTopLevel(caller, conversation);
+  } else {
     const parent = await getMessageReference(firestore, { ...location, messageId: parentId }).get();
     if (parent.data()?.parentId !== null)
       throw new DomainError('not-found', `parentId ${parentId} is not a top-level message`);

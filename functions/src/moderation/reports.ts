@@ -15,6 +15,7 @@ import { getMessageReference, loadUndeletedMessage } from '../messages/messageSt
 import { deleteMessage } from '../messages/messageWrites';
 import { loadSectionBody } from '../notes/notesStore';
 import { assertActiveMembers } from '../access/members';
+import { assertMembersVisible } from '../access/visibleMembers';
 
 const REPORT_RATE_LIMIT: RateLimit = { name: 'createReport', maxAttemptCount: 20, windowMs: HOUR_MS };
 
@@ -22,7 +23,10 @@ async function loadReportSubject(
   context: CallContext<MemberCaller>,
   { workspaceId, target }: CallableRequest<'createReport'>,
 ): Promise<Pick<Report, 'reportedUserId' | 'messageLocation' | 'messageCopy'>> {
-  if ('userId' in target) return { reportedUserId: target.userId, messageLocation: null, messageCopy: null };
+  if ('userId' in target) {
+    await assertMembersVisible(context, [target.userId]);
+    return { reportedUserId: target.userId, messageLocation: null, messageCopy: null };
+  }
   const key = { ...target, workspaceId };
   await loadReadableConversation(context, key);
   const message = await loadUndeletedMessage(context.firestore, key);

@@ -9,7 +9,7 @@ import { loadSystemContext } from '../access/members';
 import { getCallReference } from '../calls/callAccess';
 import type { CallableHandler } from '../common/callable';
 import type { Dependencies } from '../common/dependencies';
-import { loadWritableConversation } from '../conversations/conversationStore';
+import { assertCanPostTopLevel, loadWritableConversation } from '../conversations/conversationStore';
 import { synchronizeCard } from './notesCards';
 import { indexTranscript } from './notesSearch';
 import { loadJoinedCall, loadNotes, loadSectionTexts } from './notesStore';
@@ -44,7 +44,7 @@ async function postAllSources(dependencies: Dependencies, key: CallKey, recapPos
 
 export const postNotes: CallableHandler<'postNotes'> = async (key, context) => {
   await loadJoinedCall(context, key);
-  await loadWritableConversation(context, key);
+  assertCanPostTopLevel(context.caller, await loadWritableConversation(context, key));
   await postAllSources(context, key, [context.caller.userId]);
   if (Object.keys((await loadNotes(context.firestore, key)).cardIds).length === 0)
     throw new DomainError('notes-empty', `callId ${key.callId} has no text to post`);

@@ -35,7 +35,7 @@ export function writeFormerMember(
   { firestore }: Dependencies,
   transaction: Transaction,
   member: Member,
-  status: Exclude<Member['status'], 'active'>,
+  status: Exclude<Member['status'], 'active' | 'restricted'>,
 ): void {
   const { id, userId, workspaceId, joinedAt, displayName, email } = member;
   const profile = status === 'removed' ? { displayName, email } : { displayName: '', email: '' };

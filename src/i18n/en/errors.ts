@@ -41,9 +41,11 @@ import {
 } from '@domain/workspaces/workspace';
 import { appErrors } from './appErrors';
 import { importErrors } from './importErrors';
+import { invitationErrors } from './invitationErrors';
 
 export const errors = {
   ...appErrors,
+  ...invitationErrors,
   internal: 'Something went wrong. Please try again.',
   'server-error': 'Halyard’s server ran into a problem. Please try again in a moment.',
   'server-updating': 'Halyard is updating. Please try again in a few minutes.',
