@@ -30,7 +30,7 @@ export async function installApp(
 }
 
 export async function seedApps(backend: LocalBackend, { ana, cy, workspaceId }: Team): Promise<void> {
-  const alerts = await backend.createChannel(workspaceId, 'alerts', cy, [], { topic: 'Production monitoring' });
+  const alerts = await backend.createChannel(workspaceId, 'alerts', ana, [cy], { topic: 'Production monitoring' });
   const { webhookUrl } = await installApp(backend, ana, 'Alertmanager', alerts);
   const fields = [
     { title: 'Severity', value: 'critical', short: true },

@@ -4,7 +4,7 @@
 import { z } from 'zod';
 import { idSchema } from './validation';
 
-const MAX_PAGE_SIZE = 200;
+export const MAX_PAGE_SIZE = 200;
 
 export interface Page<Item> {
   items: Item[];

@@ -67,7 +67,7 @@ test('a Bolt app answers a mention once, and hears neither itself nor another ch
   const [, answer] = await backend.listMessages(team.general);
   expect(answer).toMatchObject({ parentId: mention.id, authorId: app.key.appId, mentions: [team.bo.userId] });
 
-  const otherChannel = await backend.createChannel(team.workspaceId, 'other', team.bo);
+  const otherChannel = await backend.createChannel(team.workspaceId, 'other', team.ana, [team.bo]);
   expect([
     await deliverEvents(mention),
     await deliverEvents(answer),
@@ -131,7 +131,7 @@ test('a Bolt app answers a command privately and in the channel, and its respons
 
   await runCommand('status');
   expect(await listTexts()).toEqual(['Deployed a&b', '/deploy status', 'All green']);
-  const otherChannel = await backend.createChannel(workspaceId, 'other', bo);
+  const otherChannel = await backend.createChannel(workspaceId, 'other', team.ana, [bo]);
   expect(await getOutcome(runCommand('status', otherChannel))).toBe('app-command-unknown');
   await stopServer();
   stopServer = () => undefined;

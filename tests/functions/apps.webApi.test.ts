@@ -128,3 +128,32 @@ test('a token opens only the conversations of its app, and nothing once it is re
   await backend.callFunction(otherAdmin, 'revokeAppCredentials', otherApp.key);
   expect(await listOutcomes(token, 'general')).toEqual(['invalid_auth']);
 });
+
+test('a bot creates tasks, and lists the tasks and decisions of its own channels', async () => {
+  const { workspaceId, ana, bo, general } = team;
+  const { ts } = await client.chat.postMessage({ channel, text: 'Build 7 failed' });
+  const args = { channel, user: bo.userId, title: 'Fix the build' };
+  const { task } = await client.apiCall('tasks.create', { ...args, ts, due_date: '2030-01-31' });
+  expect(task).toMatchObject({ ...args, status: 'open', due_date: '2030-01-31', permalink: expect.any(String) });
+  await client.apiCall('tasks.create', { ...args, title: 'Update the runner' });
+  expect([
+    await getErrorName(client.apiCall('tasks.create', { ...args, due_date: '2030-02-30' })),
+    await getErrorName(client.apiCall('tasks.create', { ...args, title: ' ' })),
+    await getErrorName(client.apiCall('tasks.create', { ...args, user: 'nobody' })),
+    await getErrorName(client.apiCall('tasks.create', { ...args, channel: 'general' })),
+  ]).toEqual(['invalid_due_date', 'invalid_title', 'user_not_found', 'not_in_channel']);
+
+  for (const sourceKey of [key, general]) {
+    const { id: messageId } = await backend.insertMessage(sourceKey, { authorId: ana.userId, text: 'Freeze it' });
+    const source = { conversationId: sourceKey.conversationId, messageId };
+    const decisionFields = { statement: 'Deploys are frozen', replacesId: null };
+    await backend.callFunction(ana, 'createDecision', { workspaceId, source, fields: decisionFields });
+    const fields = { title: 'Hidden', ownerId: ana.userId, dueAt: null, status: 'open', isPrivate: sourceKey === key };
+    await backend.callFunction(ana, 'createTask', { workspaceId, taskId: messageId, source, fields });
+  }
+  const tasks = (await collectPages('tasks.list', { limit: 1 }, 'tasks')).flat();
+  expect(tasks.map(({ title }) => title)).toEqual(['Fix the build', 'Update the runner']);
+  expect((await client.apiCall('decisions.list')).decisions).toMatchObject([
+    { statement: 'Deploys are frozen', channel },
+  ]);
+});

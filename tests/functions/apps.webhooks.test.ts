@@ -1,5 +1,6 @@
 import { IncomingWebhook } from '@slack/webhook';
 import { range } from 'es-toolkit';
+import { getAuditEntriesPath } from '@domain/audit/auditEntry';
 import { getSummariesPath } from '@domain/conversations/conversation';
 import { getLinkImagesPath } from '@domain/messages/linkPreview';
 import { getNotificationsPath } from '@domain/notifications/notification';
@@ -133,6 +134,9 @@ test('a URL opens one channel, and ends with a rotation, a revocation, a removal
   expect(await postTo(fourthUrl)).toBe('404 no_service');
   expect(await getErrorName(createClient(app.token).auth.test())).toBe('invalid_auth');
   expect(await backend.listMessages(channel)).toHaveLength(1);
+  expect(await listDocuments(getAuditEntriesPath(team.workspaceId))).toContainEqual(
+    expect.objectContaining({ action: 'appDeleted', actorId: team.ana.userId, subject: 'Monitor' }),
+  );
 });
 
 test('the server copies an image, and deletes the copy with the message', async () => {

@@ -7,12 +7,14 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { canReadConversation } from '@domain/access/conversationAccess';
 import { MAX_APP_COUNT, type AppKey } from '@domain/apps/app';
 import { APP_ID_PREFIX, APP_ID_RANDOM_LENGTH } from '@domain/apps/appId';
+import type { AuditAction } from '@domain/audit/auditEntry';
 import { DomainError } from '@domain/common/errors';
 import { GENERAL_CHANNEL_ID, getConversationsPath, type ConversationKey } from '@domain/conversations/conversation';
 import { buildMemberNameIndex } from '@domain/search/nameIndex';
-import { getMembersPath } from '@domain/workspaces/workspace';
+import { getMembersPath, type Member } from '@domain/workspaces/workspace';
 import { getMemberReference } from '../access/members';
-import type { CallableHandler } from '../common/callable';
+import { recordAuditEntry } from '../common/auditLog';
+import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import { generateCode } from '../common/crypto';
 import type { Dependencies } from '../common/dependencies';
@@ -26,7 +28,7 @@ import {
   updateConversation,
 } from '../conversations/conversationStore';
 import { postAppMessage } from './appMessages';
-import { getAppReference, getAppsPath, loadAppContext, type AppContext } from './appStore';
+import { getAppReference, getAppsPath, loadAppContext, type AppContext, type StoredApp } from './appStore';
 
 const APP_ID_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ0123456789';
 
@@ -38,6 +40,23 @@ export async function requireAppContext(dependencies: Dependencies, key: AppKey)
 
 function getAppMemberReference({ firestore }: Dependencies, key: AppKey): ReturnType<typeof getMemberReference> {
   return getMemberReference(firestore, { workspaceId: key.workspaceId, userId: key.appId });
+}
+
+/** Runs `writeChange` in a transaction that records `action` in the audit log. Throws `not-found` without the app. */
+export function changeApp<Result>(
+  context: CallContext<MemberCaller>,
+  key: AppKey,
+  action: AuditAction,
+  writeChange: (transaction: Transaction, app: StoredApp, member: Member) => Result | Promise<Result>,
+): Promise<Result> {
+  return runContendedTransaction(context.firestore, async (transaction) => {
+    const app = requireData(await transaction.get(getAppReference(context.firestore, key)));
+    const member = requireData(await transaction.get(getAppMemberReference(context, key)));
+    const result = await writeChange(transaction, app, member);
+    const { workspaceId, displayName: subject } = member;
+    recordAuditEntry(context, transaction, { workspaceId, action, actorId: context.caller.userId, subject });
+    return result;
+  });
 }
 
 export const listApps: CallableHandler<'listApps'> = async ({ workspaceId }, { firestore }) => {
@@ -74,7 +93,7 @@ export const getAppDetails: CallableHandler<'getAppDetails'> = async (key, conte
 };
 
 export const createApp: CallableHandler<'createApp'> = async ({ workspaceId, name }, context) => {
-  const { firestore, clock } = context;
+  const { firestore, clock, caller } = context;
   // Throws `not-configured`, since no request could reach the app.
   context.getAppSettings();
   const appId = APP_ID_PREFIX + generateCode(APP_ID_ALPHABET, APP_ID_RANDOM_LENGTH);
@@ -105,28 +124,34 @@ export const createApp: CallableHandler<'createApp'> = async ({ workspaceId, nam
       joinedAt: clock.getTime(),
       updatedAt: FieldValue.serverTimestamp(),
     });
+    recordAuditEntry(context, transaction, {
+      workspaceId,
+      action: 'appCreated',
+      actorId: caller.userId,
+      subject: name,
+    });
   });
   return { appId };
 };
 
-export const renameApp: CallableHandler<'renameApp'> = async ({ name, ...key }, context) => {
-  await requireAppContext(context, key);
-  await getAppMemberReference(context, key).update({
-    displayName: name,
-    ...buildMemberNameIndex({ displayName: name, email: '' }),
-    updatedAt: FieldValue.serverTimestamp(),
+export const renameApp: CallableHandler<'renameApp'> = ({ name, ...key }, context) =>
+  changeApp(context, key, 'appChanged', (transaction) => {
+    transaction.update(getAppMemberReference(context, key), {
+      displayName: name,
+      ...buildMemberNameIndex({ displayName: name, email: '' }),
+      updatedAt: FieldValue.serverTimestamp(),
+    });
   });
-};
 
 export const setAppPicture: CallableHandler<'setAppPicture'> = async ({ jpegBase64, ...key }, context) => {
-  const { firestore, objectStore } = context;
+  const { objectStore } = context;
   await requireAppContext(context, key);
   const objectKey = `avatars/${key.appId}/${randomUUID()}`;
   if (jpegBase64 !== null) await objectStore.putObject(objectKey, Buffer.from(jpegBase64, 'base64'));
-  const previousKey = await firestore.runTransaction(async (transaction) => {
-    const member = await transaction.get(getAppMemberReference(context, key));
-    transaction.update(member.ref, { avatarUrl: jpegBase64 && objectKey, updatedAt: FieldValue.serverTimestamp() });
-    return requireData(member).avatarUrl;
+  const previousKey = await changeApp(context, key, 'appChanged', (transaction, _app, { avatarUrl }) => {
+    const changes = { avatarUrl: jpegBase64 && objectKey, updatedAt: FieldValue.serverTimestamp() };
+    transaction.update(getAppMemberReference(context, key), changes);
+    return avatarUrl;
   });
   if (previousKey !== null) await objectStore.deleteObject(previousKey);
 };
@@ -145,21 +170,19 @@ async function writeChannelRemoval(
 /** The member document keeps the name for old messages, and its trigger takes the app out of its other channels. */
 export const deleteApp: CallableHandler<'deleteApp'> = async (key, context) => {
   const { firestore, objectStore } = context;
-  const pictureKey = await runContendedTransaction(firestore, async (transaction) => {
-    if (!(await transaction.get(getAppReference(firestore, key))).exists) return null;
-    const member = await transaction.get(getAppMemberReference(context, key));
+  if (!(await loadAppContext(context, key))) return;
+  const pictureKey = await changeApp(context, key, 'appDeleted', async (transaction, _app, { avatarUrl }) => {
     await writeChannelRemoval(context, transaction, { ...key, conversationId: GENERAL_CHANNEL_ID });
     transaction.delete(getAppReference(firestore, key));
-    transaction.update(member.ref, { status: 'removed', avatarUrl: null, updatedAt: FieldValue.serverTimestamp() });
-    return requireData(member).avatarUrl;
+    const changes = { status: 'removed', avatarUrl: null, updatedAt: FieldValue.serverTimestamp() } as const;
+    transaction.update(getAppMemberReference(context, key), changes);
+    return avatarUrl;
   });
   if (pictureKey !== null) await objectStore.deleteObject(pictureKey);
 };
 
 export const addAppToChannel: CallableHandler<'addAppToChannel'> = (key, context) =>
-  runContendedTransaction(context.firestore, async (transaction) => {
-    const appSnapshot = await transaction.get(getAppReference(context.firestore, key));
-    const { webhookHashes } = requireData(appSnapshot);
+  changeApp(context, key, 'appChanged', async (transaction, { webhookHashes }) => {
     const channel = await loadReadableConversation(context, key, transaction);
     if (channel.type !== 'channel')
       throw new DomainError('invalid-request', `conversationId ${channel.id} is not a channel`);
@@ -167,13 +190,11 @@ export const addAppToChannel: CallableHandler<'addAppToChannel'> = (key, context
     if (channel.memberIds.includes(key.appId)) return;
     updateConversation(context, transaction, channel, { memberIds: [...channel.memberIds, key.appId] });
     // A URL from before the app's removal stays invalid.
-    transaction.update(appSnapshot.ref, { webhookHashes: omit(webhookHashes, [channel.id]) });
+    transaction.update(getAppReference(context.firestore, key), { webhookHashes: omit(webhookHashes, [channel.id]) });
   });
 
-export const removeAppFromChannel: CallableHandler<'removeAppFromChannel'> = async (key, context) => {
-  await requireAppContext(context, key);
-  await runContendedTransaction(context.firestore, (transaction) => writeChannelRemoval(context, transaction, key));
-};
+export const removeAppFromChannel: CallableHandler<'removeAppFromChannel'> = (key, context) =>
+  changeApp(context, key, 'appChanged', (transaction) => writeChannelRemoval(context, transaction, key));
 
 export const sendAppTestMessage: CallableHandler<'sendAppTestMessage'> = async (key, context) => {
   await loadReadableConversation(context, key);

@@ -15,7 +15,10 @@ const NAMES_BY_ERROR_CODE: Partial<Record<ErrorCode, string>> = {
   'rate-limited': 'ratelimited',
   'reaction-limit': 'too_many_reactions',
   'recipient-blocked': 'restricted_action',
+  'task-description-length': 'invalid_description',
+  'task-due-date-range': 'invalid_due_date',
   'task-limit': 'too_many_tasks',
+  'task-title-length': 'invalid_title',
 };
 
 export class SlackError extends Error {

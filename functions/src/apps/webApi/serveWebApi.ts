@@ -8,9 +8,10 @@ import { loadAppContext, matchesSecret } from '../appStore';
 import { convertToSlackError, SlackError } from '../slackError';
 import { chatMethods } from './chatMethods';
 import { conversationMethods } from './conversationMethods';
+import { recordMethods } from './recordMethods';
 import { userMethods } from './userMethods';
 
-const METHODS = new Map(Object.entries({ ...chatMethods, ...conversationMethods, ...userMethods }));
+const METHODS = new Map(Object.entries({ ...chatMethods, ...conversationMethods, ...recordMethods, ...userMethods }));
 const TOKEN_PATTERN = /^xoxb-([A-Za-z\d][\w-]{0,127})-([A-Z\d]{1,32})-[A-Za-z\d]+$/;
 
 async function runMethod(dependencies: Dependencies, methodName: string, request: AppRequest): Promise<JsonObject> {
