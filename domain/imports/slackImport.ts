@@ -29,6 +29,7 @@ export const SKIP_REASONS = [
   'channelExcluded',
   'channelLimit',
   'channelRenamed',
+  'membersDiffer',
   'membersWithheld',
   'directMembersInvalid',
   'notice',

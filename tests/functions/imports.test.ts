@@ -207,13 +207,21 @@ test("an admin's match and a rewritten archive open nothing private", async () =
   const { ana, cy } = team;
   await runImport({}, { matches: [{ personId: 'UZED', userId: cy.userId }] });
   expect((await listMessages(await findChannel('café')))[1].authorId).toBe(cy.userId);
-  entries['users.json'][2].profile.email = ana.email;
   entries['groups.json'][0].members.push('UANA');
-  entries['dms.json'][0].members = ['UANA', 'UBO'];
   expect(await listSkips(await runImport())).toContain('membersWithheld: #leads');
+  entries['users.json'][2].profile.email = ana.email;
+  expect(await listSkips(await runImport({ 'D1/2021-03-01.json': [] }))).toContain('membersDiffer: #leads');
   for (const account of [ana, cy])
     expect([...(await search(account, 'confidential')), ...(await search(account, 'between'))]).toEqual([]);
   expect(await search(await joinAsZed(), 'between')).toHaveLength(1);
+});
+
+test('an edited archive does not capture the private messages of a later one', async () => {
+  const { ana } = team;
+  const edited = createSlackEntries({ anaEmail: ana.email, boEmail: team.bo.email, zedEmail: ana.email });
+  await runImport({ 'users.json': edited['users.json'], 'D1/2021-03-01.json': [], 'leads/2021-03-01.json': [] });
+  expect(await listSkips(await runImport())).toContain('membersDiffer: #leads');
+  expect([...(await search(ana, 'confidential')), ...(await search(ana, 'between'))]).toEqual([]);
 });
 
 test('merges a channel of the same name only if no private message gains a reader', async () => {

@@ -19,7 +19,7 @@ import { requireData } from '../common/collections';
 import { loadDocumentsById } from '../common/loadDocumentsById';
 import { storeJsonObject } from '../media/objectStreams';
 import { ensureClaimJob } from './claimJob';
-import { findVerifiedMembers, getImportedPeoplePath } from './importedPeople';
+import { findVerifiedMembers, loadImportedPeople } from './importedPeople';
 import { buildEnding, enqueueImportPhase, loadImportObject } from './importJob';
 import {
   deleteImport,
@@ -75,20 +75,9 @@ export async function loadPreview(services: ImportServices, key: ImportKey): Pro
     await loadImportObject(services, key, 'catalog'),
     await loadImportObject(services, key, 'scan'),
   );
-  const records = await loadDocumentsById(
-    firestore,
-    getImportedPeoplePath(key.workspaceId),
-    preview.people.map(({ id }) => id),
-  );
-  const userIdsByEmail = await findVerifiedMembers(
-    firestore,
-    key.workspaceId,
-    preview.people.map((person) => records.get(person.id) ?? person),
-  );
-  const people = preview.people.map((person) => {
-    const record = records.get(person.id);
-    return { ...person, userId: record?.authorId ?? userIdsByEmail.get((record ?? person).email ?? '') ?? null };
-  });
+  const records = await loadImportedPeople(firestore, key.workspaceId, preview.people);
+  const userIdsByEmail = await findVerifiedMembers(firestore, key.workspaceId, preview.people);
+  const people = preview.people.map((person) => ({ ...person, userId: records.get(person.id)?.authorId ?? userIdsByEmail.get(person.email ?? '') ?? null }));
   return { ...preview, people };
 }
 

@@ -1,7 +1,7 @@
 // ─── importJob ───────────────────────────────────────────────────────────────
 // The job of an import. It reads the archive for the preview and, once started, imports people, messages and files.
 
-import { limitAsync, sum } from 'es-toolkit';
+import { groupBy, limitAsync, sum, takeWhile } from 'es-toolkit';
 import { FieldPath, FieldValue, type Transaction, type UpdateData } from 'firebase-admin/firestore';
 import QuickLRU from 'quick-lru';
 import type { Stored } from '@domain/common/documents';
@@ -34,6 +34,7 @@ import {
   recordSkips,
   type ImportObjects,
   type ImportServices,
+  type QueuedFile,
   type StoredSelection,
 } from './importStore';
 import { countDays, createScan, scanArchive, type ArchiveScan } from './scanArchive';
@@ -185,7 +186,7 @@ async function importConversation(
   const source = conversations[conversationIndex];
   if (!source) return { nextPhase: { name: 'files', lastFileId: null } };
   const nextConversation = { ...phase, conversationIndex: conversationIndex + 1, dayIndex: 0, messageIndex: 0 };
-  const { conversationId, skips } = await resolveConversation(dependencies, slackImport, source);
+  const { conversationId, skips } = await resolveConversation(dependencies, slackImport, source, plan.people, phase.dayIndex + phase.messageIndex > 0);
   await recordSkips(dependencies.firestore, getImportKey(slackImport), skips);
   if (conversationId === null) return { nextPhase: nextConversation };
   const batch = await readBatch(plan, source.days, phase);
@@ -214,25 +215,22 @@ async function importFiles(
   if (files.length === 0) return { nextPhase: { name: 'report' } };
   const source = openArchive(dependencies, slackImport);
   const deadline = clock.getTime() + FILE_STEP_DURATION_MS;
-  const results: { id: string; isAdded: Promise<boolean> }[] = [];
-  const previousByMessage = new Map<string, Promise<unknown>>();
-  await Promise.all(
-    files.map(
-      limitAsync(async (file) => {
-        if (results.length > 0 && clock.getTime() > deadline) return;
-        // The files of one message are attached in their order.
-        const previous = previousByMessage.get(file.messageId) ?? Promise.resolve();
-        const isAdded = previous.then(() => importFile(dependencies, key, source, file));
-        previousByMessage.set(file.messageId, isAdded);
-        results.push({ id: file.id, isAdded });
-        await isAdded;
-      }, CONCURRENT_FILE_COUNT),
-    ),
-  );
-  const addedCount = sum(await Promise.all(results.map(async ({ isAdded }) => Number(await isAdded))));
+  const results = new Map<string, boolean>();
+  // The files of one message are attached in their order.
+  const importMessageFiles = limitAsync(async (messageFiles: QueuedFile[]) => {
+    for (const file of messageFiles) {
+      if (file !== files[0] && clock.getTime() > deadline) return;
+      results.set(file.id, await importFile(dependencies, key, source, file));
+    }
+  }, CONCURRENT_FILE_COUNT);
+  await Promise.all(Object.values(groupBy(files, ({ recordId, messageId }) => `${recordId}/${messageId}`)).map((group) => importMessageFiles(group)));
+  const passedFiles = takeWhile(files, ({ id }) => results.has(id));
   return {
-    nextPhase: { name: 'files', lastFileId: results.at(-1)?.id ?? null },
-    changes: { processedCount: FieldValue.increment(results.length), addedFileCount: FieldValue.increment(addedCount) },
+    nextPhase: { name: 'files', lastFileId: passedFiles.at(-1)?.id ?? null },
+    changes: {
+      processedCount: Math.min(slackImport.processedCount + results.size, slackImport.totalCount),
+      addedFileCount: FieldValue.increment(sum([...results.values()].map(Number))),
+    },
   };
 }
 

@@ -5,13 +5,12 @@ import { chunk, uniq } from 'es-toolkit';
 import { getImportKey, type SlackImport } from '@domain/imports/slackImport';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
-import { loadDocumentsById } from '../common/loadDocumentsById';
 import { insertImportedMessages, isParentStub, type ImportedMessage } from '../derivedData/insertImportedMessages';
 import type { ArchiveConversation, ArchivePerson } from './archiveCatalog';
 import { readArchiveDay, type ArchiveMessage, type Skip } from './archiveMessages';
 import { buildParentStub, convertMessage } from './convertMessage';
 import { getRecordId } from './importedConversations';
-import { getImportedPeoplePath } from './importedPeople';
+import { loadImportedPeople } from './importedPeople';
 import { getQueuedFilesPath, recordSkips, type QueuedFile } from './importStore';
 import { getFileSkipReason } from './scanArchive';
 import type { ZipEntry, ZipSource } from './zipReader';
@@ -61,12 +60,12 @@ export async function readBatch({ source }: OpenArchive, days: ZipEntry[], start
 }
 
 /** A superset of the people whom `messages` name, found without converting them. */
-function listPersonIds({ people }: OpenArchive, { pins }: ArchiveConversation, messages: ArchiveMessage[]): string[] {
+function listNamedPeople({ people }: OpenArchive, { pins }: ArchiveConversation, messages: ArchiveMessage[]): ArchivePerson[] {
   const words = messages.flatMap(({ author, fields }) => [
     author.id,
     ...uniq(JSON.stringify(fields).match(/[\w-]+/g) ?? []),
   ]);
-  return uniq([...words, ...pins.map(({ userId }) => userId ?? '')]).filter((word) => people.has(word));
+  return uniq([...words, ...pins.map(({ userId }) => userId ?? '')]).flatMap((word) => people.get(word) ?? []);
 }
 
 /** Resolves to the number of messages that were not stored before. */
@@ -81,16 +80,12 @@ export async function importBatch(
   const { firestore } = dependencies;
   const { workspaceId } = slackImport;
   const key = getImportKey(slackImport);
-  const recordId = getRecordId(source);
+  const recordId = getRecordId(source, archive.people);
   const context = {
     recordId,
     pins: source.pins,
     archivePeople: archive.people,
-    people: await loadDocumentsById(
-      firestore,
-      getImportedPeoplePath(workspaceId),
-      listPersonIds(archive, source, messages),
-    ),
+    people: await loadImportedPeople(firestore, workspaceId, listNamedPeople(archive, source, messages)),
     getChannelName: (channelId: string) => archive.publicChannelNames.get(channelId),
   };
   const describeTime = (time: number): string =>

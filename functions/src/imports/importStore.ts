@@ -14,11 +14,11 @@ import {
   type SkipCounts,
   type SlackImport,
 } from '@domain/imports/slackImport';
+import type { MemberKey } from '@domain/workspaces/workspace';
 import { getCollection, getCollectionGroup } from '../common/collections';
 import { hashText } from '../common/crypto';
 import type { Dependencies } from '../common/dependencies';
-import type { AttachmentObject } from '../media/attachmentStore';
-import { deleteObjects } from '../media/attachmentStore';
+import { deleteObjects, type AttachmentObject } from '../media/attachmentStore';
 import type { ArchiveCatalog } from './archiveCatalog';
 import type { ArchiveFile, Skip } from './archiveMessages';
 import type { ArchiveScan } from './scanArchive';
@@ -112,6 +112,11 @@ export async function deleteImportObjects({ objectStore }: ImportServices, slack
 export async function deleteImport(services: ImportServices, slackImport: SlackImport): Promise<void> {
   await deleteImportObjects(services, slackImport);
   await services.firestore.recursiveDelete(getImportReference(services.firestore, getImportKey(slackImport)));
+}
+
+export async function deleteMemberImports(services: ImportServices, { workspaceId, userId }: MemberKey): Promise<void> {
+  const { docs } = await getCollection(services.firestore, getImportsPath(workspaceId)).where('creatorId', '==', userId).get();
+  for (const document of docs) await deleteImport(services, document.data());
 }
 
 export async function deleteExpiredImports(services: ImportServices): Promise<void> {

@@ -1,7 +1,7 @@
 // ─── importedConversations ───────────────────────────────────────────────────
 // Decides which conversation receives a Slack conversation's history, and who becomes its member.
 
-import { compact, difference, union, uniq, xor } from 'es-toolkit';
+import { compact, difference, intersection, union, uniq, xor } from 'es-toolkit';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import type { CollectionPath } from '@domain/common/documents';
 import {
@@ -22,18 +22,18 @@ import { loadDocumentsById } from '../common/loadDocumentsById';
 import { getConversationReference, insertConversation, updateConversation } from '../conversations/conversationStore';
 import { getDirectConversationId } from '../conversations/directConversations';
 import { readMrkdwn } from '../slack/readMrkdwn';
-import { parseLine, type ArchiveConversation } from './archiveCatalog';
+import { parseLine, type ArchiveConversation, type ArchivePerson } from './archiveCatalog';
 import type { Skip } from './archiveMessages';
-import { getImportedPeoplePath, type ImportedPerson } from './importedPeople';
+import { getPersonId, loadImportedPeople, type ImportedPerson } from './importedPeople';
 
 const SUFFIX_RESERVE_LENGTH = 12;
 
 export interface ImportedConversation {
   id: string;
   conversationId: string;
-  /** The Slack members that imports have handled. A later import does not add again one who has left. */
+  /** The members of a channel that imports have handled. A later import does not add again one who has left. */
   personIds: string[];
-  /** Those of a channel who become members when they claim their account. */
+  /** Those who become members when they claim their account. */
   pendingPersonIds: string[];
 }
 
@@ -47,9 +47,10 @@ export function getImportedConversationsPath(workspaceId: string): CollectionPat
   return `${WORKSPACES_PATH}/${workspaceId}/importedConversations`;
 }
 
-/** A channel that has become private since an earlier import has another record, and so another channel. */
-export function getRecordId({ id, type }: ArchiveConversation): string {
-  return hashText(`${type}/${id}`).slice(0, 32);
+/** A channel that has become private since an earlier import, or a DM with other people, is another conversation. */
+export function getRecordId({ id, type, memberIds }: ArchiveConversation, people: Map<string, ArchivePerson>): string {
+  const personIds = type === 'direct' ? compact(memberIds.map((memberId) => people.get(memberId))).map(getPersonId) : [];
+  return hashText([type, id, ...personIds.sort()].join('/')).slice(0, 32);
 }
 
 export function convertChannelName(name: string): string {
@@ -140,14 +141,15 @@ async function resolveChannel(
   { workspaceId, creatorId: importerId }: SlackImport,
   source: ArchiveConversation,
   people: Map<string, ImportedPerson>,
-  record: ImportedConversation | undefined,
+  { id, record }: { id: string; record: ImportedConversation | undefined },
 ): Promise<Resolution> {
   const { firestore, clock } = dependencies;
-  const id = getRecordId(source);
   const description = `#${source.name}`;
-  const newPeople = compact(
-    difference(source.memberIds, record?.personIds ?? []).map((personId) => people.get(personId)),
-  );
+  const listedPeople = compact(source.memberIds.map((slackId) => people.get(slackId)));
+  const listedIds = listedPeople.map((person) => person.id);
+  const handledIds = new Set(record?.personIds);
+  const newPeople = listedPeople.filter((person) => !handledIds.has(person.id));
+  const formerPendingIds = difference(record?.pendingPersonIds ?? [], listedIds);
   const accessUserIds = uniq(compact(newPeople.map(({ accessUserId }) => accessUserId)));
   const members = await loadDocumentsById(firestore, getMembersPath(workspaceId), accessUserIds, transaction);
   const memberIds = accessUserIds.filter((userId) => members.get(userId)?.status === 'active');
@@ -160,6 +162,10 @@ async function resolveChannel(
   if (existing) {
     // An admin can write any archive, so it opens a private channel only as far as that admin could in the app.
     const canAddMembers = existing.isPublic || importerId === null || existing.memberIds.includes(importerId);
+    const hasUnlistedReader =
+      difference(existing.memberIds, listedPeople.map(({ accessUserId }) => accessUserId)).length > 0 ||
+      (formerPendingIds.length > 0 && !canAddMembers);
+    if (!existing.isPublic && hasUnlistedReader) return { conversationId: null, skips: [{ reason: 'membersDiffer', description }] };
     if (record && !canAddMembers && newPeople.length > 0)
       return { conversationId, skips: [{ reason: 'membersWithheld', description }] };
     const topic = record || existing.topic !== '' ? existing.topic : convertTopic(source.topic);
@@ -192,28 +198,30 @@ async function resolveChannel(
   transaction.set(getCollection(firestore, getImportedConversationsPath(workspaceId)).doc(id), {
     id,
     conversationId,
-    personIds: union(record?.personIds ?? [], source.memberIds),
-    pendingPersonIds: union(record?.pendingPersonIds ?? [], pendingIds),
+    personIds: difference(union([...handledIds], listedIds), formerPendingIds),
+    pendingPersonIds: union(intersection(record?.pendingPersonIds ?? [], listedIds), pendingIds),
   });
   return { conversationId, skips };
 }
 
-/** Creates or updates the conversation that receives `source`. Its people must have been registered. */
+/** Creates or updates the conversation that receives `source`. Its people must have been registered. `isResolved` is true after its first batch. */
 export function resolveConversation(
   dependencies: Dependencies,
   slackImport: SlackImport,
   source: ArchiveConversation,
+  archivePeople: Map<string, ArchivePerson>,
+  isResolved: boolean,
 ): Promise<Resolution> {
   const { firestore } = dependencies;
   const { workspaceId } = slackImport;
-  const reference = getCollection(firestore, getImportedConversationsPath(workspaceId)).doc(getRecordId(source));
+  const reference = getCollection(firestore, getImportedConversationsPath(workspaceId)).doc(getRecordId(source, archivePeople));
   return firestore.runTransaction(async (transaction): Promise<Resolution> => {
     const record = (await transaction.get(reference)).data();
-    if (record && (source.type === 'direct' || difference(source.memberIds, record.personIds).length === 0))
+    if (record && (source.type === 'direct' || isResolved))
       return { conversationId: record.conversationId, skips: [] };
-    const personIds = compact([...source.memberIds, source.creatorId]);
-    const people = await loadDocumentsById(firestore, getImportedPeoplePath(workspaceId), uniq(personIds), transaction);
-    if (source.type !== 'direct') return resolveChannel(dependencies, transaction, slackImport, source, people, record);
+    const namedPeople = [...source.memberIds, source.creatorId ?? ''].flatMap((slackId) => archivePeople.get(slackId) ?? []);
+    const people = await loadImportedPeople(firestore, workspaceId, namedPeople, transaction);
+    if (source.type !== 'direct') return resolveChannel(dependencies, transaction, slackImport, source, people, { id: reference.id, record });
 
     const userIds = compact(source.memberIds.map((id) => people.get(id))).map(
       (person) => person.accessUserId ?? person.placeholderId,
@@ -221,7 +229,7 @@ export function resolveConversation(
     if (userIds.length === 0 || uniq(userIds).length > MAX_DM_MEMBER_COUNT)
       return { conversationId: null, skips: [{ reason: 'directMembersInvalid', description: source.name }] };
     const conversationId = await ensureDirectConversation(dependencies, transaction, workspaceId, userIds);
-    transaction.set(reference, { id: reference.id, conversationId, personIds: source.memberIds, pendingPersonIds: [] });
+    transaction.set(reference, { id: reference.id, conversationId, personIds: [], pendingPersonIds: [] });
     return { conversationId, skips: [] };
   });
 }

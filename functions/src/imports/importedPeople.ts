@@ -2,7 +2,7 @@
 // Whom each Slack user id stands for in a workspace. The records outlive an import, so later ones agree with it.
 
 import { chunk, compact, uniq } from 'es-toolkit';
-import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { USERS_PATH } from '@domain/auth/user';
 import type { CollectionPath } from '@domain/common/documents';
 import { buildMemberNameIndex } from '@domain/search/nameIndex';
@@ -20,11 +20,10 @@ const UNNAMED_PERSON_NAME = 'Slack user';
 const UNNAMED_APP_NAME = 'Slack app';
 
 export interface ImportedPerson {
-  /** The Slack user or bot id. */
+  /** See `getPersonId`. */
   id: string;
   /** The member document that stands for the person wherever `authorId` or `accessUserId` is null. */
   placeholderId: string;
-  /** From the first archive that had the person. A later one cannot redirect their private conversations. */
   email: string | null;
   /** The member who has the person's messages. It never changes once set. */
   authorId: string | null;
@@ -38,6 +37,20 @@ export interface ImportedPerson {
 
 export function getImportedPeoplePath(workspaceId: string): CollectionPath<ImportedPerson> {
   return `${WORKSPACES_PATH}/${workspaceId}/importedPeople`;
+}
+
+type PersonIdentity = Pick<ArchivePerson, 'id' | 'email'>;
+
+/** An admin can edit an archive, so one that gives a Slack id another email describes another person. */
+export function getPersonId({ id, email }: PersonIdentity): string {
+  return hashText(`${id}/${email ?? ''}`).slice(0, 32);
+}
+
+/** The records of `people`, by Slack id. */
+export async function loadImportedPeople(firestore: Firestore, workspaceId: string, people: PersonIdentity[], transaction?: Transaction): Promise<Map<string, ImportedPerson>> {
+  const slackIds = new Map(people.map((person) => [getPersonId(person), person.id]));
+  const records = await loadDocumentsById(firestore, getImportedPeoplePath(workspaceId), [...slackIds.keys()], transaction);
+  return new Map([...records].map(([id, record]) => [slackIds.get(id) ?? '', record]));
 }
 
 export function getAuthorId({ authorId, placeholderId }: ImportedPerson): string {
@@ -62,35 +75,26 @@ export async function findVerifiedMembers(
   return new Map([...users.values()].filter(({ emailVerified }) => emailVerified).map(({ email, id }) => [email, id]));
 }
 
-/** Creates the records and placeholders of new people, and adds matches to known ones. Resolves to the records. */
+/** Creates the records and placeholders of new people, and adds matches to known ones. */
 export async function registerPeople(
   { firestore, clock }: Dependencies,
   workspaceId: string,
   people: ArchivePerson[],
   { matches, grants }: StoredSelection,
-): Promise<ImportedPerson[]> {
+): Promise<void> {
   const path = getImportedPeoplePath(workspaceId);
   const authorIdsByPerson = new Map(matches.map(({ personId, userId }) => [personId, userId]));
   const accessIdsByPerson = new Map(grants.map(({ personId, userId }) => [personId, userId]));
-  return firestore.runTransaction(async (transaction) => {
-    const storedPeople = await loadDocumentsById(
-      firestore,
-      path,
-      people.map(({ id }) => id),
-      transaction,
-    );
-    const userIdsByEmail = await findVerifiedMembers(
-      firestore,
-      workspaceId,
-      people.map((person) => storedPeople.get(person.id) ?? person),
-    );
-    return people.map((person) => {
-      const { id, name, isApp } = person;
-      const stored = storedPeople.get(id);
-      const { email } = stored ?? person;
-      const accessUserId = stored?.accessUserId ?? accessIdsByPerson.get(id) ?? userIdsByEmail.get(email ?? '') ?? null;
-      const authorId = stored?.authorId ?? accessUserId ?? authorIdsByPerson.get(id) ?? null;
-      if (stored?.accessUserId === accessUserId && stored.authorId === authorId) return stored;
+  await firestore.runTransaction(async (transaction) => {
+    const storedPeople = await loadImportedPeople(firestore, workspaceId, people, transaction);
+    const userIdsByEmail = await findVerifiedMembers(firestore, workspaceId, people);
+    for (const person of people) {
+      const { name, email, isApp } = person;
+      const id = getPersonId(person);
+      const stored = storedPeople.get(person.id);
+      const accessUserId = stored?.accessUserId ?? accessIdsByPerson.get(person.id) ?? userIdsByEmail.get(email ?? '') ?? null;
+      const authorId = stored?.authorId ?? accessUserId ?? authorIdsByPerson.get(person.id) ?? null;
+      if (stored?.accessUserId === accessUserId && stored.authorId === authorId) continue;
       const placeholderId = `slack-${hashText(`${workspaceId}/${id}`).slice(0, 14)}`;
       const record = {
         id,
@@ -103,7 +107,7 @@ export async function registerPeople(
         isTransferPending: !!stored,
       };
       transaction.set(getCollection(firestore, path).doc(id), record);
-      if (stored || accessUserId !== null) return record;
+      if (stored || accessUserId !== null) continue;
       const profile = {
         displayName: name || (isApp ? UNNAMED_APP_NAME : UNNAMED_PERSON_NAME),
         avatarUrl: null,
@@ -120,8 +124,7 @@ export async function registerPeople(
         joinedAt: clock.getTime(),
         updatedAt: FieldValue.serverTimestamp(),
       });
-      return record;
-    });
+    }
   });
 }
 

@@ -19,6 +19,7 @@ import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { deleteMemberExports } from '../exports/exportStore';
 import { eraseImportedPerson } from '../imports/importedPeople';
+import { deleteMemberImports } from '../imports/importStore';
 import { PUSH_TOKENS_PATH } from '../notifications/pushTokens';
 import { getMemberReference, getUserMembersQuery } from '../access/members';
 import { INVITES_PATH } from '../workspaces/invites';
@@ -54,6 +55,7 @@ const memberPurgeSteps: MemberPurgeStep[] = [
   deleteNotificationPreferences,
   deleteReports,
   deleteMemberExports,
+  deleteMemberImports,
   eraseImportedPerson,
 ];
 
