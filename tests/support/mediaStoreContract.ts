@@ -11,6 +11,7 @@ import { createTeam } from '@dev/seed/team';
 import { getStackAddress } from '@dev/stack/stackEnvironment';
 import { getServiceUrl } from '@dev/stackAddresses';
 import { PART_SIZE_BYTES } from '@functions/media/multipartUploads';
+import { storeObjectChunks } from '@functions/media/objectStreams';
 import { createS3ObjectStore } from '@functions/media/s3ObjectStore';
 import { createPresignedMediaStore } from '@/services/media/presignedMediaStore';
 
@@ -149,6 +150,14 @@ export function testMediaStoreContract(service: 'objectStore' | 'seaweedS3') {
       lifetimeMs: 60_000,
     });
     expect([(await fetch(url)).status, (await fetch(url.split('?')[0])).status]).toEqual([403, 403]);
+  });
+
+  test('the functions store an object in parts and read a range of it', async () => {
+    const key = randomUUID();
+    const content = randomBytes(PART_SIZE_BYTES + 100);
+    expect(await storeObjectChunks(objectStore, key, [content.subarray(0, 7), content.subarray(7)])).toBe(content.length);
+    const offset = PART_SIZE_BYTES - 5;
+    expect(await objectStore.readObject(key, { offset, sizeBytes: 10 })).toEqual(content.subarray(offset, offset + 10));
   });
 
   test('a removed file is gone, and a second removal succeeds', async () => {
