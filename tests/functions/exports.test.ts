@@ -44,7 +44,7 @@ beforeAll(async () => {
     [ana, '=1+1'],
     [bo, 'Only for Bo'],
   ]) {
-    const fields = { title, ownerId: owner.userId, dueAt: null };
+    const fields = { title, ownerId: owner.userId, dueAt: null, status: 'open' };
     await backend.callFunction(owner, 'createTask', { workspaceId, taskId: owner.userId, fields, source: null });
   }
   for (const { userId } of [ana, bo])

@@ -96,6 +96,7 @@ test('imports conversations, threads, reactions, pins, app messages and files, a
   expect(parent).toMatchObject({
     origin: 'import',
     replyCount: 2,
+    replySummary: { lastReplyAt: Date.UTC(2021, 2, 2, 9), authorIds: [expect.any(String), ana.userId] },
     createdAt: Date.UTC(2021, 2, 1, 9, 1),
     editedAt: Date.UTC(2021, 2, 1, 9, 2),
     pinnedById: parent.authorId,

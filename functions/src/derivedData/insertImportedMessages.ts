@@ -2,14 +2,14 @@
 // Inserts imported history together with its search entries and threads. The message trigger ignores these
 // insertions, since each of its runs would lock the same summary.
 
-import { chunk, compact, groupBy, maxBy, pick, uniq } from 'es-toolkit';
+import { chunk, compact, groupBy, maxBy, sortBy, uniq } from 'es-toolkit';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { canReadConversation } from '@domain/access/conversationAccess';
 import { getConversationKey, type Conversation, type ConversationKey } from '@domain/conversations/conversation';
-import { buildMessage, getMessagesPath, type Message } from '@domain/messages/message';
+import { buildMessage, getMessagesPath, type Message, type ReplySummary } from '@domain/messages/message';
 import { getMessagePolicy } from '@domain/messages/messageKinds';
 import { buildMessagePreview } from '@domain/messages/messagePreview';
-import { getThreadId, getThreadsPath, listDefaultFollowerIds, type Thread } from '@domain/threads/thread';
+import { buildReplySummary, getThreadId, getThreadsPath, listDefaultFollowerIds, type Thread } from '@domain/threads/thread';
 import { getMembersPath } from '@domain/workspaces/workspace';
 import { getCollection, requireData } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
@@ -54,6 +54,16 @@ async function writeSearchEntries(
     for (const entry of buildSearchEntries(message, conversation, 'message', [extractMessageContent(message, getName)]))
       transaction.set(entries.doc(entry.id), entry);
   }
+}
+
+/** A stored summary has the order of its authors, but only the latest one's time. */
+function extendReplySummary(stored: ReplySummary | undefined, replies: Message[]): ReturnType<typeof buildReplySummary> {
+  const storedReplies = stored?.authorIds.map((authorId, index) => ({ authorId, createdAt: stored.lastReplyAt - index })) ?? [];
+  const allReplies = sortBy([...storedReplies, ...replies], ['createdAt']);
+  return buildReplySummary({
+    lastReplyAt: allReplies.at(-1)?.createdAt ?? null,
+    recentReplyTimes: Object.fromEntries(allReplies.map(({ authorId, createdAt }) => [authorId, createdAt])),
+  });
 }
 
 /** Extends each stored thread by its new replies, without the queries of `rebuildThread`. */
@@ -101,8 +111,11 @@ async function writeThreads(
       ...thread,
       followerIds,
     });
-    transaction.update(getMessageReference(firestore, { ...key, messageId: thread.parentId }), {
-      ...pick(thread, ['replyCount']),
+  }
+  for (const { parent, stored, replies } of changes) {
+    transaction.update(getMessageReference(firestore, { ...key, messageId: parent.id }), {
+      replyCount: (stored?.replyCount ?? 0) + replies.length,
+      replySummary: extendReplySummary(parent.replySummary, replies) ?? FieldValue.delete(),
       updatedAt: FieldValue.serverTimestamp(),
     });
   }
@@ -128,7 +141,7 @@ async function insertPage(
     const parent = stored ? undefined : messages.get(imported.parentId ?? '');
     const insertion = { ...imported, parentId: parent ? (parent.parentId ?? parent.id) : null };
     insertions.push(insertion);
-    messages.set(imported.id, convertToMessage(key, insertion));
+    messages.set(imported.id, { ...convertToMessage(key, insertion), replySummary: stored?.replySummary });
   }
   const inserted = compact(insertions.map(({ id }) => messages.get(id)));
   const replies = inserted.filter(({ parentId, deletedAt }) => parentId !== null && deletedAt === null);
