@@ -62,7 +62,7 @@ async function startExport(
     createdAt,
     expiresAt: createdAt + EXPORT_LIFETIME_DAYS * DAY_MS,
   };
-  await firestore.runTransaction(async (transaction) => {
+  await firestore.runTransaction((transaction) => {
     transaction.set(getExportReference(firestore, workspaceId, dataExport.id), dataExport);
     enqueueJob(context, transaction, exportJob, runId, {
       dataExport,
@@ -70,6 +70,7 @@ async function startExport(
       entryCount: 0,
       partEtags: [],
     });
+    return Promise.resolve();
   });
 }
 

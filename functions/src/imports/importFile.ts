@@ -59,7 +59,10 @@ async function* downloadChunks(
     const isSignInPage = response.headers.get('content-type')?.startsWith('text/html') && mime !== 'text/html';
     if (!response.ok || isSignInPage) throw createError(`status ${response.status} or an HTML page`);
     const content = Buffer.from(await response.arrayBuffer());
-    if (response.status === 200 && offset === 0) return yield content;
+    if (response.status === 200 && offset === 0) {
+ yield content;
+ return;
+}
     const [, start, total] = /^bytes (\d+)-\d+\/(\d+)$/.exec(response.headers.get('content-range') ?? '') ?? [];
     if (Number(start) !== offset || content.length === 0) throw createError(`no range at offset ${offset}`);
     offset += content.length;

@@ -53,7 +53,7 @@ export async function scanArchive(
 ): Promise<ArchiveScan> {
   const scan = structuredClone(previous);
   const people = new Map(scan.people.map((person) => [person.id, person]));
-  const uploadIds = new Set(catalog.uploads.map(([fileId]) => fileId));
+  const uploads = new Map(catalog.uploads);
   const addPerson = (person: ArchivePerson): void => {
     const known = people.get(person.id);
     if (!known?.name)
@@ -80,11 +80,11 @@ export async function scanArchive(
       scan.firstMessageAt = Math.min(scan.firstMessageAt ?? createdAt, createdAt);
       scan.lastMessageAt = Math.max(scan.lastMessageAt ?? createdAt, createdAt);
       for (const file of files) {
-        const reason = getFileSkipReason(file, uploadIds.has(file.slackId));
+        const reason = getFileSkipReason(file, uploads.has(file.slackId));
         if (reason) countSkips(reason);
         else {
           tally.fileCount += 1;
-          scan.fileSizeBytes += file.sizeBytes;
+          scan.fileSizeBytes += uploads.get(file.slackId)?.sizeBytes ?? file.sizeBytes;
         }
       }
     }
