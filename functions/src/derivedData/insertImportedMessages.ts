@@ -24,6 +24,7 @@ import { extractMessageContent } from '../search/searchIndex';
 
 /** With the longest texts, a page and its search entries stay below Firestore's 10 MiB for a commit. */
 const PAGE_SIZE = 200;
+const PARTITION_COUNT = 3;
 
 export type ImportedMessage = Required<Omit<NewMessage, keyof ConversationKey | 'origin'>>;
 
@@ -172,6 +173,17 @@ async function insertPage(
   return insertions;
 }
 
+/** The partitions share no document, so they can be written concurrently. */
+function partitionByThread(messages: ImportedMessage[]): ImportedMessage[][] {
+  const partitionIndexes = new Map<string, number>();
+  const partitions = groupBy(messages, ({ id, parentId }) => {
+    const index = partitionIndexes.get(parentId ?? id) ?? Math.floor(partitionIndexes.size / PAGE_SIZE) % PARTITION_COUNT;
+    partitionIndexes.set(id, index).set(parentId ?? id, index);
+    return index;
+  });
+  return Object.values(partitions);
+}
+
 /**
  * Resolves to the messages that were new. One whose id exists is kept, so a call that failed midway can be repeated.
  * A reply's parent must precede it or be stored already.
@@ -186,10 +198,12 @@ export async function insertImportedMessages(
   const key = { workspaceId, conversationId };
   const conversation = requireData(await getConversationReference(firestore, key).get());
   const insertions: ImportedMessage[] = [];
-  for (const page of chunk(messages, PAGE_SIZE))
-    insertions.push(
-      ...(await firestore.runTransaction((transaction) => insertPage(firestore, transaction, conversation, page))),
-    );
+  await Promise.all(
+    partitionByThread(messages).map(async (partition) => {
+      for (const page of chunk(partition, PAGE_SIZE))
+        insertions.push(...(await firestore.runTransaction((transaction) => insertPage(firestore, transaction, conversation, page))));
+    }),
+  );
   await rebuildSummary(firestore, key, { lastImportedAt: newest.history.createdAt });
   return insertions;
 }
