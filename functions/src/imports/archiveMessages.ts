@@ -118,7 +118,7 @@ function readMessage(fields: JsonObject): ArchiveMessage | null {
   if (!position || !hasContent) return null;
   return {
     ...position,
-    parent: parent?.id === position.id ? null : parent,
+    parent: fields.thread_ts === fields.ts || parent?.id === position.id ? null : parent,
     author: readAuthor(fields),
     files,
     fields: { ...fields, text, attachments },
