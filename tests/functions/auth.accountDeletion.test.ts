@@ -46,7 +46,7 @@ const PROFILE = {
 
 /** Shared content, which may keep the id of a deleted user. Any other collection needs a purge step. */
 const SHARED_COLLECTION_IDS = [
-'importedPeople',
+  'importedPeople',
   'attachments',
   'calls',
   'conversationSummaries',

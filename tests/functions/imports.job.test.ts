@@ -44,7 +44,12 @@ test('downloads files in ranges through the guarded client, and retries those th
     { id: 'F9', name: 'too-much.bin', size: 1.9e9, url_private: `http://files.test:${site.port}/too-much` },
   ];
   await firestore.doc(`workspaces/${workspaceId}/usage/current`).update({ storageUsedBytes: 9e9 });
-  const result = await importArchive(importer, team.ana, workspaceId, await createZip({ ...entries, 'general/2021-03-01.json': [createSlackMessage(0, 'UBO', '', { files })] }));
+  const result = await importArchive(
+    importer,
+    team.ana,
+    workspaceId,
+    await createZip({ ...entries, 'general/2021-03-01.json': [createSlackMessage(0, 'UBO', '', { files })] }),
+  );
   expect(result.skipCounts).toMatchObject({ fileDownloadFailed: 2, fileQuotaExceeded: 1 });
 
   isTokenValid = true;
@@ -108,8 +113,8 @@ test('resumes after a step that died midway, and stops when cancelled', async ()
   );
   await backend.callFunction(ana, 'startImport', { ...secondKey, selection: FULL_SELECTION });
   await backend.callFunction(ana, 'cancelImport', secondKey);
-  expect([(await finishImportJob(backend, secondKey)).status, (await listDocuments(getConversationsPath(workspaceId))).find(({ name }) => name === 'never')]).toEqual([
-    'cancelled',
-    undefined,
-  ]);
+  expect([
+    (await finishImportJob(backend, secondKey)).status,
+    (await listDocuments(getConversationsPath(workspaceId))).find(({ name }) => name === 'never'),
+  ]).toEqual(['cancelled', undefined]);
 });

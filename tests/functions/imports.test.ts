@@ -253,4 +253,3 @@ test('merges a channel of the same name only if no private message gains a reade
   ]);
   expect(result.skipCounts).toMatchObject({ channelRenamed: 4, channelExcluded: 1, directoryUnlisted: 1 });
 });
-

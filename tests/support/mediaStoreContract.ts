@@ -155,7 +155,9 @@ export function testMediaStoreContract(service: 'objectStore' | 'seaweedS3') {
   test('the functions store an object in parts and read a range of it', async () => {
     const key = randomUUID();
     const content = randomBytes(PART_SIZE_BYTES + 100);
-    expect(await storeObjectChunks(objectStore, key, [content.subarray(0, 7), content.subarray(7)])).toBe(content.length);
+    expect(await storeObjectChunks(objectStore, key, [content.subarray(0, 7), content.subarray(7)])).toBe(
+      content.length,
+    );
     const offset = PART_SIZE_BYTES - 5;
     expect(await objectStore.readObject(key, { offset, sizeBytes: 10 })).toEqual(content.subarray(offset, offset + 10));
   });

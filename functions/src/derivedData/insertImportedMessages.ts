@@ -9,7 +9,13 @@ import { getConversationKey, type Conversation, type ConversationKey } from '@do
 import { buildMessage, getMessagesPath, type Message, type ReplySummary } from '@domain/messages/message';
 import { getMessagePolicy } from '@domain/messages/messageKinds';
 import { buildMessagePreview } from '@domain/messages/messagePreview';
-import { buildReplySummary, getThreadId, getThreadsPath, listDefaultFollowerIds, type Thread } from '@domain/threads/thread';
+import {
+  buildReplySummary,
+  getThreadId,
+  getThreadsPath,
+  listDefaultFollowerIds,
+  type Thread,
+} from '@domain/threads/thread';
 import { getMembersPath } from '@domain/workspaces/workspace';
 import { getCollection, requireData } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
@@ -58,8 +64,12 @@ async function writeSearchEntries(
 }
 
 /** A stored summary has the order of its authors, but only the latest one's time. */
-function extendReplySummary(stored: ReplySummary | undefined, replies: Message[]): ReturnType<typeof buildReplySummary> {
-  const storedReplies = stored?.authorIds.map((authorId, index) => ({ authorId, createdAt: stored.lastReplyAt - index })) ?? [];
+function extendReplySummary(
+  stored: ReplySummary | undefined,
+  replies: Message[],
+): ReturnType<typeof buildReplySummary> {
+  const storedReplies =
+    stored?.authorIds.map((authorId, index) => ({ authorId, createdAt: stored.lastReplyAt - index })) ?? [];
   const allReplies = sortBy([...storedReplies, ...replies], ['createdAt']);
   return buildReplySummary({
     lastReplyAt: allReplies.at(-1)?.createdAt ?? null,
@@ -177,7 +187,8 @@ async function insertPage(
 function partitionByThread(messages: ImportedMessage[]): ImportedMessage[][] {
   const partitionIndexes = new Map<string, number>();
   const partitions = groupBy(messages, ({ id, parentId }) => {
-    const index = partitionIndexes.get(parentId ?? id) ?? Math.floor(partitionIndexes.size / PAGE_SIZE) % PARTITION_COUNT;
+    const index =
+      partitionIndexes.get(parentId ?? id) ?? Math.floor(partitionIndexes.size / PAGE_SIZE) % PARTITION_COUNT;
     partitionIndexes.set(id, index).set(parentId ?? id, index);
     return index;
   });
@@ -201,7 +212,9 @@ export async function insertImportedMessages(
   await Promise.all(
     partitionByThread(messages).map(async (partition) => {
       for (const page of chunk(partition, PAGE_SIZE))
-        insertions.push(...(await firestore.runTransaction((transaction) => insertPage(firestore, transaction, conversation, page))));
+        insertions.push(
+          ...(await firestore.runTransaction((transaction) => insertPage(firestore, transaction, conversation, page))),
+        );
     }),
   );
   await rebuildSummary(firestore, key, { lastImportedAt: newest.history.createdAt });

@@ -77,7 +77,10 @@ export async function loadPreview(services: ImportServices, key: ImportKey): Pro
   );
   const records = await loadImportedPeople(firestore, key.workspaceId, preview.people);
   const userIdsByEmail = await findVerifiedMembers(firestore, key.workspaceId, preview.people);
-  const people = preview.people.map((person) => ({ ...person, userId: records.get(person.id)?.authorId ?? userIdsByEmail.get(person.email ?? '') ?? null }));
+  const people = preview.people.map((person) => ({
+    ...person,
+    userId: records.get(person.id)?.authorId ?? userIdsByEmail.get(person.email ?? '') ?? null,
+  }));
   return { ...preview, people };
 }
 

@@ -60,9 +60,9 @@ async function* downloadChunks(
     if (!response.ok || isSignInPage) throw createError(`status ${response.status} or an HTML page`);
     const content = Buffer.from(await response.arrayBuffer());
     if (response.status === 200 && offset === 0) {
- yield content;
- return;
-}
+      yield content;
+      return;
+    }
     const [, start, total] = /^bytes (\d+)-\d+\/(\d+)$/.exec(response.headers.get('content-range') ?? '') ?? [];
     if (Number(start) !== offset || content.length === 0) throw createError(`no range at offset ${offset}`);
     offset += content.length;

@@ -186,7 +186,13 @@ async function importConversation(
   const source = conversations[conversationIndex];
   if (!source) return { nextPhase: { name: 'files', lastFileId: null } };
   const nextConversation = { ...phase, conversationIndex: conversationIndex + 1, dayIndex: 0, messageIndex: 0 };
-  const { conversationId, skips } = await resolveConversation(dependencies, slackImport, source, plan.people, phase.dayIndex + phase.messageIndex > 0);
+  const { conversationId, skips } = await resolveConversation(
+    dependencies,
+    slackImport,
+    source,
+    plan.people,
+    phase.dayIndex + phase.messageIndex > 0,
+  );
   await recordSkips(dependencies.firestore, getImportKey(slackImport), skips);
   if (conversationId === null) return { nextPhase: nextConversation };
   const batch = await readBatch(plan, source.days, phase);
@@ -223,7 +229,11 @@ async function importFiles(
       results.set(file.id, await importFile(dependencies, key, source, file));
     }
   }, CONCURRENT_FILE_COUNT);
-  await Promise.all(Object.values(groupBy(files, ({ recordId, messageId }) => `${recordId}/${messageId}`)).map((group) => importMessageFiles(group)));
+  await Promise.all(
+    Object.values(groupBy(files, ({ recordId, messageId }) => `${recordId}/${messageId}`)).map((group) =>
+      importMessageFiles(group),
+    ),
+  );
   const passedFiles = takeWhile(files, ({ id }) => results.has(id));
   return {
     nextPhase: { name: 'files', lastFileId: passedFiles.at(-1)?.id ?? null },

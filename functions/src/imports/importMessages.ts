@@ -60,7 +60,11 @@ export async function readBatch({ source }: OpenArchive, days: ZipEntry[], start
 }
 
 /** A superset of the people whom `messages` name, found without converting them. */
-function listNamedPeople({ people }: OpenArchive, { pins }: ArchiveConversation, messages: ArchiveMessage[]): ArchivePerson[] {
+function listNamedPeople(
+  { people }: OpenArchive,
+  { pins }: ArchiveConversation,
+  messages: ArchiveMessage[],
+): ArchivePerson[] {
   const words = messages.flatMap(({ author, fields }) => [
     author.id,
     ...uniq(JSON.stringify(fields).match(/[\w-]+/g) ?? []),

@@ -115,7 +115,9 @@ export async function deleteImport(services: ImportServices, slackImport: SlackI
 }
 
 export async function deleteMemberImports(services: ImportServices, { workspaceId, userId }: MemberKey): Promise<void> {
-  const { docs } = await getCollection(services.firestore, getImportsPath(workspaceId)).where('creatorId', '==', userId).get();
+  const { docs } = await getCollection(services.firestore, getImportsPath(workspaceId))
+    .where('creatorId', '==', userId)
+    .get();
   for (const document of docs) await deleteImport(services, document.data());
 }
 

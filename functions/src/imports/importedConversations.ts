@@ -49,7 +49,8 @@ export function getImportedConversationsPath(workspaceId: string): CollectionPat
 
 /** A channel that has become private since an earlier import, or a DM with other people, is another conversation. */
 export function getRecordId({ id, type, memberIds }: ArchiveConversation, people: Map<string, ArchivePerson>): string {
-  const personIds = type === 'direct' ? compact(memberIds.map((memberId) => people.get(memberId))).map(getPersonId) : [];
+  const personIds =
+    type === 'direct' ? compact(memberIds.map((memberId) => people.get(memberId))).map(getPersonId) : [];
   return hashText([type, id, ...personIds.sort()].join('/')).slice(0, 32);
 }
 
@@ -163,9 +164,13 @@ async function resolveChannel(
     // An admin can write any archive, so it opens a private channel only as far as that admin could in the app.
     const canAddMembers = existing.isPublic || importerId === null || existing.memberIds.includes(importerId);
     const hasUnlistedReader =
-      difference(existing.memberIds, listedPeople.map(({ accessUserId }) => accessUserId)).length > 0 ||
+      difference(
+        existing.memberIds,
+        listedPeople.map(({ accessUserId }) => accessUserId),
+      ).length > 0 ||
       (formerPendingIds.length > 0 && !canAddMembers);
-    if (!existing.isPublic && hasUnlistedReader) return { conversationId: null, skips: [{ reason: 'membersDiffer', description }] };
+    if (!existing.isPublic && hasUnlistedReader)
+      return { conversationId: null, skips: [{ reason: 'membersDiffer', description }] };
     if (record && !canAddMembers && newPeople.length > 0)
       return { conversationId, skips: [{ reason: 'membersWithheld', description }] };
     const topic = record || existing.topic !== '' ? existing.topic : convertTopic(source.topic);
@@ -214,14 +219,18 @@ export function resolveConversation(
 ): Promise<Resolution> {
   const { firestore } = dependencies;
   const { workspaceId } = slackImport;
-  const reference = getCollection(firestore, getImportedConversationsPath(workspaceId)).doc(getRecordId(source, archivePeople));
+  const reference = getCollection(firestore, getImportedConversationsPath(workspaceId)).doc(
+    getRecordId(source, archivePeople),
+  );
   return firestore.runTransaction(async (transaction): Promise<Resolution> => {
     const record = (await transaction.get(reference)).data();
-    if (record && (source.type === 'direct' || isResolved))
-      return { conversationId: record.conversationId, skips: [] };
-    const namedPeople = [...source.memberIds, source.creatorId ?? ''].flatMap((slackId) => archivePeople.get(slackId) ?? []);
+    if (record && (source.type === 'direct' || isResolved)) return { conversationId: record.conversationId, skips: [] };
+    const namedPeople = [...source.memberIds, source.creatorId ?? ''].flatMap(
+      (slackId) => archivePeople.get(slackId) ?? [],
+    );
     const people = await loadImportedPeople(firestore, workspaceId, namedPeople, transaction);
-    if (source.type !== 'direct') return resolveChannel(dependencies, transaction, slackImport, source, people, { id: reference.id, record });
+    if (source.type !== 'direct')
+      return resolveChannel(dependencies, transaction, slackImport, source, people, { id: reference.id, record });
 
     const userIds = compact(source.memberIds.map((id) => people.get(id))).map(
       (person) => person.accessUserId ?? person.placeholderId,

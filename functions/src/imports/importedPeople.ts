@@ -47,9 +47,19 @@ export function getPersonId({ id, email }: PersonIdentity): string {
 }
 
 /** The records of `people`, by Slack id. */
-export async function loadImportedPeople(firestore: Firestore, workspaceId: string, people: PersonIdentity[], transaction?: Transaction): Promise<Map<string, ImportedPerson>> {
+export async function loadImportedPeople(
+  firestore: Firestore,
+  workspaceId: string,
+  people: PersonIdentity[],
+  transaction?: Transaction,
+): Promise<Map<string, ImportedPerson>> {
   const slackIds = new Map(people.map((person) => [getPersonId(person), person.id]));
-  const records = await loadDocumentsById(firestore, getImportedPeoplePath(workspaceId), [...slackIds.keys()], transaction);
+  const records = await loadDocumentsById(
+    firestore,
+    getImportedPeoplePath(workspaceId),
+    [...slackIds.keys()],
+    transaction,
+  );
   return new Map([...records].map(([id, record]) => [slackIds.get(id) ?? '', record]));
 }
 
@@ -92,7 +102,8 @@ export async function registerPeople(
       const { name, email, isApp } = person;
       const id = getPersonId(person);
       const stored = storedPeople.get(person.id);
-      const accessUserId = stored?.accessUserId ?? accessIdsByPerson.get(person.id) ?? userIdsByEmail.get(email ?? '') ?? null;
+      const accessUserId =
+        stored?.accessUserId ?? accessIdsByPerson.get(person.id) ?? userIdsByEmail.get(email ?? '') ?? null;
       const authorId = stored?.authorId ?? accessUserId ?? authorIdsByPerson.get(person.id) ?? null;
       if (stored?.accessUserId === accessUserId && stored.authorId === authorId) continue;
       const placeholderId = `slack-${hashText(`${workspaceId}/${id}`).slice(0, 14)}`;

@@ -243,7 +243,10 @@ export async function runTransferStep(dependencies: Dependencies, workspaceId: s
     if (!(await transaction.get(snapshot.ref)).updateTime?.isEqual(snapshot.updateTime)) return;
     transaction.update(snapshot.ref, { isTransferPending: false });
     // Lists of people omit a member without these fields. Forwarded copies still show its name.
-    const placeholder = getMemberReference(dependencies.firestore, { workspaceId, userId: snapshot.data().placeholderId });
+    const placeholder = getMemberReference(dependencies.firestore, {
+      workspaceId,
+      userId: snapshot.data().placeholderId,
+    });
     transaction.update(placeholder, { nameKeys: FieldValue.delete(), sortName: FieldValue.delete() });
   });
   return true;

@@ -141,7 +141,12 @@ export const imports = {
       title_other: '{{count, number}} channels have new names',
       description: 'Merging with the channel of the same name would have shown private messages to more people.',
     },
-    membersDiffer: { title_one: '1 private channel wasn’t updated', title_other: '{{count, number}} private channels weren’t updated', description: 'It has members here who aren’t in it in Slack. One of its members can remove them and import again.' },
+    membersDiffer: {
+      title_one: '1 private channel wasn’t updated',
+      title_other: '{{count, number}} private channels weren’t updated',
+      description:
+        'It has members here who aren’t in it in Slack. One of its members can remove them and import again.',
+    },
     membersWithheld: {
       title_one: '1 private channel has new members to add',
       title_other: '{{count, number}} private channels have new members to add',
