@@ -20,8 +20,8 @@ const TRANSFORMED_PACKAGES = [
   // refractor and its dependencies
   'refractor|hast|parse-entities|character-|decode-named|is-(alpha|decimal|hexadecimal)|property-information',
   '(comma|space)-separated-tokens',
-  'web-push/',
-  'http_ece/',
+  // web-push and its dependencies
+  'web-push/|http_ece/|https-proxy-agent/|agent-base/|proxy-agent-negotiate/',
 ];
 
 const sharedOptions = {

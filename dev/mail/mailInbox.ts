@@ -34,6 +34,7 @@ export async function startMailInbox(supervisor: ProcessSupervisor): Promise<voi
         })
         .then(() => callback(), callback),
   });
+  server.on('error', console.error);
   const { host, ports } = getStackAddress();
   await once(server.listen(ports.smtp, host), 'listening');
   supervisor.addStopFunction(() => new Promise<void>((resolve) => server.close(resolve)));

@@ -140,6 +140,8 @@ test('the list pages and marks all read, and preferences are saved', async ({
     firestore.collection(getNotificationsPath(workspaceId, bo.userId)).add({
       ...general,
       type: 'reply',
+      targetId: `reply-${index}`,
+      parentId: `parent-${index}`,
       userId: bo.userId,
       actorId: ana.userId,
       preview: { kind: 'text', origin: 'user', authorId: ana.userId, text: `Reply ${index}` },

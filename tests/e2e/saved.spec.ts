@@ -10,7 +10,7 @@ import {
 } from '../support/browser';
 import { expect, test } from '../support/fixtures';
 import { writeCreation, writeDeletion, writeEdit } from '../support/messageChanges';
-import { getFakePushState, waitForPushToken } from '../support/push';
+import { turnOnPushes } from '../support/push';
 
 test('pinned and saved messages open their message, and follow edits, deletions and lost access', async ({
   backend,
@@ -64,9 +64,8 @@ test('a reminder refuses a past time, and arrives at 9:00 across a daylight-savi
   const change = await writeCreation(backend, team.general, { authorId: team.ana.userId, text: 'Renew the domain' });
   const page = await openDevice(team.ana, getConversationUrl(team.general), {
     timezoneId: 'America/New_York',
-    storageState: getFakePushState(),
   });
-  await waitForPushToken(backend, team.ana.userId);
+  await turnOnPushes(page, backend, team.ana.userId);
   const runScheduler = (time) =>
     sendDueReminders({ ...backend.dependencies, clock: { getTime: () => Date.parse(time) } });
   await chooseMessageAction(page, 'Renew the domain', 'Remind me');

@@ -57,6 +57,7 @@ const SHARED_COLLECTION_IDS = [
   'noteSections',
   'notificationDeliveries',
   'notifications',
+  'pendingEmails',
   'searchEntries',
   'tasks',
   'threads',

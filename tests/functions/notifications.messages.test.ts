@@ -100,7 +100,7 @@ test('replies under the author’s own DM message notify the other member, until
   expect(await listNotifications(direct, bo)).toEqual(['reply: First', 'reply: Second']);
 });
 
-test('among 1,000 members an ordinary message costs at most one write, and @channel reaches all', async () => {
+test('among 1,000 members an ordinary message writes only for those it pushes to, and @channel reaches all', async () => {
   const { ana, bo, cy, workspaceId, general } = await createTeam(backend);
   const userIds = range(996).map((index) => `member-${index}`);
   const batch = firestore.batch();
@@ -121,8 +121,10 @@ test('among 1,000 members an ordinary message costs at most one write, and @chan
 
   expect(await countWrites('Unheard')).toBe(0);
   for (const user of [bo, cy]) await setPreferences(general, user, { conversationLevels: { general: 'all' } });
-  expect(await countWrites('Heard')).toBe(1);
-  expect(await countWrites('@channel hello', [CHANNEL_MENTION_ID])).toBe(999 + 3);
+  // The delivery record, the queued push and its removal, and the badge of the one person with a device.
+  expect(await countWrites('Heard')).toBe(3 + 1);
+  // Also an entry and a queued email for each member, in three batches.
+  expect(await countWrites('@channel hello', [CHANNEL_MENTION_ID])).toBe(999 * 2 + 3 * 3 + 1);
   expect(await listNotifications(general, { userId: userIds.at(-1) })).toEqual(['mention: @channel hello']);
   expect(await device.drainBodies()).toEqual(['Heard', '@channel hello']);
 });

@@ -10,6 +10,8 @@ import { listNotifications, postMessage, setPreferences } from '../support/notif
 import { registerTestDevice } from '../support/push';
 import { addSsoToSession, createCompany, setUpSso, signInWithSso } from '../support/sso';
 
+jest.mock('firebase-functions/logger');
+
 test('a type or a mute suppresses everything, and a pause or quiet hours only the push', async () => {
   const { ana, bo, general } = await createTeam(backend);
   const device = await registerTestDevice(backend, bo);

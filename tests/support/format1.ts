@@ -29,11 +29,11 @@ export async function loadFormat1() {
   const app = initializeApp({ projectId }, projectId);
   apps.push(app);
   let time = manifest.writtenAt;
-  const sendPush = jest.fn(async () => ({ invalidTokens: [] }));
+  const sendPush = jest.fn(() => 'sent');
   const backend = new LocalBackend({
     ...createDevelopmentDependencies(app),
     clock: { getTime: () => time },
-    pushSender: { isConfigured: () => true, sendPush },
+    pushSender: { isConfigured: () => true, sendPushes: async (deliveries) => deliveries.map(sendPush) },
   });
   const root = getDocumentsRoot(projectId);
   await Promise.all([

@@ -11,20 +11,12 @@ import { waitUntil } from '@dev/stack/processSupervisor';
 import { getStackAddress } from '@dev/stack/stackEnvironment';
 import { getServiceUrl } from '@dev/stackAddresses';
 import type { TokenClaims } from '@functions/common/callable';
-import { getContextOptions } from './browser';
-
-function createStorageState(name: string, value: string) {
-  return { cookies: [], origins: [{ origin: getContextOptions().baseURL, localStorage: [{ name, value }] }] };
-}
+import { getContextOptions, restartApp } from './browser';
 
 /** The `storageState` of a browser context that uses the production push adapter and the service worker. */
 export function getBrowserAdapterState() {
-  return createStorageState(PUSH_STORAGE_KEYS.useBrowserAdapter, 'true');
-}
-
-/** The `storageState` of a browser context whose fake push service is turned on. */
-export function getFakePushState() {
-  return createStorageState(PUSH_STORAGE_KEYS.token, randomUUID());
+  const localStorage = [{ name: PUSH_STORAGE_KEYS.useBrowserAdapter, value: 'true' }];
+  return { cookies: [], origins: [{ origin: getContextOptions().baseURL, localStorage }] };
 }
 
 /** A Web Push subscription whose endpoint is the fake gateway. */
@@ -43,7 +35,10 @@ export function createTestSubscription(token: string = randomUUID()) {
   return { endpoint: `${getServiceUrl(getStackAddress(), 'pushGateway')}/endpoints/${token}`, keys, drainRequests };
 }
 
-export async function waitForPushToken(backend: LocalBackend, userId: string) {
+/** Restarts a signed-in page with the fake push service turned on, so that it shows the server's pushes as toasts. */
+export async function turnOnPushes(page, backend: LocalBackend, userId: string) {
+  await page.evaluate((entry) => localStorage.setItem(...entry), [PUSH_STORAGE_KEYS.token, randomUUID()]);
+  await restartApp(page);
   const query = backend.dependencies.firestore.collection('pushTokens').where('userId', '==', userId);
   await waitUntil(`the push token of userId ${userId}`, async () => !(await query.get()).empty);
 }

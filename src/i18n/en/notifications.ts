@@ -8,7 +8,7 @@ export const notifications = {
   directLocation: 'a direct message',
   doNotDisturb: 'Do not disturb',
   email: {
-    description: 'Mentions, DMs, tasks and missed calls that are still unread after {{count}} minutes',
+    description: 'Mentions, DMs, tasks and calls unread for {{count}} minutes',
     sectionTitle: 'While I’m away',
     title: 'Email me',
     unconfigured: 'Email isn’t set up on this server.',
@@ -91,7 +91,7 @@ export const notifications = {
   types: {
     mention: { title: 'Mentions', description: 'Your name and @channel' },
     reply: { title: 'Replies', description: 'In threads you follow' },
-    keyword: { title: 'Keywords', description: 'Messages with a word you’ve listed' },
+    keyword: { title: 'Keywords', description: 'Words you list below' },
     task: { title: 'Tasks', description: 'Assigned to you, due or completed' },
     missed_call: { title: 'Calls', description: 'Incoming and missed calls in DMs' },
     reminder: { title: 'Reminders', description: 'The ones you set on messages' },

@@ -5,7 +5,7 @@ import { fromByteArray } from 'base64-js';
 import { pushAddressSchema, type PushMessage } from '@domain/notifications/push';
 import { getPushGroupId } from '@domain/notifications/pushGroups';
 import type { Unsubscribe } from '../common/collections';
-import type { PushRegistration, PushService } from './pushService';
+import type { OpenedPush, PushRegistration, PushService } from './pushService';
 import type { WorkerEvent } from './workerEvents';
 
 const INPUT_EVENT_NAMES = ['keydown', 'pointerdown', 'pointermove', 'wheel'];
@@ -56,6 +56,11 @@ function subscribeToInput(listener: () => void): Unsubscribe {
 }
 
 export function createDevicePushService(): PushService {
+  // A click can arrive while the tab is still starting.
+  let pendingClick: OpenedPush | null = null;
+  subscribeToWorker(({ type, message }) => {
+    if (type === 'open' || type === 'answer') pendingClick = { ...message, isAnswer: type === 'answer' };
+  });
   return {
     register,
     unregister: async () =>
@@ -64,10 +69,14 @@ export function createDevicePushService(): PushService {
     dismissGroups: (groupIds) => closeNotifications(({ target }) => groupIds.includes(getPushGroupId(target))),
     setBadgeCount: async (count) => navigator.setAppBadge?.(count),
     onNotification: (listener) => subscribeToWorker(({ type, message }) => type === 'received' && listener(message)),
-    onOpen: (listener) =>
-      subscribeToWorker(({ type, message }) => {
-        if (type === 'open' || type === 'answer') listener({ ...message, isAnswer: type === 'answer' });
-      }),
+    onOpen: (listener) => {
+      const deliverClick = (): void => {
+        if (pendingClick) listener(pendingClick);
+        pendingClick = null;
+      };
+      deliverClick();
+      return subscribeToWorker(deliverClick);
+    },
     setDeclineHandler: (declineCall) =>
       void subscribeToWorker(({ type, message: { target } }) => {
         if (type === 'decline' && target.kind === 'call') void declineCall(target);
