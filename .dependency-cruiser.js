@@ -5,6 +5,7 @@ function forbidImports(name, from, to) {
 // The areas of functions/src that other areas import. Each imports only those after it, so no cycle can form.
 const IMPORTED_AREAS = [
   ...[
+    'purge',
     'exports',
     'imports',
     'security',

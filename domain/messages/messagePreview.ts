@@ -1,24 +1,11 @@
 // ─── messagePreview ──────────────────────────────────────────────────────────
-// The one-line form of a message that lists and notifications show.
+// The preview that the server stores for a message.
 
 import type { MessagePreview } from '../conversations/conversation';
-import { PLAIN_FILE_METADATA } from '../media/attachment';
-import { summarizeFiles } from '../media/fileSummary';
 import { convertToPlainText } from './convertToPlainText';
-import { truncateStoredText } from './mentions';
 import type { Message } from './message';
-import { getPreviewKindFields } from './messageKinds';
-
-const MAX_PREVIEW_LENGTH = 140;
+import { buildPlainTextPreview } from './plainTextPreview';
 
 export function buildMessagePreview(message: Message): MessagePreview {
-  const { authorId, origin, text, attachments, missingFiles = [] } = message;
-  const files = summarizeFiles([...attachments, ...missingFiles.map(({ name }) => ({ ...PLAIN_FILE_METADATA, name }))]);
-  return {
-    authorId,
-    origin,
-    ...getPreviewKindFields(message),
-    text: truncateStoredText(convertToPlainText(text).replace(/\s+/g, ' '), MAX_PREVIEW_LENGTH),
-    ...(files && { files }),
-  };
+  return buildPlainTextPreview(message, convertToPlainText(message.text));
 }

@@ -41,7 +41,6 @@ function PermissionGuard({ permission, children }: PropsWithChildren<{ permissio
 }
 
 function WorkspaceGuard({ workspaceId, children }: PropsWithChildren<{ workspaceId: string }>): ReactNode {
-  const { t } = useTranslation();
   const { sessionController } = useServices();
   const isFocused = useIsFocused();
   const isActive = useSessionState((state) => getActiveWorkspaceId(state) === workspaceId);

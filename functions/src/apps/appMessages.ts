@@ -42,7 +42,7 @@ function parseList(value: unknown, errorName: string): unknown[] | undefined {
   if (value === undefined || value === null || value === '') return undefined;
   const list = typeof value === 'string' ? attempt((): unknown => JSON.parse(value))[1] : value;
   if (!Array.isArray(list)) throw new SlackError(errorName);
-  return list;
+  return list as unknown[];
 }
 
 /** Returns `fields` with `blocks` and `attachments` as lists or undefined. */

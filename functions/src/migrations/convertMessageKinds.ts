@@ -30,10 +30,13 @@ export const convertMessageKind: FieldConverter = (message) => {
 };
 
 function migratePreviews(collectionId: string, fieldNames: string[]): Migration {
-  return migrateDocuments(collectionId, (data) => {
-    const changes = fieldNames
-      .filter((fieldName) => data[fieldName] && data[fieldName].kind === undefined)
-      .map((fieldName) => [fieldName, { ...data[fieldName], ...inferKindAndOrigin(data[fieldName]) }] as const);
+  return migrateDocuments<Record<string, DocumentData | null>>(collectionId, (data) => {
+    const changes = fieldNames.flatMap((fieldName) => {
+      const preview = data[fieldName];
+      return preview && preview.kind === undefined
+        ? [[fieldName, { ...preview, ...inferKindAndOrigin(preview) }] as const]
+        : [];
+    });
     return changes.length > 0 ? Object.fromEntries(changes) : null;
   });
 }

@@ -32,8 +32,8 @@ export const mentionReindexJob: JobDefinition<ReindexCursor> = {
       docs.map((entry) =>
         replaceMessageEntries(dependencies, {
           workspaceId,
-          conversationId: entry.get('conversationId'),
-          messageId: entry.get('messageId'),
+          conversationId: entry.get('conversationId') as string,
+          messageId: entry.get('messageId') as string,
         }),
       ),
     );
@@ -48,7 +48,7 @@ export async function enqueueMentionReindex(
 ): Promise<void> {
   const cursor = { workspaceId, userId, lastEntryId: null };
   if ((await buildEntryQuery(dependencies.firestore, cursor).limit(1).get()).empty) return;
-  await dependencies.firestore.runTransaction(async (transaction) =>
-    enqueueJob(dependencies, transaction, mentionReindexJob, `${workspaceId}-${userId}`, cursor),
+  await dependencies.firestore.runTransaction((transaction) =>
+    Promise.resolve(enqueueJob(dependencies, transaction, mentionReindexJob, `${workspaceId}-${userId}`, cursor)),
   );
 }

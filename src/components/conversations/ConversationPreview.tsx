@@ -5,11 +5,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getConversationKey, type ConversationSummary } from '@domain/conversations/conversation';
 import { buildMessage } from '@domain/messages/message';
-import { buildMessagePreview } from '@domain/messages/messagePreview';
+import { buildPlainTextPreview } from '@domain/messages/plainTextPreview';
 import { useHasVoiceDraft } from '@/hooks/media/useHasVoiceDraft';
 import { useStagedFiles } from '@/hooks/media/useStagedFiles';
 import { useDraft } from '@/hooks/messages/useDraft';
 import { usePreviewFormatter } from '@/hooks/messages/usePreviewFormatter';
+import { usePlainText } from '@/hooks/messages/useTextParser';
 import { useUnsentEntries } from '@/hooks/outbox/useOutboxEntries';
 import { formatOngoingCall } from '@/utils/formatCall';
 import { rowStyles } from '../ui/ListRow';
@@ -30,6 +31,7 @@ export function ConversationPreview({ conversation }: { conversation: Conversati
       entry.conversationId === conversation.id,
   );
   const unsent = unsentMessages.find(({ status }) => status !== 'pending') ?? unsentMessages.at(-1);
+  const unsentText = usePlainText(unsent?.kind === 'message' ? unsent.content.text : '');
   const { lastMessage, type, memberCount } = conversation;
   if (conversation.ongoingCall) {
     return (
@@ -39,7 +41,7 @@ export function ConversationPreview({ conversation }: { conversation: Conversati
     );
   }
   if (unsent?.kind === 'message') {
-    const text = formatPreview(buildMessagePreview(buildMessage(unsent, unsent.queuedAt)));
+    const text = formatPreview(buildPlainTextPreview(buildMessage(unsent, unsent.queuedAt), unsentText));
     if (unsent.status !== 'pending')
       return <PreviewLine prefixTone="error" prefix={t('outbox.notSentPrefix')} text={text} />;
     if (draftText === '') return <PreviewLine prefixTone="link" prefix={t('outbox.pendingPrefix')} text={text} />;

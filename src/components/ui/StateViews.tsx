@@ -91,7 +91,7 @@ function LoadingState({ onRetry }: { onRetry?: () => unknown }): ReactElement {
   if (!isSlow) return <Spinner />;
   const retryLoad = (): void => {
     setIsSlow(false);
-    session?.restartConnection();
+    void session?.restartConnection();
     onRetry?.();
   };
   return (

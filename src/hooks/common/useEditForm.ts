@@ -3,7 +3,7 @@
 
 import { isEqual, pick, pickBy } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
-import type { DefaultValues, FieldValues, Path } from 'react-hook-form';
+import type { DefaultValues, FieldValues, Path, PathValue } from 'react-hook-form';
 import { useSchemaForm, type SchemaForm, type SchemaFormOptions } from './useSchemaForm';
 import { useStableCallback } from './useStableCallback';
 
@@ -29,7 +29,8 @@ export function useEditForm<Input extends FieldValues, Output extends FieldValue
     const edits = getEdits(previousValues);
     baseValuesRef.current = { ...storedValues, ...savedChanges };
     form.reset(baseValuesRef.current, { keepErrors: true, keepIsSubmitted: true });
-    for (const [name, value] of Object.entries(edits)) form.setValue(name as Path<Input>, value, { shouldDirty: true });
+    for (const [name, value] of Object.entries(edits))
+      form.setValue(name as Path<Input>, value as PathValue<Input, Path<Input>>, { shouldDirty: true });
   });
 
   const form: SchemaForm<Input, Output> = useSchemaForm({

@@ -22,10 +22,6 @@ export function useMemberBlocks(): LiveResult<MemberBlock[]> {
   return useLiveQuery(createOwnBlocksSource(useMemberDirectory().currentMember));
 }
 
-export function hasBlock(blocks: MemberBlock[], userId: string): boolean {
-  return blocks.some(({ blockedUserId }) => blockedUserId === userId);
-}
-
 export function useBlockControl(userId: string): BlockControl {
   const { t } = useTranslation();
   const { firebase } = useSession();

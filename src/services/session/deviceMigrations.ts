@@ -4,7 +4,6 @@
 // a browser tab with the previous release writes after a run is converted too.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { encodeMentions } from '@domain/messages/encodeMentions';
 import type { MentionTarget } from '@domain/messages/mentions';
 import type { OutgoingMessage } from '@domain/messages/message';
 import {
@@ -23,17 +22,18 @@ interface DurableRecord {
 }
 
 /** `members` are those of the obsolete caches. */
-type DeviceMigration = (record: DurableRecord, members: MentionTarget[]) => DurableRecord;
+type DeviceMigration = (record: DurableRecord, members: MentionTarget[]) => Promise<DurableRecord>;
 
 /** Format 1 had one queue for messages and one for uploads, and stored a mention as `@name`. */
-function mergeQueuesIntoOutbox({ key, value }: DurableRecord, members: MentionTarget[]): DurableRecord {
+async function mergeQueuesIntoOutbox({ key, value }: DurableRecord, members: MentionTarget[]): Promise<DurableRecord> {
   const [, queueName, messageId] = /^(queue|upload):(.+)$/.exec(key) ?? [];
   if (!queueName) return { key, value };
   // A rejected message is sent again, since the current rules refuse every message of a format 1 app.
   const { isDraft, isRejected, ...message } = value as OutgoingMessage & Record<string, unknown>;
   const { text, mentions } = message.content;
   const targets = mentions.flatMap((mentionId) => members.find(({ userId }) => userId === mentionId) ?? []);
-  const content = { ...message.content, text: encodeMentions(text, targets).text };
+  const { textParser } = await import('../messages/textParser');
+  const content = { ...message.content, text: textParser.encodeMentions(text, targets).text };
   const state = { status: isDraft ? 'draft' : 'pending', error: null, isUploaded: queueName === 'queue' };
   return {
     key: `outbox:${messageId}`,
@@ -55,10 +55,9 @@ async function migrateValue(
   if (userId === null) {
     await AsyncStorage.setItem(buildStorageKey(null, key), text);
   } else {
-    const record = DEVICE_MIGRATIONS.slice(formatVersion - 1).reduce<DurableRecord>(
-      (previous, migrateRecord) => migrateRecord(previous, members),
-      { key, value: JSON.parse(text) },
-    );
+    let record: DurableRecord = { key, value: JSON.parse(text) };
+    for (const migrateRecord of DEVICE_MIGRATIONS.slice(formatVersion - 1))
+      record = await migrateRecord(record, members);
     await AsyncStorage.setItem(buildStorageKey(userId, record.key), JSON.stringify(record.value));
   }
   await AsyncStorage.removeItem(storageKey);

@@ -3,98 +3,10 @@ import { ALONE_TIMEOUT_MS, CALL_HEARTBEAT_TIMEOUT_MS, RING_TIMEOUT_MS } from '@d
 import { MINUTE_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
 import { createFakeTransport, SPEAKING_TURN_MS } from '@dev/calls/fakeCallTransport';
+import { calls, createHarness, createStream, flushPromises, getState } from '../../../../tests/support/callHarness';
 import { isDeviceInCall } from '../../media/audioSession';
-import { CallController } from '../callController';
-import { CallSession } from '../callSession';
 import { IDLE_CALL_STATE, listRaisedHandUserIds } from '../callState';
 import { paginateTiles } from '../tileLayout';
-
-let calls;
-const getState = () => calls.store.getState();
-const flushPromises = () => jest.advanceTimersByTimeAsync(0);
-
-jest.useFakeTimers();
-beforeEach(() => jest.setSystemTime(0));
-afterEach(() => calls.dispose());
-
-function createStream() {
-  const tracks = [{ enabled: true, addEventListener: jest.fn() }];
-  return { getAudioTracks: () => tracks, getVideoTracks: () => tracks };
-}
-
-function createHarness(callFields = {}) {
-  let call = {
-    id: 'k1',
-    workspaceId: 'w1',
-    conversationId: 'c1',
-    status: 'active',
-    startedAt: 0,
-    expiresAt: null,
-    endedAt: null,
-    ringingUserIds: [],
-    connections: [],
-    ...callFields,
-  };
-  let observer;
-  let connectionCount = 0;
-  const updateCall = (changes) => observer.onData((call = { ...call, ...changes }));
-  const server = {
-    joinCall: jest.fn(async ({ connectionId }) => {
-      call = {
-        ...call,
-        connections: [...call.connections.filter(({ userId }) => userId !== 'me'), { userId: 'me', connectionId }],
-      };
-      return { call, admission: { transport: 'peer' }, iceServers: [], serverTime: Date.now() };
-    }),
-    sendHeartbeat: jest.fn(async () => ({ isConnected: true, serverTime: Date.now() })),
-    leaveCall: jest.fn(async () => undefined),
-    writeMediaState: jest.fn(async () => undefined),
-    subscribeToCall: (_key, callObserver) => {
-      observer = callObserver;
-      updateCall({});
-      return jest.fn();
-    },
-    subscribeToMediaStates: () => jest.fn(),
-  };
-  const audio = {
-    setSpeakerOn: jest.fn(),
-    setOutputDevice: jest.fn(),
-    setRemoteStreams: jest.fn(),
-    enableBackgroundMode: jest.fn(),
-    stopAudio: jest.fn(),
-  };
-  const options = {
-    userId: 'me',
-    request: { workspaceId: 'w1', conversationId: 'c1', kind: 'video', callId: null },
-    server,
-    platform: {
-      captureDevice: jest.fn(async () => createStream()),
-      captureScreen: async () => createStream(),
-      releaseStream: jest.fn(),
-      listDevices: jest.fn(async () => []),
-      subscribeToDeviceChanges: jest.fn(() => jest.fn()),
-      subscribeToExit: jest.fn(() => jest.fn()),
-      isSpeakerOnInitially: () => true,
-      startAudio: jest.fn(() => audio),
-    },
-    createTransport: jest.fn(async (transportOptions) => createFakeTransport(transportOptions)),
-    createConnectionId: () => `connection-${++connectionCount}`,
-    onInterrupted: jest.fn(),
-  };
-  const storage = { writeDurable: jest.fn(async () => undefined) };
-  calls = new CallController(storage, server, async () => (fields) => new CallSession({ ...options, ...fields }));
-  return {
-    ...options,
-    audio,
-    storage,
-    setOtherUserIds: (userIds) =>
-      updateCall({ connections: [call.connections[0], ...userIds.map((userId) => ({ userId, connectionId: 'c' }))] }),
-    updateCall,
-    startSession: (fields = {}) =>
-      calls.openCall({ ...options.request, ...fields }, options.onInterrupted).then(flushPromises),
-    listErrorCodes: () => options.onInterrupted.mock.calls.map(([{ code }]) => code),
-  };
-}
 
 test.each([
   ['call-time-limit', 40 * MINUTE_MS - 3000, { expiresAt: 40 * MINUTE_MS - 3000 }, 'ended'],

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
-import { MemoryMessageServer, TEST_CONVERSATION } from '../../../../tests/support/memoryMessageServer';
+import { TEST_CONVERSATION } from '../../../../tests/support/memoryMessageServer';
+import { createRegistry, createServer, openTimeline, readAllStorage } from '../../../../tests/support/timelineHarness';
 import { UserStorage } from '../../common/userStorage';
 import { getHistoryCacheKey } from '../conversationHistory';
 import { HistoryRegistry } from '../historyRegistry';
@@ -9,37 +10,6 @@ import { MAX_WINDOW_SIZE } from '../messageTimeline';
 
 jest.useFakeTimers();
 beforeEach(() => AsyncStorage.clear());
-
-function createServer(messageCount) {
-  const server = new MemoryMessageServer();
-  server.addMessages(messageCount);
-  return server;
-}
-
-const createRegistry = (server) => new HistoryRegistry(() => server.reader, new UserStorage('u1'));
-const readAllStorage = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-
-async function openTimeline(server, target = { type: 'newest' }) {
-  const history = createRegistry(server).getHistory(TEST_CONVERSATION);
-  const releaseListener = history.retainListener();
-  await history.restoration;
-  const timeline = history.getTimeline(null);
-  timeline.retainView();
-  await timeline.moveToTarget(target, server.time);
-  await jest.runAllTimersAsync();
-  const closeTimeline = async () => {
-    releaseListener();
-    await jest.runAllTimersAsync();
-  };
-  return {
-    history,
-    timeline,
-    closeTimeline,
-    releaseListener,
-    getState: timeline.store.getState,
-    listIds: () => timeline.store.getState().messages.map(({ id }) => id),
-  };
-}
 
 test('opening reads one page whatever the size of the history', async () => {
   const server = createServer(5000);
