@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { mapValues, pick, sortBy } from 'es-toolkit';
 import { DAY_MS } from '@domain/common/durations';
 import { getConversationKey, getConversationsPath } from '@domain/conversations/conversation';
+import { getDecisionsPath } from '@domain/decisions/decision';
 import { getExportsPath } from '@domain/exports/dataExport';
 import { formatMentions } from '@domain/messages/mentions';
 import { getNoteSectionsPath } from '@domain/notes/meetingNotes';
@@ -47,6 +48,14 @@ beforeAll(async () => {
     const fields = { title, ownerId: owner.userId, dueAt: null, status: 'open' };
     await backend.callFunction(owner, 'createTask', { workspaceId, taskId: owner.userId, fields, source: null });
   }
+  const { conversationId: boardId } = await backend.createChannel(workspaceId, 'board', bo, [], { isPublic: false });
+  for (const [sourceConversationId, statement] of [
+    ['general', 'Ship in May'],
+    [boardId, 'Only for Bo too'],
+  ])
+    await firestore
+      .collection(getDecisionsPath(workspaceId))
+      .add({ statement, sourceConversationId, authorId: bo.userId, decidedAt: new Date() });
   for (const { userId } of [ana, bo])
     await firestore
       .collection(getNoteSectionsPath({ ...general, callId: 'call1' }))
@@ -107,6 +116,7 @@ test("a workspace's export holds what its admin can read, and imports as the sam
   expect(text).not.toMatch(/confidential|Between us|leads|note\.txt|Only for Bo/);
   expect(String(files.get('tasks.csv'))).toContain(",'=1+1,open,");
   expect(JSON.parse(files.get('tasks.json'))).toMatchObject([{ title: '=1+1', owner: ana.displayName }]);
+  expect(JSON.parse(files.get('decisions.json'))).toMatchObject([{ statement: 'Ship in May' }]);
   expect(JSON.parse(files.get('notes.json'))[0].sections).toHaveLength(2);
   const [first, second] = JSON.parse(files.get('general/2024-01-01.json'));
   expect([first.ts, second.ts, JSON.parse(files.get('general/2024-01-02.json'))[0].thread_ts]).toEqual([

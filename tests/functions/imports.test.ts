@@ -212,6 +212,19 @@ test("an admin's match and a rewritten archive open nothing private", async () =
   expect(await search(await joinAsZed(), 'between')).toHaveLength(1);
 });
 
+test('a claim opens neither a merged channel to a guest, nor one that has become private', async () => {
+  await firestore.collection(getMembersPath(workspaceId)).doc(team.bo.userId).update({ role: 'guest' });
+  await backend.createChannel(workspaceId, 'old-launch', team.ana);
+  entries['channels.json'][2].members.push('UBO');
+  await runImport();
+  await firestore
+    .collection(getConversationsPath(workspaceId))
+    .doc((await findChannel('café')).id)
+    .update({ isPublic: false });
+  await joinAsZed();
+  for (const name of ['old-launch', 'café']) expect((await findChannel(name)).memberIds).toEqual([team.ana.userId]);
+});
+
 test('an edited archive does not capture the private messages of a later one', async () => {
   const { ana } = team;
   const edited = createSlackEntries({ anaEmail: ana.email, boEmail: team.bo.email, zedEmail: ana.email });

@@ -5,9 +5,10 @@ import { stringify } from 'csv-stringify/sync';
 import { uniq } from 'es-toolkit';
 import { SECOND_MS } from '@domain/common/durations';
 import { GENERAL_CHANNEL_ID } from '@domain/conversations/conversation';
+import { getDecisionsPath } from '@domain/decisions/decision';
 import { getMeetingNotesPath, getNoteSectionsPath, getTranscriptSegmentsPath } from '@domain/notes/meetingNotes';
 import { getSavedMessagesPath } from '@domain/saved/savedMessage';
-import { getTasksPath } from '@domain/tasks/task';
+import { getTasksPath, type Task } from '@domain/tasks/task';
 import { getMembersPath } from '@domain/workspaces/workspace';
 import { getCollection } from '../common/collections';
 import { loadDocumentsById } from '../common/loadDocumentsById';
@@ -24,7 +25,7 @@ import {
   type Records,
 } from './exportContext';
 
-const CSV_COLUMNS = ['id', 'title', 'status', 'owner', 'creator', 'due', 'created', 'completed'];
+const CSV_COLUMNS = ['id', 'title', 'status', 'owner', 'creator', 'due', 'created', 'completed', 'description'];
 
 type FileWriter = (context: ExportContext) => Chunks;
 
@@ -78,22 +79,64 @@ async function* listUsers({
   }
 }
 
-async function* listTasks({
+/** The requester's own tasks and, unless the export is personal, the shared tasks of its conversations. */
+async function* listReadableTasks({
   firestore,
   workspaceId,
   requester,
-}: ExportContext): AsyncGenerator<Record<string, string | null>> {
+  isPersonal,
+  conversations,
+}: ExportContext): AsyncGenerator<Task> {
+  const tasks = getCollection(firestore, getTasksPath(workspaceId));
+  const conversationIds = new Set(conversations.map(({ id }) => id));
+  for await (const task of iterateQuery(
+    isPersonal ? tasks.where('readerIds', 'array-contains', requester.id) : tasks,
+  )) {
+    const isShared = !task.isPrivate && conversationIds.has(task.sourceConversationId ?? '');
+    if (isShared || task.readerIds.includes(requester.id)) yield task;
+  }
+}
+
+async function* listDecisions({
+  firestore,
+  workspaceId,
+  requester,
+  isPersonal,
+  conversations,
+}: ExportContext): AsyncGenerator<object> {
+  const conversationIds = new Set(conversations.map(({ id }) => id));
+  for await (const decision of iterateQuery(getCollection(firestore, getDecisionsPath(workspaceId)))) {
+    const { id, statement, authorId, creatorId, sourceConversationId } = decision;
+    if (!conversationIds.has(sourceConversationId) || (isPersonal && ![authorId, creatorId].includes(requester.id)))
+      continue;
+    yield {
+      id,
+      statement,
+      author_id: authorId,
+      creator_id: creatorId,
+      decided: formatIsoTime(decision.decidedAt),
+      channel_id: sourceConversationId,
+      message_id: decision.sourceMessageId,
+      call_id: decision.sourceCallId,
+      replaced_by_id: decision.replacedById,
+    };
+  }
+}
+
+async function* listTasks(context: ExportContext): AsyncGenerator<Record<string, string | null>> {
+  const { firestore, workspaceId } = context;
   const names = new Map<string, string>();
   const loadName = async (userId: string): Promise<string> => {
     if (!names.has(userId))
       names.set(userId, (await loadNameLookup(firestore, workspaceId, [createMentionToken(userId)]))(userId) ?? '');
     return names.get(userId) ?? '';
   };
-  const tasks = getCollection(firestore, getTasksPath(workspaceId)).where('readerIds', 'array-contains', requester.id);
-  for await (const task of iterateQuery(tasks)) {
+  for await (const task of listReadableTasks(context)) {
     yield {
       id: task.id,
       title: task.title,
+      description: task.description,
+      recurrence: task.recurrence,
       status: task.status,
       owner: await loadName(task.ownerId),
       owner_id: task.ownerId,
@@ -166,6 +209,7 @@ export const EXPORT_FILES: Record<string, FileWriter> = {
   'groups.json': createConversationList(({ type, isPublic }) => type === 'channel' && !isPublic),
   'dms.json': createConversationList(({ type, memberIds }) => type === 'dm' && memberIds.length <= 2),
   'mpims.json': createConversationList(({ type, memberIds }) => type === 'dm' && memberIds.length > 2),
+  'decisions.json': createJsonFile(listDecisions),
   'notes.json': createJsonFile(listNotes),
   'saved.json': createJsonFile(listSavedMessages),
   'tasks.json': createJsonFile(listTasks),

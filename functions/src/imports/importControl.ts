@@ -20,11 +20,12 @@ import { loadDocumentsById } from '../common/loadDocumentsById';
 import { storeJsonObject } from '../media/objectStreams';
 import { ensureClaimJob } from './claimJob';
 import { findVerifiedMembers, loadImportedPeople } from './importedPeople';
-import { buildEnding, enqueueImportPhase, loadImportObject } from './importJob';
+import { buildEnding, enqueueImportPhase } from './importJob';
 import {
   deleteImport,
   getImportObjectKey,
   getImportReference,
+  loadImportObject,
   type ImportServices,
   type StoredSelection,
 } from './importStore';

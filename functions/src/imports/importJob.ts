@@ -17,7 +17,7 @@ import {
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { enqueueJob, type JobDefinition } from '../jobs/jobStore';
-import { loadJsonObject, storeJsonObject } from '../media/objectStreams';
+import { storeJsonObject } from '../media/objectStreams';
 import { readArchiveCatalog, type ArchiveCatalog, type ArchiveConversation } from './archiveCatalog';
 import type { Skip } from './archiveMessages';
 import { convertChannelName, resolveConversation } from './importedConversations';
@@ -30,6 +30,7 @@ import {
   getImportObjectKey,
   getImportReference,
   getQueuedFilesPath,
+  loadImportObject,
   openArchive,
   recordSkips,
   type ImportObjects,
@@ -61,14 +62,6 @@ interface ImportPlan extends OpenArchive, ImportObjects {}
 
 /** The objects of a started import never change, and loading them at each step would dominate its time. */
 const plans = new QuickLRU<string, ImportPlan>({ maxSize: 1, maxAge: 10 * MINUTE_MS });
-
-export function loadImportObject<Name extends keyof ImportObjects>(
-  { objectStore }: ImportServices,
-  key: ImportKey,
-  name: Name,
-): Promise<ImportObjects[Name]> {
-  return loadJsonObject(objectStore, getImportObjectKey(key, name));
-}
 
 async function loadPlan(dependencies: Dependencies, slackImport: SlackImport): Promise<ImportPlan> {
   const key = getImportKey(slackImport);

@@ -19,6 +19,7 @@ import { getCollection, getCollectionGroup } from '../common/collections';
 import { hashText } from '../common/crypto';
 import type { Dependencies } from '../common/dependencies';
 import { deleteObjects, type AttachmentObject } from '../media/attachmentStore';
+import { loadJsonObject } from '../media/objectStreams';
 import type { ArchiveCatalog } from './archiveCatalog';
 import type { ArchiveFile, Skip } from './archiveMessages';
 import type { ArchiveScan } from './scanArchive';
@@ -66,6 +67,14 @@ export function getImportObjectKey(
   name: keyof ImportObjects | 'archive',
 ): string {
   return `imports/${workspaceId}/${importId}/${name}`;
+}
+
+export function loadImportObject<Name extends keyof ImportObjects>(
+  { objectStore }: ImportServices,
+  key: ImportKey,
+  name: Name,
+): Promise<ImportObjects[Name]> {
+  return loadJsonObject(objectStore, getImportObjectKey(key, name));
 }
 
 export function getArchiveObject(slackImport: SlackImport): AttachmentObject {

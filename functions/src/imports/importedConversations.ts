@@ -3,6 +3,7 @@
 
 import { compact, difference, intersection, union, uniq, xor } from 'es-toolkit';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { hasPermission } from '@domain/access/permissions';
 import type { CollectionPath } from '@domain/common/documents';
 import {
   channelNameSchema,
@@ -14,7 +15,7 @@ import {
   type Conversation,
 } from '@domain/conversations/conversation';
 import type { SlackImport } from '@domain/imports/slackImport';
-import { getMembersPath, WORKSPACES_PATH } from '@domain/workspaces/workspace';
+import { getMembersPath, WORKSPACES_PATH, type Member } from '@domain/workspaces/workspace';
 import { getCollection, requireData } from '../common/collections';
 import { hashText } from '../common/crypto';
 import type { Dependencies } from '../common/dependencies';
@@ -31,6 +32,8 @@ const SUFFIX_RESERVE_LENGTH = 12;
 export interface ImportedConversation {
   id: string;
   conversationId: string;
+  /** In Slack. */
+  isPublic: boolean;
   /** The members of a channel that imports have handled. A later import does not add again one who has left. */
   personIds: string[];
   /** Those who become members when they claim their account. */
@@ -52,6 +55,20 @@ export function getRecordId({ id, type, memberIds }: ArchiveConversation, people
   const personIds =
     type === 'direct' ? compact(memberIds.map((memberId) => people.get(memberId))).map(getPersonId) : [];
   return hashText([type, id, ...personIds.sort()].join('/')).slice(0, 32);
+}
+
+function getOwnConversationId(recordId: string): string {
+  return `slack-${recordId}`;
+}
+
+/** Membership in Slack opens neither a channel that has since become private, nor a merged one to a guest. */
+export function canJoinThroughImport(
+  member: Member | undefined,
+  record: Pick<ImportedConversation, 'id' | 'isPublic'>,
+  channel: Pick<Conversation, 'id' | 'isPublic'>,
+): boolean {
+  if (member?.status !== 'active' || record.isPublic !== channel.isPublic) return false;
+  return channel.id === getOwnConversationId(record.id) || hasPermission(member, 'readPublicChannels');
 }
 
 export function convertChannelName(name: string): string {
@@ -153,12 +170,16 @@ async function resolveChannel(
   const formerPendingIds = difference(record?.pendingPersonIds ?? [], listedIds);
   const accessUserIds = uniq(compact(newPeople.map(({ accessUserId }) => accessUserId)));
   const members = await loadDocumentsById(firestore, getMembersPath(workspaceId), accessUserIds, transaction);
-  const memberIds = accessUserIds.filter((userId) => members.get(userId)?.status === 'active');
   const existing = record
     ? requireData(await transaction.get(getConversationReference(firestore, { workspaceId, ...record })))
     : await findMergeTarget(firestore, transaction, workspaceId, source, newPeople);
   const skips: Skip[] = [];
-  const conversationId = existing?.id ?? `slack-${id}`;
+  const conversationId = existing?.id ?? getOwnConversationId(id);
+  const isPublic = source.type === 'public';
+  const channel = existing ?? { id: conversationId, isPublic };
+  const memberIds = accessUserIds.filter((userId) =>
+    canJoinThroughImport(members.get(userId), { id, isPublic }, channel),
+  );
 
   if (existing) {
     // An admin can write any archive, so it opens a private channel only as far as that admin could in the app.
@@ -193,7 +214,7 @@ async function resolveChannel(
       type: 'channel',
       name,
       topic: convertTopic(source.topic),
-      isPublic: source.type === 'public',
+      isPublic,
       memberIds,
       creatorId: people.get(source.creatorId ?? '')?.accessUserId ?? '',
       archivedAt: source.isArchived ? clock.getTime() : null,
@@ -203,6 +224,7 @@ async function resolveChannel(
   transaction.set(getCollection(firestore, getImportedConversationsPath(workspaceId)).doc(id), {
     id,
     conversationId,
+    isPublic,
     personIds: difference(union([...handledIds], listedIds), formerPendingIds),
     pendingPersonIds: union(intersection(record?.pendingPersonIds ?? [], listedIds), pendingIds),
   });
@@ -238,7 +260,13 @@ export function resolveConversation(
     if (userIds.length === 0 || uniq(userIds).length > MAX_DM_MEMBER_COUNT)
       return { conversationId: null, skips: [{ reason: 'directMembersInvalid', description: source.name }] };
     const conversationId = await ensureDirectConversation(dependencies, transaction, workspaceId, userIds);
-    transaction.set(reference, { id: reference.id, conversationId, personIds: [], pendingPersonIds: [] });
+    transaction.set(reference, {
+      id: reference.id,
+      conversationId,
+      isPublic: false,
+      personIds: [],
+      pendingPersonIds: [],
+    });
     return { conversationId, skips: [] };
   });
 }

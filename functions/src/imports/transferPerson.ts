@@ -4,10 +4,10 @@
 import { groupBy, mapValues, pick, pickBy, union, uniq, without } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { getConversationMembershipsPath, getConversationsPath } from '@domain/conversations/conversation';
+import { getDecisionsPath } from '@domain/decisions/decision';
 import { createMentionToken } from '@domain/messages/mentions';
 import { getMessagesPath, type Message } from '@domain/messages/message';
 import { getSavedMessagesPath } from '@domain/saved/savedMessage';
-import { getDecisionsPath } from '@domain/decisions/decision';
 import { getTasksPath } from '@domain/tasks/task';
 import { getMemberReference } from '../access/members';
 import { getCollection, getCollectionGroup, requireData } from '../common/collections';
@@ -22,7 +22,12 @@ import { getSearchEntriesPath, getSearchEntryId } from '../search/searchEntry';
 import { replaceMessageEntries } from '../search/searchIndex';
 import { getThreadReference } from '../threads/threadFollowers';
 import { rebuildThread } from '../threads/updateThread';
-import { ensureDirectConversation, findAvailableName, getImportedConversationsPath } from './importedConversations';
+import {
+  canJoinThroughImport,
+  ensureDirectConversation,
+  findAvailableName,
+  getImportedConversationsPath,
+} from './importedConversations';
 import { getImportedPeoplePath, type ImportedPerson } from './importedPeople';
 
 const PAGE_SIZE = 100;
@@ -41,7 +46,7 @@ const joinChannels: TransferStep = async (dependencies, workspaceId, { id: perso
       const channel = (
         await transaction.get(getConversationReference(firestore, { workspaceId, ...record.data() }))
       ).data();
-      if (channel?.name && member?.status === 'active') {
+      if (channel?.name && canJoinThroughImport(member, record.data(), channel)) {
         // A private channel without members does not reserve its name.
         const isNameReserved = channel.isPublic || channel.memberIds.length > 0;
         const name = isNameReserved
