@@ -14,6 +14,12 @@ export function formatMemberName(member: Member | undefined): string {
   return member?.status === 'deleted' ? t('workspaces.deletedUser') : (member?.displayName ?? '');
 }
 
+/** For an author whose message is shown without its own label, so that an app cannot pass for a person. */
+export function formatSenderName(member: Member | undefined): string {
+  const name = formatMemberName(member);
+  return member?.role === 'app' ? t('apps.labelledName', { name }) : name;
+}
+
 /** What tells members with the same name apart. */
 export function formatMemberDetail({ role, email }: Member): string {
   return role === 'app' ? t('messages.app') : email;
@@ -29,8 +35,8 @@ export function createNameLookup(membersById: MembersById): NameLookup {
 }
 
 export function formatFirstName(member: Member | undefined): string {
-  const name = formatMemberName(member);
-  return member?.status === 'deleted' ? name : name.replace(/ .*/, '');
+  const name = formatSenderName(member);
+  return member?.status === 'deleted' || member?.role === 'app' ? name : name.replace(/ .*/, '');
 }
 
 /** A channel's name without `#`, or the names of a DM's other people. */
@@ -38,7 +44,7 @@ export function formatConversationName(conversation: Conversation, membersById: 
   if (conversation.name !== null) return conversation.name;
   const otherIds = conversation.memberIds.filter((memberId) => memberId !== userId);
   if (otherIds.length === 0) return t('workspaces.you', { name: formatMemberName(membersById.get(userId)) });
-  return joinTexts(otherIds.map((memberId) => formatMemberName(membersById.get(memberId))).sort(), ', ');
+  return joinTexts(otherIds.map((memberId) => formatSenderName(membersById.get(memberId))).sort(), ', ');
 }
 
 /** As `formatConversationName`, with `#` before a channel. */

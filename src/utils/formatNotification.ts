@@ -5,7 +5,7 @@ import { t } from 'i18next';
 import type { Conversation } from '@domain/conversations/conversation';
 import type { UserNotification } from '@domain/notifications/notification';
 import { formatMessagePreview } from './formatMessagePreview';
-import { formatMemberName, type MembersById } from './formatNames';
+import { formatSenderName, type MembersById } from './formatNames';
 
 interface NotificationText {
   actorName: string;
@@ -20,7 +20,7 @@ export function formatNotification(
   membersById: MembersById,
 ): NotificationText {
   const { actorId } = notification;
-  const actorName = actorId === null ? t('common.appName') : formatMemberName(membersById.get(actorId));
+  const actorName = actorId === null ? t('common.appName') : formatSenderName(membersById.get(actorId));
   if (notification.type === 'task')
     return { actorName, summary: t(`tasks.events.${notification.event}`), body: notification.title };
   if (notification.type === 'missed_call')

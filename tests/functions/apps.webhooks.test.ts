@@ -88,6 +88,7 @@ test('a refused request gets Slack’s error, posts nothing and is listed for th
     [{ text: 'a', blocks: Array(51).fill({ type: 'divider' }) }, '400 invalid_blocks'],
     [{ attachments: Array(101).fill({ text: 'a' }) }, '400 too_many_attachments'],
     [{ text: 'a'.repeat(40_001) }, '400 msg_too_long'],
+    [{ attachments: Array(5).fill({ text: 'a'.repeat(9000) }) }, '400 msg_too_long'],
     [{ text: 'a'.repeat(MAX_BODY_BYTES) }, '413 request_too_large'],
     [{ text: 'a', thread_ts: '1.000001' }, '400 thread_not_found'],
   ];

@@ -2,7 +2,7 @@
 // Checks a Slack payload against Slack's limits, converts it, and posts it as an app's message.
 
 import { randomUUID } from 'node:crypto';
-import { attempt } from 'es-toolkit';
+import { attempt, sumBy } from 'es-toolkit';
 import { MAX_DISPLAY_NAME_LENGTH } from '@domain/auth/user';
 import { MINUTE_MS } from '@domain/common/durations';
 import { truncateText } from '@domain/common/text';
@@ -15,8 +15,9 @@ import { loadDocumentsById } from '../common/loadDocumentsById';
 import { createLocalRateLimiter } from '../common/rateLimit';
 import { assertCanPost } from '../conversations/conversationStore';
 import { insertMessage } from '../messages/messageWrites';
-import type { MessagePart } from '../slack/buildMessageParts';
-import { readSlackContent } from '../slack/readSlackContent';
+import { buildMessageParts, type MessagePart } from '../slack/buildMessageParts';
+import { getLineText } from '../slack/markupLines';
+import { readSlackLines } from '../slack/readSlackContent';
 import { getText, type JsonObject } from '../slack/slackJson';
 import { listImageSources, locateImages } from './appImages';
 import type { AppContext } from './appStore';
@@ -59,11 +60,11 @@ export function parsePayload(fields: JsonObject): JsonObject {
 export async function readMessageParts({ firestore, app }: AppContext, payload: JsonObject): Promise<MessagePart[]> {
   const [userIds, channelIds] = [new Set<string>(), new Set<string>()];
   // The first pass collects the ids that the markup names. Without any, its result is final.
-  let parts = readSlackContent(
+  let lines = readSlackLines(
     { getUserId: (id) => void userIds.add(id), getChannelName: (id) => void channelIds.add(id) },
     payload,
   );
-  if (parts.length > MAX_PART_COUNT) throw new SlackError('msg_too_long');
+  if (sumBy(lines, (line) => getLineText(line).length + 1) - 1 > MAX_TEXT_LENGTH) throw new SlackError('msg_too_long');
   if (userIds.size + channelIds.size > 0) {
     const listValidIds = (ids: Set<string>): string[] =>
       [...ids].filter((id) => idSchema.safeParse(id).success).slice(0, MAX_MENTION_COUNT);
@@ -73,8 +74,9 @@ export async function readMessageParts({ firestore, app }: AppContext, payload: 
     ]);
     const getChannelName = (id: string): string | undefined =>
       (channels.get(id)?.isPublic && channels.get(id)?.name) || undefined;
-    parts = readSlackContent({ getUserId: (id) => members.get(id)?.id, getChannelName }, payload);
+    lines = readSlackLines({ getUserId: (id) => members.get(id)?.id, getChannelName }, payload);
   }
+  const parts = buildMessageParts(lines);
   if (parts.length === 0) throw new SlackError('no_text');
   if (parts.length > MAX_PART_COUNT) throw new SlackError('msg_too_long');
   return parts;

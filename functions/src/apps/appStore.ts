@@ -1,6 +1,7 @@
 // ─── appStore ────────────────────────────────────────────────────────────────
 // An app's settings, secrets and record of use. Its name and picture are in its member document, which has the same id.
 
+import { error as logError } from 'firebase-functions/logger';
 import { timingSafeEqual } from 'node:crypto';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import QuickLRU from 'quick-lru';
@@ -81,7 +82,9 @@ async function updateRecord(
   await firestore.runTransaction(async (transaction) => {
     const storedApp = (await transaction.get(reference)).data();
     if (storedApp) transaction.set(reference, { ...storedApp, ...getChanges(storedApp, time) });
-  });
+  })
+    // The request has had its effect, and an error would make its sender repeat it.
+    .catch((error: unknown) => logError(`Cannot record ${subject} of appId ${app.id}`, error));
 }
 
 export function recordUse(context: AppContext): Promise<void> {

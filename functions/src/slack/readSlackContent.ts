@@ -114,15 +114,20 @@ function readAttachment(context: MarkupContext, attachment: JsonObject): MarkupL
   return (hasVisibleText(lines) ? lines : readText(attachment.fallback)).map((line) => ({ ...line, card }));
 }
 
-/** Returns one part for each message that the content needs, and none for content without visible text. */
-export function readSlackContent(context: MarkupContext, message: JsonObject): MessagePart[] {
+/** Takes linear time, unlike the conversion of its result to parts. */
+export function readSlackLines(context: MarkupContext, message: JsonObject): MarkupLine[] {
   const text = getText(message.text);
   const getGroupLabel = (groupId: string): string | undefined =>
     text.split(`<!subteam^${groupId}|`, 2)[1]?.split('>', 1)[0];
-  return buildMessageParts([
+  return [
     ...readBlocks({ getGroupLabel, ...context }, message.blocks, () =>
       message.mrkdwn === false ? readPlainText(text) : readMrkdwn(context, text),
     ),
     ...listObjects(message.attachments).flatMap((attachment) => readAttachment(context, attachment)),
-  ]);
+  ];
+}
+
+/** Returns one part for each message that the content needs, and none for content without visible text. */
+export function readSlackContent(context: MarkupContext, message: JsonObject): MessagePart[] {
+  return buildMessageParts(readSlackLines(context, message));
 }

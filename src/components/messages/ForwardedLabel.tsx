@@ -6,14 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { spacing } from '@/theme/tokens';
-import { formatMemberName } from '@/utils/formatNames';
+import { formatSenderName } from '@/utils/formatNames';
 import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';
 import { useBubbleColors } from './useBubbleColors';
 
 export function ForwardedLabel({ authorId, isOnAccent }: { authorId: string; isOnAccent: boolean }): ReactElement {
   const { t } = useTranslation();
-  const name = formatMemberName(useMemberDirectory().membersById.get(authorId));
+  const name = formatSenderName(useMemberDirectory().membersById.get(authorId));
   const tone = useBubbleColors(isOnAccent).secondaryTone;
   return (
     <View style={styles.label}>

@@ -16,7 +16,7 @@ import { usePlainText } from '@/hooks/messages/useTextParser';
 import { radii, spacing } from '@/theme/tokens';
 import { getParagraphStyle, joinTexts } from '@/utils/bidiText';
 import { formatListTime } from '@/utils/formatDate';
-import { formatMemberName } from '@/utils/formatNames';
+import { formatSenderName } from '@/utils/formatNames';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
 import { useBubbleColors } from './useBubbleColors';
@@ -41,7 +41,7 @@ function ReadableMessageCard({
   const formatExcerpt = useExcerptFormatter();
   const openMessage = useOpenMessage();
   if (message?.deletedAt !== null) return null;
-  const title = formatMemberName(membersById.get(message.authorId));
+  const title = formatSenderName(membersById.get(message.authorId));
   const text = formatExcerpt(message, plainText);
   return (
     <Touchable

@@ -12,7 +12,7 @@ import { usePlainText } from '@/hooks/messages/useTextParser';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import { getParagraphStyle } from '@/utils/bidiText';
 import { formatError } from '@/utils/formatError';
-import { formatMemberName } from '@/utils/formatNames';
+import { formatSenderName } from '@/utils/formatNames';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
 import { useBubbleColors } from './useBubbleColors';
@@ -42,7 +42,7 @@ function useQuoteContent(conversationId: string, quotedId: string): QuoteContent
   if (message === undefined) return { title, text: t('common.loading') };
   if (message?.deletedAt !== null) return { title, text: t('messageActions.originalUnavailable') };
   return {
-    title: formatMemberName(membersById.get(message.authorId)),
+    title: formatSenderName(membersById.get(message.authorId)),
     text: formatExcerpt(message, plainText),
     onPress: () => jumpToOriginal(message),
   };

@@ -3,6 +3,7 @@ export const apps = {
   rowHint: 'Alerts and bots, including those made for Slack',
   introduction: 'An app posts alerts or answers people. Anything that sends to Slack can send here instead.',
   name: 'App name',
+  labelledName: '{{name}} (App)',
   namePlaceholder: 'Alertmanager',
   create: 'Create app',
   installed: 'In this workspace',
