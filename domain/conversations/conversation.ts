@@ -51,7 +51,7 @@ export type MessagePreview = {
   files?: FileSummary;
 } & PreviewKindFields;
 
-/** What lists show of a conversation. `memberIds` is empty for a public channel, whose list can be long. */
+/** What lists show of a conversation. Of a public channel, whose list can be long, `memberIds` has only the apps. */
 export interface ConversationSummary extends Conversation {
   memberCount: number;
   /** Stored for a public channel. See domain/search/nameIndex.ts. */

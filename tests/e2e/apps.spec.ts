@@ -73,7 +73,7 @@ test('an admin connects a webhook and a Bolt app, a member uses both, and a revo
     await expect(getButton(admin, '/ship')).toBeVisible();
 
     await getComposer(member).pressSequentially('@Ship');
-    await member.getByRole('option', { name: /Shipper/ }).click();
+    await member.getByRole('menuitem', { name: 'Shipper App' }).click();
     await getButton(member, 'Send').click();
     await expect(getMessageRow(member, /At your service/)).toContainText('Bo Kim');
     await submitMessage(member, '/ship checkout');

@@ -53,7 +53,11 @@ test('a message from @slack/webhook becomes a card, a preview, a search result a
 
   await handleMessageWrite(backend.dependencies, channel, null, message);
   const summary = await readDocument(getSummariesPath(team.workspaceId), channel.conversationId);
-  expect(summary).toMatchObject({ memberCount: 2, lastMessage: { text: expect.stringContaining('Diskspace low') } });
+  expect(summary).toMatchObject({
+    memberCount: 2,
+    memberIds: [app.key.appId],
+    lastMessage: { text: expect.stringContaining('Diskspace low') },
+  });
   expect(await listDocuments(getNotificationsPath(team.workspaceId, team.bo.userId))).toMatchObject([
     { type: 'mention', targetId: message.id },
   ]);

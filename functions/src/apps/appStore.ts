@@ -79,10 +79,11 @@ async function updateRecord(
   if (time - (recordingTimes.get(recordingKey) ?? 0) < RECORDING_INTERVAL_MS) return;
   recordingTimes.set(recordingKey, time);
   const reference = getAppReference(firestore, { workspaceId: app.workspaceId, appId: app.id });
-  await firestore.runTransaction(async (transaction) => {
-    const storedApp = (await transaction.get(reference)).data();
-    if (storedApp) transaction.set(reference, { ...storedApp, ...getChanges(storedApp, time) });
-  })
+  await firestore
+    .runTransaction(async (transaction) => {
+      const storedApp = (await transaction.get(reference)).data();
+      if (storedApp) transaction.set(reference, { ...storedApp, ...getChanges(storedApp, time) });
+    })
     // The request has had its effect, and an error would make its sender repeat it.
     .catch((error: unknown) => logError(`Cannot record ${subject} of appId ${app.id}`, error));
 }

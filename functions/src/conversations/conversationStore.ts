@@ -10,7 +10,7 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 import { canPostTopLevel, canReadConversation, getPostingError } from '@domain/access/conversationAccess';
-import { listPersonIds } from '@domain/apps/appId';
+import { isAppId, listPersonIds } from '@domain/apps/appId';
 import type { Stored } from '@domain/common/documents';
 import { DomainError } from '@domain/common/errors';
 import {
@@ -108,7 +108,7 @@ function writeConversation(
     getSummaryReference(firestore, key),
     {
       ...next,
-      memberIds: next.isPublic ? [] : next.memberIds,
+      memberIds: next.isPublic ? next.memberIds.filter(isAppId) : next.memberIds,
       memberCount: listPersonIds(next.memberIds).length,
       ...(next.isPublic && { nameKeys: buildNameKeys(next.name ?? '') }),
       ...(previous === null && { lastMessage: null, lastMessageAt: null, lastEditedAt: null }),

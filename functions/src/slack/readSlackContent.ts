@@ -105,7 +105,7 @@ function readAttachment(context: MarkupContext, attachment: JsonObject): MarkupL
       const fieldLines = [...applyBold(readPlainText(getText(title))), ...readText(value)];
       return short === true ? markAsField(fieldLines) : fieldLines;
     }),
-    ...(attachment.image_url ? readLink(attachment.image_url, '') : []),
+    ...(attachment.image_url ? readLink(attachment.image_url, 'Image') : []),
     ...joinLines(listObjects(attachment.actions).flatMap((action) => readElement(context, action))),
     ...readText(attachment.footer),
   ];

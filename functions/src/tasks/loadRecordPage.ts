@@ -49,11 +49,13 @@ export async function loadRecordPage<Model extends SourceFields & { id: string }
     .reduce((query, field) => query.orderBy(field, direction), baseQuery)
     .orderBy(FieldPath.documentId(), direction)
     .limit(pageSize + 1);
-  const pageQuery = cursor === null ? orderedQuery : orderedQuery.startAfter(...parseCursor(cursor, fields));
+  const cursorValues = cursor && parseCursor(cursor, fields);
   const snapshots = await Promise.all(
-    chunk(await loadCallerAudienceIds(context, conversationId), MAX_AUDIENCES_PER_QUERY).map((audienceIds) =>
-      pageQuery.where('audienceIds', 'array-contains-any', audienceIds).get(),
-    ),
+    chunk(await loadCallerAudienceIds(context, conversationId), MAX_AUDIENCES_PER_QUERY).map((audienceIds) => {
+      // The SDK refuses a filter after a cursor.
+      const query = orderedQuery.where('audienceIds', 'array-contains-any', audienceIds);
+      return (cursorValues ? query.startAfter(...cursorValues) : query).get();
+    }),
   );
   const merged = orderBy(
     uniqBy(

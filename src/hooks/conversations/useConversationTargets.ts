@@ -32,7 +32,10 @@ export function useConversationTargets(
   const { membersById, currentMember } = useMemberDirectory();
   const { userId } = currentMember;
   const peerIds = new Set(conversations.map((conversation) => getDirectPeerId(conversation, userId)));
-  const memberSearch = useMemberSearch(includesPeople ? filter : null, { includesApps: true, isListed: ({ id }) => !peerIds.has(id) });
+  const memberSearch = useMemberSearch(includesPeople ? filter : null, {
+    includesApps: true,
+    isListed: ({ id }) => !peerIds.has(id),
+  });
   const channelSearch = useChannelSearch(includesUnjoinedChannels ? filter : null);
   const searches = [memberSearch, channelSearch];
   const buildTarget = (conversation: ConversationListItem): ConversationTarget => ({

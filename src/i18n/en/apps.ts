@@ -4,7 +4,7 @@ export const apps = {
   introduction: 'An app posts alerts or answers people. Anything that sends to Slack can send here instead.',
   name: 'App name',
   labelledName: '{{name}} (App)',
-  namePlaceholder: 'Alertmanager',
+  namePlaceholder: 'For example, Deploy alerts',
   create: 'Create app',
   installed: 'In this workspace',
   empty: 'No apps yet. Create one, then add it to a channel.',
