@@ -14,7 +14,9 @@ const EQUALITY_FIELD_PATTERNS: Record<string, RegExp> = {
   decisions: /^source\w+Id$/,
   tasks: /^(source\w+Id|nextTaskId|isPrivate)$/,
   identities: /^(userId|provider)$/,
-  searchEntries: /^(authorId|hasFile|`?audience:.+|terms\..+)$/,
+  searchEntries: /^(authorId|hasFile|hasLink|`?audience:.+|terms\..+)$/,
+  recordSearchEntries:
+    /^(authorId|hasFile|hasLink|resultType|conversationId|messageId|sourceType|`?audience:.+|terms\..+)$/,
 };
 
 const indexSchema = z.object({

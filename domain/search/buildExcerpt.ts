@@ -3,7 +3,7 @@
 
 import { compact, sortBy } from 'es-toolkit';
 import { parseQuery } from './matchesQuery';
-import { foldSearchText, joinTokens, splitTokens } from './tokens';
+import { foldSearchText, joinTokens, normalizeJoiners, splitSearchTokens } from './tokens';
 
 /** In code points. The first match must fit into the first lines of a narrow row. */
 const MAX_LEADING_CONTEXT_LENGTH = 44;
@@ -26,10 +26,10 @@ function mapTokenText(text: string): { tokenText: string; sourceRanges: (TextRan
   let foldedText = '';
   const foldedRanges: TextRange[] = [];
   for (const { 0: character, index } of text.matchAll(CHARACTER_PATTERN)) {
-    foldedText += foldSearchText(character);
+    foldedText += normalizeJoiners(foldSearchText(character));
     while (foldedRanges.length < foldedText.length) foldedRanges.push({ start: index, end: index + character.length });
   }
-  const tokens = splitTokens(foldedText);
+  const tokens = splitSearchTokens(foldedText);
   let tokenEnd = 0;
   const sourceRanges = tokens.flatMap((token) => {
     const tokenStart = foldedText.indexOf(token, tokenEnd);
@@ -42,9 +42,9 @@ function mapTokenText(text: string): { tokenText: string; sourceRanges: (TextRan
 function findMatchRanges(text: string, query: string): TextRange[] {
   const { tokenText, sourceRanges } = mapTokenText(text);
   const matchRanges: TextRange[] = [];
-  for (const { substring } of parseQuery(query)) {
-    for (let index = tokenText.indexOf(substring); index >= 0; index = tokenText.indexOf(substring, index + 1)) {
-      const [first, ...others] = compact(sourceRanges.slice(index, index + substring.length));
+  for (const { pattern } of parseQuery(query).filter(({ isExcluded }) => !isExcluded)) {
+    for (const { 0: match, index } of tokenText.matchAll(new RegExp(pattern, 'g'))) {
+      const [first, ...others] = compact(sourceRanges.slice(index, index + match.length));
       if (first) matchRanges.push({ start: first.start, end: (others.at(-1) ?? first).end });
     }
   }

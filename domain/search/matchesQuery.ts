@@ -1,39 +1,112 @@
 // ─── matchesQuery ────────────────────────────────────────────────────────────
-// The query language: word prefixes in any order, and quoted phrases of whole words.
+// The query language: words or parts of words in any order, quoted phrases of whole words, and excluded words.
+// Its patterns apply to a token text.
 
-import { isUnspacedToken, joinTokens, tokenizeText } from './tokens';
+import { escapeRegExp } from 'es-toolkit';
+import { buildTokenText, foldSearchText, isUnspacedToken, JOINER, splitSearchTokens } from './tokens';
+import { listWordForms } from './wordForms';
 
 /** Phone keyboards and input methods type these in place of U+0022. */
 const QUOTATION_MARK_PATTERN = /[“”„«»＂「」]/g;
-const CLAUSE_PATTERN = /"[^"]*("?)|[^\s",;，、]+/g;
+const CLAUSE_PATTERN = /((?<=^|\s)-(?=["\p{L}\p{N}]))?(?:"[^"]*("?)|[^\s",;，、]+)/gu;
+/** In code points. A word of 2 matches at either end of another, and a word of 1 only itself. */
+export const MIN_INFIX_LENGTH = 3;
+const WORD_START = '(?<=[ -])';
+const WORD_END = '(?=[ -])';
 
-/** Tokens that must be adjacent: a quoted phrase, or the parts of a word with punctuation such as `example.com`. */
-interface QueryClause {
-  tokens: string[];
-  /** What a matching token text contains. A space at either end requires a word boundary there. */
-  substring: string;
+/** `whole` means that every word of the query is a whole word of the text. */
+export type MatchKind = 'whole' | 'partial';
+
+export interface QueryWord {
+  /** Without hyphens and apostrophes. */
+  text: string;
+  /** What hyphens and apostrophes separate. */
+  parts: string[];
+  /** The spellings that match as a whole word, including `text`. */
+  wholeForms: string[];
+  /** Those of them that also match inside a word. */
+  infixForms: string[];
 }
 
-/** A phrase without its closing quotation mark is still being typed, so its last word is a prefix. */
+/** Words that must be adjacent: a quoted phrase, or the parts of a word with punctuation such as `example.com`. */
+interface QueryClause {
+  words: QueryWord[];
+  isExcluded: boolean;
+  wholePattern: RegExp;
+  /** Also matches whatever `wholePattern` does. */
+  pattern: RegExp;
+}
+
+export function normalizeQuotationMarks(query: string): string {
+  return query.replace(QUOTATION_MARK_PATTERN, '"');
+}
+
+function buildQueryWord(token: string, isQuoted: boolean): QueryWord {
+  const parts = token.split(JOINER);
+  const text = parts.join('');
+  const wholeForms = isQuoted ? [text] : listWordForms(text);
+  const infixForms = wholeForms.filter(
+    (form) => form === text || (form.length > MIN_INFIX_LENGTH && form.startsWith(text.slice(0, MIN_INFIX_LENGTH))),
+  );
+  return { text, parts, wholeForms, infixForms };
+}
+
+/** The pattern source of `text` with an optional hyphen between any two characters. */
+function allowJoiners(text: string): string {
+  return [...text].map(escapeRegExp).join('-?');
+}
+
+/** A whole word is one part of a compound, or all of it. */
+function getWholeSource({ text, wholeForms }: QueryWord): string {
+  if (isUnspacedToken(text)) return escapeRegExp(text);
+  const partSource = wholeForms.map(escapeRegExp).join('|');
+  return `(?:(?<= )(?:${wholeForms.map(allowJoiners).join('|')})(?= )|${WORD_START}(?:${partSource})${WORD_END})`;
+}
+
+function getPartialSource(word: QueryWord, isQuoted: boolean): string {
+  const { text, parts, infixForms } = word;
+  const wholeSource = getWholeSource(word);
+  const { length } = [...text];
+  if (isUnspacedToken(text) || length < (isQuoted ? MIN_INFIX_LENGTH : 2)) return wholeSource;
+  if (length < MIN_INFIX_LENGTH)
+    return `(?:${wholeSource}|${WORD_START}${escapeRegExp(text)}|${escapeRegExp(text)}${WORD_END})`;
+  const infixSource = [parts.map(allowJoiners).join('[ -]?'), ...infixForms.slice(1).map(allowJoiners)].join('|');
+  return isQuoted ? `${WORD_START}(?:${infixSource})${WORD_END}` : `(?:${wholeSource}|${infixSource})`;
+}
+
+/** A phrase without its closing quotation mark is still being typed, so its last word can be incomplete. */
 export function parseQuery(query: string): QueryClause[] {
-  return [...query.replace(QUOTATION_MARK_PATTERN, '"').matchAll(CLAUSE_PATTERN)].flatMap(([text, closingMark]) => {
-    const tokens = tokenizeText(text);
-    const [firstToken] = tokens;
-    const lastToken = tokens.at(-1);
-    if (firstToken === undefined || lastToken === undefined) return [];
-    const prefix = isUnspacedToken(firstToken) ? '' : ' ';
-    const suffix = closingMark && !isUnspacedToken(lastToken) ? ' ' : '';
-    return { tokens, substring: prefix + tokens.join(' ') + suffix };
+  return [...normalizeQuotationMarks(query).matchAll(CLAUSE_PATTERN)].flatMap(([text, minusSign, closingMark]) => {
+    const isQuoted = Boolean(closingMark);
+    const words = splitSearchTokens(foldSearchText(text)).map((token) => buildQueryWord(token, isQuoted));
+    if (words.length === 0) return [];
+    return {
+      words,
+      isExcluded: minusSign !== undefined,
+      wholePattern: new RegExp(words.map(getWholeSource).join('[ -]')),
+      pattern: new RegExp(words.map((word) => getPartialSource(word, isQuoted)).join('[ -]')),
+    };
   });
 }
 
-/** A blank `query` matches every text, so that filters work alone. One of punctuation only matches none. */
-export function createQueryMatcher(query: string): (tokenText: string) => boolean {
+/**
+ * The returned function yields null for a text that does not match. A blank `query` matches every text, so that filters
+ * work alone. One of punctuation only matches none.
+ */
+export function createQueryMatcher(query: string): (tokenText: string) => MatchKind | null {
   const clauses = parseQuery(query);
-  if (clauses.length === 0) return () => query.trim() === '';
-  return (tokenText) => clauses.every(({ substring }) => tokenText.includes(substring));
+  if (clauses.length === 0) return () => (query.trim() === '' ? 'whole' : null);
+  return (tokenText) => {
+    const isMatch = clauses.every(({ isExcluded, pattern, wholePattern }) =>
+      isExcluded ? !wholePattern.test(tokenText) : pattern.test(tokenText),
+    );
+    if (!isMatch) return null;
+    return clauses.every(({ isExcluded, wholePattern }) => isExcluded || wholePattern.test(tokenText))
+      ? 'whole'
+      : 'partial';
+  };
 }
 
 export function matchesQuery(text: string, query: string): boolean {
-  return createQueryMatcher(query)(joinTokens(tokenizeText(text)));
+  return createQueryMatcher(query)(buildTokenText(text)) !== null;
 }

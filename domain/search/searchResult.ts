@@ -4,9 +4,9 @@
 import { attempt } from 'es-toolkit';
 import { formatMentions, type NameLookup } from '../messages/mentions';
 import type { Message } from '../messages/message';
-import type { SearchFilters, SearchResult } from './searchCallables';
+import type { MessageResult, ResultType, SearchFilters, SearchResult } from './searchCallables';
 
-export type SearchContent = Pick<SearchResult, 'text' | 'fileNames'>;
+export type SearchContent = Pick<SearchResult, 'text' | 'fileNames' | 'hasLink'>;
 
 /** A parameter, because the app loads the Markdown parser lazily. */
 export interface MarkdownReader {
@@ -23,19 +23,24 @@ export function getMessageSearchContent(
   getName: NameLookup,
 ): SearchContent {
   const plainText = formatMentions(reader.convertToPlainText(text), getName);
-  const hiddenUrls = reader
-    .extractLinks(text)
+  const links = reader.extractLinks(text);
+  const hiddenUrls = links
     .map(({ url }) => attempt(() => decodeURIComponent(url))[1] ?? url)
     .filter((url) => !plainText.includes(url.replace(URL_SCHEME_PATTERN, '')));
   return {
     text: [plainText, ...hiddenUrls].join('\n'),
     fileNames: [...attachments, ...missingFiles].map(({ name }) => name),
+    ...(links.length > 0 && { hasLink: true }),
   };
 }
 
-export function buildSearchResult(message: Message, content: SearchContent): SearchResult {
+export function buildSearchResult(message: Message, content: SearchContent): MessageResult {
   const { id: messageId, conversationId, parentId, authorId, createdAt } = message;
   return { ...content, sourceType: 'message', partIndex: 0, conversationId, parentId, messageId, authorId, createdAt };
+}
+
+export function getResultType({ sourceType }: Pick<SearchResult, 'sourceType'>): ResultType {
+  return sourceType === 'meetingNote' || sourceType === 'transcript' ? 'meeting' : sourceType;
 }
 
 export function getSearchableText({ text, fileNames }: SearchContent): string {
@@ -53,6 +58,7 @@ export function matchesFilters(result: SearchResult, filters: SearchFilters): bo
     (filters.authorId === null || result.authorId === filters.authorId) &&
     (filters.startTime === null || result.createdAt >= filters.startTime) &&
     (filters.endTime === null || result.createdAt < filters.endTime) &&
-    (!filters.hasFile || result.fileNames.length > 0)
+    (!filters.hasFile || result.fileNames.length > 0) &&
+    (!filters.hasLink || result.hasLink === true)
   );
 }

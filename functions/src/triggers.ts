@@ -2,6 +2,8 @@
 // The Firestore triggers by function name. Each is a deployed function, so a collection has at most one.
 
 import { SECOND_MS } from '@domain/common/durations';
+import type { Decision } from '@domain/decisions/decision';
+import type { Task } from '@domain/tasks/task';
 import { handleUserUpdate } from './auth/userTrigger';
 import { handleCallChange } from './calls/callTrigger';
 import { removeFormerMemberConnection, removeRevokedConnections } from './calls/removeLostConnections';
@@ -15,6 +17,7 @@ import { isMigrated, MIGRATION_JOB_ID } from './migrations/migrationJob';
 import { finalizeCallNotes, handleNotesChange } from './notes/postNotes';
 import { removeLostNotifications } from './notifications/removeLostNotifications';
 import { enqueueMentionReindex } from './search/mentionReindexJob';
+import { updateRecordEntry } from './search/recordIndex';
 import { applySsoPolicy } from './sso/ssoPolicy';
 import { handleTaskChange } from './tasks/taskTrigger';
 import { handleMemberStatusChange } from './workspaces/memberStatusTrigger';
@@ -81,7 +84,17 @@ export const triggers: Record<string, Trigger> = {
     eventType: 'write',
     hasSecrets: true,
     handleChange: (dependencies, { before, after }) =>
-      handleTaskChange(dependencies, decodeSnapshot(before), decodeSnapshot(after)),
+      Promise.all([
+        handleTaskChange(dependencies, decodeSnapshot(before), decodeSnapshot(after)),
+        updateRecordEntry(dependencies.firestore, decodeSnapshot<Task>(after) ?? decodeSnapshot<Task>(before)),
+      ]),
+  }),
+  processDecisionWrite: defineTrigger({
+    document: 'workspaces/{workspaceId}/decisions/{decisionId}',
+    eventType: 'write',
+    hasSecrets: false,
+    handleChange: ({ firestore }, { before, after }) =>
+      updateRecordEntry(firestore, decodeSnapshot<Decision>(after) ?? decodeSnapshot<Decision>(before)),
   }),
   processMessageWrite: defineTrigger({
     document: 'workspaces/{workspaceId}/conversations/{conversationId}/messages/{messageId}',

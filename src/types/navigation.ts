@@ -11,9 +11,9 @@ import type { RecordSource } from '@domain/tasks/recordSource';
 import type { TaskKey } from '@domain/tasks/task';
 import type { ThreadKey } from '@domain/threads/thread';
 
-/** `view` names an entry of HOME_VIEWS. */
-export type TabParams = { Home: { view?: string } | undefined } & Record<
-  'Search' | 'Tasks' | 'Notifications',
+/** `view` names an entry of HOME_VIEWS. `query` replaces the search, and is then removed. */
+export type TabParams = { Home: { view?: string } | undefined; Search: { query?: string } | undefined } & Record<
+  'Tasks' | 'Notifications',
   undefined
 >;
 export type TabName = keyof TabParams;

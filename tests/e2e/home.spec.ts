@@ -94,7 +94,7 @@ test('the keyboard arranges the sidebar, and the arrangement and the open conver
   await expect.poll(async () => (await listHomeRows(page)).slice(0, 2)).toEqual(['Channels', 'zulu']);
 
   await page.getByRole('combobox').fill('okaf');
-  await expect(page.getByRole('option')).toHaveText([/Cy Okafor/]);
+  await expect(page.getByRole('option')).toHaveText([/Cy Okafor/, /Search for/]);
   await page.keyboard.press('Enter');
   await expect(getComposer(page)).toHaveAccessibleName('Message Cy Okafor');
 });

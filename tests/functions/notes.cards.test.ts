@@ -40,7 +40,7 @@ const runCallTrigger = async () => finalizeCallNotes(dependencies, await readDoc
 const listEntrySnapshots = async () =>
   (
     await firestore
-      .collection(getSearchEntriesPath(key.workspaceId))
+      .collection(getSearchEntriesPath(key.workspaceId, 'meeting'))
       .where('conversationId', '==', key.conversationId)
       .get()
   ).docs;

@@ -74,7 +74,8 @@ test('a search in 200 private channels reads their ids once, and follows joining
       await writeMessage({ workspaceId, conversationId: `private${5 * index}` }, ana),
     );
   const listResults = async (caller) =>
-    (await backend.callFunction(caller, 'searchMessages', { workspaceId, query: 'budget' })).results;
+    (await backend.callFunction(caller, 'searchMessages', { workspaceId, query: 'budget', resultType: 'message' }))
+      .results;
   expect(await listResults(ana)).toHaveLength(20);
   expect(await countReads(() => listResults(ana))).toBeLessThanOrEqual(100);
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
-import { matchesQuery } from '@domain/search/matchesQuery';
+import { createQueryMatcher } from '@domain/search/matchesQuery';
 import { buildSearchResult, getSearchableText, matchesFilters } from '@domain/search/searchResult';
+import { buildTokenText } from '@domain/search/tokens';
 import { createTeam } from '@dev/seed/team';
 import { extractMessageContent } from '@functions/search/searchIndex';
 import { backend } from '../support/functions';
@@ -15,6 +16,7 @@ const WORDS = [
   ...'internationalization internationalized https://example.com/team/qwerty4 [plan](https://example.com/q3)'.split(
     ' ',
   ),
+  ...'stand-up standup daily-stand-up stand up company companies person people C++ c INV4821 PR PRs -ship'.split(' '),
   ...'我家在上海东边 海上 𠮷野家 明日の会議は3時です พรุ่งนี้มีประชุม 주간회의록'.split(' '),
 ];
 
@@ -65,10 +67,14 @@ test('indexed search equals a brute-force scan with matchesQuery', async () => {
   let matchingQueryCount = 0;
   await fc.assert(
     fc.asyncProperty(criteriaArbitrary, async (criteria) => {
-      const expectedResults = readableResults.filter(
-        (result) => matchesFilters(result, criteria) && matchesQuery(getSearchableText(result), criteria.query),
+      const getMatchKind = createQueryMatcher(criteria.query);
+      const expectedResults = ['whole', 'partial'].flatMap((matchKind) =>
+        readableResults.filter(
+          (result) =>
+            matchesFilters(result, criteria) && getMatchKind(buildTokenText(getSearchableText(result))) === matchKind,
+        ),
       );
-      const results = (await listSearchPages(bo, { ...criteria, workspaceId })).flat();
+      const results = (await listSearchPages(bo, { ...criteria, workspaceId, resultType: 'message' })).flat();
       expect(results.map(({ createdAt }) => createdAt)).toEqual(expectedResults.map(({ createdAt }) => createdAt));
       expect(new Set(results)).toEqual(new Set(expectedResults));
       if (criteria.query !== '' && results.length > 0) matchingQueryCount += 1;

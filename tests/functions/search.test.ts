@@ -14,7 +14,10 @@ beforeEach(async () => {
   team = await createTeam(backend);
 });
 
-const listEntries = () => listDocuments(getSearchEntriesPath(team.workspaceId));
+const listEntries = async () =>
+  (
+    await Promise.all(['message', 'task'].map((type) => listDocuments(getSearchEntriesPath(team.workspaceId, type))))
+  ).flat();
 const listPages = (query, filters = {}, caller = team.ana) =>
   listSearchPages(caller, { workspaceId: team.workspaceId, query, ...filters });
 const listTexts = async (...args) => (await listPages(...args)).flat().map(({ text }) => text);
@@ -40,7 +43,7 @@ test.each([
   ];
   for (const index of order) await handleMessageChange(backend.dependencies, changes[index]);
   expect((await listEntries()).map(({ text, terms }) => ({ text, terms }))).toEqual([
-    { text: 'OK', terms: { o: true, ok: true } },
+    { text: 'OK', terms: { '=ok': true, ok: true } },
   ]);
 });
 
@@ -60,6 +63,31 @@ test('finds replies, file names and the addresses of labelled links', async () =
   });
   expect(await listTexts('roadmap')).toEqual(['See this\nhttps://example.com/Q3 roadmap']);
   expect(await listPages('budget')).toMatchObject([[{ parentId: parent.after.id, fileNames: ['Q3_budget.xlsx'] }]]);
+});
+
+test('whole words come first across pages, and quotation marks ask for them alone', async () => {
+  const texts = [
+    ...range(20).map((index) => `Two ships ${index}`),
+    'We ship',
+    'A relationship',
+    'Shipping example.com',
+  ];
+  await backend.insertMessages(
+    team.general,
+    texts.map((text, index) => ({ authorId: team.bo.userId, text, createdAt: index + 1 })),
+  );
+  await indexConversation(backend, team.general);
+  expect(await listTexts('ship')).toEqual([...texts.slice(0, 21).reverse(), 'Shipping example.com', 'A relationship']);
+  expect(await listTexts('"ship"')).toEqual(['We ship']);
+  expect(await listTexts('ship -two -we', { hasLink: true })).toEqual(['Shipping example.com']);
+});
+
+test('the longest message stays within Firestore’s index entries for a document', async () => {
+  const text = range(4000)
+    .map((index) => String.fromCodePoint(0x4e00 + index))
+    .join('');
+  await writeIndexedMessage(team.general, { text });
+  expect(Object.keys((await listEntries())[0].terms)).toHaveLength(2 * text.length - 1);
 });
 
 test('a search by filters alone omits a message without text or files', async () => {
@@ -120,7 +148,7 @@ test('a page that reaches the scan limit carries a cursor', async () => {
     texts.map((text, index) => ({ authorId: team.bo.userId, text, createdAt: index + 1 })),
   );
   await indexConversation(backend, team.general);
-  expect(await listPages('"ship on"')).toMatchObject([[], [{ text: 'ship on' }]]);
+  expect(await listPages('"ship on"')).toMatchObject([[], [{ text: 'ship on' }], []]);
 });
 
 test('a long source has one entry per 4,000 characters, which its message’s deletion removes', async () => {

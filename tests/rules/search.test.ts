@@ -1,8 +1,8 @@
 import { collection, getDocs, query, where } from 'firebase/firestore';
 import { listAllowedActors, listReaders, listWriters, WORKSPACE_PATH } from '../support/rules';
 
-test('no client reads or writes the search index, not even the entries of its own messages', async () => {
-  const indexPath = `${WORKSPACE_PATH}/searchEntries`;
+test.each(['searchEntries', 'recordSearchEntries'])('no client reads or writes %s, not even its own', async (name) => {
+  const indexPath = `${WORKSPACE_PATH}/${name}`;
   const entryPath = `${indexPath}/entry`;
   const entry = { conversationId: 'public', authorId: 'owner', text: 'Hi', terms: { h: true, hi: true } };
   expect(await listReaders(entryPath, { [entryPath]: entry })).toEqual([]);

@@ -1,6 +1,7 @@
 import textCases from '../../../tests/fixtures/textCases.json';
 import { buildExcerpt } from '../buildExcerpt';
-import { matchesQuery } from '../matchesQuery';
+import { createQueryMatcher, matchesQuery } from '../matchesQuery';
+import { buildTokenText } from '../tokens';
 
 test.each(textCases.search)('query $query in $text matches: $expectedMatch', ({ text, query, expectedMatch }) => {
   expect(matchesQuery(text, query)).toBe(expectedMatch);
@@ -23,7 +24,32 @@ test.each([
   ['مُحَمَّد', 'محمد', true],
   ['Q3_budget-final.xlsx', 'budget xlsx', true],
   ['example of a company', 'example.com', false],
-  ['relationship', 'ship', false],
+  ['relationship', 'ship', true],
+  ['relationship', '"ship"', false],
+  ['two ships', '"ship"', false],
+  ['getUserById', 'id', true],
+  ['getInvoiceById', 'invoices', true],
+  ['قرأت الكتاب', 'كتاب', true],
+  ["voici l'agenda", '"agenda"', true],
+  ['three companies', 'company', true],
+  ['one company', 'companies', true],
+  ['the cache', 'caches', true],
+  ['one person', 'people', true],
+  ['review my PR', 'PRs', true],
+  ['it works', 'its', false],
+  ['the stand-up’s notes', 'standup', true],
+  ['Standup at ten', 'stand-up', true],
+  ['stand up at ten', 'stand‑up', true],
+  ['daily-stand-up', '"stand-up"', true],
+  ['dont ship', 'don’t', true],
+  ['C# and C', 'c++', false],
+  ['C++17', 'C++', true],
+  ['we use C#.', 'c#', true],
+  ['we use C++', 'c', false],
+  ['ship the drafts', 'ship -draft', false],
+  ['ship the redraft', 'ship -draft', true],
+  ['ship on Friday', '-"on friday"', false],
+  ['use --force', '--force', true],
   ['we ship online', '"ship on"', false],
   ['we ship online', '"ship on', true],
   ['we ship\non Friday', 'fri “ship on”', true],
@@ -39,6 +65,18 @@ test.each([
 });
 
 test.each([
+  ['we ship', 'ship', 'whole'],
+  ['two ships', 'ship', 'whole'],
+  ['Stand-up', 'standup', 'whole'],
+  ['relationship', 'ship', 'partial'],
+  ['ship the INV4821', 'ship 4821', 'partial'],
+])('%j matches query %j as %s', (text, query, expectedKind) => {
+  expect(createQueryMatcher(query)(buildTokenText(text))).toBe(expectedKind);
+});
+
+test.each([
+  ['Don’t skip the stand-up', 'dont standup -skip', '[Don’t] skip the [stand-up]'],
+  ['Two invoices, INV4821', 'invoice 4821', 'Two [invoices], INV[4821]'],
   ['Un menu VARIÉ', 'varie men', 'Un [men]u [VARIÉ]'],
   ['Große Straße 🎉', 'strasse 🎉', 'Große [Straße] [🎉]'],
   ['我家在上海东边。', '上海', '我家在[上海]东边。'],

@@ -11,7 +11,7 @@ import { listPrivateChannelIds } from './privateChannelCache';
 /** Neither this nor a user's audience is a valid conversation id. */
 const PUBLIC_AUDIENCE_ID = '*';
 
-function getUserAudienceId(userId: string): string {
+export function getUserAudienceId(userId: string): string {
   return `@${userId}`;
 }
 

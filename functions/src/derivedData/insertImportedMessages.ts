@@ -2,7 +2,7 @@
 // Inserts imported history together with its search entries and threads. The message trigger ignores these
 // insertions, since each of its runs would lock the same summary.
 
-import { chunk, compact, groupBy, maxBy, sortBy, uniq } from 'es-toolkit';
+import { compact, groupBy, maxBy, sortBy, sumBy, uniq } from 'es-toolkit';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { canReadConversation } from '@domain/access/conversationAccess';
 import { getConversationKey, type Conversation, type ConversationKey } from '@domain/conversations/conversation';
@@ -28,8 +28,9 @@ import { rebuildSummary } from '../messages/updateSummary';
 import { buildSearchEntries, getSearchEntriesPath } from '../search/searchEntry';
 import { extractMessageContent } from '../search/searchIndex';
 
-/** With the longest texts, a page and its search entries stay below Firestore's 10 MiB for a commit. */
-const PAGE_SIZE = 200;
+const MAX_PAGE_SIZE = 200;
+/** A commit's 10 MiB include about 200 bytes of index for each search term, and a character yields up to two terms. */
+const MAX_PAGE_TEXT_LENGTH = 20_000;
 const PARTITION_COUNT = 3;
 
 export type ImportedMessage = Required<Omit<NewMessage, keyof ConversationKey | 'origin'>>;
@@ -132,6 +133,21 @@ async function writeThreads(
   }
 }
 
+function splitPages(messages: ImportedMessage[]): ImportedMessage[][] {
+  const pages: ImportedMessage[][] = [];
+  let pageTextLength = 0;
+  for (const message of messages) {
+    const { text, attachments } = message.content;
+    const textLength = text.length + sumBy(attachments, ({ name }) => name.length);
+    const page = pages.at(-1);
+    const hasCapacity = page && page.length < MAX_PAGE_SIZE && pageTextLength + textLength <= MAX_PAGE_TEXT_LENGTH;
+    if (hasCapacity) page.push(message);
+    else pages.push([message]);
+    pageTextLength = textLength + (hasCapacity ? pageTextLength : 0);
+  }
+  return pages;
+}
+
 async function insertPage(
   firestore: Firestore,
   transaction: Transaction,
@@ -188,7 +204,7 @@ function partitionByThread(messages: ImportedMessage[]): ImportedMessage[][] {
   const partitionIndexes = new Map<string, number>();
   const partitions = groupBy(messages, ({ id, parentId }) => {
     const index =
-      partitionIndexes.get(parentId ?? id) ?? Math.floor(partitionIndexes.size / PAGE_SIZE) % PARTITION_COUNT;
+      partitionIndexes.get(parentId ?? id) ?? Math.floor(partitionIndexes.size / MAX_PAGE_SIZE) % PARTITION_COUNT;
     partitionIndexes.set(id, index).set(parentId ?? id, index);
     return index;
   });
@@ -211,7 +227,7 @@ export async function insertImportedMessages(
   const insertions: ImportedMessage[] = [];
   await Promise.all(
     partitionByThread(messages).map(async (partition) => {
-      for (const page of chunk(partition, PAGE_SIZE))
+      for (const page of splitPages(partition))
         insertions.push(
           ...(await firestore.runTransaction((transaction) => insertPage(firestore, transaction, conversation, page))),
         );

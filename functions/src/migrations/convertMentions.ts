@@ -1,8 +1,8 @@
 // ─── convertMentions ─────────────────────────────────────────────────────────
 // Replaces the typed names of format 1 by mention tokens, in messages and in every stored copy of their text.
 
-import { escapeRegExp, isEqual, pick } from 'es-toolkit';
-import type { DocumentData } from 'firebase-admin/firestore';
+import { escapeRegExp } from 'es-toolkit';
+import type { DocumentData, Timestamp } from 'firebase-admin/firestore';
 import type { MessagePreview } from '@domain/conversations/conversation';
 import { encodeMentions } from '@domain/messages/encodeMentions';
 import { getMessagesPath, type Message } from '@domain/messages/message';
@@ -10,9 +10,6 @@ import { buildMessagePreview } from '@domain/messages/messagePreview';
 import { getMembersPath, type Member } from '@domain/workspaces/workspace';
 import { getCollection } from '../common/collections';
 import { loadDocumentsById } from '../common/loadDocumentsById';
-import { loadNameLookup } from '../messages/loadNameLookup';
-import { buildTextFields } from '../search/searchEntry';
-import { extractMessageContent } from '../search/searchIndex';
 import { migrateDocuments, type DocumentContext, type FieldConverter, type Migration } from './migration';
 
 /** A client wrote `mentions`, so it can hold any value. */
@@ -61,17 +58,21 @@ async function encodeText(
     : encodedText;
 }
 
-export const convertMessageMentions: FieldConverter = async (message, context) => {
+export const convertMessageMentions: FieldConverter = async (data, context) => {
+  const message = data as { text: string; mentions: string[]; createdAt: Timestamp; forwardedAuthorId?: string };
   const mentionIds = message.forwardedAuthorId === undefined ? message.mentions : null;
   const text = await encodeText(message.text, message.createdAt.toMillis(), mentionIds, context);
   return text === message.text ? null : { text };
 };
 
-const convertReports = migrateDocuments('reports', async ({ messageCopy, createdAt }, context) => {
-  if (!messageCopy) return null;
-  const text = await encodeText(messageCopy.text, createdAt.toMillis(), null, context);
-  return text === messageCopy.text ? null : { 'messageCopy.text': text };
-});
+const convertReports = migrateDocuments<{ messageCopy: { text: string } | null; createdAt: Timestamp }>(
+  'reports',
+  async ({ messageCopy, createdAt }, context) => {
+    if (!messageCopy) return null;
+    const text = await encodeText(messageCopy.text, createdAt.toMillis(), null, context);
+    return text === messageCopy.text ? null : { 'messageCopy.text': text };
+  },
+);
 
 async function loadMessage(
   context: DocumentContext,
@@ -102,8 +103,8 @@ function getPreviewChanges(
   data: DocumentData,
   sourcesByField: Record<string, Message | undefined>,
 ): DocumentData | null {
-  const changes = Object.entries(sourcesByField).flatMap(([fieldName, message]) => {
-    const preview: MessagePreview | null = data[fieldName];
+  const changes = Object.entries(sourcesByField).flatMap(([fieldName, message]): [string, string][] => {
+    const preview = data[fieldName] as MessagePreview | null;
     if (!preview || message?.deletedAt !== null) return [];
     const { text } = buildMessagePreview(message);
     return text === preview.text ? [] : [[`${fieldName}.text`, text]];
@@ -115,27 +116,24 @@ const convertSummaries = migrateDocuments('conversationSummaries', async (summar
   getPreviewChanges(summary, { lastMessage: await loadNewestMessage(context, context.reference.id, null) }),
 );
 
-const convertThreads = migrateDocuments('threads', async (thread, context) =>
-  getPreviewChanges(thread, {
-    parentPreview: await loadMessage(context, thread.conversationId, thread.parentId),
-    lastReply: await loadNewestMessage(context, thread.conversationId, thread.parentId),
-  }),
+const convertThreads = migrateDocuments<{ conversationId: string; parentId: string }>(
+  'threads',
+  async (thread, context) =>
+    getPreviewChanges(thread, {
+      parentPreview: await loadMessage(context, thread.conversationId, thread.parentId),
+      lastReply: await loadNewestMessage(context, thread.conversationId, thread.parentId),
+    }),
 );
 
-const convertNotifications = migrateDocuments('notifications', async (notification, context) => {
-  const { preview, conversationId, targetId } = notification;
-  return preview
-    ? getPreviewChanges(notification, { preview: await loadMessage(context, conversationId, targetId) })
-    : null;
-});
-
-const convertSearchEntries = migrateDocuments('searchEntries', async (entry, context) => {
-  const message = entry.sourceType === 'message' && (await loadMessage(context, entry.conversationId, entry.messageId));
-  if (!message || message.deletedAt !== null) return null;
-  const getName = await loadNameLookup(context.dependencies.firestore, getWorkspaceId(context), [message.text]);
-  const fields = buildTextFields(message, extractMessageContent(message, getName));
-  return isEqual(fields, pick(entry, Object.keys(fields))) ? null : fields;
-});
+const convertNotifications = migrateDocuments<{ preview?: MessagePreview; conversationId: string; targetId: string }>(
+  'notifications',
+  async (notification, context) => {
+    const { preview, conversationId, targetId } = notification;
+    return preview
+      ? getPreviewChanges(notification, { preview: await loadMessage(context, conversationId, targetId) })
+      : null;
+  },
+);
 
 /** These read converted messages, so they follow the scan that applies `convertMessageMentions`. */
 export const TEXT_COPY_MIGRATIONS: Migration[] = [
@@ -143,5 +141,4 @@ export const TEXT_COPY_MIGRATIONS: Migration[] = [
   convertSummaries,
   convertThreads,
   convertNotifications,
-  convertSearchEntries,
 ];

@@ -11,6 +11,7 @@ import { moveUsageCounters } from './moveUsageCounters';
 import { expireDeliveries } from './expireDeliveries';
 import { keepTasksPrivate } from './keepTasksPrivate';
 import { signInMigrations } from './signInMigrations';
+import { SEARCH_INDEX_MIGRATIONS } from './rebuildSearchIndex';
 import type { Migration } from './migration';
 import { addNoteLineIds, splitNotesCards } from './notesMigrations';
 
@@ -27,6 +28,7 @@ export const MIGRATIONS: Migration[] = [
   moveUsageCounters,
   expireDeliveries,
   keepTasksPrivate,
+  ...SEARCH_INDEX_MIGRATIONS,
 ];
 
 export const LAST_MIGRATION_NUMBER = MIGRATIONS.length;

@@ -9,7 +9,7 @@ import { getMessageReference } from '../messages/messageStore';
 import { insertMessage } from '../messages/messageWrites';
 import { rebuildSummary } from '../messages/updateSummary';
 import { buildCard, loadExcerpt } from '../notes/notesCards';
-import { deleteTranscriptEntries, indexNotes, indexTranscript } from '../notes/notesSearch';
+import { indexNotes, indexTranscript } from '../notes/notesSearch';
 import { loadNotes, loadSectionTexts } from '../notes/notesStore';
 import { migrateDocuments, type Migration } from './migration';
 
@@ -22,7 +22,6 @@ async function splitCard(firestore: Firestore, key: CallKey, messageId: string):
   const cardReference = getMessageReference(firestore, { ...key, messageId });
   const card = (await cardReference.get()).data();
   if (card?.deletedAt !== null) return {};
-  await deleteTranscriptEntries(firestore, { ...key, messageId });
   const writerIds = (await loadSectionTexts(firestore, key)).map(({ userId }) => userId);
   const keptSourceId = writerIds.includes(card.authorId) ? card.authorId : RECAP_SOURCE_ID;
   const cardIds = { [keptSourceId]: messageId };

@@ -53,7 +53,7 @@ export async function indexTranscript(dependencies: Dependencies, key: CallKey, 
 }
 
 export async function deleteTranscriptEntries(firestore: Firestore, key: MessageKey): Promise<void> {
-  const { docs } = await getCollection(firestore, getSearchEntriesPath(key.workspaceId))
+  const { docs } = await getCollection(firestore, getSearchEntriesPath(key.workspaceId, 'meeting'))
     .where('conversationId', '==', key.conversationId)
     .where('messageId', '==', key.messageId)
     .where('sourceType', '==', 'transcript')

@@ -4,8 +4,8 @@
 
 import { chunk, compact } from 'es-toolkit';
 import { FieldPath, Filter, type Firestore, type Query } from 'firebase-admin/firestore';
-import type { CallableRequest } from '@domain/callables';
-import { searchCallables } from '@domain/search/searchCallables';
+import type { MatchKind } from '@domain/search/matchesQuery';
+import { SEARCH_RESULT_FIELDS, type ResultType, type SearchCriteria } from '@domain/search/searchCallables';
 import { getAudienceField, getSearchEntriesPath, getTimeKey } from './searchEntry';
 import { listQueryTerms } from './searchTerms';
 
@@ -13,38 +13,44 @@ import { listQueryTerms } from './searchTerms';
 const MAX_DISJUNCTION_COUNT = 15;
 /** Firestore allows 100 filters, orders and parent paths in the disjunctive normal form of a query. */
 const MAX_FILTER_COUNT = 98;
-const RESULT_FIELDS = Object.keys(searchCallables.searchMessages.response.shape.results.element.shape);
+
+export interface EntryScan extends SearchCriteria {
+  resultType: ResultType;
+  audienceIds: string[];
+  matchKind: MatchKind;
+  /** The scan starts after this entry, or with the first if it is empty. */
+  lastEntryId: string;
+}
 
 function buildKeyFilter(...pathSegments: string[]): Filter {
   return Filter.where(new FieldPath(...pathSegments), '==', true);
 }
 
 /** Returns one query for each chunk of `audienceIds`, in id order, without the terms of the entries. */
-export function buildEntryQueries(
-  firestore: Firestore,
-  { workspaceId, query, authorId, hasFile, startTime, endTime, cursor }: CallableRequest<'searchMessages'>,
-  audienceIds: string[],
-): Query[] {
-  const terms = listQueryTerms(query);
-  const lowerBound = compact([cursor, endTime !== null && getTimeKey(endTime - 1)])
+export function buildEntryQueries(firestore: Firestore, scan: EntryScan): Query[] {
+  const { workspaceId, resultType, audienceIds, authorId, hasFile, hasLink, startTime, endTime, lastEntryId } = scan;
+  const terms = listQueryTerms(scan.query, scan.matchKind);
+  const lowerBound = compact([lastEntryId, endTime !== null && getTimeKey(endTime - 1)])
     .sort()
     .at(-1);
   const upperBound = startTime === null ? undefined : getTimeKey(startTime - 1);
   const isEmptyRange = lowerBound !== undefined && upperBound !== undefined && lowerBound >= upperBound;
-  if (isEmptyRange || (query !== '' && terms.length === 0)) return [];
+  if (isEmptyRange || terms === null) return [];
 
   const filters = compact([
     ...terms.map((term) => buildKeyFilter('terms', term)),
     authorId !== null && Filter.where('authorId', '==', authorId),
-    hasFile && Filter.where('hasFile', '==', true),
+    hasFile && buildKeyFilter('hasFile'),
+    hasLink && buildKeyFilter('hasLink'),
+    resultType !== 'message' && Filter.where('resultType', '==', resultType),
   ]);
   const chunkSize = Math.min(MAX_DISJUNCTION_COUNT, Math.floor(MAX_FILTER_COUNT / (filters.length + 1)));
   return chunk(audienceIds, chunkSize).map((ids) => {
     let entryQuery = firestore
-      .collection(getSearchEntriesPath(workspaceId))
+      .collection(getSearchEntriesPath(workspaceId, resultType))
       .where(Filter.and(Filter.or(...ids.map((id) => buildKeyFilter(getAudienceField(id)))), ...filters))
       .orderBy(FieldPath.documentId())
-      .select(...RESULT_FIELDS);
+      .select(...SEARCH_RESULT_FIELDS);
     if (lowerBound !== undefined) entryQuery = entryQuery.startAfter(lowerBound);
     if (upperBound !== undefined) entryQuery = entryQuery.endBefore(upperBound);
     return entryQuery;

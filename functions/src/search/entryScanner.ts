@@ -58,6 +58,7 @@ export class EntryScanner {
     await Promise.all(this.streams.map(refillBuffer));
     const buffers = this.streams.map(({ buffer }) => buffer).filter((buffer) => buffer.length > 0);
     const [smallestId] = buffers.map(([head]) => head?.id).sort();
-    return buffers.find(([head]) => head?.id === smallestId)?.shift();
+    // An entry with several of the caller's audiences can be in several streams.
+    return buffers.filter(([head]) => head?.id === smallestId).map((buffer) => buffer.shift())[0];
   }
 }

@@ -5,36 +5,57 @@ import type { CollectionPath } from '@domain/common/documents';
 import type { Conversation } from '@domain/conversations/conversation';
 import { listTokenUserIds } from '@domain/messages/mentions';
 import type { Message } from '@domain/messages/message';
-import { MAX_SEARCH_TIME, type SearchResult } from '@domain/search/searchCallables';
-import { buildSearchResult, getSearchableText, isBlankContent, type SearchContent } from '@domain/search/searchResult';
+import {
+  MAX_SEARCH_TIME,
+  type MessageResult,
+  type ResultType,
+  type SearchResult,
+} from '@domain/search/searchCallables';
+import {
+  buildSearchResult,
+  getResultType,
+  getSearchableText,
+  isBlankContent,
+  type SearchContent,
+} from '@domain/search/searchResult';
 import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { hashText } from '../common/crypto';
 import { listAudienceIds } from '../conversations/audiences';
 import { listIndexTerms } from './searchTerms';
 
 const TIME_KEY_LENGTH = 16;
-const MESSAGE_HASH_LENGTH = 20;
+const SOURCE_HASH_LENGTH = 20;
 /** Up to 4,000 code points, ending at whitespace where the last 200 have any. */
 const PART_PATTERN = /.{1,4000}$|.{3800,3999}\s|.{4000}/gsu;
 
-export type SearchSourceType = SearchResult['sourceType'];
+export type MessageSourceType = MessageResult['sourceType'];
 
 /** Without `authorId`, the content is by the author of its message. */
 export type AttributedContent = SearchContent & { authorId?: string };
 
-export interface SearchEntry extends SearchResult {
-  id: string;
-  /** The number of entries of the same source. */
-  partCount: number;
+interface IndexFields {
+  /** Absent for a message, since their collection holds no other type. */
+  resultType?: ResultType;
   hasFile: boolean;
-  /** The people whose names the entry contains, if any. It is rebuilt when one of those names changes. */
-  mentionedUserIds?: string[];
   terms: Record<string, true>;
   [audienceField: `audience:${string}`]: true;
 }
 
-export function getSearchEntriesPath(workspaceId: string): CollectionPath<SearchEntry> {
-  return `${WORKSPACES_PATH}/${workspaceId}/searchEntries`;
+export type SearchEntry = SearchResult &
+  IndexFields & {
+    id: string;
+    /** The number of entries of the same source. */
+    partCount: number;
+    /** The people whose names the entry contains, if any. It is rebuilt when one of those names changes. */
+    mentionedUserIds?: string[];
+  };
+
+/** Messages have a collection of their own, so that a query for another type never passes over their terms. */
+export function getSearchEntriesPath(
+  workspaceId: string,
+  resultType: ResultType = 'message',
+): CollectionPath<SearchEntry> {
+  return `${WORKSPACES_PATH}/${workspaceId}/${resultType === 'message' ? 'searchEntries' : 'recordSearchEntries'}`;
 }
 
 export function getAudienceField(audienceId: string): string {
@@ -51,21 +72,21 @@ export function getTimeKey(time: number): string {
   return String(MAX_SEARCH_TIME - time).padStart(TIME_KEY_LENGTH, '0');
 }
 
-export function getSearchEntryId(message: Message, sourceType: SearchSourceType, partIndex: number): string {
-  const messageHash = hashText(`${message.conversationId}/${message.id}`).slice(0, MESSAGE_HASH_LENGTH);
-  return [getTimeKey(message.createdAt), messageHash, sourceType, partIndex].join('-');
+export function buildEntryId(time: number, sourcePath: string, sourceType: string, partIndex: number): string {
+  return [getTimeKey(time), hashText(sourcePath).slice(0, SOURCE_HASH_LENGTH), sourceType, partIndex].join('-');
 }
 
-/** The fields of an entry that depend on its text. */
-export function buildTextFields(
-  message: Message,
-  content: SearchContent,
-): Pick<SearchEntry, 'text' | 'mentionedUserIds' | 'terms'> {
-  const mentionedUserIds = listTokenUserIds(message.text);
+export function getSearchEntryId(message: Message, sourceType: MessageSourceType, partIndex: number): string {
+  return buildEntryId(message.createdAt, `${message.conversationId}/${message.id}`, sourceType, partIndex);
+}
+
+export function buildIndexFields(result: SearchResult, audienceIds: string[]): IndexFields {
+  const resultType = getResultType(result);
   return {
-    text: content.text,
-    ...(mentionedUserIds.length > 0 && { mentionedUserIds }),
-    terms: buildKeyMap(listIndexTerms(getSearchableText(content))),
+    ...buildKeyMap(audienceIds.map(getAudienceField)),
+    ...(resultType !== 'message' && { resultType }),
+    hasFile: result.fileNames.length > 0,
+    terms: buildKeyMap(listIndexTerms(getSearchableText(result))),
   };
 }
 
@@ -73,7 +94,7 @@ export function buildTextFields(
 export function buildSearchEntries(
   message: Message,
   conversation: Conversation,
-  sourceType: SearchSourceType,
+  sourceType: MessageSourceType,
   contents: AttributedContent[],
   firstPartIndex = 0,
 ): SearchEntry[] {
@@ -84,15 +105,15 @@ export function buildSearchEntries(
         ? content
         : (content.text.match(PART_PATTERN) ?? []).map((text) => ({ ...content, text })),
     );
-  return parts.map(({ authorId = message.authorId, ...content }, index) => ({
-    ...buildSearchResult(message, content),
-    id: getSearchEntryId(message, sourceType, firstPartIndex + index),
-    authorId,
-    sourceType,
-    partIndex: firstPartIndex + index,
-    partCount: parts.length,
-    ...buildKeyMap(listAudienceIds(conversation).map(getAudienceField)),
-    hasFile: content.fileNames.length > 0,
-    terms: buildKeyMap(listIndexTerms(getSearchableText(content))),
-  }));
+  const mentionedUserIds = listTokenUserIds(message.text);
+  return parts.map(({ authorId = message.authorId, ...content }, index) => {
+    const result = { ...buildSearchResult(message, content), authorId, sourceType, partIndex: firstPartIndex + index };
+    return {
+      ...result,
+      ...buildIndexFields(result, listAudienceIds(conversation)),
+      ...(sourceType === 'message' && mentionedUserIds.length > 0 && { mentionedUserIds }),
+      id: getSearchEntryId(message, sourceType, result.partIndex),
+      partCount: parts.length,
+    };
+  });
 }

@@ -1,14 +1,15 @@
 // ─── searchIndex ─────────────────────────────────────────────────────────────
 // Keeps the search entries equal to the current content of their sources.
 
+import { compact } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { convertToPlainText } from '@domain/messages/convertToPlainText';
 import { extractLinks } from '@domain/messages/extractLinks';
 import type { NameLookup } from '@domain/messages/mentions';
 import type { Message, MessageKey } from '@domain/messages/message';
 import { getMessagePolicy } from '@domain/messages/messageKinds';
-import { SEARCH_SOURCE_TYPES } from '@domain/search/searchCallables';
-import { getMessageSearchContent, type SearchContent } from '@domain/search/searchResult';
+import { MESSAGE_SOURCE_TYPES } from '@domain/search/searchCallables';
+import { getMessageSearchContent, getResultType, type SearchContent } from '@domain/search/searchResult';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { getConversationReference } from '../conversations/conversationStore';
@@ -20,16 +21,20 @@ import {
   getSearchEntriesPath,
   getSearchEntryId,
   type AttributedContent,
-  type SearchSourceType,
+  type MessageSourceType,
 } from './searchEntry';
 
 /** Searchable content, identified by the message that its results lead to. */
 interface SearchSource extends MessageKey {
-  sourceType: SearchSourceType;
+  sourceType: MessageSourceType;
   /** Separates the entries of sources that have the same message and type. */
   firstPartIndex?: number;
   /** Locates the entries if the message's document is missing. */
   tombstone?: Message;
+}
+
+export function getMeetingTitle(message: Message | null): string {
+  return message?.kind === 'call' ? (message.call.title ?? '') : '';
 }
 
 export function extractMessageContent(message: Message, getName: NameLookup): SearchContent {
@@ -48,7 +53,7 @@ export async function replaceSearchEntries(
   const conversation = (await getConversationReference(firestore, source).get()).data();
   if (!conversation) return;
   const { workspaceId, sourceType, firstPartIndex = 0 } = source;
-  const collection = getCollection(firestore, getSearchEntriesPath(workspaceId));
+  const collection = getCollection(firestore, getSearchEntriesPath(workspaceId, getResultType(source)));
   await firestore.runTransaction(async (transaction) => {
     const message = (await transaction.get(getMessageReference(firestore, source))).data() ?? source.tombstone;
     if (!message) return;
@@ -68,21 +73,25 @@ export async function replaceSearchEntries(
 export function replaceMessageEntries(
   dependencies: Dependencies,
   key: Omit<SearchSource, 'sourceType'>,
-  sourceType: SearchSourceType = 'message',
+  sourceType: MessageSourceType = 'message',
 ): Promise<void> {
-  return replaceSearchEntries(dependencies, { ...key, sourceType }, async (message) =>
-    getMessagePolicy(message).isIndexed
+  return replaceSearchEntries(dependencies, { ...key, sourceType }, async (message) => {
+    if (sourceType === 'meeting') return [{ text: getMeetingTitle(message), fileNames: [] }];
+    return getMessagePolicy(message).isIndexed
       ? [extractMessageContent(message, await loadNameLookup(dependencies.firestore, key.workspaceId, [message.text]))]
-      : [],
-  );
+      : [];
+  });
 }
 
 /** A deletion also removes the entries of every other source that leads to the message. */
 export async function updateSearchEntries(dependencies: Dependencies, change: MessageChange): Promise<void> {
-  if (!isAuthorChange(change)) return;
-  const { workspaceId, conversationId, after } = change;
+  const { workspaceId, conversationId, before, after } = change;
   const tombstone = after.deletedAt === null ? undefined : after;
-  for (const sourceType of tombstone ? SEARCH_SOURCE_TYPES : (['message'] as const)) {
+  const changedTypes = compact([
+    isAuthorChange(change) && 'message',
+    getMeetingTitle(before) !== getMeetingTitle(after) && 'meeting',
+  ] as const);
+  for (const sourceType of tombstone && isAuthorChange(change) ? MESSAGE_SOURCE_TYPES : changedTypes) {
     await replaceMessageEntries(
       dependencies,
       { workspaceId, conversationId, messageId: after.id, tombstone },

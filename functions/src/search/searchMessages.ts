@@ -1,75 +1,62 @@
 // ─── searchMessages ──────────────────────────────────────────────────────────
-// Returns one page of a search. The index only proposes candidates: it lags behind edits and deletions,
-// so each candidate is confirmed against its current message and conversation.
+// Returns one page of a search. The index is scanned for whole-word matches, and then for the others.
 
-import { compact, uniq } from 'es-toolkit';
-import { canReadConversation } from '@domain/access/conversationAccess';
-import { getSummariesPath } from '@domain/conversations/conversation';
-import { matchesQuery } from '@domain/search/matchesQuery';
-import type { SearchResult } from '@domain/search/searchCallables';
-import { buildSearchResult, getSearchableText } from '@domain/search/searchResult';
-import type { Message } from '@domain/messages/message';
+import { union, without } from 'es-toolkit';
+import { createQueryMatcher } from '@domain/search/matchesQuery';
+import {
+  PREVIEW_RESULT_COUNT,
+  RESULT_TYPES,
+  type ResultType,
+  type SearchPage,
+  type SearchResult,
+} from '@domain/search/searchCallables';
+import { getSearchableText } from '@domain/search/searchResult';
+import { buildTokenText } from '@domain/search/tokens';
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
-import { loadDocumentsById } from '../common/loadDocumentsById';
-import { loadNameLookup } from '../messages/loadNameLookup';
-import { getMessageReference } from '../messages/messageStore';
-import { buildEntryQueries } from './entryQueries';
+import { getUserAudienceId, loadCallerAudienceIds } from '../conversations/audiences';
+import { confirmResults } from './confirmResults';
+import { buildEntryQueries, type EntryScan } from './entryQueries';
 import { EntryScanner } from './entryScanner';
-import { loadCallerAudienceIds } from '../conversations/audiences';
-import { extractMessageContent } from './searchIndex';
 
 const PAGE_SIZE = 20;
 
-/** The conversations of `candidates` that the caller can read. Access never rests on a cached audience. */
-async function loadReadableIds(
-  { firestore, caller }: CallContext<MemberCaller>,
-  candidates: SearchResult[],
-): Promise<Set<string>> {
-  const conversationIds = uniq(candidates.map(({ conversationId }) => conversationId));
-  const summaries = await loadDocumentsById(firestore, getSummariesPath(caller.member.workspaceId), conversationIds);
-  const readableSummaries = [...summaries.values()].filter((summary) => canReadConversation(caller.member, summary));
-  return new Set(readableSummaries.map(({ id }) => id));
-}
-
-/** Drops the candidates of deleted messages, and gives the others their message's current content. */
-async function loadCurrentResults(
-  { firestore, caller }: CallContext<MemberCaller>,
-  candidates: SearchResult[],
-): Promise<SearchResult[]> {
-  const { workspaceId } = caller.member;
-  const snapshots = await firestore.getAll(
-    ...candidates.map((candidate) => getMessageReference(firestore, { ...candidate, workspaceId })),
-  );
-  const messages = snapshots.map((snapshot) => snapshot.data() as Message | undefined);
-  const getName = await loadNameLookup(
-    firestore,
-    workspaceId,
-    messages.map((message) => message?.text ?? ''),
-  );
-  return compact(
-    candidates.map((candidate, index) => {
-      const message = messages[index];
-      if (message?.deletedAt !== null) return null;
-      return candidate.sourceType === 'message'
-        ? buildSearchResult(message, extractMessageContent(message, getName))
-        : candidate;
-    }),
-  );
-}
-
-export const searchMessages: CallableHandler<'searchMessages'> = async (request, context) => {
-  const audienceIds = await loadCallerAudienceIds(context, request.conversationId);
-  const scanner = new EntryScanner(buildEntryQueries(context.firestore, request, audienceIds), PAGE_SIZE);
-  const isMatch = (result: SearchResult): boolean => matchesQuery(getSearchableText(result), request.query);
+async function scanPage(context: CallContext<MemberCaller>, scan: EntryScan, pageSize: number): Promise<SearchPage> {
+  const scanner = new EntryScanner(buildEntryQueries(context.firestore, scan), pageSize);
+  const getMatchKind = createQueryMatcher(scan.query);
+  const isMatch = (result: SearchResult): boolean =>
+    getMatchKind(buildTokenText(getSearchableText(result))) === scan.matchKind;
   const results: SearchResult[] = [];
-  while (results.length < PAGE_SIZE) {
-    const candidates = await scanner.readMatches(PAGE_SIZE - results.length, isMatch);
+  while (results.length < pageSize) {
+    const candidates = await scanner.readMatches(pageSize - results.length, isMatch);
     if (candidates.length === 0) break;
-    const [readableIds, currentResults] = await Promise.all([
-      request.conversationId === null ? loadReadableIds(context, candidates) : new Set(audienceIds),
-      loadCurrentResults(context, candidates),
-    ]);
-    results.push(...currentResults.filter((result) => readableIds.has(result.conversationId) && isMatch(result)));
+    results.push(...(await confirmResults(context, candidates)).filter(isMatch));
   }
-  return { results, nextCursor: scanner.cursor };
+  if (scanner.cursor !== null) return { results, nextCursor: `${scan.matchKind}:${scanner.cursor}` };
+  if (scan.matchKind === 'partial') return { results, nextCursor: null };
+  if (results.length === pageSize) return { results, nextCursor: 'partial:' };
+  const partialScan: EntryScan = { ...scan, matchKind: 'partial', lastEntryId: '' };
+  const partialPage = await scanPage(context, partialScan, pageSize - results.length);
+  return { ...partialPage, results: [...results, ...partialPage.results] };
+}
+
+export const searchMessages: CallableHandler<'searchMessages'> = async ({ cursor, ...criteria }, context) => {
+  const conversationAudienceIds = await loadCallerAudienceIds(context, criteria.conversationId);
+  // A task's owner and creator read it wherever it was made.
+  const taskAudienceIds =
+    criteria.conversationId === null
+      ? union(conversationAudienceIds, [getUserAudienceId(context.caller.userId)])
+      : conversationAudienceIds;
+  const [cursorKind, lastEntryId = ''] = cursor?.split(':') ?? [];
+  const matchKind = cursorKind === 'partial' ? 'partial' : 'whole';
+  const loadPage = (resultType: ResultType, pageSize: number): Promise<SearchPage> => {
+    const audienceIds = resultType === 'task' ? taskAudienceIds : conversationAudienceIds;
+    return scanPage(context, { ...criteria, resultType, audienceIds, matchKind, lastEntryId }, pageSize);
+  };
+
+  const hasPreviews = criteria.resultType === null && cursor === null && !criteria.hasFile && !criteria.hasLink;
+  const [page, ...previews] = await Promise.all([
+    loadPage(criteria.resultType ?? 'message', PAGE_SIZE),
+    ...(hasPreviews ? without(RESULT_TYPES, 'message') : []).map((type) => loadPage(type, PREVIEW_RESULT_COUNT)),
+  ]);
+  return { ...page, results: [...previews, page].flatMap(({ results }) => results) };
 };

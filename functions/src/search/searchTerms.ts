@@ -1,40 +1,76 @@
 // ─── searchTerms ─────────────────────────────────────────────────────────────
-// The terms that an entry is indexed by. A text that matches a query has every term of that query.
+// The terms that an entry is indexed by: each word's stem, its trigrams, and its first and last bigram.
+// A text that matches a query has every term of that query for its kind of match.
 
-import { uniq, windowed } from 'es-toolkit';
+import { compact, intersection, partition, range, uniq, unzip } from 'es-toolkit';
 import { truncateText } from '@domain/common/text';
-import { parseQuery } from '@domain/search/matchesQuery';
-import { isUnspacedToken, tokenizeText } from '@domain/search/tokens';
+import { MIN_INFIX_LENGTH, parseQuery, type MatchKind, type QueryWord } from '@domain/search/matchesQuery';
+import { foldSearchText, isUnspacedToken, JOINER, splitSearchTokens } from '@domain/search/tokens';
+import { getWordStem } from '@domain/search/wordForms';
 
-const MAX_PREFIX_LENGTH = 12;
+/** A term is a field name, which Firestore limits to 1,500 bytes. */
+const MAX_STEM_LENGTH = 24;
 /** Each term is one filter of a Firestore query. `matchesQuery` checks the remainder of a longer search. */
-const MAX_QUERY_TERM_COUNT = 4;
+const MAX_QUERY_TERM_COUNT = 5;
 
-function listBigrams(token: string): string[] {
-  return windowed([...token], 2).map((characters) => characters.join(''));
-}
-
-function listPrefixes(token: string): string[] {
-  const characters = [...token].slice(0, MAX_PREFIX_LENGTH);
-  return characters.map((_character, index) => characters.slice(0, index + 1).join(''));
-}
-
-export function listIndexTerms(text: string): string[] {
-  return uniq(
-    tokenizeText(text).flatMap((token) =>
-      isUnspacedToken(token) ? [...token, ...listBigrams(token)] : listPrefixes(token),
-    ),
+function listSubstrings(word: string, length: number): string[] {
+  const characters = [...word];
+  return range(Math.max(0, characters.length - length + 1)).map((index) =>
+    characters.slice(index, index + length).join(''),
   );
 }
 
-/** Keeps the longest terms, which are the most selective. */
-export function listQueryTerms(query: string): string[] {
-  const terms = parseQuery(query)
-    .flatMap(({ tokens }) => tokens)
-    .flatMap((token) =>
-      isUnspacedToken(token) && [...token].length > 1 ? listBigrams(token) : truncateText(token, MAX_PREFIX_LENGTH),
+function getStemTerm(word: string): string {
+  return `=${truncateText(getWordStem(word), MAX_STEM_LENGTH)}`;
+}
+
+function listWordTerms(word: string): string[] {
+  const bigrams = listSubstrings(word, 2);
+  if (isUnspacedToken(word)) return [...word, ...bigrams];
+  return compact([getStemTerm(word), bigrams[0], bigrams.at(-1), ...listSubstrings(word, MIN_INFIX_LENGTH)]);
+}
+
+export function listIndexTerms(text: string): string[] {
+  const words = splitSearchTokens(foldSearchText(text)).flatMap((token) =>
+    token.includes(JOINER) ? [token.replaceAll(JOINER, ''), ...token.split(JOINER)] : token,
+  );
+  return uniq(uniq(words).flatMap(listWordTerms));
+}
+
+function hasOnlyWholeMatches({ text }: QueryWord): boolean {
+  return isUnspacedToken(text) || [...text].length === 1;
+}
+
+function listWholeTerms({ text }: QueryWord): string[] {
+  if (!isUnspacedToken(text)) return [getStemTerm(text)];
+  return [...text].length === 1 ? [text] : listSubstrings(text, 2);
+}
+
+/** The terms that all of `forms` share. Overlapping trigrams select much the same entries, so they come last. */
+function listSharedTerms({ text, parts }: QueryWord, forms: string[]): string[] {
+  const trigrams = parts.flatMap((part) => listSubstrings(part, MIN_INFIX_LENGTH));
+  const spreadTrigrams = partition(trigrams, (trigram) => trigrams.indexOf(trigram) % MIN_INFIX_LENGTH === 0).flat();
+  return forms
+    .map(listWordTerms)
+    .reduce(
+      (shared, terms) => intersection(shared, terms),
+      [...text].length < MIN_INFIX_LENGTH ? [text] : spreadTrigrams,
     );
-  return uniq(terms)
-    .sort((left, right) => right.length - left.length)
-    .slice(0, MAX_QUERY_TERM_COUNT);
+}
+
+/** Null if no text can match `query` as `matchKind`. The words take turns, the longest first. */
+export function listQueryTerms(query: string, matchKind: MatchKind): string[] | null {
+  const clauses = parseQuery(query);
+  const words = clauses
+    .flatMap((clause) => (clause.isExcluded ? [] : clause.words))
+    .sort((left, right) => right.text.length - left.text.length);
+  if (clauses.length === 0 && query !== '') return null;
+  if (matchKind === 'partial' && words.every(hasOnlyWholeMatches)) return null;
+  const termLists = words.map((word) =>
+    matchKind === 'whole' || hasOnlyWholeMatches(word)
+      ? listWholeTerms(word)
+      : // In a partial match of several words, any one of them can be whole.
+        listSharedTerms(word, words.length === 1 ? word.infixForms : word.wholeForms),
+  );
+  return uniq(compact(unzip(termLists).flat())).slice(0, MAX_QUERY_TERM_COUNT);
 }

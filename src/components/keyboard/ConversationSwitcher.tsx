@@ -1,5 +1,6 @@
 // ─── ConversationSwitcher ────────────────────────────────────────────────────
 // A field that opens a conversation, or the DM with a person, by name, and its list of matches.
+// The last option hands the text on to Search.
 
 import {
   useEffect,
@@ -14,6 +15,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, type Role, type TextInputKeyPressEvent } from 'react-native';
 import { getConversationKey, type ConversationKey } from '@domain/conversations/conversation';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import type { ConversationTarget } from '@/hooks/conversations/useConversationTargets';
 import { useOpenDirectConversation } from '@/hooks/conversations/useOpenDirectConversation';
 import { useSwitcherOptions } from '@/hooks/keyboard/useSwitcherOptions';
@@ -24,7 +26,8 @@ import { FilterInput } from '../ui/FilterInput';
 import { IconButton } from '../ui/IconButton';
 import type { InputBoxProps } from '../ui/InputBox';
 import { EmptyState, PendingState, Spinner } from '../ui/StateViews';
-import { SwitcherOptionRow } from './SwitcherOptionRow';
+import { ThemedText } from '../ui/ThemedText';
+import { SEARCH_OPTION_ID, SwitcherOptionRow } from './SwitcherOptionRow';
 
 const INDEX_OFFSETS_BY_KEY: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
 /** React Native has no `listbox` role. */
@@ -41,18 +44,28 @@ interface MatchListProps {
   filter: string;
   onSelectionChange: (elementId: string | undefined) => void;
   onSelect: (key: ConversationKey) => void;
+  onSearch: () => void;
 }
 
 interface ConversationSwitcherProps {
   inputProps?: Partial<InputBoxProps>;
   onSelect: (key: ConversationKey) => void;
+  /** Called before Search opens. */
+  onSearch?: () => void;
   /** Shown instead of the matches while the field is empty. */
   children?: ReactNode;
 }
 
-function MatchList({ ref, listId, filter, onSelectionChange, onSelect }: MatchListProps): ReactElement {
+function MatchList({ ref, listId, filter, onSelectionChange, onSelect, onSearch }: MatchListProps): ReactElement {
   const { t } = useTranslation();
-  const { options, isSearching, error, retrySearch } = useSwitcherOptions(filter);
+  const { options: matches, isSearching, error, retrySearch } = useSwitcherOptions(filter);
+  const searchOption = {
+    id: SEARCH_OPTION_ID,
+    name: t('search.searchFor', { query: filter.trim() }),
+    conversation: null,
+  };
+  const hasSearchOption = filter.trim() !== '' && (matches.length > 0 || !isSearching);
+  const options = hasSearchOption ? [...matches, searchOption] : matches;
   // The selection is kept by id, because a new message can reorder the options.
   const [selection, setSelection] = useState<{ filter: string; id: string | undefined }>();
   const selectedId = selection?.filter === filter ? selection.id : undefined;
@@ -68,7 +81,8 @@ function MatchList({ ref, listId, filter, onSelectionChange, onSelect }: MatchLi
 
   const opening = useOpenDirectConversation(onSelect);
   const openOption = (option: ConversationTarget | undefined): void => {
-    if (option?.conversation) onSelect(getConversationKey(option.conversation));
+    if (option?.id === SEARCH_OPTION_ID) onSearch();
+    else if (option?.conversation) onSelect(getConversationKey(option.conversation));
     else if (option) opening.mutate(option.id);
   };
   // Enter before the server's first match opens that match when it arrives.
@@ -91,6 +105,11 @@ function MatchList({ ref, listId, filter, onSelectionChange, onSelect }: MatchLi
   if (options.length === 0) return <EmptyState icon="search-outline" title={t('keyboard.noMatches')} />;
   return (
     <>
+      {matches.length === 0 && (
+        <ThemedText variant="secondary" tone="secondaryText" style={styles.notice}>
+          {error ? formatError(error) : t('keyboard.noMatches')}
+        </ThemedText>
+      )}
       {opening.error && <ErrorText text={formatError(opening.error)} />}
       <ScrollView
         id={listId}
@@ -114,8 +133,14 @@ function MatchList({ ref, listId, filter, onSelectionChange, onSelect }: MatchLi
   );
 }
 
-export function ConversationSwitcher({ inputProps, onSelect, children }: ConversationSwitcherProps): ReactElement {
+export function ConversationSwitcher({
+  inputProps,
+  onSelect,
+  onSearch,
+  children,
+}: ConversationSwitcherProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const listId = useId();
   const listRef = useRef<MatchListHandle>(null);
   const [filter, setFilter] = useState('');
@@ -131,6 +156,11 @@ export function ConversationSwitcher({ inputProps, onSelect, children }: Convers
   const selectConversation = (key: ConversationKey): void => {
     setFilter('');
     onSelect(key);
+  };
+  const openSearch = (): void => {
+    setFilter('');
+    onSearch?.();
+    navigation.navigate('Tabs', { screen: 'Search', params: { query: filter.trim() } }, { pop: true });
   };
   const clearButton = (
     <IconButton
@@ -168,6 +198,7 @@ export function ConversationSwitcher({ inputProps, onSelect, children }: Convers
           filter={filter}
           onSelectionChange={setSelectedElementId}
           onSelect={selectConversation}
+          onSearch={openSearch}
         />
       )}
     </>
@@ -176,5 +207,6 @@ export function ConversationSwitcher({ inputProps, onSelect, children }: Convers
 
 const styles = StyleSheet.create({
   list: { flex: 1, marginTop: spacing.small },
+  notice: { marginTop: spacing.medium, marginHorizontal: spacing.small },
   clear: { height: 'auto', alignSelf: 'stretch' },
 });

@@ -20,7 +20,7 @@ export function QuickSwitcher({ onSelect, onClose }: QuickSwitcherProps): ReactE
   return (
     <DialogFrame label={t('keyboard.actions.openSwitcher')} onClose={onClose} style={styles.dialog}>
       <View style={styles.content}>
-        <ConversationSwitcher inputProps={{ autoFocus: true }} onSelect={onSelect} />
+        <ConversationSwitcher inputProps={{ autoFocus: true }} onSelect={onSelect} onSearch={onClose} />
         <ThemedText variant="caption" tone="secondaryText" style={styles.hint}>
           {t('keyboard.switcherHint')}
         </ThemedText>

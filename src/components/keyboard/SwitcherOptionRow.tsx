@@ -8,7 +8,7 @@ import { usePalette } from '@/context/PaletteContext';
 import { isListedOnHome } from '@/context/WorkspaceContext';
 import type { ConversationTarget } from '@/hooks/conversations/useConversationTargets';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
-import { ConversationIcon } from '../conversations/ConversationIcon';
+import { ConversationIcon, SymbolIcon } from '../conversations/ConversationIcon';
 import { UnreadCountBadge } from '../conversations/UnreadCountBadge';
 import { Icon } from '../ui/Icon';
 import { rowStyles } from '../ui/ListRow';
@@ -17,6 +17,8 @@ import { Touchable } from '../ui/Touchable';
 import { MemberAvatar } from '../workspaces/MemberAvatar';
 
 const ICON_SIZE = 28;
+/** Neither a conversation's id nor a user's. */
+export const SEARCH_OPTION_ID = '?search';
 
 interface SwitcherOptionRowProps {
   elementId: string;
@@ -43,7 +45,9 @@ export function SwitcherOptionRow({ elementId, option, isSelected, onPress }: Sw
       onPress={onPress}
       style={[styles.row, isSelected && { backgroundColor: divider }]}
     >
-      {conversation ? (
+      {id === SEARCH_OPTION_ID ? (
+        <SymbolIcon icon="search-outline" size={ICON_SIZE} tone="link" />
+      ) : conversation ? (
         <ConversationIcon conversation={conversation} size={ICON_SIZE} />
       ) : (
         <MemberAvatar userId={id} size={ICON_SIZE} />

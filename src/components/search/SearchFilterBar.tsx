@@ -1,13 +1,14 @@
 // ─── SearchFilterBar ─────────────────────────────────────────────────────────
-// The pills for conversation, sender, date and has-file. They wrap, so that no set filter is out of view.
+// The pills for conversation, sender, date, files, links and excluded words. They wrap, so that each is in view.
 
-import { isEqual } from 'es-toolkit';
+import { isEqual, without } from 'es-toolkit';
 import { Suspense, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EMPTY_SEARCH_FILTERS, type SearchFilters } from '@domain/search/searchCallables';
+import type { SearchFilters } from '@domain/search/searchCallables';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useConversation } from '@/hooks/conversations/useConversation';
+import { EMPTY_FILTER_STATE, type FilterState } from '@/hooks/search/useSearchInput';
 import { convertToDayRange, formatDayRange } from '@/utils/dayRange';
 import { formatConversationTitle, formatMemberName } from '@/utils/formatNames';
 import { Button } from '../ui/Button';
@@ -17,8 +18,8 @@ import { SearchFilterSheet, type SheetFilterName } from './SearchFilterSheet';
 const SHEET_FILTER_NAMES: SheetFilterName[] = ['conversation', 'sender', 'date'];
 
 interface SearchFilterBarProps {
-  filters: SearchFilters;
-  onChange: (changes: Partial<SearchFilters>) => void;
+  filters: FilterState;
+  onChange: (changes: Partial<FilterState>) => void;
 }
 
 /** Null for a filter that is not set. */
@@ -40,6 +41,16 @@ export function SearchFilterBar({ filters, onChange }: SearchFilterBarProps): Re
   const { t } = useTranslation();
   const valueLabels = useFilterValueLabels(filters);
   const [openFilterName, setOpenFilterName] = useState<SheetFilterName | null>(null);
+  const renderChip = (label: string, removal: Partial<FilterState>): ReactElement => (
+    <SelectablePill
+      key={label}
+      isSelected
+      label={t('search.removableChip', { label })}
+      aria-label={t('search.removeChip', { label })}
+      surfaceStyle={styles.pill}
+      onPress={() => onChange(removal)}
+    />
+  );
   return (
     <View style={styles.bar}>
       {SHEET_FILTER_NAMES.map((name) => {
@@ -64,12 +75,16 @@ export function SearchFilterBar({ filters, onChange }: SearchFilterBarProps): Re
         surfaceStyle={styles.pill}
         onPress={() => onChange({ hasFile: !filters.hasFile })}
       />
-      {!isEqual(filters, EMPTY_SEARCH_FILTERS) && (
+      {filters.hasLink && renderChip(t('search.filters.hasLink'), { hasLink: false })}
+      {filters.excludedWords.map((word) =>
+        renderChip(t('search.filters.without', { word }), { excludedWords: without(filters.excludedWords, word) }),
+      )}
+      {!isEqual(filters, EMPTY_FILTER_STATE) && (
         <Button
           isCompact
           variant="text"
           label={t('search.clearFilters')}
-          onPress={() => onChange(EMPTY_SEARCH_FILTERS)}
+          onPress={() => onChange(EMPTY_FILTER_STATE)}
         />
       )}
       <Suspense>

@@ -4,38 +4,63 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
-import type { SearchCriteria, SearchResult } from '@domain/search/searchCallables';
+import { Platform, StyleSheet, View } from 'react-native';
+import type { SearchScope } from '@domain/search/typedFilters';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
-import { useSearchResults, type SearchResultItem, type SearchResultsState } from '@/hooks/search/useSearchResults';
-import type { OfflineSearch } from '@/services/search/offlineSearch';
+import {
+  useSearchSections,
+  type SearchOptions,
+  type SearchRow,
+  type SearchSections,
+} from '@/hooks/search/useSearchSections';
 import { spacing } from '@/theme/tokens';
+import { ConversationIcon } from '../conversations/ConversationIcon';
 import { Button } from '../ui/Button';
-import { RowSeparator } from '../ui/ListRow';
+import { ListRow } from '../ui/ListRow';
 import { readingOrderProps } from '../ui/readingOrderProps';
 import { SectionHeader } from '../ui/SectionHeader';
 import { EmptyState, ErrorState, Spinner } from '../ui/StateViews';
 import { ThemedText } from '../ui/ThemedText';
+import { MemberAvatar } from '../workspaces/MemberAvatar';
 import { SearchResultRow } from './SearchResultRow';
 
-interface SearchResultListProps {
-  /** Must be memoized: a new value scrolls the list to its start. */
-  criteria: SearchCriteria;
-  offlineSearch: OfflineSearch;
-  isActive: boolean;
-  onOpen: (result: SearchResult) => void;
+const AVATAR_SIZE = 36;
+
+export type OpenableRow = Exclude<SearchRow, { kind: 'header' }>;
+
+interface SearchResultListProps extends SearchOptions {
+  onSelectScope: (scope: SearchScope) => void;
+  onOpen: (row: OpenableRow) => void;
 }
 
-function getItemKey({ result }: SearchResultItem): string {
-  return [result.conversationId, result.messageId, result.sourceType, result.partIndex].join('/');
+function NameRow({
+  row,
+  onPress,
+}: {
+  row: Exclude<OpenableRow, { kind: 'result' }>;
+  onPress: () => void;
+}): ReactElement {
+  const content =
+    row.kind === 'person'
+      ? {
+          title: row.member.displayName,
+          description: row.member.email,
+          leading: <MemberAvatar userId={row.member.id} size={AVATAR_SIZE} />,
+        }
+      : {
+          title: row.channel.name ?? '',
+          description: row.channel.topic,
+          leading: <ConversationIcon conversation={row.channel} size={AVATAR_SIZE} />,
+        };
+  return <ListRow testID={`search-${row.kind}`} {...content} onPress={onPress} />;
 }
 
 /** Follows the results, or replaces them when there are none. */
-function SearchStatus({ search }: { search: SearchResultsState }): ReactElement | null {
+function SearchStatus({ search }: { search: SearchSections }): ReactElement | null {
   const { t } = useTranslation();
-  const { items, isOffline, isFetching, hasNextPage, error, loadNextPage, retrySearch } = search;
+  const { rows, isOffline, isFetching, hasNextPage, error, loadNextPage, retrySearch } = search;
   if (error && !isFetching) return <ErrorState error={error} onRetry={retrySearch} />;
-  if (!items || isFetching) return <Spinner />;
+  if (!rows || isFetching) return <Spinner />;
   const nextPageButton = hasNextPage ? (
     <Button
       isCompact
@@ -45,7 +70,7 @@ function SearchStatus({ search }: { search: SearchResultsState }): ReactElement 
       style={styles.footer}
     />
   ) : null;
-  if (items.length === 0) {
+  if (rows.length === 0) {
     const reason = hasNextPage ? 'partial' : isOffline ? 'offline' : 'complete';
     return (
       <EmptyState
@@ -65,20 +90,57 @@ function SearchStatus({ search }: { search: SearchResultsState }): ReactElement 
   );
 }
 
-export function SearchResultList({ criteria, offlineSearch, isActive, onOpen }: SearchResultListProps): ReactElement {
+export function SearchResultList({ onSelectScope, onOpen, ...options }: SearchResultListProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const search = useSearchResults(criteria, offlineSearch, isActive);
-  const listRef = useRef<FlashListRef<SearchResultItem>>(null);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [criteria]);
+  const search = useSearchSections(options);
+  const { query, scope, filters } = options;
+  const listRef = useRef<FlashListRef<SearchRow>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query, scope, filters]);
   const status = <SearchStatus search={search} />;
-  const resultsTitle = search.isFetching ? 'search.searching' : 'search.newestFirst';
+
+  const renderRow = (row: SearchRow, index: number): ReactElement => {
+    if (row.kind !== 'header')
+      return (
+        <View style={styles.row}>
+          {row.kind === 'result' ? (
+            <SearchResultRow
+              result={row.result}
+              conversation={row.conversation}
+              query={query}
+              onPress={() => onOpen(row)}
+            />
+          ) : (
+            <NameRow row={row} onPress={() => onOpen(row)} />
+          )}
+        </View>
+      );
+    const title = t(`search.scopes.${row.scope}`);
+    return (
+      <SectionHeader title={title}>
+        {index === 0 && search.isFetching && (
+          <ThemedText variant="caption" tone="secondaryText">
+            {t('search.searching')}
+          </ThemedText>
+        )}
+        {row.hasMore && (
+          <Button
+            isCompact
+            variant="text"
+            label={t('search.showAll')}
+            accessibleLabel={t('search.showAllOf', { title })}
+            onPress={() => onSelectScope(row.scope)}
+          />
+        )}
+      </SectionHeader>
+    );
+  };
 
   return (
     <>
-      {(search.isOffline || Boolean(search.items?.length)) && (
-        <SectionHeader title={t(search.isOffline ? 'search.offlineResults' : resultsTitle)}>
-          {search.isOffline && isOnline && (
+      {search.isOffline && (
+        <SectionHeader title={t('search.offlineResults')}>
+          {isOnline && (
             <Button
               isCompact
               variant="text"
@@ -89,15 +151,15 @@ export function SearchResultList({ criteria, offlineSearch, isActive, onOpen }: 
           )}
         </SectionHeader>
       )}
-      {search.items?.length ? (
+      {search.rows?.length ? (
         <FlashList
           {...readingOrderProps}
           ref={listRef}
           testID="search-result-list"
-          data={search.items}
-          keyExtractor={getItemKey}
-          renderItem={({ item }) => <SearchResultRow {...item} query={criteria.query} onOpen={onOpen} />}
-          ItemSeparatorComponent={RowSeparator}
+          data={search.rows}
+          keyExtractor={({ key }) => key}
+          getItemType={({ kind }) => kind}
+          renderItem={({ item, index }) => renderRow(item, index)}
           ListFooterComponent={status}
           // In a browser every scroll event would blur the input, including that of `scrollToOffset`.
           keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
@@ -114,6 +176,7 @@ export function SearchResultList({ criteria, offlineSearch, isActive, onOpen }: 
 }
 
 const styles = StyleSheet.create({
+  row: { paddingBottom: spacing.small },
   footer: { alignSelf: 'center', margin: spacing.medium },
   footerText: { textAlign: 'center' },
 });

@@ -14,7 +14,8 @@ import { useReferencedConversations } from '../conversations/useConversation';
 
 export interface SearchResultItem {
   result: SearchResult;
-  conversation: Conversation;
+  /** Undefined for a task without a source that the user can read. */
+  conversation: Conversation | undefined;
 }
 
 export interface SearchResultsState {
@@ -28,18 +29,19 @@ export interface SearchResultsState {
   retrySearch: () => void;
 }
 
-/** No request runs while `isActive` is false, and the search runs again when it turns true. */
+/** No request runs while `isActive` is false, and the search runs again when it turns true or `submitCount` changes. */
 export function useSearchResults(
   criteria: SearchCriteria,
   offlineSearch: OfflineSearch,
   isActive: boolean,
+  submitCount: number,
 ): SearchResultsState {
   const { workspaceId } = criteria;
   const { firebase, histories, queryClient } = useSession();
   const { blockedUserIds } = useMemberDirectory();
   const isOnline = useIsOnline();
   const search = useInfiniteQuery({
-    queryKey: [workspaceId, 'search', criteria, isOnline],
+    queryKey: [workspaceId, 'search', criteria, isOnline, submitCount],
     queryFn: ({ pageParam }) => {
       histories.flushCaches();
       return fetchSearchPage(firebase, offlineSearch, criteria, pageParam);
@@ -51,7 +53,8 @@ export function useSearchResults(
     gcTime: 0,
   });
   const { data, error, isFetching, hasNextPage } = search;
-  const resultIds = data?.pages.flatMap(({ results }) => results.map(({ conversationId }) => conversationId)) ?? [];
+  const resultIds =
+    data?.pages.flatMap(({ results }) => results.flatMap(({ conversationId }) => conversationId ?? [])) ?? [];
   const { conversations, isLoading } = useReferencedConversations(resultIds);
   const liveConversations = useReferencedConversations(isActive ? resultIds : [], true).conversations;
   const isResolving = isLoading && isOnline;
@@ -66,8 +69,9 @@ export function useSearchResults(
     return data?.pages
       .flatMap(({ results }) => results)
       .flatMap((result) => {
-        const conversation = conversationsById.get(result.conversationId);
-        return conversation && !blockedUserIds.includes(result.authorId) ? { result, conversation } : [];
+        const conversation = conversationsById.get(result.conversationId ?? '');
+        const isListed = result.sourceType === 'task' || (conversation && !blockedUserIds.includes(result.authorId));
+        return isListed ? { result, conversation } : [];
       });
   }, [blockedUserIds, conversations, data]);
 

@@ -1,6 +1,7 @@
 // ─── offlineSearch ───────────────────────────────────────────────────────────
 // Searches the messages in the device's cache, with the function's matcher and filters.
 
+import { sortBy } from 'es-toolkit';
 import { listTokenUserIds, type NameLookup } from '@domain/messages/mentions';
 import type { Message } from '@domain/messages/message';
 import { getMessagePolicy } from '@domain/messages/messageKinds';
@@ -14,7 +15,7 @@ import {
   matchesFilters,
   type MarkdownReader,
 } from '@domain/search/searchResult';
-import { joinTokens, tokenizeText } from '@domain/search/tokens';
+import { buildTokenText } from '@domain/search/tokens';
 import type { UserStorage } from '../common/userStorage';
 import { getHistoryCacheKey, type CachedConversation } from '../messages/conversationHistory';
 
@@ -31,7 +32,7 @@ function listIndexedMessages({ timelines, referencedMessages = [] }: CachedConve
 
 function buildOfflineEntry(message: Message, reader: MarkdownReader, getName: NameLookup): OfflineEntry {
   const result = buildSearchResult(message, getMessageSearchContent(message, reader, getName));
-  return { result, tokenText: joinTokens(tokenizeText(getSearchableText(result))) };
+  return { result, tokenText: buildTokenText(getSearchableText(result)) };
 }
 
 export class OfflineSearch {
@@ -60,13 +61,14 @@ export class OfflineSearch {
     return [...this.entries.values()];
   }
 
-  /** Returns every match, newest first. */
+  /** Returns every matching message, in the function's order. */
   async findResults(criteria: SearchCriteria): Promise<SearchResult[]> {
-    const matchesTokenText = createQueryMatcher(criteria.query);
-    return (await this.loadEntries(criteria.workspaceId))
-      .filter(({ result, tokenText }) => matchesFilters(result, criteria) && matchesTokenText(tokenText))
-      .map(({ result }) => result)
-      .filter((result) => !isBlankContent(result))
-      .sort((left, right) => right.createdAt - left.createdAt);
+    if ((criteria.resultType ?? 'message') !== 'message') return [];
+    const getMatchKind = createQueryMatcher(criteria.query);
+    const matches = (await this.loadEntries(criteria.workspaceId)).flatMap(({ result, tokenText }) => {
+      const matchKind = matchesFilters(result, criteria) && getMatchKind(tokenText);
+      return matchKind && !isBlankContent(result) ? { result, rank: matchKind === 'whole' ? 0 : 1 } : [];
+    });
+    return sortBy(matches, ['rank', ({ result }) => -result.createdAt]).map(({ result }) => result);
   }
 }
