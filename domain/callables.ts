@@ -24,6 +24,7 @@ import { pinCallables } from './pins/pinCallables';
 import { ssoCallables } from './sso/ssoCallables';
 import { searchCallables } from './search/searchCallables';
 import { taskCallables } from './tasks/taskCallables';
+import { inviteCallables } from './workspaces/inviteCallables';
 import { workspaceCallables } from './workspaces/workspaceCallables';
 
 export const callableContracts = {
@@ -38,6 +39,7 @@ export const callableContracts = {
   ...decisionCallables,
   ...exportCallables,
   ...importCallables,
+  ...inviteCallables,
   ...linkCallables,
   ...mediaCallables,
   ...meetingCallables,

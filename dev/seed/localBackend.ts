@@ -83,8 +83,25 @@ export class LocalBackend {
     if (members.length === 0) return workspaceId;
     const { code } = await this.callFunction(admin, 'createInvite', { workspaceId, lifetimeDays: 1 });
     for (const member of members) await this.callFunction(member, 'joinWorkspace', { code });
+    await Promise.all(
+      members.map((member) => this.callFunction(member, 'updateMemberProfile', { workspaceId, isOnboarding: false })),
+    );
     await this.callFunction(admin, 'revokeInvite', { workspaceId, code });
     return workspaceId;
+  }
+
+  /** Invites `account` by its address, and accepts the invitation. */
+  async addGuest(
+    admin: TokenClaims,
+    account: SeededAccount,
+    { workspaceId, conversationId }: ConversationKey,
+    accessEndsAt: number | null = null,
+  ): Promise<void> {
+    const terms = { emails: [account.email], role: 'guest' as const, channelIds: [conversationId], accessEndsAt };
+    await this.callFunction(admin, 'createInvitations', { workspaceId, ...terms });
+    const { invitations } = await this.callFunction(admin, 'listInvitations', { workspaceId });
+    const code = invitations.find(({ email }) => email === account.email)?.code ?? '';
+    await this.callFunction(account, 'joinWorkspace', { code });
   }
 
   async createChannel(

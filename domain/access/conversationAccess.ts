@@ -2,7 +2,7 @@
 // Who may read, post in, create and manage conversations. firestore.rules is the only other statement of it.
 
 import type { ErrorCode } from '../common/errors';
-import type { Conversation } from '../conversations/conversation';
+import { GENERAL_CHANNEL_ID, type Conversation } from '../conversations/conversation';
 import type { Workspace } from '../workspaces/workspace';
 import { hasPermission, type Principal } from './permissions';
 
@@ -37,7 +37,8 @@ export function canCreateChannels(member: Principal, workspace: Workspace): bool
   return hasPermission(member, workspace.membersCanCreateChannels ? 'createChannels' : 'manageChannels');
 }
 
-/** Whether `member` may rename or archive `channel`, and remove its members. */
+/** Whether `member` may rename or archive `channel`, set its policy, add guests and remove members. */
 export function canManageChannel(member: Principal, channel: Conversation): boolean {
-  return hasPermission(member, channel.creatorId === member.userId ? 'editChannels' : 'manageChannels');
+  const isCreator = channel.creatorId === member.userId && channel.id !== GENERAL_CHANNEL_ID;
+  return hasPermission(member, isCreator ? 'editChannels' : 'manageChannels');
 }

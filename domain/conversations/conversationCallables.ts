@@ -5,7 +5,13 @@ import { z } from 'zod';
 import type { CallableContracts } from '../common/contract';
 import { idSchema } from '../common/validation';
 import { workspaceKeySchema } from '../workspaces/workspaceCallables';
-import { channelNameSchema, channelTopicSchema, MAX_ADDED_MEMBER_COUNT, MAX_DM_MEMBER_COUNT } from './conversation';
+import {
+  channelNameSchema,
+  channelTopicSchema,
+  MAX_ADDED_MEMBER_COUNT,
+  MAX_DM_MEMBER_COUNT,
+  MAX_POSTER_COUNT,
+} from './conversation';
 
 export const conversationKeySchema = workspaceKeySchema.extend({ conversationId: idSchema });
 
@@ -32,6 +38,16 @@ export const conversationCallables = {
     request: conversationKeySchema.extend({ isArchived: z.boolean() }),
     response: z.void(),
   },
+  /** Null `posterIds` lets every member post. */
+  setChannelPolicy: {
+    access: 'editChannels',
+    request: conversationKeySchema.extend({
+      posterIds: z.array(idSchema).max(MAX_POSTER_COUNT, 'poster-limit').nullable().optional(),
+      isMentionRestricted: z.boolean().optional(),
+    }),
+    response: z.void(),
+  },
+  makeChannelPrivate: { access: 'manageChannels', request: conversationKeySchema, response: z.void() },
   joinChannel: { access: 'readPublicChannels', request: conversationKeySchema, response: z.void() },
   leaveChannel: { access: 'openWorkspace', isDeduplicated: true, request: conversationKeySchema, response: z.void() },
   addChannelMembers: {

@@ -25,7 +25,7 @@ export const notesCallables = {
     response: z.void(),
   },
   transcribeChunk: {
-    access: 'spendCredits',
+    access: 'joinCalls',
     request: callKeySchema.extend({
       /** A repeated request with the same id adds and charges nothing. */
       chunkId: idSchema,

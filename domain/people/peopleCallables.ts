@@ -1,10 +1,15 @@
 // ─── peopleCallables ─────────────────────────────────────────────────────────
-// The contract for changing one's own title and status.
+// The contract for changing one's own profile, and those through which a guest reads people.
 
 import { z } from 'zod';
 import type { CallableContracts } from '../common/contract';
+import { idSchema } from '../common/validation';
+import type { Member } from '../workspaces/workspace';
 import { workspaceKeySchema } from '../workspaces/workspaceCallables';
 import { customStatusSchema, jobTitleSchema } from './memberProfile';
+import type { Presence } from './presence';
+
+const MAX_REQUESTED_MEMBER_COUNT = 30;
 
 export const peopleCallables = {
   updateMemberProfile: {
@@ -12,7 +17,29 @@ export const peopleCallables = {
     request: workspaceKeySchema.extend({
       jobTitle: jobTitleSchema.optional(),
       customStatus: customStatusSchema.nullable().optional(),
+      isOnboarding: z.literal(false).optional(),
     }),
     response: z.void(),
+  },
+  /** Those of `userIds` who share a conversation with the caller, and the name alone of those whom one of them names. */
+  getVisibleMembers: {
+    access: 'openWorkspace',
+    request: workspaceKeySchema.extend({ userIds: z.array(idSchema).max(MAX_REQUESTED_MEMBER_COUNT) }),
+    response: z.array(z.custom<Member>()),
+  },
+  /** A page of the active people who share a conversation with the caller, ordered by `getSortName` and id. */
+  searchVisibleMembers: {
+    access: 'openWorkspace',
+    request: workspaceKeySchema.extend({
+      nameKey: z.string().max(200),
+      pageSize: z.int().min(1).max(500),
+      afterId: idSchema.nullable(),
+    }),
+    response: z.array(z.custom<Member>()),
+  },
+  listVisiblePresence: {
+    access: 'openWorkspace',
+    request: workspaceKeySchema,
+    response: z.array(z.custom<Presence>()),
   },
 } as const satisfies CallableContracts;

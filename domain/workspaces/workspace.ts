@@ -50,6 +50,8 @@ export interface Member extends PublicProfile, MemberProfile, Partial<MemberName
   status: 'active' | 'removed' | 'deleted' | 'placeholder' | 'restricted';
   /** When a guest is removed. */
   accessEndsAt?: number;
+  /** True from joining until the member dismisses the first-run list. */
+  isOnboarding?: boolean;
   joinedAt: number;
   updatedAt: number;
 }

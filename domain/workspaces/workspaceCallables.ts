@@ -1,28 +1,20 @@
 // ─── workspaceCallables ──────────────────────────────────────────────────────
-// Contracts for creating, joining and configuring a workspace.
+// Contracts for creating and configuring a workspace, and administering its members.
 
 import { z } from 'zod';
 import { reauthenticationSchema } from '../auth/reauthentication';
 import type { CallableContracts } from '../common/contract';
 import { idSchema } from '../common/validation';
-import { INVITE_LIFETIME_DAYS, inviteCodeSchema } from './inviteCode';
-import { workspaceNameSchema } from './workspace';
+import { PERSON_ROLES, workspaceNameSchema } from './workspace';
 
 export const workspaceKeySchema = z.object({ workspaceId: idSchema });
 
 const memberKeySchema = workspaceKeySchema.extend({ userId: idSchema });
-const inviteSchema = z.object({ code: z.string(), expiresAt: z.number() });
 
-const invitePreviewSchema = workspaceKeySchema.extend({
-  workspaceName: z.string(),
-  /** Null unless the inviter is known and still a member. */
-  inviterName: z.string().nullable(),
-  /** Set when the workspace requires company SSO. */
-  ssoDomain: z.string().nullable(),
-});
+/** When a guest is removed. Null for never. */
+export const accessEndSchema = z.int().max(Date.UTC(10000, 0)).nullable();
 
-export type Invite = z.output<typeof inviteSchema>;
-export type InvitePreview = z.output<typeof invitePreviewSchema>;
+const MAX_GUEST_CHANNEL_COUNT = 200;
 
 export const workspaceCallables = {
   createWorkspace: {
@@ -31,9 +23,6 @@ export const workspaceCallables = {
     request: z.object({ name: workspaceNameSchema }),
     response: workspaceKeySchema,
   },
-  /** Refuses an unknown, expired or revoked code as `joinWorkspace` does, but needs no account. */
-  previewInvite: { access: 'public', request: z.object({ code: inviteCodeSchema }), response: invitePreviewSchema },
-  joinWorkspace: { access: 'session', request: z.object({ code: inviteCodeSchema }), response: workspaceKeySchema },
   updateWorkspace: {
     access: 'manageWorkspace',
     request: workspaceKeySchema.extend({
@@ -44,9 +33,16 @@ export const workspaceCallables = {
   },
   setMemberRole: {
     access: 'manageMembers',
-    request: memberKeySchema.extend({ role: z.enum(['member', 'admin']) }),
+    request: memberKeySchema.extend({
+      role: z.enum(PERSON_ROLES),
+      /** The public channels of a guest, who leaves all others. Private channels and DMs stay. */
+      channelIds: z.array(idSchema).max(MAX_GUEST_CHANNEL_COUNT).default([]),
+      accessEndsAt: accessEndSchema.default(null),
+    }),
     response: z.void(),
   },
+  /** The ids of the public channels that a member has joined, without #general. */
+  listMemberChannels: { access: 'manageMembers', request: memberKeySchema, response: z.array(idSchema) },
   removeWorkspaceMember: { access: 'manageMembers', request: memberKeySchema, response: z.void() },
   leaveWorkspace: { access: 'openWorkspace', isDeduplicated: true, request: workspaceKeySchema, response: z.void() },
   /** Null while the caller is a member. A workspace that the caller never joined counts as deleted. */
@@ -64,18 +60,6 @@ export const workspaceCallables = {
     access: 'manageWorkspace',
     isDeduplicated: true,
     request: workspaceKeySchema.extend({ reauthentication: reauthenticationSchema }),
-    response: z.void(),
-  },
-  createInvite: {
-    access: 'manageInvites',
-    isDeduplicated: true,
-    request: workspaceKeySchema.extend({ lifetimeDays: z.literal(INVITE_LIFETIME_DAYS) }),
-    response: inviteSchema,
-  },
-  listInvites: { access: 'manageInvites', request: workspaceKeySchema, response: z.array(inviteSchema) },
-  revokeInvite: {
-    access: 'manageInvites',
-    request: workspaceKeySchema.extend({ code: inviteCodeSchema }),
     response: z.void(),
   },
 } as const satisfies CallableContracts;

@@ -17,6 +17,7 @@ import { messageActionHandlers } from './messageActions/messageActionHandlers';
 import { closeReport, createReport } from './moderation/reports';
 import { notesHandlers } from './notes/notesHandlers';
 import { notificationHandlers } from './notifications/notificationHandlers';
+import { getVisibleMembers, listVisiblePresence, searchVisibleMembers } from './people/guestDirectory';
 import { updateMemberProfile } from './people/memberProfile';
 import { previewAccountDeletion, requestAccountDeletion } from './purge/accountDeletion';
 import { deleteWorkspace } from './purge/workspaceDeletion';
@@ -49,6 +50,9 @@ export const callableHandlers: CallableHandlers = {
   closeReport,
   createReport,
   ...notificationHandlers,
+  getVisibleMembers,
+  listVisiblePresence,
+  searchVisibleMembers,
   updateMemberProfile,
   deleteWorkspace,
   previewAccountDeletion,

@@ -10,13 +10,17 @@ import { migrationJob } from './migrations/migrationJob';
 import { purgeJob } from './purge/purgeJob';
 import { scheduledJob } from './scheduledHandlers';
 import { mentionReindexJob } from './search/mentionReindexJob';
+import { channelPrivacyJob } from './workspaces/channelPrivacy';
+import { invitationMailJob } from './workspaces/invitationMailJob';
 
 export const jobDefinitions: JobDefinition[] = [
   // A stored job names its kind, so a released kind keeps its name and its cursor.
   appEventJob,
+  channelPrivacyJob,
   claimJob,
   exportJob,
   importJob,
+  invitationMailJob,
   mentionReindexJob,
   migrationJob,
   purgeJob,

@@ -17,6 +17,7 @@ import { sendDuePushes } from './notifications/pendingPushes';
 import { sendDueReminders } from './saved/sendDueReminders';
 import { checkSsoConfirmations } from './sso/ssoConfirmations';
 import { announceDueTasks } from './tasks/announceDueTasks';
+import { removeExpiredGuests } from './workspaces/memberAdministration';
 
 export interface ScheduledHandler {
   intervalMinutes: number;
@@ -31,6 +32,7 @@ export const scheduledHandlers: Record<string, ScheduledHandler> = {
   deleteExpiredImports: { intervalMinutes: 60, runHandler: deleteExpiredImports },
   refreshExpiredEntitlements: { intervalMinutes: 60, runHandler: refreshExpiredEntitlements },
   releaseAbandonedUploads: { intervalMinutes: 60, runHandler: releaseAbandonedUploads },
+  removeExpiredGuests: { intervalMinutes: 1, runHandler: removeExpiredGuests },
   requeueDueJobs: { intervalMinutes: 1, runHandler: requeueDueJobs },
   removeStaleCallConnections: { intervalMinutes: 1, runHandler: removeStaleCallConnections },
   scanPasswordResets: { intervalMinutes: 2, runHandler: scanPasswordResets },

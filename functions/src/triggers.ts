@@ -15,11 +15,11 @@ import { jobDefinitions } from './jobDefinitions';
 import { JOB_LEASE_MS, MAX_JOB_RUN_DURATION_MS, runJob } from './jobs/runJob';
 import { isMigrated, MIGRATION_JOB_ID } from './migrations/migrationJob';
 import { finalizeCallNotes, handleNotesChange } from './notes/postNotes';
-import { removeLostNotifications } from './notifications/removeLostNotifications';
 import { enqueueMentionReindex } from './search/mentionReindexJob';
 import { updateRecordEntry } from './search/recordIndex';
 import { applySsoPolicy } from './sso/ssoPolicy';
 import { handleTaskChange } from './tasks/taskTrigger';
+import { removeAllLostPreviews, removeLostPreviews } from './workspaces/lostAccess';
 import { handleMemberStatusChange } from './workspaces/memberStatusTrigger';
 
 export const triggers: Record<string, Trigger> = {
@@ -70,6 +70,8 @@ export const triggers: Record<string, Trigger> = {
     handleChange: async (dependencies, { params, before, after }) => {
       if (before?.get('displayName') !== after?.get('displayName')) await enqueueMentionReindex(dependencies, params);
       if (before?.get('status') !== after?.get('status')) await handleMemberStatusChange(dependencies, params);
+      if (after?.get('role') === 'guest' && before?.get('role') !== 'guest')
+        await removeAllLostPreviews(dependencies, params);
     },
   }),
   processMembershipDeletion: defineTrigger({
@@ -77,7 +79,7 @@ export const triggers: Record<string, Trigger> = {
     eventType: 'delete',
     hasSecrets: false,
     handleChange: (dependencies, { params }) =>
-      Promise.all([removeLostNotifications(dependencies, params), removeFormerMemberConnection(dependencies, params)]),
+      Promise.all([removeLostPreviews(dependencies, params), removeFormerMemberConnection(dependencies, params)]),
   }),
   processTaskWrite: defineTrigger({
     document: 'workspaces/{workspaceId}/tasks/{taskId}',

@@ -4,7 +4,7 @@ import { CHANNEL_MENTION_ID } from '@domain/messages/mentions';
 import { getMembersPath } from '@domain/workspaces/workspace';
 import { createTeam } from '@dev/seed/team';
 import { getConversationReference } from '@functions/conversations/conversationStore';
-import { removeLostNotifications } from '@functions/notifications/removeLostNotifications';
+import { removeLostPreviews } from '@functions/workspaces/lostAccess';
 import { backend } from '../support/functions';
 import { writeCreation, writeDeletion, writeEdit } from '../support/messageChanges';
 import { listNotifications, postMessage, processChange, setPreferences } from '../support/notifications';
@@ -25,7 +25,7 @@ test('only readers whom the text names are notified, until they lose the convers
 
   await backend.callFunction(bo, 'leaveChannel', hiring);
   for (const key of [hiring, general, hiring])
-    await removeLostNotifications(backend.dependencies, { ...key, userId: bo.userId });
+    await removeLostPreviews(backend.dependencies, { ...key, userId: bo.userId });
   expect(await listNotifications(general, bo)).toEqual(['mention: @Bo Kim lunch?']);
 });
 

@@ -14,6 +14,7 @@ const LEAF_CANDIDATES = [
   'DELETE',
   '👍',
   'example.com',
+  'ana@example.com',
   'https://example.com/',
   'text/plain',
   '2030-01-01',

@@ -41,14 +41,19 @@ export async function loadSystemContext(dependencies: Dependencies, key: MemberK
 }
 
 /** Throws `member-not-found` unless every id in the non-empty `userIds` is an active member. */
-export async function assertActiveMembers(
+export async function loadActiveMembers(
   { firestore }: Dependencies,
   transaction: Transaction,
   workspaceId: string,
   userIds: string[],
-): Promise<void> {
+): Promise<Member[]> {
   const members = getCollection(firestore, getMembersPath(workspaceId));
   const snapshots = await transaction.getAll(...userIds.map((userId) => members.doc(userId)));
   const missing = snapshots.find((snapshot) => snapshot.data()?.status !== 'active');
   if (missing) throw new DomainError('member-not-found', `userId ${missing.id} is not an active member`);
+  return snapshots.map(requireData);
+}
+
+export async function assertActiveMembers(...parameters: Parameters<typeof loadActiveMembers>): Promise<void> {
+  await loadActiveMembers(...parameters);
 }

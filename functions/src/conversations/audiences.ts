@@ -9,13 +9,13 @@ import { loadReadableConversation } from './conversationStore';
 import { listPrivateChannelIds } from './privateChannelCache';
 
 /** Neither this nor a user's audience is a valid conversation id. */
-const PUBLIC_AUDIENCE_ID = '*';
+export const PUBLIC_AUDIENCE_ID = '*';
 
 export function getUserAudienceId(userId: string): string {
   return `@${userId}`;
 }
 
-/** They never change, since a channel keeps its visibility and a DM its members. */
+/** They change only when a channel becomes private. A reader confirms access to each result. */
 export function listAudienceIds({ id, type, isPublic, memberIds }: Conversation): string[] {
   if (type === 'dm') return [id, ...memberIds.map(getUserAudienceId)];
   return isPublic ? [id, PUBLIC_AUDIENCE_ID] : [id];

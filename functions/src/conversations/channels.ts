@@ -1,7 +1,7 @@
 // ─── channels ────────────────────────────────────────────────────────────────
 // Creates channels and changes their details and members.
 
-import { union } from 'es-toolkit';
+import { difference, intersection, isEqual, isUndefined, omitBy, union, uniq } from 'es-toolkit';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { canCreateChannels, canManageChannel } from '@domain/access/conversationAccess';
 import { hasPermission } from '@domain/access/permissions';
@@ -23,15 +23,18 @@ import type { Dependencies } from '../common/dependencies';
 import { runContendedTransaction } from '../common/optimisticWrites';
 import { consumeRateLimit, type RateLimit } from '../common/rateLimit';
 import { assertNotBlocked } from '../access/blocks';
-import { assertActiveMembers } from '../access/members';
+import { loadActiveMembers } from '../access/members';
+import { recordAuditEntry } from '../common/auditLog';
 import {
-  appendPublicChannelMember,
+  appendChannelMember,
   assertCanPost,
+  assertCanPostTopLevel,
   computeRemovalChanges,
   getConversationReference,
   getMembershipReference,
   insertConversation,
   loadReadableConversation,
+  lockChannelVisibility,
   updateConversation,
   type ConversationChanges,
 } from './conversationStore';
@@ -60,7 +63,7 @@ function assertCanManage(channel: Conversation, member: Member): void {
   if (!canManageChannel(member, channel)) throw new DomainError('channel-manager-required');
 }
 
-async function loadChannel(...parameters: Parameters<typeof loadReadableConversation>): Promise<Conversation> {
+export async function loadChannel(...parameters: Parameters<typeof loadReadableConversation>): Promise<Conversation> {
   const channel = await loadReadableConversation(...parameters);
   if (channel.type !== 'channel')
     throw new DomainError('invalid-request', `conversationId ${channel.id} is not a channel`);
@@ -108,6 +111,7 @@ export const createChannel: CallableHandler<'createChannel'> = async (request, c
 export const updateChannel: CallableHandler<'updateChannel'> = ({ workspaceId, conversationId, ...changes }, context) =>
   modifyChannel(context, { workspaceId, conversationId }, async (channel, transaction) => {
     await assertCanPost(context, channel);
+    if (!canManageChannel(context.caller.member, channel)) assertCanPostTopLevel(context.caller, channel);
     if (changes.name !== undefined && changes.name !== channel.name) {
       assertCanManage(channel, context.caller.member);
       await assertNameAvailable(context, transaction, workspaceId, changes.name);
@@ -121,17 +125,40 @@ export const setChannelArchived: CallableHandler<'setChannelArchived'> = (reques
     return { archivedAt: request.isArchived ? context.clock.getTime() : null };
   });
 
-export const joinChannel: CallableHandler<'joinChannel'> = async (key, context) => {
-  const { firestore, caller } = context;
-  const channel = await loadChannel(context, key);
-  if (channel.archivedAt !== null) throw new DomainError('channel-archived');
-  // Only its members can read a private channel, so it always returns here.
-  if (channel.memberIds.includes(caller.userId)) return;
-  await runContendedTransaction(firestore, async (transaction) => {
-    if (!(await transaction.get(getMembershipReference(firestore, key, caller.userId))).exists)
-      appendPublicChannelMember(context, transaction, key, caller.userId);
+export const setChannelPolicy: CallableHandler<'setChannelPolicy'> = (request, context) =>
+  modifyChannel(context, request, (channel, transaction) => {
+    const { workspaceId, posterIds, isMentionRestricted } = request;
+    if (!canManageChannel(context.caller.member, channel)) throw new DomainError('channel-manager-required');
+    const changes = omitBy(
+      { posterIds: posterIds && intersection(uniq(posterIds), channel.memberIds), isMentionRestricted },
+      isUndefined,
+    );
+    const next = { ...channel, ...changes };
+    if (isEqual(next, channel)) return {};
+    const posting = next.posterIds ? `${next.posterIds.length} chosen` : 'everyone';
+    recordAuditEntry(context, transaction, {
+      workspaceId,
+      action: 'channelPolicyChanged',
+      actorId: context.caller.userId,
+      subject: channel.name,
+      value: `posting: ${posting}; @channel: ${next.isMentionRestricted ? 'managers' : 'members'}`,
+    });
+    return changes;
   });
-};
+
+export const joinChannel: CallableHandler<'joinChannel'> = (key, context) =>
+  runContendedTransaction(context.firestore, async (transaction) => {
+    const { firestore, caller } = context;
+    // The membership's lock orders two joins by one user.
+    await Promise.all([
+      lockChannelVisibility(firestore, transaction, key.workspaceId),
+      transaction.get(getMembershipReference(firestore, key, caller.userId)),
+    ]);
+    const channel = await loadChannel(context, key);
+    if (channel.archivedAt !== null) throw new DomainError('channel-archived');
+    // Only its members can read a private channel, so nobody is added to one.
+    if (!channel.memberIds.includes(caller.userId)) appendChannelMember(context, transaction, channel, caller.userId);
+  });
 
 export const leaveChannel: CallableHandler<'leaveChannel'> = (request, context) =>
   modifyChannel(context, request, (channel) => {
@@ -143,7 +170,12 @@ export const addChannelMembers: CallableHandler<'addChannelMembers'> = (request,
   modifyChannel(context, request, async (channel, transaction) => {
     await assertCanPost(context, channel);
     if (request.userIds.some(isAppId)) throw new DomainError('admin-required', 'userIds includes an app');
-    await assertActiveMembers(context, transaction, request.workspaceId, request.userIds);
+    const members = await loadActiveMembers(context, transaction, request.workspaceId, request.userIds);
+    const guestIds = members.filter(({ role }) => role === 'guest').map(({ id }) => id);
+    if (difference(guestIds, channel.memberIds).length > 0) {
+      if (channel.id === GENERAL_CHANNEL_ID) throw new DomainError('guest-general-channel');
+      if (!canManageChannel(context.caller.member, channel)) throw new DomainError('guest-manager-required');
+    }
     await assertNotBlocked(context, request.userIds);
     return { memberIds: union(channel.memberIds, request.userIds) };
   });

@@ -10,6 +10,7 @@ import {
   removeChannelMember,
   restoreChannel,
   setChannelArchived,
+  setChannelPolicy,
   updateChannel,
 } from './channels';
 import { openDirectConversation } from './directConversations';
@@ -24,5 +25,6 @@ export const conversationHandlers = {
   removeChannelMember,
   restoreChannel,
   setChannelArchived,
+  setChannelPolicy,
   updateChannel,
 };

@@ -25,9 +25,10 @@ import {
   type ConversationSummary,
 } from '@domain/conversations/conversation';
 import { buildNameKeys } from '@domain/search/nameIndex';
+import { WORKSPACES_PATH, type Workspace } from '@domain/workspaces/workspace';
 import { findBlocker } from '../access/blocks';
 import type { Actor, CallContext } from '../common/callable';
-import { getCollection } from '../common/collections';
+import { getCollection, requireData } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { invalidatePrivateChannelIds } from './privateChannelCache';
 
@@ -129,26 +130,39 @@ function writeConversation(
 }
 
 /**
- * Adds `userId`, whom `transaction` has found not to be a member, to a public channel. The transforms commute, so
- * the transaction need not read the channel, and simultaneous joins do not abort each other.
+ * Returns the workspace. A channel becomes private in a transaction that writes this document, so a channel that is
+ * read afterwards keeps its visibility until `transaction` commits.
  */
-export function appendPublicChannelMember(
+export async function lockChannelVisibility(
+  firestore: Firestore,
+  transaction: Transaction,
+  workspaceId: string,
+): Promise<Workspace> {
+  return requireData(await transaction.get(getCollection(firestore, WORKSPACES_PATH).doc(workspaceId)));
+}
+
+/**
+ * Adds `userId` to `channel`, which was read after `lockChannelVisibility`. The transforms commute, so the transaction
+ * need not lock the channel, and simultaneous joins do not abort each other.
+ */
+export function appendChannelMember(
   { firestore, clock }: Dependencies,
   transaction: Transaction,
-  key: ConversationKey,
+  channel: Conversation,
   userId: string,
   precondition: Precondition = { exists: true },
 ): void {
-  transaction.update(
-    getConversationReference(firestore, key),
-    { memberIds: FieldValue.arrayUnion(userId) },
-    precondition,
-  );
-  transaction.update(getSummaryReference(firestore, key), { memberCount: FieldValue.increment(1) });
-  transaction.set(getMembershipReference(firestore, key, userId), {
-    id: key.conversationId,
-    joinedAt: clock.getTime(),
+  const key = getConversationKey(channel);
+  transaction.set(getMembershipReference(firestore, key, userId), { id: channel.id, joinedAt: clock.getTime() });
+  // A person can rejoin the workspace before their removal from its channels.
+  if (channel.memberIds.includes(userId)) return;
+  const memberIds = FieldValue.arrayUnion(userId);
+  transaction.update(getConversationReference(firestore, key), { memberIds }, precondition);
+  transaction.update(getSummaryReference(firestore, key), {
+    memberCount: FieldValue.increment(1),
+    ...(!channel.isPublic && { memberIds }),
   });
+  if (!channel.isPublic) invalidatePrivateChannelIds(firestore, transaction, channel.workspaceId, [userId]);
 }
 
 export function insertConversation(

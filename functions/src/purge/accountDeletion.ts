@@ -4,7 +4,6 @@
 import { difference, without } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
-import { listPersonIds } from '@domain/apps/appId';
 import { listDeletedWorkspaceIds, type DeletionEffect } from '@domain/auth/accountDeletion';
 import { USERS_PATH } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
@@ -18,7 +17,7 @@ import { enqueuePurgeJob } from './purgeJob';
 import { listAdmissionReferences } from './workspacePurgeSteps';
 import { isLastAdmin, listAdminIds, writeFormerMember } from '../workspaces/memberAdministration';
 import { getUserMembersQuery } from '../access/members';
-import { loadGeneralChannel } from '../workspaces/membership';
+import { listActivePersonIds, loadGeneralChannel } from '../workspaces/membership';
 import { insertRemovalRecord } from '../workspaces/removals';
 import { getIdentitiesQuery } from '../auth/identities';
 import { verifyReauthentication } from '../security/reauthentication';
@@ -42,7 +41,7 @@ async function planDeletion(context: CallContext<SessionCaller>, transaction: Tr
         loadGeneralChannel(context, transaction, workspaceId),
         listAdminIds(context, transaction, workspaceId),
       ]);
-      const outcome = getOutcome(user.id, listPersonIds(general.memberIds), adminIds);
+      const outcome = getOutcome(user.id, await listActivePersonIds(context, transaction, general), adminIds);
       return { workspaceId, workspaceName: requireData(workspace).name, outcome, general };
     }),
   );

@@ -22,7 +22,7 @@ import { eraseImportedPerson } from '../imports/importedPeople';
 import { deleteMemberImports } from '../imports/importStore';
 import { PUSH_TOKENS_PATH } from '../notifications/pushTokens';
 import { getMemberReference, getUserMembersQuery } from '../access/members';
-import { INVITES_PATH } from '../workspaces/invites';
+import { INVITES_PATH } from '../workspaces/inviteStore';
 import { handleMemberStatusChange } from '../workspaces/memberStatusTrigger';
 import { createDeletionStep, deleteQueryPage, type PurgeStep } from './purgeStep';
 

@@ -4,7 +4,6 @@
 import { limitAsync } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
-import { listPersonIds } from '@domain/apps/appId';
 import { USERS_PATH } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
 import { rebuildSessionGrants } from '../auth/sessions';
@@ -12,7 +11,7 @@ import type { CallableHandler } from '../common/callable';
 import { getCollection } from '../common/collections';
 import { verifyReauthentication } from '../security/reauthentication';
 import { listAdminIds } from '../workspaces/memberAdministration';
-import { loadGeneralChannel } from '../workspaces/membership';
+import { listActivePersonIds, loadGeneralChannel } from '../workspaces/membership';
 import { enqueuePurgeJob } from './purgeJob';
 import { listAdmissionReferences } from './workspacePurgeSteps';
 
@@ -28,9 +27,9 @@ export const deleteWorkspace: CallableHandler<'deleteWorkspace'> = async (
     const adminIds = await listAdminIds(context, transaction, workspaceId);
     if (!adminIds.includes(caller.userId)) throw new DomainError('admin-required');
     const general = await loadGeneralChannel(context, transaction, workspaceId);
+    const personIds = await listActivePersonIds(context, transaction, general);
     for (const reference of await listAdmissionReferences(context, transaction, workspaceId))
       transaction.delete(reference);
-    const personIds = listPersonIds(general.memberIds);
     for (const userId of personIds)
       transaction.update(getCollection(firestore, USERS_PATH).doc(userId), {
         workspaceIds: FieldValue.arrayRemove(workspaceId),

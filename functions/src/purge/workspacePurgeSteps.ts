@@ -17,7 +17,7 @@ import { deleteImport } from '../imports/importStore';
 import { deleteObjects, type StoredAttachment } from '../media/attachmentStore';
 import { SSO_CONNECTIONS_PATH } from '../sso/connectionStore';
 import { releaseSsoAccounts } from '../sso/ssoPolicy';
-import { INVITES_PATH } from '../workspaces/invites';
+import { INVITES_PATH } from '../workspaces/inviteStore';
 import { createDeletionStep, deleteQueryPage, INCOMPLETE, PURGE_PAGE_SIZE, type PurgeStep } from './purgeStep';
 
 /** The documents that admit new members. They are deleted with the last member, so that nobody joins before the purge. */

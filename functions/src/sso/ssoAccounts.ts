@@ -11,8 +11,8 @@ import { getSsoConfirmations } from '../auth/ssoConfirmationStore';
 import { getCollection } from '../common/collections';
 import { hashText } from '../common/crypto';
 import type { Dependencies } from '../common/dependencies';
-import { assertInviteUsable, loadInvite } from '../workspaces/invites';
-import { addMember } from '../workspaces/membership';
+import { assertInviteUsable, loadInvite, type LoadedInvite } from '../workspaces/inviteStore';
+import { addMember, loadAdmission } from '../workspaces/membership';
 import { deleteRemovalRecords, findRemoval, type Removal } from '../workspaces/removals';
 import { createOutsideDomainError } from './protocolClient';
 import type { VerifiedSignIn } from './ssoAttempts';
@@ -121,13 +121,13 @@ async function findLinkableAccount(
   return loadAccount(dependencies, transaction, signIn, userId);
 }
 
-/** Returns the person's earlier removal, if any. Throws unless `inviteCode` was created after it. */
+/** Returns the person's earlier removal, if any, with the invite that lifts it. Throws unless `inviteCode` is later. */
 async function verifyAdmission(
   dependencies: Dependencies,
   transaction: Transaction,
   signIn: VerifiedSignIn,
   { account, inviteCode, isSkippable }: { account?: Account; inviteCode?: string; isSkippable: boolean },
-): Promise<Removal | null> {
+): Promise<{ removal: Removal; invite: LoadedInvite } | null> {
   const { workspaceId } = signIn.connection;
   const identifiers = compact([getIdentityId(signIn), signIn.assertion.email, account?.user.email]);
   const removal = await findRemoval(dependencies, transaction, workspaceId, { member: account?.member, identifiers });
@@ -135,10 +135,9 @@ async function verifyAdmission(
   if (inviteCode === undefined) {
     throw new DomainError('sso-invite-required', 'inviteCode is missing', { isSkippable: Number(isSkippable) });
   }
-  const invite = await loadInvite(dependencies, transaction, inviteCode);
-  if (invite.workspaceId !== workspaceId) throw new DomainError('invite-invalid');
+  const invite = await loadInvite(dependencies, inviteCode, workspaceId);
   assertInviteUsable(dependencies, invite, removal);
-  return removal;
+  return { removal, invite };
 }
 
 /**
@@ -181,21 +180,28 @@ export async function resolveSsoAccount(
 
   const isSkippable = account?.user.primarySsoWorkspaceId === workspaceId;
   const isJoining = account?.member?.status !== 'active' && !(isSkippable && skipsWorkspace);
-  const removal = isJoining
+  const readmission = isJoining
     ? await verifyAdmission(dependencies, transaction, signIn, { account, inviteCode, isSkippable })
     : null;
   const replacedIdentityIds =
     account && !linkedAccount ? await authorizeLink(dependencies, transaction, signIn, account, provenAccountId) : [];
 
+  const { removal = null, invite = null } = readmission ?? {};
+  const applicant = account?.user ?? {
+    email: requireDomainEmail(signIn),
+    emailVerified: signIn.assertion.isEmailVerified,
+  };
+  const admission =
+    isJoining && (await loadAdmission(dependencies, transaction, workspaceId, { applicant, invite, removal }));
+
   const user =
     account?.user ??
     insertUser(dependencies, transaction, {
-      email: requireDomainEmail(signIn),
-      emailVerified: signIn.assertion.isEmailVerified,
+      ...applicant,
       displayName: signIn.assertion.displayName ?? undefined,
       primarySsoWorkspaceId: workspaceId,
     });
-  if (isJoining) await addMember(dependencies, transaction, user, workspaceId);
+  if (admission) addMember(dependencies, transaction, user, admission);
   deleteRemovalRecords(transaction, removal);
   for (const id of replacedIdentityIds) {
     transaction.delete(getCollection(dependencies.firestore, IDENTITIES_PATH).doc(id));

@@ -11,6 +11,7 @@ import { EMPTY_SOURCE_FIELDS, type RecordSource, type SourceFields } from '@doma
 import { getTaskKey, getTasksPath, MAX_TASKS_PER_MESSAGE, type Task } from '@domain/tasks/task';
 import type { TaskFields } from '@domain/tasks/taskCallables';
 import { taskTitleSchema } from '@domain/tasks/taskTitle';
+import { assertMembersVisible } from '../access/visibleMembers';
 import type { Actor, CallableHandler, CallContext } from '../common/callable';
 import { getCollection } from '../common/collections';
 import { consumeRateLimit, type RateLimit } from '../common/rateLimit';
@@ -42,6 +43,7 @@ async function writeTaskChanges(
   const now = clock.getTime();
   const isReassigned = ownerId !== task.ownerId;
   const isReopened = status === 'open' && task.status === 'done';
+  if (isReassigned) await assertMembersVisible(context, [ownerId]);
   const isOwnerActive = await isActiveMember(firestore, transaction, task.workspaceId, ownerId);
   if (isReassigned && !isOwnerActive) throw new DomainError('member-not-found', `ownerId ${ownerId} is not active`);
   const changedTask: Task = {
@@ -97,6 +99,7 @@ export async function createTask(
     const storedTask = await loadEditableTask(context, transaction, key);
     // The user can edit the form between a lost response and the retry.
     if (storedTask) return writeTaskChanges(context, transaction, storedTask, fields);
+    await assertMembersVisible(context, [ownerId]);
     if (!(await isActiveMember(firestore, transaction, workspaceId, ownerId)))
       throw new DomainError('member-not-found', `ownerId ${ownerId} is not active`);
     const sourceFields = source ? await loadSourceFields(context, transaction, source) : EMPTY_SOURCE_FIELDS;

@@ -1,113 +1,113 @@
 // ─── invites ─────────────────────────────────────────────────────────────────
-// Issues, lists, revokes, previews and redeems invite codes.
+// Issues and lists shared links, and revokes, previews and redeems any invite code.
 
-import type { Transaction } from 'firebase-admin/firestore';
+import { pick } from 'es-toolkit';
+import { FieldValue } from 'firebase-admin/firestore';
 import { USERS_PATH } from '@domain/auth/user';
-import type { CollectionPath } from '@domain/common/documents';
 import { DAY_MS, MINUTE_MS } from '@domain/common/durations';
-import { DomainError } from '@domain/common/errors';
-import { TYPED_CODE_ALPHABET } from '@domain/common/typedCodes';
-import { INVITE_CODE_LENGTH } from '@domain/workspaces/inviteCode';
+import type { Invite } from '@domain/workspaces/inviteCallables';
 import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
+import { getMemberReference } from '../access/members';
+import { loadVerifiedEmail } from '../auth/emailVerification';
 import { assertWorkspaceOpenable, rebuildSessionGrants } from '../auth/sessions';
+import { recordAuditEntry } from '../common/auditLog';
 import type { CallableHandler } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
-import { generateCode } from '../common/crypto';
-import type { Dependencies } from '../common/dependencies';
 import { runContendedTransaction } from '../common/optimisticWrites';
 import { consumeRateLimit, type RateLimit } from '../common/rateLimit';
-import { getMemberReference } from '../access/members';
-import { addMember } from './membership';
-import { deleteRemovalRecords, findRemoval, type Removal } from './removals';
+import {
+  assertInviteUsable,
+  generateInviteCode,
+  getInviteReference,
+  listUsableInvites,
+  loadInvite,
+  type InviteRecord,
+} from './inviteStore';
+import { addMember, loadAdmission } from './membership';
+import { deleteRemovalRecords, findRemoval } from './removals';
 
-interface InviteRecord {
-  /** The invite code. */
-  id: string;
-  workspaceId: string;
-  /** Absent when the inviter is unknown, as after their account's deletion. */
-  inviterId?: string;
-  createdAt: number;
-  expiresAt: number;
-  revokedAt: number | null;
-}
-
-export const INVITES_PATH: CollectionPath<InviteRecord> = 'invites';
 const JOIN_RATE_LIMIT: RateLimit = { name: 'joinWorkspace', maxAttemptCount: 10, windowMs: 15 * MINUTE_MS };
 const CREATE_RATE_LIMIT: RateLimit = { name: 'createInvite', maxAttemptCount: 100, windowMs: DAY_MS };
 
-export const createInvite: CallableHandler<'createInvite'> = async ({ workspaceId, lifetimeDays }, context) => {
+function describeLink(invite: InviteRecord): Invite {
+  return { code: invite.id, ...pick(invite, ['expiresAt', 'allowedDomains', 'maxUseCount', 'useCount']) };
+}
+
+export const createInvite: CallableHandler<'createInvite'> = async (request, context) => {
+  const { firestore, clock, caller } = context;
+  const { workspaceId, lifetimeDays, allowedDomains = [], maxUseCount } = request;
   await consumeRateLimit(context, CREATE_RATE_LIMIT, workspaceId);
-  const code = generateCode(TYPED_CODE_ALPHABET, INVITE_CODE_LENGTH);
-  const createdAt = context.clock.getTime();
-  const expiresAt = createdAt + lifetimeDays * DAY_MS;
-  await getCollection(context.firestore, INVITES_PATH)
-    .doc(code)
-    .create({ id: code, workspaceId, inviterId: context.caller.userId, createdAt, expiresAt, revokedAt: null });
-  return { code, expiresAt };
+  const createdAt = clock.getTime();
+  const invite: InviteRecord = {
+    id: generateInviteCode(),
+    workspaceId,
+    inviterId: caller.userId,
+    createdAt,
+    expiresAt: createdAt + lifetimeDays * DAY_MS,
+    revokedAt: null,
+    ...(allowedDomains.length > 0 && { allowedDomains }),
+    ...(maxUseCount !== undefined && { maxUseCount }),
+  };
+  const batch = firestore.batch().create(getInviteReference(firestore, invite.id), invite);
+  recordAuditEntry(context, batch, {
+    workspaceId,
+    action: 'inviteLinkCreated',
+    actorId: caller.userId,
+    subject: allowedDomains.join(', ') || null,
+    value: lifetimeDays,
+  });
+  await batch.commit();
+  return describeLink(invite);
 };
 
-export const listInvites: CallableHandler<'listInvites'> = async ({ workspaceId }, { firestore, clock }) => {
-  const snapshot = await getCollection(firestore, INVITES_PATH)
-    .where('workspaceId', '==', workspaceId)
-    .where('expiresAt', '>', new Date(clock.getTime()))
-    .get();
-  return snapshot.docs
-    .map((document) => document.data())
-    .filter(({ revokedAt }) => revokedAt === null)
-    .sort((left, right) => right.createdAt - left.createdAt)
-    .map(({ id, expiresAt }) => ({ code: id, expiresAt }));
+export const listInvites: CallableHandler<'listInvites'> = async ({ workspaceId }, context) =>
+  (await listUsableInvites(context, workspaceId)).filter(({ recipient }) => !recipient).map(describeLink);
+
+export const revokeInvite: CallableHandler<'revokeInvite'> = async ({ workspaceId, code }, context) => {
+  const { firestore, clock, caller } = context;
+  const { recipient, revokedAt } = await loadInvite(context, code, workspaceId);
+  if (revokedAt !== null) return;
+  const batch = firestore.batch().update(getInviteReference(firestore, code), {
+    revokedAt: new Date(clock.getTime()),
+    recipient: FieldValue.delete(),
+  });
+  recordAuditEntry(context, batch, {
+    workspaceId,
+    action: recipient ? 'invitationRevoked' : 'inviteLinkRevoked',
+    actorId: caller.userId,
+    subject: recipient?.email,
+    value: recipient?.role,
+  });
+  await batch.commit();
 };
 
-export const revokeInvite: CallableHandler<'revokeInvite'> = async ({ workspaceId, code }, { firestore, clock }) => {
-  const reference = getCollection(firestore, INVITES_PATH).doc(code);
-  if ((await reference.get()).data()?.workspaceId !== workspaceId) throw new DomainError('invite-invalid');
-  await reference.update({ revokedAt: new Date(clock.getTime()) });
+export const previewInvite: CallableHandler<'previewInvite'> = async ({ code }, context) => {
+  const { firestore } = context;
+  const invite = await loadInvite(context, code);
+  assertInviteUsable(context, invite, null);
+  const { workspaceId, inviterId, recipient, allowedDomains } = invite;
+  const workspace = requireData(await getCollection(firestore, WORKSPACES_PATH).doc(workspaceId).get());
+  const inviter =
+    inviterId === undefined
+      ? undefined
+      : (await getMemberReference(firestore, { workspaceId, userId: inviterId }).get()).data();
+  return {
+    workspaceId,
+    workspaceName: workspace.name,
+    inviterName: inviter?.status === 'active' ? inviter.displayName : null,
+    ssoDomain: workspace.ssoConfig?.domain ?? null,
+    ...(recipient && { email: recipient.email }),
+    ...(allowedDomains && { allowedDomains }),
+  };
 };
-
-export async function loadInvite(
-  { firestore }: Dependencies,
-  transaction: Transaction,
-  code: string,
-): Promise<InviteRecord> {
-  const invite = (await transaction.get(getCollection(firestore, INVITES_PATH).doc(code))).data();
-  if (!invite) throw new DomainError('invite-invalid');
-  return invite;
-}
-
-/** A former member needs an invite that was created after their removal. */
-export function assertInviteUsable({ clock }: Dependencies, invite: InviteRecord, removal: Removal | null): void {
-  const predatesRemoval = removal !== null && invite.createdAt < removal.removedAt;
-  if (invite.revokedAt !== null || predatesRemoval) throw new DomainError('invite-revoked');
-  if (invite.expiresAt <= clock.getTime()) throw new DomainError('invite-expired');
-}
-
-export const previewInvite: CallableHandler<'previewInvite'> = ({ code }, context) =>
-  context.firestore.runTransaction(
-    async (transaction) => {
-      const { firestore } = context;
-      const invite = await loadInvite(context, transaction, code);
-      assertInviteUsable(context, invite, null);
-      const { workspaceId, inviterId } = invite;
-      const workspace = requireData(await transaction.get(getCollection(firestore, WORKSPACES_PATH).doc(workspaceId)));
-      const inviter =
-        inviterId === undefined
-          ? undefined
-          : (await transaction.get(getMemberReference(firestore, { workspaceId, userId: inviterId }))).data();
-      return {
-        workspaceId,
-        workspaceName: workspace.name,
-        inviterName: inviter?.status === 'active' ? inviter.displayName : null,
-        ssoDomain: workspace.ssoConfig?.domain ?? null,
-      };
-    },
-    { readOnly: true },
-  );
 
 export const joinWorkspace: CallableHandler<'joinWorkspace'> = async ({ code }, context) => {
   const { firestore, caller } = context;
   await consumeRateLimit(context, JOIN_RATE_LIMIT, caller.userId);
+  // Stores a verification that the account has not seen yet.
+  await loadVerifiedEmail(context, caller.userId);
   const response = await runContendedTransaction(firestore, async (transaction) => {
-    const invite = await loadInvite(context, transaction, code);
+    const invite = await loadInvite(context, code);
     const { workspaceId } = invite;
     const user = requireData(await transaction.get(getCollection(firestore, USERS_PATH).doc(caller.userId)));
     const isMember = user.workspaceIds.includes(workspaceId);
@@ -117,7 +117,8 @@ export const joinWorkspace: CallableHandler<'joinWorkspace'> = async ({ code }, 
     const workspace = requireData(await transaction.get(getCollection(firestore, WORKSPACES_PATH).doc(workspaceId)));
     assertWorkspaceOpenable(caller.session, workspace);
     if (isMember) return { workspaceId };
-    await addMember(context, transaction, user, workspaceId);
+    const admission = await loadAdmission(context, transaction, workspaceId, { applicant: user, invite, removal });
+    addMember(context, transaction, user, admission);
     // Anyone can register an address without verifying it, which must not lift its owner's removal.
     if (user.emailVerified) deleteRemovalRecords(transaction, removal);
     return { workspaceId };

@@ -2,20 +2,27 @@
 // Changes roles and ends memberships. Each transaction reads the admins, so a workspace always keeps one.
 
 import { without } from 'es-toolkit';
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, type Query, type Transaction } from 'firebase-admin/firestore';
 import { isAppId } from '@domain/apps/appId';
 import { USERS_PATH } from '@domain/auth/user';
+import type { CallableRequest } from '@domain/callables';
+import type { Stored } from '@domain/common/documents';
 import { DomainError } from '@domain/common/errors';
+import { GENERAL_CHANNEL_ID, getConversationsPath, type Conversation } from '@domain/conversations/conversation';
 import { buildMemberNameIndex } from '@domain/search/nameIndex';
 import { getMembersPath, type Member, type MemberKey } from '@domain/workspaces/workspace';
 import { rebuildSessionGrants } from '../auth/sessions';
-import { recordAuditEntry } from '../common/auditLog';
-import type { CallableHandler, CallContext, SessionCaller } from '../common/callable';
-import { getCollection } from '../common/collections';
+import type { CallableHandler, CallContext, MemberCaller, SessionCaller } from '../common/callable';
+import { getCollection, getCollectionGroup } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
-import { updateConversation } from '../conversations/conversationStore';
-import { assertActiveMembers, getMemberReference } from '../access/members';
+import { lockChannelVisibility, updateConversation } from '../conversations/conversationStore';
+import { getMemberReference } from '../access/members';
+import { recordAuditEntry, type AuditEvent } from '../common/auditLog';
+import { loadAssignableChannels } from './channelAssignment';
 import { loadGeneralChannel } from './membership';
+
+/** Per run of the schedule. */
+const MAX_EXPIRED_GUEST_COUNT = 100;
 
 export async function listAdminIds(
   { firestore }: Dependencies,
@@ -53,6 +60,23 @@ export function writeFormerMember(
   });
 }
 
+/** `member` must be active and read through `transaction`. The caller rebuilds their session grants afterwards. */
+async function writeRemoval(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  member: Member,
+  event: Pick<AuditEvent, 'action' | 'actorId'>,
+): Promise<void> {
+  const { workspaceId, userId } = member;
+  const general = await loadGeneralChannel(dependencies, transaction, workspaceId);
+  updateConversation(dependencies, transaction, general, { memberIds: without(general.memberIds, userId) });
+  writeFormerMember(dependencies, transaction, member, 'removed');
+  transaction.update(getCollection(dependencies.firestore, USERS_PATH).doc(userId), {
+    workspaceIds: FieldValue.arrayRemove(workspaceId),
+  });
+  recordAuditEntry(dependencies, transaction, { ...event, workspaceId, targetId: userId });
+}
+
 export async function endMembership(context: CallContext<SessionCaller>, key: MemberKey): Promise<void> {
   const { firestore, caller } = context;
   const { workspaceId, userId } = key;
@@ -63,15 +87,8 @@ export async function endMembership(context: CallContext<SessionCaller>, key: Me
     const member = (await transaction.get(getMemberReference(firestore, key))).data();
     if (!member || isAppId(userId)) throw new DomainError('member-not-found', `userId ${userId} is not a person's`);
     if (member.status !== 'active') return;
-
-    const general = await loadGeneralChannel(context, transaction, workspaceId);
-    updateConversation(context, transaction, general, { memberIds: without(general.memberIds, userId) });
-    writeFormerMember(context, transaction, member, 'removed');
-    transaction.update(getCollection(firestore, USERS_PATH).doc(userId), {
-      workspaceIds: FieldValue.arrayRemove(workspaceId),
-    });
     const action = userId === caller.userId ? 'memberLeft' : 'memberRemoved';
-    recordAuditEntry(context, transaction, { workspaceId, action, actorId: caller.userId, targetId: userId });
+    await writeRemoval(context, transaction, member, { action, actorId: caller.userId });
   });
   await rebuildSessionGrants(context, userId);
 }
@@ -82,13 +99,79 @@ export const removeWorkspaceMember: CallableHandler<'removeWorkspaceMember'> = (
 export const leaveWorkspace: CallableHandler<'leaveWorkspace'> = ({ workspaceId }, context) =>
   endMembership(context, { workspaceId, userId: context.caller.userId });
 
-export const setMemberRole: CallableHandler<'setMemberRole'> = ({ role, ...key }, context) =>
+export async function removeExpiredGuests(dependencies: Dependencies): Promise<void> {
+  const { firestore, clock } = dependencies;
+  const { docs } = await getCollectionGroup<Member>(firestore, 'members')
+    .where('accessEndsAt', '<=', new Date(clock.getTime()))
+    .limit(MAX_EXPIRED_GUEST_COUNT)
+    .get();
+  for (const { ref, id } of docs) {
+    await firestore.runTransaction(async (transaction) => {
+      const member = (await transaction.get(ref)).data();
+      if (member && (member.accessEndsAt ?? Infinity) <= clock.getTime())
+        await writeRemoval(dependencies, transaction, member, { action: 'guestExpired', actorId: null });
+    });
+    await rebuildSessionGrants(dependencies, id);
+  }
+}
+
+function getJoinedPublicChannelsQuery(
+  firestore: Firestore,
+  { workspaceId, userId }: MemberKey,
+): Query<Conversation, Stored<Conversation>> {
+  return getCollection(firestore, getConversationsPath(workspaceId))
+    .where('memberIds', 'array-contains', userId)
+    .where('isPublic', '==', true);
+}
+
+export const listMemberChannels: CallableHandler<'listMemberChannels'> = async (key, { firestore }) => {
+  const { docs } = await getJoinedPublicChannelsQuery(firestore, key).select().get();
+  return docs.map(({ id }) => id).filter((id) => id !== GENERAL_CHANNEL_ID);
+};
+
+/** A guest keeps only the public channels in `channelIds`, and a former guest joins those of a new member. */
+async function writeRoleChannels(
+  context: CallContext<MemberCaller>,
+  transaction: Transaction,
+  member: Member,
+  { role, channelIds }: CallableRequest<'setMemberRole'>,
+): Promise<void> {
+  const { firestore } = context;
+  const { workspaceId, userId } = member;
+  if (role !== 'guest' && member.role !== 'guest') return;
+  const { defaultChannelIds = [] } = await lockChannelVisibility(firestore, transaction, workspaceId);
+  const assignedIds = role === 'guest' ? channelIds : [GENERAL_CHANNEL_ID, ...defaultChannelIds];
+  const assignedChannels = await loadAssignableChannels(context, assignedIds, role, transaction);
+  const joined = role === 'guest' ? (await transaction.get(getJoinedPublicChannelsQuery(firestore, member))).docs : [];
+  for (const channel of assignedChannels.filter(({ memberIds }) => !memberIds.includes(userId)))
+    updateConversation(context, transaction, channel, { memberIds: [...channel.memberIds, userId] });
+  for (const channel of joined.map((document) => document.data()).filter(({ id }) => !assignedIds.includes(id)))
+    updateConversation(context, transaction, channel, { memberIds: without(channel.memberIds, userId) });
+}
+
+export const setMemberRole: CallableHandler<'setMemberRole'> = (request, context) =>
   context.firestore.runTransaction(async (transaction) => {
-    const adminIds = await listAdminIds(context, transaction, key.workspaceId);
+    const { firestore, clock, caller } = context;
+    const { workspaceId, userId, role } = request;
+    const accessEndsAt = role === 'guest' ? request.accessEndsAt : null;
+    if (accessEndsAt !== null && accessEndsAt <= clock.getTime()) throw new DomainError('time-in-past');
+    const adminIds = await listAdminIds(context, transaction, workspaceId);
     // The caller can have been demoted since the access check.
-    if (!adminIds.includes(context.caller.userId)) throw new DomainError('admin-required');
-    if (role !== 'admin' && isLastAdmin(adminIds, key.userId)) throw new DomainError('last-admin');
-    if (isAppId(key.userId)) throw new DomainError('member-not-found', `userId ${key.userId} is not a person's`);
-    await assertActiveMembers(context, transaction, key.workspaceId, [key.userId]);
-    transaction.update(getMemberReference(context.firestore, key), { role, updatedAt: FieldValue.serverTimestamp() });
+    if (!adminIds.includes(caller.userId)) throw new DomainError('admin-required');
+    if (role !== 'admin' && isLastAdmin(adminIds, userId)) throw new DomainError('last-admin');
+    const reference = getMemberReference(firestore, request);
+    const member = (await transaction.get(reference)).data();
+    if (member?.status !== 'active' || isAppId(userId))
+      throw new DomainError('member-not-found', `userId ${userId} is not an active person's`);
+
+    await writeRoleChannels(context, transaction, member, request);
+    transaction.update(reference, {
+      role,
+      accessEndsAt: accessEndsAt === null ? FieldValue.delete() : new Date(accessEndsAt),
+      updatedAt: FieldValue.serverTimestamp(),
+    });
+    const event = { workspaceId, actorId: caller.userId, targetId: userId };
+    if (role !== member.role) recordAuditEntry(context, transaction, { ...event, action: 'roleChanged', value: role });
+    if (role === 'guest' && accessEndsAt !== (member.accessEndsAt ?? null))
+      recordAuditEntry(context, transaction, { ...event, action: 'guestEndDateChanged', value: accessEndsAt });
   });

@@ -4,7 +4,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { inviteCodeSchema } from '@domain/workspaces/inviteCode';
-import { workspaceCallables } from '@domain/workspaces/workspaceCallables';
+import { inviteCallables } from '@domain/workspaces/inviteCallables';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { pendingLinkStore } from '@/services/auth/pendingLinkStore';
 import { FormCard } from '../ui/FormCard';
@@ -13,7 +13,7 @@ import { FormField } from '../ui/FormField';
 export function SsoInviteForm({ onSubmit }: { onSubmit: (inviteCode: string) => Promise<void> }): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm({
-    schema: workspaceCallables.joinWorkspace.request,
+    schema: inviteCallables.joinWorkspace.request,
     defaultValues: { code: inviteCodeSchema.safeParse(pendingLinkStore.getState().path).data ?? '' },
     onSubmit: ({ code }) => onSubmit(code),
   });

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Share, StyleSheet, View } from 'react-native';
 import { formatTypedCode } from '@domain/common/typedCodes';
-import type { Invite } from '@domain/workspaces/workspaceCallables';
+import type { Invite } from '@domain/workspaces/inviteCallables';
 import { requestConfirmation } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';

@@ -3,7 +3,7 @@
 
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { InvitePreview } from '@domain/workspaces/workspaceCallables';
+import type { InvitePreview } from '@domain/workspaces/inviteCallables';
 import { useInvitePreview } from '@/hooks/workspaces/useInvitePreview';
 import { isConnectionError } from '@/services/common/normalizeError';
 import { formatError } from '@/utils/formatError';

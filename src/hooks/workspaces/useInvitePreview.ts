@@ -2,7 +2,7 @@
 // What an invite code leads to, which the server tells without a sign-in.
 
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { InvitePreview } from '@domain/workspaces/workspaceCallables';
+import type { InvitePreview } from '@domain/workspaces/inviteCallables';
 import { useServices } from '@/context/ServicesContext';
 import { ACCOUNT_SCOPE } from '@/services/common/liveQueries';
 import { callFunction } from '@/services/common/requests';

@@ -3,6 +3,7 @@
 
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { inviteCallables } from '@domain/workspaces/inviteCallables';
 import { workspaceCallables } from '@domain/workspaces/workspaceCallables';
 import { LockedWorkspaceRows } from '@/components/sso/LockedWorkspaceRows';
 import { Button } from '@/components/ui/Button';
@@ -52,7 +53,7 @@ function JoinForm({ code }: { code: string | undefined }): ReactElement {
   const enterWorkspace = useWorkspaceEntry();
   const { firebase } = useServices();
   const form = useSchemaForm({
-    schema: workspaceCallables.joinWorkspace.request,
+    schema: inviteCallables.joinWorkspace.request,
     defaultValues: { code: code ?? '' },
     fieldsByErrorCode: { 'invite-invalid': 'code', 'invite-expired': 'code', 'invite-revoked': 'code' },
     onSubmit: (request) => enterWorkspace(callFunction(firebase, 'joinWorkspace', request), request.code),
