@@ -6,6 +6,7 @@ import { seedApps } from './seedApps';
 import { seedBilling } from './seedBilling';
 import { seedCalls } from './seedCalls';
 import { seedConversations, type DemoWorkspace } from './seedConversations';
+import { seedDecisions } from './seedDecisions';
 import { seedDevices } from './seedDevices';
 import { seedFormerMembers } from './seedFormerMembers';
 import { seedMedia } from './seedMedia';
@@ -31,6 +32,7 @@ export async function seedDemoWorkspace(backend: LocalBackend, team: Team): Prom
   await seedNotifications(backend, demo);
   await seedSearch(backend, demo);
   await seedTasks(backend, demo);
+  await seedDecisions(backend, demo);
   await seedThreads(backend, demo);
   await seedSavedMessages(backend, demo);
   await seedMeetingNotes(backend, demo);

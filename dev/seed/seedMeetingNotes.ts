@@ -1,8 +1,9 @@
 // ─── seedMeetingNotes ────────────────────────────────────────────────────────
-// A finished call with posted notes and a transcript.
+// A finished call with notes, a transcript, a decision and a task. One action line is left to review.
 
 import type { CallKey } from '@domain/calls/call';
-import { SECOND_MS } from '@domain/common/durations';
+import { convertToCalendarDate } from '@domain/common/calendarDates';
+import { DAY_MS, SECOND_MS } from '@domain/common/durations';
 import { getNoteSectionsPath, getTranscriptSegmentsPath } from '@domain/notes/meetingNotes';
 import { assignLineIds } from '@domain/notes/noteLines';
 import { getCollection } from '@functions/common/collections';
@@ -10,6 +11,7 @@ import { updateNotes } from '@functions/notes/notesStore';
 import { advanceCallTime, joinSimulatedParticipant, removeSimulatedParticipants } from '../calls/simulatedParticipants';
 import type { LocalBackend, SeededAccount } from './localBackend';
 import type { DemoWorkspace } from './seedConversations';
+import { insertTask } from './seedTasks';
 
 const CALL_DURATION_MS = 20 * SECOND_MS;
 
@@ -23,6 +25,11 @@ export async function insertNoteSection(
   await sections
     .doc(userId)
     .set({ id: userId, body, lineIds: assignLineIds([], body, 1), revision: 1, updatedAt: Date.now() });
+}
+
+/** The id of a line that `insertNoteSection` wrote. */
+export function getSeededLineId({ userId }: SeededAccount, lineIndex: number): string {
+  return `${userId}:1-${lineIndex}`;
 }
 
 /** Spreads the segments over the last CALL_DURATION_MS. */
@@ -53,6 +60,19 @@ export async function seedMeetingNotes(backend: LocalBackend, { ana, bo, dee, la
   ]);
   await insertNoteSection(backend, key, ana, 'Decided: we launch on Friday\n- Dee will brief the press on Wednesday');
   await insertNoteSection(backend, key, bo, '- Bo will tag the release tomorrow\n- The last fix is in review');
-  await backend.callFunction(bo, 'postNotes', key);
+  await backend.callFunction(ana, 'setMeetingTitle', { ...key, title: 'Stand-up' });
+  const { workspaceId } = key;
+  await backend.callFunction(ana, 'createDecision', {
+    workspaceId,
+    source: { ...key, lineId: getSeededLineId(ana, 0) },
+    fields: { statement: 'We launch on Friday', replacesId: null },
+  });
+  await insertTask(backend, ana, {
+    workspaceId,
+    title: 'Tag the release',
+    ownerId: bo.userId,
+    dueAt: convertToCalendarDate(Date.now()) + DAY_MS,
+    source: { ...key, lineId: getSeededLineId(bo, 0) },
+  });
   await removeSimulatedParticipants(backend, key);
 }

@@ -63,3 +63,12 @@ export function isQuotedFrom(statement: string, sourceText: string): boolean {
   const words = foldText(statement).match(/[\p{L}\p{N}]+/gu) ?? [foldText(statement)];
   return words.filter((word) => foldedSource.includes(word)).length >= words.length * MIN_QUOTED_WORD_SHARE;
 }
+
+/** The first MAX_STATEMENT_LENGTH UTF-16 code units of `text` on one line, without half a surrogate pair. */
+export function buildStatement(text: string): string {
+  return text
+    .replace(/\s+/g, ' ')
+    .trim()
+    .slice(0, MAX_STATEMENT_LENGTH)
+    .replace(/[\ud800-\udbff]$/, '');
+}

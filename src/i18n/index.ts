@@ -15,6 +15,7 @@ import { billing } from './en/billing';
 import { calls } from './en/calls';
 import { common } from './en/common';
 import { conversations } from './en/conversations';
+import { decisions } from './en/decisions';
 import { errors } from './en/errors';
 import { home } from './en/home';
 import { dataExports } from './en/exports';
@@ -22,6 +23,7 @@ import { imports } from './en/imports';
 import { keyboard } from './en/keyboard';
 import { links } from './en/links';
 import { media } from './en/media';
+import { meetings } from './en/meetings';
 import { mentions } from './en/mentions';
 import { messageActions } from './en/messageActions';
 import { messages } from './en/messages';
@@ -53,12 +55,14 @@ const translation = {
   calls,
   common,
   conversations,
+  decisions,
   errors,
   home,
   exports: dataExports,
   imports,
   keyboard,
   links,
+  meetings,
   mentions,
   media,
   messageActions,

@@ -16,6 +16,8 @@ export interface Palette {
   secondaryText: string;
   link: string;
   error: string;
+  /** The mark of a decision. */
+  decision: string;
   card: string;
   /** Inputs and received bubbles. */
   field: string;
@@ -52,6 +54,7 @@ export const lightPalette: Palette = {
   secondaryText: '#34506b',
   link: '#074f8c',
   error: '#9c1c1c',
+  decision: '#14653a',
   card: 'rgba(255,255,255,0.22)',
   field: 'rgba(255,255,255,0.62)',
   surface: '#E8F6FF',
@@ -78,6 +81,7 @@ export const darkPalette: Palette = {
   secondaryText: '#c9dbe6',
   link: '#b3e0ff',
   error: '#ffcccc',
+  decision: '#86efac',
   card: 'rgba(255,255,255,0.04)',
   field: 'rgba(255,255,255,0.08)',
   surface: '#203a43',

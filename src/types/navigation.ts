@@ -6,6 +6,7 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 import type { AppKey } from '@domain/apps/app';
 import type { CallKey } from '@domain/calls/call';
 import type { ConversationKey } from '@domain/conversations/conversation';
+import type { DecisionKey } from '@domain/decisions/decision';
 import type { MessageKey } from '@domain/messages/message';
 import type { RecordSource } from '@domain/tasks/recordSource';
 import type { TaskKey } from '@domain/tasks/task';
@@ -98,7 +99,14 @@ export type RouteParams = {
   Plans: undefined;
 
   // notes
-  MeetingNotes: CallKey;
+  /** `lineId` is highlighted. */
+  MeetingNotes: CallKey & { lineId?: string };
+  MeetingReview: CallKey;
+
+  // decisions
+  NewDecision: RecordSource & { workspaceId: string; titleId?: string };
+  DecisionDetails: DecisionKey;
+  DecisionEdit: DecisionKey;
 
   // tasks
   NewTask: Partial<RecordSource> & { workspaceId: string; titleId?: string };

@@ -19,7 +19,7 @@ export function formatCallOutcome(call: CallOutcome, userId: string): string {
     declined: t('calls.declined'),
     unanswered: t('calls.noAnswer'),
   };
-  return `${t(`calls.kinds.${call.kind}`)} · ${details[result]}`;
+  return `${call.title || t(`calls.kinds.${call.kind}`)} · ${details[result]}`;
 }
 
 export function formatLimitWarning(remainingMinutes: number): string {

@@ -13,6 +13,8 @@ const FORMAT_OPTIONS = {
   shortDateWithYear: { dateStyle: 'medium' },
   longDate: { weekday: 'long', day: 'numeric', month: 'long' },
   longDateWithYear: { dateStyle: 'long' },
+  month: { month: 'long' },
+  monthWithYear: { month: 'long', year: 'numeric' },
   dateTime: { dateStyle: 'medium', timeStyle: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -38,6 +40,17 @@ export function formatDay(time: number): string {
   if (ageInDays === 0) return t('common.today');
   if (ageInDays === 1) return t('common.yesterday');
   return getFormatter(isThisYear(time) ? 'longDate' : 'longDateWithYear').format(time);
+}
+
+/** "This week" for the last seven days, and otherwise the month. */
+export function formatPeriod(time: number): string {
+  if (differenceInCalendarDays(Date.now(), time) < 7) return t('common.thisWeek');
+  return getFormatter(isThisYear(time) ? 'month' : 'monthWithYear').format(time);
+}
+
+/** As `formatListTime`, with "Today" instead of a time. */
+export function formatListDay(time: number): string {
+  return differenceInCalendarDays(Date.now(), time) <= 0 ? t('common.today') : formatListTime(time);
 }
 
 /** The shortest unambiguous form, for list rows: a time, "Yesterday", a weekday or a date. */

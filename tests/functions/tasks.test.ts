@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { range } from 'es-toolkit';
+import { DAY_MS } from '@domain/common/durations';
 import { getNotificationsPath } from '@domain/notifications/notification';
 import { getPresencePath } from '@domain/people/presence';
 import { getTasksPath } from '@domain/tasks/task';
@@ -9,6 +11,7 @@ import { announceDueTasks } from '@functions/tasks/announceDueTasks';
 import { returnOpenTasks } from '@functions/tasks/returnOpenTasks';
 import { handleTaskChange } from '@functions/tasks/taskTrigger';
 import { advanceClock, backend, clock, getOutcome, listDocuments, readDocument } from '../support/functions';
+import { FORMAT_1, loadMigratedFormat1 } from '../support/format1';
 import { registerTestDevice } from '../support/push';
 
 const { dependencies } = backend;
@@ -104,6 +107,9 @@ test('notifications and the chip follow the task, under repeated and late trigge
   ]);
 
   await processWrite(key, () => updateTask(ana, key, { status: 'open' }));
+  expect(await listEvents(workspaceId, cy)).toEqual(['assigned: Offer', 'reopened: Offer']);
+  await processWrite(key, () => updateTask(ana, key, { isPrivate: true }));
+  expect(await readChips()).toEqual([]);
   await processWrite(key, () => updateTask(ana, key, { status: 'done' }));
   expect(await listEvents(workspaceId, ana)).toEqual([]);
 
@@ -157,4 +163,65 @@ test('the open tasks of a departed member return to their creator', async () => 
   expect(await listEvents(workspaceId, ana)).toEqual(['returned: Open']);
   await updateTask(ana, doneKey, { status: 'open' });
   expect(await readTask(doneKey)).toMatchObject({ ownerId: ana.userId, readerIds: [ana.userId] });
+});
+
+test('a shared task is listed for the readers of its conversation, in pages, and only its two people edit it', async () => {
+  const { ana, bo, cy, dee, workspaceId, general } = await createTeam(backend);
+  const hiring = await backend.createChannel(workspaceId, 'hiring', bo, [cy, dee], { isPublic: false });
+  const direct = await backend.callFunction(bo, 'openDirectConversation', { workspaceId, userIds: [cy.userId] });
+  const hiringKey = await insertTask(backend, bo, { workspaceId, title: 'Hiring', ownerId: cy.userId, source: hiring });
+  await insertTask(backend, bo, { workspaceId, title: 'Direct', source: direct });
+  await insertTask(backend, bo, { workspaceId, title: 'Private', source: general, isPrivate: true });
+  for (const index of range(3))
+    await insertTask(backend, ana, { workspaceId, title: `Step ${index}`, source: general, dueAt: DUE_AT + index * DAY_MS });
+  const listTitles = async (caller, filters = {}, cursor = null) => {
+    const { items, nextCursor } = await backend.callFunction(caller, 'listTasks', { workspaceId, pageSize: 2, cursor, ...filters });
+    return [...items.map(({ title }) => title), ...(nextCursor ? await listTitles(caller, filters, nextCursor) : [])];
+  };
+  const steps = ['Step 0', 'Step 1', 'Step 2'];
+  expect(await listTitles(ana)).toEqual(steps);
+  expect((await listTitles(cy)).sort()).toEqual(['Direct', 'Hiring', ...steps]);
+  expect(await listTitles(dee, { ownerId: cy.userId })).toEqual(['Hiring']);
+  expect(await listTitles(cy, { ownerId: ana.userId })).toEqual(steps);
+  expect(await getOutcome(listTitles(ana, hiring))).toBe('not-found');
+  expect(await getOutcome(listTitles(ana, {}, 'a/b:c'))).toBe('invalid-request');
+
+  expect(await getOutcome(updateTask(dee, hiringKey, { status: 'done' }))).toBe('task-read-only');
+  expect(await getOutcome(updateTask(ana, hiringKey, { status: 'done' }))).toBe('not-found');
+  await updateTask(cy, hiringKey, { isPrivate: true });
+  expect(await listTitles(dee)).toEqual(steps);
+});
+
+test('completing a repeating task creates one next occurrence, which reopening withdraws unless it was edited', async () => {
+  const { ana, workspaceId } = await createTeam(backend);
+  const fields = { workspaceId, title: 'Rotate', recurrence: 'monthly' } as const;
+  expect(await getOutcome(insertTask(backend, ana, fields))).toBe('task-recurrence-date');
+  const key = await insertTask(backend, ana, { ...fields, dueAt: Date.parse('2099-01-31') });
+  const listOpenDates = async () =>
+    (await listDocuments(getTasksPath(workspaceId)))
+      .filter(({ status }) => status === 'open')
+      .map(({ dueAt }) => new Date(dueAt).toISOString().slice(0, 10))
+      .sort();
+  const setStatus = (taskKey, status) => processWrite(taskKey, () => updateTask(ana, taskKey, { status }));
+  const deliverCompletion = await setStatus(key, 'done');
+  expect(await listOpenDates()).toEqual(['2099-02-28']);
+  await setStatus(key, 'open');
+  await deliverCompletion();
+  expect(await listOpenDates()).toEqual(['2099-01-31']);
+
+  await setStatus(key, 'done');
+  await setStatus({ workspaceId, taskId: (await readTask(key)).nextTaskId }, 'done');
+  expect(await listOpenDates()).toEqual(['2099-03-31']);
+  await setStatus(key, 'open');
+  await setStatus(key, 'done');
+  expect(await listOpenDates()).toEqual(['2099-03-31']);
+});
+
+test('the tasks of format 1 stay private', async () => {
+  const { firestore } = await loadMigratedFormat1();
+  const { docs } = await firestore.collection(getTasksPath(FORMAT_1.workspaceId)).get();
+  expect(docs.length).toBeGreaterThan(0);
+  for (const task of docs) expect(task.data()).toMatchObject({ isPrivate: true, audienceIds: [], description: '' });
+  const messages = await firestore.collectionGroup('messages').get();
+  expect(messages.docs.flatMap((message) => message.get('tasks') ?? [])).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { mapValues, omit } from 'es-toolkit';
-import { collection, doc, getDoc, getDocs, serverTimestamp } from 'firebase/firestore';
+import { collection, doc, getDoc, getDocs, query, serverTimestamp, where } from 'firebase/firestore';
 import { canReadConversation, getPostingError } from '@domain/access/conversationAccess';
 import { hasPermission, ROLE_PERMISSIONS } from '@domain/access/permissions';
 import { buildMessage, EMPTY_MESSAGE_CONTENT } from '@domain/messages/message';
@@ -123,6 +123,11 @@ describe.each(Object.entries(MEMBERS))('%s', (memberName, member) => {
     expect(await canGetDocument(CONVERSATION_PATH)).toBe(canRead);
     expect(await canGetDocument(SUMMARY_PATH)).toBe(canRead);
     expect(await isAllowed('owner', listMessages)).toBe(canRead);
+    for (const [collectionId, ...filters] of [['decisions'], ['tasks', where('isPrivate', '==', false)]] as const) {
+      const listRecords = (firestore) =>
+        getDocs(query(collection(firestore, WORKSPACE_PATH, collectionId), where('sourceConversationId', '==', 'c1'), ...filters));
+      expect(await isAllowed('owner', listRecords)).toBe(canRead);
+    }
     expect(await isAllowed('owner', createMessage)).toBe(postingError === null);
   });
 

@@ -15,13 +15,9 @@ defineTour('meeting notes', async ({ backend, team, openDevice, captureScreen })
   await seedPurchase(backend, team.ana, team.workspaceId, 'plus_monthly');
   await seedMeetingNotes(backend, demo);
   const page = await openDevice(team.ana, getConversationUrl(demo.launch), CALL_DEVICE_OPTIONS);
-  await getButton(page, /^Open Meeting Notes/)
-    .last()
-    .waitFor();
+  await page.getByTestId('call-card').getByTestId('task-row').waitFor();
   await captureScreen(page, 'notes-card');
-  await getButton(page, /^Open Meeting Notes/)
-    .last()
-    .click();
+  await getButton(page, 'Notes').click();
   await getNoteEditor(page).waitFor();
   await captureScreen(page, 'notes-editor');
   await getButton(page, 'AI summary').click();
@@ -86,6 +82,7 @@ defineTour('notes states', async ({ backend, team: { ana, bo }, openDevice, capt
     .last()
     .click();
   await getButton(page, 'Hang up').click();
+  await getButton(page, /^\d+ repl/).click();
   await getButton(page, /^Open Meeting Notes/)
     .last()
     .waitFor();

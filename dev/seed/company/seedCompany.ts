@@ -26,6 +26,7 @@ import { COMPANY_LOGINS } from '../../testLogins';
 import { LocalBackend, type SeededAccount } from '../localBackend';
 import { COMPANY_CHANNELS, COMPANY_PEOPLE, type Company } from './companyDirectory';
 import { generateHistory, HISTORY_DAY_COUNT, type DatedSeed } from './generateHistory';
+import { seedCompanyDecisions } from './seedCompanyDecisions';
 import { seedRecentActivity } from './seedRecentActivity';
 
 const PAIR_COUNT = 22;
@@ -223,5 +224,6 @@ export async function seedCompany(
     getDirect: (index) => requireValue(directKeys[index - 1], `DM at index ${index}`),
   };
   await seedRecentActivity(backend, company);
+  if (hasHistory) await seedCompanyDecisions(backend, company);
   return company;
 }

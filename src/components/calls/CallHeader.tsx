@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 import { showActionMenu } from '@/context/overlayStore';
 import { useDeviceMenus } from '@/hooks/calls/useDeviceMenus';
 import { useCallTimerText } from '@/hooks/calls/useCallClock';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useIsTranscribing } from '@/hooks/notes/useIsTranscribing';
 import { useCallState } from '@/hooks/calls/useCallState';
 import type { CallControls } from '@/services/calls/callState';
@@ -23,7 +24,10 @@ export function CallHeader({ title, controls }: { title: string; controls: CallC
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const count = useCallState(({ call }) => (call?.status === 'active' ? call.connections.length : 0));
   const isSharing = useCallState((state) => state.videoSource === 'screen');
-  const isTranscribing = useIsTranscribing(useCallState((state) => state.callKey));
+  const callKey = useCallState((state) => state.callKey);
+  const isTranscribing = useIsTranscribing(callKey);
+  const navigation = useRootNavigation();
+  const meetingTitle = useCallState(({ call }) => call?.title);
   const deviceActions = useDeviceMenus(controls).map((menu) => ({
     icon: menu.icon,
     label: joinTexts([menu.title, menu.deviceName]),
@@ -37,7 +41,12 @@ export function CallHeader({ title, controls }: { title: string; controls: CallC
   return (
     <>
       <ScreenHeader
-        title={title}
+        title={joinTexts([meetingTitle, title])}
+        titleAction={
+          callKey
+            ? { label: t('meetings.nameCall'), onPress: () => navigation.navigate('MeetingNotes', callKey) }
+            : undefined
+        }
         subtitle={joinTexts(subtitleParts)}
         backButton={{ icon: 'chevron-down', label: t('calls.minimize') }}
         actions={

@@ -28,6 +28,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   const peerId = getDirectPeerId(conversation, currentMember.userId);
   const peer = peerId !== null && membersById.get(peerId);
   const headerProps = {
+    hasDivider: false,
     title: useConversationTitle(conversation),
     subtitle: useSubtitle(conversation),
     subtitleSuffix: isWide && conversation.topic !== '' ? <TopicText topic={conversation.topic} /> : undefined,

@@ -1,9 +1,9 @@
 // ─── ConversationTabs ────────────────────────────────────────────────────────
-// The tabs below a conversation's header. There is no tab bar while Messages is the only tab.
+// The tabs below a conversation's header.
 
 import { Suspense, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ParseKeys } from 'i18next';
 import { usePalette } from '@/context/PaletteContext';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
@@ -24,6 +24,8 @@ interface ConversationTabsProps {
   /** The tabs after Messages. */
   tabs: readonly ConversationTab[];
   selectedName: string | undefined;
+  /** Stands below the tab bar. */
+  banner: ReactNode;
   onSelect: (name: string | undefined) => void;
   /** The Messages tab. It is unmounted behind another tab, so that nothing is marked read. */
   children: ReactNode;
@@ -33,35 +35,43 @@ export function ConversationTabs({
   conversation,
   tabs,
   selectedName,
+  banner,
   onSelect,
   children,
 }: ConversationTabsProps): ReactElement {
   const { t } = useTranslation();
-  const { link } = usePalette();
+  const { link, divider } = usePalette();
   const selectedTab = tabs.find(({ name }) => name === selectedName);
   return (
     <>
-      {tabs.length > 0 && (
-        <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false} style={styles.bar}>
-          {[undefined, ...tabs].map((tab) => (
-            <Touchable
-              key={tab?.name ?? ''}
-              role="tab"
-              aria-selected={tab === selectedTab}
-              onPress={() => onSelect(tab?.name)}
-              style={[styles.tab, tab === selectedTab && { borderBottomColor: link }]}
-            >
-              <ThemedText variant="secondaryStrong" tone={tab === selectedTab ? 'text' : 'secondaryText'}>
-                {t(tab?.labelKey ?? 'conversations.messagesTab')}
-              </ThemedText>
-            </Touchable>
-          ))}
-        </ScrollView>
-      )}
+      <ScrollView
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        aria-label={t('conversations.tabs')}
+        style={[styles.bar, { borderBottomColor: divider }]}
+      >
+        {[undefined, ...tabs].map((tab) => (
+          <Touchable
+            key={tab?.name ?? ''}
+            role="tab"
+            aria-selected={tab === selectedTab}
+            onPress={() => onSelect(tab?.name)}
+            style={[styles.tab, tab === selectedTab && { borderBottomColor: link }]}
+          >
+            <ThemedText variant="secondaryStrong" tone={tab === selectedTab ? 'text' : 'secondaryText'}>
+              {t(tab?.labelKey ?? 'conversations.messagesTab')}
+            </ThemedText>
+          </Touchable>
+        ))}
+      </ScrollView>
+      {banner}
       {selectedTab ? (
-        <Suspense fallback={<Spinner />}>
-          <selectedTab.Content conversation={conversation} />
-        </Suspense>
+        <View role="tabpanel" style={styles.panel}>
+          <Suspense fallback={<Spinner />}>
+            <selectedTab.Content conversation={conversation} />
+          </Suspense>
+        </View>
       ) : (
         children
       )}
@@ -70,11 +80,13 @@ export function ConversationTabs({
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: spacing.small },
+  bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: 11, borderBottomWidth: 1 },
+  panel: { flex: 1, paddingHorizontal: spacing.screenEdge, paddingTop: spacing.tiny },
   tab: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    marginHorizontal: spacing.small,
+    marginStart: spacing.tiny,
+    marginEnd: spacing.medium,
     borderBottomWidth: 2,
     borderBottomColor: 'transparent',
   },

@@ -14,6 +14,9 @@ import { HomeThreadList } from '../threads/HomeThreadList';
 import { Spinner } from '../ui/StateViews';
 
 const SavedMessageList = createLazyComponent(async () => (await import('../saved/SavedMessageList')).SavedMessageList);
+const DecisionList = createLazyComponent(
+  async () => (await import('../conversations/tabContents')).tabContents.workspaceDecisions,
+);
 const UnsentList = createLazyComponent(async () => (await import('../outbox/UnsentList')).UnsentList);
 
 function useWorkspaceUnsentEntries(): UnsentEntry[] {
@@ -27,6 +30,7 @@ function UnsentView(): ReactElement {
 
 const HOME_VIEWS = {
   threads: { icon: 'chatbubbles-outline', Content: HomeThreadList },
+  decisions: { icon: 'ribbon-outline', Content: DecisionList },
   saved: { icon: 'bookmark-outline', Content: SavedMessageList },
   unsent: { icon: 'alert-circle-outline', Content: UnsentView },
 } satisfies Record<string, { icon: IconName; Content: ComponentType }>;

@@ -2,14 +2,14 @@
 // A conversation's files under one filter, each with its sender and a jump to its message.
 
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ConversationKey } from '@domain/conversations/conversation';
+import { getConversationKey, type ConversationKey } from '@domain/conversations/conversation';
 import type { Attachment } from '@domain/media/attachment';
 import { AttachmentOwnerContext } from '@/context/mediaViewerStore';
 import { useSession } from '@/context/ServicesContext';
-import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useAction } from '@/hooks/common/useAction';
 import { usePagedLiveQuery } from '@/hooks/common/usePagedLiveQuery';
 import { useOpenMessage } from '@/hooks/messages/useOpenMessage';
@@ -17,6 +17,7 @@ import { getConversationFilesSource, locateAttachment, type FileFilter } from '@
 import { spacing } from '@/theme/tokens';
 import { formatListTime } from '@/utils/formatDate';
 import { formatMemberName } from '@/utils/formatNames';
+import { FilterPills } from '../ui/FilterPills';
 import { GlassCard } from '../ui/GlassCard';
 import { IconButton } from '../ui/IconButton';
 import { RowSeparator, rowStyles } from '../ui/ListRow';
@@ -25,6 +26,7 @@ import { ThemedText } from '../ui/ThemedText';
 import { AttachmentRow } from './AttachmentRow';
 
 const INITIAL_FILE_LIMIT = 30;
+const FILTERS: FileFilter[] = ['all', 'visual', 'documents', 'audio'];
 
 function FileListRow({ file, onShowMessage }: { file: Attachment; onShowMessage: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -54,7 +56,7 @@ function FileListRow({ file, onShowMessage }: { file: Attachment; onShowMessage:
 }
 
 /** Must be remounted when a prop changes. */
-export function ConversationFileList({
+function ConversationFileList({
   conversationKey,
   filter,
 }: {
@@ -93,6 +95,26 @@ export function ConversationFileList({
       onEndReached={loadMore}
       renderItem={({ item }) => <FileListRow file={item} onShowMessage={() => showMessage.mutate(item)} />}
     />
+  );
+}
+
+export function FilteredFileList({ conversation }: { conversation: ConversationListItem }): ReactElement {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<FileFilter>('all');
+  return (
+    <>
+      <FilterPills
+        values={FILTERS}
+        selectedValue={filter}
+        getLabel={(value) => t(`attachments.filters.${value}`)}
+        onSelect={setFilter}
+      />
+      <ConversationFileList
+        key={`${conversation.id}:${filter}`}
+        conversationKey={getConversationKey(conversation)}
+        filter={filter}
+      />
+    </>
   );
 }
 

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Message } from '@domain/messages/message';
 import { spacing } from '@/theme/tokens';
+import { DecisionChip } from '../decisions/DecisionChip';
 import { ReactionChips } from '../reactions/ReactionChips';
 import { TaskChip } from '../tasks/TaskChip';
 import { ReplyCountChip } from '../threads/ReplyCountChip';
@@ -21,6 +22,7 @@ export function MessageChips({ message, isOwn, isThreadParent }: MessageChipsPro
     <View style={[styles.chips, isOwn && styles.own]}>
       {message.deletedAt === null && <ReactionChips message={message} />}
       {Boolean(message.replyCount) && !isThreadParent && <ReplyCountChip parent={message} />}
+      {message.decision && <DecisionChip {...message.decision} />}
       {message.tasks?.map((task) => (
         <TaskChip key={task.id} task={task} />
       ))}

@@ -10,10 +10,12 @@ import type { MessageActions } from '@/hooks/messages/useMessageActions';
 import { useEditedMessage, useMessageEntry } from '@/hooks/outbox/useOutboxEntries';
 import type { TimelineRow } from '@/services/messages/timelineRows';
 import { spacing } from '@/theme/tokens';
+import { isMeetingCard, MeetingCard } from '../meetings/MeetingCard';
 import { DeliveryNotice } from '../outbox/DeliveryNotice';
 import { ProfileAvatarButton } from '../people/ProfileAvatarButton';
 import { PinnedLabel } from '../pins/PinnedLabel';
 import { ContextPressable } from '../ui/ContextPressable';
+import { GlassCard } from '../ui/GlassCard';
 import { MessageBubble } from './MessageBubble';
 import { MessageChips } from './MessageChips';
 import { MessageHoverArea } from './MessageHoverArea';
@@ -42,10 +44,16 @@ export const MessageRow = memo(function MessageRow({
   const { userId } = useSession();
   const message = useEditedMessage(storedMessage);
   const entry = useMessageEntry({ message, status });
-  const isOwn = message.authorId === userId;
+  // A meeting belongs to all its people, so its card has no author's side or avatar.
+  const isMeeting = isMeetingCard(message);
+  const isOwn = message.authorId === userId && !isMeeting;
   const isDeleted = message.deletedAt !== null;
   const isQuotable = actions.canRespond && status === 'sent' && !isDeleted;
-  const bubble = (
+  const bubble = isMeeting ? (
+    <GlassCard fill="field">
+      <MeetingCard message={message} />
+    </GlassCard>
+  ) : (
     <MessageBubble message={message} status={entry?.status ?? status} isOwn={isOwn} isGroupStart={isGroupStart} />
   );
   return (
@@ -62,7 +70,9 @@ export const MessageRow = memo(function MessageRow({
             />
           )}
           <View style={styles.avatar}>
-            {isGroupStart && !isOwn && <ProfileAvatarButton userId={message.authorId} size={AVATAR_SIZE} />}
+            {isGroupStart && !isOwn && !isMeeting && (
+              <ProfileAvatarButton userId={message.authorId} size={AVATAR_SIZE} />
+            )}
           </View>
           <View style={[styles.column, isOwn ? styles.ownColumn : styles.receivedColumn]}>
             {message.pinnedById !== undefined && !isDeleted && <PinnedLabel pinnedById={message.pinnedById} />}
@@ -73,7 +83,7 @@ export const MessageRow = memo(function MessageRow({
                 menuLabel={t('messages.actions')}
                 buttonSide={isOwn ? 'start' : 'end'}
                 onOpenMenu={() => actions.openMenu({ message, status })}
-                style={styles.bubble}
+                style={isMeeting ? styles.meeting : styles.bubble}
               >
                 {bubble}
               </ContextPressable>
@@ -96,4 +106,5 @@ const styles = StyleSheet.create({
   ownColumn: { alignItems: 'flex-end', maxWidth: 640, marginStart: 'auto' },
   receivedColumn: { alignItems: 'flex-start', marginEnd: spacing.small },
   bubble: { maxWidth: '100%' },
+  meeting: { width: '100%' },
 });

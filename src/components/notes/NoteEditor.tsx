@@ -1,12 +1,14 @@
 // ─── NoteEditor ──────────────────────────────────────────────────────────────
-// The user's own notes, their save status, and the line at the caret as a possible task.
+// The user's own notes, their save status, the line at the caret, and the lines that have a task or a decision.
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CallKey } from '@domain/calls/call';
+import { listWrittenLines } from '@domain/meetings/meetingLines';
 import type { NoteSection } from '@domain/notes/meetingNotes';
 import { findLineAtIndex } from '@domain/notes/noteLines';
+import { useNoteLinks } from '@/context/NoteLinksContext';
 import { useSession } from '@/context/ServicesContext';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useNoteDraft } from '@/hooks/notes/useNoteDraft';
@@ -20,11 +22,11 @@ import { NoticeBanner } from '../ui/NoticeBanner';
 import { SectionHeader } from '../ui/SectionHeader';
 import { ThemedText } from '../ui/ThemedText';
 import { NoteLine } from './NoteLine';
+import { NotesPanel } from './NotesPanel';
 
 interface NoteEditorProps {
   callKey: CallKey;
   section: NoteSection | undefined;
-  onMakeTask: (title: string) => void;
 }
 
 function getSaveStatus(draft: NoteDraft, isOnline: boolean): 'empty' | 'saved' | 'saving' | 'local' | 'failed' {
@@ -34,13 +36,19 @@ function getSaveStatus(draft: NoteDraft, isOnline: boolean): 'empty' | 'saved' |
   return isConnectionError(draft.error) ? 'local' : 'failed';
 }
 
-export function NoteEditor({ callKey, section, onMakeTask }: NoteEditorProps): ReactElement {
+export function NoteEditor({ callKey, section }: NoteEditorProps): ReactElement {
   const { t } = useTranslation();
   const { noteDrafts } = useSession();
   const { draft, setBody } = useNoteDraft(callKey, section);
   const [caretIndex, setCaretIndex] = useState(Infinity);
   const saveStatus = getSaveStatus(draft, useIsOnline());
   const caretLine = findLineAtIndex(draft.body, caretIndex);
+  const { tasks, decisions } = useNoteLinks();
+  const storedLines = section ? listWrittenLines(section) : [];
+  const caretLineId = storedLines.find(({ text }) => text === caretLine)?.id;
+  const linkedLines = storedLines.filter(
+    ({ id }) => id !== caretLineId && [...tasks, ...decisions].some(({ sourceLineId }) => sourceLineId === id),
+  );
   return (
     <View>
       <SectionHeader title={t('notes.ownNotes')}>
@@ -72,8 +80,15 @@ export function NoteEditor({ callKey, section, onMakeTask }: NoteEditorProps): R
           <ThemedText variant="caption" tone="secondaryText">
             {t('notes.currentLine')}
           </ThemedText>
-          <NoteLine text={caretLine} maxLineCount={1} onMakeTask={onMakeTask} />
+          <NoteLine line={{ id: caretLineId, text: caretLine }} maxLineCount={1} />
         </View>
+      )}
+      {linkedLines.length > 0 && (
+        <NotesPanel title={t('notes.linkedLines')}>
+          {linkedLines.map((line) => (
+            <NoteLine key={line.id} line={line} />
+          ))}
+        </NotesPanel>
       )}
     </View>
   );

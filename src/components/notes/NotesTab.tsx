@@ -1,17 +1,22 @@
 // ─── NotesTab ────────────────────────────────────────────────────────────────
-// The written part of a call's notes: the summary, the user's editor, and the other participants' sections.
+// The written part of a call's notes: the summary, the user's editor, the others' sections, and their outcomes.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { CallKey } from '@domain/calls/call';
-import { RECAP_SOURCE_ID, type MeetingNotes } from '@domain/notes/meetingNotes';
+import type { MeetingNotes } from '@domain/notes/meetingNotes';
+import { NoteLinksContext } from '@/context/NoteLinksContext';
 import { useSession } from '@/context/ServicesContext';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
-import { useStableCallback } from '@/hooks/common/useStableCallback';
-import { useTaskNavigation } from '@/hooks/tasks/useTaskNavigation';
+import { useMeetingOutcomes } from '@/hooks/meetings/useMeetingOutcomes';
+import { useNoteLinksValue } from '@/hooks/notes/useNoteLinksValue';
 import { createNoteSectionsSource } from '@/services/notes/notesSources';
+import { listOutcomeRows, ReviewButton } from '../meetings/MeetingCard';
+import { RowGroupCard } from '../ui/GroupedList';
+import { SectionHeader } from '../ui/SectionHeader';
 import { EmptyState, PendingState } from '../ui/StateViews';
 import { NoteEditor } from './NoteEditor';
 import { NotesActions } from './NotesActions';
@@ -23,20 +28,19 @@ interface NotesTabProps {
   notes: MeetingNotes;
   /** Undefined until the call has loaded. */
   canWrite: boolean | undefined;
+  highlightedLineId: string | undefined;
 }
 
-export function NotesTab({ callKey, notes: { isPosted, cardIds, summary }, canWrite }: NotesTabProps): ReactElement {
+export function NotesTab({ callKey, notes, canWrite, highlightedLineId }: NotesTabProps): ReactElement {
   const { t } = useTranslation();
   const { userId, noteDrafts } = useSession();
+  const { isPosted, summary } = notes;
   const isOnline = useIsOnline();
   const { data: sections, error } = useLiveQuery(createNoteSectionsSource(callKey));
   const hasDraft = useStore(noteDrafts.store, (drafts) => Object.hasOwn(drafts, callKey.callId));
-  const { conversationId } = callKey;
-  const { openNewTask } = useTaskNavigation();
-  const makeTask = useStableCallback((title: string, sourceId: string) => {
-    const messageId = cardIds[sourceId];
-    openNewTask({ title, ...(messageId !== undefined && { conversationId, messageId }) });
-  });
+  const outcomes = useMeetingOutcomes(callKey);
+  const links = useNoteLinksValue(callKey, outcomes, highlightedLineId);
+  const outcomeRows = listOutcomeRows(outcomes);
 
   // A draft stays accessible offline, and after the user has lost the right to save it.
   const hasEditor = hasDraft || (canWrite === true && (sections !== undefined || !isOnline));
@@ -44,7 +48,7 @@ export function NotesTab({ callKey, notes: { isPosted, cardIds, summary }, canWr
   const readOnlySections = (sections ?? []).filter(
     ({ id, body }) => body.trim() !== '' && !(hasEditor && id === userId),
   );
-  if (!hasEditor && !summary && readOnlySections.length === 0)
+  if (!hasEditor && !summary && readOnlySections.length === 0 && outcomeRows.length === 0)
     return (
       <EmptyState
         icon="document-text-outline"
@@ -53,19 +57,20 @@ export function NotesTab({ callKey, notes: { isPosted, cardIds, summary }, canWr
       />
     );
   return (
-    <>
+    <NoteLinksContext value={links}>
       {canWrite && <NotesActions callKey={callKey} isPosted={isPosted} />}
-      {summary && <SummaryPanel summary={summary} onMakeTask={(title) => makeTask(title, RECAP_SOURCE_ID)} />}
-      {hasEditor && (
-        <NoteEditor
-          callKey={callKey}
-          section={sections?.find(({ id }) => id === userId)}
-          onMakeTask={(title) => makeTask(title, userId)}
-        />
-      )}
+      {summary && <SummaryPanel notes={notes} summary={summary} />}
+      {hasEditor && <NoteEditor callKey={callKey} section={sections?.find(({ id }) => id === userId)} />}
       {readOnlySections.map((section) => (
-        <SectionPanel key={section.id} section={section} onMakeTask={makeTask} />
+        <SectionPanel key={section.id} section={section} />
       ))}
-    </>
+      {canWrite && <ReviewButton callKey={callKey} />}
+      {outcomeRows.length > 0 && (
+        <View role="group" aria-label={t('meetings.outcomes')}>
+          <SectionHeader title={t('meetings.outcomes')} />
+          <RowGroupCard rows={outcomeRows} />
+        </View>
+      )}
+    </NoteLinksContext>
   );
 }

@@ -4,28 +4,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { MeetingSummary } from '@domain/notes/meetingNotes';
+import { listSummaryLines, type SummaryListName } from '@domain/meetings/meetingLines';
+import type { MeetingNotes, MeetingSummary } from '@domain/notes/meetingNotes';
 import { spacing } from '@/theme/tokens';
 import { getParagraphStyle } from '@/utils/bidiText';
 import { ThemedText } from '../ui/ThemedText';
 import { NoteLine } from './NoteLine';
 import { NotesPanel } from './NotesPanel';
 
-interface SummaryPanelProps {
-  summary: MeetingSummary;
-  onMakeTask: (title: string) => void;
-}
-
-export function SummaryPanel({ summary, onMakeTask }: SummaryPanelProps): ReactElement {
+export function SummaryPanel({ notes, summary }: { notes: MeetingNotes; summary: MeetingSummary }): ReactElement {
   const { t } = useTranslation();
-  const renderList = (listName: 'decisions' | 'actionItems'): ReactElement => (
+  const renderList = (listName: SummaryListName): ReactElement => (
     <>
       <ThemedText role="heading" aria-level={3} variant="bodyStrong" style={styles.heading}>
         {t(`notes.${listName}`)}
       </ThemedText>
       {summary[listName].length === 0 && <ThemedText tone="secondaryText">{t('notes.noItems')}</ThemedText>}
-      {summary[listName].map((item, index) => (
-        <NoteLine key={index} text={item} onMakeTask={onMakeTask} />
+      {listSummaryLines(notes, listName).map((line) => (
+        <NoteLine key={line.id} line={line} />
       ))}
     </>
   );

@@ -2,12 +2,11 @@
 // The form field of a task's due date, with shortcuts for the usual days.
 
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { convertToCalendarDate, convertToLocalMidnight } from '@domain/common/calendarDates';
 import { DAY_MS } from '@domain/common/durations';
-import type { TaskFields } from '@domain/tasks/taskCallables';
 import { useToday } from '@/hooks/tasks/useToday';
 import { Button } from '../ui/Button';
 import { DateTimeInput } from '../ui/DateTimeInput';
@@ -18,13 +17,22 @@ const SHORTCUTS = [
   { name: 'week', dayOffset: 7 },
 ] as const;
 
-export function DueDateField({ control }: { control: Control<TaskFields> }): ReactElement {
+interface DueDateFieldProps<Values extends FieldValues> {
+  control: Control<Values>;
+  name: Path<Values>;
+  hasShortcuts?: boolean;
+}
+
+export function DueDateField<Values extends FieldValues>({
+  hasShortcuts = false,
+  ...props
+}: DueDateFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const {
     field: { value: dueAt, onChange },
     fieldState,
-  } = useController({ control, name: 'dueAt' });
+  } = useController(props);
   return (
     <View>
       <DateTimeInput
@@ -36,7 +44,7 @@ export function DueDateField({ control }: { control: Control<TaskFields> }): Rea
         onChange={(time) => onChange(time === null ? null : convertToCalendarDate(time))}
       />
       <View style={styles.shortcuts}>
-        {SHORTCUTS.map(({ name, dayOffset }) => (
+        {(hasShortcuts ? SHORTCUTS : []).map(({ name, dayOffset }) => (
           <Button
             key={name}
             isCompact

@@ -1,12 +1,10 @@
 // ─── TaskChip ────────────────────────────────────────────────────────────────
-// The chip below a message: the status, owner and due date of a task that was made from it.
+// The chip below a message or a line of notes: the status, owner and due date of a task that was made from it.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { truncateText } from '@domain/common/text';
-import { getTaskReaderIds } from '@domain/tasks/task';
 import { isTaskOverdue, type TaskSummary } from '@domain/tasks/taskSummary';
-import { showToast } from '@/context/overlayStore';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useTaskNavigation } from '@/hooks/tasks/useTaskNavigation';
 import { useToday } from '@/hooks/tasks/useToday';
@@ -30,11 +28,6 @@ export function TaskChip({ task }: { task: TaskSummary }): ReactElement {
   const name = formatFirstName(membersById.get(ownerId));
   const shortName = truncateText(name, MAX_NAME_LENGTH);
   const text = joinTexts([shortName === name ? name : `${shortName}…`, detail]);
-  const handlePress = (): void => {
-    if (getTaskReaderIds(task).includes(currentMember.userId))
-      openTask({ workspaceId: currentMember.workspaceId, taskId: id });
-    else showToast({ text: t('tasks.readersOnly') });
-  };
   return (
     <MessageChip
       testID="task-chip"
@@ -42,7 +35,7 @@ export function TaskChip({ task }: { task: TaskSummary }): ReactElement {
       icon={status === 'done' ? 'checkbox' : 'checkbox-outline'}
       tone={isOverdue ? 'error' : 'text'}
       text={text}
-      onPress={handlePress}
+      onPress={() => openTask({ workspaceId: currentMember.workspaceId, taskId: id })}
     />
   );
 }

@@ -1,32 +1,38 @@
 // ─── TaskList ────────────────────────────────────────────────────────────────
-// The tasks of one filter: open ones grouped by due date, and done ones by the day of their completion.
+// The lists of tasks: the user's by due date, shared ones by owner, and done ones by the day of their completion.
 
-import { FlashList } from '@shopify/flash-list';
-import { groupBy } from 'es-toolkit';
 import { t as translate } from 'i18next';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getTaskKey, type Task } from '@domain/tasks/task';
-import { useSession } from '@/context/ServicesContext';
-import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { StyleSheet, View } from 'react-native';
+import { getConversationKey } from '@domain/conversations/conversation';
+import type { Task } from '@domain/tasks/task';
+import { isTaskOverdue, TASK_STATUSES, type TaskStatus } from '@domain/tasks/taskSummary';
+import { canPost, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { usePagedLiveQuery } from '@/hooks/common/usePagedLiveQuery';
+import { useRecordPages, type RecordPages } from '@/hooks/tasks/useRecordPages';
 import { useTaskNavigation } from '@/hooks/tasks/useTaskNavigation';
 import { useToday } from '@/hooks/tasks/useToday';
-import type { LiveResult } from '@/services/common/liveQueries';
 import {
+  createConversationTasksSource,
   createTaskListSource,
-  createTaskSource,
   INITIAL_TASK_LIMIT,
   type TaskFilter,
 } from '@/services/tasks/taskStore';
+import { joinTexts } from '@/utils/bidiText';
 import { formatDay } from '@/utils/formatDate';
+import { formatMemberName } from '@/utils/formatNames';
 import { Button } from '../ui/Button';
-import { readingOrderProps } from '../ui/readingOrderProps';
-import { SectionHeader } from '../ui/SectionHeader';
-import { EmptyState, PendingState } from '../ui/StateViews';
+import { FilterPills } from '../ui/FilterPills';
+import { groupByTitle, GroupedList, type RowGroup } from '../ui/GroupedList';
+import { EmptyState } from '../ui/StateViews';
 import { TaskRow } from './TaskRow';
 
-function formatGroupTitle({ status, dueAt, completedAt }: Task, today: number): string {
+const TEAM_PAGE_SIZE = 50;
+
+type EmptyStateName = TaskFilter | 'team' | 'conversation';
+
+function formatDateTitle({ status, dueAt, completedAt }: Task, today: number): string {
   // `completedAt` is null until the server has acknowledged the owner's write.
   if (status === 'done') return translate('tasks.groups.done', { day: formatDay(completedAt ?? Date.now()) });
   if (dueAt === null) return translate('tasks.groups.undated');
@@ -34,55 +40,114 @@ function formatGroupTitle({ status, dueAt, completedAt }: Task, today: number): 
   return translate(dueAt < today ? 'tasks.groups.overdue' : 'tasks.groups.upcoming');
 }
 
-export function TaskList({ filter }: { filter: TaskFilter }): ReactElement {
-  const { t } = useTranslation();
-  const { queryClient } = useSession();
-  const { currentMember } = useMemberDirectory();
-  const {
-    data: tasks,
-    error,
-    isLoadingMore,
-    loadMore,
-  } = usePagedLiveQuery((taskLimit) => createTaskListSource(currentMember, filter, taskLimit), INITIAL_TASK_LIMIT);
-  const { openTask, openNewTask } = useTaskNavigation();
-  const today = useToday();
-  const handleOpen = (task: Task): void => {
-    // The form starts from the row's data, so it opens at once, and offline too.
-    queryClient.setQueryData<LiveResult<Task>>(createTaskSource(getTaskKey(task)).key, { data: task });
-    openTask(getTaskKey(task));
-  };
+interface TaskGroupsProps {
+  pages: RecordPages<Task>;
+  grouping: 'date' | 'owner';
+  emptyStateName: EmptyStateName;
+  isInConversation?: boolean;
+  onAdd?: () => void;
+}
 
-  if (!tasks) return <PendingState error={error} />;
-  if (tasks.length === 0) {
-    return (
-      <EmptyState
-        icon="checkbox-outline"
-        title={t(`tasks.emptyStates.${filter}.title`)}
-        description={t(`tasks.emptyStates.${filter}.description`)}
-      >
-        {filter !== 'done' && <Button isCompact icon="add" label={t('tasks.addTask')} onPress={openNewTask} />}
-      </EmptyState>
-    );
-  }
-  const groups = groupBy(tasks, (task) => formatGroupTitle(task, today));
+function TaskGroups({ pages, grouping, emptyStateName, isInConversation, onAdd }: TaskGroupsProps): ReactElement {
+  const { t } = useTranslation();
+  const { membersById } = useMemberDirectory();
+  const today = useToday();
+  const groupByOwner = (tasks: Task[]): RowGroup<Task>[] => {
+    const groups = groupByTitle(tasks, ({ ownerId }) => ownerId).map(({ id, items }) => {
+      const count = items.filter((task) => isTaskOverdue(task, today)).length;
+      // The next page can hold more overdue tasks of this owner.
+      const isCounted = count > 0 && (count < items.length || !pages.hasMore);
+      const name = formatMemberName(membersById.get(id));
+      return { id, items, title: joinTexts([name, isCounted && t('tasks.overdueCount', { count })]) };
+    });
+    // Sorting a list of several pages would move its rows whenever one arrives.
+    const isSorted = tasks.length < TEAM_PAGE_SIZE;
+    return isSorted ? groups.sort((left, right) => left.title.localeCompare(right.title)) : groups;
+  };
+  const { data: tasks } = pages;
   return (
-    <FlashList
-      {...readingOrderProps}
+    <GroupedList
       testID="task-list"
-      data={Object.entries(groups).flat(2)}
-      renderItem={({ item }) =>
-        typeof item === 'string' ? (
-          <SectionHeader title={item} />
-        ) : (
-          <TaskRow task={item} today={today} onOpen={handleOpen} />
-        )
+      groups={
+        tasks &&
+        (grouping === 'owner' ? groupByOwner(tasks) : groupByTitle(tasks, (task) => formatDateTitle(task, today)))
       }
-      keyExtractor={(item) => (typeof item === 'string' ? `group:${item}` : item.id)}
-      getItemType={(item) => typeof item}
-      ListFooterComponent={isLoadingMore ? <PendingState error={error} /> : null}
-      onEndReached={loadMore}
-      maintainVisibleContentPosition={{ disabled: true }}
-      showsVerticalScrollIndicator={false}
+      paging={pages}
+      renderRow={(task) => <TaskRow task={task} knownSource={isInConversation ? 'conversation' : undefined} />}
+      emptyState={
+        <EmptyState
+          icon="checkbox-outline"
+          title={t(`tasks.emptyStates.${emptyStateName}.title`)}
+          description={t(`tasks.emptyStates.${emptyStateName}.description`)}
+        >
+          {onAdd && <Button isCompact icon="add" label={t('tasks.addTask')} onPress={onAdd} />}
+        </EmptyState>
+      }
     />
   );
 }
+
+export function OwnTaskList({ filter }: { filter: TaskFilter }): ReactElement {
+  const { currentMember } = useMemberDirectory();
+  const { openNewTask } = useTaskNavigation();
+  const pages = usePagedLiveQuery(
+    (taskLimit) => createTaskListSource(currentMember, filter, taskLimit),
+    INITIAL_TASK_LIMIT,
+  );
+  return (
+    <TaskGroups
+      pages={pages}
+      grouping="date"
+      emptyStateName={filter}
+      onAdd={filter === 'done' ? undefined : () => openNewTask()}
+    />
+  );
+}
+
+/** A null `ownerId` lists everyone's. */
+export function TeamTaskList({ ownerId }: { ownerId: string | null }): ReactElement {
+  const pages = useRecordPages('listTasks', { ownerId, pageSize: TEAM_PAGE_SIZE });
+  return <TaskGroups pages={pages} grouping="owner" emptyStateName="team" />;
+}
+
+export function ConversationTaskList({ conversation }: { conversation: ConversationListItem }): ReactElement {
+  const { t } = useTranslation();
+  const { openNewTask } = useTaskNavigation();
+  const [status, setStatus] = useState<TaskStatus>('open');
+  const pages = usePagedLiveQuery(
+    (taskLimit) => createConversationTasksSource(getConversationKey(conversation), status, taskLimit),
+    TEAM_PAGE_SIZE,
+  );
+  return (
+    <>
+      <View style={styles.toolbar}>
+        <FilterPills
+          values={TASK_STATUSES}
+          selectedValue={status}
+          getLabel={(value) => t(`tasks.statuses.${value}`)}
+          onSelect={setStatus}
+        />
+        {canPost(conversation) && (
+          <Button
+            isCompact
+            variant="text"
+            icon="add"
+            label={t('tasks.newTask')}
+            onPress={() => openNewTask({ conversationId: conversation.id })}
+          />
+        )}
+      </View>
+      <TaskGroups
+        key={status}
+        isInConversation
+        pages={pages}
+        grouping={status === 'open' ? 'owner' : 'date'}
+        emptyStateName={status === 'open' ? 'conversation' : 'done'}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

@@ -1,73 +1,75 @@
 // ─── TaskOwnerField ──────────────────────────────────────────────────────────
-// The form field that picks a task's owner from the workspace's members.
+// The form field, and the sheet, that pick a task's owner from the workspace's members.
 
 import { Suspense, useState, type ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import type { TaskFields } from '@domain/tasks/taskCallables';
+import { StyleSheet, View } from 'react-native';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
-import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 import { formatMemberName } from '@/utils/formatNames';
-import { FieldFrame } from '../ui/FieldFrame';
-import { Icon } from '../ui/Icon';
-import { InputSurface } from '../ui/InputSurface';
-import { rowStyles } from '../ui/ListRow';
 import { ListSheet } from '../ui/ListSheet';
-import { ThemedText } from '../ui/ThemedText';
-import { Touchable } from '../ui/Touchable';
+import { SelectBox } from '../ui/SelectBox';
 import { MemberAvatar } from '../workspaces/MemberAvatar';
 import { MemberList } from '../workspaces/MemberList';
 
-export function TaskOwnerField({ control }: { control: Control<TaskFields> }): ReactElement {
+interface OwnerSheetProps {
+  title: string;
+  onSelect: (userId: string) => void;
+  onClose: () => void;
+}
+
+export function OwnerSheet({ title, onSelect, onClose }: OwnerSheetProps): ReactElement {
+  const { currentMember } = useMemberDirectory();
+  return (
+    <Suspense>
+      <ListSheet title={title} onClose={onClose}>
+        {(closeSheet) => (
+          <View style={styles.members}>
+            <MemberList
+              firstMember={currentMember}
+              onPressMember={({ userId }) => {
+                onSelect(userId);
+                closeSheet();
+              }}
+            />
+          </View>
+        )}
+      </ListSheet>
+    </Suspense>
+  );
+}
+
+interface TaskOwnerFieldProps<Values extends FieldValues> {
+  control: Control<Values>;
+  name: Path<Values>;
+}
+
+export function TaskOwnerField<Values extends FieldValues>(props: TaskOwnerFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
-  const { currentMember, membersById } = useMemberDirectory();
-  const {
-    field: { value: ownerId, onChange },
-    fieldState,
-  } = useController({ control, name: 'ownerId' });
+  const { membersById } = useMemberDirectory();
+  const { field, fieldState } = useController(props);
+  const ownerId: string = field.value;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const name = ownerId === '' ? t('tasks.chooseOwner') : formatMemberName(membersById.get(ownerId));
-  const openPicker = (): void => {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  };
   return (
     <View>
-      <FieldFrame label={t('tasks.owner')} errorMessage={fieldState.error?.message}>
-        <Touchable aria-label={t('tasks.ownerLabel', { name })} onPress={openPicker} style={styles.target}>
-          <InputSurface isFocused={false} style={styles.box}>
-            {ownerId !== '' && <MemberAvatar userId={ownerId} size={30} />}
-            <ThemedText tone={ownerId === '' ? 'secondaryText' : 'text'} numberOfLines={1} style={rowStyles.texts}>
-              {name}
-            </ThemedText>
-            <Icon name="chevron-down" tone="link" />
-          </InputSurface>
-        </Touchable>
-      </FieldFrame>
-      <Suspense>
-        {isPickerOpen && (
-          <ListSheet title={t('tasks.chooseOwner')} onClose={() => setIsPickerOpen(false)}>
-            {(closeSheet) => (
-              <View style={styles.members}>
-                <MemberList
-                  firstMember={currentMember}
-                  onPressMember={({ userId }) => {
-                    onChange(userId);
-                    closeSheet();
-                  }}
-                />
-              </View>
-            )}
-          </ListSheet>
-        )}
-      </Suspense>
+      <SelectBox
+        label={t('tasks.owner')}
+        accessibleLabel={t('tasks.ownerLabel', { name })}
+        errorMessage={fieldState.error?.message}
+        text={name}
+        isEmpty={ownerId === ''}
+        leading={ownerId !== '' && <MemberAvatar userId={ownerId} size={30} />}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <OwnerSheet title={t('tasks.chooseOwner')} onSelect={field.onChange} onClose={() => setIsPickerOpen(false)} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { borderRadius: radii.medium },
-  box: { gap: spacing.small, minHeight: MIN_TOUCH_SIZE + 2, paddingHorizontal: spacing.screenEdge },
   members: { flex: 1, gap: spacing.small },
 });

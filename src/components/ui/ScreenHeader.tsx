@@ -28,6 +28,8 @@ export interface ScreenHeaderProps {
   /** Stands before the title. */
   leading?: ReactNode;
   actions?: ReactNode;
+  /** False when a tab bar with its own line follows. */
+  hasDivider?: boolean;
 }
 
 function HeaderTitles({ title, subtitle, subtitleSuffix, titleAction }: ScreenHeaderProps): ReactElement {
@@ -69,7 +71,13 @@ function HeaderTitles({ title, subtitle, subtitleSuffix, titleAction }: ScreenHe
   );
 }
 
-export function ScreenHeader({ backButton, leading, actions, ...titleProps }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  backButton,
+  leading,
+  actions,
+  hasDivider = true,
+  ...titleProps
+}: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const route = useRoute();
@@ -79,7 +87,7 @@ export function ScreenHeader({ backButton, leading, actions, ...titleProps }: Sc
   const hasBackButton = !isFirstRoute && pane !== 'side' && (pane === 'stack' || route.name !== 'Conversation');
   usePageTitle(titleProps.title);
   return (
-    <View style={[styles.header, { borderBottomColor: usePalette().divider }]}>
+    <View style={[styles.header, { borderBottomColor: usePalette().divider }, !hasDivider && styles.undivided]}>
       {hasBackButton && (
         <IconButton
           icon="chevron-back"
@@ -106,6 +114,7 @@ const styles = StyleSheet.create({
     marginHorizontal: 11,
     borderBottomWidth: 1,
   },
+  undivided: { minHeight: 50, paddingTop: 6, borderBottomWidth: 0 },
   titles: {
     flex: 1,
     minWidth: 0,

@@ -7,7 +7,7 @@ import { usePalette } from '@/context/PaletteContext';
 import type { Palette } from '@/theme/palettes';
 import { brandColors, typography } from '@/theme/tokens';
 
-export type Tone = 'text' | 'secondaryText' | 'link' | 'error' | 'onAccent';
+export type Tone = 'text' | 'secondaryText' | 'link' | 'error' | 'decision' | 'onAccent';
 
 interface ThemedTextProps extends TextProps {
   variant?: keyof typeof typography;

@@ -24,6 +24,7 @@ import { formatMemberName, formatStoredText } from '@/utils/formatNames';
 import { copyToClipboard } from '../common/copyToClipboard';
 import { useRootNavigation } from '../common/useRootNavigation';
 import { useStableCallback } from '../common/useStableCallback';
+import { useDecisionNavigation } from '../decisions/useDecisionNavigation';
 import { useEntryActions } from '../outbox/useEntryActions';
 import { usePinAction } from '../pins/usePinAction';
 import { useQuickReactions } from '../reactions/useQuickReactions';
@@ -66,6 +67,7 @@ export function useMessageActions({
   const navigation = useRootNavigation();
   const openThread = useOpenThread();
   const { openNewTask } = useTaskNavigation();
+  const { openDecision, openNewDecision } = useDecisionNavigation();
   const listQuickReactions = useQuickReactions();
   const { getReactions, pickReaction } = useReactionOperations();
   const listSavedMessageActions = useSavedMessageActions();
@@ -101,6 +103,15 @@ export function useMessageActions({
     icon: 'checkbox-outline',
     onPress: () => openNewTask({ conversationId, messageId: id }),
   });
+  const getDecisionAction = ({ id, decision }: Message): MenuAction | false =>
+    (isWritable || decision !== undefined) && {
+      label: t(decision ? 'decisions.open' : 'decisions.mark'),
+      icon: 'ribbon-outline',
+      onPress: () =>
+        decision
+          ? openDecision({ workspaceId, decisionId: decision.id })
+          : openNewDecision({ conversationId, messageId: id }),
+    };
 
   const listToolbarActions = useStableCallback(({ message, status }: ListedMessage): QuickAction[] => {
     if (status !== 'sent') return [];
@@ -108,7 +119,12 @@ export function useMessageActions({
       ...listQuickReactions(message).filter((action) => 'emoji' in action && TOOLBAR_EMOJIS.includes(action.emoji)),
       { label: t('reactions.more'), icon: 'happy-outline', onPress: () => pickReaction(message) },
     ];
-    return compact([...(isWritable ? reactionActions : []), getReplyAction(message), getTaskAction(message)]);
+    return compact([
+      ...(isWritable ? reactionActions : []),
+      getReplyAction(message),
+      getTaskAction(message),
+      getDecisionAction(message),
+    ]);
   });
 
   const openMenu = useStableCallback(({ message, status }: ListedMessage) => {
@@ -127,6 +143,7 @@ export function useMessageActions({
         onPress: () => quoteMessage(message),
       },
       isSent && getTaskAction(message),
+      isSent && getDecisionAction(message),
       isSent &&
         isForwardable && {
           label: t('messageActions.forward'),

@@ -1,5 +1,5 @@
 // ─── usePrefilledTitle ───────────────────────────────────────────────────────
-// The initial title of a new task: the given one, or else its source message's text, file name or kind of file.
+// The initial title of a new task or decision: the given one, or else its source message's text, file name or kind of file.
 
 import { t } from 'i18next';
 import { useState } from 'react';
@@ -18,6 +18,7 @@ import { getTitleQueryKey } from './useTaskNavigation';
 interface PrefilledTitle {
   /** Undefined while the source loads, and after a failure. */
   title: string | undefined;
+  message?: Message;
   error: Error | null;
 }
 
@@ -44,5 +45,5 @@ export function usePrefilledTitle({
   const { message, error } = useLiveMessage(conversationId, messageId);
   const plainText = formatStoredText(usePlainText(message?.text ?? ''), useMemberDirectory().membersById);
   if (!message) return { title: undefined, error: message === null ? new DomainError('not-found') : error };
-  return { title: buildTaskTitle(givenTitle ?? (plainText || describeFiles(message))), error: null };
+  return { title: buildTaskTitle(givenTitle ?? (plainText || describeFiles(message))), message, error: null };
 }

@@ -40,10 +40,10 @@ export function useTaskNavigation(): TaskNavigation {
   };
   return {
     openTask: (key) => openRoute('TaskEdit', key),
-    openNewTask: ({ title, ...messageKey } = {}) => {
-      const titleId = title && randomUUID();
+    openNewTask: ({ title, ...source } = {}) => {
+      const titleId = title !== undefined && randomUUID();
       if (titleId) queryClient.setQueryData(getTitleQueryKey(workspaceId, titleId), title);
-      openRoute('NewTask', { workspaceId, ...messageKey, ...(titleId && { titleId }) });
+      openRoute('NewTask', { workspaceId, ...source, ...(titleId && { titleId }) });
     },
   };
 }

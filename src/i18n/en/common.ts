@@ -30,6 +30,7 @@ export const common = {
   slowLoadDescription: 'Check your connection. Halyard keeps trying.',
   slowLoadTitle: 'This is taking a while',
   tabs: { Home: 'Home', Search: 'Search', Tasks: 'Tasks', Notifications: 'Notifications' },
+  thisWeek: 'This week',
   today: 'Today',
   unreachableNotice: 'Can’t reach Halyard. Showing what’s saved on this device.',
   unreadCount: '{{count}} unread',

@@ -37,6 +37,7 @@ export const conversations = {
   memberCount_other: '{{count, number}} members',
   members: 'Members',
   messagesTab: 'Messages',
+  tabs: 'Conversation',
   newChannel: 'New channel',
   newDirect: 'New DM',
   noChannelsFound: 'No channels found',

@@ -151,6 +151,32 @@ export const workspaceRoutes = {
     loadComponent: async () => (await import('@/screens/tasks/taskScreens')).taskScreens.TaskEditScreen,
   },
 
+  // decisions and meetings
+  NewDecision: {
+    path: 'w/:workspaceId/new-decision',
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/tasks/taskScreens')).taskScreens.NewDecisionScreen,
+  },
+  DecisionDetails: {
+    path: 'w/:workspaceId/decisions/:decisionId',
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/tasks/taskScreens')).taskScreens.DecisionDetailsScreen,
+  },
+  DecisionEdit: {
+    path: 'w/:workspaceId/decisions/:decisionId/edit',
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/tasks/taskScreens')).taskScreens.DecisionEditScreen,
+  },
+  MeetingReview: {
+    path: 'w/:workspaceId/c/:conversationId/review/:callId',
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/tasks/taskScreens')).taskScreens.MeetingReviewScreen,
+  },
+
   // notifications
   NotificationPreferences: {
     path: 'settings/notifications',

@@ -4,6 +4,7 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { getConversationKey } from '@domain/conversations/conversation';
 import { CallButtons } from '@/components/calls/CallButtons';
 import { CallControlBar } from '@/components/calls/CallControlBar';
@@ -12,6 +13,7 @@ import { CallNotices } from '@/components/calls/CallNotices';
 import { CallPreview } from '@/components/calls/CallPreview';
 import { TileGrid } from '@/components/calls/TileGrid';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
+import { UnfinishedTasks } from '@/components/meetings/UnfinishedTasks';
 import { Button } from '@/components/ui/Button';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -23,6 +25,7 @@ import { useIsScreenInLayout } from '@/hooks/common/useLayout';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { useCallState } from '@/hooks/calls/useCallState';
 import { isCallInConversation, type CallControls } from '@/services/calls/callState';
+import { spacing } from '@/theme/tokens';
 import type { ScreenProps } from '@/types/navigation';
 import { formatOngoingCall } from '@/utils/formatCall';
 
@@ -60,12 +63,14 @@ function JoinedCall({
 }): ReactElement {
   // While another screen covers this one, the minimized view decides whose video is received.
   const isInLayout = useIsScreenInLayout();
+  const call = useCallState((state) => state.call);
   return (
     <ScreenFrame>
       <CallHeader title={useConversationTitle(conversation)} controls={controls} />
       {isInLayout && (
         <>
           <CallNotices controls={controls} />
+          {call && <UnfinishedTasks call={call} style={styles.unfinishedTasks} />}
           <TileGrid />
           <CallControlBar controls={controls} />
         </>
@@ -108,3 +113,7 @@ export function CallScreen({ navigation, route }: ScreenProps<'Call'>): ReactEle
     </ConversationGate>
   );
 }
+
+const styles = StyleSheet.create({
+  unfinishedTasks: { maxHeight: '30%', marginHorizontal: spacing.screenEdge, marginTop: spacing.small },
+});

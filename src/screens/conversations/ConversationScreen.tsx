@@ -16,9 +16,21 @@ import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { createReadStatesSource } from '@/services/conversations/readStates';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
+import { createLazyComponent } from '@/utils/lazyComponents';
 
-/** The tabs after Messages. Each `Content` should come from `createLazyComponent`. */
-const CONVERSATION_TABS: ConversationTab[] = [];
+const TAB_LABEL_KEYS = [
+  ['decisions', 'decisions.title'],
+  ['tasks', 'common.tabs.Tasks'],
+  ['meetings', 'meetings.title'],
+  ['files', 'attachments.files'],
+] as const;
+
+/** The tabs after Messages. */
+const CONVERSATION_TABS = TAB_LABEL_KEYS.map(([name, labelKey]): ConversationTab => ({
+  name,
+  labelKey,
+  Content: createLazyComponent(async () => (await import('@/components/conversations/tabContents')).tabContents[name]),
+}));
 
 interface ConversationViewProps {
   conversation: ConversationListItem;
@@ -34,12 +46,13 @@ function ConversationView({ conversation, params }: ConversationViewProps): Reac
   return (
     <ScreenFrame>
       <ConversationHeader conversation={conversation} />
-      <OngoingCallBanner conversation={conversation} />
       <ConversationTabs
         conversation={conversation}
         tabs={CONVERSATION_TABS}
         selectedName={params.tab}
-        onSelect={(tab) => navigation.setParams({ tab })}
+        banner={<OngoingCallBanner conversation={conversation} />}
+        // Returning to Messages must not jump to a linked message again.
+        onSelect={(tab) => navigation.setParams({ tab, messageId: undefined })}
       >
         <TimelinePane
           conversation={conversation}

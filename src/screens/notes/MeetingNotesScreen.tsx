@@ -8,6 +8,8 @@ import { DomainError } from '@domain/common/errors';
 import { getConversationKey } from '@domain/conversations/conversation';
 import { createEmptyNotes } from '@domain/notes/meetingNotes';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
+import { MeetingTitleField } from '@/components/meetings/MeetingTitleField';
+import { UnfinishedTasks } from '@/components/meetings/UnfinishedTasks';
 import { NotesCallButtons } from '@/components/notes/NotesCallButtons';
 import { NotesTab } from '@/components/notes/NotesTab';
 import { LiveTranscriptPanel, TranscriptList } from '@/components/notes/Transcript';
@@ -17,10 +19,10 @@ import { FilterPills } from '@/components/ui/FilterPills';
 import { ErrorState } from '@/components/ui/StateViews';
 import { useSession } from '@/context/ServicesContext';
 import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
+import { useCallState } from '@/hooks/calls/useCallState';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { createCallSource } from '@/services/calls/callSource';
-import { useCallState } from '@/hooks/calls/useCallState';
 import { createMeetingNotesSource } from '@/services/notes/notesSources';
 import type { ScreenProps } from '@/types/navigation';
 import { joinTexts } from '@/utils/bidiText';
@@ -31,9 +33,11 @@ const TABS = ['notes', 'transcript'] as const;
 function MeetingNotesView({
   conversation,
   callId,
+  lineId,
 }: {
   conversation: ConversationListItem;
   callId: string;
+  lineId: string | undefined;
 }): ReactElement {
   const { t } = useTranslation();
   const { userId } = useSession();
@@ -53,9 +57,10 @@ function MeetingNotesView({
     );
   }
   const isLive = call?.endedAt === null && notes.transcriptionStatus === 'on';
+  const canWrite = call && call.participantIds.includes(userId) && canPost(conversation);
   return (
     <DetailScreen
-      title={t('notes.title')}
+      title={call?.title || t('notes.title')}
       subtitle={subtitle}
       actions={<NotesCallButtons conversationKey={callKey} />}
       isScrollable={tab === 'notes'}
@@ -64,11 +69,9 @@ function MeetingNotesView({
       {call && isUserInCall(call, userId) && <TranscriptionControls callKey={callKey} notes={notes} />}
       {tab === 'notes' ? (
         <>
-          <NotesTab
-            callKey={callKey}
-            notes={notes}
-            canWrite={call && call.participantIds.includes(userId) && canPost(conversation)}
-          />
+          {canWrite && <MeetingTitleField callKey={callKey} title={call.title ?? ''} />}
+          <NotesTab callKey={callKey} notes={notes} canWrite={canWrite} highlightedLineId={lineId} />
+          {call?.endedAt === null && <UnfinishedTasks call={call} />}
           {isLive && <LiveTranscriptPanel callKey={callKey} />}
         </>
       ) : (
@@ -81,7 +84,14 @@ function MeetingNotesView({
 export function MeetingNotesScreen({ route: { params } }: ScreenProps<'MeetingNotes'>): ReactElement {
   return (
     <ConversationGate conversationId={params.conversationId}>
-      {(conversation) => <MeetingNotesView key={params.callId} conversation={conversation} callId={params.callId} />}
+      {(conversation) => (
+        <MeetingNotesView
+          key={params.callId}
+          conversation={conversation}
+          callId={params.callId}
+          lineId={params.lineId}
+        />
+      )}
     </ConversationGate>
   );
 }

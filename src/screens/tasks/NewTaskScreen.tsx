@@ -1,10 +1,13 @@
 // ─── NewTaskScreen ───────────────────────────────────────────────────────────
-// Task Edit for a new task, which is made from a message or stands on its own.
+// Task Edit for a new task, which is made from a message, a line of notes or a conversation, or stands on its own.
 
+import { pick } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MessageKey } from '@domain/messages/message';
+import { getLineSourceId } from '@domain/meetings/meetingLines';
+import type { Message, MessageKey } from '@domain/messages/message';
+import { RECAP_SOURCE_ID } from '@domain/notes/meetingNotes';
 import type { TaskFields } from '@domain/tasks/taskCallables';
 import { buildTaskTitle } from '@domain/tasks/taskTitle';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
@@ -13,57 +16,89 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { PendingState } from '@/components/ui/StateViews';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
-import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
+import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
+import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useGivenTitle, usePrefilledTitle } from '@/hooks/tasks/usePrefilledTitle';
+import { useSuggestedFields } from '@/hooks/tasks/useSuggestedFields';
+import { createCallSource } from '@/services/calls/callSource';
 import { callFunction } from '@/services/common/requests';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 import { formatConversationTitle } from '@/utils/formatNames';
 
-function NewTaskForm({ title, source }: { title: string; source: MessageKey | null }): ReactElement {
+interface NewTaskFormProps {
+  title: string;
+  params: RouteParams['NewTask'];
+  conversation?: ConversationListItem;
+  message?: Message;
+}
+
+function NewTaskForm({ title, params, conversation, message }: NewTaskFormProps): ReactElement {
   const { t } = useTranslation();
   const { firebase, userId } = useSession();
-  const workspaceId = useWorkspace().id;
+  const { workspaceId, messageId, callId, lineId } = params;
+  const source = conversation
+    ? { ...pick(params, ['messageId', 'callId', 'lineId']), conversationId: conversation.id }
+    : null;
   const [taskId] = useState(() => randomUUID());
+  const [openingTime] = useState(() => Date.now());
+  const [typedTitle, setTypedTitle] = useState(title);
+  const call = useLiveQuery(
+    source && callId ? createCallSource({ workspaceId, conversationId: source.conversationId, callId }) : null,
+  ).data;
+  const lineSourceId = lineId && getLineSourceId(lineId);
+  const suggested = useSuggestedFields(typedTitle, {
+    referenceTime: message?.createdAt ?? call?.startedAt ?? openingTime,
+    authorId: lineSourceId === RECAP_SOURCE_ID ? null : (message?.authorId ?? lineSourceId ?? userId),
+    preferredIds: message?.mentions ?? call?.participantIds ?? conversation?.memberIds ?? [],
+  });
   const createTask = async (fields: TaskFields): Promise<void> => {
     await callFunction(firebase, 'createTask', { workspaceId, taskId, fields, source });
     showToast({ text: t('tasks.created') });
   };
   return (
     <TaskForm
-      // A task from a message is as often for someone else, so its owner has no default.
       baseValues={{
         title,
-        ownerId: source ? '' : userId,
-        dueAt: null,
+        // A task from a message or a line is as often for someone else, so its owner has no default.
+        ownerId: suggested?.ownerId ?? ((messageId ?? lineId) ? '' : userId),
+        dueAt: suggested?.dueAt ?? null,
         status: 'open',
         description: '',
         recurrence: null,
-        isPrivate: !source,
+        isPrivate: !conversation || conversation.archivedAt !== null || conversation.hasDepartedMember === true,
       }}
-      sourceConversationId={source?.conversationId ?? null}
+      sourceConversationId={conversation?.id ?? null}
       submitLabel={t('tasks.create')}
+      onChangeTitle={setTypedTitle}
       onSubmit={createTask}
     />
   );
 }
 
-function StandaloneTaskForm({ params }: { params: RouteParams['NewTask'] }): ReactElement {
-  return <NewTaskForm title={buildTaskTitle(useGivenTitle(params) ?? '')} source={null} />;
+function GivenTitleForm(props: Omit<NewTaskFormProps, 'title'>): ReactElement {
+  return <NewTaskForm {...props} title={buildTaskTitle(useGivenTitle(props.params) ?? '')} />;
 }
 
-function MessageTaskForm({ params }: { params: RouteParams['NewTask'] & MessageKey }): ReactElement {
-  const { title, error } = usePrefilledTitle(params);
-  return title === undefined ? <PendingState error={error} /> : <NewTaskForm title={title} source={params} />;
+function MessageTaskForm(props: {
+  params: RouteParams['NewTask'] & MessageKey;
+  conversation: ConversationListItem;
+}): ReactElement {
+  const { title, message, error } = usePrefilledTitle(props.params);
+  return title === undefined ? (
+    <PendingState error={error} />
+  ) : (
+    <NewTaskForm {...props} title={title} message={message} />
+  );
 }
 
 export function NewTaskScreen({ route: { params } }: ScreenProps<'NewTask'>): ReactElement {
   const { t } = useTranslation();
   const { currentMember, membersById } = useMemberDirectory();
   const { conversationId, messageId, titleId } = params;
-  if (!conversationId || !messageId) {
+  if (!conversationId) {
     return (
       <DetailScreen title={t('tasks.newTask')}>
-        <StandaloneTaskForm key={titleId} params={params} />
+        <GivenTitleForm key={titleId} params={params} />
       </DetailScreen>
     );
   }
@@ -76,7 +111,15 @@ export function NewTaskScreen({ route: { params } }: ScreenProps<'NewTask'>): Re
             name: formatConversationTitle(conversation, membersById, currentMember.userId),
           })}
         >
-          <MessageTaskForm key={titleId ?? messageId} params={{ ...params, conversationId, messageId }} />
+          {messageId ? (
+            <MessageTaskForm
+              key={titleId ?? messageId}
+              params={{ ...params, conversationId, messageId }}
+              conversation={conversation}
+            />
+          ) : (
+            <GivenTitleForm key={titleId} params={params} conversation={conversation} />
+          )}
         </DetailScreen>
       )}
     </ConversationGate>

@@ -1,48 +1,91 @@
 // ─── TaskEditScreen ──────────────────────────────────────────────────────────
-// Task Edit for a stored task, which follows the other reader's changes.
+// A stored task, which follows other people's changes: its form, or for its other readers its details.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getSourceLocation } from '@domain/tasks/recordSource';
-import { getTaskKey, type Task } from '@domain/tasks/task';
+import { canEditTask, getTaskKey, type Task } from '@domain/tasks/task';
+import { isTaskOverdue } from '@domain/tasks/taskSummary';
+import { SourceRows } from '@/components/tasks/SourceRows';
 import { TaskForm } from '@/components/tasks/TaskForm';
-import { TaskSourceLink } from '@/components/tasks/TaskSourceLink';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { rowStyles } from '@/components/ui/ListRow';
 import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { ThemedText } from '@/components/ui/ThemedText';
+import { TitledCard } from '@/components/ui/TitledCard';
+import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useTaskNotificationReader } from '@/hooks/tasks/useTaskNotificationReader';
+import { useToday } from '@/hooks/tasks/useToday';
 import { callFunction } from '@/services/common/requests';
 import { createTaskSource } from '@/services/tasks/taskStore';
-import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 import type { ScreenProps } from '@/types/navigation';
+import { getParagraphStyle, joinTexts } from '@/utils/bidiText';
 import { formatDate } from '@/utils/formatDate';
+import { formatDueDate } from '@/utils/formatDueDate';
 import { formatMemberName } from '@/utils/formatNames';
+
+/** For a reader who cannot edit the task. */
+function TaskSummaryCard({ task }: { task: Task }): ReactElement {
+  const { t } = useTranslation();
+  const owner = useMemberDirectory().membersById.get(task.ownerId);
+  const today = useToday();
+  const { title, description, status, dueAt, recurrence } = task;
+  return (
+    <TitledCard title={title}>
+      <View style={styles.owner}>
+        <MemberAvatar userId={task.ownerId} size={36} />
+        <View style={rowStyles.texts}>
+          <ThemedText variant="bodyStrong">{formatMemberName(owner)}</ThemedText>
+          <ThemedText variant="secondary" tone={isTaskOverdue(task, today) ? 'error' : 'secondaryText'}>
+            {joinTexts([
+              t(`tasks.statuses.${status}`),
+              dueAt !== null && formatDueDate(dueAt, today, 'short'),
+              recurrence && t(`tasks.recurrences.${recurrence}`),
+            ])}
+          </ThemedText>
+        </View>
+      </View>
+      {description !== '' && (
+        <ThemedText selectable style={getParagraphStyle(description)}>
+          {description}
+        </ThemedText>
+      )}
+      <ThemedText variant="secondary" tone="secondaryText">
+        {t('tasks.readOnly')}
+      </ThemedText>
+    </TitledCard>
+  );
+}
 
 function TaskDetails({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();
   const { firebase } = useSession();
-  const creator = useMemberDirectory().membersById.get(task.creatorId);
+  const { currentMember, membersById } = useMemberDirectory();
   const key = getTaskKey(task);
-  const source = getSourceLocation(task);
+  const isEditable = canEditTask(currentMember, task);
   return (
     <>
-      <View style={styles.origin}>
-        <ThemedText variant="secondary" tone="secondaryText" style={styles.creation}>
-          {t('tasks.createdBy', { name: formatMemberName(creator), date: formatDate(task.createdAt) })}
-        </ThemedText>
-        {source && <TaskSourceLink source={source} style={styles.source} />}
-      </View>
-      <TaskForm
-        baseValues={task}
-        sourceConversationId={task.sourceConversationId}
-        submitLabel={t('common.save')}
-        onSubmit={(_values, changes) => callFunction(firebase, 'updateTask', { ...key, changes })}
-        onDelete={() => callFunction(firebase, 'deleteTask', key)}
-      />
+      {!isEditable && <TaskSummaryCard task={task} />}
+      <SourceRows record={task} />
+      {isEditable && (
+        <TaskForm
+          baseValues={task}
+          sourceConversationId={task.sourceConversationId}
+          submitLabel={t('common.save')}
+          onSubmit={(_values, changes) => callFunction(firebase, 'updateTask', { ...key, changes })}
+          onDelete={() => callFunction(firebase, 'deleteTask', key)}
+        />
+      )}
+      <ThemedText variant="secondary" tone="secondaryText" style={styles.creation}>
+        {t('tasks.createdBy', {
+          name: formatMemberName(membersById.get(task.creatorId)),
+          date: formatDate(task.createdAt),
+        })}
+      </ThemedText>
     </>
   );
 }
@@ -71,13 +114,6 @@ export function TaskEditScreen({ route: { params } }: ScreenProps<'TaskEdit'>): 
 }
 
 const styles = StyleSheet.create({
-  origin: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.medium,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: 6,
-  },
-  creation: { flex: 1 },
-  source: { maxWidth: '50%' },
+  owner: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
+  creation: { paddingHorizontal: 6 },
 });

@@ -1,7 +1,7 @@
 // ─── notesSources ────────────────────────────────────────────────────────────
 // The live documents of a call's notes.
 
-import { limitToLast, orderBy, query } from 'firebase/firestore';
+import { getDocsFromServer, limitToLast, orderBy, query } from 'firebase/firestore';
 import type { CallKey } from '@domain/calls/call';
 import {
   getMeetingNotesPath,
@@ -11,8 +11,10 @@ import {
   type NoteSection,
   type TranscriptSegment,
 } from '@domain/notes/meetingNotes';
+import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
+import { runRequest } from '../common/requests';
 
 export function createMeetingNotesSource(key: CallKey): LiveSource<MeetingNotes | null> {
   return {
@@ -40,4 +42,10 @@ export function createTranscriptSource(key: CallKey, maxSegmentCount?: number): 
     subscribe: (firebase, observer) =>
       subscribeToQuery(query(getCollection(firebase, getTranscriptSegmentsPath(key)), ...constraints), observer),
   };
+}
+
+/** From the server, since a listener lags behind the transaction that assigns line ids. */
+export async function fetchNoteSections(firebase: FirebaseClient, key: CallKey): Promise<NoteSection[]> {
+  const { docs } = await runRequest(() => getDocsFromServer(getCollection(firebase, getNoteSectionsPath(key))));
+  return docs.map((snapshot) => snapshot.data());
 }

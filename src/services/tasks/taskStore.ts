@@ -1,7 +1,8 @@
 // ─── taskStore ───────────────────────────────────────────────────────────────
-// Live data of the user's tasks, and the write that completes or reopens one.
+// Live data of the user's tasks and of shared ones, and the write that completes or reopens one.
 
 import { limit, orderBy, query, serverTimestamp, updateDoc, where, type QueryConstraint } from 'firebase/firestore';
+import type { ConversationKey } from '@domain/conversations/conversation';
 import { getTaskKey, getTasksPath, type Task, type TaskKey } from '@domain/tasks/task';
 import type { TaskStatus } from '@domain/tasks/taskSummary';
 import type { Member } from '@domain/workspaces/workspace';
@@ -10,10 +11,9 @@ import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQu
 import type { LiveSource } from '../common/liveQueries';
 import { callFunction, runWrite } from '../common/requests';
 
-export const TASK_FILTERS = ['mine', 'assigned', 'done'] as const;
 export const INITIAL_TASK_LIMIT = 40;
 
-export type TaskFilter = (typeof TASK_FILTERS)[number];
+export type TaskFilter = 'mine' | 'assigned' | 'done';
 
 function getFilterConstraints(filter: TaskFilter, userId: string): QueryConstraint[] {
   if (filter === 'done') return [where('status', '==', 'done'), orderBy('completedAt', 'desc')];
@@ -44,6 +44,53 @@ export function createTaskListSource(
         observer,
       ),
   };
+}
+
+function createSharedTasksSource(
+  { workspaceId, conversationId }: ConversationKey,
+  keyParts: string[],
+  constraints: QueryConstraint[],
+): LiveSource<Task[]> {
+  return {
+    key: [workspaceId, 'sharedTasks', conversationId, ...keyParts],
+    isPersistent: false,
+    subscribe: (firebase, observer) =>
+      subscribeToQuery(
+        query(
+          getCollection(firebase, getTasksPath(workspaceId)),
+          where('isPrivate', '==', false),
+          where('sourceConversationId', '==', conversationId),
+          ...constraints,
+        ),
+        observer,
+      ),
+  };
+}
+
+export function createConversationTasksSource(
+  key: ConversationKey,
+  status: TaskStatus,
+  taskLimit: number,
+): LiveSource<Task[]> {
+  const order = status === 'done' ? orderBy('completedAt', 'desc') : orderBy('dueOrder');
+  return createSharedTasksSource(
+    key,
+    [status, String(taskLimit)],
+    [where('status', '==', status), order, limit(taskLimit)],
+  );
+}
+
+/** The shared tasks that were made from one message or call, in no order. Of a repeating task, the latest occurrence. */
+export function createSourceTasksSource(
+  key: ConversationKey,
+  field: 'sourceMessageId' | 'sourceCallId',
+  sourceId: string,
+): LiveSource<Task[]> {
+  return createSharedTasksSource(
+    key,
+    [field, sourceId],
+    [where(field, '==', sourceId), where('nextTaskId', '==', null)],
+  );
 }
 
 export function createTaskSource({ workspaceId, taskId }: TaskKey): LiveSource<Task | null> {

@@ -25,8 +25,12 @@ test('a cached task is listed and opens offline', async () => {
     creatorId: 'u1',
     status: 'open',
     createdAt: 1,
+    readerIds: ['u1'],
+    description: '',
+    recurrence: null,
+    isPrivate: true,
   };
-  const source = { sourceConversationId: 'c1', sourceParentId: null, sourceMessageId: 'm1' };
+  const source = { sourceConversationId: 'c1', sourceParentId: null, sourceMessageId: 'm1', sourceCallId: null, sourceLineId: null };
   await act(() =>
     new UserStorage('u1').writeCache(`w1:tasks:mine:${INITIAL_TASK_LIMIT}`, [{ ...task, ...source, dueAt: 0 }]),
   );

@@ -1,0 +1,40 @@
+// ─── MeetingList ─────────────────────────────────────────────────────────────
+// A conversation's answered calls, latest first.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getConversationKey } from '@domain/conversations/conversation';
+import type { ConversationListItem } from '@/context/WorkspaceContext';
+import { usePagedLiveQuery } from '@/hooks/common/usePagedLiveQuery';
+import { createCallCardsSource } from '@/services/calls/callSource';
+import { formatPeriod } from '@/utils/formatDate';
+import { groupByTitle, GroupedList } from '../ui/GroupedList';
+import { EmptyState } from '../ui/StateViews';
+import { isMeetingCard, MeetingCard } from './MeetingCard';
+
+const INITIAL_CARD_LIMIT = 20;
+
+export function MeetingList({ conversation }: { conversation: ConversationListItem }): ReactElement {
+  const { t } = useTranslation();
+  const pages = usePagedLiveQuery(
+    (cardLimit) => createCallCardsSource(getConversationKey(conversation), cardLimit),
+    INITIAL_CARD_LIMIT,
+    isMeetingCard,
+  );
+  return (
+    <GroupedList
+      hasSeparateCards
+      testID="meeting-list"
+      groups={pages.data && groupByTitle(pages.data.filter(isMeetingCard), ({ createdAt }) => formatPeriod(createdAt))}
+      paging={pages}
+      renderRow={(message) => <MeetingCard message={message} />}
+      emptyState={
+        <EmptyState
+          icon="videocam-outline"
+          title={t('meetings.emptyTitle')}
+          description={t('meetings.emptyDescription')}
+        />
+      }
+    />
+  );
+}

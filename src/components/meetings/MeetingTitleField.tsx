@@ -1,0 +1,46 @@
+// ─── MeetingTitleField ───────────────────────────────────────────────────────
+// The title of a call. It is saved when the field loses the focus or its screen closes.
+
+import { useEffect, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { CallKey } from '@domain/calls/call';
+import { meetingTitleSchema } from '@domain/meetings/meetingCallables';
+import { showErrorToast } from '@/context/overlayStore';
+import { useSession } from '@/context/ServicesContext';
+import { useEditForm } from '@/hooks/common/useEditForm';
+import { useStableCallback } from '@/hooks/common/useStableCallback';
+import { callFunction } from '@/services/common/requests';
+import { FieldFrame } from '../ui/FieldFrame';
+import { InputBox } from '../ui/InputBox';
+
+export function MeetingTitleField({ callKey, title }: { callKey: CallKey; title: string }): ReactElement {
+  const { t } = useTranslation();
+  const { firebase } = useSession();
+  const form = useEditForm({
+    schema: z.object({ title: meetingTitleSchema }),
+    storedValues: { title },
+    onSubmit: async (values, changes) => {
+      if (changes.title !== undefined) await callFunction(firebase, 'setMeetingTitle', { ...callKey, ...values });
+    },
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'title' });
+  const saveUnsavedTitle = useStableCallback(() => {
+    if (fieldState.isDirty && !form.isSubmitting)
+      callFunction(firebase, 'setMeetingTitle', { ...callKey, title: field.value }).catch(showErrorToast);
+  });
+  useEffect(() => saveUnsavedTitle, [saveUnsavedTitle]);
+  return (
+    <FieldFrame label={t('meetings.titleLabel')} errorMessage={fieldState.error?.message ?? form.submissionError}>
+      <InputBox
+        label={t('meetings.titleLabel')}
+        placeholder={t('meetings.titlePlaceholder')}
+        returnKeyType="done"
+        value={field.value}
+        onChangeText={field.onChange}
+        onBlur={() => fieldState.isDirty && form.submitForm()}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,45 @@
+// ─── useDecision ─────────────────────────────────────────────────────────────
+// Live decisions, and the tasks that belong to one.
+
+import { sortBy } from 'es-toolkit';
+import type { ConversationKey } from '@domain/conversations/conversation';
+import type { Decision } from '@domain/decisions/decision';
+import type { Task } from '@domain/tasks/task';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { createConversationDecisionsSource, createDecisionSource } from '@/services/decisions/decisionSources';
+import { createSourceTasksSource } from '@/services/tasks/taskStore';
+import { useLiveQuery } from '../common/useLiveQuery';
+import { usePagedLiveQuery, type PagedLiveResult } from '../common/usePagedLiveQuery';
+
+const INITIAL_DECISION_LIMIT = 40;
+
+/** Latest first. */
+export function useConversationDecisions(
+  key: ConversationKey,
+  isListed?: (decision: Decision) => boolean,
+): PagedLiveResult<Decision> {
+  return usePagedLiveQuery(
+    (decisionLimit) => createConversationDecisionsSource(key, decisionLimit),
+    INITIAL_DECISION_LIMIT,
+    isListed,
+  );
+}
+
+/** `decision` is null for one that is missing or unreadable, and undefined while it loads or without an id. */
+export function useDecision(decisionId: string | null): { decision: Decision | null | undefined; error?: Error } {
+  const workspaceId = useWorkspace().id;
+  const { data, error } = useLiveQuery(decisionId === null ? null : createDecisionSource({ workspaceId, decisionId }));
+  return { decision: error?.code === 'access-denied' ? null : data, error };
+}
+
+/** The shared tasks that were made from the decision's message or line, oldest first. */
+export function useDecisionTasks(decision: Decision): Task[] {
+  const { workspaceId, sourceConversationId: conversationId, sourceMessageId, sourceCallId, sourceLineId } = decision;
+  const field = sourceMessageId === null ? 'sourceCallId' : 'sourceMessageId';
+  const source = createSourceTasksSource({ workspaceId, conversationId }, field, sourceMessageId ?? sourceCallId ?? '');
+  const tasks = useLiveQuery(source).data ?? [];
+  return sortBy(
+    tasks.filter((task) => task.sourceLineId === sourceLineId),
+    ['createdAt'],
+  );
+}
