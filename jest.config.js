@@ -26,6 +26,8 @@ const TRANSFORMED_PACKAGES = [
 
 const sharedOptions = {
   moduleNameMapper: {
+    // Jest's resolver misreads this package's `./*/*` export pattern.
+    '^chrono-node/en$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/en/index.js',
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@(domain|dev)/(.*)$': '<rootDir>/$1/$2',
     '^@functions/(.*)$': '<rootDir>/functions/src/$1',

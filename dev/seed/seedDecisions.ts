@@ -21,7 +21,11 @@ export async function insertDecision(
 }
 
 /** Throws unless the conversation has a message that contains `excerpt`. */
-export async function findMessageKey(backend: LocalBackend, key: ConversationKey, excerpt: string): Promise<MessageKey> {
+export async function findMessageKey(
+  backend: LocalBackend,
+  key: ConversationKey,
+  excerpt: string,
+): Promise<MessageKey> {
   const message = (await backend.listMessages(key)).find(({ text }) => text.includes(excerpt));
   if (!message) throw new Error(`No message of conversationId ${key.conversationId} contains "${excerpt}"`);
   return { ...key, messageId: message.id };
@@ -32,14 +36,33 @@ export async function seedDecisions(backend: LocalBackend, demo: DemoWorkspace):
   const today = convertToCalendarDate(Date.now());
   const insertOldMessage = async (author: SeededAccount, ageInDays: number, text: string): Promise<MessageKey> => {
     const createdAt = Date.now() - ageInDays * DAY_MS;
-    return { ...launch, messageId: (await backend.insertMessage(launch, { authorId: author.userId, text, createdAt })).id };
+    return {
+      ...launch,
+      messageId: (await backend.insertMessage(launch, { authorId: author.userId, text, createdAt })).id,
+    };
   };
 
   const firstDate = await insertOldMessage(ana, 31, 'Let’s aim for the first Monday of next month.');
   const firstDateId = await insertDecision(backend, ana, firstDate, 'We ship on the first Monday');
-  await insertDecision(backend, ana, await findMessageKey(backend, launch, 'We ship on Friday'), 'We ship on Friday', firstDateId);
-  await insertDecision(backend, dee, await findMessageKey(backend, design, 'collapsed'), 'The comparison table starts collapsed on phones');
-  await insertDecision(backend, bo, await findMessageKey(backend, hiring, 'second one'), 'The backend candidate goes to a second round');
+  await insertDecision(
+    backend,
+    ana,
+    await findMessageKey(backend, launch, 'We ship on Friday'),
+    'We ship on Friday',
+    firstDateId,
+  );
+  await insertDecision(
+    backend,
+    dee,
+    await findMessageKey(backend, design, 'collapsed'),
+    'The comparison table starts collapsed on phones',
+  );
+  await insertDecision(
+    backend,
+    bo,
+    await findMessageKey(backend, hiring, 'second one'),
+    'The backend candidate goes to a second round',
+  );
 
   const source = await insertOldMessage(cy, 29, 'A video would take three weeks. I’d rather publish a guide.');
   await insertDecision(backend, cy, source, 'No launch video; we publish a guide instead');

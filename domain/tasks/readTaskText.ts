@@ -2,7 +2,7 @@
 // Reads the owner and the due date from a text such as "@Bo send the list by Monday".
 
 import { convertToCalendarDate } from '../common/calendarDates';
-import { findDates } from '../common/findDates';
+import type { DateMatch } from '../common/findDates';
 import { foldText } from '../common/text';
 import { findOwnerReference } from './ownerReference';
 import { MAX_DUE_YEAR } from './task';
@@ -61,7 +61,13 @@ function readOwner(text: string, people: Person[], context: TaskTextContext): Om
   return { ownerId, title: action.charAt(0).toUpperCase() + action.slice(1) };
 }
 
-export function readTaskText(text: string, people: Person[], context: TaskTextContext): TaskTextFields {
+/** `findDates` is a parameter, so that its library stays in a lazy chunk of its own. */
+export function readTaskText(
+  text: string,
+  people: Person[],
+  context: TaskTextContext,
+  findDates: (text: string, referenceTime: number) => DateMatch[],
+): TaskTextFields {
   const { ownerId, title } = readOwner(text, people, context);
   const dates = findDates(title, context.referenceTime).filter(
     ({ time, expression }) =>

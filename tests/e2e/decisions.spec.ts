@@ -79,7 +79,9 @@ test('a call leads to a decision and two tasks, which a third member finds and a
   await expect(getTaskRow(cyPage, TASK_TITLES[0])).toContainText('Stand-up');
 
   await getButton(anaPage, 'Start voice call').click();
-  await expect(anaPage.getByTestId('unfinished-tasks').getByTestId('task-row')).toHaveText([/^.?Send the passenger list/]);
+  await expect(anaPage.getByTestId('unfinished-tasks').getByTestId('task-row')).toHaveText([
+    /^.?Send the passenger list/,
+  ]);
   await getButton(anaPage, 'Hang up').click();
 
   const deePage = await openDevice(dee, '/');

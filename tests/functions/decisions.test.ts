@@ -30,7 +30,9 @@ async function markMessage(caller, messageId, statement, replacesId = null, key 
 
 async function deleteAndDerive(messageId) {
   const before = await backend.readMessage(board, messageId);
-  await firestore.runTransaction(async (transaction) => deleteMessage(firestore, transaction, team.workspaceId, before));
+  await firestore.runTransaction(async (transaction) =>
+    deleteMessage(firestore, transaction, team.workspaceId, before),
+  );
   await handleMessageWrite(dependencies, board, before, await backend.readMessage(board, messageId));
 }
 
@@ -44,13 +46,19 @@ test('a message has one decision, which only the readers of its conversation mar
   expect(await markMessage(cy, messageId, 'Oslo\n it is')).toBe(decisionId);
   expect(await getOutcome(markMessage(dee, messageId, 'Bergen'))).toBe('decision-exists');
   expect(await readMark(messageId)).toEqual({ id: decisionId, isReplaced: false });
-  expect(await getOutcome(backend.callFunction(dee, 'deleteDecision', { workspaceId, decisionId }))).toBe('decision-read-only');
+  expect(await getOutcome(backend.callFunction(dee, 'deleteDecision', { workspaceId, decisionId }))).toBe(
+    'decision-read-only',
+  );
   expect(await getOutcome(backend.callFunction(ana, 'deleteDecision', { workspaceId, decisionId }))).toBe('not-found');
 
   const [{ createdAt }] = await listStored();
   await markMessage(ana, await postText('Lunch at noon', 500, general), 'Lunch', null, general);
   const listStatements = async (caller, request = {}) => {
-    const { items, nextCursor } = await backend.callFunction(caller, 'listDecisions', { workspaceId, pageSize: 1, ...request });
+    const { items, nextCursor } = await backend.callFunction(caller, 'listDecisions', {
+      workspaceId,
+      pageSize: 1,
+      ...request,
+    });
     const laterStatements = nextCursor ? await listStatements(caller, { ...request, cursor: nextCursor }) : [];
     return [...items.map(({ statement }) => statement), ...laterStatements];
   };
@@ -67,14 +75,24 @@ test('only a later decision of the same conversation replaces one, and removing 
   const outcomes = [
     await getOutcome(markMessage(bo, messageIds[2], 'March', firstId)),
     await getOutcome(markMessage(bo, await postText('Elsewhere', 4000, general), 'Elsewhere', secondId, general)),
-    await getOutcome(backend.callFunction(bo, 'updateDecision', { workspaceId, decisionId: firstId, changes: { replacesId: secondId } })),
+    await getOutcome(
+      backend.callFunction(bo, 'updateDecision', {
+        workspaceId,
+        decisionId: firstId,
+        changes: { replacesId: secondId },
+      }),
+    ),
   ];
   expect(outcomes).toEqual(Array(3).fill('decision-not-replaceable'));
   const thirdId = await markMessage(bo, messageIds[2], 'March', secondId);
 
   await backend.callFunction(bo, 'deleteDecision', { workspaceId, decisionId: secondId });
   expect(await readDocument(getDecisionsPath(workspaceId), firstId)).toMatchObject({ replacedById: thirdId });
-  expect(await Promise.all(messageIds.map(readMark))).toEqual([{ id: firstId, isReplaced: true }, undefined, { id: thirdId, isReplaced: false }]);
+  expect(await Promise.all(messageIds.map(readMark))).toEqual([
+    { id: firstId, isReplaced: true },
+    undefined,
+    { id: thirdId, isReplaced: false },
+  ]);
   await deleteAndDerive(messageIds[2]);
   expect(await readMark(messageIds[0])).toEqual({ id: firstId, isReplaced: false });
 });
@@ -104,8 +122,13 @@ test('a call leaves one titled card, two reviews add each line once, and deletin
   await insertNoteSection(backend, key, cy, 'Decided: we ship on Friday\n@Dee send the list');
   await removeSimulatedParticipants(backend, key);
   await finalizeCallNotes(dependencies, await readCall());
-  const [callCard, notesCard] = (await backend.listMessages(board)).sort((left, right) => left.createdAt - right.createdAt);
-  expect([callCard, notesCard]).toMatchObject([{ parentId: null, call: { title: 'Stand-up' } }, { kind: 'notes', parentId: key.callId }]);
+  const [callCard, notesCard] = (await backend.listMessages(board)).sort(
+    (left, right) => left.createdAt - right.createdAt,
+  );
+  expect([callCard, notesCard]).toMatchObject([
+    { parentId: null, call: { title: 'Stand-up' } },
+    { kind: 'notes', parentId: key.callId },
+  ]);
 
   const review = {
     ...key,
@@ -114,9 +137,13 @@ test('a call leaves one titled card, two reviews add each line once, and deletin
   };
   for (const reviewer of [bo, cy]) await backend.callFunction(reviewer, 'reviewMeeting', review);
   expect(await listStored()).toMatchObject([{ authorId: cy.userId, creatorId: bo.userId, sourceCallId: key.callId }]);
-  expect(await listDocuments(getTasksPath(workspaceId))).toMatchObject([{ isPrivate: false, sourceLineId: `${cy.userId}:1-1` }]);
+  expect(await listDocuments(getTasksPath(workspaceId))).toMatchObject([
+    { isPrivate: false, sourceLineId: `${cy.userId}:1-1` },
+  ]);
   await setTitle(bo, 'Go or no-go');
-  expect(await backend.readMessage(board, key.callId)).toMatchObject({ call: { title: 'Go or no-go', isReviewed: true } });
+  expect(await backend.readMessage(board, key.callId)).toMatchObject({
+    call: { title: 'Go or no-go', isReviewed: true },
+  });
 
   for (const { id } of [notesCard, callCard]) await deleteAndDerive(id);
   expect(await listStored()).toEqual([]);

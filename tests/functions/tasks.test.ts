@@ -173,9 +173,19 @@ test('a shared task is listed for the readers of its conversation, in pages, and
   await insertTask(backend, bo, { workspaceId, title: 'Direct', source: direct });
   await insertTask(backend, bo, { workspaceId, title: 'Private', source: general, isPrivate: true });
   for (const index of range(3))
-    await insertTask(backend, ana, { workspaceId, title: `Step ${index}`, source: general, dueAt: DUE_AT + index * DAY_MS });
+    await insertTask(backend, ana, {
+      workspaceId,
+      title: `Step ${index}`,
+      source: general,
+      dueAt: DUE_AT + index * DAY_MS,
+    });
   const listTitles = async (caller, filters = {}, cursor = null) => {
-    const { items, nextCursor } = await backend.callFunction(caller, 'listTasks', { workspaceId, pageSize: 2, cursor, ...filters });
+    const { items, nextCursor } = await backend.callFunction(caller, 'listTasks', {
+      workspaceId,
+      pageSize: 2,
+      cursor,
+      ...filters,
+    });
     return [...items.map(({ title }) => title), ...(nextCursor ? await listTitles(caller, filters, nextCursor) : [])];
   };
   const steps = ['Step 0', 'Step 1', 'Step 2'];

@@ -125,7 +125,13 @@ describe.each(Object.entries(MEMBERS))('%s', (memberName, member) => {
     expect(await isAllowed('owner', listMessages)).toBe(canRead);
     for (const [collectionId, ...filters] of [['decisions'], ['tasks', where('isPrivate', '==', false)]] as const) {
       const listRecords = (firestore) =>
-        getDocs(query(collection(firestore, WORKSPACE_PATH, collectionId), where('sourceConversationId', '==', 'c1'), ...filters));
+        getDocs(
+          query(
+            collection(firestore, WORKSPACE_PATH, collectionId),
+            where('sourceConversationId', '==', 'c1'),
+            ...filters,
+          ),
+        );
       expect(await isAllowed('owner', listRecords)).toBe(canRead);
     }
     expect(await isAllowed('owner', createMessage)).toBe(postingError === null);

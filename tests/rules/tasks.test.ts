@@ -44,7 +44,9 @@ test('the readers of its conversation read a decision, and no client writes one'
   const path = `${WORKSPACE_PATH}/decisions/d1`;
   const decision = { statement: 'We ship', creatorId: 'owner', sourceConversationId: 'private' };
   expect(await listReaders(path, { [path]: decision })).toEqual(['owner']);
-  expect(await listReaders(path, { [path]: { ...decision, sourceConversationId: 'public' } })).toEqual(WORKSPACE_MEMBERS);
+  expect(await listReaders(path, { [path]: { ...decision, sourceConversationId: 'public' } })).toEqual(
+    WORKSPACE_MEMBERS,
+  );
   expect(await listCollectionReaders(`${WORKSPACE_PATH}/decisions`)).toEqual([]);
   expect(await listWriters(path, decision, { statement: 'Changed' })).toEqual([]);
 });

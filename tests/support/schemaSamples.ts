@@ -24,6 +24,7 @@ const LEAF_CANDIDATES = [
   '/9j/AAAA',
   '00000000-0000-4000-8000-000000000000',
   'UTC',
+  'source:line',
   1,
   1000,
   Date.UTC(2030, 0),

@@ -7,7 +7,11 @@ import { requireData } from '@functions/common/collections';
 import { getCallReference } from '@functions/calls/callAccess';
 import { handleMessageChange } from '@functions/derivedData/messageTrigger';
 import { finalizeCallNotes } from '@functions/notes/postNotes';
-import { advanceCallTime, joinSimulatedParticipant, removeSimulatedParticipants } from '../../calls/simulatedParticipants';
+import {
+  advanceCallTime,
+  joinSimulatedParticipant,
+  removeSimulatedParticipants,
+} from '../../calls/simulatedParticipants';
 import type { LocalBackend } from '../localBackend';
 import { findMessageKey, insertDecision } from '../seedDecisions';
 import { getSeededLineId, insertNoteSection } from '../seedMeetingNotes';
@@ -36,7 +40,14 @@ async function seedMeeting(backend: LocalBackend, { maya, tomas, noor, getChanne
   await backend.callFunction(maya, 'reviewMeeting', {
     ...key,
     decisions: [{ lineId: getSeededLineId(maya, 0), statement: 'We ship on Friday' }],
-    tasks: [{ lineId: getSeededLineId(maya, 1), title: 'Update the pricing page', ownerId: tomas.userId, dueAt: convertToCalendarDate(Date.now()) }],
+    tasks: [
+      {
+        lineId: getSeededLineId(maya, 1),
+        title: 'Update the pricing page',
+        ownerId: tomas.userId,
+        dueAt: convertToCalendarDate(Date.now()),
+      },
+    ],
   });
   await finalizeCallNotes(dependencies, requireData(await getCallReference(dependencies.firestore, key).get()));
   for (const after of (await backend.listMessages(channel)).filter(({ origin }) => origin === 'system'))
@@ -53,7 +64,13 @@ export async function seedCompanyDecisions(backend: LocalBackend, company: Compa
     await insertDecision(backend, maya, await findMessageKey(backend, getChannel(channel), excerpt), statement);
   for (const { channel, ownerIndex, dayOffset, ...fields } of TEAM_TASKS) {
     const dueAt = convertToCalendarDate(Date.now()) + dayOffset * DAY_MS;
-    await insertTask(backend, maya, { ...fields, workspaceId, dueAt, ownerId: getPerson(ownerIndex).userId, source: getChannel(channel) });
+    await insertTask(backend, maya, {
+      ...fields,
+      workspaceId,
+      dueAt,
+      ownerId: getPerson(ownerIndex).userId,
+      source: getChannel(channel),
+    });
   }
   await seedMeeting(backend, company);
 }

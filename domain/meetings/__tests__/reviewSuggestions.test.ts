@@ -40,6 +40,9 @@ test('a heading applies to its list', () => {
 test('the summary adds only what the notes lack, and a linked line is not offered again', () => {
   const summary = { overview: '', decisions: ['We ship on Friday.'], actionItems: ['Book a room', 'Pay the invoice'] };
   expect(
-    listSuggestions(['Decided: we ship on Friday', 'To do: Book a room'], { summary, tasks: [{ sourceLineId: 'ana:1-1' }] }),
+    listSuggestions(['Decided: we ship on Friday', 'To do: Book a room'], {
+      summary,
+      tasks: [{ sourceLineId: 'ana:1-1' }],
+    }),
   ).toEqual(['decision: We ship on Friday', 'task: Pay the invoice']);
 });

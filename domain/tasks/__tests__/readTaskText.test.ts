@@ -1,3 +1,4 @@
+import { findDates } from '../../common/findDates';
 import { readTaskText } from '../readTaskText';
 
 const PEOPLE = [
@@ -23,9 +24,13 @@ test.each([
   ['Book the second interview for 2 hours', null, null, 'Book the second interview for 2 hours'],
   ['Explain what broke yesterday', null, null, 'Explain what broke yesterday'],
 ])('reads %j', (text, ownerId, dueDate, title) => {
-  expect(readTaskText(text, PEOPLE, CONTEXT)).toEqual({ ownerId, dueAt: dueDate && Date.parse(dueDate), title });
+  expect(readTaskText(text, PEOPLE, CONTEXT, findDates)).toEqual({
+    ownerId,
+    dueAt: dueDate && Date.parse(dueDate),
+    title,
+  });
 });
 
 test('a participant takes precedence over a namesake', () => {
-  expect(readTaskText('Sam will call', PEOPLE, { ...CONTEXT, preferredIds: ['sam2'] }).ownerId).toBe('sam2');
+  expect(readTaskText('Sam will call', PEOPLE, { ...CONTEXT, preferredIds: ['sam2'] }, findDates).ownerId).toBe('sam2');
 });

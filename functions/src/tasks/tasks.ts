@@ -46,6 +46,7 @@ async function writeTaskChanges(
   if (isReassigned) await assertMembersVisible(context, [ownerId]);
   const isOwnerActive = await isActiveMember(firestore, transaction, task.workspaceId, ownerId);
   if (isReassigned && !isOwnerActive) throw new DomainError('member-not-found', `ownerId ${ownerId} is not active`);
+  if (isReassigned) await assertMembersVisible(context, [ownerId]);
   const changedTask: Task = {
     ...task,
     title: parseInput(taskTitleSchema, title),
@@ -94,6 +95,7 @@ export async function createTask(
   const { ownerId, dueAt, status, description = '', recurrence = null, isPrivate = false } = fields;
   const title = parseInput(taskTitleSchema, fields.title);
   await consumeRateLimit(context, ASSIGN_RATE_LIMIT, caller.userId);
+  await assertMembersVisible(context, [ownerId]);
   await firestore.runTransaction(async (transaction) => {
     if (shouldKeepStoredTask && (await transaction.get(getTaskReference(firestore, key))).exists) return;
     const storedTask = await loadEditableTask(context, transaction, key);

@@ -16,7 +16,7 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { PendingState } from '@/components/ui/StateViews';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
-import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
+import { canPost, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useGivenTitle, usePrefilledTitle } from '@/hooks/tasks/usePrefilledTitle';
 import { useSuggestedFields } from '@/hooks/tasks/useSuggestedFields';
@@ -65,7 +65,8 @@ function NewTaskForm({ title, params, conversation, message }: NewTaskFormProps)
         status: 'open',
         description: '',
         recurrence: null,
-        isPrivate: !conversation || conversation.archivedAt !== null || conversation.hasDepartedMember === true,
+        isPrivate:
+          !conversation || conversation.archivedAt !== null || (conversation.isJoined && !canPost(conversation)),
       }}
       sourceConversationId={conversation?.id ?? null}
       submitLabel={t('tasks.create')}

@@ -3,7 +3,7 @@
 
 import { isAppId } from '@domain/apps/appId';
 import { findOwnerReference } from '@domain/tasks/ownerReference';
-import type { TaskTextContext, TaskTextFields } from '@domain/tasks/readTaskText';
+import { readTaskText, type TaskTextContext, type TaskTextFields } from '@domain/tasks/readTaskText';
 import { MemberStore } from '../people/memberStore';
 
 export async function suggestTaskFields(
@@ -12,10 +12,10 @@ export async function suggestTaskFields(
   context: TaskTextContext,
 ): Promise<TaskTextFields> {
   const name = findOwnerReference(text)?.word;
-  const [parser, people] = await Promise.all([
-    import('@domain/tasks/readTaskText'),
+  const [{ findDates }, people] = await Promise.all([
+    import('@domain/common/findDates'),
     name === undefined ? [] : members.loadMentionCandidates(`@${name}`, []),
   ]);
   const owners = people.filter(({ userId }) => !isAppId(userId));
-  return parser.readTaskText(text, owners, context);
+  return readTaskText(text, owners, context, findDates);
 }

@@ -30,7 +30,13 @@ test('a cached task is listed and opens offline', async () => {
     recurrence: null,
     isPrivate: true,
   };
-  const source = { sourceConversationId: 'c1', sourceParentId: null, sourceMessageId: 'm1', sourceCallId: null, sourceLineId: null };
+  const source = {
+    sourceConversationId: 'c1',
+    sourceParentId: null,
+    sourceMessageId: 'm1',
+    sourceCallId: null,
+    sourceLineId: null,
+  };
   await act(() =>
     new UserStorage('u1').writeCache(`w1:tasks:mine:${INITIAL_TASK_LIMIT}`, [{ ...task, ...source, dueAt: 0 }]),
   );
