@@ -16,6 +16,8 @@ const IMPORTED_AREAS = [
     'messageActions',
     'meetings',
     'notes',
+    'polls',
+    'emoji',
     'links',
     'saved',
     'calls',
@@ -71,7 +73,7 @@ module.exports = {
       severity: 'error',
       from: { path: '^src/', pathNot: '__tests__|/textParser\\.ts$' },
       to: {
-        path: '/(textParser|parseMessageText|encodeMentions|convertToPlainText|extractLinks|extractMentionIds|messagePreview)\\.ts$',
+        path: '/(textParser|parseMessageText|encodeMentions|proseReplacements|convertToPlainText|extractLinks|extractMentionIds|messagePreview)\\.ts$',
         dependencyTypesNot: ['type-only', 'dynamic-import'],
       },
     },

@@ -40,15 +40,15 @@ service cloud.firestore {
       return value is string && value.trim().size() > 0 && value.size() <= maxLength;
     }
 
-    // A mention's token counts as one character, since it can be longer than the name that was typed.
+    // The token of a mention or a channel counts as one character, since it can be longer than the name that was typed.
     function isMessageText(value) {
-      return isText(value, 8000) && value.replace('<@[A-Za-z0-9,_-]+>', '@').size() <= 4000;
+      return isText(value, 8000) && value.replace('<@[A-Za-z0-9,|_-]+>|<#[^<> ]+>', '@').size() <= 4000;
     }
 
-    // Up to 50 user ids or '@channel'. Rules have no loops; only a list of strings survives join and split unchanged.
+    // Up to 50 ids, '@channel' or '@here'. Rules have no loops; only a list of strings survives join and split unchanged.
     function isMentionList(value) {
       return value == [] || (value is list && value.size() <= 50 && value.join(',').split(',') == value
-        && (value.join(',') + ',').matches('((@channel|[A-Za-z0-9][A-Za-z0-9_-]{0,127}),)+'));
+        && (value.join(',') + ',').matches('((@channel|@here|[A-Za-z0-9][A-Za-z0-9_-]{0,127}),)+'));
     }
 
     function isId(value) {
@@ -125,6 +125,11 @@ service cloud.firestore {
       function canPost(conversation) {
         return hasPermission('postMessages') && request.auth.uid in conversation.memberIds && conversation.archivedAt == null
           && !conversation.get('hasDepartedMember', false) && !isBlockedByPeer(conversation);
+      }
+
+      // A reply that is also sent to the channel needs the access of a top-level message.
+      function getVisibleParentId(message) {
+        return message.get('isBroadcast', false) == true ? null : message.parentId;
       }
 
       function canPostIn(conversation, parentId) {
@@ -244,6 +249,32 @@ service cloud.firestore {
             && isReadableMessage(request.resource.data.conversationId, request.resource.data.messageId);
         }
 
+        // The server checks access again, and takes the files from their manifest, when it sends the message.
+        match /scheduledMessages/{messageId} {
+          function isScheduledMessage(message) {
+            return hasExactKeys(['workspaceId', 'authorId', 'conversationId', 'parentId', 'text', 'quotedId', 'mentions',
+                'attachmentIds', 'attachments', 'isBroadcast', 'sendAt', 'failureCode'])
+              && isId(messageId) && isId(message.conversationId)
+              && message.workspaceId == workspaceId
+              && message.authorId == userId
+              && isOptionalId(message.parentId)
+              && isOptionalId(message.quotedId)
+              && (isMessageText(message.text) || (message.text == '' && message.attachmentIds != []))
+              && isMentionList(message.mentions)
+              && message.attachmentIds is list && message.attachmentIds.size() <= 10
+              && message.attachments is list && message.attachments.size() == message.attachmentIds.size()
+              && (message.isBroadcast == false || (message.isBroadcast == true && message.parentId != null))
+              && message.sendAt < request.time + duration.value(121, 'd')
+              && message.failureCode == null;
+          }
+
+          allow read: if isOwner(userId);
+          allow create, update: if isOwner(userId) && isScheduledMessage(request.resource.data)
+            && canPostIn(getConversation(request.resource.data.conversationId), getVisibleParentId(request.resource.data));
+          // A refusal tells the author that the message has been sent.
+          allow delete: if isOwner(userId) && resource != null;
+        }
+
         // The blocked person can get the one document, so that the app can say why their message was refused.
         match /memberBlocks/{blockedUserId} {
           allow read, delete: if isOwner(userId);
@@ -260,6 +291,18 @@ service cloud.firestore {
           allow create: if isOwner(userId) && isReadState() && canRead(getConversation(conversationId));
           allow update: if isOwner(userId) && isReadState();
         }
+      }
+
+      match /userGroups/{groupId} {
+        allow read: if hasPermission('readDirectory');
+      }
+
+      match /emojiIndex/current {
+        allow get: if isMember();
+      }
+
+      match /emojiImages/{imageId} {
+        allow get: if isMember();
       }
 
       match /usage/current {
@@ -472,7 +515,7 @@ service cloud.firestore {
             let counter = getAfter(/databases/$(database)/documents/workspaces/$(workspaceId)/members/$(request.auth.uid)/messageCounters/current).data;
             return counter.countedAt == request.time
               && counter.messageKey == conversationId + ':' + messageId
-              && counter.hasChannelMention == ('@channel' in message.mentions);
+              && counter.hasChannelMention == message.mentions.hasAny(['@channel', '@here']);
           }
 
           function listRequiredFields() {
@@ -483,7 +526,8 @@ service cloud.firestore {
           }
 
           function isNewMessage(message) {
-            return hasExactKeys(listRequiredFields())
+            let isBroadcast = message.parentId != null && message.get('isBroadcast', false) == true;
+            return hasExactKeys(listRequiredFields().concat(isBroadcast ? ['isBroadcast'] : []))
               && isId(messageId)
               && message.kind == 'text'
               && message.origin == 'user'
@@ -526,12 +570,25 @@ service cloud.firestore {
             && request.resource.data.updatedAt == request.time
             && isNewMessage(request.resource.data)
             && isCounted(request.resource.data)
-            && canPostIn(getConversation(conversationId), request.resource.data.parentId);
+            && canPostIn(getConversation(conversationId), getVisibleParentId(request.resource.data));
           allow update: if isOwner(resource.data.authorId)
             && request.resource.data.updatedAt == request.time
             && resource.data.deletedAt == null
-            && ((isEdit(request.resource.data) && isCounted(request.resource.data) && canPostIn(getConversation(conversationId), resource.data.parentId))
+            && ((isEdit(request.resource.data) && isCounted(request.resource.data) && canPostIn(getConversation(conversationId), getVisibleParentId(resource.data)))
               || (isDeletion(request.resource.data) && canRead(getConversation(conversationId))));
+
+          match /pollVotes/{userId} {
+            function isVote(indexes, poll) {
+              return hasExactKeys(['optionIndexes']) && indexes is list && poll.isClosed == false
+                && indexes.hasOnly([0, 1, 2, 3, 4, 5, 6, 7, 8, 9][0:poll.options.size()])
+                && indexes.size() == indexes.toSet().size()
+                && (poll.isMultipleChoice || indexes.size() <= 1);
+            }
+
+            allow create, update: if isOwner(userId) && canPost(getConversation(conversationId))
+              && isVote(request.resource.data.optionIndexes,
+                get(/databases/$(database)/documents/workspaces/$(workspaceId)/conversations/$(conversationId)/messages/$(messageId)).data.poll);
+          }
 
           match /linkImages/{imageId} {
             allow get: if canRead(getConversation(conversationId));

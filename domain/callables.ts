@@ -10,6 +10,7 @@ import { billingCallables } from './billing/billingCallables';
 import { callCallables } from './calls/callCallables';
 import { conversationCallables } from './conversations/conversationCallables';
 import { decisionCallables } from './decisions/decisionCallables';
+import { emojiCallables } from './emoji/customEmoji';
 import { exportCallables } from './exports/dataExport';
 import { importCallables } from './imports/importCallables';
 import { linkCallables } from './messages/linkCallables';
@@ -21,10 +22,13 @@ import { notesCallables } from './notes/notesCallables';
 import { notificationCallables } from './notifications/notificationCallables';
 import { peopleCallables } from './people/peopleCallables';
 import { pinCallables } from './pins/pinCallables';
+import { pollCallables } from './polls/poll';
+import { reminderCallables } from './saved/reminderCallables';
 import { ssoCallables } from './sso/ssoCallables';
 import { searchCallables } from './search/searchCallables';
 import { taskCallables } from './tasks/taskCallables';
 import { inviteCallables } from './workspaces/inviteCallables';
+import { userGroupCallables } from './userGroups/userGroup';
 import { workspaceCallables } from './workspaces/workspaceCallables';
 
 export const callableContracts = {
@@ -37,6 +41,7 @@ export const callableContracts = {
   ...callCallables,
   ...conversationCallables,
   ...decisionCallables,
+  ...emojiCallables,
   ...exportCallables,
   ...importCallables,
   ...inviteCallables,
@@ -49,8 +54,11 @@ export const callableContracts = {
   ...notificationCallables,
   ...peopleCallables,
   ...pinCallables,
+  ...pollCallables,
+  ...reminderCallables,
   ...searchCallables,
   ...taskCallables,
+  ...userGroupCallables,
   ...workspaceCallables,
   getServerTime: { access: 'session', request: z.object({}), response: z.object({ serverTime: z.number() }) } as const,
 };

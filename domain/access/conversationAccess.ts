@@ -42,3 +42,12 @@ export function canManageChannel(member: Principal, channel: Conversation): bool
   const isCreator = channel.creatorId === member.userId && channel.id !== GENERAL_CHANNEL_ID;
   return hasPermission(member, isCreator ? 'editChannels' : 'manageChannels');
 }
+
+/** Whether `@channel` and `@here` by `member` notify anyone in `conversation`. The app and the message trigger both ask. */
+export function canMentionEveryone(member: Principal, _conversation: Conversation): boolean {
+  return hasPermission(member, 'mentionEveryone');
+}
+
+export function canClosePoll(member: Principal, { authorId }: { authorId: string }): boolean {
+  return hasPermission(member, authorId === member.userId ? 'postMessages' : 'manageChannels');
+}

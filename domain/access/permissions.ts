@@ -11,6 +11,8 @@ const MEMBER_PERMISSIONS = [
   'readDirectory',
   // Also react, pin, upload and write notes.
   'postMessages',
+  // Use `@channel` and `@here`.
+  'mentionEveryone',
   'openDirectConversations',
   // Subject to the workspace's `membersCanCreateChannels`.
   'createChannels',
@@ -27,6 +29,8 @@ const ADMIN_PERMISSIONS = [
   'manageWorkspace',
   'manageChannels',
   'manageMembers',
+  'manageUserGroups',
+  'manageEmoji',
   'manageInvites',
   'manageReports',
   'manageSso',
@@ -46,7 +50,7 @@ export const ROLE_PERMISSIONS: Record<Role, readonly Permission[]> = {
   guest: ['openWorkspace', 'postMessages', 'openDirectConversations', 'joinCalls', 'editTasks'],
   member: MEMBER_PERMISSIONS,
   admin: [...MEMBER_PERMISSIONS, ...ADMIN_PERMISSIONS],
-  app: ['readDirectory', 'postMessages', 'openDirectConversations', 'editTasks'],
+  app: ['readDirectory', 'postMessages', 'mentionEveryone', 'openDirectConversations', 'editTasks'],
 };
 
 /** False for a former member, and for a role that this release does not know. */

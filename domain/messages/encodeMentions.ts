@@ -4,9 +4,10 @@
 import { isSubset, union, uniq } from 'es-toolkit';
 import { MAX_DISPLAY_NAME_LENGTH } from '../auth/user';
 import {
-  CHANNEL_MENTION_ID,
-  CHANNEL_MENTION_NAME,
+  BROADCAST_MENTION_IDS,
+  createGroupToken,
   createMentionToken,
+  isGroupId,
   isMentionEnd,
   isMentionStart,
   locateMentions,
@@ -15,10 +16,7 @@ import {
   type StoredText,
 } from './mentions';
 import { parseMessageText } from './parseMessageText';
-import { listProseSpans } from './textBlocks';
-
-/** A private-use character. */
-const PLACEHOLDER_SUFFIX = '\ue000';
+import { filterProseRanges, replaceRanges } from './proseReplacements';
 
 function normalizeName(name: string): string {
   return name.normalize('NFKC').toLowerCase().replaceAll('’', "'").replaceAll('\\', '');
@@ -40,14 +38,14 @@ function findTypedNames(text: string, targets: readonly MentionTarget[]): Locate
     ...groupIdsByName(targets, 1).filter(([, userIds]) => userIds.length === 1),
     ...groupIdsByName(targets),
   ]);
-  idsByName.delete(CHANNEL_MENTION_NAME);
+  for (const mentionId of BROADCAST_MENTION_IDS) idsByName.delete(mentionId.slice(1));
   const matches: LocatedMention[] = [];
   for (const { index: startIndex } of text.matchAll(/@/g)) {
     if (startIndex < (matches.at(-1)?.endIndex ?? 0) || !isMentionStart(text, startIndex)) continue;
     const nameIndex = startIndex + 1;
     for (let endIndex = Math.min(text.length, nameIndex + MAX_DISPLAY_NAME_LENGTH); endIndex > nameIndex; endIndex--) {
       const userIds = idsByName.get(normalizeName(text.slice(nameIndex, endIndex)));
-      const isInToken = text[startIndex - 1] === '<' && /[,>]/.test(text.charAt(endIndex));
+      const isInToken = text[startIndex - 1] === '<' && /[,|>]/.test(text.charAt(endIndex));
       if (!userIds || isInToken || text[endIndex - 1] === '\\' || !isMentionEnd(text, endIndex)) continue;
       matches.push({ startIndex, endIndex, userIds });
       break;
@@ -56,23 +54,9 @@ function findTypedNames(text: string, targets: readonly MentionTarget[]): Locate
   return matches;
 }
 
-function replaceNames(text: string, names: LocatedMention[], getReplacement: (name: LocatedMention) => string): string {
-  return names.reduceRight(
-    (result, name) => result.slice(0, name.startIndex) + getReplacement(name) + result.slice(name.endIndex),
-    text,
-  );
-}
-
-/** Omits the names in code and links. Each is parsed as a placeholder, since a name can itself contain delimiters. */
-function filterProseNames(text: string, names: LocatedMention[]): LocatedMention[] {
-  const getPlaceholder = ({ startIndex }: LocatedMention): string => `@${startIndex}${PLACEHOLDER_SUFFIX}`;
-  const spans = listProseSpans(parseMessageText(replaceNames(text, names, getPlaceholder)));
-  return names.filter((name) => spans.some((span) => span.text.includes(getPlaceholder(name))));
-}
-
 /** Returns the ids of each mention in `storedText`, in reading order. */
 function listMentionedIdGroups(storedText: string, targets: readonly MentionTarget[]): string[][] {
-  const mentionIds = new Set([CHANNEL_MENTION_ID, ...targets.map(({ userId }) => userId)]);
+  const mentionIds = new Set([...BROADCAST_MENTION_IDS, ...targets.map(({ userId }) => userId)]);
   const mentionsBySpan = locateMentions(parseMessageText(storedText), (id) => mentionIds.has(id));
   return [...mentionsBySpan.values()].flat().map(({ userIds }) => userIds);
 }
@@ -88,13 +72,17 @@ export function encodeMentions(
   previousText = '',
 ): StoredText {
   if (!typedText.includes('@')) return { text: typedText, mentions: [] };
-  const names = filterProseNames(typedText, findTypedNames(typedText, targets));
+  const names = filterProseRanges(typedText, findTypedNames(typedText, targets));
   const choices = [...listMentionedIdGroups(previousText, targets), ...uniq(pickedIds).map((userId) => [userId])];
   const selectIds = (name: LocatedMention): string[] => {
     const occurrences = names.filter(({ userIds }) => userIds === name.userIds);
     const selections = choices.filter((userIds) => isSubset(name.userIds, userIds)).slice(-occurrences.length);
     return selections[occurrences.indexOf(name)] ?? selections[0] ?? name.userIds;
   };
-  const text = replaceNames(typedText, names, (name) => createMentionToken(...selectIds(name)));
+  const createToken = (userIds: string[]): string => {
+    const group = userIds.length === 1 && targets.find(({ userId }) => userId === userIds[0] && isGroupId(userId));
+    return group ? createGroupToken(group) : createMentionToken(...userIds);
+  };
+  const text = replaceRanges(typedText, names, (name) => createToken(selectIds(name)));
   return { text, mentions: union(listMentionedIdGroups(text, targets).flat(), names.flatMap(selectIds)) };
 }

@@ -52,8 +52,10 @@ interface CommonMessageFields extends MessageContent, MessagePosition {
   deletedAt: number | null;
 }
 
-/** What functions add to an undeleted message. */
+/** What only an undeleted message can have. Functions write all but the first. */
 interface MessageAnnotations {
+  /** Set by its author on a reply that also appears at the top level. */
+  isBroadcast?: true;
   /** Present while the message is marked as a decision. */
   decision?: { id: string; isReplaced: boolean };
   /** Present, together with `pinnedAt`, while the message is pinned. */
@@ -94,6 +96,7 @@ export interface OutgoingMessage extends TimelineKey {
   id: string;
   authorId: string;
   content: MessageContent;
+  isBroadcast?: boolean;
 }
 
 export const EMPTY_MESSAGE_CONTENT: MessageContent = {
@@ -118,11 +121,12 @@ export const messageTextSchema = captionSchema.regex(/[^\s\p{Cf}]/u, 'message-bl
 
 /** Builds the document of a user's new message. `time` is epoch milliseconds or an SDK's server timestamp. */
 export function buildMessage<Time>(
-  { id, conversationId, authorId, parentId, content }: OutgoingMessage,
+  { id, conversationId, authorId, parentId, content, isBroadcast }: OutgoingMessage,
   time: Time,
 ): Omit<Message<'text'>, 'createdAt' | 'updatedAt'> & { createdAt: Time; updatedAt: Time } {
   return {
     ...content,
+    ...(isBroadcast && { isBroadcast }),
     id,
     kind: 'text',
     origin: 'user',
@@ -152,6 +156,10 @@ export function buildDeletionChanges<Sentinel>(
     call: fieldDeletion,
     decision: fieldDeletion,
     notesCallId: fieldDeletion,
+    poll: fieldDeletion,
+    votes: fieldDeletion,
+    broadcastSource: fieldDeletion,
+    isBroadcast: fieldDeletion,
     pinnedById: fieldDeletion,
     pinnedAt: fieldDeletion,
     linkPreviews: fieldDeletion,

@@ -6,7 +6,8 @@ import type { CallableContracts } from '../common/contract';
 import { idSchema } from '../common/validation';
 import { conversationKeySchema } from '../conversations/conversationCallables';
 
-const MAX_EMOJI_LENGTH = 32;
+/** Fits a custom emoji's `:name:`. */
+const MAX_EMOJI_LENGTH = 102;
 
 export const messageKeySchema = conversationKeySchema.extend({ messageId: idSchema });
 

@@ -5,7 +5,7 @@
 import type { CollectionPath } from '../common/documents';
 import type { ErrorCode } from '../common/errors';
 import { getMembersPath } from '../workspaces/workspace';
-import { CHANNEL_MENTION_ID } from './mentions';
+import { isBroadcastMention } from './mentions';
 import type { MessageKey } from './message';
 
 /** firestore.rules restates these limits, and tests/rules/messages.rates.test.ts keeps them equal. */
@@ -39,7 +39,7 @@ export function buildCounterChanges<Sentinel>(
   increment: (amount: number) => Sentinel,
 ): Pick<MessageCounter, 'messageKey' | 'hasChannelMention'> &
   Record<'countedAt' | 'messageCount' | 'channelMentionCount', Sentinel> {
-  const hasChannelMention = mentions.includes(CHANNEL_MENTION_ID);
+  const hasChannelMention = mentions.some(isBroadcastMention);
   return {
     messageKey: `${conversationId}:${messageId}`,
     hasChannelMention,
@@ -53,5 +53,5 @@ export function buildCounterChanges<Sentinel>(
 export function getRateLimitError(counter: MessageCounter, mentions: string[]): ErrorCode | null {
   if (counter.messageCount >= MAX_MESSAGES_PER_WINDOW) return 'message-rate-limit';
   const isMentionLimit = counter.channelMentionCount >= MAX_CHANNEL_MENTIONS_PER_WINDOW;
-  return isMentionLimit && mentions.includes(CHANNEL_MENTION_ID) ? 'channel-mention-rate-limit' : null;
+  return isMentionLimit && mentions.some(isBroadcastMention) ? 'channel-mention-rate-limit' : null;
 }

@@ -4,6 +4,12 @@
 import type { CallOutcome } from '../calls/callSummaries';
 import type { AppCard, AppImage } from './appCards';
 
+interface Poll {
+  options: string[];
+  isMultipleChoice: boolean;
+  isClosed: boolean;
+}
+
 /** A client creates only `text`. A deletion turns any kind into `deleted`. */
 export type MessageKindFields =
   | { kind: 'text' }
@@ -17,6 +23,10 @@ export type MessageKindFields =
   | { kind: 'recap'; notesCallId: string }
   // By an app, and labelled so. `senderName` is a name that it chose for this message in addition to its own.
   | { kind: 'app'; senderName: string | null; cards: AppCard[]; images?: AppImage[] }
+  // `text` is the question. `votes` has each voter's option indexes by user id.
+  | { kind: 'poll'; poll: Poll; votes: Record<string, number[]> }
+  // A copy, at the top level, of a reply whose author chose to send it there too. It follows the reply.
+  | { kind: 'broadcast'; broadcastSource: { parentId: string; messageId: string } }
   | { kind: 'deleted' };
 
 export type MessageKind = MessageKindFields['kind'];
@@ -78,6 +88,9 @@ export const MESSAGE_KIND_POLICIES: Record<MessageKind, MessagePolicy> = {
   // A copy would present the text as its author's words.
   recap: DENY_ALL_POLICY,
   app: { ...DENY_ALL_POLICY, isForwardable: true, isIndexed: true, isNotified: true, canBeUnread: true },
+  poll: { ...DENY_ALL_POLICY, isIndexed: true, isNotified: true, canBeUnread: true },
+  // Its reply is indexed and notified.
+  broadcast: { ...DENY_ALL_POLICY, isForwardable: true, canBeUnread: true, hasLinkPreviews: true },
   deleted: DENY_ALL_POLICY,
 };
 

@@ -10,7 +10,7 @@ export const REMINDER_PRESETS = ['twentyMinutes', 'hour', 'threeHours', 'tomorro
 
 export type ReminderPreset = (typeof REMINDER_PRESETS)[number];
 
-const MORNING_HOUR = 9;
+export const MORNING_HOUR = 9;
 
 export const reminderFormSchema = z.object({
   remindAt: z.number().nullable().pipe(z.number('time-required')),

@@ -8,6 +8,7 @@ import { callHandlers } from './calls/callHandlers';
 import type { CallableHandlers } from './common/callable';
 import { conversationHandlers } from './conversations/conversationHandlers';
 import { decisionHandlers } from './decisions/decisionHandlers';
+import { addCustomEmoji, removeCustomEmoji } from './emoji/customEmojis';
 import { exportHandlers } from './exports/exportHandlers';
 import { importHandlers } from './imports/importHandlers';
 import { removeLinkCard } from './links/linkPreviews';
@@ -19,13 +20,16 @@ import { notesHandlers } from './notes/notesHandlers';
 import { notificationHandlers } from './notifications/notificationHandlers';
 import { getVisibleMembers, listVisiblePresence, searchVisibleMembers } from './people/guestDirectory';
 import { updateMemberProfile } from './people/memberProfile';
+import { closePoll, createPoll } from './polls/polls';
 import { previewAccountDeletion, requestAccountDeletion } from './purge/accountDeletion';
 import { deleteWorkspace } from './purge/workspaceDeletion';
+import { createReminder } from './saved/createReminder';
 import { searchMessages } from './search/searchMessages';
 import { securityHandlers } from './security/securityHandlers';
 import { ssoHandlers } from './sso/ssoHandlers';
 import { taskHandlers } from './tasks/taskHandlers';
 import { setThreadFollowed } from './threads/updateThread';
+import { createUserGroup, deleteUserGroup, updateUserGroup } from './workspaces/userGroups';
 import { workspaceHandlers } from './workspaces/workspaceHandlers';
 
 export const callableHandlers: CallableHandlers = {
@@ -44,6 +48,14 @@ export const callableHandlers: CallableHandlers = {
   ...ssoHandlers,
   ...taskHandlers,
   ...workspaceHandlers,
+  addCustomEmoji,
+  removeCustomEmoji,
+  createPoll,
+  closePoll,
+  createReminder,
+  createUserGroup,
+  updateUserGroup,
+  deleteUserGroup,
   removeLinkCard,
   reviewMeeting,
   setMeetingTitle,

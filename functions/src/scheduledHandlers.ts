@@ -15,6 +15,7 @@ import { releaseAbandonedUploads } from './media/attachmentLifecycle';
 import { sendDueEmails } from './notifications/pendingEmails';
 import { sendDuePushes } from './notifications/pendingPushes';
 import { sendDueReminders } from './saved/sendDueReminders';
+import { sendDueMessages } from './scheduled/sendDueMessages';
 import { checkSsoConfirmations } from './sso/ssoConfirmations';
 import { announceDueTasks } from './tasks/announceDueTasks';
 import { removeExpiredGuests } from './workspaces/memberAdministration';
@@ -37,6 +38,7 @@ export const scheduledHandlers: Record<string, ScheduledHandler> = {
   removeStaleCallConnections: { intervalMinutes: 1, runHandler: removeStaleCallConnections },
   scanPasswordResets: { intervalMinutes: 2, runHandler: scanPasswordResets },
   sendDueEmails: { intervalMinutes: 1, runHandler: (dependencies) => sendDueEmails(dependencies, loadVerifiedEmail) },
+  sendDueMessages: { intervalMinutes: 1, runHandler: sendDueMessages },
   sendDuePushes: { intervalMinutes: 1, runHandler: sendDuePushes },
   sendDueReminders: { intervalMinutes: 1, runHandler: sendDueReminders },
 };

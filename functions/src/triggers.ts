@@ -15,6 +15,8 @@ import { jobDefinitions } from './jobDefinitions';
 import { JOB_LEASE_MS, MAX_JOB_RUN_DURATION_MS, runJob } from './jobs/runJob';
 import { isMigrated, MIGRATION_JOB_ID } from './migrations/migrationJob';
 import { finalizeCallNotes, handleNotesChange } from './notes/postNotes';
+import { removeLostNotifications } from './notifications/removeLostNotifications';
+import { copyPollVote } from './polls/polls';
 import { enqueueMentionReindex } from './search/mentionReindexJob';
 import { updateRecordEntry } from './search/recordIndex';
 import { applySsoPolicy } from './sso/ssoPolicy';
@@ -109,6 +111,12 @@ export const triggers: Record<string, Trigger> = {
     memory: '1GiB',
     handleChange: (dependencies, { params, before, after }) =>
       handleMessageWrite(dependencies, params, decodeSnapshot(before), decodeSnapshot(after)),
+  }),
+  processPollVoteWrite: defineTrigger({
+    document: 'workspaces/{workspaceId}/conversations/{conversationId}/messages/{messageId}/pollVotes/{userId}',
+    eventType: 'write',
+    hasSecrets: false,
+    handleChange: (dependencies, { params }) => copyPollVote(dependencies, params),
   }),
   processCallWrite: defineTrigger({
     document: 'workspaces/{workspaceId}/conversations/{conversationId}/calls/{callId}',

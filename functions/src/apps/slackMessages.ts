@@ -9,7 +9,7 @@ import { getMessagesPath, type Message, type MessagePosition } from '@domain/mes
 import { listReactions } from '@domain/reactions/reactions';
 import { getCollection } from '../common/collections';
 import { loadDocumentsById } from '../common/loadDocumentsById';
-import { getShortName } from '../slack/slackEmoji';
+import { getShortName } from '@domain/emoji/shortNames';
 import type { JsonObject } from '../slack/slackJson';
 import { writeSlackContent } from '../slack/writeSlackContent';
 

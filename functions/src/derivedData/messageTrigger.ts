@@ -13,8 +13,10 @@ import { settleMessageAttachments } from '../media/attachmentLifecycle';
 import { eraseMeetingTitle } from '../meetings/meetings';
 import { eraseDeletedNotes } from '../notes/notesCards';
 import { updateMessageNotifications } from '../notifications/messageNotifications';
+import { deletePollVotes } from '../polls/polls';
 import { updateReminderNotifications } from '../saved/updateReminderNotifications';
 import { updateSearchEntries } from '../search/searchIndex';
+import { updateBroadcastCopy } from '../threads/broadcastCopies';
 import { updateThread } from '../threads/updateThread';
 import type { MessageChange } from '../messages/messageChange';
 import { updateSummary } from '../messages/updateSummary';
@@ -29,6 +31,8 @@ const messageChangeHandlers: ((dependencies: Dependencies, change: MessageChange
   detachMessageDecision,
   eraseDeletedNotes,
   eraseMeetingTitle,
+  deletePollVotes,
+  updateBroadcastCopy,
   updateMessageNotifications,
   updateReminderNotifications,
   updateSearchEntries,

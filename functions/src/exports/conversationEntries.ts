@@ -8,10 +8,11 @@ import { DAY_MS, SECOND_MS } from '@domain/common/durations';
 import { getConversationKey } from '@domain/conversations/conversation';
 import { getAttachmentsPath } from '@domain/media/attachment';
 import { getMessagesPath, type Message } from '@domain/messages/message';
+import { listOptionVoterIds } from '@domain/polls/poll';
 import { listReactions } from '@domain/reactions/reactions';
 import { getCollection } from '../common/collections';
 import { readObjectChunks } from '../media/objectStreams';
-import { getShortName } from '../slack/slackEmoji';
+import { getShortName } from '@domain/emoji/shortNames';
 import type { JsonObject } from '../slack/slackJson';
 import { writeSlackContent } from '../slack/writeSlackContent';
 import { formatJsonArray, iterateQuery, type ExportContext, type ExportedConversation } from './exportContext';
@@ -38,6 +39,19 @@ function sanitizeFileName(name: string): string {
 function getKindFields(message: Message): JsonObject {
   if (message.kind === 'deleted') return { subtype: 'tombstone', text: 'This message was deleted.' };
   if (message.kind === 'call') return { subtype: 'huddle_thread', text: '', halyard_call: message.call };
+  if (message.kind === 'poll') {
+    const { options, isMultipleChoice, isClosed } = message.poll;
+    const voterIds = listOptionVoterIds(message);
+    const lines = options.map((option, index) => `- ${option} (${voterIds[index]?.length})`);
+    return {
+      ...writeSlackContent({ text: [message.text, ...lines].join('\n'), mentions: [] }),
+      halyard_poll: {
+        options: options.map((text, index) => ({ text, users: voterIds[index] })),
+        is_multiple_choice: isMultipleChoice,
+        is_closed: isClosed,
+      },
+    };
+  }
   if (message.kind === 'app')
     return {
       subtype: 'bot_message',
@@ -47,6 +61,7 @@ function getKindFields(message: Message): JsonObject {
     };
   return {
     ...writeSlackContent(message),
+    subtype: message.isBroadcast && 'thread_broadcast',
     halyard_forwarded_from: message.kind === 'forward' ? message.forwardedAuthorId : undefined,
   };
 }
@@ -126,7 +141,8 @@ async function* listMessages(
     previous = { createdAt, rank: createdAt === previous.createdAt ? previous.rank + 1 : 0 };
     const ts = formatTimestamp(createdAt, previous.rank);
     if (replyCount > 0) parentTimestamps.set(id, ts);
-    else if (message.kind === 'deleted') continue;
+    // A reply that was also sent to the channel is written once, in its thread.
+    else if (message.kind === 'deleted' || message.kind === 'broadcast') continue;
     if (parentId !== null && !parentTimestamps.has(parentId))
       parentTimestamps.set(parentId, await loadTimestamp(parentId));
     yield { createdAt, record: convertMessage(message, ts, parentTimestamps.get(parentId ?? id)) };

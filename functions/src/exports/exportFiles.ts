@@ -6,16 +6,19 @@ import { uniq } from 'es-toolkit';
 import { SECOND_MS } from '@domain/common/durations';
 import { GENERAL_CHANNEL_ID } from '@domain/conversations/conversation';
 import { getDecisionsPath } from '@domain/decisions/decision';
+import { EMOJI_INDEX_ID, getEmojiImagesPath, getEmojiIndexPath } from '@domain/emoji/customEmoji';
 import { getMeetingNotesPath, getNoteSectionsPath, getTranscriptSegmentsPath } from '@domain/notes/meetingNotes';
 import { getSavedMessagesPath } from '@domain/saved/savedMessage';
+import { getScheduledMessagesPath } from '@domain/scheduled/scheduledMessage';
 import { getTasksPath, type Task } from '@domain/tasks/task';
+import { getUserGroupsPath } from '@domain/userGroups/userGroup';
 import { getMembersPath } from '@domain/workspaces/workspace';
 import { getCollection } from '../common/collections';
 import { loadDocumentsById } from '../common/loadDocumentsById';
 import type { Chunks } from '../media/objectStreams';
 import { loadNameLookup } from '../messages/loadNameLookup';
 import { createMentionToken } from '@domain/messages/mentions';
-import { encodeEntities } from '../slack/writeSlackContent';
+import { encodeEntities, writeSlackContent } from '../slack/writeSlackContent';
 import {
   formatIsoTime,
   formatJsonArray,
@@ -203,6 +206,31 @@ async function* listSavedMessages({ firestore, workspaceId, requester }: ExportC
     };
 }
 
+async function* listScheduledMessages({ firestore, workspaceId, requester }: ExportContext): AsyncGenerator<object> {
+  for await (const message of iterateQuery(getCollection(firestore, getScheduledMessagesPath(workspaceId, requester.id))))
+    yield {
+      channel_id: message.conversationId,
+      text: writeSlackContent(message).text,
+      file_names: message.attachments.map(({ name }) => name),
+      send: formatIsoTime(message.sendAt),
+    };
+}
+
+async function* listUserGroups({ firestore, workspaceId, isPersonal }: ExportContext): AsyncGenerator<object> {
+  if (isPersonal) return;
+  for await (const { id, handle, description, memberIds } of iterateQuery(getCollection(firestore, getUserGroupsPath(workspaceId))))
+    yield { id, handle, description, users: memberIds };
+}
+
+async function* listCustomEmojis({ firestore, workspaceId, isPersonal }: ExportContext): AsyncGenerator<object> {
+  if (isPersonal) return;
+  const index = await getCollection(firestore, getEmojiIndexPath(workspaceId)).doc(EMOJI_INDEX_ID).get();
+  for (const { name, imageId } of index.data()?.emojis ?? []) {
+    const image = await getCollection(firestore, getEmojiImagesPath(workspaceId)).doc(imageId).get();
+    yield { name, url: image.data()?.dataUrl };
+  }
+}
+
 export const EXPORT_FILES: Record<string, FileWriter> = {
   'users.json': createJsonFile(listUsers),
   'channels.json': createConversationList(({ type, isPublic }) => type === 'channel' && isPublic),
@@ -211,6 +239,9 @@ export const EXPORT_FILES: Record<string, FileWriter> = {
   'mpims.json': createConversationList(({ type, memberIds }) => type === 'dm' && memberIds.length > 2),
   'decisions.json': createJsonFile(listDecisions),
   'notes.json': createJsonFile(listNotes),
+  'emoji.json': createJsonFile(listCustomEmojis),
+  'usergroups.json': createJsonFile(listUserGroups),
+  'scheduled.json': createJsonFile(listScheduledMessages),
   'saved.json': createJsonFile(listSavedMessages),
   'tasks.json': createJsonFile(listTasks),
   'tasks.csv': formatTaskTable,

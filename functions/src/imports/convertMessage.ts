@@ -3,19 +3,20 @@
 
 import { chunk, compact, range, union } from 'es-toolkit';
 import { MAX_DISPLAY_NAME_LENGTH } from '@domain/auth/user';
+import { MAX_EMOJI_NAME_LENGTH } from '@domain/emoji/customEmoji';
 import { MAX_ATTACHMENT_COUNT } from '@domain/media/attachment';
 import { EMPTY_MESSAGE_CONTENT, type Message } from '@domain/messages/message';
 import { canAddReaction } from '@domain/reactions/reactions';
 import { hashText } from '../common/crypto';
 import type { ImportedMessage } from '../derivedData/insertImportedMessages';
 import { readSlackContent } from '../slack/readSlackContent';
-import { convertShortName } from '../slack/slackEmoji';
+import { convertShortName } from '@domain/emoji/shortNames';
 import { getObject, getText, listObjects, listTexts } from '../slack/slackJson';
+import { buildBroadcastCopy } from '../threads/broadcastCopies';
 import { parseId, parseLine, parseTime, type ArchiveConversation, type ArchivePerson } from './archiveCatalog';
 import type { ArchiveFile, ArchiveMessage } from './archiveMessages';
 import { getAuthorId, type ImportedPerson } from './importedPeople';
 
-const MAX_EMOJI_NAME_LENGTH = 100;
 const PART_NUMBER_LENGTH = 5;
 
 export interface ConversionContext {
@@ -25,6 +26,7 @@ export interface ConversionContext {
   /** Has everyone whom the message names, its author included. */
   people: Map<string, ImportedPerson>;
   getChannelName: (slackChannelId: string) => string | undefined;
+  getConversationId: (slackChannelId: string) => string | undefined;
 }
 
 export interface ConvertedMessage {
@@ -71,7 +73,7 @@ export function convertMessage(context: ConversionContext, message: ArchiveMessa
 
   const registered = context.archivePeople.get(author.id);
   const senderName = parseLine(getText(fields.username), MAX_DISPLAY_NAME_LENGTH);
-  const textParts = readSlackContent({ getUserId, getChannelName: context.getChannelName }, fields);
+  const textParts = readSlackContent({ ...context, getUserId }, fields);
   // The first files accompany the end of the text.
   const firstFileIndex = Math.max(textParts.length - 1, 0);
   const fileGroups = chunk(message.files, MAX_ATTACHMENT_COUNT);
@@ -113,5 +115,13 @@ export function convertMessage(context: ConversionContext, message: ArchiveMessa
       },
     };
   });
-  return { parts, files };
+  const [reply] = parts;
+  if (fields.subtype !== 'thread_broadcast' || !reply?.parentId || reply.kindFields.kind !== 'text' || reply.content.text === '')
+    return { parts, files };
+  const copy = {
+    ...buildBroadcastCopy(id, reply.parentId, reply.content),
+    authorId,
+    history: { createdAt, ...(placeholderIds.size > 0 && { placeholderIds: [...placeholderIds] }) },
+  };
+  return { parts: [{ ...reply, isBroadcast: true }, ...parts.slice(1), copy], files };
 }

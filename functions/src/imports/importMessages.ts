@@ -9,7 +9,7 @@ import { insertImportedMessages, isParentStub, type ImportedMessage } from '../d
 import type { ArchiveConversation, ArchivePerson } from './archiveCatalog';
 import { readArchiveDay, type ArchiveMessage, type Skip } from './archiveMessages';
 import { buildParentStub, convertMessage } from './convertMessage';
-import { getRecordId } from './importedConversations';
+import { findPublicChannelId, getRecordId } from './importedConversations';
 import { loadImportedPeople } from './importedPeople';
 import { getQueuedFilesPath, recordSkips, type QueuedFile } from './importStore';
 import { getFileSkipReason } from './scanArchive';
@@ -59,17 +59,13 @@ export async function readBatch({ source }: OpenArchive, days: ZipEntry[], start
   return batch;
 }
 
-/** A superset of the people whom `messages` name, found without converting them. */
-function listNamedPeople(
-  { people }: OpenArchive,
-  { pins }: ArchiveConversation,
-  messages: ArchiveMessage[],
-): ArchivePerson[] {
+/** A superset of the ids that `messages` name, found without converting them. */
+function listWords({ pins }: ArchiveConversation, messages: ArchiveMessage[]): string[] {
   const words = messages.flatMap(({ author, fields }) => [
     author.id,
     ...uniq(JSON.stringify(fields).match(/[\w-]+/g) ?? []),
   ]);
-  return uniq([...words, ...pins.map(({ userId }) => userId ?? '')]).flatMap((word) => people.get(word) ?? []);
+  return uniq([...words, ...pins.map(({ userId }) => userId ?? '')]);
 }
 
 /** Resolves to the number of messages that were not stored before. */
@@ -85,11 +81,18 @@ export async function importBatch(
   const { workspaceId } = slackImport;
   const key = getImportKey(slackImport);
   const recordId = getRecordId(source, archive.people);
+  const words = listWords(source, messages);
+  const channelIds = new Map<string, string>();
+  for (const word of words) {
+    const name = archive.publicChannelNames.get(word);
+    if (name !== undefined) channelIds.set(word, await findPublicChannelId(firestore, workspaceId, word, name));
+  }
   const context = {
     recordId,
     pins: source.pins,
     archivePeople: archive.people,
-    people: await loadImportedPeople(firestore, workspaceId, listNamedPeople(archive, source, messages)),
+    people: await loadImportedPeople(firestore, workspaceId, words.flatMap((word) => archive.people.get(word) ?? [])),
+    getConversationId: (channelId: string) => channelIds.get(channelId),
     getChannelName: (channelId: string) => archive.publicChannelNames.get(channelId),
   };
   const describeTime = (time: number): string =>

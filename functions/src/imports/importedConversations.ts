@@ -51,7 +51,7 @@ export function getImportedConversationsPath(workspaceId: string): CollectionPat
 }
 
 /** A channel that has become private since an earlier import, or a DM with other people, is another conversation. */
-export function getRecordId({ id, type, memberIds }: ArchiveConversation, people: Map<string, ArchivePerson>): string {
+export function getRecordId({ id, type, memberIds }: Pick<ArchiveConversation, 'id' | 'type' | 'memberIds'>, people: Map<string, ArchivePerson>): string {
   const personIds =
     type === 'direct' ? compact(memberIds.map((memberId) => people.get(memberId))).map(getPersonId) : [];
   return hashText([type, id, ...personIds.sort()].join('/')).slice(0, 32);
@@ -151,6 +151,24 @@ async function findMergeTarget(
   const records = getCollection(firestore, getImportedConversationsPath(workspaceId));
   const { docs } = await transaction.get(records.where('conversationId', '==', target.id));
   return docs.some((record) => record.data().pendingPersonIds.length > 0) ? undefined : target;
+}
+
+/** The id that a public channel of the archive has, or gets when its turn comes. */
+export function findPublicChannelId(
+  firestore: Firestore,
+  workspaceId: string,
+  slackId: string,
+  name: string,
+): Promise<string> {
+  const recordId = getRecordId({ id: slackId, type: 'public', memberIds: [] }, new Map());
+  const reference = getCollection(firestore, getImportedConversationsPath(workspaceId)).doc(recordId);
+  return firestore.runTransaction(
+    async (transaction) =>
+      (await transaction.get(reference)).data()?.conversationId ??
+      (await listChannelsByName(firestore, transaction, workspaceId, name)).find(({ isPublic }) => isPublic)?.id ??
+      getOwnConversationId(recordId),
+    { readOnly: true },
+  );
 }
 
 async function resolveChannel(

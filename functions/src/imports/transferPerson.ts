@@ -134,8 +134,9 @@ function convertToImported(message: Message): ImportedMessage {
     id,
     authorId,
     parentId,
+    isBroadcast: message.isBroadcast,
     kindFields:
-      message.kind === 'app'
+      message.kind === 'broadcast' ? pick(message, ['kind', 'broadcastSource']) : message.kind === 'poll' ? pick(message, ['kind', 'poll', 'votes']) : message.kind === 'app'
         ? pick(message, ['kind', 'senderName', 'cards'])
         : { kind: message.kind === 'deleted' ? 'deleted' : 'text' },
     content: pick(message, ['text', 'quotedId', 'mentions', 'attachmentIds', 'attachments']),

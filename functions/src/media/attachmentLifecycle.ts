@@ -1,11 +1,12 @@
 // ─── attachmentLifecycle ─────────────────────────────────────────────────────
-// Keeps an attachment while its message embeds it, and otherwise frees its bytes, exactly once.
+// Keeps an attachment while its message embeds it or is scheduled, and otherwise frees its bytes, exactly once.
 
 import { sumBy, xor } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { getDocumentConverter } from '@domain/common/documents';
 import type { AttachmentKey } from '@domain/media/mediaCallables';
 import { getMessagesPath } from '@domain/messages/message';
+import { getScheduledMessagesPath } from '@domain/scheduled/scheduledMessage';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import type { MessageChange } from '../messages/messageChange';
@@ -15,6 +16,7 @@ import {
   getAttachmentReference,
   getManifestReference,
   isEmbedded,
+  RESERVATION_LIFETIME_MS,
   type StoredAttachment,
 } from './attachmentStore';
 import { releaseStorage } from './storageQuota';
@@ -36,6 +38,14 @@ async function updateStatus(
     transaction.get(getManifestReference(firestore, attachment)),
     transaction.get(reference.parent.where('url', '==', attachment.url).limit(2)),
   ]);
+
+  if (!message.exists && attachment.status === 'uploaded') {
+    const schedules = getCollection(firestore, getScheduledMessagesPath(key.workspaceId, attachment.uploaderId));
+    if ((await transaction.get(schedules.doc(attachment.messageId))).data()?.attachmentIds.includes(attachment.id)) {
+      transaction.update(reference, { expiresAt: new Date(clock.getTime() + RESERVATION_LIFETIME_MS) });
+      return undefined;
+    }
+  }
 
   const manifestData = manifest.data();
   if (manifestData?.attachmentIds.includes(attachment.id)) {

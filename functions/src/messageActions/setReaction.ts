@@ -5,18 +5,21 @@
 import createEmojiPattern from 'emoji-regex';
 import { FieldPath, FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import { DomainError } from '@domain/common/errors';
+import { getCustomEmojiName } from '@domain/emoji/customEmoji';
 import { canAddReaction, hasReacted } from '@domain/reactions/reactions';
 import type { ActorHandler } from '../common/callable';
 import { requireData } from '../common/collections';
 import { retryOnConflict } from '../common/optimisticWrites';
 import { loadWritableConversation } from '../conversations/conversationStore';
+import { hasCustomEmoji } from '../emoji/customEmojis';
 import { getMessageReference, requireUndeletedMessage } from '../messages/messageStore';
 
 const EMOJI_PATTERN = createEmojiPattern();
 
 export const setReaction: ActorHandler<'setReaction'> = async ({ emoji, isActive, ...key }, context) => {
   const { firestore, caller } = context;
-  if (emoji.match(EMOJI_PATTERN)?.[0] !== emoji)
+  const customName = getCustomEmojiName(emoji);
+  if (customName === null && emoji.match(EMOJI_PATTERN)?.[0] !== emoji)
     throw new DomainError('invalid-request', `emoji ${JSON.stringify(emoji)} is not exactly one emoji`);
   await loadWritableConversation(context, key);
   const reference = getMessageReference(firestore, key);
@@ -27,6 +30,9 @@ export const setReaction: ActorHandler<'setReaction'> = async ({ emoji, isActive
     const { reactions } = requireUndeletedMessage(current);
     if (hasReacted(reactions, emoji, caller.userId) === isActive) return;
     if (isActive && !canAddReaction(reactions, emoji)) throw new DomainError('reaction-limit');
+    // An imported reaction can be joined although its emoji has no image.
+    if (customName !== null && !reactions[emoji]?.length && !(await hasCustomEmoji(firestore, key.workspaceId, customName)))
+      throw new DomainError('emoji-unknown', `emoji ${JSON.stringify(emoji)} is not in the workspace`);
     const precondition = reactions[emoji]?.length ? { exists: true } : { lastUpdateTime: current.updateTime };
     await reference.update(field, transform, 'updatedAt', FieldValue.serverTimestamp(), precondition);
   });

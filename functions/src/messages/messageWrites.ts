@@ -14,7 +14,7 @@ import {
   type MessageLocation,
   type OutgoingMessage,
 } from '@domain/messages/message';
-import { MAX_STORED_TEXT_LENGTH } from '@domain/messages/mentions';
+import { MAX_STORED_TEXT_LENGTH, measureStoredText } from '@domain/messages/mentions';
 import type { MessageKindFields, MessageOrigin } from '@domain/messages/messageKinds';
 import type { Actor, CallContext } from '../common/callable';
 import { assertCanPostTopLevel, loadWritableConversation } from '../conversations/conversationStore';
@@ -24,6 +24,7 @@ interface MessagePayload {
   kindFields: Exclude<MessageKindFields, { kind: 'deleted' }>;
   origin: MessageOrigin;
   content: MessageContent;
+  isBroadcast?: boolean;
 }
 
 type HistoryFieldName =
@@ -44,8 +45,9 @@ export interface NewMessage extends OutgoingMessage, Omit<MessagePayload, 'kindF
   history?: Pick<Message, 'createdAt'> & Partial<Pick<Message, HistoryFieldName>>;
 }
 
-function assertTextLength(messageId: string, { length }: string, maxLength = MAX_MESSAGE_LENGTH): void {
-  if (length > maxLength)
+function assertTextLength(messageId: string, text: string, maxLength = MAX_MESSAGE_LENGTH): void {
+  const { length } = text;
+  if (length > MAX_STORED_TEXT_LENGTH || measureStoredText(text) > maxLength)
     throw new DomainError('message-length', `text of messageId ${messageId} has length ${length}`);
 }
 
@@ -90,6 +92,7 @@ export async function postMessage(
   await firestore.runTransaction(async (transaction) => {
     if ((await transaction.get(getMessageReference(firestore, location))).exists) return;
     const payload = await buildPayload(transaction);
+    if (payload.isBroadcast) assertCanPostTopLevel(caller, conversation);
     insertMessage(firestore, transaction, { ...location, ...payload, id: messageId, authorId: caller.userId });
   });
 }

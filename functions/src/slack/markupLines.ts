@@ -2,8 +2,9 @@
 // The form between Slack's markup and a message's text: a flat list of lines, which can be split at any index.
 
 import type { AppCard } from '@domain/messages/appCards';
+import { createChannelToken, PRIVATE_CHANNEL_LABEL } from '@domain/messages/channelReferences';
 import { isOpenableUrl } from '@domain/messages/linkUrls';
-import { CHANNEL_MENTION_ID, CHANNEL_MENTION_NAME, createMentionToken } from '@domain/messages/mentions';
+import { CHANNEL_MENTION_ID, createMentionToken, HERE_MENTION_ID } from '@domain/messages/mentions';
 import type { TextMark, TextSpan } from '@domain/messages/textBlocks';
 
 /** A longer address would not fit in one message together with its label. */
@@ -31,6 +32,8 @@ export interface MarkupContext {
   getUserId: (slackUserId: string) => string | undefined;
   /** Undefined for a channel that is unknown or private. */
   getChannelName: (slackChannelId: string) => string | undefined;
+  /** The conversation that a public channel of the markup is. Undefined shows its name as plain text. */
+  getConversationId?: (slackChannelId: string) => string | undefined;
   /** Such as `@oncall`. A `rich_text` block has only the id of a user group. */
   getGroupLabel?: (slackGroupId: string) => string | undefined;
 }
@@ -51,14 +54,16 @@ export function createUserSpan({ getUserId }: MarkupContext, slackUserId: string
     : { ...createTextSpan(createMentionToken(mentionId)), mentionId };
 }
 
-export function createChannelSpan({ getChannelName }: MarkupContext, slackChannelId: string, label = ''): MarkupSpan {
-  return createTextSpan(`#${getChannelName(slackChannelId) ?? (label || 'private-channel')}`);
+export function createChannelSpan(context: MarkupContext, slackChannelId: string, label = ''): MarkupSpan {
+  const name = context.getChannelName(slackChannelId);
+  const id = context.getConversationId?.(slackChannelId);
+  if (name !== undefined && id !== undefined) return createTextSpan(createChannelToken({ id, name, isPublic: true }));
+  return createTextSpan(`#${name ?? (label || PRIVATE_CHANNEL_LABEL)}`);
 }
 
 export function createBroadcastSpan(range: string): MarkupSpan {
-  return range === 'here'
-    ? createTextSpan('@here')
-    : { ...createTextSpan(`@${CHANNEL_MENTION_NAME}`), mentionId: CHANNEL_MENTION_ID };
+  const mentionId = range === 'here' ? HERE_MENTION_ID : CHANNEL_MENTION_ID;
+  return { ...createTextSpan(mentionId), mentionId };
 }
 
 /** Starts a line at each line break in `spans`. */

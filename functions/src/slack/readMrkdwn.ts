@@ -15,7 +15,7 @@ import {
   type MarkupLine,
   type MarkupSpan,
 } from './markupLines';
-import { convertShortName } from './slackEmoji';
+import { convertShortName } from '@domain/emoji/shortNames';
 
 const MARKS_BY_DELIMITER: Record<string, TextMark> = { '*': 'bold', _: 'italic', '~': 'strikethrough' };
 const ENTITIES: Record<string, string> = { '&amp;': '&', '&lt;': '<', '&gt;': '>' };

@@ -16,7 +16,7 @@ import {
   type MarkupLine,
   type MarkupSpan,
 } from './markupLines';
-import { convertShortName } from './slackEmoji';
+import { convertShortName } from '@domain/emoji/shortNames';
 import { findText, getObject, getText, listObjects, type JsonObject } from './slackJson';
 
 export const STYLE_NAMES: Record<TextMark, string> = {

@@ -2,7 +2,8 @@
 // Converts a message's text to Slack's `text` and `rich_text` block. A user id is written as it is stored.
 
 import { splitAppText, type AppCard } from '@domain/messages/appCards';
-import { CHANNEL_MENTION_ID, locateMentions, type StoredText } from '@domain/messages/mentions';
+import { CHANNEL_TOKEN_PATTERN, listReferencedChannels, PRIVATE_CHANNEL_LABEL } from '@domain/messages/channelReferences';
+import { isBroadcastMention, isGroupId, listTokenGroups, locateMentions, type StoredText } from '@domain/messages/mentions';
 import { parseMessageText } from '@domain/messages/parseMessageText';
 import type { TextBlock, TextMark, TextSpan } from '@domain/messages/textBlocks';
 import { STYLE_NAMES } from './readRichText';
@@ -32,14 +33,29 @@ function writeText(text: string): Fragment {
   return { mrkdwn: encodeEntities(text), elements: text === '' ? [] : [{ type: 'text', text }] };
 }
 
-function writeMention(userId: string): Fragment {
-  return userId === CHANNEL_MENTION_ID
-    ? { mrkdwn: '<!channel>', elements: [{ type: 'broadcast', range: 'channel' }] }
+/** Writes the text between mentions, with its channel references. */
+function writeProse(text: string): Fragment {
+  const tokens = [...text.matchAll(CHANNEL_TOKEN_PATTERN)];
+  const getEndIndex = (token?: RegExpExecArray): number => (token ? token.index + token[0].length : 0);
+  const fragments = listReferencedChannels(text).flatMap(({ id, name }, index) => [
+    writeText(text.slice(getEndIndex(tokens[index - 1]), tokens[index]?.index)),
+    name === null
+      ? writeText(`#${PRIVATE_CHANNEL_LABEL}`)
+      : { mrkdwn: `<#${id}|${name}>`, elements: [{ type: 'channel', channel_id: id }] },
+  ]);
+  return joinFragments([...fragments, writeText(text.slice(getEndIndex(tokens.at(-1))))], '');
+}
+
+function writeMention(userId: string, source: string): Fragment {
+  // An import creates no groups, so a group is written as its handle.
+  if (isGroupId(userId)) return writeText(`@${listTokenGroups(source)[0]?.displayName ?? userId}`);
+  return isBroadcastMention(userId)
+    ? { mrkdwn: `<!${userId.slice(1)}>`, elements: [{ type: 'broadcast', range: userId.slice(1) }] }
     : { mrkdwn: `<@${userId}>`, elements: [{ type: 'user', user_id: userId }] };
 }
 
 function createSpanWriter(blocks: TextBlock[], mentions: string[]): SpanWriter {
-  const mentionsBySpan = locateMentions(blocks, (id) => id !== CHANNEL_MENTION_ID || mentions.includes(id));
+  const mentionsBySpan = locateMentions(blocks, (id) => !isBroadcastMention(id) || mentions.includes(id));
   const writeContent: SpanWriter = (span) => {
     const { text, url } = span;
     if (url !== null) {
@@ -48,11 +64,11 @@ function createSpanWriter(blocks: TextBlock[], mentions: string[]): SpanWriter {
       return { mrkdwn, elements: [{ type: 'link', url, text }] };
     }
     const located = mentionsBySpan.get(span) ?? [];
-    const fragments = located.flatMap(({ startIndex, userIds }, index) => [
-      writeText(text.slice(located[index - 1]?.endIndex ?? 0, startIndex)),
-      ...userIds.map(writeMention),
+    const fragments = located.flatMap(({ startIndex, endIndex, userIds }, index) => [
+      writeProse(text.slice(located[index - 1]?.endIndex ?? 0, startIndex)),
+      ...userIds.map((userId) => writeMention(userId, text.slice(startIndex, endIndex))),
     ]);
-    return joinFragments([...fragments, writeText(text.slice(located.at(-1)?.endIndex))], '');
+    return joinFragments([...fragments, writeProse(text.slice(located.at(-1)?.endIndex))], '');
   };
   return (span) => {
     const { mrkdwn, elements } = writeContent(span);

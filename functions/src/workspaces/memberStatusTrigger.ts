@@ -20,6 +20,7 @@ import {
 } from '../conversations/conversationStore';
 import { returnOpenTasks } from '../tasks/returnOpenTasks';
 import { getMemberReference } from '../access/members';
+import { removeFromUserGroups } from './userGroups';
 
 const MAX_CONCURRENT_TRANSACTION_COUNT = 20;
 
@@ -78,5 +79,6 @@ export async function handleMemberStatusChange(dependencies: Dependencies, key: 
 
   if ((await getMemberReference(firestore, key).get()).data()?.status === 'active') return;
   await getCollection(firestore, getPresencePath(workspaceId)).doc(userId).delete();
+  await removeFromUserGroups(dependencies, key);
   await returnOpenTasks(dependencies, key);
 }

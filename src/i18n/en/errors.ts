@@ -40,6 +40,7 @@ import {
   MIN_WORKSPACE_NAME_LENGTH,
 } from '@domain/workspaces/workspace';
 import { appErrors } from './appErrors';
+import { composerErrors } from './composerErrors';
 import { importErrors } from './importErrors';
 import { invitationErrors } from './invitationErrors';
 
@@ -252,6 +253,7 @@ export const errors = {
   'recording-empty': 'Nothing was recorded. Try again.',
 
   // messages
+  ...composerErrors,
   'mention-limit': `A message can mention up to ${MAX_MENTION_COUNT} people. Use @channel to reach everyone.`,
   'message-blank': 'Type a message first.',
   'message-deleted': 'This message has been deleted.',
@@ -259,6 +261,6 @@ export const errors = {
   'pin-limit': `A conversation can have up to ${MAX_PIN_COUNT} pinned messages. Unpin one first.`,
   'saved-message-limit': `You can save up to ${MAX_SAVED_MESSAGE_COUNT} messages. Remove one from Saved first.`,
   'message-rate-limit': `You can send or edit ${MAX_MESSAGES_PER_WINDOW} messages in ${RATE_WINDOW_MINUTES} minutes. Try again in a few minutes.`,
-  'channel-mention-rate-limit': `You can use @channel ${MAX_CHANNEL_MENTIONS_PER_WINDOW} times in ${RATE_WINDOW_MINUTES} minutes. Remove it, or try again in a few minutes.`,
+  'channel-mention-rate-limit': `You can use @channel and @here ${MAX_CHANNEL_MENTIONS_PER_WINDOW} times in ${RATE_WINDOW_MINUTES} minutes. Remove it, or try again in a few minutes.`,
   'message-length': `A message can have up to ${MAX_MESSAGE_LENGTH.toLocaleString('en')} characters.`,
 } satisfies Record<ErrorCode, string>;

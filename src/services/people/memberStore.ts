@@ -5,7 +5,7 @@ import { chunk, noop, partition, throttle, uniq, without } from 'es-toolkit';
 import pTimeout from 'p-timeout';
 import { createStore } from 'zustand/vanilla';
 import { SECOND_MS } from '@domain/common/durations';
-import { CHANNEL_MENTION_NAME, isMentionStart, MAX_MENTION_COUNT } from '@domain/messages/mentions';
+import { BROADCAST_MENTION_IDS, isMentionStart, MAX_MENTION_COUNT } from '@domain/messages/mentions';
 import { EMPTY_FILTER_KEY, getFirstWordKey } from '@domain/search/nameIndex';
 import type { Member } from '@domain/workspaces/workspace';
 import type { MembersById } from '@/utils/formatNames';
@@ -122,7 +122,7 @@ export class MemberStore {
       .filter(({ index }) => isMentionStart(typedText, index))
       .filter(({ index }) => !pickedNames.some((name) => typedText.startsWith(name, index + 1)))
       .map(([, name = '']) => getFirstWordKey(name));
-    const searches = without(uniq(nameKeys), getFirstWordKey(CHANNEL_MENTION_NAME))
+    const searches = without(uniq(nameKeys), ...BROADCAST_MENTION_IDS.map(getFirstWordKey))
       .slice(0, MAX_MENTION_COUNT + 1)
       .map((nameKey) =>
         this.searchMembers({ nameKey, statuses: ['active'], pageSize: MAX_NAMESAKE_COUNT, after: null }),

@@ -10,7 +10,7 @@ import { requireData } from '../../common/collections';
 import { setReaction } from '../../messageActions/setReaction';
 import { getMessageReference, requireUndeletedMessage } from '../../messages/messageStore';
 import { deleteMessage, editMessage } from '../../messages/messageWrites';
-import { convertShortName } from '../../slack/slackEmoji';
+import { convertShortName } from '@domain/emoji/shortNames';
 import { getText, type JsonObject } from '../../slack/slackJson';
 import { writeSlackContent } from '../../slack/writeSlackContent';
 import { listImageSources, locateImages } from '../appImages';

@@ -5,7 +5,7 @@ import { MAX_MESSAGE_LENGTH } from '@domain/messages/message';
 import { parseMessageText } from '@domain/messages/parseMessageText';
 import { listSpans } from '@domain/messages/textBlocks';
 import { readSlackContent } from '../readSlackContent';
-import { convertShortName, getShortName } from '../slackEmoji';
+import { convertShortName, getShortName } from '@domain/emoji/shortNames';
 import { writeSlackContent } from '../writeSlackContent';
 
 const context = {

@@ -1,5 +1,5 @@
-// ─── slackEmoji ──────────────────────────────────────────────────────────────
-// Converts between emoji and Slack's short names, such as `+1` and `clap::skin-tone-2`.
+// ─── shortNames ──────────────────────────────────────────────────────────────
+// Converts between emoji and the short names that Slack uses too, such as `+1` and `clap::skin-tone-2`.
 
 import type { EmojiMartData } from '@emoji-mart/data';
 import emojiData from '@emoji-mart/data/sets/15/native.json';

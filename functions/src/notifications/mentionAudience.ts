@@ -1,0 +1,57 @@
+// ─── mentionAudience ─────────────────────────────────────────────────────────
+// The people behind a message's mentions: those named, the members of its groups, `@channel` and `@here`.
+
+import { difference, union } from 'es-toolkit';
+import { canMentionEveryone } from '@domain/access/conversationAccess';
+import { idSchema } from '@domain/common/validation';
+import type { Conversation } from '@domain/conversations/conversation';
+import { filterNamedMentionIds } from '@domain/messages/extractMentionIds';
+import { CHANNEL_MENTION_ID, HERE_MENTION_ID, isBroadcastMention, isGroupId } from '@domain/messages/mentions';
+import type { Message } from '@domain/messages/message';
+import { getPresencePath, isMemberOnline } from '@domain/people/presence';
+import { getGroupMentionTarget, getUserGroupsPath } from '@domain/userGroups/userGroup';
+import { getMembersPath, type Member } from '@domain/workspaces/workspace';
+import type { Dependencies } from '../common/dependencies';
+import { loadDocumentsById } from '../common/loadDocumentsById';
+
+interface MentionAudience {
+  author: Member | undefined;
+  /** Those whose existing notification stays. For `@here`, that is every member, online or not. */
+  userIds: string[];
+  /** Those behind the mentions that `previousMentions` lacks. */
+  addedUserIds: string[];
+}
+
+export async function loadMentionAudience(
+  { firestore, clock }: Dependencies,
+  conversation: Conversation,
+  message: Message,
+  previousMentions: string[],
+): Promise<MentionAudience> {
+  const { workspaceId, memberIds } = conversation;
+  const claimedIds = message.mentions.filter((id) => idSchema.safeParse(id).success);
+  const claimedUserIds = claimedIds.filter((id) => !isGroupId(id));
+  const [members, groups] = await Promise.all([
+    loadDocumentsById(firestore, getMembersPath(workspaceId), union([message.authorId], claimedUserIds)),
+    loadDocumentsById(firestore, getUserGroupsPath(workspaceId), claimedIds.filter(isGroupId)),
+  ]);
+  const author = members.get(message.authorId);
+  const mentionIds = filterNamedMentionIds(message, [
+    ...claimedUserIds.flatMap((id) => members.get(id) ?? []),
+    ...Array.from(groups.values(), getGroupMentionTarget),
+  ]).filter((id) => !isBroadcastMention(id) || (author !== undefined && canMentionEveryone(author, conversation)));
+  const addedIds = difference(mentionIds, previousMentions);
+
+  const presences = await loadDocumentsById(
+    firestore,
+    getPresencePath(workspaceId),
+    addedIds.includes(HERE_MENTION_ID) ? memberIds : [],
+  );
+  const onlineIds = [...presences.values()].flatMap((presence) => (isMemberOnline(presence, clock.getTime()) ? presence.id : []));
+  const expandIds = (ids: string[], hereIds: string[]): string[] =>
+    ids.flatMap((id) => {
+      if (isBroadcastMention(id)) return id === CHANNEL_MENTION_ID ? memberIds : hereIds;
+      return groups.get(id)?.memberIds ?? id;
+    });
+  return { author, userIds: expandIds(mentionIds, memberIds), addedUserIds: expandIds(addedIds, onlineIds) };
+}

@@ -1,0 +1,47 @@
+// ─── broadcastCopies ─────────────────────────────────────────────────────────
+// Keeps the top-level copy of a reply that is also sent to the channel equal to the reply.
+
+import { pick } from 'es-toolkit';
+import type { MessageContent } from '@domain/messages/message';
+import type { Dependencies } from '../common/dependencies';
+import { hashText } from '../common/crypto';
+import { isAuthorChange, type MessageChange } from '../messages/messageChange';
+import { getMessageReference } from '../messages/messageStore';
+import { deleteMessage, editMessage, insertMessage, type NewMessage } from '../messages/messageWrites';
+
+function getCopyId(replyId: string): string {
+  return `broadcast-${hashText(replyId).slice(0, 32)}`;
+}
+
+/** The copy shows the reply's files, which stay bound to the reply. */
+export function buildBroadcastCopy(
+  replyId: string,
+  parentId: string,
+  content: MessageContent,
+): Pick<NewMessage, 'id' | 'parentId' | 'kindFields' | 'content'> {
+  return {
+    id: getCopyId(replyId),
+    parentId: null,
+    kindFields: { kind: 'broadcast', broadcastSource: { parentId, messageId: replyId } },
+    content: { ...pick(content, ['text', 'mentions', 'attachmentIds', 'attachments']), quotedId: null },
+  };
+}
+
+export async function updateBroadcastCopy({ firestore }: Dependencies, change: MessageChange): Promise<void> {
+  const { workspaceId, conversationId, before, after } = change;
+  const { id: replyId, parentId, authorId } = after;
+  if (parentId === null || !(before ?? after).isBroadcast || !isAuthorChange(change)) return;
+  const copyKey = { workspaceId, conversationId, messageId: getCopyId(replyId) };
+  await firestore.runTransaction(async (transaction) => {
+    const reply = (await transaction.get(getMessageReference(firestore, { ...copyKey, messageId: replyId }))).data();
+    const copy = (await transaction.get(getMessageReference(firestore, copyKey))).data();
+    // Its author can delete the copy alone.
+    if (copy && copy.kind !== 'broadcast') return;
+    if (reply?.deletedAt !== null) {
+      if (copy) deleteMessage(firestore, transaction, workspaceId, copy);
+    } else if (!copy) {
+      const fields = buildBroadcastCopy(replyId, parentId, reply);
+      insertMessage(firestore, transaction, { workspaceId, conversationId, authorId, origin: reply.origin, ...fields });
+    } else if (copy.text !== reply.text) editMessage(firestore, transaction, copyKey, reply);
+  });
+}
