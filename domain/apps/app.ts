@@ -2,6 +2,7 @@
 // An app's settings and failures as admins see them, and a run of one of its slash commands.
 
 import { z } from 'zod';
+import { BUILT_IN_COMMAND_NAMES } from '../commands/commands';
 import type { CollectionPath } from '../common/documents';
 import { createLineSchema } from '../common/validation';
 import type { AppCard } from '../messages/appCards';
@@ -37,7 +38,7 @@ export const commandNameSchema = z
   .regex(new RegExp(`^[a-z\\d][a-z\\d_-]{0,${MAX_COMMAND_NAME_LENGTH - 1}}$`), 'app-command-name');
 
 export const appCommandSchema = z.object({
-  name: commandNameSchema,
+  name: commandNameSchema.refine((name) => BUILT_IN_COMMAND_NAMES.every((builtIn) => builtIn !== name), 'app-command-taken'),
   description: createLineSchema(0, MAX_COMMAND_DESCRIPTION_LENGTH, 'app-command-description-length'),
   url: appUrlSchema,
 });

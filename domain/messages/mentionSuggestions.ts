@@ -1,29 +1,43 @@
 // ─── mentionSuggestions ──────────────────────────────────────────────────────
-// Autocomplete for mentions: the name being typed at the caret, who matches it, and the text after a pick.
+// Autocomplete: the mention, channel, emoji or command being typed at the caret, and the text after a pick.
 
 import { sortBy } from 'es-toolkit';
 import { MAX_DISPLAY_NAME_LENGTH } from '../auth/user';
 import { foldText } from '../common/text';
 import { isMentionStart, type MentionTarget } from './mentions';
 
-export interface MentionQuery {
-  atIndex: number;
-  /** The text between the `@` and the caret. */
+const QUERY_PATTERNS = [
+  { type: 'command', pattern: /^\/([\w-]*)$/ },
+  // Two characters, so that an emoticon such as `:D` opens no list.
+  { type: 'emoji', pattern: /(?:^|[\s(]):([\w+][\w+-]+)$/ },
+  // `#12` is a number.
+  { type: 'channel', pattern: /(?:^|[\s(])#(?!\d+$)([\p{L}\p{M}\p{N}._-]*)$/u },
+] as const;
+
+export interface SuggestionQuery {
+  type: 'mention' | (typeof QUERY_PATTERNS)[number]['type'];
+  /** The index of the `@`, `#`, `:` or `/`. */
+  startIndex: number;
+  /** The text between that character and the caret. */
   namePrefix: string;
 }
 
-export function findMentionQuery(text: string, caretIndex: number): MentionQuery | null {
+export function findSuggestionQuery(text: string, caretIndex: number): SuggestionQuery | null {
   const precedingText = text.slice(0, caretIndex);
-  const atIndex = precedingText.lastIndexOf('@');
-  if (atIndex < 0 || !isMentionStart(text, atIndex)) return null;
-  const namePrefix = precedingText.slice(atIndex + 1);
-  const isInCode = precedingText.split('`').length % 2 === 0;
-  const isInUrl = /:\/\/\S*$/.test(text.slice(0, atIndex));
-  return isInCode || isInUrl || namePrefix.length > MAX_DISPLAY_NAME_LENGTH ? null : { atIndex, namePrefix };
+  if (precedingText.split('`').length % 2 === 0) return null;
+  for (const { type, pattern } of QUERY_PATTERNS) {
+    const namePrefix = pattern.exec(precedingText)?.[1];
+    if (namePrefix !== undefined) return { type, namePrefix, startIndex: precedingText.length - namePrefix.length - 1 };
+  }
+  const startIndex = precedingText.lastIndexOf('@');
+  if (startIndex < 0 || !isMentionStart(text, startIndex)) return null;
+  const namePrefix = precedingText.slice(startIndex + 1);
+  const isInUrl = /:\/\/\S*$/.test(text.slice(0, startIndex));
+  return isInUrl || namePrefix.length > MAX_DISPLAY_NAME_LENGTH ? null : { type: 'mention', startIndex, namePrefix };
 }
 
 /** Keeps the targets with a word that starts with `namePrefix`. Whole names come first; other ties keep their order. */
-export function filterMentionTargets<Target extends MentionTarget>(targets: Target[], namePrefix: string): Target[] {
+export function filterMentionTargets<Target extends Pick<MentionTarget, 'displayName'>>(targets: Target[], namePrefix: string): Target[] {
   const foldWords = (name: string): string => ` ${foldText(name).replace(/[-._]/g, ' ')}`;
   const prefix = foldWords(namePrefix);
   const matches = targets
@@ -32,13 +46,13 @@ export function filterMentionTargets<Target extends MentionTarget>(targets: Targ
   return sortBy(matches, [({ words }) => words !== prefix]).map(({ target }) => target);
 }
 
-/** Replaces the query by the complete name and a space, and returns the caret index after them. */
-export function insertMention(
+/** Replaces the query by `insertedText` and a space, and returns the caret index after them. */
+export function insertSuggestion(
   text: string,
-  { atIndex, namePrefix }: MentionQuery,
-  displayName: string,
+  { startIndex, namePrefix }: SuggestionQuery,
+  insertedText: string,
 ): { text: string; caretIndex: number } {
-  const precedingText = `${text.slice(0, atIndex)}@${displayName} `;
-  const followingText = text.slice(atIndex + 1 + namePrefix.length).replace(/^ /, '');
+  const precedingText = `${text.slice(0, startIndex)}${insertedText} `;
+  const followingText = text.slice(startIndex + 1 + namePrefix.length).replace(/^ /, '');
   return { text: precedingText + followingText, caretIndex: precedingText.length };
 }

@@ -15,7 +15,6 @@ import { jobDefinitions } from './jobDefinitions';
 import { JOB_LEASE_MS, MAX_JOB_RUN_DURATION_MS, runJob } from './jobs/runJob';
 import { isMigrated, MIGRATION_JOB_ID } from './migrations/migrationJob';
 import { finalizeCallNotes, handleNotesChange } from './notes/postNotes';
-import { removeLostNotifications } from './notifications/removeLostNotifications';
 import { copyPollVote } from './polls/polls';
 import { enqueueMentionReindex } from './search/mentionReindexJob';
 import { updateRecordEntry } from './search/recordIndex';

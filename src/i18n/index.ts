@@ -13,9 +13,12 @@ import { appearance } from './en/appearance';
 import { auth } from './en/auth';
 import { billing } from './en/billing';
 import { calls } from './en/calls';
+import { commands } from './en/commands';
 import { common } from './en/common';
+import { composer } from './en/composer';
 import { conversations } from './en/conversations';
 import { decisions } from './en/decisions';
+import { emoji } from './en/emoji';
 import { errors } from './en/errors';
 import { home } from './en/home';
 import { dataExports } from './en/exports';
@@ -33,14 +36,17 @@ import { notifications } from './en/notifications';
 import { outbox } from './en/outbox';
 import { people } from './en/people';
 import { pins } from './en/pins';
+import { polls } from './en/polls';
 import { reactions } from './en/reactions';
 import { saved } from './en/saved';
+import { scheduled } from './en/scheduled';
 import { search } from './en/search';
 import { security } from './en/security';
 import { settings } from './en/settings';
 import { sso } from './en/sso';
 import { tasks } from './en/tasks';
 import { threads } from './en/threads';
+import { userGroups } from './en/userGroups';
 import { voice } from './en/voice';
 import { workspaces } from './en/workspaces';
 
@@ -53,9 +59,12 @@ const translation = {
   auth,
   billing,
   calls,
+  commands,
   common,
+  composer,
   conversations,
   decisions,
+  emoji,
   errors,
   home,
   exports: dataExports,
@@ -73,14 +82,17 @@ const translation = {
   outbox,
   people,
   pins,
+  polls,
   reactions,
   saved,
+  scheduled,
   search,
   security,
   settings,
   sso,
   tasks,
   threads,
+  userGroups,
   voice,
   workspaces,
 };

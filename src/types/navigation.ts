@@ -49,6 +49,10 @@ export type RouteParams = {
   WorkspaceAdmin: undefined;
   WorkspaceMembers: { workspaceId: string };
   WorkspaceRename: undefined;
+  CustomEmoji: undefined;
+  UserGroups: undefined;
+  UserGroupEdit: { groupId?: string } | undefined;
+  UserGroupMembers: { groupId: string };
   WorkspaceDeletion: undefined;
   Invites: undefined;
   SlackImport: undefined;
@@ -79,6 +83,9 @@ export type RouteParams = {
   Thread: ThreadKey & { messageId?: string };
   ForwardMessage: MessageKey;
   ReminderEdit: MessageKey;
+  NewPoll: ConversationKey & { parentId?: string; draftId?: string };
+  ScheduledMessages: { workspaceId: string };
+  ScheduledMessageEdit: MessageKey;
   PinnedMessages: ConversationKey;
   ConversationDetails: ConversationKey;
   ConversationFiles: ConversationKey;

@@ -10,5 +10,5 @@ export function listKeyLabels(binding: string): string[] {
     ...t('keyboard.keys', { returnObjects: true }),
     ...(isApple && t('keyboard.macKeys', { returnObjects: true })),
   };
-  return binding.split('+').map((key) => keyLabels[key] ?? key);
+  return binding.split('+').map((key) => keyLabels[key] ?? key.replace('Digit', ''));
 }

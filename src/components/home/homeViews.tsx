@@ -6,6 +6,7 @@ import { Suspense, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useUnsentEntries } from '@/hooks/outbox/useOutboxEntries';
+import { useScheduledMessages } from '@/hooks/scheduled/useScheduledMessages';
 import { useFollowedThreads } from '@/hooks/threads/useFollowedThreads';
 import type { UnsentEntry } from '@/services/outbox/outboxEntry';
 import type { IconName } from '@/types/icons';
@@ -17,6 +18,7 @@ const SavedMessageList = createLazyComponent(async () => (await import('../saved
 const DecisionList = createLazyComponent(
   async () => (await import('../conversations/tabContents')).tabContents.workspaceDecisions,
 );
+const ScheduledMessageList = createLazyComponent(async () => (await import('../scheduled/ScheduledMessageList')).ScheduledMessageList);
 const UnsentList = createLazyComponent(async () => (await import('../outbox/UnsentList')).UnsentList);
 
 function useWorkspaceUnsentEntries(): UnsentEntry[] {
@@ -32,6 +34,7 @@ const HOME_VIEWS = {
   threads: { icon: 'chatbubbles-outline', Content: HomeThreadList },
   decisions: { icon: 'ribbon-outline', Content: DecisionList },
   saved: { icon: 'bookmark-outline', Content: SavedMessageList },
+  scheduled: { icon: 'time-outline', Content: ScheduledMessageList },
   unsent: { icon: 'alert-circle-outline', Content: UnsentView },
 } satisfies Record<string, { icon: IconName; Content: ComponentType }>;
 
@@ -45,16 +48,19 @@ export interface HomeView {
   count: number;
 }
 
-/** Unsent is listed only while it has entries or is selected. */
+/** Scheduled and Unsent are listed only while they have entries or are selected. */
 export function useHomeViews(selectedName: string | undefined): HomeView[] {
   const { t } = useTranslation();
   const unsentEntries = useWorkspaceUnsentEntries();
+  const scheduledMessages = useScheduledMessages().data ?? [];
   const counts: Partial<Record<HomeViewName, number>> = {
     threads: useFollowedThreads().threads?.filter(({ hasUnread }) => hasUnread).length,
+    scheduled: scheduledMessages.filter(({ sendAt }) => sendAt === null).length,
     unsent: unsentEntries.filter(({ status }) => status !== 'pending').length,
   };
   return (Object.keys(HOME_VIEWS) as HomeViewName[])
     .filter((name) => name !== 'unsent' || name === selectedName || unsentEntries.length > 0)
+    .filter((name) => name !== 'scheduled' || name === selectedName || scheduledMessages.length > 0)
     .map((name) => ({ name, label: t(`home.views.${name}`), icon: HOME_VIEWS[name].icon, count: counts[name] ?? 0 }));
 }
 

@@ -10,6 +10,8 @@ import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { CallCard } from '../calls/CallCard';
 import { MessageAttachments } from '../media/MessageAttachments';
 import { NotesCard } from '../notes/NotesCard';
+import { PollContent } from '../polls/PollContent';
+import { BroadcastLabel } from '../threads/BroadcastLabel';
 import { ThemedText } from '../ui/ThemedText';
 import { AppContent } from './AppContent';
 import { BlockedContent } from './BlockedContent';
@@ -66,7 +68,19 @@ function ContentNotice({
 }
 
 const MESSAGE_RENDERERS: { [Kind in MessageKind]: (props: MessageBodyProps<Kind>) => ReactElement } = {
-  text: (props) => <TextContent {...props} />,
+  text: (props) => (
+    <>
+      {props.message.isBroadcast && <BroadcastLabel {...props} />}
+      <TextContent {...props} />
+    </>
+  ),
+  broadcast: (props) => (
+    <>
+      <BroadcastLabel {...props} />
+      <TextContent {...props} />
+    </>
+  ),
+  poll: (props) => <PollContent key={props.message.id} {...props} />,
   forward: (props) => (
     <>
       <ForwardedLabel authorId={props.message.forwardedAuthorId} isOnAccent={props.isOnAccent} />

@@ -5,11 +5,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { isVisual } from '@domain/media/attachmentGroups';
-import { CHANNEL_MENTION_ID } from '@domain/messages/mentions';
+import { isBroadcastMention, isGroupId } from '@domain/messages/mentions';
 import type { Message } from '@domain/messages/message';
 import { listUrls, type TextBlock } from '@domain/messages/textBlocks';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useTextBlocks } from '@/hooks/messages/useTextParser';
+import { useUserGroups } from '@/hooks/userGroups/useUserGroups';
 import type { ListedMessage } from '@/services/messages/timelineRows';
 import { spacing } from '@/theme/tokens';
 import { joinTexts } from '@/utils/bidiText';
@@ -43,7 +44,7 @@ interface MessageBubbleProps extends ListedMessage {
 function endsWithParagraph({ kind, text, attachments, missingFiles }: Message, blocks: TextBlock[]): boolean {
   const lastBlock = blocks.at(-1);
   return (
-    (kind === 'text' || kind === 'forward') &&
+    (kind === 'text' || kind === 'forward' || kind === 'broadcast') &&
     text !== '' &&
     lastBlock?.type === 'paragraph' &&
     missingFiles === undefined &&
@@ -58,6 +59,7 @@ export function MessageBubble({ message, status, isOwn, isGroupStart }: MessageB
   const { t } = useTranslation();
   const { membersById, currentMember, blockedUserIds } = useMemberDirectory();
   const blocks = useTextBlocks(message.text);
+  const groups = useUserGroups(message.mentions.some(isGroupId)).data;
   const isDeleted = message.deletedAt !== null;
   const isBlocked = blockedUserIds.includes(message.authorId);
   const isOnAccent = isOwn && !isDeleted;
@@ -93,7 +95,7 @@ export function MessageBubble({ message, status, isOwn, isGroupStart }: MessageB
     );
 
   const mentionsUser =
-    !isBlocked && message.mentions.some((id) => id === currentMember.userId || id === CHANNEL_MENTION_ID);
+    !isBlocked && message.mentions.some((id) => id === currentMember.userId || isBroadcastMention(id) || groups?.some((group) => group.id === id && group.memberIds.includes(currentMember.userId)));
   const receivedFill = mentionsUser ? 'mentionBubble' : 'field';
   return (
     <GlassCard

@@ -1,30 +1,42 @@
 // ─── MessageComposer ─────────────────────────────────────────────────────────
-// The input and send button below a timeline, with the length counter and the edit state.
+// The input below a timeline, with its toolbar, autocomplete and send button.
 
-import { useRef, type ReactElement } from 'react';
+import { compact } from 'es-toolkit';
+import { Suspense, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { parseCommand } from '@domain/commands/commands';
 import { MAX_MESSAGE_LENGTH } from '@domain/messages/message';
-import { useInitialCaretAtEnd } from '@/hooks/common/useInitialCaretAtEnd';
+import { applyFormat, applyTypingRules, insertText, isInCodeFence, type EditorState, type TextFormat } from '@domain/messages/textEditing';
+import type { MenuAction } from '@/context/overlayStore';
 import { showEmojiPicker } from '@/context/reactionSheetStore';
+import { useInitialCaretAtEnd } from '@/hooks/common/useInitialCaretAtEnd';
 import { useHasFinePointer, useIsWideLayout } from '@/hooks/common/useLayout';
+import { useStableCallback } from '@/hooks/common/useStableCallback';
 import { useStagedFiles } from '@/hooks/media/useStagedFiles';
 import { useCaret } from '@/hooks/messages/useCaret';
-import { useComposer, type ComposerOptions } from '@/hooks/messages/useComposer';
+import { useComposer, type ComposerOptions, type SubmitOptions } from '@/hooks/messages/useComposer';
 import { useComposerKeys } from '@/hooks/messages/useComposerKeys';
-import { useMentionSuggestions } from '@/hooks/messages/useMentionSuggestions';
-import { radii, spacing } from '@/theme/tokens';
-import { formatError } from '@/utils/formatError';
-import { AttachButton, StagedFileTray } from '../media/uploads/lazyUploadControls';
+import { useSuggestions } from '@/hooks/messages/useSuggestions';
+import { useOpenNewPoll } from '@/hooks/polls/useOpenNewPoll';
+import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
+import { createLazyComponent } from '@/utils/lazyComponents';
+import { AttachButton, LongTextOffer, StagedFileTray } from '../media/uploads/lazyUploadControls';
 import { VoiceComposerRow } from '../media/voice/VoiceComposerRow';
-import { ErrorText } from '../ui/ErrorText';
+import { ScheduledNotice } from '../scheduled/ScheduledNotice';
 import { emptyInputStyle } from '../ui/growingInputProps';
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { InputBox } from '../ui/InputBox';
 import { NoticeBanner } from '../ui/NoticeBanner';
 import { ThemedText } from '../ui/ThemedText';
+import { Touchable } from '../ui/Touchable';
+import { AbsenceNotice, CommandHint, FailureNotice } from './ComposerNotices';
 import { ComposerQuote } from './ComposerQuote';
-import { MentionSuggestionList } from './MentionSuggestionList';
+import { FormattingToolbar } from './FormattingToolbar';
+import { SuggestionList } from './SuggestionList';
+
+const SendTimeSheet = createLazyComponent(async () => (await import('../scheduled/SendTimeSheet')).SendTimeSheet);
 
 const COUNTER_MIN_LENGTH = MAX_MESSAGE_LENGTH - 200;
 
@@ -35,69 +47,145 @@ interface MessageComposerProps extends ComposerOptions {
   onEditLast: () => void;
 }
 
-export function MessageComposer({
-  placeholder,
-  isAutoFocused,
-  onEditLast,
-  ...options
-}: MessageComposerProps): ReactElement {
+export function MessageComposer({ placeholder, isAutoFocused, onEditLast, ...options }: MessageComposerProps): ReactElement {
   const { t } = useTranslation();
-  const inputRef = useRef<TextInput>(null);
-  const { text, error, changeText, submitText } = useComposer(options);
-  const caret = useCaret(inputRef, text);
-  const suggestions = useMentionSuggestions(options.conversation, caret, text, changeText);
-  const keyProps = useComposerKeys({
-    Enter: submitText,
-    ArrowUp: text === '' && options.editedMessage === null && onEditLast,
-    Escape: options.editedMessage !== null && options.onEditEnd,
-    ...suggestions.keyHandlers,
-  });
-  useInitialCaretAtEnd(inputRef);
-  const isWide = useIsWideLayout();
-  const hasFinePointer = useHasFinePointer();
+  const { conversation, timelineKey } = options;
   const isEditing = options.editedMessage !== null;
-  const { length } = text.trim();
-  const canRecord = useStagedFiles(options.timelineKey).length === 0 && text === '' && !isEditing;
+  const inputRef = useRef<TextInput>(null);
+  const composer = useComposer(options);
+  const { text, failure, commands, isBroadcast, absentIds, changeText, submitText } = composer;
+  const caret = useCaret(inputRef, text);
+  const suggestions = useSuggestions(conversation, isEditing ? null : commands, caret, text, changeText);
+  const openNewPoll = useOpenNewPoll();
+  const [isToolbarRequested, setIsToolbarRequested] = useState(false);
+  const [isChoosingTime, setIsChoosingTime] = useState(false);
 
-  const submitAndFocus = (): void => {
-    submitText();
+  const applyEdit = (state: EditorState): void => {
+    changeText(state.text);
+    caret.moveCaret(state);
+  };
+  const handleChange = (nextText: string): void => {
+    const state = applyTypingRules({ text, selection: caret.selection }, nextText);
+    if (state) applyEdit(state);
+    else changeText(nextText);
+  };
+  const formatSelection = useStableCallback((format: TextFormat) => applyEdit(applyFormat({ text, selection: caret.readSelection() }, format)));
+  /** A mention and a custom emoji count only at the start of a word. */
+  const insertAtCaret = useStableCallback((insertedText: string) => {
+    const selection = caret.readSelection();
+    const needsSpace = /^[@:]/.test(insertedText) && /\S$/.test(text.slice(0, selection.start));
+    applyEdit(insertText({ text, selection }, `${needsSpace ? ' ' : ''}${insertedText}${insertedText.endsWith(':') ? ' ' : ''}`));
+  });
+  const startMention = useStableCallback(() => insertAtCaret('@'));
+  const pickEmoji = useStableCallback(() => showEmojiPicker(insertAtCaret));
+  const submitAndFocus = (submitOptions?: SubmitOptions): void => {
+    submitText(submitOptions);
     inputRef.current?.focus();
   };
 
-  const insertEmoji = (emoji: string): void => {
-    const prefix = text.slice(0, caret.caretIndex) + emoji;
-    const nextText = prefix + text.slice(caret.caretIndex);
-    changeText(nextText);
-    caret.moveCaret(nextText, prefix.length);
-  };
+  const keyProps = useComposerKeys(
+    {
+      Enter: () => submitText(),
+      ArrowUp: text === '' && !isEditing && onEditLast,
+      Escape: isEditing && options.onEditEnd,
+      ...suggestions.keyHandlers,
+    },
+    { onFormat: formatSelection, isLineBreakExpected: () => isInCodeFence(text, caret.readSelection().start) },
+  );
+  useInitialCaretAtEnd(inputRef);
+  const isWide = useIsWideLayout();
+  const hasFinePointer = useHasFinePointer();
+  // A thread's pane is as narrow as a phone.
+  const hasInnerToolbar = isWide && timelineKey.parentId === null;
+  const { length } = text.trim();
+  const canRecord = useStagedFiles(timelineKey).length === 0 && text === '' && !isEditing;
+  const canSchedule = !canRecord && !isEditing;
+  const invocation = isEditing || failure || suggestions.items.length > 0 ? null : parseCommand(text);
+  const command = invocation && commands.listCommands().find(({ name }) => name === invocation.name);
+
+  const listOtherActions = (): MenuAction[] =>
+    compact<MenuAction | false>([
+      { label: t('polls.poll'), icon: 'stats-chart-outline', onPress: () => openNewPoll(timelineKey) },
+      canSchedule && { label: t('scheduled.sendLater'), icon: 'time-outline', onPress: () => setIsChoosingTime(true) },
+      !hasInnerToolbar && {
+        label: t(isToolbarRequested ? 'composer.hideFormatting' : 'composer.formatting'),
+        icon: 'text-outline',
+        onPress: () => setIsToolbarRequested(!isToolbarRequested),
+      },
+    ]);
+  const attachButton = !isEditing && (
+    <AttachButton timelineKey={timelineKey} variant={hasInnerToolbar ? 'plain' : 'glass'} listOtherActions={listOtherActions} />
+  );
+  const sendButton = !canRecord && (
+    <IconButton
+      variant="accent"
+      icon={isEditing ? 'checkmark' : 'arrow-up'}
+      label={t(isEditing ? 'messages.saveEdit' : 'messages.send')}
+      onPress={() => submitAndFocus()}
+      onLongPress={canSchedule ? () => setIsChoosingTime(true) : undefined}
+    />
+  );
+  const trailing = hasInnerToolbar ? (
+    <View style={styles.innerToolbar}>
+      {attachButton}
+      <FormattingToolbar onFormat={formatSelection} onMention={startMention} onEmoji={pickEmoji} />
+      {canSchedule && <IconButton variant="plain" icon="time-outline" label={t('scheduled.sendLater')} onPress={() => setIsChoosingTime(true)} />}
+      {sendButton}
+    </View>
+  ) : (
+    <IconButton variant="plain" icon="happy-outline" label={t('messages.insertEmoji')} onPress={pickEmoji} style={styles.emojiButton} />
+  );
 
   return (
     <View style={styles.composer}>
-      {isEditing && (
+      {isEditing ? (
         <NoticeBanner icon="create-outline" text={t('messages.editing')}>
           <IconButton variant="plain" icon="close" label={t('messages.cancelEdit')} onPress={options.onEditEnd} />
         </NoticeBanner>
+      ) : (
+        <>
+          <ScheduledNotice timelineKey={timelineKey} />
+          <ComposerQuote timelineKey={timelineKey} inputRef={inputRef} />
+        </>
       )}
-      {!isEditing && <ComposerQuote timelineKey={options.timelineKey} inputRef={inputRef} />}
-      {error !== null && <ErrorText text={formatError(error)} />}
+      {absentIds.length > 0 && <AbsenceNotice conversation={conversation} userIds={absentIds} onClose={composer.clearAbsentIds} />}
+      {failure && <FailureNotice failure={failure} onSubmit={submitAndFocus} />}
+      {length > MAX_MESSAGE_LENGTH && !isEditing && (
+        <LongTextOffer timelineKey={timelineKey} text={text} onStaged={() => submitAndFocus(failure?.options)} />
+      )}
       {length >= COUNTER_MIN_LENGTH && (
-        <ThemedText
-          variant="secondaryStrong"
-          tone={length > MAX_MESSAGE_LENGTH ? 'error' : 'secondaryText'}
-          style={styles.counter}
-        >
+        <ThemedText variant="secondaryStrong" tone={length > MAX_MESSAGE_LENGTH ? 'error' : 'secondaryText'} style={styles.counter}>
           {t('messages.characterCount', { length, limit: MAX_MESSAGE_LENGTH })}
         </ThemedText>
       )}
-      {suggestions.items.length > 0 && <MentionSuggestionList {...suggestions} />}
-      {!isEditing && <StagedFileTray timelineKey={options.timelineKey} />}
+      {command && <CommandHint key={command.name} command={command} argumentText={invocation.argumentText} />}
+      {suggestions.items.length > 0 && <SuggestionList {...suggestions} />}
+      {!isEditing && <StagedFileTray timelineKey={timelineKey} />}
+      {timelineKey.parentId !== null && !isEditing && (
+        <Touchable role="checkbox" aria-checked={isBroadcast} onPress={() => composer.setIsBroadcast(!isBroadcast)} style={styles.broadcastOption}>
+          <Icon name={isBroadcast ? 'checkbox' : 'square-outline'} size={18} tone={isBroadcast ? 'link' : 'secondaryText'} />
+          <ThemedText variant="secondary" tone="secondaryText" numberOfLines={1} selectable={false} style={styles.broadcastText}>
+            {conversation.name === null ? t('threads.alsoSendToDirect') : t('threads.alsoSendToChannel', { name: conversation.name })}
+          </ThemedText>
+        </Touchable>
+      )}
+      {!hasInnerToolbar && (isToolbarRequested || (text !== '' && caret.selection.start !== caret.selection.end)) && (
+        <View style={styles.outerToolbar}>
+          <FormattingToolbar onFormat={formatSelection} onMention={startMention} />
+        </View>
+      )}
       <VoiceComposerRow
-        timelineKey={options.timelineKey}
+        timelineKey={timelineKey}
         canRecord={canRecord}
-        onSend={options.onSend}
+        isBroadcast={isBroadcast}
+        onSend={() => {
+          composer.setIsBroadcast(false);
+          options.onSend();
+        }}
+        idleButtonStyle={hasInnerToolbar && styles.innerRecordButton}
         style={styles.controls}
       >
-        {!isEditing && <AttachButton timelineKey={options.timelineKey} />}
+        {!hasInnerToolbar && attachButton}
         <InputBox
           ref={inputRef}
           multiline
@@ -106,31 +194,21 @@ export function MessageComposer({
           placeholder={placeholder}
           autoFocus={isAutoFocused || (isWide && hasFinePointer)}
           value={text}
-          onChangeText={changeText}
-          boxStyle={styles.inputBox}
-          style={[styles.input, text === '' && emptyInputStyle]}
-          trailing={
-            <IconButton
-              variant="plain"
-              icon="happy-outline"
-              label={t('messages.insertEmoji')}
-              onPress={() => showEmojiPicker(insertEmoji)}
-              style={styles.emojiButton}
-            />
-          }
+          onChangeText={handleChange}
+          boxStyle={[styles.inputBox, hasInnerToolbar && styles.toolbarBox]}
+          style={[styles.input, hasInnerToolbar && styles.toolbarInput, text === '' && emptyInputStyle]}
+          trailing={trailing}
           {...caret.inputProps}
           {...suggestions.inputProps}
           {...keyProps}
         />
-        {!canRecord && (
-          <IconButton
-            variant="accent"
-            icon={isEditing ? 'checkmark' : 'arrow-up'}
-            label={t(isEditing ? 'messages.saveEdit' : 'messages.send')}
-            onPress={submitAndFocus}
-          />
-        )}
+        {!hasInnerToolbar && sendButton}
       </VoiceComposerRow>
+      {isChoosingTime && (
+        <Suspense>
+          <SendTimeSheet conversation={conversation} onSelect={(sendAt) => submitText({ sendAt })} onClose={() => setIsChoosingTime(false)} />
+        </Suspense>
+      )}
     </View>
   );
 }
@@ -142,4 +220,20 @@ const styles = StyleSheet.create({
   inputBox: { flex: 1, minWidth: 0, borderRadius: radii.extraLarge },
   emojiButton: { alignSelf: 'flex-end', marginVertical: -1 },
   input: { maxHeight: 160, paddingEnd: 0 },
+  toolbarBox: { flexWrap: 'wrap', borderRadius: radii.large },
+  toolbarInput: { minWidth: '100%', maxHeight: 280, paddingEnd: spacing.screenEdge, paddingBottom: 0, minHeight: 32 },
+  innerToolbar: { width: '100%', flexDirection: 'row', alignItems: 'center', padding: spacing.tiny, paddingTop: 0, paddingStart: 0 },
+  innerRecordButton: { position: 'absolute', end: spacing.tiny + 1, bottom: spacing.tiny + 1 },
+  outerToolbar: { flexDirection: 'row', marginBottom: -6 },
+  broadcastOption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: 6,
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -6,
+    paddingStart: MIN_TOUCH_SIZE + spacing.medium,
+  },
+  broadcastText: { flexShrink: 1 },
 });

@@ -4,7 +4,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { locateMentions, type StoredText } from '@domain/messages/mentions';
+import { isBroadcastMention, isGroupId, locateMentions, type StoredText } from '@domain/messages/mentions';
 import type { TextBlock } from '@domain/messages/textBlocks';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useTextBlocks } from '@/hooks/messages/useTextParser';
@@ -38,7 +38,7 @@ export function MessageText({ text, mentions, isOnAccent, trailingWidth }: Messa
   );
   const isCollapsed = blocks !== allBlocks;
   const mentionsBySpan = useMemo(
-    () => locateMentions(blocks, (id) => mentions.includes(id) || membersById.get(id) !== undefined),
+    () => locateMentions(blocks, (id) => mentions.includes(id) || isGroupId(id) || (!isBroadcastMention(id) && membersById.get(id) !== undefined)),
     [blocks, membersById, mentions],
   );
   const onlyParagraph =

@@ -4,15 +4,17 @@
 import { useLinkBuilder } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { CHANNEL_MENTION_ID, formatMentions, type LocatedMention } from '@domain/messages/mentions';
+import { formatMentions, isBroadcastMention, isGroupId, type LocatedMention } from '@domain/messages/mentions';
 import type { TextSpan } from '@domain/messages/textBlocks';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useOpenLink } from '@/hooks/messages/useOpenLink';
 import { useOpenMemberProfile } from '@/hooks/people/useOpenMemberProfile';
+import { useUserGroups } from '@/hooks/userGroups/useUserGroups';
 import { MONOSPACE_FONT_FAMILY } from '@/theme/fonts';
 import { isolateInRightToLeft, isolateText } from '@/utils/bidiText';
 import { formatMemberName } from '@/utils/formatNames';
 import { InlineLink } from '../ui/InlineLink';
+import { renderProse } from './renderProse';
 import type { BubbleColors } from './useBubbleColors';
 
 interface MessageTextSpanProps {
@@ -53,9 +55,11 @@ function MentionSpan({ source, userIds, color, isolateRun }: MentionSpanProps): 
   const { buildHref } = useLinkBuilder();
   const openMemberProfile = useOpenMemberProfile();
   const [userId = ''] = userIds;
+  const group = useUserGroups(isGroupId(userId)).data?.find(({ id }) => id === userId);
   const text = isolateRun(formatMentions(source, (id) => formatMemberName(membersById.get(id)) || '…'));
   const style = [spanStyles.bold, { color }];
-  if (userId === CHANNEL_MENTION_ID) return <Text style={style}>{text}</Text>;
+  if (group) return <Text style={style}>{isolateRun(`@${group.handle}`)}</Text>;
+  if (isBroadcastMention(userId) || isGroupId(userId)) return <Text style={style}>{text}</Text>;
   return (
     <InlineLink
       href={buildHref('MemberProfile', { workspaceId: currentMember.workspaceId, userId })}
@@ -71,12 +75,13 @@ export function MessageTextSpan({ span, mentions, colors, isRightToLeft }: Messa
   const { text, marks, url } = span;
   const isolateRun = isRightToLeft ? isolateInRightToLeft : isolateText;
   const isCode = marks.includes('code');
+  const linkStyle = [spanStyles.bold, { color: colors.link }];
   const content =
     url === null ? (
       <>
         {mentions.map(({ startIndex, endIndex, userIds }, index) => (
           <Fragment key={startIndex}>
-            {text.slice(mentions[index - 1]?.endIndex, startIndex)}
+            {renderProse(text.slice(mentions[index - 1]?.endIndex, startIndex), linkStyle)}
             <MentionSpan
               source={text.slice(startIndex, endIndex)}
               userIds={userIds}
@@ -85,7 +90,7 @@ export function MessageTextSpan({ span, mentions, colors, isRightToLeft }: Messa
             />
           </Fragment>
         ))}
-        {isCode ? isolateRun(text) : text.slice(mentions.at(-1)?.endIndex)}
+        {isCode ? isolateRun(text) : renderProse(text.slice(mentions.at(-1)?.endIndex), linkStyle)}
       </>
     ) : (
       <LinkSpan span={span} url={url} color={colors.link}>

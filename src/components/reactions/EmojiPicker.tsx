@@ -2,46 +2,62 @@
 // Emoji by category, with search, recent choices and a skin tone.
 
 import { FlashList } from '@shopify/flash-list';
+import { compact } from 'es-toolkit';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { matchesNameFilter } from '@domain/common/text';
+import { getCustomEmojiName } from '@domain/emoji/customEmoji';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
-import {
-  describeEmoji,
-  EMOJI_CATEGORIES,
-  listCategoryEmojis,
-  searchEmojis,
-  type EmojiCategory,
-} from '@/services/reactions/emojiCatalog';
+import { useCustomEmojis } from '@/hooks/emoji/useCustomEmojis';
+import { useEmojiCatalog, type EmojiCatalog } from '@/hooks/emoji/useEmojiCatalog';
+import type { EmojiCategory } from '@/services/reactions/emojiCatalog';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
+import { CustomEmojiImage } from '../emoji/CustomEmojiImage';
 import { EmojiButton } from '../ui/EmojiButton';
 import { FilterInput } from '../ui/FilterInput';
 import { FilterPills } from '../ui/FilterPills';
 import { readingOrderProps } from '../ui/readingOrderProps';
-import { EmptyState } from '../ui/StateViews';
+import { EmptyState, Spinner } from '../ui/StateViews';
 
 /** Fits a popover and most phones. */
 const INITIAL_COLUMN_COUNT = 8;
+const IMAGE_SIZE = 30;
 const SKIN_TONE_SAMPLES = ['✋', '✋🏻', '✋🏼', '✋🏽', '✋🏾', '✋🏿'] as const;
 
-type PickerTab = EmojiCategory | 'recent';
+type PickerTab = EmojiCategory | 'recent' | 'custom';
 
-export function EmojiPicker({ onSelect }: { onSelect: (emoji: string) => void }): ReactElement {
+interface EmojiPickerProps {
+  onSelect: (emoji: string) => void;
+}
+
+function LoadedEmojiPicker({ catalog, onSelect }: EmojiPickerProps & { catalog: EmojiCatalog }): ReactElement {
   const { t } = useTranslation();
   const { emojiPreferences } = useSession();
   const { recentEmojis, skinToneIndex } = useStore(emojiPreferences.store);
   // The list must not reorder while the sheet closes.
-  const [recentOptions] = useState(() => recentEmojis.map(describeEmoji));
+  const [initialRecentEmojis] = useState(recentEmojis);
+  const customEmojis = useCustomEmojis().emojis;
+  const customOptions = useMemo(() => (customEmojis ?? []).map(({ name }) => ({ emoji: `:${name}:`, name })), [customEmojis]);
+  // A recent custom emoji can be from another workspace.
+  const recentOptions = useMemo(
+    () =>
+      initialRecentEmojis.flatMap((recent) =>
+        getCustomEmojiName(recent) === null ? catalog.describeEmoji(recent) : customOptions.filter(({ emoji }) => emoji === recent),
+      ),
+    [catalog, customOptions, initialRecentEmojis],
+  );
   const [tab, setTab] = useState<PickerTab>('people');
   const [query, setQuery] = useState('');
   const [columnCount, setColumnCount] = useState(INITIAL_COLUMN_COUNT);
   const isSearching = query.trim() !== '';
   const options = useMemo(() => {
-    if (isSearching) return searchEmojis(query, skinToneIndex);
-    return tab === 'recent' ? recentOptions : listCategoryEmojis(tab, skinToneIndex);
-  }, [isSearching, query, recentOptions, skinToneIndex, tab]);
+    if (isSearching) return [...customOptions.filter(({ emoji }) => matchesNameFilter(emoji, query)), ...catalog.searchEmojis(query, skinToneIndex)];
+    if (tab === 'custom') return customOptions;
+    return tab === 'recent' ? recentOptions : catalog.listCategoryEmojis(tab, skinToneIndex);
+  }, [catalog, customOptions, isSearching, query, recentOptions, skinToneIndex, tab]);
 
   const selectEmoji = (emoji: string): void => {
     emojiPreferences.addRecentEmoji(emoji).catch(showErrorToast);
@@ -70,7 +86,7 @@ export function EmojiPicker({ onSelect }: { onSelect: (emoji: string) => void })
       />
       {!isSearching && (
         <FilterPills<PickerTab>
-          values={recentOptions.length > 0 ? ['recent', ...EMOJI_CATEGORIES] : EMOJI_CATEGORIES}
+          values={[...compact<PickerTab>([recentOptions.length > 0 && 'recent', customOptions.length > 0 && 'custom']), ...catalog.EMOJI_CATEGORIES]}
           selectedValue={tab}
           getLabel={(value) => t(`reactions.categories.${value}`)}
           onSelect={setTab}
@@ -98,12 +114,17 @@ export function EmojiPicker({ onSelect }: { onSelect: (emoji: string) => void })
             />
           }
           renderItem={({ item }) => (
-            <EmojiButton emoji={item.emoji} label={item.name} onPress={() => selectEmoji(item.emoji)} />
+            <EmojiButton emoji={item.emoji} image={getCustomEmojiName(item.emoji) === null ? undefined : <CustomEmojiImage name={item.name} size={IMAGE_SIZE} fallback={null} />} label={item.name} onPress={() => selectEmoji(item.emoji)} />
           )}
         />
       </View>
     </>
   );
+}
+
+export function EmojiPicker(props: EmojiPickerProps): ReactElement {
+  const catalog = useEmojiCatalog();
+  return catalog ? <LoadedEmojiPicker {...props} catalog={catalog} /> : <Spinner />;
 }
 
 const styles = StyleSheet.create({

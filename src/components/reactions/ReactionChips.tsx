@@ -3,6 +3,7 @@
 
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getCustomEmojiName } from '@domain/emoji/customEmoji';
 import type { Message } from '@domain/messages/message';
 import type { Reaction } from '@domain/reactions/reactions';
 import { showReactionDetails } from '@/context/reactionSheetStore';
@@ -10,9 +11,12 @@ import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useCanPost } from '@/hooks/conversations/useConversation';
 import { useReactionOperations, useReactions } from '@/hooks/reactions/useReactions';
 import { formatMemberName } from '@/utils/formatNames';
+import { CustomEmojiImage } from '../emoji/CustomEmojiImage';
 import { MessageChip } from '../messages/MessageChip';
 import { createContextMenuProps } from '../ui/contextMenuProps';
+import { ThemedText } from '../ui/ThemedText';
 
+const CUSTOM_EMOJI_SIZE = 18;
 const MAX_ANNOUNCED_NAME_COUNT = 5;
 
 function ReactionChipList({ message, reactions }: { message: Message; reactions: Reaction[] }): ReactElement {
@@ -26,6 +30,7 @@ function ReactionChipList({ message, reactions }: { message: Message; reactions:
         const isSelected = userIds.includes(currentMember.userId);
         const names = userIds.slice(0, MAX_ANNOUNCED_NAME_COUNT).map((id) => formatMemberName(membersById.get(id)));
         const showDetails = (): void => showReactionDetails(reactions, emoji);
+        const customName = getCustomEmojiName(emoji);
         return (
           <MessageChip
             key={emoji}
@@ -33,7 +38,10 @@ function ReactionChipList({ message, reactions }: { message: Message; reactions:
             role="checkbox"
             aria-checked={isSelected}
             aria-label={t('reactions.chipLabel', { emoji, count: userIds.length, names: names.join(', ') })}
-            text={t('reactions.chip', { emoji, count: userIds.length })}
+            text={t('reactions.chip', { emoji: customName === null ? emoji : '', count: userIds.length }).trim()}
+            leading={customName !== null && (
+              <CustomEmojiImage name={customName} size={CUSTOM_EMOJI_SIZE} fallback={<ThemedText variant="secondaryStrong" tone={isSelected ? 'onAccent' : 'text'} numberOfLines={1}>{emoji}</ThemedText>} />
+            )}
             isSelected={isSelected}
             onPress={canReact ? () => setReaction(message, emoji, !isSelected) : showDetails}
           />

@@ -1,7 +1,7 @@
 // ─── EmojiButton ────────────────────────────────────────────────────────────
 // One emoji in a round touch target.
 
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { brandColors, MIN_TOUCH_SIZE, radii } from '@/theme/tokens';
 import { ThemedText } from './ThemedText';
@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 
 interface EmojiButtonProps {
   emoji: string;
+  /** Replaces `emoji`. */
+  image?: ReactNode;
   /** The accessible name. */
   label: string;
   /** Gives the button `selectionRole`. */
@@ -19,6 +21,7 @@ interface EmojiButtonProps {
 
 export function EmojiButton({
   emoji,
+  image,
   label,
   isSelected,
   selectionRole = 'checkbox',
@@ -32,9 +35,9 @@ export function EmojiButton({
       onPress={onPress}
       style={[styles.button, isSelected && styles.selected]}
     >
-      <ThemedText allowFontScaling={false} selectable={false} style={styles.emoji}>
+      {image ?? <ThemedText allowFontScaling={false} selectable={false} style={styles.emoji}>
         {emoji}
-      </ThemedText>
+      </ThemedText>}
     </Touchable>
   );
 }

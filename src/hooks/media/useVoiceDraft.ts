@@ -27,7 +27,7 @@ interface VoiceDraftBinding {
   sendDraft: () => void;
 }
 
-export function useVoiceDraft(timelineKey: TimelineKey, onSend: () => void): VoiceDraftBinding {
+export function useVoiceDraft(timelineKey: TimelineKey, onSend: () => void, isBroadcast = false): VoiceDraftBinding {
   const session = useSession();
   const draft = getVoiceDraft(session, timelineKey);
   const quotedId = useDraft(timelineKey)?.quotedId ?? null;
@@ -36,7 +36,7 @@ export function useVoiceDraft(timelineKey: TimelineKey, onSend: () => void): Voi
   useEffect(() => () => void draft.stopRecording('interruption'), [draft, isInCall, isInLayout]);
 
   const sendDraft = (): void =>
-    void draft.sendRecording(quotedId).then((isQueued) => {
+    void draft.sendRecording(quotedId, isBroadcast).then((isQueued) => {
       if (!isQueued) return;
       onSend();
       if (quotedId !== null) session.drafts.updateDraft(timelineKey, { quotedId: undefined }).catch(showErrorToast);

@@ -1,30 +1,37 @@
 // ─── useCaret ────────────────────────────────────────────────────────────────
-// Tracks an input's caret, and moves it after code has changed the text.
+// Tracks an input's selection, and moves it after code has changed the text.
 
 import { useState, type RefObject } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
+import type { EditorState, TextSelection } from '@domain/messages/textEditing';
 
 export interface Caret {
-  caretIndex: number;
-  /** Focuses the input, with the caret at `index` once its value is `text`. */
-  moveCaret: (text: string, index: number) => void;
+  selection: TextSelection;
+  /** For a key's handler. A browser reports a new selection some time after the key that made it. */
+  readSelection: () => TextSelection;
+  /** Focuses the input, with `state.selection` once its value is `state.text`. */
+  moveCaret: (state: EditorState) => void;
   inputProps: Pick<TextInputProps, 'selection' | 'onSelectionChange'>;
 }
 
 export function useCaret(inputRef: RefObject<TextInput | null>, currentText: string): Caret {
-  const [caretIndex, setCaretIndex] = useState(currentText.length);
+  const [selection, setSelection] = useState({ start: currentText.length, end: currentText.length });
   const [requestedText, setRequestedText] = useState<string>();
   return {
-    caretIndex,
-    moveCaret: (text, index) => {
-      setCaretIndex(index);
-      setRequestedText(text);
+    selection,
+    readSelection: () => {
+      const element = inputRef.current as { selectionStart?: number; selectionEnd?: number } | null;
+      return { start: element?.selectionStart ?? selection.start, end: element?.selectionEnd ?? selection.end };
+    },
+    moveCaret: (state) => {
+      setSelection(state.selection);
+      setRequestedText(state.text);
       inputRef.current?.focus();
     },
     inputProps: {
-      selection: requestedText === currentText ? { start: caretIndex, end: caretIndex } : undefined,
+      selection: requestedText === currentText ? selection : undefined,
       onSelectionChange: ({ nativeEvent }) => {
-        setCaretIndex(nativeEvent.selection.end);
+        setSelection(nativeEvent.selection);
         setRequestedText(undefined);
       },
     },

@@ -1,28 +1,27 @@
 // ─── useComposer ─────────────────────────────────────────────────────────────
-// The composer's text and submission: a new message from the draft, or an edit of an existing one.
+// The composer's text and submission: a command, a new or scheduled message from the draft, or an edit.
 
 import { without } from 'es-toolkit';
 import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { parseCommand } from '@domain/commands/commands';
+import { DomainError } from '@domain/common/errors';
 import { parseInput } from '@domain/common/validation';
-import type { ConversationSummary } from '@domain/conversations/conversation';
-import {
-  captionSchema,
-  getMessageLocation,
-  messageTextSchema,
-  type Message,
-  type TimelineKey,
-} from '@domain/messages/message';
+import { isBroadcastMention, isGroupId } from '@domain/messages/mentions';
+import { captionSchema, getMessageLocation, messageTextSchema, type Message, type TimelineKey } from '@domain/messages/message';
+import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
-import { useMemberDirectory } from '@/context/WorkspaceContext';
+import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { getDraftKey } from '@/services/messages/draftStore';
 import { createTypingPublisher } from '@/services/messages/typingSignals';
-import { formatStoredText } from '@/utils/formatNames';
+import { formatDateTime } from '@/utils/formatDate';
+import { useCommands, type CommandTable } from '../commands/useCommands';
 import { useDiscardConfirmation } from '../common/useDiscardConfirmation';
 import { useDraft } from './useDraft';
-import { useMentionResolver } from './useMentionResolver';
+import { useTextEncoder } from './useTextEncoder';
 
 export interface ComposerOptions {
-  conversation: ConversationSummary;
+  conversation: ConversationListItem;
   /** Must keep its identity between renders. */
   timelineKey: TimelineKey;
   /** The component must be remounted when this changes. */
@@ -31,79 +30,115 @@ export interface ComposerOptions {
   onSend: () => void;
 }
 
-interface ComposerState {
-  text: string;
-  error: unknown;
-  /** `pickedId` is the person whose name the change inserted from the autocomplete. */
-  changeText: (text: string, pickedId?: string) => void;
-  submitText: () => void;
+export interface SubmitOptions {
+  /** Schedules the message instead of sending it. */
+  sendAt?: number;
+  /** Sends a text that reads as a command. */
+  isLiteral?: boolean;
+  /** The user's answers to ambiguous names. */
+  chosenIds?: string[];
 }
 
-export function useComposer({
-  conversation,
-  timelineKey,
-  editedMessage,
-  onEditEnd,
-  onSend,
-}: ComposerOptions): ComposerState {
+export interface ComposerFailure {
+  error: unknown;
+  /** Those of the submission that failed, for repeating it. */
+  options: SubmitOptions;
+}
+
+interface ComposerState {
+  text: string;
+  failure: ComposerFailure | null;
+  commands: CommandTable;
+  /** Whether the next reply also goes to the top level. */
+  isBroadcast: boolean;
+  setIsBroadcast: (isBroadcast: boolean) => void;
+  /** The people whom the last message mentioned and who cannot read it. */
+  absentIds: string[];
+  clearAbsentIds: () => void;
+  /** `pickedId` is the person or group whose name the change inserted from the autocomplete. */
+  changeText: (text: string, pickedId?: string) => void;
+  submitText: (options?: SubmitOptions) => void;
+}
+
+export function useComposer({ conversation, timelineKey, editedMessage, onEditEnd, onSend }: ComposerOptions): ComposerState {
+  const { t } = useTranslation();
   const { firebase, drafts, outbox, stagedFiles, userId } = useSession();
-  const { membersById } = useMemberDirectory();
   const draft = useDraft(timelineKey);
-  const originalText = formatStoredText(editedMessage?.text ?? '', membersById);
+  const encoder = useTextEncoder();
+  const originalText = editedMessage ? encoder.decodeText(editedMessage.text) : '';
   const unsavedEdit = drafts.unsavedEdits.get(getDraftKey(timelineKey));
   const [editedText, setEditedText] = useState(unsavedEdit?.text ?? originalText);
   const [editPickedIds, setEditPickedIds] = useState(unsavedEdit?.pickedMentionIds ?? []);
   useDiscardConfirmation(editedMessage !== null && editedText !== originalText, { onDiscard: onEditEnd });
-  const pickedIds = editedMessage ? editPickedIds : (draft?.pickedMentionIds ?? []);
-  const resolveMentions = useMentionResolver(conversation);
-  const [error, setError] = useState<unknown>(null);
+  const text = editedMessage ? editedText : (draft?.text ?? '');
+  const storedPickedIds = editedMessage ? editPickedIds : (draft?.pickedMentionIds ?? []);
+  const commands = useCommands(conversation, timelineKey, encoder, !editedMessage && /^\s*\//.test(text));
+  const [failure, setFailure] = useState<ComposerFailure | null>(null);
+  const [isBroadcast, setIsBroadcast] = useState(false);
+  const [absentIds, setAbsentIds] = useState<string[]>([]);
   const isSubmittingRef = useRef(false);
-  const publishTyping = useMemo(
-    () => createTypingPublisher(firebase, timelineKey, userId),
-    [firebase, timelineKey, userId],
-  );
+  const publishTyping = useMemo(() => createTypingPublisher(firebase, timelineKey, userId), [firebase, timelineKey, userId]);
 
-  const changeText = (text: string, pickedId?: string): void => {
-    const pickedMentionIds = pickedId === undefined ? pickedIds : [...without(pickedIds, pickedId), pickedId];
-    setError(null);
+  const changeText = (nextText: string, pickedId?: string): void => {
+    const pickedMentionIds = pickedId === undefined ? storedPickedIds : [...without(storedPickedIds, pickedId), pickedId];
+    setFailure(null);
     if (editedMessage) {
-      drafts.unsavedEdits.set(getDraftKey(timelineKey), { message: editedMessage, text, pickedMentionIds });
+      drafts.unsavedEdits.set(getDraftKey(timelineKey), { message: editedMessage, text: nextText, pickedMentionIds });
       setEditPickedIds(pickedMentionIds);
-      return setEditedText(text);
+      return setEditedText(nextText);
     }
-    drafts.updateDraft(timelineKey, { text, pickedMentionIds }).catch(setError);
-    if (text !== '') publishTyping();
+    drafts.updateDraft(timelineKey, { text: nextText, pickedMentionIds }).catch((error: unknown) => setFailure({ error, options: {} }));
+    if (nextText !== '' && !nextText.startsWith('/')) publishTyping();
   };
 
-  const sendDraft = async (): Promise<void> => {
+  const sendDraft = async ({ sendAt, isLiteral }: SubmitOptions, pickedIds: string[]): Promise<void> => {
     await stagedFiles.waitForPreparation(timelineKey);
-    const message = stagedFiles.getNextMessage(timelineKey);
     const draftText = drafts.getText(timelineKey);
-    const text = parseInput(message.content.attachments.length > 0 ? captionSchema : messageTextSchema, draftText);
-    const storedText = await resolveMentions(text, pickedIds);
+    const invocation = isLiteral ? null : parseCommand(draftText);
+    if (invocation) {
+      const { name, argumentText } = invocation;
+      const command = await commands.findCommand(name);
+      if (!command) throw new DomainError('command-unknown', `name ${name} is not a command`, { name });
+      if (sendAt !== undefined) throw new DomainError('command-not-schedulable');
+      if ((await command.run(argumentText, pickedIds)) !== false) await drafts.removeSentText(timelineKey, draftText);
+      return;
+    }
+
+    const message = stagedFiles.getNextMessage(timelineKey);
+    const typedText = parseInput(message.content.attachments.length > 0 ? captionSchema : messageTextSchema, draftText);
+    const storedText = await encoder.encodeText(typedText, { conversation, pickedIds });
     if (storedText === null) return;
     const content = { ...message.content, ...storedText, quotedId: draft?.quotedId ?? null };
-    await outbox.enqueueMessage({ ...message, content });
-    onSend();
+    await outbox.enqueueMessage({ ...message, content, ...(isBroadcast && { isBroadcast }), ...(sendAt && { sendAt }) });
+    if (sendAt === undefined) onSend();
+    else showToast({ text: t('scheduled.confirmation', { time: formatDateTime(sendAt) }) });
+    setIsBroadcast(false);
+    const personIds = conversation.isPublic ? [] : storedText.mentions.filter((id) => !isBroadcastMention(id) && !isGroupId(id));
+    setAbsentIds(without(personIds, ...conversation.memberIds));
     await drafts.removeSentText(timelineKey, draftText);
   };
 
-  const saveEdit = async (message: Message): Promise<void> => {
-    const text = parseInput(message.attachments.length > 0 ? captionSchema : messageTextSchema, editedText);
-    const changes = await resolveMentions(text, pickedIds, message);
+  const saveEdit = async (message: Message, pickedIds: string[]): Promise<void> => {
+    const typedText = parseInput(message.attachments.length > 0 ? captionSchema : messageTextSchema, editedText);
+    const changes = await encoder.encodeText(typedText, { conversation, pickedIds, previous: message });
     if (changes === null) return;
     if (changes.text !== message.text)
       await outbox.editMessage(getMessageLocation(timelineKey.workspaceId, message), changes, message.editedAt);
     onEditEnd();
   };
 
-  const submitText = (): void => {
+  const submitText = (options: SubmitOptions = {}): void => {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
-    (editedMessage ? saveEdit(editedMessage) : sendDraft()).catch(setError).finally(() => {
-      isSubmittingRef.current = false;
-    });
+    setFailure(null);
+    const pickedIds = [...storedPickedIds, ...(options.chosenIds ?? [])];
+    (editedMessage ? saveEdit(editedMessage, pickedIds) : sendDraft(options, pickedIds))
+      .catch((error: unknown) => setFailure({ error, options }))
+      .finally(() => {
+        isSubmittingRef.current = false;
+      });
   };
 
-  return { text: editedMessage ? editedText : (draft?.text ?? ''), error, changeText, submitText };
+  const clearAbsentIds = (): void => setAbsentIds([]);
+  return { text, failure, commands, isBroadcast, setIsBroadcast, absentIds, clearAbsentIds, changeText, submitText };
 }

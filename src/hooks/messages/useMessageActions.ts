@@ -91,12 +91,12 @@ export function useMessageActions({
   };
 
   const quoteMessage = useStableCallback(({ id }: Message) => drafts.updateDraft(timelineKey, { quotedId: id }));
-  const getReplyAction = ({ id }: Message): MenuAction | false =>
+  const getReplyAction = (message: Message): MenuAction | false =>
     isWritable &&
     timelineKey.parentId === null && {
       label: t('threads.reply'),
       icon: 'chatbubbles-outline',
-      onPress: () => openThread({ workspaceId, conversationId, parentId: id }),
+      onPress: () => openThread({ workspaceId, conversationId, parentId: message.kind === 'broadcast' ? message.broadcastSource.parentId : message.id }),
     };
   const getTaskAction = ({ id }: Message): MenuAction => ({
     label: t('tasks.makeTask'),

@@ -10,6 +10,7 @@ import { useSession } from '@/context/ServicesContext';
 import type { ListedMessage } from '@/services/messages/timelineRows';
 import {
   getChangeId,
+  isAwaitingSchedule,
   isUnsentWork,
   listTimelineMessages,
   type OutboxEntry,
@@ -43,7 +44,7 @@ export function useQueuedMessages(timelineKey: TimelineKey): ListedMessage[] {
   return useMemo(
     () =>
       entries.flatMap((entry) =>
-        entry.status === 'draft' ? [] : { message: buildMessage(entry, entry.queuedAt), status: entry.status },
+        entry.status === 'draft' || isAwaitingSchedule(entry) ? [] : { message: buildMessage(entry, entry.queuedAt), status: entry.status },
       ),
     [entries],
   );

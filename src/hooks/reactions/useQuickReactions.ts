@@ -3,6 +3,7 @@
 
 import { uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
+import { getCustomEmojiName } from '@domain/emoji/customEmoji';
 import type { Message } from '@domain/messages/message';
 import { hasReacted } from '@domain/reactions/reactions';
 import type { QuickAction } from '@/context/overlayStore';
@@ -20,7 +21,8 @@ export function useQuickReactions(): (message: Message) => QuickAction[] {
   const { getReactions, setReaction, pickReaction } = useReactionOperations();
   return (message) => {
     const reactions = getReactions(message);
-    const emojis = uniq([...FIXED_EMOJIS, ...emojiPreferences.store.getState().recentEmojis, ...FALLBACK_EMOJIS]);
+    const recentEmojis = emojiPreferences.store.getState().recentEmojis.filter((emoji) => getCustomEmojiName(emoji) === null);
+    const emojis = uniq([...FIXED_EMOJIS, ...recentEmojis, ...FALLBACK_EMOJIS]);
     const emojiActions = emojis.slice(0, QUICK_EMOJI_COUNT).map((emoji): QuickAction => {
       const isSelected = hasReacted(reactions, emoji, userId);
       return {

@@ -33,5 +33,5 @@ export const home = {
   unmute: 'Unmute',
   unreadOnly: 'Unread only',
   viewCount: '{{name}} · {{count, number}}',
-  views: { threads: 'Threads', decisions: 'Decisions', saved: 'Saved', unsent: 'Unsent' },
+  views: { threads: 'Threads', decisions: 'Decisions', saved: 'Saved', scheduled: 'Scheduled', unsent: 'Unsent' },
 };

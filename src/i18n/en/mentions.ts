@@ -1,8 +1,15 @@
 export const mentions = {
+  absent_one: '{{names}} isn’t in this conversation, and wasn’t notified.',
+  absent_other: '{{names}} aren’t in this conversation, and weren’t notified.',
+  add: 'Add',
+  addLabel: 'Add {{names}} to this channel',
   channelConfirm: 'Notify everyone',
   channelDescription: 'Notify everyone in this channel',
   channelTitle: 'Notify {{count, number}} people?',
   channelWarning: '@channel notifies everyone in #{{name}}.',
+  hereConfirm: 'Notify them',
+  hereDescription: 'Notify everyone here who is online',
+  hereTitle: 'Notify up to {{count, number}} people?',
+  hereWarning: '@here notifies everyone in #{{name}} who is online.',
   notInConversation: 'Not here, won’t be notified',
-  suggestions: 'People to mention',
 };

@@ -1,4 +1,5 @@
 export const messageActions = {
+  comment: 'Add a comment (optional)',
   copyLink: 'Copy link',
   findTarget: 'Find a channel or person',
   forward: 'Forward',

@@ -1,6 +1,7 @@
 export const reactions = {
   add: 'Add reaction',
   categories: {
+    custom: 'Workspace',
     recent: 'Recent',
     people: 'Smileys & people',
     nature: 'Nature',

@@ -1,4 +1,9 @@
 export const threads = {
+  alsoSendToChannel: 'Also send to #{{name}}',
+  alsoSendToDirect: 'Also send as a direct message',
+  alsoSent: 'Also sent outside the thread',
+  repliedInThread: 'Replied in a thread',
+  repliedTo: 'Replied to: {{text}}',
   composerPlaceholder: 'Reply',
   emptyDescription: 'Threads that you start, reply to or follow appear here.',
   emptyTitle: 'No threads yet',

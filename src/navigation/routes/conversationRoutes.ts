@@ -25,6 +25,24 @@ export const conversationRoutes = {
     isSidePane: true,
     loadComponent: async () => (await import('@/screens/saved/ReminderEditScreen')).ReminderEditScreen,
   },
+  NewPoll: {
+    path: `${CONVERSATION_PATH}/new-poll`,
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/polls/NewPollScreen')).NewPollScreen,
+  },
+  ScheduledMessages: {
+    path: 'w/:workspaceId/scheduled',
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/scheduled/ScheduledScreens')).ScheduledMessagesScreen,
+  },
+  ScheduledMessageEdit: {
+    path: `${CONVERSATION_PATH}/scheduled/:messageId`,
+    access: 'member',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/scheduled/ScheduledScreens')).ScheduledMessageEditScreen,
+  },
   PinnedMessages: {
     path: `${CONVERSATION_PATH}/pins`,
     access: 'member',

@@ -34,6 +34,30 @@ export const workspaceRoutes = {
     permission: 'manageWorkspace',
     loadComponent: async () => (await import('@/screens/workspaces/WorkspaceDeletionScreen')).WorkspaceDeletionScreen,
   },
+  CustomEmoji: {
+    path: 'admin/emoji',
+    access: 'member',
+    permission: 'manageEmoji',
+    loadComponent: async () => (await import('@/screens/emoji/CustomEmojiScreen')).CustomEmojiScreen,
+  },
+  UserGroups: {
+    path: 'admin/groups',
+    access: 'member',
+    permission: 'manageUserGroups',
+    loadComponent: async () => (await import('@/screens/userGroups/UserGroupScreens')).UserGroupListScreen,
+  },
+  UserGroupEdit: {
+    path: 'admin/group/:groupId?',
+    access: 'member',
+    permission: 'manageUserGroups',
+    loadComponent: async () => (await import('@/screens/userGroups/UserGroupScreens')).UserGroupEditScreen,
+  },
+  UserGroupMembers: {
+    path: 'admin/group/:groupId/add',
+    access: 'member',
+    permission: 'manageUserGroups',
+    loadComponent: async () => (await import('@/screens/userGroups/UserGroupScreens')).UserGroupMembersScreen,
+  },
   WorkspaceRename: {
     path: 'admin/name',
     access: 'member',

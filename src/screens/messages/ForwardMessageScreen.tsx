@@ -1,8 +1,9 @@
 // ─── ForwardMessageScreen ───────────────────────────────────────────────────
-// Sends a copy of a message to conversations and people.
+// Sends a copy of a message to conversations and people, with an optional comment.
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { MessageKey } from '@domain/messages/message';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { ConversationIcon } from '@/components/conversations/ConversationIcon';
@@ -10,6 +11,7 @@ import { MessageGate } from '@/components/messages/MessageGate';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FilterInput } from '@/components/ui/FilterInput';
+import { InputBox } from '@/components/ui/InputBox';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchedRowList } from '@/components/ui/SearchedRowList';
 import { EmptyState } from '@/components/ui/StateViews';
@@ -22,6 +24,7 @@ import type { ScreenProps } from '@/types/navigation';
 function ForwardView({ source }: { source: MessageKey }): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState('');
+  const [comment, setComment] = useState('');
   // A forward reorders conversations and can create one, and the rows must not move under the user's finger.
   const [conversations] = useState(useConversationList().conversations);
   const { targets, ...search } = useConversationTargets(filter, {
@@ -47,7 +50,7 @@ function ForwardView({ source }: { source: MessageKey }): ReactElement {
             accessibleLabel={t(isSent ? 'messageActions.sentTo' : 'messageActions.sendTo', { name })}
             isLoading={statuses[id] === 'sending'}
             isDisabled={isSent}
-            onPress={() => void forwardToTarget(target)}
+            onPress={() => void forwardToTarget(target, comment)}
           />
         }
       />
@@ -57,6 +60,14 @@ function ForwardView({ source }: { source: MessageKey }): ReactElement {
   return (
     <DetailScreen title={t('messageActions.forwardTitle')} isScrollable={false}>
       <MessageGate messageKey={source}>
+        <InputBox
+          multiline
+          label={t('messageActions.comment')}
+          placeholder={t('messageActions.comment')}
+          value={comment}
+          onChangeText={setComment}
+          style={styles.comment}
+        />
         <FilterInput label={t('messageActions.findTarget')} value={filter} onChangeText={setFilter} />
         <SearchedRowList
           search={search}
@@ -82,3 +93,7 @@ export function ForwardMessageScreen({ route: { params } }: ScreenProps<'Forward
     </ConversationGate>
   );
 }
+
+const styles = StyleSheet.create({
+  comment: { maxHeight: 110 },
+});

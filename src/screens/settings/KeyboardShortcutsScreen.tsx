@@ -13,10 +13,10 @@ import { KEY_BINDINGS } from '@/config/keyBindings';
 import { radii, spacing } from '@/theme/tokens';
 import { listKeyLabels } from '@/utils/formatKeyBinding';
 
-const GROUP_NAMES = ['navigation', 'composer', 'messages'] as const;
+const GROUP_NAMES = ['navigation', 'composer', 'formatting', 'messages'] as const;
 
 type ActionName =
-  keyof typeof KEY_BINDINGS.navigation | keyof typeof KEY_BINDINGS.composer | keyof typeof KEY_BINDINGS.messages;
+  { [Group in keyof typeof KEY_BINDINGS]: keyof (typeof KEY_BINDINGS)[Group] }[keyof typeof KEY_BINDINGS];
 
 function KeyCaps({ binding }: { binding: string }): ReactElement {
   return (

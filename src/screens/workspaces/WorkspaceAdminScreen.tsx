@@ -34,6 +34,7 @@ export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin
         title={t('workspaces.invitePeople')}
         onPress={() => navigation.navigate('Invites')}
       />
+      <ListRow icon="at" title={t('userGroups.title')} onPress={() => navigation.navigate('UserGroups')} />
       <ReportsRow />
 
       <SectionHeader title={t('administration.workspace')} />
@@ -43,6 +44,7 @@ export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin
         description={workspace.name}
         onPress={() => navigation.navigate('WorkspaceRename')}
       />
+      <ListRow icon="happy-outline" title={t('emoji.title')} onPress={() => navigation.navigate('CustomEmoji')} />
       <SsoSettingsRow />
       <ListRow
         icon="extension-puzzle-outline"

@@ -207,3 +207,14 @@ export function createConversationSource({
       subscribeToDocument(getDocumentReference(firebase, getConversationsPath(workspaceId), conversationId), observer),
   };
 }
+
+export async function fetchPublicChannelsByName(
+  firebase: FirebaseClient,
+  workspaceId: string,
+  names: string[],
+): Promise<ConversationSummary[]> {
+  if (names.length === 0) return [];
+  const summaries = getCollection(firebase, getSummariesPath(workspaceId));
+  const nameQuery = query(summaries, where('isPublic', '==', true), where('name', 'in', names));
+  return (await runRequest(() => getDocsFromServer(nameQuery))).docs.map((document) => document.data());
+}

@@ -16,6 +16,13 @@ export function createLocalFile(
   return Promise.resolve({ ...description, uri: source, sizeBytes: new File(source).size });
 }
 
+export function createTextFile(text: string, name: string): Promise<LocalFile> {
+  const file = new File(Paths.cache, `${randomUUID()}.txt`);
+  file.create();
+  file.write(text);
+  return createLocalFile(file.uri, { name, mime: 'text/plain' });
+}
+
 export function deleteLocalFile({ uri }: LocalFile): void {
   const file = new File(uri);
   if (file.exists) file.delete();

@@ -19,6 +19,10 @@ export async function createLocalFile(
   };
 }
 
+export function createTextFile(text: string, name: string): Promise<LocalFile> {
+  return createLocalFile(new Blob([text], { type: 'text/plain' }), { name, mime: 'text/plain' });
+}
+
 export function deleteLocalFile({ uri }: LocalFile): void {
   URL.revokeObjectURL(uri);
 }

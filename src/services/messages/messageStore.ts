@@ -44,6 +44,7 @@ import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, getDocumentReference } from '../common/collections';
 import { runRequest } from '../common/requests';
 import type { MessageWriter } from '../outbox/entryRequests';
+import { deleteScheduledMessage, writeScheduledMessage } from '../scheduled/scheduledMessageStore';
 import type { MessageReader, PageRequest } from './messageTransport';
 
 function fetchMessage(firebase: FirebaseClient, key: ConversationKey, messageId: string): Promise<Message | null> {
@@ -154,6 +155,11 @@ export function createMessageWriter(firebase: FirebaseClient, userId: string): M
         getDocumentReference(firebase, getMessagesPath(key), key.messageId),
         buildDeletionChanges(serverTimestamp(), deleteField()),
       ),
+    writeScheduledMessage: (message) => writeScheduledMessage(firebase, message),
+    cancelSchedule: ({ workspaceId, messageId }) =>
+      deleteScheduledMessage(firebase, { workspaceId, authorId: userId, id: messageId }).catch((error: DomainError) => {
+        if (error.code !== 'schedule-settled') throw error;
+      }),
     fetchStoredMessage: (key) => fetchMessage(firebase, key, key.messageId),
     restartConnection: async () => {
       await disableNetwork(firebase.firestore);

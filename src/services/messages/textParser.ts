@@ -7,6 +7,7 @@ import { convertToPlainText } from '@domain/messages/convertToPlainText';
 import { encodeMentions } from '@domain/messages/encodeMentions';
 import { extractLinks } from '@domain/messages/extractLinks';
 import { parseMessageText } from '@domain/messages/parseMessageText';
+import { convertShortcodes, encodeChannelReferences } from '@domain/messages/proseReplacements';
 import type { TextBlock } from '@domain/messages/textBlocks';
 
 const MAX_CACHED_TEXT_COUNT = 500;
@@ -16,4 +17,4 @@ const getTextBlocks: (text: string) => TextBlock[] = memoize(parseMessageText, {
   cache: new QuickLRU<string, TextBlock[]>({ maxSize: MAX_CACHED_TEXT_COUNT }),
 });
 
-export const textParser = { convertToPlainText, encodeMentions, extractLinks, getTextBlocks };
+export const textParser = { convertShortcodes, convertToPlainText, encodeChannelReferences, encodeMentions, extractLinks, getTextBlocks };

@@ -5,6 +5,7 @@ import { isEqual, pick } from 'es-toolkit';
 import type { Receipt } from '@domain/billing/receipt';
 import type { Message, MessageContent, MessageKey, OutgoingMessage } from '@domain/messages/message';
 import type { SavedMessage } from '@domain/saved/savedMessage';
+import { buildScheduledMessage, type ScheduledMessage } from '@domain/scheduled/scheduledMessage';
 import type { MediaStore } from '../media/mediaStore';
 import type { EntryOfKind, MessageEntry, OutboxEntry } from './outboxEntry';
 
@@ -13,6 +14,9 @@ export interface MessageWriter {
   writeMessage: (message: OutgoingMessage) => Promise<void>;
   editMessage: (key: MessageKey, changes: Pick<MessageContent, 'text' | 'mentions'>) => Promise<void>;
   deleteMessage: (key: MessageKey) => Promise<void>;
+  writeScheduledMessage: (message: ScheduledMessage) => Promise<void>;
+  /** Does nothing if the user has no such schedule. */
+  cancelSchedule: (key: MessageKey) => Promise<void>;
   fetchStoredMessage: (key: MessageKey) => Promise<Message | null>;
   restartConnection: () => Promise<void>;
 }
@@ -47,6 +51,8 @@ async function sendMessage(
   entry: MessageEntry,
   { writer, waitForWrite, onAcknowledged }: RequestContext,
 ): Promise<void> {
+  if (entry.sendAt !== undefined)
+    return waitForWrite(writer.writeScheduledMessage(buildScheduledMessage(entry, entry.sendAt)));
   try {
     await waitForWrite(writer.writeMessage(entry));
   } catch (refusal) {
@@ -67,6 +73,7 @@ async function sendCancellation(
   { writer, mediaStore, waitForWrite }: RequestContext,
 ): Promise<void> {
   const key = { ...entry, messageId: entry.id };
+  if (entry.isUploaded && entry.sendAt !== undefined) await writer.cancelSchedule(key);
   if (entry.isUploaded && (await writer.fetchStoredMessage(key))?.deletedAt === null)
     await waitForWrite(writer.deleteMessage(key));
   for (const attachmentId of entry.attachmentIds)

@@ -40,6 +40,9 @@ export const outboxEntrySchema = z.discriminatedUnion('kind', [
     kind: z.literal('message'),
     authorId: z.string(),
     content: z.custom<MessageContent>((content) => z.object({ text: z.string() }).safeParse(content).success),
+    isBroadcast: z.boolean().optional(),
+    /** Set for a message that the server is to send later. */
+    sendAt: z.number().optional(),
     /** By `getFileKey`. */
     files: z.record(z.string(), fileSchema),
     /** The attachments whose preparation must be completed before the upload. */
@@ -53,6 +56,7 @@ export const outboxEntrySchema = z.discriminatedUnion('kind', [
   timelineEntrySchema.extend({
     kind: z.literal('cancellation'),
     attachmentIds: z.array(z.string()),
+    sendAt: z.number().optional(),
     isUploaded: z.boolean(),
   }),
   timelineEntrySchema.extend({
@@ -72,7 +76,7 @@ export type EntryOfKind<Kind extends OutboxEntry['kind']> = Extract<OutboxEntry,
 export type MessageEntry = EntryOfKind<'message'>;
 export type DeliveryStatus = Exclude<OutboxEntry['status'], 'draft'>;
 export type UnsentEntry = EntryOfKind<'message' | 'edit' | 'deletion' | 'savedMessage'> & { status: DeliveryStatus };
-export type MessageWithFiles = OutgoingMessage & Partial<Pick<MessageEntry, 'files' | 'incompleteIds'>>;
+export type MessageWithFiles = OutgoingMessage & Partial<Pick<MessageEntry, 'files' | 'incompleteIds' | 'sendAt'>>;
 /** An entry without the fields that the outbox assigns. */
 export type Operation<Entry = OutboxEntry> = Entry extends unknown
   ? Omit<Entry, 'queuedAt' | 'status' | 'error'>
@@ -121,6 +125,11 @@ export function listTimelineMessages(entries: OutboxEntry[], key: TimelineKey): 
       ({ workspaceId, conversationId, parentId }) =>
         workspaceId === key.workspaceId && conversationId === key.conversationId && parentId === key.parentId,
     );
+}
+
+/** Such a message is not in its timeline, unless it has an upload or a failure to show. */
+export function isAwaitingSchedule({ sendAt, isUploaded, status }: MessageEntry): boolean {
+  return sendAt !== undefined && isUploaded && status === 'pending';
 }
 
 export function isVoiceDraft(entry: OutboxEntry): boolean {

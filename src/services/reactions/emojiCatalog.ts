@@ -1,10 +1,12 @@
 // ─── emojiCatalog ───────────────────────────────────────────────────────────
-// Every emoji by category, and search by name and keyword. The data is large, so import this only from lazy code.
+// Every emoji by category, and search by name and keyword. The data is large, so load it through useEmojiCatalog.
 
 import type { Emoji, EmojiMartData } from '@emoji-mart/data';
 import emojiData from '@emoji-mart/data/sets/15/native.json';
 import { compact, sortBy } from 'es-toolkit';
 import { foldText, matchesNameFilter } from '@domain/common/text';
+
+export { convertShortName } from '@domain/emoji/shortNames';
 
 export const EMOJI_CATEGORIES = [
   'people',
@@ -22,16 +24,18 @@ export type EmojiCategory = (typeof EMOJI_CATEGORIES)[number];
 export interface EmojiOption {
   emoji: string;
   name: string;
+  /** Without colons. */
+  shortName?: string;
 }
 
-const { categories, emojis }: EmojiMartData = emojiData;
+const { aliases, categories, emojis }: EmojiMartData = emojiData;
 const entries = Object.values(emojis);
 const namesByEmoji = new Map(entries.flatMap(({ name, skins }) => skins.map(({ native }) => [native, name] as const)));
 
 function buildOptions(selected: Emoji[], skinToneIndex: number): EmojiOption[] {
-  return selected.flatMap(({ name, skins }) => {
+  return selected.flatMap(({ id, name, skins }) => {
     const skin = skins[skinToneIndex] ?? skins[0];
-    return skin ? [{ emoji: skin.native, name }] : [];
+    return skin ? [{ emoji: skin.native, name, shortName: id }] : [];
   });
 }
 
@@ -48,10 +52,11 @@ export function listCategoryEmojis(category: EmojiCategory, skinToneIndex: numbe
 export function searchEmojis(query: string, skinToneIndex: number): EmojiOption[] {
   if (namesByEmoji.has(query.trim())) return [describeEmoji(query.trim())];
   const term = foldText(query).replaceAll(':', '').trim();
+  const exactId = Object.hasOwn(aliases, term) ? aliases[term] : term;
   const matches = entries
     .map((entry) => ({ entry, words: [entry.id, ...entry.name.toLowerCase().split(' '), ...entry.keywords] }))
-    .filter(({ words }) => matchesNameFilter(words.join(' '), term));
-  const ranked = sortBy(matches, [({ entry }) => entry.id !== term, ({ words }) => !words.includes(term)]);
+    .filter(({ entry, words }) => entry.id === exactId || matchesNameFilter(words.join(' '), term));
+  const ranked = sortBy(matches, [({ entry }) => entry.id !== exactId, ({ words }) => !words.includes(term), ({ entry }) => !entry.id.startsWith(term)]);
   return buildOptions(
     ranked.map(({ entry }) => entry),
     skinToneIndex,

@@ -1,12 +1,12 @@
 // ─── AttachButton ────────────────────────────────────────────────────────────
-// The composer's button that offers the camera, photos, videos and files.
+// The composer's button that offers the camera, photos, videos and files, and the composer's other additions.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { MAX_ATTACHMENT_COUNT } from '@domain/media/attachment';
 import type { TimelineKey } from '@domain/messages/message';
-import { showActionMenu, showToast } from '@/context/overlayStore';
+import { showActionMenu, showToast, type MenuAction } from '@/context/overlayStore';
 import { useFileStaging } from '@/hooks/media/useFileStaging';
 import { useQuotaPrompt } from '@/hooks/media/useQuotaPrompt';
 import { normalizeError } from '@/services/common/normalizeError';
@@ -21,7 +21,14 @@ const FILE_SOURCES = [
   { name: 'file', icon: 'document-outline', pickFiles: pickDocuments },
 ] as const;
 
-export function AttachButton({ timelineKey }: { timelineKey: TimelineKey }): ReactElement {
+interface AttachButtonProps {
+  timelineKey: TimelineKey;
+  variant?: 'glass' | 'plain';
+  /** Follow the sources of files. */
+  listOtherActions?: () => MenuAction[];
+}
+
+export function AttachButton({ timelineKey, variant, listOtherActions }: AttachButtonProps): ReactElement {
   const { t } = useTranslation();
   const stageFiles = useFileStaging(timelineKey);
   useQuotaPrompt();
@@ -36,11 +43,11 @@ export function AttachButton({ timelineKey }: { timelineKey: TimelineKey }): Rea
   const openMenu = (): void =>
     showActionMenu({
       title: t('media.attach'),
-      actions: FILE_SOURCES.map(({ name, icon, pickFiles }) => ({
+      actions: [...FILE_SOURCES.map(({ name, icon, pickFiles }) => ({
         icon,
         label: t(`media.sources.${name}`),
         onPress: () => pickFiles().then(stageFiles, showPickerError),
-      })),
+      })), ...(listOtherActions?.() ?? [])],
     });
-  return <IconButton icon="add" label={t('media.attach')} onPress={openMenu} />;
+  return <IconButton variant={variant} icon="add" label={t('media.attach')} onPress={openMenu} />;
 }

@@ -26,7 +26,9 @@ function createLazyControl<Props extends object>(
 }
 
 export const AttachButton = createLazyControl((controls) => controls.AttachButton, <View style={styles.buttonSpace} />);
+export const CustomEmojiForm = createLazyControl((controls) => controls.CustomEmojiForm);
 export const FileDropTarget = createLazyControl((controls) => controls.FileDropTarget);
+export const LongTextOffer = createLazyControl((controls) => controls.LongTextOffer);
 export const ProfilePhotoButtons = createLazyControl((controls) => controls.ProfilePhotoButtons);
 export const StagedFileTray = createLazyControl((controls) => controls.StagedFileTray);
 export const UploadStatus = createLazyControl((controls) => controls.UploadStatus);

@@ -21,6 +21,10 @@ interface VoiceComposerRowProps {
   /** Whether the microphone button is offered. */
   canRecord: boolean;
   onSend: () => void;
+  /** Whether a recorded reply also goes to the top level. */
+  isBroadcast?: boolean;
+  /** Positions the microphone button while nothing is being recorded. */
+  idleButtonStyle?: StyleProp<ViewStyle>;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -29,11 +33,13 @@ export function VoiceComposerRow({
   timelineKey,
   canRecord,
   onSend,
+  isBroadcast,
+  idleButtonStyle,
   style,
   children,
 }: VoiceComposerRowProps): ReactElement {
   const { t } = useTranslation();
-  const { draft, state, sendDraft } = useVoiceDraft(timelineKey, onSend);
+  const { draft, state, sendDraft } = useVoiceDraft(timelineKey, onSend, isBroadcast);
   const gestureProps = useRecordGesture(draft, canRecord, sendDraft);
   const buttonRef = useRef<View>(null);
   // A stopped recording waits while the composer has an edit, text or files.
@@ -82,7 +88,7 @@ export function VoiceComposerRow({
             icon={isSendButton ? 'arrow-up' : 'mic'}
             label={t(isSendButton ? 'voice.send' : 'voice.record')}
             aria-busy={state.phase === 'stopping'}
-            style={GESTURE_AREA_STYLE}
+            style={[GESTURE_AREA_STYLE, !isActive && idleButtonStyle]}
           />
         )}
       </View>

@@ -112,13 +112,13 @@ export class VoiceDraft {
   }
 
   /** Resolves to whether the message was queued. Otherwise the recording is kept. */
-  async sendRecording(quotedId: string | null): Promise<boolean> {
+  async sendRecording(quotedId: string | null, isBroadcast = false): Promise<boolean> {
     await this.stopRecording();
     const { recorded } = this.store.getState();
     if (!recorded) return false;
     this.store.setState({ phase: 'stopping', recorded: null });
     try {
-      await this.outbox.enqueueMessage(attachRecording(recorded, quotedId));
+      await this.outbox.enqueueMessage({ ...attachRecording(recorded, quotedId), ...(isBroadcast && { isBroadcast }) });
       this.resetState();
       return true;
     } catch (error) {

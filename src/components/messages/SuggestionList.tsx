@@ -1,13 +1,14 @@
-// ─── MentionSuggestionList ───────────────────────────────────────────────────
-// The people who match the `@name` being typed, above the composer's input.
+// ─── SuggestionList ──────────────────────────────────────────────────────────
+// The people, channels, emoji or commands that match what is being typed, above the composer's input.
 
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CHANNEL_MENTION_ID } from '@domain/messages/mentions';
+import { getCustomEmojiName } from '@domain/emoji/customEmoji';
 import { usePalette } from '@/context/PaletteContext';
-import type { MentionSuggestions } from '@/hooks/messages/useMentionSuggestions';
+import type { Suggestion, Suggestions } from '@/hooks/messages/useSuggestions';
 import { spacing } from '@/theme/tokens';
+import { CustomEmojiImage } from '../emoji/CustomEmojiImage';
 import { GlassCard } from '../ui/GlassCard';
 import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';
@@ -15,11 +16,20 @@ import { Touchable } from '../ui/Touchable';
 import { MemberAvatar } from '../workspaces/MemberAvatar';
 
 const AVATAR_SIZE = 32;
+const EMOJI_SIZE = 24;
 const ROW_HEIGHT = 48;
 /** Leaves room for the header, the input and an open keyboard on a small phone. */
 const MAX_WINDOW_HEIGHT_RATIO = 0.26;
 
-export function MentionSuggestionList({ items, activeIndex, pickSuggestion }: MentionSuggestions): ReactElement {
+function renderPicture(picture: Suggestion['picture']): ReactElement {
+  if ('userId' in picture) return <MemberAvatar userId={picture.userId} size={AVATAR_SIZE} />;
+  if ('icon' in picture) return <Icon name={picture.icon} tone="link" />;
+  const name = getCustomEmojiName(picture.emoji);
+  if (name !== null) return <CustomEmojiImage name={name} size={EMOJI_SIZE} fallback={null} />;
+  return <ThemedText allowFontScaling={false} style={styles.emoji}>{picture.emoji}</ThemedText>;
+}
+
+export function SuggestionList({ type, items, activeIndex, getElementId, pickSuggestion }: Suggestions): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -34,31 +44,27 @@ export function MentionSuggestionList({ items, activeIndex, pickSuggestion }: Me
       <ScrollView
         ref={scrollViewRef}
         role="menu"
-        aria-label={t('mentions.suggestions')}
+        aria-label={t(`composer.suggestions.${type}`)}
         keyboardShouldPersistTaps="always"
       >
         {items.map((item, index) => (
           <Touchable
-            key={item.userId}
-            id={item.elementId}
+            key={item.id}
+            id={getElementId(index)}
             role="menuitem"
             onPress={() => pickSuggestion(item)}
             style={[styles.row, { height: rowHeight }, index === activeIndex && { backgroundColor: palette.divider }]}
           >
-            <View style={styles.leading}>
-              {item.userId === CHANNEL_MENTION_ID ? (
-                <Icon name="megaphone-outline" tone="link" />
-              ) : (
-                <MemberAvatar userId={item.userId} size={AVATAR_SIZE} />
-              )}
-            </View>
+            <View style={styles.leading}>{renderPicture(item.picture)}</View>
             <View style={styles.texts}>
               <ThemedText variant="bodyStrong" numberOfLines={1}>
-                {item.userId === CHANNEL_MENTION_ID ? `@${item.displayName}` : item.displayName}
+                {item.title}
               </ThemedText>
-              <ThemedText variant="secondary" tone="secondaryText" numberOfLines={1}>
-                {item.description}
-              </ThemedText>
+              {item.description ? (
+                <ThemedText variant="secondary" tone="secondaryText" numberOfLines={1}>
+                  {item.description}
+                </ThemedText>
+              ) : null}
             </View>
           </Touchable>
         ))}
@@ -71,5 +77,6 @@ const styles = StyleSheet.create({
   card: { overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: spacing.medium },
   leading: { width: AVATAR_SIZE, alignItems: 'center' },
+  emoji: { fontSize: EMOJI_SIZE, lineHeight: AVATAR_SIZE },
   texts: { flex: 1, minWidth: 0 },
 });

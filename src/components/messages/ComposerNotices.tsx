@@ -1,0 +1,101 @@
+// ─── ComposerNotices ─────────────────────────────────────────────────────────
+// What the composer says above its input: why a text was held back, whom a message did not reach, and what a command will do.
+
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { hasPermission } from '@domain/access/permissions';
+import { getConversationKey, type Conversation } from '@domain/conversations/conversation';
+import { isGroupId } from '@domain/messages/mentions';
+import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
+import type { ComposerCommand } from '@/hooks/commands/useCommands';
+import { useCallable } from '@/hooks/common/useAction';
+import type { ComposerFailure, SubmitOptions } from '@/hooks/messages/useComposer';
+import { normalizeError } from '@/services/common/normalizeError';
+import { spacing } from '@/theme/tokens';
+import { joinTexts } from '@/utils/bidiText';
+import { formatError } from '@/utils/formatError';
+import { formatMemberName } from '@/utils/formatNames';
+import { Button } from '../ui/Button';
+import { ErrorText } from '../ui/ErrorText';
+import { IconButton } from '../ui/IconButton';
+import { NoticeBanner } from '../ui/NoticeBanner';
+
+interface FailureNoticeProps {
+  failure: ComposerFailure;
+  onSubmit: (options: SubmitOptions) => void;
+}
+
+export function FailureNotice({ failure: { error, options }, onSubmit }: FailureNoticeProps): ReactElement {
+  const { t } = useTranslation();
+  const { membersById } = useMemberDirectory();
+  const { code, values } = normalizeError(error);
+  const candidateIds = code === 'mention-ambiguous' ? String(values.userIds).split(',') : [];
+  const describeCandidate = (id: string): string => {
+    const member = isGroupId(id) ? undefined : membersById.get(id);
+    return member ? joinTexts([member.jobTitle ?? false, member.email || member.displayName]) : t('userGroups.theGroup');
+  };
+  return (
+    <View style={styles.failure}>
+      <ErrorText text={formatError(error)} />
+      {(code === 'command-unknown' || code === 'command-not-schedulable') && (
+        <Button isCompact variant="secondary" label={t('commands.sendAsMessage')} onPress={() => onSubmit({ ...options, isLiteral: true })} />
+      )}
+      {candidateIds.map((id) => (
+        <Button
+          key={id}
+          isCompact
+          variant="secondary"
+          label={describeCandidate(id)}
+          onPress={() => onSubmit({ ...options, chosenIds: [...(options.chosenIds ?? []), id] })}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface AbsenceNoticeProps {
+  conversation: Conversation;
+  userIds: string[];
+  onClose: () => void;
+}
+
+export function AbsenceNotice({ conversation, userIds, onClose }: AbsenceNoticeProps): ReactElement {
+  const { t } = useTranslation();
+  const { currentMember, membersById } = useMemberDirectory();
+  const adding = useCallable('addChannelMembers', onClose);
+  const names = joinTexts(userIds.map((userId) => formatMemberName(membersById.get(userId))), ', ');
+  return (
+    <NoticeBanner icon="eye-off-outline" text={t('mentions.absent', { names, count: userIds.length })} style={styles.closableBanner}>
+      {conversation.type === 'channel' && hasPermission(currentMember, 'editChannels') && (
+        <Button
+          isCompact
+          variant="text"
+          label={t('mentions.add')}
+          accessibleLabel={t('mentions.addLabel', { names })}
+          isLoading={adding.isPending}
+          onPress={() => adding.mutate({ ...getConversationKey(conversation), userIds })}
+        />
+      )}
+      <IconButton variant="plain" icon="close" label={t('common.hideToast')} onPress={onClose} />
+    </NoticeBanner>
+  );
+}
+
+/** Shows how a command's arguments are understood, and until they are, an example. */
+export function CommandHint({ command, argumentText }: { command: ComposerCommand; argumentText: string }): ReactNode {
+  const { name, description, usage, describeArguments } = command;
+  const { data } = useQuery({
+    queryKey: [useWorkspace().id, 'commandHint', name, argumentText],
+    queryFn: () => (argumentText !== '' && describeArguments ? describeArguments(argumentText).catch(() => null) : null),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  return <NoticeBanner icon="flash-outline" text={data ?? joinTexts([description, usage ?? false])} />;
+}
+
+const styles = StyleSheet.create({
+  failure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.small },
+  closableBanner: { paddingEnd: 0 },
+});

@@ -1,0 +1,23 @@
+export const commands = {
+  builtIn: {
+    remind: { description: 'Set a reminder', usage: '/remind me to call Bo tomorrow at 10' },
+    task: { description: 'Make a task', usage: '/task Update the pricing page' },
+    poll: { description: 'Start a poll', usage: '/poll Lunch? | Pizza | Sushi' },
+    call: { description: 'Start or join a call', usage: '/call or /call video' },
+    status: { description: 'Set your status', usage: '/status Lunch for 30 minutes' },
+    topic: { description: 'Set the channel’s topic', usage: '/topic We ship on Friday' },
+    invite: { description: 'Add people to this channel', usage: '/invite @name' },
+    mute: { description: 'Mute or unmute this conversation' },
+    leave: { description: 'Leave this channel' },
+  },
+  expiringStatusPreview: 'Your status will be “{{status}}” until {{time}}',
+  invited: 'Added to #{{name}}',
+  muted: 'Muted. Use /mute again to unmute.',
+  reminderPreview: 'You’ll be reminded on {{time}}: “{{text}}”',
+  sendAsMessage: 'Send as a message',
+  statusCleared: 'Status cleared',
+  statusPreview: 'Your status will be “{{status}}”',
+  statusSet: 'Status set',
+  topicSet: 'Topic set',
+  unmuted: 'Unmuted',
+};
