@@ -5,6 +5,7 @@ import type { LocalBackend } from './localBackend';
 import { seedApps } from './seedApps';
 import { seedBilling } from './seedBilling';
 import { seedCalls } from './seedCalls';
+import { seedComposer } from './seedComposer';
 import { seedConversations, type DemoWorkspace } from './seedConversations';
 import { seedDecisions } from './seedDecisions';
 import { seedDevices } from './seedDevices';
@@ -34,6 +35,7 @@ export async function seedDemoWorkspace(backend: LocalBackend, team: Team): Prom
   await seedTasks(backend, demo);
   await seedDecisions(backend, demo);
   await seedThreads(backend, demo);
+  await seedComposer(backend, demo);
   await seedSavedMessages(backend, demo);
   await seedMeetingNotes(backend, demo);
   await seedReports(backend, demo);

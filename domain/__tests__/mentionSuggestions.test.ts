@@ -21,7 +21,11 @@ test.each([
 test.each(['Ana Lee', 'O’Neil (ops)', '__root__', '*Star* `x`', 'jo_do', '田中', '🦊', 'Sam Jr.', 'sam@example.com'])(
   'a pick of %j in the middle of a text is a mention',
   (displayName) => {
-    const { text, caretIndex } = insertSuggestion('ask @x now', findSuggestionQuery('ask @x now', 6), `@${displayName}`);
+    const { text, caretIndex } = insertSuggestion(
+      'ask @x now',
+      findSuggestionQuery('ask @x now', 6),
+      `@${displayName}`,
+    );
     expect(text.slice(caretIndex)).toBe('now');
     expect(extractMentionIds(text, [{ userId: 'u1', displayName }])).toEqual(['u1']);
   },

@@ -38,7 +38,10 @@ export const commandNameSchema = z
   .regex(new RegExp(`^[a-z\\d][a-z\\d_-]{0,${MAX_COMMAND_NAME_LENGTH - 1}}$`), 'app-command-name');
 
 export const appCommandSchema = z.object({
-  name: commandNameSchema.refine((name) => BUILT_IN_COMMAND_NAMES.every((builtIn) => builtIn !== name), 'app-command-taken'),
+  name: commandNameSchema.refine(
+    (name) => BUILT_IN_COMMAND_NAMES.every((builtIn) => builtIn !== name),
+    'app-command-taken',
+  ),
   description: createLineSchema(0, MAX_COMMAND_DESCRIPTION_LENGTH, 'app-command-description-length'),
   url: appUrlSchema,
 });

@@ -7,7 +7,17 @@ import type { DateMatch } from '../common/findDates';
 import { STATUS_EMOJIS, type CustomStatus } from '../people/memberProfile';
 import { MORNING_HOUR } from '../saved/reminderTime';
 
-export const BUILT_IN_COMMAND_NAMES = ['remind', 'task', 'poll', 'call', 'status', 'topic', 'invite', 'mute', 'leave'] as const;
+export const BUILT_IN_COMMAND_NAMES = [
+  'remind',
+  'task',
+  'poll',
+  'call',
+  'status',
+  'topic',
+  'invite',
+  'mute',
+  'leave',
+] as const;
 
 export type BuiltInCommandName = (typeof BUILT_IN_COMMAND_NAMES)[number];
 
@@ -21,7 +31,11 @@ export function parseCommand(text: string): { name: string; argumentText: string
 }
 
 /** Reads "me to call Bo tomorrow" and "me in 20 minutes to stretch". A day without a time means its morning. */
-export function parseReminder(argumentText: string, now: number, findDates: DateFinder): { text: string; remindAt: number } {
+export function parseReminder(
+  argumentText: string,
+  now: number,
+  findDates: DateFinder,
+): { text: string; remindAt: number } {
   if (/^[@#]/.test(argumentText)) throw new DomainError('reminder-self-only');
   const request = argumentText.replace(/^me\s+/i, '');
   if (/\bevery\s+(?:\d+\s+)?(?:\w*day|week|month|year|hour|minute|morning|evening)/i.test(request))
@@ -40,8 +54,14 @@ export function parseReminder(argumentText: string, now: number, findDates: Date
 export function parseStatus(argumentText: string, now: number, findDates: DateFinder): CustomStatus {
   const emoji = STATUS_EMOJIS.find((candidate) => argumentText.startsWith(candidate));
   const request = argumentText.slice(emoji?.length).trim();
-  const match = findDates(request, now).find(({ expression }) => /^(?:until|for)\s/i.test(expression) && request.endsWith(expression));
+  const match = findDates(request, now).find(
+    ({ expression }) => /^(?:until|for)\s/i.test(expression) && request.endsWith(expression),
+  );
   const expiresAt = match && (match.hasTimeOfDay ? match.time : new Date(match.time).setHours(0, 0, 0, 0));
   const hasExpiry = match !== undefined && expiresAt !== undefined && expiresAt > now && match.remainingText !== '';
-  return { emoji: emoji ?? STATUS_EMOJIS[0], text: hasExpiry ? match.remainingText : request, expiresAt: hasExpiry ? expiresAt : null };
+  return {
+    emoji: emoji ?? STATUS_EMOJIS[0],
+    text: hasExpiry ? match.remainingText : request,
+    expiresAt: hasExpiry ? expiresAt : null,
+  };
 }

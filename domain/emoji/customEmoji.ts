@@ -40,13 +40,7 @@ export function getCustomEmojiName(emoji: string): string | null {
 /** ":Ship It:" and "ship_it" are the same name. */
 export const emojiNameSchema = z
   .string()
-  .overwrite((name) =>
-    name
-      .trim()
-      .replace(/^:|:$/g, '')
-      .toLowerCase()
-      .replace(/\s+/g, '_'),
-  )
+  .overwrite((name) => name.trim().replace(/^:|:$/g, '').toLowerCase().replace(/\s+/g, '_'))
   .max(MAX_EMOJI_NAME_LENGTH, 'emoji-name-invalid')
   .regex(/^[\w+-]+$/, 'emoji-name-invalid');
 

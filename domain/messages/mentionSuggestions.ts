@@ -37,7 +37,10 @@ export function findSuggestionQuery(text: string, caretIndex: number): Suggestio
 }
 
 /** Keeps the targets with a word that starts with `namePrefix`. Whole names come first; other ties keep their order. */
-export function filterMentionTargets<Target extends Pick<MentionTarget, 'displayName'>>(targets: Target[], namePrefix: string): Target[] {
+export function filterMentionTargets<Target extends Pick<MentionTarget, 'displayName'>>(
+  targets: Target[],
+  namePrefix: string,
+): Target[] {
   const foldWords = (name: string): string => ` ${foldText(name).replace(/[-._]/g, ' ')}`;
   const prefix = foldWords(namePrefix);
   const matches = targets

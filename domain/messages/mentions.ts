@@ -45,7 +45,9 @@ export const MENTION_PATTERN = new RegExp(
   [TOKEN_PATTERN.source, GROUP_TOKEN_PATTERN.source, ...BROADCAST_MENTION_IDS].join('|'),
   'gi',
 );
-const ANY_TOKEN_SOURCE = [TOKEN_PATTERN, GROUP_TOKEN_PATTERN, CHANNEL_TOKEN_PATTERN].map(({ source }) => source).join('|');
+const ANY_TOKEN_SOURCE = [TOKEN_PATTERN, GROUP_TOKEN_PATTERN, CHANNEL_TOKEN_PATTERN]
+  .map(({ source }) => source)
+  .join('|');
 const TYPICAL_NAME_LENGTH = 10;
 const ADDRESS_PREFIX_PATTERN = new RegExp(`(?:${WORD_CHARACTER}|@)$`, 'u');
 const NAME_CONTINUATION_PATTERN = new RegExp(`^[-._@]?${WORD_CHARACTER}`, 'u');
@@ -56,7 +58,9 @@ export function createMentionToken(...userIds: string[]): string {
 
 /** The ids of each token that names several people. */
 export function listAmbiguousIdGroups(text: string): string[][] {
-  return Array.from(text.matchAll(TOKEN_PATTERN), ([, idList = '']) => idList.split(',')).filter(({ length }) => length > 1);
+  return Array.from(text.matchAll(TOKEN_PATTERN), ([, idList = '']) => idList.split(',')).filter(
+    ({ length }) => length > 1,
+  );
 }
 
 export function createGroupToken({ userId, displayName }: MentionTarget): string {
@@ -73,7 +77,10 @@ export function isBroadcastMention(mentionId: string): boolean {
 
 /** The groups of the tokens in `text`, each with its stored handle. */
 export function listTokenGroups(text: string): MentionTarget[] {
-  return Array.from(text.matchAll(GROUP_TOKEN_PATTERN), ([, userId = '', displayName = '']) => ({ userId, displayName }));
+  return Array.from(text.matchAll(GROUP_TOKEN_PATTERN), ([, userId = '', displayName = '']) => ({
+    userId,
+    displayName,
+  }));
 }
 
 /** The length that counts towards a message's limit: as in firestore.rules, a token is one character. */

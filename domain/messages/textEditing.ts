@@ -94,7 +94,8 @@ function insertLink(state: EditorState): EditorState {
 
 export function applyFormat(state: EditorState, format: TextFormat): EditorState {
   if (format === 'link') return insertLink(state);
-  if (format === 'bulletList' || format === 'numberedList' || format === 'quote') return toggleLineMarker(state, format);
+  if (format === 'bulletList' || format === 'numberedList' || format === 'quote')
+    return toggleLineMarker(state, format);
   return toggleMark(state, DELIMITERS[format]);
 }
 

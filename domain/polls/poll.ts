@@ -47,7 +47,9 @@ export type PollDraft = z.input<typeof pollSchema>;
 /** Reads `"Question" "A" "B"`, `Question | A | B`, or one part on each line. */
 export function parsePollArguments(text: string): PollDraft {
   const isQuoted = /^(?:["“][^"“”]*["”]\s*)+$/.test(text);
-  const parts = isQuoted ? (text.match(/["“][^"“”]*["”]/g) ?? []).map((part) => part.slice(1, -1)) : text.split(/[|\n]/);
+  const parts = isQuoted
+    ? (text.match(/["“][^"“”]*["”]/g) ?? []).map((part) => part.slice(1, -1))
+    : text.split(/[|\n]/);
   const [question = '', ...options] = parts.map((part) => part.trim().replace(/^- /, '')).filter(Boolean);
   return { question, options, isMultipleChoice: false };
 }

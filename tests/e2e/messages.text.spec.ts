@@ -30,7 +30,7 @@ test('mentions are completed, told apart, confirmed, and follow a rename', async
   await composer.fill('please');
   await composer.press('Home');
   await composer.pressSequentially('@');
-  await expect(suggestions).toHaveCount(6);
+  await expect(suggestions).toHaveCount(7);
   for (const key of ['ArrowDown', 'ArrowDown', 'Enter']) await composer.press(key);
   await page.keyboard.type('and @ki');
   await suggestions.filter({ hasText: namesake.email }).click();

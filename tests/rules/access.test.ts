@@ -74,6 +74,7 @@ const EXPECTED_ACCESS = {
 const EXPECTED_READERS = [
   ['readDirectory', 'members/member', ['member', 'admin', 'app']],
   ['readDirectory', 'presence/member', ['member', 'admin', 'app']],
+  ['readDirectory', 'userGroups/group-1', ['member', 'admin', 'app']],
   ['makePurchases', 'purchases/p1', ['member', 'admin']],
   ['makePurchases', 'usage/current', ['member', 'admin']],
   ['manageReports', 'reports/r1', ['admin']],

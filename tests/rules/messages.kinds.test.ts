@@ -12,11 +12,14 @@ const FIELDS_BY_KIND = {
   notes: { notesCallId: 'call1' },
   app: { senderName: 'Deploys', cards: [{ lineIndex: 0, color: null }] },
   recap: { notesCallId: 'call1' },
+  poll: { poll: { options: ['A', 'B'], isMultipleChoice: false, isClosed: false }, votes: { admin: [0] } },
+  broadcast: { broadcastSource: { parentId: 'm0', messageId: 'm2' } },
   deleted: { deletedAt: new Date(1) },
 };
 const ORIGINS = ['user', 'app', 'import', 'system'];
 const UNKNOWN_VALUE = 'constructor';
 const ANNOTATIONS = {
+  isBroadcast: true,
   pinnedById: 'admin',
   pinnedAt: new Date(1),
   linkPreviews: [{}],
@@ -70,12 +73,14 @@ test('an edit changes neither the kind nor the origin', async () => {
 });
 
 test('a deletion must erase every field that is not common', async () => {
-  const { forward, call, notes, app } = FIELDS_BY_KIND;
+  const { forward, call, notes, app, poll, broadcast } = FIELDS_BY_KIND;
   const storedFields = {
     ...forward,
     ...call,
     ...notes,
     ...app,
+    ...poll,
+    ...broadcast,
     ...ANNOTATIONS,
     kind: 'call',
     reactions: { '👍': ['admin'] },

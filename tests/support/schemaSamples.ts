@@ -35,7 +35,11 @@ const LEAF_CANDIDATES = [
 export function createSample(schema: z.ZodType): unknown {
   const { def } = schema;
   if (def.type === 'object') return mapValues(def.shape, createSample);
-  if (def.type === 'array') return [createSample(def.element)];
+  if (def.type === 'array') {
+    const sample = [createSample(def.element)];
+    // A list of texts can need a second, different one.
+    return def.element.def.type !== 'string' || schema.safeParse(sample).success ? sample : [...sample, 'other'];
+  }
   if (def.type === 'union') return createSample(def.options[0]);
   if (def.type === 'literal') return def.values[0];
   if (def.type === 'enum') return Object.values(def.entries)[0];

@@ -74,7 +74,10 @@ export async function readMessageParts({ firestore, app }: AppContext, payload: 
     ]);
     const getChannelName = (id: string): string | undefined =>
       (channels.get(id)?.isPublic && channels.get(id)?.name) || undefined;
-    lines = readSlackLines({ getUserId: (id) => members.get(id)?.id, getChannelName, getConversationId: (id) => id }, payload);
+    lines = readSlackLines(
+      { getUserId: (id) => members.get(id)?.id, getChannelName, getConversationId: (id) => id },
+      payload,
+    );
   }
   const parts = buildMessageParts(lines);
   if (parts.length === 0) throw new SlackError('no_text');

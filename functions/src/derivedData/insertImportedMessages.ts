@@ -33,7 +33,8 @@ const MAX_PAGE_SIZE = 200;
 const MAX_PAGE_TEXT_LENGTH = 20_000;
 const PARTITION_COUNT = 3;
 
-export type ImportedMessage = Omit<NewMessage, keyof ConversationKey | 'origin'> & Required<Pick<NewMessage, 'history'>>;
+export type ImportedMessage = Omit<NewMessage, keyof ConversationKey | 'origin'> &
+  Required<Pick<NewMessage, 'history'>>;
 
 /** A stub stands for the parent of imported replies, which the archive lacks. The real parent replaces it. */
 export function isParentStub({ createdAt, deletedAt }: ImportedMessage['history']): boolean {

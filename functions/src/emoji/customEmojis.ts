@@ -5,7 +5,13 @@ import { randomUUID } from 'node:crypto';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { Stored } from '@domain/common/documents';
 import { DomainError } from '@domain/common/errors';
-import { EMOJI_INDEX_ID, getEmojiImagesPath, getEmojiIndexPath, MAX_CUSTOM_EMOJI_COUNT, type EmojiIndex } from '@domain/emoji/customEmoji';
+import {
+  EMOJI_INDEX_ID,
+  getEmojiImagesPath,
+  getEmojiIndexPath,
+  MAX_CUSTOM_EMOJI_COUNT,
+  type EmojiIndex,
+} from '@domain/emoji/customEmoji';
 import { convertShortName } from '@domain/emoji/shortNames';
 import type { CallableHandler } from '../common/callable';
 import { getCollection } from '../common/collections';
@@ -16,7 +22,10 @@ const MAX_SOURCE_PIXEL_COUNT = 50_000_000;
 const MAX_ANIMATION_BYTES = 200_000;
 const ENCODING_TIMEOUT_SEC = 10;
 
-function getIndexReference(firestore: Firestore, workspaceId: string): DocumentReference<EmojiIndex, Stored<EmojiIndex>> {
+function getIndexReference(
+  firestore: Firestore,
+  workspaceId: string,
+): DocumentReference<EmojiIndex, Stored<EmojiIndex>> {
   return getCollection(firestore, getEmojiIndexPath(workspaceId)).doc(EMOJI_INDEX_ID);
 }
 
@@ -43,8 +52,12 @@ async function encodeImage(source: Buffer): Promise<string> {
   return `data:image/webp;base64,${output.toString('base64')}`;
 }
 
-export const addCustomEmoji: CallableHandler<'addCustomEmoji'> = async ({ workspaceId, name, imageBase64 }, { firestore }) => {
-  if (convertShortName(name) !== `:${name}:`) throw new DomainError('emoji-name-taken', `name ${name} is a standard emoji`);
+export const addCustomEmoji: CallableHandler<'addCustomEmoji'> = async (
+  { workspaceId, name, imageBase64 },
+  { firestore },
+) => {
+  if (convertShortName(name) !== `:${name}:`)
+    throw new DomainError('emoji-name-taken', `name ${name} is a standard emoji`);
   const dataUrl = await encodeImage(Buffer.from(imageBase64, 'base64'));
   const images = getCollection(firestore, getEmojiImagesPath(workspaceId));
   await firestore.runTransaction(async (transaction) => {

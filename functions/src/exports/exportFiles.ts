@@ -207,7 +207,9 @@ async function* listSavedMessages({ firestore, workspaceId, requester }: ExportC
 }
 
 async function* listScheduledMessages({ firestore, workspaceId, requester }: ExportContext): AsyncGenerator<object> {
-  for await (const message of iterateQuery(getCollection(firestore, getScheduledMessagesPath(workspaceId, requester.id))))
+  for await (const message of iterateQuery(
+    getCollection(firestore, getScheduledMessagesPath(workspaceId, requester.id)),
+  ))
     yield {
       channel_id: message.conversationId,
       text: writeSlackContent(message).text,
@@ -218,7 +220,9 @@ async function* listScheduledMessages({ firestore, workspaceId, requester }: Exp
 
 async function* listUserGroups({ firestore, workspaceId, isPersonal }: ExportContext): AsyncGenerator<object> {
   if (isPersonal) return;
-  for await (const { id, handle, description, memberIds } of iterateQuery(getCollection(firestore, getUserGroupsPath(workspaceId))))
+  for await (const { id, handle, description, memberIds } of iterateQuery(
+    getCollection(firestore, getUserGroupsPath(workspaceId)),
+  ))
     yield { id, handle, description, users: memberIds };
 }
 

@@ -116,7 +116,12 @@ export function convertMessage(context: ConversionContext, message: ArchiveMessa
     };
   });
   const [reply] = parts;
-  if (fields.subtype !== 'thread_broadcast' || !reply?.parentId || reply.kindFields.kind !== 'text' || reply.content.text === '')
+  if (
+    fields.subtype !== 'thread_broadcast' ||
+    !reply?.parentId ||
+    reply.kindFields.kind !== 'text' ||
+    reply.content.text === ''
+  )
     return { parts, files };
   const copy = {
     ...buildBroadcastCopy(id, reply.parentId, reply.content),

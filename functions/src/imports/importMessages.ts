@@ -91,7 +91,11 @@ export async function importBatch(
     recordId,
     pins: source.pins,
     archivePeople: archive.people,
-    people: await loadImportedPeople(firestore, workspaceId, words.flatMap((word) => archive.people.get(word) ?? [])),
+    people: await loadImportedPeople(
+      firestore,
+      workspaceId,
+      words.flatMap((word) => archive.people.get(word) ?? []),
+    ),
     getConversationId: (channelId: string) => channelIds.get(channelId),
     getChannelName: (channelId: string) => archive.publicChannelNames.get(channelId),
   };

@@ -51,7 +51,10 @@ export function getImportedConversationsPath(workspaceId: string): CollectionPat
 }
 
 /** A channel that has become private since an earlier import, or a DM with other people, is another conversation. */
-export function getRecordId({ id, type, memberIds }: Pick<ArchiveConversation, 'id' | 'type' | 'memberIds'>, people: Map<string, ArchivePerson>): string {
+export function getRecordId(
+  { id, type, memberIds }: Pick<ArchiveConversation, 'id' | 'type' | 'memberIds'>,
+  people: Map<string, ArchivePerson>,
+): string {
   const personIds =
     type === 'direct' ? compact(memberIds.map((memberId) => people.get(memberId))).map(getPersonId) : [];
   return hashText([type, id, ...personIds.sort()].join('/')).slice(0, 32);

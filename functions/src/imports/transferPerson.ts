@@ -136,9 +136,13 @@ function convertToImported(message: Message): ImportedMessage {
     parentId,
     isBroadcast: message.isBroadcast,
     kindFields:
-      message.kind === 'broadcast' ? pick(message, ['kind', 'broadcastSource']) : message.kind === 'poll' ? pick(message, ['kind', 'poll', 'votes']) : message.kind === 'app'
-        ? pick(message, ['kind', 'senderName', 'cards'])
-        : { kind: message.kind === 'deleted' ? 'deleted' : 'text' },
+      message.kind === 'broadcast'
+        ? pick(message, ['kind', 'broadcastSource'])
+        : message.kind === 'poll'
+          ? pick(message, ['kind', 'poll', 'votes'])
+          : message.kind === 'app'
+            ? pick(message, ['kind', 'senderName', 'cards'])
+            : { kind: message.kind === 'deleted' ? 'deleted' : 'text' },
     content: pick(message, ['text', 'quotedId', 'mentions', 'attachmentIds', 'attachments']),
     history: { ...pickBy(annotations, (value) => value !== undefined), createdAt },
   };

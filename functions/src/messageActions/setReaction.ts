@@ -31,7 +31,11 @@ export const setReaction: ActorHandler<'setReaction'> = async ({ emoji, isActive
     if (hasReacted(reactions, emoji, caller.userId) === isActive) return;
     if (isActive && !canAddReaction(reactions, emoji)) throw new DomainError('reaction-limit');
     // An imported reaction can be joined although its emoji has no image.
-    if (customName !== null && !reactions[emoji]?.length && !(await hasCustomEmoji(firestore, key.workspaceId, customName)))
+    if (
+      customName !== null &&
+      !reactions[emoji]?.length &&
+      !(await hasCustomEmoji(firestore, key.workspaceId, customName))
+    )
       throw new DomainError('emoji-unknown', `emoji ${JSON.stringify(emoji)} is not in the workspace`);
     const precondition = reactions[emoji]?.length ? { exists: true } : { lastUpdateTime: current.updateTime };
     await reference.update(field, transform, 'updatedAt', FieldValue.serverTimestamp(), precondition);

@@ -47,7 +47,9 @@ export async function loadMentionAudience(
     getPresencePath(workspaceId),
     addedIds.includes(HERE_MENTION_ID) ? memberIds : [],
   );
-  const onlineIds = [...presences.values()].flatMap((presence) => (isMemberOnline(presence, clock.getTime()) ? presence.id : []));
+  const onlineIds = [...presences.values()].flatMap((presence) =>
+    isMemberOnline(presence, clock.getTime()) ? presence.id : [],
+  );
   const expandIds = (ids: string[], hereIds: string[]): string[] =>
     ids.flatMap((id) => {
       if (isBroadcastMention(id)) return id === CHANNEL_MENTION_ID ? memberIds : hereIds;

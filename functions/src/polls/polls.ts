@@ -55,7 +55,13 @@ export async function copyPollVote(
   await runContendedTransaction(firestore, async (transaction) => {
     const indexes = (await transaction.get(voteReference)).data()?.optionIndexes ?? [];
     const value = indexes.length > 0 ? indexes : FieldValue.delete();
-    transaction.update(messageReference, new FieldPath('votes', userId), value, 'updatedAt', FieldValue.serverTimestamp());
+    transaction.update(
+      messageReference,
+      new FieldPath('votes', userId),
+      value,
+      'updatedAt',
+      FieldValue.serverTimestamp(),
+    );
   });
 }
 

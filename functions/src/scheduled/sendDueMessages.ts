@@ -9,7 +9,11 @@ import { MINUTE_MS } from '@domain/common/durations';
 import { DomainError, type ErrorCode } from '@domain/common/errors';
 import { isBroadcastMention } from '@domain/messages/mentions';
 import { buildMessage, type MessageContent } from '@domain/messages/message';
-import { MAX_CHANNEL_MENTIONS_PER_WINDOW, MAX_MESSAGES_PER_WINDOW, RATE_WINDOW_MINUTES } from '@domain/messages/messageCounter';
+import {
+  MAX_CHANNEL_MENTIONS_PER_WINDOW,
+  MAX_MESSAGES_PER_WINDOW,
+  RATE_WINDOW_MINUTES,
+} from '@domain/messages/messageCounter';
 import { buildMessagePreview } from '@domain/messages/messagePreview';
 import { formatMessagePush } from '@domain/notifications/push';
 import { SCHEDULED_MESSAGES_COLLECTION_ID, type ScheduledMessage } from '@domain/scheduled/scheduledMessage';
@@ -52,7 +56,10 @@ async function loadContent(
   const manifest = (await transaction.get(getManifestReference(firestore, { ...scheduled, messageId }))).data();
   if (manifest?.uploaderId !== authorId || xor(manifest.attachmentIds, attachmentIds).length > 0)
     throw new DomainError('upload-failed', `The manifest of messageId ${messageId} has other attachmentIds`);
-  return { ...content, attachments: attachmentIds.flatMap((id) => manifest.attachments.filter((file) => file.id === id)) };
+  return {
+    ...content,
+    attachments: attachmentIds.flatMap((id) => manifest.attachments.filter((file) => file.id === id)),
+  };
 }
 
 async function sendMessage(dependencies: Dependencies, schedule: ScheduleSnapshot): Promise<void> {
@@ -74,7 +81,11 @@ async function sendMessage(dependencies: Dependencies, schedule: ScheduleSnapsho
 }
 
 /** The push reaches only an author who can still read the conversation. Their Scheduled list has the reason. */
-async function returnMessage(dependencies: Dependencies, schedule: ScheduleSnapshot, failureCode: ErrorCode): Promise<void> {
+async function returnMessage(
+  dependencies: Dependencies,
+  schedule: ScheduleSnapshot,
+  failureCode: ErrorCode,
+): Promise<void> {
   const { firestore, clock } = dependencies;
   const scheduled = schedule.data();
   const { workspaceId, conversationId, authorId, sendAt } = scheduled;

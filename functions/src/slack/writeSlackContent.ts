@@ -2,8 +2,18 @@
 // Converts a message's text to Slack's `text` and `rich_text` block. A user id is written as it is stored.
 
 import { splitAppText, type AppCard } from '@domain/messages/appCards';
-import { CHANNEL_TOKEN_PATTERN, listReferencedChannels, PRIVATE_CHANNEL_LABEL } from '@domain/messages/channelReferences';
-import { isBroadcastMention, isGroupId, listTokenGroups, locateMentions, type StoredText } from '@domain/messages/mentions';
+import {
+  CHANNEL_TOKEN_PATTERN,
+  listReferencedChannels,
+  PRIVATE_CHANNEL_LABEL,
+} from '@domain/messages/channelReferences';
+import {
+  isBroadcastMention,
+  isGroupId,
+  listTokenGroups,
+  locateMentions,
+  type StoredText,
+} from '@domain/messages/mentions';
 import { parseMessageText } from '@domain/messages/parseMessageText';
 import type { TextBlock, TextMark, TextSpan } from '@domain/messages/textBlocks';
 import { STYLE_NAMES } from './readRichText';

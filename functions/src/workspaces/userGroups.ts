@@ -6,7 +6,12 @@ import { difference, union } from 'es-toolkit';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { DomainError } from '@domain/common/errors';
 import { GROUP_ID_PREFIX } from '@domain/messages/mentions';
-import { getUserGroupsPath, MAX_GROUP_MEMBER_COUNT, MAX_USER_GROUP_COUNT, type UserGroup } from '@domain/userGroups/userGroup';
+import {
+  getUserGroupsPath,
+  MAX_GROUP_MEMBER_COUNT,
+  MAX_USER_GROUP_COUNT,
+  type UserGroup,
+} from '@domain/userGroups/userGroup';
 import type { MemberKey } from '@domain/workspaces/workspace';
 import { assertActiveMembers } from '../access/members';
 import type { CallableHandler } from '../common/callable';
@@ -35,7 +40,9 @@ export const createUserGroup: CallableHandler<'createUserGroup'> = async (
   context,
 ) => {
   const group = { id: GROUP_ID_PREFIX + randomUUID(), handle, description, memberIds: [] };
-  await context.firestore.runTransaction((transaction) => writeGroup(context, transaction, workspaceId, group, memberIds));
+  await context.firestore.runTransaction((transaction) =>
+    writeGroup(context, transaction, workspaceId, group, memberIds),
+  );
   return { groupId: group.id };
 };
 
@@ -54,7 +61,10 @@ export const deleteUserGroup: CallableHandler<'deleteUserGroup'> = async ({ work
   await getCollection(firestore, getUserGroupsPath(workspaceId)).doc(groupId).delete();
 };
 
-export async function removeFromUserGroups({ firestore }: Dependencies, { workspaceId, userId }: MemberKey): Promise<void> {
+export async function removeFromUserGroups(
+  { firestore }: Dependencies,
+  { workspaceId, userId }: MemberKey,
+): Promise<void> {
   const groups = getCollection(firestore, getUserGroupsPath(workspaceId));
   const { docs } = await groups.where('memberIds', 'array-contains', userId).get();
   await Promise.all(docs.map(({ ref }) => ref.update({ memberIds: FieldValue.arrayRemove(userId) })));

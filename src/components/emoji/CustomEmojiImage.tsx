@@ -17,13 +17,15 @@ export function CustomEmojiImage({ name, size, fallback }: CustomEmojiImageProps
   const dataUrl = useCustomEmojiImage(name);
   if (dataUrl === null) return <>{fallback}</>;
   return (
-    <View style={[styles.frame, { width: size, height: size }]}><Image
-      accessibilityLabel={`:${name}:`}
-      source={{ uri: dataUrl }}
-      contentFit="contain"
-      cachePolicy="memory"
-      style={StyleSheet.absoluteFill}
-    /></View>
+    <View style={[styles.frame, { width: size, height: size }]}>
+      <Image
+        accessibilityLabel={`:${name}:`}
+        source={{ uri: dataUrl }}
+        contentFit="contain"
+        cachePolicy="memory"
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }
 

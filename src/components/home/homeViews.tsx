@@ -18,7 +18,9 @@ const SavedMessageList = createLazyComponent(async () => (await import('../saved
 const DecisionList = createLazyComponent(
   async () => (await import('../conversations/tabContents')).tabContents.workspaceDecisions,
 );
-const ScheduledMessageList = createLazyComponent(async () => (await import('../scheduled/ScheduledMessageList')).ScheduledMessageList);
+const ScheduledMessageList = createLazyComponent(
+  async () => (await import('../scheduled/ScheduledMessageList')).ScheduledMessageList,
+);
 const UnsentList = createLazyComponent(async () => (await import('../outbox/UnsentList')).UnsentList);
 
 function useWorkspaceUnsentEntries(): UnsentEntry[] {

@@ -11,6 +11,7 @@ import { isGroupId } from '@domain/messages/mentions';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import type { ComposerCommand } from '@/hooks/commands/useCommands';
 import { useCallable } from '@/hooks/common/useAction';
+import { useAbsenceCheck } from '@/hooks/conversations/useConversationMembers';
 import type { ComposerFailure, SubmitOptions } from '@/hooks/messages/useComposer';
 import { normalizeError } from '@/services/common/normalizeError';
 import { spacing } from '@/theme/tokens';
@@ -34,13 +35,20 @@ export function FailureNotice({ failure: { error, options }, onSubmit }: Failure
   const candidateIds = code === 'mention-ambiguous' ? String(values.userIds).split(',') : [];
   const describeCandidate = (id: string): string => {
     const member = isGroupId(id) ? undefined : membersById.get(id);
-    return member ? joinTexts([member.jobTitle ?? false, member.email || member.displayName]) : t('userGroups.theGroup');
+    return member
+      ? joinTexts([member.jobTitle ?? false, member.email || member.displayName])
+      : t('userGroups.theGroup');
   };
   return (
     <View style={styles.failure}>
       <ErrorText text={formatError(error)} />
       {(code === 'command-unknown' || code === 'command-not-schedulable') && (
-        <Button isCompact variant="secondary" label={t('commands.sendAsMessage')} onPress={() => onSubmit({ ...options, isLiteral: true })} />
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('commands.sendAsMessage')}
+          onPress={() => onSubmit({ ...options, isLiteral: true })}
+        />
       )}
       {candidateIds.map((id) => (
         <Button
@@ -57,17 +65,25 @@ export function FailureNotice({ failure: { error, options }, onSubmit }: Failure
 
 interface AbsenceNoticeProps {
   conversation: Conversation;
-  userIds: string[];
+  mentionedIds: string[];
   onClose: () => void;
 }
 
-export function AbsenceNotice({ conversation, userIds, onClose }: AbsenceNoticeProps): ReactElement {
+export function AbsenceNotice({ conversation, mentionedIds, onClose }: AbsenceNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { currentMember, membersById } = useMemberDirectory();
   const adding = useCallable('addChannelMembers', onClose);
-  const names = joinTexts(userIds.map((userId) => formatMemberName(membersById.get(userId))), ', ');
+  const mentioned = mentionedIds.flatMap((userId) => membersById.get(userId) ?? []);
+  const absent = mentioned.filter(useAbsenceCheck(conversation, mentioned));
+  if (absent.length === 0) return null;
+  const userIds = absent.map(({ userId }) => userId);
+  const names = joinTexts(absent.map(formatMemberName), ', ');
   return (
-    <NoticeBanner icon="eye-off-outline" text={t('mentions.absent', { names, count: userIds.length })} style={styles.closableBanner}>
+    <NoticeBanner
+      icon="eye-off-outline"
+      text={t('mentions.absent', { names, count: userIds.length })}
+      style={styles.closableBanner}
+    >
       {conversation.type === 'channel' && hasPermission(currentMember, 'editChannels') && (
         <Button
           isCompact
@@ -88,7 +104,8 @@ export function CommandHint({ command, argumentText }: { command: ComposerComman
   const { name, description, usage, describeArguments } = command;
   const { data } = useQuery({
     queryKey: [useWorkspace().id, 'commandHint', name, argumentText],
-    queryFn: () => (argumentText !== '' && describeArguments ? describeArguments(argumentText).catch(() => null) : null),
+    queryFn: () =>
+      argumentText !== '' && describeArguments ? describeArguments(argumentText).catch(() => null) : null,
     placeholderData: keepPreviousData,
     gcTime: 0,
   });

@@ -25,11 +25,21 @@ export interface FormattingToolbarProps {
   onEmoji?: () => void;
 }
 
-export const FormattingToolbar = memo(function FormattingToolbar({ onFormat, onMention, onEmoji }: FormattingToolbarProps): ReactElement {
+export const FormattingToolbar = memo(function FormattingToolbar({
+  onFormat,
+  onMention,
+  onEmoji,
+}: FormattingToolbarProps): ReactElement {
   const { t } = useTranslation();
   const width = useHasFinePointer() ? POINTER_BUTTON_WIDTH : MIN_TOUCH_SIZE;
   const renderButton = (label: string, onPress: () => void, content: IconName | ReactElement): ReactElement => (
-    <Touchable key={label} isRepeatable={onPress !== onEmoji} aria-label={label} onPress={onPress} style={[styles.button, { width }]}>
+    <Touchable
+      key={label}
+      isRepeatable={onPress !== onEmoji}
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.button, { width }]}
+    >
       {typeof content === 'string' ? <Icon name={content} tone="secondaryText" /> : content}
     </Touchable>
   );
@@ -46,7 +56,12 @@ export const FormattingToolbar = memo(function FormattingToolbar({ onFormat, onM
         renderButton(
           t(`keyboard.actions.${format}`),
           () => onFormat(format),
-          <ThemedText tone="secondaryText" allowFontScaling={false} selectable={false} style={[styles.letter, spanStyles[format]]}>
+          <ThemedText
+            tone="secondaryText"
+            allowFontScaling={false}
+            selectable={false}
+            style={[styles.letter, spanStyles[format]]}
+          >
             {t(`composer.formatLetters.${format}`)}
           </ThemedText>,
         ),

@@ -95,7 +95,13 @@ export function MessageBubble({ message, status, isOwn, isGroupStart }: MessageB
     );
 
   const mentionsUser =
-    !isBlocked && message.mentions.some((id) => id === currentMember.userId || isBroadcastMention(id) || groups?.some((group) => group.id === id && group.memberIds.includes(currentMember.userId)));
+    !isBlocked &&
+    message.mentions.some(
+      (id) =>
+        id === currentMember.userId ||
+        isBroadcastMention(id) ||
+        groups?.some((group) => group.id === id && group.memberIds.includes(currentMember.userId)),
+    );
   const receivedFill = mentionsUser ? 'mentionBubble' : 'field';
   return (
     <GlassCard

@@ -5,11 +5,20 @@ import { compact } from 'es-toolkit';
 import { Suspense, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { canPostTopLevel } from '@domain/access/conversationAccess';
 import { parseCommand } from '@domain/commands/commands';
 import { MAX_MESSAGE_LENGTH } from '@domain/messages/message';
-import { applyFormat, applyTypingRules, insertText, isInCodeFence, type EditorState, type TextFormat } from '@domain/messages/textEditing';
+import {
+  applyFormat,
+  applyTypingRules,
+  insertText,
+  isInCodeFence,
+  type EditorState,
+  type TextFormat,
+} from '@domain/messages/textEditing';
 import type { MenuAction } from '@/context/overlayStore';
 import { showEmojiPicker } from '@/context/reactionSheetStore';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useInitialCaretAtEnd } from '@/hooks/common/useInitialCaretAtEnd';
 import { useHasFinePointer, useIsWideLayout } from '@/hooks/common/useLayout';
 import { useStableCallback } from '@/hooks/common/useStableCallback';
@@ -47,13 +56,19 @@ interface MessageComposerProps extends ComposerOptions {
   onEditLast: () => void;
 }
 
-export function MessageComposer({ placeholder, isAutoFocused, onEditLast, ...options }: MessageComposerProps): ReactElement {
+export function MessageComposer({
+  placeholder,
+  isAutoFocused,
+  onEditLast,
+  ...options
+}: MessageComposerProps): ReactElement {
   const { t } = useTranslation();
   const { conversation, timelineKey } = options;
+  const { currentMember } = useMemberDirectory();
   const isEditing = options.editedMessage !== null;
   const inputRef = useRef<TextInput>(null);
   const composer = useComposer(options);
-  const { text, failure, commands, isBroadcast, absentIds, changeText, submitText } = composer;
+  const { text, failure, commands, isBroadcast, mentionedIds, changeText, submitText } = composer;
   const caret = useCaret(inputRef, text);
   const suggestions = useSuggestions(conversation, isEditing ? null : commands, caret, text, changeText);
   const openNewPoll = useOpenNewPoll();
@@ -69,12 +84,19 @@ export function MessageComposer({ placeholder, isAutoFocused, onEditLast, ...opt
     if (state) applyEdit(state);
     else changeText(nextText);
   };
-  const formatSelection = useStableCallback((format: TextFormat) => applyEdit(applyFormat({ text, selection: caret.readSelection() }, format)));
+  const formatSelection = useStableCallback((format: TextFormat) =>
+    applyEdit(applyFormat({ text, selection: caret.readSelection() }, format)),
+  );
   /** A mention and a custom emoji count only at the start of a word. */
   const insertAtCaret = useStableCallback((insertedText: string) => {
     const selection = caret.readSelection();
     const needsSpace = /^[@:]/.test(insertedText) && /\S$/.test(text.slice(0, selection.start));
-    applyEdit(insertText({ text, selection }, `${needsSpace ? ' ' : ''}${insertedText}${insertedText.endsWith(':') ? ' ' : ''}`));
+    applyEdit(
+      insertText(
+        { text, selection },
+        `${needsSpace ? ' ' : ''}${insertedText}${insertedText.endsWith(':') ? ' ' : ''}`,
+      ),
+    );
   });
   const startMention = useStableCallback(() => insertAtCaret('@'));
   const pickEmoji = useStableCallback(() => showEmojiPicker(insertAtCaret));
@@ -114,7 +136,11 @@ export function MessageComposer({ placeholder, isAutoFocused, onEditLast, ...opt
       },
     ]);
   const attachButton = !isEditing && (
-    <AttachButton timelineKey={timelineKey} variant={hasInnerToolbar ? 'plain' : 'glass'} listOtherActions={listOtherActions} />
+    <AttachButton
+      timelineKey={timelineKey}
+      variant={hasInnerToolbar ? 'plain' : 'glass'}
+      listOtherActions={listOtherActions}
+    />
   );
   const sendButton = !canRecord && (
     <IconButton
@@ -129,11 +155,24 @@ export function MessageComposer({ placeholder, isAutoFocused, onEditLast, ...opt
     <View style={styles.innerToolbar}>
       {attachButton}
       <FormattingToolbar onFormat={formatSelection} onMention={startMention} onEmoji={pickEmoji} />
-      {canSchedule && <IconButton variant="plain" icon="time-outline" label={t('scheduled.sendLater')} onPress={() => setIsChoosingTime(true)} />}
+      {canSchedule && (
+        <IconButton
+          variant="plain"
+          icon="time-outline"
+          label={t('scheduled.sendLater')}
+          onPress={() => setIsChoosingTime(true)}
+        />
+      )}
       {sendButton}
     </View>
   ) : (
-    <IconButton variant="plain" icon="happy-outline" label={t('messages.insertEmoji')} onPress={pickEmoji} style={styles.emojiButton} />
+    <IconButton
+      variant="plain"
+      icon="happy-outline"
+      label={t('messages.insertEmoji')}
+      onPress={pickEmoji}
+      style={styles.emojiButton}
+    />
   );
 
   return (
@@ -148,24 +187,47 @@ export function MessageComposer({ placeholder, isAutoFocused, onEditLast, ...opt
           <ComposerQuote timelineKey={timelineKey} inputRef={inputRef} />
         </>
       )}
-      {absentIds.length > 0 && <AbsenceNotice conversation={conversation} userIds={absentIds} onClose={composer.clearAbsentIds} />}
+      {mentionedIds.length > 0 && (
+        <AbsenceNotice conversation={conversation} mentionedIds={mentionedIds} onClose={composer.clearMentionedIds} />
+      )}
       {failure && <FailureNotice failure={failure} onSubmit={submitAndFocus} />}
       {length > MAX_MESSAGE_LENGTH && !isEditing && (
         <LongTextOffer timelineKey={timelineKey} text={text} onStaged={() => submitAndFocus(failure?.options)} />
       )}
       {length >= COUNTER_MIN_LENGTH && (
-        <ThemedText variant="secondaryStrong" tone={length > MAX_MESSAGE_LENGTH ? 'error' : 'secondaryText'} style={styles.counter}>
+        <ThemedText
+          variant="secondaryStrong"
+          tone={length > MAX_MESSAGE_LENGTH ? 'error' : 'secondaryText'}
+          style={styles.counter}
+        >
           {t('messages.characterCount', { length, limit: MAX_MESSAGE_LENGTH })}
         </ThemedText>
       )}
       {command && <CommandHint key={command.name} command={command} argumentText={invocation.argumentText} />}
       {suggestions.items.length > 0 && <SuggestionList {...suggestions} />}
       {!isEditing && <StagedFileTray timelineKey={timelineKey} />}
-      {timelineKey.parentId !== null && !isEditing && (
-        <Touchable role="checkbox" aria-checked={isBroadcast} onPress={() => composer.setIsBroadcast(!isBroadcast)} style={styles.broadcastOption}>
-          <Icon name={isBroadcast ? 'checkbox' : 'square-outline'} size={18} tone={isBroadcast ? 'link' : 'secondaryText'} />
-          <ThemedText variant="secondary" tone="secondaryText" numberOfLines={1} selectable={false} style={styles.broadcastText}>
-            {conversation.name === null ? t('threads.alsoSendToDirect') : t('threads.alsoSendToChannel', { name: conversation.name })}
+      {timelineKey.parentId !== null && !isEditing && canPostTopLevel(currentMember, conversation) && (
+        <Touchable
+          role="checkbox"
+          aria-checked={isBroadcast}
+          onPress={() => composer.setIsBroadcast(!isBroadcast)}
+          style={styles.broadcastOption}
+        >
+          <Icon
+            name={isBroadcast ? 'checkbox' : 'square-outline'}
+            size={18}
+            tone={isBroadcast ? 'link' : 'secondaryText'}
+          />
+          <ThemedText
+            variant="secondary"
+            tone="secondaryText"
+            numberOfLines={1}
+            selectable={false}
+            style={styles.broadcastText}
+          >
+            {conversation.name === null
+              ? t('threads.alsoSendToDirect')
+              : t('threads.alsoSendToChannel', { name: conversation.name })}
           </ThemedText>
         </Touchable>
       )}
@@ -206,7 +268,11 @@ export function MessageComposer({ placeholder, isAutoFocused, onEditLast, ...opt
       </VoiceComposerRow>
       {isChoosingTime && (
         <Suspense>
-          <SendTimeSheet conversation={conversation} onSelect={(sendAt) => submitText({ sendAt })} onClose={() => setIsChoosingTime(false)} />
+          <SendTimeSheet
+            conversation={conversation}
+            onSelect={(sendAt) => submitText({ sendAt })}
+            onClose={() => setIsChoosingTime(false)}
+          />
         </Suspense>
       )}
     </View>
@@ -222,7 +288,14 @@ const styles = StyleSheet.create({
   input: { maxHeight: 160, paddingEnd: 0 },
   toolbarBox: { flexWrap: 'wrap', borderRadius: radii.large },
   toolbarInput: { minWidth: '100%', maxHeight: 280, paddingEnd: spacing.screenEdge, paddingBottom: 0, minHeight: 32 },
-  innerToolbar: { width: '100%', flexDirection: 'row', alignItems: 'center', padding: spacing.tiny, paddingTop: 0, paddingStart: 0 },
+  innerToolbar: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.tiny,
+    paddingTop: 0,
+    paddingStart: 0,
+  },
   innerRecordButton: { position: 'absolute', end: spacing.tiny + 1, bottom: spacing.tiny + 1 },
   outerToolbar: { flexDirection: 'row', marginBottom: -6 },
   broadcastOption: {

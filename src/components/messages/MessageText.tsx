@@ -38,7 +38,12 @@ export function MessageText({ text, mentions, isOnAccent, trailingWidth }: Messa
   );
   const isCollapsed = blocks !== allBlocks;
   const mentionsBySpan = useMemo(
-    () => locateMentions(blocks, (id) => mentions.includes(id) || isGroupId(id) || (!isBroadcastMention(id) && membersById.get(id) !== undefined)),
+    () =>
+      locateMentions(
+        blocks,
+        (id) =>
+          mentions.includes(id) || isGroupId(id) || (!isBroadcastMention(id) && membersById.get(id) !== undefined),
+      ),
     [blocks, membersById, mentions],
   );
   const onlyParagraph =

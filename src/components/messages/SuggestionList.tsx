@@ -26,7 +26,11 @@ function renderPicture(picture: Suggestion['picture']): ReactElement {
   if ('icon' in picture) return <Icon name={picture.icon} tone="link" />;
   const name = getCustomEmojiName(picture.emoji);
   if (name !== null) return <CustomEmojiImage name={name} size={EMOJI_SIZE} fallback={null} />;
-  return <ThemedText allowFontScaling={false} style={styles.emoji}>{picture.emoji}</ThemedText>;
+  return (
+    <ThemedText allowFontScaling={false} style={styles.emoji}>
+      {picture.emoji}
+    </ThemedText>
+  );
 }
 
 export function SuggestionList({ type, items, activeIndex, getElementId, pickSuggestion }: Suggestions): ReactElement {

@@ -43,13 +43,18 @@ function PollOption({ text, role, voterIds, fraction, colors, onPress }: PollOpt
   const { t } = useTranslation();
   const { currentMember, membersById } = useMemberDirectory();
   const isChecked = voterIds.includes(currentMember.userId);
-  const names = joinTexts(voterIds.slice(0, MAX_NAMED_VOTER_COUNT).map((id) => formatFirstName(membersById.get(id))), ', ');
+  const names = joinTexts(
+    voterIds.slice(0, MAX_NAMED_VOTER_COUNT).map((id) => formatFirstName(membersById.get(id))),
+    ', ',
+  );
   const otherCount = voterIds.length - MAX_NAMED_VOTER_COUNT;
   const label = t('polls.optionLabel', { text, count: voterIds.length });
   const content = (
     <>
       <View style={[styles.result, { width: `${fraction * 100}%`, backgroundColor: colors.inset }]} />
-      {(onPress !== undefined || isChecked) && <Icon name={OPTION_ICONS[role][isChecked ? 1 : 0]} tone={colors.linkTone} />}
+      {(onPress !== undefined || isChecked) && (
+        <Icon name={OPTION_ICONS[role][isChecked ? 1 : 0]} tone={colors.linkTone} />
+      )}
       <View style={styles.texts}>
         <ThemedText tone={colors.textTone} selectable={false}>
           {text}
@@ -88,8 +93,13 @@ export function PollContent({ message, isOnAccent }: { message: Message<'poll'>;
   const choiceKey = poll.isMultipleChoice ? 'polls.chooseAny' : 'polls.chooseOne';
 
   const confirmClosing = async (): Promise<void> => {
-    const texts = { title: t('polls.closeTitle'), description: t('polls.closeWarning'), confirmLabel: t('polls.close') };
-    if (await requestConfirmation(texts)) closing.mutate({ workspaceId: currentMember.workspaceId, conversationId, messageId });
+    const texts = {
+      title: t('polls.closeTitle'),
+      description: t('polls.closeWarning'),
+      confirmLabel: t('polls.close'),
+    };
+    if (await requestConfirmation(texts))
+      closing.mutate({ workspaceId: currentMember.workspaceId, conversationId, messageId });
   };
   return (
     <View style={styles.poll}>

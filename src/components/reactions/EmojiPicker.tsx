@@ -40,12 +40,17 @@ function LoadedEmojiPicker({ catalog, onSelect }: EmojiPickerProps & { catalog: 
   // The list must not reorder while the sheet closes.
   const [initialRecentEmojis] = useState(recentEmojis);
   const customEmojis = useCustomEmojis().emojis;
-  const customOptions = useMemo(() => (customEmojis ?? []).map(({ name }) => ({ emoji: `:${name}:`, name })), [customEmojis]);
+  const customOptions = useMemo(
+    () => (customEmojis ?? []).map(({ name }) => ({ emoji: `:${name}:`, name })),
+    [customEmojis],
+  );
   // A recent custom emoji can be from another workspace.
   const recentOptions = useMemo(
     () =>
       initialRecentEmojis.flatMap((recent) =>
-        getCustomEmojiName(recent) === null ? catalog.describeEmoji(recent) : customOptions.filter(({ emoji }) => emoji === recent),
+        getCustomEmojiName(recent) === null
+          ? catalog.describeEmoji(recent)
+          : customOptions.filter(({ emoji }) => emoji === recent),
       ),
     [catalog, customOptions, initialRecentEmojis],
   );
@@ -54,7 +59,11 @@ function LoadedEmojiPicker({ catalog, onSelect }: EmojiPickerProps & { catalog: 
   const [columnCount, setColumnCount] = useState(INITIAL_COLUMN_COUNT);
   const isSearching = query.trim() !== '';
   const options = useMemo(() => {
-    if (isSearching) return [...customOptions.filter(({ emoji }) => matchesNameFilter(emoji, query)), ...catalog.searchEmojis(query, skinToneIndex)];
+    if (isSearching)
+      return [
+        ...customOptions.filter(({ emoji }) => matchesNameFilter(emoji, query)),
+        ...catalog.searchEmojis(query, skinToneIndex),
+      ];
     if (tab === 'custom') return customOptions;
     return tab === 'recent' ? recentOptions : catalog.listCategoryEmojis(tab, skinToneIndex);
   }, [catalog, customOptions, isSearching, query, recentOptions, skinToneIndex, tab]);
@@ -86,7 +95,10 @@ function LoadedEmojiPicker({ catalog, onSelect }: EmojiPickerProps & { catalog: 
       />
       {!isSearching && (
         <FilterPills<PickerTab>
-          values={[...compact<PickerTab>([recentOptions.length > 0 && 'recent', customOptions.length > 0 && 'custom']), ...catalog.EMOJI_CATEGORIES]}
+          values={[
+            ...compact<PickerTab | false>([recentOptions.length > 0 && 'recent', customOptions.length > 0 && 'custom']),
+            ...catalog.EMOJI_CATEGORIES,
+          ]}
           selectedValue={tab}
           getLabel={(value) => t(`reactions.categories.${value}`)}
           onSelect={setTab}
@@ -114,7 +126,16 @@ function LoadedEmojiPicker({ catalog, onSelect }: EmojiPickerProps & { catalog: 
             />
           }
           renderItem={({ item }) => (
-            <EmojiButton emoji={item.emoji} image={getCustomEmojiName(item.emoji) === null ? undefined : <CustomEmojiImage name={item.name} size={IMAGE_SIZE} fallback={null} />} label={item.name} onPress={() => selectEmoji(item.emoji)} />
+            <EmojiButton
+              emoji={item.emoji}
+              image={
+                getCustomEmojiName(item.emoji) === null ? undefined : (
+                  <CustomEmojiImage name={item.name} size={IMAGE_SIZE} fallback={null} />
+                )
+              }
+              label={item.name}
+              onPress={() => selectEmoji(item.emoji)}
+            />
           )}
         />
       </View>

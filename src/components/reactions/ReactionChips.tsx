@@ -39,9 +39,19 @@ function ReactionChipList({ message, reactions }: { message: Message; reactions:
             aria-checked={isSelected}
             aria-label={t('reactions.chipLabel', { emoji, count: userIds.length, names: names.join(', ') })}
             text={t('reactions.chip', { emoji: customName === null ? emoji : '', count: userIds.length }).trim()}
-            leading={customName !== null && (
-              <CustomEmojiImage name={customName} size={CUSTOM_EMOJI_SIZE} fallback={<ThemedText variant="secondaryStrong" tone={isSelected ? 'onAccent' : 'text'} numberOfLines={1}>{emoji}</ThemedText>} />
-            )}
+            leading={
+              customName !== null && (
+                <CustomEmojiImage
+                  name={customName}
+                  size={CUSTOM_EMOJI_SIZE}
+                  fallback={
+                    <ThemedText variant="secondaryStrong" tone={isSelected ? 'onAccent' : 'text'} numberOfLines={1}>
+                      {emoji}
+                    </ThemedText>
+                  }
+                />
+              )
+            }
             isSelected={isSelected}
             onPress={canReact ? () => setReaction(message, emoji, !isSelected) : showDetails}
           />

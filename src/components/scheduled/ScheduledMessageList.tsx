@@ -32,12 +32,21 @@ function ScheduledMessageCard({ message }: { message: ScheduledMessage }): React
   const { id: messageId, workspaceId, conversationId, parentId, text, attachments, sendAt, failureCode } = message;
   const conversation = useConversation(conversationId);
   const { updateSchedule, cancelSchedule } = useScheduleOperations();
-  const sending = useAction(() => updateSchedule(message, getServerTime()), () => showToast({ text: t('scheduled.sendingSoon') }));
+  const sending = useAction(
+    () => updateSchedule(message, getServerTime()),
+    () => showToast({ text: t('scheduled.sendingSoon') }),
+  );
   const cancelling = useAction(async () => {
-    const texts = { title: t('scheduled.deleteTitle'), description: t('scheduled.deleteWarning'), confirmLabel: t('common.delete') };
+    const texts = {
+      title: t('scheduled.deleteTitle'),
+      description: t('scheduled.deleteWarning'),
+      confirmLabel: t('common.delete'),
+    };
     if (await requestConfirmation({ ...texts, isDestructive: true })) await cancelSchedule(message);
   });
-  const title = conversation ? formatConversationTitle(conversation, membersById, currentMember.userId) : t('scheduled.unknownConversation');
+  const title = conversation
+    ? formatConversationTitle(conversation, membersById, currentMember.userId)
+    : t('scheduled.unknownConversation');
   const isAccessLost = failureCode === 'not-found' || failureCode === 'access-denied';
   const reason = isAccessLost
     ? t('scheduled.accessLost')
@@ -52,20 +61,47 @@ function ScheduledMessageCard({ message }: { message: ScheduledMessage }): React
       {text !== '' && <MessageText text={text} mentions={message.mentions} isOnAccent={false} />}
       {attachments.length > 0 && (
         <ThemedText variant="secondary" tone="secondaryText" numberOfLines={2}>
-          {t('scheduled.files', { names: joinTexts(attachments.map(({ name }) => name), ', ') })}
+          {t('scheduled.files', {
+            names: joinTexts(
+              attachments.map(({ name }) => name),
+              ', ',
+            ),
+          })}
         </ThemedText>
       )}
       <View style={styles.actions}>
         {conversation && canPost(conversation) && (
           <>
-            <Button isCompact variant="text" label={t('messages.edit')} onPress={() => navigation.navigate('ScheduledMessageEdit', { workspaceId, conversationId, messageId })} />
-            <Button isCompact variant="text" label={t('scheduled.sendNow')} isLoading={sending.isPending} onPress={() => sending.mutate()} />
+            <Button
+              isCompact
+              variant="text"
+              label={t('messages.edit')}
+              onPress={() => navigation.navigate('ScheduledMessageEdit', { workspaceId, conversationId, messageId })}
+            />
+            <Button
+              isCompact
+              variant="text"
+              label={t('scheduled.sendNow')}
+              isLoading={sending.isPending}
+              onPress={() => sending.mutate()}
+            />
           </>
         )}
         {sendAt === null && text !== '' && (
-          <Button isCompact variant="text" label={t('messages.copyText')} onPress={() => void copyToClipboard(formatStoredText(text, membersById))} />
+          <Button
+            isCompact
+            variant="text"
+            label={t('messages.copyText')}
+            onPress={() => void copyToClipboard(formatStoredText(text, membersById))}
+          />
         )}
-        <Button isCompact variant="text" label={t('common.delete')} isDisabled={cancelling.isPending} onPress={() => cancelling.mutate()} />
+        <Button
+          isCompact
+          variant="text"
+          label={t('common.delete')}
+          isDisabled={cancelling.isPending}
+          onPress={() => cancelling.mutate()}
+        />
       </View>
     </GlassCard>
   );
@@ -78,7 +114,11 @@ export function ScheduledMessageList(): ReactElement {
     <CardList
       items={data}
       error={error}
-      emptyState={{ icon: 'time-outline', title: t('scheduled.emptyTitle'), description: t('scheduled.emptyDescription') }}
+      emptyState={{
+        icon: 'time-outline',
+        title: t('scheduled.emptyTitle'),
+        description: t('scheduled.emptyDescription'),
+      }}
       getKey={({ id }) => id}
       renderCard={(message) => <ScheduledMessageCard key={message.id} message={message} />}
     />

@@ -16,16 +16,25 @@ export const ScheduledNotice = memo(function ScheduledNotice({ timelineKey }: { 
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const isInTimeline = ({ workspaceId, conversationId, parentId }: TimelineKey): boolean =>
-    workspaceId === timelineKey.workspaceId && conversationId === timelineKey.conversationId && parentId === timelineKey.parentId;
+    workspaceId === timelineKey.workspaceId &&
+    conversationId === timelineKey.conversationId &&
+    parentId === timelineKey.parentId;
   const messages = useScheduledMessages().data?.filter(isInTimeline) ?? [];
-  const queuedCount = useUnsentEntries((entry) => entry.kind === 'message' && isAwaitingSchedule(entry) && isInTimeline(entry)).length;
-  if (queuedCount > 0) return <NoticeBanner icon="cloud-offline-outline" text={t('scheduled.queued', { count: queuedCount })} />;
+  const queuedCount = useUnsentEntries(
+    (entry) => entry.kind === 'message' && isAwaitingSchedule(entry) && isInTimeline(entry),
+  ).length;
+  if (queuedCount > 0)
+    return <NoticeBanner icon="cloud-offline-outline" text={t('scheduled.queued', { count: queuedCount })} />;
   const [first] = messages;
   if (!first) return null;
   return (
     <NoticeBanner
       icon={first.sendAt === null ? 'alert-circle-outline' : 'time-outline'}
-      text={first.sendAt === null ? t('scheduled.returnedNotice') : t('scheduled.notice', { count: messages.length, time: formatDateTime(first.sendAt) })}
+      text={
+        first.sendAt === null
+          ? t('scheduled.returnedNotice')
+          : t('scheduled.notice', { count: messages.length, time: formatDateTime(first.sendAt) })
+      }
     >
       <Button
         isCompact

@@ -71,7 +71,9 @@ export function SendTimeSheet({ conversation, onSelect, onClose }: SendTimeSheet
             {peerMorning !== null && (
               <ListRow
                 title={t('scheduled.peerMorning', { name: formatFirstName(membersById.get(peerId)) })}
-                description={t(peerTimeZone === getDeviceTimeZone() ? 'scheduled.time' : 'scheduled.ownTime', { time: formatDateTime(peerMorning) })}
+                description={t(peerTimeZone === getDeviceTimeZone() ? 'scheduled.time' : 'scheduled.ownTime', {
+                  time: formatDateTime(peerMorning),
+                })}
                 onPress={() => selectTime(() => peerMorning)}
               />
             )}

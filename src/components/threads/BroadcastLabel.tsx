@@ -23,7 +23,10 @@ interface BroadcastLabelProps<Value extends Message = Message> {
   isOnAccent: boolean;
 }
 
-function ThreadLink({ message: { conversationId, broadcastSource }, isOnAccent }: BroadcastLabelProps<Message<'broadcast'>>): ReactElement {
+function ThreadLink({
+  message: { conversationId, broadcastSource },
+  isOnAccent,
+}: BroadcastLabelProps<Message<'broadcast'>>): ReactElement {
   const { t } = useTranslation();
   const workspaceId = useWorkspace().id;
   const openThread = useOpenThread();

@@ -35,9 +35,11 @@ export function EmojiButton({
       onPress={onPress}
       style={[styles.button, isSelected && styles.selected]}
     >
-      {image ?? <ThemedText allowFontScaling={false} selectable={false} style={styles.emoji}>
-        {emoji}
-      </ThemedText>}
+      {image ?? (
+        <ThemedText allowFontScaling={false} selectable={false} style={styles.emoji}>
+          {emoji}
+        </ThemedText>
+      )}
     </Touchable>
   );
 }

@@ -166,10 +166,16 @@ export function useCommands(
   const behaviors = useBuiltInBehaviors(conversation, timelineKey, encoder);
   const { commands: appCommands, isLoading } = useAppCommands(timelineKey, isTypingCommand);
   const listCommands = (): ComposerCommand[] => [
-    ...BUILT_IN_COMMAND_NAMES.map((name) => ({ name, ...t(`commands.builtIn.${name}`, { returnObjects: true }), ...behaviors[name] })),
+    ...BUILT_IN_COMMAND_NAMES.map((name) => ({
+      name,
+      ...t(`commands.builtIn.${name}`, { returnObjects: true }),
+      ...behaviors[name],
+    })),
     ...appCommands,
   ];
-  const findListedCommand = useStableCallback((name: string) => listCommands().find((command) => command.name === name));
+  const findListedCommand = useStableCallback((name: string) =>
+    listCommands().find((command) => command.name === name),
+  );
   const onLoadedRef = useRef<() => void>(undefined);
   useEffect(() => {
     if (!isLoading) onLoadedRef.current?.();

@@ -1,7 +1,9 @@
 // ─── useConversationMembers ──────────────────────────────────────────────────
 // The ids of the people in a conversation. The summary of a public channel does not list them.
 
-import type { ConversationKey } from '@domain/conversations/conversation';
+import { canReadConversation } from '@domain/access/conversationAccess';
+import { getConversationKey, type Conversation, type ConversationKey } from '@domain/conversations/conversation';
+import type { Member } from '@domain/workspaces/workspace';
 import type { LiveResult } from '@/services/common/liveQueries';
 import { createConversationSource } from '@/services/conversations/conversationSources';
 import { useLiveQuery } from '../common/useLiveQuery';
@@ -9,4 +11,15 @@ import { useLiveQuery } from '../common/useLiveQuery';
 export function useConversationMembers(key: ConversationKey): LiveResult<string[]> {
   const { data, error } = useLiveQuery(createConversationSource(key));
   return { data: data?.memberIds, error };
+}
+
+/**
+ * Returns whether one of `members` is known to be unable to read the conversation. A public channel's members are read
+ * only if one of `members`, such as a guest, needs to be among them.
+ */
+export function useAbsenceCheck(summary: Conversation, members: readonly Member[]): (member: Member) => boolean {
+  const needsMemberIds = summary.isPublic && members.some((member) => !canReadConversation(member, summary));
+  const stored = useLiveQuery(needsMemberIds ? createConversationSource(getConversationKey(summary)) : null).data;
+  const conversation = needsMemberIds ? stored : summary;
+  return (member) => Boolean(conversation && !canReadConversation(member, conversation));
 }

@@ -8,7 +8,13 @@ import { parseCommand } from '@domain/commands/commands';
 import { DomainError } from '@domain/common/errors';
 import { parseInput } from '@domain/common/validation';
 import { isBroadcastMention, isGroupId } from '@domain/messages/mentions';
-import { captionSchema, getMessageLocation, messageTextSchema, type Message, type TimelineKey } from '@domain/messages/message';
+import {
+  captionSchema,
+  getMessageLocation,
+  messageTextSchema,
+  type Message,
+  type TimelineKey,
+} from '@domain/messages/message';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
@@ -52,15 +58,21 @@ interface ComposerState {
   /** Whether the next reply also goes to the top level. */
   isBroadcast: boolean;
   setIsBroadcast: (isBroadcast: boolean) => void;
-  /** The people whom the last message mentioned and who cannot read it. */
-  absentIds: string[];
-  clearAbsentIds: () => void;
+  /** The people whom the last message mentioned. */
+  mentionedIds: string[];
+  clearMentionedIds: () => void;
   /** `pickedId` is the person or group whose name the change inserted from the autocomplete. */
   changeText: (text: string, pickedId?: string) => void;
   submitText: (options?: SubmitOptions) => void;
 }
 
-export function useComposer({ conversation, timelineKey, editedMessage, onEditEnd, onSend }: ComposerOptions): ComposerState {
+export function useComposer({
+  conversation,
+  timelineKey,
+  editedMessage,
+  onEditEnd,
+  onSend,
+}: ComposerOptions): ComposerState {
   const { t } = useTranslation();
   const { firebase, drafts, outbox, stagedFiles, userId } = useSession();
   const draft = useDraft(timelineKey);
@@ -75,19 +87,25 @@ export function useComposer({ conversation, timelineKey, editedMessage, onEditEn
   const commands = useCommands(conversation, timelineKey, encoder, !editedMessage && /^\s*\//.test(text));
   const [failure, setFailure] = useState<ComposerFailure | null>(null);
   const [isBroadcast, setIsBroadcast] = useState(false);
-  const [absentIds, setAbsentIds] = useState<string[]>([]);
+  const [mentionedIds, setMentionedIds] = useState<string[]>([]);
   const isSubmittingRef = useRef(false);
-  const publishTyping = useMemo(() => createTypingPublisher(firebase, timelineKey, userId), [firebase, timelineKey, userId]);
+  const publishTyping = useMemo(
+    () => createTypingPublisher(firebase, timelineKey, userId),
+    [firebase, timelineKey, userId],
+  );
 
   const changeText = (nextText: string, pickedId?: string): void => {
-    const pickedMentionIds = pickedId === undefined ? storedPickedIds : [...without(storedPickedIds, pickedId), pickedId];
+    const pickedMentionIds =
+      pickedId === undefined ? storedPickedIds : [...without(storedPickedIds, pickedId), pickedId];
     setFailure(null);
     if (editedMessage) {
       drafts.unsavedEdits.set(getDraftKey(timelineKey), { message: editedMessage, text: nextText, pickedMentionIds });
       setEditPickedIds(pickedMentionIds);
       return setEditedText(nextText);
     }
-    drafts.updateDraft(timelineKey, { text: nextText, pickedMentionIds }).catch((error: unknown) => setFailure({ error, options: {} }));
+    drafts
+      .updateDraft(timelineKey, { text: nextText, pickedMentionIds })
+      .catch((error: unknown) => setFailure({ error, options: {} }));
     if (nextText !== '' && !nextText.startsWith('/')) publishTyping();
   };
 
@@ -109,12 +127,16 @@ export function useComposer({ conversation, timelineKey, editedMessage, onEditEn
     const storedText = await encoder.encodeText(typedText, { conversation, pickedIds });
     if (storedText === null) return;
     const content = { ...message.content, ...storedText, quotedId: draft?.quotedId ?? null };
-    await outbox.enqueueMessage({ ...message, content, ...(isBroadcast && { isBroadcast }), ...(sendAt && { sendAt }) });
+    await outbox.enqueueMessage({
+      ...message,
+      content,
+      ...(isBroadcast && { isBroadcast }),
+      ...(sendAt && { sendAt }),
+    });
     if (sendAt === undefined) onSend();
     else showToast({ text: t('scheduled.confirmation', { time: formatDateTime(sendAt) }) });
     setIsBroadcast(false);
-    const personIds = conversation.isPublic ? [] : storedText.mentions.filter((id) => !isBroadcastMention(id) && !isGroupId(id));
-    setAbsentIds(without(personIds, ...conversation.memberIds));
+    setMentionedIds(storedText.mentions.filter((id) => !isBroadcastMention(id) && !isGroupId(id)));
     await drafts.removeSentText(timelineKey, draftText);
   };
 
@@ -139,6 +161,16 @@ export function useComposer({ conversation, timelineKey, editedMessage, onEditEn
       });
   };
 
-  const clearAbsentIds = (): void => setAbsentIds([]);
-  return { text, failure, commands, isBroadcast, setIsBroadcast, absentIds, clearAbsentIds, changeText, submitText };
+  const clearMentionedIds = (): void => setMentionedIds([]);
+  return {
+    text,
+    failure,
+    commands,
+    isBroadcast,
+    setIsBroadcast,
+    mentionedIds,
+    clearMentionedIds,
+    changeText,
+    submitText,
+  };
 }

@@ -39,7 +39,8 @@ export function useComposerKeys(handlers: ComposerKeyHandlers, options?: EditorK
       }
       const handleKey = handlers[key as ComposerKey];
       if (!handleKey || shiftKey || altKey) return;
-      if (key === 'Enter' && (isOnScreenKeyboardOpen() || (!ctrlKey && !metaKey && options?.isLineBreakExpected()))) return;
+      if (key === 'Enter' && (isOnScreenKeyboardOpen() || (!ctrlKey && !metaKey && options?.isLineBreakExpected())))
+        return;
       event.preventDefault();
       handleKey();
     },

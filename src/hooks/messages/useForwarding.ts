@@ -34,7 +34,9 @@ export function useForwarding(source: MessageKey): Forwarding {
   const forwardToTarget = async (target: ConversationTarget, comment: string): Promise<void> => {
     setStatuses((current) => ({ ...current, [target.id]: 'sending' }));
     try {
-      const stored = await encodeText(parseInput(captionSchema, comment), { conversation: target.conversation ?? null });
+      const stored = await encodeText(parseInput(captionSchema, comment), {
+        conversation: target.conversation ?? null,
+      });
       if (stored === null) return setStatuses((current) => omit(current, [target.id]));
       const conversationId = await resolveConversationId(target);
       await callFunction(firebase, 'createForwardedMessage', {
@@ -44,7 +46,12 @@ export function useForwarding(source: MessageKey): Forwarding {
       });
       if (stored.text !== '') {
         const key = { workspaceId: source.workspaceId, conversationId, parentId: null };
-        await outbox.enqueueMessage({ ...key, id: randomUUID(), authorId: userId, content: { ...EMPTY_MESSAGE_CONTENT, ...stored } });
+        await outbox.enqueueMessage({
+          ...key,
+          id: randomUUID(),
+          authorId: userId,
+          content: { ...EMPTY_MESSAGE_CONTENT, ...stored },
+        });
       }
       setStatuses((current) => ({ ...current, [target.id]: 'sent' }));
     } catch (error) {

@@ -96,7 +96,12 @@ export function useMessageActions({
     timelineKey.parentId === null && {
       label: t('threads.reply'),
       icon: 'chatbubbles-outline',
-      onPress: () => openThread({ workspaceId, conversationId, parentId: message.kind === 'broadcast' ? message.broadcastSource.parentId : message.id }),
+      onPress: () =>
+        openThread({
+          workspaceId,
+          conversationId,
+          parentId: message.kind === 'broadcast' ? message.broadcastSource.parentId : message.id,
+        }),
     };
   const getTaskAction = ({ id }: Message): MenuAction => ({
     label: t('tasks.makeTask'),

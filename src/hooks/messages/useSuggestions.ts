@@ -5,16 +5,23 @@ import { sortBy } from 'es-toolkit';
 import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
-import { canMentionEveryone, canReadConversation } from '@domain/access/conversationAccess';
+import { canMentionEveryone } from '@domain/access/conversationAccess';
 import type { Conversation } from '@domain/conversations/conversation';
 import { CHANNEL_MENTION_ID, HERE_MENTION_ID } from '@domain/messages/mentions';
-import { filterMentionTargets, findSuggestionQuery, insertSuggestion, type SuggestionQuery } from '@domain/messages/mentionSuggestions';
+import {
+  filterMentionTargets,
+  findSuggestionQuery,
+  insertSuggestion,
+  type SuggestionQuery,
+} from '@domain/messages/mentionSuggestions';
 import type { Member } from '@domain/workspaces/workspace';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import type { IconName } from '@/types/icons';
+import { formatMemberDetail } from '@/utils/formatNames';
 import type { CommandTable } from '../commands/useCommands';
 import { useChannelSearch } from '../conversations/useChannelSearch';
+import { useAbsenceCheck } from '../conversations/useConversationMembers';
 import { useCustomEmojis } from '../emoji/useCustomEmojis';
 import { useEmojiCatalog } from '../emoji/useEmojiCatalog';
 import { useMemberSearch } from '../people/useMemberSearch';
@@ -53,18 +60,27 @@ function useMentionSuggestions(conversation: Conversation, namePrefix: string | 
   // The text after a name still counts as its prefix, so only the first word selects what is read.
   const filter = namePrefix === '' ? '' : (namePrefix?.match(/^\S+/)?.[0] ?? null);
   const isListed = (member: Member): boolean => filterMentionTargets([member], namePrefix ?? '').length > 0;
-  const { members } = useMemberSearch(filter, { isListed, ...SEARCH_LIMITS });
+  const { members } = useMemberSearch(filter, { isListed, includesApps: true, ...SEARCH_LIMITS });
   // Loads a private conversation's people, who may be beyond the first page of the search.
   useMemberSearch(isPublic ? null : filter, { userIds: memberIds, isListed, ...SEARCH_LIMITS });
+  const isAbsent = useAbsenceCheck(conversation, members);
   const groups = useUserGroups().data ?? [];
   if (namePrefix === null) return [];
 
   const people = members.map((member) => {
-    const { userId, displayName, email } = member;
-    const canRead = canReadConversation(member, conversation);
-    const description = canRead ? email : t('mentions.notInConversation');
+    const { userId, displayName } = member;
+    const canRead = !isAbsent(member);
+    const description = canRead ? formatMemberDetail(member) : t('mentions.notInConversation');
     const rank = canRead ? Number(userId === currentMember.userId) : 2;
-    return { id: userId, displayName, title: displayName, insertedText: `@${displayName}`, description, picture: { userId }, rank };
+    return {
+      id: userId,
+      displayName,
+      title: displayName,
+      insertedText: `@${displayName}`,
+      description,
+      picture: { userId },
+      rank,
+    };
   });
   const broadcasts = [
     { id: CHANNEL_MENTION_ID, displayName: 'channel', description: t('mentions.channelDescription') },
@@ -84,15 +100,16 @@ function useMentionSuggestions(conversation: Conversation, namePrefix: string | 
 
 function useChannelSuggestions(namePrefix: string | null): Suggestion[] {
   const { channels } = useChannelSearch(namePrefix);
-  const suggestions = sortBy(channels.filter(({ archivedAt }) => archivedAt === null), [({ isJoined }) => !isJoined]).map(
-    ({ id, name, topic, isPublic }): Suggestion & { displayName: string } => ({
-      id,
-      displayName: name ?? '',
-      title: `#${name}`,
-      description: topic,
-      picture: { icon: isPublic ? 'chatbubbles-outline' : 'lock-closed-outline' },
-    }),
-  );
+  const suggestions = sortBy(
+    channels.filter(({ archivedAt }) => archivedAt === null),
+    [({ isJoined }) => !isJoined],
+  ).map(({ id, name, topic, isPublic }): Suggestion & { displayName: string } => ({
+    id,
+    displayName: name ?? '',
+    title: `#${name}`,
+    description: topic,
+    picture: { icon: isPublic ? 'chatbubbles-outline' : 'lock-closed-outline' },
+  }));
   return filterMentionTargets(suggestions, namePrefix ?? '');
 }
 
@@ -103,7 +120,9 @@ function useEmojiSuggestions(namePrefix: string | null): Suggestion[] {
   if (namePrefix === null) return [];
   const term = namePrefix.toLowerCase();
   const options = [
-    ...customEmojis.filter(({ name }) => name.includes(term)).map(({ name }) => ({ emoji: `:${name}:`, shortName: name })),
+    ...customEmojis
+      .filter(({ name }) => name.includes(term))
+      .map(({ name }) => ({ emoji: `:${name}:`, shortName: name })),
     ...(catalog?.searchEmojis(term, emojiPreferences.store.getState().skinToneIndex) ?? []),
   ];
   return sortBy(options, [({ shortName }) => shortName !== term]).map(({ emoji, shortName }) => ({
@@ -140,7 +159,11 @@ export function useSuggestions(
   if (dismissed && !text.startsWith(dismissed.text)) setDismissed(null);
 
   const typedQuery = selection.start === selection.end ? findSuggestionQuery(text, selection.end) : null;
-  const isDismissed = typedQuery && dismissed && typedQuery.startIndex >= dismissed.startIndex && typedQuery.startIndex < dismissed.text.length;
+  const isDismissed =
+    typedQuery &&
+    dismissed &&
+    typedQuery.startIndex >= dismissed.startIndex &&
+    typedQuery.startIndex < dismissed.text.length;
   const query = isDismissed ? null : typedQuery;
   const getPrefix = (type: SuggestionQuery['type']): string | null => (query?.type === type ? query.namePrefix : null);
   const items = [

@@ -10,7 +10,12 @@ import { SECOND_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
 import type { ConversationSummary } from '@domain/conversations/conversation';
 import { findShortcodes } from '@domain/emoji/shortcodes';
-import { CHANNEL_TOKEN_PATTERN, findTypedChannelNames, listReferencedChannels, type ReferencedChannel } from '@domain/messages/channelReferences';
+import {
+  CHANNEL_TOKEN_PATTERN,
+  findTypedChannelNames,
+  listReferencedChannels,
+  type ReferencedChannel,
+} from '@domain/messages/channelReferences';
 import {
   CHANNEL_MENTION_ID,
   formatMentionTokens,
@@ -95,10 +100,15 @@ export function useTextEncoder(): TextEncoder {
     ];
     const stored = (await loadTextParser()).encodeMentions(text, targets, pickedIds, previousText);
     const knownIdGroups = listAmbiguousIdGroups(text + previousText);
-    const userIds = listAmbiguousIdGroups(stored.text).find((ids) => !knownIdGroups.some((known) => isEqual(known, ids)));
+    const userIds = listAmbiguousIdGroups(stored.text).find(
+      (ids) => !knownIdGroups.some((known) => isEqual(known, ids)),
+    );
     if (!userIds) return stored;
     const name = targets.find(({ userId }) => userId === userIds[0])?.displayName ?? '';
-    throw new DomainError('mention-ambiguous', `name ${name} has ${userIds.length} userIds`, { name, userIds: userIds.join() });
+    throw new DomainError('mention-ambiguous', `name ${name} has ${userIds.length} userIds`, {
+      name,
+      userIds: userIds.join(),
+    });
   };
 
   const confirmBroadcast = async (conversation: ConversationSummary, mentionIds: string[]): Promise<boolean> => {
@@ -121,7 +131,8 @@ export function useTextEncoder(): TextEncoder {
         const [parser, catalog] = await Promise.all([loadTextParser(), loadEmojiCatalog()]);
         text = parser.convertShortcodes(text, catalog.convertShortName);
       }
-      if (mentions.length > MAX_MENTION_COUNT || text.length > MAX_STORED_TEXT_LENGTH) throw new DomainError('mention-limit');
+      if (mentions.length > MAX_MENTION_COUNT || text.length > MAX_STORED_TEXT_LENGTH)
+        throw new DomainError('mention-limit');
       const addedIds = mentions.filter((id) => isBroadcastMention(id) && !previous.mentions.includes(id));
       if (conversation && addedIds.length > 0 && !(await confirmBroadcast(conversation, addedIds))) return null;
       return { text, mentions };

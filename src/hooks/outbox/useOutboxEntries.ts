@@ -44,7 +44,9 @@ export function useQueuedMessages(timelineKey: TimelineKey): ListedMessage[] {
   return useMemo(
     () =>
       entries.flatMap((entry) =>
-        entry.status === 'draft' || isAwaitingSchedule(entry) ? [] : { message: buildMessage(entry, entry.queuedAt), status: entry.status },
+        entry.status === 'draft' || isAwaitingSchedule(entry)
+          ? []
+          : { message: buildMessage(entry, entry.queuedAt), status: entry.status },
       ),
     [entries],
   );

@@ -17,7 +17,12 @@ export function useOpenNewPoll(): (timelineKey: TimelineKey, draft?: PollDraft) 
   const navigation = useRootNavigation();
   const { queryClient } = useSession();
   return ({ workspaceId, conversationId, parentId }, draft) => {
-    const params = { workspaceId, conversationId, ...(parentId && { parentId }), ...(draft && { draftId: randomUUID() }) };
+    const params = {
+      workspaceId,
+      conversationId,
+      ...(parentId && { parentId }),
+      ...(draft && { draftId: randomUUID() }),
+    };
     if (draft) queryClient.setQueryData(getDraftQueryKey(params), draft);
     navigation.push('NewPoll', params);
   };

@@ -27,7 +27,8 @@ export function usePollVotes(message: Message<'poll'>): PollVoting {
   const toggleOption = (optionIndex: number): void => {
     const keptIndexes = ownIndexes.filter((index) => message.poll.isMultipleChoice || index === optionIndex);
     const indexes = xor(keptIndexes, [optionIndex]);
-    const settleWrite = (next: typeof pending): void => setPending((current) => (current?.indexes === indexes ? next : current));
+    const settleWrite = (next: typeof pending): void =>
+      setPending((current) => (current?.indexes === indexes ? next : current));
     setPending({ indexes, isWritten: false });
     writePollVote(firebase, getMessageLocation(workspaceId, message), { id: userId, optionIndexes: indexes }).then(
       () => settleWrite({ indexes, isWritten: true }),

@@ -21,7 +21,9 @@ export function useQuickReactions(): (message: Message) => QuickAction[] {
   const { getReactions, setReaction, pickReaction } = useReactionOperations();
   return (message) => {
     const reactions = getReactions(message);
-    const recentEmojis = emojiPreferences.store.getState().recentEmojis.filter((emoji) => getCustomEmojiName(emoji) === null);
+    const recentEmojis = emojiPreferences.store
+      .getState()
+      .recentEmojis.filter((emoji) => getCustomEmojiName(emoji) === null);
     const emojis = uniq([...FIXED_EMOJIS, ...recentEmojis, ...FALLBACK_EMOJIS]);
     const emojiActions = emojis.slice(0, QUICK_EMOJI_COUNT).map((emoji): QuickAction => {
       const isSelected = hasReacted(reactions, emoji, userId);

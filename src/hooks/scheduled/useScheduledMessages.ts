@@ -8,7 +8,11 @@ import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { LiveResult } from '@/services/common/liveQueries';
 import { callFunction } from '@/services/common/requests';
-import { createScheduledMessagesSource, deleteScheduledMessage, updateScheduledMessage } from '@/services/scheduled/scheduledMessageStore';
+import {
+  createScheduledMessagesSource,
+  deleteScheduledMessage,
+  updateScheduledMessage,
+} from '@/services/scheduled/scheduledMessageStore';
 import { useLiveQuery } from '../common/useLiveQuery';
 
 interface ScheduleOperations {

@@ -1,8 +1,18 @@
 import { MAX_CUSTOM_EMOJI_COUNT, MAX_EMOJI_NAME_LENGTH, MAX_EMOJI_SOURCE_BYTES } from '@domain/emoji/customEmoji';
 import { formatFileSize } from '@domain/media/formatMedia';
-import { MAX_POLL_OPTION_COUNT, MAX_POLL_OPTION_LENGTH, MAX_POLL_QUESTION_LENGTH, MIN_POLL_OPTION_COUNT } from '@domain/polls/poll';
+import {
+  MAX_POLL_OPTION_COUNT,
+  MAX_POLL_OPTION_LENGTH,
+  MAX_POLL_QUESTION_LENGTH,
+  MIN_POLL_OPTION_COUNT,
+} from '@domain/polls/poll';
 import { MAX_SCHEDULE_DAY_COUNT } from '@domain/scheduled/scheduledMessage';
-import { MAX_GROUP_DESCRIPTION_LENGTH, MAX_GROUP_HANDLE_LENGTH, MAX_GROUP_MEMBER_COUNT, MAX_USER_GROUP_COUNT } from '@domain/userGroups/userGroup';
+import {
+  MAX_GROUP_DESCRIPTION_LENGTH,
+  MAX_GROUP_HANDLE_LENGTH,
+  MAX_GROUP_MEMBER_COUNT,
+  MAX_USER_GROUP_COUNT,
+} from '@domain/userGroups/userGroup';
 
 export const composerErrors = {
   'mention-ambiguous': 'More than one person here is called {{name}}. Choose the one you mean.',

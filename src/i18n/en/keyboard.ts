@@ -23,7 +23,12 @@ export const keyboard = {
     focusQuickActions: 'Reactions and quick actions',
     openMessageMenu: 'Open the message’s menu',
   },
-  groups: { navigation: 'Getting around', composer: 'Writing a message', formatting: 'Formatting', messages: 'Reading messages' },
+  groups: {
+    navigation: 'Getting around',
+    composer: 'Writing a message',
+    formatting: 'Formatting',
+    messages: 'Reading messages',
+  },
   keys: { Alt: 'Alt', ArrowDown: '↓', ArrowLeft: '←', ArrowUp: '↑', Escape: 'Esc', $mod: 'Ctrl' },
   macKeys: { Alt: 'Option', $mod: '⌘' },
   noMatches: 'No channel or person matches that.',

@@ -31,21 +31,36 @@ export function CustomEmojiScreen(): ReactElement {
   const matches = sortBy(emojis ?? [], ['name']).filter(({ name }) => matchesNameFilter(`:${name}:`, filter));
 
   const confirmRemoval = async (name: string): Promise<void> => {
-    const texts = { title: t('emoji.removeTitle', { name }), description: t('emoji.removeWarning'), confirmLabel: t('common.delete') };
+    const texts = {
+      title: t('emoji.removeTitle', { name }),
+      description: t('emoji.removeWarning'),
+      confirmLabel: t('common.delete'),
+    };
     if (await requestConfirmation({ ...texts, isDestructive: true })) removal.mutate({ workspaceId, name });
   };
   return (
     <DetailScreen title={t('emoji.title')}>
       <CustomEmojiForm />
       {!emojis && <PendingState error={error} />}
-      {emojis?.length === 0 && <EmptyState icon="happy-outline" title={t('emoji.emptyTitle')} description={t('emoji.emptyDescription')} />}
-      {(matches.length > MAX_LISTED_COUNT || filter !== '') && <FilterInput label={t('reactions.search')} value={filter} onChangeText={setFilter} />}
+      {emojis?.length === 0 && (
+        <EmptyState icon="happy-outline" title={t('emoji.emptyTitle')} description={t('emoji.emptyDescription')} />
+      )}
+      {(matches.length > MAX_LISTED_COUNT || filter !== '') && (
+        <FilterInput label={t('reactions.search')} value={filter} onChangeText={setFilter} />
+      )}
       {matches.slice(0, MAX_LISTED_COUNT).map(({ name }) => (
         <ListRow
           key={name}
           title={`:${name}:`}
           leading={<CustomEmojiImage name={name} size={IMAGE_SIZE} fallback={null} />}
-          trailing={<IconButton variant="plain" icon="trash-outline" label={t('emoji.remove', { name })} onPress={() => void confirmRemoval(name)} />}
+          trailing={
+            <IconButton
+              variant="plain"
+              icon="trash-outline"
+              label={t('emoji.remove', { name })}
+              onPress={() => void confirmRemoval(name)}
+            />
+          }
         />
       ))}
       {matches.length > MAX_LISTED_COUNT && (

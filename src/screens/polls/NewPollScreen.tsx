@@ -23,7 +23,13 @@ import { useGivenPollDraft } from '@/hooks/polls/useOpenNewPoll';
 import { callFunction } from '@/services/common/requests';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 
-function NewPollView({ conversation, params }: { conversation: ConversationListItem; params: RouteParams['NewPoll'] }): ReactElement {
+function NewPollView({
+  conversation,
+  params,
+}: {
+  conversation: ConversationListItem;
+  params: RouteParams['NewPoll'];
+}): ReactElement {
   const { t } = useTranslation();
   const { firebase } = useSession();
   const { workspaceId, conversationId, parentId = null } = params;
@@ -33,7 +39,10 @@ function NewPollView({ conversation, params }: { conversation: ConversationListI
     schema: pollSchema,
     defaultValues: {
       question,
-      options: Array.from({ length: Math.max(givenOptions.length, MIN_POLL_OPTION_COUNT) }, (_value, index) => givenOptions[index] ?? ''),
+      options: Array.from(
+        { length: Math.max(givenOptions.length, MIN_POLL_OPTION_COUNT) },
+        (_value, index) => givenOptions[index] ?? '',
+      ),
       isMultipleChoice: false,
     },
     onSubmit: async (poll) => {
@@ -51,11 +60,22 @@ function NewPollView({ conversation, params }: { conversation: ConversationListI
       <FormCard form={form} submitLabel={t('polls.post')}>
         <FormField control={control} name="question" label={t('polls.question')} autoFocus={question === ''} />
         {options.map((_option, index) => (
-          <FormField key={index} control={control} name={`options.${index}`} label={t('polls.option', { number: index + 1 })} />
+          <FormField
+            key={index}
+            control={control}
+            name={`options.${index}`}
+            label={t('polls.option', { number: index + 1 })}
+          />
         ))}
         {isErrorCode(optionsError) && <ErrorText text={t(`errors.${optionsError}`)} />}
         {options.length < MAX_POLL_OPTION_COUNT && (
-          <Button isCompact variant="text" icon="add" label={t('polls.addOption')} onPress={() => form.setValue('options', [...options, ''])} />
+          <Button
+            isCompact
+            variant="text"
+            icon="add"
+            label={t('polls.addOption')}
+            onPress={() => form.setValue('options', [...options, ''])}
+          />
         )}
         <SwitchRow
           title={t('polls.multipleChoice')}

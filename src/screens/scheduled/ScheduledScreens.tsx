@@ -60,9 +60,19 @@ function ScheduleForm({ conversation, message, isSettled }: ScheduleFormProps): 
   });
   const closeScreen = useDiscardConfirmation(form.formState.isDirty);
   return (
-    <FormCard form={form} submitLabel={t('common.save')} description={isSettled ? t('errors.schedule-settled') : undefined}>
+    <FormCard
+      form={form}
+      submitLabel={t('common.save')}
+      description={isSettled ? t('errors.schedule-settled') : undefined}
+    >
       <FormField multiline control={form.control} name="text" label={t('scheduled.text')} />
-      <DateTimeField control={form.control} name="sendAt" mode="datetime" label={t('scheduled.sendTime')} minValue={Date.now()} />
+      <DateTimeField
+        control={form.control}
+        name="sendAt"
+        mode="datetime"
+        label={t('scheduled.sendTime')}
+        minValue={Date.now()}
+      />
     </FormCard>
   );
 }
@@ -78,7 +88,9 @@ export function ScheduledMessageEditScreen({ route: { params } }: ScreenProps<'S
     <ConversationGate conversationId={params.conversationId}>
       {(conversation) => (
         <DetailScreen title={t('scheduled.editTitle')}>
-          {message && <ScheduleForm key={message.id} conversation={conversation} message={message} isSettled={!current} />}
+          {message && (
+            <ScheduleForm key={message.id} conversation={conversation} message={message} isSettled={!current} />
+          )}
           {!message && !data && <PendingState error={error} />}
           {!message && data && <EmptyState icon="time-outline" title={t('errors.schedule-settled')} />}
         </DetailScreen>

@@ -15,8 +15,9 @@ import { listKeyLabels } from '@/utils/formatKeyBinding';
 
 const GROUP_NAMES = ['navigation', 'composer', 'formatting', 'messages'] as const;
 
-type ActionName =
-  { [Group in keyof typeof KEY_BINDINGS]: keyof (typeof KEY_BINDINGS)[Group] }[keyof typeof KEY_BINDINGS];
+type ActionName = {
+  [Group in keyof typeof KEY_BINDINGS]: keyof (typeof KEY_BINDINGS)[Group];
+}[keyof typeof KEY_BINDINGS];
 
 function KeyCaps({ binding }: { binding: string }): ReactElement {
   return (

@@ -36,7 +36,13 @@ export function UserGroupListScreen({ navigation }: ScreenProps<'UserGroups'>): 
     <DetailScreen title={t('userGroups.title')}>
       <Button icon="add" label={t('userGroups.new')} onPress={() => navigation.navigate('UserGroupEdit')} />
       {!groups && <PendingState error={error} />}
-      {groups?.length === 0 && <EmptyState icon="people-outline" title={t('userGroups.emptyTitle')} description={t('userGroups.emptyDescription')} />}
+      {groups?.length === 0 && (
+        <EmptyState
+          icon="people-outline"
+          title={t('userGroups.emptyTitle')}
+          description={t('userGroups.emptyDescription')}
+        />
+      )}
       {groups?.map(({ id, handle, description, memberIds }) => (
         <ListRow
           key={id}
@@ -59,7 +65,11 @@ function GroupMemberRows({ group: { id: groupId, memberIds } }: { group: UserGro
   return (
     <>
       <SectionHeader title={t('userGroups.memberCount', { count: memberIds.length })} />
-      <ListRow icon="person-add-outline" title={t('userGroups.addPeople')} onPress={() => navigation.navigate('UserGroupMembers', { groupId })} />
+      <ListRow
+        icon="person-add-outline"
+        title={t('userGroups.addPeople')}
+        onPress={() => navigation.navigate('UserGroupMembers', { groupId })}
+      />
       {memberIds.map((userId) => {
         const name = formatMemberName(membersById.get(userId));
         const removeMember = (): void => update.mutate({ workspaceId, groupId, addedIds: [], removedIds: [userId] });
@@ -69,7 +79,14 @@ function GroupMemberRows({ group: { id: groupId, memberIds } }: { group: UserGro
             title={name}
             description={membersById.get(userId)?.email}
             leading={<MemberAvatar userId={userId} />}
-            trailing={<IconButton variant="plain" icon="close" label={t('userGroups.removePerson', { name })} onPress={removeMember} />}
+            trailing={
+              <IconButton
+                variant="plain"
+                icon="close"
+                label={t('userGroups.removePerson', { name })}
+                onPress={removeMember}
+              />
+            }
           />
         );
       })}
@@ -88,25 +105,56 @@ function GroupForm({ group }: { group: UserGroup | undefined }): ReactElement {
     storedValues: { handle: group?.handle ?? '', description: group?.description ?? '' },
     fieldsByErrorCode: { 'group-handle-taken': 'handle' },
     onSubmit: async (values, changes) => {
-      if (!group) return navigation.setParams(await callFunction(firebase, 'createUserGroup', { workspaceId, ...values, memberIds: [] }));
-      await callFunction(firebase, 'updateUserGroup', { workspaceId, groupId: group.id, ...changes, ...NO_MEMBER_CHANGES });
+      if (!group)
+        return navigation.setParams(
+          await callFunction(firebase, 'createUserGroup', { workspaceId, ...values, memberIds: [] }),
+        );
+      await callFunction(firebase, 'updateUserGroup', {
+        workspaceId,
+        groupId: group.id,
+        ...changes,
+        ...NO_MEMBER_CHANGES,
+      });
       showToast({ text: t('common.saved') });
     },
   });
   const closeScreen = useDiscardConfirmation(form.formState.isDirty);
   const deletion = useCallable('deleteUserGroup', closeScreen);
   const confirmDeletion = async ({ id: groupId, handle }: UserGroup): Promise<void> => {
-    const texts = { title: t('userGroups.deleteTitle', { handle }), description: t('userGroups.deleteWarning'), confirmLabel: t('common.delete') };
+    const texts = {
+      title: t('userGroups.deleteTitle', { handle }),
+      description: t('userGroups.deleteWarning'),
+      confirmLabel: t('common.delete'),
+    };
     if (await requestConfirmation({ ...texts, isDestructive: true })) deletion.mutate({ workspaceId, groupId });
   };
   return (
     <>
       <FormCard form={form} submitLabel={t(group ? 'common.save' : 'userGroups.create')}>
-        <FormField control={form.control} name="handle" label={t('userGroups.handle')} hint={t('userGroups.handleHint')} autoCapitalize="none" autoCorrect={false} />
-        <FormField control={form.control} name="description" label={t('userGroups.description')} onSubmitEditing={form.submitForm} />
+        <FormField
+          control={form.control}
+          name="handle"
+          label={t('userGroups.handle')}
+          hint={t('userGroups.handleHint')}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <FormField
+          control={form.control}
+          name="description"
+          label={t('userGroups.description')}
+          onSubmitEditing={form.submitForm}
+        />
       </FormCard>
       {group && <GroupMemberRows group={group} />}
-      {group && <ListRow isDestructive icon="trash-outline" title={t('userGroups.delete')} onPress={() => void confirmDeletion(group)} />}
+      {group && (
+        <ListRow
+          isDestructive
+          icon="trash-outline"
+          title={t('userGroups.delete')}
+          onPress={() => void confirmDeletion(group)}
+        />
+      )}
     </>
   );
 }
@@ -116,7 +164,11 @@ export function UserGroupEditScreen({ route: { params } }: ScreenProps<'UserGrou
   const { data: groups, error } = useUserGroups();
   const groupId = params?.groupId;
   const group = groups?.find(({ id }) => id === groupId);
-  const missingState = groups ? <EmptyState icon="people-outline" title={t('userGroups.missing')} /> : <PendingState error={error} />;
+  const missingState = groups ? (
+    <EmptyState icon="people-outline" title={t('userGroups.missing')} />
+  ) : (
+    <PendingState error={error} />
+  );
   return (
     <DetailScreen title={group ? `@${group.handle}` : t(groupId ? 'userGroups.title' : 'userGroups.new')}>
       {group || groupId === undefined ? <GroupForm key={groupId} group={group} /> : missingState}
@@ -124,7 +176,10 @@ export function UserGroupEditScreen({ route: { params } }: ScreenProps<'UserGrou
   );
 }
 
-export function UserGroupMembersScreen({ navigation, route: { params } }: ScreenProps<'UserGroupMembers'>): ReactElement {
+export function UserGroupMembersScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'UserGroupMembers'>): ReactElement {
   const { t } = useTranslation();
   const workspaceId = useWorkspace().id;
   const group = useUserGroups().data?.find(({ id }) => id === params.groupId);

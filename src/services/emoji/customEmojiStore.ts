@@ -18,7 +18,11 @@ export function createEmojiIndexSource(workspaceId: string): LiveSource<EmojiInd
 }
 
 /** Resolves to a `data:` URL, or to null when the emoji has been removed. */
-export async function fetchEmojiImage(firebase: FirebaseClient, workspaceId: string, imageId: string): Promise<string | null> {
+export async function fetchEmojiImage(
+  firebase: FirebaseClient,
+  workspaceId: string,
+  imageId: string,
+): Promise<string | null> {
   const reference = getDocumentReference(firebase, getEmojiImagesPath(workspaceId), imageId);
   return (await runRequest(() => getDocFromServer(reference))).data()?.dataUrl ?? null;
 }

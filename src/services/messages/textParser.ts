@@ -17,4 +17,11 @@ const getTextBlocks: (text: string) => TextBlock[] = memoize(parseMessageText, {
   cache: new QuickLRU<string, TextBlock[]>({ maxSize: MAX_CACHED_TEXT_COUNT }),
 });
 
-export const textParser = { convertShortcodes, convertToPlainText, encodeChannelReferences, encodeMentions, extractLinks, getTextBlocks };
+export const textParser = {
+  convertShortcodes,
+  convertToPlainText,
+  encodeChannelReferences,
+  encodeMentions,
+  extractLinks,
+  getTextBlocks,
+};

@@ -77,6 +77,7 @@ export type MessageEntry = EntryOfKind<'message'>;
 export type DeliveryStatus = Exclude<OutboxEntry['status'], 'draft'>;
 export type UnsentEntry = EntryOfKind<'message' | 'edit' | 'deletion' | 'savedMessage'> & { status: DeliveryStatus };
 export type MessageWithFiles = OutgoingMessage & Partial<Pick<MessageEntry, 'files' | 'incompleteIds' | 'sendAt'>>;
+export type MessageWithStoredFiles = MessageWithFiles & Pick<MessageEntry, 'files' | 'incompleteIds'>;
 /** An entry without the fields that the outbox assigns. */
 export type Operation<Entry = OutboxEntry> = Entry extends unknown
   ? Omit<Entry, 'queuedAt' | 'status' | 'error'>

@@ -56,7 +56,11 @@ export function searchEmojis(query: string, skinToneIndex: number): EmojiOption[
   const matches = entries
     .map((entry) => ({ entry, words: [entry.id, ...entry.name.toLowerCase().split(' '), ...entry.keywords] }))
     .filter(({ entry, words }) => entry.id === exactId || matchesNameFilter(words.join(' '), term));
-  const ranked = sortBy(matches, [({ entry }) => entry.id !== exactId, ({ words }) => !words.includes(term), ({ entry }) => !entry.id.startsWith(term)]);
+  const ranked = sortBy(matches, [
+    ({ entry }) => entry.id !== exactId,
+    ({ words }) => !words.includes(term),
+    ({ entry }) => !entry.id.startsWith(term),
+  ]);
   return buildOptions(
     ranked.map(({ entry }) => entry),
     skinToneIndex,

@@ -1,7 +1,16 @@
 // ─── scheduledMessageStore ───────────────────────────────────────────────────
 // Firestore reads and writes of the user's scheduled messages.
 
-import { deleteDoc, getDocFromServer, limit, orderBy, query, setDoc, updateDoc, type DocumentReference } from 'firebase/firestore';
+import {
+  deleteDoc,
+  getDocFromServer,
+  limit,
+  orderBy,
+  query,
+  setDoc,
+  updateDoc,
+  type DocumentReference,
+} from 'firebase/firestore';
 import type { Stored } from '@domain/common/documents';
 import { DomainError } from '@domain/common/errors';
 import type { StoredText } from '@domain/messages/mentions';
@@ -54,7 +63,9 @@ export function updateScheduledMessage(
   content?: StoredText,
 ): Promise<void> {
   const reference = getScheduleReference(firebase, key);
-  return changeSchedule(reference, () => updateDoc(reference, { ...content, sendAt: new Date(sendAt), failureCode: null }));
+  return changeSchedule(reference, () =>
+    updateDoc(reference, { ...content, sendAt: new Date(sendAt), failureCode: null }),
+  );
 }
 
 export function deleteScheduledMessage(firebase: FirebaseClient, key: ScheduleKey): Promise<void> {

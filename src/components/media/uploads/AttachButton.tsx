@@ -43,11 +43,14 @@ export function AttachButton({ timelineKey, variant, listOtherActions }: AttachB
   const openMenu = (): void =>
     showActionMenu({
       title: t('media.attach'),
-      actions: [...FILE_SOURCES.map(({ name, icon, pickFiles }) => ({
-        icon,
-        label: t(`media.sources.${name}`),
-        onPress: () => pickFiles().then(stageFiles, showPickerError),
-      })), ...(listOtherActions?.() ?? [])],
+      actions: [
+        ...FILE_SOURCES.map(({ name, icon, pickFiles }) => ({
+          icon,
+          label: t(`media.sources.${name}`),
+          onPress: () => pickFiles().then(stageFiles, showPickerError),
+        })),
+        ...(listOtherActions?.() ?? []),
+      ],
     });
   return <IconButton variant={variant} icon="add" label={t('media.attach')} onPress={openMenu} />;
 }

@@ -45,15 +45,32 @@ export function CustomEmojiForm(): ReactElement {
     const [picked] = await pickFromLibrary('images', 1);
     if (!picked) return;
     setFile(picked);
-    if (form.getValues('name') === '') form.setValue('name', emojiNameSchema.safeParse(picked.name.replace(/\.\w+$/, '')).data ?? '');
+    if (form.getValues('name') === '')
+      form.setValue('name', emojiNameSchema.safeParse(picked.name.replace(/\.\w+$/, '')).data ?? '');
   });
   return (
     <FormCard form={form} submitLabel={t('emoji.add')}>
       <View style={styles.picture}>
-        {file && <Image accessibilityLabel={file.name} source={{ uri: file.uri }} contentFit="contain" style={styles.image} />}
-        <Button isCompact variant="secondary" icon="image-outline" label={t('emoji.choosePicture')} onPress={() => picking.mutate()} />
+        {file && (
+          <Image accessibilityLabel={file.name} source={{ uri: file.uri }} contentFit="contain" style={styles.image} />
+        )}
+        <Button
+          isCompact
+          variant="secondary"
+          icon="image-outline"
+          label={t('emoji.choosePicture')}
+          onPress={() => picking.mutate()}
+        />
       </View>
-      <FormField control={form.control} name="name" label={t('emoji.name')} hint={t('emoji.nameHint')} autoCapitalize="none" autoCorrect={false} onSubmitEditing={form.submitForm} />
+      <FormField
+        control={form.control}
+        name="name"
+        label={t('emoji.name')}
+        hint={t('emoji.nameHint')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={form.submitForm}
+      />
     </FormCard>
   );
 }

@@ -49,7 +49,12 @@ export function LongTextOffer({ timelineKey, text, onStaged }: LongTextOfferProp
           </ThemedText>
         </View>
       </View>
-      <Button isCompact label={t('composer.sendAsFile')} isLoading={staging.isPending} onPress={() => staging.mutate()} />
+      <Button
+        isCompact
+        label={t('composer.sendAsFile')}
+        isLoading={staging.isPending}
+        onPress={() => staging.mutate()}
+      />
     </GlassCard>
   );
 }

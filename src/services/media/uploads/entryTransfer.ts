@@ -7,7 +7,7 @@ import { DomainError } from '@domain/common/errors';
 import type { MessageAttachment } from '@domain/media/attachment';
 import type { FileVariant } from '@domain/media/mediaCallables';
 import type { LocalFile } from '@/types/localFile';
-import { getFileKey, type MessageWithFiles } from '../../outbox/outboxEntry';
+import { getFileKey, type MessageWithFiles, type MessageWithStoredFiles } from '../../outbox/outboxEntry';
 import type { MediaStore } from '../mediaStore';
 import { generatePreview } from '../previews/generatePreview';
 import { convertRecording } from '../voice/convertRecording';
@@ -36,9 +36,9 @@ async function completeFile(file: LocalFile, attachment: MessageAttachment): Pro
 
 /** Rejects with a connection error while code is missing, so that no file is sent in an inferior form. */
 export async function completeEntry(
-  entry: Required<MessageWithFiles>,
+  entry: MessageWithStoredFiles,
   localFiles: FilesByKey,
-): Promise<Required<MessageWithFiles>> {
+): Promise<MessageWithStoredFiles> {
   let completed = entry;
   for (const attachment of entry.content.attachments.filter(({ id }) => entry.incompleteIds.includes(id))) {
     const prepared = await completeFile(requireFile('original', attachment, localFiles), attachment);

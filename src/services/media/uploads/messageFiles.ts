@@ -5,7 +5,7 @@ import { omit, union, without } from 'es-toolkit';
 import { parseInput } from '@domain/common/validation';
 import { messageAttachmentSchema, type MessageAttachment } from '@domain/media/attachment';
 import type { LocalFile } from '@/types/localFile';
-import { getFileKey, type MessageWithFiles } from '../../outbox/outboxEntry';
+import { getFileKey, type MessageWithFiles, type MessageWithStoredFiles } from '../../outbox/outboxEntry';
 import type { FilePreview } from '../previews/filePreview';
 
 export interface PreparedFile {
@@ -17,7 +17,7 @@ function setAttachments(message: MessageWithFiles, attachments: MessageAttachmen
   return { ...message, content: { ...message.content, attachments, attachmentIds: attachments.map(({ id }) => id) } };
 }
 
-export function detachFile(message: MessageWithFiles, attachmentId: string): Required<MessageWithFiles> {
+export function detachFile(message: MessageWithFiles, attachmentId: string): MessageWithStoredFiles {
   const attachments = message.content.attachments.filter(({ id }) => id !== attachmentId);
   return {
     ...setAttachments(message, attachments),
@@ -31,7 +31,7 @@ export function attachFile(
   message: MessageWithFiles,
   id: string,
   { file, preview: { metadata, thumbnail, isIncomplete } }: PreparedFile,
-): Required<MessageWithFiles> {
+): MessageWithStoredFiles {
   const { files, incompleteIds } = detachFile(message, id);
   const attachment = parseInput(messageAttachmentSchema, {
     ...metadata,
