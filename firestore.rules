@@ -100,6 +100,7 @@ service cloud.firestore {
           'postMessages': ['guest', 'member', 'admin', 'app'],
           'makePurchases': ['member', 'admin'],
           'importHistory': ['admin'],
+          'readAuditLog': ['admin'],
           'manageReports': ['admin']
         };
         return isMember()
@@ -379,6 +380,10 @@ service cloud.firestore {
           allow read: if hasPermission('importHistory')
             && get(/databases/$(database)/documents/workspaces/$(workspaceId)/imports/$(importId)).data.creatorId == request.auth.uid;
         }
+      }
+
+      match /auditEntries/{entryId} {
+        allow read: if hasPermission('readAuditLog');
       }
 
       match /reports/{reportId} {

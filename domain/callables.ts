@@ -3,6 +3,7 @@
 
 import { z } from 'zod';
 import { appCallables } from './apps/appCallables';
+import { auditCallables } from './audit/auditCallables';
 import { accountDeletionCallables } from './auth/accountDeletion';
 import { authCallables } from './auth/authCallables';
 import { securityCallables } from './auth/securityCallables';
@@ -29,11 +30,14 @@ import { searchCallables } from './search/searchCallables';
 import { taskCallables } from './tasks/taskCallables';
 import { inviteCallables } from './workspaces/inviteCallables';
 import { userGroupCallables } from './userGroups/userGroup';
+import { retentionCallables } from './retention/retentionCallables';
+import { memberSecurityCallables } from './workspaces/memberSecurityCallables';
 import { workspaceCallables } from './workspaces/workspaceCallables';
 
 export const callableContracts = {
   ...accountDeletionCallables,
   ...appCallables,
+  ...auditCallables,
   ...authCallables,
   ...ssoCallables,
   ...securityCallables,
@@ -48,6 +52,7 @@ export const callableContracts = {
   ...linkCallables,
   ...mediaCallables,
   ...meetingCallables,
+  ...memberSecurityCallables,
   ...messageActionCallables,
   ...moderationCallables,
   ...notesCallables,
@@ -56,6 +61,7 @@ export const callableContracts = {
   ...pinCallables,
   ...pollCallables,
   ...reminderCallables,
+  ...retentionCallables,
   ...searchCallables,
   ...taskCallables,
   ...userGroupCallables,

@@ -37,6 +37,7 @@ const ADMIN_PERMISSIONS = [
   'manageApps',
   'importHistory',
   'exportWorkspace',
+  'readAuditLog',
 ] as const;
 
 export type Permission = (typeof MEMBER_PERMISSIONS | typeof ADMIN_PERMISSIONS)[number];

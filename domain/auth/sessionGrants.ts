@@ -29,9 +29,16 @@ export interface SessionGrant {
   issuerSessionId?: string;
   /** When the first factor behind the session was last proven, if not at `createdAt`. */
   authenticatedAt?: number;
+  /** The workspaces whose admin has signed this session out. Each needs a new proof. */
+  signedOutWorkspaceIds?: string[];
   workspaceIds: string[];
   createdAt: number;
 }
+
+/** Why a session does not open a workspace of its user. */
+export const LOCK_REASONS = ['signInRequired', 'signedOut', 'twoStepRequired'] as const;
+
+export type LockReason = (typeof LOCK_REASONS)[number];
 
 /** Why a session ended without a sign-out on its own device. */
 export const SESSION_END_REASONS = [

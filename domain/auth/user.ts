@@ -20,6 +20,8 @@ export interface User extends PublicProfile {
   id: string;
   emailVerified: boolean;
   totpEnabled: boolean;
+  /** Set by a setup that a workspace requires, until its recovery codes are saved. The workspace opens after that. */
+  hasUnsavedRecoveryCodes?: true;
   /** The workspace whose identity provider created the account. It takes the place of a password. */
   primarySsoWorkspaceId?: string;
   workspaceIds: string[];

@@ -62,6 +62,8 @@ export interface ConversationSummary extends Conversation {
   lastEditedAt: number | null;
   /** `createdAt` of the newest imported message. */
   lastImportedAt?: number;
+  /** Retention has deleted the messages from before this time without tombstones, so devices drop their copies. */
+  expiredBeforeAt?: number;
   ongoingCall?: OngoingCall;
   /** `createdAt` of the latest call's card. */
   lastCallAt?: number;

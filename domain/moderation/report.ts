@@ -10,6 +10,9 @@ export const MAX_REPORT_DETAILS_LENGTH = 1000;
 export const REPORT_REASONS = ['harassment', 'inappropriate', 'spam', 'other'] as const;
 export const REPORT_OUTCOMES = ['resolved', 'dismissed', 'messageDeleted'] as const;
 
+/** A push or an email names neither the people nor the content. */
+export const REPORT_ALERT_TEXT = '🚩 A new report needs review';
+
 export const reportFormSchema = z.object({
   reason: z.enum(REPORT_REASONS, 'report-reason-required'),
   details: z.string().trim().max(MAX_REPORT_DETAILS_LENGTH, 'report-details-length'),
@@ -23,7 +26,7 @@ export interface Report extends z.output<typeof reportFormSchema> {
   reportedUserId: string;
   /** Null in a report of a person. */
   messageLocation: MessageLocation | null;
-  /** The message as it was reported, so that its author cannot edit or delete the evidence. Closing erases it. */
+  /** The message as it was reported, so that its author cannot edit or delete the evidence. Closing or retention erases it. */
   messageCopy: { text: string; fileNames: string[] } | null;
   createdAt: number;
   /** `outcome`, `closedById` and `closedAt` are null while the report is open. */

@@ -4,6 +4,7 @@
 import type { CallKind } from '../calls/callSummaries';
 import type { CollectionPath } from '../common/documents';
 import type { MessagePreview } from '../conversations/conversation';
+import type { Report } from '../moderation/report';
 import type { TaskEvent } from '../tasks/task';
 import { getMembersPath } from '../workspaces/workspace';
 import type { NotificationTarget } from './push';
@@ -35,8 +36,16 @@ interface CallNotificationContent {
   kind: CallKind;
 }
 
+interface ReportNotificationContent {
+  type: 'report';
+  /** The report id. */
+  targetId: string;
+  reason: Report['reason'];
+}
+
 /** One member per kind of target. A notification with a `conversationId` is deleted when its user loses that conversation. */
-export type NotificationContent = MessageNotificationContent | TaskNotificationContent | CallNotificationContent;
+export type NotificationContent =
+  MessageNotificationContent | TaskNotificationContent | CallNotificationContent | ReportNotificationContent;
 
 export type NotificationType = NotificationContent['type'];
 
@@ -57,6 +66,7 @@ export function getNotificationsPath(workspaceId: string, userId: string): Colle
 export function getNotificationTarget(notification: UserNotification): NotificationTarget {
   const { workspaceId, targetId } = notification;
   if (notification.type === 'task') return { kind: 'task', workspaceId, taskId: targetId };
+  if (notification.type === 'report') return { kind: 'reports', workspaceId };
   if (notification.type === 'missed_call')
     return { kind: 'conversation', workspaceId, conversationId: notification.conversationId };
   const { conversationId, parentId } = notification;

@@ -12,6 +12,7 @@ export const NOTIFICATION_FILTERS = [
   'task',
   'missed_call',
   'reminder',
+  'report',
 ] as const satisfies readonly ('all' | 'unread' | NotificationType)[];
 
 export type NotificationFilter = (typeof NOTIFICATION_FILTERS)[number];

@@ -1,6 +1,7 @@
 // ─── preferences ─────────────────────────────────────────────────────────────
 // A member's notification preferences, and the decisions that follow from them.
 
+import { hasPermission, type Principal } from '../access/permissions';
 import type { CollectionPath } from '../common/documents';
 import { getWallClockTime } from '../common/timeZones';
 import type { Conversation } from '../conversations/conversation';
@@ -74,6 +75,11 @@ export function getConversationLevel(
   { id, type }: Conversation,
 ): ConversationLevel {
   return conversationLevels[id] ?? getDefaultLevel(type);
+}
+
+/** False for a type that `member` never receives, which the screens then omit. */
+export function isTypeOffered(member: Principal, type: PreferenceType | 'all' | 'unread'): boolean {
+  return type !== 'report' || hasPermission(member, 'manageReports');
 }
 
 export function isNotificationEnabled(

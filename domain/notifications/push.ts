@@ -25,6 +25,7 @@ const notificationTargetSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('conversation'), ...conversationKeyShape }),
   z.object({ kind: z.literal('message'), ...conversationKeyShape, parentId: idSchema.nullable(), messageId: idSchema }),
   z.object({ kind: z.literal('task'), workspaceId: idSchema, taskId: idSchema }),
+  z.object({ kind: z.literal('reports'), workspaceId: idSchema }),
 ]);
 
 export const pushMessageSchema = z.object({

@@ -6,6 +6,7 @@ import type { NotificationTarget, PushMessage } from './push';
 /** One group per conversation, thread, task, ringing call, and the missed calls of a conversation. */
 export function getPushGroupId(target: NotificationTarget): string {
   if (target.kind === 'task') return `${target.workspaceId}:task:${target.taskId}`;
+  if (target.kind === 'reports') return `${target.workspaceId}:reports`;
   const parentId = target.kind === 'message' ? target.parentId : null;
   return `${target.workspaceId}:${target.kind}:${target.conversationId}:${parentId ?? ''}`;
 }

@@ -6,6 +6,7 @@ import type { NotificationTarget } from './push';
 
 export function getTargetPath(target: NotificationTarget): string {
   if (target.kind === 'message') return buildMessageLink('', target);
+  if (target.kind === 'reports') return `/w/${target.workspaceId}/admin/reports`;
   const screenPath = target.kind === 'task' ? `tasks/${target.taskId}` : `c/${target.conversationId}`;
   return `/w/${target.workspaceId}/${screenPath}`;
 }

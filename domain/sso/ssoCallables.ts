@@ -4,7 +4,7 @@
 import { z } from 'zod';
 import { signInResultSchema } from '../auth/authCallables';
 import { passwordTokenSchema } from '../auth/reauthentication';
-import { deviceSchema } from '../auth/sessionGrants';
+import { deviceSchema, LOCK_REASONS } from '../auth/sessionGrants';
 import type { CallableContracts } from '../common/contract';
 import { inviteCodeSchema } from '../workspaces/inviteCode';
 import { workspaceKeySchema } from '../workspaces/workspaceCallables';
@@ -55,7 +55,14 @@ export const ssoCallables = {
   listAccountWorkspaces: {
     access: 'session',
     request: z.object({}),
-    response: z.array(z.object({ id: z.string(), name: z.string(), ssoDomain: z.string().nullable() })),
+    response: z.array(
+      z.object({
+        id: z.string(),
+        name: z.string(),
+        ssoDomain: z.string().nullable(),
+        lockReason: z.enum(LOCK_REASONS).nullable(),
+      }),
+    ),
   },
   getSsoSetup: { access: 'manageSso', request: workspaceKeySchema, response: z.custom<SsoSetup>() },
   saveSsoConnection: {

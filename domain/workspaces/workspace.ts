@@ -6,6 +6,7 @@ import type { PurchaseTerm } from '../billing/products';
 import type { CollectionPath } from '../common/documents';
 import { createLineSchema } from '../common/validation';
 import type { MemberProfile } from '../people/memberProfile';
+import type { RetentionPolicy } from '../retention/retentionPolicy';
 import type { MemberNameIndex } from '../search/nameIndex';
 
 export const MIN_WORKSPACE_NAME_LENGTH = 2;
@@ -27,6 +28,10 @@ export interface Workspace {
   membersCanCreateChannels: boolean;
   /** The public channels that a new member joins besides #general. */
   defaultChannelIds?: string[];
+  isTwoStepRequired?: boolean;
+  retentionPolicy?: RetentionPolicy;
+  /** When expired messages are next deleted. Null or absent while nothing expires. */
+  retentionDueAt?: number | null;
   channelCount: number;
   createdAt: number;
 }

@@ -2,6 +2,7 @@
 // The handler of each callable contract. An area with several lists them in a table of its own.
 
 import { appHandlers } from './apps/appHandlers';
+import { exportAuditLog } from './audit/exportAuditLog';
 import { authHandlers } from './auth/authHandlers';
 import { billingHandlers } from './billing/billingHandlers';
 import { callHandlers } from './calls/callHandlers';
@@ -24,6 +25,7 @@ import { closePoll, createPoll } from './polls/polls';
 import { previewAccountDeletion, requestAccountDeletion } from './purge/accountDeletion';
 import { deleteWorkspace } from './purge/workspaceDeletion';
 import { createReminder } from './saved/createReminder';
+import { previewRetention, setRetention } from './retention/retentionSettings';
 import { searchMessages } from './search/searchMessages';
 import { securityHandlers } from './security/securityHandlers';
 import { ssoHandlers } from './sso/ssoHandlers';
@@ -56,6 +58,9 @@ export const callableHandlers: CallableHandlers = {
   createUserGroup,
   updateUserGroup,
   deleteUserGroup,
+  exportAuditLog,
+  previewRetention,
+  setRetention,
   removeLinkCard,
   reviewMeeting,
   setMeetingTitle,

@@ -8,10 +8,12 @@ import { importJob } from './imports/importJob';
 import type { JobDefinition } from './jobs/jobStore';
 import { migrationJob } from './migrations/migrationJob';
 import { purgeJob } from './purge/purgeJob';
+import { retentionJob } from './retention/retentionJob';
 import { scheduledJob } from './scheduledHandlers';
 import { mentionReindexJob } from './search/mentionReindexJob';
 import { channelPrivacyJob } from './workspaces/channelPrivacy';
 import { invitationMailJob } from './workspaces/invitationMailJob';
+import { grantRebuildJob } from './security/memberSecurity';
 
 export const jobDefinitions: JobDefinition[] = [
   // A stored job names its kind, so a released kind keeps its name and its cursor.
@@ -19,10 +21,12 @@ export const jobDefinitions: JobDefinition[] = [
   channelPrivacyJob,
   claimJob,
   exportJob,
+  grantRebuildJob,
   importJob,
   invitationMailJob,
   mentionReindexJob,
   migrationJob,
   purgeJob,
+  retentionJob,
   scheduledJob,
 ];

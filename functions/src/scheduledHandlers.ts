@@ -14,6 +14,7 @@ import { enqueueJob, requeueDueJobs, type JobDefinition } from './jobs/jobStore'
 import { releaseAbandonedUploads } from './media/attachmentLifecycle';
 import { sendDueEmails } from './notifications/pendingEmails';
 import { sendDuePushes } from './notifications/pendingPushes';
+import { startDueRetentionJobs } from './retention/retentionJob';
 import { sendDueReminders } from './saved/sendDueReminders';
 import { sendDueMessages } from './scheduled/sendDueMessages';
 import { checkSsoConfirmations } from './sso/ssoConfirmations';
@@ -41,6 +42,7 @@ export const scheduledHandlers: Record<string, ScheduledHandler> = {
   sendDueMessages: { intervalMinutes: 1, runHandler: sendDueMessages },
   sendDuePushes: { intervalMinutes: 1, runHandler: sendDuePushes },
   sendDueReminders: { intervalMinutes: 1, runHandler: sendDueReminders },
+  startDueRetentionJobs: { intervalMinutes: 15, runHandler: startDueRetentionJobs },
 };
 
 export const scheduledJob: JobDefinition<{ name: string }> = {

@@ -10,6 +10,7 @@ import { administration } from './en/administration';
 import { apps } from './en/apps';
 import { attachments } from './en/attachments';
 import { appearance } from './en/appearance';
+import { audit } from './en/audit';
 import { auth } from './en/auth';
 import { billing } from './en/billing';
 import { calls } from './en/calls';
@@ -38,6 +39,7 @@ import { people } from './en/people';
 import { pins } from './en/pins';
 import { polls } from './en/polls';
 import { reactions } from './en/reactions';
+import { retention } from './en/retention';
 import { saved } from './en/saved';
 import { scheduled } from './en/scheduled';
 import { search } from './en/search';
@@ -56,6 +58,7 @@ const translation = {
   attachments,
   appearance,
   apps,
+  audit,
   auth,
   billing,
   calls,
@@ -84,6 +87,7 @@ const translation = {
   pins,
   polls,
   reactions,
+  retention,
   saved,
   scheduled,
   search,

@@ -74,7 +74,10 @@ export type RouteParams = {
 
   // moderation
   NewReport: { workspaceId: string; userId: string; conversationId?: string; messageId?: string };
-  ReportList: undefined;
+  ReportList: { workspaceId: string };
+  AuditLog: undefined;
+  Retention: undefined;
+  RetentionEdit: { workspaceId: string; channelId?: string };
   BlockList: undefined;
 
   // conversations

@@ -23,6 +23,8 @@ export function formatNotification(
   const actorName = actorId === null ? t('common.appName') : formatSenderName(membersById.get(actorId));
   if (notification.type === 'task')
     return { actorName, summary: t(`tasks.events.${notification.event}`), body: notification.title };
+  if (notification.type === 'report')
+    return { actorName, summary: t('notifications.newReport'), body: t(`moderation.reasons.${notification.reason}`) };
   if (notification.type === 'missed_call')
     return { actorName, summary: t(`calls.missed.${notification.kind}`), body: t('calls.missedHint') };
   const channelName = conversation?.name;

@@ -112,6 +112,6 @@ test('the lists of threads and reports page to their oldest entry', async ({ bac
   };
   await page.getByRole('tab', { name: 'Threads' }).click();
   await scrollToOldest();
-  await restartApp(page, '/admin/reports');
+  await restartApp(page, `/w/${workspaceId}/admin/reports`);
   await scrollToOldest();
 });

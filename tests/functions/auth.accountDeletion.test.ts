@@ -46,6 +46,7 @@ const PROFILE = {
 
 /** Shared content, which may keep the id of a deleted user. Any other collection needs a purge step. */
 const SHARED_COLLECTION_IDS = [
+  'auditEntries',
   'importedPeople',
   'attachments',
   'calls',

@@ -78,6 +78,7 @@ const EXPECTED_READERS = [
   ['makePurchases', 'purchases/p1', ['member', 'admin']],
   ['makePurchases', 'usage/current', ['member', 'admin']],
   ['manageReports', 'reports/r1', ['admin']],
+  ['readAuditLog', 'auditEntries/e1', ['admin']],
 ];
 
 function writeMember(member) {

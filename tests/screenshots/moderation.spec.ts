@@ -22,7 +22,7 @@ defineTour('reports and blocks', async ({ backend, team, openDevice, captureScre
   await getButton(page, 'Message').click();
   await getButton(page, 'Unblock').waitFor();
   await captureScreen(page, 'blocked-conversation');
-  await restartApp(page, '/admin/reports');
+  await restartApp(page, `/w/${team.workspaceId}/admin/reports`);
   await page.getByTestId('report-card').first().waitFor();
   await captureScreen(page, 'reports');
 });

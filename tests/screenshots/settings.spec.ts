@@ -51,7 +51,7 @@ defineTour('settings with long and right-to-left names', async ({ backend, openD
   await captureRoute('/settings/blocked', 'Unblock', 'blocked-people');
   await captureRoute('/settings/plans', 'Paid by', 'plans');
   await captureRoute('/settings/delete-account', 'Choose a new admin', 'delete-account');
-  await captureRoute('/admin/reports', 'Mark resolved', 'reports');
+  await captureRoute(`/w/${workspaceId}/admin/reports`, 'Mark resolved', 'reports');
   await captureRoute(`/w/${workspaceId}/admin/members`, ARABIC_NAME, 'workspace-members');
   await getButton(page, new RegExp(UNBROKEN_NAME)).click();
   await chooseMenuItem(page, 'Remove from workspace');

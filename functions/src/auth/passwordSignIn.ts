@@ -8,7 +8,7 @@ import { loadUserWorkspaces } from '../access/members';
 import type { CallableHandler } from '../common/callable';
 import type { Dependencies } from '../common/dependencies';
 import { findPasswordUser, getPasswordChangeTime, resolvePasswordIdentity } from './identities';
-import { updateSession } from './sessions';
+import { addSessionProof } from './sessions';
 import { completeFirstFactor } from './signInChallenges';
 
 const MAX_PASSWORD_TOKEN_AGE_MS = 5 * MINUTE_MS;
@@ -64,8 +64,5 @@ export const exchangePasswordToken: CallableHandler<'exchangePasswordToken'> = a
 /** No second step is needed: the session has passed it. */
 export const addPasswordToSession: CallableHandler<'addPasswordToSession'> = async ({ passwordToken }, context) => {
   await verifyAccountPassword(context, context.caller.userId, passwordToken);
-  await updateSession(context, context.caller, () => ({
-    hasPasswordProof: true,
-    authenticatedAt: context.clock.getTime(),
-  }));
+  await addSessionProof(context, context.caller, { hasPasswordProof: true, ssoConfirmationIds: {} });
 };

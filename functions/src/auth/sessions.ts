@@ -2,18 +2,20 @@
 // Creates sessions, and derives the workspaces that each one opens.
 
 import { randomUUID } from 'node:crypto';
-import { groupBy, mapValues, maxBy, minBy, omit, uniqBy } from 'es-toolkit';
+import { difference, groupBy, mapValues, maxBy, minBy, omit, pick, uniqBy } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { SessionCredential } from '@domain/auth/authCallables';
 import {
   MAX_SESSION_COUNT,
   SESSION_GRANTS_PATH,
+  type LockReason,
   type SessionEndReason,
   type SessionGrant,
 } from '@domain/auth/sessionGrants';
 import { USERS_PATH, type User } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
 import { WORKSPACES_PATH, type Workspace } from '@domain/workspaces/workspace';
+import { recordAuditEntry } from '../common/auditLog';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { computeKeyedHash } from '../common/secretEncryption';
@@ -24,15 +26,40 @@ const MAX_ENDED_SESSION_COUNT = 2 * MAX_SESSION_COUNT;
 
 type Sessions = Record<string, SessionGrant>;
 
+interface AccountState {
+  user: User;
+  workspaces: Workspace[];
+}
+
 export type SessionOrigin = Omit<SessionGrant, 'hasAccountAccess' | 'workspaceIds' | 'createdAt'>;
 
-function canOpenWorkspace(session: SessionGrant, workspace: Workspace): boolean {
-  return workspace.ssoConfig === null ? session.hasAccountAccess : workspace.id in session.ssoConfirmationIds;
+type SessionProof = Pick<SessionGrant, 'hasPasswordProof' | 'ssoConfirmationIds'>;
+
+function hasAccountProof({ hasPasswordProof, ssoConfirmationIds }: SessionProof, user: User): boolean {
+  const { primarySsoWorkspaceId } = user;
+  return hasPasswordProof || (primarySsoWorkspaceId !== undefined && primarySsoWorkspaceId in ssoConfirmationIds);
+}
+
+function hasWorkspaceProof(
+  { hasAccountAccess, ssoConfirmationIds }: Pick<SessionGrant, 'hasAccountAccess' | 'ssoConfirmationIds'>,
+  workspace: Workspace,
+): boolean {
+  return workspace.ssoConfig === null ? hasAccountAccess : workspace.id in ssoConfirmationIds;
+}
+
+function getSignInLockReason(session: SessionGrant, workspace: Workspace): LockReason | null {
+  if (session.signedOutWorkspaceIds?.includes(workspace.id)) return 'signedOut';
+  return hasWorkspaceProof(session, workspace) ? null : 'signInRequired';
+}
+
+export function getLockReason(session: SessionGrant, user: User, workspace: Workspace): LockReason | null {
+  const isTwoStepMissing = workspace.isTwoStepRequired && (!user.totpEnabled || user.hasUnsavedRecoveryCodes);
+  return getSignInLockReason(session, workspace) ?? (isTwoStepMissing ? 'twoStepRequired' : null);
 }
 
 /** The error names the sign-in that `session` lacks. */
 export function assertWorkspaceOpenable(session: SessionGrant, workspace: Workspace): void {
-  if (canOpenWorkspace(session, workspace)) return;
+  if (getSignInLockReason(session, workspace) === null) return;
   const message = `The session cannot open workspaceId ${workspace.id}`;
   throw workspace.ssoConfig
     ? new DomainError('sso-required', message, { domain: workspace.ssoConfig.domain })
@@ -67,11 +94,25 @@ async function removeEndedConfirmations(
   );
 }
 
-function deriveAccess(session: SessionGrant, { primarySsoWorkspaceId }: User, workspaces: Workspace[]): SessionGrant {
-  const hasPrimaryProof = primarySsoWorkspaceId !== undefined && primarySsoWorkspaceId in session.ssoConfirmationIds;
-  const derived = { ...session, hasAccountAccess: session.hasPasswordProof || hasPrimaryProof };
-  const workspaceIds = workspaces.filter((workspace) => canOpenWorkspace(derived, workspace)).map(({ id }) => id);
-  return { ...derived, workspaceIds };
+function deriveAccess(session: SessionGrant, user: User, workspaces: Workspace[]): SessionGrant {
+  const derived = { ...session, hasAccountAccess: hasAccountProof(session, user) };
+  const openWorkspaces = workspaces.filter((workspace) => getLockReason(derived, user, workspace) === null);
+  return { ...derived, workspaceIds: openWorkspaces.map(({ id }) => id) };
+}
+
+/** Every device that gains a workspace is in its audit log, whatever the cause. */
+function recordSignIns(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  actorId: string,
+  previousSessions: Sessions,
+  sessions: Sessions,
+): void {
+  for (const [sessionId, { workspaceIds, device, method }] of Object.entries(sessions)) {
+    const event = { action: 'signedIn', actorId, subject: device.name, value: method } as const;
+    for (const workspaceId of difference(workspaceIds, previousSessions[sessionId]?.workspaceIds ?? []))
+      recordAuditEntry(dependencies, transaction, { ...event, workspaceId });
+  }
 }
 
 /**
@@ -81,7 +122,7 @@ function deriveAccess(session: SessionGrant, { primarySsoWorkspaceId }: User, wo
 export async function rebuildSessionGrants(
   dependencies: Dependencies,
   userId: string,
-  updateSessions: (sessions: Sessions) => Sessions = (sessions) => sessions,
+  updateSessions: (sessions: Sessions, account: AccountState) => Sessions = (sessions) => sessions,
   getEndReason: (session: SessionGrant) => SessionEndReason | null = () => 'expired',
 ): Promise<void> {
   const { firestore } = dependencies;
@@ -102,7 +143,7 @@ export async function rebuildSessionGrants(
       user.workspaceIds.map((id) => transaction.get(getCollection(firestore, WORKSPACES_PATH).doc(id))),
     );
     const workspaces = snapshots.flatMap((snapshot) => snapshot.data() ?? []);
-    const updatedSessions = updateSessions(previousSessions);
+    const updatedSessions = updateSessions(previousSessions, { user, workspaces });
     const sessions = mapValues(
       await removeEndedConfirmations(dependencies, transaction, userId, updatedSessions),
       (session) => deriveAccess(session, user, workspaces),
@@ -118,18 +159,33 @@ export async function rebuildSessionGrants(
       endedSessions: [...(grants.data()?.endedSessions ?? []), ...endedSessions].slice(-MAX_ENDED_SESSION_COUNT),
     });
     deletePushTokens(firestore, transaction, Object.keys(revokedSessions));
+    recordSignIns(dependencies, transaction, userId, previousSessions, sessions);
   });
 }
 
-/** Changes one session, unless it has ended. */
-export function updateSession(
+/** Adds a sign-in to a session, unless that has ended. It lifts the sign-out of each workspace that `proof` opens. */
+export function addSessionProof(
   dependencies: Dependencies,
   { userId, sessionId }: Pick<SessionCredential, 'userId' | 'sessionId'>,
-  getChanges: (session: SessionGrant) => Partial<SessionOrigin>,
+  proof: SessionProof,
 ): Promise<void> {
-  return rebuildSessionGrants(dependencies, userId, (sessions) =>
-    mapValues(sessions, (session, id) => (id === sessionId ? { ...session, ...getChanges(session) } : session)),
-  );
+  return rebuildSessionGrants(dependencies, userId, (sessions, { user, workspaces }) => {
+    const session = sessions[sessionId];
+    if (!session) return sessions;
+    const access = { ...proof, hasAccountAccess: hasAccountProof(proof, user) };
+    const provenIds = workspaces.filter((workspace) => hasWorkspaceProof(access, workspace)).map(({ id }) => id);
+    // A former member's new sign-in must let them redeem an invite.
+    const signedOutWorkspaceIds = session.signedOutWorkspaceIds?.filter(
+      (id) => user.workspaceIds.includes(id) && !provenIds.includes(id),
+    );
+    const provenSession = {
+      ...session,
+      ssoConfirmationIds: { ...session.ssoConfirmationIds, ...proof.ssoConfirmationIds },
+      ...(proof.hasPasswordProof && { hasPasswordProof: true, authenticatedAt: dependencies.clock.getTime() }),
+      ...(signedOutWorkspaceIds && { signedOutWorkspaceIds }),
+    };
+    return { ...sessions, [sessionId]: provenSession };
+  });
 }
 
 export function getAuthenticationTime({ authenticatedAt, createdAt }: SessionGrant): number {
@@ -159,13 +215,20 @@ export async function createSession(
   const sessionId = randomUUID();
   const isStale = (session: SessionGrant): boolean => getAuthenticationTime(session) < passwordChangeTime;
   const addSession = (sessions: Sessions): Sessions => {
-    if (origin.issuerSessionId !== undefined && !sessions[origin.issuerSessionId]) {
+    const issuer = origin.issuerSessionId === undefined ? null : sessions[origin.issuerSessionId];
+    if (issuer === undefined) {
       throw new DomainError('login-code-expired', 'issuerSessionId has been revoked');
     }
     const validEntries = Object.entries(sessions).filter(([, session]) => !isStale(session));
     return {
       ...Object.fromEntries(validEntries.length < MAX_SESSION_COUNT ? validEntries : evictSession(validEntries)),
-      [sessionId]: { ...origin, hasAccountAccess: false, workspaceIds: [], createdAt: dependencies.clock.getTime() },
+      [sessionId]: {
+        ...origin,
+        ...(issuer && pick(issuer, ['signedOutWorkspaceIds'])),
+        hasAccountAccess: false,
+        workspaceIds: [],
+        createdAt: dependencies.clock.getTime(),
+      },
     };
   };
   await rebuildSessionGrants(dependencies, userId, addSession, (session) =>

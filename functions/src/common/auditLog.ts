@@ -4,6 +4,7 @@
 import { uniq } from 'es-toolkit';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { AUDIT_ACTION_CATEGORIES, getAuditEntriesPath, type AuditEntry } from '@domain/audit/auditEntry';
+import type { Conversation } from '@domain/conversations/conversation';
 import { getCollection } from './collections';
 import type { Dependencies } from './dependencies';
 
@@ -34,4 +35,9 @@ export function recordAuditEntry(
     value,
     createdAt: clock.getTime(),
   });
+}
+
+/** Every admin reads the log, so a private channel has no `subject`. */
+export function getChannelSubject({ isPublic, name }: Conversation): string | null {
+  return isPublic ? name : null;
 }

@@ -14,6 +14,7 @@ import {
   type exportCallables,
   type ExportScope,
 } from '@domain/exports/dataExport';
+import { recordAuditEntry } from '../common/auditLog';
 import type { CallableHandlers, CallContext, MemberCaller } from '../common/callable';
 import { consumeRateLimit, type RateLimit } from '../common/rateLimit';
 import { enqueueJob } from '../jobs/jobStore';
@@ -64,6 +65,12 @@ async function startExport(
   };
   await firestore.runTransaction((transaction) => {
     transaction.set(getExportReference(firestore, workspaceId, dataExport.id), dataExport);
+    recordAuditEntry(context, transaction, {
+      workspaceId,
+      action: 'exportStarted',
+      actorId: caller.userId,
+      value: scope,
+    });
     enqueueJob(context, transaction, exportJob, runId, {
       dataExport,
       position: FIRST_POSITION,
@@ -77,7 +84,7 @@ async function startExport(
 export const exportHandlers: Pick<CallableHandlers, keyof typeof exportCallables> = {
   startWorkspaceExport: (request, context) => startExport('workspace', request, context),
   startPersonalExport: (request, context) => startExport('personal', request, context),
-  signExportUrl: async ({ scope }, context) => {
+  signExportUrl: async ({ workspaceId, scope }, context) => {
     const errorCode = getPermissionError(context.caller.member, EXPORT_PERMISSIONS[scope]);
     if (errorCode) throw new DomainError(errorCode);
     const dataExport = await findOwnExport(context, scope);
@@ -86,6 +93,14 @@ export const exportHandlers: Pick<CallableHandlers, keyof typeof exportCallables
       throw new DomainError('not-found', `The caller has no downloadable export of scope ${scope}`);
     const fileName = `halyard-${scope}-export-${new Date(dataExport.createdAt).toISOString().slice(0, 10)}.zip`;
     const options = { fileName, mime: 'application/zip', signedAt, lifetimeMs: URL_LIFETIME_MS };
+    const batch = context.firestore.batch();
+    recordAuditEntry(context, batch, {
+      workspaceId,
+      action: 'exportDownloaded',
+      actorId: context.caller.userId,
+      value: scope,
+    });
+    await batch.commit();
     return { fileName, url: await context.objectStore.signDownloadUrl(dataExport.objectKey, options) };
   },
   deleteExport: async ({ scope }, context) => {

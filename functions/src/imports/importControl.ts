@@ -15,6 +15,7 @@ import {
   type SlackImport,
 } from '@domain/imports/slackImport';
 import { getMembersPath } from '@domain/workspaces/workspace';
+import { recordAuditEntry } from '../common/auditLog';
 import { requireData } from '../common/collections';
 import { loadDocumentsById } from '../common/loadDocumentsById';
 import { storeJsonObject } from '../media/objectStreams';
@@ -59,6 +60,15 @@ function changeImport(
   return firestore.runTransaction(async (transaction) =>
     writeChanges(requireData(await transaction.get(getImportReference(firestore, key))), transaction),
   );
+}
+
+function recordImportEvent(
+  services: ImportServices,
+  transaction: Transaction,
+  { workspaceId, creatorId, fileName }: SlackImport,
+  action: 'importStarted' | 'importCancelled',
+): void {
+  recordAuditEntry(services, transaction, { workspaceId, action, actorId: creatorId, subject: fileName });
 }
 
 /** The archive's object must be complete. */
@@ -123,6 +133,7 @@ export async function startImport(
     if (status !== 'ready') return;
     await markRunning(services, transaction, key, 0);
     enqueueImportPhase(services, transaction, key, { name: 'people', personIndex: 0 });
+    recordImportEvent(services, transaction, slackImport, 'importStarted');
   });
 }
 
@@ -147,5 +158,6 @@ export async function cancelImport(services: ImportServices, slackImport: SlackI
     await ensureClaimJob(services, transaction, key.workspaceId);
     transaction.update(getImportReference(services.firestore, key), await buildEnding(services, current, 'cancelled'));
     enqueueImportPhase(services, transaction, key, { name: 'cleanup' });
+    recordImportEvent(services, transaction, current, 'importCancelled');
   });
 }

@@ -6,6 +6,7 @@ import { HOUR_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
 import { getMessageLocation } from '@domain/messages/message';
 import { getReportsPath, type Report } from '@domain/moderation/report';
+import { recordAuditEntry } from '../common/auditLog';
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import { hashText } from '../common/crypto';
@@ -16,6 +17,7 @@ import { deleteMessage } from '../messages/messageWrites';
 import { loadSectionBody } from '../notes/notesStore';
 import { assertActiveMembers } from '../access/members';
 import { assertMembersVisible } from '../access/visibleMembers';
+import { updateReportNotifications } from '../notifications/reportNotifications';
 
 const REPORT_RATE_LIMIT: RateLimit = { name: 'createReport', maxAttemptCount: 20, windowMs: HOUR_MS };
 
@@ -69,13 +71,12 @@ export const createReport: CallableHandler<'createReport'> = async (request, con
       closedAt: null,
     });
   });
+  await updateReportNotifications(context, workspaceId, reference.id);
 };
 
-export const closeReport: CallableHandler<'closeReport'> = (
-  { workspaceId, reportId, outcome },
-  { firestore, clock, caller },
-) =>
-  firestore.runTransaction(async (transaction) => {
+export const closeReport: CallableHandler<'closeReport'> = async ({ workspaceId, reportId, outcome }, context) => {
+  const { firestore, clock, caller } = context;
+  await firestore.runTransaction(async (transaction) => {
     const reference = getCollection(firestore, getReportsPath(workspaceId)).doc(reportId);
     const report = requireData(await transaction.get(reference));
     if (report.reportedUserId === caller.userId)
@@ -89,6 +90,12 @@ export const closeReport: CallableHandler<'closeReport'> = (
         throw new DomainError('invalid-request', `reportId ${reportId} has no messageLocation`);
       const message = (await transaction.get(getMessageReference(firestore, report.messageLocation))).data();
       if (message) deleteMessage(firestore, transaction, workspaceId, message);
+      recordAuditEntry(context, transaction, {
+        workspaceId,
+        action: 'reportedMessageDeleted',
+        actorId: caller.userId,
+        targetId: report.reportedUserId,
+      });
     }
     transaction.update(reference, {
       outcome,
@@ -97,3 +104,5 @@ export const closeReport: CallableHandler<'closeReport'> = (
       closedAt: new Date(clock.getTime()),
     });
   });
+  await updateReportNotifications(context, workspaceId, reportId);
+};

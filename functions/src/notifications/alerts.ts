@@ -44,7 +44,7 @@ export async function loadCurrentRecipients(
   userIds: string[],
 ): Promise<{ conversation: Conversation | null; recipients: Recipient[] }> {
   const conversation =
-    target.kind === 'task' ? null : (await getConversationReference(dependencies.firestore, target).get()).data();
+    'conversationId' in target ? (await getConversationReference(dependencies.firestore, target).get()).data() : null;
   if (conversation === undefined) return { conversation: null, recipients: [] };
   const recipients = await loadRecipients(dependencies, target.workspaceId, { actorId, conversation }, userIds);
   return { conversation, recipients };

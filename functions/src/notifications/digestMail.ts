@@ -6,6 +6,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { formatCallPush } from '@domain/calls/callPush';
 import type { Conversation } from '@domain/conversations/conversation';
 import { buildMessagePreview } from '@domain/messages/messagePreview';
+import { REPORT_ALERT_TEXT } from '@domain/moderation/report';
 import { getNotificationsPath } from '@domain/notifications/notification';
 import { formatMessagePush, type PushMessage } from '@domain/notifications/push';
 import type { Alert } from '@domain/notifications/pushState';
@@ -50,6 +51,7 @@ export async function loadDigestItem(
   const entry = (await getCollection(firestore, getNotificationsPath(workspaceId, userId)).doc(id).get()).data();
   if (entry?.type === 'task')
     return { id, target, title: actorName, body: `${TASK_LABELS[entry.event]}: ${entry.title}` };
+  if (entry?.type === 'report') return { id, target, title: actorName, body: REPORT_ALERT_TEXT };
   return entry?.type === 'missed_call' ? { id, target, ...formatCallPush('Missed', entry.kind, actorName) } : null;
 }
 

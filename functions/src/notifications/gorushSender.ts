@@ -26,7 +26,7 @@ const INVALID_TOKEN_PATTERN = /BadDeviceToken|ExpiredToken|Unregistered|not.?reg
 const responseSchema = z.object({ logs: z.array(z.object({ notif_id: z.string(), error: z.string() })).nullish() });
 
 function buildIosAlert({ id, title, body, target, badgeCount }: PushMessage): object {
-  const threadTarget = target.kind === 'task' ? target : ({ ...target, kind: 'conversation' } as const);
+  const threadTarget = 'conversationId' in target ? ({ ...target, kind: 'conversation' } as const) : target;
   return {
     push_type: 'alert',
     priority: 'high',

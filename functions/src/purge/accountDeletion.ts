@@ -9,6 +9,7 @@ import { USERS_PATH } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
 import type { Conversation } from '@domain/conversations/conversation';
 import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
+import { recordAuditEntry } from '../common/auditLog';
 import type { CallableHandler, CallContext, SessionCaller } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import { updateConversation } from '../conversations/conversationStore';
@@ -87,6 +88,8 @@ function markAccountDeleted(context: CallContext<SessionCaller>, acknowledgedWor
     for (const { general } of effects) {
       updateConversation(context, transaction, general, { memberIds: without(general.memberIds, userId) });
     }
+    for (const { workspaceId } of effects)
+      recordAuditEntry(context, transaction, { workspaceId, action: 'accountDeleted', actorId: userId });
     for (const reference of admissionReferences.flat()) transaction.delete(reference);
     for (const workspaceId of deletedWorkspaceIds) enqueuePurgeJob(context, transaction, 'workspace', workspaceId);
     enqueuePurgeJob(context, transaction, 'account', userId);

@@ -23,6 +23,7 @@ import { deleteMemberImports } from '../imports/importStore';
 import { PUSH_TOKENS_PATH } from '../notifications/pushTokens';
 import { getMemberReference, getUserMembersQuery } from '../access/members';
 import { INVITES_PATH } from '../workspaces/inviteStore';
+import { updateReportNotifications } from '../notifications/reportNotifications';
 import { handleMemberStatusChange } from '../workspaces/memberStatusTrigger';
 import { createDeletionStep, deleteQueryPage, type PurgeStep } from './purgeStep';
 
@@ -38,12 +39,15 @@ const deleteNotificationPreferences: MemberPurgeStep = ({ firestore }, { workspa
   getCollection(firestore, getNotificationPreferencesPath(workspaceId)).doc(userId).delete();
 
 /** An open report of a message stays, since the message does. */
-const deleteReports: MemberPurgeStep = async ({ firestore }, { workspaceId, userId }) => {
+const deleteReports: MemberPurgeStep = async (dependencies, { workspaceId, userId }) => {
+  const { firestore } = dependencies;
   for (const fieldName of ['reporterId', 'reportedUserId']) {
     const { docs } = await getCollection(firestore, getReportsPath(workspaceId)).where(fieldName, '==', userId).get();
     for (const report of docs) {
       const { outcome, messageLocation } = report.data();
-      if (outcome !== null || messageLocation === null) await report.ref.delete();
+      if (outcome === null && messageLocation !== null) continue;
+      await report.ref.delete();
+      await updateReportNotifications(dependencies, workspaceId, report.id);
     }
   }
 };

@@ -2,6 +2,7 @@
 // The handlers of this area's callables.
 
 import { changePassword } from './changePassword';
+import { listMemberSecurity, setTwoStepRequired, signOutMember } from './memberSecurity';
 import {
   confirmRecoveryCodesSaved,
   disableTwoStep,
@@ -19,6 +20,9 @@ export const securityHandlers = {
   enableTwoStep,
   getRecoveryCodeStatus,
   getTwoStepSetup,
+  listMemberSecurity,
   regenerateRecoveryCodes,
+  setTwoStepRequired,
+  signOutMember,
   startTwoStepSetup,
 };

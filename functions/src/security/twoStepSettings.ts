@@ -7,6 +7,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { USERS_PATH } from '@domain/auth/user';
 import { MINUTE_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
+import { loadUserWorkspaces } from '../access/members';
 import { getTwoStepReference, type TwoStepSecrets } from '../auth/secondStep';
 import { findTotpTimeStep, formatTotpUri, generateRecoveryCodes, generateTotpSecret } from '../auth/secondStepCodes';
 import { rebuildSessionGrants } from '../auth/sessions';
@@ -70,6 +71,7 @@ export const enableTwoStep: CallableHandler<'enableTwoStep'> = async ({ code }, 
   const { firestore, clock } = context;
   const { userId, sessionId } = context.caller;
   const reference = getTwoStepReference(context, userId);
+  const isRequired = (await loadUserWorkspaces(context, userId)).some(({ isTwoStepRequired }) => isTwoStepRequired);
   const recoveryCodes = await firestore.runTransaction(async (transaction) => {
     const secrets = (await transaction.get(reference)).data();
     if (!secrets || !canResumeChange(context, secrets))
@@ -81,7 +83,10 @@ export const enableTwoStep: CallableHandler<'enableTwoStep'> = async ({ code }, 
     if (lastTimeStep === null) throw new DomainError('second-step-invalid');
     const { codes, records } = await generateRecoveryCodes(userId);
     transaction.update(reference, { isEnabled: true, lastTimeStep, recoveryCodes: records });
-    transaction.update(getCollection(firestore, USERS_PATH).doc(userId), { totpEnabled: true });
+    transaction.update(getCollection(firestore, USERS_PATH).doc(userId), {
+      totpEnabled: true,
+      ...(isRequired && !secrets.isEnabled && { hasUnsavedRecoveryCodes: true }),
+    });
     return codes;
   });
   await rebuildSessionGrants(
@@ -99,8 +104,12 @@ export const disableTwoStep: CallableHandler<'disableTwoStep'> = async ({ reauth
   await firestore
     .batch()
     .delete(getTwoStepReference(context, caller.userId))
-    .update(getCollection(firestore, USERS_PATH).doc(caller.userId), { totpEnabled: false })
+    .update(getCollection(firestore, USERS_PATH).doc(caller.userId), {
+      totpEnabled: false,
+      hasUnsavedRecoveryCodes: FieldValue.delete(),
+    })
     .commit();
+  await rebuildSessionGrants(context, caller.userId);
 };
 
 export const regenerateRecoveryCodes: CallableHandler<'regenerateRecoveryCodes'> = async (
@@ -125,13 +134,20 @@ export const regenerateRecoveryCodes: CallableHandler<'regenerateRecoveryCodes'>
   return { recoveryCodes: codes };
 };
 
-export const confirmRecoveryCodesSaved: CallableHandler<'confirmRecoveryCodesSaved'> = (_request, context) =>
-  context.firestore.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(getTwoStepReference(context, context.caller.userId));
+export const confirmRecoveryCodesSaved: CallableHandler<'confirmRecoveryCodesSaved'> = async (_request, context) => {
+  const { firestore } = context;
+  const { userId, sessionId } = context.caller;
+  await firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(getTwoStepReference(context, userId));
     const secrets = snapshot.data();
-    if (secrets?.isEnabled && secrets.pendingChange?.sessionId === context.caller.sessionId)
-      transaction.update(snapshot.ref, { pendingChange: FieldValue.delete() });
+    if (!secrets?.isEnabled || secrets.pendingChange?.sessionId !== sessionId) return;
+    transaction.update(snapshot.ref, { pendingChange: FieldValue.delete() });
+    transaction.update(getCollection(firestore, USERS_PATH).doc(userId), {
+      hasUnsavedRecoveryCodes: FieldValue.delete(),
+    });
   });
+  await rebuildSessionGrants(context, userId);
+};
 
 export const getRecoveryCodeStatus: CallableHandler<'getRecoveryCodeStatus'> = async (_request, context) => {
   const secrets = await loadSecrets(context);

@@ -3,20 +3,27 @@
 
 import { sortBy } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
+import { USERS_PATH } from '@domain/auth/user';
 import { isEmailInDomain } from '@domain/sso/ssoConnection';
 import { getMembersPath, type MemberKey } from '@domain/workspaces/workspace';
 import { getMemberReference, loadUserWorkspaces } from '../access/members';
+import { getLockReason } from '../auth/sessions';
+import { recordAuditEntry } from '../common/auditLog';
 import type { CallableHandler } from '../common/callable';
-import { getCollection } from '../common/collections';
+import { getCollection, requireData } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { endMembership, isLastAdmin, listAdminIds } from '../workspaces/memberAdministration';
 
-export const listAccountWorkspaces: CallableHandler<'listAccountWorkspaces'> = async (_request, context) =>
-  (await loadUserWorkspaces(context, context.caller.userId)).map(({ id, name, ssoConfig }) => ({
-    id,
-    name,
-    ssoDomain: ssoConfig?.domain ?? null,
+export const listAccountWorkspaces: CallableHandler<'listAccountWorkspaces'> = async (_request, context) => {
+  const { userId, session } = context.caller;
+  const user = requireData(await getCollection(context.firestore, USERS_PATH).doc(userId).get());
+  return (await loadUserWorkspaces(context, userId)).map((workspace) => ({
+    id: workspace.id,
+    name: workspace.name,
+    ssoDomain: workspace.ssoConfig?.domain ?? null,
+    lockReason: getLockReason(session, user, workspace),
   }));
+};
 
 /** Someone whom the provider may have disabled neither sees the members nor chooses among them. */
 function promoteSuccessor(
@@ -38,6 +45,13 @@ function promoteSuccessor(
     transaction.update(getMemberReference(firestore, successor), {
       role: 'admin',
       updatedAt: FieldValue.serverTimestamp(),
+    });
+    recordAuditEntry(dependencies, transaction, {
+      workspaceId,
+      action: 'roleChanged',
+      actorId: null,
+      targetId: successor.userId,
+      value: 'admin',
     });
   });
 }

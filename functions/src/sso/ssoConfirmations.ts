@@ -7,7 +7,7 @@ import { warn } from 'firebase-functions/logger';
 import { SESSION_GRANTS_PATH } from '@domain/auth/sessionGrants';
 import { DAY_MS, HOUR_MS } from '@domain/common/durations';
 import { SSO_CONFIRMATION_LIFETIME_DAYS } from '@domain/sso/ssoConnection';
-import { rebuildSessionGrants, updateSession } from '../auth/sessions';
+import { rebuildSessionGrants, addSessionProof } from '../auth/sessions';
 import {
   getSsoConfirmations,
   SSO_CONFIRMATIONS_COLLECTION_ID,
@@ -57,9 +57,7 @@ export function addConfirmationsToSession(
   caller: { userId: string; sessionId: string },
   ssoConfirmationIds: Record<string, string>,
 ): Promise<void> {
-  return updateSession(dependencies, caller, (session) => ({
-    ssoConfirmationIds: { ...session.ssoConfirmationIds, ...ssoConfirmationIds },
-  }));
+  return addSessionProof(dependencies, caller, { hasPasswordProof: false, ssoConfirmationIds });
 }
 
 function getClientKey({ metadataUrl, clientId }: SsoConnection): string {

@@ -8,6 +8,7 @@ import { DomainError } from '@domain/common/errors';
 import { getVerificationRecord, type SsoConnectionInput } from '@domain/sso/ssoConnection';
 import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { ensurePasswordUser } from '../auth/identities';
+import { recordAuditEntry } from '../common/auditLog';
 import type { CallableHandler } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
@@ -64,6 +65,12 @@ export const saveSsoConnection: CallableHandler<'saveSsoConnection'> = async ({ 
   await context.firestore.runTransaction(async (transaction) => {
     const { active = null, verifiedDomain = null } = (await transaction.get(reference)).data() ?? {};
     transaction.set(reference, { id: workspaceId, active, draft, verifiedDomain, testedSessionId: null });
+    recordAuditEntry(context, transaction, {
+      workspaceId,
+      action: 'ssoConfigured',
+      actorId: context.caller.userId,
+      subject: draft.domain,
+    });
   });
 };
 
@@ -120,6 +127,12 @@ export const enableSso: CallableHandler<'enableSso'> = async ({ workspaceId }, c
     transaction.update(getCollection(firestore, WORKSPACES_PATH).doc(workspaceId), {
       ssoConfig: pick(draft, ['protocol', 'metadataUrl', 'domain']),
     });
+    recordAuditEntry(context, transaction, {
+      workspaceId,
+      action: 'ssoEnabled',
+      actorId: caller.userId,
+      subject: draft.domain,
+    });
   });
   await applySsoPolicy(context, workspaceId);
 };
@@ -130,8 +143,9 @@ export const disableSso: CallableHandler<'disableSso'> = async ({ workspaceId },
   if (!(await reference.get()).data()?.active) return;
   if (!(await ensurePasswordUser(context, caller.userId, caller.member.email)))
     throw new DomainError('sso-admin-lockout');
-  await firestore
-    .batch()
+  const batch = firestore.batch();
+  recordAuditEntry(context, batch, { workspaceId, action: 'ssoDisabled', actorId: caller.userId });
+  await batch
     .update(reference, { active: null, testedSessionId: null })
     .update(getCollection(firestore, WORKSPACES_PATH).doc(workspaceId), { ssoConfig: null })
     .commit();

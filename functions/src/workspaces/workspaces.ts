@@ -1,6 +1,7 @@
 // ─── workspaces ──────────────────────────────────────────────────────────────
 // Creates a workspace with its #general channel, and changes its settings.
 
+import { isEqual, pickBy } from 'es-toolkit';
 import { USERS_PATH } from '@domain/auth/user';
 import { USAGE_ID } from '@domain/billing/usage';
 import { GENERAL_CHANNEL_ID } from '@domain/conversations/conversation';
@@ -8,6 +9,7 @@ import { FREE_STORAGE_QUOTA_BYTES, WORKSPACES_PATH } from '@domain/workspaces/wo
 import { assertAccountAccess } from '../access/callableInvoker';
 import { getMemberReference } from '../access/members';
 import { rebuildSessionGrants } from '../auth/sessions';
+import { recordAuditEntry } from '../common/auditLog';
 import type { CallableHandler } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import { getUsageReference } from '../common/usage';
@@ -54,12 +56,22 @@ export const createWorkspace: CallableHandler<'createWorkspace'> = async ({ name
   return { workspaceId };
 };
 
-export const updateWorkspace: CallableHandler<'updateWorkspace'> = async (
-  { workspaceId, ...changes },
-  { firestore },
-) => {
-  if (Object.keys(changes).length > 0) await getCollection(firestore, WORKSPACES_PATH).doc(workspaceId).update(changes);
-};
+export const updateWorkspace: CallableHandler<'updateWorkspace'> = ({ workspaceId, ...settings }, context) =>
+  context.firestore.runTransaction(async (transaction) => {
+    const reference = getCollection(context.firestore, WORKSPACES_PATH).doc(workspaceId);
+    const workspace = requireData(await transaction.get(reference));
+    const changes = pickBy(settings, (value, field) => value !== undefined && !isEqual(value, workspace[field]));
+    if (Object.keys(changes).length === 0) return;
+    transaction.update(reference, changes);
+    const event = { workspaceId, actorId: context.caller.userId };
+    for (const [field, value] of Object.entries(changes)) {
+      const details =
+        field === 'name'
+          ? ({ action: 'workspaceRenamed' } as const)
+          : ({ action: 'settingChanged', subject: field } as const);
+      recordAuditEntry(context, transaction, { ...event, ...details, value });
+    }
+  });
 
 export const getWorkspaceLoss: CallableHandler<'getWorkspaceLoss'> = async (
   { workspaceId },

@@ -25,7 +25,7 @@ export function ReportsRow(): ReactElement {
         openReports &&
         t(hasMore ? 'moderation.minimumOpenCount' : 'moderation.openCount', { count: openReports.length })
       }
-      onPress={() => navigation.navigate('ReportList')}
+      onPress={() => navigation.navigate('ReportList', { workspaceId: currentMember.workspaceId })}
     />
   );
 }

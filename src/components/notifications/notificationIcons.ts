@@ -11,5 +11,6 @@ export const NOTIFICATION_TYPE_ICONS: Record<PreferenceType, IconName> = {
   task: 'checkbox-outline',
   missed_call: 'call-outline',
   reminder: 'alarm-outline',
+  report: 'flag-outline',
   message: 'chatbubble-outline',
 };

@@ -12,12 +12,12 @@ export function LockedWorkspaceRows(): ReactNode {
   const navigation = useRootNavigation();
   return useAccountWorkspaces()
     .workspaces.filter(({ isLocked }) => isLocked)
-    .map(({ id, label }) => (
+    .map(({ id, label, lockReason }) => (
       <ListRow
         key={id}
         icon="lock-closed-outline"
         title={label}
-        description={t('sso.locked.rowDescription')}
+        description={t(`sso.locked.reasons.${lockReason}`)}
         onPress={() => navigation.navigate('WorkspaceSignIn', { lockedWorkspaceId: id })}
       />
     ));

@@ -18,7 +18,7 @@ export function UnavailableWorkspace({ workspaceId }: { workspaceId: string }): 
       <EmptyState
         icon="lock-closed-outline"
         title={t(isMember ? 'sso.locked.linkTitle' : 'workspaces.noAccessTitle')}
-        description={t(isMember ? 'sso.locked.rowDescription' : 'workspaces.noAccessDescription')}
+        description={t(isMember ? 'sso.locked.reasons.signInRequired' : 'workspaces.noAccessDescription')}
       >
         {isMember && (
           <Button

@@ -14,6 +14,7 @@ import {
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useLiveConversationList } from '@/hooks/conversations/useLiveConversationList';
 import { useBlockedUserIds } from '@/hooks/moderation/useBlockedUserIds';
+import { useCacheExpiry } from '@/hooks/retention/useCacheExpiry';
 import { subscribeToReconnection } from '@/services/common/connectivity';
 import { createFirestoreMemberSource } from '@/services/people/memberSource';
 import { MemberStore } from '@/services/people/memberStore';
@@ -64,6 +65,7 @@ export function WorkspaceScope({ workspaceId, children }: { workspaceId: string;
     if (currentMember) store?.addMember(currentMember);
   }, [currentMember, store]);
   const conversationList = useLiveConversationList(workspaceId, directory?.currentMember.role, blockedUserIds);
+  useCacheExpiry(workspaceId, workspace?.retentionPolicy, conversationList?.conversations);
   // Every message menu needs this source. Retaining it here means that opening a conversation does not read it again.
   useLiveQuery(conversationList ? createSavedMessagesSource(workspaceId, userId) : null);
 

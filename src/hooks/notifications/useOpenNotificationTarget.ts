@@ -23,6 +23,8 @@ export function useOpenNotificationTarget(): (target: NotificationTarget) => voi
         );
       case 'message':
         return openMessage(target);
+      case 'reports':
+        return navigation.navigate('ReportList', { workspaceId });
       case 'task':
         return openTask({ workspaceId, taskId: target.taskId });
     }

@@ -5,6 +5,7 @@ import { keepPreviousData, skipToken, useQueries, useQuery, type UseQueryResult 
 import { difference, union } from 'es-toolkit';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LockReason } from '@domain/auth/sessionGrants';
 import type { CallableResponse } from '@domain/callables';
 import type { Workspace } from '@domain/workspaces/workspace';
 import { useSession } from '@/context/ServicesContext';
@@ -12,11 +13,12 @@ import { ACCOUNT_SCOPE, type LiveResult } from '@/services/common/liveQueries';
 import { callFunction } from '@/services/common/requests';
 import { createWorkspaceSource } from '@/services/workspaces/workspaceSources';
 import { useCurrentUser } from '../auth/useCurrentUser';
+import { useSessionGrants } from '../auth/useSessionGrants';
 import { useSessionState } from '../auth/useSessionState';
 
 interface AccountWorkspaces {
-  /** `label` is the name, or a placeholder while the name is unknown. */
-  workspaces: { id: string; label: string; isNamed: boolean; isLocked: boolean }[];
+  /** `label` is the name, or a placeholder while the name is unknown. `lockReason` applies while `isLocked`. */
+  workspaces: { id: string; label: string; isNamed: boolean; isLocked: boolean; lockReason: LockReason }[];
   /** The rules hide a locked workspace, so a function describes it. */
   summaryQuery: UseQueryResult<CallableResponse<'listAccountWorkspaces'>>;
 }
@@ -40,8 +42,10 @@ export function useAccountWorkspaces(): AccountWorkspaces {
       queryFn: skipToken,
     })),
   }).flatMap(({ data }) => (data as LiveResult<Workspace | null> | undefined)?.data ?? []);
+  // A sign-in can lift one reason for a lock and leave another.
+  const { currentSession } = useSessionGrants();
   const summaryQuery = useQuery({
-    queryKey: [ACCOUNT_SCOPE, 'workspaceSummaries', lockedIds],
+    queryKey: [ACCOUNT_SCOPE, 'workspaceSummaries', lockedIds, currentSession],
     queryFn: () => callFunction(firebase, 'listAccountWorkspaces', {}),
     enabled: lockedIds.length > 0,
     placeholderData: keepPreviousData,
@@ -51,7 +55,14 @@ export function useAccountWorkspaces(): AccountWorkspaces {
   const placeholder = t(summaryQuery.isFetching ? 'common.loading' : 'sso.locked.unknownName');
   const workspaces = workspaceIds.map((id) => {
     const name = namedWorkspaces.find((workspace) => workspace.id === id)?.name;
-    return { id, label: name ?? placeholder, isNamed: name !== undefined, isLocked: lockedIds.includes(id) };
+    const lockReason = summaryQuery.data?.find((summary) => summary.id === id)?.lockReason ?? 'signInRequired';
+    return {
+      id,
+      label: name ?? placeholder,
+      isNamed: name !== undefined,
+      isLocked: lockedIds.includes(id),
+      lockReason,
+    };
   });
   return { workspaces, summaryQuery };
 }

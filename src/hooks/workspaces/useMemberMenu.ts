@@ -1,5 +1,5 @@
 // ─── useMemberMenu ───────────────────────────────────────────────────────────
-// The menu in which an admin changes a member's role or removes them.
+// The menu in which an admin changes a member's role, signs them out or removes them.
 
 import { useTranslation } from 'react-i18next';
 import type { Member } from '@domain/workspaces/workspace';
@@ -38,6 +38,18 @@ export function useMemberMenu(): (member: Member) => void {
     showToast({ text: t('administration.demoted', { name }) });
   };
 
+  const confirmSignOut = async ({ workspaceId, userId, displayName: name }: Member): Promise<void> => {
+    const isConfirmed = await requestConfirmation({
+      title: t('administration.signOutTitle', { name }),
+      description: t('administration.signOutWarning'),
+      confirmLabel: t('settings.signOut'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await callFunction(firebase, 'signOutMember', { workspaceId, userId });
+    showToast({ text: t('administration.signedOut', { name }) });
+  };
+
   const confirmRemoval = async ({ workspaceId, userId, displayName: name }: Member): Promise<void> => {
     const isConfirmed = await requestConfirmation({
       title: t('administration.removeTitle', { name }),
@@ -66,6 +78,11 @@ export function useMemberMenu(): (member: Member) => void {
           },
     ];
     if (member.userId !== currentUserId) {
+      actions.push({
+        label: t('administration.signOut'),
+        icon: 'log-out-outline',
+        onPress: () => confirmSignOut(member),
+      });
       actions.push({
         label: t('administration.remove'),
         icon: 'person-remove-outline',

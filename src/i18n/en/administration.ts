@@ -13,6 +13,7 @@ export const administration = {
   },
   demote: 'Remove admin role',
   demoted: '{{name}} is no longer an admin',
+  lastActive: 'Last active {{time}}',
   leave: 'Leave workspace',
   leaveConfirm: 'Leave',
   leaveTitle: 'Leave {{workspaceName}}?',
@@ -22,6 +23,7 @@ export const administration = {
   memberCount_one: '{{count}} person',
   memberCount_other: '{{count}} people',
   members: 'Members',
+  neverActive: 'Not active yet',
   people: 'People',
   promote: 'Make admin',
   promoted: '{{name}} is now an admin',
@@ -34,8 +36,38 @@ export const administration = {
   removeWarning:
     'They lose access straight away and need a new invite to come back. Their messages stay, and their open tasks go back to whoever created them.',
   rename: 'Rename workspace',
+  roles: { admin: 'Admin', app: 'App', guest: 'Guest', member: 'Member' },
+  security: 'Security',
+  signedOut: '{{name}} was signed out',
+  signOut: 'Sign out of workspace',
+  signOutTitle: 'Sign {{name}} out?',
+  signOutWarning:
+    'All their devices lose this workspace and their copy of its messages until they sign in again. They stay a member and keep unsent work.',
+  statusUnavailable: 'Two-step status and last activity couldn’t be loaded.',
   stepDownTitle: 'Give up your admin role?',
   stepDownWarning: 'Only another admin can give it back to you.',
+  twoStep: {
+    disable: {
+      confirm: 'Stop requiring it',
+      description: 'People who have it keep it, and everyone else can sign in without it.',
+      title: 'Stop requiring two-step verification?',
+    },
+    enable: {
+      confirm: 'Require it',
+      description:
+        'Members and guests who don’t have it must set it up before they can carry on, also after company SSO. Their unsent work is kept.',
+      title: 'Require two-step verification?',
+    },
+    hint: 'Anyone without it is led through setup',
+    off: 'Two-step off',
+    on: 'Two-step on',
+    setUp: {
+      confirm: 'Set it up',
+      description: 'Turn it on for your own account, then come back to require it of everyone.',
+      title: 'You need two-step verification first',
+    },
+    title: 'Require two-step verification',
+  },
   viewProfile: 'View profile',
   workspace: 'Workspace',
 };

@@ -20,6 +20,7 @@ import {
 import { MAX_REPORT_DETAILS_LENGTH } from '@domain/moderation/report';
 import { MAX_JOB_TITLE_LENGTH, MAX_STATUS_TEXT_LENGTH } from '@domain/people/memberProfile';
 import { MAX_PIN_COUNT } from '@domain/pins/pinCallables';
+import { MAX_RETENTION_EXCEPTION_COUNT } from '@domain/retention/retentionPolicy';
 import { MAX_SAVED_MESSAGE_COUNT } from '@domain/saved/savedMessage';
 import { MAX_NOTE_LENGTH } from '@domain/notes/meetingNotes';
 import { MAX_KEYWORDS_LENGTH } from '@domain/notifications/preferences';
@@ -88,6 +89,9 @@ export const errors = {
   'second-step-invalid': 'That code is incorrect or has already been used.',
   'second-step-locked': 'Too many incorrect codes. Try again in {{remainingMinutes}} min.',
   'sign-in-challenge-expired': 'That took too long. Please sign in again.',
+  'retention-exception-limit': `A workspace can have up to ${MAX_RETENTION_EXCEPTION_COUNT} exceptions. Remove one first.`,
+  'retention-preview-stale': 'Another admin has just changed retention. Check the new numbers and try again.',
+  'two-step-admin-required': 'Turn on two-step verification for your own account first.',
   'two-step-already-enabled': 'Two-step verification is already on.',
   'two-step-setup-expired': 'This setup has expired, or was started again on another device. Please start over.',
   'two-step-disabled': 'Two-step verification is off.',

@@ -25,6 +25,7 @@ export const notifications = {
     task: 'No task updates',
     missed_call: 'No missed calls',
     reminder: 'No reminders',
+    report: 'No reports to review',
   },
   endMinute: 'Until',
   filters: {
@@ -36,6 +37,7 @@ export const notifications = {
     task: 'Tasks',
     missed_call: 'Calls',
     reminder: 'Reminders',
+    report: 'Reports',
   },
   groupedCount: '{{count}} more in this thread',
   keywords: {
@@ -49,6 +51,7 @@ export const notifications = {
   markAllRead: 'Mark all read',
   mentionCount_one: '{{count}} mention',
   mentionCount_other: '{{count}} mentions',
+  newReport: 'A new report needs review',
   open: 'Open',
   openSettings: 'Open settings',
   pause: 'Pause notifications',
@@ -95,6 +98,7 @@ export const notifications = {
     task: { title: 'Tasks', description: 'Assigned to you, due or completed' },
     missed_call: { title: 'Calls', description: 'Incoming and missed calls in DMs' },
     reminder: { title: 'Reminders', description: 'The ones you set on messages' },
+    report: { title: 'Reports', description: 'Messages and people reported to the admins' },
     message: { title: 'Messages', description: 'DMs, and channels set to all messages' },
   },
   typesTitle: 'Notify me about',

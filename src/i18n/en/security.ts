@@ -20,7 +20,8 @@ export const security = {
     title: 'Other devices',
   },
   disable: {
-    description: 'Signing in will no longer ask for a code, and your recovery codes will stop working.',
+    description:
+      'Signing in will no longer ask for a code, and your recovery codes will stop working. A workspace that requires it stays closed until you set it up again.',
     done: 'Two-step verification is off',
     submit: 'Turn off',
     title: 'Turn off two-step verification?',

@@ -42,7 +42,25 @@ export const sso = {
     passwordDescription:
       'Company SSO opens only your company’s workspace. For the others, enter the Halyard password of {{email}}.',
     primaryDescription: 'Sign in with {{email}}, the work account that you joined Halyard with.',
-    rowDescription: 'Sign in to open it. Unsent work is kept.',
+    notices: {
+      signedOut: 'An admin signed you out of {{name}}.',
+      twoStepRequired: '{{name}} requires two-step verification.',
+    },
+    open: 'Open {{name}}',
+    reasons: {
+      signedOut: 'An admin signed you out. Sign in again to open it. Unsent work is kept.',
+      signInRequired: 'Sign in to open it. Unsent work is kept.',
+      twoStepRequired: 'Set up two-step verification to open it. Unsent work is kept.',
+    },
+    signedOutDescription: 'An admin signed you out. Enter the password of {{email}} to carry on.',
+    twoStep: {
+      description:
+        'It takes about two minutes with an authenticator app. Your drafts and unsent messages are kept on this device.',
+      finish: 'Save recovery codes',
+      finishDescription: 'One step is left: save your recovery codes.',
+      start: 'Set up two-step verification',
+      title: '{{name}} requires two-step verification',
+    },
     signInOrLeave: 'Sign in or leave',
     ssoDescription: 'This workspace signs in through {{domain}}. You stay signed in to your others.',
     title: 'Sign in to {{name}}',

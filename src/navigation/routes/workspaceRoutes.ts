@@ -71,6 +71,26 @@ export const workspaceRoutes = {
     loadComponent: async () => (await import('@/screens/workspaces/InvitesScreen')).InvitesScreen,
   },
 
+  // audit and retention
+  AuditLog: {
+    path: 'admin/audit-log',
+    access: 'member',
+    permission: 'readAuditLog',
+    loadComponent: async () => (await import('@/screens/audit/AuditLogScreen')).AuditLogScreen,
+  },
+  Retention: {
+    path: 'admin/retention',
+    access: 'member',
+    permission: 'manageWorkspace',
+    loadComponent: async () => (await import('@/screens/retention/RetentionScreen')).RetentionScreen,
+  },
+  RetentionEdit: {
+    path: 'w/:workspaceId/admin/retention/edit',
+    access: 'member',
+    permission: 'manageWorkspace',
+    loadComponent: async () => (await import('@/screens/retention/RetentionEditScreen')).RetentionEditScreen,
+  },
+
   // imports and exports
   SlackImport: {
     path: 'admin/import',
@@ -143,7 +163,7 @@ export const workspaceRoutes = {
     loadComponent: async () => (await import('@/screens/moderation/NewReportScreen')).NewReportScreen,
   },
   ReportList: {
-    path: 'admin/reports',
+    path: 'w/:workspaceId/admin/reports',
     access: 'member',
     permission: 'manageReports',
     loadComponent: async () => (await import('@/screens/moderation/ReportListScreen')).ReportListScreen,

@@ -10,6 +10,7 @@ import {
   type NotificationFilter,
   type NotificationGroup,
 } from '@domain/notifications/notificationGroups';
+import { isTypeOffered } from '@domain/notifications/preferences';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { PushStatusBanner } from '@/components/notifications/PushStatusBanner';
 import { CardList } from '@/components/ui/CardList';
@@ -80,7 +81,7 @@ export function NotificationListScreen(): ReactElement {
     <TabScreen title={t('notifications.title')} actions={actions}>
       <PushStatusBanner isPromptOnly />
       <FilterPills
-        values={NOTIFICATION_FILTERS}
+        values={NOTIFICATION_FILTERS.filter((value) => isTypeOffered(currentMember, value))}
         selectedValue={filter}
         getLabel={(value) => t(`notifications.filters.${value}`)}
         onSelect={setFilter}

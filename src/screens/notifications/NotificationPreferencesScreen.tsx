@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   getConversationLevel,
+  isTypeOffered,
   resolvePreferences,
   type NotificationPreferences,
   type PreferenceType,
@@ -43,7 +44,7 @@ function PreferenceSections({ preferences }: { preferences: NotificationPreferen
       <QuietHoursSettings savedHours={preferences.quietHours} />
 
       <SectionHeader title={t('notifications.typesTitle')} />
-      {PREFERENCE_TYPES.map((type) => (
+      {PREFERENCE_TYPES.filter((type) => isTypeOffered(currentMember, type)).map((type) => (
         <SwitchRow
           key={type}
           icon={NOTIFICATION_TYPE_ICONS[type]}

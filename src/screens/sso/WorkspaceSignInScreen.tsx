@@ -1,5 +1,6 @@
 // ─── WorkspaceSignInScreen ───────────────────────────────────────────────────
-// Asks a signed-in user for the further sign-in that a workspace needs: its company SSO, or the account's own.
+// Asks a signed-in user for the further sign-in that a workspace needs: its company SSO, the account's own, or
+// the setup of two-step verification.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,12 +10,20 @@ import { SsoContinueCard } from '@/components/sso/SsoContinueCard';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState, PendingState } from '@/components/ui/StateViews';
+import { TitledCard } from '@/components/ui/TitledCard';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
+import { useSessionGrants } from '@/hooks/auth/useSessionGrants';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useWorkspaceSignIn, type SignInTarget } from '@/hooks/sso/useWorkspaceSignIn';
 import { useAccountWorkspaces } from '@/hooks/workspaces/useAccountWorkspaces';
+import { useWorkspaceEntry } from '@/hooks/workspaces/useWorkspaceEntry';
 import type { ScreenProps } from '@/types/navigation';
 
-function SignInSteps({ user, ...target }: SignInTarget & { user: User }): ReactElement {
+function SignInSteps({
+  user,
+  isSignedOut,
+  ...target
+}: SignInTarget & { user: User; isSignedOut?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { workspace, ssoDomain } = target;
   const { domain, signInWithSso, signInWithPassword, departure } = useWorkspaceSignIn(target);
@@ -27,7 +36,7 @@ function SignInSteps({ user, ...target }: SignInTarget & { user: User }): ReactE
         <PasswordProofForm
           email={email}
           title={title}
-          description={t('sso.locked.passwordDescription', { email })}
+          description={t(isSignedOut ? 'sso.locked.signedOutDescription' : 'sso.locked.passwordDescription', { email })}
           submitLabel={t('sso.continue')}
           onSubmit={signInWithPassword}
         />
@@ -53,13 +62,67 @@ function SignInSteps({ user, ...target }: SignInTarget & { user: User }): ReactE
   );
 }
 
+function TwoStepSteps({ user, workspace }: { user: User; workspace: { id: string; name: string } }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { departure } = useWorkspaceSignIn({ workspace, ssoDomain: null });
+  return (
+    <>
+      <TitledCard
+        title={t('sso.locked.twoStep.title', { name: workspace.name })}
+        description={t(user.totpEnabled ? 'sso.locked.twoStep.finishDescription' : 'sso.locked.twoStep.description')}
+      >
+        <Button
+          label={t(user.totpEnabled ? 'sso.locked.twoStep.finish' : 'sso.locked.twoStep.start')}
+          onPress={() => navigation.navigate(user.totpEnabled ? 'RecoveryCodes' : 'TwoStepSetup')}
+        />
+      </TitledCard>
+      <Button
+        variant="text"
+        label={t('sso.locked.leave')}
+        isLoading={departure.isPending}
+        onPress={() => departure.mutate(workspace)}
+      />
+    </>
+  );
+}
+
 function LockedWorkspaceSteps({ user, workspaceId }: { user: User; workspaceId: string }): ReactElement {
   const { t } = useTranslation();
-  const { data: summaries, error, isFetching, refetch } = useAccountWorkspaces().summaryQuery;
+  const { currentSession } = useSessionGrants();
+  const enterWorkspace = useWorkspaceEntry();
+  const { workspaces, summaryQuery } = useAccountWorkspaces();
+  const { data: summaries, error, isFetching, refetch } = summaryQuery;
   const summary = summaries?.find(({ id }) => id === workspaceId);
-  if (summary) return <SignInSteps user={user} workspace={summary} ssoDomain={summary.ssoDomain} />;
-  if (isFetching || error) return <PendingState error={error} onRetry={() => refetch()} />;
-  return <EmptyState icon="checkmark-circle-outline" title={t('sso.locked.notNeeded')} />;
+  const openWorkspace = workspaces.find(({ id, isLocked }) => id === workspaceId && !isLocked);
+  if (summary && !openWorkspace) {
+    if (summary.lockReason !== 'twoStepRequired')
+      return (
+        <SignInSteps
+          user={user}
+          workspace={summary}
+          ssoDomain={summary.ssoDomain}
+          isSignedOut={summary.lockReason === 'signedOut'}
+        />
+      );
+    // The setup changes the whole account, which a workspace's identity provider alone may not.
+    return currentSession?.hasAccountAccess === false ? (
+      <SignInSteps user={user} workspace={summary} ssoDomain={null} />
+    ) : (
+      <TwoStepSteps user={user} workspace={summary} />
+    );
+  }
+  if (!openWorkspace && (isFetching || error)) return <PendingState error={error} onRetry={() => refetch()} />;
+  return (
+    <EmptyState icon="checkmark-circle-outline" title={t('sso.locked.notNeeded')}>
+      {openWorkspace && (
+        <Button
+          label={t('sso.locked.open', { name: openWorkspace.label })}
+          onPress={() => enterWorkspace(Promise.resolve({ workspaceId }))}
+        />
+      )}
+    </EmptyState>
+  );
 }
 
 export function WorkspaceSignInScreen({ route }: ScreenProps<'WorkspaceSignIn'>): ReactElement {

@@ -10,6 +10,7 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { AdminSecurityRows } from '@/components/workspaces/AdminSecurityRows';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useCallable } from '@/hooks/common/useAction';
 import { useActiveMemberCount } from '@/hooks/people/useMemberSearch';
@@ -60,6 +61,8 @@ export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin
         isDisabled={update.isPending}
         onChange={(membersCanCreateChannels) => update.mutate({ workspaceId: workspace.id, membersCanCreateChannels })}
       />
+
+      <AdminSecurityRows />
 
       <SectionHeader title={t('imports.section')} />
       <ListRow

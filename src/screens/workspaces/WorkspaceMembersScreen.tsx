@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { IconButton } from '@/components/ui/IconButton';
-import { MemberList } from '@/components/workspaces/MemberList';
+import { AdminMemberList } from '@/components/workspaces/AdminMemberList';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useMemberMenu } from '@/hooks/workspaces/useMemberMenu';
 import type { ScreenProps } from '@/types/navigation';
@@ -27,7 +27,7 @@ export function WorkspaceMembersScreen({ navigation }: ScreenProps<'WorkspaceMem
         />
       }
     >
-      <MemberList onPressMember={openMemberMenu} />
+      <AdminMemberList onPressMember={openMemberMenu} />
     </DetailScreen>
   );
 }

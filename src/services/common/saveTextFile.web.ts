@@ -3,9 +3,9 @@
 
 import { MINUTE_MS } from '@domain/common/durations';
 
-export function saveTextFile(fileName: string, text: string): Promise<boolean> {
+export function saveTextFile(fileName: string, text: string, mime = 'text/plain'): Promise<boolean> {
   // A data URL would keep the text in the browser's download history.
-  const url = URL.createObjectURL(new Blob([text], { type: 'text/plain' }));
+  const url = URL.createObjectURL(new Blob([text], { type: mime }));
   Object.assign(document.createElement('a'), { href: url, download: fileName }).click();
   setTimeout(() => URL.revokeObjectURL(url), MINUTE_MS);
   return Promise.resolve(true);

@@ -3,7 +3,7 @@
 // and durable values that are never evicted and are migrated.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { attempt, compact, noop, once, sortBy, sumBy } from 'es-toolkit';
+import { attempt, compact, isEqual, noop, once, sortBy, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { DomainError } from '@domain/common/errors';
 import { subscribeToExternalStorageChanges } from './storageEvents';
@@ -131,6 +131,22 @@ export class UserStorage {
       eviction,
       AsyncStorage.setItem(storageKey, text).catch(() => AsyncStorage.removeItem(storageKey)),
     ]);
+  }
+
+  /** Replaces each cached value whose key starts with `keyPrefix` by the result of `transformValue`, if that differs. */
+  async updateCache<Value>(
+    keyPrefix: string,
+    transformValue: (value: Value, key: string) => Value | undefined,
+  ): Promise<void> {
+    const pairs = await listPairs(this.cachePrefix + keyPrefix);
+    await Promise.all(
+      pairs.map(async ([storageKey, text]) => {
+        const key = storageKey.slice(this.cachePrefix.length);
+        const value = parseCacheEntry(text)?.value as Value | undefined;
+        const nextValue = value === undefined ? value : transformValue(value, key);
+        if (!isEqual(nextValue, value)) await this.writeCache(key, nextValue);
+      }),
+    );
   }
 
   /** Removes the cache entries whose key satisfies `shouldRemove`. */

@@ -37,6 +37,23 @@ function listQuotedIds(messages: Message[]): string[] {
   return compact(messages.map(({ quotedId }) => quotedId));
 }
 
+/** A timeline that loses messages starts at the first that remains, so that it loads whatever the server still has. */
+export function removeExpiredMessages(
+  cached: CachedConversation | undefined,
+  cutoffTime: number,
+): CachedConversation | undefined {
+  if (!cached) return undefined;
+  const timelines = cached.timelines.flatMap((timeline) => {
+    const messages = timeline.messages.filter(({ createdAt }) => createdAt >= cutoffTime);
+    if (messages.length === timeline.messages.length) return timeline;
+    return messages[0] ? { ...timeline, older: getMessagePosition(messages[0]), messages } : [];
+  });
+  const referencedMessages = cached.referencedMessages?.filter(
+    ({ createdAt, deletedAt }) => createdAt >= cutoffTime || deletedAt !== null,
+  );
+  return timelines.length > 0 ? { ...cached, timelines, ...(referencedMessages && { referencedMessages }) } : undefined;
+}
+
 export class ConversationHistory {
   readonly replica: MessageReplica;
   /** Resolves once the cached messages are in the replica. */
@@ -56,6 +73,8 @@ export class ConversationHistory {
     private readonly key: ConversationKey,
     reader: MessageReader,
     private readonly storage: UserStorage,
+    /** Messages from before the result are kept out of the device's cache. */
+    private readonly getCutoffTime: () => number = () => -Infinity,
   ) {
     this.replica = new MessageReplica(reader);
     this.restoration = this.restoreFromCache();
@@ -156,7 +175,8 @@ export class ConversationHistory {
   }
 
   private async restoreFromCache(): Promise<void> {
-    const cached = await this.storage.readCache<CachedConversation>(getHistoryCacheKey(this.key));
+    const stored = await this.storage.readCache<CachedConversation>(getHistoryCacheKey(this.key));
+    const cached = removeExpiredMessages(stored, this.getCutoffTime());
     if (!cached) return;
     this.replica.restoreMessages(
       [...cached.timelines.flatMap(({ messages }) => messages), ...(cached.referencedMessages ?? [])],
@@ -181,7 +201,7 @@ export class ConversationHistory {
     );
     const cached: CachedConversation | undefined =
       timelines.length > 0 ? { cursor: this.replica.resumeCursor, timelines, referencedMessages } : undefined;
-    void this.storage.writeCache(getHistoryCacheKey(this.key), cached);
+    void this.storage.writeCache(getHistoryCacheKey(this.key), removeExpiredMessages(cached, this.getCutoffTime()));
     this.pruneReplica(referencedIds);
   }
 

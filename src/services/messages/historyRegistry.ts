@@ -5,15 +5,25 @@ import { isEqual } from 'es-toolkit';
 import { getConversationKey, type ConversationKey, type ConversationSummary } from '@domain/conversations/conversation';
 import type { UserStorage } from '../common/userStorage';
 import type { SessionPart } from '../session/sessionPart';
-import { ConversationHistory, getHistoryCacheKey, type CachedConversation } from './conversationHistory';
+import {
+  ConversationHistory,
+  getHistoryCacheKey,
+  removeExpiredMessages,
+  type CachedConversation,
+} from './conversationHistory';
 import type { MessageReader } from './messageTransport';
 
 const MAX_IDLE_HISTORY_COUNT = 10;
+
+/** Returns the time before which a conversation's messages have expired, or -Infinity. */
+export type CutoffLookup = (conversationId: string) => number;
 
 export class HistoryRegistry implements SessionPart {
   /** By cache key, least recently used first. */
   private readonly histories = new Map<string, ConversationHistory>();
   private readonly checkedEditTimes = new Map<string, number>();
+  private readonly checkedExpiryTimes = new Map<string, number>();
+  private readonly cutoffLookups = new Map<string, CutoffLookup>();
   private readonly privateKeys = new Set<string>();
   /** The workspace's prefix and its sorted listed cache keys, as of the last removal. */
   private reconciledKeys: string[] = [];
@@ -25,7 +35,9 @@ export class HistoryRegistry implements SessionPart {
 
   getHistory(key: ConversationKey): ConversationHistory {
     const cacheKey = getHistoryCacheKey(key);
-    const history = this.histories.get(cacheKey) ?? new ConversationHistory(key, this.createReader(key), this.storage);
+    const getCutoffTime = (): number => this.cutoffLookups.get(key.workspaceId)?.(key.conversationId) ?? -Infinity;
+    const history =
+      this.histories.get(cacheKey) ?? new ConversationHistory(key, this.createReader(key), this.storage, getCutoffTime);
     this.histories.delete(cacheKey);
     this.histories.set(cacheKey, history);
     const idleKeys = [...this.histories].filter(([, { isRetained }]) => !isRetained).map(([idleKey]) => idleKey);
@@ -53,9 +65,24 @@ export class HistoryRegistry implements SessionPart {
    * others, and synchronizes each cached conversation that has had an edit or deletion since its cursor.
    */
   async reconcileSummaries(workspaceId: string, summaries: ConversationSummary[]): Promise<void> {
+    for (const summary of summaries) this.reloadExpiredHistory(summary);
     await this.removeUnlistedHistories(workspaceId, summaries);
     await Promise.all(
       summaries.map((summary) => this.synchronizeEdits(getConversationKey(summary), summary.lastEditedAt)),
+    );
+  }
+
+  /** Removes the expired messages from the device's cache and from closed conversations, and keeps them out of the cache. */
+  expireMessages(workspaceId: string, getCutoffTime: CutoffLookup): Promise<void> {
+    this.cutoffLookups.set(workspaceId, getCutoffTime);
+    const keyPrefix = getHistoryCacheKey({ workspaceId, conversationId: '' });
+    const getKeyCutoffTime = (cacheKey: string): number => getCutoffTime(cacheKey.slice(keyPrefix.length));
+    this.disposeHistories(
+      (cacheKey, { isRetained, replica }) =>
+        cacheKey.startsWith(keyPrefix) && !isRetained && replica.hasUndeletedMessageBefore(getKeyCutoffTime(cacheKey)),
+    );
+    return this.storage.updateCache<CachedConversation>(keyPrefix, (cached, cacheKey) =>
+      removeExpiredMessages(cached, getKeyCutoffTime(cacheKey)),
     );
   }
 
@@ -67,9 +94,19 @@ export class HistoryRegistry implements SessionPart {
     this.disposeHistories(() => true);
   }
 
-  private disposeHistories(shouldDispose: (cacheKey: string) => boolean): void {
+  /** Retention leaves no tombstone for the listener to deliver. */
+  private reloadExpiredHistory(summary: ConversationSummary): void {
+    const { expiredBeforeAt } = summary;
+    const cacheKey = getHistoryCacheKey(getConversationKey(summary));
+    if (expiredBeforeAt === undefined || this.checkedExpiryTimes.get(cacheKey) === expiredBeforeAt) return;
+    this.checkedExpiryTimes.set(cacheKey, expiredBeforeAt);
+    const replica = this.histories.get(cacheKey)?.replica;
+    if (replica?.hasUndeletedMessageBefore(expiredBeforeAt)) replica.invalidateMessages();
+  }
+
+  private disposeHistories(shouldDispose: (cacheKey: string, history: ConversationHistory) => boolean): void {
     for (const [cacheKey, history] of this.histories) {
-      if (!shouldDispose(cacheKey)) continue;
+      if (!shouldDispose(cacheKey, history)) continue;
       history.dispose();
       this.histories.delete(cacheKey);
     }

@@ -74,6 +74,10 @@ export class MessageReplica {
     return [...this.messages.values()].filter((message) => message.parentId === parentId).sort(compareMessagePositions);
   }
 
+  hasUndeletedMessageBefore(time: number): boolean {
+    return [...this.messages.values()].some(({ createdAt, deletedAt }) => createdAt < time && deletedAt === null);
+  }
+
   restoreMessages(messages: Message[], cursor: number): void {
     this.upsertMessages(messages);
     this.resetCursor(cursor);

@@ -1,0 +1,20 @@
+// ─── RetentionScopeCard ─────────────────────────────────────────────────────
+// Says what retention deletes and what it keeps.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConsequenceRow } from '../auth/AccountDeletionNotices';
+import { TitledCard, type TitledCardProps } from '../ui/TitledCard';
+
+export function RetentionScopeCard({ children, ...cardProps }: TitledCardProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TitledCard {...cardProps}>
+      {children}
+      <ConsequenceRow icon="trash-outline" text={t('retention.scope.deleted')} />
+      <ConsequenceRow icon="chatbubbles-outline" text={t('retention.scope.threads')} />
+      <ConsequenceRow icon="checkbox-outline" text={t('retention.scope.kept')} />
+      <ConsequenceRow icon="download-outline" text={t('retention.scope.exports')} />
+    </TitledCard>
+  );
+}

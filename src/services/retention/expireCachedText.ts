@@ -1,0 +1,53 @@
+// ─── expireCachedText ───────────────────────────────────────────────────────
+// Applies a workspace's retention to everything that this device has cached. It needs no connection.
+
+import { DAY_MS } from '@domain/common/durations';
+import type { ConversationSummary } from '@domain/conversations/conversation';
+import type { UserNotification } from '@domain/notifications/notification';
+import type { Thread } from '@domain/threads/thread';
+import { clearDownloadedMedia } from '../auth/clearMediaCache';
+import type { LiveResult } from '../common/liveQueries';
+import type { CutoffLookup } from '../messages/historyRegistry';
+import type { UserSession } from '../session/userSession';
+
+export async function expireCachedText(
+  { histories, queryClient, storage }: Pick<UserSession, 'histories' | 'queryClient' | 'storage'>,
+  workspaceId: string,
+  getCutoffTime: CutoffLookup,
+): Promise<void> {
+  const updateLists = async <Item>(sourceName: string, transformItems: (items: Item[]) => Item[]): Promise<void> => {
+    await storage.updateCache(`${workspaceId}:${sourceName}`, transformItems);
+    // An open listener has the server's state.
+    queryClient.setQueriesData<LiveResult<Item[]>>({ queryKey: [workspaceId, sourceName] }, (result) =>
+      result?.data && !result.isSynchronized ? { ...result, data: transformItems(result.data) } : undefined,
+    );
+  };
+  const removeExpiredPreviews = (summaries: ConversationSummary[]): ConversationSummary[] =>
+    summaries.map((summary) =>
+      (summary.lastMessageAt ?? Infinity) < getCutoffTime(summary.id) ? { ...summary, lastMessage: null } : summary,
+    );
+  const removeExpiredNotifications = (notifications: UserNotification[]): UserNotification[] =>
+    notifications.filter(
+      (item) => !('messageCreatedAt' in item) || item.messageCreatedAt >= getCutoffTime(item.conversationId),
+    );
+  // A thread does not store when its parent was written.
+  const removeExpiringThreads = (threads: Thread[]): Thread[] =>
+    threads.filter(({ conversationId }) => getCutoffTime(conversationId) === -Infinity);
+
+  await Promise.all([
+    histories.expireMessages(workspaceId, getCutoffTime),
+    updateLists('publicSummaries', removeExpiredPreviews),
+    updateLists('privateSummaries', removeExpiredPreviews),
+    updateLists('notifications', removeExpiredNotifications),
+    updateLists('unreadNotifications', removeExpiredNotifications),
+    updateLists('followedThreads', removeExpiringThreads),
+  ]);
+}
+
+/** A phone's media cache can only be cleared whole, so that happens at most once a day. */
+export async function expireCachedMedia({ storage }: Pick<UserSession, 'storage'>, workspaceId: string): Promise<void> {
+  const cacheKey = `${workspaceId}:mediaClearTime`;
+  if (Date.now() - ((await storage.readCache<number>(cacheKey)) ?? 0) < DAY_MS) return;
+  await clearDownloadedMedia();
+  await storage.writeCache(cacheKey, Date.now());
+}
