@@ -230,6 +230,12 @@ service cloud.firestore {
           allow create, update: if isOwner(userId) && isHomeLayout(request.resource.data);
         }
 
+        match /settings/catchUp {
+          allow get: if isOwner(userId);
+          allow create, update: if isOwner(userId) && hasExactKeys(['decisionPosition'])
+            && request.resource.data.decisionPosition is int;
+        }
+
         match /favoriteConversations/{conversationId} {
           allow read, delete: if isOwner(userId);
           allow create, update: if isOwner(userId) && hasExactKeys([]) && canRead(getConversation(conversationId));

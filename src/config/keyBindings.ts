@@ -9,6 +9,7 @@ export const KEY_BINDINGS = {
     openShortcutList: '$mod+/',
     close: 'Escape',
   },
+  catchUp: { markReadAndContinue: 'E' },
   /** Listed for the user only; the composer handles these keys itself. */
   composer: { send: 'Enter', breakLine: 'Shift+Enter', editLastMessage: 'ArrowUp', cancelEdit: 'Escape' },
   formatting: {

@@ -14,6 +14,7 @@ import { audit } from './en/audit';
 import { auth } from './en/auth';
 import { billing } from './en/billing';
 import { calls } from './en/calls';
+import { catchUp } from './en/catchUp';
 import { commands } from './en/commands';
 import { common } from './en/common';
 import { composer } from './en/composer';
@@ -62,6 +63,7 @@ const translation = {
   auth,
   billing,
   calls,
+  catchUp,
   commands,
   common,
   composer,

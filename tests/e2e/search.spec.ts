@@ -53,6 +53,16 @@ test('search pages, highlights, filters by local day, jumps to a result and keep
   await getSearchInput(page).fill('x'.repeat(201));
   await expect(page.getByRole('alert')).toContainText('up to 200 characters');
 
+  await getSearchInput(page).fill('');
+  await getSearchInput(page).pressSequentially('from:Bo Kim -draft in:#general menus');
+  await expect(getSearchInput(page)).toHaveValue('menus');
+  await expect(results).toHaveText([/Un menu varié/]);
+  await getButton(page, 'Remove filter: Without draft').click();
+  await expect(results).toHaveCount(2);
+  await getSearchInput(page).fill('menu from:nobody ');
+  await expect(page.getByRole('alert')).toContainText('Nobody is named “nobody”');
+  await getButton(page, 'Clear filters').click();
+
   await getButton(page, 'Clear search').click();
   await chooseSearchFilter(page, 'Date', 'Apply', { From: '2026-03-15', To: '2026-03-15' });
   await expect(results).toContainText(['Menu approved', 'Un menu varié']);
@@ -82,6 +92,14 @@ test('search drops deleted text, starts within a conversation, and falls back to
   const page = await openDevice(ana, getConversationUrl(general), { viewport: WIDE_VIEWPORT });
   const results = getSearchResults(page);
   const offlineLabel = getVisibleText(page, 'Offline results');
+
+  await expect(getMessageRow(page, '上海 door code')).toBeVisible();
+  await page.keyboard.press('ControlOrMeta+K');
+  await page.getByRole('dialog').getByRole('combobox').fill('trav');
+  await page.getByRole('option', { name: 'Search for “trav”' }).click();
+  await expect(getSearchInput(page)).toHaveValue('trav');
+  await expect(page.getByTestId('search-channel')).toHaveText([/travel/]);
+  await restartApp(page, getConversationUrl(general));
 
   await getButton(page, 'Search in conversation').click();
   await getSearchInput(page).fill('上海');

@@ -32,3 +32,13 @@ test.each([
 ])('invalid layout %# is denied', async (fields) => {
   expect(await listCreators(LAYOUT_PATH, fields)).toEqual([]);
 });
+
+test('only its owner reads and writes how far they have seen the decisions', async () => {
+  const path = `${OWNER_PATH}/settings/catchUp`;
+  const state = { decisionPosition: 1 };
+  expect(await listReaders(path, { [path]: state })).toEqual(['owner']);
+  expect(await listCreators(path, state)).toEqual(['owner']);
+  expect(await listUpdaters(path, state, { decisionPosition: 2 })).toEqual(['owner']);
+  for (const invalidState of [{ decisionPosition: 'now' }, { ...state, text: 'Hi' }])
+    expect(await listCreators(path, invalidState)).toEqual([]);
+});

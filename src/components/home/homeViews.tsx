@@ -5,6 +5,7 @@
 import { Suspense, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useCatchUpIds } from '@/hooks/catchUp/useCatchUpIds';
 import { useUnsentEntries } from '@/hooks/outbox/useOutboxEntries';
 import { useScheduledMessages } from '@/hooks/scheduled/useScheduledMessages';
 import { useFollowedThreads } from '@/hooks/threads/useFollowedThreads';
@@ -14,6 +15,7 @@ import { createLazyComponent } from '@/utils/lazyComponents';
 import { HomeThreadList } from '../threads/HomeThreadList';
 import { Spinner } from '../ui/StateViews';
 
+const CatchUpView = createLazyComponent(async () => (await import('../catchUp/CatchUpView')).CatchUpView);
 const SavedMessageList = createLazyComponent(async () => (await import('../saved/SavedMessageList')).SavedMessageList);
 const DecisionList = createLazyComponent(
   async () => (await import('../conversations/tabContents')).tabContents.workspaceDecisions,
@@ -33,6 +35,7 @@ function UnsentView(): ReactElement {
 }
 
 const HOME_VIEWS = {
+  catchUp: { icon: 'sunny-outline', Content: CatchUpView },
   threads: { icon: 'chatbubbles-outline', Content: HomeThreadList },
   decisions: { icon: 'ribbon-outline', Content: DecisionList },
   saved: { icon: 'bookmark-outline', Content: SavedMessageList },
@@ -56,6 +59,7 @@ export function useHomeViews(selectedName: string | undefined): HomeView[] {
   const unsentEntries = useWorkspaceUnsentEntries();
   const scheduledMessages = useScheduledMessages().data ?? [];
   const counts: Partial<Record<HomeViewName, number>> = {
+    catchUp: useCatchUpIds().size,
     threads: useFollowedThreads().threads?.filter(({ hasUnread }) => hasUnread).length,
     scheduled: scheduledMessages.filter(({ sendAt }) => sendAt === null).length,
     unsent: unsentEntries.filter(({ status }) => status !== 'pending').length,

@@ -10,6 +10,7 @@ import { SEARCH_SCOPES, type FilterChoice } from '@domain/search/typedFilters';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useHasFinePointer } from '@/hooks/common/useLayout';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { useDecisionNavigation } from '@/hooks/decisions/useDecisionNavigation';
 import { useOpenMessage } from '@/hooks/messages/useOpenMessage';
 import { useOpenMemberProfile } from '@/hooks/people/useOpenMemberProfile';
 import { useOfflineSearch } from '@/hooks/search/useOfflineSearch';
@@ -42,6 +43,7 @@ function useOpenRow(): (row: OpenableRow) => void {
   const navigation = useRootNavigation();
   const openMessage = useOpenMessage();
   const openProfile = useOpenMemberProfile();
+  const { openDecision } = useDecisionNavigation();
   const { openTask } = useTaskNavigation();
   return (row) => {
     if (row.kind === 'person') return openProfile(row.member.id);
@@ -50,12 +52,7 @@ function useOpenRow(): (row: OpenableRow) => void {
     const { result } = row;
     if ('messageId' in result) openMessage({ ...result, workspaceId });
     else if (result.sourceType === 'task') openTask({ workspaceId, taskId: result.recordId });
-    else
-      navigation.navigate('Conversation', {
-        workspaceId,
-        conversationId: result.conversationId ?? '',
-        tab: 'decisions',
-      });
+    else openDecision({ workspaceId, decisionId: result.recordId });
   };
 }
 

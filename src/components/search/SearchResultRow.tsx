@@ -13,7 +13,7 @@ import type { SearchResultItem } from '@/hooks/search/useSearchResults';
 import { spacing } from '@/theme/tokens';
 import { getParagraphStyle, joinTexts } from '@/utils/bidiText';
 import { formatListTime } from '@/utils/formatDate';
-import { formatConversationTitle, formatMemberName } from '@/utils/formatNames';
+import { formatConversationTitle, formatSenderName } from '@/utils/formatNames';
 import { GlassCard } from '../ui/GlassCard';
 import { Icon } from '../ui/Icon';
 import { rowStyles } from '../ui/ListRow';
@@ -95,7 +95,11 @@ function RecordContent({
   return (
     <View style={styles.line}>
       <View style={styles.icon}>
-        <Icon name={RECORD_ICONS[type][isClosed ? 'closed' : 'open']} size={22} tone="link" />
+        <Icon
+          name={RECORD_ICONS[type][isClosed ? 'closed' : 'open']}
+          size={22}
+          tone={type === 'decision' && !isClosed ? 'decision' : 'link'}
+        />
       </View>
       <View style={rowStyles.texts}>
         <ExcerptText
@@ -150,7 +154,7 @@ export function SearchResultRow({ result, conversation, query, onPress }: Search
   const { membersById, currentMember } = useMemberDirectory();
   const title = conversation && formatConversationTitle(conversation, membersById, currentMember.userId);
   const location = conversation?.type === 'dm' ? t('search.directLocation', { title }) : title;
-  const props = { query, location, authorName: formatMemberName(membersById.get(result.authorId)) };
+  const props = { query, location, authorName: formatSenderName(membersById.get(result.authorId)) };
   return (
     <Touchable testID="search-result" onPress={onPress} style={rowStyles.target}>
       <GlassCard style={styles.card}>

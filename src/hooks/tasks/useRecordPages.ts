@@ -26,9 +26,10 @@ export interface RecordPages<Item> {
   retryLoad?: () => void;
 }
 
+/** Null `filters` read nothing. */
 export function useRecordPages<Name extends ListName>(
   name: Name,
-  filters: Omit<CallableInput<Name>, 'workspaceId' | 'cursor'>,
+  filters: Omit<CallableInput<Name>, 'workspaceId' | 'cursor'> | null,
 ): RecordPages<CallableResponse<Name>['items'][number]> {
   const { firebase } = useSession();
   const workspaceId = useWorkspace().id;
@@ -39,7 +40,7 @@ export function useRecordPages<Name extends ListName>(
         callFunction<ListName>(firebase, name, { ...filters, workspaceId, cursor }),
       initialPageParam: null as string | null,
       getNextPageParam: ({ nextCursor }) => nextCursor,
-      enabled: useIsScreenVisible(),
+      enabled: useIsScreenVisible() && filters !== null,
       refetchInterval: REFRESH_INTERVAL_MS,
     });
   return {

@@ -33,5 +33,12 @@ export const home = {
   unmute: 'Unmute',
   unreadOnly: 'Unread only',
   viewCount: '{{name}} · {{count, number}}',
-  views: { threads: 'Threads', decisions: 'Decisions', saved: 'Saved', scheduled: 'Scheduled', unsent: 'Unsent' },
+  views: {
+    catchUp: 'Catch up',
+    threads: 'Threads',
+    decisions: 'Decisions',
+    saved: 'Saved',
+    scheduled: 'Scheduled',
+    unsent: 'Unsent',
+  },
 };

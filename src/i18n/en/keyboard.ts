@@ -21,6 +21,7 @@ export const keyboard = {
     focusPreviousMessage: 'Previous message',
     focusNextMessage: 'Next message',
     focusQuickActions: 'Reactions and quick actions',
+    markReadAndContinue: 'Mark read and go to the next conversation',
     openMessageMenu: 'Open the message’s menu',
   },
   groups: {
@@ -28,6 +29,7 @@ export const keyboard = {
     composer: 'Writing a message',
     formatting: 'Formatting',
     messages: 'Reading messages',
+    catchUp: 'Catch up',
   },
   keys: { Alt: 'Alt', ArrowDown: '↓', ArrowLeft: '←', ArrowUp: '↑', Escape: 'Esc', $mod: 'Ctrl' },
   macKeys: { Alt: 'Option', $mod: '⌘' },

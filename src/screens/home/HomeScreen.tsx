@@ -3,10 +3,11 @@
 // those, and this screen shows only the selected view.
 
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { sumBy } from 'es-toolkit';
+import { sumBy, union } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { MarkAllReadButton } from '@/components/catchUp/MarkAllReadButton';
 import { HomeConversationList } from '@/components/home/HomeConversationList';
 import { HomeViewContent, useHomeViews, type HomeView } from '@/components/home/homeViews';
 import { JumpField } from '@/components/home/JumpField';
@@ -68,7 +69,10 @@ function NarrowHome({ views, filter, onSelectFilter }: NarrowHomeProps): ReactEl
       <WorkspaceLossBanner style={styles.notice} />
       <JumpField>
         <FilterPills
-          values={['all', 'unread', ...views.map((view) => view.name)]}
+          values={union(
+            ['all', 'catchUp', 'unread'],
+            views.map((view) => view.name),
+          )}
           selectedValue={selectedView || filter === 'unread' ? filter : 'all'}
           getLabel={formatFilter}
           onSelect={onSelectFilter}
@@ -98,7 +102,10 @@ export function HomeScreen({ navigation, route }: BottomTabScreenProps<TabParams
     return <NarrowHome views={views} filter={filter} onSelectFilter={selectFilter} />;
   }
   return (
-    <TabScreen title={selectedView?.label ?? t('common.tabs.Home')}>
+    <TabScreen
+      title={selectedView?.label ?? t('common.tabs.Home')}
+      actions={filter === 'catchUp' && <MarkAllReadButton variant="secondary" />}
+    >
       {selectedView ? (
         <HomeViewContent name={selectedView.name} />
       ) : (

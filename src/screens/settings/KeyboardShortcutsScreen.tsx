@@ -13,7 +13,7 @@ import { KEY_BINDINGS } from '@/config/keyBindings';
 import { radii, spacing } from '@/theme/tokens';
 import { listKeyLabels } from '@/utils/formatKeyBinding';
 
-const GROUP_NAMES = ['navigation', 'composer', 'formatting', 'messages'] as const;
+const GROUP_NAMES = ['navigation', 'composer', 'formatting', 'messages', 'catchUp'] as const;
 
 type ActionName = {
   [Group in keyof typeof KEY_BINDINGS]: keyof (typeof KEY_BINDINGS)[Group];

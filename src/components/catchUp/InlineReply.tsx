@@ -1,0 +1,43 @@
+// ─── InlineReply ─────────────────────────────────────────────────────────────
+// The composer that Catch up opens below a message. It shares its draft with the conversation or thread.
+
+import { noop } from 'es-toolkit';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '@/context/overlayStore';
+import type { ConversationListItem } from '@/context/WorkspaceContext';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
+import { MessageComposer } from '../messages/MessageComposer';
+
+interface InlineReplyProps {
+  conversation: ConversationListItem;
+  parentId: string | null;
+  onSend: () => void;
+}
+
+export function InlineReply({ conversation, parentId, onSend }: InlineReplyProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const name = useConversationTitle(conversation);
+  const { workspaceId, id: conversationId } = conversation;
+  const timelineKey = useMemo(
+    () => ({ workspaceId, conversationId, parentId }),
+    [conversationId, parentId, workspaceId],
+  );
+  return (
+    <MessageComposer
+      isAutoFocused
+      conversation={conversation}
+      timelineKey={timelineKey}
+      placeholder={t(`catchUp.placeholders.${parentId === null ? 'conversation' : 'thread'}`, { name })}
+      editedMessage={null}
+      onEditLast={noop}
+      onEditEnd={noop}
+      onSend={() => {
+        showToast({ text: t(isOnline ? 'catchUp.replySent' : 'catchUp.replyQueued') });
+        onSend();
+      }}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+// ─── MarkAllReadButton ───────────────────────────────────────────────────────
+// Marks read every conversation that Catch up has something from.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCatchUpIds } from '@/hooks/catchUp/useCatchUpIds';
+import { useAction } from '@/hooks/common/useAction';
+import { useMarkRead } from '@/hooks/home/useMarkRead';
+import { Button } from '../ui/Button';
+
+export function MarkAllReadButton({ variant }: { variant: 'secondary' | 'text' }): ReactElement | null {
+  const { t } = useTranslation();
+  const conversationIds = useCatchUpIds();
+  const marking = useAction(useMarkRead().markRead);
+  if (conversationIds.size === 0) return null;
+  return (
+    <Button isCompact variant={variant} label={t('home.markAllRead')} onPress={() => marking.mutate(conversationIds)} />
+  );
+}
