@@ -4,9 +4,17 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 
 /** Message links and invitations. Other paths, such as the return from SSO in a browser, must stay in the browser. */
-const APP_LINK_PATH_PREFIXES = ['/w/', '/join/'];
+export const APP_LINK_PATH_PREFIXES = ['/w/', '/join/'];
+
+const STORE_LINK_NAMES = ['EXPO_PUBLIC_PRIVACY_URL', 'EXPO_PUBLIC_TERMS_URL', 'EXPO_PUBLIC_SUPPORT_URL'];
+
+function assertStoreLinks(): void {
+  const missingNames = STORE_LINK_NAMES.filter((name) => !process.env[name]?.trim());
+  if (missingNames.length > 0) throw new Error(`A store build requires ${missingNames.join(', ')}`);
+}
 
 export default function createAppConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+  if (process.env.EAS_BUILD_PROFILE === 'production') assertStoreLinks();
   const {
     APP_STORE_URL: appStoreUrl,
     EXPO_PUBLIC_WEB_URL: webUrl,

@@ -22,6 +22,11 @@ function createApp(configuration: AppConfiguration): ReactElement {
     crashReporter: createCrashReporter(configuration.EXPO_PUBLIC_SENTRY_DSN),
     createCallTransport: createTransportFactory(firebase),
     firebase,
+    operatorUrls: {
+      privacy: configuration.EXPO_PUBLIC_PRIVACY_URL,
+      terms: configuration.EXPO_PUBLIC_TERMS_URL,
+      support: configuration.EXPO_PUBLIC_SUPPORT_URL,
+    },
     pushService: createDevicePushService(),
     storeBinding: null,
     webUrl: new URL(configuration.EXPO_PUBLIC_WEB_URL).origin,

@@ -74,7 +74,7 @@ module.exports = {
   projects: [
     createNodeProject(
       'unit',
-      ['<rootDir>/{src,domain,functions,dev}/**/*.test.ts'],
+      ['<rootDir>/{src,domain,functions,dev,scripts}/**/*.test.ts'],
       ['<rootDir>/tests/support/mockStorage.ts'],
     ),
     createPhoneProject('ios'),

@@ -27,6 +27,11 @@ export function createDevelopmentServices(address: StackAddress): AppServices {
     crashReporter: createCrashReporter(undefined),
     createCallTransport: addSimulatedTransport(createTransportFactory(firebase)),
     firebase,
+    operatorUrls: {
+      privacy: 'https://example.com/privacy',
+      terms: 'https://example.com/terms',
+      support: 'mailto:support@example.com',
+    },
     pushService: createDevelopmentPushService(address),
     storeBinding: createFakeStoreBinding(address),
     webUrl: getServiceUrl(address, 'web'),

@@ -2,8 +2,9 @@
 // Exports the app's production entry, and fails if that or the functions' bundle contains development or test code.
 
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { buildAppLinkFiles } from './appLinkFiles';
 import { buildWebApp } from './buildWebApp';
 import { FUNCTIONS_BUNDLE } from './functionsBuildOptions';
 
@@ -21,6 +22,15 @@ function assertNoDevelopmentSources(sourceMapPaths: string[]): void {
   console.log(`${sourceMapPaths.length} production bundles contain nothing from dev/ or tests/`);
 }
 
+function writeWellKnownFiles(contentByName: Record<string, unknown>): void {
+  const directory = path.join(OUTPUT_DIRECTORY, '.well-known');
+  mkdirSync(directory, { recursive: true });
+  for (const [name, content] of Object.entries(contentByName))
+    writeFileSync(path.join(directory, name), JSON.stringify(content));
+}
+
+// Before the export, so that an invalid variable fails at once.
+const appLinkFiles = buildAppLinkFiles(process.env);
 // Hermes ships no compiler for Linux on Arm.
 const bytecodeFlags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 // `--clear` is needed because Metro's cache holds the EXPO_PUBLIC_* values of the previous build.
@@ -39,5 +49,6 @@ assertNoDevelopmentSources([
   `${FUNCTIONS_BUNDLE}.map`,
   ...exportedMaps.map((file) => path.join(OUTPUT_DIRECTORY, file)),
 ]);
+writeWellKnownFiles(appLinkFiles);
 // A rejection ends the process with an error.
 void buildWebApp(OUTPUT_DIRECTORY);

@@ -134,6 +134,7 @@ export const ERROR_STATUSES = {
 
   // media
   'file-too-large': 'invalid-argument',
+  'file-copy-failed': 'not-found',
   'file-unavailable': 'not-found',
   'attachment-limit': 'invalid-argument',
   'storage-quota-exceeded': 'resource-exhausted',

@@ -2,6 +2,7 @@
 // Which URLs a message may link to, and which of them belong to the app itself.
 
 import { attempt } from 'es-toolkit';
+import punycode from 'punycode.js';
 
 /** Equal to `scheme` in app.json. */
 export const APP_URL_SCHEME = 'halyard';
@@ -19,8 +20,10 @@ export function parseWebUrl(url: string, baseUrl?: string): URL | null {
   return parsedUrl && /^https?:$/.test(parsedUrl.protocol) ? parsedUrl : null;
 }
 
+/** In punycode, which exposes a look-alike host. A phone's `URL` leaves the host in Unicode. */
 export function getSiteName(url: string): string | null {
-  return parseWebUrl(url)?.hostname.replace(/^www\./, '') ?? null;
+  const hostname = parseWebUrl(url)?.hostname.normalize('NFKC').toLowerCase();
+  return hostname === undefined ? null : punycode.toASCII(hostname).replace(/^www\./, '');
 }
 
 /** Returns the path and query of a link into the app that is served at `webUrl`, or null for any other link. */

@@ -4,10 +4,15 @@
 import { z } from 'zod';
 import { trimSettings } from '@domain/common/trimSettings';
 
+const webUrlSchema = z.url({ protocol: /^https?$/ });
+
 const configurationSchema = z.object({
   EXPO_PUBLIC_FIREBASE_API_KEY: z.string(),
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: z.string(),
-  EXPO_PUBLIC_WEB_URL: z.url({ protocol: /^https?$/ }),
+  EXPO_PUBLIC_WEB_URL: webUrlSchema,
+  EXPO_PUBLIC_PRIVACY_URL: webUrlSchema.optional(),
+  EXPO_PUBLIC_TERMS_URL: webUrlSchema.optional(),
+  EXPO_PUBLIC_SUPPORT_URL: z.url({ protocol: /^(https?|mailto)$/ }).optional(),
   EXPO_PUBLIC_SENTRY_DSN: z.url().optional(),
 });
 
@@ -21,6 +26,9 @@ export function readAppConfiguration(): AppConfiguration | { invalidNames: strin
       EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
       EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
       EXPO_PUBLIC_WEB_URL: process.env.EXPO_PUBLIC_WEB_URL,
+      EXPO_PUBLIC_PRIVACY_URL: process.env.EXPO_PUBLIC_PRIVACY_URL,
+      EXPO_PUBLIC_TERMS_URL: process.env.EXPO_PUBLIC_TERMS_URL,
+      EXPO_PUBLIC_SUPPORT_URL: process.env.EXPO_PUBLIC_SUPPORT_URL,
       EXPO_PUBLIC_SENTRY_DSN: process.env.EXPO_PUBLIC_SENTRY_DSN,
     }),
   );

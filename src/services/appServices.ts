@@ -11,6 +11,8 @@ export interface AppServices {
   crashReporter: CrashReporter;
   createCallTransport: CallTransportFactory;
   firebase: FirebaseClient;
+  /** The operator's own pages. One that is not configured is not offered. */
+  operatorUrls: Partial<Record<'privacy' | 'terms' | 'support', string>>;
   pushService: PushService;
   /** Null in a browser, and in a build without a store module. */
   storeBinding: StoreBinding | null;

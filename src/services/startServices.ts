@@ -7,6 +7,7 @@ import { restoreAppLock } from './auth/appLock';
 import { restorePendingLink } from './auth/pendingLinkStore';
 import { SessionController } from './auth/sessionController';
 import { sendPendingRevocations } from './auth/sessionRevocations';
+import { startConnectionRecovery } from './common/connectionRecovery';
 import {
   connectivityStore,
   isClientOutdated,
@@ -35,6 +36,7 @@ export function startServices(services: AppServices): RunningServices {
   });
   onlineManager.setEventListener((setOnline) => connectivityStore.subscribe(({ isOnline }) => setOnline(isOnline)));
   const { reportError } = services.crashReporter;
+  startConnectionRecovery(() => sessionController.store.getState().session?.restartConnection(), reportError);
   const restoration = migrateDeviceStorage(reportError)
     .catch(reportError)
     .then(() => Promise.all([restoreAppLock(), restorePendingLink(), restoreAppearance()]));

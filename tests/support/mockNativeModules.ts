@@ -17,6 +17,7 @@ jest.mock('react-native-background-actions', () => ({
 jest.mock('react-native-incall-manager', () => ({
   start: jest.fn(),
   stop: jest.fn(),
+  startRingback: jest.fn(),
   setForceSpeakerphoneOn: jest.fn(),
   chooseAudioRoute: jest.fn(async () => undefined),
 }));

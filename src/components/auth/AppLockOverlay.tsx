@@ -4,10 +4,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
-import { useIsAppLocked } from '@/hooks/auth/useIsAppLocked';
+import { BackHandler, Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+import { useServices } from '@/context/ServicesContext';
+import { useIsAppLocked, useIsAppLockEnabled } from '@/hooks/auth/useIsAppLocked';
 import { useIsAppActive } from '@/hooks/common/useLayout';
 import { unlockApp } from '@/services/auth/appLock';
+import { setAppSwitcherPrivacy } from '@/services/auth/appSwitcherPrivacy';
 import { formatError } from '@/utils/formatError';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/ErrorText';
@@ -38,9 +41,26 @@ function UnlockView(): ReactElement {
   );
 }
 
+/** The native blur covers only the root view, and not a sheet or viewer that is presented above it. */
+function InactiveCover(): ReactElement | null {
+  if (useIsAppActive()) return null;
+  return (
+    <FullWindowOverlay>
+      <GradientBackground />
+    </FullWindowOverlay>
+  );
+}
+
 export function AppLockOverlay(): ReactElement | null {
   const { t } = useTranslation();
-  if (!useIsAppLocked()) return null;
+  const { reportError } = useServices().crashReporter;
+  const isEnabled = useIsAppLockEnabled();
+  useEffect(() => {
+    if (!isEnabled) return;
+    setAppSwitcherPrivacy(true).catch(reportError);
+    return () => void setAppSwitcherPrivacy(false).catch(reportError);
+  }, [isEnabled, reportError]);
+  if (!useIsAppLocked()) return isEnabled && Platform.OS === 'ios' ? <InactiveCover /> : null;
   return (
     <ModalLayer label={t('security.appLock.locked')} onRequestClose={() => BackHandler.exitApp()}>
       <UnlockView />

@@ -3,16 +3,16 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { useSession } from '@/context/ServicesContext';
+import { useIsAppLockEnabled } from '@/hooks/auth/useIsAppLocked';
 import { useAction } from '@/hooks/common/useAction';
-import { appLockStore, saveAppLock } from '@/services/auth/appLock';
+import { saveAppLock } from '@/services/auth/appLock';
 import { SwitchRow } from '../ui/SwitchRow';
 
 export function AppLockRow(): ReactElement {
   const { t } = useTranslation();
   const { sessionId } = useSession();
-  const isEnabled = useStore(appLockStore, (state) => state.sessionId === sessionId);
+  const isEnabled = useIsAppLockEnabled();
   const change = useAction(saveAppLock);
   return (
     <SwitchRow

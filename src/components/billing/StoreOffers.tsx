@@ -17,6 +17,7 @@ import { ACCOUNT_SCOPE } from '@/services/common/liveQueries';
 import { getEntryError, type EntryOfKind } from '@/services/outbox/outboxEntry';
 import { formatError } from '@/utils/formatError';
 import { formatProductName } from '@/utils/formatPurchase';
+import { OperatorLinkFooter } from '../settings/OperatorLinks';
 import { Button } from '../ui/Button';
 import { NoticeBanner } from '../ui/NoticeBanner';
 import { PendingState } from '../ui/StateViews';
@@ -85,6 +86,7 @@ export function StoreOffers({ reason }: { reason: UpgradeReason | undefined }): 
       <ThemedText variant="secondary" tone="secondaryText" style={styles.terms}>
         {t('billing.renewalTerms')}
       </ThemedText>
+      <OperatorLinkFooter />
     </>
   );
 }

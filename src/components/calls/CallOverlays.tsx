@@ -1,34 +1,23 @@
 // ─── CallOverlays ────────────────────────────────────────────────────────────
 // What calls add to every screen: the incoming-call dialog, the minimized call, and the effects of being in a call.
 
-import { noop } from 'es-toolkit';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState, type ReactElement } from 'react';
 import type { OngoingCall } from '@domain/calls/callSummaries';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import { useSession } from '@/context/ServicesContext';
 import { useConversationList } from '@/context/WorkspaceContext';
 import { useCallAnnouncements } from '@/hooks/calls/useCallAnnouncements';
-import { useIsAppActive } from '@/hooks/common/useLayout';
+import { useWakeLock } from '@/hooks/common/useWakeLock';
 import { useCallState } from '@/hooks/calls/useCallState';
 import { hasJoinedCall, isCallInConversation } from '@/services/calls/callState';
 import { playCallTone } from '@/services/calls/ringtone';
 import { CallInviteDialog } from './CallInviteDialog';
 import { MinimizedCallView } from './MinimizedCallView';
 
-const KEEP_AWAKE_TAG = 'call';
-
 function CallEffects({ isMinimized }: { isMinimized: boolean }): null {
-  const isAppActive = useIsAppActive();
   const isRinging = useCallState(({ call }) => call?.status === 'ringing');
   useCallAnnouncements(isMinimized);
-
-  // A browser may refuse the wake lock, and releases it whenever the page is hidden.
-  useEffect(() => {
-    if (!isAppActive) return;
-    const activation = activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(noop);
-    return () => void activation.then(() => deactivateKeepAwake(KEEP_AWAKE_TAG)).catch(noop);
-  }, [isAppActive]);
+  useWakeLock(true);
 
   useEffect(() => (isRinging ? playCallTone('outgoing') : undefined), [isRinging]);
   return null;

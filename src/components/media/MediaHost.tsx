@@ -1,12 +1,17 @@
 // ─── MediaHost ───────────────────────────────────────────────────────────────
 // Renders the full-screen viewer, and ends it or playback when the screen changes or the message is deleted.
+// It also keeps the screen on during an upload.
 
 import { Suspense, useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { hideMediaViewer, mediaViewerStore } from '@/context/mediaViewerStore';
+import { useSession } from '@/context/ServicesContext';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { useWakeLock } from '@/hooks/common/useWakeLock';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { audioPlaybackStore, pauseAudio, stopAudio, unloadAudio } from '@/services/media/audioPlayback';
 import type { AttachmentOwner } from '@/services/media/playbackSource';
+import { isAwaitingUpload } from '@/services/outbox/outboxEntry';
 import { createLazyComponent } from '@/utils/lazyComponents';
 
 const MediaViewer = createLazyComponent(async () => (await import('./viewer/MediaViewer')).MediaViewer);
@@ -33,6 +38,10 @@ export function MediaHost({ routeKey }: { routeKey: string | undefined }): React
     [routeKey],
   );
   useEffect(() => stopAudio, []);
+  const hasUpload = useStore(useSession().outbox.store, ({ entries }) =>
+    entries.some((entry) => entry.status === 'pending' && isAwaitingUpload(entry)),
+  );
+  useWakeLock(useIsOnline() && hasUpload);
   const attachment = attachments[index];
   return (
     <>

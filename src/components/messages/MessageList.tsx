@@ -14,7 +14,7 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useSession } from '@/context/ServicesContext';
 import { RowExpansionContext } from '@/context/TimelineContext';
 import { useIsScreenVisible } from '@/hooks/common/useLayout';
@@ -149,6 +149,8 @@ export function MessageList({ timeline, state, rows, tracker, actions, ref }: Me
         onContentSizeChange={followEnd}
         onCommitLayoutEffect={scheduleReport}
         onScroll={() => updateViewport('trackScroll')}
+        // In a browser, `on-drag` removes the composer's focus at every scroll.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

@@ -13,7 +13,7 @@ import { callFunction } from '@/services/common/requests';
 import { createMeetingNotesSource } from '@/services/notes/notesSources';
 
 export function TranscriptionHost(): null {
-  const { firebase } = useSession();
+  const { calls, firebase, userId } = useSession();
   const callKey = useCallState((state) => state.callKey);
   const callStream = useCallState((state) => (state.isMuted ? null : state.localAudioStream));
   const status = useLiveQuery(callKey && createMeetingNotesSource(callKey)).data?.transcriptionStatus;
@@ -37,6 +37,7 @@ export function TranscriptionHost(): null {
         captureSpeech({
           callStream,
           signal,
+          isSpeaking: () => calls.store.getState().activeSpeakerId === userId,
           sendChunk: (request) => callFunction(firebase, 'transcribeChunk', { ...callKey, ...request }),
           onResult,
         }),
@@ -46,6 +47,6 @@ export function TranscriptionHost(): null {
       abortController.abort();
       setSpeechCaptureError(null);
     };
-  }, [callKey, callStream, firebase, status]);
+  }, [callKey, calls, callStream, firebase, status, userId]);
   return null;
 }

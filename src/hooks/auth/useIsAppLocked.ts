@@ -5,7 +5,12 @@ import { useStore } from 'zustand';
 import { appLockStore } from '@/services/auth/appLock';
 import { useSessionState } from './useSessionState';
 
-export function useIsAppLocked(): boolean {
+export function useIsAppLockEnabled(): boolean {
   const sessionId = useSessionState(({ session }) => session?.sessionId);
-  return useStore(appLockStore, (state) => state.isLocked && state.sessionId === sessionId);
+  return useStore(appLockStore, (state) => state.sessionId === sessionId);
+}
+
+export function useIsAppLocked(): boolean {
+  const isEnabled = useIsAppLockEnabled();
+  return useStore(appLockStore, (state) => isEnabled && state.isLocked);
 }

@@ -4,12 +4,17 @@
 import type { TimelineKey } from '@domain/messages/message';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { deleteLocalFile } from '@/services/media/localFiles';
 import { prepareFile } from '@/services/media/uploads/prepareFile';
 import type { LocalFile } from '@/types/localFile';
 
 export function useFileStaging(timelineKey: TimelineKey): (files: LocalFile[]) => void {
-  const { stagedFiles } = useSession();
+  const { outbox, stagedFiles } = useSession();
+  // The picker's copy of a file that was refused, removed or encoded anew.
+  const deleteIfUnused = (file: LocalFile): void => {
+    if (!Object.values(outbox.store.getState().localFiles).some(({ uri }) => uri === file.uri)) deleteLocalFile(file);
+  };
   return (files) => {
-    for (const file of files) stagedFiles.stageFile(timelineKey, file, prepareFile).catch(showErrorToast);
+    for (const file of files) stagedFiles.stageFile(timelineKey, file, prepareFile).finally(() => deleteIfUnused(file)).catch(showErrorToast);
   };
 }

@@ -170,6 +170,7 @@ export const errors = {
 
   // media
   'file-too-large': `A file can be up to ${formatFileSize(MAX_FILE_SIZE_BYTES)}.`,
+  'file-copy-failed': '{{name}} couldn’t be opened. Check that it’s downloaded and that your phone has room for it.',
   'file-unavailable': 'The upload was interrupted. Choose the same file again to continue.',
   'attachment-limit': `A message can have up to ${MAX_ATTACHMENT_COUNT} files.`,
   'storage-quota-exceeded': 'Your workspace doesn’t have enough storage.',

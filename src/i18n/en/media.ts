@@ -12,7 +12,8 @@ export const media = {
   removeFile: 'Remove {{name}}',
   removePhoto: 'Remove photo',
   retry: 'Retry',
-  sources: { camera: 'Camera', photo: 'Photo', video: 'Video', file: 'File' },
+  copyingFiles: 'Getting your files ready…',
+  sources: { camera: 'Camera', recording: 'Record a video', photo: 'Photo', video: 'Video', file: 'File' },
   summaries: {
     image_one: 'Photo',
     image_other: '{{count}} photos',

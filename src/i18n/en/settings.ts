@@ -1,5 +1,7 @@
 export const settings = {
+  about: 'About',
   account: 'Account',
+  operatorLinks: { privacy: 'Privacy policy', terms: 'Terms of service', support: 'Support' },
   profile: 'Profile',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',

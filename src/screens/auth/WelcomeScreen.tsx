@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { BrandLogo } from '@/components/auth/BrandLogo';
+import { OperatorLinkFooter } from '@/components/settings/OperatorLinks';
 import { Button } from '@/components/ui/Button';
 import { GlassCard } from '@/components/ui/GlassCard';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
@@ -74,6 +75,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             <Button variant="text" label={t('auth.createAccount')} onPress={() => navigation.navigate('SignUp')} />
           </View>
         </GlassCard>
+        <OperatorLinkFooter />
       </ScrollView>
     </ScreenFrame>
   );

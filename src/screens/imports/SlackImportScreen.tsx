@@ -17,6 +17,7 @@ import { PendingState } from '@/components/ui/StateViews';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { TitledCard } from '@/components/ui/TitledCard';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useWakeLock } from '@/hooks/common/useWakeLock';
 import { useArchiveUpload, useSentBytes, useSlackImports } from '@/hooks/imports/useSlackImports';
 import { formatDateTime } from '@/utils/formatDate';
 import { formatError } from '@/utils/formatError';
@@ -69,6 +70,7 @@ function ImportStages({ imports }: { imports: SlackImport[] }): ReactElement {
   const unfinished =
     imports.find(({ status }) => status === 'running') ?? imports.find((candidate) => !hasReport(candidate));
   const sentBytes = useSentBytes(unfinished?.id);
+  useWakeLock(sentBytes !== null);
   if (unfinished?.status === 'ready') return <ImportPreviewForm key={unfinished.id} slackImport={unfinished} />;
   if (
     unfinished?.status === 'reading' ||

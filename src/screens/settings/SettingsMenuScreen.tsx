@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { hasPermission } from '@domain/access/permissions';
 import { OwnStatusRow } from '@/components/people/OwnStatusRow';
+import { OperatorLinkSection } from '@/components/settings/OperatorLinks';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -87,6 +88,8 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
           onPress={() => navigation.navigate('KeyboardShortcuts')}
         />
       )}
+
+      <OperatorLinkSection />
 
       <SectionHeader title={t('settings.account')} />
       <ListRow

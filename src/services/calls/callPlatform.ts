@@ -32,6 +32,8 @@ export interface CallPlatform {
   subscribeToDeviceChanges: (onChange: () => void) => Unsubscribe;
   /** `onExit` runs as a browser's page closes. */
   subscribeToExit: (onExit: () => void) => Unsubscribe;
+  /** `onAvailable` runs when the app can use the camera again, where the system does not resume a capture itself. */
+  subscribeToCameraAvailability?: (onAvailable: () => void) => Unsubscribe;
   isSpeakerOnInitially: (kind: CallKind) => boolean;
   startAudio: (kind: CallKind) => CallAudio;
 }

@@ -7,6 +7,7 @@ import { DeviceEventEmitter, PermissionsAndroid, Platform } from 'react-native';
 import backgroundService from 'react-native-background-actions';
 import inCallManager from 'react-native-incall-manager';
 import { MediaStream as NativeMediaStream, registerGlobals } from 'react-native-webrtc';
+import { subscribeToForegroundReturn } from '../common/foregroundReturn';
 import type { CallDevice, CallPlatform } from './callPlatform';
 
 const ANDROID_12_API_LEVEL = 31;
@@ -90,6 +91,8 @@ export const devicePlatform: CallPlatform = {
     };
   },
   subscribeToExit: () => noop,
+  // Android disconnects the camera of an app in the background, which react-native-webrtc only logs.
+  subscribeToCameraAvailability: Platform.OS === 'android' ? subscribeToForegroundReturn : undefined,
   isSpeakerOnInitially: (kind) => kind === 'video',
   startAudio: (kind) => {
     void runAfterBluetoothPrompt(() => inCallManager.start({ media: kind === 'video' ? 'video' : 'audio' }));

@@ -19,6 +19,7 @@ export class LocalMedia {
   private isOpeningMicrophone = false;
   private sourceBeforeSharing: VideoSource = 'none';
   private readonly unsubscribe: Unsubscribe;
+  private readonly unsubscribeFromCamera: Unsubscribe | undefined;
 
   constructor(
     private readonly platform: CallPlatform,
@@ -26,6 +27,9 @@ export class LocalMedia {
     private readonly onChange: () => void,
   ) {
     this.unsubscribe = platform.subscribeToDeviceChanges(() => this.refreshDevices());
+    this.unsubscribeFromCamera = platform.subscribeToCameraAvailability?.(() => {
+      if (this.state.videoSource === 'camera' && this.state.localVideoStream) this.reopenCamera();
+    });
   }
 
   getState(): LocalMediaState {
@@ -93,6 +97,7 @@ export class LocalMedia {
   releaseDevices(): void {
     this.isReleased = true;
     this.unsubscribe();
+    this.unsubscribeFromCamera?.();
     this.requestCounts.audio += 1;
     this.requestCounts.video += 1;
     this.releaseStream(this.state.localAudioStream);

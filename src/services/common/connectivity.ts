@@ -47,9 +47,13 @@ function applyNetworkState({ isConnected }: NetworkState): void {
   updateConnectivity({ hasNetwork: isConnected !== false });
 }
 
+export async function refreshNetworkState(): Promise<void> {
+  applyNetworkState(await getNetworkStateAsync());
+}
+
 export async function startConnectivityMonitor(): Promise<void> {
   addNetworkStateListener(applyNetworkState);
-  applyNetworkState(await getNetworkStateAsync());
+  await refreshNetworkState();
 }
 
 export function assertOnline(): void {

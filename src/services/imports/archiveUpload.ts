@@ -8,7 +8,7 @@ import { DomainError } from '@domain/common/errors';
 import { MAX_ARCHIVE_SIZE_GB, type SlackImport } from '@domain/imports/slackImport';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { callFunction } from '../common/requests';
-import { createLocalFile, deleteLocalFile, readFileRange, sendFileRange } from '../media/localFiles';
+import { createLocalFile, deleteLocalFile, DOCUMENT_PICKER_OPTIONS, readFileRange, sendFileRange } from '../media/localFiles';
 import { sendParts } from '../media/sendParts';
 
 const ZIP_SIGNATURE = 'PK';
@@ -28,7 +28,7 @@ export async function uploadChosenArchive(
   workspaceId: string,
   unfinished: SlackImport | undefined,
 ): Promise<void> {
-  const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
+  const asset = (await getDocumentAsync(DOCUMENT_PICKER_OPTIONS)).assets?.[0];
   if (!asset) return;
   const file = await createLocalFile(asset.file ?? asset.uri, { name: asset.name, mime: 'application/zip' });
   const { name: fileName, sizeBytes } = file;

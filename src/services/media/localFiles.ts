@@ -2,18 +2,36 @@
 // Opens, reads and sends files on a phone, one byte range at a time.
 
 import { randomUUID } from 'expo-crypto';
-import { File, FileMode, Paths } from 'expo-file-system';
+import type { DocumentPickerOptions } from 'expo-document-picker';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { DomainError } from '@domain/common/errors';
 import type { LocalFile } from '@/types/localFile';
 import { applyPatches } from './bytePatches';
 import type { PartSender } from './mediaStore';
 
-export function createLocalFile(
+/** Android's picker would copy on the main thread, so `createLocalFile` copies instead. On iOS the copy is a clone. */
+export const DOCUMENT_PICKER_OPTIONS: DocumentPickerOptions = { copyToCacheDirectory: Platform.OS !== 'android' };
+
+/** A provider's document may not be seekable, and the access to it ends with the activity. */
+async function copyToCache(contentUri: string, name: string): Promise<string> {
+  const directory = new Directory(Paths.cache, 'DocumentPicker');
+  directory.create({ idempotent: true });
+  const copy = new File(directory, randomUUID() + (/\.\w{1,16}$/.exec(name)?.[0] ?? ''));
+  await new File(contentUri).copy(copy).catch((error: unknown) => {
+    if (copy.exists) copy.delete();
+    throw new DomainError('file-copy-failed', String(error), { name });
+  });
+  return copy.uri;
+}
+
+export async function createLocalFile(
   source: string | Blob,
   description: Pick<LocalFile, 'name' | 'mime'>,
 ): Promise<LocalFile> {
-  if (typeof source !== 'string') return Promise.reject(new TypeError('source is a Blob, expected a URI'));
-  return Promise.resolve({ ...description, uri: source, sizeBytes: new File(source).size });
+  if (typeof source !== 'string') throw new TypeError('source is a Blob, expected a URI');
+  const uri = source.startsWith('content:') ? await copyToCache(source, description.name) : source;
+  return { ...description, uri, sizeBytes: new File(uri).size };
 }
 
 export function createTextFile(text: string, name: string): Promise<LocalFile> {

@@ -1,10 +1,13 @@
 // ─── localFiles.web ──────────────────────────────────────────────────────────
 // Opens, reads and sends files in a browser, one byte range at a time.
 
+import type { DocumentPickerOptions } from 'expo-document-picker';
 import { DomainError } from '@domain/common/errors';
 import type { LocalFile } from '@/types/localFile';
 import { applyPatches, listPatchesInRange } from './bytePatches';
 import type { PartSender } from './mediaStore';
+
+export const DOCUMENT_PICKER_OPTIONS: DocumentPickerOptions = { base64: false };
 
 export async function createLocalFile(
   source: string | Blob,

@@ -23,7 +23,7 @@ export interface MediaUpload extends ConversationKey {
 
 export interface MediaStore {
   /** Calling it again with the same attachment id resumes after the parts that are already stored. */
-  upload: (file: MediaUpload, onProgress: (sentBytes: number) => void, signal?: AbortSignal) => Promise<void>;
+  upload: (file: MediaUpload, onProgress: UploadProgressListener, signal?: AbortSignal) => Promise<void>;
   urlFor: (id: MediaId) => Promise<SignedUrl>;
   /** Removes an attachment whose message has not been sent, and frees its bytes. */
   remove: (id: AttachmentKey) => Promise<void>;
@@ -37,3 +37,6 @@ export interface PartRequest extends Omit<SignedPart, 'variant'> {
 
 /** Sends a byte range of a file in a PUT request, and resolves to the HTTP status. */
 export type PartSender = (request: PartRequest) => Promise<number>;
+
+/** `acceptedBytes` is the share of `sentBytes` that the store has confirmed, which no later attempt repeats. */
+export type UploadProgressListener = (sentBytes: number, acceptedBytes: number) => void;

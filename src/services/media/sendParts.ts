@@ -5,7 +5,7 @@ import { debounce, range, sum, sumBy } from 'es-toolkit';
 import { SECOND_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
 import type { SignedPart } from '@domain/media/mediaCallables';
-import type { MediaUpload, PartSender } from './mediaStore';
+import type { MediaUpload, PartSender, UploadProgressListener } from './mediaStore';
 
 const CONCURRENT_PART_COUNT = 2;
 const DEFAULT_STALL_TIMEOUT_MS = 20 * SECOND_MS;
@@ -20,7 +20,7 @@ export async function sendParts(
   { sendPart, stallTimeoutMs = DEFAULT_STALL_TIMEOUT_MS }: PartTransferOptions,
   upload: Pick<MediaUpload, 'original' | 'thumbnail'>,
   parts: SignedPart[],
-  onProgress: (sentBytes: number) => void,
+  onProgress: UploadProgressListener,
   callerSignal?: AbortSignal,
 ): Promise<void> {
   const stallController = new AbortController();
@@ -29,10 +29,11 @@ export async function sendParts(
 
   const originalParts = parts.filter(({ variant }) => variant === 'original');
   const storedBytes = upload.original.sizeBytes - sumBy(originalParts, ({ sizeBytes }) => sizeBytes);
+  let acceptedBytes = storedBytes;
   const sentBytesByOffset = new Map<number, number>();
   const recordProgress = ({ variant, offset }: SignedPart, sentBytes: number): void => {
     restartStallTimer();
-    if (variant === 'original') onProgress(storedBytes + sum([...sentBytesByOffset.set(offset, sentBytes).values()]));
+    if (variant === 'original') onProgress(storedBytes + sum([...sentBytesByOffset.set(offset, sentBytes).values()]), acceptedBytes);
   };
 
   const remainingParts = [...parts];
@@ -49,11 +50,12 @@ export async function sendParts(
         onProgress: (sentBytes) => recordProgress(currentPart, sentBytes),
       });
       if (status !== 200) throw new Error(`The part at offset ${part.offset} got status ${status}`);
+      if (part.variant === 'original') acceptedBytes += part.sizeBytes;
       recordProgress(part, part.sizeBytes);
     }
   };
 
-  onProgress(storedBytes);
+  onProgress(storedBytes, acceptedBytes);
   restartStallTimer();
   // After a failure no new part starts, but one in flight can finish, so that a retry need not repeat it.
   await Promise.all(range(CONCURRENT_PART_COUNT).map(() => runWorker().catch((error: unknown) => errors.push(error))));

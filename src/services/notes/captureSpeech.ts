@@ -14,10 +14,14 @@ import type { AudioChunk, ChunkRecorderOptions } from './audioChunk';
 import { recordChunks } from './chunkRecorder';
 
 const RETRY_DELAY_MS = 5 * SECOND_MS;
+/** More than two chunks, so that at least one whole chunk was silent during the speech. */
+const MAX_UNRECORDED_SPEECH_SEC = 12;
 
 type ChunkRequest = Omit<CallableInput<'transcribeChunk'>, keyof CallKey>;
 
 interface SpeechCaptureOptions extends Omit<ChunkRecorderOptions, 'onChunk'> {
+  /** Whether the call itself hears the user. */
+  isSpeaking: () => boolean;
   sendChunk: (request: ChunkRequest) => Promise<void>;
   /** Called for each chunk: with its failure, or with null once the server has accepted it. */
   onResult: (error: DomainError | null) => void;
@@ -41,12 +45,21 @@ async function deliverChunk(
 }
 
 export async function captureSpeech(options: SpeechCaptureOptions): Promise<void> {
-  const { callStream, signal, onResult } = options;
-  const onChunk = ({ bytes, mime }: AudioChunk): void =>
+  const { callStream, signal, isSpeaking, onResult } = options;
+  let unrecordedSpeechSec = 0;
+  const onChunk = ({ bytes, mime }: AudioChunk): void => {
+    unrecordedSpeechSec = 0;
     void deliverChunk({ mime, chunkId: randomUUID(), audio: fromByteArray(bytes) }, Date.now(), options);
+  };
+  // Android gives silence, not an error, to a recorder that the call has priority over.
+  const checkForSilence = (): void => {
+    if (isSpeaking() && ++unrecordedSpeechSec === MAX_UNRECORDED_SPEECH_SEC)
+      onResult(new DomainError('speech-capture-failed', `Recorded silence during ${unrecordedSpeechSec} s of speech`));
+  };
   while (!signal.aborted) {
+    const silenceTimer = setInterval(checkForSilence, SECOND_MS);
     try {
-      await recordChunks({ callStream, signal, onChunk });
+      await recordChunks({ callStream, signal, onChunk }).finally(() => clearInterval(silenceTimer));
     } catch (error) {
       if (signal.aborted) return;
       onResult(new DomainError('speech-capture-failed', String(error)));

@@ -88,7 +88,8 @@ export interface OutboxPlatform {
   retainFile: (fileKey: string, file: LocalFile) => Promise<void>;
   /** Resolves to null when the content of `file` is gone. */
   restoreFile: (fileKey: string, file: LocalFile) => Promise<LocalFile | null>;
-  releaseFile: (fileKey: string) => Promise<void>;
+  /** Deletes the retained copy. With `file`, also the copy that a picker made of it. */
+  releaseFile: (fileKey: string, file?: LocalFile) => Promise<void>;
   /** Waits for the lock, or steals it. Reports each gain and loss of it until the returned function is called. */
   lockEntry: (entryId: string, shouldSteal: boolean, onChange: (isHeld: boolean) => void) => () => void;
 }

@@ -5,6 +5,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { OutboxPlatform } from './outboxEntry';
 
 const DIRECTORY_NAME = 'pending-uploads';
+/** The directories in `Paths.cache` where the pickers and the photo encoder write a new file for each choice. */
+const PICKER_COPY_PATTERN = /\/(DocumentPicker|ImageManipulator|ImagePicker)\/[^/]+$/;
 
 function getRetainedDirectory(fileKey: string): Directory {
   return new Directory(Paths.document, DIRECTORY_NAME, fileKey);
@@ -27,7 +29,9 @@ export const outboxPlatform: OutboxPlatform = {
     );
     return Promise.resolve(found ? { ...file, uri: found.uri } : null);
   },
-  releaseFile: (fileKey) => {
+  releaseFile: (fileKey, file) => {
+    const pickerCopy = file && PICKER_COPY_PATTERN.test(file.uri) ? new File(file.uri) : null;
+    if (pickerCopy?.exists) pickerCopy.delete();
     const directory = getRetainedDirectory(fileKey);
     if (directory.exists) directory.delete();
     return Promise.resolve();

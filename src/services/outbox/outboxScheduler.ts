@@ -43,7 +43,7 @@ export class OutboxScheduler {
   /** By entry id, as are the counts. */
   private readonly uploadControllers = new Map<string, AbortController>();
   /** A refusal is a failure after which the server will not apply the request. */
-  private readonly counts = new Map<string, { failureCount: number; refusalCount: number }>();
+  private readonly counts = new Map<string, { failureCount: number; refusalCount: number; acceptedBytes?: number }>();
   private readonly writeTimers = new Set<ReturnType<typeof setInterval>>();
   private readonly disposalController = new AbortController();
 
@@ -188,7 +188,10 @@ export class OutboxScheduler {
   private async uploadFiles(entry: MessageEntry): Promise<void> {
     const { store } = this.entryStore;
     const controller = new AbortController();
-    const reportProgress = (percentage: number): void => {
+    const reportProgress = (percentage: number, acceptedBytes: number): void => {
+      // Only failures without progress in between add up.
+      if (acceptedBytes > (this.counts.get(entry.id)?.acceptedBytes ?? 0))
+        this.counts.set(entry.id, { failureCount: 0, refusalCount: 0, acceptedBytes });
       const { percentages } = store.getState();
       if (percentages[entry.id] !== percentage)
         store.setState({ percentages: { ...percentages, [entry.id]: percentage } });

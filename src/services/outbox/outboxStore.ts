@@ -49,7 +49,7 @@ async function listStoredEntries(storage: UserStorage): Promise<OutboxEntry[]> {
  */
 export async function releaseOutboxFiles(storage: UserStorage, platform: OutboxPlatform): Promise<string[]> {
   const entries = await listStoredEntries(storage);
-  await Promise.allSettled(entries.flatMap((entry) => Object.keys(getEntryFiles(entry))).map(platform.releaseFile));
+  await Promise.allSettled(entries.flatMap((entry) => Object.keys(getEntryFiles(entry))).map((fileKey) => platform.releaseFile(fileKey)));
   return entries.filter(({ kind }) => kind === 'cancellation').map(({ id }) => OUTBOX_KEY_PREFIX + id);
 }
 
@@ -215,10 +215,12 @@ export class OutboxStore {
 
   /** Deletes the retained files of `entry` that `keptEntry` does not have. */
   private releaseFiles(entry: OutboxEntry | undefined, keptEntry: OutboxEntry | undefined): void {
-    for (const fileKey of Object.keys(getEntryFiles(entry))) {
+    for (const [fileKey, file] of Object.entries(getEntryFiles(entry))) {
       if (getEntryFiles(keptEntry)[fileKey]) continue;
+      // The sent message's bubble still shows the thumbnail.
+      const original = fileKey.endsWith(getFileKey('original', '')) ? file : undefined;
       Promise.resolve(this.retentions.get(fileKey))
-        .then(() => this.platform.releaseFile(fileKey))
+        .then(() => this.platform.releaseFile(fileKey, original))
         .catch(this.reportError);
       this.retentions.delete(fileKey);
     }

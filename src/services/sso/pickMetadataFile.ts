@@ -4,11 +4,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { DomainError } from '@domain/common/errors';
 import { MAX_METADATA_FILE_BYTES, type SsoConnectionInput } from '@domain/sso/ssoConnection';
-import { createLocalFile, deleteLocalFile, readFileRange } from '../media/localFiles';
+import { createLocalFile, deleteLocalFile, DOCUMENT_PICKER_OPTIONS, readFileRange } from '../media/localFiles';
 
 /** Resolves to null if the user cancels. */
 export async function pickMetadataFile(): Promise<SsoConnectionInput['metadataFile']> {
-  const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
+  const asset = (await getDocumentAsync(DOCUMENT_PICKER_OPTIONS)).assets?.[0];
   if (!asset) return null;
   const file = await createLocalFile(asset.file ?? asset.uri, { name: asset.name, mime: 'application/xml' });
   try {

@@ -2,9 +2,13 @@ import '@/i18n';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
-import { AppState } from 'react-native';
+import * as screenCapture from 'expo-screen-capture';
+import { AppState, Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { ThemeRoot } from '@/components/ui/ThemeRoot';
+import { ServicesContext } from '@/context/ServicesContext';
 import { restoreAppLock, saveAppLock } from '@/services/auth/appLock';
+import { mockAppState } from '../../../../tests/support/appState';
 import { AppLockOverlay } from '../AppLockOverlay';
 
 jest.useFakeTimers();
@@ -16,19 +20,29 @@ jest.mock('expo-local-authentication', () => ({
   getEnrolledLevelAsync: jest.fn(),
   SecurityLevel: { NONE: 0 },
 }));
+jest.mock('expo-screen-capture', () => ({
+  allowScreenCaptureAsync: jest.fn().mockResolvedValue(),
+  preventScreenCaptureAsync: jest.fn().mockResolvedValue(),
+  enableAppSwitcherProtectionAsync: jest.fn().mockResolvedValue(),
+  disableAppSwitcherProtectionAsync: jest.fn().mockResolvedValue(),
+}));
 
+const renderOverlay = () =>
+  render(
+    <ServicesContext value={{ crashReporter: { reportError: jest.fn() } }}>
+      <QueryClientProvider client={new QueryClient()}>
+        <ThemeRoot>
+          <AppLockOverlay />
+        </ThemeRoot>
+      </QueryClientProvider>
+    </ServicesContext>,
+  );
 const queryLockTitle = () => screen.queryByText('Halyard is locked');
 
 test('the lock engages at the start and after a minute in the background, until the owner authenticates', async () => {
   getEnrolledLevelAsync.mockResolvedValue(3);
   authenticateAsync.mockResolvedValue({ success: false }).mockResolvedValueOnce({ success: true });
-  render(
-    <QueryClientProvider client={new QueryClient()}>
-      <ThemeRoot>
-        <AppLockOverlay />
-      </ThemeRoot>
-    </QueryClientProvider>,
-  );
+  renderOverlay();
   await act(() => saveAppLock('s1'));
   expect(queryLockTitle()).toBeNull();
 
@@ -61,4 +75,29 @@ test('the lock engages at the start and after a minute in the background, until 
 test('a phone without a screen lock cannot enable the lock', async () => {
   getEnrolledLevelAsync.mockResolvedValue(0);
   await expect(saveAppLock('s1')).rejects.toMatchObject({ code: 'screen-lock-required' });
+});
+
+test('the app switcher shows no content exactly while the lock is enabled', async () => {
+  const [hideContent, showContent] = Platform.select({
+    ios: [screenCapture.enableAppSwitcherProtectionAsync, screenCapture.disableAppSwitcherProtectionAsync],
+    android: [screenCapture.preventScreenCaptureAsync, screenCapture.allowScreenCaptureAsync],
+  });
+  const getCallCounts = () => [hideContent, showContent].map(({ mock }) => mock.calls.length);
+  getEnrolledLevelAsync.mockResolvedValue(3);
+  authenticateAsync.mockResolvedValue({ success: true });
+  await saveAppLock(null);
+  jest.clearAllMocks();
+  const changeAppState = mockAppState();
+  renderOverlay();
+  expect(getCallCounts()).toEqual([0, 0]);
+
+  await act(() => saveAppLock('s1'));
+  expect(getCallCounts()).toEqual([1, 0]);
+  expect(screen.UNSAFE_queryAllByType(FullWindowOverlay)).toHaveLength(0);
+  act(() => changeAppState('inactive'));
+  expect(screen.UNSAFE_queryAllByType(FullWindowOverlay)).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+
+  await act(() => saveAppLock(null));
+  expect(getCallCounts()).toEqual([1, 1]);
+  expect(screen.UNSAFE_queryAllByType(FullWindowOverlay)).toHaveLength(0);
 });

@@ -1,9 +1,9 @@
 // ─── AttachButton ────────────────────────────────────────────────────────────
 // The composer's button that offers the camera, photos, videos and files, and the composer's other additions.
 
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { MAX_ATTACHMENT_COUNT } from '@domain/media/attachment';
 import type { TimelineKey } from '@domain/messages/message';
 import { showActionMenu, showToast, type MenuAction } from '@/context/overlayStore';
@@ -14,11 +14,15 @@ import { pickDocuments, pickFromCamera, pickFromLibrary } from '@/services/media
 import { formatError } from '@/utils/formatError';
 import { IconButton } from '../../ui/IconButton';
 
+const RECORDING_SOURCE = { name: 'recording', icon: 'radio-button-on', pickFiles: () => pickFromCamera('videos') } as const;
+
 const FILE_SOURCES = [
-  { name: 'camera', icon: 'camera-outline', pickFiles: pickFromCamera },
+  { name: 'camera', icon: 'camera-outline', pickFiles: () => pickFromCamera('images') },
+  // A computer's browser has no video recorder, and a phone's offers one under Video.
+  ...(Platform.OS === 'web' ? [] : [RECORDING_SOURCE]),
   { name: 'photo', icon: 'image-outline', pickFiles: () => pickFromLibrary('images', MAX_ATTACHMENT_COUNT) },
   { name: 'video', icon: 'videocam-outline', pickFiles: () => pickFromLibrary('videos', MAX_ATTACHMENT_COUNT) },
-  { name: 'file', icon: 'document-outline', pickFiles: pickDocuments },
+  { name: 'file', icon: 'document-outline', pickFiles: () => pickDocuments(() => showToast({ text: t('media.copyingFiles') })) },
 ] as const;
 
 interface AttachButtonProps {
@@ -29,7 +33,6 @@ interface AttachButtonProps {
 }
 
 export function AttachButton({ timelineKey, variant, listOtherActions }: AttachButtonProps): ReactElement {
-  const { t } = useTranslation();
   const stageFiles = useFileStaging(timelineKey);
   useQuotaPrompt();
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useAction } from '@/hooks/common/useAction';
+import { deleteLocalFile } from '@/services/media/localFiles';
 import { pickFromLibrary } from '@/services/media/uploads/filePickers';
 import { encodeProfilePhoto } from '@/services/media/uploads/photoEncoding';
 import { spacing } from '@/theme/tokens';
@@ -23,7 +24,7 @@ export function ProfilePhotoButtons({ userId, savePhoto }: ProfilePhotoButtonsPr
   const removal = useAction(savePhoto);
   const change = useAction(async () => {
     const [file] = await pickFromLibrary('images', 1);
-    if (file) await savePhoto(await encodeProfilePhoto(file));
+    if (file) await savePhoto(await encodeProfilePhoto(file).finally(() => deleteLocalFile(file)));
   });
   return (
     <View style={styles.buttons}>

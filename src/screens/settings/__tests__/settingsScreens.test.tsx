@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { Linking, Share } from 'react-native';
 import { renderPhoneApp } from '../../../../tests/support/phoneApp';
 
 jest.useFakeTimers();
@@ -35,4 +35,18 @@ test.each([
 ])('%s explains why its form does not apply', async (path, expectedText) => {
   await renderPhoneApp(path);
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test.each([
+  ['settings', true],
+  ['', false],
+])("the path '%s' opens the operator's privacy policy, terms and support", async (path, isSignedIn) => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockClear().mockResolvedValue();
+  await renderPhoneApp(path, isSignedIn);
+  for (const label of ['Privacy policy', 'Terms of service', 'Support']) fireEvent.press(await screen.findByText(label));
+  expect(openUrl.mock.calls.flat()).toEqual([
+    'https://example.com/privacy',
+    'https://example.com/terms',
+    'mailto:support@example.com',
+  ]);
 });

@@ -1,10 +1,37 @@
 import '@/i18n';
 import { DeviceEventEmitter, PermissionsAndroid, Platform } from 'react-native';
 import inCallManager from 'react-native-incall-manager';
+import { mockAppState } from '../../../../tests/support/appState';
+import { INITIAL_LOCAL_MEDIA } from '../callState';
 import { devicePlatform } from '../devicePlatform';
 import { LocalMedia } from '../localMedia';
+import { playCallTone } from '../ringtone';
 
 jest.useFakeTimers();
+
+const changeAppState = mockAppState();
+
+test('the ringback tone is generated on Android and bundled on iOS', () => {
+  playCallTone('outgoing');
+  expect(inCallManager.startRingback).toHaveBeenCalledWith({ android: '_DTMF_', ios: '_BUNDLE_' }[Platform.OS]);
+});
+
+test('only Android opens the camera again after an app switch, and only if it was on', async () => {
+  const captureDevice = jest.fn(async () => ({ getVideoTracks: () => [] }));
+  const media = new LocalMedia({ ...devicePlatform, captureDevice }, INITIAL_LOCAL_MEDIA, jest.fn());
+  const switchApps = () => {
+    changeAppState('background', 'active');
+    return jest.advanceTimersByTimeAsync(0);
+  };
+  await switchApps();
+  expect(captureDevice).not.toHaveBeenCalled();
+  await media.setVideoSource('camera');
+  await switchApps();
+  expect(media.getState().localVideoStream).toBe(await captureDevice.mock.results.at(-1).value);
+  media.releaseDevices();
+  await switchApps();
+  expect(captureDevice).toHaveBeenCalledTimes({ android: 2, ios: 1 }[Platform.OS]);
+});
 
 test('on Android 12 a call waits for the Bluetooth prompt, and prefers a headset to the earpiece', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');

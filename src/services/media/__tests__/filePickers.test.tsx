@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { pickDocuments, pickFromCamera, pickFromLibrary } from '../uploads/filePickers';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -40,10 +41,29 @@ test('a cancelled picker yields no files', async () => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   for (const launchPicker of [getDocumentAsync, launchCameraAsync, launchImageLibraryAsync])
     launchPicker.mockResolvedValue({ canceled: true, assets: null });
-  expect(await Promise.all([pickDocuments(), pickFromCamera(), pickFromLibrary('videos', 10)])).toEqual([[], [], []]);
+  expect(await Promise.all([pickDocuments(), pickFromCamera('images'), pickFromLibrary('videos', 10)])).toEqual([[], [], []]);
 });
 
 test('the camera needs its permission', async () => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
-  await expect(pickFromCamera()).rejects.toMatchObject({ code: 'camera-denied' });
+  await expect(pickFromCamera('images')).rejects.toMatchObject({ code: 'camera-denied' });
+});
+
+test('the camera records a video', async () => {
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  launchCameraAsync.mockResolvedValue({ assets: [{ uri, fileName: 'clip.mp4' }] });
+  expect(await pickFromCamera('videos')).toMatchObject([{ name: 'clip.mp4', mime: 'video/mp4' }]);
+  expect(launchCameraAsync).toHaveBeenLastCalledWith(expect.objectContaining({ mediaTypes: 'videos' }));
+});
+
+test("a provider's document is copied asynchronously instead of by Android's picker", async () => {
+  const contentUri = 'content://downloads/document/7';
+  const copyFile = jest.spyOn(File.prototype, 'copy').mockImplementationOnce(async (copy) => pickedFile.copySync(copy));
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: contentUri, name: 'plan.pdf' }] });
+  expect(await pickDocuments()).toMatchObject([{ uri: expect.stringMatching(/DocumentPicker\/.+\.pdf$/), sizeBytes: 5 }]);
+  expect(copyFile.mock.contexts[0].uri).toBe(contentUri);
+  expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(Platform.OS === 'ios');
+
+  copyFile.mockRejectedValueOnce(new Error('No space left on device'));
+  await expect(pickDocuments()).rejects.toMatchObject({ code: 'file-copy-failed', values: { name: 'plan.pdf' } });
 });

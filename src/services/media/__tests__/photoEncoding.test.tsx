@@ -2,7 +2,9 @@ import upng from '@pdf-lib/upng';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { encodeProfilePhoto, removePhotoMetadata } from '../uploads/photoEncoding';
+import { prepareFile } from '../uploads/prepareFile';
 
+jest.mock('../previews/generatePreview', () => ({ generatePreview: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
@@ -75,4 +77,14 @@ test('a photo that cannot be decoded is rejected', async () => {
   mockManipulator().context.renderAsync.mockRejectedValue(new Error('Corrupted image data'));
   await expect(removePhotoMetadata(photo)).rejects.toMatchObject({ code: 'photo-location-kept' });
   await expect(encodeProfilePhoto(photo)).rejects.toMatchObject({ code: 'photo-unreadable' });
+});
+
+test('HEIC without a position becomes JPEG where it can be decoded, and other formats keep their bytes', async () => {
+  const heicFile = { ...photo, uri: encodedFile.uri, sizeBytes: 3 };
+  const webpFile = { ...heicFile, mime: 'image/webp' };
+  const { context } = mockManipulator();
+  expect((await prepareFile(heicFile)).file).toMatchObject({ name: 'site.jpg', mime: 'image/jpeg' });
+  expect((await prepareFile(webpFile)).file).toBe(webpFile);
+  context.renderAsync.mockRejectedValue(new Error('No decoder'));
+  expect((await prepareFile(heicFile)).file).toBe(heicFile);
 });

@@ -51,7 +51,7 @@ export async function uploadEntryFiles(
   mediaStore: MediaStore,
   { id: messageId, workspaceId, conversationId, content }: MessageWithFiles,
   localFiles: FilesByKey,
-  onProgress: (percentage: number) => void,
+  onProgress: (percentage: number, acceptedBytes: number) => void,
   signal: AbortSignal,
 ): Promise<void> {
   const uploads = content.attachments.map((attachment) => ({
@@ -61,8 +61,8 @@ export async function uploadEntryFiles(
   }));
   const totalBytes = sumBy(uploads, ({ original }) => original.sizeBytes);
   let completedBytes = 0;
-  const reportProgress = (sentBytes: number): void =>
-    onProgress(Math.floor((100 * (completedBytes + sentBytes)) / Math.max(totalBytes, 1)));
+  const reportProgress = (sentBytes: number, acceptedBytes: number): void =>
+    onProgress(Math.floor((100 * (completedBytes + sentBytes)) / Math.max(totalBytes, 1)), completedBytes + acceptedBytes);
   for (const upload of uploads) {
     // At each attempt, so that it also covers a file that was restored or chosen again.
     const original = await removeVideoLocation(upload.original);

@@ -13,7 +13,9 @@ import mimeTypes from 'mime/lite';
 import { DomainError } from '@domain/common/errors';
 import { GENERIC_MIME, mimeSchema } from '@domain/media/attachment';
 import type { LocalFile } from '@/types/localFile';
-import { createLocalFile } from '../localFiles';
+import { createLocalFile, DOCUMENT_PICKER_OPTIONS } from '../localFiles';
+
+const SLOW_COPY_MS = 500;
 
 /** The extension decides the type when the system reports none. */
 export function openChosenFile(source: string | Blob, name: string, reportedMime?: string): Promise<LocalFile> {
@@ -29,9 +31,9 @@ function openAssets({ assets }: ImagePickerResult): Promise<LocalFile[]> {
   );
 }
 
-export async function pickFromCamera(): Promise<LocalFile[]> {
+export async function pickFromCamera(mediaTypes: 'images' | 'videos'): Promise<LocalFile[]> {
   if (!(await requestCameraPermissionsAsync()).granted) throw new DomainError('camera-denied');
-  return openAssets(await launchCameraAsync({ mediaTypes: 'images', quality: 0.9 }));
+  return openAssets(await launchCameraAsync({ mediaTypes, quality: 0.9 }));
 }
 
 export async function pickFromLibrary(mediaTypes: 'images' | 'videos', selectionLimit: number): Promise<LocalFile[]> {
@@ -46,9 +48,11 @@ export async function pickFromLibrary(mediaTypes: 'images' | 'videos', selection
   );
 }
 
-export async function pickDocuments(): Promise<LocalFile[]> {
-  const { assets } = await getDocumentAsync({ multiple: true, base64: false });
+/** `onSlowCopy` runs if the chosen files are still being copied after SLOW_COPY_MS. */
+export async function pickDocuments(onSlowCopy?: () => void): Promise<LocalFile[]> {
+  const { assets } = await getDocumentAsync({ ...DOCUMENT_PICKER_OPTIONS, multiple: true });
+  const timer = onSlowCopy && setTimeout(onSlowCopy, SLOW_COPY_MS);
   return Promise.all(
     (assets ?? []).map(({ file, uri, name, mimeType }) => openChosenFile(file ?? uri, name, mimeType)),
-  );
+  ).finally(() => clearTimeout(timer));
 }

@@ -1,5 +1,5 @@
 // ─── prepareFile ─────────────────────────────────────────────────────────────
-// Makes a chosen file ready to send: a photo loses its GPS position, and the preview is generated.
+// Makes a chosen file ready to send: a photo loses its GPS position, HEIC becomes JPEG, and the preview is generated.
 
 import type { LocalFile } from '@/types/localFile';
 import { generatePreview } from '../previews/generatePreview';
@@ -7,11 +7,19 @@ import { hasGpsPosition } from './gpsDetection';
 import { removePhotoMetadata } from './photoEncoding';
 import type { PreparedFile } from './messageFiles';
 
-/** A file without a GPS position keeps its bytes. */
-export async function prepareFile(chosenFile: LocalFile): Promise<PreparedFile> {
-  const { mime, sizeBytes } = chosenFile;
+/** Most browsers cannot show these, and only the iOS photo picker converts them. */
+const HEIF_MIME_PATTERN = /^image\/hei[cf]$/i;
+
+async function encodeIfNeeded(file: LocalFile): Promise<LocalFile> {
+  const { mime, sizeBytes } = file;
   // The whole file is scanned, since WebP, PNG and HEIC can store their metadata after the pixels.
-  const needsEncoding = mime.startsWith('image/') && (await hasGpsPosition(chosenFile, { offset: 0, sizeBytes }));
-  const file = needsEncoding ? await removePhotoMetadata(chosenFile) : chosenFile;
+  if (mime.startsWith('image/') && (await hasGpsPosition(file, { offset: 0, sizeBytes })))
+    return removePhotoMetadata(file);
+  // A device without a decoder sends the original, which has no position to leak.
+  return HEIF_MIME_PATTERN.test(mime) ? removePhotoMetadata(file).catch(() => file) : file;
+}
+
+export async function prepareFile(chosenFile: LocalFile): Promise<PreparedFile> {
+  const file = await encodeIfNeeded(chosenFile);
   return { file, preview: await generatePreview(file) };
 }

@@ -62,6 +62,7 @@ function startCapture() {
   const results = [];
   void captureSpeech({
     signal: abortController.signal,
+    isSpeaking: () => microphone.isCallHearingSpeech,
     sendChunk,
     onResult: (error) => results.push(error?.code ?? 'ok'),
   });
@@ -90,6 +91,14 @@ test('one recording gives consecutive WAV chunks, including the last partial one
 test('silence is neither sent nor reported as a failure', async () => {
   microphone.amplitude = 0.001;
   expect(await startCapture().stopAfter(30_000)).toEqual({ results: [], requests: [] });
+});
+
+test('silence while the call hears speech is reported once, until sound is recorded again', async () => {
+  Object.assign(microphone, { amplitude: 0, isCallHearingSpeech: true });
+  const { stopAfter } = startCapture();
+  await jest.advanceTimersByTimeAsync(30_000);
+  microphone.amplitude = 0.5;
+  expect((await stopAfter(20_000)).results).toEqual(['speech-capture-failed', 'ok', 'ok', 'ok', 'ok']);
 });
 
 test.each([

@@ -72,6 +72,30 @@ test('a stalled upload times out, and a slow one that makes progress does not', 
   expect(server.listTexts()).toEqual(['m1']);
 });
 
+test('interruptions do not add up while each attempt stores a part', async () => {
+  const missingParts = [0, 2, 4, 6, 8].map((offset) => ({ variant: 'original', offset, sizeBytes: 2, url: '' }));
+  server.reservedIds.add('file-m1');
+  let acceptedOffset;
+  server.callFunction.mockImplementation(async () => {
+    acceptedOffset = missingParts[0]?.offset;
+    return { missingParts: [...missingParts] };
+  });
+  server.sendPart.mockImplementation(async ({ offset }) => (offset === acceptedOffset && missingParts.shift() ? 200 : 503));
+  await enqueueFile('m1');
+  await jest.runAllTimersAsync();
+  expect([server.listTexts(), listCalledNames().filter((name) => name === 'startUpload').length]).toEqual([['m1'], 5]);
+});
+
+test('a part that is accepted again is no progress', async () => {
+  const startUpload = server.callFunction.getMockImplementation();
+  server.callFunction.mockImplementation((name, request) =>
+    name === 'completeUpload' ? Promise.reject(new DomainError('upload-failed')) : startUpload(name, request),
+  );
+  await enqueueFile('m1');
+  await jest.runAllTimersAsync();
+  expect([listStatuses(outbox), server.sendPart.mock.calls.length]).toEqual([['m1 rejected upload-failed'], 3]);
+});
+
 test('a refusal is not repeated, and does not block later messages', async () => {
   server.callFunction.mockRejectedValueOnce(new DomainError('storage-quota-exceeded'));
   await enqueueFile('m1');
