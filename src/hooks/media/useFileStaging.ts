@@ -15,6 +15,10 @@ export function useFileStaging(timelineKey: TimelineKey): (files: LocalFile[]) =
     if (!Object.values(outbox.store.getState().localFiles).some(({ uri }) => uri === file.uri)) deleteLocalFile(file);
   };
   return (files) => {
-    for (const file of files) stagedFiles.stageFile(timelineKey, file, prepareFile).finally(() => deleteIfUnused(file)).catch(showErrorToast);
+    for (const file of files)
+      stagedFiles
+        .stageFile(timelineKey, file, prepareFile)
+        .finally(() => deleteIfUnused(file))
+        .catch(showErrorToast);
   };
 }

@@ -8,7 +8,13 @@ import { DomainError } from '@domain/common/errors';
 import { MAX_ARCHIVE_SIZE_GB, type SlackImport } from '@domain/imports/slackImport';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { callFunction } from '../common/requests';
-import { createLocalFile, deleteLocalFile, DOCUMENT_PICKER_OPTIONS, readFileRange, sendFileRange } from '../media/localFiles';
+import {
+  createLocalFile,
+  deleteLocalFile,
+  DOCUMENT_PICKER_OPTIONS,
+  readFileRange,
+  sendFileRange,
+} from '../media/localFiles';
 import { sendParts } from '../media/sendParts';
 
 const ZIP_SIGNATURE = 'PK';

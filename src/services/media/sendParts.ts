@@ -33,7 +33,8 @@ export async function sendParts(
   const sentBytesByOffset = new Map<number, number>();
   const recordProgress = ({ variant, offset }: SignedPart, sentBytes: number): void => {
     restartStallTimer();
-    if (variant === 'original') onProgress(storedBytes + sum([...sentBytesByOffset.set(offset, sentBytes).values()]), acceptedBytes);
+    if (variant === 'original')
+      onProgress(storedBytes + sum([...sentBytesByOffset.set(offset, sentBytes).values()]), acceptedBytes);
   };
 
   const remainingParts = [...parts];

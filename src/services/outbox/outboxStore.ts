@@ -49,7 +49,9 @@ async function listStoredEntries(storage: UserStorage): Promise<OutboxEntry[]> {
  */
 export async function releaseOutboxFiles(storage: UserStorage, platform: OutboxPlatform): Promise<string[]> {
   const entries = await listStoredEntries(storage);
-  await Promise.allSettled(entries.flatMap((entry) => Object.keys(getEntryFiles(entry))).map((fileKey) => platform.releaseFile(fileKey)));
+  await Promise.allSettled(
+    entries.flatMap((entry) => Object.keys(getEntryFiles(entry))).map((fileKey) => platform.releaseFile(fileKey)),
+  );
   return entries.filter(({ kind }) => kind === 'cancellation').map(({ id }) => OUTBOX_KEY_PREFIX + id);
 }
 

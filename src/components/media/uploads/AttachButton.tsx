@@ -14,7 +14,11 @@ import { pickDocuments, pickFromCamera, pickFromLibrary } from '@/services/media
 import { formatError } from '@/utils/formatError';
 import { IconButton } from '../../ui/IconButton';
 
-const RECORDING_SOURCE = { name: 'recording', icon: 'radio-button-on', pickFiles: () => pickFromCamera('videos') } as const;
+const RECORDING_SOURCE = {
+  name: 'recording',
+  icon: 'radio-button-on',
+  pickFiles: () => pickFromCamera('videos'),
+} as const;
 
 const FILE_SOURCES = [
   { name: 'camera', icon: 'camera-outline', pickFiles: () => pickFromCamera('images') },
@@ -22,7 +26,11 @@ const FILE_SOURCES = [
   ...(Platform.OS === 'web' ? [] : [RECORDING_SOURCE]),
   { name: 'photo', icon: 'image-outline', pickFiles: () => pickFromLibrary('images', MAX_ATTACHMENT_COUNT) },
   { name: 'video', icon: 'videocam-outline', pickFiles: () => pickFromLibrary('videos', MAX_ATTACHMENT_COUNT) },
-  { name: 'file', icon: 'document-outline', pickFiles: () => pickDocuments(() => showToast({ text: t('media.copyingFiles') })) },
+  {
+    name: 'file',
+    icon: 'document-outline',
+    pickFiles: () => pickDocuments(() => showToast({ text: t('media.copyingFiles') })),
+  },
 ] as const;
 
 interface AttachButtonProps {

@@ -43,7 +43,8 @@ test.each([
 ])("the path '%s' opens the operator's privacy policy, terms and support", async (path, isSignedIn) => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockClear().mockResolvedValue();
   await renderPhoneApp(path, isSignedIn);
-  for (const label of ['Privacy policy', 'Terms of service', 'Support']) fireEvent.press(await screen.findByText(label));
+  for (const label of ['Privacy policy', 'Terms of service', 'Support'])
+    fireEvent.press(await screen.findByText(label));
   expect(openUrl.mock.calls.flat()).toEqual([
     'https://example.com/privacy',
     'https://example.com/terms',

@@ -41,7 +41,11 @@ test('a cancelled picker yields no files', async () => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   for (const launchPicker of [getDocumentAsync, launchCameraAsync, launchImageLibraryAsync])
     launchPicker.mockResolvedValue({ canceled: true, assets: null });
-  expect(await Promise.all([pickDocuments(), pickFromCamera('images'), pickFromLibrary('videos', 10)])).toEqual([[], [], []]);
+  expect(await Promise.all([pickDocuments(), pickFromCamera('images'), pickFromLibrary('videos', 10)])).toEqual([
+    [],
+    [],
+    [],
+  ]);
 });
 
 test('the camera needs its permission', async () => {
@@ -60,7 +64,9 @@ test("a provider's document is copied asynchronously instead of by Android's pic
   const contentUri = 'content://downloads/document/7';
   const copyFile = jest.spyOn(File.prototype, 'copy').mockImplementationOnce(async (copy) => pickedFile.copySync(copy));
   getDocumentAsync.mockResolvedValue({ assets: [{ uri: contentUri, name: 'plan.pdf' }] });
-  expect(await pickDocuments()).toMatchObject([{ uri: expect.stringMatching(/DocumentPicker\/.+\.pdf$/), sizeBytes: 5 }]);
+  expect(await pickDocuments()).toMatchObject([
+    { uri: expect.stringMatching(/DocumentPicker\/.+\.pdf$/), sizeBytes: 5 },
+  ]);
   expect(copyFile.mock.contexts[0].uri).toBe(contentUri);
   expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(Platform.OS === 'ios');
 

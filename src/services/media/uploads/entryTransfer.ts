@@ -62,7 +62,10 @@ export async function uploadEntryFiles(
   const totalBytes = sumBy(uploads, ({ original }) => original.sizeBytes);
   let completedBytes = 0;
   const reportProgress = (sentBytes: number, acceptedBytes: number): void =>
-    onProgress(Math.floor((100 * (completedBytes + sentBytes)) / Math.max(totalBytes, 1)), completedBytes + acceptedBytes);
+    onProgress(
+      Math.floor((100 * (completedBytes + sentBytes)) / Math.max(totalBytes, 1)),
+      completedBytes + acceptedBytes,
+    );
   for (const upload of uploads) {
     // At each attempt, so that it also covers a file that was restored or chosen again.
     const original = await removeVideoLocation(upload.original);

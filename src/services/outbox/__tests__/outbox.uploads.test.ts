@@ -80,7 +80,9 @@ test('interruptions do not add up while each attempt stores a part', async () =>
     acceptedOffset = missingParts[0]?.offset;
     return { missingParts: [...missingParts] };
   });
-  server.sendPart.mockImplementation(async ({ offset }) => (offset === acceptedOffset && missingParts.shift() ? 200 : 503));
+  server.sendPart.mockImplementation(async ({ offset }) =>
+    offset === acceptedOffset && missingParts.shift() ? 200 : 503,
+  );
   await enqueueFile('m1');
   await jest.runAllTimersAsync();
   expect([server.listTexts(), listCalledNames().filter((name) => name === 'startUpload').length]).toEqual([['m1'], 5]);

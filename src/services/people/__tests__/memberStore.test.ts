@@ -4,6 +4,8 @@ import { buildMemberNameIndex } from '@domain/search/nameIndex';
 import { UserStorage } from '../../common/userStorage';
 import { createLookupSelector, MAX_CACHED_MEMBER_COUNT, MAX_LISTENER_COUNT, MemberStore } from '../memberStore';
 
+jest.mock('expo-network', () => ({}));
+
 const HOUR_MS = 3_600_000;
 
 function createServer() {
