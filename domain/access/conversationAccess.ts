@@ -44,8 +44,11 @@ export function canManageChannel(member: Principal, channel: Conversation): bool
 }
 
 /** Whether `@channel` and `@here` by `member` notify anyone in `conversation`. The app and the message trigger both ask. */
-export function canMentionEveryone(member: Principal, _conversation: Conversation): boolean {
-  return hasPermission(member, 'mentionEveryone');
+export function canMentionEveryone(member: Principal, conversation: Conversation): boolean {
+  if (conversation.posterIds) return canPostTopLevel(member, conversation);
+  const isAllowed =
+    !conversation.isMentionRestricted || member.role === 'app' || canManageChannel(member, conversation);
+  return isAllowed && hasPermission(member, 'mentionEveryone');
 }
 
 export function canClosePoll(member: Principal, { authorId }: { authorId: string }): boolean {

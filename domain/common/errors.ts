@@ -96,6 +96,7 @@ export const ERROR_STATUSES = {
   'invite-email-unverified': 'failed-precondition',
   'invite-domain-invalid': 'invalid-argument',
   'invite-use-count': 'invalid-argument',
+  'invitation-address-required': 'invalid-argument',
   'invitation-limit': 'invalid-argument',
   'invitation-channel-limit': 'invalid-argument',
   'guest-channel-required': 'invalid-argument',

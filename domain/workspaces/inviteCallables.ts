@@ -13,11 +13,13 @@ import {
   MAX_INVITE_DOMAIN_COUNT,
   MAX_INVITED_ADDRESS_COUNT,
 } from './inviteCode';
+import { parseAddressList } from './parseAddressList';
 import { MAX_WORKSPACE_MEMBER_COUNT, PERSON_ROLES } from './workspace';
 import { accessEndSchema, workspaceKeySchema } from './workspaceCallables';
 
 const inviteKeySchema = workspaceKeySchema.extend({ code: inviteCodeSchema });
 const channelIdsSchema = z.array(idSchema).max(MAX_INVITATION_CHANNEL_COUNT, 'invitation-channel-limit');
+const termsShape = { role: z.enum(PERSON_ROLES), channelIds: channelIdsSchema, accessEndsAt: accessEndSchema };
 
 const domainsSchema = z
   .array(z.string().max(253, 'invite-domain-invalid').regex(z.regexes.domain, 'invite-domain-invalid').toLowerCase())
@@ -43,6 +45,15 @@ export const inviteLimitsFormSchema = z.object({
     .string()
     .transform((text) => (text.trim() === '' ? undefined : Number(text.normalize('NFKC').replace(/[\s,]/g, ''))))
     .pipe(useCountSchema.optional()),
+});
+
+/** `addressText` is the list as it was pasted. It needs one address; its invalid entries are left out. */
+export const invitationFormSchema = z.object({
+  addressText: z
+    .string()
+    .refine((text) => parseAddressList(text).emails.length > 0, 'invitation-address-required')
+    .refine((text) => parseAddressList(text).emails.length <= MAX_INVITED_ADDRESS_COUNT, 'invitation-limit'),
+  ...termsShape,
 });
 
 const inviteSchema = z.object({
@@ -102,9 +113,7 @@ export const inviteCallables = {
     isDeduplicated: true,
     request: workspaceKeySchema.extend({
       emails: z.array(emailSchema).min(1, 'email-invalid').max(MAX_INVITED_ADDRESS_COUNT, 'invitation-limit'),
-      role: z.enum(PERSON_ROLES),
-      channelIds: channelIdsSchema,
-      accessEndsAt: accessEndSchema,
+      ...termsShape,
     }),
     response: z.object({ invitedCount: z.number(), memberEmails: z.array(z.string()) }),
   },

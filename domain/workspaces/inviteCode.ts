@@ -2,7 +2,7 @@
 // The format of invite codes, and their normalization from typed or pasted text.
 
 import { z } from 'zod';
-import { createTypedCodePattern, normalizeTypedCode } from '../common/typedCodes';
+import { createTypedCodePattern, formatTypedCode, normalizeTypedCode } from '../common/typedCodes';
 
 export const INVITE_CODE_LENGTH = 10;
 export const INVITE_LIFETIME_DAYS = [1, 7, 30] as const;
@@ -15,3 +15,7 @@ export const inviteCodeSchema = z
   .string()
   .overwrite((input) => normalizeTypedCode(/join\/([\w-]+)/i.exec(input)?.[1] ?? input))
   .regex(createTypedCodePattern(INVITE_CODE_LENGTH), 'invite-invalid');
+
+export function formatInviteLink(webUrl: string, code: string): string {
+  return `${webUrl.replace(/\/$/, '')}/join/${formatTypedCode(code)}`;
+}

@@ -3,7 +3,8 @@
 
 import { useMemo, useSyncExternalStore } from 'react';
 import { useStore, type StoreApi } from 'zustand';
-import { getPostingError } from '@domain/access/conversationAccess';
+import { canPostTopLevel, getPostingError } from '@domain/access/conversationAccess';
+import { hasPermission, type Permission } from '@domain/access/permissions';
 import type { ErrorCode } from '@domain/common/errors';
 import type { ConversationSummary } from '@domain/conversations/conversation';
 import type { Member, Workspace } from '@domain/workspaces/workspace';
@@ -23,6 +24,8 @@ export interface ConversationListItem extends ConversationSummary {
   isJoined: boolean;
   /** Why the user cannot post. A block by the other person is not included: it is learned from a refused message. */
   postingError: ErrorCode | null;
+  /** Whether the user may only react and reply in threads, as in an announcement channel. */
+  isReplyOnly: boolean;
   isFavorite: boolean;
   readPosition: number;
   hasUnread: boolean;
@@ -46,6 +49,7 @@ export function buildUnjoinedItem(summary: ConversationSummary, member: Member):
     ...summary,
     isJoined: false,
     postingError: getPostingError(member, summary, false),
+    isReplyOnly: !canPostTopLevel(member, summary),
     isFavorite: false,
     readPosition: 0,
     hasUnread: false,
@@ -62,6 +66,11 @@ export function canPost({ postingError }: ConversationListItem): boolean {
   return postingError === null;
 }
 
+/** `parentId` is null outside a thread. */
+export function canPostIn(conversation: ConversationListItem, parentId: string | null): boolean {
+  return canPost(conversation) && (parentId !== null || !conversation.isReplyOnly);
+}
+
 export const [WorkspaceContext, useWorkspace] = createRequiredContext<Workspace>('WorkspaceContext');
 const [MemberDirectoryContext, useDirectoryContext] = createRequiredContext<
   Omit<MemberDirectory, 'membersById'> & { store: MemberStore }
@@ -72,6 +81,10 @@ export const [ConversationListContext, useConversationListStore] =
 
 export function useMemberStore(): MemberStore {
   return useDirectoryContext().store;
+}
+
+export function useHasPermission(permission: Permission): boolean {
+  return hasPermission(useDirectoryContext().currentMember, permission);
 }
 
 export function useMemberDirectory(): MemberDirectory {

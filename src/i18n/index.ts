@@ -25,6 +25,7 @@ import { errors } from './en/errors';
 import { home } from './en/home';
 import { dataExports } from './en/exports';
 import { imports } from './en/imports';
+import { channelPolicy, firstRun, guests, invitations } from './en/invitations';
 import { keyboard } from './en/keyboard';
 import { links } from './en/links';
 import { media } from './en/media';
@@ -74,6 +75,10 @@ const translation = {
   home,
   exports: dataExports,
   imports,
+  invitations,
+  guests,
+  firstRun,
+  channelPolicy,
   keyboard,
   links,
   meetings,

@@ -33,9 +33,10 @@ function PermissionGuard({ permission, children }: PropsWithChildren<{ permissio
   const { t } = useTranslation();
   const errorCode = getPermissionError(useMemberDirectory().currentMember, permission);
   if (errorCode === null) return children;
+  const isAdminScreen = errorCode === 'admin-required';
   return (
-    <DetailScreen title={t('workspaces.adminTitle')}>
-      <EmptyState icon="shield-outline" title={t(`errors.${errorCode}`)} />
+    <DetailScreen title={t(isAdminScreen ? 'workspaces.adminTitle' : 'common.appName')}>
+      <EmptyState icon="shield-outline" title={t(isAdminScreen ? 'errors.admin-required' : 'guests.screenHidden')} />
     </DetailScreen>
   );
 }

@@ -55,6 +55,10 @@ export type RouteParams = {
   UserGroupMembers: { groupId: string };
   WorkspaceDeletion: undefined;
   Invites: undefined;
+  NewInvitations: undefined;
+  InvitationList: undefined;
+  DefaultChannels: undefined;
+  GuestAccess: { workspaceId: string; userId: string };
   SlackImport: undefined;
   WorkspaceExport: undefined;
   PersonalExport: undefined;
@@ -95,6 +99,7 @@ export type RouteParams = {
   ConversationMembers: ConversationKey;
   ConversationSearch: ConversationKey;
   AddChannelMembers: ConversationKey;
+  ChannelPosters: ConversationKey;
   ChannelDirectory: undefined;
   NewChannel: undefined;
   NewDirectConversation: undefined;

@@ -22,7 +22,8 @@ export function formatSenderName(member: Member | undefined): string {
 
 /** What tells members with the same name apart. */
 export function formatMemberDetail({ role, email }: Member): string {
-  return role === 'app' ? t('messages.app') : email;
+  if (role === 'app') return t('messages.app');
+  return role === 'guest' ? `${t('invitations.roles.guest')} · ${email}` : email;
 }
 
 /** A message's text or preview with the current name in each mention. */

@@ -145,7 +145,7 @@ describe('a guest', () => {
   test('loses the workspace when it is deleted', async () => {
     const passwordToken = await fetchPasswordToken(ana.email);
     await callAs(ana, 'deleteWorkspace', {
-      reauthentication: { proof: { method: 'password', passwordToken }, secondStepCode: null },
+      reauthentication: { proof: { kind: 'password', passwordToken }, secondStepCode: null },
     });
     expect(await readDocument(USERS_PATH, guest.userId)).toMatchObject({ workspaceIds: [] });
   });

@@ -4,7 +4,7 @@
 import { randomUUID } from 'node:crypto';
 import escapeHtml from 'escape-html';
 import type { Transaction } from 'firebase-admin/firestore';
-import { formatTypedCode } from '@domain/common/typedCodes';
+import { formatInviteLink } from '@domain/workspaces/inviteCode';
 import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { getMemberReference } from '../access/members';
 import { getCollection, requireData } from '../common/collections';
@@ -24,7 +24,7 @@ async function buildMail(
   const { name } = requireData(await getCollection(firestore, WORKSPACES_PATH).doc(workspaceId).get());
   const inviter = inviterId && (await getMemberReference(firestore, { workspaceId, userId: inviterId }).get()).data();
   const subject = `${(inviter && inviter.displayName) || 'An admin'} invited you to ${name} on Halyard`;
-  const url = new URL(`/join/${formatTypedCode(id)}`, getMailLinks().WEB_URL).href;
+  const url = formatInviteLink(getMailLinks().WEB_URL, id);
   const summary = `Halyard is where ${name} chats, calls and keeps track of work.${role === 'guest' ? ' You’ll join as a guest.' : ''}`;
   const footer = `This invitation works only for ${email}. If you weren’t expecting it, you can ignore it.`;
   return {

@@ -16,6 +16,7 @@ export function CallButtons({ conversation }: { conversation: ConversationListIt
   const joinCall = useJoinCall();
   if (!canPost(conversation) || (conversation.type === 'dm' && conversation.memberCount === 1)) return null;
   const callId = conversation.ongoingCall?.callId ?? null;
+  if (callId === null && conversation.isReplyOnly) return null;
   return CALL_KINDS.map((kind) => (
     <IconButton
       key={kind}

@@ -7,13 +7,14 @@ import { canManageChannel } from '@domain/access/conversationAccess';
 import { GENERAL_CHANNEL_ID, getConversationKey } from '@domain/conversations/conversation';
 import { requestConfirmation, showToast } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
-import { canPost, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
+import { canPost, useHasPermission, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useAction } from '@/hooks/common/useAction';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { canLeaveChannel, useLeaveChannel } from '@/hooks/conversations/useLeaveChannel';
 import { callFunction } from '@/services/common/requests';
 import { ListRow } from '../ui/ListRow';
 import { ChannelDetailsForm } from './ChannelDetailsForm';
+import { ChannelPolicyRows } from './ChannelPolicyRows';
 
 export function ChannelSettings({ channel }: { channel: ConversationListItem }): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +23,9 @@ export function ChannelSettings({ channel }: { channel: ConversationListItem }):
   const key = getConversationKey(channel);
   const isGeneral = channel.id === GENERAL_CHANNEL_ID;
   const isArchived = channel.archivedAt !== null;
-  const canManage = canManageChannel(useMemberDirectory().currentMember, channel) && !isGeneral;
+  const isManager = canManageChannel(useMemberDirectory().currentMember, channel);
+  const canManage = isManager && !isGeneral;
+  const canEdit = useHasPermission('editChannels') && canPost(channel);
   const leaveChannel = useLeaveChannel();
 
   const confirmAction = (label: string, description: string): Promise<boolean> =>
@@ -38,14 +41,14 @@ export function ChannelSettings({ channel }: { channel: ConversationListItem }):
 
   return (
     <>
-      {canPost(channel) && !isGeneral && (
+      {canEdit && !isGeneral && (
         <ListRow
           icon="person-add-outline"
           title={t('conversations.addPeople')}
           onPress={() => navigation.navigate('AddChannelMembers', key)}
         />
       )}
-      {canPost(channel) && (
+      {canEdit && (isManager || !channel.isReplyOnly) && (
         <ChannelDetailsForm
           storedValues={{ name: channel.name ?? '', topic: channel.topic }}
           canEditName={canManage}
@@ -56,6 +59,7 @@ export function ChannelSettings({ channel }: { channel: ConversationListItem }):
           }}
         />
       )}
+      {canEdit && isManager && <ChannelPolicyRows channel={channel} />}
       {canManage && (
         <ListRow
           icon="archive-outline"

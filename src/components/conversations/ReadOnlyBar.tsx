@@ -1,5 +1,5 @@
 // ─── ReadOnlyBar ─────────────────────────────────────────────────────────────
-// Replaces the composer in a channel that is archived or that the user has not joined, and in a DM with a former member.
+// Replaces the composer where the user cannot post, and says why.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +21,8 @@ export function ReadOnlyBar({ channel }: { channel: ConversationListItem }): Rea
     return <NoticeBanner icon="person-remove-outline" text={t('errors.member-not-found')} style={styles.bar} />;
   if (channel.postingError === 'channel-archived')
     return <NoticeBanner icon="archive-outline" text={t('errors.channel-archived')} style={styles.bar} />;
+  if (channel.postingError === null)
+    return <NoticeBanner icon="megaphone-outline" text={t('errors.poster-required')} style={styles.bar} />;
   return (
     <NoticeBanner icon="eye-outline" text={t('conversations.joinPrompt')} style={styles.bar}>
       <Button

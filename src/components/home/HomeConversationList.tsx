@@ -2,7 +2,7 @@
 // The user's conversations: live calls and unread DMs, then the collapsible sections.
 
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { Suspense, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasPermission } from '@domain/access/permissions';
@@ -15,6 +15,7 @@ import { useHomeLayout } from '@/hooks/home/useHomeLayout';
 import { useRowActions } from '@/hooks/home/useHomeMenus';
 import { useHomeSections } from '@/hooks/home/useHomeSections';
 import { spacing } from '@/theme/tokens';
+import { createLazyComponent } from '@/utils/lazyComponents';
 import { Button } from '../ui/Button';
 import { readingOrderProps } from '../ui/readingOrderProps';
 import { EmptyState } from '../ui/StateViews';
@@ -22,6 +23,8 @@ import { ThemedText } from '../ui/ThemedText';
 import { ConversationRow, type RowVariant } from './ConversationRow';
 import { HomeSectionHeader } from './HomeSectionHeader';
 import { rowNavigationProps } from './rowNavigationProps';
+
+const FirstRunCard = createLazyComponent(async () => (await import('./FirstRunCard')).FirstRunCard);
 
 type ListItem =
   | { kind: 'header' | 'hint'; id: string }
@@ -60,6 +63,7 @@ export function HomeConversationList({ variant, isUnreadOnly, header }: HomeConv
   const { t } = useTranslation();
   const openId = useAdjacentConversationId();
   const { layout } = useHomeLayout();
+  const { isOnboarding } = useMemberDirectory().currentMember;
   const { sections, unreadIds, mutedIds } = useHomeSections(openId);
   const listActions = useStableCallback(useRowActions());
 
@@ -117,7 +121,16 @@ export function HomeConversationList({ variant, isUnreadOnly, header }: HomeConv
         showsVerticalScrollIndicator={variant === 'sidebar'}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={variant === 'card' ? styles.cardContent : styles.sidebarContent}
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          <>
+            {header}
+            {isOnboarding && !isUnreadOnly && (
+              <Suspense>
+                <FirstRunCard />
+              </Suspense>
+            )}
+          </>
+        }
         ListEmptyComponent={
           <EmptyState
             icon="checkmark-done-outline"

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { canCreateChannels } from '@domain/access/conversationAccess';
 import { FAVORITE_SECTION_ID } from '@domain/home/homeSections';
-import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
+import { useHasPermission, useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useHomeLayout } from '@/hooks/home/useHomeLayout';
 import { formatSectionName, useSectionMenu } from '@/hooks/home/useHomeMenus';
@@ -30,6 +30,7 @@ function useSectionAction(sectionId: string, name: string): SectionAction | null
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const canCreate = canCreateChannels(useMemberDirectory().currentMember, useWorkspace());
+  const canBrowse = useHasPermission('readPublicChannels');
   const openMenu = useSectionMenu(sectionId);
   if (sectionId === FAVORITE_SECTION_ID) return null;
   if (sectionId === 'dm')
@@ -40,6 +41,7 @@ function useSectionAction(sectionId: string, name: string): SectionAction | null
     };
   if (sectionId !== 'channel')
     return { label: t('home.sectionActions', { name }), icon: 'ellipsis-horizontal', onPress: openMenu };
+  if (!canBrowse) return null;
   return canCreate
     ? { label: t('conversations.newChannel'), icon: 'add', onPress: () => navigation.navigate('NewChannel') }
     : {

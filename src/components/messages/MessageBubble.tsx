@@ -114,6 +114,11 @@ export function MessageBubble({ message, status, isOwn, isGroupStart }: MessageB
           <ThemedText variant="secondaryStrong" numberOfLines={1} style={styles.author}>
             {formatMemberName(membersById.get(message.authorId))}
           </ThemedText>
+          {membersById.get(message.authorId)?.role === 'guest' && (
+            <ThemedText variant="captionStrong" tone="link">
+              {t('invitations.roles.guest')}
+            </ThemedText>
+          )}
           <StatusEmoji userId={message.authorId} />
           <ThemedText variant="caption" tone="secondaryText">
             {time}

@@ -48,7 +48,7 @@ export const MessageRow = memo(function MessageRow({
   const isMeeting = isMeetingCard(message);
   const isOwn = message.authorId === userId && !isMeeting;
   const isDeleted = message.deletedAt !== null;
-  const isQuotable = actions.canRespond && status === 'sent' && !isDeleted;
+  const isQuotable = actions.canQuote && status === 'sent' && !isDeleted;
   const bubble = isMeeting ? (
     <GlassCard fill="field">
       <MeetingCard message={message} />

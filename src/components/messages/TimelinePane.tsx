@@ -5,7 +5,7 @@ import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TimelineContext } from '@/context/TimelineContext';
-import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
+import { canPostIn, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useIsScreenVisible } from '@/hooks/common/useLayout';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { useMessageEditing } from '@/hooks/messages/useMessageEditing';
@@ -126,7 +126,7 @@ export function TimelinePane({
         <EmptyState
           icon="chatbubble-ellipses-outline"
           title={t('messages.emptyTitle')}
-          description={canPost(conversation) ? t('messages.emptyDescription') : undefined}
+          description={canPostIn(conversation, parentId) ? t('messages.emptyDescription') : undefined}
         />
       )}
       <TypingStatusLabel
@@ -135,7 +135,7 @@ export function TimelinePane({
         messages={state.messages}
       />
       <PrivateAppReplies timelineKey={timelineKey} />
-      {canPost(conversation) ? (
+      {canPostIn(conversation, parentId) ? (
         <ComposerBlockGate
           conversation={conversation}
           hasRejectedMessage={rows.some(({ status }) => status === 'rejected')}

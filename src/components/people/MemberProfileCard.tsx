@@ -13,6 +13,7 @@ import { useCustomStatus } from '@/hooks/people/useCustomStatus';
 import { useMemberPresence } from '@/hooks/people/useMemberPresence';
 import { radii, spacing } from '@/theme/tokens';
 import { formatLocalTime, formatPresence } from '@/utils/formatAvailability';
+import { formatGuestTerm } from '@/utils/formatRole';
 import { GlassCard } from '../ui/GlassCard';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
@@ -40,6 +41,7 @@ export function MemberProfileCard({ member, buttons }: { member: Member; buttons
         <ThemedText variant="secondary" tone="secondaryText" style={styles.text}>
           {compact([
             role === 'admin' && t('workspaces.admin'),
+            role === 'guest' && formatGuestTerm(member.accessEndsAt),
             role === 'app' && t('messages.app'),
             presence && formatPresence(presence),
           ]).join(' · ')}

@@ -6,12 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { Platform, Share, StyleSheet, View } from 'react-native';
 import { formatTypedCode } from '@domain/common/typedCodes';
 import type { Invite } from '@domain/workspaces/inviteCallables';
+import { formatInviteLink } from '@domain/workspaces/inviteCode';
 import { requestConfirmation } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { copyToClipboard } from '@/hooks/common/copyToClipboard';
 import { useAction, useCallable } from '@/hooks/common/useAction';
 import { spacing } from '@/theme/tokens';
+import { joinTexts } from '@/utils/bidiText';
 import { formatDateTime } from '@/utils/formatDate';
 import { Button } from '../ui/Button';
 import { GlassCard } from '../ui/GlassCard';
@@ -22,8 +24,9 @@ export function InviteCard({ invite, onRevoked }: { invite: Invite; onRevoked: (
   const { webUrl } = useServices();
   const { id: workspaceId, name } = useWorkspace();
   const revocation = useCallable('revokeInvite', onRevoked);
+  const { allowedDomains, maxUseCount, useCount = 0 } = invite;
   const code = formatTypedCode(invite.code);
-  const link = `${webUrl}/join/${code}`;
+  const link = formatInviteLink(webUrl, invite.code);
   const sharing = useAction(() => Share.share({ message: t('workspaces.inviteMessage', { name, link }) }));
   const confirmRevocation = async (): Promise<void> => {
     const isConfirmed = await requestConfirmation({
@@ -41,7 +44,11 @@ export function InviteCard({ invite, onRevoked }: { invite: Invite; onRevoked: (
       </ThemedText>
       <View style={styles.expiry}>
         <ThemedText variant="secondary" tone="secondaryText" style={styles.expiryText}>
-          {t('workspaces.inviteExpiry', { date: formatDateTime(invite.expiresAt) })}
+          {joinTexts([
+            t('workspaces.inviteExpiry', { date: formatDateTime(invite.expiresAt) }),
+            allowedDomains !== undefined && t('invitations.onlyDomains', { domains: allowedDomains.join(', ') }),
+            maxUseCount !== undefined && t('invitations.remainingUses', { count: maxUseCount - useCount }),
+          ])}
         </ThemedText>
         <Button
           isCompact

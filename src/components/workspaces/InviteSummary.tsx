@@ -9,6 +9,7 @@ import { isConnectionError } from '@/services/common/normalizeError';
 import { formatError } from '@/utils/formatError';
 import { Button } from '../ui/Button';
 import { NoticeBanner } from '../ui/NoticeBanner';
+import { ThemedText } from '../ui/ThemedText';
 import { TitledCard } from '../ui/TitledCard';
 
 interface InviteSummaryProps {
@@ -30,13 +31,15 @@ export function InviteSummary({ code, children }: InviteSummaryProps): ReactElem
     );
   }
   if (!preview) return <NoticeBanner icon="mail-open-outline" text={t('workspaces.invite.checking')} />;
-  const { workspaceName, inviterName } = preview;
+  const { workspaceName, inviterName, email, allowedDomains } = preview;
   return (
     <TitledCard
       role="status"
       title={t('workspaces.invite.title', { workspaceName })}
       description={inviterName === null ? undefined : t('workspaces.invite.inviter', { inviterName })}
     >
+      {email !== undefined && <ThemedText>{t('invitations.forAddress', { email })}</ThemedText>}
+      {allowedDomains && <ThemedText>{t('invitations.forDomains', { domains: allowedDomains.join(', ') })}</ThemedText>}
       {children?.(preview)}
     </TitledCard>
   );

@@ -12,14 +12,21 @@ import { ThemedText } from '../ui/ThemedText';
 import { MemberList } from './MemberList';
 
 interface MemberPickerProps extends MemberScope {
+  initialIds?: string[];
   submitLabel: string;
   isSubmitting: boolean;
   onSubmit: (userIds: string[]) => void;
 }
 
-export function MemberPicker({ submitLabel, isSubmitting, onSubmit, ...scope }: MemberPickerProps): ReactElement {
+export function MemberPicker({
+  initialIds = [],
+  submitLabel,
+  isSubmitting,
+  onSubmit,
+  ...scope
+}: MemberPickerProps): ReactElement {
   const { membersById } = useMemberDirectory();
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [selectedIds, setSelectedIds] = useState(initialIds);
   return (
     <>
       <MemberList

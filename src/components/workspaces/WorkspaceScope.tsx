@@ -4,6 +4,8 @@
 import { Suspense, useEffect, useLayoutEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { createStore, useStore } from 'zustand';
+import { hasPermission } from '@domain/access/permissions';
+import type { Member } from '@domain/workspaces/workspace';
 import { useServices, useSession } from '@/context/ServicesContext';
 import {
   ConversationListContext,
@@ -16,7 +18,8 @@ import { useLiveConversationList } from '@/hooks/conversations/useLiveConversati
 import { useBlockedUserIds } from '@/hooks/moderation/useBlockedUserIds';
 import { useCacheExpiry } from '@/hooks/retention/useCacheExpiry';
 import { subscribeToReconnection } from '@/services/common/connectivity';
-import { createFirestoreMemberSource } from '@/services/people/memberSource';
+import { createGuestMemberSource, createVisibleIdsSource } from '@/services/people/guestSources';
+import { createFirestoreMemberSource, DIRECTORY_CACHE_NAME } from '@/services/people/memberSource';
 import { MemberStore } from '@/services/people/memberStore';
 import { createSavedMessagesSource } from '@/services/saved/savedMessageStore';
 import { createOwnMemberSource, createWorkspaceSource } from '@/services/workspaces/workspaceSources';
@@ -38,15 +41,28 @@ function ConversationListProvider({ list, children }: { list: ConversationList; 
   return <ConversationListContext value={store}>{children}</ConversationListContext>;
 }
 
-function useStartedMemberStore(workspaceId: string): MemberStore | null {
-  const { firebase, storage } = useSession();
-  const store = useMemo(
-    () => new MemberStore(workspaceId, createFirestoreMemberSource(firebase, workspaceId), storage),
-    [firebase, storage, workspaceId],
-  );
-  useEffect(() => store.start(), [store]);
+/** Starts once `currentMember` is known, since their role selects the source. */
+function useStartedMemberStore(workspaceId: string, currentMember: Member | null | undefined): MemberStore | null {
+  const { firebase, storage, userId } = useSession();
+  const isKnown = Boolean(currentMember);
+  const isRestricted = currentMember?.status === 'active' && !hasPermission(currentMember, 'readDirectory');
+  const store = useMemo(() => {
+    const createSource = isRestricted ? createGuestMemberSource : createFirestoreMemberSource;
+    return new MemberStore(workspaceId, createSource(firebase, workspaceId), storage);
+  }, [firebase, isRestricted, storage, workspaceId]);
+  useEffect(() => (isKnown ? store.start() : undefined), [isKnown, store]);
   useEffect(() => subscribeToReconnection(() => store.resumeRequests()), [store]);
-  return useStore(store.state, ({ isRestored }) => isRestored) ? store : null;
+  const isRestored = useStore(store.state, (state) => state.isRestored);
+
+  const visibleIds = useLiveQuery(isRestricted ? createVisibleIdsSource(workspaceId, userId) : null).data;
+  useEffect(() => {
+    if (isRestored && visibleIds) store.reconcileVisibility(visibleIds);
+  }, [isRestored, store, visibleIds]);
+  useEffect(() => {
+    // The user can have been a member before.
+    if (isRestricted) void storage.clearCache((cacheKey) => cacheKey === `${workspaceId}:${DIRECTORY_CACHE_NAME}`);
+  }, [isRestricted, storage, workspaceId]);
+  return isRestored ? store : null;
 }
 
 export function WorkspaceScope({ workspaceId, children }: { workspaceId: string; children: ReactNode }): ReactElement {
@@ -56,7 +72,7 @@ export function WorkspaceScope({ workspaceId, children }: { workspaceId: string;
   const blockedUserIds = useBlockedUserIds(workspaceId);
   const { data: workspace, error } = useLiveQuery(createWorkspaceSource(workspaceId));
   const currentMember = useLiveQuery(createOwnMemberSource(workspaceId, userId)).data;
-  const store = useStartedMemberStore(workspaceId);
+  const store = useStartedMemberStore(workspaceId, currentMember);
   const directory = useMemo(
     () => store && currentMember && { store, currentMember, blockedUserIds },
     [blockedUserIds, currentMember, store],

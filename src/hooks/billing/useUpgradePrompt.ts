@@ -3,7 +3,8 @@
 
 import { useTranslation } from 'react-i18next';
 import type { UpgradeReason } from '@domain/billing/upgradeReasons';
-import { requestConfirmation } from '@/context/overlayStore';
+import { useHasPermission } from '@/context/WorkspaceContext';
+import { requestConfirmation, showToast } from '@/context/overlayStore';
 import { upgradeRequestStore } from '@/context/upgradeRequestStore';
 import { useRootNavigation } from '../common/useRootNavigation';
 import { useStableCallback } from '../common/useStableCallback';
@@ -24,7 +25,10 @@ export function useOpenPlans(): UpgradeHandler {
 export function useUpgradePrompt(): UpgradeHandler {
   const { t } = useTranslation();
   const openPlans = useOpenPlans();
+  const canPurchase = useHasPermission('makePurchases');
   return useStableCallback((reason: UpgradeReason, resumeAction?: () => void) => {
+    if (!canPurchase)
+      return showToast({ text: t('guests.limitReached', { title: t(`billing.prompts.${reason}.title`) }) });
     void requestConfirmation({
       title: t(`billing.prompts.${reason}.title`),
       description: t(`billing.prompts.${reason}.description`),

@@ -2,11 +2,12 @@
 // The workspace's storage figure and balances. Each upload and charge costs a read, so only what shows them listens.
 
 import type { WorkspaceUsage } from '@domain/billing/usage';
-import { useWorkspace } from '@/context/WorkspaceContext';
+import { useHasPermission, useWorkspace } from '@/context/WorkspaceContext';
 import type { LiveResult } from '@/services/common/liveQueries';
 import { createUsageSource } from '@/services/workspaces/workspaceSources';
 import { useLiveQuery } from '../common/useLiveQuery';
 
 export function useUsage(): LiveResult<WorkspaceUsage | null> {
-  return useLiveQuery(createUsageSource(useWorkspace().id));
+  const source = createUsageSource(useWorkspace().id);
+  return useLiveQuery(useHasPermission('makePurchases') ? source : null);
 }

@@ -2,6 +2,7 @@
 // Finds channels by name: at once among the joined ones, and then among the public ones on the server.
 
 import { sortBy } from 'es-toolkit';
+import { hasPermission } from '@domain/access/permissions';
 import { matchesNameFilter } from '@domain/common/text';
 import type { ConversationSummary } from '@domain/conversations/conversation';
 import { useSession } from '@/context/ServicesContext';
@@ -30,7 +31,7 @@ export function useChannelSearch(filter: string | null): ChannelSearch {
   const { items, ...search } = useNameSearch<ConversationSummary>({
     // Joining, leaving or creating a channel outdates the pages.
     queryKey: [workspaceId, 'channelSearch', conversations.length],
-    filter,
+    filter: hasPermission(currentMember, 'readPublicChannels') ? filter : null,
     fetchPage: (nameKey, pageSize, after) => searchPublicChannels(firebase, workspaceId, nameKey, pageSize, after),
     isMatch,
   });

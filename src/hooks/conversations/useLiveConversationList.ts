@@ -2,9 +2,10 @@
 // Joins summaries, memberships, read positions and unread counts into the workspace's conversation list.
 
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { unionBy } from 'es-toolkit';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { getPostingError } from '@domain/access/conversationAccess';
+import { canPostTopLevel, getPostingError } from '@domain/access/conversationAccess';
 import { isAttendedCallCard } from '@domain/calls/callSummaries';
 import { compareByRecency, getConversationKey, MAX_UNREAD_COUNT } from '@domain/conversations/conversation';
 import { getMessagePolicy } from '@domain/messages/messageKinds';
@@ -81,7 +82,8 @@ export function useLiveConversationList(
   const isSynchronized = publicResult.isSynchronized === true && privateResult.isSynchronized === true;
 
   const summaries = useMemo(
-    () => publicResult.data && privateResult.data && [...publicResult.data, ...privateResult.data],
+    // A channel that becomes private can be in both results for a moment.
+    () => publicResult.data && privateResult.data && unionBy(privateResult.data, publicResult.data, ({ id }) => id),
     [publicResult.data, privateResult.data],
   );
   useEffect(() => {
@@ -107,6 +109,7 @@ export function useLiveConversationList(
           { ...summary, memberIds: joinTimes.has(summary.id) ? [userId] : [] },
           false,
         ),
+        isReplyOnly: !canPostTopLevel(member, summary),
         isFavorite: favoriteIds.has(summary.id),
         readPosition: readPositions.get(summary.id) ?? joinTimes.get(summary.id) ?? 0,
       }))

@@ -8,7 +8,7 @@ import { listOwnSectionIds, type HomeLayout } from '@domain/home/homeLayout';
 import { FAVORITE_SECTION_ID, getSectionId } from '@domain/home/homeSections';
 import { getDefaultLevel } from '@domain/notifications/preferences';
 import { requestConfirmation, showActionMenu, type MenuAction } from '@/context/overlayStore';
-import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
+import { useHasPermission, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { formatConversationTitle } from '@/utils/formatNames';
 import { useRootNavigation } from '../common/useRootNavigation';
 import { useAdjacentConversationId } from '../conversations/useAdjacentConversationId';
@@ -125,11 +125,12 @@ export function useSectionMenu(sectionId: string): () => void {
 export function useHomeOptionsMenu(viewActions: MenuAction[] = []): () => void {
   const navigation = useRootNavigation();
   const { layout, setRecentFirst } = useHomeLayout();
+  const canBrowse = useHasPermission('readPublicChannels');
   const { markableIds, markRead } = useMarkRead();
   return () =>
     showActionMenu({
       title: t('home.options'),
-      actions: [
+      actions: compact<MenuAction | false>([
         { label: t('home.markAllRead'), icon: 'checkmark-done-outline', onPress: () => markRead(markableIds) },
         {
           label: t('home.recentFirst'),
@@ -139,11 +140,11 @@ export function useHomeOptionsMenu(viewActions: MenuAction[] = []): () => void {
         },
         ...viewActions,
         { label: t('home.newSection'), icon: 'add', onPress: () => navigation.navigate('SectionEdit') },
-        {
+        canBrowse && {
           label: t('conversations.browseChannels'),
           icon: 'compass-outline',
           onPress: () => navigation.navigate('ChannelDirectory'),
         },
-      ],
+      ]),
     });
 }

@@ -18,7 +18,7 @@ import {
 } from '@/context/overlayStore';
 import { showReactionDetails } from '@/context/reactionSheetStore';
 import { useServices, useSession } from '@/context/ServicesContext';
-import { canPost, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
+import { canPost, canPostIn, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import type { ListedMessage } from '@/services/messages/timelineRows';
 import { formatMemberName, formatStoredText } from '@/utils/formatNames';
 import { copyToClipboard } from '../common/copyToClipboard';
@@ -37,9 +37,9 @@ import { getPlainText } from './useTextParser';
 
 const TOOLBAR_EMOJIS = ['👍', '✅'];
 
-/** Keeps its identity while `canRespond` is unchanged, so it does not re-render the rows. */
+/** Keeps its identity while `canQuote` is unchanged, so it does not re-render the rows. */
 export interface MessageActions {
-  canRespond: boolean;
+  canQuote: boolean;
   openMenu: (listed: ListedMessage) => void;
   listToolbarActions: (listed: ListedMessage) => QuickAction[];
   quoteMessage: (message: Message) => void;
@@ -75,6 +75,7 @@ export function useMessageActions({
   const formatExcerpt = useExcerptFormatter();
   const { workspaceId, conversationId } = timelineKey;
   const isWritable = canPost(conversation);
+  const hasComposer = canPostIn(conversation, timelineKey.parentId);
 
   const confirmDeletion = async (message: Message): Promise<void> => {
     const isConfirmed = await requestConfirmation({
@@ -142,11 +143,12 @@ export function useMessageActions({
     const messageKey = { workspaceId, conversationId, messageId: message.id };
     const actions = compact<MenuAction | false>([
       isSent && getReplyAction(message),
-      canRespond && {
-        label: t('messageActions.quote'),
-        icon: 'arrow-undo-outline',
-        onPress: () => quoteMessage(message),
-      },
+      isSent &&
+        hasComposer && {
+          label: t('messageActions.quote'),
+          icon: 'arrow-undo-outline',
+          onPress: () => quoteMessage(message),
+        },
       isSent && getTaskAction(message),
       isSent && getDecisionAction(message),
       isSent &&
@@ -155,7 +157,7 @@ export function useMessageActions({
           icon: 'arrow-redo-outline',
           onPress: () => navigation.navigate('ForwardMessage', messageKey),
         },
-      canRespond && getPinAction(message),
+      isSent && canPostIn(conversation, null) && getPinAction(message),
       ...(isSent ? listSavedMessageActions(messageKey) : []),
       reactions.length > 0 && {
         label: t('reactions.showDetails'),
@@ -179,7 +181,7 @@ export function useMessageActions({
         icon: 'copy-outline',
         onPress: () => copyToClipboard(formatStoredText(message.text, membersById)),
       },
-      isWritable &&
+      canPostIn(conversation, message.isBroadcast ? null : message.parentId) &&
         isEditable &&
         message.authorId === userId && {
           label: t('messages.edit'),
@@ -221,7 +223,7 @@ export function useMessageActions({
   });
 
   return useMemo(
-    () => ({ canRespond: isWritable, openMenu, listToolbarActions, quoteMessage }),
-    [isWritable, listToolbarActions, openMenu, quoteMessage],
+    () => ({ canQuote: hasComposer, openMenu, listToolbarActions, quoteMessage }),
+    [hasComposer, listToolbarActions, openMenu, quoteMessage],
   );
 }

@@ -6,11 +6,13 @@ import type { Member } from '@domain/workspaces/workspace';
 import { requestConfirmation, showActionMenu, showToast, type MenuAction } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { callFunction } from '@/services/common/requests';
+import { useRootNavigation } from '../common/useRootNavigation';
 import { useOpenMemberProfile } from '../people/useOpenMemberProfile';
 
 export function useMemberMenu(): (member: Member) => void {
   const { t } = useTranslation();
   const { firebase, userId: currentUserId } = useSession();
+  const navigation = useRootNavigation();
   const openMemberProfile = useOpenMemberProfile();
 
   const promoteMember = async ({ workspaceId, userId, displayName: name }: Member): Promise<void> => {
@@ -36,6 +38,25 @@ export function useMemberMenu(): (member: Member) => void {
     if (!isConfirmed) return;
     await callFunction(firebase, 'setMemberRole', { workspaceId, userId, role: 'member' });
     showToast({ text: t('administration.demoted', { name }) });
+  };
+
+  const admitGuest = async ({ workspaceId, userId, displayName: name }: Member): Promise<void> => {
+    const isConfirmed = await requestConfirmation({
+      title: t('guests.makeMemberTitle', { name }),
+      description: t('guests.makeMemberWarning'),
+      confirmLabel: t('guests.makeMember'),
+    });
+    if (!isConfirmed) return;
+    await callFunction(firebase, 'setMemberRole', { workspaceId, userId, role: 'member' });
+    showToast({ text: t('guests.madeMember', { name }) });
+  };
+
+  const getRoleAction = (member: Member): MenuAction => {
+    if (member.role === 'guest')
+      return { label: t('guests.makeMember'), icon: 'people-outline', onPress: () => admitGuest(member) };
+    return member.role === 'admin'
+      ? { label: t('administration.demote'), icon: 'shield-outline', onPress: () => demoteMember(member) }
+      : { label: t('administration.promote'), icon: 'shield-checkmark-outline', onPress: () => promoteMember(member) };
   };
 
   const confirmSignOut = async ({ workspaceId, userId, displayName: name }: Member): Promise<void> => {
@@ -69,15 +90,14 @@ export function useMemberMenu(): (member: Member) => void {
         icon: 'person-outline',
         onPress: () => openMemberProfile(member.userId),
       },
-      member.role === 'admin'
-        ? { label: t('administration.demote'), icon: 'shield-outline', onPress: () => demoteMember(member) }
-        : {
-            label: t('administration.promote'),
-            icon: 'shield-checkmark-outline',
-            onPress: () => promoteMember(member),
-          },
+      getRoleAction(member),
     ];
     if (member.userId !== currentUserId) {
+      actions.push({
+        label: t(member.role === 'guest' ? 'guests.access' : 'guests.makeGuest'),
+        icon: 'id-card-outline',
+        onPress: () => navigation.navigate('GuestAccess', { workspaceId: member.workspaceId, userId: member.userId }),
+      });
       actions.push({
         label: t('administration.signOut'),
         icon: 'log-out-outline',

@@ -10,6 +10,7 @@ export const invitationErrors = {
   'guest-channel-required': 'Choose at least one channel for a guest.',
   'guest-general-channel': 'Guests can’t be in #general.',
   'guest-manager-required': 'Only an admin or the channel’s creator can add a guest.',
+  'invitation-address-required': 'Enter at least one email address.',
   'invitation-channel-limit': `Choose up to ${MAX_INVITATION_CHANNEL_COUNT} channels.`,
   'invitation-limit': `Invite up to ${MAX_INVITED_ADDRESS_COUNT} addresses at a time.`,
   'invite-domain-invalid': `Enter up to ${MAX_INVITE_DOMAIN_COUNT} domains, such as example.com.`,

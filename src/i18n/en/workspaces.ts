@@ -21,7 +21,7 @@ export const workspaces = {
     useSso: 'Continue with company SSO',
   },
   inviteCode: 'Invite code',
-  inviteDescription: 'Anyone with the code or link can join until it expires or you revoke it.',
+  inviteDescription: 'Anyone with the code or link can join as a member, within these limits.',
   inviteExpiry: 'Expires {{date}}',
   inviteLifetime_one: '{{count}} day',
   inviteLifetime_other: '{{count}} days',

@@ -78,18 +78,28 @@ export const conversationRoutes = {
   AddChannelMembers: {
     path: `${CONVERSATION_PATH}/members/add`,
     access: 'member',
+    permission: 'editChannels',
     isSidePane: true,
     loadComponent: async () =>
       (await import('@/screens/conversations/AddChannelMembersScreen')).AddChannelMembersScreen,
   },
+  ChannelPosters: {
+    path: `${CONVERSATION_PATH}/posters`,
+    access: 'member',
+    permission: 'editChannels',
+    isSidePane: true,
+    loadComponent: async () => (await import('@/screens/conversations/ChannelPostersScreen')).ChannelPostersScreen,
+  },
   ChannelDirectory: {
     path: 'channels',
     access: 'member',
+    permission: 'readPublicChannels',
     loadComponent: async () => (await import('@/screens/conversations/ChannelDirectoryScreen')).ChannelDirectoryScreen,
   },
   NewChannel: {
     path: 'channels/new',
     access: 'member',
+    permission: 'createChannels',
     loadComponent: async () => (await import('@/screens/conversations/NewChannelScreen')).NewChannelScreen,
   },
   NewDirectConversation: {

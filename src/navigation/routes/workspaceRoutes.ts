@@ -68,7 +68,31 @@ export const workspaceRoutes = {
     path: 'admin/invites',
     access: 'member',
     permission: 'manageInvites',
-    loadComponent: async () => (await import('@/screens/workspaces/InvitesScreen')).InvitesScreen,
+    loadComponent: async () => (await import('@/screens/workspaces/invitationScreens')).InvitesScreen,
+  },
+  NewInvitations: {
+    path: 'admin/invites/new',
+    access: 'member',
+    permission: 'manageInvites',
+    loadComponent: async () => (await import('@/screens/workspaces/invitationScreens')).NewInvitationsScreen,
+  },
+  InvitationList: {
+    path: 'admin/invites/pending',
+    access: 'member',
+    permission: 'manageInvites',
+    loadComponent: async () => (await import('@/screens/workspaces/invitationScreens')).InvitationListScreen,
+  },
+  DefaultChannels: {
+    path: 'admin/invites/channels',
+    access: 'member',
+    permission: 'manageInvites',
+    loadComponent: async () => (await import('@/screens/workspaces/invitationScreens')).DefaultChannelsScreen,
+  },
+  GuestAccess: {
+    path: 'w/:workspaceId/admin/members/:userId/guest',
+    access: 'member',
+    permission: 'manageMembers',
+    loadComponent: async () => (await import('@/screens/workspaces/invitationScreens')).GuestAccessScreen,
   },
 
   // audit and retention
@@ -178,6 +202,7 @@ export const workspaceRoutes = {
   Plans: {
     path: 'settings/plans',
     access: 'member',
+    permission: 'makePurchases',
     loadComponent: async () => (await import('@/screens/billing/PlansScreen')).PlansScreen,
   },
 

@@ -16,7 +16,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SearchedRowList } from '@/components/ui/SearchedRowList';
 import { EmptyState } from '@/components/ui/StateViews';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
-import { canPost, useConversationList } from '@/context/WorkspaceContext';
+import { canPostIn, useConversationList } from '@/context/WorkspaceContext';
 import { useConversationTargets, type ConversationTarget } from '@/hooks/conversations/useConversationTargets';
 import { useForwarding } from '@/hooks/messages/useForwarding';
 import type { ScreenProps } from '@/types/navigation';
@@ -71,7 +71,7 @@ function ForwardView({ source }: { source: MessageKey }): ReactElement {
         <FilterInput label={t('messageActions.findTarget')} value={filter} onChangeText={setFilter} />
         <SearchedRowList
           search={search}
-          data={targets.filter(({ conversation }) => !conversation || canPost(conversation))}
+          data={targets.filter(({ conversation }) => !conversation || canPostIn(conversation, null))}
           renderItem={renderTarget}
           emptyState={
             <EmptyState

@@ -12,7 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState } from '@/components/ui/StateViews';
 import { useSession } from '@/context/ServicesContext';
-import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useHasPermission, useMemberDirectory } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useOpenDirectConversation } from '@/hooks/conversations/useOpenDirectConversation';
 import type { ScreenProps } from '@/types/navigation';
@@ -48,6 +48,7 @@ function ContactButtons({ member: { userId, role } }: { member: Member }): React
 export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>): ReactElement {
   const { t } = useTranslation();
   const member = useMemberDirectory().membersById.get(route.params.userId);
+  const canReadDirectory = useHasPermission('readDirectory');
   return (
     <DetailScreen title={t('people.profile')}>
       {member?.status === 'active' ? (
@@ -57,7 +58,7 @@ export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>): Re
           icon="person-outline"
           {...(member?.status === 'placeholder'
             ? { title: member.displayName, description: t('imports.placeholder') }
-            : { title: t('errors.member-not-found') })}
+            : { title: t(canReadDirectory ? 'errors.member-not-found' : 'guests.profileHidden') })}
         />
       )}
       {member?.status === 'active' && <MemberSafetyRows member={member} />}

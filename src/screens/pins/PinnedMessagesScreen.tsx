@@ -9,7 +9,7 @@ import { MessageCard } from '@/components/messages/MessageCard';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
 import { DetailScreen } from '@/components/ui/DetailScreen';
-import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
+import { canPostIn, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useCallable } from '@/hooks/common/useAction';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
@@ -27,7 +27,7 @@ function PinnedMessagesView({ conversation }: { conversation: ConversationListIt
       conversationId={conversation.id}
       messageId={messageId}
       trailing={
-        canPost(conversation) && (
+        canPostIn(conversation, null) && (
           <Button
             isCompact
             variant="text"

@@ -16,6 +16,7 @@ import { useCurrentUser, useEmailVerificationRefresh } from '@/hooks/auth/useCur
 import { useSignOut } from '@/hooks/auth/useSignOut';
 import { useLeaveWorkspace } from '@/hooks/workspaces/useLeaveWorkspace';
 import type { ScreenProps } from '@/types/navigation';
+import { formatGuestTerm } from '@/utils/formatRole';
 
 export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
@@ -44,6 +45,13 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
       )}
 
       <SectionHeader title={workspace.name} />
+      {currentMember.role === 'guest' && (
+        <ListRow
+          icon="id-card-outline"
+          title={formatGuestTerm(currentMember.accessEndsAt)}
+          description={t('guests.ownDescription')}
+        />
+      )}
       <ListRow
         icon="notifications-outline"
         title={t('notifications.preferences')}
@@ -54,7 +62,9 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
         title={t('moderation.blockedPeople')}
         onPress={() => navigation.navigate('BlockList')}
       />
-      <ListRow icon="ribbon-outline" title={t('billing.title')} onPress={() => navigation.navigate('Plans')} />
+      {hasPermission(currentMember, 'makePurchases') && (
+        <ListRow icon="ribbon-outline" title={t('billing.title')} onPress={() => navigation.navigate('Plans')} />
+      )}
       <ListRow
         icon="download-outline"
         title={t('exports.personal.title')}

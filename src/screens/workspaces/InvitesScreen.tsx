@@ -1,28 +1,82 @@
 // ─── InvitesScreen ───────────────────────────────────────────────────────────
-// Lets an admin create, share and revoke invites.
+// Leads to invitations by email, and lets an admin create, share and revoke links.
 
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { inviteLimitsFormSchema } from '@domain/workspaces/inviteCallables';
 import { INVITE_LIFETIME_DAYS } from '@domain/workspaces/inviteCode';
-import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { FormCard } from '@/components/ui/FormCard';
+import { FormField } from '@/components/ui/FormField';
+import { ListRow } from '@/components/ui/ListRow';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { RadioPills } from '@/components/ui/RadioPills';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { PendingState } from '@/components/ui/StateViews';
-import { TitledCard } from '@/components/ui/TitledCard';
 import { InviteCard } from '@/components/workspaces/InviteCard';
 import { useServices } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useCallable } from '@/hooks/common/useAction';
+import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { useReferencedConversations } from '@/hooks/conversations/useConversation';
+import { useInvitations } from '@/hooks/workspaces/useInvitations';
 import { callFunction } from '@/services/common/requests';
+import type { ScreenProps } from '@/types/navigation';
 
-export function InvitesScreen(): ReactElement {
+function LinkForm({ onCreated }: { onCreated: () => Promise<unknown> }): ReactElement {
   const { t } = useTranslation();
   const { firebase } = useServices();
-  const { id: workspaceId, name } = useWorkspace();
+  const workspaceId = useWorkspace().id;
   const [lifetimeDays, setLifetimeDays] = useState<(typeof INVITE_LIFETIME_DAYS)[number]>(7);
+  const form = useSchemaForm({
+    schema: inviteLimitsFormSchema,
+    defaultValues: { allowedDomains: '', maxUseCount: '' },
+    onSubmit: ({ allowedDomains, maxUseCount }) =>
+      callFunction(firebase, 'createInvite', {
+        workspaceId,
+        lifetimeDays,
+        allowedDomains,
+        ...(maxUseCount && { maxUseCount }),
+      }).then(onCreated),
+  });
+  return (
+    <FormCard form={form} description={t('workspaces.inviteDescription')} submitLabel={t('workspaces.createInvite')}>
+      <RadioPills
+        label={t('workspaces.inviteLifetimeLabel')}
+        values={INVITE_LIFETIME_DAYS}
+        selectedValue={lifetimeDays}
+        getLabel={(count) => t('workspaces.inviteLifetime', { count })}
+        onSelect={setLifetimeDays}
+      />
+      <FormField
+        control={form.control}
+        name="allowedDomains"
+        label={t('invitations.domains')}
+        placeholder={t('invitations.anyDomain')}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormField
+        control={form.control}
+        name="maxUseCount"
+        label={t('invitations.useLimit')}
+        placeholder={t('invitations.noLimit')}
+        inputMode="numeric"
+        onSubmitEditing={form.submitForm}
+      />
+    </FormCard>
+  );
+}
+
+export function InvitesScreen({ navigation }: ScreenProps<'Invites'>): ReactElement {
+  const { t } = useTranslation();
+  const { firebase } = useServices();
+  const { id: workspaceId, name, defaultChannelIds = [] } = useWorkspace();
+  const pendingCount = useInvitations().data?.invitations.length;
+  const defaultChannels = useReferencedConversations(defaultChannelIds).conversations.filter(
+    ({ id, archivedAt }) => defaultChannelIds.includes(id) && archivedAt === null,
+  );
   const {
     data: invites,
     error,
@@ -32,25 +86,28 @@ export function InvitesScreen(): ReactElement {
     queryFn: () => callFunction(firebase, 'listInvites', { workspaceId }),
   });
   const reloadInvites = (): Promise<unknown> => refetch();
-  const creation = useCallable('createInvite', reloadInvites);
   return (
     <DetailScreen title={t('workspaces.invitePeople')} subtitle={name}>
-      <TitledCard description={t('workspaces.inviteDescription')}>
-        <RadioPills
-          label={t('workspaces.inviteLifetimeLabel')}
-          values={INVITE_LIFETIME_DAYS}
-          selectedValue={lifetimeDays}
-          getLabel={(count) => t('workspaces.inviteLifetime', { count })}
-          onSelect={setLifetimeDays}
-        />
-        <Button
-          icon="add"
-          label={t('workspaces.createInvite')}
-          isDisabled={!invites}
-          isLoading={creation.isPending}
-          onPress={() => creation.mutate({ workspaceId, lifetimeDays })}
-        />
-      </TitledCard>
+      <ListRow
+        icon="mail-outline"
+        title={t('invitations.byEmail')}
+        description={t('invitations.byEmailHint')}
+        onPress={() => navigation.navigate('NewInvitations')}
+      />
+      <ListRow
+        icon="time-outline"
+        title={t('invitations.pending')}
+        description={pendingCount === undefined ? undefined : t('invitations.pendingCount', { count: pendingCount })}
+        onPress={() => navigation.navigate('InvitationList')}
+      />
+      <ListRow
+        icon="chatbubbles-outline"
+        title={t('invitations.defaultChannels')}
+        description={['#general', ...defaultChannels.map((channel) => `#${channel.name}`)].join(', ')}
+        onPress={() => navigation.navigate('DefaultChannels')}
+      />
+      <SectionHeader title={t('invitations.sharedLink')} />
+      <LinkForm onCreated={reloadInvites} />
       <SectionHeader title={t('workspaces.activeInvites')} />
       {!invites && <PendingState error={error} onRetry={reloadInvites} />}
       {invites?.length === 0 && <NoticeBanner icon="mail-open-outline" text={t('workspaces.noInvites')} />}

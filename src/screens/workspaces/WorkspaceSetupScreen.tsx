@@ -3,6 +3,7 @@
 
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ErrorCode } from '@domain/common/errors';
 import { inviteCallables } from '@domain/workspaces/inviteCallables';
 import { workspaceCallables } from '@domain/workspaces/workspaceCallables';
 import { LockedWorkspaceRows } from '@/components/sso/LockedWorkspaceRows';
@@ -10,14 +11,17 @@ import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
+import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { InviteSummary } from '@/components/workspaces/InviteSummary';
 import { WorkspaceLossBanner } from '@/components/workspaces/WorkspaceLossBanner';
 import { useServices } from '@/context/ServicesContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { useSignOut } from '@/hooks/auth/useSignOut';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { useInvitePreview } from '@/hooks/workspaces/useInvitePreview';
 import { useWorkspaceEntry } from '@/hooks/workspaces/useWorkspaceEntry';
+import { normalizeError } from '@/services/common/normalizeError';
 import { callFunction } from '@/services/common/requests';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -52,11 +56,22 @@ function JoinForm({ code }: { code: string | undefined }): ReactElement {
   const { t } = useTranslation();
   const enterWorkspace = useWorkspaceEntry();
   const { firebase } = useServices();
+  const navigation = useRootNavigation();
+  const [errorCode, setErrorCode] = useState<ErrorCode>();
   const form = useSchemaForm({
     schema: inviteCallables.joinWorkspace.request,
     defaultValues: { code: code ?? '' },
-    fieldsByErrorCode: { 'invite-invalid': 'code', 'invite-expired': 'code', 'invite-revoked': 'code' },
-    onSubmit: (request) => enterWorkspace(callFunction(firebase, 'joinWorkspace', request), request.code),
+    fieldsByErrorCode: {
+      'invite-invalid': 'code',
+      'invite-expired': 'code',
+      'invite-revoked': 'code',
+      'invite-used': 'code',
+    },
+    onSubmit: (request) =>
+      enterWorkspace(callFunction(firebase, 'joinWorkspace', request), request.code).catch((error: unknown) => {
+        setErrorCode(normalizeError(error).code);
+        throw error;
+      }),
   });
   return (
     <FormCard
@@ -74,6 +89,16 @@ function JoinForm({ code }: { code: string | undefined }): ReactElement {
         autoCorrect={false}
         onSubmitEditing={form.submitForm}
       />
+      {errorCode === 'invite-email-unverified' && (
+        <NoticeBanner icon="mail-unread-outline" text={t('invitations.verificationHint')}>
+          <Button
+            isCompact
+            variant="text"
+            label={t('invitations.sendAgain')}
+            onPress={() => navigation.navigate('EmailVerification')}
+          />
+        </NoticeBanner>
+      )}
     </FormCard>
   );
 }

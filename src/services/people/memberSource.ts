@@ -1,5 +1,5 @@
 // ─── memberSource ────────────────────────────────────────────────────────────
-// The only reads of other people's member documents: by id, by name and by role.
+// The direct reads of other people's member documents: by id, by name and by role.
 
 import { omit } from 'es-toolkit';
 import { documentId, getDocsFromServer, limit, orderBy, query, startAfter, where } from 'firebase/firestore';
@@ -22,8 +22,12 @@ export interface MemberPageRequest {
   after: Member | null;
 }
 
+export const DIRECTORY_CACHE_NAME = 'knownMembers';
+
 /** `userIds` has at most MAX_IN_FILTER_SIZE elements. */
 export interface MemberSource {
+  /** Sources that see different people do not share a cache. */
+  cacheName: string;
   fetchMembers: (userIds: string[]) => Promise<Member[]>;
   /** Emits those of `userIds` whose `updatedAt` is after `since`. */
   subscribeToChanges: (userIds: string[], since: number, observer: Observer<Member[]>) => Unsubscribe;
@@ -47,6 +51,7 @@ export function createFirestoreMemberSource(firebase: FirebaseClient, workspaceI
     where('updatedAt', '>=', new Date(since)),
   ];
   return {
+    cacheName: DIRECTORY_CACHE_NAME,
     fetchMembers: (userIds) => fetchMatches(listChangeFilters(userIds, 0)),
     subscribeToChanges: (userIds, since, { onData, onError }) =>
       subscribeToQuery(query(members, ...listChangeFilters(userIds, since)), {

@@ -58,7 +58,7 @@ export class MemberStore {
     private readonly source: MemberSource,
     private readonly storage: UserStorage,
   ) {
-    this.cacheKey = `${workspaceId}:knownMembers`;
+    this.cacheKey = `${workspaceId}:${source.cacheName}`;
   }
 
   /** Returns the function that stops the listeners. */
@@ -88,6 +88,19 @@ export class MemberStore {
   /** Takes a member that was read elsewhere. */
   addMember(member: Member): void {
     if (member.updatedAt > (this.peekMember(member.id)?.updatedAt ?? -1)) this.recordMembers([member], [], 0);
+  }
+
+  /** For a guest. Reads again each member who has entered or left `visibleIds` since they were loaded. */
+  reconcileVisibility(visibleIds: readonly string[]): void {
+    const visibleIdSet = new Set(visibleIds);
+    const staleIds = [...this.entries]
+      .filter(([userId, { member }]) => visibleIdSet.has(userId) === (!member || member.status === 'restricted'))
+      .map(([userId]) => userId);
+    for (const userId of staleIds) this.entries.delete(userId);
+    this.state.setState(({ version }) => ({ version: version + 1 }));
+    this.persistEntries();
+    const addedIds = visibleIds.filter((userId) => !this.entries.has(userId)).slice(0, PRELOADED_MEMBER_COUNT);
+    this.loadMembers([...addedIds, ...staleIds.filter((userId) => this.requestedIds.has(userId))]).catch(noop);
   }
 
   listKnownMembers(): Member[] {

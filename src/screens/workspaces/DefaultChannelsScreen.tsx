@@ -1,0 +1,38 @@
+// ─── DefaultChannelsScreen ───────────────────────────────────────────────────
+// Chooses the public channels that every new member joins.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { inviteCallables } from '@domain/workspaces/inviteCallables';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { FormCard } from '@/components/ui/FormCard';
+import { ChannelsField } from '@/components/workspaces/AccessFields';
+import { showToast } from '@/context/overlayStore';
+import { useServices } from '@/context/ServicesContext';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
+import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { callFunction } from '@/services/common/requests';
+
+export function DefaultChannelsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { firebase } = useServices();
+  const { id: workspaceId, name, defaultChannelIds = [] } = useWorkspace();
+  const form = useSchemaForm({
+    schema: inviteCallables.setDefaultChannels.request,
+    defaultValues: { workspaceId, channelIds: defaultChannelIds },
+    onSubmit: async (request) => {
+      await callFunction(firebase, 'setDefaultChannels', request);
+      showToast({ text: t('common.saved') });
+      closeScreen();
+    },
+  });
+  const closeScreen = useDiscardConfirmation(form.formState.isDirty);
+  return (
+    <DetailScreen title={t('invitations.defaultChannels')} subtitle={name}>
+      <FormCard form={form} description={t('invitations.defaultChannelsHint')} submitLabel={t('common.save')}>
+        <ChannelsField isPublicOnly control={form.control} name="channelIds" />
+      </FormCard>
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,66 @@
+// ─── GuestAccessScreen ───────────────────────────────────────────────────────
+// Makes a member a guest, or changes a guest's public channels and last day.
+
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Member } from '@domain/workspaces/workspace';
+import { workspaceCallables } from '@domain/workspaces/workspaceCallables';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { FormCard } from '@/components/ui/FormCard';
+import { EmptyState, PendingState } from '@/components/ui/StateViews';
+import { ChannelsField, LastDayField } from '@/components/workspaces/AccessFields';
+import { showToast } from '@/context/overlayStore';
+import { useServices } from '@/context/ServicesContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
+import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { callFunction } from '@/services/common/requests';
+import type { ScreenProps } from '@/types/navigation';
+
+function GuestAccessForm({ member, joinedIds }: { member: Member; joinedIds: string[] }): ReactElement {
+  const { t } = useTranslation();
+  const { firebase } = useServices();
+  const { workspaceId, userId, displayName: name, accessEndsAt = null } = member;
+  const isGuest = member.role === 'guest';
+  const form = useSchemaForm({
+    schema: workspaceCallables.setMemberRole.request,
+    // A member has joined channels without anyone's approval, so none is preselected.
+    defaultValues: { workspaceId, userId, role: 'guest', channelIds: isGuest ? joinedIds : [], accessEndsAt },
+    fieldsByErrorCode: { 'time-in-past': 'accessEndsAt' },
+    onSubmit: async (request) => {
+      await callFunction(firebase, 'setMemberRole', request);
+      showToast({ text: isGuest ? t('common.saved') : t('guests.madeGuest', { name }) });
+      closeScreen();
+    },
+  });
+  const closeScreen = useDiscardConfirmation(form.formState.isDirty);
+  return (
+    <FormCard
+      form={form}
+      description={t('guests.accessDescription', { name })}
+      submitLabel={t(isGuest ? 'common.save' : 'guests.makeGuest')}
+    >
+      <ChannelsField isPublicOnly control={form.control} name="channelIds" />
+      <LastDayField control={form.control} name="accessEndsAt" />
+    </FormCard>
+  );
+}
+
+export function GuestAccessScreen({ route: { params } }: ScreenProps<'GuestAccess'>): ReactElement {
+  const { t } = useTranslation();
+  const { firebase } = useServices();
+  const member = useMemberDirectory().membersById.get(params.userId);
+  const { data, error, refetch } = useQuery({
+    queryKey: [params.workspaceId, 'memberChannels', params.userId],
+    queryFn: () => callFunction(firebase, 'listMemberChannels', params),
+    gcTime: 0,
+  });
+  return (
+    <DetailScreen title={t('guests.access')} subtitle={member?.displayName}>
+      {!data && <PendingState error={error} onRetry={() => void refetch()} />}
+      {data && member?.status === 'active' && <GuestAccessForm member={member} joinedIds={data} />}
+      {data && member?.status !== 'active' && <EmptyState icon="person-outline" title={t('errors.member-not-found')} />}
+    </DetailScreen>
+  );
+}
