@@ -65,7 +65,7 @@ function SearchStatus({ search }: { search: SearchSections }): ReactElement | nu
     <Button
       isCompact
       variant="secondary"
-      label={t('search.searchOlder')}
+      label={t('search.searchFurther')}
       onPress={loadNextPage}
       style={styles.footer}
     />
