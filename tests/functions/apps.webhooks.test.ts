@@ -4,6 +4,7 @@ import { getAuditEntriesPath } from '@domain/audit/auditEntry';
 import { getSummariesPath } from '@domain/conversations/conversation';
 import { getLinkImagesPath } from '@domain/messages/linkPreview';
 import { getNotificationsPath } from '@domain/notifications/notification';
+import { getMembersPath } from '@domain/workspaces/workspace';
 import { ARTICLE_PATH } from '@dev/links/linkSite';
 import { installApp } from '@dev/seed/seedApps';
 import { createTeam } from '@dev/seed/team';
@@ -15,7 +16,8 @@ import { getAppsPath } from '@functions/apps/appStore';
 import { handleMessageWrite } from '@functions/derivedData/messageTrigger';
 import { handleMemberStatusChange } from '@functions/workspaces/memberStatusTrigger';
 import { backend, createClient, getErrorName, postBody } from '../support/apps';
-import { advanceClock, getOutcome, listDocuments, readDocument } from '../support/functions';
+import { advanceClock, fetchPasswordToken, getOutcome, listDocuments, readDocument } from '../support/functions';
+import { runDueJobs } from '../support/jobs';
 import { writeDeletion } from '../support/messageChanges';
 
 let team, channel, app;
@@ -182,4 +184,24 @@ test('an app is not treated as a person, and reveals no private channel to an ad
   expect(await getOutcome(callAsAdmin('rotateWebhookUrl', secret))).toBe('not-found');
   await backend.callFunction(bo, 'leaveChannel', secret);
   expect(await backend.callFunction(bo, 'listRestorableChannels', { workspaceId })).toHaveLength(1);
+});
+
+test('an app is renamed, pictured and tested, and goes with its workspace', async () => {
+  const { ana, general, workspaceId } = await createTeam(backend);
+  const { key, webhookUrl } = await installApp(backend, ana, 'Monitor', general);
+  await backend.callFunction(ana, 'renameApp', { ...key, name: ' Pager ' });
+  await backend.callFunction(ana, 'setAppPicture', { ...key, jpegBase64: '/9j/AAAA' });
+  await backend.callFunction(ana, 'sendAppTestMessage', { ...key, ...general });
+  expect(await backend.callFunction(ana, 'listApps', key)).toMatchObject([{ name: 'Pager' }]);
+  expect(await backend.listMessages(general)).toMatchObject([{ authorId: key.appId, mentions: [ana.userId] }]);
+  const { avatarUrl } = await readDocument(getMembersPath(workspaceId), key.appId);
+  const { objectStore } = backend.dependencies;
+  expect(await objectStore.getObjectSize(avatarUrl)).toBe(6);
+
+  const proof = { kind: 'password', passwordToken: await fetchPasswordToken(ana.email) };
+  await backend.callFunction(ana, 'deleteWorkspace', { workspaceId, reauthentication: { proof, secondStepCode: null } });
+  await runDueJobs(backend.dependencies);
+  expect(await postBody(webhookUrl, { text: 'Hello' })).toBe('404 no_service');
+  expect(await objectStore.getObjectSize(avatarUrl)).toBeNull();
+  expect(await listDocuments(getAppsPath(workspaceId))).toEqual([]);
 });
