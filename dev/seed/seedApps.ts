@@ -8,7 +8,7 @@ import type { TokenClaims } from '@functions/common/callable';
 import type { LocalBackend } from './localBackend';
 import type { Team } from './team';
 
-export interface SeededApp {
+interface SeededApp {
   key: AppKey;
   token: string;
   signingSecret: string;

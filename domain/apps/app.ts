@@ -46,7 +46,7 @@ export const appCommandSchema = z.object({
   url: appUrlSchema,
 });
 
-export const appFailureSchema = z.object({
+const appFailureSchema = z.object({
   time: z.number(),
   /** `webhook`, `response_url`, a Web API method, an event type or a slash command. */
   source: z.string(),
@@ -78,7 +78,7 @@ export type AppCommand = z.output<typeof appCommandSchema>;
 export type AppFailure = z.output<typeof appFailureSchema>;
 export type AppDetails = z.output<typeof appDetailsSchema>;
 
-export interface PrivateReply extends StoredText {
+interface PrivateReply extends StoredText {
   cards: AppCard[];
 }
 

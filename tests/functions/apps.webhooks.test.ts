@@ -16,7 +16,8 @@ import { getAppsPath } from '@functions/apps/appStore';
 import { handleMessageWrite } from '@functions/derivedData/messageTrigger';
 import { handleMemberStatusChange } from '@functions/workspaces/memberStatusTrigger';
 import { backend, createClient, getErrorName, postBody } from '../support/apps';
-import { advanceClock, fetchPasswordToken, getOutcome, listDocuments, readDocument } from '../support/functions';
+import { createPasswordReauthentication } from '../support/authEmulator';
+import { advanceClock, getOutcome, listDocuments, readDocument } from '../support/functions';
 import { runDueJobs } from '../support/jobs';
 import { writeDeletion } from '../support/messageChanges';
 
@@ -198,8 +199,8 @@ test('an app is renamed, pictured and tested, and goes with its workspace', asyn
   const { objectStore } = backend.dependencies;
   expect(await objectStore.getObjectSize(avatarUrl)).toBe(6);
 
-  const proof = { kind: 'password', passwordToken: await fetchPasswordToken(ana.email) };
-  await backend.callFunction(ana, 'deleteWorkspace', { workspaceId, reauthentication: { proof, secondStepCode: null } });
+  const reauthentication = await createPasswordReauthentication(ana);
+  await backend.callFunction(ana, 'deleteWorkspace', { workspaceId, reauthentication });
   await runDueJobs(backend.dependencies);
   expect(await postBody(webhookUrl, { text: 'Hello' })).toBe('404 no_service');
   expect(await objectStore.getObjectSize(avatarUrl)).toBeNull();

@@ -33,12 +33,12 @@ const WEBHOOK_ERRORS: Record<string, [string, number]> = {
   used_url: ['used_url', 404],
 };
 
-export interface WebhookKey extends AppKey {
+interface WebhookKey extends AppKey {
   conversationId: string;
   secret: string;
 }
 
-export interface ResponseUrlKey {
+interface ResponseUrlKey {
   workspaceId: string;
   userId: string;
   runId: string;
