@@ -6,11 +6,12 @@ import { getImportKey, type SlackImport } from '@domain/imports/slackImport';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { insertImportedMessages, isParentStub, type ImportedMessage } from '../derivedData/insertImportedMessages';
+import { getText } from '../slack/slackJson';
 import type { ArchiveConversation, ArchivePerson } from './archiveCatalog';
 import { readArchiveDay, type ArchiveMessage, type Skip } from './archiveMessages';
 import { buildParentStub, convertMessage } from './convertMessage';
 import { findPublicChannelId, getRecordId } from './importedConversations';
-import { loadImportedPeople } from './importedPeople';
+import { getAuthorId, loadImportedPeople } from './importedPeople';
 import { getQueuedFilesPath, recordSkips, type QueuedFile } from './importStore';
 import { getFileSkipReason } from './scanArchive';
 import type { ZipEntry, ZipSource } from './zipReader';
@@ -99,6 +100,10 @@ export async function importBatch(
     getConversationId: (channelId: string) => channelIds.get(channelId),
     getChannelName: (channelId: string) => archive.publicChannelNames.get(channelId),
   };
+  const findParentAuthorId = ({ fields }: ArchiveMessage): string | undefined => {
+    const person = context.people.get(getText(fields.parent_user_id));
+    return person && getAuthorId(person);
+  };
   const describeTime = (time: number): string =>
     `${source.type === 'direct' ? '' : '#'}${source.name}, ${new Date(time).toISOString().slice(0, 16).replace('T', ' ')} UTC`;
   const skips: (Skip & { id?: string })[] = [...readSkips];
@@ -108,7 +113,8 @@ export async function importBatch(
     const { parts, files } = convertMessage(context, message);
     const { parent } = message;
     if (!parts[0]) skips.push({ reason: 'messageInvalid', description: describeTime(message.createdAt) });
-    else if (parent && !converted.has(parent.id)) converted.set(parent.id, buildParentStub(parent, parts[0].authorId));
+    else if (parent && !converted.has(parent.id))
+      converted.set(parent.id, buildParentStub(parent, findParentAuthorId(message) ?? parts[0].authorId));
     for (const part of parts) converted.set(part.id, part);
     for (const file of files) {
       const entry = archive.uploads.get(file.slackId) ?? null;
