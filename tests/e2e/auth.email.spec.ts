@@ -71,7 +71,13 @@ test('a link opens after sign-in, and sign-out leaves nothing on the device', as
   await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
 });
 
-test('a revoked device returns to Welcome and loses its cache and drafts', async ({ backend, team, openDevice }) => {
+test('a revoked device returns to Welcome and loses its cache and drafts', async ({
+  backend,
+  team,
+  openDevice,
+  expectedErrors,
+}) => {
+  expectedErrors.push(REFUSAL_PATTERN);
   const page = await openDevice(team.bo, getConversationUrl(team.general));
   await typeDraft(page, 'Half a thought');
   const { sessionId } = await page.evaluate(() => JSON.parse(localStorage['halyard:v2:session']));

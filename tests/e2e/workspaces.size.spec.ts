@@ -64,6 +64,9 @@ test('people and unjoined channels are read on demand, and what was seen starts 
   await submitMessage(page, `${await getComposer(page).inputValue()}meet @yara`);
   await expect(getMessageRow(page, /meet/)).toContainText('@Yara Diaz');
   await expect.poll(async () => (await backend.listMessages(general)).at(-1).mentions).toEqual(['extra51', 'extra50']);
+  const readCachedMessages = () =>
+    page.evaluate(() => Object.entries(localStorage).find(([key]) => key.endsWith(':messages:general'))?.[1]);
+  await expect.poll(readCachedMessages).toContain('meet');
 
   await restartApp(page, '/channels');
   await getTextbox(page, 'Find a channel').fill('club');

@@ -16,6 +16,8 @@ export const REFUSAL_PATTERN = /status of 4\d\d/;
 
 /** Errors that the test stack itself can cause in any test. */
 const STACK_ERROR_PATTERNS = [
+  // An advanced test clock fires the SDK's timeout for a stream that is still opening. The stream opens all the same.
+  /Backend didn't respond within 10 seconds/,
   // `closeListeners` terminates Firestore under the running app, whose pending timers then fail.
   /client has already been terminated/,
   // The SDK closes its streams when the user changes, and the emulator refuses a request that races with that.
