@@ -34,7 +34,7 @@ test('a desk shows 20 of 65 conversations, and both layouts show an unread DM an
   await expect.poll(() => countRowsInView(page)).toBeGreaterThanOrEqual(20);
   await checkAccessibility(page, 'wide');
 
-  await page.getByRole('tab', { name: 'Tasks' }).click();
+  await page.getByRole('tab', { name: 'Tasks' }).first().click();
   await expect(page.getByRole('main').getByRole('heading', { name: 'Tasks' })).toBeVisible();
   await expect(directRow).toBeInViewport();
   await page.getByRole('tab', { name: 'Home' }).click();
