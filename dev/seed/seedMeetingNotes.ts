@@ -65,7 +65,7 @@ export async function seedMeetingNotes(backend: LocalBackend, { ana, bo, dee, la
   await backend.callFunction(ana, 'createDecision', {
     workspaceId,
     source: { ...key, lineId: getSeededLineId(ana, 0) },
-    fields: { statement: 'We launch on Friday', replacesId: null },
+    fields: { statement: 'The launch goes ahead', replacesId: null },
   });
   await insertTask(backend, ana, {
     workspaceId,

@@ -16,7 +16,8 @@ export async function handleTaskChange(
   after: Task | null,
 ): Promise<void> {
   const task = after ?? before;
-  if (!task) return;
+  // The write that adds `isPrivate` is a migration's, which notifies nobody.
+  if (!task || (before && after && !Object.hasOwn(before, 'isPrivate'))) return;
   const source = getSourceLocation(task);
   await Promise.all([
     after?.recurrence && before?.status !== after.status && updateNextOccurrence(dependencies, getTaskKey(after)),

@@ -5,8 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { CallKey } from '@domain/calls/call';
-import { DAY_MS } from '@domain/common/durations';
-import { formatDuration } from '@domain/media/formatMedia';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@domain/common/durations';
 import type { Message } from '@domain/messages/message';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useCurrentMinute } from '@/hooks/common/useCurrentMinute';
@@ -99,6 +98,7 @@ export function MeetingCard({ message }: { message: Message<'call'> }): ReactEle
   const isRecent = useCurrentMinute() - createdAt < REVIEW_PROMPT_DURATION_MS;
   const canReview = useCanPost(conversationId) && call.participantIds.includes(currentMember.userId);
   const title = blockedUserIds.includes(message.authorId) ? undefined : call.title;
+  const minuteCount = Math.max(1, Math.round(((call.durationSec ?? 0) * SECOND_MS) / MINUTE_MS));
   const openNotes = (): void => navigation.navigate('MeetingNotes', callKey);
   return (
     <View testID="call-card">
@@ -114,7 +114,7 @@ export function MeetingCard({ message }: { message: Message<'call'> }): ReactEle
             {joinTexts([
               formatListDay(createdAt),
               formatTime(createdAt),
-              title && formatDuration(call.durationSec ?? 0),
+              title && t('meetings.duration', { count: minuteCount }),
             ])}
           </ThemedText>
         </View>
@@ -139,7 +139,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6, paddingEnd: spacing.small },
   icon: { width: 48, alignItems: 'center' },
   faces: { flexDirection: 'row', alignItems: 'center', paddingStart: spacing.medium },
-  face: { marginStart: -6 },
+  face: { marginStart: -4 },
   faceCount: { marginStart: 2 },
   notesButton: { minWidth: MIN_TOUCH_SIZE, marginStart: spacing.tiny },
   reviewButton: { marginHorizontal: spacing.medium, marginBottom: 6 },

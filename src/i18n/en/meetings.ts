@@ -1,4 +1,5 @@
 export const meetings = {
+  duration: '{{count, number}} min',
   emptyDescription: 'Each call in this conversation is kept here with its notes, decisions and tasks.',
   emptyTitle: 'No meetings yet',
   meeting: 'Meeting',
@@ -16,8 +17,8 @@ export const meetings = {
     incomplete: 'Complete the marked fields above, or untick those lines.',
     itemLabels: { decision: 'Decision {{number}}', task: 'Task {{number}}' },
     keep: 'Keep: {{text}}',
-    prompt_one: 'Review {{count}} possible task or decision',
-    prompt_other: 'Review {{count}} possible tasks and decisions',
+    prompt_one: 'Review {{count}} suggestion',
+    prompt_other: 'Review {{count}} suggestions',
     submit_zero: 'Finish without adding',
     submit_one: 'Add {{count}} item',
     submit_other: 'Add {{count}} items',

@@ -4,7 +4,7 @@
 import { isAppId } from '@domain/apps/appId';
 import { findOwnerReference } from '@domain/tasks/ownerReference';
 import { readTaskText, type TaskTextContext, type TaskTextFields } from '@domain/tasks/readTaskText';
-import { MemberStore } from '../people/memberStore';
+import type { MemberStore } from '../people/memberStore';
 
 export async function suggestTaskFields(
   members: MemberStore,
