@@ -14,7 +14,7 @@ const WORD_END_PATTERN = new RegExp(
   `^[*_~.,:;!?)\\]"']*(?:$|\\s|(?![!-~])[\\p{P}\\p{So}\\p{Cf}]|${UNSPACED_CHARACTER}|\\]\\()|^[-']\\p{L}`,
   'u',
 );
-const ITALIC_START_PATTERN = /^(?:[\p{Lu}\p{Ll}\p{Lo}\p{N}\p{So}\p{Sc}\p{Ps}\p{Pi}"'`#@¿¡…]|<@|[*_~]+[\p{L}\p{N}])/u;
+const ITALIC_START_PATTERN = /^(?:[\p{Lu}\p{Ll}\p{Lo}\p{N}\p{So}\p{Sc}\p{Ps}\p{Pi}"'`#@¿¡…]|<[@#]|[*_~]+[\p{L}\p{N}])/u;
 const ITALIC_END_PATTERN = /[\p{L}\p{M}\p{N}\p{So}\p{Sc}](?:[*_~`.,:;!?)\]>"'%+#]|(?![!-~])\p{P}| [!?:»])*$/u;
 const WORD_JOINER_PATTERN = /\p{L}[-:']$|\*\*\/$/u;
 const GLOB_REMAINDER_PATTERN = /^\/(?:\*|\S*?(?:\/\*|\*\.))/;

@@ -4,7 +4,6 @@ import { sendDueMessages } from '@functions/scheduled/sendDueMessages';
 import { attachFiles, chooseFiles } from '../support/attachments';
 import {
   chooseMenuItem,
-  chooseMessageAction,
   confirmDialog,
   getButton,
   getComposer,
@@ -23,6 +22,11 @@ async function expectLastText(backend, key, expectedText) {
   await expect.poll(async () => (await backend.listMessages(key)).at(-1)?.text).toEqual(expectedText);
 }
 
+async function chooseContextAction(page, messageText, action) {
+  await getMessageRow(page, messageText).getByTestId('message-bubble').click({ button: 'right' });
+  await chooseMenuItem(page, action);
+}
+
 async function selectLastCharacters(composer, count) {
   for (let index = 0; index < count; index++) await composer.press('Shift+ArrowLeft');
 }
@@ -30,7 +34,8 @@ async function selectLastCharacters(composer, count) {
 for (const [size, viewport] of Object.entries({ phone: PHONE_VIEWPORT, wide: WIDE_VIEWPORT })) {
   test(`${size}: groups, emoji, channels, formatting and long text`, async ({ backend, team, openDevice }) => {
     const { workspaceId, ana, bo } = team;
-    const launch = await backend.createChannel(workspaceId, 'launch', bo);
+    const launch = await backend.createChannel(workspaceId, 'launch', ana, [bo]);
+    await backend.callFunction(ana, 'leaveChannel', launch);
     const hiring = await backend.createChannel(workspaceId, 'hiring', ana, [], { isPublic: false });
     const page = await openDevice(ana, '/admin', { viewport });
     const composer = getComposer(page);
@@ -162,7 +167,7 @@ for (const [size, viewport] of Object.entries({ phone: PHONE_VIEWPORT, wide: WID
     await expect(getVisibleText(page, 'Nothing scheduled')).toBeVisible();
 
     await restartApp(page, getConversationUrl(launch));
-    await chooseMessageAction(page, '/usr/bin is full', 'Forward');
+    await chooseContextAction(page, '/usr/bin is full', 'Forward');
     await getTextbox(page, 'Add a comment (optional)').fill('Who can look?');
     await getButton(page, /^Send to .?#?general/).click();
     await expectLastText(backend, general, 'Who can look?');
@@ -170,7 +175,7 @@ for (const [size, viewport] of Object.entries({ phone: PHONE_VIEWPORT, wide: WID
       .last()
       .click();
 
-    await chooseMessageAction(page, '/usr/bin is full', 'Reply in thread');
+    await chooseContextAction(page, '/usr/bin is full', 'Reply in thread');
     await page.getByRole('checkbox', { name: /^Also send to/ }).click();
     await submitMessage(page, 'Cleaned up');
     await expect(getMessageRow(page, 'Also sent outside the thread')).toBeVisible();

@@ -43,10 +43,12 @@ async function describeMessages(conversation) {
   const names = new Map(
     (await listDocuments(getMembersPath(workspaceId))).map(({ id, displayName }) => [id, displayName]),
   );
-  return (await listMessages(conversation)).map(
-    ({ authorId, parentId, kind, text }) =>
-      `${parentId ? '↳ ' : ''}${names.get(authorId)}: ${kind === 'deleted' ? kind : formatMentions(text, (id) => names.get(id))}`,
-  );
+  return (await listMessages(conversation))
+    .filter(({ kind }) => kind !== 'broadcast')
+    .map(
+      ({ authorId, parentId, kind, text }) =>
+        `${parentId ? '↳ ' : ''}${names.get(authorId)}: ${kind === 'deleted' ? kind : formatMentions(text, (id) => names.get(id))}`,
+    );
 }
 
 async function joinAsZed({ isVerified = true } = {}) {
@@ -104,6 +106,10 @@ test('imports conversations, threads, reactions, pins, app messages and files, a
   });
   expect(appMessage).toMatchObject({ kind: 'app', cards: [{ lineIndex: 0, color: '#a30200' }] });
   expect(await describeMessages(await findChannel('general'))).toEqual(['Kim Sørensen: Welcome to #café, @channel']);
+  expect((await backend.listMessages(team.general))[0].text).toContain(`<#${channel.id}|café>`);
+  expect(await listMessages(channel)).toContainEqual(
+    expect.objectContaining({ kind: 'broadcast', parentId: null, text: 'From next door' }),
+  );
   expect((await findChannel('old-launch')).archivedAt).not.toBeNull();
   expect(await readDocument(getSummariesPath(workspaceId), channel.id)).toMatchObject({
     lastMessage: { origin: 'import' },

@@ -79,6 +79,16 @@ test('a reply that is also sent to the channel has one copy, which follows its e
   expect(await listCopies()).toMatchObject([{ kind: 'deleted', text: '' }]);
 });
 
+test('deleting the copy deletes its reply', async () => {
+  const { general, bo } = team;
+  const { id: parentId } = await backend.insertMessage(general, { authorId: bo.userId, text: 'Parent' });
+  const seed = { authorId: bo.userId, text: 'Secret', parentId, isBroadcast: true };
+  await updateBroadcastCopy(backend.dependencies, await writeCreation(backend, general, seed));
+  const copy = (await backend.listMessages(general)).at(-1);
+  await updateBroadcastCopy(backend.dependencies, await writeDeletion(backend, { ...general, after: copy }));
+  expect((await backend.listMessages(general)).map(({ kind }) => kind)).toEqual(['text', 'deleted', 'deleted']);
+});
+
 test('a custom emoji needs a free name and an image, and is a reaction while the workspace has it', async () => {
   const { workspaceId, general, ana, bo } = team;
   const imageBase64 = (await createEmojiImage()).toString('base64');

@@ -69,6 +69,7 @@ function convertMessage(message: Message, parent: Message | undefined): JsonObje
     user: authorId,
     ...writeSlackContent(message, message.kind === 'app' ? message.cards : []),
     ...(message.kind === 'deleted' && { subtype: 'tombstone', text: 'This message was deleted.' }),
+    ...((message.kind === 'broadcast' || message.isBroadcast) && { subtype: 'thread_broadcast' }),
     ...(message.kind === 'app' && { bot_id: authorId, app_id: authorId }),
     ...(message.kind === 'app' &&
       message.senderName !== null && { subtype: 'bot_message', username: message.senderName }),

@@ -1,7 +1,7 @@
 // ─── broadcastCopies ─────────────────────────────────────────────────────────
-// Keeps the top-level copy of a reply that is also sent to the channel equal to the reply.
+// Keeps the top-level copy of a reply that is also sent to the channel equal to the reply. Deleting either deletes both.
 
-import { pick } from 'es-toolkit';
+import { compact, pick } from 'es-toolkit';
 import type { MessageContent } from '@domain/messages/message';
 import type { Dependencies } from '../common/dependencies';
 import { hashText } from '../common/crypto';
@@ -29,19 +29,22 @@ export function buildBroadcastCopy(
 
 export async function updateBroadcastCopy({ firestore }: Dependencies, change: MessageChange): Promise<void> {
   const { workspaceId, conversationId, before, after } = change;
-  const { id: replyId, parentId, authorId } = after;
-  if (parentId === null || !(before ?? after).isBroadcast || !isAuthorChange(change)) return;
+  const source = before ?? after;
+  if (!isAuthorChange(change) || (source.kind !== 'broadcast' && !source.isBroadcast)) return;
+  const replyId = source.kind === 'broadcast' ? source.broadcastSource.messageId : source.id;
   const copyKey = { workspaceId, conversationId, messageId: getCopyId(replyId) };
   await firestore.runTransaction(async (transaction) => {
     const reply = (await transaction.get(getMessageReference(firestore, { ...copyKey, messageId: replyId }))).data();
     const copy = (await transaction.get(getMessageReference(firestore, copyKey))).data();
-    // Its author can delete the copy alone.
-    if (copy && copy.kind !== 'broadcast') return;
-    if (reply?.deletedAt !== null) {
-      if (copy) deleteMessage(firestore, transaction, workspaceId, copy);
-    } else if (!copy) {
+    // A client chooses its ids, so another person's message can have the copy's.
+    if (copy && (copy.authorId !== source.authorId || (copy.kind !== 'broadcast' && copy.kind !== 'deleted'))) return;
+    const isCopyDeleted = copy ? copy.deletedAt !== null : source.kind === 'broadcast';
+    if (reply?.deletedAt !== null || isCopyDeleted) {
+      for (const message of compact([reply, copy])) deleteMessage(firestore, transaction, workspaceId, message);
+    } else if (!copy && reply.parentId !== null) {
+      const { authorId, parentId } = reply;
       const fields = buildBroadcastCopy(replyId, parentId, reply);
       insertMessage(firestore, transaction, { workspaceId, conversationId, authorId, origin: reply.origin, ...fields });
-    } else if (copy.text !== reply.text) editMessage(firestore, transaction, copyKey, reply);
+    } else if (copy?.text !== reply.text) editMessage(firestore, transaction, copyKey, reply);
   });
 }

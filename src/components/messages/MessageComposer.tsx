@@ -8,25 +8,17 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { canPostTopLevel } from '@domain/access/conversationAccess';
 import { parseCommand } from '@domain/commands/commands';
 import { MAX_MESSAGE_LENGTH } from '@domain/messages/message';
-import {
-  applyFormat,
-  applyTypingRules,
-  insertText,
-  isInCodeFence,
-  type EditorState,
-  type TextFormat,
-} from '@domain/messages/textEditing';
+import { isInCodeFence } from '@domain/messages/textEditing';
 import type { MenuAction } from '@/context/overlayStore';
-import { showEmojiPicker } from '@/context/reactionSheetStore';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useInitialCaretAtEnd } from '@/hooks/common/useInitialCaretAtEnd';
 import { useHasFinePointer, useIsWideLayout } from '@/hooks/common/useLayout';
-import { useStableCallback } from '@/hooks/common/useStableCallback';
 import { useStagedFiles } from '@/hooks/media/useStagedFiles';
 import { useCaret } from '@/hooks/messages/useCaret';
 import { useComposer, type ComposerOptions, type SubmitOptions } from '@/hooks/messages/useComposer';
 import { useComposerKeys } from '@/hooks/messages/useComposerKeys';
 import { useSuggestions } from '@/hooks/messages/useSuggestions';
+import { useTextEditor } from '@/hooks/messages/useTextEditor';
 import { useOpenNewPoll } from '@/hooks/polls/useOpenNewPoll';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import { createLazyComponent } from '@/utils/lazyComponents';
@@ -75,31 +67,7 @@ export function MessageComposer({
   const [isToolbarRequested, setIsToolbarRequested] = useState(false);
   const [isChoosingTime, setIsChoosingTime] = useState(false);
 
-  const applyEdit = (state: EditorState): void => {
-    changeText(state.text);
-    caret.moveCaret(state);
-  };
-  const handleChange = (nextText: string): void => {
-    const state = applyTypingRules({ text, selection: caret.selection }, nextText);
-    if (state) applyEdit(state);
-    else changeText(nextText);
-  };
-  const formatSelection = useStableCallback((format: TextFormat) =>
-    applyEdit(applyFormat({ text, selection: caret.readSelection() }, format)),
-  );
-  /** A mention and a custom emoji count only at the start of a word. */
-  const insertAtCaret = useStableCallback((insertedText: string) => {
-    const selection = caret.readSelection();
-    const needsSpace = /^[@:]/.test(insertedText) && /\S$/.test(text.slice(0, selection.start));
-    applyEdit(
-      insertText(
-        { text, selection },
-        `${needsSpace ? ' ' : ''}${insertedText}${insertedText.endsWith(':') ? ' ' : ''}`,
-      ),
-    );
-  });
-  const startMention = useStableCallback(() => insertAtCaret('@'));
-  const pickEmoji = useStableCallback(() => showEmojiPicker(insertAtCaret));
+  const { handleChange, formatSelection, startMention, pickEmoji } = useTextEditor(text, caret, changeText);
   const submitAndFocus = (submitOptions?: SubmitOptions): void => {
     submitText(submitOptions);
     inputRef.current?.focus();
