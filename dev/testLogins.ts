@@ -21,3 +21,6 @@ export const COMPANY_LOGINS = {
   tomas: { displayName: 'Tomás Rivera', email: 'tomas@larkspur.test' },
   noor: { displayName: 'Noor Haddad', email: 'noor@larkspur.test' },
 };
+
+/** A guest of the company's #design. */
+export const GUEST_LOGIN = { displayName: 'Gus Ortiz', email: 'gus@studio.test' };

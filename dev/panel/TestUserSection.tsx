@@ -8,7 +8,7 @@ import { showToast } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
 import { useAction } from '@/hooks/common/useAction';
 import { signInWithPassword } from '@/services/auth/passwordAuth';
-import { COMPANY_LOGINS, TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
+import { COMPANY_LOGINS, GUEST_LOGIN, TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
 
 export function TestUserSection({ onSwitched }: { onSwitched: () => void }): ReactElement {
   const { firebase, sessionController } = useServices();
@@ -22,7 +22,7 @@ export function TestUserSection({ onSwitched }: { onSwitched: () => void }): Rea
   return (
     <>
       <SectionHeader title="Switch test user" />
-      {Object.values({ ...TEST_LOGINS, ...COMPANY_LOGINS }).map(({ displayName, email }) => (
+      {Object.values({ ...TEST_LOGINS, ...COMPANY_LOGINS, guest: GUEST_LOGIN }).map(({ displayName, email }) => (
         <ListRow
           key={email}
           icon="person-outline"

@@ -4,12 +4,13 @@
 import { rmSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { seedCompany } from '../seed/company/seedCompany';
+import { seedGuest } from '../seed/company/seedGuest';
 import { LocalBackend } from '../seed/localBackend';
 import { seedDemoWorkspace } from '../seed/seedDemoWorkspace';
 import { seedSsoWorkspace } from '../seed/seedSsoWorkspace';
 import { createTeam } from '../seed/team';
 import { getServiceUrl } from '../stackAddresses';
-import { COMPANY_LOGINS, SSO_TEST_LOGIN, TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
+import { COMPANY_LOGINS, GUEST_LOGIN, SSO_TEST_LOGIN, TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
 import { assertStackCanStart, runWithoutTriggers } from './emulators';
 import { runLauncher, waitUntil } from './processSupervisor';
 import { applyStackEnvironment, DEVELOPMENT_PORT_BASE, getStackAddress, getStackPath } from './stackEnvironment';
@@ -19,7 +20,8 @@ import { startScheduler } from './startScheduler';
 async function seedIfEmpty(backend: LocalBackend): Promise<void> {
   const { users } = await backend.dependencies.auth.listUsers(1);
   if (users.length > 0) return;
-  await runWithoutTriggers(() => seedCompany(backend, { hasTestLogins: true, hasHistory: true }));
+  const company = await runWithoutTriggers(() => seedCompany(backend, { hasTestLogins: true, hasHistory: true }));
+  await seedGuest(backend, company);
   await seedDemoWorkspace(backend, await createTeam(backend, { hasTestLogins: true }));
   await seedSsoWorkspace(backend);
 }
@@ -37,8 +39,8 @@ Halyard is running at ${webUrl}
 Test logins (password: ${TEST_PASSWORD}). Ana is the admin. Use a private window for a second person.
 ${formatLogins(TEST_LOGINS)}
 
-A company of 30, with months of messages. Maya is the admin.
-${formatLogins(COMPANY_LOGINS)}
+A company of 30, with months of messages. Maya is the admin, and Gus a guest.
+${formatLogins({ ...COMPANY_LOGINS, guest: GUEST_LOGIN })}
 
 Company SSO: enter ${SSO_TEST_LOGIN.domain}, then sign in as ${SSO_TEST_LOGIN.username}@${SSO_TEST_LOGIN.domain} with the same password.
 

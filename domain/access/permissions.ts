@@ -19,6 +19,8 @@ const MEMBER_PERMISSIONS = [
   // Set the topic of a joined channel and add people to it; rename or archive a channel that the member created.
   'editChannels',
   'joinCalls',
+  // An app can answer with anything that it has access to.
+  'runAppCommands',
   'editTasks',
   'makePurchases',
   // Spend the workspace's AI credits and transcription time.

@@ -75,12 +75,12 @@ export const appCallables = {
   },
   /** The commands of the apps that are in the conversation. */
   listAppCommands: {
-    access: 'postMessages',
+    access: 'runAppCommands',
     request: conversationKeySchema,
     response: z.array(z.object({ name: z.string(), description: z.string(), appName: z.string() })),
   },
   runAppCommand: {
-    access: 'postMessages',
+    access: 'runAppCommands',
     isDeduplicated: true,
     request: conversationKeySchema.extend({
       parentId: idSchema.nullable(),

@@ -218,7 +218,7 @@ test("an admin's match and a rewritten archive open nothing private", async () =
   expect(await search(await joinAsZed(), 'between')).toHaveLength(1);
 });
 
-test('a claim opens neither a merged channel to a guest, nor one that has become private', async () => {
+test('a claim opens neither a channel to a guest, nor one that has become private', async () => {
   await firestore.collection(getMembersPath(workspaceId)).doc(team.bo.userId).update({ role: 'guest' });
   await backend.createChannel(workspaceId, 'old-launch', team.ana);
   entries['channels.json'][2].members.push('UBO');
@@ -228,6 +228,8 @@ test('a claim opens neither a merged channel to a guest, nor one that has become
     .doc((await findChannel('café')).id)
     .update({ isPublic: false });
   await joinAsZed();
+  const conversations = await firestore.collection(getConversationsPath(workspaceId)).where('memberIds', 'array-contains', team.bo.userId).where('type', '==', 'channel').get();
+  expect(conversations.docs.map(({ id }) => id)).toEqual(['general']);
   for (const name of ['old-launch', 'café']) expect((await findChannel(name)).memberIds).toEqual([team.ana.userId]);
 });
 

@@ -76,6 +76,7 @@ async function* listUsers({
       real_name: name,
       deleted: status !== 'active',
       is_admin: role === 'admin',
+      ...(role === 'guest' && { is_restricted: true }),
       is_bot: role === 'app',
       profile,
     };

@@ -64,14 +64,13 @@ function getOwnConversationId(recordId: string): string {
   return `slack-${recordId}`;
 }
 
-/** Membership in Slack opens neither a channel that has since become private, nor a merged one to a guest. */
+/** Membership in Slack opens neither a channel that has since become private, nor any channel to a guest. */
 export function canJoinThroughImport(
   member: Member | undefined,
-  record: Pick<ImportedConversation, 'id' | 'isPublic'>,
-  channel: Pick<Conversation, 'id' | 'isPublic'>,
+  record: Pick<ImportedConversation, 'isPublic'>,
+  channel: Pick<Conversation, 'isPublic'>,
 ): boolean {
-  if (member?.status !== 'active' || record.isPublic !== channel.isPublic) return false;
-  return channel.id === getOwnConversationId(record.id) || hasPermission(member, 'readPublicChannels');
+  return member !== undefined && hasPermission(member, 'readPublicChannels') && record.isPublic === channel.isPublic;
 }
 
 export function convertChannelName(name: string): string {
@@ -199,7 +198,7 @@ async function resolveChannel(
   const isPublic = source.type === 'public';
   const channel = existing ?? { id: conversationId, isPublic };
   const memberIds = accessUserIds.filter((userId) =>
-    canJoinThroughImport(members.get(userId), { id, isPublic }, channel),
+    canJoinThroughImport(members.get(userId), { isPublic }, channel),
   );
 
   if (existing) {

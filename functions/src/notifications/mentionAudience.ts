@@ -36,10 +36,15 @@ export async function loadMentionAudience(
     loadDocumentsById(firestore, getUserGroupsPath(workspaceId), claimedIds.filter(isGroupId)),
   ]);
   const author = members.get(message.authorId);
+  const isMentionable = (id: string): boolean => {
+    if (author === undefined) return !isBroadcastMention(id);
+    if (isBroadcastMention(id)) return canMentionEveryone(author, conversation);
+    return author.role !== 'guest' || memberIds.includes(id);
+  };
   const mentionIds = filterNamedMentionIds(message, [
     ...claimedUserIds.flatMap((id) => members.get(id) ?? []),
     ...Array.from(groups.values(), getGroupMentionTarget),
-  ]).filter((id) => !isBroadcastMention(id) || (author !== undefined && canMentionEveryone(author, conversation)));
+  ]).filter(isMentionable);
   const addedIds = difference(mentionIds, previousMentions);
 
   const presences = await loadDocumentsById(

@@ -122,6 +122,6 @@ export const setDefaultChannels: CallableHandler<'setDefaultChannels'> = ({ work
       action: 'settingChanged',
       actorId: context.caller.userId,
       subject: 'defaultChannelIds',
-      value: channels.map(({ name }) => `#${name}`).join(', '),
+      value: ['#general', ...channels.map(({ name }) => `#${name}`)].join(', '),
     });
   });

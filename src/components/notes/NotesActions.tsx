@@ -9,6 +9,7 @@ import type { CallKey } from '@domain/calls/call';
 import { SUMMARY_TIMEOUT_MS } from '@domain/notes/notesCallables';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useHasPermission } from '@/context/WorkspaceContext';
 import { useEntitlements } from '@/hooks/billing/useEntitlements';
 import { useOpenPlans } from '@/hooks/billing/useUpgradePrompt';
 import { useUsage } from '@/hooks/billing/useUsage';
@@ -23,6 +24,7 @@ export function NotesActions({ callKey, isPosted }: { callKey: CallKey; isPosted
   const { firebase, noteDrafts } = useSession();
   const { hasAiSummaries } = useEntitlements();
   const aiCredits = useUsage().data?.aiCredits;
+  const canSummarize = useHasPermission('spendCredits');
   const openPlans = useOpenPlans();
   const summarizing = useAction(async () => {
     await noteDrafts.flushDraft(callKey.callId);
@@ -43,14 +45,14 @@ export function NotesActions({ callKey, isPosted }: { callKey: CallKey; isPosted
   return (
     <View style={styles.actions}>
       <View style={styles.buttons}>
-        <Button
+        {canSummarize && <Button
           variant="secondary"
           icon="sparkles-outline"
           label={t('notes.summarize')}
           isLoading={summarizing.isPending}
           onPress={requestSummary}
           style={styles.button}
-        />
+        />}
         <Button
           variant={isPosted ? 'secondary' : 'primary'}
           icon={isPosted ? 'checkmark' : 'paper-plane-outline'}
@@ -61,12 +63,12 @@ export function NotesActions({ callKey, isPosted }: { callKey: CallKey; isPosted
           style={styles.button}
         />
       </View>
-      <ThemedText variant="caption" tone="secondaryText" style={styles.hint}>
+      {canSummarize && <ThemedText variant="caption" tone="secondaryText" style={styles.hint}>
         {t(hasAiSummaries ? 'notes.summaryCost' : 'notes.summaryNeedsPlus', {
           cost: AI_SUMMARY_CREDIT_COST,
           balance: aiCredits ?? '…',
         })}
-      </ThemedText>
+      </ThemedText>}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import type { CallKey } from '@domain/calls/call';
 import type { MeetingNotes } from '@domain/notes/meetingNotes';
 import { speechCaptureStore } from '@/context/speechCaptureStore';
-import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useHasPermission, useMemberDirectory } from '@/context/WorkspaceContext';
 import { useOpenPlans, useUpgradePrompt } from '@/hooks/billing/useUpgradePrompt';
 import { useUsage } from '@/hooks/billing/useUsage';
 import { useCallable } from '@/hooks/common/useAction';
@@ -26,6 +26,7 @@ export function TranscriptionControls({ callKey, notes }: { callKey: CallKey; no
   const openPlans = useOpenPlans();
   const promptUpgrade = useUpgradePrompt();
   const change = useCallable('setTranscription');
+  const canControl = useHasPermission('spendCredits');
   const isOn = notes.transcriptionStatus === 'on';
 
   const startTranscription = (): void => change.mutate({ ...callKey, isEnabled: true });
@@ -33,6 +34,15 @@ export function TranscriptionControls({ callKey, notes }: { callKey: CallKey; no
     if (isEnabled && transcriptionSeconds === 0) promptUpgrade('transcription', startTranscription);
     else change.mutate({ ...callKey, isEnabled });
   };
+  const captureNotice = captureError && <NoticeBanner icon="mic-off-outline" text={formatError(captureError)} />;
+  if (!canControl) {
+    return (
+      <>
+        {isOn && <NoticeBanner icon="mic-outline" text={t('notes.transcriptionNotices.on')} />}
+        {captureNotice}
+      </>
+    );
+  }
   return (
     <>
       <SwitchRow
@@ -56,7 +66,7 @@ export function TranscriptionControls({ callKey, notes }: { callKey: CallKey; no
           />
         </NoticeBanner>
       )}
-      {captureError && <NoticeBanner icon="mic-off-outline" text={formatError(captureError)} />}
+      {captureNotice}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import type { CommandRun } from '@domain/apps/app';
 import type { TimelineKey } from '@domain/messages/message';
 import { useSession } from '@/context/ServicesContext';
+import { useHasPermission } from '@/context/WorkspaceContext';
 import { createCommandRunSource, getRunKey, shownRunStore } from '@/services/apps/commandRuns';
 import { callFunction } from '@/services/common/requests';
 import { joinTexts } from '@/utils/bidiText';
@@ -24,7 +25,7 @@ export function useAppCommands(timelineKey: TimelineKey, isEnabled: boolean): Ap
   const { data, isLoading, error } = useQuery({
     queryKey: [workspaceId, 'apps', 'commands', conversationId],
     queryFn: () => callFunction(firebase, 'listAppCommands', { workspaceId, conversationId }),
-    enabled: isEnabled,
+    enabled: useHasPermission('runAppCommands') && isEnabled,
   });
   const commands = (data ?? []).map(({ name, description, appName }) => ({
     name,

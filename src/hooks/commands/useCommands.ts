@@ -12,7 +12,7 @@ import { getConversationLevel, getDefaultLevel } from '@domain/notifications/pre
 import { parsePollArguments } from '@domain/polls/poll';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
-import type { ConversationListItem } from '@/context/WorkspaceContext';
+import { useHasPermission, type ConversationListItem } from '@/context/WorkspaceContext';
 import { callFunction } from '@/services/common/requests';
 import { formatDateTime } from '@/utils/formatDate';
 import { useAppCommands } from '../apps/useAppCommands';
@@ -165,8 +165,9 @@ export function useCommands(
   const { t } = useTranslation();
   const behaviors = useBuiltInBehaviors(conversation, timelineKey, encoder);
   const { commands: appCommands, isLoading } = useAppCommands(timelineKey, isTypingCommand);
+  const canEditChannels = useHasPermission('editChannels');
   const listCommands = (): ComposerCommand[] => [
-    ...BUILT_IN_COMMAND_NAMES.map((name) => ({
+    ...BUILT_IN_COMMAND_NAMES.filter((name) => canEditChannels || (name !== 'topic' && name !== 'invite')).map((name) => ({
       name,
       ...t(`commands.builtIn.${name}`, { returnObjects: true }),
       ...behaviors[name],

@@ -64,6 +64,7 @@ export const audit = {
   on: 'On',
   privateChannel: 'a private channel',
   settings: {
+    defaultChannelIds: 'Default channels',
     isTwoStepRequired: 'Require two-step verification',
     membersCanCreateChannels: 'Members can create channels',
   },

@@ -3,6 +3,7 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { PendingState } from '@/components/ui/StateViews';
 import { MemberList } from '@/components/workspaces/MemberList';
@@ -15,12 +16,12 @@ export function ConversationMembersScreen({ route: { params } }: ScreenProps<'Co
   const { data, error } = useConversationMembers(params);
   const openMemberMenu = useChannelMemberMenu(params);
   return (
-    <DetailScreen title={t('conversations.members')} isScrollable={false}>
+    <ConversationGate conversationId={params.conversationId}>{() => (<DetailScreen title={t('conversations.members')} isScrollable={false}>
       {data ? (
         <MemberList includesApps userIds={data} onPressMember={openMemberMenu} />
       ) : (
         <PendingState error={error} />
       )}
-    </DetailScreen>
+    </DetailScreen>)}</ConversationGate>
   );
 }

@@ -21,6 +21,7 @@ function convertMember(member: Member): JsonObject {
     real_name: displayName,
     deleted: status !== 'active',
     is_admin: hasPermission(member, 'manageWorkspace'),
+    is_restricted: member.role === 'guest',
     is_bot: isAppId(id),
     updated: convertToSeconds(updatedAt),
     profile: { real_name: displayName, display_name: displayName, title: jobTitle, email: email || undefined },

@@ -63,6 +63,14 @@ beforeEach(() => {
   return AsyncStorage.clear();
 });
 
+test('a guest’s store drops a person who is out of sight, and loads one who comes into it', async () => {
+  const server = createServer();
+  const { store } = await startStore(server);
+  store.reconcileVisibility(['u0', 'u900']);
+  await runTimers();
+  expect(store.listKnownMembers().map(({ id }) => id)).toEqual(['u0', 'u900']);
+});
+
 test('a lookup changes only with a member that was read through it', async () => {
   const server = createServer();
   const { store } = await startStore(server, ['u200']);
