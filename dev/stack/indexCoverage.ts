@@ -11,8 +11,12 @@ import { getStackAddress } from './stackEnvironment';
  * fields alone like any other, but Firestore serves it by merging single-field indexes.
  */
 const EQUALITY_FIELD_PATTERNS: Record<string, RegExp> = {
+  conversations: /^(memberIds|isPublic)$/,
+  invites: /^(workspaceId|recipient\.email)$/,
+  members: /^(email|status)$/,
+  threads: /^(conversationId|followerIds)$/,
   decisions: /^source\w+Id$/,
-  tasks: /^(source\w+Id|nextTaskId|isPrivate)$/,
+  tasks: /^(source\w+Id|nextTaskId|isPrivate|readerIds|creatorId|ownerId)$/,
   identities: /^(userId|provider)$/,
   searchEntries: /^(authorId|hasFile|hasLink|`?audience:.+|terms\..+)$/,
   recordSearchEntries:

@@ -228,7 +228,11 @@ test('a claim opens neither a channel to a guest, nor one that has become privat
     .doc((await findChannel('café')).id)
     .update({ isPublic: false });
   await joinAsZed();
-  const conversations = await firestore.collection(getConversationsPath(workspaceId)).where('memberIds', 'array-contains', team.bo.userId).where('type', '==', 'channel').get();
+  const conversations = await firestore
+    .collection(getConversationsPath(workspaceId))
+    .where('memberIds', 'array-contains', team.bo.userId)
+    .where('type', '==', 'channel')
+    .get();
   expect(conversations.docs.map(({ id }) => id)).toEqual(['general']);
   for (const name of ['old-launch', 'café']) expect((await findChannel(name)).memberIds).toEqual([team.ana.userId]);
 });

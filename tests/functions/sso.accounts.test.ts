@@ -50,6 +50,15 @@ test('an email’s domain says whether it uses SSO, whether or not the account e
   expect(await checkDomain(company.admin.email)).toBeNull();
 });
 
+test('someone who is invited as a guest stays one when company SSO creates their account', async () => {
+  const email = `gus@${company.domain}`;
+  const { conversationId } = await ssoBackend.createChannel(workspaceId, 'design', company.admin);
+  const terms = { emails: [email], role: 'guest', channelIds: [conversationId], accessEndsAt: null };
+  await callFunction(company.admin, 'createInvitations', { workspaceId, ...terms });
+  const { userId } = await signInWithSso(company, { email });
+  expect((await firestore.doc(`workspaces/${workspaceId}/members/${userId}`).get()).get('role')).toBe('guest');
+});
+
 test('an invite names the SSO domain, and SSO then joins the signed-in account', async () => {
   const account = await ssoBackend.createAccount('Cy');
   const code = await createInviteCode(company);

@@ -116,7 +116,9 @@ describe('a guest', () => {
     expect(await searchTexts(guest, 'budget')).toEqual(['Budget of the logo']);
     await postMessage(design, guest, `Hello <@${dee.userId}>`, { mentions: [dee.userId] });
     expect(await countPreviews(guest)).toEqual([0, 0]);
-    expect(await listDocuments(getNotificationsPath(workspaceId, dee.userId))).toMatchObject([{ conversationId: 'general' }]);
+    expect(await listDocuments(getNotificationsPath(workspaceId, dee.userId))).toMatchObject([
+      { conversationId: 'general' },
+    ]);
   });
 
   test('is added only by a channel’s manager, and never to #general', async () => {

@@ -128,7 +128,10 @@ test.each([
   const canCreate = (fields) =>
     isAllowed('owner', (firestore) => {
       const content = { ...EMPTY_MESSAGE_CONTENT, text: 'Hello' };
-      const message = buildMessage({ conversationId: 'joined', authorId: 'owner', content, ...fields }, serverTimestamp());
+      const message = buildMessage(
+        { conversationId: 'joined', authorId: 'owner', content, ...fields },
+        serverTimestamp(),
+      );
       return commitWrite(firestore, 'set', doc(collection(firestore, `${path}/messages`)).path, omit(message, ['id']));
     });
   expect(canPostTopLevel({ userId: 'owner', role: 'guest', status: 'active' }, { posterIds })).toBe(isExpected);

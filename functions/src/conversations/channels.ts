@@ -140,7 +140,7 @@ export const setChannelPolicy: CallableHandler<'setChannelPolicy'> = (request, c
       workspaceId,
       action: 'channelPolicyChanged',
       actorId: context.caller.userId,
-      subject: channel.name,
+      subject: channel.isPublic ? channel.name : null,
       value: `posting: ${posting}; @channel: ${next.isMentionRestricted ? 'managers' : 'members'}`,
     });
     return changes;

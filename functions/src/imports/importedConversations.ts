@@ -197,9 +197,7 @@ async function resolveChannel(
   const conversationId = existing?.id ?? getOwnConversationId(id);
   const isPublic = source.type === 'public';
   const channel = existing ?? { id: conversationId, isPublic };
-  const memberIds = accessUserIds.filter((userId) =>
-    canJoinThroughImport(members.get(userId), { isPublic }, channel),
-  );
+  const memberIds = accessUserIds.filter((userId) => canJoinThroughImport(members.get(userId), { isPublic }, channel));
 
   if (existing) {
     // An admin can write any archive, so it opens a private channel only as far as that admin could in the app.

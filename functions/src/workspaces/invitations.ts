@@ -33,6 +33,7 @@ async function writeInvitations(
   context: CallContext<MemberCaller>,
   action: 'invitationCreated' | 'invitationResent',
   termsList: Terms[],
+  inviterId = context.caller.userId,
 ): Promise<void> {
   const { firestore, clock, caller, mailSender } = context;
   const { workspaceId } = caller.member;
@@ -56,7 +57,7 @@ async function writeInvitations(
       transaction.set(getInviteReference(firestore, code), {
         id: code,
         workspaceId,
-        inviterId: caller.userId,
+        inviterId,
         createdAt,
         expiresAt: Math.min(createdAt + INVITATION_LIFETIME_MS, terms.accessEndsAt ?? Infinity),
         revokedAt: null,
@@ -103,10 +104,11 @@ export const listInvitations: CallableHandler<'listInvitations'> = async ({ work
 };
 
 export const resendInvitation: CallableHandler<'resendInvitation'> = async ({ workspaceId, code }, context) => {
-  const { recipient, revokedAt } = await loadInvite(context, code, workspaceId);
+  const { recipient, revokedAt, inviterId } = await loadInvite(context, code, workspaceId);
   if (!recipient) throw new DomainError(revokedAt === null ? 'invite-used' : 'invite-revoked');
   await consumeRateLimit(context, RESEND_RATE_LIMIT, code);
-  await writeInvitations(context, 'invitationResent', [recipient]);
+  // The inviter stays, since the invitation opens only the private channels that they are in.
+  await writeInvitations(context, 'invitationResent', [recipient], inviterId);
 };
 
 export const setDefaultChannels: CallableHandler<'setDefaultChannels'> = ({ workspaceId, channelIds }, context) =>

@@ -45,14 +45,16 @@ export function NotesActions({ callKey, isPosted }: { callKey: CallKey; isPosted
   return (
     <View style={styles.actions}>
       <View style={styles.buttons}>
-        {canSummarize && <Button
-          variant="secondary"
-          icon="sparkles-outline"
-          label={t('notes.summarize')}
-          isLoading={summarizing.isPending}
-          onPress={requestSummary}
-          style={styles.button}
-        />}
+        {canSummarize && (
+          <Button
+            variant="secondary"
+            icon="sparkles-outline"
+            label={t('notes.summarize')}
+            isLoading={summarizing.isPending}
+            onPress={requestSummary}
+            style={styles.button}
+          />
+        )}
         <Button
           variant={isPosted ? 'secondary' : 'primary'}
           icon={isPosted ? 'checkmark' : 'paper-plane-outline'}
@@ -63,12 +65,14 @@ export function NotesActions({ callKey, isPosted }: { callKey: CallKey; isPosted
           style={styles.button}
         />
       </View>
-      {canSummarize && <ThemedText variant="caption" tone="secondaryText" style={styles.hint}>
-        {t(hasAiSummaries ? 'notes.summaryCost' : 'notes.summaryNeedsPlus', {
-          cost: AI_SUMMARY_CREDIT_COST,
-          balance: aiCredits ?? '…',
-        })}
-      </ThemedText>}
+      {canSummarize && (
+        <ThemedText variant="caption" tone="secondaryText" style={styles.hint}>
+          {t(hasAiSummaries ? 'notes.summaryCost' : 'notes.summaryNeedsPlus', {
+            cost: AI_SUMMARY_CREDIT_COST,
+            balance: aiCredits ?? '…',
+          })}
+        </ThemedText>
+      )}
     </View>
   );
 }

@@ -167,11 +167,13 @@ export function useCommands(
   const { commands: appCommands, isLoading } = useAppCommands(timelineKey, isTypingCommand);
   const canEditChannels = useHasPermission('editChannels');
   const listCommands = (): ComposerCommand[] => [
-    ...BUILT_IN_COMMAND_NAMES.filter((name) => canEditChannels || (name !== 'topic' && name !== 'invite')).map((name) => ({
-      name,
-      ...t(`commands.builtIn.${name}`, { returnObjects: true }),
-      ...behaviors[name],
-    })),
+    ...BUILT_IN_COMMAND_NAMES.filter((name) => canEditChannels || (name !== 'topic' && name !== 'invite')).map(
+      (name) => ({
+        name,
+        ...t(`commands.builtIn.${name}`, { returnObjects: true }),
+        ...behaviors[name],
+      }),
+    ),
     ...appCommands,
   ];
   const findListedCommand = useStableCallback((name: string) =>

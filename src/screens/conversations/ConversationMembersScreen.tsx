@@ -16,12 +16,16 @@ export function ConversationMembersScreen({ route: { params } }: ScreenProps<'Co
   const { data, error } = useConversationMembers(params);
   const openMemberMenu = useChannelMemberMenu(params);
   return (
-    <ConversationGate conversationId={params.conversationId}>{() => (<DetailScreen title={t('conversations.members')} isScrollable={false}>
-      {data ? (
-        <MemberList includesApps userIds={data} onPressMember={openMemberMenu} />
-      ) : (
-        <PendingState error={error} />
+    <ConversationGate conversationId={params.conversationId}>
+      {() => (
+        <DetailScreen title={t('conversations.members')} isScrollable={false}>
+          {data ? (
+            <MemberList includesApps userIds={data} onPressMember={openMemberMenu} />
+          ) : (
+            <PendingState error={error} />
+          )}
+        </DetailScreen>
       )}
-    </DetailScreen>)}</ConversationGate>
+    </ConversationGate>
   );
 }
