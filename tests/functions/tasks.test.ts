@@ -167,6 +167,7 @@ test('the open tasks of a departed member return to their creator', async () => 
 
 test('a shared task is listed for the readers of its conversation, in pages, and only its two people edit it', async () => {
   const { ana, bo, cy, dee, workspaceId, general } = await createTeam(backend);
+  await backend.callFunction(ana, 'updateWorkspace', { workspaceId, membersCanCreateChannels: true });
   const hiring = await backend.createChannel(workspaceId, 'hiring', bo, [cy, dee], { isPublic: false });
   const direct = await backend.callFunction(bo, 'openDirectConversation', { workspaceId, userIds: [cy.userId] });
   const hiringKey = await insertTask(backend, bo, { workspaceId, title: 'Hiring', ownerId: cy.userId, source: hiring });

@@ -3,10 +3,12 @@
 
 import { convertToCalendarDate } from '@domain/common/calendarDates';
 import { DAY_MS, MINUTE_MS } from '@domain/common/durations';
-import { requireData } from '@functions/common/collections';
+import { getCollection, requireData } from '@functions/common/collections';
 import { getCallReference } from '@functions/calls/callAccess';
 import { handleMessageChange } from '@functions/derivedData/messageTrigger';
 import { finalizeCallNotes } from '@functions/notes/postNotes';
+import { getRecordsPath, updateRecordEntry } from '@functions/search/recordIndex';
+import { handleTaskChange } from '@functions/tasks/taskTrigger';
 import {
   advanceCallTime,
   joinSimulatedParticipant,
@@ -26,7 +28,6 @@ const TEAM_TASKS = [
   { channel: 'launch', title: 'Send the weekly booking figures', ownerIndex: 4, dayOffset: 5, recurrence: 'weekly' },
 ] as const;
 
-/** Derives the messages' data itself, since the history is seeded without triggers. */
 async function seedMeeting(backend: LocalBackend, { maya, tomas, noor, getChannel }: Company): Promise<void> {
   const { dependencies } = backend;
   const channel = getChannel('engineering');
@@ -54,6 +55,7 @@ async function seedMeeting(backend: LocalBackend, { maya, tomas, noor, getChanne
     await handleMessageChange(dependencies, { ...channel, before: null, after });
 }
 
+/** Derives its data itself, since the history is seeded without triggers. */
 export async function seedCompanyDecisions(backend: LocalBackend, company: Company): Promise<void> {
   const { maya, workspaceId, getChannel, getPerson } = company;
   for (const [channel, excerpt, statement] of [
@@ -73,4 +75,13 @@ export async function seedCompanyDecisions(backend: LocalBackend, company: Compa
     });
   }
   await seedMeeting(backend, company);
+
+  const { dependencies } = backend;
+  for (const type of ['decision', 'task'] as const) {
+    for (const snapshot of (await getCollection(dependencies.firestore, getRecordsPath(workspaceId, type)).get()).docs) {
+      const record = snapshot.data();
+      await updateRecordEntry(dependencies.firestore, record);
+      if ('title' in record) await handleTaskChange(dependencies, null, record);
+    }
+  }
 }
