@@ -52,6 +52,7 @@ const SHARED_COLLECTION_IDS = [
   'calls',
   'conversationSummaries',
   'conversations',
+  'decisions',
   'meetingNotes',
   'members',
   'messages',

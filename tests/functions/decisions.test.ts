@@ -15,7 +15,10 @@ let team, board;
 
 beforeEach(async () => {
   team = await createTeam(backend);
-  await backend.callFunction(team.ana, 'updateWorkspace', { workspaceId: team.workspaceId, membersCanCreateChannels: true });
+  await backend.callFunction(team.ana, 'updateWorkspace', {
+    workspaceId: team.workspaceId,
+    membersCanCreateChannels: true,
+  });
   board = await backend.createChannel(team.workspaceId, 'board', team.bo, [team.cy, team.dee], { isPublic: false });
 });
 

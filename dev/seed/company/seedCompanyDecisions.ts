@@ -78,7 +78,8 @@ export async function seedCompanyDecisions(backend: LocalBackend, company: Compa
 
   const { dependencies } = backend;
   for (const type of ['decision', 'task'] as const) {
-    for (const snapshot of (await getCollection(dependencies.firestore, getRecordsPath(workspaceId, type)).get()).docs) {
+    for (const snapshot of (await getCollection(dependencies.firestore, getRecordsPath(workspaceId, type)).get())
+      .docs) {
       const record = snapshot.data();
       await updateRecordEntry(dependencies.firestore, record);
       if ('title' in record) await handleTaskChange(dependencies, null, record);
