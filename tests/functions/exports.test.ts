@@ -48,10 +48,10 @@ beforeAll(async () => {
     const fields = { title, ownerId: owner.userId, dueAt: null, status: 'open' };
     await backend.callFunction(owner, 'createTask', { workspaceId, taskId: owner.userId, fields, source: null });
   }
-  const { conversationId: boardId } = await backend.createChannel(workspaceId, 'board', bo, [], { isPublic: false });
+  const leads = (await listDocuments(getConversationsPath(workspaceId))).find(({ name }) => name === 'leads');
   for (const [sourceConversationId, statement] of [
     ['general', 'Ship in May'],
-    [boardId, 'Only for Bo too'],
+    [leads.id, 'Only for Bo too'],
   ])
     await firestore
       .collection(getDecisionsPath(workspaceId))

@@ -17,7 +17,7 @@ import { listNotifications } from '../support/notifications';
 import { listSearchPages } from '../support/searchRequests';
 import { createSlackEntries, createSlackMessage, getTs } from '../support/slackExport';
 
-const { firestore, objectStore } = backend.dependencies;
+const { auth, firestore, objectStore } = backend.dependencies;
 
 let team, workspaceId, entries, zedEmail;
 
@@ -53,6 +53,7 @@ async function describeMessages(conversation) {
 
 async function joinAsZed({ isVerified = true } = {}) {
   const zed = await backend.createAccount('Zed O.', zedEmail);
+  await auth.updateUser((await auth.getUserByEmail(zedEmail)).uid, { emailVerified: isVerified });
   await firestore.collection(USERS_PATH).doc(zed.userId).update({ emailVerified: isVerified });
   const { code } = await backend.callFunction(team.ana, 'createInvite', { workspaceId, lifetimeDays: 1 });
   await backend.callFunction(zed, 'joinWorkspace', { code });
@@ -86,6 +87,7 @@ test('imports conversations, threads, reactions, pins, app messages and files, a
     `↳ ${ana.displayName}: Thanks @Zed Okafor`,
     'Zed Okafor: The menu',
     'Alertmanager: **[Grinder is down](https://status.example/1)**\nSince 09:00',
+    'Eve External: From next door',
     '↳ Eve External: From next door',
     `↳ ${bo.displayName}: A late answer`,
   ]);
