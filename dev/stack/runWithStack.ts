@@ -21,7 +21,7 @@ import { startExternalServers } from './startExternalServers';
 /** Differs from the base of `npm run dev`, so that tests can run beside it. */
 const DEFAULT_PORT_BASE = 8200;
 /** The PDF renderer and the audio codecs are most of the lazy code, and no screen needs them to open. */
-const MEDIA_CHUNK_PATTERN = /^(pdf|audioCodecs)/;
+const MEDIA_CHUNK_PATTERN = /^(pdf|openPdf|audioCodecs)/;
 
 /** Lets a test without the service worker load the screens' lazy code in one request, and then go offline. */
 function joinLazyChunks(outputDirectory: string): void {

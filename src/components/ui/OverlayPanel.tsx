@@ -9,7 +9,7 @@ import { getInputAnchor } from './inputAnchor';
 
 // These have no other importer. Metro moves a module that two lazy chunks import into the initial script, which would
 // put their animation, gesture and positioning libraries there.
-const BottomSheet = createLazyComponent(async () => (await import('./BottomSheet')).BottomSheet);
+const BottomSheet = createLazyComponent(async () => (await import('./gestureViews')).gestureViews.BottomSheet);
 const Popover = createLazyComponent(async () => (await import('./Popover')).Popover);
 
 /** Closes the panel and then runs `action`, whose rejection is shown as a toast. */

@@ -7,6 +7,9 @@ import type { PdfOpener } from '@/types/pdfDocument';
 import { fetchFileStart } from './fetchFile';
 import { drawPage, startPdfWorker } from './previews/pdfRenderer.web';
 
+// The web export moves a module that two lazy chunks share into the start bundle, so pdf.js loads only through this one.
+export { renderFirstPage, startPdfWorker } from './previews/pdfRenderer.web';
+
 /** Positions the spans that TextLayer creates, from the custom properties that it sets on them. */
 const TEXT_SPAN_STYLE = `position: absolute; white-space: pre; color: transparent; cursor: text; line-height: 1;
   transform-origin: 0 0; font-size: calc(var(--total-scale-factor) * var(--min-font-size) * var(--font-height, 0));

@@ -2,7 +2,7 @@
 // The full-screen view of a message's photos and videos, or of one PDF or text file.
 
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { Suspense, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,15 +13,18 @@ import { useSaveAttachment } from '@/hooks/media/useSaveAttachment';
 import { darkPalette } from '@/theme/palettes';
 import { mediaColors, spacing } from '@/theme/tokens';
 import { formatError } from '@/utils/formatError';
+import { createLazyComponent } from '@/utils/lazyComponents';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { NoticeBanner } from '../../ui/NoticeBanner';
+import { Spinner } from '../../ui/StateViews';
 import { ThemedText } from '../../ui/ThemedText';
-import { PdfReader } from './PdfReader';
 import { StreamingVideo } from './StreamingVideo';
 import { TextReader } from './TextReader';
 import { useViewerControls } from './useViewerControls';
 import { ZoomablePhoto } from './ZoomablePhoto';
+
+const PdfReader = createLazyComponent(async () => (await import('../../ui/gestureViews')).gestureViews.PdfReader);
 
 interface MediaViewerProps {
   attachment: MessageAttachment;
@@ -68,7 +71,11 @@ function ViewerContent({ attachment }: { attachment: MessageAttachment }): React
     case 'video':
       return <StreamingVideo attachment={attachment} />;
     case 'pdf':
-      return <PdfReader attachment={attachment} />;
+      return (
+        <Suspense fallback={<Spinner />}>
+          <PdfReader attachment={attachment} />
+        </Suspense>
+      );
     default:
       return <TextReader attachment={attachment} />;
   }

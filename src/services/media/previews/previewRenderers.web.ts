@@ -93,7 +93,7 @@ async function renderVideo(file: LocalFile, signal: AbortSignal): Promise<FilePr
 }
 
 async function loadPdfRenderer(signal: AbortSignal): Promise<PreviewRenderer> {
-  const { renderFirstPage, startPdfWorker } = await import('./pdfRenderer.web');
+  const { renderFirstPage, startPdfWorker } = await import('../openPdf.web');
   const worker = await startPdfWorker(signal);
   return async (file) => {
     const { canvas, pageCount } = await renderFirstPage(worker, requireBlob(file));
