@@ -13,11 +13,16 @@ import type { PartSender } from './mediaStore';
 /** Android's picker would copy on the main thread, so `createLocalFile` copies instead. On iOS the copy is a clone. */
 export const DOCUMENT_PICKER_OPTIONS: DocumentPickerOptions = { copyToCacheDirectory: Platform.OS !== 'android' };
 
-/** A provider's document may not be seekable, and the access to it ends with the activity. */
-async function copyToCache(contentUri: string, name: string): Promise<string> {
+/** In the picker's directory, whose files are deleted with their message and at sign-out. */
+function getTemporaryFile(extension: string): File {
   const directory = new Directory(Paths.cache, 'DocumentPicker');
   directory.create({ idempotent: true });
-  const copy = new File(directory, randomUUID() + (/\.\w{1,16}$/.exec(name)?.[0] ?? ''));
+  return new File(directory, randomUUID() + extension);
+}
+
+/** A provider's document may not be seekable, and the access to it ends with the activity. */
+async function copyToCache(contentUri: string, name: string): Promise<string> {
+  const copy = getTemporaryFile(/\.\w{1,16}$/.exec(name)?.[0] ?? '');
   await new File(contentUri).copy(copy).catch((error: unknown) => {
     if (copy.exists) copy.delete();
     throw new DomainError('file-copy-failed', String(error), { name });
@@ -35,7 +40,7 @@ export async function createLocalFile(
 }
 
 export function createTextFile(text: string, name: string): Promise<LocalFile> {
-  const file = new File(Paths.cache, `${randomUUID()}.txt`);
+  const file = getTemporaryFile('.txt');
   file.create();
   file.write(text);
   return createLocalFile(file.uri, { name, mime: 'text/plain' });

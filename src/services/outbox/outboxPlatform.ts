@@ -30,10 +30,10 @@ export const outboxPlatform: OutboxPlatform = {
     return Promise.resolve(found ? { ...file, uri: found.uri } : null);
   },
   releaseFile: (fileKey, file) => {
-    const pickerCopy = file && PICKER_COPY_PATTERN.test(file.uri) ? new File(file.uri) : null;
-    if (pickerCopy?.exists) pickerCopy.delete();
     const directory = getRetainedDirectory(fileKey);
     if (directory.exists) directory.delete();
+    const pickerCopy = file && PICKER_COPY_PATTERN.test(file.uri) ? new File(file.uri) : null;
+    if (pickerCopy?.exists) pickerCopy.delete();
     return Promise.resolve();
   },
   // A phone runs one instance of the app.

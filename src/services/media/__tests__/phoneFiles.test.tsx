@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
-import { createLocalFile, sendFileRange } from '../localFiles';
+import { createLocalFile, createTextFile, sendFileRange } from '../localFiles';
 import { saveAttachment } from '../saveAttachment';
 import { outboxPlatform } from '../../outbox/outboxPlatform';
 
@@ -69,6 +69,12 @@ test('a retained copy replaces an evicted source, with its extension, until it i
   expect(new File(uri).textSync()).toBe('0123456789');
   await outboxPlatform.releaseFile('a1');
   expect(await outboxPlatform.restoreFile('a1', file)).toBeNull();
+});
+
+test("releasing a file deletes a copy in a picker's directory, and no other source", async () => {
+  const files = [await createTextFile('Long text', 'message.txt'), await writeSourceFile('recording.m4a')];
+  for (const file of files) await outboxPlatform.releaseFile('a2', file);
+  expect(files.map(({ uri }) => new File(uri).exists)).toEqual([false, true]);
 });
 
 describe('saveAttachment', () => {
