@@ -17,6 +17,15 @@ jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
   requestCameraPermissionsAsync: async () => ({ granted: true }),
 }));
+// Reanimated's mock has no shared value listeners, without which the library's sheet cannot close.
+jest.mock('@/components/ui/BottomSheet', () => ({
+  BottomSheet: ({ isOpen, onClose, children }) => {
+    jest.requireActual('react').useEffect(() => {
+      if (!isOpen) onClose();
+    }, [isOpen]);
+    return children;
+  },
+}));
 jest.mock('@/services/media/previews/generatePreview', () => ({
   generatePreview: async () => jest.requireActual('@/services/media/previews/filePreview').buildPreview({}),
 }));
