@@ -107,6 +107,13 @@ export function createQueryMatcher(query: string): (tokenText: string) => MatchK
   };
 }
 
+/** `query` without its quotation marks and excluded words. */
+export function getRequiredText(query: string): string {
+  return [...normalizeQuotationMarks(query).matchAll(CLAUSE_PATTERN)]
+    .flatMap(([text, minusSign]) => (minusSign === undefined ? text.replaceAll('"', '') : []))
+    .join(' ');
+}
+
 export function matchesQuery(text: string, query: string): boolean {
   return createQueryMatcher(query)(buildTokenText(text)) !== null;
 }

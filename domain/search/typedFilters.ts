@@ -100,6 +100,7 @@ function resolveChoice(filter: TypedFilter, choices: FilterChoice[], isSubmitted
     [
       wholeNames.filter(({ text }) => text === longestName?.text),
       names.filter(({ words }) => words.some((word) => word === value || `${word}s` === value)),
+      names.filter(({ words }) => value !== '' && words.some((word) => word.startsWith(value))),
       names.filter(({ text }) => value !== '' && text.includes(value)),
     ].find(({ length }) => length > 0) ?? [];
   if (!match || otherMatch) return match ? 'ambiguous' : 'unknown';

@@ -175,7 +175,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.small,
   },
   name: { maxWidth: '100%' },
-  messages: { paddingBottom: spacing.small },
+  // The top padding keeps the first message's hover bar off the buttons above it.
+  messages: { paddingTop: spacing.medium, paddingBottom: spacing.small },
   // About the height of the messages that replace it, so that the list mounts only the cards near the screen.
   placeholder: { minHeight: 120, gap: spacing.tiny, padding: spacing.medium },
   preview: { flexDirection: 'row' },

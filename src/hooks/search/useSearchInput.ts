@@ -1,10 +1,10 @@
 // ─── useSearchInput ──────────────────────────────────────────────────────────
 // The text of the search box, its filters, and the query that follows the text after a pause in typing.
 
-import { union } from 'es-toolkit';
+import { partition, union } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { matchesNameFilter } from '@domain/common/text';
+import { foldText, matchesNameFilter } from '@domain/common/text';
 import { EMPTY_SEARCH_FILTERS, searchQuerySchema, type SearchFilters } from '@domain/search/searchCallables';
 import {
   findTypedFilter,
@@ -58,6 +58,11 @@ function applyFilter(state: InputState, text: string, { scope, excludedWord, ...
   return { ...state, text, debouncedText: text, scope: scope ?? state.scope, filters };
 }
 
+/** The names with a word that starts with the typed value come first. */
+function rankChoices(choices: FilterChoice[], { value }: TypedFilter): FilterChoice[] {
+  return partition(choices, ({ label }) => ` ${foldText(label)}`.includes(` ${foldText(value)}`)).flat();
+}
+
 export function useSearchInput(initialText: string, conversationId: string | null): SearchInput {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -81,7 +86,7 @@ export function useSearchInput(initialText: string, conversationId: string | nul
   const resolution = filter && !isSearching ? resolveTypedFilter(filter, choices, { isSubmitted, now }) : 'incomplete';
   if (typeof resolution === 'object') setState(applyFilter(state, resolution.remainingText, resolution.changes));
   // The query language has exclusions too, so one that is still being typed does not hold up the search.
-  const pendingFilter = filter && filter.name !== '-' ? { ...filter, choices } : null;
+  const pendingFilter = filter && filter.name !== '-' ? { ...filter, choices: rankChoices(choices, filter) } : null;
 
   // An offline search costs no request, so it follows every keystroke.
   const queryParts = [isOnline ? debouncedText : text, ...filters.excludedWords.map((word) => `-${word}`)];

@@ -1,13 +1,15 @@
 // ─── useSearchSections ───────────────────────────────────────────────────────
 // Groups the results of a search by type, and adds the people and channels that have the query in their name.
 
-import { groupBy, isEqual } from 'es-toolkit';
+import { groupBy, isEqual, unionBy } from 'es-toolkit';
 import { useMemo } from 'react';
+import { createQueryMatcher, getRequiredText } from '@domain/search/matchesQuery';
 import { EMPTY_SEARCH_FILTERS, PREVIEW_RESULT_COUNT, type SearchFilters } from '@domain/search/searchCallables';
 import { getResultType } from '@domain/search/searchResult';
+import { buildTokenText } from '@domain/search/tokens';
 import type { SearchScope } from '@domain/search/typedFilters';
 import type { Member } from '@domain/workspaces/workspace';
-import { useWorkspace, type ConversationListItem } from '@/context/WorkspaceContext';
+import { useConversationList, useWorkspace, type ConversationListItem } from '@/context/WorkspaceContext';
 import type { OfflineSearch } from '@/services/search/offlineSearch';
 import { useChannelSearch } from '../conversations/useChannelSearch';
 import { useMemberSearch } from '../people/useMemberSearch';
@@ -50,12 +52,20 @@ export function useSearchSections(options: SearchOptions): SearchSections {
 
   const hasNamePreviews = scope === 'all' && isEqual(filters, EMPTY_SEARCH_FILTERS);
   const getNameFilter = (nameScope: SearchScope): string | null =>
-    scope === nameScope || hasNamePreviews ? query.replace(/["“”]/g, '') : null;
+    scope === nameScope || hasNamePreviews ? getRequiredText(query) : null;
   const people = useMemberSearch(getNameFilter('person'), { ...(hasNamePreviews && { maxPageCount: 1 }) });
   const channels = useChannelSearch(getNameFilter('channel'));
+  const getMatchKind = useMemo(() => createQueryMatcher(query), [query]);
+  const isMatch = (name: string | null): boolean => name !== null && getMatchKind(buildTokenText(name)) !== null;
+  // The name index has only the starts of words, so the joined channels also get the query's wider matching.
+  const { conversations } = useConversationList();
   const nameRows = {
-    person: people.pagedMembers.map((member): SearchRow => ({ kind: 'person', key: `@${member.id}`, member })),
-    channel: channels.channels.map((channel): SearchRow => ({ kind: 'channel', key: `#${channel.id}`, channel })),
+    person: people.pagedMembers
+      .filter(({ displayName, email }) => isMatch(`${displayName} ${email}`))
+      .map((member): SearchRow => ({ kind: 'person', key: `@${member.id}`, member })),
+    channel: unionBy(channels.channels, getNameFilter('channel') ? conversations : [], ({ id }) => id)
+      .filter(({ name }) => isMatch(name))
+      .map((channel): SearchRow => ({ kind: 'channel', key: `#${channel.id}`, channel })),
   };
   if (isNameScope) {
     const { isSearching, error, loadMore, retrySearch } = scope === 'person' ? people : channels;
