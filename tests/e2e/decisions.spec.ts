@@ -13,6 +13,7 @@ import {
 import { CALL_DEVICE_OPTIONS } from '../support/calls';
 import { expect, test } from '../support/fixtures';
 import { getNoteEditor, getNotesPanel, openCallNotes } from '../support/notes';
+import { getSearchInput, getSearchResults, openSearchTab } from '../support/searchScreen';
 import { getTaskRow } from '../support/tasks';
 
 const STATEMENT = 'We charter the zeppelin';
@@ -72,12 +73,28 @@ test('a call leads to a decision and two tasks, which a third member finds and a
   await expect(cyPage.getByRole('checkbox', { name: 'Book the hangar' })).toBeChecked();
 
   await restartApp(cyPage, '/');
+  await openHomeView(cyPage, 'Catch up');
+  await expect(getDecisionRow(cyPage.getByTestId('catch-up-list'), STATEMENT)).toBeVisible();
   await openHomeView(cyPage, 'Decisions');
   await expect(getDecisionRow(cyPage, STATEMENT)).toContainText('#board');
   await openTab(cyPage, 'Tasks');
   await openTab(cyPage, 'Team');
   await expect(cyPage.getByTestId('task-list').getByRole('heading')).toHaveText(['Bo Kim']);
   await expect(getTaskRow(cyPage, TASK_TITLES[0])).toContainText('Stand-up');
+  await openSearchTab(cyPage);
+  for (const [query, text] of Object.entries({
+    passengers: TASK_TITLES[0],
+    hangar: TASK_TITLES[1],
+    standup: 'Stand-up',
+    zeppelin: STATEMENT,
+  })) {
+    await getSearchInput(cyPage).fill(query);
+    await expect(getSearchResults(cyPage).filter({ has: cyPage.getByText(text, { exact: true }) })).toContainText('#board');
+  }
+  await getSearchInput(cyPage).fill('is:decision zeppelin');
+  await expect(getSearchResults(cyPage)).toHaveCount(1);
+  await getSearchResults(cyPage).click();
+  await expect(cyPage).toHaveURL(decisionUrl);
 
   await getButton(anaPage, 'Start voice call').click();
   await expect(anaPage.getByTestId('unfinished-tasks').getByTestId('task-row')).toHaveText([
@@ -86,11 +103,20 @@ test('a call leads to a decision and two tasks, which a third member finds and a
   await getButton(anaPage, 'Hang up').click();
 
   const deePage = await openDevice(dee, '/');
+  await openHomeView(deePage, 'Catch up');
+  await expect(getVisibleText(deePage, 'You’re all caught up')).toBeVisible();
   await openHomeView(deePage, 'Decisions');
   await expect(getVisibleText(deePage, 'No decisions yet')).toBeVisible();
   await openTab(deePage, 'Tasks');
   await openTab(deePage, 'Team');
   await expect(getVisibleText(deePage, 'No open team tasks')).toBeVisible();
+  await openSearchTab(deePage);
+  for (const query of ['zeppelin', 'passenger', 'standup']) {
+    await getSearchInput(deePage).fill('');
+    await expect(getVisibleText(deePage, 'No results')).toBeHidden();
+    await getSearchInput(deePage).fill(query);
+    await expect(getVisibleText(deePage, 'No results')).toBeVisible();
+  }
   for (const url of [decisionUrl, taskUrl, notesUrl]) {
     await restartApp(deePage, url);
     await expect(getVisibleText(deePage, /isn’t available|Conversation unavailable/)).toBeVisible();

@@ -11,7 +11,7 @@ import { MAX_UNREAD_COUNT } from '@domain/conversations/conversation';
 import type { TimelineKey } from '@domain/messages/message';
 import { usePalette } from '@/context/PaletteContext';
 import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
-import { useMarkAnswered, useUnreadMessages } from '@/hooks/catchUp/useCatchUp';
+import { INITIAL_MESSAGE_LIMIT, useMarkAnswered, useUnreadMessages } from '@/hooks/catchUp/useCatchUp';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { useOpenConversation } from '@/hooks/conversations/useOpenConversation';
@@ -28,6 +28,8 @@ import { GlassCard } from '../ui/GlassCard';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
 import { InlineReply } from './InlineReply';
+
+const EXPECTED_MESSAGE_HEIGHT = 80;
 
 interface UnreadCardProps {
   conversation: ConversationListItem;
@@ -49,9 +51,11 @@ function UnreadMessages({
   // The user's own messages are not listed, so none can be edited.
   const actions = useMessageActions({ conversation, timelineKey, onEdit: noop, onMarkUnread: null });
   if (!messages) {
+    // Reserving the height keeps the list from mounting, and reading, the cards that will be off the screen.
+    const expectedHeight = Math.min(conversation.unreadCount ?? 1, INITIAL_MESSAGE_LIMIT) * EXPECTED_MESSAGE_HEIGHT;
     const status = error ? formatError(error) : t('common.loading');
     return (
-      <View style={styles.placeholder}>
+      <View style={[styles.placeholder, isOnline && !error && { minHeight: expectedHeight }]}>
         <View style={styles.preview}>
           {conversation.lastMessage && <MessagePreviewLine preview={conversation.lastMessage} />}
         </View>
@@ -177,7 +181,6 @@ const styles = StyleSheet.create({
   name: { maxWidth: '100%' },
   // The top padding keeps the first message's hover bar off the buttons above it.
   messages: { paddingTop: spacing.medium, paddingBottom: spacing.small },
-  // About the height of the messages that replace it, so that the list mounts only the cards near the screen.
-  placeholder: { minHeight: 120, gap: spacing.tiny, padding: spacing.medium },
+  placeholder: { gap: spacing.tiny, padding: spacing.medium },
   preview: { flexDirection: 'row' },
 });

@@ -31,7 +31,7 @@ import { useUnreadNotifications } from '../notifications/useUnreadNotifications'
 import { useRecordPages, type RecordPages } from '../tasks/useRecordPages';
 import { useToday } from '../tasks/useToday';
 
-const INITIAL_MESSAGE_LIMIT = 4;
+export const INITIAL_MESSAGE_LIMIT = 4;
 const DECISION_PAGE_SIZE = 5;
 /** For a member who has not been shown a decision yet. */
 const DEFAULT_DECISION_AGE_MS = 7 * DAY_MS;
