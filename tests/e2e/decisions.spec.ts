@@ -89,7 +89,9 @@ test('a call leads to a decision and two tasks, which a third member finds and a
     zeppelin: STATEMENT,
   })) {
     await getSearchInput(cyPage).fill(query);
-    await expect(getSearchResults(cyPage).filter({ has: cyPage.getByText(text, { exact: true }) })).toContainText('#board');
+    await expect(getSearchResults(cyPage).filter({ has: cyPage.getByText(text, { exact: true }) })).toContainText(
+      '#board',
+    );
   }
   await getSearchInput(cyPage).fill('is:decision zeppelin');
   await expect(getSearchResults(cyPage)).toHaveCount(1);

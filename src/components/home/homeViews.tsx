@@ -2,7 +2,8 @@
 // The lists that Home offers besides its conversations: pills on a phone, and rows of the sidebar in the wide layout.
 // A new one needs an entry in HOME_VIEWS, its name under `home.views`, and optionally a count in `useHomeViews`.
 
-import { Suspense, type ComponentType, type ReactElement } from 'react';
+import { noop } from 'es-toolkit';
+import { Suspense, useEffect, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useCatchUpIds } from '@/hooks/catchUp/useCatchUpIds';
@@ -15,7 +16,11 @@ import { createLazyComponent } from '@/utils/lazyComponents';
 import { HomeThreadList } from '../threads/HomeThreadList';
 import { Spinner } from '../ui/StateViews';
 
-const CatchUpView = createLazyComponent(async () => (await import('../catchUp/CatchUpView')).CatchUpView);
+/** Long enough for Home's own start to finish. */
+const PRELOAD_DELAY_MS = 1000;
+
+const loadCatchUpView = async (): Promise<ComponentType> => (await import('../catchUp/CatchUpView')).CatchUpView;
+const CatchUpView = createLazyComponent(loadCatchUpView);
 const SavedMessageList = createLazyComponent(async () => (await import('../saved/SavedMessageList')).SavedMessageList);
 const DecisionList = createLazyComponent(
   async () => (await import('../conversations/tabContents')).tabContents.workspaceDecisions,
@@ -64,6 +69,12 @@ export function useHomeViews(selectedName: string | undefined): HomeView[] {
     scheduled: scheduledMessages.filter(({ sendAt }) => sendAt === null).length,
     unsent: unsentEntries.filter(({ status }) => status !== 'pending').length,
   };
+  const hasCatchUpItems = Boolean(counts.catchUp);
+  useEffect(() => {
+    // Opening the view repeats a failed download.
+    const timer = hasCatchUpItems ? setTimeout(() => void loadCatchUpView().catch(noop), PRELOAD_DELAY_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [hasCatchUpItems]);
   return (Object.keys(HOME_VIEWS) as HomeViewName[])
     .filter((name) => name !== 'unsent' || name === selectedName || unsentEntries.length > 0)
     .filter((name) => name !== 'scheduled' || name === selectedName || scheduledMessages.length > 0)
