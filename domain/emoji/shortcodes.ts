@@ -10,7 +10,7 @@ const RUN_PATTERN = new RegExp(
   'gu',
 );
 
-export interface Shortcode {
+interface Shortcode {
   startIndex: number;
   endIndex: number;
   /** In lower case. */

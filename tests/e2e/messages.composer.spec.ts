@@ -37,6 +37,9 @@ for (const [size, viewport] of Object.entries({ phone: PHONE_VIEWPORT, wide: WID
     const launch = await backend.createChannel(workspaceId, 'launch', ana, [bo]);
     await backend.callFunction(ana, 'leaveChannel', launch);
     const hiring = await backend.createChannel(workspaceId, 'hiring', ana, [], { isPublic: false });
+    const namesake = await backend.createAccount('Dee Marsh');
+    const { code } = await backend.callFunction(ana, 'createInvite', { workspaceId, lifetimeDays: 1 });
+    await backend.callFunction(namesake, 'joinWorkspace', { code });
     const page = await openDevice(ana, '/admin', { viewport });
     const composer = getComposer(page);
 
@@ -78,6 +81,16 @@ for (const [size, viewport] of Object.entries({ phone: PHONE_VIEWPORT, wide: WID
     await expect(getVisibleText(page, /wasn’t notified/)).toBeHidden();
     await backend.callFunction(ana, 'updateChannel', { ...hiring, name: 'recruiting' });
     await expect(page.getByRole('link', { name: '#recruiting' })).toBeVisible();
+
+    await getMessageRow(page, '@oncall').getByTestId('message-footer').click({ button: 'right' });
+    await getButton(page, 'Add reaction').click();
+    await page.getByRole('tab', { name: 'Workspace' }).click();
+    await getButton(page, 'shipit').click();
+    await expect(page.getByRole('checkbox', { name: /:shipit:/ }).getByRole('img')).toBeVisible();
+
+    await submitMessage(page, '@Dee Marsh please');
+    await getButton(page, namesake.email).click();
+    await expectLastText(backend, hiring, `<@${namesake.userId}> please`);
 
     await composer.pressSequentially('- one');
     await selectLastCharacters(composer, 3);
@@ -124,6 +137,16 @@ for (const [size, viewport] of Object.entries({ phone: PHONE_VIEWPORT, wide: WID
     await composer.press('Enter');
     await expect(composer).toHaveValue('');
     expect((await firestore.collection(getSavedMessagesPath(workspaceId, ana.userId)).get()).size).toBe(1);
+    for (const [command, confirmation] of [
+      ['/topic Ships Friday', 'Topic set'],
+      ['/status Lunch for 30 minutes', 'Status set'],
+      ['/invite @Cy Okafor ', /^Added to/],
+      ['/mute', /^Muted\./],
+    ]) {
+      await submitMessage(page, command);
+      await expect(getVisibleText(page, confirmation)).toBeVisible();
+      await expect(composer).toHaveValue('');
+    }
     await submitMessage(page, '/shrug no idea');
     await expect(getVisibleText(page, /isn’t a command/)).toBeVisible();
     expect(await backend.listMessages(launch)).toEqual([]);
@@ -183,5 +206,8 @@ for (const [size, viewport] of Object.entries({ phone: PHONE_VIEWPORT, wide: WID
       .last()
       .click();
     await expect(getButton(page, /Replied to: .?\/usr\/bin is full/)).toBeVisible();
+
+    await submitMessage(page, '/task Update the pricing page');
+    await expect(getTextbox(page, 'Title')).toHaveValue('Update the pricing page');
   });
 }

@@ -18,7 +18,7 @@ const POINTER_BUTTON_WIDTH = 34;
 const LETTER_FORMATS = ['bold', 'italic', 'strikethrough'] as const;
 const FORMAT_ICONS = { code: 'code-slash', link: 'link', bulletList: 'list' } as const;
 
-export interface FormattingToolbarProps {
+interface FormattingToolbarProps {
   onFormat: (format: TextFormat) => void;
   onMention: () => void;
   /** Adds the emoji button. */

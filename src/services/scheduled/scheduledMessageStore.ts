@@ -22,7 +22,7 @@ import { runRequest, runWrite } from '../common/requests';
 
 const MAX_LISTED_COUNT = 200;
 
-export type ScheduleKey = Pick<ScheduledMessage, 'workspaceId' | 'authorId' | 'id'>;
+type ScheduleKey = Pick<ScheduledMessage, 'workspaceId' | 'authorId' | 'id'>;
 type ScheduleReference = DocumentReference<ScheduledMessage, Stored<ScheduledMessage>>;
 
 function getScheduleReference(firebase: FirebaseClient, { workspaceId, authorId, id }: ScheduleKey): ScheduleReference {
