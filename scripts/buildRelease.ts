@@ -6,6 +6,7 @@ import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { buildAppLinkFiles } from './appLinkFiles';
 import { buildWebApp } from './buildWebApp';
+import { getReleaseSources } from './contentSecurityPolicy';
 import { FUNCTIONS_BUNDLE } from './functionsBuildOptions';
 
 const OUTPUT_DIRECTORY = 'dist';
@@ -31,6 +32,7 @@ function writeWellKnownFiles(contentByName: Record<string, unknown>): void {
 
 // Before the export, so that an invalid variable fails at once.
 const appLinkFiles = buildAppLinkFiles(process.env);
+const policySources = getReleaseSources(process.env.S3_BUCKET_URL);
 // Hermes ships no compiler for Linux on Arm.
 const bytecodeFlags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 // `--clear` is needed because Metro's cache holds the EXPO_PUBLIC_* values of the previous build.
@@ -51,4 +53,4 @@ assertNoDevelopmentSources([
 ]);
 writeWellKnownFiles(appLinkFiles);
 // A rejection ends the process with an error.
-void buildWebApp(OUTPUT_DIRECTORY);
+void buildWebApp(OUTPUT_DIRECTORY, policySources);

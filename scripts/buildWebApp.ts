@@ -8,6 +8,7 @@ import sharp from 'sharp';
 import { getManifest } from 'workbox-build';
 import { RING_TIMEOUT_MS } from '@domain/calls/callTiming';
 import appJson from '../app.json';
+import { addContentSecurityPolicy, type PolicySources } from './contentSecurityPolicy';
 
 const ICON_SIZES = [192, 512];
 const HEAD_LINKS = '<link rel="manifest" href="/manifest.json"><link rel="apple-touch-icon" href="/icon-192.png">';
@@ -33,8 +34,10 @@ async function writeManifest(outputDirectory: string): Promise<void> {
   await writeFile(pagePath, (await readFile(pagePath, 'utf8')).replace('</head>', `${HEAD_LINKS}</head>`));
 }
 
-export async function buildWebApp(outputDirectory: string): Promise<void> {
+export async function buildWebApp(outputDirectory: string, sources: PolicySources): Promise<void> {
   await writeManifest(outputDirectory);
+  const pagePath = path.join(outputDirectory, 'index.html');
+  await writeFile(pagePath, addContentSecurityPolicy(await readFile(pagePath, 'utf8'), sources));
   const { manifestEntries, warnings } = await getManifest({
     globDirectory: outputDirectory,
     // The phones' assets have no extension.

@@ -14,7 +14,7 @@ import { assertStackCanStart } from './emulators';
 import { startHttpServer } from './httpServers';
 import { assertIndexCoverage } from './indexCoverage';
 import { runLauncher, type ProcessSupervisor } from './processSupervisor';
-import { applyStackEnvironment, getStackPath } from './stackEnvironment';
+import { applyStackEnvironment, getStackAddress, getStackPath } from './stackEnvironment';
 import { startBackend } from './startBackend';
 import { startExternalServers } from './startExternalServers';
 
@@ -41,7 +41,8 @@ async function serveWebExport(supervisor: ProcessSupervisor): Promise<void> {
     { stdio: ['ignore', 'ignore', 'inherit'] },
   );
   if (exitCode !== 0) throw new Error(`expo export failed with exit code ${exitCode}`);
-  await buildWebApp(outputDirectory);
+  await buildWebApp(outputDirectory, {
+ fileSource: `http://${getStackAddress().host}:*`, connectionSource: 'http: ws:' });
   joinLazyChunks(outputDirectory);
   const setHeaders = (response: { setHeader: (name: string, value: string) => unknown }, pathname: string): void => {
     if (/^\/(_expo|assets)\//.test(pathname))

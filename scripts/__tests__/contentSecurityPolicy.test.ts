@@ -1,0 +1,13 @@
+import { addContentSecurityPolicy, getReleaseSources } from '../contentSecurityPolicy';
+
+const PAGE = '<head><meta charset="utf-8" /><script src="/a.js"></script><script>alert(1)</script></head>';
+
+test("allows only the page's own scripts, and images from the object store", () => {
+  const page = addContentSecurityPolicy(PAGE, getReleaseSources(' https://files.example.com/halyard '));
+  expect(page).toContain("script-src 'self' 'wasm-unsafe-eval' 'sha256-bhHHL3z2vDgxUt0W3dWQOrprscmda2Y5pLsLg4GF+pI=';");
+  expect(page).toContain("img-src 'self' blob: data: https://files.example.com;");
+});
+
+test('rejects a bucket URL without a scheme', () => {
+  expect(() => getReleaseSources('files.example.com')).toThrow('S3_BUCKET_URL');
+});
