@@ -10,10 +10,10 @@ import type { StoreName } from './receipt';
 export interface Purchase extends PurchaseTerm {
   id: string;
   workspaceId: string;
-  /** The payer. Null once that account is deleted. */
+  /** The payer. Null once that account is deleted, and for an operator's grant. */
   userId: string | null;
   kind: Product['kind'];
-  store: StoreName;
+  store: StoreName | 'operator';
   /** The store's id of the latest payment. */
   transactionId: string;
   quantity: number;
@@ -23,6 +23,12 @@ export interface Purchase extends PurchaseTerm {
   /** When the store reported this state. */
   signedAt: number;
   refundedAt: number | null;
+  /** The units of a pack that partial refunds have returned. */
+  refundedQuantity?: number;
+  /** What refunds could not subtract from the balance, because it was spent. A reversal does not add it. */
+  unrecoveredAmount?: number;
+  /** Whether the store reversed a refund, after which only a report with a later `signedAt` refunds the pack. */
+  isRefundReversed?: boolean;
   /** Whether a later subscription replaced it, after which no report changes it. */
   isReplaced?: boolean;
   createdAt: number;

@@ -31,7 +31,8 @@ export function formatTranscriptionTime(totalSeconds: number): string {
   return hours === 0 ? t('billing.time.minutes', { minutes }) : t('billing.time.hoursAndMinutes', { hours, minutes });
 }
 
-export function formatPayer({ userId }: Purchase, membersById: MembersById): string {
+export function formatPayer({ store, userId }: Purchase, membersById: MembersById): string {
+  if (store === 'operator') return t('billing.granted');
   const name = userId === null ? t('workspaces.deletedUser') : formatMemberName(membersById.get(userId));
   return t('billing.paidBy', { name });
 }

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@domain/common/durations';
 import { createAppStoreVerifier } from '@functions/billing/appStoreVerifier';
+import { getUsageReference } from '@functions/common/usage';
 import { readSettings } from '@functions/settings';
 import { buildAppStoreTransaction, createTestAppStore } from '../support/appStore';
 import {
@@ -10,7 +11,7 @@ import {
   readUsage,
   readWorkspace,
 } from '../support/billing';
-import { getOutcome } from '../support/functions';
+import { backend, getOutcome } from '../support/functions';
 
 let appStore;
 let client;
@@ -72,4 +73,23 @@ test('no payment starts on a deployment without the store’s settings', async (
     createAppStoreVerifier(() => readSettings('appStore', {})),
   );
   expect(await getOutcome(unconfigured.startPurchase('plus_monthly'))).toBe('not-configured');
+});
+
+test('a reversal returns what the refund subtracted, once, and a repeat of the refund changes nothing', async () => {
+  const pack = buildAppStoreTransaction({ appAccountToken: await client.startPurchase('ai_credits_50') });
+  const signedDate = Date.now();
+  const refund = { ...pack, signedDate: signedDate + 1, revocationDate: signedDate };
+  const reversal = await appStore.signNotification(
+    { ...pack, signedDate: signedDate + 2 },
+    undefined,
+    'REFUND_REVERSED',
+  );
+  await notifyTransaction({ ...pack, signedDate });
+  await getUsageReference(backend.dependencies.firestore, (await readWorkspace()).id).update({ aiCredits: 20 });
+  await notifyTransaction(refund);
+  expect((await readUsage()).aiCredits).toBe(0);
+  await client.sendNotification(reversal);
+  await client.sendNotification(reversal);
+  await notifyTransaction(refund);
+  expect((await readUsage()).aiCredits).toBe(20);
 });

@@ -126,3 +126,35 @@ test('pending, test, unknown and fake purchases grant and acknowledge nothing', 
   expect(outcomes).toEqual(['payment-pending', ...Array(3).fill('receipt-invalid')]);
   expect([await listPurchases(), postedPaths]).toEqual([[], []]);
 });
+
+test('a partial refund subtracts its units once, and the full refund subtracts the rest', async () => {
+  const receipt = storeProduct();
+  await client.submitReceipt(receipt);
+  resources[`productsv2/tokens/${receipt.token}`].productLineItem[0].productOfferDetails.refundableQuantity = 1;
+  const balances = [];
+  for (const refundType of [2, 2, 1]) {
+    await pushNotification({
+      voidedPurchaseNotification: { purchaseToken: receipt.token, productType: 2, refundType },
+    });
+    balances.push((await readUsage()).aiCredits);
+  }
+  expect(balances).toEqual([50, 50, 0]);
+});
+
+test('a resubscription in the Play Store with a deferred plan change reaches its workspace', async () => {
+  const [purchaseToken, expiresAt] = [randomUUID(), Date.now() + DAY_MS];
+  const obfuscatedExternalAccountId = await client.startPurchase('plus_monthly');
+  storeSubscription(purchaseToken, expiresAt, {
+    outOfAppPurchaseContext: { expiredExternalAccountIdentifiers: { obfuscatedExternalAccountId } },
+    lineItems: [
+      { productId: 'plus_yearly', autoRenewingPlan: { autoRenewEnabled: true } },
+      { productId: 'plus_monthly', expiryTime: new Date(expiresAt) },
+    ],
+  });
+  await pushNotification({ subscriptionNotification: { purchaseToken } });
+  expect(await listPurchases()).toMatchObject([{ productId: 'plus_monthly', expiresAt, willRenew: true }]);
+});
+
+test('a notification that can never succeed is acknowledged', async () => {
+  expect(await pushNotification({ subscriptionNotification: { purchaseToken: 'unknown' } })).toBe(200);
+});

@@ -59,12 +59,12 @@ export async function createTestAppStore(overrides = {}) {
       productId: 'plus_monthly',
       token: await signPayload(transaction),
     }),
-    signNotification: async (transaction, renewal) => {
+    signNotification: async (transaction, renewal, notificationType) => {
       const data = {
         signedTransactionInfo: transaction && (await signPayload(transaction)),
         signedRenewalInfo: renewal && (await signPayload(renewal)),
       };
-      return { query: {}, body: { signedPayload: await signPayload({ data }) } };
+      return { query: {}, body: { signedPayload: await signPayload({ data, notificationType }) } };
     },
   };
 }

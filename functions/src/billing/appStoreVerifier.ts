@@ -22,6 +22,7 @@ const transactionSchema = z.object({
 const renewalSchema = z.object({ autoRenewStatus: z.number(), gracePeriodExpiresDate: z.number().default(0) });
 const notificationBodySchema = z.object({ signedPayload: z.string() });
 const notificationSchema = z.object({
+  notificationType: z.string().optional(),
   data: z.object({ signedTransactionInfo: z.string(), signedRenewalInfo: z.string() }).partial().optional(),
 });
 
@@ -60,12 +61,14 @@ export function createAppStoreVerifier(getSettings: () => Settings<'appStore'>):
     assertConfigured: () => void getSettings(),
     verifyReceipt: ({ token }) => verifyTransaction(token),
     verifyNotification: async ({ body }) => {
-      const { data } = await decodePayload(
+      const { data, notificationType } = await decodePayload(
         notificationSchema,
         parseStoreData(notificationBodySchema, body).signedPayload,
       );
       if (data?.signedTransactionInfo === undefined) return null;
       const transaction = await verifyTransaction(data.signedTransactionInfo);
+      if (notificationType === 'REFUND_REVERSED' && transaction.expiresAt === null)
+        return { ...transaction, refundedAt: null, isRefundReversed: true };
       if (data.signedRenewalInfo === undefined || transaction.expiresAt === null) return transaction;
       const renewal = await decodePayload(renewalSchema, data.signedRenewalInfo);
       return {

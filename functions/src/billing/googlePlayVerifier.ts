@@ -70,7 +70,7 @@ export function createGooglePlayVerifier(getSettings: () => Settings<'googlePlay
     verifyNotification: async ({ body, query }) => {
       // Hashes are compared, so that the duration of the comparison reveals nothing about the token.
       if (typeof query.token !== 'string' || hashText(query.token) !== hashText(getSettings().GOOGLE_PLAY_PUSH_TOKEN))
-        throw new DomainError('receipt-invalid', 'Query parameter token is not GOOGLE_PLAY_PUSH_TOKEN');
+        throw new DomainError('access-denied', 'Query parameter token is not GOOGLE_PLAY_PUSH_TOKEN');
       const {
         subscriptionNotification,
         oneTimeProductNotification,
@@ -78,9 +78,10 @@ export function createGooglePlayVerifier(getSettings: () => Settings<'googlePlay
       } = decodeNotification(body);
       if (subscriptionNotification) return verifyToken('subscription', subscriptionNotification.purchaseToken);
       if (oneTimeProductNotification) return verifyToken('consumable', oneTimeProductNotification.purchaseToken);
-      if (voided?.refundType !== FULL_REFUND_TYPE) return null;
+      if (!voided) return null;
       if (voided.productType === VOIDED_SUBSCRIPTION_TYPE) return verifyToken('subscription', voided.purchaseToken);
       const transaction = await verifyToken('consumable', voided.purchaseToken);
+      if (voided.refundType !== FULL_REFUND_TYPE) return transaction;
       return { ...transaction, refundedAt: transaction.signedAt, acknowledgePurchase: undefined };
     },
   };

@@ -8,10 +8,25 @@ import type { StoreTransaction } from '../ports/receiptVerifier';
 
 type PurchaseState = Omit<Purchase, 'id' | 'workspaceId' | 'userId' | 'store' | 'createdAt'>;
 
+/** The units of a pack that no refund has returned. */
+export function getPaidQuantity({
+  quantity,
+  refundedAt,
+  refundedQuantity = 0,
+}: Pick<Purchase, 'quantity' | 'refundedAt' | 'refundedQuantity'>): number {
+  return refundedAt === null ? quantity - refundedQuantity : 0;
+}
+
+/** Only the store's reversal of a refund refills a pack, so a repeated receipt cannot. */
+function isNewerPackReport(report: StoreTransaction, stored: Purchase): boolean {
+  const isLater = report.signedAt > stored.signedAt;
+  if (report.isRefundReversed) return isLater;
+  return getPaidQuantity(report) < getPaidQuantity(stored) && (isLater || !stored.isRefundReversed);
+}
+
 export function isNewerReport(report: StoreTransaction, stored: Purchase): boolean {
   if (stored.isReplaced) return false;
-  // A consumable changes only once, at its refund, so no report can refill it.
-  if (stored.kind === 'consumable') return stored.refundedAt === null && report.refundedAt !== null;
+  if (stored.kind === 'consumable') return isNewerPackReport(report, stored);
   if (report.purchasedAt !== stored.purchasedAt) return report.purchasedAt > stored.purchasedAt;
   // A device's receipt has no renewal status or grace period, so it can change only `refundedAt` of a known payment.
   const hasNewState = report.willRenew !== null || report.refundedAt !== stored.refundedAt;
@@ -23,6 +38,8 @@ export function buildPurchaseState(report: StoreTransaction): PurchaseState {
   const { kind } = PRODUCTS[report.productId];
   return {
     ...pick(report, ['transactionId', 'productId', 'quantity', 'purchasedAt', 'signedAt', 'refundedAt']),
+    ...(report.refundedQuantity ? { refundedQuantity: report.refundedQuantity } : {}),
+    ...(report.isRefundReversed && { isRefundReversed: true }),
     kind,
     expiresAt: expiresAt === null ? null : Math.min(expiresAt, refundedAt ?? Infinity),
     willRenew: kind === 'subscription' && refundedAt === null && report.willRenew !== false,

@@ -5,7 +5,6 @@ import { groupBy, uniqBy } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { PRODUCTS } from '@domain/billing/products';
 import { getPurchasesPath, type Purchase } from '@domain/billing/purchase';
-import type { StoreName } from '@domain/billing/receipt';
 import { DomainError } from '@domain/common/errors';
 import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { getCollection, requireData } from '../common/collections';
@@ -14,13 +13,13 @@ import type { Dependencies } from '../common/dependencies';
 import { getUsageReference } from '../common/usage';
 import { PURCHASE_CLAIMS_PATH, PURCHASE_INTENTS_PATH, UNCLAIMED_REFUNDS_PATH } from './billingCollections';
 import { loadActiveSubscriptions, writeEntitlementsCopy } from './entitlements';
-import { buildPurchaseState, isNewerReport } from './purchaseState';
+import { buildPurchaseState, getPaidQuantity, isNewerReport } from './purchaseState';
 import type { StoreTransaction } from '../ports/receiptVerifier';
 
 type PurchaseOwner = Pick<Purchase, 'workspaceId' | 'userId'>;
 
 interface Submission {
-  store: StoreName;
+  store: Purchase['store'];
   report: StoreTransaction;
   /** Owns a purchase that has no other owner. Null for a notification. */
   submitter: PurchaseOwner | null;
@@ -34,7 +33,7 @@ interface RecordResult {
 
 const UNOWNED_RESULT: RecordResult = { workspaceId: null, isNew: false };
 
-function getDocumentId(store: StoreName, storeKey: string): string {
+function getDocumentId(store: Purchase['store'], storeKey: string): string {
   return hashText(`${store}:${storeKey}`);
 }
 
@@ -49,19 +48,13 @@ async function loadPurchase(
   return (await transaction.get(getCollection(firestore, getPurchasesPath(claim.workspaceId)).doc(id))).data() ?? null;
 }
 
-/** A refund takes back what is left of its pack. A pack that is first seen refunded changes nothing. */
-function computeBalance(balance: number, amount: number, isNew: boolean, isRefunded: boolean): number {
-  if (isNew) return isRefunded ? balance : balance + amount;
-  return Math.max(0, balance - amount);
-}
-
 async function writePurchase(
   dependencies: Dependencies,
   transaction: Transaction,
-  { purchase, replaced, isNew }: { purchase: Purchase; replaced?: Purchase | null; isNew: boolean },
+  { purchase, replaced, previous }: { purchase: Purchase; replaced?: Purchase | null; previous?: Purchase },
 ): Promise<void> {
   const { firestore, clock } = dependencies;
-  const { id, workspaceId, quantity, refundedAt } = purchase;
+  const { id, workspaceId } = purchase;
   const product = PRODUCTS[purchase.productId];
   const changes = [purchase];
   if (replaced)
@@ -75,9 +68,14 @@ async function writePurchase(
   if (product.kind === 'consumable') {
     const reference = getUsageReference(firestore, workspaceId);
     const usage = requireData(await transaction.get(reference));
-    transaction.update(reference, {
-      [product.benefit]: computeBalance(usage[product.benefit], product.amount * quantity, isNew, refundedAt !== null),
-    });
+    const addedQuantity = getPaidQuantity(purchase) - (previous ? getPaidQuantity(previous) : 0);
+    const debt = previous?.unrecoveredAmount ?? 0;
+    const settledDebt = addedQuantity > 0 ? debt : 0;
+    const balance = usage[product.benefit] + product.amount * addedQuantity - settledDebt;
+    // A refund takes back what is left of its pack.
+    transaction.update(reference, { [product.benefit]: Math.max(0, balance) });
+    const unrecoveredAmount = debt - settledDebt + Math.max(0, -balance);
+    if (unrecoveredAmount !== debt) changes[0] = { ...purchase, unrecoveredAmount };
   } else {
     const workspaceIds = [...new Set(changes.map((change) => change.workspaceId))];
     const stored = await Promise.all(
@@ -91,7 +89,7 @@ async function writePurchase(
   }
   for (const change of changes)
     transaction.set(getCollection(firestore, getPurchasesPath(change.workspaceId)).doc(change.id), change);
-  if (isNew) transaction.create(getCollection(firestore, PURCHASE_CLAIMS_PATH).doc(id), { id, workspaceId });
+  if (!previous) transaction.create(getCollection(firestore, PURCHASE_CLAIMS_PATH).doc(id), { id, workspaceId });
 }
 
 async function applySubmission(
@@ -109,7 +107,7 @@ async function applySubmission(
     if (isNewerReport(report, stored))
       await writePurchase(dependencies, transaction, {
         purchase: { ...stored, ...state },
-        isNew: false,
+        previous: stored,
       });
     return { workspaceId: stored.workspaceId, isNew: false };
   }
@@ -123,17 +121,18 @@ async function applySubmission(
   const owner = intent ?? replaced ?? submitter;
   const refundReference = getCollection(firestore, UNCLAIMED_REFUNDS_PATH).doc(hashText(`${id}:${transactionId}`));
   if (!owner) {
+    if (report.isRefundReversed) transaction.delete(refundReference);
     if (refundedAt !== null) transaction.set(refundReference, { id: refundReference.id, refundedAt });
     return UNOWNED_RESULT;
   }
-  if ((await transaction.get(refundReference)).exists)
+  if (!report.isRefundReversed && (await transaction.get(refundReference)).exists)
     throw new DomainError('receipt-invalid', `transactionId ${transactionId} was refunded`);
 
   const { workspaceId, userId } = owner;
   if (!(await transaction.get(getCollection(firestore, WORKSPACES_PATH).doc(workspaceId))).exists)
     return UNOWNED_RESULT;
   const purchase = { ...state, id, workspaceId, userId, store, createdAt: clock.getTime() };
-  await writePurchase(dependencies, transaction, { purchase, replaced, isNew: true });
+  await writePurchase(dependencies, transaction, { purchase, replaced });
   if (intent?.reservesPlus) transaction.update(intents.doc(intent.id), { reservesPlus: false });
   return { workspaceId, isNew: true };
 }

@@ -23,7 +23,10 @@ export async function handleStoreNotification(
     // The store notifies again when a pending payment completes.
     if (error.code === 'payment-pending') return 200;
     warn(`Notification from ${store} was refused: ${error.message}`);
-    return error.code === 'receipt-invalid' ? 400 : 503;
+    if (error.code === 'access-denied') return 400;
+    if (error.code !== 'receipt-invalid') return 503;
+    // Pub/Sub repeats a message after any error status, and slows the whole subscription meanwhile.
+    return store === 'googlePlay' ? 200 : 400;
   }
 }
 

@@ -8,7 +8,15 @@ import { DomainError } from '@domain/common/errors';
 
 export interface StoreTransaction extends Pick<
   Purchase,
-  'transactionId' | 'productId' | 'quantity' | 'purchasedAt' | 'signedAt' | 'expiresAt' | 'refundedAt'
+  | 'transactionId'
+  | 'productId'
+  | 'quantity'
+  | 'purchasedAt'
+  | 'signedAt'
+  | 'expiresAt'
+  | 'refundedAt'
+  | 'refundedQuantity'
+  | 'isRefundReversed'
 > {
   /** Identifies the purchase within its store. All renewals of a subscription share it. */
   purchaseKey: string;

@@ -19,6 +19,7 @@ export const billing = {
     storage: '{{size}} of storage',
     unlimitedCalls: 'No time limit on calls',
   },
+  granted: 'Given by whoever runs your server',
   history: 'Purchase history',
   historyEmpty: 'Nothing has been bought for this workspace yet.',
   interruptedPurchaseCompleted: 'Your earlier purchase is now complete.',
