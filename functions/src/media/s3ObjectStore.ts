@@ -11,6 +11,7 @@ import type { ObjectStore } from '../ports/objectStore';
 
 const REQUEST_TIMEOUT_MS = 50 * SECOND_MS;
 const DEFAULT_LIFETIME_MS = 5 * MINUTE_MS;
+const READ_PROBE_KEY = 'read-probe';
 /** Types that cannot carry a script for the store's origin. HTML, SVG and all others are served as GENERIC_MIME. */
 const INERT_MIME_PATTERN = /^(image\/(jpeg|png|gif|webp|avif|hei[cf]|bmp)|(video|audio)\/[\w.-]+|application\/pdf)$/;
 
@@ -82,6 +83,12 @@ export function createS3ObjectStore(getSettings: () => Settings<'objectStore'>):
     return response.status === 404 ? null : assertSuccess(response);
   };
 
+  const assertObjectsReadable = async (): Promise<void> => {
+    if ((await sendRequest({ method: 'HEAD', key: READ_PROBE_KEY })).ok) return;
+    assertSuccess(await sendRequest({ method: 'PUT', key: READ_PROBE_KEY }, new Uint8Array(1)));
+    assertSuccess(await sendRequest({ method: 'HEAD', key: READ_PROBE_KEY }));
+  };
+
   return {
     createUpload: async (key) => {
       const response = await sendRequest({ method: 'POST', key, query: { uploads: '' } });
@@ -129,8 +136,11 @@ export function createS3ObjectStore(getSettings: () => Settings<'objectStore'>):
       return Buffer.from(await assertSuccess(response).arrayBuffer());
     },
     getObjectSize: async (key) => {
-      const response = await sendOptionalRequest({ method: 'HEAD', key });
-      return response && Number(response.headers.get('Content-Length'));
+      const response = await sendRequest({ method: 'HEAD', key });
+      // Without s3:ListBucket, AWS answers 403 for a missing key, as it does for invalid credentials.
+      if (response.status === 403) await assertObjectsReadable();
+      if (response.status === 403 || response.status === 404) return null;
+      return Number(assertSuccess(response).headers.get('Content-Length'));
     },
     signDownloadUrl: (key, { fileName, mime, signedAt, lifetimeMs }) =>
       signRequest({

@@ -29,6 +29,10 @@ export function createWhisperTranscriber(readServerSettings: () => Settings<'tra
       body.append('response_format', 'verbose_json');
       // With timestamps, the server wraps segments between tokens, also inside a multi-byte character.
       body.append('no_timestamps', 'true');
+      // Before 1.8.3, the server prompts each request with the previous one's text, which can be another workspace's.
+      body.append('no_context', 'true');
+      // The same for a version that does not read `no_context`.
+      body.append('max_context', '0');
       // They cost a second pass of the model.
       body.append('no_language_probabilities', 'true');
       const { duration, segments } = await requestInference({

@@ -39,6 +39,7 @@ test.each([
   expect(await transcriber.transcribeAudio(audio)).toEqual({ text: expectedText, durationMs: 4980 });
   const form = await requests[0].formData();
   expect([await form.get('file').text(), form.get('response_format')]).toEqual(['audio bytes', 'verbose_json']);
+  expect([form.get('no_context'), form.get('max_context')]).toEqual(['true', '0']);
 });
 
 test('llama.cpp receives the meeting as the user message, with a schema and the API key', async () => {
