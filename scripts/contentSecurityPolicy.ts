@@ -44,5 +44,8 @@ export function addContentSecurityPolicy(page: string, { fileSource, connectionS
     "base-uri 'none'",
     "form-action 'none'",
   ].join('; ');
-  return page.replace(CHARSET_PATTERN, (tag) => `${tag}<meta http-equiv="Content-Security-Policy" content="${policy}">`);
+  return page.replace(
+    CHARSET_PATTERN,
+    (tag) => `${tag}<meta http-equiv="Content-Security-Policy" content="${policy}">`,
+  );
 }

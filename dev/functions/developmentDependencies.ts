@@ -32,6 +32,7 @@ export function createDevelopmentDependencies(app: App): Dependencies {
     getAppSettings: getLocalAppSettings,
     getEncryptionKey: () => Buffer.alloc(32, 'development'),
     getSsoSettings: getLocalSsoSettings,
+    getWorkspaceSettings: () => ({}),
     resolveTxtRecords: createFakeTxtResolver(getFirestore(app)),
     mailSender: createSmtpSender(getLocalMailSettings),
     getMailLinks: getLocalMailSettings,

@@ -42,7 +42,9 @@ async function serveWebExport(supervisor: ProcessSupervisor): Promise<void> {
   );
   if (exitCode !== 0) throw new Error(`expo export failed with exit code ${exitCode}`);
   await buildWebApp(outputDirectory, {
- fileSource: `http://${getStackAddress().host}:*`, connectionSource: 'http: ws:' });
+    fileSource: `http://${getStackAddress().host}:*`,
+    connectionSource: 'http: ws:',
+  });
   joinLazyChunks(outputDirectory);
   const setHeaders = (response: { setHeader: (name: string, value: string) => unknown }, pathname: string): void => {
     if (/^\/(_expo|assets)\//.test(pathname))

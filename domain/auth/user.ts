@@ -19,6 +19,8 @@ export interface PublicProfile {
 export interface User extends PublicProfile {
   id: string;
   emailVerified: boolean;
+  /** Whether the account has created the one workspace that it may create before its email is verified. */
+  hasCreatedUnverifiedWorkspace?: boolean;
   totpEnabled: boolean;
   /** Set by a setup that a workspace requires, until its recovery codes are saved. The workspace opens after that. */
   hasUnsavedRecoveryCodes?: true;

@@ -16,7 +16,28 @@ export const accessEndSchema = z.int().max(Date.UTC(10000, 0)).nullable();
 
 const MAX_GUEST_CHANNEL_COUNT = 200;
 
+const optionalFeatureSchema = z.enum([
+  'files',
+  'remoteCalls',
+  'largeCalls',
+  'mail',
+  'browserPush',
+  'phonePush',
+  'transcription',
+  'summaries',
+  'sso',
+  'apps',
+]);
+
+export type OptionalFeature = z.output<typeof optionalFeatureSchema>;
+
 export const workspaceCallables = {
+  /** The features whose settings the deployment lacks. */
+  listMissingFeatures: {
+    access: 'manageWorkspace',
+    request: workspaceKeySchema,
+    response: z.array(optionalFeatureSchema),
+  },
   createWorkspace: {
     access: 'account',
     isDeduplicated: true,

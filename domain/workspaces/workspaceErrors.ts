@@ -5,6 +5,8 @@ export const WORKSPACE_ERROR_STATUSES = {
   'workspace-name-length': 'invalid-argument',
   'workspace-name-mismatch': 'invalid-argument',
   'workspace-limit': 'resource-exhausted',
+  'workspace-creation-restricted': 'permission-denied',
+  'workspace-email-unverified': 'failed-precondition',
   'member-limit': 'resource-exhausted',
   'last-admin': 'failed-precondition',
   'member-not-found': 'not-found',

@@ -73,6 +73,12 @@ const settingSchemas = {
     VAPID_PRIVATE_KEY: z.base64url().length(43),
     WEB_URL: z.url({ protocol: /^https$/ }),
   }),
+  workspaces: z.object({
+    WORKSPACE_CREATORS: listSchema
+      .transform((entries) => entries.map((entry) => entry.toLowerCase().replace(/^\*?@/, '')))
+      .pipe(z.array(z.union([z.email(), z.hostname()])))
+      .optional(),
+  }),
 };
 
 type SettingGroup = keyof typeof settingSchemas;

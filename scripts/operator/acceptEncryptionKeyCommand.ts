@@ -3,7 +3,7 @@
 
 import { z } from 'zod';
 import { FINGERPRINT_LENGTH, storeKeyFingerprint } from '@functions/security/encryptionKeyCheck';
-import { connectDeployment, createDeploymentCommand, type DeploymentOptions } from './deployment';
+import { confirmChange, connectDeployment, createDeploymentCommand, type ConfirmationOptions } from './deployment';
 
 const CONSEQUENCES = 'Authenticator apps and SSO connections that were set up under the previous key stop working.';
 
@@ -12,10 +12,10 @@ export const acceptEncryptionKeyCommand = createDeploymentCommand('accept-encryp
   .description(`Makes the functions accept a new ENCRYPTION_KEY. ${CONSEQUENCES}`)
   .argument('<fingerprint>', "the new key's fingerprint, from the error in the functions' log")
   .option('--yes', 'confirm that the previous key is lost')
-  .action(async (input: string, options: DeploymentOptions & { yes?: boolean }) => {
+  .action(async (input: string, options: ConfirmationOptions) => {
     const fingerprint = z.hex().length(FINGERPRINT_LENGTH).safeParse(input.trim().toLowerCase()).data;
     if (!fingerprint) throw new Error(`fingerprint must have ${FINGERPRINT_LENGTH} hexadecimal digits`);
-    if (!options.yes) throw new Error(`${CONSEQUENCES} Add --yes to continue.`);
+    await confirmChange(CONSEQUENCES, options);
     await storeKeyFingerprint(await connectDeployment(options), fingerprint);
     console.log(`The functions accept the key with fingerprint ${fingerprint}.`);
   });

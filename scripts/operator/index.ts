@@ -3,6 +3,9 @@
 
 import { Command } from 'commander';
 import { acceptEncryptionKeyCommand } from './acceptEncryptionKeyCommand';
+import { checkDeploymentCommand } from './checkDeploymentCommand';
+import { grantPlanCommand } from './grantPlanCommand';
+import { disableSsoCommand, resetTwoStepCommand } from './recoveryCommands';
 import { runMigrationsCommand } from './runMigrationsCommand';
 import { importSlackCommand, previewSlackImportCommand } from './slackImportCommands';
 
@@ -11,8 +14,12 @@ const program = new Command('operator').description(
 );
 
 program.addCommand(acceptEncryptionKeyCommand);
+program.addCommand(checkDeploymentCommand);
+program.addCommand(disableSsoCommand);
+program.addCommand(grantPlanCommand);
 program.addCommand(importSlackCommand);
 program.addCommand(previewSlackImportCommand);
+program.addCommand(resetTwoStepCommand);
 program.addCommand(runMigrationsCommand);
 
 program

@@ -84,6 +84,7 @@ const EXPECTED_ACCESS = {
   listInvites: 'manageInvites',
   listMemberChannels: 'manageMembers',
   listMemberSecurity: 'manageMembers',
+  listMissingFeatures: 'manageWorkspace',
   listRestorableChannels: 'openWorkspace',
   listVisiblePresence: 'openWorkspace',
   makeChannelPrivate: 'manageChannels',

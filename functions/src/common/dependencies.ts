@@ -33,6 +33,7 @@ export interface Dependencies {
   getEncryptionKey: () => Buffer;
   /** Throws `not-configured` without them. */
   getSsoSettings: () => Settings<'sso'>;
+  getWorkspaceSettings: () => Settings<'workspaces'>;
   /** The DNS TXT records of `hostname`, each as its list of chunks. */
   resolveTxtRecords: (hostname: string) => Promise<string[][]>;
   listIceServers: IceServerSource;

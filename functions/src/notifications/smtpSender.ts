@@ -26,6 +26,12 @@ function addDefaultOptions(smtpUrl: string): string {
   return url.href;
 }
 
+/** Connects and authenticates, and sends no mail. */
+export async function verifySmtpConnection({ SMTP_URL }: Settings<'mail'>): Promise<void> {
+  const { createTransport } = await import('nodemailer');
+  await createTransport(addDefaultOptions(SMTP_URL)).verify();
+}
+
 export function createSmtpSender(readMailSettings: () => Settings<'mail'>): MailSender {
   return {
     isConfigured: () => attempt(readMailSettings)[1] !== null,

@@ -13,6 +13,7 @@ import { findTotpTimeStep, formatTotpUri, generateRecoveryCodes, generateTotpSec
 import { rebuildSessionGrants } from '../auth/sessions';
 import type { CallableHandler, CallContext, SessionCaller } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
+import type { Dependencies } from '../common/dependencies';
 import { decryptSecret, encryptSecret } from '../common/secretEncryption';
 import { verifyReauthentication } from './reauthentication';
 
@@ -98,18 +99,23 @@ export const enableTwoStep: CallableHandler<'enableTwoStep'> = async ({ code }, 
   return { recoveryCodes };
 };
 
-export const disableTwoStep: CallableHandler<'disableTwoStep'> = async ({ reauthentication }, context) => {
-  const { firestore, caller } = context;
-  await verifyReauthentication(context, reauthentication);
+/** The caller rebuilds the session grants. */
+export async function deleteTwoStepSecrets(dependencies: Dependencies, userId: string): Promise<void> {
+  const { firestore } = dependencies;
   await firestore
     .batch()
-    .delete(getTwoStepReference(context, caller.userId))
-    .update(getCollection(firestore, USERS_PATH).doc(caller.userId), {
+    .delete(getTwoStepReference(dependencies, userId))
+    .update(getCollection(firestore, USERS_PATH).doc(userId), {
       totpEnabled: false,
       hasUnsavedRecoveryCodes: FieldValue.delete(),
     })
     .commit();
-  await rebuildSessionGrants(context, caller.userId);
+}
+
+export const disableTwoStep: CallableHandler<'disableTwoStep'> = async ({ reauthentication }, context) => {
+  await verifyReauthentication(context, reauthentication);
+  await deleteTwoStepSecrets(context, context.caller.userId);
+  await rebuildSessionGrants(context, context.caller.userId);
 };
 
 export const regenerateRecoveryCodes: CallableHandler<'regenerateRecoveryCodes'> = async (

@@ -137,17 +137,27 @@ export const enableSso: CallableHandler<'enableSso'> = async ({ workspaceId }, c
   await applySsoPolicy(context, workspaceId);
 };
 
+/** `actorId` is null for the operator. */
+export async function deactivateSso(
+  dependencies: Dependencies,
+  workspaceId: string,
+  actorId: string | null,
+): Promise<void> {
+  const { firestore } = dependencies;
+  const batch = firestore.batch();
+  recordAuditEntry(dependencies, batch, { workspaceId, action: 'ssoDisabled', actorId });
+  await batch
+    .update(getConnectionRecords(dependencies).doc(workspaceId), { active: null, testedSessionId: null })
+    .update(getCollection(firestore, WORKSPACES_PATH).doc(workspaceId), { ssoConfig: null })
+    .commit();
+  await applySsoPolicy(dependencies, workspaceId);
+}
+
 export const disableSso: CallableHandler<'disableSso'> = async ({ workspaceId }, context) => {
-  const { firestore, caller } = context;
+  const { caller } = context;
   const reference = getConnectionRecords(context).doc(workspaceId);
   if (!(await reference.get()).data()?.active) return;
   if (!(await ensurePasswordUser(context, caller.userId, caller.member.email)))
     throw new DomainError('sso-admin-lockout');
-  const batch = firestore.batch();
-  recordAuditEntry(context, batch, { workspaceId, action: 'ssoDisabled', actorId: caller.userId });
-  await batch
-    .update(reference, { active: null, testedSessionId: null })
-    .update(getCollection(firestore, WORKSPACES_PATH).doc(workspaceId), { ssoConfig: null })
-    .commit();
-  await applySsoPolicy(context, workspaceId);
+  await deactivateSso(context, workspaceId, caller.userId);
 };

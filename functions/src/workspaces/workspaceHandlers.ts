@@ -4,6 +4,7 @@
 import { makeChannelPrivate } from './channelPrivacy';
 import { createInvitations, listInvitations, resendInvitation, setDefaultChannels } from './invitations';
 import { createInvite, joinWorkspace, listInvites, previewInvite, revokeInvite } from './invites';
+import { listMissingFeatures } from './listMissingFeatures';
 import { leaveWorkspace, listMemberChannels, removeWorkspaceMember, setMemberRole } from './memberAdministration';
 import { createWorkspace, getWorkspaceLoss, updateWorkspace } from './workspaces';
 
@@ -17,6 +18,7 @@ export const workspaceHandlers = {
   listInvitations,
   listInvites,
   listMemberChannels,
+  listMissingFeatures,
   makeChannelPrivate,
   previewInvite,
   removeWorkspaceMember,

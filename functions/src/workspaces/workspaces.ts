@@ -4,10 +4,12 @@
 import { isEqual, pickBy } from 'es-toolkit';
 import { USERS_PATH } from '@domain/auth/user';
 import { USAGE_ID } from '@domain/billing/usage';
+import { DomainError } from '@domain/common/errors';
 import { GENERAL_CHANNEL_ID } from '@domain/conversations/conversation';
 import { FREE_STORAGE_QUOTA_BYTES, WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { assertAccountAccess } from '../access/callableInvoker';
 import { getMemberReference } from '../access/members';
+import { loadVerifiedEmail } from '../auth/emailVerification';
 import { rebuildSessionGrants } from '../auth/sessions';
 import { recordAuditEntry } from '../common/auditLog';
 import type { CallableHandler } from '../common/callable';
@@ -16,14 +18,29 @@ import { getUsageReference } from '../common/usage';
 import { insertConversation } from '../conversations/conversationStore';
 import { writeMembership } from './membership';
 
+function assertCreatorAllowed(verifiedEmail: string | null, creators: string[] | undefined): void {
+  if (creators === undefined) return;
+  if (verifiedEmail === null) throw new DomainError('workspace-email-unverified');
+  const email = verifiedEmail.toLowerCase();
+  if (!creators.some((creator) => email === creator || email.endsWith(`@${creator}`)))
+    throw new DomainError('workspace-creation-restricted', 'WORKSPACE_CREATORS does not match the email of the caller');
+}
+
 export const createWorkspace: CallableHandler<'createWorkspace'> = async ({ name }, context) => {
   const { firestore, clock, caller } = context;
   const workspaceReference = getCollection(firestore, WORKSPACES_PATH).doc();
   const workspaceId = workspaceReference.id;
   // An SSO session could not open the new workspace.
   assertAccountAccess(caller, [workspaceId]);
+  const verifiedEmail = await loadVerifiedEmail(context, caller.userId);
+  assertCreatorAllowed(verifiedEmail, context.getWorkspaceSettings().WORKSPACE_CREATORS);
   await firestore.runTransaction(async (transaction) => {
-    const user = requireData(await transaction.get(getCollection(firestore, USERS_PATH).doc(caller.userId)));
+    const userReference = getCollection(firestore, USERS_PATH).doc(caller.userId);
+    const user = requireData(await transaction.get(userReference));
+    if (verifiedEmail === null) {
+      if (user.hasCreatedUnverifiedWorkspace) throw new DomainError('workspace-email-unverified');
+      transaction.update(userReference, { hasCreatedUnverifiedWorkspace: true });
+    }
     transaction.create(workspaceReference, {
       id: workspaceId,
       name,

@@ -1,4 +1,19 @@
 export const administration = {
+  missingFeatures: {
+    names: {
+      apps: 'apps and webhooks',
+      browserPush: 'notifications in browsers',
+      files: 'files and photos',
+      largeCalls: 'large calls',
+      mail: 'email notifications and invitations',
+      phonePush: 'notifications on phones',
+      remoteCalls: 'calls between different networks',
+      sso: 'company SSO',
+      summaries: 'AI summaries',
+      transcription: 'transcription',
+    },
+    notice: 'Not set up on your server: {{names}}. Ask whoever runs Halyard for your team.',
+  },
   deletion: {
     content: 'Every message, file, task and meeting note in this workspace is deleted, with its unused credits.',
     done: '{{workspaceName}} was deleted',

@@ -132,6 +132,8 @@ export const errors = {
   // workspaces
   'workspace-name-length': `Use ${MIN_WORKSPACE_NAME_LENGTH} to ${MAX_WORKSPACE_NAME_LENGTH} characters.`,
   'workspace-name-mismatch': 'That isn’t this workspace’s name.',
+  'workspace-creation-restricted': 'This account can’t create workspaces on this server. Ask your team for an invite.',
+  'workspace-email-unverified': 'Open the link in your verification email, then try again.',
   'workspace-limit': `You can be in up to ${MAX_WORKSPACES_PER_USER} workspaces.`,
   'member-limit': `This workspace has reached its limit of ${MAX_WORKSPACE_MEMBER_COUNT.toLocaleString('en')} members.`,
   'last-admin': 'A workspace needs an admin. Make someone else an admin first.',

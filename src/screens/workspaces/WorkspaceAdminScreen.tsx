@@ -8,12 +8,14 @@ import { ReportsRow } from '@/components/moderation/ReportsRow';
 import { SsoSettingsRow } from '@/components/sso/SsoSettingsRow';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ListRow } from '@/components/ui/ListRow';
+import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { AdminSecurityRows } from '@/components/workspaces/AdminSecurityRows';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useCallable } from '@/hooks/common/useAction';
 import { useActiveMemberCount } from '@/hooks/people/useMemberSearch';
+import { useMissingFeatures } from '@/hooks/workspaces/useMissingFeatures';
 import type { ScreenProps } from '@/types/navigation';
 
 export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin'>): ReactElement {
@@ -21,6 +23,7 @@ export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin
   const workspace = useWorkspace();
   const memberCount = useActiveMemberCount();
   const update = useCallable('updateWorkspace');
+  const missingNames = useMissingFeatures().map((feature) => t(`administration.missingFeatures.names.${feature}`));
   return (
     <DetailScreen title={t('workspaces.adminTitle')} subtitle={workspace.name}>
       <SectionHeader title={t('administration.people')} />
@@ -79,6 +82,13 @@ export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin
       <SectionHeader title={t('billing.storage')} />
       <StorageMeter />
       <ListRow icon="ribbon-outline" title={t('billing.title')} onPress={() => navigation.navigate('Plans')} />
+
+      {missingNames.length > 0 && (
+        <NoticeBanner
+          icon="construct-outline"
+          text={t('administration.missingFeatures.notice', { names: missingNames.join(', ') })}
+        />
+      )}
 
       <SectionHeader title={t('administration.deletion.section')} />
       <ListRow
