@@ -1,7 +1,7 @@
 // ─── workspaceRoutes ─────────────────────────────────────────────────────────
 // The screens of a workspace, its people, plans, tasks and notifications.
 
-import type { RouteTable } from './routeDefinition';
+import { CONVERSATION_PATH, type RouteTable } from './routeDefinition';
 
 export const workspaceRoutes = {
   // workspaces
@@ -222,7 +222,7 @@ export const workspaceRoutes = {
 
   // decisions and meetings
   NewDecision: {
-    path: 'w/:workspaceId/new-decision',
+    path: `${CONVERSATION_PATH}/new-decision`,
     access: 'member',
     isSidePane: true,
     loadComponent: async () => (await import('@/screens/tasks/taskScreens')).taskScreens.NewDecisionScreen,
