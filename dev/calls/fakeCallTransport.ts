@@ -29,7 +29,7 @@ export function createFakeTransport({ onRemoteMedia }: CallTransportOptions): Ca
 /** Gives simulated participants to the fake transport, and everyone else to the real one. */
 export function addSimulatedTransport(createTransport: CallTransportFactory): CallTransportFactory {
   return async (options) => {
-    const real = await createTransport(options);
+    const realTransport = await createTransport(options);
     const fake = createFakeTransport(options);
     return {
       setRemoteConnections: (connections) => {
@@ -37,13 +37,13 @@ export function addSimulatedTransport(createTransport: CallTransportFactory): Ca
           connections,
           ({ connectionId }) => connectionId === SIMULATED_CONNECTION_ID,
         );
-        real.setRemoteConnections(others);
+        realTransport.setRemoteConnections(others);
         fake.setRemoteConnections(simulated);
       },
-      setLocalTracks: (tracks) => real.setLocalTracks(tracks),
-      setVisibleUserIds: (userIds) => real.setVisibleUserIds(userIds),
-      readAudioLevels: async () => ({ ...(await real.readAudioLevels()), ...(await fake.readAudioLevels()) }),
-      close: () => real.close(),
+      setLocalTracks: (tracks) => realTransport.setLocalTracks(tracks),
+      setVisibleUserIds: (userIds) => realTransport.setVisibleUserIds(userIds),
+      readAudioLevels: async () => ({ ...(await realTransport.readAudioLevels()), ...(await fake.readAudioLevels()) }),
+      close: () => realTransport.close(),
     };
   };
 }

@@ -11,7 +11,7 @@ import {
 } from '@domain/media/attachment';
 import type { Message } from '@domain/messages/message';
 import type { TokenClaims } from '@functions/common/callable';
-import { settleMessageAttachments } from '@functions/media/attachmentLifecycle';
+import { reconcileMessageAttachments } from '@functions/media/attachmentLifecycle';
 import type { LocalBackend } from './localBackend';
 
 export interface FileSeed {
@@ -73,6 +73,6 @@ export async function postFiles(
     attachmentIds: attachments.map(({ id }) => id),
     attachments,
   });
-  await settleMessageAttachments(backend.dependencies, { ...key, before: null, after: message });
+  await reconcileMessageAttachments(backend.dependencies, { ...key, before: null, after: message });
   return message;
 }

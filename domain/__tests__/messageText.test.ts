@@ -207,10 +207,10 @@ describe('mentions', () => {
   });
 
   test('the picked person decides between equal names', () => {
-    const namesakes = ['s1', 's2', 's3'].map((userId) => ({ userId, displayName: 'Sam' }));
-    expect(extractMentionIds('@Sam', namesakes)).toEqual(['s1', 's2', 's3']);
-    expect(extractMentionIds('@Sam', namesakes, ['s1', 's2'])).toEqual(['s2']);
-    expect(extractMentionIds('@Sam and @Sam', namesakes, ['s3', 's1'])).toEqual(['s3', 's1']);
+    const sameNameMembers = ['s1', 's2', 's3'].map((userId) => ({ userId, displayName: 'Sam' }));
+    expect(extractMentionIds('@Sam', sameNameMembers)).toEqual(['s1', 's2', 's3']);
+    expect(extractMentionIds('@Sam', sameNameMembers, ['s1', 's2'])).toEqual(['s2']);
+    expect(extractMentionIds('@Sam and @Sam', sameNameMembers, ['s3', 's1'])).toEqual(['s3', 's1']);
   });
 
   test('a first name is a mention only if one member has it', () => {

@@ -37,9 +37,9 @@ for (const [size, viewport] of Object.entries({ phone: PHONE_VIEWPORT, wide: WID
     const launch = await backend.createChannel(workspaceId, 'launch', ana, [bo]);
     await backend.callFunction(ana, 'leaveChannel', launch);
     const hiring = await backend.createChannel(workspaceId, 'hiring', ana, [], { isPublic: false });
-    const namesake = await backend.createAccount('Dee Marsh');
+    const sameNameAccount = await backend.createAccount('Dee Marsh');
     const { code } = await backend.callFunction(ana, 'createInvite', { workspaceId, lifetimeDays: 1 });
-    await backend.callFunction(namesake, 'joinWorkspace', { code });
+    await backend.callFunction(sameNameAccount, 'joinWorkspace', { code });
     const page = await openDevice(ana, '/admin', { viewport });
     const composer = getComposer(page);
 
@@ -89,8 +89,8 @@ for (const [size, viewport] of Object.entries({ phone: PHONE_VIEWPORT, wide: WID
     await expect(page.getByRole('checkbox', { name: /:shipit:/ }).getByRole('img')).toBeVisible();
 
     await submitMessage(page, '@Dee Marsh please');
-    await getButton(page, namesake.email).click();
-    await expectLastText(backend, hiring, `<@${namesake.userId}> please`);
+    await getButton(page, sameNameAccount.email).click();
+    await expectLastText(backend, hiring, `<@${sameNameAccount.userId}> please`);
 
     await composer.pressSequentially('- one');
     await selectLastCharacters(composer, 3);

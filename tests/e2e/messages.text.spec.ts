@@ -15,12 +15,12 @@ import { expect, test } from '../support/fixtures';
 import { performLongPress } from '../support/gestures';
 
 test('mentions are completed, told apart, confirmed, and follow a rename', async ({ backend, team, openDevice }) => {
-  const namesake = await backend.createAccount('Bo Kim');
+  const sameNameAccount = await backend.createAccount('Bo Kim');
   const { code } = await backend.callFunction(team.ana, 'createInvite', {
     workspaceId: team.workspaceId,
     lifetimeDays: 1,
   });
-  await backend.callFunction(namesake, 'joinWorkspace', { code });
+  await backend.callFunction(sameNameAccount, 'joinWorkspace', { code });
   await getSummaryReference(backend.dependencies.firestore, team.general).update({ memberCount: 40 });
   const page = await openDevice(team.ana, getConversationUrl(team.general));
   const composer = getComposer(page);
@@ -33,18 +33,18 @@ test('mentions are completed, told apart, confirmed, and follow a rename', async
   await expect(suggestions).toHaveCount(7);
   for (const key of ['ArrowDown', 'ArrowDown', 'Enter']) await composer.press(key);
   await page.keyboard.type('and @ki');
-  await suggestions.filter({ hasText: namesake.email }).click();
+  await suggestions.filter({ hasText: sameNameAccount.email }).click();
   await expect(composer).toBeFocused();
   await page.keyboard.type('review ');
   await expect(composer).toHaveValue('@Cy Okafor and @Bo Kim review please');
   await composer.press('Enter');
-  await expect.poll(listMentions).toEqual([[team.cy.userId, namesake.userId]]);
+  await expect.poll(listMentions).toEqual([[team.cy.userId, sameNameAccount.userId]]);
   await expect(getVisibleText(page, 'Pending')).toBeHidden();
 
   await chooseMessageAction(page, /review please/, 'Edit');
   await expect(composer).toHaveValue(/review please/);
   await submitMessage(page, '@Bo Kim and @dee marsh, please');
-  await expect.poll(listMentions).toEqual([[namesake.userId, team.dee.userId]]);
+  await expect.poll(listMentions).toEqual([[sameNameAccount.userId, team.dee.userId]]);
   await expect(getVisibleText(page, 'Editing message')).toBeHidden();
 
   await composer.pressSequentially('Lunch @channel');
@@ -58,13 +58,13 @@ test('mentions are completed, told apart, confirmed, and follow a rename', async
   await confirmDialog(page, 'Notify everyone');
   await expect.poll(async () => (await listMentions()).slice(1)).toEqual([['@channel']]);
 
-  await backend.dependencies.firestore.doc(`users/${namesake.userId}`).update({ displayName: 'Bo Park' });
+  await backend.dependencies.firestore.doc(`users/${sameNameAccount.userId}`).update({ displayName: 'Bo Park' });
   await chooseMessageAction(page, '@Bo Park and @Dee Marsh, please', 'Edit');
   await expect(composer).toHaveValue('@Bo Park and @Dee Marsh, please');
   await submitMessage(page, '@Bo Park today');
-  await expect.poll(listMentions).toEqual([[namesake.userId], ['@channel']]);
+  await expect.poll(listMentions).toEqual([[sameNameAccount.userId], ['@channel']]);
   await page.getByRole('link', { name: '@Bo Park' }).press('Enter');
-  await expect(getVisibleText(page, namesake.email)).toBeVisible();
+  await expect(getVisibleText(page, sameNameAccount.email)).toBeVisible();
 });
 
 test('links get cards, which an edit or their author removes', async ({ backend, team, openDevice }) => {

@@ -16,7 +16,7 @@ import { turnOnPushes } from '../support/push';
 
 test('reports reach the admin, and a deleted target keeps what was typed', async ({ backend, team, openDevice }) => {
   await backend.insertMessage(team.general, { authorId: team.bo.userId, text: 'Buy my desk' });
-  const insult = await writeCreation(backend, team.general, { authorId: team.bo.userId, text: 'An insult' });
+  const abusiveMessage = await writeCreation(backend, team.general, { authorId: team.bo.userId, text: 'An insult' });
   const [page, adminPage] = await Promise.all([
     openDevice(team.cy, getConversationUrl(team.general)),
     openDevice(team.ana, '/admin'),
@@ -33,7 +33,7 @@ test('reports reach the admin, and a deleted target keeps what was typed', async
   await getTextbox(page, /What happened/).fill('Third time this week');
   await getButton(page, 'Back').click();
   await confirmDialog(page, 'Cancel');
-  await writeDeletion(backend, insult);
+  await writeDeletion(backend, abusiveMessage);
   await expect(getVisibleText(page, 'This message has been deleted. You can still report Bo Kim.')).toBeVisible();
   await getButton(page, 'Send report').click();
   await getButton(page, 'Done').click();

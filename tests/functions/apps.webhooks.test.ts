@@ -64,8 +64,8 @@ test('a message from @slack/webhook becomes a card, a preview, a search result a
   expect(await listDocuments(getNotificationsPath(team.workspaceId, team.bo.userId))).toMatchObject([
     { type: 'mention', targetId: message.id },
   ]);
-  const found = await backend.callFunction(team.bo, 'searchMessages', { ...channel, query: 'diskspace' });
-  expect(JSON.stringify(found)).toContain(message.id);
+  const searchResponse = await backend.callFunction(team.bo, 'searchMessages', { ...channel, query: 'diskspace' });
+  expect(JSON.stringify(searchResponse)).toContain(message.id);
   expect((await callAsAdmin('getAppDetails')).lastUsedAt).toEqual(expect.any(Number));
 });
 

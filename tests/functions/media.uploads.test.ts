@@ -9,7 +9,7 @@ import { postFiles, uploadFileSeed } from '@dev/seed/seedAttachments';
 import { createTeam } from '@dev/seed/team';
 import { handleUserUpdate } from '@functions/auth/userTrigger';
 import { getUsageReference } from '@functions/common/usage';
-import { settleMessageAttachments } from '@functions/media/attachmentLifecycle';
+import { reconcileMessageAttachments } from '@functions/media/attachmentLifecycle';
 import { scheduledHandlers } from '@functions/scheduledHandlers';
 import { advanceClock, backend, getOutcome, listDocuments, readDocument } from '../support/functions';
 import { writeDeletion } from '../support/messageChanges';
@@ -78,10 +78,10 @@ test('a deleted message frees its bytes once, although triggers repeat and the s
 
   const deletion = await deleteMessage(team.general, message);
   const objectStore = { ...dependencies.objectStore, deleteObject: () => Promise.reject(new Error('Outage')) };
-  await expect(settleMessageAttachments({ ...dependencies, objectStore }, deletion)).rejects.toThrow('Outage');
+  await expect(reconcileMessageAttachments({ ...dependencies, objectStore }, deletion)).rejects.toThrow('Outage');
   expect(await signUrl(team.ana, message.attachmentIds[0])).toBeNull();
   for (const change of [deletion, { ...team.general, before: null, after: message }, deletion])
-    await settleMessageAttachments(dependencies, change);
+    await reconcileMessageAttachments(dependencies, change);
   expect([await readUsedBytes(), (await fetch(url)).status]).toEqual([0, 404]);
   expect(await listDocuments(getAttachmentsPath(team.workspaceId))).toEqual([]);
 });
@@ -144,10 +144,10 @@ test('a forwarded file outlives its original, and its bytes are counted and free
   const copy = await backend.readMessage(general, 'copy');
   expect(await signUrl(cy, original.attachmentIds[0])).toBeNull();
 
-  await settleMessageAttachments(dependencies, await deleteMessage(channel, original));
+  await reconcileMessageAttachments(dependencies, await deleteMessage(channel, original));
   const url = await signUrl(cy, copy.attachments[0].id);
   expect([await readUsedBytes(), (await fetch(url)).status]).toEqual([120, 200]);
-  await settleMessageAttachments(dependencies, await deleteMessage(general, copy));
+  await reconcileMessageAttachments(dependencies, await deleteMessage(general, copy));
   expect([await readUsedBytes(), (await fetch(url)).status]).toEqual([0, 404]);
 });
 

@@ -6,7 +6,7 @@ import { getNextMorning, getScheduledMessagesPath } from '@domain/scheduled/sche
 import { uploadFileSeed } from '@dev/seed/seedAttachments';
 import { insertScheduledMessage } from '@dev/seed/seedComposer';
 import { createTeam } from '@dev/seed/team';
-import { settleAttachment } from '@functions/media/attachmentLifecycle';
+import { reconcileAttachment } from '@functions/media/attachmentLifecycle';
 import { sendDueMessages } from '@functions/scheduled/sendDueMessages';
 import { advanceClock, backend, clock, listDocuments } from '../support/functions';
 import { registerTestDevice } from '../support/push';
@@ -85,7 +85,7 @@ test('a file outlasts its reservation while its message is scheduled, and is sen
   await insertScheduledMessage(backend, general, { ...seed, id });
   await insertScheduledMessage(backend, general, seed);
   advanceClock(2 * DAY_MS);
-  await settleAttachment(backend.dependencies, { workspaceId, attachmentId: file.id });
+  await reconcileAttachment(backend.dependencies, { workspaceId, attachmentId: file.id });
   expect(await listDocuments(getAttachmentsPath(workspaceId))).toMatchObject([{ status: 'uploaded' }]);
 
   await runAtTime(sendAt);

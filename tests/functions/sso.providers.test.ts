@@ -57,8 +57,10 @@ async function getRequestParameters(choosesAccount) {
 /** `createResponse` asserts an address that is not verified. */
 async function expectJoinAndPasswordLink(createResponse) {
   const { member, domain, workspaceId } = company;
-  const newcomer = await signInWithSso(company, createResponse(`noor@${domain}`));
-  expect(await readDocument(getMembersPath(workspaceId), newcomer.userId)).toMatchObject({ email: `noor@${domain}` });
+  const newUserSignIn = await signInWithSso(company, createResponse(`noor@${domain}`));
+  expect(await readDocument(getMembersPath(workspaceId), newUserSignIn.userId)).toMatchObject({
+    email: `noor@${domain}`,
+  });
 
   const proof = await obtainProof(company, createResponse(member.email));
   expect(await getOutcome(exchangeCode(proof))).toBe('sso-password-required');

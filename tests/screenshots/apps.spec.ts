@@ -3,9 +3,9 @@ import { installApp } from '@dev/seed/seedApps';
 import { getStackAddress } from '@dev/stack/stackEnvironment';
 import { getServiceUrl } from '@dev/stackAddresses';
 import { chooseMenuItem, confirmDialog, getButton, getConversationUrl, getVisibleText } from '../support/browser';
-import { defineTour } from '../support/screenshots';
+import { defineScreenshotTest } from '../support/screenshots';
 
-defineTour('apps', async ({ backend, team, openDevice, captureScreen }) => {
+defineScreenshotTest('apps', async ({ backend, team, openDevice, captureScreen }) => {
   const { webhookUrl } = await installApp(backend, team.ana, 'Alertmanager', team.general);
   const postPayload = (payload) => fetch(webhookUrl, { method: 'POST', body: JSON.stringify(payload) });
   const fields = Object.entries({ Severity: 'critical', Service: 'checkout' });

@@ -1,8 +1,8 @@
 import { getButton } from '../support/browser';
-import { defineTour } from '../support/screenshots';
+import { defineScreenshotTest } from '../support/screenshots';
 import { submitSignUp } from '../support/signIn';
 
-defineTour('first use', async ({ openDevice, captureScreen }) => {
+defineScreenshotTest('first use', async ({ openDevice, captureScreen }) => {
   const page = await openDevice(null);
   await getButton(page, 'Email sign-in').waitFor();
   await captureScreen(page, 'welcome');

@@ -1,8 +1,8 @@
 import { seedBilling, seedPurchase } from '@dev/seed/seedBilling';
 import { getButton, getVisibleText } from '../support/browser';
-import { defineTour } from '../support/screenshots';
+import { defineScreenshotTest } from '../support/screenshots';
 
-defineTour('plans and purchases', async ({ backend, team, openDevice, captureScreen }) => {
+defineScreenshotTest('plans and purchases', async ({ backend, team, openDevice, captureScreen }) => {
   await seedBilling(backend, team);
   const page = await openDevice(team.ana, '/settings/plans');
   const captureSection = async (title, name) => {

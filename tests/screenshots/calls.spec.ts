@@ -16,9 +16,9 @@ import {
   readCallKey,
 } from '../support/calls';
 import { CONNECTION_ERROR_PATTERN } from '../support/fixtures';
-import { defineTour } from '../support/screenshots';
+import { defineScreenshotTest } from '../support/screenshots';
 
-defineTour('calls', async ({ backend, team, openDevice, captureScreen }) => {
+defineScreenshotTest('calls', async ({ backend, team, openDevice, captureScreen }) => {
   const demo = await seedConversations(backend, team);
   await seedCalls(backend, demo);
   const page = await openDevice(team.ana, '/', CALL_DEVICE_OPTIONS);
@@ -63,37 +63,40 @@ defineTour('calls', async ({ backend, team, openDevice, captureScreen }) => {
   await captureScreen(page, 'calls-video');
 });
 
-defineTour('call states', async ({ backend, team: { ana, bo }, openDevice, captureScreen, expectedErrors }) => {
-  expectedErrors.push(CONNECTION_ERROR_PATTERN);
-  const { key, guests } = await createLongNameChannel(backend, ana, bo);
-  const page = await openDevice(ana, `${getConversationUrl(key)}/call`);
-  await getVisibleText(page, 'No call in progress').waitFor();
-  await captureScreen(page, 'calls-lobby');
+defineScreenshotTest(
+  'call states',
+  async ({ backend, team: { ana, bo }, openDevice, captureScreen, expectedErrors }) => {
+    expectedErrors.push(CONNECTION_ERROR_PATTERN);
+    const { key, guests } = await createLongNameChannel(backend, ana, bo);
+    const page = await openDevice(ana, `${getConversationUrl(key)}/call`);
+    await getVisibleText(page, 'No call in progress').waitFor();
+    await captureScreen(page, 'calls-lobby');
 
-  const [callKey] = await Promise.all(guests.map((guest) => joinSimulatedParticipant(backend, guest, key, 'video')));
-  await joinOngoingCall(page);
-  await getVisibleText(page, /\d · 4 people/).waitFor();
-  await advanceCallTime(backend, callKey, 35 * MINUTE_MS);
-  await getButton(page, 'Upgrade').waitFor();
-  await captureScreen(page, 'calls-notices');
-  await page.context().setOffline(true);
-  await captureScreen(page, 'calls-offline');
-  await page.context().setOffline(false);
+    const [callKey] = await Promise.all(guests.map((guest) => joinSimulatedParticipant(backend, guest, key, 'video')));
+    await joinOngoingCall(page);
+    await getVisibleText(page, /\d · 4 people/).waitFor();
+    await advanceCallTime(backend, callKey, 35 * MINUTE_MS);
+    await getButton(page, 'Upgrade').waitFor();
+    await captureScreen(page, 'calls-notices');
+    await page.context().setOffline(true);
+    await captureScreen(page, 'calls-offline');
+    await page.context().setOffline(false);
 
-  await seedPurchase(backend, ana, key.workspaceId, 'plus_monthly');
-  await joinSimulatedParticipant(backend, bo, key);
-  await getVisibleText(page, /\d · 5 people/).waitFor();
-  await captureScreen(page, 'calls-long-names');
-  await getButton(page, 'People in this call').click();
-  await captureScreen(page, 'calls-long-people');
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Hang up').click();
+    await seedPurchase(backend, ana, key.workspaceId, 'plus_monthly');
+    await joinSimulatedParticipant(backend, bo, key);
+    await getVisibleText(page, /\d · 5 people/).waitFor();
+    await captureScreen(page, 'calls-long-names');
+    await getButton(page, 'People in this call').click();
+    await captureScreen(page, 'calls-long-people');
+    await getButton(page, 'Close').click();
+    await getButton(page, 'Hang up').click();
 
-  const groupKey = await backend.callFunction(ana, 'openDirectConversation', {
-    workspaceId: key.workspaceId,
-    userIds: guests.map(({ userId }) => userId),
-  });
-  await joinSimulatedParticipant(backend, guests[1], groupKey, 'video');
-  await getButton(page, 'Accept').waitFor();
-  await captureScreen(page, 'calls-long-incoming');
-});
+    const groupKey = await backend.callFunction(ana, 'openDirectConversation', {
+      workspaceId: key.workspaceId,
+      userIds: guests.map(({ userId }) => userId),
+    });
+    await joinSimulatedParticipant(backend, guests[1], groupKey, 'video');
+    await getButton(page, 'Accept').waitFor();
+    await captureScreen(page, 'calls-long-incoming');
+  },
+);

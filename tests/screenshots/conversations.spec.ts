@@ -9,9 +9,9 @@ import {
   submitMessage,
 } from '../support/browser';
 import { CONNECTION_ERROR_PATTERN } from '../support/fixtures';
-import { defineTour } from '../support/screenshots';
+import { defineScreenshotTest } from '../support/screenshots';
 
-defineTour('conversations', async ({ backend, team, expectedErrors, openDevice, captureScreen }) => {
+defineScreenshotTest('conversations', async ({ backend, team, expectedErrors, openDevice, captureScreen }) => {
   await seedDemoWorkspace(backend, team);
   const page = await openDevice(team.ana);
   await getConversationRow(page, 'launch')

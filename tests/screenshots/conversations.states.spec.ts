@@ -10,7 +10,7 @@ import {
   openHomeView,
 } from '../support/browser';
 import { CONNECTION_ERROR_PATTERN } from '../support/fixtures';
-import { defineTour } from '../support/screenshots';
+import { defineScreenshotTest } from '../support/screenshots';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausenbergerdorff-Cholmondeley';
 const LONG_CHANNEL_NAME = 'quarterlyinfrastructuremigrationplanningandretrospectivesfortheplatformteam';
@@ -24,61 +24,64 @@ async function addMembers(backend, { workspaceId, ana }, names) {
   return accounts;
 }
 
-defineTour('long and right-to-left text in conversations', async ({ backend, team, openDevice, captureScreen }) => {
-  const { workspaceId, ana } = team;
-  const [layla, max] = await addMembers(backend, team, [ARABIC_NAME, LONG_NAME]);
-  const arabicChannel = await backend.createChannel(workspaceId, 'الإطلاق', ana, [layla], { topic: 'خطة الربيع' });
-  const longChannel = await backend.createChannel(workspaceId, LONG_CHANNEL_NAME, ana, [max], { topic: LONG_NAME });
-  const postMessage = (key, { userId }, text, fields) =>
-    backend.insertMessage(key, { authorId: userId, text, ...fields });
-  const pinned = await postMessage(longChannel, max, LONG_CHANNEL_NAME.repeat(2), {
-    pinnedById: max.userId,
-    pinnedAt: Date.now(),
-  });
-  await postMessage(longChannel, max, LONG_CHANNEL_NAME, { parentId: pinned.id });
-  await postMessage(longChannel, ana, `- \`${LONG_CHANNEL_NAME}\``, { quotedId: pinned.id });
-  await postMessage(longChannel, ana, 'Agreed', { kind: 'forward', forwardedAuthorId: max.userId });
-  const parent = await postMessage(arabicChannel, layla, `<@${ana.userId}> هل يعمل \`build()\` الآن؟`, {
-    mentions: [ana.userId],
-  });
-  await postMessage(arabicChannel, layla, ARABIC_TEXT, { parentId: parent.id });
-  await postMessage(arabicChannel, ana, `<@${layla.userId}> 3 tests still fail.`, {
-    mentions: [layla.userId],
-    quotedId: parent.id,
-  });
-  await postMessage(arabicChannel, layla, '> מה נשאר לעשות?\n1. לבדוק את המחירים\n2. לפרסם');
-  await postMessage(arabicChannel, layla, ARABIC_TEXT);
-  for (const { conversationId, id } of [pinned, parent])
-    await backend.callFunction(ana, 'setThreadFollowed', {
-      workspaceId,
-      conversationId,
-      parentId: id,
-      isFollowed: true,
+defineScreenshotTest(
+  'long and right-to-left text in conversations',
+  async ({ backend, team, openDevice, captureScreen }) => {
+    const { workspaceId, ana } = team;
+    const [layla, max] = await addMembers(backend, team, [ARABIC_NAME, LONG_NAME]);
+    const arabicChannel = await backend.createChannel(workspaceId, 'الإطلاق', ana, [layla], { topic: 'خطة الربيع' });
+    const longChannel = await backend.createChannel(workspaceId, LONG_CHANNEL_NAME, ana, [max], { topic: LONG_NAME });
+    const postMessage = (key, { userId }, text, fields) =>
+      backend.insertMessage(key, { authorId: userId, text, ...fields });
+    const pinned = await postMessage(longChannel, max, LONG_CHANNEL_NAME.repeat(2), {
+      pinnedById: max.userId,
+      pinnedAt: Date.now(),
     });
+    await postMessage(longChannel, max, LONG_CHANNEL_NAME, { parentId: pinned.id });
+    await postMessage(longChannel, ana, `- \`${LONG_CHANNEL_NAME}\``, { quotedId: pinned.id });
+    await postMessage(longChannel, ana, 'Agreed', { kind: 'forward', forwardedAuthorId: max.userId });
+    const parent = await postMessage(arabicChannel, layla, `<@${ana.userId}> هل يعمل \`build()\` الآن؟`, {
+      mentions: [ana.userId],
+    });
+    await postMessage(arabicChannel, layla, ARABIC_TEXT, { parentId: parent.id });
+    await postMessage(arabicChannel, ana, `<@${layla.userId}> 3 tests still fail.`, {
+      mentions: [layla.userId],
+      quotedId: parent.id,
+    });
+    await postMessage(arabicChannel, layla, '> מה נשאר לעשות?\n1. לבדוק את המחירים\n2. לפרסם');
+    await postMessage(arabicChannel, layla, ARABIC_TEXT);
+    for (const { conversationId, id } of [pinned, parent])
+      await backend.callFunction(ana, 'setThreadFollowed', {
+        workspaceId,
+        conversationId,
+        parentId: id,
+        isFollowed: true,
+      });
 
-  const page = await openDevice(ana);
-  await getConversationRow(page, 'الإطلاق').getByLabel('3 unread').waitFor();
-  await captureScreen(page, 'home-mixed-text');
-  await openHomeView(page, 'Threads');
-  await captureScreen(page, 'threads-mixed-text');
-  await restartApp(page, getConversationUrl(arabicChannel));
-  await getMessageRow(page, ARABIC_TEXT).waitFor();
-  await getComposer(page).fill('شكراً، سأراجعها اليوم!');
-  await captureScreen(page, 'conversation-right-to-left');
-  await restartApp(page, `${getConversationUrl(longChannel)}/thread/${pinned.id}`);
-  await getMessageRow(page, LONG_CHANNEL_NAME).last().waitFor();
-  await getComposer(page).pressSequentially('@m');
-  await captureScreen(page, 'thread-long-names');
-  await getButton(page, 'Show in conversation').click();
-  await getMessageRow(page, 'Agreed').waitFor();
-  await captureScreen(page, 'conversation-long-names');
-  await getButton(page, 'Conversation details').click();
-  await getButton(page, /Pinned messages/).click();
-  await getButton(page, 'Unpin').waitFor();
-  await captureScreen(page, 'pinned-long-names');
-});
+    const page = await openDevice(ana);
+    await getConversationRow(page, 'الإطلاق').getByLabel('3 unread').waitFor();
+    await captureScreen(page, 'home-mixed-text');
+    await openHomeView(page, 'Threads');
+    await captureScreen(page, 'threads-mixed-text');
+    await restartApp(page, getConversationUrl(arabicChannel));
+    await getMessageRow(page, ARABIC_TEXT).waitFor();
+    await getComposer(page).fill('شكراً، سأراجعها اليوم!');
+    await captureScreen(page, 'conversation-right-to-left');
+    await restartApp(page, `${getConversationUrl(longChannel)}/thread/${pinned.id}`);
+    await getMessageRow(page, LONG_CHANNEL_NAME).last().waitFor();
+    await getComposer(page).pressSequentially('@m');
+    await captureScreen(page, 'thread-long-names');
+    await getButton(page, 'Show in conversation').click();
+    await getMessageRow(page, 'Agreed').waitFor();
+    await captureScreen(page, 'conversation-long-names');
+    await getButton(page, 'Conversation details').click();
+    await getButton(page, /Pinned messages/).click();
+    await getButton(page, 'Unpin').waitFor();
+    await captureScreen(page, 'pinned-long-names');
+  },
+);
 
-defineTour(
+defineScreenshotTest(
   'empty and restricted conversations',
   async ({ backend, team, expectedErrors, openDevice, captureScreen }) => {
     const { workspaceId, ana, bo, cy, dee } = team;

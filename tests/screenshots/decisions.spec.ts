@@ -2,10 +2,10 @@ import { seedConversations } from '@dev/seed/seedConversations';
 import { seedDecisions } from '@dev/seed/seedDecisions';
 import { seedMeetingNotes } from '@dev/seed/seedMeetingNotes';
 import { getButton, getConversationUrl, restartApp } from '../support/browser';
-import { defineTour } from '../support/screenshots';
+import { defineScreenshotTest } from '../support/screenshots';
 import { getTaskRow } from '../support/tasks';
 
-defineTour('decisions', async ({ backend, team, openDevice, captureScreen }) => {
+defineScreenshotTest('decisions', async ({ backend, team, openDevice, captureScreen }) => {
   const demo = await seedConversations(backend, team);
   await seedDecisions(backend, demo);
   await seedMeetingNotes(backend, demo);

@@ -1,8 +1,8 @@
 import { seedCompany } from '@dev/seed/company/seedCompany';
 import { getButton, getConversationRow, openHomeView } from '../support/browser';
-import { defineTour } from '../support/screenshots';
+import { defineScreenshotTest } from '../support/screenshots';
 
-defineTour('Home in a company', async ({ backend, openDevice, captureScreen }) => {
+defineScreenshotTest('Home in a company', async ({ backend, openDevice, captureScreen }) => {
   const page = await openDevice((await seedCompany(backend)).maya);
   await getConversationRow(page, 'launch').waitFor({ timeout: 60_000 });
   await captureScreen(page, 'company-home');

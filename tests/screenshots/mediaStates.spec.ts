@@ -6,7 +6,7 @@ import { postFiles } from '@dev/seed/seedAttachments';
 import { attachFiles, sendFiles } from '../support/attachments';
 import { getButton, getConversationUrl, getVisibleText, restartApp } from '../support/browser';
 import { CONNECTION_ERROR_PATTERN } from '../support/fixtures';
-import { defineTour } from '../support/screenshots';
+import { defineScreenshotTest } from '../support/screenshots';
 
 const LONG_NAME = 'Quarterly planning review with the regional partners, final version';
 const UNBROKEN_NAME = 'Donaudampfschifffahrtsgesellschaftskapitänsmützenabzeichenentwurf';
@@ -16,7 +16,7 @@ const PLAY_REJECTION_PATTERN = /no supported source was found/;
 
 const createChosenFile = (name: string) => ({ name, mimeType: 'text/plain', buffer: Buffer.from(name) });
 
-defineTour('media states', async ({ backend, team, expectedErrors, openDevice, captureScreen }) => {
+defineScreenshotTest('media states', async ({ backend, team, expectedErrors, openDevice, captureScreen }) => {
   expectedErrors.push(CONNECTION_ERROR_PATTERN, PLAY_REJECTION_PATTERN);
   const sender = await backend.createAccount('عبد الرحمن بن محمد بن خلدون الحضرمي الإشبيلي');
   const workspaceId = await backend.createWorkspace('Harbour', team.ana, [sender]);

@@ -1,8 +1,8 @@
 import { seedReports } from '@dev/seed/seedReports';
 import { chooseMessageAction, confirmDialog, getButton, getConversationUrl, restartApp } from '../support/browser';
-import { defineTour } from '../support/screenshots';
+import { defineScreenshotTest } from '../support/screenshots';
 
-defineTour('reports and blocks', async ({ backend, team, openDevice, captureScreen }) => {
+defineScreenshotTest('reports and blocks', async ({ backend, team, openDevice, captureScreen }) => {
   await seedReports(backend, team);
   const page = await openDevice(team.ana, getConversationUrl(team.general));
   await chooseMessageAction(page, /standing desks/, 'Report');

@@ -1,8 +1,8 @@
 import { seedDemoWorkspace } from '@dev/seed/seedDemoWorkspace';
 import { chooseMenuItem, getButton, getConversationRow, getVisibleText } from '../support/browser';
-import { defineTour } from '../support/screenshots';
+import { defineScreenshotTest } from '../support/screenshots';
 
-defineTour('notifications', async ({ backend, team, openDevice, captureScreen }) => {
+defineScreenshotTest('notifications', async ({ backend, team, openDevice, captureScreen }) => {
   const page = await openDevice(team.ana, '/notifications');
   await getVisibleText(page, 'No notifications yet').waitFor();
   await captureScreen(page, 'notifications-empty');

@@ -1,8 +1,8 @@
 import { seedDemoWorkspace } from '@dev/seed/seedDemoWorkspace';
 import { getButton, getConversationRow, restartApp } from '../support/browser';
-import { defineTour } from '../support/screenshots';
+import { defineScreenshotTest } from '../support/screenshots';
 
-defineTour('people, keyboard and appearance', async ({ backend, team, openDevice, captureScreen }) => {
+defineScreenshotTest('people, keyboard and appearance', async ({ backend, team, openDevice, captureScreen }) => {
   await seedDemoWorkspace(backend, team);
   await openDevice(team.bo);
   const page = await openDevice(team.ana);

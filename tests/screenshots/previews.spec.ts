@@ -3,9 +3,9 @@ import { seedMedia } from '@dev/seed/seedMedia';
 import { getFixturePath, sendFiles } from '../support/attachments';
 import { getButton, getConversationUrl, restartApp } from '../support/browser';
 import { startTouch } from '../support/gestures';
-import { defineTour } from '../support/screenshots';
+import { defineScreenshotTest } from '../support/screenshots';
 
-defineTour('previews', async ({ backend, team, openDevice, captureScreen }) => {
+defineScreenshotTest('previews', async ({ backend, team, openDevice, captureScreen }) => {
   const demo = await seedConversations(backend, team);
   await seedMedia(backend, demo);
   const page = await openDevice(team.ana, getConversationUrl(demo.launch), {

@@ -9,9 +9,9 @@ import {
   restartApp,
 } from '../support/browser';
 import { expect } from '../support/fixtures';
-import { defineTour } from '../support/screenshots';
+import { defineScreenshotTest } from '../support/screenshots';
 
-defineTour('pins, saved messages and reminders', async ({ backend, team, openDevice, captureScreen }) => {
+defineScreenshotTest('pins, saved messages and reminders', async ({ backend, team, openDevice, captureScreen }) => {
   const { anaAndBo } = await seedDemoWorkspace(backend, team);
   const text = 'The release checklist is in the shared drive.';
   await backend.insertMessage(anaAndBo, { authorId: team.bo.userId, text, reactions: { '👍': [team.ana.userId] } });

@@ -2,11 +2,11 @@ import { seedConversations } from '@dev/seed/seedConversations';
 import { seedSearch } from '@dev/seed/seedSearch';
 import { getButton } from '../support/browser';
 import { CONNECTION_ERROR_PATTERN } from '../support/fixtures';
-import { defineTour } from '../support/screenshots';
+import { defineScreenshotTest } from '../support/screenshots';
 import { createFileContent, indexConversation } from '../support/searchIndex';
 import { getSearchInput, getSearchResults, openSearchTab } from '../support/searchScreen';
 
-defineTour('search', async ({ backend, team, expectedErrors, openDevice, captureScreen }) => {
+defineScreenshotTest('search', async ({ backend, team, expectedErrors, openDevice, captureScreen }) => {
   expectedErrors.push(CONNECTION_ERROR_PATTERN);
   const demo = await seedConversations(backend, team);
   await seedSearch(backend, demo);

@@ -1,11 +1,11 @@
 import { TEST_PASSWORD } from '@dev/testLogins';
 import { seedDevices } from '@dev/seed/seedDevices';
 import { getButton, getTextbox } from '../support/browser';
-import { defineTour } from '../support/screenshots';
+import { defineScreenshotTest } from '../support/screenshots';
 import { submitSignIn } from '../support/signIn';
 import { generateTotpCode } from '../support/twoStep';
 
-defineTour('account security', async ({ backend, team, openDevice, captureScreen }) => {
+defineScreenshotTest('account security', async ({ backend, team, openDevice, captureScreen }) => {
   await seedDevices(backend, team);
   const page = await openDevice(team.ana, '/settings/security');
   await getButton(page, 'Sign out iPad Air').waitFor();

@@ -5,13 +5,13 @@ import { chooseMenuItem, getButton, getTextbox, getVisibleText, restartApp } fro
 import { CONNECTION_ERROR_PATTERN, REFUSAL_PATTERN } from '../support/fixtures';
 import { pressControl, tabToControl } from '../support/keyboardNavigation';
 import { blockServices } from '../support/network';
-import { defineTour } from '../support/screenshots';
+import { defineScreenshotTest } from '../support/screenshots';
 
 const UNBROKEN_NAME = 'Wolfeschlegelsteinhausenbergerdorffvoralternwarengewissenhaf';
 const LONG_NAME = 'Maria-Alexandra Konstantinopoulou de la Cruz y Montenegro Jr';
 const ARABIC_NAME = 'ليلى عبد الرحمن الحسيني';
 
-defineTour('settings with long and right-to-left names', async ({ backend, openDevice, captureScreen }) => {
+defineScreenshotTest('settings with long and right-to-left names', async ({ backend, openDevice, captureScreen }) => {
   const admin = await backend.createAccount(
     LONG_NAME,
     `maria.alexandra.konstantinopoulou.${Date.now()}@research.example.test`,
@@ -58,7 +58,7 @@ defineTour('settings with long and right-to-left names', async ({ backend, openD
   await captureScreen(page, 'member-removal-long');
 });
 
-defineTour(
+defineScreenshotTest(
   'settings when empty, unreachable and offline',
   async ({ team, expectedErrors, openDevice, captureScreen }) => {
     expectedErrors.push(CONNECTION_ERROR_PATTERN, REFUSAL_PATTERN);

@@ -1,10 +1,10 @@
 import { confirmDialog, getButton, getVisibleText } from '../support/browser';
 import { REFUSAL_PATTERN } from '../support/fixtures';
-import { defineTour } from '../support/screenshots';
+import { defineScreenshotTest } from '../support/screenshots';
 import { submitSignIn } from '../support/signIn';
 import { generateDomain, openProviderPopup, signInAtProvider, submitConnection } from '../support/ssoScreens';
 
-defineTour('company SSO', async ({ backend, team, expectedErrors, openDevice, captureScreen }) => {
+defineScreenshotTest('company SSO', async ({ backend, team, expectedErrors, openDevice, captureScreen }) => {
   expectedErrors.push(REFUSAL_PATTERN);
   const domain = generateDomain();
   const formerMember = await backend.createAccount('Gus Patel', `gus@${domain}`);

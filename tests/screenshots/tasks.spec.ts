@@ -1,10 +1,10 @@
 import { seedConversations } from '@dev/seed/seedConversations';
 import { seedTasks } from '@dev/seed/seedTasks';
 import { chooseMessageAction, confirmDialog, getButton } from '../support/browser';
-import { defineTour } from '../support/screenshots';
+import { defineScreenshotTest } from '../support/screenshots';
 import { getTaskRow } from '../support/tasks';
 
-defineTour('tasks', async ({ backend, team, openDevice, captureScreen }) => {
+defineScreenshotTest('tasks', async ({ backend, team, openDevice, captureScreen }) => {
   await seedTasks(backend, await seedConversations(backend, team));
   const page = await openDevice(team.ana, '/tasks');
   const captureFilter = async (filter, title, screenName) => {

@@ -1,9 +1,9 @@
 import { seedFormattedText } from '@dev/seed/seedFormattedText';
 import { getComposer, getConversationUrl, getVisibleText } from '../support/browser';
 import { scrollMessageList } from '../support/gestures';
-import { defineTour } from '../support/screenshots';
+import { defineScreenshotTest } from '../support/screenshots';
 
-defineTour('formatted text', async ({ backend, team, openDevice, captureScreen }) => {
+defineScreenshotTest('formatted text', async ({ backend, team, openDevice, captureScreen }) => {
   const page = await openDevice(team.ana, getConversationUrl(await seedFormattedText(backend, team)));
   await page.getByRole('link', { name: '@Ana Lee' }).waitFor();
   await captureScreen(page, 'formatted-text');

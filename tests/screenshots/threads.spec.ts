@@ -1,11 +1,11 @@
 import { seedConversations } from '@dev/seed/seedConversations';
 import { seedThreads } from '@dev/seed/seedThreads';
 import { clickToolbarButton, chooseMenuItem, chooseMessageAction, getButton, getMessageRow } from '../support/browser';
-import { defineTour } from '../support/screenshots';
+import { defineScreenshotTest } from '../support/screenshots';
 
 const QUOTING_TEXT = 'This is done and live.';
 
-defineTour('threads', async ({ backend, team, openDevice, captureScreen }) => {
+defineScreenshotTest('threads', async ({ backend, team, openDevice, captureScreen }) => {
   await seedThreads(backend, await seedConversations(backend, team));
   const page = await openDevice(team.ana);
   const closeSheet = async () => {

@@ -4,11 +4,11 @@ import { getUsageReference } from '@functions/common/usage';
 import { attachFiles, chooseFiles, createSparseFile, getFixturePath, sendFiles } from '../support/attachments';
 import { confirmDialog, getButton, getConversationUrl, getVisibleText, restartApp } from '../support/browser';
 import { REFUSAL_PATTERN } from '../support/fixtures';
-import { defineTour } from '../support/screenshots';
+import { defineScreenshotTest } from '../support/screenshots';
 
 const PHOTO_PATH = getFixturePath('photo-exif-rotated-gps.JPG');
 
-defineTour('uploads', async ({ backend, team, expectedErrors, openDevice, captureScreen }) => {
+defineScreenshotTest('uploads', async ({ backend, team, expectedErrors, openDevice, captureScreen }) => {
   const { workspaceId } = team;
   expectedErrors.push(REFUSAL_PATTERN);
   await getUsageReference(backend.dependencies.firestore, workspaceId).update({ storageUsedBytes: 9.6e9 });

@@ -1,5 +1,5 @@
 // ─── screenshots ─────────────────────────────────────────────────────────────
-// Defines a tour of screens, which is captured in every size and colour scheme and checked with axe.
+// Defines a test whose screens are captured in every size and colour scheme and checked with axe.
 
 import AxeBuilder from '@axe-core/playwright';
 import type { BrowserContextOptions, Page } from '@playwright/test';
@@ -13,7 +13,7 @@ const VIEWPORTS = { small: { width: 320, height: 568 }, phone: PHONE_VIEWPORT, w
 const AXE_VARIANTS = ['phone-light', 'wide-dark'];
 const SETTLE_DELAY_MS = 500;
 
-interface TourContext {
+interface ScreenshotTestContext {
   backend: LocalBackend;
   team: Team;
   expectedErrors: RegExp[];
@@ -28,14 +28,14 @@ export async function checkAccessibility(page: Page, name: string): Promise<void
     .options({ resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect.soft(serious.map(({ id, nodes }) => `${name}: ${id}: ${nodes[0]?.html}`)).toEqual([]);
+  const seriousViolations = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect.soft(seriousViolations.map(({ id, nodes }) => `${name}: ${id}: ${nodes[0]?.html}`)).toEqual([]);
 }
 
-export function defineTour(title: string, runTour: (context: TourContext) => Promise<void>): void {
+export function defineScreenshotTest(title: string, runTest: (context: ScreenshotTestContext) => Promise<void>): void {
   for (const [size, viewport] of Object.entries(VIEWPORTS)) {
     test(`${title} @${size}`, ({ backend, team, expectedErrors, openDevice }) =>
-      runTour({
+      runTest({
         backend,
         team,
         expectedErrors,

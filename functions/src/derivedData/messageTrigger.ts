@@ -9,7 +9,7 @@ import type { Dependencies } from '../common/dependencies';
 import { getSummaryReference } from '../conversations/conversationStore';
 import { detachMessageDecision } from '../decisions/deletedSources';
 import { updateLinkPreviews } from '../links/linkPreviews';
-import { settleMessageAttachments } from '../media/attachmentLifecycle';
+import { reconcileMessageAttachments } from '../media/attachmentLifecycle';
 import { eraseMeetingTitle } from '../meetings/meetings';
 import { eraseDeletedNotes } from '../notes/notesCards';
 import { updateMessageNotifications } from '../notifications/messageNotifications';
@@ -27,7 +27,7 @@ const messageChangeHandlers: ((dependencies: Dependencies, change: MessageChange
   enqueueAppEvents,
   updateAppImages,
   updateLinkPreviews,
-  settleMessageAttachments,
+  reconcileMessageAttachments,
   detachMessageDecision,
   eraseDeletedNotes,
   eraseMeetingTitle,

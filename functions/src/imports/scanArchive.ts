@@ -55,9 +55,13 @@ export async function scanArchive(
   const people = new Map(scan.people.map((person) => [person.id, person]));
   const uploads = new Map(catalog.uploads);
   const addPerson = (person: ArchivePerson): void => {
-    const known = people.get(person.id);
-    if (!known?.name)
-      people.set(person.id, { ...person, email: known?.email ?? null, isApp: person.isApp || !!known?.isApp });
+    const existingPerson = people.get(person.id);
+    if (!existingPerson?.name)
+      people.set(person.id, {
+        ...person,
+        email: existingPerson?.email ?? null,
+        isApp: person.isApp || !!existingPerson?.isApp,
+      });
   };
   const addPersonIds = (ids: string[]): void =>
     ids.forEach((id) => addPerson({ id, name: '', email: null, isApp: false }));

@@ -73,7 +73,7 @@ async function updateStatus(
 }
 
 /** Marks the attachment `sent` if its message embeds it, and removes it otherwise. */
-export async function settleAttachment(dependencies: Dependencies, key: AttachmentKey): Promise<void> {
+export async function reconcileAttachment(dependencies: Dependencies, key: AttachmentKey): Promise<void> {
   const { firestore, objectStore } = dependencies;
   const released = await firestore.runTransaction((transaction) => updateStatus(dependencies, transaction, key));
   if (!released) return;
@@ -86,13 +86,13 @@ export async function settleAttachment(dependencies: Dependencies, key: Attachme
   });
 }
 
-export async function settleMessageAttachments(
+export async function reconcileMessageAttachments(
   dependencies: Dependencies,
   { workspaceId, before, after }: MessageChange,
 ): Promise<void> {
   // In sequence, since the transactions share the manifest and the workspace.
   for (const attachmentId of xor(before?.attachmentIds ?? [], after.attachmentIds))
-    await settleAttachment(dependencies, { workspaceId, attachmentId });
+    await reconcileAttachment(dependencies, { workspaceId, attachmentId });
 }
 
 export async function releaseAbandonedUploads(dependencies: Dependencies): Promise<void> {
@@ -105,7 +105,7 @@ export async function releaseAbandonedUploads(dependencies: Dependencies): Promi
   const errors: unknown[] = [];
   for (const document of expired.docs) {
     const key = { workspaceId: document.data().workspaceId, attachmentId: document.id };
-    await settleAttachment(dependencies, key).catch((error: unknown) => errors.push(error));
+    await reconcileAttachment(dependencies, key).catch((error: unknown) => errors.push(error));
   }
   if (errors.length > 0)
     throw new AggregateError(errors, `Cannot release ${errors.length} attachments: ${String(errors[0])}`);

@@ -9,7 +9,7 @@ import { MAX_ATTACHMENT_COUNT, messageAttachmentSchema } from '@domain/media/att
 import type { AttachmentKey } from '@domain/media/mediaCallables';
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
 import { loadWritableConversation } from '../conversations/conversationStore';
-import { settleAttachment } from './attachmentLifecycle';
+import { reconcileAttachment } from './attachmentLifecycle';
 import {
   buildManifest,
   deleteObjects,
@@ -81,7 +81,7 @@ export const startUpload: CallableHandler<'startUpload'> = async (request, conte
   if (previous && (previous.conversationId !== request.conversationId || previous.messageId !== request.messageId))
     throw new DomainError('invalid-request', `attachmentId ${key.attachmentId} is bound to another message`);
 
-  if (previous?.status === 'released') await settleAttachment(context, key);
+  if (previous?.status === 'released') await reconcileAttachment(context, key);
   else if (previous && previous.status !== 'sent')
     await getAttachmentReference(firestore, key).update({
       expiresAt: new Date(clock.getTime() + RESERVATION_LIFETIME_MS),
@@ -101,7 +101,7 @@ export const completeUpload: CallableHandler<'completeUpload'> = async (key, con
 
   const sizeMatches = await Promise.all(attachment.objects.map((object) => joinParts(objectStore, object)));
   if (sizeMatches.includes(false)) {
-    await settleAttachment(context, key);
+    await reconcileAttachment(context, key);
     throw new DomainError(
       'upload-failed',
       `The stored size of attachmentId ${key.attachmentId} is not the reserved size`,
@@ -127,5 +127,5 @@ export const completeUpload: CallableHandler<'completeUpload'> = async (key, con
 };
 
 export const cancelUpload: CallableHandler<'cancelUpload'> = async (key, context) => {
-  if (await loadOwnAttachment(context, key)) await settleAttachment(context, key);
+  if (await loadOwnAttachment(context, key)) await reconcileAttachment(context, key);
 };

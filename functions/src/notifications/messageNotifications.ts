@@ -1,5 +1,5 @@
 // ─── messageNotifications ────────────────────────────────────────────────────
-// Derives who hears of a message: the people it mentions, its thread's followers, those whose keyword it contains,
+// Derives the recipients of a message: mentioned users, its thread's followers, those whose keyword it contains,
 // and those who get every message.
 
 import { FieldPath, type Firestore, type Transaction } from 'firebase-admin/firestore';

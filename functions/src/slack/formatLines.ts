@@ -117,8 +117,8 @@ function formatLine(line: MarkupLine, escapers: TextEscaper[]): string {
   if (isCodeBlock) {
     const code = getLineText(line).replace(/`(?=``)/g, `\`${WORD_JOINER}`);
     // Without a language, the parser would take a first line such as `sh` for one.
-    const opening = /^\s*[\w#+-]+\s*\n/.test(code) ? '```text' : '```';
-    return [opening, ...code.split('\n'), '```'].map((codeLine) => prefix + codeLine).join('\n');
+    const openingFence = /^\s*[\w#+-]+\s*\n/.test(code) ? '```text' : '```';
+    return [openingFence, ...code.split('\n'), '```'].map((codeLine) => prefix + codeLine).join('\n');
   }
   const text = formatSpans(spans, escapers)
     .replace(/^(?=\d{1,9}(?:\)|\\\.) |\\[->] )/, WORD_JOINER)

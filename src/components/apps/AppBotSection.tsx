@@ -23,11 +23,11 @@ export function AppBotSection({ appKey, app }: { appKey: AppKey; app: AppDetails
   const [credentials, setCredentials] = useState<CallableResponse<'rotateAppCredentials'> | null>(null);
   const confirmChange = (label: string, description: string): Promise<boolean> =>
     requestConfirmation({ title: `${label}?`, description, confirmLabel: label, isDestructive: true });
-  const rotation = useAction(async () => {
+  const rotateTokenMutation = useAction(async () => {
     if (app.hasToken && !(await confirmChange(t('apps.replaceToken'), t('apps.replaceTokenWarning')))) return;
     setCredentials(await changeApp('rotateAppCredentials', appKey));
   });
-  const revocation = useAction(async () => {
+  const revokeMutation = useAction(async () => {
     if (!(await confirmChange(t('apps.revokeToken'), t('apps.revokeTokenWarning')))) return;
     await changeApp('revokeAppCredentials', appKey);
     setCredentials(null);
@@ -51,15 +51,15 @@ export function AppBotSection({ appKey, app }: { appKey: AppKey; app: AppDetails
           icon="key-outline"
           label={t(app.hasToken ? 'apps.replaceToken' : 'apps.createToken')}
           isDisabled={credentials !== null}
-          isLoading={rotation.isPending}
-          onPress={() => rotation.mutate()}
+          isLoading={rotateTokenMutation.isPending}
+          onPress={() => rotateTokenMutation.mutate()}
         />
         {app.hasToken && (
           <Button
             variant="text"
             label={t('apps.revokeToken')}
-            isLoading={revocation.isPending}
-            onPress={() => revocation.mutate()}
+            isLoading={revokeMutation.isPending}
+            onPress={() => revokeMutation.mutate()}
           />
         )}
       </TitledCard>

@@ -9,7 +9,7 @@ import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { usePrivateReplies } from '@/hooks/apps/useAppCommands';
 import { spacing } from '@/theme/tokens';
 import { formatMemberName } from '@/utils/formatNames';
-import { AppText } from '../messages/AppContent';
+import { AppMessageText } from '../messages/AppContent';
 import { GlassCard } from '../ui/GlassCard';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -32,7 +32,7 @@ export function PrivateAppReplies({ timelineKey }: { timelineKey: TimelineKey })
       </View>
       <ScrollView tabIndex={0} style={styles.replies} contentContainerStyle={styles.content}>
         {run.privateReplies.map((reply, index) => (
-          <AppText key={index} content={reply} isOnAccent={false} />
+          <AppMessageText key={index} content={reply} isOnAccent={false} />
         ))}
       </ScrollView>
     </GlassCard>

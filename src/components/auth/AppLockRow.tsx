@@ -13,15 +13,15 @@ export function AppLockRow(): ReactElement {
   const { t } = useTranslation();
   const { sessionId } = useSession();
   const isEnabled = useIsAppLockEnabled();
-  const change = useAction(saveAppLock);
+  const saveMutation = useAction(saveAppLock);
   return (
     <SwitchRow
       icon="finger-print"
       title={t('security.appLock.title')}
       description={t('security.appLock.description')}
       value={isEnabled}
-      isDisabled={change.isPending}
-      onChange={(shouldEnable) => change.mutate(shouldEnable ? sessionId : null)}
+      isDisabled={saveMutation.isPending}
+      onChange={(shouldEnable) => saveMutation.mutate(shouldEnable ? sessionId : null)}
     />
   );
 }

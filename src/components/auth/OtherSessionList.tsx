@@ -18,7 +18,7 @@ export function OtherSessionList({ sessions }: Pick<SessionGrants, 'sessions'>):
   const entries = Object.entries(sessions)
     .filter(([sessionId]) => sessionId !== currentSessionId)
     .sort(([, left], [, right]) => right.createdAt - left.createdAt);
-  const revocation = useAction(async ({ title, sessionIds }: { title: string; sessionIds: string[] }) => {
+  const revokeMutation = useAction(async ({ title, sessionIds }: { title: string; sessionIds: string[] }) => {
     const isConfirmed = await requestConfirmation({
       title,
       description: t('security.devices.signOutWarning', { count: sessionIds.length }),
@@ -33,9 +33,9 @@ export function OtherSessionList({ sessions }: Pick<SessionGrants, 'sessions'>):
         <SessionRow
           key={sessionId}
           session={session}
-          isRevoking={revocation.isPending && revocation.variables.sessionIds.includes(sessionId)}
+          isRevoking={revokeMutation.isPending && revokeMutation.variables.sessionIds.includes(sessionId)}
           onRevoke={() =>
-            revocation.mutate({
+            revokeMutation.mutate({
               title: t('security.devices.signOutTitle', { device: formatDevice(session.device) }),
               sessionIds: [sessionId],
             })
@@ -47,9 +47,9 @@ export function OtherSessionList({ sessions }: Pick<SessionGrants, 'sessions'>):
           isDestructive
           icon="log-out-outline"
           title={t('security.devices.signOutAll')}
-          disabled={revocation.isPending}
+          disabled={revokeMutation.isPending}
           onPress={() =>
-            revocation.mutate({
+            revokeMutation.mutate({
               title: t('security.devices.signOutAllTitle'),
               sessionIds: entries.map(([sessionId]) => sessionId),
             })

@@ -32,12 +32,12 @@ export function RecoveryCodesCard({ recoveryCodes }: { recoveryCodes: string[] }
     description: t('security.recovery.leaveWarning'),
     confirmLabel: t('security.recovery.leave'),
   });
-  const confirmation = useCallable('confirmRecoveryCodesSaved', closeScreen);
+  const confirmMutation = useCallable('confirmRecoveryCodesSaved', closeScreen);
   return (
     <FormCard
       form={{
-        submitForm: () => confirmation.mutate({}),
-        isSubmitting: confirmation.isPending,
+        submitForm: () => confirmMutation.mutate({}),
+        isSubmitting: confirmMutation.isPending,
         submissionError: undefined,
       }}
       title={t('security.recovery.saveTitle')}

@@ -36,7 +36,7 @@ export function CallInviteDialog({ conversation, call, onClose }: CallInviteDial
   const names = useConversationTitle(conversation);
   const isGroup = getDirectPeerId(conversation, currentMember.userId) === null;
   const joinCall = useJoinCall();
-  const declining = useCallable('declineCall');
+  const declineMutation = useCallable('declineCall');
   useRingAlert(conversation, call);
 
   // The server's timeout does not reach a device that has gone offline.
@@ -52,7 +52,7 @@ export function CallInviteDialog({ conversation, call, onClose }: CallInviteDial
   };
   const declineCall = (): void => {
     onClose();
-    declining.mutate(callKey);
+    declineMutation.mutate(callKey);
   };
   return (
     <DialogFrame label={t(`calls.incoming.${call.kind}`)}>

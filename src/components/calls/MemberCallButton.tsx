@@ -11,14 +11,16 @@ import { Button } from '../ui/Button';
 export function MemberCallButton({ userId, style }: { userId: string; style: StyleProp<ViewStyle> }): ReactElement {
   const { t } = useTranslation();
   const joinCall = useJoinCall();
-  const opening = useOpenDirectConversation((key) => joinCall({ ...key, kind: 'voice', callId: null }));
+  const openConversationMutation = useOpenDirectConversation((key) =>
+    joinCall({ ...key, kind: 'voice', callId: null }),
+  );
   return (
     <Button
       variant="secondary"
       icon="call-outline"
       label={t('calls.call')}
-      isLoading={opening.isPending}
-      onPress={() => opening.mutate(userId)}
+      isLoading={openConversationMutation.isPending}
+      onPress={() => openConversationMutation.mutate(userId)}
       style={style}
     />
   );

@@ -61,7 +61,7 @@ export function ParticipantSheet({ onClose }: { onClose: () => void }): ReactEle
   const [isChoosing, setIsChoosing] = useState(false);
   const call = useCallState((state) => state.call);
   const mediaStates = useCallState((state) => state.mediaStates);
-  const ringing = useCallable('ringCallMember');
+  const ringMutation = useCallable('ringCallMember');
   const userIds = union(listRaisedHandUserIds({ call, mediaStates }), [
     ...(call?.connections.map(({ userId }) => userId) ?? []),
     ...(call?.ringingUserIds ?? []),
@@ -72,7 +72,7 @@ export function ParticipantSheet({ onClose }: { onClose: () => void }): ReactEle
         call && isChoosing ? (
           <AbsentMemberList
             call={call}
-            onSelect={(userId) => closeSheet(() => ringing.mutate({ ...getCallKey(call), userId }))}
+            onSelect={(userId) => closeSheet(() => ringMutation.mutate({ ...getCallKey(call), userId }))}
           />
         ) : (
           <ScrollView tabIndex={0} contentContainerStyle={styles.list}>

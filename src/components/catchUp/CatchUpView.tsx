@@ -67,14 +67,14 @@ export function CatchUpView(): ReactElement {
   const startTime = useDecisionStartTime();
   const decisions = useNewDecisions(startTime, isVisible);
   const { markRead } = useMarkRead();
-  const marking = useAction((conversationId: string) => markRead(new Set([conversationId])));
+  const markReadMutation = useAction((conversationId: string) => markRead(new Set([conversationId])));
 
   const listRef = useRef<FlashListRef<ConversationListItem>>(null);
   const [currentId, setCurrentId] = useState<string>();
   const currentIndex = unreadConversations.findIndex(({ id }) => id === currentId);
   // The first press only shows a conversation, so that the key never marks one read that the user has not been shown.
   useNextUnreadKey(isVisible, () => {
-    if (currentId !== undefined && currentIndex >= 0) marking.mutate(currentId);
+    if (currentId !== undefined && currentIndex >= 0) markReadMutation.mutate(currentId);
     setCurrentId((unreadConversations[currentIndex + 1] ?? unreadConversations.find(({ id }) => id !== currentId))?.id);
   });
   useEffect(() => {
@@ -146,7 +146,7 @@ export function CatchUpView(): ReactElement {
           key={item.id}
           conversation={item}
           isCurrent={item.id === currentId}
-          onMarkRead={() => marking.mutate(item.id)}
+          onMarkRead={() => markReadMutation.mutate(item.id)}
         />
       )}
       keyboardShouldPersistTaps="handled"

@@ -11,9 +11,14 @@ import { Button } from '../ui/Button';
 export function MarkAllReadButton({ variant }: { variant: 'secondary' | 'text' }): ReactElement | null {
   const { t } = useTranslation();
   const conversationIds = useCatchUpIds();
-  const marking = useAction(useMarkRead().markRead);
+  const markReadMutation = useAction(useMarkRead().markRead);
   if (conversationIds.size === 0) return null;
   return (
-    <Button isCompact variant={variant} label={t('home.markAllRead')} onPress={() => marking.mutate(conversationIds)} />
+    <Button
+      isCompact
+      variant={variant}
+      label={t('home.markAllRead')}
+      onPress={() => markReadMutation.mutate(conversationIds)}
+    />
   );
 }

@@ -13,7 +13,7 @@ import { SwitchRow } from '../ui/SwitchRow';
 export function FavoriteSwitchRow({ conversation }: { conversation: ConversationListItem }): ReactElement {
   const { t } = useTranslation();
   const { firebase, userId } = useSession();
-  const saving = useAction((isFavorite: boolean) =>
+  const saveMutation = useAction((isFavorite: boolean) =>
     saveFavorite(firebase, getConversationKey(conversation), userId, isFavorite),
   );
   return (
@@ -22,7 +22,7 @@ export function FavoriteSwitchRow({ conversation }: { conversation: Conversation
       title={t('conversations.favorite')}
       description={t('conversations.favoriteDescription')}
       value={conversation.isFavorite}
-      onChange={(isFavorite) => saving.mutate(isFavorite)}
+      onChange={(isFavorite) => saveMutation.mutate(isFavorite)}
     />
   );
 }

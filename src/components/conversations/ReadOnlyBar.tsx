@@ -13,7 +13,7 @@ import { NoticeBanner } from '../ui/NoticeBanner';
 
 export function ReadOnlyBar({ channel }: { channel: ConversationListItem }): ReactElement {
   const { t } = useTranslation();
-  const join = useCallable('joinChannel');
+  const joinMutation = useCallable('joinChannel');
   const { membersById } = useMemberDirectory();
   if (channel.type === 'dm' && channel.memberIds.some((userId) => membersById.get(userId)?.status === 'placeholder'))
     return <NoticeBanner icon="time-outline" text={t('imports.placeholderConversation')} style={styles.bar} />;
@@ -28,8 +28,8 @@ export function ReadOnlyBar({ channel }: { channel: ConversationListItem }): Rea
       <Button
         isCompact
         label={t('conversations.joinChannel')}
-        isLoading={join.isPending}
-        onPress={() => join.mutate(getConversationKey(channel))}
+        isLoading={joinMutation.isPending}
+        onPress={() => joinMutation.mutate(getConversationKey(channel))}
       />
     </NoticeBanner>
   );

@@ -23,7 +23,7 @@ export function FirstRunCard(): ReactElement {
   const { workspaceId, avatarUrl } = useMemberDirectory().currentMember;
   const { status: pushStatus } = usePushStatus();
   const sessions = Object.values(useSessionGrants().sessions ?? {});
-  const dismissal = useCallable('updateMemberProfile');
+  const dismissMutation = useCallable('updateMemberProfile');
   const steps = compact([
     { name: 'photo', routeName: 'ProfileEdit', isDone: avatarUrl !== null } as const,
     { name: 'notifications', routeName: 'NotificationPreferences', isDone: pushStatus === 'granted' } as const,
@@ -44,7 +44,7 @@ export function FirstRunCard(): ReactElement {
           variant="plain"
           icon="close"
           label={t('firstRun.dismiss')}
-          onPress={() => dismissal.mutate({ workspaceId, isOnboarding: false })}
+          onPress={() => dismissMutation.mutate({ workspaceId, isOnboarding: false })}
         />
       </View>
       {steps.map(({ name, routeName, isDone }) => {

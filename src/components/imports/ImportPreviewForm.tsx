@@ -51,7 +51,7 @@ export function ImportPreviewForm({ slackImport }: { slackImport: SlackImport })
   const { t } = useTranslation();
   const importKey = getImportKey(slackImport);
   const { data: preview, error, refetch } = useImportPreview(importKey);
-  const start = useCallable('startImport');
+  const startImportMutation = useCallable('startImport');
   const [excludedChannelIds, setExcludedChannelIds] = useState<string[]>([]);
   const [includesDirectMessages, setIncludesDirectMessages] = useState(true);
   const [matches, setMatches] = useState<PersonMatches>(new Map());
@@ -108,8 +108,8 @@ export function ImportPreviewForm({ slackImport }: { slackImport: SlackImport })
       <Button
         label={t('imports.preview.start')}
         isDisabled={chosenCount === 0 && !(includesDirectMessages && directConversationCount > 0)}
-        isLoading={start.isPending}
-        onPress={() => start.mutate({ ...importKey, selection })}
+        isLoading={startImportMutation.isPending}
+        onPress={() => startImportMutation.mutate({ ...importKey, selection })}
       />
       <ImportCancelButton slackImport={slackImport} />
       {openList && (

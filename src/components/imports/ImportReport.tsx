@@ -14,7 +14,7 @@ import { SkipRows } from './SkipRows';
 
 export function ImportReport({ slackImport }: { slackImport: SlackImport }): ReactElement {
   const { t } = useTranslation();
-  const retry = useCallable('retryImportFiles');
+  const retryMutation = useCallable('retryImportFiles');
   const { status, fileName, addedMessageCount, addedFileCount, skipCounts, expiresAt } = slackImport;
   const importKey = getImportKey(slackImport);
   const counts = {
@@ -35,8 +35,8 @@ export function ImportReport({ slackImport }: { slackImport: SlackImport }): Rea
           <Button
             icon="refresh"
             label={t('imports.report.retryFiles')}
-            isLoading={retry.isPending}
-            onPress={() => retry.mutate(importKey)}
+            isLoading={retryMutation.isPending}
+            onPress={() => retryMutation.mutate(importKey)}
           />
         )}
       </TitledCard>

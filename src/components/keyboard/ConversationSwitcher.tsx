@@ -79,11 +79,11 @@ function MatchList({ ref, listId, filter, onSelectionChange, onSelect, onSearch 
     return () => onSelectionChange(undefined);
   }, [onSelectionChange, selectedElementId]);
 
-  const opening = useOpenDirectConversation(onSelect);
+  const openConversationMutation = useOpenDirectConversation(onSelect);
   const openOption = (option: ConversationTarget | undefined): void => {
     if (option?.id === SEARCH_OPTION_ID) onSearch();
     else if (option?.conversation) onSelect(getConversationKey(option.conversation));
-    else if (option) opening.mutate(option.id);
+    else if (option) openConversationMutation.mutate(option.id);
   };
   // Enter before the server's first match opens that match when it arrives.
   const submittedFilterRef = useRef<string | null>(null);
@@ -100,7 +100,7 @@ function MatchList({ ref, listId, filter, onSelectionChange, onSelect, onSearch 
     },
   }));
 
-  if (opening.isPending) return <Spinner />;
+  if (openConversationMutation.isPending) return <Spinner />;
   if (options.length === 0 && (isSearching || error)) return <PendingState error={error} onRetry={retrySearch} />;
   if (options.length === 0) return <EmptyState icon="search-outline" title={t('keyboard.noMatches')} />;
   return (
@@ -110,7 +110,7 @@ function MatchList({ ref, listId, filter, onSelectionChange, onSelect, onSearch 
           {error ? formatError(error) : t('keyboard.noMatches')}
         </ThemedText>
       )}
-      {opening.error && <ErrorText text={formatError(opening.error)} />}
+      {openConversationMutation.error && <ErrorText text={formatError(openConversationMutation.error)} />}
       <ScrollView
         id={listId}
         role={LIST_ROLE}

@@ -14,14 +14,18 @@ import { LinkPreviewImage } from './LinkPreviewImage';
 import { MessageText } from './MessageText';
 import { useBubbleColors } from './useBubbleColors';
 
-interface AppTextProps {
+interface AppMessageTextProps {
   content: Pick<Message<'app'>, 'text' | 'mentions' | 'cards'>;
   isOnAccent: boolean;
   /** Returns what follows the lines from `startIndex` up to `endIndex`, which are the leading text or one card. */
   renderImages?: (startIndex: number, endIndex?: number) => ReactNode;
 }
 
-export function AppText({ content: { text, mentions, cards }, isOnAccent, renderImages }: AppTextProps): ReactElement {
+export function AppMessageText({
+  content: { text, mentions, cards },
+  isOnAccent,
+  renderImages,
+}: AppMessageTextProps): ReactElement {
   const { inset, link } = useBubbleColors(isOnAccent);
   const { leadingText, cardTexts } = splitAppText(text, cards);
   const textProps = { mentions, isOnAccent };
@@ -75,7 +79,7 @@ export function AppContent({ message, isOnAccent }: { message: Message<'app'>; i
         {joinTexts([t('messages.app'), message.senderName ?? false])}
       </ThemedText>
       <MessageAttachments message={message} isOnAccent={isOnAccent}>
-        <AppText content={message} isOnAccent={isOnAccent} renderImages={renderImages} />
+        <AppMessageText content={message} isOnAccent={isOnAccent} renderImages={renderImages} />
       </MessageAttachments>
     </>
   );

@@ -72,7 +72,7 @@ interface AbsenceNoticeProps {
 export function AbsenceNotice({ conversation, mentionedIds, onClose }: AbsenceNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { currentMember, membersById } = useMemberDirectory();
-  const adding = useCallable('addChannelMembers', onClose);
+  const addMembersMutation = useCallable('addChannelMembers', onClose);
   const mentioned = mentionedIds.flatMap((userId) => membersById.get(userId) ?? []);
   const absent = mentioned.filter(useAbsenceCheck(conversation, mentioned));
   if (absent.length === 0) return null;
@@ -90,8 +90,8 @@ export function AbsenceNotice({ conversation, mentionedIds, onClose }: AbsenceNo
           variant="text"
           label={t('mentions.add')}
           accessibleLabel={t('mentions.addLabel', { names })}
-          isLoading={adding.isPending}
-          onPress={() => adding.mutate({ ...getConversationKey(conversation), userIds })}
+          isLoading={addMembersMutation.isPending}
+          onPress={() => addMembersMutation.mutate({ ...getConversationKey(conversation), userIds })}
         />
       )}
       <IconButton variant="plain" icon="close" label={t('common.hideToast')} onPress={onClose} />

@@ -91,7 +91,7 @@ function CardAction({
 function RemoveButton({ message, url, colors }: PartProps & { message: Message; url: string }): ReactElement {
   const { t } = useTranslation();
   const workspaceId = useWorkspace().id;
-  const removal = useCallable('removeLinkCard');
+  const removeMutation = useCallable('removeLinkCard');
   const confirmRemoval = async (): Promise<void> => {
     const isConfirmed = await requestConfirmation({
       title: t('links.removeTitle'),
@@ -100,12 +100,12 @@ function RemoveButton({ message, url, colors }: PartProps & { message: Message; 
       isDestructive: true,
     });
     if (isConfirmed)
-      removal.mutate({ workspaceId, conversationId: message.conversationId, messageId: message.id, url });
+      removeMutation.mutate({ workspaceId, conversationId: message.conversationId, messageId: message.id, url });
   };
   return (
     <Touchable
       aria-label={t('links.removeCard')}
-      disabled={removal.isPending}
+      disabled={removeMutation.isPending}
       onPress={() => void confirmRemoval()}
       style={styles.removeButton}
     >

@@ -24,7 +24,7 @@ export function ReportActions({ report: { id: reportId, messageLocation } }: { r
   const workspaceId = useWorkspace().id;
   const openMessage = useOpenMessage();
   const isReadable = useConversation(messageLocation?.conversationId) !== undefined;
-  const closing = useCallable('closeReport', () => showToast({ text: t('moderation.reportClosed') }));
+  const closeMutation = useCallable('closeReport', () => showToast({ text: t('moderation.reportClosed') }));
 
   const closeReport = async (outcome: ReportOutcome): Promise<void> => {
     const isConfirmed =
@@ -35,7 +35,7 @@ export function ReportActions({ report: { id: reportId, messageLocation } }: { r
         confirmLabel: t('common.delete'),
         isDestructive: true,
       }));
-    if (isConfirmed) closing.mutate({ workspaceId, reportId, outcome });
+    if (isConfirmed) closeMutation.mutate({ workspaceId, reportId, outcome });
   };
 
   return (
@@ -47,8 +47,8 @@ export function ReportActions({ report: { id: reportId, messageLocation } }: { r
             isCompact
             variant={variant}
             label={t(labelKey)}
-            isDisabled={closing.isPending}
-            isLoading={closing.isPending && closing.variables.outcome === outcome}
+            isDisabled={closeMutation.isPending}
+            isLoading={closeMutation.isPending && closeMutation.variables.outcome === outcome}
             onPress={() => void closeReport(outcome)}
           />
         ),

@@ -26,21 +26,22 @@ export function NotesActions({ callKey, isPosted }: { callKey: CallKey; isPosted
   const aiCredits = useUsage().data?.aiCredits;
   const canSummarize = useHasPermission('spendCredits');
   const openPlans = useOpenPlans();
-  const summarizing = useAction(async () => {
+  const summarizeMutation = useAction(async () => {
     await noteDrafts.flushDraft(callKey.callId);
     const { outcome } = await callFunction(firebase, 'summarizeNotes', callKey, SUMMARY_TIMEOUT_MS);
     showToast({ text: t(`notes.summaryOutcomes.${outcome}`) });
   });
-  const posting = useAction(async () => {
+  const postMutation = useAction(async () => {
     await noteDrafts.flushDraft(callKey.callId);
     await callFunction(firebase, 'postNotes', callKey);
     showToast({ text: t('notes.postedNotice') });
   });
 
   const requestSummary = (): void => {
-    if (!hasAiSummaries) openPlans('aiSummaries', summarizing.mutate);
-    else if (aiCredits !== undefined && aiCredits < AI_SUMMARY_CREDIT_COST) openPlans('aiCredits', summarizing.mutate);
-    else summarizing.mutate();
+    if (!hasAiSummaries) openPlans('aiSummaries', summarizeMutation.mutate);
+    else if (aiCredits !== undefined && aiCredits < AI_SUMMARY_CREDIT_COST)
+      openPlans('aiCredits', summarizeMutation.mutate);
+    else summarizeMutation.mutate();
   };
   return (
     <View style={styles.actions}>
@@ -50,7 +51,7 @@ export function NotesActions({ callKey, isPosted }: { callKey: CallKey; isPosted
             variant="secondary"
             icon="sparkles-outline"
             label={t('notes.summarize')}
-            isLoading={summarizing.isPending}
+            isLoading={summarizeMutation.isPending}
             onPress={requestSummary}
             style={styles.button}
           />
@@ -60,8 +61,8 @@ export function NotesActions({ callKey, isPosted }: { callKey: CallKey; isPosted
           icon={isPosted ? 'checkmark' : 'paper-plane-outline'}
           label={t(isPosted ? 'notes.posted' : 'notes.post')}
           isDisabled={isPosted}
-          isLoading={posting.isPending}
-          onPress={posting.mutate}
+          isLoading={postMutation.isPending}
+          onPress={postMutation.mutate}
           style={styles.button}
         />
       </View>

@@ -25,14 +25,14 @@ export function TranscriptionControls({ callKey, notes }: { callKey: CallKey; no
   const captureError = useStore(speechCaptureStore, ({ error }) => error);
   const openPlans = useOpenPlans();
   const promptUpgrade = useUpgradePrompt();
-  const change = useCallable('setTranscription');
+  const saveMutation = useCallable('setTranscription');
   const canControl = useHasPermission('spendCredits');
   const isOn = notes.transcriptionStatus === 'on';
 
-  const startTranscription = (): void => change.mutate({ ...callKey, isEnabled: true });
+  const startTranscription = (): void => saveMutation.mutate({ ...callKey, isEnabled: true });
   const handleChange = (isEnabled: boolean): void => {
     if (isEnabled && transcriptionSeconds === 0) promptUpgrade('transcription', startTranscription);
-    else change.mutate({ ...callKey, isEnabled });
+    else saveMutation.mutate({ ...callKey, isEnabled });
   };
   const captureNotice = captureError && <NoticeBanner icon="mic-off-outline" text={formatError(captureError)} />;
   if (!canControl) {
@@ -52,8 +52,8 @@ export function TranscriptionControls({ callKey, notes }: { callKey: CallKey; no
           name: formatFirstName(starter),
           time: transcriptionSeconds === undefined ? '…' : formatTranscriptionTime(transcriptionSeconds),
         })}
-        value={change.isPending ? change.variables.isEnabled : isOn}
-        isDisabled={change.isPending}
+        value={saveMutation.isPending ? saveMutation.variables.isEnabled : isOn}
+        isDisabled={saveMutation.isPending}
         onChange={handleChange}
       />
       {notes.transcriptionStatus === 'exhausted' && transcriptionSeconds === 0 && (

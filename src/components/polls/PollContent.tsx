@@ -86,7 +86,7 @@ export function PollContent({ message, isOnAccent }: { message: Message<'poll'>;
   const colors = useBubbleColors(isOnAccent);
   const { id: messageId, conversationId, text, poll } = message;
   const { votes, toggleOption } = usePollVotes(message);
-  const closing = useCallable('closePoll');
+  const closeMutation = useCallable('closePoll');
   const isOpen = useCanPost(conversationId) && !poll.isClosed;
   const optionVoterIds = listOptionVoterIds({ poll, votes });
   const voterCount = uniq(optionVoterIds.flat()).length;
@@ -99,7 +99,7 @@ export function PollContent({ message, isOnAccent }: { message: Message<'poll'>;
       confirmLabel: t('polls.close'),
     };
     if (await requestConfirmation(texts))
-      closing.mutate({ workspaceId: currentMember.workspaceId, conversationId, messageId });
+      closeMutation.mutate({ workspaceId: currentMember.workspaceId, conversationId, messageId });
   };
   return (
     <View style={styles.poll}>
@@ -124,7 +124,11 @@ export function PollContent({ message, isOnAccent }: { message: Message<'poll'>;
           {joinTexts([t(poll.isClosed ? 'polls.closed' : choiceKey), t('polls.voterCount', { count: voterCount })])}
         </ThemedText>
         {isOpen && canClosePoll(currentMember, message) && (
-          <Touchable disabled={closing.isPending} onPress={() => void confirmClosing()} style={styles.closeButton}>
+          <Touchable
+            disabled={closeMutation.isPending}
+            onPress={() => void confirmClosing()}
+            style={styles.closeButton}
+          >
             <ThemedText variant="secondaryStrong" tone={colors.linkTone} selectable={false}>
               {t('polls.close')}
             </ThemedText>

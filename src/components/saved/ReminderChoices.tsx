@@ -64,7 +64,7 @@ export function ReminderChoices({
       showToast({ text: remindAt === null ? t('saved.reminderCancelled') : formatReminder(remindAt) });
     onSaved();
   };
-  const saving = useAction(async (preset: ReminderPreset | null) =>
+  const saveMutation = useAction(async (preset: ReminderPreset | null) =>
     saveReminder(preset && getPresetTime(preset, await loadServerTime(), Date.now())),
   );
   const form = useEditForm({
@@ -83,8 +83,8 @@ export function ReminderChoices({
             variant="text"
             label={t('common.cancel')}
             accessibleLabel={t('saved.cancelReminder')}
-            isDisabled={saving.isPending}
-            onPress={() => saving.mutate(null)}
+            isDisabled={saveMutation.isPending}
+            onPress={() => saveMutation.mutate(null)}
           />
         </NoticeBanner>
       )}
@@ -93,8 +93,8 @@ export function ReminderChoices({
           key={preset}
           title={t(`saved.presets.${preset}`)}
           description={formatDateTime(getPresetTime(preset, now, Date.now()))}
-          disabled={saving.isPending}
-          onPress={() => saving.mutate(preset)}
+          disabled={saveMutation.isPending}
+          onPress={() => saveMutation.mutate(preset)}
         />
       ))}
       <FormCard form={form} submitLabel={t('saved.setReminder')}>

@@ -32,11 +32,11 @@ function ScheduledMessageCard({ message }: { message: ScheduledMessage }): React
   const { id: messageId, workspaceId, conversationId, parentId, text, attachments, sendAt, failureCode } = message;
   const conversation = useConversation(conversationId);
   const { updateSchedule, cancelSchedule } = useScheduleOperations();
-  const sending = useAction(
+  const sendMutation = useAction(
     () => updateSchedule(message, getServerTime()),
     () => showToast({ text: t('scheduled.sendingSoon') }),
   );
-  const cancelling = useAction(async () => {
+  const cancelMutation = useAction(async () => {
     const texts = {
       title: t('scheduled.deleteTitle'),
       description: t('scheduled.deleteWarning'),
@@ -82,8 +82,8 @@ function ScheduledMessageCard({ message }: { message: ScheduledMessage }): React
               isCompact
               variant="text"
               label={t('scheduled.sendNow')}
-              isLoading={sending.isPending}
-              onPress={() => sending.mutate()}
+              isLoading={sendMutation.isPending}
+              onPress={() => sendMutation.mutate()}
             />
           </>
         )}
@@ -99,8 +99,8 @@ function ScheduledMessageCard({ message }: { message: ScheduledMessage }): React
           isCompact
           variant="text"
           label={t('common.delete')}
-          isDisabled={cancelling.isPending}
-          onPress={() => cancelling.mutate()}
+          isDisabled={cancelMutation.isPending}
+          onPress={() => cancelMutation.mutate()}
         />
       </View>
     </GlassCard>

@@ -18,10 +18,15 @@ interface MetadataFileFieldProps {
 
 export function MetadataFileField({ fileName, errorMessage, onChange }: MetadataFileFieldProps): ReactElement {
   const { t } = useTranslation();
-  const selection = useAction(pickMetadataFile, onChange);
+  const pickFileMutation = useAction(pickMetadataFile, onChange);
   if (fileName === undefined) {
     return (
-      <Button variant="secondary" icon="document-outline" label={t('sso.chooseFile')} onPress={selection.mutate} />
+      <Button
+        variant="secondary"
+        icon="document-outline"
+        label={t('sso.chooseFile')}
+        onPress={pickFileMutation.mutate}
+      />
     );
   }
   return (

@@ -29,12 +29,12 @@ export function SsoActivationSteps({ setup, domain, onChanged }: SsoActivationSt
   const record = getVerificationRecord(workspaceId, domain);
   const mode = ssoConfig ? 'update' : 'enable';
 
-  const verification = useCallable('verifySsoDomain', onChanged);
+  const verifyDomainMutation = useCallable('verifySsoDomain', onChanged);
   const testSignIn = useAction(async () => {
     const proof = await requestSsoProof((start) => callFunction(firebase, 'startSsoTest', { ...start, workspaceId }));
     await callFunction(firebase, 'completeSsoTest', { ...proof, workspaceId });
   }, onChanged);
-  const activation = useAction(async () => {
+  const enableSsoMutation = useAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: t(`sso.${mode}.question`),
       description: t(`sso.${mode}.warning`),
@@ -57,8 +57,8 @@ export function SsoActivationSteps({ setup, domain, onChanged }: SsoActivationSt
             <CopyableValue label={t('sso.recordValue')} value={record.value} />
             <Button
               label={t('sso.verifyDomain')}
-              isLoading={verification.isPending}
-              onPress={() => verification.mutate({ workspaceId })}
+              isLoading={verifyDomainMutation.isPending}
+              onPress={() => verifyDomainMutation.mutate({ workspaceId })}
             />
           </>
         )}
@@ -80,8 +80,8 @@ export function SsoActivationSteps({ setup, domain, onChanged }: SsoActivationSt
         <Button
           label={t(`sso.${mode}.action`)}
           isDisabled={!setup.isTested}
-          isLoading={activation.isPending}
-          onPress={activation.mutate}
+          isLoading={enableSsoMutation.isPending}
+          onPress={enableSsoMutation.mutate}
         />
       </TitledCard>
     </>

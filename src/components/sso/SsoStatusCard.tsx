@@ -16,7 +16,7 @@ interface SsoStatusCardProps {
 
 export function SsoStatusCard({ workspaceId, domain, onDisabled }: SsoStatusCardProps): ReactElement {
   const { t } = useTranslation();
-  const deactivation = useCallable('disableSso', onDisabled);
+  const disableSsoMutation = useCallable('disableSso', onDisabled);
   const confirmDeactivation = async (): Promise<void> => {
     const isConfirmed = await requestConfirmation({
       title: t('sso.disable.question'),
@@ -24,14 +24,14 @@ export function SsoStatusCard({ workspaceId, domain, onDisabled }: SsoStatusCard
       confirmLabel: t('sso.disable.action'),
       isDestructive: true,
     });
-    if (isConfirmed) deactivation.mutate({ workspaceId });
+    if (isConfirmed) disableSsoMutation.mutate({ workspaceId });
   };
   return (
     <TitledCard title={t('sso.enabledHeadline')} description={t('sso.enabledDescription', { domain })}>
       <Button
         variant="secondary"
         label={t('sso.disable.action')}
-        isLoading={deactivation.isPending}
+        isLoading={disableSsoMutation.isPending}
         onPress={() => void confirmDeactivation()}
       />
     </TitledCard>

@@ -20,7 +20,7 @@ export function TaskCheckbox({ task }: { task: Task }): ReactElement {
   const { firebase, userId } = useSession();
   const isEditable = canEditTask(useMemberDirectory().currentMember, task);
   const refreshPages = useRefreshRecordPages();
-  const toggling = useAction(async (previous: Task) => {
+  const toggleMutation = useAction(async (previous: Task) => {
     const status = previous.status === 'done' ? 'open' : 'done';
     await setTaskStatus(firebase, userId, previous, status);
     const undoChange = (): void =>
@@ -28,14 +28,14 @@ export function TaskCheckbox({ task }: { task: Task }): ReactElement {
     showToast({ text: t(`tasks.statusChanges.${status}`), action: { label: t('tasks.undo'), onPress: undoChange } });
     await refreshPages();
   });
-  const isChecked = toggling.isPending ? toggling.variables.status === 'open' : task.status === 'done';
+  const isChecked = toggleMutation.isPending ? toggleMutation.variables.status === 'open' : task.status === 'done';
   return (
     <Touchable
       role="checkbox"
       aria-checked={isChecked}
       aria-label={task.title}
-      disabled={toggling.isPending || !isEditable}
-      onPress={() => toggling.mutate(task)}
+      disabled={toggleMutation.isPending || !isEditable}
+      onPress={() => toggleMutation.mutate(task)}
       style={styles.target}
     >
       <Icon name={isChecked ? 'checkmark-circle' : 'ellipse-outline'} size={23} tone="link" />

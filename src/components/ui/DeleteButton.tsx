@@ -16,17 +16,17 @@ interface DeleteButtonProps {
 
 export function DeleteButton({ label, title, warning, onDelete }: DeleteButtonProps): ReactElement {
   const { t } = useTranslation();
-  const deletion = useAction(onDelete);
+  const deleteMutation = useAction(onDelete);
   const confirmDeletion = async (): Promise<void> => {
     const options = { title, description: warning, confirmLabel: t('common.delete'), isDestructive: true };
-    if (await requestConfirmation(options)) deletion.mutate();
+    if (await requestConfirmation(options)) deleteMutation.mutate();
   };
   return (
     <Button
       variant="secondary"
       icon="trash-outline"
       label={label}
-      isLoading={deletion.isPending}
+      isLoading={deleteMutation.isPending}
       onPress={() => void confirmDeletion()}
     />
   );

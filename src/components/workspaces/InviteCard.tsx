@@ -23,11 +23,11 @@ export function InviteCard({ invite, onRevoked }: { invite: Invite; onRevoked: (
   const { t } = useTranslation();
   const { webUrl } = useServices();
   const { id: workspaceId, name } = useWorkspace();
-  const revocation = useCallable('revokeInvite', onRevoked);
+  const revokeMutation = useCallable('revokeInvite', onRevoked);
   const { allowedDomains, maxUseCount, useCount = 0 } = invite;
   const code = formatTypedCode(invite.code);
   const link = formatInviteLink(webUrl, invite.code);
-  const sharing = useAction(() => Share.share({ message: t('workspaces.inviteMessage', { name, link }) }));
+  const shareMutation = useAction(() => Share.share({ message: t('workspaces.inviteMessage', { name, link }) }));
   const confirmRevocation = async (): Promise<void> => {
     const isConfirmed = await requestConfirmation({
       title: t('workspaces.revokeTitle'),
@@ -35,7 +35,7 @@ export function InviteCard({ invite, onRevoked }: { invite: Invite; onRevoked: (
       confirmLabel: t('workspaces.revoke'),
       isDestructive: true,
     });
-    if (isConfirmed) revocation.mutate({ workspaceId, code });
+    if (isConfirmed) revokeMutation.mutate({ workspaceId, code });
   };
   return (
     <GlassCard style={styles.card}>
@@ -54,7 +54,7 @@ export function InviteCard({ invite, onRevoked }: { invite: Invite; onRevoked: (
           isCompact
           variant="text"
           label={t('workspaces.revoke')}
-          isLoading={revocation.isPending}
+          isLoading={revokeMutation.isPending}
           onPress={() => void confirmRevocation()}
         />
       </View>
@@ -72,7 +72,7 @@ export function InviteCard({ invite, onRevoked }: { invite: Invite; onRevoked: (
             isCompact
             icon="share-outline"
             label={t('workspaces.shareLink')}
-            onPress={sharing.mutate}
+            onPress={shareMutation.mutate}
             style={styles.action}
           />
         )}

@@ -39,7 +39,7 @@ export function useCheckout(): Checkout {
       confirmLabel: t('billing.buyAnyway'),
     });
 
-  const purchase = useAction(async (productId: ProductId) => {
+  const purchaseMutation = useAction(async (productId: ProductId) => {
     const needsWarning = PRODUCTS[productId].benefit === 'aiCredits' && !hasAiSummaries;
     if (needsWarning && !(await confirmCreditsWithoutPlus())) return;
     const status = await billingService.purchase(productId);
@@ -48,7 +48,7 @@ export function useCheckout(): Checkout {
     showToast({ text: status === 'otherWorkspace' ? t('billing.otherWorkspace') : t('billing.purchased', { name }) });
   });
 
-  const restoration = useAction(async () => {
+  const restoreMutation = useAction(async () => {
     const statuses = await billingService.restore();
     if (statuses.length === 0) return showToast({ text: t('billing.nothingToRestore') });
     if (statuses.every((status) => status === 'otherWorkspace'))
@@ -58,11 +58,11 @@ export function useCheckout(): Checkout {
   });
 
   return {
-    buyProduct: purchase.mutate,
-    restorePurchases: restoration.mutate,
-    pendingProductId: purchase.isPending ? purchase.variables : null,
+    buyProduct: purchaseMutation.mutate,
+    restorePurchases: restoreMutation.mutate,
+    pendingProductId: purchaseMutation.isPending ? purchaseMutation.variables : null,
     unconfirmedPayments,
-    isRestoring: restoration.isPending,
-    isDisabled: !isOnline || isConfirming || purchase.isPending || restoration.isPending,
+    isRestoring: restoreMutation.isPending,
+    isDisabled: !isOnline || isConfirming || purchaseMutation.isPending || restoreMutation.isPending,
   };
 }

@@ -37,8 +37,8 @@ export function useChannelSearch(filter: string | null): ChannelSearch {
   });
   const lastName = search.hasMore && filter?.trim() === '' ? items.at(-1)?.name : null;
   const joined = conversations.filter(({ name }) => !lastName || (name ?? '') <= lastName);
-  const found = items.map((summary) => buildUnjoinedItem(summary, currentMember));
+  const matchingItems = items.map((summary) => buildUnjoinedItem(summary, currentMember));
   const joinedIds = new Set(conversations.map(({ id }) => id));
-  const channels = [...joined, ...found.filter(({ id }) => !joinedIds.has(id))];
+  const channels = [...joined, ...matchingItems.filter(({ id }) => !joinedIds.has(id))];
   return { ...search, channels: sortBy(channels.filter(isMatch), ['name']) };
 }

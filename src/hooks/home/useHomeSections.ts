@@ -26,13 +26,14 @@ export function useHomeSections(openId: string | null): HomeSections {
   const mutedIds = new Set(levels.filter(([, level]) => level === 'muted').map(([id]) => id));
   const isUnmutedUnread = (id: string | null): boolean => id !== null && unreadIds.has(id) && !mutedIds.has(id);
 
-  const [opening, setOpening] = useState({ id: openId, wasUnread: isUnmutedUnread(openId) });
-  if (opening.id !== openId) setOpening({ id: openId, wasUnread: isUnmutedUnread(openId) });
+  const [openedConversation, setOpenedConversation] = useState({ id: openId, wasUnread: isUnmutedUnread(openId) });
+  if (openedConversation.id !== openId) setOpenedConversation({ id: openId, wasUnread: isUnmutedUnread(openId) });
 
   const sections = buildHomeSections(conversations, layout, {
     getName: (conversation) => formatConversationName(conversation, membersById, currentMember.userId),
     hasCall: ({ ongoingCall }) => Boolean(ongoingCall),
-    isPrioritized: ({ id, type }) => type === 'dm' && (id === opening.id ? opening.wasUnread : isUnmutedUnread(id)),
+    isPrioritized: ({ id, type }) =>
+      type === 'dm' && (id === openedConversation.id ? openedConversation.wasUnread : isUnmutedUnread(id)),
   });
   return { sections, unreadIds, mutedIds };
 }

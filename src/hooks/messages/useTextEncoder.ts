@@ -77,14 +77,17 @@ export function useTextEncoder(): TextEncoder {
   const encodeChannels = async (text: string, previousText: string): Promise<string> => {
     const names = uniq(findTypedChannelNames(text).map(({ name }) => name));
     if (names.length === 0) return text;
-    const known = [...listTokenChannels(previousText), ...listStore.getState().conversations];
+    const knownChannels = [...listTokenChannels(previousText), ...listStore.getState().conversations];
     const unknownNames = names
-      .filter((name) => !/^\d+$/.test(name) && known.every((channel) => channel.name !== name))
+      .filter((name) => !/^\d+$/.test(name) && knownChannels.every((channel) => channel.name !== name))
       .slice(0, MAX_LOOKED_UP_CHANNEL_COUNT);
-    const found = await pTimeout(fetchPublicChannelsByName(firebase, currentMember.workspaceId, unknownNames), {
-      milliseconds: CHANNEL_LOOKUP_TIMEOUT_MS,
-    }).catch(() => []);
-    return (await loadTextParser()).encodeChannelReferences(text, [...known, ...found]);
+    const fetchedChannels = await pTimeout(
+      fetchPublicChannelsByName(firebase, currentMember.workspaceId, unknownNames),
+      {
+        milliseconds: CHANNEL_LOOKUP_TIMEOUT_MS,
+      },
+    ).catch(() => []);
+    return (await loadTextParser()).encodeChannelReferences(text, [...knownChannels, ...fetchedChannels]);
   };
 
   const encodeMentions = async (text: string, pickedIds: string[], previousText: string): Promise<StoredText> => {

@@ -36,14 +36,14 @@ export function useNoteLinksValue(
     if (!line) throw new DomainError('note-line-missing', `The line is not in the section of userId ${userId}`);
     return line.id;
   };
-  const opening = useAction(async ({ kind, line }: { kind: SuggestionKind; line: LinkableLine }) => {
+  const openFormMutation = useAction(async ({ kind, line }: { kind: SuggestionKind; line: LinkableLine }) => {
     const source = { conversationId, callId, lineId: line.id ?? (await saveOwnLine(line.text)) };
     const title = removeListMarker(line.text);
     if (kind === 'task') openNewTask({ ...source, title });
     else openNewDecision(source, title);
   });
   const openForm = useStableCallback((kind: SuggestionKind, line: LinkableLine) => {
-    if (!opening.isPending) opening.mutate({ kind, line });
+    if (!openFormMutation.isPending) openFormMutation.mutate({ kind, line });
   });
   return useMemo(
     () => ({ tasks, decisions, highlightedLineId, canMarkDecisions, openForm }),

@@ -30,14 +30,14 @@ export function usePushStatus(): PushStatusControls {
     enabled: useIsAppActive(),
     staleTime: ({ state }) => (state.data === 'granted' || state.data === 'unconfigured' ? HOUR_MS : 0),
   });
-  const request = useAction(
+  const requestPermissionMutation = useAction(
     () => registerDevice(services, true),
     (status) => queryClient.setQueryData(STATUS_QUERY_KEY, status),
   );
   return {
     status: data ?? (isError ? 'failed' : undefined),
-    isRequesting: request.isPending,
-    requestPermission: () => request.mutate(),
+    isRequesting: requestPermissionMutation.isPending,
+    requestPermission: () => requestPermissionMutation.mutate(),
     refreshRegistration: useCallback(() => void refetch({ cancelRefetch: false }), [refetch]),
   };
 }

@@ -54,7 +54,7 @@ export function useMemberSearch(
     gcTime: 0,
   });
   const { items, ...search } = useNameSearch<Member>({
-    // An arrival or a departure outdates the pages.
+    // An added or removed member invalidates the pages.
     queryKey: [workspaceId, 'memberSearch', statuses, useActiveMemberCount()],
     filter: loadedIds ? null : filter,
     fetchPage: (nameKey, pageSize, after) => store.searchMembers({ nameKey, statuses, pageSize, after }),

@@ -27,7 +27,7 @@ interface WorkspaceSignIn {
   domain: string | null;
   signInWithSso: (choosesAccount: boolean) => Promise<void>;
   signInWithPassword: (credentials: PasswordCredentials) => Promise<void>;
-  departure: UseMutationResult<void, Error, { id: string; name: string }>;
+  leaveMutation: UseMutationResult<void, Error, { id: string; name: string }>;
 }
 
 export function useWorkspaceSignIn({ ssoDomain, workspace, inviteCode }: SignInTarget): WorkspaceSignIn {
@@ -69,7 +69,7 @@ export function useWorkspaceSignIn({ ssoDomain, workspace, inviteCode }: SignInT
     await callFunction(firebase, 'addPasswordToSession', { passwordToken });
     await completeAccountStep();
   };
-  const departure = useAction(async ({ id: workspaceId, name: workspaceName }: { id: string; name: string }) => {
+  const leaveMutation = useAction(async ({ id: workspaceId, name: workspaceName }: { id: string; name: string }) => {
     const isConfirmed = await requestConfirmation({
       title: t('administration.leaveTitle', { workspaceName }),
       description: t('sso.locked.leaveWarning'),
@@ -83,5 +83,5 @@ export function useWorkspaceSignIn({ ssoDomain, workspace, inviteCode }: SignInT
     }, insertAccountStep);
   });
 
-  return { domain, signInWithSso, signInWithPassword, departure };
+  return { domain, signInWithSso, signInWithPassword, leaveMutation };
 }

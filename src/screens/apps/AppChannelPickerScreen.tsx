@@ -19,7 +19,7 @@ export function AppChannelPickerScreen({ navigation, route }: ScreenProps<'AppCh
   const [filter, setFilter] = useState('');
   const { channels, ...search } = useChannelSearch(filter);
   const changeApp = useAppChange();
-  const addition = useAction(
+  const addMutation = useAction(
     (conversationId: string) => changeApp('addAppToChannel', { ...route.params, conversationId }),
     () => navigation.popTo('AppDetails', route.params),
   );
@@ -45,8 +45,8 @@ export function AppChannelPickerScreen({ navigation, route }: ScreenProps<'AppCh
                   title={item.name ?? ''}
                   description={isAdded ? t('apps.alreadyAdded') : item.topic || undefined}
                   leading={<ConversationIcon conversation={item} />}
-                  disabled={isAdded || addition.isPending}
-                  onPress={() => addition.mutate(item.id)}
+                  disabled={isAdded || addMutation.isPending}
+                  onPress={() => addMutation.mutate(item.id)}
                 />
               );
             }}

@@ -42,7 +42,7 @@ function CommandForm({ appKey, app, commandName }: CommandFormProps): ReactEleme
     },
   });
   const closeScreen: () => void = useDiscardConfirmation(form.formState.isDirty);
-  const removal = useAction(async (name: string) => {
+  const removeMutation = useAction(async (name: string) => {
     const isConfirmed = await requestConfirmation({
       title: `${t('apps.removeCommand')}?`,
       description: t('apps.removeCommandWarning', { command: `/${name}` }),
@@ -67,8 +67,8 @@ function CommandForm({ appKey, app, commandName }: CommandFormProps): ReactEleme
           isDestructive
           icon="trash-outline"
           title={t('apps.removeCommand')}
-          disabled={removal.isPending}
-          onPress={() => removal.mutate(storedCommand.name)}
+          disabled={removeMutation.isPending}
+          onPress={() => removeMutation.mutate(storedCommand.name)}
         />
       )}
     </>

@@ -42,7 +42,7 @@ function AppSettings({ appKey, app }: { appKey: AppKey; app: AppDetails }): Reac
     },
   });
   const closeScreen = useDiscardConfirmation(form.formState.isDirty);
-  const deletion = useAction(async () => {
+  const deleteMutation = useAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: t('apps.deleteTitle', { name: app.name }),
       description: t('apps.deleteWarning'),
@@ -99,8 +99,8 @@ function AppSettings({ appKey, app }: { appKey: AppKey; app: AppDetails }): Reac
         isDestructive
         icon="trash-outline"
         title={t('apps.delete')}
-        disabled={deletion.isPending}
-        onPress={() => deletion.mutate()}
+        disabled={deleteMutation.isPending}
+        onPress={() => deleteMutation.mutate()}
       />
     </>
   );

@@ -22,7 +22,7 @@ export function LoginCodeScannerScreen(): ReactElement {
   const { t } = useTranslation();
   const { firebase, sessionController } = useServices();
   const lastScanRef = useRef({ text: '', isPending: false });
-  const exchange = useMutation({
+  const exchangeCodeMutation = useMutation({
     mutationFn: async (text: string) => {
       const request = { code: parseLoginQrText(text), device: describeDevice() };
       await sessionController.startSession(await callFunction(firebase, 'exchangeLoginCode', request));
@@ -35,20 +35,20 @@ export function LoginCodeScannerScreen(): ReactElement {
   const handleScan = (text: string): void => {
     if (lastScanRef.current.isPending || lastScanRef.current.text === text) return;
     lastScanRef.current = { text, isPending: true };
-    exchange.mutate(text);
+    exchangeCodeMutation.mutate(text);
   };
   const restartScan = (): void => {
     lastScanRef.current.text = '';
-    exchange.reset();
+    exchangeCodeMutation.reset();
   };
   return (
     <DetailScreen title={t('security.scanner.title')}>
       <ThemedText style={styles.instructions}>{t('security.scanner.instructions')}</ThemedText>
       <QrCamera onScan={handleScan} />
-      {exchange.isPending && <NoticeBanner icon="log-in-outline" text={t('security.scanner.signingIn')} />}
-      {exchange.isError && (
-        <NoticeBanner icon="alert-circle-outline" text={formatError(exchange.error)}>
-          {isConnectionError(exchange.error) && (
+      {exchangeCodeMutation.isPending && <NoticeBanner icon="log-in-outline" text={t('security.scanner.signingIn')} />}
+      {exchangeCodeMutation.isError && (
+        <NoticeBanner icon="alert-circle-outline" text={formatError(exchangeCodeMutation.error)}>
+          {isConnectionError(exchangeCodeMutation.error) && (
             <Button variant="text" label={t('common.retry')} onPress={restartScan} />
           )}
         </NoticeBanner>

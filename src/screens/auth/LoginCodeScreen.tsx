@@ -20,17 +20,17 @@ function LoginCodeFlow({ sessions }: Pick<SessionGrants, 'sessions'>): ReactElem
   const navigation = useRootNavigation();
   const { sessionId: currentSessionId } = useSession();
   const [knownSessionIds, setKnownSessionIds] = useState(() => Object.keys(sessions));
-  const revocation = useCallable('revokeSession');
+  const revokeMutation = useCallable('revokeSession');
   const issuedEntries = Object.entries(sessions).filter(
     ([sessionId, { issuerSessionId }]) => issuerSessionId === currentSessionId && !knownSessionIds.includes(sessionId),
   );
   const showNewCode = (): void => {
     setKnownSessionIds(Object.keys(sessions));
-    revocation.reset();
+    revokeMutation.reset();
   };
 
   // After a revocation no code appears unasked, since whoever scanned the last one may still see this screen.
-  if (issuedEntries.length === 0 && revocation.isIdle) {
+  if (issuedEntries.length === 0 && revokeMutation.isIdle) {
     return (
       <>
         <LoginCodeCard />
@@ -53,8 +53,8 @@ function LoginCodeFlow({ sessions }: Pick<SessionGrants, 'sessions'>): ReactElem
         <SessionRow
           key={sessionId}
           session={session}
-          isRevoking={revocation.isPending}
-          onRevoke={() => revocation.mutate({ sessionId })}
+          isRevoking={revokeMutation.isPending}
+          onRevoke={() => revokeMutation.mutate({ sessionId })}
         />
       ))}
       <Button label={t('security.loginCode.done')} onPress={() => navigation.goBack()} />

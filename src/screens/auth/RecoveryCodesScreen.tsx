@@ -16,7 +16,7 @@ import { useAction } from '@/hooks/common/useAction';
 function ReplacementStep(): ReactElement {
   const { t } = useTranslation();
   const { status, recoveryCodes, replaceCodes } = useRecoveryCodes();
-  const replacement = useAction(() => replaceCodes(null));
+  const replaceCodesMutation = useAction(() => replaceCodes(null));
   if (recoveryCodes) return <RecoveryCodesCard recoveryCodes={recoveryCodes} />;
   if (!status.data) return <PendingState error={status.error} onRetry={status.refetch} />;
   const title = t(status.data.isSaved ? 'security.recovery.regenerateTitle' : 'security.recovery.unsavedTitle');
@@ -25,8 +25,8 @@ function ReplacementStep(): ReactElement {
       <TitledCard title={title} description={t('security.recovery.unsavedDescription')}>
         <Button
           label={t('security.recovery.regenerate')}
-          isLoading={replacement.isPending}
-          onPress={() => replacement.mutate()}
+          isLoading={replaceCodesMutation.isPending}
+          onPress={() => replaceCodesMutation.mutate()}
         />
       </TitledCard>
     );

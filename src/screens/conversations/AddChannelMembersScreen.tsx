@@ -19,7 +19,7 @@ export function AddChannelMembersScreen({
   const { data, error } = useConversationMembers(params);
   const memberIds = new Set(data);
   const hasEveryone = useActiveMemberCount() <= memberIds.size;
-  const addition = useCallable('addChannelMembers', () => navigation.goBack());
+  const addMutation = useCallable('addChannelMembers', () => navigation.goBack());
   return (
     <DetailScreen title={t('conversations.addPeople')} isScrollable={false}>
       {!data && <PendingState error={error} />}
@@ -34,8 +34,8 @@ export function AddChannelMembersScreen({
         <MemberPicker
           isListed={({ userId }) => !memberIds.has(userId)}
           submitLabel={t('conversations.addSelected')}
-          isSubmitting={addition.isPending}
-          onSubmit={(userIds) => addition.mutate({ ...params, userIds })}
+          isSubmitting={addMutation.isPending}
+          onSubmit={(userIds) => addMutation.mutate({ ...params, userIds })}
         />
       )}
     </DetailScreen>

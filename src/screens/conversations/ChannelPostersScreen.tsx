@@ -15,7 +15,7 @@ import type { ScreenProps } from '@/types/navigation';
 export function ChannelPostersScreen({ navigation, route: { params } }: ScreenProps<'ChannelPosters'>): ReactElement {
   const { t } = useTranslation();
   const { data: memberIds, error } = useConversationMembers(params);
-  const saving = useCallable('setChannelPolicy', () => navigation.isFocused() && navigation.goBack());
+  const saveMutation = useCallable('setChannelPolicy', () => navigation.isFocused() && navigation.goBack());
   return (
     <ConversationGate conversationId={params.conversationId}>
       {({ name, posterIds }) => (
@@ -25,8 +25,8 @@ export function ChannelPostersScreen({ navigation, route: { params } }: ScreenPr
               userIds={memberIds}
               initialIds={intersection(posterIds ?? [], memberIds)}
               submitLabel={t('common.save')}
-              isSubmitting={saving.isPending}
-              onSubmit={(userIds) => saving.mutate({ ...params, posterIds: userIds })}
+              isSubmitting={saveMutation.isPending}
+              onSubmit={(userIds) => saveMutation.mutate({ ...params, posterIds: userIds })}
             />
           ) : (
             <PendingState error={error} />

@@ -12,13 +12,13 @@ import { useCreatedConversationRedirect } from '@/hooks/conversations/useCreated
 export function NewDirectConversationScreen(): ReactElement {
   const { t } = useTranslation();
   const workspaceId = useWorkspace().id;
-  const opening = useCallable('openDirectConversation', useCreatedConversationRedirect());
+  const openConversationMutation = useCallable('openDirectConversation', useCreatedConversationRedirect());
   return (
     <DetailScreen title={t('conversations.newDirect')} isScrollable={false}>
       <MemberPicker
         submitLabel={t('conversations.openDirect')}
-        isSubmitting={opening.isPending}
-        onSubmit={(userIds) => opening.mutate({ workspaceId, userIds })}
+        isSubmitting={openConversationMutation.isPending}
+        onSubmit={(userIds) => openConversationMutation.mutate({ workspaceId, userIds })}
       />
     </DetailScreen>
   );

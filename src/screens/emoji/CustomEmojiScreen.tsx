@@ -27,7 +27,7 @@ export function CustomEmojiScreen(): ReactElement {
   const workspaceId = useWorkspace().id;
   const { emojis, error } = useCustomEmojis();
   const [filter, setFilter] = useState('');
-  const removal = useCallable('removeCustomEmoji');
+  const removeMutation = useCallable('removeCustomEmoji');
   const matches = sortBy(emojis ?? [], ['name']).filter(({ name }) => matchesNameFilter(`:${name}:`, filter));
 
   const confirmRemoval = async (name: string): Promise<void> => {
@@ -36,7 +36,7 @@ export function CustomEmojiScreen(): ReactElement {
       description: t('emoji.removeWarning'),
       confirmLabel: t('common.delete'),
     };
-    if (await requestConfirmation({ ...texts, isDestructive: true })) removal.mutate({ workspaceId, name });
+    if (await requestConfirmation({ ...texts, isDestructive: true })) removeMutation.mutate({ workspaceId, name });
   };
   return (
     <DetailScreen title={t('emoji.title')}>

@@ -21,14 +21,14 @@ function ContactButtons({ member: { userId, role } }: { member: Member }): React
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const isCurrentUser = userId === useSession().userId;
-  const opening = useOpenDirectConversation((key) => navigation.popTo('Conversation', key));
+  const openConversationMutation = useOpenDirectConversation((key) => navigation.popTo('Conversation', key));
   return (
     <>
       <Button
         icon="chatbubble-outline"
         label={t('people.message')}
-        isLoading={opening.isPending}
-        onPress={() => opening.mutate(userId)}
+        isLoading={openConversationMutation.isPending}
+        onPress={() => openConversationMutation.mutate(userId)}
         style={styles.button}
       />
       {!isCurrentUser && role !== 'app' && <MemberCallButton userId={userId} style={styles.button} />}

@@ -59,7 +59,7 @@ export function StatusEditScreen(): ReactElement {
   });
   const { control, formState } = form;
   const closeScreen = useDiscardConfirmation(formState.dirtyFields.text === true);
-  const clearing = useCallable('updateMemberProfile', closeScreen);
+  const clearStatusMutation = useCallable('updateMemberProfile', closeScreen);
   const [emoji, duration] = useWatch({ control, name: ['emoji', 'duration'] });
 
   return (
@@ -107,8 +107,8 @@ export function StatusEditScreen(): ReactElement {
         <Button
           variant="secondary"
           label={t('people.clearStatus')}
-          isLoading={clearing.isPending}
-          onPress={() => clearing.mutate({ workspaceId, customStatus: null })}
+          isLoading={clearStatusMutation.isPending}
+          onPress={() => clearStatusMutation.mutate({ workspaceId, customStatus: null })}
         />
       )}
     </DetailScreen>

@@ -20,7 +20,7 @@ function PinnedMessagesView({ conversation }: { conversation: ConversationListIt
   const { t } = useTranslation();
   const key = getConversationKey(conversation);
   const { data: messageIds, error } = useLiveQuery(createPinnedIdsSource(key));
-  const pinning = useCallable('setMessagePinned');
+  const pinMutation = useCallable('setMessagePinned');
 
   const renderCard = (messageId: string): ReactElement => (
     <MessageCard
@@ -32,8 +32,8 @@ function PinnedMessagesView({ conversation }: { conversation: ConversationListIt
             isCompact
             variant="text"
             label={t('pins.unpin')}
-            isLoading={pinning.isPending && pinning.variables.messageId === messageId}
-            onPress={() => pinning.mutate({ ...key, messageId, isPinned: false })}
+            isLoading={pinMutation.isPending && pinMutation.variables.messageId === messageId}
+            onPress={() => pinMutation.mutate({ ...key, messageId, isPinned: false })}
           />
         )
       }

@@ -16,17 +16,19 @@ export function WorkspaceSearchScreen({ navigation, route }: BottomTabScreenProp
   const isSelectedTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Search');
   const query = route.params?.query;
   // Each new `query` remounts the panel, which also clears the filters of the previous search.
-  const [opening, setOpening] = useState({ query, text: query, count: 0 });
-  if (query !== opening.query)
-    setOpening(query === undefined ? { ...opening, query } : { query, text: query, count: opening.count + 1 });
+  const [initialSearch, setInitialSearch] = useState({ query, text: query, count: 0 });
+  if (query !== initialSearch.query)
+    setInitialSearch(
+      query === undefined ? { ...initialSearch, query } : { query, text: query, count: initialSearch.count + 1 },
+    );
   useEffect(() => {
     if (query !== undefined) navigation.setParams({ query: undefined });
   }, [navigation, query]);
   return (
     <TabScreen title={t('search.title')}>
       <SearchPanel
-        key={opening.count}
-        initialText={opening.text}
+        key={initialSearch.count}
+        initialText={initialSearch.text}
         conversationId={null}
         isActive={isVisible && isSelectedTab}
       />

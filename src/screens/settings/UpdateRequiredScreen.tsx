@@ -10,14 +10,14 @@ import { startAppUpdate } from '@/services/settings/startAppUpdate';
 
 export function UpdateRequiredScreen(): ReactElement {
   const { t } = useTranslation();
-  const update = useMutation({ mutationFn: startAppUpdate });
+  const updateMutation = useMutation({ mutationFn: startAppUpdate });
   return (
     <EmptyState
       icon="refresh"
       title={t('common.updateRequiredTitle')}
-      description={t(update.isError ? 'common.updateStoreFailed' : 'common.updateRequiredDescription')}
+      description={t(updateMutation.isError ? 'common.updateStoreFailed' : 'common.updateRequiredDescription')}
     >
-      <Button label={t('common.updateApp')} onPress={() => update.mutate()} />
+      <Button label={t('common.updateApp')} onPress={() => updateMutation.mutate()} />
     </EmptyState>
   );
 }

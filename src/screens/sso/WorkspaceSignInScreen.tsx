@@ -26,7 +26,7 @@ function SignInSteps({
 }: SignInTarget & { user: User; isSignedOut?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { workspace, ssoDomain } = target;
-  const { domain, signInWithSso, signInWithPassword, departure } = useWorkspaceSignIn(target);
+  const { domain, signInWithSso, signInWithPassword, leaveMutation } = useWorkspaceSignIn(target);
   const untargetedTitle = t(domain === null ? 'sso.locked.confirmTitle' : 'errors.sso-required');
   const title = workspace && domain === ssoDomain ? t('sso.locked.title', { name: workspace.name }) : untargetedTitle;
   const { email } = user;
@@ -54,8 +54,8 @@ function SignInSteps({
         <Button
           variant="text"
           label={t('sso.locked.leave')}
-          isLoading={departure.isPending}
-          onPress={() => departure.mutate(workspace)}
+          isLoading={leaveMutation.isPending}
+          onPress={() => leaveMutation.mutate(workspace)}
         />
       )}
     </>
@@ -65,7 +65,7 @@ function SignInSteps({
 function TwoStepSteps({ user, workspace }: { user: User; workspace: { id: string; name: string } }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { departure } = useWorkspaceSignIn({ workspace, ssoDomain: null });
+  const { leaveMutation } = useWorkspaceSignIn({ workspace, ssoDomain: null });
   return (
     <>
       <TitledCard
@@ -80,8 +80,8 @@ function TwoStepSteps({ user, workspace }: { user: User; workspace: { id: string
       <Button
         variant="text"
         label={t('sso.locked.leave')}
-        isLoading={departure.isPending}
-        onPress={() => departure.mutate(workspace)}
+        isLoading={leaveMutation.isPending}
+        onPress={() => leaveMutation.mutate(workspace)}
       />
     </>
   );

@@ -61,7 +61,7 @@ function GroupMemberRows({ group: { id: groupId, memberIds } }: { group: UserGro
   const navigation = useRootNavigation();
   const workspaceId = useWorkspace().id;
   const { membersById } = useMemberDirectory();
-  const update = useCallable('updateUserGroup');
+  const updateMutation = useCallable('updateUserGroup');
   return (
     <>
       <SectionHeader title={t('userGroups.memberCount', { count: memberIds.length })} />
@@ -72,7 +72,8 @@ function GroupMemberRows({ group: { id: groupId, memberIds } }: { group: UserGro
       />
       {memberIds.map((userId) => {
         const name = formatMemberName(membersById.get(userId));
-        const removeMember = (): void => update.mutate({ workspaceId, groupId, addedIds: [], removedIds: [userId] });
+        const removeMember = (): void =>
+          updateMutation.mutate({ workspaceId, groupId, addedIds: [], removedIds: [userId] });
         return (
           <ListRow
             key={userId}
@@ -119,14 +120,14 @@ function GroupForm({ group }: { group: UserGroup | undefined }): ReactElement {
     },
   });
   const closeScreen = useDiscardConfirmation(form.formState.isDirty);
-  const deletion = useCallable('deleteUserGroup', closeScreen);
+  const deleteMutation = useCallable('deleteUserGroup', closeScreen);
   const confirmDeletion = async ({ id: groupId, handle }: UserGroup): Promise<void> => {
     const texts = {
       title: t('userGroups.deleteTitle', { handle }),
       description: t('userGroups.deleteWarning'),
       confirmLabel: t('common.delete'),
     };
-    if (await requestConfirmation({ ...texts, isDestructive: true })) deletion.mutate({ workspaceId, groupId });
+    if (await requestConfirmation({ ...texts, isDestructive: true })) deleteMutation.mutate({ workspaceId, groupId });
   };
   return (
     <>
@@ -183,14 +184,16 @@ export function UserGroupMembersScreen({
   const { t } = useTranslation();
   const workspaceId = useWorkspace().id;
   const group = useUserGroups().data?.find(({ id }) => id === params.groupId);
-  const update = useCallable('updateUserGroup', () => navigation.isFocused() && navigation.goBack());
+  const updateMutation = useCallable('updateUserGroup', () => navigation.isFocused() && navigation.goBack());
   return (
     <DetailScreen title={t('userGroups.addPeople')} subtitle={group && `@${group.handle}`} isScrollable={false}>
       <MemberPicker
         isListed={({ userId }) => !group?.memberIds.includes(userId)}
         submitLabel={t('userGroups.add')}
-        isSubmitting={update.isPending}
-        onSubmit={(addedIds) => update.mutate({ workspaceId, groupId: params.groupId, addedIds, removedIds: [] })}
+        isSubmitting={updateMutation.isPending}
+        onSubmit={(addedIds) =>
+          updateMutation.mutate({ workspaceId, groupId: params.groupId, addedIds, removedIds: [] })
+        }
       />
     </DetailScreen>
   );

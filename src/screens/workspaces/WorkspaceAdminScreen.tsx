@@ -22,7 +22,7 @@ export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const memberCount = useActiveMemberCount();
-  const update = useCallable('updateWorkspace');
+  const updateMutation = useCallable('updateWorkspace');
   const missingNames = useMissingFeatures().map((feature) => t(`administration.missingFeatures.names.${feature}`));
   return (
     <DetailScreen title={t('workspaces.adminTitle')} subtitle={workspace.name}>
@@ -61,8 +61,10 @@ export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin
         title={t('workspaces.channelPermission')}
         description={t('workspaces.channelPermissionHint')}
         value={workspace.membersCanCreateChannels}
-        isDisabled={update.isPending}
-        onChange={(membersCanCreateChannels) => update.mutate({ workspaceId: workspace.id, membersCanCreateChannels })}
+        isDisabled={updateMutation.isPending}
+        onChange={(membersCanCreateChannels) =>
+          updateMutation.mutate({ workspaceId: workspace.id, membersCanCreateChannels })
+        }
       />
 
       <AdminSecurityRows />

@@ -25,7 +25,7 @@ export function getLastServerTime(messages: Message[]): number {
 }
 
 export class MessageReplica {
-  /** The server time of the latest write that the held messages reflect. */
+  /** The server time of the latest write that the cached messages reflect. */
   cursor = 0;
   /** Whether the open listener has delivered its first snapshot. */
   isSynchronized = false;
@@ -217,9 +217,11 @@ export class MessageReplica {
   /** Pages and snapshots race, so an older version never replaces a newer one. */
   private upsertMessages(messages: Message[]): boolean {
     const changed = messages.filter((message) => {
-      const held = this.messages.get(message.id);
+      const cachedMessage = this.messages.get(message.id);
       return (
-        !held || message.updatedAt > held.updatedAt || (message.updatedAt === held.updatedAt && !isEqual(message, held))
+        !cachedMessage ||
+        message.updatedAt > cachedMessage.updatedAt ||
+        (message.updatedAt === cachedMessage.updatedAt && !isEqual(message, cachedMessage))
       );
     });
     for (const message of changed) this.messages.set(message.id, message);

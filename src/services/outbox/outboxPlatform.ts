@@ -24,10 +24,10 @@ export const outboxPlatform: OutboxPlatform = {
   },
   restoreFile: (fileKey, file) => {
     // The size excludes a copy that the restart interrupted.
-    const found = [new File(file.uri), getRetainedFile(fileKey, file.uri)].find(
+    const existingFile = [new File(file.uri), getRetainedFile(fileKey, file.uri)].find(
       (candidate) => candidate.exists && candidate.size === file.sizeBytes,
     );
-    return Promise.resolve(found ? { ...file, uri: found.uri } : null);
+    return Promise.resolve(existingFile ? { ...file, uri: existingFile.uri } : null);
   },
   releaseFile: (fileKey, file) => {
     const directory = getRetainedDirectory(fileKey);

@@ -41,7 +41,7 @@ export function CustomEmojiForm(): ReactElement {
       form.reset();
     },
   });
-  const picking = useAction(async () => {
+  const pickImageMutation = useAction(async () => {
     const [picked] = await pickFromLibrary('images', 1);
     if (!picked) return;
     setFile(picked);
@@ -59,7 +59,7 @@ export function CustomEmojiForm(): ReactElement {
           variant="secondary"
           icon="image-outline"
           label={t('emoji.choosePicture')}
-          onPress={() => picking.mutate()}
+          onPress={() => pickImageMutation.mutate()}
         />
       </View>
       <FormField

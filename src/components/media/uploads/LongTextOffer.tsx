@@ -29,7 +29,7 @@ export function LongTextOffer({ timelineKey, text, onStaged }: LongTextOfferProp
   const { t } = useTranslation();
   const { drafts, stagedFiles } = useSession();
   const fileName = t('composer.longTextFileName');
-  const staging = useAction(async () => {
+  const stageFileMutation = useAction(async () => {
     // The text leaves the draft only once the device has stored the file.
     await stagedFiles.stageFile(timelineKey, await createTextFile(text, fileName), prepareFile);
     if (drafts.getText(timelineKey) !== text) return;
@@ -52,8 +52,8 @@ export function LongTextOffer({ timelineKey, text, onStaged }: LongTextOfferProp
       <Button
         isCompact
         label={t('composer.sendAsFile')}
-        isLoading={staging.isPending}
-        onPress={() => staging.mutate()}
+        isLoading={stageFileMutation.isPending}
+        onPress={() => stageFileMutation.mutate()}
       />
     </GlassCard>
   );

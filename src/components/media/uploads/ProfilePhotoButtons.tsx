@@ -21,8 +21,8 @@ interface ProfilePhotoButtonsProps {
 export function ProfilePhotoButtons({ userId, savePhoto }: ProfilePhotoButtonsProps): ReactElement {
   const { t } = useTranslation();
   const hasPhoto = Boolean(useMemberDirectory().membersById.get(userId)?.avatarUrl);
-  const removal = useAction(savePhoto);
-  const change = useAction(async () => {
+  const removeMutation = useAction(savePhoto);
+  const saveMutation = useAction(async () => {
     const [file] = await pickFromLibrary('images', 1);
     if (file) await savePhoto(await encodeProfilePhoto(file).finally(() => deleteLocalFile(file)));
   });
@@ -32,16 +32,16 @@ export function ProfilePhotoButtons({ userId, savePhoto }: ProfilePhotoButtonsPr
         isCompact
         variant="text"
         label={t(hasPhoto ? 'media.changePhoto' : 'media.addPhoto')}
-        isLoading={change.isPending}
-        onPress={() => change.mutate()}
+        isLoading={saveMutation.isPending}
+        onPress={() => saveMutation.mutate()}
       />
       {hasPhoto && (
         <Button
           isCompact
           variant="text"
           label={t('media.removePhoto')}
-          isLoading={removal.isPending}
-          onPress={() => removal.mutate(null)}
+          isLoading={removeMutation.isPending}
+          onPress={() => removeMutation.mutate(null)}
         />
       )}
     </View>
