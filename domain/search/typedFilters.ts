@@ -14,7 +14,7 @@ const DAY_OFFSETS: Record<string, number> = { today: 0, yesterday: -1 };
 export const SEARCH_SCOPES = ['all', 'decision', 'task', 'meeting', 'message', 'file', 'person', 'channel'] as const;
 
 export type SearchScope = (typeof SEARCH_SCOPES)[number];
-export type FilterName = 'in' | 'from' | 'has' | 'is' | 'before' | 'after' | '-';
+type FilterName = 'in' | 'from' | 'has' | 'is' | 'before' | 'after' | '-';
 export type FilterChanges = Partial<SearchFilters> & { scope?: SearchScope; excludedWord?: string };
 
 export interface TypedFilter {
@@ -33,8 +33,7 @@ export interface FilterChoice {
 }
 
 /** `remainingText` is the search box's text without the filter. */
-export type FilterResolution =
-  { changes: FilterChanges; remainingText: string } | 'incomplete' | 'unknown' | 'ambiguous';
+type FilterResolution = { changes: FilterChanges; remainingText: string } | 'incomplete' | 'unknown' | 'ambiguous';
 
 /** The values that `has:` and `is:` accept. */
 export const KEYWORD_CHOICES: Record<'has' | 'is', FilterChoice[]> = {

@@ -11,7 +11,7 @@ import { getCollection } from '../common/collections';
 import { getUserAudienceId } from '../conversations/audiences';
 import { buildEntryId, buildIndexFields, getSearchEntriesPath } from './searchEntry';
 
-export type SearchableRecord = Decision | Task;
+type SearchableRecord = Decision | Task;
 
 export function getRecordsPath(
   workspaceId: string,

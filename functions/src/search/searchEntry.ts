@@ -41,7 +41,7 @@ interface IndexFields {
   [audienceField: `audience:${string}`]: true;
 }
 
-export type SearchEntry = SearchResult &
+type SearchEntry = SearchResult &
   IndexFields & {
     id: string;
     /** The number of entries of the same source. */

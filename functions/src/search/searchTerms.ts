@@ -2,7 +2,8 @@
 // The terms that an entry is indexed by: each word's stem, its trigrams, and its first and last bigram.
 // A text that matches a query has every term of that query for its kind of match.
 
-import { compact, intersection, partition, range, uniq, unzip } from 'es-toolkit';
+import { compact, intersection, memoize, partition, range, uniq, unzip } from 'es-toolkit';
+import QuickLRU from 'quick-lru';
 import { truncateText } from '@domain/common/text';
 import { MIN_INFIX_LENGTH, parseQuery, type MatchKind, type QueryWord } from '@domain/search/matchesQuery';
 import { foldSearchText, isUnspacedToken, JOINER, splitSearchTokens } from '@domain/search/tokens';
@@ -12,6 +13,7 @@ import { getWordStem } from '@domain/search/wordForms';
 const MAX_STEM_LENGTH = 24;
 /** Each term is one filter of a Firestore query. `matchesQuery` checks the remainder of a longer search. */
 const MAX_QUERY_TERM_COUNT = 5;
+const MAX_CACHED_WORD_COUNT = 5000;
 
 function listSubstrings(word: string, length: number): string[] {
   const characters = [...word];
@@ -24,11 +26,16 @@ function getStemTerm(word: string): string {
   return `=${truncateText(getWordStem(word), MAX_STEM_LENGTH)}`;
 }
 
-function listWordTerms(word: string): string[] {
+function buildWordTerms(word: string): string[] {
   const bigrams = listSubstrings(word, 2);
   if (isUnspacedToken(word)) return [...word, ...bigrams];
   return compact([getStemTerm(word), bigrams[0], bigrams.at(-1), ...listSubstrings(word, MIN_INFIX_LENGTH)]);
 }
+
+/** An import meets the same words again and again. */
+const listWordTerms = memoize(buildWordTerms, {
+  cache: new QuickLRU<string, string[]>({ maxSize: MAX_CACHED_WORD_COUNT }),
+});
 
 export function listIndexTerms(text: string): string[] {
   const words = splitSearchTokens(foldSearchText(text)).flatMap((token) =>
