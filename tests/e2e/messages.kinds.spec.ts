@@ -36,17 +36,12 @@ test('an unknown kind asks for an update, an import is not unread, and a pinned 
   const row = getConversationRow(page, 'general');
   await expect(row).toContainText(UNSUPPORTED_TEXT);
   await expect(row.getByText('1', { exact: true })).toBeVisible();
-  await page.screenshot({ path: '/tmp/access-1.png' });
   await row.click();
   await expect(page.getByTestId('message-row').getByText(UNSUPPORTED_TEXT)).toBeVisible();
   await expect(getVisibleText(page, 'From the archive')).toBeVisible();
-  await page.screenshot({ path: '/tmp/access-2.png' });
 
   await chooseMessageAction(page, 'Budget draft', 'Delete');
   await confirmDialog(page, 'Delete');
   await expect(getVisibleText(page, 'Message deleted')).toBeVisible();
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await page.waitForTimeout(500);
-  await page.screenshot({ path: '/tmp/access-3.png' });
   expect(await backend.readMessage(general, forward.id)).not.toHaveProperty('forwardedAuthorId');
 });

@@ -69,7 +69,6 @@ test('messages that arrive in a burst, or while the app is closed, stay unread u
   await page.goto(getConversationUrl(general));
   await expectDividerAt(page, 'Missed 0');
   await expect(getMessageRow(page, 'Missed 5')).toBeInViewport();
-  await page.screenshot({ path: '/tmp/tl/a.png' });
   await getButton(page, 'Back').click();
   await expect(getUnreadBadge(page)).toHaveText(/^\d+$/);
 });
@@ -92,7 +91,6 @@ test('a jump to a late mention leaves earlier messages and mentions unread, and 
   await page.getByTestId('notification-row').filter({ hasText: 'last' }).click();
   await expect(getMessageRow(page, /last/)).toBeInViewport();
   await expect(getButton(page, 'Jump to unread')).toBeVisible();
-  await page.screenshot({ path: '/tmp/tl/b.png' });
   await getButton(page, '1 mention').click();
   await expectDividerAt(page, /first/);
   await expect(getButton(page, 'Mark read')).toBeHidden();
@@ -119,7 +117,6 @@ test('a reply under the author’s own DM message reaches the other person', asy
   const page = await openDevice(bo);
   await backend.insertMessage(key, { authorId: ana.userId, text: 'One more thing', parentId: parent.id });
   await expect(getConversationRow(page, 'Ana Lee')).toContainText('One more thing');
-  await page.screenshot({ path: '/tmp/tl/c.png' });
   await getConversationRow(page, 'Ana Lee').getByLabel('1 new reply').click();
   await getButton(page, '1 new reply').click();
   await expect(getMessageRow(page, 'One more thing')).toBeInViewport();
@@ -128,7 +125,6 @@ test('a reply under the author’s own DM message reaches the other person', asy
   await backend.insertMessages(key, createSeeds(ana, 'Reply', 25, { parentId: parent.id }));
   await getButton(page, /^26 replies/).click();
   await expectDividerAt(page, 'Reply 0');
-  await page.screenshot({ path: '/tmp/tl/d.png' });
 });
 
 test('a reader is told when the backend stops answering', async ({ backend, team, openDevice, expectedErrors }) => {

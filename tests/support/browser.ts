@@ -114,7 +114,9 @@ export function listHomeRows(page: Page): Promise<string[]> {
 }
 
 export function getMessageRow(page: Page, text: string | RegExp): Locator {
-  return page.getByTestId('message-row').filter({ has: page.getByText(text, { exact: true }), visible: true });
+  // A bubble's text runs on into its time, so /Item 11/ would also match "Item 1" sent at 19:46.
+  const match = page.getByText(text, { exact: true }).filter({ hasNot: page.getByTestId('message-footer') });
+  return page.getByTestId('message-row').filter({ has: match, visible: true });
 }
 
 export function getComposer(page: Page): Locator {
