@@ -12,9 +12,9 @@ import {
 import { showToast } from '@/context/overlayStore';
 import { useServices, useSession } from '@/context/ServicesContext';
 import { useReauthentication } from '@/hooks/auth/useReauthentication';
+import { useRequest } from '@/hooks/common/useAction';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { normalizeError } from '@/services/common/normalizeError';
-import { callFunction } from '@/services/common/requests';
 import { FormCard } from '../ui/FormCard';
 import { FormField } from '../ui/FormField';
 import { ReauthenticationFields } from './ReauthenticationFields';
@@ -27,7 +27,8 @@ interface AccountDeletionFormProps {
 
 export function AccountDeletionForm({ effects, onEffectsStale }: AccountDeletionFormProps): ReactElement {
   const { t } = useTranslation();
-  const { firebase, sessionController } = useServices();
+  const { sessionController } = useServices();
+  const requestAccountDeletion = useRequest('requestAccountDeletion');
   const session = useSession();
   const reauthenticationState = useReauthentication();
   const acknowledgedWorkspaceIds = listDeletedWorkspaceIds(effects);
@@ -38,7 +39,7 @@ export function AccountDeletionForm({ effects, onEffectsStale }: AccountDeletion
       reauthenticationState
         .runReauthenticated(async (reauthentication) => {
           const request = { confirmation, reauthentication, acknowledgedWorkspaceIds };
-          await callFunction(firebase, 'requestAccountDeletion', request);
+          await requestAccountDeletion(request);
           await sessionController.eraseSession(session);
           showToast({ text: t('accountDeletion.done') });
         })

@@ -1,17 +1,13 @@
 // ─── LoginCodeCard ───────────────────────────────────────────────────────────
 // The current login code with its countdown. It is replaced shortly before it expires, while the screen is visible.
 
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatLoginQrText, LOGIN_CODE_LIFETIME_MS } from '@domain/auth/loginCode';
 import { SECOND_MS } from '@domain/common/durations';
-import { useSession } from '@/context/ServicesContext';
-import { useIsScreenVisible } from '@/hooks/common/useLayout';
+import { useLoginCode } from '@/hooks/auth/useLoginCode';
 import { useRemainingSeconds } from '@/hooks/common/useRemainingSeconds';
-import { ACCOUNT_SCOPE } from '@/services/common/liveQueries';
-import { callFunction } from '@/services/common/requests';
 import { spacing } from '@/theme/tokens';
 import { PendingState } from '../ui/StateViews';
 import { ThemedText } from '../ui/ThemedText';
@@ -23,14 +19,7 @@ const DISPLAY_DURATION_MS = LOGIN_CODE_LIFETIME_MS - 2 * SECOND_MS;
 
 export function LoginCodeCard(): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useSession();
-  const { data, dataUpdatedAt, error, refetch } = useQuery({
-    queryKey: [ACCOUNT_SCOPE, 'loginCode'],
-    queryFn: () => callFunction(firebase, 'createLoginCode', {}),
-    enabled: useIsScreenVisible(),
-    refetchInterval: DISPLAY_DURATION_MS,
-    gcTime: 0,
-  });
+  const { data, dataUpdatedAt, error, refetch } = useLoginCode(DISPLAY_DURATION_MS);
   const remainingSeconds = useRemainingSeconds(dataUpdatedAt + DISPLAY_DURATION_MS);
   return (
     <TitledCard>

@@ -6,15 +6,15 @@ import { useTranslation } from 'react-i18next';
 import type { SessionGrants } from '@domain/auth/sessionGrants';
 import { requestConfirmation } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
-import { useAction } from '@/hooks/common/useAction';
-import { callFunction } from '@/services/common/requests';
+import { useAction, useRequest } from '@/hooks/common/useAction';
 import { formatDevice } from '@/utils/formatDevice';
 import { ListRow } from '../ui/ListRow';
 import { SessionRow } from './SessionRow';
 
 export function OtherSessionList({ sessions }: Pick<SessionGrants, 'sessions'>): ReactElement {
   const { t } = useTranslation();
-  const { firebase, sessionId: currentSessionId } = useSession();
+  const { sessionId: currentSessionId } = useSession();
+  const revokeAccountSessions = useRequest('revokeAccountSessions');
   const entries = Object.entries(sessions)
     .filter(([sessionId]) => sessionId !== currentSessionId)
     .sort(([, left], [, right]) => right.createdAt - left.createdAt);
@@ -25,7 +25,7 @@ export function OtherSessionList({ sessions }: Pick<SessionGrants, 'sessions'>):
       confirmLabel: t('settings.signOut'),
       isDestructive: true,
     });
-    if (isConfirmed) await callFunction(firebase, 'revokeAccountSessions', { sessionIds });
+    if (isConfirmed) await revokeAccountSessions({ sessionIds });
   });
   return (
     <>

@@ -6,12 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { canManageChannel } from '@domain/access/conversationAccess';
 import { GENERAL_CHANNEL_ID, getConversationKey } from '@domain/conversations/conversation';
 import { requestConfirmation, showToast } from '@/context/overlayStore';
-import { useServices } from '@/context/ServicesContext';
 import { canPost, useHasPermission, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
-import { useAction } from '@/hooks/common/useAction';
+import { useAction, useRequest } from '@/hooks/common/useAction';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { canLeaveChannel, useLeaveChannel } from '@/hooks/conversations/useLeaveChannel';
-import { callFunction } from '@/services/common/requests';
 import { ListRow } from '../ui/ListRow';
 import { ChannelDetailsForm } from './ChannelDetailsForm';
 import { ChannelPolicyRows } from './ChannelPolicyRows';
@@ -19,7 +17,8 @@ import { ChannelPolicyRows } from './ChannelPolicyRows';
 export function ChannelSettings({ channel }: { channel: ConversationListItem }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { firebase } = useServices();
+  const setChannelArchived = useRequest('setChannelArchived');
+  const updateChannel = useRequest('updateChannel');
   const key = getConversationKey(channel);
   const isGeneral = channel.id === GENERAL_CHANNEL_ID;
   const isArchived = channel.archivedAt !== null;
@@ -32,7 +31,7 @@ export function ChannelSettings({ channel }: { channel: ConversationListItem }):
     requestConfirmation({ title: `${label}?`, description, confirmLabel: label, isDestructive: true });
   const archiveToggle = useAction(async () => {
     if (isArchived || (await confirmAction(t('conversations.archive'), t('conversations.archiveWarning')))) {
-      await callFunction(firebase, 'setChannelArchived', { ...key, isArchived: !isArchived });
+      await setChannelArchived({ ...key, isArchived: !isArchived });
     }
   });
   const leaveMutation = useAction(async () => {
@@ -54,7 +53,7 @@ export function ChannelSettings({ channel }: { channel: ConversationListItem }):
           canEditName={canManage}
           submitLabel={t('common.save')}
           onSubmit={async (_details, changes) => {
-            await callFunction(firebase, 'updateChannel', { ...key, ...changes });
+            await updateChannel({ ...key, ...changes });
             showToast({ text: t('common.saved') });
           }}
         />

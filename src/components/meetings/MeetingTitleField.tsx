@@ -8,27 +8,26 @@ import { z } from 'zod';
 import type { CallKey } from '@domain/calls/call';
 import { meetingTitleSchema } from '@domain/meetings/meetingCallables';
 import { showErrorToast } from '@/context/overlayStore';
-import { useSession } from '@/context/ServicesContext';
+import { useRequest } from '@/hooks/common/useAction';
 import { useEditForm } from '@/hooks/common/useEditForm';
 import { useStableCallback } from '@/hooks/common/useStableCallback';
-import { callFunction } from '@/services/common/requests';
 import { FieldFrame } from '../ui/FieldFrame';
 import { InputBox } from '../ui/InputBox';
 
 export function MeetingTitleField({ callKey, title }: { callKey: CallKey; title: string }): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useSession();
+  const setMeetingTitle = useRequest('setMeetingTitle');
   const form = useEditForm({
     schema: z.object({ title: meetingTitleSchema }),
     storedValues: { title },
     onSubmit: async (values, changes) => {
-      if (changes.title !== undefined) await callFunction(firebase, 'setMeetingTitle', { ...callKey, ...values });
+      if (changes.title !== undefined) await setMeetingTitle({ ...callKey, ...values });
     },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'title' });
   const saveUnsavedTitle = useStableCallback(() => {
     if (fieldState.isDirty && !form.isSubmitting)
-      callFunction(firebase, 'setMeetingTitle', { ...callKey, title: field.value }).catch(showErrorToast);
+      setMeetingTitle({ ...callKey, title: field.value }).catch(showErrorToast);
   });
   useEffect(() => saveUnsavedTitle, [saveUnsavedTitle]);
   return (

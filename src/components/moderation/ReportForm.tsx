@@ -8,11 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { CallableInput } from '@domain/callables';
 import { REPORT_REASONS, reportFormSchema } from '@domain/moderation/report';
-import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
-import { callFunction } from '@/services/common/requests';
 import { FormCard } from '../ui/FormCard';
 import { FormField } from '../ui/FormField';
 import { RadioPills } from '../ui/RadioPills';
@@ -24,14 +23,13 @@ interface ReportFormProps {
 
 export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useSession();
+  const createReport = useRequest('createReport');
   const workspaceId = useWorkspace().id;
   const [requestId] = useState(() => randomUUID());
   const form = useSchemaForm({
     schema: reportFormSchema,
     defaultValues: { details: '' },
-    onSubmit: (values) =>
-      callFunction(firebase, 'createReport', { ...values, workspaceId, requestId, target }).then(onSent),
+    onSubmit: (values) => createReport({ ...values, workspaceId, requestId, target }).then(onSent),
   });
   const { control } = form;
   const reason = useController({ control, name: 'reason' });

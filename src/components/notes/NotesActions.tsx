@@ -13,27 +13,28 @@ import { useHasPermission } from '@/context/WorkspaceContext';
 import { useEntitlements } from '@/hooks/billing/useEntitlements';
 import { useOpenPlans } from '@/hooks/billing/useUpgradePrompt';
 import { useUsage } from '@/hooks/billing/useUsage';
-import { useAction } from '@/hooks/common/useAction';
-import { callFunction } from '@/services/common/requests';
+import { useAction, useRequest } from '@/hooks/common/useAction';
 import { spacing } from '@/theme/tokens';
 import { Button } from '../ui/Button';
 import { ThemedText } from '../ui/ThemedText';
 
 export function NotesActions({ callKey, isPosted }: { callKey: CallKey; isPosted: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { firebase, noteDrafts } = useSession();
+  const { noteDrafts } = useSession();
+  const summarizeNotes = useRequest('summarizeNotes');
+  const postNotes = useRequest('postNotes');
   const { hasAiSummaries } = useEntitlements();
   const aiCredits = useUsage().data?.aiCredits;
   const canSummarize = useHasPermission('spendCredits');
   const openPlans = useOpenPlans();
   const summarizeMutation = useAction(async () => {
     await noteDrafts.flushDraft(callKey.callId);
-    const { outcome } = await callFunction(firebase, 'summarizeNotes', callKey, SUMMARY_TIMEOUT_MS);
+    const { outcome } = await summarizeNotes(callKey, SUMMARY_TIMEOUT_MS);
     showToast({ text: t(`notes.summaryOutcomes.${outcome}`) });
   });
   const postMutation = useAction(async () => {
     await noteDrafts.flushDraft(callKey.callId);
-    await callFunction(firebase, 'postNotes', callKey);
+    await postNotes(callKey);
     showToast({ text: t('notes.postedNotice') });
   });
 

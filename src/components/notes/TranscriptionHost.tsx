@@ -9,11 +9,12 @@ import { useSession } from '@/context/ServicesContext';
 import { setSpeechCaptureError } from '@/context/speechCaptureStore';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useCallState } from '@/hooks/calls/useCallState';
-import { callFunction } from '@/services/common/requests';
+import { useRequest } from '@/hooks/common/useAction';
 import { createMeetingNotesSource } from '@/services/notes/notesSources';
 
 export function TranscriptionHost(): null {
-  const { calls, firebase, userId } = useSession();
+  const { calls, userId } = useSession();
+  const transcribeChunk = useRequest('transcribeChunk');
   const callKey = useCallState((state) => state.callKey);
   const callStream = useCallState((state) => (state.isMuted ? null : state.localAudioStream));
   const status = useLiveQuery(callKey && createMeetingNotesSource(callKey)).data?.transcriptionStatus;
@@ -38,7 +39,7 @@ export function TranscriptionHost(): null {
           callStream,
           signal,
           isSpeaking: () => calls.store.getState().activeSpeakerId === userId,
-          sendChunk: (request) => callFunction(firebase, 'transcribeChunk', { ...callKey, ...request }),
+          sendChunk: (request) => transcribeChunk({ ...callKey, ...request }),
           onResult,
         }),
       )
@@ -47,6 +48,6 @@ export function TranscriptionHost(): null {
       abortController.abort();
       setSpeechCaptureError(null);
     };
-  }, [callKey, calls, callStream, firebase, status, userId]);
+  }, [callKey, calls, callStream, status, transcribeChunk, userId]);
   return null;
 }

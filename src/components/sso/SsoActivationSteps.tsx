@@ -5,11 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getVerificationRecord, type SsoSetup } from '@domain/sso/ssoConnection';
 import { requestConfirmation } from '@/context/overlayStore';
-import { useServices } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useAction, useCallable } from '@/hooks/common/useAction';
+import { useAction, useCallable, useRequest } from '@/hooks/common/useAction';
 import { requestSsoProof } from '@/hooks/sso/requestSsoProof';
-import { callFunction } from '@/services/common/requests';
 import { Button } from '../ui/Button';
 import { NoticeBanner } from '../ui/NoticeBanner';
 import { TitledCard } from '../ui/TitledCard';
@@ -24,15 +22,17 @@ interface SsoActivationStepsProps {
 
 export function SsoActivationSteps({ setup, domain, onChanged }: SsoActivationStepsProps): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useServices();
+  const startSsoTest = useRequest('startSsoTest');
+  const completeSsoTest = useRequest('completeSsoTest');
+  const enableSso = useRequest('enableSso');
   const { id: workspaceId, ssoConfig } = useWorkspace();
   const record = getVerificationRecord(workspaceId, domain);
   const mode = ssoConfig ? 'update' : 'enable';
 
   const verifyDomainMutation = useCallable('verifySsoDomain', onChanged);
   const testSignIn = useAction(async () => {
-    const proof = await requestSsoProof((start) => callFunction(firebase, 'startSsoTest', { ...start, workspaceId }));
-    await callFunction(firebase, 'completeSsoTest', { ...proof, workspaceId });
+    const proof = await requestSsoProof((start) => startSsoTest({ ...start, workspaceId }));
+    await completeSsoTest({ ...proof, workspaceId });
   }, onChanged);
   const enableSsoMutation = useAction(async () => {
     const isConfirmed = await requestConfirmation({
@@ -40,7 +40,7 @@ export function SsoActivationSteps({ setup, domain, onChanged }: SsoActivationSt
       description: t(`sso.${mode}.warning`),
       confirmLabel: t(`sso.${mode}.action`),
     });
-    if (isConfirmed) await callFunction(firebase, 'enableSso', { workspaceId });
+    if (isConfirmed) await enableSso({ workspaceId });
   }, onChanged);
 
   return (

@@ -5,11 +5,10 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SSO_PROTOCOLS, ssoConnectionInputSchema, type SsoSetup } from '@domain/sso/ssoConnection';
-import { useServices } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
-import { callFunction } from '@/services/common/requests';
 import { FormCard } from '../ui/FormCard';
 import { FormField } from '../ui/FormField';
 import { RadioPills } from '../ui/RadioPills';
@@ -23,7 +22,7 @@ interface SsoConnectionFormProps {
 
 export function SsoConnectionForm({ setup, onSaved }: SsoConnectionFormProps): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useServices();
+  const saveSsoConnection = useRequest('saveSsoConnection');
   const workspaceId = useWorkspace().id;
   const form = useSchemaForm({
     schema: ssoConnectionInputSchema,
@@ -41,7 +40,7 @@ export function SsoConnectionForm({ setup, onSaved }: SsoConnectionFormProps): R
       'sso-metadata-file-invalid': 'metadataFile',
       'sso-client-secret-required': 'clientSecret',
     },
-    onSubmit: (connection) => callFunction(firebase, 'saveSsoConnection', { workspaceId, connection }).then(onSaved),
+    onSubmit: (connection) => saveSsoConnection({ workspaceId, connection }).then(onSaved),
   });
   useDiscardConfirmation(form.formState.isDirty);
   const { value: protocol, onChange: setProtocol } = useController({ control: form.control, name: 'protocol' }).field;

@@ -1,7 +1,8 @@
 // ─── useAction ───────────────────────────────────────────────────────────────
-// Runs an action that the user triggers, and shows its failure as a toast.
+// Runs an action that the user triggers. `useAction` and `useCallable` show its failure as a toast.
 
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import type { CallableInput, CallableName, CallableResponse } from '@domain/callables';
 import { showErrorToast } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
@@ -16,6 +17,14 @@ export function useAction<Result, Input = void>(
     onSuccess: (result) => onSuccess?.(result),
     onError: showErrorToast,
   });
+}
+
+/** Returns a function that calls the callable `name` and rejects on failure, for a caller that handles the error. */
+export function useRequest<Name extends CallableName>(
+  name: Name,
+): (input: CallableInput<Name>, timeoutMs?: number) => Promise<CallableResponse<Name>> {
+  const { firebase } = useServices();
+  return useCallback((input, timeoutMs) => callFunction(firebase, name, input, timeoutMs), [firebase, name]);
 }
 
 export function useCallable<Name extends CallableName>(

@@ -1,5 +1,5 @@
 // ─── useInvitations ──────────────────────────────────────────────────────────
-// The workspace's pending invitations, and what an admin does with one.
+// The workspace's invite links and pending invitations, and an admin's actions on an invitation.
 
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { compact } from 'es-toolkit';
@@ -16,6 +16,14 @@ import { copyToClipboard } from '../common/copyToClipboard';
 import { useIsScreenVisible } from '../common/useLayout';
 
 const MAIL_STATUS_INTERVAL_MS = 5 * SECOND_MS;
+
+export function useInviteLinks(workspaceId: string): UseQueryResult<CallableResponse<'listInvites'>> {
+  const { firebase } = useServices();
+  return useQuery({
+    queryKey: [workspaceId, 'invites'],
+    queryFn: () => callFunction(firebase, 'listInvites', { workspaceId }),
+  });
+}
 
 export function useInvitations(): UseQueryResult<CallableResponse<'listInvitations'>> {
   const { firebase } = useServices();

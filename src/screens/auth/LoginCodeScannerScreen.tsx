@@ -12,20 +12,21 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { useServices } from '@/context/ServicesContext';
+import { useRequest } from '@/hooks/common/useAction';
 import { describeDevice } from '@/services/auth/deviceDescription';
 import { isConnectionError } from '@/services/common/normalizeError';
-import { callFunction } from '@/services/common/requests';
 import { spacing } from '@/theme/tokens';
 import { formatError } from '@/utils/formatError';
 
 export function LoginCodeScannerScreen(): ReactElement {
   const { t } = useTranslation();
-  const { firebase, sessionController } = useServices();
+  const { sessionController } = useServices();
+  const exchangeLoginCode = useRequest('exchangeLoginCode');
   const lastScanRef = useRef({ text: '', isPending: false });
   const exchangeCodeMutation = useMutation({
     mutationFn: async (text: string) => {
       const request = { code: parseLoginQrText(text), device: describeDevice() };
-      await sessionController.startSession(await callFunction(firebase, 'exchangeLoginCode', request));
+      await sessionController.startSession(await exchangeLoginCode(request));
     },
     onSettled: () => {
       lastScanRef.current.isPending = false;

@@ -10,17 +10,16 @@ import { ReauthenticationFields } from '@/components/auth/ReauthenticationFields
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { showToast } from '@/context/overlayStore';
-import { useSession } from '@/context/ServicesContext';
 import { useReauthentication } from '@/hooks/auth/useReauthentication';
+import { useRequest } from '@/hooks/common/useAction';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
-import { callFunction } from '@/services/common/requests';
 import type { ScreenProps } from '@/types/navigation';
 
 const passwordChangeSchema = securityCallables.changePassword.request.pick({ newPassword: true });
 
 export function PasswordChangeScreen({ navigation }: ScreenProps<'PasswordChange'>): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useSession();
+  const requestChangePassword = useRequest('changePassword');
   const reauthenticationState = useReauthentication();
   const form = useSchemaForm({
     schema: passwordChangeSchema,
@@ -28,7 +27,7 @@ export function PasswordChangeScreen({ navigation }: ScreenProps<'PasswordChange
     fieldsByErrorCode: { 'password-common': 'newPassword' },
     onSubmit: ({ newPassword }) =>
       reauthenticationState.runReauthenticated(async (reauthentication) => {
-        await callFunction(firebase, 'changePassword', { reauthentication, newPassword });
+        await requestChangePassword({ reauthentication, newPassword });
         showToast({ text: t('security.passwordChanged') });
         if (navigation.isFocused()) navigation.goBack();
       }),

@@ -7,13 +7,12 @@ import { ReauthenticationCard } from '@/components/auth/ReauthenticationCard';
 import { TwoStepGate } from '@/components/auth/TwoStepGate';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { showToast } from '@/context/overlayStore';
-import { useSession } from '@/context/ServicesContext';
-import { callFunction } from '@/services/common/requests';
+import { useRequest } from '@/hooks/common/useAction';
 import type { ScreenProps } from '@/types/navigation';
 
 export function TwoStepDisableScreen({ navigation }: ScreenProps<'TwoStepDisable'>): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useSession();
+  const disableTwoStep = useRequest('disableTwoStep');
   return (
     <DetailScreen title={t('security.twoStep')}>
       <TwoStepGate>
@@ -23,7 +22,7 @@ export function TwoStepDisableScreen({ navigation }: ScreenProps<'TwoStepDisable
           submitLabel={t('security.disable.submit')}
           submitVariant="destructive"
           onSubmit={async (reauthentication) => {
-            await callFunction(firebase, 'disableTwoStep', { reauthentication });
+            await disableTwoStep({ reauthentication });
             showToast({ text: t('security.disable.done') });
             if (navigation.isFocused()) navigation.goBack();
           }}

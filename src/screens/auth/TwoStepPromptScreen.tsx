@@ -14,11 +14,11 @@ import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { EmptyState } from '@/components/ui/StateViews';
 import { useServices } from '@/context/ServicesContext';
+import { useRequest } from '@/hooks/common/useAction';
 import { useRemainingSeconds } from '@/hooks/common/useRemainingSeconds';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { signInChallengeStore } from '@/services/auth/signInChallengeStore';
 import { normalizeError } from '@/services/common/normalizeError';
-import { callFunction } from '@/services/common/requests';
 import type { ScreenProps } from '@/types/navigation';
 
 const FORM_SCHEMAS = { totp: z.object({ code: totpCodeSchema }), recovery: z.object({ code: recoveryCodeSchema }) };
@@ -35,13 +35,14 @@ function handleChallengeError(error: unknown): void {
 
 function CodeForm({ codeKind, challengeToken }: { codeKind: CodeKind; challengeToken: string }): ReactElement {
   const { t } = useTranslation();
-  const { firebase, sessionController } = useServices();
+  const { sessionController } = useServices();
+  const completeSecondStep = useRequest('completeSecondStep');
   const form = useSchemaForm({
     schema: FORM_SCHEMAS[codeKind],
     defaultValues: { code: '' },
     fieldsByErrorCode: { 'second-step-invalid': 'code' },
     onSubmit: ({ code }) =>
-      callFunction(firebase, 'completeSecondStep', { challengeToken, code }).then(
+      completeSecondStep({ challengeToken, code }).then(
         (credential) => sessionController.startSession(credential),
         handleChallengeError,
       ),

@@ -6,14 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { ChannelDetailsForm } from '@/components/conversations/ChannelDetailsForm';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useServices } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useRequest } from '@/hooks/common/useAction';
 import { useCreatedConversationRedirect } from '@/hooks/conversations/useCreatedConversationRedirect';
-import { callFunction } from '@/services/common/requests';
 
 export function NewChannelScreen(): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useServices();
+  const createChannel = useRequest('createChannel');
   const workspaceId = useWorkspace().id;
   const redirectToConversation = useCreatedConversationRedirect();
   const [isPrivate, setIsPrivate] = useState(false);
@@ -24,9 +23,7 @@ export function NewChannelScreen(): ReactElement {
         storedValues={{ name: '', topic: '' }}
         submitLabel={t('conversations.createChannel')}
         onSubmit={(details) =>
-          callFunction(firebase, 'createChannel', { ...details, workspaceId, isPublic: !isPrivate }).then(
-            redirectToConversation,
-          )
+          createChannel({ ...details, workspaceId, isPublic: !isPrivate }).then(redirectToConversation)
         }
       >
         <SwitchRow

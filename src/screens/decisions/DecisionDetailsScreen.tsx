@@ -20,14 +20,13 @@ import { rowStyles } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
-import { useSession } from '@/context/ServicesContext';
 import { canPost, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
+import { useRequest } from '@/hooks/common/useAction';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { useDecision, useDecisionTasks } from '@/hooks/decisions/useDecision';
 import { useRefreshRecordPages } from '@/hooks/tasks/useRecordPages';
 import { useTaskNavigation } from '@/hooks/tasks/useTaskNavigation';
-import { callFunction } from '@/services/common/requests';
 import { radii, spacing } from '@/theme/tokens';
 import type { ScreenProps } from '@/types/navigation';
 import { getParagraphStyle, joinTexts } from '@/utils/bidiText';
@@ -86,14 +85,14 @@ function DecisionView({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { firebase } = useSession();
+  const requestDeleteDecision = useRequest('deleteDecision');
   const { currentMember, membersById } = useMemberDirectory();
   const refreshPages = useRefreshRecordPages();
   const { statement, authorId, creatorId, decidedAt, createdAt, replacedById } = decision;
   const key = getDecisionKey(decision);
   const isEditable = canPost(conversation) && canEditDecision(currentMember, decision, conversation);
   const deleteDecision = async (): Promise<void> => {
-    await callFunction(firebase, 'deleteDecision', key);
+    await requestDeleteDecision(key);
     void refreshPages();
     if (navigation.isFocused()) navigation.goBack();
   };

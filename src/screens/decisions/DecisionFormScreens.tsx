@@ -14,12 +14,11 @@ import { DecisionGate } from '@/components/decisions/DecisionGate';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ErrorState, PendingState } from '@/components/ui/StateViews';
 import { showToast } from '@/context/overlayStore';
-import { useSession } from '@/context/ServicesContext';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
+import { useRequest } from '@/hooks/common/useAction';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useGivenTitle, usePrefilledTitle } from '@/hooks/tasks/usePrefilledTitle';
 import { createCallSource } from '@/services/calls/callSource';
-import { callFunction } from '@/services/common/requests';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 
 interface NewDecisionProps {
@@ -34,10 +33,10 @@ function NewDecisionForm({
   decidedAt,
 }: NewDecisionProps & { text: string; decidedAt: number }): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useSession();
+  const requestCreateDecision = useRequest('createDecision');
   const createDecision = async (fields: DecisionFields): Promise<void> => {
     const source = pick(params, ['conversationId', 'messageId', 'callId', 'lineId']);
-    await callFunction(firebase, 'createDecision', { workspaceId: params.workspaceId, source, fields });
+    await requestCreateDecision({ workspaceId: params.workspaceId, source, fields });
     showToast({ text: t('decisions.created') });
   };
   return (
@@ -88,7 +87,7 @@ export function NewDecisionScreen({ route: { params } }: ScreenProps<'NewDecisio
 
 export function DecisionEditScreen({ route: { params } }: ScreenProps<'DecisionEdit'>): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useSession();
+  const updateDecision = useRequest('updateDecision');
   return (
     <DecisionGate decisionId={params.decisionId} title={t('decisions.edit')}>
       {(decision, conversation) => (
@@ -98,7 +97,7 @@ export function DecisionEditScreen({ route: { params } }: ScreenProps<'DecisionE
             conversation={conversation}
             baseValues={decision}
             times={decision}
-            onSubmit={(_values, changes) => callFunction(firebase, 'updateDecision', { ...params, changes })}
+            onSubmit={(_values, changes) => updateDecision({ ...params, changes })}
           />
         </DetailScreen>
       )}

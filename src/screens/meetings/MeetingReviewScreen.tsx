@@ -27,14 +27,13 @@ import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { Touchable } from '@/components/ui/Touchable';
 import { showToast } from '@/context/overlayStore';
-import { useSession } from '@/context/ServicesContext';
+import { useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { useReviewItems, type ReviewItem } from '@/hooks/meetings/useReviewItems';
 import { useRefreshRecordPages } from '@/hooks/tasks/useRecordPages';
 import { createCallSource } from '@/services/calls/callSource';
-import { callFunction } from '@/services/common/requests';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import type { ScreenProps } from '@/types/navigation';
 import { getParagraphStyle, joinTexts } from '@/utils/bidiText';
@@ -117,7 +116,7 @@ function ReviewItemCard({ control, item: { kind, lineText }, index, number }: Re
 
 function ReviewForm({ call, items }: { call: Call; items: ReviewItem[] }): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useSession();
+  const reviewMeeting = useRequest('reviewMeeting');
   const refreshPages = useRefreshRecordPages();
   const form = useSchemaForm<ReviewValues, ReviewValues>({
     schema: reviewSchema,
@@ -127,7 +126,7 @@ function ReviewForm({ call, items }: { call: Call; items: ReviewItem[] }): React
         values.items.filter(({ isSelected }) => isSelected),
         ({ kind }) => kind === 'decision',
       );
-      await callFunction(firebase, 'reviewMeeting', {
+      await reviewMeeting({
         ...getCallKey(call),
         decisions: decisions.map(({ lineId, text }) => ({ lineId, statement: text })),
         tasks: tasks.map(({ lineId, text, ownerId, dueAt }) => ({ lineId, title: text, ownerId, dueAt })),

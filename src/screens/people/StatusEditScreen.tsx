@@ -19,14 +19,12 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { RadioPills } from '@/components/ui/RadioPills';
-import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
-import { useCallable } from '@/hooks/common/useAction';
+import { useCallable, useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';
 import { useServerClock } from '@/hooks/common/useServerClock';
 import { useCustomStatus } from '@/hooks/people/useCustomStatus';
-import { callFunction } from '@/services/common/requests';
 
 const SUGGESTIONS = [
   { name: 'meeting', emoji: '📅', duration: 'hour' },
@@ -38,14 +36,13 @@ const SUGGESTIONS = [
 
 export function StatusEditScreen(): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useSession();
+  const updateMemberProfile = useRequest('updateMemberProfile');
   const workspaceId = useWorkspace().id;
   const status = useCustomStatus(useMemberDirectory().currentMember);
   const loadServerTime = useServerClock();
   const saveStatus = async (values: StatusFormValues, changes: Partial<StatusFormValues>): Promise<void> => {
     const customStatus = buildCustomStatus(values, await loadServerTime());
-    if (Object.keys(changes).length > 0)
-      await callFunction(firebase, 'updateMemberProfile', { workspaceId, customStatus });
+    if (Object.keys(changes).length > 0) await updateMemberProfile({ workspaceId, customStatus });
     closeScreen();
   };
   const form = useEditForm({

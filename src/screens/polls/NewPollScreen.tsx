@@ -14,13 +14,12 @@ import { ErrorText } from '@/components/ui/ErrorText';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useSession } from '@/context/ServicesContext';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
+import { useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { useGivenPollDraft } from '@/hooks/polls/useOpenNewPoll';
-import { callFunction } from '@/services/common/requests';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 
 function NewPollView({
@@ -31,7 +30,7 @@ function NewPollView({
   params: RouteParams['NewPoll'];
 }): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useSession();
+  const createPoll = useRequest('createPoll');
   const { workspaceId, conversationId, parentId = null } = params;
   const { question = '', options: givenOptions = [] } = useGivenPollDraft(params) ?? {};
   const [messageId] = useState(randomUUID);
@@ -46,7 +45,7 @@ function NewPollView({
       isMultipleChoice: false,
     },
     onSubmit: async (poll) => {
-      await callFunction(firebase, 'createPoll', { ...poll, workspaceId, conversationId, parentId, messageId });
+      await createPoll({ ...poll, workspaceId, conversationId, parentId, messageId });
       closeScreen();
     },
   });

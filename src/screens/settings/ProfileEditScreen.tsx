@@ -16,10 +16,10 @@ import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
+import { useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';
 import { updateUserProfile } from '@/services/auth/account';
-import { callFunction } from '@/services/common/requests';
 import { spacing } from '@/theme/tokens';
 
 const profileSchema = z.object({ displayName: displayNameSchema, jobTitle: jobTitleSchema });
@@ -27,6 +27,8 @@ const profileSchema = z.object({ displayName: displayNameSchema, jobTitle: jobTi
 export function ProfileEditScreen(): ReactElement {
   const { t } = useTranslation();
   const { firebase, userId } = useSession();
+  const updateMemberProfile = useRequest('updateMemberProfile');
+  const setProfilePhoto = useRequest('setProfilePhoto');
   const workspace = useWorkspace();
   const { displayName, email, jobTitle = '' } = useMemberDirectory().currentMember;
   const form = useEditForm({
@@ -36,7 +38,7 @@ export function ProfileEditScreen(): ReactElement {
       await Promise.all([
         changes.displayName !== undefined && updateUserProfile(firebase, userId, { displayName: changes.displayName }),
         changes.jobTitle !== undefined &&
-          callFunction(firebase, 'updateMemberProfile', { workspaceId: workspace.id, jobTitle: changes.jobTitle }),
+          updateMemberProfile({ workspaceId: workspace.id, jobTitle: changes.jobTitle }),
       ]);
       showToast({ text: t('common.saved') });
     },
@@ -46,10 +48,7 @@ export function ProfileEditScreen(): ReactElement {
     <DetailScreen title={t('settings.profile')}>
       <View style={styles.identity}>
         <MemberAvatar userId={userId} size={96} />
-        <ProfilePhotoButtons
-          userId={userId}
-          savePhoto={(jpegBase64) => callFunction(firebase, 'setProfilePhoto', { jpegBase64 })}
-        />
+        <ProfilePhotoButtons userId={userId} savePhoto={(jpegBase64) => setProfilePhoto({ jpegBase64 })} />
         <ThemedText tone="secondaryText" style={styles.email}>
           {email}
         </ThemedText>

@@ -1,7 +1,6 @@
 // ─── SsoSettingsScreen ───────────────────────────────────────────────────────
 // Lets an admin connect the workspace to an identity provider, change that connection, or turn it off.
 
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SsoSetup } from '@domain/sso/ssoConnection';
@@ -14,9 +13,8 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { PendingState } from '@/components/ui/StateViews';
 import { TitledCard } from '@/components/ui/TitledCard';
-import { useServices } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { callFunction } from '@/services/common/requests';
+import { useSsoSetup } from '@/hooks/sso/useSsoSetup';
 
 function SetupSteps({ setup, onChanged }: { setup: SsoSetup; onChanged: () => Promise<unknown> }): ReactElement {
   const { t } = useTranslation();
@@ -53,12 +51,8 @@ function SetupSteps({ setup, onChanged }: { setup: SsoSetup; onChanged: () => Pr
 
 export function SsoSettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useServices();
   const { id: workspaceId, name, ssoConfig } = useWorkspace();
-  const setupQuery = useQuery({
-    queryKey: [workspaceId, 'ssoSetup'],
-    queryFn: () => callFunction(firebase, 'getSsoSetup', { workspaceId }),
-  });
+  const setupQuery = useSsoSetup(workspaceId);
   // A new stage replaces the content, and the key returns the scroll position to its top.
   const stageKey = `${Boolean(setupQuery.data?.connection)}:${setupQuery.data?.isActive === true}`;
 

@@ -17,11 +17,11 @@ import { PendingState } from '@/components/ui/StateViews';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { canPost, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
+import { useRequest } from '@/hooks/common/useAction';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useGivenTitle, usePrefilledTitle } from '@/hooks/tasks/usePrefilledTitle';
 import { useSuggestedFields } from '@/hooks/tasks/useSuggestedFields';
 import { createCallSource } from '@/services/calls/callSource';
-import { callFunction } from '@/services/common/requests';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 import { formatConversationTitle } from '@/utils/formatNames';
 
@@ -34,7 +34,8 @@ interface NewTaskFormProps {
 
 function NewTaskForm({ title, params, conversation, message }: NewTaskFormProps): ReactElement {
   const { t } = useTranslation();
-  const { firebase, userId } = useSession();
+  const { userId } = useSession();
+  const requestCreateTask = useRequest('createTask');
   const { workspaceId, messageId, callId, lineId } = params;
   const source = conversation
     ? { ...pick(params, ['messageId', 'callId', 'lineId']), conversationId: conversation.id }
@@ -52,7 +53,7 @@ function NewTaskForm({ title, params, conversation, message }: NewTaskFormProps)
     preferredIds: message?.mentions ?? call?.participantIds ?? conversation?.memberIds ?? [],
   });
   const createTask = async (fields: TaskFields): Promise<void> => {
-    await callFunction(firebase, 'createTask', { workspaceId, taskId, fields, source });
+    await requestCreateTask({ workspaceId, taskId, fields, source });
     showToast({ text: t('tasks.created') });
   };
   return (

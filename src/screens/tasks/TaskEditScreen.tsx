@@ -14,12 +14,11 @@ import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { TitledCard } from '@/components/ui/TitledCard';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
-import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useRequest } from '@/hooks/common/useAction';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useTaskNotificationReader } from '@/hooks/tasks/useTaskNotificationReader';
 import { useToday } from '@/hooks/tasks/useToday';
-import { callFunction } from '@/services/common/requests';
 import { createTaskSource } from '@/services/tasks/taskStore';
 import { spacing } from '@/theme/tokens';
 import type { ScreenProps } from '@/types/navigation';
@@ -63,7 +62,8 @@ function TaskSummaryCard({ task }: { task: Task }): ReactElement {
 
 function TaskDetails({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useSession();
+  const updateTask = useRequest('updateTask');
+  const deleteTask = useRequest('deleteTask');
   const { currentMember, membersById } = useMemberDirectory();
   const key = getTaskKey(task);
   const isEditable = canEditTask(currentMember, task);
@@ -76,8 +76,8 @@ function TaskDetails({ task }: { task: Task }): ReactElement {
           baseValues={task}
           sourceConversationId={task.sourceConversationId}
           submitLabel={t('common.save')}
-          onSubmit={(_values, changes) => callFunction(firebase, 'updateTask', { ...key, changes })}
-          onDelete={() => callFunction(firebase, 'deleteTask', key)}
+          onSubmit={(_values, changes) => updateTask({ ...key, changes })}
+          onDelete={() => deleteTask(key)}
         />
       )}
       <ThemedText variant="secondary" tone="secondaryText" style={styles.creation}>

@@ -15,14 +15,12 @@ import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { MemberPicker } from '@/components/workspaces/MemberPicker';
 import { requestConfirmation, showToast } from '@/context/overlayStore';
-import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
-import { useCallable } from '@/hooks/common/useAction';
+import { useCallable, useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useUserGroups } from '@/hooks/userGroups/useUserGroups';
-import { callFunction } from '@/services/common/requests';
 import type { ScreenProps } from '@/types/navigation';
 import { joinTexts } from '@/utils/bidiText';
 import { formatMemberName } from '@/utils/formatNames';
@@ -98,7 +96,8 @@ function GroupMemberRows({ group: { id: groupId, memberIds } }: { group: UserGro
 /** Without `group`, it creates one. */
 function GroupForm({ group }: { group: UserGroup | undefined }): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useSession();
+  const createUserGroup = useRequest('createUserGroup');
+  const updateUserGroup = useRequest('updateUserGroup');
   const navigation = useRootNavigation();
   const workspaceId = useWorkspace().id;
   const form = useEditForm({
@@ -106,11 +105,8 @@ function GroupForm({ group }: { group: UserGroup | undefined }): ReactElement {
     storedValues: { handle: group?.handle ?? '', description: group?.description ?? '' },
     fieldsByErrorCode: { 'group-handle-taken': 'handle' },
     onSubmit: async (values, changes) => {
-      if (!group)
-        return navigation.setParams(
-          await callFunction(firebase, 'createUserGroup', { workspaceId, ...values, memberIds: [] }),
-        );
-      await callFunction(firebase, 'updateUserGroup', {
+      if (!group) return navigation.setParams(await createUserGroup({ workspaceId, ...values, memberIds: [] }));
+      await updateUserGroup({
         workspaceId,
         groupId: group.id,
         ...changes,

@@ -8,21 +8,20 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { ChannelsField } from '@/components/workspaces/AccessFields';
 import { showToast } from '@/context/overlayStore';
-import { useServices } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
-import { callFunction } from '@/services/common/requests';
 
 export function DefaultChannelsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useServices();
+  const requestSetDefaultChannels = useRequest('setDefaultChannels');
   const { id: workspaceId, name, defaultChannelIds = [] } = useWorkspace();
   const form = useSchemaForm({
     schema: inviteCallables.setDefaultChannels.request,
     defaultValues: { workspaceId, channelIds: defaultChannelIds },
     onSubmit: async (request) => {
-      await callFunction(firebase, 'setDefaultChannels', request);
+      await requestSetDefaultChannels(request);
       showToast({ text: t('common.saved') });
       closeScreen();
     },

@@ -1,7 +1,6 @@
 // ─── GuestAccessScreen ───────────────────────────────────────────────────────
 // Makes a member a guest, or changes a guest's public channels and last day.
 
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Member } from '@domain/workspaces/workspace';
@@ -11,16 +10,16 @@ import { FormCard } from '@/components/ui/FormCard';
 import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { ChannelsField, LastDayField } from '@/components/workspaces/AccessFields';
 import { showToast } from '@/context/overlayStore';
-import { useServices } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
-import { callFunction } from '@/services/common/requests';
+import { useMemberChannelIds } from '@/hooks/workspaces/useMemberChannelIds';
 import type { ScreenProps } from '@/types/navigation';
 
 function GuestAccessForm({ member, joinedIds }: { member: Member; joinedIds: string[] }): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useServices();
+  const requestSetMemberRole = useRequest('setMemberRole');
   const { workspaceId, userId, displayName: name, accessEndsAt = null } = member;
   const isGuest = member.role === 'guest';
   const form = useSchemaForm({
@@ -29,7 +28,7 @@ function GuestAccessForm({ member, joinedIds }: { member: Member; joinedIds: str
     defaultValues: { workspaceId, userId, role: 'guest', channelIds: isGuest ? joinedIds : [], accessEndsAt },
     fieldsByErrorCode: { 'time-in-past': 'accessEndsAt' },
     onSubmit: async (request) => {
-      await callFunction(firebase, 'setMemberRole', request);
+      await requestSetMemberRole(request);
       showToast({ text: isGuest ? t('common.saved') : t('guests.madeGuest', { name }) });
       closeScreen();
     },
@@ -49,13 +48,8 @@ function GuestAccessForm({ member, joinedIds }: { member: Member; joinedIds: str
 
 export function GuestAccessScreen({ route: { params } }: ScreenProps<'GuestAccess'>): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useServices();
   const member = useMemberDirectory().membersById.get(params.userId);
-  const { data, error, refetch } = useQuery({
-    queryKey: [params.workspaceId, 'memberChannels', params.userId],
-    queryFn: () => callFunction(firebase, 'listMemberChannels', params),
-    gcTime: 0,
-  });
+  const { data, error, refetch } = useMemberChannelIds(params);
   return (
     <DetailScreen title={t('guests.access')} subtitle={member?.displayName}>
       {!data && <PendingState error={error} onRetry={() => void refetch()} />}

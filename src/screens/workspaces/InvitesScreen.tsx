@@ -1,7 +1,6 @@
 // ─── InvitesScreen ───────────────────────────────────────────────────────────
 // Leads to invitations by email, and lets an admin create, share and revoke links.
 
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { inviteLimitsFormSchema } from '@domain/workspaces/inviteCallables';
@@ -15,24 +14,23 @@ import { RadioPills } from '@/components/ui/RadioPills';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { PendingState } from '@/components/ui/StateViews';
 import { InviteCard } from '@/components/workspaces/InviteCard';
-import { useServices } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useRequest } from '@/hooks/common/useAction';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { useReferencedConversations } from '@/hooks/conversations/useConversation';
-import { useInvitations } from '@/hooks/workspaces/useInvitations';
-import { callFunction } from '@/services/common/requests';
+import { useInvitations, useInviteLinks } from '@/hooks/workspaces/useInvitations';
 import type { ScreenProps } from '@/types/navigation';
 
 function LinkForm({ onCreated }: { onCreated: () => Promise<unknown> }): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useServices();
+  const createInvite = useRequest('createInvite');
   const workspaceId = useWorkspace().id;
   const [lifetimeDays, setLifetimeDays] = useState<(typeof INVITE_LIFETIME_DAYS)[number]>(7);
   const form = useSchemaForm({
     schema: inviteLimitsFormSchema,
     defaultValues: { allowedDomains: '', maxUseCount: '' },
     onSubmit: ({ allowedDomains, maxUseCount }) =>
-      callFunction(firebase, 'createInvite', {
+      createInvite({
         workspaceId,
         lifetimeDays,
         allowedDomains,
@@ -71,20 +69,12 @@ function LinkForm({ onCreated }: { onCreated: () => Promise<unknown> }): ReactEl
 
 export function InvitesScreen({ navigation }: ScreenProps<'Invites'>): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useServices();
   const { id: workspaceId, name, defaultChannelIds = [] } = useWorkspace();
   const pendingCount = useInvitations().data?.invitations.length;
   const defaultChannels = useReferencedConversations(defaultChannelIds).conversations.filter(
     ({ id, archivedAt }) => defaultChannelIds.includes(id) && archivedAt === null,
   );
-  const {
-    data: invites,
-    error,
-    refetch,
-  } = useQuery({
-    queryKey: [workspaceId, 'invites'],
-    queryFn: () => callFunction(firebase, 'listInvites', { workspaceId }),
-  });
+  const { data: invites, error, refetch } = useInviteLinks(workspaceId);
   const reloadInvites = (): Promise<unknown> => refetch();
   return (
     <DetailScreen title={t('workspaces.invitePeople')} subtitle={name}>

@@ -19,17 +19,16 @@ import { RadioPills } from '@/components/ui/RadioPills';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { ChannelsField, LastDayField } from '@/components/workspaces/AccessFields';
 import { showToast } from '@/context/overlayStore';
-import { useServices } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { useInvitations } from '@/hooks/workspaces/useInvitations';
-import { callFunction } from '@/services/common/requests';
 import type { ScreenProps } from '@/types/navigation';
 
 export function NewInvitationsScreen({ navigation }: ScreenProps<'NewInvitations'>): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useServices();
+  const createInvitations = useRequest('createInvitations');
   const { id: workspaceId, name } = useWorkspace();
   const canSendMail = useInvitations().data?.canSendMail !== false;
   const [result, setResult] = useState<CallableResponse<'createInvitations'> & { isComplete: boolean }>();
@@ -39,7 +38,7 @@ export function NewInvitationsScreen({ navigation }: ScreenProps<'NewInvitations
     fieldsByErrorCode: { 'guest-channel-required': 'channelIds', 'time-in-past': 'accessEndsAt' },
     onSubmit: async ({ addressText, ...terms }) => {
       const { emails, invalidEntries } = parseAddressList(addressText);
-      const response = await callFunction(firebase, 'createInvitations', { workspaceId, emails, ...terms });
+      const response = await createInvitations({ workspaceId, emails, ...terms });
       // The invalid entries stay in the field, to be corrected.
       form.setValue('addressText', invalidEntries.join('\n'));
       if (response.invitedCount > 0)

@@ -8,21 +8,20 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { showToast } from '@/context/overlayStore';
-import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';
-import { callFunction } from '@/services/common/requests';
 
 export function WorkspaceRenameScreen(): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useSession();
+  const updateWorkspace = useRequest('updateWorkspace');
   const workspace = useWorkspace();
   const form = useEditForm({
     schema: workspaceCallables.createWorkspace.request,
     storedValues: { name: workspace.name },
     onSubmit: async (_values, { name }) => {
-      if (name !== undefined) await callFunction(firebase, 'updateWorkspace', { workspaceId: workspace.id, name });
+      if (name !== undefined) await updateWorkspace({ workspaceId: workspace.id, name });
       showToast({ text: t('common.saved') });
       closeScreen();
     },

@@ -14,25 +14,24 @@ import { FormField } from '@/components/ui/FormField';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { InviteSummary } from '@/components/workspaces/InviteSummary';
 import { WorkspaceLossBanner } from '@/components/workspaces/WorkspaceLossBanner';
-import { useServices } from '@/context/ServicesContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { useSignOut } from '@/hooks/auth/useSignOut';
+import { useRequest } from '@/hooks/common/useAction';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { useInvitePreview } from '@/hooks/workspaces/useInvitePreview';
 import { useWorkspaceEntry } from '@/hooks/workspaces/useWorkspaceEntry';
 import { normalizeError } from '@/services/common/normalizeError';
-import { callFunction } from '@/services/common/requests';
 import type { ScreenProps } from '@/types/navigation';
 
 function CreationForm(): ReactElement {
   const { t } = useTranslation();
   const enterWorkspace = useWorkspaceEntry();
-  const { firebase } = useServices();
+  const requestCreateWorkspace = useRequest('createWorkspace');
   const form = useSchemaForm({
     schema: workspaceCallables.createWorkspace.request,
     defaultValues: { name: '' },
-    onSubmit: (request) => enterWorkspace(callFunction(firebase, 'createWorkspace', request)),
+    onSubmit: (request) => enterWorkspace(requestCreateWorkspace(request)),
   });
   return (
     <FormCard
@@ -55,7 +54,7 @@ function CreationForm(): ReactElement {
 function JoinForm({ code }: { code: string | undefined }): ReactElement {
   const { t } = useTranslation();
   const enterWorkspace = useWorkspaceEntry();
-  const { firebase } = useServices();
+  const requestJoinWorkspace = useRequest('joinWorkspace');
   const navigation = useRootNavigation();
   const [errorCode, setErrorCode] = useState<ErrorCode>();
   const form = useSchemaForm({
@@ -68,7 +67,7 @@ function JoinForm({ code }: { code: string | undefined }): ReactElement {
       'invite-used': 'code',
     },
     onSubmit: (request) =>
-      enterWorkspace(callFunction(firebase, 'joinWorkspace', request), request.code).catch((error: unknown) => {
+      enterWorkspace(requestJoinWorkspace(request), request.code).catch((error: unknown) => {
         setErrorCode(normalizeError(error).code);
         throw error;
       }),

@@ -9,11 +9,9 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { DomainError } from '@domain/common/errors';
 import { emojiNameSchema, MAX_EMOJI_SOURCE_BYTES } from '@domain/emoji/customEmoji';
-import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useAction } from '@/hooks/common/useAction';
+import { useAction, useRequest } from '@/hooks/common/useAction';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
-import { callFunction } from '@/services/common/requests';
 import { readFileRange } from '@/services/media/localFiles';
 import { pickFromLibrary } from '@/services/media/uploads/filePickers';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
@@ -26,7 +24,7 @@ const formSchema = z.object({ name: emojiNameSchema });
 
 export function CustomEmojiForm(): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useSession();
+  const addCustomEmoji = useRequest('addCustomEmoji');
   const workspaceId = useWorkspace().id;
   const [file, setFile] = useState<LocalFile | null>(null);
   const form = useSchemaForm({
@@ -36,7 +34,7 @@ export function CustomEmojiForm(): ReactElement {
     onSubmit: async ({ name }) => {
       if (!file || file.sizeBytes > MAX_EMOJI_SOURCE_BYTES) throw new DomainError('emoji-image-invalid');
       const imageBase64 = fromByteArray(await readFileRange(file, 0, file.sizeBytes));
-      await callFunction(firebase, 'addCustomEmoji', { workspaceId, name, imageBase64 });
+      await addCustomEmoji({ workspaceId, name, imageBase64 });
       setFile(null);
       form.reset();
     },
