@@ -148,7 +148,8 @@ test('a quote jumps 300 messages back and highlights its original @acceptance-05
   openDevice,
 }) => {
   const { ana, bo, general } = team;
-  const noteIds = await backend.insertMessages(general, createNotes(bo, 330));
+  // Imported messages cost their triggers no work, which would delay those of the next test.
+  const noteIds = await backend.insertMessages(general, createNotes(bo, 330, { origin: 'import' }));
   await backend.insertMessage(general, { authorId: ana.userId, text: 'As you said', quotedId: noteIds[30] });
   const page = await openDevice(ana, getConversationUrl(general));
   await getQuote(page, 'As you said').click();
