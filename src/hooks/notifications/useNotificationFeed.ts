@@ -1,7 +1,7 @@
 // ─── useNotificationFeed ─────────────────────────────────────────────────────
-// The user's notifications, grouped by thread and newest first, in pages that all stay live.
+// The user's notifications, grouped by thread and newest first, in pages that all stay live, and their read state.
 
-import { queryOptions, skipToken, useQueries } from '@tanstack/react-query';
+import { queryOptions, skipToken, useQueries, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import type { DomainError } from '@domain/common/errors';
 import type { UserNotification } from '@domain/notifications/notification';
@@ -10,14 +10,18 @@ import {
   type NotificationFilter,
   type NotificationGroup,
 } from '@domain/notifications/notificationGroups';
+import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
-import { useWorkspace } from '@/context/WorkspaceContext';
+import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import type { LiveResult } from '@/services/common/liveQueries';
 import {
   createNotificationPageSource,
+  markAllNotificationsRead,
+  markNotificationRead,
   NOTIFICATION_PAGE_SIZE,
   type PageCursor,
 } from '@/services/notifications/notificationStore';
+import { useAction } from '../common/useAction';
 
 /** A shorter list may not scroll, and so would never ask for its next page. */
 const MIN_GROUP_COUNT = 12;
@@ -71,4 +75,18 @@ export function useNotificationFeed(filter: NotificationFilter): NotificationFee
     error,
     loadNextPage,
   };
+}
+
+export function useMarkGroupRead(): (group: NotificationGroup) => void {
+  const { firebase } = useSession();
+  return (group) => {
+    const unreadNotifications = group.notifications.filter(({ read }) => !read);
+    Promise.all(unreadNotifications.map((item) => markNotificationRead(firebase, item))).catch(showErrorToast);
+  };
+}
+
+export function useMarkAllNotificationsRead(): UseMutationResult<void, Error, void> {
+  const { firebase } = useSession();
+  const { currentMember } = useMemberDirectory();
+  return useAction(() => markAllNotificationsRead(firebase, currentMember));
 }

@@ -17,24 +17,19 @@ import { CardList } from '@/components/ui/CardList';
 import { FilterPills } from '@/components/ui/FilterPills';
 import { IconButton } from '@/components/ui/IconButton';
 import { TabScreen } from '@/components/ui/TabScreen';
-import { showErrorToast } from '@/context/overlayStore';
-import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
-import { useAction } from '@/hooks/common/useAction';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
-import { useNotificationFeed } from '@/hooks/notifications/useNotificationFeed';
+import { useMarkAllNotificationsRead, useMarkGroupRead, useNotificationFeed } from '@/hooks/notifications/useNotificationFeed';
 import { useOpenNotificationTarget } from '@/hooks/notifications/useOpenNotificationTarget';
 import { useUnreadNotifications } from '@/hooks/notifications/useUnreadNotifications';
-import { markAllNotificationsRead, markNotificationRead } from '@/services/notifications/notificationStore';
 
 function NotificationList({ filter }: { filter: NotificationFilter }): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useSession();
+  const markGroupRead = useMarkGroupRead();
   const { groups, isPending, error, loadNextPage } = useNotificationFeed(filter);
   const openTarget = useOpenNotificationTarget();
   const openGroup = (group: NotificationGroup): void => {
-    const unreadNotifications = group.notifications.filter(({ read }) => !read);
-    Promise.all(unreadNotifications.map((item) => markNotificationRead(firebase, item))).catch(showErrorToast);
+    markGroupRead(group);
     openTarget(getNotificationTarget(getLeadingNotification(group)));
   };
   return (
@@ -57,11 +52,10 @@ function NotificationList({ filter }: { filter: NotificationFilter }): ReactElem
 export function NotificationListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { firebase } = useSession();
   const { currentMember } = useMemberDirectory();
   const [filter, setFilter] = useState<NotificationFilter>('all');
   const hasUnread = useUnreadNotifications().length > 0;
-  const markAllRead = useAction(() => markAllNotificationsRead(firebase, currentMember));
+  const markAllRead = useMarkAllNotificationsRead();
   const actions = (
     <>
       <IconButton
