@@ -9,7 +9,7 @@ import { hasPermission } from '@domain/access/permissions';
 import { getConversationKey, type Conversation } from '@domain/conversations/conversation';
 import { isGroupId } from '@domain/messages/mentions';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
-import type { ComposerCommand } from '@/hooks/commands/useCommands';
+import type { ComposerCommand } from '@/hooks/apps/useCommands';
 import { useCallable } from '@/hooks/common/useAction';
 import { useAbsenceCheck } from '@/hooks/conversations/useConversationMembers';
 import type { ComposerFailure, SubmitOptions } from '@/hooks/messages/useComposer';

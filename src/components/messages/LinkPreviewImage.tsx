@@ -9,7 +9,7 @@ import { LINK_IMAGE_ASPECT_RATIO } from '@domain/messages/linkPreview';
 import { getMessageLocation, type Message } from '@domain/messages/message';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { fetchLinkImage } from '@/services/links/fetchLinkImage';
+import { fetchLinkImage } from '@/services/media/fetchLinkImage';
 
 interface LinkPreviewImageProps {
   message: Message;

@@ -3,24 +3,41 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Message } from '@domain/messages/message';
 import { isKnownMessageKind, type MessageKind } from '@domain/messages/messageKinds';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { spacing } from '@/theme/tokens';
+import { formatSenderName } from '@/utils/formatNames';
 import { CallCard } from '../calls/CallCard';
 import { MessageAttachments } from '../media/MessageAttachments';
 import { NotesCard } from '../notes/NotesCard';
-import { PollContent } from '../polls/PollContent';
+import { PollContent } from './PollContent';
 import { BroadcastLabel } from '../threads/BroadcastLabel';
+import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';
 import { AppContent } from './AppContent';
 import { BlockedContent } from './BlockedContent';
-import { ForwardedLabel } from './ForwardedLabel';
 import { LinkCardList } from './LinkCardList';
 import { MessageText } from './MessageText';
 import { MissingFileList } from './MissingFileList';
 import { QuoteCard } from './QuoteCard';
 import { useBubbleColors } from './useBubbleColors';
+
+/** Names the original author inside the bubble of a forwarded message. */
+function ForwardedLabel({ authorId, isOnAccent }: { authorId: string; isOnAccent: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const name = formatSenderName(useMemberDirectory().membersById.get(authorId));
+  const tone = useBubbleColors(isOnAccent).secondaryTone;
+  return (
+    <View style={styles.label}>
+      <Icon name="arrow-redo-outline" size={14} tone={tone} />
+      <ThemedText variant="secondary" tone={tone} numberOfLines={1} style={styles.text}>
+        {t('messageActions.forwardedFrom', { name })}
+      </ThemedText>
+    </View>
+  );
+}
 
 interface MessageBodyProps<Kind extends MessageKind = MessageKind> {
   message: Message<Kind>;
@@ -114,4 +131,6 @@ export function MessageBody(props: MessageBodyProps): ReactElement {
 
 const styles = StyleSheet.create({
   notice: { fontStyle: 'italic' },
+  label: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
+  text: { flexShrink: 1, fontStyle: 'italic' },
 });

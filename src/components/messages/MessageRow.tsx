@@ -6,16 +6,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/context/PaletteContext';
 import { useSession } from '@/context/ServicesContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
 import type { MessageActions } from '@/hooks/messages/useMessageActions';
 import { useEditedMessage, useMessageEntry } from '@/hooks/outbox/useOutboxEntries';
 import type { TimelineRow } from '@/services/messages/timelineRows';
 import { spacing } from '@/theme/tokens';
+import { formatMemberName } from '@/utils/formatNames';
 import { isMeetingCard, MeetingCard } from '../meetings/MeetingCard';
 import { DeliveryNotice } from '../outbox/DeliveryNotice';
 import { ProfileAvatarButton } from '../people/ProfileAvatarButton';
-import { PinnedLabel } from '../pins/PinnedLabel';
 import { ContextPressable } from '../ui/ContextPressable';
 import { GlassCard } from '../ui/GlassCard';
+import { Icon } from '../ui/Icon';
+import { ThemedText } from '../ui/ThemedText';
 import { MessageBubble } from './MessageBubble';
 import { MessageChips } from './MessageChips';
 import { MessageHoverArea } from './MessageHoverArea';
@@ -23,6 +26,18 @@ import { SwipeToQuote } from './SwipeToQuote';
 import { DatePill, RepliesDivider, UnreadDivider } from './TimelineMarkers';
 
 const AVATAR_SIZE = 32;
+
+/** Names the person who pinned a message, above its bubble. */
+function PinnedLabel({ pinnedById }: { pinnedById: string }): ReactElement {
+  const { t } = useTranslation();
+  const { membersById } = useMemberDirectory();
+  return (
+    <ThemedText variant="captionStrong" tone="secondaryText" numberOfLines={1} style={styles.label}>
+      <Icon name="pin" size={12} tone="link" />{' '}
+      {t('pins.pinnedBy', { name: formatMemberName(membersById.get(pinnedById)) })}
+    </ThemedText>
+  );
+}
 
 interface MessageRowProps extends TimelineRow {
   isHighlighted: boolean;
@@ -107,4 +122,5 @@ const styles = StyleSheet.create({
   receivedColumn: { alignItems: 'flex-start', marginEnd: spacing.small },
   bubble: { maxWidth: '100%' },
   meeting: { width: '100%' },
+  label: { marginBottom: 2 },
 });

@@ -1,27 +1,44 @@
 // ─── NotesTab ────────────────────────────────────────────────────────────────
 // The written part of a call's notes: the summary, the user's editor, the others' sections, and their outcomes.
 
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { CallKey } from '@domain/calls/call';
-import type { MeetingNotes } from '@domain/notes/meetingNotes';
+import { listWrittenLines } from '@domain/meetings/meetingLines';
+import type { MeetingNotes, NoteSection } from '@domain/notes/meetingNotes';
 import { NoteLinksContext } from '@/context/NoteLinksContext';
 import { useSession } from '@/context/ServicesContext';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useMeetingOutcomes } from '@/hooks/meetings/useMeetingOutcomes';
 import { useNoteLinksValue } from '@/hooks/notes/useNoteLinksValue';
 import { createNoteSectionsSource } from '@/services/notes/notesSources';
+import { formatMemberName } from '@/utils/formatNames';
 import { listOutcomeRows, ReviewButton } from '../meetings/MeetingCard';
+import { BlockedContent } from '../messages/BlockedContent';
 import { RowGroupCard } from '../ui/GroupedList';
 import { SectionHeader } from '../ui/SectionHeader';
 import { EmptyState, PendingState } from '../ui/StateViews';
 import { NoteEditor } from './NoteEditor';
+import { NoteLine } from './NoteLine';
 import { NotesActions } from './NotesActions';
-import { SectionPanel } from './SectionPanel';
+import { NotesPanel } from './NotesPanel';
 import { SummaryPanel } from './SummaryPanel';
+
+const SectionPanel = memo(function SectionPanel({ section }: { section: NoteSection }): ReactElement {
+  const { t } = useTranslation();
+  const { membersById, blockedUserIds } = useMemberDirectory();
+  const name = formatMemberName(membersById.get(section.id));
+  const lines = listWrittenLines(section).map((line) => <NoteLine key={line.id} line={line} />);
+  return (
+    <NotesPanel title={t('notes.authorNotes', { name })}>
+      {blockedUserIds.includes(section.id) ? <BlockedContent>{lines}</BlockedContent> : lines}
+    </NotesPanel>
+  );
+});
 
 interface NotesTabProps {
   callKey: CallKey;

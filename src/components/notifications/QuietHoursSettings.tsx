@@ -1,21 +1,50 @@
 // ─── QuietHoursSettings ──────────────────────────────────────────────────────
 // The switch, the daily range and the all-day weekdays of the quiet hours.
 
-import { isEqual } from 'es-toolkit';
+import { isEqual, xor } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getDeviceTimeZone } from '@domain/common/calendarDates';
-import { resolvePreferences, type QuietHours } from '@domain/notifications/preferences';
+import { resolvePreferences, WEEKDAYS, type QuietHours, type Weekday } from '@domain/notifications/preferences';
 import { useSavePreferences } from '@/hooks/notifications/useNotificationPreferences';
-import { spacing } from '@/theme/tokens';
+import { spacing, MIN_TOUCH_SIZE } from '@/theme/tokens';
 import { DateTimeInput } from '../ui/DateTimeInput';
+import { FieldFrame } from '../ui/FieldFrame';
 import { GlassCard } from '../ui/GlassCard';
+import { SelectablePill } from '../ui/SelectablePill';
 import { SwitchRow } from '../ui/SwitchRow';
 import { ThemedText } from '../ui/ThemedText';
-import { WeekdayPicker } from './WeekdayPicker';
 
 const RANGE_FIELDS = ['startMinute', 'endMinute'] as const;
+
+interface WeekdayPickerProps {
+  label: string;
+  selectedWeekdays: Weekday[];
+  onChange: (weekdays: Weekday[]) => void;
+}
+
+/** Seven toggles, one per day of the week. */
+function WeekdayPicker({ label, selectedWeekdays, onChange }: WeekdayPickerProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FieldFrame label={label}>
+      <View role="group" aria-label={label} style={styles.row}>
+        {WEEKDAYS.map((weekday) => (
+          <SelectablePill
+            key={weekday}
+            role="checkbox"
+            aria-checked={selectedWeekdays.includes(weekday)}
+            isSelected={selectedWeekdays.includes(weekday)}
+            label={t(`notifications.weekdays.${weekday}`)}
+            onPress={() => onChange(xor(selectedWeekdays, [weekday]))}
+            surfaceStyle={styles.toggle}
+          />
+        ))}
+      </View>
+    </FieldFrame>
+  );
+}
 
 /** Uses a fixed date, since a day with a daylight-saving change lacks some times. */
 function convertMinuteToTime(minuteOfDay: number): number {
@@ -88,4 +117,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.medium, padding: spacing.medium },
   range: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
   rangeField: { flexGrow: 1, flexBasis: 144 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  toggle: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 0 },
 });

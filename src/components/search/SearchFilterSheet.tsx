@@ -1,15 +1,20 @@
 // ─── SearchFilterSheet ───────────────────────────────────────────────────────
 // The sheet in which one search filter is chosen or removed.
 
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SearchFilters } from '@domain/search/searchCallables';
+import { useConversationTargets } from '@/hooks/conversations/useConversationTargets';
 import { spacing } from '@/theme/tokens';
+import { ConversationIcon } from '../conversations/ConversationIcon';
 import { Button } from '../ui/Button';
+import { FilterInput } from '../ui/FilterInput';
+import { ListRow } from '../ui/ListRow';
 import { ListSheet } from '../ui/ListSheet';
+import { SearchedRowList } from '../ui/SearchedRowList';
+import { EmptyState } from '../ui/StateViews';
 import { MemberList } from '../workspaces/MemberList';
-import { ConversationFilterList } from './ConversationFilterList';
 import { DateFilterForm } from './DateFilterForm';
 
 const CLEARED_FILTERS = {
@@ -24,6 +29,35 @@ interface FilterControlProps {
   name: SheetFilterName;
   filters: SearchFilters;
   onChange: (changes: Partial<SearchFilters>) => void;
+}
+
+/** The readable conversations, from which the user picks the one to search. */
+function ConversationFilterList({ onSelect }: { onSelect: (conversationId: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState('');
+  const { targets, ...search } = useConversationTargets(filter, {
+    includesPeople: false,
+    includesUnjoinedChannels: true,
+  });
+  return (
+    <>
+      <FilterInput label={t('search.findConversation')} value={filter} onChangeText={setFilter} />
+      <SearchedRowList
+        search={search}
+        data={targets}
+        renderItem={({ item: { id, conversation, name } }) => (
+          <ListRow
+            title={name}
+            aria-label={name}
+            leading={conversation && <ConversationIcon conversation={conversation} />}
+            trailing={null}
+            onPress={() => onSelect(id)}
+          />
+        )}
+        emptyState={<EmptyState icon="chatbubbles-outline" title={t('search.noConversations')} />}
+      />
+    </>
+  );
 }
 
 interface SearchFilterSheetProps extends FilterControlProps {

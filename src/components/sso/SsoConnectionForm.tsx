@@ -4,16 +4,53 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SSO_PROTOCOLS, ssoConnectionInputSchema, type SsoSetup } from '@domain/sso/ssoConnection';
+import {
+  SSO_PROTOCOLS,
+  ssoConnectionInputSchema,
+  type SsoSetup,
+  type SsoConnectionInput,
+} from '@domain/sso/ssoConnection';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useRequest } from '@/hooks/common/useAction';
+import { useRequest, useAction } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { pickMetadataFile } from '@/services/sso/pickMetadataFile';
+import { Button } from '../ui/Button';
+import { FieldFrame } from '../ui/FieldFrame';
 import { FormCard } from '../ui/FormCard';
 import { FormField } from '../ui/FormField';
+import { NoticeBanner } from '../ui/NoticeBanner';
 import { RadioPills } from '../ui/RadioPills';
 import { CopyableValue } from './CopyableValue';
-import { MetadataFileField } from './MetadataFileField';
+
+interface MetadataFileFieldProps {
+  fileName: string | undefined;
+  errorMessage: string | undefined;
+  onChange: (file: SsoConnectionInput['metadataFile']) => void;
+}
+
+/** Chooses or removes the SAML metadata file, for a provider that has no metadata URL. */
+function MetadataFileField({ fileName, errorMessage, onChange }: MetadataFileFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const pickFileMutation = useAction(pickMetadataFile, onChange);
+  if (fileName === undefined) {
+    return (
+      <Button
+        variant="secondary"
+        icon="document-outline"
+        label={t('sso.chooseFile')}
+        onPress={pickFileMutation.mutate}
+      />
+    );
+  }
+  return (
+    <FieldFrame label={t('sso.metadataFile')} hint={t('sso.metadataFileHint')} errorMessage={errorMessage}>
+      <NoticeBanner icon="document-outline" text={fileName}>
+        <Button isCompact variant="text" label={t('sso.removeFile')} onPress={() => onChange(null)} />
+      </NoticeBanner>
+    </FieldFrame>
+  );
+}
 
 interface SsoConnectionFormProps {
   setup: SsoSetup;

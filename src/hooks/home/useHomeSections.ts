@@ -1,13 +1,37 @@
 // ─── useHomeSections ─────────────────────────────────────────────────────────
 // The sections of Home with their conversations, in the order shown.
 
+import { maxBy } from 'es-toolkit';
 import { useState } from 'react';
+import { compareByRecency } from '@domain/conversations/conversation';
 import { buildHomeSections, type HomeSection } from '@domain/home/homeSections';
-import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
+import {
+  useMemberDirectory,
+  isListedOnHome,
+  useConversationList,
+  type ConversationListItem,
+} from '@/context/WorkspaceContext';
 import { formatConversationName } from '@/utils/formatNames';
-import { useHomeConversations } from '../conversations/useHomeConversations';
 import { useNotificationPreferences } from '../notifications/useNotificationPreferences';
+import { useFollowedThreads } from '../threads/useFollowedThreads';
 import { useHomeLayout } from './useHomeLayout';
+
+/** The conversations that Home lists, most recent first. In a DM, a thread's reply counts as the latest message. */
+function useHomeConversations(isUnreadOnly: boolean): ConversationListItem[] {
+  const { conversations } = useConversationList();
+  const directThreads = useFollowedThreads().threads?.filter(({ conversation }) => conversation.type === 'dm') ?? [];
+  return conversations
+    .filter(isListedOnHome)
+    .flatMap((conversation) => {
+      const threads = directThreads.filter(({ conversationId }) => conversationId === conversation.id);
+      if (isUnreadOnly && ![conversation, ...threads].some(({ hasUnread }) => hasUnread)) return [];
+      const latestThread = maxBy(threads, ({ lastReplyAt }) => lastReplyAt ?? 0);
+      if (!latestThread?.lastReplyAt || latestThread.lastReplyAt <= (conversation.lastMessageAt ?? 0))
+        return conversation;
+      return { ...conversation, lastMessage: latestThread.lastReply, lastMessageAt: latestThread.lastReplyAt };
+    })
+    .sort(compareByRecency);
+}
 
 interface HomeSections {
   sections: HomeSection<ConversationListItem>[];

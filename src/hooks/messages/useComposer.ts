@@ -21,7 +21,7 @@ import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { getDraftKey } from '@/services/messages/draftStore';
 import { createTypingPublisher } from '@/services/messages/typingSignals';
 import { formatDateTime } from '@/utils/formatDate';
-import { useCommands, type CommandTable } from '../commands/useCommands';
+import { useCommands, type CommandTable } from '../apps/useCommands';
 import { useDiscardConfirmation } from '../common/useDiscardConfirmation';
 import { useDraft } from './useDraft';
 import { useTextEncoder } from './useTextEncoder';

@@ -26,7 +26,7 @@ import { useRootNavigation } from '../common/useRootNavigation';
 import { useStableCallback } from '../common/useStableCallback';
 import { useDecisionNavigation } from '../decisions/useDecisionNavigation';
 import { useEntryActions } from '../outbox/useEntryActions';
-import { usePinAction } from '../pins/usePinAction';
+import { usePinAction } from './usePinAction';
 import { useQuickReactions } from '../reactions/useQuickReactions';
 import { useReactionOperations } from '../reactions/useReactions';
 import { useSavedMessageActions } from '../saved/useSavedMessageActions';

@@ -19,7 +19,7 @@ import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import type { IconName } from '@/types/icons';
 import { formatMemberDetail } from '@/utils/formatNames';
-import type { CommandTable } from '../commands/useCommands';
+import type { CommandTable } from '../apps/useCommands';
 import { useChannelSearch } from '../conversations/useChannelSearch';
 import { useAbsenceCheck } from '../conversations/useConversationMembers';
 import { useCustomEmojis } from '../emoji/useCustomEmojis';

@@ -7,7 +7,7 @@ import { getMessageLocation, type Message } from '@domain/messages/message';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { writePollVote } from '@/services/polls/writePollVote';
+import { writePollVote } from '@/services/messages/writePollVote';
 
 interface PollVoting {
   votes: Message<'poll'>['votes'];

@@ -11,7 +11,7 @@ export const conversationRoutes = {
     path: `${CONVERSATION_PATH}/thread/:parentId`,
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/threads/ThreadScreen')).ThreadScreen,
+    loadComponent: async () => (await import('@/screens/messages/ThreadScreen')).ThreadScreen,
   },
   ForwardMessage: {
     path: `${CONVERSATION_PATH}/forward/:messageId`,
@@ -29,7 +29,7 @@ export const conversationRoutes = {
     path: `${CONVERSATION_PATH}/new-poll`,
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/polls/NewPollScreen')).NewPollScreen,
+    loadComponent: async () => (await import('@/screens/messages/NewPollScreen')).NewPollScreen,
   },
   ScheduledMessages: {
     path: 'w/:workspaceId/scheduled',
@@ -47,7 +47,7 @@ export const conversationRoutes = {
     path: `${CONVERSATION_PATH}/pins`,
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/pins/PinnedMessagesScreen')).PinnedMessagesScreen,
+    loadComponent: async () => (await import('@/screens/messages/PinnedMessagesScreen')).PinnedMessagesScreen,
   },
   ConversationDetails: {
     path: `${CONVERSATION_PATH}/details`,
@@ -130,6 +130,6 @@ export const conversationRoutes = {
     path: `${CONVERSATION_PATH}/notes/:callId`,
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/notes/MeetingNotesScreen')).MeetingNotesScreen,
+    loadComponent: async () => (await import('@/screens/meetings/MeetingNotesScreen')).MeetingNotesScreen,
   },
 } satisfies Partial<RouteTable>;

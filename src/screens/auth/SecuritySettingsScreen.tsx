@@ -5,18 +5,71 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { canManageAccount } from '@domain/auth/sessionGrants';
-import { AppLockRow } from '@/components/auth/AppLockRow';
+import { RECOVERY_CODE_COUNT } from '@domain/auth/twoStep';
 import { OtherSessionList } from '@/components/auth/OtherSessionList';
 import { SessionRow } from '@/components/auth/SessionRow';
-import { TwoStepRows } from '@/components/auth/TwoStepRows';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ListRow } from '@/components/ui/ListRow';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { PendingState } from '@/components/ui/StateViews';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useSession } from '@/context/ServicesContext';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
+import { useIsAppLockEnabled } from '@/hooks/auth/useIsAppLocked';
 import { useSessionGrants } from '@/hooks/auth/useSessionGrants';
+import { useRecoveryCodes } from '@/hooks/auth/useTwoStep';
+import { useAction } from '@/hooks/common/useAction';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { saveAppLock } from '@/services/auth/appLock';
+
+/** The settings rows of two-step verification: its state, and how many recovery codes are left. */
+function TwoStepRows({ isEnabled }: { isEnabled: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { data } = useRecoveryCodes().status;
+  return (
+    <>
+      <ListRow
+        icon={isEnabled ? 'shield-checkmark-outline' : 'shield-outline'}
+        title={t('security.twoStep')}
+        description={t(isEnabled ? 'security.twoStepOn' : 'security.twoStepOff')}
+        onPress={() => navigation.navigate(isEnabled ? 'TwoStepDisable' : 'TwoStepSetup')}
+      />
+      {isEnabled && (
+        <ListRow
+          icon="document-lock-outline"
+          title={t('security.recovery.title')}
+          description={
+            data &&
+            (data.isSaved
+              ? t('security.recovery.unusedCount', { count: data.unusedCount, total: RECOVERY_CODE_COUNT })
+              : t('security.recovery.unsaved'))
+          }
+          onPress={() => navigation.navigate('RecoveryCodes')}
+        />
+      )}
+    </>
+  );
+}
+
+/** The switch of the biometric lock. */
+function AppLockRow(): ReactElement {
+  const { t } = useTranslation();
+  const { sessionId } = useSession();
+  const isEnabled = useIsAppLockEnabled();
+  const saveMutation = useAction(saveAppLock);
+  return (
+    <SwitchRow
+      icon="finger-print"
+      title={t('security.appLock.title')}
+      description={t('security.appLock.description')}
+      value={isEnabled}
+      isDisabled={saveMutation.isPending}
+      onChange={(shouldEnable) => saveMutation.mutate(shouldEnable ? sessionId : null)}
+    />
+  );
+}
 
 function SecuritySections(): ReactElement {
   const { t } = useTranslation();

@@ -19,7 +19,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
-import { useMarkAllNotificationsRead, useMarkGroupRead, useNotificationFeed } from '@/hooks/notifications/useNotificationFeed';
+import {
+  useMarkAllNotificationsRead,
+  useMarkGroupRead,
+  useNotificationFeed,
+} from '@/hooks/notifications/useNotificationFeed';
 import { useOpenNotificationTarget } from '@/hooks/notifications/useOpenNotificationTarget';
 import { useUnreadNotifications } from '@/hooks/notifications/useUnreadNotifications';
 

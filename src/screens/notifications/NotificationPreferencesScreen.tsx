@@ -8,26 +8,56 @@ import {
   getConversationLevel,
   isTypeOffered,
   resolvePreferences,
+  EMAIL_DELAY_MINUTES,
   type NotificationPreferences,
   type PreferenceType,
 } from '@domain/notifications/preferences';
 import { ConversationLevelRow } from '@/components/notifications/ConversationLevelRow';
-import { EmailSettings } from '@/components/notifications/EmailSettings';
 import { KeywordSettings } from '@/components/notifications/KeywordSettings';
 import { NOTIFICATION_TYPE_ICONS } from '@/components/notifications/notificationIcons';
 import { PauseRow } from '@/components/notifications/PauseRow';
 import { PushStatusBanner } from '@/components/notifications/PushStatusBanner';
 import { QuietHoursSettings } from '@/components/notifications/QuietHoursSettings';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { PendingState } from '@/components/ui/StateViews';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { useConversationList, useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
-import { useNotificationPreferences, useSavePreferences } from '@/hooks/notifications/useNotificationPreferences';
+import { useCurrentUser, useEmailVerificationRefresh } from '@/hooks/auth/useCurrentUser';
+import {
+  useNotificationPreferences,
+  useSavePreferences,
+  useIsMailConfigured,
+} from '@/hooks/notifications/useNotificationPreferences';
 import { formatConversationTitle } from '@/utils/formatNames';
 
 const PREFERENCE_TYPES = Object.keys(NOTIFICATION_TYPE_ICONS) as PreferenceType[];
+
+/** The switch for emails about unread notifications, and what keeps them from being sent. */
+function EmailSettings({ isEnabled }: { isEnabled: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const savePreferences = useSavePreferences();
+  const user = useCurrentUser();
+  useEmailVerificationRefresh(user);
+  if (useIsMailConfigured() === false)
+    return <NoticeBanner icon="mail-outline" text={t('notifications.email.unconfigured')} />;
+  return (
+    <>
+      <SwitchRow
+        icon="mail-outline"
+        title={t('notifications.email.title')}
+        description={t('notifications.email.description', { count: EMAIL_DELAY_MINUTES })}
+        value={isEnabled}
+        onChange={(isEmailEnabled) => savePreferences({ isEmailEnabled })}
+      />
+      {isEnabled && user?.emailVerified === false && (
+        <NoticeBanner icon="alert-circle-outline" text={t('notifications.email.unverified', { email: user.email })} />
+      )}
+    </>
+  );
+}
 
 function PreferenceSections({ preferences }: { preferences: NotificationPreferences }): ReactElement {
   const { t } = useTranslation();

@@ -3,9 +3,8 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { Member } from '@domain/workspaces/workspace';
-import { MemberCallButton } from '@/components/calls/MemberCallButton';
 import { MemberSafetyRows } from '@/components/moderation/MemberSafetyRows';
 import { MemberProfileCard } from '@/components/people/MemberProfileCard';
 import { Button } from '@/components/ui/Button';
@@ -13,9 +12,29 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState } from '@/components/ui/StateViews';
 import { useSession } from '@/context/ServicesContext';
 import { useHasPermission, useMemberDirectory } from '@/context/WorkspaceContext';
+import { useJoinCall } from '@/hooks/calls/useJoinCall';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useOpenDirectConversation } from '@/hooks/conversations/useOpenDirectConversation';
 import type { ScreenProps } from '@/types/navigation';
+
+/** The profile card's button for a voice call in the DM with that person. */
+function MemberCallButton({ userId, style }: { userId: string; style: StyleProp<ViewStyle> }): ReactElement {
+  const { t } = useTranslation();
+  const joinCall = useJoinCall();
+  const openConversationMutation = useOpenDirectConversation((key) =>
+    joinCall({ ...key, kind: 'voice', callId: null }),
+  );
+  return (
+    <Button
+      variant="secondary"
+      icon="call-outline"
+      label={t('calls.call')}
+      isLoading={openConversationMutation.isPending}
+      onPress={() => openConversationMutation.mutate(userId)}
+      style={style}
+    />
+  );
+}
 
 function ContactButtons({ member: { userId, role } }: { member: Member }): ReactElement {
   const { t } = useTranslation();

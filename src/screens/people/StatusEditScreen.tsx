@@ -5,17 +5,18 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { STATUS_EMOJIS } from '@domain/people/memberProfile';
+import { STATUS_EMOJIS, type CustomStatus } from '@domain/people/memberProfile';
 import {
   buildCustomStatus,
   STATUS_DURATIONS,
   statusFormSchema,
   type StatusFormValues,
 } from '@domain/people/statusForm';
-import { StatusEmojiPicker } from '@/components/people/StatusEmojiPicker';
 import { Button } from '@/components/ui/Button';
 import { DateTimeField } from '@/components/ui/DateTimeInput';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { EmojiButton } from '@/components/ui/EmojiButton';
+import { FieldFrame } from '@/components/ui/FieldFrame';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { RadioPills } from '@/components/ui/RadioPills';
@@ -33,6 +34,34 @@ const SUGGESTIONS = [
   { name: 'sick', emoji: '🤒', duration: 'today' },
   { name: 'holiday', emoji: '🌴', duration: 'week' },
 ] as const;
+
+interface StatusEmojiPickerProps {
+  selectedEmoji: string;
+  onSelect: (emoji: CustomStatus['emoji']) => void;
+}
+
+/** The form field that picks a status's emoji. */
+function StatusEmojiPicker({ selectedEmoji, onSelect }: StatusEmojiPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const label = t('people.statusEmoji');
+  return (
+    <FieldFrame label={label}>
+      <View role="radiogroup" aria-label={label} style={styles.grid}>
+        {STATUS_EMOJIS.map((emoji) => (
+          <View key={emoji} style={styles.cell}>
+            <EmojiButton
+              emoji={emoji}
+              label={emoji}
+              selectionRole="radio"
+              isSelected={emoji === selectedEmoji}
+              onPress={() => onSelect(emoji)}
+            />
+          </View>
+        ))}
+      </View>
+    </FieldFrame>
+  );
+}
 
 export function StatusEditScreen(): ReactElement {
   const { t } = useTranslation();
@@ -114,4 +143,6 @@ export function StatusEditScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   suggestions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { width: '25%', alignItems: 'center' },
 });

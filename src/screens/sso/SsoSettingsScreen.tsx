@@ -7,14 +7,46 @@ import type { SsoSetup } from '@domain/sso/ssoConnection';
 import { OutsideDomainMembers } from '@/components/sso/OutsideDomainMembers';
 import { SsoActivationSteps } from '@/components/sso/SsoActivationSteps';
 import { SsoConnectionForm } from '@/components/sso/SsoConnectionForm';
-import { SsoStatusCard } from '@/components/sso/SsoStatusCard';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { PendingState } from '@/components/ui/StateViews';
 import { TitledCard } from '@/components/ui/TitledCard';
+import { requestConfirmation } from '@/context/overlayStore';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useCallable } from '@/hooks/common/useAction';
 import { useSsoSetup } from '@/hooks/sso/useSsoSetup';
+
+interface SsoStatusCardProps {
+  workspaceId: string;
+  domain: string;
+  onDisabled: () => unknown;
+}
+
+/** Says that company SSO is on, and turns it off after a confirmation. */
+function SsoStatusCard({ workspaceId, domain, onDisabled }: SsoStatusCardProps): ReactElement {
+  const { t } = useTranslation();
+  const disableSsoMutation = useCallable('disableSso', onDisabled);
+  const confirmDeactivation = async (): Promise<void> => {
+    const isConfirmed = await requestConfirmation({
+      title: t('sso.disable.question'),
+      description: t('sso.disable.warning'),
+      confirmLabel: t('sso.disable.action'),
+      isDestructive: true,
+    });
+    if (isConfirmed) disableSsoMutation.mutate({ workspaceId });
+  };
+  return (
+    <TitledCard title={t('sso.enabledHeadline')} description={t('sso.enabledDescription', { domain })}>
+      <Button
+        variant="secondary"
+        label={t('sso.disable.action')}
+        isLoading={disableSsoMutation.isPending}
+        onPress={() => void confirmDeactivation()}
+      />
+    </TitledCard>
+  );
+}
 
 function SetupSteps({ setup, onChanged }: { setup: SsoSetup; onChanged: () => Promise<unknown> }): ReactElement {
   const { t } = useTranslation();

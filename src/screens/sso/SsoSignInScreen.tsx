@@ -5,8 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ssoDomainSchema } from '@domain/sso/ssoConnection';
+import { inviteCallables } from '@domain/workspaces/inviteCallables';
+import { inviteCodeSchema } from '@domain/workspaces/inviteCode';
 import { PasswordProofForm } from '@/components/sso/PasswordProofForm';
-import { SsoInviteForm } from '@/components/sso/SsoInviteForm';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
@@ -14,9 +15,38 @@ import { FormField } from '@/components/ui/FormField';
 import { useAction } from '@/hooks/common/useAction';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { useSsoSignIn, type PendingExchange } from '@/hooks/sso/useSsoSignIn';
+import { pendingLinkStore } from '@/services/auth/pendingLinkStore';
 import type { ScreenProps } from '@/types/navigation';
 
 const domainFormSchema = z.object({ domain: ssoDomainSchema, choosesAccount: z.boolean() });
+
+/** Asks a former member for the new invite that readmits them. */
+function SsoInviteForm({ onSubmit }: { onSubmit: (inviteCode: string) => Promise<void> }): ReactElement {
+  const { t } = useTranslation();
+  const form = useSchemaForm({
+    schema: inviteCallables.joinWorkspace.request,
+    defaultValues: { code: inviteCodeSchema.safeParse(pendingLinkStore.getState().path).data ?? '' },
+    onSubmit: ({ code }) => onSubmit(code),
+  });
+  return (
+    <FormCard
+      form={form}
+      title={t('sso.inviteHeadline')}
+      description={t('errors.sso-invite-required')}
+      submitLabel={t('workspaces.join')}
+    >
+      <FormField
+        control={form.control}
+        name="code"
+        label={t('workspaces.inviteCode')}
+        autoFocus
+        autoCapitalize="characters"
+        autoCorrect={false}
+        onSubmitEditing={form.submitForm}
+      />
+    </FormCard>
+  );
+}
 
 function ExchangeStep({ refusal, repeatExchange, linkAccount, cancelExchange }: PendingExchange): ReactElement {
   const { t } = useTranslation();

@@ -2,13 +2,14 @@
 // Asks a signed-in user for the further sign-in that a workspace needs: its company SSO, the account's own, or
 // the setup of two-step verification.
 
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { User } from '@domain/auth/user';
 import { PasswordProofForm } from '@/components/sso/PasswordProofForm';
-import { SsoContinueCard } from '@/components/sso/SsoContinueCard';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { ErrorText } from '@/components/ui/ErrorText';
 import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { TitledCard } from '@/components/ui/TitledCard';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
@@ -18,6 +19,28 @@ import { useWorkspaceSignIn, type SignInTarget } from '@/hooks/sso/useWorkspaceS
 import { useAccountWorkspaces } from '@/hooks/workspaces/useAccountWorkspaces';
 import { useWorkspaceEntry } from '@/hooks/workspaces/useWorkspaceEntry';
 import type { ScreenProps } from '@/types/navigation';
+import { formatError } from '@/utils/formatError';
+
+interface SsoContinueCardProps {
+  title: string;
+  description: string;
+  onSignIn: (choosesAccount: boolean) => Promise<void>;
+}
+
+/** Opens a known identity provider, with its current account or with a choice of account. */
+function SsoContinueCard({ onSignIn, ...cardProps }: SsoContinueCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { mutate, isPending, error } = useMutation({ mutationFn: onSignIn });
+  return (
+    <>
+      <TitledCard {...cardProps}>
+        {error && <ErrorText text={formatError(error)} />}
+        <Button label={t('sso.continueWithSso')} isLoading={isPending} onPress={() => mutate(false)} />
+      </TitledCard>
+      <Button variant="text" label={t('sso.chooseAccount')} isDisabled={isPending} onPress={() => mutate(true)} />
+    </>
+  );
+}
 
 function SignInSteps({
   user,

@@ -4,19 +4,57 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StorageMeter } from '@/components/billing/StorageMeter';
-import { ReportsRow } from '@/components/moderation/ReportsRow';
-import { SsoSettingsRow } from '@/components/sso/SsoSettingsRow';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ListRow } from '@/components/ui/ListRow';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { AdminSecurityRows } from '@/components/workspaces/AdminSecurityRows';
-import { useWorkspace } from '@/context/WorkspaceContext';
+import { useWorkspace, useMemberDirectory } from '@/context/WorkspaceContext';
 import { useCallable } from '@/hooks/common/useAction';
+import { usePagedLiveQuery } from '@/hooks/common/usePagedLiveQuery';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useActiveMemberCount } from '@/hooks/people/useMemberSearch';
 import { useMissingFeatures } from '@/hooks/workspaces/useMissingFeatures';
+import { createReportsSource, INITIAL_REPORT_LIMIT } from '@/services/moderation/reportsSource';
 import type { ScreenProps } from '@/types/navigation';
+
+/** The row of Workspace Admin that shows whether company SSO is on and leads to its settings. */
+function SsoSettingsRow(): ReactElement {
+  const { t } = useTranslation();
+  const { ssoConfig } = useWorkspace();
+  const navigation = useRootNavigation();
+  return (
+    <ListRow
+      icon="key-outline"
+      title={t('sso.title')}
+      description={ssoConfig ? t('sso.enabledFor', { domain: ssoConfig.domain }) : t('sso.disabled')}
+      onPress={() => navigation.navigate('SsoSettings')}
+    />
+  );
+}
+
+/** The row of Workspace Admin that counts the open reports and leads to them. */
+function ReportsRow(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { currentMember } = useMemberDirectory();
+  const { data: openReports, hasMore } = usePagedLiveQuery(
+    (reportLimit) => createReportsSource(currentMember, 'open', reportLimit),
+    INITIAL_REPORT_LIMIT,
+  );
+  return (
+    <ListRow
+      icon={openReports?.length ? 'flag' : 'flag-outline'}
+      title={t('moderation.reports')}
+      description={
+        openReports &&
+        t(hasMore ? 'moderation.minimumOpenCount' : 'moderation.openCount', { count: openReports.length })
+      }
+      onPress={() => navigation.navigate('ReportList', { workspaceId: currentMember.workspaceId })}
+    />
+  );
+}
 
 export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin'>): ReactElement {
   const { t } = useTranslation();

@@ -1,16 +1,16 @@
 // ─── WorkspaceSetupScreen ────────────────────────────────────────────────────
 // Creates a workspace, or joins one with an invite code or link.
 
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ErrorCode } from '@domain/common/errors';
 import { inviteCallables } from '@domain/workspaces/inviteCallables';
 import { workspaceCallables } from '@domain/workspaces/workspaceCallables';
-import { LockedWorkspaceRows } from '@/components/sso/LockedWorkspaceRows';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
+import { ListRow } from '@/components/ui/ListRow';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { InviteSummary } from '@/components/workspaces/InviteSummary';
 import { WorkspaceLossBanner } from '@/components/workspaces/WorkspaceLossBanner';
@@ -19,10 +19,28 @@ import { useSignOut } from '@/hooks/auth/useSignOut';
 import { useRequest } from '@/hooks/common/useAction';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { useAccountWorkspaces } from '@/hooks/workspaces/useAccountWorkspaces';
 import { useInvitePreview } from '@/hooks/workspaces/useInvitePreview';
 import { useWorkspaceEntry } from '@/hooks/workspaces/useWorkspaceEntry';
 import { normalizeError } from '@/services/common/normalizeError';
 import type { ScreenProps } from '@/types/navigation';
+
+/** The user's workspaces that this device cannot open yet. Each row leads to the sign-in that it needs. */
+function LockedWorkspaceRows(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  return useAccountWorkspaces()
+    .workspaces.filter(({ isLocked }) => isLocked)
+    .map(({ id, label, lockReason }) => (
+      <ListRow
+        key={id}
+        icon="lock-closed-outline"
+        title={label}
+        description={t(`sso.locked.reasons.${lockReason}`)}
+        onPress={() => navigation.navigate('WorkspaceSignIn', { lockedWorkspaceId: id })}
+      />
+    ));
+}
 
 function CreationForm(): ReactElement {
   const { t } = useTranslation();

@@ -3,18 +3,54 @@
 
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, Linking, type StyleProp, type ViewStyle } from 'react-native';
+import { MINUTE_MS } from '@domain/common/durations';
+import { MAX_VOICE_DURATION_MS } from '@domain/media/voice';
 import type { TimelineKey } from '@domain/messages/message';
-import { requestConfirmation } from '@/context/overlayStore';
+import { requestConfirmation, showErrorToast } from '@/context/overlayStore';
 import { useRecordGesture } from '@/hooks/media/useRecordGesture';
 import { useVoiceDraft } from '@/hooks/media/useVoiceDraft';
+import { normalizeError } from '@/services/common/normalizeError';
 import { pauseAudio } from '@/services/media/audioPlayback';
+import type { VoiceDraftState } from '@/services/media/voice/voiceDraft';
 import { GESTURE_AREA_STYLE, MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
+import { formatError } from '@/utils/formatError';
+import { Button } from '../../ui/Button';
 import { GlassCard } from '../../ui/GlassCard';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
-import { VoiceNotice } from './VoiceNotice';
+import { NoticeBanner } from '../../ui/NoticeBanner';
 import { VoiceRecorderBar } from './VoiceRecorderBar';
+
+interface VoiceNoticeProps extends Pick<VoiceDraftState, 'error' | 'stopReason'> {
+  onDismiss: () => void;
+}
+
+/** Explains why a recording could not start, could not be sent, or stopped by itself. */
+function VoiceNotice({ error, stopReason, onDismiss }: VoiceNoticeProps): ReactElement | null {
+  const { t } = useTranslation();
+  const text =
+    error === null
+      ? stopReason && t(`voice.stopReasons.${stopReason}`, { minutes: MAX_VOICE_DURATION_MS / MINUTE_MS })
+      : formatError(error);
+  if (text === null) return null;
+  return (
+    <>
+      <NoticeBanner icon={error === null ? 'time-outline' : 'mic-off-outline'} text={text}>
+        <IconButton variant="plain" icon="close" label={t('common.close')} onPress={onDismiss} />
+      </NoticeBanner>
+      {normalizeError(error).code === 'microphone-denied' && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon="settings-outline"
+          label={t('voice.openSettings')}
+          onPress={() => void Linking.openSettings().catch(showErrorToast)}
+        />
+      )}
+    </>
+  );
+}
 
 interface VoiceComposerRowProps {
   timelineKey: TimelineKey;

@@ -15,7 +15,7 @@ import { useSession } from '@/context/ServicesContext';
 import { useHasPermission, type ConversationListItem } from '@/context/WorkspaceContext';
 import { callFunction } from '@/services/common/requests';
 import { formatDateTime } from '@/utils/formatDate';
-import { useAppCommands } from '../apps/useAppCommands';
+import { useAppCommands } from './useAppCommands';
 import { useJoinCall } from '../calls/useJoinCall';
 import { useRootNavigation } from '../common/useRootNavigation';
 import { useStableCallback } from '../common/useStableCallback';

@@ -5,30 +5,54 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isUserInCall, type CallKey } from '@domain/calls/call';
 import { DomainError } from '@domain/common/errors';
-import { getConversationKey } from '@domain/conversations/conversation';
+import { getConversationKey, type ConversationKey } from '@domain/conversations/conversation';
 import { createEmptyNotes } from '@domain/notes/meetingNotes';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { MeetingTitleField } from '@/components/meetings/MeetingTitleField';
 import { UnfinishedTasks } from '@/components/meetings/UnfinishedTasks';
-import { NotesCallButtons } from '@/components/notes/NotesCallButtons';
 import { NotesTab } from '@/components/notes/NotesTab';
 import { LiveTranscriptPanel, TranscriptList } from '@/components/notes/Transcript';
 import { TranscriptionControls } from '@/components/notes/TranscriptionControls';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FilterPills } from '@/components/ui/FilterPills';
+import { IconButton } from '@/components/ui/IconButton';
 import { ErrorState } from '@/components/ui/StateViews';
 import { useSession } from '@/context/ServicesContext';
 import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useCallState } from '@/hooks/calls/useCallState';
+import { useJoinCall } from '@/hooks/calls/useJoinCall';
+import { useIsWideLayout } from '@/hooks/common/useLayout';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { createCallSource } from '@/services/calls/callSource';
+import { isCallInConversation } from '@/services/calls/callState';
 import { createMeetingNotesSource } from '@/services/notes/notesSources';
 import type { ScreenProps } from '@/types/navigation';
 import { joinTexts } from '@/utils/bidiText';
 import { formatDateTime } from '@/utils/formatDate';
 
 const TABS = ['notes', 'transcript'] as const;
+
+/** Replaces the minimized call, which would cover the notes' controls, while the notes fill the screen. */
+function NotesCallButtons({ conversationKey }: { conversationKey: ConversationKey }): ReactElement | null {
+  const { t } = useTranslation();
+  const joinCall = useJoinCall();
+  const request = useCallState((state) => (isCallInConversation(state, conversationKey) ? state.request : null));
+  const isMuted = useCallState((state) => state.isMuted);
+  const controls = useCallState((state) => state.controls);
+  if (useIsWideLayout() || !request) return null;
+  return (
+    <>
+      <IconButton
+        isRepeatable
+        icon={isMuted ? 'mic-off' : 'mic'}
+        label={t(isMuted ? 'calls.unmute' : 'calls.mute')}
+        onPress={() => controls?.setMuted(!isMuted)}
+      />
+      <IconButton variant="accent" icon="call" label={t('calls.returnToCall')} onPress={() => joinCall(request)} />
+    </>
+  );
+}
 
 function MeetingNotesView({
   conversation,

@@ -16,7 +16,7 @@ import { usePollVotes } from '@/hooks/polls/usePollVotes';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import { joinTexts } from '@/utils/bidiText';
 import { formatFirstName } from '@/utils/formatNames';
-import { useBubbleColors, type BubbleColors } from '../messages/useBubbleColors';
+import { useBubbleColors, type BubbleColors } from './useBubbleColors';
 import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';

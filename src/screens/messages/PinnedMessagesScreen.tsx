@@ -13,7 +13,7 @@ import { canPostIn, type ConversationListItem } from '@/context/WorkspaceContext
 import { useCallable } from '@/hooks/common/useAction';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
-import { createPinnedIdsSource } from '@/services/pins/pinnedIdsSource';
+import { createPinnedIdsSource } from '@/services/messages/pinnedIdsSource';
 import type { ScreenProps } from '@/types/navigation';
 
 function PinnedMessagesView({ conversation }: { conversation: ConversationListItem }): ReactElement {
