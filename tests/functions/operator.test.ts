@@ -11,11 +11,16 @@ import { backend, getOutcome, readDocument } from '../support/functions';
 jest.setTimeout(120_000);
 
 const { auth, firestore } = backend.dependencies;
+// The stack's GCLOUD_PROJECT would select a second deployment beside `--local`.
+const environment = { ...process.env, GCLOUD_PROJECT: undefined };
 
 const runOperator = (commandLine) =>
   new Promise((resolve) =>
-    execFile('tsx', ['scripts/operator/index.ts', ...commandLine.split(' '), '--local'], (error, stdout, stderr) =>
-      resolve({ exitCode: error?.code ?? 0, output: stdout + stderr }),
+    execFile(
+      'tsx',
+      ['scripts/operator/index.ts', ...commandLine.split(' '), '--local'],
+      { env: environment },
+      (error, stdout, stderr) => resolve({ exitCode: error?.code ?? 0, output: stdout + stderr }),
     ),
   );
 
