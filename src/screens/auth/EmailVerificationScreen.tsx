@@ -10,23 +10,20 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { showToast } from '@/context/overlayStore';
-import { useServices } from '@/context/ServicesContext';
+import { usePasswordRequests } from '@/hooks/auth/usePasswordRequests';
 import { useCurrentUser, useEmailVerificationRefresh } from '@/hooks/auth/useCurrentUser';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
-import { resendVerificationEmail } from '@/services/auth/passwordAuth';
 
 const resendSchema = z.object({ password: currentPasswordSchema });
 
 function ResendForm({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useServices();
+  const { resendVerificationEmail } = usePasswordRequests();
   const form = useSchemaForm({
     schema: resendSchema,
     defaultValues: { password: '' },
     onSubmit: ({ password }) =>
-      resendVerificationEmail(firebase, { email, password }).then(() =>
-        showToast({ text: t('auth.verificationSent') }),
-      ),
+      resendVerificationEmail({ email, password }).then(() => showToast({ text: t('auth.verificationSent') })),
   });
   return (
     <FormCard

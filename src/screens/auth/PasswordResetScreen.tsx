@@ -11,23 +11,21 @@ import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { EmptyState } from '@/components/ui/StateViews';
-import { useServices } from '@/context/ServicesContext';
+import { usePasswordRequests } from '@/hooks/auth/usePasswordRequests';
 import { useAction } from '@/hooks/common/useAction';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { useSsoDomainLookup } from '@/hooks/sso/useSsoDomainLookup';
-import { requestPasswordReset } from '@/services/auth/passwordAuth';
 import type { ScreenProps } from '@/types/navigation';
 
 const resetSchema = z.object({ email: emailSchema });
 
 export function PasswordResetScreen({ navigation }: ScreenProps<'PasswordReset'>): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useServices();
+  const { requestPasswordReset } = usePasswordRequests();
   const [recipient, setRecipient] = useState<string | null>(null);
   const [ssoMatch, setSsoMatch] = useState<{ email: string; domain: string }>();
   const findSsoDomain = useSsoDomainLookup();
-  const sendLink = (email: string): Promise<void> =>
-    requestPasswordReset(firebase, email).then(() => setRecipient(email));
+  const sendLink = (email: string): Promise<void> => requestPasswordReset(email).then(() => setRecipient(email));
   const linkRequest = useAction(sendLink);
   const form = useSchemaForm({
     schema: resetSchema,

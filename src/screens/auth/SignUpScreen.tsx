@@ -9,16 +9,15 @@ import { EmailField, PasswordField } from '@/components/auth/CredentialFields';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
-import { useServices } from '@/context/ServicesContext';
+import { usePasswordRequests } from '@/hooks/auth/usePasswordRequests';
 import { useSignInCompletion } from '@/hooks/auth/useSignInCompletion';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
-import { signUpWithPassword } from '@/services/auth/passwordAuth';
 
 const signUpSchema = z.object({ displayName: displayNameSchema, email: emailSchema, password: newPasswordSchema });
 
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useServices();
+  const { signUpWithPassword } = usePasswordRequests();
   const completeSignIn = useSignInCompletion();
   const form = useSchemaForm({
     schema: signUpSchema,
@@ -29,7 +28,7 @@ export function SignUpScreen(): ReactElement {
       'password-common': 'password',
       'password-length': 'password',
     },
-    onSubmit: async (account) => completeSignIn(await signUpWithPassword(firebase, account)),
+    onSubmit: async (account) => completeSignIn(await signUpWithPassword(account)),
   });
   return (
     <DetailScreen title={t('auth.createAccount')}>

@@ -16,17 +16,18 @@ import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
+import { useUserProfileUpdate } from '@/hooks/auth/useCurrentUser';
 import { useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';
-import { updateUserProfile } from '@/services/auth/account';
 import { spacing } from '@/theme/tokens';
 
 const profileSchema = z.object({ displayName: displayNameSchema, jobTitle: jobTitleSchema });
 
 export function ProfileEditScreen(): ReactElement {
   const { t } = useTranslation();
-  const { firebase, userId } = useSession();
+  const { userId } = useSession();
+  const updateUserProfile = useUserProfileUpdate();
   const updateMemberProfile = useRequest('updateMemberProfile');
   const setProfilePhoto = useRequest('setProfilePhoto');
   const workspace = useWorkspace();
@@ -36,7 +37,7 @@ export function ProfileEditScreen(): ReactElement {
     storedValues: { displayName, jobTitle },
     onSubmit: async (_profile, changes) => {
       await Promise.all([
-        changes.displayName !== undefined && updateUserProfile(firebase, userId, { displayName: changes.displayName }),
+        changes.displayName !== undefined && updateUserProfile({ displayName: changes.displayName }),
         changes.jobTitle !== undefined &&
           updateMemberProfile({ workspaceId: workspace.id, jobTitle: changes.jobTitle }),
       ]);
