@@ -3,7 +3,7 @@ import { getConversationMembershipsPath, getConversationsPath } from '@domain/co
 import { getTasksPath } from '@domain/tasks/task';
 import { getMembersPath } from '@domain/workspaces/workspace';
 import { createTeam } from '@dev/seed/team';
-import { listPushTokens } from '@functions/notifications/pushTokens';
+import { listPushDevices } from '@functions/notifications/pushTokens';
 import { handleMemberStatusChange } from '@functions/workspaces/memberStatusTrigger';
 import { backend, getOutcome, listDocuments, readDocument } from '../support/functions';
 import { registerTestDevice } from '../support/push';
@@ -74,8 +74,8 @@ test('removal ends access and pushes at once, and returns open tasks to their cr
   const { sessions } = await readDocument(SESSION_GRANTS_PATH, bo.userId);
   expect(sessions[bo.sessionId].workspaceIds).toEqual([otherWorkspaceId]);
   expect(await getOutcome(backend.callFunction(bo, 'joinChannel', general))).toBe('access-denied');
-  expect(await listPushTokens(backend.dependencies.firestore, workspaceId, [bo.userId])).toEqual([]);
-  expect(await listPushTokens(backend.dependencies.firestore, otherWorkspaceId, [bo.userId])).toHaveLength(1);
+  expect(await listPushDevices(backend.dependencies, workspaceId, [bo.userId])).toEqual([]);
+  expect(await listPushDevices(backend.dependencies, otherWorkspaceId, [bo.userId])).toHaveLength(1);
   expect(await removeMember(ana, workspaceId, bo)).toBe('ok');
 
   await handleMemberStatusChange(backend.dependencies, { workspaceId, userId: bo.userId });

@@ -7,6 +7,7 @@ import type { z } from 'zod';
 const OVERSIZED_TEXT = 'a'.repeat(5_000_000);
 const OVERSIZED_LIST_LENGTH = 20_000;
 
+const SAMPLE_URL = 'https://example.com/';
 const LEAF_CANDIDATES = [
   'sample',
   'ABCDE12345',
@@ -15,7 +16,7 @@ const LEAF_CANDIDATES = [
   '👍',
   'example.com',
   'ana@example.com',
-  'https://example.com/',
+  SAMPLE_URL,
   'text/plain',
   '2030-01-01',
   'a'.repeat(43),
@@ -34,7 +35,9 @@ const LEAF_CANDIDATES = [
 
 export function createSample(schema: z.ZodType): unknown {
   const { def } = schema;
-  if (def.type === 'object') return mapValues(def.shape, createSample);
+  // An object's refinement can require that such a field is a URL.
+  if (def.type === 'object')
+    return mapValues(def.shape, (field, name) => (name === 'metadataUrl' ? SAMPLE_URL : createSample(field)));
   if (def.type === 'array') {
     const sample = [createSample(def.element)];
     // A list of texts can need a second, different one.
