@@ -24,7 +24,7 @@ import { runContendedTransaction } from '../common/optimisticWrites';
 import { consumeRateLimit, type RateLimit } from '../common/rateLimit';
 import { assertNotBlocked } from '../access/blocks';
 import { loadActiveMembers } from '../access/members';
-import { recordAuditEntry } from '../common/auditLog';
+import { getChannelSubject, recordAuditEntry } from '../common/auditLog';
 import {
   appendChannelMember,
   assertCanPost,
@@ -140,7 +140,7 @@ export const setChannelPolicy: CallableHandler<'setChannelPolicy'> = (request, c
       workspaceId,
       action: 'channelPolicyChanged',
       actorId: context.caller.userId,
-      subject: channel.isPublic ? channel.name : null,
+      subject: getChannelSubject(channel),
       value: `posting: ${posting}; @channel: ${next.isMentionRestricted ? 'managers' : 'members'}`,
     });
     return changes;

@@ -8,7 +8,7 @@ const actions = {
   appSecretReplaced: 'Issued a new token for the app {{subject}}',
   auditLogDownloaded: 'Downloaded the audit log',
   channelMadePrivate: 'Made {{channel}} private',
-  channelPolicyChanged: 'Changed the permissions of {{channel}}',
+  channelPolicyChanged: 'Changed the permissions of {{channel}} ({{value}})',
   channelRetentionChanged: 'Set message retention in {{channel}} to: {{value}}',
   exportDownloaded: 'Downloaded an export of {{value}}',
   exportStarted: 'Started an export of {{value}}',

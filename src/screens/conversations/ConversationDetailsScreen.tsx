@@ -4,6 +4,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getConversationKey } from '@domain/conversations/conversation';
+import { DEFAULT_RETENTION_POLICY, getRetentionPeriod } from '@domain/retention/retentionPolicy';
 import { ChannelSettings } from '@/components/conversations/ChannelSettings';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { ConversationLevelRow } from '@/components/notifications/ConversationLevelRow';
@@ -13,16 +14,18 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ListRow } from '@/components/ui/ListRow';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { TitledCard } from '@/components/ui/TitledCard';
-import { isListedOnHome, type ConversationListItem } from '@/context/WorkspaceContext';
+import { isListedOnHome, useWorkspace, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import type { ScreenProps } from '@/types/navigation';
 import { getParagraphStyle } from '@/utils/bidiText';
+import { formatRetentionPeriod } from '@/utils/formatRetention';
 
 function DetailsView({ conversation }: { conversation: ConversationListItem }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const key = getConversationKey(conversation);
+  const period = getRetentionPeriod(useWorkspace().retentionPolicy ?? DEFAULT_RETENTION_POLICY, conversation.id);
   return (
     <DetailScreen title={useConversationTitle(conversation)} subtitle={t('conversations.details')}>
       {conversation.topic !== '' && (
@@ -52,6 +55,7 @@ function DetailsView({ conversation }: { conversation: ConversationListItem }): 
         description={t('attachments.filesDescription')}
         onPress={() => navigation.navigate('ConversationFiles', key)}
       />
+      {period !== 'forever' && <ListRow icon="time-outline" title={t('retention.title')} description={t('retention.summary', { period: formatRetentionPeriod(period) })} />}
       {conversation.type === 'channel' && <ChannelSettings channel={conversation} />}
     </DetailScreen>
   );
