@@ -12,6 +12,7 @@ export const retention = {
   expiredCount_one: '{{count}} message will be deleted now',
   expiredCount_other: '{{count, number}} messages will be deleted now',
   expiredDetails: 'With {{files}}, in {{conversations}}.',
+  expiredDetailsWithoutFiles: 'In {{conversations}}.',
   expiredReportCopy: 'The message has expired under the workspace’s retention.',
   fileCount_one: '{{count}} file',
   fileCount_other: '{{count, number}} files',

@@ -36,7 +36,8 @@ export interface LiveResult<Data> {
 
 interface Subscription {
   referenceCount: number;
-  stop: Unsubscribe;
+  /** Null while no listener runs. */
+  stop: Unsubscribe | null;
 }
 
 export class LiveQueryRegistry {
@@ -51,10 +52,8 @@ export class LiveQueryRegistry {
   /** Keeps the source's listener open until the returned function is called. */
   retainSource<Data>(source: LiveSource<Data>): Unsubscribe {
     const cacheKey = source.key.join(':');
-    const subscription = this.subscriptions.get(cacheKey) ?? {
-      referenceCount: 0,
-      stop: this.startSource(source, cacheKey),
-    };
+    const subscription = this.subscriptions.get(cacheKey) ?? { referenceCount: 0, stop: null };
+    subscription.stop ??= this.startSource(source, cacheKey);
     this.subscriptions.set(cacheKey, subscription);
     subscription.referenceCount += 1;
     // The delay lets the next screen take over the listener instead of paying for its documents again.
@@ -62,13 +61,22 @@ export class LiveQueryRegistry {
       void setTimeout(() => {
         subscription.referenceCount -= 1;
         if (subscription.referenceCount > 0) return;
-        subscription.stop();
+        subscription.stop?.();
         this.subscriptions.delete(cacheKey);
       }, RELEASE_DELAY_MS);
   }
 
+  /** The workspace's data is dropped, so a source that is retained again within RELEASE_DELAY_MS must start over. */
+  clearWorkspace(workspaceId: string): void {
+    for (const [cacheKey, subscription] of this.subscriptions) {
+      if (!cacheKey.startsWith(`${workspaceId}:`)) continue;
+      subscription.stop?.();
+      subscription.stop = null;
+    }
+  }
+
   dispose(): void {
-    for (const subscription of this.subscriptions.values()) subscription.stop();
+    for (const subscription of this.subscriptions.values()) subscription.stop?.();
   }
 
   private startSource<Data>(source: LiveSource<Data>, cacheKey: string): Unsubscribe {
