@@ -25,24 +25,37 @@ beforeEach(async () => {
 
 async function listNewEntries() {
   const entries = await listDocuments(getAuditEntriesPath(workspaceId));
-  return sortBy(entries.filter(({ id }) => !previousEntryIds.includes(id)), ['createdAt', 'action']);
+  return sortBy(
+    entries.filter(({ id }) => !previousEntryIds.includes(id)),
+    ['createdAt', 'action'],
+  );
 }
 
-const listGrantedIds = async ({ userId, sessionId }) => (await readDocument(SESSION_GRANTS_PATH, userId)).sessions[sessionId].workspaceIds;
-const getLockReason = async (session) => (await backend.callFunction(session, 'listAccountWorkspaces', {})).find(({ id }) => id === workspaceId).lockReason;
-const exportCsv = (filter, lastEntryId = null) => backend.callFunction(team.ana, 'exportAuditLog', { workspaceId, filter, lastEntryId });
+const listGrantedIds = async ({ userId, sessionId }) =>
+  (await readDocument(SESSION_GRANTS_PATH, userId)).sessions[sessionId].workspaceIds;
+const getLockReason = async (session) =>
+  (await backend.callFunction(session, 'listAccountWorkspaces', {})).find(({ id }) => id === workspaceId).lockReason;
+const exportCsv = (filter, lastEntryId = null) =>
+  backend.callFunction(team.ana, 'exportAuditLog', { workspaceId, filter, lastEntryId });
 
 describe('the audit log', () => {
   test('records each change once, and neither a repeat nor a refusal', async () => {
     const { ana, bo, cy, dee } = team;
     await backend.createSession(bo.userId);
     for (const _ of range(2)) {
-      await backend.callFunction(ana, 'updateWorkspace', { workspaceId, name: 'Southwind', membersCanCreateChannels: true });
+      await backend.callFunction(ana, 'updateWorkspace', {
+        workspaceId,
+        name: 'Southwind',
+        membersCanCreateChannels: true,
+      });
       await backend.callFunction(ana, 'removeWorkspaceMember', { workspaceId, userId: cy.userId });
     }
     expect(await getOutcome(backend.callFunction(ana, 'leaveWorkspace', { workspaceId }))).toBe('last-admin');
     await backend.callFunction(dee, 'leaveWorkspace', { workspaceId });
-    await backend.callFunction(ana, 'startWorkspaceExport', { workspaceId, reauthentication: await createPasswordReauthentication(ana) });
+    await backend.callFunction(ana, 'startWorkspaceExport', {
+      workspaceId,
+      reauthentication: await createPasswordReauthentication(ana),
+    });
     expect(sortBy(await listNewEntries(), ['action'])).toMatchObject([
       { action: 'exportStarted', actorId: ana.userId, value: 'workspace' },
       { action: 'memberLeft', actorId: dee.userId },
@@ -59,10 +72,17 @@ describe('the audit log', () => {
     const { code } = await backend.callFunction(ana, 'createInvite', { workspaceId, lifetimeDays: 1 });
     await backend.callFunction(person, 'joinWorkspace', { code });
     await backend.callFunction(ana, 'removeWorkspaceMember', { workspaceId, userId: person.userId });
-    const filter = { category: 'removals', userId: person.userId, startTime: Date.now() - DAY_MS, endTime: Date.now() + DAY_MS };
+    const filter = {
+      category: 'removals',
+      userId: person.userId,
+      startTime: Date.now() - DAY_MS,
+      endTime: Date.now() + DAY_MS,
+    };
     const [header, row, end] = (await exportCsv(filter)).csv.split('\r\n');
     expect(header).toMatch(/^\uFEFF"time","category","action","actor_name"/);
-    expect(row).toContain(`"memberRemoved","${ana.displayName}","${ana.email}","${ana.userId}","'=SUM(1,2) ""Zoë""","${person.email}"`);
+    expect(row).toContain(
+      `"memberRemoved","${ana.displayName}","${ana.email}","${ana.userId}","'=SUM(1,2) ""Zoë""","${person.email}"`,
+    );
     expect(end).toBe('');
     expect((await exportCsv({ userId: person.userId, endTime: Date.now() - DAY_MS })).csv).toBe(`${header}\r\n`);
   });
@@ -72,7 +92,12 @@ describe('the audit log', () => {
     const createdAt = Date.now();
     const batch = firestore.batch();
     for (const value of range(AUDIT_EXPORT_PAGE_SIZE + 3))
-      recordAuditEntry({ firestore, clock: { getTime: () => createdAt } }, batch, { workspaceId, action: 'messagesExpired', actorId: null, value });
+      recordAuditEntry({ firestore, clock: { getTime: () => createdAt } }, batch, {
+        workspaceId,
+        action: 'messagesExpired',
+        actorId: null,
+        value,
+      });
     await batch.commit();
     const first = await exportCsv({ category: 'removals' });
     const second = await exportCsv({ category: 'removals' }, first.lastEntryId);
@@ -95,7 +120,9 @@ test('a member who is signed out keeps other workspaces, and returns only with a
   expect([await listGrantedIds(bo), await listGrantedIds(copied)]).toEqual([[workspaceId, otherId], [otherId]]);
   expect((await listNewEntries()).map(({ action }) => action)).toEqual(['memberSignedOut', 'signedIn']);
   const outsider = await backend.createAccount('Outsider');
-  expect(await getOutcome(backend.callFunction(ana, 'signOutMember', { workspaceId, userId: outsider.userId }))).toBe('member-not-found');
+  expect(await getOutcome(backend.callFunction(ana, 'signOutMember', { workspaceId, userId: outsider.userId }))).toBe(
+    'member-not-found',
+  );
 });
 
 test('required two-step verification closes the workspace until its setup is finished', async () => {
@@ -107,7 +134,11 @@ test('required two-step verification closes the workspace until its setup is fin
   expect(await getOutcome(setRequired(true))).toBe('two-step-admin-required');
   await enableTwoStep(backend, ana);
   await setRequired(true);
-  expect(await Promise.all([ana, bo, await backend.createSession(cy.userId)].map(listGrantedIds))).toEqual([[workspaceId], [], []]);
+  expect(await Promise.all([ana, bo, await backend.createSession(cy.userId)].map(listGrantedIds))).toEqual([
+    [workspaceId],
+    [],
+    [],
+  ]);
   expect(await getLockReason(bo)).toBe('twoStepRequired');
   const userIds = [ana.userId, bo.userId, (await backend.createAccount('Outsider')).userId];
   expect(await backend.callFunction(ana, 'listMemberSecurity', { workspaceId, userIds })).toEqual([
@@ -115,12 +146,16 @@ test('required two-step verification closes the workspace until its setup is fin
     { userId: bo.userId, isTwoStepEnabled: false, lastActiveAt: null },
   ]);
 
-  const { secret } = await backend.callFunction(bo, 'startTwoStepSetup', { reauthentication: await createPasswordReauthentication(bo) });
+  const { secret } = await backend.callFunction(bo, 'startTwoStepSetup', {
+    reauthentication: await createPasswordReauthentication(bo),
+  });
   const { recoveryCodes } = await backend.callFunction(bo, 'enableTwoStep', { code: generateTotpCode(secret) });
   expect(await listGrantedIds(bo)).toEqual([]);
   await backend.callFunction(bo, 'confirmRecoveryCodesSaved', {});
   expect(await listGrantedIds(bo)).toEqual([workspaceId]);
-  await backend.callFunction(bo, 'disableTwoStep', { reauthentication: await createPasswordReauthentication(bo, recoveryCodes[0]) });
+  await backend.callFunction(bo, 'disableTwoStep', {
+    reauthentication: await createPasswordReauthentication(bo, recoveryCodes[0]),
+  });
   expect(await listGrantedIds(bo)).toEqual([]);
   await setRequired(false);
   expect(await listGrantedIds(bo)).toEqual([workspaceId]);
@@ -130,13 +165,24 @@ test('an open report notifies the admins whom it does not concern, and neither i
   const { ana, bo, cy, dee, general } = team;
   await backend.callFunction(ana, 'setMemberRole', { workspaceId, userId: bo.userId, role: 'admin' });
   const { id: messageId } = await backend.insertMessage(general, { authorId: bo.userId, text: 'Offensive' });
-  const request = { workspaceId, requestId: randomUUID(), target: { conversationId: 'general', messageId }, reason: 'spam', details: 'Offensive' };
+  const request = {
+    workspaceId,
+    requestId: randomUUID(),
+    target: { conversationId: 'general', messageId },
+    reason: 'spam',
+    details: 'Offensive',
+  };
   for (const _ of range(2)) await backend.callFunction(cy, 'createReport', request);
-  const listNotifications = () => Promise.all([ana, bo, cy, dee].map(({ userId }) => listDocuments(getNotificationsPath(workspaceId, userId))));
+  const listNotifications = () =>
+    Promise.all([ana, bo, cy, dee].map(({ userId }) => listDocuments(getNotificationsPath(workspaceId, userId))));
   const notifications = await listNotifications();
   expect(notifications).toMatchObject([[{ type: 'report', reason: 'spam', read: false }], [], [], []]);
 
-  await backend.callFunction(ana, 'closeReport', { workspaceId, reportId: notifications[0][0].targetId, outcome: 'messageDeleted' });
+  await backend.callFunction(ana, 'closeReport', {
+    workspaceId,
+    reportId: notifications[0][0].targetId,
+    outcome: 'messageDeleted',
+  });
   expect(await listNotifications()).toEqual([[], [], [], []]);
   const entries = await listNewEntries();
   expect(entries.at(-1)).toMatchObject({ action: 'reportedMessageDeleted', targetId: bo.userId });

@@ -54,7 +54,9 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
           )}
         </GlassCard>
       )}
-      {report.messageLocation && !messageCopy && outcome === null && <ThemedText tone="secondaryText">{t('retention.expiredReportCopy')}</ThemedText>}
+      {report.messageLocation && !messageCopy && outcome === null && (
+        <ThemedText tone="secondaryText">{t('retention.expiredReportCopy')}</ThemedText>
+      )}
       <ThemedText variant="secondary" tone="secondaryText">
         {t('moderation.reportedBy', formatAttribution(report.reporterId, report.createdAt))}
       </ThemedText>

@@ -55,7 +55,13 @@ function DetailsView({ conversation }: { conversation: ConversationListItem }): 
         description={t('attachments.filesDescription')}
         onPress={() => navigation.navigate('ConversationFiles', key)}
       />
-      {period !== 'forever' && <ListRow icon="time-outline" title={t('retention.title')} description={t('retention.summary', { period: formatRetentionPeriod(period) })} />}
+      {period !== 'forever' && (
+        <ListRow
+          icon="time-outline"
+          title={t('retention.title')}
+          description={t('retention.summary', { period: formatRetentionPeriod(period) })}
+        />
+      )}
       {conversation.type === 'channel' && <ChannelSettings channel={conversation} />}
     </DetailScreen>
   );

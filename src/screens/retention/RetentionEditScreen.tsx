@@ -41,7 +41,11 @@ function PreviewCard({ preview, dayCount }: { preview: RetentionPreview; dayCoun
     <RetentionScopeCard
       role="status"
       title={messageCount === 0 ? t('retention.nothingExpired') : t('retention.expiredCount', { count: messageCount })}
-      description={messageCount === 0 ? undefined : t(fileCount > 0 ? 'retention.expiredDetails' : 'retention.expiredDetailsWithoutFiles', counts)}
+      description={
+        messageCount === 0
+          ? undefined
+          : t(fileCount > 0 ? 'retention.expiredDetails' : 'retention.expiredDetailsWithoutFiles', counts)
+      }
     >
       <ConsequenceRow
         isWarning
