@@ -1,6 +1,6 @@
 import { seedSsoWorkspace } from '@dev/seed/seedSsoWorkspace';
 import { TEST_PASSWORD } from '@dev/testLogins';
-import { updateSession } from '@functions/auth/sessions';
+import { rebuildSessionGrants } from '@functions/auth/sessions';
 import { getSsoConfirmations } from '@functions/auth/ssoConfirmationStore';
 import { checkSsoConfirmations } from '@functions/sso/ssoConfirmations';
 import {
@@ -177,7 +177,10 @@ test('an SSO session re-authenticates at a provider that has not linked its acco
 }) => {
   const { admin } = await seedSsoWorkspace(backend, generateDomain());
   const { recoveryCodes } = await enableTwoStep(backend, admin);
-  await updateSession(backend.dependencies, admin, () => ({ hasPasswordProof: false }));
+  await rebuildSessionGrants(backend.dependencies, admin.userId, (sessions) => ({
+    ...sessions,
+    [admin.sessionId]: { ...sessions[admin.sessionId], hasPasswordProof: false },
+  }));
   const page = await openDevice(null);
   await startSession(page, admin);
   await restartApp(page, '/settings/security/two-step/off');
