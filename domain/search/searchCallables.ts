@@ -57,6 +57,8 @@ const recordResultSchema = resultContentSchema.extend({
   conversationId: z.string().nullable(),
   /** Whether the decision is replaced, or the task done. */
   isClosed: z.boolean(),
+  /** Who marked the decision. The index does not store it. */
+  creatorId: z.string().optional(),
 });
 
 /**

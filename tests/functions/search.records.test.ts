@@ -68,6 +68,7 @@ test('decisions come first, then tasks, meetings and messages, and only for thei
 
   const results = await listResults(team.bo, 'standup');
   expect(results.map(({ sourceType }) => sourceType)).toEqual(['decision', 'task', 'meeting', 'message']);
+  expect(results[0]).toMatchObject({ creatorId: team.ana.userId });
   for (const resultType of [null, 'decision', 'task', 'meeting', 'message'])
     expect(await listResults(team.cy, 'standup', { resultType })).toEqual([]);
   await backend.callFunction(team.bo, 'leaveChannel', privateKey);

@@ -69,7 +69,7 @@ async function confirmRecordResults(
   return compact(recordIds.map((recordId) => records.get(recordId))).flatMap((record) => {
     const result = buildRecordResult(record);
     const isSourceReadable = readableIds.has(record.sourceConversationId);
-    if ('statement' in record) return isSourceReadable ? result : [];
+    if ('statement' in record) return isSourceReadable ? { ...result, creatorId: record.creatorId } : [];
     if (record.readerIds.includes(userId)) return isSourceReadable ? result : { ...result, conversationId: null };
     return isSourceReadable && !record.isPrivate ? result : [];
   });

@@ -13,7 +13,7 @@ import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
-import { useConversationDecisions, useDecision } from '@/hooks/decisions/useDecision';
+import { useConversationDecisions, useDecision, useStatementFormatter } from '@/hooks/decisions/useDecision';
 import { useRefreshRecordPages } from '@/hooks/tasks/useRecordPages';
 import { formatDate } from '@/utils/formatDate';
 import { FormCard } from '../ui/FormCard';
@@ -48,7 +48,9 @@ function ReplacesField({ control, conversation, times, storedId }: ReplacesField
     getConversationKey(conversation),
     (decision) => decision.id === storedId || (decision.replacedById === null && isEarlierDecision(decision, times)),
   );
-  const statement = useDecision(field.value).decision?.statement ?? t('decisions.noReplaced');
+  const formatStatement = useStatementFormatter();
+  const { decision: replaced } = useDecision(field.value);
+  const statement = replaced ? formatStatement(replaced) : t('decisions.noReplaced');
   if (choices.length === 0 && field.value === null) return null;
   return (
     <View>
@@ -65,7 +67,7 @@ function ReplacesField({ control, conversation, times, storedId }: ReplacesField
           <ListSheet title={t('decisions.chooseReplaced')} onClose={() => setIsPickerOpen(false)}>
             {(closeSheet) => (
               <FlashList
-                data={[{ id: null, statement: t('decisions.noReplaced'), decidedAt: null }, ...choices]}
+                data={[{ id: null, statement: t('decisions.noReplaced'), decidedAt: null }, ...choices.map((choice) => ({ ...choice, statement: formatStatement(choice) }))]}
                 keyExtractor={({ id }) => id ?? ''}
                 ItemSeparatorComponent={RowSeparator}
                 onEndReached={loadMore}

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { getDecisionKey, type Decision } from '@domain/decisions/decision';
 import { EMPTY_SOURCE_FIELDS } from '@domain/tasks/recordSource';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
-import { useDecision, useDecisionTasks } from '@/hooks/decisions/useDecision';
+import { useDecision, useDecisionTasks, useStatementFormatter } from '@/hooks/decisions/useDecision';
 import { useDecisionNavigation } from '@/hooks/decisions/useDecisionNavigation';
 import { useRecordSource } from '@/hooks/tasks/useRecordSource';
 import { formatListDay } from '@/utils/formatDate';
@@ -28,10 +28,11 @@ function useDecisionDetails({ decision, showsConversation, isBrief }: DecisionRo
   const { openDecision } = useDecisionNavigation();
   const source = useRecordSource(isBrief ? { ...decision, ...EMPTY_SOURCE_FIELDS } : decision);
   const tasks = useDecisionTasks(decision);
+  const formatStatement = useStatementFormatter();
   const { decision: replacement } = useDecision(decision.replacedById);
   if (replacement) {
     const onPress = (): void => openDecision(getDecisionKey(replacement));
-    return [{ text: t('decisions.replacedBy') }, { text: replacement.statement, onPress, isContinuation: true }];
+    return [{ text: t('decisions.replacedBy') }, { text: formatStatement(replacement), onPress, isContinuation: true }];
   }
   if (isBrief) return [{ text: t('decisions.decision') }];
   const {
@@ -68,8 +69,9 @@ export function DecisionIcon({ isReplaced, size }: { isReplaced: boolean; size: 
 export function DecisionRow(props: DecisionRowProps): ReactElement {
   const { t } = useTranslation();
   const { openDecision } = useDecisionNavigation();
+  const formatStatement = useStatementFormatter();
   const { decision } = props;
-  const { statement } = decision;
+  const statement = formatStatement(decision);
   const isReplaced = decision.replacedById !== null;
   return (
     <RecordRow

@@ -9,7 +9,7 @@ import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
 
-export function BlockedContent({ children }: PropsWithChildren): ReactElement {
+export function BlockedContent({ label, children }: PropsWithChildren<{ label?: string }>): ReactElement {
   const { t } = useTranslation();
   const [isRevealed, setIsRevealed] = useState(false);
   return (
@@ -17,7 +17,7 @@ export function BlockedContent({ children }: PropsWithChildren): ReactElement {
       <Touchable aria-expanded={isRevealed} onPress={() => setIsRevealed(!isRevealed)} style={styles.toggle}>
         <Icon name="ban-outline" size={16} tone="secondaryText" />
         <ThemedText variant="secondary" tone="secondaryText" style={styles.label}>
-          {t('messages.blocked')}
+          {label ?? t('messages.blocked')}
         </ThemedText>
         <ThemedText variant="secondaryStrong" tone="link">
           {t(isRevealed ? 'messages.hideBlocked' : 'messages.showBlocked')}

@@ -2,10 +2,11 @@
 // Live decisions, and the tasks that belong to one.
 
 import { sortBy } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
 import type { ConversationKey } from '@domain/conversations/conversation';
-import type { Decision } from '@domain/decisions/decision';
+import { isDecisionBlocked, type Decision } from '@domain/decisions/decision';
 import type { Task } from '@domain/tasks/task';
-import { useWorkspace } from '@/context/WorkspaceContext';
+import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { createConversationDecisionsSource, createDecisionSource } from '@/services/decisions/decisionSources';
 import { createSourceTasksSource } from '@/services/tasks/taskStore';
 import { useLiveQuery } from '../common/useLiveQuery';
@@ -30,6 +31,13 @@ export function useDecision(decisionId: string | null): { decision: Decision | n
   const workspaceId = useWorkspace().id;
   const { data, error } = useLiveQuery(decisionId === null ? null : createDecisionSource({ workspaceId, decisionId }));
   return { decision: error?.code === 'access-denied' ? null : data, error };
+}
+
+/** The returned function gives a decision's statement, or a placeholder if it is by a blocked person. */
+export function useStatementFormatter(): (decision: Decision) => string {
+  const { t } = useTranslation();
+  const { blockedUserIds } = useMemberDirectory();
+  return (decision) => (isDecisionBlocked(decision, blockedUserIds) ? t('decisions.blocked') : decision.statement);
 }
 
 /** The shared tasks that were made from the decision's message or line, oldest first. */

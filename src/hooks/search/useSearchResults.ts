@@ -4,6 +4,7 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import type { Conversation } from '@domain/conversations/conversation';
+import { isDecisionBlocked } from '@domain/decisions/decision';
 import type { SearchCriteria, SearchResult } from '@domain/search/searchCallables';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
@@ -70,7 +71,8 @@ export function useSearchResults(
       .flatMap(({ results }) => results)
       .flatMap((result) => {
         const conversation = conversationsById.get(result.conversationId ?? '');
-        const isListed = result.sourceType === 'task' || (conversation && !blockedUserIds.includes(result.authorId));
+        const isBlocked = result.sourceType === 'decision' ? isDecisionBlocked(result, blockedUserIds) : blockedUserIds.includes(result.authorId);
+        const isListed = result.sourceType === 'task' || (conversation && !isBlocked);
         return isListed ? { result, conversation } : [];
       });
   }, [blockedUserIds, conversations, data]);

@@ -1,4 +1,5 @@
 export const decisions = {
+  blocked: 'Blocked decision',
   chooseReplaced: 'Which decision does it replace?',
   created: 'Marked as a decision',
   decision: 'Decision',

@@ -4,10 +4,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { canEditDecision, getDecisionKey, type Decision } from '@domain/decisions/decision';
+import { canEditDecision, getDecisionKey, isDecisionBlocked, type Decision } from '@domain/decisions/decision';
 import { getRecordSource } from '@domain/tasks/recordSource';
 import { DecisionGate } from '@/components/decisions/DecisionGate';
 import { DecisionIcon, DecisionRow } from '@/components/decisions/DecisionRow';
+import { BlockedContent } from '@/components/messages/BlockedContent';
 import { SourceRows } from '@/components/tasks/SourceRows';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { Button } from '@/components/ui/Button';
@@ -86,7 +87,7 @@ function DecisionView({
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const requestDeleteDecision = useRequest('deleteDecision');
-  const { currentMember, membersById } = useMemberDirectory();
+  const { currentMember, membersById, blockedUserIds } = useMemberDirectory();
   const refreshPages = useRefreshRecordPages();
   const { statement, authorId, creatorId, decidedAt, createdAt, replacedById } = decision;
   const key = getDecisionKey(decision);
@@ -96,6 +97,17 @@ function DecisionView({
     void refreshPages();
     if (navigation.isFocused()) navigation.goBack();
   };
+  const heading = (
+        <ThemedText
+          selectable
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          style={[styles.statement, getParagraphStyle(statement)]}
+        >
+          {statement}
+        </ThemedText>
+  );
   return (
     <DetailScreen
       title={t(replacedById === null ? 'decisions.decision' : 'decisions.replaced')}
@@ -112,15 +124,7 @@ function DecisionView({
     >
       <GlassCard fill="field" style={styles.statementCard}>
         <DecisionIcon isReplaced={replacedById !== null} size={30} />
-        <ThemedText
-          selectable
-          role="heading"
-          aria-level={2}
-          variant="heading"
-          style={[styles.statement, getParagraphStyle(statement)]}
-        >
-          {statement}
-        </ThemedText>
+        {isDecisionBlocked(decision, blockedUserIds) ? <BlockedContent label={t('decisions.blocked')}>{heading}</BlockedContent> : heading}
         <View style={styles.author}>
           <MemberAvatar userId={authorId} size={26} />
           <ThemedText variant="secondary" tone="secondaryText" style={rowStyles.texts}>
