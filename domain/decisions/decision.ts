@@ -55,7 +55,10 @@ export function canEditDecision(member: Principal, decision: Decision, conversat
 }
 
 /** A statement can hold the words of its source's author and of the member who marked it. */
-export function isDecisionBlocked({ authorId, creatorId = authorId }: { authorId: string; creatorId?: string }, blockedUserIds: readonly string[]): boolean {
+export function isDecisionBlocked(
+  { authorId, creatorId = authorId }: { authorId: string; creatorId?: string },
+  blockedUserIds: readonly string[],
+): boolean {
   return blockedUserIds.includes(authorId) || blockedUserIds.includes(creatorId);
 }
 

@@ -52,13 +52,14 @@ export const workspaceCallables = {
     }),
     response: z.void(),
   },
+  /** A guest who stays one keeps the stored value of an omitted field. */
   setMemberRole: {
     access: 'manageMembers',
     request: memberKeySchema.extend({
       role: z.enum(PERSON_ROLES),
       /** The public channels of a guest, who leaves all others. Private channels and DMs stay. */
-      channelIds: z.array(idSchema).max(MAX_GUEST_CHANNEL_COUNT).default([]),
-      accessEndsAt: accessEndSchema.default(null),
+      channelIds: z.array(idSchema).max(MAX_GUEST_CHANNEL_COUNT).optional(),
+      accessEndsAt: accessEndSchema.optional(),
     }),
     response: z.void(),
   },

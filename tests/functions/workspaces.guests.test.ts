@@ -140,6 +140,16 @@ describe('a guest', () => {
     expect(await readDocument(USERS_PATH, guest.userId)).toMatchObject({ workspaceIds: [] });
   });
 
+  test('keeps their channels when only the end date is set, and the end date when only the channels are', async () => {
+    const finance = await backend.createChannel(workspaceId, 'finance', ana);
+    const accessEndsAt = clock.getTime() + 2 * DAY_MS;
+    await callAs(ana, 'setMemberRole', { userId: guest.userId, role: 'guest', accessEndsAt });
+    expect(await listJoinedIds(guest)).toEqual([design.conversationId]);
+    await callAs(ana, 'setMemberRole', { userId: guest.userId, role: 'guest', channelIds: [finance.conversationId] });
+    expect(await listJoinedIds(guest)).toEqual([finance.conversationId]);
+    expect(await readDocument(getMembersPath(workspaceId), guest.userId)).toMatchObject({ accessEndsAt });
+  });
+
   test('joins #general and loses their end date on becoming a member', async () => {
     await callAs(ana, 'setMemberRole', { userId: guest.userId, role: 'member' });
     expect(await listJoinedIds(guest)).toEqual([design.conversationId, 'general'].sort());

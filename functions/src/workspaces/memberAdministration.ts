@@ -139,8 +139,9 @@ async function writeRoleChannels(
   const { firestore } = context;
   const { workspaceId, userId } = member;
   if (role !== 'guest' && member.role !== 'guest') return;
+  if (role === member.role && channelIds === undefined) return;
   const { defaultChannelIds = [] } = await lockChannelVisibility(firestore, transaction, workspaceId);
-  const assignedIds = role === 'guest' ? channelIds : [GENERAL_CHANNEL_ID, ...defaultChannelIds];
+  const assignedIds = role === 'guest' ? (channelIds ?? []) : [GENERAL_CHANNEL_ID, ...defaultChannelIds];
   const assignedChannels = await loadAssignableChannels(context, assignedIds, role, transaction);
   const joined = role === 'guest' ? (await transaction.get(getJoinedPublicChannelsQuery(firestore, member))).docs : [];
   for (const channel of assignedChannels.filter(({ memberIds }) => !memberIds.includes(userId)))
@@ -153,8 +154,9 @@ export const setMemberRole: CallableHandler<'setMemberRole'> = (request, context
   context.firestore.runTransaction(async (transaction) => {
     const { firestore, clock, caller } = context;
     const { workspaceId, userId, role } = request;
-    const accessEndsAt = role === 'guest' ? request.accessEndsAt : null;
-    if (accessEndsAt !== null && accessEndsAt <= clock.getTime()) throw new DomainError('time-in-past');
+    const requestedEndsAt = role === 'guest' ? request.accessEndsAt : null;
+    if (typeof requestedEndsAt === 'number' && requestedEndsAt <= clock.getTime())
+      throw new DomainError('time-in-past');
     const adminIds = await listAdminIds(context, transaction, workspaceId);
     // The caller can have been demoted since the access check.
     if (!adminIds.includes(caller.userId)) throw new DomainError('admin-required');
@@ -164,6 +166,7 @@ export const setMemberRole: CallableHandler<'setMemberRole'> = (request, context
     if (member?.status !== 'active' || isAppId(userId))
       throw new DomainError('member-not-found', `userId ${userId} is not an active person's`);
 
+    const accessEndsAt = requestedEndsAt === undefined ? (member.accessEndsAt ?? null) : requestedEndsAt;
     await writeRoleChannels(context, transaction, member, request);
     transaction.update(reference, {
       role,

@@ -67,7 +67,10 @@ function ReplacesField({ control, conversation, times, storedId }: ReplacesField
           <ListSheet title={t('decisions.chooseReplaced')} onClose={() => setIsPickerOpen(false)}>
             {(closeSheet) => (
               <FlashList
-                data={[{ id: null, statement: t('decisions.noReplaced'), decidedAt: null }, ...choices.map((choice) => ({ ...choice, statement: formatStatement(choice) }))]}
+                data={[
+                  { id: null, statement: t('decisions.noReplaced'), decidedAt: null },
+                  ...choices.map((choice) => ({ ...choice, statement: formatStatement(choice) })),
+                ]}
                 keyExtractor={({ id }) => id ?? ''}
                 ItemSeparatorComponent={RowSeparator}
                 onEndReached={loadMore}

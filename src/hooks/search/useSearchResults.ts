@@ -71,7 +71,10 @@ export function useSearchResults(
       .flatMap(({ results }) => results)
       .flatMap((result) => {
         const conversation = conversationsById.get(result.conversationId ?? '');
-        const isBlocked = result.sourceType === 'decision' ? isDecisionBlocked(result, blockedUserIds) : blockedUserIds.includes(result.authorId);
+        const isBlocked =
+          result.sourceType === 'decision'
+            ? isDecisionBlocked(result, blockedUserIds)
+            : blockedUserIds.includes(result.authorId);
         const isListed = result.sourceType === 'task' || (conversation && !isBlocked);
         return isListed ? { result, conversation } : [];
       });

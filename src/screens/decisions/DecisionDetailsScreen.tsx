@@ -98,15 +98,15 @@ function DecisionView({
     if (navigation.isFocused()) navigation.goBack();
   };
   const heading = (
-        <ThemedText
-          selectable
-          role="heading"
-          aria-level={2}
-          variant="heading"
-          style={[styles.statement, getParagraphStyle(statement)]}
-        >
-          {statement}
-        </ThemedText>
+    <ThemedText
+      selectable
+      role="heading"
+      aria-level={2}
+      variant="heading"
+      style={[styles.statement, getParagraphStyle(statement)]}
+    >
+      {statement}
+    </ThemedText>
   );
   return (
     <DetailScreen
@@ -124,7 +124,11 @@ function DecisionView({
     >
       <GlassCard fill="field" style={styles.statementCard}>
         <DecisionIcon isReplaced={replacedById !== null} size={30} />
-        {isDecisionBlocked(decision, blockedUserIds) ? <BlockedContent label={t('decisions.blocked')}>{heading}</BlockedContent> : heading}
+        {isDecisionBlocked(decision, blockedUserIds) ? (
+          <BlockedContent label={t('decisions.blocked')}>{heading}</BlockedContent>
+        ) : (
+          heading
+        )}
         <View style={styles.author}>
           <MemberAvatar userId={authorId} size={26} />
           <ThemedText variant="secondary" tone="secondaryText" style={rowStyles.texts}>

@@ -13,7 +13,7 @@ import { showToast } from '@/context/overlayStore';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
-import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { useEditForm } from '@/hooks/common/useEditForm';
 import { useMemberChannelIds } from '@/hooks/workspaces/useMemberChannelIds';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -22,13 +22,13 @@ function GuestAccessForm({ member, joinedIds }: { member: Member; joinedIds: str
   const requestSetMemberRole = useRequest('setMemberRole');
   const { workspaceId, userId, displayName: name, accessEndsAt = null } = member;
   const isGuest = member.role === 'guest';
-  const form = useSchemaForm({
+  const form = useEditForm({
     schema: workspaceCallables.setMemberRole.request,
     // A member has joined channels without anyone's approval, so none is preselected.
-    defaultValues: { workspaceId, userId, role: 'guest', channelIds: isGuest ? joinedIds : [], accessEndsAt },
+    storedValues: { workspaceId, userId, role: 'guest', channelIds: isGuest ? joinedIds : [], accessEndsAt },
     fieldsByErrorCode: { 'time-in-past': 'accessEndsAt' },
-    onSubmit: async (request) => {
-      await requestSetMemberRole(request);
+    onSubmit: async (values, changes) => {
+      await requestSetMemberRole({ ...(isGuest ? changes : values), workspaceId, userId, role: 'guest' });
       showToast({ text: isGuest ? t('common.saved') : t('guests.madeGuest', { name }) });
       closeScreen();
     },
