@@ -35,7 +35,7 @@ function listProjectChecks(projectId: string): Check[] {
   return [
     {
       name: 'Secrets',
-      remedy: `Run \`gcloud auth application-default login\`, and set ${SECRET_NAME} and ${KEY_SECRET_NAME} as in docs/deployment.md.`,
+      remedy: `Run \`gcloud auth application-default login\`, and set ${SECRET_NAME} and ${KEY_SECRET_NAME} as in docs/operating/settings.md.`,
       // The later checks read their confidential settings from these variables.
       runCheck: async () => {
         for (const name of [SECRET_NAME, KEY_SECRET_NAME])
@@ -62,7 +62,7 @@ function listProjectChecks(projectId: string): Check[] {
     {
       name: 'Push to browsers',
       setting: 'VAPID_PUBLIC_KEY',
-      remedy: 'Set both keys of one pair, as in docs/notifications.md.',
+      remedy: 'Set both keys of one pair, as in docs/operating/settings.md.',
       runCheck: () => checkVapidKeys(readSettings('webPush')),
     },
     {
@@ -86,7 +86,7 @@ function listProjectChecks(projectId: string): Check[] {
     {
       name: 'Janus',
       setting: 'JANUS_URL',
-      remedy: 'Compare both addresses and the three secrets with the files in docs/call-servers.md.',
+      remedy: 'Compare both addresses and the three secrets with the files in docs/operating/call-servers.md.',
       runCheck: () => checkJanus(readSettings('janus')),
     },
   ];
@@ -108,7 +108,7 @@ function listAdapterChecks(dependencies: Dependencies, webUrl: string | undefine
     {
       name: 'Object store',
       setting: 'S3_BUCKET_URL',
-      remedy: "Compare the S3 settings, the key's policy and the bucket's CORS rules with docs/uploads.md.",
+      remedy: "Compare the S3 settings, the key's policy and the bucket's CORS rules with docs/operating/servers.md.",
       runCheck: () => checkObjectStore(dependencies.objectStore, webUrl),
     },
     {
