@@ -32,7 +32,7 @@ function writeWellKnownFiles(contentByName: Record<string, unknown>): void {
 
 // Before the export, so that an invalid variable fails at once.
 const appLinkFiles = buildAppLinkFiles(process.env);
-const policySources = getReleaseSources(process.env.S3_BUCKET_URL);
+const policySources = getReleaseSources(process.env.S3_BUCKET_URL as string | undefined);
 // Hermes ships no compiler for Linux on Arm.
 const bytecodeFlags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 // `--clear` is needed because Metro's cache holds the EXPO_PUBLIC_* values of the previous build.

@@ -21,6 +21,8 @@ interface Check {
   runCheck: () => unknown;
 }
 
+const environment: Partial<Record<string, string>> = process.env;
+
 function listProjectChecks(projectId: string): Check[] {
   const requestApi: GoogleApiClient = async (service, path, method) => {
     const { access_token: accessToken } = await applicationDefault().getAccessToken();
@@ -141,7 +143,7 @@ function formatError(error: unknown): string {
 }
 
 function isSettingPresent(name: string): boolean {
-  return Boolean(process.env[name]?.trim()) || (process.env[SECRET_NAME] ?? '').includes(`"${name}"`);
+  return Boolean(environment[name]?.trim()) || (environment[SECRET_NAME] ?? '').includes(`"${name}"`);
 }
 
 export const checkDeploymentCommand = createDeploymentCommand('check-deployment')
@@ -154,7 +156,7 @@ export const checkDeploymentCommand = createDeploymentCommand('check-deployment'
     const dependencies = await connectDeployment(options);
     const checks = options.local
       ? listAdapterChecks(dependencies, dependencies.getMailLinks().WEB_URL).filter(({ name }) => name !== 'Relay')
-      : [...listProjectChecks(options.project?.trim() ?? ''), ...listAdapterChecks(dependencies, process.env.WEB_URL)];
+      : [...listProjectChecks(options.project?.trim() ?? ''), ...listAdapterChecks(dependencies, environment.WEB_URL)];
     let failureCount = 0;
     for (const { name, setting, remedy, runCheck } of checks) {
       if (setting && !options.local && !isSettingPresent(setting)) {

@@ -54,7 +54,7 @@ test('the last admin transfers the role and deletes the account, and their messa
   await submitDeletion(page, 'DELETE', 'incorrect-password');
   await expect(page.getByRole('alert').filter({ hasText: /password/i })).toBeVisible();
   await submitDeletion(page);
-  await expect(page.getByText('Your account was deleted')).toBeVisible();
+  await expect(page.getByText('Your account was deleted', { exact: true })).toBeVisible();
   await expect(getButton(page, 'Email sign-in')).toBeVisible();
   await expect(getButton(otherDevicePage, 'Email sign-in')).toBeVisible();
   for (const devicePage of [page, otherDevicePage])

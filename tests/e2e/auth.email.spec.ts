@@ -164,6 +164,8 @@ test('sign-up, creating a workspace and a password change are safe to repeat aft
   await getTextbox(page, 'Workspace name').fill('Acme');
   await getButton(page, 'Create workspace').click();
   await expect(getConversationRow(page, 'general')).toBeVisible();
+  // An unverified account may create only one workspace.
+  await fetch(await findEmailLink(email, 'VERIFY_EMAIL'));
   await restartApp(page, '/join');
   await getTextbox(page, 'Workspace name').fill('Acme Labs');
   await dropNextResponse(/createWorkspace$/);

@@ -30,5 +30,5 @@ export function CustomEmojiImage({ name, size, fallback }: CustomEmojiImageProps
 }
 
 const styles = StyleSheet.create({
-  frame: { verticalAlign: 'bottom' } as object,
+  frame: { verticalAlign: 'bottom' },
 });

@@ -141,7 +141,7 @@ function LockedWorkspaceSteps({ user, workspaceId }: { user: User; workspaceId: 
       {openWorkspace && (
         <Button
           label={t('sso.locked.open', { name: openWorkspace.label })}
-          onPress={() => enterWorkspace(Promise.resolve({ workspaceId }))}
+          onPress={() => void enterWorkspace(Promise.resolve({ workspaceId }))}
         />
       )}
     </EmptyState>
