@@ -6,6 +6,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCustomEmojiImage } from '@/hooks/emoji/useCustomEmojis';
 
+/** Only a browser aligns a view inside a text, so `ViewStyle` lacks the property. */
+const FRAME_STYLE: object = { verticalAlign: 'bottom' };
+
 interface CustomEmojiImageProps {
   name: string;
   size: number;
@@ -17,7 +20,7 @@ export function CustomEmojiImage({ name, size, fallback }: CustomEmojiImageProps
   const dataUrl = useCustomEmojiImage(name);
   if (dataUrl === null) return <>{fallback}</>;
   return (
-    <View style={[styles.frame, { width: size, height: size }]}>
+    <View style={[FRAME_STYLE, { width: size, height: size }]}>
       <Image
         accessibilityLabel={`:${name}:`}
         source={{ uri: dataUrl }}
@@ -28,7 +31,3 @@ export function CustomEmojiImage({ name, size, fallback }: CustomEmojiImageProps
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { verticalAlign: 'bottom' },
-});

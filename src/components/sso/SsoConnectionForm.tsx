@@ -13,7 +13,7 @@ import {
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useRequest, useAction } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
-import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { useEditForm } from '@/hooks/common/useEditForm';
 import { pickMetadataFile } from '@/services/sso/pickMetadataFile';
 import { Button } from '../ui/Button';
 import { FieldFrame } from '../ui/FieldFrame';
@@ -60,10 +60,11 @@ interface SsoConnectionFormProps {
 export function SsoConnectionForm({ setup, onSaved }: SsoConnectionFormProps): ReactElement {
   const { t } = useTranslation();
   const saveSsoConnection = useRequest('saveSsoConnection');
+  const getSsoSetup = useRequest('getSsoSetup');
   const workspaceId = useWorkspace().id;
-  const form = useSchemaForm({
+  const form = useEditForm({
     schema: ssoConnectionInputSchema,
-    defaultValues: {
+    storedValues: {
       protocol: 'oidc',
       domain: '',
       metadataUrl: '',
@@ -77,7 +78,12 @@ export function SsoConnectionForm({ setup, onSaved }: SsoConnectionFormProps): R
       'sso-metadata-file-invalid': 'metadataFile',
       'sso-client-secret-required': 'clientSecret',
     },
-    onSubmit: (connection) => saveSsoConnection({ workspaceId, connection }).then(onSaved),
+    onSubmit: async (values, changes) => {
+      // The setup is not live, so the untouched fields are read again.
+      const { connection } = await getSsoSetup({ workspaceId });
+      await saveSsoConnection({ workspaceId, connection: { ...values, ...connection, ...changes } });
+      await onSaved();
+    },
   });
   useDiscardConfirmation(form.formState.isDirty);
   const { value: protocol, onChange: setProtocol } = useController({ control: form.control, name: 'protocol' }).field;

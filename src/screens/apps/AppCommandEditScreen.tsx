@@ -13,7 +13,7 @@ import { requestConfirmation } from '@/context/overlayStore';
 import { useAppChange } from '@/hooks/apps/useApps';
 import { useAction } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
-import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { useEditForm } from '@/hooks/common/useEditForm';
 import type { ScreenProps } from '@/types/navigation';
 
 interface CommandFormProps {
@@ -26,15 +26,18 @@ function CommandForm({ appKey, app, commandName }: CommandFormProps): ReactEleme
   const { t } = useTranslation();
   const changeApp = useAppChange();
   const storedCommand = app.commands.find(({ name }) => name === commandName);
-  const form = useSchemaForm({
+  const form = useEditForm({
     schema: appCommandSchema,
-    defaultValues: storedCommand
+    storedValues: storedCommand
       ? { ...storedCommand, name: `/${storedCommand.name}` }
       : { name: '', description: '', url: app.eventUrl ?? '' },
     fieldsByErrorCode: { 'app-command-taken': 'name' },
-    onSubmit: async (command) => {
+    onSubmit: async (values, changes) => {
+      // An app is not live, so the untouched fields are read again.
+      const { commands } = await changeApp('getAppDetails', appKey);
+      const command = { ...values, ...commands.find(({ name }) => name === commandName), ...changes };
       const isRenamed = command.name !== commandName;
-      if (isRenamed && app.commands.some(({ name }) => name === command.name))
+      if (isRenamed && commands.some(({ name }) => name === command.name))
         throw new DomainError('app-command-taken');
       await changeApp('setAppCommand', { ...appKey, ...command });
       if (isRenamed && commandName) await changeApp('removeAppCommand', { ...appKey, name: commandName });

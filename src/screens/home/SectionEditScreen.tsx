@@ -11,7 +11,7 @@ import { FormField } from '@/components/ui/FormField';
 import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { useConversationList } from '@/context/WorkspaceContext';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
-import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { useEditForm } from '@/hooks/common/useEditForm';
 import { useHomeLayout } from '@/hooks/home/useHomeLayout';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 
@@ -21,12 +21,12 @@ function SectionForm({ sectionId, movedConversationId }: NonNullable<RouteParams
   const movedConversation = useConversationList().conversations.find(({ id }) => id === movedConversationId);
   // A repeated submission writes the same section.
   const [savedId] = useState(() => sectionId ?? randomUUID());
-  const form = useSchemaForm({
+  const form = useEditForm({
     schema: sectionFormSchema,
-    defaultValues: { name: layout.sectionNames[savedId] ?? '' },
+    storedValues: { name: layout.sectionNames[savedId] ?? '' },
     fieldsByErrorCode: { 'section-name-taken': 'name' },
-    onSubmit: async ({ name }) => {
-      await saveSection(savedId, name);
+    onSubmit: async (_values, { name }) => {
+      if (name !== undefined) await saveSection(savedId, name);
       if (movedConversation) await moveConversation(movedConversation, savedId);
       closeScreen();
     },

@@ -11,17 +11,17 @@ import { showToast } from '@/context/overlayStore';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
-import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { useEditForm } from '@/hooks/common/useEditForm';
 
 export function DefaultChannelsScreen(): ReactElement {
   const { t } = useTranslation();
   const requestSetDefaultChannels = useRequest('setDefaultChannels');
   const { id: workspaceId, name, defaultChannelIds = [] } = useWorkspace();
-  const form = useSchemaForm({
+  const form = useEditForm({
     schema: inviteCallables.setDefaultChannels.request,
-    defaultValues: { workspaceId, channelIds: defaultChannelIds },
-    onSubmit: async (request) => {
-      await requestSetDefaultChannels(request);
+    storedValues: { workspaceId, channelIds: defaultChannelIds },
+    onSubmit: async (request, changes) => {
+      if (changes.channelIds) await requestSetDefaultChannels(request);
       showToast({ text: t('common.saved') });
       closeScreen();
     },
