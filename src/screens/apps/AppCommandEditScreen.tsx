@@ -37,8 +37,7 @@ function CommandForm({ appKey, app, commandName }: CommandFormProps): ReactEleme
       const { commands } = await changeApp('getAppDetails', appKey);
       const command = { ...values, ...commands.find(({ name }) => name === commandName), ...changes };
       const isRenamed = command.name !== commandName;
-      if (isRenamed && commands.some(({ name }) => name === command.name))
-        throw new DomainError('app-command-taken');
+      if (isRenamed && commands.some(({ name }) => name === command.name)) throw new DomainError('app-command-taken');
       await changeApp('setAppCommand', { ...appKey, ...command });
       if (isRenamed && commandName) await changeApp('removeAppCommand', { ...appKey, name: commandName });
       closeScreen();
