@@ -55,14 +55,14 @@ test('an admin imports a Slack export, a newcomer claims their history, and the 
   await restartApp(page, '/');
   await getConversationRow(page, 'café').waitFor();
   await getConversationRow(page, 'café').click();
-  await expect(getMessageRow(page, /Espresso/)).toContainText('Zed Okafor');
+  await expect(getMessageRow(page, /^Espresso/)).toContainText('Zed Okafor');
   await expect(getMessageRow(page, /Grinder is down/)).toContainText('App');
   await expect(getMessageRow(page, 'The menu')).toContainText('invoice.pdf');
 
   const zed = await backend.createAccount('Zed O.', zedEmail);
   const { code } = await backend.callFunction(ana, 'createInvite', { workspaceId, lifetimeDays: 1 });
   await backend.callFunction(zed, 'joinWorkspace', { code });
-  await expect(getMessageRow(page, /Espresso/)).toContainText('Zed O.', { timeout: 60_000 });
+  await expect(getMessageRow(page, /^Espresso/)).toContainText('Zed O.', { timeout: 60_000 });
   const zedPage = await openDevice(zed);
   await getConversationRow(zedPage, bo.displayName).first().click();
   await expect(getMessageRow(zedPage, 'Between us')).toBeVisible();
