@@ -4,9 +4,13 @@
 import { Suspense, useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { hideReactionSheet, reactionSheetStore } from '@/context/reactionSheetStore';
+import { loadEmojiCatalog } from '@/hooks/emoji/useEmojiCatalog';
 import { createLazyComponent } from '@/utils/lazyComponents';
 
-const ReactionSheet = createLazyComponent(async () => (await import('./ReactionSheet')).ReactionSheet);
+// A popover focuses the search field only if it is there when the popover opens, so the catalog loads first.
+const ReactionSheet = createLazyComponent(
+  async () => (await Promise.all([import('./ReactionSheet'), loadEmojiCatalog()]))[0].ReactionSheet,
+);
 
 export function ReactionSheetHost(): ReactElement {
   const { sheet } = useStore(reactionSheetStore);
