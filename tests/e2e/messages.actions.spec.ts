@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { getThreadReadStatesPath } from '@domain/threads/thread';
 import {
   chooseMenuItem,
   chooseMessageAction,
@@ -49,6 +50,11 @@ test('a thread shows unread replies on Home, outlives its parent, and can be unf
   await confirmDialog(anaPage, 'Delete');
   await submitMessage(anaPage, 'See you there');
   await expect(getButton(getMessageRow(boPage, 'Message deleted'), /^2 replies/)).toBeVisible();
+  const { createdAt } = (await backend.listMessages(team.general)).at(-1);
+  const readStates = backend.dependencies.firestore.collection(
+    getThreadReadStatesPath(team.workspaceId, team.ana.userId),
+  );
+  await expect.poll(async () => (await readStates.get()).docs[0]?.get('readPosition')).toBe(createdAt);
   await getButton(anaPage, 'Back').click();
   await expect(anaPage.getByRole('tab', { name: 'Threads', exact: true })).toBeVisible();
 
