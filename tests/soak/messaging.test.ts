@@ -32,8 +32,12 @@ AsyncStorage.setItem.mockImplementation(async (key, value) => {
 async function runDevice(device, random) {
   const { account, key, proxy, sentIds } = device;
   const pendingRequests = [];
-  const startRequest = (runRequest) =>
-    sentIds.length > 0 && pendingRequests.push(getOutcome(runRequest(random.helpers.arrayElement(sentIds))));
+  const startRequest = (runRequest) => {
+    if (sentIds.length === 0) return;
+    // A write that is pending when its client stops never settles.
+    const outcome = getOutcome(runRequest(random.helpers.arrayElement(sentIds)));
+    pendingRequests.push(Promise.race([outcome, device.client.termination]));
+  };
   const enqueueMessage = async () => {
     const id = `${account.userId}-${random.string.alphanumeric(12)}`;
     await device.client.outbox.enqueueMessage({

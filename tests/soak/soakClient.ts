@@ -2,6 +2,7 @@
 // One run of the app on a device: its real outbox, cache and timeline on the real Firestore SDK.
 
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, initializeFirestore } from 'firebase/firestore';
 import { createFirestoreSettings } from '@/config/firestoreSettings';
@@ -37,7 +38,9 @@ export async function startClient({ account: { userId, sessionId }, key, proxy }
   timeline.retainView();
   void timeline.moveToTarget({ type: 'newest' });
 
+  const abortController = new AbortController();
   return {
+    termination: once(abortController.signal, 'abort'),
     firebase,
     outbox,
     writer,
@@ -46,6 +49,7 @@ export async function startClient({ account: { userId, sessionId }, key, proxy }
     retryFailedLoads: () => histories.resumeRequests(),
     /** Ends the run at once, as when the system kills the app. */
     stop: () => {
+      abortController.abort();
       storage.close();
       outbox.dispose();
       histories.dispose();
