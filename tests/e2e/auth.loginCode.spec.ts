@@ -1,4 +1,5 @@
-import { getButton, getConversationRow, getVisibleText } from '../support/browser';
+import { TEST_PASSWORD } from '@dev/testLogins';
+import { getButton, getConversationRow, getTextbox, getVisibleText } from '../support/browser';
 import { getCameraLaunchOptions, setCameraImage } from '../support/fakeCamera';
 import { expect, REFUSAL_PATTERN, test } from '../support/fixtures';
 
@@ -14,6 +15,8 @@ test('a scanned code signs in once, and its issuer revokes the device @acceptanc
   const scanner = await openDevice(null, '/', { permissions: ['camera'] });
 
   await getButton(issuer, /^Two-step verification/).click();
+  await getTextbox(issuer, 'Current password').fill(TEST_PASSWORD);
+  await getButton(issuer, 'Continue').click();
   await setCameraImage(await issuer.getByRole('img', { name: 'QR code for your authenticator app' }).screenshot());
   await getButton(scanner, 'Scan code').click();
   await expect(scanner.getByText('That isn’t a Halyard sign-in code.')).toBeVisible();
