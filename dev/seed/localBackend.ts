@@ -1,7 +1,7 @@
 // ─── localBackend ────────────────────────────────────────────────────────────
 // Runs the functions' handlers in this process against the emulators, to seed data and to test them.
 
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { chunk } from 'es-toolkit';
 import { getApps, initializeApp } from 'firebase-admin/app';
 import { FieldValue } from 'firebase-admin/firestore';
@@ -56,7 +56,8 @@ export class LocalBackend {
   /** Creates an account with TEST_PASSWORD and one session. */
   async createAccount(
     displayName: string,
-    email = `user-${randomUUID().slice(0, 8)}@example.test`,
+    // Hexadecimal digits could spell a name, such as Dee, that a search then finds.
+    email = `user-${randomInt(2 ** 47)}@example.test`,
   ): Promise<SeededAccount> {
     const passwordUser = await this.dependencies.auth.createUser({
       displayName,

@@ -17,7 +17,10 @@ test('every message of format 1 gets its kind and origin', async () => {
     'call system call',
     'deleted user',
     'forward user forwardedAuthorId',
+    // A card with several writers becomes one per writer and a recap, which notify nobody.
+    'notes import notesCallId',
     'notes system notesCallId',
+    'recap import notesCallId',
     'text user',
   ]);
 });
