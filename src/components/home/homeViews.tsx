@@ -7,10 +7,10 @@ import { Suspense, useEffect, type ComponentType, type ReactElement } from 'reac
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useCatchUpIds } from '@/hooks/catchUp/useCatchUpIds';
-import { useUnsentEntries } from '@/hooks/outbox/useOutboxEntries';
+import { useOutboxEntries, useUnsentEntries } from '@/hooks/outbox/useOutboxEntries';
 import { useScheduledMessages } from '@/hooks/scheduled/useScheduledMessages';
 import { useFollowedThreads } from '@/hooks/threads/useFollowedThreads';
-import type { UnsentEntry } from '@/services/outbox/outboxEntry';
+import { isUnsentWork, type UnsentEntry } from '@/services/outbox/outboxEntry';
 import type { IconName } from '@/types/icons';
 import { createLazyComponent } from '@/utils/lazyComponents';
 import { HomeThreadList } from '../threads/HomeThreadList';
@@ -36,7 +36,12 @@ function useWorkspaceUnsentEntries(): UnsentEntry[] {
 }
 
 function UnsentView(): ReactElement {
-  return <UnsentList entries={useWorkspaceUnsentEntries()} />;
+  const workspaceId = useWorkspace().id;
+  // Without the display delay, during which the list would say that everything is sent.
+  const entries = useOutboxEntries((all) =>
+    all.filter(isUnsentWork).filter((entry) => entry.workspaceId === workspaceId),
+  );
+  return <UnsentList entries={entries} />;
 }
 
 const HOME_VIEWS = {
