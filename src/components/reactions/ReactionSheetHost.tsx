@@ -8,9 +8,10 @@ import { loadEmojiCatalog } from '@/hooks/emoji/useEmojiCatalog';
 import { createLazyComponent } from '@/utils/lazyComponents';
 
 // A popover focuses the search field only if it is there when the popover opens, so the catalog loads first.
-const ReactionSheet = createLazyComponent(
-  async () => (await Promise.all([import('./ReactionSheet'), loadEmojiCatalog()]))[0].ReactionSheet,
-);
+const ReactionSheet = createLazyComponent(async () => {
+  const [{ ReactionSheet }] = await Promise.all([import('./ReactionSheet'), loadEmojiCatalog()]);
+  return ReactionSheet;
+});
 
 export function ReactionSheetHost(): ReactElement {
   const { sheet } = useStore(reactionSheetStore);
