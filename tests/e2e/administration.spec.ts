@@ -1,4 +1,4 @@
-import { getConversationMembershipsPath } from '@domain/conversations/conversation';
+import { getConversationMembershipsPath, getReadStatesPath } from '@domain/conversations/conversation';
 import { TEST_PASSWORD } from '@dev/testLogins';
 import {
   chooseMenuItem,
@@ -66,6 +66,10 @@ test('the last admin transfers the role and deletes the account, and their messa
   await expect(getMessageRow(boPage, 'The keys are on my desk')).toBeVisible();
   await expect(boPage.getByText('That person is no longer in this workspace.')).toBeVisible();
   await expect(getComposer(boPage)).toBeHidden();
+  // A message counts as read once the list has measured it on screen.
+  const readStates = backend.dependencies.firestore.collection(getReadStatesPath(workspaceId, bo.userId));
+  const [{ createdAt }] = await backend.listMessages(direct);
+  await expect.poll(async () => (await readStates.doc(direct.conversationId).get()).get('readPosition')).toBe(createdAt);
   await getButton(boPage, 'Back').click();
   await expect(directRow).toBeVisible();
   await expect(directRow.getByLabel('1 unread')).toBeHidden();

@@ -52,6 +52,7 @@ for (const [size, viewport] of Object.entries({ phone: PHONE_VIEWPORT, wide: WID
     await getButton(page, 'Add to group').click();
     await expect(getButton(page, /^Remove .?Cy Okafor/)).toBeVisible();
     await restartApp(page, '/admin/emoji');
+    await expect(page.getByText('No emoji of your own yet')).toBeVisible();
     const image = { name: 'shipit.png', mimeType: 'image/png', buffer: await createEmojiImage() };
     await chooseFiles(page, image, () => getButton(page, 'Choose a picture').click());
     await expect(getTextbox(page, 'Name')).toHaveValue('shipit');
