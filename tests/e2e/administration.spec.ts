@@ -69,7 +69,9 @@ test('the last admin transfers the role and deletes the account, and their messa
   // A message counts as read once the list has measured it on screen.
   const readStates = backend.dependencies.firestore.collection(getReadStatesPath(workspaceId, bo.userId));
   const [{ createdAt }] = await backend.listMessages(direct);
-  await expect.poll(async () => (await readStates.doc(direct.conversationId).get()).get('readPosition')).toBe(createdAt);
+  await expect
+    .poll(async () => (await readStates.doc(direct.conversationId).get()).get('readPosition'))
+    .toBe(createdAt);
   await getButton(boPage, 'Back').click();
   await expect(directRow).toBeVisible();
   await expect(directRow.getByLabel('1 unread')).toBeHidden();
