@@ -119,8 +119,8 @@ test('a member who is signed out keeps other workspaces, and returns only with a
   await backend.callFunction(bo, 'addPasswordToSession', { passwordToken: await fetchPasswordToken(bo.email) });
   expect([await listGrantedIds(bo), await listGrantedIds(copied)]).toEqual([[workspaceId, otherId], [otherId]]);
   expect((await listNewEntries()).map(({ action }) => action)).toEqual(['memberSignedOut', 'signedIn']);
-  const outsider = await backend.createAccount('Outsider');
-  expect(await getOutcome(backend.callFunction(ana, 'signOutMember', { workspaceId, userId: outsider.userId }))).toBe(
+  const nonMember = await backend.createAccount('Non-member');
+  expect(await getOutcome(backend.callFunction(ana, 'signOutMember', { workspaceId, userId: nonMember.userId }))).toBe(
     'member-not-found',
   );
 });
@@ -140,7 +140,7 @@ test('required two-step verification closes the workspace until its setup is fin
     [],
   ]);
   expect(await getLockReason(bo)).toBe('twoStepRequired');
-  const userIds = [ana.userId, bo.userId, (await backend.createAccount('Outsider')).userId];
+  const userIds = [ana.userId, bo.userId, (await backend.createAccount('Non-member')).userId];
   expect(await backend.callFunction(ana, 'listMemberSecurity', { workspaceId, userIds })).toEqual([
     { userId: ana.userId, isTwoStepEnabled: true, lastActiveAt: null },
     { userId: bo.userId, isTwoStepEnabled: false, lastActiveAt: null },

@@ -7,7 +7,7 @@ import { showErrorToast } from '@/context/overlayStore';
 import { createLazyComponent } from '@/utils/lazyComponents';
 import { getInputAnchor } from './inputAnchor';
 
-// These have no other importer. Metro moves a module that two lazy chunks import into the initial script, which would
+// Import these nowhere else. Metro moves a module that two lazy chunks import into the initial script, which would
 // put their animation, gesture and positioning libraries there.
 const BottomSheet = createLazyComponent(async () => (await import('./gestureViews')).gestureViews.BottomSheet);
 const Popover = createLazyComponent(async () => (await import('./Popover')).Popover);
