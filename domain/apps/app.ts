@@ -28,7 +28,7 @@ export interface AppKey {
 export const appUrlSchema = z
   .string()
   .trim()
-  .max(MAX_URL_LENGTH, 'app-url-invalid')
+  .max(MAX_URL_LENGTH, { error: 'app-url-invalid', abort: true })
   .regex(/^(?:https:\/\/[^\s/@]+|http:\/\/127\.0\.0\.1:\d+)(?:[/?]\S*)?$/i, 'app-url-invalid');
 
 /** Without its slash. */

@@ -33,7 +33,7 @@ export interface User extends PublicProfile {
 
 export const USERS_PATH: CollectionPath<User> = 'users';
 
-export const emailSchema = z.string().trim().toLowerCase().pipe(z.email('email-invalid').max(254, 'email-invalid'));
+export const emailSchema = z.string().trim().toLowerCase().max(254, 'email-invalid').pipe(z.email('email-invalid'));
 export const currentPasswordSchema = z.string().min(1, 'password-required');
 export const newPasswordSchema = z
   .string()

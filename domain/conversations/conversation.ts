@@ -127,7 +127,7 @@ export const channelNameSchema = z
       .replace(/[\s-]+/g, '-'),
   )
   .min(1, 'channel-name-length')
-  .max(MAX_CHANNEL_NAME_LENGTH, 'channel-name-length')
+  .max(MAX_CHANNEL_NAME_LENGTH, { error: 'channel-name-length', abort: true })
   .regex(/^[\p{L}\p{M}\p{N}._-]*$/u, 'channel-name-characters');
 
 export const channelTopicSchema = createLineSchema(0, MAX_CHANNEL_TOPIC_LENGTH, 'channel-topic-length');

@@ -41,7 +41,7 @@ export function getCustomEmojiName(emoji: string): string | null {
 export const emojiNameSchema = z
   .string()
   .overwrite((name) => name.trim().replace(/^:|:$/g, '').toLowerCase().replace(/\s+/g, '_'))
-  .max(MAX_EMOJI_NAME_LENGTH, 'emoji-name-invalid')
+  .max(MAX_EMOJI_NAME_LENGTH, { error: 'emoji-name-invalid', abort: true })
   .regex(/^[\w+-]+$/, 'emoji-name-invalid');
 
 const emojiKeySchema = workspaceKeySchema.extend({ name: emojiNameSchema });

@@ -40,7 +40,7 @@ export const userGroupSchema = z.object({
         .toLowerCase()
         .replace(/\s+/g, '-'),
     )
-    .max(MAX_GROUP_HANDLE_LENGTH, 'group-handle-invalid')
+    .max(MAX_GROUP_HANDLE_LENGTH, { error: 'group-handle-invalid', abort: true })
     .regex(/^[a-z\d](?:[\w-]*[a-z\d])?$/, 'group-handle-invalid')
     .refine((handle) => !BROADCAST_MENTION_IDS.includes(`@${handle}`), 'group-handle-taken'),
   description: createLineSchema(0, MAX_GROUP_DESCRIPTION_LENGTH, 'group-description-length'),
