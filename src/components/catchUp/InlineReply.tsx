@@ -9,6 +9,27 @@ import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { MessageComposer } from '../messages/MessageComposer';
+import { Button } from '../ui/Button';
+
+interface ReplyToggleProps {
+  /** The sender or conversation that the accessible label names. */
+  name: string;
+  isReplying: boolean;
+  onChange: (isReplying: boolean) => void;
+}
+
+export function ReplyToggle({ name, isReplying, onChange }: ReplyToggleProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Button
+      isCompact
+      variant="secondary"
+      label={t(isReplying ? 'common.cancel' : 'catchUp.reply')}
+      accessibleLabel={isReplying ? undefined : t('catchUp.replyLabel', { name })}
+      onPress={() => onChange(!isReplying)}
+    />
+  );
+}
 
 interface InlineReplyProps {
   conversation: ConversationListItem;

@@ -27,7 +27,7 @@ import { Button } from '../ui/Button';
 import { GlassCard } from '../ui/GlassCard';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
-import { InlineReply } from './InlineReply';
+import { InlineReply, ReplyToggle } from './InlineReply';
 
 const EXPECTED_MESSAGE_HEIGHT = 80;
 
@@ -130,13 +130,7 @@ export function UnreadCard({ conversation, isCurrent, onMarkRead }: UnreadCardPr
           )}
         </Touchable>
         {canReply && !isQuoting && (
-          <Button
-            isCompact
-            variant="secondary"
-            label={t(isReplying ? 'common.cancel' : 'catchUp.reply')}
-            accessibleLabel={isReplying ? undefined : t('catchUp.replyLabel', { name })}
-            onPress={() => setIsReplying(!isReplying)}
-          />
+          <ReplyToggle name={name} isReplying={isReplying} onChange={setIsReplying} />
         )}
         <Button
           isCompact

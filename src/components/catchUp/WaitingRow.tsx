@@ -23,7 +23,7 @@ import { rowStyles } from '../ui/ListRow';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
 import { MemberAvatar } from '../workspaces/MemberAvatar';
-import { InlineReply } from './InlineReply';
+import { InlineReply, ReplyToggle } from './InlineReply';
 
 interface WaitingRowProps {
   item: WaitingItem<ConversationListItem>;
@@ -68,13 +68,7 @@ function MessageWaitingRow({ item, taskMessageId }: WaitingRowProps & { taskMess
         </Touchable>
         <View style={styles.actions}>
           {canPost(conversation) && (
-            <Button
-              isCompact
-              variant="secondary"
-              label={t(isReplying ? 'common.cancel' : 'catchUp.reply')}
-              accessibleLabel={isReplying ? undefined : t('catchUp.replyLabel', { name })}
-              onPress={() => setIsReplying(!isReplying)}
-            />
+            <ReplyToggle name={name} isReplying={isReplying} onChange={setIsReplying} />
           )}
           <Button
             isCompact

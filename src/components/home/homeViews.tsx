@@ -7,10 +7,9 @@ import { Suspense, useEffect, type ComponentType, type ReactElement } from 'reac
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useCatchUpIds } from '@/hooks/catchUp/useCatchUpIds';
-import { useOutboxEntries, useUnsentEntries } from '@/hooks/outbox/useOutboxEntries';
+import { useAllUnsentEntries, useUnsentEntries } from '@/hooks/outbox/useOutboxEntries';
 import { useScheduledMessages } from '@/hooks/scheduled/useScheduledMessages';
 import { useFollowedThreads } from '@/hooks/threads/useFollowedThreads';
-import { isUnsentWork, type UnsentEntry } from '@/services/outbox/outboxEntry';
 import type { IconName } from '@/types/icons';
 import { createLazyComponent } from '@/utils/lazyComponents';
 import { HomeThreadList } from '../threads/HomeThreadList';
@@ -30,17 +29,10 @@ const ScheduledMessageList = createLazyComponent(
 );
 const UnsentList = createLazyComponent(async () => (await import('../outbox/UnsentList')).UnsentList);
 
-function useWorkspaceUnsentEntries(): UnsentEntry[] {
-  const workspaceId = useWorkspace().id;
-  return useUnsentEntries((entry) => entry.workspaceId === workspaceId);
-}
-
 function UnsentView(): ReactElement {
   const workspaceId = useWorkspace().id;
   // Without the display delay, during which the list would say that everything is sent.
-  const entries = useOutboxEntries((all) =>
-    all.filter(isUnsentWork).filter((entry) => entry.workspaceId === workspaceId),
-  );
+  const entries = useAllUnsentEntries((entry) => entry.workspaceId === workspaceId);
   return <UnsentList entries={entries} />;
 }
 
@@ -66,7 +58,8 @@ export interface HomeView {
 /** Scheduled and Unsent are listed only while they have entries or are selected. */
 export function useHomeViews(selectedName: string | undefined): HomeView[] {
   const { t } = useTranslation();
-  const unsentEntries = useWorkspaceUnsentEntries();
+  const workspaceId = useWorkspace().id;
+  const unsentEntries = useUnsentEntries((entry) => entry.workspaceId === workspaceId);
   const scheduledMessages = useScheduledMessages().data ?? [];
   const counts: Partial<Record<HomeViewName, number>> = {
     catchUp: useCatchUpIds().size,

@@ -26,9 +26,13 @@ export function useOutboxEntries<Entry>(selectEntries: (entries: OutboxEntry[]) 
   );
 }
 
+export function useAllUnsentEntries(isIncluded: (entry: UnsentEntry) => boolean): UnsentEntry[] {
+  return useOutboxEntries((entries) => entries.filter(isUnsentWork).filter(isIncluded));
+}
+
 /** Omits an entry for its first PENDING_DISPLAY_DELAY_MS, so that Home does not flicker at each sent message. */
 export function useUnsentEntries(isIncluded: (entry: UnsentEntry) => boolean): UnsentEntry[] {
-  const entries = useOutboxEntries((allEntries) => allEntries.filter(isUnsentWork).filter(isIncluded));
+  const entries = useAllUnsentEntries(isIncluded);
   const [maxQueuedAt, setMaxQueuedAt] = useState(Date.now);
   const lastQueuedAt = entries.at(-1)?.queuedAt;
   useEffect(() => {
