@@ -5,6 +5,17 @@ import typescriptEslint from 'typescript-eslint';
 
 const TEST_FILES = ['tests/**', '**/__tests__/**', '*.config.ts'];
 const HERMES_MESSAGE = 'Hermes does not implement this, and browser tests cannot notice.';
+const HERMES_RESTRICTED_PROPERTIES = [
+  ...['Segmenter', 'RelativeTimeFormat', 'ListFormat'].map((property) => ({
+    object: 'Intl',
+    property,
+    message: HERMES_MESSAGE,
+  })),
+  { object: 'Object', property: 'groupBy', message: HERMES_MESSAGE },
+  { object: 'Map', property: 'groupBy', message: HERMES_MESSAGE },
+  { object: 'Array', property: 'fromAsync', message: HERMES_MESSAGE },
+  { property: 'toSorted', message: HERMES_MESSAGE },
+];
 
 export default defineConfig(
   globalIgnores(['dist', 'functions/lib', '.stack', '**/.expo', '**/public']),
@@ -30,18 +41,7 @@ export default defineConfig(
     files: ['App.tsx', 'src/**', 'domain/**'],
     ignores: [...TEST_FILES, '**/*.web.{ts,tsx}'],
     rules: {
-      'no-restricted-properties': [
-        'error',
-        ...['Segmenter', 'RelativeTimeFormat', 'ListFormat'].map((property) => ({
-          object: 'Intl',
-          property,
-          message: HERMES_MESSAGE,
-        })),
-        { object: 'Object', property: 'groupBy', message: HERMES_MESSAGE },
-        { object: 'Map', property: 'groupBy', message: HERMES_MESSAGE },
-        { object: 'Array', property: 'fromAsync', message: HERMES_MESSAGE },
-        { property: 'toSorted', message: HERMES_MESSAGE },
-      ],
+      'no-restricted-properties': ['error', ...HERMES_RESTRICTED_PROPERTIES],
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE },
@@ -50,6 +50,18 @@ export default defineConfig(
             'MemberExpression[object.arguments.length=0][object.callee.property.name=/^(keys|values|entries)$/][property.name!="next"]',
           message: HERMES_MESSAGE,
         },
+      ],
+    },
+  },
+  {
+    files: ['src/{navigation,screens,components}/**'],
+    ignores: TEST_FILES,
+    rules: {
+      // These options replace those above, so they repeat the Hermes list.
+      'no-restricted-properties': [
+        'error',
+        ...HERMES_RESTRICTED_PROPERTIES,
+        { property: 'firebase', message: 'Call the backend from a hook in src/hooks.' },
       ],
     },
   },

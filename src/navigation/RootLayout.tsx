@@ -7,17 +7,22 @@ import { Platform } from 'react-native';
 import { ReactionSheetHost } from '@/components/reactions/ReactionSheetHost';
 import { MediaHost } from '@/components/media/MediaHost';
 import { TranscriptionHost } from '@/components/notes/TranscriptionHost';
-import { PresenceHeartbeat } from '@/components/people/PresenceHeartbeat';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { WorkspaceScope } from '@/components/workspaces/WorkspaceScope';
 import { SessionContext } from '@/context/ServicesContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { isPhoneScreen } from '@/hooks/common/useLayout';
+import { usePresenceHeartbeat } from '@/hooks/people/usePresenceHeartbeat';
 import { getActiveWorkspaceId } from '@/services/auth/sessionController';
 import { BrowserIntegration } from './BrowserIntegration';
 import { CallLayer } from './CallLayer';
 import { getNavigationPhase } from './navigationPhase';
 import { PaneLayout, type PaneLayoutProps } from './PaneLayout';
+
+function PresenceHeartbeat(): null {
+  usePresenceHeartbeat();
+  return null;
+}
 
 export function RootLayout({ children, ...paneProps }: PropsWithChildren<PaneLayoutProps>): ReactElement {
   const session = useSessionState((state) => (getNavigationPhase(state) === 'signedOut' ? null : state.session));

@@ -10,9 +10,8 @@ import {
   type DeletionEffect,
 } from '@domain/auth/accountDeletion';
 import { showToast } from '@/context/overlayStore';
-import { useServices, useSession } from '@/context/ServicesContext';
+import { useDeleteAccount } from '@/hooks/auth/useAccountDeletion';
 import { useReauthentication } from '@/hooks/auth/useReauthentication';
-import { useRequest } from '@/hooks/common/useAction';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { normalizeError } from '@/services/common/normalizeError';
 import { FormCard } from '../ui/FormCard';
@@ -27,9 +26,7 @@ interface AccountDeletionFormProps {
 
 export function AccountDeletionForm({ effects, onEffectsStale }: AccountDeletionFormProps): ReactElement {
   const { t } = useTranslation();
-  const { sessionController } = useServices();
-  const requestAccountDeletion = useRequest('requestAccountDeletion');
-  const session = useSession();
+  const deleteAccount = useDeleteAccount();
   const reauthenticationState = useReauthentication();
   const acknowledgedWorkspaceIds = listDeletedWorkspaceIds(effects);
   const form = useSchemaForm({
@@ -38,9 +35,7 @@ export function AccountDeletionForm({ effects, onEffectsStale }: AccountDeletion
     onSubmit: ({ confirmation }) =>
       reauthenticationState
         .runReauthenticated(async (reauthentication) => {
-          const request = { confirmation, reauthentication, acknowledgedWorkspaceIds };
-          await requestAccountDeletion(request);
-          await sessionController.eraseSession(session);
+          await deleteAccount({ confirmation, reauthentication, acknowledgedWorkspaceIds });
           showToast({ text: t('accountDeletion.done') });
         })
         .catch((error: unknown) => {

@@ -1,19 +1,17 @@
 // ─── StoreOffers ─────────────────────────────────────────────────────────────
 // What the store sells to this workspace, and "Restore purchases"; or the reason why nothing can be bought.
 
-import { useQuery } from '@tanstack/react-query';
 import { union } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Product } from '@domain/billing/products';
 import type { UpgradeReason } from '@domain/billing/upgradeReasons';
-import { useBillingService } from '@/hooks/billing/useBillingService';
+import { useBillingService, useStoreProducts } from '@/hooks/billing/useBillingService';
 import { useCheckout } from '@/hooks/billing/useCheckout';
 import { useEntitlements } from '@/hooks/billing/useEntitlements';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useEntryActions } from '@/hooks/outbox/useEntryActions';
-import { ACCOUNT_SCOPE } from '@/services/common/liveQueries';
 import { getEntryError, type EntryOfKind } from '@/services/outbox/outboxEntry';
 import { formatError } from '@/utils/formatError';
 import { formatProductName } from '@/utils/formatPurchase';
@@ -48,15 +46,11 @@ function PaymentNotice({ payment }: { payment: EntryOfKind<'payment'> }): ReactE
 
 export function StoreOffers({ reason }: { reason: UpgradeReason | undefined }): ReactElement {
   const { t } = useTranslation();
-  const { isStoreAvailable, listProducts } = useBillingService();
+  const { isStoreAvailable } = useBillingService();
   const { plan } = useEntitlements();
   const checkout = useCheckout();
   const isOnline = useIsOnline();
-  const { data, error, refetch } = useQuery({
-    queryKey: [ACCOUNT_SCOPE, 'storeProducts'],
-    queryFn: listProducts,
-    enabled: isStoreAvailable,
-  });
+  const { data, error, refetch } = useStoreProducts();
 
   if (!isStoreAvailable || data?.length === 0)
     return <NoticeBanner icon="storefront-outline" text={t('billing.storeMissing')} />;

@@ -129,9 +129,7 @@ export function UnreadCard({ conversation, isCurrent, onMarkRead }: UnreadCardPr
             </ThemedText>
           )}
         </Touchable>
-        {canReply && !isQuoting && (
-          <ReplyToggle name={name} isReplying={isReplying} onChange={setIsReplying} />
-        )}
+        {canReply && !isQuoting && <ReplyToggle name={name} isReplying={isReplying} onChange={setIsReplying} />}
         <Button
           isCompact
           variant="secondary"

@@ -67,9 +67,7 @@ function MessageWaitingRow({ item, taskMessageId }: WaitingRowProps & { taskMess
           </View>
         </Touchable>
         <View style={styles.actions}>
-          {canPost(conversation) && (
-            <ReplyToggle name={name} isReplying={isReplying} onChange={setIsReplying} />
-          )}
+          {canPost(conversation) && <ReplyToggle name={name} isReplying={isReplying} onChange={setIsReplying} />}
           <Button
             isCompact
             variant="secondary"

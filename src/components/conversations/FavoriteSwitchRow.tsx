@@ -4,18 +4,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getConversationKey } from '@domain/conversations/conversation';
-import { useSession } from '@/context/ServicesContext';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
-import { useAction } from '@/hooks/common/useAction';
-import { saveFavorite } from '@/services/conversations/favorites';
+import { useSaveFavorite } from '@/hooks/conversations/useSaveFavorite';
 import { SwitchRow } from '../ui/SwitchRow';
 
 export function FavoriteSwitchRow({ conversation }: { conversation: ConversationListItem }): ReactElement {
   const { t } = useTranslation();
-  const { firebase, userId } = useSession();
-  const saveMutation = useAction((isFavorite: boolean) =>
-    saveFavorite(firebase, getConversationKey(conversation), userId, isFavorite),
-  );
+  const saveMutation = useSaveFavorite(getConversationKey(conversation));
   return (
     <SwitchRow
       icon={conversation.isFavorite ? 'star' : 'star-outline'}

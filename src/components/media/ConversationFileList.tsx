@@ -8,12 +8,9 @@ import { StyleSheet, View } from 'react-native';
 import { getConversationKey, type ConversationKey } from '@domain/conversations/conversation';
 import type { Attachment } from '@domain/media/attachment';
 import { AttachmentOwnerContext } from '@/context/mediaViewerStore';
-import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
-import { useAction } from '@/hooks/common/useAction';
-import { usePagedLiveQuery } from '@/hooks/common/usePagedLiveQuery';
-import { useOpenMessage } from '@/hooks/messages/useOpenMessage';
-import { getConversationFilesSource, locateAttachment, type FileFilter } from '@/services/media/conversationFiles';
+import { useConversationFiles } from '@/hooks/media/useConversationFiles';
+import type { FileFilter } from '@/services/media/conversationFiles';
 import { spacing } from '@/theme/tokens';
 import { formatListTime } from '@/utils/formatDate';
 import { formatMemberName } from '@/utils/formatNames';
@@ -25,7 +22,6 @@ import { EmptyState, PendingState } from '../ui/StateViews';
 import { ThemedText } from '../ui/ThemedText';
 import { AttachmentRow } from './AttachmentRow';
 
-const INITIAL_FILE_LIMIT = 30;
 const FILTERS: FileFilter[] = ['all', 'visual', 'documents', 'audio'];
 
 function FileListRow({ file, onShowMessage }: { file: Attachment; onShowMessage: () => void }): ReactElement {
@@ -64,18 +60,7 @@ function ConversationFileList({
   filter: FileFilter;
 }): ReactElement {
   const { t } = useTranslation();
-  const { firebase } = useSession();
-  const { blockedUserIds } = useMemberDirectory();
-  const {
-    data: files,
-    error,
-    loadMore,
-  } = usePagedLiveQuery(
-    (fileLimit) => getConversationFilesSource(conversationKey, filter, fileLimit),
-    INITIAL_FILE_LIMIT,
-    ({ uploaderId }) => !blockedUserIds.includes(uploaderId),
-  );
-  const showMessage = useAction((file: Attachment) => locateAttachment(firebase, file), useOpenMessage());
+  const { data: files, error, loadMore, showMessage } = useConversationFiles(conversationKey, filter);
   if (!files) return <PendingState error={error} />;
   if (files.length === 0)
     return (
@@ -93,7 +78,7 @@ function ConversationFileList({
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={RowSeparator}
       onEndReached={loadMore}
-      renderItem={({ item }) => <FileListRow file={item} onShowMessage={() => showMessage.mutate(item)} />}
+      renderItem={({ item }) => <FileListRow file={item} onShowMessage={() => showMessage(item)} />}
     />
   );
 }

@@ -3,25 +3,24 @@
 
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DESK_REPORT_INTERVAL_MS } from '@domain/notifications/pushState';
 import { showToast } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useJoinCall } from '@/hooks/calls/useJoinCall';
 import { useIsAppActive } from '@/hooks/common/useLayout';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
+import { useDeskActivityReport } from '@/hooks/notifications/useDeskActivityReport';
 import { useOpenNotificationTarget } from '@/hooks/notifications/useOpenNotificationTarget';
 import { usePushStatus } from '@/hooks/notifications/usePushStatus';
 import { useTimeZoneUpdate } from '@/hooks/notifications/useTimeZoneUpdate';
 import { useUnreadPushes } from '@/hooks/notifications/useUnreadPushes';
 import { createNotificationPageSource } from '@/services/notifications/notificationStore';
-import { reportDeskActivity } from '@/services/notifications/pushStateStore';
 import { isTargetVisible } from '@/services/notifications/visibleTimelines';
 import { isolateText } from '@/utils/bidiText';
 
 export function PushCoordinator(): null {
   const { t } = useTranslation();
-  const { firebase, pushService, crashReporter } = useServices();
+  const { pushService, crashReporter } = useServices();
   const { status, refreshRegistration } = usePushStatus();
   const openTarget = useOpenNotificationTarget();
   const { currentMember } = useMemberDirectory();
@@ -43,14 +42,7 @@ export function PushCoordinator(): null {
       }),
     [joinCall, openTarget, pushService],
   );
-  useEffect(() => {
-    let reportTime = 0;
-    return pushService.onDeskActivity?.(() => {
-      if (Date.now() - reportTime < DESK_REPORT_INTERVAL_MS) return;
-      reportTime = Date.now();
-      reportDeskActivity(firebase, currentMember);
-    });
-  }, [currentMember, firebase, pushService]);
+  useDeskActivityReport();
   useEffect(
     () =>
       pushService.onNotification(({ title, body, target, isAlwaysShown }) => {

@@ -1,11 +1,9 @@
 // ─── WorkspaceScope ──────────────────────────────────────────────────────────
 // Loads a workspace with its members and conversations, and supplies them to the screens.
 
-import { Suspense, useEffect, useLayoutEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { Suspense, useLayoutEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { createStore, useStore } from 'zustand';
-import { hasPermission } from '@domain/access/permissions';
-import type { Member } from '@domain/workspaces/workspace';
+import { createStore } from 'zustand';
 import { useServices, useSession } from '@/context/ServicesContext';
 import {
   ConversationListContext,
@@ -16,11 +14,8 @@ import {
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useLiveConversationList } from '@/hooks/conversations/useLiveConversationList';
 import { useBlockedUserIds } from '@/hooks/moderation/useBlockedUserIds';
+import { useStartedMemberStore } from '@/hooks/people/useStartedMemberStore';
 import { useCacheExpiry } from '@/hooks/retention/useCacheExpiry';
-import { subscribeToReconnection } from '@/services/common/connectivity';
-import { createGuestMemberSource, createVisibleIdsSource } from '@/services/people/guestSources';
-import { createFirestoreMemberSource, DIRECTORY_CACHE_NAME } from '@/services/people/memberSource';
-import { MemberStore } from '@/services/people/memberStore';
 import { createSavedMessagesSource } from '@/services/saved/savedMessageStore';
 import { createOwnMemberSource, createWorkspaceSource } from '@/services/workspaces/workspaceSources';
 import { createLazyComponent } from '@/utils/lazyComponents';
@@ -39,30 +34,6 @@ function ConversationListProvider({ list, children }: { list: ConversationList; 
   const [store] = useState(() => createStore(() => list));
   useLayoutEffect(() => store.setState(list, true), [list, store]);
   return <ConversationListContext value={store}>{children}</ConversationListContext>;
-}
-
-/** Starts once `currentMember` is known, since their role selects the source. */
-function useStartedMemberStore(workspaceId: string, currentMember: Member | null | undefined): MemberStore | null {
-  const { firebase, storage, userId } = useSession();
-  const isKnown = Boolean(currentMember);
-  const isRestricted = currentMember?.status === 'active' && !hasPermission(currentMember, 'readDirectory');
-  const store = useMemo(() => {
-    const createSource = isRestricted ? createGuestMemberSource : createFirestoreMemberSource;
-    return new MemberStore(workspaceId, createSource(firebase, workspaceId), storage);
-  }, [firebase, isRestricted, storage, workspaceId]);
-  useEffect(() => (isKnown ? store.start() : undefined), [isKnown, store]);
-  useEffect(() => subscribeToReconnection(() => store.resumeRequests()), [store]);
-  const isRestored = useStore(store.state, (state) => state.isRestored);
-
-  const visibleIds = useLiveQuery(isRestricted ? createVisibleIdsSource(workspaceId, userId) : null).data;
-  useEffect(() => {
-    if (isRestored && visibleIds) store.reconcileVisibility(visibleIds);
-  }, [isRestored, store, visibleIds]);
-  useEffect(() => {
-    // The user can have been a member before.
-    if (isRestricted) void storage.clearCache((cacheKey) => cacheKey === `${workspaceId}:${DIRECTORY_CACHE_NAME}`);
-  }, [isRestricted, storage, workspaceId]);
-  return isRestored ? store : null;
 }
 
 export function WorkspaceScope({ workspaceId, children }: { workspaceId: string; children: ReactNode }): ReactElement {

@@ -7,7 +7,7 @@ import { AccountDeletionForm } from '@/components/auth/AccountDeletionForm';
 import { AdminTransferCard, DeletionConsequencesCard } from '@/components/auth/AccountDeletionNotices';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { PendingState } from '@/components/ui/StateViews';
-import { useAccountDeletionPreview } from '@/hooks/auth/useAccountDeletionPreview';
+import { useAccountDeletionPreview } from '@/hooks/auth/useAccountDeletion';
 
 export function AccountDeletionScreen(): ReactElement {
   const { t } = useTranslation();

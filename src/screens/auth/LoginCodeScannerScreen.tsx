@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { ThemedText } from '@/components/ui/ThemedText';
-import { useServices } from '@/context/ServicesContext';
+import { useSignInCompletion } from '@/hooks/auth/useSignInCompletion';
 import { useRequest } from '@/hooks/common/useAction';
 import { describeDevice } from '@/services/auth/deviceDescription';
 import { isConnectionError } from '@/services/common/normalizeError';
@@ -20,13 +20,13 @@ import { formatError } from '@/utils/formatError';
 
 export function LoginCodeScannerScreen(): ReactElement {
   const { t } = useTranslation();
-  const { sessionController } = useServices();
+  const completeSignIn = useSignInCompletion();
   const exchangeLoginCode = useRequest('exchangeLoginCode');
   const lastScanRef = useRef({ text: '', isPending: false });
   const exchangeCodeMutation = useMutation({
     mutationFn: async (text: string) => {
       const request = { code: parseLoginQrText(text), device: describeDevice() };
-      await sessionController.startSession(await exchangeLoginCode(request));
+      await completeSignIn(await exchangeLoginCode(request));
     },
     onSettled: () => {
       lastScanRef.current.isPending = false;

@@ -13,7 +13,7 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { EmptyState } from '@/components/ui/StateViews';
-import { useServices } from '@/context/ServicesContext';
+import { useSignInCompletion } from '@/hooks/auth/useSignInCompletion';
 import { useRequest } from '@/hooks/common/useAction';
 import { useRemainingSeconds } from '@/hooks/common/useRemainingSeconds';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
@@ -35,17 +35,13 @@ function handleChallengeError(error: unknown): void {
 
 function CodeForm({ codeKind, challengeToken }: { codeKind: CodeKind; challengeToken: string }): ReactElement {
   const { t } = useTranslation();
-  const { sessionController } = useServices();
+  const completeSignIn = useSignInCompletion();
   const completeSecondStep = useRequest('completeSecondStep');
   const form = useSchemaForm({
     schema: FORM_SCHEMAS[codeKind],
     defaultValues: { code: '' },
     fieldsByErrorCode: { 'second-step-invalid': 'code' },
-    onSubmit: ({ code }) =>
-      completeSecondStep({ challengeToken, code }).then(
-        (credential) => sessionController.startSession(credential),
-        handleChallengeError,
-      ),
+    onSubmit: ({ code }) => completeSecondStep({ challengeToken, code }).then(completeSignIn, handleChallengeError),
   });
   return (
     <FormCard

@@ -1,5 +1,5 @@
-// ─── PresenceHeartbeat ───────────────────────────────────────────────────────
-// Reports the user as online in the active workspace while the app is in the foreground. It renders nothing.
+// ─── usePresenceHeartbeat ────────────────────────────────────────────────────
+// Reports the user as online in the active workspace while the app is in the foreground.
 
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
@@ -7,11 +7,11 @@ import { HEARTBEAT_INTERVAL_MS } from '@domain/people/presence';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { createPresenceSource, publishPresence } from '@/services/people/presenceStore';
-import { useIsOnline } from '@/hooks/common/useIsOnline';
-import { useIsAppActive } from '@/hooks/common/useLayout';
-import { useLiveQuery } from '@/hooks/common/useLiveQuery';
+import { useIsOnline } from '../common/useIsOnline';
+import { useIsAppActive } from '../common/useLayout';
+import { useLiveQuery } from '../common/useLiveQuery';
 
-export function PresenceHeartbeat(): null {
+export function usePresenceHeartbeat(): void {
   const { firebase, userId } = useSession();
   const workspaceId = useWorkspace().id;
   const isConnected = useIsOnline();
@@ -34,5 +34,4 @@ export function PresenceHeartbeat(): null {
   useEffect(() => {
     if (storedPresence?.isActive === false) restoreActiveState();
   }, [storedPresence]);
-  return null;
 }

@@ -1,0 +1,18 @@
+// ─── useLinkImage ────────────────────────────────────────────────────────────
+// A link preview's image as a `data:` URL, or null when it has been deleted.
+
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getMessageLocation, type Message } from '@domain/messages/message';
+import { useSession } from '@/context/ServicesContext';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { fetchLinkImage } from '@/services/media/fetchLinkImage';
+
+export function useLinkImage(message: Message, imageId: string): UseQueryResult<string | null> {
+  const { firebase } = useSession();
+  const workspaceId = useWorkspace().id;
+  return useQuery({
+    queryKey: [workspaceId, 'linkImage', message.id, imageId],
+    queryFn: () => fetchLinkImage(firebase, getMessageLocation(workspaceId, message), imageId),
+    staleTime: Infinity,
+  });
+}
