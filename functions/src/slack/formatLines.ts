@@ -2,7 +2,7 @@
 // Writes lines as message text. The parser's rules depend on context, so each result is parsed again, and text that
 // would gain formatting is escaped more strictly.
 
-import { isEqual, sumBy } from 'es-toolkit';
+import { isEqual, sumBy, uniq } from 'es-toolkit';
 import { parseMessageText } from '@domain/messages/parseMessageText';
 import { parseSpans } from '@domain/messages/parseSpans';
 import { listSpans, type TextMark, type TextSpan } from '@domain/messages/textBlocks';
@@ -10,12 +10,17 @@ import { getLineText, type MarkupLine, type MarkupSpan } from './markupLines';
 
 /** Invisible. It separates characters that would otherwise be syntax, where a backslash would be shown. */
 const WORD_JOINER = '\u2060';
+/** The outermost first. The parser is strictest about what follows `_`. */
 const DELIMITERS: [TextMark, string][] = [
-  ['italic', '_'],
   ['bold', '**'],
   ['strikethrough', '~~'],
+  ['italic', '_'],
+  // formatCode chooses the fence.
+  ['code', ''],
 ];
 const SYNTAX_PATTERN = /[*_~`[\\]/;
+/** From the first letter, digit or emoji to the last. */
+const WORDS_PATTERN = /[\p{L}\p{N}\p{So}](?:.*[\p{L}\p{M}\p{N}\p{So}\p{Emoji_Modifier}])?/u;
 const BARE_URL_PATTERN = /^https?:\/\/[\w.:-]+\w(?:[/?#][\w./?#&=%+:@-]*[a-z\d/=])?\/?$/i;
 
 type TextEscaper = (text: string) => string;
@@ -46,8 +51,11 @@ function formatSpan(span: MarkupSpan, escapeText: TextEscaper, isDelimited: bool
   return span.text.replace(content, () => text);
 }
 
-/** Neighbors with the same mark share one pair of delimiters, which excludes the whitespace at its ends. */
-function applyMarks(spans: MarkupSpan[], delimiters: typeof DELIMITERS): string {
+/**
+ * Neighbors with the same mark share one pair of delimiters, which excludes the whitespace at its ends.
+ * `separator` stands between a delimiter and the text outside it, unless that is whitespace.
+ */
+function applyMarks(spans: MarkupSpan[], delimiters: typeof DELIMITERS, separator: string): string {
   const [[mark, delimiter] = [], ...innerDelimiters] = delimiters;
   if (mark === undefined) return getLineText({ spans });
   const runs: MarkupSpan[][] = [];
@@ -58,19 +66,19 @@ function applyMarks(spans: MarkupSpan[], delimiters: typeof DELIMITERS): string 
   }
   return runs
     .map((run) => {
-      const text = applyMarks(run, innerDelimiters);
+      const text = applyMarks(run, innerDelimiters, separator);
       const content = text.trim();
       if (content === '' || !run[0]?.marks.includes(mark)) return text;
       return text.replace(content, () => `${delimiter}${content}${delimiter}`);
     })
-    .join('');
+    .reduce((left, right) => (/\S{2}/.test(left.slice(-1) + right.charAt(0)) ? left + separator : left) + right, '');
 }
 
-function isDelimited(spans: MarkupSpan[], index: number, boundary: RegExp): boolean {
+function isDelimited(spans: MarkupSpan[], index: number): boolean {
   const { text = '' } = spans[index] ?? {};
   return (
-    [spans[index - 1]?.text.at(-1) ?? ' ', text.charAt(0)].some((character) => boundary.test(character)) &&
-    [spans[index + 1]?.text.charAt(0) ?? ' ', text.at(-1) ?? ''].some((character) => boundary.test(character))
+    [spans[index - 1]?.text.at(-1) ?? ' ', text.charAt(0)].some((character) => character.trim() === '') &&
+    [spans[index + 1]?.text.charAt(0) ?? ' ', text.at(-1) ?? ''].some((character) => character.trim() === '')
   );
 }
 
@@ -87,26 +95,45 @@ function flattenLink({ text, url, mentionId }: MarkupSpan): MarkupSpan {
   return { text: url === null || url === text ? text : `${text} (${url})`, marks: [], url: null, mentionId };
 }
 
-/** Gives up the marks inside words, then all marks, then the labels of links, until the text reads back unchanged. */
+function removeEmphasis(span: MarkupSpan): MarkupSpan {
+  return { ...span, marks: span.marks.filter((mark) => mark === 'code') };
+}
+
+/** The parser reads no emphasis around punctuation alone, and no italics that start or end with most of it. */
+function removeEdgeEmphasis(span: MarkupSpan): MarkupSpan[] {
+  const { text, marks, url, mentionId } = span;
+  if (marks.length === 0 || marks.includes('code') || url !== null || mentionId || text.startsWith('<#')) return [span];
+  const { 0: words = '', index = 0 } = WORDS_PATTERN.exec(text) ?? {};
+  return [
+    { ...span, text: text.slice(0, index), marks: [] },
+    { ...span, text: words },
+    { ...span, text: text.slice(index + words.length), marks: [] },
+  ].filter((part) => part.text !== '');
+}
+
+/** From the exact content to the one that is certain to read back unchanged. */
+const SPAN_SIMPLIFIERS: ((span: MarkupSpan) => MarkupSpan | MarkupSpan[])[] = [
+  (span) => span,
+  removeEdgeEmphasis,
+  removeEmphasis,
+  (span) => ({ ...span, marks: [] }),
+  flattenLink,
+];
+
+/** Returns the first text that reads back unchanged. A word joiner makes a delimiter count inside a word. */
 function formatSpans(spans: MarkupSpan[], escapers: TextEscaper[]): string {
-  const variants = [
-    spans,
-    spans.map((span, index) =>
-      isDelimited(spans, index, /[^\p{L}\p{N}]/u) && /[\p{L}\p{N}]/u.test(span.text) ? span : { ...span, marks: [] },
-    ),
-    spans.map((span) => ({ ...span, marks: [] })),
-    spans.map(flattenLink),
-  ];
   let text = '';
-  for (const variant of variants) {
+  for (const simplifySpan of SPAN_SIMPLIFIERS) {
+    const variant = spans.flatMap(simplifySpan);
     for (const escapeText of escapers) {
       const formattedSpans = variant.map((span, index) => ({
         ...span,
-        text: formatSpan(span, escapeText, isDelimited(variant, index, /\s/)),
+        text: formatSpan(span, escapeText, isDelimited(variant, index)),
       }));
-      text = applyMarks(formattedSpans, DELIMITERS);
-      if (!SYNTAX_PATTERN.test(text)) return text;
-      if (isEqual(listStyledCharacters(parseSpans(text)), listStyledCharacters(variant))) return text;
+      for (text of uniq(['', WORD_JOINER].map((separator) => applyMarks(formattedSpans, DELIMITERS, separator)))) {
+        if (!SYNTAX_PATTERN.test(text)) return text;
+        if (isEqual(listStyledCharacters(parseSpans(text)), listStyledCharacters(variant))) return text;
+      }
     }
   }
   return text;

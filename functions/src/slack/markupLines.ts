@@ -1,6 +1,7 @@
 // ─── markupLines ─────────────────────────────────────────────────────────────
 // The form between Slack's markup and a message's text: a flat list of lines, which can be split at any index.
 
+import { isEqual } from 'es-toolkit';
 import type { AppCard } from '@domain/messages/appCards';
 import { createChannelToken, PRIVATE_CHANNEL_LABEL } from '@domain/messages/channelReferences';
 import { isOpenableUrl } from '@domain/messages/linkUrls';
@@ -64,6 +65,18 @@ export function createChannelSpan(context: MarkupContext, slackChannelId: string
 export function createBroadcastSpan(range: string): MarkupSpan {
   const mentionId = range === 'here' ? HERE_MENTION_ID : CHANNEL_MENTION_ID;
   return { ...createTextSpan(mentionId), mentionId };
+}
+
+/** Joins the neighbors that differ only in their text, and drops empty spans. */
+export function joinSpans(spans: MarkupSpan[]): MarkupSpan[] {
+  const joinedSpans: MarkupSpan[] = [];
+  for (const span of spans.filter(({ text }) => text !== '')) {
+    const lastSpan = joinedSpans.at(-1);
+    if (lastSpan && !span.mentionId && isEqual({ ...lastSpan, text: '' }, { ...span, text: '' }))
+      lastSpan.text += span.text;
+    else joinedSpans.push(span);
+  }
+  return joinedSpans;
 }
 
 /** Starts a line at each line break in `spans`. */

@@ -1,7 +1,7 @@
 // ─── readMrkdwn ──────────────────────────────────────────────────────────────
 // Reads Slack's `mrkdwn` in linear time.
 
-import { isEqual } from 'es-toolkit';
+import { WORD_CHARACTER } from '@domain/common/text';
 import type { TextMark } from '@domain/messages/textBlocks';
 import {
   createBroadcastSpan,
@@ -10,6 +10,7 @@ import {
   createLinkSpan,
   createTextSpan,
   createUserSpan,
+  joinSpans,
   splitIntoLines,
   type MarkupContext,
   type MarkupLine,
@@ -20,11 +21,11 @@ import { convertShortName } from '@domain/emoji/shortNames';
 const MARKS_BY_DELIMITER: Record<string, TextMark> = { '*': 'bold', _: 'italic', '~': 'strikethrough' };
 const ENTITIES: Record<string, string> = { '&amp;': '&', '&lt;': '<', '&gt;': '>' };
 const REFERENCE_PATTERN = /<((?:[@#!]|[a-z][a-z\d+.-]{1,20}:)[^<>|\n]+)(?:\|([^<>\n]*))?>/gi;
-/** Code, a reference, an emoji, a bare address or a run of one delimiter. */
+/** Code, a reference, an emoji, a bare address or a run of one delimiter. A backtick inside a word opens no code. */
 const TOKEN_PATTERN = new RegExp(
-  `\`(?<code>[^\`]+)\`|${REFERENCE_PATTERN.source}|(?<!\\d):(?<emoji>[\\w+'-]{1,100}(?:::skin-tone-\\d)?):` +
+  `(?<!${WORD_CHARACTER})\`(?<code>[^\`]+)\`|${REFERENCE_PATTERN.source}|(?<!\\d):(?<emoji>[\\w+'-]{1,100}(?:::skin-tone-\\d)?):` +
     '|https?://[^\\s<>*`]*[^\\s<>*`_~]|(?<run>\\*+|_+|~+)',
-  'gi',
+  'giu',
 );
 const QUOTE_PATTERN = /^(?:&gt;|>) ?/;
 const LONG_QUOTE_PATTERN = /^(?:&gt;|>){3} ?/;
@@ -76,15 +77,7 @@ function readSpans(context: MarkupContext, line: string): MarkupSpan[] {
     }
   }
   spans.push(createTextSpan(decodeEntities(line.slice(endIndex))));
-
-  const joinedSpans: MarkupSpan[] = [];
-  for (const span of spans.filter(({ text }) => text !== '')) {
-    const lastSpan = joinedSpans.at(-1);
-    if (lastSpan && !span.mentionId && isEqual({ ...lastSpan, text: '' }, { ...span, text: '' }))
-      lastSpan.text += span.text;
-    else joinedSpans.push(span);
-  }
-  return joinedSpans;
+  return joinSpans(spans);
 }
 
 export function readMrkdwn(context: MarkupContext, text: string): MarkupLine[] {

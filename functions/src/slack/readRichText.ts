@@ -11,6 +11,7 @@ import {
   createTextSpan,
   createUserSpan,
   getLineText,
+  joinSpans,
   splitIntoLines,
   type MarkupContext,
   type MarkupLine,
@@ -52,11 +53,13 @@ function readElement(context: MarkupContext, element: JsonObject): MarkupSpan {
 }
 
 function readSpans(context: MarkupContext, section: JsonObject): MarkupSpan[] {
-  const spans = listObjects(section.elements).map((element) => {
-    const style = getObject(element.style);
-    const marks = (Object.keys(STYLE_NAMES) as TextMark[]).filter((mark) => style[STYLE_NAMES[mark]] === true);
-    return { ...readElement(context, element), marks };
-  });
+  const spans = joinSpans(
+    listObjects(section.elements).map((element) => {
+      const style = getObject(element.style);
+      const marks = (Object.keys(STYLE_NAMES) as TextMark[]).filter((mark) => style[STYLE_NAMES[mark]] === true);
+      return { ...readElement(context, element), marks };
+    }),
+  );
   // A section before a list or a code block ends with the line break between them.
   const lastSpan = spans.at(-1);
   if (lastSpan) lastSpan.text = lastSpan.text.replace(/\n$/, '');

@@ -35,7 +35,7 @@ const markupArbitrary = fc.array(fc.constantFrom(...FRAGMENTS), { maxLength: 30 
 
 test.each([
   ['*bold* _italic_ ~gone~ `a &lt; b`', '**bold** _italic_ ~~gone~~ `a < b`'],
-  ['*bold _both_*', '**bold** _**both**_'],
+  ['*bold _both_*', '**bold _both_**'],
   ['2*3*4 snake_case_name __init__ 12:30:45', '2*3*4 snake_case_name __init__ 12:30:45'],
   ['<@U1> <@U9|zed> <#C1|old> <#C2|> <!here> <!channel>', '<@ana> @zed #launch #private-channel @here @channel'],
   ['<!subteam^S1|@oncall> <!date^1^{date}|1 May>', '@oncall 1 May'],
@@ -46,6 +46,7 @@ test.each([
   ['see ```a *b* <http://c.example|c.example>``` done', 'see \n```\na *b* c.example\n```\ndone'],
   ['- one\n1. two', '\\- one\n1\\. two'],
   ['&amp;lt;', '&lt;'],
+  ['un*believ*able, don`t and won`t', 'un*believ*able, don`t and won`t'],
 ])('converts the mrkdwn %j', (text, expected) => {
   expect(readText({ text })).toBe(expected);
 });
@@ -114,6 +115,74 @@ test('unformatted text gains no formatting and loses no character', () => {
       expect(removeInvisible(convertToPlainText(text))).toBe(removeInvisible(source));
     }),
     { seed: 1, numRuns: 3000 },
+  );
+});
+
+const MARKS_BY_STYLE = { bold: 'bold', code: 'code', italic: 'italic', strike: 'strikethrough' };
+const describeCharacters = (text, marks) =>
+  [...removeInvisible(text)].map((character) => `${character}:${[...marks].sort().join()}`);
+const readStyledCharacters = (runs) =>
+  listSpans(
+    parseMessageText(
+      readText(
+        createRichText(
+          createSection(
+            ...runs.map(([text, styles]) => createText(text, Object.fromEntries(styles.map((name) => [name, true])))),
+          ),
+        ),
+      ),
+    ),
+  ).flatMap(({ text, marks }) => describeCharacters(text, marks));
+
+test('keeps the formatting of rich text inside words', () => {
+  const runArbitrary = fc.tuple(
+    fc.constantFrom('un', 'Believ', 'able ', ' x', '42', 'é', '太字', 'snake_case', 'a b', '🎉'),
+    fc.subarray(Object.keys(MARKS_BY_STYLE)),
+  );
+  fc.assert(
+    fc.property(fc.array(runArbitrary, { minLength: 1, maxLength: 5 }), (runs) => {
+      expect(readStyledCharacters(runs)).toEqual(
+        runs.flatMap(([text, styles]) =>
+          describeCharacters(
+            text,
+            styles.map((name) => MARKS_BY_STYLE[name]),
+          ),
+        ),
+      );
+    }),
+    { seed: 3, numRuns: 1000 },
+  );
+});
+
+test('formatted punctuation costs no other run its formatting', () => {
+  const runs = [
+    ['a', ['bold']],
+    [',', ['italic']],
+    ['->', ['code']],
+    ['/b', ['italic']],
+  ];
+  expect(readStyledCharacters(runs)).toEqual(['a:bold', ',:', '-:code', '>:code', '/:', 'b:italic']);
+});
+
+test('formatted text of any kind loses no character and gains no mark', () => {
+  const runArbitrary = fc.tuple(
+    fc.array(fc.constantFrom(...'*_~`[]()\\ .-', 'word', '1'), { maxLength: 4 }).map((parts) => parts.join('')),
+    fc.subarray(Object.keys(MARKS_BY_STYLE)),
+  );
+  fc.assert(
+    fc.property(fc.array(runArbitrary, { maxLength: 4 }), (otherRuns) => {
+      const runs = [['a', []], ...otherRuns];
+      const expected = runs.flatMap(([text, styles]) =>
+        [...removeInvisible(text)].map((symbol) => ({ symbol, styles })),
+      );
+      const characters = readStyledCharacters(runs);
+      expect(characters.map(([symbol]) => symbol)).toEqual(expected.map(({ symbol }) => symbol));
+      for (const [index, character] of characters.entries())
+        expect(['', ...expected[index].styles.map((name) => MARKS_BY_STYLE[name])]).toEqual(
+          expect.arrayContaining(character.slice(2).split(',')),
+        );
+    }),
+    { seed: 4, numRuns: 1000 },
   );
 });
 
