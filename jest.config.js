@@ -69,7 +69,7 @@ function createPhoneProject(platform) {
 
 // `*.test.ts` runs in Node. `*.test.tsx` runs under jest-expo's iOS and Android presets.
 module.exports = {
-  // A file's first render transforms the app, which takes a minute on a busy machine with an empty cache.
+  // A file's first render transforms the app, which takes a minute under CPU load with an empty cache.
   testTimeout: 180_000,
   projects: [
     createNodeProject(

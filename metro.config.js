@@ -6,8 +6,8 @@ const config = getDefaultConfig(__dirname);
 // The browser's QR decoder.
 config.resolver.assetExts.push('wasm');
 
-// A library's modules are evaluated at their first use, so the start pays only for what it needs. The app's own
-// stay eager, because some install listeners or globals when they are evaluated.
+// A library's modules are evaluated at their first use, so startup evaluates only the modules that it uses. The app's
+// own stay eager, because some install listeners or globals when they are evaluated.
 const sourceDirectory = path.join(__dirname, 'src');
 const blockList = Object.fromEntries(
   readdirSync(sourceDirectory, { recursive: true }).map((file) => [path.join(sourceDirectory, file), true]),

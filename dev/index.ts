@@ -1,5 +1,5 @@
 // ─── index ───────────────────────────────────────────────────────────────────
-// Development entry: hands the emulators, the stand-ins and the development panel to the app.
+// Development entry: passes the emulators, the stand-ins and the development panel to the app.
 
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
@@ -12,7 +12,7 @@ import { DevelopmentPanel } from './panel/DevelopmentPanel';
 import { createStackAddress } from './stackAddresses';
 import { exposeTestControls } from './testControls';
 
-// The stack is wherever the bundle was served from, so one bundle works with any port base.
+// The stack's address derives from the bundle's origin, so one bundle works with any port base.
 const bundleUrl = new URL(Platform.OS === 'web' ? window.location.href : `http://${Constants.expoConfig?.hostUri}`);
 const services = startServices(
   createDevelopmentServices(createStackAddress(bundleUrl.hostname, Number(bundleUrl.port))),

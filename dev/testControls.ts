@@ -1,5 +1,5 @@
 // ─── testControls ────────────────────────────────────────────────────────────
-// What browser tests and benchmarks can do from outside the screens, as `globalThis.halyardTestControls`.
+// The operations that browser tests and benchmarks call without the UI, exposed as `globalThis.halyardTestControls`.
 
 import { noop, once } from 'es-toolkit';
 import { doc, getDocFromServer, terminate } from 'firebase/firestore';
@@ -46,7 +46,7 @@ export function exposeTestControls({ firebase, sessionController }: RunningServi
     closeListeners: async () => {
       // Terminating alone closes the stream without removing its targets.
       sessionController.store.getState().session?.dispose();
-      // The stream keeps its order, so the refusal of this read proves that the removals have arrived.
+      // The stream is ordered, so the rejection of this read proves that the removals have arrived.
       const readDocument = (): Promise<unknown> => getDocFromServer(doc(firebase.firestore, 'barriers/barrier'));
       await runRequest(readDocument, TARGET_REMOVAL_TIMEOUT_MS).catch(noop);
       await terminate(firebase.firestore);

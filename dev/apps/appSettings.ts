@@ -1,5 +1,5 @@
 // ─── appSettings ─────────────────────────────────────────────────────────────
-// The addresses that a local stack gives to apps.
+// The addresses that a local stack exposes to apps.
 
 import type { Settings } from '@functions/settings';
 import { getStackAddress } from '../stack/stackEnvironment';

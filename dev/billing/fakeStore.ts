@@ -30,7 +30,7 @@ const PRICES_USD: Record<ProductId, number> = {
   transcription_hours_20: 19.99,
 };
 
-/** `interrupt` takes the payment and never answers, as when the app is closed over the payment sheet. */
+/** `interrupt` records the payment and never resolves, as when the app is closed while the payment sheet is open. */
 export const PAYMENT_OUTCOMES = ['succeed', 'cancel', 'fail', 'interrupt'] as const;
 
 export type PaymentOutcome = (typeof PAYMENT_OUTCOMES)[number];
@@ -76,7 +76,7 @@ export function setPaymentOutcome(outcome: PaymentOutcome): void {
 export async function emitStoreEvent(transaction: FakeTransaction, event: FakeStoreEvent): Promise<void> {
   const changedTransaction = applyStoreEvent(transaction, event);
   await saveTransaction(changedTransaction);
-  // A plain-text body needs no CORS preflight, which an endpoint for servers does not answer.
+  // A plain-text body needs no CORS preflight, which an endpoint for servers does not handle.
   await fetch(fakeStoreState.getState().notificationUrl, {
     method: 'POST',
     mode: 'no-cors',
@@ -84,7 +84,7 @@ export async function emitStoreEvent(transaction: FakeTransaction, event: FakeSt
   });
 }
 
-/** Null in a browser that asks for the production behaviour, which has no store. */
+/** Null in a browser that requests the production behaviour, which has no store. */
 export function createFakeStoreBinding(address: StackAddress): StoreBinding | null {
   if (Platform.OS === 'web' && localStorage.getItem(FAKE_STORE_STORAGE_KEYS.isUnbound) === 'true') return null;
   fakeStoreState.setState({

@@ -1,5 +1,5 @@
 // ─── fakeCallTransport ───────────────────────────────────────────────────────
-// A transport without media. Its participants connect at once and take turns to speak.
+// A transport without media. Its participants connect at once and become the active speaker in rotation.
 
 import { noop, partition } from 'es-toolkit';
 import type { CallTransport, CallTransportFactory, CallTransportOptions } from '@/services/calls/callTransport';
@@ -26,7 +26,7 @@ export function createFakeTransport({ onRemoteMedia }: CallTransportOptions): Ca
   };
 }
 
-/** Gives simulated participants to the fake transport, and everyone else to the real one. */
+/** Routes simulated participants to the fake transport, and all others to the real one. */
 export function addSimulatedTransport(createTransport: CallTransportFactory): CallTransportFactory {
   return async (options) => {
     const realTransport = await createTransport(options);

@@ -1,4 +1,4 @@
 // ─── simulatedConnections ────────────────────────────────────────────────────
-// Marks the connections that have no device behind them.
+// Marks the connections that belong to no device.
 
 export const SIMULATED_CONNECTION_ID = 'simulated';

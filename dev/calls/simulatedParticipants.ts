@@ -16,7 +16,7 @@ import { getConversationReference } from '@functions/conversations/conversationS
 import type { LocalBackend } from '../seed/localBackend';
 import { SIMULATED_CONNECTION_ID } from './simulatedConnections';
 
-/** Starts the call if there is none. The heartbeat is dated ahead, so the participant stays for an hour. */
+/** Starts the call if there is none. The heartbeat has a future timestamp, so the participant remains for an hour. */
 export async function joinSimulatedParticipant(
   backend: LocalBackend,
   account: TokenClaims,
@@ -79,7 +79,7 @@ export async function removeSimulatedParticipants({ dependencies }: LocalBackend
   );
 }
 
-/** Moves the call's times back, as if `durationMs` had passed. */
+/** Subtracts `durationMs` from the call's timestamps. */
 export async function advanceCallTime({ dependencies }: LocalBackend, key: CallKey, durationMs: number): Promise<void> {
   await updateCall(dependencies.firestore, key, (call) => ({
     ...call,

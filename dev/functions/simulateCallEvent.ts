@@ -1,5 +1,5 @@
 // ─── simulateCallEvent ───────────────────────────────────────────────────────
-// The development-only function behind the panel's call controls.
+// The development-only function that the panel's call controls invoke.
 
 import { onCall } from 'firebase-functions/https';
 import { MINUTE_MS } from '@domain/common/durations';

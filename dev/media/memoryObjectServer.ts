@@ -92,7 +92,7 @@ export class MemoryObjectServer {
       });
   };
 
-  /** Resolves to null for a request that gets no answer. */
+  /** Resolves to null for a request that receives no response. */
   private async routeRequest(request: IncomingMessage): Promise<Reply | null> {
     const url = new URL(request.url ?? '', `http://${request.headers.host}`);
     if (request.method === 'OPTIONS') return { status: 200 };

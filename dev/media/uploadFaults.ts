@@ -6,7 +6,7 @@ import { getServiceUrl, type StackAddress } from '../stackAddresses';
 
 export const FAULT_PATH = '/fault';
 
-/** A fault applies to one workspace, so that tests can run side by side. */
+/** A fault applies to one workspace, so that tests can run concurrently. */
 export const uploadFaultSchema = z.object({
   workspaceId: z.string(),
   mode: z.enum(['none', 'fail', 'stall']),

@@ -1,6 +1,6 @@
 // ─── fakeModelServer ─────────────────────────────────────────────────────────
-// A stand-in for whisper.cpp's `POST /inference` and llama.cpp's `POST /v1/chat/completions`, with output that says
-// it is simulated. After `POST /faults/on`, and until `POST /faults/off`, both answer with status 503.
+// A stand-in for whisper.cpp's `POST /inference` and llama.cpp's `POST /v1/chat/completions`, with output that is
+// labelled as simulated. After `POST /faults/on`, and until `POST /faults/off`, both respond with status 503.
 
 import type { IncomingMessage, RequestListener } from 'node:http';
 import { buffer, json } from 'node:stream/consumers';

@@ -1,5 +1,5 @@
 // ─── AuthenticatorSection ────────────────────────────────────────────────────
-// Stands in for an authenticator app: copies the current code of a setup key.
+// Simulates an authenticator app: copies the current code of a setup key.
 
 import type { ReactElement } from 'react';
 import { create } from 'zustand';

@@ -18,7 +18,7 @@ import { TestUserSection } from './TestUserSection';
 import { UploadFaultSection } from './UploadFaultSection';
 
 const PANEL_TITLE = 'Development panel';
-/** Screenshots show the product alone. */
+/** Excluded from screenshots. */
 const isAutomated = Platform.OS === 'web' && navigator.webdriver;
 
 export function DevelopmentPanel(): ReactElement {

@@ -1,5 +1,5 @@
 // ─── developmentPushService ──────────────────────────────────────────────────
-// Selects the fake push service or, in a browser test that asks for them, the production adapter and service worker.
+// Selects the fake push service or, in a browser test that requests them, the production adapter and service worker.
 
 import { Platform } from 'react-native';
 import { registerServiceWorker } from '@/services/common/appUpdates';

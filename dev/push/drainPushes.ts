@@ -1,5 +1,5 @@
 // ─── drainPushes ─────────────────────────────────────────────────────────────
-// Takes the pushes that the fake gateway holds for one token, oldest first.
+// Dequeues the pushes that the fake gateway has queued for one token, oldest first.
 
 import { pushMessageSchema, type PushMessage } from '@domain/notifications/push';
 import { getServiceUrl, type StackAddress } from '../stackAddresses';

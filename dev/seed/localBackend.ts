@@ -56,7 +56,7 @@ export class LocalBackend {
   /** Creates an account with TEST_PASSWORD and one session. */
   async createAccount(
     displayName: string,
-    // Hexadecimal digits could spell a name, such as Dee, that a search then finds.
+    // Hexadecimal digits could form a name, such as Dee, that a search then matches.
     email = `user-${randomInt(2 ** 47)}@example.test`,
   ): Promise<SeededAccount> {
     const passwordUser = await this.dependencies.auth.createUser({

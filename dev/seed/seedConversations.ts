@@ -7,7 +7,7 @@ import type { LocalBackend, SeededAccount } from './localBackend';
 import type { Team } from './team';
 
 const DAY_MINUTES = 24 * 60;
-/** Everyone has read the messages that are older than this. */
+/** All members have read the messages that are older than this. */
 const READ_AGE_MINUTES = 30;
 
 type ScriptLine = [ageInMinutes: number, author: SeededAccount, text: string];

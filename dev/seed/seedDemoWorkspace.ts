@@ -1,5 +1,5 @@
 // ─── seedDemoWorkspace ───────────────────────────────────────────────────────
-// Fills a team's workspace with believable content of every kind.
+// Fills a team's workspace with realistic content of every kind.
 
 import type { LocalBackend } from './localBackend';
 import { seedApps } from './seedApps';

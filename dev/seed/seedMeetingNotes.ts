@@ -32,7 +32,7 @@ export function getSeededLineId({ userId }: SeededAccount, lineIndex: number): s
   return `${userId}:1-${lineIndex}`;
 }
 
-/** Spreads the segments over the last CALL_DURATION_MS. */
+/** Distributes the segments over the last CALL_DURATION_MS. */
 export async function insertTranscript(
   backend: LocalBackend,
   key: CallKey,

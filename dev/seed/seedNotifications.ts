@@ -1,5 +1,5 @@
 // ─── seedNotifications ───────────────────────────────────────────────────────
-// Mentions of the test people, from which the message trigger derives their notifications, and Ana's keywords.
+// Mentions of the test users, from which the message trigger derives their notifications, and Ana's keywords.
 
 import { MINUTE_MS } from '@domain/common/durations';
 import { createMentionToken } from '@domain/messages/mentions';

@@ -1,5 +1,5 @@
 // ─── seedSearch ──────────────────────────────────────────────────────────────
-// Old messages that show what search can find: accents, scripts without spaces, and parts of a link.
+// Old messages that demonstrate search matching: accents, scripts without spaces, and parts of a link.
 
 import { DAY_MS } from '@domain/common/durations';
 import type { LocalBackend } from './localBackend';

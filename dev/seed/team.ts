@@ -1,5 +1,5 @@
 // ─── team ────────────────────────────────────────────────────────────────────
-// A workspace of the four test people, with Ana as its admin.
+// A workspace of the four test users, with Ana as its admin.
 
 import { GENERAL_CHANNEL_ID, type ConversationKey } from '@domain/conversations/conversation';
 import { TEST_LOGINS, type TestLoginName } from '../testLogins';
@@ -10,7 +10,7 @@ export interface Team extends Record<TestLoginName, SeededAccount> {
   general: ConversationKey;
 }
 
-/** The accounts get random emails unless `hasTestLogins`, so that teams can be created side by side. */
+/** The accounts get random emails unless `hasTestLogins`, so that teams can be created concurrently. */
 export async function createTeam(backend: LocalBackend, { hasTestLogins = false } = {}): Promise<Team> {
   const createAccount = (name: TestLoginName): Promise<SeededAccount> =>
     backend.createAccount(TEST_LOGINS[name].displayName, hasTestLogins ? TEST_LOGINS[name].email : undefined);

@@ -1,6 +1,6 @@
 // ─── providerAdapter ─────────────────────────────────────────────────────────
-// The identity provider's storage: one map per model, which lasts as long as the stack.
-// The library itself refuses a payload that has expired.
+// The identity provider's storage: one map per model, which lasts as long as the stack. The library itself rejects a
+// payload that has expired.
 
 import type { Adapter, AdapterPayload } from 'oidc-provider';
 import { SECOND_MS } from '@domain/common/durations';

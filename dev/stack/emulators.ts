@@ -39,7 +39,7 @@ function writeConfiguration(): void {
     },
   });
   writeJson(getStackPath('functions/package.json'), { main: 'index.js', dependencies: functionsManifest.dependencies });
-  // A current `motd.fetched` keeps the CLI from requesting its message of the day.
+  // A current `motd.fetched` prevents the CLI from requesting its message of the day.
   writeJson(getStackPath('config/configstore/firebase-tools.json'), { motd: { fetched: Date.now() } });
   rmSync(getStackPath('firestore.rules'), { force: true });
   symlinkSync(path.resolve('firestore.rules'), getStackPath('firestore.rules'));
@@ -98,7 +98,7 @@ export async function startEmulators(
       NO_UPDATE_NOTIFIER: '1',
       npm_config_offline: 'true',
       npm_config_update_notifier: 'false',
-      // The hub's locator file is named by project, so stacks side by side need separate directories.
+      // The hub's locator file is named by project, so concurrent stacks need separate directories.
       TMPDIR: getStackPath('tmp'),
       VSCODE_WEBHOOK_PORT: String(ports.editorWebhook),
       XDG_CONFIG_HOME: getStackPath('config'),

@@ -13,7 +13,7 @@ const POLL_INTERVAL_MS = 200;
 export class ProcessSupervisor {
   private readonly stopFunctions: (() => Promise<unknown>)[] = [];
 
-  /** Stops everything, last started first. */
+  /** Stops all processes and servers in reverse start order. */
   readonly stopAll = callOnce(async (): Promise<void> => {
     for (const stopResource of this.stopFunctions.reverse()) await stopResource();
   });
@@ -48,7 +48,7 @@ export function runLauncher(launch: (supervisor: ProcessSupervisor) => Promise<n
   });
 }
 
-/** `descriptions` says, by command name, what the user has to install. */
+/** `descriptions` maps each command name to the package that provides it. */
 export function assertCommandsExist(descriptions: Record<string, string>): void {
   const missing = Object.entries(descriptions).filter(([command]) => which.sync(command, { nothrow: true }) === null);
   if (missing.length > 0)

@@ -1,8 +1,8 @@
 // ─── runWithStack ────────────────────────────────────────────────────────────
-// Runs a command against a fresh stack: `runWithStack [--web] [--services] [--call-servers] -- COMMAND`.
-// `--web` adds the Functions emulator and serves a minified export of the development entry.
-// `--services` adds the real servers that production adapters talk to.
-// `--call-servers` carries calls through Janus and coturn. It needs the namespace of isolateNetwork.sh.
+// Runs a command against a fresh stack: `runWithStack [--web] [--services] [--call-servers] -- COMMAND`. `--web` adds
+// the Functions emulator and serves a minified export of the development entry. `--services` adds the real servers that
+// production adapters connect to. `--call-servers` carries calls through Janus and coturn. It needs the namespace of
+// isolateNetwork.sh.
 
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
@@ -18,7 +18,7 @@ import { applyStackEnvironment, getStackAddress, getStackPath } from './stackEnv
 import { startBackend } from './startBackend';
 import { startExternalServers } from './startExternalServers';
 
-/** Differs from the base of `npm run dev`, so that tests can run beside it. */
+/** Differs from the base of `npm run dev`, so that tests can run concurrently with it. */
 const DEFAULT_PORT_BASE = 8200;
 /** The PDF renderer and the audio codecs are most of the lazy code, and no screen needs them to open. */
 const MEDIA_CHUNK_PATTERN = /^(pdf|openPdf|audioCodecs)/;

@@ -9,7 +9,7 @@ import { getServiceUrl } from '../stackAddresses';
 import { assertCommandsExist, waitUntil, type ProcessSupervisor } from './processSupervisor';
 import { getStackAddress, getStackPath } from './stackEnvironment';
 
-/** Without these keys, the filer and volume ports serve files to anyone. */
+/** Without these keys, the filer and volume ports serve files to unauthenticated clients. */
 const SIGNING_KEY_VARIABLES = [
   'WEED_JWT_SIGNING_KEY',
   'WEED_JWT_SIGNING_READ_KEY',

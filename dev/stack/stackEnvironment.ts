@@ -25,7 +25,7 @@ export function getStackPath(...segments: string[]): string {
   return path.resolve('.stack', String(getStackAddress().ports.web), ...segments);
 }
 
-/** Points this process and its children at the stack, and turns off the tools' own network access. */
+/** Configures this process and its children for the stack, and turns off the tools' own network access. */
 export function applyStackEnvironment(defaultPortBase: number, host: string = LOOPBACK_HOST): StackAddress {
   process.env.HALYARD_PORT_BASE ??= String(defaultPortBase);
   process.env.HALYARD_HOST = host;
@@ -42,7 +42,7 @@ export function applyStackEnvironment(defaultPortBase: number, host: string = LO
   return address;
 }
 
-/** Points this process at a stack that another one started, and resolves to its project id. */
+/** Configures this process for a stack that another one started, and resolves to its project id. */
 export async function connectRunningStack(): Promise<string> {
   const { HALYARD_HOST }: NodeJS.Dict<string> = process.env;
   const firestoreUrl = getServiceUrl(applyStackEnvironment(DEVELOPMENT_PORT_BASE, HALYARD_HOST), 'firestore');

@@ -1,5 +1,5 @@
 // ─── startBackend ────────────────────────────────────────────────────────────
-// Starts everything that the app talks to: the emulators and the stand-in servers. Kept data is migrated.
+// Starts the servers that the app connects to: the emulators and the stand-in servers. Persisted data is migrated.
 
 import { runMigrations } from '@functions/migrations/runMigrations';
 import { handleLinkSiteRequest } from '../links/linkSite';

@@ -1,5 +1,6 @@
 // ─── conversationAccess ──────────────────────────────────────────────────────
-// Who may read, post in, create and manage conversations. firestore.rules is the only other statement of it.
+// The policy for reading, posting in, creating and managing conversations. firestore.rules is the only other statement
+// of it.
 
 import type { ErrorCode } from '../common/errors';
 import { GENERAL_CHANNEL_ID, type Conversation } from '../conversations/conversation';
@@ -26,7 +27,7 @@ export function getPostingError(member: Principal, conversation: Conversation, i
 }
 
 /**
- * False for those who may only react and reply in an announcement channel. It applies in addition to
+ * False for members who may only react and reply in an announcement channel. It applies in addition to
  * `getPostingError`. An admin has chosen every app in a channel.
  */
 export function canPostTopLevel({ userId, role }: Principal, { posterIds }: Pick<Conversation, 'posterIds'>): boolean {
@@ -43,7 +44,10 @@ export function canManageChannel(member: Principal, channel: Conversation): bool
   return hasPermission(member, isCreator ? 'editChannels' : 'manageChannels');
 }
 
-/** Whether `@channel` and `@here` by `member` notify anyone in `conversation`. The app and the message trigger both ask. */
+/**
+ * Whether `@channel` and `@here` by `member` notify anyone in `conversation`. The app and the message trigger both call
+ * it.
+ */
 export function canMentionEveryone(member: Principal, conversation: Conversation): boolean {
   if (conversation.posterIds) return canPostTopLevel(member, conversation);
   const isAllowed =

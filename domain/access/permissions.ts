@@ -1,5 +1,5 @@
 // ─── permissions ─────────────────────────────────────────────────────────────
-// What each role may do in its workspace. Contracts, routes and checks name a permission, never a role.
+// The permissions of each role in its workspace. Contracts, routes and checks name a permission, never a role.
 
 import type { Member, Role } from '../workspaces/workspace';
 
@@ -19,7 +19,7 @@ const MEMBER_PERMISSIONS = [
   // Set the topic of a joined channel and add people to it; rename or archive a channel that the member created.
   'editChannels',
   'joinCalls',
-  // An app can answer with anything that it has access to.
+  // An app can respond with any data that it can read.
   'runAppCommands',
   'editTasks',
   'makePurchases',

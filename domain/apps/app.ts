@@ -1,5 +1,5 @@
 // ─── app ─────────────────────────────────────────────────────────────────────
-// An app's settings and failures as admins see them, and a run of one of its slash commands.
+// An app's settings and failures as shown to admins, and a run of one of its slash commands.
 
 import { z } from 'zod';
 import { BUILT_IN_COMMAND_NAMES } from '../commands/commands';
@@ -24,7 +24,7 @@ export interface AppKey {
   appId: string;
 }
 
-/** Messages are sent to it, so it needs TLS unless it is on the same computer. */
+/** Messages are sent to it, so it needs TLS unless it is a loopback address. */
 export const appUrlSchema = z
   .string()
   .trim()

@@ -28,7 +28,7 @@ export const appNameFieldsSchema = z.object({ name: displayNameSchema });
 export const appCallables = {
   listApps: { access: 'manageApps', request: workspaceKeySchema, response: z.array(appSummarySchema) },
   getAppDetails: { access: 'manageApps', request: appKeySchema, response: appDetailsSchema },
-  /** The app has no secret until an admin asks for one. */
+  /** The app has no secret until an admin requests one. */
   createApp: {
     access: 'manageApps',
     isDeduplicated: true,
@@ -57,7 +57,7 @@ export const appCallables = {
     response: z.object({ token: z.string(), signingSecret: z.string() }),
   },
   revokeAppCredentials: { access: 'manageApps', request: appKeySchema, response: z.void() },
-  /** A new `eventUrl` must answer Slack's `url_verification` challenge. Null stops the events. */
+  /** A new `eventUrl` must respond to Slack's `url_verification` challenge. Null stops the events. */
   setAppEvents: {
     access: 'manageApps',
     request: appKeySchema.extend({

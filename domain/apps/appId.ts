@@ -1,5 +1,5 @@
 // ─── appId ───────────────────────────────────────────────────────────────────
-// The user id of an app. Its form tells apps from people in a list of ids, without a read.
+// The user id of an app. Its format distinguishes apps from users in a list of ids, without a read.
 
 /** Bots recognize their own mention by the form of Slack's user ids: `U`, then capitals and digits. */
 export const APP_ID_PREFIX = 'UAPP';

@@ -1,5 +1,5 @@
 // ─── accountDeletion ─────────────────────────────────────────────────────────
-// Contracts for deleting an account, and what the deletion means for each of its workspaces.
+// Contracts for deleting an account, and the deletion's effect on each of its workspaces.
 
 import { z } from 'zod';
 import type { CallableContracts } from '../common/contract';

@@ -8,7 +8,7 @@ import { passwordTokenSchema } from './reauthentication';
 import { deviceSchema, MAX_SESSION_COUNT, SESSION_END_REASONS } from './sessionGrants';
 import { secondStepCodeSchema } from './twoStep';
 
-/** `revocationToken` can end its session and nothing else, so a signed-out device can keep it. */
+/** `revocationToken` can end its session and nothing else, so a signed-out device can store it. */
 export const sessionRevocationSchema = z.object({
   userId: idSchema,
   sessionId: idSchema,
@@ -61,7 +61,7 @@ export const authCallables = {
     request: z.object({ sessionIds: z.array(idSchema).max(MAX_SESSION_COUNT) }),
     response: z.void(),
   },
-  /** Asked by a device whose session has ended, which has no credential left. */
+  /** Called by a device whose session has ended, which has no credential left. */
   checkDeviceErasure: {
     access: 'public',
     request: z.object({ userId: idSchema, sessionId: idSchema.nullable() }),

@@ -1,6 +1,6 @@
 // ─── commonPasswords ─────────────────────────────────────────────────────────
-// Refuses the passwords that are guessed first: those of zxcvbn's list, their simple variants, repeats, sequences and
-// keyboard patterns. The list is large, so it loads at the first check.
+// Rejects common passwords: those of zxcvbn's list, their simple variants, repeats, sequences and keyboard patterns.
+// The list is large, so it loads at the first check.
 
 import { DomainError } from '../common/errors';
 

@@ -1,5 +1,5 @@
 // ─── reauthentication ────────────────────────────────────────────────────────
-// What a signed-in user presents before a sensitive change: a first factor, and the second step if it is on.
+// The credentials for a sensitive change by a signed-in user: a first factor, and the second step if it is on.
 
 import { z } from 'zod';
 import { ssoProofSchema } from '../sso/ssoReturn';
@@ -27,7 +27,7 @@ export type Reauthentication = z.output<typeof reauthenticationSchema>;
 
 /**
  * The workspace whose identity provider re-authenticates `session`, or undefined if the password does. A provider
- * speaks for the whole account only if it created the account, or if the account has no other workspace.
+ * authenticates the whole account only if it created the account, or if the account has no other workspace.
  */
 export function getReauthenticationWorkspaceId(session: SessionGrant, user: User): string | undefined {
   if (session.hasPasswordProof) return undefined;

@@ -27,7 +27,7 @@ export interface SessionGrant {
   hasAccountAccess: boolean;
   /** The session that showed the login code, when `method` is `qr`. */
   issuerSessionId?: string;
-  /** When the first factor behind the session was last proven, if not at `createdAt`. */
+  /** When the first factor of the session was last proven, if not at `createdAt`. */
   authenticatedAt?: number;
   /** The workspaces whose admin has signed this session out. Each needs a new proof. */
   signedOutWorkspaceIds?: string[];
@@ -35,12 +35,12 @@ export interface SessionGrant {
   createdAt: number;
 }
 
-/** Why a session does not open a workspace of its user. */
+/** The reason that a session is denied one of its user's workspaces. */
 export const LOCK_REASONS = ['signInRequired', 'signedOut', 'twoStepRequired'] as const;
 
 export type LockReason = (typeof LOCK_REASONS)[number];
 
-/** Why a session ended without a sign-out on its own device. */
+/** The reason that a session ended without a sign-out on its own device. */
 export const SESSION_END_REASONS = [
   'accountDeleted',
   'expired',

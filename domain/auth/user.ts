@@ -24,7 +24,7 @@ export interface User extends PublicProfile {
   totpEnabled: boolean;
   /** Set by a setup that a workspace requires, until its recovery codes are saved. The workspace opens after that. */
   hasUnsavedRecoveryCodes?: true;
-  /** The workspace whose identity provider created the account. It takes the place of a password. */
+  /** The workspace whose identity provider created the account. It replaces a password. */
   primarySsoWorkspaceId?: string;
   workspaceIds: string[];
   createdAt: number;

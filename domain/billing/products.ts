@@ -1,5 +1,5 @@
 // ─── products ────────────────────────────────────────────────────────────────
-// What the app stores sell, by product id, and what each product gives a workspace.
+// The app stores' products by product id, and the entitlements that each grants to a workspace.
 
 import { z } from 'zod';
 
@@ -8,7 +8,7 @@ export const HOUR_SEC = 3600;
 export const PLUS_STORAGE_QUOTA_BYTES = 100e9;
 export const STORAGE_ADD_ON_BYTES = 100e9;
 
-/** The fields of a workspace that consumables add to. */
+/** The fields of a workspace that consumables increment. */
 export type BalanceName = 'aiCredits' | 'transcriptionSeconds';
 
 export type Product =

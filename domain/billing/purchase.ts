@@ -25,7 +25,7 @@ export interface Purchase extends PurchaseTerm {
   refundedAt: number | null;
   /** The units of a pack that partial refunds have returned. */
   refundedQuantity?: number;
-  /** What refunds could not subtract from the balance, because it was spent. A reversal does not add it. */
+  /** The units that refunds could not subtract from the balance, because it was spent. A reversal does not add it. */
   unrecoveredAmount?: number;
   /** Whether the store reversed a refund, after which only a report with a later `signedAt` refunds the pack. */
   isRefundReversed?: boolean;

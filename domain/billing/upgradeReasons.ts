@@ -1,5 +1,5 @@
 // ─── upgradeReasons ──────────────────────────────────────────────────────────
-// The limits that can interrupt an action, and the purchase that lifts each.
+// The limits that can interrupt an action, and the purchase that raises each.
 
 import type { Entitlements } from './computeEntitlements';
 import { AI_SUMMARY_CREDIT_COST } from './plans';
@@ -8,7 +8,7 @@ import type { WorkspaceUsage } from './usage';
 export type UpgradeReason =
   'storage' | 'callParticipants' | 'callDuration' | 'aiSummaries' | 'aiCredits' | 'transcription';
 
-/** Whether an action that was refused under `initial` can be tried again under `current`. */
+/** Whether an action that was refused under `initial` can be retried under `current`. */
 export function isLimitLifted(
   reason: UpgradeReason,
   initial: Entitlements,

@@ -28,12 +28,12 @@ export interface Call
   startedAt: number;
   /** When the call became active, from which its duration counts. */
   answeredAt: number | null;
-  /** When the plan's time limit ends the call. */
+  /** The time at which the plan's duration limit ends the call. */
   expiresAt: number | null;
   endedAt: number | null;
-  /** Everyone who has joined at some time. */
+  /** The ids of all users who have joined the call. */
   participantIds: string[];
-  /** Who is in the call now, in order of joining. */
+  /** The current participants, in join order. */
   connections: CallConnection[];
   ringingUserIds: string[];
   missedUserIds: string[];
@@ -51,7 +51,7 @@ export function isUserInCall({ connections }: Call, userId: string): boolean {
   return connections.some((connection) => connection.userId === userId);
 }
 
-/** Who rang `userId` last, and when. */
+/** The caller and the time of the latest invitation of `userId`. */
 export function getInvitation({ invitations, callerId, startedAt }: Call, userId: string): CallInvitation {
   return invitations?.[userId] ?? { callerId, startTime: startedAt };
 }

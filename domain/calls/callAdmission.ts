@@ -1,5 +1,5 @@
 // ─── callAdmission ───────────────────────────────────────────────────────────
-// What the server gives an admitted participant for reaching the others.
+// The connection parameters that the server returns to an admitted participant.
 
 /** Without a media server, each device encodes its video once per other participant. */
 export const MAX_PEER_PARTICIPANT_COUNT = 8;

@@ -49,7 +49,7 @@ export const callCallables = {
   declineCall: { access: 'joinCalls', request: callKeySchema, response: z.void() },
   /** Rings a member of the conversation into the call that the caller is in. */
   ringCallMember: { access: 'joinCalls', request: callKeySchema.extend({ userId: idSchema }), response: z.void() },
-  /** The most people that this deployment's transport carries in one call, whatever the plan. */
+  /** The maximum participant count of this deployment's transport, independent of the plan. */
   getCallCapacity: {
     access: 'session',
     request: z.object({}),

@@ -12,7 +12,10 @@ export interface CallMediaState {
   handRaisedAt: number | null;
 }
 
-/** The sender's whole side of one link. Each write replaces the last, so a delayed or skipped one does no harm. */
+/**
+ * The sender's full state of one link. Each write replaces the previous one, so a delayed or skipped write has no
+ * effect.
+ */
 export interface CallSignal {
   /** The sender's and the recipient's user ids, joined by a colon. */
   id: string;

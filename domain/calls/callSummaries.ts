@@ -1,11 +1,11 @@
 // ─── callSummaries ───────────────────────────────────────────────────────────
-// What a conversation's summary and a message hold of a call.
+// The call fields that a conversation's summary and a message store.
 
 export const CALL_KINDS = ['voice', 'video'] as const;
 
 export type CallKind = (typeof CALL_KINDS)[number];
 
-/** One ringing of a user. */
+/** One invitation of a user to a call. */
 export interface CallInvitation {
   callerId: string;
   startTime: number;
@@ -18,11 +18,11 @@ export interface OngoingCall {
   callerId: string;
   connectedUserIds: string[];
   ringingUserIds: string[];
-  /** By user id, the latest ringing after the call's start. Absent until there is one. */
+  /** By user id, the latest invitation after the call's start. Absent until there is one. */
   invitations?: Record<string, CallInvitation>;
 }
 
-/** What participants add to a call, during or after it. */
+/** The details that participants add to a call, during or after it. */
 export interface MeetingDetails {
   /** Absent or empty for a call without one. */
   title?: string;

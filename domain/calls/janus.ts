@@ -1,5 +1,5 @@
 // ─── janus ───────────────────────────────────────────────────────────────────
-// What the app and the functions share of Janus's VideoRoom protocol.
+// The parts of Janus's VideoRoom protocol that the app and the functions share.
 
 import { z } from 'zod';
 import { DomainError } from '../common/errors';
@@ -20,7 +20,7 @@ export const janusResponseSchema = z.object({
 const MAX_STREAM_COUNT = 200;
 const janusIdSchema = z.string().max(512);
 
-/** A `join` that the functions send on a client's handle. Janus answers the client, under `transaction`. */
+/** A `join` that the functions send on a client's handle. Janus responds to the client, under `transaction`. */
 export const roomJoinSchema = z.object({
   handleId: z.int().positive(),
   transaction: janusIdSchema,

@@ -1,5 +1,5 @@
 // ─── catchUp ─────────────────────────────────────────────────────────────────
-// Who is waiting for a member, and how far the member has seen the decisions.
+// The messages that await a member's reply, and the member's read position in the decisions.
 
 import { groupBy, maxBy, sortBy } from 'es-toolkit';
 import type { CollectionPath } from '../common/documents';
@@ -26,7 +26,7 @@ export interface WaitingItem<Conversation> {
   messageId: string | null;
   preview: MessagePreview;
   createdAt: number;
-  /** Those that answering it marks read. */
+  /** The notifications that a reply to the item marks read. */
   notifications: UserNotification[];
 }
 

@@ -1,5 +1,5 @@
 // ─── commands ────────────────────────────────────────────────────────────────
-// The names of the built-in slash commands, and the reading of a typed command and its arguments.
+// The names of the built-in slash commands, and the parsing of a typed command and its arguments.
 
 import { floorToMinute } from '../common/durations';
 import { DomainError } from '../common/errors';
@@ -30,7 +30,7 @@ export function parseCommand(text: string): { name: string; argumentText: string
   return name === undefined ? null : { name: name.toLowerCase(), argumentText: argumentText.trim() };
 }
 
-/** Reads "me to call Bo tomorrow" and "me in 20 minutes to stretch". A day without a time means its morning. */
+/** Parses "me to call Bo tomorrow" and "me in 20 minutes to stretch". A day without a time means its morning. */
 export function parseReminder(
   argumentText: string,
   now: number,
@@ -41,7 +41,7 @@ export function parseReminder(
   if (/\bevery\s+(?:\d+\s+)?(?:\w*day|week|month|year|hour|minute|morning|evening)/i.test(request))
     throw new DomainError('reminder-repeating');
   const matches = findDates(request, now);
-  // In "on Friday to book the room for March", the leading date says when; otherwise the last one does.
+  // In "on Friday to book the room for March", the leading date is the reminder time; otherwise the last date is.
   const match = matches.find(({ expression }) => request.startsWith(expression)) ?? matches.at(-1);
   const text = match?.remainingText.replace(/^[,:\s]*(?:(?:to|about|that)\s+)?/i, '');
   if (!match || !text) throw new DomainError('reminder-unreadable');
@@ -50,7 +50,7 @@ export function parseReminder(
   return { text, remindAt: floorToMinute(remindAt) > now ? floorToMinute(remindAt) : remindAt };
 }
 
-/** Reads "🌴 Away until Monday" and "Lunch for 30 minutes". Any other date is part of the text. */
+/** Parses "🌴 Away until Monday" and "Lunch for 30 minutes". Any other date is part of the text. */
 export function parseStatus(argumentText: string, now: number, findDates: DateFinder): CustomStatus {
   const emoji = STATUS_EMOJIS.find((candidate) => argumentText.startsWith(candidate));
   const request = argumentText.slice(emoji?.length).trim();

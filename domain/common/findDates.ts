@@ -1,5 +1,5 @@
 // ─── findDates ───────────────────────────────────────────────────────────────
-// Reads dates from English text, such as "by Monday" or "in 2 hours". Its library is large, so import it lazily.
+// Parses dates from English text, such as "by Monday" or "in 2 hours". Its library is large, so import it lazily.
 
 import { Chrono, configuration } from 'chrono-node/en';
 
@@ -20,7 +20,10 @@ function isDayBeforeMonth(): boolean {
   return types.indexOf('day') < types.indexOf('month');
 }
 
-/** Each date in `text`, in order. An ambiguous one lies after `referenceTime`, and "3/4" follows the device's locale. */
+/**
+ * Each date in `text`, in order. An ambiguous one resolves to after `referenceTime`, and "3/4" follows the device's
+ * locale.
+ */
 export function findDates(text: string, referenceTime: number): DateMatch[] {
   const parser = new Chrono(configuration.createCasualConfiguration(isDayBeforeMonth()));
   return parser.parse(text, new Date(referenceTime), { forwardDate: true }).map((result) => {

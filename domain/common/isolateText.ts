@@ -1,6 +1,6 @@
 // ─── isolateText ─────────────────────────────────────────────────────────────
-// Keeps right-to-left text that users wrote from reordering the left-to-right text around it.
-// Browsers, iOS and Android all take a paragraph's direction from its first strong character.
+// Prevents right-to-left text that users wrote from reordering the left-to-right text around it. Browsers, iOS and
+// Android all take a paragraph's direction from its first strong character.
 
 const LEFT_TO_RIGHT_MARK = '\u200E';
 const FIRST_STRONG_ISOLATE = '\u2068';

@@ -1,5 +1,5 @@
 // ─── serverStatus ────────────────────────────────────────────────────────────
-// The versions by which an app and a deployment decide whether they can work together.
+// The versions by which an app and a deployment decide whether they are compatible.
 
 import type { CollectionPath } from './documents';
 
@@ -21,7 +21,7 @@ export interface ServerStatus {
 export const SYSTEM_PATH: CollectionPath<ServerStatus> = 'system';
 export const SERVER_STATUS_ID = 'status';
 
-/** What the absence of the document means. */
+/** The status that applies when the document does not exist. */
 export const FORMAT_1_STATUS: ServerStatus = {
   id: SERVER_STATUS_ID,
   formatVersion: 1,
@@ -31,7 +31,7 @@ export const FORMAT_1_STATUS: ServerStatus = {
 
 export type CompatibilityError = 'client-outdated' | 'server-updating';
 
-/** Why this release's app cannot use a server with `status`, or null if it can. */
+/** The reason that this release's app cannot use a server with `status`, or null if it can. */
 export function getCompatibilityError(status: ServerStatus): CompatibilityError | null {
   if (CLIENT_VERSION < status.minimumClientVersion) return 'client-outdated';
   return status.formatVersion < FORMAT_VERSION ? 'server-updating' : null;

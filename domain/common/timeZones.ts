@@ -3,7 +3,7 @@
 
 import { attempt, memoize } from 'es-toolkit';
 
-/** Rules cannot validate a zone's name, so an unknown one reads as UTC instead of failing every recipient. */
+/** Rules cannot validate a zone's name, so an unknown one is treated as UTC instead of failing every recipient. */
 const getLocalTimeFormat = memoize((timeZone: string): Intl.DateTimeFormat => {
   const options = {
     year: 'numeric',

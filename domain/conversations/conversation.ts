@@ -51,14 +51,17 @@ export type MessagePreview = {
   files?: FileSummary;
 } & PreviewKindFields;
 
-/** What lists show of a conversation. Of a public channel, whose list can be long, `memberIds` has only the apps. */
+/**
+ * The conversation fields that lists display. For a public channel, whose member list can be long, `memberIds` has only
+ * the apps.
+ */
 export interface ConversationSummary extends Conversation {
   memberCount: number;
   /** Stored for a public channel. See domain/search/nameIndex.ts. */
   nameKeys?: string[];
   lastMessage: MessagePreview | null;
   lastMessageAt: number | null;
-  /** The time of the latest edit or deletion, which tells clients that their cached copy is stale. */
+  /** The time of the latest edit or deletion, by which clients detect that their cached copy is stale. */
   lastEditedAt: number | null;
   /** `createdAt` of the newest imported message. */
   lastImportedAt?: number;

@@ -68,7 +68,7 @@ export const conversationCallables = {
     request: workspaceKeySchema,
     response: z.array(restorableChannelSchema),
   },
-  /** The name gets a numeric suffix if another channel has taken it. */
+  /** The name gets a numeric suffix if another channel has the same name. */
   restoreChannel: { access: 'openWorkspace', request: conversationKeySchema, response: restorableChannelSchema },
   openDirectConversation: {
     access: 'openDirectConversations',

@@ -18,13 +18,13 @@ export interface Decision extends SourceFields {
   sourceConversationId: string;
   audienceIds: string[];
   statement: string;
-  /** Who wrote the source. For a line of the AI summary, `creatorId`. */
+  /** The author of the source. For a line of the AI summary, `creatorId`. */
   authorId: string;
-  /** Who marked it. */
+  /** The user who marked it. */
   creatorId: string;
   /** The time of the source. */
   decidedAt: number;
-  /** When it was marked. */
+  /** The time at which it was marked. */
   createdAt: number;
   /** Whether `statement` repeats the source's words, in which case deleting the source deletes the decision. */
   isQuotation: boolean;
@@ -54,7 +54,7 @@ export function canEditDecision(member: Principal, decision: Decision, conversat
   );
 }
 
-/** A statement can hold the words of its source's author and of the member who marked it. */
+/** A statement can contain text by its source's author and of the member who marked it. */
 export function isDecisionBlocked(
   { authorId, creatorId = authorId }: { authorId: string; creatorId?: string },
   blockedUserIds: readonly string[],

@@ -18,7 +18,7 @@ export interface CustomEmoji {
   imageId: string;
 }
 
-/** One document, so that a device learns every name with one read. */
+/** One document, so that a device loads every name with one read. */
 export interface EmojiIndex {
   id: string;
   emojis: CustomEmoji[];

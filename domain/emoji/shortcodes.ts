@@ -1,5 +1,5 @@
 // ─── shortcodes ──────────────────────────────────────────────────────────────
-// Finds `:name:` in a text. A colon that touches a word, as in `12:30:45` or `a::b::c`, starts none.
+// Finds `:name:` in a text. A colon that is adjacent to a word, as in `12:30:45` or `a::b::c`, starts none.
 
 import { WORD_CHARACTER } from '../common/text';
 

@@ -1,5 +1,5 @@
 // ─── homeLayout ──────────────────────────────────────────────────────────────
-// A member's arrangement of Home: their own sections, the collapsed ones, and the order of conversations.
+// A member's layout of Home: their own sections, the collapsed ones, and the order of conversations.
 
 import { union } from 'es-toolkit';
 import { z } from 'zod';

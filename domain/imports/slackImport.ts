@@ -15,7 +15,7 @@ export const MAX_LIST_FILE_SIZE_MB = 100;
 /** After its latest run, an import is deleted with its archive and report. */
 export const IMPORT_LIFETIME_MS = 14 * DAY_MS;
 
-/** A retry can bring these files. */
+/** A retry can import these files. */
 export const RETRYABLE_SKIP_REASONS = ['fileDownloadFailed', 'fileQuotaExceeded'] as const;
 export const SKIP_REASONS = [
   ...RETRYABLE_SKIP_REASONS,
@@ -72,7 +72,7 @@ export interface SlackImport {
 export interface SkippedItem {
   id: string;
   reason: SkipReason;
-  /** The channel's name or the entry's path, and what in it was skipped. */
+  /** The channel's name or the entry's path, and the skipped item. */
   description: string;
 }
 

@@ -15,7 +15,7 @@ export const MAX_FILE_NAME_LENGTH = 255;
 export const MAX_WAVEFORM_LENGTH = 128;
 export const GENERIC_MIME = 'application/octet-stream';
 
-/** What a bubble needs to reserve its size and label itself. A value that is unknown or does not apply is null. */
+/** The metadata for a bubble's size and label. A value that is unknown or does not apply is null. */
 export const mediaMetadataSchema = z.object({
   kind: z.enum(ATTACHMENT_KINDS),
   /** In pixels as displayed, after rotation. */

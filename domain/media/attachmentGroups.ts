@@ -1,5 +1,5 @@
 // ─── attachmentGroups ────────────────────────────────────────────────────────
-// The kinds of attachment that are shown alike, and listed under one filter.
+// The kinds of attachment that are rendered the same way, and listed under one filter.
 
 import type { AttachmentKind, MediaMetadata } from './attachment';
 

@@ -1,5 +1,5 @@
 // ─── fileSummary ─────────────────────────────────────────────────────────────
-// What a message's one-line form says about its files.
+// The file fields of a message's preview.
 
 export const ATTACHMENT_KINDS = ['image', 'video', 'audio', 'voice', 'pdf', 'file'] as const;
 

@@ -1,5 +1,5 @@
 // ─── formatMedia ─────────────────────────────────────────────────────────────
-// Lengths and sizes of files as users see them.
+// Formats file durations and sizes for display.
 
 const BYTE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
 

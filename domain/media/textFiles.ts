@@ -1,12 +1,12 @@
 // ─── textFiles ───────────────────────────────────────────────────────────────
-// Which attachments are shown as text, and how their bytes become it.
+// Selects the attachments that are displayed as text, and decodes their bytes.
 
 import { chunk } from 'es-toolkit';
 import { DomainError } from '../common/errors';
 import type { MessageAttachment } from './attachment';
 
 const TEXT_MIME_PATTERN = /^text\/(?!rtf$)|^application\/(json|xml|yaml|x-yaml|toml|sql|x-sh|x-ndjson)$/;
-/** Pickers give most of these no type, and `.ts` that of a video. */
+/** Pickers report no MIME type for most of these, and a video type for `.ts`. */
 const TEXT_NAME_PATTERN =
   /\.(txt|log(\.\d+)?|md|csv|tsv|jsonl?|ya?ml|toml|ini|conf|env|xml|sql|sh|diff|patch|css|[jt]sx?|py|rb|go|rs|java|kt|swift|c|h|cpp|cs|php)$/i;
 // eslint-disable-next-line no-control-regex -- A terminal's colour codes start with ESC.
@@ -33,7 +33,7 @@ function decodeBytes(bytes: Uint8Array): string {
     return joinCodeUnits(Array.from({ length: Math.floor(bytes.length / 2) - 1 }, readCodeUnit));
   }
   try {
-    // `stream` drops a character that the end of `bytes` cuts.
+    // `stream` drops a character that is truncated at the end of `bytes`.
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
   } catch {
     return joinCodeUnits([...bytes]);

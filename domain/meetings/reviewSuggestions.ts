@@ -1,5 +1,5 @@
 // ─── reviewSuggestions ───────────────────────────────────────────────────────
-// Finds the lines of a call's notes and AI summary that read as decisions or actions. It needs no model.
+// Finds the lines of a call's notes and AI summary that match the patterns of decisions or actions. It needs no model.
 
 import { uniqBy } from 'es-toolkit';
 import { foldText } from '../common/text';

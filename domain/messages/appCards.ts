@@ -6,7 +6,7 @@ export interface AppCard {
   lineIndex: number;
   /** `#rrggbb`. */
   color: string | null;
-  /** The short fields, which stand side by side. Absent without any. */
+  /** The short fields, which are displayed in columns. Absent without any. */
   fields?: { lineIndex: number; lineCount: number }[];
 }
 

@@ -1,5 +1,5 @@
 // ─── convertToPlainText ──────────────────────────────────────────────────────
-// A message's text as its readers see it, without Markdown syntax.
+// A message's text as displayed, without Markdown syntax.
 
 import { parseMessageText } from './parseMessageText';
 import type { TextBlock } from './textBlocks';

@@ -1,5 +1,6 @@
 // ─── encodeMentions ──────────────────────────────────────────────────────────
-// Turns each typed `@name` into its token. Names may contain spaces and punctuation, so the longest known name wins.
+// Turns each typed `@name` into its token. Names may contain spaces and punctuation, so the longest known name takes
+// precedence.
 
 import { isSubset, union, uniq } from 'es-toolkit';
 import { MAX_DISPLAY_NAME_LENGTH } from '../auth/user';
@@ -33,7 +34,8 @@ function groupIdsByName(targets: readonly MentionTarget[], wordCount?: number): 
 
 /** Matches of one name share their `userIds` array. */
 function findTypedNames(text: string, targets: readonly MentionTarget[]): LocatedMention[] {
-  // A first name counts when only one target has it. Later entries win, so a whole name outranks it.
+  // A first name matches when only one target has it. Later entries overwrite earlier ones, so a full name takes
+  // precedence.
   const idsByName = new Map([
     ...groupIdsByName(targets, 1).filter(([, userIds]) => userIds.length === 1),
     ...groupIdsByName(targets),
@@ -62,8 +64,8 @@ function listMentionedIdGroups(storedText: string, targets: readonly MentionTarg
 }
 
 /**
- * Between equal names, the mentions of `previousText` (the stored text before an edit) and then `pickedIds` decide:
- * the latest of them, one per occurrence. Without either, the token names everyone who has the name.
+ * Between equal names, the mentions of `previousText` (the stored text before an edit) and then `pickedIds` decide: the
+ * latest of them, one per occurrence. Without either, the token names every user with that name.
  */
 export function encodeMentions(
   typedText: string,

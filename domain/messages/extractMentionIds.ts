@@ -1,5 +1,5 @@
 // ─── extractMentionIds ───────────────────────────────────────────────────────
-// Who a message's text mentions: computed by the author's app, and checked again by the server.
+// The ids that a message's text mentions: computed by the author's app, and checked again by the server.
 
 import { intersection } from 'es-toolkit';
 import { encodeMentions } from './encodeMentions';

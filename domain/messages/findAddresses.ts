@@ -1,5 +1,5 @@
 // ─── findAddresses ───────────────────────────────────────────────────────────
-// Finds the web and email addresses in plain text, and where each ends and the sentence continues.
+// Finds the web and email addresses in plain text, and the end index of each within its sentence.
 
 import { sortBy } from 'es-toolkit';
 import { UNSPACED_CHARACTER, WORD_CHARACTER } from '../common/text';

@@ -1,5 +1,5 @@
 // ─── linkPreview ─────────────────────────────────────────────────────────────
-// What a web link's card shows of the page.
+// The page metadata that a web link's card displays.
 
 import type { CollectionPath } from '../common/documents';
 import { getConversationsPath, type ConversationKey } from '../conversations/conversation';
@@ -7,7 +7,7 @@ import { getConversationsPath, type ConversationKey } from '../conversations/con
 export const LINK_IMAGE_ASPECT_RATIO = 1.91;
 
 export interface LinkPreview {
-  /** As the message's text has it. */
+  /** The URL as it occurs in the message's text. */
   url: string;
   title: string | null;
   description: string | null;

@@ -33,7 +33,7 @@ export function getAppPath(url: string, webUrl: string): string | null {
   return prefix === undefined ? null : `/${url.slice(prefix.length)}`;
 }
 
-/** Whether `label` reads as the address of another site than the one that `url` opens. */
+/** Whether `label` parses as an address on another site than that of `url`. */
 export function isMisleadingLabel(label: string, url: string): boolean {
   const address = label.trim();
   return (

@@ -30,7 +30,7 @@ function canOpenMark(run: string, precedingText: string, followingText: string):
   if (run.length === 1) return isWordStart && ITALIC_START_PATTERN.test(followingText);
   if (/^(?:$|[\s,;)])/.test(followingText) || GLOB_REMAINDER_PATTERN.test(followingText)) return false;
   if (isWordStart || WORD_JOINER_PATTERN.test(precedingText)) return true;
-  // Many scripts attach words to each other. There, `~~` at the end of a phrase is a tone of voice.
+  // Many scripts attach words to each other. There, `~~` at the end of a phrase is punctuation, not strikethrough.
   return (
     /(?![a-z])[\p{L}\p{M}]$/iu.test(precedingText) && (run !== '~~' || /^[^~\s]+~~[\p{L}。，]/u.test(followingText))
   );
@@ -85,7 +85,7 @@ function readBackslash(state: StateInline, isLookahead: boolean): boolean {
   return consumeText(state, isLookahead, /^\\[*_~]*/.exec(source)?.[0] ?? '\\');
 }
 
-/** Unlike CommonMark, keeps line breaks and spaces, and takes a backtick inside a word for an apostrophe. */
+/** Unlike CommonMark, keeps line breaks and spaces, and treats a backtick inside a word as an apostrophe. */
 function readCodeSpan(state: StateInline, isLookahead: boolean): boolean {
   const { src, pos, posMax } = state;
   if (src[pos] !== '`') return false;

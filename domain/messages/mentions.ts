@@ -8,7 +8,7 @@ import { CHANNEL_TOKEN_PATTERN, formatChannelTokens } from './channelReferences'
 import type { MessageContent } from './message';
 import { listProseSpans, type TextBlock, type TextSpan } from './textBlocks';
 
-/** Stands for `@channel` in a message's `mentions`. It is not a valid user id. */
+/** Represents `@channel` in a message's `mentions`. It is not a valid user id. */
 export const CHANNEL_MENTION_ID = '@channel';
 /** Notifies the conversation's members who are online. */
 export const HERE_MENTION_ID = '@here';
@@ -31,14 +31,14 @@ export interface MentionTarget {
 export interface LocatedMention {
   startIndex: number;
   endIndex: number;
-  /** Several for a name that several people had. */
+  /** Several ids if the name is ambiguous. */
   userIds: string[];
 }
 
 /** Returns undefined or '' for an id that no member has. */
 export type NameLookup = (userId: string) => string | undefined;
 
-/** A token names someone only if the id is a member's. Any other is text that looks like one. */
+/** A token is a mention only if the id is a member's. Any other token is plain text. */
 const TOKEN_PATTERN = /<@([a-z\d][\w-]{0,127}(?:,[a-z\d][\w-]{0,127})*)>/gi;
 const GROUP_TOKEN_PATTERN = new RegExp(`<@(${GROUP_ID_PREFIX}[\\w-]{1,100})\\|([\\w-]{1,40})>`, 'gi');
 export const MENTION_PATTERN = new RegExp(
@@ -113,7 +113,7 @@ export function truncateStoredText(text: string, maxLength: number): string {
   return takeWhile(units, (unit) => (length += /^<[@#]/.test(unit) ? TYPICAL_NAME_LENGTH : 1) <= maxLength).join('');
 }
 
-/** Whether the `@` at `atIndex` can begin a mention, as opposed to standing inside a word or an address. */
+/** Whether the `@` at `atIndex` can begin a mention, as opposed to occurring inside a word or an address. */
 export function isMentionStart(text: string, atIndex: number): boolean {
   return !ADDRESS_PREFIX_PATTERN.test(text.slice(Math.max(0, atIndex - 2), atIndex));
 }

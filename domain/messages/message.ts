@@ -12,7 +12,7 @@ import type { MessageKind, MessageKindFields, MessageOrigin } from './messageKin
 
 export const MAX_MESSAGE_LENGTH = 4000;
 
-/** What an author writes, and what a deletion erases. */
+/** The fields that an author writes and a deletion erases. */
 export interface MessageContent {
   text: string;
   quotedId: string | null;
@@ -52,7 +52,7 @@ interface CommonMessageFields extends MessageContent, MessagePosition {
   deletedAt: number | null;
 }
 
-/** What only an undeleted message can have. Functions write all but the first. */
+/** The fields that only an undeleted message can have. Functions write all but the first. */
 interface MessageAnnotations {
   /** Set by its author on a reply that also appears at the top level. */
   isBroadcast?: true;
@@ -89,7 +89,7 @@ export interface MessageKey extends ConversationKey {
   messageId: string;
 }
 
-/** Everything that is needed to open a message in its timeline. */
+/** The ids that are needed to open a message in its timeline. */
 export interface MessageLocation extends MessageKey, TimelineKey {}
 
 export interface OutgoingMessage extends TimelineKey {

@@ -1,5 +1,5 @@
 // ─── messageActionCallables ─────────────────────────────────────────────────
-// Contracts for what people do with a message that may not be theirs: react, follow its thread, and forward it.
+// Contracts for the operations on any readable message: react, follow its thread, and forward it.
 
 import { z } from 'zod';
 import type { CallableContracts } from '../common/contract';

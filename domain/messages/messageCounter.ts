@@ -1,6 +1,6 @@
 // ─── messageCounter ──────────────────────────────────────────────────────────
-// Limits how fast a member sends and edits messages. The rules accept either only in a batch that increments the
-// member's counter for that message, and accept a reset of the counter once per window. No device clock takes part.
+// Limits the rate at which a member sends and edits messages. The rules accept either only in a batch that increments
+// the member's counter for that message, and accept a reset of the counter once per window. No device clock is used.
 
 import type { CollectionPath } from '../common/documents';
 import type { ErrorCode } from '../common/errors';
@@ -49,7 +49,7 @@ export function buildCounterChanges<Sentinel>(
   };
 }
 
-/** The limit that keeps `counter` from counting a message with `mentions`, or null. */
+/** The limit that prevents `counter` from counting a message with `mentions`, or null. */
 export function getRateLimitError(counter: MessageCounter, mentions: string[]): ErrorCode | null {
   if (counter.messageCount >= MAX_MESSAGES_PER_WINDOW) return 'message-rate-limit';
   const isMentionLimit = counter.channelMentionCount >= MAX_CHANNEL_MENTIONS_PER_WINDOW;

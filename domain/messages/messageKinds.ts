@@ -31,10 +31,10 @@ export type MessageKindFields =
 
 export type MessageKind = MessageKindFields['kind'];
 
-/** What supplied the content: the author, an app's token, an imported archive, or a function for the author. */
+/** The source of the content: the author, an app's token, an imported archive, or a function for the author. */
 export type MessageOrigin = 'user' | 'app' | 'import' | 'system';
 
-/** What the one-line form of a message keeps of its kind. */
+/** The kind-specific fields of a message's preview. */
 export type PreviewKindFields = Extract<MessageKindFields, { kind: 'call' }> | { kind: Exclude<MessageKind, 'call'> };
 
 interface MessagePolicy {
@@ -94,7 +94,7 @@ export const MESSAGE_KIND_POLICIES: Record<MessageKind, MessagePolicy> = {
   deleted: DENY_ALL_POLICY,
 };
 
-/** An origin can only withdraw what the kind allows. */
+/** An origin can only restrict the policy of the kind. */
 export const MESSAGE_ORIGIN_RESTRICTIONS: Record<MessageOrigin, Partial<Record<keyof MessagePolicy, false>>> = {
   user: {},
   app: { isEditable: false },

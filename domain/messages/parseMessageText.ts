@@ -10,7 +10,7 @@ import { createPlainBlocks, mayContainMarkup, type TextBlock } from './textBlock
 /** Markers of quotes and lists that are nested deeper than this stay text. */
 const MAX_NESTING_LEVEL = 6;
 
-/** The first alternative skips a quoted line, whose fences are found once its marker is removed. */
+/** The first alternative skips a quoted line, whose fences are parsed after its marker is removed. */
 const FENCE_PATTERN = /^> .*|(?<![`\\])(`{3,})(?!`)([^]*?)\1(?!`)/gm;
 const QUOTE_START_PATTERN = /^> +\S/;
 const QUOTE_MARKER_PATTERN = /^>(?: |$)/;
@@ -36,7 +36,7 @@ function parseFencedCode(content: string): TextBlock {
     : { type: 'code', text: trimBlankLines(content) };
 }
 
-/** Whether the lines around `lineIndex`, up to a blank line, include one that only a diff has. */
+/** Whether the lines around `lineIndex`, up to a blank line, include one that occurs only in a diff. */
 function isInDiff(lines: string[], lineIndex: number): boolean {
   return [lines.slice(0, lineIndex).reverse(), lines.slice(lineIndex)].some((neighbors) =>
     takeWhile(neighbors, (line) => line !== '').some((line) => DIFF_LINE_PATTERN.test(line)),

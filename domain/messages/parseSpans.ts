@@ -10,7 +10,7 @@ import type { TextMark, TextSpan } from './textBlocks';
 const MARKS_BY_TAG: Record<string, TextMark> = { strong: 'bold', em: 'italic', s: 'strikethrough' };
 const WORD_PATTERN = /[\p{L}\p{N}\p{So}\p{Sc}!?]/u;
 
-/** Returns the pairs that are text after all: around no word, of unequal length, or single ones on different lines. */
+/** Returns the pairs that are literal text: around no word, of unequal length, or single ones on different lines. */
 function findLiteralDelimiters(tokens: Token[]): Set<Token> {
   const literals = new Set<Token>();
   const openMarks: { opener: Token; startIndex: number; isPartialOpener: boolean }[] = [];

@@ -33,7 +33,7 @@ export function filterProseRanges<Range extends TextRange>(text: string, ranges:
   return ranges.filter((range) => spans.some((span) => span.text.includes(getPlaceholder(range))));
 }
 
-/** Turns each `#name` of one of `channels` into its token. Between equal names, the first channel wins. */
+/** Turns each `#name` of one of `channels` into its token. Between equal names, the first channel takes precedence. */
 export function encodeChannelReferences(text: string, channels: readonly ReferencedChannel[]): string {
   const references = findTypedChannelNames(text).flatMap((range) => {
     const channel = channels.find(({ name }) => name === range.name);

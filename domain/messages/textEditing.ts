@@ -57,7 +57,7 @@ function toggleMark(state: EditorState, delimiter: string): EditorState {
   const isClosed = text.startsWith(delimiter, end);
   if (isClosed && text.endsWith(delimiter, start))
     return replaceRange(text, { start: start - length, end: end + length }, '', selected);
-  // The caret at the end of a marked run leaves it.
+  // If the caret is at the end of a marked run, it moves past the closing delimiter.
   if (isClosed && selected === '') return { text, selection: { start: end + length, end: end + length } };
   const inner = selected.slice(length, -length);
   if (inner !== '' && selected === delimiter + inner + delimiter && !inner.includes(delimiter))
@@ -122,7 +122,7 @@ function linkSelection(state: EditorState, url: string): EditorState | null {
   return replaceRange(state.text, range, `[${label}](${url.replaceAll('(', '%28').replaceAll(')', '%29')})`);
 }
 
-/** What the input's change from `state` to `nextText` should become instead, or null to keep it. */
+/** Returns the replacement for the input's change from `state` to `nextText`, or null to accept the change. */
 export function applyTypingRules(state: EditorState, nextText: string): EditorState | null {
   const { text, selection } = state;
   const insertedText = nextText.slice(selection.start, nextText.length - (text.length - selection.end));

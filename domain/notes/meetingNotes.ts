@@ -20,9 +20,9 @@ export interface MeetingNotes {
   id: string;
   /** `exhausted` is off because the balance reached 0. */
   transcriptionStatus: 'off' | 'on' | 'exhausted';
-  /** Who last turned transcription on. */
+  /** The user who last turned transcription on. */
   transcriptionStarterId: string | null;
-  /** When a participant turned it off. */
+  /** The time at which a participant turned transcription off. */
   transcriptionStoppedAt: number | null;
   transcribedSeconds: number;
   summary: MeetingSummary | null;
@@ -72,7 +72,7 @@ export function createEmptyNotes(callId: string): MeetingNotes {
   };
 }
 
-/** What the recap's card with `cardText` presents. */
+/** The content of the recap card whose text is `cardText`. */
 export function getRecapContent(cardText: string): 'summary' | 'transcript' {
   return cardText === '' ? 'transcript' : 'summary';
 }

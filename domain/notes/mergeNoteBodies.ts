@@ -3,7 +3,7 @@
 
 import { diff3Merge } from 'node-diff3';
 
-/** A conflict keeps the lines of both sides, except a line that the other side only continues. */
+/** A conflict keeps the lines of both sides, except a line that the other side only appends to. */
 export function mergeNoteBodies(baseBody: string, localBody: string, remoteBody: string): string {
   if (remoteBody === baseBody) return localBody;
   return diff3Merge(localBody.split('\n'), baseBody.split('\n'), remoteBody.split('\n'))

@@ -5,11 +5,11 @@ import { compact, maxBy } from 'es-toolkit';
 import type { NoteSection } from './meetingNotes';
 
 const LIST_MARKER_PATTERN = /^(?:[-*•]|\d+[.)])\s+(?:\[[ x]\]\s+)?/i;
-/** The share of the shorter line that an edit must leave for the line to keep its id. */
+/** The fraction of the shorter line that an edit must preserve for the line to keep its id. */
 const MIN_LINE_SIMILARITY = 0.5;
 
 export interface SectionLine {
-  /** Unique within the section. It stays through edits and moves, and is never reused. */
+  /** Unique within the section. It is stable across edits and moves, and is never reused. */
   id: string;
   authorId: string;
   text: string;

@@ -8,7 +8,7 @@ import { SECOND_MS } from '../common/durations';
 import { idSchema } from '../common/validation';
 
 export const MAX_CHUNK_DURATION_MS = 15 * SECOND_MS;
-/** How long after its end a chunk is accepted, also when transcription or the call has ended meanwhile. */
+/** The maximum age of an accepted chunk, also when transcription or the call has ended meanwhile. */
 export const MAX_CHUNK_AGE_MS = 30 * SECOND_MS;
 export const SUMMARY_TIMEOUT_MS = 180 * SECOND_MS;
 

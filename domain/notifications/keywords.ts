@@ -1,5 +1,5 @@
 // ─── keywords ───────────────────────────────────────────────────────────────
-// Matches a member's keywords against a message: whole words, whatever their case and accents.
+// Matches a member's keywords against a message: whole words, ignoring case and accents.
 
 import { isUnspacedToken, joinTokens, tokenizeText } from '../search/tokens';
 

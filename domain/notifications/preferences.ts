@@ -88,7 +88,7 @@ export function isNotificationEnabled(
   conversation: Conversation | null,
 ): boolean {
   if (preferences.enabledTypes[type] === false) return false;
-  // The user asked for a reminder, so it also arrives from a muted conversation.
+  // The user requested a reminder, so it also arrives from a muted conversation.
   if (type === 'reminder') return true;
   const level = conversation ? getConversationLevel(preferences, conversation) : 'all';
   return type === 'message' ? level === 'all' : level !== 'muted';

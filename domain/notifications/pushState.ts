@@ -1,5 +1,5 @@
 // ─── pushState ──────────────────────────────────────────────────────────────
-// What the server knows of a member's devices: the pushes that are still unread, and activity at a computer.
+// The server's state of a member's devices: the pushes that are still unread, and activity at a computer.
 
 import type { CollectionPath } from '../common/documents';
 import { MINUTE_MS } from '../common/durations';
@@ -12,7 +12,7 @@ export const DESK_REPORT_INTERVAL_MS = MINUTE_MS;
 /** Phones receive nothing but calls for this long after the last report. */
 export const DESK_TIMEOUT_MS = 2 * MINUTE_MS;
 
-/** Identifies what one user was told, without its text. */
+/** Identifies one notification of one user, without its text. */
 export interface Alert {
   sourceId: string;
   target: NotificationTarget;
@@ -24,7 +24,7 @@ export interface Alert {
 
 export interface UnreadPushes {
   id: string;
-  /** The latest alert of each push group. The app's badge is their number. */
+  /** The latest alert of each push group. The app's badge is their count. */
   alertsByGroupId: Record<string, Alert>;
 }
 

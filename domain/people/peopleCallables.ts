@@ -21,7 +21,10 @@ export const peopleCallables = {
     }),
     response: z.void(),
   },
-  /** Those of `userIds` who share a conversation with the caller, and the name alone of those whom one of them names. */
+  /**
+   * The members among `userIds` who share a conversation with the caller, and only the name of those that such a
+   * conversation references.
+   */
   getVisibleMembers: {
     access: 'openWorkspace',
     request: workspaceKeySchema.extend({ userIds: z.array(idSchema).max(MAX_REQUESTED_MEMBER_COUNT) }),

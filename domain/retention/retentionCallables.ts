@@ -12,14 +12,14 @@ import { retentionPeriodSchema } from './retentionPolicy';
 const retentionChangeSchema = workspaceKeySchema.extend({
   /** Null changes the workspace's period. */
   channelId: idSchema.nullable(),
-  /** Null removes the channel's exception, or resets the workspace to `forever`. */
+  /** Null removes the channel's override, or resets the workspace to `forever`. */
   period: retentionPeriodSchema.nullable(),
 });
 
 export type RetentionChange = z.output<typeof retentionChangeSchema>;
 
 export const retentionCallables = {
-  /** Counts what the change would delete now in the conversations that it governs. */
+  /** Counts what the change would delete now in the conversations that it applies to. */
   previewRetention: {
     access: 'manageWorkspace',
     timeoutMs: 3 * MINUTE_MS,

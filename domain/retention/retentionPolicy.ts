@@ -6,17 +6,17 @@ import { DAY_MS } from '../common/durations';
 
 export const MAX_RETENTION_EXCEPTION_COUNT = 500;
 
-/** In days. */
+/** The period in days. */
 export const retentionPeriodSchema = z.union([z.int().min(1).max(3650), z.literal('forever')]);
 
 export type RetentionPeriod = z.output<typeof retentionPeriodSchema>;
 
 export interface RetentionPolicy {
-  /** Applies to every DM, and to each channel without an exception. */
+  /** Applies to every DM, and to each channel without an override. */
   period: RetentionPeriod;
-  /** The exceptions, by conversation id. */
+  /** The overrides, by conversation id. */
   channelPeriods: Record<string, RetentionPeriod>;
-  /** When it was last changed, in epoch milliseconds. */
+  /** The time of the last change, in epoch milliseconds. */
   changeTime: number;
 }
 
@@ -32,7 +32,9 @@ export function getRetentionPeriod(policy: RetentionPolicy, conversationId: stri
   );
 }
 
-/** A message that was created before the result has expired at `time`. Null if the conversation keeps everything. */
+/**
+ * A message that was created before the result has expired at `time`. Null if the conversation has no retention limit.
+ */
 export function getRetentionCutoff(policy: RetentionPolicy, conversationId: string, time: number): number | null {
   const period = getRetentionPeriod(policy, conversationId);
   return period === 'forever' ? null : time - period * DAY_MS;

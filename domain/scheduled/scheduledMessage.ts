@@ -19,7 +19,7 @@ export interface ScheduledMessage extends TimelineKey, MessageContent {
   isBroadcast: boolean;
   /** Null once the server has returned the message to its author. */
   sendAt: number | null;
-  /** Why the server has returned it. */
+  /** The reason that the server returned the message. */
   failureCode: ErrorCode | null;
 }
 

@@ -74,7 +74,7 @@ function getPartialSource(word: QueryWord, isQuoted: boolean): string {
   return isQuoted ? `${WORD_START}(?:${infixSource})${WORD_END}` : `(?:${wholeSource}|${infixSource})`;
 }
 
-/** A phrase without its closing quotation mark is still being typed, so its last word can be incomplete. */
+/** A phrase without its closing quotation mark is incomplete input, so its last word can be incomplete. */
 export function parseQuery(query: string): QueryClause[] {
   return [...normalizeQuotationMarks(query).matchAll(CLAUSE_PATTERN)].flatMap(([text, minusSign, closingMark]) => {
     const isQuoted = Boolean(closingMark);

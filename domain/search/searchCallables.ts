@@ -8,7 +8,7 @@ import { createLineSchema, idSchema } from '../common/validation';
 export const MAX_SEARCH_QUERY_LENGTH = 200;
 /** Epoch milliseconds, beyond any year of four digits. */
 export const MAX_SEARCH_TIME = 1e15;
-/** The sources whose results lead to a message. `meeting` is a call's title. */
+/** The sources whose results link to a message. `meeting` is a call's title. */
 export const MESSAGE_SOURCE_TYPES = ['message', 'meeting', 'meetingNote', 'transcript'] as const;
 /** In the order in which a search of all types lists them. */
 export const RESULT_TYPES = ['decision', 'task', 'meeting', 'message'] as const;
@@ -41,7 +41,7 @@ const resultContentSchema = z.object({
   hasLink: z.literal(true).optional(),
 });
 
-/** A searchable text, with the location, author and time of the message that it leads to. */
+/** A searchable text, with the location, author and time of the message that it links to. */
 const messageResultSchema = resultContentSchema.extend({
   sourceType: z.enum(MESSAGE_SOURCE_TYPES),
   /** Distinguishes the parts of a long source. */
@@ -57,13 +57,13 @@ const recordResultSchema = resultContentSchema.extend({
   conversationId: z.string().nullable(),
   /** Whether the decision is replaced, or the task done. */
   isClosed: z.boolean(),
-  /** Who marked the decision. The index does not store it. */
+  /** The user who marked the decision. The index does not store it. */
   creatorId: z.string().optional(),
 });
 
 /**
  * Within a type, whole-word matches precede the others, and each of the two are newest first. Only a null `nextCursor`
- * means that nothing more exists: a page can be short or empty before that.
+ * means that no further results exist: a page can be short or empty before that.
  */
 const searchPageSchema = z.object({
   results: z.array(z.union([messageResultSchema, recordResultSchema])),

@@ -1,5 +1,5 @@
 // ─── searchResult ────────────────────────────────────────────────────────────
-// What is searchable in a message, and the filters on it. The function and offline search both use it.
+// The searchable content of a message, and the filters on it. The function and offline search both use it.
 
 import { attempt } from 'es-toolkit';
 import { formatMentions, type NameLookup } from '../messages/mentions';
@@ -16,7 +16,7 @@ export interface MarkdownReader {
 
 const URL_SCHEME_PATTERN = /^[a-z]+:\/*/i;
 
-/** The text as its readers see it, followed by each link address that a label or percent-encoding hides. */
+/** The text as displayed, followed by each link address that a label or percent-encoding hides. */
 export function getMessageSearchContent(
   { text, attachments, missingFiles = [] }: Message,
   reader: MarkdownReader,

@@ -1,12 +1,12 @@
 // ─── typedFilters ────────────────────────────────────────────────────────────
-// Reads the filters that are typed into the search box, such as `from:Bo`, `after:2026-03-15` and `-draft`.
+// Parses the filters that are typed into the search box, such as `from:Bo`, `after:2026-03-15` and `-draft`.
 
 import { maxBy } from 'es-toolkit';
 import { foldText } from '../common/text';
 import { normalizeQuotationMarks } from './matchesQuery';
 import type { SearchFilters } from './searchCallables';
 
-/** The first alternative passes over a quoted phrase, in which nothing is a filter. */
+/** The first alternative skips a quoted phrase, in which nothing is a filter. */
 const FILTER_PATTERN = /"[^"]*"?|(?<=^|\s)(in: ?|from: ?|has:|is:|before:|after:|-(?=["\p{L}\p{N}]))("[^"]*"?|\S*)/giu;
 const DATE_PATTERN = /^(\d{4})(?:[-/.](\d\d?)(?:[-/.](\d\d?))?)?$/;
 const DAY_OFFSETS: Record<string, number> = { today: 0, yesterday: -1 };
@@ -108,7 +108,7 @@ function resolveChoice(filter: TypedFilter, choices: FilterChoice[], isSubmitted
   return { changes: match.changes, remainingText: removeTypedFilter({ ...filter, textAfter }) };
 }
 
-/** `choices` are what the value of `in:`, `from:`, `has:` or `is:` can name. `before:` and `after:` exclude their date. */
+/** `choices` are the valid values of `in:`, `from:`, `has:` or `is:`. `before:` and `after:` exclude their date. */
 export function resolveTypedFilter(
   filter: TypedFilter,
   choices: FilterChoice[],

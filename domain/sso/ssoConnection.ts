@@ -1,11 +1,11 @@
 // ─── ssoConnection ───────────────────────────────────────────────────────────
-// What an admin enters to connect a workspace to its identity provider, and the state of that setup.
+// The settings that connect a workspace to its identity provider, and the state of that setup.
 
 import { z } from 'zod';
 
 export const SSO_PROTOCOLS = ['oidc', 'saml'] as const;
 export const MAX_METADATA_FILE_BYTES = 200_000;
-/** How long a session keeps an SSO workspace after the provider has last confirmed the person. */
+/** The duration of a session's access to an SSO workspace after the provider's last confirmation of the user. */
 export const SSO_CONFIRMATION_LIFETIME_DAYS = 7;
 
 function extractDomain(input: string): string {

@@ -1,5 +1,5 @@
 // ─── ssoReturn ───────────────────────────────────────────────────────────────
-// How the result of a browser sign-in returns to the app: a link with a one-time code that PKCE binds to the device.
+// The return of a browser sign-in's result to the app: a link with a one-time code that PKCE binds to the device.
 
 import { z } from 'zod';
 import { deviceSchema } from '../auth/sessionGrants';

@@ -1,5 +1,5 @@
 // ─── ownerReference ──────────────────────────────────────────────────────────
-// Where a text names the person who is to act: "@Bo", "Bo will…", "Bo Kim to…" or "I’ll…".
+// Finds the reference to a task's owner in a text: "@Bo", "Bo will…", "Bo Kim to…" or "I’ll…".
 
 const MENTION_PATTERN = /(?<![\p{L}\p{N}])@(?!(?:channel|here|everyone)\b)(\p{L}[\p{L}\p{M}\p{N}-]*)/u;
 const SUBJECT_PATTERN =

@@ -1,5 +1,5 @@
 // ─── readTaskText ────────────────────────────────────────────────────────────
-// Reads the owner and the due date from a text such as "@Bo send the list by Monday".
+// Parses the owner and the due date from a text such as "@Bo send the list by Monday".
 
 import { convertToCalendarDate } from '../common/calendarDates';
 import type { DateMatch } from '../common/findDates';
@@ -8,7 +8,7 @@ import { findOwnerReference } from './ownerReference';
 import { MAX_DUE_YEAR } from './task';
 
 const DEADLINE_PATTERN = /^(?:due|by|before|until)\b/i;
-/** The parser also reads durations and "now", which are no due dates. */
+/** The parser also matches durations and "now", which are not due dates. */
 const NON_DATE_PATTERN = /^(?:\w+ )?now$|\b(?:second|minute|hour)s?$|^for (?:\d+|an?|one|two|three) /i;
 
 interface Person {
@@ -17,9 +17,9 @@ interface Person {
 }
 
 export interface TaskTextContext {
-  /** When the text was written. */
+  /** The time at which the text was written. */
   referenceTime: number;
-  /** Whom "I will" means. */
+  /** The user that "I will" refers to. */
   authorId: string | null;
   /** They take precedence over other people of the same name. */
   preferredIds: readonly string[];

@@ -1,5 +1,5 @@
 // ─── recordSource ────────────────────────────────────────────────────────────
-// What a task or a decision was made from: a message, a call or a line of its notes, or only a conversation.
+// The source of a task or a decision: a message, a call or a line of its notes, or only a conversation.
 
 import { z } from 'zod';
 import type { CallKey } from '../calls/call';

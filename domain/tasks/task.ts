@@ -1,5 +1,5 @@
 // ─── task ────────────────────────────────────────────────────────────────────
-// A task, who may read it, and who may edit it.
+// A task, and its read and edit policies.
 
 import { uniq } from 'es-toolkit';
 import { hasPermission, type Principal } from '../access/permissions';
@@ -31,16 +31,19 @@ export interface Task extends TaskSummary, SourceFields {
   /** The audiences of its conversation. Empty for a private task. */
   audienceIds: string[];
   recurrence: TaskRecurrence | null;
-  /** The due date from which occurrences are counted, so that "the 31st" survives a short month. */
+  /** The due date from which occurrences are counted, so that day 31 is preserved after a shorter month. */
   recurrenceStartAt: number | null;
   /** The occurrence that completing this one created. Lists by source show only the tasks without one. */
   nextTaskId: string | null;
-  /** Who chose the current owner. Null when the task returned to its creator. */
+  /** The user who assigned the current owner. Null when the task returned to its creator. */
   assignerId: string | null;
   assignedAt: number;
   /** Sorts by `dueAt` with undated tasks last, whereas Firestore sorts null first. */
   dueOrder: number;
-  /** When the scheduler next compares `dueAt` with the owner's local time. Null when nothing is left to announce. */
+  /**
+   * The time at which the scheduler next compares `dueAt` with the owner's local time. Null when no notification is
+   * pending.
+   */
   dueCheckAt: number | null;
   dueNotifiedAt: number | null;
   createdAt: number;
@@ -68,7 +71,10 @@ export function getTaskKey({ workspaceId, id }: Task): TaskKey {
   return { workspaceId, taskId: id };
 }
 
-/** Its other readers can only look. An admin who reads a shared task can edit it, since both people may have left. */
+/**
+ * Other readers have read-only access. An admin who reads a shared task can edit it, since the creator and the owner
+ * may have left.
+ */
 export function canEditTask(member: Principal, task: Pick<Task, 'readerIds' | 'isPrivate'>): boolean {
   return task.readerIds.includes(member.userId) || (!task.isPrivate && hasPermission(member, 'manageChannels'));
 }

@@ -1,5 +1,5 @@
 // ─── taskTitle ───────────────────────────────────────────────────────────────
-// A task's title, whose length counts grapheme clusters: the characters that a person sees.
+// A task's title, whose length counts grapheme clusters (user-perceived characters).
 
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { MAX_TASK_TITLE_LENGTH } from './task';

@@ -1,5 +1,5 @@
 // ─── thread ─────────────────────────────────────────────────────────────────
-// A thread's followers and what lists show of it. Its replies are messages with a `parentId`.
+// A thread's followers and the fields that lists display. Its replies are messages with a `parentId`.
 
 import type { CollectionPath } from '../common/documents';
 import type { Conversation, ConversationKey, MessagePreview, ReadState } from '../conversations/conversation';
@@ -23,7 +23,7 @@ export interface Thread extends ThreadKey {
   /** By author id: the time of that author's latest reply, for the authors of the most recent replies. */
   recentReplyTimes: Record<string, number>;
   replyCount: number;
-  /** The parent's author and everyone who has replied up to `lastReplyAt`. */
+  /** The parent's author and all reply authors up to `lastReplyAt`. */
   participantIds: string[];
   /** Each user's explicit choice to follow or unfollow, which overrides participation. */
   followOverrides: Record<string, boolean>;
@@ -45,7 +45,7 @@ export function getThreadId({ conversationId, parentId }: ThreadKey): string {
   return `${conversationId}:${parentId}`;
 }
 
-/** The users who follow each thread of `conversation` without taking part in it. A DM addresses all its members. */
+/** The users who follow each thread of `conversation` without having posted in it. A DM addresses all its members. */
 export function listDefaultFollowerIds({ type, memberIds }: Conversation): string[] {
   return type === 'dm' ? memberIds : [];
 }

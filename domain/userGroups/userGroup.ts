@@ -56,7 +56,7 @@ export const userGroupCallables = {
     request: workspaceKeySchema.extend({ ...userGroupSchema.shape, memberIds: memberIdsSchema }),
     response: z.object({ groupId: idSchema }),
   },
-  /** Takes the changes to the members, so that two admins do not undo each other's. */
+  /** Takes the changes to the members, so that two admins do not overwrite each other's. */
   updateUserGroup: {
     access: 'manageUserGroups',
     request: groupKeySchema.extend({

@@ -1,5 +1,5 @@
 // ─── inviteCallables ─────────────────────────────────────────────────────────
-// Contracts for the two ways into a workspace: a shared link, and an invitation for one address.
+// Contracts for the two kinds of invite: a shared link, and an invitation for one address.
 
 import { compact, uniq } from 'es-toolkit';
 import { z } from 'zod';
@@ -47,7 +47,7 @@ export const inviteLimitsFormSchema = z.object({
     .pipe(useCountSchema.optional()),
 });
 
-/** `addressText` is the list as it was pasted. It needs one address; its invalid entries are left out. */
+/** `addressText` is the list as it was pasted. It needs one address; its invalid entries are omitted. */
 export const invitationFormSchema = z.object({
   addressText: z
     .string()
@@ -91,7 +91,7 @@ export type Invitation = z.output<typeof invitationSchema>;
 export type InvitePreview = z.output<typeof invitePreviewSchema>;
 
 export const inviteCallables = {
-  /** Refuses an unknown, expired, used or revoked code as `joinWorkspace` does, but needs no account. */
+  /** Rejects an unknown, expired, used or revoked code as `joinWorkspace` does, but needs no account. */
   previewInvite: { access: 'public', request: z.object({ code: inviteCodeSchema }), response: invitePreviewSchema },
   joinWorkspace: { access: 'session', request: z.object({ code: inviteCodeSchema }), response: workspaceKeySchema },
   createInvite: {

@@ -23,14 +23,14 @@ export interface Workspace {
   storageQuotaBytes: number;
   /** A copy of the unexpired subscriptions, from which the app computes entitlements. Absent before the first. */
   subscriptionTerms?: PurchaseTerm[];
-  /** When the stored `plan` and `storageQuotaBytes` become stale. */
+  /** The time at which the stored `plan` and `storageQuotaBytes` become stale. */
   entitlementsExpireAt?: number | null;
   membersCanCreateChannels: boolean;
   /** The public channels that a new member joins besides #general. */
   defaultChannelIds?: string[];
   isTwoStepRequired?: boolean;
   retentionPolicy?: RetentionPolicy;
-  /** When expired messages are next deleted. Null or absent while nothing expires. */
+  /** The time of the next deletion of expired messages. Null or absent while nothing expires. */
   retentionDueAt?: number | null;
   channelCount: number;
   createdAt: number;
@@ -48,12 +48,12 @@ export interface Member extends PublicProfile, MemberProfile, Partial<MemberName
   workspaceId: string;
   role: Role;
   /**
-   * A member document is never deleted: old messages need its name, and clients synchronize by `updatedAt`.
-   * A `placeholder` is an imported person or app without an account.
-   * `restricted` is never stored: it is what a guest receives of someone who is only named in their conversations.
+   * A member document is never deleted: old messages need its name, and clients synchronize by `updatedAt`. A
+   * `placeholder` is an imported person or app without an account. `restricted` is never stored: it is the status that
+   * a guest receives for a member who is only referenced in their conversations.
    */
   status: 'active' | 'removed' | 'deleted' | 'placeholder' | 'restricted';
-  /** When a guest is removed. */
+  /** The time at which a guest is removed. */
   accessEndsAt?: number;
   /** True from joining until the member dismisses the first-run list. */
   isOnboarding?: boolean;

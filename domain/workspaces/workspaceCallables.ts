@@ -11,7 +11,7 @@ export const workspaceKeySchema = z.object({ workspaceId: idSchema });
 
 const memberKeySchema = workspaceKeySchema.extend({ userId: idSchema });
 
-/** When a guest is removed. Null for never. */
+/** The time at which a guest is removed. Null for never. */
 export const accessEndSchema = z.int().max(Date.UTC(10000, 0)).nullable();
 
 const MAX_GUEST_CHANNEL_COUNT = 200;
@@ -52,7 +52,7 @@ export const workspaceCallables = {
     }),
     response: z.void(),
   },
-  /** A guest who stays one keeps the stored value of an omitted field. */
+  /** For an existing guest, an omitted field keeps its stored value. */
   setMemberRole: {
     access: 'manageMembers',
     request: memberKeySchema.extend({

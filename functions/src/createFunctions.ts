@@ -33,7 +33,7 @@ const callableRouters: Record<CallableRouterName, FunctionResources> = {
   routeLongCallable: { hasSecrets: true, memory: '1GiB', timeoutSeconds: 540 },
 };
 
-/** Other parties store these functions' URLs. A handler receives every path below its function's name. */
+/** External services store these functions' URLs. A handler receives every path below its function's name. */
 const httpHandlers: Record<string, HttpHandler> = {
   handleSsoCallback,
   handleUnsubscribe,
@@ -47,7 +47,7 @@ function createTriggerFunction(
   trigger: Trigger,
   functionOptions: FunctionOptions,
 ): unknown {
-  // A local stack needs no secret, so only withholding the services lets a test notice a wrong `hasSecrets`.
+  // A local stack needs no secret, so only withholding the services lets a test detect a wrong `hasSecrets`.
   const availableDependencies = trigger.hasSecrets
     ? dependencies
     : (pick(dependencies, ['auth', 'clock', 'firestore']) as Dependencies);

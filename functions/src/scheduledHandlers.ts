@@ -1,5 +1,5 @@
 // ─── scheduledHandlers ───────────────────────────────────────────────────────
-// All periodic work. One Cloud Scheduler job runs what is due each minute, and `npm run dev` uses a timer.
+// All periodic work. One Cloud Scheduler job runs the due handlers each minute, and `npm run dev` uses a timer.
 
 import { error as logError } from 'firebase-functions/logger';
 import { MINUTE_MS } from '@domain/common/durations';
@@ -23,7 +23,7 @@ import { removeExpiredGuests } from './workspaces/memberAdministration';
 
 export interface ScheduledHandler {
   intervalMinutes: number;
-  /** Must be idempotent: runs can overlap, and come more often than `intervalMinutes`. */
+  /** Must be idempotent: runs can overlap, and occur more often than `intervalMinutes`. */
   runHandler: (dependencies: Dependencies) => Promise<void>;
 }
 

@@ -35,7 +35,7 @@ export const triggers: Record<string, Trigger> = {
     memory: '1GiB',
     timeoutSeconds: (MAX_JOB_RUN_DURATION_MS + JOB_LEASE_MS) / SECOND_MS,
     handleChange: async (dependencies, { params: { jobId } }) => {
-      // Any other job stays due, and the schedule queues it again.
+      // Any other job remains due, and the schedule queues it again.
       if (jobId === MIGRATION_JOB_ID || (await isMigrated(dependencies.firestore)))
         await runJob(dependencies, jobDefinitions, jobId);
     },

@@ -1,5 +1,5 @@
 // ─── checkDeploymentCommand ──────────────────────────────────────────────────
-// `check-deployment`: tries each configured part, and names each failure with its remedy.
+// `check-deployment`: tests each configured service, and prints each failure with its fix.
 
 import { isEqual } from 'es-toolkit';
 import { applicationDefault } from 'firebase-admin/app';

@@ -48,7 +48,7 @@ export async function connectDeployment({ project, local }: DeploymentOptions): 
   const projectId = project?.trim();
   if (!projectId) throw new Error('Select a deployment with --project <id> or --local');
   loadFunctionSettings(projectId);
-  // Authentication's API refuses a person's credentials without a quota project.
+  // Authentication's API rejects user credentials without a quota project.
   process.env.GOOGLE_CLOUD_QUOTA_PROJECT ??= projectId;
   return createProductionDependencies(initializeApp({ projectId }));
 }
@@ -60,7 +60,7 @@ export async function loadWorkspace({ firestore }: Dependencies, input: string):
   return workspace;
 }
 
-/** Throws unless `--yes` is set or the operator agrees at a terminal. */
+/** Throws unless `--yes` is set or the operator confirms at a terminal. */
 export async function confirmChange(description: string, { yes }: ConfirmationOptions): Promise<void> {
   if (yes) return console.log(description);
   if (!process.stdin.isTTY) throw new Error(`${description} Add --yes to continue.`);

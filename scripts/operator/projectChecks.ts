@@ -34,7 +34,7 @@ export async function loadSecret(requestApi: GoogleApiClient, projectId: string,
   ).toString();
 }
 
-/** The operator's own credentials sign nothing, so this reads what the functions' service account may do. */
+/** The operator's own credentials sign nothing, so this reads the permissions of the functions' service account. */
 export async function checkTokenSigning(requestApi: GoogleApiClient, projectId: string): Promise<void> {
   const service = await requestApi('serviceusage', `v1/projects/${projectId}/services/iamcredentials.googleapis.com`);
   if (z.object({ state: z.string() }).parse(service).state !== 'ENABLED')

@@ -1,5 +1,5 @@
 // ─── runMigrationsCommand ────────────────────────────────────────────────────
-// `run-migrations`: brings a deployment's data to the format of this release.
+// `run-migrations`: migrates a deployment's data to the format of this release.
 
 import { FORMAT_VERSION } from '@domain/common/serverStatus';
 import { runMigrations } from '@functions/migrations/runMigrations';

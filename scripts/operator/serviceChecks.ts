@@ -63,7 +63,7 @@ export async function checkObjectStore(store: ObjectStore, webUrl: string | unde
   }
 }
 
-/** gorush answers 400 to an empty list, which shows that the address and the authorization are right. */
+/** gorush responds with 400 to an empty list, which shows that the address and the authorization are correct. */
 export async function checkPushGateway(settings: Settings<'pushGateway'>): Promise<void> {
   const authorization = settings.PUSH_GATEWAY_AUTHORIZATION;
   const { ok, status } = await fetch(settings.PUSH_GATEWAY_URL, {

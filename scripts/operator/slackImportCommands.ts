@@ -1,5 +1,5 @@
 // ─── slackImportCommands ─────────────────────────────────────────────────────
-// `preview-slack-import` and `import-slack`: what a Slack export holds, and its import into a workspace.
+// `preview-slack-import` and `import-slack`: the contents of a Slack export, and its import into a workspace.
 
 import { randomUUID } from 'node:crypto';
 import { open } from 'node:fs/promises';
@@ -46,7 +46,7 @@ interface ImportOptions extends DeploymentOptions {
   cancel?: string;
 }
 
-/** Words a fault of the archive as the app does. */
+/** Formats an error of the archive as the app does. */
 function describeError(error: unknown): never {
   if (!(error instanceof DomainError && Object.hasOwn(importErrors, error.code))) throw error;
   const text = importErrors[error.code as keyof typeof importErrors];

@@ -1,5 +1,5 @@
 // ─── authPersistence ─────────────────────────────────────────────────────────
-// Where Auth keeps the session on a phone.
+// Auth's session persistence on a phone.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence, type Persistence } from 'firebase/auth';

@@ -1,5 +1,5 @@
 // ─── authPersistence.web ─────────────────────────────────────────────────────
-// Where Auth keeps the session in a browser.
+// Auth's session persistence in a browser.
 
 import { indexedDBLocalPersistence, type Persistence } from 'firebase/auth';
 

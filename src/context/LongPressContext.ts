@@ -1,5 +1,5 @@
 // ─── LongPressContext ────────────────────────────────────────────────────────
-// The long-press handler of the enclosing ContextPressable. A nested control takes the touch, so it must call it.
+// The long-press handler of the enclosing ContextPressable. A nested control captures the touch, so it must call it.
 
 import { createContext } from 'react';
 import type { GestureResponderEvent } from 'react-native';

@@ -1,5 +1,5 @@
 // ─── NoteLinksContext ────────────────────────────────────────────────────────
-// What each line of a call's notes needs to show and create its tasks and its decision.
+// The data and actions with which each line of a call's notes shows and creates its tasks and its decision.
 
 import type { Decision } from '@domain/decisions/decision';
 import type { SuggestionKind } from '@domain/meetings/reviewSuggestions';

@@ -1,5 +1,5 @@
 // ─── PaneContext ─────────────────────────────────────────────────────────────
-// The pane of the wide layout that a screen stands in. It is `stack` in the phone layout.
+// The pane of the wide layout that a screen is rendered in. It is `stack` in the phone layout.
 
 import { createContext } from 'react';
 

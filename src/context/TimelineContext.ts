@@ -6,5 +6,5 @@ import type { MessageTimeline } from '@/services/messages/messageTimeline';
 
 export const TimelineContext = createContext<MessageTimeline | null>(null);
 
-/** Tells the enclosing list that the user is expanding a row, so that it does not follow its end. */
+/** Notifies the enclosing list that the user is expanding a row, so that it does not follow its end. */
 export const RowExpansionContext = createContext<(() => void) | null>(null);

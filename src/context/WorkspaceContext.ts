@@ -22,7 +22,10 @@ export interface MemberDirectory {
 
 export interface ConversationListItem extends ConversationSummary {
   isJoined: boolean;
-  /** Why the user cannot post. A block by the other person is not included: it is learned from a refused message. */
+  /**
+   * The reason that the user cannot post. A block by the other user is not included: it is detected from a rejected
+   * message.
+   */
   postingError: ErrorCode | null;
   /** Whether the user may only react and reply in threads, as in an announcement channel. */
   isReplyOnly: boolean;

@@ -37,7 +37,7 @@ export interface ActionMenuOptions {
   title: string;
   /** Replaces the visible title. */
   header?: ReactNode;
-  /** What the menu acts on, shown above a sheet. */
+  /** The menu's target, shown above a sheet. */
   preview?: { title: string; text: string };
   /** A row of round buttons, which replaces the visible title. */
   quickActions?: QuickAction[];

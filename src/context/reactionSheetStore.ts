@@ -1,5 +1,5 @@
 // ─── reactionSheetStore ─────────────────────────────────────────────────────
-// Opens the emoji picker and the list of who reacted. ReactionSheetHost renders them.
+// Opens the emoji picker and the list of reacting users. ReactionSheetHost renders them.
 
 import { createStore } from 'zustand/vanilla';
 import type { Reaction } from '@domain/reactions/reactions';

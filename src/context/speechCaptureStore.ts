@@ -1,5 +1,5 @@
 // ─── speechCaptureStore ──────────────────────────────────────────────────────
-// Why the user's own speech is currently missing from the transcript.
+// The error that currently prevents transcription of the user's speech.
 
 import { createStore } from 'zustand/vanilla';
 import type { DomainError } from '@domain/common/errors';

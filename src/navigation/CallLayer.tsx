@@ -1,5 +1,5 @@
 // ─── CallLayer ───────────────────────────────────────────────────────────────
-// Loads the overlays of calls, and tells them which Call screen can be seen.
+// Loads the overlays of calls, and passes them the visible Call screen.
 
 import { Suspense, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
 
 const coveredStyle = Platform.select<object>({
-  // `visibility` also takes the screen out of the tab order and the browser's text search.
+  // `visibility` also removes the screen from the tab order and the browser's text search.
   web: { visibility: 'hidden' },
   default: { opacity: 0, pointerEvents: 'none' },
 });

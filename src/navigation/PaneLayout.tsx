@@ -33,8 +33,8 @@ export function PaneLayout({ routes, renderRoute }: PaneLayoutProps): ReactEleme
   const topIndex = routes.length - 1;
   const mainIndex = isWide ? routes.findLastIndex(({ name }) => !routeTable[name].isSidePane) : topIndex;
   const hasSidePane = mainIndex < topIndex;
-  // The sidebar adds a conversation at each click. Earlier ones stay in the history, but hold no listeners.
-  // With one pane, Back also finds the previous conversation at its position.
+  // The sidebar adds a conversation at each click. Earlier ones stay in the history, but hold no listeners. With one
+  // pane, Back also restores the previous conversation's scroll position.
   const conversationIndexes = routes.flatMap(({ name }, index) => (name === 'Conversation' ? index : []));
   const firstMountedIndex = conversationIndexes.at(isWide ? -1 : -2) ?? 0;
 

@@ -1,5 +1,5 @@
 // ─── ScreenFocusAnchor ───────────────────────────────────────────────────────
-// A phone's native stack moves the focus between screens by itself.
+// A phone's native stack moves the focus between screens automatically.
 
 import type { ReactNode } from 'react';
 

@@ -1,5 +1,6 @@
 // ─── WideNavigation ──────────────────────────────────────────────────────────
-// The rail and the sidebar of the wide layout. They stand outside the screens, and select what the main pane shows.
+// The rail and the sidebar of the wide layout. They are rendered outside the screens, and select what the main pane
+// shows.
 
 import {
   NavigationContainerRefContext,

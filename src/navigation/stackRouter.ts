@@ -1,6 +1,6 @@
 // ─── stackRouter ─────────────────────────────────────────────────────────────
-// Keeps the root stack from reordering. With `getId`, the default router moves a buried route to the top, after which
-// the native stack swallows touches (software-mansion/react-native-screens#4382).
+// Keeps the root stack from reordering. With `getId`, the default router moves a lower route to the top, after which
+// the native stack drops touches (software-mansion/react-native-screens#4382).
 
 import type { NavigationAction, NavigationState, Router } from '@react-navigation/native';
 

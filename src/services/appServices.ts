@@ -1,5 +1,5 @@
 // ─── appServices ─────────────────────────────────────────────────────────────
-// Everything outside the app's own code. An entry point supplies it to App.
+// The app's external dependencies. An entry point supplies them to App.
 
 import type { FirebaseClient } from '@/config/firebaseClient';
 import type { StoreBinding } from './billing/storeBinding';

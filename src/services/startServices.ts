@@ -1,5 +1,5 @@
 // ─── startServices ───────────────────────────────────────────────────────────
-// Starts the services that live as long as the process. It runs before any component mounts.
+// Starts the services that have the lifetime of the process. It runs before any component mounts.
 
 import { onlineManager } from '@tanstack/react-query';
 import type { AppServices } from './appServices';

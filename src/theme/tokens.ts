@@ -7,7 +7,7 @@ export const spacing = { tiny: 4, small: 8, medium: 12, large: 16, extraLarge: 2
 export const radii = { small: 10, medium: 14, large: 18, extraLarge: 24, full: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
-/** A tap this soon after the previous one, and this near to it, is the second half of a double tap. */
+/** A tap within this interval and distance of the previous one is the second half of a double tap. */
 export const SECOND_TAP_INTERVAL_MS = 500;
 export const SECOND_TAP_RADIUS = 20;
 export const SECOND_CLICK_RADIUS = 6;

@@ -12,7 +12,7 @@ export interface DateTimeBoxProps {
   value: number | null;
   /** Receives null when the user clears the input, which a browser always allows. */
   onChange: (value: number | null) => void;
-  /** `minValue` and `maxValue` limit the calendar only. A typed value can lie outside them, so validate it. */
+  /** `minValue` and `maxValue` limit the calendar only. A typed value can be outside them, so validate it. */
   minValue?: number;
   maxValue?: number;
 }

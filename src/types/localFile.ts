@@ -6,7 +6,7 @@ export interface ByteRange {
   sizeBytes: number;
 }
 
-/** Every byte of the range reads as `value`. */
+/** Every byte of the range is read as `value`. */
 export interface BytePatch extends ByteRange {
   value: number;
 }

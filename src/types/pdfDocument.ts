@@ -1,5 +1,5 @@
 // ─── pdfDocument ─────────────────────────────────────────────────────────────
-// An open PDF, as the reader needs it from either platform.
+// An open PDF, with the same interface on every platform.
 
 import type { MessageAttachment } from '@domain/media/attachment';
 

@@ -1,5 +1,5 @@
 // ─── formatAvailability ──────────────────────────────────────────────────────
-// A member's presence, status and local time as users see them.
+// Formats a member's presence, status and local time for display.
 
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { attempt } from 'es-toolkit';

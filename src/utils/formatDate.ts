@@ -1,5 +1,5 @@
 // ─── formatDate ──────────────────────────────────────────────────────────────
-// Dates and times as users see them, in the device's locale and time zone.
+// Formats dates and times for display, in the device's locale and time zone.
 
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isThisYear } from 'date-fns/isThisYear';

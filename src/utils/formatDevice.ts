@@ -1,5 +1,5 @@
 // ─── formatDevice ────────────────────────────────────────────────────────────
-// The name of a signed-in device as users see it.
+// Formats the name of a signed-in device for display.
 
 import { t } from 'i18next';
 import type { DeviceDescription } from '@domain/auth/sessionGrants';

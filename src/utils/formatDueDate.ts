@@ -1,5 +1,5 @@
 // ─── formatDueDate ───────────────────────────────────────────────────────────
-// A task's due date as users see it. `dueAt` and `today` are calendar dates, so no time zone shifts the day.
+// Formats a task's due date for display. `dueAt` and `today` are calendar dates, so no time zone shifts the day.
 
 import { memoize } from 'es-toolkit';
 import { t } from 'i18next';

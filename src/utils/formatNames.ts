@@ -1,5 +1,5 @@
 // ─── formatNames ─────────────────────────────────────────────────────────────
-// The names of members and conversations as users see them.
+// Formats the names of members and conversations for display.
 
 import { t } from 'i18next';
 import type { Conversation } from '@domain/conversations/conversation';
@@ -14,13 +14,13 @@ export function formatMemberName(member: Member | undefined): string {
   return member?.status === 'deleted' ? t('workspaces.deletedUser') : (member?.displayName ?? '');
 }
 
-/** For an author whose message is shown without its own label, so that an app cannot pass for a person. */
+/** For an author whose message is shown without its own label, so that an app cannot impersonate a user. */
 export function formatSenderName(member: Member | undefined): string {
   const name = formatMemberName(member);
   return member?.role === 'app' ? t('apps.labelledName', { name }) : name;
 }
 
-/** What tells members with the same name apart. */
+/** The detail that distinguishes members with the same name. */
 export function formatMemberDetail({ role, email }: Member): string {
   if (role === 'app') return t('messages.app');
   return role === 'guest' ? `${t('invitations.roles.guest')} · ${email}` : email;

@@ -9,7 +9,7 @@ import { formatSenderName, type MembersById } from './formatNames';
 
 interface NotificationText {
   actorName: string;
-  /** What happened, such as "Mentioned you in #launch". */
+  /** The event's description, such as "Mentioned you in #launch". */
   summary: string;
   body: string;
 }

@@ -1,5 +1,5 @@
 // ─── formatPurchase ──────────────────────────────────────────────────────────
-// Products, purchases and balances as users see them.
+// Formats products, purchases and balances for display.
 
 import { t } from 'i18next';
 import { HOUR_SEC, PRODUCTS, type ProductId } from '@domain/billing/products';

@@ -160,7 +160,7 @@ test('a minimized one-to-one call ends when the other person hangs up or leaves 
   await ana.mouse.click(5, 5);
   await getButton(ana, 'Accept').click();
   await expect(getVisibleText(bo, /2 people/)).toBeVisible();
-  // Closing fires the same `pagehide`, but a busy machine can end the renderer before its handler runs.
+  // Closing fires the same `pagehide`, but under CPU load the renderer can exit before its handler runs.
   await bo.goto('about:blank');
   await expect(ana.getByTestId('call-card')).toHaveCount(2);
 });

@@ -137,7 +137,7 @@ test('a video resumes at its position when its URL expires', async ({ backend, t
   await tile.click();
   await expect.poll(() => getVideoPosition(page)).toBeGreaterThan(0);
 
-  // The store refuses every range until the app asks for a new URL.
+  // The store rejects every range until the app requests a new URL.
   const { pathname } = new URL(await page.locator('video').getAttribute('src'));
   let isRenewed = false;
   page.on('request', (request) => (isRenewed ||= request.url().includes('signMediaUrls')));

@@ -21,7 +21,7 @@ const listStoredTexts = async (backend, key) => (await backend.listMessages(key)
 let page;
 
 test.beforeEach(async ({ backend, team, openDevice, expectedErrors }) => {
-  // The emulator answers 400 to a stream that it dropped during the outage.
+  // The emulator responds with 400 to a stream that it dropped during the outage.
   expectedErrors.push(CONNECTION_ERROR_PATTERN, REFUSAL_PATTERN);
   await backend.insertMessage(team.general, { authorId: team.bo.userId, text: 'Earlier' });
   page = await openDevice(team.ana, getConversationUrl(team.general));

@@ -12,7 +12,7 @@ import { CONNECTION_ERROR_PATTERN, expect, test } from '../support/fixtures';
 import { writeCreation, writeEdit } from '../support/messageChanges';
 import { blockServices } from '../support/network';
 
-/** Its times are just past, so that they follow the reader's joining and precede any later write. */
+/** Its timestamps are slightly in the past, so that they follow the reader's joining and precede any later write. */
 const createSeeds = (author, prefix, count, overrides = {}) =>
   range(count).map((index) => ({
     authorId: author.userId,

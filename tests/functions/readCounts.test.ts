@@ -17,7 +17,7 @@ const writeMessage = (key, author, fields = {}) =>
   writeCreation(backend, key, { authorId: author.userId, text: 'Budget', ...fields });
 const countTriggerReads = (change) => countReads(() => handleMessageChange(backend.dependencies, change));
 
-// The cost estimate in docs/operating/cost.md rests on these counts.
+// The cost estimate in docs/operating/cost.md is based on these counts.
 test('the trigger of a message reads a few documents, and a few more for each notified person', async () => {
   const { workspaceId, general, ana, bo } = team;
   const direct = await backend.callFunction(ana, 'openDirectConversation', { workspaceId, userIds: [bo.userId] });

@@ -112,7 +112,7 @@ test('the owner of an address takes over from someone who claimed it unverified'
   const claimantSession = await signInWithSso(company, claimant);
   const proof = await obtainProof(company, { email });
   expect(await getOutcome(exchangeCode({ ...proof, skipsLinking: true }))).toBe('sso-password-required');
-  // What a password reset by email does.
+  // The equivalent of a password reset by email.
   await auth.updateUser((await auth.getUserByEmail(email)).uid, { password: TEST_PASSWORD });
   await exchangeCode({ ...proof, passwordToken: await fetchPasswordToken(email) });
   expect(await listGrantedWorkspaces(claimantSession)).toBeUndefined();

@@ -1,4 +1,5 @@
-// Each step does what the app offers after the server's answer, so a refusal without a way forward fails the test.
+// Each step does what the app offers after the server's response, so a rejection without a recovery action fails the
+// test.
 
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';

@@ -8,7 +8,7 @@ import { commitWrite, isAllowed, OWNER_PATH, WORKSPACE_PATH, writeDocuments } fr
 // `owner` is a guest of the public channel `joined`. `member` is also in the public channel `other`.
 const channel = { type: 'channel', isPublic: true, archivedAt: null };
 
-/** By collection: the document that the guest reads, if any, and the like of it that they must not. */
+/** By collection: the document that the guest reads, if any, and an equivalent one that the guest must not read. */
 const EXPECTED_READS = {
   members: ['members/owner', 'members/member'],
   presence: [null, 'presence/member'],

@@ -1,5 +1,5 @@
-// Opens every route of the route table in each state of the backend, at phone size in light.
-// A screen that reads the same as in an earlier state is not captured again.
+// Opens every route of the route table in each state of the backend, at phone size in light. A screen with the same
+// text as in an earlier state is not captured again.
 
 import { kebabCase } from 'es-toolkit';
 import { MINUTE_MS } from '@domain/common/durations';
@@ -62,7 +62,7 @@ function captureRoutes(page, parameters, state, waitForState) {
   });
 }
 
-/** Returns the path parameters that lead to the seeded documents. */
+/** Returns the path parameters that identify the seeded documents. */
 async function seedRouteTargets(backend, { ana, bo, workspaceId, general }) {
   const { id } = await backend.insertMessage(general, { authorId: bo.userId, text: 'Shall we launch on Friday?' });
   await backend.insertMessage(general, { authorId: ana.userId, text: 'Friday works.', parentId: id });
@@ -75,7 +75,7 @@ async function seedRouteTargets(backend, { ana, bo, workspaceId, general }) {
   return { ...callKey, ...taskKey, messageId: id, parentId: id, userId: bo.userId };
 }
 
-/** Restarts the app under `fault`, so that it has only what the device stores and its code. */
+/** Restarts the app under `fault`, so that it has only the device's stored data and its code. */
 async function restartWithFault(page, { startFault, isOffline = false }) {
   await page.context().setOffline(false);
   await startFault(page);

@@ -1,5 +1,5 @@
 // ─── authEmulator ────────────────────────────────────────────────────────────
-// What a password user does at the Auth emulator, outside the app.
+// The operations of a password user on the Auth emulator, outside the app.
 
 import { DEMO_PROJECT_ID } from '@dev/stackAddresses';
 import { TEST_PASSWORD } from '@dev/testLogins';

@@ -114,7 +114,7 @@ export function listHomeRows(page: Page): Promise<string[]> {
 }
 
 export function getMessageRow(page: Page, text: string | RegExp): Locator {
-  // A bubble's text runs on into its time, so /Item 11/ would also match "Item 1" sent at 19:46.
+  // A bubble's text is directly followed by its time, so /Item 11/ would also match "Item 1" sent at 19:46.
   const match = page.getByText(text, { exact: true }).filter({ hasNot: page.getByTestId('message-footer') });
   return page.getByTestId('message-row').filter({ has: match, visible: true });
 }

@@ -33,7 +33,7 @@ export async function openProtocolPage(backend: LocalBackend, openDevice: OpenDe
   return page;
 }
 
-/** Joins through the real callable. The heartbeat is dated ahead, since no app sends any. */
+/** Joins through the real callable. The heartbeat has a future timestamp, since no app sends any. */
 export async function admitProtocolClient(backend: LocalBackend, account: SeededAccount, key: ConversationKey) {
   const connectionId = randomUUID();
   const { callId, call, admission } = await backend.callFunction(account, 'joinCall', {

@@ -62,7 +62,7 @@ export function startFakeJanus(feedIds: string[]) {
   return {
     requests,
     emitSocketEvent,
-    /** What `joinCallRoom` does. */
+    /** The equivalent of `joinCallRoom`. */
     joinHandle: ({ handleId, transaction, role }) =>
       receiveRequest({ janus: 'message', transaction, handle_id: handleId, body: { ...role, request: 'join' } }),
   };

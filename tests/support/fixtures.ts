@@ -9,18 +9,21 @@ import { hideSecondTapOverlay } from './gestures';
 
 const EXTERNAL_URL_PATTERN = /^https?:\/\/(?!127\.0\.0\.1[:/])/;
 
-/** What a browser reports while it is offline or the backend is unreachable, including the SDK's connectivity probe. */
+/**
+ * The errors that a browser reports while it is offline or the backend is unreachable, including the SDK's connectivity
+ * probe.
+ */
 export const CONNECTION_ERROR_PATTERN = /net::ERR_|Could not reach Cloud Firestore|cleardot\.gif/;
-/** What Chromium logs when a server refuses a request. */
+/** The message that Chromium logs when a server rejects a request. */
 export const REFUSAL_PATTERN = /status of 4\d\d/;
 
 /** Errors that the test stack itself can cause in any test. */
 const STACK_ERROR_PATTERNS = [
-  // An advanced test clock fires the SDK's timeout for a stream that is still opening. The stream opens all the same.
+  // An advanced test clock fires the SDK's timeout for a stream that is still opening. The stream opens regardless.
   /Backend didn't respond within 10 seconds/,
   // `closeListeners` terminates Firestore under the running app, whose pending timers then fail.
   /client has already been terminated/,
-  // The SDK closes its streams when the user changes, and the emulator refuses a request that races with that.
+  // The SDK closes its streams when the user changes, and the emulator rejects a request that races with that.
   /status of 400 .*Firestore\/(Listen|Write)\/channel\?.*&SID=/,
 ];
 
@@ -45,7 +48,7 @@ export const test = base.extend<Fixtures>({
       const context = await browser.newContext({ ...getContextOptions(), ...options });
       contexts.push(context);
       await hideSecondTapOverlay(context);
-      // Stands in for the service worker's cache, which only the tests of the installed app pay for.
+      // Replaces the service worker's cache, which only the tests of the installed app fill.
       await context.addInitScript(() =>
         addEventListener('load', () => {
           if (!navigator.serviceWorker?.controller) void globalThis.halyardTestControls?.preloadComponents();

@@ -1,5 +1,5 @@
 // ─── functions ───────────────────────────────────────────────────────────────
-// A backend for the functions tests. Triggers do not fire by themselves there: a test calls their handlers.
+// A backend for the functions tests. Triggers do not fire automatically there: a test calls their handlers.
 
 import type { CollectionPath, Identified } from '@domain/common/documents';
 import { LocalBackend } from '@dev/seed/localBackend';

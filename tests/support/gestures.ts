@@ -5,7 +5,7 @@ import type { BrowserContext, Locator, Page } from '@playwright/test';
 
 const LONG_PRESS_DURATION_MS = 900;
 
-/** Puts a finger on the centre of `locator`. Needs a context with `hasTouch`. */
+/** Starts a touch at the centre of `locator`. Needs a context with `hasTouch`. */
 export async function startTouch(locator: Locator) {
   await locator.tap({ trial: true });
   const box = await locator.boundingBox();

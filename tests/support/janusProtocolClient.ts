@@ -1,5 +1,5 @@
 // ─── janusProtocolClient ────────────────────────────────────────────────────
-// Bundled into a blank page, where it talks to Janus without the app.
+// Bundled into a blank page, where it connects to Janus without the app.
 
 import { noop } from 'es-toolkit';
 import type { JanusAdmission } from '@domain/calls/callAdmission';

@@ -1,5 +1,5 @@
 // ─── mediaStoreContract ──────────────────────────────────────────────────────
-// What the app's MediaStore, the functions and an object store must do together. It runs once per object store.
+// The contract of the app's MediaStore, the functions and an object store together. It runs once per object store.
 
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { parse as parseContentDisposition } from 'content-disposition';

@@ -8,7 +8,10 @@ import { UserStorage } from '@/services/common/userStorage';
 import { createPresignedMediaStore } from '@/services/media/presignedMediaStore';
 import { Outbox } from '@/services/outbox/outbox';
 
-/** Refuses what the rules refuse: a second write of an id, an attachment without a reservation, a deleted message. */
+/**
+ * Rejects the writes that the rules reject: a second write of an id, an attachment without a reservation, a deleted
+ * message.
+ */
 function createServer() {
   const messages = new Map();
   const reservedIds = new Set();

@@ -1,5 +1,5 @@
 // ─── mockFirebase ────────────────────────────────────────────────────────────
-// Keeps listeners and writes from reaching a server, so that screens show what is cached.
+// Prevents listeners and writes from reaching a server, so that screens show cached data.
 
 jest.mock('firebase/auth', () => ({
   ...jest.requireActual('firebase/auth'),

@@ -15,7 +15,7 @@ export async function stallServices(page: Page): Promise<void> {
   await page.context().route(getServicePattern(), () => undefined);
 }
 
-/** Makes the services unreachable while the web server still answers. Returns the function that undoes it. */
+/** Makes the services unreachable while the web server still responds. Returns the function that undoes it. */
 export async function blockServices(page: Page, services?: (keyof StackPorts)[]): Promise<() => Promise<void>> {
   const pattern = getServicePattern(services);
   await page.context().route(pattern, (route) => route.abort('connectionrefused'));

@@ -67,7 +67,7 @@ const BASE_DOCUMENTS: Documents = {
 let environment: RulesTestEnvironment;
 let clients: Record<keyof typeof ACTOR_TOKENS, Firestore>;
 
-/** Writes documents past the rules. Null deletes one. */
+/** Writes documents with the rules disabled. Null deletes one. */
 export function writeDocuments(documents: Documents) {
   return environment.withSecurityRulesDisabled((context) => {
     const firestore = context.firestore();

@@ -25,7 +25,7 @@ export function createFileContent(name: string): Pick<Message, 'attachmentIds' |
   return { attachmentIds: [attachment.id], attachments: [attachment] };
 }
 
-/** Much quicker than one trigger for each message. */
+/** Much faster than one trigger for each message. */
 export async function indexConversation(backend: LocalBackend, key: ConversationKey): Promise<void> {
   const { firestore } = backend.dependencies;
   const conversation = requireData(await getConversationReference(firestore, key).get());

@@ -1,5 +1,5 @@
 // ─── twoStep ─────────────────────────────────────────────────────────────────
-// The authenticator app's part in tests of two-step verification.
+// Simulates the authenticator app in tests of two-step verification.
 
 import { TOTP } from 'otpauth';
 import type { LocalBackend, SeededAccount } from '@dev/seed/localBackend';

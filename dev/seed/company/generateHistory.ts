@@ -1,5 +1,5 @@
 // ─── generateHistory ─────────────────────────────────────────────────────────
-// Generates a conversation's past: exchanges on working days, some in threads, with reactions, quotes and edits.
+// Generates a conversation's history: exchanges on working days, some in threads, with reactions, quotes and edits.
 
 import type { Faker } from '@faker-js/faker';
 import { range, sortBy } from 'es-toolkit';
@@ -12,7 +12,7 @@ export const HISTORY_DAY_COUNT = 120;
 
 export type DatedSeed = MessageSeed & { id: string; createdAt: number };
 
-/** An opening message and its answers. `{{name}}` is a key of `createTemplateValues`. */
+/** An opening message and its replies. `{{name}}` is a key of `createTemplateValues`. */
 const EXCHANGES: Record<Department | 'direct', string[][]> = {
   engineering: [
     [

@@ -39,7 +39,7 @@ const EXCHANGES_PER_ACTIVITY = 5;
 const MAX_CONCURRENT_CONVERSATION_COUNT = 8;
 
 interface CompanyOptions {
-  /** Otherwise the emails are random, so that companies can be created side by side. */
+  /** Otherwise the emails are random, so that companies can be created concurrently. */
   hasTestLogins?: boolean;
   /** Adds about 1,600 messages over four months. Wrap the call in `runWithoutTriggers`, since each starts a trigger. */
   hasHistory?: boolean;
@@ -51,8 +51,8 @@ function requireValue<Value>(value: Value | undefined, description: string): Val
 }
 
 /**
- * Adds everyone to the workspace that the first of `accounts` has created. The people beyond `accounts` get no
- * sign-in, and join in the commit that creates them, which starts no trigger.
+ * Adds all company members to the workspace that the first of `accounts` has created. Members that are not in
+ * `accounts` get no credentials, and join in the commit that creates them, which starts no trigger.
  */
 async function addMembers(
   { dependencies }: LocalBackend,

@@ -1,5 +1,5 @@
 // ─── seedRecentActivity ──────────────────────────────────────────────────────
-// The company's last hours: what Maya has not read, and one message of each demanding shape.
+// The company's most recent messages: Maya's unread ones, and one for each layout edge case.
 
 import { range } from 'es-toolkit';
 import { convertToCalendarDate } from '@domain/common/calendarDates';

@@ -1,6 +1,6 @@
 // ─── requestDeduplication ────────────────────────────────────────────────────
-// Runs a request with an idempotency key once, and answers its repeats with the first response. That happens before
-// the access check, because the first run can have ended the caller's access.
+// Runs a request with an idempotency key once, and returns the first response to its retries. That happens before the
+// access check, because the first run can have ended the caller's access.
 
 import { setTimeout as delay } from 'node:timers/promises';
 import type { DocumentReference } from 'firebase-admin/firestore';

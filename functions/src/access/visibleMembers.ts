@@ -1,5 +1,5 @@
 // ─── visibleMembers ──────────────────────────────────────────────────────────
-// The people whom a caller without `readDirectory` can see: those in the conversations that the caller is in.
+// The members that are visible to a caller without `readDirectory`: those in the conversations that the caller is in.
 
 import { hasPermission } from '@domain/access/permissions';
 import { DomainError } from '@domain/common/errors';

@@ -1,5 +1,6 @@
 // ─── appEvents ───────────────────────────────────────────────────────────────
-// Tells apps of new messages. Each event is a job, which reads the message and the app's access at every attempt.
+// Sends events for new messages to apps. Each event is a job, which reads the message and the app's access at every
+// attempt.
 
 import { randomUUID } from 'node:crypto';
 import { canReadConversation } from '@domain/access/conversationAccess';
@@ -21,7 +22,7 @@ import { getAppsPath, loadAppContext, recordFailure, recordUse, type AppContext 
 import { sendSignedRequest } from './sendSignedRequest';
 import { convertMessages, convertToSeconds, formatTs } from './slackMessages';
 
-/** Slack's schedule. */
+/** Slack's retry schedule. */
 const RETRY_DELAYS_MS = [0, MINUTE_MS, 5 * MINUTE_MS];
 /** Longer than MAX_EVENT_AGE_MS, after which a trigger is not repeated. */
 const RECEIPT_LIFETIME_MS = DAY_MS;
@@ -110,7 +111,7 @@ export async function enqueueAppEvents(dependencies: Dependencies, change: Messa
       });
   });
   if (cursors.length === 0) return;
-  // A finished job leaves no document, so the receipt keeps a repeated trigger from sending the events again.
+  // A finished job leaves no document, so the receipt prevents a repeated trigger from sending the events again.
   const receipt = firestore.doc(`${WORKSPACES_PATH}/${workspaceId}/appEventReceipts/${messageHash}`);
   await firestore.runTransaction(async (transaction) => {
     if ((await transaction.get(receipt)).exists) return;
@@ -119,7 +120,7 @@ export async function enqueueAppEvents(dependencies: Dependencies, change: Messa
   });
 }
 
-/** Throws `app-url-unverified` unless `eventUrl` answers with the challenge, as text, form or JSON. */
+/** Throws `app-url-unverified` unless `eventUrl` responds with the challenge, as text, form or JSON. */
 export async function verifyEventUrl(context: AppContext, eventUrl: string): Promise<void> {
   const challenge = randomUUID();
   const result = await sendSignedRequest(context, eventUrl, { type: 'url_verification', challenge });

@@ -58,8 +58,8 @@ export function createResponse(status: number, body: string | JsonObject, error?
 }
 
 /**
- * Runs `operation` and records its outcome for the admins. Without `isAuthorized` it throws `refusalName` instead,
- * and does not count the request, so a stranger cannot exhaust an app's limit.
+ * Runs `operation` and records its outcome for the admins. Without `isAuthorized` it throws `refusalName` instead, and
+ * does not count the request, so an unauthorized caller cannot exhaust an app's limit.
  */
 export async function runAppOperation<Result>(
   context: AppContext,

@@ -9,7 +9,7 @@ import { MAX_BODY_BYTES } from './appRequest';
 import type { AppContext } from './appStore';
 import { convertToSeconds } from './slackMessages';
 
-/** Slack allows 3 seconds. The rest is for the cold start of a serverless app. */
+/** Slack allows 3 seconds. The remaining time covers the cold start of a serverless app. */
 const RESPONSE_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** `failureName` is one of Slack's values of `X-Slack-Retry-Reason`. */

@@ -1,5 +1,5 @@
 // ─── slackError ──────────────────────────────────────────────────────────────
-// A refusal under the name that Slack gives it, and the names of the errors that shared operations throw.
+// An error with Slack's name for it, and the names of the errors that shared operations throw.
 
 import { DomainError, type ErrorCode } from '@domain/common/errors';
 

@@ -1,5 +1,5 @@
 // ─── slackMessages ───────────────────────────────────────────────────────────
-// A message in Slack's form, and the `ts` by which Slack's clients name it.
+// A message in Slack's format, and the `ts` by which Slack's clients identify it.
 
 import { compact, uniq } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
@@ -36,7 +36,7 @@ export function parseTs(ts: string): number | null {
   return seconds === undefined ? null : Number(seconds + fraction.padEnd(6, '0').slice(0, 6));
 }
 
-/** The times between which, the second excluded, a message with these `microseconds` was created. */
+/** The half-open time interval in which a message with these `microseconds` was created. */
 export function getCreationRange(microseconds: number): [Date, Date] {
   const time = Math.floor(microseconds / MICROSECONDS_PER_MS);
   return [new Date(time), new Date(time + 1)];

@@ -69,7 +69,7 @@ export const exportAuditLog: CallableHandler<'exportAuditLog'> = async (
     await batch.commit();
   }
   return {
-    // Excel reads UTF-8 only after a BOM. Quotes keep a cell whole where the list separator is a semicolon.
+    // Excel reads UTF-8 only after a BOM. Quotes prevent splitting a cell where the list separator is a semicolon.
     csv: stringify(isFirstPage ? [COLUMNS, ...rows] : rows, {
       bom: isFirstPage,
       escape_formulas: true,

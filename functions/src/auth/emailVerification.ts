@@ -15,7 +15,7 @@ export async function loadVerifiedEmail(dependencies: Dependencies, userId: stri
   if (user.emailVerified) return user.email;
 
   const passwordUser = await findPasswordUser(dependencies, userId);
-  // The Auth API lets a password user change their address; verifying another one proves nothing about `user.email`.
+  // The Auth API lets a password user change their address; verifying another one does not verify `user.email`.
   if (passwordUser?.emailVerified !== true || passwordUser.email !== user.email) return null;
   await userReference.update({ emailVerified: true });
   return user.email;

@@ -1,6 +1,6 @@
 // ─── passwordResets ──────────────────────────────────────────────────────────
-// Ends the sessions from before a password reset. Firebase has no trigger for one, so the app's reset page reports
-// it, and a scheduled scan of the password users finds those that were completed anywhere else.
+// Ends the sessions from before a password reset. Firebase has no trigger for one, so the app's reset page reports it,
+// and a scheduled scan of the password users finds those that were completed outside the app.
 
 import { pickBy } from 'es-toolkit';
 import type { UserRecord } from 'firebase-admin/auth';
@@ -14,7 +14,7 @@ import { findPasswordAccountId, getPasswordChangeTime } from './identities';
 import { verifyPasswordToken } from './passwordSignIn';
 import { getAuthenticationTime, rebuildSessionGrants } from './sessions';
 
-/** The most that the Auth API returns. */
+/** The maximum page size of the Auth API. */
 const USER_PAGE_SIZE = 1000;
 /** Allows for a difference between the clocks of Auth and of this function. */
 const SCAN_OVERLAP_MS = MINUTE_MS;

@@ -1,5 +1,6 @@
 // ─── sessionRevocation ───────────────────────────────────────────────────────
-// Signs devices out, and tells a device why its session ended and whether to erase the unsent data that it has kept.
+// Signs devices out, and returns to a device the end reason of its session and whether to erase its retained unsent
+// data.
 
 import { timingSafeEqual } from 'node:crypto';
 import { omit } from 'es-toolkit';

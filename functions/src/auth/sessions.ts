@@ -117,7 +117,7 @@ function recordSignIns(
 
 /**
  * Applies `updateSessions`, then recomputes every session's access from its proofs and the user's memberships.
- * `getEndReason` says what a removed session's device is told, if anything.
+ * `getEndReason` returns the reason that is reported to a removed session's device, if any.
  */
 export async function rebuildSessionGrants(
   dependencies: Dependencies,
@@ -163,7 +163,7 @@ export async function rebuildSessionGrants(
   });
 }
 
-/** Adds a sign-in to a session, unless that has ended. It lifts the sign-out of each workspace that `proof` opens. */
+/** Adds a sign-in to a session, unless that has ended. It clears the sign-out of each workspace that `proof` opens. */
 export function addSessionProof(
   dependencies: Dependencies,
   { userId, sessionId }: Pick<SessionCredential, 'userId' | 'sessionId'>,

@@ -70,7 +70,7 @@ export async function spendAiCredit(dependencies: Dependencies, key: ChargeKey):
   return spendBalance(dependencies, key, 'aiCredits', AI_SUMMARY_CREDIT_COST);
 }
 
-/** Takes the rest of a balance that is below `durationSec`. Throws `transcription-exhausted` when it is 0. */
+/** Spends the remainder of a balance that is below `durationSec`. Throws `transcription-exhausted` when it is 0. */
 export function spendTranscriptionSeconds(
   dependencies: Dependencies,
   key: ChargeKey,

@@ -5,7 +5,7 @@ import type { BalanceName } from '@domain/billing/products';
 import type { CollectionPath } from '@domain/common/documents';
 import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
 
-/** Who started a purchase, and for which workspace. Its id is the account token that the store embeds in receipts. */
+/** The user and the workspace of a started purchase. Its id is the account token that the store embeds in receipts. */
 export interface PurchaseIntent {
   id: string;
   workspaceId: string;

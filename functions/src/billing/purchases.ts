@@ -13,7 +13,7 @@ import { PURCHASE_INTENTS_PATH } from './billingCollections';
 import { loadEntitlements } from './entitlements';
 import { recordTransaction } from './recordTransaction';
 
-/** How long one member's open payment sheet for Plus keeps other members from opening theirs. */
+/** The duration for which one member's open payment sheet for Plus blocks those of other members. */
 const PLUS_RESERVATION_MS = 5 * MINUTE_MS;
 const START_RATE_LIMIT = { name: 'startPurchase', maxAttemptCount: 60, windowMs: HOUR_MS };
 

@@ -72,7 +72,7 @@ async function writePurchase(
     const debt = previous?.unrecoveredAmount ?? 0;
     const settledDebt = addedQuantity > 0 ? debt : 0;
     const balance = usage[product.benefit] + product.amount * addedQuantity - settledDebt;
-    // A refund takes back what is left of its pack.
+    // A refund subtracts the unspent units of its pack.
     transaction.update(reference, { [product.benefit]: Math.max(0, balance) });
     const unrecoveredAmount = debt - settledDebt + Math.max(0, -balance);
     if (unrecoveredAmount !== debt) changes[0] = { ...purchase, unrecoveredAmount };

@@ -25,7 +25,7 @@ export async function handleStoreNotification(
     warn(`Notification from ${store} was refused: ${error.message}`);
     if (error.code === 'access-denied') return 400;
     if (error.code !== 'receipt-invalid') return 503;
-    // Pub/Sub repeats a message after any error status, and slows the whole subscription meanwhile.
+    // Pub/Sub repeats a message after any error status, and throttles the whole subscription meanwhile.
     return store === 'googlePlay' ? 200 : 400;
   }
 }

@@ -1,5 +1,5 @@
 // ─── callAccess ──────────────────────────────────────────────────────────────
-// Reads a call on behalf of a caller, and checks whom they may ring.
+// Reads a call on behalf of a caller, and checks which users the caller may invite.
 
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { getCallsPath, type Call, type CallKey } from '@domain/calls/call';

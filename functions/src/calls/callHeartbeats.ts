@@ -1,5 +1,5 @@
 // ─── callHeartbeats ──────────────────────────────────────────────────────────
-// One server-only document per connection. It is apart from the call, so a heartbeat wakes no listener.
+// One server-only document per connection. It is separate from the call's document, so a heartbeat fires no listener.
 
 import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { CallKey } from '@domain/calls/call';

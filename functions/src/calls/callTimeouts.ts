@@ -15,7 +15,9 @@ function queryStaleHeartbeats({ firestore, clock }: Dependencies): Query<CallHea
   return getHeartbeats(firestore).where('receivedAt', '<=', new Date(clock.getTime() - CALL_HEARTBEAT_TIMEOUT_MS));
 }
 
-/** The plan is read again from shortly before the first warning, so that an upgrade during the call lifts the limit. */
+/**
+ * The plan is read again from shortly before the first warning, so that an upgrade during the call removes the limit.
+ */
 async function loadExpiryTime(dependencies: Dependencies, { expiresAt, workspaceId }: Call): Promise<number | null> {
   const remainingMs = (expiresAt ?? Infinity) - dependencies.clock.getTime();
   if (getLimitWarningMinutes(remainingMs - CALL_HEARTBEAT_TIMEOUT_MS) === null) return expiresAt;

@@ -34,7 +34,7 @@ export function buildCall(fields: NewCallFields): Call {
   };
 }
 
-/** Throws the error that tells `userId` why the call has no room for them. */
+/** Throws the error that identifies the capacity limit that excludes `userId`. */
 export function assertCallCapacity(
   { connections }: Call,
   userId: string,
@@ -62,7 +62,7 @@ export function addConnection(
     ...call,
     status: answeredAt === null ? 'ringing' : 'active',
     answeredAt,
-    // An upgrade lifts the limit of a call in progress, and a downgrade imposes none.
+    // An upgrade removes the limit of a call in progress, and a downgrade imposes none.
     expiresAt: maxCallDurationMs === null ? null : isActivated ? time + maxCallDurationMs : call.expiresAt,
     participantIds: union(call.participantIds, [userId]),
     connections: [...call.connections.filter((existing) => existing.userId !== userId), connection],
@@ -90,7 +90,9 @@ function markMissed(call: Call, userIds: string[]): Call {
   };
 }
 
-/** A one-to-one call needs both people: the next "call" would otherwise join the remaining one without ringing. */
+/**
+ * A one-to-one call needs both participants: the next "call" would otherwise join the remaining one without ringing.
+ */
 function canContinue({ answeredAt, connections, isOneToOne, ringingUserIds }: Call): boolean {
   if (answeredAt === null) return connections.length > 0 && ringingUserIds.length > 0;
   return connections.length >= (isOneToOne ? 2 : 1);

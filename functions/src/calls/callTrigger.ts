@@ -1,5 +1,5 @@
 // ─── callTrigger ─────────────────────────────────────────────────────────────
-// Runs what follows from a change of a call: the room's cleanup, the summary, ringing pushes and missed calls.
+// Handles a change of a call: the room's cleanup, the summary, ringing pushes and missed calls.
 
 import { difference, differenceWith, isEqual, uniqWith } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';

@@ -46,7 +46,7 @@ function writeCallCard(firestore: Firestore, transaction: Transaction, call: Cal
       },
       content: EMPTY_MESSAGE_CONTENT,
     },
-    // Members know the call's id, and a message under it must not keep the call from ending.
+    // Members know the call's id, and a message under it must not prevent the call from ending.
     { shouldOverwrite: true },
   );
 }

@@ -6,7 +6,7 @@ import type { IceServerSource } from '../ports/callRoomProvider';
 import type { Settings } from '../settings';
 import { computeExpiry, signText } from './callCredentials';
 
-/** A device allocates a relay for each new link, so the credential has to last until the call's last join. */
+/** A device allocates a relay for each new link, so the credential must be valid until the call's last join. */
 const TURN_CREDENTIAL_LIFETIME_MS = 4 * HOUR_MS;
 
 export function createIceServerSource(getSettings: () => Settings<'iceServers'>): IceServerSource {

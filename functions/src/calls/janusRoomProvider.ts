@@ -13,7 +13,7 @@ import type { CallRoomProvider } from '../ports/callRoomProvider';
 import { sendHandleMessage, sendPluginRequest } from './janusApi';
 import { computeSessionId, destroySession, hasRoomHandle, listTaggedSessionIds } from './janusSessions';
 
-/** Janus checks the expiry on every request, so a connection that outlasts it is admitted again. */
+/** Janus checks the expiry on every request, so a connection that lasts beyond it is admitted again. */
 const TOKEN_LIFETIME_MS = DAY_MS;
 
 const ROOM_OPTIONS = {

@@ -7,7 +7,7 @@ import type { Settings } from '../settings';
 import { signText } from './callCredentials';
 import { sendAdminRequest } from './janusApi';
 
-/** A session id is a 32-bit prefix and a 20-bit room tag, which together fit a JavaScript integer. */
+/** A session id is a 32-bit prefix and a 20-bit room tag, which together fit in a safe JavaScript integer. */
 const ROOM_TAG_RANGE = 2 ** 20;
 
 const idsSchema = z.array(z.number());
@@ -21,7 +21,7 @@ function appendRoomTag(settings: Settings<'janus'>, roomName: string, prefix: nu
   return prefix * ROOM_TAG_RANGE + (computeHash(settings, `tag:${roomName}:${prefix}`) % ROOM_TAG_RANGE);
 }
 
-/** Whoever knows a session's id can use the session, so all 52 bits depend on JANUS_ADMIN_KEY and `feedId`. */
+/** A session's id is a bearer credential, so all 52 bits depend on JANUS_ADMIN_KEY and `feedId`. */
 export function computeSessionId(settings: Settings<'janus'>, roomName: string, feedId: string): number {
   return appendRoomTag(settings, roomName, computeHash(settings, `session:${roomName}:${feedId}`));
 }
@@ -53,7 +53,7 @@ export async function hasRoomHandle(
   return false;
 }
 
-/** Closes every link of the session, whatever state its handles are in. */
+/** Closes every link of the session, regardless of the state of its handles. */
 export async function destroySession(settings: Settings<'janus'>, sessionId: number): Promise<void> {
   await sendAdminRequest(settings, 'destroy_session', { session_id: sessionId }).catch(
     ignoreJanusErrors('noSuchSession'),

@@ -129,7 +129,7 @@ export const joinCall: CallableHandler<'joinCall'> = async (request, context) =>
   // Read again, so that a simultaneous removal from the conversation either finds this connection or is found here.
   await loadWritableConversation(context, request).catch(revertJoin);
   const admitting = callRoomProvider.admitParticipant(call.roomName, { userId: caller.userId, connectionId });
-  // A rejoin is retried. Leaving would end the call when an outage of the media server makes everyone rejoin.
+  // A rejoin is retried. Leaving would end the call when an outage of the media server makes all participants rejoin.
   const admission = await (request.isRejoin ? admitting : admitting.catch(revertJoin));
   return { callId: call.id, call, admission, iceServers, serverTime: clock.getTime() };
 };

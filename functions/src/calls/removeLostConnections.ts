@@ -1,5 +1,5 @@
 // ─── removeLostConnections ───────────────────────────────────────────────────
-// Takes a user out of a call when they lose its conversation, or when their session loses its workspace.
+// Removes a user from a call when they lose its conversation, or when their session loses its workspace.
 
 import { SESSION_GRANTS_PATH } from '@domain/auth/sessionGrants';
 import type { CallKey } from '@domain/calls/call';

@@ -1,5 +1,5 @@
 // ─── ringing ─────────────────────────────────────────────────────────────────
-// The callables that ring a member into a call in progress, and that decline a call.
+// The callables that invite a member to a call in progress, and that decline a call.
 
 import { isUserInCall } from '@domain/calls/call';
 import { MINUTE_MS } from '@domain/common/durations';

@@ -25,7 +25,7 @@ export interface MemberCaller extends SessionCaller {
 }
 
 /**
- * Who performs an operation in a workspace: a device's session, an app's token, or the system on behalf of a member
+ * The principal of an operation in a workspace: a device's session, an app's token, or the system on behalf of a member
  * who made no request. Each has the access of `member`.
  */
 export type Actor = MemberCaller | { type: 'app' | 'system'; userId: string; member: Member };

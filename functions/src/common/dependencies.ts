@@ -1,5 +1,5 @@
 // ─── dependencies ────────────────────────────────────────────────────────────
-// Everything outside the functions' own code. An entry point supplies it to createFunctions.
+// The external dependencies of the functions. An entry point supplies them to createFunctions.
 
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';

@@ -1,6 +1,6 @@
 // ─── outboundHttp ────────────────────────────────────────────────────────────
-// The HTTP client for URLs that users supply. The check is part of opening a socket, so it covers literal
-// addresses, DNS answers and every redirect alike, and a second DNS answer cannot replace the checked one.
+// The HTTP client for URLs that users supply. The check is part of opening a socket, so it covers literal addresses,
+// DNS responses and every redirect, and a second DNS response cannot replace the checked one.
 
 import type { LookupAddress } from 'node:dns';
 import { isIP, type LookupFunction } from 'node:net';
@@ -19,7 +19,7 @@ export interface OutboundRequest {
   timeoutMs?: number;
   /** Counted after decompression. */
   maxBodyBytes?: number;
-  /** Whether a longer body is cut at `maxBodyBytes`. Otherwise the request fails. */
+  /** Whether a longer body is truncated at `maxBodyBytes`. Otherwise the request fails. */
   isTruncationAllowed?: boolean;
 }
 
@@ -46,7 +46,7 @@ export function isPublicDestination({ address }: Destination): boolean {
   );
 }
 
-/** Resolves `hostname` once, checks every address, and returns a lookup that answers with exactly those. */
+/** Resolves `hostname` once, checks every address, and returns a lookup that returns exactly those. */
 async function createCheckedLookup(policy: NetworkPolicy, hostname: string, port: number): Promise<LookupFunction> {
   const family = isIP(hostname);
   const addresses = family === 0 ? await policy.resolveHostname(hostname) : [{ address: hostname, family }];

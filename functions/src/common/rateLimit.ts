@@ -1,5 +1,5 @@
 // ─── rateLimit ───────────────────────────────────────────────────────────────
-// Fixed-window rate limits that hold under parallel requests.
+// Fixed-window rate limits that are exact under concurrent requests.
 
 import QuickLRU from 'quick-lru';
 import type { CollectionPath } from '@domain/common/documents';

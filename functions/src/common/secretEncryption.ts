@@ -1,5 +1,5 @@
 // ─── secretEncryption ────────────────────────────────────────────────────────
-// AES-256-GCM for secrets at rest. A ciphertext is bound to `ownerId`, so it is useless in another document.
+// AES-256-GCM for secrets at rest. A ciphertext is bound to `ownerId`, so it cannot be decrypted in another document.
 
 import { createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes } from 'node:crypto';
 import type { Dependencies } from './dependencies';

@@ -9,7 +9,7 @@ import type { MemoryOption } from 'firebase-functions/options';
 import { HOUR_MS } from '@domain/common/durations';
 import type { Dependencies } from './dependencies';
 
-/** Eventarc retries a failing event for 24 hours, then drops it without a report. */
+/** Eventarc retries a failing event for 24 hours, then drops it without logging an error. */
 export const MAX_EVENT_AGE_MS = 20 * HOUR_MS;
 
 export interface FunctionResources {

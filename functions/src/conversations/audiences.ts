@@ -1,6 +1,6 @@
 // ─── audiences ───────────────────────────────────────────────────────────────
-// The keys that select search entries, tasks and decisions by access. All public channels share one audience, and so
-// do all DMs of a user, so that only private channels add to the cost of a query.
+// The keys that select search entries, tasks and decisions by access. All public channels share one audience, and so do
+// all DMs of a user, so that only private channels increase the cost of a query.
 
 import { hasPermission } from '@domain/access/permissions';
 import { getConversationMembershipsPath, type Conversation } from '@domain/conversations/conversation';

@@ -34,7 +34,8 @@ export async function listPrivateChannelIds(firestore: Firestore, key: MemberKey
   const reference = getCacheReference(firestore, key);
   const cached = (await reference.get()).data();
   if (cached) return cached.conversationIds;
-  // The entry's lock orders this refill with an invalidation. The query stays outside, since messages write summaries.
+  // The entry's lock orders this refill with an invalidation. The query runs outside the transaction, since messages
+  // write summaries.
   return firestore.runTransaction(async (transaction) => {
     await transaction.get(reference);
     const { docs } = await firestore

@@ -53,7 +53,7 @@ export async function writeDecisions(
   }
 }
 
-/** The decision that `decision` replaced holds again, or passes to the one that replaced `decision`. */
+/** The decision that `decision` replaced becomes current again, or is linked to the successor of `decision`. */
 export async function removeDecision(
   firestore: Firestore,
   transaction: Transaction,

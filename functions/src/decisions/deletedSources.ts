@@ -1,5 +1,6 @@
 // ─── deletedSources ──────────────────────────────────────────────────────────
-// When a source is deleted, a decision that quotes it is deleted too, and one in other words stays without it.
+// When a source is deleted, a decision that quotes it is deleted too, and one with its own text remains without a
+// source.
 
 import type { Firestore } from 'firebase-admin/firestore';
 import type { CallKey } from '@domain/calls/call';

@@ -36,7 +36,7 @@ const PARTITION_COUNT = 3;
 export type ImportedMessage = Omit<NewMessage, keyof ConversationKey | 'origin'> &
   Required<Pick<NewMessage, 'history'>>;
 
-/** A stub stands for the parent of imported replies, which the archive lacks. The real parent replaces it. */
+/** A stub represents the parent of imported replies, which the archive lacks. The real parent replaces it. */
 export function isParentStub({ createdAt, deletedAt }: ImportedMessage['history']): boolean {
   return deletedAt === createdAt;
 }

@@ -21,7 +21,7 @@ import { updateThread } from '../threads/updateThread';
 import type { MessageChange } from '../messages/messageChange';
 import { updateSummary } from '../messages/updateSummary';
 
-/** Each handler also deletes what it derived. It is idempotent, since a failure of one retries all. */
+/** Each handler also deletes its derived data. It is idempotent, since a failure of one retries all. */
 const messageChangeHandlers: ((dependencies: Dependencies, change: MessageChange) => Promise<void>)[] = [
   // Handlers run concurrently.
   enqueueAppEvents,
@@ -52,7 +52,7 @@ export async function handleMessageChange(dependencies: Dependencies, change: Me
     );
 }
 
-/** Removes everything that was made from `message`, the last state of a document that is a tombstone or missing. */
+/** Removes all data that was derived from `message`, the last state of a document that is a tombstone or missing. */
 function deleteDerivedData(
   dependencies: Dependencies,
   key: ConversationKey,

@@ -1,5 +1,5 @@
 // ─── exportContext ───────────────────────────────────────────────────────────
-// What the writer of an export's file receives, and how it reads and formats many records with bounded memory.
+// The context of an export file's writer, and helpers that read and format many records with bounded memory.
 
 import type { DocumentData, Query } from 'firebase-admin/firestore';
 import type { Conversation } from '@domain/conversations/conversation';
@@ -16,9 +16,9 @@ export interface ExportedConversation extends Conversation {
 export interface ExportContext extends Dependencies {
   workspaceId: string;
   requester: Member;
-  /** Whether only what the requester wrote is exported. */
+  /** Whether only the requester's own content is exported. */
   isPersonal: boolean;
-  /** Those that the requester can read. */
+  /** The conversations that the requester can read. */
   conversations: ExportedConversation[];
 }
 

@@ -1,5 +1,5 @@
 // ─── exportFiles ─────────────────────────────────────────────────────────────
-// The files at the top of an export. A feature joins the export with one line in EXPORT_FILES.
+// The files in the root directory of an export. A feature joins the export with one line in EXPORT_FILES.
 
 import { stringify } from 'csv-stringify/sync';
 import { uniq } from 'es-toolkit';

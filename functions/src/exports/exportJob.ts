@@ -25,7 +25,7 @@ import { encodeZipEnd, writeZipEntry, type OutputEntry } from './zipWriter';
 const STEP_DURATION_MS = 20 * SECOND_MS;
 /** S3 allows 10,000 parts, and some stores require that all but the last are equal. */
 const PART_SIZE_BYTES = 16 * 2 ** 20;
-/** Names that would leave the export, or collide with another of its entries. */
+/** Names that would escape the export's root directory, or collide with another of its entries. */
 const RESERVED_NAME_PATTERN = /^\.|\.$|^__|\.(?:json|csv)$/;
 
 interface Position {

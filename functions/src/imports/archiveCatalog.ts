@@ -1,5 +1,5 @@
 // ─── archiveCatalog ──────────────────────────────────────────────────────────
-// What a Slack export lists: its people, its conversations, and the entries that hold their messages and files.
+// The catalog of a Slack export: its people, its conversations, and the entries that hold their messages and files.
 
 import { attempt, compact, groupBy, sortBy, uniq, uniqBy } from 'es-toolkit';
 import { emailSchema, MAX_DISPLAY_NAME_LENGTH } from '@domain/auth/user';
@@ -91,7 +91,7 @@ export async function readJsonArray(source: ZipSource, entry: ZipEntry): Promise
   return Array.isArray(value) ? (value as unknown[]) : null;
 }
 
-/** The entries of the export by their path inside it, wherever in the ZIP it lies. */
+/** The entries of the export by their path inside it, at any directory depth of the ZIP. */
 function selectExportEntries(allEntries: ZipEntry[]): Map<string, ZipEntry> {
   const entries = allEntries.filter(({ path }) => !METADATA_PATTERN.test(path));
   const roots = uniq(
@@ -141,7 +141,7 @@ function readConversation(channel: JsonObject, type: ArchiveConversation['type']
   };
 }
 
-/** Throws a DomainError that names why the file cannot be imported. */
+/** Throws a DomainError that has the reason that the file cannot be imported. */
 export async function readArchiveCatalog(source: ZipSource): Promise<ArchiveCatalog> {
   const entries = selectExportEntries(await listZipEntries(source));
   const readList = async (name: string): Promise<JsonObject[]> => {
@@ -165,7 +165,7 @@ export async function readArchiveCatalog(source: ZipSource): Promise<ArchiveCata
   );
   const groups = groupBy(dayEntries, ({ path }) => path.slice(0, path.lastIndexOf('/') + 1));
   const daysByDirectory = new Map(Object.entries(groups));
-  // A directory that a public and a private conversation both name goes to the private one.
+  // A directory that a public and a private conversation both name is assigned to the private one.
   const conversations = uniqBy(listed.reverse(), ({ id }) => id).map((conversation) => {
     const { id, name } = conversation;
     const directory = [name, misreadName(name), id].map((text) => `${text}/`).find((path) => daysByDirectory.has(path));

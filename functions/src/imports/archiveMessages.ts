@@ -1,5 +1,5 @@
 // ─── archiveMessages ─────────────────────────────────────────────────────────
-// Reads a day file: which of its items are messages, who wrote them, and which files they have.
+// Reads a day file: its messages with their authors and files.
 
 import { compact, sortBy, uniqBy } from 'es-toolkit';
 import { MAX_DISPLAY_NAME_LENGTH } from '@domain/auth/user';
@@ -38,7 +38,7 @@ export interface ArchiveMessage {
   id: string;
   createdAt: number;
   parent: { id: string; createdAt: number } | null;
-  /** As far as the message describes them. */
+  /** Has only the fields that the message supplies. */
   author: ArchivePerson;
   files: ArchiveFile[];
   /** Slack's fields, with only the content that is to be shown. */
@@ -91,7 +91,9 @@ function isExternalFile({ is_external, mode }: JsonObject): boolean {
   return is_external === true || mode === 'external';
 }
 
-/** An old export words a shared file and a comment on it as a notice, with the author's own text in another field. */
+/**
+ * An old export represents a shared file and a comment on it as a notice, with the author's own text in another field.
+ */
 function readOwnText({ subtype, text, file, comment }: JsonObject): string {
   if (subtype === 'file_comment') return findText(getObject(comment).comment, text);
   return subtype === 'file_share' && file ? getText(getObject(getObject(file).initial_comment).comment) : getText(text);

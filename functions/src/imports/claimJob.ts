@@ -31,7 +31,7 @@ export const claimJob: JobDefinition<{ workspaceId: string }> = {
       .where('isTransferPending', '==', true);
     return {
       nextCursor: null,
-      // A claim that found this job in place relies on it. The failure makes the job run again.
+      // A claim that found this job already queued relies on it. The failure makes the job run again.
       writeChanges: async (transaction) => {
         if (!(await transaction.get(pendingPeople.limit(1))).empty)
           throw new Error(`workspaceId ${workspaceId} has a new claim`);
@@ -40,7 +40,7 @@ export const claimJob: JobDefinition<{ workspaceId: string }> = {
   },
 };
 
-/** Reads and then writes. It leaves a running job in place, since two runners would move the same DM. */
+/** Reads and then writes. It does not replace a running job, since two runners would move the same DM. */
 export async function ensureClaimJob(
   dependencies: Pick<Dependencies, 'clock' | 'firestore'>,
   transaction: Transaction,

@@ -23,19 +23,19 @@ export interface ConversionContext {
   recordId: string;
   pins: ArchiveConversation['pins'];
   archivePeople: Map<string, ArchivePerson>;
-  /** Has everyone whom the message names, its author included. */
+  /** Contains every user that the message references, its author included. */
   people: Map<string, ImportedPerson>;
   getChannelName: (slackChannelId: string) => string | undefined;
   getConversationId: (slackChannelId: string) => string | undefined;
 }
 
 export interface ConvertedMessage {
-  /** Several for a long text or many files, and none if nothing is left to show. */
+  /** Several for a long text or many files, and none if no content remains. */
   parts: ImportedMessage[];
   files: (ArchiveFile & { id: string; messageId: string })[];
 }
 
-/** Stands for a parent that is deleted or outside the archive. It is dropped if the parent is stored. */
+/** Represents a parent that is deleted or outside the archive. It is dropped if the parent is stored. */
 export function buildParentStub(
   { id, createdAt }: { id: string; createdAt: number },
   authorId: string,
@@ -74,7 +74,7 @@ export function convertMessage(context: ConversionContext, message: ArchiveMessa
   const registered = context.archivePeople.get(author.id);
   const senderName = parseLine(getText(fields.username), MAX_DISPLAY_NAME_LENGTH);
   const textParts = readSlackContent({ ...context, getUserId }, fields);
-  // The first files accompany the end of the text.
+  // The first files are attached to the last text part.
   const firstFileIndex = Math.max(textParts.length - 1, 0);
   const fileGroups = chunk(message.files, MAX_ATTACHMENT_COUNT);
   const getPartId = (index: number): string =>

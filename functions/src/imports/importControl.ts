@@ -1,5 +1,5 @@
 // ─── importControl ───────────────────────────────────────────────────────────
-// The transitions of an import that a person requests, from the app or from the operator's command.
+// The transitions of an import that a user requests, from the app or from the operator's command.
 
 import { uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';

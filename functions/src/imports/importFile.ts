@@ -55,7 +55,7 @@ async function* downloadChunks(
       timeoutMs: REQUEST_TIMEOUT_MS,
     }).catch(() => Promise.reject(createError('the request failed')));
     if (response.status === 416 && offset === 0) return;
-    // For a revoked token, Slack answers with its sign-in page.
+    // For a revoked token, Slack responds with its sign-in page.
     const isSignInPage = response.headers.get('content-type')?.startsWith('text/html') && mime !== 'text/html';
     if (!response.ok || isSignInPage) throw createError(`status ${response.status} or an HTML page`);
     const content = Buffer.from(await response.arrayBuffer());

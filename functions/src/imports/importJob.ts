@@ -147,7 +147,7 @@ async function importPeople(
   const people = scan.people.slice(personIndex, personIndex + PEOPLE_PAGE_SIZE);
   if (people.length > 0) {
     await registerPeople(dependencies, workspaceId, people, selection);
-    // Someone who joined just before that commit found no record to claim.
+    // A member who joined just before that commit found no record to claim.
     await registerPeople(dependencies, workspaceId, people, selection);
     return { nextPhase: { name: 'people', personIndex: personIndex + people.length } };
   }

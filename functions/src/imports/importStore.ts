@@ -1,5 +1,5 @@
 // ─── importStore ─────────────────────────────────────────────────────────────
-// The documents and objects of an import: its archive, what has been read from it, and its report.
+// The documents and objects of an import: its archive, the scan results, and its report.
 
 import { chunk } from 'es-toolkit';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
@@ -40,7 +40,7 @@ export interface ImportObjects {
 
 export type ImportServices = Pick<Dependencies, 'clock' | 'firestore' | 'objectStore'>;
 
-/** A file that is still to be stored. No client reads it, since its `url` has a token. */
+/** A file that is not stored yet. No client reads it, since its `url` has a token. */
 export interface QueuedFile extends ArchiveFile {
   /** The attachment's id. */
   id: string;
@@ -117,7 +117,7 @@ export async function deleteImportObjects({ objectStore }: ImportServices, slack
     await objectStore.deleteObject(getImportObjectKey(getImportKey(slackImport), name));
 }
 
-/** Its job ends at the next step. What it has imported stays. */
+/** Its job ends at the next step. The imported data remains. */
 export async function deleteImport(services: ImportServices, slackImport: SlackImport): Promise<void> {
   await deleteImportObjects(services, slackImport);
   await services.firestore.recursiveDelete(getImportReference(services.firestore, getImportKey(slackImport)));

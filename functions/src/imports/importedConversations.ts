@@ -1,5 +1,5 @@
 // ─── importedConversations ───────────────────────────────────────────────────
-// Decides which conversation receives a Slack conversation's history, and who becomes its member.
+// Decides which conversation receives a Slack conversation's history, and which users become its members.
 
 import { compact, difference, intersection, union, uniq, xor } from 'es-toolkit';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
@@ -32,11 +32,11 @@ const SUFFIX_RESERVE_LENGTH = 12;
 export interface ImportedConversation {
   id: string;
   conversationId: string;
-  /** In Slack. */
+  /** The id in Slack. */
   isPublic: boolean;
   /** The members of a channel that imports have handled. A later import does not add again one who has left. */
   personIds: string[];
-  /** Those who become members when they claim their account. */
+  /** The imported users who become members when they claim their account. */
   pendingPersonIds: string[];
 }
 
@@ -64,7 +64,9 @@ function getOwnConversationId(recordId: string): string {
   return `slack-${recordId}`;
 }
 
-/** Membership in Slack opens neither a channel that has since become private, nor any channel to a guest. */
+/**
+ * Membership in Slack grants access neither to a channel that has since become private, nor to any channel for a guest.
+ */
 export function canJoinThroughImport(
   member: Member | undefined,
   record: Pick<ImportedConversation, 'isPublic'>,
@@ -135,7 +137,10 @@ function convertTopic(topic: string): string {
   return parseLine(words.join(' '), MAX_CHANNEL_TOPIC_LENGTH);
 }
 
-/** Merging must show neither side's private messages to anyone new, so private channels need the same members. */
+/**
+ * Merging must not expose either channel's private messages to additional users, so private channels need the same
+ * members.
+ */
 async function findMergeTarget(
   firestore: Firestore,
   transaction: Transaction,
@@ -155,7 +160,7 @@ async function findMergeTarget(
   return docs.some((record) => record.data().pendingPersonIds.length > 0) ? undefined : target;
 }
 
-/** The id that a public channel of the archive has, or gets when its turn comes. */
+/** The id that a public channel of the archive has, or gets when it is imported. */
 export function findPublicChannelId(
   firestore: Firestore,
   workspaceId: string,
@@ -200,7 +205,8 @@ async function resolveChannel(
   const memberIds = accessUserIds.filter((userId) => canJoinThroughImport(members.get(userId), { isPublic }, channel));
 
   if (existing) {
-    // An admin can write any archive, so it opens a private channel only as far as that admin could in the app.
+    // An admin can write any archive, so an import grants only the access to a private channel that the admin could
+    // grant in the app.
     const canAddMembers = existing.isPublic || importerId === null || existing.memberIds.includes(importerId);
     const hasUnlistedReader =
       difference(

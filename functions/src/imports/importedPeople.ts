@@ -1,5 +1,6 @@
 // ─── importedPeople ──────────────────────────────────────────────────────────
-// Whom each Slack user id stands for in a workspace. The records outlive an import, so later ones agree with it.
+// Maps each Slack user id to a member of a workspace. The records persist after an import, so later imports use the
+// same mapping.
 
 import { chunk, compact, uniq } from 'es-toolkit';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
@@ -22,7 +23,7 @@ const UNNAMED_APP_NAME = 'Slack app';
 export interface ImportedPerson {
   /** See `getPersonId`. */
   id: string;
-  /** The member document that stands for the person wherever `authorId` or `accessUserId` is null. */
+  /** The member document that represents the person wherever `authorId` or `accessUserId` is null. */
   placeholderId: string;
   email: string | null;
   /** The member who has the person's messages. It never changes once set. */

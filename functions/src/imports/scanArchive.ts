@@ -1,5 +1,5 @@
 // ─── scanArchive ─────────────────────────────────────────────────────────────
-// Counts what an archive holds and finds the people whom its lists omit. It needs no backend.
+// Counts an archive's contents and finds the people whom its lists omit. It needs no backend.
 
 import { compact, sum } from 'es-toolkit';
 import type { ImportPreview } from '@domain/imports/importCallables';
@@ -22,7 +22,7 @@ export interface ArchiveScan {
   skipCounts: SkipCounts;
 }
 
-/** Why a file cannot be imported, as far as the archive tells. */
+/** The reason that a file cannot be imported, if the archive's data determines one. */
 export function getFileSkipReason(file: ArchiveFile, isInArchive: boolean): SkipReason | null {
   if (file.url === null && !isInArchive) return 'fileNotExported';
   return file.sizeBytes > MAX_FILE_SIZE_BYTES ? 'fileTooLarge' : null;

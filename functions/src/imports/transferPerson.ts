@@ -1,5 +1,5 @@
 // ─── transferPerson ──────────────────────────────────────────────────────────
-// Gives a placeholder's channels, messages and DMs to the member who has claimed it, in bounded steps.
+// Transfers a placeholder's channels, messages and DMs to the member who has claimed it, in bounded steps.
 
 import { groupBy, mapValues, pick, pickBy, union, uniq, without } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
@@ -60,7 +60,10 @@ const joinChannels: TransferStep = async (dependencies, workspaceId, { id: perso
   return docs.length > 0;
 };
 
-/** A message keeps the placeholder in `placeholderIds` until its derived data has followed, so a step can be repeated. */
+/**
+ * A message keeps the placeholder in `placeholderIds` until its derived data has been updated, so a step can be
+ * repeated.
+ */
 const transferMessages: TransferStep = async (dependencies, workspaceId, { placeholderId, authorId: userId }) => {
   if (userId === null) return false;
   const { firestore } = dependencies;
@@ -148,7 +151,7 @@ function convertToImported(message: Message): ImportedMessage {
   };
 }
 
-/** Points the tasks, decisions and saved messages of a moved DM at its new id. */
+/** Updates the tasks, decisions and saved messages of a moved DM to its new id. */
 async function moveReferences(
   { firestore }: Dependencies,
   workspaceId: string,

@@ -11,7 +11,7 @@ import { MAX_ARCHIVE_ENTRY_COUNT, MAX_ARCHIVE_EXPANSION, MAX_ARCHIVE_SIZE_GB } f
 
 const BLOCK_SIZE_BYTES = 2 ** 20;
 const CACHED_BLOCK_COUNT = 8;
-/** Up to this unpacked size, any expansion is accepted. */
+/** Up to this unpacked size, any compression ratio is accepted. */
 const UNCHECKED_SIZE_BYTES = 256e6;
 const LOCAL_HEADER = { signature: 0x04034b50, sizeBytes: 30, nameLengthOffset: 26, extraLengthOffset: 28 };
 const STORED_METHOD = 0;
@@ -61,7 +61,7 @@ export async function joinChunks(chunks: AsyncIterable<Uint8Array>): Promise<Buf
 }
 
 class SourceReader extends RandomAccessReader {
-  /** A failure of the source, as opposed to a fault in the file. */
+  /** A failure of the source, as opposed to invalid data in the file. */
   sourceError: Error | undefined;
 
   constructor(private readonly source: ZipSource) {
@@ -85,7 +85,7 @@ class SourceReader extends RandomAccessReader {
   }
 }
 
-/** What a tool shows that reads an unflagged UTF-8 name as CP437, as Windows does. */
+/** The result of decoding an unflagged UTF-8 name as CP437, as Windows does. */
 export function misreadName(name: string): string {
   return getFileNameLowLevel(0, Buffer.from(name), [], false);
 }
@@ -98,7 +98,7 @@ function decodePath({ fileNameRaw, generalPurposeBitFlag, extraFields }: Entry):
   return path.replaceAll('\\', '/').normalize('NFC');
 }
 
-/** Throws a DomainError that names what is wrong with the file. */
+/** Throws a DomainError that identifies the file's defect. */
 export async function listZipEntries(source: ZipSource): Promise<ZipEntry[]> {
   if (source.sizeBytes > MAX_ARCHIVE_SIZE_GB * 1e9) throw new DomainError('import-too-large');
   const reader = new SourceReader(source);

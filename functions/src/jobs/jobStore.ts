@@ -1,5 +1,6 @@
 // ─── jobStore ────────────────────────────────────────────────────────────────
-// The queue of work that outlasts a request. A job's document exists until it is complete; deleting it cancels the job.
+// The queue of work that runs longer than a request. A job's document exists until it is complete; deleting it cancels
+// the job.
 
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import type { CollectionPath, Stored } from '@domain/common/documents';
@@ -20,7 +21,7 @@ export interface Job {
   progress: number;
   /** Attempts since the last committed step. */
   attemptCount: number;
-  /** While a runner holds the lease, when that expires. */
+  /** While a runner holds the lease, the lease's expiry time. */
   nextAttemptAt: number;
   leaseId: string | null;
   lastError: string | null;

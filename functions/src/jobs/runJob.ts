@@ -1,5 +1,6 @@
 // ─── runJob ──────────────────────────────────────────────────────────────────
-// Runs the steps of one job under a lease. After a failure or a kill, the next runner resumes at the stored cursor.
+// Runs the steps of one job under a lease. After a failure or a process termination, the next runner resumes at the
+// stored cursor.
 
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';

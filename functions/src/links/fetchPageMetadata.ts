@@ -59,7 +59,7 @@ async function parsePage(response: Response, charset: string | undefined): Promi
   };
 }
 
-/** Resolves to null when the response has nothing to show, and rejects when the request or the parsing fails. */
+/** Resolves to null when the response has no metadata, and rejects when the request or the parsing fails. */
 export async function fetchPageMetadata(fetchOutbound: OutboundFetch, url: string): Promise<PageMetadata | null> {
   const response = await fetchOutbound(url, PREVIEW_REQUEST);
   if (!response.ok) return null;

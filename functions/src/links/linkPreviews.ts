@@ -50,7 +50,7 @@ function writeImages(
   }
 }
 
-/** Merges the additions into the message, and drops everything about a link that its current text no longer has. */
+/** Merges the additions into the message, and drops the data of each link that its current text no longer has. */
 function writeLinkFields(
   firestore: Firestore,
   key: MessageKey,

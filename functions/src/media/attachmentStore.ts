@@ -11,7 +11,7 @@ import type { Message } from '@domain/messages/message';
 import { getCollection } from '../common/collections';
 import type { ObjectStore } from '../ports/objectStore';
 
-/** How long an attachment waits for its message after the uploader's last request. */
+/** The lifetime of an attachment without a message after the uploader's last request. */
 export const RESERVATION_LIFETIME_MS = DAY_MS;
 
 export interface AttachmentObject {
@@ -25,7 +25,7 @@ export interface AttachmentObject {
 export interface StoredAttachment extends Attachment {
   /** Their sizes count towards the quota, once for an attachment and all its forwarded copies. */
   objects: AttachmentObject[];
-  /** When the cleanup releases it. Null once it is sent. */
+  /** The time at which the cleanup releases it. Null once it is sent. */
   expiresAt: number | null;
 }
 
@@ -67,7 +67,7 @@ export function isEmbedded(attachment: Attachment, message: Message | undefined)
 
 export async function deleteObjects(objectStore: ObjectStore, objects: AttachmentObject[]): Promise<void> {
   for (const { key, uploadId } of objects) {
-    // In this order, a concurrent completion cannot leave an object behind.
+    // In this order, a concurrent completion cannot leave an orphaned object.
     if (uploadId !== null) await objectStore.abortUpload({ key, uploadId });
     await objectStore.deleteObject(key);
   }

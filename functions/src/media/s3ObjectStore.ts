@@ -12,7 +12,7 @@ import type { ObjectStore } from '../ports/objectStore';
 const REQUEST_TIMEOUT_MS = 50 * SECOND_MS;
 const DEFAULT_LIFETIME_MS = 5 * MINUTE_MS;
 const READ_PROBE_KEY = 'read-probe';
-/** Types that cannot carry a script for the store's origin. HTML, SVG and all others are served as GENERIC_MIME. */
+/** Types that cannot execute a script for the store's origin. HTML, SVG and all others are served as GENERIC_MIME. */
 const INERT_MIME_PATTERN = /^(image\/(jpeg|png|gif|webp|avif|hei[cf]|bmp)|(video|audio)\/[\w.-]+|application\/pdf)$/;
 
 interface S3Request {
@@ -137,7 +137,7 @@ export function createS3ObjectStore(getSettings: () => Settings<'objectStore'>):
     },
     getObjectSize: async (key) => {
       const response = await sendRequest({ method: 'HEAD', key });
-      // Without s3:ListBucket, AWS answers 403 for a missing key, as it does for invalid credentials.
+      // Without s3:ListBucket, AWS responds with 403 for a missing key, as it does for invalid credentials.
       if (response.status === 403) await assertObjectsReadable();
       if (response.status === 403 || response.status === 404) return null;
       return Number(assertSuccess(response).headers.get('Content-Length'));

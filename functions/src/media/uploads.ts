@@ -1,5 +1,5 @@
 // ─── uploads ─────────────────────────────────────────────────────────────────
-// Starts, completes and cancels the upload of an attachment. The bytes go straight to the object store.
+// Starts, completes and cancels the upload of an attachment. The bytes are sent directly to the object store.
 
 import { randomUUID } from 'node:crypto';
 import { sumBy } from 'es-toolkit';

@@ -1,5 +1,5 @@
 // ─── loadNameLookup ──────────────────────────────────────────────────────────
-// The current names of the people whom stored texts mention, for what the server words itself: pushes and search.
+// The current names of the people whom stored texts mention, for the texts that the server formats: pushes and search.
 
 import { uniq } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';

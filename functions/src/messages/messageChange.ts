@@ -4,7 +4,10 @@
 import type { ConversationKey } from '@domain/conversations/conversation';
 import type { Message } from '@domain/messages/message';
 
-/** Changes arrive at least once and in any order, so `after` may be stale: re-read what you derive text from. */
+/**
+ * Changes arrive at least once and in any order, so `after` may be stale: read the message again before deriving text
+ * from it.
+ */
 export interface MessageChange extends ConversationKey {
   before: Message | null;
   /** For a removed document, its tombstone. A handler treats a missing message as a deleted one. */

@@ -41,7 +41,7 @@ type HistoryFieldName =
 export interface NewMessage extends OutgoingMessage, Omit<MessagePayload, 'kindFields'> {
   /** Only an import inserts a `deleted` one, as the parent of replies. */
   kindFields: MessageKindFields;
-  /** What an imported message brings along. Any other message is created at the server's time. */
+  /** The fields that an imported message supplies. Any other message is created at the server's time. */
   history?: Pick<Message, 'createdAt'> & Partial<Pick<Message, HistoryFieldName>>;
 }
 
@@ -116,7 +116,7 @@ export function editMessage(
 }
 
 /**
- * `message` must have been read through `transaction`. The tombstone tells devices to drop their copy.
+ * `message` must have been read through `transaction`. The tombstone makes devices drop their copy.
  * `shouldRemoveDocument` leaves none, except for a parent that still has replies.
  */
 export function deleteMessage(

@@ -11,7 +11,7 @@ import type { Dependencies } from '../common/dependencies';
 import { getSummaryReference } from '../conversations/conversationStore';
 import { isAuthorChange, type MessageChange } from './messageChange';
 
-/** `lastEditedAt` and `lastImportedAt` only move the stored times forward. */
+/** `lastEditedAt` and `lastImportedAt` only increase the stored times. */
 export async function rebuildSummary(
   firestore: Firestore,
   key: ConversationKey,

@@ -1,5 +1,5 @@
 // ─── addReplySummary ─────────────────────────────────────────────────────────
-// Gives the thread parents of format 1 the summary that their chips show.
+// Adds to the thread parents of format 1 the reply summary that their chips display.
 
 import { buildReplySummary, getThreadId, getThreadsPath } from '@domain/threads/thread';
 import { getCollection } from '../common/collections';

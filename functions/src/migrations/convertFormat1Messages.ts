@@ -1,5 +1,5 @@
 // ─── convertFormat1Messages ──────────────────────────────────────────────────
-// The one scan in which every message is brought from format 1 to format 2.
+// The one scan in which every message is converted from format 1 to format 2.
 
 import { addReplySummary } from './addReplySummary';
 import { convertMessageMentions } from './convertMentions';

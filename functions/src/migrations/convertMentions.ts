@@ -12,14 +12,14 @@ import { getCollection } from '../common/collections';
 import { loadDocumentsById } from '../common/loadDocumentsById';
 import { migrateDocuments, type DocumentContext, type FieldConverter, type Migration } from './migration';
 
-/** A client wrote `mentions`, so it can hold any value. */
+/** A client wrote `mentions`, so it can contain any value. */
 const USER_ID_PATTERN = /^[a-z\d][\w-]{0,127}$/i;
 
 function getWorkspaceId({ reference }: DocumentContext): string {
   return reference.path.split('/')[1] ?? '';
 }
 
-/** Whether `text` may name the member by a former surname, which a token for the first name would leave behind. */
+/** Whether `text` may name the member by a former surname, which a token for the first name would not replace. */
 function mayContainFormerName(text: string, writtenAt: number, { displayName, updatedAt }: Member): boolean {
   const [firstName = '', ...otherNames] = displayName.split(' ').map(escapeRegExp);
   const pattern = new RegExp(`@${firstName} (?!${otherNames.join(' ')})\\p{Lu}\\p{Ll}`, 'u');
@@ -51,7 +51,7 @@ async function encodeText(
     (member) => member.displayName !== '' && !mayContainFormerName(text, writtenAt, member),
   );
   const encodedText = encodeMentions(text, targets).text;
-  // The nth occurrence of a shared name is the nth such person, unless that would leave one of them out.
+  // The nth occurrence of a shared name is the nth such person, unless that would omit one of them.
   const picked = encodeMentions(text, targets, mentionIds ?? []);
   return targets.every(({ userId }) => picked.mentions.includes(userId) || !encodedText.includes(userId))
     ? picked.text

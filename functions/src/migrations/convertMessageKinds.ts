@@ -1,5 +1,5 @@
 // ─── convertMessageKinds ─────────────────────────────────────────────────────
-// Gives the messages and previews of format 1 a kind and an origin, and reduces its tombstones to the common fields.
+// Adds a kind and an origin to the messages and previews of format 1, and reduces its tombstones to the common fields.
 
 import { mapValues, pick } from 'es-toolkit';
 import { FieldValue, type DocumentData } from 'firebase-admin/firestore';

@@ -1,5 +1,5 @@
 // ─── expireDeliveries ───────────────────────────────────────────────────────
-// Gives an expiry to each delivery record that locates no entry of the Notifications tab.
+// Sets an expiry on each delivery record that locates no entry of the Notifications tab.
 
 import { chunk } from 'es-toolkit';
 import { getNotificationsPath } from '@domain/notifications/notification';

@@ -1,5 +1,5 @@
 // ─── keepTasksPrivate ────────────────────────────────────────────────────────
-// The tasks of format 1 were made for two readers, so they stay private, and their messages show no chip of them.
+// The tasks of format 1 had only two readers, so they stay private, and their messages show no chip of them.
 
 import { DEFAULT_TASK_FIELDS } from '../tasks/taskFields';
 import { migrateDocuments, type FieldConverter } from './migration';

@@ -1,5 +1,5 @@
 // ─── migration ───────────────────────────────────────────────────────────────
-// The type of a migration, and the paged scan of a collection group that most of them are.
+// The type of a migration, and the paged scan of a collection group that most migrations consist of.
 
 import { FieldPath, type DocumentData, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
 import type { Dependencies } from '../common/dependencies';

@@ -1,5 +1,5 @@
 // ─── migrationJob ────────────────────────────────────────────────────────────
-// The job that runs the pending migrations in order, and the status document that records how far they are.
+// The job that runs the pending migrations in order, and the status document that records their progress.
 
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { Stored } from '@domain/common/documents';
@@ -29,7 +29,7 @@ export const CURRENT_STATUS: ServerStatus = {
   minimumClientVersion: MINIMUM_CLIENT_VERSION,
 };
 
-/** A migrated database stays so, and needs no further read in this process. */
+/** A migrated database remains migrated, and needs no further read in this process. */
 const migratedDatabases = new WeakSet<Firestore>();
 
 function getStatusReference(firestore: Firestore): DocumentReference<ServerStatus, Stored<ServerStatus>> {

@@ -1,5 +1,5 @@
 // ─── notesMigrations ─────────────────────────────────────────────────────────
-// Brings meeting notes from format 1, which has one card for all writers and no line ids, to format 2.
+// Migrates meeting notes from format 1, which has one card for all writers and no line ids, to format 2.
 
 import { FieldPath, FieldValue, type Firestore } from 'firebase-admin/firestore';
 import type { CallKey } from '@domain/calls/call';
@@ -36,7 +36,7 @@ async function splitCard(firestore: Firestore, key: CallKey, messageId: string):
       } else if (excerpt !== null) {
         cardIds[sourceId] = newKey.messageId;
         if ((await transaction.get(getMessageReference(firestore, newKey))).exists) return;
-        // An imported message notifies nobody, and the earlier time keeps it behind the read positions.
+        // An imported message notifies nobody, and the earlier time places it before the read positions.
         const history = { createdAt: card.createdAt - 1 };
         insertMessage(firestore, transaction, { ...newCard, origin: 'import', history });
       }

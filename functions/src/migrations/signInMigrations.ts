@@ -1,5 +1,5 @@
 // ─── signInMigrations ────────────────────────────────────────────────────────
-// Brings SSO connections, the accounts that SSO created, and sessions from format 1 to format 2. No session ends.
+// Migrates SSO connections, the accounts that SSO created, and sessions from format 1 to format 2. No session ends.
 
 import { compact, mapValues, uniq } from 'es-toolkit';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
@@ -24,7 +24,7 @@ interface Format1Grants {
 /** Format 1 did not record a session's identity, so no later sign-in on another device renews this confirmation. */
 const CONFIRMATION_ID = 'format1';
 
-/** Sign-ins in progress last minutes. Without its document, each is answered as expired and can be repeated. */
+/** Sign-ins in progress last minutes. Without its document, each fails as expired and can be repeated. */
 const PENDING_SIGN_IN_COLLECTION_IDS = ['loginCodes', 'signInChallenges', 'ssoAttempts', 'ssoCodes'];
 
 const addMetadataFiles = migrateDocuments<{ draft: object; active: object | null }>(

@@ -77,8 +77,8 @@ async function eraseSource(firestore: Firestore, key: CallKey & MessageKey, sour
 }
 
 /**
- * Brings a card's excerpt and search entries up to date with its source, or erases the source of a deleted card.
- * A source without a card gets one by `posterId`, if that is given.
+ * Updates a card's excerpt and search entries from its source, or erases the source of a deleted card. A source without
+ * a card gets one by `posterId`, if that is given.
  */
 export async function synchronizeCard(
   dependencies: Dependencies,

@@ -1,5 +1,5 @@
 // ─── notesStore ──────────────────────────────────────────────────────────────
-// Reads and writes the documents of a call's notes, and checks who may change them.
+// Reads and writes the documents of a call's notes, and checks write access to them.
 
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import type { Call, CallKey } from '@domain/calls/call';

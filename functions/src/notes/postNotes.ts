@@ -16,7 +16,7 @@ import { loadJoinedCall, loadNotes, loadSectionTexts } from './notesStore';
 
 interface NotesChange {
   sourceId: string;
-  /** Who wrote, spoke or requested the summary. */
+  /** The writer, the speaker, or the requester of the summary. */
   userId: string;
   /** `startedAt` of a new segment of the transcript. */
   segmentTime?: number;

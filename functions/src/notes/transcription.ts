@@ -1,5 +1,5 @@
 // ─── transcription ───────────────────────────────────────────────────────────
-// Turns participants' audio chunks into a transcript, and charges each transcribed second of the call once.
+// Converts participants' audio chunks into a transcript, and charges each transcribed second of the call once.
 
 import { difference, range } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
@@ -98,7 +98,7 @@ async function chargeSegment(
     chargeKey,
     durationSec,
   ).catch((error: unknown): ChargeResult => {
-    // Another call of the workspace has spent the rest.
+    // Another call of the workspace has spent the remaining balance.
     if (error instanceof DomainError && error.code === 'transcription-exhausted')
       return { chargedAmount: 0, remainingAmount: 0 };
     throw error;

@@ -10,7 +10,10 @@ import type { Transcriber } from '../ports/transcriber';
 const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
 /** Whisper describes other sound in brackets, or as a segment of its own in parentheses: `[BLANK_AUDIO]`, `(typing)`. */
 const NON_SPEECH_PATTERN = /\[[^\]]*\]|^ *\([^)]*\) *$/gm;
-/** Whisper's default `no_speech_threshold`. The server alone keeps such a segment if it is confident of the invented text. */
+/**
+ * Whisper's default `no_speech_threshold`. The server alone keeps such a segment if the hallucinated text has a high
+ * probability.
+ */
 const MAX_NO_SPEECH_PROBABILITY = 0.6;
 
 const responseSchema = z.object({

@@ -1,5 +1,5 @@
 // ─── alerts ─────────────────────────────────────────────────────────────────
-// Decides, some time after a person was to be told of something, whether they still may and need to be.
+// Checks, after a delay, whether a user may still receive an alert and whether it is still unread.
 
 import type { Firestore } from 'firebase-admin/firestore';
 import { getReadStatesPath, type Conversation } from '@domain/conversations/conversation';

@@ -1,5 +1,5 @@
 // ─── digestMail ─────────────────────────────────────────────────────────────
-// Words the email that lists a member's unread alerts.
+// Formats the email that lists a member's unread alerts.
 
 import escapeHtml from 'escape-html';
 import type { Firestore } from 'firebase-admin/firestore';
@@ -32,7 +32,7 @@ const TASK_LABELS: Record<TaskEvent, string> = {
 
 export type DigestItem = Pick<PushMessage, 'id' | 'title' | 'body' | 'target'>;
 
-/** Reads the current text. Null if its source is gone. */
+/** Reads the current text. Null if its source is deleted. */
 export async function loadDigestItem(
   firestore: Firestore,
   { sourceId: id, target, userId, actorId }: Alert & { userId: string; actorId: string | null },

@@ -45,7 +45,7 @@ function buildIosFields({ payload, timeToLiveMs }: PushDelivery, topic: string):
   return {
     platform: PLATFORM_CODES.ios,
     topic,
-    // Without it, gorush uses the APNs sandbox, which refuses the token of every release build.
+    // Without it, gorush uses the APNs sandbox, which rejects the token of every release build.
     production: true,
     expiration: Math.ceil((Date.now() + timeToLiveMs) / SECOND_MS),
     data: { body: payload },

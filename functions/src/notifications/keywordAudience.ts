@@ -1,6 +1,6 @@
 // ─── keywordAudience ────────────────────────────────────────────────────────
-// The members whose keywords a message contains. An instance keeps each workspace's keywords and queries only
-// the changes, so a message costs one read however many members have keywords.
+// The members whose keywords a message contains. An instance keeps each workspace's keywords and queries only the
+// changes, so a message costs one read regardless of how many members have keywords.
 
 import type { Firestore } from 'firebase-admin/firestore';
 import QuickLRU from 'quick-lru';
@@ -32,7 +32,7 @@ async function loadPatterns(firestore: Firestore, workspaceId: string): Promise<
   return cache.patternsByUserId;
 }
 
-/** Only those who have joined `conversation`. */
+/** Only members who have joined `conversation`. */
 export async function listKeywordAudienceIds(
   firestore: Firestore,
   { workspaceId, memberIds }: Conversation,

@@ -1,5 +1,5 @@
 // ─── mentionAudience ─────────────────────────────────────────────────────────
-// The people behind a message's mentions: those named, the members of its groups, `@channel` and `@here`.
+// The recipients of a message's mentions: the named users, the members of its groups, `@channel` and `@here`.
 
 import { difference, union } from 'es-toolkit';
 import { canMentionEveryone } from '@domain/access/conversationAccess';
@@ -16,9 +16,9 @@ import { loadDocumentsById } from '../common/loadDocumentsById';
 
 interface MentionAudience {
   author: Member | undefined;
-  /** Those whose existing notification stays. For `@here`, that is every member, online or not. */
+  /** The users whose existing notification is kept. For `@here`, that is every member, online or not. */
   userIds: string[];
-  /** Those behind the mentions that `previousMentions` lacks. */
+  /** The recipients of the mentions that `previousMentions` lacks. */
   addedUserIds: string[];
 }
 

@@ -1,6 +1,6 @@
 // ─── messageNotifications ────────────────────────────────────────────────────
-// Derives the recipients of a message: mentioned users, its thread's followers, those whose keyword it contains,
-// and those who get every message.
+// Derives the recipients of a message: mentioned users, its thread's followers, users with a matching keyword, and
+// users who subscribe to every message.
 
 import { FieldPath, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import type { Conversation } from '@domain/conversations/conversation';

@@ -1,6 +1,6 @@
 // ─── notifyUsers ─────────────────────────────────────────────────────────────
-// Makes the notifications of one source, such as a message, equal to its current state.
-// A delivery record per source lists who was notified, so a repeated or late call queues nothing twice.
+// Makes the notifications of one source, such as a message, equal to its current state. A delivery record per source
+// lists the notified users, so a repeated or late call queues nothing twice.
 
 import { difference, isEqual, pickBy, union } from 'es-toolkit';
 import type { Firestore, QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
@@ -31,7 +31,7 @@ export interface NotificationAudience {
   userIds: string[];
   /** Null is a push without an entry in the Notifications tab. */
   content: NotificationContent | null;
-  /** The preference that governs a null `content`. Defaults to `message`. */
+  /** The preference that applies to a null `content`. Defaults to `message`. */
   preferenceType?: PreferenceType;
   /** Updates existing notifications, and notifies nobody new. */
   isUpdateOnly?: boolean;
@@ -42,7 +42,7 @@ export interface NotificationEvent extends NotificationOrigin {
   audiences: NotificationAudience[];
   /** `id` defaults to that of the source. */
   push: Omit<PushMessage, 'id'> & { id?: string };
-  /** When the push is stale. Defaults to PUSH_LIFETIME_MS from now. */
+  /** The time at which the push expires. Defaults to PUSH_LIFETIME_MS from now. */
   pushExpiryTime?: number;
   createdAt: number;
 }
@@ -143,7 +143,10 @@ function enqueueAlerts(
   });
 }
 
-/** A push that still waits follows its source: it takes the current text, and loses those whom it no longer concerns. */
+/**
+ * A queued push is updated from its source: it gets the current text, and users who are not recipients any more are
+ * removed.
+ */
 function updatePendingPushes(
   transaction: Transaction,
   snapshots: QueryDocumentSnapshot<PendingPush>[],
@@ -232,7 +235,7 @@ export async function notifyUsers(dependencies: Dependencies, source: Notificati
   }
 }
 
-/** Removes the notifications and the delivery record of a source that is gone for good. */
+/** Removes the notifications and the delivery record of a source that is permanently deleted. */
 export function deleteNotifications(
   dependencies: Dependencies,
   source: Omit<NotificationSource, 'loadEvent'>,

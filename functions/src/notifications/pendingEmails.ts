@@ -1,5 +1,5 @@
 // ─── pendingEmails ──────────────────────────────────────────────────────────
-// The queue of emails. Once a member's oldest alert is due, all of theirs that are still unread go out in one mail.
+// The queue of emails. Once a member's oldest alert is due, all their unread alerts are sent in one mail.
 
 import { compact, range, sortBy, uniqBy } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
@@ -26,7 +26,7 @@ const COLLECTION_ID = 'pendingEmails';
 const EMAIL_DELAY_MS = EMAIL_DELAY_MINUTES * MINUTE_MS;
 /** Also the delay before the next attempt after a failure. */
 const LEASE_MS = 5 * MINUTE_MS;
-/** Outlasts the longest pause. */
+/** Exceeds the longest pause. */
 const MAX_AGE_MS = 8 * DAY_MS;
 const MAX_POSTPONEMENT_MS = DAY_MS / 4;
 const MAX_BATCH_SIZE = 400;
@@ -71,7 +71,7 @@ export function insertPendingEmail(
   });
 }
 
-/** Returns nothing unless an alert is due. Alerts under another run's lease are left to it. */
+/** Returns nothing unless an alert is due. Alerts under another run's lease are skipped. */
 function claimEmails({ firestore, clock }: Dependencies, key: MemberKey): Promise<PendingEmail[]> {
   const query = getCollection(firestore, getPendingEmailsPath(key)).orderBy('dueAt').limit(MAX_BATCH_SIZE);
   return firestore.runTransaction(async (transaction) => {

@@ -22,7 +22,7 @@ const PAGE_SIZE = 50;
 /** Bounds one run of the schedule, which starts no other before it ends. */
 const MAX_RUN_DURATION_MS = MINUTE_MS / 2;
 const MAX_BACKOFF_MS = 15 * MINUTE_MS;
-/** Retries within the trigger. A call would be stale before the schedule's next run. */
+/** Retries within the trigger. A call would expire before the schedule's next run. */
 const RETRY_DELAYS_MS = { call: [500, 1500, 3000, 5000, 8000], other: [500, 1500] };
 
 export interface PendingPush {
@@ -82,7 +82,9 @@ async function listRemainingUserIds(dependencies: Dependencies, push: PendingPus
   return (await Promise.all(userIds)).flat();
 }
 
-/** A phone waits while its user is at a computer, and receives the push afterwards if it is still unread. */
+/**
+ * A push to a phone is deferred while its user is active on a desktop, and is sent afterwards if it is still unread.
+ */
 async function isDeviceDeferred(
   { firestore, clock }: Dependencies,
   { platform, userId }: PushDevice,

@@ -1,5 +1,5 @@
 // ─── recipients ──────────────────────────────────────────────────────────────
-// Decides who may be notified. Every notification and every push passes through `loadRecipients`.
+// Filters the recipients of notifications. Every notification and every push passes through `loadRecipients`.
 
 import { canReadConversation } from '@domain/access/conversationAccess';
 import { hasPermission } from '@domain/access/permissions';

@@ -12,7 +12,7 @@ import { getThreadReference, listThreadFollowerIds } from '../threads/threadFoll
 /** With this many later replies, each follower is checked with one read instead of reading them all. */
 const MAX_LATER_REPLY_COUNT = 10;
 
-/** Omits those who follow only because of a later reply, so that a late trigger notifies the same people. */
+/** Omits users who follow only because of a later reply, so that a late trigger notifies the same users. */
 export async function listReplyAudienceIds(
   dependencies: Dependencies,
   conversation: Conversation,

@@ -1,5 +1,5 @@
 // ─── reportNotifications ────────────────────────────────────────────────────
-// Tells a workspace's admins of a report for as long as it is open.
+// Notifies a workspace's admins of a report for as long as it is open.
 
 import { without } from 'es-toolkit';
 import { getReportsPath, REPORT_ALERT_TEXT } from '@domain/moderation/report';

@@ -40,7 +40,9 @@ export async function countUnreadPushes(firestore: Firestore, { userId, workspac
   return sum(snapshots.map((snapshot) => Object.keys(decodeAlerts(snapshot)).length));
 }
 
-/** Browsers are left out: they revoke the subscription of a site whose pushes show nothing. A failure is not retried. */
+/**
+ * Browsers are excluded: they revoke the subscription of a site whose pushes show nothing. A failure is not retried.
+ */
 export async function dismissOnPhones(
   dependencies: Dependencies,
   workspaceId: string,

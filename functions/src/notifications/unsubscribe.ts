@@ -43,7 +43,7 @@ export const handleUnsubscribe: HttpHandler = async (dependencies, request, resp
   await firestore.runTransaction(async (transaction) => {
     const status = (await transaction.get(getMemberReference(firestore, key))).data()?.status;
     const reference = firestore.collection(getNotificationPreferencesPath(key.workspaceId)).doc(key.userId);
-    // A purge must stay complete.
+    // Must not recreate a document that a purge has deleted.
     if (status !== undefined && status !== 'deleted')
       transaction.set(reference, { isEmailEnabled: false }, { merge: true });
   });

@@ -1,5 +1,5 @@
 // ─── guestDirectory ──────────────────────────────────────────────────────────
-// The directory of a guest. Rules cannot look for a shared conversation, so these functions read people instead.
+// The directory of a guest. Rules cannot query for a shared conversation, so these functions read people instead.
 
 import { omit, pick, sortBy } from 'es-toolkit';
 import { Filter } from 'firebase-admin/firestore';

@@ -1,5 +1,5 @@
 // ─── callRoomProvider ────────────────────────────────────────────────────────
-// The server's side of a media transport. A deployment has one provider.
+// The server side of a media transport. A deployment has one provider.
 
 import type { CallConnection } from '@domain/calls/call';
 import type { CallAdmission, IceServer } from '@domain/calls/callAdmission';
@@ -12,11 +12,13 @@ export interface CallRoomProvider {
   createRoom: (roomName: string) => Promise<void>;
   admitParticipant: (roomName: string, connection: CallConnection) => Promise<CallAdmission>;
   joinRoom: (roomName: string, connection: CallConnection, join: RoomJoin) => Promise<void>;
-  /** Runs on each heartbeat. Removes whoever sends or receives without being both a connection and a publisher. */
+  /**
+   * Runs on each heartbeat. Removes any session that sends or receives without being both a connection and a publisher.
+   */
   reconcileRoom: (roomName: string, loadConnections: () => Promise<CallConnection[]>) => Promise<void>;
-  /** Retried until it resolves, so it must resolve if the connection or the room is gone. */
+  /** Retried until it resolves, so it must resolve if the connection or the room does not exist. */
   removeParticipant: (roomName: string, connection: CallConnection) => Promise<void>;
-  /** Retried until it resolves, so it must resolve if the room is gone. */
+  /** Retried until it resolves, so it must resolve if the room does not exist. */
   destroyRoom: (roomName: string) => Promise<void>;
 }
 

@@ -1,5 +1,5 @@
 // ─── objectStore ─────────────────────────────────────────────────────────────
-// What functions need from the store that holds the files' bytes.
+// The interface to the store of the files' bytes.
 
 export interface MultipartUpload {
   key: string;

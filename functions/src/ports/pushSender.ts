@@ -6,7 +6,7 @@ import type { PushAddress, PushDismissal, PushMessage } from '@domain/notificati
 export interface PushDelivery<Address extends PushAddress = PushAddress> {
   address: Address;
   payload: PushMessage | PushDismissal;
-  /** How long the push service keeps the push for an offline device. */
+  /** The time to live of the push for an offline device. */
   timeToLiveMs: number;
 }
 

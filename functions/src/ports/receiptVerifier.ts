@@ -1,5 +1,5 @@
 // ─── receiptVerifier ─────────────────────────────────────────────────────────
-// What the functions need from a store: the verified state of a purchase, from a receipt or a notification.
+// The interface to an app store: the verified state of a purchase, from a receipt or a notification.
 
 import type { z } from 'zod';
 import type { Purchase } from '@domain/billing/purchase';

@@ -1,6 +1,6 @@
 // ─── accountPurgeSteps ───────────────────────────────────────────────────────
-// Everything that is removed with an account. A feature that stores personal data outside
-// `members/{userId}/…` adds a step to one of the two lists.
+// The steps that purge an account's data. A feature that stores personal data outside `members/{userId}/…` adds a step
+// to one of the two lists.
 
 import { FirebaseAuthError, type Auth } from 'firebase-admin/auth';
 import { FieldValue } from 'firebase-admin/firestore';

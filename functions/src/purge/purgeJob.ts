@@ -9,7 +9,9 @@ import { accountPurgeSteps } from './accountPurgeSteps';
 import { INCOMPLETE } from './purgeStep';
 import { workspacePurgeSteps } from './workspacePurgeSteps';
 
-/** The steps run again after this delay, for what running requests and triggers wrote during the first pass. */
+/**
+ * The steps run again after this delay, for the data that running requests and triggers wrote during the first pass.
+ */
 export const FINAL_PASS_DELAY_MS = 10 * MINUTE_MS;
 
 const stepsBySubjectType = { account: accountPurgeSteps, workspace: workspacePurgeSteps };

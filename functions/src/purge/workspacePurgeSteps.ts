@@ -1,5 +1,5 @@
 // ─── workspacePurgeSteps ─────────────────────────────────────────────────────
-// Everything that is removed with a workspace. A feature that stores a workspace's data outside
+// The steps that purge a workspace's data. A feature that stores a workspace's data outside
 // `workspaces/{workspaceId}/…`, such as in the object store, adds a step before the last one.
 
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';

@@ -1,5 +1,5 @@
 // ─── expireMessages ─────────────────────────────────────────────────────────
-// Deletes a page of one conversation's expired messages. The message trigger removes what was derived from them.
+// Deletes a page of one conversation's expired messages. The message trigger removes their derived data.
 
 import { chunk } from 'es-toolkit';
 import {
@@ -25,7 +25,7 @@ export const EXPIRY_PAGE_SIZE = 90;
 /** Firestore's limit for the operator `in`. */
 const MAX_DISJUNCTION_COUNT = 30;
 
-/** The Timestamp keeps the microseconds, without which a page could start over. */
+/** The Timestamp keeps the microseconds, without which a page could repeat its predecessor. */
 export interface PagePosition {
   createdAt: Timestamp;
   id: string;
@@ -69,7 +69,7 @@ async function listRepliedIds(
   return snapshots.flatMap(({ docs }) => docs.map((reply) => reply.get('parentId') as string));
 }
 
-/** The decisions that the deletion of `messages` would delete too, since they repeat its words. */
+/** The decisions that the deletion of `messages` would delete too, since they repeat its text. */
 async function listQuotingDecisions(
   firestore: Firestore,
   transaction: Transaction,

@@ -1,5 +1,5 @@
 // ─── retentionJob ───────────────────────────────────────────────────────────
-// Once a day, and after each change of the policy, deletes what has expired in a workspace's conversations.
+// Once a day, and after each change of the policy, deletes the expired data in a workspace's conversations.
 
 import { setTimeout as delay } from 'node:timers/promises';
 import { FieldPath, type Transaction } from 'firebase-admin/firestore';
@@ -31,7 +31,7 @@ const IMPORT_POLL_INTERVAL_MS = 5 * MINUTE_MS;
 
 interface RetentionCursor {
   workspaceId: string;
-  /** Every cutoff of a run counts back from it. */
+  /** Every cutoff of a run is relative to this time. */
   startTime: number;
   /** The conversation at which the next step starts. Null is the first. */
   conversationId: string | null;
@@ -164,7 +164,7 @@ export const retentionJob: JobDefinition<RetentionCursor> = {
   },
 };
 
-/** A run in progress starts over, and keeps its count. */
+/** A run in progress restarts, and keeps its count. */
 export async function startRetentionJob(
   dependencies: Dependencies,
   transaction: Transaction,

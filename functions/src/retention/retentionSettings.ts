@@ -26,7 +26,7 @@ import { startRetentionJob } from './retentionJob';
 
 const MAX_CONCURRENT_COUNT_QUERIES = 100;
 
-/** An admin can remove the exception of a private channel that they cannot read, but cannot set one. */
+/** An admin can remove the override of a private channel that they cannot read, but cannot set one. */
 async function buildChangedPolicy(
   context: CallContext<MemberCaller>,
   policy: RetentionPolicy,

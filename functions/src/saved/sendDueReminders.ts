@@ -1,5 +1,5 @@
 // ─── sendDueReminders ────────────────────────────────────────────────────────
-// Notifies of every reminder whose time has come. Its delivery record makes a repeated run notify nobody twice.
+// Notifies of every due reminder. Its delivery record makes a repeated run notify nobody twice.
 
 import { forEachAsync, groupBy, sortBy } from 'es-toolkit';
 import type { QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
@@ -18,7 +18,7 @@ import { getMessageReference } from '../messages/messageStore';
 import { notifyUsers, type NotificationEvent } from '../notifications/notifyUsers';
 
 const MAX_REMINDERS_PER_RUN = 10_000;
-/** In one run. */
+/** The limit per run. */
 const MAX_REMINDERS_PER_USER = 50;
 const CONCURRENCY = 50;
 
@@ -74,13 +74,18 @@ async function sendReminder(dependencies: Dependencies, reminder: ReminderSnapsh
   });
 }
 
-/** Moves `reminder` to the run that has room for it. A reminder that its owner has changed meanwhile stays as it is. */
+/**
+ * Defers `reminder` to a run with remaining capacity. A reminder that its owner has changed meanwhile stays as it is.
+ */
 function postponeReminder({ clock }: Dependencies, reminder: ReminderSnapshot, runCount: number): Promise<unknown> {
   const remindAt = new Date(floorToMinute(clock.getTime()) + runCount * MINUTE_MS);
   return reminder.ref.update({ remindAt }, { lastUpdateTime: reminder.updateTime });
 }
 
-/** Takes the members' reminders in turn, so that one member's backlog delays nobody else. A failed one stays pending. */
+/**
+ * Processes the members' reminders round-robin, so that one member's backlog delays nobody else. A failed one stays
+ * pending.
+ */
 export async function sendDueReminders(dependencies: Dependencies): Promise<void> {
   const { docs } = await getCollectionGroup<SavedMessage>(dependencies.firestore, SAVED_MESSAGES_COLLECTION_ID)
     .where('remindAt', '<=', new Date(dependencies.clock.getTime()))

@@ -1,6 +1,6 @@
 // ─── sendDueMessages ─────────────────────────────────────────────────────────
-// Sends each scheduled message whose time has come, with its author's current access. One transaction creates the
-// message and deletes its schedule, so overlapping runs send it once.
+// Sends each due scheduled message, with its author's current access. One transaction creates the message and deletes
+// its schedule, so overlapping runs send it once.
 
 import { forEachAsync, groupBy, isEqual, pick, xor } from 'es-toolkit';
 import type { QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
@@ -28,7 +28,7 @@ import { postMessage } from '../messages/messageWrites';
 import { notifyUsers } from '../notifications/notifyUsers';
 
 const MAX_MESSAGES_PER_RUN = 10_000;
-/** In one run. Those beyond it are returned, so that one member's backlog delays nobody else. */
+/** The limit per run. Messages beyond it are returned, so that one member's backlog delays nobody else. */
 const MAX_MESSAGES_PER_AUTHOR = MAX_MESSAGES_PER_WINDOW / RATE_WINDOW_MINUTES;
 const CONCURRENCY = 50;
 const BROADCAST_RATE_LIMIT: RateLimit = {
@@ -39,7 +39,7 @@ const BROADCAST_RATE_LIMIT: RateLimit = {
 
 type ScheduleSnapshot = QueryDocumentSnapshot<ScheduledMessage>;
 
-/** False once its author has edited or cancelled the schedule, or another run has settled it. */
+/** False once its author has edited or cancelled the schedule, or another run has processed it. */
 async function isUnchanged(transaction: Transaction, schedule: ScheduleSnapshot): Promise<boolean> {
   return isEqual((await transaction.get(schedule.ref)).data(), schedule.data());
 }

@@ -1,6 +1,6 @@
 // ─── confirmResults ──────────────────────────────────────────────────────────
-// The index only proposes candidates: it lags behind edits, deletions and changes of access. Each candidate is
-// therefore replaced by the current content of its source, if the caller can read that.
+// The index only yields candidates: it lags behind edits, deletions and changes of access. Each candidate is therefore
+// replaced by the current content of its source, if the caller can read that.
 
 import { compact, uniq } from 'es-toolkit';
 import { canReadConversation } from '@domain/access/conversationAccess';
@@ -16,7 +16,7 @@ import { getMessageReference } from '../messages/messageStore';
 import { buildRecordResult, getRecordsPath } from './recordIndex';
 import { extractMessageContent, getMeetingTitle } from './searchIndex';
 
-/** The conversations of `candidates` that the caller can read. Access never rests on a cached audience. */
+/** The conversations of `candidates` that the caller can read. Access never depends on a cached audience. */
 async function loadReadableIds(
   { firestore, caller: { member } }: CallContext<MemberCaller>,
   candidates: SearchResult[],

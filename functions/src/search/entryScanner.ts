@@ -29,7 +29,7 @@ export class EntryScanner {
   private lastEntryId: string | null = null;
 
   constructor(queries: Query[], pageSize: number) {
-    // The first batches add up to about two pages at most. The extra entry tells a last page from a full one.
+    // The first batches total about two pages at most. The extra entry distinguishes a last page from a full one.
     const batchSize = Math.ceil((pageSize + 1) * Math.min(1, 2 / queries.length));
     this.streams = queries.map((nextQuery) => ({ nextQuery, batchSize, buffer: [] }));
   }

@@ -37,7 +37,10 @@ function listRecordAudienceIds(record: SearchableRecord): string[] {
   return record.nextTaskId === null ? uniq([...record.audienceIds, ...record.readerIds.map(getUserAudienceId)]) : [];
 }
 
-/** `version` is any state of the record, and only locates it. The entry follows the stored one, or goes with it. */
+/**
+ * `version` is any state of the record, and only locates it. The entry is rebuilt from the stored record, or deleted if
+ * there is none.
+ */
 export async function updateRecordEntry(firestore: Firestore, version: SearchableRecord | null): Promise<void> {
   if (!version) return;
   const { workspaceId, id: recordId } = version;

@@ -50,7 +50,7 @@ type SearchEntry = SearchResult &
     mentionedUserIds?: string[];
   };
 
-/** Messages have a collection of their own, so that a query for another type never passes over their terms. */
+/** Messages have a collection of their own, so that a query for another type never scans their terms. */
 export function getSearchEntriesPath(
   workspaceId: string,
   resultType: ResultType = 'message',

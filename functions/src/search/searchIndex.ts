@@ -24,7 +24,7 @@ import {
   type MessageSourceType,
 } from './searchEntry';
 
-/** Searchable content, identified by the message that its results lead to. */
+/** Searchable content, identified by the message that its results link to. */
 interface SearchSource extends MessageKey {
   sourceType: MessageSourceType;
   /** Separates the entries of sources that have the same message and type. */
@@ -83,7 +83,7 @@ export function replaceMessageEntries(
   });
 }
 
-/** A deletion also removes the entries of every other source that leads to the message. */
+/** A deletion also removes the entries of every other source that links to the message. */
 export async function updateSearchEntries(dependencies: Dependencies, change: MessageChange): Promise<void> {
   const { workspaceId, conversationId, before, after } = change;
   const tombstone = after.deletedAt === null ? undefined : after;

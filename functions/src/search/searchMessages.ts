@@ -41,7 +41,7 @@ async function scanPage(context: CallContext<MemberCaller>, scan: EntryScan, pag
 
 export const searchMessages: CallableHandler<'searchMessages'> = async ({ cursor, ...criteria }, context) => {
   const conversationAudienceIds = await loadCallerAudienceIds(context, criteria.conversationId);
-  // A task's owner and creator read it wherever it was made.
+  // A task's owner and creator read it regardless of its source conversation.
   const taskAudienceIds =
     criteria.conversationId === null
       ? union(conversationAudienceIds, [getUserAudienceId(context.caller.userId)])

@@ -32,7 +32,7 @@ function buildWordTerms(word: string): string[] {
   return compact([getStemTerm(word), bigrams[0], bigrams.at(-1), ...listSubstrings(word, MIN_INFIX_LENGTH)]);
 }
 
-/** An import meets the same words again and again. */
+/** An import indexes the same words repeatedly. */
 const listWordTerms = memoize(buildWordTerms, {
   cache: new QuickLRU<string, string[]>({ maxSize: MAX_CACHED_WORD_COUNT }),
 });
@@ -53,7 +53,9 @@ function listWholeTerms({ text }: QueryWord): string[] {
   return [...text].length === 1 ? [text] : listSubstrings(text, 2);
 }
 
-/** The terms that all of `forms` share. Overlapping trigrams select much the same entries, so they come last. */
+/**
+ * The terms that all of `forms` share. Overlapping trigrams select nearly the same entries, so they are ordered last.
+ */
 function listSharedTerms({ text, parts }: QueryWord, forms: string[]): string[] {
   const trigrams = parts.flatMap((part) => listSubstrings(part, MIN_INFIX_LENGTH));
   const spreadTrigrams = partition(trigrams, (trigram) => trigrams.indexOf(trigram) % MIN_INFIX_LENGTH === 0).flat();
@@ -65,7 +67,9 @@ function listSharedTerms({ text, parts }: QueryWord, forms: string[]): string[] 
     );
 }
 
-/** Null if no text can match `query` as `matchKind`. The words take turns, the longest first. */
+/**
+ * Null if no text can match `query` as `matchKind`. Terms are taken from the words round-robin, the longest word first.
+ */
 export function listQueryTerms(query: string, matchKind: MatchKind): string[] | null {
   const clauses = parseQuery(query);
   const words = clauses

@@ -1,5 +1,5 @@
 // ─── encryptionKeyCheck ──────────────────────────────────────────────────────
-// Refuses requests while ENCRYPTION_KEY is not the key of the stored secrets, so that no data mixes two keys.
+// Rejects requests while ENCRYPTION_KEY is not the key of the stored secrets, so that no data mixes two keys.
 
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { attempt } from 'es-toolkit';
@@ -38,7 +38,7 @@ export async function storeKeyFingerprint(
   await reference.set({ id: reference.id, fingerprint });
 }
 
-/** Before a fingerprint is stored, the authenticator secrets are the evidence of the key. */
+/** Before a fingerprint is stored, the authenticator secrets are used to verify the key. */
 async function canDecryptStoredSecrets(dependencies: KeyDependencies): Promise<boolean> {
   const { docs } = await getCollection(dependencies.firestore, TWO_STEP_SECRETS_PATH).limit(SAMPLE_SIZE).get();
   return (

@@ -1,5 +1,5 @@
 // ─── memberSecurity ─────────────────────────────────────────────────────────
-// What an admin sees and controls of the members' sign-ins. Both controls act through the session grants.
+// The members' sign-in status and the admin's operations on it. Both operations change the session grants.
 
 import { mapValues, union, without } from 'es-toolkit';
 import { FieldPath } from 'firebase-admin/firestore';

@@ -1,5 +1,5 @@
 // ─── reauthentication ────────────────────────────────────────────────────────
-// Checks that the person behind a session is the account's owner, before a sensitive change.
+// Checks that the user of a session is the account's owner, before a sensitive change.
 
 import type { Reauthentication } from '@domain/auth/reauthentication';
 import type { CallContext, SessionCaller } from '../common/callable';

@@ -78,7 +78,7 @@ function readBlock(context: MarkupContext, block: JsonObject): MarkupLine[] | nu
   }
 }
 
-/** The result of `readFallback` stands in for blocks that are absent, empty or unknown. */
+/** The result of `readFallback` replaces blocks that are absent, empty or unknown. */
 function readBlocks(context: MarkupContext, blocks: unknown, readFallback: () => MarkupLine[]): MarkupLine[] {
   const blockLines = listObjects(blocks).map((block) => readBlock(context, block));
   const lines = blockLines.flatMap((known) => known ?? []);

@@ -1,5 +1,6 @@
 // ─── connectionStore ─────────────────────────────────────────────────────────
-// A workspace's connection to its identity provider. Edits go to a draft, so a mistake cannot lock members out.
+// A workspace's connection to its identity provider. Edits go to a draft, so an invalid edit cannot block members'
+// sign-in.
 
 import type { CollectionReference, Query } from 'firebase-admin/firestore';
 import type { CollectionPath, Stored } from '@domain/common/documents';

@@ -1,5 +1,5 @@
 // ─── lockedWorkspaces ────────────────────────────────────────────────────────
-// What a user may do about a workspace of theirs that the session cannot open: see its name, and leave it.
+// The operations on a user's workspace that the session cannot open: reading its name, and leaving it.
 
 import { sortBy } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
@@ -25,7 +25,7 @@ export const listAccountWorkspaces: CallableHandler<'listAccountWorkspaces'> = a
   }));
 };
 
-/** Someone whom the provider may have disabled neither sees the members nor chooses among them. */
+/** A user whom the provider may have disabled can neither list the members nor select one. */
 function promoteSuccessor(
   dependencies: Dependencies,
   { workspaceId, userId }: MemberKey,

@@ -29,7 +29,7 @@ async function discoverProvider(
 ): Promise<Configuration> {
   const openid = await import('openid-client');
   const clientSecret = decryptSecret(dependencies, workspaceId, encryptedClientSecret ?? '');
-  // Basic authentication is the protocol's default, but providers disagree on its encoding.
+  // Basic authentication is the protocol's default, but providers differ in its encoding.
   const authenticateClient: ClientAuth = (server, ...request) => {
     const supportsPost = server.token_endpoint_auth_methods_supported?.includes('client_secret_post');
     return (supportsPost ? openid.ClientSecretPost : openid.ClientSecretBasic)(clientSecret)(server, ...request);
@@ -69,7 +69,9 @@ function assertFreshLogin({ auth_time: authTime, iat }: IDToken, { authTimePolic
   }
 }
 
-/** Without offline access, Keycloak's refresh token expires after minutes, which would look like a revocation. */
+/**
+ * Without offline access, Keycloak's refresh token expires after minutes, which is indistinguishable from a revocation.
+ */
 function getDurableRefreshToken(tokens: TokenEndpointResponse): string | null {
   const lifetimeMs = Number(tokens.refresh_expires_in ?? 0) * SECOND_MS;
   return lifetimeMs === 0 || lifetimeMs >= DAY_MS ? (tokens.refresh_token ?? null) : null;

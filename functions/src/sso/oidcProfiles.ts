@@ -49,7 +49,7 @@ function createStandardProfile(server: ServerMetadata): OidcProfile {
   return {
     getRequestParameters: ({ loginMode, requestsRefreshToken }) => ({
       scope: requestsRefreshToken && supportsOfflineAccess ? `${BASE_SCOPE} offline_access` : BASE_SCOPE,
-      // Many providers refuse or ignore `select_account`.
+      // Many providers reject or ignore `select_account`.
       ...(loginMode !== 'reuse' && { prompt: 'login' }),
       ...(loginMode === 'fresh' && { max_age: String(MAX_FRESH_LOGIN_AGE_SECONDS) }),
     }),

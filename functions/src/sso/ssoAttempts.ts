@@ -1,5 +1,6 @@
 // ─── ssoAttempts ─────────────────────────────────────────────────────────────
-// A sign-in that has gone to the identity provider, and the one-time code that its verified response becomes.
+// A sign-in that has been redirected to the identity provider, and the one-time code that its verified response is
+// exchanged for.
 
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -16,7 +17,7 @@ import { getConnectionRecords, type SsoConnection, type SsoConnectionRecord } fr
 import { connectProvider } from './connectProvider';
 import type { AuthorizationOptions, AuthorizationRequest, SsoAssertion } from './protocolClient';
 
-/** What a code may be used for, and by which session. */
+/** The permitted use of a code, and the session that may use it. */
 type SsoIntent =
   { purpose: 'signIn'; sessionId: null } | { purpose: 'session' | 'test' | 'reauthentication'; sessionId: string };
 
@@ -98,7 +99,7 @@ export function startAttempt(
   );
 }
 
-/** Deletes and returns the attempt, so that it takes one response only. */
+/** Deletes and returns the attempt, so that it accepts only one response. */
 export function consumeAttempt({ firestore }: Dependencies, state: string): Promise<SsoAttempt | undefined> {
   const reference = getCollection(firestore, SSO_ATTEMPTS_PATH).doc(hashText(state));
   return firestore.runTransaction(async (transaction) => {

@@ -15,7 +15,7 @@ const MAX_REASON_LENGTH = 200;
 /** Without an attempt the platform is unknown, so the app cannot show this text. */
 const UNKNOWN_ATTEMPT_TEXT = 'This sign-in is no longer valid. Open Halyard and choose Company SSO to start again.';
 
-/** How a provider refuses `offline_access` to a client or, in Keycloak, to a user. */
+/** The errors with which a provider denies `offline_access` to a client or, in Keycloak, to a user. */
 const SCOPE_ERRORS: unknown[] = ['invalid_scope', 'not_allowed'];
 
 /** `error` is the OAuth error code, such as `invalid_client`. openid-client names the failed check in `cause`. */
@@ -44,7 +44,7 @@ async function verifyAttempt(
   }
 }
 
-/** Only an admin's test sign-in is told the reason. */
+/** Only an admin's test sign-in receives the reason. */
 function reportFailure(
   { binding }: SsoAttempt,
   error: unknown,
@@ -60,7 +60,7 @@ function reportFailure(
   return binding.purpose === 'test' ? { error: 'sso-test-failed', reason } : { error: 'sso-refused' };
 }
 
-/** Returns the URL to redirect to, or null if `parameters` answer no attempt of `workspaceId`. */
+/** Returns the URL to redirect to, or null if `parameters` match no attempt of `workspaceId`. */
 export async function processSsoResponse(
   dependencies: Dependencies,
   workspaceId: string,

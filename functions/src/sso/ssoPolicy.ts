@@ -1,5 +1,5 @@
 // ─── ssoPolicy ───────────────────────────────────────────────────────────────
-// What a workspace's SSO setting means for its members' passwords and sessions.
+// Applies a workspace's SSO setting to its members' passwords and sessions.
 
 import { chunk } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';

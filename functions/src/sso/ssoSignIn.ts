@@ -106,7 +106,7 @@ export async function verifySsoProof(context: CallContext<SessionCaller>, proof:
   await redeemSsoCode(context, proof, { purpose: 'reauthentication', sessionId }, async (transaction, signIn) => {
     if (signIn.connection.workspaceId !== workspaceId) throw new DomainError('sso-expired');
     const linkedAccount = await findLinkedAccount(context, transaction, signIn);
-    // A session outlives a change of provider, whose identities are not linked yet.
+    // A session remains valid after a change of provider, whose identities are not linked yet.
     const account = linkedAccount ?? (await findMemberByEmail(context, transaction, signIn));
     if (account?.user.id !== userId || !(linkedAccount || isIdentifiedByEmail(account, signIn))) {
       throw new DomainError('sso-account-mismatch');

@@ -11,7 +11,7 @@ import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 
 const LOCAL_NOTIFICATION_HOUR = 9;
-/** The owner's time zone can change while a task waits. */
+/** The owner's time zone can change before the next check. */
 const MAX_CHECK_INTERVAL_MS = 3 * HOUR_MS;
 const BATCH_SIZE = 50;
 

@@ -52,7 +52,7 @@ export async function loadRecordPage<Model extends SourceFields & { id: string }
   const cursorValues = cursor && parseCursor(cursor, fields);
   const snapshots = await Promise.all(
     chunk(await loadCallerAudienceIds(context, conversationId), MAX_AUDIENCES_PER_QUERY).map((audienceIds) => {
-      // The SDK refuses a filter after a cursor.
+      // The SDK rejects a filter after a cursor.
       const query = orderedQuery.where('audienceIds', 'array-contains-any', audienceIds);
       return (cursorValues ? query.startAfter(...cursorValues) : query).get();
     }),

@@ -1,5 +1,5 @@
 // ─── loadSource ──────────────────────────────────────────────────────────────
-// Loads what a task or a decision is made from.
+// Loads the source of a task or a decision.
 
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { getCallsPath, type CallKey } from '@domain/calls/call';

@@ -1,5 +1,5 @@
 // ─── taskAccess ──────────────────────────────────────────────────────────────
-// Locates a task, and checks who may edit, share or own it.
+// Locates a task, and checks the permissions to edit, share or own it.
 
 import { union } from 'es-toolkit';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
@@ -32,7 +32,7 @@ export async function loadEditableTask(
   return task;
 }
 
-/** A null `conversationId` yields a private task. Sharing is refused like a message, but needs no join. */
+/** A null `conversationId` yields a private task. Sharing has the checks of posting a message, but needs no join. */
 export async function loadVisibilityFields(
   context: CallContext<Actor>,
   conversationId: string | null,

@@ -29,7 +29,7 @@ export function buildAssignmentFields(
   return { ownerId, readerIds: getTaskReaderIds({ creatorId, ownerId }), assignerId, assignedAt: now };
 }
 
-/** Also schedules the due-date notification anew, as a new date or a new owner requires. */
+/** Also reschedules the due-date notification, as a new date or a new owner requires. */
 export function buildDueFields(
   dueAt: number | null,
 ): Pick<Task, 'dueAt' | 'dueOrder' | 'dueCheckAt' | 'dueNotifiedAt'> {

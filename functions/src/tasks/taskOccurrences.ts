@@ -13,7 +13,7 @@ import type { Dependencies } from '../common/dependencies';
 import { getTaskReference, isActiveMember } from './taskAccess';
 import { buildAssignmentFields, buildDueFields, buildReturnedTask, buildStatusFields } from './taskFields';
 
-/** An occurrence that differs in one of these has been worked on. */
+/** An occurrence that differs in one of these fields counts as edited. */
 const COMPARED_FIELDS = ['title', 'description', 'ownerId', 'status', 'recurrence', 'recurrenceStartAt'] as const;
 
 /** Null if `task` does not repeat. Occurrences that have passed in its owner's time zone are skipped. */

@@ -9,7 +9,10 @@ import { updateMessageTasks } from './messageTasks';
 import { updateNextOccurrence } from './taskOccurrences';
 import { EVENT_TIME_FIELDS, updateTaskNotification } from './taskNotifications';
 
-/** `before` and `after` only select what to update. Each update reads the stored task, so order and repeats are harmless. */
+/**
+ * `before` and `after` only select what to update. Each update reads the stored task, so the result is independent of
+ * order and repeats.
+ */
 export async function handleTaskChange(
   dependencies: Dependencies,
   before: Task | null,

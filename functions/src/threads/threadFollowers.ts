@@ -23,7 +23,10 @@ import { getConversationReference } from '../conversations/conversationStore';
 
 /** A reply can become visible after one with a later `createdAt`. */
 const SCAN_OVERLAP_MS = MINUTE_MS;
-/** Bounds the overlap in a busy thread. The trigger of a reply beyond it adds that reply's author. */
+/**
+ * Bounds the overlap in a thread with many concurrent replies. The trigger of a reply beyond it adds that reply's
+ * author.
+ */
 const MAX_OVERLAP_REPLY_COUNT = 10;
 
 type ThreadAudience = Pick<Thread, 'participantIds' | 'followOverrides' | 'followerIds'>;

@@ -1,5 +1,5 @@
 // ─── channelAssignment ───────────────────────────────────────────────────────
-// Which channels an admin can give to someone else, by an invitation or with a role.
+// The channels that an admin can assign to another user, by an invitation or with a role.
 
 import { uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';

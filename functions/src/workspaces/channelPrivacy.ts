@@ -1,5 +1,5 @@
 // ─── channelPrivacy ──────────────────────────────────────────────────────────
-// Makes a public channel private. Access ends with the commit, and a job removes what non-members still hold of it.
+// Makes a public channel private. Access ends with the commit, and a job removes the non-members' copies of its data.
 
 import { difference } from 'es-toolkit';
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
@@ -52,7 +52,7 @@ async function clearMemberPage(dependencies: Dependencies, cursor: PrivacyCursor
   };
 }
 
-/** Search checks access to each result, but its cursor would tell a non-member that an entry matched. */
+/** Search checks access to each result, but its cursor would reveal to a non-member that an entry matched. */
 async function clearEntryPage({ firestore }: Dependencies, cursor: PrivacyCursor): Promise<StepResult<PrivacyCursor>> {
   const publicField = new FieldPath(getAudienceField(PUBLIC_AUDIENCE_ID));
   const { docs } = await firestore

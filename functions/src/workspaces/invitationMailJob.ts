@@ -1,5 +1,5 @@
 // ─── invitationMailJob ───────────────────────────────────────────────────────
-// Mails invitations. As a job, it outlasts an outage of the mail server.
+// Mails invitations. As a job, it is retried after an outage of the mail server.
 
 import { randomUUID } from 'node:crypto';
 import escapeHtml from 'escape-html';
@@ -51,7 +51,7 @@ async function sendInvitationMail(dependencies: Dependencies, code: string): Pro
     : 'unsent';
   await firestore.runTransaction(async (transaction) => {
     const current = (await transaction.get(reference)).data();
-    // The invitation can be accepted, revoked or resent while its mail is on the way.
+    // The invitation can be accepted, revoked or resent while its mail is being sent.
     if (current?.recipient && current.createdAt === invite.createdAt)
       transaction.update(reference, { recipient: { ...current.recipient, mailStatus } });
   });

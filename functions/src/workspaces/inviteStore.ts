@@ -1,5 +1,5 @@
 // ─── inviteStore ─────────────────────────────────────────────────────────────
-// The record behind an invite code, and the checks that decide whom it admits.
+// The record of an invite code, and its admission checks.
 
 import type { DocumentReference, Firestore, Query, Timestamp } from 'firebase-admin/firestore';
 import type { User } from '@domain/auth/user';

@@ -104,7 +104,7 @@ export const previewInvite: CallableHandler<'previewInvite'> = async ({ code }, 
 export const joinWorkspace: CallableHandler<'joinWorkspace'> = async ({ code }, context) => {
   const { firestore, caller } = context;
   await consumeRateLimit(context, JOIN_RATE_LIMIT, caller.userId);
-  // Stores a verification that the account has not seen yet.
+  // Stores a verification that the account does not record yet.
   await loadVerifiedEmail(context, caller.userId);
   const response = await runContendedTransaction(firestore, async (transaction) => {
     const invite = await loadInvite(context, code);
@@ -119,7 +119,7 @@ export const joinWorkspace: CallableHandler<'joinWorkspace'> = async ({ code }, 
     if (isMember) return { workspaceId };
     const admission = await loadAdmission(context, transaction, workspaceId, { applicant: user, invite, removal });
     addMember(context, transaction, user, admission);
-    // Anyone can register an address without verifying it, which must not lift its owner's removal.
+    // Anyone can register an address without verifying it, which must not override its owner's removal.
     if (user.emailVerified) deleteRemovalRecords(transaction, removal);
     return { workspaceId };
   });

@@ -1,5 +1,5 @@
 // ─── listMissingFeatures ─────────────────────────────────────────────────────
-// Tells an admin which features lack their settings. It contacts no service.
+// Lists for an admin the features that lack their settings. It contacts no service.
 
 import { attemptAsync } from 'es-toolkit';
 import { MINUTE_MS } from '@domain/common/durations';

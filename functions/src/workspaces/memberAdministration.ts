@@ -37,7 +37,7 @@ export function isLastAdmin(adminIds: string[], userId: string): boolean {
   return adminIds.length === 1 && adminIds[0] === userId;
 }
 
-/** Replaces the whole document, so that no profile field survives unless it is listed here. */
+/** Replaces the whole document, so that no profile field remains unless it is listed here. */
 export function writeFormerMember(
   { firestore }: Dependencies,
   transaction: Transaction,

@@ -1,6 +1,6 @@
 // ─── removals ────────────────────────────────────────────────────────────────
-// Keeps a removal in force after the removed person has deleted their account. The record holds keyed hashes of
-// their email and SSO identities, which name nobody and differ between workspaces.
+// Enforces a removal after the removed person has deleted their account. The record holds keyed hashes of their email
+// and SSO identities, which are not reversible and differ between workspaces.
 
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import type { CollectionPath } from '@domain/common/documents';

@@ -1,5 +1,5 @@
 // ─── PrivateAppReplies ───────────────────────────────────────────────────────
-// What an app answered to the user's command for them alone, above the composer.
+// An app's private replies to the user's command, above the composer.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 // ─── AccountDeletionNotices ──────────────────────────────────────────────────
-// The cards that say what an account's deletion does, and what prevents it.
+// The cards that describe the effects of an account's deletion, and the conditions that block it.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

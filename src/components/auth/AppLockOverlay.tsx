@@ -23,7 +23,7 @@ function UnlockView(): ReactElement {
   const isAppActive = useIsAppActive();
   const { mutate: requestUnlock, isIdle, isPending, error } = useMutation({ mutationFn: unlockApp });
   useEffect(() => {
-    // Only the first prompt opens by itself, because closing a prompt makes the app active again.
+    // Only the first prompt opens automatically, because closing a prompt makes the app active again.
     if (isAppActive && isIdle) requestUnlock();
   }, [isAppActive, isIdle, requestUnlock]);
   return (

@@ -1,5 +1,5 @@
 // ─── ReauthenticationFields ──────────────────────────────────────────────────
-// The part of a form that confirms who the user is: their password or company SSO, and the second step if it is on.
+// The part of a form that re-authenticates the user: their password or company SSO, and the second step if it is on.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -23,7 +23,7 @@ export function RecoveryCodesCard({ recoveryCodes }: { recoveryCodes: string[] }
   const formattedCodes = recoveryCodes.map(formatTypedCode);
   const codes = formattedCodes.join('\n');
   const fileSave = useAction(
-    // The time keeps the name apart from that of an earlier set.
+    // The time distinguishes the file name from that of an earlier set.
     () => saveTextFile(`halyard-recovery-codes-${Date.now()}.txt`, t('security.recovery.fileText', { email, codes })),
     (isSaved) => isSaved && showToast({ text: t('common.saved') }),
   );

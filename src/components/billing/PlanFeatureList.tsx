@@ -1,5 +1,5 @@
 // ─── PlanFeatureList ─────────────────────────────────────────────────────────
-// What a plan includes.
+// The features of a plan.
 
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';

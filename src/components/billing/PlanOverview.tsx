@@ -1,5 +1,5 @@
 // ─── PlanOverview ────────────────────────────────────────────────────────────
-// What the workspace has now: its plan, storage, add-ons and balances.
+// The workspace's current plan, storage, add-ons and balances.
 
 import { partition } from 'es-toolkit';
 import type { ReactElement } from 'react';

@@ -1,5 +1,5 @@
 // ─── StoreOffers ─────────────────────────────────────────────────────────────
-// What the store sells to this workspace, and "Restore purchases"; or the reason why nothing can be bought.
+// The store's products for this workspace, and "Restore purchases"; or the reason why nothing can be bought.
 
 import { union } from 'es-toolkit';
 import type { ReactElement } from 'react';
@@ -24,7 +24,7 @@ import { OfferSection } from './OfferSection';
 
 const BENEFITS: Product['benefit'][] = ['plus', 'storage', 'aiCredits', 'transcriptionSeconds'];
 
-/** The benefits that move to the top, where the default order does not start with those that lift the limit. */
+/** The benefits that move to the top, where the default order does not start with those that raise the limit. */
 const LEADING_BENEFITS: Partial<Record<UpgradeReason, Product['benefit'][]>> = {
   aiSummaries: ['plus', 'aiCredits'],
   aiCredits: ['plus', 'aiCredits'],

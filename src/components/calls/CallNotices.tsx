@@ -1,5 +1,5 @@
 // ─── CallNotices ─────────────────────────────────────────────────────────────
-// The banners of the Call screen: a lost connection, unavailable devices, the time limit, and being alone.
+// The banners of the Call screen: a lost connection, unavailable devices, the time limit, and no other participant.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 // ─── CallOverlays ────────────────────────────────────────────────────────────
-// What calls add to every screen: the incoming-call dialog, the minimized call, and the effects of being in a call.
+// The call UI above every screen: the incoming-call dialog, the minimized call, and the effects of being in a call.
 
 import { useEffect, useState, type ReactElement } from 'react';
 import type { OngoingCall } from '@domain/calls/callSummaries';
@@ -40,7 +40,7 @@ function CallInvites(): ReactElement | null {
   return <CallInviteDialog key={getInviteKey(call)} conversation={conversation} call={call} onClose={closeInvite} />;
 }
 
-/** `visibleCall` identifies the conversation whose Call screen can be seen, and is empty if there is none. */
+/** `visibleCall` identifies the conversation whose Call screen is visible, and is empty if there is none. */
 export function CallOverlays({ visibleCall }: { visibleCall: Partial<ConversationKey> }): ReactElement {
   const request = useCallState((state) => (hasJoinedCall(state) ? state.request : null));
   const controls = useCallState((state) => state.controls);

@@ -1,5 +1,6 @@
 // ─── CallPreview ─────────────────────────────────────────────────────────────
-// Before joining a call: the user's own picture, the switches and choices of their devices, and who is there.
+// Before joining a call: the user's own picture, the switches and choices of their devices, and the current
+// participants.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 // ─── MinimizedCallView ───────────────────────────────────────────────────────
-// The current call as a small window above the other screens. It can be dragged out of the way.
+// The current call as a small window above the other screens. It is draggable.
 
 import { clamp } from 'es-toolkit';
 import { useMemo, type ReactElement } from 'react';

@@ -1,5 +1,5 @@
 // ─── OngoingCallBanner ───────────────────────────────────────────────────────
-// Tells a conversation's readers that it has a call which this device is not in, and lets members join.
+// Shows that a conversation has a call which this device is not in, and lets members join.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

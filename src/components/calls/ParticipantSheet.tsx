@@ -1,5 +1,5 @@
 // ─── ParticipantSheet ────────────────────────────────────────────────────────
-// Lists everyone in the current call, raised hands first, and rings other members of its conversation.
+// Lists the participants of the current call, raised hands first, and rings other members of its conversation.
 
 import { union } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';

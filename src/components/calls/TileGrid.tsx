@@ -1,5 +1,5 @@
 // ─── TileGrid ────────────────────────────────────────────────────────────────
-// One page of a call's tiles, with the buttons that turn the page.
+// One page of a call's tiles, with the buttons that change the page.
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,6 @@
 // ─── CatchUpView ─────────────────────────────────────────────────────────────
-// One page with who is waiting for the user, the new decisions, their due tasks, and each conversation's unread messages.
+// One page with the messages that await the user's reply, the new decisions, their due tasks, and each conversation's
+// unread messages.
 
 import { useNavigationState } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';

@@ -1,5 +1,5 @@
 // ─── MarkAllReadButton ───────────────────────────────────────────────────────
-// Marks read every conversation that Catch up has something from.
+// Marks read every conversation that has an item in Catch up.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

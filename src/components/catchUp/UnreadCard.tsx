@@ -51,7 +51,7 @@ function UnreadMessages({
   // The user's own messages are not listed, so none can be edited.
   const actions = useMessageActions({ conversation, timelineKey, onEdit: noop, onMarkUnread: null });
   if (!messages) {
-    // Reserving the height keeps the list from mounting, and reading, the cards that will be off the screen.
+    // Reserving the height prevents the list from mounting, and reading, the cards that will be off the screen.
     const expectedHeight = Math.min(conversation.unreadCount ?? 1, INITIAL_MESSAGE_LIMIT) * EXPECTED_MESSAGE_HEIGHT;
     const status = error ? formatError(error) : t('common.loading');
     return (

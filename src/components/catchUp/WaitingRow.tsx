@@ -1,5 +1,5 @@
 // ─── WaitingRow ──────────────────────────────────────────────────────────────
-// A mention, a thread's reply or a DM that waits for the user, with the ways to answer it.
+// A mention, a thread's reply or a DM that awaits the user's reply, with its actions.
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

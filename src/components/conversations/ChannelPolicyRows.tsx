@@ -1,5 +1,5 @@
 // ─── ChannelPolicyRows ───────────────────────────────────────────────────────
-// What a channel's manager decides: who posts, who may use `@channel`, and whether the channel becomes private.
+// The settings for a channel's manager: the posters, the use of `@channel`, and the conversion to a private channel.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 // ─── ChannelSettings ─────────────────────────────────────────────────────────
-// What a member can change about a channel: details, people, archiving and their own membership.
+// A channel's settings for a member: details, people, archiving and their own membership.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

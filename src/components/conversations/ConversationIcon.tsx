@@ -1,5 +1,5 @@
 // ─── ConversationIcon ────────────────────────────────────────────────────────
-// The symbol or avatar that stands for a conversation.
+// The symbol or avatar that represents a conversation.
 
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -24,7 +24,7 @@ interface ConversationTabsProps {
   /** The tabs after Messages. */
   tabs: readonly ConversationTab[];
   selectedName: string | undefined;
-  /** Stands below the tab bar. */
+  /** Rendered below the tab bar. */
   banner: ReactNode;
   onSelect: (name: string | undefined) => void;
   /** The Messages tab. It is unmounted behind another tab, so that nothing is marked read. */

@@ -1,5 +1,5 @@
 // ─── ReadOnlyBar ─────────────────────────────────────────────────────────────
-// Replaces the composer where the user cannot post, and says why.
+// Replaces the composer where the user cannot post, and shows the reason.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 // ─── DecisionRow ─────────────────────────────────────────────────────────────
-// One row of a decision list: its statement, who and when, and its meeting, discussion and tasks or its replacement.
+// One row of a decision list: its statement, author and time, and its meeting, discussion and tasks or its replacement.
 
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
@@ -18,7 +18,7 @@ import { RecordRow, type RowDetail } from '../ui/RecordRow';
 interface DecisionRowProps {
   decision: Decision;
   showsConversation?: boolean;
-  /** On a meeting's card, which already says who and when. */
+  /** On a meeting's card, which already shows the author and time. */
   isBrief?: boolean;
 }
 

@@ -1,5 +1,5 @@
 // ─── CustomEmojiImage ────────────────────────────────────────────────────────
-// One of the workspace's own emoji. It can stand inside a text.
+// One of the workspace's own emoji. It can be nested in a text.
 
 import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';

@@ -21,7 +21,7 @@ interface SidebarRowProps extends Omit<TouchableProps, 'children'> {
   tone: Tone;
   isSelected: boolean;
   isUnread: boolean;
-  /** Stand at the row's end. */
+  /** Rendered at the row's end. */
   children?: ReactNode;
 }
 

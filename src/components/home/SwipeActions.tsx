@@ -1,6 +1,6 @@
 // ─── SwipeActions ────────────────────────────────────────────────────────────
-// Reveals a row's actions when it is swiped towards its start. A paged scroll view supplies the platform's own physics,
-// and keeps a gesture library out of the browser's start bundle.
+// Reveals a row's actions when it is swiped towards its start. A paged scroll view supplies the platform's own scroll
+// physics, and keeps a gesture library out of the browser's start bundle.
 
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';

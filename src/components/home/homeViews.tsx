@@ -15,7 +15,7 @@ import { createLazyComponent } from '@/utils/lazyComponents';
 import { HomeThreadList } from '../threads/HomeThreadList';
 import { Spinner } from '../ui/StateViews';
 
-/** Long enough for Home's own start to finish. */
+/** Longer than Home's initial load. */
 const PRELOAD_DELAY_MS = 1000;
 
 const loadCatchUpView = async (): Promise<ComponentType> => (await import('../catchUp/CatchUpView')).CatchUpView;
@@ -31,7 +31,7 @@ const UnsentList = createLazyComponent(async () => (await import('../outbox/Unse
 
 function UnsentView(): ReactElement {
   const workspaceId = useWorkspace().id;
-  // Without the display delay, during which the list would say that everything is sent.
+  // Without the display delay, during which the list would show its empty state.
   const entries = useAllUnsentEntries((entry) => entry.workspaceId === workspaceId);
   return <UnsentList entries={entries} />;
 }
@@ -51,7 +51,7 @@ export interface HomeView {
   name: HomeViewName;
   label: string;
   icon: IconName;
-  /** How many of its items need attention. */
+  /** The count that its badge shows. */
   count: number;
 }
 

@@ -1,5 +1,5 @@
 // ─── ImportPreviewForm ───────────────────────────────────────────────────────
-// What an archive holds, the choice of channels and people, and the start of the import.
+// An archive's contents, the choice of channels and people, and the start of the import.
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 // ─── ImportReport ────────────────────────────────────────────────────────────
-// What an import has added, and everything that it skipped.
+// The counts of an import, and the items that it skipped.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 // ─── SkipRows ────────────────────────────────────────────────────────────────
-// What an import leaves out, by reason. In a report, a row opens its items.
+// The items that an import skips, by reason. In a report, a row opens its items.
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

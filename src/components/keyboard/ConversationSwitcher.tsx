@@ -1,6 +1,6 @@
 // ─── ConversationSwitcher ────────────────────────────────────────────────────
-// A field that opens a conversation, or the DM with a person, by name, and its list of matches.
-// The last option hands the text on to Search.
+// A field that opens a conversation, or the DM with a person, by name, and its list of matches. The last option passes
+// the text to Search.
 
 import {
   useEffect,

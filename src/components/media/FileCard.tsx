@@ -28,7 +28,7 @@ const EXCERPT_LINE_COUNT = 4;
 
 export interface AttachmentViewProps {
   attachment: MessageAttachment;
-  /** Whether it stands on the accent fill of the user's own bubble. */
+  /** Whether it is rendered on the accent fill of the user's own bubble. */
   isOnAccent: boolean;
 }
 

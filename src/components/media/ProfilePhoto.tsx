@@ -1,5 +1,5 @@
 // ─── ProfilePhoto ────────────────────────────────────────────────────────────
-// A person's photo, laid over the initials of their avatar once it has loaded.
+// A person's photo, rendered over the initials of their avatar once it has loaded.
 
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';

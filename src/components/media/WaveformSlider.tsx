@@ -15,7 +15,7 @@ import { getToneColor, type Tone } from '../ui/ThemedText';
 
 const SEEK_STEP_SEC = 5;
 const LONG_PRESS_DELAY_MS = 350;
-/** A finger that stays within this distance is not dragging. */
+/** A touch that moves less than this distance is not a drag. */
 const MAX_PRESS_DISTANCE = 8;
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_HEIGHT = 30;
@@ -101,7 +101,7 @@ export function WaveformSlider({
         endPress();
         if (!pressRef.current.isLong) onSeek(getPointerPositionSec(event));
       }}
-      // A sideways drag seeks, so the row's swipe must not take it.
+      // A horizontal drag seeks, so the row's swipe must not capture it.
       onResponderTerminationRequest={({ nativeEvent }) =>
         Math.abs(nativeEvent.pageX - pressRef.current.pageX) <= MAX_PRESS_DISTANCE
       }

@@ -1,5 +1,5 @@
 // ─── attachmentIcons ─────────────────────────────────────────────────────────
-// The icon that stands for a file without a thumbnail.
+// The icon that represents a file without a thumbnail.
 
 import type { AttachmentKind } from '@domain/media/attachment';
 import type { IconName } from '@/types/icons';

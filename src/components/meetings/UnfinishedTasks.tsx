@@ -1,5 +1,5 @@
 // ─── UnfinishedTasks ─────────────────────────────────────────────────────────
-// What a call opens with: its conversation's open tasks from before it, those of earlier meetings first.
+// Shown at the start of a call: its conversation's open tasks from before it, those of earlier meetings first.
 
 import { partition } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';

@@ -1,5 +1,5 @@
 // ─── CodeBlock ───────────────────────────────────────────────────────────────
-// Fenced code on a neutral fill. Its lines scroll sideways instead of wrapping, and a long block starts collapsed.
+// Fenced code on a neutral fill. Its lines scroll horizontally instead of wrapping, and a long block starts collapsed.
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

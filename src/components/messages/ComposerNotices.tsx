@@ -1,5 +1,6 @@
 // ─── ComposerNotices ─────────────────────────────────────────────────────────
-// What the composer says above its input: why a text was held back, whom a message did not reach, and what a command will do.
+// The notices above the composer's input: the reason that a text was not sent, the mentioned users who cannot read a
+// message, and a command's effect.
 
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
@@ -99,7 +100,7 @@ export function AbsenceNotice({ conversation, mentionedIds, onClose }: AbsenceNo
   );
 }
 
-/** Shows how a command's arguments are understood, and until they are, an example. */
+/** Shows how a command's arguments are parsed, or an example while they are invalid. */
 export function CommandHint({ command, argumentText }: { command: ComposerCommand; argumentText: string }): ReactNode {
   const { name, description, usage, describeArguments } = command;
   const { data } = useQuery({

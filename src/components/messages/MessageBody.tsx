@@ -41,9 +41,9 @@ function ForwardedLabel({ authorId, isOnAccent }: { authorId: string; isOnAccent
 
 interface MessageBodyProps<Kind extends MessageKind = MessageKind> {
   message: Message<Kind>;
-  /** Whether it stands on the accent fill of the user's own bubble. */
+  /** Whether it is rendered on the accent fill of the user's own bubble. */
   isOnAccent: boolean;
-  /** The width that stays free at the end of the text's last line. */
+  /** The width that is reserved at the end of the text's last line. */
   trailingWidth?: number;
 }
 

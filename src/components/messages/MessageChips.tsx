@@ -13,7 +13,7 @@ import { ReplyCountChip } from '../threads/ReplyCountChip';
 interface MessageChipsProps {
   message: Message;
   isOwn: boolean;
-  /** Whether the message heads its own thread, which shows the reply count elsewhere. */
+  /** Whether the message is the parent at the top of its thread, which shows the reply count elsewhere. */
   isThreadParent?: boolean;
 }
 

@@ -8,7 +8,7 @@ import type { ListedMessage } from '@/services/messages/timelineRows';
 
 export interface MessageHoverAreaProps extends ListedMessage {
   actions: MessageActions;
-  /** The toolbar stands opposite the bubble. */
+  /** The toolbar is positioned opposite the bubble. */
   toolbarSide: 'start' | 'end';
   children: ReactNode;
 }

@@ -1,5 +1,5 @@
 // ─── MessageList ─────────────────────────────────────────────────────────────
-// The virtualized rows of a timeline. It stands at the timeline's anchor when mounted, and pages in both directions.
+// The virtualized rows of a timeline. It scrolls to the timeline's anchor when mounted, and pages in both directions.
 
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { throttle } from 'es-toolkit';
@@ -119,7 +119,7 @@ export function MessageList({ timeline, state, rows, tracker, actions, ref }: Me
   }, [firstRowId, followEnd]);
   useImperativeHandle(ref, () => ({ scrollToEnd: () => updateViewport('scrollToEnd') }));
 
-  // A short conversation stands at the bottom, and a short thread at the top.
+  // A short conversation is aligned to the bottom, and a short thread at the top.
   const positioning = useMemo(() => ({ startRenderingFromBottom: timeline.parentId === null }), [timeline]);
   const renderRow = useCallback<ListRenderItem<TimelineRow>>(
     ({ item }) => <MessageRow {...item} isHighlighted={item.message.id === highlightedId} actions={actions} />,

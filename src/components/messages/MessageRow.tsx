@@ -1,5 +1,5 @@
 // ─── MessageRow ──────────────────────────────────────────────────────────────
-// One row of a timeline: its markers, the author's avatar, the bubble and what stands below it.
+// One row of a timeline: its markers, the author's avatar, the bubble and the content below it.
 
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -59,7 +59,7 @@ export const MessageRow = memo(function MessageRow({
   const { userId } = useSession();
   const message = useEditedMessage(storedMessage);
   const entry = useMessageEntry({ message, status });
-  // A meeting belongs to all its people, so its card has no author's side or avatar.
+  // A meeting belongs to all its participants, so its card has no author's side or avatar.
   const isMeeting = isMeetingCard(message);
   const isOwn = message.authorId === userId && !isMeeting;
   const isDeleted = message.deletedAt !== null;

@@ -21,7 +21,7 @@ const TEST_ID = 'message-text';
 
 interface MessageTextProps extends StoredText {
   isOnAccent: boolean;
-  /** The width that stays free at the end of the last paragraph. */
+  /** The width that is reserved at the end of the last paragraph. */
   trailingWidth?: number;
 }
 

@@ -1,5 +1,5 @@
 // ─── ShowAllButton ───────────────────────────────────────────────────────────
-// Expands a collapsed text or code block, and keeps the list where the user is reading.
+// Expands a collapsed text or code block, and preserves the list's scroll position.
 
 import { use, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';

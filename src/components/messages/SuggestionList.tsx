@@ -1,5 +1,5 @@
 // ─── SuggestionList ──────────────────────────────────────────────────────────
-// The people, channels, emoji or commands that match what is being typed, above the composer's input.
+// The people, channels, emoji or commands that match the typed prefix, above the composer's input.
 
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

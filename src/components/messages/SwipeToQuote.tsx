@@ -1,5 +1,5 @@
 // ─── SwipeToQuote ────────────────────────────────────────────────────────────
-// Follows a finger to the left, and quotes on release. A swipe to the right is the system's Back gesture.
+// Tracks a leftward drag, and quotes on release. A swipe to the right is the system's Back gesture.
 
 import { clamp } from 'es-toolkit';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
@@ -8,7 +8,7 @@ import { Animated, PanResponder, Platform, StyleSheet, type StyleProp, type View
 import { useStableCallback } from '@/hooks/common/useStableCallback';
 import { Icon } from '../ui/Icon';
 
-/** Exceeds the distance at which a scroll view, such as a code block's, takes the touch. */
+/** Exceeds the distance at which a scroll view, such as a code block's, captures the touch. */
 const START_DISTANCE = 16;
 const QUOTE_DISTANCE = 48;
 const MAX_DISTANCE = 72;

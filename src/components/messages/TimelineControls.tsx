@@ -1,5 +1,5 @@
 // ─── TimelineControls ────────────────────────────────────────────────────────
-// The buttons over a message list. They lead to what is off screen: unread messages, mentions, replies and the end.
+// The buttons over a message list. They scroll to off-screen content: unread messages, mentions, replies and the end.
 
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';

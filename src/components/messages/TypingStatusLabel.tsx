@@ -1,5 +1,5 @@
 // ─── TypingStatusLabel ───────────────────────────────────────────────────────
-// Says who is typing. It keeps its height when empty, so the list does not move.
+// Shows the names of the typing users. It keeps its height when empty, so the list does not move.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 // ─── useBubbleColors ─────────────────────────────────────────────────────────
-// The colours of content inside a bubble, which stands either on glass or on the accent fill.
+// The colours of content inside a bubble, which is rendered either on glass or on the accent fill.
 
 import { usePalette } from '@/context/PaletteContext';
 import { brandColors } from '@/theme/tokens';

@@ -1,5 +1,5 @@
 // ─── ReportCard ──────────────────────────────────────────────────────────────
-// One report as an admin sees it: who and what was reported, by whom and why, and its actions or outcome.
+// One report for an admin: its subject, reporter and reason, and its actions or outcome.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 // ─── Transcript ──────────────────────────────────────────────────────────────
-// What was said in a call, with its speakers: the latest segments beside the notes, or all of them in a list.
+// A call's transcript, with its speakers: the latest segments beside the notes, or all of them in a list.
 
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';

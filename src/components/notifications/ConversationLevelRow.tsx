@@ -1,5 +1,5 @@
 // ─── ConversationLevelRow ────────────────────────────────────────────────────
-// Shows and changes what one conversation notifies of.
+// Shows and changes the notification level of one conversation.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

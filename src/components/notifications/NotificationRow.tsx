@@ -1,5 +1,6 @@
 // ─── NotificationRow ─────────────────────────────────────────────────────────
-// One row of the Notifications tab: who, what and where, the message, and what else its thread has.
+// One row of the Notifications tab: the actor, event and conversation, the message, and the count of further entries in
+// its thread.
 
 import { uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';

@@ -1,5 +1,5 @@
 // ─── PushStatusBanner ────────────────────────────────────────────────────────
-// Says whether this device receives pushes, with the action that turns them on.
+// Shows whether this device receives pushes, with the action that turns them on.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 // ─── ReactionChips ──────────────────────────────────────────────────────────
-// A message's reactions. A tap adds or removes the user's own, and a long press shows who reacted.
+// A message's reactions. A tap adds or removes the user's own, and a long press shows the reacting users.
 
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 // ─── ReactionSheet ──────────────────────────────────────────────────────────
-// The sheet around the emoji picker or the list of who reacted.
+// The sheet around the emoji picker or the list of reacting users.
 
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
@@ -19,7 +19,7 @@ interface ReactionDetailsProps {
   initialEmoji?: string;
 }
 
-/** Who reacted to a message, by emoji. */
+/** The users who reacted to a message, by emoji. */
 function ReactionDetails({ reactions, initialEmoji }: ReactionDetailsProps): ReactElement {
   const { t } = useTranslation();
   const { membersById } = useMemberDirectory();

@@ -1,5 +1,5 @@
 // ─── RetentionScopeCard ─────────────────────────────────────────────────────
-// Says what retention deletes and what it keeps.
+// Lists the data that retention deletes and the data that it keeps.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

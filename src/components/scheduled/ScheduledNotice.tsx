@@ -1,5 +1,5 @@
 // ─── ScheduledNotice ─────────────────────────────────────────────────────────
-// Tells the author, above a timeline's composer, of the messages that are scheduled for it.
+// Shows, above a timeline's composer, the user's messages that are scheduled for it.
 
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 // ─── RecentSearchList ────────────────────────────────────────────────────────
-// What search shows before there is a query: the recent ones, or what can be searched.
+// The search view without a query: the recent queries, or a description of the searchable content.
 
 import { without } from 'es-toolkit';
 import type { ReactElement } from 'react';

@@ -1,5 +1,5 @@
 // ─── SearchResultRow ─────────────────────────────────────────────────────────
-// One search result: who wrote it, where and when, and its text and file names with the matches highlighted.
+// One search result: its author, conversation and time, and its text and file names with the matches highlighted.
 
 import { partition } from 'es-toolkit';
 import { useMemo, type ComponentProps, type ReactElement } from 'react';

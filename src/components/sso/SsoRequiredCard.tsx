@@ -1,5 +1,5 @@
 // ─── SsoRequiredCard ─────────────────────────────────────────────────────────
-// Says "Use company SSO" to a signed-out user, and leads there.
+// Shows "Use company SSO" to a signed-out user, with a button that opens the SSO sign-in.
 
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

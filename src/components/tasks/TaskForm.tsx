@@ -67,7 +67,7 @@ function RecurrenceField({ control }: { control: Control<TaskFields> }): ReactEl
   );
 }
 
-/** Says who will see the task. Without a readable conversation there is no choice. */
+/** Shows the task's visibility. Without a readable conversation there is no choice. */
 function VisibilityField({
   control,
   conversationId,

@@ -104,7 +104,7 @@ export function OwnTaskList({ filter }: { filter: TaskFilter }): ReactElement {
   );
 }
 
-/** A null `ownerId` lists everyone's. */
+/** A null `ownerId` lists the tasks of all owners. */
 export function TeamTaskList({ ownerId }: { ownerId: string | null }): ReactElement {
   const pages = useRecordPages('listTasks', { ownerId, pageSize: TEAM_PAGE_SIZE });
   return <TaskGroups pages={pages} grouping="owner" emptyStateName="team" />;

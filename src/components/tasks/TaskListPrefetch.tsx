@@ -7,7 +7,7 @@ import { createTaskListSource, INITIAL_TASK_LIMIT } from '@/services/tasks/taskS
 
 export function TaskListPrefetch(): null {
   const { currentMember } = useMemberDirectory();
-  // The listener starts after those of Home have answered, so that it cannot delay them.
+  // The listener starts after those of Home have delivered their first results, so that it cannot delay them.
   const { isSynchronized } = useConversationList();
   useLiveQuery(isSynchronized ? createTaskListSource(currentMember, 'mine', INITIAL_TASK_LIMIT) : null);
   return null;

@@ -1,5 +1,6 @@
 // ─── ReplyCountChip ─────────────────────────────────────────────────────────
-// The chip that opens a message's thread: who replied last, the reply count, the last reply's time and an unread mark.
+// The chip that opens a message's thread: the latest reply authors, the reply count, the last reply's time and an
+// unread mark.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

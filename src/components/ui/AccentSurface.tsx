@@ -7,7 +7,7 @@ import { StyleSheet, type ViewProps } from 'react-native';
 import { brandColors, radii, shadows } from '@/theme/tokens';
 
 interface AccentSurfaceProps extends ViewProps {
-  /** `iconGradient` is too light to carry text. */
+  /** `iconGradient` is too light as a background for text. */
   gradient?: 'fillGradient' | 'iconGradient';
 }
 

@@ -1,5 +1,5 @@
 // ─── ConnectionNotice ────────────────────────────────────────────────────────
-// Says that the device is offline, or that the backend does not answer, with a retry.
+// Shows that the device is offline, or that the backend does not respond, with a retry.
 
 import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

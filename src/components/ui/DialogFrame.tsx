@@ -13,7 +13,7 @@ const focusProps = Platform.select({ web: { tabIndex: -1 } as const });
 interface DialogFrameProps {
   /** The accessible name. */
   label: string;
-  /** Without it, only the dialog's own buttons answer it. */
+  /** Without it, only the dialog's own buttons close it. */
   onClose?: () => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -33,7 +33,7 @@ export function DialogFrame({
       content.focus();
   }, [isAppLocked]);
 
-  // The latest layer is on top, so a dialog that opens during the lock has to wait for its end.
+  // The latest layer is on top, so a dialog that opens during the lock is deferred until the app is unlocked.
   if (isAppLocked) return null;
   return (
     <ModalLayer label={label} onRequestClose={() => onClose?.()}>

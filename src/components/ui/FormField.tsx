@@ -9,7 +9,7 @@ import { FieldFrame } from './FieldFrame';
 import { IconButton } from './IconButton';
 import { InputBox, type InputBoxProps } from './InputBox';
 
-/** Keeps the focus in the field when Enter submits a form that is then refused. */
+/** Keeps the focus in the field when Enter submits a form that is then rejected. */
 const browserProps = Platform.select({ web: { blurOnSubmit: false } });
 
 export interface FormFieldProps<Input extends FieldValues, Output> extends InputBoxProps {

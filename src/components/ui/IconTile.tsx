@@ -1,5 +1,5 @@
 // ─── IconTile ────────────────────────────────────────────────────────────────
-// A square glass tile that leads a row, with an icon or one character.
+// A square glass tile at the start of a row, with an icon or one character.
 
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';

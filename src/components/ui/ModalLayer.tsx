@@ -15,7 +15,7 @@ interface ModalLayerProps {
 export function ModalLayer({ label, onRequestClose, children }: PropsWithChildren<ModalLayerProps>): ReactElement {
   // A phone's keyboard is above every layer. A browser restores the focus on close, so it must keep it.
   useEffect(() => (Platform.OS === 'web' ? undefined : Keyboard.dismiss()), []);
-  // UIKit refuses to present a Modal while a sibling Modal is open, and React Native does not retry.
+  // UIKit does not present a Modal while a sibling Modal is open, and React Native does not retry.
   if (Platform.OS === 'ios')
     return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{children}</FullWindowOverlay>;
   // React Native's Modal adds what Paper's Portal lacks in a browser: a focus trap and Escape.

@@ -21,7 +21,7 @@ interface OverlayPanelProps {
   /** False when the content has its own virtualized list. A sheet then cannot be dragged either. */
   isScrollable?: boolean;
   popoverWidth: number;
-  /** Shown above a sheet, which can cover what the user chose. */
+  /** Shown above a sheet, which can cover the selected item. */
   preview?: ReactNode;
   /** Must unmount the panel. */
   onClose: () => void;

@@ -52,7 +52,7 @@ function DetailText({ text, tone, label, onPress }: RowDetail): ReactElement {
 export function RecordRow(props: RecordRowProps): ReactElement {
   const { title, label, isStruckThrough, leading, trailing, details, onPress, testID } = props;
   return (
-    // The whole row takes presses. Controls cannot nest, so the title stands for it in the accessibility tree.
+    // The whole row is pressable. Controls cannot nest, so the title represents it in the accessibility tree.
     <Touchable testID={testID} role={undefined} accessible={false} tabIndex={-1} onPress={onPress} style={styles.row}>
       <View style={styles.leading}>{leading}</View>
       <View style={styles.texts}>

@@ -25,7 +25,7 @@ export interface ScreenHeaderProps {
   titleAction?: { label: string; onPress: () => void };
   /** Replaces the back button's icon and name. */
   backButton?: { icon: IconName; label: string };
-  /** Stands before the title. */
+  /** Rendered before the title. */
   leading?: ReactNode;
   actions?: ReactNode;
   /** False when a tab bar with its own line follows. */

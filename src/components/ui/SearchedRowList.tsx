@@ -12,7 +12,7 @@ import { PendingState } from './StateViews';
 interface SearchedRowListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem'> {
   data: Item[];
   search: NameSearchState;
-  /** Shown only once the server has answered that nothing matches. */
+  /** Shown only once the server has returned no matches. */
   emptyState: ReactElement | null;
   footer?: ReactNode;
 }

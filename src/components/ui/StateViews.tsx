@@ -1,5 +1,5 @@
 // ─── StateViews ──────────────────────────────────────────────────────────────
-// What fills a screen or list while it is empty, loading or failed.
+// The empty, loading and error states of a screen or list.
 
 import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -105,7 +105,7 @@ function LoadingState({ onRetry }: { onRetry?: () => unknown }): ReactElement {
   );
 }
 
-/** Stands in for data that has not arrived: a spinner, or the reason why it cannot arrive. */
+/** Shown while data is not loaded: a spinner, or the error that prevents loading. */
 export function PendingState({ error, onRetry }: { error?: unknown; onRetry?: () => unknown }): ReactElement {
   const offlineReason = useOfflineReason();
   const failure = offlineReason ? new DomainError(offlineReason) : error;

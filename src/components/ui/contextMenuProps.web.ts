@@ -9,7 +9,7 @@ export function createContextMenuProps(onOpenMenu: () => void): ContextMenuProps
     const type = 'type' in nativeEvent && nativeEvent.type;
     // A held mouse button is selecting text.
     if (type === 'mousedown' && window.getSelection()?.isCollapsed === false) return;
-    // Lifting the finger would otherwise click the menu's backdrop and close it.
+    // The end of the touch would otherwise click the menu's backdrop and close it.
     if (type === 'touchstart') {
       const abortController = new AbortController();
       const options = { capture: true, once: true, signal: abortController.signal };

@@ -1,5 +1,5 @@
 // ─── growingInputProps ───────────────────────────────────────────────────────
-// On a phone a multiline input grows with its text by itself.
+// On a phone a multiline input grows with its text automatically.
 
 import { PixelRatio, type TextInputProps, type TextStyle } from 'react-native';
 

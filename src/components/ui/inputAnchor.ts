@@ -1,5 +1,5 @@
 // ─── inputAnchor ─────────────────────────────────────────────────────────────
-// Where a popover opens. A phone has only touch input, so it has no anchor.
+// The anchor of a popover. A phone has only touch input, so it has no anchor.
 
 /** A rectangle in window coordinates. A pointer position has no size. */
 export interface InputAnchor {

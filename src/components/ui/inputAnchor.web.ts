@@ -1,5 +1,5 @@
 // ─── inputAnchor.web ─────────────────────────────────────────────────────────
-// Where a popover opens: at the button that was clicked or focused, otherwise at the pointer.
+// The anchor of a popover: the button that was clicked or focused, otherwise the pointer position.
 
 import type { InputAnchor } from './inputAnchor';
 

@@ -36,7 +36,7 @@ function addOverlay({ target, detail: clickCount, clientX, clientY }: MouseEvent
     touchAction: 'manipulation',
     webkitTapHighlightColor: 'transparent',
   });
-  // An animation starts with the next frame, so a slow render does not use up the interval.
+  // An animation starts with the next frame, so a slow render does not consume the interval.
   overlay.animate([], SECOND_TAP_INTERVAL_MS).onfinish = () => overlay.remove();
   // Keeps the focus where it is.
   overlay.onmousedown = (event) => event.preventDefault();

@@ -1,5 +1,5 @@
 // ─── AccessFields ────────────────────────────────────────────────────────────
-// The form fields that say what someone gets access to: channels, and a guest's last day.
+// The form fields for a user's access: channels, and a guest's last day.
 
 import { endOfDay } from 'date-fns';
 import { without, xor } from 'es-toolkit';

@@ -1,5 +1,5 @@
 // ─── AdminMemberList ────────────────────────────────────────────────────────
-// The searchable list of people with what only an admin sees: role, two-step status and last activity.
+// The searchable list of people with the admin-only fields: role, two-step status and last activity.
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

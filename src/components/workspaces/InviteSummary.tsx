@@ -1,5 +1,5 @@
 // ─── InviteSummary ───────────────────────────────────────────────────────────
-// Names the workspace and the inviter of an invite link, or says why the link no longer works.
+// Names the workspace and the inviter of an invite link, or shows the reason that the link is invalid.
 
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

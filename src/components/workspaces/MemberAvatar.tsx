@@ -21,7 +21,7 @@ interface MemberAvatarProps {
 
 function formatInitials(name: string): string {
   const [firstWord = '', ...otherWords] = name.split(' ');
-  // Adjacent Arabic letters would join and read as a word.
+  // Adjacent Arabic letters would join and form a word.
   const separator = ARABIC_START_PATTERN.test(firstWord) ? ZERO_WIDTH_NON_JOINER : '';
   return (truncateText(firstWord, 1) + separator + truncateText(otherWords.at(-1) ?? '', 1)).toUpperCase();
 }

@@ -17,7 +17,7 @@ import { EmptyState } from '../ui/StateViews';
 import { ThemedText } from '../ui/ThemedText';
 
 interface MemberListProps extends MemberScope {
-  /** Listed before everyone else while no filter is typed. */
+  /** Listed before all other members while no filter is typed. */
   firstMember?: Member;
   /** Turns the rows into checkboxes. */
   selectedIds?: string[];

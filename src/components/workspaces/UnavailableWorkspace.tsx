@@ -1,5 +1,5 @@
 // ─── UnavailableWorkspace ────────────────────────────────────────────────────
-// Replaces a screen of a workspace that the session cannot open. It leads a member to the missing sign-in.
+// Replaces a screen of a workspace that the session cannot open. It links to the missing sign-in.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

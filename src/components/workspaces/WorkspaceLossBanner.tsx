@@ -1,5 +1,5 @@
 // ─── WorkspaceLossBanner ─────────────────────────────────────────────────────
-// Says why the workspace that was open is gone, until the user dismisses it.
+// Shows the reason that the active workspace became unavailable, until the user dismisses it.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

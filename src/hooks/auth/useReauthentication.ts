@@ -1,5 +1,5 @@
 // ─── useReauthentication ─────────────────────────────────────────────────────
-// The state behind ReauthenticationFields. A form calls `runReauthenticated` in its `onSubmit`.
+// The state of ReauthenticationFields. A form calls `runReauthenticated` in its `onSubmit`.
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useId } from 'react';

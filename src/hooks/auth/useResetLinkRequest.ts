@@ -1,5 +1,5 @@
 // ─── useResetLinkRequest ─────────────────────────────────────────────────────
-// Emails a link to choose a new password, and says so in a toast.
+// Emails a link to choose a new password, and confirms with a toast.
 
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';

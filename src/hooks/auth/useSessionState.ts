@@ -1,5 +1,5 @@
 // ─── useSessionState ─────────────────────────────────────────────────────────
-// Selects from the state of who is signed in.
+// Selects a value from the session controller's state.
 
 import { useStore } from 'zustand';
 import { useServices } from '@/context/ServicesContext';

@@ -7,7 +7,7 @@ import type { PurchaseTerm } from '@domain/billing/products';
 import { MINUTE_MS } from '@domain/common/durations';
 import { useWorkspace } from '@/context/WorkspaceContext';
 
-/** A longer timer could overflow, and stands still while the device sleeps. */
+/** A longer timer could overflow, and is paused while the device sleeps. */
 const MAX_TIMER_DELAY_MS = MINUTE_MS;
 
 function subscribeToExpiries(expiryTimes: number[], onChange: () => void): () => void {

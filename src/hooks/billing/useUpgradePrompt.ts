@@ -10,7 +10,7 @@ import { useRootNavigation } from '../common/useRootNavigation';
 import { useStableCallback } from '../common/useStableCallback';
 import { useEntitlements } from './useEntitlements';
 
-/** Once the limit is lifted, Plans closes and `resumeAction` runs. */
+/** Once the limit is raised, Plans closes and `resumeAction` runs. */
 type UpgradeHandler = (reason: UpgradeReason, resumeAction?: () => void) => void;
 
 export function useOpenPlans(): UpgradeHandler {

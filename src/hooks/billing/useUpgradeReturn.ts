@@ -1,5 +1,5 @@
 // ─── useUpgradeReturn ────────────────────────────────────────────────────────
-// Closes the Plans screen and resumes the interrupted action once its limit is lifted, by any member's purchase.
+// Closes the Plans screen and resumes the interrupted action once its limit is raised, by any member's purchase.
 
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';

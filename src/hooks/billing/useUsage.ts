@@ -1,5 +1,6 @@
 // ─── useUsage ────────────────────────────────────────────────────────────────
-// The workspace's storage figure and balances. Each upload and charge costs a read, so only what shows them listens.
+// The workspace's storage figure and balances. Each upload and charge costs a read, so only the components that show
+// them subscribe.
 
 import type { WorkspaceUsage } from '@domain/billing/usage';
 import { useHasPermission, useWorkspace } from '@/context/WorkspaceContext';

@@ -1,5 +1,5 @@
 // ─── useCallAnnouncements ────────────────────────────────────────────────────
-// Toasts for what happens in a call outside the user's view.
+// Toasts for call events that are not visible on the current screen.
 
 import { difference } from 'es-toolkit';
 import { t } from 'i18next';

@@ -1,5 +1,6 @@
 // ─── useCallCapacity ─────────────────────────────────────────────────────────
-// The most people that this deployment carries in one call. Until the server answers, it is what every deployment carries.
+// The deployment's maximum participant count. Until the server responds, it is the count that every deployment
+// supports.
 
 import { useQuery } from '@tanstack/react-query';
 import { MAX_PEER_PARTICIPANT_COUNT } from '@domain/calls/callAdmission';

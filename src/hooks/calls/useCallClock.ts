@@ -1,5 +1,5 @@
 // ─── useCallClock ────────────────────────────────────────────────────────────
-// The current call's duration, its time-limit warning, and the time until a user who is alone leaves it.
+// The current call's duration, its time-limit warning, and the time until the only participant leaves it automatically.
 
 import { t } from 'i18next';
 import { useSyncExternalStore } from 'react';

@@ -1,5 +1,5 @@
 // ─── useCallTiles ────────────────────────────────────────────────────────────
-// The tiles of the current call, and what each one shows.
+// The tiles of the current call, and the content of each.
 
 import { useEffect, useEffectEvent } from 'react';
 import { useShallow } from 'zustand/react/shallow';

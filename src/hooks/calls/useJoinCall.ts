@@ -37,7 +37,7 @@ export function useJoinCall(): (request: CallRequest) => void {
       if (hasJoinedCall(state) && !(await confirmSwitch())) return;
       await calls.openCall(request, onInterrupted);
     } else if (!request.hasPreview) {
-      // The user has accepted a ringing during the preview.
+      // The user has accepted an invitation during the preview.
       state.controls?.confirmJoin();
     }
     navigation.navigate('Call', { workspaceId, conversationId }, { pop: true });

@@ -1,5 +1,5 @@
 // ─── useCatchUpIds ───────────────────────────────────────────────────────────
-// The conversations that Catch up has something from. It is apart from the page, since Home shows their number.
+// The conversations that have an item in Catch up. It is separate from the page, since Home shows their count.
 
 import { isWaitingNotification } from '@domain/catchUp/catchUp';
 import { useUnmutedUnreadConversations } from '../conversations/useUnmutedUnreadConversations';

@@ -1,5 +1,6 @@
 // ─── useConnectionCheck ──────────────────────────────────────────────────────
-// Checks periodically that the backend answers. A listener on a dead connection is silent, like a quiet conversation's.
+// Checks periodically that the backend responds. A listener on a broken connection reports no error, so it is
+// indistinguishable from an idle one.
 
 import { useQuery, type QueryState } from '@tanstack/react-query';
 import { SECOND_MS } from '@domain/common/durations';
@@ -33,7 +34,7 @@ export function useConnectionCheck(): ConnectionCheck {
       const previous = client.getQueryState(queryKey);
       if (!previous?.data || hasFailed(previous)) await checkAuthConnection(firebase);
       const checkNewStream = (): Promise<void> => restartConnection().then(() => checkListenStream(firebase));
-      // Often only the stream is dead, as after the device has slept.
+      // Often only the stream is broken, as after the device has slept.
       await (hasFailed(previous) ? checkNewStream() : checkListenStream(firebase).catch(checkNewStream));
       return true;
     },

@@ -1,5 +1,5 @@
 // ─── useDiscardConfirmation ──────────────────────────────────────────────────
-// Asks before a screen with unsaved changes closes.
+// Requests confirmation before a screen with unsaved changes closes.
 
 import { usePreventRemove } from '@react-navigation/native';
 import { t } from 'i18next';
@@ -17,7 +17,7 @@ export function confirmDiscard(texts?: Partial<ConfirmationOptions>): Promise<bo
   });
 }
 
-/** Returns a function that closes the screen without asking, for use after a save. */
+/** Returns a function that closes the screen without confirmation, for use after a save. */
 export function useDiscardConfirmation(
   hasUnsavedChanges: boolean,
   { onDiscard, ...texts }: Partial<ConfirmationOptions> & { onDiscard?: () => void } = {},

@@ -1,5 +1,5 @@
 // ─── useInitialCaretAtEnd ────────────────────────────────────────────────────
-// Moves the caret behind the initial text of a multiline input. A browser leaves it at index 0.
+// Moves the caret to the end of the initial text of a multiline input. A browser leaves it at index 0.
 
 import { useEffect, type RefObject } from 'react';
 import { Platform, type TextInput } from 'react-native';

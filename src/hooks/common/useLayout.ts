@@ -1,5 +1,5 @@
 // ─── useLayout ───────────────────────────────────────────────────────────────
-// The layout that the window's width selects, and whether a screen can be seen in it.
+// The layout that the window's width selects, and whether a screen is visible in it.
 
 import { useIsFocused } from '@react-navigation/native';
 import { use, useSyncExternalStore } from 'react';

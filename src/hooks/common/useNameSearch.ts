@@ -13,7 +13,7 @@ const MAX_PAGE_SIZE = 500;
 const STALE_TIME_MS = 10 * SECOND_MS;
 
 export interface NameSearchState {
-  /** Whether the server's first matches for the current filter are still to come. False offline. */
+  /** Whether the server's first matches for the current filter are pending. False offline. */
   isSearching: boolean;
   hasMore: boolean;
   error: Error | null;
@@ -24,7 +24,7 @@ export interface NameSearchState {
 export interface NameSearchLimits {
   /** Pages are read without `loadMore` until this many items match. */
   minMatchCount?: number;
-  /** Ends that reading early. */
+  /** Stops that automatic paging early. */
   maxPageCount?: number;
 }
 

@@ -1,5 +1,5 @@
 // ─── useSchemaForm ───────────────────────────────────────────────────────────
-// A form that a domain schema validates. A failed submission keeps what was typed.
+// A form that a domain schema validates. A failed submission keeps the field values.
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type DefaultValues, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';

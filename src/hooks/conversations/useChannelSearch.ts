@@ -29,7 +29,7 @@ export function useChannelSearch(filter: string | null): ChannelSearch {
   const isMatch = ({ name }: ConversationSummary): boolean =>
     filter !== null && name !== null && matchesNameFilter(name, filter);
   const { items, ...search } = useNameSearch<ConversationSummary>({
-    // Joining, leaving or creating a channel outdates the pages.
+    // Joining, leaving or creating a channel invalidates the pages.
     queryKey: [workspaceId, 'channelSearch', conversations.length],
     filter: hasPermission(currentMember, 'readPublicChannels') ? filter : null,
     fetchPage: (nameKey, pageSize, after) => searchPublicChannels(firebase, workspaceId, nameKey, pageSize, after),

@@ -22,7 +22,7 @@ import { useLiveQuery } from '../common/useLiveQuery';
 
 interface ConversationLookup {
   conversation: ConversationListItem | undefined;
-  /** Whether the server has said that the user cannot read the conversation. */
+  /** Whether the server has reported that the user cannot read the conversation. */
   isUnavailable: boolean;
   error?: Error;
 }

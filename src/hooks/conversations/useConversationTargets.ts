@@ -1,5 +1,6 @@
 // ─── useConversationTargets ──────────────────────────────────────────────────
-// What the user can open or send to, by name: joined conversations, people without a DM, then other channels.
+// The targets that the user can open or send to, by name: joined conversations, people without a DM, then other
+// channels.
 
 import { matchesNameFilter } from '@domain/common/text';
 import { getDirectPeerId } from '@domain/conversations/conversation';

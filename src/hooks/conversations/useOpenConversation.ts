@@ -1,5 +1,5 @@
 // ─── useOpenConversation ─────────────────────────────────────────────────────
-// Opens a listed conversation, and requests its first page so that the server works while the screen renders.
+// Opens a listed conversation, and requests its first page so that the request overlaps the screen's render.
 
 import { delay } from 'es-toolkit';
 import { getConversationKey } from '@domain/conversations/conversation';
@@ -17,7 +17,7 @@ export function useOpenConversation(): (conversation: ConversationListItem) => P
     await history.restoration;
     const timeline = history.getTimeline(null);
     if (timeline.range === null) {
-      // The screen moves to the same target, and so takes over this load.
+      // The screen moves to the same target, and so reuses this load.
       void timeline.moveToTarget(getDefaultTarget(getReadPosition(conversation)), getKnownServerTime(conversation));
       // The SDK sends from a chain of microtasks, which a render in this task would precede.
       await delay(0);

@@ -1,5 +1,5 @@
 // ─── useLastConversation ─────────────────────────────────────────────────────
-// Remembers the conversation that was open last on this device, and reopens it.
+// Stores the conversation that was open last on this device, and reopens it.
 
 import { useEffect } from 'react';
 import { GENERAL_CHANNEL_ID } from '@domain/conversations/conversation';

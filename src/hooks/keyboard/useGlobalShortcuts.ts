@@ -35,7 +35,7 @@ export function useGlobalShortcuts(actions: Record<ActionName, () => unknown>): 
     const bindings = BOUND_ACTIONS.map(
       ([actionName, binding]) => [binding, (event: KeyboardEvent) => runAction(actionName, event)] as const,
     );
-    // TextInput stops the propagation of key events, so they are taken in the capture phase.
+    // TextInput stops the propagation of key events, so they are handled in the capture phase.
     return tinykeys(window, Object.fromEntries(bindings), { capture: true });
   }, []);
 }

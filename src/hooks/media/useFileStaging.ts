@@ -1,5 +1,5 @@
 // ─── useFileStaging ──────────────────────────────────────────────────────────
-// Puts chosen, pasted or dropped files above a timeline's composer, and explains each one that is refused.
+// Stages chosen, pasted or dropped files in a timeline's composer, and shows the error of each rejected one.
 
 import type { TimelineKey } from '@domain/messages/message';
 import { showErrorToast } from '@/context/overlayStore';
@@ -10,7 +10,7 @@ import type { LocalFile } from '@/types/localFile';
 
 export function useFileStaging(timelineKey: TimelineKey): (files: LocalFile[]) => void {
   const { outbox, stagedFiles } = useSession();
-  // The picker's copy of a file that was refused, removed or encoded anew.
+  // The picker's copy of a file that was rejected, removed or re-encoded.
   const deleteIfUnused = (file: LocalFile): void => {
     if (!Object.values(outbox.store.getState().localFiles).some(({ uri }) => uri === file.uri)) deleteLocalFile(file);
   };

@@ -12,7 +12,7 @@ import { usePlaybackSource } from './usePlaybackSource';
 const MAX_PDF_SIZE_BYTES = 100e6;
 
 export interface OpenPdf extends Pick<PdfDocument, 'pageCount'> {
-  /** Rejects without rendering if `signal` aborts while the page waits for its turn. */
+  /** Rejects without rendering if `signal` aborts while the page is queued. */
   renderPage: (pageIndex: number, pixelLength: number, signal: AbortSignal) => Promise<PdfPageImage>;
 }
 

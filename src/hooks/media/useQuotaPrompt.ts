@@ -1,5 +1,5 @@
 // ─── useQuotaPrompt ──────────────────────────────────────────────────────────
-// Offers the upgrade at the moment when the server refuses an upload for lack of storage.
+// Offers the upgrade at the moment when the server rejects an upload for exceeding the storage quota.
 
 import { useEffect } from 'react';
 import { showErrorToast } from '@/context/overlayStore';

@@ -10,7 +10,7 @@ import type { VoiceDraft } from '@/services/media/voice/voiceDraft';
 const HOLD_DELAY_MS = 200;
 /** An earlier release is a slow tap, or the finger moving to the permission prompt. */
 const MIN_HELD_DURATION_MS = 500;
-/** The second half of a double tap on Send lands on this button, and must not open the microphone. */
+/** The second half of a double tap on Send hits this button, and must not open the microphone. */
 const DOUBLE_TAP_INTERVAL_MS = 300;
 const CANCEL_DISTANCE = 100;
 const LOCK_DISTANCE = 70;
@@ -31,7 +31,7 @@ type GestureProps = Pick<
 >;
 type Point = Pick<NativePointerEvent, 'pageX' | 'pageY'>;
 
-/** A finger also fires touch events, which are the only ones on a phone. */
+/** Touch input also fires touch events, which are the only ones on a phone. */
 function isMouseEvent({ nativeEvent }: PointerEvent): boolean {
   return nativeEvent.pointerType === 'mouse';
 }

@@ -1,5 +1,5 @@
 // ─── useRenewableUrl ─────────────────────────────────────────────────────────
-// Holds one URL of an original for as long as it works, and renews it when the view that reads it fails.
+// Holds one URL of an original while it is valid, and renews it when the view that reads it fails.
 
 import { useEffect, useState } from 'react';
 import { createUrlRenewer } from '@/services/media/playbackSource';

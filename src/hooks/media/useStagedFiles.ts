@@ -1,5 +1,5 @@
 // ─── useStagedFiles ──────────────────────────────────────────────────────────
-// The files that wait above one timeline's composer.
+// The files that are staged in one timeline's composer.
 
 import { unionBy } from 'es-toolkit';
 import { useStore } from 'zustand';

@@ -1,5 +1,5 @@
 // ─── useVoiceDraft ───────────────────────────────────────────────────────────
-// A timeline's voice message. Leaving the screen stops the recording, which is there again on return.
+// A timeline's voice message. Leaving the screen stops the recording, which is restored when the screen opens again.
 
 import { useEffect } from 'react';
 import { useStore } from 'zustand';

@@ -1,5 +1,5 @@
 // ─── useMeetingOutcomes ──────────────────────────────────────────────────────
-// A call's decisions and shared tasks, and the lines of its notes that could become more.
+// A call's decisions and shared tasks, and the lines of its notes that can become further ones.
 
 import { sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
@@ -35,7 +35,7 @@ export function useMeetingOutcomes(key: CallKey): MeetingOutcomes {
   );
 }
 
-/** Undefined while loading. The lines of blocked people are left out. */
+/** Undefined while loading. The lines of blocked people are omitted. */
 export function useReviewSuggestions(key: CallKey): ReviewSuggestion[] | undefined {
   const { blockedUserIds } = useMemberDirectory();
   const outcomes = useMeetingOutcomes(key);

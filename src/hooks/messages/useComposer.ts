@@ -41,7 +41,7 @@ export interface SubmitOptions {
   sendAt?: number;
   /** Sends a text that reads as a command. */
   isLiteral?: boolean;
-  /** The user's answers to ambiguous names. */
+  /** The user's choices for ambiguous names. */
   chosenIds?: string[];
 }
 

@@ -23,7 +23,7 @@ export function useForwarding(source: MessageKey): Forwarding {
   const { firebase, outbox, userId } = useSession();
   const { encodeText } = useTextEncoder();
   const [statuses, setStatuses] = useState<Forwarding['statuses']>({});
-  // One id per target, so that trying again after a lost response creates no second copy.
+  // One id per target, so that a retry after a lost response creates no second copy.
   const [getCopyId] = useState(() => memoize((_targetId: string) => randomUUID()));
 
   const resolveConversationId = async ({ id, conversation }: ConversationTarget): Promise<string> =>

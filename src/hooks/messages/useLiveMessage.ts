@@ -28,11 +28,11 @@ export function useLiveMessage(conversationId: string, messageId: string | null)
     messageId === null ? null : history.replica.getMessage(messageId),
   );
 
-  // The replica drops its messages when it reloads, and what shows one must not unmount meanwhile.
+  // The replica drops its messages when it reloads, and a component that shows one must not unmount meanwhile.
   const [lastMessage, setLastMessage] = useState(message);
   if (message !== undefined && message !== lastMessage) setLastMessage(message);
 
-  // The query yields only whether the message exists. Its text stays in the replica, where a deletion reaches it.
+  // The query yields only whether the message exists. Its text stays in the replica, which applies deletions.
   const fetchMessage = async (id: string): Promise<boolean> => {
     await history.restoration;
     const summary = listStore.getState().conversations.find((conversation) => conversation.id === conversationId);

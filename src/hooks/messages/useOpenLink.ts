@@ -10,7 +10,7 @@ import { useServices } from '@/context/ServicesContext';
 import { copyToClipboard } from '../common/copyToClipboard';
 import { useRootNavigation } from '../common/useRootNavigation';
 
-/** `label` is the text that the user pressed. When it names another site than `url`, the user is asked first. */
+/** `label` is the text that the user pressed. When it names another site than `url`, a confirmation is shown first. */
 export function useOpenLink(): (url: string, label?: string) => void {
   const { t } = useTranslation();
   const { webUrl } = useServices();

@@ -1,5 +1,5 @@
 // ─── useOpenMessage ─────────────────────────────────────────────────────────
-// The one jump to a message, for links, notifications, search results and tasks.
+// The only navigation to a message, for links, notifications, search results and tasks.
 
 import type { MessageLocation } from '@domain/messages/message';
 import { useRootNavigation } from '../common/useRootNavigation';

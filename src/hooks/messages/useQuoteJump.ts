@@ -1,5 +1,5 @@
 // ─── useQuoteJump ───────────────────────────────────────────────────────────
-// Goes to a quote's original: within the enclosing timeline where possible, which leaves the other panes open.
+// Navigates to a quote's original: within the enclosing timeline where possible, which leaves the other panes open.
 
 import { use } from 'react';
 import { getMessageLocation, type Message } from '@domain/messages/message';

@@ -1,5 +1,6 @@
 // ─── useSuggestions ──────────────────────────────────────────────────────────
-// The composer's autocomplete: what matches the `@`, `#`, `:` or `/` at the caret, the highlighted row, and picking one.
+// The composer's autocomplete: the matches of the `@`, `#`, `:` or `/` at the caret, the highlighted row, and picking
+// one.
 
 import { sortBy } from 'es-toolkit';
 import { useId, useState } from 'react';
@@ -52,12 +53,14 @@ export interface Suggestions {
   inputProps: TextInputProps & { 'aria-activedescendant'?: string };
 }
 
-/** People who can read the conversation come first, then the user, groups, `@channel`, `@here` and everyone else. */
+/**
+ * People who can read the conversation come first, then the user, groups, `@channel`, `@here` and all other members.
+ */
 function useMentionSuggestions(conversation: Conversation, namePrefix: string | null): Suggestion[] {
   const { t } = useTranslation();
   const { currentMember } = useMemberDirectory();
   const { type, isPublic, memberIds } = conversation;
-  // The text after a name still counts as its prefix, so only the first word selects what is read.
+  // The text after a name still counts as its prefix, so only the first word selects the members that are queried.
   const filter = namePrefix === '' ? '' : (namePrefix?.match(/^\S+/)?.[0] ?? null);
   const isListed = (member: Member): boolean => filterMentionTargets([member], namePrefix ?? '').length > 0;
   const { members } = useMemberSearch(filter, { isListed, includesApps: true, ...SEARCH_LIMITS });

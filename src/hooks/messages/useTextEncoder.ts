@@ -42,7 +42,7 @@ const CHANNEL_LOOKUP_TIMEOUT_MS = 2 * SECOND_MS;
 const MAX_LOOKED_UP_CHANNEL_COUNT = 10;
 
 interface EncodingOptions {
-  /** Where the text goes. Null is a DM that does not exist yet. */
+  /** The destination conversation. Null is a DM that does not exist yet. */
   conversation: ConversationSummary | null;
   /** The people and groups that the user picked from the autocomplete. */
   pickedIds?: string[];
@@ -93,7 +93,7 @@ export function useTextEncoder(): TextEncoder {
   const encodeMentions = async (text: string, pickedIds: string[], previousText: string): Promise<StoredText> => {
     if (!text.includes('@')) return { text, mentions: [] };
     const activeMembers = await memberStore.loadMentionCandidates(text, pickedIds);
-    // An edit keeps the mention of someone who has since left, and of a group that has been renamed.
+    // An edit keeps the mention of a member who has since left, and of a group that has been renamed.
     const previousTargets = listTokenUserIds(previousText)
       .flatMap((userId) => memberStore.peekMember(userId) ?? [])
       .map((member) => ({ userId: member.userId, displayName: formatMemberName(member) }));

@@ -10,7 +10,7 @@ import type { TimelineState } from '@/services/messages/messageTimeline';
 import { buildTimelineRows, type TimelineRow } from '@/services/messages/timelineRows';
 import { useQueuedMessages } from '../outbox/useOutboxEntries';
 
-/** The unread divider stands before the first message of another person after `dividerPosition`. */
+/** The unread divider precedes the first message of another person after `dividerPosition`. */
 export function useTimelineRows(
   { workspaceId, conversationId, parentId }: TimelineKey,
   { messages, hasOlder, hasNewer }: TimelineState,

@@ -1,6 +1,6 @@
 // ─── useUnreadPushes ────────────────────────────────────────────────────────
-// Keeps the app's badge and this device's notifications equal to the unread pushes, and tells the server when one
-// seems read, so that it clears the user's other devices.
+// Keeps the app's badge and this device's notifications equal to the unread pushes, and notifies the server when one is
+// read locally, so that it clears the user's other devices.
 
 import { useQuery } from '@tanstack/react-query';
 import { delay, difference, noop, union } from 'es-toolkit';
@@ -65,7 +65,7 @@ export function useUnreadPushes(isReceiving: boolean): void {
     const groupIds = alerts.map(({ target }) => getPushGroupId(target));
     const readGroupIds = difference(shownGroupIdsRef.current, groupIds);
     shownGroupIdsRef.current = groupIds;
-    // A system can refuse the badge.
+    // A system can reject the badge.
     pushService.setBadgeCount(groupIds.length).catch(noop);
     if (readGroupIds.length > 0) pushService.dismissGroups(readGroupIds).catch(noop);
   }, [alerts, isReceiving, pushService]);

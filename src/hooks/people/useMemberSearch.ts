@@ -1,5 +1,5 @@
 // ─── useMemberSearch ─────────────────────────────────────────────────────────
-// Finds people by name or email: at once among those whom the device knows, and then on the server.
+// Finds people by name or email: at once among the cached members, and then on the server.
 
 import { useQuery } from '@tanstack/react-query';
 import { sortBy } from 'es-toolkit';
@@ -16,7 +16,7 @@ import { useNameSearch, type NameSearchLimits, type NameSearchState } from '../c
 const MAX_LOADED_ID_COUNT = 200;
 
 export interface MemberScope {
-  /** Only these people. */
+  /** Restricts the results to these user ids. */
   userIds?: readonly string[];
   isListed?: (member: Member) => boolean;
   includesRemoved?: boolean;
@@ -90,7 +90,7 @@ export function useMemberSearch(
   };
 }
 
-/** Whether anyone but `userId` is an admin. Undefined until the server has answered. */
+/** Whether anyone but `userId` is an admin. Undefined until the server has responded. */
 export function useHasOtherAdmin(userId: string): boolean | undefined {
   const store = useMemberStore();
   const queryKey = [useWorkspace().id, 'hasOtherAdmin', userId];

@@ -1,5 +1,5 @@
 // ─── useCacheExpiry ─────────────────────────────────────────────────────────
-// Keeps expired text off this device: at the start, after each deletion by the server, and every hour.
+// Removes expired text from this device: at the start, after each deletion by the server, and every hour.
 
 import { sumBy } from 'es-toolkit';
 import { useEffect, useEffectEvent } from 'react';
@@ -19,7 +19,7 @@ export function useCacheExpiry(
   const session = useSession();
   const expireCache = useEffectEvent(() => {
     if (!policy) return;
-    // The policy can have been turned off since the server deleted what this device holds.
+    // The policy can have been turned off since the server deleted messages that this device has cached.
     const deletionTimes = new Map(conversations.map(({ id, expiredBeforeAt }) => [id, expiredBeforeAt]));
     const getCutoffTime = (id: string): number =>
       Math.max(getRetentionCutoff(policy, id, Date.now()) ?? -Infinity, deletionTimes.get(id) ?? -Infinity);

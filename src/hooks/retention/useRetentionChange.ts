@@ -1,5 +1,5 @@
 // ─── useRetentionChange ─────────────────────────────────────────────────────
-// What a change of the retention policy would delete, and the request that applies it.
+// The counts of the data that a change of the retention policy would delete, and the request that applies it.
 
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Reauthentication } from '@domain/auth/reauthentication';

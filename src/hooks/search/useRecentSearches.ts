@@ -1,5 +1,5 @@
 // ─── useRecentSearches ───────────────────────────────────────────────────────
-// The user's latest queries in this workspace, which leave the device with the workspace's cache.
+// The user's latest queries in this workspace, which are deleted with the workspace's cache.
 
 import { useQuery } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';

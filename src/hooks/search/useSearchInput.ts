@@ -85,7 +85,7 @@ export function useSearchInput(initialText: string, conversationId: string | nul
   const { choices, isSearching, error } = useFilterChoices(filter);
   const resolution = filter && !isSearching ? resolveTypedFilter(filter, choices, { isSubmitted, now }) : 'incomplete';
   if (typeof resolution === 'object') setState(applyFilter(state, resolution.remainingText, resolution.changes));
-  // The query language has exclusions too, so one that is still being typed does not hold up the search.
+  // The query language has exclusions too, so one that is still being typed does not delay the search.
   const pendingFilter = filter && filter.name !== '-' ? { ...filter, choices: rankChoices(choices, filter) } : null;
 
   // An offline search costs no request, so it follows every keystroke.

@@ -1,5 +1,6 @@
 // ─── useSearchResults ────────────────────────────────────────────────────────
-// The paged results of a search, kept free of text that is edited, deleted, no longer readable or by a blocked person.
+// The paged results of a search, filtered to exclude text that is edited, deleted, no longer readable or by a blocked
+// person.
 
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
@@ -20,7 +21,7 @@ export interface SearchResultItem {
 }
 
 export interface SearchResultsState {
-  /** Undefined until the first search has answered. During a later one, these are the previous results. */
+  /** Undefined until the first search has returned. During a later one, these are the previous results. */
   items: SearchResultItem[] | undefined;
   isOffline: boolean;
   isFetching: boolean;

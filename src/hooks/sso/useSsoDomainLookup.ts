@@ -1,5 +1,5 @@
 // ─── useSsoDomainLookup ──────────────────────────────────────────────────────
-// Finds whether an email's domain uses company SSO. The answer does not reveal who has an account.
+// Finds whether an email's domain uses company SSO. The response does not reveal which accounts exist.
 
 import { ssoDomainSchema } from '@domain/sso/ssoConnection';
 import { useServices } from '@/context/ServicesContext';

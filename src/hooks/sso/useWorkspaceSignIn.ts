@@ -23,7 +23,7 @@ export interface SignInTarget {
 }
 
 interface WorkspaceSignIn {
-  /** The domain to sign in at, or null while the account's own sign-in is asked for. */
+  /** The domain to sign in at, or null while the account's own sign-in is requested. */
   domain: string | null;
   signInWithSso: (choosesAccount: boolean) => Promise<void>;
   signInWithPassword: (credentials: PasswordCredentials) => Promise<void>;

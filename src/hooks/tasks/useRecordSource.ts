@@ -1,5 +1,5 @@
 // ─── useRecordSource ─────────────────────────────────────────────────────────
-// What the user can see of a task's or a decision's source, and how to open it.
+// The readable details of a task's or a decision's source, and the functions that open it.
 
 import type { Call } from '@domain/calls/call';
 import { getConversationKey } from '@domain/conversations/conversation';
@@ -20,7 +20,7 @@ interface ReadableSource {
   call: Call | undefined;
   replyCount: number;
   openSource: () => void;
-  /** Null without a message, and until a call has left its card. */
+  /** Null without a message, and until a call has created its card. */
   openDiscussion: (() => void) | null;
 }
 

@@ -1,5 +1,5 @@
 // ─── useThreadFollowing ─────────────────────────────────────────────────────
-// Whether the user follows a thread, how far they have read it, and the action that follows or unfollows it.
+// Whether the user follows a thread, their read position, and the action that follows or unfollows it.
 
 import { useTranslation } from 'react-i18next';
 import type { Conversation } from '@domain/conversations/conversation';

@@ -42,7 +42,7 @@ export function useAccountWorkspaces(): AccountWorkspaces {
       queryFn: skipToken,
     })),
   }).flatMap(({ data }) => (data as LiveResult<Workspace | null> | undefined)?.data ?? []);
-  // A sign-in can lift one reason for a lock and leave another.
+  // A sign-in can resolve one reason for a lock and leave another.
   const { currentSession } = useSessionGrants();
   const summaryQuery = useQuery({
     queryKey: [ACCOUNT_SCOPE, 'workspaceSummaries', lockedIds, currentSession],

@@ -1,5 +1,5 @@
 // ─── useInvitePreview ────────────────────────────────────────────────────────
-// What an invite code leads to, which the server tells without a sign-in.
+// The preview of an invite code, which the server returns without a sign-in.
 
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { InvitePreview } from '@domain/workspaces/inviteCallables';

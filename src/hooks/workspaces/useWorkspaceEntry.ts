@@ -1,5 +1,5 @@
 // ─── useWorkspaceEntry ───────────────────────────────────────────────────────
-// Opens the workspace of a request that adds one, or leads to the sign-in that the request lacks.
+// Opens the workspace of a request that adds one, or navigates to the sign-in that the request lacks.
 
 import { useServices } from '@/context/ServicesContext';
 import { normalizeError } from '@/services/common/normalizeError';
@@ -27,7 +27,7 @@ export function useWorkspaceEntry(): WorkspaceEntry {
       await sessionController.waitForWorkspace(workspaceId);
       const previousParams = navigation.getState().routes.at(-2)?.params ?? {};
       if ('workspaceId' in previousParams && previousParams.workspaceId === workspaceId) navigation.goBack();
-      // With a first workspace the navigator replaces the screen by itself.
+      // With a first workspace the navigator replaces the screen automatically.
       else if (hasWorkspace) navigation.popTo('Tabs');
       sessionController.selectWorkspace(workspaceId);
     } catch (error) {

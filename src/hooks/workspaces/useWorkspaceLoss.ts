@@ -1,5 +1,5 @@
 // ─── useWorkspaceLoss ────────────────────────────────────────────────────────
-// Why the workspace that was open on this device is gone.
+// The reason that the active workspace became unavailable on this device.
 
 import { useQuery, type QueryClient } from '@tanstack/react-query';
 import type { CallableResponse } from '@domain/callables';

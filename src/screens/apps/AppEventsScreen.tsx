@@ -1,5 +1,5 @@
 // ─── AppEventsScreen ─────────────────────────────────────────────────────────
-// Sets where an app's events go, and which.
+// Sets an app's event URL and event types.
 
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';

@@ -29,7 +29,8 @@ function LoginCodeFlow({ sessions }: Pick<SessionGrants, 'sessions'>): ReactElem
     revokeMutation.reset();
   };
 
-  // After a revocation no code appears unasked, since whoever scanned the last one may still see this screen.
+  // After a revocation no code is shown without a request, since the person who scanned the last one may still see this
+  // screen.
   if (issuedEntries.length === 0 && revokeMutation.isIdle) {
     return (
       <>

@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     padding: 20,
     paddingBottom: 36,
   },
-  // On a phone the options stay at the bottom, within reach of the thumb.
+  // On a phone the options stay at the bottom, for one-handed use.
   growing: { flexGrow: 1 },
   brand: { alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.large },
   name: { marginTop: spacing.large },

@@ -1,5 +1,5 @@
 // ─── SlackImportScreen ───────────────────────────────────────────────────────
-// Takes an admin from choosing a Slack export to the report of its import.
+// The import flow for an admin, from the selection of a Slack export to the report.
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

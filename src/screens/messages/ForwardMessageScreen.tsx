@@ -25,7 +25,7 @@ function ForwardView({ source }: { source: MessageKey }): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState('');
   const [comment, setComment] = useState('');
-  // A forward reorders conversations and can create one, and the rows must not move under the user's finger.
+  // A forward reorders conversations and can create one, and the rows must not move during a selection.
   const [conversations] = useState(useConversationList().conversations);
   const { targets, ...search } = useConversationTargets(filter, {
     conversations,

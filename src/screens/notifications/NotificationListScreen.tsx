@@ -1,5 +1,5 @@
 // ─── NotificationListScreen ──────────────────────────────────────────────────
-// The Notifications tab: what needs the user's attention, newest first.
+// The Notifications tab: the user's notifications, newest first.
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 // ─── NotificationPreferencesScreen ───────────────────────────────────────────
-// What the user is notified of in the active workspace, and when pushes are held back.
+// The user's notification types in the active workspace, and the times at which pushes are suppressed.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +35,7 @@ import { formatConversationTitle } from '@/utils/formatNames';
 
 const PREFERENCE_TYPES = Object.keys(NOTIFICATION_TYPE_ICONS) as PreferenceType[];
 
-/** The switch for emails about unread notifications, and what keeps them from being sent. */
+/** The switch for emails about unread notifications, and the condition that blocks them. */
 function EmailSettings({ isEnabled }: { isEnabled: boolean }): ReactElement {
   const { t } = useTranslation();
   const savePreferences = useSavePreferences();

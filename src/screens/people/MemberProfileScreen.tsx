@@ -1,5 +1,5 @@
 // ─── MemberProfileScreen ─────────────────────────────────────────────────────
-// A person's profile card, and the ways to reach them.
+// A person's profile card, and the contact actions.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,6 @@
 // ─── RetentionEditScreen ────────────────────────────────────────────────────
-// Chooses the period of the workspace or of one channel, says how much it deletes, and takes a re-authentication.
+// Chooses the period of the workspace or of one channel, shows the count of affected messages, and requires a
+// re-authentication.
 
 import { union } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
@@ -27,7 +28,7 @@ import { formatRetentionPeriod } from '@/utils/formatRetention';
 
 const OFFERED_DAY_COUNTS = [1, 7, 30, 90, 180, 365, 2 * 365, 5 * 365, 7 * 365];
 
-/** `inherited` is a channel without an exception. */
+/** `inherited` is a channel without an override. */
 type PeriodChoice = RetentionPeriod | 'inherited';
 
 function PreviewCard({ preview, dayCount }: { preview: RetentionPreview; dayCount: number }): ReactElement {

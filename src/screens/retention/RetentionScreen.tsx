@@ -1,5 +1,5 @@
 // ─── RetentionScreen ────────────────────────────────────────────────────────
-// How long the workspace keeps messages, and the channels that differ.
+// The workspace's retention period, and the channels' overrides.
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -81,7 +81,7 @@ export function ScheduledMessageEditScreen({ route: { params } }: ScreenProps<'S
   const { t } = useTranslation();
   const { data, error } = useScheduledMessages();
   const current = data?.find(({ id }) => id === params.messageId);
-  // The form keeps what was typed when the message is sent meanwhile.
+  // The form keeps its values when the message is sent meanwhile.
   const [message, setMessage] = useState(current);
   if (current && current !== message) setMessage(current);
   return (

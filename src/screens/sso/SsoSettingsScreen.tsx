@@ -23,7 +23,7 @@ interface SsoStatusCardProps {
   onDisabled: () => unknown;
 }
 
-/** Says that company SSO is on, and turns it off after a confirmation. */
+/** Shows that company SSO is on, and turns it off after a confirmation. */
 function SsoStatusCard({ workspaceId, domain, onDisabled }: SsoStatusCardProps): ReactElement {
   const { t } = useTranslation();
   const disableSsoMutation = useCallable('disableSso', onDisabled);

@@ -1,5 +1,5 @@
 // ─── NewTaskScreen ───────────────────────────────────────────────────────────
-// Task Edit for a new task, which is made from a message, a line of notes or a conversation, or stands on its own.
+// Task Edit for a new task, which is made from a message, a line of notes or a conversation, or has no source.
 
 import { pick } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
@@ -60,7 +60,7 @@ function NewTaskForm({ title, params, conversation, message }: NewTaskFormProps)
     <TaskForm
       baseValues={{
         title,
-        // A task from a message or a line is as often for someone else, so its owner has no default.
+        // A task from a message or a line is often assigned to another user, so its owner has no default.
         ownerId: suggested?.ownerId ?? ((messageId ?? lineId) ? '' : userId),
         dueAt: suggested?.dueAt ?? null,
         status: 'open',

@@ -1,5 +1,5 @@
 // ─── InvitesScreen ───────────────────────────────────────────────────────────
-// Leads to invitations by email, and lets an admin create, share and revoke links.
+// Links to invitations by email, and lets an admin create, share and revoke links.
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -19,7 +19,7 @@ import { useMissingFeatures } from '@/hooks/workspaces/useMissingFeatures';
 import { createReportsSource, INITIAL_REPORT_LIMIT } from '@/services/moderation/reportsSource';
 import type { ScreenProps } from '@/types/navigation';
 
-/** The row of Workspace Admin that shows whether company SSO is on and leads to its settings. */
+/** The row of Workspace Admin that shows whether company SSO is on and links to its settings. */
 function SsoSettingsRow(): ReactElement {
   const { t } = useTranslation();
   const { ssoConfig } = useWorkspace();
@@ -34,7 +34,7 @@ function SsoSettingsRow(): ReactElement {
   );
 }
 
-/** The row of Workspace Admin that counts the open reports and leads to them. */
+/** The row of Workspace Admin that counts the open reports and links to them. */
 function ReportsRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();

@@ -1,5 +1,6 @@
 // ─── WorkspaceDeletionScreen ─────────────────────────────────────────────────
-// Says what a workspace's deletion removes, and takes its name and a re-authentication as the confirmation.
+// Lists the data that a workspace's deletion removes, and requires its name and a re-authentication as the
+// confirmation.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

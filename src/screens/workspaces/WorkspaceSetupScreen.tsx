@@ -25,7 +25,7 @@ import { useWorkspaceEntry } from '@/hooks/workspaces/useWorkspaceEntry';
 import { normalizeError } from '@/services/common/normalizeError';
 import type { ScreenProps } from '@/types/navigation';
 
-/** The user's workspaces that this device cannot open yet. Each row leads to the sign-in that it needs. */
+/** The user's workspaces that this device cannot open yet. Each row links to the sign-in that it needs. */
 function LockedWorkspaceRows(): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();

@@ -1,5 +1,5 @@
 // ─── commandRuns ─────────────────────────────────────────────────────────────
-// The latest app command that the user ran in each timeline, and its private replies. A restart forgets them.
+// The latest app command that the user ran in each timeline, and its private replies. They are not persisted.
 
 import { createStore } from 'zustand/vanilla';
 import { getCommandRunsPath, type CommandRun } from '@domain/apps/app';

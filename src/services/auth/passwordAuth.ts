@@ -98,7 +98,7 @@ export function resendVerificationEmail(firebase: FirebaseClient, credentials: P
   return runAsPasswordUser(firebase, credentials, sendEmailVerification);
 }
 
-/** Succeeds for an unknown `email` too, so that the result does not reveal who has an account. */
+/** Succeeds for an unknown `email` too, so that the result does not reveal which accounts exist. */
 export async function requestPasswordReset({ passwordAuth }: FirebaseClient, email: string): Promise<void> {
   await runRequest(() => sendPasswordResetEmail(passwordAuth, email)).catch((error: unknown) => {
     if (normalizeError(error).code !== 'credentials-invalid') throw error;

@@ -1,5 +1,5 @@
 // ─── pendingLinkStore ────────────────────────────────────────────────────────
-// The link that a signed-out user opened. It survives sign-up and a restart, and opens after sign-in.
+// The link that a signed-out user opened. It persists across sign-up and a restart, and opens after sign-in.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand/vanilla';

@@ -1,5 +1,5 @@
 // ─── qrDecoder.web ───────────────────────────────────────────────────────────
-// Points expo-camera's decoder at the bundled WebAssembly file. By default it loads that file from a CDN.
+// Configures expo-camera's decoder with the bundled WebAssembly file. By default it loads that file from a CDN.
 
 import { Asset } from 'expo-asset';
 import readerAssetId from 'zxing-wasm/reader/zxing_reader.wasm';

@@ -1,6 +1,6 @@
 // ─── runWithProof ────────────────────────────────────────────────────────────
-// Repeats a request whose outcome is unknown with the proof of identity that it carried. A new proof can be out of
-// reach, since the request may have changed the password or deleted the account.
+// Repeats a request whose outcome is unknown with the proof of identity that it carried. A new proof can be
+// unobtainable, since the request may have changed the password or deleted the account.
 
 import type { ErrorCode } from '@domain/common/errors';
 import { isTransientError, normalizeError } from '../common/normalizeError';

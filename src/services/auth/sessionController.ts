@@ -1,5 +1,5 @@
 // ─── sessionController ───────────────────────────────────────────────────────
-// Tracks who is signed in and which workspaces the server grants to this device.
+// Tracks the signed-in user and the workspaces that the server grants to this device.
 
 import { onAuthStateChanged, signInWithCustomToken, signOut, type User as FirebaseUser } from 'firebase/auth';
 import { createStore } from 'zustand/vanilla';
@@ -30,7 +30,7 @@ export interface SessionState {
   /** Null until the stored session or the server has supplied them. */
   workspaceIds: string[] | null;
   selectedWorkspaceId: string | null;
-  /** Why the last session ended, unless the user signed out on this device. */
+  /** The reason that the last session ended, unless the user signed out on this device. */
   endReason: SessionEndReason | null;
   /** The workspace that was active when the session lost its access. */
   lostWorkspaceId: string | null;

@@ -1,6 +1,6 @@
 // ─── billingService ──────────────────────────────────────────────────────────
-// Buys and restores products for one workspace. A transaction is finished only after the server has recorded it,
-// so the store itself keeps an interrupted purchase. The outbox repeats a receipt that the server has not answered.
+// Buys and restores products for one workspace. A transaction is finished only after the server has recorded it, so the
+// store itself keeps an interrupted purchase. The outbox repeats a receipt that the server has not acknowledged.
 
 import { noop, uniqBy } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
@@ -76,7 +76,7 @@ export function createBillingService(
       store: binding.store,
       productId,
     });
-    // If this fails, the reservation expires by itself.
+    // If this fails, the reservation expires automatically.
     const releaseReservation = (): Promise<void> =>
       callFunction(firebase, 'cancelPurchase', { workspaceId, accountToken }).catch(noop);
     try {

@@ -1,5 +1,5 @@
 // ─── storeBinding ────────────────────────────────────────────────────────────
-// What the app needs from a device's app store. docs/operating/purchases.md maps it to StoreKit and Play Billing.
+// The interface to a device's app store. docs/operating/purchases.md maps it to StoreKit and Play Billing.
 
 import type { ProductId } from '@domain/billing/products';
 import type { Receipt, StoreName } from '@domain/billing/receipt';

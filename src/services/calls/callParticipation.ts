@@ -1,5 +1,5 @@
 // ─── callParticipation ───────────────────────────────────────────────────────
-// This device's standing with the server in one call: admission, heartbeats and recovery.
+// This device's participation state in one call: admission, heartbeats and recovery.
 
 import { clamp, isEqual, keyBy, noop } from 'es-toolkit';
 import { getCallKey, isUserInCall, type Call, type CallConnection, type CallKey } from '@domain/calls/call';
@@ -47,7 +47,7 @@ export class CallParticipation {
   private readonly subscriptions: Unsubscribe[] = [];
   /** The latest connection that the server has accepted. */
   private connection: CallConnection | null = null;
-  /** `confirmed` once the call's listener has shown `connection`. Earlier snapshots predate the join. */
+  /** `confirmed` once the call's listener has delivered `connection`. Earlier snapshots predate the join. */
   private admissionStatus: 'none' | 'granted' | 'confirmed' = 'none';
   private requestTimer: ReturnType<typeof setTimeout> | undefined;
   private isRequestPending = false;
@@ -76,7 +76,7 @@ export class CallParticipation {
     this.publishMediaState();
   }
 
-  /** A join that is still pending leaves once the server has answered it. */
+  /** A join that is still pending leaves once the server has responded to it. */
   leaveCall(isPageClosing = false): void {
     this.isEnded = true;
     clearTimeout(this.requestTimer);

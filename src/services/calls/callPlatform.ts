@@ -1,5 +1,5 @@
 // ─── callPlatform ────────────────────────────────────────────────────────────
-// What a call needs from the device beyond the standard WebRTC globals.
+// The device operations that a call needs beyond the standard WebRTC globals.
 
 import type { CallKind } from '@domain/calls/callSummaries';
 import type { Unsubscribe } from '../common/collections';

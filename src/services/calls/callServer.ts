@@ -48,7 +48,7 @@ export function createCallServer(firebase: FirebaseClient): CallServer {
   const resendLeaves = (): Promise<void> => sendLeaves().catch(noop);
   return {
     joinCall: async (input) => {
-      // A join that overtook the hang-up would continue the previous call instead of ringing.
+      // A join that arrived before the hang-up would continue the previous call instead of ringing.
       await sendLeaves();
       return callFunction(firebase, 'joinCall', input);
     },

@@ -1,5 +1,6 @@
 // ─── callSession ─────────────────────────────────────────────────────────────
-// One call on this device, from the preview to the end. It joins the states of its parts into the one that screens read.
+// One call on this device, from the preview to the end. It merges the states of its parts into the one that screens
+// read.
 
 import { ALONE_TIMEOUT_MS } from '@domain/calls/callTiming';
 import { DomainError } from '@domain/common/errors';

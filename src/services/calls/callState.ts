@@ -1,5 +1,5 @@
 // ─── callState ───────────────────────────────────────────────────────────────
-// What the screens know of this device's call, and what they can do with it.
+// The state and the controls of this device's call, as exposed to the screens.
 
 import type { Call, CallKey } from '@domain/calls/call';
 import type { CallMediaState } from '@domain/calls/callSignals';
@@ -18,7 +18,7 @@ export interface CallRequest extends ConversationKey {
 }
 
 export interface ParticipationState {
-  /** While `previewing`, the devices can be open, and nothing leaves this device. */
+  /** While `previewing`, the devices can be open, and no media is sent. */
   status: 'idle' | 'previewing' | 'joining' | 'connected' | 'reconnecting';
   /** Null until the server has admitted this device. */
   callKey: CallKey | null;
@@ -61,7 +61,7 @@ export interface CallControls {
   selectDevice: (device: CallDevice) => void;
   setHandRaised: (isRaised: boolean) => void;
   setVisibleUserIds: (userIds: string[]) => void;
-  /** Cancels `aloneDeadline` until the user is left alone again. */
+  /** Cancels `aloneDeadline` until the user is the only participant again. */
   stayInCall: () => void;
   hangUp: () => void;
 }
@@ -71,7 +71,7 @@ export interface CurrentCallState
   /** With `controls`, null exactly while `idle`. */
   request: CallRequest | null;
   controls: CallControls | null;
-  /** When, on the device's clock, it leaves a call that has nobody else. */
+  /** The time, on the device's clock, at which it leaves a call without other participants. */
   aloneDeadline: number | null;
 }
 

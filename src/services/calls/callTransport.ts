@@ -1,5 +1,5 @@
 // ─── callTransport ───────────────────────────────────────────────────────────
-// What carries a call's audio and video. CallSession creates one per admission and knows no more of it than this.
+// The transport of a call's audio and video. CallSession creates one per admission and depends only on this interface.
 
 import type { CallConnection, CallKey } from '@domain/calls/call';
 import type { CallAdmission, IceServer } from '@domain/calls/callAdmission';
@@ -18,7 +18,7 @@ export interface CallTransportOptions {
   admission: CallAdmission;
   iceServers: IceServer[];
   onRemoteMedia: (userId: string, changes: Partial<RemoteMedia>) => void;
-  /** The session closes this transport and asks the server for a new admission, which it may refuse. */
+  /** The session closes this transport and requests a new admission, which the server may reject. */
   onAdmissionLost: () => void;
   /** The session leaves the call and shows `error`. */
   onFailure: (error: unknown) => void;
@@ -26,11 +26,11 @@ export interface CallTransportOptions {
 
 /** Each setter is called once after creation and again on any change, possibly with an equal value. */
 export interface CallTransport {
-  /** Everyone else whom the server has in the call, in order of joining. The first call lists the earlier joiners. */
+  /** The other participants according to the server, in join order. The first call lists the earlier joiners. */
   setRemoteConnections: (connections: CallConnection[]) => void;
   /** A muted microphone is a disabled track. */
   setLocalTracks: (tracks: LocalTracks) => void;
-  /** Whose tiles are on screen. Only their video is needed, and everyone's audio. */
+  /** The users whose tiles are on screen. Only their video is needed, and the audio of all participants. */
   setVisibleUserIds: (userIds: string[]) => void;
   /** Levels from 0 to 1 by user id, the local user's included. */
   readAudioLevels: () => Promise<Record<string, number>>;

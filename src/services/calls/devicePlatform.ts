@@ -30,7 +30,7 @@ registerGlobals();
 /** Android keeps the microphone and JavaScript timers running only under a foreground service. iOS has its audio mode. */
 function startForegroundService(): void {
   if (Platform.OS !== 'android') return;
-  // If the system refuses the service, the call still works in the foreground.
+  // If the system rejects the service, the call still works in the foreground.
   backgroundService
     .start(() => new Promise(noop), {
       taskName: 'call',

@@ -124,7 +124,7 @@ export class LocalMedia {
     this.enableAudio(stream, !isMuted);
     this.updateState({ localAudioStream: stream, isMicrophoneUnavailable: !stream, isMuted: isMuted || !stream });
     this.releaseStream(previousStream);
-    // An unplugged headset gives way to the default microphone.
+    // An unplugged headset is replaced by the default microphone.
     stream?.getAudioTracks()[0]?.addEventListener('ended', () => {
       if (this.state.localAudioStream === stream) void this.openMicrophone();
     });
@@ -136,7 +136,10 @@ export class LocalMedia {
     void this.setVideoSource('camera');
   }
 
-  /** Null when access is denied, or the device is missing or busy. The default replaces a chosen device that is gone. */
+  /**
+   * Null when access is denied, or the device is missing or busy. The default replaces a chosen device that is
+   * disconnected.
+   */
   private async captureDevice(
     type: 'audio' | 'video',
     constraints: MediaTrackConstraints,

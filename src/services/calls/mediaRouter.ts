@@ -9,7 +9,7 @@ import type { CallTransport, RemoteMedia } from './callTransport';
 
 const LEVEL_POLL_INTERVAL_MS = 400;
 const MIN_SPEECH_LEVEL = 0.02;
-/** How long a speaker stays active after their last speech, so that a pause between words changes nothing. */
+/** The time that a speaker remains active after their last speech, so that a pause between words changes nothing. */
 const SPEAKER_HOLD_MS = 1200;
 const PENDING_MEDIA: RemoteMedia = { status: 'connecting', audioStream: null, videoStream: null };
 
@@ -102,7 +102,7 @@ export class MediaRouter {
 
   private async detectSpeaker(): Promise<void> {
     const { transport } = this;
-    // On a slow device a poll can outlast the interval. Overlapping ones would queue up ahead of each negotiation.
+    // On a slow device a poll can exceed the interval. Overlapping ones would queue up ahead of each negotiation.
     if (!transport || transport === this.polledTransport) return;
     this.polledTransport = transport;
     const levels = Object.entries<number>(await transport.readAudioLevels().catch(() => ({})));

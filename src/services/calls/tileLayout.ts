@@ -8,7 +8,7 @@ type TileState = Pick<CurrentCallState, 'call' | 'mediaStates' | 'recentSpeakerI
 
 /**
  * Returns the user ids of each page. Each shared screen comes first, on a page of its own. The latest speakers follow
- * if the rest needs several pages; on a single page everyone is visible, so tiles keep the order of joining.
+ * if the rest needs several pages; on a single page all tiles are visible, so tiles keep the order of joining.
  */
 export function paginateTiles(
   { call, mediaStates, recentSpeakerIds }: TileState,

@@ -1,5 +1,5 @@
 // ─── appUpdates ─────────────────────────────────────────────────────────────
-// A phone's store installs new versions, so only the web twin has work to do.
+// A phone's store installs new versions, so only the web implementation has an effect.
 
 import { createStore } from 'zustand/vanilla';
 

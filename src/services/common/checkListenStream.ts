@@ -6,7 +6,7 @@ import type { FirebaseClient } from '@/config/firebaseClient';
 import { isConnectionError } from './normalizeError';
 import { runRequest } from './requests';
 
-/** The rules refuse this path. A refusal is an answer too, and costs no read. */
+/** The rules deny this path. A denial is also a response, and costs no read. */
 const PROBE_PATH = 'connectionProbes/probe';
 
 export async function checkListenStream({ firestore }: FirebaseClient): Promise<void> {

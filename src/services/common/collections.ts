@@ -15,8 +15,8 @@ import { SECOND_MS } from '@domain/common/durations';
 import type { FirebaseClient } from '@/config/firebaseClient';
 
 /**
- * How far before its cursor a listener on `updatedAt` starts. A server timestamp is taken before its commit,
- * which can wait 20 seconds for a lock, so a write can become visible after a later-stamped one.
+ * The overlap by which a listener on `updatedAt` starts before its cursor. A server timestamp is taken before its
+ * commit, which can wait 20 seconds for a lock, so a write can become visible after a later-stamped one.
  */
 export const CURSOR_OVERLAP_MS = 30 * SECOND_MS;
 const MAX_RESTART_DELAY_MS = 60 * SECOND_MS;
@@ -48,7 +48,7 @@ export function getDocumentReference<Model extends Identified>(
   return doc(getCollection(firebase, path), id);
 }
 
-/** Emits nothing before the server has answered: offline, the SDK's empty memory cache is not a result. */
+/** Emits nothing before the server has responded: offline, the SDK's empty memory cache is not a result. */
 export function subscribeToQuery<Model, StoredModel extends DocumentData>(
   query: Query<Model, StoredModel>,
   { onData, onError }: Observer<Model[]>,

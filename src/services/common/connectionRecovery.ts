@@ -5,7 +5,7 @@ import { SECOND_MS } from '@domain/common/durations';
 import { connectivityStore, refreshNetworkState } from './connectivity';
 import { subscribeToForegroundReturn } from './foregroundReturn';
 
-/** Sockets survive a shorter time in the background, such as Android's permission prompt. */
+/** Sockets stay open during a shorter time in the background, such as Android's permission prompt. */
 const MIN_SUSPENSION_MS = 5 * SECOND_MS;
 /** Android still reports a lost network as active for a moment, so the first query waits too. */
 const OFFLINE_POLL_INTERVAL_MS = 3 * SECOND_MS;
@@ -26,7 +26,7 @@ export function startConnectionRecovery(
   const recoverConnection = async (backgroundDurationMs: number): Promise<void> => {
     const wasOnline = connectivityStore.getState().isOnline;
     await refreshNetworkState();
-    // The change from offline to online restarts the connection by itself.
+    // The change from offline to online restarts the connection automatically.
     if (wasOnline && backgroundDurationMs >= MIN_SUSPENSION_MS) await restartConnection();
   };
   subscribeToForegroundReturn((durationMs) => void recoverConnection(durationMs).catch(reportError));

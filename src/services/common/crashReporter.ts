@@ -15,7 +15,7 @@ export function removePersonalData(event: ErrorEvent): ErrorEvent {
 
 /** Without a `dsn`, errors go to the console only. */
 export function createCrashReporter(dsn: string | undefined): CrashReporter {
-  // Sentry is large, so it loads beside the first screen instead of before it.
+  // Sentry is large, so it loads in parallel with the first screen instead of before it.
   const sentryPromise =
     dsn === undefined
       ? null

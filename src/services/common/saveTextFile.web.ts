@@ -1,5 +1,5 @@
 // ─── saveTextFile.web ────────────────────────────────────────────────────────
-// Hands a text file to the browser's download manager.
+// Passes a text file to the browser's download manager.
 
 import { MINUTE_MS } from '@domain/common/durations';
 

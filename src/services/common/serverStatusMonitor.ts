@@ -1,5 +1,5 @@
 // ─── serverStatusMonitor ─────────────────────────────────────────────────────
-// Follows the server's status document, and holds the app offline while the two cannot work together.
+// Follows the server's status document, and keeps the app offline while the two are incompatible.
 
 import {
   FORMAT_1_STATUS,

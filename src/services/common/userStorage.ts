@@ -55,7 +55,7 @@ export function isObsoleteCacheKey(storageKey: string): boolean {
   return parts?.isCache === true && !storageKey.startsWith(getCachePrefix(parts.userId));
 }
 
-/** Corrupt text reads as a missing value. */
+/** Corrupt text is treated as a missing value. */
 export function parseStoredJson(text: string | null): unknown {
   return attempt((): unknown => JSON.parse(text ?? 'null'))[1];
 }
@@ -185,7 +185,7 @@ export class UserStorage {
     );
   }
 
-  /** Gives up the cache when storage is full, and throws `device-storage-full` if that is not enough. */
+  /** Clears the cache when storage is full, and throws `device-storage-full` if that is not enough. */
   async writeDurable(key: string, value: unknown): Promise<void> {
     this.assertOpen(key);
     const writeValue = (): Promise<void> => AsyncStorage.setItem(this.durablePrefix + key, JSON.stringify(value));
@@ -208,8 +208,8 @@ export class UserStorage {
   }
 
   /**
-   * Ignores later cache writes, so that a pending timer cannot restore data after sign-out.
-   * Later changes of durable values throw `session-expired`, so that no caller takes them for stored.
+   * Ignores later cache writes, so that a pending timer cannot restore data after sign-out. Later changes of durable
+   * values throw `session-expired`, so that no caller treats them as stored.
    */
   close(): void {
     this.isClosed = true;

@@ -31,7 +31,7 @@ interface ReadTrackerState {
   /** The list opens after this position. It changes only if the server corrects a cached one. */
   openingPosition: number | null;
   dividerPosition: number | null;
-  /** Null while the list cannot be seen. */
+  /** Null while the list is not visible. */
   viewport: Viewport | null;
 }
 
@@ -65,7 +65,7 @@ export class ReadTracker {
     this.store = createStore(() => getOpeningState(stored.readPosition));
   }
 
-  /** Moves the divider to messages that arrive out of the user's sight, until the returned function is called. */
+  /** Moves the divider to messages that arrive outside the viewport, until the returned function is called. */
   observeTimeline(): Unsubscribe {
     return this.options.timeline.store.subscribe((state, previous) => {
       const { viewport, readPosition } = this.store.getState();
@@ -80,7 +80,7 @@ export class ReadTracker {
     return (messages ?? []).filter((message) => message.createdAt > position && this.options.isCounted(message));
   }
 
-  /** Whether messages after the read position may lie before the window. */
+  /** Whether messages after the read position may precede the window. */
   hasUnreadBefore({ messages, hasOlder }: TimelineState): boolean {
     const { readPosition } = this.store.getState();
     return this.stored.readPosition !== null && hasOlder && (messages?.[0]?.createdAt ?? 0) > readPosition;
@@ -109,7 +109,7 @@ export class ReadTracker {
     this.options.timeline.viewedMessageId = rowIds[startIndex] ?? null;
     if (this.isPaused) return;
     const passedIds = rowIds.slice(startIndex, endIndex);
-    // The previous rows are used so that a message that has been inserted since is not taken as scrolled over.
+    // The previous rows are used so that a message that has been inserted since is not treated as scrolled over.
     const scrolledIndex = previous?.revision === revision ? previous.rowIds.indexOf(rowIds[startIndex] ?? '') : -1;
     if (previous && scrolledIndex >= 0) {
       const indexes = [previous.startIndex, scrolledIndex];

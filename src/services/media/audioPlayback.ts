@@ -1,5 +1,5 @@
 // ─── audioPlayback ───────────────────────────────────────────────────────────
-// The app's one audio player. It lives outside the list, whose rows are recycled while a clip plays.
+// The app's one audio player. It is owned outside the list, whose rows are recycled while a clip plays.
 
 import type { AudioPlayer, AudioStatus } from 'expo-audio';
 import { noop } from 'es-toolkit';
@@ -53,7 +53,7 @@ function releasePlayer(): void {
 }
 
 /**
- * Lets the music that a clip interrupted resume. Android does so by itself. The player's own deactivation is off,
+ * Lets the music that a clip interrupted resume. Android does so automatically. The player's own deactivation is off,
  * since it runs after a delay and would end a recording or a call that has started meanwhile.
  */
 function deactivateAudioSession(): void {

@@ -1,5 +1,6 @@
 // ─── audioSession ────────────────────────────────────────────────────────────
-// Whether a call holds the device's microphone and audio session, which players and recorders must then leave alone.
+// Whether a call holds the device's microphone and audio session, which players and recorders must then not
+// reconfigure.
 
 import { createStore } from 'zustand/vanilla';
 

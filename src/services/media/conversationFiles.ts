@@ -38,7 +38,7 @@ export function getConversationFilesSource(
   };
 }
 
-/** Reads the attachment's message, since only that says whether it is in a thread. */
+/** Reads the attachment's message, since only the message records whether it is in a thread. */
 export async function locateAttachment(
   firebase: FirebaseClient,
   { workspaceId, conversationId, messageId }: Attachment,

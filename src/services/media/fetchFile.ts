@@ -6,7 +6,7 @@ import { DomainError } from '@domain/common/errors';
 
 /** The longest wait for the response, or for its next bytes. */
 const IDLE_TIMEOUT_MS = 15 * SECOND_MS;
-/** The answer to a range of an empty file. */
+/** The response to a range of an empty file. */
 const RANGE_NOT_SATISFIABLE_STATUS = 416;
 
 /** Resolves to at most `maxSizeBytes`, also if the server ignores the range. */

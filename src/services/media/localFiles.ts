@@ -20,7 +20,7 @@ function getTemporaryFile(extension: string): File {
   return new File(directory, randomUUID() + extension);
 }
 
-/** A provider's document may not be seekable, and the access to it ends with the activity. */
+/** A provider's document may not be seekable, and access to it ends with the activity. */
 async function copyToCache(contentUri: string, name: string): Promise<string> {
   const copy = getTemporaryFile(/\.\w{1,16}$/.exec(name)?.[0] ?? '');
   await new File(contentUri).copy(copy).catch((error: unknown) => {
@@ -51,7 +51,7 @@ export function deleteLocalFile({ uri }: LocalFile): void {
   if (file.exists) file.delete();
 }
 
-/** `File.slice` is no alternative: it reads the whole file. */
+/** `File.slice` is unsuitable: it reads the whole file. */
 export function readFileRange(localFile: LocalFile, offset: number, sizeBytes: number): Promise<Uint8Array> {
   const file = new File(localFile.uri);
   if (!file.exists) return Promise.reject(new DomainError('file-unavailable', `File ${file.uri} does not exist`));

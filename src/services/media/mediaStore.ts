@@ -1,5 +1,5 @@
 // ─── mediaStore ──────────────────────────────────────────────────────────────
-// What the app needs from media storage.
+// The interface to media storage.
 
 import type { ConversationKey } from '@domain/conversations/conversation';
 import type { MessageAttachment } from '@domain/media/attachment';
@@ -38,5 +38,5 @@ export interface PartRequest extends Omit<SignedPart, 'variant'> {
 /** Sends a byte range of a file in a PUT request, and resolves to the HTTP status. */
 export type PartSender = (request: PartRequest) => Promise<number>;
 
-/** `acceptedBytes` is the share of `sentBytes` that the store has confirmed, which no later attempt repeats. */
+/** `acceptedBytes` is the part of `sentBytes` that the store has confirmed, which no later attempt repeats. */
 export type UploadProgressListener = (sentBytes: number, acceptedBytes: number) => void;

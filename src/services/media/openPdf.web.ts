@@ -1,5 +1,5 @@
 // ─── openPdf.web ─────────────────────────────────────────────────────────────
-// Opens a PDF with pdf.js. The file is downloaded whole, so reading outlasts its signed URL.
+// Opens a PDF with pdf.js. The file is downloaded whole, so it stays readable after its signed URL expires.
 
 import { getDocument, TextLayer, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { DomainError } from '@domain/common/errors';

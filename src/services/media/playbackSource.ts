@@ -1,5 +1,5 @@
 // ─── playbackSource ──────────────────────────────────────────────────────────
-// Where a player gets its URL, and a new one when that has expired.
+// Supplies a player's URL, and a new one after it has expired.
 
 import { MINUTE_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';

@@ -1,5 +1,5 @@
 // ─── presignedMediaStore ─────────────────────────────────────────────────────
-// A MediaStore that transfers bytes straight to and from the object store, through URLs that functions sign.
+// A MediaStore that transfers bytes directly to and from the object store, through URLs that functions sign.
 
 import DataLoader from 'dataloader';
 import { memoize } from 'es-toolkit';

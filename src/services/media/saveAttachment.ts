@@ -13,7 +13,10 @@ import { isRemoteUrl } from './playbackSource';
 /** With `system`, the share sheet or the browser reports the outcome. */
 export type SaveDestination = 'library' | 'system';
 
-/** The sender chose `segment`, so it must not leave the directory or hold a character that Android's URI parser rejects. */
+/**
+ * The sender chose `segment`, so it must not escape the directory or contain a character that Android's URI parser
+ * rejects.
+ */
 function sanitizeSegment(segment: string): string {
   return segment.replace(/[/\\[\]|^]|^\.+$/g, '_');
 }

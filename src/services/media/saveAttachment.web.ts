@@ -1,5 +1,5 @@
 // ─── saveAttachment.web ──────────────────────────────────────────────────────
-// Hands a file to the browser's download manager, which streams it to disk.
+// Passes a file to the browser's download manager, which streams it to disk.
 
 import { once } from 'es-toolkit';
 import type { MessageAttachment } from '@domain/media/attachment';

@@ -37,7 +37,10 @@ function listQuotedIds(messages: Message[]): string[] {
   return compact(messages.map(({ quotedId }) => quotedId));
 }
 
-/** A timeline that loses messages starts at the first that remains, so that it loads whatever the server still has. */
+/**
+ * A timeline that loses messages starts at the first that remains, so that it loads the messages that the server still
+ * has.
+ */
 export function removeExpiredMessages(
   cached: CachedConversation | undefined,
   cutoffTime: number,
@@ -112,7 +115,7 @@ export class ConversationHistory {
     };
   }
 
-  /** As `retainListener`, and keeps the message in the replica wherever the timelines stand. */
+  /** As `retainListener`, and keeps the message in the replica regardless of the timelines' windows. */
   retainMessage(messageId: string): Unsubscribe {
     const entry = { messageId };
     const releaseListener = this.retainListener();
@@ -205,7 +208,10 @@ export class ConversationHistory {
     this.pruneReplica(referencedIds);
   }
 
-  /** Drops what nothing shows or caches: pages that a window has left, and the listener's changes outside all windows. */
+  /**
+   * Drops the messages that are neither displayed nor cached: pages that a window has left, and the listener's changes
+   * outside all windows.
+   */
   private pruneReplica(referencedIds: string[]): void {
     const timelines = [...this.timelines.values()];
     // The pages of a load in progress are in no range yet.

@@ -1,5 +1,5 @@
 // ─── draftStore ──────────────────────────────────────────────────────────────
-// Unsent composer text per timeline. It survives a restart, and all browser tabs show the same.
+// Unsent composer text per timeline. It persists across restarts, and all browser tabs show the same.
 
 import { omit } from 'es-toolkit';
 import { z } from 'zod';
@@ -62,7 +62,7 @@ export class DraftStore implements SessionPart {
     return this.store.getState()[getDraftKey(key)]?.text ?? '';
   }
 
-  /** Queueing a message is asynchronous, so whatever was typed meanwhile becomes the next draft. */
+  /** Queueing a message is asynchronous, so any text typed meanwhile becomes the next draft. */
   removeSentText(key: TimelineKey, sentText: string): Promise<void> {
     const currentText = this.getText(key);
     const text = currentText.startsWith(sentText) ? currentText.slice(sentText.length) : currentText;

@@ -1,6 +1,6 @@
 // ─── listViewport ────────────────────────────────────────────────────────────
-// Where a message list opens, which rows it shows, and how far it follows its end when rows arrive or grow.
-// It never follows so far that a new message leaves the screen before the user has had time to see it.
+// A message list's initial position, its visible rows, and its automatic scrolling to the end when rows arrive or grow.
+// It never scrolls so far that a new message leaves the screen before the user has had time to see it.
 
 import { clamp } from 'es-toolkit';
 import { SECOND_MS } from '@domain/common/durations';
@@ -9,7 +9,7 @@ import type { TimelineTarget } from './messageRange';
 import type { TimelineState } from './messageTimeline';
 import type { TimelineRow } from './timelineRows';
 
-/** Leaves some of the preceding messages visible above the row that the list stands at. */
+/** Leaves some of the preceding messages visible above the row that the list is anchored to. */
 export const ANCHOR_MARGIN = 90;
 const END_TOLERANCE = 24;
 const MAX_NEAR_ROW_COUNT = 3;
@@ -71,7 +71,7 @@ export class ListViewport {
     else this.releasedPosition = anchorRow ? anchorRow.message.createdAt - 1 : this.getLastPosition(rows);
   }
 
-  /** Moves to the end, however many rows lie before it. */
+  /** Moves to the end, regardless of the number of preceding rows. */
   scrollToEnd(layout: ListLayout): void {
     this.isFollowing = true;
     this.releaseRows(layout.rows);
@@ -109,7 +109,7 @@ export class ListViewport {
     };
   }
 
-  /** Call it while the list can be seen. A row is on screen once its lower edge is. */
+  /** Call it while the list is visible. A row is on screen once its lower edge is. */
   measureViewport(layout: ListLayout, state: TimelineState): Viewport {
     const { rows, viewportHeight, getRowOffset } = layout;
     const offset = clamp(layout.offset, 0, Math.max(0, getRowOffset(rows.length) - viewportHeight));
@@ -118,7 +118,7 @@ export class ListViewport {
     const [startIndex, endIndex] = [countRowsAbove(offset), countRowsAbove(offset + viewportHeight + END_TOLERANCE)];
     this.trackScroll({ ...layout, offset }, state);
     this.shownPosition = Math.max(this.shownPosition, this.getLastPosition(rows.slice(0, endIndex)));
-    // Before the server has answered, more unread messages may follow, and the list must stay at the first.
+    // Before the server has responded, more unread messages may follow, and the list must stay at the first.
     if (state.isSynchronized) setTimeout(() => this.releaseRows(rows.slice(0, endIndex)), MIN_DISPLAY_TIME_MS);
     const rowIds = rows.map(({ message }) => message.id);
     return { revision: this.revision, rowIds, startIndex, endIndex, isAtEnd: this.isFollowing };

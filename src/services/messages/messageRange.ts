@@ -48,14 +48,14 @@ export function isInRange(message: Message, { older, newer }: MessageRange): boo
   );
 }
 
-/** Whether no message after `time` lies before the range. */
+/** Whether no message after `time` precedes the range. */
 export function startsBefore({ older }: MessageRange, time: number): boolean {
   return older === null || older.createdAt <= time;
 }
 
 /**
- * Loads one page into the replica and returns the range's new bound in that direction.
- * A short page is the timeline's end only if the server's count agrees.
+ * Loads one page into the replica and returns the range's new bound in that direction. A short page is the timeline's
+ * end only if the server's count confirms it.
  */
 export async function loadBound(
   { replica, parentId, knownServerTime }: RangeSource,
@@ -85,7 +85,7 @@ export async function loadRange(source: RangeSource, target: RangeTarget): Promi
     return { older, newer };
   }
   if (target.type === 'unread') {
-    // The summary may be stale, so only the newest page tells how much is unread.
+    // The summary may be stale, so only the newest page determines the unread count.
     const newestRange = await loadRange(source, { type: 'newest' });
     if (startsBefore(newestRange, target.readPosition)) return newestRange;
     const [older, newer] = await Promise.all([
@@ -94,7 +94,7 @@ export async function loadRange(source: RangeSource, target: RangeTarget): Promi
     ]);
     return { older, newer };
   }
-  // A thread's parent stands above its first reply.
+  // A thread's parent precedes its first reply.
   if (target.messageId === source.parentId)
     return { older: null, newer: await loadBound(source, 'newer', null, PAGE_SIZE) };
   const message = await source.replica.fetchMessage(target.messageId, source.knownServerTime);

@@ -83,7 +83,7 @@ export class MessageReplica {
     this.resetCursor(cursor);
   }
 
-  /** `knownServerTime` is any server time from before the call. It spares the listener the changes up to then. */
+  /** `knownServerTime` is any server time from before the call. The listener then skips the changes up to that time. */
   fetchPage(request: PageRequest, knownServerTime: number): Promise<QueryResult> {
     return this.runFetch(() => this.reader.fetchPage(request), knownServerTime);
   }
@@ -97,14 +97,14 @@ export class MessageReplica {
     return this.messages.get(messageId) ?? null;
   }
 
-  /** Shows an acknowledged message until the listener brings its server copy. */
+  /** Shows an acknowledged message until the listener delivers its server copy. */
   addProvisionalMessage(outgoing: OutgoingMessage): void {
     const message = { ...buildMessage(outgoing, Math.max(Date.now(), this.cursor + 1)), updatedAt: 0 };
     if (this.upsertMessages([message])) this.emitEvent('changed');
   }
 
   pruneMessages(isNeeded: (message: Message) => boolean): void {
-    // A fetch in progress can return an older version of a message that only the listener has brought so far.
+    // A fetch in progress can return an older version of a message that only the listener has delivered so far.
     if (this.activeFetchCount > 0) return;
     for (const message of this.messages.values()) {
       if (!isNeeded(message)) this.messages.delete(message.id);

@@ -34,7 +34,7 @@ export interface TimelineState {
   messages: Message[] | null;
   hasOlder: boolean;
   hasNewer: boolean;
-  /** Where the list should stand. `revision` increases whenever the list should move there. */
+  /** The list's target position. `revision` increases whenever the list should move there. */
   anchor: { target: TimelineTarget; revision: number };
   /** The failure of the latest load, until `retryLoad` or another load succeeds. */
   error: DomainError | null;
@@ -80,7 +80,7 @@ export class MessageTimeline {
   private readonly rangeLoads = new Set<RangeLoad>();
   private readonly scheduleRetry = debounce(() => void (this.viewCount > 0 && this.retryLoad()), LOAD_RETRY_DELAY_MS);
 
-  /** `getTailRange` returns the newest messages that the replica keeps wherever the window is, if any. */
+  /** `getTailRange` returns the newest messages that the replica keeps regardless of the window's position, if any. */
   constructor(
     private readonly replica: MessageReplica,
     readonly parentId: string | null,
@@ -263,7 +263,7 @@ export class MessageTimeline {
     else void this.moveToTarget(isOpenedAtEnd && !isSynchronized ? target : { type: 'reload', start, count });
   }
 
-  /** A full window drops its oldest messages, or stops taking new ones while the user reads the oldest. */
+  /** A full window drops its oldest messages, or stops appending new ones while the user reads the oldest. */
   private updateWindow(): void {
     if (this.range === null) return;
     const messages = this.store.getState().messages ?? [];

@@ -1,5 +1,5 @@
 // ─── messageTransport ────────────────────────────────────────────────────────
-// What the timeline needs from the server.
+// The timeline's interface to the server.
 
 import type { Message, MessagePosition } from '@domain/messages/message';
 import type { Observer, Unsubscribe } from '../common/collections';
@@ -25,7 +25,7 @@ export interface ChangeSnapshot extends QueryResult {
   hasPendingWrites: boolean;
 }
 
-/** Counts come straight from the server, whereas the SDK assembles every other result from its cache. */
+/** Counts come directly from the server, whereas the SDK assembles every other result from its cache. */
 export interface MessageReader {
   fetchMessage: (messageId: string) => Promise<Message | null>;
   /** Returns messages in the order of `direction`, nearest to `from` first. */

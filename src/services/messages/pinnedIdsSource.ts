@@ -1,5 +1,6 @@
 // ─── pinnedIdsSource ─────────────────────────────────────────────────────────
-// The ids of a conversation's pinned messages, latest pin first. Their text stays in the replica, where a deletion reaches it.
+// The ids of a conversation's pinned messages, latest pin first. Their text stays in the replica, which applies
+// deletions.
 
 import { orderBy, query, where } from 'firebase/firestore';
 import type { ConversationKey } from '@domain/conversations/conversation';

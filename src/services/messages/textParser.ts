@@ -12,7 +12,7 @@ import type { TextBlock } from '@domain/messages/textBlocks';
 
 const MAX_CACHED_TEXT_COUNT = 500;
 
-/** Parses a text once, however often a list recycles its row. */
+/** Parses a text once, regardless of how often a list recycles its row. */
 const getTextBlocks: (text: string) => TextBlock[] = memoize(parseMessageText, {
   cache: new QuickLRU<string, TextBlock[]>({ maxSize: MAX_CACHED_TEXT_COUNT }),
 });

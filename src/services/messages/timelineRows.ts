@@ -17,7 +17,7 @@ export interface TimelineRow extends ListedMessage {
   isDayStart: boolean;
   isFirstUnread: boolean;
   isGroupStart: boolean;
-  /** Whether the message heads the thread that the rows list. */
+  /** Whether the message is the parent of the thread that the rows list. */
   isThreadParent: boolean;
 }
 

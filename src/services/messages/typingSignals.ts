@@ -1,5 +1,5 @@
 // ─── typingSignals ───────────────────────────────────────────────────────────
-// Publishes and observes who is typing.
+// Publishes and observes typing signals.
 
 import { limit, orderBy, query, serverTimestamp, setDoc, where } from 'firebase/firestore';
 import { SECOND_MS } from '@domain/common/durations';

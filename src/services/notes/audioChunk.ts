@@ -1,5 +1,5 @@
 // ─── audioChunk ──────────────────────────────────────────────────────────────
-// What the chunk recorders of phones and browsers have in common.
+// The types and constants that the chunk recorders of phones and browsers share.
 
 import { SECOND_MS } from '@domain/common/durations';
 import type { ChunkMime } from '@domain/notes/notesCallables';
@@ -29,7 +29,7 @@ export interface ChunkRecorderOptions {
   onChunk: (chunk: AudioChunk) => void;
 }
 
-/** False for silence, for which Whisper invents text. `samples` has SAMPLE_RATE. */
+/** False for silence, for which Whisper hallucinates text. `samples` has SAMPLE_RATE. */
 export function canContainSpeech(samples: Float32Array): boolean {
   return (
     (samples.length / SAMPLE_RATE) * SECOND_MS >= MIN_CHUNK_DURATION_MS &&

@@ -1,5 +1,5 @@
 // ─── captureSpeech ───────────────────────────────────────────────────────────
-// Sends the user's microphone during a call to be transcribed, in short chunks, and retries what fails.
+// Sends the user's microphone during a call to be transcribed, in short chunks, and retries failed chunks.
 
 import { fromByteArray } from 'base64-js';
 import { clamp, delay, noop } from 'es-toolkit';
@@ -20,7 +20,7 @@ const MAX_UNRECORDED_SPEECH_SEC = 12;
 type ChunkRequest = Omit<CallableInput<'transcribeChunk'>, keyof CallKey>;
 
 interface SpeechCaptureOptions extends Omit<ChunkRecorderOptions, 'onChunk'> {
-  /** Whether the call itself hears the user. */
+  /** Whether the call's own audio level detects the user's speech. */
   isSpeaking: () => boolean;
   sendChunk: (request: ChunkRequest) => Promise<void>;
   /** Called for each chunk: with its failure, or with null once the server has accepted it. */
@@ -51,7 +51,7 @@ export async function captureSpeech(options: SpeechCaptureOptions): Promise<void
     unrecordedSpeechSec = 0;
     void deliverChunk({ mime, chunkId: randomUUID(), audio: fromByteArray(bytes) }, Date.now(), options);
   };
-  // Android gives silence, not an error, to a recorder that the call has priority over.
+  // Android delivers silence, not an error, to a recorder that the call has priority over.
   const checkForSilence = (): void => {
     if (isSpeaking() && ++unrecordedSpeechSec === MAX_UNRECORDED_SPEECH_SEC)
       onResult(new DomainError('speech-capture-failed', `Recorded silence during ${unrecordedSpeechSec} s of speech`));

@@ -1,6 +1,6 @@
 // ─── chunkRecorder ───────────────────────────────────────────────────────────
 // Records a phone's microphone beside a call, since react-native-webrtc gives no access to a track's samples.
-// expo-audio is unsuitable: it takes the iOS audio session out of its voice chat mode, and pauses in the background.
+// expo-audio is unsuitable: it switches the iOS audio session out of its voice chat mode, and pauses in the background.
 
 import encodeWav from 'audiobuffer-to-wav';
 import { delay, Mutex, noop } from 'es-toolkit';

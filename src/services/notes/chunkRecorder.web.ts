@@ -21,7 +21,7 @@ export async function recordChunks({ callStream, signal, onChunk }: ChunkRecorde
     const recording = new Promise<Blob>((resolve) => (recorder.ondataavailable = ({ data }) => resolve(data)));
     recorder.start();
     const startedAt = Date.now();
-    // The recorder stops by itself when the microphone is disconnected.
+    // The recorder stops automatically when the microphone is disconnected.
     await Promise.race([recording, delay(CHUNK_DURATION_MS, { signal }).catch(noop)]);
     const durationMs = Date.now() - startedAt;
     recorder.stop();

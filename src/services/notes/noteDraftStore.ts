@@ -125,7 +125,7 @@ export class NoteDraftStore implements SessionPart {
         mergedBody = mergeBodies(sent.base.body, sent.body, storedBody);
         return mergedBody.length > MAX_NOTE_LENGTH ? storedBody : mergedBody;
       });
-      // The user can have typed on during the request.
+      // The user can have continued typing during the request.
       await this.storeDraft({ key, base, body: mergeBodies(sent.body, getCurrentDraft().body, mergedBody) });
       if (base.body !== mergedBody) throw new DomainError('note-length', `body has length ${mergedBody.length}`);
     } catch (cause) {

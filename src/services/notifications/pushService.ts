@@ -23,7 +23,7 @@ export interface RegistrationOptions {
 export type OpenedPush = PushMessage & { isAnswer?: boolean };
 
 export interface PushService {
-  /** A phone asks for permission at the first call. A browser asks only when `isUserInitiated`. */
+  /** A phone requests permission at the first call. A browser requests it only when `isUserInitiated`. */
   register: (options: RegistrationOptions) => Promise<PushRegistration>;
   /** Invalidates the device's token. */
   unregister: () => Promise<void>;

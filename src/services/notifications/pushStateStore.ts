@@ -16,7 +16,7 @@ import { ACCOUNT_SCOPE, type LiveSource } from '../common/liveQueries';
 import { runRequest } from '../common/requests';
 import type { NotificationOwner } from './notificationStore';
 
-/** Has data once every workspace has answered. */
+/** Has data once every workspace has delivered a result. */
 export function createUnreadPushesSource(userId: string, workspaceIds: string[]): LiveSource<Alert[]> {
   return {
     key: [ACCOUNT_SCOPE, 'unreadPushes', ...workspaceIds],

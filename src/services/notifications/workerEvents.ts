@@ -1,5 +1,5 @@
 // ─── workerEvents ───────────────────────────────────────────────────────────
-// What the service worker posts to a tab.
+// The events that the service worker posts to a tab.
 
 import type { PushMessage } from '@domain/notifications/push';
 

@@ -126,7 +126,7 @@ export class Outbox implements SessionPart {
     );
   }
 
-  /** A rejected entry moves to the end of the queue. `replacements` stand in for lost files of equal name and size. */
+  /** A rejected entry moves to the end of the queue. `replacements` replace lost files of equal name and size. */
   async retryEntry(entryId: string, replacements: LocalFile[] = []): Promise<void> {
     const isStalled = this.entryStore.findEntry(entryId)?.status === 'failed';
     this.scheduler.resetFailures(entryId);
@@ -159,7 +159,10 @@ export class Outbox implements SessionPart {
     await this.waitForEntries((entries) => entries.every(({ kind }) => kind !== 'cancellation'));
   }
 
-  /** Queues `operation`, and resolves to whether the server has applied it yet. A prompt refusal discards it and throws. */
+  /**
+   * Queues `operation`, and resolves to whether the server has applied it yet. An immediate rejection discards it and
+   * throws.
+   */
   async submitOperation(operation: Operation): Promise<boolean> {
     await this.enqueueOperation(operation);
     await this.waitForEntries((entries) => entries.every(({ id, error }) => id !== operation.id || error !== null));

@@ -1,5 +1,5 @@
 // ─── memberStore ─────────────────────────────────────────────────────────────
-// The members of one workspace that this device has needed. Each is loaded on first use, cached and kept current.
+// The members of one workspace that this device has requested. Each is loaded on first use, cached and kept current.
 
 import { chunk, noop, partition, throttle, uniq, without } from 'es-toolkit';
 import pTimeout from 'p-timeout';
@@ -15,7 +15,7 @@ import { MAX_IN_FILTER_SIZE, type MemberPageRequest, type MemberSource } from '.
 
 export const MAX_CACHED_MEMBER_COUNT = 1000;
 export const MAX_LISTENER_COUNT = 20;
-/** Loaded once per device, so that everyone in a small team can be mentioned offline. */
+/** Loaded once per device, so that every member of a small workspace can be mentioned offline. */
 const PRELOADED_MEMBER_COUNT = 50;
 const MAX_NAMESAKE_COUNT = 500;
 /** The composer waits for this lookup. */
@@ -74,18 +74,18 @@ export class MemberStore {
     };
   }
 
-  /** Returns what is known without requesting it. */
+  /** Returns the cached member without requesting it. */
   peekMember(userId: string): Member | undefined {
     return this.entries.get(userId)?.member ?? undefined;
   }
 
-  /** Returns what is known, and starts to load the member and to follow their changes. */
+  /** Returns the cached member, and starts to load the member and to follow their changes. */
   requestMember(userId: string): Member | undefined {
     if (userId !== '' && !this.requestedIds.has(userId)) this.enqueueIds([userId], 0);
     return this.peekMember(userId);
   }
 
-  /** Takes a member that was read elsewhere. */
+  /** Stores a member that was read elsewhere. */
   addMember(member: Member): void {
     if (member.updatedAt > (this.peekMember(member.id)?.updatedAt ?? -1)) this.recordMembers([member], [], 0);
   }
@@ -128,7 +128,7 @@ export class MemberStore {
     return this.recordFetch(() => this.source.searchMembers(request));
   }
 
-  /** The active members, including everyone whom an `@name` in `typedText` can mean. Offline, only the known ones. */
+  /** The active members, including every match of an `@name` in `typedText`. Offline, only the known ones. */
   async loadMentionCandidates(typedText: string, pickedIds: readonly string[]): Promise<Member[]> {
     const pickedNames = pickedIds.flatMap((userId) => this.peekMember(userId)?.displayName ?? []);
     const nameKeys = [...typedText.matchAll(/@(?=(\S+))/g)]
@@ -175,7 +175,7 @@ export class MemberStore {
     return members;
   }
 
-  /** The server's answer about `userIds` is at least as recent as `startTime` and as every member in it. */
+  /** The server's response for `userIds` is at least as recent as `startTime` and as every member in it. */
   private recordMembers(members: Member[], userIds: string[], startTime: number): void {
     const verifiedAt = Math.max(startTime, ...members.map(({ updatedAt }) => updatedAt));
     this.latestUpdateTime = Math.max(this.latestUpdateTime, verifiedAt);
@@ -212,7 +212,7 @@ export class MemberStore {
     );
   }
 
-  /** Fills the last listener before it opens another. A reopened listener reads only what has changed. */
+  /** Fills the last listener before it opens another. A reopened listener reads only the changed documents. */
   private listenToChanges(addedIds: string[]): void {
     if (addedIds.length === 0) return;
     for (const userId of addedIds) {

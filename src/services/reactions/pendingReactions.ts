@@ -8,14 +8,14 @@ import { MINUTE_MS } from '@domain/common/durations';
 import type { Message, MessageKey } from '@domain/messages/message';
 import { hasReacted } from '@domain/reactions/reactions';
 
-/** How long a confirmed change is kept for the listener to deliver it. */
+/** The time that a confirmed change is kept for the listener to deliver it. */
 const RETENTION_MS = MINUTE_MS;
 
 type ReactionRequest = CallableInput<'setReaction'>;
 
 interface PendingChange {
   isActive: boolean;
-  /** The change applies to versions of the message before this time. Infinite until the server has answered. */
+  /** The change applies to versions of the message before this time. Infinite until the server has responded. */
   updatedAt: number;
   /** Resolves when the request has succeeded or failed. */
   settlement: Promise<void>;
@@ -48,7 +48,7 @@ export class PendingReactions {
 
   constructor(private readonly sendRequest: (request: ReactionRequest) => Promise<CallableResponse<'setReaction'>>) {}
 
-  /** Rejects, after undoing the change, when the server refuses it or cannot be reached. */
+  /** Rejects, after undoing the change, when the server rejects it or cannot be reached. */
   async setReaction(request: ReactionRequest): Promise<void> {
     const response = Promise.resolve(this.findChange(request)?.settlement).then(() => this.sendRequest(request));
     const change = { isActive: request.isActive, updatedAt: Infinity, settlement: response.then(noop, noop) };

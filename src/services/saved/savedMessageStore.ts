@@ -22,12 +22,12 @@ export function createSavedMessagesSource(workspaceId: string, userId: string): 
   };
 }
 
-/** Settles when the server answers, and stays pending while disconnected. */
+/** Settles when the server responds, and stays pending while disconnected. */
 export function writeSavedMessage(firebase: FirebaseClient, saved: SavedMessage, isRemoved: boolean): Promise<void> {
   const reference = getDocumentReference(firebase, getSavedMessagesPath(saved.workspaceId, saved.userId), saved.id);
   if (isRemoved) return deleteDoc(reference);
   return setDoc(reference, saved).catch((error: unknown) => {
-    // The rules refuse a `remindAt` that has passed by the time the write arrives.
+    // The rules reject a `remindAt` that has passed by the time the write arrives.
     const isPast = normalizeError(error).code === 'access-denied' && saved.remindAt !== null;
     throw isPast ? new DomainError('time-in-past') : error;
   });

@@ -45,7 +45,7 @@ export class OfflineSearch {
     private readonly getName: NameLookup,
   ) {}
 
-  /** A call before the first search takes the parsing out of that search. */
+  /** A call before the first search moves the parsing ahead of that search. */
   async loadEntries(workspaceId: string): Promise<OfflineEntry[]> {
     const [conversations, reader] = await Promise.all([
       this.storage.listCache<CachedConversation>(getHistoryCacheKey({ workspaceId, conversationId: '' })),

@@ -1,7 +1,7 @@
 // ─── deviceMigrations ────────────────────────────────────────────────────────
-// Converts what earlier releases stored on this device to the current format, and drops their caches.
-// Each key carries its format version. So an interrupted run continues at the next start, and a value that
-// a browser tab with the previous release writes after a run is converted too.
+// Converts the values that earlier releases stored on this device to the current format, and drops their caches. Each
+// key carries its format version. So an interrupted run continues at the next start, and a value that a browser tab
+// with the previous release writes after a run is converted too.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { MentionTarget } from '@domain/messages/mentions';
@@ -28,7 +28,7 @@ type DeviceMigration = (record: DurableRecord, members: MentionTarget[]) => Prom
 async function mergeQueuesIntoOutbox({ key, value }: DurableRecord, members: MentionTarget[]): Promise<DurableRecord> {
   const [, queueName, messageId] = /^(queue|upload):(.+)$/.exec(key) ?? [];
   if (!queueName) return { key, value };
-  // A rejected message is sent again, since the current rules refuse every message of a format 1 app.
+  // A rejected message is sent again, since the current rules reject every message of a format 1 app.
   const { isDraft, isRejected, ...message } = value as OutgoingMessage & Record<string, unknown>;
   const { text, mentions } = message.content;
   const targets = mentions.flatMap((mentionId) => members.find(({ userId }) => userId === mentionId) ?? []);

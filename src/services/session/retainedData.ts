@@ -30,7 +30,7 @@ export async function eraseUserData(userId: string): Promise<void> {
   await Promise.all([storage.clearCache(), storage.clearDurable(keptKeys)]);
 }
 
-/** Asks the server about each user who has data on this device and is not signed in. */
+/** Requests the session state of each user who has data on this device and is not signed in. */
 export async function eraseObsoleteUserData(
   firebase: FirebaseClient,
   getSignedInUserId: () => string | undefined,

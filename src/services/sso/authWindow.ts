@@ -1,5 +1,5 @@
 // ─── authWindow ──────────────────────────────────────────────────────────────
-// The system's authentication session on a phone, which delivers the return link and closes by itself.
+// The system's authentication session on a phone, which delivers the return link and closes automatically.
 
 import { noop } from 'es-toolkit';
 import { openAuthSessionAsync } from 'expo-web-browser';

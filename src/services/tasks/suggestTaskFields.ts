@@ -1,5 +1,5 @@
 // ─── suggestTaskFields ───────────────────────────────────────────────────────
-// Looks up the people whom a task's text can name, and reads the text. The date parser loads on first use.
+// Looks up the people whom a task's text can name, and parses the text. The date parser loads on first use.
 
 import { isAppId } from '@domain/apps/appId';
 import { findOwnerReference } from '@domain/tasks/ownerReference';

@@ -1,5 +1,6 @@
 // ─── serveWebApi ─────────────────────────────────────────────────────────────
-// Authenticates a bot token and runs one method of the Web API. A refusal has status 200, unless it is a rate limit.
+// Authenticates a bot token and runs one method of the Web API. An error response has status 200, unless it is a rate
+// limit.
 
 import type { Dependencies } from '../../common/dependencies';
 import { getText, type JsonObject } from '../../slack/slackJson';
@@ -16,7 +17,7 @@ const TOKEN_PATTERN = /^xoxb-([A-Za-z\d][\w-]{0,127})-([A-Z\d]{1,32})-[A-Za-z\d]
 
 async function runMethod(dependencies: Dependencies, methodName: string, request: AppRequest): Promise<JsonObject> {
   const headerToken = /^Bearer\s+(\S+)/i.exec(request.headers.authorization ?? '')?.[1];
-  // A token is never taken from the query, which request logs hold.
+  // A token is never taken from the query, which request logs record.
   const token = headerToken ?? getText((await parseBody(request)).token).trim();
   if (token === '') throw new SlackError('not_authed');
   const [, workspaceId, appId] = TOKEN_PATTERN.exec(token) ?? [];

@@ -1,5 +1,5 @@
 // ─── FileDropTarget.web ──────────────────────────────────────────────────────
-// Takes the files that are pasted or dropped anywhere in its parent, and covers the parent during a drag.
+// Accepts the files that are pasted or dropped anywhere in its parent, and covers the parent during a drag.
 
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ import { radii, spacing } from '@/theme/tokens';
 import { Icon } from '../../ui/Icon';
 import { ThemedText } from '../../ui/ThemedText';
 
-/** Leaves out directories, which a browser lists as unreadable files. */
+/** Omits directories, which a browser lists as unreadable files. */
 function listTransferredFiles(transfer: DataTransfer | null): File[] {
   return Array.from(transfer?.items ?? []).flatMap((item) =>
     item.webkitGetAsEntry()?.isDirectory ? [] : (item.getAsFile() ?? []),

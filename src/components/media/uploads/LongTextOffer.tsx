@@ -30,7 +30,7 @@ export function LongTextOffer({ timelineKey, text, onStaged }: LongTextOfferProp
   const { drafts, stagedFiles } = useSession();
   const fileName = t('composer.longTextFileName');
   const stageFileMutation = useAction(async () => {
-    // The text leaves the draft only once the device has stored the file.
+    // The text is removed from the draft only once the device has stored the file.
     await stagedFiles.stageFile(timelineKey, await createTextFile(text, fileName), prepareFile);
     if (drafts.getText(timelineKey) !== text) return;
     await drafts.updateDraft(timelineKey, { text: '' });

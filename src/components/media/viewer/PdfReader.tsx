@@ -61,7 +61,8 @@ function PageList({ pdf, aspectRatio, bounds }: PageListProps): ReactElement {
     .onFinalize(() => setPinchScale(1));
   const handleScroll = ({ contentOffset: { y } }: NativeScrollEvent): void => {
     pageOffsetRef.current = y / rowHeight;
-    // The reading line moves down the screen with the progress, so that the first and last page both reach it.
+    // The offset that selects the current page moves down the viewport with the scroll progress, so that the first and
+    // last page both reach it.
     const progress = y / Math.max(1, pdf.pageCount * rowHeight - bounds.height);
     setCurrentIndex(clamp(Math.floor(progress * pdf.pageCount), 0, pdf.pageCount - 1));
   };

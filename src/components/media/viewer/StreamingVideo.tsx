@@ -53,7 +53,7 @@ export function StreamingVideo({ attachment }: { attachment: MessageAttachment }
     setStartSec(positionSec);
     reportFailure();
   };
-  // expo-video sets the iOS audio session's category to `playback`, which would cut off the call's microphone.
+  // expo-video sets the iOS audio session's category to `playback`, which would disable the call's microphone.
   if (Platform.OS === 'ios' && isInCall) return <EmptyState icon="call" title={t('attachments.videoDuringCall')} />;
   if (url === undefined) return <PendingState error={error} onRetry={retryLoad} />;
   return <VideoSurface url={url} startSec={startSec} onFailure={handleFailure} />;

@@ -22,7 +22,7 @@ const MIN_SWIPE_DISTANCE = 60;
 
 interface ZoomablePhotoProps {
   attachment: MessageAttachment;
-  /** 1 asks for the next photo, and -1 for the previous one. */
+  /** 1 requests the next photo, and -1 for the previous one. */
   onSwipe: (offset: number) => void;
 }
 
@@ -33,7 +33,7 @@ export function ZoomablePhoto({ attachment, onSwipe }: ZoomablePhotoProps): Reac
   const [bounds, setBounds] = useState<Size>({ width: 1, height: 1 });
   const zoomRef = useRef<ReactNativeZoomableView>(null);
   const changeZoom = (step: number): void => {
-    // `zoomBy` refuses a step beyond the limit instead of clamping it.
+    // `zoomBy` rejects a step beyond the limit instead of clamping it.
     if (!zoomRef.current?.zoomBy(step)) zoomRef.current?.zoomTo(step > 0 ? MAX_ZOOM : 1);
   };
   const handleDragEnd = ({ dx, dy }: PanResponderGestureState, zoomLevel: number): boolean => {

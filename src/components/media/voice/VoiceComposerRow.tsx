@@ -26,7 +26,7 @@ interface VoiceNoticeProps extends Pick<VoiceDraftState, 'error' | 'stopReason'>
   onDismiss: () => void;
 }
 
-/** Explains why a recording could not start, could not be sent, or stopped by itself. */
+/** Explains why a recording could not start, could not be sent, or stopped automatically. */
 function VoiceNotice({ error, stopReason, onDismiss }: VoiceNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const text =
@@ -82,7 +82,7 @@ export function VoiceComposerRow({
   const isActive = state.phase === 'stopped' ? canRecord : state.phase !== 'idle';
   const isSendButton = isActive && !state.isHeld;
 
-  // Stop and Delete unmount when pressed, and would take a browser's keyboard focus with them.
+  // Stop and Delete unmount when pressed, and a browser would lose the keyboard focus.
   const focusButton = (): void => {
     if (Platform.OS === 'web') buttonRef.current?.focus();
   };

@@ -7,9 +7,12 @@ import { JanusError } from '@domain/calls/janus';
 import { SECOND_MS } from '@domain/common/durations';
 import type { JanusHandle } from './janusSession';
 
-/** Shorter than the ring timeout, so that a caller who cannot reach Janus is told so. */
+/** Shorter than the ring timeout, so that a caller who cannot reach Janus gets that error. */
 const CONNECTION_TIMEOUT_MS = 25 * SECOND_MS;
-/** A busy device or network is "disconnected" for seconds at a time, and a rejoin makes every participant renegotiate. */
+/**
+ * Under CPU or network load the state is "disconnected" for several seconds, and a rejoin makes every participant
+ * renegotiate.
+ */
 const DISCONNECTION_TIMEOUT_MS = 8 * SECOND_MS;
 
 interface JanusLinkOptions {

@@ -1,5 +1,5 @@
 // ─── janusRoom ───────────────────────────────────────────────────────────────
-// Joins a VideoRoom as a publisher, and keeps the list of what the others publish.
+// Joins a VideoRoom as a publisher, and keeps the list of the other publishers' streams.
 
 import { z } from 'zod';
 import type { JanusHandle, JanusSession } from './janusSession';

@@ -81,7 +81,7 @@ export class JanusSession {
     );
   }
 
-  /** `onEvent` gets the handle's plugin events in order, including those that answer a request. */
+  /** `onEvent` gets the handle's plugin events in order, including those that respond to a request. */
   async attachHandle(onEvent: MessageListener = noop): Promise<JanusHandle> {
     const handleId = (await this.sendRequest('attach', { plugin: VIDEO_ROOM_PLUGIN })).data?.id;
     if (handleId === undefined) throw new JanusError('The response to "attach" has no id');
@@ -124,7 +124,7 @@ export class JanusSession {
     const transaction = String(++this.requestCount);
     const response = new Promise<JanusMessage>((resolve, reject) => {
       const onResponse: MessageListener = (message) => {
-        // A plugin acknowledges a message first, and answers it with an event.
+        // A plugin acknowledges a message first, and responds to it with an event.
         if (janus !== 'message' || message.janus !== 'ack') resolve(message);
       };
       this.pendingRequests.set(transaction, { onResponse, reject });

@@ -55,7 +55,7 @@ export class JanusSubscriber {
 
   setStreams(streams: FeedStream[]): void {
     this.requestedStreams = streams;
-    // Janus refuses the whole request if one feed has just left. That feed's event sets the streams again.
+    // Janus rejects the whole request if one feed has just left. That feed's event sets the streams again.
     this.link.enqueueOperation(() => this.updateSubscription().catch(ignoreJanusErrors('noSuchFeed')));
   }
 
@@ -85,8 +85,8 @@ export class JanusSubscriber {
 
   /** Answers the request's offer in the same operation, so that negotiations never overlap. */
   private async updateSubscription(): Promise<void> {
-    // A renegotiation before the first handshake has finished can keep the link from ever connecting.
-    // `autoupdate: false` stops Janus from starting one itself.
+    // A renegotiation before the first handshake has finished can prevent the link from connecting. `autoupdate: false`
+    // stops Janus from starting one itself.
     if (this.hasJoined && this.link.connection.connectionState !== 'connected') return;
     const { handle } = this.link;
     const { privateId } = this.options;
@@ -94,7 +94,7 @@ export class JanusSubscriber {
     const subscribe = differenceWith(streams, this.subscribedStreams, isEqual);
     const unsubscribe = differenceWith(this.subscribedStreams, streams, isEqual);
     if (subscribe.length + unsubscribe.length === 0) return;
-    // Janus refuses an empty list.
+    // Janus rejects an empty list.
     const changes = { ...(subscribe.length > 0 && { subscribe }), ...(unsubscribe.length > 0 && { unsubscribe }) };
     const { jsep, plugindata } = await (this.hasJoined
       ? handle.sendMessage({ request: 'update', ...changes })
@@ -118,7 +118,7 @@ export class JanusSubscriber {
       return track && feedId !== undefined ? { feedId, type, mid, track } : [];
     });
     this.options.onChange();
-    // `send` makes Janus request a key frame. Without one, a reused m-line goes on showing its previous feed.
+    // `send` makes Janus request a key frame. Without one, a reused m-line continues to show its previous feed.
     const streams = differenceWith(this.receivedTracks, previousTracks, isSameAssignment)
       .filter(({ type }) => type === 'video')
       .map(({ mid }) => ({ mid, send: true }));

@@ -1,6 +1,6 @@
 // ─── janusTransport ──────────────────────────────────────────────────────────
-// Carries a call through Janus, with one link that sends and one that receives.
-// It repairs nothing itself: after any loss the session asks for a new admission, so the server decides again.
+// Carries a call through Janus, with one link that sends and one that receives. It does not reconnect: after any
+// failure the session requests a new admission, so the server decides again.
 
 import { noop } from 'es-toolkit';
 import type { CallConnection } from '@domain/calls/call';
@@ -100,7 +100,7 @@ class JanusTransport implements CallTransport {
     else this.options.onFailure(new JanusError(`No media link to Janus has connected: ${String(error)}`));
   }
 
-  /** Only the connections that the server lists are received, whatever else the room holds. */
+  /** Only the connections that the server lists are received, regardless of the room's other feeds. */
   private updateStreams(): void {
     this.subscriber?.setStreams(this.connections.flatMap((connection) => this.listRequiredStreams(connection)));
   }

@@ -110,7 +110,7 @@ export class PeerLink {
     this.connection.close();
   }
 
-  /** A failure affects this link only, and the next ICE restart tries again. */
+  /** A failure affects this link only, and the next ICE restart retries. */
   private enqueueOperation(runOperation: () => Promise<void>): void {
     this.runSerially(runOperation).catch(() =>
       this.isClosed ? undefined : this.options.onRemoteMedia({ status: 'failed' }),

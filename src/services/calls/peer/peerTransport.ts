@@ -1,5 +1,5 @@
 // ─── peerTransport ───────────────────────────────────────────────────────────
-// A full mesh of peer links, signalled through Firestore. Whoever joins later makes the offer.
+// A full mesh of peer links, signalled through Firestore. The participant who joins later makes the offer.
 
 import { attempt, isEqual, noop } from 'es-toolkit';
 import { query, setDoc, where } from 'firebase/firestore';
@@ -26,7 +26,7 @@ export function createPeerTransport(
     const id = `${localConnection.userId}:${recipient.userId}`;
     const payload = JSON.stringify(state);
     const signal = { id, sender: localConnection, recipient, payload, expiresAt: Date.now() + DAY_MS };
-    // The rules refuse a signal once either side has left, which the call's own listener reports.
+    // The rules reject a signal once either side has left, which the call's own listener reports.
     setDoc(getDocumentReference(firebase, signalsPath, id), signal).catch(noop);
   };
 

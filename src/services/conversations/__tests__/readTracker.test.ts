@@ -145,7 +145,8 @@ test('after any operations the read position has passed only messages that were 
         expect(model.listSkippedIds()).toEqual([]);
       }
 
-      // Whatever happened, the conversation opens at the first unread message, and scrolling reads all the others.
+      // After any sequence of actions, the conversation opens at the first unread message, and scrolling reads all the
+      // others.
       await model.setReachable(true);
       const [firstUnreadId = model.server.messages.at(-1).id] = model.listUnreadIds();
       await model.restartApp();

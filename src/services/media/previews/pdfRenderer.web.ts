@@ -34,7 +34,8 @@ export async function startPdfWorker(signal: AbortSignal): Promise<PDFWorker> {
     return PDFWorker.create({ verbosity: VerbosityLevel.ERRORS });
   }
   signal.addEventListener('abort', () => port.terminate());
-  // The worker's first message says that it is ready. A failed download is a plain Event, and an exception an ErrorEvent.
+  // The worker's first message reports that it is ready. A failed download is a plain Event, and an exception an
+  // ErrorEvent.
   await new Promise((resolve, reject) => {
     port.addEventListener('message', resolve, { once: true });
     port.addEventListener('error', (event: Event) =>

@@ -34,7 +34,7 @@ async function completeFile(file: LocalFile, attachment: MessageAttachment): Pro
   return { file: isVoice ? await convertRecording(file) : file, preview };
 }
 
-/** Rejects with a connection error while code is missing, so that no file is sent in an inferior form. */
+/** Rejects with a connection error while code is missing, so that no file is sent without its full preparation. */
 export async function completeEntry(
   entry: MessageWithStoredFiles,
   localFiles: FilesByKey,

@@ -1,5 +1,5 @@
 // ─── mp4Boxes ────────────────────────────────────────────────────────────────
-// Walks the boxes of an MP4 or QuickTime file by their headers, without reading its media data.
+// Traverses the boxes of an MP4 or QuickTime file by their headers, without reading its media data.
 
 import { chunk, range, sum } from 'es-toolkit';
 import type { ByteRange, LocalFile } from '@/types/localFile';

@@ -1,5 +1,5 @@
 // ─── photoEncoding ───────────────────────────────────────────────────────────
-// Encodes photos anew. The result is upright and has no metadata.
+// Re-encodes photos. The result is upright and has no metadata.
 
 import {
   ImageManipulator,
@@ -30,7 +30,7 @@ async function saveImage(
   }
 }
 
-/** A PNG stays one. Any other format becomes a JPEG. */
+/** A PNG remains a PNG. Any other format becomes a JPEG. */
 export async function removePhotoMetadata(file: LocalFile): Promise<LocalFile> {
   const format = file.mime === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
   const mime = `image/${format}`;

@@ -1,5 +1,5 @@
 // ─── stagedFiles ─────────────────────────────────────────────────────────────
-// The files that wait above each timeline's composer to be sent. Once prepared, they are a draft in the outbox.
+// The files that are staged in each timeline's composer to be sent. Once prepared, they are a draft in the outbox.
 
 import { limitAsync } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
@@ -68,7 +68,7 @@ export class StagedFileStore {
     await completion;
   }
 
-  /** Rejects if a file cannot be prepared, so that a message is never sent without it unnoticed. */
+  /** Rejects if a file cannot be prepared, so that a message is never silently sent without it. */
   async waitForPreparation(key: TimelineKey): Promise<void> {
     while (this.listPreparingFiles(key).length > 0)
       await Promise.all(this.listPreparingFiles(key).map(({ completion }) => completion));

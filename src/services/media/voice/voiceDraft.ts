@@ -1,6 +1,6 @@
 // ─── voiceDraft ──────────────────────────────────────────────────────────────
-// The state machine of one timeline's voice message, from the first press until it is sent or discarded.
-// The recording is stored as a draft in the outbox, so it is there again after a restart.
+// The state machine of one timeline's voice message, from the first press until it is sent or discarded. The recording
+// is stored as a draft in the outbox, so it is restored after a restart.
 
 import { noop } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
@@ -21,7 +21,7 @@ import type { MicrophoneCapture } from './microphoneCapture';
 import { measureRecording } from './voicePreview';
 
 const TICK_INTERVAL_MS = 200;
-/** A checkpoint rewrites the whole recording, so the interval grows from one second to this share of its length. */
+/** A checkpoint rewrites the whole recording, so the interval grows from one second to this fraction of its length. */
 const CHECKPOINT_INTERVAL_RATIO = 0.02;
 
 interface Recording extends PreparedFile {
@@ -31,10 +31,10 @@ interface Recording extends PreparedFile {
 
 export interface VoiceDraftState {
   phase: 'idle' | 'starting' | 'recording' | 'stopping' | 'stopped';
-  /** Whether a finger holds the button. Otherwise the recording is locked. */
+  /** Whether the button is being held. Otherwise the recording is locked. */
   isHeld: boolean;
   durationMs: number;
-  /** Null unless the recording stopped by itself. */
+  /** Null unless the recording stopped automatically. */
   stopReason: 'limit' | 'interruption' | null;
   recorded: Recording | null;
   error: unknown;
