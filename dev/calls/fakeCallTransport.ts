@@ -5,7 +5,7 @@ import { noop, partition } from 'es-toolkit';
 import type { CallTransport, CallTransportFactory, CallTransportOptions } from '@/services/calls/callTransport';
 import { SIMULATED_CONNECTION_ID } from './simulatedConnections';
 
-export const SPEAKING_TURN_MS = 4000;
+export const SPEAKER_ROTATION_INTERVAL_MS = 4000;
 const SPEECH_LEVEL = 0.1;
 
 export function createFakeTransport({ onRemoteMedia }: CallTransportOptions): CallTransport {
@@ -19,7 +19,7 @@ export function createFakeTransport({ onRemoteMedia }: CallTransportOptions): Ca
     setLocalTracks: noop,
     setVisibleUserIds: noop,
     readAudioLevels: () => {
-      const speakerId = userIds[Math.floor(Date.now() / SPEAKING_TURN_MS) % userIds.length];
+      const speakerId = userIds[Math.floor(Date.now() / SPEAKER_ROTATION_INTERVAL_MS) % userIds.length];
       return Promise.resolve(speakerId === undefined ? {} : { [speakerId]: SPEECH_LEVEL });
     },
     close: noop,
@@ -33,12 +33,12 @@ export function addSimulatedTransport(createTransport: CallTransportFactory): Ca
     const fake = createFakeTransport(options);
     return {
       setRemoteConnections: (connections) => {
-        const [simulated, others] = partition(
+        const [simulatedConnections, realConnections] = partition(
           connections,
           ({ connectionId }) => connectionId === SIMULATED_CONNECTION_ID,
         );
-        realTransport.setRemoteConnections(others);
-        fake.setRemoteConnections(simulated);
+        realTransport.setRemoteConnections(realConnections);
+        fake.setRemoteConnections(simulatedConnections);
       },
       setLocalTracks: (tracks) => realTransport.setLocalTracks(tracks),
       setVisibleUserIds: (userIds) => realTransport.setVisibleUserIds(userIds),

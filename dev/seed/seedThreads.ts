@@ -16,8 +16,8 @@ export async function seedThreads(backend: LocalBackend, { ana, bo, cy, dee, lau
     const createdAt = Date.now() - ageInMinutes * MINUTE_MS;
     return (await backend.insertMessage(launch, { ...fields, authorId: author.userId, text, createdAt })).id;
   };
-  const addReactions = async (messageId: string, emoji: string, people: SeededAccount[]): Promise<void> => {
-    for (const person of people)
+  const addReactions = async (messageId: string, emoji: string, accounts: SeededAccount[]): Promise<void> => {
+    for (const person of accounts)
       await backend.callFunction(person, 'setReaction', { ...launch, messageId, emoji, isActive: true });
   };
 

@@ -50,10 +50,12 @@ export function runLauncher(launch: (supervisor: ProcessSupervisor) => Promise<n
 
 /** `descriptions` maps each command name to the package that provides it. */
 export function assertCommandsExist(descriptions: Record<string, string>): void {
-  const missing = Object.entries(descriptions).filter(([command]) => which.sync(command, { nothrow: true }) === null);
-  if (missing.length > 0)
+  const missingCommands = Object.entries(descriptions).filter(
+    ([command]) => which.sync(command, { nothrow: true }) === null,
+  );
+  if (missingCommands.length > 0)
     throw new Error(
-      missing
+      missingCommands
         .map(([command, description]) => `Missing prerequisite: "${command}" is not on PATH. Install ${description}.`)
         .join('\n'),
     );

@@ -21,8 +21,8 @@ const CHANNELS = [
 const NOW = new Date(2027, 0, 13, 14, 0).getTime();
 
 /** `«` and `»` mark a selection, and `¦` a caret. */
-function parseState(marked) {
-  const source = marked.replace('¦', '«»');
+function parseState(markedText) {
+  const source = markedText.replace('¦', '«»');
   return { text: source.replace(/[«»]/g, ''), selection: { start: source.indexOf('«'), end: source.indexOf('»') - 1 } };
 }
 

@@ -13,7 +13,7 @@ import { listSpans } from '../messages/textBlocks';
 const { members } = textCases;
 const extractUrls = (text) => extractLinks(text).map(({ url }) => url);
 
-const ORDINARY_WORDS = String.raw`2*3*4 a*b x**2 2**3**4 (a+b)*(c+d) *args **kwargs count(*) *.ts *.* **/*.js src/**
+const LITERAL_WORDS = String.raw`2*3*4 a*b x**2 2**3**4 (a+b)*(c+d) *args **kwargs count(*) *.ts *.* **/*.js src/**
   **/dist/** */5 /*a*/ f*** ****1234 __init__ __init__.py __FILE__ snake_case _private _a_.b ~/a ~5 a~b C:\a\*.txt
   C:\_a\_b \\host\c$ \d+\.\d+ \[a\] a\*b /\*.*\*/ \n ¯\_(ツ)_/¯ ^_^ -_- *_* (*^_^*) a[i](x) List<T> &amp; <@U1>
   <ana@example.com> <https://example.com> https://example.com/?q=(*a*) 长*宽*高 好的~~谢谢~~ 네~~ größer مرحبا 🦊`.split(
@@ -87,7 +87,7 @@ describe('formatting', () => {
     'don`t and can`t',
     '**kwargs 长*宽*高',
     '**a* b',
-    ...ORDINARY_WORDS,
+    ...LITERAL_WORDS,
   ])('%j stays as typed', (text) => {
     expect(convertToPlainText(text)).toBe(text);
   });
@@ -120,13 +120,13 @@ describe('links', () => {
 
 describe('properties', () => {
   const options = { seed: 20270108, numRuns: 2000 };
-  const ordinaryPart = fc.constantFrom(...ORDINARY_WORDS).map((word) => ({ source: word, shownText: word }));
+  const literalPart = fc.constantFrom(...LITERAL_WORDS).map((word) => ({ source: word, shownText: word }));
   const joinParts = (parts, field) => parts.map(([part, separator]) => separator + part[field]).join('');
   const createParts = (part) => fc.array(fc.tuple(part, fc.constantFrom(' ', ', ', '\n', '\n\n', '\n  ', ' and ')));
 
   test('any sequence of ordinary words is shown as typed', () => {
     fc.assert(
-      fc.property(createParts(ordinaryPart), (parts) => {
+      fc.property(createParts(literalPart), (parts) => {
         const text = `  see${joinParts(parts, 'source')}`;
         // `*a **b c***` is nested formatting.
         fc.pre(!/\*args[^]*\*\*kwargs[^]*f\*{3}/.test(text));
@@ -141,7 +141,7 @@ describe('properties', () => {
       .tuple(fc.constantFrom('**', '*', '_', '~~', '`'), fc.constantFrom('a', 'two words', 'größer', '重点', 'مرحبا'))
       .map(([delimiter, word]) => ({ source: delimiter + word + delimiter, shownText: word }));
     fc.assert(
-      fc.property(createParts(fc.oneof(ordinaryPart, formattedPart)), (parts) => {
+      fc.property(createParts(fc.oneof(literalPart, formattedPart)), (parts) => {
         expect(convertToPlainText(`see${joinParts(parts, 'source')}`)).toBe(`see${joinParts(parts, 'shownText')}`);
       }),
       options,

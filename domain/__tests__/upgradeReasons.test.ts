@@ -1,5 +1,5 @@
 import { computeEntitlements } from '../billing/computeEntitlements';
-import { isLimitLifted } from '../billing/upgradeReasons';
+import { isLimitRaised } from '../billing/upgradeReasons';
 
 const initial = { ...computeEntitlements([], 0), aiCredits: 0, transcriptionSeconds: 0, storageUsedBytes: 9.9e9 };
 const plus = computeEntitlements([{ productId: 'plus_monthly', expiresAt: 1 }], 0);
@@ -16,5 +16,5 @@ test.each([
   ['transcription', false, plus],
   ['transcription', true, { transcriptionSeconds: 3600 }],
 ])('the %s limit is lifted: %s (case %#)', (reason, expected, changes) => {
-  expect(isLimitLifted(reason, initial, { ...initial, ...changes })).toBe(expected);
+  expect(isLimitRaised(reason, initial, { ...initial, ...changes })).toBe(expected);
 });

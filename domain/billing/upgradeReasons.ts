@@ -9,7 +9,7 @@ export type UpgradeReason =
   'storage' | 'callParticipants' | 'callDuration' | 'aiSummaries' | 'aiCredits' | 'transcription';
 
 /** Whether an action that was refused under `initial` can be retried under `current`. */
-export function isLimitLifted(
+export function isLimitRaised(
   reason: UpgradeReason,
   initial: Entitlements,
   current: Entitlements & WorkspaceUsage,

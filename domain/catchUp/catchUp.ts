@@ -55,9 +55,12 @@ export function listWaitingItems<Conversation extends ConversationSummary>(
     );
     const notifiedItems = Object.entries(groups).flatMap(([itemId, notifications]) => {
       const mentions = notifications.filter((notification) => notification.type === 'mention');
-      const latest = maxBy(mentions.length > 0 ? mentions : notifications, ({ messageCreatedAt }) => messageCreatedAt);
-      if (!latest) return [];
-      const { parentId, targetId: messageId, preview, messageCreatedAt: createdAt } = latest;
+      const latestNotification = maxBy(
+        mentions.length > 0 ? mentions : notifications,
+        ({ messageCreatedAt }) => messageCreatedAt,
+      );
+      if (!latestNotification) return [];
+      const { parentId, targetId: messageId, preview, messageCreatedAt: createdAt } = latestNotification;
       return { id: itemId, conversation, parentId, messageId, preview, createdAt, notifications };
     });
     if (type !== 'dm' || !unreadIds.has(id) || !lastMessage) return notifiedItems;

@@ -5,6 +5,6 @@ import { mapValues, omitBy } from 'es-toolkit';
 
 /** Trims each string and omits the blank ones, so that `NAME=` means unset. */
 export function trimSettings(settings: Record<string, unknown>): Record<string, unknown> {
-  const trimmed = mapValues(settings, (value) => (typeof value === 'string' ? value.trim() : value));
-  return omitBy(trimmed, (value) => value === '');
+  const trimmedSettings = mapValues(settings, (value) => (typeof value === 'string' ? value.trim() : value));
+  return omitBy(trimmedSettings, (value) => value === '');
 }

@@ -37,15 +37,15 @@ export function buildHomeSections<Item extends SectionMember>(
   layout: HomeLayout,
   { getName, hasCall, isPrioritized }: SectionCriteria<Item>,
 ): HomeSection<Item>[] {
-  const ordered = conversations.map((conversation) => ({ conversation, name: getName(conversation) }));
+  const sortEntries = conversations.map((conversation) => ({ conversation, name: getName(conversation) }));
   if (!layout.isRecentFirst) {
-    ordered.sort(
+    sortEntries.sort(
       (left, right) =>
         nameCollator.compare(left.name, right.name) || left.conversation.id.localeCompare(right.conversation.id),
     );
   }
   const conversationsBySectionId = groupBy(
-    ordered.map(({ conversation }) => conversation).filter((item) => !hasCall(item) && !isPrioritized(item)),
+    sortEntries.map(({ conversation }) => conversation).filter((item) => !hasCall(item) && !isPrioritized(item)),
     (conversation) => getSectionId(conversation, layout),
   );
   conversationsBySectionId[PRIORITY_SECTION_ID] = [

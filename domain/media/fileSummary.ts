@@ -14,13 +14,13 @@ export interface FileSummary {
 }
 
 export function summarizeFiles(files: Omit<FileSummary, 'count'>[]): FileSummary | undefined {
-  const [first] = files;
+  const [firstFile] = files;
   return (
-    first && {
-      kind: files.every(({ kind }) => kind === first.kind) ? first.kind : 'file',
+    firstFile && {
+      kind: files.every(({ kind }) => kind === firstFile.kind) ? firstFile.kind : 'file',
       count: files.length,
-      name: first.name,
-      durationSec: files.length === 1 ? first.durationSec : null,
+      name: firstFile.name,
+      durationSec: files.length === 1 ? firstFile.durationSec : null,
     }
   );
 }

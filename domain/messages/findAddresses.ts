@@ -33,7 +33,7 @@ const ADDED_TOP_LEVEL_DOMAINS = ['app', 'blog', 'cloud', 'dev', 'page', 'site', 
  * Many top-level domains are also file extensions or property names (`views.py`, `user.id`, `System.IO`). So an
  * address without a scheme needs `www.`, a top-level domain that is rarely anything else, or a path.
  */
-const EVIDENT_ADDRESS_PATTERN =
+const UNAMBIGUOUS_ADDRESS_PATTERN =
   /^[wW]{3}\.|\.(?:com|COM|org|net|edu|gov|io|co|dev|eu|uk|de|fr|nl|es|ch|ca|au|nz|jp|br|ru|cn|рф)(?::\d+)?(?:$|[?#])|^[^/]+\.(?!(?:md|py)\/)[^./A-Z]+\//;
 /** `icon@2x.png` and `react@19.0.0-rc.ab`. */
 const VERSIONED_NAME_PATTERN = /@\d+(?:x\.\w+$|\.\d)/;
@@ -72,7 +72,7 @@ function findSchemelessAddresses(text: string): AddressMatch[] {
     }
     const host = raw.replace(/[/?#].*/s, '');
     const address = host + readPath(text.slice(startIndex + host.length));
-    if (schema !== '' || !EVIDENT_ADDRESS_PATTERN.test(address)) return [];
+    if (schema !== '' || !UNAMBIGUOUS_ADDRESS_PATTERN.test(address)) return [];
     return { startIndex, endIndex: startIndex + address.length, url: `https://${address}` };
   });
 }

@@ -25,11 +25,11 @@ const LIST_ITEM_PATTERN = /^([ \t]*)(?:(-)|(\d{1,9})([.)])) (.*)$/;
 export type TextFormat = keyof typeof DELIMITERS | keyof typeof LINE_MARKERS | 'link';
 
 /** Replaces `range` by the three parts, and selects the middle one. */
-function replaceRange(text: string, range: TextSelection, prefix: string, selected = '', suffix = ''): EditorState {
+function replaceRange(text: string, range: TextSelection, prefix: string, selectedText = '', suffix = ''): EditorState {
   const start = range.start + prefix.length;
   return {
-    text: text.slice(0, range.start) + prefix + selected + suffix + text.slice(range.end),
-    selection: { start, end: start + selected.length },
+    text: text.slice(0, range.start) + prefix + selectedText + suffix + text.slice(range.end),
+    selection: { start, end: start + selectedText.length },
   };
 }
 
@@ -44,27 +44,28 @@ function getLineStart(text: string, index: number): number {
 
 /** A delimiter beside a space marks nothing, and a double click can select the space after a word. */
 function trimSelection({ text, selection: { start, end } }: EditorState): TextSelection {
-  const selected = text.slice(start, end);
-  if (selected.trim() === '') return { start: end, end };
-  return { start: end - selected.trimStart().length, end: start + selected.trimEnd().length };
+  const selectedText = text.slice(start, end);
+  if (selectedText.trim() === '') return { start: end, end };
+  return { start: end - selectedText.trimStart().length, end: start + selectedText.trimEnd().length };
 }
 
 function toggleMark(state: EditorState, delimiter: string): EditorState {
   const { text } = state;
   const { start, end } = trimSelection(state);
-  const selected = text.slice(start, end);
+  const selectedText = text.slice(start, end);
   const { length } = delimiter;
   const isClosed = text.startsWith(delimiter, end);
   if (isClosed && text.endsWith(delimiter, start))
-    return replaceRange(text, { start: start - length, end: end + length }, '', selected);
+    return replaceRange(text, { start: start - length, end: end + length }, '', selectedText);
   // If the caret is at the end of a marked run, it moves past the closing delimiter.
-  if (isClosed && selected === '') return { text, selection: { start: end + length, end: end + length } };
-  const inner = selected.slice(length, -length);
-  if (inner !== '' && selected === delimiter + inner + delimiter && !inner.includes(delimiter))
+  if (isClosed && selectedText === '') return { text, selection: { start: end + length, end: end + length } };
+  const inner = selectedText.slice(length, -length);
+  if (inner !== '' && selectedText === delimiter + inner + delimiter && !inner.includes(delimiter))
     return replaceRange(text, { start, end }, '', inner);
-  if (!selected.includes('\n')) return replaceRange(text, { start, end }, delimiter, selected, delimiter);
-  if (delimiter === DELIMITERS.code) return replaceRange(text, { start, end }, `${FENCE}\n`, selected, `\n${FENCE}`);
-  const markedLines = selected.replace(
+  if (!selectedText.includes('\n')) return replaceRange(text, { start, end }, delimiter, selectedText, delimiter);
+  if (delimiter === DELIMITERS.code)
+    return replaceRange(text, { start, end }, `${FENCE}\n`, selectedText, `\n${FENCE}`);
+  const markedLines = selectedText.replace(
     /^([ \t]*(?:[->] |\d+[.)] )?)(.*\S)/gm,
     (_line, marker: string, content: string) => marker + delimiter + content + delimiter,
   );
@@ -86,10 +87,10 @@ function toggleLineMarker({ text, selection }: EditorState, format: keyof typeof
 
 function insertLink(state: EditorState): EditorState {
   const range = trimSelection(state);
-  const selected = state.text.slice(range.start, range.end);
-  if (selected === '' || URL_PATTERN.test(selected))
-    return replaceRange(state.text, range, '[', '', `](${selected || LINK_PLACEHOLDER})`);
-  return replaceRange(state.text, range, `[${selected}](`, LINK_PLACEHOLDER, ')');
+  const selectedText = state.text.slice(range.start, range.end);
+  if (selectedText === '' || URL_PATTERN.test(selectedText))
+    return replaceRange(state.text, range, '[', '', `](${selectedText || LINK_PLACEHOLDER})`);
+  return replaceRange(state.text, range, `[${selectedText}](`, LINK_PLACEHOLDER, ')');
 }
 
 export function applyFormat(state: EditorState, format: TextFormat): EditorState {

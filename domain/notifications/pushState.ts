@@ -7,10 +7,10 @@ import { getMembersPath } from '../workspaces/workspace';
 import type { NotificationTarget } from './push';
 
 export const UNREAD_PUSHES_ID = 'unread';
-export const DESK_ACTIVITY_ID = 'desk';
-export const DESK_REPORT_INTERVAL_MS = MINUTE_MS;
+export const DESKTOP_ACTIVITY_ID = 'desk';
+export const DESKTOP_REPORT_INTERVAL_MS = MINUTE_MS;
 /** Phones receive nothing but calls for this long after the last report. */
-export const DESK_TIMEOUT_MS = 2 * MINUTE_MS;
+export const DESKTOP_ACTIVITY_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** Identifies one notification of one user, without its text. */
 export interface Alert {
@@ -28,7 +28,7 @@ export interface UnreadPushes {
   alertsByGroupId: Record<string, Alert>;
 }
 
-interface DeskActivity {
+interface DesktopActivity {
   id: string;
   updatedAt: number;
 }
@@ -37,6 +37,6 @@ export function getUnreadPushesPath(workspaceId: string, userId: string): Collec
   return `${getMembersPath(workspaceId)}/${userId}/pushState`;
 }
 
-export function getDeskActivityPath(workspaceId: string, userId: string): CollectionPath<DeskActivity> {
+export function getDesktopActivityPath(workspaceId: string, userId: string): CollectionPath<DesktopActivity> {
   return `${getMembersPath(workspaceId)}/${userId}/pushState`;
 }

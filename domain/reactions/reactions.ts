@@ -28,9 +28,9 @@ export function hasReacted(reactions: Message['reactions'], emoji: string, userI
 }
 
 export function canAddReaction(reactions: Message['reactions'], emoji: string): boolean {
-  const listed = listReactions(reactions);
+  const reactionList = listReactions(reactions);
   return (
-    sumBy(listed, ({ userIds }) => userIds.length) < MAX_REACTION_COUNT &&
-    (listed.length < MAX_DISTINCT_EMOJI_COUNT || listed.some((reaction) => reaction.emoji === emoji))
+    sumBy(reactionList, ({ userIds }) => userIds.length) < MAX_REACTION_COUNT &&
+    (reactionList.length < MAX_DISTINCT_EMOJI_COUNT || reactionList.some((reaction) => reaction.emoji === emoji))
   );
 }

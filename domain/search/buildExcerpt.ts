@@ -44,8 +44,8 @@ function findMatchRanges(text: string, query: string): TextRange[] {
   const matchRanges: TextRange[] = [];
   for (const { pattern } of parseQuery(query).filter(({ isExcluded }) => !isExcluded)) {
     for (const { 0: match, index } of tokenText.matchAll(new RegExp(pattern, 'g'))) {
-      const [first, ...others] = compact(sourceRanges.slice(index, index + match.length));
-      if (first) matchRanges.push({ start: first.start, end: (others.at(-1) ?? first).end });
+      const [firstRange, ...otherRanges] = compact(sourceRanges.slice(index, index + match.length));
+      if (firstRange) matchRanges.push({ start: firstRange.start, end: (otherRanges.at(-1) ?? firstRange).end });
     }
   }
   return sortBy(matchRanges, ['start']);

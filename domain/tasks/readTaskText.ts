@@ -51,8 +51,8 @@ function readOwner(text: string, people: Person[], context: TaskTextContext): Om
   const nameText = text.slice(index);
   const namedPeople = listNamedPeople(people, nameText, word, isMention);
   const preferredPeople = namedPeople.filter(({ userId }) => context.preferredIds.includes(userId));
-  const [person, namesake] = preferredPeople.length > 0 ? preferredPeople : namedPeople;
-  const ownerId = word === 'I' && !isMention ? context.authorId : namesake ? null : (person?.userId ?? null);
+  const [person, sameNamePerson] = preferredPeople.length > 0 ? preferredPeople : namedPeople;
+  const ownerId = word === 'I' && !isMention ? context.authorId : sameNamePerson ? null : (person?.userId ?? null);
   if (ownerId === null || index > 1) return { ownerId, title: text };
   const hasFullName = person !== undefined && foldText(nameText).startsWith(foldText(person.displayName));
   const action = nameText

@@ -65,6 +65,6 @@ export async function confirmChange(description: string, { yes }: ConfirmationOp
   if (yes) return console.log(description);
   if (!process.stdin.isTTY) throw new Error(`${description} Add --yes to continue.`);
   const terminal = createInterface({ input: process.stdin, output: process.stdout });
-  const answer = await terminal.question(`${description} Continue? [y/N] `).finally(() => terminal.close());
-  if (!/^y(es)?$/i.test(answer.trim())) throw new Error('Cancelled. Nothing was changed.');
+  const inputText = await terminal.question(`${description} Continue? [y/N] `).finally(() => terminal.close());
+  if (!/^y(es)?$/i.test(inputText.trim())) throw new Error('Cancelled. Nothing was changed.');
 }

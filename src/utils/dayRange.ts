@@ -35,6 +35,6 @@ export function getRecentDayRange(dayCount: number): DayRange {
 export function formatDayRange({ firstDay, lastDay }: DayRange): string | null {
   if (firstDay === null) return lastDay === null ? null : t('search.dates.until', { date: formatDate(lastDay) });
   if (lastDay === null) return t('search.dates.since', { date: formatDate(firstDay) });
-  const [first, last] = [formatDate(firstDay), formatDate(lastDay)];
-  return first === last ? first : t('search.dates.range', { first, last });
+  const [firstLabel, lastLabel] = [formatDate(firstDay), formatDate(lastDay)];
+  return firstLabel === lastLabel ? firstLabel : t('search.dates.range', { first: firstLabel, last: lastLabel });
 }

@@ -102,13 +102,13 @@ test('the page title counts unread messages, and a shortcut visits each unread c
 }) => {
   const { ana, bo, workspaceId } = team;
   const design = await backend.createChannel(workspaceId, 'design', ana, [bo]);
-  const muted = await backend.createChannel(workspaceId, 'builds', ana, [bo]);
+  const mutedChannel = await backend.createChannel(workspaceId, 'builds', ana, [bo]);
   await backend.dependencies.firestore
     .doc(`workspaces/${workspaceId}/notificationPreferences/${ana.userId}`)
-    .set({ conversationLevels: { [muted.conversationId]: 'muted' } });
+    .set({ conversationLevels: { [mutedChannel.conversationId]: 'muted' } });
   const direct = await backend.callFunction(bo, 'openDirectConversation', { workspaceId, userIds: [ana.userId] });
   const page = await openGeneralChannel(openDevice, team);
-  await backend.insertMessage(muted, { authorId: bo.userId, text: 'Build 412 passed' });
+  await backend.insertMessage(mutedChannel, { authorId: bo.userId, text: 'Build 412 passed' });
   await backend.insertMessage(design, { authorId: bo.userId, text: 'First draft' });
   await backend.insertMessage(design, { authorId: bo.userId, text: 'Second draft' });
   await backend.insertMessage(direct, { authorId: bo.userId, text: 'Lunch?' });

@@ -80,9 +80,9 @@ test('a PDF shows its first page and page count, and is listed in Files @accepta
   await expect(pdf).toContainText('7 pages · 2.7 KB');
   const { red, blue } = (await readThumbnail(pdf)).getColor(0.9, 0.03);
   expect(blue - red).toBeGreaterThan(100);
-  const truncated = getButton(boPage, 'Download document-truncated.pdf');
-  await expect(truncated).toContainText('PDF · 600 B');
-  await expect(truncated.locator('img')).toHaveCount(0);
+  const truncatedFileButton = getButton(boPage, 'Download document-truncated.pdf');
+  await expect(truncatedFileButton).toContainText('PDF · 600 B');
+  await expect(truncatedFileButton.locator('img')).toHaveCount(0);
   const download = boPage.waitForEvent('download');
   await pdf.click();
   await getButton(boPage, 'Save').click();

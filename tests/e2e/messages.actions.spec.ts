@@ -77,11 +77,11 @@ test('reactions show at once, name their people, and say when they need a connec
     reactions: { '👍': [team.cy.userId] },
   });
   const page = await openDevice(team.ana, getConversationUrl(team.general), { hasTouch: true });
-  const heldRequest = new Promise((resolve) => page.route('**/setReaction', resolve, { times: 1 }));
+  const interceptedRequest = new Promise((resolve) => page.route('**/setReaction', resolve, { times: 1 }));
   await performLongPress(page.getByTestId('message-text'));
   await page.getByRole('checkbox', { name: 'React with 👍' }).click();
   await expect(getReaction(page, '👍 2: Cy Okafor, Ana Lee')).toBeChecked();
-  await (await heldRequest).continue();
+  await (await interceptedRequest).continue();
 
   await getButton(getMessageRow(page, 'Shipped'), 'Add reaction').click();
   await getTextbox(page, 'Search emoji').fill('rock');

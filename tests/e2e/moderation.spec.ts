@@ -12,7 +12,7 @@ import {
 } from '../support/browser';
 import { expect, test } from '../support/fixtures';
 import { writeCreation, writeDeletion } from '../support/messageChanges';
-import { turnOnPushes } from '../support/push';
+import { enablePushes } from '../support/push';
 
 test('reports reach the admin, and a deleted target keeps what was typed', async ({ backend, team, openDevice }) => {
   await backend.insertMessage(team.general, { authorId: team.bo.userId, text: 'Buy my desk' });
@@ -62,7 +62,7 @@ test('a blocked person cannot DM or notify the blocker until they are unblocked'
     userIds: [ana.userId, cy.userId],
   });
   const [page, boPage] = await Promise.all([ana, bo].map((account) => openDevice(account, getConversationUrl(direct))));
-  await turnOnPushes(page, backend, ana.userId);
+  await enablePushes(page, backend, ana.userId);
   await getButton(page, 'View profile of Bo Kim').click();
   await getButton(page, 'Block Bo Kim').click();
   await confirmDialog(page, 'Block');

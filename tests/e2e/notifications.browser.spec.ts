@@ -119,10 +119,10 @@ test('a Web Push shows while no tab is open, and reading its message clears the 
   await expect.poll(listNotifications).toEqual([]);
 
   await getButton(page, 'Back').click();
-  const deskActivity = backend.dependencies.firestore.doc(
+  const desktopActivity = backend.dependencies.firestore.doc(
     `workspaces/${workspaceId}/members/${bo.userId}/pushState/desk`,
   );
-  await expect.poll(async () => (await deskActivity.get()).exists).toBe(true);
+  await expect.poll(async () => (await desktopActivity.get()).exists).toBe(true);
   await deliverPush('At your desk?');
   await expect(page.getByRole('alert')).toContainText('At your desk?');
   expect([await listNotifications(), await phone.drainBodies()]).toEqual([[], []]);

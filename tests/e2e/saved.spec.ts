@@ -10,7 +10,7 @@ import {
 } from '../support/browser';
 import { expect, test } from '../support/fixtures';
 import { writeCreation, writeDeletion, writeEdit } from '../support/messageChanges';
-import { turnOnPushes } from '../support/push';
+import { enablePushes } from '../support/push';
 
 test('pinned and saved messages open their message, and follow edits, deletions and lost access', async ({
   backend,
@@ -65,7 +65,7 @@ test('a reminder refuses a past time, and arrives at 9:00 across a daylight-savi
   const page = await openDevice(team.ana, getConversationUrl(team.general), {
     timezoneId: 'America/New_York',
   });
-  await turnOnPushes(page, backend, team.ana.userId);
+  await enablePushes(page, backend, team.ana.userId);
   const runScheduler = (time) =>
     sendDueReminders({ ...backend.dependencies, clock: { getTime: () => Date.parse(time) } });
   await chooseMessageAction(page, 'Renew the domain', 'Remind me');

@@ -26,13 +26,17 @@ test('people and unjoined channels are read on demand, and what was seen starts 
   const members = firestore.collection(getMembersPath(workspaceId));
   const template = (await members.doc(bo.userId).get()).data();
   const batch = firestore.batch();
-  for (const [index, displayName] of [...range(50).map((n) => `Eli ${n}`), 'Yara Diaz', 'Zoë Ångström'].entries()) {
+  for (const [index, displayName] of [
+    ...range(50).map((number) => `Eli ${number}`),
+    'Yara Diaz',
+    'Zoë Ångström',
+  ].entries()) {
     const profile = { userId: `extra${index}`, displayName, email: `extra${index}@example.test` };
     batch.set(members.doc(profile.userId), { ...template, ...profile, ...buildMemberNameIndex(profile) });
   }
   await batch.commit();
-  const unjoined = await backend.createChannel(workspaceId, 'garden-club', ana, [bo]);
-  await backend.callFunction(ana, 'leaveChannel', unjoined);
+  const unjoinedChannel = await backend.createChannel(workspaceId, 'garden-club', ana, [bo]);
+  await backend.callFunction(ana, 'leaveChannel', unjoinedChannel);
   // More channels than the rules may read documents for one request.
   await firestore.runTransaction(async (transaction) => {
     const channel = {
@@ -52,7 +56,7 @@ test('people and unjoined channels are read on demand, and what was seen starts 
   await page.addInitScript(recordFirestoreTraffic);
   await restartApp(page);
 
-  await backend.insertMessage(unjoined, { authorId: bo.userId, text: 'Tomatoes are ripe' });
+  await backend.insertMessage(unjoinedChannel, { authorId: bo.userId, text: 'Tomatoes are ripe' });
   await backend.insertMessage(general, { authorId: bo.userId, text: 'Good morning' });
   await expect(getConversationRow(page, 'general')).toContainText('Bo: Good morning');
   expect(await readListenStream(page)).not.toMatch(/garden-club|Yara|extra51/);
@@ -73,7 +77,7 @@ test('people and unjoined channels are read on demand, and what was seen starts 
   await getButton(page, /garden-club/).click();
   await expect(getMessageRow(page, 'Tomatoes are ripe')).toBeVisible();
   await backend.insertMessage(general, { authorId: bo.userId, text: 'Lunch?' });
-  await backend.insertMessage(unjoined, { authorId: bo.userId, text: 'So are the beans' });
+  await backend.insertMessage(unjoinedChannel, { authorId: bo.userId, text: 'So are the beans' });
   await expect(getMessageRow(page, 'So are the beans')).toBeVisible();
   await expect(getButton(page, 'Join channel')).toBeVisible();
 

@@ -64,13 +64,13 @@ test('a Bolt app answers a mention once, and hears neither itself nor another ch
   const mention = await backend.insertMessage(team.general, seed);
   const [[event]] = await Promise.all([once(emitter, 'message'), once(emitter, 'answer'), deliverEvents(mention)]);
   expect(event).toMatchObject({ text: seed.text, user: team.bo.userId, channel: 'general', channel_type: 'channel' });
-  const [, answer] = await backend.listMessages(team.general);
-  expect(answer).toMatchObject({ parentId: mention.id, authorId: app.key.appId, mentions: [team.bo.userId] });
+  const [, replyMessage] = await backend.listMessages(team.general);
+  expect(replyMessage).toMatchObject({ parentId: mention.id, authorId: app.key.appId, mentions: [team.bo.userId] });
 
   const otherChannel = await backend.createChannel(team.workspaceId, 'other', team.ana, [team.bo]);
   expect([
     await deliverEvents(mention),
-    await deliverEvents(answer),
+    await deliverEvents(replyMessage),
     await deliverEvents(await backend.insertMessage(otherChannel, seed), otherChannel),
   ]).toEqual([0, 0, 0]);
 });

@@ -153,18 +153,18 @@ test('the server copies an image, and deletes the copy with the message', async 
     blocks: [{ type: 'image', image_url: `${siteUrl}${ARTICLE_PATH}cover.png`, alt_text: 'Latency' }],
     attachments: [{ image_url: `${siteUrl}/missing.png` }],
   });
-  const [posted] = await backend.listMessages(channel);
-  await handleMessageWrite(backend.dependencies, channel, null, posted);
-  const [copy, ...otherCopies] = await listDocuments(getLinkImagesPath(channel, posted.id));
+  const [postedMessage] = await backend.listMessages(channel);
+  await handleMessageWrite(backend.dependencies, channel, null, postedMessage);
+  const [copy, ...otherCopies] = await listDocuments(getLinkImagesPath(channel, postedMessage.id));
   expect([copy.dataUrl.slice(0, 15), otherCopies]).toEqual(['data:image/webp', []]);
-  expect((await backend.readMessage(channel, posted.id)).images).toMatchObject([
+  expect((await backend.readMessage(channel, postedMessage.id)).images).toMatchObject([
     { altText: 'Latency', lineIndex: 0, imageId: copy.id },
     { lineIndex: 2, imageId: null },
   ]);
-  const { before, after } = await writeDeletion(backend, { ...channel, after: posted });
+  const { before, after } = await writeDeletion(backend, { ...channel, after: postedMessage });
   await handleMessageWrite(backend.dependencies, channel, before, after);
   expect(after.images).toBeUndefined();
-  expect(await listDocuments(getLinkImagesPath(channel, posted.id))).toEqual([]);
+  expect(await listDocuments(getLinkImagesPath(channel, postedMessage.id))).toEqual([]);
 });
 
 test('an app is not treated as a person, and reveals no private channel to an admin', async () => {

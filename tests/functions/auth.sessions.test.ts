@@ -62,13 +62,15 @@ test('a profile change reaches the membership, and a repeated trigger writes not
 
 test('a device erases its unsent data after a sign-out from another device, and keeps it when its session ends otherwise', async () => {
   const account = await backend.createAccount('Ana');
-  const [signedOut, switched, expired] = await Promise.all(range(3).map(() => backend.createSession(account.userId)));
-  await backend.callFunction(account, 'revokeAccountSessions', { sessionIds: [signedOut.sessionId] });
-  await backend.callFunction(switched, 'revokeSession', { sessionId: switched.sessionId });
+  const [signedOutSession, switchedSession, expiredSession] = await Promise.all(
+    range(3).map(() => backend.createSession(account.userId)),
+  );
+  await backend.callFunction(account, 'revokeAccountSessions', { sessionIds: [signedOutSession.sessionId] });
+  await backend.callFunction(switchedSession, 'revokeSession', { sessionId: switchedSession.sessionId });
   await enableTwoStep(backend, account);
 
   const responses = await Promise.all(
-    [signedOut, switched, expired, account].map(({ userId, sessionId }) =>
+    [signedOutSession, switchedSession, expiredSession, account].map(({ userId, sessionId }) =>
       backend.callFunction(null, 'checkDeviceErasure', { userId, sessionId }),
     ),
   );

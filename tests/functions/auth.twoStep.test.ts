@@ -82,8 +82,8 @@ test('a challenge ends after 20 minutes, and with a password change', async () =
 test('regenerating and disabling need the owner’s password and the second step', async () => {
   const account = await createProtectedAccount();
   const otherAccount = await backend.createAccount('Bo');
-  const callWithProof = async (name, prover, code) =>
-    backend.callFunction(account, name, await createReauthentication(prover, code));
+  const callWithProof = async (name, proofAccount, code) =>
+    backend.callFunction(account, name, await createReauthentication(proofAccount, code));
   for (const name of ['regenerateRecoveryCodes', 'disableTwoStep']) {
     expect(await getOutcome(callWithProof(name, otherAccount, account.recoveryCodes[0]))).toBe('credentials-invalid');
     expect(await getOutcome(callWithProof(name, account, null))).toBe('second-step-required');
@@ -110,8 +110,8 @@ test('a password change keeps only the caller’s session, also after the next s
 
 describe('the setup', () => {
   let account, otherDevice;
-  const startSetup = async (prover = account, caller = account) =>
-    backend.callFunction(caller, 'startTwoStepSetup', await createReauthentication(prover, null));
+  const startSetup = async (proofAccount = account, caller = account) =>
+    backend.callFunction(caller, 'startTwoStepSetup', await createReauthentication(proofAccount, null));
   const submitSetupCode = (secret, caller = account) =>
     backend.callFunction(caller, 'enableTwoStep', { code: generateTotpCode(secret, clock.getTime()) });
   const replaceCodes = (caller = account) =>

@@ -34,20 +34,20 @@ test('notifications start, renew, cancel and refund a subscription, and older re
   expect(await notifyTransaction(first, { autoRenewStatus: 1 })).toBe(200);
   expect(await listPurchases()).toMatchObject([{ userId: fixture.payer.userId, willRenew: true }]);
 
-  const renewed = {
+  const renewedTransaction = {
     ...first,
     transactionId: 'renewal',
     purchaseDate: Date.now(),
     expiresDate: first.expiresDate + DAY_MS,
   };
-  const gracePeriodExpiresDate = renewed.expiresDate + DAY_MS;
-  await notifyTransaction(renewed, { autoRenewStatus: 0, gracePeriodExpiresDate });
+  const gracePeriodExpiresDate = renewedTransaction.expiresDate + DAY_MS;
+  await notifyTransaction(renewedTransaction, { autoRenewStatus: 0, gracePeriodExpiresDate });
   await notifyTransaction(first, { autoRenewStatus: 1 });
-  const receipt = await appStore.signReceipt(renewed);
+  const receipt = await appStore.signReceipt(renewedTransaction);
   expect(await client.submitReceipt(receipt)).toBe('alreadyRecorded');
   expect(await listPurchases()).toMatchObject([{ expiresAt: gracePeriodExpiresDate, willRenew: false }]);
 
-  await notifyTransaction({ ...renewed, revocationDate: Date.now() });
+  await notifyTransaction({ ...renewedTransaction, revocationDate: Date.now() });
   await client.submitReceipt(receipt);
   expect([(await readEntitlements()).plan, (await readWorkspace()).plan]).toEqual(['free', 'free']);
 });
@@ -68,11 +68,11 @@ test('a test notification is accepted, and an unsigned one is refused', async ()
 });
 
 test('no payment starts on a deployment without the store’s settings', async () => {
-  const unconfigured = connectVerifier(
+  const unconfiguredClient = connectVerifier(
     'appStore',
     createAppStoreVerifier(() => readSettings('appStore', {})),
   );
-  expect(await getOutcome(unconfigured.startPurchase('plus_monthly'))).toBe('not-configured');
+  expect(await getOutcome(unconfiguredClient.startPurchase('plus_monthly'))).toBe('not-configured');
 });
 
 test('a reversal returns what the refund subtracted, once, and a repeat of the refund changes nothing', async () => {

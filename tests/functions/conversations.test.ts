@@ -9,12 +9,14 @@ beforeAll(async () => {
   ({ ana, bo, cy, workspaceId, general } = await createTeam(backend));
 });
 
-const tryCall = (...args) => getOutcome(backend.callFunction(...args));
+const getCallOutcome = (...args) => getOutcome(backend.callFunction(...args));
 const readSummary = ({ conversationId }) => readDocument(getSummariesPath(workspaceId), conversationId);
 
 test('members create channels only while the workspace allows it', async () => {
   expect(await getOutcome(backend.createChannel(workspaceId, 'ideas', bo))).toBe('channel-creation-restricted');
-  expect(await tryCall(bo, 'updateWorkspace', { workspaceId, membersCanCreateChannels: true })).toBe('admin-required');
+  expect(await getCallOutcome(bo, 'updateWorkspace', { workspaceId, membersCanCreateChannels: true })).toBe(
+    'admin-required',
+  );
   await backend.callFunction(ana, 'updateWorkspace', { workspaceId, membersCanCreateChannels: true });
   expect(await getOutcome(backend.createChannel(workspaceId, 'ideas', bo))).toBe('ok');
 });
@@ -25,7 +27,7 @@ test('a channel name is unique however it is typed, also in a race and in a rena
   );
   expect(outcomes.sort()).toEqual(['channel-name-taken', 'ok']);
   const key = await backend.createChannel(workspaceId, 'other', ana);
-  expect(await tryCall(ana, 'updateChannel', { ...key, name: 'General' })).toBe('channel-name-taken');
+  expect(await getCallOutcome(ana, 'updateChannel', { ...key, name: 'General' })).toBe('channel-name-taken');
 });
 
 test('joining and leaving a public channel update its count and the member’s list', async () => {
@@ -42,9 +44,11 @@ test('joining and leaving a public channel update its count and the member’s l
 test('a private channel admits only workspace members whom a member adds', async () => {
   const key = await backend.createChannel(workspaceId, 'private', ana, [], { isPublic: false });
   const nonMember = await backend.createAccount('Eli');
-  expect(await tryCall(bo, 'joinChannel', key)).toBe('not-found');
-  expect(await tryCall(bo, 'addChannelMembers', { ...key, userIds: [bo.userId] })).toBe('not-found');
-  expect(await tryCall(ana, 'addChannelMembers', { ...key, userIds: [nonMember.userId] })).toBe('member-not-found');
+  expect(await getCallOutcome(bo, 'joinChannel', key)).toBe('not-found');
+  expect(await getCallOutcome(bo, 'addChannelMembers', { ...key, userIds: [bo.userId] })).toBe('not-found');
+  expect(await getCallOutcome(ana, 'addChannelMembers', { ...key, userIds: [nonMember.userId] })).toBe(
+    'member-not-found',
+  );
   await backend.callFunction(ana, 'addChannelMembers', { ...key, userIds: [bo.userId] });
   expect((await readSummary(key)).memberIds).toEqual([ana.userId, bo.userId]);
 });
@@ -52,10 +56,10 @@ test('a private channel admits only workspace members whom a member adds', async
 test('any member sets the topic, but renaming and archiving need an admin or the creator', async () => {
   const key = await backend.createChannel(workspaceId, 'managed', ana, [bo]);
   await backend.callFunction(bo, 'updateChannel', { ...key, topic: 'Roadmap' });
-  expect(await tryCall(bo, 'updateChannel', { ...key, name: 'renamed' })).toBe('channel-manager-required');
-  expect(await tryCall(bo, 'setChannelArchived', { ...key, isArchived: true })).toBe('channel-manager-required');
+  expect(await getCallOutcome(bo, 'updateChannel', { ...key, name: 'renamed' })).toBe('channel-manager-required');
+  expect(await getCallOutcome(bo, 'setChannelArchived', { ...key, isArchived: true })).toBe('channel-manager-required');
   await backend.callFunction(ana, 'setChannelArchived', { ...key, isArchived: true });
-  expect(await tryCall(cy, 'joinChannel', key)).toBe('channel-archived');
+  expect(await getCallOutcome(cy, 'joinChannel', key)).toBe('channel-archived');
   expect(await readSummary(key)).toMatchObject({ name: 'managed', topic: 'Roadmap', archivedAt: expect.any(Number) });
 });
 
@@ -64,20 +68,20 @@ test.each([
   ['updateChannel', { name: 'lobby' }],
   ['setChannelArchived', { isArchived: true }],
 ])('%s is refused for #general', async (name, changes) => {
-  expect(await tryCall(ana, name, { ...general, ...changes })).toBe('general-channel-protected');
+  expect(await getCallOutcome(ana, name, { ...general, ...changes })).toBe('general-channel-protected');
 });
 
 test('a set of people has one DM, whoever opens it, and it admits nobody else', async () => {
-  const openDirect = (caller, others) =>
+  const openDirect = (caller, otherAccounts) =>
     backend.callFunction(caller, 'openDirectConversation', {
       workspaceId,
-      userIds: others.map(({ userId }) => userId),
+      userIds: otherAccounts.map(({ userId }) => userId),
     });
   const pair = await openDirect(ana, [bo]);
   expect(await openDirect(bo, [ana, bo, ana])).toEqual(pair);
   expect(await openDirect(ana, [cy, bo])).toEqual(await openDirect(cy, [ana, bo]));
   expect((await readSummary(await openDirect(ana, [ana]))).memberIds).toEqual([ana.userId]);
-  expect(await tryCall(ana, 'addChannelMembers', { ...pair, userIds: [cy.userId] })).toBe('invalid-request');
+  expect(await getCallOutcome(ana, 'addChannelMembers', { ...pair, userIds: [cy.userId] })).toBe('invalid-request');
 });
 
 test('a one-to-one DM is read-only while its other person is not a member, and a group DM is not', async () => {
@@ -89,7 +93,7 @@ test('a one-to-one DM is read-only while its other person is not a member, and a
   const tryReaction = async (key) => {
     await handleMemberStatusChange(backend.dependencies, { workspaceId, userId: cy.userId });
     const { id: messageId } = await backend.insertMessage(key, { authorId: ana.userId, text: 'Hello' });
-    return tryCall(ana, 'setReaction', { ...key, messageId, emoji: '🎉', isActive: true });
+    return getCallOutcome(ana, 'setReaction', { ...key, messageId, emoji: '🎉', isActive: true });
   };
   await backend.callFunction(ana, 'removeWorkspaceMember', { workspaceId, userId: cy.userId });
   expect([await tryReaction(pair), await tryReaction(group)]).toEqual(['member-not-found', 'ok']);

@@ -32,7 +32,7 @@ test('downloads files in ranges through the guarded client, and retries those th
       .writeHead(206, { 'Content-Range': `bytes ${start}-${start + part.length - 1}/${content.length}` })
       .end(part);
   });
-  const refusedSite = await startLoopbackServer((_request, response) => response.end('internal'));
+  const deniedSite = await startLoopbackServer((_request, response) => response.end('internal'));
   const fetchOutbound = createOutboundFetch({
     resolveHostname: resolveToLoopback,
     isAllowedDestination: ({ port }) => port === site.port,
@@ -40,7 +40,7 @@ test('downloads files in ranges through the guarded client, and retries those th
   const importer = new LocalBackend({ clock, fetchOutbound });
   const files = [
     { id: 'F7', name: 'large.bin', url_private: `http://files.test:${site.port}/large` },
-    { id: 'F8', name: 'refused.txt', url_private: `http://files.test:${refusedSite.port}/` },
+    { id: 'F8', name: 'refused.txt', url_private: `http://files.test:${deniedSite.port}/` },
     { id: 'F9', name: 'too-much.bin', size: 1.9e9, url_private: `http://files.test:${site.port}/too-much` },
   ];
   await firestore.doc(`workspaces/${workspaceId}/usage/current`).update({ storageUsedBytes: 9e9 });
@@ -64,7 +64,7 @@ test('downloads files in ranges through the guarded client, and retries those th
     attachments: [{ sizeBytes: content.length }],
     missingFiles: [{ name: 'refused.txt' }, { name: 'too-much.bin' }],
   });
-  expect([refusedSite.requestedPaths, site.requestedPaths.includes('/too-much')]).toEqual([[], false]);
+  expect([deniedSite.requestedPaths, site.requestedPaths.includes('/too-much')]).toEqual([[], false]);
 
   advanceClock(15 * DAY_MS);
   await deleteExpiredImports(backend.dependencies);

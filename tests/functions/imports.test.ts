@@ -33,7 +33,7 @@ const runImport = async (changes = {}, selection = {}) =>
 const listConversations = () => listDocuments(getConversationsPath(workspaceId));
 const findChannel = async (name) => (await listConversations()).find((channel) => channel.name === name);
 const listMessages = (conversation) => backend.listMessages(getConversationKey(conversation));
-const search = async (account, query) => (await listSearchPages(account, { workspaceId, query })).flat();
+const listSearchResults = async (account, query) => (await listSearchPages(account, { workspaceId, query })).flat();
 const listSkips = async (result) =>
   (await listDocuments(getSkippedItemsPath(getImportKey(result))))
     .map(({ reason, description }) => `${reason}: ${description}`)
@@ -116,11 +116,14 @@ test('imports conversations, threads, reactions, pins, app messages and files, a
     lastMessage: { origin: 'import' },
   });
 
-  for (const query of ['espresso', 'grinder', 'invoice']) expect(await search(team.cy, query)).toHaveLength(1);
+  for (const query of ['espresso', 'grinder', 'invoice'])
+    expect(await listSearchResults(team.cy, query)).toHaveLength(1);
   expect(
-    [await search(ana, 'confidential'), await search(ana, 'between'), await search(bo, 'between')].map(
-      ({ length }) => length,
-    ),
+    [
+      await listSearchResults(ana, 'confidential'),
+      await listSearchResults(ana, 'between'),
+      await listSearchResults(bo, 'between'),
+    ].map(({ length }) => length),
   ).toEqual([0, 0, 1]);
   expect(await listNotifications(team, ana)).toEqual([]);
   const members = await listDocuments(getMembersPath(workspaceId));
@@ -139,14 +142,14 @@ test('a repeat adds nothing, a later export only what is new, and deletions and 
   expect(await listMessages(channel)).toEqual(messages);
 
   entries['channels.json'][1].members.push('UBO');
-  const later = await runImport({
+  const laterImport = await runImport({
     'café/2021-02-28.json': [createSlackMessage(-50, 'UZED', 'The early question')],
     'café/2021-03-05.json': [
       createSlackMessage(6000, 'UBO', 'Newest', { thread_ts: getTs(1) }),
       createSlackMessage(6001, 'UBO', 'word '.repeat(2000)),
     ],
   });
-  expect(later.addedMessageCount).toBe(3);
+  expect(laterImport.addedMessageCount).toBe(3);
   const laterMessages = await listMessages(channel);
   expect(laterMessages.slice(0, 2)).toMatchObject([{ text: 'The early question', replyCount: 1 }, { replyCount: 3 }]);
   expect(laterMessages.slice(-3).flatMap(({ text }) => text.split(' '))).toHaveLength(2000);
@@ -163,7 +166,7 @@ test('a verified email claims messages, channels and DMs, which merge with an ex
   await deleteStored((await listMessages(placeholderDm))[2]);
 
   const zed = await joinAsZed({ isVerified: false });
-  expect(await search(zed, 'confidential')).toEqual([]);
+  expect(await listSearchResults(zed, 'confidential')).toEqual([]);
   const dmKey = await backend.callFunction(bo, 'openDirectConversation', { workspaceId, userIds: [zed.userId] });
   await backend.insertMessage(dmKey, { authorId: bo.userId, text: 'Welcome over' });
   await firestore.collection(USERS_PATH).doc(zed.userId).update({ emailVerified: true });
@@ -171,9 +174,12 @@ test('a verified email claims messages, channels and DMs, which merge with an ex
   await runJob(backend.dependencies, jobDefinitions, `importClaim-${workspaceId}`);
   expect((await runImport()).addedMessageCount).toBe(0);
 
-  const directs = (await listConversations()).filter(({ type }) => type === 'dm');
+  const directConversations = (await listConversations()).filter(({ type }) => type === 'dm');
   expect(
-    directs.map(({ memberIds, hasDepartedMember }) => [memberIds.includes(zed.userId), !!hasDepartedMember]),
+    directConversations.map(({ memberIds, hasDepartedMember }) => [
+      memberIds.includes(zed.userId),
+      !!hasDepartedMember,
+    ]),
   ).toEqual([
     [true, false],
     [true, false],
@@ -192,8 +198,8 @@ test('a verified email claims messages, channels and DMs, which merge with an ex
     references: [{ variant: 'original', id: attachmentIds[0] }],
   });
   expect([replyCount, await (await fetch(urls[0])).text()]).toEqual([1, 'private note']);
-  expect(await search(zed, 'confidential')).toMatchObject([{ authorId: zed.userId }]);
-  expect(await search(bo, 'between')).toMatchObject([{ conversationId: dmKey.conversationId }]);
+  expect(await listSearchResults(zed, 'confidential')).toMatchObject([{ authorId: zed.userId }]);
+  expect(await listSearchResults(bo, 'between')).toMatchObject([{ conversationId: dmKey.conversationId }]);
   const [, parent, reply] = await listMessages(await findChannel('café'));
   expect(parent).toMatchObject({
     authorId: zed.userId,
@@ -215,8 +221,11 @@ test("an admin's match and a rewritten archive open nothing private", async () =
   entries['users.json'][2].profile.email = ana.email;
   expect(await listSkips(await runImport({ 'D1/2021-03-01.json': [] }))).toContain('membersDiffer: #leads');
   for (const account of [ana, cy])
-    expect([...(await search(account, 'confidential')), ...(await search(account, 'between'))]).toEqual([]);
-  expect(await search(await joinAsZed(), 'between')).toHaveLength(1);
+    expect([
+      ...(await listSearchResults(account, 'confidential')),
+      ...(await listSearchResults(account, 'between')),
+    ]).toEqual([]);
+  expect(await listSearchResults(await joinAsZed(), 'between')).toHaveLength(1);
 });
 
 test('a claim opens neither a channel to a guest, nor one that has become private', async () => {
@@ -240,10 +249,10 @@ test('a claim opens neither a channel to a guest, nor one that has become privat
 
 test('an edited archive does not capture the private messages of a later one', async () => {
   const { ana } = team;
-  const edited = createSlackEntries({ anaEmail: ana.email, boEmail: team.bo.email, zedEmail: ana.email });
-  await runImport({ 'users.json': edited['users.json'], 'D1/2021-03-01.json': [], 'leads/2021-03-01.json': [] });
+  const editedEntries = createSlackEntries({ anaEmail: ana.email, boEmail: team.bo.email, zedEmail: ana.email });
+  await runImport({ 'users.json': editedEntries['users.json'], 'D1/2021-03-01.json': [], 'leads/2021-03-01.json': [] });
   expect(await listSkips(await runImport())).toContain('membersDiffer: #leads');
-  expect([...(await search(ana, 'confidential')), ...(await search(ana, 'between'))]).toEqual([]);
+  expect([...(await listSearchResults(ana, 'confidential')), ...(await listSearchResults(ana, 'between'))]).toEqual([]);
 });
 
 test('merges a channel of the same name only if no private message gains a reader', async () => {

@@ -74,8 +74,10 @@ test('a relative image is resolved against the page after a redirect', async () 
 });
 
 test.each(['/custom-image', '/custom.png'])('%s stores a card-sized copy of an incompressible image', async (path) => {
-  const raw = { width: 800, height: 600, channels: 4 };
-  customImage = await sharp(randomBytes(raw.width * raw.height * raw.channels), { raw })
+  const rawImageOptions = { width: 800, height: 600, channels: 4 };
+  customImage = await sharp(randomBytes(rawImageOptions.width * rawImageOptions.height * rawImageOptions.channels), {
+    raw: rawImageOptions,
+  })
     .png()
     .toBuffer();
   const message = await runTrigger(await postMessage(origin + path));
@@ -101,11 +103,11 @@ test.each([
 });
 
 test('an image that two previews share is deleted with the last of them', async () => {
-  const creation = await postMessage(`${origin}/short ${origin}/posts/one`);
+  const creationChange = await postMessage(`${origin}/short ${origin}/posts/one`);
   const countImages = async (...changes) => (await listImages(await runTrigger(...changes))).length;
-  expect(await countImages(creation)).toBe(1);
-  expect(await countImages(await writeEdit(backend, creation, { text: `${origin}/short` }))).toBe(1);
-  expect(await countImages(await writeDeletion(backend, creation), creation)).toBe(0);
+  expect(await countImages(creationChange)).toBe(1);
+  expect(await countImages(await writeEdit(backend, creationChange, { text: `${origin}/short` }))).toBe(1);
+  expect(await countImages(await writeDeletion(backend, creationChange), creationChange)).toBe(0);
 });
 
 test('a second message gets the image from the cache', async () => {
@@ -124,8 +126,8 @@ test.each([
 });
 
 test.each(['/gone', '/file', '/untitled', '/nested'])('%s leaves the message as it is', async (path) => {
-  const creation = await postMessage(origin + path);
-  expect(await runTrigger(creation, creation)).toEqual(creation.after);
+  const creationChange = await postMessage(origin + path);
+  expect(await runTrigger(creationChange, creationChange)).toEqual(creationChange.after);
   expect(site.requestedPaths).toEqual([path]);
 });
 
@@ -144,28 +146,30 @@ test('a page is fetched once in 24 hours, also for simultaneous messages', async
 });
 
 test.each([[[0, 1]], [[1, 0]]])('edits and a deletion keep no stale preview in the order %j', async (order) => {
-  const creation = await postMessage(`${origin}/meta-charset`);
-  const changes = [creation, await writeEdit(backend, creation, { text: `${origin}/missing-image` })];
-  const edited = await runTrigger(...order.map((index) => changes[index]));
-  expect(edited.linkPreviews).toMatchObject([{ title: 'Plain' }]);
-  expect(await runTrigger(...changes)).toEqual(edited);
-  expect(await runTrigger(await writeDeletion(backend, creation), ...changes)).not.toHaveProperty('linkPreviews');
+  const creationChange = await postMessage(`${origin}/meta-charset`);
+  const changes = [creationChange, await writeEdit(backend, creationChange, { text: `${origin}/missing-image` })];
+  const editedMessage = await runTrigger(...order.map((index) => changes[index]));
+  expect(editedMessage.linkPreviews).toMatchObject([{ title: 'Plain' }]);
+  expect(await runTrigger(...changes)).toEqual(editedMessage);
+  expect(await runTrigger(await writeDeletion(backend, creationChange), ...changes)).not.toHaveProperty('linkPreviews');
 });
 
 test('a message that is deleted during the fetch gets no preview', async () => {
-  const creation = await postMessage(`${origin}/meta-charset`);
-  beforeResponse = async () => runTrigger(await writeDeletion(backend, creation));
-  expect(await runTrigger(creation)).not.toHaveProperty('linkPreviews');
+  const creationChange = await postMessage(`${origin}/meta-charset`);
+  beforeResponse = async () => runTrigger(await writeDeletion(backend, creationChange));
+  expect(await runTrigger(creationChange)).not.toHaveProperty('linkPreviews');
 });
 
 test('only the author removes a card, and it stays removed', async () => {
   const url = `${origin}/meta-charset`;
-  const creation = await postMessage(url);
-  await runTrigger(creation);
+  const creationChange = await postMessage(url);
+  await runTrigger(creationChange);
   const removeCard = (caller) =>
-    getOutcome(backend.callFunction(caller, 'removeLinkCard', { ...team.general, messageId: creation.after.id, url }));
+    getOutcome(
+      backend.callFunction(caller, 'removeLinkCard', { ...team.general, messageId: creationChange.after.id, url }),
+    );
   expect([await removeCard(team.bo), await removeCard(team.ana)]).toEqual(['access-denied', 'ok']);
-  const edit = await writeEdit(backend, creation, { text: `Read ${url}` });
-  expect(await runTrigger(edit, creation)).toMatchObject({ linkPreviews: [], removedCardUrls: [url] });
-  expect(JSON.stringify(await runTrigger(await writeDeletion(backend, creation)))).not.toContain(origin);
+  const edit = await writeEdit(backend, creationChange, { text: `Read ${url}` });
+  expect(await runTrigger(edit, creationChange)).toMatchObject({ linkPreviews: [], removedCardUrls: [url] });
+  expect(JSON.stringify(await runTrigger(await writeDeletion(backend, creationChange)))).not.toContain(origin);
 });

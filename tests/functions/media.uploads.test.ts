@@ -104,10 +104,10 @@ test('completion needs every part, and a stored size that equals the reservation
   await startUpload(1000, team.ana, team.general, 'a1');
   const key = { workspaceId: team.workspaceId, attachmentId: 'a1' };
   expect(await getOutcome(backend.callFunction(team.ana, 'completeUpload', key))).toBe('upload-failed');
-  const lenientBackend = new LocalBackend({
+  const unrestrictedBackend = new LocalBackend({
     objectStore: { ...dependencies.objectStore, getObjectSize: async () => 5000 },
   });
-  expect(await getOutcome(postFiles(lenientBackend, team.ana, team.general, [FILE]))).toBe('upload-failed');
+  expect(await getOutcome(postFiles(unrestrictedBackend, team.ana, team.general, [FILE]))).toBe('upload-failed');
   expect(await readUsedBytes()).toBe(1000);
 });
 

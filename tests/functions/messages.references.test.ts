@@ -61,21 +61,21 @@ test('a reply that is also sent to the channel has one copy, which follows its e
   const { general, bo } = team;
   const { id: parentId } = await backend.insertMessage(general, { authorId: bo.userId, text: 'Parent' });
   const listCopies = async () => (await backend.listMessages(general)).filter(({ id }) => id.startsWith('broadcast-'));
-  const creation = await writeCreation(backend, general, {
+  const creationChange = await writeCreation(backend, general, {
     authorId: bo.userId,
     text: 'Done',
     parentId,
     isBroadcast: true,
   });
-  const edit = await writeEdit(backend, creation, { text: 'Done and live' });
-  for (const change of [creation, edit, creation]) await updateBroadcastCopy(backend.dependencies, change);
+  const edit = await writeEdit(backend, creationChange, { text: 'Done and live' });
+  for (const change of [creationChange, edit, creationChange]) await updateBroadcastCopy(backend.dependencies, change);
   await updateBroadcastCopy(backend.dependencies, await writeEdit(backend, edit, { text: 'Live' }));
   expect(await listCopies()).toMatchObject([
     { kind: 'broadcast', parentId: null, text: 'Live', broadcastSource: { parentId } },
   ]);
 
   await updateBroadcastCopy(backend.dependencies, await writeDeletion(backend, edit));
-  await updateBroadcastCopy(backend.dependencies, creation);
+  await updateBroadcastCopy(backend.dependencies, creationChange);
   expect(await listCopies()).toMatchObject([{ kind: 'deleted', text: '' }]);
 });
 

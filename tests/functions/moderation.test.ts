@@ -70,10 +70,10 @@ test('a report copies a readable message once, and an admin closes it by deletin
     { reporterId: cy.userId, reportedUserId: dee.userId, details: 'Again', messageCopy: { text: 'Buy now' } },
   ]);
 
-  const closing = { reportId: reports[0].id, outcome: 'messageDeleted' };
-  expect(await getCallOutcome(cy, 'closeReport', closing)).toBe('admin-required');
-  expect(await getCallOutcome(ana, 'closeReport', closing)).toBe('ok');
-  expect(await getCallOutcome(ana, 'closeReport', { ...closing, outcome: 'dismissed' })).toBe('report-closed');
+  const closeRequest = { reportId: reports[0].id, outcome: 'messageDeleted' };
+  expect(await getCallOutcome(cy, 'closeReport', closeRequest)).toBe('admin-required');
+  expect(await getCallOutcome(ana, 'closeReport', closeRequest)).toBe('ok');
+  expect(await getCallOutcome(ana, 'closeReport', { ...closeRequest, outcome: 'dismissed' })).toBe('report-closed');
   expect(await backend.readMessage(direct, messageId)).toMatchObject({ text: '', deletedAt: expect.any(Number) });
   expect(await listDocuments(getReportsPath(workspaceId))).toMatchObject([
     { messageCopy: null, closedById: ana.userId },

@@ -51,20 +51,20 @@ test('an outage delays a push, which follows its message and reaches each device
   const phone = await registerTestDevice(backend, bo);
   const browser = createTestSubscription();
   await registerBrowser(bo.userId, browser);
-  const outage = jest.spyOn(dependencies.pushSender, 'sendPushes').mockImplementation(failPushes);
-  const read = await postMessage(direct, ana, 'Read');
-  const [kept, edited, deleted] = await Promise.all(
+  const sendPushesSpy = jest.spyOn(dependencies.pushSender, 'sendPushes').mockImplementation(failPushes);
+  const readMessage = await postMessage(direct, ana, 'Read');
+  const [unchangedMessage, editedMessage, deletedMessage] = await Promise.all(
     ['Kept', 'Typo', 'Deleted'].map((text) => postMessage(direct, ana, text)),
   );
-  await markRead(direct, bo, read.after);
-  await processChange(writeEdit(backend, edited, { text: 'Edited' }));
-  await processChange(writeDeletion(backend, deleted));
+  await markRead(direct, bo, readMessage.after);
+  await processChange(writeEdit(backend, editedMessage, { text: 'Edited' }));
+  await processChange(writeDeletion(backend, deletedMessage));
   expect(JSON.stringify(await listDocuments(getPendingPushesPath(workspaceId)))).not.toMatch(/Typo|Deleted/);
   await runSchedule(MINUTE_MS);
   expect(await phone.drainBodies()).toEqual([]);
 
-  outage.mockRestore();
-  await processChange(kept);
+  sendPushesSpy.mockRestore();
+  await processChange(unchangedMessage);
   await runSchedule(MINUTE_MS);
   await runSchedule(20 * MINUTE_MS);
   expect((await phone.drainBodies()).sort()).toEqual(['Edited', 'Kept']);
@@ -75,9 +75,9 @@ test('an outage delays a push, which follows its message and reaches each device
 test('a stale push is dropped', async () => {
   const { ana, bo, direct, workspaceId } = await createDirectTeam();
   const phone = await registerTestDevice(backend, bo);
-  const outage = jest.spyOn(dependencies.pushSender, 'sendPushes').mockImplementation(failPushes);
+  const sendPushesSpy = jest.spyOn(dependencies.pushSender, 'sendPushes').mockImplementation(failPushes);
   await postMessage(direct, ana, 'Lunch?');
-  outage.mockRestore();
+  sendPushesSpy.mockRestore();
   await runSchedule(DAY_MS);
   expect(await phone.drainBodies()).toEqual([]);
   expect(await listDocuments(getPendingPushesPath(workspaceId))).toEqual([]);
@@ -111,7 +111,7 @@ test('a Web Push is encrypted and signed, and an expired subscription is deleted
   const { ana, bo, direct } = await createDirectTeam();
   const browser = createTestSubscription();
   await registerBrowser(bo.userId, browser);
-  const expired = await registerBrowser(bo.userId, createTestSubscription(`unregistered-${randomUUID()}`));
+  const expiredRegistration = await registerBrowser(bo.userId, createTestSubscription(`unregistered-${randomUUID()}`));
   await postMessage(direct, ana, 'Grüße');
   const [{ headers, text }] = await browser.drainRequests();
   expect(JSON.parse(text)).toMatchObject({ title: 'Ana Lee', body: 'Grüße', badgeCount: 1 });
@@ -121,7 +121,7 @@ test('a Web Push is encrypted and signed, and an expired subscription is deleted
   const publicKey = createPublicKey({ format: 'jwk', key: { kty: 'EC', crv: 'P-256', x, y } });
   const { payload } = await jwtVerify(/t=([^,]+)/.exec(headers.authorization)[1], publicKey);
   expect(payload.aud).toBe(new URL(browser.endpoint).origin);
-  expect(await readDocument(PUSH_TOKENS_PATH, expired.sessionId)).toBeUndefined();
+  expect(await readDocument(PUSH_TOKENS_PATH, expiredRegistration.sessionId)).toBeUndefined();
 });
 
 test('a phone receives nothing while its user is at a computer, and afterwards only what is unread', async () => {

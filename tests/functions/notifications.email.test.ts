@@ -113,11 +113,11 @@ test('a pause and an outage postpone a mail, and neither loses nor repeats it', 
   await setPreferences(direct, bo, { pausedUntil: clock.getTime() + HOUR_MS });
   await postMessage(direct, ana, 'Got a minute?');
   await runSchedule(30 * MINUTE_MS);
-  const outage = jest.spyOn(dependencies.mailSender, 'sendMail').mockRejectedValue(new Error('ECONNREFUSED'));
+  const sendMailSpy = jest.spyOn(dependencies.mailSender, 'sendMail').mockRejectedValue(new Error('ECONNREFUSED'));
   await runSchedule(31 * MINUTE_MS);
-  expect(outage).toHaveBeenCalledTimes(1);
+  expect(sendMailSpy).toHaveBeenCalledTimes(1);
   expect(await listMails(bo)).toEqual([]);
-  outage.mockRestore();
+  sendMailSpy.mockRestore();
   await runSchedule(5 * MINUTE_MS);
   await runSchedule(HOUR_MS);
   expect(await listMails(bo)).toHaveLength(1);

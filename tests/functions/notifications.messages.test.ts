@@ -32,9 +32,9 @@ test('only readers whom the text names are notified, until they lose the convers
 test('a notification follows edits and deletion, and is pushed once', async () => {
   const { ana, bo, general } = await createTeam(backend);
   const device = await registerTestDevice(backend, bo, { platform: 'ios' });
-  const creation = await postMessage(general, ana, 'Review');
+  const creationChange = await postMessage(general, ana, 'Review');
   const editMessage = async (text, mentions) => {
-    await processChange(writeEdit(backend, creation, { text, mentions }));
+    await processChange(writeEdit(backend, creationChange, { text, mentions }));
     return listNotifications(general, bo);
   };
   expect(await editMessage('@Bo Kim review', [bo.userId])).toEqual(['mention: @Bo Kim review']);
@@ -42,11 +42,11 @@ test('a notification follows edits and deletion, and is pushed once', async () =
   expect(await editMessage('@Bo Kim again', [bo.userId])).toEqual(['mention: @Bo Kim again']);
   await setPreferences(general, bo, { conversationLevels: { general: 'muted' } });
   expect(await editMessage('@Bo Kim final', [bo.userId])).toEqual(['mention: @Bo Kim final']);
-  await processChange(writeDeletion(backend, creation));
-  await processChange(creation);
+  await processChange(writeDeletion(backend, creationChange));
+  await processChange(creationChange);
   expect(await listNotifications(general, bo)).toEqual([]);
   expect(await device.drainMessages()).toMatchObject([
-    { title: 'Ana Lee · #general', body: '@Bo Kim review', target: { ...general, messageId: creation.after.id } },
+    { title: 'Ana Lee · #general', body: '@Bo Kim review', target: { ...general, messageId: creationChange.after.id } },
   ]);
 });
 
@@ -59,13 +59,17 @@ test.each([
   const device = await registerTestDevice(backend, bo);
   const direct = await backend.callFunction(ana, 'openDirectConversation', { workspaceId, userIds: [bo.userId] });
   const [authorId, mentions] = [ana.userId, [bo.userId]];
-  const edited = await writeCreation(backend, general, { authorId, text: 'Draft' });
-  const deleted = await writeCreation(backend, general, { authorId, mentions, text: '@Bo Kim confidential' });
+  const editedMessageChange = await writeCreation(backend, general, { authorId, text: 'Draft' });
+  const deletedMessageChange = await writeCreation(backend, general, {
+    authorId,
+    mentions,
+    text: '@Bo Kim confidential',
+  });
   const changes = [
-    edited,
-    deleted,
-    await writeEdit(backend, edited, { mentions, text: '@Bo Kim final' }),
-    await writeDeletion(backend, deleted),
+    editedMessageChange,
+    deletedMessageChange,
+    await writeEdit(backend, editedMessageChange, { mentions, text: '@Bo Kim final' }),
+    await writeDeletion(backend, deletedMessageChange),
     await writeCreation(backend, direct, { authorId, text: 'Hello' }),
   ];
   for (const index of order) await processChange(changes[index]);

@@ -45,14 +45,14 @@ test('a token receives pushes only while its session opens the workspace', async
     reassigned: await backend.createSession(bo.userId),
   };
   const devices = await Promise.all(Object.values(sessions).map((session) => registerTestDevice(backend, session)));
-  const uninstalled = await backend.createSession(bo.userId);
-  await registerTestDevice(backend, uninstalled, { token: 'unregistered-1' });
+  const uninstalledSession = await backend.createSession(bo.userId);
+  await registerTestDevice(backend, uninstalledSession, { token: 'unregistered-1' });
   await backend.callFunction(bo, 'revokeAccountSessions', { sessionIds: [sessions.revoked.sessionId] });
   await registerTestDevice(backend, cy, { token: devices[3].token });
 
   await postMessage(general, ana, '@Bo Kim hello', { mentions: [bo.userId] });
   expect(await Promise.all(devices.map((device) => device.drainBodies()))).toEqual([['@Bo Kim hello'], [], [], []]);
-  for (const { sessionId } of [sessions.revoked, sessions.reassigned, uninstalled])
+  for (const { sessionId } of [sessions.revoked, sessions.reassigned, uninstalledSession])
     expect(await readDocument(PUSH_TOKENS_PATH, sessionId)).toBeUndefined();
 });
 

@@ -128,9 +128,9 @@ test('expired text leaves the database and the object store, and nothing else ch
   const [team, otherTeam] = await Promise.all([createTeam(backend), createTeam(backend)]);
   const { ana, bo, cy, workspaceId } = team;
   await seedDemoWorkspace(localBackend, team);
-  const exempt = await backend.createChannel(workspaceId, 'legal', ana, [bo], { isPublic: false });
+  const exemptChannel = await backend.createChannel(workspaceId, 'legal', ana, [bo], { isPublic: false });
   for (const [key, author] of [
-    [exempt, ana],
+    [exemptChannel, ana],
     [otherTeam.general, otherTeam.ana],
   ])
     await runWithTriggers(localBackend, key, () =>
@@ -138,7 +138,7 @@ test('expired text leaves the database and the object store, and nothing else ch
         createdAt: getExpiredTime(),
       }),
     );
-  await setRetention(team, 'forever', exempt.conversationId);
+  await setRetention(team, 'forever', exemptChannel.conversationId);
   const key = await backend.createChannel(workspaceId, 'expiring', ana, [bo, cy]);
   const seed = { authorId: bo.userId, text: 'Just inside', createdAt: Date.now() + DAY_MS + 30 * MINUTE_MS };
   await runWithTriggers(localBackend, key, () => backend.insertMessage(key, seed));
@@ -289,10 +289,10 @@ test('a change needs a current preview, the admin’s password and a channel tha
   };
   const getResult = (changes) => getOutcome(backend.callFunction(ana, 'setRetention', { ...request, ...changes }));
   await backend.callFunction(ana, 'updateWorkspace', { workspaceId, membersCanCreateChannels: true });
-  const hidden = await backend.createChannel(workspaceId, 'hidden', bo, [], { isPublic: false });
+  const hiddenChannel = await backend.createChannel(workspaceId, 'hidden', bo, [], { isPublic: false });
   const direct = await backend.callFunction(ana, 'openDirectConversation', { workspaceId, userIds: [bo.userId] });
   expect(await getResult({ reauthentication: await createPasswordReauthentication(bo) })).toBe('credentials-invalid');
-  expect(await getResult({ channelId: hidden.conversationId })).toBe('not-found');
+  expect(await getResult({ channelId: hiddenChannel.conversationId })).toBe('not-found');
   expect(await getResult({ channelId: direct.conversationId })).toBe('invalid-request');
   expect((await readDocument('workspaces', workspaceId)).retentionPolicy).toBeUndefined();
   await setRetention(team, 'forever', 'general');

@@ -27,7 +27,7 @@ async function runAtTime(time, runCount = 1) {
 test('a message is sent exactly once under overlapping runs, in the morning after clocks go back', async () => {
   const sendAt = getNextMorning(Date.parse('2025-11-01T20:00Z'), 'America/New_York');
   const seed = { authorId: team.bo.userId, text: 'Good morning', sendAt };
-  const scheduled = await insertScheduledMessage(backend, team.general, seed);
+  const scheduledMessage = await insertScheduledMessage(backend, team.general, seed);
   // 09:00 by the offset of the evening before.
   await runAtTime(Date.parse('2025-11-02T13:00Z'));
   expect(await listTexts(team.general)).toEqual([]);
@@ -37,7 +37,7 @@ test('a message is sent exactly once under overlapping runs, in the morning afte
   expect(await listSchedules(team.bo)).toEqual([]);
 
   // The author's device repeats its write after a lost acknowledgement.
-  await insertScheduledMessage(backend, team.general, scheduled);
+  await insertScheduledMessage(backend, team.general, scheduledMessage);
   await runAtTime(sendAt + HOUR_MS);
   expect(await listTexts(team.general)).toEqual(['Good morning']);
   expect(await listSchedules(team.bo)).toEqual([]);

@@ -23,10 +23,10 @@ const WORDS = [
 const wordArbitrary = fc.constantFrom(...WORDS);
 const timeArbitrary = fc.nat(40).map((offset) => Date.UTC(2026, 0, 1) + offset);
 const createTextArbitrary = (part, maxLength) => fc.array(part, { maxLength }).map((parts) => parts.join(' '));
-const createRareArbitrary = (arbitrary, defaultValue = null) =>
+const createLowFrequencyArbitrary = (arbitrary, defaultValue = null) =>
   fc.oneof({ arbitrary: fc.constant(defaultValue), weight: 4 }, arbitrary);
 const fragmentArbitrary = fc
-  .tuple(wordArbitrary, createRareArbitrary(fc.nat(4), 0), fc.integer({ min: 1, max: 16 }))
+  .tuple(wordArbitrary, createLowFrequencyArbitrary(fc.nat(4), 0), fc.integer({ min: 1, max: 16 }))
   .map(([word, start, length]) => [...word].slice(start, start + length).join(''));
 const phraseArbitrary = createTextArbitrary(wordArbitrary, 2).map((phrase) => `"${phrase}"`);
 
@@ -38,7 +38,7 @@ test('indexed search equals a brute-force scan with matchesQuery', async () => {
   const seedArbitrary = fc
     .tuple(
       fc.record({ authorId: authorArbitrary, text: createTextArbitrary(wordArbitrary, 10), createdAt: timeArbitrary }),
-      createRareArbitrary(wordArbitrary.map((word) => createFileContent(`${word}.txt`))),
+      createLowFrequencyArbitrary(wordArbitrary.map((word) => createFileContent(`${word}.txt`))),
     )
     .map(([seed, fileContent]) => ({ ...seed, ...fileContent }));
   for (const [index, key] of [...readableKeys, unreadableKey].entries()) {
@@ -58,11 +58,13 @@ test('indexed search equals a brute-force scan with matchesQuery', async () => {
 
   const criteriaArbitrary = fc.record({
     query: createTextArbitrary(fc.oneof(wordArbitrary, fragmentArbitrary, phraseArbitrary), 2),
-    conversationId: createRareArbitrary(fc.constantFrom(...readableKeys.map(({ conversationId }) => conversationId))),
-    authorId: createRareArbitrary(authorArbitrary),
-    startTime: createRareArbitrary(timeArbitrary),
-    endTime: createRareArbitrary(timeArbitrary),
-    hasFile: createRareArbitrary(fc.constant(true), false),
+    conversationId: createLowFrequencyArbitrary(
+      fc.constantFrom(...readableKeys.map(({ conversationId }) => conversationId)),
+    ),
+    authorId: createLowFrequencyArbitrary(authorArbitrary),
+    startTime: createLowFrequencyArbitrary(timeArbitrary),
+    endTime: createLowFrequencyArbitrary(timeArbitrary),
+    hasFile: createLowFrequencyArbitrary(fc.constant(true), false),
   });
   let matchingQueryCount = 0;
   await fc.assert(

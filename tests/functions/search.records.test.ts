@@ -117,13 +117,13 @@ test('a guest finds only what is in their channels, public or not', async () => 
 test('the migration rebuilds the index, and indexes each task for its own people', async () => {
   const fixture = await loadMigratedFormat1();
   const { workspaceId, accounts } = FORMAT_1;
-  const search = async (account, query, resultType) =>
+  const listSearchResults = async (account, query, resultType) =>
     (await fixture.backend.callFunction(account, 'searchMessages', { workspaceId, query, resultType })).results;
   const entries = (await fixture.firestore.collection(getSearchEntriesPath(workspaceId)).get()).docs;
   expect(entries.filter((entry) => entry.get('sourceType') !== 'message' || entry.get('terms.a'))).toEqual([]);
-  expect(await search(accounts.bo, 'aunc', 'message')).not.toEqual([]);
+  expect(await listSearchResults(accounts.bo, 'aunc', 'message')).not.toEqual([]);
   const tasks = (await fixture.firestore.collection(getTasksPath(workspaceId)).get()).docs;
   const ownIds = tasks.filter((task) => task.get('readerIds').includes(accounts.bo.userId)).map(({ id }) => id);
   expect(ownIds).not.toEqual([]);
-  expect((await search(accounts.bo, '', 'task')).map(({ recordId }) => recordId).sort()).toEqual(ownIds);
+  expect((await listSearchResults(accounts.bo, '', 'task')).map(({ recordId }) => recordId).sort()).toEqual(ownIds);
 });

@@ -202,15 +202,15 @@ test('SSO keeps the second step, and re-authenticates only its own account and s
   const { challengeToken } = await signInWithSso(company, { email: member.email });
   const otherSession = await callFunction(null, 'completeSecondStep', { challengeToken, code: recoveryCodes[0] });
 
-  const reauthenticate = (email) =>
+  const reauthenticateWithSso = (email) =>
     authorizeAttempt(workspaceId, callFunction(session, 'startSsoReauthentication', SSO_START), { email });
   const submitProof = (caller, proof, name = 'disableTwoStep') => {
     const reauthentication = { proof: { kind: 'sso', ...proof }, secondStepCode: recoveryCodes[1] };
     return getOutcome(callFunction(caller, name, { reauthentication, newPassword: 'a new password' }));
   };
   expect(await submitProof(session, await obtainProof(company, { email: member.email }))).toBe('sso-refused');
-  expect(await submitProof(session, await reauthenticate(`ana@${company.domain}`))).toBe('sso-account-mismatch');
-  const proof = await reauthenticate(member.email);
+  expect(await submitProof(session, await reauthenticateWithSso(`ana@${company.domain}`))).toBe('sso-account-mismatch');
+  const proof = await reauthenticateWithSso(member.email);
   expect(await submitProof(otherSession, proof)).toBe('sso-refused');
   expect(await submitProof(session, proof, 'changePassword')).toBe('invalid-request');
   expect(await submitProof(session, proof)).toBe('ok');

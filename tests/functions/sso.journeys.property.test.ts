@@ -146,8 +146,10 @@ class Person {
       })),
     );
     for (const workspace of this.workspaces) await this.openWorkspace(workspace);
-    const openable = this.workspaces.filter(({ domain, hasIdentity }) => domain === null || hasIdentity);
-    expect(await listGrantedWorkspaces(this.session)).toEqual(openable.map(({ workspaceId }) => workspaceId));
+    const accessibleWorkspaces = this.workspaces.filter(({ domain, hasIdentity }) => domain === null || hasIdentity);
+    expect(await listGrantedWorkspaces(this.session)).toEqual(
+      accessibleWorkspaces.map(({ workspaceId }) => workspaceId),
+    );
   }
 
   async addWorkspace({ kind, isOnlyAdmin }) {

@@ -93,12 +93,12 @@ test('EXPECTED_READS names every collection of a workspace in the rules', () => 
 });
 
 test('a guest reads only their own documents and those of their channels', async () => {
-  const wrongPaths = [];
+  const mismatchedPaths = [];
   for (const [readablePath, hiddenPath] of Object.values(EXPECTED_READS)) {
-    if (readablePath && !(await canGet('owner', readablePath))) wrongPaths.push(readablePath);
-    if (hiddenPath && (await canGet('owner', hiddenPath))) wrongPaths.push(hiddenPath);
+    if (readablePath && !(await canGet('owner', readablePath))) mismatchedPaths.push(readablePath);
+    if (hiddenPath && (await canGet('owner', hiddenPath))) mismatchedPaths.push(hiddenPath);
   }
-  expect(wrongPaths).toEqual([]);
+  expect(mismatchedPaths).toEqual([]);
 }, 60_000);
 
 test.each([

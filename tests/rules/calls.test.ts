@@ -15,7 +15,10 @@ import {
 
 const CALL_PATH = `${PUBLIC_CHANNEL_PATH}/calls/k1`;
 const SIGNAL_PATH = `${CALL_PATH}/callSignals/owner:member`;
-const [sender, recipient, outsider] = WORKSPACE_MEMBERS.map((userId) => ({ userId, connectionId: `${userId}-1` }));
+const [sender, recipient, nonParticipant] = WORKSPACE_MEMBERS.map((userId) => ({
+  userId,
+  connectionId: `${userId}-1`,
+}));
 const call = { connections: [sender, recipient], participantIds: ['owner', 'member'], endedAt: null };
 const signal = { sender, recipient, payload: '{}', expiresAt: new Date() };
 const mediaState = { isMuted: true, videoSource: 'camera', handRaisedAt: new Date() };
@@ -25,7 +28,7 @@ beforeEach(() => writeDocuments({ [CALL_PATH]: call }));
 test('a call is read by its conversation’s readers, and written by no client', async () => {
   expect(await listReaders(CALL_PATH)).toEqual(WORKSPACE_MEMBERS);
   expect(await listReaders(`${PRIVATE_CHANNEL_PATH}/calls/k1`)).toEqual(['owner']);
-  expect(await listWriters(CALL_PATH, call, { connections: [outsider], expiresAt: null })).toEqual([]);
+  expect(await listWriters(CALL_PATH, call, { connections: [nonParticipant], expiresAt: null })).toEqual([]);
   expect(
     await listUpdaters(`${WORKSPACE_PATH}/conversationSummaries/public`, { isPublic: true }, { ongoingCall: {} }),
   ).toEqual([]);
@@ -57,8 +60,8 @@ test('a signal is written by its sender and read by its recipient', async () => 
 });
 
 test.each([
-  ['from someone who was not admitted', 'admin:member', { sender: outsider }],
-  ['to someone who was not admitted', 'owner:admin', { recipient: outsider }],
+  ['from someone who was not admitted', 'admin:member', { sender: nonParticipant }],
+  ['to someone who was not admitted', 'owner:admin', { recipient: nonParticipant }],
   ['from a replaced connection', 'owner:member', { sender: { ...sender, connectionId: 'old' } }],
   ['under another sender’s id', 'member:owner', {}],
   ['with an oversized payload', 'owner:member', { payload: 'x'.repeat(65537) }],

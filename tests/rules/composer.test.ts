@@ -61,9 +61,11 @@ test('a vote needs posting access, and no client writes the result', async () =>
 test('only its author reads and writes a scheduled message, and a sent one cannot be cancelled', async () => {
   expect(await listCreators(SCHEDULE_PATH, schedule)).toEqual(['owner']);
   expect(await listReaders(SCHEDULE_PATH, { [SCHEDULE_PATH]: schedule })).toEqual(['owner']);
-  const returned = { ...schedule, sendAt: null, failureCode: 'channel-archived' };
-  expect(await listUpdaters(SCHEDULE_PATH, returned, { sendAt: new Date(), failureCode: null })).toEqual(['owner']);
-  expect(await listDeleters(SCHEDULE_PATH, returned)).toEqual(['owner']);
+  const returnedSchedule = { ...schedule, sendAt: null, failureCode: 'channel-archived' };
+  expect(await listUpdaters(SCHEDULE_PATH, returnedSchedule, { sendAt: new Date(), failureCode: null })).toEqual([
+    'owner',
+  ]);
+  expect(await listDeleters(SCHEDULE_PATH, returnedSchedule)).toEqual(['owner']);
   expect(await listDeleters(SCHEDULE_PATH, null)).toEqual([]);
 });
 

@@ -107,11 +107,11 @@ test('the @channel limit leaves other messages alone', async () => {
 
 test('only its owner reads or resets a counter, once per window, and nobody lowers or deletes it', async () => {
   const reset = { messageCount: 0, channelMentionCount: 0, resetAt: serverTimestamp() };
-  const buildAgedCounter = (ageMinutes) => buildCounter({ resetAt: new Date(Date.now() - ageMinutes * MINUTE_MS) });
+  const buildCounterWithAge = (ageMinutes) => buildCounter({ resetAt: new Date(Date.now() - ageMinutes * MINUTE_MS) });
   expect(await listReaders(COUNTER_PATH)).toEqual(['owner']);
-  expect(await listUpdaters(COUNTER_PATH, buildAgedCounter(RATE_WINDOW_MINUTES), reset)).toEqual(['owner']);
+  expect(await listUpdaters(COUNTER_PATH, buildCounterWithAge(RATE_WINDOW_MINUTES), reset)).toEqual(['owner']);
   expect(await listUpdaters(COUNTER_PATH, omit(buildCounter({}), ['resetAt']), reset)).toEqual(['owner']);
-  expect(await listUpdaters(COUNTER_PATH, buildAgedCounter(RATE_WINDOW_MINUTES - 1), reset)).toEqual([]);
+  expect(await listUpdaters(COUNTER_PATH, buildCounterWithAge(RATE_WINDOW_MINUTES - 1), reset)).toEqual([]);
   for (const changes of [{ messageCount: 1 }, { resetAt: new Date(0) }, { hasChannelMention: 'x' }, { extra: 1 }])
     expect(await listUpdaters(COUNTER_PATH, buildCounter({}), { ...buildIncrement('m1'), ...changes })).toEqual([]);
   expect(await listDeleters(COUNTER_PATH, buildCounter({}))).toEqual([]);

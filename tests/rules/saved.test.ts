@@ -14,7 +14,7 @@ import {
 } from '../support/rules';
 
 const SAVED_PATH = `${OWNER_PATH}/savedMessages/public:m1`;
-const saved = {
+const savedMessage = {
   workspaceId: 'w1',
   userId: 'owner',
   conversationId: 'public',
@@ -31,16 +31,16 @@ beforeEach(() =>
 );
 
 test('a missing message cannot be saved', async () => {
-  expect(await listCreators(`${OWNER_PATH}/savedMessages/public:missing`, { ...saved, messageId: 'missing' })).toEqual(
-    [],
-  );
+  expect(
+    await listCreators(`${OWNER_PATH}/savedMessages/public:missing`, { ...savedMessage, messageId: 'missing' }),
+  ).toEqual([]);
 });
 
 test('only the owner reads and writes a saved message and its reminder', async () => {
   const reminder = { remindAt: new Date(Date.now() + HOUR_MS) };
   expect(await listCollectionReaders(`${OWNER_PATH}/savedMessages`)).toEqual(['owner']);
-  expect(await listWriters(SAVED_PATH, saved, reminder)).toEqual(['owner']);
-  expect(await listCreators(SAVED_PATH, { ...saved, ...reminder })).toEqual(['owner']);
+  expect(await listWriters(SAVED_PATH, savedMessage, reminder)).toEqual(['owner']);
+  expect(await listCreators(SAVED_PATH, { ...savedMessage, ...reminder })).toEqual(['owner']);
 });
 
 test.each([
@@ -51,12 +51,12 @@ test.each([
   { messageId: 'm2' },
   { text: 'A copy' },
 ])('a saved message with %j is denied', async (changes) => {
-  expect(await listCreators(SAVED_PATH, { ...saved, ...changes })).toEqual([]);
+  expect(await listCreators(SAVED_PATH, { ...savedMessage, ...changes })).toEqual([]);
 });
 
 test('a message of an unreadable conversation cannot be saved', async () => {
   const path = `${WORKSPACE_PATH}/members/member/savedMessages/private:m1`;
-  expect(await listCreators(path, { ...saved, userId: 'member', conversationId: 'private' })).toEqual([]);
+  expect(await listCreators(path, { ...savedMessage, userId: 'member', conversationId: 'private' })).toEqual([]);
 });
 
 test('no client writes a pin', async () => {

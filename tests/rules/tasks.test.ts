@@ -12,9 +12,15 @@ import {
 
 const TASKS_PATH = `${WORKSPACE_PATH}/tasks`;
 const TASK_PATH = `${TASKS_PATH}/t1`;
-const reopening = { status: 'open', completedAt: null, completerId: null };
+const reopenChanges = { status: 'open', completedAt: null, completerId: null };
 const completion = { status: 'done', completedAt: serverTimestamp(), completerId: 'owner' };
-const task = { title: 'Review', ownerId: 'owner', creatorId: 'member', readerIds: ['member', 'owner'], ...reopening };
+const task = {
+  title: 'Review',
+  ownerId: 'owner',
+  creatorId: 'member',
+  readerIds: ['member', 'owner'],
+  ...reopenChanges,
+};
 
 test('only its owner and its creator read a private task', async () => {
   const listOwnerTasks = (firestore) =>
@@ -53,7 +59,7 @@ test('the readers of its conversation read a decision, and no client writes one'
 
 test('only its owner completes and reopens a task', async () => {
   expect(await listUpdaters(TASK_PATH, task, completion)).toEqual(['owner']);
-  expect(await listUpdaters(TASK_PATH, { ...task, ...completion }, reopening)).toEqual(['owner']);
+  expect(await listUpdaters(TASK_PATH, { ...task, ...completion }, reopenChanges)).toEqual(['owner']);
 });
 
 test.each([

@@ -33,12 +33,12 @@ defineScreenshotTest(
     const longChannel = await backend.createChannel(workspaceId, LONG_CHANNEL_NAME, ana, [max], { topic: LONG_NAME });
     const postMessage = (key, { userId }, text, fields) =>
       backend.insertMessage(key, { authorId: userId, text, ...fields });
-    const pinned = await postMessage(longChannel, max, LONG_CHANNEL_NAME.repeat(2), {
+    const pinnedMessage = await postMessage(longChannel, max, LONG_CHANNEL_NAME.repeat(2), {
       pinnedById: max.userId,
       pinnedAt: Date.now(),
     });
-    await postMessage(longChannel, max, LONG_CHANNEL_NAME, { parentId: pinned.id });
-    await postMessage(longChannel, ana, `- \`${LONG_CHANNEL_NAME}\``, { quotedId: pinned.id });
+    await postMessage(longChannel, max, LONG_CHANNEL_NAME, { parentId: pinnedMessage.id });
+    await postMessage(longChannel, ana, `- \`${LONG_CHANNEL_NAME}\``, { quotedId: pinnedMessage.id });
     await postMessage(longChannel, ana, 'Agreed', { kind: 'forward', forwardedAuthorId: max.userId });
     const parent = await postMessage(arabicChannel, layla, `<@${ana.userId}> هل يعمل \`build()\` الآن؟`, {
       mentions: [ana.userId],
@@ -50,7 +50,7 @@ defineScreenshotTest(
     });
     await postMessage(arabicChannel, layla, '> מה נשאר לעשות?\n1. לבדוק את המחירים\n2. לפרסם');
     await postMessage(arabicChannel, layla, ARABIC_TEXT);
-    for (const { conversationId, id } of [pinned, parent])
+    for (const { conversationId, id } of [pinnedMessage, parent])
       await backend.callFunction(ana, 'setThreadFollowed', {
         workspaceId,
         conversationId,
@@ -67,7 +67,7 @@ defineScreenshotTest(
     await getMessageRow(page, ARABIC_TEXT).waitFor();
     await getComposer(page).fill('شكراً، سأراجعها اليوم!');
     await captureScreen(page, 'conversation-right-to-left');
-    await restartApp(page, `${getConversationUrl(longChannel)}/thread/${pinned.id}`);
+    await restartApp(page, `${getConversationUrl(longChannel)}/thread/${pinnedMessage.id}`);
     await getMessageRow(page, LONG_CHANNEL_NAME).last().waitFor();
     await getComposer(page).pressSequentially('@m');
     await captureScreen(page, 'thread-long-names');

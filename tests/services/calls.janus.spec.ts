@@ -46,8 +46,8 @@ test('six people decode each other, and video arrives only for the page on scree
   await Promise.all(pages.map((page) => expectStreams(page, { videoCount: 5, audioCount: 5 })));
 
   // Without speakers the order of the tiles is stable.
-  const [ana, ...others] = pages;
-  await Promise.all(others.map((page) => getButton(page, 'Mute').click()));
+  const [ana, ...otherPages] = pages;
+  await Promise.all(otherPages.map((page) => getButton(page, 'Mute').click()));
   await ana.setViewportSize(PHONE_VIEWPORT);
   await expect(getVisibleText(ana, 'Page 1 of 2')).toBeVisible();
   const tileCount = await ana.getByTestId('remote-tile').count();
@@ -70,9 +70,9 @@ test('50 audio participants are admitted, and the 51st is refused', async ({
   const ana = await openCallDevice(openDevice, team.ana, key);
   const refusedPage = await openCallDevice(openDevice, guests[49], key);
   const protocolPage = await openProtocolPage(backend, openDevice);
-  await protocolPage.evaluate(async (admitted) => {
-    for (const [index, client] of admitted.entries())
-      await janusProtocolClient.publishAudio(client, index < admitted.length - 1);
+  await protocolPage.evaluate(async (admittedClients) => {
+    for (const [index, client] of admittedClients.entries())
+      await janusProtocolClient.publishAudio(client, index < admittedClients.length - 1);
   }, clients);
 
   await joinOngoingCall(ana);

@@ -17,16 +17,16 @@ const readLatest = async (path = '') =>
 
 test('Mailpit reads a mail as it was written', async () => {
   expect(await createSmtpSender(() => settings).sendMail(mail)).toBe('sent');
-  const received = await readLatest();
-  expect(received).toMatchObject({
+  const receivedMail = await readLatest();
+  expect(receivedMail).toMatchObject({
     MessageID: 'a1@halyard.test',
     Subject: 'Grüße 日本 Bcc: x@example.test',
     To: [{ Address: mail.to }],
     ListUnsubscribe: { Links: [mail.unsubscribeUrl], Errors: '', HeaderPost: 'List-Unsubscribe=One-Click' },
   });
-  expect(received.Bcc ?? []).toEqual([]);
-  expect(received.Text.trim().split(/\r?\n/)).toEqual(['One', '.', 'Two']);
-  expect(received.HTML).toContain(mail.html);
+  expect(receivedMail.Bcc ?? []).toEqual([]);
+  expect(receivedMail.Text.trim().split(/\r?\n/)).toEqual(['One', '.', 'Two']);
+  expect(receivedMail.HTML).toContain(mail.html);
 });
 
 test('a server without TLS receives nothing unless SMTP_URL allows it', async () => {

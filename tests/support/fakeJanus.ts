@@ -23,8 +23,8 @@ export function startFakeJanus(feedIds: string[]) {
     for (const { feed, mid } of unsubscribe)
       delete layout.find(({ feed_id, type }) => feed_id === feed && type === STREAM_TYPES[mid]).feed_id;
     for (const { feed, mid } of subscribe) {
-      const unused = layout.find(({ feed_id, type }) => !feed_id && type === STREAM_TYPES[mid]);
-      if (unused) unused.feed_id = feed;
+      const unusedStream = layout.find(({ feed_id, type }) => !feed_id && type === STREAM_TYPES[mid]);
+      if (unusedStream) unusedStream.feed_id = feed;
       else layout.push({ mid: String(layout.length), type: STREAM_TYPES[mid], feed_id: feed });
     }
     const sdp = layout.map(({ type }) => `m=${type}`).join('\n');

@@ -25,8 +25,8 @@ const sessions = new Map<number, JanusSession>();
 
 /** Opens the admission's session on first use, and keeps it open. */
 async function getSession(client: ProtocolClient): Promise<JanusSession> {
-  const existing = sessions.get(client.admission.sessionId);
-  if (existing) return existing;
+  const existingSession = sessions.get(client.admission.sessionId);
+  if (existingSession) return existingSession;
   const session = new JanusSession(client.admission, (join) => sendRoomJoin(client, join), noop);
   await session.open();
   sessions.set(client.admission.sessionId, session);

@@ -49,10 +49,14 @@ export class MemoryMessageServer {
     subscribeToChanges: (since, count, { onData, onError }) => {
       const emitSnapshot = () => {
         if (!this.listeners.has(emitSnapshot) || !this.isReachable) return;
-        const changed = this.messages
+        const changedMessages = this.messages
           .filter(({ updatedAt }) => updatedAt > since)
           .sort((left, right) => right.updatedAt - left.updatedAt);
-        onData({ messages: changed.slice(0, count), isFull: changed.length >= count, hasPendingWrites: false });
+        onData({
+          messages: changedMessages.slice(0, count),
+          isFull: changedMessages.length >= count,
+          hasPendingWrites: false,
+        });
       };
       this.listeners.set(emitSnapshot, onError);
       setTimeout(emitSnapshot);

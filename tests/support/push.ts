@@ -36,7 +36,7 @@ export function createTestSubscription(token: string = randomUUID()) {
 }
 
 /** Restarts a signed-in page with the fake push service turned on, so that it shows the server's pushes as toasts. */
-export async function turnOnPushes(page, backend: LocalBackend, userId: string) {
+export async function enablePushes(page, backend: LocalBackend, userId: string) {
   await page.evaluate((entry) => localStorage.setItem(...entry), [PUSH_STORAGE_KEYS.token, randomUUID()]);
   await restartApp(page);
   const query = backend.dependencies.firestore.collection('pushTokens').where('userId', '==', userId);

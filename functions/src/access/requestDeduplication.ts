@@ -41,8 +41,8 @@ async function acquireReceipt(
 ): Promise<string | null> {
   for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount++) {
     const receipt = await firestore.runTransaction(async (transaction) => {
-      const stored = (await transaction.get(reference)).data();
-      if (stored && stored.expiresAt > clock.getTime()) return stored;
+      const storedRequest = (await transaction.get(reference)).data();
+      if (storedRequest && storedRequest.expiresAt > clock.getTime()) return storedRequest;
       transaction.set(reference, { id: reference.id, encryptedResponse: null, expiresAt: clock.getTime() + leaseMs });
       return null;
     });

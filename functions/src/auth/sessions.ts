@@ -87,17 +87,23 @@ async function removeEndedConfirmations(
     .filter(({ expiresAt }) => expiresAt > dependencies.clock.getTime());
   return Object.fromEntries(
     Object.entries(sessions).flatMap(([sessionId, session]) => {
-      const retained = confirmations.filter(({ id, workspaceId }) => session.ssoConfirmationIds[workspaceId] === id);
-      const ssoConfirmationIds = Object.fromEntries(retained.map(({ id, workspaceId }) => [workspaceId, id]));
-      return session.hasPasswordProof || retained.length > 0 ? [[sessionId, { ...session, ssoConfirmationIds }]] : [];
+      const retainedConfirmations = confirmations.filter(
+        ({ id, workspaceId }) => session.ssoConfirmationIds[workspaceId] === id,
+      );
+      const ssoConfirmationIds = Object.fromEntries(
+        retainedConfirmations.map(({ id, workspaceId }) => [workspaceId, id]),
+      );
+      return session.hasPasswordProof || retainedConfirmations.length > 0
+        ? [[sessionId, { ...session, ssoConfirmationIds }]]
+        : [];
     }),
   );
 }
 
 function deriveAccess(session: SessionGrant, user: User, workspaces: Workspace[]): SessionGrant {
-  const derived = { ...session, hasAccountAccess: hasAccountProof(session, user) };
-  const openWorkspaces = workspaces.filter((workspace) => getLockReason(derived, user, workspace) === null);
-  return { ...derived, workspaceIds: openWorkspaces.map(({ id }) => id) };
+  const derivedSession = { ...session, hasAccountAccess: hasAccountProof(session, user) };
+  const openWorkspaces = workspaces.filter((workspace) => getLockReason(derivedSession, user, workspace) === null);
+  return { ...derivedSession, workspaceIds: openWorkspaces.map(({ id }) => id) };
 }
 
 /** Every device that gains a workspace is in its audit log, whatever the cause. */

@@ -69,13 +69,13 @@ async function writePurchase(
     const reference = getUsageReference(firestore, workspaceId);
     const usage = requireData(await transaction.get(reference));
     const addedQuantity = getPaidQuantity(purchase) - (previous ? getPaidQuantity(previous) : 0);
-    const debt = previous?.unrecoveredAmount ?? 0;
-    const settledDebt = addedQuantity > 0 ? debt : 0;
-    const balance = usage[product.benefit] + product.amount * addedQuantity - settledDebt;
+    const previousUnrecoveredAmount = previous?.unrecoveredAmount ?? 0;
+    const recoveredAmount = addedQuantity > 0 ? previousUnrecoveredAmount : 0;
+    const balance = usage[product.benefit] + product.amount * addedQuantity - recoveredAmount;
     // A refund subtracts the unspent units of its pack.
     transaction.update(reference, { [product.benefit]: Math.max(0, balance) });
-    const unrecoveredAmount = debt - settledDebt + Math.max(0, -balance);
-    if (unrecoveredAmount !== debt) changes[0] = { ...purchase, unrecoveredAmount };
+    const unrecoveredAmount = previousUnrecoveredAmount - recoveredAmount + Math.max(0, -balance);
+    if (unrecoveredAmount !== previousUnrecoveredAmount) changes[0] = { ...purchase, unrecoveredAmount };
   } else {
     const workspaceIds = [...new Set(changes.map((change) => change.workspaceId))];
     const stored = await Promise.all(
@@ -114,11 +114,11 @@ async function applySubmission(
 
   const intents = getCollection(firestore, PURCHASE_INTENTS_PATH);
   const intent = accountToken === null ? undefined : (await transaction.get(intents.doc(accountToken))).data();
-  const replaced =
+  const replacedPurchase =
     replacedPurchaseKey === undefined
       ? undefined
       : await loadPurchase(dependencies, transaction, getDocumentId(store, replacedPurchaseKey));
-  const owner = intent ?? replaced ?? submitter;
+  const owner = intent ?? replacedPurchase ?? submitter;
   const refundReference = getCollection(firestore, UNCLAIMED_REFUNDS_PATH).doc(hashText(`${id}:${transactionId}`));
   if (!owner) {
     if (report.isRefundReversed) transaction.delete(refundReference);
@@ -132,7 +132,7 @@ async function applySubmission(
   if (!(await transaction.get(getCollection(firestore, WORKSPACES_PATH).doc(workspaceId))).exists)
     return UNOWNED_RESULT;
   const purchase = { ...state, id, workspaceId, userId, store, createdAt: clock.getTime() };
-  await writePurchase(dependencies, transaction, { purchase, replaced });
+  await writePurchase(dependencies, transaction, { purchase, replaced: replacedPurchase });
   if (intent?.reservesPlus) transaction.update(intents.doc(intent.id), { reservesPlus: false });
   return { workspaceId, isNew: true };
 }

@@ -65,7 +65,7 @@ export function addConnection(
     // An upgrade removes the limit of a call in progress, and a downgrade imposes none.
     expiresAt: maxCallDurationMs === null ? null : isActivated ? time + maxCallDurationMs : call.expiresAt,
     participantIds: union(call.participantIds, [userId]),
-    connections: [...call.connections.filter((existing) => existing.userId !== userId), connection],
+    connections: [...call.connections.filter((existingConnection) => existingConnection.userId !== userId), connection],
     ringingUserIds: difference(call.ringingUserIds, [userId]),
     missedUserIds: difference(call.missedUserIds, [userId]),
   };

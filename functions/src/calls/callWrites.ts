@@ -81,24 +81,24 @@ export function updateCall(
     const snapshot = await getCallReference(firestore, key).get();
     const call = snapshot.data();
     if (call?.endedAt !== null) return call;
-    const next = await computeNext(call);
-    if (isEqual(next, call)) return call;
+    const nextCall = await computeNext(call);
+    if (isEqual(nextCall, call)) return call;
     await firestore.runTransaction((transaction) => {
       const precondition = { lastUpdateTime: snapshot.updateTime };
-      transaction.update(snapshot.ref, getDocumentConverter<Call>().toFirestore(next), precondition);
+      transaction.update(snapshot.ref, getDocumentConverter<Call>().toFirestore(nextCall), precondition);
       for (const { userId } of call.connections) {
-        if (!isUserInCall(next, userId)) transaction.delete(getHeartbeatReference(firestore, next.id, userId));
+        if (!isUserInCall(nextCall, userId)) transaction.delete(getHeartbeatReference(firestore, nextCall.id, userId));
       }
-      if (next.endedAt !== null) {
-        writeCallCard(firestore, transaction, next, next.endedAt);
+      if (nextCall.endedAt !== null) {
+        writeCallCard(firestore, transaction, nextCall, nextCall.endedAt);
         transaction.update(getSummaryReference(firestore, key), {
           ongoingCall: FieldValue.delete(),
           lastCallAt: FieldValue.serverTimestamp(),
         });
       }
-      return Promise.resolve(extendWrite?.(transaction, next));
+      return Promise.resolve(extendWrite?.(transaction, nextCall));
     });
-    return next;
+    return nextCall;
   });
 }
 

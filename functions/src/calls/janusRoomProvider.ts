@@ -38,8 +38,8 @@ export function createJanusRoomProvider(getSettings: () => Settings<'janus'>): C
   const computePin = (roomName: string): string => signText(getSettings().JANUS_ADMIN_KEY, `pin:${roomName}`);
 
   const createSessionToken = (): string => {
-    const data = [computeExpiry(TOKEN_LIFETIME_MS), 'janus', VIDEO_ROOM_PLUGIN].join();
-    return `${data}:${signText(getSettings().JANUS_TOKEN_SECRET, data)}`;
+    const tokenPayload = [computeExpiry(TOKEN_LIFETIME_MS), 'janus', VIDEO_ROOM_PLUGIN].join();
+    return `${tokenPayload}:${signText(getSettings().JANUS_TOKEN_SECRET, tokenPayload)}`;
   };
 
   const createRoom = async (roomName: string): Promise<void> => {

@@ -128,8 +128,8 @@ export const joinCall: CallableHandler<'joinCall'> = async (request, context) =>
   };
   // Read again, so that a simultaneous removal from the conversation either finds this connection or is found here.
   await loadWritableConversation(context, request).catch(revertJoin);
-  const admitting = callRoomProvider.admitParticipant(call.roomName, { userId: caller.userId, connectionId });
+  const admissionPromise = callRoomProvider.admitParticipant(call.roomName, { userId: caller.userId, connectionId });
   // A rejoin is retried. Leaving would end the call when an outage of the media server makes all participants rejoin.
-  const admission = await (request.isRejoin ? admitting : admitting.catch(revertJoin));
+  const admission = await (request.isRejoin ? admissionPromise : admissionPromise.catch(revertJoin));
   return { callId: call.id, call, admission, iceServers, serverTime: clock.getTime() };
 };

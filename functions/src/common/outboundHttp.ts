@@ -51,8 +51,8 @@ async function createCheckedLookup(policy: NetworkPolicy, hostname: string, port
   const family = isIP(hostname);
   const addresses = family === 0 ? await policy.resolveHostname(hostname) : [{ address: hostname, family }];
   if (addresses.length === 0) throw new Error(`hostname ${hostname} has no address`);
-  const refused = addresses.find(({ address }) => !policy.isAllowedDestination({ address, port }));
-  if (refused) throw new Error(`Refused address ${refused.address}, port ${port} for hostname ${hostname}`);
+  const deniedAddress = addresses.find(({ address }) => !policy.isAllowedDestination({ address, port }));
+  if (deniedAddress) throw new Error(`Refused address ${deniedAddress.address}, port ${port} for hostname ${hostname}`);
   return (_hostname, _options, callback) => setImmediate(() => callback(null, addresses));
 }
 

@@ -22,9 +22,11 @@ interface RateWindow {
 
 const RATE_LIMITS_PATH: CollectionPath<RateWindow & { id: string }> = 'rateLimits';
 
-function countAttempt(stored: RateWindow | undefined, limit: RateLimit, time: number): RateWindow {
+function countAttempt(storedWindow: RateWindow | undefined, limit: RateLimit, time: number): RateWindow {
   const { attemptCount, expiresAt } =
-    stored && stored.expiresAt > time ? stored : { attemptCount: 0, expiresAt: time + limit.windowMs };
+    storedWindow && storedWindow.expiresAt > time
+      ? storedWindow
+      : { attemptCount: 0, expiresAt: time + limit.windowMs };
   if (attemptCount >= limit.maxAttemptCount)
     throw new DomainError('rate-limited', `${limit.name} exceeds maxAttemptCount ${limit.maxAttemptCount}`, {
       retryAfterSeconds: Math.ceil((expiresAt - time) / SECOND_MS),
@@ -40,8 +42,8 @@ export async function consumeRateLimit(
 ): Promise<void> {
   const reference = getCollection(firestore, RATE_LIMITS_PATH).doc(hashText(`${limit.name}:${subject}`));
   await firestore.runTransaction(async (transaction) => {
-    const stored = (await transaction.get(reference)).data();
-    transaction.set(reference, { ...countAttempt(stored, limit, clock.getTime()), id: reference.id });
+    const storedWindow = (await transaction.get(reference)).data();
+    transaction.set(reference, { ...countAttempt(storedWindow, limit, clock.getTime()), id: reference.id });
   });
 }
 

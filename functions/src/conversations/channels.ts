@@ -133,15 +133,15 @@ export const setChannelPolicy: CallableHandler<'setChannelPolicy'> = (request, c
       { posterIds: posterIds && intersection(uniq(posterIds), channel.memberIds), isMentionRestricted },
       isUndefined,
     );
-    const next = { ...channel, ...changes };
-    if (isEqual(next, channel)) return {};
-    const posting = next.posterIds ? `${next.posterIds.length} chosen` : 'everyone';
+    const nextChannel = { ...channel, ...changes };
+    if (isEqual(nextChannel, channel)) return {};
+    const postersLabel = nextChannel.posterIds ? `${nextChannel.posterIds.length} chosen` : 'everyone';
     recordAuditEntry(context, transaction, {
       workspaceId,
       action: 'channelPolicyChanged',
       actorId: context.caller.userId,
       subject: getChannelSubject(channel),
-      value: `posting: ${posting}; @channel: ${next.isMentionRestricted ? 'managers' : 'members'}`,
+      value: `posting: ${postersLabel}; @channel: ${nextChannel.isMentionRestricted ? 'managers' : 'members'}`,
     });
     return changes;
   });

@@ -32,8 +32,8 @@ export function invalidatePrivateChannelIds(
 
 export async function listPrivateChannelIds(firestore: Firestore, key: MemberKey): Promise<string[]> {
   const reference = getCacheReference(firestore, key);
-  const cached = (await reference.get()).data();
-  if (cached) return cached.conversationIds;
+  const cachedEntry = (await reference.get()).data();
+  if (cachedEntry) return cachedEntry.conversationIds;
   // The entry's lock orders this refill with an invalidation. The query runs outside the transaction, since messages
   // write summaries.
   return firestore.runTransaction(async (transaction) => {

@@ -60,8 +60,11 @@ export async function removeDecision(
   decision: Decision,
 ): Promise<void> {
   const { workspaceId, replacesId, replacedById } = decision;
-  const earlier = await loadDecision(firestore, transaction, workspaceId, replacesId);
-  const later = await loadDecision(firestore, transaction, workspaceId, replacedById);
-  const neighbors = compact([earlier && { ...earlier, replacedById }, later && { ...later, replacesId }]);
+  const previousDecision = await loadDecision(firestore, transaction, workspaceId, replacesId);
+  const nextDecision = await loadDecision(firestore, transaction, workspaceId, replacedById);
+  const neighbors = compact([
+    previousDecision && { ...previousDecision, replacedById },
+    nextDecision && { ...nextDecision, replacesId },
+  ]);
   await writeDecisions(firestore, transaction, neighbors, decision);
 }

@@ -37,12 +37,12 @@ async function storeDecision(
   replacesId: string | null,
 ): Promise<void> {
   if (replacesId === decision.replacesId) return writeDecisions(firestore, transaction, [decision]);
-  const restored = await loadDecision(firestore, transaction, decision.workspaceId, decision.replacesId);
-  const replaced = await loadDecision(firestore, transaction, decision.workspaceId, replacesId);
+  const restoredDecision = await loadDecision(firestore, transaction, decision.workspaceId, decision.replacesId);
+  const replacedDecision = await loadDecision(firestore, transaction, decision.workspaceId, replacesId);
   const isReplaceable =
-    replaced?.sourceConversationId === decision.sourceConversationId &&
-    replaced.replacedById === null &&
-    isEarlierDecision(replaced, decision);
+    replacedDecision?.sourceConversationId === decision.sourceConversationId &&
+    replacedDecision.replacedById === null &&
+    isEarlierDecision(replacedDecision, decision);
   if (replacesId !== null && !isReplaceable)
     throw new DomainError('decision-not-replaceable', `decisionId ${decision.id} cannot replace ${replacesId}`);
   await writeDecisions(
@@ -50,8 +50,8 @@ async function storeDecision(
     transaction,
     compact([
       { ...decision, replacesId },
-      restored && { ...restored, replacedById: null },
-      replaced && { ...replaced, replacedById: decision.id },
+      restoredDecision && { ...restoredDecision, replacedById: null },
+      replacedDecision && { ...replacedDecision, replacedById: decision.id },
     ]),
   );
 }
@@ -74,11 +74,11 @@ export async function createDecision(
     const message = messageId ? await transaction.get(getMessageReference(firestore, { ...key, messageId })) : null;
     const decisionId =
       message?.data()?.decision?.id ?? hashText(`${conversationId}/${messageId ?? `${callId}/${lineId}`}`).slice(0, 32);
-    const stored = await loadDecision(firestore, transaction, workspaceId, decisionId);
-    if (stored && shouldKeepStoredDecision) return { decisionId };
-    if (stored && stored.creatorId !== caller.userId)
+    const storedDecision = await loadDecision(firestore, transaction, workspaceId, decisionId);
+    if (storedDecision && shouldKeepStoredDecision) return { decisionId };
+    if (storedDecision && storedDecision.creatorId !== caller.userId)
       throw new DomainError('decision-exists', `The source has decisionId ${decisionId}`);
-    const decision: Decision = stored ?? {
+    const decision: Decision = storedDecision ?? {
       ...fields,
       id: decisionId,
       workspaceId,

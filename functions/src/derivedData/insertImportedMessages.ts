@@ -41,9 +41,14 @@ export function isParentStub({ createdAt, deletedAt }: ImportedMessage['history'
   return deletedAt === createdAt;
 }
 
-function convertToMessage(key: ConversationKey, imported: ImportedMessage): Message {
-  const { history, kindFields } = imported;
-  return { ...buildMessage({ ...imported, ...key }, history.createdAt), ...history, ...kindFields, origin: 'import' };
+function convertToMessage(key: ConversationKey, importedMessage: ImportedMessage): Message {
+  const { history, kindFields } = importedMessage;
+  return {
+    ...buildMessage({ ...importedMessage, ...key }, history.createdAt),
+    ...history,
+    ...kindFields,
+    origin: 'import',
+  };
 }
 
 async function writeSearchEntries(
@@ -67,11 +72,12 @@ async function writeSearchEntries(
 
 /** A stored summary has the order of its authors, but only the latest one's time. */
 function extendReplySummary(
-  stored: ReplySummary | undefined,
+  storedMessage: ReplySummary | undefined,
   replies: Message[],
 ): ReturnType<typeof buildReplySummary> {
   const storedReplies =
-    stored?.authorIds.map((authorId, index) => ({ authorId, createdAt: stored.lastReplyAt - index })) ?? [];
+    storedMessage?.authorIds.map((authorId, index) => ({ authorId, createdAt: storedMessage.lastReplyAt - index })) ??
+    [];
   const allReplies = sortBy([...storedReplies, ...replies], ['createdAt']);
   return buildReplySummary({
     lastReplyAt: allReplies.at(-1)?.createdAt ?? null,
@@ -161,18 +167,21 @@ async function insertPage(
   const messages = await loadDocumentsById(firestore, getMessagesPath(key), messageIds, transaction);
   const insertions: ImportedMessage[] = [];
   const replacedIds: string[] = [];
-  for (const imported of page) {
-    const stored = messages.get(imported.id);
-    if (stored && (!isParentStub(stored) || isParentStub(imported.history))) continue;
-    if (stored) replacedIds.push(stored.id);
+  for (const importedMessage of page) {
+    const storedMessage = messages.get(importedMessage.id);
+    if (storedMessage && (!isParentStub(storedMessage) || isParentStub(importedMessage.history))) continue;
+    if (storedMessage) replacedIds.push(storedMessage.id);
     // Threads have one level.
-    const parent = stored ? undefined : messages.get(imported.parentId ?? '');
-    const insertion = { ...imported, parentId: parent ? (parent.parentId ?? parent.id) : null };
+    const parent = storedMessage ? undefined : messages.get(importedMessage.parentId ?? '');
+    const insertion = { ...importedMessage, parentId: parent ? (parent.parentId ?? parent.id) : null };
     insertions.push(insertion);
-    messages.set(imported.id, { ...convertToMessage(key, insertion), replySummary: stored?.replySummary });
+    messages.set(importedMessage.id, {
+      ...convertToMessage(key, insertion),
+      replySummary: storedMessage?.replySummary,
+    });
   }
-  const inserted = compact(insertions.map(({ id }) => messages.get(id)));
-  const replies = inserted.filter(({ parentId, deletedAt }) => parentId !== null && deletedAt === null);
+  const insertedMessages = compact(insertions.map(({ id }) => messages.get(id)));
+  const replies = insertedMessages.filter(({ parentId, deletedAt }) => parentId !== null && deletedAt === null);
   const repliesByParentId = new Map(Object.entries(groupBy(replies, ({ parentId }) => parentId ?? '')));
   const changedIds = uniq([...repliesByParentId.keys(), ...replacedIds]);
   const getId = (parentId: string): string => getThreadId({ ...key, parentId });
@@ -194,7 +203,7 @@ async function insertPage(
     replies: repliesByParentId.get(parent.id) ?? [],
   }));
   await Promise.all([
-    writeSearchEntries(firestore, transaction, conversation, inserted),
+    writeSearchEntries(firestore, transaction, conversation, insertedMessages),
     writeThreads(firestore, transaction, conversation, changes),
   ]);
   return insertions;
@@ -221,8 +230,8 @@ export async function insertImportedMessages(
   { workspaceId, conversationId }: ConversationKey,
   messages: ImportedMessage[],
 ): Promise<ImportedMessage[]> {
-  const newest = maxBy(messages, ({ history }) => history.createdAt);
-  if (!newest) return [];
+  const newestMessage = maxBy(messages, ({ history }) => history.createdAt);
+  if (!newestMessage) return [];
   const key = { workspaceId, conversationId };
   const conversation = requireData(await getConversationReference(firestore, key).get());
   const insertions: ImportedMessage[] = [];
@@ -234,6 +243,6 @@ export async function insertImportedMessages(
         );
     }),
   );
-  await rebuildSummary(firestore, key, { lastImportedAt: newest.history.createdAt });
+  await rebuildSummary(firestore, key, { lastImportedAt: newestMessage.history.createdAt });
   return insertions;
 }

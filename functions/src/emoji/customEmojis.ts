@@ -63,10 +63,10 @@ export const addCustomEmoji: CallableHandler<'addCustomEmoji'> = async (
   await firestore.runTransaction(async (transaction) => {
     const index = await transaction.get(getIndexReference(firestore, workspaceId));
     const emojis = index.data()?.emojis ?? [];
-    const existing = emojis.find((emoji) => emoji.name === name);
-    if (existing) {
+    const existingEmoji = emojis.find((emoji) => emoji.name === name);
+    if (existingEmoji) {
       // An equal image is a repeated request.
-      if ((await transaction.get(images.doc(existing.imageId))).data()?.dataUrl === dataUrl) return;
+      if ((await transaction.get(images.doc(existingEmoji.imageId))).data()?.dataUrl === dataUrl) return;
       throw new DomainError('emoji-name-taken', `name ${name} has another image`);
     }
     if (emojis.length >= MAX_CUSTOM_EMOJI_COUNT) throw new DomainError('emoji-limit');
@@ -80,8 +80,8 @@ export const removeCustomEmoji: CallableHandler<'removeCustomEmoji'> = ({ worksp
   firestore.runTransaction(async (transaction) => {
     const index = await transaction.get(getIndexReference(firestore, workspaceId));
     const emojis = index.data()?.emojis ?? [];
-    const removed = emojis.find((emoji) => emoji.name === name);
-    if (!removed) return;
-    transaction.delete(getCollection(firestore, getEmojiImagesPath(workspaceId)).doc(removed.imageId));
-    transaction.update(index.ref, { emojis: emojis.filter((emoji) => emoji !== removed) });
+    const removedEmoji = emojis.find((emoji) => emoji.name === name);
+    if (!removedEmoji) return;
+    transaction.delete(getCollection(firestore, getEmojiImagesPath(workspaceId)).doc(removedEmoji.imageId));
+    transaction.update(index.ref, { emojis: emojis.filter((emoji) => emoji !== removedEmoji) });
   });

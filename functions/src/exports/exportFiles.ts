@@ -198,12 +198,14 @@ async function* listNotes({
 }
 
 async function* listSavedMessages({ firestore, workspaceId, requester }: ExportContext): AsyncGenerator<object> {
-  for await (const saved of iterateQuery(getCollection(firestore, getSavedMessagesPath(workspaceId, requester.id))))
+  for await (const savedMessage of iterateQuery(
+    getCollection(firestore, getSavedMessagesPath(workspaceId, requester.id)),
+  ))
     yield {
-      channel_id: saved.conversationId,
-      message_id: saved.messageId,
-      saved: formatIsoTime(saved.savedAt),
-      reminder: formatIsoTime(saved.remindAt),
+      channel_id: savedMessage.conversationId,
+      message_id: savedMessage.messageId,
+      saved: formatIsoTime(savedMessage.savedAt),
+      reminder: formatIsoTime(savedMessage.remindAt),
     };
 }
 

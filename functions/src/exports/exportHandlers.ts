@@ -41,10 +41,10 @@ async function startExport(
 ): Promise<void> {
   const { firestore, objectStore, clock, caller } = context;
   await verifyReauthentication(context, reauthentication);
-  const previous = await findOwnExport(context, scope);
-  if (previous?.status === 'running') return;
+  const previousExport = await findOwnExport(context, scope);
+  if (previousExport?.status === 'running') return;
   await consumeRateLimit(context, EXPORT_RATE_LIMIT, caller.userId);
-  if (previous) await deleteExport(context, previous);
+  if (previousExport) await deleteExport(context, previousExport);
   const runId = randomUUID();
   const objectKey = `exports/${workspaceId}/${runId}`;
   const createdAt = clock.getTime();

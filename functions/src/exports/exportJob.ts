@@ -72,8 +72,10 @@ async function* listEntries(
 ): AsyncGenerator<{ entry?: OutputEntry; nextPosition: Position }> {
   let position = start;
   const isReadable = async (conversation: ExportedConversation): Promise<boolean> => {
-    const current = (await getConversationReference(context.firestore, getConversationKey(conversation)).get()).data();
-    return current !== undefined && canReadConversation(context.requester, current);
+    const currentConversation = (
+      await getConversationReference(context.firestore, getConversationKey(conversation)).get()
+    ).data();
+    return currentConversation !== undefined && canReadConversation(context.requester, currentConversation);
   };
   // These come first, while the conversations are as they were listed.
   for (const [path, writeFile] of Object.entries(EXPORT_FILES)) {

@@ -9,7 +9,14 @@ import { MAX_LIST_FILE_SIZE_MB } from '@domain/imports/slackImport';
 import { MAX_PIN_COUNT } from '@domain/pins/pinCallables';
 import { hashText } from '../common/crypto';
 import { findText, getObject, getText, listObjects, listTexts, type JsonObject } from '../slack/slackJson';
-import { joinChunks, listZipEntries, misreadName, readZipEntry, type ZipEntry, type ZipSource } from './zipReader';
+import {
+  joinChunks,
+  listZipEntries,
+  decodeNameAsCp437,
+  readZipEntry,
+  type ZipEntry,
+  type ZipSource,
+} from './zipReader';
 
 /** Each list of conversations, by the type of those that it holds. */
 const CONVERSATION_LISTS = {
@@ -156,9 +163,11 @@ export async function readArchiveCatalog(source: ZipSource): Promise<ArchiveCata
 
   let people: ArchivePerson[] = [];
   for (const name of PEOPLE_LISTS) people = people.concat(compact((await readList(name)).map(readPerson)));
-  let listed: ArchiveConversation[] = [];
+  let listedConversations: ArchiveConversation[] = [];
   for (const [name, type] of Object.entries(CONVERSATION_LISTS))
-    listed = listed.concat(compact((await readList(name)).map((channel) => readConversation(channel, type))));
+    listedConversations = listedConversations.concat(
+      compact((await readList(name)).map((channel) => readConversation(channel, type))),
+    );
 
   const dayEntries = [...entries.values()].filter(
     ({ path }) => DAY_PATH_PATTERN.test(path) && !UPLOAD_PATH_PATTERN.test(path),
@@ -166,9 +175,11 @@ export async function readArchiveCatalog(source: ZipSource): Promise<ArchiveCata
   const groups = groupBy(dayEntries, ({ path }) => path.slice(0, path.lastIndexOf('/') + 1));
   const daysByDirectory = new Map(Object.entries(groups));
   // A directory that a public and a private conversation both name is assigned to the private one.
-  const conversations = uniqBy(listed.reverse(), ({ id }) => id).map((conversation) => {
+  const conversations = uniqBy(listedConversations.reverse(), ({ id }) => id).map((conversation) => {
     const { id, name } = conversation;
-    const directory = [name, misreadName(name), id].map((text) => `${text}/`).find((path) => daysByDirectory.has(path));
+    const directory = [name, decodeNameAsCp437(name), id]
+      .map((text) => `${text}/`)
+      .find((path) => daysByDirectory.has(path));
     const days = sortBy(daysByDirectory.get(directory ?? '') ?? [], ['path']);
     daysByDirectory.delete(directory ?? '');
     return { ...conversation, days };

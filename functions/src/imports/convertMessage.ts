@@ -71,7 +71,7 @@ export function convertMessage(context: ConversionContext, message: ArchiveMessa
     });
   const pinFields = pin && { pinnedById: getUserId(pin.userId) ?? authorId, pinnedAt: pin.pinnedAt || createdAt };
 
-  const registered = context.archivePeople.get(author.id);
+  const registeredPerson = context.archivePeople.get(author.id);
   const senderName = parseLine(getText(fields.username), MAX_DISPLAY_NAME_LENGTH);
   const textParts = readSlackContent({ ...context, getUserId }, fields);
   // The first files are attached to the last text part.
@@ -97,8 +97,12 @@ export function convertMessage(context: ConversionContext, message: ArchiveMessa
       authorId,
       parentId: message.parent?.id ?? null,
       kindFields:
-        author.isApp || registered?.isApp
-          ? { kind: 'app', cards, senderName: senderName === '' || senderName === registered?.name ? null : senderName }
+        author.isApp || registeredPerson?.isApp
+          ? {
+              kind: 'app',
+              cards,
+              senderName: senderName === '' || senderName === registeredPerson?.name ? null : senderName,
+            }
           : { kind: 'text' },
       content: {
         ...EMPTY_MESSAGE_CONTENT,

@@ -103,10 +103,10 @@ async function markRunning(
   totalCount: number,
 ): Promise<void> {
   const { firestore, clock } = services;
-  const running = await transaction.get(
+  const runningImports = await transaction.get(
     firestore.collection(getImportsPath(key.workspaceId)).where('status', '==', 'running').limit(1),
   );
-  if (!running.empty) throw new DomainError('import-running');
+  if (!runningImports.empty) throw new DomainError('import-running');
   const expiresAt = new Date(clock.getTime() + IMPORT_LIFETIME_MS);
   transaction.update(getImportReference(firestore, key), {
     status: 'running',

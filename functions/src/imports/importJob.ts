@@ -66,8 +66,8 @@ const plans = new QuickLRU<string, ImportPlan>({ maxSize: 1, maxAge: 10 * MINUTE
 async function loadPlan(dependencies: Dependencies, slackImport: SlackImport): Promise<ImportPlan> {
   const key = getImportKey(slackImport);
   const cacheKey = `${getImportObjectKey(key, 'archive')}/${slackImport.createdAt}`;
-  const cached = plans.get(cacheKey);
-  if (cached) return cached;
+  const cachedPlan = plans.get(cacheKey);
+  if (cachedPlan) return cachedPlan;
   const catalog = await loadImportObject(dependencies, key, 'catalog');
   const scan = await loadImportObject(dependencies, key, 'scan');
   const publicChannels = catalog.conversations.filter(({ type }) => type === 'public');
@@ -96,10 +96,10 @@ function countSelectedItems(
   { tallies }: ArchiveScan,
   selection: StoredSelection,
 ): number {
-  const selected = tallies.filter(
-    (_tally, index) => conversations[index] && isSelected(selection, conversations[index]),
+  const selectedCounts = tallies.filter(
+    (_counts, index) => conversations[index] && isSelected(selection, conversations[index]),
   );
-  return sum(selected.map(({ messageCount, fileCount }) => messageCount + fileCount));
+  return sum(selectedCounts.map(({ messageCount, fileCount }) => messageCount + fileCount));
 }
 
 async function readCatalog(dependencies: Dependencies, slackImport: SlackImport): Promise<PhaseResult> {
@@ -123,12 +123,12 @@ async function continueScan(dependencies: Dependencies, slackImport: SlackImport
   const { objectStore, clock } = dependencies;
   const key = getImportKey(slackImport);
   const catalog = await loadImportObject(dependencies, key, 'catalog');
-  const previous = await loadImportObject(dependencies, key, 'scan');
+  const previousScan = await loadImportObject(dependencies, key, 'scan');
   const deadline = clock.getTime() + SCAN_STEP_DURATION_MS;
   const scan = await scanArchive(
     openArchive(dependencies, slackImport),
     catalog,
-    previous,
+    previousScan,
     () => clock.getTime() > deadline,
   );
   await storeJsonObject(objectStore, getImportObjectKey(key, 'scan'), scan);
@@ -151,10 +151,12 @@ async function importPeople(
     await registerPeople(dependencies, workspaceId, people, selection);
     return { nextPhase: { name: 'people', personIndex: personIndex + people.length } };
   }
-  const excluded = catalog.conversations.filter((source) => source.type !== 'direct' && !isSelected(selection, source));
+  const excludedConversations = catalog.conversations.filter(
+    (source) => source.type !== 'direct' && !isSelected(selection, source),
+  );
   await recordSkips(dependencies.firestore, getImportKey(slackImport), [
     ...catalog.unlistedDirectories.map((description): Skip => ({ reason: 'directoryUnlisted', description })),
-    ...excluded.map(({ name }): Skip => ({ reason: 'channelExcluded', description: `#${name}` })),
+    ...excludedConversations.map(({ name }): Skip => ({ reason: 'channelExcluded', description: `#${name}` })),
   ]);
   return {
     nextPhase: { name: 'messages', conversationIndex: 0, dayIndex: 0, messageIndex: 0 },

@@ -108,14 +108,14 @@ export async function importBatch(
     `${source.type === 'direct' ? '' : '#'}${source.name}, ${new Date(time).toISOString().slice(0, 16).replace('T', ' ')} UTC`;
   const skips: (Skip & { id?: string })[] = [...readSkips];
   const queuedFiles: QueuedFile[] = [];
-  const converted = new Map<string, ImportedMessage>();
+  const convertedMessages = new Map<string, ImportedMessage>();
   for (const message of messages) {
     const { parts, files } = convertMessage(context, message);
     const { parent } = message;
     if (!parts[0]) skips.push({ reason: 'messageInvalid', description: describeTime(message.createdAt) });
-    else if (parent && !converted.has(parent.id))
-      converted.set(parent.id, buildParentStub(parent, findParentAuthorId(message) ?? parts[0].authorId));
-    for (const part of parts) converted.set(part.id, part);
+    else if (parent && !convertedMessages.has(parent.id))
+      convertedMessages.set(parent.id, buildParentStub(parent, findParentAuthorId(message) ?? parts[0].authorId));
+    for (const part of parts) convertedMessages.set(part.id, part);
     for (const file of files) {
       const entry = archive.uploads.get(file.slackId) ?? null;
       const reason = getFileSkipReason(file, entry !== null);
@@ -130,11 +130,13 @@ export async function importBatch(
     for (const file of files) batch.set(getCollection(firestore, getQueuedFilesPath(key)).doc(file.id), file);
     await batch.commit();
   }
-  const inserted = await insertImportedMessages(dependencies, { workspaceId, conversationId }, [...converted.values()]);
-  const stubs = inserted.filter(({ history }) => isParentStub(history));
+  const insertedMessages = await insertImportedMessages(dependencies, { workspaceId, conversationId }, [
+    ...convertedMessages.values(),
+  ]);
+  const stubs = insertedMessages.filter(({ history }) => isParentStub(history));
   for (const { id, history } of stubs)
     skips.push({ id: `${recordId}-${id}`, reason: 'parentMissing', description: describeTime(history.createdAt) });
   await recordSkips(firestore, key, skips);
   const sourceIds = new Set(messages.map(({ id }) => id));
-  return inserted.filter(({ id }) => sourceIds.has(id)).length;
+  return insertedMessages.filter(({ id }) => sourceIds.has(id)).length;
 }

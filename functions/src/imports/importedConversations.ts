@@ -195,31 +195,35 @@ async function resolveChannel(
   const formerPendingIds = difference(record?.pendingPersonIds ?? [], listedIds);
   const accessUserIds = uniq(compact(newPeople.map(({ accessUserId }) => accessUserId)));
   const members = await loadDocumentsById(firestore, getMembersPath(workspaceId), accessUserIds, transaction);
-  const existing = record
+  const existingConversation = record
     ? requireData(await transaction.get(getConversationReference(firestore, { workspaceId, ...record })))
     : await findMergeTarget(firestore, transaction, workspaceId, source, newPeople);
   const skips: Skip[] = [];
-  const conversationId = existing?.id ?? getOwnConversationId(id);
+  const conversationId = existingConversation?.id ?? getOwnConversationId(id);
   const isPublic = source.type === 'public';
-  const channel = existing ?? { id: conversationId, isPublic };
+  const channel = existingConversation ?? { id: conversationId, isPublic };
   const memberIds = accessUserIds.filter((userId) => canJoinThroughImport(members.get(userId), { isPublic }, channel));
 
-  if (existing) {
+  if (existingConversation) {
     // An admin can write any archive, so an import grants only the access to a private channel that the admin could
     // grant in the app.
-    const canAddMembers = existing.isPublic || importerId === null || existing.memberIds.includes(importerId);
+    const canAddMembers =
+      existingConversation.isPublic || importerId === null || existingConversation.memberIds.includes(importerId);
     const hasUnlistedReader =
       difference(
-        existing.memberIds,
+        existingConversation.memberIds,
         listedPeople.map(({ accessUserId }) => accessUserId),
       ).length > 0 ||
       (formerPendingIds.length > 0 && !canAddMembers);
-    if (!existing.isPublic && hasUnlistedReader)
+    if (!existingConversation.isPublic && hasUnlistedReader)
       return { conversationId: null, skips: [{ reason: 'membersDiffer', description }] };
     if (record && !canAddMembers && newPeople.length > 0)
       return { conversationId, skips: [{ reason: 'membersWithheld', description }] };
-    const topic = record || existing.topic !== '' ? existing.topic : convertTopic(source.topic);
-    updateConversation(dependencies, transaction, existing, { topic, memberIds: union(existing.memberIds, memberIds) });
+    const topic = record || existingConversation.topic !== '' ? existingConversation.topic : convertTopic(source.topic);
+    updateConversation(dependencies, transaction, existingConversation, {
+      topic,
+      memberIds: union(existingConversation.memberIds, memberIds),
+    });
   } else {
     const workspaceReference = getCollection(firestore, WORKSPACES_PATH).doc(workspaceId);
     if (requireData(await transaction.get(workspaceReference)).channelCount >= MAX_CHANNEL_COUNT)

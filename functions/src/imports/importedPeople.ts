@@ -102,24 +102,24 @@ export async function registerPeople(
     for (const person of people) {
       const { name, email, isApp } = person;
       const id = getPersonId(person);
-      const stored = storedPeople.get(person.id);
+      const storedPerson = storedPeople.get(person.id);
       const accessUserId =
-        stored?.accessUserId ?? accessIdsByPerson.get(person.id) ?? userIdsByEmail.get(email ?? '') ?? null;
-      const authorId = stored?.authorId ?? accessUserId ?? authorIdsByPerson.get(person.id) ?? null;
-      if (stored?.accessUserId === accessUserId && stored.authorId === authorId) continue;
+        storedPerson?.accessUserId ?? accessIdsByPerson.get(person.id) ?? userIdsByEmail.get(email ?? '') ?? null;
+      const authorId = storedPerson?.authorId ?? accessUserId ?? authorIdsByPerson.get(person.id) ?? null;
+      if (storedPerson?.accessUserId === accessUserId && storedPerson.authorId === authorId) continue;
       const placeholderId = `slack-${hashText(`${workspaceId}/${id}`).slice(0, 14)}`;
       const record = {
         id,
         placeholderId,
         email,
         directMove: null,
-        ...stored,
+        ...storedPerson,
         authorId,
         accessUserId,
-        isTransferPending: !!stored,
+        isTransferPending: !!storedPerson,
       };
       transaction.set(getCollection(firestore, path).doc(id), record);
-      if (stored || accessUserId !== null) continue;
+      if (storedPerson || accessUserId !== null) continue;
       const profile = {
         displayName: name || (isApp ? UNNAMED_APP_NAME : UNNAMED_PERSON_NAME),
         avatarUrl: null,

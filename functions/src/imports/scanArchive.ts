@@ -73,8 +73,8 @@ export async function scanArchive(
   const days = catalog.conversations.flatMap(({ days: entries }, index) => entries.map((entry) => ({ entry, index })));
   for (const { entry, index } of days.slice(scan.dayCount)) {
     const { messages, noticeCount, apps, skips } = await readArchiveDay(source, entry);
-    const tally = scan.tallies[index] ?? { messageCount: 0, fileCount: 0 };
-    tally.messageCount += messages.length;
+    const conversationCounts = scan.tallies[index] ?? { messageCount: 0, fileCount: 0 };
+    conversationCounts.messageCount += messages.length;
     apps.forEach(addPerson);
     countSkips('notice', noticeCount);
     for (const { reason } of skips) countSkips(reason);
@@ -87,7 +87,7 @@ export async function scanArchive(
         const reason = getFileSkipReason(file, uploads.has(file.slackId));
         if (reason) countSkips(reason);
         else {
-          tally.fileCount += 1;
+          conversationCounts.fileCount += 1;
           scan.fileSizeBytes += uploads.get(file.slackId)?.sizeBytes ?? file.sizeBytes;
         }
       }

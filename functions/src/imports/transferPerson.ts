@@ -171,10 +171,13 @@ async function moveReferences(
   const { memberIds } = target;
   for (const userId of memberIds) {
     const savedMessages = firestore.collection(getSavedMessagesPath(workspaceId, userId));
-    for (const saved of (await savedMessages.where('conversationId', '==', sourceId).get()).docs)
+    for (const savedMessageSnapshot of (await savedMessages.where('conversationId', '==', sourceId).get()).docs)
       batch
-        .set(savedMessages.doc(saved.id.replace(sourceId, targetId)), { ...saved.data(), conversationId: targetId })
-        .delete(saved.ref);
+        .set(savedMessages.doc(savedMessageSnapshot.id.replace(sourceId, targetId)), {
+          ...savedMessageSnapshot.data(),
+          conversationId: targetId,
+        })
+        .delete(savedMessageSnapshot.ref);
   }
   await batch.commit();
 }
@@ -246,8 +249,8 @@ const startDirectMove: TransferStep = async (
 export async function runTransferStep(dependencies: Dependencies, workspaceId: string): Promise<boolean> {
   const people = getCollection(dependencies.firestore, getImportedPeoplePath(workspaceId));
   // A move ends before another begins, which could have the first one's target as its source.
-  const [moving] = (await people.orderBy('directMove.sourceId').limit(1).get()).docs;
-  const snapshot = moving ?? (await people.where('isTransferPending', '==', true).limit(1).get()).docs[0];
+  const [pendingMoveSnapshot] = (await people.orderBy('directMove.sourceId').limit(1).get()).docs;
+  const snapshot = pendingMoveSnapshot ?? (await people.where('isTransferPending', '==', true).limit(1).get()).docs[0];
   if (!snapshot) return false;
   for (const runStep of [continueDirectMove, joinChannels, transferMessages, startDirectMove])
     if (await runStep(dependencies, workspaceId, snapshot.data())) return true;

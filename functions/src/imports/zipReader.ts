@@ -86,7 +86,7 @@ class SourceReader extends RandomAccessReader {
 }
 
 /** The result of decoding an unflagged UTF-8 name as CP437, as Windows does. */
-export function misreadName(name: string): string {
+export function decodeNameAsCp437(name: string): string {
   return getFileNameLowLevel(0, Buffer.from(name), [], false);
 }
 
@@ -141,11 +141,11 @@ export async function* readZipEntry(source: ZipSource, entry: ZipEntry): AsyncGe
     headerEnd +
     header.readUInt16LE(LOCAL_HEADER.nameLengthOffset) +
     header.readUInt16LE(LOCAL_HEADER.extraLengthOffset);
-  const data = source.readChunks(offset, offset + entry.compressedSize);
+  const compressedChunks = source.readChunks(offset, offset + entry.compressedSize);
   // An error of the pipeline also destroys its last stream, which rejects the iteration.
   const chunks: AsyncIterable<Buffer> = entry.isDeflated
-    ? pipeline(Readable.from(data, { highWaterMark: 1 }), createInflateRaw(), () => undefined)
-    : data;
+    ? pipeline(Readable.from(compressedChunks, { highWaterMark: 1 }), createInflateRaw(), () => undefined)
+    : compressedChunks;
   let sizeBytes = 0;
   let checksum = 0;
   try {

@@ -47,10 +47,10 @@ async function parsePage(response: Response, charset: string | undefined): Promi
   });
   const scrapeHtml = (): ReturnType<typeof scrapeMetadata> => scrapeMetadata({ html, onlyGetOpenGraphInfo: ['image'] });
   // Parsing is synchronous, and quadratic on some markup. Only a vm timeout can interrupt it.
-  const scraping = runInNewContext('scrapeHtml()', { scrapeHtml }, { timeout: PARSE_TIMEOUT_MS }) as ReturnType<
+  const metadataPromise = runInNewContext('scrapeHtml()', { scrapeHtml }, { timeout: PARSE_TIMEOUT_MS }) as ReturnType<
     typeof scrapeHtml
   >;
-  const { result } = await scraping;
+  const { result } = await metadataPromise;
   const imageReference = (result.ogImage ?? result.twitterImage)?.[0]?.url;
   return {
     title: normalizeField(result.ogTitle ?? result.twitterTitle, MAX_TITLE_LENGTH),

@@ -62,14 +62,14 @@ function writeLinkFields(
   return firestore.runTransaction(async (transaction) => {
     const message = (await transaction.get(reference)).data();
     if (message?.deletedAt !== null) return;
-    const stored = { linkPreviews: message.linkPreviews ?? [], removedCardUrls: message.removedCardUrls ?? [] };
-    const removedCardUrls = intersection(union(stored.removedCardUrls, newRemovedUrls), listUrls(message));
+    const storedFields = { linkPreviews: message.linkPreviews ?? [], removedCardUrls: message.removedCardUrls ?? [] };
+    const removedCardUrls = intersection(union(storedFields.removedCardUrls, newRemovedUrls), listUrls(message));
     const linkPreviews = listPreviewUrls({ ...message, removedCardUrls }).flatMap(
-      (url) => [...stored.linkPreviews, ...newPreviews].find((preview) => preview.url === url) ?? [],
+      (url) => [...storedFields.linkPreviews, ...newPreviews].find((preview) => preview.url === url) ?? [],
     );
-    if (isEqual({ linkPreviews, removedCardUrls }, stored)) return;
+    if (isEqual({ linkPreviews, removedCardUrls }, storedFields)) return;
     transaction.update(reference, { linkPreviews, removedCardUrls, updatedAt: FieldValue.serverTimestamp() });
-    writeImages(transaction, images, { previous: stored.linkPreviews, next: linkPreviews, newPages });
+    writeImages(transaction, images, { previous: storedFields.linkPreviews, next: linkPreviews, newPages });
   });
 }
 

@@ -49,9 +49,9 @@ async function updateStatus(
 
   const manifestData = manifest.data();
   if (manifestData?.attachmentIds.includes(attachment.id)) {
-    const others = manifestData.attachments.filter(({ id }) => id !== attachment.id);
-    if (others.length === 0) transaction.delete(manifest.ref);
-    else transaction.set(manifest.ref, buildManifest(attachment, others));
+    const otherAttachments = manifestData.attachments.filter(({ id }) => id !== attachment.id);
+    if (otherAttachments.length === 0) transaction.delete(manifest.ref);
+    else transaction.set(manifest.ref, buildManifest(attachment, otherAttachments));
   }
 
   if (isEmbedded(attachment, message.data())) {
@@ -75,14 +75,16 @@ async function updateStatus(
 /** Marks the attachment `sent` if its message embeds it, and removes it otherwise. */
 export async function reconcileAttachment(dependencies: Dependencies, key: AttachmentKey): Promise<void> {
   const { firestore, objectStore } = dependencies;
-  const released = await firestore.runTransaction((transaction) => updateStatus(dependencies, transaction, key));
-  if (!released) return;
+  const releasedAttachment = await firestore.runTransaction((transaction) =>
+    updateStatus(dependencies, transaction, key),
+  );
+  if (!releasedAttachment) return;
   // If this fails, the document stays `released` and expired, and the cleanup repeats it.
-  await deleteObjects(objectStore, released.objects);
+  await deleteObjects(objectStore, releasedAttachment.objects);
   await firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(getAttachmentReference(firestore, key));
     // A different `url` is a new reservation of the same id.
-    if (snapshot.data()?.url === released.url) transaction.delete(snapshot.ref);
+    if (snapshot.data()?.url === releasedAttachment.url) transaction.delete(snapshot.ref);
   });
 }
 
@@ -96,14 +98,14 @@ export async function reconcileMessageAttachments(
 }
 
 export async function releaseAbandonedUploads(dependencies: Dependencies): Promise<void> {
-  const expired = await dependencies.firestore
+  const expiredAttachments = await dependencies.firestore
     .collectionGroup('attachments')
     .withConverter<StoredAttachment>(getDocumentConverter<StoredAttachment>())
     .where('expiresAt', '<=', new Date(dependencies.clock.getTime()))
     .limit(CLEANUP_BATCH_SIZE)
     .get();
   const errors: unknown[] = [];
-  for (const document of expired.docs) {
+  for (const document of expiredAttachments.docs) {
     const key = { workspaceId: document.data().workspaceId, attachmentId: document.id };
     await reconcileAttachment(dependencies, key).catch((error: unknown) => errors.push(error));
   }

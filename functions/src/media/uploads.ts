@@ -77,16 +77,25 @@ async function reserveAttachment(
 export const startUpload: CallableHandler<'startUpload'> = async (request, context) => {
   const { firestore, objectStore, clock } = context;
   const key = { workspaceId: request.workspaceId, attachmentId: request.attachment.id };
-  const [previous] = await Promise.all([loadOwnAttachment(context, key), loadWritableConversation(context, request)]);
-  if (previous && (previous.conversationId !== request.conversationId || previous.messageId !== request.messageId))
+  const [previousAttachment] = await Promise.all([
+    loadOwnAttachment(context, key),
+    loadWritableConversation(context, request),
+  ]);
+  if (
+    previousAttachment &&
+    (previousAttachment.conversationId !== request.conversationId || previousAttachment.messageId !== request.messageId)
+  )
     throw new DomainError('invalid-request', `attachmentId ${key.attachmentId} is bound to another message`);
 
-  if (previous?.status === 'released') await reconcileAttachment(context, key);
-  else if (previous && previous.status !== 'sent')
+  if (previousAttachment?.status === 'released') await reconcileAttachment(context, key);
+  else if (previousAttachment && previousAttachment.status !== 'sent')
     await getAttachmentReference(firestore, key).update({
       expiresAt: new Date(clock.getTime() + RESERVATION_LIFETIME_MS),
     });
-  const attachment = previous && previous.status !== 'released' ? previous : await reserveAttachment(context, request);
+  const attachment =
+    previousAttachment && previousAttachment.status !== 'released'
+      ? previousAttachment
+      : await reserveAttachment(context, request);
   const objects = attachment.status === 'uploading' ? attachment.objects : [];
   return { missingParts: (await Promise.all(objects.map((object) => signMissingParts(objectStore, object)))).flat() };
 };
@@ -109,9 +118,10 @@ export const completeUpload: CallableHandler<'completeUpload'> = async (key, con
   }
   await firestore.runTransaction(async (transaction) => {
     const reference = getAttachmentReference(firestore, key);
-    const current = (await transaction.get(reference)).data();
-    if (current?.url !== attachment.url || current.status === 'released') throw createReleasedError();
-    if (current.status !== 'uploading') return;
+    const currentAttachment = (await transaction.get(reference)).data();
+    if (currentAttachment?.url !== attachment.url || currentAttachment.status === 'released')
+      throw createReleasedError();
+    if (currentAttachment.status !== 'uploading') return;
     const manifestReference = getManifestReference(firestore, attachment);
     const { uploaderId, attachments } =
       (await transaction.get(manifestReference)).data() ?? buildManifest(attachment, []);

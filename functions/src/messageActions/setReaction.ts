@@ -26,8 +26,8 @@ export const setReaction: ActorHandler<'setReaction'> = async ({ emoji, isActive
   const field = new FieldPath('reactions', emoji);
   const transform = isActive ? FieldValue.arrayUnion(caller.userId) : FieldValue.arrayRemove(caller.userId);
   await retryOnConflict(async () => {
-    const current = await reference.get();
-    const { reactions } = requireUndeletedMessage(current);
+    const currentSnapshot = await reference.get();
+    const { reactions } = requireUndeletedMessage(currentSnapshot);
     if (hasReacted(reactions, emoji, caller.userId) === isActive) return;
     if (isActive && !canAddReaction(reactions, emoji)) throw new DomainError('reaction-limit');
     // An imported reaction can be joined although its emoji has no image.
@@ -37,7 +37,7 @@ export const setReaction: ActorHandler<'setReaction'> = async ({ emoji, isActive
       !(await hasCustomEmoji(firestore, key.workspaceId, customName))
     )
       throw new DomainError('emoji-unknown', `emoji ${JSON.stringify(emoji)} is not in the workspace`);
-    const precondition = reactions[emoji]?.length ? { exists: true } : { lastUpdateTime: current.updateTime };
+    const precondition = reactions[emoji]?.length ? { exists: true } : { lastUpdateTime: currentSnapshot.updateTime };
     await reference.update(field, transform, 'updatedAt', FieldValue.serverTimestamp(), precondition);
   });
 

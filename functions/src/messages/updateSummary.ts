@@ -28,15 +28,15 @@ export async function rebuildSummary(
     if (!summary) return;
     // The summary's lock serializes handlers, so the last one reads the final state. Querying inside the
     // transaction would also lock the end of the message range and delay every sender.
-    const newest = (await newestQuery.get()).docs[0]?.data();
-    const next = {
+    const newestMessage = (await newestQuery.get()).docs[0]?.data();
+    const nextFields = {
       ...summary,
-      lastMessage: newest ? buildMessagePreview(newest) : null,
-      lastMessageAt: newest?.createdAt ?? null,
+      lastMessage: newestMessage ? buildMessagePreview(newestMessage) : null,
+      lastMessageAt: newestMessage?.createdAt ?? null,
       ...(lastEditedAt && { lastEditedAt: Math.max(lastEditedAt, summary.lastEditedAt ?? 0) }),
       ...(lastImportedAt && { lastImportedAt: Math.max(lastImportedAt, summary.lastImportedAt ?? 0) }),
     };
-    if (!isEqual(next, summary)) transaction.set(summaryReference, next);
+    if (!isEqual(nextFields, summary)) transaction.set(summaryReference, nextFields);
   });
 }
 

@@ -52,9 +52,9 @@ async function encodeText(
   );
   const encodedText = encodeMentions(text, targets).text;
   // The nth occurrence of a shared name is the nth such person, unless that would omit one of them.
-  const picked = encodeMentions(text, targets, mentionIds ?? []);
-  return targets.every(({ userId }) => picked.mentions.includes(userId) || !encodedText.includes(userId))
-    ? picked.text
+  const textWithPickedIds = encodeMentions(text, targets, mentionIds ?? []);
+  return targets.every(({ userId }) => textWithPickedIds.mentions.includes(userId) || !encodedText.includes(userId))
+    ? textWithPickedIds.text
     : encodedText;
 }
 

@@ -47,14 +47,14 @@ export const summarizeNotes: CallableHandler<'summarizeNotes'> = async (key, con
   const meetingText = await loadMeetingText(firestore, key);
   const summarySourceHash = hashText(meetingText);
   const summaryStartedAt = clock.getTime();
-  const previous = await updateNotes(firestore, key, (notes) =>
+  const previousNotes = await updateNotes(firestore, key, (notes) =>
     getSkipReason(notes, summarySourceHash, summaryStartedAt) ? null : { summaryStartedAt },
   );
-  const skipReason = getSkipReason(previous, summarySourceHash, summaryStartedAt);
+  const skipReason = getSkipReason(previousNotes, summarySourceHash, summaryStartedAt);
   if (skipReason) return { outcome: skipReason };
 
   // If the process terminates before it reverses this charge, the next attempt has the same id and uses it.
-  const summaryCount = previous.summaryCount + 1;
+  const summaryCount = previousNotes.summaryCount + 1;
   const chargeKey = { workspaceId: key.workspaceId, chargeId: `summary:${key.callId}:${summaryCount}` };
   try {
     await spendAiCredit(context, chargeKey);

@@ -77,7 +77,7 @@ export async function buildDigestMail(
   const getUrl = (path: string): string => new URL(path, WEB_URL).href;
   const listedItems = items.slice(0, MAX_LISTED_ITEM_COUNT);
   const omittedCount = items.length - listedItems.length;
-  const omission = omittedCount > 0 ? `And ${omittedCount} more in Halyard.` : '';
+  const omittedCountText = omittedCount > 0 ? `And ${omittedCount} more in Halyard.` : '';
   const subject = `${items.length} unread ${items.length === 1 ? 'notification' : 'notifications'} in ${name}`;
   const unsubscribeUrl = buildUnsubscribeUrl(dependencies, key);
   return {
@@ -87,14 +87,14 @@ export async function buildDigestMail(
     unsubscribeUrl,
     text: [
       ...listedItems.map(({ title, body, target }) => `${title}\n${body}\n${getUrl(getTargetPath(target))}`),
-      ...(omission ? [omission] : []),
+      ...(omittedCountText ? [omittedCountText] : []),
       `Stop these emails from ${name}: ${unsubscribeUrl}`,
     ].join('\n\n'),
     html: `<!doctype html><html lang="en"><meta charset="utf-8"><meta name="viewport" content="width=device-width">
 <body style="max-width:560px;margin:0 auto;padding:16px;background:#fff;color:#12232e;font:16px/1.4 system-ui,sans-serif;overflow-wrap:anywhere">
 <h1 style="font-size:20px">${escapeHtml(subject)}</h1>
 ${listedItems.map((item) => renderItem(item, getUrl(getTargetPath(item.target)))).join('\n')}
-<p>${omission}</p>
+<p>${omittedCountText}</p>
 <p style="font-size:13px">${renderLink(unsubscribeUrl, `Stop these emails from ${name}`)}</p></body></html>`,
   };
 }

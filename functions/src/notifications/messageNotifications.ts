@@ -50,7 +50,7 @@ async function loadMessageEvent(
   if (!conversation || !message || !getMessagePolicy(message).isNotified) return null;
 
   const { id: messageId, authorId, parentId } = message;
-  const [mentioned, followerIds, keywordUserIds, subscriberIds] = await Promise.all([
+  const [mentionAudience, followerIds, keywordUserIds, subscriberIds] = await Promise.all([
     loadMentionAudience(dependencies, conversation, message, before?.mentions ?? []),
     listReplyAudienceIds(dependencies, conversation, message),
     listKeywordAudienceIds(firestore, conversation, message.text),
@@ -66,14 +66,14 @@ async function loadMessageEvent(
     conversation,
     createdAt: message.editedAt ?? message.createdAt,
     audiences: [
-      { userIds: mentioned.addedUserIds, content: mention },
-      { userIds: mentioned.userIds, content: mention, isUpdateOnly: true },
+      { userIds: mentionAudience.addedUserIds, content: mention },
+      { userIds: mentionAudience.userIds, content: mention, isUpdateOnly: true },
       { userIds: followerIds, content: { ...content, type: 'reply' }, isUpdateOnly: isEdit },
       { userIds: keywordUserIds, content: { ...content, type: 'keyword' }, isUpdateOnly: isEdit },
       { userIds: subscriberIds, content: null, isUpdateOnly: isEdit },
     ],
     push: {
-      ...formatMessagePush(conversation, mentioned.author?.displayName ?? '', preview, getName),
+      ...formatMessagePush(conversation, mentionAudience.author?.displayName ?? '', preview, getName),
       target: { kind: 'message', workspaceId, conversationId, parentId, messageId },
     },
   };

@@ -111,9 +111,15 @@ function buildNotification(
   key: NotificationKey,
   { actorId, createdAt }: NotificationEvent,
   content: NotificationContent,
-  previous: UserNotification | undefined,
+  previousNotification: UserNotification | undefined,
 ): UserNotification {
-  return { ...content, ...key, actorId, read: previous?.read ?? false, createdAt: previous?.createdAt ?? createdAt };
+  return {
+    ...content,
+    ...key,
+    actorId,
+    read: previousNotification?.read ?? false,
+    createdAt: previousNotification?.createdAt ?? createdAt,
+  };
 }
 
 function enqueueAlerts(
@@ -191,13 +197,15 @@ async function writeNextBatch(
   const newRecipients: NewRecipient[] = [];
   for (const key of keys) {
     const reference = getCollection(firestore, getNotificationsPath(workspaceId, key.userId)).doc(id);
-    const previous = notifications.find(({ userId }) => userId === key.userId);
+    const previousNotification = notifications.find(({ userId }) => userId === key.userId);
     const recipient = recipients.find(({ userId }) => userId === key.userId);
-    const audience = event && recipient && selectAudience(event, recipient, previous !== undefined);
-    const next = event && audience?.content && buildNotification(key, event, audience.content, previous);
-    if (next && !isEqual(next, previous)) transaction.set(reference, next);
-    if (!next && previous) transaction.delete(reference);
-    if (next) isListed = true;
+    const audience = event && recipient && selectAudience(event, recipient, previousNotification !== undefined);
+    const nextNotification =
+      event && audience?.content && buildNotification(key, event, audience.content, previousNotification);
+    if (nextNotification && !isEqual(nextNotification, previousNotification))
+      transaction.set(reference, nextNotification);
+    if (!nextNotification && previousNotification) transaction.delete(reference);
+    if (nextNotification) isListed = true;
     if (audience && !notifiedUserIds.includes(key.userId))
       newRecipients.push({ ...recipient, type: getAudienceType(audience) });
   }

@@ -78,9 +78,10 @@ function claimEmails({ firestore, clock }: Dependencies, key: MemberKey): Promis
     const time = clock.getTime();
     const { docs } = await transaction.get(query);
     if (!docs.some((document) => document.data().dueAt <= time)) return [];
-    const available = docs.filter((document) => !document.data().isLeased || document.data().dueAt <= time);
-    for (const { ref } of available) transaction.update(ref, { isLeased: true, dueAt: new Date(time + LEASE_MS) });
-    return available.map((document) => document.data());
+    const unleasedDocuments = docs.filter((document) => !document.data().isLeased || document.data().dueAt <= time);
+    for (const { ref } of unleasedDocuments)
+      transaction.update(ref, { isLeased: true, dueAt: new Date(time + LEASE_MS) });
+    return unleasedDocuments.map((document) => document.data());
   });
 }
 

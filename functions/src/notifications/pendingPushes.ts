@@ -9,7 +9,12 @@ import type { CollectionPath, Stored } from '@domain/common/documents';
 import { MINUTE_MS } from '@domain/common/durations';
 import { isNotificationEnabled, isPushSuspended, type PreferenceType } from '@domain/notifications/preferences';
 import type { PushMessage } from '@domain/notifications/push';
-import { DESK_ACTIVITY_ID, DESK_TIMEOUT_MS, getDeskActivityPath, type Alert } from '@domain/notifications/pushState';
+import {
+  DESKTOP_ACTIVITY_ID,
+  DESKTOP_ACTIVITY_TIMEOUT_MS,
+  getDesktopActivityPath,
+  type Alert,
+} from '@domain/notifications/pushState';
 import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { getCollection, getCollectionGroup } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
@@ -91,10 +96,10 @@ async function isDeviceDeferred(
   { target }: PushMessage,
 ): Promise<boolean> {
   if (platform === 'web' || target.kind === 'call') return false;
-  const activity = await getCollection(firestore, getDeskActivityPath(target.workspaceId, userId))
-    .doc(DESK_ACTIVITY_ID)
+  const activity = await getCollection(firestore, getDesktopActivityPath(target.workspaceId, userId))
+    .doc(DESKTOP_ACTIVITY_ID)
     .get();
-  return clock.getTime() - (activity.data()?.updatedAt ?? 0) < DESK_TIMEOUT_MS;
+  return clock.getTime() - (activity.data()?.updatedAt ?? 0) < DESKTOP_ACTIVITY_TIMEOUT_MS;
 }
 
 /** Resolves to whether a device failed. */
@@ -137,22 +142,22 @@ export async function sendNewPush(dependencies: Dependencies, push: PendingPush)
   for (const delayMs of RETRY_DELAYS_MS[push.message.target.kind === 'call' ? 'call' : 'other']) {
     if (!hasFailed) return;
     await delay(delayMs);
-    const current = (await getReference(dependencies.firestore, push).get()).data();
-    hasFailed = current !== undefined && (await retryPush(dependencies, current));
+    const currentPush = (await getReference(dependencies.firestore, push).get()).data();
+    hasFailed = currentPush !== undefined && (await retryPush(dependencies, currentPush));
   }
 }
 
 async function claimAndRetry(dependencies: Dependencies, reference: PushReference): Promise<void> {
   const time = dependencies.clock.getTime();
   const push = await dependencies.firestore.runTransaction(async (transaction) => {
-    const current = (await transaction.get(reference)).data();
-    if (!current || current.nextAttemptAt > time) return null;
-    const backoffMs = Math.min(MINUTE_MS * 2 ** current.attemptCount, MAX_BACKOFF_MS);
+    const currentPush = (await transaction.get(reference)).data();
+    if (!currentPush || currentPush.nextAttemptAt > time) return null;
+    const backoffMs = Math.min(MINUTE_MS * 2 ** currentPush.attemptCount, MAX_BACKOFF_MS);
     transaction.update(reference, {
-      attemptCount: current.attemptCount + 1,
+      attemptCount: currentPush.attemptCount + 1,
       nextAttemptAt: new Date(time + backoffMs),
     });
-    return current;
+    return currentPush;
   });
   if (push) await retryPush(dependencies, push);
 }

@@ -75,9 +75,12 @@ export const dismissReadPushes: CallableHandler<'dismissReadPushes'> = async ({ 
   );
   const { dismissedGroupIds, remaining } = await firestore.runTransaction(async (transaction) => {
     // A group that has received another push meanwhile stays.
-    const current = decodeAlerts(await transaction.get(reference));
-    const alertsByGroupId = pickBy(current, (alert) => !readAlerts.some((readAlert) => isEqual(readAlert, alert)));
-    const groupIds = Object.keys(current).filter((groupId) => !(groupId in alertsByGroupId));
+    const currentAlerts = decodeAlerts(await transaction.get(reference));
+    const alertsByGroupId = pickBy(
+      currentAlerts,
+      (alert) => !readAlerts.some((readAlert) => isEqual(readAlert, alert)),
+    );
+    const groupIds = Object.keys(currentAlerts).filter((groupId) => !(groupId in alertsByGroupId));
     if (groupIds.length > 0) transaction.set(reference, { alertsByGroupId });
     return { dismissedGroupIds: groupIds, remaining: Object.values(alertsByGroupId) };
   });

@@ -171,8 +171,8 @@ export async function startRetentionJob(
   workspaceId: string,
 ): Promise<void> {
   const { firestore, clock } = dependencies;
-  const running = (await transaction.get(getJobReference(firestore, getJobId(retentionJob, workspaceId)))).data();
-  const expiredCount = (running?.cursor as RetentionCursor | undefined)?.expiredCount ?? 0;
+  const runningJob = (await transaction.get(getJobReference(firestore, getJobId(retentionJob, workspaceId)))).data();
+  const expiredCount = (runningJob?.cursor as RetentionCursor | undefined)?.expiredCount ?? 0;
   const startTime = clock.getTime();
   enqueueJob(dependencies, transaction, retentionJob, workspaceId, {
     workspaceId,

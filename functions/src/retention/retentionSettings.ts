@@ -65,7 +65,7 @@ async function countExpiredContent(
   return { messageCount, fileCount: (await files.count().get()).data().count };
 }
 
-async function listGovernedIds(
+async function listAffectedIds(
   firestore: Firestore,
   policy: RetentionPolicy,
   { workspaceId, channelId }: RetentionChange,
@@ -81,7 +81,7 @@ export const previewRetention: CallableHandler<'previewRetention'> = async (chan
   const { workspaceId } = change;
   const policy = await buildChangedPolicy(context, await loadRetentionPolicy(firestore, workspaceId), change);
   const counts = [];
-  for (const conversationIds of chunk(await listGovernedIds(firestore, policy, change), MAX_CONCURRENT_COUNT_QUERIES)) {
+  for (const conversationIds of chunk(await listAffectedIds(firestore, policy, change), MAX_CONCURRENT_COUNT_QUERIES)) {
     const requests = conversationIds.flatMap((conversationId) => {
       const cutoffTime = getRetentionCutoff(policy, conversationId, clock.getTime());
       return cutoffTime === null ? [] : [countExpiredContent(firestore, { workspaceId, conversationId }, cutoffTime)];

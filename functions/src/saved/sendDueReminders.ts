@@ -34,10 +34,10 @@ async function loadReminderEvent(
   transaction: Transaction,
   reminder: ReminderSnapshot,
 ): Promise<NotificationEvent | null> {
-  const saved = reminder.data();
-  const { workspaceId, conversationId, userId } = saved;
-  const message = (await transaction.get(getMessageReference(firestore, saved))).data();
-  const conversation = (await transaction.get(getConversationReference(firestore, saved))).data();
+  const savedMessage = reminder.data();
+  const { workspaceId, conversationId, userId } = savedMessage;
+  const message = (await transaction.get(getMessageReference(firestore, savedMessage))).data();
+  const conversation = (await transaction.get(getConversationReference(firestore, savedMessage))).data();
   if (!conversation || message?.deletedAt !== null) return null;
 
   const { id: targetId, authorId, parentId, createdAt: messageCreatedAt } = message;

@@ -44,16 +44,16 @@ async function isUnchanged(transaction: Transaction, schedule: ScheduleSnapshot)
   return isEqual((await transaction.get(schedule.ref)).data(), schedule.data());
 }
 
-/** A client wrote `scheduled.attachments`, so the metadata comes from the manifest. */
+/** A client wrote `scheduledMessage.attachments`, so the metadata comes from the manifest. */
 async function loadContent(
   { firestore }: Dependencies,
   transaction: Transaction,
-  scheduled: ScheduledMessage,
+  scheduledMessage: ScheduledMessage,
 ): Promise<MessageContent> {
-  const { id: messageId, authorId, attachmentIds } = scheduled;
-  const content = { ...pick(scheduled, ['text', 'mentions', 'quotedId']), attachmentIds, attachments: [] };
+  const { id: messageId, authorId, attachmentIds } = scheduledMessage;
+  const content = { ...pick(scheduledMessage, ['text', 'mentions', 'quotedId']), attachmentIds, attachments: [] };
   if (attachmentIds.length === 0) return content;
-  const manifest = (await transaction.get(getManifestReference(firestore, { ...scheduled, messageId }))).data();
+  const manifest = (await transaction.get(getManifestReference(firestore, { ...scheduledMessage, messageId }))).data();
   if (manifest?.uploaderId !== authorId || xor(manifest.attachmentIds, attachmentIds).length > 0)
     throw new DomainError('upload-failed', `The manifest of messageId ${messageId} has other attachmentIds`);
   return {
@@ -63,15 +63,16 @@ async function loadContent(
 }
 
 async function sendMessage(dependencies: Dependencies, schedule: ScheduleSnapshot): Promise<void> {
-  const scheduled = schedule.data();
-  const { id: messageId, workspaceId, conversationId, parentId, authorId, isBroadcast } = scheduled;
+  const scheduledMessage = schedule.data();
+  const { id: messageId, workspaceId, conversationId, parentId, authorId, isBroadcast } = scheduledMessage;
   const context = await loadSystemContext(dependencies, { workspaceId, userId: authorId });
-  if (scheduled.mentions.some(isBroadcastMention)) await consumeRateLimit(dependencies, BROADCAST_RATE_LIMIT, authorId);
+  if (scheduledMessage.mentions.some(isBroadcastMention))
+    await consumeRateLimit(dependencies, BROADCAST_RATE_LIMIT, authorId);
   let isInserted = false;
   await postMessage(context, { workspaceId, conversationId, parentId, messageId }, async (transaction) => {
     if (!(await isUnchanged(transaction, schedule)))
       throw new DomainError('schedule-settled', `The schedule of messageId ${messageId} has changed`);
-    const content = await loadContent(dependencies, transaction, scheduled);
+    const content = await loadContent(dependencies, transaction, scheduledMessage);
     transaction.delete(schedule.ref);
     isInserted = true;
     return { kindFields: { kind: 'text' }, origin: 'user', content, isBroadcast };
@@ -87,22 +88,22 @@ async function returnMessage(
   failureCode: ErrorCode,
 ): Promise<void> {
   const { firestore, clock } = dependencies;
-  const scheduled = schedule.data();
-  const { workspaceId, conversationId, authorId, sendAt } = scheduled;
+  const scheduledMessage = schedule.data();
+  const { workspaceId, conversationId, authorId, sendAt } = scheduledMessage;
   const isReturned = await firestore.runTransaction(async (transaction) => {
     if (!(await isUnchanged(transaction, schedule))) return false;
     transaction.update(schedule.ref, { sendAt: null, failureCode });
     return true;
   });
   if (!isReturned) return;
-  const content = { ...pick(scheduled, ['text', 'mentions', 'quotedId']), attachmentIds: [], attachments: [] };
-  const preview = buildMessagePreview(buildMessage({ ...scheduled, content }, clock.getTime()));
+  const content = { ...pick(scheduledMessage, ['text', 'mentions', 'quotedId']), attachmentIds: [], attachments: [] };
+  const preview = buildMessagePreview(buildMessage({ ...scheduledMessage, content }, clock.getTime()));
   const getName = await loadNameLookup(firestore, workspaceId, [preview.text]);
   await notifyUsers(dependencies, {
     workspaceId,
     sourceKey: `${schedule.ref.path}@${sendAt}`,
     loadEvent: async (transaction) => {
-      const conversation = (await transaction.get(getConversationReference(firestore, scheduled))).data();
+      const conversation = (await transaction.get(getConversationReference(firestore, scheduledMessage))).data();
       if (!conversation) return null;
       const { body } = formatMessagePush(conversation, '', preview, getName);
       const target = { kind: 'conversation', workspaceId, conversationId } as const;
@@ -118,7 +119,7 @@ async function returnMessage(
 }
 
 /** A refusal returns the message. After any other failure it stays due, and the next run repeats it. */
-async function settleSchedule(dependencies: Dependencies, schedule: ScheduleSnapshot): Promise<void> {
+async function processSchedule(dependencies: Dependencies, schedule: ScheduleSnapshot): Promise<void> {
   try {
     await sendMessage(dependencies, schedule);
   } catch (error) {
@@ -140,7 +141,7 @@ export async function sendDueMessages(dependencies: Dependencies): Promise<void>
       for (const [index, schedule] of schedules.entries())
         await (
           index < MAX_MESSAGES_PER_AUTHOR
-            ? settleSchedule(dependencies, schedule)
+            ? processSchedule(dependencies, schedule)
             : returnMessage(dependencies, schedule, 'rate-limited')
         ).catch((error: unknown) => logError(`Scheduled message ${schedule.ref.path} failed`, error));
     },

@@ -62,7 +62,7 @@ function listSharedTerms({ text, parts }: QueryWord, forms: string[]): string[] 
   return forms
     .map(listWordTerms)
     .reduce(
-      (shared, terms) => intersection(shared, terms),
+      (sharedTerms, terms) => intersection(sharedTerms, terms),
       [...text].length < MIN_INFIX_LENGTH ? [text] : spreadTrigrams,
     );
 }

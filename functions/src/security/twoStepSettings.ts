@@ -48,11 +48,11 @@ export const startTwoStepSetup: CallableHandler<'startTwoStepSetup'> = async ({ 
   return firestore.runTransaction(async (transaction) => {
     const user = requireData(await transaction.get(getCollection(firestore, USERS_PATH).doc(userId)));
     if (user.totpEnabled) throw new DomainError('two-step-already-enabled');
-    const previous = (await transaction.get(reference)).data();
+    const previousSecrets = (await transaction.get(reference)).data();
     // The authenticator app can already have the key that this session was shown.
     const secret =
-      previous?.pendingChange?.sessionId === sessionId
-        ? decryptSecret(context, userId, previous.encryptedSecret)
+      previousSecrets?.pendingChange?.sessionId === sessionId
+        ? decryptSecret(context, userId, previousSecrets.encryptedSecret)
         : generateTotpSecret();
     transaction.set(reference, {
       id: userId,

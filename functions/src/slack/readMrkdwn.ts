@@ -62,9 +62,9 @@ function readSpans(context: MarkupContext, line: string): MarkupSpan[] {
     spans.push(createTextSpan(decodeEntities(line.slice(endIndex, index))));
     endIndex = index + source.length;
     const mark = MARKS_BY_DELIMITER[groups.run ?? ''];
-    const [previous, next] = [line[index - 1] ?? ' ', line[endIndex] ?? ' '];
+    const [previousCharacter, nextCharacter] = [line[index - 1] ?? ' ', line[endIndex] ?? ' '];
     const opener = spans[openerIndexes.get(source) ?? -1];
-    if (mark && opener && previous.trim() !== '' && !WORD_PATTERN.test(next)) {
+    if (mark && opener && previousCharacter.trim() !== '' && !WORD_PATTERN.test(nextCharacter)) {
       opener.text = '';
       for (const span of spans.slice(openerIndexes.get(source))) span.marks = [...span.marks, mark];
       openerIndexes.delete(source);
@@ -72,7 +72,8 @@ function readSpans(context: MarkupContext, line: string): MarkupSpan[] {
     else if (target !== undefined) spans.push(readReference(context, target, label));
     else if (groups.emoji !== undefined) spans.push(createTextSpan(convertShortName(groups.emoji)));
     else {
-      if (mark && next.trim() !== '' && !WORD_PATTERN.test(previous)) openerIndexes.set(source, spans.length);
+      if (mark && nextCharacter.trim() !== '' && !WORD_PATTERN.test(previousCharacter))
+        openerIndexes.set(source, spans.length);
       spans.push(createTextSpan(decodeEntities(source)));
     }
   }
@@ -100,8 +101,8 @@ export function readMrkdwn(context: MarkupContext, text: string): MarkupLine[] {
 
 /** A `plain_text` object or a title: only entities and emoji are converted. */
 export function readPlainText(text: string): MarkupLine[] {
-  const converted = text.replace(/(?<!\d):([\w+'-]{1,100}(?:::skin-tone-\d)?):/g, (_source, name: string) =>
+  const convertedText = text.replace(/(?<!\d):([\w+'-]{1,100}(?:::skin-tone-\d)?):/g, (_source, name: string) =>
     convertShortName(name),
   );
-  return text === '' ? [] : splitIntoLines([createTextSpan(decodeEntities(converted))]);
+  return text === '' ? [] : splitIntoLines([createTextSpan(decodeEntities(convertedText))]);
 }

@@ -81,11 +81,11 @@ function readBlock(context: MarkupContext, block: JsonObject): MarkupLine[] | nu
 /** The result of `readFallback` replaces blocks that are absent, empty or unknown. */
 function readBlocks(context: MarkupContext, blocks: unknown, readFallback: () => MarkupLine[]): MarkupLine[] {
   const blockLines = listObjects(blocks).map((block) => readBlock(context, block));
-  const lines = blockLines.flatMap((known) => known ?? []);
+  const lines = blockLines.flatMap((parsedLines) => parsedLines ?? []);
   if (!hasVisibleText(lines)) return readFallback();
   if (!blockLines.includes(null)) return lines;
-  const knownTexts = new Set(lines.map(getLineText));
-  return [...readFallback().filter((line) => !knownTexts.has(getLineText(line))), ...lines];
+  const seenTexts = new Set(lines.map(getLineText));
+  return [...readFallback().filter((line) => !seenTexts.has(getLineText(line))), ...lines];
 }
 
 function parseColor(color: string): string | null {

@@ -73,20 +73,23 @@ function createSpanWriter(blocks: TextBlock[], mentions: string[]): SpanWriter {
       const mrkdwn = `<${encodeEntities(url).replaceAll('|', '%7C')}${label}>`;
       return { mrkdwn, elements: [{ type: 'link', url, text }] };
     }
-    const located = mentionsBySpan.get(span) ?? [];
-    const fragments = located.flatMap(({ startIndex, endIndex, userIds }, index) => [
-      writeProse(text.slice(located[index - 1]?.endIndex ?? 0, startIndex)),
+    const spanMentions = mentionsBySpan.get(span) ?? [];
+    const fragments = spanMentions.flatMap(({ startIndex, endIndex, userIds }, index) => [
+      writeProse(text.slice(spanMentions[index - 1]?.endIndex ?? 0, startIndex)),
       ...userIds.map((userId) => writeMention(userId, text.slice(startIndex, endIndex))),
     ]);
-    return joinFragments([...fragments, writeProse(text.slice(located.at(-1)?.endIndex))], '');
+    return joinFragments([...fragments, writeProse(text.slice(spanMentions.at(-1)?.endIndex))], '');
   };
   return (span) => {
     const { mrkdwn, elements } = writeContent(span);
     const content = mrkdwn.trim();
     if (span.marks.length === 0 || content === '') return { mrkdwn, elements };
     const style = Object.fromEntries(span.marks.map((mark) => [STYLE_NAMES[mark], true]));
-    const marked = span.marks.reduceRight((inner, mark) => DELIMITERS[mark] + inner + DELIMITERS[mark], content);
-    return { mrkdwn: mrkdwn.replace(content, () => marked), elements: elements.map((item) => ({ ...item, style })) };
+    const markedText = span.marks.reduceRight((inner, mark) => DELIMITERS[mark] + inner + DELIMITERS[mark], content);
+    return {
+      mrkdwn: mrkdwn.replace(content, () => markedText),
+      elements: elements.map((item) => ({ ...item, style })),
+    };
   };
 }
 
@@ -114,8 +117,8 @@ function writeBlocks(blocks: TextBlock[], writeSpan: SpanWriter, isQuoted: boole
       case 'list':
         return joinFragments(
           block.items.flatMap(({ marker, blocks: itemBlocks }) => {
-            const [first] = itemBlocks;
-            const spans = first?.type === 'paragraph' ? first.spans : [];
+            const [firstBlock] = itemBlocks;
+            const spans = firstBlock?.type === 'paragraph' ? firstBlock.spans : [];
             const item = writeSection('rich_text_section', joinFragments(spans.map(writeSpan), ''));
             const style = marker === '•' ? { style: 'bullet' } : { style: 'ordered', offset: parseInt(marker, 10) - 1 };
             const nestedBlocks = itemBlocks.slice(spans.length > 0 ? 1 : 0);

@@ -133,9 +133,9 @@ export function redeemSsoCode<Result>(
   const { firestore, clock } = dependencies;
   const reference = getCollection(firestore, SSO_CODES_PATH).doc(hashText(code));
   return runContendedTransaction(firestore, async (transaction) => {
-    const stored = (await transaction.get(reference)).data();
-    if (!stored || stored.expiresAt <= clock.getTime()) throw new DomainError('sso-expired');
-    const { id, binding, encryptedAssertion } = stored;
+    const storedRecord = (await transaction.get(reference)).data();
+    if (!storedRecord || storedRecord.expiresAt <= clock.getTime()) throw new DomainError('sso-expired');
+    const { id, binding, encryptedAssertion } = storedRecord;
     if (
       binding.codeChallenge !== hashText(codeVerifier) ||
       binding.purpose !== purpose ||

@@ -44,12 +44,16 @@ async function resolveClientSecret(
 ): Promise<string | null> {
   if (protocol === 'saml') return null;
   if (clientSecret !== '') return encryptSecret(dependencies, workspaceId, clientSecret);
-  const stored = (await getConnectionRecords(dependencies).doc(workspaceId).get()).data()?.draft;
+  const storedDraft = (await getConnectionRecords(dependencies).doc(workspaceId).get()).data()?.draft;
   // With another metadataUrl, the stored secret would be sent to a server of the admin's choice.
-  if (stored?.metadataUrl !== metadataUrl || stored.clientId !== clientId || stored.encryptedClientSecret === null) {
+  if (
+    storedDraft?.metadataUrl !== metadataUrl ||
+    storedDraft.clientId !== clientId ||
+    storedDraft.encryptedClientSecret === null
+  ) {
     throw new DomainError('sso-client-secret-required');
   }
-  return stored.encryptedClientSecret;
+  return storedDraft.encryptedClientSecret;
 }
 
 export const saveSsoConnection: CallableHandler<'saveSsoConnection'> = async ({ workspaceId, connection }, context) => {

@@ -57,7 +57,7 @@ export async function loadRecordPage<Model extends SourceFields & { id: string }
       return (cursorValues ? query.startAfter(...cursorValues) : query).get();
     }),
   );
-  const merged = orderBy(
+  const mergedRecords = orderBy(
     uniqBy(
       snapshots.flatMap(({ docs }) => docs),
       ({ id }) => id,
@@ -65,13 +65,13 @@ export async function loadRecordPage<Model extends SourceFields & { id: string }
     fields,
     [direction],
   );
-  const records = merged.slice(0, pageSize);
+  const records = mergedRecords.slice(0, pageSize);
   const conversations = await loadDocumentsById(
     context.firestore,
     getConversationsPath(member.workspaceId),
     uniq(records.flatMap((record) => record.sourceConversationId ?? [])),
   );
-  const lastRecord = merged.length > pageSize ? records.at(-1) : undefined;
+  const lastRecord = mergedRecords.length > pageSize ? records.at(-1) : undefined;
   return {
     items: records.filter((record) => {
       const conversation = conversations.get(record.sourceConversationId ?? '');

@@ -45,15 +45,19 @@ export async function updateNextOccurrence(dependencies: Dependencies, key: Task
   await firestore.runTransaction(async (transaction) => {
     const task = (await transaction.get(reference)).data();
     if (task?.status === 'done' && task.nextTaskId === null) {
-      const next = await buildNextOccurrence(dependencies, task);
-      if (!next) return;
-      const isOwnerActive = await isActiveMember(firestore, transaction, key.workspaceId, next.ownerId);
-      transaction.create(reference.parent.doc(next.id), isOwnerActive ? next : buildReturnedTask(next, next.createdAt));
-      transaction.update(reference, { nextTaskId: next.id });
+      const nextOccurrence = await buildNextOccurrence(dependencies, task);
+      if (!nextOccurrence) return;
+      const isOwnerActive = await isActiveMember(firestore, transaction, key.workspaceId, nextOccurrence.ownerId);
+      transaction.create(
+        reference.parent.doc(nextOccurrence.id),
+        isOwnerActive ? nextOccurrence : buildReturnedTask(nextOccurrence, nextOccurrence.createdAt),
+      );
+      transaction.update(reference, { nextTaskId: nextOccurrence.id });
     } else if (task?.status === 'open' && task.nextTaskId !== null) {
       const nextReference = reference.parent.doc(task.nextTaskId);
-      const next = (await transaction.get(nextReference)).data();
-      const isKept = next !== undefined && !isEqual(pick(next, COMPARED_FIELDS), pick(task, COMPARED_FIELDS));
+      const nextOccurrence = (await transaction.get(nextReference)).data();
+      const isKept =
+        nextOccurrence !== undefined && !isEqual(pick(nextOccurrence, COMPARED_FIELDS), pick(task, COMPARED_FIELDS));
       if (!isKept) transaction.delete(nextReference);
       // A kept occurrence continues the series alone.
       transaction.update(reference, { nextTaskId: null, ...(isKept && { recurrence: null, recurrenceStartAt: null }) });

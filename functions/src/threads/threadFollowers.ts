@@ -36,15 +36,15 @@ export function getThreadReference(firestore: Firestore, key: ThreadKey): Docume
   return getCollection(firestore, getThreadsPath(key.workspaceId)).doc(getThreadId(key));
 }
 
-/** Completes `known` with the parent's author and the authors of the replies since `known.lastReplyAt`. */
+/** Extends `knownAudience` with the parent's author and the authors of the replies since its `lastReplyAt`. */
 export async function loadThreadAudience(
   firestore: Firestore,
   key: ThreadKey,
-  known: KnownAudience = {},
+  knownAudience: KnownAudience = {},
 ): Promise<ThreadAudience> {
   const messages = getCollection(firestore, getMessagesPath(key));
   const replies = messages.where('parentId', '==', key.parentId).orderBy('createdAt', 'desc');
-  const scannedTime = known.lastReplyAt ?? 0;
+  const scannedTime = knownAudience.lastReplyAt ?? 0;
   const [conversationSnapshot, parentSnapshot, newReplies, overlapReplies] = await Promise.all([
     getConversationReference(firestore, key).get(),
     messages.doc(key.parentId).get(),
@@ -59,8 +59,8 @@ export async function loadThreadAudience(
   const authorIds = compact(
     [parentSnapshot, ...newReplies.docs, ...overlapReplies.docs].map((snapshot) => snapshot.data()?.authorId),
   );
-  const participantIds = uniq([...(known.participantIds ?? []), ...authorIds]).sort();
-  const followOverrides = known.followOverrides ?? {};
+  const participantIds = uniq([...(knownAudience.participantIds ?? []), ...authorIds]).sort();
+  const followOverrides = knownAudience.followOverrides ?? {};
   const defaultFollowerIds = conversation ? listDefaultFollowerIds(conversation) : [];
   const candidateIds = uniq([...participantIds, ...defaultFollowerIds, ...Object.keys(followOverrides)]).filter(
     (userId) => followOverrides[userId] !== false,

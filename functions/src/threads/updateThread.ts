@@ -46,7 +46,7 @@ export function rebuildThread(
   // Every run writes the thread, which serializes the runs, so the last one reads the final replies.
   // The queries stay outside the transaction, where their range locks would delay senders.
   return firestore.runTransaction(async (transaction) => {
-    const stored = (await transaction.get(threadReference)).data();
+    const storedThread = (await transaction.get(threadReference)).data();
     const [newestReplies, replyAggregate] = await Promise.all([
       replies.limit(RECENT_REPLY_COUNT).get(),
       replies.count().get(),
@@ -55,15 +55,15 @@ export function rebuildThread(
     const [lastReply] = recentReplies;
     const replyCount = replyAggregate.data().count;
     const audience = await loadThreadAudience(firestore, key, {
-      lastReplyAt: stored?.lastReplyAt,
-      participantIds: [...(stored?.participantIds ?? []), ...participantIds],
-      followOverrides: { ...stored?.followOverrides, ...followOverrides },
+      lastReplyAt: storedThread?.lastReplyAt,
+      participantIds: [...(storedThread?.participantIds ?? []), ...participantIds],
+      followOverrides: { ...storedThread?.followOverrides, ...followOverrides },
     });
     const parent = (await transaction.get(parentReference)).data();
-    if (!parent && stored) transaction.delete(threadReference);
+    if (!parent && storedThread) transaction.delete(threadReference);
     if (parent?.parentId !== null) return false;
 
-    const importTime = Math.max(lastImportedAt, stored?.lastImportedAt ?? 0);
+    const importTime = Math.max(lastImportedAt, storedThread?.lastImportedAt ?? 0);
     const countedReplies = recentReplies.filter((reply) => getMessagePolicy(reply).canBeUnread);
     const lastReplyAt = lastReply?.createdAt ?? null;
     transaction.set(threadReference, {

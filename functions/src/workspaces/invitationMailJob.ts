@@ -50,10 +50,10 @@ async function sendInvitationMail(dependencies: Dependencies, code: string): Pro
     ? await mailSender.sendMail(await buildMail(dependencies, invite, invite.recipient))
     : 'unsent';
   await firestore.runTransaction(async (transaction) => {
-    const current = (await transaction.get(reference)).data();
+    const currentInvite = (await transaction.get(reference)).data();
     // The invitation can be accepted, revoked or resent while its mail is being sent.
-    if (current?.recipient && current.createdAt === invite.createdAt)
-      transaction.update(reference, { recipient: { ...current.recipient, mailStatus } });
+    if (currentInvite?.recipient && currentInvite.createdAt === invite.createdAt)
+      transaction.update(reference, { recipient: { ...currentInvite.recipient, mailStatus } });
   });
 }
 

@@ -77,14 +77,14 @@ export function assertInviteUsable(...parameters: Parameters<typeof getInviteErr
   if (errorCode) throw new DomainError(errorCode);
 }
 
-export function assertInviteAdmits({ recipient, allowedDomains }: InviteRecord, applicant: Applicant): void {
-  if (recipient && recipient.email !== applicant.email)
+export function assertInviteAdmits({ recipient, allowedDomains }: InviteRecord, candidate: Applicant): void {
+  if (recipient && recipient.email !== candidate.email)
     throw new DomainError('invite-email-mismatch', 'email differs from recipient.email', { email: recipient.email });
-  if (allowedDomains?.every((domain) => !applicant.email.endsWith(`@${domain}`)))
+  if (allowedDomains?.every((domain) => !candidate.email.endsWith(`@${domain}`)))
     throw new DomainError('invite-domain-mismatch', 'email is outside allowedDomains', {
       domains: allowedDomains.join(', '),
     });
-  if ((recipient ?? allowedDomains) && !applicant.emailVerified) throw new DomainError('invite-email-unverified');
+  if ((recipient ?? allowedDomains) && !candidate.emailVerified) throw new DomainError('invite-email-unverified');
 }
 
 /** The links and invitations that can still be used, newest first. */

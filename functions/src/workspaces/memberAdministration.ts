@@ -143,10 +143,11 @@ async function writeRoleChannels(
   const { defaultChannelIds = [] } = await lockChannelVisibility(firestore, transaction, workspaceId);
   const assignedIds = role === 'guest' ? (channelIds ?? []) : [GENERAL_CHANNEL_ID, ...defaultChannelIds];
   const assignedChannels = await loadAssignableChannels(context, assignedIds, role, transaction);
-  const joined = role === 'guest' ? (await transaction.get(getJoinedPublicChannelsQuery(firestore, member))).docs : [];
+  const joinedChannels =
+    role === 'guest' ? (await transaction.get(getJoinedPublicChannelsQuery(firestore, member))).docs : [];
   for (const channel of assignedChannels.filter(({ memberIds }) => !memberIds.includes(userId)))
     updateConversation(context, transaction, channel, { memberIds: [...channel.memberIds, userId] });
-  for (const channel of joined.map((document) => document.data()).filter(({ id }) => !assignedIds.includes(id)))
+  for (const channel of joinedChannels.map((document) => document.data()).filter(({ id }) => !assignedIds.includes(id)))
     updateConversation(context, transaction, channel, { memberIds: without(channel.memberIds, userId) });
 }
 

@@ -26,9 +26,9 @@ async function writeGroup(
   addedIds: string[],
 ): Promise<void> {
   const groups = getCollection(dependencies.firestore, getUserGroupsPath(workspaceId));
-  const others = (await transaction.get(groups)).docs.filter(({ id }) => id !== group.id);
-  if (others.length >= MAX_USER_GROUP_COUNT) throw new DomainError('group-limit');
-  if (others.some((other) => other.data().handle === group.handle)) throw new DomainError('group-handle-taken');
+  const otherGroups = (await transaction.get(groups)).docs.filter(({ id }) => id !== group.id);
+  if (otherGroups.length >= MAX_USER_GROUP_COUNT) throw new DomainError('group-limit');
+  if (otherGroups.some((other) => other.data().handle === group.handle)) throw new DomainError('group-handle-taken');
   const memberIds = union(group.memberIds, addedIds);
   if (memberIds.length > MAX_GROUP_MEMBER_COUNT) throw new DomainError('group-member-limit');
   if (addedIds.length > 0) await assertActiveMembers(dependencies, transaction, workspaceId, addedIds);
@@ -52,8 +52,8 @@ export const updateUserGroup: CallableHandler<'updateUserGroup'> = (
 ) =>
   context.firestore.runTransaction(async (transaction) => {
     const reference = getCollection(context.firestore, getUserGroupsPath(workspaceId)).doc(groupId);
-    const stored = requireData(await transaction.get(reference));
-    const group = { ...stored, ...changes, memberIds: difference(stored.memberIds, removedIds) };
+    const storedGroup = requireData(await transaction.get(reference));
+    const group = { ...storedGroup, ...changes, memberIds: difference(storedGroup.memberIds, removedIds) };
     await writeGroup(context, transaction, workspaceId, group, addedIds);
   });
 

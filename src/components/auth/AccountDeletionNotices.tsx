@@ -14,13 +14,13 @@ import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';
 import { TitledCard } from '../ui/TitledCard';
 
-interface ConsequenceRowProps {
+interface DeletionEffectRowProps {
   icon: IconName;
   text: string;
   isWarning?: boolean;
 }
 
-export function ConsequenceRow({ icon, text, isWarning = false }: ConsequenceRowProps): ReactElement {
+export function DeletionEffectRow({ icon, text, isWarning = false }: DeletionEffectRowProps): ReactElement {
   return (
     <View style={styles.row}>
       <Icon name={icon} size={20} tone={isWarning ? 'error' : 'link'} />
@@ -31,24 +31,24 @@ export function ConsequenceRow({ icon, text, isWarning = false }: ConsequenceRow
   );
 }
 
-export function DeletionConsequencesCard({ effects }: { effects: DeletionEffect[] }): ReactElement {
+export function DeletionEffectsCard({ effects }: { effects: DeletionEffect[] }): ReactElement {
   const { t } = useTranslation();
   return (
     <TitledCard title={t('accountDeletion.headline')}>
       {effects
         .filter(({ outcome }) => outcome === 'deleteWorkspace')
         .map(({ workspaceId, workspaceName }) => (
-          <ConsequenceRow
+          <DeletionEffectRow
             key={workspaceId}
             isWarning
             icon="warning-outline"
             text={t('accountDeletion.workspaceDeleted', { workspaceName })}
           />
         ))}
-      <ConsequenceRow icon="log-out-outline" text={t('accountDeletion.consequences.devices')} />
-      <ConsequenceRow icon="person-outline" text={t('accountDeletion.consequences.profile')} />
-      <ConsequenceRow icon="chatbubble-outline" text={t('accountDeletion.consequences.messages')} />
-      <ConsequenceRow icon="card-outline" text={t('accountDeletion.consequences.subscriptions')} />
+      <DeletionEffectRow icon="log-out-outline" text={t('accountDeletion.consequences.devices')} />
+      <DeletionEffectRow icon="person-outline" text={t('accountDeletion.consequences.profile')} />
+      <DeletionEffectRow icon="chatbubble-outline" text={t('accountDeletion.consequences.messages')} />
+      <DeletionEffectRow icon="card-outline" text={t('accountDeletion.consequences.subscriptions')} />
     </TitledCard>
   );
 }

@@ -13,11 +13,11 @@ import { MeterBar } from '../ui/MeterBar';
 import { PendingState } from '../ui/StateViews';
 import { ThemedText } from '../ui/ThemedText';
 
-const ALMOST_FULL_FRACTION = 0.9;
+const WARNING_FRACTION = 0.9;
 
 function getStorageLevel(usedFraction: number): 'normal' | 'almostFull' | 'full' {
   if (usedFraction >= 1) return 'full';
-  return usedFraction >= ALMOST_FULL_FRACTION ? 'almostFull' : 'normal';
+  return usedFraction >= WARNING_FRACTION ? 'almostFull' : 'normal';
 }
 
 export function StorageMeter(): ReactElement {

@@ -70,7 +70,7 @@ export function MinimizedCallView({
   const isMuted = useCallState((state) => state.isMuted);
   const isTranscribing = useIsTranscribing(useCallState((state) => state.callKey));
   const isAlone = useCallState(isAloneInCall);
-  const isLeavingSoon = useCallState(({ aloneDeadline }) => aloneDeadline !== null);
+  const hasAloneDeadline = useCallState(({ aloneDeadline }) => aloneDeadline !== null);
   const timerText = useCallTimerText();
   const [userId] = useTilePage(1, 0).userIds;
   const position = { top: top + TOP_OFFSET, right: right + spacing.small, transform: offset.getTranslateTransform() };
@@ -84,7 +84,7 @@ export function MinimizedCallView({
             {isTranscribing && `\n${t('calls.transcribing')}`}
           </ThemedText>
         </Touchable>
-        {isLeavingSoon && <Button isCompact label={t('calls.stay')} onPress={controls.stayInCall} />}
+        {hasAloneDeadline && <Button isCompact label={t('calls.stay')} onPress={controls.stayInCall} />}
         <View style={styles.buttons}>
           <IconButton
             variant="plain"

@@ -26,7 +26,7 @@ export function TileGrid(): ReactElement {
   const pageSize = area.width >= LARGE_GRID_MIN_WIDTH ? PAGE_SIZES.large : PAGE_SIZES.small;
   const { userIds, pageIndex, pageCount } = useTilePage(pageSize, requestedIndex);
   // The pages wrap around, since a button that became disabled would lose the keyboard focus.
-  const turnPage = (offset: number): void => setRequestedIndex((pageIndex + offset + pageCount) % pageCount);
+  const changePage = (offset: number): void => setRequestedIndex((pageIndex + offset + pageCount) % pageCount);
   const columnCount = selectColumnCount(userIds.length, area);
   const rowCount = Math.ceil(userIds.length / columnCount);
   const cellSize = { flexBasis: `${Math.floor(100 / columnCount)}%`, height: `${100 / rowCount}%` } as const;
@@ -53,11 +53,11 @@ export function TileGrid(): ReactElement {
       </View>
       {pageCount > 1 && (
         <View style={styles.pager}>
-          <IconButton isRepeatable icon="chevron-back" label={t('calls.previousPage')} onPress={() => turnPage(-1)} />
+          <IconButton isRepeatable icon="chevron-back" label={t('calls.previousPage')} onPress={() => changePage(-1)} />
           <ThemedText role="status" variant="secondaryStrong">
             {t('calls.page', { number: pageIndex + 1, total: pageCount })}
           </ThemedText>
-          <IconButton isRepeatable icon="chevron-forward" label={t('calls.nextPage')} onPress={() => turnPage(1)} />
+          <IconButton isRepeatable icon="chevron-forward" label={t('calls.nextPage')} onPress={() => changePage(1)} />
         </View>
       )}
     </>

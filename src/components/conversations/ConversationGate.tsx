@@ -17,9 +17,14 @@ export function ConversationGate({ conversationId, children }: ConversationGateP
   const { t } = useTranslation();
   const { conversation: current, isUnavailable, error } = useConversationLookup(conversationId, true);
   // A public channel that the user leaves stays on screen while its summary is read.
-  const [previous, setPrevious] = useState(current);
-  if (current && current !== previous) setPrevious(current);
-  const conversation = current ?? (previous?.id === conversationId && previous.isPublic && !isUnavailable && previous);
+  const [previousConversation, setPreviousConversation] = useState(current);
+  if (current && current !== previousConversation) setPreviousConversation(current);
+  const conversation =
+    current ??
+    (previousConversation?.id === conversationId &&
+      previousConversation.isPublic &&
+      !isUnavailable &&
+      previousConversation);
   if (conversation) return children(conversation);
   return (
     <DetailScreen title={t('common.appName')}>

@@ -30,8 +30,8 @@ export function ConversationPreview({ conversation }: { conversation: Conversati
       entry.workspaceId === conversation.workspaceId &&
       entry.conversationId === conversation.id,
   );
-  const unsent = unsentMessages.find(({ status }) => status !== 'pending') ?? unsentMessages.at(-1);
-  const unsentText = usePlainText(unsent?.kind === 'message' ? unsent.content.text : '');
+  const unsentMessage = unsentMessages.find(({ status }) => status !== 'pending') ?? unsentMessages.at(-1);
+  const unsentText = usePlainText(unsentMessage?.kind === 'message' ? unsentMessage.content.text : '');
   const { lastMessage, type, memberCount } = conversation;
   if (conversation.ongoingCall) {
     return (
@@ -40,9 +40,9 @@ export function ConversationPreview({ conversation }: { conversation: Conversati
       </ThemedText>
     );
   }
-  if (unsent?.kind === 'message') {
-    const text = formatPreview(buildPlainTextPreview(buildMessage(unsent, unsent.queuedAt), unsentText));
-    if (unsent.status !== 'pending')
+  if (unsentMessage?.kind === 'message') {
+    const text = formatPreview(buildPlainTextPreview(buildMessage(unsentMessage, unsentMessage.queuedAt), unsentText));
+    if (unsentMessage.status !== 'pending')
       return <PreviewLine prefixTone="error" prefix={t('outbox.notSentPrefix')} text={text} />;
     if (draftText === '') return <PreviewLine prefixTone="link" prefix={t('outbox.pendingPrefix')} text={text} />;
   }

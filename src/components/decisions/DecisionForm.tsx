@@ -49,8 +49,8 @@ function ReplacesField({ control, conversation, times, storedId }: ReplacesField
     (decision) => decision.id === storedId || (decision.replacedById === null && isEarlierDecision(decision, times)),
   );
   const formatStatement = useStatementFormatter();
-  const { decision: replaced } = useDecision(field.value);
-  const statement = replaced ? formatStatement(replaced) : t('decisions.noReplaced');
+  const { decision: replacedDecision } = useDecision(field.value);
+  const statement = replacedDecision ? formatStatement(replacedDecision) : t('decisions.noReplaced');
   if (choices.length === 0 && field.value === null) return null;
   return (
     <View>

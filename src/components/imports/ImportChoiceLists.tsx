@@ -35,14 +35,14 @@ interface PersonMatchListProps {
 export function ChannelChoiceList({ channels, excludedIds, onChange }: ChannelChoiceListProps): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState('');
-  const listed = channels.filter(({ name }) => matchesNameFilter(name, filter));
-  const listedIds = listed.map(({ id }) => id);
+  const matchingChannels = channels.filter(({ name }) => matchesNameFilter(name, filter));
+  const listedIds = matchingChannels.map(({ id }) => id);
   const isAllChosen = difference(listedIds, excludedIds).length === listedIds.length;
   return (
     <>
       <FilterInput label={t('imports.findChannel')} value={filter} onChangeText={setFilter} />
       <FilteredRowList
-        data={listed}
+        data={matchingChannels}
         extraData={excludedIds}
         ListEmptyComponent={<EmptyState icon="search-outline" title={t('imports.nothingFound')} />}
         renderItem={({ item: { id, name, isPublic, isArchived, messageCount } }) => (

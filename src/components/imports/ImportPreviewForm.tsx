@@ -26,7 +26,7 @@ import { SkipRows } from './SkipRows';
 function SummaryCard({ fileName, preview }: { fileName: string; preview: ImportPreview }): ReactElement {
   const { t } = useTranslation();
   const { messageCount, channels, people, fileCount, fileSizeBytes, firstMessageAt, lastMessageAt } = preview;
-  const figures = { messages: messageCount, channels: channels.length, people: people.length, files: fileCount };
+  const counts = { messages: messageCount, channels: channels.length, people: people.length, files: fileCount };
   const description =
     firstMessageAt === null || lastMessageAt === null
       ? t('imports.preview.noMessages')
@@ -36,9 +36,9 @@ function SummaryCard({ fileName, preview }: { fileName: string; preview: ImportP
       <View style={styles.figures}>
         {(['messages', 'channels', 'people', 'files'] as const).map((name) => (
           <View key={name} accessible style={styles.figure}>
-            <ThemedText variant="title">{figures[name].toLocaleString()}</ThemedText>
+            <ThemedText variant="title">{counts[name].toLocaleString()}</ThemedText>
             <ThemedText variant="secondary" tone="secondaryText">
-              {t(`imports.preview.${name}`, { count: figures[name], size: formatFileSize(fileSizeBytes) })}
+              {t(`imports.preview.${name}`, { count: counts[name], size: formatFileSize(fileSizeBytes) })}
             </ThemedText>
           </View>
         ))}

@@ -25,7 +25,7 @@ import { rowStyles } from '../ui/ListRow';
 import { ThemedText } from '../ui/ThemedText';
 import { MemberAvatar } from '../workspaces/MemberAvatar';
 
-const MAX_FACE_COUNT = 4;
+const MAX_AVATAR_COUNT = 4;
 const MAX_ROW_COUNT = 6;
 /** The card of an older call reads no notes. They keep their own review button. */
 const REVIEW_PROMPT_DURATION_MS = 7 * DAY_MS;
@@ -64,24 +64,24 @@ export function ReviewButton({
   );
 }
 
-function ParticipantFaces({ userIds }: { userIds: string[] }): ReactElement {
+function ParticipantAvatars({ userIds }: { userIds: string[] }): ReactElement {
   const { t } = useTranslation();
   const { membersById } = useMemberDirectory();
   const names = joinTexts(
     userIds.map((userId) => formatMemberName(membersById.get(userId))),
     ', ',
   );
-  const faceCount = userIds.length > MAX_FACE_COUNT ? MAX_FACE_COUNT - 1 : userIds.length;
+  const avatarCount = userIds.length > MAX_AVATAR_COUNT ? MAX_AVATAR_COUNT - 1 : userIds.length;
   return (
     <View accessible role="img" aria-label={t('meetings.participants', { names })} style={styles.faces}>
-      {userIds.slice(0, faceCount).map((userId) => (
+      {userIds.slice(0, avatarCount).map((userId) => (
         <View key={userId} style={styles.face}>
           <MemberAvatar userId={userId} size={24} />
         </View>
       ))}
-      {faceCount < userIds.length && (
-        <ThemedText variant="captionStrong" tone="secondaryText" style={styles.faceCount}>
-          {`+${userIds.length - faceCount}`}
+      {avatarCount < userIds.length && (
+        <ThemedText variant="captionStrong" tone="secondaryText" style={styles.avatarCount}>
+          {`+${userIds.length - avatarCount}`}
         </ThemedText>
       )}
     </View>
@@ -118,7 +118,7 @@ export function MeetingCard({ message }: { message: Message<'call'> }): ReactEle
             ])}
           </ThemedText>
         </View>
-        <ParticipantFaces userIds={call.participantIds} />
+        <ParticipantAvatars userIds={call.participantIds} />
         <Button isCompact variant="text" label={t('calls.notes')} onPress={openNotes} style={styles.notesButton} />
       </View>
       {rows.slice(0, MAX_ROW_COUNT)}
@@ -140,7 +140,7 @@ const styles = StyleSheet.create({
   icon: { width: 48, alignItems: 'center' },
   faces: { flexDirection: 'row', alignItems: 'center', paddingStart: spacing.medium },
   face: { marginStart: -4 },
-  faceCount: { marginStart: 2 },
+  avatarCount: { marginStart: 2 },
   notesButton: { minWidth: MIN_TOUCH_SIZE, marginStart: spacing.tiny },
   reviewButton: { marginHorizontal: spacing.medium, marginBottom: 6 },
 });

@@ -12,7 +12,7 @@ import { isGroupId } from '@domain/messages/mentions';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import type { ComposerCommand } from '@/hooks/apps/useCommands';
 import { useCallable } from '@/hooks/common/useAction';
-import { useAbsenceCheck } from '@/hooks/conversations/useConversationMembers';
+import { useNonReaderCheck } from '@/hooks/conversations/useConversationMembers';
 import type { ComposerFailure, SubmitOptions } from '@/hooks/messages/useComposer';
 import { normalizeError } from '@/services/common/normalizeError';
 import { spacing } from '@/theme/tokens';
@@ -74,11 +74,11 @@ export function AbsenceNotice({ conversation, mentionedIds, onClose }: AbsenceNo
   const { t } = useTranslation();
   const { currentMember, membersById } = useMemberDirectory();
   const addMembersMutation = useCallable('addChannelMembers', onClose);
-  const mentioned = mentionedIds.flatMap((userId) => membersById.get(userId) ?? []);
-  const absent = mentioned.filter(useAbsenceCheck(conversation, mentioned));
-  if (absent.length === 0) return null;
-  const userIds = absent.map(({ userId }) => userId);
-  const names = joinTexts(absent.map(formatMemberName), ', ');
+  const mentionedMembers = mentionedIds.flatMap((userId) => membersById.get(userId) ?? []);
+  const nonReaders = mentionedMembers.filter(useNonReaderCheck(conversation, mentionedMembers));
+  if (nonReaders.length === 0) return null;
+  const userIds = nonReaders.map(({ userId }) => userId);
+  const names = joinTexts(nonReaders.map(formatMemberName), ', ');
   return (
     <NoticeBanner
       icon="eye-off-outline"

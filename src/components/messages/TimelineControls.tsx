@@ -65,17 +65,17 @@ export function TimelineControls({
   };
   const renderNotificationButton = (type: keyof typeof NOTIFICATION_ICONS): ReactElement | undefined => {
     const matches = notifications.filter((notification) => notification.type === type);
-    const oldest = matches.at(-1);
+    const oldestMatch = matches.at(-1);
     return (
-      oldest && (
+      oldestMatch && (
         <Button
           isCompact
           variant="text"
           icon={NOTIFICATION_ICONS[type]}
           label={t(`notifications.${type}Count`, { count: matches.length })}
           onPress={() => {
-            markRead(oldest);
-            openTarget(getNotificationTarget(oldest));
+            markRead(oldestMatch);
+            openTarget(getNotificationTarget(oldestMatch));
           }}
         />
       )

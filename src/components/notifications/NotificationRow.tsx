@@ -33,19 +33,19 @@ export function NotificationRow({ group, onOpen }: NotificationRowProps): ReactE
   const { t } = useTranslation();
   const notification = getLeadingNotification(group);
   const { type, actorId } = notification;
-  const others = group.notifications.filter((item) => item !== notification);
+  const otherNotifications = group.notifications.filter((item) => item !== notification);
   const unreadCount = group.notifications.filter((item) => !item.read).length;
-  const read = unreadCount === 0;
+  const isRead = unreadCount === 0;
   const { membersById } = useMemberDirectory();
   const conversation = useConversation('messageCreatedAt' in notification ? notification.conversationId : null);
   const { actorName, summary, body } = formatNotification(notification, conversation, membersById);
-  const otherNames = uniq(others.flatMap((item) => item.actorId ?? [])).map((id) =>
+  const otherNames = uniq(otherNotifications.flatMap((item) => item.actorId ?? [])).map((id) =>
     formatFirstName(membersById.get(id)),
   );
   const icon = NOTIFICATION_TYPE_ICONS[type];
   return (
     <Touchable testID="notification-row" onPress={() => onOpen(group)} style={rowStyles.target}>
-      <GlassCard fill={read ? 'card' : 'field'} style={[rowStyles.card, styles.card]}>
+      <GlassCard fill={isRead ? 'card' : 'field'} style={[rowStyles.card, styles.card]}>
         {actorId === null ? <IconTile icon={icon} /> : <MemberAvatar userId={actorId} />}
         <View style={rowStyles.texts}>
           <View style={styles.line}>
@@ -67,15 +67,18 @@ export function NotificationRow({ group, onOpen }: NotificationRowProps): ReactE
             </ThemedText>
           </View>
           <ThemedText
-            tone={read ? 'secondaryText' : 'text'}
+            tone={isRead ? 'secondaryText' : 'text'}
             numberOfLines={2}
             style={[styles.preview, getParagraphStyle(body)]}
           >
             {body}
           </ThemedText>
-          {others.length > 0 && (
+          {otherNotifications.length > 0 && (
             <ThemedText variant="secondaryStrong" tone="link" numberOfLines={1} style={styles.preview}>
-              {joinTexts([t('notifications.groupedCount', { count: others.length }), joinTexts(otherNames, ', ')])}
+              {joinTexts([
+                t('notifications.groupedCount', { count: otherNotifications.length }),
+                joinTexts(otherNames, ', '),
+              ])}
             </ThemedText>
           )}
         </View>

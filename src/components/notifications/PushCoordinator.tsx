@@ -9,7 +9,7 @@ import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useJoinCall } from '@/hooks/calls/useJoinCall';
 import { useIsAppActive } from '@/hooks/common/useLayout';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
-import { useDeskActivityReport } from '@/hooks/notifications/useDeskActivityReport';
+import { useDesktopActivityReport } from '@/hooks/notifications/useDesktopActivityReport';
 import { useOpenNotificationTarget } from '@/hooks/notifications/useOpenNotificationTarget';
 import { usePushStatus } from '@/hooks/notifications/usePushStatus';
 import { useTimeZoneUpdate } from '@/hooks/notifications/useTimeZoneUpdate';
@@ -42,7 +42,7 @@ export function PushCoordinator(): null {
       }),
     [joinCall, openTarget, pushService],
   );
-  useDeskActivityReport();
+  useDesktopActivityReport();
   useEffect(
     () =>
       pushService.onNotification(({ title, body, target, isAlwaysShown }) => {

@@ -47,10 +47,10 @@ function LoadedEmojiPicker({ catalog, onSelect }: EmojiPickerProps & { catalog: 
   // A recent custom emoji can be from another workspace.
   const recentOptions = useMemo(
     () =>
-      initialRecentEmojis.flatMap((recent) =>
-        getCustomEmojiName(recent) === null
-          ? catalog.describeEmoji(recent)
-          : customOptions.filter(({ emoji }) => emoji === recent),
+      initialRecentEmojis.flatMap((recentEmoji) =>
+        getCustomEmojiName(recentEmoji) === null
+          ? catalog.describeEmoji(recentEmoji)
+          : customOptions.filter(({ emoji }) => emoji === recentEmoji),
       ),
     [catalog, customOptions, initialRecentEmojis],
   );

@@ -3,7 +3,7 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConsequenceRow } from '../auth/AccountDeletionNotices';
+import { DeletionEffectRow } from '../auth/AccountDeletionNotices';
 import { TitledCard, type TitledCardProps } from '../ui/TitledCard';
 
 export function RetentionScopeCard({ children, ...cardProps }: TitledCardProps): ReactElement {
@@ -11,10 +11,10 @@ export function RetentionScopeCard({ children, ...cardProps }: TitledCardProps):
   return (
     <TitledCard {...cardProps}>
       {children}
-      <ConsequenceRow icon="trash-outline" text={t('retention.scope.deleted')} />
-      <ConsequenceRow icon="chatbubbles-outline" text={t('retention.scope.threads')} />
-      <ConsequenceRow icon="checkbox-outline" text={t('retention.scope.kept')} />
-      <ConsequenceRow icon="download-outline" text={t('retention.scope.exports')} />
+      <DeletionEffectRow icon="trash-outline" text={t('retention.scope.deleted')} />
+      <DeletionEffectRow icon="chatbubbles-outline" text={t('retention.scope.threads')} />
+      <DeletionEffectRow icon="checkbox-outline" text={t('retention.scope.kept')} />
+      <DeletionEffectRow icon="download-outline" text={t('retention.scope.exports')} />
     </TitledCard>
   );
 }

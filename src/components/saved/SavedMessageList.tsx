@@ -18,8 +18,11 @@ export function SavedMessageList(): ReactElement {
       error={error}
       emptyState={{ icon: 'bookmark-outline', title: t('saved.emptyTitle'), description: t('saved.emptyDescription') }}
       getKey={({ id }) => id}
-      renderCard={(saved) => (
-        <SavedMessageCard saved={saved} onRemove={() => void removeSavedMessage(saved).catch(showErrorToast)} />
+      renderCard={(savedMessage) => (
+        <SavedMessageCard
+          saved={savedMessage}
+          onRemove={() => void removeSavedMessage(savedMessage).catch(showErrorToast)}
+        />
       )}
     />
   );

@@ -25,15 +25,15 @@ export const ScheduledNotice = memo(function ScheduledNotice({ timelineKey }: { 
   ).length;
   if (queuedCount > 0)
     return <NoticeBanner icon="cloud-offline-outline" text={t('scheduled.queued', { count: queuedCount })} />;
-  const [first] = messages;
-  if (!first) return null;
+  const [firstMessage] = messages;
+  if (!firstMessage) return null;
   return (
     <NoticeBanner
-      icon={first.sendAt === null ? 'alert-circle-outline' : 'time-outline'}
+      icon={firstMessage.sendAt === null ? 'alert-circle-outline' : 'time-outline'}
       text={
-        first.sendAt === null
+        firstMessage.sendAt === null
           ? t('scheduled.returnedNotice')
-          : t('scheduled.notice', { count: messages.length, time: formatDateTime(first.sendAt) })
+          : t('scheduled.notice', { count: messages.length, time: formatDateTime(firstMessage.sendAt) })
       }
     >
       <Button

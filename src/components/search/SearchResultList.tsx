@@ -93,11 +93,11 @@ function SearchStatus({ search }: { search: SearchSections }): ReactElement | nu
 export function SearchResultList({ onSelectScope, onOpen, ...options }: SearchResultListProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const search = useSearchSections(options);
+  const searchSections = useSearchSections(options);
   const { query, scope, filters } = options;
   const listRef = useRef<FlashListRef<SearchRow>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query, scope, filters]);
-  const status = <SearchStatus search={search} />;
+  const status = <SearchStatus search={searchSections} />;
 
   const renderRow = (row: SearchRow, index: number): ReactElement => {
     if (row.kind !== 'header')
@@ -118,7 +118,7 @@ export function SearchResultList({ onSelectScope, onOpen, ...options }: SearchRe
     const title = t(`search.scopes.${row.scope}`);
     return (
       <SectionHeader title={title}>
-        {index === 0 && search.isFetching && (
+        {index === 0 && searchSections.isFetching && (
           <ThemedText variant="caption" tone="secondaryText">
             {t('search.searching')}
           </ThemedText>
@@ -138,25 +138,25 @@ export function SearchResultList({ onSelectScope, onOpen, ...options }: SearchRe
 
   return (
     <>
-      {search.isOffline && (
+      {searchSections.isOffline && (
         <SectionHeader title={t('search.offlineResults')}>
           {isOnline && (
             <Button
               isCompact
               variant="text"
               label={t('common.retry')}
-              isLoading={search.isFetching}
-              onPress={search.retrySearch}
+              isLoading={searchSections.isFetching}
+              onPress={searchSections.retrySearch}
             />
           )}
         </SectionHeader>
       )}
-      {search.rows?.length ? (
+      {searchSections.rows?.length ? (
         <FlashList
           {...readingOrderProps}
           ref={listRef}
           testID="search-result-list"
-          data={search.rows}
+          data={searchSections.rows}
           keyExtractor={({ key }) => key}
           getItemType={({ kind }) => kind}
           renderItem={({ item, index }) => renderRow(item, index)}
@@ -166,7 +166,7 @@ export function SearchResultList({ onSelectScope, onOpen, ...options }: SearchRe
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           showsVerticalScrollIndicator={false}
-          onEndReached={search.error ? undefined : search.loadNextPage}
+          onEndReached={searchSections.error ? undefined : searchSections.loadNextPage}
         />
       ) : (
         status

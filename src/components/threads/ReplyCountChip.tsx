@@ -15,7 +15,7 @@ import { MessageChip } from '../messages/MessageChip';
 import { ThemedText } from '../ui/ThemedText';
 import { MemberAvatar } from '../workspaces/MemberAvatar';
 
-const FACE_SIZE = 20;
+const AVATAR_SIZE = 20;
 
 export function ReplyCountChip({ parent }: { parent: Message }): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export function ReplyCountChip({ parent }: { parent: Message }): ReactElement {
       leading={
         <View style={styles.faces}>
           {replySummary?.authorIds.map((userId) => (
-            <MemberAvatar key={userId} userId={userId} size={FACE_SIZE} />
+            <MemberAvatar key={userId} userId={userId} size={AVATAR_SIZE} />
           ))}
         </View>
       }

@@ -17,12 +17,12 @@ export function getGuardedPressProps(
   const handlePress: PressHandler = (event) => {
     // A press by a screen reader or a keyboard has no position.
     const { pageX = NaN, pageY = NaN, timestamp = NaN } = event?.nativeEvent ?? {};
-    const isAbsorbed =
+    const isSuppressed =
       previousTap !== undefined &&
       timestamp - previousTap.timestamp < SECOND_TAP_INTERVAL_MS &&
       Math.hypot(pageX - previousTap.pageX, pageY - previousTap.pageY) <= SECOND_TAP_RADIUS &&
       (repeatGroup === undefined || repeatGroup !== previousTap.repeatGroup);
-    if (isAbsorbed) return;
+    if (isSuppressed) return;
     previousTap = { pageX, pageY, timestamp, repeatGroup };
     onPress?.(event);
   };

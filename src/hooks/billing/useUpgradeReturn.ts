@@ -4,7 +4,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { isLimitLifted, type UpgradeReason } from '@domain/billing/upgradeReasons';
+import { isLimitRaised, type UpgradeReason } from '@domain/billing/upgradeReasons';
 import { upgradeRequestStore } from '@/context/upgradeRequestStore';
 import { useRootNavigation } from '../common/useRootNavigation';
 import { useEntitlements } from './useEntitlements';
@@ -23,7 +23,7 @@ export function useUpgradeReturn(): UpgradeReason | undefined {
   const { request } = useStore(upgradeRequestStore);
   useEffect(() => {
     if (!request || !isFocused || !usage || !isSynchronized) return;
-    if (!isLimitLifted(request.reason, request.initialEntitlements, { ...entitlements, ...usage })) return;
+    if (!isLimitRaised(request.reason, request.initialEntitlements, { ...entitlements, ...usage })) return;
     clearUpgradeRequest();
     navigation.goBack();
     request.resumeAction?.();

@@ -27,16 +27,16 @@ export function useDeviceMenus({ selectDevice }: CallControls): DeviceMenu[] {
   return DEVICE_KINDS.flatMap(({ kind, icon }) => {
     const devices = allDevices.filter((device) => device.kind === kind);
     // Browsers list the default first.
-    const selected =
+    const selectedDevice =
       devices.find(({ deviceId, route }) => route?.isActive ?? deviceId === deviceChoices[kind]) ?? devices[0];
-    if (!selected) return [];
+    if (!selectedDevice) return [];
     const title = t(`calls.deviceKinds.${kind}`);
     const actions = devices.map((device) => ({
       icon,
       label: device.label || title,
-      isSelected: device === selected,
+      isSelected: device === selectedDevice,
       onPress: () => selectDevice(device),
     }));
-    return { icon, title, deviceName: selected.label, openMenu: () => showActionMenu({ title, actions }) };
+    return { icon, title, deviceName: selectedDevice.label, openMenu: () => showActionMenu({ title, actions }) };
   });
 }

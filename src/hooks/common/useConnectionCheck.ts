@@ -31,11 +31,11 @@ export function useConnectionCheck(): ConnectionCheck {
   const check = useQuery({
     queryKey: [ACCOUNT_SCOPE, 'connection'],
     queryFn: async ({ client, queryKey }) => {
-      const previous = client.getQueryState(queryKey);
-      if (!previous?.data || hasFailed(previous)) await checkAuthConnection(firebase);
+      const previousState = client.getQueryState(queryKey);
+      if (!previousState?.data || hasFailed(previousState)) await checkAuthConnection(firebase);
       const checkNewStream = (): Promise<void> => restartConnection().then(() => checkListenStream(firebase));
       // Often only the stream is broken, as after the device has slept.
-      await (hasFailed(previous) ? checkNewStream() : checkListenStream(firebase).catch(checkNewStream));
+      await (hasFailed(previousState) ? checkNewStream() : checkListenStream(firebase).catch(checkNewStream));
       return true;
     },
     enabled: isOnline && isAppActive,

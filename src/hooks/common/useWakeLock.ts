@@ -12,7 +12,7 @@ export function useWakeLock(isEnabled: boolean): void {
   const isHeld = useIsAppActive() && isEnabled;
   useEffect(() => {
     if (!isHeld) return;
-    const activation = activateKeepAwakeAsync(tag).catch(noop);
-    return () => void activation.then(() => deactivateKeepAwake(tag)).catch(noop);
+    const activationPromise = activateKeepAwakeAsync(tag).catch(noop);
+    return () => void activationPromise.then(() => deactivateKeepAwake(tag)).catch(noop);
   }, [isHeld, tag]);
 }

@@ -36,9 +36,9 @@ export function useChannelSearch(filter: string | null): ChannelSearch {
     isMatch,
   });
   const lastName = search.hasMore && filter?.trim() === '' ? items.at(-1)?.name : null;
-  const joined = conversations.filter(({ name }) => !lastName || (name ?? '') <= lastName);
+  const joinedChannels = conversations.filter(({ name }) => !lastName || (name ?? '') <= lastName);
   const matchingItems = items.map((summary) => buildUnjoinedItem(summary, currentMember));
   const joinedIds = new Set(conversations.map(({ id }) => id));
-  const channels = [...joined, ...matchingItems.filter(({ id }) => !joinedIds.has(id))];
+  const channels = [...joinedChannels, ...matchingItems.filter(({ id }) => !joinedIds.has(id))];
   return { ...search, channels: sortBy(channels.filter(isMatch), ['name']) };
 }

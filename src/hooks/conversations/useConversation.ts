@@ -31,15 +31,23 @@ interface ConversationLookup {
 export function useConversationLookup(conversationId: string | null, isLive: boolean): ConversationLookup {
   const listStore = useConversationListStore();
   const { currentMember } = useMemberDirectory();
-  const listed = useStore(listStore, ({ conversations }) => conversations.find(({ id }) => id === conversationId));
-  const isListSynchronized = useStore(listStore, ({ isSynchronized }) => listed !== undefined || isSynchronized);
+  const listedConversation = useStore(listStore, ({ conversations }) =>
+    conversations.find(({ id }) => id === conversationId),
+  );
+  const isListSynchronized = useStore(
+    listStore,
+    ({ isSynchronized }) => listedConversation !== undefined || isSynchronized,
+  );
   const { data, isSynchronized, error } = useLiveQuery(
-    listed || conversationId === null
+    listedConversation || conversationId === null
       ? null
       : createPublicSummarySource({ workspaceId: currentMember.workspaceId, conversationId }, isLive),
   );
-  const unjoined = useMemo(() => (data ? buildUnjoinedItem(data, currentMember) : undefined), [currentMember, data]);
-  const conversation = listed ?? unjoined;
+  const unjoinedChannel = useMemo(
+    () => (data ? buildUnjoinedItem(data, currentMember) : undefined),
+    [currentMember, data],
+  );
+  const conversation = listedConversation ?? unjoinedChannel;
   return { conversation, isUnavailable: !conversation && isListSynchronized && isSynchronized === true, error };
 }
 
@@ -66,9 +74,9 @@ export function useReferencedConversations(
   const { liveQueries } = useSession();
   const workspaceId = useWorkspace().id;
   const { currentMember } = useMemberDirectory();
-  const joined = useConversationList().conversations;
+  const joinedConversations = useConversationList().conversations;
   const unjoinedIdsText = uniq(referencedIds)
-    .filter((referencedId) => !joined.some(({ id }) => id === referencedId))
+    .filter((referencedId) => !joinedConversations.some(({ id }) => id === referencedId))
     .sort()
     .join();
   const sources = useMemo(
@@ -90,11 +98,11 @@ export function useReferencedConversations(
   return useMemo(
     () => ({
       conversations: [
-        ...joined,
+        ...joinedConversations,
         ...results.flatMap((result) => (result?.data ? buildUnjoinedItem(result.data, currentMember) : [])),
       ],
       isLoading: results.some((result) => result?.data === undefined && !result?.error),
     }),
-    [currentMember, joined, results],
+    [currentMember, joinedConversations, results],
   );
 }

@@ -17,9 +17,11 @@ export function useConversationMembers(key: ConversationKey): LiveResult<string[
  * Returns whether one of `members` is known to be unable to read the conversation. A public channel's members are read
  * only if one of `members`, such as a guest, needs to be among them.
  */
-export function useAbsenceCheck(summary: Conversation, members: readonly Member[]): (member: Member) => boolean {
+export function useNonReaderCheck(summary: Conversation, members: readonly Member[]): (member: Member) => boolean {
   const needsMemberIds = summary.isPublic && members.some((member) => !canReadConversation(member, summary));
-  const stored = useLiveQuery(needsMemberIds ? createConversationSource(getConversationKey(summary)) : null).data;
-  const conversation = needsMemberIds ? stored : summary;
+  const storedConversation = useLiveQuery(
+    needsMemberIds ? createConversationSource(getConversationKey(summary)) : null,
+  ).data;
+  const conversation = needsMemberIds ? storedConversation : summary;
   return (member) => Boolean(conversation && !canReadConversation(member, conversation));
 }

@@ -17,8 +17,8 @@ export function useOpenDirectConversation(
   const workspaceId = useWorkspace().id;
   const { conversations } = useConversationList();
   return useAction(async (peerId: string) => {
-    const existing = conversations.find((conversation) => getDirectPeerId(conversation, userId) === peerId);
-    if (existing) return getConversationKey(existing);
+    const existingConversation = conversations.find((conversation) => getDirectPeerId(conversation, userId) === peerId);
+    if (existingConversation) return getConversationKey(existingConversation);
     return callFunction(firebase, 'openDirectConversation', { workspaceId, userIds: [peerId] });
   }, useListedConversationCallback(onReady));
 }

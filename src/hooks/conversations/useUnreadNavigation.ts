@@ -11,12 +11,13 @@ export function useUnreadNavigation(openConversationId: string | undefined): (di
   const openConversation = useOpenConversation();
   const { sections, mutedIds } = useHomeSections(openConversationId ?? null);
   return (direction) => {
-    const ordered = sections.flatMap(({ conversations }) => conversations);
-    if (direction === 'previous') ordered.reverse();
-    const openIndex = ordered.findIndex(({ id }) => id === openConversationId);
-    const target = [...ordered.slice(openIndex + 1), ...ordered.slice(0, Math.max(0, openIndex))].find(
-      ({ id, hasUnread }) => hasUnread && !mutedIds.has(id),
-    );
+    const orderedConversations = sections.flatMap(({ conversations }) => conversations);
+    if (direction === 'previous') orderedConversations.reverse();
+    const openIndex = orderedConversations.findIndex(({ id }) => id === openConversationId);
+    const target = [
+      ...orderedConversations.slice(openIndex + 1),
+      ...orderedConversations.slice(0, Math.max(0, openIndex)),
+    ].find(({ id, hasUnread }) => hasUnread && !mutedIds.has(id));
     if (target) void openConversation(target);
     else showToast({ text: t('conversations.allCaughtUp') });
   };

@@ -51,10 +51,10 @@ export function useSentBytes(importId: string | undefined): number | null {
   );
 }
 
-export function useArchiveUpload(unfinished: SlackImport | undefined): UseMutationResult<void, Error, void> {
+export function useArchiveUpload(unfinishedImport: SlackImport | undefined): UseMutationResult<void, Error, void> {
   const { firebase } = useSession();
   const workspaceId = useWorkspace().id;
-  return useAction(() => uploadChosenArchive(firebase, workspaceId, unfinished));
+  return useAction(() => uploadChosenArchive(firebase, workspaceId, unfinishedImport));
 }
 
 export function useImportCancellation(slackImport: SlackImport): UseMutationResult<void, Error, void> {

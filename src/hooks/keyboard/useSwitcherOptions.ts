@@ -31,6 +31,6 @@ export function useSwitcherOptions(filter: string): NameSearchState & { options:
     includesUnjoinedChannels: prefix !== '@',
   });
   const matches = targets.filter(({ conversation }) => prefix !== (conversation?.type === 'channel' ? '@' : '#'));
-  const ranked = sortBy(matches, [(option) => getMatchRank(option, query), getKindRank]);
-  return { ...search, options: ranked.slice(0, MAX_OPTION_COUNT) };
+  const rankedOptions = sortBy(matches, [(option) => getMatchRank(option, query), getKindRank]);
+  return { ...search, options: rankedOptions.slice(0, MAX_OPTION_COUNT) };
 }

@@ -34,23 +34,23 @@ export function useForwarding(source: MessageKey): Forwarding {
   const forwardToTarget = async (target: ConversationTarget, comment: string): Promise<void> => {
     setStatuses((current) => ({ ...current, [target.id]: 'sending' }));
     try {
-      const stored = await encodeText(parseInput(captionSchema, comment), {
+      const storedText = await encodeText(parseInput(captionSchema, comment), {
         conversation: target.conversation ?? null,
       });
-      if (stored === null) return setStatuses((current) => omit(current, [target.id]));
+      if (storedText === null) return setStatuses((current) => omit(current, [target.id]));
       const conversationId = await resolveConversationId(target);
       await callFunction(firebase, 'createForwardedMessage', {
         ...source,
         targetConversationId: conversationId,
         targetMessageId: getCopyId(target.id),
       });
-      if (stored.text !== '') {
+      if (storedText.text !== '') {
         const key = { workspaceId: source.workspaceId, conversationId, parentId: null };
         await outbox.enqueueMessage({
           ...key,
           id: randomUUID(),
           authorId: userId,
-          content: { ...EMPTY_MESSAGE_CONTENT, ...stored },
+          content: { ...EMPTY_MESSAGE_CONTENT, ...storedText },
         });
       }
       setStatuses((current) => ({ ...current, [target.id]: 'sent' }));

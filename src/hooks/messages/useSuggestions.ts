@@ -22,7 +22,7 @@ import type { IconName } from '@/types/icons';
 import { formatMemberDetail } from '@/utils/formatNames';
 import type { CommandTable } from '../apps/useCommands';
 import { useChannelSearch } from '../conversations/useChannelSearch';
-import { useAbsenceCheck } from '../conversations/useConversationMembers';
+import { useNonReaderCheck } from '../conversations/useConversationMembers';
 import { useCustomEmojis } from '../emoji/useCustomEmojis';
 import { useEmojiCatalog } from '../emoji/useEmojiCatalog';
 import { useMemberSearch } from '../people/useMemberSearch';
@@ -66,11 +66,11 @@ function useMentionSuggestions(conversation: Conversation, namePrefix: string | 
   const { members } = useMemberSearch(filter, { isListed, includesApps: true, ...SEARCH_LIMITS });
   // Loads a private conversation's people, who may be beyond the first page of the search.
   useMemberSearch(isPublic ? null : filter, { userIds: memberIds, isListed, ...SEARCH_LIMITS });
-  const isAbsent = useAbsenceCheck(conversation, members);
+  const isAbsent = useNonReaderCheck(conversation, members);
   const groups = useUserGroups().data ?? [];
   if (namePrefix === null) return [];
 
-  const people = members.map((member) => {
+  const memberSuggestions = members.map((member) => {
     const { userId, displayName } = member;
     const canRead = !isAbsent(member);
     const description = canRead ? formatMemberDetail(member) : t('mentions.notInConversation');
@@ -98,7 +98,7 @@ function useMentionSuggestions(conversation: Conversation, namePrefix: string | 
     })),
     ...broadcasts.map((broadcast) => ({ ...broadcast, picture: { icon: 'megaphone-outline' as const } })),
   ].map((target) => ({ ...target, title: `@${target.displayName}`, rank: 1 }));
-  return filterMentionTargets(sortBy([...people, ...sets], ['rank']), namePrefix);
+  return filterMentionTargets(sortBy([...memberSuggestions, ...sets], ['rank']), namePrefix);
 }
 
 function useChannelSuggestions(namePrefix: string | null): Suggestion[] {
@@ -158,15 +158,15 @@ export function useSuggestions(
   const listId = useId();
   const [highlight, setHighlight] = useState({ text, index: 0 });
   // After a pick or Escape, the list stays closed for that query until the text before the caret is changed.
-  const [dismissed, setDismissed] = useState<{ text: string; startIndex: number } | null>(null);
-  if (dismissed && !text.startsWith(dismissed.text)) setDismissed(null);
+  const [dismissedQuery, setDismissedQuery] = useState<{ text: string; startIndex: number } | null>(null);
+  if (dismissedQuery && !text.startsWith(dismissedQuery.text)) setDismissedQuery(null);
 
   const typedQuery = selection.start === selection.end ? findSuggestionQuery(text, selection.end) : null;
   const isDismissed =
     typedQuery &&
-    dismissed &&
-    typedQuery.startIndex >= dismissed.startIndex &&
-    typedQuery.startIndex < dismissed.text.length;
+    dismissedQuery &&
+    typedQuery.startIndex >= dismissedQuery.startIndex &&
+    typedQuery.startIndex < dismissedQuery.text.length;
   const query = isDismissed ? null : typedQuery;
   const getPrefix = (type: SuggestionQuery['type']): string | null => (query?.type === type ? query.namePrefix : null);
   const items = [
@@ -183,7 +183,7 @@ export function useSuggestions(
     if (!query) return;
     const { text: nextText, caretIndex } = insertSuggestion(text, query, insertedText);
     onPick(nextText, query.type === 'mention' ? id : undefined);
-    setDismissed({ text: nextText.slice(0, caretIndex), startIndex: query.startIndex });
+    setDismissedQuery({ text: nextText.slice(0, caretIndex), startIndex: query.startIndex });
     moveCaret({ text: nextText, selection: { start: caretIndex, end: caretIndex } });
   };
   const moveHighlight = (offset: number): void =>
@@ -204,7 +204,7 @@ export function useSuggestions(
             ArrowUp: () => moveHighlight(-1),
             ...(!isComplete && { Enter: () => pickSuggestion(activeItem) }),
             Tab: () => pickSuggestion(activeItem),
-            Escape: () => setDismissed({ text: text.slice(0, selection.end), startIndex: query.startIndex }),
+            Escape: () => setDismissedQuery({ text: text.slice(0, selection.end), startIndex: query.startIndex }),
           }
         : {},
     inputProps: { 'aria-activedescendant': activeItem && getElementId(activeIndex) },

@@ -39,7 +39,7 @@ import { useUserGroups } from '../userGroups/useUserGroups';
 import { loadTextParser } from './useTextParser';
 
 const CHANNEL_LOOKUP_TIMEOUT_MS = 2 * SECOND_MS;
-const MAX_LOOKED_UP_CHANNEL_COUNT = 10;
+const MAX_CHANNEL_LOOKUP_COUNT = 10;
 
 interface EncodingOptions {
   /** The destination conversation. Null is a DM that does not exist yet. */
@@ -80,7 +80,7 @@ export function useTextEncoder(): TextEncoder {
     const knownChannels = [...listTokenChannels(previousText), ...listStore.getState().conversations];
     const unknownNames = names
       .filter((name) => !/^\d+$/.test(name) && knownChannels.every((channel) => channel.name !== name))
-      .slice(0, MAX_LOOKED_UP_CHANNEL_COUNT);
+      .slice(0, MAX_CHANNEL_LOOKUP_COUNT);
     const fetchedChannels = await pTimeout(
       fetchPublicChannelsByName(firebase, currentMember.workspaceId, unknownNames),
       {
@@ -95,7 +95,7 @@ export function useTextEncoder(): TextEncoder {
     const activeMembers = await memberStore.loadMentionCandidates(text, pickedIds);
     // An edit keeps the mention of a member who has since left, and of a group that has been renamed.
     const previousTargets = listTokenUserIds(previousText)
-      .flatMap((userId) => memberStore.peekMember(userId) ?? [])
+      .flatMap((userId) => memberStore.getCachedMember(userId) ?? [])
       .map((member) => ({ userId: member.userId, displayName: formatMemberName(member) }));
     const targets = [
       ...unionBy(previousTargets, activeMembers, ({ userId }) => userId),
@@ -104,7 +104,7 @@ export function useTextEncoder(): TextEncoder {
     const stored = (await loadTextParser()).encodeMentions(text, targets, pickedIds, previousText);
     const knownIdGroups = listAmbiguousIdGroups(text + previousText);
     const userIds = listAmbiguousIdGroups(stored.text).find(
-      (ids) => !knownIdGroups.some((known) => isEqual(known, ids)),
+      (ids) => !knownIdGroups.some((knownIds) => isEqual(knownIds, ids)),
     );
     if (!userIds) return stored;
     const name = targets.find(({ userId }) => userId === userIds[0])?.displayName ?? '';

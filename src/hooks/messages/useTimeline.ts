@@ -33,7 +33,7 @@ export function useTimeline(
   const history = useMemo(() => histories.getHistory(timelineKey), [histories, timelineKey]);
   const timeline = history.getTimeline(timelineKey.parentId);
   const staleRevision = useMemo(() => timeline.store.getState().anchor.revision, [timeline]);
-  const tracking = useReadTracker(timelineKey, timeline, readState);
+  const readTracking = useReadTracker(timelineKey, timeline, readState);
   const [linkParams, setLinkParams] = useState(params);
   if (params !== linkParams && params.messageId !== undefined) setLinkParams(params);
   const { messageId } = linkParams;
@@ -46,9 +46,9 @@ export function useTimeline(
       if (!error) return;
       showErrorToast(error);
     }
-    await timeline.moveToReadPosition(tracking.openingPosition, knownServerTime);
+    await timeline.moveToReadPosition(readTracking.openingPosition, knownServerTime);
   });
-  const targetKey = messageId === undefined ? tracking.openingPosition : linkParams;
+  const targetKey = messageId === undefined ? readTracking.openingPosition : linkParams;
   useEffect(() => history.retainListener(), [history]);
   useEffect(() => timeline.retainView(), [timeline]);
   useEffect(() => void openTimeline(), [targetKey, timeline]);
@@ -56,7 +56,7 @@ export function useTimeline(
   const state = useStore(timeline.store);
   // The timeline outlives the screen, and its previous position must not flash before this one applies.
   return {
-    ...tracking,
+    ...readTracking,
     timeline,
     state: state.anchor.revision === staleRevision ? { ...state, messages: null } : state,
   };

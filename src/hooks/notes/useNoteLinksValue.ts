@@ -32,7 +32,7 @@ export function useNoteLinksValue(
   const saveOwnLine = async (text: string): Promise<string> => {
     await noteDrafts.flushDraft(callId);
     const section = (await fetchNoteSections(firebase, key)).find(({ id }) => id === userId);
-    const line = section && listWrittenLines(section).find((written) => written.text === text);
+    const line = section && listWrittenLines(section).find((writtenLine) => writtenLine.text === text);
     if (!line) throw new DomainError('note-line-missing', `The line is not in the section of userId ${userId}`);
     return line.id;
   };

@@ -68,11 +68,11 @@ export function useMessageEntry({ message, status }: ListedMessage): UnsentEntry
 export function useEditedMessage<Value extends Message | null>(message: Value): Value {
   const content = useStore(useSession().outbox.store, ({ entries, lastDeliveredEntry }) => {
     if (message?.deletedAt !== null) return undefined;
-    const queued = entries.find(({ id }) => id === getChangeId(message.id));
-    const edit = queued ?? lastDeliveredEntry;
+    const queuedEntry = entries.find(({ id }) => id === getChangeId(message.id));
+    const edit = queuedEntry ?? lastDeliveredEntry;
     if (edit?.kind !== 'edit' || edit.messageId !== message.id) return undefined;
     // The acknowledgement of an edit arrives before the listener's copy of it.
-    return queued || edit.previousEditedAt === message.editedAt ? edit.content : undefined;
+    return queuedEntry || edit.previousEditedAt === message.editedAt ? edit.content : undefined;
   });
   return useMemo(() => (message && content ? { ...message, ...content } : message), [content, message]);
 }

@@ -28,7 +28,7 @@ export function useOpenNewPoll(): (timelineKey: TimelineKey, draft?: PollDraft) 
   };
 }
 
-export function useGivenPollDraft(params: RouteParams['NewPoll']): PollDraft | undefined {
+export function useProvidedPollDraft(params: RouteParams['NewPoll']): PollDraft | undefined {
   const { queryClient } = useSession();
   return useState(() => queryClient.getQueryData<PollDraft>(getDraftQueryKey(params)))[0];
 }

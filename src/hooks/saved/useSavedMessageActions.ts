@@ -12,10 +12,10 @@ export function useSavedMessageActions(): (key: MessageKey) => MenuAction[] {
   const navigation = useRootNavigation();
   const { findSavedMessage, saveMessage, removeSavedMessage } = useSavedMessages();
   return (key) => {
-    const saved = findSavedMessage(key);
+    const savedMessage = findSavedMessage(key);
     return [
-      saved
-        ? { label: t('saved.remove'), icon: 'bookmark', onPress: () => removeSavedMessage(saved) }
+      savedMessage
+        ? { label: t('saved.remove'), icon: 'bookmark', onPress: () => removeSavedMessage(savedMessage) }
         : {
             label: t('common.save'),
             icon: 'bookmark-outline',

@@ -19,7 +19,7 @@ export function useFilterChoices(filter: TypedFilter | null): FilterChoices {
   const { name, value = '' } = filter ?? {};
   const isOwnName = value.toLowerCase() === OWN_NAME;
   // The messages of people who have left stay searchable.
-  const people = useMemberSearch(name === 'from' ? value : null, { includesRemoved: true });
+  const memberSearch = useMemberSearch(name === 'from' ? value : null, { includesRemoved: true });
   const conversations = useConversationTargets(name === 'in' ? value : '', {
     includesPeople: false,
     includesUnjoinedChannels: name === 'in',
@@ -29,9 +29,9 @@ export function useFilterChoices(filter: TypedFilter | null): FilterChoices {
     return { ...conversations, choices };
   }
   if (name === 'from') {
-    const members = [...(isOwnName ? [{ id: userId, displayName: OWN_NAME }] : []), ...people.members];
+    const members = [...(isOwnName ? [{ id: userId, displayName: OWN_NAME }] : []), ...memberSearch.members];
     return {
-      ...people,
+      ...memberSearch,
       choices: members.map(({ id, displayName }) => ({ label: displayName, changes: { authorId: id } })),
     };
   }

@@ -117,8 +117,8 @@ export function useSearchInput(initialText: string, conversationId: string | nul
     changeFilters: (changes) => setState((current) => ({ ...current, filters: { ...current.filters, ...changes } })),
     completeFilter: ({ label, changes }) => {
       if (!filter) return;
-      const isNameBegun = matchesNameFilter(label, filter.value + filter.textAfter);
-      setState(applyFilter(state, isNameBegun ? filter.textBefore : removeTypedFilter(filter), changes));
+      const isNamePrefix = matchesNameFilter(label, filter.value + filter.textAfter);
+      setState(applyFilter(state, isNamePrefix ? filter.textBefore : removeTypedFilter(filter), changes));
     },
   };
 }

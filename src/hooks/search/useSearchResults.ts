@@ -42,7 +42,7 @@ export function useSearchResults(
   const { firebase, histories, queryClient } = useSession();
   const { blockedUserIds } = useMemberDirectory();
   const isOnline = useIsOnline();
-  const search = useInfiniteQuery({
+  const searchQuery = useInfiniteQuery({
     queryKey: [workspaceId, 'search', criteria, isOnline, submitCount],
     queryFn: ({ pageParam }) => {
       histories.flushCaches();
@@ -54,7 +54,7 @@ export function useSearchResults(
     enabled: isActive,
     gcTime: 0,
   });
-  const { data, error, isFetching, hasNextPage } = search;
+  const { data, error, isFetching, hasNextPage } = searchQuery;
   const resultIds =
     data?.pages.flatMap(({ results }) => results.flatMap(({ conversationId }) => conversationId ?? [])) ?? [];
   const { conversations, isLoading } = useReferencedConversations(resultIds);
@@ -87,7 +87,7 @@ export function useSearchResults(
     isFetching: isFetching || isResolving,
     hasNextPage,
     error,
-    loadNextPage: () => void (hasNextPage && !isFetching && search.fetchNextPage()),
-    retrySearch: () => void (search.isFetchNextPageError ? search.fetchNextPage() : search.refetch()),
+    loadNextPage: () => void (hasNextPage && !isFetching && searchQuery.fetchNextPage()),
+    retrySearch: () => void (searchQuery.isFetchNextPageError ? searchQuery.fetchNextPage() : searchQuery.refetch()),
   };
 }

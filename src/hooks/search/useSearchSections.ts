@@ -53,14 +53,14 @@ export function useSearchSections(options: SearchOptions): SearchSections {
   const hasNamePreviews = scope === 'all' && isEqual(filters, EMPTY_SEARCH_FILTERS);
   const getNameFilter = (nameScope: SearchScope): string | null =>
     scope === nameScope || hasNamePreviews ? getRequiredText(query) : null;
-  const people = useMemberSearch(getNameFilter('person'), { ...(hasNamePreviews && { maxPageCount: 1 }) });
+  const memberSearch = useMemberSearch(getNameFilter('person'), { ...(hasNamePreviews && { maxPageCount: 1 }) });
   const channels = useChannelSearch(getNameFilter('channel'));
   const getMatchKind = useMemo(() => createQueryMatcher(query), [query]);
   const isMatch = (name: string | null): boolean => name !== null && getMatchKind(buildTokenText(name)) !== null;
   // The name index has only the starts of words, so the joined channels also get the query's wider matching.
   const { conversations } = useConversationList();
   const nameRows = {
-    person: people.pagedMembers
+    person: memberSearch.pagedMembers
       .filter(({ displayName, email }) => isMatch(`${displayName} ${email}`))
       .map((member): SearchRow => ({ kind: 'person', key: `@${member.id}`, member })),
     channel: unionBy(channels.channels, getNameFilter('channel') ? conversations : [], ({ id }) => id)
@@ -68,7 +68,7 @@ export function useSearchSections(options: SearchOptions): SearchSections {
       .map((channel): SearchRow => ({ kind: 'channel', key: `#${channel.id}`, channel })),
   };
   if (isNameScope) {
-    const { isSearching, error, loadMore, retrySearch } = scope === 'person' ? people : channels;
+    const { isSearching, error, loadMore, retrySearch } = scope === 'person' ? memberSearch : channels;
     const state = { isOffline: false, isFetching: isSearching, hasNextPage: false, loadNextPage: loadMore };
     return { ...state, rows: nameRows[scope], error, retrySearch };
   }

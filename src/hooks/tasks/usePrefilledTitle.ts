@@ -30,7 +30,7 @@ function describeFiles({ attachments }: Message): string {
   return count === 1 && kind !== 'voice' ? name : t(`media.summaries.${kind}`, { count, name });
 }
 
-export function useGivenTitle({ workspaceId, titleId = '' }: RouteParams['NewTask']): string | undefined {
+export function useProvidedTitle({ workspaceId, titleId = '' }: RouteParams['NewTask']): string | undefined {
   const { queryClient } = useSession();
   return useState(() => queryClient.getQueryData<string>(getTitleQueryKey(workspaceId, titleId)))[0];
 }
@@ -41,9 +41,9 @@ export function usePrefilledTitle({
   messageId,
   titleId,
 }: RouteParams['NewTask'] & MessageKey): PrefilledTitle {
-  const givenTitle = useGivenTitle({ workspaceId, titleId });
+  const providedTitle = useProvidedTitle({ workspaceId, titleId });
   const { message, error } = useLiveMessage(conversationId, messageId);
   const plainText = formatStoredText(usePlainText(message?.text ?? ''), useMemberDirectory().membersById);
   if (!message) return { title: undefined, error: message === null ? new DomainError('not-found') : error };
-  return { title: buildTaskTitle(givenTitle ?? (plainText || describeFiles(message))), message, error: null };
+  return { title: buildTaskTitle(providedTitle ?? (plainText || describeFiles(message))), message, error: null };
 }

@@ -28,13 +28,13 @@ export function useFollowedThreads(): FollowedThreads {
   const { userId } = useSession();
   const workspaceId = useWorkspace().id;
   const { blockedUserIds } = useMemberDirectory();
-  const followed = usePagedLiveQuery(
+  const followedThreadsResult = usePagedLiveQuery(
     (threadLimit) => createFollowedThreadsSource(workspaceId, userId, threadLimit),
     INITIAL_THREAD_LIMIT,
     ({ lastReplyAt }) => lastReplyAt !== null,
   );
   const { conversations } = useReferencedConversations(
-    followed.data?.map(({ conversationId }) => conversationId) ?? [],
+    followedThreadsResult.data?.map(({ conversationId }) => conversationId) ?? [],
   );
   const conversationsById = new Map(conversations.map((item) => [item.id, item]));
   const readStates = usePagedLiveQuery(
@@ -49,12 +49,12 @@ export function useFollowedThreads(): FollowedThreads {
     return conversation ? [{ ...thread, conversation, readPosition, hasUnread }] : [];
   };
   return {
-    threads: readStates.data && followed.data?.flatMap(buildItem),
-    error: followed.error ?? readStates.error,
-    isLoadingMore: followed.isLoadingMore,
+    threads: readStates.data && followedThreadsResult.data?.flatMap(buildItem),
+    error: followedThreadsResult.error ?? readStates.error,
+    isLoadingMore: followedThreadsResult.isLoadingMore,
     loadMore: () => {
-      if (followed.hasMore) readStates.loadMore();
-      followed.loadMore();
+      if (followedThreadsResult.hasMore) readStates.loadMore();
+      followedThreadsResult.loadMore();
     },
   };
 }

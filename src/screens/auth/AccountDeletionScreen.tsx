@@ -4,7 +4,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountDeletionForm } from '@/components/auth/AccountDeletionForm';
-import { AdminTransferCard, DeletionConsequencesCard } from '@/components/auth/AccountDeletionNotices';
+import { AdminTransferCard, DeletionEffectsCard } from '@/components/auth/AccountDeletionNotices';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { PendingState } from '@/components/ui/StateViews';
 import { useAccountDeletionPreview } from '@/hooks/auth/useAccountDeletion';
@@ -19,11 +19,7 @@ export function AccountDeletionScreen(): ReactElement {
       {blockingEffects.map((effect) => (
         <AdminTransferCard key={effect.workspaceId} effect={effect} />
       ))}
-      {effects ? (
-        <DeletionConsequencesCard effects={effects} />
-      ) : (
-        <PendingState error={error} onRetry={() => refetch()} />
-      )}
+      {effects ? <DeletionEffectsCard effects={effects} /> : <PendingState error={error} onRetry={() => refetch()} />}
       {effects && blockingEffects.length === 0 && (
         <AccountDeletionForm effects={effects} onEffectsStale={() => void refetch()} />
       )}

@@ -29,7 +29,7 @@ import { spacing } from '@/theme/tokens';
 import type { ScreenProps } from '@/types/navigation';
 import { formatOngoingCall } from '@/utils/formatCall';
 
-function CallLobby({ conversation }: { conversation: ConversationListItem }): ReactElement {
+function CallJoinPrompt({ conversation }: { conversation: ConversationListItem }): ReactElement {
   const { t } = useTranslation();
   const joinCall = useJoinCall();
   const { ongoingCall: call } = conversation;
@@ -107,7 +107,7 @@ export function CallScreen({ navigation, route }: ScreenProps<'Call'>): ReactEle
         controls ? (
           <CallView conversation={conversation} controls={controls} />
         ) : (
-          <CallLobby conversation={conversation} />
+          <CallJoinPrompt conversation={conversation} />
         )
       }
     </ConversationGate>

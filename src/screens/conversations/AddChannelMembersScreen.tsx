@@ -18,19 +18,19 @@ export function AddChannelMembersScreen({
   const { t } = useTranslation();
   const { data, error } = useConversationMembers(params);
   const memberIds = new Set(data);
-  const hasEveryone = useActiveMemberCount() <= memberIds.size;
+  const includesAllMembers = useActiveMemberCount() <= memberIds.size;
   const addMutation = useCallable('addChannelMembers', () => navigation.goBack());
   return (
     <DetailScreen title={t('conversations.addPeople')} isScrollable={false}>
       {!data && <PendingState error={error} />}
-      {data && hasEveryone && (
+      {data && includesAllMembers && (
         <EmptyState
           icon="people-outline"
           title={t('conversations.everyoneAdded')}
           description={t('conversations.everyoneAddedDescription')}
         />
       )}
-      {data && !hasEveryone && (
+      {data && !includesAllMembers && (
         <MemberPicker
           isListed={({ userId }) => !memberIds.has(userId)}
           submitLabel={t('conversations.addSelected')}

@@ -17,7 +17,7 @@ import { showToast } from '@/context/overlayStore';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { useRequest } from '@/hooks/common/useAction';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
-import { useGivenTitle, usePrefilledTitle } from '@/hooks/tasks/usePrefilledTitle';
+import { useProvidedTitle, usePrefilledTitle } from '@/hooks/tasks/usePrefilledTitle';
 import { createCallSource } from '@/services/calls/callSource';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 
@@ -59,7 +59,7 @@ function MessageDecisionForm({ messageId, ...props }: NewDecisionProps & { messa
 }
 
 function LineDecisionForm({ callId, ...props }: NewDecisionProps & { callId: string }): ReactElement {
-  const text = useGivenTitle(props.params) ?? '';
+  const text = useProvidedTitle(props.params) ?? '';
   const { data: call, error } = useLiveQuery(createCallSource({ ...props.params, callId }));
   if (!call) return <PendingState error={call === null ? new DomainError('not-found') : error} />;
   return <NewDecisionForm {...props} text={text} decidedAt={call.startedAt} />;

@@ -26,7 +26,7 @@ function hasReport({ status }: SlackImport): boolean {
   return status === 'completed' || status === 'cancelled';
 }
 
-/** `unfinished` has failed, or its upload was interrupted. */
+/** `unfinishedImport` has failed, or its upload was interrupted. */
 function ArchiveChoiceCard({
   unfinished,
   isFirst,
@@ -67,27 +67,30 @@ function ArchiveChoiceCard({
 function ImportStages({ imports }: { imports: SlackImport[] }): ReactElement {
   const { t } = useTranslation();
   const [chosenId, setChosenId] = useState<string | null>(null);
-  const unfinished =
+  const unfinishedImport =
     imports.find(({ status }) => status === 'running') ?? imports.find((candidate) => !hasReport(candidate));
-  const sentBytes = useSentBytes(unfinished?.id);
+  const sentBytes = useSentBytes(unfinishedImport?.id);
   useWakeLock(sentBytes !== null);
-  if (unfinished?.status === 'ready') return <ImportPreviewForm key={unfinished.id} slackImport={unfinished} />;
+  if (unfinishedImport?.status === 'ready')
+    return <ImportPreviewForm key={unfinishedImport.id} slackImport={unfinishedImport} />;
   if (
-    unfinished?.status === 'reading' ||
-    unfinished?.status === 'running' ||
-    (unfinished?.status === 'uploading' && sentBytes !== null)
+    unfinishedImport?.status === 'reading' ||
+    unfinishedImport?.status === 'running' ||
+    (unfinishedImport?.status === 'uploading' && sentBytes !== null)
   )
-    return <ImportProgressCard slackImport={unfinished} stage={unfinished.status} sentBytes={sentBytes ?? 0} />;
+    return (
+      <ImportProgressCard slackImport={unfinishedImport} stage={unfinishedImport.status} sentBytes={sentBytes ?? 0} />
+    );
 
   const reports = imports.filter(hasReport);
   const report = reports.find(({ id }) => id === chosenId) ?? reports[0];
   const otherReports = reports.filter((candidate) => candidate !== report);
-  const choiceCard = <ArchiveChoiceCard unfinished={unfinished} isFirst={!report} />;
+  const choiceCard = <ArchiveChoiceCard unfinished={unfinishedImport} isFirst={!report} />;
   return (
     <>
-      {unfinished && choiceCard}
+      {unfinishedImport && choiceCard}
       {report && <ImportReport slackImport={report} />}
-      {!unfinished && choiceCard}
+      {!unfinishedImport && choiceCard}
       {otherReports.length > 0 && <SectionHeader title={t('imports.report.others')} />}
       {otherReports.map(({ id, fileName, createdAt }) => (
         <ListRow

@@ -19,7 +19,7 @@ import { useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
-import { useGivenPollDraft } from '@/hooks/polls/useOpenNewPoll';
+import { useProvidedPollDraft } from '@/hooks/polls/useOpenNewPoll';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 
 function NewPollView({
@@ -32,15 +32,15 @@ function NewPollView({
   const { t } = useTranslation();
   const createPoll = useRequest('createPoll');
   const { workspaceId, conversationId, parentId = null } = params;
-  const { question = '', options: givenOptions = [] } = useGivenPollDraft(params) ?? {};
+  const { question = '', options: providedOptions = [] } = useProvidedPollDraft(params) ?? {};
   const [messageId] = useState(randomUUID);
   const form = useSchemaForm({
     schema: pollSchema,
     defaultValues: {
       question,
       options: Array.from(
-        { length: Math.max(givenOptions.length, MIN_POLL_OPTION_COUNT) },
-        (_value, index) => givenOptions[index] ?? '',
+        { length: Math.max(providedOptions.length, MIN_POLL_OPTION_COUNT) },
+        (_value, index) => providedOptions[index] ?? '',
       ),
       isMultipleChoice: false,
     },

@@ -12,7 +12,7 @@ import {
   getRetentionPeriod,
   type RetentionPeriod,
 } from '@domain/retention/retentionPolicy';
-import { ConsequenceRow } from '@/components/auth/AccountDeletionNotices';
+import { DeletionEffectRow } from '@/components/auth/AccountDeletionNotices';
 import { ReauthenticationCard } from '@/components/auth/ReauthenticationCard';
 import { RetentionScopeCard } from '@/components/retention/RetentionScopeCard';
 import { DetailScreen } from '@/components/ui/DetailScreen';
@@ -48,7 +48,7 @@ function PreviewCard({ preview, dayCount }: { preview: RetentionPreview; dayCoun
           : t(fileCount > 0 ? 'retention.expiredDetails' : 'retention.expiredDetailsWithoutFiles', counts)
       }
     >
-      <ConsequenceRow
+      <DeletionEffectRow
         isWarning
         icon="warning-outline"
         text={t('retention.warning', { period: formatRetentionPeriod(dayCount) })}

@@ -80,16 +80,16 @@ function ScheduleForm({ conversation, message, isSettled }: ScheduleFormProps): 
 export function ScheduledMessageEditScreen({ route: { params } }: ScreenProps<'ScheduledMessageEdit'>): ReactElement {
   const { t } = useTranslation();
   const { data, error } = useScheduledMessages();
-  const current = data?.find(({ id }) => id === params.messageId);
+  const currentMessage = data?.find(({ id }) => id === params.messageId);
   // The form keeps its values when the message is sent meanwhile.
-  const [message, setMessage] = useState(current);
-  if (current && current !== message) setMessage(current);
+  const [message, setMessage] = useState(currentMessage);
+  if (currentMessage && currentMessage !== message) setMessage(currentMessage);
   return (
     <ConversationGate conversationId={params.conversationId}>
       {(conversation) => (
         <DetailScreen title={t('scheduled.editTitle')}>
           {message && (
-            <ScheduleForm key={message.id} conversation={conversation} message={message} isSettled={!current} />
+            <ScheduleForm key={message.id} conversation={conversation} message={message} isSettled={!currentMessage} />
           )}
           {!message && !data && <PendingState error={error} />}
           {!message && data && <EmptyState icon="time-outline" title={t('errors.schedule-settled')} />}

@@ -19,7 +19,7 @@ import { useSession } from '@/context/ServicesContext';
 import { canPost, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useRequest } from '@/hooks/common/useAction';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
-import { useGivenTitle, usePrefilledTitle } from '@/hooks/tasks/usePrefilledTitle';
+import { useProvidedTitle, usePrefilledTitle } from '@/hooks/tasks/usePrefilledTitle';
 import { useSuggestedFields } from '@/hooks/tasks/useSuggestedFields';
 import { createCallSource } from '@/services/calls/callSource';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
@@ -47,7 +47,7 @@ function NewTaskForm({ title, params, conversation, message }: NewTaskFormProps)
     source && callId ? createCallSource({ workspaceId, conversationId: source.conversationId, callId }) : null,
   ).data;
   const lineSourceId = lineId && getLineSourceId(lineId);
-  const suggested = useSuggestedFields(typedTitle, {
+  const suggestedFields = useSuggestedFields(typedTitle, {
     referenceTime: message?.createdAt ?? call?.startedAt ?? openingTime,
     authorId: lineSourceId === RECAP_SOURCE_ID ? null : (message?.authorId ?? lineSourceId ?? userId),
     preferredIds: message?.mentions ?? call?.participantIds ?? conversation?.memberIds ?? [],
@@ -61,8 +61,8 @@ function NewTaskForm({ title, params, conversation, message }: NewTaskFormProps)
       baseValues={{
         title,
         // A task from a message or a line is often assigned to another user, so its owner has no default.
-        ownerId: suggested?.ownerId ?? ((messageId ?? lineId) ? '' : userId),
-        dueAt: suggested?.dueAt ?? null,
+        ownerId: suggestedFields?.ownerId ?? ((messageId ?? lineId) ? '' : userId),
+        dueAt: suggestedFields?.dueAt ?? null,
         status: 'open',
         description: '',
         recurrence: null,
@@ -77,8 +77,8 @@ function NewTaskForm({ title, params, conversation, message }: NewTaskFormProps)
   );
 }
 
-function GivenTitleForm(props: Omit<NewTaskFormProps, 'title'>): ReactElement {
-  return <NewTaskForm {...props} title={buildTaskTitle(useGivenTitle(props.params) ?? '')} />;
+function ProvidedTitleForm(props: Omit<NewTaskFormProps, 'title'>): ReactElement {
+  return <NewTaskForm {...props} title={buildTaskTitle(useProvidedTitle(props.params) ?? '')} />;
 }
 
 function MessageTaskForm(props: {
@@ -100,7 +100,7 @@ export function NewTaskScreen({ route: { params } }: ScreenProps<'NewTask'>): Re
   if (!conversationId) {
     return (
       <DetailScreen title={t('tasks.newTask')}>
-        <GivenTitleForm key={titleId} params={params} />
+        <ProvidedTitleForm key={titleId} params={params} />
       </DetailScreen>
     );
   }
@@ -120,7 +120,7 @@ export function NewTaskScreen({ route: { params } }: ScreenProps<'NewTask'>): Re
               conversation={conversation}
             />
           ) : (
-            <GivenTitleForm key={titleId} params={params} conversation={conversation} />
+            <ProvidedTitleForm key={titleId} params={params} conversation={conversation} />
           )}
         </DetailScreen>
       )}

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { matchesWorkspaceName } from '@domain/workspaces/workspace';
-import { ConsequenceRow } from '@/components/auth/AccountDeletionNotices';
+import { DeletionEffectRow } from '@/components/auth/AccountDeletionNotices';
 import { ReauthenticationFields } from '@/components/auth/ReauthenticationFields';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
@@ -34,14 +34,14 @@ export function WorkspaceDeletionScreen(): ReactElement {
   return (
     <DetailScreen title={t('administration.deletion.title')} subtitle={workspaceName}>
       <TitledCard title={t('administration.deletion.headline')}>
-        <ConsequenceRow isWarning icon="warning-outline" text={t('administration.deletion.content')} />
+        <DeletionEffectRow isWarning icon="warning-outline" text={t('administration.deletion.content')} />
         {otherMemberCount > 0 && (
-          <ConsequenceRow
+          <DeletionEffectRow
             icon="people-outline"
             text={t('administration.deletion.members', { count: otherMemberCount })}
           />
         )}
-        <ConsequenceRow icon="card-outline" text={t('accountDeletion.consequences.subscriptions')} />
+        <DeletionEffectRow icon="card-outline" text={t('accountDeletion.consequences.subscriptions')} />
       </TitledCard>
       <FormCard form={form} submitLabel={t('administration.deletion.submit')} submitVariant="destructive">
         <FormField

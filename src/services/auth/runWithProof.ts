@@ -15,13 +15,13 @@ export async function runWithProof<Proof, Result>(
   obtainProof: () => Promise<Proof>,
   operation: (proof: Proof) => Promise<Result>,
 ): Promise<Result> {
-  const previous = retainedProof?.proofKey === proofKey ? retainedProof : null;
+  const previousProof = retainedProof?.proofKey === proofKey ? retainedProof : null;
   retainedProof = null;
-  const proof = previous ? (previous.proof as Proof) : await obtainProof();
+  const proof = previousProof ? (previousProof.proof as Proof) : await obtainProof();
   try {
     return await operation(proof);
   } catch (error) {
-    if (previous && STALE_PROOF_CODES.includes(normalizeError(error).code))
+    if (previousProof && STALE_PROOF_CODES.includes(normalizeError(error).code))
       return runWithProof(proofKey, obtainProof, operation);
     if (isTransientError(error)) retainedProof = { proofKey, proof };
     throw error;

@@ -59,7 +59,7 @@ export function createBillingService(
     } catch (cause) {
       const error = normalizeError(cause);
       if (isPaymentRefusal(error)) throw error;
-      if (listQueuedPayments().every((queued) => queued.receipt.token !== receipt.token))
+      if (listQueuedPayments().every((queuedPayment) => queuedPayment.receipt.token !== receipt.token))
         await outbox.enqueueOperation({ kind: 'payment', id: randomUUID(), workspaceId, receipt });
       throw new DomainError('purchase-unconfirmed', error.message);
     }

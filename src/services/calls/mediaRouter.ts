@@ -54,8 +54,9 @@ export class MediaRouter {
   updateRemoteMedia(userId: string, changes: Partial<RemoteMedia>): void {
     const { remoteMedia } = this.state;
     const hasConnected = remoteMedia[userId]?.hasConnected === true || changes.status === 'connected';
-    const next = { ...PENDING_MEDIA, ...remoteMedia[userId], ...changes, hasConnected };
-    if (!shallow(next, remoteMedia[userId])) this.updateState({ remoteMedia: { ...remoteMedia, [userId]: next } });
+    const nextMedia = { ...PENDING_MEDIA, ...remoteMedia[userId], ...changes, hasConnected };
+    if (!shallow(nextMedia, remoteMedia[userId]))
+      this.updateState({ remoteMedia: { ...remoteMedia, [userId]: nextMedia } });
   }
 
   dispose(): void {
@@ -65,9 +66,9 @@ export class MediaRouter {
   }
 
   applyCallState(state: CurrentCallState): void {
-    const previous = this.callState;
+    const previousState = this.callState;
     this.callState = state;
-    const hasChanged = (key: keyof CurrentCallState): boolean => state[key] !== previous[key];
+    const hasChanged = (key: keyof CurrentCallState): boolean => state[key] !== previousState[key];
     if (hasChanged('localAudioStream') || hasChanged('localVideoStream')) this.sendLocalTracks();
     if (hasChanged('localAudioStream') && state.localAudioStream) this.audio.enableBackgroundMode();
     if (hasChanged('isSpeakerOn')) this.audio.setSpeakerOn(state.isSpeakerOn);

@@ -15,8 +15,9 @@ export async function runWithIdempotencyKey<Result>(
   sendRequest: (idempotencyKey: string) => Promise<Result>,
 ): Promise<Result> {
   const requestKey = JSON.stringify(requestIdentity);
-  const previous = unresolvedRequests.get(requestKey);
-  const idempotencyKey = previous && previous.expiresAt > Date.now() ? previous.idempotencyKey : randomUUID();
+  const previousRequest = unresolvedRequests.get(requestKey);
+  const idempotencyKey =
+    previousRequest && previousRequest.expiresAt > Date.now() ? previousRequest.idempotencyKey : randomUUID();
   unresolvedRequests.set(requestKey, { idempotencyKey, expiresAt: Date.now() + KEY_LIFETIME_MS });
   try {
     const result = await sendRequest(idempotencyKey);

@@ -92,12 +92,16 @@ export class ReadTracker {
     if (stored.readPosition === null || stored.readPosition === previous.readPosition) return;
     const { readPosition } = this.store.getState();
     const isMovedBack = stored.readPosition < (previous.readPosition ?? 0);
-    const isAhead = stored.readPosition > readPosition;
-    if (!previous.isSynchronized && (isMovedBack || isAhead || previous.readPosition === null) && !this.isPaused) {
+    const isStoredPositionGreater = stored.readPosition > readPosition;
+    if (
+      !previous.isSynchronized &&
+      (isMovedBack || isStoredPositionGreater || previous.readPosition === null) &&
+      !this.isPaused
+    ) {
       this.passedIds.clear();
       this.store.setState(getOpeningState(stored.readPosition));
     } else if (isMovedBack) this.markUnread(stored.readPosition);
-    else if (isAhead) this.store.setState({ readPosition: stored.readPosition });
+    else if (isStoredPositionGreater) this.store.setState({ readPosition: stored.readPosition });
     else if (previous.readPosition === null) this.options.savePosition(readPosition);
   }
 

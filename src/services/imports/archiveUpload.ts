@@ -28,19 +28,21 @@ interface ArchiveUpload {
 /** The upload that this device is sending. */
 export const archiveUploadStore = createStore<{ upload: ArchiveUpload | null }>(() => ({ upload: null }));
 
-/** The same file resumes the upload of `unfinished`, and another file replaces it. */
+/** The same file resumes the upload of `unfinishedImport`, and another file replaces it. */
 export async function uploadChosenArchive(
   firebase: FirebaseClient,
   workspaceId: string,
-  unfinished: SlackImport | undefined,
+  unfinishedImport: SlackImport | undefined,
 ): Promise<void> {
   const asset = (await getDocumentAsync(DOCUMENT_PICKER_OPTIONS)).assets?.[0];
   if (!asset) return;
   const file = await createLocalFile(asset.file ?? asset.uri, { name: asset.name, mime: 'application/zip' });
   const { name: fileName, sizeBytes } = file;
   const isResumed =
-    unfinished?.status === 'uploading' && unfinished.fileName === fileName && unfinished.sizeBytes === sizeBytes;
-  const key = { workspaceId, importId: isResumed ? unfinished.id : randomUUID() };
+    unfinishedImport?.status === 'uploading' &&
+    unfinishedImport.fileName === fileName &&
+    unfinishedImport.sizeBytes === sizeBytes;
+  const key = { workspaceId, importId: isResumed ? unfinishedImport.id : randomUUID() };
   const controller = new AbortController();
   const setProgress = (sentBytes: number): void =>
     archiveUploadStore.setState({ upload: { importId: key.importId, sentBytes, controller } });
@@ -52,8 +54,8 @@ export async function uploadChosenArchive(
     )
       throw new DomainError('import-not-zip');
     setProgress(0);
-    if (unfinished && !isResumed)
-      await callFunction(firebase, 'cancelImport', { workspaceId, importId: unfinished.id });
+    if (unfinishedImport && !isResumed)
+      await callFunction(firebase, 'cancelImport', { workspaceId, importId: unfinishedImport.id });
     const { missingParts } = await callFunction(firebase, 'startImportUpload', { ...key, fileName, sizeBytes });
     await sendParts(
       { sendPart: sendFileRange },

@@ -42,9 +42,9 @@ export const openPdf: PdfOpener = async ({ sizeBytes }, url, signal) => {
         await textLayer.render();
         for (const span of textLayer.textDivs) span.style.cssText += TEXT_SPAN_STYLE;
         // The spans are laid out for the unrotated page.
-        const sides = viewport.rotation % 180 === 0 ? [width, viewport.height] : [viewport.height, width];
+        const dimensions = viewport.rotation % 180 === 0 ? [width, viewport.height] : [viewport.height, width];
         layer.style.cssText += `--total-scale-factor: ${scale}; position: absolute; left: 50%; top: 50%; font-size: 0;
-          width: ${sides[0]}px; height: ${sides[1]}px; transform: translate(-50%, -50%) rotate(${viewport.rotation}deg);`;
+          width: ${dimensions[0]}px; height: ${dimensions[1]}px; transform: translate(-50%, -50%) rotate(${viewport.rotation}deg);`;
         container.replaceChildren(layer);
       };
       return { uri, aspectRatio: canvas.width / canvas.height, renderText };

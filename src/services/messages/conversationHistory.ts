@@ -42,19 +42,21 @@ function listQuotedIds(messages: Message[]): string[] {
  * has.
  */
 export function removeExpiredMessages(
-  cached: CachedConversation | undefined,
+  cachedConversation: CachedConversation | undefined,
   cutoffTime: number,
 ): CachedConversation | undefined {
-  if (!cached) return undefined;
-  const timelines = cached.timelines.flatMap((timeline) => {
+  if (!cachedConversation) return undefined;
+  const timelines = cachedConversation.timelines.flatMap((timeline) => {
     const messages = timeline.messages.filter(({ createdAt }) => createdAt >= cutoffTime);
     if (messages.length === timeline.messages.length) return timeline;
     return messages[0] ? { ...timeline, older: getMessagePosition(messages[0]), messages } : [];
   });
-  const referencedMessages = cached.referencedMessages?.filter(
+  const referencedMessages = cachedConversation.referencedMessages?.filter(
     ({ createdAt, deletedAt }) => createdAt >= cutoffTime || deletedAt !== null,
   );
-  return timelines.length > 0 ? { ...cached, timelines, ...(referencedMessages && { referencedMessages }) } : undefined;
+  return timelines.length > 0
+    ? { ...cachedConversation, timelines, ...(referencedMessages && { referencedMessages }) }
+    : undefined;
 }
 
 export class ConversationHistory {
@@ -178,14 +180,17 @@ export class ConversationHistory {
   }
 
   private async restoreFromCache(): Promise<void> {
-    const stored = await this.storage.readCache<CachedConversation>(getHistoryCacheKey(this.key));
-    const cached = removeExpiredMessages(stored, this.getCutoffTime());
-    if (!cached) return;
+    const storedConversation = await this.storage.readCache<CachedConversation>(getHistoryCacheKey(this.key));
+    const cachedConversation = removeExpiredMessages(storedConversation, this.getCutoffTime());
+    if (!cachedConversation) return;
     this.replica.restoreMessages(
-      [...cached.timelines.flatMap(({ messages }) => messages), ...(cached.referencedMessages ?? [])],
-      cached.cursor,
+      [
+        ...cachedConversation.timelines.flatMap(({ messages }) => messages),
+        ...(cachedConversation.referencedMessages ?? []),
+      ],
+      cachedConversation.cursor,
     );
-    for (const { parentId, older, messages } of cached.timelines)
+    for (const { parentId, older, messages } of cachedConversation.timelines)
       this.getTimeline(parentId).restoreTail(older, messages);
   }
 
@@ -202,9 +207,12 @@ export class ConversationHistory {
       compact(referencedIds.map((id) => this.replica.getMessage(id))),
       timelines.flatMap(({ messages }) => messages),
     );
-    const cached: CachedConversation | undefined =
+    const cachedConversation: CachedConversation | undefined =
       timelines.length > 0 ? { cursor: this.replica.resumeCursor, timelines, referencedMessages } : undefined;
-    void this.storage.writeCache(getHistoryCacheKey(this.key), removeExpiredMessages(cached, this.getCutoffTime()));
+    void this.storage.writeCache(
+      getHistoryCacheKey(this.key),
+      removeExpiredMessages(cachedConversation, this.getCutoffTime()),
+    );
     this.pruneReplica(referencedIds);
   }
 

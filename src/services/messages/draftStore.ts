@@ -33,8 +33,8 @@ export class DraftStore implements SessionPart {
     this.storage.subscribeToDurable(DRAFT_KEY_PREFIX, async (draftKey) =>
       this.setDraft(draftKey, await this.storage.readDurable(DRAFT_KEY_PREFIX + draftKey, draftSchema)),
     );
-    const stored = await this.storage.listDurable(DRAFT_KEY_PREFIX, draftSchema);
-    this.store.setState((current) => ({ ...stored, ...current }));
+    const storedDrafts = await this.storage.listDurable(DRAFT_KEY_PREFIX, draftSchema);
+    this.store.setState((current) => ({ ...storedDrafts, ...current }));
   }
 
   listUnsentWorkspaceIds(): string[] {

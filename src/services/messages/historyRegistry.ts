@@ -81,8 +81,8 @@ export class HistoryRegistry implements SessionPart {
       (cacheKey, { isRetained, replica }) =>
         cacheKey.startsWith(keyPrefix) && !isRetained && replica.hasUndeletedMessageBefore(getKeyCutoffTime(cacheKey)),
     );
-    return this.storage.updateCache<CachedConversation>(keyPrefix, (cached, cacheKey) =>
-      removeExpiredMessages(cached, getKeyCutoffTime(cacheKey)),
+    return this.storage.updateCache<CachedConversation>(keyPrefix, (cachedConversation, cacheKey) =>
+      removeExpiredMessages(cachedConversation, getKeyCutoffTime(cacheKey)),
     );
   }
 

@@ -12,7 +12,7 @@ import type { TimelineRow } from './timelineRows';
 /** Leaves some of the preceding messages visible above the row that the list is anchored to. */
 export const ANCHOR_MARGIN = 90;
 const END_TOLERANCE = 24;
-const MAX_NEAR_ROW_COUNT = 3;
+const MAX_END_DISTANCE_ROW_COUNT = 3;
 const MIN_DISPLAY_TIME_MS = 3 * SECOND_MS;
 
 /** A list's current rows and geometry. */
@@ -46,7 +46,9 @@ export function findAnchorIndex(rows: readonly TimelineRow[], userId: string, ta
 }
 
 export function isFarFromEnd(viewport: Viewport | null): boolean {
-  return viewport !== null && !viewport.isAtEnd && viewport.rowIds.length - viewport.endIndex > MAX_NEAR_ROW_COUNT;
+  return (
+    viewport !== null && !viewport.isAtEnd && viewport.rowIds.length - viewport.endIndex > MAX_END_DISTANCE_ROW_COUNT
+  );
 }
 
 export class ListViewport {
@@ -87,7 +89,8 @@ export class ListViewport {
   followEnd(layout: ListLayout): void {
     if (!this.isFollowing) return;
     // Without a new message, the change is the keyboard or a growing row.
-    const maxOffset = this.getLastPosition(layout.rows) > this.shownPosition ? this.getHeldOffset(layout) : Infinity;
+    const maxOffset =
+      this.getLastPosition(layout.rows) > this.shownPosition ? this.getMaxFollowOffset(layout) : Infinity;
     if (layout.getRowOffset(layout.rows.length) - layout.viewportHeight <= maxOffset)
       return this.options.scrollTo('end');
     this.isFollowing = false;
@@ -99,7 +102,7 @@ export class ListViewport {
   trackScroll(layout: ListLayout, { hasNewer }: TimelineState): void {
     const { rows, offset, viewportHeight, getRowOffset } = layout;
     const isAtEnd = getRowOffset(rows.length) - viewportHeight - offset <= END_TOLERANCE;
-    if (isAtEnd && !this.isFollowing && this.getHeldOffset(layout) < offset) this.releaseRows(rows);
+    if (isAtEnd && !this.isFollowing && this.getMaxFollowOffset(layout) < offset) this.releaseRows(rows);
     if (isAtEnd) this.isFollowing = !hasNewer;
     else if (this.hasScrolledBack(layout)) this.isFollowing = false;
     this.previousScroll = {
@@ -140,7 +143,7 @@ export class ListViewport {
   }
 
   /** The offset of the first row that must stay on screen. */
-  private getHeldOffset({ rows, getRowOffset }: ListLayout): number {
+  private getMaxFollowOffset({ rows, getRowOffset }: ListLayout): number {
     const index = findReceivedIndex(rows, this.options.userId, this.releasedPosition);
     return index < 0 ? Infinity : getRowOffset(index);
   }

@@ -67,8 +67,8 @@ export async function loadBound(
   for (let attemptIndex = 0; attemptIndex < MAX_PAGE_ATTEMPT_COUNT; attemptIndex += 1) {
     const serverCount = replica.reader.countPage(request).catch(() => Infinity);
     const { messages, isFull } = await replica.fetchPage(request, knownServerTime);
-    const last = messages.at(-1);
-    if (isFull && last) return getMessagePosition(last);
+    const lastMessage = messages.at(-1);
+    if (isFull && lastMessage) return getMessagePosition(lastMessage);
     if (messages.length >= (await serverCount)) return null;
   }
   throw new DomainError('unreachable', `The server's count did not confirm the page ${JSON.stringify(request)}`);

@@ -216,7 +216,7 @@ export class MessageReplica {
 
   /** Pages and snapshots race, so an older version never replaces a newer one. */
   private upsertMessages(messages: Message[]): boolean {
-    const changed = messages.filter((message) => {
+    const changedMessages = messages.filter((message) => {
       const cachedMessage = this.messages.get(message.id);
       return (
         !cachedMessage ||
@@ -224,8 +224,8 @@ export class MessageReplica {
         (message.updatedAt === cachedMessage.updatedAt && !isEqual(message, cachedMessage))
       );
     });
-    for (const message of changed) this.messages.set(message.id, message);
-    return changed.length > 0;
+    for (const message of changedMessages) this.messages.set(message.id, message);
+    return changedMessages.length > 0;
   }
 
   private emitEvent(event: ReplicaEvent): void {

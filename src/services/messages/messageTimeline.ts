@@ -112,9 +112,9 @@ export class MessageTimeline {
     this.source.knownServerTime = Math.max(this.source.knownServerTime, knownServerTime);
     const generation = ++this.generation;
     const anchorTarget = target.type === 'reload' ? undefined : target;
-    const heldRange = [this.range, this.getTailRange()].find((range) => range && this.containsTarget(range, target));
-    if (heldRange) {
-      this.range = heldRange;
+    const cachedRange = [this.range, this.getTailRange()].find((range) => range && this.containsTarget(range, target));
+    if (cachedRange) {
+      this.range = cachedRange;
       this.publishState(anchorTarget);
       return null;
     }
@@ -182,10 +182,10 @@ export class MessageTimeline {
     const request = { parentId, direction: 'older', from, count: 2 * MAX_WINDOW_SIZE } as const;
     const serverCount = await replica.reader.countPage(request, range.older).catch(() => null);
     if (serverCount === null || range !== this.range) return;
-    const heldMessages = this.listWindow().filter(
+    const cachedMessages = this.listWindow().filter(
       (message) => !isProvisional(message) && compareMessagePositions(message, { id: '', ...from }) < 0,
     );
-    if (heldMessages.length !== serverCount) replica.invalidateMessages();
+    if (cachedMessages.length !== serverCount) replica.invalidateMessages();
   }
 
   /** Omits a message that was fetched ahead of the listener, since those before it may be missing. */
@@ -241,9 +241,9 @@ export class MessageTimeline {
   private trimRange(range: MessageRange, growthDirection: PageDirection): MessageRange {
     const messages = this.listWindow(range);
     if (growthDirection === 'newer') messages.reverse();
-    const lastKept = messages[TRIMMED_WINDOW_SIZE - 1];
-    if (!lastKept || messages.length <= MAX_WINDOW_SIZE) return range;
-    return { ...range, [growthDirection === 'older' ? 'newer' : 'older']: getMessagePosition(lastKept) };
+    const lastRetainedMessage = messages[TRIMMED_WINDOW_SIZE - 1];
+    if (!lastRetainedMessage || messages.length <= MAX_WINDOW_SIZE) return range;
+    return { ...range, [growthDirection === 'older' ? 'newer' : 'older']: getMessagePosition(lastRetainedMessage) };
   }
 
   /** A displayed window keeps its first message, so that the list does not move, unless it has only shown the cache's end. */
@@ -277,7 +277,7 @@ export class MessageTimeline {
   private publishState(target?: TimelineTarget, error = target ? null : this.store.getState().error): void {
     const state = this.store.getState();
     const messages = this.listWindow();
-    const next: TimelineState = {
+    const nextState: TimelineState = {
       messages: shallow(state.messages, messages) ? state.messages : messages,
       hasOlder: Boolean(this.range?.older),
       hasNewer: Boolean(this.range?.newer),
@@ -286,7 +286,7 @@ export class MessageTimeline {
       isSynchronized: this.replica.isSynchronized,
       listenerError: this.replica.error,
     };
-    if (!shallow(state, next)) this.store.setState(next);
+    if (!shallow(state, nextState)) this.store.setState(nextState);
     if (!state.isSynchronized) void this.verifyWindow();
   }
 }

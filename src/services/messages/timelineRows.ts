@@ -29,20 +29,20 @@ export function buildTimelineRows(
   parentId: string | null,
 ): TimelineRow[] {
   const sentIds = new Set(messages.map(({ id }) => id));
-  const listed: ListedMessage[] = [
+  const listedMessages: ListedMessage[] = [
     ...messages.map((message) => ({ message, status: 'sent' as const })),
     ...queuedMessages.filter(({ message }) => !sentIds.has(message.id)),
   ];
-  return listed.map(({ message, status }, index) => {
-    const previous = listed[index - 1]?.message;
-    const isDayStart = !previous || differenceInCalendarDays(message.createdAt, previous.createdAt) > 0;
+  return listedMessages.map(({ message, status }, index) => {
+    const previousMessage = listedMessages[index - 1]?.message;
+    const isDayStart = !previousMessage || differenceInCalendarDays(message.createdAt, previousMessage.createdAt) > 0;
     const isFirstUnread = message.id === firstUnreadId;
     const isGroupStart =
       isDayStart ||
       isFirstUnread ||
-      previous.id === parentId ||
-      previous.authorId !== message.authorId ||
-      message.createdAt - previous.createdAt > GROUP_INTERVAL_MS;
+      previousMessage.id === parentId ||
+      previousMessage.authorId !== message.authorId ||
+      message.createdAt - previousMessage.createdAt > GROUP_INTERVAL_MS;
     return { message, status, isDayStart, isFirstUnread, isGroupStart, isThreadParent: message.id === parentId };
   });
 }

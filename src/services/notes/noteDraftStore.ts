@@ -115,18 +115,18 @@ export class NoteDraftStore implements SessionPart {
       : this.storage.removeDurable(DRAFT_KEY_PREFIX + key.callId);
   }
 
-  private async saveDraft(sent: NoteDraft): Promise<void> {
-    const { key } = sent;
-    const getCurrentDraft = (): NoteDraft => this.store.getState()[key.callId] ?? sent;
+  private async saveDraft(sentDraft: NoteDraft): Promise<void> {
+    const { key } = sentDraft;
+    const getCurrentDraft = (): NoteDraft => this.store.getState()[key.callId] ?? sentDraft;
     try {
       const { mergeBodies, updateSection } = await this.loadWriter();
-      let mergedBody = sent.body;
+      let mergedBody = sentDraft.body;
       const base = await updateSection(key, (storedBody) => {
-        mergedBody = mergeBodies(sent.base.body, sent.body, storedBody);
+        mergedBody = mergeBodies(sentDraft.base.body, sentDraft.body, storedBody);
         return mergedBody.length > MAX_NOTE_LENGTH ? storedBody : mergedBody;
       });
       // The user can have continued typing during the request.
-      await this.storeDraft({ key, base, body: mergeBodies(sent.body, getCurrentDraft().body, mergedBody) });
+      await this.storeDraft({ key, base, body: mergeBodies(sentDraft.body, getCurrentDraft().body, mergedBody) });
       if (base.body !== mergedBody) throw new DomainError('note-length', `body has length ${mergedBody.length}`);
     } catch (cause) {
       const error = normalizeError(cause);

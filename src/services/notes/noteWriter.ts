@@ -18,10 +18,10 @@ export function createNoteWriter(firebase: FirebaseClient, userId: string): Note
         runTransaction(firebase.firestore, async (transaction) => {
           const reference = getDocumentReference(firebase, getNoteSectionsPath(key), userId);
           const section = (await transaction.get(reference)).data();
-          const stored = section ?? EMPTY_NOTE_VERSION;
-          const body = getBody(stored.body);
-          if (body === stored.body) return { body, revision: stored.revision };
-          const version = { body, revision: stored.revision + 1 };
+          const storedVersion = section ?? EMPTY_NOTE_VERSION;
+          const body = getBody(storedVersion.body);
+          if (body === storedVersion.body) return { body, revision: storedVersion.revision };
+          const version = { body, revision: storedVersion.revision + 1 };
           const lineIds = assignLineIds(section ? listSectionLines(section) : [], body, version.revision);
           transaction.set(reference, { ...version, id: userId, lineIds, updatedAt: serverTimestamp() });
           return version;

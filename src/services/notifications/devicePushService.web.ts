@@ -31,8 +31,9 @@ const register: PushService['register'] = async ({ isUserInitiated, loadVapidKey
   const applicationServerKey = permission === 'granted' ? await loadVapidKey() : null;
   if (applicationServerKey === null) return { permission, address: null };
   const { pushManager } = await navigator.serviceWorker.ready;
-  const previous = await pushManager.getSubscription();
-  if (previous && !hasKey(previous, applicationServerKey)) await previous.unsubscribe();
+  const previousSubscription = await pushManager.getSubscription();
+  if (previousSubscription && !hasKey(previousSubscription, applicationServerKey))
+    await previousSubscription.unsubscribe();
   const { endpoint, keys } = (await pushManager.subscribe({ userVisibleOnly: true, applicationServerKey })).toJSON();
   return { permission, address: pushAddressSchema.parse({ platform: 'web', token: endpoint, keys }) };
 };
@@ -81,6 +82,6 @@ export function createDevicePushService(): PushService {
       void subscribeToWorker(({ type, message: { target } }) => {
         if (type === 'decline' && target.kind === 'call') void declineCall(target);
       }),
-    onDeskActivity: matchMedia('(pointer: fine)').matches ? subscribeToInput : undefined,
+    onDesktopActivity: matchMedia('(pointer: fine)').matches ? subscribeToInput : undefined,
   };
 }

@@ -41,5 +41,5 @@ export interface PushService {
   /** Receives a call's Decline button, which can be pressed while no component is mounted. Call it at module load. */
   setDeclineHandler?: (declineCall: (target: CallTarget) => Promise<void>) => void;
   /** Present on a computer: input from the user. */
-  onDeskActivity?: (listener: () => void) => Unsubscribe;
+  onDesktopActivity?: (listener: () => void) => Unsubscribe;
 }

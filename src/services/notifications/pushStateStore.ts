@@ -4,8 +4,8 @@
 import { noop } from 'es-toolkit';
 import { serverTimestamp, setDoc } from 'firebase/firestore';
 import {
-  DESK_ACTIVITY_ID,
-  getDeskActivityPath,
+  DESKTOP_ACTIVITY_ID,
+  getDesktopActivityPath,
   getUnreadPushesPath,
   UNREAD_PUSHES_ID,
   type Alert,
@@ -41,7 +41,7 @@ export function createUnreadPushesSource(userId: string, workspaceIds: string[])
 }
 
 /** A failure is ignored: the user's phone then receives its pushes. */
-export function reportDeskActivity(firebase: FirebaseClient, { workspaceId, userId }: NotificationOwner): void {
-  const reference = getDocumentReference(firebase, getDeskActivityPath(workspaceId, userId), DESK_ACTIVITY_ID);
-  runRequest(() => setDoc(reference, { id: DESK_ACTIVITY_ID, updatedAt: serverTimestamp() })).catch(noop);
+export function reportDesktopActivity(firebase: FirebaseClient, { workspaceId, userId }: NotificationOwner): void {
+  const reference = getDocumentReference(firebase, getDesktopActivityPath(workspaceId, userId), DESKTOP_ACTIVITY_ID);
+  runRequest(() => setDoc(reference, { id: DESKTOP_ACTIVITY_ID, updatedAt: serverTimestamp() })).catch(noop);
 }

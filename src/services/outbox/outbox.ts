@@ -112,9 +112,9 @@ export class Outbox implements SessionPart {
     previousEditedAt: number | null,
   ): Promise<void> {
     const id = getChangeId(location.messageId);
-    return this.changeMessage({ ...location, kind: 'edit', id, content, previousEditedAt }, (queued) => {
-      const corrected = { ...queued, content: { ...queued.content, ...content }, isCorrected: true };
-      return queued.status === 'rejected' ? this.buildPendingEntry(corrected) : corrected;
+    return this.changeMessage({ ...location, kind: 'edit', id, content, previousEditedAt }, (queuedEntry) => {
+      const correctedEntry = { ...queuedEntry, content: { ...queuedEntry.content, ...content }, isCorrected: true };
+      return queuedEntry.status === 'rejected' ? this.buildPendingEntry(correctedEntry) : correctedEntry;
     });
   }
 
@@ -192,7 +192,7 @@ export class Outbox implements SessionPart {
   /** The stored entry decides, since the message can be delivered while its menu or editor is open. */
   private async changeMessage(
     change: Operation<EntryOfKind<'edit' | 'deletion'>>,
-    changeQueuedMessage: (queued: MessageEntry) => OutboxEntry,
+    changeQueuedMessage: (queuedEntry: MessageEntry) => OutboxEntry,
   ): Promise<void> {
     let isQueued = false;
     await this.entryStore.updateEntry(change.messageId, (stored) => {

@@ -96,16 +96,16 @@ export class OutboxStore {
   updateEntry(entryId: string, computeEntry: (stored?: OutboxEntry) => OutboxEntry | undefined): Promise<void> {
     return this.runExclusively(async () => {
       const stored = await this.readEntry(entryId);
-      const computed = computeEntry(stored);
+      const nextEntry = computeEntry(stored);
       // Parsing removes each file's `blob`.
-      const entry = computed && outboxEntrySchema.parse(computed);
-      if (computed && computed !== stored) {
-        await this.retainNewFiles(computed, stored);
+      const entry = nextEntry && outboxEntrySchema.parse(nextEntry);
+      if (nextEntry && nextEntry !== stored) {
+        await this.retainNewFiles(nextEntry, stored);
         await this.storage.writeDurable(OUTBOX_KEY_PREFIX + entryId, entry).catch((error: unknown) => {
           this.releaseFiles(entry, stored);
           throw error;
         });
-      } else if (!computed && stored) {
+      } else if (!nextEntry && stored) {
         await this.storage.removeDurable(OUTBOX_KEY_PREFIX + entryId);
       }
       this.releaseFiles(stored, entry);

@@ -75,19 +75,19 @@ export class MemberStore {
   }
 
   /** Returns the cached member without requesting it. */
-  peekMember(userId: string): Member | undefined {
+  getCachedMember(userId: string): Member | undefined {
     return this.entries.get(userId)?.member ?? undefined;
   }
 
   /** Returns the cached member, and starts to load the member and to follow their changes. */
   requestMember(userId: string): Member | undefined {
     if (userId !== '' && !this.requestedIds.has(userId)) this.enqueueIds([userId], 0);
-    return this.peekMember(userId);
+    return this.getCachedMember(userId);
   }
 
   /** Stores a member that was read elsewhere. */
   addMember(member: Member): void {
-    if (member.updatedAt > (this.peekMember(member.id)?.updatedAt ?? -1)) this.recordMembers([member], [], 0);
+    if (member.updatedAt > (this.getCachedMember(member.id)?.updatedAt ?? -1)) this.recordMembers([member], [], 0);
   }
 
   /** For a guest. Reads again each member who has entered or left `visibleIds` since they were loaded. */
@@ -113,7 +113,7 @@ export class MemberStore {
     await Promise.all(
       chunk(unknownIds, MAX_IN_FILTER_SIZE).map((ids) => this.recordFetch(() => this.source.fetchMembers(ids), ids)),
     );
-    return userIds.flatMap((userId) => this.peekMember(userId) ?? []);
+    return userIds.flatMap((userId) => this.getCachedMember(userId) ?? []);
   }
 
   /** For text that is not rendered again, such as a toast: loads the members that `formatText` reads, if it can. */
@@ -130,7 +130,7 @@ export class MemberStore {
 
   /** The active members, including every match of an `@name` in `typedText`. Offline, only the known ones. */
   async loadMentionCandidates(typedText: string, pickedIds: readonly string[]): Promise<Member[]> {
-    const pickedNames = pickedIds.flatMap((userId) => this.peekMember(userId)?.displayName ?? []);
+    const pickedNames = pickedIds.flatMap((userId) => this.getCachedMember(userId)?.displayName ?? []);
     const nameKeys = [...typedText.matchAll(/@(?=(\S+))/g)]
       .filter(({ index }) => isMentionStart(typedText, index))
       .filter(({ index }) => !pickedNames.some((name) => typedText.startsWith(name, index + 1)))
@@ -179,10 +179,12 @@ export class MemberStore {
   private recordMembers(members: Member[], userIds: string[], startTime: number): void {
     const verifiedAt = Math.max(startTime, ...members.map(({ updatedAt }) => updatedAt));
     this.latestUpdateTime = Math.max(this.latestUpdateTime, verifiedAt);
-    const changedMembers = members.filter(({ id, updatedAt }) => updatedAt > (this.peekMember(id)?.updatedAt ?? -1));
+    const changedMembers = members.filter(
+      ({ id, updatedAt }) => updatedAt > (this.getCachedMember(id)?.updatedAt ?? -1),
+    );
     for (const member of changedMembers) this.entries.set(member.id, { member, verifiedAt });
     for (const userId of [...userIds, ...members.map(({ id }) => id)])
-      this.entries.set(userId, { member: this.peekMember(userId) ?? null, verifiedAt });
+      this.entries.set(userId, { member: this.getCachedMember(userId) ?? null, verifiedAt });
     if (changedMembers.length > 0) this.state.setState(({ version }) => ({ version: version + 1 }));
     if (this.isStarted) this.persistEntries();
   }
@@ -266,8 +268,8 @@ export function createLookupSelector(store: MemberStore): () => MembersById {
   let lookup = createLookup();
   return () => {
     for (const [userId, member] of readMembers) {
-      if (store.peekMember(userId) === member) continue;
-      readMembers.set(userId, store.peekMember(userId));
+      if (store.getCachedMember(userId) === member) continue;
+      readMembers.set(userId, store.getCachedMember(userId));
       lookup = createLookup();
     }
     return lookup;

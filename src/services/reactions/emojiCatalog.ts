@@ -32,8 +32,8 @@ const { aliases, categories, emojis }: EmojiMartData = emojiData;
 const entries = Object.values(emojis);
 const namesByEmoji = new Map(entries.flatMap(({ name, skins }) => skins.map(({ native }) => [native, name] as const)));
 
-function buildOptions(selected: Emoji[], skinToneIndex: number): EmojiOption[] {
-  return selected.flatMap(({ id, name, skins }) => {
+function buildOptions(selectedEmojis: Emoji[], skinToneIndex: number): EmojiOption[] {
+  return selectedEmojis.flatMap(({ id, name, skins }) => {
     const skin = skins[skinToneIndex] ?? skins[0];
     return skin ? [{ emoji: skin.native, name, shortName: id }] : [];
   });
@@ -56,13 +56,13 @@ export function searchEmojis(query: string, skinToneIndex: number): EmojiOption[
   const matches = entries
     .map((entry) => ({ entry, words: [entry.id, ...entry.name.toLowerCase().split(' '), ...entry.keywords] }))
     .filter(({ entry, words }) => entry.id === exactId || matchesNameFilter(words.join(' '), term));
-  const ranked = sortBy(matches, [
+  const rankedMatches = sortBy(matches, [
     ({ entry }) => entry.id !== exactId,
     ({ words }) => !words.includes(term),
     ({ entry }) => !entry.id.startsWith(term),
   ]);
   return buildOptions(
-    ranked.map(({ entry }) => entry),
+    rankedMatches.map(({ entry }) => entry),
     skinToneIndex,
   );
 }

@@ -23,12 +23,20 @@ export function createSavedMessagesSource(workspaceId: string, userId: string): 
 }
 
 /** Settles when the server responds, and stays pending while disconnected. */
-export function writeSavedMessage(firebase: FirebaseClient, saved: SavedMessage, isRemoved: boolean): Promise<void> {
-  const reference = getDocumentReference(firebase, getSavedMessagesPath(saved.workspaceId, saved.userId), saved.id);
+export function writeSavedMessage(
+  firebase: FirebaseClient,
+  savedMessage: SavedMessage,
+  isRemoved: boolean,
+): Promise<void> {
+  const reference = getDocumentReference(
+    firebase,
+    getSavedMessagesPath(savedMessage.workspaceId, savedMessage.userId),
+    savedMessage.id,
+  );
   if (isRemoved) return deleteDoc(reference);
-  return setDoc(reference, saved).catch((error: unknown) => {
+  return setDoc(reference, savedMessage).catch((error: unknown) => {
     // The rules reject a `remindAt` that has passed by the time the write arrives.
-    const isPast = normalizeError(error).code === 'access-denied' && saved.remindAt !== null;
+    const isPast = normalizeError(error).code === 'access-denied' && savedMessage.remindAt !== null;
     throw isPast ? new DomainError('time-in-past') : error;
   });
 }

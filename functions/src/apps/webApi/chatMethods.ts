@@ -60,18 +60,18 @@ export const chatMethods: Record<string, WebApiMethod> = {
     if (message.authorId !== app.id || message.kind !== 'app') throw new SlackError('cant_update_message');
     await assertCanWrite(context, conversation);
     // As in Slack, omitted attachments stay, and so does the body unless `text` or `blocks` replaces it.
-    const stored = writeSlackContent(message, message.cards);
-    const { text, blocks, attachments = stored.attachments, mrkdwn } = parsePayload(args);
+    const storedContent = writeSlackContent(message, message.cards);
+    const { text, blocks, attachments = storedContent.attachments, mrkdwn } = parsePayload(args);
     const payload = {
-      ...(text === undefined && blocks === undefined ? stored : { text, blocks }),
+      ...(text === undefined && blocks === undefined ? storedContent : { text, blocks }),
       attachments,
       mrkdwn,
     };
     const [part, ...otherParts] = await readMessageParts(context, payload);
     if (!part || otherParts.length > 0) throw new SlackError('msg_too_long');
     await firestore.runTransaction(async (transaction) => {
-      const current = requireUndeletedMessage(await transaction.get(getMessageReference(firestore, key)));
-      const storedImages = (current.kind === 'app' && current.images) || [];
+      const currentMessage = requireUndeletedMessage(await transaction.get(getMessageReference(firestore, key)));
+      const storedImages = (currentMessage.kind === 'app' && currentMessage.images) || [];
       const images = locateImages([...storedImages, ...listImageSources(payload)], part.text);
       editMessage(firestore, transaction, key, part, { cards: part.cards, images });
     });
@@ -83,8 +83,8 @@ export const chatMethods: Record<string, WebApiMethod> = {
     const { message, key } = await requireTarget(context, args.channel, args.ts);
     if (message.authorId !== app.id) throw new SlackError('cant_delete_message');
     await firestore.runTransaction(async (transaction) => {
-      const current = requireUndeletedMessage(await transaction.get(getMessageReference(firestore, key)));
-      deleteMessage(firestore, transaction, app.workspaceId, current);
+      const currentMessage = requireUndeletedMessage(await transaction.get(getMessageReference(firestore, key)));
+      deleteMessage(firestore, transaction, app.workspaceId, currentMessage);
     });
     return { channel: key.conversationId, ts: formatTs(message) };
   },

@@ -6,7 +6,7 @@ import { encodeZipEnd, writeZipEntry } from '@functions/exports/zipWriter';
 import { createSlackEntries, createSlackMessage } from '../../../../tests/support/slackExport';
 import { readArchiveCatalog } from '../archiveCatalog';
 import { buildPreview, scanArchive } from '../scanArchive';
-import { createZipSource, listZipEntries, misreadName } from '../zipReader';
+import { createZipSource, listZipEntries, decodeNameAsCp437 } from '../zipReader';
 
 const DIRECTORY_SIGNATURE = Buffer.from('PK\x01\x02');
 const entries = createSlackEntries();
@@ -63,7 +63,7 @@ test.each([
       }),
   ],
   ['with decomposed names', () => createZip(renameEntries((path) => path.normalize('NFD')))],
-  ['unpacked by a tool that misread the names', () => createZip(renameEntries(misreadName))],
+  ['unpacked by a tool that misread the names', () => createZip(renameEntries(decodeNameAsCp437))],
   ['without the UTF-8 flag', () => patchDirectory((header) => header.writeUInt16LE(0, 8))],
   [
     'with a BOM and CRLF',

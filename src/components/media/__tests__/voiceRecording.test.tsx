@@ -17,8 +17,8 @@ jest.mock('react-native-audio-api', () => ({
   decodeAudioData: async () => ({ duration: 7, getChannelData: () => new Float32Array(800).fill(0.5) }),
 }));
 
-async function pressMicrophone(granted: boolean) {
-  jest.mocked(requestRecordingPermissionsAsync).mockResolvedValue({ granted });
+async function pressMicrophone(isGranted: boolean) {
+  jest.mocked(requestRecordingPermissionsAsync).mockResolvedValue({ granted: isGranted });
   await renderPhoneApp('w/w1/c/c1');
   fireEvent.press(await screen.findByRole('button', { name: 'Record a voice message' }));
 }

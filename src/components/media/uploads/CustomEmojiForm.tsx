@@ -40,11 +40,11 @@ export function CustomEmojiForm(): ReactElement {
     },
   });
   const pickImageMutation = useAction(async () => {
-    const [picked] = await pickFromLibrary('images', 1);
-    if (!picked) return;
-    setFile(picked);
+    const [pickedFile] = await pickFromLibrary('images', 1);
+    if (!pickedFile) return;
+    setFile(pickedFile);
     if (form.getValues('name') === '')
-      form.setValue('name', emojiNameSchema.safeParse(picked.name.replace(/\.\w+$/, '')).data ?? '');
+      form.setValue('name', emojiNameSchema.safeParse(pickedFile.name.replace(/\.\w+$/, '')).data ?? '');
   });
   return (
     <FormCard form={form} submitLabel={t('emoji.add')}>

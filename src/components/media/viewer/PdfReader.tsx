@@ -34,7 +34,7 @@ function PageList({ pdf, aspectRatio, bounds }: PageListProps): ReactElement {
   const [pinchScale, setPinchScale] = useState(1);
   const [currentIndex, setCurrentIndex] = useState(0);
   const listRef = useRef<FlatList<number>>(null);
-  const sidewaysRef = useRef<ScrollView>(null);
+  const horizontalScrollRef = useRef<ScrollView>(null);
   /** The scroll offset in pages, which a zoom or a rotation keeps. */
   const pageOffsetRef = useRef(0);
   const pageIndexes = useMemo(() => range(pdf.pageCount), [pdf.pageCount]);
@@ -48,7 +48,7 @@ function PageList({ pdf, aspectRatio, bounds }: PageListProps): ReactElement {
     // A phone lays out the resized content after the commit.
     const frameId = requestAnimationFrame(() => {
       listRef.current?.scrollToOffset({ offset, animated: false });
-      sidewaysRef.current?.scrollTo({ x: (listWidth - bounds.width) / 2, animated: false });
+      horizontalScrollRef.current?.scrollTo({ x: (listWidth - bounds.width) / 2, animated: false });
     });
     return () => cancelAnimationFrame(frameId);
   }, [bounds.width, listWidth, rowHeight]);
@@ -70,7 +70,7 @@ function PageList({ pdf, aspectRatio, bounds }: PageListProps): ReactElement {
     <>
       <GestureDetector gesture={pinchGesture} touchAction="manipulation" userSelect="text" enableContextMenu>
         <View collapsable={false} style={[styles.container, { transform: [{ scale: pinchScale }] }]}>
-          <ScrollView ref={sidewaysRef} horizontal bounces={false}>
+          <ScrollView ref={horizontalScrollRef} horizontal bounces={false}>
             <FlatList
               ref={listRef}
               testID="document-scroller"

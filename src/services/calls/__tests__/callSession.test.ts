@@ -2,7 +2,7 @@ import { delay, range } from 'es-toolkit';
 import { ALONE_TIMEOUT_MS, CALL_HEARTBEAT_TIMEOUT_MS, RING_TIMEOUT_MS } from '@domain/calls/callTiming';
 import { MINUTE_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
-import { createFakeTransport, SPEAKING_TURN_MS } from '@dev/calls/fakeCallTransport';
+import { createFakeTransport, SPEAKER_ROTATION_INTERVAL_MS } from '@dev/calls/fakeCallTransport';
 import { calls, createHarness, createStream, flushPromises, getState } from '../../../../tests/support/callHarness';
 import { isDeviceInCall } from '../../media/audioSession';
 import { IDLE_CALL_STATE, listRaisedHandUserIds } from '../callState';
@@ -138,7 +138,7 @@ test('a session outlasts 50 seconds without the server, and not 70', async () =>
 test('the tiles of 50 people page with the active speaker first', async () => {
   const connections = range(49).map((index) => ({ userId: `u${index}`, connectionId: 'c' }));
   await createHarness({ connections }).startSession();
-  await jest.advanceTimersByTimeAsync(30.5 * SPEAKING_TURN_MS);
+  await jest.advanceTimersByTimeAsync(30.5 * SPEAKER_ROTATION_INTERVAL_MS);
   const pages = paginateTiles(getState(), 'me', 4);
   expect(pages[0]).toEqual(['u30', 'u29', 'u28', 'u27']);
   expect(new Set(pages.flat()).size).toBe(50);

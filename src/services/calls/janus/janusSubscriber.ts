@@ -60,9 +60,9 @@ export class JanusSubscriber {
   }
 
   getRemoteMedia(feedId: string): RemoteMedia {
-    const tracks = this.receivedTracks.filter((received) => received.feedId === feedId);
+    const tracks = this.receivedTracks.filter((receivedTrack) => receivedTrack.feedId === feedId);
     const findStream = (type: string): MediaStream | null => {
-      const track = tracks.find((received) => received.type === type)?.track;
+      const track = tracks.find((receivedTrack) => receivedTrack.type === type)?.track;
       return track ? this.getTrackStream(track) : null;
     };
     const isConnected = tracks.length > 0 && this.link.connection.connectionState === 'connected';
@@ -77,7 +77,7 @@ export class JanusSubscriber {
   async readAudioLevels(): Promise<Map<string, number>> {
     const levels = new Map<string, number>();
     for (const { mid, audioLevel = 0 } of await this.link.readAudioReports('inbound-rtp')) {
-      const feedId = this.receivedTracks.find((received) => received.mid === mid)?.feedId;
+      const feedId = this.receivedTracks.find((receivedTrack) => receivedTrack.mid === mid)?.feedId;
       if (feedId !== undefined) levels.set(feedId, audioLevel);
     }
     return levels;

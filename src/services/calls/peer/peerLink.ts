@@ -80,14 +80,14 @@ export class PeerLink {
   /** Applies the part of `state` that is new. */
   receiveState(state: LinkState): void {
     this.enqueueOperation(async () => {
-      const previous = this.remoteState;
+      const previousState = this.remoteState;
       if (state.revision < this.localState.revision) return;
       this.remoteState = state;
-      const isNewDescription = state.revision > previous.revision;
+      const isNewDescription = state.revision > previousState.revision;
       if (isNewDescription) await this.applyDescription(state);
       await this.attachTracks();
       // One unusable candidate must not stop the others.
-      for (const candidate of state.candidates.slice(isNewDescription ? 0 : previous.candidates.length))
+      for (const candidate of state.candidates.slice(isNewDescription ? 0 : previousState.candidates.length))
         await this.connection.addIceCandidate(candidate).catch(noop);
     });
   }

@@ -43,8 +43,8 @@ export function createPeerTransport(
   const unsubscribe = subscribeToQuery(
     query(getCollection(firebase, signalsPath), where('recipient.userId', '==', localConnection.userId)),
     {
-      onData: (received) => {
-        signals = received;
+      onData: (receivedSignals) => {
+        signals = receivedSignals;
         deliverSignals();
       },
       onError: onFailure,

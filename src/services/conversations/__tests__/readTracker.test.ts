@@ -54,10 +54,10 @@ class ReaderModel {
     this.screen = new SimulatedTimelineScreen(history, readState, savePosition, this.allowMessages);
     await history.restoration;
     await this.screen.openTimeline(messageId);
-    await this.settleScreen();
+    await this.waitForScreenUpdate();
   }
 
-  async settleScreen() {
+  async waitForScreenUpdate() {
     await this.screen.renderFrames();
     if (!this.server.isReachable) return;
     this.screen.tracker.setStoredState({ readPosition: this.readPosition, isSynchronized: true });
@@ -66,13 +66,13 @@ class ReaderModel {
 
   async receiveMessages(count) {
     this.server.addMessages(count);
-    await this.settleScreen();
+    await this.waitForScreenUpdate();
   }
 
   async setReachable(isReachable) {
     this.server.isReachable = isReachable;
     if (isReachable) this.histories.resumeRequests();
-    await this.settleScreen();
+    await this.waitForScreenUpdate();
   }
 
   async jumpToLatest() {
@@ -141,7 +141,7 @@ test('after any operations the read position has passed only messages that were 
       const model = await new ReaderModel().startApp(60);
       for (const [name, value] of operations) {
         await OPERATIONS[name](model, value);
-        await model.settleScreen();
+        await model.waitForScreenUpdate();
         expect(model.listSkippedIds()).toEqual([]);
       }
 

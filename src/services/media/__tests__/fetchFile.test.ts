@@ -4,8 +4,8 @@ const FILE_URL = 'http://127.0.0.1/object';
 const fetchSpy = jest.spyOn(globalThis, 'fetch');
 
 test('stops at the limit when the server ignores the range', async () => {
-  const endlessBody = new ReadableStream({ pull: (controller) => controller.enqueue(Uint8Array.of(1, 2, 3)) });
-  fetchSpy.mockResolvedValueOnce(new Response(endlessBody));
+  const infiniteBody = new ReadableStream({ pull: (controller) => controller.enqueue(Uint8Array.of(1, 2, 3)) });
+  fetchSpy.mockResolvedValueOnce(new Response(infiniteBody));
   expect([...(await fetchFileStart(FILE_URL, 4))]).toEqual([1, 2, 3, 1]);
   expect(fetchSpy.mock.lastCall[1]).toMatchObject({ headers: { Range: 'bytes=0-3' }, signal: { aborted: true } });
 });

@@ -77,9 +77,9 @@ test('a failed send keeps an interrupted recording, and a double press sends it 
 
 test('a microphone that opens after a discard is released', async () => {
   const { draft } = await startApp();
-  const start = draft.startRecording('Voice', true);
+  const startPromise = draft.startRecording('Voice', true);
   draft.discardRecording();
-  await start;
+  await startPromise;
   expect(capture.cancelCapture).toHaveBeenCalledTimes(1);
   expect(draft.store.getState().phase).toBe('idle');
 });
@@ -137,9 +137,9 @@ test('a recording is not uploaded while its encoder cannot be downloaded, and is
 
   outbox.dispose();
   jest.mocked(convertRecording).mockResolvedValue(convertedFile);
-  const restarted = await startApp();
+  const restartedApp = await startApp();
   expect(server.writer.writeMessage).toHaveBeenCalledTimes(1);
-  expect(restarted.draft.store.getState().phase).toBe('idle');
+  expect(restartedApp.draft.store.getState().phase).toBe('idle');
 });
 
 test('nothing of a recording stays on the device after deleting it', async () => {

@@ -17,11 +17,11 @@ class BlobRangeTransport extends PDFDataRangeTransport {
     super(blob.size, null);
   }
 
-  override requestDataRange(begin: number, end: number): void {
+  override requestDataRange(startOffset: number, end: number): void {
     void this.blob
-      .slice(begin, end)
+      .slice(startOffset, end)
       .arrayBuffer()
-      .then((buffer) => this.onDataRange(begin, new Uint8Array(buffer)));
+      .then((buffer) => this.onDataRange(startOffset, new Uint8Array(buffer)));
   }
 }
 

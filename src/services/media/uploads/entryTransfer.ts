@@ -39,12 +39,12 @@ export async function completeEntry(
   entry: MessageWithStoredFiles,
   localFiles: FilesByKey,
 ): Promise<MessageWithStoredFiles> {
-  let completed = entry;
+  let completedEntry = entry;
   for (const attachment of entry.content.attachments.filter(({ id }) => entry.incompleteIds.includes(id))) {
-    const prepared = await completeFile(requireFile('original', attachment, localFiles), attachment);
-    completed = attachFile(completed, attachment.id, prepared);
+    const preparedFile = await completeFile(requireFile('original', attachment, localFiles), attachment);
+    completedEntry = attachFile(completedEntry, attachment.id, preparedFile);
   }
-  return completed;
+  return completedEntry;
 }
 
 export async function uploadEntryFiles(

@@ -39,7 +39,7 @@ export function attachFile(
     id,
     hasThumbnail: thumbnail !== null,
   });
-  const attachmentsById = new Map([...message.content.attachments, attachment].map((listed) => [listed.id, listed]));
+  const attachmentsById = new Map([...message.content.attachments, attachment].map((item) => [item.id, item]));
   files[getFileKey('original', id)] = file;
   if (thumbnail) files[getFileKey('thumbnail', id)] = thumbnail;
   return {

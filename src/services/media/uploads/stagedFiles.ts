@@ -58,11 +58,11 @@ export class StagedFileStore {
     if (fileCount >= MAX_ATTACHMENT_COUNT) throw new DomainError('attachment-limit');
     const id = randomUUID();
     const completion = this.runInSequence(async () => {
-      const prepared = await prepareFile(file);
-      if (!this.listPreparingFiles(key).some((preparing) => preparing.id === id)) return;
+      const preparedFile = await prepareFile(file);
+      if (!this.listPreparingFiles(key).some((preparingFile) => preparingFile.id === id)) return;
       const message = this.getNextMessage(key);
       const emptyMessage = { ...key, id: message.id, authorId: this.authorId, content: EMPTY_MESSAGE_CONTENT };
-      await this.outbox.updateDraft(message.id, (stored) => attachFile(stored ?? emptyMessage, id, prepared));
+      await this.outbox.updateDraft(message.id, (stored) => attachFile(stored ?? emptyMessage, id, preparedFile));
     }).finally(() => this.unlistFile(key, id));
     this.store.setState({ [getDraftKey(key)]: [...this.listPreparingFiles(key), { id, file, completion }] });
     await completion;

@@ -209,9 +209,9 @@ export class VoiceDraft {
   /** Adds the waveform, and offers the recording for review. */
   private async keepRecording(draft: Recording): Promise<void> {
     const { metadata } = await measureRecording(draft.file, draft.preview.metadata);
-    const recorded = { ...draft, preview: { ...draft.preview, metadata } };
-    await this.saveRecording(recorded);
-    if (draft.message === this.message) this.store.setState({ phase: 'stopped', recorded });
+    const recordedDraft = { ...draft, preview: { ...draft.preview, metadata } };
+    await this.saveRecording(recordedDraft);
+    if (draft.message === this.message) this.store.setState({ phase: 'stopped', recorded: recordedDraft });
   }
 
   /** A recording that cannot be stored is reported, and can still be sent. */

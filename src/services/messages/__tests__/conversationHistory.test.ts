@@ -180,15 +180,15 @@ test('a short page that the server’s count contradicts is not the start of his
 });
 
 test.each([
-  ['a gap', (cached) => cached.messages.splice(10, 5)],
-  ['a wrong start of history', (cached) => (cached.older = null)],
+  ['a gap', (cachedConversation) => cachedConversation.messages.splice(10, 5)],
+  ['a wrong start of history', (cachedConversation) => (cachedConversation.older = null)],
 ])('a cache with %s is repaired when its conversation opens', async (_description, corruptTimeline) => {
   const server = createServer(100);
   await (await openTimeline(server)).closeTimeline();
   const [storage, cacheKey] = [new UserStorage('u1'), getHistoryCacheKey(TEST_CONVERSATION)];
-  const cached = await storage.readCache(cacheKey);
-  corruptTimeline(cached.timelines[0]);
-  await storage.writeCache(cacheKey, cached);
+  const cachedConversation = await storage.readCache(cacheKey);
+  corruptTimeline(cachedConversation.timelines[0]);
+  await storage.writeCache(cacheKey, cachedConversation);
 
   const { getState } = await openTimeline(server);
   expect(getState()).toMatchObject({ messages: server.messages.slice(69), hasOlder: true, hasNewer: false });

@@ -16,14 +16,14 @@ test.each([
   await drafts.updateDraft(key, { text, quotedId: 'm1' });
   await drafts.removeSentText(key, 'Sent');
 
-  const restored = new DraftStore(new UserStorage('u1'));
-  await restored.restoreState();
-  expect(Object.values(restored.store.getState())).toEqual(expected === '' ? [] : [{ text: expected }]);
+  const restoredStore = new DraftStore(new UserStorage('u1'));
+  await restoredStore.restoreState();
+  expect(Object.values(restoredStore.store.getState())).toEqual(expected === '' ? [] : [{ text: expected }]);
 });
 
 test('a second tab follows the draft of the first, and keeps it when it sends in another timeline', async () => {
   const threadKey = { ...key, parentId: 'm1' };
-  const [firstTab, secondTab, restored] = [1, 2, 3].map(() => new DraftStore(new UserStorage('u2')));
+  const [firstTab, secondTab, restoredStore] = [1, 2, 3].map(() => new DraftStore(new UserStorage('u2')));
   await Promise.all([firstTab.restoreState(), secondTab.restoreState()]);
   await firstTab.updateDraft(key, { text: 'Unsent' });
   for (const storageKey of await AsyncStorage.getAllKeys())
@@ -33,6 +33,6 @@ test('a second tab follows the draft of the first, and keeps it when it sends in
 
   await secondTab.updateDraft(threadKey, { text: 'Sent' });
   await secondTab.removeSentText(threadKey, 'Sent');
-  await restored.restoreState();
-  expect(Object.values(restored.store.getState())).toEqual([{ text: 'Unsent' }]);
+  await restoredStore.restoreState();
+  expect(Object.values(restoredStore.store.getState())).toEqual([{ text: 'Unsent' }]);
 });

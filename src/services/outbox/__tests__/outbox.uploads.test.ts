@@ -181,7 +181,7 @@ describe('a cancelled upload', () => {
     ['in its tab', () => cancelMessage('m1')],
     ['in another tab', async () => cancelMessage('m1', await device.startOutbox()).then(dispatchStorageEvents)],
     ['by a sign-out', () => outbox.cancelUploads()],
-  ])('frees its reservation when it is cancelled %s', async (_way, cancelUpload) => {
+  ])('frees its reservation when it is cancelled %s', async (_description, cancelUpload) => {
     server.sendPart.mockImplementation(waitForAbort);
     await enqueueFile('m1');
     await jest.advanceTimersByTimeAsync(100);

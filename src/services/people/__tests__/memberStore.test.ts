@@ -95,7 +95,7 @@ test('a restart reads only the requested members that changed', async () => {
   server.renameMember(4000, 'Unrelated');
   server.readCount = 0;
   const { store } = await startStore(server, userIds);
-  expect(store.peekMember('u105').displayName).toBe('Renamed');
+  expect(store.getCachedMember('u105').displayName).toBe('Renamed');
   // The other read is the latest member of the cursor's overlap.
   expect(server.readCount).toBe(2);
 });
@@ -112,7 +112,7 @@ test('after 5,000 members were seen, listeners are bounded and the latest are av
   server.isOnline = false;
   const { store } = await startStore(server);
   expect(store.listKnownMembers()).toHaveLength(MAX_CACHED_MEMBER_COUNT);
-  expect(store.peekMember('u4999')).toBeDefined();
+  expect(store.getCachedMember('u4999')).toBeDefined();
 });
 
 test('a member that was requested offline is loaded on reconnection, and a missing one is read once', async () => {
@@ -122,7 +122,7 @@ test('a member that was requested offline is loaded on reconnection, and a missi
   server.isOnline = true;
   store.resumeRequests();
   await jest.advanceTimersByTimeAsync(10);
-  expect(store.peekMember('u100')).toBeDefined();
+  expect(store.getCachedMember('u100')).toBeDefined();
   server.readCount = 0;
   store.requestMember('missing');
   await runTimers();
@@ -135,6 +135,6 @@ test('a typed mention loads its candidates, unless it was picked', async () => {
   const candidates = await store.loadMentionCandidates('Ask @name4321, not a@name4000', []);
   expect(candidates.map(({ id }) => id).slice(50)).toEqual(['u4321']);
   server.readCount = 0;
-  await store.loadMentionCandidates(`@channel @${store.peekMember('u4321').displayName} hello`, ['u4321']);
+  await store.loadMentionCandidates(`@channel @${store.getCachedMember('u4321').displayName} hello`, ['u4321']);
   expect(server.readCount).toBe(0);
 });

@@ -6,14 +6,16 @@ const request = { workspaceId: 'w1', conversationId: 'c1', messageId: 'm1', emoj
 
 function createFixture() {
   const calls = [];
-  const pending = new PendingReactions(() => new Promise((resolve, reject) => calls.push({ resolve, reject })));
+  const pendingReactions = new PendingReactions(
+    () => new Promise((resolve, reject) => calls.push({ resolve, reject })),
+  );
   const listUserIds = (storedUserIds, updatedAt) =>
     applyPendingChanges(
       { reactions: { '👍': storedUserIds }, updatedAt },
       'ana',
-      pending.store.getState()[getPendingKey(request)],
+      pendingReactions.store.getState()[getPendingKey(request)],
     )['👍'];
-  return { calls, pending, listUserIds };
+  return { calls, pending: pendingReactions, listUserIds };
 }
 
 test('quick toggles are sent in order, and the last one shows until the server’s copy includes it', async () => {

@@ -23,8 +23,12 @@ test('an offline device drops what is before the cutoff, and keeps the rest and 
     'notifications:all::': { conversationId: id, messageCreatedAt: time, preview: { text } },
     'followedThreads:30': { conversationId: id, parentPreview: { text } },
   });
-  const [expired, kept] = [createLists(conversationId, cutoffTime - 1, 'Expired'), createLists('exempt', 1, 'Kept')];
-  for (const key of Object.keys(kept)) await storage.writeCache(`${workspaceId}:${key}`, [expired[key], kept[key]]);
+  const [expiredLists, retainedLists] = [
+    createLists(conversationId, cutoffTime - 1, 'Expired'),
+    createLists('exempt', 1, 'Kept'),
+  ];
+  for (const key of Object.keys(retainedLists))
+    await storage.writeCache(`${workspaceId}:${key}`, [expiredLists[key], retainedLists[key]]);
   await storage.writeDurable('draft', 'Unsent');
 
   const session = { histories: createRegistry(server), queryClient: new QueryClient(), storage };
