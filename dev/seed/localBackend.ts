@@ -8,7 +8,13 @@ import { FieldValue } from 'firebase-admin/firestore';
 import type { SessionCredential } from '@domain/auth/authCallables';
 import type { CallableInput, CallableName, CallableResponse } from '@domain/callables';
 import { getReadStatesPath, type ConversationKey } from '@domain/conversations/conversation';
-import { buildMessage, EMPTY_MESSAGE_CONTENT, getMessagesPath, type Message } from '@domain/messages/message';
+import {
+  buildMessage,
+  EMPTY_MESSAGE_CONTENT,
+  getMessagesPath,
+  type Message,
+  type OutgoingMessage,
+} from '@domain/messages/message';
 import { resolvePasswordIdentity } from '@functions/auth/identities';
 import { createSession } from '@functions/auth/sessions';
 import { callableHandlers } from '@functions/callableHandlers';
@@ -28,6 +34,10 @@ export interface SeededAccount extends SessionCredential {
 }
 
 export type MessageSeed = Pick<Message, 'authorId' | 'text'> & Partial<Message>;
+
+export function createEmptyOutgoingMessage(key: ConversationKey, authorId: string): OutgoingMessage {
+  return { ...key, id: randomUUID(), parentId: null, authorId, content: EMPTY_MESSAGE_CONTENT };
+}
 
 export class LocalBackend {
   readonly dependencies: Dependencies;
@@ -122,14 +132,10 @@ export class LocalBackend {
   async insertMessages(key: ConversationKey, seeds: MessageSeed[]): Promise<string[]> {
     const { firestore } = this.dependencies;
     const messages = seeds.map((seed) => {
-      const outgoing = {
-        ...key,
-        id: randomUUID(),
-        parentId: null,
-        authorId: seed.authorId,
-        content: EMPTY_MESSAGE_CONTENT,
-      };
-      const message = buildMessage(outgoing, seed.createdAt ?? FieldValue.serverTimestamp());
+      const message = buildMessage(
+        createEmptyOutgoingMessage(key, seed.authorId),
+        seed.createdAt ?? FieldValue.serverTimestamp(),
+      );
       return { ...message, ...(seed.deletedAt && { kind: 'deleted' }), ...seed } as Message;
     });
     for (const batchMessages of chunk(messages, BATCH_SIZE)) {

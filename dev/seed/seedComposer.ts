@@ -1,12 +1,10 @@
 // ─── seedComposer ────────────────────────────────────────────────────────────
 // A user group, a custom emoji, a channel reference, a poll and a scheduled message in the demo workspace.
 
-import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@domain/common/durations';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import { createChannelToken } from '@domain/messages/channelReferences';
 import { createGroupToken } from '@domain/messages/mentions';
-import { EMPTY_MESSAGE_CONTENT } from '@domain/messages/message';
 import { getPollVotesPath } from '@domain/polls/poll';
 import { getPresetTime } from '@domain/saved/reminderTime';
 import {
@@ -15,7 +13,7 @@ import {
   type ScheduledMessage,
 } from '@domain/scheduled/scheduledMessage';
 import { getCollection } from '@functions/common/collections';
-import type { LocalBackend } from './localBackend';
+import { createEmptyOutgoingMessage, type LocalBackend } from './localBackend';
 import type { DemoWorkspace } from './seedConversations';
 
 const EMOJI_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="96" height="96">
@@ -32,14 +30,7 @@ export async function insertScheduledMessage(
   key: ConversationKey,
   seed: Pick<ScheduledMessage, 'authorId' | 'text'> & { sendAt: number } & Partial<ScheduledMessage>,
 ): Promise<ScheduledMessage> {
-  const outgoing = {
-    ...key,
-    id: randomUUID(),
-    parentId: null,
-    authorId: seed.authorId,
-    content: EMPTY_MESSAGE_CONTENT,
-  };
-  const message = { ...buildScheduledMessage(outgoing, seed.sendAt), ...seed };
+  const message = { ...buildScheduledMessage(createEmptyOutgoingMessage(key, seed.authorId), seed.sendAt), ...seed };
   const schedules = getCollection(
     backend.dependencies.firestore,
     getScheduledMessagesPath(key.workspaceId, seed.authorId),

@@ -11,10 +11,10 @@ import { spacing } from '@/theme/tokens';
 import { convertToDayRange, formatDayRange } from '@/utils/dayRange';
 import { formatMemberName } from '@/utils/formatNames';
 import { DateFilterForm } from '../search/DateFilterForm';
+import { FilterValuePill } from '../search/FilterValuePill';
 import { Button } from '../ui/Button';
 import { FilterPills } from '../ui/FilterPills';
 import { ListSheet } from '../ui/ListSheet';
-import { SelectablePill } from '../ui/SelectablePill';
 import { MemberList } from '../workspaces/MemberList';
 
 const CATEGORY_CHOICES = ['all', ...AUDIT_CATEGORIES] as const;
@@ -43,19 +43,15 @@ export function AuditFilterBar({ filter, onChange }: AuditFilterBarProps): React
         onSelect={(value) => onChange({ category: value === 'all' ? null : value })}
       />
       <View style={styles.row}>
-        {SHEET_NAMES.map((name) => {
-          const [label, value] = [t(`audit.filters.${name}`), valueLabels[name]];
-          return (
-            <SelectablePill
-              key={name}
-              label={value ?? label}
-              aria-label={value === null ? label : t('search.filterValue', { label, value })}
-              isSelected={value !== null}
-              surfaceStyle={styles.pill}
-              onPress={() => setSheetName(name)}
-            />
-          );
-        })}
+        {SHEET_NAMES.map((name) => (
+          <FilterValuePill
+            key={name}
+            label={t(`audit.filters.${name}`)}
+            value={valueLabels[name]}
+            surfaceStyle={styles.pill}
+            onPress={() => setSheetName(name)}
+          />
+        ))}
       </View>
       {sheetName && (
         <ListSheet title={t(`audit.filters.${sheetName}`)} onClose={() => setSheetName(null)}>

@@ -13,6 +13,7 @@ import { convertToDayRange, formatDayRange } from '@/utils/dayRange';
 import { formatConversationTitle, formatMemberName } from '@/utils/formatNames';
 import { Button } from '../ui/Button';
 import { SelectablePill } from '../ui/SelectablePill';
+import { FilterValuePill } from './FilterValuePill';
 import { SearchFilterSheet, type SheetFilterName } from './SearchFilterSheet';
 
 const SHEET_FILTER_NAMES: SheetFilterName[] = ['conversation', 'sender', 'date'];
@@ -53,20 +54,15 @@ export function SearchFilterBar({ filters, onChange }: SearchFilterBarProps): Re
   );
   return (
     <View style={styles.bar}>
-      {SHEET_FILTER_NAMES.map((name) => {
-        const label = t(`search.filters.${name}`);
-        const value = valueLabels[name];
-        return (
-          <SelectablePill
-            key={name}
-            label={value ?? label}
-            aria-label={value === null ? label : t('search.filterValue', { label, value })}
-            isSelected={value !== null}
-            surfaceStyle={styles.pill}
-            onPress={() => setOpenFilterName(name)}
-          />
-        );
-      })}
+      {SHEET_FILTER_NAMES.map((name) => (
+        <FilterValuePill
+          key={name}
+          label={t(`search.filters.${name}`)}
+          value={valueLabels[name]}
+          surfaceStyle={styles.pill}
+          onPress={() => setOpenFilterName(name)}
+        />
+      ))}
       <SelectablePill
         role="checkbox"
         aria-checked={filters.hasFile}

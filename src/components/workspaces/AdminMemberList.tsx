@@ -19,9 +19,9 @@ import { Icon } from '../ui/Icon';
 import { rowStyles } from '../ui/ListRow';
 import { NoticeBanner } from '../ui/NoticeBanner';
 import { SearchedRowList } from '../ui/SearchedRowList';
-import { EmptyState } from '../ui/StateViews';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
+import { EmptyMemberSearch } from './MemberList';
 
 interface AdminMemberRowProps {
   member: Member;
@@ -98,13 +98,7 @@ export function AdminMemberList({ onPressMember }: { onPressMember: (member: Mem
       <SearchedRowList
         data={pagedMembers}
         search={search}
-        emptyState={
-          <EmptyState
-            icon="people-outline"
-            title={t('workspaces.noPeopleFound')}
-            description={t('workspaces.noPeopleFoundDescription')}
-          />
-        }
+        emptyState={<EmptyMemberSearch />}
         renderItem={({ item }) => (
           <AdminMemberRow member={item} status={statusesById.get(item.userId)} onPress={() => onPressMember(item)} />
         )}

@@ -58,6 +58,17 @@ function MemberRow({ member, isChecked, onPress }: MemberRowProps): ReactElement
   );
 }
 
+export function EmptyMemberSearch(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="people-outline"
+      title={t('workspaces.noPeopleFound')}
+      description={t('workspaces.noPeopleFoundDescription')}
+    />
+  );
+}
+
 export function MemberList({ firstMember, selectedIds, onPressMember, ...scope }: MemberListProps): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState('');
@@ -70,13 +81,7 @@ export function MemberList({ firstMember, selectedIds, onPressMember, ...scope }
       <SearchedRowList
         data={members}
         search={search}
-        emptyState={
-          <EmptyState
-            icon="people-outline"
-            title={t('workspaces.noPeopleFound')}
-            description={t('workspaces.noPeopleFoundDescription')}
-          />
-        }
+        emptyState={<EmptyMemberSearch />}
         renderItem={({ item }) => (
           <MemberRow member={item} isChecked={selectedIds?.includes(item.userId)} onPress={() => onPressMember(item)} />
         )}

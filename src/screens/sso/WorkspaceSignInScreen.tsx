@@ -42,6 +42,22 @@ function SsoContinueCard({ onSignIn, ...cardProps }: SsoContinueCardProps): Reac
   );
 }
 
+interface LeaveButtonProps extends Pick<ReturnType<typeof useWorkspaceSignIn>, 'leaveMutation'> {
+  workspace: { id: string; name: string };
+}
+
+function LeaveButton({ workspace, leaveMutation }: LeaveButtonProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Button
+      variant="text"
+      label={t('sso.locked.leave')}
+      isLoading={leaveMutation.isPending}
+      onPress={() => leaveMutation.mutate(workspace)}
+    />
+  );
+}
+
 function SignInSteps({
   user,
   isSignedOut,
@@ -73,14 +89,7 @@ function SignInSteps({
           onSignIn={signInWithSso}
         />
       )}
-      {workspace && domain !== null && (
-        <Button
-          variant="text"
-          label={t('sso.locked.leave')}
-          isLoading={leaveMutation.isPending}
-          onPress={() => leaveMutation.mutate(workspace)}
-        />
-      )}
+      {workspace && domain !== null && <LeaveButton workspace={workspace} leaveMutation={leaveMutation} />}
     </>
   );
 }
@@ -100,12 +109,7 @@ function TwoStepSteps({ user, workspace }: { user: User; workspace: { id: string
           onPress={() => navigation.navigate(user.totpEnabled ? 'RecoveryCodes' : 'TwoStepSetup')}
         />
       </TitledCard>
-      <Button
-        variant="text"
-        label={t('sso.locked.leave')}
-        isLoading={leaveMutation.isPending}
-        onPress={() => leaveMutation.mutate(workspace)}
-      />
+      <LeaveButton workspace={workspace} leaveMutation={leaveMutation} />
     </>
   );
 }
