@@ -1,13 +1,14 @@
 // ─── triggers ────────────────────────────────────────────────────────────────
 // The Firestore triggers by function name. Each is a deployed function, so a collection has at most one.
 
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { getDocumentConverter, type Identified } from '@domain/common/documents';
 import { SECOND_MS } from '@domain/common/durations';
 import type { Decision } from '@domain/decisions/decision';
 import type { Task } from '@domain/tasks/task';
 import { handleUserUpdate } from './auth/userTrigger';
 import { handleCallChange } from './calls/callTrigger';
 import { removeFormerMemberConnection, removeRevokedConnections } from './calls/removeLostConnections';
-import { decodeSnapshot } from './common/decodeSnapshot';
 import { defineTrigger, type Trigger } from './common/trigger';
 import { handleMessageWrite } from './derivedData/messageTrigger';
 import { claimImportedPeople } from './imports/claimJob';
@@ -22,6 +23,12 @@ import { applySsoPolicy } from './sso/ssoPolicy';
 import { handleTaskChange } from './tasks/taskTrigger';
 import { removeAllLostPreviews, removeLostPreviews } from './workspaces/lostAccess';
 import { handleMemberStatusChange } from './workspaces/memberStatusTrigger';
+
+/** Returns null when the document does not exist. */
+function decodeSnapshot<Model extends Identified>(snapshot: DocumentSnapshot | undefined): Model | null {
+  const data = snapshot?.data();
+  return snapshot && data ? getDocumentConverter<Model>().fromFirestore({ id: snapshot.id, data: () => data }) : null;
+}
 
 export const triggers: Record<string, Trigger> = {
   processJobWrite: defineTrigger({

@@ -4,21 +4,46 @@
 import { useIsFocused, type Route } from '@react-navigation/native';
 import { Suspense, useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getPermissionError, type Permission } from '@domain/access/permissions';
 import { Platform, StyleSheet } from 'react-native';
+import { getPermissionError, type Permission } from '@domain/access/permissions';
+import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState, PendingState } from '@/components/ui/StateViews';
-import { UnavailableWorkspace } from '@/components/workspaces/UnavailableWorkspace';
 import { useServices } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { useIsScreenInLayout } from '@/hooks/common/useLayout';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { getActiveWorkspaceId } from '@/services/auth/sessionController';
 import type { RouteName } from '@/types/navigation';
 import { CoverableView } from './CoverableView';
 import { getRouteParam } from './routeParams';
 import { routeTable } from './routeTable';
 import { ScreenFocusAnchor } from './ScreenFocusAnchor';
+
+/** Replaces a screen of a workspace that the session cannot open. It links to the missing sign-in. */
+function UnavailableWorkspace({ workspaceId }: { workspaceId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const isMember = useCurrentUser()?.workspaceIds.includes(workspaceId) === true;
+  return (
+    <DetailScreen title={t('common.appName')}>
+      <EmptyState
+        icon="lock-closed-outline"
+        title={t(isMember ? 'sso.locked.linkTitle' : 'workspaces.noAccessTitle')}
+        description={t(isMember ? 'sso.locked.reasons.signInRequired' : 'workspaces.noAccessDescription')}
+      >
+        {isMember && (
+          <Button
+            label={t('auth.signIn')}
+            onPress={() => navigation.navigate('WorkspaceSignIn', { lockedWorkspaceId: workspaceId })}
+          />
+        )}
+      </EmptyState>
+    </DetailScreen>
+  );
+}
 
 function PendingScreen(): ReactElement {
   const { t } = useTranslation();

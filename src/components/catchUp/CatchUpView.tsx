@@ -4,13 +4,13 @@
 
 import { useNavigationState } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, Platform } from 'react-native';
+import { tinykeys } from 'tinykeys';
 import { KEY_BINDINGS } from '@/config/keyBindings';
 import { useConversationList, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useCatchUp, useDecisionStartTime, useNewDecisions } from '@/hooks/catchUp/useCatchUp';
-import { useNextUnreadKey } from '@/hooks/catchUp/useNextUnreadKey';
 import { useAction } from '@/hooks/common/useAction';
 import { useHasFinePointer, useIsScreenVisible, useIsWideLayout } from '@/hooks/common/useLayout';
 import { useMarkRead } from '@/hooks/home/useMarkRead';
@@ -30,6 +30,18 @@ import { UnreadCard } from './UnreadCard';
 import { WaitingRow } from './WaitingRow';
 
 const INITIAL_ROW_LIMIT = 5;
+
+/** Binds the browser's key that moves through Catch up, except while the user types or a dialog is open. */
+function useNextUnreadKey(isEnabled: boolean, onPress: () => void): void {
+  const handleKey = useEffectEvent((event: KeyboardEvent): void => {
+    const isTyping = event.target instanceof HTMLTextAreaElement || event.target instanceof HTMLInputElement;
+    if (!isTyping && !event.repeat && document.querySelector('[aria-modal=true]') === null) onPress();
+  });
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'web') return;
+    return tinykeys(window, { [KEY_BINDINGS.catchUp.markReadAndContinue]: (event) => handleKey(event) });
+  }, [isEnabled]);
+}
 
 interface RowSectionProps {
   title: string;

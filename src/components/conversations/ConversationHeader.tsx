@@ -3,16 +3,46 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getConversationKey, getDirectPeerId } from '@domain/conversations/conversation';
+import type { Member } from '@domain/workspaces/workspace';
 import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useIsWideLayout } from '@/hooks/common/useLayout';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
+import { useCustomStatus } from '@/hooks/people/useCustomStatus';
+import { useMemberPresence } from '@/hooks/people/useMemberPresence';
+import { spacing } from '@/theme/tokens';
+import { formatPresence, formatStatus } from '@/utils/formatAvailability';
 import { CallButtons } from '../calls/CallButtons';
-import { DirectConversationHeader } from '../people/DirectConversationHeader';
+import { ProfileAvatarButton } from '../people/ProfileAvatarButton';
 import { IconButton } from '../ui/IconButton';
-import { ScreenHeader } from '../ui/ScreenHeader';
+import { ScreenHeader, type ScreenHeaderProps } from '../ui/ScreenHeader';
 import { TopicText } from './TopicText';
+
+/** Below this width the avatar and three buttons would leave no room for the name. */
+const AVATAR_MIN_WINDOW_WIDTH = 360;
+
+/** The header of a one-to-one DM: the other person's avatar, and their status or presence as the subtitle. */
+function DirectConversationHeader({ peer, subtitle, ...props }: ScreenHeaderProps & { peer: Member }): ReactElement {
+  const status = useCustomStatus(peer);
+  const presence = useMemberPresence(peer.userId);
+  const presenceText = presence ? formatPresence(presence) : undefined;
+  const hasAvatar = useWindowDimensions().width >= AVATAR_MIN_WINDOW_WIDTH;
+  return (
+    <ScreenHeader
+      {...props}
+      subtitle={subtitle ?? (status ? formatStatus(status) : presenceText)}
+      leading={
+        hasAvatar && (
+          <View style={styles.avatar}>
+            <ProfileAvatarButton hasPresence userId={peer.userId} size={38} />
+          </View>
+        )
+      }
+    />
+  );
+}
 
 function useSubtitle({ type, memberCount }: ConversationListItem): string | undefined {
   const { t } = useTranslation();
@@ -50,3 +80,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   };
   return peer ? <DirectConversationHeader {...headerProps} peer={peer} /> : <ScreenHeader {...headerProps} />;
 }
+
+const styles = StyleSheet.create({
+  avatar: { padding: spacing.tiny },
+});

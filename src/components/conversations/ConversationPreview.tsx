@@ -3,10 +3,11 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { getConversationKey, type ConversationSummary } from '@domain/conversations/conversation';
-import { buildMessage } from '@domain/messages/message';
+import { buildMessage, type TimelineKey } from '@domain/messages/message';
 import { buildPlainTextPreview } from '@domain/messages/plainTextPreview';
-import { useHasVoiceDraft } from '@/hooks/media/useHasVoiceDraft';
+import { useSession } from '@/context/ServicesContext';
 import { useStagedFiles } from '@/hooks/media/useStagedFiles';
 import { useDraft } from '@/hooks/messages/useDraft';
 import { usePreviewFormatter } from '@/hooks/messages/usePreviewFormatter';
@@ -16,6 +17,12 @@ import { formatOngoingCall } from '@/utils/formatCall';
 import { rowStyles } from '../ui/ListRow';
 import { ThemedText } from '../ui/ThemedText';
 import { MessagePreviewLine, PreviewLine } from './PreviewLine';
+
+/** Whether a timeline has a recording that the user has not sent. */
+function useHasVoiceDraft(timelineKey: TimelineKey): boolean {
+  const { outbox } = useSession();
+  return useStore(outbox.store, () => outbox.findVoiceDraft(timelineKey) !== undefined);
+}
 
 export function ConversationPreview({ conversation }: { conversation: ConversationSummary }): ReactElement {
   const { t } = useTranslation();

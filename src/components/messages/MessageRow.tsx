@@ -4,6 +4,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Message } from '@domain/messages/message';
 import { usePalette } from '@/context/PaletteContext';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
@@ -12,20 +13,44 @@ import { useEditedMessage, useMessageEntry } from '@/hooks/outbox/useOutboxEntri
 import type { TimelineRow } from '@/services/messages/timelineRows';
 import { spacing } from '@/theme/tokens';
 import { formatMemberName } from '@/utils/formatNames';
+import { DecisionChip } from '../decisions/DecisionChip';
 import { isMeetingCard, MeetingCard } from '../meetings/MeetingCard';
 import { DeliveryNotice } from '../outbox/DeliveryNotice';
 import { ProfileAvatarButton } from '../people/ProfileAvatarButton';
+import { ReactionChips } from '../reactions/ReactionChips';
+import { TaskChip } from '../tasks/TaskChip';
+import { ReplyCountChip } from '../threads/ReplyCountChip';
 import { ContextPressable } from '../ui/ContextPressable';
 import { GlassCard } from '../ui/GlassCard';
 import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';
 import { MessageBubble } from './MessageBubble';
-import { MessageChips } from './MessageChips';
 import { MessageHoverArea } from './MessageHoverArea';
 import { SwipeToQuote } from './SwipeToQuote';
 import { DatePill, RepliesDivider, UnreadDivider } from './TimelineMarkers';
 
 const AVATAR_SIZE = 32;
+
+interface MessageChipsProps {
+  message: Message;
+  isOwn: boolean;
+  /** Whether the message is the parent at the top of its thread, which shows the reply count elsewhere. */
+  isThreadParent?: boolean;
+}
+
+/** The wrapping row of chips below a bubble. Each child renders chips or nothing, and an empty row has no height. */
+function MessageChips({ message, isOwn, isThreadParent }: MessageChipsProps): ReactElement {
+  return (
+    <View style={[styles.chips, isOwn && styles.own]}>
+      {message.deletedAt === null && <ReactionChips message={message} />}
+      {Boolean(message.replyCount) && !isThreadParent && <ReplyCountChip parent={message} />}
+      {message.decision && <DecisionChip {...message.decision} />}
+      {message.tasks?.map((task) => (
+        <TaskChip key={task.id} task={task} />
+      ))}
+    </View>
+  );
+}
 
 /** Names the person who pinned a message, above its bubble. */
 function PinnedLabel({ pinnedById }: { pinnedById: string }): ReactElement {
@@ -123,4 +148,6 @@ const styles = StyleSheet.create({
   bubble: { maxWidth: '100%' },
   meeting: { width: '100%' },
   label: { marginBottom: 2 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'stretch', columnGap: spacing.tiny },
+  own: { justifyContent: 'flex-end' },
 });

@@ -1,13 +1,16 @@
 // ─── QuoteCard ──────────────────────────────────────────────────────────────
 // The author and first line of another message. It has two lines in every state, so rows do not move when it loads.
 
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { getMessageLocation, type Message } from '@domain/messages/message';
+import { showErrorToast } from '@/context/overlayStore';
+import { TimelineContext } from '@/context/TimelineContext';
+import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
+import { useOpenMessage } from '@/hooks/messages/useOpenMessage';
 import { useExcerptFormatter } from '@/hooks/messages/usePreviewFormatter';
-import { useQuoteJump } from '@/hooks/messages/useQuoteJump';
 import { usePlainText } from '@/hooks/messages/useTextParser';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import { getParagraphStyle } from '@/utils/bidiText';
@@ -22,6 +25,18 @@ interface QuoteCardProps {
   quotedId: string;
   isOnAccent?: boolean;
   style?: StyleProp<ViewStyle>;
+}
+
+/** Navigates to a quote's original: within the enclosing timeline where possible, which leaves the other panes open. */
+function useQuoteJump(): (original: Message) => void {
+  const timeline = use(TimelineContext);
+  const workspaceId = useWorkspace().id;
+  const openMessage = useOpenMessage();
+  return (original) => {
+    if (timeline && [original.parentId, original.id].includes(timeline.parentId))
+      timeline.jumpToMessage(original.id).catch(showErrorToast);
+    else openMessage(getMessageLocation(workspaceId, original));
+  };
 }
 
 interface QuoteContent {

@@ -4,17 +4,74 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Report } from '@domain/moderation/report';
-import { useMemberDirectory } from '@/context/WorkspaceContext';
+import type { Report, ReportOutcome } from '@domain/moderation/report';
+import { requestConfirmation, showToast } from '@/context/overlayStore';
+import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
+import { useCallable } from '@/hooks/common/useAction';
+import { useConversation } from '@/hooks/conversations/useConversation';
+import { useOpenMessage } from '@/hooks/messages/useOpenMessage';
 import { radii, spacing } from '@/theme/tokens';
 import { getParagraphStyle, joinTexts } from '@/utils/bidiText';
 import { formatListTime } from '@/utils/formatDate';
 import { formatMemberName, formatStoredText } from '@/utils/formatNames';
 import { ProfileAvatarButton } from '../people/ProfileAvatarButton';
+import { Button } from '../ui/Button';
 import { GlassCard } from '../ui/GlassCard';
 import { rowStyles } from '../ui/ListRow';
 import { ThemedText } from '../ui/ThemedText';
-import { ReportActions } from './ReportActions';
+
+const OUTCOME_BUTTONS = [
+  { outcome: 'resolved', variant: 'primary', labelKey: 'moderation.resolve' },
+  { outcome: 'dismissed', variant: 'secondary', labelKey: 'moderation.dismiss' },
+  { outcome: 'messageDeleted', variant: 'destructive', labelKey: 'moderation.deleteMessage' },
+] as const;
+
+/** The buttons with which an admin inspects and closes an open report. */
+function ReportActions({ report: { id: reportId, messageLocation } }: { report: Report }): ReactElement {
+  const { t } = useTranslation();
+  const workspaceId = useWorkspace().id;
+  const openMessage = useOpenMessage();
+  const isReadable = useConversation(messageLocation?.conversationId) !== undefined;
+  const closeMutation = useCallable('closeReport', () => showToast({ text: t('moderation.reportClosed') }));
+
+  const closeReport = async (outcome: ReportOutcome): Promise<void> => {
+    const isConfirmed =
+      outcome !== 'messageDeleted' ||
+      (await requestConfirmation({
+        title: t('messages.deleteTitle'),
+        description: t('messages.deleteWarning'),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      }));
+    if (isConfirmed) closeMutation.mutate({ workspaceId, reportId, outcome });
+  };
+
+  return (
+    <View style={styles.buttons}>
+      {OUTCOME_BUTTONS.filter(({ outcome }) => outcome !== 'messageDeleted' || messageLocation !== null).map(
+        ({ outcome, variant, labelKey }) => (
+          <Button
+            key={outcome}
+            isCompact
+            variant={variant}
+            label={t(labelKey)}
+            isDisabled={closeMutation.isPending}
+            isLoading={closeMutation.isPending && closeMutation.variables.outcome === outcome}
+            onPress={() => void closeReport(outcome)}
+          />
+        ),
+      )}
+      {messageLocation && isReadable && (
+        <Button
+          isCompact
+          variant="text"
+          label={t('moderation.viewMessage')}
+          onPress={() => openMessage(messageLocation)}
+        />
+      )}
+    </View>
+  );
+}
 
 export function ReportCard({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
@@ -80,4 +137,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.small, padding: spacing.medium },
   header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   copy: { gap: spacing.tiny, padding: spacing.medium, borderRadius: radii.medium },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.small },
 });

@@ -3,11 +3,11 @@
 
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { CallKey } from '@domain/calls/call';
-import { listWrittenLines } from '@domain/meetings/meetingLines';
-import type { MeetingNotes, NoteSection } from '@domain/notes/meetingNotes';
+import { listWrittenLines, listSummaryLines, type SummaryListName } from '@domain/meetings/meetingLines';
+import type { MeetingNotes, NoteSection, MeetingSummary } from '@domain/notes/meetingNotes';
 import { NoteLinksContext } from '@/context/NoteLinksContext';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
@@ -16,17 +16,47 @@ import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useMeetingOutcomes } from '@/hooks/meetings/useMeetingOutcomes';
 import { useNoteLinksValue } from '@/hooks/notes/useNoteLinksValue';
 import { createNoteSectionsSource } from '@/services/notes/notesSources';
+import { spacing } from '@/theme/tokens';
+import { getParagraphStyle } from '@/utils/bidiText';
 import { formatMemberName } from '@/utils/formatNames';
 import { listOutcomeRows, ReviewButton } from '../meetings/MeetingCard';
 import { BlockedContent } from '../messages/BlockedContent';
 import { RowGroupCard } from '../ui/GroupedList';
 import { SectionHeader } from '../ui/SectionHeader';
 import { EmptyState, PendingState } from '../ui/StateViews';
+import { ThemedText } from '../ui/ThemedText';
 import { NoteEditor } from './NoteEditor';
 import { NoteLine } from './NoteLine';
 import { NotesActions } from './NotesActions';
 import { NotesPanel } from './NotesPanel';
-import { SummaryPanel } from './SummaryPanel';
+
+/** The AI summary: an overview, the decisions, and the action items, each one tap from a task. */
+function SummaryPanel({ notes, summary }: { notes: MeetingNotes; summary: MeetingSummary }): ReactElement {
+  const { t } = useTranslation();
+  const renderList = (listName: SummaryListName): ReactElement => (
+    <>
+      <ThemedText role="heading" aria-level={3} variant="bodyStrong" style={styles.heading}>
+        {t(`notes.${listName}`)}
+      </ThemedText>
+      {summary[listName].length === 0 && <ThemedText tone="secondaryText">{t('notes.noItems')}</ThemedText>}
+      {listSummaryLines(notes, listName).map((line) => (
+        <NoteLine key={line.id} line={line} />
+      ))}
+    </>
+  );
+  return (
+    <NotesPanel title={t('notes.summary')}>
+      <ThemedText selectable style={[styles.paragraph, getParagraphStyle(summary.overview)]}>
+        {summary.overview}
+      </ThemedText>
+      {renderList('decisions')}
+      {renderList('actionItems')}
+      <ThemedText variant="caption" tone="secondaryText" style={styles.paragraph}>
+        {t('notes.summaryCaution')}
+      </ThemedText>
+    </NotesPanel>
+  );
+}
 
 const SectionPanel = memo(function SectionPanel({ section }: { section: NoteSection }): ReactElement {
   const { t } = useTranslation();
@@ -91,3 +121,8 @@ export function NotesTab({ callKey, notes, canWrite, highlightedLineId }: NotesT
     </NoteLinksContext>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { marginTop: spacing.small },
+  paragraph: { marginVertical: spacing.tiny },
+});

@@ -3,17 +3,20 @@
 // its thread.
 
 import { uniq } from 'es-toolkit';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Conversation } from '@domain/conversations/conversation';
+import type { UserNotification } from '@domain/notifications/notification';
 import { getLeadingNotification, type NotificationGroup } from '@domain/notifications/notificationGroups';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useConversation } from '@/hooks/conversations/useConversation';
 import { spacing } from '@/theme/tokens';
 import { getParagraphStyle, joinTexts } from '@/utils/bidiText';
 import { formatListTime } from '@/utils/formatDate';
-import { formatFirstName } from '@/utils/formatNames';
-import { formatNotification } from '@/utils/formatNotification';
+import { formatMessagePreview } from '@/utils/formatMessagePreview';
+import { formatFirstName, formatSenderName, type MembersById } from '@/utils/formatNames';
 import { CountBadge } from '../ui/CountBadge';
 import { GlassCard } from '../ui/GlassCard';
 import { Icon } from '../ui/Icon';
@@ -23,6 +26,36 @@ import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
 import { MemberAvatar } from '../workspaces/MemberAvatar';
 import { NOTIFICATION_TYPE_ICONS } from './notificationIcons';
+
+interface NotificationText {
+  actorName: string;
+  /** The event's description, such as "Mentioned you in #launch". */
+  summary: string;
+  body: string;
+}
+
+/** The user text of each type of notification. */
+function formatNotification(
+  notification: UserNotification,
+  conversation: Conversation | undefined,
+  membersById: MembersById,
+): NotificationText {
+  const { actorId } = notification;
+  const actorName = actorId === null ? t('common.appName') : formatSenderName(membersById.get(actorId));
+  if (notification.type === 'task')
+    return { actorName, summary: t(`tasks.events.${notification.event}`), body: notification.title };
+  if (notification.type === 'report')
+    return { actorName, summary: t('notifications.newReport'), body: t(`moderation.reasons.${notification.reason}`) };
+  if (notification.type === 'missed_call')
+    return { actorName, summary: t(`calls.missed.${notification.kind}`), body: t('calls.missedHint') };
+  const channelName = conversation?.name;
+  const location = channelName ? `#${channelName}` : t('notifications.directLocation');
+  return {
+    actorName,
+    summary: t(`notifications.summaries.${notification.type}`, { location }),
+    body: formatMessagePreview(notification.preview, membersById, notification.userId),
+  };
+}
 
 interface NotificationRowProps {
   group: NotificationGroup;

@@ -2,17 +2,31 @@
 // A person's initials on a colour that their user id selects.
 
 import { sumBy } from 'es-toolkit';
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { truncateText } from '@domain/common/text';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useProfilePhotoSource } from '@/hooks/media/useMediaSource';
 import { brandColors, radii } from '@/theme/tokens';
-import { ProfilePhoto } from '../media/ProfilePhoto';
 import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';
 
 const ARABIC_START_PATTERN = /^[\u0620-\u06D3]/;
 const ZERO_WIDTH_NON_JOINER = '\u200C';
+
+/** A person's photo, rendered over the initials of their avatar once it has loaded. */
+function ProfilePhoto({ userId, avatarUrl }: { userId: string; avatarUrl: string }): ReactElement {
+  const { source } = useProfilePhotoSource(userId, avatarUrl);
+  return (
+    <Image
+      accessibilityLabel=""
+      recyclingKey={avatarUrl}
+      source={source}
+      style={[StyleSheet.absoluteFill, styles.photo]}
+    />
+  );
+}
 
 interface MemberAvatarProps {
   userId: string;
@@ -69,4 +83,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: brandColors.avatarRim,
   },
+  photo: { borderRadius: radii.full },
 });

@@ -10,17 +10,53 @@ import {
   findTypedFilter,
   removeTypedFilter,
   resolveTypedFilter,
+  KEYWORD_CHOICES,
   type FilterChanges,
   type FilterChoice,
   type SearchScope,
   type TypedFilter,
 } from '@domain/search/typedFilters';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { formatError } from '@/utils/formatError';
 import { useCurrentMinute } from '../common/useCurrentMinute';
 import { useIsOnline } from '../common/useIsOnline';
-import { useFilterChoices } from './useFilterChoices';
+import { useConversationTargets } from '../conversations/useConversationTargets';
+import { useMemberSearch } from '../people/useMemberSearch';
 
 const DEBOUNCE_DELAY_MS = 200;
+
+const OWN_NAME = 'me';
+
+interface FilterChoices {
+  choices: FilterChoice[];
+  isSearching: boolean;
+  error: Error | null;
+}
+
+/** The conversations, people or keywords that a typed filter can name. */
+function useFilterChoices(filter: TypedFilter | null): FilterChoices {
+  const { userId } = useMemberDirectory().currentMember;
+  const { name, value = '' } = filter ?? {};
+  const isOwnName = value.toLowerCase() === OWN_NAME;
+  // The messages of people who have left stay searchable.
+  const memberSearch = useMemberSearch(name === 'from' ? value : null, { includesRemoved: true });
+  const conversations = useConversationTargets(name === 'in' ? value : '', {
+    includesPeople: false,
+    includesUnjoinedChannels: name === 'in',
+  });
+  if (name === 'in') {
+    const choices = conversations.targets.map(({ id, name: label }) => ({ label, changes: { conversationId: id } }));
+    return { ...conversations, choices };
+  }
+  if (name === 'from') {
+    const members = [...(isOwnName ? [{ id: userId, displayName: OWN_NAME }] : []), ...memberSearch.members];
+    return {
+      ...memberSearch,
+      choices: members.map(({ id, displayName }) => ({ label: displayName, changes: { authorId: id } })),
+    };
+  }
+  return { choices: name === 'has' || name === 'is' ? KEYWORD_CHOICES[name] : [], isSearching: false, error: null };
+}
 
 export interface FilterState extends SearchFilters {
   excludedWords: string[];

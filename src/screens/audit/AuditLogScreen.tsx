@@ -3,20 +3,26 @@
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, StyleSheet } from 'react-native';
 import type { AuditFilter } from '@domain/audit/auditCallables';
-import type { AuditCategory, AuditEntry } from '@domain/audit/auditEntry';
-import { AuditFilterBar } from '@/components/audit/AuditFilterBar';
+import { AUDIT_CATEGORIES, type AuditCategory, type AuditEntry } from '@domain/audit/auditEntry';
+import { DateFilterForm } from '@/components/search/DateFilterForm';
+import { FilterValuePill } from '@/components/search/FilterValuePill';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { FilterPills } from '@/components/ui/FilterPills';
 import { GlassCard } from '@/components/ui/GlassCard';
 import { IconTile } from '@/components/ui/IconTile';
 import { rowStyles } from '@/components/ui/ListRow';
+import { ListSheet } from '@/components/ui/ListSheet';
 import { ThemedText } from '@/components/ui/ThemedText';
+import { MemberList } from '@/components/workspaces/MemberList';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useAuditLog } from '@/hooks/audit/useAuditLog';
+import { spacing } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';
+import { convertToDayRange, formatDayRange } from '@/utils/dayRange';
 import { formatAuditEntry } from '@/utils/formatAuditEntry';
 import { formatDateTime } from '@/utils/formatDate';
 import { formatMemberName } from '@/utils/formatNames';
@@ -30,6 +36,73 @@ const CATEGORY_ICONS: Partial<Record<AuditCategory, IconName>> = {
   exports: 'download-outline',
   removals: 'trash-outline',
 };
+
+const CATEGORY_CHOICES = ['all', ...AUDIT_CATEGORIES] as const;
+const SHEET_NAMES = ['person', 'date'] as const;
+const CLEARED_FILTERS = { person: { userId: null }, date: { startTime: null, endTime: null } };
+
+interface AuditFilterBarProps {
+  filter: AuditFilter;
+  onChange: (changes: Partial<AuditFilter>) => void;
+}
+
+/** The audit log's filters by category, person and date. */
+function AuditFilterBar({ filter, onChange }: AuditFilterBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { membersById } = useMemberDirectory();
+  const [sheetName, setSheetName] = useState<(typeof SHEET_NAMES)[number] | null>(null);
+  const valueLabels = {
+    person: filter.userId === null ? null : formatMemberName(membersById.get(filter.userId)),
+    date: formatDayRange(convertToDayRange(filter)),
+  };
+  return (
+    <View>
+      <FilterPills
+        values={CATEGORY_CHOICES}
+        selectedValue={filter.category ?? 'all'}
+        getLabel={(value) => t(`audit.categories.${value}`)}
+        onSelect={(value) => onChange({ category: value === 'all' ? null : value })}
+      />
+      <View style={styles.row}>
+        {SHEET_NAMES.map((name) => (
+          <FilterValuePill
+            key={name}
+            label={t(`audit.filters.${name}`)}
+            value={valueLabels[name]}
+            surfaceStyle={styles.pill}
+            onPress={() => setSheetName(name)}
+          />
+        ))}
+      </View>
+      {sheetName && (
+        <ListSheet title={t(`audit.filters.${sheetName}`)} onClose={() => setSheetName(null)}>
+          {(closeSheet) => {
+            const applyChanges = (changes: Partial<AuditFilter>): void => {
+              onChange(changes);
+              closeSheet();
+            };
+            return (
+              <View style={styles.sheet}>
+                {sheetName === 'date' ? (
+                  <DateFilterForm initialBounds={filter} onSubmit={applyChanges} />
+                ) : (
+                  <MemberList includesRemoved onPressMember={({ userId }) => applyChanges({ userId })} />
+                )}
+                {valueLabels[sheetName] !== null && (
+                  <Button
+                    variant="text"
+                    label={t('search.removeFilter')}
+                    onPress={() => applyChanges(CLEARED_FILTERS[sheetName])}
+                  />
+                )}
+              </View>
+            );
+          }}
+        </ListSheet>
+      )}
+    </View>
+  );
+}
 
 function AuditRow({ entry }: { entry: AuditEntry }): ReactElement {
   const { t } = useTranslation();
@@ -87,3 +160,9 @@ export function AuditLogScreen(): ReactElement {
     </DetailScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.small },
+  pill: { maxWidth: 240 },
+  sheet: { flex: 1, gap: spacing.small },
+});

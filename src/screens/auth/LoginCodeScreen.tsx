@@ -3,17 +3,52 @@
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatLoginQrText, LOGIN_CODE_LIFETIME_MS } from '@domain/auth/loginCode';
 import type { SessionGrants } from '@domain/auth/sessionGrants';
-import { LoginCodeCard } from '@/components/auth/LoginCodeCard';
+import { SECOND_MS } from '@domain/common/durations';
+import { QR_IMAGE_SIZE, QrCodeImage } from '@/components/auth/QrCodeImage';
 import { SessionRow } from '@/components/auth/SessionRow';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { EmptyState, PendingState } from '@/components/ui/StateViews';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { TitledCard } from '@/components/ui/TitledCard';
 import { useSession } from '@/context/ServicesContext';
+import { useLoginCode } from '@/hooks/auth/useLoginCode';
 import { useSessionGrants } from '@/hooks/auth/useSessionGrants';
 import { useCallable } from '@/hooks/common/useAction';
+import { useRemainingSeconds } from '@/hooks/common/useRemainingSeconds';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { spacing } from '@/theme/tokens';
+
+/** Leaves time to exchange a code that is scanned in its last displayed second. */
+const DISPLAY_DURATION_MS = LOGIN_CODE_LIFETIME_MS - 2 * SECOND_MS;
+
+/** The current login code with its countdown. It is replaced shortly before it expires, while the screen is visible. */
+function LoginCodeCard(): ReactElement {
+  const { t } = useTranslation();
+  const { data, dataUpdatedAt, error, refetch } = useLoginCode(DISPLAY_DURATION_MS);
+  const remainingSeconds = useRemainingSeconds(dataUpdatedAt + DISPLAY_DURATION_MS);
+  return (
+    <TitledCard>
+      <ThemedText style={styles.text}>{t('security.loginCode.instructions')}</ThemedText>
+      <View style={styles.codeArea}>
+        {data && remainingSeconds > 0 ? (
+          <>
+            <QrCodeImage text={formatLoginQrText(data.code)} label={t('security.loginCode.imageLabel')} />
+            <ThemedText role="timer" variant="secondaryStrong" tone="secondaryText" style={styles.text}>
+              {t('security.loginCode.countdown', { count: remainingSeconds })}
+            </ThemedText>
+          </>
+        ) : (
+          <PendingState error={error} onRetry={refetch} />
+        )}
+      </View>
+    </TitledCard>
+  );
+}
 
 function LoginCodeFlow({ sessions }: Pick<SessionGrants, 'sessions'>): ReactElement {
   const { t } = useTranslation();
@@ -73,3 +108,8 @@ export function LoginCodeScreen(): ReactElement {
     </DetailScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  codeArea: { minHeight: QR_IMAGE_SIZE + 30, gap: spacing.medium },
+  text: { textAlign: 'center', fontVariant: ['tabular-nums'] },
+});

@@ -4,9 +4,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { canManageAccount } from '@domain/auth/sessionGrants';
+import { canManageAccount, type SessionGrants } from '@domain/auth/sessionGrants';
 import { RECOVERY_CODE_COUNT } from '@domain/auth/twoStep';
-import { OtherSessionList } from '@/components/auth/OtherSessionList';
 import { SessionRow } from '@/components/auth/SessionRow';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ListRow } from '@/components/ui/ListRow';
@@ -14,14 +13,66 @@ import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { PendingState } from '@/components/ui/StateViews';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { requestConfirmation } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useIsAppLockEnabled } from '@/hooks/auth/useIsAppLocked';
 import { useSessionGrants } from '@/hooks/auth/useSessionGrants';
 import { useRecoveryCodes } from '@/hooks/auth/useTwoStep';
-import { useAction } from '@/hooks/common/useAction';
+import { useAction, useRequest } from '@/hooks/common/useAction';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { saveAppLock } from '@/services/auth/appLock';
+import { formatDevice } from '@/utils/formatDevice';
+
+/** The user's other signed-in devices, newest first, with remote sign-out. */
+function OtherSessionList({ sessions }: Pick<SessionGrants, 'sessions'>): ReactElement {
+  const { t } = useTranslation();
+  const { sessionId: currentSessionId } = useSession();
+  const revokeAccountSessions = useRequest('revokeAccountSessions');
+  const entries = Object.entries(sessions)
+    .filter(([sessionId]) => sessionId !== currentSessionId)
+    .sort(([, left], [, right]) => right.createdAt - left.createdAt);
+  const revokeMutation = useAction(async ({ title, sessionIds }: { title: string; sessionIds: string[] }) => {
+    const isConfirmed = await requestConfirmation({
+      title,
+      description: t('security.devices.signOutWarning', { count: sessionIds.length }),
+      confirmLabel: t('settings.signOut'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await revokeAccountSessions({ sessionIds });
+  });
+  return (
+    <>
+      {entries.map(([sessionId, session]) => (
+        <SessionRow
+          key={sessionId}
+          session={session}
+          isRevoking={revokeMutation.isPending && revokeMutation.variables.sessionIds.includes(sessionId)}
+          onRevoke={() =>
+            revokeMutation.mutate({
+              title: t('security.devices.signOutTitle', { device: formatDevice(session.device) }),
+              sessionIds: [sessionId],
+            })
+          }
+        />
+      ))}
+      {entries.length > 1 && (
+        <ListRow
+          isDestructive
+          icon="log-out-outline"
+          title={t('security.devices.signOutAll')}
+          disabled={revokeMutation.isPending}
+          onPress={() =>
+            revokeMutation.mutate({
+              title: t('security.devices.signOutAllTitle'),
+              sessionIds: entries.map(([sessionId]) => sessionId),
+            })
+          }
+        />
+      )}
+    </>
+  );
+}
 
 /** The settings rows of two-step verification: its state, and how many recovery codes are left. */
 function TwoStepRows({ isEnabled }: { isEnabled: boolean }): ReactElement {

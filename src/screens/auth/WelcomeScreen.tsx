@@ -3,9 +3,8 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, Image } from 'react-native';
 import { useStore } from 'zustand';
-import { BrandLogo } from '@/components/auth/BrandLogo';
 import { OperatorLinkFooter } from '@/components/settings/OperatorLinks';
 import { Button } from '@/components/ui/Button';
 import { GlassCard } from '@/components/ui/GlassCard';
@@ -16,8 +15,19 @@ import { InviteSummary } from '@/components/workspaces/InviteSummary';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { useIsWideLayout } from '@/hooks/common/useLayout';
 import { pendingLinkStore } from '@/services/auth/pendingLinkStore';
-import { radii, spacing } from '@/theme/tokens';
+import { radii, spacing, shadows } from '@/theme/tokens';
 import type { ScreenProps } from '@/types/navigation';
+import logoImage from '../../../assets/logo.png';
+
+/** The app's icon. */
+function BrandLogo({ size }: { size: number }): ReactElement {
+  const shape = { width: size, height: size, borderRadius: size * 0.25 };
+  return (
+    <View aria-hidden style={[styles.logo, shape]}>
+      <Image source={logoImage} style={shape} />
+    </View>
+  );
+}
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
@@ -105,4 +115,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginTop: -spacing.tiny,
   },
+  logo: { alignSelf: 'center', boxShadow: shadows.glow },
 });

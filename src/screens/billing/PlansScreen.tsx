@@ -1,9 +1,12 @@
 // ─── PlansScreen ─────────────────────────────────────────────────────────────
 // The workspace's plan and balances, the store's offers, and the purchase history.
 
-import { useState, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import type { Purchase } from '@domain/billing/purchase';
+import { isLimitRaised, type UpgradeReason } from '@domain/billing/upgradeReasons';
 import { PlanOverview } from '@/components/billing/PlanOverview';
 import { PurchaseRow } from '@/components/billing/PurchaseRow';
 import { StoreOffers } from '@/components/billing/StoreOffers';
@@ -12,13 +15,40 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { PendingState } from '@/components/ui/StateViews';
+import { upgradeRequestStore } from '@/context/upgradeRequestStore';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useLatestExpiryTime } from '@/hooks/billing/useEntitlements';
-import { useUpgradeReturn } from '@/hooks/billing/useUpgradeReturn';
+import { useLatestExpiryTime, useEntitlements } from '@/hooks/billing/useEntitlements';
+import { useUsage } from '@/hooks/billing/useUsage';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { createPurchaseHistorySource } from '@/services/billing/billingSources';
 
 const PAGE_SIZE = 20;
+
+function clearUpgradeRequest(): void {
+  upgradeRequestStore.setState({ request: null });
+}
+
+/**
+ * Closes the screen and resumes the interrupted action once its limit is raised, by any member's purchase. Returns the
+ * reason for which the screen was opened, if any.
+ */
+function useUpgradeReturn(): UpgradeReason | undefined {
+  const navigation = useRootNavigation();
+  const isFocused = useIsFocused();
+  const entitlements = useEntitlements();
+  const { data: usage, isSynchronized } = useUsage();
+  const { request } = useStore(upgradeRequestStore);
+  useEffect(() => {
+    if (!request || !isFocused || !usage || !isSynchronized) return;
+    if (!isLimitRaised(request.reason, request.initialEntitlements, { ...entitlements, ...usage })) return;
+    clearUpgradeRequest();
+    navigation.goBack();
+    request.resumeAction?.();
+  }, [entitlements, isFocused, isSynchronized, navigation, request, usage]);
+  useEffect(() => clearUpgradeRequest, []);
+  return request?.reason;
+}
 
 /** The workspace's purchases, newest first. */
 function PurchaseHistory(): ReactElement {

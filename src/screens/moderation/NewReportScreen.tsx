@@ -1,21 +1,70 @@
 // ─── NewReportScreen ─────────────────────────────────────────────────────────
 // Reports a message or a person to the workspace's admins, and then offers to block the person.
 
+import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { CallableInput } from '@domain/callables';
 import { GENERAL_CHANNEL_ID } from '@domain/conversations/conversation';
+import { REPORT_REASONS, reportFormSchema } from '@domain/moderation/report';
 import { QuoteCard } from '@/components/messages/QuoteCard';
-import { ReportForm } from '@/components/moderation/ReportForm';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { FormCard } from '@/components/ui/FormCard';
+import { FormField } from '@/components/ui/FormField';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
+import { RadioPills } from '@/components/ui/RadioPills';
 import { EmptyState } from '@/components/ui/StateViews';
 import { useSession } from '@/context/ServicesContext';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { useRequest } from '@/hooks/common/useAction';
+import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
+import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { useBlockControl } from '@/hooks/moderation/useMemberBlocks';
 import { useHasOtherAdmin } from '@/hooks/people/useMemberSearch';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
+
+interface ReportFormProps {
+  target: CallableInput<'createReport'>['target'];
+  onSent: () => void;
+}
+
+/** The reason and details of a report. Leaving with typed details needs a confirmation. */
+function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
+  const { t } = useTranslation();
+  const createReport = useRequest('createReport');
+  const workspaceId = useWorkspace().id;
+  const [requestId] = useState(() => randomUUID());
+  const form = useSchemaForm({
+    schema: reportFormSchema,
+    defaultValues: { details: '' },
+    onSubmit: (values) => createReport({ ...values, workspaceId, requestId, target }).then(onSent),
+  });
+  const { control } = form;
+  const reason = useController({ control, name: 'reason' });
+  useDiscardConfirmation(useWatch({ control, name: 'details' }).trim() !== '');
+
+  return (
+    <FormCard
+      form={form}
+      description={t('userId' in target ? 'moderation.personDisclosure' : 'moderation.messageDisclosure')}
+      submitLabel={t('moderation.send')}
+    >
+      <RadioPills
+        label={t('moderation.reason')}
+        errorMessage={reason.fieldState.error?.message}
+        values={REPORT_REASONS}
+        selectedValue={reason.field.value}
+        getLabel={(value) => t(`moderation.reasons.${value}`)}
+        onSelect={reason.field.onChange}
+      />
+      <FormField multiline control={control} name="details" label={t('moderation.details')} style={styles.details} />
+    </FormCard>
+  );
+}
 
 function NewReportView({
   userId,
@@ -79,4 +128,5 @@ export function NewReportScreen({ navigation, route: { params } }: ScreenProps<'
 
 const styles = StyleSheet.create({
   button: { alignSelf: 'stretch' },
+  details: { minHeight: 88, maxHeight: 176, textAlignVertical: 'top' },
 });

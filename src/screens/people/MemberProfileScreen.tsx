@@ -5,17 +5,43 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { Member } from '@domain/workspaces/workspace';
-import { MemberSafetyRows } from '@/components/moderation/MemberSafetyRows';
 import { MemberProfileCard } from '@/components/people/MemberProfileCard';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { ListRow } from '@/components/ui/ListRow';
 import { EmptyState } from '@/components/ui/StateViews';
 import { useSession } from '@/context/ServicesContext';
 import { useHasPermission, useMemberDirectory } from '@/context/WorkspaceContext';
 import { useJoinCall } from '@/hooks/calls/useJoinCall';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useOpenDirectConversation } from '@/hooks/conversations/useOpenDirectConversation';
+import { useBlockControl } from '@/hooks/moderation/useMemberBlocks';
 import type { ScreenProps } from '@/types/navigation';
+
+/** The rows of another person's profile that block and report them. */
+function MemberSafetyRows({ member: { workspaceId, userId } }: { member: Member }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { name, isBlocked, toggleBlock } = useBlockControl(userId);
+  if (useSession().userId === userId) return null;
+  return (
+    <>
+      <ListRow
+        isDestructive={!isBlocked}
+        icon="ban-outline"
+        title={t(isBlocked ? 'moderation.unblockName' : 'moderation.blockName', { name })}
+        trailing={null}
+        onPress={toggleBlock}
+      />
+      <ListRow
+        isDestructive
+        icon="flag-outline"
+        title={t('moderation.reportName', { name })}
+        onPress={() => navigation.navigate('NewReport', { workspaceId, userId })}
+      />
+    </>
+  );
+}
 
 /** The profile card's button for a voice call in the DM with that person. */
 function MemberCallButton({ userId, style }: { userId: string; style: StyleProp<ViewStyle> }): ReactElement {

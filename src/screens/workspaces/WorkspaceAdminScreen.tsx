@@ -3,21 +3,61 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DEFAULT_RETENTION_POLICY, isRetentionActive } from '@domain/retention/retentionPolicy';
 import { StorageMeter } from '@/components/billing/StorageMeter';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ListRow } from '@/components/ui/ListRow';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { AdminSecurityRows } from '@/components/workspaces/AdminSecurityRows';
 import { useWorkspace, useMemberDirectory } from '@/context/WorkspaceContext';
 import { useCallable } from '@/hooks/common/useAction';
 import { usePagedLiveQuery } from '@/hooks/common/usePagedLiveQuery';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useActiveMemberCount } from '@/hooks/people/useMemberSearch';
+import { useTwoStepRequirement } from '@/hooks/workspaces/useMemberSecurity';
 import { useMissingFeatures } from '@/hooks/workspaces/useMissingFeatures';
 import { createReportsSource, INITIAL_REPORT_LIMIT } from '@/services/moderation/reportsSource';
 import type { ScreenProps } from '@/types/navigation';
+import { formatRetentionPeriod } from '@/utils/formatRetention';
+
+/** Workspace Admin's rows for required two-step verification, the audit log and retention. */
+function AdminSecurityRows(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { isTwoStepRequired = false, retentionPolicy = DEFAULT_RETENTION_POLICY } = useWorkspace();
+  const requirement = useTwoStepRequirement();
+  const { period } = retentionPolicy;
+  return (
+    <>
+      <SectionHeader title={t('administration.security')} />
+      <SwitchRow
+        icon="shield-checkmark-outline"
+        title={t('administration.twoStep.title')}
+        description={t('administration.twoStep.hint')}
+        value={isTwoStepRequired}
+        isDisabled={requirement.isPending}
+        onChange={(isRequired) => requirement.mutate(isRequired)}
+      />
+      <ListRow
+        icon="reader-outline"
+        title={t('audit.title')}
+        description={t('audit.description')}
+        onPress={() => navigation.navigate('AuditLog')}
+      />
+      <ListRow
+        icon="time-outline"
+        title={t('retention.title')}
+        description={
+          period === 'forever'
+            ? t(isRetentionActive(retentionPolicy) ? 'retention.onlyExceptions' : 'retention.off')
+            : t('retention.summary', { period: formatRetentionPeriod(period) })
+        }
+        onPress={() => navigation.navigate('Retention')}
+      />
+    </>
+  );
+}
 
 /** The row of Workspace Admin that shows whether company SSO is on and links to its settings. */
 function SsoSettingsRow(): ReactElement {

@@ -2,13 +2,14 @@
 // The composer's button that offers the camera, photos, videos and files, and the composer's other additions.
 
 import { t } from 'i18next';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
 import { MAX_ATTACHMENT_COUNT } from '@domain/media/attachment';
 import type { TimelineKey } from '@domain/messages/message';
-import { showActionMenu, showToast, type MenuAction } from '@/context/overlayStore';
+import { showActionMenu, showToast, showErrorToast, type MenuAction } from '@/context/overlayStore';
+import { useSession } from '@/context/ServicesContext';
+import { useUpgradePrompt } from '@/hooks/billing/useUpgradePrompt';
 import { useFileStaging } from '@/hooks/media/useFileStaging';
-import { useQuotaPrompt } from '@/hooks/media/useQuotaPrompt';
 import { normalizeError } from '@/services/common/normalizeError';
 import { pickDocuments, pickFromCamera, pickFromLibrary } from '@/services/media/uploads/filePickers';
 import { formatError } from '@/utils/formatError';
@@ -32,6 +33,25 @@ const FILE_SOURCES = [
     pickFiles: () => pickDocuments(() => showToast({ text: t('media.copyingFiles') })),
   },
 ] as const;
+
+/** Offers the upgrade at the moment when the server rejects an upload for exceeding the storage quota. */
+function useQuotaPrompt(): void {
+  const { outbox } = useSession();
+  const showUpgradePrompt = useUpgradePrompt();
+  useEffect(
+    () =>
+      outbox.store.subscribe(({ entries, heldIds }, previous) => {
+        const isRefused = entries.some(
+          (entry) =>
+            entry.error?.code === 'storage-quota-exceeded' &&
+            heldIds.includes(entry.id) &&
+            !previous.entries.includes(entry),
+        );
+        if (isRefused) showUpgradePrompt('storage', () => void outbox.retryUploadsOverQuota().catch(showErrorToast));
+      }),
+    [showUpgradePrompt, outbox],
+  );
+}
 
 interface AttachButtonProps {
   timelineKey: TimelineKey;
