@@ -25,6 +25,7 @@ const PORT_OFFSETS = {
   identityProvider: 15,
   localApp: 16,
   alertmanager: 17,
+  webDriver: 18,
   smtp: 21,
   mailInbox: 22,
   modelServer: 27,
