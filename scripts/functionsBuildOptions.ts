@@ -1,5 +1,5 @@
 // ─── functionsBuildOptions ───────────────────────────────────────────────────
-// How esbuild bundles a functions entry. Only the runtime dependencies of functions/package.json stay external.
+// The esbuild options for a functions entry. Only the runtime dependencies of functions/package.json stay external.
 
 import type { BuildOptions } from 'esbuild';
 import functionsManifest from '../functions/package.json';

@@ -1,5 +1,5 @@
 // ─── fakeStore ───────────────────────────────────────────────────────────────
-// A stand-in for a device's app store. Its account is kept on the device, and survives restarts and sign-outs.
+// A stand-in for a device's app store. Its account is kept on the device, and persists across restarts and sign-outs.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';

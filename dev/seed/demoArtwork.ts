@@ -29,7 +29,7 @@ export function drawHarbour(skyColors: string[], seaColor: string): Artwork {
   ]);
 }
 
-/** Three phone screens that appear in turn as `progress` goes from 0 to 1. */
+/** Three phone screens that appear in sequence as `progress` goes from 0 to 1. */
 export function drawOnboardingFrame(progress: number): Artwork {
   const screens = ['Sign in', 'Join', 'Say hello'].map(
     (

@@ -1,5 +1,5 @@
 // ─── ssoSettings ─────────────────────────────────────────────────────────────
-// The SSO addresses of a local stack, and the client that its identity provider knows.
+// The SSO addresses of a local stack, and the client that its identity provider has registered.
 
 import type { Settings } from '@functions/settings';
 import { getStackAddress } from '../stack/stackEnvironment';

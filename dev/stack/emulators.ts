@@ -12,7 +12,7 @@ import { getStackAddress, getStackPath, LOOPBACK_HOST } from './stackEnvironment
 
 export interface EmulatorOptions {
   hasFunctions: boolean;
-  /** Where data is kept between runs. Without it the emulators start empty. */
+  /** The directory that persists data between runs. Without it the emulators start empty. */
   dataDirectory?: string;
 }
 

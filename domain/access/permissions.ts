@@ -56,7 +56,7 @@ export const ROLE_PERMISSIONS: Record<Role, readonly Permission[]> = {
   app: ['readDirectory', 'postMessages', 'mentionEveryone', 'openDirectConversations', 'editTasks'],
 };
 
-/** False for a former member, and for a role that this release does not know. */
+/** False for a former member, and for a role that this release does not define. */
 export function hasPermission({ role, status }: Principal, permission: Permission): boolean {
   return status === 'active' && Object.hasOwn(ROLE_PERMISSIONS, role) && ROLE_PERMISSIONS[role].includes(permission);
 }

@@ -18,9 +18,9 @@ export interface Purchase extends PurchaseTerm {
   transactionId: string;
   quantity: number;
   willRenew: boolean;
-  /** When `transactionId` was paid. With `signedAt`, it orders reports that arrive out of order. */
+  /** The payment time of `transactionId`. With `signedAt`, it orders reports that arrive out of order. */
   purchasedAt: number;
-  /** When the store reported this state. */
+  /** The time at which the store reported this state. */
   signedAt: number;
   refundedAt: number | null;
   /** The units of a pack that partial refunds have returned. */

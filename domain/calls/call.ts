@@ -26,7 +26,7 @@ export interface Call
   status: 'ringing' | 'active' | 'ended' | 'missed';
   callerId: string;
   startedAt: number;
-  /** When the call became active, from which its duration counts. */
+  /** The time at which the call became active, from which its duration counts. */
   answeredAt: number | null;
   /** The time at which the plan's duration limit ends the call. */
   expiresAt: number | null;

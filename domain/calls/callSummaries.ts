@@ -42,7 +42,7 @@ export interface CallOutcome extends MeetingDetails {
 
 export type CallResult = 'answered' | 'declined' | 'unanswered' | 'missed';
 
-/** How the call ended for `userId`. The only participant of a call that nobody answered is its caller. */
+/** The call's outcome for `userId`. The only participant of a call that nobody answered is its caller. */
 export function getCallResult(
   { durationSec, participantIds, declinedUserIds = [] }: CallOutcome,
   userId: string,

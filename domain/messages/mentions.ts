@@ -18,7 +18,7 @@ export const GROUP_ID_PREFIX = 'group-';
 export const MAX_MENTION_COUNT = 50;
 /** The limit of a text with mentions in firestore.rules. A token can be longer than the name that was typed. */
 export const MAX_STORED_TEXT_LENGTH = 8000;
-/** From this many members, `@channel` asks for confirmation. */
+/** From this many members, `@channel` requires confirmation. */
 export const LARGE_CHANNEL_MEMBER_COUNT = 10;
 
 export type StoredText = Pick<MessageContent, 'text' | 'mentions'>;

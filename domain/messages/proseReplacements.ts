@@ -42,7 +42,7 @@ export function encodeChannelReferences(text: string, channels: readonly Referen
   return replaceRanges(text, filterProseRanges(text, references), ({ channel }) => createChannelToken(channel));
 }
 
-/** `convertName` returns the emoji of a short name, or `:name:` for one that it does not know. */
+/** `convertName` returns the emoji of a short name, or `:name:` for an unknown one. */
 export function convertShortcodes(text: string, convertName: (name: string) => string): string {
   return replaceRanges(text, filterProseRanges(text, findShortcodes(text)), ({ startIndex, endIndex, name }) => {
     const emoji = convertName(name);

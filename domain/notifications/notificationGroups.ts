@@ -1,5 +1,5 @@
 // ─── notificationGroups ──────────────────────────────────────────────────────
-// How the Notifications tab filters its entries and groups those of one thread.
+// Filters the entries of the Notifications tab, and groups those of one thread.
 
 import type { NotificationType, UserNotification } from './notification';
 

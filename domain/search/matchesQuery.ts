@@ -20,11 +20,11 @@ export type MatchKind = 'whole' | 'partial';
 export interface QueryWord {
   /** Without hyphens and apostrophes. */
   text: string;
-  /** What hyphens and apostrophes separate. */
+  /** The parts between hyphens and apostrophes. */
   parts: string[];
   /** The spellings that match as a whole word, including `text`. */
   wholeForms: string[];
-  /** Those of them that also match inside a word. */
+  /** The subset of those spellings that also matches inside a word. */
   infixForms: string[];
 }
 
@@ -33,7 +33,7 @@ interface QueryClause {
   words: QueryWord[];
   isExcluded: boolean;
   wholePattern: RegExp;
-  /** Also matches whatever `wholePattern` does. */
+  /** Also matches every match of `wholePattern`. */
   pattern: RegExp;
 }
 

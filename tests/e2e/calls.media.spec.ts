@@ -11,7 +11,7 @@ import {
 } from '../support/calls';
 import { CONNECTION_ERROR_PATTERN, expect, test } from '../support/fixtures';
 
-// The flag answers the screen picker. It also grants every device, so the other specs run without it.
+// The flag accepts the screen picker automatically. It also grants every device, so the other specs run without it.
 const launchOptions = getLaunchOptions();
 test.use({ launchOptions: { ...launchOptions, args: [...launchOptions.args, '--use-fake-ui-for-media-stream'] } });
 

@@ -12,7 +12,7 @@ import { dumpDocuments } from '../support/databaseScan';
 import { FORMAT_1, loadFormat1, loadMigratedFormat1, migrateDatabase } from '../support/format1';
 
 /**
- * What migrations may change or remove: `collectionId.fieldName`, or `collectionId` for whole documents.
+ * The data that migrations may change or remove: `collectionId.fieldName`, or `collectionId` for whole documents.
  * Additions need no entry. Each entry needs a test of the new value beside its area's other tests.
  */
 const REWRITTEN_VALUES = [

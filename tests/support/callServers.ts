@@ -56,7 +56,7 @@ export function queryRoom(room: string, request: 'exists' | 'listparticipants') 
   return sendPluginRequest(getJanusSettings(), { request, room });
 }
 
-/** How many inbound streams decode video, carry sound, or get any packet during `durationMs`. */
+/** The number of inbound streams that decode video, carry sound, or get any packet during `durationMs`. */
 export function countInboundStreams(page: Page, durationMs = 2500) {
   return page.evaluate(async (delayMs) => {
     const readReports = async () => {

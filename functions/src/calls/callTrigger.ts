@@ -86,7 +86,7 @@ function updateRinging(dependencies: Dependencies, call: Call, invitation: CallI
   });
 }
 
-/** Stops the other phones of those who have answered or declined. */
+/** Stops the other phones of users who have answered or declined. */
 async function dismissRinging(dependencies: Dependencies, before: Call | null, after: Call): Promise<void> {
   const userIds = difference(before?.ringingUserIds ?? [], [...after.ringingUserIds, ...after.missedUserIds]);
   await dismissOnPhones(dependencies, after.workspaceId, userIds, [getPushGroupId(getRingingTarget(after))]);

@@ -1,6 +1,6 @@
 // ─── janusRoomProvider ───────────────────────────────────────────────────────
-// One VideoRoom per call. Every join needs the room's PIN, which only the functions know. They join handles of
-// a connection's own session and of no other, so destroying that session ends all that it sends and receives.
+// One VideoRoom per call. Every join needs the room's PIN, which only the functions have. They join handles of a
+// connection's own session and of no other, so destroying that session ends all that it sends and receives.
 
 import { difference, intersection } from 'es-toolkit';
 import { z } from 'zod';

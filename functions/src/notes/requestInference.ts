@@ -18,7 +18,7 @@ interface InferenceRequest<Result> {
   errorCode: ErrorCode;
 }
 
-/** Throws `errorCode` for every failure. The cause goes only to the log, since it can name an internal host. */
+/** Throws `errorCode` for every failure. The cause is only logged, since it can name an internal host. */
 export async function requestInference<Result>(request: InferenceRequest<Result>): Promise<Result> {
   const { url, authorization, body, timeoutMs, responseSchema, errorCode } = request;
   try {

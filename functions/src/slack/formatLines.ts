@@ -52,8 +52,8 @@ function formatSpan(span: MarkupSpan, escapeText: TextEscaper, isDelimited: bool
 }
 
 /**
- * Neighbors with the same mark share one pair of delimiters, which excludes the whitespace at its ends.
- * `separator` stands between a delimiter and the text outside it, unless that is whitespace.
+ * Neighbors with the same mark share one pair of delimiters, which excludes the whitespace at its ends. `separator` is
+ * inserted between a delimiter and the text outside it, unless that is whitespace.
  */
 function applyMarks(spans: MarkupSpan[], delimiters: typeof DELIMITERS, separator: string): string {
   const [[mark, delimiter] = [], ...innerDelimiters] = delimiters;
@@ -143,7 +143,7 @@ function formatLine(line: MarkupLine, escapers: TextEscaper[]): string {
   const { prefix, spans, isCodeBlock } = line;
   if (isCodeBlock) {
     const code = getLineText(line).replace(/`(?=``)/g, `\`${WORD_JOINER}`);
-    // Without a language, the parser would take a first line such as `sh` for one.
+    // Without a language, the parser would treat a first line such as `sh` as the language.
     const openingFence = /^\s*[\w#+-]+\s*\n/.test(code) ? '```text' : '```';
     return [openingFence, ...code.split('\n'), '```'].map((codeLine) => prefix + codeLine).join('\n');
   }

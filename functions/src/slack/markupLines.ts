@@ -1,5 +1,6 @@
 // ─── markupLines ─────────────────────────────────────────────────────────────
-// The form between Slack's markup and a message's text: a flat list of lines, which can be split at any index.
+// The intermediate representation between Slack's markup and a message's text: a flat list of lines, which can be split
+// at any index.
 
 import { isEqual } from 'es-toolkit';
 import type { AppCard } from '@domain/messages/appCards';
@@ -33,7 +34,7 @@ export interface MarkupContext {
   getUserId: (slackUserId: string) => string | undefined;
   /** Undefined for a channel that is unknown or private. */
   getChannelName: (slackChannelId: string) => string | undefined;
-  /** The conversation that a public channel of the markup is. Undefined shows its name as plain text. */
+  /** The conversation that a public channel in the markup maps to. Undefined shows its name as plain text. */
   getConversationId?: (slackChannelId: string) => string | undefined;
   /** Such as `@oncall`. A `rich_text` block has only the id of a user group. */
   getGroupLabel?: (slackGroupId: string) => string | undefined;

@@ -83,7 +83,7 @@ function readSpans(context: MarkupContext, line: string): MarkupSpan[] {
 
 export function readMrkdwn(context: MarkupContext, text: string): MarkupLine[] {
   const segments = text.split('```');
-  // A last fence without a partner is text.
+  // A last fence without a closing fence is text.
   if (segments.length % 2 === 0) segments.push(segments.splice(-2).join('```'));
   let isInLongQuote = false;
   return segments.flatMap((segment, index) => {

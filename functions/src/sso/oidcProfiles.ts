@@ -8,7 +8,7 @@ type Claims = Record<string, unknown>;
 
 export interface OidcProfile {
   getRequestParameters: (options: AuthorizationOptions, domain: string) => Record<string, string>;
-  /** How the `auth_time` of a `fresh` login is checked. */
+  /** The check of the `auth_time` of a `fresh` login. */
   authTimePolicy: 'required' | 'optional' | 'ignored';
   /** Whether the UserInfo endpoint can have email claims that the ID token lacks. */
   usesUserInfo: boolean;

@@ -9,7 +9,7 @@ import { getTaskReaderIds, type Task } from '@domain/tasks/task';
 /** The offset of the time zone in which a date begins first. */
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
-/** Those of a private task without a source, description or recurrence. */
+/** The fields of a private task without a source, description or recurrence. */
 export const DEFAULT_TASK_FIELDS = {
   ...EMPTY_SOURCE_FIELDS,
   description: '',

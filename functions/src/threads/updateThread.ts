@@ -15,7 +15,7 @@ import { loadReadableConversation } from '../conversations/conversationStore';
 import { isAuthorChange, type MessageChange } from '../messages/messageChange';
 import { getThreadReference, loadThreadAudience } from './threadFollowers';
 
-/** How many replies are searched for `recentReplyTimes`. */
+/** The number of replies that are searched for `recentReplyTimes`. */
 const RECENT_REPLY_COUNT = 10;
 
 /** `replies` are ordered from the latest. */

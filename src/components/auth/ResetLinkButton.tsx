@@ -1,5 +1,5 @@
 // ─── ResetLinkButton ─────────────────────────────────────────────────────────
-// "Forgot password?" for a form that already knows the account's email.
+// "Forgot password?" for a form that already has the account's email.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

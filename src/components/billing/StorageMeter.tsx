@@ -1,5 +1,5 @@
 // ─── StorageMeter ────────────────────────────────────────────────────────────
-// How much of the workspace's storage quota is used.
+// The used fraction of the workspace's storage quota.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

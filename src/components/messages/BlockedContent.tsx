@@ -1,5 +1,5 @@
 // ─── BlockedContent ──────────────────────────────────────────────────────────
-// Hides the content of a blocked person's message until the user asks for it.
+// Hides the content of a blocked person's message until the user reveals it.
 
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -19,7 +19,7 @@ export function OutsideDomainMembers({ domain }: { domain: string }): ReactEleme
   const { t } = useTranslation();
   const { currentMember } = useMemberDirectory();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  // The test sign-in links the admin's own account, whatever its email.
+  // The test sign-in links the admin's own account, regardless of its email.
   const { members, isSearching, error, retrySearch } = useMemberSearch('', {
     isListed: ({ id, email }) => id !== currentMember.id && !isEmailInDomain(email, domain),
     minMatchCount: Infinity,

@@ -50,7 +50,7 @@ export function useTileContent(userId: string): TileContent {
   return useCallState(useShallow((state) => selectTileContent(state, userId, isLocal)));
 }
 
-/** Returns one page of tiles, and tells the transport that they are on screen. `requestedIndex` is clamped. */
+/** Returns one page of tiles, and notifies the transport that they are on screen. `requestedIndex` is clamped. */
 export function useTilePage(
   pageSize: number,
   requestedIndex: number,

@@ -33,7 +33,8 @@ export function useTaskNavigation(): TaskNavigation {
   const { queryClient } = useSession();
   const workspaceId = useWorkspace().id;
 
-  // In the wide layout another task can be open. Unlike `navigate`, `replace` lets its form ask about unsaved changes.
+  // In the wide layout another task can be open. Unlike `navigate`, `replace` lets its form confirm discarding unsaved
+  // changes.
   const openRoute = <Name extends (typeof TASK_ROUTES)[number]>(name: Name, params: RouteParams[Name]): void => {
     const isTaskOpen = TASK_ROUTES.some((route) => route === container?.getCurrentRoute()?.name);
     navigation.dispatch(isTaskOpen ? StackActions.replace(name, params) : StackActions.push(name, params));

@@ -31,7 +31,7 @@ export function useThreadFollowing(
   const { userId } = useSession();
   const threadResult = useLiveQuery(createThreadSource(key));
   const readStateResult = useLiveQuery(createThreadReadStateSource(key, userId));
-  // The list is cached, so it applies until the server has answered.
+  // The list is cached, so it applies until the server has responded.
   const listedThread = useFollowedThreads().threads?.find(({ id }) => id === getThreadId(key));
   const thread = threadResult.data ?? listedThread;
   const readPosition = (readStateResult.isSynchronized ? readStateResult.data : listedThread)?.readPosition ?? 0;

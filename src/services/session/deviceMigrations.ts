@@ -41,7 +41,7 @@ async function mergeQueuesIntoOutbox({ key, value }: DurableRecord, members: Men
   };
 }
 
-/** The migration at index N converts format N + 1 to format N + 2. It returns a record that it does not know as is. */
+/** The migration at index N converts format N + 1 to format N + 2. It returns an unknown record unchanged. */
 const DEVICE_MIGRATIONS: DeviceMigration[] = [mergeQueuesIntoOutbox];
 
 async function migrateValue(

@@ -57,7 +57,7 @@ interface VoiceComposerRowProps {
   /** Whether the microphone button is offered. */
   canRecord: boolean;
   onSend: () => void;
-  /** Whether a recorded reply also goes to the top level. */
+  /** Whether a recorded reply is also sent to the top level. */
   isBroadcast?: boolean;
   /** Positions the microphone button while nothing is being recorded. */
   idleButtonStyle?: StyleProp<ViewStyle>;
