@@ -7,7 +7,6 @@ export const ERROR_STATUSES = {
   internal: 'internal',
   offline: 'unavailable',
   unreachable: 'unavailable',
-  'change-pending': 'unavailable',
   'server-error': 'internal',
   'server-updating': 'unavailable',
   'client-outdated': 'failed-precondition',

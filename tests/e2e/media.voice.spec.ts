@@ -124,7 +124,8 @@ test('the keyboard records, and a reload during a recording leaves a draft', asy
   await expect(getMicrophoneButton(page)).toBeFocused();
   await page.keyboard.press('Enter');
   // The stored entry describes a checkpoint only after that checkpoint's bytes are stored, except for the first.
-  const readEntry = () => page.evaluate(() => Object.entries(localStorage).find(([key]) => key.includes(':outbox:')));
+  const readEntry = () =>
+    page.evaluate(() => Object.entries(localStorage).find(([key]) => /:outbox:(?!write:)/.test(key)));
   await expect.poll(readEntry).toBeDefined();
   await expect.poll(readEntry).not.toEqual(await readEntry());
 

@@ -60,7 +60,8 @@ test('a lost acknowledgement gives one message', async ({ backend, team }) => {
   await page.context().setOffline(true);
   await submitMessage(page, 'Only once');
   await expect(getMessageRow(page, 'Only once')).toContainText('Pending');
-  const readQueue = () => page.evaluate(() => Object.entries(localStorage).filter(([key]) => key.includes(':outbox:')));
+  const readQueue = () =>
+    page.evaluate(() => Object.entries(localStorage).filter(([key]) => /:outbox:(?!write:)/.test(key)));
   const [storedEntry] = await readQueue();
   await page.context().setOffline(false);
   await expect.poll(readQueue).toEqual([]);
@@ -139,7 +140,7 @@ test('sign-out warns about unsent messages, and the next user neither sees nor s
   await getButton(page, 'Back').click();
   await getButton(page, 'Settings').click();
   await getButton(page, 'Sign out').click();
-  await expect(page.getByText('1 message hasn’t been sent')).toBeVisible();
+  await expect(page.getByText('1 message or change hasn’t been sent')).toBeVisible();
   await getButton(page.getByRole('dialog'), 'Sign out').click();
   await getButton(page, 'Email sign-in').waitFor();
   await page.context().setOffline(false);

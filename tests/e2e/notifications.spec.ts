@@ -175,20 +175,25 @@ test('the list pages and marks all read, and preferences are saved', async ({
   await getButton(page, 'Conversation details').click();
   await getButton(page, /Mentions and replies/).click();
   await chooseMenuItem(page, 'Muted');
-  await expect
-    .poll(async () => (await firestore.doc(`${getNotificationPreferencesPath(workspaceId)}/${bo.userId}`).get()).data())
-    .toMatchObject({
-      enabledTypes: { reply: false },
-      conversationLevels: { general: 'muted' },
-      quietHours: { isEnabled: true, endMinute: 11 * 60 + 30, timeZone: 'Asia/Tokyo' },
-      keywords: 'outage, pricing page',
-      isEmailEnabled: false,
-      pausedUntil: expect.any(Number),
-    });
+  const readPreferences = async () =>
+    (await firestore.doc(`${getNotificationPreferencesPath(workspaceId)}/${bo.userId}`).get()).data();
+  await expect.poll(readPreferences).toMatchObject({
+    enabledTypes: { reply: false },
+    conversationLevels: { general: 'muted' },
+    quietHours: { isEnabled: true, endMinute: 11 * 60 + 30, timeZone: 'Asia/Tokyo' },
+    keywords: 'outage, pricing page',
+    isEmailEnabled: false,
+    pausedUntil: expect.any(Number),
+  });
 
   expectedErrors.push(CONNECTION_ERROR_PATTERN);
   await page.context().setOffline(true);
   await getButton(page, /Notifications.*Muted/).click();
   await chooseMenuItem(page, 'All messages');
-  await expect(page.getByRole('alert')).toContainText(/offline|connection/);
+  await expect(page.getByRole('alert')).toContainText('Pending.');
+  await expect(getButton(page, /Notifications.*All messages/)).toBeVisible();
+  await page.goto('about:blank');
+  await page.context().setOffline(false);
+  await page.goto('/');
+  await expect.poll(readPreferences).toMatchObject({ conversationLevels: { general: 'all' } });
 });

@@ -54,6 +54,7 @@ function createServer() {
       if (name === 'cancelUpload') reservedIds.delete(attachmentId);
       return { missingParts: [{ variant: 'original', offset: 0, sizeBytes: attachment?.sizeBytes, url: '' }] };
     }),
+    commitWrite: jest.fn(() => server.connection),
     writeSavedMessage: jest.fn(() => server.connection),
     submitReceipt: jest.fn(async () => 'recorded'),
   };

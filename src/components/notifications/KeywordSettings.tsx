@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { MAX_KEYWORDS_LENGTH } from '@domain/notifications/preferences';
 import { showToast } from '@/context/overlayStore';
 import { useEditForm } from '@/hooks/common/useEditForm';
-import { useSaveKeywords } from '@/hooks/notifications/useNotificationPreferences';
+import { useSubmitPreferences } from '@/hooks/notifications/useNotificationPreferences';
 import { FormCard } from '../ui/FormCard';
 import { FormField } from '../ui/FormField';
 
@@ -15,13 +15,13 @@ const keywordsSchema = z.object({ keywords: z.string().trim().max(MAX_KEYWORDS_L
 
 export function KeywordSettings({ keywords }: { keywords: string }): ReactElement {
   const { t } = useTranslation();
-  const saveKeywords = useSaveKeywords();
+  const submitPreferences = useSubmitPreferences();
   const form = useEditForm({
     schema: keywordsSchema,
     storedValues: { keywords },
     onSubmit: async (values) => {
-      await saveKeywords(values.keywords);
-      showToast({ text: t('notifications.keywords.saved') });
+      if (await submitPreferences({ keywords: values.keywords }))
+        showToast({ text: t('notifications.keywords.saved') });
     },
   });
   return (

@@ -12,6 +12,7 @@ import { useEntryActions } from '@/hooks/outbox/useEntryActions';
 import { useOpenThread } from '@/hooks/threads/useOpenThread';
 import { getEntryError, type UnsentEntry } from '@/services/outbox/outboxEntry';
 import { radii, spacing } from '@/theme/tokens';
+import { joinTexts } from '@/utils/bidiText';
 import { formatDateTime, formatListTime } from '@/utils/formatDate';
 import { formatError } from '@/utils/formatError';
 import { formatConversationTitle, formatStoredText } from '@/utils/formatNames';
@@ -27,16 +28,24 @@ function UnsentCard({ entry }: { entry: UnsentEntry }): ReactElement {
   const { retryEntry, discardEntry } = useEntryActions();
   const openConversation = useOpenConversation();
   const openThread = useOpenThread();
-  const { workspaceId, conversationId, parentId } =
-    entry.kind === 'savedMessage' ? { ...entry.saved, parentId: null } : entry;
+  const { workspaceId } = entry;
+  const { conversationId } = entry.kind === 'savedMessage' ? entry.saved : entry;
+  const parentId = 'parentId' in entry ? entry.parentId : null;
   const conversation = useConversation(conversationId);
-  const text = 'content' in entry ? formatStoredText(entry.content.text, membersById) : '';
+  const text = formatStoredText(
+    'content' in entry ? entry.content.text : (entry.kind === 'write' && entry.text) || '',
+    membersById,
+  );
+  const conversationTitle = conversation
+    ? formatConversationTitle(conversation, membersById, currentMember.userId)
+    : conversationId !== undefined && t('outbox.unknownConversation');
+  const subjectTitle = entry.kind === 'write' && entry.subject !== null && t(`outbox.subjects.${entry.subject}`);
   const attachments = entry.kind === 'message' ? entry.content.attachments : [];
   const remindAt = entry.kind === 'savedMessage' && !entry.isRemoved ? entry.saved.remindAt : null;
 
   const formatReason = (): string => {
-    if (!conversation) return t('outbox.noAccess');
-    if (conversation.archivedAt !== null) return t('outbox.archived');
+    if (conversationId !== undefined && !conversation) return t('outbox.noAccess');
+    if (conversation && conversation.archivedAt !== null) return t('outbox.archived');
     return entry.error ? formatError(getEntryError(entry)) : t('outbox.stillTrying');
   };
   const renderAction = (label: string, onPress: () => unknown): ReactElement => (
@@ -47,9 +56,7 @@ function UnsentCard({ entry }: { entry: UnsentEntry }): ReactElement {
     <GlassCard testID="unsent-card" style={styles.card}>
       <View style={styles.header}>
         <ThemedText variant="bodyStrong" numberOfLines={1} style={styles.title}>
-          {conversation
-            ? formatConversationTitle(conversation, membersById, currentMember.userId)
-            : t('outbox.unknownConversation')}
+          {joinTexts([subjectTitle, conversationTitle])}
         </ThemedText>
         <ThemedText variant="caption" tone="secondaryText">
           {formatListTime(entry.queuedAt)}
@@ -72,7 +79,9 @@ function UnsentCard({ entry }: { entry: UnsentEntry }): ReactElement {
       <View style={styles.actions}>
         {conversation &&
           renderAction(t('outbox.open'), () =>
-            parentId === null ? openConversation(conversation) : openThread({ workspaceId, conversationId, parentId }),
+            parentId === null
+              ? openConversation(conversation)
+              : openThread({ workspaceId, conversationId: conversation.id, parentId }),
           )}
         {text !== '' && renderAction(t('messages.copyText'), () => copyToClipboard(text))}
         {(entry.kind === 'message' || entry.status === 'rejected') &&

@@ -34,7 +34,7 @@ function ScheduledMessageCard({ message }: { message: ScheduledMessage }): React
   const { updateSchedule, cancelSchedule } = useScheduleOperations();
   const sendMutation = useAction(
     () => updateSchedule(message, getServerTime()),
-    () => showToast({ text: t('scheduled.sendingSoon') }),
+    (isApplied) => isApplied && showToast({ text: t('scheduled.sendingSoon') }),
   );
   const cancelMutation = useAction(async () => {
     const texts = {

@@ -139,7 +139,10 @@ function useBuiltInBehaviors(
         const isMuted = preferences !== undefined && getConversationLevel(preferences, conversation) === 'muted';
         savePreferences(
           { conversationLevels: { [conversationId]: isMuted ? getDefaultLevel(conversation.type) : 'muted' } },
-          { onSuccess: () => showToast({ text: t(isMuted ? 'commands.unmuted' : 'commands.muted') }) },
+          {
+            onSuccess: (isApplied) =>
+              isApplied && showToast({ text: t(isMuted ? 'commands.unmuted' : 'commands.muted') }),
+          },
         );
       },
     },

@@ -4,19 +4,23 @@
 import { useQuery } from '@tanstack/react-query';
 import type { User } from '@domain/auth/user';
 import { useSession } from '@/context/ServicesContext';
-import { createUserSource, updateUserProfile } from '@/services/auth/account';
+import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { buildRenameOperation, createUserSource } from '@/services/auth/account';
 import { ACCOUNT_SCOPE } from '@/services/common/liveQueries';
 import { callFunction } from '@/services/common/requests';
 import { useIsScreenVisible } from '../common/useLayout';
 import { useLiveQuery } from '../common/useLiveQuery';
+import { useSubmitOperation } from '../outbox/useSubmitOperation';
 
 export function useCurrentUser(): User | undefined {
   return useLiveQuery(createUserSource(useSession().userId)).data ?? undefined;
 }
 
-export function useUserProfileUpdate(): (changes: Pick<User, 'displayName'>) => Promise<void> {
-  const { firebase, userId } = useSession();
-  return (changes) => updateUserProfile(firebase, userId, changes);
+/** The returned function resolves to whether the server has applied the name yet. */
+export function useUserRename(): (displayName: string) => Promise<boolean> {
+  const { currentMember } = useMemberDirectory();
+  const submitOperation = useSubmitOperation();
+  return (displayName) => submitOperation(buildRenameOperation(currentMember, displayName));
 }
 
 /** Verification happens on Firebase's own page, so the server is asked whenever the screen becomes visible. */

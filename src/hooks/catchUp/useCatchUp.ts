@@ -15,12 +15,12 @@ import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import {
-  advanceDecisionPosition,
+  buildDecisionPositionOperation,
   createCatchUpStateSource,
   createUnreadMessagesSource,
 } from '@/services/catchUp/catchUpSources';
-import { advanceReadPosition } from '@/services/conversations/readStates';
-import { markNotificationRead } from '@/services/notifications/notificationStore';
+import { buildReadingOperation } from '@/services/conversations/readStates';
+import { buildNotificationReadOperation } from '@/services/notifications/notificationStore';
 import { createTaskListSource, INITIAL_TASK_LIMIT } from '@/services/tasks/taskStore';
 import { formatConversationName } from '@/utils/formatNames';
 import { useLiveQuery } from '../common/useLiveQuery';
@@ -90,7 +90,7 @@ export function useDecisionStartTime(): number | null {
 
 /** While `isVisible`, the listed decisions count as seen. */
 export function useNewDecisions(startTime: number | null, isVisible: boolean): RecordPages<Decision> {
-  const { firebase, userId } = useSession();
+  const { outbox, userId } = useSession();
   const { workspaceId } = useMemberDirectory().currentMember;
   const pages = useRecordPages(
     'listDecisions',
@@ -100,20 +100,21 @@ export function useNewDecisions(startTime: number | null, isVisible: boolean): R
   useEffect(() => {
     // After a refused write the same decisions are listed again.
     if (isVisible && position !== undefined)
-      advanceDecisionPosition(firebase, { workspaceId, userId }, position).catch(noop);
-  }, [firebase, isVisible, position, userId, workspaceId]);
+      outbox.enqueueOperation(buildDecisionPositionOperation({ workspaceId, userId }, position)).catch(noop);
+  }, [isVisible, outbox, position, userId, workspaceId]);
   return pages;
 }
 
-/** The returned function marks `notifications` read, and the timeline up to its position. Offline, both are queued. */
+/** The returned function marks `notifications` read, and the timeline up to its position. */
 export function useMarkAnswered(): (
   timeline: (TimelineKey & { position: number }) | null,
   notifications: UserNotification[],
 ) => void {
-  const { firebase, userId } = useSession();
+  const { outbox, userId } = useSession();
+  const { workspaceId } = useMemberDirectory().currentMember;
   return (timeline, notifications) =>
     void Promise.all([
-      timeline && advanceReadPosition(firebase, timeline, userId, timeline.position),
-      ...notifications.map((notification) => markNotificationRead(firebase, notification)),
+      timeline && outbox.enqueueOperation(buildReadingOperation(timeline, userId, timeline.position)),
+      notifications.length > 0 && outbox.enqueueOperation(buildNotificationReadOperation(workspaceId, notifications)),
     ]).catch(showErrorToast);
 }

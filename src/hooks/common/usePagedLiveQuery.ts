@@ -28,7 +28,7 @@ export function usePagedLiveQuery<Item>(
   // Only the first page is cached on the device, so it stays subscribed at any limit.
   useLiveQuery(isExtended && initialSource.isPersistent ? initialSource : null);
   const result = useLiveQuery(isExtended ? { ...createSource(itemLimit), isPersistent: false } : initialSource);
-  const hasMore = result.data?.length === itemLimit;
+  const hasMore = (result.data?.length ?? 0) >= itemLimit;
 
   const loadMore = (): void => {
     if (!hasMore) return;

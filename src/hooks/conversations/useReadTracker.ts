@@ -1,17 +1,18 @@
 // ─── useReadTracker ─────────────────────────────────────────────────────────
 // Connects an open timeline's ReadTracker to the stored read position.
 
-import { throttle } from 'es-toolkit';
+import { noop, throttle } from 'es-toolkit';
 import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Message, TimelineKey } from '@domain/messages/message';
 import { getMessagePolicy } from '@domain/messages/messageKinds';
 import { useSession } from '@/context/ServicesContext';
-import { normalizeError } from '@/services/common/normalizeError';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
-import { advanceReadPosition, resetReadPosition } from '@/services/conversations/readStates';
+import { buildMarkUnreadOperation, buildReadingOperation } from '@/services/conversations/readStates';
 import { ReadTracker, type StoredReadState } from '@/services/conversations/readTracker';
 import type { MessageTimeline } from '@/services/messages/messageTimeline';
+import { useSubmitOperation } from '../outbox/useSubmitOperation';
 
 const WRITE_INTERVAL_MS = 500;
 
@@ -19,6 +20,7 @@ export interface ReadTracking {
   tracker: ReadTracker;
   openingPosition: number | null;
   dividerPosition: number | null;
+  /** Confirms with a toast. */
   markUnread: (message: Message) => Promise<void>;
 }
 
@@ -28,17 +30,20 @@ export function useReadTracker(
   timeline: MessageTimeline,
   { readPosition, isSynchronized }: StoredReadState,
 ): ReadTracking {
-  const { firebase, userId } = useSession();
+  const { t } = useTranslation();
+  const { outbox, userId } = useSession();
+  const submitOperation = useSubmitOperation();
   const { blockedUserIds } = useMemberDirectory();
   const savePosition = useMemo(
     () =>
       throttle(
-        // A refused write means that access has ended, which the grants listener handles.
-        (position: number) => void advanceReadPosition(firebase, timelineKey, userId, position).catch(() => undefined),
+        // If the device cannot store the position, the messages stay unread.
+        (position: number) =>
+          void outbox.enqueueOperation(buildReadingOperation(timelineKey, userId, position)).catch(noop),
         WRITE_INTERVAL_MS,
         { edges: ['trailing'] },
       ),
-    [firebase, timelineKey, userId],
+    [outbox, timelineKey, userId],
   );
   const [tracker] = useState(() => {
     const isCounted = (message: Message): boolean =>
@@ -51,13 +56,14 @@ export function useReadTracker(
   useEffect(() => tracker.setStoredState({ readPosition, isSynchronized }), [isSynchronized, readPosition, tracker]);
   useEffect(() => () => savePosition.flush(), [savePosition]);
 
-  const markUnread = ({ createdAt }: Message): Promise<void> => {
+  const markUnread = async ({ createdAt }: Message): Promise<void> => {
     // Messages that are unread above it stay so.
     const position = Math.min(createdAt - 1, tracker.store.getState().readPosition);
     savePosition.cancel();
     tracker.markUnread(position);
-    return resetReadPosition(firebase, timelineKey, userId, position).catch((error: unknown) => {
-      if (normalizeError(error).code !== 'change-pending') tracker.restoreStoredPosition();
+    const operation = buildMarkUnreadOperation(timelineKey, userId, position);
+    await submitOperation(operation, { text: t('messageActions.markedUnread') }).catch((error: unknown) => {
+      tracker.restoreStoredPosition();
       throw error;
     });
   };

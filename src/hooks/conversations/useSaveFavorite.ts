@@ -4,10 +4,12 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import { useSession } from '@/context/ServicesContext';
-import { saveFavorite } from '@/services/conversations/favorites';
+import { buildFavoriteOperation } from '@/services/conversations/favorites';
 import { useAction } from '../common/useAction';
+import { useSubmitOperation } from '../outbox/useSubmitOperation';
 
-export function useSaveFavorite(key: ConversationKey): UseMutationResult<void, Error, boolean> {
-  const { firebase, userId } = useSession();
-  return useAction((isFavorite: boolean) => saveFavorite(firebase, key, userId, isFavorite));
+export function useSaveFavorite(key: ConversationKey): UseMutationResult<boolean, Error, boolean> {
+  const { userId } = useSession();
+  const submitOperation = useSubmitOperation();
+  return useAction((isFavorite: boolean) => submitOperation(buildFavoriteOperation(key, userId, isFavorite)));
 }

@@ -4,30 +4,22 @@
 import { useMemo } from 'react';
 import { DomainError } from '@domain/common/errors';
 import { foldText } from '@domain/common/text';
-import {
-  DEFAULT_HOME_LAYOUT,
-  HOME_LAYOUT_ID,
-  listOwnSectionIds,
-  MAX_SECTION_COUNT,
-  type HomeLayout,
-  type StoredHomeLayout,
-} from '@domain/home/homeLayout';
+import { DEFAULT_HOME_LAYOUT, listOwnSectionIds, MAX_SECTION_COUNT, type HomeLayout } from '@domain/home/homeLayout';
 import { FAVORITE_SECTION_ID } from '@domain/home/homeSections';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace, type ConversationListItem } from '@/context/WorkspaceContext';
-import type { LiveResult } from '@/services/common/liveQueries';
-import { runWrite } from '@/services/common/requests';
-import { saveFavorite } from '@/services/conversations/favorites';
-import { createHomeLayoutSource, writeHomeLayout, type HomeLayoutChanges } from '@/services/home/homeLayoutStore';
+import { buildFavoriteOperation } from '@/services/conversations/favorites';
+import { buildHomeLayoutWrite, createHomeLayoutSource, type HomeLayoutChanges } from '@/services/home/homeLayoutStore';
+import { buildWriteOperation } from '@/services/outbox/outboxEntry';
 import { useLiveQuery } from '../common/useLiveQuery';
+import { useSubmitOperation } from '../outbox/useSubmitOperation';
 
 interface HomeLayoutState {
   layout: HomeLayout;
   /** False while `layout` is the default because neither the cache nor the server has answered. */
   isLoaded: boolean;
   setRecentFirst: (isRecentFirst: boolean) => Promise<void>;
-  /** Also works offline. */
   toggleSection: (sectionId: string) => void;
   saveSection: (sectionId: string, name: string) => Promise<void>;
   moveSection: (sectionId: string, offset: -1 | 1) => Promise<void>;
@@ -36,14 +28,17 @@ interface HomeLayoutState {
 }
 
 export function useHomeLayout(): HomeLayoutState {
-  const { firebase, queryClient, userId } = useSession();
-  const owner = { workspaceId: useWorkspace().id, userId };
-  const source = createHomeLayoutSource(owner);
-  const stored = useLiveQuery(source).data;
+  const { outbox, userId } = useSession();
+  const submitOperation = useSubmitOperation();
+  const workspaceId = useWorkspace().id;
+  const owner = { workspaceId, userId };
+  const stored = useLiveQuery(createHomeLayoutSource(owner)).data;
   const layout = useMemo(() => ({ ...DEFAULT_HOME_LAYOUT, ...stored }), [stored]);
   const sectionIds = listOwnSectionIds(layout);
-  const saveChanges = (changes: HomeLayoutChanges): Promise<void> =>
-    runWrite(() => writeHomeLayout(firebase, owner, changes));
+  const saveChanges = async (changes: HomeLayoutChanges): Promise<void> => {
+    const writes = [buildHomeLayoutWrite(owner, changes)];
+    await submitOperation(buildWriteOperation({ workspaceId, subject: 'homeLayout', writes }));
+  };
 
   return {
     layout,
@@ -51,18 +46,10 @@ export function useHomeLayout(): HomeLayoutState {
     setRecentFirst: (isRecentFirst) => saveChanges({ isRecentFirst }),
     toggleSection: (sectionId) => {
       const isCollapsed = !layout.collapsedSections[sectionId];
-      // After an offline start the listener has no result to apply the queued write to.
-      queryClient.setQueryData<LiveResult<StoredHomeLayout>>(source.key, (result) => ({
-        ...result,
-        data: {
-          ...layout,
-          id: HOME_LAYOUT_ID,
-          collapsedSections: { ...layout.collapsedSections, [sectionId]: isCollapsed },
-        },
-      }));
-      writeHomeLayout(firebase, owner, { collapsedSections: { [sectionId]: isCollapsed || null } }).catch(
-        showErrorToast,
-      );
+      const writes = [buildHomeLayoutWrite(owner, { collapsedSections: { [sectionId]: isCollapsed || null } })];
+      outbox
+        .enqueueOperation(buildWriteOperation({ workspaceId, subject: null, writes }, `section:${sectionId}`))
+        .catch(showErrorToast);
     },
     saveSection: async (sectionId, name) => {
       const otherIds = sectionIds.filter((id) => id !== sectionId);
@@ -90,9 +77,9 @@ export function useHomeLayout(): HomeLayoutState {
     },
     moveConversation: async ({ id, type, isFavorite }, sectionId) => {
       const isFavoriteTarget = sectionId === FAVORITE_SECTION_ID;
-      const key = { workspaceId: owner.workspaceId, conversationId: id };
+      const key = { workspaceId, conversationId: id };
       await Promise.all([
-        isFavorite !== isFavoriteTarget && saveFavorite(firebase, key, userId, isFavoriteTarget),
+        isFavorite !== isFavoriteTarget && submitOperation(buildFavoriteOperation(key, userId, isFavoriteTarget)),
         !isFavoriteTarget && saveChanges({ conversationSections: { [id]: sectionId === type ? null : sectionId } }),
       ]);
     },

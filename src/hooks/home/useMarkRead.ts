@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { getConversationKey } from '@domain/conversations/conversation';
 import { showErrorToast, showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
-import { isListedOnHome, useConversationList } from '@/context/WorkspaceContext';
-import { runWrite } from '@/services/common/requests';
-import { advanceReadPosition, resetReadPosition } from '@/services/conversations/readStates';
-import { markNotificationRead } from '@/services/notifications/notificationStore';
+import { isListedOnHome, useConversationList, useWorkspace } from '@/context/WorkspaceContext';
+import { buildPositionAdvanceWrite, buildPositionResetWrite } from '@/services/conversations/readStates';
+import { buildNotificationWrite } from '@/services/notifications/notificationStore';
+import { buildWriteOperation, type WriteOperation } from '@/services/outbox/outboxEntry';
 import { useUnreadNotifications } from '../notifications/useUnreadNotifications';
+import { useSubmitOperation } from '../outbox/useSubmitOperation';
 import { useFollowedThreads } from '../threads/useFollowedThreads';
 
 interface ReadMarking {
@@ -20,7 +21,9 @@ interface ReadMarking {
 
 export function useMarkRead(): ReadMarking {
   const { t } = useTranslation();
-  const { firebase, userId } = useSession();
+  const { userId } = useSession();
+  const workspaceId = useWorkspace().id;
+  const submitOperation = useSubmitOperation();
   const conversations = useConversationList().conversations.filter(isListedOnHome);
   const threads = useFollowedThreads().threads ?? [];
   // Only a tap marks a reminder read.
@@ -48,21 +51,25 @@ export function useMarkRead(): ReadMarking {
     if (conversationIds.size === 0) return showToast({ text: t('conversations.allCaughtUp') });
     const timelines = unreadTimelines.filter(({ key }) => conversationIds.has(key.conversationId));
     const notifications = unreadNotifications.filter(({ conversationId }) => conversationIds.has(conversationId));
-    const writeReadState = (isRead: boolean): Promise<void> =>
-      runWrite(async () => {
-        await Promise.all([
+    const buildOperation = (isRead: boolean): WriteOperation =>
+      buildWriteOperation({
+        workspaceId,
+        subject: isRead ? 'markRead' : 'markUnread',
+        writes: [
           ...timelines.map(({ key, readPosition, endPosition }) =>
             isRead
-              ? advanceReadPosition(firebase, key, userId, endPosition)
-              : resetReadPosition(firebase, key, userId, readPosition),
+              ? buildPositionAdvanceWrite(key, userId, endPosition)
+              : buildPositionResetWrite(key, userId, readPosition),
           ),
-          ...notifications.map((notification) => markNotificationRead(firebase, notification, isRead)),
-        ]);
+          ...notifications.map((notification) => buildNotificationWrite(notification, isRead)),
+        ],
       });
-    await writeReadState(true);
-    showToast({
+    await submitOperation(buildOperation(true), {
       text: t('home.markedRead', { count: conversationIds.size }),
-      action: { label: t('home.undo'), onPress: () => void writeReadState(false).catch(showErrorToast) },
+      action: {
+        label: t('home.undo'),
+        onPress: () => void submitOperation(buildOperation(false)).catch(showErrorToast),
+      },
     });
   };
   const markableItems = [...unreadTimelines.map(({ key }) => key), ...unreadNotifications];

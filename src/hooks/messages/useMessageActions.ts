@@ -169,7 +169,7 @@ export function useMessageActions({
         message.parentId === timelineKey.parentId && {
           label: t('messageActions.markUnread'),
           icon: 'mail-unread-outline',
-          onPress: () => onMarkUnread(message).then(() => showToast({ text: t('messageActions.markedUnread') })),
+          onPress: () => onMarkUnread(message),
         },
       isSent && {
         label: t('messageActions.copyLink'),

@@ -3,13 +3,13 @@
 
 import { useTranslation } from 'react-i18next';
 import type { MemberBlock } from '@domain/moderation/memberBlock';
-import { requestConfirmation, showErrorToast, showToast } from '@/context/overlayStore';
-import { useSession } from '@/context/ServicesContext';
+import { requestConfirmation, showErrorToast } from '@/context/overlayStore';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import type { LiveResult } from '@/services/common/liveQueries';
-import { createOwnBlocksSource, saveBlock } from '@/services/moderation/blockStore';
+import { buildBlockOperation, createOwnBlocksSource } from '@/services/moderation/blockStore';
 import { formatMemberName } from '@/utils/formatNames';
 import { useLiveQuery } from '../common/useLiveQuery';
+import { useSubmitOperation } from '../outbox/useSubmitOperation';
 
 interface BlockControl {
   name: string;
@@ -24,7 +24,7 @@ export function useMemberBlocks(): LiveResult<MemberBlock[]> {
 
 export function useBlockControl(userId: string): BlockControl {
   const { t } = useTranslation();
-  const { firebase } = useSession();
+  const submitOperation = useSubmitOperation();
   const { blockedUserIds, currentMember, membersById } = useMemberDirectory();
   const name = formatMemberName(membersById.get(userId));
   const isBlocked = blockedUserIds.includes(userId);
@@ -39,8 +39,9 @@ export function useBlockControl(userId: string): BlockControl {
         isDestructive: true,
       }));
     if (!isConfirmed) return;
-    await saveBlock(firebase, currentMember, userId, !isBlocked);
-    showToast({ text: t(isBlocked ? 'moderation.unblocked' : 'moderation.blocked', { name }) });
+    await submitOperation(buildBlockOperation(currentMember, userId, !isBlocked), {
+      text: t(isBlocked ? 'moderation.unblocked' : 'moderation.blocked', { name }),
+    });
   };
   return { name, isBlocked, toggleBlock: () => void confirmAndSave().catch(showErrorToast) };
 }

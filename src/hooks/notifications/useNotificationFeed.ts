@@ -1,10 +1,10 @@
 // ─── useNotificationFeed ─────────────────────────────────────────────────────
 // The user's notifications, grouped by thread and newest first, in pages that all stay live, and their read state.
 
-import { queryOptions, skipToken, useQueries, type UseMutationResult } from '@tanstack/react-query';
+import { useQueries, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import type { DomainError } from '@domain/common/errors';
-import type { UserNotification } from '@domain/notifications/notification';
+import { getNotificationsPath, type UserNotification } from '@domain/notifications/notification';
 import {
   groupNotifications,
   type NotificationFilter,
@@ -15,13 +15,16 @@ import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import type { LiveResult } from '@/services/common/liveQueries';
 import {
+  buildNotificationReadOperation,
   createNotificationPageSource,
-  markAllNotificationsRead,
-  markNotificationRead,
+  fetchMarkAllReadOperations,
   NOTIFICATION_PAGE_SIZE,
   type PageCursor,
 } from '@/services/notifications/notificationStore';
 import { useAction } from '../common/useAction';
+import { getLiveQueryOptions } from '../common/useLiveQuery';
+import { useQueuedWrites } from '../outbox/useQueuedWrites';
+import { useSubmitOperation } from '../outbox/useSubmitOperation';
 
 /** A shorter list may not scroll, and so would never ask for its next page. */
 const MIN_GROUP_COUNT = 12;
@@ -52,8 +55,9 @@ export function useNotificationFeed(filter: NotificationFilter): NotificationFee
     const releases = sources.map((source) => liveQueries.retainSource(source));
     return () => releases.forEach((releaseSource) => releaseSource());
   }, [liveQueries, sources]);
+  const writes = useQueuedWrites(getNotificationsPath(workspaceId, userId));
   const pages = useQueries({
-    queries: sources.map(({ key }) => queryOptions<PageResult>({ queryKey: key, queryFn: skipToken })),
+    queries: sources.map((source) => getLiveQueryOptions(source, writes)),
   }).map(({ data }) => data ?? {});
   const { data: lastPage, error } = pages.at(-1) ?? {};
 
@@ -78,15 +82,21 @@ export function useNotificationFeed(filter: NotificationFilter): NotificationFee
 }
 
 export function useMarkGroupRead(): (group: NotificationGroup) => void {
-  const { firebase } = useSession();
+  const { outbox } = useSession();
+  const workspaceId = useWorkspace().id;
   return (group) => {
     const unreadNotifications = group.notifications.filter(({ read }) => !read);
-    Promise.all(unreadNotifications.map((item) => markNotificationRead(firebase, item))).catch(showErrorToast);
+    if (unreadNotifications.length > 0)
+      outbox.enqueueOperation(buildNotificationReadOperation(workspaceId, unreadNotifications)).catch(showErrorToast);
   };
 }
 
 export function useMarkAllNotificationsRead(): UseMutationResult<void, Error, void> {
   const { firebase } = useSession();
   const { currentMember } = useMemberDirectory();
-  return useAction(() => markAllNotificationsRead(firebase, currentMember));
+  const submitOperation = useSubmitOperation();
+  return useAction(async () => {
+    const operations = await fetchMarkAllReadOperations(firebase, currentMember);
+    await Promise.all(operations.map((operation) => submitOperation(operation)));
+  });
 }

@@ -12,27 +12,26 @@ import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { ACCOUNT_SCOPE, type LiveResult } from '@/services/common/liveQueries';
 import { callFunction } from '@/services/common/requests';
-import { createPreferencesSource, savePreferences } from '@/services/notifications/preferenceStore';
+import { buildPreferencesOperation, createPreferencesSource } from '@/services/notifications/preferenceStore';
 import { useAction } from '../common/useAction';
 import { useLiveQuery } from '../common/useLiveQuery';
+import { useSubmitOperation } from '../outbox/useSubmitOperation';
 
 export function useNotificationPreferences(): LiveResult<NotificationPreferences> {
   const { data: stored, ...status } = useLiveQuery(createPreferencesSource(useMemberDirectory().currentMember));
   return { ...status, data: useMemo(() => (stored === undefined ? undefined : resolvePreferences(stored)), [stored]) };
 }
 
-/** A failure, such as a missing connection, is shown as a toast. */
-export function useSavePreferences(): UseMutateFunction<void, Error, PreferenceChanges> {
-  const { firebase } = useSession();
+/** The returned function resolves to whether the changes are applied yet, and rejects on failure, for a form to show. */
+export function useSubmitPreferences(): (changes: PreferenceChanges) => Promise<boolean> {
   const { currentMember } = useMemberDirectory();
-  return useAction((changes: PreferenceChanges) => savePreferences(firebase, currentMember, changes)).mutate;
+  const submitOperation = useSubmitOperation();
+  return (changes) => submitOperation(buildPreferencesOperation(currentMember, changes));
 }
 
-/** The returned function rejects on failure, for a form to show. */
-export function useSaveKeywords(): (keywords: string) => Promise<void> {
-  const { firebase } = useSession();
-  const { currentMember } = useMemberDirectory();
-  return (keywords) => savePreferences(firebase, currentMember, { keywords });
+/** As `useSubmitPreferences`, but a failure is shown as a toast. */
+export function useSavePreferences(): UseMutateFunction<boolean, Error, PreferenceChanges> {
+  return useAction(useSubmitPreferences()).mutate;
 }
 
 /** Undefined until the server has answered. */

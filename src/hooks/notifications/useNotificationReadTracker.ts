@@ -4,8 +4,8 @@
 import { useEffect, useRef } from 'react';
 import type { Message, TimelineKey } from '@domain/messages/message';
 import { getNotificationTarget, type UserNotification } from '@domain/notifications/notification';
-import { useServices } from '@/context/ServicesContext';
-import { markNotificationRead } from '@/services/notifications/notificationStore';
+import { useServices, useSession } from '@/context/ServicesContext';
+import { buildNotificationReadOperation } from '@/services/notifications/notificationStore';
 import { isTargetInTimeline } from '@/services/notifications/visibleTimelines';
 import { useStableCallback } from '../common/useStableCallback';
 import { useUnreadNotifications } from './useUnreadNotifications';
@@ -30,7 +30,8 @@ export function useNotificationReadTracker(
   timelineKey: TimelineKey,
   visibleMessages: Message[],
 ): NotificationReadTracker {
-  const { firebase, crashReporter } = useServices();
+  const { crashReporter } = useServices();
+  const { outbox } = useSession();
   const shownMessagesRef = useRef<Message[]>([]);
   // A reminder concerns a message that the user has seen before, so only a tap marks it read.
   const notifications = useUnreadNotifications().filter(
@@ -43,10 +44,12 @@ export function useNotificationReadTracker(
   );
   const markedNotificationsRef = useRef(new WeakSet<UserNotification>());
   const markRead = useStableCallback((notification: UserNotification) => {
-    // After an offline start the list comes from the cache, and does not reflect the queued write.
+    // The list has the notification until the outbox has stored the write.
     if (markedNotificationsRef.current.has(notification)) return;
     markedNotificationsRef.current.add(notification);
-    markNotificationRead(firebase, notification).catch(crashReporter.reportError);
+    outbox
+      .enqueueOperation(buildNotificationReadOperation(notification.workspaceId, [notification]))
+      .catch(crashReporter.reportError);
   });
 
   useEffect(() => {

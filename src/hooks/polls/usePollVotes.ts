@@ -4,10 +4,14 @@
 import { isEqual, xor } from 'es-toolkit';
 import { useState } from 'react';
 import { getMessageLocation, type Message } from '@domain/messages/message';
+import { getPollVotesPath, type PollVote } from '@domain/polls/poll';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { writePollVote } from '@/services/messages/writePollVote';
+import { createDocumentOverlay } from '@/services/common/documentWrites';
+import { buildWriteOperation } from '@/services/outbox/outboxEntry';
+import { useQueuedWrites } from '../outbox/useQueuedWrites';
+import { useSubmitOperation } from '../outbox/useSubmitOperation';
 
 interface PollVoting {
   votes: Message<'poll'>['votes'];
@@ -17,12 +21,15 @@ interface PollVoting {
 
 /** The component must be remounted for another message. */
 export function usePollVotes(message: Message<'poll'>): PollVoting {
-  const { firebase, userId } = useSession();
+  const { userId } = useSession();
+  const submitOperation = useSubmitOperation();
   const workspaceId = useWorkspace().id;
+  const path = getPollVotesPath(getMessageLocation(workspaceId, message));
+  const queuedVote = createDocumentOverlay(path, userId).applyWrites(null, useQueuedWrites(path));
   const [pending, setPending] = useState<{ indexes: number[]; isWritten: boolean } | null>(null);
   const storedIndexes = message.votes[userId] ?? [];
   if (pending?.isWritten && isEqual(pending.indexes, storedIndexes)) setPending(null);
-  const ownIndexes = pending?.indexes ?? storedIndexes;
+  const ownIndexes = pending?.indexes ?? queuedVote?.optionIndexes ?? storedIndexes;
 
   const toggleOption = (optionIndex: number): void => {
     const keptIndexes = ownIndexes.filter((index) => message.poll.isMultipleChoice || index === optionIndex);
@@ -30,8 +37,19 @@ export function usePollVotes(message: Message<'poll'>): PollVoting {
     const settleWrite = (next: typeof pending): void =>
       setPending((current) => (current?.indexes === indexes ? next : current));
     setPending({ indexes, isWritten: false });
-    writePollVote(firebase, getMessageLocation(workspaceId, message), { id: userId, optionIndexes: indexes }).then(
-      () => settleWrite({ indexes, isWritten: true }),
+    const fields = { optionIndexes: indexes } satisfies Partial<PollVote>;
+    const operation = buildWriteOperation(
+      {
+        workspaceId,
+        conversationId: message.conversationId,
+        subject: 'vote',
+        text: message.text,
+        writes: [{ type: 'set', path, id: userId, fields }],
+      },
+      `vote:${message.id}`,
+    );
+    submitOperation(operation).then(
+      (isApplied) => settleWrite(isApplied ? { indexes, isWritten: true } : null),
       (error: unknown) => {
         settleWrite(null);
         showErrorToast(error);

@@ -7,12 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { DomainError } from '@domain/common/errors';
 import type { MessageKey } from '@domain/messages/message';
 import { getSavedMessageId, MAX_SAVED_MESSAGE_COUNT, type SavedMessage } from '@domain/saved/savedMessage';
-import { showErrorToast, showToast } from '@/context/overlayStore';
+import { showErrorToast, type ToastOptions } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { createSavedMessagesSource } from '@/services/saved/savedMessageStore';
 import { useLiveQuery } from '../common/useLiveQuery';
 import { useOutboxEntries } from '../outbox/useOutboxEntries';
+import { useSubmitOperation } from '../outbox/useSubmitOperation';
 
 interface SavedMessages {
   /** Latest first. Undefined while loading. */
@@ -27,7 +28,8 @@ interface SavedMessages {
 
 export function useSavedMessages(): SavedMessages {
   const { t } = useTranslation();
-  const { outbox, userId } = useSession();
+  const { userId } = useSession();
+  const submitOperation = useSubmitOperation();
   const workspace = useWorkspace();
   const { data, error } = useLiveQuery(createSavedMessagesSource(workspace.id, userId));
   const changes = useOutboxEntries((entries) =>
@@ -41,14 +43,11 @@ export function useSavedMessages(): SavedMessages {
     return unchanged && orderBy([...unchanged, ...changed], ['savedAt'], ['desc']);
   }, [changes, data]);
 
-  const submitChange = (saved: SavedMessage, isRemoved = false): Promise<boolean> =>
-    outbox.submitOperation({
-      kind: 'savedMessage',
-      id: `saved:${saved.id}`,
-      workspaceId: saved.workspaceId,
-      saved,
-      isRemoved,
-    });
+  const submitChange = (saved: SavedMessage, isRemoved = false, successToast?: ToastOptions): Promise<boolean> =>
+    submitOperation(
+      { kind: 'savedMessage', id: `saved:${saved.id}`, workspaceId: saved.workspaceId, saved, isRemoved },
+      successToast,
+    );
 
   const findSavedMessage: SavedMessages['findSavedMessage'] = ({ conversationId, messageId }) =>
     savedMessages?.find(({ id }) => id === getSavedMessageId(conversationId, messageId));
@@ -59,9 +58,7 @@ export function useSavedMessages(): SavedMessages {
     if (!previous && savedMessages?.length === MAX_SAVED_MESSAGE_COUNT) throw new DomainError('saved-message-limit');
     const id = getSavedMessageId(conversationId, messageId);
     const savedAt = previous?.savedAt ?? Date.now();
-    const isApplied = await submitChange({ id, workspaceId, userId, conversationId, messageId, savedAt, remindAt });
-    if (!isApplied) showToast({ text: t('outbox.changePending') });
-    return isApplied;
+    return submitChange({ id, workspaceId, userId, conversationId, messageId, savedAt, remindAt });
   };
 
   const removeSavedMessage: SavedMessages['removeSavedMessage'] = async (saved) => {
@@ -69,8 +66,10 @@ export function useSavedMessages(): SavedMessages {
       const remindAt = saved.remindAt !== null && saved.remindAt > Date.now() ? saved.remindAt : null;
       submitChange({ ...saved, remindAt }).catch(showErrorToast);
     };
-    const text = t((await submitChange(saved, true)) ? 'saved.removed' : 'outbox.changePending');
-    showToast({ text, action: { label: t('saved.undo'), onPress: undoRemoval } });
+    await submitChange(saved, true, {
+      text: t('saved.removed'),
+      action: { label: t('saved.undo'), onPress: undoRemoval },
+    });
   };
 
   return { savedMessages, error, findSavedMessage, saveMessage, removeSavedMessage };

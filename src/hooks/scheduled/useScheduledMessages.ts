@@ -1,23 +1,23 @@
 // ─── useScheduledMessages ────────────────────────────────────────────────────
 // The user's scheduled messages, and changing or cancelling one.
 
-import { noop } from 'es-toolkit';
 import type { StoredText } from '@domain/messages/mentions';
 import type { ScheduledMessage } from '@domain/scheduled/scheduledMessage';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { LiveResult } from '@/services/common/liveQueries';
-import { callFunction } from '@/services/common/requests';
 import {
+  buildScheduleDeletionOperation,
+  buildScheduleUpdateOperation,
   createScheduledMessagesSource,
-  deleteScheduledMessage,
-  updateScheduledMessage,
 } from '@/services/scheduled/scheduledMessageStore';
 import { useLiveQuery } from '../common/useLiveQuery';
+import { useSubmitOperation } from '../outbox/useSubmitOperation';
 
+/** Each resolves to whether the server has applied the change yet. */
 interface ScheduleOperations {
-  updateSchedule: (message: ScheduledMessage, sendAt: number, content?: StoredText) => Promise<void>;
-  cancelSchedule: (message: ScheduledMessage) => Promise<void>;
+  updateSchedule: (message: ScheduledMessage, sendAt: number, content?: StoredText) => Promise<boolean>;
+  cancelSchedule: (message: ScheduledMessage) => Promise<boolean>;
 }
 
 export function useScheduledMessages(): LiveResult<ScheduledMessage[]> {
@@ -25,14 +25,9 @@ export function useScheduledMessages(): LiveResult<ScheduledMessage[]> {
 }
 
 export function useScheduleOperations(): ScheduleOperations {
-  const { firebase } = useSession();
+  const submitOperation = useSubmitOperation();
   return {
-    updateSchedule: (...parameters) => updateScheduledMessage(firebase, ...parameters),
-    cancelSchedule: async (message) => {
-      await deleteScheduledMessage(firebase, message);
-      // After a failure, the cleanup of abandoned uploads frees the file within a day.
-      for (const attachmentId of message.attachmentIds)
-        await callFunction(firebase, 'cancelUpload', { workspaceId: message.workspaceId, attachmentId }).catch(noop);
-    },
+    updateSchedule: (...parameters) => submitOperation(buildScheduleUpdateOperation(...parameters)),
+    cancelSchedule: (message) => submitOperation(buildScheduleDeletionOperation(message)),
   };
 }

@@ -53,7 +53,6 @@ export const errors = {
   'server-updating': 'Halyard is updating. Please try again in a few minutes.',
   'client-outdated': 'This version of Halyard is out of date. Update it to continue.',
   offline: 'You’re offline. This needs a connection.',
-  'change-pending': 'Pending. Keep Halyard open, and this will be saved as soon as it’s connected.',
   unreachable: 'Can’t reach Halyard. Check your connection and try again.',
   'invalid-request': 'That can’t be done. Check what you entered and try again.',
   'time-required': 'Choose a date and time.',

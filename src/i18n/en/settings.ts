@@ -7,9 +7,9 @@ export const settings = {
   signOutTitle: 'Sign out?',
   signOutWarning: 'Messages and drafts saved on this device will be removed from it.',
   signOutUnsentWarning_one:
-    '{{count}} message hasn’t been sent. If you sign out now, it will be lost, along with your drafts.',
+    '{{count}} message or change hasn’t been sent. If you sign out now, it will be lost, along with your drafts.',
   signOutUnsentWarning_other:
-    '{{count}} messages haven’t been sent. If you sign out now, they will be lost, along with your drafts.',
+    '{{count}} messages or changes haven’t been sent. If you sign out now, they will be lost, along with your drafts.',
   thisDevice: 'This device',
   title: 'Settings',
 };

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { isUnsentWork } from '@/services/outbox/outboxEntry';
 import { renderPhoneApp } from '../../../tests/support/phoneApp';
 import { routeTable } from '../routeTable';
 
@@ -23,5 +24,5 @@ test('a message sent offline is queued and shown as pending', async () => {
   fireEvent.changeText(screen.getByLabelText('Message #launch'), 'On my way');
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
-  expect(session.outbox.store.getState().entries).toMatchObject([{ content: { text: 'On my way' } }]);
+  expect(session.outbox.store.getState().entries.filter(isUnsentWork)).toMatchObject([{ content: { text: 'On my way' } }]);
 });

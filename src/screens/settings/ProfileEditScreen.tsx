@@ -16,7 +16,7 @@ import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
-import { useUserProfileUpdate } from '@/hooks/auth/useCurrentUser';
+import { useUserRename } from '@/hooks/auth/useCurrentUser';
 import { useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';
@@ -27,7 +27,7 @@ const profileSchema = z.object({ displayName: displayNameSchema, jobTitle: jobTi
 export function ProfileEditScreen(): ReactElement {
   const { t } = useTranslation();
   const { userId } = useSession();
-  const updateUserProfile = useUserProfileUpdate();
+  const renameUser = useUserRename();
   const updateMemberProfile = useRequest('updateMemberProfile');
   const setProfilePhoto = useRequest('setProfilePhoto');
   const workspace = useWorkspace();
@@ -36,12 +36,12 @@ export function ProfileEditScreen(): ReactElement {
     schema: profileSchema,
     storedValues: { displayName, jobTitle },
     onSubmit: async (_profile, changes) => {
-      await Promise.all([
-        changes.displayName !== undefined && updateUserProfile({ displayName: changes.displayName }),
+      const [isNameApplied] = await Promise.all([
+        changes.displayName === undefined || renameUser(changes.displayName),
         changes.jobTitle !== undefined &&
           updateMemberProfile({ workspaceId: workspace.id, jobTitle: changes.jobTitle }),
       ]);
-      showToast({ text: t('common.saved') });
+      if (isNameApplied) showToast({ text: t('common.saved') });
     },
   });
   useDiscardConfirmation(form.formState.isDirty);

@@ -1,17 +1,21 @@
 // ─── account ─────────────────────────────────────────────────────────────────
 // The signed-in user's own account document, and the reachability of Auth.
 
-import { getDocFromServer, updateDoc } from 'firebase/firestore';
+import { getDocFromServer } from 'firebase/firestore';
 import { USERS_PATH, type User } from '@domain/auth/user';
+import type { MemberKey } from '@domain/workspaces/workspace';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getDocumentReference, subscribeToDocument } from '../common/collections';
+import { createDocumentOverlay } from '../common/documentWrites';
 import { ACCOUNT_SCOPE, type LiveSource } from '../common/liveQueries';
-import { runRequest, runWrite } from '../common/requests';
+import { runRequest } from '../common/requests';
+import { buildWriteOperation, type WriteOperation } from '../outbox/outboxEntry';
 
 export function createUserSource(userId: string): LiveSource<User | null> {
   return {
     key: [ACCOUNT_SCOPE, 'user'],
     isPersistent: true,
+    overlay: createDocumentOverlay(USERS_PATH, userId),
     subscribe: (firebase, observer) =>
       subscribeToDocument(getDocumentReference(firebase, USERS_PATH, userId), observer),
   };
@@ -21,12 +25,9 @@ export async function fetchUser(firebase: FirebaseClient, userId: string): Promi
   return (await runRequest(() => getDocFromServer(getDocumentReference(firebase, USERS_PATH, userId)))).data();
 }
 
-export function updateUserProfile(
-  firebase: FirebaseClient,
-  userId: string,
-  changes: Pick<User, 'displayName'>,
-): Promise<void> {
-  return runWrite(() => updateDoc(getDocumentReference(firebase, USERS_PATH, userId), changes));
+export function buildRenameOperation({ workspaceId, userId }: MemberKey, displayName: string): WriteOperation {
+  const write = { type: 'update', path: USERS_PATH, id: userId, fields: { displayName } } as const;
+  return buildWriteOperation({ workspaceId, subject: 'profile', text: displayName, writes: [write] }, 'displayName');
 }
 
 /**

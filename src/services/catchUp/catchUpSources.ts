@@ -1,14 +1,15 @@
 // ─── catchUpSources ──────────────────────────────────────────────────────────
 // Live data of Catch up: a conversation's newest unread messages, and how far the user has seen the decisions.
 
-import { limit, maximum, orderBy, query, setDoc, where } from 'firebase/firestore';
+import { limit, orderBy, query, where } from 'firebase/firestore';
 import { CATCH_UP_STATE_ID, getCatchUpStatePath, type CatchUpState } from '@domain/catchUp/catchUp';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import { getMessagesPath, type Message } from '@domain/messages/message';
 import type { MemberKey } from '@domain/workspaces/workspace';
-import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQuery } from '../common/collections';
+import { buildMaximumTransform, createDocumentOverlay } from '../common/documentWrites';
 import type { LiveSource } from '../common/liveQueries';
+import { buildWriteOperation, type WriteOperation } from '../outbox/outboxEntry';
 
 /** Newest first. Not persistent, since nothing would remove a deleted message's text from that copy. */
 export function createUnreadMessagesSource(
@@ -37,13 +38,15 @@ export function createCatchUpStateSource(owner: MemberKey): LiveSource<CatchUpSt
   return {
     key: [owner.workspaceId, CATCH_UP_STATE_ID],
     isPersistent: false,
+    overlay: createDocumentOverlay(getCatchUpStatePath(owner), CATCH_UP_STATE_ID),
     subscribe: (firebase, observer) =>
       subscribeToDocument(getDocumentReference(firebase, getCatchUpStatePath(owner), CATCH_UP_STATE_ID), observer),
   };
 }
 
 /** Never moves the position back, whichever device writes last. */
-export function advanceDecisionPosition(firebase: FirebaseClient, owner: MemberKey, position: number): Promise<void> {
-  const reference = getDocumentReference(firebase, getCatchUpStatePath(owner), CATCH_UP_STATE_ID);
-  return setDoc(reference, { decisionPosition: maximum(position) }, { merge: true });
+export function buildDecisionPositionOperation(owner: MemberKey, position: number): WriteOperation {
+  const fields = { decisionPosition: buildMaximumTransform(position) };
+  const write = { type: 'merge', path: getCatchUpStatePath(owner), id: CATCH_UP_STATE_ID, fields } as const;
+  return buildWriteOperation({ workspaceId: owner.workspaceId, subject: null, writes: [write] });
 }

@@ -7,6 +7,7 @@ import { SECOND_MS } from '@domain/common/durations';
 import type { DomainError } from '@domain/common/errors';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getRestartDelay, type Observer, type Unsubscribe } from './collections';
+import type { DocumentWrite, WriteOverlay } from './documentWrites';
 import { normalizeError } from './normalizeError';
 import type { UserStorage } from './userStorage';
 
@@ -23,6 +24,8 @@ export interface LiveSource<Data> {
   isPersistent: boolean;
   /** Bounds the cached copy of data that can outgrow a cache entry. */
   selectCachedData?: (data: Data) => Data;
+  /** For data that the user's own writes change. */
+  overlay?: WriteOverlay<Data>;
   subscribe: (firebase: FirebaseClient, observer: Observer<Data>, previousData: Data | undefined) => Unsubscribe;
 }
 
@@ -38,6 +41,15 @@ interface Subscription {
   referenceCount: number;
   /** Null while no listener runs. */
   stop: Unsubscribe | null;
+  applyCommittedWrite: (write: DocumentWrite) => void;
+}
+
+export function applyOverlay<Data>(
+  result: LiveResult<Data>,
+  overlay: WriteOverlay<Data>,
+  writes: DocumentWrite[],
+): LiveResult<Data> {
+  return result.data === undefined ? result : { ...result, data: overlay.applyWrites(result.data, writes) };
 }
 
 export class LiveQueryRegistry {
@@ -52,7 +64,11 @@ export class LiveQueryRegistry {
   /** Keeps the source's listener open until the returned function is called. */
   retainSource<Data>(source: LiveSource<Data>): Unsubscribe {
     const cacheKey = source.key.join(':');
-    const subscription = this.subscriptions.get(cacheKey) ?? { referenceCount: 0, stop: null };
+    const subscription = this.subscriptions.get(cacheKey) ?? {
+      referenceCount: 0,
+      stop: null,
+      applyCommittedWrite: (write: DocumentWrite) => this.updateCachedResult(source, write),
+    };
     subscription.stop ??= this.startSource(source, cacheKey);
     this.subscriptions.set(cacheKey, subscription);
     subscription.referenceCount += 1;
@@ -66,6 +82,11 @@ export class LiveQueryRegistry {
       }, RELEASE_DELAY_MS);
   }
 
+  /** Keeps a write visible between its removal from the outbox and a listener's first snapshot. */
+  applyCommittedWrite(write: DocumentWrite): void {
+    for (const subscription of this.subscriptions.values()) subscription.applyCommittedWrite(write);
+  }
+
   /** The workspace's data is dropped, so a source that is retained again within RELEASE_DELAY_MS must start over. */
   clearWorkspace(workspaceId: string): void {
     for (const [cacheKey, subscription] of this.subscriptions) {
@@ -77,6 +98,12 @@ export class LiveQueryRegistry {
 
   dispose(): void {
     for (const subscription of this.subscriptions.values()) subscription.stop?.();
+  }
+
+  private updateCachedResult<Data>({ key, overlay }: LiveSource<Data>, write: DocumentWrite): void {
+    if (overlay?.path !== write.path) return;
+    const result = this.queryClient.getQueryData<LiveResult<Data>>(key);
+    if (result && !result.isSynchronized) this.queryClient.setQueryData(key, applyOverlay(result, overlay, [write]));
   }
 
   private startSource<Data>(source: LiveSource<Data>, cacheKey: string): Unsubscribe {

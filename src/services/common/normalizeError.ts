@@ -51,7 +51,7 @@ export function normalizeError(error: unknown): DomainError {
 /** Whether the request failed because the app cannot use the server at present. */
 export function isConnectionError(error: unknown): boolean {
   const { code } = normalizeError(error);
-  return ['offline', 'unreachable', 'change-pending', 'server-updating', 'client-outdated'].includes(code);
+  return ['offline', 'unreachable', 'server-updating', 'client-outdated'].includes(code);
 }
 
 /** Whether the same request can succeed later: the failure was the connection's or the server's. */

@@ -7,7 +7,7 @@ import { formatCallablePath } from '@domain/callableRoutes';
 import { callableContracts, type CallableInput, type CallableName, type CallableResponse } from '@domain/callables';
 import type { CallableContract } from '@domain/common/contract';
 import { SECOND_MS } from '@domain/common/durations';
-import { DomainError } from '@domain/common/errors';
+import type { DomainError } from '@domain/common/errors';
 import { parseInput } from '@domain/common/validation';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { assertOnline } from './connectivity';
@@ -36,13 +36,6 @@ export async function runRequest<Result>(
   } catch (error) {
     throw normalizeError(error);
   }
-}
-
-/** For a Firestore write. The SDK cannot cancel one and applies it on reconnection, so a timeout is `change-pending`. */
-export function runWrite(startWrite: () => Promise<void>): Promise<void> {
-  return runRequest(startWrite).catch((error: DomainError) => {
-    throw error.code === 'unreachable' ? new DomainError('change-pending', error.message) : error;
-  });
 }
 
 /** The SDK sends `undefined` as `null`: omit an optional field instead of setting it to `undefined`. */

@@ -1,29 +1,32 @@
 // ─── favorites ───────────────────────────────────────────────────────────────
 // The user's favourite conversations.
 
-import { deleteDoc, setDoc } from 'firebase/firestore';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import { getFavoritesPath, type FavoriteConversation } from '@domain/conversations/favoriteConversation';
-import type { FirebaseClient } from '@/config/firebaseClient';
-import { getCollection, getDocumentReference, subscribeToQuery } from '../common/collections';
+import { getCollection, subscribeToQuery } from '../common/collections';
+import { createQueryOverlay } from '../common/documentWrites';
 import type { LiveSource } from '../common/liveQueries';
-import { runWrite } from '../common/requests';
+import { buildWriteOperation, type WriteOperation } from '../outbox/outboxEntry';
 
 export function createFavoritesSource(workspaceId: string, userId: string): LiveSource<FavoriteConversation[]> {
   return {
     key: [workspaceId, 'favoriteConversations'],
     isPersistent: true,
+    overlay: createQueryOverlay(getFavoritesPath(workspaceId, userId)),
     subscribe: (firebase, observer) =>
       subscribeToQuery(getCollection(firebase, getFavoritesPath(workspaceId, userId)), observer),
   };
 }
 
-export function saveFavorite(
-  firebase: FirebaseClient,
+export function buildFavoriteOperation(
   { workspaceId, conversationId }: ConversationKey,
   userId: string,
   isFavorite: boolean,
-): Promise<void> {
-  const reference = getDocumentReference(firebase, getFavoritesPath(workspaceId, userId), conversationId);
-  return runWrite(() => (isFavorite ? setDoc(reference, { id: conversationId }) : deleteDoc(reference)));
+): WriteOperation {
+  const path = getFavoritesPath(workspaceId, userId);
+  const write = { type: isFavorite ? 'set' : 'delete', path, id: conversationId, fields: {} } as const;
+  return buildWriteOperation(
+    { workspaceId, conversationId, subject: 'favorite', writes: [write] },
+    `favorite:${conversationId}`,
+  );
 }

@@ -6,15 +6,12 @@ import {
   getCountFromServer,
   getDocsFromServer,
   limit,
-  maximum,
   orderBy,
   query,
-  setDoc,
   where,
-  type DocumentReference,
   type QueryConstraint,
 } from 'firebase/firestore';
-import type { Stored } from '@domain/common/documents';
+import type { CollectionPath } from '@domain/common/documents';
 import {
   getConversationKey,
   getReadStatesPath,
@@ -26,8 +23,15 @@ import { UNREAD_ORIGINS } from '@domain/messages/messageKinds';
 import { getThreadId, getThreadReadStatesPath, type ThreadKey } from '@domain/threads/thread';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQuery } from '../common/collections';
+import {
+  buildMaximumTransform,
+  createDocumentOverlay,
+  createQueryOverlay,
+  type DocumentWrite,
+} from '../common/documentWrites';
 import type { LiveSource } from '../common/liveQueries';
-import { runRequest, runWrite } from '../common/requests';
+import { runRequest } from '../common/requests';
+import { buildWriteOperation, type WriteOperation } from '../outbox/outboxEntry';
 import type { UnreadCandidate } from './unreadCounter';
 
 /** Firestore's limit on the values of a `not-in` filter. */
@@ -37,47 +41,56 @@ export function createReadStatesSource(workspaceId: string, userId: string): Liv
   return {
     key: [workspaceId, 'readStates'],
     isPersistent: true,
+    overlay: createQueryOverlay(getReadStatesPath(workspaceId, userId)),
     subscribe: (firebase, observer) =>
       subscribeToQuery(getCollection(firebase, getReadStatesPath(workspaceId, userId)), observer),
   };
 }
 
-function getReadStateReference(
-  firebase: FirebaseClient,
+function getReadStateLocation(
   { workspaceId, conversationId, parentId }: TimelineKey,
   userId: string,
-): DocumentReference<ReadState, Stored<ReadState>> {
-  if (parentId === null) return getDocumentReference(firebase, getReadStatesPath(workspaceId, userId), conversationId);
-  const threadId = getThreadId({ workspaceId, conversationId, parentId });
-  return getDocumentReference(firebase, getThreadReadStatesPath(workspaceId, userId), threadId);
+): { path: CollectionPath<ReadState>; id: string } {
+  if (parentId === null) return { path: getReadStatesPath(workspaceId, userId), id: conversationId };
+  return {
+    path: getThreadReadStatesPath(workspaceId, userId),
+    id: getThreadId({ workspaceId, conversationId, parentId }),
+  };
 }
 
 export function createThreadReadStateSource(key: ThreadKey, userId: string): LiveSource<ReadState | null> {
+  const { path, id } = getReadStateLocation(key, userId);
   return {
-    key: [key.workspaceId, 'threadReadState', getThreadId(key)],
+    key: [key.workspaceId, 'threadReadState', id],
     isPersistent: false,
-    subscribe: (firebase, observer) => subscribeToDocument(getReadStateReference(firebase, key, userId), observer),
+    overlay: createDocumentOverlay(path, id),
+    subscribe: (firebase, observer) => subscribeToDocument(getDocumentReference(firebase, path, id), observer),
   };
 }
 
 /** Never moves the position back, so a write that was queued offline cannot undo reading on another device. */
-export function advanceReadPosition(
-  firebase: FirebaseClient,
-  key: TimelineKey,
-  userId: string,
-  readPosition: number,
-): Promise<void> {
-  return setDoc(getReadStateReference(firebase, key, userId), { readPosition: maximum(readPosition) }, { merge: true });
+export function buildPositionAdvanceWrite(key: TimelineKey, userId: string, readPosition: number): DocumentWrite {
+  const fields = { readPosition: buildMaximumTransform(readPosition) };
+  return { type: 'merge', ...getReadStateLocation(key, userId), fields };
 }
 
-/** Can move the position back, so it needs a connection instead of being queued. */
-export function resetReadPosition(
-  firebase: FirebaseClient,
-  key: TimelineKey,
-  userId: string,
-  readPosition: number,
-): Promise<void> {
-  return runWrite(() => setDoc(getReadStateReference(firebase, key, userId), { readPosition }, { merge: true }));
+/** Can move the position back. */
+export function buildPositionResetWrite(key: TimelineKey, userId: string, readPosition: number): DocumentWrite {
+  return { type: 'merge', ...getReadStateLocation(key, userId), fields: { readPosition } };
+}
+
+export function buildReadingOperation(key: TimelineKey, userId: string, readPosition: number): WriteOperation {
+  const write = buildPositionAdvanceWrite(key, userId, readPosition);
+  return buildWriteOperation({ workspaceId: key.workspaceId, subject: null, writes: [write] }, `read:${write.id}`);
+}
+
+export function buildMarkUnreadOperation(key: TimelineKey, userId: string, readPosition: number): WriteOperation {
+  const { workspaceId, conversationId } = key;
+  const write = buildPositionResetWrite(key, userId, readPosition);
+  return buildWriteOperation(
+    { workspaceId, conversationId, subject: 'markUnread', writes: [write] },
+    `unread:${write.id}`,
+  );
 }
 
 async function countMatchingMessages(

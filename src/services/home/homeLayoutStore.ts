@@ -2,11 +2,10 @@
 // Reads and writes the user's arrangement of Home in a workspace.
 
 import { mapValues } from 'es-toolkit';
-import { deleteField, setDoc } from 'firebase/firestore';
 import { getMemberSettingsPath, HOME_LAYOUT_ID, type HomeLayout, type StoredHomeLayout } from '@domain/home/homeLayout';
 import type { Member } from '@domain/workspaces/workspace';
-import type { FirebaseClient } from '@/config/firebaseClient';
 import { getDocumentReference, subscribeToDocument } from '../common/collections';
+import { createDocumentOverlay, DELETE_TRANSFORM, type DocumentWrite } from '../common/documentWrites';
 import type { LiveSource } from '../common/liveQueries';
 
 type LayoutOwner = Pick<Member, 'workspaceId' | 'userId'>;
@@ -22,6 +21,7 @@ export function createHomeLayoutSource({ workspaceId, userId }: LayoutOwner): Li
   return {
     key: [workspaceId, HOME_LAYOUT_ID],
     isPersistent: true,
+    overlay: createDocumentOverlay(getMemberSettingsPath(workspaceId, userId), HOME_LAYOUT_ID),
     subscribe: (firebase, observer) =>
       subscribeToDocument(
         getDocumentReference(firebase, getMemberSettingsPath(workspaceId, userId), HOME_LAYOUT_ID),
@@ -30,17 +30,12 @@ export function createHomeLayoutSource({ workspaceId, userId }: LayoutOwner): Li
   };
 }
 
-/** Merges maps by key, so that changes from two devices both survive. An empty map would replace the stored one. */
-export function writeHomeLayout(
-  firebase: FirebaseClient,
-  { workspaceId, userId }: LayoutOwner,
-  changes: HomeLayoutChanges,
-): Promise<void> {
+/** An empty map in `changes` would replace the stored one. */
+export function buildHomeLayoutWrite({ workspaceId, userId }: LayoutOwner, changes: HomeLayoutChanges): DocumentWrite {
   const fields = mapValues(changes, (value) =>
     typeof value === 'object' && !Array.isArray(value)
-      ? mapValues<Record<string, unknown>, string, unknown>(value, (entry) => entry ?? deleteField())
+      ? mapValues<Record<string, unknown>, string, unknown>(value, (entry) => entry ?? DELETE_TRANSFORM)
       : value,
   );
-  const reference = getDocumentReference(firebase, getMemberSettingsPath(workspaceId, userId), HOME_LAYOUT_ID);
-  return setDoc(reference.withConverter(null), fields, { merge: true });
+  return { type: 'merge', path: getMemberSettingsPath(workspaceId, userId), id: HOME_LAYOUT_ID, fields };
 }

@@ -42,9 +42,10 @@ import {
 } from '@domain/messages/messageCounter';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, getDocumentReference } from '../common/collections';
+import { commitWrite } from '../common/commitWrite';
 import { runRequest } from '../common/requests';
 import type { MessageWriter } from '../outbox/entryRequests';
-import { deleteScheduledMessage, writeScheduledMessage } from '../scheduled/scheduledMessageStore';
+import { buildScheduleDeletionWrite, writeScheduledMessage } from '../scheduled/scheduledMessageStore';
 import type { MessageReader, PageRequest } from './messageTransport';
 
 function fetchMessage(firebase: FirebaseClient, key: ConversationKey, messageId: string): Promise<Message | null> {
@@ -86,7 +87,10 @@ export function createMessageReader(firebase: FirebaseClient, key: ConversationK
     countPage: (request, until) =>
       countMessages(...listPageConstraints(request), ...(until ? [endAt(new Date(until.createdAt), until.id)] : [])),
     countChanges: (since, until) =>
-      countMessages(...listChangeConstraints(since), where('updatedAt', '<=', new Date(until))),
+      countMessages(
+        ...listChangeConstraints(since),
+        ...(until === undefined ? [] : [where('updatedAt', '<=', new Date(until))]),
+      ),
     subscribeToChanges: (since, count, { onData, onError }) =>
       onSnapshot(
         query(messages, ...listChangeConstraints(since), limit(count)),
@@ -157,9 +161,7 @@ export function createMessageWriter(firebase: FirebaseClient, userId: string): M
       ),
     writeScheduledMessage: (message) => writeScheduledMessage(firebase, message),
     cancelSchedule: ({ workspaceId, messageId }) =>
-      deleteScheduledMessage(firebase, { workspaceId, authorId: userId, id: messageId }).catch((error: DomainError) => {
-        if (error.code !== 'schedule-settled') throw error;
-      }),
+      commitWrite(firebase, buildScheduleDeletionWrite({ workspaceId, authorId: userId, id: messageId }, 'ignore')),
     fetchStoredMessage: (key) => fetchMessage(firebase, key, key.messageId),
     restartConnection: async () => {
       await disableNetwork(firebase.firestore);

@@ -1,18 +1,18 @@
 // ─── blockStore ──────────────────────────────────────────────────────────────
 // Firestore reads and writes of blocks.
 
-import { deleteDoc, setDoc } from 'firebase/firestore';
 import { getBlocksPath, type MemberBlock } from '@domain/moderation/memberBlock';
 import type { MemberKey } from '@domain/workspaces/workspace';
-import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQuery } from '../common/collections';
+import { createQueryOverlay } from '../common/documentWrites';
 import type { LiveSource } from '../common/liveQueries';
-import { runWrite } from '../common/requests';
+import { buildWriteOperation, type WriteOperation } from '../outbox/outboxEntry';
 
 export function createOwnBlocksSource({ workspaceId, userId }: MemberKey): LiveSource<MemberBlock[]> {
   return {
     key: [workspaceId, 'memberBlocks'],
     isPersistent: true,
+    overlay: createQueryOverlay(getBlocksPath(workspaceId, userId)),
     subscribe: (firebase, observer) =>
       subscribeToQuery(getCollection(firebase, getBlocksPath(workspaceId, userId)), observer),
   };
@@ -31,13 +31,19 @@ export function createIncomingBlockSource(
   };
 }
 
-export function saveBlock(
-  firebase: FirebaseClient,
+export function buildBlockOperation(
   { workspaceId, userId }: MemberKey,
   blockedUserId: string,
   isBlocked: boolean,
-): Promise<void> {
-  const reference = getDocumentReference(firebase, getBlocksPath(workspaceId, userId), blockedUserId);
-  const block = { id: blockedUserId, blockedUserId, createdAt: Date.now() };
-  return runWrite(() => (isBlocked ? setDoc(reference, block) : deleteDoc(reference)));
+): WriteOperation {
+  const path = getBlocksPath(workspaceId, userId);
+  const fields = { blockedUserId, createdAt: Date.now() } satisfies Partial<MemberBlock>;
+  return buildWriteOperation(
+    {
+      workspaceId,
+      subject: 'block',
+      writes: [{ type: isBlocked ? 'set' : 'delete', path, id: blockedUserId, fields }],
+    },
+    `block:${blockedUserId}`,
+  );
 }

@@ -1,6 +1,7 @@
 // ─── notificationStore ───────────────────────────────────────────────────────
 // Live data of the user's notifications, and the writes that mark them read.
 
+import { chunk } from 'es-toolkit';
 import {
   documentId,
   endAt,
@@ -9,7 +10,6 @@ import {
   orderBy,
   query,
   startAfter,
-  updateDoc,
   where,
   type Query,
 } from 'firebase/firestore';
@@ -17,10 +17,11 @@ import type { Stored } from '@domain/common/documents';
 import { getNotificationsPath, type UserNotification } from '@domain/notifications/notification';
 import type { NotificationFilter } from '@domain/notifications/notificationGroups';
 import type { FirebaseClient } from '@/config/firebaseClient';
-import { getCollection, getDocumentReference, subscribeToQuery } from '../common/collections';
+import { getCollection, subscribeToQuery } from '../common/collections';
+import { createQueryOverlay, type DocumentWrite } from '../common/documentWrites';
 import type { LiveSource } from '../common/liveQueries';
-import { normalizeError } from '../common/normalizeError';
 import { runRequest } from '../common/requests';
+import { buildWriteOperation, type WriteOperation } from '../outbox/outboxEntry';
 
 export const NOTIFICATION_PAGE_SIZE = 30;
 const MAX_UNREAD_NOTIFICATION_COUNT = 200;
@@ -36,7 +37,6 @@ function createUnreadQuery(
     getCollection(firebase, getNotificationsPath(workspaceId, userId)),
     where('read', '==', false),
     orderBy('createdAt', 'desc'),
-    limit(MAX_UNREAD_NOTIFICATION_COUNT),
   );
 }
 
@@ -44,7 +44,9 @@ export function createUnreadNotificationsSource(owner: NotificationOwner): LiveS
   return {
     key: [owner.workspaceId, 'unreadNotifications'],
     isPersistent: true,
-    subscribe: (firebase, observer) => subscribeToQuery(createUnreadQuery(firebase, owner), observer),
+    overlay: createQueryOverlay(getNotificationsPath(owner.workspaceId, owner.userId), ({ read }) => !read),
+    subscribe: (firebase, observer) =>
+      subscribeToQuery(query(createUnreadQuery(firebase, owner), limit(MAX_UNREAD_NOTIFICATION_COUNT)), observer),
   };
 }
 
@@ -58,6 +60,7 @@ export function createNotificationPageSource(
   return {
     key: [workspaceId, 'notifications', filter, startCursor?.id ?? '', endCursor?.id ?? ''],
     isPersistent: !startCursor && !endCursor,
+    overlay: createQueryOverlay(getNotificationsPath(workspaceId, userId), ({ read }) => filter !== 'unread' || !read),
     subscribe: (firebase, observer) =>
       subscribeToQuery(
         query(
@@ -73,27 +76,24 @@ export function createNotificationPageSource(
   };
 }
 
-/** Resolves to false if the server has deleted the notification meanwhile. Offline, the SDK queues the write. */
-export async function markNotificationRead(
-  firebase: FirebaseClient,
-  { id, workspaceId, userId }: UserNotification,
-  read: boolean = true,
-): Promise<boolean> {
-  try {
-    await updateDoc(getDocumentReference(firebase, getNotificationsPath(workspaceId, userId), id), { read });
-    return true;
-  } catch (error) {
-    if (['not-found', 'access-denied'].includes(normalizeError(error).code)) return false;
-    throw error;
-  }
+export function buildNotificationWrite({ id, workspaceId, userId }: UserNotification, read: boolean): DocumentWrite {
+  return { type: 'update', path: getNotificationsPath(workspaceId, userId), id, fields: { read }, onMissing: 'ignore' };
 }
 
-/** Uses single writes, since one deleted notification would fail a whole batch. */
-export async function markAllNotificationsRead(firebase: FirebaseClient, owner: NotificationOwner): Promise<void> {
-  const results = await runRequest(async () => {
-    const { docs } = await getDocsFromServer(createUnreadQuery(firebase, owner));
-    return Promise.all(docs.map((document) => markNotificationRead(firebase, document.data())));
-  });
-  if (results.length === MAX_UNREAD_NOTIFICATION_COUNT && results.includes(true))
-    await markAllNotificationsRead(firebase, owner);
+/** For notifications that the user has seen or tapped. */
+export function buildNotificationReadOperation(workspaceId: string, notifications: UserNotification[]): WriteOperation {
+  const writes = notifications.map((notification) => buildNotificationWrite(notification, true));
+  return buildWriteOperation({ workspaceId, subject: null, writes });
+}
+
+/** Asks the server, since the live list is limited. Several operations keep each stored entry small. */
+export async function fetchMarkAllReadOperations(
+  firebase: FirebaseClient,
+  owner: NotificationOwner,
+): Promise<WriteOperation[]> {
+  const { docs } = await runRequest(() => getDocsFromServer(createUnreadQuery(firebase, owner)));
+  return chunk(
+    docs.map((document) => buildNotificationWrite(document.data(), true)),
+    MAX_UNREAD_NOTIFICATION_COUNT,
+  ).map((writes) => buildWriteOperation({ workspaceId: owner.workspaceId, subject: 'markRead', writes }));
 }

@@ -1,16 +1,15 @@
 // ─── preferenceStore ─────────────────────────────────────────────────────────
 // Reads and writes the user's notification preferences in a workspace.
 
-import { serverTimestamp, setDoc } from 'firebase/firestore';
 import {
   getNotificationPreferencesPath,
   type PreferenceChanges,
   type StoredPreferences,
 } from '@domain/notifications/preferences';
-import type { FirebaseClient } from '@/config/firebaseClient';
 import { getDocumentReference, subscribeToDocument } from '../common/collections';
+import { buildServerTimeTransform, createDocumentOverlay } from '../common/documentWrites';
 import type { LiveSource } from '../common/liveQueries';
-import { runWrite } from '../common/requests';
+import { buildWriteOperation, type WriteOperation } from '../outbox/outboxEntry';
 import type { NotificationOwner } from './notificationStore';
 
 export function createPreferencesSource({
@@ -20,6 +19,7 @@ export function createPreferencesSource({
   return {
     key: [workspaceId, 'notificationPreferences'],
     isPersistent: true,
+    overlay: createDocumentOverlay(getNotificationPreferencesPath(workspaceId), userId),
     subscribe: (firebase, observer) =>
       subscribeToDocument(
         getDocumentReference(firebase, getNotificationPreferencesPath(workspaceId), userId),
@@ -28,13 +28,18 @@ export function createPreferencesSource({
   };
 }
 
-/** Merges maps by key, so that changes from two devices both survive. */
-export function savePreferences(
-  firebase: FirebaseClient,
+export function buildPreferencesOperation(
   { workspaceId, userId }: NotificationOwner,
   changes: PreferenceChanges,
-): Promise<void> {
-  const reference = getDocumentReference(firebase, getNotificationPreferencesPath(workspaceId), userId);
-  const keywordTime = changes.keywords !== undefined && { keywordsUpdatedAt: serverTimestamp() };
-  return runWrite(() => setDoc(reference, { ...changes, ...keywordTime }, { merge: true }));
+): WriteOperation {
+  const path = getNotificationPreferencesPath(workspaceId);
+  const fields = {
+    ...changes,
+    ...(changes.keywords !== undefined && { keywordsUpdatedAt: buildServerTimeTransform() }),
+  };
+  return buildWriteOperation({
+    workspaceId,
+    subject: 'preferences',
+    writes: [{ type: 'merge', path, id: userId, fields }],
+  });
 }

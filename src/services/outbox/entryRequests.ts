@@ -1,11 +1,12 @@
 // ─── entryRequests ───────────────────────────────────────────────────────────
 // The requests that apply each kind of outbox entry. All are safe to repeat after a lost response.
 
-import { isEqual, pick } from 'es-toolkit';
+import { isEqual, noop, pick } from 'es-toolkit';
 import type { Receipt } from '@domain/billing/receipt';
 import type { Message, MessageContent, MessageKey, OutgoingMessage } from '@domain/messages/message';
 import type { SavedMessage } from '@domain/saved/savedMessage';
 import { buildScheduledMessage, type ScheduledMessage } from '@domain/scheduled/scheduledMessage';
+import type { DocumentWrite } from '../common/documentWrites';
 import type { MediaStore } from '../media/mediaStore';
 import type { EntryOfKind, MessageEntry, OutboxEntry } from './outboxEntry';
 
@@ -24,7 +25,8 @@ export interface MessageWriter {
 export interface OutboxServer {
   writer: MessageWriter;
   mediaStore: MediaStore;
-  /** Settles as the writes of `writer` do. */
+  /** These two settle as the writes of `writer` do. */
+  commitWrite: (write: DocumentWrite) => Promise<void>;
   writeSavedMessage: (saved: SavedMessage, isRemoved: boolean) => Promise<void>;
   submitReceipt: (workspaceId: string, receipt: Receipt) => Promise<unknown>;
   onAcknowledged: (message: OutgoingMessage) => void;
@@ -32,7 +34,7 @@ export interface OutboxServer {
 
 interface RequestContext extends OutboxServer {
   /** Settles as `write` does, and counts the timeouts until then. */
-  waitForWrite: (write: Promise<void>) => Promise<void>;
+  waitForWrite: (write: Promise<unknown>) => Promise<void>;
 }
 
 async function sendChange(
@@ -73,11 +75,20 @@ async function sendCancellation(
   { writer, mediaStore, waitForWrite }: RequestContext,
 ): Promise<void> {
   const key = { ...entry, messageId: entry.id };
-  if (entry.isUploaded && entry.sendAt !== undefined) await writer.cancelSchedule(key);
+  if (entry.isUploaded && entry.sendAt !== undefined) await waitForWrite(writer.cancelSchedule(key));
   if (entry.isUploaded && (await writer.fetchStoredMessage(key))?.deletedAt === null)
     await waitForWrite(writer.deleteMessage(key));
   for (const attachmentId of entry.attachmentIds)
     await mediaStore.remove({ workspaceId: entry.workspaceId, attachmentId });
+}
+
+async function sendWrites(
+  { writes, workspaceId, attachmentIds = [] }: EntryOfKind<'write'>,
+  { commitWrite, mediaStore, waitForWrite }: RequestContext,
+): Promise<void> {
+  await waitForWrite(Promise.all(writes.map((write) => commitWrite(write))));
+  // After a failure, the cleanup of abandoned uploads frees the file within a day.
+  for (const attachmentId of attachmentIds) await mediaStore.remove({ workspaceId, attachmentId }).catch(noop);
 }
 
 /** Resolves once the server has applied `entry`. The files of a message must be uploaded already. */
@@ -89,6 +100,8 @@ export async function sendEntry(entry: OutboxEntry, context: RequestContext): Pr
       return sendCancellation(entry, context);
     case 'savedMessage':
       return context.waitForWrite(context.writeSavedMessage(entry.saved, entry.isRemoved));
+    case 'write':
+      return sendWrites(entry, context);
     case 'payment':
       return context.submitReceipt(entry.workspaceId, entry.receipt);
     default:

@@ -1,6 +1,7 @@
 // ─── outboxEntry ─────────────────────────────────────────────────────────────
 // An operation of the user that the server has not acknowledged, as the device stores it.
 
+import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { receiptSchema } from '@domain/billing/receipt';
 import { DomainError, isErrorCode, type ErrorCode } from '@domain/common/errors';
@@ -8,6 +9,7 @@ import type { FileVariant } from '@domain/media/mediaCallables';
 import type { MessageContent, OutgoingMessage, TimelineKey } from '@domain/messages/message';
 import type { SavedMessage } from '@domain/saved/savedMessage';
 import type { LocalFile } from '@/types/localFile';
+import { documentWriteSchema } from '../common/documentWrites';
 
 const commonSchema = z.object({
   id: z.string(),
@@ -68,6 +70,31 @@ export const outboxEntrySchema = z.discriminatedUnion('kind', [
   }),
   timelineEntrySchema.extend({ kind: z.literal('deletion'), messageId: z.string() }),
   commonSchema.extend({ kind: z.literal('savedMessage'), saved: z.custom<SavedMessage>(), isRemoved: z.boolean() }),
+  commonSchema.extend({
+    kind: z.literal('write'),
+    /** Sent together but not atomically, so that one deleted document does not fail the others. */
+    writes: z.array(documentWriteSchema),
+    /** Names the change in Unsent. Null for one that is not listed, and is dropped if the server refuses it. */
+    subject: z
+      .enum([
+        'block',
+        'favorite',
+        'homeLayout',
+        'markRead',
+        'markUnread',
+        'preferences',
+        'profile',
+        'schedule',
+        'task',
+        'vote',
+      ])
+      .nullable(),
+    conversationId: z.string().optional(),
+    /** Shown in Unsent, in the form of a message's stored text. */
+    text: z.string().optional(),
+    /** The uploads to free once the writes are applied. */
+    attachmentIds: z.array(z.string()).optional(),
+  }),
   commonSchema.extend({ kind: z.literal('payment'), receipt: receiptSchema }),
 ]);
 
@@ -75,13 +102,16 @@ export type OutboxEntry = z.output<typeof outboxEntrySchema>;
 export type EntryOfKind<Kind extends OutboxEntry['kind']> = Extract<OutboxEntry, { kind: Kind }>;
 export type MessageEntry = EntryOfKind<'message'>;
 export type DeliveryStatus = Exclude<OutboxEntry['status'], 'draft'>;
-export type UnsentEntry = EntryOfKind<'message' | 'edit' | 'deletion' | 'savedMessage'> & { status: DeliveryStatus };
+export type UnsentEntry = EntryOfKind<'message' | 'edit' | 'deletion' | 'savedMessage' | 'write'> & {
+  status: DeliveryStatus;
+};
 export type MessageWithFiles = OutgoingMessage & Partial<Pick<MessageEntry, 'files' | 'incompleteIds' | 'sendAt'>>;
 export type MessageWithStoredFiles = MessageWithFiles & Pick<MessageEntry, 'files' | 'incompleteIds'>;
 /** An entry without the fields that the outbox assigns. */
 export type Operation<Entry = OutboxEntry> = Entry extends unknown
   ? Omit<Entry, 'queuedAt' | 'status' | 'error'>
   : never;
+export type WriteOperation = Operation<EntryOfKind<'write'>>;
 
 /** Keeps files across a restart of the app, and gives each entry to one browser tab. */
 export interface OutboxPlatform {
@@ -103,6 +133,14 @@ export function getChangeId(messageId: string): string {
   return `change:${messageId}`;
 }
 
+/** An operation with a `replacementKey` replaces the queued one with that key, so it must overwrite all its effects. */
+export function buildWriteOperation(
+  operation: Omit<WriteOperation, 'kind' | 'id'>,
+  replacementKey: string = randomUUID(),
+): WriteOperation {
+  return { ...operation, kind: 'write', id: `write:${operation.workspaceId}:${replacementKey}` };
+}
+
 export function getEntryFiles(entry: OutboxEntry | undefined): MessageEntry['files'] {
   return entry?.kind === 'message' ? entry.files : {};
 }
@@ -115,9 +153,14 @@ export function isAwaitingUpload(entry: OutboxEntry): entry is MessageEntry & { 
   return entry.kind === 'message' && !entry.isUploaded;
 }
 
+/** Whether nobody waits for the entry, so that it is dropped if the server refuses it. */
+export function isBackgroundEntry(entry: OutboxEntry): boolean {
+  return entry.kind === 'cancellation' || (entry.kind === 'write' && entry.subject === null);
+}
+
 /** Whether the user expects the entry to take effect. The store keeps a payment, so signing out does not lose one. */
 export function isUnsentWork(entry: OutboxEntry): entry is UnsentEntry {
-  return entry.status !== 'draft' && entry.kind !== 'cancellation' && entry.kind !== 'payment';
+  return entry.status !== 'draft' && entry.kind !== 'payment' && !isBackgroundEntry(entry);
 }
 
 export function listTimelineMessages(entries: OutboxEntry[], key: TimelineKey): MessageEntry[] {

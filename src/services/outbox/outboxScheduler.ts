@@ -8,6 +8,7 @@ import { isTransientError, normalizeError } from '../common/normalizeError';
 import { sendEntry, type OutboxServer } from './entryRequests';
 import {
   isAwaitingUpload,
+  isBackgroundEntry,
   isPaymentRefusal,
   type MessageEntry,
   type MessageWithFiles,
@@ -33,7 +34,8 @@ export function isTransientUploadError(error: DomainError): boolean {
 
 /** Text never waits for an upload. A cancellation stays behind the request that its message has in flight. */
 function getPartitionKey(entry: OutboxEntry): string {
-  if (entry.kind !== 'message' && entry.kind !== 'cancellation') return entry.kind === 'payment' ? entry.id : 'changes';
+  if (entry.kind === 'payment') return entry.id;
+  if (entry.kind !== 'message' && entry.kind !== 'cancellation') return entry.kind === 'write' ? 'writes' : 'changes';
   return `${entry.workspaceId}/${entry.conversationId}/${entry.isUploaded ? 'messages' : 'uploads'}`;
 }
 
@@ -129,7 +131,7 @@ export class OutboxScheduler {
   }
 
   /** The SDK retries a write by itself and cannot cancel it, so it is handed over once and awaited to the end. */
-  private async waitForWrite(entryId: string, write: Promise<void>): Promise<void> {
+  private async waitForWrite(entryId: string, write: Promise<unknown>): Promise<void> {
     const { writer, reportError } = this.dependencies;
     const timer = setInterval(() => {
       if (this.canSend())
@@ -166,7 +168,7 @@ export class OutboxScheduler {
       this.resetFailures(entry.id);
       const rejected = { ...entry, status: 'rejected' as const, error: { code: error.code, values: error.values } };
       // The server frees the reservation of a refused cancellation when it expires.
-      return this.replaceUnchangedEntry(entry, entry.kind === 'cancellation' ? undefined : rejected);
+      return this.replaceUnchangedEntry(entry, isBackgroundEntry(entry) ? undefined : rejected);
     }
     // The rules refuse a message whose reservation has expired. Another upload renews it, or names the real cause.
     if (isRefusal && !isUpload && entry.kind === 'message' && entry.content.attachments.length > 0)

@@ -1,32 +1,21 @@
 // ─── scheduledMessageStore ───────────────────────────────────────────────────
 // Firestore reads and writes of the user's scheduled messages.
 
-import {
-  deleteDoc,
-  getDocFromServer,
-  limit,
-  orderBy,
-  query,
-  setDoc,
-  updateDoc,
-  type DocumentReference,
-} from 'firebase/firestore';
-import type { Stored } from '@domain/common/documents';
-import { DomainError } from '@domain/common/errors';
+import { limit, orderBy, query, setDoc } from 'firebase/firestore';
 import type { StoredText } from '@domain/messages/mentions';
 import { getScheduledMessagesPath, type ScheduledMessage } from '@domain/scheduled/scheduledMessage';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, getDocumentReference, subscribeToQuery } from '../common/collections';
+import { createQueryOverlay, type DocumentWrite } from '../common/documentWrites';
 import type { LiveSource } from '../common/liveQueries';
-import { runRequest, runWrite } from '../common/requests';
+import { buildWriteOperation, type WriteOperation } from '../outbox/outboxEntry';
 
 const MAX_LISTED_COUNT = 200;
 
 type ScheduleKey = Pick<ScheduledMessage, 'workspaceId' | 'authorId' | 'id'>;
-type ScheduleReference = DocumentReference<ScheduledMessage, Stored<ScheduledMessage>>;
 
-function getScheduleReference(firebase: FirebaseClient, { workspaceId, authorId, id }: ScheduleKey): ScheduleReference {
-  return getDocumentReference(firebase, getScheduledMessagesPath(workspaceId, authorId), id);
+function getScheduleLocation({ workspaceId, authorId, id }: ScheduleKey): Pick<DocumentWrite, 'path' | 'id'> {
+  return { path: getScheduledMessagesPath(workspaceId, authorId), id };
 }
 
 /** The returned ones come first, then the others by time. */
@@ -35,6 +24,7 @@ export function createScheduledMessagesSource(workspaceId: string, userId: strin
   return {
     key: [workspaceId, 'scheduledMessages'],
     isPersistent: true,
+    overlay: createQueryOverlay(path),
     subscribe: (firebase, observer) =>
       subscribeToQuery(query(getCollection(firebase, path), orderBy('sendAt'), limit(MAX_LISTED_COUNT)), observer),
   };
@@ -42,33 +32,32 @@ export function createScheduledMessagesSource(workspaceId: string, userId: strin
 
 /** Settles when the server answers, and stays pending while disconnected. */
 export function writeScheduledMessage(firebase: FirebaseClient, message: ScheduledMessage): Promise<void> {
-  return setDoc(getScheduleReference(firebase, message), message);
+  const path = getScheduledMessagesPath(message.workspaceId, message.authorId);
+  return setDoc(getDocumentReference(firebase, path, message.id), message);
 }
 
-/** Throws `schedule-settled` if the write is refused because the document is gone. */
-async function changeSchedule(reference: ScheduleReference, startWrite: () => Promise<void>): Promise<void> {
-  try {
-    await runWrite(startWrite);
-  } catch (error) {
-    if (!(error instanceof DomainError) || (error.code !== 'access-denied' && error.code !== 'not-found')) throw error;
-    const isStored = (await runRequest(() => getDocFromServer(reference))).exists();
-    throw isStored ? error : new DomainError('schedule-settled', `${reference.path} does not exist`);
-  }
+export function buildScheduleDeletionWrite(key: ScheduleKey, onMissing: DocumentWrite['onMissing']): DocumentWrite {
+  return { type: 'delete', ...getScheduleLocation(key), fields: {}, onMissing };
 }
 
-export function updateScheduledMessage(
-  firebase: FirebaseClient,
-  key: ScheduleKey,
+export function buildScheduleUpdateOperation(
+  message: ScheduledMessage,
   sendAt: number,
   content?: StoredText,
-): Promise<void> {
-  const reference = getScheduleReference(firebase, key);
-  return changeSchedule(reference, () =>
-    updateDoc(reference, { ...content, sendAt: new Date(sendAt), failureCode: null }),
-  );
+): WriteOperation {
+  const { workspaceId, conversationId } = message;
+  const fields = { ...content, sendAt, failureCode: null } satisfies Partial<ScheduledMessage>;
+  return buildWriteOperation({
+    workspaceId,
+    conversationId,
+    subject: 'schedule',
+    text: content?.text ?? message.text,
+    writes: [{ type: 'update', ...getScheduleLocation(message), fields, onMissing: 'schedule-settled' }],
+  });
 }
 
-export function deleteScheduledMessage(firebase: FirebaseClient, key: ScheduleKey): Promise<void> {
-  const reference = getScheduleReference(firebase, key);
-  return changeSchedule(reference, () => deleteDoc(reference));
+export function buildScheduleDeletionOperation(message: ScheduledMessage): WriteOperation {
+  const { workspaceId, conversationId, text, attachmentIds } = message;
+  const writes = [buildScheduleDeletionWrite(message, 'schedule-settled')];
+  return buildWriteOperation({ workspaceId, conversationId, subject: 'schedule', text, attachmentIds, writes });
 }

@@ -9,6 +9,7 @@ import { fetchUser } from '../auth/account';
 import { verifyReceipt } from '../billing/billingService';
 import { CallController } from '../calls/callController';
 import { createCallServer } from '../calls/callServer';
+import { commitWrite } from '../common/commitWrite';
 import { connectivityStore, subscribeToReconnection } from '../common/connectivity';
 import { ACCOUNT_SCOPE, LiveQueryRegistry } from '../common/liveQueries';
 import { callFunction, runRequest } from '../common/requests';
@@ -95,6 +96,7 @@ export function createUserSession(
     platform: outboxPlatform,
     writer,
     mediaStore,
+    commitWrite: (write) => commitWrite(firebase, write).then(() => liveQueries.applyCommittedWrite(write)),
     writeSavedMessage: (saved, isRemoved) => writeSavedMessage(firebase, saved, isRemoved),
     submitReceipt: (workspaceId, receipt) => verifyReceipt(firebase, storeBinding, workspaceId, receipt),
     isOnline: () => connectivityStore.getState().isOnline,

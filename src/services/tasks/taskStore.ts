@@ -1,15 +1,20 @@
 // ─── taskStore ───────────────────────────────────────────────────────────────
 // Live data of the user's tasks and of shared ones, and the write that completes or reopens one.
 
-import { limit, orderBy, query, serverTimestamp, updateDoc, where, type QueryConstraint } from 'firebase/firestore';
+import { limit, orderBy, query, where, type QueryConstraint } from 'firebase/firestore';
 import type { ConversationKey } from '@domain/conversations/conversation';
-import { getTaskKey, getTasksPath, type Task, type TaskKey } from '@domain/tasks/task';
+import { getTasksPath, type Task, type TaskKey } from '@domain/tasks/task';
 import type { TaskStatus } from '@domain/tasks/taskSummary';
 import type { Member } from '@domain/workspaces/workspace';
-import type { FirebaseClient } from '@/config/firebaseClient';
 import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQuery } from '../common/collections';
+import {
+  buildServerTimeTransform,
+  createDocumentOverlay,
+  createQueryOverlay,
+  type WriteOverlay,
+} from '../common/documentWrites';
 import type { LiveSource } from '../common/liveQueries';
-import { callFunction, runWrite } from '../common/requests';
+import { buildWriteOperation, type WriteOperation } from '../outbox/outboxEntry';
 
 export const INITIAL_TASK_LIMIT = 40;
 
@@ -25,6 +30,10 @@ function getFilterConstraints(filter: TaskFilter, userId: string): QueryConstrai
   ];
 }
 
+function createTasksOverlay(workspaceId: string, status?: TaskStatus): WriteOverlay<Task[]> {
+  return createQueryOverlay(getTasksPath(workspaceId), (task) => status === undefined || task.status === status);
+}
+
 export function createTaskListSource(
   { workspaceId, userId }: Member,
   filter: TaskFilter,
@@ -33,6 +42,7 @@ export function createTaskListSource(
   return {
     key: [workspaceId, 'tasks', filter, String(taskLimit)],
     isPersistent: true,
+    overlay: createTasksOverlay(workspaceId, filter === 'done' ? 'done' : 'open'),
     subscribe: (firebase, observer) =>
       subscribeToQuery(
         query(
@@ -50,10 +60,12 @@ function createSharedTasksSource(
   { workspaceId, conversationId }: ConversationKey,
   keyParts: string[],
   constraints: QueryConstraint[],
+  status?: TaskStatus,
 ): LiveSource<Task[]> {
   return {
     key: [workspaceId, 'sharedTasks', conversationId, ...keyParts],
     isPersistent: false,
+    overlay: createTasksOverlay(workspaceId, status),
     subscribe: (firebase, observer) =>
       subscribeToQuery(
         query(
@@ -77,6 +89,7 @@ export function createConversationTasksSource(
     key,
     [status, String(taskLimit)],
     [where('status', '==', status), order, limit(taskLimit)],
+    status,
   );
 }
 
@@ -97,20 +110,28 @@ export function createTaskSource({ workspaceId, taskId }: TaskKey): LiveSource<T
   return {
     key: [workspaceId, 'task', taskId],
     isPersistent: false,
+    overlay: createDocumentOverlay(getTasksPath(workspaceId), taskId),
     subscribe: (firebase, observer) =>
       subscribeToDocument(getDocumentReference(firebase, getTasksPath(workspaceId), taskId), observer),
   };
 }
 
-/** The owner writes the document, so that their lists change at once. The creator calls a function. */
-export function setTaskStatus(firebase: FirebaseClient, userId: string, task: Task, status: TaskStatus): Promise<void> {
-  if (task.ownerId !== userId)
-    return callFunction(firebase, 'updateTask', { ...getTaskKey(task), changes: { status } });
-  const completion =
+/** Only the task's owner can write it. */
+export function buildTaskStatusOperation(
+  { workspaceId, id, ownerId, title }: Task,
+  status: TaskStatus,
+): WriteOperation {
+  const fields =
     status === 'done'
-      ? { completedAt: serverTimestamp(), completerId: userId }
-      : { completedAt: null, completerId: null };
-  return runWrite(() =>
-    updateDoc(getDocumentReference(firebase, getTasksPath(task.workspaceId), task.id), { status, ...completion }),
+      ? { status, completedAt: buildServerTimeTransform(), completerId: ownerId }
+      : { status, completedAt: null, completerId: null };
+  return buildWriteOperation(
+    {
+      workspaceId,
+      subject: 'task',
+      text: title,
+      writes: [{ type: 'update', path: getTasksPath(workspaceId), id, fields }],
+    },
+    `task:${id}`,
   );
 }

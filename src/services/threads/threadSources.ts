@@ -11,6 +11,7 @@ import {
   type ThreadKey,
 } from '@domain/threads/thread';
 import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQuery } from '../common/collections';
+import { createQueryOverlay } from '../common/documentWrites';
 import type { LiveSource } from '../common/liveQueries';
 
 export const INITIAL_THREAD_LIMIT = 50;
@@ -47,6 +48,7 @@ export function createThreadReadStatesSource(
   return {
     key: [workspaceId, 'threadReadStates', String(stateLimit)],
     isPersistent: true,
+    overlay: createQueryOverlay(getThreadReadStatesPath(workspaceId, userId)),
     subscribe: (firebase, observer) => {
       const readStates = getCollection(firebase, getThreadReadStatesPath(workspaceId, userId));
       return subscribeToQuery(query(readStates, orderBy('readPosition', 'desc'), limit(stateLimit)), observer);
