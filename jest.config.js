@@ -82,6 +82,10 @@ module.exports = {
     createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),
     createNodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts']),
     createNodeProject('services', ['<rootDir>/tests/services/**/*.test.ts']),
-    createNodeProject('soak', ['<rootDir>/tests/soak/**/*.test.ts'], ['<rootDir>/tests/support/mockStorage.ts']),
+    {
+      ...createNodeProject('soak', ['<rootDir>/tests/soak/**/*.test.ts'], ['<rootDir>/tests/support/mockStorage.ts']),
+      // A global is slow to look up in Jest's sandbox, and the Firestore SDK uses these in its innermost loops.
+      sandboxInjectedGlobals: ['Math', 'Object'],
+    },
   ],
 };

@@ -44,7 +44,7 @@ export class MemoryMessageServer {
       return { messages, isFull: messages.length === request.count };
     },
     countPage: async (request, until) => this.serveCount(this.listPage(request, until)),
-    countChanges: async (since, until) =>
+    countChanges: async (since, until = Infinity) =>
       this.serveCount(this.messages.filter(({ updatedAt }) => updatedAt > since && updatedAt <= until)),
     subscribeToChanges: (since, count, { onData, onError }) => {
       const emitSnapshot = () => {
@@ -92,6 +92,13 @@ export class MemoryMessageServer {
   commitLateUpdate(index: number, changes: Partial<Message>, delayMs: number) {
     this.messages[index] = { ...this.messages[index]!, ...changes, updatedAt: this.time - delayMs };
     this.emitSnapshots();
+  }
+
+  /** The open listeners get no snapshot of the changes of `runWrites`. */
+  writeWithoutSnapshots(runWrites: () => void) {
+    this.isConnected = false;
+    runWrites();
+    this.isConnected = true;
   }
 
   failListeners(error: unknown) {

@@ -24,5 +24,7 @@ test('a message sent offline is queued and shown as pending', async () => {
   fireEvent.changeText(screen.getByLabelText('Message #launch'), 'On my way');
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
-  expect(session.outbox.store.getState().entries.filter(isUnsentWork)).toMatchObject([{ content: { text: 'On my way' } }]);
+  expect(session.outbox.store.getState().entries.filter(isUnsentWork)).toMatchObject([
+    { content: { text: 'On my way' } },
+  ]);
 });

@@ -131,6 +131,7 @@ export class ConversationHistory {
   retryFailedLoads(): void {
     if (!this.isRetained) return;
     this.startListenerIfLoaded();
+    this.replica.scheduleListenerCheck();
     for (const timeline of this.timelines.values()) void timeline.retryLoad().then(() => timeline.verifyWindow());
   }
 

@@ -11,6 +11,7 @@ import {
   removeExpiredMessages,
   type CachedConversation,
 } from './conversationHistory';
+import { getKnownServerTime } from './messageRange';
 import type { MessageReader } from './messageTransport';
 
 const MAX_IDLE_HISTORY_COUNT = 10;
@@ -65,7 +66,11 @@ export class HistoryRegistry implements SessionPart {
    * others, and synchronizes each cached conversation that has had an edit or deletion since its cursor.
    */
   async reconcileSummaries(workspaceId: string, summaries: ConversationSummary[]): Promise<void> {
-    for (const summary of summaries) this.reloadExpiredHistory(summary);
+    for (const summary of summaries) {
+      this.reloadExpiredHistory(summary);
+      const replica = this.histories.get(getHistoryCacheKey(getConversationKey(summary)))?.replica;
+      if (replica && replica.cursor < getKnownServerTime(summary)) replica.scheduleListenerCheck();
+    }
     await this.removeUnlistedHistories(workspaceId, summaries);
     await Promise.all(
       summaries.map((summary) => this.synchronizeEdits(getConversationKey(summary), summary.lastEditedAt)),

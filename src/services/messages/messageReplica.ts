@@ -3,6 +3,7 @@
 // keeps all of them current, whichever page or thread they belong to.
 
 import { compact, isEqual } from 'es-toolkit';
+import { SECOND_MS } from '@domain/common/durations';
 import type { DomainError } from '@domain/common/errors';
 import { buildMessage, compareMessagePositions, type Message, type OutgoingMessage } from '@domain/messages/message';
 import { CURSOR_OVERLAP_MS, getRestartDelay, type Unsubscribe } from '../common/collections';
@@ -10,6 +11,7 @@ import { normalizeError } from '../common/normalizeError';
 import type { ChangeSnapshot, MessageReader, PageRequest, QueryResult } from './messageTransport';
 
 export const CHANGE_LIMIT = 50;
+const LISTENER_CHECK_DELAY_MS = 10 * SECOND_MS;
 
 /** `invalidated`: changes were missed, and all earlier messages were dropped. */
 export type ReplicaEvent = 'changed' | 'invalidated';
@@ -33,6 +35,8 @@ export class MessageReplica {
   error: DomainError | null = null;
   /** Increases with each `invalidated` event. */
   invalidationCount = 0;
+  /** Increases when a check restarts a listener that is behind the server. */
+  listenerRepairCount = 0;
 
   private readonly messages = new Map<string, Message>();
   private readonly listeners = new Set<(event: ReplicaEvent) => void>();
@@ -45,6 +49,8 @@ export class MessageReplica {
   private unsubscribe: Unsubscribe | null = null;
   /** Verifies the changes while the listener is open, and restarts it after a failure. */
   private timer: ReturnType<typeof setTimeout> | undefined;
+  private checkTimer: ReturnType<typeof setTimeout> | undefined;
+  /** The listener's failures and repairs since its latest snapshot. */
   private failureCount = 0;
   private activeFetchCount = 0;
 
@@ -58,6 +64,10 @@ export class MessageReplica {
   /** Whether a write may be missing until the server's count has been compared with the delivered changes. */
   get isAwaitingVerification(): boolean {
     return this.coveredTime > this.verifiedTime;
+  }
+
+  get isAwaitingListenerCheck(): boolean {
+    return this.checkTimer !== undefined;
   }
 
   subscribe = (listener: (event: ReplicaEvent) => void): Unsubscribe => {
@@ -127,12 +137,22 @@ export class MessageReplica {
       onData: (snapshot) => this.applySnapshot(snapshot),
       onError: (cause) => this.handleFailure(cause),
     });
+    this.scheduleListenerCheck();
+  }
+
+  /** A listener can miss a write that commits while it connects, and stay behind until the next write. */
+  scheduleListenerCheck(): void {
+    if (!this.unsubscribe) return;
+    const delayMs = LISTENER_CHECK_DELAY_MS + (this.failureCount > 0 ? getRestartDelay(this.failureCount) : 0);
+    this.checkTimer ??= setTimeout(() => void this.checkListener(), delayMs);
   }
 
   stopListener(): void {
     this.clearTimer();
     this.unsubscribe?.();
     this.unsubscribe = null;
+    clearTimeout(this.checkTimer);
+    this.checkTimer = undefined;
     this.isSynchronized = false;
     this.error = null;
   }
@@ -147,6 +167,19 @@ export class MessageReplica {
     this.error = normalizeError(cause);
     this.timer = setTimeout(() => this.startListener(), getRestartDelay(this.failureCount++));
     this.emitEvent('changed');
+  }
+
+  /** Restarts the listener if the server answers a count, and the listener has no snapshot or lacks the counted changes. */
+  private async checkListener(): Promise<void> {
+    const { checkTimer, cursor } = this;
+    const missingCount = await this.reader.countChanges(cursor).catch(() => null);
+    if (checkTimer !== this.checkTimer) return;
+    this.checkTimer = undefined;
+    if (missingCount === null || (this.isSynchronized && (missingCount === 0 || this.cursor > cursor))) return;
+    this.failureCount += 1;
+    this.listenerRepairCount += 1;
+    this.stopListener();
+    this.startListener();
   }
 
   private async runFetch<Result extends { messages: Message[] }>(

@@ -33,7 +33,7 @@ export interface MessageReader {
   /** Counts the messages of a page, up to and including `until`. */
   countPage: (request: PageRequest, until?: MessagePosition | null) => Promise<number>;
   /** Counts the messages with `since < updatedAt <= until`. */
-  countChanges: (since: number, until: number) => Promise<number>;
+  countChanges: (since: number, until?: number) => Promise<number>;
   /** Observes the `count` most recently written messages with `updatedAt > since`. */
   subscribeToChanges: (since: number, count: number, observer: Observer<ChangeSnapshot>) => Unsubscribe;
 }

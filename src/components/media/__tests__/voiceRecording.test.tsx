@@ -71,6 +71,8 @@ test('a recording that the system pauses is stopped and kept, also after a resta
   const outbox = new Outbox({ storage: new UserStorage('u1'), platform: outboxPlatform, isOnline: () => false });
   await outbox.restoreState();
   const { entries, localFiles } = outbox.store.getState();
-  expect(entries.filter(({ kind }) => kind === 'message')).toMatchObject([{ status: 'draft', content: { attachments: [{ durationSec: 7 }] } }]);
+  expect(entries.filter(({ kind }) => kind === 'message')).toMatchObject([
+    { status: 'draft', content: { attachments: [{ durationSec: 7 }] } },
+  ]);
   expect(Object.values(localFiles).map(({ uri }) => new File(uri).textSync())).toEqual(['samples']);
 });

@@ -18,7 +18,9 @@ test('offline, a picked mention, formatting and a meeting card work in a pending
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
   expect(await screen.findByText('now')).toHaveStyle({ fontWeight: '700' });
   expect(screen.getByRole('link', { name: '@Ana Lee' })).toBeOnTheScreen();
-  expect(session.outbox.store.getState().entries.filter(isUnsentWork)).toMatchObject([{ content: { mentions: ['u1'] } }]);
+  expect(session.outbox.store.getState().entries.filter(isUnsentWork)).toMatchObject([
+    { content: { mentions: ['u1'] } },
+  ]);
 
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   fireEvent.press(await screen.findByRole('button', { name: 'Join the Jitsi meeting' }));
