@@ -10,7 +10,7 @@ export default defineConfig({
   forbidOnly: true,
   // The Firestore emulator can miss a write while a listener is being added. The report lists a retried test as flaky.
   retries: 2,
-  workers: '50%',
+  workers: '75%',
   reporter: 'list',
   use: { actionTimeout: 20_000, launchOptions: getLaunchOptions() },
   projects: [

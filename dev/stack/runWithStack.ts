@@ -14,12 +14,16 @@ import { assertStackCanStart } from './emulators';
 import { startHttpServer } from './httpServers';
 import { assertIndexCoverage } from './indexCoverage';
 import { runLauncher, type ProcessSupervisor } from './processSupervisor';
-import { applyStackEnvironment, getStackAddress, getStackPath } from './stackEnvironment';
+import {
+  applyStackEnvironment,
+  getStackAddress,
+  getStackPath,
+  getWebExportArguments,
+  TEST_PORT_BASE,
+} from './stackEnvironment';
 import { startBackend } from './startBackend';
 import { startExternalServers } from './startExternalServers';
 
-/** Differs from the base of `npm run dev`, so that tests can run concurrently with it. */
-const DEFAULT_PORT_BASE = 8200;
 /** The PDF renderer and the audio codecs are most of the lazy code, and no screen needs them to open. */
 const MEDIA_CHUNK_PATTERN = /^(pdf|openPdf|audioCodecs)/;
 
@@ -35,11 +39,9 @@ function joinLazyChunks(outputDirectory: string): void {
 
 async function serveWebExport(supervisor: ProcessSupervisor): Promise<void> {
   const outputDirectory = getStackPath('web');
-  const exitCode = await supervisor.startProcess(
-    'expo',
-    ['export', '--platform', 'web', '--output-dir', outputDirectory, 'dev'],
-    { stdio: ['ignore', 'ignore', 'inherit'] },
-  );
+  const exitCode = await supervisor.startProcess('expo', getWebExportArguments(), {
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
   if (exitCode !== 0) throw new Error(`expo export failed with exit code ${exitCode}`);
   await buildWebApp(outputDirectory, {
     fileSource: `http://${getStackAddress().host}:*`,
@@ -64,7 +66,7 @@ runLauncher(async (supervisor) => {
   });
   const [command, ...args] = positionals;
   if (command === undefined) throw new Error('Usage: runWithStack [--web] [--services] [--call-servers] -- COMMAND');
-  applyStackEnvironment(DEFAULT_PORT_BASE);
+  applyStackEnvironment(TEST_PORT_BASE);
   await assertStackCanStart();
   if (values['call-servers']) await startCallServers(supervisor);
   await Promise.all([

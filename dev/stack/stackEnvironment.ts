@@ -8,6 +8,8 @@ import { createStackAddress, DEMO_PROJECT_ID, getServiceUrl, type StackAddress }
 export const LOOPBACK_HOST = '127.0.0.1';
 /** The default of `npm run dev`. */
 export const DEVELOPMENT_PORT_BASE = 8100;
+/** The default of the tests, so that they can run beside `npm run dev`. */
+export const TEST_PORT_BASE = 8200;
 
 const portBaseSchema = z.coerce.number().int().min(1024).max(65000);
 
@@ -23,6 +25,11 @@ export function getStackAddress(): StackAddress {
 /** A path in the git-ignored directory of the stack's generated files. */
 export function getStackPath(...segments: string[]): string {
   return path.resolve('.stack', String(getStackAddress().ports.web), ...segments);
+}
+
+/** The arguments of `expo` that export the development entry to the stack's `web` directory. */
+export function getWebExportArguments(): string[] {
+  return ['export', '--platform', 'web', '--output-dir', getStackPath('web'), 'dev'];
 }
 
 /** Configures this process and its children for the stack, and turns off the tools' own network access. */

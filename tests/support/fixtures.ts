@@ -54,9 +54,9 @@ export const test = base.extend<Fixtures>({
           if (!navigator.serviceWorker?.controller) void globalThis.halyardTestControls?.preloadComponents();
         }),
       );
-      await context.route(EXTERNAL_URL_PATTERN, (route) => {
-        errors.push(`Request beyond loopback: ${route.request().url()}`);
-        return route.abort();
+      // The launch options fail such a request. A route would intercept every request and turn off the HTTP cache.
+      context.on('request', (request) => {
+        if (EXTERNAL_URL_PATTERN.test(request.url())) errors.push(`Request beyond loopback: ${request.url()}`);
       });
       context.on(
         'console',
