@@ -158,3 +158,23 @@ test('a resubscription in the Play Store with a deferred plan change reaches its
 test('a notification that can never succeed is acknowledged', async () => {
   expect(await pushNotification({ subscriptionNotification: { purchaseToken: 'unknown' } })).toBe(200);
 });
+
+test('a voided order ends its period although the subscription stays active, until the next payment', async () => {
+  const [purchaseToken, expiresAt] = [randomUUID(), Date.now() + DAY_MS];
+  const storeOrder = (latestSuccessfulOrderId) =>
+    storeSubscription(purchaseToken, expiresAt, {
+      lineItems: [{ productId: 'plus_monthly', expiryTime: new Date(expiresAt), latestSuccessfulOrderId }],
+    });
+  const voidOrder = (orderId) =>
+    pushNotification({ voidedPurchaseNotification: { purchaseToken, orderId, productType: 1, refundType: 1 } });
+  const isPeriodPaid = async () => (await listPurchases())[0].expiresAt === expiresAt;
+  const receipt = storeOrder('GPA.1..0');
+  await client.submitReceipt(receipt);
+  await voidOrder('GPA.1');
+  expect(await isPeriodPaid()).toBe(true);
+  await voidOrder('GPA.1..0');
+  await client.submitReceipt(receipt);
+  expect(await isPeriodPaid()).toBe(false);
+  await client.submitReceipt(storeOrder('GPA.1..1'));
+  expect(await isPeriodPaid()).toBe(true);
+});

@@ -30,7 +30,7 @@ const pushBodySchema = z.object({ message: z.object({ data: z.base64() }) });
 const notificationSchema = z.object({
   subscriptionNotification: tokenHolderSchema.optional(),
   oneTimeProductNotification: tokenHolderSchema.optional(),
-  voidedPurchaseNotification: tokenHolderSchema.extend({ productType: z.number(), refundType: z.number() }).optional(),
+  voidedPurchaseNotification: tokenHolderSchema.extend({ orderId: z.string().optional(), productType: z.number(), refundType: z.number() }).optional(),
 });
 
 function decodeNotification(body: unknown): z.output<typeof notificationSchema> {
@@ -79,9 +79,11 @@ export function createGooglePlayVerifier(getSettings: () => Settings<'googlePlay
       if (subscriptionNotification) return verifyToken('subscription', subscriptionNotification.purchaseToken);
       if (oneTimeProductNotification) return verifyToken('consumable', oneTimeProductNotification.purchaseToken);
       if (!voided) return null;
-      if (voided.productType === VOIDED_SUBSCRIPTION_TYPE) return verifyToken('subscription', voided.purchaseToken);
-      const transaction = await verifyToken('consumable', voided.purchaseToken);
-      if (voided.refundType !== FULL_REFUND_TYPE) return transaction;
+      const isSubscription = voided.productType === VOIDED_SUBSCRIPTION_TYPE;
+      const transaction = await verifyToken(isSubscription ? 'subscription' : 'consumable', voided.purchaseToken);
+      // Each period of a subscription is an order, and its resource stays active after a refund or chargeback.
+      const isCurrentOrder = !isSubscription || voided.orderId === transaction.transactionId;
+      if (voided.refundType !== FULL_REFUND_TYPE || !isCurrentOrder) return transaction;
       return { ...transaction, refundedAt: transaction.signedAt, acknowledgePurchase: undefined };
     },
   };

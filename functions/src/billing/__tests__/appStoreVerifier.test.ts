@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
 import { createFakeTransaction, encodeFakeReceipt } from '@dev/billing/fakeTransactions';
-import { buildAppStoreTransaction, createTestAppStore } from '../../../../tests/support/appStore';
+import { buildAppStoreTransaction, buildOcspResponse, createTestAppStore } from '../../../../tests/support/appStore';
+import { startLoopbackServer } from '../../../../tests/support/loopbackServer';
 
 const expectRefusal = (verification, reason) =>
   expect(verification).rejects.toMatchObject({ code: 'receipt-invalid', message: expect.stringContaining(reason) });
@@ -44,4 +46,20 @@ test('another root, a changed payload and a receipt of the fake store are refuse
   const fakeReceipt = encodeFakeReceipt(createFakeTransaction('plus_yearly', randomUUID()));
   await expectRefusal(verifier.verifyReceipt(fakeReceipt), 'JWS verification failed');
   await expectRefusal(verifier.verifyNotification({ body: fakeReceipt.token }), 'invalid fields');
+});
+
+test.each([
+  ['leaf', 'intermediate', { status: 'good' }, 'ok'],
+  ['leaf', 'intermediate', { status: 'revoked' }, 'receipt-invalid'],
+  ['intermediate', 'root', { status: 'revoked' }, 'receipt-invalid'],
+  ['leaf', 'intermediate', { status: 'unknown' }, 'store-unavailable'],
+  ['leaf', 'intermediate', { status: 'good', nextUpdate: new Date('2020-01-01') }, 'store-unavailable'],
+  ['leaf', 'leaf', { status: 'good' }, 'store-unavailable'],
+])('the status of the %s, signed by the %s as %j, gives %s', async (subject, signerName, answer, expectedOutcome) => {
+  const { port } = await startLoopbackServer(async (request, response) =>
+    response.end(buildOcspResponse(await buffer(request), { ...answer, signer: chain[signerName] })),
+  );
+  const { chain, verifier, signReceipt } = await createTestAppStore({ [subject]: { ocspUrl: `http://127.0.0.1:${port}` } });
+  const verification = verifier.verifyReceipt(await signReceipt(buildAppStoreTransaction()));
+  expect(await verification.then(() => 'ok', ({ code }) => code)).toBe(expectedOutcome);
 });
