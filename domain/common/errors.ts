@@ -120,6 +120,7 @@ export const ERROR_STATUSES = {
   'upload-failed': 'aborted',
   'upload-stalled': 'deadline-exceeded',
   'photo-location-kept': 'invalid-argument',
+  'video-location-kept': 'invalid-argument',
   'photo-unreadable': 'invalid-argument',
   'camera-denied': 'permission-denied',
 
@@ -163,6 +164,7 @@ export const ERROR_STATUSES = {
   'app-command-unknown': 'not-found',
   'app-credentials-required': 'failed-precondition',
   'app-limit': 'resource-exhausted',
+  'app-private-channel': 'failed-precondition',
   'app-url-invalid': 'invalid-argument',
   'app-url-unverified': 'failed-precondition',
 

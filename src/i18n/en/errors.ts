@@ -178,6 +178,7 @@ export const errors = {
   'upload-failed': 'The upload failed. Check your connection and retry.',
   'upload-stalled': 'The upload stopped responding. Check your connection and retry.',
   'photo-location-kept': 'The location in {{name}} can’t be removed here. Save it as a JPEG and try again.',
+  'video-location-kept': 'The location in {{name}} can’t be removed here. Convert it to MP4 and try again.',
   'photo-unreadable': 'This picture can’t be opened. Choose a JPEG or PNG.',
   'camera-denied': 'Halyard needs access to your camera. You can allow it in Settings.',
 

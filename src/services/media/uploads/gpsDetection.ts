@@ -1,8 +1,9 @@
 // ─── gpsDetection ────────────────────────────────────────────────────────────
-// Finds a GPS position in Exif or XMP metadata of any container, by the byte sequences that introduce one.
+// Finds a GPS position in the metadata or subtitles of any container, by the byte sequences that introduce one.
 
 import type { ByteRange, LocalFile } from '@/types/localFile';
 import { readFileRange } from '../localFiles';
+import { decodeBytes } from './byteRanges';
 
 const CHUNK_SIZE_BYTES = 2 ** 20;
 
@@ -12,11 +13,21 @@ const GPS_SIGNATURES = [
   '\x88\x25\x00\x0d\x00\x00\x00\x01',
   '\x25\x88\x04\x00\x01\x00\x00\x00',
   '\x25\x88\x0d\x00\x01\x00\x00\x00',
-  // XMP.
+  // XMP, with DJI's spelling, and Sony's XML.
   'GPSLatitude',
+  'GpsLatitude',
+  'ExifGPS',
+  // NMEA sentences, a GPX track, and the blocks of Novatek's dashcams.
+  '$GPRMC',
+  '$GNRMC',
+  '<trkpt',
+  'freeGPS',
   // Compressed metadata in a PNG, which may hold a position.
   'Raw profile type',
 ];
+
+/** Decimal degrees, degrees with minutes, or an NMEA sentence. */
+const WRITTEN_POSITION_PATTERN = /\d\.\d{4}|\d\xc2?\xb0 ?\d|\$G[A-Z]{4},/;
 
 function includesSequence(bytes: Uint8Array, sequence: Uint8Array): boolean {
   const [firstByte = 0] = sequence;
@@ -40,4 +51,9 @@ export async function hasSignature(file: LocalFile, range: ByteRange, signatures
 
 export function hasGpsPosition(file: LocalFile, range: ByteRange): Promise<boolean> {
   return hasSignature(file, range, GPS_SIGNATURES);
+}
+
+/** For a subtitle, in which drones and dashcams log their route. */
+export function hasWrittenPosition(bytes: Uint8Array): boolean {
+  return WRITTEN_POSITION_PATTERN.test(decodeBytes(bytes));
 }

@@ -1,9 +1,9 @@
 // ─── mp4Boxes ────────────────────────────────────────────────────────────────
 // Traverses the boxes of an MP4 or QuickTime file by their headers, without reading its media data.
 
-import { chunk, range, sum } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import type { ByteRange, LocalFile } from '@/types/localFile';
-import { readFileRange } from '../localFiles';
+import { decodeBytes, readBytes, skipBytes } from './byteRanges';
 
 const HEADER_SIZE_BYTES = 8;
 const LARGE_HEADER_SIZE_BYTES = 16;
@@ -15,18 +15,14 @@ export interface Mp4Box {
   payload: ByteRange;
 }
 
-export function skipBytes({ offset, sizeBytes }: ByteRange, byteCount: number): ByteRange {
-  return { offset: offset + byteCount, sizeBytes: Math.max(0, sizeBytes - byteCount) };
-}
-
-async function readView(file: LocalFile, { offset, sizeBytes }: ByteRange): Promise<DataView> {
-  const { buffer, byteOffset, byteLength } = await readFileRange(file, offset, sizeBytes);
+async function readView(file: LocalFile, byteRange: ByteRange): Promise<DataView> {
+  const { buffer, byteOffset, byteLength } = await readBytes(file, byteRange);
   return new DataView(buffer, byteOffset, byteLength);
 }
 
 /** Reads the first four bytes of the range, one character each. */
 export async function readFourCc(file: LocalFile, { offset, sizeBytes }: ByteRange): Promise<string> {
-  return sizeBytes < 4 ? '' : String.fromCharCode(...(await readFileRange(file, offset, 4)));
+  return sizeBytes < 4 ? '' : decodeBytes(await readBytes(file, { offset, sizeBytes: 4 }));
 }
 
 /** A box that exceeds `parent` is truncated, and an invalid size ends the list. */
@@ -62,32 +58,8 @@ export async function findPayload(
   return box && findPayload(file, box.payload, childTypes);
 }
 
-/** Reads the 32-bit fields that follow the version and flags of a sample table's box. */
-async function readTableFields(file: LocalFile, sampleTable: ByteRange, type: string): Promise<number[]> {
-  const payload = await findPayload(file, sampleTable, [type]);
-  if (!payload) return [];
+/** Reads a range as 32-bit fields. In most boxes the first holds the version and flags. */
+export async function readFields(file: LocalFile, payload: ByteRange): Promise<number[]> {
   const view = await readView(file, payload);
-  return range(4, view.byteLength - 3, 4).map((offset) => view.getUint32(offset));
-}
-
-/** Lists where a track's samples are in the file. `sampleTable` is the payload of its `stbl` box. */
-export async function listChunkRanges(file: LocalFile, sampleTable: ByteRange): Promise<ByteRange[]> {
-  const [uniformSizeBytes = 0, , ...sampleSizes] = await readTableFields(file, sampleTable, 'stsz');
-  const [, ...runFields] = await readTableFields(file, sampleTable, 'stsc');
-  const [, ...offsets] = await readTableFields(file, sampleTable, 'stco');
-  const [, ...largeOffsetFields] = await readTableFields(file, sampleTable, 'co64');
-  const largeOffsets = chunk(largeOffsetFields, 2).map(([high = 0, low = 0]) => high * 2 ** 32 + low);
-  // A run's sample count applies from its first chunk, numbered from 1, until the next run.
-  const sampleCountsByChunkNumber = new Map(chunk(runFields, 3).map(([chunkNumber, count]) => [chunkNumber, count]));
-
-  let sampleCount = 0;
-  let endIndex = 0;
-  return [...offsets, ...largeOffsets].map((offset, chunkIndex) => {
-    sampleCount = sampleCountsByChunkNumber.get(chunkIndex + 1) ?? sampleCount;
-    endIndex += sampleCount;
-    return {
-      offset,
-      sizeBytes: uniformSizeBytes * sampleCount || sum(sampleSizes.slice(endIndex - sampleCount, endIndex)),
-    };
-  });
+  return range(Math.floor(view.byteLength / 4)).map((index) => view.getUint32(index * 4));
 }

@@ -1,11 +1,13 @@
 // ─── prepareFile ─────────────────────────────────────────────────────────────
 // Makes a chosen file ready to send: a photo loses its GPS position, HEIC becomes JPEG, and the preview is generated.
 
+import { DomainError } from '@domain/common/errors';
 import type { LocalFile } from '@/types/localFile';
 import { generatePreview } from '../previews/generatePreview';
 import { hasGpsPosition } from './gpsDetection';
 import { removePhotoMetadata } from './photoEncoding';
 import type { PreparedFile } from './messageFiles';
+import { hasUnremovableLocation } from './videoLocation';
 
 /** Most browsers cannot show these, and only the iOS photo picker converts them. */
 const HEIF_MIME_PATTERN = /^image\/hei[cf]$/i;
@@ -20,6 +22,9 @@ async function encodeIfNeeded(file: LocalFile): Promise<LocalFile> {
 }
 
 export async function prepareFile(chosenFile: LocalFile): Promise<PreparedFile> {
+  const { name } = chosenFile;
+  if (await hasUnremovableLocation(chosenFile))
+    throw new DomainError('video-location-kept', `The position in ${name} cannot be erased`, { name });
   const file = await encodeIfNeeded(chosenFile);
   return { file, preview: await generatePreview(file) };
 }
