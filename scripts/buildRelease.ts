@@ -33,6 +33,7 @@ function writeWellKnownFiles(contentByName: Record<string, unknown>): void {
 // Before the export, so that an invalid variable fails at once.
 const appLinkFiles = buildAppLinkFiles(process.env);
 const policySources = getReleaseSources(process.env.S3_BUCKET_URL as string | undefined);
+if (!policySources.fileSource) console.warn('S3_BUCKET_URL is not set, so the web app will load no stored file');
 // Hermes ships no compiler for Linux on Arm.
 const bytecodeFlags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 // `--clear` is needed because Metro's cache holds the EXPO_PUBLIC_* values of the previous build.

@@ -13,12 +13,12 @@ export interface PolicySources {
   connectionSource: string;
 }
 
-/** Only the origin of `bucketUrl` blocks the image that the Firestore SDK requests from google.com when offline. */
+/** Allows files from no other host, since the Firestore SDK requests an image from google.com when offline. */
 export function getReleaseSources(bucketUrl: string | undefined): PolicySources {
   const url = bucketUrl?.trim();
   if (url && !(URL.canParse(url) && new URL(url).protocol === 'https:'))
     throw new Error(`S3_BUCKET_URL is "${url}", expected an https URL`);
-  return { fileSource: url ? new URL(url).origin : 'https:', connectionSource: 'https: wss:' };
+  return { fileSource: url ? new URL(url).origin : '', connectionSource: 'https: wss:' };
 }
 
 export function addContentSecurityPolicy(page: string, { fileSource, connectionSource }: PolicySources): string {

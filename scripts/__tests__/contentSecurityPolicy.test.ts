@@ -11,3 +11,7 @@ test("allows only the page's own scripts, and images from the object store", () 
 test('rejects a bucket URL without a scheme', () => {
   expect(() => getReleaseSources('files.example.com')).toThrow('S3_BUCKET_URL');
 });
+
+test('allows no remote image without a bucket URL', () => {
+  expect(addContentSecurityPolicy(PAGE, getReleaseSources(undefined))).toMatch(/img-src 'self' blob: data: ?;/);
+});

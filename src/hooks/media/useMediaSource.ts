@@ -1,5 +1,6 @@
 // ─── useMediaSource ──────────────────────────────────────────────────────────
-// The short-lived URL of a stored file, renewed before it expires.
+// The short-lived URL of a stored file. That of an original is renewed before it expires, and that of
+// an image when it is shown again, since a loaded image needs none.
 
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
@@ -14,8 +15,8 @@ import { isConnectionError } from '@/services/common/normalizeError';
 import type { SignedUrl } from '@/services/media/mediaStore';
 import { getFileKey } from '@/services/outbox/outboxEntry';
 
-/** Longer than the time for which an unused URL stays in the query cache. */
-const RENEWAL_MARGIN_MS = 6 * MINUTE_MS;
+/** Also the time for which an original's unused URL stays in the query cache, so that one from there still works. */
+const RENEWAL_MARGIN_MS = MINUTE_MS;
 
 export interface MediaSourceState {
   /** `uri` changes at each renewal; `cacheKey` never does. */
@@ -39,6 +40,7 @@ function useSignedSource(reference: MediaReference | null, cacheKey: string, loc
   const { mediaStore } = useSession();
   const { workspaceId } = useMemberDirectory().currentMember;
   const isRemote = reference !== null && localUri === undefined;
+  const isOriginal = reference?.variant === 'original';
   const { data, error, refetch } = useQuery({
     queryKey: [workspaceId, 'mediaUrl', cacheKey],
     queryFn: isRemote
@@ -46,7 +48,9 @@ function useSignedSource(reference: MediaReference | null, cacheKey: string, loc
           mediaStore.urlFor({ ...reference, workspaceId }).catch((cause: unknown) => findCachedImage(cacheKey, cause))
       : skipToken,
     staleTime: ({ state }) => getRenewalDelayMs(state.data),
-    refetchInterval: ({ state }) => getRenewalDelayMs(state.data),
+    ...(isOriginal && { gcTime: RENEWAL_MARGIN_MS }),
+    // A phone's cached image has no lifetime, and a failed request no URL.
+    refetchInterval: ({ state }) => (isOriginal || !state.data?.lifetimeMs) && getRenewalDelayMs(state.data),
     refetchIntervalInBackground: true,
   });
   const uri = localUri ?? data?.url;
