@@ -25,7 +25,7 @@ async function recordTestSignIn(
   const confirmationKey = { id: 'seed', userId: admin.userId };
   await dependencies.firestore.runTransaction(async (transaction) => {
     const { draft } = requireData(await transaction.get(reference));
-    writeConfirmation(dependencies, transaction, draft, confirmationKey, null);
+    writeConfirmation(dependencies, transaction, draft, confirmationKey, { refreshToken: null });
     transaction.update(reference, { testedSessionId: admin.sessionId });
   });
   await addConfirmationsToSession(dependencies, admin, { [workspaceId]: confirmationKey.id });

@@ -4,6 +4,8 @@
 import type { CollectionPath } from '../common/documents';
 import { WORKSPACES_PATH } from '../workspaces/workspace';
 
+export const AUDIT_ENTRIES_COLLECTION_ID = 'auditEntries';
+
 export const AUDIT_CATEGORIES = [
   'signIns',
   'roles',
@@ -20,6 +22,7 @@ export type AuditCategory = (typeof AUDIT_CATEGORIES)[number];
 /** A released action keeps its name. src/i18n/en/audit.ts words each one. */
 export const AUDIT_ACTION_CATEGORIES = {
   signedIn: 'signIns',
+  secondStepFailed: 'signIns',
   memberSignedOut: 'signIns',
   roleChanged: 'roles',
   guestEndDateChanged: 'roles',
@@ -77,5 +80,5 @@ export interface AuditEntry {
 }
 
 export function getAuditEntriesPath(workspaceId: string): CollectionPath<AuditEntry> {
-  return `${WORKSPACES_PATH}/${workspaceId}/auditEntries`;
+  return `${WORKSPACES_PATH}/${workspaceId}/${AUDIT_ENTRIES_COLLECTION_ID}`;
 }

@@ -29,7 +29,7 @@ function formatValue({ action, value }: AuditEntry): string {
 export function formatAuditEntry(entry: AuditEntry, membersById: MembersById): string {
   const { action, subject, targetId } = entry;
   return t([`audit.actions.${action}`, 'audit.unknownAction'], {
-    subject: subject ?? '',
+    subject: subject ?? t('audit.deletedAddress'),
     channel: subject === null ? t('audit.privateChannel') : `#${subject}`,
     setting: translateKey('settings', subject ?? ''),
     target: targetId === null ? '' : formatMemberName(membersById.get(targetId)),

@@ -1,7 +1,9 @@
 import { range } from 'es-toolkit';
+import { USERS_PATH } from '@domain/auth/user';
 import { installApp } from '@dev/seed/seedApps';
 import { createTeam } from '@dev/seed/team';
 import { backend, createClient, getClientOptions, getErrorName, postBody } from '../support/apps';
+import { advanceClock, getOutcome } from '../support/functions';
 
 let team, key, channel, app, client;
 
@@ -156,4 +158,45 @@ test('a bot creates tasks, and lists the tasks and decisions of its own channels
   expect((await client.apiCall('decisions.list')).decisions).toMatchObject([
     { statement: 'Deploys are frozen', channel },
   ]);
+});
+
+test('an admin outside an app’s private channel cannot take over the app, and a new token reads no older DM', async () => {
+  const { workspaceId, ana, bo, cy } = await createTeam(backend);
+  await backend.callFunction(ana, 'setMemberRole', { workspaceId, userId: bo.userId, role: 'admin' });
+  const secret = await backend.createChannel(workspaceId, 'secret', ana, [], { isPublic: false });
+  const { key: appKey, token: firstToken } = await installApp(backend, ana, 'Payroll', secret);
+  const firstClient = createClient(firstToken);
+  const { channel: directId, ts } = await firstClient.chat.postMessage({ channel: cy.userId, text: 'Your payslip' });
+  await firstClient.apiCall('tasks.create', { channel: directId, user: cy.userId, title: 'Sign the payslip' });
+  const [url, name] = ['https://bot.example.test/', 'pay'];
+  await backend.dependencies.firestore.doc(`workspaces/${workspaceId}/apps/${appKey.appId}`).update({ eventUrl: url });
+  const callAsBo = (callableName, fields) => backend.callFunction(bo, callableName, { ...appKey, ...fields });
+  expect([
+    await getOutcome(callAsBo('rotateAppCredentials')),
+    await getOutcome(callAsBo('setAppEvents', { eventUrl: url, eventTypes: ['message'] })),
+    await getOutcome(callAsBo('setAppCommand', { name, description: '', url })),
+  ]).toEqual(Array(3).fill('app-private-channel'));
+
+  await callAsBo('removeAppFromChannel', secret);
+  await callAsBo('revokeAppCredentials');
+  advanceClock(60_000);
+  const newClient = createClient((await callAsBo('rotateAppCredentials')).token);
+  expect((await firstClient.auth.test().catch(({ data }) => data)).error).toBe('invalid_auth');
+  expect((await newClient.conversations.history({ channel: directId })).messages).toEqual([]);
+  expect((await newClient.apiCall('tasks.list')).tasks).toEqual([]);
+  expect([
+    await getErrorName(newClient.conversations.history({ channel: secret.conversationId })),
+    await getErrorName(newClient.conversations.replies({ channel: directId, ts })),
+    await getErrorName(newClient.chat.update({ channel: directId, ts, text: 'Changed' })),
+  ]).toEqual(['channel_not_found', 'thread_not_found', 'message_not_found']);
+});
+
+test('an unverified address identifies no member to an app, and does not block its invitation', async () => {
+  const { workspaceId, ana, bo, general } = await createTeam(backend);
+  await backend.dependencies.firestore.collection(USERS_PATH).doc(bo.userId).update({ emailVerified: false });
+  const { users } = createClient((await installApp(backend, ana, 'Payroll', general)).token);
+  expect(await getErrorName(users.lookupByEmail({ email: bo.email }))).toBe('users_not_found');
+  expect(JSON.stringify([await users.list(), await users.info({ user: bo.userId })])).not.toContain(bo.email);
+  const invitations = { workspaceId, emails: [ana.email, bo.email], role: 'member', channelIds: [], accessEndsAt: null };
+  expect(await backend.callFunction(ana, 'createInvitations', invitations)).toEqual({ invitedCount: 1, memberEmails: [ana.email] });
 });

@@ -188,3 +188,13 @@ test('an open report notifies the admins whom it does not concern, and neither i
   expect(entries.at(-1)).toMatchObject({ action: 'reportedMessageDeleted', targetId: bo.userId });
   expect(JSON.stringify([notifications, entries])).not.toContain('Offensive');
 });
+
+test('a wrong two-step code at sign-in is recorded', async () => {
+  const { bo } = team;
+  await enableTwoStep(backend, bo);
+  const passwordToken = await fetchPasswordToken(bo.email);
+  const { challengeToken } = await backend.callFunction(null, 'exchangePasswordToken', { passwordToken, device: DEVICE });
+  const attempt = backend.callFunction(null, 'completeSecondStep', { challengeToken, code: 'AAAAA-AAAAA' });
+  expect(await getOutcome(attempt)).toBe('second-step-invalid');
+  expect(await listNewEntries()).toMatchObject([{ action: 'secondStepFailed', actorId: bo.userId }]);
+});

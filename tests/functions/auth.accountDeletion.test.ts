@@ -103,9 +103,12 @@ async function seedPersonalData({ ana, bo, workspaceId }) {
     jobTitle: PROFILE.jobTitle,
     customStatus: { emoji: '💬', text: PROFILE.statusText, expiresAt: null },
   });
-  await backend.callFunction(ana, 'leaveWorkspace', {
-    workspaceId: await backend.createWorkspace('Former', bo, [ana]),
-  });
+  const formerWorkspaceId = await backend.createWorkspace('Former', bo);
+  const terms = { role: 'member', channelIds: [], accessEndsAt: null };
+  await backend.callFunction(bo, 'createInvitations', { ...terms, workspaceId: formerWorkspaceId, emails: [ana.email] });
+  const { invitations } = await backend.callFunction(bo, 'listInvitations', { workspaceId: formerWorkspaceId });
+  await backend.callFunction(ana, 'joinWorkspace', { code: invitations[0].code });
+  await backend.callFunction(ana, 'leaveWorkspace', { workspaceId: formerWorkspaceId });
   for (const [actor, target] of [
     [ana, bo],
     [bo, ana],

@@ -63,6 +63,7 @@ test('50 people accept an invite, join a channel and react at once', async () =>
 
 test.each([
   [50, 50, { ok: 50 }],
+  [30, 20, { ok: 20, 'member-limit': 10 }],
   [8, 3, { ok: 3, 'member-limit': 5 }],
 ])(
   '%i simultaneous acceptances fill a workspace with room for %i',

@@ -98,3 +98,13 @@ test('a refresh token is sent to no other provider, and is deleted after the las
   await runChecksAfter(HOUR_MS);
   expect(await listConfirmations(session)).toEqual([]);
 });
+
+test('a SAML session ends at the provider’s SessionNotOnOrAfter', async () => {
+  const samlCompany = await setUpSso(await createCompany(), 'saml');
+  const sessionEndTime = ssoBackend.dependencies.clock.getTime() + 8 * HOUR_MS;
+  const session = await signInWithSso(samlCompany, { email: `noor@${samlCompany.domain}`, sessionEndTime });
+  await runChecksAfter(7 * HOUR_MS);
+  expect(await listGrantedWorkspaces(session)).toEqual([samlCompany.workspaceId]);
+  await runChecksAfter(HOUR_MS);
+  expect((await readDocument(SESSION_GRANTS_PATH, session.userId)).sessions).toEqual({});
+});

@@ -62,6 +62,7 @@ test.each([
   'unknownCollection',
   'workspaces/w1/members/owner/ssoConfirmations',
   'workspaces/w1/removalRecords',
+  'workspaces/w1/seatReservations',
 ])('no client reads or writes %s', async (collectionName) => {
   const path = `${collectionName}/owner`;
   expect(await listWriters(path, { userId: 'owner', workspaceId: 'w1' }, { userId: 'member' })).toEqual([]);

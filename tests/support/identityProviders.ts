@@ -186,7 +186,9 @@ async function createSamlResponse(request: URLSearchParams, options: ResponseOpt
     SubjectConfirmationDataNotOnOrAfter: expiryTime,
     NameIDFormat: NAME_FORMATS[options.nameFormat ?? 'persistent'],
     NameID: options.subject,
-    AuthnStatement: '',
+    AuthnStatement: options.sessionEndTime
+      ? `<saml:AuthnStatement AuthnInstant="${new Date().toISOString()}" SessionNotOnOrAfter="${new Date(options.sessionEndTime).toISOString()}"><saml:AuthnContext/></saml:AuthnStatement>`
+      : '',
     AttributeStatement: `<saml:AttributeStatement>${attributes.join('')}</saml:AttributeStatement>`,
   };
   const serviceProvider = ServiceProvider({

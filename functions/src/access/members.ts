@@ -57,3 +57,16 @@ export async function loadActiveMembers(
 export async function assertActiveMembers(...parameters: Parameters<typeof loadActiveMembers>): Promise<void> {
   await loadActiveMembers(...parameters);
 }
+
+/**
+ * The active ones of `members` whose address is theirs: they verified it, or the workspace's provider assigned it.
+ * Anyone with a shared link can join under another person's address.
+ */
+export async function listVerifiedMembers(firestore: Firestore, members: Member[]): Promise<Member[]> {
+  const activeMembers = members.filter(({ status }) => status === 'active');
+  const users = await loadDocumentsById(firestore, USERS_PATH, activeMembers.map(({ id }) => id));
+  return activeMembers.filter(({ id, workspaceId }) => {
+    const user = users.get(id);
+    return user !== undefined && (user.emailVerified || user.primarySsoWorkspaceId === workspaceId);
+  });
+}

@@ -9,7 +9,7 @@ import { MAX_APP_COUNT, type AppKey } from '@domain/apps/app';
 import { APP_ID_PREFIX, APP_ID_RANDOM_LENGTH } from '@domain/apps/appId';
 import type { AuditAction } from '@domain/audit/auditEntry';
 import { DomainError } from '@domain/common/errors';
-import { GENERAL_CHANNEL_ID, getConversationsPath, type ConversationKey } from '@domain/conversations/conversation';
+import { GENERAL_CHANNEL_ID, type ConversationKey } from '@domain/conversations/conversation';
 import { buildMemberNameIndex } from '@domain/search/nameIndex';
 import { getMembersPath, type Member } from '@domain/workspaces/workspace';
 import { getMemberReference } from '../access/members';
@@ -28,7 +28,7 @@ import {
   updateConversation,
 } from '../conversations/conversationStore';
 import { postAppMessage } from './appMessages';
-import { getAppReference, getAppsPath, loadAppContext, type AppContext, type StoredApp } from './appStore';
+import { getAppChannelsQuery, getAppReference, getAppsPath, loadAppContext, type AppContext, type StoredApp } from './appStore';
 
 const APP_ID_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ0123456789';
 
@@ -72,10 +72,7 @@ export const listApps: CallableHandler<'listApps'> = async ({ workspaceId }, { f
 
 export const getAppDetails: CallableHandler<'getAppDetails'> = async (key, context) => {
   const { app, caller: appCaller } = await requireAppContext(context, key);
-  const { docs } = await getCollection(context.firestore, getConversationsPath(key.workspaceId))
-    .where('memberIds', 'array-contains', app.id)
-    .where('type', '==', 'channel')
-    .get();
+  const { docs } = await getAppChannelsQuery(context.firestore, key).get();
   const channels = docs
     .map((document) => document.data())
     .map((channel) => ({

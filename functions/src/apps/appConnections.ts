@@ -4,6 +4,7 @@
 import { randomBytes } from 'node:crypto';
 import { omit, sortBy, uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
+import { canReadConversation } from '@domain/access/conversationAccess';
 import { MAX_APP_COMMAND_COUNT, type AppKey } from '@domain/apps/app';
 import type { AuditAction } from '@domain/audit/auditEntry';
 import { DomainError } from '@domain/common/errors';
@@ -14,7 +15,7 @@ import { encryptSecret } from '../common/secretEncryption';
 import { loadReadableConversation } from '../conversations/conversationStore';
 import { changeApp, requireAppContext } from './appAdministration';
 import { verifyEventUrl } from './appEvents';
-import { generateSecret, getAppReference, getAppsPath, type StoredApp } from './appStore';
+import { generateSecret, getAppChannelsQuery, getAppReference, getAppsPath, type StoredApp } from './appStore';
 
 function updateApp(
   context: CallContext<MemberCaller>,
@@ -25,6 +26,17 @@ function updateApp(
   return changeApp(context, key, action, async (transaction, app) => {
     transaction.set(getAppReference(context.firestore, key), { ...app, ...(await getChanges(app, transaction)) });
   });
+}
+
+/** Whoever holds an app's token, or receives its events or commands, reads its channels. */
+async function assertCanReadAppChannels(
+  { firestore, caller }: CallContext<MemberCaller>,
+  transaction: Transaction,
+  key: AppKey,
+): Promise<void> {
+  const { docs } = await transaction.get(getAppChannelsQuery(firestore, key));
+  if (docs.some((document) => !canReadConversation(caller.member, document.data())))
+    throw new DomainError('app-private-channel');
 }
 
 export const rotateWebhookUrl: CallableHandler<'rotateWebhookUrl'> = async (key, context) => {
@@ -47,10 +59,14 @@ export const revokeWebhookUrl: CallableHandler<'revokeWebhookUrl'> = (key, conte
 export const rotateAppCredentials: CallableHandler<'rotateAppCredentials'> = async (key, context) => {
   const token = `xoxb-${key.workspaceId}-${key.appId}-${generateSecret()}`;
   const signingSecret = randomBytes(16).toString('hex');
-  await updateApp(context, key, 'appSecretReplaced', () => ({
-    tokenHash: hashText(token),
-    encryptedSigningSecret: encryptSecret(context, key.appId, signingSecret),
-  }));
+  await updateApp(context, key, 'appSecretReplaced', async (_app, transaction) => {
+    await assertCanReadAppChannels(context, transaction, key);
+    return {
+      tokenHash: hashText(token),
+      encryptedSigningSecret: encryptSecret(context, key.appId, signingSecret),
+      tokenIssuedAt: context.clock.getTime(),
+    };
+  });
   return { token, signingSecret };
 };
 
@@ -60,12 +76,16 @@ export const revokeAppCredentials: CallableHandler<'revokeAppCredentials'> = (ke
 export const setAppEvents: CallableHandler<'setAppEvents'> = async ({ eventUrl, eventTypes, ...key }, context) => {
   const appContext = await requireAppContext(context, key);
   if (eventUrl !== null && eventUrl !== appContext.app.eventUrl) await verifyEventUrl(appContext, eventUrl);
-  await updateApp(context, key, 'appChanged', () => ({ eventUrl, eventTypes: uniq(eventTypes) }));
+  await updateApp(context, key, 'appChanged', async (_app, transaction) => {
+    if (eventUrl !== null) await assertCanReadAppChannels(context, transaction, key);
+    return { eventUrl, eventTypes: uniq(eventTypes) };
+  });
 };
 
 export const setAppCommand: CallableHandler<'setAppCommand'> = ({ workspaceId, appId, ...command }, context) =>
   updateApp(context, { workspaceId, appId }, 'appChanged', async (app, transaction) => {
     if (app.tokenHash === null) throw new DomainError('app-credentials-required');
+    await assertCanReadAppChannels(context, transaction, { workspaceId, appId });
     const { docs } = await transaction.get(getCollection(context.firestore, getAppsPath(workspaceId)));
     const otherCommands = docs.filter(({ id }) => id !== appId).flatMap((document) => document.data().commands);
     if (otherCommands.some(({ name }) => name === command.name)) throw new DomainError('app-command-taken');

@@ -3,11 +3,12 @@
 
 import { error as logError } from 'firebase-functions/logger';
 import { timingSafeEqual } from 'node:crypto';
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, Query } from 'firebase-admin/firestore';
 import QuickLRU from 'quick-lru';
 import type { AppCommand, AppEventType, AppFailure, AppKey } from '@domain/apps/app';
 import type { CollectionPath, Stored } from '@domain/common/documents';
 import { MINUTE_MS } from '@domain/common/durations';
+import { getConversationsPath, type Conversation } from '@domain/conversations/conversation';
 import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
 import { getMemberReference } from '../access/members';
 import type { Actor, CallContext } from '../common/callable';
@@ -27,6 +28,8 @@ export interface StoredApp {
   /** Null together with `encryptedSigningSecret`. */
   tokenHash: string | null;
   encryptedSigningSecret: string | null;
+  /** Absent until the first token. */
+  tokenIssuedAt?: number;
   /** By conversation id. */
   webhookHashes: Record<string, string>;
   eventUrl: string | null;
@@ -45,6 +48,17 @@ export function getAppsPath(workspaceId: string): CollectionPath<StoredApp> {
 
 export function getAppReference(firestore: Firestore, key: AppKey): DocumentReference<StoredApp, Stored<StoredApp>> {
   return getCollection(firestore, getAppsPath(key.workspaceId)).doc(key.appId);
+}
+
+export function getAppChannelsQuery(firestore: Firestore, key: AppKey): Query<Conversation, Stored<Conversation>> {
+  return getCollection(firestore, getConversationsPath(key.workspaceId))
+    .where('memberIds', 'array-contains', key.appId)
+    .where('type', '==', 'channel');
+}
+
+/** Any admin can issue a token, so it does not read what people wrote in the app's DMs before it existed. */
+export function isHiddenFromToken({ app }: AppContext, { type }: Conversation, createdAt: number): boolean {
+  return type === 'dm' && createdAt < (app.tokenIssuedAt ?? 0);
 }
 
 /** Null for an app that does not exist or is deleted. */

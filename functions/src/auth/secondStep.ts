@@ -4,9 +4,11 @@
 
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { isTotpCode, MAX_SECOND_STEP_FAILURE_COUNT, SECOND_STEP_LOCK_DURATION_MS } from '@domain/auth/twoStep';
+import { USERS_PATH } from '@domain/auth/user';
 import type { CollectionPath, Stored } from '@domain/common/documents';
 import { MINUTE_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
+import { recordAuditEntry } from '../common/auditLog';
 import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { decryptSecret } from '../common/secretEncryption';
@@ -85,6 +87,9 @@ export async function verifySecondStep(dependencies: Dependencies, userId: strin
       transaction.set(reference, { ...updatedSecrets, failureCount: 0 });
       return null;
     }
+    const user = (await transaction.get(getCollection(dependencies.firestore, USERS_PATH).doc(userId))).data();
+    for (const workspaceId of user?.workspaceIds ?? [])
+      recordAuditEntry(dependencies, transaction, { workspaceId, action: 'secondStepFailed', actorId: userId });
     const failureCount = secrets.failureCount + 1;
     if (failureCount < MAX_SECOND_STEP_FAILURE_COUNT) {
       transaction.update(reference, { failureCount });

@@ -1,11 +1,11 @@
 // ─── auditLog ────────────────────────────────────────────────────────────────
-// The only writer of audit entries. No code updates or deletes one, except the purge of its workspace.
+// The only writer of audit entries. Only the deletion of an account or workspace changes one.
 
 import { uniq } from 'es-toolkit';
 import type { DocumentReference } from 'firebase-admin/firestore';
-import { AUDIT_ACTION_CATEGORIES, getAuditEntriesPath, type AuditEntry } from '@domain/audit/auditEntry';
+import { AUDIT_ACTION_CATEGORIES, AUDIT_ENTRIES_COLLECTION_ID, getAuditEntriesPath, type AuditEntry } from '@domain/audit/auditEntry';
 import type { Conversation } from '@domain/conversations/conversation';
-import { getCollection } from './collections';
+import { getCollection, getCollectionGroup } from './collections';
 import type { Dependencies } from './dependencies';
 
 /** `subject` and `value` must not contain message text, a secret or an invite code. */
@@ -40,4 +40,13 @@ export function recordAuditEntry(
 /** Every admin reads the log, so a private channel has no `subject`. */
 export function getChannelSubject({ isPublic, name }: Conversation): string | null {
   return isPublic ? name : null;
+}
+
+/** Erases `email` from the entries of its invitations, in every workspace. */
+export async function eraseInvitedAddress({ firestore }: Dependencies, email: string): Promise<void> {
+  const { docs } = await getCollectionGroup<AuditEntry>(firestore, AUDIT_ENTRIES_COLLECTION_ID)
+    .where('subject', '==', email)
+    .get();
+  const invitationEntries = docs.filter((document) => document.data().category === 'invitations');
+  await Promise.all(invitationEntries.map(({ ref }) => ref.update({ subject: null })));
 }

@@ -6,7 +6,6 @@ import {
   FieldValue,
   type DocumentReference,
   type Firestore,
-  type Precondition,
   type Transaction,
 } from 'firebase-admin/firestore';
 import { canPostTopLevel, canReadConversation, getPostingError } from '@domain/access/conversationAccess';
@@ -150,14 +149,13 @@ export function appendChannelMember(
   transaction: Transaction,
   channel: Conversation,
   userId: string,
-  precondition: Precondition = { exists: true },
 ): void {
   const key = getConversationKey(channel);
   transaction.set(getMembershipReference(firestore, key, userId), { id: channel.id, joinedAt: clock.getTime() });
   // A person can rejoin the workspace before their removal from its channels.
   if (channel.memberIds.includes(userId)) return;
   const memberIds = FieldValue.arrayUnion(userId);
-  transaction.update(getConversationReference(firestore, key), { memberIds }, precondition);
+  transaction.update(getConversationReference(firestore, key), { memberIds });
   transaction.update(getSummaryReference(firestore, key), {
     memberCount: FieldValue.increment(1),
     ...(!channel.isPublic && { memberIds }),

@@ -9,7 +9,7 @@ import { USERS_PATH } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
 import type { Conversation } from '@domain/conversations/conversation';
 import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
-import { recordAuditEntry } from '../common/auditLog';
+import { eraseInvitedAddress, recordAuditEntry } from '../common/auditLog';
 import type { CallableHandler, CallContext, SessionCaller } from '../common/callable';
 import { getCollection, requireData } from '../common/collections';
 import { updateConversation } from '../conversations/conversationStore';
@@ -20,6 +20,7 @@ import { isLastAdmin, listAdminIds, writeFormerMember } from '../workspaces/memb
 import { getUserMembersQuery } from '../access/members';
 import { listActivePersonIds, loadGeneralChannel } from '../workspaces/membership';
 import { insertRemovalRecord } from '../workspaces/removals';
+import { loadVerifiedEmail } from '../auth/emailVerification';
 import { getIdentitiesQuery } from '../auth/identities';
 import { verifyReauthentication } from '../security/reauthentication';
 
@@ -110,6 +111,9 @@ export const requestAccountDeletion: CallableHandler<'requestAccountDeletion'> =
   // Checked first as well, since re-authentication consumes a second-step code.
   assertDeletable(await previewAccountDeletion({}, context), acknowledgedWorkspaceIds);
   await verifyReauthentication(context, reauthentication);
+  // The purge does not know the address. An unverified one can be another person's.
+  const email = await loadVerifiedEmail(context, context.caller.userId);
+  if (email !== null) await eraseInvitedAddress(context, email);
   await markAccountDeleted(context, acknowledgedWorkspaceIds);
   // The deletion is committed and the purge repeats this step, so a failure is not the caller's.
   await revokeAccountAccess(context, context.caller.userId).catch((error: unknown) =>

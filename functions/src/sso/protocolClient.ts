@@ -36,6 +36,8 @@ export interface SsoAssertion {
   isEmailVerified: boolean;
   displayName: string | null;
   refreshToken: string | null;
+  /** Epoch milliseconds. Present if the provider limits the session. */
+  sessionEndTime?: number;
 }
 
 export interface ProtocolClient {

@@ -2,6 +2,7 @@
 // SAML 2.0 sign-in that the app starts. The response or its assertion must be signed.
 
 import type { Profile, SAML as ServiceProvider } from '@node-saml/node-saml';
+import { z } from 'zod';
 import { SECOND_MS } from '@domain/common/durations';
 import type { Dependencies } from '../common/dependencies';
 import { getCallbackUrl, type SsoConnection } from './connectionStore';
@@ -38,6 +39,12 @@ const ATTRIBUTE_NAMES = {
   surname: ['lastName', 'surname', `${CLAIMS_NAMESPACE}/surname`, 'urn:oid:2.5.4.4'],
 };
 
+const sessionLimitSchema = z.object({
+  Assertion: z.object({
+    AuthnStatement: z.tuple([z.object({ $: z.object({ SessionNotOnOrAfter: z.coerce.date() }) })], z.unknown()),
+  }),
+});
+
 function readAssertion(profile: Profile, domain: string): SsoAssertion {
   const listValues = (attribute: keyof typeof ATTRIBUTE_NAMES): string[] =>
     ATTRIBUTE_NAMES[attribute].flatMap((name) => profile[name]).filter((value) => typeof value === 'string');
@@ -53,7 +60,9 @@ function readAssertion(profile: Profile, domain: string): SsoAssertion {
   );
   const subject = profile.nameIDFormat === TRANSIENT_NAME_FORMAT ? email : profile.nameID;
   if (!subject) throw new Error('The assertion has neither a stable NameID nor an email attribute');
+  const [statement] = sessionLimitSchema.safeParse(profile.getAssertion?.()).data?.Assertion.AuthnStatement ?? [];
   return {
+    ...(statement && { sessionEndTime: statement.$.SessionNotOnOrAfter.getTime() }),
     issuer: profile.issuer,
     subject,
     email,

@@ -104,7 +104,7 @@ export function confirmIdentity(
   const id = getIdentityId(signIn);
   const identity = { id, userId, provider: 'sso', subject: assertion.subject, workspaceId } as const;
   transaction.set(getCollection(dependencies.firestore, IDENTITIES_PATH).doc(id), identity);
-  writeConfirmation(dependencies, transaction, connection, identity, assertion.refreshToken);
+  writeConfirmation(dependencies, transaction, connection, identity, assertion);
   return { userId, workspaceId, ssoConfirmationIds: { [workspaceId]: id } };
 }
 

@@ -19,7 +19,7 @@ import type { Dependencies } from '../common/dependencies';
 import { decryptSecret, encryptSecret } from '../common/secretEncryption';
 import { getConnectionRecords, type SsoConnection } from './connectionStore';
 import { connectProvider } from './connectProvider';
-import type { ProtocolClient } from './protocolClient';
+import type { ProtocolClient, SsoAssertion } from './protocolClient';
 
 type ConfirmationKey = Pick<SsoConfirmation, 'id' | 'userId'>;
 type ProviderLoader = (workspaceId: string) => Promise<{ connection: SsoConnection; client: ProtocolClient } | null>;
@@ -33,11 +33,11 @@ export function writeConfirmation(
   transaction: Transaction,
   connection: SsoConnection,
   { id, userId }: ConfirmationKey,
-  refreshToken: string | null,
+  { refreshToken, sessionEndTime = Infinity }: Pick<SsoAssertion, 'refreshToken' | 'sessionEndTime'>,
 ): void {
   const { workspaceId } = connection;
   const now = dependencies.clock.getTime();
-  const expiresAt = now + SSO_CONFIRMATION_LIFETIME_DAYS * DAY_MS;
+  const expiresAt = Math.min(now + SSO_CONFIRMATION_LIFETIME_DAYS * DAY_MS, sessionEndTime);
   transaction.set(getSsoConfirmations(dependencies, { workspaceId, userId }).doc(id), {
     id,
     workspaceId,
@@ -115,7 +115,7 @@ async function checkConfirmation(
   );
   if (nextToken === null) return revokeConfirmation(dependencies, leased);
   await writeIfUnchanged(dependencies, leased, (transaction) =>
-    writeConfirmation(dependencies, transaction, provider.connection, due, nextToken),
+    writeConfirmation(dependencies, transaction, provider.connection, due, { refreshToken: nextToken }),
   );
 }
 

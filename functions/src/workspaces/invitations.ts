@@ -6,6 +6,7 @@ import { DAY_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
 import { GENERAL_CHANNEL_ID } from '@domain/conversations/conversation';
 import { getMembersPath, WORKSPACES_PATH } from '@domain/workspaces/workspace';
+import { listVerifiedMembers } from '../access/members';
 import { recordAuditEntry } from '../common/auditLog';
 import type { CallableHandler, CallContext, MemberCaller } from '../common/callable';
 import { getCollection } from '../common/collections';
@@ -86,7 +87,8 @@ export const createInvitations: CallableHandler<'createInvitations'> = async (re
   const snapshots = await Promise.all(
     chunk(emails, MAX_IN_FILTER_SIZE).map((chunkEmails) => members.where('email', 'in', chunkEmails).get()),
   );
-  const memberEmails = uniq(snapshots.flatMap(({ docs }) => docs.map((document) => document.data().email)));
+  const matches = snapshots.flatMap(({ docs }) => docs.map((document) => document.data()));
+  const memberEmails = uniq((await listVerifiedMembers(firestore, matches)).map(({ email }) => email));
   const termsList = difference(emails, memberEmails).map((email) => ({ email, role, channelIds, accessEndsAt }));
   await writeInvitations(context, 'invitationCreated', termsList);
   return { invitedCount: termsList.length, memberEmails };

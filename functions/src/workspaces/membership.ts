@@ -1,18 +1,18 @@
 // ─── membership ──────────────────────────────────────────────────────────────
 // Decides on what terms a user is admitted to a workspace, and makes them a member.
 
-import { uniq, without } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import {
   FieldValue,
-  type DocumentSnapshot,
+  type DocumentReference,
   type Firestore,
-  type Precondition,
   type Query,
   type Transaction,
 } from 'firebase-admin/firestore';
 import { listPersonIds } from '@domain/apps/appId';
 import { getPublicProfile, USERS_PATH, type User } from '@domain/auth/user';
 import type { Stored } from '@domain/common/documents';
+import { MINUTE_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
 import { GENERAL_CHANNEL_ID, type Conversation } from '@domain/conversations/conversation';
 import { buildMemberNameIndex } from '@domain/search/nameIndex';
@@ -20,11 +20,13 @@ import {
   getMembersPath,
   MAX_WORKSPACE_MEMBER_COUNT,
   MAX_WORKSPACES_PER_USER,
+  WORKSPACES_PATH,
   type Member,
   type PersonRole,
 } from '@domain/workspaces/workspace';
 import { recordAuditEntry } from '../common/auditLog';
 import { getCollection, requireData } from '../common/collections';
+import { hashText } from '../common/crypto';
 import type { Dependencies } from '../common/dependencies';
 import {
   appendChannelMember,
@@ -41,11 +43,8 @@ import {
 } from './inviteStore';
 import type { Removal } from './removals';
 
-/**
- * Within this distance of the member limit, joins commit one at a time and cannot exceed it. A wider margin would
- * make a large burst outlast its requests' timeout.
- */
-const MEMBER_LIMIT_MARGIN = 10;
+/** Longer than a request. It frees the seat of a join that failed. */
+const RESERVATION_LIFETIME_MS = 2 * MINUTE_MS;
 
 export function writeMembership(
   { firestore, clock }: Dependencies,
@@ -108,7 +107,8 @@ interface Admission {
   accessEndsAt: number | null;
   /** The invite that the admission uses up. */
   invite: LoadedInvite | null;
-  channels: { channel: Conversation; precondition?: Precondition }[];
+  channels: Conversation[];
+  reservation: DocumentReference;
 }
 
 /** An invitation for the person's address decides their role, also when they come by a shared link or company SSO. */
@@ -131,6 +131,34 @@ async function selectInvite(
   return invitation;
 }
 
+/**
+ * Counts the people and the joins in progress as of this reservation's commit. So simultaneous joins cannot exceed the
+ * limit, and none waits for another. `addMember` deletes the reservation.
+ */
+async function reserveSeat(
+  { firestore, clock }: Dependencies,
+  workspaceId: string,
+  { email }: Applicant,
+): Promise<DocumentReference> {
+  const time = clock.getTime();
+  const reservations = firestore.collection(`${WORKSPACES_PATH}/${workspaceId}/seatReservations`);
+  const reservation = reservations.doc(hashText(email));
+  const { writeTime } = await reservation.set({ expiresAt: new Date(time + RESERVATION_LIFETIME_MS) });
+  const [general, guests, joins] = await firestore.runTransaction(
+    (snapshot) =>
+      Promise.all([
+        snapshot.get(getConversationReference(firestore, { workspaceId, conversationId: GENERAL_CHANNEL_ID })),
+        snapshot.get(getGuestsQuery(firestore, workspaceId).count()),
+        snapshot.get(reservations.where('expiresAt', '>', new Date(time)).count()),
+      ]),
+    { readOnly: true, readTime: writeTime },
+  );
+  const seatCount = listPersonIds(requireData(general).memberIds).length + guests.data().count + joins.data().count;
+  if (seatCount <= MAX_WORKSPACE_MEMBER_COUNT) return reservation;
+  await reservation.delete();
+  throw new DomainError('member-limit');
+}
+
 /** Decides a person's role and channels. It needs `runContendedTransaction`, and locks no channel before the commit. */
 export async function loadAdmission(
   dependencies: Dependencies,
@@ -139,34 +167,24 @@ export async function loadAdmission(
   request: AdmissionRequest,
 ): Promise<Admission> {
   const { firestore } = dependencies;
-  const [{ defaultChannelIds = [] }, invite, guestCount] = await Promise.all([
+  const [{ defaultChannelIds = [] }, invite] = await Promise.all([
     lockChannelVisibility(firestore, transaction, workspaceId),
     selectInvite(dependencies, workspaceId, request),
-    getGuestsQuery(firestore, workspaceId).count().get(),
   ]);
   const { role = 'member', channelIds = [], accessEndsAt = null } = invite?.recipient ?? {};
   const joinedIds = role === 'guest' ? channelIds : [GENERAL_CHANNEL_ID, ...defaultChannelIds, ...channelIds];
-  const loadSnapshot = (conversationId: string): Promise<DocumentSnapshot<Conversation>> =>
-    getConversationReference(firestore, { workspaceId, conversationId }).get();
-  const [general, snapshots] = await Promise.all([
-    loadSnapshot(GENERAL_CHANNEL_ID),
-    Promise.all(without(uniq(joinedIds), GENERAL_CHANNEL_ID).map(loadSnapshot)),
+  const [reservation, snapshots] = await Promise.all([
+    reserveSeat(dependencies, workspaceId, request.applicant),
+    Promise.all(
+      uniq(joinedIds).map((conversationId) => getConversationReference(firestore, { workspaceId, conversationId }).get()),
+    ),
   ]);
-  const memberCount = listPersonIds(requireData(general).memberIds).length + guestCount.data().count;
-  const remainingCount = MAX_WORKSPACE_MEMBER_COUNT - memberCount;
-  if (remainingCount <= 0) throw new DomainError('member-limit');
-
-  const channels: Admission['channels'] = snapshots
+  const channels = snapshots
     .flatMap((snapshot) => snapshot.data() ?? [])
     // A channel can have become private, or lost the inviter, since the invitation.
     .filter(({ isPublic, memberIds }) => isPublic || memberIds.includes(invite?.inviterId ?? ''))
-    .filter(({ archivedAt }) => archivedAt === null)
-    .map((channel) => ({ channel }));
-  if (role !== 'guest') {
-    const precondition = remainingCount > MEMBER_LIMIT_MARGIN ? undefined : { lastUpdateTime: general.updateTime };
-    channels.push({ channel: requireData(general), precondition });
-  }
-  return { workspaceId, role, accessEndsAt, invite, channels };
+    .filter(({ id, archivedAt }) => archivedAt === null && !(role === 'guest' && id === GENERAL_CHANNEL_ID));
+  return { workspaceId, role, accessEndsAt, invite, channels, reservation };
 }
 
 /** `transaction` must have found `user` not to be an active member. */
@@ -176,15 +194,15 @@ export function addMember(
   user: User,
   admission: Admission,
 ): void {
-  const { workspaceId, role, accessEndsAt, invite, channels } = admission;
+  const { workspaceId, role, accessEndsAt, invite, channels, reservation } = admission;
   writeMembership(dependencies, transaction, user, {
     workspaceId,
     role,
     isOnboarding: true,
     ...(accessEndsAt !== null && { accessEndsAt }),
   });
-  for (const { channel, precondition } of channels)
-    appendChannelMember(dependencies, transaction, channel, user.id, precondition);
+  for (const channel of channels) appendChannelMember(dependencies, transaction, channel, user.id);
+  transaction.delete(reservation);
   if (invite) {
     transaction.update(
       getInviteReference(dependencies.firestore, invite.id),

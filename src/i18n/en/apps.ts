@@ -15,7 +15,7 @@ export const apps = {
   showAll: 'Show all apps',
 
   channels: 'Channels',
-  channelsHint: 'The app reads and posts only in the channels that you add it to.',
+  channelsHint: 'The app reads and posts only in the channels that you add it to. Whoever has its token can read them.',
   addToChannel: 'Add to a channel',
   alreadyAdded: 'Already added',
   privateChannel: 'A private channel',

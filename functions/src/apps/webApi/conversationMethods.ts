@@ -18,7 +18,7 @@ import { getMessageReference } from '../../messages/messageStore';
 import { getText, listTexts, type JsonObject } from '../../slack/slackJson';
 import { encodeEntities } from '../../slack/writeSlackContent';
 import { getChannelType } from '../appEvents';
-import type { AppContext } from '../appStore';
+import { isHiddenFromToken, type AppContext } from '../appStore';
 import { SlackError } from '../slackError';
 import {
   convertMessages,
@@ -74,11 +74,12 @@ function parseBound(args: JsonObject, name: 'oldest' | 'latest'): number | null 
 
 /** The top level, newest first, or the thread of `parent`, which leads its first page. */
 async function listMessages(
-  { firestore }: AppContext,
+  context: AppContext,
   conversation: Conversation,
   parent: Message | null,
   args: JsonObject,
 ): Promise<JsonObject> {
+  const { firestore } = context;
   const key = getConversationKey(conversation);
   const path = getMessagesPath(key);
   const [oldest, latest] = [parseBound(args, 'oldest'), parseBound(args, 'latest')];
@@ -89,6 +90,7 @@ async function listMessages(
   if (latest !== null) query = query.where('createdAt', '<', getCreationRange(latest)[1]);
   const margin = parseFlag(args.inclusive) ? 0 : 1;
   const isListed = (message: Message): boolean =>
+    !isHiddenFromToken(context, conversation, message.createdAt) &&
     (message.deletedAt === null || Boolean(message.replyCount)) &&
     getMicroseconds(message) >= (oldest ?? -Infinity) + margin &&
     getMicroseconds(message) <= (latest ?? Infinity) - margin;
@@ -127,7 +129,7 @@ export const conversationMethods: Record<string, WebApiMethod> = {
     const parent = message?.parentId
       ? (await getMessageReference(context.firestore, { ...key, messageId: message.parentId }).get()).data()
       : message;
-    if (!parent) throw new SlackError('thread_not_found');
+    if (!parent || isHiddenFromToken(context, conversation, parent.createdAt)) throw new SlackError('thread_not_found');
     return listMessages(context, conversation, parent, args);
   },
 

@@ -14,7 +14,7 @@ import {
 import type { Message } from '@domain/messages/message';
 import { getCollection } from '../../common/collections';
 import { getText, type JsonObject } from '../../slack/slackJson';
-import type { AppContext } from '../appStore';
+import { isHiddenFromToken, type AppContext } from '../appStore';
 import { SlackError } from '../slackError';
 import { findMessage } from '../slackMessages';
 
@@ -57,7 +57,7 @@ export async function requireConversation(context: AppContext, channel: unknown)
 
 export async function requireMessage(context: AppContext, conversation: Conversation, ts: unknown): Promise<Message> {
   const message = await findMessage(context.firestore, getConversationKey(conversation), getText(ts));
-  if (message?.deletedAt !== null) throw new SlackError('message_not_found');
+  if (message?.deletedAt !== null || isHiddenFromToken(context, conversation, message.createdAt)) throw new SlackError('message_not_found');
   return message;
 }
 

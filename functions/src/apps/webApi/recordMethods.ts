@@ -2,22 +2,24 @@
 // The Web API's `tasks.*` and `decisions.list`, which Slack does not have.
 
 import { randomUUID } from 'node:crypto';
-import { clamp } from 'es-toolkit';
+import { clamp, compact, uniq } from 'es-toolkit';
 import { isAppId } from '@domain/apps/appId';
 import { callableContracts } from '@domain/callables';
 import { MAX_PAGE_SIZE, type Page } from '@domain/common/pages';
 import { parseInput } from '@domain/common/validation';
+import { getConversationsPath } from '@domain/conversations/conversation';
 import type { Decision } from '@domain/decisions/decision';
 import { buildMessageLink } from '@domain/messages/messageLink';
 import { getSourceLocation, type SourcedRecord } from '@domain/tasks/recordSource';
 import type { Task } from '@domain/tasks/task';
 import { requireData } from '../../common/collections';
+import { loadDocumentsById } from '../../common/loadDocumentsById';
 import { listDecisions } from '../../decisions/decisions';
 import { getText, type JsonObject } from '../../slack/slackJson';
 import { getTaskReference } from '../../tasks/taskAccess';
 import { createTask, listTasks } from '../../tasks/tasks';
 import { assertCanWrite } from '../appMessages';
-import type { AppContext } from '../appStore';
+import { isHiddenFromToken, type AppContext } from '../appStore';
 import { SlackError } from '../slackError';
 import { convertToSeconds } from '../slackMessages';
 import { parseId, requireConversation, requireMessage, type WebApiMethod } from './methodArguments';
@@ -78,6 +80,15 @@ async function buildPageRequest(context: AppContext, { channel, cursor, limit }:
   };
 }
 
+async function listVisibleRecords<Item extends Task | Decision>(context: AppContext, { items }: Page<Item>): Promise<Item[]> {
+  const conversationIds = uniq(compact(items.map(({ sourceConversationId }) => sourceConversationId)));
+  const conversations = await loadDocumentsById(context.firestore, getConversationsPath(context.app.workspaceId), conversationIds);
+  return items.filter(({ sourceConversationId, createdAt }) => {
+    const conversation = conversations.get(sourceConversationId ?? '');
+    return !conversation || !isHiddenFromToken(context, conversation, createdAt);
+  });
+}
+
 function getPageFields({ nextCursor }: Page<unknown>): JsonObject {
   return { has_more: nextCursor !== null, response_metadata: { next_cursor: nextCursor ?? '' } };
 }
@@ -112,12 +123,14 @@ export const recordMethods: Record<string, WebApiMethod> = {
       status: getText(args.status) || undefined,
     };
     const page = await listTasks(parseInput(callableContracts.listTasks.request, request), context);
-    return { tasks: page.items.map((task) => convertTask(context, task)), ...getPageFields(page) };
+    const tasks = await listVisibleRecords(context, page);
+    return { tasks: tasks.map((task) => convertTask(context, task)), ...getPageFields(page) };
   },
 
   'decisions.list': async (context, args) => {
     const request = parseInput(callableContracts.listDecisions.request, await buildPageRequest(context, args));
     const page = await listDecisions(request, context);
-    return { decisions: page.items.map((decision) => convertDecision(context, decision)), ...getPageFields(page) };
+    const decisions = await listVisibleRecords(context, page);
+    return { decisions: decisions.map((decision) => convertDecision(context, decision)), ...getPageFields(page) };
   },
 };
