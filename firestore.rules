@@ -63,6 +63,12 @@ service cloud.firestore {
       return isText(value, maxLength) && value.matches('[^\\n\\v\\f\\r\\x{85}\\x{2028}\\x{2029}]*');
     }
 
+    // Limits the rate of a document that others listen to, or that starts a trigger.
+    function isIntervalOver(fieldName, intervalMs) {
+      return resource == null
+        || request.time >= resource.data.get(fieldName, timestamp.value(0)) + duration.value(intervalMs, 'ms');
+    }
+
     // ─── Server status ───────────────────────────────────────────────────────
 
     match /system/status {
@@ -371,7 +377,9 @@ service cloud.firestore {
         allow create, update: if isOwner(userId) && hasExactKeys(['isActive', 'timeZone', 'updatedAt'])
           && request.resource.data.isActive is bool
           && isText(request.resource.data.timeZone, 64)
-          && request.resource.data.updatedAt == request.time;
+          && request.resource.data.updatedAt == request.time
+          // Going offline never waits, since an app in the background cannot repeat a refused write.
+          && (isIntervalOver('updatedAt', 500) || (resource.data.isActive && !request.resource.data.isActive));
       }
 
       match /exports/{exportId} {
@@ -448,6 +456,7 @@ service cloud.firestore {
               && request.resource.data.lineIds is list
               && request.resource.data.lineIds.join(',').size() <= 120000
               && request.resource.data.updatedAt == request.time
+              && isIntervalOver('updatedAt', 500)
               && canPost(getConversation(conversationId))
               && hasJoinedCall(userId);
           }
@@ -495,7 +504,7 @@ service cloud.firestore {
             && hasExactKeys(['parentId', 'updatedAt'])
             && isOptionalId(request.resource.data.parentId)
             && request.resource.data.updatedAt == request.time
-            && (resource == null || request.time >= resource.data.updatedAt + duration.value(500, 'ms'));
+            && isIntervalOver('updatedAt', 500);
         }
 
         match /messages/{messageId} {

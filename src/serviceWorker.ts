@@ -7,7 +7,7 @@ import { delay } from 'es-toolkit';
 import { clientsClaim } from 'workbox-core';
 import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
-import type { PushMessage } from '@domain/notifications/push';
+import type { PushMessage, PushRevision } from '@domain/notifications/push';
 import { getPushTag } from '@domain/notifications/pushGroups';
 import { getTargetPath } from '@domain/notifications/targetPath';
 import { calls } from '@/i18n/en/calls';
@@ -43,24 +43,28 @@ async function isNotificationRequired(): Promise<boolean> {
   return subscription !== null && new URL(subscription.endpoint).hostname.endsWith('.push.apple.com');
 }
 
-async function handlePush(message: PushMessage): Promise<void> {
+/** A browser must show something for each push, so a withdrawn notification loses its text instead of closing. */
+async function handlePush(payload: PushMessage | PushRevision): Promise<void> {
+  const isRevision = 'revised' in payload;
+  const message = isRevision ? { ...payload.revised, ...(payload.content ?? { title: notifications.withdrawn, body: '' }) } : payload;
   const focusedTab = (await listTabs()).find(({ focused }) => focused);
-  focusedTab?.postMessage({ type: 'received', message } satisfies WorkerEvent);
-  if (focusedTab && !(await isNotificationRequired())) return;
+  if (!isRevision) focusedTab?.postMessage({ type: 'received', message } satisfies WorkerEvent);
+  if (focusedTab && !(await isNotificationRequired())) return closeNotification(message);
   const isCall = message.target.kind === 'call';
   const options = {
     body: message.body,
     data: message,
     icon: '/icon-192.png',
     tag: getPushTag(message),
-    renotify: true,
-    silent: focusedTab !== undefined,
+    renotify: !isRevision,
+    silent: isRevision || focusedTab !== undefined,
     requireInteraction: isCall,
     actions: isCall ? CALL_ACTIONS : [],
   };
   await self.registration.showNotification(message.title, options);
   if (focusedTab) return closeNotification(message);
-  await self.navigator.setAppBadge?.(message.badgeCount);
+  if (isRevision) return;
+  await self.navigator.setAppBadge?.(payload.badgeCount);
   if (!isCall) return;
   // No push follows when the call is answered on another device.
   await delay(RING_TIMEOUT_MS);
@@ -82,5 +86,5 @@ clientsClaim();
 
 // A new version waits until the user accepts it, since open tabs load their lazy code from the current one's cache.
 self.addEventListener('message', ({ data }) => data === 'activate' && void self.skipWaiting());
-self.addEventListener('push', (event) => event.data && event.waitUntil(handlePush(event.data.json() as PushMessage)));
+self.addEventListener('push', (event) => event.data && event.waitUntil(handlePush(event.data.json() as PushMessage | PushRevision)));
 self.addEventListener('notificationclick', (event) => event.waitUntil(handleClick(event)));

@@ -42,6 +42,12 @@ export const pushMessageSchema = z.object({
 /** A silent push that removes the notifications of some groups from a phone. */
 export const pushDismissalSchema = z.object({ dismissedGroupIds: z.array(z.string()), badgeCount: z.int() });
 
+/** Follows a change of a delivered push's source. Null `content` withdraws the push. */
+export const pushRevisionSchema = z.object({
+  revised: pushMessageSchema.pick({ id: true, target: true, isAlwaysShown: true }),
+  content: pushMessageSchema.pick({ title: true, body: true }).nullable(),
+});
+
 export const pushAddressSchema = z.discriminatedUnion('platform', [
   z.object({ platform: z.enum(['ios', 'android']), token: z.string().regex(/^[\w:.-]{1,1024}$/) }),
   z.object({
@@ -56,6 +62,7 @@ export type NotificationTarget = z.output<typeof notificationTargetSchema>;
 export type CallTarget = Extract<NotificationTarget, { kind: 'call' }>;
 export type PushMessage = z.output<typeof pushMessageSchema>;
 export type PushDismissal = z.output<typeof pushDismissalSchema>;
+export type PushRevision = z.output<typeof pushRevisionSchema>;
 export type PushAddress = z.output<typeof pushAddressSchema>;
 
 function formatPushBody({ text, files }: MessagePreview): string {

@@ -17,6 +17,7 @@ import {
 const NOTES_PATH = `${PUBLIC_CHANNEL_PATH}/meetingNotes/call1`;
 const SECTION_PATH = `${NOTES_PATH}/noteSections/owner`;
 const section = { body: 'Ship on Friday', lineIds: ['1-0'], revision: 1, updatedAt: serverTimestamp() };
+const storedSection = { ...section, updatedAt: new Date(0) };
 
 beforeEach(() =>
   writeDocuments({
@@ -28,7 +29,7 @@ beforeEach(() =>
 
 test('a participant writes only their own section', async () => {
   expect(await listCreators(SECTION_PATH, { ...section, body: 'x'.repeat(MAX_NOTE_LENGTH) })).toEqual(['owner']);
-  expect(await listUpdaters(SECTION_PATH, section, { ...section, body: '', lineIds: [], revision: 2 })).toEqual([
+  expect(await listUpdaters(SECTION_PATH, storedSection, { ...section, body: '', lineIds: [], revision: 2 })).toEqual([
     'owner',
   ]);
   expect(await listDeleters(SECTION_PATH, section)).toEqual([]);
@@ -45,7 +46,7 @@ test.each([
   ['a client timestamp', { updatedAt: new Date(0) }],
   ['an unknown field', { summary: 'x' }],
 ])('a section with %s is refused', async (_name, changes) => {
-  expect(await listUpdaters(SECTION_PATH, section, { ...section, revision: 2, ...changes })).toEqual([]);
+  expect(await listUpdaters(SECTION_PATH, storedSection, { ...section, revision: 2, ...changes })).toEqual([]);
 });
 
 test.each([
@@ -65,4 +66,9 @@ test.each([
   [`${NOTES_PATH}/transcriptionLedgers/call1`, { chargedSeconds: [1] }],
 ])('no client writes %s', async (path, fields) => {
   expect(await listWriters(path, fields, fields)).toEqual([]);
+});
+
+test('a section is written at most twice a second', async () => {
+  const recentSection = { ...section, updatedAt: new Date(Date.now() + 3_600_000) };
+  expect(await listUpdaters(SECTION_PATH, recentSection, { ...section, revision: 2 })).toEqual([]);
 });

@@ -2,7 +2,7 @@
 // Makes the notifications of one source, such as a message, equal to its current state. A delivery record per source
 // lists the notified users, so a repeated or late call queues nothing twice.
 
-import { difference, isEqual, pickBy, union } from 'es-toolkit';
+import { difference, intersection, isEqual, pick, pickBy, union } from 'es-toolkit';
 import type { Firestore, QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 import type { CollectionPath } from '@domain/common/documents';
@@ -20,6 +20,7 @@ import { hashText } from '../common/crypto';
 import type { Dependencies } from '../common/dependencies';
 import { insertPendingEmail, isEmailedType } from './pendingEmails';
 import { getPendingPushesPath, insertPendingPush, sendNewPush, type PendingPush } from './pendingPushes';
+import { buildPushRecord, revisePush, type PushRecord, type UserRevision } from './pushRevisions';
 import { loadRecipients, type NotificationOrigin, type Recipient } from './recipients';
 
 const MAX_USERS_PER_TRANSACTION = 400;
@@ -58,11 +59,16 @@ interface NotificationSource {
 interface BatchResult {
   userIds: string[];
   pendingPush: PendingPush | null;
+  /** The source's push before the first batch. */
+  previousPush: PushRecord | undefined;
+  revisions: UserRevision[];
 }
 
 interface Delivery {
   id: string;
   notifiedUserIds: string[];
+  /** Absent for a ringing call, whose end withdraws its push, and in a migrated record. */
+  push?: PushRecord;
   /** Absent once the source has had an entry, since the record then locates text that its deletion must erase. */
   expiresAt?: number;
 }
@@ -167,11 +173,21 @@ function updatePendingPushes(
   }
 }
 
+/** Someone who has lost access, or whom the source no longer concerns, does not get its new text. */
+function listRevisions(event: NotificationEvent | null, userIds: string[], recipients: Recipient[]): UserRevision[] {
+  const audienceIds = new Set(event?.audiences.flatMap((audience) => audience.userIds));
+  return userIds.map((userId) => {
+    const isConcerned = audienceIds.has(userId) && recipients.some((recipient) => recipient.userId === userId);
+    return { userId, content: event && isConcerned ? pick(event.push, ['title', 'body']) : null };
+  });
+}
+
 async function writeNextBatch(
   dependencies: Dependencies,
   transaction: Transaction,
   { id, workspaceId, loadEvent }: NotificationSource & { id: string },
   processedUserIds: string[],
+  previousBatch: BatchResult | undefined,
 ): Promise<BatchResult> {
   const { firestore } = dependencies;
   const deliveryReference = getCollection(firestore, getDeliveriesPath(workspaceId)).doc(id);
@@ -209,15 +225,24 @@ async function writeNextBatch(
     if (audience && !notifiedUserIds.includes(key.userId))
       newRecipients.push({ ...recipient, type: getAudienceType(audience) });
   }
-  if (newRecipients.length > 0 || isListed !== wasListed) {
+  const push = event && event.push.target.kind !== 'call' ? buildPushRecord({ id, ...event.push }) : undefined;
+  const { previousPush } = previousBatch ?? { previousPush: delivery.data()?.push };
+  const isRevised = previousPush !== undefined && previousPush.textHash !== push?.textHash;
+  if (newRecipients.length > 0 || isListed !== wasListed || (push && isRevised)) {
     transaction.set(deliveryReference, {
       id,
       notifiedUserIds: [...notifiedUserIds, ...newRecipients.map(({ userId }) => userId)],
+      ...(push && { push }),
       ...(!isListed && { expiresAt: dependencies.clock.getTime() + PUSH_ONLY_RECORD_LIFETIME_MS }),
     });
   }
   if (!event && delivery.exists && userIds.length < MAX_USERS_PER_TRANSACTION) transaction.delete(deliveryReference);
-  return { userIds, pendingPush: event && enqueueAlerts(dependencies, transaction, id, event, newRecipients) };
+  return {
+    userIds,
+    previousPush,
+    pendingPush: event && enqueueAlerts(dependencies, transaction, id, event, newRecipients),
+    revisions: isRevised ? listRevisions(event, intersection(userIds, notifiedUserIds), recipients) : [],
+  };
 }
 
 /** Applies access and preferences, creates, updates or deletes each user's notification, and alerts each user once. */
@@ -226,16 +251,21 @@ export async function notifyUsers(dependencies: Dependencies, source: Notificati
   const processedUserIds: string[] = [];
   const pushes: Promise<void>[] = [];
   try {
-    let batch: BatchResult;
+    let batch: BatchResult | undefined;
     do {
+      const previousBatch: BatchResult | undefined = batch;
       batch = await dependencies.firestore.runTransaction((transaction) =>
-        writeNextBatch(dependencies, transaction, { ...source, id }, processedUserIds),
+        writeNextBatch(dependencies, transaction, { ...source, id }, processedUserIds, previousBatch),
       );
       processedUserIds.push(...batch.userIds);
       // A push that fails stays queued for the schedule.
       if (batch.pendingPush)
         pushes.push(
           sendNewPush(dependencies, batch.pendingPush).catch((error: unknown) => logError(`Push ${id} failed`, error)),
+        );
+      if (batch.previousPush && batch.revisions.length > 0)
+        pushes.push(
+          revisePush(dependencies, id, batch.previousPush, batch.revisions).catch((error: unknown) => logError(`The revision of push ${id} failed`, error)),
         );
     } while (batch.userIds.length === MAX_USERS_PER_TRANSACTION);
   } finally {

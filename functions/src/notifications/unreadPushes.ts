@@ -23,6 +23,10 @@ function decodeAlerts(snapshot: { get: (fieldName: string) => unknown }): Alerts
   return (snapshot.get('alertsByGroupId') ?? {}) as AlertsByGroupId;
 }
 
+export async function loadUnreadAlerts(firestore: Firestore, workspaceId: string, userId: string): Promise<AlertsByGroupId> {
+  return decodeAlerts(await getUnreadReference(firestore, workspaceId, userId).get());
+}
+
 /** Keeps the newest MAX_GROUP_COUNT groups. It takes no lock, since concurrent pushes merge different keys. */
 export async function recordUnreadPush(firestore: Firestore, userId: string, alert: Alert): Promise<void> {
   const reference = getUnreadReference(firestore, alert.target.workspaceId, userId);

@@ -1,11 +1,11 @@
 // ─── pushSender ─────────────────────────────────────────────────────────────
 // The interface to a push gateway, or to the push services of browsers.
 
-import type { PushAddress, PushDismissal, PushMessage } from '@domain/notifications/push';
+import type { PushAddress, PushDismissal, PushMessage, PushRevision } from '@domain/notifications/push';
 
 export interface PushDelivery<Address extends PushAddress = PushAddress> {
   address: Address;
-  payload: PushMessage | PushDismissal;
+  payload: PushMessage | PushDismissal | PushRevision;
   /** The time to live of the push for an offline device. */
   timeToLiveMs: number;
 }

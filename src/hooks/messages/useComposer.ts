@@ -74,14 +74,14 @@ export function useComposer({
   onSend,
 }: ComposerOptions): ComposerState {
   const { t } = useTranslation();
-  const { firebase, drafts, outbox, stagedFiles, userId } = useSession();
+  const { firebase, drafts, outbox, stagedFiles, unsavedEdits, userId } = useSession();
   const draft = useDraft(timelineKey);
   const encoder = useTextEncoder();
   const originalText = editedMessage ? encoder.decodeText(editedMessage.text) : '';
-  const unsavedEdit = drafts.unsavedEdits.get(getDraftKey(timelineKey));
+  const unsavedEdit = unsavedEdits.getEdit(getDraftKey(timelineKey));
   const [editedText, setEditedText] = useState(unsavedEdit?.text ?? originalText);
   const [editPickedIds, setEditPickedIds] = useState(unsavedEdit?.pickedMentionIds ?? []);
-  useDiscardConfirmation(editedMessage !== null && editedText !== originalText, { onDiscard: onEditEnd });
+  useDiscardConfirmation(editedMessage !== null && editedText !== originalText, { onDiscard: onEditEnd, isStored: true });
   const text = editedMessage ? editedText : (draft?.text ?? '');
   const storedPickedIds = editedMessage ? editPickedIds : (draft?.pickedMentionIds ?? []);
   const commands = useCommands(conversation, timelineKey, encoder, !editedMessage && /^\s*\//.test(text));
@@ -99,7 +99,7 @@ export function useComposer({
       pickedId === undefined ? storedPickedIds : [...without(storedPickedIds, pickedId), pickedId];
     setFailure(null);
     if (editedMessage) {
-      drafts.unsavedEdits.set(getDraftKey(timelineKey), { message: editedMessage, text: nextText, pickedMentionIds });
+      unsavedEdits.saveEdit(getDraftKey(timelineKey), { message: editedMessage, text: nextText, pickedMentionIds }).catch((error: unknown) => setFailure({ error, options: {} }));
       setEditPickedIds(pickedMentionIds);
       return setEditedText(nextText);
     }

@@ -2,8 +2,10 @@
 // Which message of a timeline the composer edits.
 
 import { useState } from 'react';
+import { useStore } from 'zustand';
 import type { Message, TimelineKey } from '@domain/messages/message';
 import { getMessagePolicy } from '@domain/messages/messageKinds';
+import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { getDraftKey } from '@/services/messages/draftStore';
 import type { ListedMessage } from '@/services/messages/timelineRows';
@@ -20,18 +22,17 @@ interface MessageEditing {
 }
 
 export function useMessageEditing(timelineKey: TimelineKey, rows: ListedMessage[], hasNewer: boolean): MessageEditing {
-  const { drafts, userId } = useSession();
+  const { unsavedEdits, userId } = useSession();
   const draftKey = getDraftKey(timelineKey);
-  const [selectedMessage, setSelectedMessage] = useState<Message | null | undefined>(
-    drafts.unsavedEdits.get(draftKey)?.message,
-  );
+  const restoredMessage = useStore(unsavedEdits.store, (edits) => edits[draftKey]?.message);
+  const [selectedMessage = restoredMessage, setSelectedMessage] = useState<Message | null>();
   const editedMessage = useEditedMessage(selectedMessage ?? null);
   const replaceEdit = (message: Message | null): void => {
-    drafts.unsavedEdits.delete(draftKey);
+    unsavedEdits.removeEdit(draftKey).catch(showErrorToast);
     setSelectedMessage(message);
   };
   const setEditedMessage = (message: Message | null): void => {
-    if (message === null || !drafts.unsavedEdits.has(draftKey)) replaceEdit(message);
+    if (message === null || !unsavedEdits.getEdit(draftKey)) replaceEdit(message);
     else if (message.id !== editedMessage?.id)
       void confirmDiscard().then((isConfirmed) => isConfirmed && replaceEdit(message));
   };

@@ -105,4 +105,5 @@ export const notifications = {
   unread: 'Unread',
   unreadCount: '{{count}} unread',
   weekdays: { Mon: 'Mon', Tue: 'Tue', Wed: 'Wed', Thu: 'Thu', Fri: 'Fri', Sat: 'Sat', Sun: 'Sun' },
+  withdrawn: 'This notification was removed',
 };

@@ -4,7 +4,7 @@
 import { omit } from 'es-toolkit';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import type { Message, TimelineKey } from '@domain/messages/message';
+import type { TimelineKey } from '@domain/messages/message';
 import type { UserStorage } from '../common/userStorage';
 import type { SessionPart } from '../session/sessionPart';
 
@@ -24,8 +24,6 @@ export function getDraftKey({ workspaceId, conversationId, parentId }: TimelineK
 
 export class DraftStore implements SessionPart {
   readonly store = createStore<Record<string, Draft>>(() => ({}));
-  /** By draft key: the unsaved edit of a timeline, which outlives its composer but not the session. */
-  readonly unsavedEdits = new Map<string, { message: Message; text: string; pickedMentionIds: string[] }>();
 
   constructor(private readonly storage: UserStorage) {}
 

@@ -1,6 +1,7 @@
 // ─── noteWriter ──────────────────────────────────────────────────────────────
 // Writes the user's section in a transaction, so that it cannot overwrite an edit from their other device.
 
+import { retry } from 'es-toolkit';
 import { runTransaction, serverTimestamp } from 'firebase/firestore';
 import { getNoteSectionsPath } from '@domain/notes/meetingNotes';
 import { mergeNoteBodies } from '@domain/notes/mergeNoteBodies';
@@ -10,11 +11,19 @@ import { getDocumentReference } from '../common/collections';
 import { runRequest } from '../common/requests';
 import { EMPTY_NOTE_VERSION, type NoteWriter } from './noteDraftStore';
 
+/** The rules refuse a section's write within this time of the previous one. */
+const MIN_WRITE_INTERVAL_MS = 500;
+
+function runSpacedRequest<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
+  const shouldRetry = (error: unknown): boolean => (error as { code?: unknown }).code === 'permission-denied';
+  return runRequest(() => retry(sendRequest, { retries: 2, delay: MIN_WRITE_INTERVAL_MS, shouldRetry }));
+}
+
 export function createNoteWriter(firebase: FirebaseClient, userId: string): NoteWriter {
   return {
     mergeBodies: mergeNoteBodies,
     updateSection: (key, getBody) =>
-      runRequest(() =>
+      runSpacedRequest(() =>
         runTransaction(firebase.firestore, async (transaction) => {
           const reference = getDocumentReference(firebase, getNoteSectionsPath(key), userId);
           const section = (await transaction.get(reference)).data();

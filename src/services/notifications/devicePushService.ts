@@ -13,9 +13,11 @@ import {
   pushAddressSchema,
   pushDismissalSchema,
   pushMessageSchema,
+  pushRevisionSchema,
   RINGTONE_FILE_NAME,
   type CallTarget,
   type PushMessage,
+  type PushRevision,
 } from '@domain/notifications/push';
 import { getPushGroupId } from '@domain/notifications/pushGroups';
 import { STORAGE_PREFIX } from '../common/userStorage';
@@ -48,7 +50,24 @@ function setBadgeCount(count: number): Promise<unknown> {
   return Platform.OS === 'ios' ? Notifications.setBadgeCountAsync(count) : Promise.resolve();
 }
 
-async function applyDismissal(dataString: string | undefined): Promise<void> {
+/** An edited notification is shown again without sound or banner. One that the user has dismissed stays away. */
+async function applyRevision({ revised, content }: PushRevision): Promise<void> {
+  for (const notification of await Notifications.getPresentedNotificationsAsync()) {
+    if (parseMessage(notification)?.id !== revised.id) continue;
+    const { identifier } = notification.request;
+    await Notifications.dismissNotificationAsync(identifier);
+    if (!content) continue;
+    await Notifications.scheduleNotificationAsync({
+      identifier,
+      content: { ...content, data: { ...revised, ...content }, sound: false, interruptionLevel: 'passive' },
+      trigger: Platform.OS === 'android' ? { channelId: ANDROID_CHANNEL_IDS.activity } : null,
+    });
+  }
+}
+
+async function applySilentPush(dataString: string | undefined): Promise<void> {
+  const revision = pushRevisionSchema.safeParse(parseJson(dataString)).data;
+  if (revision) return applyRevision(revision);
   const dismissal = pushDismissalSchema.safeParse(parseJson(dataString)).data;
   if (dismissal) await Promise.all([dismissGroups(dismissal.dismissedGroupIds), setBadgeCount(dismissal.badgeCount)]);
 }
@@ -113,7 +132,7 @@ export function createDevicePushService(): PushService {
     if (target?.kind === 'call') await declineCall?.(target);
   };
   TaskManager.defineTask<Notifications.NotificationTaskPayload>(TASK_NAME, ({ data }) =>
-    'actionIdentifier' in data ? handleDecline(data) : applyDismissal(data.data.dataString),
+    'actionIdentifier' in data ? handleDecline(data) : applySilentPush(data.data.dataString),
   );
 
   return {

@@ -28,7 +28,7 @@ export function publishPresence(
   userId: string,
   isActive: boolean,
 ): void {
-  // A failure is ignored: the next heartbeat, or PRESENCE_TIMEOUT_MS, corrects the state.
+  // A failure is ignored: PresenceHeartbeat's listener, the next heartbeat or PRESENCE_TIMEOUT_MS, corrects the state.
   runRequest(() =>
     setDoc(getDocumentReference(firebase, getPresencePath(workspaceId), userId), {
       id: userId,

@@ -20,6 +20,7 @@ import type { MediaStore } from '../media/mediaStore';
 import { createPresignedMediaStore } from '../media/presignedMediaStore';
 import { StagedFileStore } from '../media/uploads/stagedFiles';
 import { DraftStore } from '../messages/draftStore';
+import { UnsavedEditStore } from '../messages/unsavedEditStore';
 import { HistoryRegistry } from '../messages/historyRegistry';
 import { createMessageReader, createMessageWriter } from '../messages/messageStore';
 import { NoteDraftStore } from '../notes/noteDraftStore';
@@ -38,6 +39,7 @@ export interface SessionIdentity {
 export interface UserSession extends SessionIdentity {
   calls: CallController;
   drafts: DraftStore;
+  unsavedEdits: UnsavedEditStore;
   emojiPreferences: EmojiPreferences;
   firebase: FirebaseClient;
   histories: HistoryRegistry;
@@ -83,6 +85,7 @@ export function createUserSession(
     (await import('../calls/deviceSessionFactory')).createDeviceSessionFactory(identity.userId, createCallTransport),
   );
   const drafts = new DraftStore(storage);
+  const unsavedEdits = new UnsavedEditStore(storage);
   const noteDrafts = new NoteDraftStore(storage, async () =>
     (await runRequest(() => import('../notes/noteWriter'))).createNoteWriter(firebase, identity.userId),
   );
@@ -104,7 +107,7 @@ export function createUserSession(
     reportError: crashReporter.reportError,
   });
 
-  const parts: SessionPart[] = [calls, drafts, emojiPreferences, liveQueries, noteDrafts, histories, outbox];
+  const parts: SessionPart[] = [calls, drafts, unsavedEdits, emojiPreferences, liveQueries, noteDrafts, histories, outbox];
   const runOnParts = (runStep: (part: SessionPart) => Promise<void> | void): Promise<unknown> =>
     Promise.all(parts.map(async (part) => runStep(part)));
   const restoration = runOnParts((part) => part.restoreState?.()).catch(crashReporter.reportError);
@@ -145,6 +148,7 @@ export function createUserSession(
     ...identity,
     calls,
     drafts,
+    unsavedEdits,
     emojiPreferences,
     firebase,
     histories,

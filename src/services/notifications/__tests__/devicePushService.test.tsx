@@ -9,6 +9,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6, MAX: 7 },
   dismissNotificationAsync: jest.fn(),
   getPresentedNotificationsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
   registerTaskAsync: jest.fn(),
   setBadgeCountAsync: jest.fn(),
   setNotificationCategoryAsync: jest.fn(),
@@ -124,4 +125,22 @@ test('a silent push removes the notifications of one group, and sets the badge o
   await runTask({ data: { data: { dataString } } });
   expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([['n1']]);
   expect(Notifications.setBadgeCountAsync.mock.calls).toEqual(Platform.select({ ios: [[2]], android: [] }));
+});
+
+test('a revision replaces or removes only a notification that is shown', async () => {
+  const target = { kind: 'conversation', ...key };
+  const content = { title: 'Ana', body: 'Typo' };
+  Notifications.getPresentedNotificationsAsync.mockResolvedValue(
+    ['1', '2', '3'].map((id) => createNotification(`n${id}`, { id, target, title: 'Ana', body: 'Tpyo' })),
+  );
+  for (const revision of [
+    { revised: { id: '1', target }, content },
+    { revised: { id: '2', target }, content: null },
+    { revised: { id: '4', target }, content },
+  ])
+    await runTask({ data: { data: { dataString: JSON.stringify(revision) } } });
+  expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([['n1'], ['n2']]);
+  expect(Notifications.scheduleNotificationAsync.mock.calls).toMatchObject([
+    [{ identifier: 'n1', content: { ...content, sound: false, data: { id: '1', target, ...content } } }],
+  ]);
 });
