@@ -3,7 +3,7 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-// The browser's QR decoder.
+// The browser's decoders of QR codes and of images in PDFs.
 config.resolver.assetExts.push('wasm');
 
 // A library's modules are evaluated at their first use, so startup evaluates only the modules that it uses. The app's

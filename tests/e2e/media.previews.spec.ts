@@ -74,12 +74,14 @@ test('a PDF shows its first page and page count, and is listed in Files @accepta
 }) => {
   const url = getConversationUrl(team.general);
   const [anaPage, boPage] = await Promise.all([team.ana, team.bo].map((account) => openDevice(account, url)));
-  await sendFiles(anaPage, ['document-7-pages.pdf', 'document-truncated.pdf'].map(getFixturePath));
+  await sendFiles(anaPage, ['document-7-pages.pdf', 'document-jpeg2000.pdf', 'document-truncated.pdf'].map(getFixturePath));
 
   const pdf = getButton(boPage, 'Open document-7-pages.pdf');
   await expect(pdf).toContainText('7 pages · 2.7 KB');
   const { red, blue } = (await readThumbnail(pdf)).getColor(0.9, 0.03);
   expect(blue - red).toBeGreaterThan(100);
+  const scanColor = (await readThumbnail(getButton(boPage, 'Open document-jpeg2000.pdf'))).getColor(0.5, 0.5);
+  expect(scanColor.blue - scanColor.red).toBeGreaterThan(100);
   const truncatedFileButton = getButton(boPage, 'Download document-truncated.pdf');
   await expect(truncatedFileButton).toContainText('PDF · 600 B');
   await expect(truncatedFileButton.locator('img')).toHaveCount(0);
@@ -89,7 +91,7 @@ test('a PDF shows its first page and page count, and is listed in Files @accepta
   expect(await readFile(await (await download).path())).toEqual(await readFile(getFixturePath('document-7-pages.pdf')));
 
   await restartApp(boPage, `${url}/files`);
-  await expect(boPage.getByTestId('file-row')).toHaveCount(2);
+  await expect(boPage.getByTestId('file-row')).toHaveCount(3);
   await boPage.getByRole('tab', { name: 'Media' }).click();
   await expect(boPage.getByText('No files here yet')).toBeVisible();
   await boPage.getByRole('tab', { name: 'Docs' }).click();

@@ -133,7 +133,7 @@ test('the draft, messages and upload that a format 1 app stored are delivered', 
   await expect.poll(() => listStoredTexts(backend, team.general)).toContain('Still a draft');
 });
 
-test('an unsaved edit is kept while another conversation is open beside Home', async ({
+test('an unsaved edit is kept while another conversation is open beside Home, and over a restart', async ({
   backend,
   team,
   openDevice,
@@ -147,6 +147,8 @@ test('an unsaved edit is kept while another conversation is open beside Home', a
   await getConversationRow(page, 'design').click();
   await expect(getComposer(page)).toHaveValue('');
   await getConversationRow(page, 'general').click();
+  await expect(getComposer(page)).toHaveValue('Revised');
+  await restartApp(page);
   await expect(getComposer(page)).toHaveValue('Revised');
   await getComposer(page).press('Enter');
   await expect.poll(() => listStoredTexts(backend, team.general)).toEqual(['Revised']);

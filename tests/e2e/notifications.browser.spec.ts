@@ -80,11 +80,11 @@ test('a Web Push shows while no tab is open, and reading its message clears the 
   );
   await devTools.send('ServiceWorker.enable');
   const { registrationId, scopeURL } = await registrationEvent;
+  const { origin } = new URL(scopeURL);
   const deliverPush = async (text) => {
     await backend.insertMessage(direct, { authorId: ana.userId, text });
     const requests = [];
     await expect.poll(async () => requests.push(...(await drainRequests()))).toBe(1);
-    const origin = new URL(scopeURL).origin;
     await devTools.send('ServiceWorker.deliverPushMessage', { origin, registrationId, data: requests[0].text });
   };
   const listNotifications = () =>
@@ -99,6 +99,9 @@ test('a Web Push shows while no tab is open, and reading its message clears the 
     .serviceWorkers()
     .at(-1)
     .evaluate(async () => (await registration.getNotifications())[0].data);
+  const revision = JSON.stringify({ revised: message, content: { title: 'Ana Lee', body: 'Got an hour?' } });
+  await devTools.send('ServiceWorker.deliverPushMessage', { origin, registrationId, data: revision });
+  await expect.poll(listNotifications).toEqual(['Ana Lee: Got an hour?']);
 
   await page.goto('/');
   await expect(getConversationRow(page, 'Ana Lee')).toBeVisible();

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import { SESSION_GRANTS_PATH } from '@domain/auth/sessionGrants';
 import { USERS_PATH } from '@domain/auth/user';
 import { MINUTE_MS } from '@domain/common/durations';
+import { getPresencePath } from '@domain/people/presence';
 import { getMembersPath } from '@domain/workspaces/workspace';
 import { handleUserUpdate } from '@functions/auth/userTrigger';
 import { advanceClock, backend, fetchPasswordToken, getOutcome, readDocument } from '../support/functions';
@@ -90,4 +91,12 @@ test('a revocation token ends its own session, with its push token, and no other
   expect([await revokeByToken(revocation), await revokeByToken(revocation)]).toEqual(['ok', 'ok']);
   expect(Object.keys((await readDocument(SESSION_GRANTS_PATH, account.userId)).sessions)).toEqual([account.sessionId]);
   expect(await readDocument('pushTokens', phone.sessionId)).toBeUndefined();
+});
+
+test('a sign-out ends the person’s presence', async () => {
+  const account = await backend.createAccount('Ana');
+  const presencePath = getPresencePath(await backend.createWorkspace('Northwind', account));
+  await firestore.collection(presencePath).doc(account.userId).set({ isActive: true });
+  await backend.callFunction(account, 'revokeSession', { sessionId: account.sessionId });
+  expect(await readDocument(presencePath, account.userId)).toMatchObject({ isActive: false });
 });

@@ -2,8 +2,8 @@
 // Creates sessions, and derives the workspaces that each one opens.
 
 import { randomUUID } from 'node:crypto';
-import { difference, groupBy, mapValues, maxBy, minBy, omit, pick, uniqBy } from 'es-toolkit';
-import type { Transaction } from 'firebase-admin/firestore';
+import { difference, groupBy, mapValues, maxBy, minBy, omit, pick, uniq, uniqBy } from 'es-toolkit';
+import { GrpcStatus, type Transaction } from 'firebase-admin/firestore';
 import type { SessionCredential } from '@domain/auth/authCallables';
 import {
   MAX_SESSION_COUNT,
@@ -14,6 +14,7 @@ import {
 } from '@domain/auth/sessionGrants';
 import { USERS_PATH, type User } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
+import { getPresencePath } from '@domain/people/presence';
 import { WORKSPACES_PATH, type Workspace } from '@domain/workspaces/workspace';
 import { recordAuditEntry } from '../common/auditLog';
 import { getCollection } from '../common/collections';
@@ -121,6 +122,14 @@ function recordSignIns(
   }
 }
 
+/** A device without a session cannot report that it has left. Another active device of the user overrides this. */
+async function markOffline({ firestore }: Dependencies, workspaceId: string, userId: string): Promise<void> {
+  const reference = getCollection(firestore, getPresencePath(workspaceId)).doc(userId);
+  await reference.update({ isActive: false }).catch((error: unknown) => {
+    if ((error as { code?: unknown }).code !== GrpcStatus.NOT_FOUND) throw error;
+  });
+}
+
 /**
  * Applies `updateSessions`, then recomputes every session's access from its proofs and the user's memberships.
  * `getEndReason` returns the reason that is reported to a removed session's device, if any.
@@ -133,7 +142,7 @@ export async function rebuildSessionGrants(
 ): Promise<void> {
   const { firestore } = dependencies;
   const grantsReference = getCollection(firestore, SESSION_GRANTS_PATH).doc(userId);
-  await firestore.runTransaction(async (transaction) => {
+  const closedWorkspaceIds = await firestore.runTransaction(async (transaction) => {
     const [grants, userSnapshot] = await Promise.all([
       transaction.get(grantsReference),
       transaction.get(getCollection(firestore, USERS_PATH).doc(userId)),
@@ -143,7 +152,7 @@ export async function rebuildSessionGrants(
     if (user?.deletedAt !== null) {
       transaction.delete(grantsReference);
       deletePushTokens(firestore, transaction, Object.keys(previousSessions));
-      return;
+      return [];
     }
     const snapshots = await Promise.all(
       user.workspaceIds.map((id) => transaction.get(getCollection(firestore, WORKSPACES_PATH).doc(id))),
@@ -166,7 +175,9 @@ export async function rebuildSessionGrants(
     });
     deletePushTokens(firestore, transaction, Object.keys(revokedSessions));
     recordSignIns(dependencies, transaction, userId, previousSessions, sessions);
+    return uniq(Object.values(revokedSessions).flatMap(({ workspaceIds }) => workspaceIds));
   });
+  await Promise.all(closedWorkspaceIds.map((workspaceId) => markOffline(dependencies, workspaceId, userId)));
 }
 
 /** Adds a sign-in to a session, unless that has ended. It clears the sign-out of each workspace that `proof` opens. */

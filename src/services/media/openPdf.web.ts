@@ -1,11 +1,11 @@
 // ─── openPdf.web ─────────────────────────────────────────────────────────────
 // Opens a PDF with pdf.js. The file is downloaded whole, so it stays readable after its signed URL expires.
 
-import { getDocument, TextLayer, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { getDocument, TextLayer } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { DomainError } from '@domain/common/errors';
 import type { PdfOpener } from '@/types/pdfDocument';
 import { fetchFileStart } from './fetchFile';
-import { drawPage, startPdfWorker } from './previews/pdfRenderer.web';
+import { drawPage, PDF_DOCUMENT_OPTIONS, startPdfWorker } from './previews/pdfRenderer.web';
 
 // The web export moves a module that two lazy chunks share into the start bundle, so pdf.js loads only through this one.
 export { renderFirstPage, startPdfWorker } from './previews/pdfRenderer.web';
@@ -17,7 +17,7 @@ const TEXT_SPAN_STYLE = `position: absolute; white-space: pre; color: transparen
 
 export const openPdf: PdfOpener = async ({ sizeBytes }, url, signal) => {
   const [data, worker] = await Promise.all([fetchFileStart(url, sizeBytes, signal), startPdfWorker(signal)]);
-  const pdf = await getDocument({ worker, data, verbosity: VerbosityLevel.ERRORS }).promise.catch((error: Error) => {
+  const pdf = await getDocument({ worker, data, ...PDF_DOCUMENT_OPTIONS }).promise.catch((error: Error) => {
     const code = error.name === 'PasswordException' ? 'pdf-password-required' : 'media-unreadable';
     throw new DomainError(code, String(error));
   });

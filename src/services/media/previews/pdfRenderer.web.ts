@@ -2,6 +2,7 @@
 // Draws PDF pages with pdf.js. For a thumbnail it reads only the byte ranges that the first page needs.
 
 import { attempt } from 'es-toolkit';
+import { Asset } from 'expo-asset';
 import {
   getDocument,
   PDFDataRangeTransport,
@@ -9,8 +10,24 @@ import {
   VerbosityLevel,
   type PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import jbig2AssetId from 'pdfjs-dist/wasm/jbig2.wasm';
+import openJpegAssetId from 'pdfjs-dist/wasm/openjpeg.wasm';
 import { DomainError } from '@domain/common/errors';
 import { PDF_THUMBNAIL_MAX_LENGTH } from './filePreview';
+
+/** The decoders of the image formats that scanners write: JBIG2, CCITT and JPEG 2000. */
+const ASSET_IDS_BY_FILE_NAME: Partial<Record<string, number>> = { 'jbig2.wasm': jbig2AssetId, 'openjpeg.wasm': openJpegAssetId };
+
+/** The bundler hashes an asset's name, so `wasmUrl` cannot name their directory. */
+class BundledDataFactory {
+  async fetch({ filename }: { filename: string }): Promise<Uint8Array> {
+    const assetId = ASSET_IDS_BY_FILE_NAME[filename];
+    if (assetId === undefined) throw new Error(`filename ${filename} is not bundled`);
+    return new Uint8Array(await (await fetch(Asset.fromModule(assetId).uri)).arrayBuffer());
+  }
+}
+
+export const PDF_DOCUMENT_OPTIONS = { BinaryDataFactory: BundledDataFactory, verbosity: VerbosityLevel.ERRORS };
 
 class BlobRangeTransport extends PDFDataRangeTransport {
   constructor(private readonly blob: Blob) {
@@ -64,7 +81,7 @@ export async function renderFirstPage(
     range: new BlobRangeTransport(blob),
     disableAutoFetch: true,
     disableStream: true,
-    verbosity: VerbosityLevel.ERRORS,
+    ...PDF_DOCUMENT_OPTIONS,
   });
   try {
     const pdf = await loadingTask.promise;
