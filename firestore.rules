@@ -84,7 +84,8 @@ service cloud.firestore {
     match /users/{userId} {
       allow get: if isUser(userId);
       allow update: if isUser(userId) && canManageAccount(resource.data.workspaceIds)
-        && changesOnly(['displayName']) && isLine(request.resource.data.displayName, 60);
+        && changesOnly(['displayName']) && isLine(request.resource.data.displayName, 60)
+        && isIntervalOver('renameLockEndsAt', 0);
     }
 
     // ─── Workspaces ──────────────────────────────────────────────────────────

@@ -46,7 +46,9 @@ async function isNotificationRequired(): Promise<boolean> {
 /** A browser must show something for each push, so a withdrawn notification loses its text instead of closing. */
 async function handlePush(payload: PushMessage | PushRevision): Promise<void> {
   const isRevision = 'revised' in payload;
-  const message = isRevision ? { ...payload.revised, ...(payload.content ?? { title: notifications.withdrawn, body: '' }) } : payload;
+  const message = isRevision
+    ? { ...payload.revised, ...(payload.content ?? { title: notifications.withdrawn, body: '' }) }
+    : payload;
   const focusedTab = (await listTabs()).find(({ focused }) => focused);
   if (!isRevision) focusedTab?.postMessage({ type: 'received', message } satisfies WorkerEvent);
   if (focusedTab && !(await isNotificationRequired())) return closeNotification(message);
@@ -86,5 +88,8 @@ clientsClaim();
 
 // A new version waits until the user accepts it, since open tabs load their lazy code from the current one's cache.
 self.addEventListener('message', ({ data }) => data === 'activate' && void self.skipWaiting());
-self.addEventListener('push', (event) => event.data && event.waitUntil(handlePush(event.data.json() as PushMessage | PushRevision)));
+self.addEventListener(
+  'push',
+  (event) => event.data && event.waitUntil(handlePush(event.data.json() as PushMessage | PushRevision)),
+);
 self.addEventListener('notificationclick', (event) => event.waitUntil(handleClick(event)));

@@ -6,7 +6,7 @@ import { createECDH } from 'node:crypto';
 import type { IncomingMessage, RequestListener } from 'node:http';
 import { buffer, json } from 'node:stream/consumers';
 import { z } from 'zod';
-import { pushDismissalSchema, pushMessageSchema } from '@domain/notifications/push';
+import { pushDismissalSchema, pushMessageSchema, pushRevisionSchema } from '@domain/notifications/push';
 import type { Settings } from '@functions/settings';
 import { getStackAddress } from '../stack/stackEnvironment';
 import { getServiceUrl } from '../stackAddresses';
@@ -14,7 +14,7 @@ import { getServiceUrl } from '../stackAddresses';
 const MAX_QUEUE_LENGTH = 100;
 const INVALID_TOKEN_PREFIX = 'unregistered';
 
-const payloadSchema = z.union([pushMessageSchema, pushDismissalSchema]);
+const payloadSchema = z.union([pushMessageSchema, pushDismissalSchema, pushRevisionSchema]);
 const serializedPayloadSchema = z
   .string()
   .transform((text): unknown => JSON.parse(text))

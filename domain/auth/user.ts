@@ -26,6 +26,8 @@ export interface User extends PublicProfile {
   hasUnsavedRecoveryCodes?: true;
   /** The workspace whose identity provider created the account. It replaces a password. */
   primarySsoWorkspaceId?: string;
+  /** Set after too many changes of `displayName`. The rules refuse another until then. */
+  renameLockEndsAt?: number;
   workspaceIds: string[];
   createdAt: number;
   deletedAt: number | null;

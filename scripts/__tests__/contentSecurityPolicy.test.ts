@@ -1,4 +1,6 @@
+import { startLoopbackServer } from '../../tests/support/loopbackServer';
 import { addContentSecurityPolicy, getReleaseSources } from '../contentSecurityPolicy';
+import { checkWebPolicy } from '../operator/serviceChecks';
 
 const PAGE = '<head><meta charset="utf-8" /><script src="/a.js"></script><script>alert(1)</script></head>';
 
@@ -14,4 +16,13 @@ test('rejects a bucket URL without a scheme', () => {
 
 test('allows no remote image without a bucket URL', () => {
   expect(addContentSecurityPolicy(PAGE, getReleaseSources(undefined))).toMatch(/img-src 'self' blob: data: ?;/);
+});
+
+test('the deployment check finds a web app that was built without the bucket URL', async () => {
+  const bucketUrl = 'https://files.example.com/halyard';
+  const { port } = await startLoopbackServer(({ url }, response) =>
+    response.end(addContentSecurityPolicy(PAGE, getReleaseSources(url === '/complete' ? bucketUrl : undefined))),
+  );
+  await checkWebPolicy(`http://127.0.0.1:${port}/complete`, bucketUrl);
+  await expect(checkWebPolicy(`http://127.0.0.1:${port}/`, bucketUrl)).rejects.toThrow('allows no image');
 });

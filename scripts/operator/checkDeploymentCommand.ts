@@ -11,7 +11,14 @@ import { KEY_SECRET_NAME, readSettings, SECRET_NAME } from '@functions/settings'
 import { connectDeployment, createDeploymentCommand, type DeploymentOptions } from './deployment';
 import { checkStunServer, checkTurnServer } from './iceChecks';
 import { checkIndexes, checkTokenSigning, loadSecret, type GoogleApiClient } from './projectChecks';
-import { checkJanus, checkObjectStore, checkPushGateway, checkVapidKeys, createSilentAudio } from './serviceChecks';
+import {
+  checkJanus,
+  checkObjectStore,
+  checkPushGateway,
+  checkVapidKeys,
+  checkWebPolicy,
+  createSilentAudio,
+} from './serviceChecks';
 
 interface Check {
   name: string;
@@ -60,6 +67,12 @@ function listProjectChecks(projectId: string): Check[] {
       name: 'Indexes',
       remedy: 'Run `firebase deploy --only firestore`, and wait until no index is CREATING.',
       runCheck: () => checkIndexes(requestApi, projectId),
+    },
+    {
+      name: 'Files in the web app',
+      setting: 'S3_BUCKET_URL',
+      remedy: 'Run `npm run build` with S3_BUCKET_URL set, and publish it.',
+      runCheck: () => checkWebPolicy(environment.WEB_URL, readSettings('objectStore').S3_BUCKET_URL),
     },
     {
       name: 'Push to browsers',

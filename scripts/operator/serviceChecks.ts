@@ -63,6 +63,15 @@ export async function checkObjectStore(store: ObjectStore, webUrl: string | unde
   }
 }
 
+/** The web app's Content-Security-Policy names the object store only if its build had `S3_BUCKET_URL`. */
+export async function checkWebPolicy(webUrl: string | undefined, bucketUrl: string): Promise<void> {
+  if (!webUrl) throw new Error('WEB_URL is not set');
+  const page = await (await fetch(webUrl, { signal: AbortSignal.timeout(TIMEOUT_MS) })).text();
+  const { origin } = new URL(bucketUrl);
+  if (!/img-src ([^;]*)/.exec(page)?.[1]?.split(' ').includes(origin))
+    throw new Error(`The Content-Security-Policy of ${webUrl} allows no image from ${origin}`);
+}
+
 /** gorush responds with 400 to an empty list, which shows that the address and the authorization are correct. */
 export async function checkPushGateway(settings: Settings<'pushGateway'>): Promise<void> {
   const authorization = settings.PUSH_GATEWAY_AUTHORIZATION;

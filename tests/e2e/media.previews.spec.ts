@@ -74,7 +74,10 @@ test('a PDF shows its first page and page count, and is listed in Files @accepta
 }) => {
   const url = getConversationUrl(team.general);
   const [anaPage, boPage] = await Promise.all([team.ana, team.bo].map((account) => openDevice(account, url)));
-  await sendFiles(anaPage, ['document-7-pages.pdf', 'document-jpeg2000.pdf', 'document-truncated.pdf'].map(getFixturePath));
+  await sendFiles(
+    anaPage,
+    ['document-7-pages.pdf', 'document-jpeg2000.pdf', 'document-truncated.pdf'].map(getFixturePath),
+  );
 
   const pdf = getButton(boPage, 'Open document-7-pages.pdf');
   await expect(pdf).toContainText('7 pages · 2.7 KB');

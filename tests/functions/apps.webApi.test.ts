@@ -197,6 +197,15 @@ test('an unverified address identifies no member to an app, and does not block i
   const { users } = createClient((await installApp(backend, ana, 'Payroll', general)).token);
   expect(await getErrorName(users.lookupByEmail({ email: bo.email }))).toBe('users_not_found');
   expect(JSON.stringify([await users.list(), await users.info({ user: bo.userId })])).not.toContain(bo.email);
-  const invitations = { workspaceId, emails: [ana.email, bo.email], role: 'member', channelIds: [], accessEndsAt: null };
-  expect(await backend.callFunction(ana, 'createInvitations', invitations)).toEqual({ invitedCount: 1, memberEmails: [ana.email] });
+  const invitations = {
+    workspaceId,
+    emails: [ana.email, bo.email],
+    role: 'member',
+    channelIds: [],
+    accessEndsAt: null,
+  };
+  expect(await backend.callFunction(ana, 'createInvitations', invitations)).toEqual({
+    invitedCount: 1,
+    memberEmails: [ana.email],
+  });
 });

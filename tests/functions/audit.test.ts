@@ -193,7 +193,10 @@ test('a wrong two-step code at sign-in is recorded', async () => {
   const { bo } = team;
   await enableTwoStep(backend, bo);
   const passwordToken = await fetchPasswordToken(bo.email);
-  const { challengeToken } = await backend.callFunction(null, 'exchangePasswordToken', { passwordToken, device: DEVICE });
+  const { challengeToken } = await backend.callFunction(null, 'exchangePasswordToken', {
+    passwordToken,
+    device: DEVICE,
+  });
   const attempt = backend.callFunction(null, 'completeSecondStep', { challengeToken, code: 'AAAAA-AAAAA' });
   expect(await getOutcome(attempt)).toBe('second-step-invalid');
   expect(await listNewEntries()).toMatchObject([{ action: 'secondStepFailed', actorId: bo.userId }]);

@@ -105,7 +105,11 @@ async function seedPersonalData({ ana, bo, workspaceId }) {
   });
   const formerWorkspaceId = await backend.createWorkspace('Former', bo);
   const terms = { role: 'member', channelIds: [], accessEndsAt: null };
-  await backend.callFunction(bo, 'createInvitations', { ...terms, workspaceId: formerWorkspaceId, emails: [ana.email] });
+  await backend.callFunction(bo, 'createInvitations', {
+    ...terms,
+    workspaceId: formerWorkspaceId,
+    emails: [ana.email],
+  });
   const { invitations } = await backend.callFunction(bo, 'listInvitations', { workspaceId: formerWorkspaceId });
   await backend.callFunction(ana, 'joinWorkspace', { code: invitations[0].code });
   await backend.callFunction(ana, 'leaveWorkspace', { workspaceId: formerWorkspaceId });

@@ -100,3 +100,18 @@ test('a sign-out ends the person’s presence', async () => {
   await backend.callFunction(account, 'revokeSession', { sessionId: account.sessionId });
   expect(await readDocument(presencePath, account.userId)).toMatchObject({ isActive: false });
 });
+
+test('the tenth change of name in an hour locks the name', async () => {
+  const account = await backend.createAccount('Ana');
+  await backend.createWorkspace('Northwind', account);
+  const lockStates = [];
+  for (const index of range(10)) {
+    await firestore
+      .collection(USERS_PATH)
+      .doc(account.userId)
+      .update({ displayName: `Ana ${index}` });
+    await handleUserUpdate(backend.dependencies, account.userId);
+    lockStates.push('renameLockEndsAt' in (await readDocument(USERS_PATH, account.userId)));
+  }
+  expect(lockStates).toEqual([...Array(9).fill(false), true]);
+});

@@ -162,7 +162,11 @@ test('teammates get a profile photo until it is replaced', async () => {
 });
 
 test('a URL expires within 5 minutes, plus a recording’s duration up to 15', async () => {
-  const recordings = [45, 7200].map((durationSec) => ({ ...FILE, mime: 'video/mp4', metadata: { kind: 'video', durationSec } }));
+  const recordings = [45, 7200].map((durationSec) => ({
+    ...FILE,
+    mime: 'video/mp4',
+    metadata: { kind: 'video', durationSec },
+  }));
   const { attachmentIds } = await postFiles(backend, team.ana, team.general, [FILE, ...recordings]);
   const urls = await Promise.all(attachmentIds.map((id) => signUrl(team.bo, id)));
   expect(urls.map((url) => new URL(url).searchParams.get('X-Amz-Expires'))).toEqual(['300', '345', '1200']);

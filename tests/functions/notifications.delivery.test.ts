@@ -211,8 +211,14 @@ test('an edit replaces a delivered push once, and a deletion withdraws it', asyn
   await processChange(edit);
   await processChange(edit);
   await processChange(writeDeletion(backend, earlier));
-  const replacement = { revised: { id: latestPush.id, target: latestPush.target }, content: { title: 'Ana Lee', body: 'Typo' } };
-  expect(await phone.drainPayloads()).toEqual([replacement, { revised: { id: earlierPush.id, target: earlierPush.target }, content: null }]);
+  const replacement = {
+    revised: { id: latestPush.id, target: latestPush.target },
+    content: { title: 'Ana Lee', body: 'Typo' },
+  };
+  expect(await phone.drainPayloads()).toEqual([
+    replacement,
+    { revised: { id: earlierPush.id, target: earlierPush.target }, content: null },
+  ]);
   // A browser shows only the latest push of a conversation.
   expect((await browser.drainRequests()).map(({ text }) => JSON.parse(text))).toEqual([replacement]);
 });

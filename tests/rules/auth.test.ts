@@ -18,6 +18,13 @@ test('the owner changes their display name, from an SSO session only if the acco
   expect(await listNameUpdaters(['w2'])).toEqual(ACCOUNT_SESSIONS);
 });
 
+test('the display name is not changed while it is locked', async () => {
+  const listNameUpdaters = (renameLockEndsAt) =>
+    listUpdaters('users/owner', { ...user, renameLockEndsAt }, { displayName: 'Ana' });
+  expect(await listNameUpdaters(new Date(Date.now() + 3_600_000))).toEqual([]);
+  expect(await listNameUpdaters(new Date(0))).toEqual(['owner']);
+});
+
 test.each([' ', 'a'.repeat(61), 7, 'Ana\nSilva', 'Ana\rSilva', 'Ana\u0085Silva', 'Ana\u2028Silva'])(
   'the display name %j is refused',
   async (displayName) => {

@@ -38,11 +38,16 @@ test.each([
   [false, true, []],
   [false, false, []],
   [true, false, ['owner']],
-])('soon after a presence with isActive %s, one with %s is written by %j', async (wasActive, isActive, expectedWriters) => {
-  const stored = { ...presence, isActive: wasActive, updatedAt: new Date(Date.now() + 3_600_000) };
-  expect(await listUpdaters(PRESENCE_PATH, stored, { ...presence, isActive })).toEqual(expectedWriters);
-  expect(await listUpdaters(PRESENCE_PATH, { ...stored, updatedAt: new Date(0) }, { ...presence, isActive })).toEqual(['owner']);
-});
+])(
+  'soon after a presence with isActive %s, one with %s is written by %j',
+  async (wasActive, isActive, expectedWriters) => {
+    const stored = { ...presence, isActive: wasActive, updatedAt: new Date(Date.now() + 3_600_000) };
+    expect(await listUpdaters(PRESENCE_PATH, stored, { ...presence, isActive })).toEqual(expectedWriters);
+    expect(await listUpdaters(PRESENCE_PATH, { ...stored, updatedAt: new Date(0) }, { ...presence, isActive })).toEqual(
+      ['owner'],
+    );
+  },
+);
 
 test('only their owner reads and writes favourites', async () => {
   expect(await listCollectionReaders(FAVORITES_PATH)).toEqual(['owner']);

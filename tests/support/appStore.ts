@@ -5,7 +5,12 @@ import { KeyObject, randomUUID, sign, webcrypto } from 'node:crypto';
 import * as ocsp from '@peculiar/asn1-ocsp';
 import { AsnConvert, OctetString } from '@peculiar/asn1-schema';
 import { AlgorithmIdentifier } from '@peculiar/asn1-x509';
-import { AuthorityInfoAccessExtension, BasicConstraintsExtension, Extension, X509CertificateGenerator } from '@peculiar/x509';
+import {
+  AuthorityInfoAccessExtension,
+  BasicConstraintsExtension,
+  Extension,
+  X509CertificateGenerator,
+} from '@peculiar/x509';
 import { SignJWT } from 'jose';
 import { DAY_MS } from '@domain/common/durations';
 import { createAppStoreVerifier } from '@functions/billing/appStoreVerifier';
@@ -15,7 +20,14 @@ const BUNDLE_ID = 'app.halyard.chat';
 const ECDSA_SHA256_OID = '1.2.840.10045.4.3.2';
 const ASN1_NULL = new Uint8Array([5, 0]);
 
-async function createCertificate({ name, issuer, oid, isAuthority, ocspUrl, notAfter = new Date(Date.now() + DAY_MS) }) {
+async function createCertificate({
+  name,
+  issuer,
+  oid,
+  isAuthority,
+  ocspUrl,
+  notAfter = new Date(Date.now() + DAY_MS),
+}) {
   const keys = await webcrypto.subtle.generateKey({ name: 'ECDSA', namedCurve: 'P-256' }, true, ['sign', 'verify']);
   const certificate = await X509CertificateGenerator.create(
     {
@@ -26,7 +38,11 @@ async function createCertificate({ name, issuer, oid, isAuthority, ocspUrl, notA
       publicKey: keys.publicKey,
       signingKey: (issuer?.keys ?? keys).privateKey,
       signingAlgorithm: { name: 'ECDSA', hash: 'SHA-256' },
-      extensions: [new BasicConstraintsExtension(isAuthority), ...(oid ? [new Extension(oid, false, ASN1_NULL)] : []), ...(ocspUrl ? [new AuthorityInfoAccessExtension({ ocsp: [ocspUrl] })] : [])],
+      extensions: [
+        new BasicConstraintsExtension(isAuthority),
+        ...(oid ? [new Extension(oid, false, ASN1_NULL)] : []),
+        ...(ocspUrl ? [new AuthorityInfoAccessExtension({ ocsp: [ocspUrl] })] : []),
+      ],
     },
     webcrypto,
   );
@@ -96,12 +112,19 @@ export function buildOcspResponse(requestBytes, { signer, status, nextUpdate = n
     responderID: new ocsp.ResponderID({ byKey: new ocsp.KeyHash(20) }),
     responses: [new ocsp.SingleResponse({ certID, certStatus, nextUpdate })],
   });
-  const signature = sign('sha256', Buffer.from(AsnConvert.serialize(tbsResponseData)), KeyObject.from(signer.keys.privateKey));
+  const signature = sign(
+    'sha256',
+    Buffer.from(AsnConvert.serialize(tbsResponseData)),
+    KeyObject.from(signer.keys.privateKey),
+  );
   const response = new ocsp.BasicOCSPResponse({
     tbsResponseData,
     signatureAlgorithm: new AlgorithmIdentifier({ algorithm: ECDSA_SHA256_OID }),
     signature: Uint8Array.from(signature).buffer,
   });
-  const responseBytes = new ocsp.ResponseBytes({ responseType: ocsp.id_pkix_ocsp_basic, response: new OctetString(AsnConvert.serialize(response)) });
+  const responseBytes = new ocsp.ResponseBytes({
+    responseType: ocsp.id_pkix_ocsp_basic,
+    response: new OctetString(AsnConvert.serialize(response)),
+  });
   return Buffer.from(AsnConvert.serialize(new ocsp.OCSPResponse({ responseBytes })));
 }

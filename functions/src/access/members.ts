@@ -64,7 +64,11 @@ export async function assertActiveMembers(...parameters: Parameters<typeof loadA
  */
 export async function listVerifiedMembers(firestore: Firestore, members: Member[]): Promise<Member[]> {
   const activeMembers = members.filter(({ status }) => status === 'active');
-  const users = await loadDocumentsById(firestore, USERS_PATH, activeMembers.map(({ id }) => id));
+  const users = await loadDocumentsById(
+    firestore,
+    USERS_PATH,
+    activeMembers.map(({ id }) => id),
+  );
   return activeMembers.filter(({ id, workspaceId }) => {
     const user = users.get(id);
     return user !== undefined && (user.emailVerified || user.primarySsoWorkspaceId === workspaceId);

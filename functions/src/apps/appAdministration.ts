@@ -28,7 +28,14 @@ import {
   updateConversation,
 } from '../conversations/conversationStore';
 import { postAppMessage } from './appMessages';
-import { getAppChannelsQuery, getAppReference, getAppsPath, loadAppContext, type AppContext, type StoredApp } from './appStore';
+import {
+  getAppChannelsQuery,
+  getAppReference,
+  getAppsPath,
+  loadAppContext,
+  type AppContext,
+  type StoredApp,
+} from './appStore';
 
 const APP_ID_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ0123456789';
 

@@ -58,11 +58,12 @@ export async function verifySignedPayload(jws: string, rootCertificateBase64: st
   const { payload, leaf, intermediate } = await verifySignature(jws, root).catch((error: unknown) => {
     throw new DomainError('receipt-invalid', `JWS verification failed: ${String(error)}`);
   });
-  const revocations = await Promise.all([isCertificateRevoked(leaf, intermediate), isCertificateRevoked(intermediate, root)]).catch(
-    (error: unknown) => {
-      throw new DomainError('store-unavailable', `The revocation check failed: ${String(error)}`);
-    },
-  );
+  const revocations = await Promise.all([
+    isCertificateRevoked(leaf, intermediate),
+    isCertificateRevoked(intermediate, root),
+  ]).catch((error: unknown) => {
+    throw new DomainError('store-unavailable', `The revocation check failed: ${String(error)}`);
+  });
   if (revocations.includes(true)) throw new DomainError('receipt-invalid', 'A certificate of x5c is revoked');
   return payload;
 }

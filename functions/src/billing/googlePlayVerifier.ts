@@ -30,7 +30,9 @@ const pushBodySchema = z.object({ message: z.object({ data: z.base64() }) });
 const notificationSchema = z.object({
   subscriptionNotification: tokenHolderSchema.optional(),
   oneTimeProductNotification: tokenHolderSchema.optional(),
-  voidedPurchaseNotification: tokenHolderSchema.extend({ orderId: z.string().optional(), productType: z.number(), refundType: z.number() }).optional(),
+  voidedPurchaseNotification: tokenHolderSchema
+    .extend({ orderId: z.string().optional(), productType: z.number(), refundType: z.number() })
+    .optional(),
 });
 
 function decodeNotification(body: unknown): z.output<typeof notificationSchema> {

@@ -29,7 +29,8 @@ export function isNewerReport(report: StoreTransaction, stored: Purchase): boole
   if (stored.kind === 'consumable') return isNewerPackReport(report, stored);
   if (report.purchasedAt !== stored.purchasedAt) return report.purchasedAt > stored.purchasedAt;
   // Google Play reports a subscription's refund once, and then describes the refunded order as paid again.
-  if (stored.store === 'googlePlay' && stored.refundedAt !== null && report.transactionId === stored.transactionId) return false;
+  if (stored.store === 'googlePlay' && stored.refundedAt !== null && report.transactionId === stored.transactionId)
+    return false;
   // A device's receipt has no renewal status or grace period, so it can change only `refundedAt` of a known payment.
   const hasNewState = report.willRenew !== null || report.refundedAt !== stored.refundedAt;
   return hasNewState && report.signedAt > stored.signedAt;

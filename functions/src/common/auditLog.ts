@@ -3,7 +3,12 @@
 
 import { uniq } from 'es-toolkit';
 import type { DocumentReference } from 'firebase-admin/firestore';
-import { AUDIT_ACTION_CATEGORIES, AUDIT_ENTRIES_COLLECTION_ID, getAuditEntriesPath, type AuditEntry } from '@domain/audit/auditEntry';
+import {
+  AUDIT_ACTION_CATEGORIES,
+  AUDIT_ENTRIES_COLLECTION_ID,
+  getAuditEntriesPath,
+  type AuditEntry,
+} from '@domain/audit/auditEntry';
 import type { Conversation } from '@domain/conversations/conversation';
 import { getCollection, getCollectionGroup } from './collections';
 import type { Dependencies } from './dependencies';

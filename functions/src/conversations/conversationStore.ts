@@ -2,12 +2,7 @@
 // Reads and writes a conversation. Every write keeps its summary and membership documents in step.
 
 import { compact, difference, without } from 'es-toolkit';
-import {
-  FieldValue,
-  type DocumentReference,
-  type Firestore,
-  type Transaction,
-} from 'firebase-admin/firestore';
+import { FieldValue, type DocumentReference, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { canPostTopLevel, canReadConversation, getPostingError } from '@domain/access/conversationAccess';
 import { isAppId, listPersonIds } from '@domain/apps/appId';
 import type { Stored } from '@domain/common/documents';

@@ -265,7 +265,9 @@ export async function notifyUsers(dependencies: Dependencies, source: Notificati
         );
       if (batch.previousPush && batch.revisions.length > 0)
         pushes.push(
-          revisePush(dependencies, id, batch.previousPush, batch.revisions).catch((error: unknown) => logError(`The revision of push ${id} failed`, error)),
+          revisePush(dependencies, id, batch.previousPush, batch.revisions).catch((error: unknown) =>
+            logError(`The revision of push ${id} failed`, error),
+          ),
         );
     } while (batch.userIds.length === MAX_USERS_PER_TRANSACTION);
   } finally {

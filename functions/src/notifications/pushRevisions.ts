@@ -40,7 +40,11 @@ export async function revisePush(
     const latestAlert = (await loadAlerts(address.userId))[getPushGroupId(target)];
     if (!latestAlert || (address.platform === 'web' && latestAlert.sourceId !== sourceId)) return [];
     const revised = { id, target, ...(isAlwaysShown && { isAlwaysShown }) };
-    return { address, payload: { revised, content: contentByUserId.get(address.userId) ?? null }, timeToLiveMs: DAY_MS };
+    return {
+      address,
+      payload: { revised, content: contentByUserId.get(address.userId) ?? null },
+      timeToLiveMs: DAY_MS,
+    };
   });
   await pushToDevices(dependencies, (await Promise.all(deliveries)).flat());
 }

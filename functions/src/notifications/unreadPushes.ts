@@ -23,7 +23,11 @@ function decodeAlerts(snapshot: { get: (fieldName: string) => unknown }): Alerts
   return (snapshot.get('alertsByGroupId') ?? {}) as AlertsByGroupId;
 }
 
-export async function loadUnreadAlerts(firestore: Firestore, workspaceId: string, userId: string): Promise<AlertsByGroupId> {
+export async function loadUnreadAlerts(
+  firestore: Firestore,
+  workspaceId: string,
+  userId: string,
+): Promise<AlertsByGroupId> {
   return decodeAlerts(await getUnreadReference(firestore, workspaceId, userId).get());
 }
 

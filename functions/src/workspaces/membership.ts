@@ -176,7 +176,9 @@ export async function loadAdmission(
   const [reservation, snapshots] = await Promise.all([
     reserveSeat(dependencies, workspaceId, request.applicant),
     Promise.all(
-      uniq(joinedIds).map((conversationId) => getConversationReference(firestore, { workspaceId, conversationId }).get()),
+      uniq(joinedIds).map((conversationId) =>
+        getConversationReference(firestore, { workspaceId, conversationId }).get(),
+      ),
     ),
   ]);
   const channels = snapshots

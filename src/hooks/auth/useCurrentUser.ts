@@ -3,6 +3,7 @@
 
 import { useQuery } from '@tanstack/react-query';
 import type { User } from '@domain/auth/user';
+import { DomainError } from '@domain/common/errors';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { buildRenameOperation, createUserSource } from '@/services/auth/account';
@@ -20,7 +21,11 @@ export function useCurrentUser(): User | undefined {
 export function useUserRename(): (displayName: string) => Promise<boolean> {
   const { currentMember } = useMemberDirectory();
   const submitOperation = useSubmitOperation();
-  return (displayName) => submitOperation(buildRenameOperation(currentMember, displayName));
+  const lockEndTime = useCurrentUser()?.renameLockEndsAt ?? 0;
+  return async (displayName) => {
+    if (Date.now() < lockEndTime) throw new DomainError('rate-limited', 'renameLockEndsAt has not passed');
+    return submitOperation(buildRenameOperation(currentMember, displayName));
+  };
 }
 
 /** Verification happens on Firebase's own page, so the server is asked whenever the screen becomes visible. */

@@ -81,7 +81,10 @@ export function useComposer({
   const unsavedEdit = unsavedEdits.getEdit(getDraftKey(timelineKey));
   const [editedText, setEditedText] = useState(unsavedEdit?.text ?? originalText);
   const [editPickedIds, setEditPickedIds] = useState(unsavedEdit?.pickedMentionIds ?? []);
-  useDiscardConfirmation(editedMessage !== null && editedText !== originalText, { onDiscard: onEditEnd, isStored: true });
+  useDiscardConfirmation(editedMessage !== null && editedText !== originalText, {
+    onDiscard: onEditEnd,
+    isStored: true,
+  });
   const text = editedMessage ? editedText : (draft?.text ?? '');
   const storedPickedIds = editedMessage ? editPickedIds : (draft?.pickedMentionIds ?? []);
   const commands = useCommands(conversation, timelineKey, encoder, !editedMessage && /^\s*\//.test(text));
@@ -99,7 +102,9 @@ export function useComposer({
       pickedId === undefined ? storedPickedIds : [...without(storedPickedIds, pickedId), pickedId];
     setFailure(null);
     if (editedMessage) {
-      unsavedEdits.saveEdit(getDraftKey(timelineKey), { message: editedMessage, text: nextText, pickedMentionIds }).catch((error: unknown) => setFailure({ error, options: {} }));
+      unsavedEdits
+        .saveEdit(getDraftKey(timelineKey), { message: editedMessage, text: nextText, pickedMentionIds })
+        .catch((error: unknown) => setFailure({ error, options: {} }));
       setEditPickedIds(pickedMentionIds);
       return setEditedText(nextText);
     }

@@ -14,7 +14,8 @@ export const appErrors = {
   'app-command-unknown': 'No app in this conversation has that command.',
   'app-credentials-required': 'Create the app’s token first. Its signing secret is needed for this.',
   'app-limit': `A workspace can have up to ${MAX_APP_COUNT} apps.`,
-  'app-private-channel': 'This app is in a private channel that you’re not in. Remove it from that channel first, or ask an admin who is in it.',
+  'app-private-channel':
+    'This app is in a private channel that you’re not in. Remove it from that channel first, or ask an admin who is in it.',
   'app-url-invalid': 'Enter an address that starts with https://',
   'app-url-unverified':
     'That address didn’t answer the test. Check that the app is running on a public address, with its current signing secret.',

@@ -107,7 +107,16 @@ export function createUserSession(
     reportError: crashReporter.reportError,
   });
 
-  const parts: SessionPart[] = [calls, drafts, unsavedEdits, emojiPreferences, liveQueries, noteDrafts, histories, outbox];
+  const parts: SessionPart[] = [
+    calls,
+    drafts,
+    unsavedEdits,
+    emojiPreferences,
+    liveQueries,
+    noteDrafts,
+    histories,
+    outbox,
+  ];
   const runOnParts = (runStep: (part: SessionPart) => Promise<void> | void): Promise<unknown> =>
     Promise.all(parts.map(async (part) => runStep(part)));
   const restoration = runOnParts((part) => part.restoreState?.()).catch(crashReporter.reportError);

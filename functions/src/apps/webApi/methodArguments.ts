@@ -57,7 +57,8 @@ export async function requireConversation(context: AppContext, channel: unknown)
 
 export async function requireMessage(context: AppContext, conversation: Conversation, ts: unknown): Promise<Message> {
   const message = await findMessage(context.firestore, getConversationKey(conversation), getText(ts));
-  if (message?.deletedAt !== null || isHiddenFromToken(context, conversation, message.createdAt)) throw new SlackError('message_not_found');
+  if (message?.deletedAt !== null || isHiddenFromToken(context, conversation, message.createdAt))
+    throw new SlackError('message_not_found');
   return message;
 }
 

@@ -80,9 +80,16 @@ async function buildPageRequest(context: AppContext, { channel, cursor, limit }:
   };
 }
 
-async function listVisibleRecords<Item extends Task | Decision>(context: AppContext, { items }: Page<Item>): Promise<Item[]> {
+async function listVisibleRecords<Item extends Task | Decision>(
+  context: AppContext,
+  { items }: Page<Item>,
+): Promise<Item[]> {
   const conversationIds = uniq(compact(items.map(({ sourceConversationId }) => sourceConversationId)));
-  const conversations = await loadDocumentsById(context.firestore, getConversationsPath(context.app.workspaceId), conversationIds);
+  const conversations = await loadDocumentsById(
+    context.firestore,
+    getConversationsPath(context.app.workspaceId),
+    conversationIds,
+  );
   return items.filter(({ sourceConversationId, createdAt }) => {
     const conversation = conversations.get(sourceConversationId ?? '');
     return !conversation || !isHiddenFromToken(context, conversation, createdAt);

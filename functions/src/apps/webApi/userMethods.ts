@@ -64,7 +64,10 @@ export const userMethods: Record<string, WebApiMethod> = {
     const email = emailSchema.safeParse(args.email).data;
     const members = getCollection(firestore, getMembersPath(app.workspaceId));
     const matches = email === undefined ? [] : (await members.where('email', '==', email).get()).docs;
-    const [member] = await listVerifiedMembers(firestore, matches.map((document) => document.data()));
+    const [member] = await listVerifiedMembers(
+      firestore,
+      matches.map((document) => document.data()),
+    );
     if (!member) throw new SlackError('users_not_found');
     return { user: convertMember(member, member.email) };
   },

@@ -59,7 +59,14 @@ test.each([
   const { port } = await startLoopbackServer(async (request, response) =>
     response.end(buildOcspResponse(await buffer(request), { ...answer, signer: chain[signerName] })),
   );
-  const { chain, verifier, signReceipt } = await createTestAppStore({ [subject]: { ocspUrl: `http://127.0.0.1:${port}` } });
+  const { chain, verifier, signReceipt } = await createTestAppStore({
+    [subject]: { ocspUrl: `http://127.0.0.1:${port}` },
+  });
   const verification = verifier.verifyReceipt(await signReceipt(buildAppStoreTransaction()));
-  expect(await verification.then(() => 'ok', ({ code }) => code)).toBe(expectedOutcome);
+  expect(
+    await verification.then(
+      () => 'ok',
+      ({ code }) => code,
+    ),
+  ).toBe(expectedOutcome);
 });

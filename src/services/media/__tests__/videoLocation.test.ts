@@ -57,9 +57,14 @@ test.each([
   expect(await readSentBytes(original, 7)).toEqual(sent);
 });
 
-test.each(['video-45s.mp4', 'video-portrait-rotated.MOV', 'audio-speech.m4a', 'audio-no-duration.webm', 'document-7-pages.pdf'])(
-  '%s has no location, and keeps its bytes',
-  async (name) => expect((await readSentBytes(readFixture(name))).equals(readFixture(name))).toBe(true),
+test.each([
+  'video-45s.mp4',
+  'video-portrait-rotated.MOV',
+  'audio-speech.m4a',
+  'audio-no-duration.webm',
+  'document-7-pages.pdf',
+])('%s has no location, and keeps its bytes', async (name) =>
+  expect((await readSentBytes(readFixture(name))).equals(readFixture(name))).toBe(true),
 );
 
 test.each([
@@ -73,14 +78,20 @@ test.each([
     createBox('stsc', 0, 2, ...[1, 2, 1], ...[3, 1, 1]),
     createBox('co64', 0, 3, ...[0, 10], ...[0, 15], ...[0, 20]),
   );
-  const videoTable = createBox('stbl', createBox('stsz', 0, 2, 4), createBox('stsc', 0, 1, 1, 1, 1), createBox('stco', 0, 4, 8, 13, 18, 24));
+  const videoTable = createBox(
+    'stbl',
+    createBox('stsz', 0, 2, 4),
+    createBox('stsc', 0, 1, 1, 1, 1),
+    createBox('stco', 0, 4, 8, 13, 18, 24),
+  );
   const movie = createBox('moov', createTrack('vide', videoTable), createTrack('meta', sampleTable));
   const sent = await readSentBytes(encodeFields(createBox('mdat', 'VVabbVVcddVVeeeeVV'), movie));
   expect(sent.toString('latin1', 8, 26)).toBe(expectedData);
 });
 
-test.each(['video-location-fragments.mp4', 'video-location-subtitles.mkv'])('%s keeps a subtitle without a position', async (name) =>
-  expect((await readSentBytes(readFixture(name))).includes('Ready for take-off')).toBe(true),
+test.each(['video-location-fragments.mp4', 'video-location-subtitles.mkv'])(
+  '%s keeps a subtitle without a position',
+  async (name) => expect((await readSentBytes(readFixture(name))).includes('Ready for take-off')).toBe(true),
 );
 
 test('an erased WebVTT subtitle keeps the line breaks of its header', async () =>
@@ -113,7 +124,13 @@ test('an AVI file keeps its frames and title, and loses logged positions and pri
       'RIFF',
       'AVI ',
       createChunk('LIST', 'INFO', createChunk('INAM', 'Commute')),
-      createChunk('LIST', 'movi', createChunk('00dc', 'frame 1.23456'), createChunk('01tx', transform('$GPRMC,4851.504,N')), createChunk('01tx', 'Hello')),
+      createChunk(
+        'LIST',
+        'movi',
+        createChunk('00dc', 'frame 1.23456'),
+        createChunk('01tx', transform('$GPRMC,4851.504,N')),
+        createChunk('01tx', 'Hello'),
+      ),
       createChunk('gps0', transform('binary')),
     );
   expect(await readSentBytes(createVideo((text) => text))).toEqual(createVideo((text) => '\0'.repeat(text.length)));
@@ -122,7 +139,11 @@ test('an AVI file keeps its frames and title, and loses logged positions and pri
 test.each([
   ['Flash Video with a location tag', 'FLV\x01 location +48.8584+002.2945/', true],
   ['Flash Video without one', 'FLV\x01 duration', false],
-  ['a transport stream with NMEA', ['G', 'G$GPRMC,4851.504,N', 'G'].map((packet) => packet.padEnd(188, '\xff')).join(''), true],
+  [
+    'a transport stream with NMEA',
+    ['G', 'G$GPRMC,4851.504,N', 'G'].map((packet) => packet.padEnd(188, '\xff')).join(''),
+    true,
+  ],
   ['a text about GPS', 'GPS location'.padEnd(600), false],
 ])('%s is refused only with a position', async (_name, content, expected) =>
   expect(await hasUnremovableLocation(createFile(new Blob([encodeFields(content)])))).toBe(expected),
@@ -151,7 +172,9 @@ test('of a 2 GB file with a 64-bit box size, only the start and the index are re
 });
 
 test('a damaged or truncated file is still sent at its size', async () => {
-  const fixtures = fc.constantFrom(...readdirSync('tests/fixtures/media').filter((name) => name.startsWith('video-location')));
+  const fixtures = fc.constantFrom(
+    ...readdirSync('tests/fixtures/media').filter((name) => name.startsWith('video-location')),
+  );
   const changes = fc.array(fc.tuple(fc.noBias(fc.nat(6000)), fc.nat(255)), { minLength: 30 });
   await fc.assert(
     fc.asyncProperty(fixtures, changes, fc.nat(9000), async (name, byteChanges, maxSizeBytes) => {

@@ -16,7 +16,10 @@ import { DomainError } from '@domain/common/errors';
 import { PDF_THUMBNAIL_MAX_LENGTH } from './filePreview';
 
 /** The decoders of the image formats that scanners write: JBIG2, CCITT and JPEG 2000. */
-const ASSET_IDS_BY_FILE_NAME: Partial<Record<string, number>> = { 'jbig2.wasm': jbig2AssetId, 'openjpeg.wasm': openJpegAssetId };
+const ASSET_IDS_BY_FILE_NAME: Partial<Record<string, number>> = {
+  'jbig2.wasm': jbig2AssetId,
+  'openjpeg.wasm': openJpegAssetId,
+};
 
 /** The bundler hashes an asset's name, so `wasmUrl` cannot name their directory. */
 class BundledDataFactory {

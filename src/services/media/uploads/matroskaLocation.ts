@@ -29,7 +29,15 @@ const IDS = {
 };
 /** The children of a segment that can hold a position, and can start with a checksum of their content. */
 const SECTION_IDS = [IDS.tracks, IDS.cluster, IDS.tags, IDS.attachments];
-const PARENT_IDS = [...SECTION_IDS, IDS.segment, IDS.trackEntry, IDS.blockGroup, IDS.tag, IDS.simpleTag, IDS.attachedFile];
+const PARENT_IDS = [
+  ...SECTION_IDS,
+  IDS.segment,
+  IDS.trackEntry,
+  IDS.blockGroup,
+  IDS.tag,
+  IDS.simpleTag,
+  IDS.attachedFile,
+];
 /** Video, audio, and both in one track. */
 const MEDIA_TRACK_TYPES = [1, 2, 3];
 const SUBTITLE_TRACK_TYPE = 0x11;
@@ -72,7 +80,11 @@ async function readElement(file: LocalFile, offset: number): Promise<Element | n
   return { id: decodeInteger(header.subarray(0, idLength)), offset, payload, isSizeKnown: !size.isAllOnes };
 }
 
-async function listBlockPatches(file: LocalFile, block: ByteRange, trackTypes: Map<number, number>): Promise<BytePatch[]> {
+async function listBlockPatches(
+  file: LocalFile,
+  block: ByteRange,
+  trackTypes: Map<number, number>,
+): Promise<BytePatch[]> {
   const trackNumber = decodeVariableInteger(await readBytes(file, { ...block, sizeBytes: 8 }));
   const trackType = trackTypes.get(trackNumber.value);
   if (trackType === undefined || MEDIA_TRACK_TYPES.includes(trackType)) return [];
@@ -115,7 +127,10 @@ export async function listMatroskaPatches(file: LocalFile): Promise<BytePatch[]>
     patches.push(...elementPatches);
     if (elementPatches.length > 0 && checksumOffset !== null) {
       // A checksum of the original would be wrong, and would reveal a short value.
-      patches.push({ offset: checksumOffset, sizeBytes: 1, value: IDS.void }, eraseRange({ offset: checksumOffset + 2, sizeBytes: 4 }));
+      patches.push(
+        { offset: checksumOffset, sizeBytes: 1, value: IDS.void },
+        eraseRange({ offset: checksumOffset + 2, sizeBytes: 4 }),
+      );
       checksumOffset = null;
     }
     const isMediaOnly: boolean =

@@ -29,7 +29,10 @@ async function readChildFields(file: LocalFile, parent: ByteRange | undefined, p
 
 /** QuickTime gives uncompressed sound the sample size 1. The result can exceed the size of a compressed sample. */
 async function readSoundSampleSize(file: LocalFile, description: Mp4Box): Promise<number> {
-  const [, , versionField = 0, , formatField = 0, , , samplesPerPacket, , bytesPerFrame = 0] = await readFields(file, description.payload);
+  const [, , versionField = 0, , formatField = 0, , , samplesPerPacket, , bytesPerFrame = 0] = await readFields(
+    file,
+    description.payload,
+  );
   const packedSize = versionField >>> 16 === 1 && samplesPerPacket ? bytesPerFrame / samplesPerPacket : 0;
   return Math.max(((formatField >>> 16) * (formatField & 0xffff)) / 8, packedSize, 1);
 }
@@ -72,7 +75,12 @@ function countFlags(flags: number, masks: number[]): number {
 }
 
 /** Appends the samples of one `moof` box to their tracks. */
-async function readFragment(file: LocalFile, fragment: Mp4Box, tracks: Mp4Track[], defaultSizes: Map<number | undefined, number | undefined>): Promise<void> {
+async function readFragment(
+  file: LocalFile,
+  fragment: Mp4Box,
+  tracks: Mp4Track[],
+  defaultSizes: Map<number | undefined, number | undefined>,
+): Promise<void> {
   const fragmentStart = fragment.typeOffset - 4;
   let offset = fragmentStart;
   for (const { type, payload } of await listBoxes(file, fragment.payload)) {
@@ -90,10 +98,19 @@ async function readFragment(file: LocalFile, fragment: Mp4Box, tracks: Mp4Track[
       // The field is signed.
       if (runFlags & RUN_FLAGS.dataOffset) offset = baseOffset + ((runFields[0] ?? 0) | 0);
       const firstIndex = countFlags(runFlags, [RUN_FLAGS.dataOffset, RUN_FLAGS.firstFlags, RUN_FLAGS.duration]);
-      const fieldCount = countFlags(runFlags, [RUN_FLAGS.duration, RUN_FLAGS.size, RUN_FLAGS.flags, RUN_FLAGS.timeOffset]);
+      const fieldCount = countFlags(runFlags, [
+        RUN_FLAGS.duration,
+        RUN_FLAGS.size,
+        RUN_FLAGS.flags,
+        RUN_FLAGS.timeOffset,
+      ]);
       const sizeBytes =
         runFlags & RUN_FLAGS.size
-          ? sum(range(firstIndex, Math.max(firstIndex, runFields.length), fieldCount).map((index) => runFields[index] ?? 0))
+          ? sum(
+              range(firstIndex, Math.max(firstIndex, runFields.length), fieldCount).map(
+                (index) => runFields[index] ?? 0,
+              ),
+            )
           : sampleCount * defaultSize;
       tracks.find(({ id }) => id === trackId)?.sampleRanges.push({ offset, sizeBytes });
       offset += sizeBytes;

@@ -22,7 +22,13 @@ const UNPATCHED_MAGIC = /^(FLV[^ -~]|OggS[^ -~]|0&\xb2u|G[^]{187}G[^]{187}G|[^]{
 /** These formats have their tags at the start, and repeat a logged position every second. */
 const UNPATCHED_SCAN_SIZE_BYTES = 16e6;
 /** A tag's name, also in UTF-16, and the latitude's hemisphere in AVCHD's frame metadata. */
-const UNPATCHED_SIGNATURES = ['location', 'LOCATION', 'l\0o\0c\0a\0t\0i\0o\0n', '\xb1N\0\0\x03\0\xb2', '\xb1S\0\0\x03\0\xb2'];
+const UNPATCHED_SIGNATURES = [
+  'location',
+  'LOCATION',
+  'l\0o\0c\0a\0t\0i\0o\0n',
+  '\xb1N\0\0\x03\0\xb2',
+  '\xb1S\0\0\x03\0\xb2',
+];
 
 /** A file of any other format is returned as it is. */
 export async function removeVideoLocation(file: LocalFile): Promise<LocalFile> {
