@@ -18,8 +18,9 @@ function assertNoDevelopmentSources(sourceMapPaths: string[]): void {
   );
   if (!sources.includes('/App.tsx'))
     throw new Error('No source map lists /App.tsx, so DEVELOPMENT_SOURCE_PATTERN cannot match their paths');
-  const leaked = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
-  if (leaked.length > 0) throw new Error(`Production bundles contain development sources: ${leaked.join(', ')}`);
+  const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
+  if (developmentSources.length > 0)
+    throw new Error(`Production bundles contain development sources: ${developmentSources.join(', ')}`);
   console.log(`${sourceMapPaths.length} production bundles contain nothing from dev/ or tests/`);
 }
 

@@ -1,5 +1,5 @@
 // ─── contentSecurityPolicy ──────────────────────────────────────────────────
-// The web app's Content-Security-Policy. It is part of the page, so it holds on any host and in the offline cache.
+// The web app's Content-Security-Policy. It is part of the page, so it applies on any host and in the offline cache.
 
 import { createHash } from 'node:crypto';
 

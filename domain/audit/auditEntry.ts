@@ -19,7 +19,7 @@ export const AUDIT_CATEGORIES = [
 
 export type AuditCategory = (typeof AUDIT_CATEGORIES)[number];
 
-/** A released action keeps its name. src/i18n/en/audit.ts words each one. */
+/** A released action keeps its name. src/i18n/en/audit.ts has the text of each. */
 export const AUDIT_ACTION_CATEGORIES = {
   signedIn: 'signIns',
   secondStepFailed: 'signIns',
@@ -72,7 +72,7 @@ export interface AuditEntry {
   targetId: string | null;
   /** The actor and the target, for the filter by person. */
   userIds: string[];
-  /** What else it affected: the name of a channel, an app, a device or a setting's field, or an invited address. */
+  /** The affected object: the name of a channel, an app, a device or a setting's field, or an invited address. */
   subject: string | null;
   /** The new state, such as a role, a switch or a number of days. */
   value: string | number | boolean | null;

@@ -110,14 +110,20 @@ describe('the audit log', () => {
 test('a member who is signed out keeps other workspaces, and returns only with a new proof', async () => {
   const { ana, bo } = team;
   const otherId = await backend.createWorkspace('Own', bo);
-  const earlier = await backend.callFunction(bo, 'createLoginCode', {});
+  const earlierLoginCode = await backend.callFunction(bo, 'createLoginCode', {});
   await backend.callFunction(ana, 'signOutMember', { workspaceId, userId: bo.userId });
-  const copied = await backend.callFunction(null, 'exchangeLoginCode', { ...earlier, device: DEVICE });
-  expect([await listGrantedIds(bo), await listGrantedIds(copied)]).toEqual([[otherId], [otherId]]);
+  const derivedCredential = await backend.callFunction(null, 'exchangeLoginCode', {
+    ...earlierLoginCode,
+    device: DEVICE,
+  });
+  expect([await listGrantedIds(bo), await listGrantedIds(derivedCredential)]).toEqual([[otherId], [otherId]]);
   expect(await getLockReason(bo)).toBe('signedOut');
 
   await backend.callFunction(bo, 'addPasswordToSession', { passwordToken: await fetchPasswordToken(bo.email) });
-  expect([await listGrantedIds(bo), await listGrantedIds(copied)]).toEqual([[workspaceId, otherId], [otherId]]);
+  expect([await listGrantedIds(bo), await listGrantedIds(derivedCredential)]).toEqual([
+    [workspaceId, otherId],
+    [otherId],
+  ]);
   expect((await listNewEntries()).map(({ action }) => action)).toEqual(['memberSignedOut', 'signedIn']);
   const nonMember = await backend.createAccount('Non-member');
   expect(await getOutcome(backend.callFunction(ana, 'signOutMember', { workspaceId, userId: nonMember.userId }))).toBe(

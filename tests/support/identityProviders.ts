@@ -1,5 +1,5 @@
 // ─── identityProviders ───────────────────────────────────────────────────────
-// In-process OIDC and SAML providers that sign whatever a test specifies. SAML messages come from samlify.
+// In-process OIDC and SAML providers that sign any claims that a test specifies. SAML messages come from samlify.
 
 import { KeyObject, randomUUID, webcrypto } from 'node:crypto';
 import { inflateRawSync } from 'node:zlib';
@@ -43,7 +43,7 @@ export const GOOGLE_ISSUER = 'https://accounts.google.com';
 export const OKTA_ISSUER = 'https://company.okta.test';
 export const ENTRA_ORIGIN = 'https://login.microsoftonline.com';
 
-/** What the token endpoint does with refresh tokens. Each works once, and names its subject. */
+/** The token endpoint's handling of refresh tokens. Each works once, and names its subject. */
 export const refreshTokenState = {
   validTokens: new Set(),
   disabledSubjects: new Set(),
@@ -128,8 +128,8 @@ interface ResponseOptions {
   nameFormat?: keyof typeof NAME_FORMATS;
 }
 
-function replaceEmail(encoded, encoding, { email, modifiedEmail = email }: ResponseOptions) {
-  return Buffer.from(Buffer.from(encoded, encoding).toString().replaceAll(email, modifiedEmail));
+function replaceEmail(encodedText, encoding, { email, modifiedEmail = email }: ResponseOptions) {
+  return Buffer.from(Buffer.from(encodedText, encoding).toString().replaceAll(email, modifiedEmail));
 }
 
 async function createOidcResponse(request: URLSearchParams, options: ResponseOptions) {

@@ -49,8 +49,9 @@ export async function loadActiveMembers(
 ): Promise<Member[]> {
   const members = getCollection(firestore, getMembersPath(workspaceId));
   const snapshots = await transaction.getAll(...userIds.map((userId) => members.doc(userId)));
-  const missing = snapshots.find((snapshot) => snapshot.data()?.status !== 'active');
-  if (missing) throw new DomainError('member-not-found', `userId ${missing.id} is not an active member`);
+  const inactiveSnapshot = snapshots.find((snapshot) => snapshot.data()?.status !== 'active');
+  if (inactiveSnapshot)
+    throw new DomainError('member-not-found', `userId ${inactiveSnapshot.id} is not an active member`);
   return snapshots.map(requireData);
 }
 
@@ -59,8 +60,8 @@ export async function assertActiveMembers(...parameters: Parameters<typeof loadA
 }
 
 /**
- * The active ones of `members` whose address is theirs: they verified it, or the workspace's provider assigned it.
- * Anyone with a shared link can join under another person's address.
+ * The active `members` whose ownership of their address is proven: they verified it, or the workspace's provider
+ * assigned it. Anyone with a shared link can join under another person's address.
  */
 export async function listVerifiedMembers(firestore: Firestore, members: Member[]): Promise<Member[]> {
   const activeMembers = members.filter(({ status }) => status === 'active');

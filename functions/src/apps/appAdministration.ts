@@ -160,7 +160,7 @@ export const setAppPicture: CallableHandler<'setAppPicture'> = async ({ jpegBase
   if (previousKey !== null) await objectStore.deleteObject(previousKey);
 };
 
-/** An admin can take an app out of a private channel that they cannot read. */
+/** An admin can remove an app from a private channel that they cannot read. */
 async function writeChannelRemoval(
   context: Dependencies,
   transaction: Transaction,
@@ -171,7 +171,7 @@ async function writeChannelRemoval(
     updateConversation(context, transaction, channel, computeRemovalChanges(context, channel, key.appId));
 }
 
-/** The member document keeps the name for old messages, and its trigger takes the app out of its other channels. */
+/** The member document keeps the name for old messages, and its trigger removes the app from its other channels. */
 export const deleteApp: CallableHandler<'deleteApp'> = async (key, context) => {
   const { firestore, objectStore } = context;
   if (!(await loadAppContext(context, key))) return;

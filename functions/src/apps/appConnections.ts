@@ -1,5 +1,5 @@
 // ─── appConnections ──────────────────────────────────────────────────────────
-// Issues and revokes an app's secrets, and sets the addresses to which its events and commands go.
+// Issues and revokes an app's secrets, and sets the addresses to which its events and commands are sent.
 
 import { randomBytes } from 'node:crypto';
 import { omit, sortBy, uniq } from 'es-toolkit';
@@ -28,7 +28,7 @@ function updateApp(
   });
 }
 
-/** Whoever holds an app's token, or receives its events or commands, reads its channels. */
+/** An app's token, events and commands all give read access to its channels. */
 async function assertCanReadAppChannels(
   { firestore, caller }: CallContext<MemberCaller>,
   transaction: Transaction,

@@ -56,7 +56,7 @@ export function getAppChannelsQuery(firestore: Firestore, key: AppKey): Query<Co
     .where('type', '==', 'channel');
 }
 
-/** Any admin can issue a token, so it does not read what people wrote in the app's DMs before it existed. */
+/** Any admin can issue a token, so it does not read the messages in the app's DMs before it existed. */
 export function isHiddenFromToken({ app }: AppContext, { type }: Conversation, createdAt: number): boolean {
   return type === 'dm' && createdAt < (app.tokenIssuedAt ?? 0);
 }

@@ -107,7 +107,7 @@ function deriveAccess(session: SessionGrant, user: User, workspaces: Workspace[]
   return { ...derivedSession, workspaceIds: openWorkspaces.map(({ id }) => id) };
 }
 
-/** Every device that gains a workspace is in its audit log, whatever the cause. */
+/** Every device that gains a workspace is in its audit log, regardless of the cause. */
 function recordSignIns(
   dependencies: Dependencies,
   transaction: Transaction,

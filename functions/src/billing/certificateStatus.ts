@@ -1,5 +1,5 @@
 // ─── certificateStatus ───────────────────────────────────────────────────────
-// Asks a certificate's OCSP responder (RFC 6960) whether it is revoked.
+// Queries a certificate's OCSP responder (RFC 6960) for its revocation status.
 
 import { createHash, verify, X509Certificate } from 'node:crypto';
 import { BasicOCSPResponse, CertID, OCSPRequest, OCSPResponse, Request, TBSRequest } from '@peculiar/asn1-ocsp';
@@ -23,7 +23,7 @@ const REQUEST_TIMEOUT_MS = 8 * SECOND_MS;
 const CLOCK_TOLERANCE_MS = MINUTE_MS;
 const CACHE_LIFETIME_MS = 15 * MINUTE_MS;
 
-/** When each certificate was last found to be good, by its fingerprint. */
+/** The time of each certificate's last `good` status, by its fingerprint. */
 const confirmationTimes = new Map<string, number>();
 
 function buildCertificateId(certificate: X509Certificate, issuer: X509Certificate): CertID {
@@ -71,7 +71,9 @@ async function fetchResponse(url: string, reqCert: CertID): Promise<BasicOCSPRes
   return AsnConvert.parse(responseBytes.response, BasicOCSPResponse);
 }
 
-/** Rejects without an authentic, current answer. `issuer` must have issued `certificate`, which names the responder. */
+/**
+ * Rejects without an authentic, current response. `issuer` must have issued `certificate`, which names the responder.
+ */
 export async function isCertificateRevoked(certificate: X509Certificate, issuer: X509Certificate): Promise<boolean> {
   const url = RESPONDER_URL_PATTERN.exec(certificate.infoAccess ?? '')?.[1];
   const confirmationTime = confirmationTimes.get(certificate.fingerprint256) ?? 0;

@@ -25,12 +25,12 @@ const ENDPOINTS = {
 };
 
 const purchaseTokenSchema = z.string().regex(/^[\w-][\w.-]*$/);
-const tokenHolderSchema = z.object({ purchaseToken: z.string() });
+const purchaseTokenObjectSchema = z.object({ purchaseToken: z.string() });
 const pushBodySchema = z.object({ message: z.object({ data: z.base64() }) });
 const notificationSchema = z.object({
-  subscriptionNotification: tokenHolderSchema.optional(),
-  oneTimeProductNotification: tokenHolderSchema.optional(),
-  voidedPurchaseNotification: tokenHolderSchema
+  subscriptionNotification: purchaseTokenObjectSchema.optional(),
+  oneTimeProductNotification: purchaseTokenObjectSchema.optional(),
+  voidedPurchaseNotification: purchaseTokenObjectSchema
     .extend({ orderId: z.string().optional(), productType: z.number(), refundType: z.number() })
     .optional(),
 });
@@ -76,16 +76,19 @@ export function createGooglePlayVerifier(getSettings: () => Settings<'googlePlay
       const {
         subscriptionNotification,
         oneTimeProductNotification,
-        voidedPurchaseNotification: voided,
+        voidedPurchaseNotification: voidedPurchase,
       } = decodeNotification(body);
       if (subscriptionNotification) return verifyToken('subscription', subscriptionNotification.purchaseToken);
       if (oneTimeProductNotification) return verifyToken('consumable', oneTimeProductNotification.purchaseToken);
-      if (!voided) return null;
-      const isSubscription = voided.productType === VOIDED_SUBSCRIPTION_TYPE;
-      const transaction = await verifyToken(isSubscription ? 'subscription' : 'consumable', voided.purchaseToken);
+      if (!voidedPurchase) return null;
+      const isSubscription = voidedPurchase.productType === VOIDED_SUBSCRIPTION_TYPE;
+      const transaction = await verifyToken(
+        isSubscription ? 'subscription' : 'consumable',
+        voidedPurchase.purchaseToken,
+      );
       // Each period of a subscription is an order, and its resource stays active after a refund or chargeback.
-      const isCurrentOrder = !isSubscription || voided.orderId === transaction.transactionId;
-      if (voided.refundType !== FULL_REFUND_TYPE || !isCurrentOrder) return transaction;
+      const isCurrentOrder = !isSubscription || voidedPurchase.orderId === transaction.transactionId;
+      if (voidedPurchase.refundType !== FULL_REFUND_TYPE || !isCurrentOrder) return transaction;
       return { ...transaction, refundedAt: transaction.signedAt, acknowledgePurchase: undefined };
     },
   };

@@ -17,7 +17,7 @@ export function getPaidQuantity({
   return refundedAt === null ? quantity - refundedQuantity : 0;
 }
 
-/** Only the store's reversal of a refund refills a pack, so a repeated receipt cannot. */
+/** Only the store's reversal of a refund restores a pack's units, so a repeated receipt cannot. */
 function isNewerPackReport(report: StoreTransaction, stored: Purchase): boolean {
   const isLater = report.signedAt > stored.signedAt;
   if (report.isRefundReversed) return isLater;

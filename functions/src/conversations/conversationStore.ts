@@ -1,5 +1,5 @@
 // ─── conversationStore ───────────────────────────────────────────────────────
-// Reads and writes a conversation. Every write keeps its summary and membership documents in step.
+// Reads and writes a conversation. Every write keeps its summary and membership documents consistent.
 
 import { compact, difference, without } from 'es-toolkit';
 import { FieldValue, type DocumentReference, type Firestore, type Transaction } from 'firebase-admin/firestore';
@@ -52,7 +52,7 @@ export function getMembershipReference(
   return getCollection(firestore, getConversationMembershipsPath(workspaceId, userId)).doc(conversationId);
 }
 
-/** Throws `not-found` for a missing conversation and for a private one of other people alike. */
+/** Throws `not-found` for a missing conversation and for a private one that the caller is not in. */
 export async function loadReadableConversation(
   { firestore, caller }: CallContext<Actor>,
   key: ConversationKey,
@@ -179,7 +179,10 @@ export function updateConversation(
   writeConversation(dependencies, transaction, conversation, { ...conversation, ...changes });
 }
 
-/** The changes that take `userId` out of `channel`. A private channel is archived, and loses its apps, when its last person leaves. */
+/**
+ * The changes that remove `userId` from `channel`. A private channel is archived, and loses its apps, when its last
+ * person leaves.
+ */
 export function computeRemovalChanges(
   { clock }: Dependencies,
   channel: Conversation,

@@ -173,7 +173,7 @@ function updatePendingPushes(
   }
 }
 
-/** Someone who has lost access, or whom the source no longer concerns, does not get its new text. */
+/** A user who has lost access, or whom the source no longer concerns, does not get its new text. */
 function listRevisions(event: NotificationEvent | null, userIds: string[], recipients: Recipient[]): UserRevision[] {
   const audienceIds = new Set(event?.audiences.flatMap((audience) => audience.userIds));
   return userIds.map((userId) => {

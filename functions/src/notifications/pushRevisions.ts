@@ -10,7 +10,7 @@ import type { Dependencies } from '../common/dependencies';
 import { listPushDevices, pushToDevices } from './pushTokens';
 import { loadUnreadAlerts } from './unreadPushes';
 
-/** What identifies a source's push and its text, without that text. */
+/** The fields that identify a source's push and its text, without that text. */
 export type PushRecord = Omit<PushMessage, 'title' | 'body'> & { textHash: string };
 
 export interface UserRevision {

@@ -1,5 +1,5 @@
 // ─── protocolClient ──────────────────────────────────────────────────────────
-// What the OIDC and SAML clients have in common.
+// The types and helpers that the OIDC and SAML clients share.
 
 import { emailSchema } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
@@ -12,7 +12,7 @@ export interface AuthorizationOptions {
   requestsRefreshToken: boolean;
 }
 
-/** The values that tie a provider's response to one request. */
+/** The values that bind a provider's response to one request. */
 export interface AuthorizationRequest extends AuthorizationOptions {
   state: string;
   /** The OIDC nonce, and the id of the SAML request. */
@@ -27,7 +27,7 @@ export interface EmailCandidate {
   isVerified: boolean;
 }
 
-/** What a provider's verified response says about the person. */
+/** The user's claims from a provider's verified response. */
 export interface SsoAssertion {
   issuer: string;
   subject: string;

@@ -121,7 +121,9 @@ async function findLinkableAccount(
   return loadAccount(dependencies, transaction, signIn, userId);
 }
 
-/** Returns the person's earlier removal, if any, with the invite that lifts it. Throws unless `inviteCode` is later. */
+/**
+ * Returns the person's earlier removal, if any, with the invite that overrides it. Throws unless `inviteCode` is later.
+ */
 async function verifyAdmission(
   dependencies: Dependencies,
   transaction: Transaction,
@@ -187,17 +189,18 @@ export async function resolveSsoAccount(
     account && !linkedAccount ? await authorizeLink(dependencies, transaction, signIn, account, provenAccountId) : [];
 
   const { removal = null, invite = null } = readmission ?? {};
-  const applicant = account?.user ?? {
+  const candidate = account?.user ?? {
     email: requireDomainEmail(signIn),
     emailVerified: signIn.assertion.isEmailVerified,
   };
   const admission =
-    isJoining && (await loadAdmission(dependencies, transaction, workspaceId, { applicant, invite, removal }));
+    isJoining &&
+    (await loadAdmission(dependencies, transaction, workspaceId, { applicant: candidate, invite, removal }));
 
   const user =
     account?.user ??
     insertUser(dependencies, transaction, {
-      ...applicant,
+      ...candidate,
       displayName: signIn.assertion.displayName ?? undefined,
       primarySsoWorkspaceId: workspaceId,
     });

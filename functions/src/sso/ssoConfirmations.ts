@@ -71,8 +71,11 @@ function writeIfUnchanged(
   writeChanges: (transaction: Transaction) => unknown,
 ): Promise<boolean> {
   return dependencies.firestore.runTransaction(async (transaction) => {
-    const stored = (await transaction.get(getSsoConfirmations(dependencies, expected).doc(expected.id))).data();
-    const isUnchanged = stored?.nextCheckAt === expected.nextCheckAt && stored.expiresAt === expected.expiresAt;
+    const storedConfirmation = (
+      await transaction.get(getSsoConfirmations(dependencies, expected).doc(expected.id))
+    ).data();
+    const isUnchanged =
+      storedConfirmation?.nextCheckAt === expected.nextCheckAt && storedConfirmation.expiresAt === expected.expiresAt;
     if (isUnchanged) writeChanges(transaction);
     return isUnchanged;
   });
@@ -81,10 +84,10 @@ function writeIfUnchanged(
 /** The document is deleted last, so a later run completes an interrupted one. */
 async function revokeConfirmation(dependencies: Dependencies, confirmation: SsoConfirmation): Promise<void> {
   const reference = getSsoConfirmations(dependencies, confirmation).doc(confirmation.id);
-  const expired = { ...confirmation, refreshToken: null, expiresAt: 0 };
-  await writeIfUnchanged(dependencies, confirmation, (transaction) => transaction.set(reference, expired));
+  const expiredConfirmation = { ...confirmation, refreshToken: null, expiresAt: 0 };
+  await writeIfUnchanged(dependencies, confirmation, (transaction) => transaction.set(reference, expiredConfirmation));
   await rebuildSessionGrants(dependencies, confirmation.userId);
-  await writeIfUnchanged(dependencies, expired, (transaction) => transaction.delete(reference));
+  await writeIfUnchanged(dependencies, expiredConfirmation, (transaction) => transaction.delete(reference));
 }
 
 async function isConfirmationUsed(
@@ -97,25 +100,38 @@ async function isConfirmationUsed(
 
 async function checkConfirmation(
   dependencies: Dependencies,
-  due: SsoConfirmation,
+  dueConfirmation: SsoConfirmation,
   loadProvider: ProviderLoader,
 ): Promise<void> {
   const now = dependencies.clock.getTime();
-  const isExpired = due.expiresAt <= now;
-  // The lease keeps a parallel run from redeeming a rotating refresh token twice, which would revoke it.
-  const leased = { ...due, nextCheckAt: Math.min(now + CHECK_INTERVAL_MS, isExpired ? Infinity : due.expiresAt) };
-  const reference = getSsoConfirmations(dependencies, due).doc(due.id);
-  if (!(await writeIfUnchanged(dependencies, due, (transaction) => transaction.set(reference, leased)))) return;
-  if (isExpired || !(await isConfirmationUsed(dependencies, due))) return revokeConfirmation(dependencies, leased);
+  const isExpired = dueConfirmation.expiresAt <= now;
+  // The lease prevents a concurrent run from redeeming a rotating refresh token twice, which would revoke it.
+  const leasedConfirmation = {
+    ...dueConfirmation,
+    nextCheckAt: Math.min(now + CHECK_INTERVAL_MS, isExpired ? Infinity : dueConfirmation.expiresAt),
+  };
+  const reference = getSsoConfirmations(dependencies, dueConfirmation).doc(dueConfirmation.id);
+  if (
+    !(await writeIfUnchanged(dependencies, dueConfirmation, (transaction) =>
+      transaction.set(reference, leasedConfirmation),
+    ))
+  )
+    return;
+  if (isExpired || !(await isConfirmationUsed(dependencies, dueConfirmation)))
+    return revokeConfirmation(dependencies, leasedConfirmation);
 
-  const provider = await loadProvider(due.workspaceId);
-  if (!provider?.client.redeemRefreshToken || due.refreshToken?.clientKey !== getClientKey(provider.connection)) return;
+  const provider = await loadProvider(dueConfirmation.workspaceId);
+  if (
+    !provider?.client.redeemRefreshToken ||
+    dueConfirmation.refreshToken?.clientKey !== getClientKey(provider.connection)
+  )
+    return;
   const nextToken = await provider.client.redeemRefreshToken(
-    decryptSecret(dependencies, due.id, due.refreshToken.encryptedValue),
+    decryptSecret(dependencies, dueConfirmation.id, dueConfirmation.refreshToken.encryptedValue),
   );
-  if (nextToken === null) return revokeConfirmation(dependencies, leased);
-  await writeIfUnchanged(dependencies, leased, (transaction) =>
-    writeConfirmation(dependencies, transaction, provider.connection, due, { refreshToken: nextToken }),
+  if (nextToken === null) return revokeConfirmation(dependencies, leasedConfirmation);
+  await writeIfUnchanged(dependencies, leasedConfirmation, (transaction) =>
+    writeConfirmation(dependencies, transaction, provider.connection, dueConfirmation, { refreshToken: nextToken }),
   );
 }
 

@@ -28,7 +28,7 @@ export interface InviteRecord extends Omit<Invite, 'code'> {
 /** Read without a lock, since many people use one link at once. `updateTime` is the precondition of its use. */
 export type LoadedInvite = InviteRecord & { updateTime: Timestamp };
 
-export type Applicant = Pick<User, 'email' | 'emailVerified'>;
+export type InviteCandidate = Pick<User, 'email' | 'emailVerified'>;
 
 export const INVITES_PATH: CollectionPath<InviteRecord> = 'invites';
 
@@ -77,7 +77,7 @@ export function assertInviteUsable(...parameters: Parameters<typeof getInviteErr
   if (errorCode) throw new DomainError(errorCode);
 }
 
-export function assertInviteAdmits({ recipient, allowedDomains }: InviteRecord, candidate: Applicant): void {
+export function assertInviteAdmits({ recipient, allowedDomains }: InviteRecord, candidate: InviteCandidate): void {
   if (recipient && recipient.email !== candidate.email)
     throw new DomainError('invite-email-mismatch', 'email differs from recipient.email', { email: recipient.email });
   if (allowedDomains?.every((domain) => !candidate.email.endsWith(`@${domain}`)))

@@ -1,5 +1,5 @@
 // ─── membership ──────────────────────────────────────────────────────────────
-// Decides on what terms a user is admitted to a workspace, and makes them a member.
+// Determines the role and channels of a user's admission to a workspace, and creates the membership.
 
 import { uniq } from 'es-toolkit';
 import {
@@ -38,7 +38,7 @@ import {
   getInviteError,
   getInviteReference,
   getInvitesQuery,
-  type Applicant,
+  type InviteCandidate,
   type LoadedInvite,
 } from './inviteStore';
 import type { Removal } from './removals';
@@ -95,7 +95,7 @@ export async function listActivePersonIds(
 }
 
 interface AdmissionRequest {
-  applicant: Applicant;
+  applicant: InviteCandidate;
   /** The usable invite that the person presented. Null for company SSO. */
   invite: LoadedInvite | null;
   removal: Removal | null;
@@ -105,13 +105,13 @@ interface Admission {
   workspaceId: string;
   role: PersonRole;
   accessEndsAt: number | null;
-  /** The invite that the admission uses up. */
+  /** The invite that the admission consumes. */
   invite: LoadedInvite | null;
   channels: Conversation[];
   reservation: DocumentReference;
 }
 
-/** An invitation for the person's address decides their role, also when they come by a shared link or company SSO. */
+/** An invitation for the person's address decides their role, also when they join by a shared link or company SSO. */
 async function selectInvite(
   dependencies: Dependencies,
   workspaceId: string,
@@ -138,7 +138,7 @@ async function selectInvite(
 async function reserveSeat(
   { firestore, clock }: Dependencies,
   workspaceId: string,
-  { email }: Applicant,
+  { email }: InviteCandidate,
 ): Promise<DocumentReference> {
   const time = clock.getTime();
   const reservations = firestore.collection(`${WORKSPACES_PATH}/${workspaceId}/seatReservations`);

@@ -29,7 +29,7 @@ import { useUserGroups } from '../userGroups/useUserGroups';
 interface CommandBehavior {
   /** The typed text is kept if it throws or resolves to false. `pickedIds` are those picked from the autocomplete. */
   run: (argumentText: string, pickedIds: string[]) => unknown;
-  /** Says what `run` would do with `argumentText`, or throws its error. */
+  /** Describes the effect of `run` with `argumentText`, or throws its error. */
   describeArguments?: (argumentText: string) => Promise<string>;
 }
 
@@ -124,12 +124,12 @@ function useBuiltInBehaviors(
       run: async (argumentText, pickedIds) => {
         assertChannel();
         if (argumentText === '') return navigation.navigate('AddChannelMembers', key);
-        const stored = await encodeText(argumentText, { conversation: null, pickedIds });
-        const userIds = (stored?.mentions ?? [])
+        const storedText = await encodeText(argumentText, { conversation: null, pickedIds });
+        const userIds = (storedText?.mentions ?? [])
           .filter((id) => !isBroadcastMention(id))
           .flatMap((id) => (isGroupId(id) ? (groups?.find((group) => group.id === id)?.memberIds ?? []) : id));
-        // A name that matched nobody must not be dropped unnoticed.
-        if (userIds.length === 0 || /(?<!<)@/.test(stored?.text ?? '')) throw new DomainError('invite-unreadable');
+        // A name that matched nobody must not be dropped silently.
+        if (userIds.length === 0 || /(?<!<)@/.test(storedText?.text ?? '')) throw new DomainError('invite-unreadable');
         await callFunction(firebase, 'addChannelMembers', { ...key, userIds });
         showToast({ text: t('commands.invited', { name: conversation.name }) });
       },

@@ -28,7 +28,7 @@ export function useUserRename(): (displayName: string) => Promise<boolean> {
   };
 }
 
-/** Verification happens on Firebase's own page, so the server is asked whenever the screen becomes visible. */
+/** Verification happens on Firebase's own page, so the state is requested whenever the screen becomes visible. */
 export function useEmailVerificationRefresh(user: User | undefined): void {
   const { firebase } = useSession();
   useQuery({

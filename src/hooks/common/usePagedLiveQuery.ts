@@ -13,7 +13,7 @@ export interface PagedLiveResult<Item> extends LiveResult<Item[]> {
   loadMore: () => void;
 }
 
-/** The key of `createSource`'s result must contain `itemLimit`. The limit starts over when the rest of it changes. */
+/** The key of `createSource`'s result must contain `itemLimit`. The limit resets when the rest of it changes. */
 export function usePagedLiveQuery<Item>(
   createSource: (itemLimit: number) => LiveSource<Item[]>,
   initialLimit: number,
@@ -36,12 +36,12 @@ export function usePagedLiveQuery<Item>(
     const nextLimit = itemLimit * 2;
     queryClient.setQueryData<LiveResult<Item[]>>(
       createSource(nextLimit).key,
-      (loaded) => loaded ?? { data: result.data },
+      (cachedResult) => cachedResult ?? { data: result.data },
     );
     setExtension({ listId, itemLimit: nextLimit });
   };
   const data = result.data?.filter(isListed);
-  // A page without a listed item has no end to scroll to, and must not look like an empty list.
+  // A page without a listed item has no end to scroll to, and must not be shown as an empty list.
   const isPageUnlisted = hasMore && data?.length === 0;
   useEffect(() => {
     if (isPageUnlisted) loadMore();

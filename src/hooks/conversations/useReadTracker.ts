@@ -57,7 +57,7 @@ export function useReadTracker(
   useEffect(() => () => savePosition.flush(), [savePosition]);
 
   const markUnread = async ({ createdAt }: Message): Promise<void> => {
-    // Messages that are unread above it stay so.
+    // Messages that are unread above it remain unread.
     const position = Math.min(createdAt - 1, tracker.store.getState().readPosition);
     savePosition.cancel();
     tracker.markUnread(position);

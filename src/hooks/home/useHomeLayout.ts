@@ -1,5 +1,5 @@
 // ─── useHomeLayout ───────────────────────────────────────────────────────────
-// The user's arrangement of Home, and the changes that they can make to it.
+// The user's layout of Home, and the changes that they can make to it.
 
 import { useMemo } from 'react';
 import { DomainError } from '@domain/common/errors';
@@ -17,7 +17,7 @@ import { useSubmitOperation } from '../outbox/useSubmitOperation';
 
 interface HomeLayoutState {
   layout: HomeLayout;
-  /** False while `layout` is the default because neither the cache nor the server has answered. */
+  /** False while `layout` is the default because neither the cache nor the server has returned it. */
   isLoaded: boolean;
   setRecentFirst: (isRecentFirst: boolean) => Promise<void>;
   toggleSection: (sectionId: string) => void;
@@ -32,8 +32,8 @@ export function useHomeLayout(): HomeLayoutState {
   const submitOperation = useSubmitOperation();
   const workspaceId = useWorkspace().id;
   const owner = { workspaceId, userId };
-  const stored = useLiveQuery(createHomeLayoutSource(owner)).data;
-  const layout = useMemo(() => ({ ...DEFAULT_HOME_LAYOUT, ...stored }), [stored]);
+  const storedLayout = useLiveQuery(createHomeLayoutSource(owner)).data;
+  const layout = useMemo(() => ({ ...DEFAULT_HOME_LAYOUT, ...storedLayout }), [storedLayout]);
   const sectionIds = listOwnSectionIds(layout);
   const saveChanges = async (changes: HomeLayoutChanges): Promise<void> => {
     const writes = [buildHomeLayoutWrite(owner, changes)];
@@ -42,7 +42,7 @@ export function useHomeLayout(): HomeLayoutState {
 
   return {
     layout,
-    isLoaded: stored !== undefined,
+    isLoaded: storedLayout !== undefined,
     setRecentFirst: (isRecentFirst) => saveChanges({ isRecentFirst }),
     toggleSection: (sectionId) => {
       const isCollapsed = !layout.collapsedSections[sectionId];

@@ -47,7 +47,7 @@ export interface SubmitOptions {
 
 export interface ComposerFailure {
   error: unknown;
-  /** Those of the submission that failed, for repeating it. */
+  /** The options of the submission that failed, for repeating it. */
   options: SubmitOptions;
 }
 
@@ -55,7 +55,7 @@ interface ComposerState {
   text: string;
   failure: ComposerFailure | null;
   commands: CommandTable;
-  /** Whether the next reply also goes to the top level. */
+  /** Whether the next reply is also sent to the top level. */
   isBroadcast: boolean;
   setIsBroadcast: (isBroadcast: boolean) => void;
   /** The people whom the last message mentioned. */

@@ -1,5 +1,5 @@
 // ─── useMessageActions ───────────────────────────────────────────────────────
-// What the user can do with a timeline's messages: the menu, the hover toolbar and the swipe.
+// The actions on a timeline's messages: the menu, the hover toolbar and the swipe.
 
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { compact } from 'es-toolkit';
@@ -40,8 +40,8 @@ const TOOLBAR_EMOJIS = ['👍', '✅'];
 /** Keeps its identity while `canQuote` is unchanged, so it does not re-render the rows. */
 export interface MessageActions {
   canQuote: boolean;
-  openMenu: (listed: ListedMessage) => void;
-  listToolbarActions: (listed: ListedMessage) => QuickAction[];
+  openMenu: (listedMessage: ListedMessage) => void;
+  listToolbarActions: (listedMessage: ListedMessage) => QuickAction[];
   quoteMessage: (message: Message) => void;
 }
 

@@ -14,7 +14,7 @@ import { useSubmitOperation } from '../outbox/useSubmitOperation';
 interface BlockControl {
   name: string;
   isBlocked: boolean;
-  /** Asks before blocking. The result or the failure is shown as a toast. */
+  /** Requests confirmation before blocking. The result or the failure is shown as a toast. */
   toggleBlock: () => void;
 }
 

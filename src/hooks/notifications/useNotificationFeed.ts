@@ -26,7 +26,7 @@ import { getLiveQueryOptions } from '../common/useLiveQuery';
 import { useQueuedWrites } from '../outbox/useQueuedWrites';
 import { useSubmitOperation } from '../outbox/useSubmitOperation';
 
-/** A shorter list may not scroll, and so would never ask for its next page. */
+/** A shorter list may not scroll, and so would never request its next page. */
 const MIN_GROUP_COUNT = 12;
 
 type PageResult = LiveResult<UserNotification[]>;
@@ -64,7 +64,7 @@ export function useNotificationFeed(filter: NotificationFilter): NotificationFee
   const loadNextPage = (): void => {
     const endCursor = lastPage?.[NOTIFICATION_PAGE_SIZE - 1];
     if (!endCursor) return;
-    // A full page gets a fixed end, or a new notification would push its last entry out of every page.
+    // A full page gets a fixed end, or a new notification would move its last entry outside every page.
     const { key } = createNotificationPageSource({ workspaceId, userId }, filter, endCursors.at(-1), endCursor);
     queryClient.setQueryData<PageResult>(key, { data: lastPage });
     setEndCursors([...endCursors, endCursor]);

@@ -34,7 +34,7 @@ export function useSavePreferences(): UseMutateFunction<boolean, Error, Preferen
   return useAction(useSubmitPreferences()).mutate;
 }
 
-/** Undefined until the server has answered. */
+/** Undefined until the server has responded. */
 export function useIsMailConfigured(): boolean | undefined {
   const { firebase } = useSession();
   return useQuery({

@@ -1,5 +1,5 @@
 // ─── useSubmitOperation ──────────────────────────────────────────────────────
-// Queues a change in the outbox, and tells the user whether it is applied or pending.
+// Queues a change in the outbox, and shows whether it is applied or pending.
 
 import { useTranslation } from 'react-i18next';
 import { showToast, type ToastOptions } from '@/context/overlayStore';

@@ -26,17 +26,17 @@ export function usePollVotes(message: Message<'poll'>): PollVoting {
   const workspaceId = useWorkspace().id;
   const path = getPollVotesPath(getMessageLocation(workspaceId, message));
   const queuedVote = createDocumentOverlay(path, userId).applyWrites(null, useQueuedWrites(path));
-  const [pending, setPending] = useState<{ indexes: number[]; isWritten: boolean } | null>(null);
+  const [pendingVote, setPendingVote] = useState<{ indexes: number[]; isWritten: boolean } | null>(null);
   const storedIndexes = message.votes[userId] ?? [];
-  if (pending?.isWritten && isEqual(pending.indexes, storedIndexes)) setPending(null);
-  const ownIndexes = pending?.indexes ?? queuedVote?.optionIndexes ?? storedIndexes;
+  if (pendingVote?.isWritten && isEqual(pendingVote.indexes, storedIndexes)) setPendingVote(null);
+  const ownIndexes = pendingVote?.indexes ?? queuedVote?.optionIndexes ?? storedIndexes;
 
   const toggleOption = (optionIndex: number): void => {
     const keptIndexes = ownIndexes.filter((index) => message.poll.isMultipleChoice || index === optionIndex);
     const indexes = xor(keptIndexes, [optionIndex]);
-    const settleWrite = (next: typeof pending): void =>
-      setPending((current) => (current?.indexes === indexes ? next : current));
-    setPending({ indexes, isWritten: false });
+    const settleWrite = (next: typeof pendingVote): void =>
+      setPendingVote((current) => (current?.indexes === indexes ? next : current));
+    setPendingVote({ indexes, isWritten: false });
     const fields = { optionIndexes: indexes } satisfies Partial<PollVote>;
     const operation = buildWriteOperation(
       {

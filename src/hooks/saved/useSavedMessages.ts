@@ -38,9 +38,9 @@ export function useSavedMessages(): SavedMessages {
       .filter(({ workspaceId, status }) => workspaceId === workspace.id && status === 'pending'),
   );
   const savedMessages = useMemo(() => {
-    const unchanged = data?.filter(({ id }) => changes.every(({ saved }) => saved.id !== id));
-    const changed = changes.flatMap(({ saved, isRemoved }) => (isRemoved ? [] : saved));
-    return unchanged && orderBy([...unchanged, ...changed], ['savedAt'], ['desc']);
+    const unchangedMessages = data?.filter(({ id }) => changes.every(({ saved }) => saved.id !== id));
+    const changedMessages = changes.flatMap(({ saved, isRemoved }) => (isRemoved ? [] : saved));
+    return unchangedMessages && orderBy([...unchangedMessages, ...changedMessages], ['savedAt'], ['desc']);
   }, [changes, data]);
 
   const submitChange = (saved: SavedMessage, isRemoved = false, successToast?: ToastOptions): Promise<boolean> =>

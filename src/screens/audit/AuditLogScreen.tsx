@@ -1,11 +1,13 @@
 // ─── AuditLogScreen ─────────────────────────────────────────────────────────
 // The workspace's audit log, newest first, for its admins.
 
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, StyleSheet } from 'react-native';
 import type { AuditFilter } from '@domain/audit/auditCallables';
 import { AUDIT_CATEGORIES, type AuditCategory, type AuditEntry } from '@domain/audit/auditEntry';
+import { retentionPeriodSchema } from '@domain/retention/retentionPolicy';
 import { DateFilterForm } from '@/components/search/DateFilterForm';
 import { FilterValuePill } from '@/components/search/FilterValuePill';
 import { Button } from '@/components/ui/Button';
@@ -23,9 +25,9 @@ import { useAuditLog } from '@/hooks/audit/useAuditLog';
 import { spacing } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';
 import { convertToDayRange, formatDayRange } from '@/utils/dayRange';
-import { formatAuditEntry } from '@/utils/formatAuditEntry';
-import { formatDateTime } from '@/utils/formatDate';
-import { formatMemberName } from '@/utils/formatNames';
+import { formatDateTime, formatDate } from '@/utils/formatDate';
+import { formatMemberName, type MembersById } from '@/utils/formatNames';
+import { formatRetentionPeriod } from '@/utils/formatRetention';
 
 const CATEGORY_ICONS: Partial<Record<AuditCategory, IconName>> = {
   signIns: 'log-in-outline',
@@ -40,6 +42,35 @@ const CATEGORY_ICONS: Partial<Record<AuditCategory, IconName>> = {
 const CATEGORY_CHOICES = ['all', ...AUDIT_CATEGORIES] as const;
 const SHEET_NAMES = ['person', 'date'] as const;
 const CLEARED_FILTERS = { person: { userId: null }, date: { startTime: null, endTime: null } };
+
+/** A key from a newer release is shown as it is stored. */
+function translateKey(group: 'settings' | 'values', key: string): string {
+  const labels: Record<string, string | undefined> = t(`audit.${group}`, { returnObjects: true });
+  return (Object.hasOwn(labels, key) && labels[key]) || key;
+}
+
+function formatValue({ action, value }: AuditEntry): string {
+  if (action === 'retentionChanged' || action === 'channelRetentionChanged') {
+    const period = retentionPeriodSchema.safeParse(value).data;
+    return period ? formatRetentionPeriod(period) : t('audit.inheritedPeriod');
+  }
+  if (value === null) return t('audit.none');
+  if (typeof value === 'boolean') return t(value ? 'audit.on' : 'audit.off');
+  if (typeof value === 'number') return action === 'guestEndDateChanged' ? formatDate(value) : value.toLocaleString();
+  return action === 'workspaceRenamed' ? value : translateKey('values', value);
+}
+
+/** The user text of an audit entry. */
+function formatAuditEntry(entry: AuditEntry, membersById: MembersById): string {
+  const { action, subject, targetId } = entry;
+  return t([`audit.actions.${action}`, 'audit.unknownAction'], {
+    subject: subject ?? t('audit.deletedAddress'),
+    channel: subject === null ? t('audit.privateChannel') : `#${subject}`,
+    setting: translateKey('settings', subject ?? ''),
+    target: targetId === null ? '' : formatMemberName(membersById.get(targetId)),
+    value: formatValue(entry),
+  });
+}
 
 interface AuditFilterBarProps {
   filter: AuditFilter;

@@ -7,19 +7,35 @@ import { getConversationKey } from '@domain/conversations/conversation';
 import { DEFAULT_RETENTION_POLICY, getRetentionPeriod } from '@domain/retention/retentionPolicy';
 import { ChannelSettings } from '@/components/conversations/ChannelSettings';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
-import { ConversationLevelRow } from '@/components/notifications/ConversationLevelRow';
-import { FavoriteSwitchRow } from '@/components/conversations/FavoriteSwitchRow';
 import { TopicText } from '@/components/conversations/TopicText';
+import { ConversationLevelRow } from '@/components/notifications/ConversationLevelRow';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ListRow } from '@/components/ui/ListRow';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { TitledCard } from '@/components/ui/TitledCard';
 import { isListedOnHome, useWorkspace, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
+import { useSaveFavorite } from '@/hooks/conversations/useSaveFavorite';
 import type { ScreenProps } from '@/types/navigation';
 import { getParagraphStyle } from '@/utils/bidiText';
 import { formatRetentionPeriod } from '@/utils/formatRetention';
+
+/** Adds a conversation to the user's favourites, or removes it. */
+function FavoriteSwitchRow({ conversation }: { conversation: ConversationListItem }): ReactElement {
+  const { t } = useTranslation();
+  const saveMutation = useSaveFavorite(getConversationKey(conversation));
+  return (
+    <SwitchRow
+      icon={conversation.isFavorite ? 'star' : 'star-outline'}
+      title={t('conversations.favorite')}
+      description={t('conversations.favoriteDescription')}
+      value={conversation.isFavorite}
+      onChange={(isFavorite) => saveMutation.mutate(isFavorite)}
+    />
+  );
+}
 
 function DetailsView({ conversation }: { conversation: ConversationListItem }): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 // ─── homeLayoutStore ─────────────────────────────────────────────────────────
-// Reads and writes the user's arrangement of Home in a workspace.
+// Reads and writes the user's layout of Home in a workspace.
 
 import { mapValues } from 'es-toolkit';
 import { getMemberSettingsPath, HOME_LAYOUT_ID, type HomeLayout, type StoredHomeLayout } from '@domain/home/homeLayout';

@@ -50,7 +50,9 @@ function setBadgeCount(count: number): Promise<unknown> {
   return Platform.OS === 'ios' ? Notifications.setBadgeCountAsync(count) : Promise.resolve();
 }
 
-/** An edited notification is shown again without sound or banner. One that the user has dismissed stays away. */
+/**
+ * An edited notification is shown again without sound or banner. One that the user has dismissed is not shown again.
+ */
 async function applyRevision({ revised, content }: PushRevision): Promise<void> {
   for (const notification of await Notifications.getPresentedNotificationsAsync()) {
     if (parseMessage(notification)?.id !== revised.id) continue;

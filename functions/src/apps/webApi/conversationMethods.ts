@@ -72,7 +72,7 @@ function parseBound(args: JsonObject, name: 'oldest' | 'latest'): number | null 
   return microseconds || null;
 }
 
-/** The top level, newest first, or the thread of `parent`, which leads its first page. */
+/** The top level, newest first, or the thread of `parent`, which is the first item of its first page. */
 async function listMessages(
   context: AppContext,
   conversation: Conversation,

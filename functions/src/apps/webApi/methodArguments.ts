@@ -20,7 +20,7 @@ import { findMessage } from '../slackMessages';
 
 const DEFAULT_PAGE_SIZE = 100;
 const MAX_PAGE_SIZE = 1000;
-/** Fills a page in spite of a few documents that are not listed, and shows whether another page follows. */
+/** Fills a page despite a few documents that are not listed, and shows whether another page follows. */
 const EXTRA_READ_COUNT = 20;
 
 /** Resolves to the fields of the response beside `ok`. */
@@ -68,8 +68,8 @@ interface Page<Model> {
 }
 
 /**
- * Reads the page that `limit` and `cursor` name. A cursor is the id of the last document read, in `collectionPath`.
- * As in Slack, a page can be short when `isListed` refuses many documents.
+ * Reads the page that `limit` and `cursor` name. A cursor is the id of the last document read, in `collectionPath`. As
+ * in Slack, a page can be short when `isListed` rejects many documents.
  */
 export async function loadPage<Model, StoredModel extends DocumentData>(
   query: Query<Model, StoredModel>,

@@ -36,11 +36,11 @@ test.each([
 
 test('another root, a changed payload and a receipt of the fake store are refused', async () => {
   const { verifier, signReceipt } = await createTestAppStore();
-  const foreignReceipt = await (await createTestAppStore()).signReceipt(buildAppStoreTransaction());
-  await expectRefusal(verifier.verifyReceipt(foreignReceipt), 'Intermediate is not issued by');
+  const untrustedReceipt = await (await createTestAppStore()).signReceipt(buildAppStoreTransaction());
+  await expectRefusal(verifier.verifyReceipt(untrustedReceipt), 'Intermediate is not issued by');
 
   const [header, , signature] = (await signReceipt(buildAppStoreTransaction())).token.split('.');
-  const token = [header, foreignReceipt.token.split('.')[1], signature].join('.');
+  const token = [header, untrustedReceipt.token.split('.')[1], signature].join('.');
   await expectRefusal(verifier.verifyReceipt({ token }), 'signature verification failed');
 
   const fakeReceipt = encodeFakeReceipt(createFakeTransaction('plus_yearly', randomUUID()));

@@ -65,11 +65,11 @@ test.each([404, 429, 500, 503])('status %i from the platform is a server error',
 
 test('search falls back to cached results after a dropped connection, but not after a server error', async () => {
   const criteria = { workspaceId: 'northwind', query: 'plan', filters: {} };
-  const search = () => fetchSearchPage(firebase, { findResults: async () => [] }, criteria, null);
+  const fetchFirstPage = () => fetchSearchPage(firebase, { findResults: async () => [] }, criteria, null);
   await connectServer((request) => request.socket.destroy());
-  expect(await search()).toMatchObject({ isOffline: true });
+  expect(await fetchFirstPage()).toMatchObject({ isOffline: true });
   await connectRouter(() => Promise.reject(new Error('The query requires an index')));
-  await expect(search()).rejects.toMatchObject({ code: 'server-error' });
+  await expect(fetchFirstPage()).rejects.toMatchObject({ code: 'server-error' });
 });
 
 test.each([

@@ -48,13 +48,13 @@ test.each([
   ['video-location-live.webm', ['+48.8584', '48.85840']],
 ])('%s loses its location, and keeps its size, frames and title', async (name, locationFields) => {
   const original = readFixture(name);
-  const sent = await readSentBytes(original);
+  const sentBytes = await readSentBytes(original);
   const listFoundFields = (bytes) => locationFields.filter((field) => bytes.includes(encodeFields(field)));
-  expect([listFoundFields(original), listFoundFields(sent)]).toEqual([locationFields, []]);
-  expect(sent).toHaveLength(original.length);
-  expect(await readMovie(sent)).toEqual(await readMovie(original));
+  expect([listFoundFields(original), listFoundFields(sentBytes)]).toEqual([locationFields, []]);
+  expect(sentBytes).toHaveLength(original.length);
+  expect(await readMovie(sentBytes)).toEqual(await readMovie(original));
   // Part boundaries fall inside every patch.
-  expect(await readSentBytes(original, 7)).toEqual(sent);
+  expect(await readSentBytes(original, 7)).toEqual(sentBytes);
 });
 
 test.each([
@@ -85,8 +85,8 @@ test.each([
     createBox('stco', 0, 4, 8, 13, 18, 24),
   );
   const movie = createBox('moov', createTrack('vide', videoTable), createTrack('meta', sampleTable));
-  const sent = await readSentBytes(encodeFields(createBox('mdat', 'VVabbVVcddVVeeeeVV'), movie));
-  expect(sent.toString('latin1', 8, 26)).toBe(expectedData);
+  const sentBytes = await readSentBytes(encodeFields(createBox('mdat', 'VVabbVVcddVVeeeeVV'), movie));
+  expect(sentBytes.toString('latin1', 8, 26)).toBe(expectedData);
 });
 
 test.each(['video-location-fragments.mp4', 'video-location-subtitles.mkv'])(
@@ -109,9 +109,9 @@ test('a dashcam’s data is erased between the samples, in its own boxes and aft
   const track = createTrack('soun', sampleTable);
   const movie = createBox('moov', track, createBox('uuid', 'SECRET'), createBox('udta', createBox('GPMF', 'SECRET')));
   const boxes = [createBox('mdat', 'AAAASECRETAAAA'), movie, createBox('free', 'SECRET'), createBox('gps0', 'SECRET')];
-  const sent = await readSentBytes(encodeFields(...boxes, 'SECRET'));
-  expect(sent.toString('latin1', 8, 22)).toBe('AAAA\0\0\0\0\0\0AAAA');
-  expect([sent.includes('SECRET'), sent.includes(track)]).toEqual([false, true]);
+  const sentBytes = await readSentBytes(encodeFields(...boxes, 'SECRET'));
+  expect(sentBytes.toString('latin1', 8, 22)).toBe('AAAA\0\0\0\0\0\0AAAA');
+  expect([sentBytes.includes('SECRET'), sentBytes.includes(track)]).toEqual([false, true]);
 });
 
 test('an AVI file keeps its frames and title, and loses logged positions and private chunks', async () => {
@@ -161,10 +161,10 @@ test('of a 2 GB file with a 64-bit box size, only the start and the index are re
     appendFileSync(filePath, movie);
     const original = createFile(await openAsBlob(filePath));
     readFileRange.mockClear();
-    const sent = await removeVideoLocation(original);
+    const sentBytes = await removeVideoLocation(original);
     expect(sumBy(readFileRange.mock.calls, ([, , sizeBytes]) => sizeBytes)).toBeLessThan(100_000);
     const readMovieBox = async (file) => Buffer.from(await readFileRange(file, movieOffset, movie.length));
-    expect(await readMovieBox(sent)).toEqual(createMovie('free', '\0'.repeat(18)));
+    expect(await readMovieBox(sentBytes)).toEqual(createMovie('free', '\0'.repeat(18)));
     expect(await readMovieBox(original)).toEqual(movie);
   } finally {
     rmSync(directory, { recursive: true });

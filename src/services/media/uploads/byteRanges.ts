@@ -1,12 +1,12 @@
 // ─── byteRanges ──────────────────────────────────────────────────────────────
-// What the parsers of the video containers share: ranges of a file, and reading them.
+// The helpers that the video container parsers share: ranges of a file, and reading them.
 
 import { sortBy } from 'es-toolkit';
 import type { BytePatch, ByteRange, LocalFile } from '@/types/localFile';
 import { readFileRange } from '../localFiles';
 
 const BUFFER_SIZE_BYTES = 2 ** 16;
-/** Above any sample table, it bounds what a damaged size makes a parser read. */
+/** Above any sample table, it bounds the read length for a corrupt size field. */
 const MAX_READ_SIZE_BYTES = 2 ** 26;
 const MAX_TEXT_LENGTH = 8192;
 

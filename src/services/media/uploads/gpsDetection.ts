@@ -37,7 +37,7 @@ function includesSequence(bytes: Uint8Array, sequence: Uint8Array): boolean {
   return false;
 }
 
-/** Each character of a signature stands for one byte. */
+/** Each character of a signature represents one byte. */
 export async function hasSignature(file: LocalFile, range: ByteRange, signatures: string[]): Promise<boolean> {
   const sequences = signatures.map((signature) => Uint8Array.from(signature, (character) => character.charCodeAt(0)));
   const overlapBytes = Math.max(...signatures.map(({ length }) => length));

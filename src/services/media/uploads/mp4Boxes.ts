@@ -28,13 +28,16 @@ export async function readFourCc(file: LocalFile, { offset, sizeBytes }: ByteRan
 /** A box that exceeds `parent` is truncated, and an invalid size ends the list. */
 export async function listBoxes(file: LocalFile, parent: ByteRange): Promise<Mp4Box[]> {
   const boxes: Mp4Box[] = [];
-  for (let rest = parent; rest.sizeBytes >= HEADER_SIZE_BYTES;) {
-    const { offset } = rest;
-    const header = await readView(file, { offset, sizeBytes: Math.min(LARGE_HEADER_SIZE_BYTES, rest.sizeBytes) });
+  for (let remainingRange = parent; remainingRange.sizeBytes >= HEADER_SIZE_BYTES;) {
+    const { offset } = remainingRange;
+    const header = await readView(file, {
+      offset,
+      sizeBytes: Math.min(LARGE_HEADER_SIZE_BYTES, remainingRange.sizeBytes),
+    });
     // Size 1 means that a 64-bit size follows the type, and size 0 that the box extends to the end.
     const isLarge = header.getUint32(0) === 1 && header.byteLength === LARGE_HEADER_SIZE_BYTES;
     const declaredSize = isLarge ? header.getUint32(8) * 2 ** 32 + header.getUint32(12) : header.getUint32(0);
-    const sizeBytes = Math.min(declaredSize || Infinity, rest.sizeBytes);
+    const sizeBytes = Math.min(declaredSize || Infinity, remainingRange.sizeBytes);
     const headerSizeBytes = isLarge ? LARGE_HEADER_SIZE_BYTES : HEADER_SIZE_BYTES;
     if (sizeBytes < headerSizeBytes) break;
     boxes.push({
@@ -42,7 +45,7 @@ export async function listBoxes(file: LocalFile, parent: ByteRange): Promise<Mp4
       typeOffset: offset + 4,
       payload: skipBytes({ offset, sizeBytes }, headerSizeBytes),
     });
-    rest = skipBytes(rest, sizeBytes);
+    remainingRange = skipBytes(remainingRange, sizeBytes);
   }
   return boxes;
 }

@@ -1,6 +1,6 @@
 // ─── mp4Location ─────────────────────────────────────────────────────────────
-// Lists the patches that erase the positions of an MP4 or QuickTime file. Cameras store them in countless private
-// forms, so what playback does not need is erased without being understood.
+// Lists the patches that erase the positions of an MP4 or QuickTime file. Cameras store them in many proprietary
+// formats, so data that playback does not need is erased without being parsed.
 
 import type { BytePatch, ByteRange, LocalFile } from '@/types/localFile';
 import { eraseRange, readBytes, skipBytes, subtractRanges } from './byteRanges';

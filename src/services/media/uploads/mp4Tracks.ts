@@ -6,7 +6,7 @@ import type { ByteRange, LocalFile } from '@/types/localFile';
 import { skipBytes } from './byteRanges';
 import { findPayload, listBoxes, readFields, readFourCc, type Mp4Box } from './mp4Boxes';
 
-/** The flags of `tfhd` and `trun` that say which of their optional fields are present. */
+/** The flags of `tfhd` and `trun` that indicate which of their optional fields are present. */
 const HEADER_FLAGS = { baseOffset: 0x1, description: 0x2, duration: 0x8, size: 0x10, isBaseFragmentStart: 0x20000 };
 const RUN_FLAGS = { dataOffset: 0x1, firstFlags: 0x4, duration: 0x100, size: 0x200, flags: 0x400, timeOffset: 0x800 };
 
