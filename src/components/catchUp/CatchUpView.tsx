@@ -4,14 +4,21 @@
 
 import { useNavigationState } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, useEffectEvent, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, Platform } from 'react-native';
 import { tinykeys } from 'tinykeys';
 import { KEY_BINDINGS } from '@/config/keyBindings';
 import { useConversationList, type ConversationListItem } from '@/context/WorkspaceContext';
-import { useCatchUp, useDecisionStartTime, useNewDecisions } from '@/hooks/catchUp/useCatchUp';
+import {
+  useCatchUp,
+  useDecisionStartTime,
+  useNewDecisions,
+  useUnreadMessages,
+  type CatchUpLists,
+} from '@/hooks/catchUp/useCatchUp';
 import { useAction } from '@/hooks/common/useAction';
+import { useDeferredDrawDistance } from '@/hooks/common/useDeferredDrawDistance';
 import { useHasFinePointer, useIsScreenVisible, useIsWideLayout } from '@/hooks/common/useLayout';
 import { useMarkRead } from '@/hooks/home/useMarkRead';
 import { spacing } from '@/theme/tokens';
@@ -69,20 +76,21 @@ function RowSection({ title, rows, onLoadMore }: RowSectionProps): ReactElement 
   );
 }
 
-export function CatchUpView(): ReactElement {
+function CatchUpList({ waitingItems, unreadConversations, dueTasks }: CatchUpLists): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const hasFinePointer = useHasFinePointer();
   const isSelectedTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Home');
   const isVisible = useIsScreenVisible() && isSelectedTab;
   const { isSynchronized } = useConversationList();
-  const { waitingItems, unreadConversations, dueTasks } = useCatchUp();
   const startTime = useDecisionStartTime();
   const decisions = useNewDecisions(startTime, isVisible);
   const { markRead } = useMarkRead();
   const markReadMutation = useAction((conversationId: string) => markRead(new Set([conversationId])));
 
   const listRef = useRef<FlashListRef<ConversationListItem>>(null);
+  // Each mounted card reads its messages.
+  const drawDistance = useDeferredDrawDistance();
   const [currentId, setCurrentId] = useState<string>();
   const currentIndex = unreadConversations.findIndex(({ id }) => id === currentId);
   // The first press only shows a conversation, so that the key never marks one read that the user has not been shown.
@@ -152,6 +160,7 @@ export function CatchUpView(): ReactElement {
       testID="catch-up-list"
       data={unreadConversations}
       keyExtractor={({ id }) => id}
+      drawDistance={drawDistance}
       ListHeaderComponent={header}
       renderItem={({ item }) => (
         // The list recycles its cells, and an open reply must not pass to another conversation.
@@ -159,7 +168,7 @@ export function CatchUpView(): ReactElement {
           key={item.id}
           conversation={item}
           isCurrent={item.id === currentId}
-          onMarkRead={() => markReadMutation.mutate(item.id)}
+          onMarkRead={markReadMutation.mutate}
         />
       )}
       keyboardShouldPersistTaps="handled"
@@ -167,6 +176,20 @@ export function CatchUpView(): ReactElement {
       showsVerticalScrollIndicator={false}
     />
   );
+}
+
+function UnreadMessagesPrefetch({ conversation }: { conversation: ConversationListItem }): null {
+  useUnreadMessages(conversation);
+  return null;
+}
+
+/** The first card's query leaves before the list renders, so that the server works meanwhile. The card takes over its listener. */
+export function CatchUpView(): ReactElement | undefined {
+  const lists = useCatchUp();
+  const isListRendered = useDeferredValue(true, false);
+  if (isListRendered) return <CatchUpList {...lists} />;
+  const [firstConversation] = lists.unreadConversations;
+  return firstConversation && <UnreadMessagesPrefetch conversation={firstConversation} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@
 
 import { isToday } from 'date-fns/isToday';
 import { noop } from 'es-toolkit';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { canPostTopLevel } from '@domain/access/conversationAccess';
@@ -15,7 +15,7 @@ import { INITIAL_MESSAGE_LIMIT, useMarkAnswered, useUnreadMessages } from '@/hoo
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { useOpenConversation } from '@/hooks/conversations/useOpenConversation';
-import { useDraft } from '@/hooks/messages/useDraft';
+import { useDraftQuotedId } from '@/hooks/messages/useDraft';
 import { useMessageActions } from '@/hooks/messages/useMessageActions';
 import { useUnreadNotifications } from '@/hooks/notifications/useUnreadNotifications';
 import { buildTimelineRows } from '@/services/messages/timelineRows';
@@ -35,7 +35,7 @@ interface UnreadCardProps {
   conversation: ConversationListItem;
   /** Whether the key of Catch up would mark it read. */
   isCurrent: boolean;
-  onMarkRead: () => void;
+  onMarkRead: (conversationId: string) => void;
 }
 
 function UnreadMessages({
@@ -90,7 +90,11 @@ function UnreadMessages({
   );
 }
 
-export function UnreadCard({ conversation, isCurrent, onMarkRead }: UnreadCardProps): ReactElement {
+export const UnreadCard = memo(function UnreadCard({
+  conversation,
+  isCurrent,
+  onMarkRead,
+}: UnreadCardProps): ReactElement {
   const { t } = useTranslation();
   const { divider, link } = usePalette();
   const { currentMember } = useMemberDirectory();
@@ -106,7 +110,7 @@ export function UnreadCard({ conversation, isCurrent, onMarkRead }: UnreadCardPr
       notification.parentId === null,
   );
   const [isReplying, setIsReplying] = useState(false);
-  const isQuoting = Boolean(useDraft(timelineKey)?.quotedId);
+  const isQuoting = useDraftQuotedId(timelineKey) !== undefined;
   const canReply = conversation.postingError === null && canPostTopLevel(currentMember, conversation);
 
   return (
@@ -135,7 +139,7 @@ export function UnreadCard({ conversation, isCurrent, onMarkRead }: UnreadCardPr
           variant="secondary"
           label={t('messages.markRead')}
           accessibleLabel={t('catchUp.markReadLabel', { name })}
-          onPress={onMarkRead}
+          onPress={() => onMarkRead(conversationId)}
         />
       </View>
       <UnreadMessages conversation={conversation} timelineKey={timelineKey} />
@@ -148,7 +152,7 @@ export function UnreadCard({ conversation, isCurrent, onMarkRead }: UnreadCardPr
       )}
     </GlassCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.small },

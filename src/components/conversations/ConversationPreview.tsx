@@ -9,7 +9,7 @@ import { buildMessage, type TimelineKey } from '@domain/messages/message';
 import { buildPlainTextPreview } from '@domain/messages/plainTextPreview';
 import { useSession } from '@/context/ServicesContext';
 import { useStagedFiles } from '@/hooks/media/useStagedFiles';
-import { useDraft } from '@/hooks/messages/useDraft';
+import { useDraftPreview } from '@/hooks/messages/useDraft';
 import { usePreviewFormatter } from '@/hooks/messages/usePreviewFormatter';
 import { usePlainText } from '@/hooks/messages/useTextParser';
 import { useUnsentEntries } from '@/hooks/outbox/useOutboxEntries';
@@ -29,7 +29,7 @@ export function ConversationPreview({ conversation }: { conversation: Conversati
   const timelineKey = { ...getConversationKey(conversation), parentId: null };
   const voiceDraftText = useHasVoiceDraft(timelineKey) ? t('voice.message') : '';
   const stagedFileName = useStagedFiles(timelineKey)[0]?.name;
-  const draftText = useDraft(timelineKey)?.text.trim() || (stagedFileName ?? voiceDraftText);
+  const draftText = useDraftPreview(timelineKey) || (stagedFileName ?? voiceDraftText);
   const formatPreview = usePreviewFormatter();
   const unsentMessages = useUnsentEntries(
     (entry) =>

@@ -12,7 +12,7 @@ import { canPost, useMemberDirectory, type ConversationListItem } from '@/contex
 import { useCallState } from '@/hooks/calls/useCallState';
 import { useJoinCall } from '@/hooks/calls/useJoinCall';
 import { useOpenConversation } from '@/hooks/conversations/useOpenConversation';
-import { useDraft } from '@/hooks/messages/useDraft';
+import { useDraftPreview } from '@/hooks/messages/useDraft';
 import { isCallInConversation } from '@/services/calls/callState';
 import { POINTER_ROW_HEIGHT, radii, spacing } from '@/theme/tokens';
 import { formatListTime } from '@/utils/formatDate';
@@ -139,7 +139,7 @@ function SidebarContent({
 }: RowContentProps): ReactElement {
   const { t } = useTranslation();
   const { id, type, hasUnread, unreadCount, ongoingCall } = conversation;
-  const hasDraft = Boolean(useDraft({ ...getConversationKey(conversation), parentId: null })?.text.trim());
+  const hasDraft = useDraftPreview({ ...getConversationKey(conversation), parentId: null }) !== '';
   const openTone = isOpen ? 'onAccent' : undefined;
   const tone = openTone ?? (isMuted ? 'secondaryText' : 'text');
   const hasCountBadge = hasUnread && type === 'dm' && !isMuted;

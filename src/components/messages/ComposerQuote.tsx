@@ -1,13 +1,13 @@
 // ─── ComposerQuote ──────────────────────────────────────────────────────────
 // The message that the draft quotes, above the composer's input.
 
-import { useEffect, type ReactNode, type RefObject } from 'react';
+import { memo, useEffect, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import type { TimelineKey } from '@domain/messages/message';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
-import { useDraft } from '@/hooks/messages/useDraft';
+import { useDraftQuotedId } from '@/hooks/messages/useDraft';
 import { IconButton } from '../ui/IconButton';
 import { QuoteCard } from './QuoteCard';
 
@@ -17,10 +17,10 @@ interface ComposerQuoteProps {
   inputRef: RefObject<TextInput | null>;
 }
 
-export function ComposerQuote({ timelineKey, inputRef }: ComposerQuoteProps): ReactNode {
+export const ComposerQuote = memo(function ComposerQuote({ timelineKey, inputRef }: ComposerQuoteProps): ReactNode {
   const { t } = useTranslation();
   const { drafts } = useSession();
-  const quotedId = useDraft(timelineKey)?.quotedId;
+  const quotedId = useDraftQuotedId(timelineKey);
   useEffect(() => {
     if (quotedId !== undefined) inputRef.current?.focus();
   }, [inputRef, quotedId]);
@@ -36,7 +36,7 @@ export function ComposerQuote({ timelineKey, inputRef }: ComposerQuoteProps): Re
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },

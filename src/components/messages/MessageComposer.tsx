@@ -13,6 +13,7 @@ import type { MenuAction } from '@/context/overlayStore';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useInitialCaretAtEnd } from '@/hooks/common/useInitialCaretAtEnd';
 import { useHasFinePointer, useIsWideLayout } from '@/hooks/common/useLayout';
+import { useStableCallback } from '@/hooks/common/useStableCallback';
 import { useStagedFiles } from '@/hooks/media/useStagedFiles';
 import { useCaret } from '@/hooks/messages/useCaret';
 import { useComposer, type ComposerOptions, type SubmitOptions } from '@/hooks/messages/useComposer';
@@ -72,6 +73,9 @@ export function MessageComposer({
     submitText(submitOptions);
     inputRef.current?.focus();
   };
+  // Stable handlers keep the buttons from rendering at each key.
+  const handleSend = useStableCallback(() => submitAndFocus());
+  const chooseSendTime = useStableCallback(() => setIsChoosingTime(true));
 
   const keyProps = useComposerKeys(
     {
@@ -93,16 +97,17 @@ export function MessageComposer({
   const invocation = isEditing || failure || suggestions.items.length > 0 ? null : parseCommand(text);
   const command = invocation && commands.listCommands().find(({ name }) => name === invocation.name);
 
-  const listOtherActions = (): MenuAction[] =>
+  const listOtherActions = useStableCallback((): MenuAction[] =>
     compact<MenuAction | false>([
       { label: t('polls.poll'), icon: 'stats-chart-outline', onPress: () => openNewPoll(timelineKey) },
-      canSchedule && { label: t('scheduled.sendLater'), icon: 'time-outline', onPress: () => setIsChoosingTime(true) },
+      canSchedule && { label: t('scheduled.sendLater'), icon: 'time-outline', onPress: chooseSendTime },
       !hasInnerToolbar && {
         label: t(isToolbarRequested ? 'composer.hideFormatting' : 'composer.formatting'),
         icon: 'text-outline',
         onPress: () => setIsToolbarRequested(!isToolbarRequested),
       },
-    ]);
+    ]),
+  );
   const attachButton = !isEditing && (
     <AttachButton
       timelineKey={timelineKey}
@@ -115,8 +120,8 @@ export function MessageComposer({
       variant="accent"
       icon={isEditing ? 'checkmark' : 'arrow-up'}
       label={t(isEditing ? 'messages.saveEdit' : 'messages.send')}
-      onPress={() => submitAndFocus()}
-      onLongPress={canSchedule ? () => setIsChoosingTime(true) : undefined}
+      onPress={handleSend}
+      onLongPress={canSchedule ? chooseSendTime : undefined}
     />
   );
   const trailing = hasInnerToolbar ? (
@@ -124,12 +129,7 @@ export function MessageComposer({
       {attachButton}
       <FormattingToolbar onFormat={formatSelection} onMention={startMention} onEmoji={pickEmoji} />
       {canSchedule && (
-        <IconButton
-          variant="plain"
-          icon="time-outline"
-          label={t('scheduled.sendLater')}
-          onPress={() => setIsChoosingTime(true)}
-        />
+        <IconButton variant="plain" icon="time-outline" label={t('scheduled.sendLater')} onPress={chooseSendTime} />
       )}
       {sendButton}
     </View>

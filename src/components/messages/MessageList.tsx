@@ -17,6 +17,7 @@ import {
 import { Platform, StyleSheet } from 'react-native';
 import { useSession } from '@/context/ServicesContext';
 import { RowExpansionContext } from '@/context/TimelineContext';
+import { useDeferredDrawDistance } from '@/hooks/common/useDeferredDrawDistance';
 import { useIsScreenVisible } from '@/hooks/common/useLayout';
 import { useStableCallback } from '@/hooks/common/useStableCallback';
 import type { MessageActions } from '@/hooks/messages/useMessageActions';
@@ -66,6 +67,8 @@ export function MessageList({ timeline, state, rows, tracker, actions, ref }: Me
   const isVisible = useIsScreenVisible();
   const { target } = state.anchor;
   const anchorIndex = findAnchorIndex(rows, userId, target);
+  // At an anchor, FlashList needs the heights of the rows above it before its initial scroll ends.
+  const drawDistance = useDeferredDrawDistance(anchorIndex < 0);
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
   const isLoadedRef = useRef(false);
   const [highlightedId, setHighlightedId] = useState(target.type === 'message' ? target.messageId : null);
@@ -135,6 +138,7 @@ export function MessageList({ timeline, state, rows, tracker, actions, ref }: Me
         data={rows}
         keyExtractor={getRowKey}
         renderItem={renderRow}
+        drawDistance={drawDistance}
         initialScrollIndex={anchorIndex < 0 ? rows.length - 1 : anchorIndex}
         initialScrollIndexParams={anchorIndex < 0 ? undefined : ANCHOR_SCROLL_PARAMS}
         maintainVisibleContentPosition={positioning}

@@ -1,7 +1,7 @@
 // ─── IconButton ──────────────────────────────────────────────────────────────
 // A round icon button: 38 px of glass, or 44 px of accent, in a 44 px touch target.
 
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, radii } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';
@@ -16,7 +16,13 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   variant?: 'glass' | 'opaque' | 'accent' | 'plain';
 }
 
-export function IconButton({ icon, label, variant = 'glass', style, ...props }: IconButtonProps): ReactElement {
+export const IconButton = memo(function IconButton({
+  icon,
+  label,
+  variant = 'glass',
+  style,
+  ...props
+}: IconButtonProps): ReactElement {
   return (
     <Touchable {...props} aria-label={label} style={[styles.circle, style]}>
       {variant === 'plain' && <Icon name={icon} size={22} />}
@@ -32,7 +38,7 @@ export function IconButton({ icon, label, variant = 'glass', style, ...props }: 
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: {

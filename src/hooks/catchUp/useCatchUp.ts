@@ -36,7 +36,7 @@ const DECISION_PAGE_SIZE = 5;
 /** For a member who has not been shown a decision yet. */
 const DEFAULT_DECISION_AGE_MS = 7 * DAY_MS;
 
-interface CatchUpLists {
+export interface CatchUpLists {
   waitingItems: WaitingItem<ConversationListItem>[];
   /** In an order that new messages do not change. A DM whose one unread message is in `waitingItems` is omitted. */
   unreadConversations: ConversationListItem[];

@@ -11,7 +11,7 @@ import { audioSessionStore, isDeviceInCall } from '@/services/media/audioSession
 import { VoiceDraft, type VoiceDraftState } from '@/services/media/voice/voiceDraft';
 import { getDraftKey } from '@/services/messages/draftStore';
 import { useIsScreenInLayout } from '../common/useLayout';
-import { useDraft } from '../messages/useDraft';
+import { useDraftQuotedId } from '../messages/useDraft';
 
 const draftsBySession = new WeakMap<UserSession, Record<string, VoiceDraft>>();
 
@@ -30,7 +30,7 @@ interface VoiceDraftBinding {
 export function useVoiceDraft(timelineKey: TimelineKey, onSend: () => void, isBroadcast = false): VoiceDraftBinding {
   const session = useSession();
   const draft = getVoiceDraft(session, timelineKey);
-  const quotedId = useDraft(timelineKey)?.quotedId ?? null;
+  const quotedId = useDraftQuotedId(timelineKey) ?? null;
   const isInLayout = useIsScreenInLayout();
   const isInCall = useStore(audioSessionStore, isDeviceInCall);
   useEffect(() => () => void draft.stopRecording('interruption'), [draft, isInCall, isInLayout]);

@@ -9,6 +9,8 @@ export interface Caret {
   selection: TextSelection;
   /** For a key's handler. A browser reports a new selection some time after the key that made it. */
   readSelection: () => TextSelection;
+  /** For the handler of a text change. It saves the render that the browser's later report would cause. */
+  updateSelection: () => void;
   /** Focuses the input, with `state.selection` once its value is `state.text`. */
   moveCaret: (state: EditorState) => void;
   inputProps: Pick<TextInputProps, 'selection' | 'onSelectionChange'>;
@@ -17,12 +19,17 @@ export interface Caret {
 export function useCaret(inputRef: RefObject<TextInput | null>, currentText: string): Caret {
   const [selection, setSelection] = useState({ start: currentText.length, end: currentText.length });
   const [requestedText, setRequestedText] = useState<string>();
+  const readSelection = (): TextSelection => {
+    const element = inputRef.current as { selectionStart?: number; selectionEnd?: number } | null;
+    return { start: element?.selectionStart ?? selection.start, end: element?.selectionEnd ?? selection.end };
+  };
+  const applySelection = (nextSelection: TextSelection): void => {
+    if (nextSelection.start !== selection.start || nextSelection.end !== selection.end) setSelection(nextSelection);
+  };
   return {
     selection,
-    readSelection: () => {
-      const element = inputRef.current as { selectionStart?: number; selectionEnd?: number } | null;
-      return { start: element?.selectionStart ?? selection.start, end: element?.selectionEnd ?? selection.end };
-    },
+    readSelection,
+    updateSelection: () => applySelection(readSelection()),
     moveCaret: (state) => {
       setSelection(state.selection);
       setRequestedText(state.text);
@@ -31,8 +38,8 @@ export function useCaret(inputRef: RefObject<TextInput | null>, currentText: str
     inputProps: {
       selection: requestedText === currentText ? selection : undefined,
       onSelectionChange: ({ nativeEvent }) => {
-        setSelection(nativeEvent.selection);
-        setRequestedText(undefined);
+        applySelection(nativeEvent.selection);
+        if (requestedText !== undefined) setRequestedText(undefined);
       },
     },
   };

@@ -34,8 +34,9 @@ export function useTextEditor(text: string, caret: Caret, onChange: (text: strin
   return {
     handleChange: (nextText) => {
       const state = applyTypingRules({ text, selection: caret.selection }, nextText);
-      if (state) applyEdit(state);
-      else onChange(nextText);
+      if (state) return applyEdit(state);
+      onChange(nextText);
+      caret.updateSelection();
     },
     formatSelection: useStableCallback((format) =>
       applyEdit(applyFormat({ text, selection: caret.readSelection() }, format)),

@@ -32,15 +32,29 @@ export function useAllUnsentEntries(isIncluded: (entry: UnsentEntry) => boolean)
 
 /** Omits an entry for its first PENDING_DISPLAY_DELAY_MS, so that Home does not flicker at each sent message. */
 export function useUnsentEntries(isIncluded: (entry: UnsentEntry) => boolean): UnsentEntry[] {
-  const entries = useAllUnsentEntries(isIncluded);
+  const { store } = useSession().outbox;
   const [maxQueuedAt, setMaxQueuedAt] = useState(Date.now);
-  const lastQueuedAt = entries.at(-1)?.queuedAt;
+  // The delay runs outside React, so that a message that is sent within it causes no render.
   useEffect(() => {
-    if (lastQueuedAt === undefined) return;
-    const timer = setTimeout(() => setMaxQueuedAt(lastQueuedAt), PENDING_DISPLAY_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [lastQueuedAt]);
-  return entries.filter(({ status, queuedAt }) => status !== 'pending' || queuedAt <= maxQueuedAt);
+    let lastQueuedAt: number | undefined;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const restartDelay = (): void => {
+      const queuedAt = store.getState().entries.findLast(isUnsentWork)?.queuedAt;
+      if (queuedAt === lastQueuedAt) return;
+      lastQueuedAt = queuedAt;
+      clearTimeout(timer);
+      if (queuedAt !== undefined) timer = setTimeout(() => setMaxQueuedAt(queuedAt), PENDING_DISPLAY_DELAY_MS);
+    };
+    restartDelay();
+    const unsubscribe = store.subscribe(restartDelay);
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [store]);
+  return useAllUnsentEntries(
+    (entry) => isIncluded(entry) && (entry.status !== 'pending' || entry.queuedAt <= maxQueuedAt),
+  );
 }
 
 export function useQueuedMessages(timelineKey: TimelineKey): ListedMessage[] {

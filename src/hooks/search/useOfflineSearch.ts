@@ -1,7 +1,6 @@
 // ─── useOfflineSearch ────────────────────────────────────────────────────────
-// The search over cached messages. Offline, it reads them before the first keystroke.
+// The search over cached messages. Offline, it reads them once, before the first keystroke.
 
-import { noop } from 'es-toolkit';
 import { useEffect, useMemo } from 'react';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
@@ -12,14 +11,18 @@ import { useStableCallback } from '../common/useStableCallback';
 import { loadTextParser } from '../messages/useTextParser';
 
 export function useOfflineSearch(isActive: boolean): OfflineSearch {
-  const { storage } = useSession();
+  const { histories, storage } = useSession();
   const workspaceId = useWorkspace().id;
   const isOnline = useIsOnline();
   const getName = useStableCallback(createNameLookup(useMemberDirectory().membersById));
-  const offlineSearch = useMemo(() => new OfflineSearch(storage, loadTextParser, getName), [getName, storage]);
+  const offlineSearch = useMemo(
+    () => new OfflineSearch(workspaceId, storage, loadTextParser, getName),
+    [getName, storage, workspaceId],
+  );
   useEffect(() => {
-    // A search repeats a failed load and reports its error.
-    if (isActive && !isOnline) offlineSearch.loadEntries(workspaceId).catch(noop);
-  }, [isActive, isOnline, offlineSearch, workspaceId]);
+    if (!isActive || isOnline) return undefined;
+    histories.flushCaches();
+    return offlineSearch.retainEntries();
+  }, [histories, isActive, isOnline, offlineSearch]);
   return offlineSearch;
 }

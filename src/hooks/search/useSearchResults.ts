@@ -53,6 +53,8 @@ export function useSearchResults(
     placeholderData: keepPreviousData,
     enabled: isActive,
     gcTime: 0,
+    // It would compare each of an offline search's thousands of results with the previous search's.
+    structuralSharing: false,
   });
   const { data, error, isFetching, hasNextPage } = searchQuery;
   const resultIds =

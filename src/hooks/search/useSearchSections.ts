@@ -49,6 +49,11 @@ export function useSearchSections(options: SearchOptions): SearchSections {
     return { ...filters, workspaceId, query, resultType, hasFile: filters.hasFile || scope === 'file' } as const;
   }, [filters, isNameScope, query, scope, workspaceId]);
   const { items, ...search } = useSearchResults(criteria, offlineSearch, isActive && !isNameScope, submitCount);
+  // An offline search can have thousands of results.
+  const resultRows = useMemo(
+    () => groupBy(items?.map(buildResultRow) ?? [], ({ result }) => getResultType(result)),
+    [items],
+  );
 
   const hasNamePreviews = scope === 'all' && isEqual(filters, EMPTY_SEARCH_FILTERS);
   const getNameFilter = (nameScope: SearchScope): string | null =>
@@ -74,7 +79,7 @@ export function useSearchSections(options: SearchOptions): SearchSections {
   }
 
   const rowsByType = {
-    ...groupBy(items?.map(buildResultRow) ?? [], ({ result }) => getResultType(result)),
+    ...resultRows,
     ...nameRows,
   };
   const buildSection = (type: (typeof SECTION_ORDER)[number]): SearchRow[] => {

@@ -1,7 +1,8 @@
 // ─── timelineRows ────────────────────────────────────────────────────────────
 // Turns messages and queued entries into list rows with date pills, the unread divider and grouping.
 
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { endOfDay } from 'date-fns/endOfDay';
+import { shallow } from 'zustand/vanilla/shallow';
 import { MINUTE_MS } from '@domain/common/durations';
 import type { Message } from '@domain/messages/message';
 import type { DeliveryStatus } from '../outbox/outboxEntry';
@@ -21,6 +22,16 @@ export interface TimelineRow extends ListedMessage {
   isThreadParent: boolean;
 }
 
+const previousRows = new WeakMap<Message, TimelineRow>();
+
+/** An unchanged row keeps its identity, so that the list does not render its cell again. */
+function reuseRow(row: TimelineRow): TimelineRow {
+  const previousRow = previousRows.get(row.message);
+  if (previousRow && shallow(previousRow, row)) return previousRow;
+  previousRows.set(row.message, row);
+  return row;
+}
+
 /** A queued message whose server copy has arrived appears once, as sent. */
 export function buildTimelineRows(
   messages: Message[],
@@ -35,7 +46,7 @@ export function buildTimelineRows(
   ];
   return listedMessages.map(({ message, status }, index) => {
     const previousMessage = listedMessages[index - 1]?.message;
-    const isDayStart = !previousMessage || differenceInCalendarDays(message.createdAt, previousMessage.createdAt) > 0;
+    const isDayStart = !previousMessage || message.createdAt > endOfDay(previousMessage.createdAt).getTime();
     const isFirstUnread = message.id === firstUnreadId;
     const isGroupStart =
       isDayStart ||
@@ -43,6 +54,7 @@ export function buildTimelineRows(
       previousMessage.id === parentId ||
       previousMessage.authorId !== message.authorId ||
       message.createdAt - previousMessage.createdAt > GROUP_INTERVAL_MS;
-    return { message, status, isDayStart, isFirstUnread, isGroupStart, isThreadParent: message.id === parentId };
+    const isThreadParent = message.id === parentId;
+    return reuseRow({ message, status, isDayStart, isFirstUnread, isGroupStart, isThreadParent });
   });
 }

@@ -2,7 +2,7 @@
 // The composer's button that offers the camera, photos, videos and files, and the composer's other additions.
 
 import { t } from 'i18next';
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
 import { MAX_ATTACHMENT_COUNT } from '@domain/media/attachment';
 import type { TimelineKey } from '@domain/messages/message';
@@ -60,7 +60,11 @@ interface AttachButtonProps {
   listOtherActions?: () => MenuAction[];
 }
 
-export function AttachButton({ timelineKey, variant, listOtherActions }: AttachButtonProps): ReactElement {
+export const AttachButton = memo(function AttachButton({
+  timelineKey,
+  variant,
+  listOtherActions,
+}: AttachButtonProps): ReactElement {
   const stageFiles = useFileStaging(timelineKey);
   useQuotaPrompt();
 
@@ -84,4 +88,4 @@ export function AttachButton({ timelineKey, variant, listOtherActions }: AttachB
       ],
     });
   return <IconButton variant={variant} icon="add" label={t('media.attach')} onPress={openMenu} />;
-}
+});

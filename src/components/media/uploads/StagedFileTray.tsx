@@ -2,7 +2,7 @@
 // The previews of the files that the composer will send, each with a button that removes it.
 
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { formatFileSize } from '@domain/media/formatMedia';
@@ -27,7 +27,11 @@ function StagedThumbnail({ kind, thumbnailUri }: StagedFile): ReactElement {
   return <IconTile icon={ICONS_BY_KIND[kind]} />;
 }
 
-export function StagedFileTray({ timelineKey }: { timelineKey: TimelineKey }): ReactElement | null {
+export const StagedFileTray = memo(function StagedFileTray({
+  timelineKey,
+}: {
+  timelineKey: TimelineKey;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { stagedFiles } = useSession();
   const files = useStagedFiles(timelineKey);
@@ -55,7 +59,7 @@ export function StagedFileTray({ timelineKey }: { timelineKey: TimelineKey }): R
       ))}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tray: { gap: spacing.small, paddingTop: spacing.tiny },
