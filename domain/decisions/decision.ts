@@ -11,6 +11,8 @@ import { WORKSPACES_PATH } from '../workspaces/workspace';
 
 export const MAX_STATEMENT_LENGTH = 200;
 const MIN_QUOTED_WORD_SHARE = 0.8;
+/** A shorter source, such as a product's name, can occur in a statement that does not quote it. */
+const MIN_CONTAINED_WORD_COUNT = 3;
 
 export interface Decision extends SourceFields {
   id: string;
@@ -66,10 +68,18 @@ export function isEarlierDecision(left: Decision, right: Pick<Decision, 'decided
   return (left.decidedAt - right.decidedAt || left.createdAt - right.createdAt) < 0;
 }
 
+function listFoldedWords(text: string): string[] {
+  return foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [foldText(text)];
+}
+
+/** Whether `statement` takes most of its words from `sourceText`, or contains all of it beside words of its own. */
 export function isQuotedFrom(statement: string, sourceText: string): boolean {
   const foldedSource = foldText(sourceText);
-  const words = foldText(statement).match(/[\p{L}\p{N}]+/gu) ?? [foldText(statement)];
-  return words.filter((word) => foldedSource.includes(word)).length >= words.length * MIN_QUOTED_WORD_SHARE;
+  const [words, sourceWords] = [listFoldedWords(statement), listFoldedWords(sourceText)];
+  return (
+    words.filter((word) => foldedSource.includes(word)).length >= words.length * MIN_QUOTED_WORD_SHARE ||
+    (sourceWords.length >= MIN_CONTAINED_WORD_COUNT && words.join(' ').includes(sourceWords.join(' ')))
+  );
 }
 
 /** The first MAX_STATEMENT_LENGTH UTF-16 code units of `text` on one line, without half a surrogate pair. */
