@@ -1,7 +1,7 @@
 // ─── loadRecordPage ──────────────────────────────────────────────────────────
 // Pages through the tasks or decisions of all conversations that a caller can read.
 
-import { chunk, orderBy, uniq, uniqBy } from 'es-toolkit';
+import { chunk, orderBy, partition, uniq, uniqBy } from 'es-toolkit';
 import { FieldPath, type DocumentData, type Query } from 'firebase-admin/firestore';
 import { canReadConversation } from '@domain/access/conversationAccess';
 import { DomainError } from '@domain/common/errors';
@@ -11,7 +11,7 @@ import { getConversationsPath } from '@domain/conversations/conversation';
 import type { SourceFields } from '@domain/tasks/recordSource';
 import type { Actor, CallContext } from '../common/callable';
 import { loadDocumentsById } from '../common/loadDocumentsById';
-import { loadCallerAudienceIds } from '../conversations/audiences';
+import { loadCallerAudienceIds, PUBLIC_AUDIENCE_ID } from '../conversations/audiences';
 
 /** Firestore's limit for `array-contains-any`. */
 const MAX_AUDIENCES_PER_QUERY = 30;
@@ -37,6 +37,13 @@ function parseCursor(cursor: string, fields: string[]): unknown[] {
   });
 }
 
+/** One group per query. The public audience has most records, so its query runs beside the others, not as one of their disjuncts. */
+function groupAudienceIds(audienceIds: string[]): string[][] {
+  return partition(audienceIds, (id) => id === PUBLIC_AUDIENCE_ID).flatMap((ids) =>
+    chunk(ids, MAX_AUDIENCES_PER_QUERY),
+  );
+}
+
 /** `audienceIds` only narrows the query. The access policy decides on each result. */
 export async function loadRecordPage<Model extends SourceFields & { id: string }, StoredModel extends DocumentData>(
   context: CallContext<Actor>,
@@ -51,7 +58,7 @@ export async function loadRecordPage<Model extends SourceFields & { id: string }
     .limit(pageSize + 1);
   const cursorValues = cursor && parseCursor(cursor, fields);
   const snapshots = await Promise.all(
-    chunk(await loadCallerAudienceIds(context, conversationId), MAX_AUDIENCES_PER_QUERY).map((audienceIds) => {
+    groupAudienceIds(await loadCallerAudienceIds(context, conversationId)).map((audienceIds) => {
       // The SDK rejects a filter after a cursor.
       const query = orderedQuery.where('audienceIds', 'array-contains-any', audienceIds);
       return (cursorValues ? query.startAfter(...cursorValues) : query).get();
