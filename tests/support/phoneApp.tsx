@@ -2,7 +2,7 @@
 // Renders the whole app under jest-expo, offline, from a cached workspace.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildMessage } from '@domain/messages/message';
 import { SessionController } from '@/services/auth/sessionController';
@@ -71,18 +71,32 @@ const CACHED_VALUES = {
   },
 };
 
-/** Opens `path` as a deep link. The cache has workspace `w1`, channel `c1` and message `m1`. */
-export async function renderPhoneApp(path: string, isSignedIn = true) {
+/** Opens `path` as a deep link. The cache has workspace `w1`, channel `c1` and message `m1`, or `cachedValues`. */
+export async function renderPhoneApp(path: string, isSignedIn = true, cachedValues = {}) {
   await AsyncStorage.clear();
-  connectivityStore.setState({ isOnline: false });
   if (isSignedIn) {
     await writeStoredSession({ userId: 'u1', sessionId: 's1', workspaceIds: ['w1'], selectedWorkspaceId: 'w1' });
-    for (const [key, value] of Object.entries(CACHED_VALUES)) await new UserStorage('u1').writeCache(key, value);
+    for (const [key, value] of Object.entries({ ...CACHED_VALUES, ...cachedValues }))
+      await new UserStorage('u1').writeCache(key, value);
   }
+  return startApp(path);
+}
+
+/** Ends the running app, and opens `path` offline with what it has stored. */
+export function restartPhoneApp(path: string) {
+  screen.unmount();
+  sessionController.store.getState().session?.dispose();
+  return startApp(path);
+}
+
+let sessionController: SessionController;
+
+async function startApp(path: string) {
+  connectivityStore.setState({ isOnline: false });
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`halyard://${path}`);
   const crashReporter = { reportError: jest.fn(), setUserId: jest.fn() };
   const services = { ...developmentServices, crashReporter };
-  const sessionController = new SessionController(services);
+  sessionController = new SessionController(services);
   await sessionController.restoreSession();
   render(<App services={{ ...services, sessionController }} />);
   return { crashReporter, session: sessionController.store.getState().session };

@@ -1,8 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getTitleQueryKey } from '@/hooks/tasks/useTaskNavigation';
-import { UserStorage } from '@/services/common/userStorage';
 import { INITIAL_TASK_LIMIT } from '@/services/tasks/taskStore';
-import { renderPhoneApp } from '../../../../tests/support/phoneApp';
+import { renderPhoneApp, restartPhoneApp } from '../../../../tests/support/phoneApp';
 
 jest.useFakeTimers();
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
@@ -15,32 +14,44 @@ test('a given title replaces the text of the source message', async () => {
   expect(await screen.findByDisplayValue('Send the minutes')).toBeOnTheScreen();
 });
 
+const CACHED_TASK = {
+  id: 't1',
+  workspaceId: 'w1',
+  title: 'Review',
+  ownerId: 'u1',
+  creatorId: 'u1',
+  status: 'open',
+  createdAt: 1,
+  dueAt: 0,
+  readerIds: ['u1'],
+  description: '',
+  recurrence: null,
+  isPrivate: true,
+  sourceConversationId: 'c1',
+  sourceParentId: null,
+  sourceMessageId: 'm1',
+  sourceCallId: null,
+  sourceLineId: null,
+};
+
+const renderTaskList = (tasks) => renderPhoneApp('tasks', true, { [`w1:tasks:mine:${INITIAL_TASK_LIMIT}`]: tasks });
+
 test('a cached task is listed and opens offline', async () => {
-  await renderPhoneApp('tasks');
-  const task = {
-    id: 't1',
-    workspaceId: 'w1',
-    title: 'Review',
-    ownerId: 'u1',
-    creatorId: 'u1',
-    status: 'open',
-    createdAt: 1,
-    readerIds: ['u1'],
-    description: '',
-    recurrence: null,
-    isPrivate: true,
-  };
-  const source = {
-    sourceConversationId: 'c1',
-    sourceParentId: null,
-    sourceMessageId: 'm1',
-    sourceCallId: null,
-    sourceLineId: null,
-  };
-  await act(() =>
-    new UserStorage('u1').writeCache(`w1:tasks:mine:${INITIAL_TASK_LIMIT}`, [{ ...task, ...source, dueAt: 0 }]),
-  );
+  await renderTaskList([CACHED_TASK]);
   expect(await screen.findByText('Overdue')).toBeOnTheScreen();
   fireEvent.press(screen.getByText('Review'));
   expect(await screen.findByDisplayValue('Review')).toBeOnTheScreen();
+});
+
+test('a task that is completed offline is pending, and stays off the list after a restart', async () => {
+  await renderTaskList([CACHED_TASK, { ...CACHED_TASK, id: 't2', title: 'Publish' }]);
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Review' }));
+  expect(await screen.findByText(/^Pending\./)).toBeOnTheScreen();
+
+  const { session } = await restartPhoneApp('tasks');
+  await screen.findByText('Publish');
+  expect(screen.queryByText('Review')).toBeNull();
+  expect(session.outbox.store.getState().entries).toMatchObject([
+    { writes: [{ id: 't1', fields: { status: 'done' } }] },
+  ]);
 });
