@@ -1,5 +1,5 @@
 // ─── useCatchUp ──────────────────────────────────────────────────────────────
-// What Catch up lists. Showing a message there moves no read position.
+// The items of Catch up. Showing a message there moves no read position.
 
 import { noop, sortBy } from 'es-toolkit';
 import { useEffect, useState } from 'react';
@@ -47,16 +47,18 @@ export function useCatchUp(): CatchUpLists {
   const { currentMember, membersById, blockedUserIds } = useMemberDirectory();
   const { userId } = currentMember;
   const today = useToday();
-  const unread = useUnmutedUnreadConversations();
+  const unreadConversations = useUnmutedUnreadConversations();
   const notifications = useUnreadNotifications().filter(isWaitingNotification);
   const { conversations } = useReferencedConversations(notifications.map(({ conversationId }) => conversationId));
-  const unreadIds = new Set(unread.map(({ id }) => id));
+  const unreadIds = new Set(unreadConversations.map(({ id }) => id));
   const waitingItems = listWaitingItems(conversations, unreadIds, notifications, [userId, ...blockedUserIds]);
   const tasks = useLiveQuery(createTaskListSource(currentMember, 'mine', INITIAL_TASK_LIMIT)).data ?? [];
   return {
     waitingItems,
     unreadConversations: sortBy(
-      unread.filter(({ id, unreadCount }) => (unreadCount ?? 1) > 1 || !waitingItems.some((item) => item.id === id)),
+      unreadConversations.filter(
+        ({ id, unreadCount }) => (unreadCount ?? 1) > 1 || !waitingItems.some((item) => item.id === id),
+      ),
       [
         ({ type, isFavorite }) => (type === 'dm' ? 0 : isFavorite ? 1 : 2),
         (conversation) => formatConversationName(conversation, membersById, userId),

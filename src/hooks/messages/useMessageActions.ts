@@ -9,13 +9,7 @@ import { getMessageLocation, type Message, type TimelineKey } from '@domain/mess
 import { getMessagePolicy, isKnownMessageKind } from '@domain/messages/messageKinds';
 import { buildMessageLink } from '@domain/messages/messageLink';
 import { listReactions } from '@domain/reactions/reactions';
-import {
-  requestConfirmation,
-  showActionMenu,
-  showToast,
-  type MenuAction,
-  type QuickAction,
-} from '@/context/overlayStore';
+import { requestConfirmation, showActionMenu, type MenuAction, type QuickAction } from '@/context/overlayStore';
 import { showReactionDetails } from '@/context/reactionSheetStore';
 import { useServices, useSession } from '@/context/ServicesContext';
 import { canPost, canPostIn, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
