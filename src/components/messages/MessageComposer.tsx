@@ -2,7 +2,7 @@
 // The input below a timeline, with its toolbar, autocomplete and send button.
 
 import { compact } from 'es-toolkit';
-import { Suspense, useRef, useState, type ReactElement } from 'react';
+import { memo, Suspense, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { canPostTopLevel } from '@domain/access/conversationAccess';
@@ -16,7 +16,13 @@ import { useHasFinePointer, useIsWideLayout } from '@/hooks/common/useLayout';
 import { useStableCallback } from '@/hooks/common/useStableCallback';
 import { useStagedFiles } from '@/hooks/media/useStagedFiles';
 import { useCaret } from '@/hooks/messages/useCaret';
-import { useComposer, type ComposerOptions, type SubmitOptions } from '@/hooks/messages/useComposer';
+import {
+  useComposer,
+  useComposerServices,
+  type ComposerOptions,
+  type ComposerServices,
+  type SubmitOptions,
+} from '@/hooks/messages/useComposer';
 import { useComposerKeys } from '@/hooks/messages/useComposerKeys';
 import { useSuggestions } from '@/hooks/messages/useSuggestions';
 import { useTextEditor } from '@/hooks/messages/useTextEditor';
@@ -49,21 +55,21 @@ interface MessageComposerProps extends ComposerOptions {
   onEditLast: () => void;
 }
 
-export function MessageComposer({
+function ComposerForm({
   placeholder,
   isAutoFocused,
   onEditLast,
   ...options
-}: MessageComposerProps): ReactElement {
+}: MessageComposerProps & ComposerServices): ReactElement {
   const { t } = useTranslation();
-  const { conversation, timelineKey } = options;
+  const { conversation, timelineKey, commands } = options;
   const { currentMember } = useMemberDirectory();
   const isEditing = options.editedMessage !== null;
   const inputRef = useRef<TextInput>(null);
   const composer = useComposer(options);
-  const { text, failure, commands, isBroadcast, mentionedIds, changeText, submitText } = composer;
+  const { text, failure, isBroadcast, mentionedIds, changeText, submitText } = composer;
   const caret = useCaret(inputRef, text);
-  const suggestions = useSuggestions(conversation, isEditing ? null : commands, caret, text, changeText);
+  const suggestions = useSuggestions(caret, text, changeText);
   const openNewPoll = useOpenNewPoll();
   const [isToolbarRequested, setIsToolbarRequested] = useState(false);
   const [isChoosingTime, setIsChoosingTime] = useState(false);
@@ -172,7 +178,14 @@ export function MessageComposer({
         </ThemedText>
       )}
       {command && <CommandHint key={command.name} command={command} argumentText={invocation.argumentText} />}
-      {suggestions.items.length > 0 && <SuggestionList {...suggestions} />}
+      {suggestions.query && (
+        <SuggestionList
+          {...suggestions}
+          query={suggestions.query}
+          conversation={conversation}
+          commands={isEditing ? null : commands}
+        />
+      )}
       {!isEditing && <StagedFileTray timelineKey={timelineKey} />}
       {timelineKey.parentId !== null && !isEditing && canPostTopLevel(currentMember, conversation) && (
         <Touchable
@@ -246,6 +259,10 @@ export function MessageComposer({
     </View>
   );
 }
+
+export const MessageComposer = memo(function MessageComposer(props: MessageComposerProps): ReactElement {
+  return <ComposerForm {...props} {...useComposerServices(props)} />;
+});
 
 const styles = StyleSheet.create({
   composer: { gap: 6, paddingHorizontal: spacing.screenEdge, paddingBottom: spacing.medium },

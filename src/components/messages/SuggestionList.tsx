@@ -1,12 +1,15 @@
 // ─── SuggestionList ──────────────────────────────────────────────────────────
 // The people, channels, emoji or commands that match the typed prefix, above the composer's input.
 
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Conversation } from '@domain/conversations/conversation';
 import { getCustomEmojiName } from '@domain/emoji/customEmoji';
+import type { SuggestionQuery } from '@domain/messages/mentionSuggestions';
 import { usePalette } from '@/context/PaletteContext';
-import type { Suggestion, Suggestions } from '@/hooks/messages/useSuggestions';
+import type { CommandTable } from '@/hooks/apps/useCommands';
+import { useSuggestionMatches, type Suggestion, type Suggestions } from '@/hooks/messages/useSuggestions';
 import { spacing } from '@/theme/tokens';
 import { CustomEmojiImage } from '../emoji/CustomEmojiImage';
 import { GlassCard } from '../ui/GlassCard';
@@ -33,7 +36,26 @@ function renderPicture(picture: Suggestion['picture']): ReactElement {
   );
 }
 
-export function SuggestionList({ type, items, activeIndex, getElementId, pickSuggestion }: Suggestions): ReactElement {
+interface SuggestionListProps extends Suggestions {
+  query: SuggestionQuery;
+  conversation: Conversation;
+  commands: CommandTable | null;
+}
+
+/** It is mounted only while there is a query, so that the searches cost an ordinary key nothing. */
+export function SuggestionList({
+  conversation,
+  commands,
+  query,
+  items,
+  setMatches,
+  activeIndex,
+  getElementId,
+  pickSuggestion,
+}: SuggestionListProps): ReactNode {
+  const matches = useSuggestionMatches(conversation, commands, query);
+  // The composer's key handlers need them before the next key.
+  useLayoutEffect(() => setMatches(matches));
   const { t } = useTranslation();
   const palette = usePalette();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -43,12 +65,13 @@ export function SuggestionList({ type, items, activeIndex, getElementId, pickSug
     scrollViewRef.current?.scrollTo({ y: Math.max(0, activeIndex - 1) * rowHeight, animated: false });
   }, [activeIndex, rowHeight]);
 
+  if (items.length === 0) return null;
   return (
     <GlassCard fill="surface" style={[styles.card, { maxHeight: height * MAX_WINDOW_HEIGHT_RATIO }]}>
       <ScrollView
         ref={scrollViewRef}
         role="menu"
-        aria-label={t(`composer.suggestions.${type}`)}
+        aria-label={t(`composer.suggestions.${query.type}`)}
         keyboardShouldPersistTaps="always"
       >
         {items.map((item, index) => (

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { TimelineContext } from '@/context/TimelineContext';
 import { canPostIn, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useIsScreenVisible } from '@/hooks/common/useLayout';
+import { useStableCallback } from '@/hooks/common/useStableCallback';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { useMessageEditing } from '@/hooks/messages/useMessageEditing';
 import { useMessageActions } from '@/hooks/messages/useMessageActions';
@@ -81,6 +82,12 @@ export function TimelinePane({
     else if (await timeline.moveToTarget({ type: 'newest' })) return;
     tracker.markRead();
   };
+  // Stable handlers keep the composer from rendering with each message.
+  const composerHandlers = {
+    onEditLast: useStableCallback(editLastMessage),
+    onEditEnd: useStableCallback(() => setEditedMessage(null)),
+    onSend: useStableCallback(() => void jumpToLatest()),
+  };
   const error = state.error ?? state.listenerError;
   const isParentLoading = parent.message === undefined && parent.error === null;
   // Queued messages are listed without a history only when it cannot be loaded.
@@ -147,9 +154,7 @@ export function TimelinePane({
             placeholder={composerPlaceholder}
             editedMessage={editedMessage}
             isAutoFocused={hasEdited}
-            onEditLast={editLastMessage}
-            onEditEnd={() => setEditedMessage(null)}
-            onSend={() => void jumpToLatest()}
+            {...composerHandlers}
           />
           {editedMessage === null && <FileDropTarget timelineKey={timelineKey} />}
         </ComposerBlockGate>

@@ -4,6 +4,7 @@
 import { without } from 'es-toolkit';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { parseCommand } from '@domain/commands/commands';
 import { DomainError } from '@domain/common/errors';
 import { parseInput } from '@domain/common/validation';
@@ -24,7 +25,7 @@ import { formatDateTime } from '@/utils/formatDate';
 import { useCommands, type CommandTable } from '../apps/useCommands';
 import { useDiscardConfirmation } from '../common/useDiscardConfirmation';
 import { useDraft } from './useDraft';
-import { useTextEncoder } from './useTextEncoder';
+import { useTextEncoder, type TextEncoder } from './useTextEncoder';
 
 export interface ComposerOptions {
   conversation: ConversationListItem;
@@ -54,7 +55,6 @@ export interface ComposerFailure {
 interface ComposerState {
   text: string;
   failure: ComposerFailure | null;
-  commands: CommandTable;
   /** Whether the next reply is also sent to the top level. */
   isBroadcast: boolean;
   setIsBroadcast: (isBroadcast: boolean) => void;
@@ -66,17 +66,31 @@ interface ComposerState {
   submitText: (options?: SubmitOptions) => void;
 }
 
+export interface ComposerServices {
+  commands: CommandTable;
+  encoder: TextEncoder;
+}
+
+/** The parts that do not depend on the text. Call it above the component that renders at each key. */
+export function useComposerServices({ conversation, timelineKey, editedMessage }: ComposerOptions): ComposerServices {
+  const { drafts } = useSession();
+  const isTypingCommand = useStore(drafts.store, () => /^\s*\//.test(drafts.getText(timelineKey)));
+  const encoder = useTextEncoder();
+  return { encoder, commands: useCommands(conversation, timelineKey, encoder, !editedMessage && isTypingCommand) };
+}
+
 export function useComposer({
   conversation,
   timelineKey,
   editedMessage,
   onEditEnd,
   onSend,
-}: ComposerOptions): ComposerState {
+  commands,
+  encoder,
+}: ComposerOptions & ComposerServices): ComposerState {
   const { t } = useTranslation();
   const { firebase, drafts, outbox, stagedFiles, unsavedEdits, userId } = useSession();
   const draft = useDraft(timelineKey);
-  const encoder = useTextEncoder();
   const originalText = editedMessage ? encoder.decodeText(editedMessage.text) : '';
   const unsavedEdit = unsavedEdits.getEdit(getDraftKey(timelineKey));
   const [editedText, setEditedText] = useState(unsavedEdit?.text ?? originalText);
@@ -87,7 +101,6 @@ export function useComposer({
   });
   const text = editedMessage ? editedText : (draft?.text ?? '');
   const storedPickedIds = editedMessage ? editPickedIds : (draft?.pickedMentionIds ?? []);
-  const commands = useCommands(conversation, timelineKey, encoder, !editedMessage && /^\s*\//.test(text));
   const [failure, setFailure] = useState<ComposerFailure | null>(null);
   const [isBroadcast, setIsBroadcast] = useState(false);
   const [mentionedIds, setMentionedIds] = useState<string[]>([]);
@@ -170,7 +183,6 @@ export function useComposer({
   return {
     text,
     failure,
-    commands,
     isBroadcast,
     setIsBroadcast,
     mentionedIds,

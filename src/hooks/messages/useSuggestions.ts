@@ -2,7 +2,7 @@
 // The composer's autocomplete: the matches of the `@`, `#`, `:` or `/` at the caret, the highlighted row, and picking
 // one.
 
-import { sortBy } from 'es-toolkit';
+import { isEqual, sortBy } from 'es-toolkit';
 import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
@@ -43,9 +43,12 @@ export interface Suggestion {
 }
 
 export interface Suggestions {
-  type: SuggestionQuery['type'];
+  /** Null while the caret follows nothing to complete. */
+  query: SuggestionQuery | null;
   /** Empty while the list is closed. */
   items: Suggestion[];
+  /** Receives the result of `useSuggestionMatches` for `query`. */
+  setMatches: (matches: Suggestion[]) => void;
   activeIndex: number;
   getElementId: (index: number) => string;
   pickSuggestion: (suggestion: Suggestion) => void;
@@ -148,14 +151,27 @@ function listCommandSuggestions(commands: CommandTable, namePrefix: string): Sug
 }
 
 /** `commands` is null where a text cannot be a command. */
-export function useSuggestions(
+export function useSuggestionMatches(
   conversation: Conversation,
   commands: CommandTable | null,
+  query: SuggestionQuery,
+): Suggestion[] {
+  const getPrefix = (type: SuggestionQuery['type']): string | null => (query.type === type ? query.namePrefix : null);
+  return [
+    ...useMentionSuggestions(conversation, getPrefix('mention')),
+    ...useChannelSuggestions(getPrefix('channel')),
+    ...useEmojiSuggestions(getPrefix('emoji')),
+    ...(commands && query.type === 'command' ? listCommandSuggestions(commands, query.namePrefix) : []),
+  ].slice(0, MAX_SUGGESTION_COUNT);
+}
+
+export function useSuggestions(
   { selection, moveCaret }: Caret,
   text: string,
   onPick: (text: string, pickedId?: string) => void,
 ): Suggestions {
   const listId = useId();
+  const [matches, setMatches] = useState<Suggestion[]>([]);
   const [highlight, setHighlight] = useState({ text, index: 0 });
   // After a pick or Escape, the list stays closed for that query until the text before the caret is changed.
   const [dismissedQuery, setDismissedQuery] = useState<{ text: string; startIndex: number } | null>(null);
@@ -168,13 +184,7 @@ export function useSuggestions(
     typedQuery.startIndex >= dismissedQuery.startIndex &&
     typedQuery.startIndex < dismissedQuery.text.length;
   const query = isDismissed ? null : typedQuery;
-  const getPrefix = (type: SuggestionQuery['type']): string | null => (query?.type === type ? query.namePrefix : null);
-  const items = [
-    ...useMentionSuggestions(conversation, getPrefix('mention')),
-    ...useChannelSuggestions(getPrefix('channel')),
-    ...useEmojiSuggestions(getPrefix('emoji')),
-    ...(commands && query?.type === 'command' ? listCommandSuggestions(commands, query.namePrefix) : []),
-  ].slice(0, MAX_SUGGESTION_COUNT);
+  const items = query ? matches : [];
   const activeIndex = highlight.text === text ? Math.min(highlight.index, items.length - 1) : 0;
   const activeItem = items[activeIndex];
   const getElementId = (index: number): string => `${listId}${index}`;
@@ -192,8 +202,9 @@ export function useSuggestions(
   const isComplete = query !== null && query.type !== 'mention' && activeItem?.title === text.slice(query.startIndex);
 
   return {
-    type: query?.type ?? 'mention',
+    query,
     items,
+    setMatches: (nextMatches) => void (isEqual(nextMatches, matches) || setMatches(nextMatches)),
     activeIndex,
     getElementId,
     pickSuggestion,
