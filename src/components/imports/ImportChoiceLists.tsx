@@ -51,6 +51,7 @@ export function ChannelChoiceList({ channels, excludedIds, onChange }: ChannelCh
             aria-checked={!excludedIds.includes(id)}
             icon={isPublic ? 'chatbubbles-outline' : 'lock-closed-outline'}
             title={name}
+            titleLineCount={4}
             description={joinTexts([
               t('imports.messageCount', { count: messageCount }),
               !isPublic && t('imports.private'),

@@ -1,6 +1,7 @@
 // ─── ImportPreviewForm ───────────────────────────────────────────────────────
 // An archive's contents, the choice of channels and people, and the start of the import.
 
+import { compact } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +13,7 @@ import { useImportPreview } from '@/hooks/imports/useSlackImports';
 import { spacing } from '@/theme/tokens';
 import { formatDate } from '@/utils/formatDate';
 import { Button } from '../ui/Button';
+import { RowGroupCard } from '../ui/GroupedList';
 import { ListRow } from '../ui/ListRow';
 import { ListSheet } from '../ui/ListSheet';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -73,37 +75,52 @@ export function ImportPreviewForm({ slackImport }: { slackImport: SlackImport })
     includesDirectMessages,
     matches: [...matches].map(([personId, userId]) => ({ personId, userId })),
   };
+  const choiceRows = [
+    <ListRow
+      key="channels"
+      isGrouped
+      icon="chatbubbles-outline"
+      title={t('imports.lists.channels')}
+      description={t('imports.preview.chosenChannels', { chosenCount, totalCount: channels.length })}
+      onPress={() => setOpenList('channels')}
+    />,
+    directConversationCount > 0 && (
+      <SwitchRow
+        key="directMessages"
+        isGrouped
+        icon="mail-outline"
+        title={t('imports.preview.directMessages')}
+        description={t('imports.preview.directCount', { count: directConversationCount })}
+        value={includesDirectMessages}
+        onChange={setIncludesDirectMessages}
+      />
+    ),
+    <ListRow
+      key="people"
+      isGrouped
+      icon="people-outline"
+      title={t('imports.lists.people')}
+      description={t('imports.preview.matchedPeople', { matchedCount, totalCount: people.length })}
+      onPress={() => setOpenList('people')}
+    />,
+  ];
   return (
     <>
       <SummaryCard fileName={slackImport.fileName} preview={preview} />
       <SectionHeader title={t('imports.preview.choices')} />
-      <ListRow
-        icon="chatbubbles-outline"
-        title={t('imports.lists.channels')}
-        description={t('imports.preview.chosenChannels', { chosenCount, totalCount: channels.length })}
-        onPress={() => setOpenList('channels')}
-      />
-      {directConversationCount > 0 && (
-        <SwitchRow
-          icon="mail-outline"
-          title={t('imports.preview.directMessages')}
-          description={t('imports.preview.directCount', { count: directConversationCount })}
-          value={includesDirectMessages}
-          onChange={setIncludesDirectMessages}
-        />
-      )}
-      <ListRow
-        icon="people-outline"
-        title={t('imports.lists.people')}
-        description={t('imports.preview.matchedPeople', { matchedCount, totalCount: people.length })}
-        onPress={() => setOpenList('people')}
-      />
+      <RowGroupCard rows={compact(choiceRows)} />
       <SectionHeader title={t('imports.preview.omitted')} />
-      <SkipRows skipCounts={preview.skipCounts} />
-      <ListRow
-        icon="information-circle-outline"
-        title={t('imports.preview.unsupportedTitle')}
-        description={t('imports.preview.unsupportedDescription')}
+      <SkipRows
+        skipCounts={preview.skipCounts}
+        lastRow={
+          <ListRow
+            key="unsupported"
+            isGrouped
+            icon="information-circle-outline"
+            title={t('imports.preview.unsupportedTitle')}
+            description={t('imports.preview.unsupportedDescription')}
+          />
+        }
       />
       <Button
         label={t('imports.preview.start')}

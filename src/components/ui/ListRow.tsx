@@ -20,6 +20,8 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
   /** Defaults to a chevron on a pressable row. */
   trailing?: ReactNode;
   isDestructive?: boolean;
+  /** A row of a `RowGroupCard` has no card of its own, and never truncates its description. */
+  isGrouped?: boolean;
 }
 
 export function ListRow({
@@ -30,25 +32,27 @@ export function ListRow({
   leading,
   trailing,
   isDestructive = false,
+  isGrouped = false,
   style,
   ...props
 }: ListRowProps): ReactElement {
   const hasChevron = trailing === undefined && props.onPress && !isDestructive;
+  const Surface = isGrouped ? View : GlassCard;
   const card = (
-    <GlassCard style={rowStyles.card}>
+    <Surface style={rowStyles.card}>
       {icon ? <IconTile icon={icon} tone={isDestructive ? 'error' : 'link'} /> : leading}
       <View style={rowStyles.texts}>
         <ThemedText variant="bodyStrong" tone={isDestructive ? 'error' : 'text'} numberOfLines={titleLineCount}>
           {title}
         </ThemedText>
         {description ? (
-          <ThemedText variant="secondary" tone="secondaryText" numberOfLines={3}>
+          <ThemedText variant="secondary" tone="secondaryText" numberOfLines={isGrouped ? undefined : 3}>
             {description}
           </ThemedText>
         ) : null}
       </View>
       {hasChevron ? <Icon name="chevron-forward" size={18} tone="secondaryText" /> : trailing}
-    </GlassCard>
+    </Surface>
   );
   return props.onPress ? (
     <Touchable {...props} style={[rowStyles.target, style]}>

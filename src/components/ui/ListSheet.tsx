@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
   content: { flexShrink: 1, gap: spacing.tiny, paddingTop: spacing.small, paddingHorizontal: spacing.medium },
   popoverContent: { paddingTop: 0, paddingBottom: spacing.small },
   header: { flexDirection: 'row', alignItems: 'center', paddingStart: spacing.small },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.small },
 });

@@ -13,6 +13,7 @@ interface SwitchRowProps {
   icon?: IconName;
   value: boolean;
   isDisabled?: boolean;
+  isGrouped?: boolean;
   onChange: (value: boolean) => void;
 }
 

@@ -48,13 +48,14 @@ function ExportScreen({ scope }: { scope: ExportScope }): ReactElement {
           role="status"
           title={t('exports.readyTitle')}
           description={t('exports.readyDescription', {
+            size: formatFileSize(dataExport.sizeBytes),
             created: formatDateTime(dataExport.createdAt),
             expiry: formatDateTime(dataExport.expiresAt),
           })}
         >
           <Button
             icon="download-outline"
-            label={t('exports.download', { size: formatFileSize(dataExport.sizeBytes) })}
+            label={t('exports.download')}
             isLoading={download.isPending}
             onPress={() => download.mutate(dataExport)}
           />

@@ -11,6 +11,7 @@ import { ImportReport } from '@/components/imports/ImportReport';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ErrorText } from '@/components/ui/ErrorText';
+import { RowGroupCard } from '@/components/ui/GroupedList';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { PendingState } from '@/components/ui/StateViews';
@@ -92,15 +93,18 @@ function ImportStages({ imports }: { imports: SlackImport[] }): ReactElement {
       {report && <ImportReport slackImport={report} />}
       {!unfinishedImport && choiceCard}
       {otherReports.length > 0 && <SectionHeader title={t('imports.report.others')} />}
-      {otherReports.map(({ id, fileName, createdAt }) => (
-        <ListRow
-          key={id}
-          icon="reader-outline"
-          title={fileName}
-          description={formatDateTime(createdAt)}
-          onPress={() => setChosenId(id)}
-        />
-      ))}
+      <RowGroupCard
+        rows={otherReports.map(({ id, fileName, createdAt }) => (
+          <ListRow
+            key={id}
+            isGrouped
+            icon="reader-outline"
+            title={fileName}
+            description={formatDateTime(createdAt)}
+            onPress={() => setChosenId(id)}
+          />
+        ))}
+      />
     </>
   );
 }
