@@ -25,6 +25,7 @@ export const SKIP_REASONS = [
   'dayTooLarge',
   'directoryUnlisted',
   'messageInvalid',
+  'messageExpired',
   'parentMissing',
   'channelExcluded',
   'channelLimit',
@@ -62,6 +63,8 @@ export interface SlackImport {
   totalCount: number;
   addedMessageCount: number;
   addedFileCount: number;
+  /** Messages of an earlier import that got an edit, a reaction or a pin from this one. */
+  updatedMessageCount: number;
   /** Set when the import ends. */
   skipCounts: SkipCounts;
   createdAt: number;

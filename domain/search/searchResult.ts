@@ -36,7 +36,7 @@ export function getMessageSearchContent(
 
 export function buildSearchResult(message: Message, content: SearchContent): MessageResult {
   const { id: messageId, conversationId, parentId, authorId, createdAt } = message;
-  return { ...content, sourceType: 'message', partIndex: 0, conversationId, parentId, messageId, authorId, createdAt };
+  return { sourceType: 'message', partIndex: 0, ...content, conversationId, parentId, messageId, authorId, createdAt };
 }
 
 export function getResultType({ sourceType }: Pick<SearchResult, 'sourceType'>): ResultType {

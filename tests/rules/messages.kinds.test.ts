@@ -26,6 +26,7 @@ const ANNOTATIONS = {
   removedCardUrls: ['url'],
   missingFiles: [{}],
   placeholderIds: ['p1'],
+  importBase: { partCount: 1 },
 };
 
 const EXPECTED_CREATABLE = ['text/user'];

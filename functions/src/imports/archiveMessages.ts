@@ -55,7 +55,7 @@ export interface ArchiveDay {
 }
 
 /** Ids sort like `ts`, which orders the messages of one millisecond. An export of Halyard has the original ids. */
-function readPosition(ts: unknown, originalId: unknown): ArchiveMessage['parent'] {
+export function readPosition(ts: unknown, originalId?: unknown): ArchiveMessage['parent'] {
   const createdAt = parseTime(ts);
   if (createdAt === null) return null;
   const [seconds = '', fraction = ''] = getText(ts).split('.');
@@ -119,11 +119,11 @@ function readMessage(fields: JsonObject): ArchiveMessage | null {
     text.trim() !== '' || [files, attachments, listObjects(fields.blocks)].some(({ length }) => length > 0);
   if (!position || !hasContent) return null;
   return {
-    ...position,
     parent: fields.thread_ts === fields.ts || parent?.id === position.id ? null : parent,
+    ...position,
     author: readAuthor(fields),
     files,
-    fields: { ...fields, text, attachments },
+    fields: Object.assign(fields, { text, attachments }),
   };
 }
 

@@ -1,7 +1,7 @@
 // ─── claimJob ────────────────────────────────────────────────────────────────
 // A member with a verified email claims the imported people who have that email.
 
-import type { Transaction } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { USERS_PATH } from '@domain/auth/user';
 import { SECOND_MS } from '@domain/common/durations';
 import { getImportsPath } from '@domain/imports/slackImport';
@@ -39,6 +39,10 @@ export const claimJob: JobDefinition<{ workspaceId: string }> = {
     };
   },
 };
+
+export async function hasClaimJob(firestore: Firestore, workspaceId: string): Promise<boolean> {
+  return (await getJobReference(firestore, getJobId(claimJob, workspaceId)).get()).exists;
+}
 
 /** Reads and then writes. It does not replace a running job, since two runners would move the same DM. */
 export async function ensureClaimJob(

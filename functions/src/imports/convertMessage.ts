@@ -1,11 +1,11 @@
 // ─── convertMessage ──────────────────────────────────────────────────────────
 // Converts a message of an archive to the messages that are stored for it.
 
-import { chunk, compact, range, union } from 'es-toolkit';
+import { chunk, compact, isEqual, pick, range, union } from 'es-toolkit';
 import { MAX_DISPLAY_NAME_LENGTH } from '@domain/auth/user';
 import { MAX_EMOJI_NAME_LENGTH } from '@domain/emoji/customEmoji';
 import { MAX_ATTACHMENT_COUNT } from '@domain/media/attachment';
-import { EMPTY_MESSAGE_CONTENT, type Message } from '@domain/messages/message';
+import { EMPTY_MESSAGE_CONTENT, type ImportBase, type Message } from '@domain/messages/message';
 import { canAddReaction } from '@domain/reactions/reactions';
 import { hashText } from '../common/crypto';
 import type { ImportedMessage } from '../derivedData/insertImportedMessages';
@@ -19,7 +19,16 @@ import { getAuthorId, type ImportedPerson } from './importedPeople';
 
 const PART_NUMBER_LENGTH = 5;
 
+export const EMPTY_IMPORT_BASE: ImportBase = {
+  archiveTime: 0,
+  editTime: null,
+  partCount: 1,
+  pinTime: null,
+  reactions: {},
+};
+
 export interface ConversionContext {
+  archiveTime: number;
   recordId: string;
   pins: ArchiveConversation['pins'];
   archivePeople: Map<string, ArchivePerson>;
@@ -33,6 +42,11 @@ export interface ConvertedMessage {
   /** Several for a long text or many files, and none if no content remains. */
   parts: ImportedMessage[];
   files: (ArchiveFile & { id: string; messageId: string })[];
+  base: ImportBase;
+}
+
+export function getPartId(messageId: string, index: number): string {
+  return index === 0 ? messageId : `${messageId.slice(0, 100)}-${String(index).padStart(PART_NUMBER_LENGTH, '0')}`;
 }
 
 /** Represents a parent that is deleted or outside the archive. It is dropped if the parent is stored. */
@@ -69,31 +83,37 @@ export function convertMessage(context: ConversionContext, message: ArchiveMessa
       userId: getText(pinInfo.pinned_by),
       pinnedAt: parseTime(pinInfo.pinned_ts),
     });
-  const pinFields = pin && { pinnedById: getUserId(pin.userId) ?? authorId, pinnedAt: pin.pinnedAt || createdAt };
+  const pinFields = pin ? { pinnedById: getUserId(pin.userId) ?? authorId, pinnedAt: pin.pinnedAt || createdAt } : null;
 
   const registeredPerson = context.archivePeople.get(author.id);
   const senderName = parseLine(getText(fields.username), MAX_DISPLAY_NAME_LENGTH);
-  const textParts = readSlackContent({ ...context, getUserId }, fields);
-  // The first files are attached to the last text part.
-  const firstFileIndex = Math.max(textParts.length - 1, 0);
+  const textParts = readSlackContent({ getUserId, ...context }, fields);
+  // Files start at the first part, so an edit of the text never moves them.
   const fileGroups = chunk(message.files, MAX_ATTACHMENT_COUNT);
-  const getPartId = (index: number): string =>
-    index === 0 ? id : `${id.slice(0, 100)}-${String(index).padStart(PART_NUMBER_LENGTH, '0')}`;
   const files = message.files.map((file, index) => ({
     ...file,
     // The ids of a message's files sort in their order.
     id: hashText(`${context.recordId}/${id}`).slice(0, 28) + String(index).padStart(PART_NUMBER_LENGTH, '0'),
-    messageId: getPartId(firstFileIndex + Math.floor(index / MAX_ATTACHMENT_COUNT)),
+    messageId: getPartId(id, Math.floor(index / MAX_ATTACHMENT_COUNT)),
   }));
-  const partCount = fileGroups.length > 0 ? firstFileIndex + fileGroups.length : textParts.length;
+  const partCount = Math.max(fileGroups.length, textParts.length);
+  const editTime = parseTime(getObject(fields.edited).ts);
+  const base = {
+    archiveTime: context.archiveTime,
+    editTime,
+    partCount,
+    pinTime: pinFields?.pinnedAt ?? null,
+    reactions,
+  };
+  const hasBase = !isEqual({ ...base, archiveTime: 0 }, EMPTY_IMPORT_BASE);
 
   const parts = range(partCount).map((index): ImportedMessage => {
     const { text = '', mentions = [], cards = [] } = textParts[index] ?? {};
     const missingFiles = files
-      .filter(({ messageId }) => messageId === getPartId(index))
+      .filter(({ messageId }) => messageId === getPartId(id, index))
       .map((file) => ({ id: file.id, name: file.name }));
     return {
-      id: getPartId(index),
+      id: getPartId(id, index),
       authorId,
       parentId: message.parent?.id ?? null,
       kindFields:
@@ -112,25 +132,20 @@ export function convertMessage(context: ConversionContext, message: ArchiveMessa
       },
       history: {
         createdAt,
-        editedAt: parseTime(getObject(fields.edited).ts),
-        ...(index === 0 && { reactions, ...pinFields }),
+        editedAt: editTime,
+        ...(index === 0 && { reactions, ...pinFields, ...(hasBase && { importBase: base }) }),
         ...(missingFiles.length > 0 && { missingFiles }),
         ...(placeholderIds.size > 0 && { placeholderIds: [...placeholderIds] }),
       },
     };
   });
   const [reply] = parts;
-  if (
-    fields.subtype !== 'thread_broadcast' ||
-    !reply?.parentId ||
-    reply.kindFields.kind !== 'text' ||
-    reply.content.text === ''
-  )
-    return { parts, files };
+  if (fields.subtype !== 'thread_broadcast' || !reply?.parentId || reply.kindFields.kind !== 'text')
+    return { parts, files, base };
   const copy = {
     ...buildBroadcastCopy(id, reply.parentId, reply.content),
     authorId,
-    history: { createdAt, ...(placeholderIds.size > 0 && { placeholderIds: [...placeholderIds] }) },
+    history: pick(reply.history, ['createdAt', 'missingFiles', 'placeholderIds']),
   };
-  return { parts: [{ ...reply, isBroadcast: true }, ...parts.slice(1), copy], files };
+  return { parts: [{ ...reply, isBroadcast: true }, ...parts.slice(1), copy], files, base };
 }

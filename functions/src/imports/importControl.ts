@@ -46,6 +46,7 @@ export function buildImport(
     totalCount: 0,
     addedMessageCount: 0,
     addedFileCount: 0,
+    updatedMessageCount: 0,
     skipCounts: {},
     createdAt,
     expiresAt: createdAt + IMPORT_LIFETIME_MS,

@@ -21,6 +21,7 @@ import { PART_SIZE_BYTES } from '../media/multipartUploads';
 import { storeObjectChunks } from '../media/objectStreams';
 import { assertStorageAvailable, reserveStorage } from '../media/storageQuota';
 import { getMessageReference } from '../messages/messageStore';
+import { getBroadcastCopyId } from '../threads/broadcastCopies';
 import { getImportedConversationsPath } from './importedConversations';
 import { getQueuedFilesPath, recordSkips, type QueuedFile } from './importStore';
 import { readZipEntry, type ZipSource } from './zipReader';
@@ -140,6 +141,8 @@ function attachFile(
   return firestore.runTransaction(async (transaction) => {
     const message = (await transaction.get(reference)).data();
     if (!isMissing(message, attachment.id)) return false;
+    const copyReference = getMessageReference(firestore, { ...key, messageId: getBroadcastCopyId(message.id) });
+    const copy = message.isBroadcast && (await transaction.get(copyReference)).data();
     const [original, thumbnail] = objects;
     await reserveStorage(
       dependencies,
@@ -159,12 +162,14 @@ function attachFile(
       expiresAt: null,
     });
     const missingFiles = message.missingFiles?.filter(({ id }) => id !== attachment.id) ?? [];
-    transaction.update(reference, {
+    const changes = {
       attachmentIds: [...message.attachmentIds, attachment.id],
       attachments: [...message.attachments, attachment],
       missingFiles: missingFiles.length > 0 ? missingFiles : FieldValue.delete(),
       updatedAt: FieldValue.serverTimestamp(),
-    });
+    };
+    transaction.update(reference, changes);
+    if (isMissing(copy, attachment.id)) transaction.update(copyReference, changes);
     return true;
   });
 }

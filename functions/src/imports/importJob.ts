@@ -20,6 +20,7 @@ import { enqueueJob, type JobDefinition } from '../jobs/jobStore';
 import { storeJsonObject } from '../media/objectStreams';
 import { readArchiveCatalog, type ArchiveCatalog, type ArchiveConversation } from './archiveCatalog';
 import type { Skip } from './archiveMessages';
+import { hasClaimJob } from './claimJob';
 import { convertChannelName, resolveConversation } from './importedConversations';
 import { registerPeople } from './importedPeople';
 import { importFile } from './importFile';
@@ -78,6 +79,7 @@ async function loadPlan(dependencies: Dependencies, slackImport: SlackImport): P
     source: openArchive(dependencies, slackImport),
     people: new Map(scan.people.map((person) => [person.id, person])),
     uploads: new Map(catalog.uploads),
+    archiveTime: scan.lastMessageAt ?? 0,
     publicChannelNames: new Map(publicChannels.map(({ id, name }) => [id, convertChannelName(name)])),
   };
   plans.set(cacheKey, plan);
@@ -191,12 +193,20 @@ async function importConversation(
   await recordSkips(dependencies.firestore, getImportKey(slackImport), skips);
   if (conversationId === null) return { nextPhase: nextConversation };
   const batch = await readBatch(plan, source.days, phase);
-  const addedCount = await importBatch(dependencies, slackImport, plan, source, conversationId, batch);
+  const { addedCount, updatedCount } = await importBatch(
+    dependencies,
+    slackImport,
+    plan,
+    source,
+    conversationId,
+    batch,
+  );
   return {
     nextPhase: batch.nextPosition ? { ...phase, conversationIndex, ...batch.nextPosition } : nextConversation,
     changes: {
       processedCount: FieldValue.increment(batch.messages.length),
       addedMessageCount: FieldValue.increment(addedCount),
+      updatedMessageCount: FieldValue.increment(updatedCount),
       ...(batch.noticeCount > 0 && { 'skipCounts.notice': FieldValue.increment(batch.noticeCount) }),
     },
   };
@@ -251,8 +261,11 @@ export async function buildEnding(
 }
 
 async function runPhase(dependencies: Dependencies, slackImport: SlackImport, phase: Phase): Promise<PhaseResult> {
-  if (slackImport.status === 'running' && (await runTransferStep(dependencies, slackImport.workspaceId)))
-    return { nextPhase: phase };
+  const { status, workspaceId } = slackImport;
+  // A transfer comes from the people phase, or from a claim, whose job waits while an import runs.
+  const mayHaveTransfers =
+    status === 'running' && (phase.name === 'people' || (await hasClaimJob(dependencies.firestore, workspaceId)));
+  if (mayHaveTransfers && (await runTransferStep(dependencies, workspaceId))) return { nextPhase: phase };
   switch (phase.name) {
     case 'catalog':
       return readCatalog(dependencies, slackImport);

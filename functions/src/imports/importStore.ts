@@ -103,6 +103,7 @@ export async function recordSkips(
 
 export async function countSkips(firestore: Firestore, key: ImportKey): Promise<SkipCounts> {
   const items = firestore.collection(getSkippedItemsPath(key));
+  if ((await items.limit(1).get()).empty) return {};
   const counts = await Promise.all(
     SKIP_REASONS.map(
       async (reason) => [reason, (await items.where('reason', '==', reason).count().get()).data().count] as const,

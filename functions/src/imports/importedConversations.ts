@@ -147,8 +147,8 @@ async function findMergeTarget(
   workspaceId: string,
   source: ArchiveConversation,
   people: ImportedPerson[],
+  channels: Conversation[],
 ): Promise<Conversation | undefined> {
-  const channels = await listChannelsByName(firestore, transaction, workspaceId, convertChannelName(source.name));
   if (source.type === 'public') return channels.find(({ isPublic }) => isPublic);
   const userIds = people.map(({ accessUserId, placeholderId }) => accessUserId ?? placeholderId);
   const target = channels.find(
@@ -195,9 +195,11 @@ async function resolveChannel(
   const formerPendingIds = difference(record?.pendingPersonIds ?? [], listedIds);
   const accessUserIds = uniq(compact(newPeople.map(({ accessUserId }) => accessUserId)));
   const members = await loadDocumentsById(firestore, getMembersPath(workspaceId), accessUserIds, transaction);
+  const originalName = convertChannelName(source.name);
+  const sameNameChannels = record ? [] : await listChannelsByName(firestore, transaction, workspaceId, originalName);
   const existingConversation = record
     ? requireData(await transaction.get(getConversationReference(firestore, { workspaceId, ...record })))
-    : await findMergeTarget(firestore, transaction, workspaceId, source, newPeople);
+    : await findMergeTarget(firestore, transaction, workspaceId, source, newPeople, sameNameChannels);
   const skips: Skip[] = [];
   const conversationId = existingConversation?.id ?? getOwnConversationId(id);
   const isPublic = source.type === 'public';
@@ -228,12 +230,14 @@ async function resolveChannel(
     const workspaceReference = getCollection(firestore, WORKSPACES_PATH).doc(workspaceId);
     if (requireData(await transaction.get(workspaceReference)).channelCount >= MAX_CHANNEL_COUNT)
       return { conversationId: null, skips: [{ reason: 'channelLimit', description }] };
-    const originalName = convertChannelName(source.name);
-    const name = await findAvailableName(firestore, transaction, {
-      workspaceId,
-      id: conversationId,
-      name: originalName,
-    });
+    const name =
+      sameNameChannels.length === 0
+        ? originalName
+        : await findAvailableName(firestore, transaction, {
+            workspaceId,
+            id: conversationId,
+            name: originalName,
+          });
     if (name !== originalName) skips.push({ reason: 'channelRenamed', description: `${description} → #${name}` });
     transaction.update(workspaceReference, { channelCount: FieldValue.increment(1) });
     insertConversation(dependencies, transaction, {

@@ -75,6 +75,8 @@ const transferMessages: TransferStep = async (dependencies, workspaceId, { place
   const references = (await query.limit(PAGE_SIZE).get()).docs.map(({ ref }) => ref);
   if (references.length === 0) return false;
   const replaceId = (id: string): string => (id === placeholderId ? userId : id);
+  const replaceReactions = ({ reactions }: Pick<Message, 'reactions'>): Message['reactions'] =>
+    mapValues(reactions, (userIds) => uniq(userIds.map(replaceId)));
   const messages = await firestore.runTransaction(async (transaction) =>
     (await transaction.getAll(...references)).flatMap((snapshot) => {
       const message = snapshot.data();
@@ -84,7 +86,10 @@ const transferMessages: TransferStep = async (dependencies, workspaceId, { place
         authorId,
         text: message.text.replaceAll(createMentionToken(placeholderId), createMentionToken(userId)),
         mentions: uniq(message.mentions.map(replaceId)),
-        reactions: mapValues(message.reactions, (userIds) => uniq(userIds.map(replaceId))),
+        reactions: replaceReactions(message),
+        ...(message.importBase && {
+          importBase: { ...message.importBase, reactions: replaceReactions(message.importBase) },
+        }),
         ...(message.pinnedById === placeholderId && { pinnedById: userId }),
         updatedAt: FieldValue.serverTimestamp(),
       });
@@ -130,6 +135,7 @@ function convertToImported(message: Message): ImportedMessage {
     'pinnedAt',
     'missingFiles',
     'placeholderIds',
+    'importBase',
     'tasks',
     'decision',
   ]);

@@ -31,10 +31,13 @@ type HistoryFieldName =
   | 'editedAt'
   | 'deletedAt'
   | 'reactions'
+  | 'replyCount'
+  | 'replySummary'
   | 'pinnedById'
   | 'pinnedAt'
   | 'missingFiles'
   | 'placeholderIds'
+  | 'importBase'
   | 'tasks'
   | 'decision';
 
@@ -64,7 +67,7 @@ export function insertMessage(
   const { id, kindFields, origin, content, history } = message;
   // Imported history is inserted again when its DM moves, with the edits that its author has made since.
   assertTextLength(id, content.text, origin === 'import' ? MAX_STORED_TEXT_LENGTH : MAX_MESSAGE_LENGTH);
-  const reference = getMessageReference(firestore, { ...message, messageId: id });
+  const reference = getMessageReference(firestore, { messageId: id, ...message });
   const document = { ...buildMessage(message, FieldValue.serverTimestamp()), ...history, ...kindFields, origin };
   if (shouldOverwrite) transaction.set(reference, document);
   else transaction.create(reference, document);

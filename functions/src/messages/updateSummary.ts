@@ -10,6 +10,7 @@ import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { getSummaryReference } from '../conversations/conversationStore';
 import { isAuthorChange, type MessageChange } from './messageChange';
+import { getMessageReference } from './messageStore';
 
 /** `lastEditedAt` and `lastImportedAt` only increase the stored times. */
 export async function rebuildSummary(
@@ -38,6 +39,34 @@ export async function rebuildSummary(
     };
     if (!isEqual(nextFields, summary)) transaction.set(summaryReference, nextFields);
   });
+}
+
+/** As `rebuildSummary`, but without its query while `newestId`, the newest top-level message of an import, is undeleted. */
+export async function extendSummary(
+  firestore: Firestore,
+  key: ConversationKey,
+  newestId: string | undefined,
+  lastImportedAt: number,
+): Promise<void> {
+  const summaryReference = getSummaryReference(firestore, key);
+  const isExtended =
+    newestId !== undefined &&
+    (await firestore.runTransaction(async (transaction) => {
+      const summary = (await transaction.get(summaryReference)).data();
+      const newestMessage = (
+        await transaction.get(getMessageReference(firestore, { ...key, messageId: newestId }))
+      ).data();
+      if (!summary || newestMessage?.parentId !== null || newestMessage.deletedAt !== null) return false;
+      const isLast = newestMessage.createdAt >= (summary.lastMessageAt ?? 0);
+      const nextSummary = {
+        ...summary,
+        ...(isLast && { lastMessage: buildMessagePreview(newestMessage), lastMessageAt: newestMessage.createdAt }),
+        lastImportedAt: Math.max(lastImportedAt, summary.lastImportedAt ?? 0),
+      };
+      if (!isEqual(nextSummary, summary)) transaction.set(summaryReference, nextSummary);
+      return true;
+    }));
+  if (!isExtended) await rebuildSummary(firestore, key, { lastImportedAt });
 }
 
 export async function updateSummary({ firestore }: Dependencies, change: MessageChange): Promise<void> {

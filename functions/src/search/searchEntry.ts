@@ -64,7 +64,10 @@ export function getAudienceField(audienceId: string): string {
 
 /** Firestore combines equalities on such keys without a composite index, unlike `array-contains`. */
 function buildKeyMap(keys: string[]): Record<string, true> {
-  return Object.fromEntries(keys.map((key) => [key, true]));
+  // Without a prototype, V8 uses a hash table. Otherwise it creates a hidden class for each new sequence of keys.
+  const keyMap = Object.create(null) as Record<string, true>;
+  for (const key of keys) keyMap[key] = true;
+  return keyMap;
 }
 
 /** The prefix of the ids of entries created at `time`. A later time has a smaller key. */
@@ -83,9 +86,9 @@ export function getSearchEntryId(message: Message, sourceType: MessageSourceType
 export function buildIndexFields(result: SearchResult, audienceIds: string[]): IndexFields {
   const resultType = getResultType(result);
   return {
+    hasFile: result.fileNames.length > 0,
     ...buildKeyMap(audienceIds.map(getAudienceField)),
     ...(resultType !== 'message' && { resultType }),
-    hasFile: result.fileNames.length > 0,
     terms: buildKeyMap(listIndexTerms(getSearchableText(result))),
   };
 }
@@ -109,10 +112,10 @@ export function buildSearchEntries(
   return parts.map(({ authorId = message.authorId, ...content }, index) => {
     const result = { ...buildSearchResult(message, content), authorId, sourceType, partIndex: firstPartIndex + index };
     return {
+      id: getSearchEntryId(message, sourceType, result.partIndex),
       ...result,
       ...buildIndexFields(result, listAudienceIds(conversation)),
       ...(sourceType === 'message' && mentionedUserIds.length > 0 && { mentionedUserIds }),
-      id: getSearchEntryId(message, sourceType, result.partIndex),
       partCount: parts.length,
     };
   });

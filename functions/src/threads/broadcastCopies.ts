@@ -9,7 +9,7 @@ import { isAuthorChange, type MessageChange } from '../messages/messageChange';
 import { getMessageReference } from '../messages/messageStore';
 import { deleteMessage, editMessage, insertMessage, type NewMessage } from '../messages/messageWrites';
 
-function getCopyId(replyId: string): string {
+export function getBroadcastCopyId(replyId: string): string {
   return `broadcast-${hashText(replyId).slice(0, 32)}`;
 }
 
@@ -20,7 +20,7 @@ export function buildBroadcastCopy(
   content: MessageContent,
 ): Pick<NewMessage, 'id' | 'parentId' | 'kindFields' | 'content'> {
   return {
-    id: getCopyId(replyId),
+    id: getBroadcastCopyId(replyId),
     parentId: null,
     kindFields: { kind: 'broadcast', broadcastSource: { parentId, messageId: replyId } },
     content: { ...pick(content, ['text', 'mentions', 'attachmentIds', 'attachments']), quotedId: null },
@@ -32,7 +32,7 @@ export async function updateBroadcastCopy({ firestore }: Dependencies, change: M
   const source = before ?? after;
   if (!isAuthorChange(change) || (source.kind !== 'broadcast' && !source.isBroadcast)) return;
   const replyId = source.kind === 'broadcast' ? source.broadcastSource.messageId : source.id;
-  const copyKey = { workspaceId, conversationId, messageId: getCopyId(replyId) };
+  const copyKey = { workspaceId, conversationId, messageId: getBroadcastCopyId(replyId) };
   await firestore.runTransaction(async (transaction) => {
     const reply = (await transaction.get(getMessageReference(firestore, { ...copyKey, messageId: replyId }))).data();
     const copy = (await transaction.get(getMessageReference(firestore, copyKey))).data();

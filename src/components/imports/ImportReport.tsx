@@ -15,7 +15,8 @@ import { SkipRows } from './SkipRows';
 export function ImportReport({ slackImport }: { slackImport: SlackImport }): ReactElement {
   const { t } = useTranslation();
   const retryMutation = useCallable('retryImportFiles');
-  const { status, fileName, addedMessageCount, addedFileCount, skipCounts, expiresAt } = slackImport;
+  const { status, fileName, addedMessageCount, addedFileCount, updatedMessageCount, skipCounts, expiresAt } =
+    slackImport;
   const importKey = getImportKey(slackImport);
   const counts = {
     messages: t('imports.messageCount', { count: addedMessageCount }),
@@ -28,6 +29,11 @@ export function ImportReport({ slackImport }: { slackImport: SlackImport }): Rea
         title={t(status === 'completed' ? 'imports.report.completed' : 'imports.report.cancelled')}
         description={t('imports.report.added', { ...counts, fileName })}
       >
+        {updatedMessageCount > 0 && (
+          <ThemedText variant="secondary" tone="secondaryText">
+            {t('imports.report.updated', { count: updatedMessageCount })}
+          </ThemedText>
+        )}
         <ThemedText variant="secondary" tone="secondaryText">
           {t('imports.report.expiry', { date: formatDate(expiresAt) })}
         </ThemedText>

@@ -8,7 +8,8 @@ export const imports = {
     firstDescription:
       'Channels, DMs, threads, reactions and files come across. You see a preview first, and nobody is notified or invited.',
     nextTitle: 'Import another export',
-    nextDescription: 'Only what is new is added, so you can import a last export on the day you switch.',
+    nextDescription:
+      'New messages, edits, reactions and pins are added, and what you changed here stays. So you can import a last export on the day you switch.',
     instructions:
       'In Slack’s workspace settings, open Import/Export Data and download an export. The ZIP can have up to {{maxSizeGb}} GB.',
     interrupted: 'The upload of {{fileName}} hasn’t finished. Choose the same file to continue it.',
@@ -30,7 +31,7 @@ export const imports = {
     matched: 'Matched to {{name}}',
     noEmail: 'No email in the export. Keeps their Slack name.',
     question: 'Who is {{name}}?',
-    waiting: 'Gets their history on joining as {{email}}',
+    waiting: 'Waiting for {{email}} to join',
   },
   placeholder: 'Imported from Slack, without an account in this workspace.',
   placeholderConversation: 'You can write here once everyone in this conversation has joined Halyard.',
@@ -73,6 +74,8 @@ export const imports = {
     others: 'Other reports',
     retryFiles: 'Retry files',
     skipped: 'Skipped or changed',
+    updated_one: '1 earlier message got its latest edit, reactions or pin.',
+    updated_other: '{{count, number}} earlier messages got their latest edits, reactions or pins.',
   },
   running: {
     title: 'Importing {{fileName}}',
@@ -120,6 +123,11 @@ export const imports = {
       title_one: '1 day has empty or invalid messages',
       title_other: '{{count, number}} days have empty or invalid messages',
       description: 'They have no time, or nothing to show.',
+    },
+    messageExpired: {
+      title_one: '1 conversation has messages that are too old',
+      title_other: '{{count, number}} conversations have messages that are too old',
+      description: 'The workspace’s retention policy deletes messages of that age, or has deleted them.',
     },
     parentMissing: {
       title_one: '1 thread has no first message',
