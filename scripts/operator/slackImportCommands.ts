@@ -17,11 +17,12 @@ import {
   type ImportKey,
   type SlackImport,
 } from '@domain/imports/slackImport';
-import { getMembersPath, WORKSPACES_PATH } from '@domain/workspaces/workspace';
-import { getCollection, requireData } from '@functions/common/collections';
+import { getMembersPath } from '@domain/workspaces/workspace';
+import { getCollection } from '@functions/common/collections';
 import { formatIsoTime, iterateQuery } from '@functions/exports/exportContext';
 import { readArchiveCatalog } from '@functions/imports/archiveCatalog';
 import { buildImport, cancelImport, retryFiles, startImport, startReading } from '@functions/imports/importControl';
+import { findVerifiedMembers, loadImportedPeople } from '@functions/imports/importedPeople';
 import {
   getArchiveObject,
   getImportReference,
@@ -32,7 +33,7 @@ import { buildPreview, scanArchive } from '@functions/imports/scanArchive';
 import { createZipSource, type ZipSource } from '@functions/imports/zipReader';
 import { storeObjectChunks } from '@functions/media/objectStreams';
 import { importErrors } from '@/i18n/en/importErrors';
-import { connectDeployment, createDeploymentCommand, type DeploymentOptions } from './deployment';
+import { connectDeployment, createDeploymentCommand, loadWorkspace, type DeploymentOptions } from './deployment';
 
 const POLL_INTERVAL_MS = 2 * SECOND_MS;
 
@@ -77,7 +78,8 @@ async function buildSelection(
   options: ImportOptions,
   { channels, people }: ImportPreview,
 ): Promise<StoredSelection> {
-  const resolvePair = async (pair: string): Promise<StoredSelection['matches'][number]> => {
+  const chosenUserIds = new Map<string, string>();
+  const resolvePair = async (pair: string, isGrant: boolean): Promise<StoredSelection['matches'][number]> => {
     const [slackKey = '', email = ''] = pair.split('=').map((part) => part.trim().toLowerCase());
     const [person, otherPerson] = people.filter((candidate) =>
       [candidate.id.toLowerCase(), candidate.email].includes(slackKey),
@@ -89,6 +91,12 @@ async function buildSelection(
       .get();
     const member = docs.find((document) => document.data().status === 'active');
     if (!member) throw new Error(`"${pair}" must end with the email of a member of the workspace`);
+    const record = (await loadImportedPeople(firestore, options.workspace, [person])).get(person.id);
+    const [verifiedUserId] = (await findVerifiedMembers(firestore, options.workspace, [person])).values();
+    const fixedUserId = isGrant ? record?.accessUserId : (record?.authorId ?? verifiedUserId);
+    if ((chosenUserIds.get(person.id) ?? fixedUserId ?? member.id) !== member.id)
+      throw new Error(`"${pair}" names a person who is matched to another member, and a match is final`);
+    chosenUserIds.set(person.id, member.id);
     return { personId: person.id, userId: member.id };
   };
   const findChannelId = (name: string): string => {
@@ -99,14 +107,21 @@ async function buildSelection(
   return {
     excludedChannelIds: (options.exclude ?? []).map(findChannelId),
     includesDirectMessages: options.directMessages,
-    matches: await Promise.all((options.match ?? []).map(resolvePair)),
-    grants: await Promise.all((options.grant ?? []).map(resolvePair)),
+    matches: await Promise.all((options.match ?? []).map((pair) => resolvePair(pair, false))),
+    grants: await Promise.all((options.grant ?? []).map((pair) => resolvePair(pair, true))),
   };
 }
 
-async function waitForJob({ firestore }: ImportServices, key: ImportKey): Promise<SlackImport> {
+async function loadImport({ firestore }: ImportServices, key: ImportKey): Promise<SlackImport> {
+  const slackImport =
+    idSchema.safeParse(key.importId).success && (await getImportReference(firestore, key).get()).data();
+  if (!slackImport) throw new Error(`The workspace has no import with the id "${key.importId}"`);
+  return slackImport;
+}
+
+async function waitForJob(services: ImportServices, key: ImportKey): Promise<SlackImport> {
   for (; ; await delay(POLL_INTERVAL_MS)) {
-    const slackImport = requireData(await getImportReference(firestore, key).get());
+    const slackImport = await loadImport(services, key);
     const { status, processedCount, totalCount, errorCode, errorValues } = slackImport;
     if (errorCode) describeError(new DomainError(errorCode, errorCode, errorValues));
     if (status !== 'reading' && status !== 'running') return slackImport;
@@ -134,9 +149,28 @@ async function startFromFile(services: ImportServices, file: string, options: Im
     return { key: getImportKey(slackImport), selection: chosenSelection };
   });
   await startReading(services, key);
-  await startImport(services, await waitForJob(services, key), selection).catch(describeError);
+  const slackImport = await waitForJob(services, key);
+  await startImport(services, slackImport, selection).catch(async (error: unknown) => {
+    // No command starts an uploaded archive later.
+    if (error instanceof DomainError) await cancelImport(services, slackImport);
+    describeError(error);
+  });
   console.log('Started. The import continues if this command is interrupted.');
   return key;
+}
+
+async function startRetry(services: ImportServices, key: ImportKey): Promise<ImportKey> {
+  const slackImport = await loadImport(services, key);
+  if (!hasRetryableFiles(slackImport)) throw new Error(`The import is ${slackImport.status}, with no file to retry`);
+  await retryFiles(services, key).catch(describeError);
+  return key;
+}
+
+async function stopImport(services: ImportServices, key: ImportKey): Promise<void> {
+  const slackImport = await loadImport(services, key);
+  if (slackImport.status === 'completed') throw new Error('The import has already finished');
+  await cancelImport(services, slackImport);
+  console.log('The import is stopped. What it has imported stays.');
 }
 
 export const previewSlackImportCommand = new Command('preview-slack-import')
@@ -176,24 +210,24 @@ export const importSlackCommand = createDeploymentCommand('import-slack')
   .option('--retry <import-id>', 'fetch the failed files of an import again')
   .option('--cancel <import-id>', 'stop an import')
   .action(async (file: string | undefined, options: ImportOptions) => {
-    const { workspace: workspaceId, retry, cancel } = options;
-    if ([file, retry, cancel].filter(Boolean).length !== 1) throw new Error('Pass one of <file>, --retry and --cancel');
+    const { retry, cancel, exclude, match, grant, directMessages } = options;
+    if ([file, retry, cancel].filter(Boolean).length !== 1)
+      throw new Error('Pass one of <file>, --retry and --cancel. Put <file> before the options.');
+    if (!file && (exclude ?? match ?? grant ?? !directMessages))
+      throw new Error('--exclude, --no-direct-messages, --match and --grant need <file>');
     const services = await connectDeployment(options);
     const { firestore } = services;
-    if (
-      !idSchema.safeParse(workspaceId).success ||
-      !(await firestore.collection(WORKSPACES_PATH).doc(workspaceId).get()).exists
-    )
-      throw new Error(`No workspace has the id "${workspaceId}"`);
-    const key = file ? await startFromFile(services, file, options) : { workspaceId, importId: retry ?? cancel ?? '' };
-    if (cancel) {
-      await cancelImport(services, requireData(await getImportReference(firestore, key).get()));
-      return console.log('The import is stopped. What it has imported stays.');
-    }
-    if (retry) await retryFiles(services, key).catch(describeError);
+    const { id: workspaceId } = await loadWorkspace(services, options.workspace);
+    if (cancel) return stopImport(services, { workspaceId, importId: cancel.trim() });
+    const key = file
+      ? await startFromFile(services, file, { ...options, workspace: workspaceId })
+      : await startRetry(services, { workspaceId, importId: retry?.trim() ?? '' });
     const result = await waitForJob(services, key);
     for await (const { reason, description } of iterateQuery(getCollection(firestore, getSkippedItemsPath(key))))
       console.log(`${reason}: ${description}`);
-    console.log(`${result.status}: added ${result.addedMessageCount} messages and ${result.addedFileCount} files.`);
+    const { status, addedMessageCount, addedFileCount, updatedMessageCount } = result;
+    console.log(
+      `${status}: added ${addedMessageCount} messages and ${addedFileCount} files, updated ${updatedMessageCount} messages.`,
+    );
     if (hasRetryableFiles(result)) console.log(`Fetch the failed files again with --retry ${result.id}`);
   });

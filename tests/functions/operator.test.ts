@@ -1,4 +1,3 @@
-import { execFile } from 'node:child_process';
 import { SESSION_GRANTS_PATH } from '@domain/auth/sessionGrants';
 import { USERS_PATH } from '@domain/auth/user';
 import { getUsagePath, USAGE_ID } from '@domain/billing/usage';
@@ -7,22 +6,11 @@ import { LocalBackend } from '@dev/seed/localBackend';
 import { createS3ObjectStore } from '@functions/media/s3ObjectStore';
 import { readSettings } from '@functions/settings';
 import { backend, getOutcome, readDocument } from '../support/functions';
+import { runOperator } from '../support/operator';
 
 jest.setTimeout(120_000);
 
 const { auth, firestore } = backend.dependencies;
-// The stack's GCLOUD_PROJECT would select a second deployment beside `--local`.
-const environment = { ...process.env, GCLOUD_PROJECT: undefined };
-
-const runOperator = (commandLine) =>
-  new Promise((resolve) =>
-    execFile(
-      'tsx',
-      ['scripts/operator/index.ts', ...commandLine.split(' '), '--local'],
-      { env: environment },
-      (error, stdout, stderr) => resolve({ exitCode: error?.code ?? 0, output: stdout + stderr }),
-    ),
-  );
 
 test('the commands grant a plan, turn off SSO and reset two-step verification, but only after a confirmation', async () => {
   const ana = await backend.createAccount('Ana');
