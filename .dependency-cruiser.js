@@ -78,10 +78,18 @@ module.exports = {
       },
     },
     forbidImports('firebase-is-behind-services', '^src/(?!services/|config/)', 'node_modules/@?firebase/'),
+    {
+      name: 'tree-shaken-packages-have-one-importer',
+      severity: 'error',
+      from: { path: '^(src|domain)/', pathNot: '__tests__|/(zod|firebaseExports|authPersistence)\\.ts$' },
+      to: { path: 'node_modules/(zod|@?firebase)/', dependencyTypesNot: ['type-only'] },
+    },
+    forbidImports('firebase-sdk-is-behind-services', '^src/(?!services/|config/|utils/lazyComponents)', '/firebaseSdk'),
   ],
   options: {
     doNotFollow: { path: 'node_modules' },
-    exclude: { path: '^(dist|functions/lib|\\.stack|(dev/)?(\\.expo|public))/' },
+    // Every layer loads lazyViews, which only re-exports.
+    exclude: { path: '^(dist|functions/lib|\\.stack|(dev/)?(\\.expo|public))/|^src/lazyViews\\.ts$' },
     tsConfig: { fileName: 'tsconfig.json' },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'require', 'default'] },

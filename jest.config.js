@@ -61,7 +61,12 @@ function createPhoneProject(platform) {
     transform: {
       '\\.m?[jt]sx?$': [
         'babel-jest',
-        { caller: { name: 'metro', bundler: 'metro', platform }, plugins: ['@babel/plugin-transform-dynamic-import'] },
+        {
+          caller: { name: 'metro', bundler: 'metro', platform },
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+          // As with Metro's inline requires, a test evaluates only the views that it selects.
+          overrides: [{ test: './src/lazyViews.ts', presets: [['babel-preset-expo', { lazyImports: true }]] }],
+        },
       ],
     },
   };

@@ -5,12 +5,18 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 // The browser's decoders of QR codes and of images in PDFs.
 config.resolver.assetExts.push('wasm');
+config.transformer.babelTransformerPath = require.resolve('./metro.transformer');
 
-// A library's modules are evaluated at their first use, so startup evaluates only the modules that it uses. The app's
-// own stay eager, because some install listeners or globals when they are evaluated.
-const sourceDirectory = path.join(__dirname, 'src');
+// A module is evaluated at the first use of an export, so the start pays only for what it needs. The conversation
+// screen's imports stay eager, so that preloading it evaluates its code before it is opened.
+const EAGER_DIRECTORIES = ['src/screens/conversations', 'src/components/messages', 'src/hooks/messages'];
 const blockList = Object.fromEntries(
-  readdirSync(sourceDirectory, { recursive: true }).map((file) => [path.join(sourceDirectory, file), true]),
+  EAGER_DIRECTORIES.flatMap((directory) =>
+    readdirSync(path.join(__dirname, directory), { recursive: true }).map((file) => [
+      path.join(__dirname, directory, file),
+      true,
+    ]),
+  ),
 );
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: { blockList } },

@@ -5,6 +5,7 @@ const releaseConfig = require('../metro.config');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
 config.resolver.assetExts = releaseConfig.resolver.assetExts;
+config.transformer.babelTransformerPath = releaseConfig.transformer.babelTransformerPath;
 config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
 
 module.exports = config;

@@ -2,8 +2,8 @@
 // The operations that browser tests and benchmarks call without the UI, exposed as `globalThis.halyardTestControls`.
 
 import { noop, once } from 'es-toolkit';
-import { doc, getDocFromServer, terminate } from 'firebase/firestore';
 import type { SessionCredential } from '@domain/auth/authCallables';
+import { doc, getDocFromServer, terminate, withFirebaseSdk } from '@/config/firebaseSdk';
 import { routeTable, TAB_PATHS } from '@/navigation/routeTable';
 import { runRequest } from '@/services/common/requests';
 import type { RunningServices } from '@/services/startServices';
@@ -49,7 +49,7 @@ export function exposeTestControls({ firebase, sessionController }: RunningServi
       // The stream is ordered, so the rejection of this read proves that the removals have arrived.
       const readDocument = (): Promise<unknown> => getDocFromServer(doc(firebase.firestore, 'barriers/barrier'));
       await runRequest(readDocument, TARGET_REMOVAL_TIMEOUT_MS).catch(noop);
-      await terminate(firebase.firestore);
+      await withFirebaseSdk(() => terminate(firebase.firestore));
     },
   };
 }

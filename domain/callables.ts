@@ -1,7 +1,7 @@
 // ─── callables ───────────────────────────────────────────────────────────────
 // All callable contracts by function name.
 
-import { z } from 'zod';
+import * as z from './common/zod';
 import { appCallables } from './apps/appCallables';
 import { auditCallables } from './audit/auditCallables';
 import { accountDeletionCallables } from './auth/accountDeletion';

@@ -2,7 +2,7 @@
 // The fake store's transactions. A receipt is the transaction as unsigned JSON, which only the fake verifier accepts.
 
 import { addMonths } from 'date-fns/addMonths';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { productIdSchema, PRODUCTS, type ProductId } from '@domain/billing/products';
 import type { Receipt } from '@domain/billing/receipt';
 

@@ -1,7 +1,7 @@
 // ─── uploadFaults ────────────────────────────────────────────────────────────
 // Makes the in-memory object store fail or stall uploads. The development panel and tests use it.
 
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { getServiceUrl, type StackAddress } from '../stackAddresses';
 
 export const FAULT_PATH = '/fault';

@@ -1,10 +1,10 @@
 // ─── CallSection ─────────────────────────────────────────────────────────────
 // Adds simulated participants to the current call, removes them, and moves the call towards its time limit.
 
-import { httpsCallable } from 'firebase/functions';
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { httpsCallable, withFirebaseSdk } from '@/config/firebaseSdk';
 import { useServices } from '@/context/ServicesContext';
 import { useAction } from '@/hooks/common/useAction';
 import { TIME_ADVANCE_MINUTES, type CallSimulation } from '../calls/callSimulation';
@@ -24,7 +24,7 @@ export function CallSection({ onRequested }: { onRequested: () => void }): React
   );
   const simulation = useAction((request: CallSimulation) => {
     onRequested();
-    return httpsCallable(firebase.functions, 'simulateCallEvent')(request);
+    return withFirebaseSdk(() => httpsCallable(firebase.functions, 'simulateCallEvent')(request));
   });
   if (!callKey) return null;
   return (

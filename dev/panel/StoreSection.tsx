@@ -3,18 +3,20 @@
 
 import { capitalize } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, Switch, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { FilterPills } from '@/components/ui/FilterPills';
+import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { showErrorToast } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
 import { spacing } from '@/theme/tokens';
 import { formatProductName } from '@/utils/formatPurchase';
 import { emitStoreEvent, fakeStoreState, PAYMENT_OUTCOMES, setPaymentOutcome } from '../billing/fakeStore';
+
+const FAKE_STORE_LABEL = 'Use the fake store';
 import { FAKE_STORE_STORAGE_KEYS } from '../billing/fakeStoreStorageKeys';
 import type { FakeStoreEvent, FakeTransaction } from '../billing/fakeTransactions';
 
@@ -61,7 +63,12 @@ export function StoreSection(): ReactElement {
           <TransactionRow key={transaction.purchaseKey} transaction={transaction} />
         ))}
       {Platform.OS === 'web' && (
-        <SwitchRow title="Use the fake store" value={storeBinding !== null} onChange={setStoreBound} />
+        <ListRow
+          title={FAKE_STORE_LABEL}
+          trailing={
+            <Switch aria-label={FAKE_STORE_LABEL} value={storeBinding !== null} onValueChange={setStoreBound} />
+          }
+        />
       )}
     </>
   );

@@ -1,7 +1,7 @@
 // ─── app ─────────────────────────────────────────────────────────────────────
 // An app's settings and failures as shown to admins, and a run of one of its slash commands.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import { BUILT_IN_COMMAND_NAMES } from '../commands/commands';
 import type { CollectionPath } from '../common/documents';
 import { createLineSchema } from '../common/validation';

@@ -1,7 +1,7 @@
 // ─── appCallables ────────────────────────────────────────────────────────────
 // Contracts by which admins manage apps, and members run an app's slash commands.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import { displayNameSchema } from '../auth/user';
 import type { CallableContracts } from '../common/contract';
 import { idSchema } from '../common/validation';

@@ -1,7 +1,7 @@
 // ─── auditCallables ─────────────────────────────────────────────────────────
 // The filter of the audit log, and the contract of its download.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallableContracts } from '../common/contract';
 import { idSchema } from '../common/validation';
 import { workspaceKeySchema } from '../workspaces/workspaceCallables';

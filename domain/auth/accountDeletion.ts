@@ -1,7 +1,7 @@
 // ─── accountDeletion ─────────────────────────────────────────────────────────
 // Contracts for deleting an account, and the deletion's effect on each of its workspaces.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallableContracts } from '../common/contract';
 import { idSchema } from '../common/validation';
 import { MAX_WORKSPACES_PER_USER } from '../workspaces/workspace';

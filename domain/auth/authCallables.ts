@@ -1,7 +1,7 @@
 // ─── authCallables ───────────────────────────────────────────────────────────
 // Contracts for starting and ending a session.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallableContracts } from '../common/contract';
 import { idSchema } from '../common/validation';
 import { passwordTokenSchema } from './reauthentication';

@@ -1,7 +1,7 @@
 // ─── loginCode ───────────────────────────────────────────────────────────────
 // The single-use code that signs in another device, and the text of its QR code.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import { MINUTE_MS } from '../common/durations';
 import { parseInput } from '../common/validation';
 

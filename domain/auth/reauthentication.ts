@@ -1,7 +1,7 @@
 // ─── reauthentication ────────────────────────────────────────────────────────
 // The credentials for a sensitive change by a signed-in user: a first factor, and the second step if it is on.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import { ssoProofSchema } from '../sso/ssoReturn';
 import type { SessionGrant } from './sessionGrants';
 import { secondStepCodeSchema } from './twoStep';

@@ -1,7 +1,7 @@
 // ─── securityCallables ───────────────────────────────────────────────────────
 // Contracts for login codes, two-step verification and changing the password.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallableContracts } from '../common/contract';
 import { sessionCredentialSchema } from './authCallables';
 import { loginCodeSchema } from './loginCode';

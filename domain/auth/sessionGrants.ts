@@ -1,7 +1,7 @@
 // ─── sessionGrants ───────────────────────────────────────────────────────────
 // A user's signed-in devices and the workspaces that each may open. Rules and callables check this document.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CollectionPath } from '../common/documents';
 import { createLineSchema } from '../common/validation';
 

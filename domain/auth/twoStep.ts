@@ -1,7 +1,7 @@
 // ─── twoStep ─────────────────────────────────────────────────────────────────
 // The codes and limits of two-step verification.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import { MINUTE_MS } from '../common/durations';
 import { createTypedCodePattern, normalizeTypedCode } from '../common/typedCodes';
 

@@ -1,7 +1,7 @@
 // ─── user ────────────────────────────────────────────────────────────────────
 // An account, and the rules for its email, password and name.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CollectionPath } from '../common/documents';
 import { createLineSchema } from '../common/validation';
 

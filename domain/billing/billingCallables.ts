@@ -1,7 +1,7 @@
 // ─── billingCallables ────────────────────────────────────────────────────────
 // The contracts for the steps before and after a store's payment sheet.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallableContracts } from '../common/contract';
 import { idSchema } from '../common/validation';
 import { productIdSchema } from './products';

@@ -1,7 +1,7 @@
 // ─── products ────────────────────────────────────────────────────────────────
 // The app stores' products by product id, and the entitlements that each grants to a workspace.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 
 export const HOUR_SEC = 3600;
 

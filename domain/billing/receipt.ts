@@ -1,7 +1,7 @@
 // ─── receipt ─────────────────────────────────────────────────────────────────
 // The proof of a purchase that a store gives to a device.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import { productIdSchema } from './products';
 
 const MAX_RECEIPT_TOKEN_LENGTH = 20_000;

@@ -1,7 +1,7 @@
 // ─── callCallables ───────────────────────────────────────────────────────────
 // The contracts for joining, staying in and leaving a call.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallableContracts } from '../common/contract';
 import { idSchema } from '../common/validation';
 import { conversationKeySchema } from '../conversations/conversationCallables';

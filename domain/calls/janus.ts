@@ -1,7 +1,7 @@
 // ─── janus ───────────────────────────────────────────────────────────────────
 // The parts of Janus's VideoRoom protocol that the app and the functions share.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import { DomainError } from '../common/errors';
 import type { CallConnection } from './call';
 

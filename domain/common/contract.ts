@@ -1,7 +1,7 @@
 // ─── contract ────────────────────────────────────────────────────────────────
 // The declaration of one callable function: its access requirement, its request and its response.
 
-import type { z } from 'zod';
+import type * as z from './zod';
 import type { Permission } from '../access/permissions';
 
 /**

@@ -1,7 +1,7 @@
 // ─── pages ───────────────────────────────────────────────────────────────────
 // The request and the response of a callable that lists records across conversations.
 
-import { z } from 'zod';
+import * as z from './zod';
 import { idSchema } from './validation';
 
 export const MAX_PAGE_SIZE = 200;

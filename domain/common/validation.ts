@@ -1,7 +1,7 @@
 // ─── validation ──────────────────────────────────────────────────────────────
 // Shared schema parts. A schema's error message is an ErrorCode, so forms and functions report the same text.
 
-import { z } from 'zod';
+import * as z from './zod';
 import { DomainError, isErrorCode, type ErrorCode } from './errors';
 
 /** A document id that is safe as one path segment and as a map key. */

@@ -1,7 +1,7 @@
 // ─── conversation ────────────────────────────────────────────────────────────
 // Channels and DMs, their list summaries, and each member's membership and read position.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { OngoingCall } from '../calls/callSummaries';
 import type { CollectionPath } from '../common/documents';
 import { createLineSchema } from '../common/validation';

@@ -1,7 +1,7 @@
 // ─── conversationCallables ───────────────────────────────────────────────────
 // Contracts for creating conversations and changing their details and members.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallableContracts } from '../common/contract';
 import { idSchema } from '../common/validation';
 import { workspaceKeySchema } from '../workspaces/workspaceCallables';

@@ -1,7 +1,7 @@
 // ─── decisionCallables ───────────────────────────────────────────────────────
 // Contracts for marking, editing, removing and listing decisions.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallableContracts } from '../common/contract';
 import { createPageSchema, pageRequestSchema } from '../common/pages';
 import { createLineSchema, idSchema } from '../common/validation';

@@ -1,7 +1,7 @@
 // ─── customEmoji ─────────────────────────────────────────────────────────────
 // A workspace's own emoji. Text and reactions store one as `:name:`, which shows as text while the name has no image.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallableContracts } from '../common/contract';
 import type { CollectionPath } from '../common/documents';
 import { WORKSPACES_PATH } from '../workspaces/workspace';

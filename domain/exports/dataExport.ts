@@ -1,7 +1,7 @@
 // ─── dataExport ──────────────────────────────────────────────────────────────
 // An export of a workspace or of one member's own data, and the contracts for requesting and downloading it.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { Permission } from '../access/permissions';
 import { reauthenticationSchema } from '../auth/reauthentication';
 import type { CallableContracts } from '../common/contract';

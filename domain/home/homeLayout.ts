@@ -2,7 +2,7 @@
 // A member's layout of Home: their own sections, the collapsed ones, and the order of conversations.
 
 import { union } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CollectionPath } from '../common/documents';
 import { createLineSchema } from '../common/validation';
 import { getMembersPath } from '../workspaces/workspace';

@@ -1,7 +1,7 @@
 // ─── importCallables ─────────────────────────────────────────────────────────
 // Contracts for uploading, previewing, starting and cancelling an import.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallableContracts } from '../common/contract';
 import { MINUTE_MS } from '../common/durations';
 import { idSchema } from '../common/validation';

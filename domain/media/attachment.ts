@@ -1,7 +1,7 @@
 // ─── attachment ──────────────────────────────────────────────────────────────
 // A stored file, the part of it that its message embeds, and their limits.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CollectionPath } from '../common/documents';
 import { idSchema } from '../common/validation';
 import type { ConversationKey } from '../conversations/conversation';

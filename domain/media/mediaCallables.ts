@@ -1,7 +1,7 @@
 // ─── mediaCallables ──────────────────────────────────────────────────────────
 // Contracts for uploading files, downloading them and setting the profile photo.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallableContracts } from '../common/contract';
 import { idSchema } from '../common/validation';
 import { conversationKeySchema } from '../conversations/conversationCallables';

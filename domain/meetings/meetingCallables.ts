@@ -1,7 +1,7 @@
 // ─── meetingCallables ────────────────────────────────────────────────────────
 // Contracts for naming a call, and for the review that turns its notes into tasks and decisions.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import { callKeySchema } from '../calls/callCallables';
 import type { CallableContracts } from '../common/contract';
 import { createLineSchema } from '../common/validation';

@@ -1,7 +1,7 @@
 // ─── linkCallables ───────────────────────────────────────────────────────────
 // The contract by which an author removes a link's card from their message.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallableContracts } from '../common/contract';
 import { messageKeySchema } from './messageActionCallables';
 

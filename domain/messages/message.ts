@@ -1,7 +1,7 @@
 // ─── message ─────────────────────────────────────────────────────────────────
 // A message, the part of it that its author supplies, and the order of messages.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CollectionPath } from '../common/documents';
 import { trimBlankLines } from '../common/text';
 import { getConversationsPath, type ConversationKey } from '../conversations/conversation';

@@ -1,7 +1,7 @@
 // ─── messageActionCallables ─────────────────────────────────────────────────
 // Contracts for the operations on any readable message: react, follow its thread, and forward it.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallableContracts } from '../common/contract';
 import { idSchema } from '../common/validation';
 import { conversationKeySchema } from '../conversations/conversationCallables';

@@ -1,7 +1,7 @@
 // ─── moderationCallables ─────────────────────────────────────────────────────
 // Contracts for filing a report and for closing it.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallableContracts } from '../common/contract';
 import { idSchema } from '../common/validation';
 import { REPORT_OUTCOMES, reportFormSchema } from './report';

@@ -1,7 +1,7 @@
 // ─── report ──────────────────────────────────────────────────────────────────
 // A member's report of a message or a person to the workspace's admins.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CollectionPath } from '../common/documents';
 import type { MessageLocation } from '../messages/message';
 import { WORKSPACES_PATH } from '../workspaces/workspace';

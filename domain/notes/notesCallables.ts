@@ -1,7 +1,7 @@
 // ─── notesCallables ──────────────────────────────────────────────────────────
 // The contracts for transcribing a call, and for summarizing and posting its notes.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import { callKeySchema } from '../calls/callCallables';
 import type { CallableContracts } from '../common/contract';
 import { SECOND_MS } from '../common/durations';

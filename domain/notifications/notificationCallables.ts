@@ -1,7 +1,7 @@
 // ─── notificationCallables ───────────────────────────────────────────────────
 // The contracts for registering a device and clearing its pushes.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallableContracts } from '../common/contract';
 import { idSchema } from '../common/validation';
 import { pushAddressSchema } from './push';

@@ -1,7 +1,7 @@
 // ─── push ────────────────────────────────────────────────────────────────────
 // What a push carries to a device, and the token that addresses the device.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import { idSchema } from '../common/validation';
 import { isolateText } from '../common/isolateText';
 import type { Conversation, MessagePreview } from '../conversations/conversation';

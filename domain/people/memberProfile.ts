@@ -1,7 +1,7 @@
 // ─── memberProfile ───────────────────────────────────────────────────────────
 // The title and status that a member shows in one workspace.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import { createLineSchema } from '../common/validation';
 
 export const MAX_JOB_TITLE_LENGTH = 80;

@@ -1,7 +1,7 @@
 // ─── peopleCallables ─────────────────────────────────────────────────────────
 // The contract for changing one's own profile, and those through which a guest reads people.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallableContracts } from '../common/contract';
 import { idSchema } from '../common/validation';
 import type { Member } from '../workspaces/workspace';

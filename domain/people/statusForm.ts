@@ -4,7 +4,7 @@
 import { addDays } from 'date-fns/addDays';
 import { nextMonday } from 'date-fns/nextMonday';
 import { startOfDay } from 'date-fns/startOfDay';
-import { z } from 'zod';
+import * as z from '../common/zod';
 import { floorToMinute, HOUR_MS, MINUTE_MS } from '../common/durations';
 import { customStatusSchema, type CustomStatus } from './memberProfile';
 

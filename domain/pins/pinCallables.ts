@@ -1,7 +1,7 @@
 // ─── pinCallables ────────────────────────────────────────────────────────────
 // The contract for pinning a message to its conversation, and the limit on pins.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallableContracts } from '../common/contract';
 import { messageKeySchema } from '../messages/messageActionCallables';
 

@@ -2,7 +2,7 @@
 // A poll is a message whose text is the question. A voter writes their own vote, and a function copies it to the message.
 
 import { uniq } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallableContracts } from '../common/contract';
 import type { CollectionPath } from '../common/documents';
 import { foldText } from '../common/text';

@@ -1,7 +1,7 @@
 // ─── retentionCallables ─────────────────────────────────────────────────────
 // Contracts that preview and apply one change of a retention policy.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import { reauthenticationSchema } from '../auth/reauthentication';
 import type { CallableContracts } from '../common/contract';
 import { MINUTE_MS } from '../common/durations';

@@ -1,7 +1,7 @@
 // ─── retentionPolicy ────────────────────────────────────────────────────────
 // How long a workspace keeps messages.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import { DAY_MS } from '../common/durations';
 
 export const MAX_RETENTION_EXCEPTION_COUNT = 500;

@@ -1,7 +1,7 @@
 // ─── reminderCallables ───────────────────────────────────────────────────────
 // The contract of a reminder that has its own text.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallableContracts } from '../common/contract';
 import { messageTextSchema } from '../messages/message';
 import { workspaceKeySchema } from '../workspaces/workspaceCallables';

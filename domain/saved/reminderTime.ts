@@ -3,7 +3,7 @@
 
 import { addDays } from 'date-fns/addDays';
 import { nextMonday } from 'date-fns/nextMonday';
-import { z } from 'zod';
+import * as z from '../common/zod';
 import { floorToMinute, HOUR_MS, MINUTE_MS } from '../common/durations';
 
 export const REMINDER_PRESETS = ['twentyMinutes', 'hour', 'threeHours', 'tomorrow', 'nextWeek'] as const;

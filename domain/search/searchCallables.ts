@@ -1,7 +1,7 @@
 // ─── searchCallables ─────────────────────────────────────────────────────────
 // The criteria and results of a search, and the contract of its function.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallableContracts } from '../common/contract';
 import { createLineSchema, idSchema } from '../common/validation';
 

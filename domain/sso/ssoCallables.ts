@@ -1,7 +1,7 @@
 // ─── ssoCallables ────────────────────────────────────────────────────────────
 // Contracts for signing in with company SSO and for configuring it.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import { signInResultSchema } from '../auth/authCallables';
 import { passwordTokenSchema } from '../auth/reauthentication';
 import { deviceSchema, LOCK_REASONS } from '../auth/sessionGrants';

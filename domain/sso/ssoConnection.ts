@@ -1,7 +1,7 @@
 // ─── ssoConnection ───────────────────────────────────────────────────────────
 // The settings that connect a workspace to its identity provider, and the state of that setup.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 
 export const SSO_PROTOCOLS = ['oidc', 'saml'] as const;
 export const MAX_METADATA_FILE_BYTES = 200_000;

@@ -1,7 +1,7 @@
 // ─── ssoReturn ───────────────────────────────────────────────────────────────
 // The return of a browser sign-in's result to the app: a link with a one-time code that PKCE binds to the device.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import { deviceSchema } from '../auth/sessionGrants';
 import { idSchema } from '../common/validation';
 import { APP_URL_SCHEME } from '../messages/linkUrls';

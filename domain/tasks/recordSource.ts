@@ -1,7 +1,7 @@
 // ─── recordSource ────────────────────────────────────────────────────────────
 // The source of a task or a decision: a message, a call or a line of its notes, or only a conversation.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallKey } from '../calls/call';
 import { idSchema } from '../common/validation';
 import type { MessageLocation } from '../messages/message';

@@ -1,7 +1,7 @@
 // ─── taskCallables ───────────────────────────────────────────────────────────
 // Contracts for creating, editing, deleting and listing tasks.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallableContracts } from '../common/contract';
 import { DAY_MS } from '../common/durations';
 import { createPageSchema, pageRequestSchema } from '../common/pages';

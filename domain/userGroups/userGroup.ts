@@ -1,7 +1,7 @@
 // ─── userGroup ───────────────────────────────────────────────────────────────
 // A named set of people, such as `@oncall`, that one mention notifies.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallableContracts } from '../common/contract';
 import type { CollectionPath } from '../common/documents';
 import { createLineSchema, idSchema } from '../common/validation';

@@ -2,7 +2,7 @@
 // Contracts for the two kinds of invite: a shared link, and an invitation for one address.
 
 import { compact, uniq } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from '../common/zod';
 import { emailSchema } from '../auth/user';
 import type { CallableContracts } from '../common/contract';
 import { idSchema } from '../common/validation';

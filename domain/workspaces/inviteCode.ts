@@ -1,7 +1,7 @@
 // ─── inviteCode ──────────────────────────────────────────────────────────────
 // The format of invite codes, and their normalization from typed or pasted text.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import { createTypedCodePattern, formatTypedCode, normalizeTypedCode } from '../common/typedCodes';
 
 export const INVITE_CODE_LENGTH = 10;

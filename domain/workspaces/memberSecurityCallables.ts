@@ -1,7 +1,7 @@
 // ─── memberSecurityCallables ────────────────────────────────────────────────
 // Contracts with which an admin inspects and controls how the members sign in.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import type { CallableContracts } from '../common/contract';
 import { idSchema } from '../common/validation';
 import { workspaceKeySchema } from './workspaceCallables';

@@ -1,7 +1,7 @@
 // ─── workspaceCallables ──────────────────────────────────────────────────────
 // Contracts for creating and configuring a workspace, and administering its members.
 
-import { z } from 'zod';
+import * as z from '../common/zod';
 import { reauthenticationSchema } from '../auth/reauthentication';
 import type { CallableContracts } from '../common/contract';
 import { idSchema } from '../common/validation';

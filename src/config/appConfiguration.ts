@@ -1,7 +1,7 @@
 // ─── appConfiguration ────────────────────────────────────────────────────────
 // The production settings, which Expo inlines from EXPO_PUBLIC_* variables at build time.
 
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { trimSettings } from '@domain/common/trimSettings';
 
 const webUrlSchema = z.url({ protocol: /^https?$/ });

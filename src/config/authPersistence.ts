@@ -9,4 +9,6 @@ declare module 'firebase/auth' {
   export function getReactNativePersistence(storage: typeof AsyncStorage): Persistence;
 }
 
-export const authPersistence: Persistence = getReactNativePersistence(AsyncStorage);
+export function getAuthPersistence(): Persistence {
+  return getReactNativePersistence(AsyncStorage);
+}

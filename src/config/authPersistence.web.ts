@@ -1,6 +1,9 @@
 // ─── authPersistence.web ─────────────────────────────────────────────────────
 // Auth's session persistence in a browser.
 
-import { indexedDBLocalPersistence, type Persistence } from 'firebase/auth';
+import type { Persistence } from 'firebase/auth';
+import { getFirebaseSdk } from './firebaseSdk';
 
-export const authPersistence: Persistence = indexedDBLocalPersistence;
+export function getAuthPersistence(): Persistence {
+  return getFirebaseSdk().indexedDBLocalPersistence;
+}

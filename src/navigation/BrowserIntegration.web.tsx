@@ -11,16 +11,14 @@ import { useUnmutedUnreadConversations } from '@/hooks/conversations/useUnmutedU
 import { useUnreadNavigation } from '@/hooks/conversations/useUnreadNavigation';
 import { useGlobalShortcuts } from '@/hooks/keyboard/useGlobalShortcuts';
 import { useOtherMentionCounts } from '@/hooks/workspaces/useOtherMentionCounts';
-import { createLazyComponent } from '@/utils/lazyComponents';
+import { createLazyView } from '@/utils/lazyComponents';
 import { restoreLostFocus } from '@/utils/restoreLostFocus';
 import type { BrowserIntegrationProps } from './BrowserIntegration';
 import { formatPageTitle, setPageUnreadCount } from './pageTitle';
 import { getRouteParam } from './routeParams';
 import { routeTable } from './routeTable';
 
-const QuickSwitcher = createLazyComponent(
-  async () => (await import('@/components/keyboard/QuickSwitcher')).QuickSwitcher,
-);
+const QuickSwitcher = createLazyView((views) => views.QuickSwitcher);
 
 function useUnreadPageTitle(): void {
   const container = use(NavigationContainerRefContext);

@@ -5,13 +5,11 @@ import { Suspense, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useServices } from '@/context/ServicesContext';
 import { useIsWideLayout } from '@/hooks/common/useLayout';
-import { createLazyComponent } from '@/utils/lazyComponents';
+import { createLazyView } from '@/utils/lazyComponents';
 import type { PaneLayoutProps } from './PaneLayout';
 import { routeTable } from './routeTable';
 
-const CallOverlays = createLazyComponent(
-  async () => (await import('@/screens/calls/callViews')).callViews.CallOverlays,
-);
+const CallOverlays = createLazyView((views) => views.CallOverlays);
 
 export function CallLayer({ routes }: Pick<PaneLayoutProps, 'routes'>): ReactElement {
   const { crashReporter } = useServices();

@@ -1,28 +1,21 @@
 // ─── MainTabs ────────────────────────────────────────────────────────────────
 // The four tabs. In the wide layout they fill the main pane, and the rail selects them.
 
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 import { TaskListPrefetch } from '@/components/tasks/TaskListPrefetch';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useIsWideLayout } from '@/hooks/common/useLayout';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import type { TabName, TabParams } from '@/types/navigation';
-import { createLazyComponent } from '@/utils/lazyComponents';
+import { createLazyView } from '@/utils/lazyComponents';
+import { createTabNavigator } from './navigators';
 import { TabButtons } from './TabButtons';
 import { TabScene } from './TabScene';
 
-const Tabs = createBottomTabNavigator<TabParams>();
-const WorkspaceSearchScreen = createLazyComponent(
-  async () => (await import('@/screens/search/searchScreens')).WorkspaceSearchScreen,
-);
-const NotificationListScreen = createLazyComponent(
-  async () => (await import('@/screens/notifications/NotificationListScreen')).NotificationListScreen,
-);
-const TaskListScreen = createLazyComponent(
-  async () => (await import('@/screens/tasks/taskScreens')).taskScreens.TaskListScreen,
-);
+const Tabs = createTabNavigator<TabParams>();
+const WorkspaceSearchScreen = createLazyView((views) => views.WorkspaceSearchScreen);
+const NotificationListScreen = createLazyView((views) => views.NotificationListScreen);
+const TaskListScreen = createLazyView((views) => views.TaskListScreen);
 
 export function MainTabs(): ReactElement {
   const isWide = useIsWideLayout();
@@ -30,8 +23,6 @@ export function MainTabs(): ReactElement {
     <ScreenFrame>
       <Tabs.Navigator
         screenOptions={{ headerShown: false }}
-        // In a browser, a detached tab has `display: none`.
-        detachInactiveScreens={Platform.OS !== 'web'}
         backBehavior="history"
         tabBar={({ state, navigation }) =>
           !isWide && (

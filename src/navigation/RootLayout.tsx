@@ -2,22 +2,38 @@
 // Surrounds the root stack with the session, the workspace and the overlays, and selects the layout.
 
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { Suspense, useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { ReactionSheetHost } from '@/components/reactions/ReactionSheetHost';
-import { MediaHost } from '@/components/media/MediaHost';
-import { TranscriptionHost } from '@/components/notes/TranscriptionHost';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { WorkspaceScope } from '@/components/workspaces/WorkspaceScope';
-import { SessionContext } from '@/context/ServicesContext';
+import { SessionContext, useServices } from '@/context/ServicesContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { isPhoneScreen } from '@/hooks/common/useLayout';
 import { usePresenceHeartbeat } from '@/hooks/people/usePresenceHeartbeat';
 import { getActiveWorkspaceId } from '@/services/auth/sessionController';
+import { releaseDeferredScripts } from '@/utils/deferredScripts';
+import { createLazyView, loadLazyViews } from '@/utils/lazyComponents';
 import { BrowserIntegration } from './BrowserIntegration';
 import { CallLayer } from './CallLayer';
 import { getNavigationPhase } from './navigationPhase';
 import { PaneLayout, type PaneLayoutProps } from './PaneLayout';
+
+const MediaHost = createLazyView((views) => views.MediaHost);
+const ReactionSheetHost = createLazyView((views) => views.ReactionSheetHost);
+const TranscriptionHost = createLazyView((views) => views.TranscriptionHost);
+
+/** Loads the rest of the app once the first screen has been painted. */
+function LazyViewPreloader(): null {
+  const { crashReporter } = useServices();
+  useEffect(() => {
+    requestAnimationFrame(() => setTimeout(releaseDeferredScripts));
+    // Selecting the conversation screen evaluates its modules, which would otherwise delay the first open.
+    loadLazyViews()
+      .then((views) => views.ConversationScreen)
+      .catch(crashReporter.reportError);
+  }, [crashReporter]);
+  return null;
+}
 
 function PresenceHeartbeat(): null {
   usePresenceHeartbeat();
@@ -34,6 +50,7 @@ export function RootLayout({ children, ...paneProps }: PropsWithChildren<PaneLay
       {!hasNativeStack && workspaceId !== null ? <PaneLayout {...paneProps} /> : children}
       {session && workspaceId !== null && <CallLayer routes={paneProps.routes} />}
       <OverlayHost />
+      <LazyViewPreloader />
     </>
   );
 
@@ -41,14 +58,18 @@ export function RootLayout({ children, ...paneProps }: PropsWithChildren<PaneLay
   return (
     <SessionContext key={session.sessionId} value={session}>
       <QueryClientProvider client={session.queryClient}>
-        <TranscriptionHost />
+        <Suspense>
+          <TranscriptionHost />
+        </Suspense>
         {workspaceId === null ? (
           content
         ) : (
           <WorkspaceScope key={workspaceId} workspaceId={workspaceId}>
             {content}
-            <ReactionSheetHost />
-            <MediaHost routeKey={paneProps.routes.at(-1)?.key} />
+            <Suspense>
+              <ReactionSheetHost />
+              <MediaHost routeKey={paneProps.routes.at(-1)?.key} />
+            </Suspense>
             <BrowserIntegration routes={paneProps.routes} />
             <PresenceHeartbeat />
           </WorkspaceScope>

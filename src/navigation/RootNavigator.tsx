@@ -2,17 +2,16 @@
 // The root stack, with the routes of the current sign-in state.
 
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef, type Route } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { sortBy } from 'es-toolkit';
 import { useEffect, useMemo, useState, type ComponentType, type ReactElement } from 'react';
-import { Platform } from 'react-native';
 import { useServices } from '@/context/ServicesContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { pendingLinkStore, savePendingLink } from '@/services/auth/pendingLinkStore';
 import type { RouteName, RouteParams } from '@/types/navigation';
-import { createLazyComponent } from '@/utils/lazyComponents';
+import { createLazyView } from '@/utils/lazyComponents';
 import { createLinking, resolvePath } from './linking';
 import { getNavigationPhase, isRouteAvailable, NAVIGATION_PHASES } from './navigationPhase';
+import { createStackNavigator } from './navigators';
 import { formatPageTitle } from './pageTitle';
 import { RootLayout } from './RootLayout';
 import { RouteGuard } from './RouteGuard';
@@ -21,17 +20,15 @@ import type { RouteDefinition } from './routes/routeDefinition';
 import { routeTable } from './routeTable';
 import { preventReordering } from './stackRouter';
 
-const Stack = createNativeStackNavigator<RouteParams>();
+const Stack = createStackNavigator<RouteParams>();
 const navigationTheme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: 'transparent' } };
-/** In a browser, the stack gives `display: none` to every screen below an opaque one. RouteGuard hides them instead. */
-const SCREEN_PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
 
 const stackScreens = (Object.entries(routeTable) as [RouteName, RouteDefinition<RouteName>][]).map(
   ([name, definition]) => ({
     name,
     component: ('component' in definition
       ? definition.component
-      : createLazyComponent(definition.loadComponent)) as ComponentType,
+      : createLazyView(definition.selectView)) as ComponentType,
   }),
 );
 
@@ -73,7 +70,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator
         UNSTABLE_router={preventReordering}
         // iOS 26 otherwise goes back on a drag anywhere, such as on a waveform. The screen's edge still does.
-        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, presentation: SCREEN_PRESENTATION }}
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         layout={({ state, descriptors, children }) => (
           <RootLayout routes={state.routes} renderRoute={(routeKey) => descriptors[routeKey]?.render()}>
             {children}

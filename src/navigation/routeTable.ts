@@ -1,6 +1,6 @@
 // ─── routeTable ──────────────────────────────────────────────────────────────
 // Every stack screen with its URL and the sign-in state that it needs.
-// Most load lazily, which keeps the initial script small.
+// All but the first screens are lazy views, which keeps the start script small.
 
 import { MainTabs } from './MainTabs';
 import { accountRoutes } from './routes/accountRoutes';

@@ -1,5 +1,6 @@
 // ─── paperTheme ──────────────────────────────────────────────────────────────
-// Derives react-native-paper's theme from a palette.
+// Derives react-native-paper's theme from a palette. Each Paper component takes it as a prop,
+// since PaperProvider would add Paper and its icon table to the start script.
 
 // Paper's Babel plugin has no mapping for MD3LightTheme and MD3DarkTheme, which would bundle all of Paper.
 import { DefaultTheme } from 'react-native-paper';

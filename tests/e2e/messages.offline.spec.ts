@@ -1,6 +1,7 @@
 import { getMessageCountersPath, MAX_MESSAGES_PER_WINDOW, MESSAGE_COUNTER_ID } from '@domain/messages/messageCounter';
 import {
   chooseMessageAction,
+  closeListeners,
   confirmDialog,
   getButton,
   getComposer,
@@ -154,16 +155,25 @@ test('sign-out warns about unsent messages, and the next user neither sees nor s
   );
 });
 
-test('the cache stays readable while lazy code cannot be downloaded, and its screen opens afterwards', async () => {
+test('Home starts from the cache with only the start script, and queued work continues once the rest loads', async ({
+  backend,
+  team,
+}) => {
+  await page.context().setOffline(true);
+  await submitMessage(page, 'Queued');
+  await expect(getMessageRow(page, 'Queued')).toContainText('Pending');
+  await closeListeners(page);
+  await page.goto('about:blank');
+  await page.context().setOffline(false);
+
   const html = await (await page.request.get('/')).text();
   const isLazyScript = ({ pathname }) => pathname.endsWith('.js') && !html.includes(pathname);
   await page.route(isLazyScript, (route) => route.abort());
-  await restartApp(page);
-  await expect(getMessageRow(page, 'Earlier')).toBeVisible();
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Settings').click();
+  await page.goto('/');
+  await getConversationRow(page, 'general').click();
   await page.unroute(isLazyScript);
-  await expect(getButton(page, 'Sign out')).toBeVisible();
+  await expect(getMessageRow(page, 'Earlier')).toBeVisible();
+  await expect.poll(() => listStoredTexts(backend, team.general)).toEqual(['Earlier', 'Queued']);
 });
 
 test('a message past the rate limit says why, and goes out once the window has passed', async ({ backend, team }) => {

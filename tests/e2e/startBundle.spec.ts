@@ -1,9 +1,7 @@
-import { gzipSync } from 'node:zlib';
-import { getContextOptions } from '../support/browser';
+import { measureStartScriptKb } from '../support/startScript';
 import { expect, test } from '../support/fixtures';
 
-test('no large library is shared by lazy chunks, which would load it at start', async () => {
-  const fetchText = async (path) => (await fetch(getContextOptions().baseURL + path)).text();
-  const [sharedChunkPath] = /\/_expo[^"]*__common[^"]*/.exec(await fetchText('/'));
-  expect(gzipSync(await fetchText(sharedChunkPath)).length).toBeLessThan(80_000);
+test('the start script includes no library that the first screen does not need', async () => {
+  // The smallest such library, Paper, would exceed the limit.
+  expect(await measureStartScriptKb()).toBeLessThan(530);
 });

@@ -2,7 +2,7 @@
 // A form whose only input is the re-authentication.
 
 import type { ComponentProps, ReactElement } from 'react';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import type { Reauthentication } from '@domain/auth/reauthentication';
 import { useReauthentication } from '@/hooks/auth/useReauthentication';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';

@@ -3,7 +3,7 @@
 
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
+import type * as z from '@domain/common/zod';
 import { channelDetailsSchema } from '@domain/conversations/conversationCallables';
 import { useEditForm } from '@/hooks/common/useEditForm';
 import { FormCard } from '../ui/FormCard';

@@ -1,14 +1,13 @@
 // ─── ConversationTabs ────────────────────────────────────────────────────────
 // The tabs below a conversation's header.
 
-import { Suspense, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ParseKeys } from 'i18next';
 import { usePalette } from '@/context/PaletteContext';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
-import { Spinner } from '../ui/StateViews';
 import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
 
@@ -68,9 +67,7 @@ export function ConversationTabs({
       {banner}
       {selectedTab ? (
         <View role="tabpanel" style={styles.panel}>
-          <Suspense fallback={<Spinner />}>
-            <selectedTab.Content conversation={conversation} />
-          </Suspense>
+          <selectedTab.Content conversation={conversation} />
         </View>
       ) : (
         children

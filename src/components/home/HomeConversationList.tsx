@@ -15,7 +15,7 @@ import { useHomeLayout } from '@/hooks/home/useHomeLayout';
 import { useRowActions } from '@/hooks/home/useHomeMenus';
 import { useHomeSections } from '@/hooks/home/useHomeSections';
 import { spacing } from '@/theme/tokens';
-import { createLazyComponent } from '@/utils/lazyComponents';
+import { createLazyView } from '@/utils/lazyComponents';
 import { Button } from '../ui/Button';
 import { readingOrderProps } from '../ui/readingOrderProps';
 import { EmptyState } from '../ui/StateViews';
@@ -24,7 +24,7 @@ import { ConversationRow, type RowVariant } from './ConversationRow';
 import { HomeSectionHeader } from './HomeSectionHeader';
 import { rowNavigationProps } from './rowNavigationProps';
 
-const FirstRunCard = createLazyComponent(async () => (await import('./FirstRunCard')).FirstRunCard);
+const FirstRunCard = createLazyView((views) => views.FirstRunCard);
 
 type ListItem =
   | { kind: 'header' | 'hint'; id: string }

@@ -2,8 +2,7 @@
 // The lists that Home offers besides its conversations: pills on a phone, and rows of the sidebar in the wide layout.
 // A new one needs an entry in HOME_VIEWS, its name under `home.views`, and optionally a count in `useHomeViews`.
 
-import { noop } from 'es-toolkit';
-import { Suspense, useEffect, type ComponentType, type ReactElement } from 'react';
+import { Suspense, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useCatchUpIds } from '@/hooks/catchUp/useCatchUpIds';
@@ -11,23 +10,15 @@ import { useAllUnsentEntries, useUnsentEntries } from '@/hooks/outbox/useOutboxE
 import { useScheduledMessages } from '@/hooks/scheduled/useScheduledMessages';
 import { useFollowedThreads } from '@/hooks/threads/useFollowedThreads';
 import type { IconName } from '@/types/icons';
-import { createLazyComponent } from '@/utils/lazyComponents';
-import { HomeThreadList } from '../threads/HomeThreadList';
+import { createLazyView } from '@/utils/lazyComponents';
 import { Spinner } from '../ui/StateViews';
 
-/** Longer than Home's initial load. */
-const PRELOAD_DELAY_MS = 1000;
-
-const loadCatchUpView = async (): Promise<ComponentType> => (await import('../catchUp/CatchUpView')).CatchUpView;
-const CatchUpView = createLazyComponent(loadCatchUpView);
-const SavedMessageList = createLazyComponent(async () => (await import('../saved/SavedMessageList')).SavedMessageList);
-const DecisionList = createLazyComponent(
-  async () => (await import('../conversations/tabContents')).tabContents.workspaceDecisions,
-);
-const ScheduledMessageList = createLazyComponent(
-  async () => (await import('../scheduled/ScheduledMessageList')).ScheduledMessageList,
-);
-const UnsentList = createLazyComponent(async () => (await import('../outbox/UnsentList')).UnsentList);
+const CatchUpView = createLazyView((views) => views.CatchUpView);
+const HomeThreadList = createLazyView((views) => views.HomeThreadList);
+const SavedMessageList = createLazyView((views) => views.SavedMessageList);
+const DecisionList = createLazyView((views) => views.WorkspaceDecisionList);
+const ScheduledMessageList = createLazyView((views) => views.ScheduledMessageList);
+const UnsentList = createLazyView((views) => views.UnsentList);
 
 function UnsentView(): ReactElement {
   const workspaceId = useWorkspace().id;
@@ -67,12 +58,6 @@ export function useHomeViews(selectedName: string | undefined): HomeView[] {
     scheduled: scheduledMessages.filter(({ sendAt }) => sendAt === null).length,
     unsent: unsentEntries.filter(({ status }) => status !== 'pending').length,
   };
-  const hasCatchUpItems = Boolean(counts.catchUp);
-  useEffect(() => {
-    // Opening the view repeats a failed download.
-    const timer = hasCatchUpItems ? setTimeout(() => void loadCatchUpView().catch(noop), PRELOAD_DELAY_MS) : undefined;
-    return () => clearTimeout(timer);
-  }, [hasCatchUpItems]);
   return (Object.keys(HOME_VIEWS) as HomeViewName[])
     .filter((name) => name !== 'unsent' || name === selectedName || unsentEntries.length > 0)
     .filter((name) => name !== 'scheduled' || name === selectedName || scheduledMessages.length > 0)

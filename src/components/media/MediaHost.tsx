@@ -2,7 +2,7 @@
 // Renders the full-screen viewer, and ends it or playback when the screen changes or the message is deleted.
 // It also keeps the screen on during an upload.
 
-import { Suspense, useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { hideMediaViewer, mediaViewerStore } from '@/context/mediaViewerStore';
 import { useSession } from '@/context/ServicesContext';
@@ -12,9 +12,7 @@ import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { audioPlaybackStore, pauseAudio, stopAudio, unloadAudio } from '@/services/media/audioPlayback';
 import type { AttachmentOwner } from '@/services/media/playbackSource';
 import { isAwaitingUpload } from '@/services/outbox/outboxEntry';
-import { createLazyComponent } from '@/utils/lazyComponents';
-
-const MediaViewer = createLazyComponent(async () => (await import('./viewer/MediaViewer')).MediaViewer);
+import { MediaViewer } from './viewer/MediaViewer';
 
 /** Watches the message itself, since its row may have been recycled. */
 function DeletionWatcher({ owner, onDeleted }: { owner: AttachmentOwner; onDeleted: () => void }): null {
@@ -47,7 +45,7 @@ export function MediaHost({ routeKey }: { routeKey: string | undefined }): React
     <>
       {owner && <DeletionWatcher owner={owner} onDeleted={hideMediaViewer} />}
       {clipOwner && <DeletionWatcher owner={clipOwner} onDeleted={stopAudio} />}
-      <Suspense>{attachment && <MediaViewer attachment={attachment} siblings={attachments} />}</Suspense>
+      {attachment && <MediaViewer attachment={attachment} siblings={attachments} />}
     </>
   );
 }

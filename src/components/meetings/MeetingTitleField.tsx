@@ -4,7 +4,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import type { CallKey } from '@domain/calls/call';
 import { meetingTitleSchema } from '@domain/meetings/meetingCallables';
 import { showErrorToast } from '@/context/overlayStore';

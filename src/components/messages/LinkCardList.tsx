@@ -1,7 +1,7 @@
 // ─── LinkCardList ────────────────────────────────────────────────────────────
 // The cards below a message's text. They derive from the current text, so an edit removes a card at once.
 
-import { Suspense, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { listLinkCards } from '@domain/messages/linkCards';
 import { getAppPath } from '@domain/messages/linkUrls';
 import type { Message } from '@domain/messages/message';
@@ -10,10 +10,8 @@ import { listUrls } from '@domain/messages/textBlocks';
 import { useServices } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useTextBlocks } from '@/hooks/messages/useTextParser';
-import { createLazyComponent } from '@/utils/lazyComponents';
-
-const LinkCardView = createLazyComponent(async () => (await import('./LinkCardView')).LinkCardView);
-const LinkedMessageCard = createLazyComponent(async () => (await import('./LinkedMessageCard')).LinkedMessageCard);
+import { LinkCardView } from './LinkCardView';
+import { LinkedMessageCard } from './LinkedMessageCard';
 
 export function LinkCardList({ message, isOnAccent }: { message: Message; isOnAccent: boolean }): ReactElement[] {
   const { webUrl } = useServices();
@@ -29,14 +27,14 @@ export function LinkCardList({ message, isOnAccent }: { message: Message; isOnAc
     [blocks, webUrl, workspaceId],
   );
   const messageCards = locations.map((location) => (
-    <Suspense key={`${message.id} ${location.conversationId} ${location.messageId}`}>
-      <LinkedMessageCard location={location} isOnAccent={isOnAccent} />
-    </Suspense>
+    <LinkedMessageCard
+      key={`${message.id} ${location.conversationId} ${location.messageId}`}
+      location={location}
+      isOnAccent={isOnAccent}
+    />
   ));
   const linkCards = cards.map((card) => (
-    <Suspense key={`${message.id} ${card.url}`}>
-      <LinkCardView card={card} message={message} isOnAccent={isOnAccent} />
-    </Suspense>
+    <LinkCardView key={`${message.id} ${card.url}`} card={card} message={message} isOnAccent={isOnAccent} />
   ));
   return [...messageCards, ...linkCards];
 }

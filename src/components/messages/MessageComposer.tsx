@@ -2,7 +2,7 @@
 // The input below a timeline, with its toolbar, autocomplete and send button.
 
 import { compact } from 'es-toolkit';
-import { memo, Suspense, useRef, useState, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { canPostTopLevel } from '@domain/access/conversationAccess';
@@ -28,8 +28,10 @@ import { useSuggestions } from '@/hooks/messages/useSuggestions';
 import { useTextEditor } from '@/hooks/messages/useTextEditor';
 import { useOpenNewPoll } from '@/hooks/polls/useOpenNewPoll';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
-import { createLazyComponent } from '@/utils/lazyComponents';
-import { AttachButton, LongTextOffer, StagedFileTray } from '../media/uploads/lazyUploadControls';
+import { AttachButton } from '../media/uploads/AttachButton';
+import { LongTextOffer } from '../media/uploads/LongTextOffer';
+import { StagedFileTray } from '../media/uploads/StagedFileTray';
+import { SendTimeSheet } from '../scheduled/SendTimeSheet';
 import { VoiceComposerRow } from '../media/voice/VoiceComposerRow';
 import { ScheduledNotice } from '../scheduled/ScheduledNotice';
 import { emptyInputStyle } from '../ui/growingInputProps';
@@ -43,8 +45,6 @@ import { AbsenceNotice, CommandHint, FailureNotice } from './ComposerNotices';
 import { ComposerQuote } from './ComposerQuote';
 import { FormattingToolbar } from './FormattingToolbar';
 import { SuggestionList } from './SuggestionList';
-
-const SendTimeSheet = createLazyComponent(async () => (await import('../scheduled/SendTimeSheet')).SendTimeSheet);
 
 const COUNTER_MIN_LENGTH = MAX_MESSAGE_LENGTH - 200;
 
@@ -248,13 +248,11 @@ function ComposerForm({
         {!hasInnerToolbar && sendButton}
       </VoiceComposerRow>
       {isChoosingTime && (
-        <Suspense>
-          <SendTimeSheet
-            conversation={conversation}
-            onSelect={(sendAt) => submitText({ sendAt })}
-            onClose={() => setIsChoosingTime(false)}
-          />
-        </Suspense>
+        <SendTimeSheet
+          conversation={conversation}
+          onSelect={(sendAt) => submitText({ sendAt })}
+          onClose={() => setIsChoosingTime(false)}
+        />
       )}
     </View>
   );

@@ -19,7 +19,7 @@ import { spacing } from '@/theme/tokens';
 import { formatError } from '@/utils/formatError';
 import { PrivateAppReplies } from '../apps/PrivateAppReplies';
 import { ReadOnlyBar } from '../conversations/ReadOnlyBar';
-import { FileDropTarget } from '../media/uploads/lazyUploadControls';
+import { FileDropTarget } from '../media/uploads/FileDropTarget';
 import { ComposerBlockGate } from '../moderation/ComposerBlockGate';
 import { Button } from '../ui/Button';
 import { ConnectionNotice } from '../ui/ConnectionNotice';

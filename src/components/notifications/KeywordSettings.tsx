@@ -3,7 +3,7 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { MAX_KEYWORDS_LENGTH } from '@domain/notifications/preferences';
 import { showToast } from '@/context/overlayStore';
 import { useEditForm } from '@/hooks/common/useEditForm';

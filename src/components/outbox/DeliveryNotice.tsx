@@ -9,7 +9,7 @@ import { useEntryActions } from '@/hooks/outbox/useEntryActions';
 import { getEntryError, isAwaitingUpload, type OutboxEntry } from '@/services/outbox/outboxEntry';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { formatError } from '@/utils/formatError';
-import { UploadStatus } from '../media/uploads/lazyUploadControls';
+import { UploadStatus } from '../media/uploads/UploadStatus';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/ErrorText';
 import { ThemedText } from '../ui/ThemedText';

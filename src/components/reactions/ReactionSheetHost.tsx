@@ -6,15 +6,16 @@ import { useStore } from 'zustand';
 import { hideReactionSheet, reactionSheetStore } from '@/context/reactionSheetStore';
 import { loadEmojiCatalog } from '@/hooks/emoji/useEmojiCatalog';
 import { createLazyComponent } from '@/utils/lazyComponents';
+import { ReactionSheet } from './ReactionSheet';
 
 // A popover focuses the search field only if it is there when the popover opens, so the catalog loads first.
-const ReactionSheet = createLazyComponent(async () => {
-  const [{ ReactionSheet }] = await Promise.all([import('./ReactionSheet'), loadEmojiCatalog()]);
+const LazyReactionSheet = createLazyComponent(async () => {
+  await loadEmojiCatalog();
   return ReactionSheet;
 });
 
 export function ReactionSheetHost(): ReactElement {
   const { sheet } = useStore(reactionSheetStore);
   useEffect(() => hideReactionSheet, []);
-  return <Suspense>{sheet && <ReactionSheet options={sheet} />}</Suspense>;
+  return <Suspense>{sheet && <LazyReactionSheet options={sheet} />}</Suspense>;
 }

@@ -2,7 +2,7 @@
 // Asks for the password of a known account, where company SSO alone does not prove that the person owns it.
 
 import type { ReactElement } from 'react';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { currentPasswordSchema } from '@domain/auth/user';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import type { PasswordCredentials } from '@/services/auth/passwordAuth';

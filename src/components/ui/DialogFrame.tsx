@@ -4,7 +4,9 @@
 import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Dialog } from 'react-native-paper';
+import { usePalette } from '@/context/PaletteContext';
 import { useIsAppLocked } from '@/hooks/auth/useIsAppLocked';
+import { createPaperTheme } from '@/theme/paperTheme';
 import { radii } from '@/theme/tokens';
 import { ModalLayer } from './ModalLayer';
 
@@ -24,6 +26,7 @@ export function DialogFrame({
   style,
   children,
 }: PropsWithChildren<DialogFrameProps>): ReactElement | null {
+  const palette = usePalette();
   const isAppLocked = useIsAppLocked();
   const contentRef = useRef<View>(null);
   // A browser would focus the backdrop first, where Space or Enter from a user who is typing closes the dialog.
@@ -37,7 +40,13 @@ export function DialogFrame({
   if (isAppLocked) return null;
   return (
     <ModalLayer label={label} onRequestClose={() => onClose?.()}>
-      <Dialog visible dismissable={onClose !== undefined} onDismiss={onClose} style={[styles.dialog, style]}>
+      <Dialog
+        visible
+        theme={createPaperTheme(palette)}
+        dismissable={onClose !== undefined}
+        onDismiss={onClose}
+        style={[styles.dialog, style]}
+      >
         <View ref={contentRef} {...focusProps} style={styles.content}>
           {children}
         </View>

@@ -4,13 +4,12 @@
 
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { showErrorToast } from '@/context/overlayStore';
-import { createLazyComponent } from '@/utils/lazyComponents';
+import { createLazyView } from '@/utils/lazyComponents';
 import { getInputAnchor } from './inputAnchor';
 
-// Import these nowhere else. Metro moves a module that two lazy chunks import into the initial script, which would
-// put their animation, gesture and positioning libraries there.
-const BottomSheet = createLazyComponent(async () => (await import('./gestureViews')).gestureViews.BottomSheet);
-const Popover = createLazyComponent(async () => (await import('./Popover')).Popover);
+// Selected on demand, since evaluating their animation, gesture and positioning libraries takes time.
+const BottomSheet = createLazyView((views) => views.BottomSheet);
+const Popover = createLazyView((views) => views.Popover);
 
 /** Closes the panel and then runs `action`, whose rejection is shown as a toast. */
 export type ClosePanel = (action?: () => unknown) => void;

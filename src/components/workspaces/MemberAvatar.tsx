@@ -2,31 +2,20 @@
 // A person's initials on a colour that their user id selects.
 
 import { sumBy } from 'es-toolkit';
-import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { Suspense, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { truncateText } from '@domain/common/text';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
-import { useProfilePhotoSource } from '@/hooks/media/useMediaSource';
 import { brandColors, radii } from '@/theme/tokens';
+import { createLazyView } from '@/utils/lazyComponents';
 import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';
 
 const ARABIC_START_PATTERN = /^[\u0620-\u06D3]/;
 const ZERO_WIDTH_NON_JOINER = '\u200C';
 
-/** A person's photo, rendered over the initials of their avatar once it has loaded. */
-function ProfilePhoto({ userId, avatarUrl }: { userId: string; avatarUrl: string }): ReactElement {
-  const { source } = useProfilePhotoSource(userId, avatarUrl);
-  return (
-    <Image
-      accessibilityLabel=""
-      recyclingKey={avatarUrl}
-      source={source}
-      style={[StyleSheet.absoluteFill, styles.photo]}
-    />
-  );
-}
+/** Lazy, since the start script needs no other image, and the photo's URL needs the server. */
+const ProfilePhoto = createLazyView((views) => views.ProfilePhoto);
 
 interface MemberAvatarProps {
   userId: string;
@@ -69,7 +58,11 @@ export function MemberAvatar({ userId, size = 44 }: MemberAvatarProps): ReactEle
       ) : (
         <Icon name="person" size={size * 0.45} tone="onAccent" />
       )}
-      {member?.avatarUrl ? <ProfilePhoto userId={userId} avatarUrl={member.avatarUrl} /> : null}
+      {member?.avatarUrl ? (
+        <Suspense>
+          <ProfilePhoto userId={userId} avatarUrl={member.avatarUrl} />
+        </Suspense>
+      ) : null}
     </View>
   );
 }
@@ -83,5 +76,4 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: brandColors.avatarRim,
   },
-  photo: { borderRadius: radii.full },
 });

@@ -18,16 +18,12 @@ import { useStartedMemberStore } from '@/hooks/people/useStartedMemberStore';
 import { useCacheExpiry } from '@/hooks/retention/useCacheExpiry';
 import { createSavedMessagesSource } from '@/services/saved/savedMessageStore';
 import { createOwnMemberSource, createWorkspaceSource } from '@/services/workspaces/workspaceSources';
-import { createLazyComponent } from '@/utils/lazyComponents';
+import { createLazyView } from '@/utils/lazyComponents';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { PendingState } from '../ui/StateViews';
 
-const PurchaseRecovery = createLazyComponent(
-  async () => (await import('../billing/PurchaseRecovery')).PurchaseRecovery,
-);
-const PushCoordinator = createLazyComponent(
-  async () => (await import('../notifications/PushCoordinator')).PushCoordinator,
-);
+const PurchaseRecovery = createLazyView((views) => views.PurchaseRecovery);
+const PushCoordinator = createLazyView((views) => views.PushCoordinator);
 
 /** Supplies the list as a store, so that a reader of one conversation ignores changes to the others. */
 function ConversationListProvider({ list, children }: { list: ConversationList; children: ReactNode }): ReactElement {

@@ -1,10 +1,10 @@
 // ─── useReauthentication ─────────────────────────────────────────────────────
 // The state of ReauthenticationFields. A form calls `runReauthenticated` in its `onSubmit`.
 
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useId } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import {
   getReauthenticationWorkspaceId,
   type IdentityProof,
@@ -48,7 +48,10 @@ export function useReauthentication(): ReauthenticationState {
     password: usesSso ? z.string() : currentPasswordSchema,
     secondStepCode: isSecondStepRequired ? secondStepCodeSchema : z.string(),
   });
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { password: '', secondStepCode: '' } });
+  const form = useForm<z.input<typeof schema>>({
+    resolver: standardSchemaResolver(schema),
+    defaultValues: { password: '', secondStepCode: '' },
+  });
 
   const obtainProof = async (password: string): Promise<IdentityProof> => {
     if (usesSso) {

@@ -1,9 +1,9 @@
 // ─── useSchemaForm ───────────────────────────────────────────────────────────
 // A form that a domain schema validates. A failed submission keeps the field values.
 
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, type DefaultValues, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
-import type { z } from 'zod';
+import type * as z from '@domain/common/zod';
 import type { ErrorCode } from '@domain/common/errors';
 import { normalizeError } from '@/services/common/normalizeError';
 import { formatError } from '@/utils/formatError';
@@ -30,7 +30,7 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   fieldsByErrorCode,
   onSubmit,
 }: SchemaFormOptions<Input, Output>): SchemaForm<Input, Output> {
-  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<Input, unknown, Output>({ resolver: standardSchemaResolver(schema), defaultValues });
   const { isSubmitting, errors } = form.formState;
   const validateAndSubmit = form.handleSubmit((values) =>
     onSubmit(values).catch((error: unknown) => {

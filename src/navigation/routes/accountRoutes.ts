@@ -10,106 +10,106 @@ export const accountRoutes = {
   EmailSignIn: {
     path: 'sign-in',
     access: 'signedOut',
-    loadComponent: async () => (await import('@/screens/auth/accountScreens')).EmailSignInScreen,
+    selectView: (views) => views.EmailSignInScreen,
   },
   SsoSignIn: {
     path: 'sign-in/sso',
     access: 'signedOut',
-    loadComponent: async () => (await import('@/screens/auth/accountScreens')).SsoSignInScreen,
+    selectView: (views) => views.SsoSignInScreen,
   },
   WorkspaceSignIn: {
     path: 'sign-in/workspace',
     access: 'account',
-    loadComponent: async () => (await import('@/screens/auth/accountScreens')).WorkspaceSignInScreen,
+    selectView: (views) => views.WorkspaceSignInScreen,
   },
   TwoStepPrompt: {
     path: 'sign-in/verify',
     access: 'signedOut',
-    loadComponent: async () => (await import('@/screens/auth/accountScreens')).TwoStepPromptScreen,
+    selectView: (views) => views.TwoStepPromptScreen,
   },
   SignUp: {
     path: 'sign-up',
     access: 'signedOut',
-    loadComponent: async () => (await import('@/screens/auth/accountScreens')).SignUpScreen,
+    selectView: (views) => views.SignUpScreen,
   },
   PasswordReset: {
     path: 'reset-password',
     access: 'signedOut',
-    loadComponent: async () => (await import('@/screens/auth/accountScreens')).PasswordResetScreen,
+    selectView: (views) => views.PasswordResetScreen,
   },
   EmailLink: {
     path: 'email-link',
     access: 'public',
-    loadComponent: async () => (await import('@/screens/auth/accountScreens')).EmailLinkScreen,
+    selectView: (views) => views.EmailLinkScreen,
   },
   EmailVerification: {
     path: 'settings/email',
     access: 'account',
-    loadComponent: async () => (await import('@/screens/auth/accountScreens')).EmailVerificationScreen,
+    selectView: (views) => views.EmailVerificationScreen,
   },
 
   // account security
   LoginCodeScanner: {
     path: 'scan',
     access: 'signedOut',
-    loadComponent: async () => (await import('@/screens/auth/LoginCodeScannerScreen')).LoginCodeScannerScreen,
+    selectView: (views) => views.LoginCodeScannerScreen,
   },
   SecuritySettings: {
     path: 'settings/security',
     access: 'account',
-    loadComponent: async () => (await import('@/screens/auth/accountScreens')).SecuritySettingsScreen,
+    selectView: (views) => views.SecuritySettingsScreen,
   },
   TwoStepSetup: {
     path: 'settings/security/two-step',
     access: 'account',
-    loadComponent: async () => (await import('@/screens/auth/accountScreens')).TwoStepSetupScreen,
+    selectView: (views) => views.TwoStepSetupScreen,
   },
   TwoStepDisable: {
     path: 'settings/security/two-step/off',
     access: 'account',
-    loadComponent: async () => (await import('@/screens/auth/accountScreens')).TwoStepDisableScreen,
+    selectView: (views) => views.TwoStepDisableScreen,
   },
   RecoveryCodes: {
     path: 'settings/security/recovery-codes',
     access: 'account',
-    loadComponent: async () => (await import('@/screens/auth/accountScreens')).RecoveryCodesScreen,
+    selectView: (views) => views.RecoveryCodesScreen,
   },
   PasswordChange: {
     path: 'settings/security/password',
     access: 'account',
-    loadComponent: async () => (await import('@/screens/auth/accountScreens')).PasswordChangeScreen,
+    selectView: (views) => views.PasswordChangeScreen,
   },
   AccountDeletion: {
     path: 'settings/delete-account',
     access: 'account',
-    loadComponent: async () => (await import('@/screens/auth/accountScreens')).AccountDeletionScreen,
+    selectView: (views) => views.AccountDeletionScreen,
   },
   LoginCode: {
     path: 'settings/security/sign-in-code',
     access: 'account',
-    loadComponent: async () => (await import('@/screens/auth/accountScreens')).LoginCodeScreen,
+    selectView: (views) => views.LoginCodeScreen,
   },
 
   // settings
   Settings: {
     path: 'settings',
     access: 'member',
-    loadComponent: async () => (await import('@/screens/settings/SettingsMenuScreen')).SettingsMenuScreen,
+    selectView: (views) => views.SettingsMenuScreen,
   },
   ThemeSettings: {
     path: 'settings/appearance',
     access: 'member',
-    loadComponent: async () => (await import('@/screens/settings/ThemeSettingsScreen')).ThemeSettingsScreen,
+    selectView: (views) => views.ThemeSettingsScreen,
   },
   KeyboardShortcuts: {
     path: 'settings/shortcuts',
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/settings/KeyboardShortcutsScreen')).KeyboardShortcutsScreen,
+    selectView: (views) => views.KeyboardShortcutsScreen,
   },
   ProfileEdit: {
     path: 'settings/profile',
     access: 'member',
-    loadComponent: async () => (await import('@/screens/settings/ProfileEditScreen')).ProfileEditScreen,
+    selectView: (views) => views.ProfileEditScreen,
   },
 } satisfies Partial<RouteTable>;

@@ -1,112 +1,107 @@
 // ─── conversationRoutes ──────────────────────────────────────────────────────
 // The screens of conversations, their calls and their meeting notes.
 
-import { ConversationScreen } from '@/screens/conversations/ConversationScreen';
 import { CONVERSATION_PATH, type RouteTable } from './routeDefinition';
 
 export const conversationRoutes = {
   // conversations
-  Conversation: { path: CONVERSATION_PATH, access: 'member', component: ConversationScreen },
+  Conversation: { path: CONVERSATION_PATH, access: 'member', selectView: (views) => views.ConversationScreen },
   Thread: {
     path: `${CONVERSATION_PATH}/thread/:parentId`,
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/messages/ThreadScreen')).ThreadScreen,
+    selectView: (views) => views.ThreadScreen,
   },
   ForwardMessage: {
     path: `${CONVERSATION_PATH}/forward/:messageId`,
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/messages/ForwardMessageScreen')).ForwardMessageScreen,
+    selectView: (views) => views.ForwardMessageScreen,
   },
   ReminderEdit: {
     path: `${CONVERSATION_PATH}/remind/:messageId`,
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/saved/ReminderEditScreen')).ReminderEditScreen,
+    selectView: (views) => views.ReminderEditScreen,
   },
   NewPoll: {
     path: `${CONVERSATION_PATH}/new-poll`,
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/messages/NewPollScreen')).NewPollScreen,
+    selectView: (views) => views.NewPollScreen,
   },
   ScheduledMessages: {
     path: 'w/:workspaceId/scheduled',
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/scheduled/ScheduledScreens')).ScheduledMessagesScreen,
+    selectView: (views) => views.ScheduledMessagesScreen,
   },
   ScheduledMessageEdit: {
     path: `${CONVERSATION_PATH}/scheduled/:messageId`,
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/scheduled/ScheduledScreens')).ScheduledMessageEditScreen,
+    selectView: (views) => views.ScheduledMessageEditScreen,
   },
   PinnedMessages: {
     path: `${CONVERSATION_PATH}/pins`,
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/messages/PinnedMessagesScreen')).PinnedMessagesScreen,
+    selectView: (views) => views.PinnedMessagesScreen,
   },
   ConversationDetails: {
     path: `${CONVERSATION_PATH}/details`,
     access: 'member',
     isSidePane: true,
-    loadComponent: async () =>
-      (await import('@/screens/conversations/ConversationDetailsScreen')).ConversationDetailsScreen,
+    selectView: (views) => views.ConversationDetailsScreen,
   },
   ConversationFiles: {
     path: `${CONVERSATION_PATH}/files`,
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/media/ConversationFilesScreen')).ConversationFilesScreen,
+    selectView: (views) => views.ConversationFilesScreen,
   },
   ConversationMembers: {
     path: `${CONVERSATION_PATH}/members`,
     access: 'member',
     isSidePane: true,
-    loadComponent: async () =>
-      (await import('@/screens/conversations/ConversationMembersScreen')).ConversationMembersScreen,
+    selectView: (views) => views.ConversationMembersScreen,
   },
   ConversationSearch: {
     path: `${CONVERSATION_PATH}/search`,
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/search/searchScreens')).ConversationSearchScreen,
+    selectView: (views) => views.ConversationSearchScreen,
   },
   AddChannelMembers: {
     path: `${CONVERSATION_PATH}/members/add`,
     access: 'member',
     permission: 'editChannels',
     isSidePane: true,
-    loadComponent: async () =>
-      (await import('@/screens/conversations/AddChannelMembersScreen')).AddChannelMembersScreen,
+    selectView: (views) => views.AddChannelMembersScreen,
   },
   ChannelPosters: {
     path: `${CONVERSATION_PATH}/posters`,
     access: 'member',
     permission: 'editChannels',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/conversations/ChannelPostersScreen')).ChannelPostersScreen,
+    selectView: (views) => views.ChannelPostersScreen,
   },
   ChannelDirectory: {
     path: 'channels',
     access: 'member',
     permission: 'readPublicChannels',
-    loadComponent: async () => (await import('@/screens/conversations/ChannelDirectoryScreen')).ChannelDirectoryScreen,
+    selectView: (views) => views.ChannelDirectoryScreen,
   },
   NewChannel: {
     path: 'channels/new',
     access: 'member',
     permission: 'createChannels',
-    loadComponent: async () => (await import('@/screens/conversations/NewChannelScreen')).NewChannelScreen,
+    selectView: (views) => views.NewChannelScreen,
   },
   NewDirectConversation: {
     path: 'dms/new',
     access: 'member',
-    loadComponent: async () =>
-      (await import('@/screens/conversations/NewDirectConversationScreen')).NewDirectConversationScreen,
+    selectView: (views) => views.NewDirectConversationScreen,
   },
 
   // home
@@ -114,7 +109,7 @@ export const conversationRoutes = {
     path: 'sections/:sectionId?',
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/home/SectionEditScreen')).SectionEditScreen,
+    selectView: (views) => views.SectionEditScreen,
   },
 
   // calls
@@ -122,7 +117,7 @@ export const conversationRoutes = {
     path: `${CONVERSATION_PATH}/call`,
     access: 'member',
     isFullWidth: true,
-    loadComponent: async () => (await import('@/screens/calls/callViews')).callViews.CallScreen,
+    selectView: (views) => views.CallScreen,
   },
 
   // notes
@@ -130,6 +125,6 @@ export const conversationRoutes = {
     path: `${CONVERSATION_PATH}/notes/:callId`,
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/meetings/MeetingNotesScreen')).MeetingNotesScreen,
+    selectView: (views) => views.MeetingNotesScreen,
   },
 } satisfies Partial<RouteTable>;

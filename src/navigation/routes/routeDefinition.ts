@@ -4,6 +4,7 @@
 import type { ComponentType } from 'react';
 import type { Permission } from '@domain/access/permissions';
 import type { RouteName, ScreenProps } from '@/types/navigation';
+import type { LazyViews } from '@/utils/lazyComponents';
 
 /** `account` needs a signed-in user, and `member` a workspace as well. */
 export type RouteAccess = 'public' | 'signedOut' | 'account' | 'member';
@@ -18,7 +19,8 @@ export type RouteDefinition<Name extends RouteName> = {
   /** In the wide layout, fills the main pane instead of its centred column. */
   isFullWidth?: boolean;
 } & (
-  { component: ComponentType<ScreenProps<Name>> } | { loadComponent: () => Promise<ComponentType<ScreenProps<Name>>> }
+  | { component: ComponentType<ScreenProps<Name>> }
+  | { selectView: (views: LazyViews) => ComponentType<ScreenProps<Name>> }
 );
 
 export type RouteTable = { [Name in RouteName]: RouteDefinition<Name> };

@@ -8,91 +8,91 @@ export const workspaceRoutes = {
   WorkspaceSetup: {
     path: 'join/:code?',
     access: 'account',
-    loadComponent: async () => (await import('@/screens/workspaces/WorkspaceSetupScreen')).WorkspaceSetupScreen,
+    selectView: (views) => views.WorkspaceSetupScreen,
   },
   WorkspaceAdmin: {
     path: 'admin',
     access: 'member',
     permission: 'manageWorkspace',
-    loadComponent: async () => (await import('@/screens/workspaces/WorkspaceAdminScreen')).WorkspaceAdminScreen,
+    selectView: (views) => views.WorkspaceAdminScreen,
   },
   SsoSettings: {
     path: 'admin/sso',
     access: 'member',
     permission: 'manageSso',
-    loadComponent: async () => (await import('@/screens/auth/accountScreens')).SsoSettingsScreen,
+    selectView: (views) => views.SsoSettingsScreen,
   },
   WorkspaceMembers: {
     path: 'w/:workspaceId/admin/members',
     access: 'member',
     permission: 'manageMembers',
-    loadComponent: async () => (await import('@/screens/workspaces/WorkspaceMembersScreen')).WorkspaceMembersScreen,
+    selectView: (views) => views.WorkspaceMembersScreen,
   },
   WorkspaceDeletion: {
     path: 'admin/delete',
     access: 'member',
     permission: 'manageWorkspace',
-    loadComponent: async () => (await import('@/screens/workspaces/WorkspaceDeletionScreen')).WorkspaceDeletionScreen,
+    selectView: (views) => views.WorkspaceDeletionScreen,
   },
   CustomEmoji: {
     path: 'admin/emoji',
     access: 'member',
     permission: 'manageEmoji',
-    loadComponent: async () => (await import('@/screens/emoji/CustomEmojiScreen')).CustomEmojiScreen,
+    selectView: (views) => views.CustomEmojiScreen,
   },
   UserGroups: {
     path: 'admin/groups',
     access: 'member',
     permission: 'manageUserGroups',
-    loadComponent: async () => (await import('@/screens/userGroups/UserGroupScreens')).UserGroupListScreen,
+    selectView: (views) => views.UserGroupListScreen,
   },
   UserGroupEdit: {
     path: 'admin/group/:groupId?',
     access: 'member',
     permission: 'manageUserGroups',
-    loadComponent: async () => (await import('@/screens/userGroups/UserGroupScreens')).UserGroupEditScreen,
+    selectView: (views) => views.UserGroupEditScreen,
   },
   UserGroupMembers: {
     path: 'admin/group/:groupId/add',
     access: 'member',
     permission: 'manageUserGroups',
-    loadComponent: async () => (await import('@/screens/userGroups/UserGroupScreens')).UserGroupMembersScreen,
+    selectView: (views) => views.UserGroupMembersScreen,
   },
   WorkspaceRename: {
     path: 'admin/name',
     access: 'member',
     permission: 'manageWorkspace',
-    loadComponent: async () => (await import('@/screens/workspaces/WorkspaceRenameScreen')).WorkspaceRenameScreen,
+    selectView: (views) => views.WorkspaceRenameScreen,
   },
   Invites: {
     path: 'admin/invites',
     access: 'member',
     permission: 'manageInvites',
-    loadComponent: async () => (await import('@/screens/workspaces/invitationScreens')).InvitesScreen,
+    selectView: (views) => views.InvitesScreen,
   },
   NewInvitations: {
     path: 'admin/invites/new',
     access: 'member',
     permission: 'manageInvites',
-    loadComponent: async () => (await import('@/screens/workspaces/invitationScreens')).NewInvitationsScreen,
+    selectView: (views) => views.NewInvitationsScreen,
   },
   InvitationList: {
     path: 'admin/invites/pending',
     access: 'member',
     permission: 'manageInvites',
-    loadComponent: async () => (await import('@/screens/workspaces/invitationScreens')).InvitationListScreen,
+    selectView: (views) => views.InvitationListScreen,
   },
   DefaultChannels: {
     path: 'admin/invites/channels',
     access: 'member',
     permission: 'manageInvites',
-    loadComponent: async () => (await import('@/screens/workspaces/invitationScreens')).DefaultChannelsScreen,
+    selectView: (views) => views.DefaultChannelsScreen,
   },
   GuestAccess: {
     path: 'w/:workspaceId/admin/members/:userId/guest',
     access: 'member',
     permission: 'manageMembers',
-    loadComponent: async () => (await import('@/screens/workspaces/invitationScreens')).GuestAccessScreen,
+    selectView: (views) => views.GuestAccessScreen,
   },
 
   // audit and retention
@@ -100,19 +100,19 @@ export const workspaceRoutes = {
     path: 'admin/audit-log',
     access: 'member',
     permission: 'readAuditLog',
-    loadComponent: async () => (await import('@/screens/audit/AuditLogScreen')).AuditLogScreen,
+    selectView: (views) => views.AuditLogScreen,
   },
   Retention: {
     path: 'admin/retention',
     access: 'member',
     permission: 'manageWorkspace',
-    loadComponent: async () => (await import('@/screens/retention/RetentionScreen')).RetentionScreen,
+    selectView: (views) => views.RetentionScreen,
   },
   RetentionEdit: {
     path: 'w/:workspaceId/admin/retention/edit',
     access: 'member',
     permission: 'manageWorkspace',
-    loadComponent: async () => (await import('@/screens/retention/RetentionEditScreen')).RetentionEditScreen,
+    selectView: (views) => views.RetentionEditScreen,
   },
 
   // imports and exports
@@ -120,18 +120,18 @@ export const workspaceRoutes = {
     path: 'admin/import',
     access: 'member',
     permission: 'importHistory',
-    loadComponent: async () => (await import('@/screens/imports/SlackImportScreen')).SlackImportScreen,
+    selectView: (views) => views.SlackImportScreen,
   },
   WorkspaceExport: {
     path: 'admin/export',
     access: 'member',
     permission: 'exportWorkspace',
-    loadComponent: async () => (await import('@/screens/exports/ExportScreens')).WorkspaceExportScreen,
+    selectView: (views) => views.WorkspaceExportScreen,
   },
   PersonalExport: {
     path: 'settings/export',
     access: 'member',
-    loadComponent: async () => (await import('@/screens/exports/ExportScreens')).PersonalExportScreen,
+    selectView: (views) => views.PersonalExportScreen,
   },
 
   // apps
@@ -139,31 +139,31 @@ export const workspaceRoutes = {
     path: 'admin/apps',
     access: 'member',
     permission: 'manageApps',
-    loadComponent: async () => (await import('@/screens/apps/appScreens')).AppListScreen,
+    selectView: (views) => views.AppListScreen,
   },
   AppDetails: {
     path: 'w/:workspaceId/admin/apps/:appId',
     access: 'member',
     permission: 'manageApps',
-    loadComponent: async () => (await import('@/screens/apps/appScreens')).AppDetailsScreen,
+    selectView: (views) => views.AppDetailsScreen,
   },
   AppChannelPicker: {
     path: 'w/:workspaceId/admin/apps/:appId/channels',
     access: 'member',
     permission: 'manageApps',
-    loadComponent: async () => (await import('@/screens/apps/appScreens')).AppChannelPickerScreen,
+    selectView: (views) => views.AppChannelPickerScreen,
   },
   AppEvents: {
     path: 'w/:workspaceId/admin/apps/:appId/events',
     access: 'member',
     permission: 'manageApps',
-    loadComponent: async () => (await import('@/screens/apps/appScreens')).AppEventsScreen,
+    selectView: (views) => views.AppEventsScreen,
   },
   AppCommandEdit: {
     path: 'w/:workspaceId/admin/apps/:appId/command',
     access: 'member',
     permission: 'manageApps',
-    loadComponent: async () => (await import('@/screens/apps/appScreens')).AppCommandEditScreen,
+    selectView: (views) => views.AppCommandEditScreen,
   },
 
   // people
@@ -171,12 +171,12 @@ export const workspaceRoutes = {
     path: 'w/:workspaceId/people/:userId',
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/people/MemberProfileScreen')).MemberProfileScreen,
+    selectView: (views) => views.MemberProfileScreen,
   },
   StatusEdit: {
     path: 'settings/status',
     access: 'member',
-    loadComponent: async () => (await import('@/screens/people/StatusEditScreen')).StatusEditScreen,
+    selectView: (views) => views.StatusEditScreen,
   },
 
   // moderation
@@ -184,18 +184,18 @@ export const workspaceRoutes = {
     path: 'w/:workspaceId/people/:userId/report',
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/moderation/NewReportScreen')).NewReportScreen,
+    selectView: (views) => views.NewReportScreen,
   },
   ReportList: {
     path: 'w/:workspaceId/admin/reports',
     access: 'member',
     permission: 'manageReports',
-    loadComponent: async () => (await import('@/screens/moderation/ReportListScreen')).ReportListScreen,
+    selectView: (views) => views.ReportListScreen,
   },
   BlockList: {
     path: 'settings/blocked',
     access: 'member',
-    loadComponent: async () => (await import('@/screens/moderation/BlockListScreen')).BlockListScreen,
+    selectView: (views) => views.BlockListScreen,
   },
 
   // billing
@@ -203,7 +203,7 @@ export const workspaceRoutes = {
     path: 'settings/plans',
     access: 'member',
     permission: 'makePurchases',
-    loadComponent: async () => (await import('@/screens/billing/PlansScreen')).PlansScreen,
+    selectView: (views) => views.PlansScreen,
   },
 
   // tasks
@@ -211,13 +211,13 @@ export const workspaceRoutes = {
     path: 'w/:workspaceId/new-task',
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/tasks/taskScreens')).taskScreens.NewTaskScreen,
+    selectView: (views) => views.NewTaskScreen,
   },
   TaskEdit: {
     path: 'w/:workspaceId/tasks/:taskId',
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/tasks/taskScreens')).taskScreens.TaskEditScreen,
+    selectView: (views) => views.TaskEditScreen,
   },
 
   // decisions and meetings
@@ -225,32 +225,31 @@ export const workspaceRoutes = {
     path: `${CONVERSATION_PATH}/new-decision`,
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/tasks/taskScreens')).taskScreens.NewDecisionScreen,
+    selectView: (views) => views.NewDecisionScreen,
   },
   DecisionDetails: {
     path: 'w/:workspaceId/decisions/:decisionId',
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/tasks/taskScreens')).taskScreens.DecisionDetailsScreen,
+    selectView: (views) => views.DecisionDetailsScreen,
   },
   DecisionEdit: {
     path: 'w/:workspaceId/decisions/:decisionId/edit',
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/tasks/taskScreens')).taskScreens.DecisionEditScreen,
+    selectView: (views) => views.DecisionEditScreen,
   },
   MeetingReview: {
     path: 'w/:workspaceId/c/:conversationId/review/:callId',
     access: 'member',
     isSidePane: true,
-    loadComponent: async () => (await import('@/screens/tasks/taskScreens')).taskScreens.MeetingReviewScreen,
+    selectView: (views) => views.MeetingReviewScreen,
   },
 
   // notifications
   NotificationPreferences: {
     path: 'settings/notifications',
     access: 'member',
-    loadComponent: async () =>
-      (await import('@/screens/notifications/NotificationPreferencesScreen')).NotificationPreferencesScreen,
+    selectView: (views) => views.NotificationPreferencesScreen,
   },
 } satisfies Partial<RouteTable>;

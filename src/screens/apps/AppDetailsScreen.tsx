@@ -9,7 +9,7 @@ import { appNameFieldsSchema } from '@domain/apps/appCallables';
 import { AppBotSection } from '@/components/apps/AppBotSection';
 import { AppChannelRow } from '@/components/apps/AppChannelRow';
 import { AppScreenFrame } from '@/components/apps/AppScreenFrame';
-import { ProfilePhotoButtons } from '@/components/media/uploads/lazyUploadControls';
+import { ProfilePhotoButtons } from '@/components/media/uploads/ProfilePhotoButtons';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { ListRow } from '@/components/ui/ListRow';

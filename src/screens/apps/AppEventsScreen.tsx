@@ -4,7 +4,7 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { APP_EVENT_TYPES, appUrlSchema, type AppDetails, type AppKey } from '@domain/apps/app';
 import { AppScreenFrame } from '@/components/apps/AppScreenFrame';
 import { FormCard } from '@/components/ui/FormCard';

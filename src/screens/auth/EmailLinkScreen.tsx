@@ -3,7 +3,7 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { MIN_PASSWORD_LENGTH, newPasswordSchema } from '@domain/auth/user';
 import { PasswordField } from '@/components/auth/CredentialFields';
 import { Button } from '@/components/ui/Button';

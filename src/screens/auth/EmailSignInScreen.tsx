@@ -3,7 +3,7 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { currentPasswordSchema, emailSchema } from '@domain/auth/user';
 import { EmailField, PasswordField } from '@/components/auth/CredentialFields';
 import { SsoRequiredCard } from '@/components/sso/SsoRequiredCard';

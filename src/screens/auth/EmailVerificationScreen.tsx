@@ -3,7 +3,7 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { currentPasswordSchema } from '@domain/auth/user';
 import { PasswordField } from '@/components/auth/CredentialFields';
 import { DetailScreen } from '@/components/ui/DetailScreen';

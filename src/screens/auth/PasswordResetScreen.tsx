@@ -3,7 +3,7 @@
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { emailSchema } from '@domain/auth/user';
 import { EmailField } from '@/components/auth/CredentialFields';
 import { SsoRequiredCard } from '@/components/sso/SsoRequiredCard';

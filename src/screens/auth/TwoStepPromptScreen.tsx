@@ -3,7 +3,7 @@
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { useStore } from 'zustand';
 import { recoveryCodeSchema, totpCodeSchema } from '@domain/auth/twoStep';
 import { formatDuration } from '@domain/media/formatMedia';

@@ -7,7 +7,11 @@ import { OngoingCallBanner } from '@/components/calls/OngoingCallBanner';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { ConversationHeader } from '@/components/conversations/ConversationHeader';
 import { ConversationTabs, type ConversationTab } from '@/components/conversations/ConversationTabs';
+import { ConversationDecisionList } from '@/components/decisions/DecisionList';
+import { FilteredFileList } from '@/components/media/ConversationFileList';
+import { MeetingList } from '@/components/meetings/MeetingList';
 import { TimelinePane } from '@/components/messages/TimelinePane';
+import { ConversationTaskList } from '@/components/tasks/TaskList';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useSession } from '@/context/ServicesContext';
 import { getReadPosition, type ConversationListItem } from '@/context/WorkspaceContext';
@@ -16,21 +20,14 @@ import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { createReadStatesSource } from '@/services/conversations/readStates';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
-import { createLazyComponent } from '@/utils/lazyComponents';
-
-const TAB_LABEL_KEYS = [
-  ['decisions', 'decisions.title'],
-  ['tasks', 'common.tabs.Tasks'],
-  ['meetings', 'meetings.title'],
-  ['files', 'attachments.files'],
-] as const;
 
 /** The tabs after Messages. */
-const CONVERSATION_TABS = TAB_LABEL_KEYS.map(([name, labelKey]): ConversationTab => ({
-  name,
-  labelKey,
-  Content: createLazyComponent(async () => (await import('@/components/conversations/tabContents')).tabContents[name]),
-}));
+const CONVERSATION_TABS: ConversationTab[] = [
+  { name: 'decisions', labelKey: 'decisions.title', Content: ConversationDecisionList },
+  { name: 'tasks', labelKey: 'common.tabs.Tasks', Content: ConversationTaskList },
+  { name: 'meetings', labelKey: 'meetings.title', Content: MeetingList },
+  { name: 'files', labelKey: 'attachments.files', Content: FilteredFileList },
+];
 
 interface ConversationViewProps {
   conversation: ConversationListItem;

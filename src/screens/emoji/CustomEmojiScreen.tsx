@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { matchesNameFilter } from '@domain/common/text';
 import { CustomEmojiImage } from '@/components/emoji/CustomEmojiImage';
-import { CustomEmojiForm } from '@/components/media/uploads/lazyUploadControls';
+import { CustomEmojiForm } from '@/components/media/uploads/CustomEmojiForm';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FilterInput } from '@/components/ui/FilterInput';
 import { IconButton } from '@/components/ui/IconButton';

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { getCallKey, type Call } from '@domain/calls/call';
 import { DomainError } from '@domain/common/errors';
 import { decisionFieldsSchema } from '@domain/decisions/decisionCallables';

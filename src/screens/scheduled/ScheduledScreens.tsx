@@ -3,7 +3,7 @@
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { captionSchema, messageTextSchema } from '@domain/messages/message';
 import { reminderFormSchema } from '@domain/saved/reminderTime';
 import { assertSendTime, type ScheduledMessage } from '@domain/scheduled/scheduledMessage';

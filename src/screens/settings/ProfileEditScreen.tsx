@@ -4,9 +4,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { displayNameSchema } from '@domain/auth/user';
-import { ProfilePhotoButtons } from '@/components/media/uploads/lazyUploadControls';
+import { ProfilePhotoButtons } from '@/components/media/uploads/ProfilePhotoButtons';
 import { jobTitleSchema } from '@domain/people/memberProfile';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';

@@ -3,7 +3,7 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { ssoDomainSchema } from '@domain/sso/ssoConnection';
 import { inviteCallables } from '@domain/workspaces/inviteCallables';
 import { inviteCodeSchema } from '@domain/workspaces/inviteCode';

@@ -4,7 +4,7 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { matchesWorkspaceName } from '@domain/workspaces/workspace';
 import { DeletionEffectRow } from '@/components/auth/AccountDeletionNotices';
 import { ReauthenticationFields } from '@/components/auth/ReauthenticationFields';

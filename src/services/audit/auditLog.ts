@@ -1,11 +1,11 @@
 // ─── auditLog ───────────────────────────────────────────────────────────────
 // A workspace's newest audit entries that match a filter, and all of them as CSV.
 
-import { limit, orderBy, query, where } from 'firebase/firestore';
 import { listAuditConditions, type AuditFilter } from '@domain/audit/auditCallables';
 import { getAuditEntriesPath, type AuditEntry } from '@domain/audit/auditEntry';
 import type { CallableResponse } from '@domain/callables';
 import type { FirebaseClient } from '@/config/firebaseClient';
+import { limit, orderBy, query, where } from '@/config/firebaseSdk';
 import { getCollection, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
 import { callFunction } from '../common/requests';

@@ -1,10 +1,10 @@
 // ─── account ─────────────────────────────────────────────────────────────────
 // The signed-in user's own account document, and the reachability of Auth.
 
-import { getDocFromServer } from 'firebase/firestore';
 import { USERS_PATH, type User } from '@domain/auth/user';
 import type { MemberKey } from '@domain/workspaces/workspace';
 import type { FirebaseClient } from '@/config/firebaseClient';
+import { getDocFromServer } from '@/config/firebaseSdk';
 import { getDocumentReference, subscribeToDocument } from '../common/collections';
 import { createDocumentOverlay } from '../common/documentWrites';
 import { ACCOUNT_SCOPE, type LiveSource } from '../common/liveQueries';
@@ -34,8 +34,9 @@ export function buildRenameOperation({ workspaceId, userId }: MemberKey, display
  * Rejects with `offline` or `unreachable` when Auth does not answer. It reloads a copy of the user, since a reload
  * notifies the token listeners, and Firestore then reopens its streams and repeats every query.
  */
-export function checkAuthConnection({ auth, probeAuth }: FirebaseClient): Promise<void> {
+export function checkAuthConnection(firebase: FirebaseClient): Promise<void> {
   return runRequest(async () => {
+    const { auth, probeAuth } = firebase;
     await auth.authStateReady();
     await probeAuth.updateCurrentUser(auth.currentUser);
     const userCopy = probeAuth.currentUser;

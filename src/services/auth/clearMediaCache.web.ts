@@ -1,4 +1,7 @@
 // ─── clearMediaCache.web ─────────────────────────────────────────────────────
 // A browser keeps media only in its HTTP cache, which a page cannot clear.
 
-export { asyncNoop as clearDownloadedMedia, noop as clearOutgoingMedia } from 'es-toolkit';
+import { asyncNoop, noop } from 'es-toolkit';
+
+export const clearDownloadedMedia = asyncNoop;
+export const clearOutgoingMedia = noop;

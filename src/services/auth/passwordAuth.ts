@@ -1,6 +1,11 @@
 // ─── passwordAuth ────────────────────────────────────────────────────────────
 // Operations on the Firebase password user, who stays signed in only for the length of one operation.
 
+import type { User as FirebaseUser } from 'firebase/auth';
+import { assertUncommonPassword } from '@domain/auth/commonPasswords';
+import type { CallableResponse } from '@domain/callables';
+import { DomainError } from '@domain/common/errors';
+import type { FirebaseClient } from '@/config/firebaseClient';
 import {
   applyActionCode,
   confirmPasswordReset,
@@ -11,12 +16,7 @@ import {
   signOut,
   updateProfile,
   verifyPasswordResetCode,
-  type User as FirebaseUser,
-} from 'firebase/auth';
-import { assertUncommonPassword } from '@domain/auth/commonPasswords';
-import type { CallableResponse } from '@domain/callables';
-import { DomainError } from '@domain/common/errors';
-import type { FirebaseClient } from '@/config/firebaseClient';
+} from '@/config/firebaseSdk';
 import { isConnectionError, normalizeError } from '../common/normalizeError';
 import { callFunction, runRequest } from '../common/requests';
 import { describeDevice } from './deviceDescription';

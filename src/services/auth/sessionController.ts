@@ -1,16 +1,25 @@
 // ─── sessionController ───────────────────────────────────────────────────────
 // Tracks the signed-in user and the workspaces that the server grants to this device.
 
-import { onAuthStateChanged, signInWithCustomToken, signOut, type User as FirebaseUser } from 'firebase/auth';
+import type { User as FirebaseUser } from 'firebase/auth';
 import { createStore } from 'zustand/vanilla';
 import type { SessionCredential } from '@domain/auth/authCallables';
-import { SESSION_GRANTS_PATH, type SessionEndReason } from '@domain/auth/sessionGrants';
+import { SESSION_GRANTS_PATH, type SessionEndReason, type SessionGrants } from '@domain/auth/sessionGrants';
 import { SECOND_MS } from '@domain/common/durations';
+import { onAuthStateChanged, signInWithCustomToken, signOut, withFirebaseSdk } from '@/config/firebaseSdk';
+import { releaseDeferredScripts } from '@/utils/deferredScripts';
 import type { AppServices } from '../appServices';
-import { getDocumentReference, subscribeToDocument, type Unsubscribe } from '../common/collections';
+import {
+  getDocumentReference,
+  subscribeToDocument,
+  subscribeWithSdk,
+  type Observer,
+  type Unsubscribe,
+} from '../common/collections';
 import { subscribeToReconnection } from '../common/connectivity';
 import { isConnectionError, normalizeError } from '../common/normalizeError';
 import { callFunction, runRequest } from '../common/requests';
+import { listHomeSourceKeys } from '../session/homeSources';
 import { eraseObsoleteUserData, eraseUserData, recordEndedSession } from '../session/retainedData';
 import { createUserSession, type SessionIdentity, type UserSession } from '../session/userSession';
 import { clearDownloadedMedia, clearOutgoingMedia } from './clearMediaCache';
@@ -58,10 +67,12 @@ export class SessionController {
   async restoreSession(): Promise<void> {
     const stored = await readStoredSession();
     if (stored) this.openSession(stored);
+    await this.preloadHome();
     this.store.setState({ isRestored: true });
-    onAuthStateChanged(this.services.firebase.auth, (user) => {
-      this.handleAuthUser(user).then(() => this.reviewRetainedData(), this.services.crashReporter.reportError);
-    });
+    const { firebase, crashReporter } = this.services;
+    const handleUser = (user: FirebaseUser | null): void =>
+      void this.handleAuthUser(user).then(() => this.reviewRetainedData(), crashReporter.reportError);
+    withFirebaseSdk(() => onAuthStateChanged(firebase.auth, handleUser)).catch(crashReporter.reportError);
     subscribeToReconnection(() => this.reviewRetainedData());
   }
 
@@ -103,6 +114,17 @@ export class SessionController {
   /** Resolves once the grants list `workspaceId`, which can be after the callable that added it has returned. */
   waitForWorkspace(workspaceId: string): Promise<void> {
     return this.waitForState(({ workspaceIds }) => workspaceIds?.includes(workspaceId) === true);
+  }
+
+  private async preloadHome(): Promise<void> {
+    const { session } = this.store.getState();
+    const workspaceId = getActiveWorkspaceId(this.store.getState());
+    if (!session || workspaceId === null) return;
+    const isCached = await session.liveQueries.preloadSources(
+      listHomeSourceKeys({ workspaceId, userId: session.userId }),
+    );
+    // The first screen then needs the server, and so the SDK.
+    if (!isCached) releaseDeferredScripts();
   }
 
   private async waitForState(isExpected: (state: SessionState) => boolean): Promise<void> {
@@ -198,21 +220,22 @@ export class SessionController {
     const { firebase, crashReporter } = this.services;
     const restartListener = (): void => void setTimeout(() => this.subscribeToGrants(session), GRANTS_RESTART_DELAY_MS);
     this.unsubscribeFromGrants?.();
-    this.unsubscribeFromGrants = subscribeToDocument(
-      getDocumentReference(firebase, SESSION_GRANTS_PATH, session.userId),
-      {
-        onData: (grants) => {
-          const workspaceIds = grants?.sessions[session.sessionId]?.workspaceIds;
-          (workspaceIds ? this.applyGrants(session, workspaceIds) : signOut(firebase.auth)).catch((error: unknown) =>
-            this.reportCleanupError(error),
-          );
-        },
-        onError: (error) => {
-          // The rules deny a revoked session its own grants.
-          if (normalizeError(error).code === 'access-denied') signOut(firebase.auth).catch(crashReporter.reportError);
-          else restartListener();
-        },
+    const observer: Observer<SessionGrants | null> = {
+      onData: (grants) => {
+        const workspaceIds = grants?.sessions[session.sessionId]?.workspaceIds;
+        (workspaceIds ? this.applyGrants(session, workspaceIds) : signOut(firebase.auth)).catch((error: unknown) =>
+          this.reportCleanupError(error),
+        );
       },
+      onError: (error) => {
+        // The rules deny a revoked session its own grants.
+        if (normalizeError(error).code === 'access-denied') signOut(firebase.auth).catch(crashReporter.reportError);
+        else restartListener();
+      },
+    };
+    this.unsubscribeFromGrants = subscribeWithSdk(
+      () => subscribeToDocument(getDocumentReference(firebase, SESSION_GRANTS_PATH, session.userId), observer),
+      observer.onError,
     );
   }
 

@@ -2,7 +2,7 @@
 // The signed-in user and their workspaces, stored so that the app starts without waiting for Auth.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { parseStoredJson, STORAGE_PREFIX } from '../common/userStorage';
 
 const SESSION_KEY = `${STORAGE_PREFIX}session`;

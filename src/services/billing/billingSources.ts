@@ -1,11 +1,12 @@
 // ─── billingSources ──────────────────────────────────────────────────────────
 // Reads a workspace's purchases and entitlements.
 
-import { getDocsFromServer, limit, orderBy, query, where, type Query } from 'firebase/firestore';
+import type { Query } from 'firebase/firestore';
 import { computeEntitlements, type Entitlements } from '@domain/billing/computeEntitlements';
 import { getPurchasesPath, type Purchase } from '@domain/billing/purchase';
 import type { Stored } from '@domain/common/documents';
 import type { FirebaseClient } from '@/config/firebaseClient';
+import { getDocsFromServer, limit, orderBy, query, where } from '@/config/firebaseSdk';
 import { getCollection, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
 import { runRequest } from '../common/requests';

@@ -2,7 +2,7 @@
 // The signed-in user's call on this device: at most one CallSession, and the only writer of the state that screens read.
 
 import { noop } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DomainError } from '@domain/common/errors';
 import type { UserStorage } from '../common/userStorage';

@@ -2,12 +2,12 @@
 // The requests and listeners of a call in progress.
 
 import { noop } from 'es-toolkit';
-import { setDoc } from 'firebase/firestore';
 import type { CallableInput, CallableName, CallableResponse } from '@domain/callables';
 import type { Call, CallKey } from '@domain/calls/call';
 import { getMediaStatesPath, type CallMediaState } from '@domain/calls/callSignals';
 import { SECOND_MS } from '@domain/common/durations';
 import type { FirebaseClient } from '@/config/firebaseClient';
+import { setDoc } from '@/config/firebaseSdk';
 import {
   getCollection,
   getDocumentReference,

@@ -1,10 +1,10 @@
 // ─── callSource ──────────────────────────────────────────────────────────────
 // The live document of one call, in progress or finished, and a conversation's past calls.
 
-import { limit, orderBy, query, where } from 'firebase/firestore';
 import { getCallsPath, type Call, type CallKey } from '@domain/calls/call';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import { getMessagesPath, type Message } from '@domain/messages/message';
+import { limit, orderBy, query, where } from '@/config/firebaseSdk';
 import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
 

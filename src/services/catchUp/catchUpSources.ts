@@ -1,11 +1,11 @@
 // ─── catchUpSources ──────────────────────────────────────────────────────────
 // Live data of Catch up: a conversation's newest unread messages, and how far the user has seen the decisions.
 
-import { limit, orderBy, query, where } from 'firebase/firestore';
 import { CATCH_UP_STATE_ID, getCatchUpStatePath, type CatchUpState } from '@domain/catchUp/catchUp';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import { getMessagesPath, type Message } from '@domain/messages/message';
 import type { MemberKey } from '@domain/workspaces/workspace';
+import { limit, orderBy, query, where } from '@/config/firebaseSdk';
 import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQuery } from '../common/collections';
 import { buildMaximumTransform, createDocumentOverlay } from '../common/documentWrites';
 import type { LiveSource } from '../common/liveQueries';

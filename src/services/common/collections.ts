@@ -1,18 +1,11 @@
 // ─── collections ─────────────────────────────────────────────────────────────
 // Typed Firestore references and listeners.
 
-import {
-  collection,
-  doc,
-  onSnapshot,
-  type CollectionReference,
-  type DocumentData,
-  type DocumentReference,
-  type Query,
-} from 'firebase/firestore';
+import type { CollectionReference, DocumentData, DocumentReference, Query } from 'firebase/firestore';
 import { getDocumentConverter, type CollectionPath, type Identified, type Stored } from '@domain/common/documents';
 import { SECOND_MS } from '@domain/common/durations';
 import type { FirebaseClient } from '@/config/firebaseClient';
+import { collection, doc, onSnapshot, withFirebaseSdk } from '@/config/firebaseSdk';
 
 /**
  * The overlap by which a listener on `updatedAt` starts before its cursor. A server timestamp is taken before its
@@ -46,6 +39,19 @@ export function getDocumentReference<Model extends Identified>(
   id: string,
 ): DocumentReference<Model, Stored<Model>> {
   return doc(getCollection(firebase, path), id);
+}
+
+/** Calls `subscribe` once the SDK has loaded, unless the returned function has been called by then. */
+export function subscribeWithSdk(subscribe: () => Unsubscribe, onError: Observer<never>['onError']): Unsubscribe {
+  let isStopped = false;
+  let unsubscribe: Unsubscribe | undefined;
+  withFirebaseSdk(() => {
+    if (!isStopped) unsubscribe = subscribe();
+  }).catch(onError);
+  return () => {
+    isStopped = true;
+    unsubscribe?.();
+  };
 }
 
 /** Emits nothing before the server has responded: offline, the SDK's empty memory cache is not a result. */

@@ -1,6 +1,10 @@
 // ─── commitWrite ─────────────────────────────────────────────────────────────
 // Sends a DocumentWrite to Firestore.
 
+import type { FieldValue } from 'firebase/firestore';
+import { getDocumentConverter } from '@domain/common/documents';
+import { DomainError } from '@domain/common/errors';
+import type { FirebaseClient } from '@/config/firebaseClient';
 import {
   deleteDoc,
   deleteField,
@@ -10,11 +14,8 @@ import {
   serverTimestamp,
   setDoc,
   updateDoc,
-  type FieldValue,
-} from 'firebase/firestore';
-import { getDocumentConverter } from '@domain/common/documents';
-import { DomainError } from '@domain/common/errors';
-import type { FirebaseClient } from '@/config/firebaseClient';
+  withFirebaseSdk,
+} from '@/config/firebaseSdk';
 import { replaceTransforms, type DocumentWrite, type FieldTransform } from './documentWrites';
 import { runRequest } from './requests';
 
@@ -25,10 +26,10 @@ function convertTransform(transform: FieldTransform): FieldValue {
 
 /** Settles when the server answers, and stays pending while disconnected. */
 export async function commitWrite(
-  { firestore }: FirebaseClient,
+  firebase: FirebaseClient,
   { type, path, id, fields, onMissing }: DocumentWrite,
 ): Promise<void> {
-  const reference = doc(firestore, path, id);
+  const reference = await withFirebaseSdk(() => doc(firebase.firestore, path, id));
   const data = getDocumentConverter().toFirestore(replaceTransforms(fields, convertTransform));
   try {
     if (type === 'delete') await deleteDoc(reference);

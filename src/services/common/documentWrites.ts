@@ -2,7 +2,7 @@
 // A write to one of the user's own documents as JSON, which the outbox can store, and its effect on local data.
 
 import { cloneDeepWith, isPlainObject } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import type { CollectionPath, Identified } from '@domain/common/documents';
 
 export const documentWriteSchema = z.object({

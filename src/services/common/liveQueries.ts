@@ -6,7 +6,7 @@ import { throttle } from 'es-toolkit';
 import { SECOND_MS } from '@domain/common/durations';
 import type { DomainError } from '@domain/common/errors';
 import type { FirebaseClient } from '@/config/firebaseClient';
-import { getRestartDelay, type Observer, type Unsubscribe } from './collections';
+import { getRestartDelay, subscribeWithSdk, type Observer, type Unsubscribe } from './collections';
 import type { DocumentWrite, WriteOverlay } from './documentWrites';
 import { normalizeError } from './normalizeError';
 import type { UserStorage } from './userStorage';
@@ -60,6 +60,18 @@ export class LiveQueryRegistry {
     private readonly queryClient: QueryClient,
     private readonly storage: UserStorage,
   ) {}
+
+  /** Reads the cached data of the sources with `keys`, without starting them. Resolves to whether all have some. */
+  async preloadSources(keys: LiveSource<unknown>['key'][]): Promise<boolean> {
+    const values = await Promise.all(
+      keys.map(async (key) => {
+        const data = await this.storage.readCache(key.join(':'));
+        if (data !== undefined) this.queryClient.setQueryData<LiveResult<unknown>>(key, (result) => result ?? { data });
+        return data;
+      }),
+    );
+    return !values.includes(undefined);
+  }
 
   /** Keeps the source's listener open until the returned function is called. */
   retainSource<Data>(source: LiveSource<Data>): Unsubscribe {
@@ -135,7 +147,10 @@ export class LiveQueryRegistry {
           setTimeout(startListener, getRestartDelay(failureCount++));
         },
       };
-      unsubscribe = source.subscribe(this.firebase, observer, getResult()?.data);
+      unsubscribe = subscribeWithSdk(
+        () => source.subscribe(this.firebase, observer, getResult()?.data),
+        observer.onError,
+      );
     };
 
     if (source.isPersistent && getResult()?.data === undefined) {

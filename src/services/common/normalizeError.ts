@@ -2,7 +2,7 @@
 // Converts whatever an SDK throws to a DomainError.
 
 import { TimeoutError } from 'p-timeout';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { DomainError, isErrorCode, type ErrorCode } from '@domain/common/errors';
 
 const ERROR_CODES_BY_FIREBASE_CODE: Record<string, ErrorCode> = {

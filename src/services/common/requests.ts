@@ -1,7 +1,7 @@
 // ─── requests ────────────────────────────────────────────────────────────────
 // Runs a request to the backend. It fails at once offline, times out, and throws only DomainError.
 
-import { httpsCallable } from 'firebase/functions';
+import type { HttpsCallable } from 'firebase/functions';
 import pTimeout from 'p-timeout';
 import { formatCallablePath } from '@domain/callableRoutes';
 import { callableContracts, type CallableInput, type CallableName, type CallableResponse } from '@domain/callables';
@@ -10,6 +10,7 @@ import { SECOND_MS } from '@domain/common/durations';
 import type { DomainError } from '@domain/common/errors';
 import { parseInput } from '@domain/common/validation';
 import type { FirebaseClient } from '@/config/firebaseClient';
+import { httpsCallable, withFirebaseSdk } from '@/config/firebaseSdk';
 import { assertOnline } from './connectivity';
 import { runWithIdempotencyKey } from './idempotencyKeys';
 import { normalizeError } from './normalizeError';
@@ -32,7 +33,7 @@ export async function runRequest<Result>(
 ): Promise<Result> {
   assertOnline();
   try {
-    return await pTimeout(startRequest(), { milliseconds: timeoutMs });
+    return await pTimeout(withFirebaseSdk(startRequest), { milliseconds: timeoutMs });
   } catch (error) {
     throw normalizeError(error);
   }
@@ -47,15 +48,10 @@ export async function callFunction<Name extends CallableName>(
 ): Promise<CallableResponse<Name>> {
   const contract: CallableContract = callableContracts[name];
   parseInput(contract.request, input);
-  const callable = httpsCallable<CallableInput<Name>, CallableResponse<Name>>(
-    firebase.functions,
-    formatCallablePath(name),
-    {
-      timeout: timeoutMs,
-    },
-  );
+  const createCallable = (): HttpsCallable<CallableInput<Name>, CallableResponse<Name>> =>
+    httpsCallable(firebase.functions, formatCallablePath(name), { timeout: timeoutMs });
   const sendRequest = async (data: CallableInput<Name>): Promise<CallableResponse<Name>> =>
-    (await runRequest(() => callable(data), timeoutMs)).data;
+    (await runRequest(() => createCallable()(data), timeoutMs)).data;
   try {
     if (!contract.isDeduplicated) return await sendRequest(input);
     return await runWithIdempotencyKey([name, input], (idempotencyKey) => sendRequest({ ...input, idempotencyKey }));

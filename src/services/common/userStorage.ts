@@ -4,7 +4,7 @@
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { attempt, compact, isEqual, noop, once, sortBy, sumBy } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { DomainError } from '@domain/common/errors';
 import { subscribeToExternalStorageChanges } from './storageEvents';
 

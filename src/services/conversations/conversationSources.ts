@@ -2,7 +2,6 @@
 // Live data of conversations: their summaries, and the user's memberships.
 
 import { compact, difference, isEqual, noop, omit } from 'es-toolkit';
-import { getDocsFromServer, limit, orderBy, query, startAfter, where } from 'firebase/firestore';
 import type { Identified } from '@domain/common/documents';
 import { idSchema } from '@domain/common/validation';
 import {
@@ -16,6 +15,7 @@ import {
   type ConversationSummary,
 } from '@domain/conversations/conversation';
 import type { FirebaseClient } from '@/config/firebaseClient';
+import { getDocsFromServer, limit, orderBy, query, startAfter, where, withFirebaseSdk } from '@/config/firebaseSdk';
 import {
   getCollection,
   getDocumentReference,
@@ -172,13 +172,15 @@ export async function searchPublicChannels(
   pageSize: number,
   after: ConversationSummary | null,
 ): Promise<ConversationSummary[]> {
-  const pageQuery = query(
-    getCollection(firebase, getSummariesPath(workspaceId)),
-    where('isPublic', '==', true),
-    where('nameKeys', 'array-contains', nameKey),
-    orderBy('name'),
-    ...(after ? [startAfter(after.name)] : []),
-    limit(pageSize),
+  const pageQuery = await withFirebaseSdk(() =>
+    query(
+      getCollection(firebase, getSummariesPath(workspaceId)),
+      where('isPublic', '==', true),
+      where('nameKeys', 'array-contains', nameKey),
+      orderBy('name'),
+      ...(after ? [startAfter(after.name)] : []),
+      limit(pageSize),
+    ),
   );
   return (await runRequest(() => getDocsFromServer(pageQuery))).docs.map((document) => document.data());
 }

@@ -2,15 +2,7 @@
 // The user's read positions, and the unread counts that derive from them.
 
 import { sum } from 'es-toolkit';
-import {
-  getCountFromServer,
-  getDocsFromServer,
-  limit,
-  orderBy,
-  query,
-  where,
-  type QueryConstraint,
-} from 'firebase/firestore';
+import type { QueryConstraint } from 'firebase/firestore';
 import type { CollectionPath } from '@domain/common/documents';
 import {
   getConversationKey,
@@ -22,6 +14,15 @@ import { getMessagesPath, type TimelineKey } from '@domain/messages/message';
 import { UNREAD_ORIGINS } from '@domain/messages/messageKinds';
 import { getThreadId, getThreadReadStatesPath, type ThreadKey } from '@domain/threads/thread';
 import type { FirebaseClient } from '@/config/firebaseClient';
+import {
+  getCountFromServer,
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+  where,
+  withFirebaseSdk,
+} from '@/config/firebaseSdk';
 import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQuery } from '../common/collections';
 import {
   buildMaximumTransform,
@@ -123,7 +124,7 @@ export async function countUnreadMessages(
   readPosition: number,
   lastImportedAt = 0,
 ): Promise<number> {
-  const timeFilter = where('createdAt', '>', new Date(readPosition));
+  const timeFilter = await withFirebaseSdk(() => where('createdAt', '>', new Date(readPosition)));
   // A query for each origin, since Firestore combines `not-in` with neither `in` nor `!=`.
   const filterSets =
     lastImportedAt > readPosition
@@ -143,11 +144,13 @@ export async function countAttendedCallCards(
   ignoredAuthorIds: readonly string[],
 ): Promise<number> {
   if ((candidate.lastCallAt ?? 0) <= candidate.readPosition) return 0;
-  const cardsQuery = query(
-    getCollection(firebase, getMessagesPath(getConversationKey(candidate))),
-    where('call.participantIds', 'array-contains', userId),
-    where('createdAt', '>', new Date(candidate.readPosition)),
-    limit(MAX_UNREAD_COUNT),
+  const cardsQuery = await withFirebaseSdk(() =>
+    query(
+      getCollection(firebase, getMessagesPath(getConversationKey(candidate))),
+      where('call.participantIds', 'array-contains', userId),
+      where('createdAt', '>', new Date(candidate.readPosition)),
+      limit(MAX_UNREAD_COUNT),
+    ),
   );
   const { docs } = await runRequest(() => getDocsFromServer(cardsQuery));
   return docs.filter((document) => !ignoredAuthorIds.includes(document.data().authorId)).length;

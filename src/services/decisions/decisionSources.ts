@@ -1,10 +1,11 @@
 // ─── decisionSources ─────────────────────────────────────────────────────────
 // Live decisions. None is cached on the device, since a statement can be deleted with its source.
 
-import { limit, orderBy, query, where, type QueryConstraint } from 'firebase/firestore';
+import type { QueryConstraint } from 'firebase/firestore';
 import type { CallKey } from '@domain/calls/call';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import { getDecisionsPath, type Decision, type DecisionKey } from '@domain/decisions/decision';
+import { limit, orderBy, query, where } from '@/config/firebaseSdk';
 import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
 

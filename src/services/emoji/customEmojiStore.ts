@@ -1,9 +1,9 @@
 // ─── customEmojiStore ────────────────────────────────────────────────────────
 // Observes the names of a workspace's own emoji, and reads their images.
 
-import { getDocFromServer } from 'firebase/firestore';
 import { EMOJI_INDEX_ID, getEmojiImagesPath, getEmojiIndexPath, type EmojiIndex } from '@domain/emoji/customEmoji';
 import type { FirebaseClient } from '@/config/firebaseClient';
+import { getDocFromServer } from '@/config/firebaseSdk';
 import { getDocumentReference, subscribeToDocument } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
 import { runRequest } from '../common/requests';

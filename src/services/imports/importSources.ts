@@ -1,7 +1,6 @@
 // ─── importSources ───────────────────────────────────────────────────────────
 // An admin's own imports, and the lines of a report.
 
-import { limit, query, where } from 'firebase/firestore';
 import {
   getImportsPath,
   getSkippedItemsPath,
@@ -11,6 +10,7 @@ import {
   type SlackImport,
 } from '@domain/imports/slackImport';
 import type { MemberKey } from '@domain/workspaces/workspace';
+import { limit, query, where } from '@/config/firebaseSdk';
 import { getCollection, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
 

@@ -1,13 +1,13 @@
 // ─── conversationFiles ───────────────────────────────────────────────────────
 // The files that have been sent in a conversation.
 
-import { getDocFromServer, limit, orderBy, query, where } from 'firebase/firestore';
 import { DomainError } from '@domain/common/errors';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import { getAttachmentsPath, type Attachment } from '@domain/media/attachment';
 import { KINDS_BY_GROUP, type AttachmentGroup } from '@domain/media/attachmentGroups';
 import { getMessagesPath, type MessageLocation } from '@domain/messages/message';
 import type { FirebaseClient } from '@/config/firebaseClient';
+import { getDocFromServer, limit, orderBy, query, where } from '@/config/firebaseSdk';
 import { getCollection, getDocumentReference, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
 import { runRequest } from '../common/requests';

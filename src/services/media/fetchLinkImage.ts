@@ -1,10 +1,10 @@
 // ─── fetchLinkImage ──────────────────────────────────────────────────────────
 // Reads the backend's copy of a link preview's image.
 
-import { getDocFromServer } from 'firebase/firestore';
 import { getLinkImagesPath } from '@domain/messages/linkPreview';
 import type { MessageKey } from '@domain/messages/message';
 import type { FirebaseClient } from '@/config/firebaseClient';
+import { getDocFromServer } from '@/config/firebaseSdk';
 import { getDocumentReference } from '../common/collections';
 import { runRequest } from '../common/requests';
 

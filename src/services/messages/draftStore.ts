@@ -2,7 +2,7 @@
 // Unsent composer text per timeline. It persists across restarts, and all browser tabs show the same.
 
 import { omit } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { createStore } from 'zustand/vanilla';
 import type { TimelineKey } from '@domain/messages/message';
 import type { UserStorage } from '../common/userStorage';

@@ -1,6 +1,24 @@
 // ─── messageStore ────────────────────────────────────────────────────────────
 // Firestore reads and writes of messages.
 
+import type { DocumentReference, Query, QueryConstraint, WriteBatch } from 'firebase/firestore';
+import type { Stored } from '@domain/common/documents';
+import { DomainError } from '@domain/common/errors';
+import type { ConversationKey } from '@domain/conversations/conversation';
+import {
+  buildDeletionChanges,
+  buildMessage,
+  getMessagesPath,
+  type Message,
+  type MessageKey,
+} from '@domain/messages/message';
+import {
+  buildCounterChanges,
+  getMessageCountersPath,
+  getRateLimitError,
+  MESSAGE_COUNTER_ID,
+} from '@domain/messages/messageCounter';
+import type { FirebaseClient } from '@/config/firebaseClient';
 import {
   deleteField,
   disableNetwork,
@@ -19,29 +37,10 @@ import {
   startAfter,
   updateDoc,
   where,
+  withFirebaseSdk,
   writeBatch,
-  type DocumentReference,
-  type QueryConstraint,
-  type WriteBatch,
-} from 'firebase/firestore';
-import type { Stored } from '@domain/common/documents';
-import { DomainError } from '@domain/common/errors';
-import type { ConversationKey } from '@domain/conversations/conversation';
-import {
-  buildDeletionChanges,
-  buildMessage,
-  getMessagesPath,
-  type Message,
-  type MessageKey,
-} from '@domain/messages/message';
-import {
-  buildCounterChanges,
-  getMessageCountersPath,
-  getRateLimitError,
-  MESSAGE_COUNTER_ID,
-} from '@domain/messages/messageCounter';
-import type { FirebaseClient } from '@/config/firebaseClient';
-import { getCollection, getDocumentReference } from '../common/collections';
+} from '@/config/firebaseSdk';
+import { getCollection, getDocumentReference, subscribeWithSdk } from '../common/collections';
 import { commitWrite } from '../common/commitWrite';
 import { runRequest } from '../common/requests';
 import type { MessageWriter } from '../outbox/entryRequests';
@@ -71,13 +70,14 @@ function listChangeConstraints(since: number): QueryConstraint[] {
 }
 
 export function createMessageReader(firebase: FirebaseClient, key: ConversationKey): MessageReader {
-  const messages = getCollection(firebase, getMessagesPath(key));
-  const countMessages = async (...constraints: QueryConstraint[]): Promise<number> =>
-    (await runRequest(() => getCountFromServer(query(messages, ...constraints)))).data().count;
+  const buildQuery = (...constraints: QueryConstraint[]): Query<Message, Stored<Message>> =>
+    query(getCollection(firebase, getMessagesPath(key)), ...constraints);
+  const countMessages = async (listConstraints: () => QueryConstraint[]): Promise<number> =>
+    (await runRequest(() => getCountFromServer(buildQuery(...listConstraints())))).data().count;
   return {
     fetchMessage: (messageId) => fetchMessage(firebase, key, messageId),
     fetchPage: async (request) => {
-      const { docs } = await runRequest(() => getDocsFromServer(query(messages, ...listPageConstraints(request))));
+      const { docs } = await runRequest(() => getDocsFromServer(buildQuery(...listPageConstraints(request))));
       return {
         // The SDK merges this device's unacknowledged messages into results; they have no server time yet.
         messages: docs.map((document) => document.data()).filter(({ createdAt }) => Number.isFinite(createdAt)),
@@ -85,24 +85,31 @@ export function createMessageReader(firebase: FirebaseClient, key: ConversationK
       };
     },
     countPage: (request, until) =>
-      countMessages(...listPageConstraints(request), ...(until ? [endAt(new Date(until.createdAt), until.id)] : [])),
+      countMessages(() => [
+        ...listPageConstraints(request),
+        ...(until ? [endAt(new Date(until.createdAt), until.id)] : []),
+      ]),
     countChanges: (since, until) =>
-      countMessages(
+      countMessages(() => [
         ...listChangeConstraints(since),
         ...(until === undefined ? [] : [where('updatedAt', '<=', new Date(until))]),
-      ),
+      ]),
     subscribeToChanges: (since, count, { onData, onError }) =>
-      onSnapshot(
-        query(messages, ...listChangeConstraints(since), limit(count)),
-        { includeMetadataChanges: true },
-        ({ docs, metadata: { fromCache, hasPendingWrites } }) => {
-          if (fromCache) return;
-          onData({
-            messages: docs.filter(({ metadata }) => !metadata.hasPendingWrites).map((document) => document.data()),
-            isFull: docs.length === count,
-            hasPendingWrites,
-          });
-        },
+      subscribeWithSdk(
+        () =>
+          onSnapshot(
+            buildQuery(...listChangeConstraints(since), limit(count)),
+            { includeMetadataChanges: true },
+            ({ docs, metadata: { fromCache, hasPendingWrites } }) => {
+              if (fromCache) return;
+              onData({
+                messages: docs.filter(({ metadata }) => !metadata.hasPendingWrites).map((document) => document.data()),
+                isFull: docs.length === count,
+                hasPendingWrites,
+              });
+            },
+            onError,
+          ),
         onError,
       ),
   };
@@ -143,29 +150,36 @@ async function commitCountedWrite(
 export function createMessageWriter(firebase: FirebaseClient, userId: string): MessageWriter {
   return {
     writeMessage: (message) =>
-      commitCountedWrite(
-        firebase,
-        userId,
-        { ...message, messageId: message.id },
-        message.content.mentions,
-        (batch, reference) => batch.set(reference, buildMessage(message, serverTimestamp())),
+      withFirebaseSdk(() =>
+        commitCountedWrite(
+          firebase,
+          userId,
+          { ...message, messageId: message.id },
+          message.content.mentions,
+          (batch, reference) => batch.set(reference, buildMessage(message, serverTimestamp())),
+        ),
       ),
     editMessage: (key, changes) =>
-      commitCountedWrite(firebase, userId, key, changes.mentions, (batch, reference) =>
-        batch.update(reference, { ...changes, editedAt: serverTimestamp(), updatedAt: serverTimestamp() }),
+      withFirebaseSdk(() =>
+        commitCountedWrite(firebase, userId, key, changes.mentions, (batch, reference) =>
+          batch.update(reference, { ...changes, editedAt: serverTimestamp(), updatedAt: serverTimestamp() }),
+        ),
       ),
     deleteMessage: (key) =>
-      updateDoc(
-        getDocumentReference(firebase, getMessagesPath(key), key.messageId),
-        buildDeletionChanges(serverTimestamp(), deleteField()),
+      withFirebaseSdk(() =>
+        updateDoc(
+          getDocumentReference(firebase, getMessagesPath(key), key.messageId),
+          buildDeletionChanges(serverTimestamp(), deleteField()),
+        ),
       ),
-    writeScheduledMessage: (message) => writeScheduledMessage(firebase, message),
+    writeScheduledMessage: (message) => withFirebaseSdk(() => writeScheduledMessage(firebase, message)),
     cancelSchedule: ({ workspaceId, messageId }) =>
       commitWrite(firebase, buildScheduleDeletionWrite({ workspaceId, authorId: userId, id: messageId }, 'ignore')),
     fetchStoredMessage: (key) => fetchMessage(firebase, key, key.messageId),
-    restartConnection: async () => {
-      await disableNetwork(firebase.firestore);
-      await enableNetwork(firebase.firestore);
-    },
+    restartConnection: () =>
+      withFirebaseSdk(async () => {
+        await disableNetwork(firebase.firestore);
+        await enableNetwork(firebase.firestore);
+      }),
   };
 }

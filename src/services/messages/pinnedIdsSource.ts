@@ -2,9 +2,9 @@
 // The ids of a conversation's pinned messages, latest pin first. Their text stays in the replica, which applies
 // deletions.
 
-import { orderBy, query, where } from 'firebase/firestore';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import { getMessagesPath } from '@domain/messages/message';
+import { orderBy, query, where } from '@/config/firebaseSdk';
 import { getCollection, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
 

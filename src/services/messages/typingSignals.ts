@@ -1,11 +1,11 @@
 // ─── typingSignals ───────────────────────────────────────────────────────────
 // Publishes and observes typing signals.
 
-import { limit, orderBy, query, serverTimestamp, setDoc, where } from 'firebase/firestore';
 import { SECOND_MS } from '@domain/common/durations';
 import type { TimelineKey } from '@domain/messages/message';
 import { getTypingSignalsPath, type TypingSignal } from '@domain/messages/typingSignal';
 import type { FirebaseClient } from '@/config/firebaseClient';
+import { limit, orderBy, query, serverTimestamp, setDoc, where } from '@/config/firebaseSdk';
 import { getCollection, getDocumentReference, subscribeToQuery, type Unsubscribe } from '../common/collections';
 import { connectivityStore } from '../common/connectivity';
 

@@ -2,7 +2,7 @@
 // The edit in progress of each timeline. It outlives its composer, and survives a restart.
 
 import { isPlainObject, omit } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { createStore } from 'zustand/vanilla';
 import type { Message } from '@domain/messages/message';
 import type { UserStorage } from '../common/userStorage';

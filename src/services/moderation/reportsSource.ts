@@ -1,9 +1,9 @@
 // ─── reportsSource ───────────────────────────────────────────────────────────
 // A workspace's newest open or closed reports, for an admin, who cannot read those about themselves.
 
-import { limit, orderBy, query, where } from 'firebase/firestore';
 import { getReportsPath, type Report } from '@domain/moderation/report';
 import type { MemberKey } from '@domain/workspaces/workspace';
+import { limit, orderBy, query, where } from '@/config/firebaseSdk';
 import { getCollection, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
 

@@ -2,7 +2,7 @@
 // The user's own meeting notes. Every edit is stored on the device at once, and stays until the server has it.
 
 import { debounce, limitAsync } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { createStore } from 'zustand/vanilla';
 import type { CallKey } from '@domain/calls/call';
 import { callKeySchema } from '@domain/calls/callCallables';

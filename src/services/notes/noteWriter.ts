@@ -2,11 +2,11 @@
 // Writes the user's section in a transaction, so that it cannot overwrite an edit from their other device.
 
 import { retry } from 'es-toolkit';
-import { runTransaction, serverTimestamp } from 'firebase/firestore';
 import { getNoteSectionsPath } from '@domain/notes/meetingNotes';
 import { mergeNoteBodies } from '@domain/notes/mergeNoteBodies';
 import { assignLineIds, listSectionLines } from '@domain/notes/noteLines';
 import type { FirebaseClient } from '@/config/firebaseClient';
+import { runTransaction, serverTimestamp } from '@/config/firebaseSdk';
 import { getDocumentReference } from '../common/collections';
 import { runRequest } from '../common/requests';
 import { EMPTY_NOTE_VERSION, type NoteWriter } from './noteDraftStore';

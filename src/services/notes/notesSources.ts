@@ -1,7 +1,6 @@
 // ─── notesSources ────────────────────────────────────────────────────────────
 // The live documents of a call's notes.
 
-import { getDocsFromServer, limitToLast, orderBy, query } from 'firebase/firestore';
 import type { CallKey } from '@domain/calls/call';
 import {
   getMeetingNotesPath,
@@ -12,6 +11,7 @@ import {
   type TranscriptSegment,
 } from '@domain/notes/meetingNotes';
 import type { FirebaseClient } from '@/config/firebaseClient';
+import { getDocsFromServer, limitToLast, orderBy, query } from '@/config/firebaseSdk';
 import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
 import { runRequest } from '../common/requests';

@@ -2,21 +2,12 @@
 // Live data of the user's notifications, and the writes that mark them read.
 
 import { chunk } from 'es-toolkit';
-import {
-  documentId,
-  endAt,
-  getDocsFromServer,
-  limit,
-  orderBy,
-  query,
-  startAfter,
-  where,
-  type Query,
-} from 'firebase/firestore';
+import type { Query } from 'firebase/firestore';
 import type { Stored } from '@domain/common/documents';
 import { getNotificationsPath, type UserNotification } from '@domain/notifications/notification';
 import type { NotificationFilter } from '@domain/notifications/notificationGroups';
 import type { FirebaseClient } from '@/config/firebaseClient';
+import { documentId, endAt, getDocsFromServer, limit, orderBy, query, startAfter, where } from '@/config/firebaseSdk';
 import { getCollection, subscribeToQuery } from '../common/collections';
 import { createQueryOverlay, type DocumentWrite } from '../common/documentWrites';
 import type { LiveSource } from '../common/liveQueries';

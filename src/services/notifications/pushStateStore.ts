@@ -2,7 +2,6 @@
 // Observes the user's unread pushes, and reports their activity at a computer.
 
 import { noop } from 'es-toolkit';
-import { serverTimestamp, setDoc } from 'firebase/firestore';
 import {
   DESKTOP_ACTIVITY_ID,
   getDesktopActivityPath,
@@ -11,6 +10,7 @@ import {
   type Alert,
 } from '@domain/notifications/pushState';
 import type { FirebaseClient } from '@/config/firebaseClient';
+import { serverTimestamp, setDoc } from '@/config/firebaseSdk';
 import { getDocumentReference, subscribeToDocument } from '../common/collections';
 import { ACCOUNT_SCOPE, type LiveSource } from '../common/liveQueries';
 import { runRequest } from '../common/requests';

@@ -2,7 +2,7 @@
 // An operation of the user that the server has not acknowledged, as the device stores it.
 
 import { randomUUID } from 'expo-crypto';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { receiptSchema } from '@domain/billing/receipt';
 import { DomainError, isErrorCode, type ErrorCode } from '@domain/common/errors';
 import type { FileVariant } from '@domain/media/mediaCallables';

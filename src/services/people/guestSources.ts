@@ -2,12 +2,12 @@
 // What a guest reads of other people. It comes from functions, so it is polled instead of listened to.
 
 import { uniq } from 'es-toolkit';
-import { query, where } from 'firebase/firestore';
 import { MINUTE_MS, SECOND_MS } from '@domain/common/durations';
 import { getConversationsPath } from '@domain/conversations/conversation';
 import type { Presence } from '@domain/people/presence';
 import type { Member } from '@domain/workspaces/workspace';
 import type { FirebaseClient } from '@/config/firebaseClient';
+import { query, where } from '@/config/firebaseSdk';
 import { getCollection, subscribeToQuery, type Observer, type Unsubscribe } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
 import { callFunction } from '../common/requests';

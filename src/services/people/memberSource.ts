@@ -2,12 +2,19 @@
 // The direct reads of other people's member documents: by id, by name and by role.
 
 import { omit } from 'es-toolkit';
-import { documentId, getDocsFromServer, limit, orderBy, query, startAfter, where } from 'firebase/firestore';
-import type { QueryConstraint } from 'firebase/firestore';
+import type { Query, QueryConstraint } from 'firebase/firestore';
+import type { Stored } from '@domain/common/documents';
 import { getSortName } from '@domain/search/nameIndex';
 import { getMembersPath, type Member } from '@domain/workspaces/workspace';
 import type { FirebaseClient } from '@/config/firebaseClient';
-import { getCollection, subscribeToQuery, type Observer, type Unsubscribe } from '../common/collections';
+import { documentId, getDocsFromServer, limit, orderBy, query, startAfter, where } from '@/config/firebaseSdk';
+import {
+  getCollection,
+  subscribeToQuery,
+  subscribeWithSdk,
+  type Observer,
+  type Unsubscribe,
+} from '../common/collections';
 import { runRequest } from '../common/requests';
 
 /** Firestore's limit on the values of an `in` filter. */
@@ -41,9 +48,10 @@ function removeNameIndexes(members: Member[]): Member[] {
 }
 
 export function createFirestoreMemberSource(firebase: FirebaseClient, workspaceId: string): MemberSource {
-  const members = getCollection(firebase, getMembersPath(workspaceId));
-  const fetchMatches = async (constraints: QueryConstraint[]): Promise<Member[]> => {
-    const { docs } = await runRequest(() => getDocsFromServer(query(members, ...constraints)));
+  const buildQuery = (constraints: QueryConstraint[]): Query<Member, Stored<Member>> =>
+    query(getCollection(firebase, getMembersPath(workspaceId)), ...constraints);
+  const fetchMatches = async (listConstraints: () => QueryConstraint[]): Promise<Member[]> => {
+    const { docs } = await runRequest(() => getDocsFromServer(buildQuery(listConstraints())));
     return removeNameIndexes(docs.map((document) => document.data()));
   };
   const listChangeFilters = (userIds: string[], since: number): QueryConstraint[] => [
@@ -52,14 +60,18 @@ export function createFirestoreMemberSource(firebase: FirebaseClient, workspaceI
   ];
   return {
     cacheName: DIRECTORY_CACHE_NAME,
-    fetchMembers: (userIds) => fetchMatches(listChangeFilters(userIds, 0)),
+    fetchMembers: (userIds) => fetchMatches(() => listChangeFilters(userIds, 0)),
     subscribeToChanges: (userIds, since, { onData, onError }) =>
-      subscribeToQuery(query(members, ...listChangeFilters(userIds, since)), {
-        onData: (changedMembers) => onData(removeNameIndexes(changedMembers)),
+      subscribeWithSdk(
+        () =>
+          subscribeToQuery(buildQuery(listChangeFilters(userIds, since)), {
+            onData: (changedMembers) => onData(removeNameIndexes(changedMembers)),
+            onError,
+          }),
         onError,
-      }),
+      ),
     searchMembers: ({ nameKey, statuses, pageSize, after }) =>
-      fetchMatches([
+      fetchMatches(() => [
         where('nameKeys', 'array-contains', nameKey),
         where('status', 'in', statuses),
         orderBy('sortName'),
@@ -67,6 +79,6 @@ export function createFirestoreMemberSource(firebase: FirebaseClient, workspaceI
         ...(after ? [startAfter(getSortName(after.displayName), after.id)] : []),
         limit(pageSize),
       ]),
-    fetchAdmins: (maxCount) => fetchMatches([where('role', '==', 'admin'), limit(maxCount)]),
+    fetchAdmins: (maxCount) => fetchMatches(() => [where('role', '==', 'admin'), limit(maxCount)]),
   };
 }

@@ -1,10 +1,10 @@
 // ─── presenceStore ───────────────────────────────────────────────────────────
 // Publishes the user's presence, and observes that of one member at a time.
 
-import { serverTimestamp, setDoc } from 'firebase/firestore';
 import { getDeviceTimeZone } from '@domain/common/calendarDates';
 import { getPresencePath, type Presence } from '@domain/people/presence';
 import type { FirebaseClient } from '@/config/firebaseClient';
+import { serverTimestamp, setDoc } from '@/config/firebaseSdk';
 import { getDocumentReference, subscribeToDocument } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
 import { runRequest } from '../common/requests';

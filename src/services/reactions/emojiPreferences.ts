@@ -2,7 +2,7 @@
 // The user's recent emoji and skin tone on this device.
 
 import { uniq } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { createStore } from 'zustand/vanilla';
 import type { UserStorage } from '../common/userStorage';
 import type { SessionPart } from '../session/sessionPart';

@@ -1,10 +1,10 @@
 // ─── savedMessageStore ───────────────────────────────────────────────────────
 // Firestore reads and writes of the user's saved messages.
 
-import { deleteDoc, limit, orderBy, query, setDoc } from 'firebase/firestore';
 import { DomainError } from '@domain/common/errors';
 import { getSavedMessagesPath, MAX_SAVED_MESSAGE_COUNT, type SavedMessage } from '@domain/saved/savedMessage';
 import type { FirebaseClient } from '@/config/firebaseClient';
+import { deleteDoc, limit, orderBy, query, setDoc } from '@/config/firebaseSdk';
 import { getCollection, getDocumentReference, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
 import { normalizeError } from '../common/normalizeError';

@@ -1,10 +1,10 @@
 // ─── scheduledMessageStore ───────────────────────────────────────────────────
 // Firestore reads and writes of the user's scheduled messages.
 
-import { limit, orderBy, query, setDoc } from 'firebase/firestore';
 import type { StoredText } from '@domain/messages/mentions';
 import { getScheduledMessagesPath, type ScheduledMessage } from '@domain/scheduled/scheduledMessage';
 import type { FirebaseClient } from '@/config/firebaseClient';
+import { limit, orderBy, query, setDoc } from '@/config/firebaseSdk';
 import { getCollection, getDocumentReference, subscribeToQuery } from '../common/collections';
 import { createQueryOverlay, type DocumentWrite } from '../common/documentWrites';
 import type { LiveSource } from '../common/liveQueries';

@@ -4,7 +4,7 @@
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { uniq } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { clearOutgoingMedia } from '../auth/clearMediaCache';
 import { callFunction } from '../common/requests';

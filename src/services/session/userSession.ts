@@ -4,6 +4,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { difference, uniq } from 'es-toolkit';
 import type { FirebaseClient } from '@/config/firebaseClient';
+import { withFirebaseSdk } from '@/config/firebaseSdk';
 import type { AppServices } from '../appServices';
 import { fetchUser } from '../auth/account';
 import { verifyReceipt } from '../billing/billingService';
@@ -100,7 +101,7 @@ export function createUserSession(
     writer,
     mediaStore,
     commitWrite: (write) => commitWrite(firebase, write).then(() => liveQueries.applyCommittedWrite(write)),
-    writeSavedMessage: (saved, isRemoved) => writeSavedMessage(firebase, saved, isRemoved),
+    writeSavedMessage: (saved, isRemoved) => withFirebaseSdk(() => writeSavedMessage(firebase, saved, isRemoved)),
     submitReceipt: (workspaceId, receipt) => verifyReceipt(firebase, storeBinding, workspaceId, receipt),
     isOnline: () => connectivityStore.getState().isOnline,
     onAcknowledged: (message) => histories.getHistory(message).replica.addProvisionalMessage(message),

@@ -2,7 +2,7 @@
 // The colour mode and background of this device. They also apply while nobody is signed in.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { createStore } from 'zustand/vanilla';
 import { DomainError } from '@domain/common/errors';
 import { BACKGROUND_NAMES } from '@/theme/backgrounds';

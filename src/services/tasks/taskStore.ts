@@ -1,11 +1,12 @@
 // ─── taskStore ───────────────────────────────────────────────────────────────
 // Live data of the user's tasks and of shared ones, and the write that completes or reopens one.
 
-import { limit, orderBy, query, where, type QueryConstraint } from 'firebase/firestore';
+import type { QueryConstraint } from 'firebase/firestore';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import { getTasksPath, type Task, type TaskKey } from '@domain/tasks/task';
 import type { TaskStatus } from '@domain/tasks/taskSummary';
 import type { Member } from '@domain/workspaces/workspace';
+import { limit, orderBy, query, where } from '@/config/firebaseSdk';
 import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQuery } from '../common/collections';
 import {
   buildServerTimeTransform,

@@ -1,7 +1,6 @@
 // ─── threadSources ──────────────────────────────────────────────────────────
 // Live data of threads: those that the user follows, their read positions, and a single thread.
 
-import { limit, orderBy, query, where } from 'firebase/firestore';
 import type { ReadState } from '@domain/conversations/conversation';
 import {
   getThreadId,
@@ -10,6 +9,7 @@ import {
   type Thread,
   type ThreadKey,
 } from '@domain/threads/thread';
+import { limit, orderBy, query, where } from '@/config/firebaseSdk';
 import { getCollection, getDocumentReference, subscribeToDocument, subscribeToQuery } from '../common/collections';
 import { createQueryOverlay } from '../common/documentWrites';
 import type { LiveSource } from '../common/liveQueries';

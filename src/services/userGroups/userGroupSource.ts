@@ -1,8 +1,8 @@
 // ─── userGroupSource ─────────────────────────────────────────────────────────
 // Observes a workspace's user groups.
 
-import { orderBy, query } from 'firebase/firestore';
 import { getUserGroupsPath, type UserGroup } from '@domain/userGroups/userGroup';
+import { orderBy, query } from '@/config/firebaseSdk';
 import { getCollection, subscribeToQuery } from '../common/collections';
 import type { LiveSource } from '../common/liveQueries';
 

@@ -6,7 +6,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { DomainError } from '@domain/common/errors';
 import { emojiNameSchema, MAX_EMOJI_SOURCE_BYTES } from '@domain/emoji/customEmoji';
 import { useWorkspace } from '@/context/WorkspaceContext';

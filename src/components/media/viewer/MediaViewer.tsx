@@ -13,7 +13,7 @@ import { useSaveAttachment } from '@/hooks/media/useSaveAttachment';
 import { darkPalette } from '@/theme/palettes';
 import { mediaColors, spacing } from '@/theme/tokens';
 import { formatError } from '@/utils/formatError';
-import { createLazyComponent } from '@/utils/lazyComponents';
+import { createLazyView } from '@/utils/lazyComponents';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { NoticeBanner } from '../../ui/NoticeBanner';
@@ -24,7 +24,7 @@ import { TextReader } from './TextReader';
 import { useViewerControls } from './useViewerControls';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
-const PdfReader = createLazyComponent(async () => (await import('../../ui/gestureViews')).gestureViews.PdfReader);
+const PdfReader = createLazyView((views) => views.PdfReader);
 
 interface MediaViewerProps {
   attachment: MessageAttachment;

@@ -1,7 +1,7 @@
 // ─── janusRoom ───────────────────────────────────────────────────────────────
 // Joins a VideoRoom as a publisher, and keeps the list of the other publishers' streams.
 
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import type { JanusHandle, JanusSession } from './janusSession';
 
 const streamSchema = z.object({ type: z.string(), mid: z.string(), disabled: z.boolean().default(false) });

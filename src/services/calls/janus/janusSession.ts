@@ -3,7 +3,7 @@
 
 import { attempt, noop } from 'es-toolkit';
 import pTimeout from 'p-timeout';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import type { JanusAdmission } from '@domain/calls/callAdmission';
 import {
   assertJanusSuccess,

@@ -2,7 +2,7 @@
 // Receives all remote media over one link. Janus makes every offer, and reuses the m-lines of dropped streams.
 
 import { differenceWith, isEqual, memoize } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import { ignoreJanusErrors } from '@domain/calls/janus';
 import type { RemoteMedia } from '../callTransport';
 import type { JanusLink } from './janusLink';

@@ -4,7 +4,7 @@
 // and a camera or screen is switched with `replaceTrack` alone.
 
 import { debounce, limitAsync, noop } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from '@domain/common/zod';
 import type { IceServer } from '@domain/calls/callAdmission';
 import { SECOND_MS } from '@domain/common/durations';
 import type { LocalTracks, RemoteMedia } from '../callTransport';

@@ -2,11 +2,11 @@
 // A full mesh of peer links, signalled through Firestore. The participant who joins later makes the offer.
 
 import { attempt, isEqual, noop } from 'es-toolkit';
-import { query, setDoc, where } from 'firebase/firestore';
 import type { CallConnection } from '@domain/calls/call';
 import { getSignalsPath, type CallSignal } from '@domain/calls/callSignals';
 import { DAY_MS } from '@domain/common/durations';
 import type { FirebaseClient } from '@/config/firebaseClient';
+import { query, setDoc, where } from '@/config/firebaseSdk';
 import { getCollection, getDocumentReference, subscribeToQuery } from '../../common/collections';
 import type { CallTransport, CallTransportOptions, LocalTracks } from '../callTransport';
 import { linkStateSchema, PeerLink, type LinkState } from './peerLink';

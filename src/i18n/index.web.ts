@@ -1,0 +1,4 @@
+// ─── index.web ───────────────────────────────────────────────────────────────
+// A browser receives the other texts with the lazy views.
+
+import './startTexts';
