@@ -32,7 +32,7 @@ export const securityCallables = {
     request: reauthenticatedRequestSchema,
     response: z.void(),
   },
-  /** `reauthentication` is not needed while the status says `canReplaceWithoutProof`. */
+  /** `reauthentication` is not needed while the status has `canReplaceWithoutProof`. */
   regenerateRecoveryCodes: {
     access: 'account',
     request: z.object({ reauthentication: reauthenticationSchema.nullable() }),

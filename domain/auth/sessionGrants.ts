@@ -27,7 +27,7 @@ export interface SessionGrant {
   hasAccountAccess: boolean;
   /** The session that showed the login code, when `method` is `qr`. */
   issuerSessionId?: string;
-  /** When the first factor of the session was last proven, if not at `createdAt`. */
+  /** The time at which the first factor of the session was last proven, if not at `createdAt`. */
   authenticatedAt?: number;
   /** The workspaces whose admin has signed this session out. Each needs a new proof. */
   signedOutWorkspaceIds?: string[];

@@ -1,5 +1,5 @@
 // ─── push ────────────────────────────────────────────────────────────────────
-// What a push carries to a device, and the token that addresses the device.
+// The payload of a push, and the token that addresses the device.
 
 import * as z from '../common/zod';
 import { idSchema } from '../common/validation';

@@ -1,5 +1,5 @@
 // ─── retentionPolicy ────────────────────────────────────────────────────────
-// How long a workspace keeps messages.
+// A workspace's retention period for messages.
 
 import * as z from '../common/zod';
 import { DAY_MS } from '../common/durations';

@@ -12,7 +12,7 @@ export const MAX_SEARCH_TIME = 1e15;
 export const MESSAGE_SOURCE_TYPES = ['message', 'meeting', 'meetingNote', 'transcript'] as const;
 /** In the order in which a search of all types lists them. */
 export const RESULT_TYPES = ['decision', 'task', 'meeting', 'message'] as const;
-/** How many results of each other type precede the messages in a search of all types. */
+/** The number of results of each other type that precede the messages in a search of all types. */
 export const PREVIEW_RESULT_COUNT = 3;
 
 const timeBoundSchema = z.int().min(-MAX_SEARCH_TIME).max(MAX_SEARCH_TIME).nullable().default(null);

@@ -13,7 +13,7 @@ export const ssoStartSchema = z.object({
   /** The SHA-256 of `codeVerifier` in hexadecimal. */
   codeChallenge: z.string().regex(/^[\da-f]{64}$/),
   platform: deviceSchema.shape.platform,
-  /** Makes the provider ask for an account although it has a session. */
+  /** Makes the provider prompt for an account although it has a session. */
   choosesAccount: z.boolean().default(false),
 });
 

@@ -31,7 +31,7 @@ export interface ReauthenticationState {
   resetEmail: string | undefined;
   /**
    * Validates the fields, obtains the proof and runs `operation` with it. An error that belongs to a field is shown
-   * there and the promise resolves, so whatever follows a success belongs inside `operation`.
+   * there and the promise resolves, so the code for a success belongs inside `operation`.
    */
   runReauthenticated: (operation: (reauthentication: Reauthentication) => Promise<unknown>) => Promise<void>;
 }

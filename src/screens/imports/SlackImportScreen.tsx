@@ -4,10 +4,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DomainError } from '@domain/common/errors';
-import { MAX_ARCHIVE_SIZE_GB, type SlackImport } from '@domain/imports/slackImport';
+import { MAX_ARCHIVE_SIZE_GB, getImportKey, hasRetryableFiles, type SlackImport } from '@domain/imports/slackImport';
 import { ImportPreviewForm } from '@/components/imports/ImportPreviewForm';
 import { ImportCancelButton, ImportProgressCard } from '@/components/imports/ImportProgressCard';
-import { ImportReport } from '@/components/imports/ImportReport';
+import { SkipRows } from '@/components/imports/SkipRows';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ErrorText } from '@/components/ui/ErrorText';
@@ -18,10 +18,52 @@ import { PendingState } from '@/components/ui/StateViews';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { TitledCard } from '@/components/ui/TitledCard';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useCallable } from '@/hooks/common/useAction';
 import { useWakeLock } from '@/hooks/common/useWakeLock';
 import { useArchiveUpload, useSentBytes, useSlackImports } from '@/hooks/imports/useSlackImports';
-import { formatDateTime } from '@/utils/formatDate';
+import { formatDateTime, formatDate } from '@/utils/formatDate';
 import { formatError } from '@/utils/formatError';
+
+/** The counts of an import, and the items that it skipped. */
+function ImportReport({ slackImport }: { slackImport: SlackImport }): ReactElement {
+  const { t } = useTranslation();
+  const retryMutation = useCallable('retryImportFiles');
+  const { status, fileName, addedMessageCount, addedFileCount, updatedMessageCount, skipCounts, expiresAt } =
+    slackImport;
+  const importKey = getImportKey(slackImport);
+  const counts = {
+    messages: t('imports.messageCount', { count: addedMessageCount }),
+    files: t('imports.fileCount', { count: addedFileCount }),
+  };
+  return (
+    <>
+      <TitledCard
+        role="status"
+        title={t(status === 'completed' ? 'imports.report.completed' : 'imports.report.cancelled')}
+        description={t('imports.report.added', { ...counts, fileName })}
+      >
+        {updatedMessageCount > 0 && (
+          <ThemedText variant="secondary" tone="secondaryText">
+            {t('imports.report.updated', { count: updatedMessageCount })}
+          </ThemedText>
+        )}
+        <ThemedText variant="secondary" tone="secondaryText">
+          {t('imports.report.expiry', { date: formatDate(expiresAt) })}
+        </ThemedText>
+        {hasRetryableFiles(slackImport) && (
+          <Button
+            icon="refresh"
+            label={t('imports.report.retryFiles')}
+            isLoading={retryMutation.isPending}
+            onPress={() => retryMutation.mutate(importKey)}
+          />
+        )}
+      </TitledCard>
+      {Object.keys(skipCounts).length > 0 && <SectionHeader title={t('imports.report.skipped')} />}
+      <SkipRows skipCounts={skipCounts} importKey={importKey} />
+    </>
+  );
+}
 
 function hasReport({ status }: SlackImport): boolean {
   return status === 'completed' || status === 'cancelled';

@@ -1,28 +1,35 @@
 // ─── MeetingNotesScreen ──────────────────────────────────────────────────────
 // The notes and the transcript of a call, during and after it.
 
-import { useState, type ReactElement } from 'react';
+import { useState, useEffect, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { isUserInCall, type CallKey } from '@domain/calls/call';
 import { DomainError } from '@domain/common/errors';
 import { getConversationKey, type ConversationKey } from '@domain/conversations/conversation';
+import { meetingTitleSchema } from '@domain/meetings/meetingCallables';
 import { createEmptyNotes } from '@domain/notes/meetingNotes';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
-import { MeetingTitleField } from '@/components/meetings/MeetingTitleField';
 import { UnfinishedTasks } from '@/components/meetings/UnfinishedTasks';
 import { NotesTab } from '@/components/notes/NotesTab';
 import { LiveTranscriptPanel, TranscriptList } from '@/components/notes/Transcript';
 import { TranscriptionControls } from '@/components/notes/TranscriptionControls';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { FieldFrame } from '@/components/ui/FieldFrame';
 import { FilterPills } from '@/components/ui/FilterPills';
 import { IconButton } from '@/components/ui/IconButton';
+import { InputBox } from '@/components/ui/InputBox';
 import { ErrorState } from '@/components/ui/StateViews';
+import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useCallState } from '@/hooks/calls/useCallState';
 import { useJoinCall } from '@/hooks/calls/useJoinCall';
+import { useRequest } from '@/hooks/common/useAction';
+import { useEditForm } from '@/hooks/common/useEditForm';
 import { useIsWideLayout } from '@/hooks/common/useLayout';
 import { useLiveQuery } from '@/hooks/common/useLiveQuery';
+import { useStableCallback } from '@/hooks/common/useStableCallback';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { createCallSource } from '@/services/calls/callSource';
 import { isCallInConversation } from '@/services/calls/callState';
@@ -30,8 +37,40 @@ import { createMeetingNotesSource } from '@/services/notes/notesSources';
 import type { ScreenProps } from '@/types/navigation';
 import { joinTexts } from '@/utils/bidiText';
 import { formatDateTime } from '@/utils/formatDate';
+import * as z from '@domain/common/zod';
 
 const TABS = ['notes', 'transcript'] as const;
+
+/** The title of a call. It is saved when the field loses the focus or its screen closes. */
+function MeetingTitleField({ callKey, title }: { callKey: CallKey; title: string }): ReactElement {
+  const { t } = useTranslation();
+  const setMeetingTitle = useRequest('setMeetingTitle');
+  const form = useEditForm({
+    schema: z.object({ title: meetingTitleSchema }),
+    storedValues: { title },
+    onSubmit: async (values, changes) => {
+      if (changes.title !== undefined) await setMeetingTitle({ ...callKey, ...values });
+    },
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'title' });
+  const saveUnsavedTitle = useStableCallback(() => {
+    if (fieldState.isDirty && !form.isSubmitting)
+      setMeetingTitle({ ...callKey, title: field.value }).catch(showErrorToast);
+  });
+  useEffect(() => saveUnsavedTitle, [saveUnsavedTitle]);
+  return (
+    <FieldFrame label={t('meetings.titleLabel')} errorMessage={fieldState.error?.message ?? form.submissionError}>
+      <InputBox
+        label={t('meetings.titleLabel')}
+        placeholder={t('meetings.titlePlaceholder')}
+        returnKeyType="done"
+        value={field.value}
+        onChangeText={field.onChange}
+        onBlur={() => fieldState.isDirty && form.submitForm()}
+      />
+    </FieldFrame>
+  );
+}
 
 /** Replaces the minimized call, which would cover the notes' controls, while the notes fill the screen. */
 function NotesCallButtons({ conversationKey }: { conversationKey: ConversationKey }): ReactElement | null {

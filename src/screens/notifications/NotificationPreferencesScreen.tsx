@@ -9,31 +9,66 @@ import {
   isTypeOffered,
   resolvePreferences,
   EMAIL_DELAY_MINUTES,
+  MAX_KEYWORDS_LENGTH,
   type NotificationPreferences,
   type PreferenceType,
 } from '@domain/notifications/preferences';
 import { ConversationLevelRow } from '@/components/notifications/ConversationLevelRow';
-import { KeywordSettings } from '@/components/notifications/KeywordSettings';
 import { NOTIFICATION_TYPE_ICONS } from '@/components/notifications/notificationIcons';
 import { PauseRow } from '@/components/notifications/PauseRow';
 import { PushStatusBanner } from '@/components/notifications/PushStatusBanner';
 import { QuietHoursSettings } from '@/components/notifications/QuietHoursSettings';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { FormCard } from '@/components/ui/FormCard';
+import { FormField } from '@/components/ui/FormField';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { PendingState } from '@/components/ui/StateViews';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { ThemedText } from '@/components/ui/ThemedText';
+import { showToast } from '@/context/overlayStore';
 import { useConversationList, useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useCurrentUser, useEmailVerificationRefresh } from '@/hooks/auth/useCurrentUser';
+import { useEditForm } from '@/hooks/common/useEditForm';
 import {
   useNotificationPreferences,
   useSavePreferences,
   useIsMailConfigured,
+  useSubmitPreferences,
 } from '@/hooks/notifications/useNotificationPreferences';
 import { formatConversationTitle } from '@/utils/formatNames';
+import * as z from '@domain/common/zod';
 
 const PREFERENCE_TYPES = Object.keys(NOTIFICATION_TYPE_ICONS) as PreferenceType[];
+
+const keywordsSchema = z.object({ keywords: z.string().trim().max(MAX_KEYWORDS_LENGTH, 'keywords-length') });
+
+/** Edits the words that notify the user wherever they appear. */
+function KeywordSettings({ keywords }: { keywords: string }): ReactElement {
+  const { t } = useTranslation();
+  const submitPreferences = useSubmitPreferences();
+  const form = useEditForm({
+    schema: keywordsSchema,
+    storedValues: { keywords },
+    onSubmit: async (values) => {
+      if (await submitPreferences({ keywords: values.keywords }))
+        showToast({ text: t('notifications.keywords.saved') });
+    },
+  });
+  return (
+    <FormCard form={form} submitLabel={t('notifications.keywords.save')}>
+      <FormField
+        control={form.control}
+        name="keywords"
+        label={t('notifications.keywords.label')}
+        hint={t('notifications.keywords.hint')}
+        placeholder={t('notifications.keywords.placeholder')}
+        autoCapitalize="none"
+        onSubmitEditing={form.submitForm}
+      />
+    </FormCard>
+  );
+}
 
 /** The switch for emails about unread notifications, and the condition that blocks them. */
 function EmailSettings({ isEnabled }: { isEnabled: boolean }): ReactElement {

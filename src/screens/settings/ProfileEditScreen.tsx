@@ -1,5 +1,5 @@
 // ─── ProfileEditScreen ───────────────────────────────────────────────────────
-// Changes how the user appears to teammates.
+// Changes the user's profile.
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

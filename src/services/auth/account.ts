@@ -31,7 +31,7 @@ export function buildRenameOperation({ workspaceId, userId }: MemberKey, display
 }
 
 /**
- * Rejects with `offline` or `unreachable` when Auth does not answer. It reloads a copy of the user, since a reload
+ * Rejects with `offline` or `unreachable` when Auth does not respond. It reloads a copy of the user, since a reload
  * notifies the token listeners, and Firestore then reopens its streams and repeats every query.
  */
 export function checkAuthConnection(firebase: FirebaseClient): Promise<void> {

@@ -1,5 +1,5 @@
 // ─── catchUpSources ──────────────────────────────────────────────────────────
-// Live data of Catch up: a conversation's newest unread messages, and how far the user has seen the decisions.
+// Live data of Catch up: a conversation's newest unread messages, and the user's read position in the decisions.
 
 import { CATCH_UP_STATE_ID, getCatchUpStatePath, type CatchUpState } from '@domain/catchUp/catchUp';
 import type { ConversationKey } from '@domain/conversations/conversation';
@@ -44,7 +44,7 @@ export function createCatchUpStateSource(owner: MemberKey): LiveSource<CatchUpSt
   };
 }
 
-/** Never moves the position back, whichever device writes last. */
+/** Never decreases the position, regardless of the order of the devices' writes. */
 export function buildDecisionPositionOperation(owner: MemberKey, position: number): WriteOperation {
   const fields = { decisionPosition: buildMaximumTransform(position) };
   const write = { type: 'merge', path: getCatchUpStatePath(owner), id: CATCH_UP_STATE_ID, fields } as const;

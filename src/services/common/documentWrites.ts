@@ -12,13 +12,13 @@ export const documentWriteSchema = z.object({
   id: z.string(),
   /** As in the domain object. A value at any depth can be a FieldTransform. */
   fields: z.record(z.string(), z.unknown()),
-  /** What a refusal means if the document does not exist: success, or this error code. */
+  /** The outcome of a rejected write if the document does not exist: success, or this error code. */
   onMissing: z.enum(['ignore', 'schedule-settled']).optional(),
 });
 
 export type DocumentWrite = z.output<typeof documentWriteSchema>;
 
-/** The `value` of `serverTime` stands for that time until the server has answered. */
+/** The `value` of `serverTime` is the local estimate until the server has responded. */
 export type FieldTransform = { $transform: 'delete' } | { $transform: 'maximum' | 'serverTime'; value: number };
 
 /** Shows the queued writes to the collection at `path` in a live source's data. */

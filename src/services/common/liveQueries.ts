@@ -30,7 +30,7 @@ export interface LiveSource<Data> {
 }
 
 export interface LiveResult<Data> {
-  /** Undefined until the cache or the server has answered. */
+  /** Undefined until the cache or the server has returned data. */
   data?: Data;
   /** Whether `data` came from a listener that is still open. */
   isSynchronized?: boolean;
@@ -84,7 +84,7 @@ export class LiveQueryRegistry {
     subscription.stop ??= this.startSource(source, cacheKey);
     this.subscriptions.set(cacheKey, subscription);
     subscription.referenceCount += 1;
-    // The delay lets the next screen take over the listener instead of paying for its documents again.
+    // The delay lets the next screen reuse the listener instead of reading its documents again.
     return () =>
       void setTimeout(() => {
         subscription.referenceCount -= 1;
@@ -99,7 +99,10 @@ export class LiveQueryRegistry {
     for (const subscription of this.subscriptions.values()) subscription.applyCommittedWrite(write);
   }
 
-  /** The workspace's data is dropped, so a source that is retained again within RELEASE_DELAY_MS must start over. */
+  /**
+   * The workspace's data is dropped, so a source that is retained again within RELEASE_DELAY_MS must start a new
+   * listener.
+   */
   clearWorkspace(workspaceId: string): void {
     for (const [cacheKey, subscription] of this.subscriptions) {
       if (!cacheKey.startsWith(`${workspaceId}:`)) continue;

@@ -1,5 +1,5 @@
 // ─── normalizeError ──────────────────────────────────────────────────────────
-// Converts whatever an SDK throws to a DomainError.
+// Converts any SDK error to a DomainError.
 
 import { TimeoutError } from 'p-timeout';
 import * as z from '@domain/common/zod';
@@ -34,8 +34,8 @@ const firebaseErrorSchema = z.object({
 
 function mapFirebaseCode(code: string, message: string): ErrorCode {
   if (!code.startsWith('functions/')) return ERROR_CODES_BY_FIREBASE_CODE[code] ?? 'internal';
-  // The SDK reports a failed fetch as `functions/internal`, like a response with status 500. Only the HTTP status
-  // at the end of its message tells them apart.
+  // The SDK reports a failed fetch as `functions/internal`, like a response with status 500. Only the HTTP status at
+  // the end of its message distinguishes them.
   return ERROR_CODES_BY_FIREBASE_CODE[code] ?? (message.endsWith('[0]') ? 'unreachable' : 'server-error');
 }
 

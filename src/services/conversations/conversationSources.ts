@@ -32,7 +32,7 @@ import { runRequest } from '../common/requests';
 const MAX_CACHED_SUMMARY_COUNT = 500;
 
 interface SummaryListener {
-  /** Undefined until the server has answered. */
+  /** Undefined until the server has responded. */
   summary?: ConversationSummary | null;
   unsubscribe: Unsubscribe;
 }

@@ -69,7 +69,7 @@ export function createThreadReadStateSource(key: ThreadKey, userId: string): Liv
   };
 }
 
-/** Never moves the position back, so a write that was queued offline cannot undo reading on another device. */
+/** Never decreases the position, so a write that was queued offline cannot undo reading on another device. */
 export function buildPositionAdvanceWrite(key: TimelineKey, userId: string, readPosition: number): DocumentWrite {
   const fields = { readPosition: buildMaximumTransform(readPosition) };
   return { type: 'merge', ...getReadStateLocation(key, userId), fields };
@@ -136,7 +136,7 @@ export async function countUnreadMessages(
   return Math.min(sum(counts), MAX_UNREAD_COUNT);
 }
 
-/** How many of the messages that `countUnreadMessages` counts are cards of calls that `userId` joined. */
+/** The number of messages among those of `countUnreadMessages` that are cards of calls that `userId` joined. */
 export async function countAttendedCallCards(
   firebase: FirebaseClient,
   candidate: UnreadCandidate,

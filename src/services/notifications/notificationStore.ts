@@ -77,7 +77,7 @@ export function buildNotificationReadOperation(workspaceId: string, notification
   return buildWriteOperation({ workspaceId, subject: null, writes });
 }
 
-/** Asks the server, since the live list is limited. Several operations keep each stored entry small. */
+/** Queries the server, since the live list is limited. Several operations keep each stored entry small. */
 export async function fetchMarkAllReadOperations(
   firebase: FirebaseClient,
   owner: NotificationOwner,

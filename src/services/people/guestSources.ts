@@ -1,5 +1,5 @@
 // ─── guestSources ────────────────────────────────────────────────────────────
-// What a guest reads of other people. It comes from functions, so it is polled instead of listened to.
+// A guest's member directory. It comes from functions, so it is polled instead of listened to.
 
 import { uniq } from 'es-toolkit';
 import { MINUTE_MS, SECOND_MS } from '@domain/common/durations';
@@ -53,7 +53,7 @@ export function createGuestMemberSource(firebase: FirebaseClient, workspaceId: s
   };
 }
 
-/** The sorted ids of everyone in the user's conversations, including the user. */
+/** The sorted ids of all members of the user's conversations, including the user. */
 export function createVisibleIdsSource(workspaceId: string, userId: string): LiveSource<string[]> {
   return {
     key: [workspaceId, 'visibleIds'],

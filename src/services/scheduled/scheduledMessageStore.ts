@@ -30,7 +30,7 @@ export function createScheduledMessagesSource(workspaceId: string, userId: strin
   };
 }
 
-/** Settles when the server answers, and stays pending while disconnected. */
+/** Settles when the server responds, and stays pending while disconnected. */
 export function writeScheduledMessage(firebase: FirebaseClient, message: ScheduledMessage): Promise<void> {
   const path = getScheduledMessagesPath(message.workspaceId, message.authorId);
   return setDoc(getDocumentReference(firebase, path, message.id), message);

@@ -55,7 +55,7 @@ export interface UserSession extends SessionIdentity {
   restoration: Promise<unknown>;
   stagedFiles: StagedFileStore;
   storage: UserStorage;
-  /** Resumes loads and sends at once. The SDK alone waits out a backoff of up to a minute. */
+  /** Resumes loads and sends at once. The SDK alone waits for a backoff of up to a minute. */
   restartConnection: () => Promise<void>;
   /** Removes the local data of the workspaces that are not in `grantedIds`. */
   clearLostWorkspaces: (grantedIds: string[]) => Promise<void>;
@@ -101,7 +101,8 @@ export function createUserSession(
     writer,
     mediaStore,
     commitWrite: (write) => commitWrite(firebase, write).then(() => liveQueries.applyCommittedWrite(write)),
-    writeSavedMessage: (saved, isRemoved) => withFirebaseSdk(() => writeSavedMessage(firebase, saved, isRemoved)),
+    writeSavedMessage: (savedMessage, isRemoved) =>
+      withFirebaseSdk(() => writeSavedMessage(firebase, savedMessage, isRemoved)),
     submitReceipt: (workspaceId, receipt) => verifyReceipt(firebase, storeBinding, workspaceId, receipt),
     isOnline: () => connectivityStore.getState().isOnline,
     onAcknowledged: (message) => histories.getHistory(message).replica.addProvisionalMessage(message),
