@@ -1,6 +1,7 @@
 // ─── firebaseExports ─────────────────────────────────────────────────────────
 // The part of the Firebase SDK that the app uses. Import it from firebaseSdk, whose browser version lists the functions.
 
+// @tree-shake
 export { initializeApp } from 'firebase/app';
 export {
   applyActionCode,

@@ -8,6 +8,7 @@ import { OverlayHost } from '@/components/ui/OverlayHost';
 import { WorkspaceScope } from '@/components/workspaces/WorkspaceScope';
 import { SessionContext, useServices } from '@/context/ServicesContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
+import { useCallState } from '@/hooks/calls/useCallState';
 import { isPhoneScreen } from '@/hooks/common/useLayout';
 import { usePresenceHeartbeat } from '@/hooks/people/usePresenceHeartbeat';
 import { getActiveWorkspaceId } from '@/services/auth/sessionController';
@@ -21,6 +22,12 @@ import { PaneLayout, type PaneLayoutProps } from './PaneLayout';
 const MediaHost = createLazyView((views) => views.MediaHost);
 const ReactionSheetHost = createLazyView((views) => views.ReactionSheetHost);
 const TranscriptionHost = createLazyView((views) => views.TranscriptionHost);
+
+/** Mounts above the workspace, and so before the first screen, which its script must not delay. */
+function CallTranscription(): ReactElement {
+  const isInCall = useCallState(({ callKey }) => callKey !== null);
+  return <Suspense>{isInCall && <TranscriptionHost />}</Suspense>;
+}
 
 /** Loads the rest of the app once the first screen has been painted. */
 function LazyViewPreloader(): null {
@@ -58,9 +65,7 @@ export function RootLayout({ children, ...paneProps }: PropsWithChildren<PaneLay
   return (
     <SessionContext key={session.sessionId} value={session}>
       <QueryClientProvider client={session.queryClient}>
-        <Suspense>
-          <TranscriptionHost />
-        </Suspense>
+        <CallTranscription />
         {workspaceId === null ? (
           content
         ) : (

@@ -18,9 +18,12 @@ const screens = {
   Tabs: { screens: TAB_PATHS },
 };
 
+/** React Navigation caches the compiled patterns by this object's identity. */
+const pathOptions = { screens };
+
 /** Returns the stack that ends in the linked screen, so that Back works after a reload. */
 export function resolvePath(path: string, phase: NavigationPhase): ParsedState {
-  const route = getStateFromPath<RouteParams>(path, { screens })?.routes[0];
+  const route = getStateFromPath<RouteParams>(path, pathOptions)?.routes[0];
   if (!route) return undefined;
   const name = route.name as RouteName;
   if (!isRouteAvailable(name, phase)) {
