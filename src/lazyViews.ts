@@ -4,6 +4,9 @@
 // Use them through `createLazyView`. Each is evaluated when it is first selected.
 
 import '@/i18n/lazyTexts';
+// Evaluated with this script, so that they delay neither the first screen nor a sign-in.
+import 'expo-device';
+import '@domain/callables';
 
 export { PurchaseRecovery } from '@/components/billing/PurchaseRecovery';
 export { CallOverlays } from '@/components/calls/CallOverlays';
