@@ -39,7 +39,9 @@ function ConversationView({ conversation, params }: ConversationViewProps): Reac
   const navigation = useRootNavigation();
   const name = useConversationTitle(conversation);
   const { userId } = useSession();
-  const { isSynchronized = false } = useLiveQuery(createReadStatesSource(conversation.workspaceId, userId));
+  const { data, isSynchronized = false } = useLiveQuery(createReadStatesSource(conversation.workspaceId, userId));
+  // `conversation` changes one render after `isSynchronized`, when its cached position would pass for the server's.
+  const { readPosition } = data?.find(({ id }) => id === conversation.id) ?? conversation;
   return (
     <ScreenFrame>
       <ConversationHeader conversation={conversation} />
@@ -55,7 +57,7 @@ function ConversationView({ conversation, params }: ConversationViewProps): Reac
           conversation={conversation}
           parentId={null}
           params={params}
-          readState={{ readPosition: getReadPosition(conversation), isSynchronized }}
+          readState={{ readPosition: getReadPosition({ ...conversation, readPosition }), isSynchronized }}
           lastMessageAt={conversation.lastMessageAt}
           composerPlaceholder={t('messages.composerPlaceholder', { name })}
         />
