@@ -141,7 +141,8 @@ test('history pages in without moving the messages on screen, and Tab follows it
   const readTop = async (text) => (await getMessageRow(page, text).boundingBox())?.y;
   const readContentHeight = () => page.getByTestId('message-list').evaluate(({ scrollHeight }) => scrollHeight);
   await expect(getMessageRow(page, 'Note 69')).toBeInViewport();
-  await getMessageRow(page, 'Note 54').click({ trial: true });
+  // The rows above the viewport mount after those inside it.
+  await expect(getMessageRow(page, 'Note 45')).toBeAttached();
   // Rows are measured over several frames, so the layout is final once two successive readings are equal.
   let initialTop, initialHeight;
   await expect(async () => {

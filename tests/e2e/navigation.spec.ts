@@ -89,7 +89,7 @@ test('Back keeps the position in Search and Notifications', async ({ backend, te
     await lastRow.hover();
     const expectedTop = await getTop(lastRow);
     await lastRow.click();
-    await expect(getMessageRow(page, 'topic 10')).toBeInViewport();
+    await expect(getMessageRow(page, /topic 10$/)).toBeInViewport();
     await getButton(page, 'Back').click();
     await expect(lastRow).toBeInViewport();
     await expect.poll(() => getTop(lastRow)).toBe(expectedTop);
