@@ -13,6 +13,7 @@ import {
   getConversationUrl,
   getMessageRow,
   getVisibleText,
+  openHomeView,
   restartApp,
 } from '../support/browser';
 import { CALL_DEVICE_OPTIONS } from '../support/calls';
@@ -32,7 +33,7 @@ test('Back and a change of tab keep the position of a list', async ({ backend, t
     team.general,
     range(40).map((index) => ({ authorId: ana.userId, text: `Line ${index}`, createdAt: startTime + index })),
   );
-  await Promise.all(range(20).map((index) => insertTask(backend, ana, { workspaceId, title: `Step ${index}` })));
+  for (const index of range(20)) await insertTask(backend, ana, { workspaceId, title: `Step ${index}` });
   await insertTask(backend, ana, { workspaceId, title: 'Last' });
   const page = await openDevice(ana, getConversationUrl(team.general));
   await expect(getMessageRow(page, 'Line 39')).toBeInViewport();
@@ -141,7 +142,7 @@ test('a second tap on Saved, a price, Retry or Start voice call has no effect', 
   const page = await openDevice(ana, '/', { ...CALL_DEVICE_OPTIONS, hasTouch: true });
   const cards = page.getByTestId('message-card').filter({ visible: true });
   const getRemoveButton = (text) => getButton(cards.filter({ hasText: text }), 'Remove from Saved');
-  await getButton(page, 'Saved').tap();
+  await openHomeView(page, 'Saved');
   await expect(cards).toHaveText([/First/, /Second/, /Third/]);
   await performDoubleTap(getRemoveButton('First'), () => expect(cards).toHaveCount(2));
   await getRemoveButton('Third').tap();

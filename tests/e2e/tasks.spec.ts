@@ -140,11 +140,8 @@ test('a task is overdue after local midnight, and the list pages to its undated 
   const { ana, workspaceId } = team;
   const dueAt = Date.parse('2021-03-15');
   await insertTask(backend, ana, { workspaceId, title: 'Undated' });
-  await Promise.all(
-    range(42).map((index) =>
-      insertTask(backend, ana, { workspaceId, title: `Step ${index}`, dueAt: dueAt + index * DAY_MS }),
-    ),
-  );
+  for (const index of range(42))
+    await insertTask(backend, ana, { workspaceId, title: `Step ${index}`, dueAt: dueAt + index * DAY_MS });
   const page = await openDevice(ana, '/', { timezoneId: 'America/Los_Angeles' });
   await page.clock.install({ time: new Date('2021-03-15T23:58-07:00') });
   await openTab(page, 'Tasks');
