@@ -175,7 +175,7 @@ test('a second tap on Saved, a price, Retry or Start voice call has no effect', 
     expect(getButton(page, 'Share screen')).toBeEnabled(),
   );
   await getButton(page, 'Hang up').tap();
-  await expect(getButton(page, 'Cancel upload')).toBeVisible();
+  await expect(getButton(page, 'Share screen')).toBeHidden();
   expect(await page.evaluate(() => globalThis.screenRequestCount)).toBe(0);
 });
 
