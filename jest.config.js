@@ -1,3 +1,5 @@
+const { readdirSync, readFileSync } = require('node:fs');
+
 /** Packages that ship ES modules or untranspiled React Native code. */
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
@@ -44,15 +46,28 @@ function createNodeProject(displayName, testMatch, setupFiles = []) {
     testMatch,
     setupFiles: ['<rootDir>/tests/support/mockCrypto.ts', ...setupFiles],
     transform,
+    // A global is slow to look up in Jest's sandbox, and the Firestore SDKs use these in their innermost loops.
+    sandboxInjectedGlobals: ['Math', 'Object'],
   };
 }
 
-function createPhoneProject(platform) {
+/** The files that test a branch on `Platform`, and the one that renders every route. */
+function listAndroidTestFiles() {
+  return readdirSync(`${__dirname}/src`, { recursive: true })
+    .filter((file) => file.endsWith('.test.tsx'))
+    .filter(
+      (file) =>
+        file.endsWith('/screens.test.tsx') || /\bPlatform\b/.test(readFileSync(`${__dirname}/src/${file}`, 'utf8')),
+    )
+    .map((file) => `<rootDir>/src/${file}`);
+}
+
+function createPhoneProject(platform, testMatch) {
   return {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/src/**/*.test.tsx'],
+    testMatch,
     setupFiles: [
       '<rootDir>/tests/support/mockStorage.ts',
       '<rootDir>/tests/support/mockNativeModules.ts',
@@ -72,7 +87,7 @@ function createPhoneProject(platform) {
   };
 }
 
-// `*.test.ts` runs in Node. `*.test.tsx` runs under jest-expo's iOS and Android presets.
+// `*.test.ts` runs in Node. `*.test.tsx` runs under jest-expo.
 module.exports = {
   // A file's first render transforms the app, which takes a minute under CPU load with an empty cache.
   testTimeout: 180_000,
@@ -82,15 +97,11 @@ module.exports = {
       ['<rootDir>/{src,domain,functions,dev,scripts}/**/*.test.ts'],
       ['<rootDir>/tests/support/mockStorage.ts'],
     ),
-    createPhoneProject('ios'),
-    createPhoneProject('android'),
+    createPhoneProject('ios', ['<rootDir>/src/**/*.test.tsx']),
+    createPhoneProject('android', listAndroidTestFiles()),
     createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),
     createNodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts']),
     createNodeProject('services', ['<rootDir>/tests/services/**/*.test.ts']),
-    {
-      ...createNodeProject('soak', ['<rootDir>/tests/soak/**/*.test.ts'], ['<rootDir>/tests/support/mockStorage.ts']),
-      // A global is slow to look up in Jest's sandbox, and the Firestore SDK uses these in its innermost loops.
-      sandboxInjectedGlobals: ['Math', 'Object'],
-    },
+    createNodeProject('soak', ['<rootDir>/tests/soak/**/*.test.ts'], ['<rootDir>/tests/support/mockStorage.ts']),
   ],
 };

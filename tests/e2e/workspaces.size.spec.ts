@@ -65,7 +65,7 @@ test('people and unjoined channels are read on demand, and what was seen starts 
   await getComposer(page).pressSequentially('@angs');
   await page.getByRole('menuitem', { name: /Zoë Ångström/ }).click();
   await getComposer(page).press('End');
-  await submitMessage(page, `${await getComposer(page).inputValue()}meet @yara`);
+  await submitMessage(page, `${await getComposer(page).inputValue()}meet @yara, please`);
   await expect(getMessageRow(page, /meet/)).toContainText('@Yara Diaz');
   await expect.poll(async () => (await backend.listMessages(general)).at(-1).mentions).toEqual(['extra51', 'extra50']);
   const readCachedMessages = () =>
