@@ -1,11 +1,17 @@
 // ─── importFile ──────────────────────────────────────────────────────────────
-// Stores one file of an imported message, from the archive or from its export link, and attaches it.
+// Stores the queued files of imported messages, from the archive or from their export links, and attaches them.
 
-import { limitAsync } from 'es-toolkit';
-import { FieldValue } from 'firebase-admin/firestore';
-import { MINUTE_MS } from '@domain/common/durations';
+import { groupBy, limitAsync, sum, takeWhile } from 'es-toolkit';
+import { FieldPath, FieldValue } from 'firebase-admin/firestore';
+import { MINUTE_MS, SECOND_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
-import { getSkippedItemsPath, type ImportKey, type SkipReason } from '@domain/imports/slackImport';
+import {
+  getImportKey,
+  getSkippedItemsPath,
+  type ImportKey,
+  type SkipReason,
+  type SlackImport,
+} from '@domain/imports/slackImport';
 import {
   MAX_FILE_SIZE_BYTES,
   PLAIN_FILE_METADATA,
@@ -23,7 +29,7 @@ import { assertStorageAvailable, reserveStorage } from '../media/storageQuota';
 import { getMessageReference } from '../messages/messageStore';
 import { getBroadcastCopyId } from '../threads/broadcastCopies';
 import { getImportedConversationsPath } from './importedConversations';
-import { getQueuedFilesPath, recordSkips, type QueuedFile } from './importStore';
+import { getQueuedFilesPath, openArchive, recordSkips, type QueuedFile } from './importStore';
 import { readZipEntry, type ZipSource } from './zipReader';
 
 /** The limit for a server that ignores `Range`, and for an image that gets a thumbnail. */
@@ -33,6 +39,9 @@ const THUMBNAIL = { maxLength: 720, quality: 75, timeoutSec: 20 };
 /** Within a job's lease. */
 const DOWNLOAD_TIMEOUT_MS = 3.5 * MINUTE_MS;
 const REQUEST_TIMEOUT_MS = MINUTE_MS;
+const FILE_STEP_DURATION_MS = 10 * SECOND_MS;
+const FILE_PAGE_SIZE = 50;
+const CONCURRENT_FILE_COUNT = 3;
 
 const REASONS_BY_CODE: Partial<Record<DomainError['code'], SkipReason>> = {
   'file-too-large': 'fileTooLarge',
@@ -175,7 +184,7 @@ function attachFile(
 }
 
 /** Resolves to whether the file was added. One that fails stays queued, and is reported. */
-export async function importFile(
+async function importFile(
   dependencies: Dependencies,
   importKey: ImportKey,
   source: ZipSource,
@@ -217,4 +226,40 @@ export async function importFile(
     .delete(firestore.collection(getSkippedItemsPath(importKey)).doc(file.id))
     .commit();
   return isAdded;
+}
+
+/** Imports queued files after `lastFileId` for the duration of one step. Resolves to null if none remains. */
+export async function importFilePage(
+  dependencies: Dependencies,
+  slackImport: SlackImport,
+  lastFileId: string | null,
+): Promise<{ lastFileId: string | null; processedCount: number; addedCount: number } | null> {
+  const { firestore, clock } = dependencies;
+  const key = getImportKey(slackImport);
+  const query = getCollection(firestore, getQueuedFilesPath(key)).orderBy(FieldPath.documentId()).limit(FILE_PAGE_SIZE);
+  const files = (await (lastFileId === null ? query : query.startAfter(lastFileId)).get()).docs.map((file) =>
+    file.data(),
+  );
+  if (files.length === 0) return null;
+  const source = openArchive(dependencies, slackImport);
+  const deadline = clock.getTime() + FILE_STEP_DURATION_MS;
+  const results = new Map<string, boolean>();
+  // The files of one message are attached in their order.
+  const importMessageFiles = limitAsync(async (messageFiles: QueuedFile[]) => {
+    for (const file of messageFiles) {
+      if (file !== files[0] && clock.getTime() > deadline) return;
+      results.set(file.id, await importFile(dependencies, key, source, file));
+    }
+  }, CONCURRENT_FILE_COUNT);
+  await Promise.all(
+    Object.values(groupBy(files, ({ recordId, messageId }) => `${recordId}/${messageId}`)).map((group) =>
+      importMessageFiles(group),
+    ),
+  );
+  const passedFiles = takeWhile(files, ({ id }) => results.has(id));
+  return {
+    lastFileId: passedFiles.at(-1)?.id ?? null,
+    processedCount: results.size,
+    addedCount: sum([...results.values()].map(Number)),
+  };
 }

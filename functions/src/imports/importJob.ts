@@ -1,8 +1,8 @@
 // ─── importJob ───────────────────────────────────────────────────────────────
 // The job of an import. It reads the archive for the preview and, once started, imports people, messages and files.
 
-import { groupBy, limitAsync, sum, takeWhile } from 'es-toolkit';
-import { FieldPath, FieldValue, type Transaction, type UpdateData } from 'firebase-admin/firestore';
+import { sum } from 'es-toolkit';
+import { FieldValue, type Transaction, type UpdateData } from 'firebase-admin/firestore';
 import QuickLRU from 'quick-lru';
 import type { Stored } from '@domain/common/documents';
 import { MINUTE_MS, SECOND_MS } from '@domain/common/durations';
@@ -14,39 +14,34 @@ import {
   type ImportKey,
   type SlackImport,
 } from '@domain/imports/slackImport';
-import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { enqueueJob, type JobDefinition } from '../jobs/jobStore';
 import { storeJsonObject } from '../media/objectStreams';
 import { readArchiveCatalog, type ArchiveCatalog, type ArchiveConversation } from './archiveCatalog';
 import type { Skip } from './archiveMessages';
+import { convertChannelName } from './channelNames';
 import { hasClaimJob } from './claimJob';
-import { convertChannelName, resolveConversation } from './importedConversations';
+import { resolveConversation } from './importedConversations';
 import { registerPeople } from './importedPeople';
-import { importFile } from './importFile';
+import { importFilePage } from './importFile';
 import { importBatch, readBatch, type BatchPosition, type OpenArchive } from './importMessages';
 import {
   countSkips,
   deleteImportObjects,
   getImportObjectKey,
   getImportReference,
-  getQueuedFilesPath,
   loadImportObject,
   openArchive,
   recordSkips,
   type ImportObjects,
   type ImportServices,
-  type QueuedFile,
   type StoredSelection,
 } from './importStore';
 import { countDays, createScan, scanArchive, type ArchiveScan } from './scanArchive';
 import { runTransferStep } from './transferPerson';
 
 const SCAN_STEP_DURATION_MS = 10 * SECOND_MS;
-const FILE_STEP_DURATION_MS = 10 * SECOND_MS;
 const PEOPLE_PAGE_SIZE = 300;
-const FILE_PAGE_SIZE = 50;
-const CONCURRENT_FILE_COUNT = 3;
 
 type Phase =
   | { name: 'catalog' | 'scan' | 'report' | 'cleanup' }
@@ -217,34 +212,13 @@ async function importFiles(
   slackImport: SlackImport,
   lastFileId: string | null,
 ): Promise<PhaseResult> {
-  const { firestore, clock } = dependencies;
-  const key = getImportKey(slackImport);
-  const query = getCollection(firestore, getQueuedFilesPath(key)).orderBy(FieldPath.documentId()).limit(FILE_PAGE_SIZE);
-  const files = (await (lastFileId === null ? query : query.startAfter(lastFileId)).get()).docs.map((file) =>
-    file.data(),
-  );
-  if (files.length === 0) return { nextPhase: { name: 'report' } };
-  const source = openArchive(dependencies, slackImport);
-  const deadline = clock.getTime() + FILE_STEP_DURATION_MS;
-  const results = new Map<string, boolean>();
-  // The files of one message are attached in their order.
-  const importMessageFiles = limitAsync(async (messageFiles: QueuedFile[]) => {
-    for (const file of messageFiles) {
-      if (file !== files[0] && clock.getTime() > deadline) return;
-      results.set(file.id, await importFile(dependencies, key, source, file));
-    }
-  }, CONCURRENT_FILE_COUNT);
-  await Promise.all(
-    Object.values(groupBy(files, ({ recordId, messageId }) => `${recordId}/${messageId}`)).map((group) =>
-      importMessageFiles(group),
-    ),
-  );
-  const passedFiles = takeWhile(files, ({ id }) => results.has(id));
+  const page = await importFilePage(dependencies, slackImport, lastFileId);
+  if (!page) return { nextPhase: { name: 'report' } };
   return {
-    nextPhase: { name: 'files', lastFileId: passedFiles.at(-1)?.id ?? null },
+    nextPhase: { name: 'files', lastFileId: page.lastFileId },
     changes: {
-      processedCount: Math.min(slackImport.processedCount + results.size, slackImport.totalCount),
-      addedFileCount: FieldValue.increment(sum([...results.values()].map(Number))),
+      processedCount: Math.min(slackImport.processedCount + page.processedCount, slackImport.totalCount),
+      addedFileCount: FieldValue.increment(page.addedCount),
     },
   };
 }

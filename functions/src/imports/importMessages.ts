@@ -11,7 +11,7 @@ import { getCollection } from '../common/collections';
 import type { Dependencies } from '../common/dependencies';
 import { getSummaryReference } from '../conversations/conversationStore';
 import { insertImportedMessages, isParentStub, type ImportedMessage } from '../derivedData/insertImportedMessages';
-import { loadRetentionPolicy } from '../retention/expireMessages';
+import { loadRetentionPolicy } from '../messages/loadRetentionPolicy';
 import { getText } from '../slack/slackJson';
 import type { ArchiveConversation, ArchivePerson } from './archiveCatalog';
 import { readArchiveDay, readPosition, type ArchiveMessage, type Skip } from './archiveMessages';

@@ -6,10 +6,7 @@ import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/fir
 import { hasPermission } from '@domain/access/permissions';
 import type { CollectionPath } from '@domain/common/documents';
 import {
-  channelNameSchema,
-  getConversationsPath,
   MAX_CHANNEL_COUNT,
-  MAX_CHANNEL_NAME_LENGTH,
   MAX_CHANNEL_TOPIC_LENGTH,
   MAX_DM_MEMBER_COUNT,
   type Conversation,
@@ -25,9 +22,8 @@ import { getDirectConversationId } from '../conversations/directConversations';
 import { readMrkdwn } from '../slack/readMrkdwn';
 import { parseLine, type ArchiveConversation, type ArchivePerson } from './archiveCatalog';
 import type { Skip } from './archiveMessages';
+import { convertChannelName, findAvailableName, listChannelsByName } from './channelNames';
 import { getPersonId, loadImportedPeople, type ImportedPerson } from './importedPeople';
-
-const SUFFIX_RESERVE_LENGTH = 12;
 
 export interface ImportedConversation {
   id: string;
@@ -73,37 +69,6 @@ export function canJoinThroughImport(
   channel: Pick<Conversation, 'isPublic'>,
 ): boolean {
   return member !== undefined && hasPermission(member, 'readPublicChannels') && record.isPublic === channel.isPublic;
-}
-
-export function convertChannelName(name: string): string {
-  const allowedText = name.normalize('NFKC').replace(/[^\p{L}\p{M}\p{N}._-]+/gu, '-');
-  return channelNameSchema.safeParse(parseLine(allowedText.toLowerCase(), MAX_CHANNEL_NAME_LENGTH)).data ?? 'channel';
-}
-
-async function listChannelsByName(
-  firestore: Firestore,
-  transaction: Transaction,
-  workspaceId: string,
-  name: string,
-): Promise<Conversation[]> {
-  const { docs } = await transaction.get(
-    getCollection(firestore, getConversationsPath(workspaceId)).where('name', '==', name),
-  );
-  return docs.map((document) => document.data());
-}
-
-/** `name`, or else `name-slack`, `name-slack-2` and so on, so that no other channel than `ownId` has it. */
-export async function findAvailableName(
-  firestore: Firestore,
-  transaction: Transaction,
-  { workspaceId, id: ownId, name }: Pick<Conversation, 'workspaceId' | 'id'> & { name: string },
-): Promise<string> {
-  const base = `${parseLine(name, MAX_CHANNEL_NAME_LENGTH - SUFFIX_RESERVE_LENGTH)}-slack`;
-  for (let index = 0; ; index++) {
-    const candidate = [name, base][index] ?? `${base}-${index}`;
-    if ((await listChannelsByName(firestore, transaction, workspaceId, candidate)).every(({ id }) => id === ownId))
-      return candidate;
-  }
 }
 
 /** A DM with a placeholder is read-only, so that it can move to its real id when the placeholder is claimed. */

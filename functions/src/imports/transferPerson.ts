@@ -22,12 +22,8 @@ import { getSearchEntriesPath, getSearchEntryId } from '../search/searchEntry';
 import { replaceMessageEntries } from '../search/searchIndex';
 import { getThreadReference } from '../threads/threadFollowers';
 import { rebuildThread } from '../threads/updateThread';
-import {
-  canJoinThroughImport,
-  ensureDirectConversation,
-  findAvailableName,
-  getImportedConversationsPath,
-} from './importedConversations';
+import { findAvailableName } from './channelNames';
+import { canJoinThroughImport, ensureDirectConversation, getImportedConversationsPath } from './importedConversations';
 import { getImportedPeoplePath, type ImportedPerson } from './importedPeople';
 
 const PAGE_SIZE = 100;

@@ -15,10 +15,10 @@ import { getLineSourceId } from '@domain/meetings/meetingLines';
 import { getMessagesPath, type Message } from '@domain/messages/message';
 import { getReportsPath } from '@domain/moderation/report';
 import { RECAP_SOURCE_ID } from '@domain/notes/meetingNotes';
-import { DEFAULT_RETENTION_POLICY, getRetentionCutoff, type RetentionPolicy } from '@domain/retention/retentionPolicy';
-import { WORKSPACES_PATH } from '@domain/workspaces/workspace';
+import { getRetentionCutoff } from '@domain/retention/retentionPolicy';
 import { getCollection } from '../common/collections';
 import { getSummaryReference } from '../conversations/conversationStore';
+import { loadRetentionPolicy } from '../messages/loadRetentionPolicy';
 import { deleteMessage } from '../messages/messageWrites';
 
 export const EXPIRY_PAGE_SIZE = 90;
@@ -36,18 +36,6 @@ export interface ExpiredPage {
   nextPosition: PagePosition | null;
   /** Excludes the messages that were deleted before. */
   expiredCount: number;
-}
-
-export async function loadRetentionPolicy(
-  firestore: Firestore,
-  workspaceId: string,
-  transaction?: Transaction,
-): Promise<RetentionPolicy> {
-  const reference = getCollection(firestore, WORKSPACES_PATH).doc(workspaceId);
-  return (
-    (await (transaction ? transaction.get(reference) : reference.get())).data()?.retentionPolicy ??
-    DEFAULT_RETENTION_POLICY
-  );
 }
 
 /** `replyCount` lags behind a new reply, so the replies themselves are read, under the transaction's lock. */

@@ -17,10 +17,11 @@ import type { Dependencies } from '../common/dependencies';
 import { deleteExport } from '../exports/exportStore';
 import { deleteImport } from '../imports/importStore';
 import { enqueueJob, getJobId, getJobReference, type JobDefinition, type StepResult } from '../jobs/jobStore';
+import { loadRetentionPolicy } from '../messages/loadRetentionPolicy';
 import { getMessageReference } from '../messages/messageStore';
 import { synchronizeCard } from '../notes/notesCards';
 import { getNotesReference, loadNotes } from '../notes/notesStore';
-import { expireMessagePage, loadRetentionPolicy, type PagePosition } from './expireMessages';
+import { expireMessagePage, type PagePosition } from './expireMessages';
 
 const CONVERSATION_PAGE_SIZE = 25;
 const CALL_PAGE_SIZE = 25;

@@ -21,7 +21,7 @@ import type { CallableHandler, CallContext, MemberCaller } from '../common/calla
 import { getCollection, requireData } from '../common/collections';
 import { getConversationReference, loadReadableConversation } from '../conversations/conversationStore';
 import { verifyReauthentication } from '../security/reauthentication';
-import { loadRetentionPolicy } from './expireMessages';
+import { loadRetentionPolicy } from '../messages/loadRetentionPolicy';
 import { startRetentionJob } from './retentionJob';
 
 const MAX_CONCURRENT_COUNT_QUERIES = 100;
