@@ -1,11 +1,12 @@
 // ─── SearchResultList ────────────────────────────────────────────────────────
 // The results of a search, with its loading, empty, offline and error states.
 
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { SearchScope } from '@domain/search/typedFilters';
+import { useDeferredDrawDistance } from '@/hooks/common/useDeferredDrawDistance';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import {
   useSearchSections,
@@ -90,6 +91,11 @@ function SearchStatus({ search }: { search: SearchSections }): ReactElement | nu
   );
 }
 
+/** Mounts with the first results, and paints the rows inside the viewport before it renders the others. */
+function SearchRowList(props: FlashListProps<SearchRow> & { ref: Ref<FlashListRef<SearchRow>> }): ReactElement {
+  return <FlashList {...props} drawDistance={useDeferredDrawDistance()} />;
+}
+
 export function SearchResultList({ onSelectScope, onOpen, ...options }: SearchResultListProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -152,7 +158,7 @@ export function SearchResultList({ onSelectScope, onOpen, ...options }: SearchRe
         </SectionHeader>
       )}
       {searchSections.rows?.length ? (
-        <FlashList
+        <SearchRowList
           {...readingOrderProps}
           ref={listRef}
           testID="search-result-list"
