@@ -7,6 +7,9 @@ export const DEMO_PROJECT_ID = 'demo-halyard';
 /** Served by the test stack only. */
 export const LAZY_CHUNKS_PATH = '/_expo/lazyChunks.js';
 
+/** The width of a stack's port range, and so the minimum distance between two port bases. */
+export const STACK_PORT_COUNT = 50;
+
 const PORT_OFFSETS = {
   web: 0,
   auth: 1,

@@ -2,9 +2,8 @@
 // The first phase of `npm test`: every check that needs no browser, one per core, the longest first.
 
 import { concurrently } from 'concurrently';
+import { STACK_PORT_COUNT } from '../stackAddresses';
 import { applyStackEnvironment, getWebExportArguments, TEST_PORT_BASE } from './stackEnvironment';
-
-const STACK_PORT_COUNT = 50;
 
 const portBase = applyStackEnvironment(TEST_PORT_BASE).ports.web;
 const getStackVariables = (index: number): NodeJS.Dict<string> => ({

@@ -1,8 +1,8 @@
 // ─── runWithStack ────────────────────────────────────────────────────────────
-// Runs a command against a fresh stack: `runWithStack [--web] [--services] [--call-servers] -- COMMAND`. `--web` adds
-// the Functions emulator and serves a minified export of the development entry. `--services` adds the real servers that
-// production adapters connect to. `--call-servers` carries calls through Janus and coturn. It needs the namespace of
-// isolateNetwork.sh.
+// Runs a command against a fresh stack: `runWithStack [--web] [--services] [--call-servers] -- COMMAND`.
+//   --web           Adds the Functions emulator, and serves a minified export of the development entry.
+//   --services      Adds the real servers that production adapters connect to.
+//   --call-servers  Carries calls through Janus and coturn. Needs the namespace of isolateNetwork.sh.
 
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
