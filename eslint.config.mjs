@@ -16,6 +16,10 @@ const HERMES_RESTRICTED_PROPERTIES = [
   { object: 'Array', property: 'fromAsync', message: HERMES_MESSAGE },
   { property: 'toSorted', message: HERMES_MESSAGE },
 ];
+const BACKEND_MESSAGE = 'Call the backend from a hook of the area in src/hooks.';
+/** The exports that take a callable's name or a query, and those that build a query. */
+const BACKEND_IMPORT_PATTERN =
+  '^(use(Callable|Request|RecordPages|(Paged)?LiveQuery)|callFunction\\w*|create\\w+Source)$';
 
 export default defineConfig(
   globalIgnores(['dist', 'functions/lib', '.stack', '**/.expo', '**/public']),
@@ -61,7 +65,15 @@ export default defineConfig(
       'no-restricted-properties': [
         'error',
         ...HERMES_RESTRICTED_PROPERTIES,
-        { property: 'firebase', message: 'Call the backend from a hook in src/hooks.' },
+        { property: 'firebase', message: BACKEND_MESSAGE },
+      ],
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { regex: '/(hooks|services)/', importNamePattern: BACKEND_IMPORT_PATTERN, message: BACKEND_MESSAGE },
+          ],
+        },
       ],
     },
   },

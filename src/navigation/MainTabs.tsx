@@ -6,11 +6,9 @@ import { Suspense, type ReactElement, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { PendingState } from '@/components/ui/StateViews';
-import { useConversationList, useMemberDirectory } from '@/context/WorkspaceContext';
 import { useIsWideLayout } from '@/hooks/common/useLayout';
-import { useLiveQuery } from '@/hooks/common/useLiveQuery';
+import { useTaskListPrefetch } from '@/hooks/workspaces/useWorkspaceData';
 import { HomeScreen } from '@/screens/home/HomeScreen';
-import { createTaskListSource, INITIAL_TASK_LIMIT } from '@/services/tasks/taskStore';
 import type { TabName, TabParams } from '@/types/navigation';
 import { createLazyView } from '@/utils/lazyComponents';
 import { CoverableView } from './CoverableView';
@@ -22,12 +20,9 @@ const WorkspaceSearchScreen = createLazyView((views) => views.WorkspaceSearchScr
 const NotificationListScreen = createLazyView((views) => views.NotificationListScreen);
 const TaskListScreen = createLazyView((views) => views.TaskListScreen);
 
-/** Keeps the first rows of "Mine" loaded, so that the Tasks tab opens without a request, and offline too. */
+/** A component of its own, so that a change of the conversation list does not render the tabs. */
 function TaskListPrefetch(): null {
-  const { currentMember } = useMemberDirectory();
-  // The listener starts after those of Home have delivered their first results, so that it cannot delay them.
-  const { isSynchronized } = useConversationList();
-  useLiveQuery(isSynchronized ? createTaskListSource(currentMember, 'mine', INITIAL_TASK_LIMIT) : null);
+  useTaskListPrefetch();
   return null;
 }
 

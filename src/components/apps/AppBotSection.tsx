@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { AppDetails, AppKey } from '@domain/apps/app';
 import type { CallableResponse } from '@domain/callables';
 import { requestConfirmation } from '@/context/overlayStore';
-import { useAppChange } from '@/hooks/apps/useApps';
+import { useRevokeAppCredentials, useRotateAppCredentials } from '@/hooks/apps/useApps';
 import { useAction } from '@/hooks/common/useAction';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { CopyableValue } from '../sso/CopyableValue';
@@ -19,17 +19,18 @@ import { SecretCard } from './SecretCard';
 export function AppBotSection({ appKey, app }: { appKey: AppKey; app: AppDetails }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const changeApp = useAppChange();
+  const rotateAppCredentials = useRotateAppCredentials();
+  const revokeAppCredentials = useRevokeAppCredentials();
   const [credentials, setCredentials] = useState<CallableResponse<'rotateAppCredentials'> | null>(null);
   const confirmChange = (label: string, description: string): Promise<boolean> =>
     requestConfirmation({ title: `${label}?`, description, confirmLabel: label, isDestructive: true });
   const rotateTokenMutation = useAction(async () => {
     if (app.hasToken && !(await confirmChange(t('apps.replaceToken'), t('apps.replaceTokenWarning')))) return;
-    setCredentials(await changeApp('rotateAppCredentials', appKey));
+    setCredentials(await rotateAppCredentials(appKey));
   });
   const revokeMutation = useAction(async () => {
     if (!(await confirmChange(t('apps.revokeToken'), t('apps.revokeTokenWarning')))) return;
-    await changeApp('revokeAppCredentials', appKey);
+    await revokeAppCredentials(appKey);
     setCredentials(null);
   });
   return (

@@ -6,7 +6,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AppDetails, AppKey } from '@domain/apps/app';
 import { requestConfirmation, showActionMenu, showToast, type MenuAction } from '@/context/overlayStore';
-import { useAppChange } from '@/hooks/apps/useApps';
+import {
+  useRemoveAppFromChannel,
+  useRevokeWebhookUrl,
+  useRotateWebhookUrl,
+  useSendAppTestMessage,
+} from '@/hooks/apps/useApps';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { SecretCard } from './SecretCard';
@@ -21,7 +26,10 @@ export function AppChannelRow({
   channel: { id, name, isPublic, hasWebhook },
 }: AppChannelRowProps): ReactElement {
   const { t } = useTranslation();
-  const changeApp = useAppChange();
+  const rotateWebhookUrl = useRotateWebhookUrl();
+  const revokeWebhookUrl = useRevokeWebhookUrl();
+  const sendAppTestMessage = useSendAppTestMessage();
+  const removeAppFromChannel = useRemoveAppFromChannel();
   const [webhookUrl, setWebhookUrl] = useState<string | null>(null);
   const key = { ...appKey, conversationId: id };
   const channel = name === null ? t('apps.privateChannel') : `#${name}`;
@@ -30,20 +38,20 @@ export function AppChannelRow({
 
   const rotateUrl = async (): Promise<void> => {
     if (hasWebhook && !(await confirmChange(t('apps.replaceWebhook'), t('apps.webhookWarning')))) return;
-    setWebhookUrl((await changeApp('rotateWebhookUrl', key)).secret);
+    setWebhookUrl((await rotateWebhookUrl(key)).secret);
   };
   const revokeUrl = async (): Promise<void> => {
     if (!(await confirmChange(t('apps.revokeWebhook'), t('apps.webhookWarning')))) return;
-    await changeApp('revokeWebhookUrl', key);
+    await revokeWebhookUrl(key);
     setWebhookUrl(null);
   };
   const sendTestMessage = async (): Promise<void> => {
-    await changeApp('sendAppTestMessage', key);
+    await sendAppTestMessage(key);
     showToast({ text: t('apps.testSent', { channel }) });
   };
   const removeApp = async (): Promise<void> => {
     if (await confirmChange(t('apps.removeFromChannel'), t('apps.removeWarning', { channel })))
-      await changeApp('removeAppFromChannel', key);
+      await removeAppFromChannel(key);
   };
   const actions = compact<MenuAction | false>([
     name !== null && {

@@ -7,8 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { formatTypedCode } from '@domain/common/typedCodes';
 import { showToast } from '@/context/overlayStore';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
+import { useConfirmRecoveryCodesSavedMutation } from '@/hooks/auth/useTwoStep';
 import { copyToClipboard } from '@/hooks/common/copyToClipboard';
-import { useAction, useCallable } from '@/hooks/common/useAction';
+import { useAction } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { saveTextFile } from '@/services/common/saveTextFile';
 import { spacing } from '@/theme/tokens';
@@ -32,7 +33,7 @@ export function RecoveryCodesCard({ recoveryCodes }: { recoveryCodes: string[] }
     description: t('security.recovery.leaveWarning'),
     confirmLabel: t('security.recovery.leave'),
   });
-  const confirmMutation = useCallable('confirmRecoveryCodesSaved', closeScreen);
+  const confirmMutation = useConfirmRecoveryCodesSavedMutation(closeScreen);
   return (
     <FormCard
       form={{

@@ -9,7 +9,7 @@ import { PLAN_LIMITS } from '@domain/billing/plans';
 import { MINUTE_MS } from '@domain/common/durations';
 import { formatFileSize } from '@domain/media/formatMedia';
 import type { Workspace } from '@domain/workspaces/workspace';
-import { useCallCapacity } from '@/hooks/calls/useCallCapacity';
+import { useCallCapacity } from '@/hooks/calls/useCall';
 import { spacing } from '@/theme/tokens';
 import { AccentSurface } from '../ui/AccentSurface';
 import { GlassCard } from '../ui/GlassCard';

@@ -8,10 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { isActiveSubscription } from '@domain/billing/computeEntitlements';
 import { PRODUCTS, type BalanceName } from '@domain/billing/products';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
+import { useSubscriptions, useUsage } from '@/hooks/billing/useBillingRecords';
 import { useEntitlements, useLatestExpiryTime } from '@/hooks/billing/useEntitlements';
-import { useUsage } from '@/hooks/billing/useUsage';
-import { useLiveQuery } from '@/hooks/common/useLiveQuery';
-import { createSubscriptionsSource } from '@/services/billing/billingSources';
 import { spacing } from '@/theme/tokens';
 import { formatPayer, formatPurchaseStatus, formatTranscriptionTime } from '@/utils/formatPurchase';
 import { GlassCard } from '../ui/GlassCard';
@@ -38,11 +36,11 @@ function BalanceCard({ name, value }: { name: BalanceName; value: string }): Rea
 
 export function PlanOverview(): ReactElement {
   const { t } = useTranslation();
-  const { id: workspaceId, name } = useWorkspace();
+  const { name } = useWorkspace();
   const { membersById } = useMemberDirectory();
   const { plan } = useEntitlements();
   const usage = useUsage().data;
-  const subscriptions = useLiveQuery(createSubscriptionsSource(workspaceId)).data;
+  const subscriptions = useSubscriptions().data;
   const time = useLatestExpiryTime(subscriptions);
   const [plusSubscriptions, addOns] = partition(
     subscriptions?.filter((subscription) => isActiveSubscription(subscription, time)) ?? [],

@@ -8,9 +8,9 @@ import type { CallKind, OngoingCall } from '@domain/calls/callSummaries';
 import { RING_TIMEOUT_MS } from '@domain/calls/callTiming';
 import { getConversationKey, getDirectPeerId, type Conversation } from '@domain/conversations/conversation';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useDeclineCallMutation } from '@/hooks/calls/useCall';
 import { useJoinCall } from '@/hooks/calls/useJoinCall';
 import { useRingAlert } from '@/hooks/calls/useRingAlert';
-import { useCallable } from '@/hooks/common/useAction';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { spacing } from '@/theme/tokens';
 import { formatMemberName } from '@/utils/formatNames';
@@ -36,7 +36,7 @@ export function CallInviteDialog({ conversation, call, onClose }: CallInviteDial
   const names = useConversationTitle(conversation);
   const isGroup = getDirectPeerId(conversation, currentMember.userId) === null;
   const joinCall = useJoinCall();
-  const declineMutation = useCallable('declineCall');
+  const declineMutation = useDeclineCallMutation();
   useRingAlert(conversation, call);
 
   // The server's timeout does not reach a device that has gone offline.

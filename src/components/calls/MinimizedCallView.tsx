@@ -14,10 +14,10 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCallTimerText } from '@/hooks/calls/useCallClock';
+import { useCallState } from '@/hooks/calls/useCallState';
 import { useTilePage } from '@/hooks/calls/useCallTiles';
 import { useJoinCall } from '@/hooks/calls/useJoinCall';
-import { useIsTranscribing } from '@/hooks/notes/useIsTranscribing';
-import { useCallState } from '@/hooks/calls/useCallState';
+import { useIsTranscribing } from '@/hooks/notes/useNotes';
 import { isAloneInCall, type CallControls, type CallRequest } from '@/services/calls/callState';
 import { brandColors, GESTURE_AREA_STYLE, MIN_TOUCH_SIZE, radii, shadows, spacing } from '@/theme/tokens';
 import { Button } from '../ui/Button';

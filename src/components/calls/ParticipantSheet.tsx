@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { getCallKey, isUserInCall, type Call } from '@domain/calls/call';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useRingCallMemberMutation } from '@/hooks/calls/useCall';
 import { useCallState } from '@/hooks/calls/useCallState';
 import { useTileContent } from '@/hooks/calls/useCallTiles';
-import { useCallable } from '@/hooks/common/useAction';
 import { useConversationMembers } from '@/hooks/conversations/useConversationMembers';
 import { listRaisedHandUserIds } from '@/services/calls/callState';
 import { spacing } from '@/theme/tokens';
@@ -61,7 +61,7 @@ export function ParticipantSheet({ onClose }: { onClose: () => void }): ReactEle
   const [isChoosing, setIsChoosing] = useState(false);
   const call = useCallState((state) => state.call);
   const mediaStates = useCallState((state) => state.mediaStates);
-  const ringMutation = useCallable('ringCallMember');
+  const ringMutation = useRingCallMemberMutation();
   const userIds = union(listRaisedHandUserIds({ call, mediaStates }), [
     ...(call?.connections.map(({ userId }) => userId) ?? []),
     ...(call?.ringingUserIds ?? []),

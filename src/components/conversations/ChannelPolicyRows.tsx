@@ -6,8 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { GENERAL_CHANNEL_ID, getConversationKey, type Conversation } from '@domain/conversations/conversation';
 import { requestConfirmation, showToast } from '@/context/overlayStore';
 import { useHasPermission, useMemberDirectory } from '@/context/WorkspaceContext';
-import { useCallable } from '@/hooks/common/useAction';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import {
+  useMakeChannelPrivateMutation,
+  useSetChannelPolicyMutation,
+} from '@/hooks/conversations/useConversationChanges';
 import { joinTexts } from '@/utils/bidiText';
 import { formatMemberName } from '@/utils/formatNames';
 import { ListRow } from '../ui/ListRow';
@@ -18,8 +21,8 @@ export function ChannelPolicyRows({ channel }: { channel: Conversation }): React
   const navigation = useRootNavigation();
   const { membersById, currentMember } = useMemberDirectory();
   const key = getConversationKey(channel);
-  const policyChange = useCallable('setChannelPolicy');
-  const privacyChange = useCallable('makeChannelPrivate', () => showToast({ text: t('channelPolicy.madePrivate') }));
+  const policyChange = useSetChannelPolicyMutation();
+  const privacyChange = useMakeChannelPrivateMutation(() => showToast({ text: t('channelPolicy.madePrivate') }));
   const canMakePrivate = useHasPermission('manageChannels') && channel.isPublic && channel.id !== GENERAL_CHANNEL_ID;
 
   const confirmPrivacyChange = async (): Promise<void> => {

@@ -6,14 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getConversationKey } from '@domain/conversations/conversation';
 import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
-import { useCallable } from '@/hooks/common/useAction';
+import { useJoinChannelMutation } from '@/hooks/conversations/useConversationChanges';
 import { spacing } from '@/theme/tokens';
 import { Button } from '../ui/Button';
 import { NoticeBanner } from '../ui/NoticeBanner';
 
 export function ReadOnlyBar({ channel }: { channel: ConversationListItem }): ReactElement {
   const { t } = useTranslation();
-  const joinMutation = useCallable('joinChannel');
+  const joinMutation = useJoinChannelMutation();
   const { membersById } = useMemberDirectory();
   if (channel.type === 'dm' && channel.memberIds.some((userId) => membersById.get(userId)?.status === 'placeholder'))
     return <NoticeBanner icon="time-outline" text={t('imports.placeholderConversation')} style={styles.bar} />;

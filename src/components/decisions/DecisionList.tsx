@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { getConversationKey } from '@domain/conversations/conversation';
 import type { Decision } from '@domain/decisions/decision';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
-import { useConversationDecisions } from '@/hooks/decisions/useDecision';
-import { useRecordPages, type RecordPages } from '@/hooks/tasks/useRecordPages';
+import { useConversationDecisions, useWorkspaceDecisions } from '@/hooks/decisions/useDecision';
+import type { RecordPages } from '@/hooks/tasks/useRecordPages';
 import { formatPeriod } from '@/utils/formatDate';
 import { groupByTitle, GroupedList } from '../ui/GroupedList';
 import { EmptyState } from '../ui/StateViews';
@@ -45,5 +45,5 @@ export function ConversationDecisionList({ conversation }: { conversation: Conve
 }
 
 export function WorkspaceDecisionList(): ReactElement {
-  return <DecisionGroups pages={useRecordPages('listDecisions', {})} showsConversation />;
+  return <DecisionGroups pages={useWorkspaceDecisions()} showsConversation />;
 }

@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useSessionGrants } from '@/hooks/auth/useSessionGrants';
-import { useCallable } from '@/hooks/common/useAction';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { usePushStatus } from '@/hooks/notifications/usePushStatus';
+import { useUpdateMemberProfileMutation } from '@/hooks/people/useProfileChanges';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { GlassCard } from '../ui/GlassCard';
 import { Icon } from '../ui/Icon';
@@ -23,7 +23,7 @@ export function FirstRunCard(): ReactElement {
   const { workspaceId, avatarUrl } = useMemberDirectory().currentMember;
   const { status: pushStatus } = usePushStatus();
   const sessions = Object.values(useSessionGrants().sessions ?? {});
-  const dismissMutation = useCallable('updateMemberProfile');
+  const dismissMutation = useUpdateMemberProfileMutation();
   const steps = compact([
     { name: 'photo', routeName: 'ProfileEdit', isDone: avatarUrl !== null } as const,
     { name: 'notifications', routeName: 'NotificationPreferences', isDone: pushStatus === 'granted' } as const,

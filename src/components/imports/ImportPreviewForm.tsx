@@ -8,8 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ImportPreview } from '@domain/imports/importCallables';
 import { getImportKey, type SlackImport } from '@domain/imports/slackImport';
 import { formatFileSize } from '@domain/media/formatMedia';
-import { useCallable } from '@/hooks/common/useAction';
-import { useImportPreview } from '@/hooks/imports/useSlackImports';
+import { useImportPreview, useStartImportMutation } from '@/hooks/imports/useSlackImports';
 import { spacing } from '@/theme/tokens';
 import { formatDate } from '@/utils/formatDate';
 import { Button } from '../ui/Button';
@@ -53,7 +52,7 @@ export function ImportPreviewForm({ slackImport }: { slackImport: SlackImport })
   const { t } = useTranslation();
   const importKey = getImportKey(slackImport);
   const { data: preview, error, refetch } = useImportPreview(importKey);
-  const startImportMutation = useCallable('startImport');
+  const startImportMutation = useStartImportMutation();
   const [excludedChannelIds, setExcludedChannelIds] = useState<string[]>([]);
   const [includesDirectMessages, setIncludesDirectMessages] = useState(true);
   const [matches, setMatches] = useState<PersonMatches>(new Map());

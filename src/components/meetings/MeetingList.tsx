@@ -5,22 +5,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getConversationKey } from '@domain/conversations/conversation';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
-import { usePagedLiveQuery } from '@/hooks/common/usePagedLiveQuery';
-import { createCallCardsSource } from '@/services/calls/callSource';
+import { useCallCards } from '@/hooks/meetings/useMeetings';
 import { formatPeriod } from '@/utils/formatDate';
 import { groupByTitle, GroupedList } from '../ui/GroupedList';
 import { EmptyState } from '../ui/StateViews';
 import { isMeetingCard, MeetingCard } from './MeetingCard';
 
-const INITIAL_CARD_LIMIT = 20;
-
 export function MeetingList({ conversation }: { conversation: ConversationListItem }): ReactElement {
   const { t } = useTranslation();
-  const pages = usePagedLiveQuery(
-    (cardLimit) => createCallCardsSource(getConversationKey(conversation), cardLimit),
-    INITIAL_CARD_LIMIT,
-    isMeetingCard,
-  );
+  const pages = useCallCards(getConversationKey(conversation), isMeetingCard);
   return (
     <GroupedList
       hasSeparateCards

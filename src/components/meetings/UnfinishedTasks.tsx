@@ -6,8 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { Call } from '@domain/calls/call';
-import { useLiveQuery } from '@/hooks/common/useLiveQuery';
-import { createConversationTasksSource } from '@/services/tasks/taskStore';
+import { useOpenTasks } from '@/hooks/tasks/useTasks';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import { TaskRow } from '../tasks/TaskRow';
 import { GlassCard } from '../ui/GlassCard';
@@ -21,7 +20,7 @@ const MAX_TASK_COUNT = 50;
 export function UnfinishedTasks({ call, style }: { call: Call; style?: StyleProp<ViewStyle> }): ReactElement | null {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(true);
-  const openTasks = useLiveQuery(createConversationTasksSource(call, 'open', MAX_TASK_COUNT)).data ?? [];
+  const openTasks = useOpenTasks(call, MAX_TASK_COUNT);
   const earlierTasks = openTasks.filter(
     ({ createdAt, sourceCallId }) => createdAt < call.startedAt && sourceCallId !== call.id,
   );

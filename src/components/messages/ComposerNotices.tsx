@@ -11,7 +11,7 @@ import { getConversationKey, type Conversation } from '@domain/conversations/con
 import { isGroupId } from '@domain/messages/mentions';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import type { ComposerCommand } from '@/hooks/apps/useCommands';
-import { useCallable } from '@/hooks/common/useAction';
+import { useAddChannelMembersMutation } from '@/hooks/conversations/useConversationChanges';
 import { useNonReaderCheck } from '@/hooks/conversations/useConversationMembers';
 import type { ComposerFailure, SubmitOptions } from '@/hooks/messages/useComposer';
 import { normalizeError } from '@/services/common/normalizeError';
@@ -73,7 +73,7 @@ interface AbsenceNoticeProps {
 export function AbsenceNotice({ conversation, mentionedIds, onClose }: AbsenceNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { currentMember, membersById } = useMemberDirectory();
-  const addMembersMutation = useCallable('addChannelMembers', onClose);
+  const addMembersMutation = useAddChannelMembersMutation(onClose);
   const mentionedMembers = mentionedIds.flatMap((userId) => membersById.get(userId) ?? []);
   const nonReaders = mentionedMembers.filter(useNonReaderCheck(conversation, mentionedMembers));
   if (nonReaders.length === 0) return null;

@@ -11,7 +11,7 @@ import { requestConfirmation } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { copyToClipboard } from '@/hooks/common/copyToClipboard';
-import { useCallable } from '@/hooks/common/useAction';
+import { useRemoveLinkCardMutation } from '@/hooks/messages/useLinkCard';
 import { useOpenLink } from '@/hooks/messages/useOpenLink';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';
@@ -91,7 +91,7 @@ function CardAction({
 function RemoveButton({ message, url, colors }: PartProps & { message: Message; url: string }): ReactElement {
   const { t } = useTranslation();
   const workspaceId = useWorkspace().id;
-  const removeMutation = useCallable('removeLinkCard');
+  const removeMutation = useRemoveLinkCardMutation();
   const confirmRemoval = async (): Promise<void> => {
     const isConfirmed = await requestConfirmation({
       title: t('links.removeTitle'),

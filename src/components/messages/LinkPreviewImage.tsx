@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LINK_IMAGE_ASPECT_RATIO } from '@domain/messages/linkPreview';
 import type { Message } from '@domain/messages/message';
-import { useLinkImage } from '@/hooks/media/useLinkImage';
+import { useLinkImage } from '@/hooks/messages/useLinkCard';
 
 interface LinkPreviewImageProps {
   message: Message;

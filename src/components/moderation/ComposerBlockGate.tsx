@@ -6,9 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getDirectPeerId, type Conversation } from '@domain/conversations/conversation';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
-import { useLiveQuery } from '@/hooks/common/useLiveQuery';
-import { useBlockControl } from '@/hooks/moderation/useMemberBlocks';
-import { createIncomingBlockSource } from '@/services/moderation/blockStore';
+import { useBlockControl, useIncomingBlock } from '@/hooks/moderation/useMemberBlocks';
 import { spacing } from '@/theme/tokens';
 import { formatMemberName } from '@/utils/formatNames';
 import { Button } from '../ui/Button';
@@ -38,9 +36,7 @@ export function ComposerBlockGate({
   const { t } = useTranslation();
   const { blockedUserIds, currentMember, membersById } = useMemberDirectory();
   const peerId = getDirectPeerId(conversation, currentMember.userId);
-  const incomingBlock = useLiveQuery(
-    peerId !== null && hasRejectedMessage ? createIncomingBlockSource(currentMember, peerId) : null,
-  ).data;
+  const incomingBlock = useIncomingBlock(hasRejectedMessage ? peerId : null).data;
   const peer = peerId === null ? undefined : membersById.get(peerId);
   if (peerId !== null && blockedUserIds.includes(peerId)) return <UnblockBar userId={peerId} />;
   return (

@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import type { Report, ReportOutcome } from '@domain/moderation/report';
 import { requestConfirmation, showToast } from '@/context/overlayStore';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
-import { useCallable } from '@/hooks/common/useAction';
 import { useConversation } from '@/hooks/conversations/useConversation';
 import { useOpenMessage } from '@/hooks/messages/useOpenMessage';
+import { useCloseReportMutation } from '@/hooks/moderation/useReports';
 import { radii, spacing } from '@/theme/tokens';
 import { getParagraphStyle, joinTexts } from '@/utils/bidiText';
 import { formatListTime } from '@/utils/formatDate';
@@ -32,7 +32,7 @@ function ReportActions({ report: { id: reportId, messageLocation } }: { report: 
   const workspaceId = useWorkspace().id;
   const openMessage = useOpenMessage();
   const isReadable = useConversation(messageLocation?.conversationId) !== undefined;
-  const closeMutation = useCallable('closeReport', () => showToast({ text: t('moderation.reportClosed') }));
+  const closeMutation = useCloseReportMutation(() => showToast({ text: t('moderation.reportClosed') }));
 
   const closeReport = async (outcome: ReportOutcome): Promise<void> => {
     const isConfirmed =

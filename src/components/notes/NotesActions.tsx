@@ -6,37 +6,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AI_SUMMARY_CREDIT_COST } from '@domain/billing/plans';
 import type { CallKey } from '@domain/calls/call';
-import { SUMMARY_TIMEOUT_MS } from '@domain/notes/notesCallables';
-import { showToast } from '@/context/overlayStore';
-import { useSession } from '@/context/ServicesContext';
 import { useHasPermission } from '@/context/WorkspaceContext';
+import { useUsage } from '@/hooks/billing/useBillingRecords';
 import { useEntitlements } from '@/hooks/billing/useEntitlements';
 import { useOpenPlans } from '@/hooks/billing/useUpgradePrompt';
-import { useUsage } from '@/hooks/billing/useUsage';
-import { useAction, useRequest } from '@/hooks/common/useAction';
+import { usePostNotesMutation, useSummarizeNotesMutation } from '@/hooks/notes/useNotes';
 import { spacing } from '@/theme/tokens';
 import { Button } from '../ui/Button';
 import { ThemedText } from '../ui/ThemedText';
 
 export function NotesActions({ callKey, isPosted }: { callKey: CallKey; isPosted: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { noteDrafts } = useSession();
-  const summarizeNotes = useRequest('summarizeNotes');
-  const postNotes = useRequest('postNotes');
   const { hasAiSummaries } = useEntitlements();
   const aiCredits = useUsage().data?.aiCredits;
   const canSummarize = useHasPermission('spendCredits');
   const openPlans = useOpenPlans();
-  const summarizeMutation = useAction(async () => {
-    await noteDrafts.flushDraft(callKey.callId);
-    const { outcome } = await summarizeNotes(callKey, SUMMARY_TIMEOUT_MS);
-    showToast({ text: t(`notes.summaryOutcomes.${outcome}`) });
-  });
-  const postMutation = useAction(async () => {
-    await noteDrafts.flushDraft(callKey.callId);
-    await postNotes(callKey);
-    showToast({ text: t('notes.postedNotice') });
-  });
+  const summarizeMutation = useSummarizeNotesMutation(callKey);
+  const postMutation = usePostNotesMutation(callKey);
 
   const requestSummary = (): void => {
     if (!hasAiSummaries) openPlans('aiSummaries', summarizeMutation.mutate);

@@ -9,8 +9,7 @@ import type { CallKey } from '@domain/calls/call';
 import { formatDuration } from '@domain/media/formatMedia';
 import type { TranscriptSegment } from '@domain/notes/meetingNotes';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
-import { useLiveQuery } from '@/hooks/common/useLiveQuery';
-import { createTranscriptSource } from '@/services/notes/notesSources';
+import { useTranscript } from '@/hooks/notes/useNotes';
 import { spacing } from '@/theme/tokens';
 import { getParagraphStyle } from '@/utils/bidiText';
 import { formatTime } from '@/utils/formatDate';
@@ -52,7 +51,7 @@ function SegmentRow({ segment: { id, speakerId, text, startedAt } }: { segment: 
 
 export function LiveTranscriptPanel({ callKey }: { callKey: CallKey }): ReactElement {
   const { t } = useTranslation();
-  const { data: segments = [] } = useLiveQuery(createTranscriptSource(callKey, LIVE_SEGMENT_COUNT));
+  const { data: segments = [] } = useTranscript(callKey, LIVE_SEGMENT_COUNT);
   return (
     <NotesPanel title={t('notes.liveTranscript')}>
       {segments.length === 0 && <ThemedText tone="secondaryText">{t('notes.listening')}</ThemedText>}
@@ -72,7 +71,7 @@ interface TranscriptListProps {
 
 export function TranscriptList({ callKey, transcribedSeconds, isLive }: TranscriptListProps): ReactElement {
   const { t } = useTranslation();
-  const { data: segments, error } = useLiveQuery(createTranscriptSource(callKey));
+  const { data: segments, error } = useTranscript(callKey);
   if (!segments) return <PendingState error={error} />;
   if (segments.length === 0) {
     return (

@@ -8,9 +8,9 @@ import type { CallKey } from '@domain/calls/call';
 import type { MeetingNotes } from '@domain/notes/meetingNotes';
 import { speechCaptureStore } from '@/context/speechCaptureStore';
 import { useHasPermission, useMemberDirectory } from '@/context/WorkspaceContext';
+import { useUsage } from '@/hooks/billing/useBillingRecords';
 import { useOpenPlans, useUpgradePrompt } from '@/hooks/billing/useUpgradePrompt';
-import { useUsage } from '@/hooks/billing/useUsage';
-import { useCallable } from '@/hooks/common/useAction';
+import { useSetTranscriptionMutation } from '@/hooks/notes/useNotes';
 import { formatError } from '@/utils/formatError';
 import { formatFirstName } from '@/utils/formatNames';
 import { formatTranscriptionTime } from '@/utils/formatPurchase';
@@ -25,7 +25,7 @@ export function TranscriptionControls({ callKey, notes }: { callKey: CallKey; no
   const captureError = useStore(speechCaptureStore, ({ error }) => error);
   const openPlans = useOpenPlans();
   const promptUpgrade = useUpgradePrompt();
-  const saveMutation = useCallable('setTranscription');
+  const saveMutation = useSetTranscriptionMutation();
   const canControl = useHasPermission('spendCredits');
   const isOn = notes.transcriptionStatus === 'on';
 

@@ -7,17 +7,15 @@ import { DomainError } from '@domain/common/errors';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { setSpeechCaptureError } from '@/context/speechCaptureStore';
-import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useCallState } from '@/hooks/calls/useCallState';
-import { useRequest } from '@/hooks/common/useAction';
-import { createMeetingNotesSource } from '@/services/notes/notesSources';
+import { useMeetingNotes, useTranscribeChunk } from '@/hooks/notes/useNotes';
 
 export function TranscriptionHost(): null {
   const { calls, userId } = useSession();
-  const transcribeChunk = useRequest('transcribeChunk');
+  const transcribeChunk = useTranscribeChunk();
   const callKey = useCallState((state) => state.callKey);
   const callStream = useCallState((state) => (state.isMuted ? null : state.localAudioStream));
-  const status = useLiveQuery(callKey && createMeetingNotesSource(callKey)).data?.transcriptionStatus;
+  const status = useMeetingNotes(callKey).data?.transcriptionStatus;
 
   const previousStatus = useRef(status);
   useEffect(() => {

@@ -8,13 +8,12 @@ import { useServices } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useJoinCall } from '@/hooks/calls/useJoinCall';
 import { useIsAppActive } from '@/hooks/common/useLayout';
-import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useDesktopActivityReport } from '@/hooks/notifications/useDesktopActivityReport';
+import { useNotificationPageRefresh } from '@/hooks/notifications/useNotificationFeed';
 import { useOpenNotificationTarget } from '@/hooks/notifications/useOpenNotificationTarget';
 import { usePushStatus } from '@/hooks/notifications/usePushStatus';
 import { useTimeZoneUpdate } from '@/hooks/notifications/useTimeZoneUpdate';
 import { useUnreadPushes } from '@/hooks/notifications/useUnreadPushes';
-import { createNotificationPageSource } from '@/services/notifications/notificationStore';
 import { isTargetVisible } from '@/services/notifications/visibleTimelines';
 import { isolateText } from '@/utils/bidiText';
 
@@ -28,8 +27,7 @@ export function PushCoordinator(): null {
   const joinCall = useJoinCall();
   useUnreadPushes(status === 'granted');
   useTimeZoneUpdate();
-  // Keeps the cached first page current, so that deleted text leaves the device without a visit to the tab.
-  useLiveQuery(createNotificationPageSource(currentMember, 'all'));
+  useNotificationPageRefresh();
 
   useEffect(() => pushService.onTokenChange?.(refreshRegistration), [pushService, refreshRegistration]);
   useEffect(

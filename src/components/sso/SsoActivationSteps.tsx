@@ -4,10 +4,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getVerificationRecord, type SsoSetup } from '@domain/sso/ssoConnection';
-import { requestConfirmation } from '@/context/overlayStore';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useAction, useCallable, useRequest } from '@/hooks/common/useAction';
-import { requestSsoProof } from '@/hooks/sso/requestSsoProof';
+import { useSsoActivation } from '@/hooks/sso/useSsoSetup';
 import { Button } from '../ui/Button';
 import { NoticeBanner } from '../ui/NoticeBanner';
 import { TitledCard } from '../ui/TitledCard';
@@ -22,26 +20,11 @@ interface SsoActivationStepsProps {
 
 export function SsoActivationSteps({ setup, domain, onChanged }: SsoActivationStepsProps): ReactElement {
   const { t } = useTranslation();
-  const startSsoTest = useRequest('startSsoTest');
-  const completeSsoTest = useRequest('completeSsoTest');
-  const enableSso = useRequest('enableSso');
   const { id: workspaceId, ssoConfig } = useWorkspace();
   const record = getVerificationRecord(workspaceId, domain);
   const mode = ssoConfig ? 'update' : 'enable';
 
-  const verifyDomainMutation = useCallable('verifySsoDomain', onChanged);
-  const testSignIn = useAction(async () => {
-    const proof = await requestSsoProof((start) => startSsoTest({ ...start, workspaceId }));
-    await completeSsoTest({ ...proof, workspaceId });
-  }, onChanged);
-  const enableSsoMutation = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t(`sso.${mode}.question`),
-      description: t(`sso.${mode}.warning`),
-      confirmLabel: t(`sso.${mode}.action`),
-    });
-    if (isConfirmed) await enableSso({ workspaceId });
-  }, onChanged);
+  const { verifyDomainMutation, testSignInMutation, enableSsoMutation } = useSsoActivation(mode, onChanged);
 
   return (
     <>
@@ -58,7 +41,7 @@ export function SsoActivationSteps({ setup, domain, onChanged }: SsoActivationSt
             <Button
               label={t('sso.verifyDomain')}
               isLoading={verifyDomainMutation.isPending}
-              onPress={() => verifyDomainMutation.mutate({ workspaceId })}
+              onPress={() => verifyDomainMutation.mutate()}
             />
           </>
         )}
@@ -70,8 +53,8 @@ export function SsoActivationSteps({ setup, domain, onChanged }: SsoActivationSt
           <Button
             label={t('sso.runTest')}
             isDisabled={!setup.isDomainVerified}
-            isLoading={testSignIn.isPending}
-            onPress={testSignIn.mutate}
+            isLoading={testSignInMutation.isPending}
+            onPress={testSignInMutation.mutate}
           />
         )}
       </TitledCard>

@@ -11,9 +11,10 @@ import {
   type SsoConnectionInput,
 } from '@domain/sso/ssoConnection';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useRequest, useAction } from '@/hooks/common/useAction';
+import { useAction } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';
+import { useGetSsoSetup, useSaveSsoConnection } from '@/hooks/sso/useSsoSetup';
 import { pickMetadataFile } from '@/services/sso/pickMetadataFile';
 import { Button } from '../ui/Button';
 import { FieldFrame } from '../ui/FieldFrame';
@@ -59,8 +60,8 @@ interface SsoConnectionFormProps {
 
 export function SsoConnectionForm({ setup, onSaved }: SsoConnectionFormProps): ReactElement {
   const { t } = useTranslation();
-  const saveSsoConnection = useRequest('saveSsoConnection');
-  const getSsoSetup = useRequest('getSsoSetup');
+  const saveSsoConnection = useSaveSsoConnection();
+  const getSsoSetup = useGetSsoSetup();
   const workspaceId = useWorkspace().id;
   const form = useEditForm({
     schema: ssoConnectionInputSchema,

@@ -9,16 +9,11 @@ import { getConversationKey } from '@domain/conversations/conversation';
 import type { Task } from '@domain/tasks/task';
 import { isTaskOverdue, TASK_STATUSES, type TaskStatus } from '@domain/tasks/taskSummary';
 import { canPost, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
-import { usePagedLiveQuery } from '@/hooks/common/usePagedLiveQuery';
-import { useRecordPages, type RecordPages } from '@/hooks/tasks/useRecordPages';
+import type { RecordPages } from '@/hooks/tasks/useRecordPages';
 import { useTaskNavigation } from '@/hooks/tasks/useTaskNavigation';
+import { TASK_PAGE_SIZE, useConversationTasks, useOwnTasks, useTeamTasks } from '@/hooks/tasks/useTasks';
 import { useToday } from '@/hooks/tasks/useToday';
-import {
-  createConversationTasksSource,
-  createTaskListSource,
-  INITIAL_TASK_LIMIT,
-  type TaskFilter,
-} from '@/services/tasks/taskStore';
+import type { TaskFilter } from '@/services/tasks/taskStore';
 import { joinTexts } from '@/utils/bidiText';
 import { formatDay } from '@/utils/formatDate';
 import { formatMemberName } from '@/utils/formatNames';
@@ -27,8 +22,6 @@ import { FilterPills } from '../ui/FilterPills';
 import { groupByTitle, GroupedList, type RowGroup } from '../ui/GroupedList';
 import { EmptyState } from '../ui/StateViews';
 import { TaskRow } from './TaskRow';
-
-const TEAM_PAGE_SIZE = 50;
 
 type EmptyStateName = TaskFilter | 'team' | 'conversation';
 
@@ -61,7 +54,7 @@ function TaskGroups({ pages, grouping, emptyStateName, isInConversation, onAdd }
       return { id, items, title: joinTexts([name, isCounted && t('tasks.overdueCount', { count })]) };
     });
     // Sorting a list of several pages would move its rows whenever one arrives.
-    const isSorted = tasks.length < TEAM_PAGE_SIZE;
+    const isSorted = tasks.length < TASK_PAGE_SIZE;
     return isSorted ? groups.sort((left, right) => left.title.localeCompare(right.title)) : groups;
   };
   const { data: tasks } = pages;
@@ -88,12 +81,8 @@ function TaskGroups({ pages, grouping, emptyStateName, isInConversation, onAdd }
 }
 
 export function OwnTaskList({ filter }: { filter: TaskFilter }): ReactElement {
-  const { currentMember } = useMemberDirectory();
   const { openNewTask } = useTaskNavigation();
-  const pages = usePagedLiveQuery(
-    (taskLimit) => createTaskListSource(currentMember, filter, taskLimit),
-    INITIAL_TASK_LIMIT,
-  );
+  const pages = useOwnTasks(filter);
   return (
     <TaskGroups
       pages={pages}
@@ -106,7 +95,7 @@ export function OwnTaskList({ filter }: { filter: TaskFilter }): ReactElement {
 
 /** A null `ownerId` lists the tasks of all owners. */
 export function TeamTaskList({ ownerId }: { ownerId: string | null }): ReactElement {
-  const pages = useRecordPages('listTasks', { ownerId, pageSize: TEAM_PAGE_SIZE });
+  const pages = useTeamTasks(ownerId);
   return <TaskGroups pages={pages} grouping="owner" emptyStateName="team" />;
 }
 
@@ -114,10 +103,7 @@ export function ConversationTaskList({ conversation }: { conversation: Conversat
   const { t } = useTranslation();
   const { openNewTask } = useTaskNavigation();
   const [status, setStatus] = useState<TaskStatus>('open');
-  const pages = usePagedLiveQuery(
-    (taskLimit) => createConversationTasksSource(getConversationKey(conversation), status, taskLimit),
-    TEAM_PAGE_SIZE,
-  );
+  const pages = useConversationTasks(getConversationKey(conversation), status);
   return (
     <>
       <View style={styles.toolbar}>

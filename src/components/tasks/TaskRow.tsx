@@ -8,14 +8,12 @@ import { StyleSheet } from 'react-native';
 import { EMPTY_SOURCE_FIELDS } from '@domain/tasks/recordSource';
 import { getTaskKey, canEditTask, type Task } from '@domain/tasks/task';
 import { isTaskOverdue } from '@domain/tasks/taskSummary';
-import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useRecordSource } from '@/hooks/tasks/useRecordSource';
 import { useTaskNavigation } from '@/hooks/tasks/useTaskNavigation';
+import { useCacheTask } from '@/hooks/tasks/useTasks';
 import { useTaskToggle } from '@/hooks/tasks/useTaskToggle';
 import { useToday } from '@/hooks/tasks/useToday';
-import type { LiveResult } from '@/services/common/liveQueries';
-import { createTaskSource } from '@/services/tasks/taskStore';
 import { MIN_TOUCH_SIZE, radii } from '@/theme/tokens';
 import { formatDueDate } from '@/utils/formatDueDate';
 import { formatMemberName } from '@/utils/formatNames';
@@ -51,17 +49,14 @@ interface TaskRowProps {
 
 export function TaskRow({ task, knownSource }: TaskRowProps): ReactElement {
   const { t } = useTranslation();
-  const { queryClient } = useSession();
+  const cacheTask = useCacheTask();
   const { membersById } = useMemberDirectory();
   const { openTask } = useTaskNavigation();
   const today = useToday();
   const { id, title, ownerId, dueAt, status, recurrence } = task;
   const source = useRecordSource(knownSource === 'all' ? { ...task, ...EMPTY_SOURCE_FIELDS } : task);
   const handleOpen = (): void => {
-    // The form starts from the row's data, so it opens at once, and offline too.
-    queryClient.setQueryData<LiveResult<Task>>(createTaskSource(getTaskKey(task)).key, (result) =>
-      result?.isSynchronized ? result : { data: task },
-    );
+    cacheTask(task);
     openTask(getTaskKey(task));
   };
 

@@ -11,7 +11,8 @@ import { requestConfirmation } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { copyToClipboard } from '@/hooks/common/copyToClipboard';
-import { useAction, useCallable } from '@/hooks/common/useAction';
+import { useAction } from '@/hooks/common/useAction';
+import { useRevokeInviteMutation } from '@/hooks/workspaces/useInvitations';
 import { spacing } from '@/theme/tokens';
 import { joinTexts } from '@/utils/bidiText';
 import { formatDateTime } from '@/utils/formatDate';
@@ -23,7 +24,7 @@ export function InviteCard({ invite, onRevoked }: { invite: Invite; onRevoked: (
   const { t } = useTranslation();
   const { webUrl } = useServices();
   const { id: workspaceId, name } = useWorkspace();
-  const revokeMutation = useCallable('revokeInvite', onRevoked);
+  const revokeMutation = useRevokeInviteMutation(onRevoked);
   const { allowedDomains, maxUseCount, useCount = 0 } = invite;
   const code = formatTypedCode(invite.code);
   const link = formatInviteLink(webUrl, invite.code);

@@ -1,7 +1,7 @@
 // ─── WorkspaceScope ──────────────────────────────────────────────────────────
 // Loads a workspace with its members and conversations, and supplies them to the screens.
 
-import { Suspense, useLayoutEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { Suspense, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { createStore } from 'zustand';
 import { useServices, useSession } from '@/context/ServicesContext';
@@ -11,13 +11,7 @@ import {
   WorkspaceContext,
   type ConversationList,
 } from '@/context/WorkspaceContext';
-import { useLiveQuery } from '@/hooks/common/useLiveQuery';
-import { useLiveConversationList } from '@/hooks/conversations/useLiveConversationList';
-import { useBlockedUserIds } from '@/hooks/moderation/useBlockedUserIds';
-import { useStartedMemberStore } from '@/hooks/people/useStartedMemberStore';
-import { useCacheExpiry } from '@/hooks/retention/useCacheExpiry';
-import { createSavedMessagesSource } from '@/services/saved/savedMessageStore';
-import { createOwnMemberSource, createWorkspaceSource } from '@/services/workspaces/workspaceSources';
+import { useWorkspaceData } from '@/hooks/workspaces/useWorkspaceData';
 import { createLazyView } from '@/utils/lazyComponents';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { PendingState } from '../ui/StateViews';
@@ -34,23 +28,8 @@ function ConversationListProvider({ list, children }: { list: ConversationList; 
 
 export function WorkspaceScope({ workspaceId, children }: { workspaceId: string; children: ReactNode }): ReactElement {
   const { crashReporter } = useServices();
-  const { userId, restartConnection } = useSession();
-  // Subscribed first, so that the blocks arrive before the content that they hide.
-  const blockedUserIds = useBlockedUserIds(workspaceId);
-  const { data: workspace, error } = useLiveQuery(createWorkspaceSource(workspaceId));
-  const currentMember = useLiveQuery(createOwnMemberSource(workspaceId, userId)).data;
-  const store = useStartedMemberStore(workspaceId, currentMember);
-  const directory = useMemo(
-    () => store && currentMember && { store, currentMember, blockedUserIds },
-    [blockedUserIds, currentMember, store],
-  );
-  useLayoutEffect(() => {
-    if (currentMember) store?.addMember(currentMember);
-  }, [currentMember, store]);
-  const conversationList = useLiveConversationList(workspaceId, directory?.currentMember.role, blockedUserIds);
-  useCacheExpiry(workspaceId, workspace?.retentionPolicy, conversationList?.conversations);
-  // Every message menu needs this source. Retaining it here means that opening a conversation does not read it again.
-  useLiveQuery(conversationList ? createSavedMessagesSource(workspaceId, userId) : null);
+  const { restartConnection } = useSession();
+  const { workspace, directory, conversationList, error } = useWorkspaceData(workspaceId);
 
   if (!workspace || !directory || !conversationList) {
     return (

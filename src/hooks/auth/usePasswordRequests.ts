@@ -1,5 +1,5 @@
-// ─── usePasswordRequests ────────────────────────────────────────────────────
-// Sign-up, email verification and password reset for a password account. Each request rejects on failure.
+// ─── usePasswordRequests ─────────────────────────────────────────────────────
+// Sign-up, email verification, and the change or reset of a password. Each request rejects on failure.
 
 import { useServices } from '@/context/ServicesContext';
 import {
@@ -8,6 +8,7 @@ import {
   signUpWithPassword,
   type PasswordCredentials,
 } from '@/services/auth/passwordAuth';
+import { useRequest, type RequestFunction } from '../common/useAction';
 
 interface PasswordRequests {
   signUpWithPassword: (account: PasswordCredentials & { displayName: string }) => ReturnType<typeof signUpWithPassword>;
@@ -22,4 +23,8 @@ export function usePasswordRequests(): PasswordRequests {
     resendVerificationEmail: (credentials) => resendVerificationEmail(firebase, credentials),
     requestPasswordReset: (email) => requestPasswordReset(firebase, email),
   };
+}
+
+export function useChangePassword(): RequestFunction<'changePassword'> {
+  return useRequest('changePassword');
 }

@@ -1,12 +1,12 @@
 // ─── useSignOut ──────────────────────────────────────────────────────────────
-// Signs out after a confirmation that names the unsent messages.
+// Signs out after a confirmation that names the unsent messages, or revokes the sessions of other devices.
 
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '@/context/overlayStore';
 import { useServices, useSession } from '@/context/ServicesContext';
 import { isUnsentWork } from '@/services/outbox/outboxEntry';
-import { useAction } from '../common/useAction';
+import { useAction, useCallable, useRequest, type CallableMutation, type RequestFunction } from '../common/useAction';
 
 export function useSignOut(): UseMutationResult<void, Error, void> {
   const { t } = useTranslation();
@@ -22,4 +22,12 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
     });
     if (isConfirmed) await sessionController.signOut();
   });
+}
+
+export function useRevokeSessionMutation(): CallableMutation<'revokeSession'> {
+  return useCallable('revokeSession');
+}
+
+export function useRevokeAccountSessions(): RequestFunction<'revokeAccountSessions'> {
+  return useRequest('revokeAccountSessions');
 }

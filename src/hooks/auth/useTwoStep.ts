@@ -1,5 +1,5 @@
 // ─── useTwoStep ──────────────────────────────────────────────────────────────
-// The setup of two-step verification, and the state of its recovery codes.
+// Two-step verification: its setup, its recovery codes, and the second step of a sign-in.
 
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -10,6 +10,7 @@ import { useSession } from '@/context/ServicesContext';
 import { ACCOUNT_SCOPE } from '@/services/common/liveQueries';
 import { normalizeError } from '@/services/common/normalizeError';
 import { callFunction } from '@/services/common/requests';
+import { useCallable, useRequest, type CallableMutation, type RequestFunction } from '../common/useAction';
 import { useIsScreenVisible } from '../common/useLayout';
 import { useCurrentUser } from './useCurrentUser';
 
@@ -80,4 +81,18 @@ export function useRecoveryCodes(): RecoveryCodesState {
       }
     },
   };
+}
+
+export function useDisableTwoStep(): RequestFunction<'disableTwoStep'> {
+  return useRequest('disableTwoStep');
+}
+
+export function useCompleteSecondStep(): RequestFunction<'completeSecondStep'> {
+  return useRequest('completeSecondStep');
+}
+
+export function useConfirmRecoveryCodesSavedMutation(
+  onSuccess?: () => unknown,
+): CallableMutation<'confirmRecoveryCodesSaved'> {
+  return useCallable('confirmRecoveryCodesSaved', onSuccess);
 }

@@ -8,6 +8,18 @@ import { showErrorToast } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
 import { callFunction } from '@/services/common/requests';
 
+/** Rejects on failure. */
+export type RequestFunction<Name extends CallableName> = (
+  input: CallableInput<Name>,
+  timeoutMs?: number,
+) => Promise<CallableResponse<Name>>;
+/** Shows a failure as a toast. */
+export type CallableMutation<Name extends CallableName> = UseMutationResult<
+  CallableResponse<Name>,
+  Error,
+  CallableInput<Name>
+>;
+
 export function useAction<Result, Input = void>(
   runAction: (input: Input) => Promise<Result>,
   onSuccess?: (result: Result) => unknown,
@@ -20,9 +32,7 @@ export function useAction<Result, Input = void>(
 }
 
 /** Returns a function that calls the callable `name` and rejects on failure, for a caller that handles the error. */
-export function useRequest<Name extends CallableName>(
-  name: Name,
-): (input: CallableInput<Name>, timeoutMs?: number) => Promise<CallableResponse<Name>> {
+export function useRequest<Name extends CallableName>(name: Name): RequestFunction<Name> {
   const { firebase } = useServices();
   return useCallback((input, timeoutMs) => callFunction(firebase, name, input, timeoutMs), [firebase, name]);
 }
@@ -30,7 +40,7 @@ export function useRequest<Name extends CallableName>(
 export function useCallable<Name extends CallableName>(
   name: Name,
   onSuccess?: (response: CallableResponse<Name>) => unknown,
-): UseMutationResult<CallableResponse<Name>, Error, CallableInput<Name>> {
+): CallableMutation<Name> {
   const { firebase } = useServices();
   return useAction((input: CallableInput<Name>) => callFunction(firebase, name, input), onSuccess);
 }

@@ -8,10 +8,15 @@ import { useStore } from 'zustand';
 import type { Message, TimelineKey } from '@domain/messages/message';
 import { getMessagePolicy } from '@domain/messages/messageKinds';
 import { useSession } from '@/context/ServicesContext';
-import { useMemberDirectory } from '@/context/WorkspaceContext';
-import { buildMarkUnreadOperation, buildReadingOperation } from '@/services/conversations/readStates';
+import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
+import {
+  buildMarkUnreadOperation,
+  buildReadingOperation,
+  createReadStatesSource,
+} from '@/services/conversations/readStates';
 import { ReadTracker, type StoredReadState } from '@/services/conversations/readTracker';
 import type { MessageTimeline } from '@/services/messages/messageTimeline';
+import { useLiveQuery } from '../common/useLiveQuery';
 import { useSubmitOperation } from '../outbox/useSubmitOperation';
 
 const WRITE_INTERVAL_MS = 500;
@@ -70,4 +75,15 @@ export function useReadTracker(
   const openingPosition = useStore(tracker.store, (state) => state.openingPosition);
   const dividerPosition = useStore(tracker.store, (state) => state.dividerPosition);
   return { tracker, openingPosition, dividerPosition, markUnread };
+}
+
+export function useStoredReadPosition(conversation: ConversationListItem): {
+  readPosition: number;
+  isSynchronized: boolean;
+} {
+  const { userId } = useSession();
+  const { data, isSynchronized = false } = useLiveQuery(createReadStatesSource(conversation.workspaceId, userId));
+  // `conversation` changes one render after `isSynchronized`, when its cached position would pass for the server's.
+  const { readPosition } = data?.find(({ id }) => id === conversation.id) ?? conversation;
+  return { readPosition, isSynchronized };
 }

@@ -1,5 +1,5 @@
 // ─── useDecision ─────────────────────────────────────────────────────────────
-// Live decisions, and the tasks that belong to one.
+// Live decisions, the tasks that belong to one, and the requests that change one.
 
 import { sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +9,10 @@ import type { Task } from '@domain/tasks/task';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { createConversationDecisionsSource, createDecisionSource } from '@/services/decisions/decisionSources';
 import { createSourceTasksSource } from '@/services/tasks/taskStore';
+import { useRequest, type RequestFunction } from '../common/useAction';
 import { useLiveQuery } from '../common/useLiveQuery';
 import { usePagedLiveQuery, type PagedLiveResult } from '../common/usePagedLiveQuery';
+import { useRecordPages, type RecordPages } from '../tasks/useRecordPages';
 
 const INITIAL_DECISION_LIMIT = 40;
 
@@ -24,6 +26,10 @@ export function useConversationDecisions(
     INITIAL_DECISION_LIMIT,
     isListed,
   );
+}
+
+export function useWorkspaceDecisions(): RecordPages<Decision> {
+  return useRecordPages('listDecisions', {});
 }
 
 /** `decision` is null for one that is missing or unreadable, and undefined while it loads or without an id. */
@@ -50,4 +56,16 @@ export function useDecisionTasks(decision: Decision): Task[] {
     tasks.filter((task) => task.sourceLineId === sourceLineId),
     ['createdAt'],
   );
+}
+
+export function useCreateDecision(): RequestFunction<'createDecision'> {
+  return useRequest('createDecision');
+}
+
+export function useUpdateDecision(): RequestFunction<'updateDecision'> {
+  return useRequest('updateDecision');
+}
+
+export function useDeleteDecision(): RequestFunction<'deleteDecision'> {
+  return useRequest('deleteDecision');
 }

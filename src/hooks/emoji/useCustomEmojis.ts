@@ -1,11 +1,12 @@
 // ─── useCustomEmojis ─────────────────────────────────────────────────────────
-// The workspace's own emoji and their images.
+// The workspace's own emoji, their images, and the requests that add and remove one.
 
 import { useQuery } from '@tanstack/react-query';
 import type { CustomEmoji } from '@domain/emoji/customEmoji';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { createEmojiIndexSource, fetchEmojiImage } from '@/services/emoji/customEmojiStore';
+import { useCallable, useRequest, type CallableMutation, type RequestFunction } from '../common/useAction';
 import { useLiveQuery } from '../common/useLiveQuery';
 
 const NO_EMOJIS: CustomEmoji[] = [];
@@ -29,4 +30,12 @@ export function useCustomEmojiImage(name: string): string | null {
     staleTime: Infinity,
   });
   return data ?? null;
+}
+
+export function useAddCustomEmoji(): RequestFunction<'addCustomEmoji'> {
+  return useRequest('addCustomEmoji');
+}
+
+export function useRemoveCustomEmojiMutation(): CallableMutation<'removeCustomEmoji'> {
+  return useCallable('removeCustomEmoji');
 }

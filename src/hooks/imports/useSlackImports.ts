@@ -20,7 +20,7 @@ import type { LiveResult } from '@/services/common/liveQueries';
 import { callFunction } from '@/services/common/requests';
 import { archiveUploadStore, uploadChosenArchive } from '@/services/imports/archiveUpload';
 import { createImportsSource, createSkippedItemsSource } from '@/services/imports/importSources';
-import { useAction } from '../common/useAction';
+import { useAction, useCallable, type CallableMutation } from '../common/useAction';
 import { useLiveQuery } from '../common/useLiveQuery';
 import { usePagedLiveQuery, type PagedLiveResult } from '../common/usePagedLiveQuery';
 
@@ -72,4 +72,12 @@ export function useImportCancellation(slackImport: SlackImport): UseMutationResu
     if (upload?.importId === slackImport.id) upload.controller.abort();
     await callFunction(firebase, 'cancelImport', getImportKey(slackImport));
   });
+}
+
+export function useStartImportMutation(): CallableMutation<'startImport'> {
+  return useCallable('startImport');
+}
+
+export function useRetryImportFilesMutation(): CallableMutation<'retryImportFiles'> {
+  return useCallable('retryImportFiles');
 }

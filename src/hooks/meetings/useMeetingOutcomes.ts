@@ -9,9 +9,10 @@ import { listReviewSuggestions, type ReviewSuggestion } from '@domain/meetings/r
 import type { Task } from '@domain/tasks/task';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { createCallDecisionsSource } from '@/services/decisions/decisionSources';
-import { createMeetingNotesSource, createNoteSectionsSource } from '@/services/notes/notesSources';
+import { createNoteSectionsSource } from '@/services/notes/notesSources';
 import { createSourceTasksSource } from '@/services/tasks/taskStore';
 import { useLiveQuery } from '../common/useLiveQuery';
+import { useMeetingNotes } from '../notes/useNotes';
 
 export interface MeetingOutcomes {
   decisions: Decision[];
@@ -40,7 +41,7 @@ export function useReviewSuggestions(key: CallKey): ReviewSuggestion[] | undefin
   const { blockedUserIds } = useMemberDirectory();
   const outcomes = useMeetingOutcomes(key);
   const sections = useLiveQuery(createNoteSectionsSource(key)).data;
-  const notes = useLiveQuery(createMeetingNotesSource(key)).data;
+  const notes = useMeetingNotes(key).data;
   if (!sections || notes === undefined || !outcomes.isLoaded) return undefined;
   return listReviewSuggestions(
     sections.filter(({ id }) => !blockedUserIds.includes(id)),

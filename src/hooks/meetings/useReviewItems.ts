@@ -11,9 +11,9 @@ import { removeListMarker } from '@domain/notes/noteLines';
 import { buildTaskTitle } from '@domain/tasks/taskTitle';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory, useMemberStore } from '@/context/WorkspaceContext';
-import { createMeetingNotesSource, fetchNoteSections } from '@/services/notes/notesSources';
+import { fetchNoteSections } from '@/services/notes/notesSources';
 import { suggestTaskFields } from '@/services/tasks/suggestTaskFields';
-import { useLiveQuery } from '../common/useLiveQuery';
+import { useMeetingNotes } from '../notes/useNotes';
 import { useMeetingOutcomes } from './useMeetingOutcomes';
 
 export interface ReviewItem {
@@ -34,7 +34,7 @@ export function useReviewItems(call: Call): { items?: ReviewItem[]; error?: Erro
   const members = useMemberStore();
   const key = getCallKey(call);
   const outcomes = useMeetingOutcomes(key);
-  const notes = useLiveQuery(createMeetingNotesSource(key)).data;
+  const notes = useMeetingNotes(key).data;
 
   const buildItem = async ({ kind, line, text, isExplicit }: ReviewSuggestion): Promise<ReviewItem> => {
     const item = { kind, lineId: line.id, lineText: removeListMarker(line.text), isSelected: true };

@@ -20,12 +20,12 @@ import { useRootNavigation } from '../common/useRootNavigation';
 import { useStableCallback } from '../common/useStableCallback';
 import { useDecisionNavigation } from '../decisions/useDecisionNavigation';
 import { useEntryActions } from '../outbox/useEntryActions';
-import { usePinAction } from './usePinAction';
 import { useQuickReactions } from '../reactions/useQuickReactions';
 import { useReactionOperations } from '../reactions/useReactions';
 import { useSavedMessageActions } from '../saved/useSavedMessageActions';
 import { useTaskNavigation } from '../tasks/useTaskNavigation';
 import { useOpenThread } from '../threads/useOpenThread';
+import { usePinAction } from './usePins';
 import { useExcerptFormatter } from './usePreviewFormatter';
 import { getPlainText } from './useTextParser';
 

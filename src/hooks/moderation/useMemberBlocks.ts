@@ -1,12 +1,16 @@
 // ─── useMemberBlocks ─────────────────────────────────────────────────────────
-// The people whom the user has blocked, and the operation that blocks or unblocks one.
+// The blocks by and of the user, and the operation that blocks or unblocks a member.
 
 import { useTranslation } from 'react-i18next';
 import type { MemberBlock } from '@domain/moderation/memberBlock';
 import { requestConfirmation, showErrorToast } from '@/context/overlayStore';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import type { LiveResult } from '@/services/common/liveQueries';
-import { buildBlockOperation, createOwnBlocksSource } from '@/services/moderation/blockStore';
+import {
+  buildBlockOperation,
+  createIncomingBlockSource,
+  createOwnBlocksSource,
+} from '@/services/moderation/blockStore';
 import { formatMemberName } from '@/utils/formatNames';
 import { useLiveQuery } from '../common/useLiveQuery';
 import { useSubmitOperation } from '../outbox/useSubmitOperation';
@@ -44,4 +48,10 @@ export function useBlockControl(userId: string): BlockControl {
     });
   };
   return { name, isBlocked, toggleBlock: () => void confirmAndSave().catch(showErrorToast) };
+}
+
+/** The block of the user by `blockerId`. A null `blockerId` reads nothing. */
+export function useIncomingBlock(blockerId: string | null): LiveResult<MemberBlock | null> {
+  const { currentMember } = useMemberDirectory();
+  return useLiveQuery(blockerId === null ? null : createIncomingBlockSource(currentMember, blockerId));
 }

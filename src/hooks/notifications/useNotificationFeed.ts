@@ -22,7 +22,7 @@ import {
   type PageCursor,
 } from '@/services/notifications/notificationStore';
 import { useAction } from '../common/useAction';
-import { getLiveQueryOptions } from '../common/useLiveQuery';
+import { getLiveQueryOptions, useLiveQuery } from '../common/useLiveQuery';
 import { useQueuedWrites } from '../outbox/useQueuedWrites';
 import { useSubmitOperation } from '../outbox/useSubmitOperation';
 
@@ -99,4 +99,9 @@ export function useMarkAllNotificationsRead(): UseMutationResult<void, Error, vo
     const operations = await fetchMarkAllReadOperations(firebase, currentMember);
     await Promise.all(operations.map((operation) => submitOperation(operation)));
   });
+}
+
+/** Keeps the cached first page current, so that deleted text leaves the device without a visit to the tab. */
+export function useNotificationPageRefresh(): void {
+  useLiveQuery(createNotificationPageSource(useMemberDirectory().currentMember, 'all'));
 }

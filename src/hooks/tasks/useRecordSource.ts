@@ -5,9 +5,9 @@ import type { Call } from '@domain/calls/call';
 import { getConversationKey } from '@domain/conversations/conversation';
 import { getDiscussionKey, getSourceCallKey, getSourceLocation, type SourcedRecord } from '@domain/tasks/recordSource';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
-import { createCallSource } from '@/services/calls/callSource';
 import { createThreadSource } from '@/services/threads/threadSources';
 import { formatConversationTitle } from '@/utils/formatNames';
+import { useCall } from '../calls/useCall';
 import { useLiveQuery } from '../common/useLiveQuery';
 import { useRootNavigation } from '../common/useRootNavigation';
 import { useConversationLookup } from '../conversations/useConversation';
@@ -33,7 +33,7 @@ export function useRecordSource(record: SourcedRecord): ReadableSource | 'unread
   const { conversation, isUnavailable } = useConversationLookup(record.sourceConversationId, false);
   const callKey = conversation ? getSourceCallKey(record) : null;
   const threadKey = conversation ? getDiscussionKey(record) : null;
-  const call = useLiveQuery(callKey && createCallSource(callKey)).data ?? undefined;
+  const call = useCall(callKey).data ?? undefined;
   const replyCount = useLiveQuery(threadKey && createThreadSource(threadKey)).data?.replyCount ?? 0;
   if (!conversation) return record.sourceConversationId !== null && isUnavailable ? 'unreadable' : null;
 

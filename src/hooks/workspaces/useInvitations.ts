@@ -1,18 +1,19 @@
 // ─── useInvitations ──────────────────────────────────────────────────────────
-// The workspace's invite links and pending invitations, and an admin's actions on an invitation.
+// The workspace's invite links and pending invitations, and an admin's actions on them.
 
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { CallableResponse } from '@domain/callables';
 import { SECOND_MS } from '@domain/common/durations';
-import { formatInviteLink } from '@domain/workspaces/inviteCode';
 import type { Invitation } from '@domain/workspaces/inviteCallables';
+import { formatInviteLink } from '@domain/workspaces/inviteCode';
 import { requestConfirmation, showActionMenu, showToast, type MenuAction } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { callFunction } from '@/services/common/requests';
 import { copyToClipboard } from '../common/copyToClipboard';
+import { useCallable, useRequest, type CallableMutation, type RequestFunction } from '../common/useAction';
 import { useIsScreenVisible } from '../common/useLayout';
 
 const MAIL_STATUS_INTERVAL_MS = 5 * SECOND_MS;
@@ -82,4 +83,16 @@ export function useInvitationMenu(
         },
       ]),
     });
+}
+
+export function useCreateInvite(): RequestFunction<'createInvite'> {
+  return useRequest('createInvite');
+}
+
+export function useRevokeInviteMutation(onSuccess?: () => unknown): CallableMutation<'revokeInvite'> {
+  return useCallable('revokeInvite', onSuccess);
+}
+
+export function useCreateInvitations(): RequestFunction<'createInvitations'> {
+  return useRequest('createInvitations');
 }

@@ -1,10 +1,11 @@
 // ─── useWorkspaceEntry ───────────────────────────────────────────────────────
-// Opens the workspace of a request that adds one, or navigates to the sign-in that the request lacks.
+// Creates or joins a workspace, and then opens it, or navigates to the sign-in that the request lacks.
 
 import { useServices } from '@/context/ServicesContext';
 import { normalizeError } from '@/services/common/normalizeError';
 import { callFunction } from '@/services/common/requests';
 import { useSessionState } from '../auth/useSessionState';
+import { useRequest, type RequestFunction } from '../common/useAction';
 import { useRootNavigation } from '../common/useRootNavigation';
 
 type WorkspaceEntry = (request: Promise<{ workspaceId: string }>, inviteCode?: string) => Promise<void>;
@@ -39,4 +40,12 @@ export function useWorkspaceEntry(): WorkspaceEntry {
       });
     }
   };
+}
+
+export function useCreateWorkspace(): RequestFunction<'createWorkspace'> {
+  return useRequest('createWorkspace');
+}
+
+export function useJoinWorkspace(): RequestFunction<'joinWorkspace'> {
+  return useRequest('joinWorkspace');
 }

@@ -9,7 +9,7 @@ import { FilterInput } from '@/components/ui/FilterInput';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchedRowList } from '@/components/ui/SearchedRowList';
 import { EmptyState } from '@/components/ui/StateViews';
-import { useAppChange } from '@/hooks/apps/useApps';
+import { useAddAppToChannel } from '@/hooks/apps/useApps';
 import { useAction } from '@/hooks/common/useAction';
 import { useChannelSearch } from '@/hooks/conversations/useChannelSearch';
 import type { ScreenProps } from '@/types/navigation';
@@ -18,9 +18,9 @@ export function AppChannelPickerScreen({ navigation, route }: ScreenProps<'AppCh
   const { t } = useTranslation();
   const [filter, setFilter] = useState('');
   const { channels, ...search } = useChannelSearch(filter);
-  const changeApp = useAppChange();
+  const addAppToChannel = useAddAppToChannel();
   const addMutation = useAction(
-    (conversationId: string) => changeApp('addAppToChannel', { ...route.params, conversationId }),
+    (conversationId: string) => addAppToChannel({ ...route.params, conversationId }),
     () => navigation.popTo('AppDetails', route.params),
   );
   return (

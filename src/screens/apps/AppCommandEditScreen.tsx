@@ -10,7 +10,7 @@ import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { ListRow } from '@/components/ui/ListRow';
 import { requestConfirmation } from '@/context/overlayStore';
-import { useAppChange } from '@/hooks/apps/useApps';
+import { useGetAppDetails, useRemoveAppCommand, useSetAppCommand } from '@/hooks/apps/useApps';
 import { useAction } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';
@@ -24,7 +24,9 @@ interface CommandFormProps {
 
 function CommandForm({ appKey, app, commandName }: CommandFormProps): ReactElement {
   const { t } = useTranslation();
-  const changeApp = useAppChange();
+  const getAppDetails = useGetAppDetails();
+  const setAppCommand = useSetAppCommand();
+  const removeAppCommand = useRemoveAppCommand();
   const storedCommand = app.commands.find(({ name }) => name === commandName);
   const form = useEditForm({
     schema: appCommandSchema,
@@ -34,12 +36,12 @@ function CommandForm({ appKey, app, commandName }: CommandFormProps): ReactEleme
     fieldsByErrorCode: { 'app-command-taken': 'name' },
     onSubmit: async (values, changes) => {
       // An app is not live, so the untouched fields are read again.
-      const { commands } = await changeApp('getAppDetails', appKey);
+      const { commands } = await getAppDetails(appKey);
       const command = { ...values, ...commands.find(({ name }) => name === commandName), ...changes };
       const isRenamed = command.name !== commandName;
       if (isRenamed && commands.some(({ name }) => name === command.name)) throw new DomainError('app-command-taken');
-      await changeApp('setAppCommand', { ...appKey, ...command });
-      if (isRenamed && commandName) await changeApp('removeAppCommand', { ...appKey, name: commandName });
+      await setAppCommand({ ...appKey, ...command });
+      if (isRenamed && commandName) await removeAppCommand({ ...appKey, name: commandName });
       closeScreen();
     },
   });
@@ -52,7 +54,7 @@ function CommandForm({ appKey, app, commandName }: CommandFormProps): ReactEleme
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await changeApp('removeAppCommand', { ...appKey, name });
+    await removeAppCommand({ ...appKey, name });
     closeScreen();
   });
   const fieldProps = { control: form.control, onSubmitEditing: form.submitForm };

@@ -18,7 +18,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { requestConfirmation, showToast } from '@/context/overlayStore';
-import { useAppChange } from '@/hooks/apps/useApps';
+import { useDeleteApp, useRenameApp, useSetAppPicture } from '@/hooks/apps/useApps';
 import { useAction } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';
@@ -32,12 +32,14 @@ import { formatDateTime } from '@/utils/formatDate';
 function AppSettings({ appKey, app }: { appKey: AppKey; app: AppDetails }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const changeApp = useAppChange();
+  const renameApp = useRenameApp();
+  const deleteApp = useDeleteApp();
+  const setAppPicture = useSetAppPicture();
   const form = useEditForm({
     schema: appNameFieldsSchema,
     storedValues: { name: app.name },
     onSubmit: async (_values, { name }) => {
-      if (name !== undefined) await changeApp('renameApp', { ...appKey, name });
+      if (name !== undefined) await renameApp({ ...appKey, name });
       showToast({ text: t('common.saved') });
     },
   });
@@ -50,17 +52,14 @@ function AppSettings({ appKey, app }: { appKey: AppKey; app: AppDetails }): Reac
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await changeApp('deleteApp', appKey);
+    await deleteApp(appKey);
     closeScreen();
   });
   return (
     <>
       <View style={styles.identity}>
         <MemberAvatar userId={app.id} size={72} />
-        <ProfilePhotoButtons
-          userId={app.id}
-          savePhoto={(jpegBase64) => changeApp('setAppPicture', { ...appKey, jpegBase64 })}
-        />
+        <ProfilePhotoButtons userId={app.id} savePhoto={(jpegBase64) => setAppPicture({ ...appKey, jpegBase64 })} />
         <ThemedText variant="secondary" tone="secondaryText">
           {formatLastUse(app)}
         </ThemedText>

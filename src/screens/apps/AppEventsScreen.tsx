@@ -4,14 +4,14 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from '@domain/common/zod';
 import { APP_EVENT_TYPES, appUrlSchema, type AppDetails, type AppKey } from '@domain/apps/app';
+import * as z from '@domain/common/zod';
 import { AppScreenFrame } from '@/components/apps/AppScreenFrame';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { showToast } from '@/context/overlayStore';
-import { useAppChange } from '@/hooks/apps/useApps';
+import { useSetAppEvents } from '@/hooks/apps/useApps';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';
 import type { ScreenProps } from '@/types/navigation';
@@ -27,7 +27,7 @@ const eventFieldsSchema = z.object({
 
 function EventsForm({ appKey, app }: { appKey: AppKey; app: AppDetails }): ReactElement {
   const { t } = useTranslation();
-  const changeApp = useAppChange();
+  const setAppEvents = useSetAppEvents();
   const form = useEditForm({
     schema: eventFieldsSchema,
     storedValues: {
@@ -38,7 +38,7 @@ function EventsForm({ appKey, app }: { appKey: AppKey; app: AppDetails }): React
     fieldsByErrorCode: { 'app-url-unverified': 'eventUrl' },
     onSubmit: async (values) => {
       const eventTypes = APP_EVENT_TYPES.filter((eventType) => values[eventType]);
-      await changeApp('setAppEvents', { ...appKey, eventUrl: values.eventUrl || null, eventTypes });
+      await setAppEvents({ ...appKey, eventUrl: values.eventUrl || null, eventTypes });
       showToast({ text: t('common.saved') });
       closeScreen();
     },

@@ -14,7 +14,7 @@ import { PendingState } from '@/components/ui/StateViews';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useAppChange, useAppList } from '@/hooks/apps/useApps';
+import { useAppList, useCreateApp } from '@/hooks/apps/useApps';
 import { useSchemaForm, type SchemaForm } from '@/hooks/common/useSchemaForm';
 import type { ScreenProps } from '@/types/navigation';
 import { formatLastUse } from '@/utils/formatApp';
@@ -23,12 +23,12 @@ export function AppListScreen({ navigation }: ScreenProps<'AppList'>): ReactElem
   const { t } = useTranslation();
   const { id: workspaceId, name } = useWorkspace();
   const { data: apps, error, refetch } = useAppList();
-  const changeApp = useAppChange();
+  const createApp = useCreateApp();
   const form: SchemaForm<{ name: string }, { name: string }> = useSchemaForm({
     schema: appNameFieldsSchema,
     defaultValues: { name: '' },
     onSubmit: async (fields) => {
-      const { appId } = await changeApp('createApp', { workspaceId, ...fields });
+      const { appId } = await createApp({ workspaceId, ...fields });
       form.reset();
       navigation.navigate('AppDetails', { workspaceId, appId });
     },

@@ -11,8 +11,8 @@ import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { ThemedText } from '@/components/ui/ThemedText';
+import { useExchangeLoginCode } from '@/hooks/auth/useLoginCode';
 import { useSignInCompletion } from '@/hooks/auth/useSignInCompletion';
-import { useRequest } from '@/hooks/common/useAction';
 import { describeDevice } from '@/services/auth/deviceDescription';
 import { isConnectionError } from '@/services/common/normalizeError';
 import { spacing } from '@/theme/tokens';
@@ -21,7 +21,7 @@ import { formatError } from '@/utils/formatError';
 export function LoginCodeScannerScreen(): ReactElement {
   const { t } = useTranslation();
   const completeSignIn = useSignInCompletion();
-  const exchangeLoginCode = useRequest('exchangeLoginCode');
+  const exchangeLoginCode = useExchangeLoginCode();
   const lastScanRef = useRef({ text: '', isPending: false });
   const exchangeCodeMutation = useMutation({
     mutationFn: async (text: string) => {

@@ -18,7 +18,7 @@ import { TitledCard } from '@/components/ui/TitledCard';
 import { useSession } from '@/context/ServicesContext';
 import { useLoginCode } from '@/hooks/auth/useLoginCode';
 import { useSessionGrants } from '@/hooks/auth/useSessionGrants';
-import { useCallable } from '@/hooks/common/useAction';
+import { useRevokeSessionMutation } from '@/hooks/auth/useSignOut';
 import { useRemainingSeconds } from '@/hooks/common/useRemainingSeconds';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { spacing } from '@/theme/tokens';
@@ -55,7 +55,7 @@ function LoginCodeFlow({ sessions }: Pick<SessionGrants, 'sessions'>): ReactElem
   const navigation = useRootNavigation();
   const { sessionId: currentSessionId } = useSession();
   const [knownSessionIds, setKnownSessionIds] = useState(() => Object.keys(sessions));
-  const revokeMutation = useCallable('revokeSession');
+  const revokeMutation = useRevokeSessionMutation();
   const issuedEntries = Object.entries(sessions).filter(
     ([sessionId, { issuerSessionId }]) => issuerSessionId === currentSessionId && !knownSessionIds.includes(sessionId),
   );

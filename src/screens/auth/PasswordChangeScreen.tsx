@@ -10,8 +10,8 @@ import { ReauthenticationFields } from '@/components/auth/ReauthenticationFields
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { showToast } from '@/context/overlayStore';
+import { useChangePassword } from '@/hooks/auth/usePasswordRequests';
 import { useReauthentication } from '@/hooks/auth/useReauthentication';
-import { useRequest } from '@/hooks/common/useAction';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -19,7 +19,7 @@ const passwordChangeSchema = securityCallables.changePassword.request.pick({ new
 
 export function PasswordChangeScreen({ navigation }: ScreenProps<'PasswordChange'>): ReactElement {
   const { t } = useTranslation();
-  const requestChangePassword = useRequest('changePassword');
+  const requestChangePassword = useChangePassword();
   const reauthenticationState = useReauthentication();
   const form = useSchemaForm({
     schema: passwordChangeSchema,

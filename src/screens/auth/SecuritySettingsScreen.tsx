@@ -18,8 +18,9 @@ import { useSession } from '@/context/ServicesContext';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useIsAppLockEnabled } from '@/hooks/auth/useIsAppLocked';
 import { useSessionGrants } from '@/hooks/auth/useSessionGrants';
+import { useRevokeAccountSessions } from '@/hooks/auth/useSignOut';
 import { useRecoveryCodes } from '@/hooks/auth/useTwoStep';
-import { useAction, useRequest } from '@/hooks/common/useAction';
+import { useAction } from '@/hooks/common/useAction';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { saveAppLock } from '@/services/auth/appLock';
 import { formatDevice } from '@/utils/formatDevice';
@@ -28,7 +29,7 @@ import { formatDevice } from '@/utils/formatDevice';
 function OtherSessionList({ sessions }: Pick<SessionGrants, 'sessions'>): ReactElement {
   const { t } = useTranslation();
   const { sessionId: currentSessionId } = useSession();
-  const revokeAccountSessions = useRequest('revokeAccountSessions');
+  const revokeAccountSessions = useRevokeAccountSessions();
   const entries = Object.entries(sessions)
     .filter(([sessionId]) => sessionId !== currentSessionId)
     .sort(([, left], [, right]) => right.createdAt - left.createdAt);

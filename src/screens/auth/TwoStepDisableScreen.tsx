@@ -7,12 +7,12 @@ import { ReauthenticationCard } from '@/components/auth/ReauthenticationCard';
 import { TwoStepGate } from '@/components/auth/TwoStepGate';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { showToast } from '@/context/overlayStore';
-import { useRequest } from '@/hooks/common/useAction';
+import { useDisableTwoStep } from '@/hooks/auth/useTwoStep';
 import type { ScreenProps } from '@/types/navigation';
 
 export function TwoStepDisableScreen({ navigation }: ScreenProps<'TwoStepDisable'>): ReactElement {
   const { t } = useTranslation();
-  const disableTwoStep = useRequest('disableTwoStep');
+  const disableTwoStep = useDisableTwoStep();
   return (
     <DetailScreen title={t('security.twoStep')}>
       <TwoStepGate>

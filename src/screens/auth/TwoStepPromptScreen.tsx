@@ -3,9 +3,9 @@
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import * as z from '@domain/common/zod';
 import { useStore } from 'zustand';
 import { recoveryCodeSchema, totpCodeSchema } from '@domain/auth/twoStep';
+import * as z from '@domain/common/zod';
 import { formatDuration } from '@domain/media/formatMedia';
 import { TotpCodeField } from '@/components/auth/TotpCodeField';
 import { Button } from '@/components/ui/Button';
@@ -14,7 +14,7 @@ import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { EmptyState } from '@/components/ui/StateViews';
 import { useSignInCompletion } from '@/hooks/auth/useSignInCompletion';
-import { useRequest } from '@/hooks/common/useAction';
+import { useCompleteSecondStep } from '@/hooks/auth/useTwoStep';
 import { useRemainingSeconds } from '@/hooks/common/useRemainingSeconds';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { signInChallengeStore } from '@/services/auth/signInChallengeStore';
@@ -36,7 +36,7 @@ function handleChallengeError(error: unknown): void {
 function CodeForm({ codeKind, challengeToken }: { codeKind: CodeKind; challengeToken: string }): ReactElement {
   const { t } = useTranslation();
   const completeSignIn = useSignInCompletion();
-  const completeSecondStep = useRequest('completeSecondStep');
+  const completeSecondStep = useCompleteSecondStep();
   const form = useSchemaForm({
     schema: FORM_SCHEMAS[codeKind],
     defaultValues: { code: '' },

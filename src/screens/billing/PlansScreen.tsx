@@ -17,11 +17,9 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { PendingState } from '@/components/ui/StateViews';
 import { upgradeRequestStore } from '@/context/upgradeRequestStore';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { usePurchaseHistory, useUsage } from '@/hooks/billing/useBillingRecords';
 import { useLatestExpiryTime, useEntitlements } from '@/hooks/billing/useEntitlements';
-import { useUsage } from '@/hooks/billing/useUsage';
-import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
-import { createPurchaseHistorySource } from '@/services/billing/billingSources';
 
 const PAGE_SIZE = 20;
 
@@ -56,7 +54,7 @@ function PurchaseHistory(): ReactElement {
   // These stay on screen while the next page loads.
   const [previousPurchases, setPreviousPurchases] = useState<Purchase[]>([]);
   const maxCount = previousPurchases.length + PAGE_SIZE;
-  const { data, error } = useLiveQuery(createPurchaseHistorySource(useWorkspace().id, maxCount));
+  const { data, error } = usePurchaseHistory(maxCount);
   const purchases = data ?? previousPurchases;
   const time = useLatestExpiryTime(purchases);
   return (

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { MemberPicker } from '@/components/workspaces/MemberPicker';
-import { useCallable } from '@/hooks/common/useAction';
+import { useAddChannelMembersMutation } from '@/hooks/conversations/useConversationChanges';
 import { useConversationMembers } from '@/hooks/conversations/useConversationMembers';
 import { useActiveMemberCount } from '@/hooks/people/useMemberSearch';
 import type { ScreenProps } from '@/types/navigation';
@@ -19,7 +19,7 @@ export function AddChannelMembersScreen({
   const { data, error } = useConversationMembers(params);
   const memberIds = new Set(data);
   const includesAllMembers = useActiveMemberCount() <= memberIds.size;
-  const addMutation = useCallable('addChannelMembers', () => navigation.goBack());
+  const addMutation = useAddChannelMembersMutation(() => navigation.goBack());
   return (
     <DetailScreen title={t('conversations.addPeople')} isScrollable={false}>
       {!data && <PendingState error={error} />}

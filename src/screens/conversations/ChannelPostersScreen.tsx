@@ -8,14 +8,14 @@ import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { PendingState } from '@/components/ui/StateViews';
 import { MemberPicker } from '@/components/workspaces/MemberPicker';
-import { useCallable } from '@/hooks/common/useAction';
+import { useSetChannelPolicyMutation } from '@/hooks/conversations/useConversationChanges';
 import { useConversationMembers } from '@/hooks/conversations/useConversationMembers';
 import type { ScreenProps } from '@/types/navigation';
 
 export function ChannelPostersScreen({ navigation, route: { params } }: ScreenProps<'ChannelPosters'>): ReactElement {
   const { t } = useTranslation();
   const { data: memberIds, error } = useConversationMembers(params);
-  const saveMutation = useCallable('setChannelPolicy', () => navigation.isFocused() && navigation.goBack());
+  const saveMutation = useSetChannelPolicyMutation(() => navigation.isFocused() && navigation.goBack());
   return (
     <ConversationGate conversationId={params.conversationId}>
       {({ name, posterIds }) => (

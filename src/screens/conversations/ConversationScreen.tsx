@@ -13,12 +13,10 @@ import { MeetingList } from '@/components/meetings/MeetingList';
 import { TimelinePane } from '@/components/messages/TimelinePane';
 import { ConversationTaskList } from '@/components/tasks/TaskList';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { useSession } from '@/context/ServicesContext';
 import { getReadPosition, type ConversationListItem } from '@/context/WorkspaceContext';
-import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
-import { createReadStatesSource } from '@/services/conversations/readStates';
+import { useStoredReadPosition } from '@/hooks/conversations/useReadTracker';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 
 /** The tabs after Messages. */
@@ -38,10 +36,7 @@ function ConversationView({ conversation, params }: ConversationViewProps): Reac
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const name = useConversationTitle(conversation);
-  const { userId } = useSession();
-  const { data, isSynchronized = false } = useLiveQuery(createReadStatesSource(conversation.workspaceId, userId));
-  // `conversation` changes one render after `isSynchronized`, when its cached position would pass for the server's.
-  const { readPosition } = data?.find(({ id }) => id === conversation.id) ?? conversation;
+  const { readPosition, isSynchronized } = useStoredReadPosition(conversation);
   return (
     <ScreenFrame>
       <ConversationHeader conversation={conversation} />

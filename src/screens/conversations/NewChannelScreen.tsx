@@ -7,12 +7,12 @@ import { ChannelDetailsForm } from '@/components/conversations/ChannelDetailsFor
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useRequest } from '@/hooks/common/useAction';
+import { useCreateChannel } from '@/hooks/conversations/useConversationChanges';
 import { useCreatedConversationRedirect } from '@/hooks/conversations/useCreatedConversationRedirect';
 
 export function NewChannelScreen(): ReactElement {
   const { t } = useTranslation();
-  const createChannel = useRequest('createChannel');
+  const createChannel = useCreateChannel();
   const workspaceId = useWorkspace().id;
   const redirectToConversation = useCreatedConversationRedirect();
   const [isPrivate, setIsPrivate] = useState(false);

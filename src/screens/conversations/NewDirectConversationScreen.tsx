@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { MemberPicker } from '@/components/workspaces/MemberPicker';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useCallable } from '@/hooks/common/useAction';
+import { useOpenDirectConversationMutation } from '@/hooks/conversations/useConversationChanges';
 import { useCreatedConversationRedirect } from '@/hooks/conversations/useCreatedConversationRedirect';
 
 export function NewDirectConversationScreen(): ReactElement {
   const { t } = useTranslation();
   const workspaceId = useWorkspace().id;
-  const openConversationMutation = useCallable('openDirectConversation', useCreatedConversationRedirect());
+  const openConversationMutation = useOpenDirectConversationMutation(useCreatedConversationRedirect());
   return (
     <DetailScreen title={t('conversations.newDirect')} isScrollable={false}>
       <MemberPicker

@@ -22,10 +22,9 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { canPost, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
-import { useRequest } from '@/hooks/common/useAction';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
-import { useDecision, useDecisionTasks } from '@/hooks/decisions/useDecision';
+import { useDecision, useDecisionTasks, useDeleteDecision } from '@/hooks/decisions/useDecision';
 import { useRefreshRecordPages } from '@/hooks/tasks/useRecordPages';
 import { useTaskNavigation } from '@/hooks/tasks/useTaskNavigation';
 import { radii, spacing } from '@/theme/tokens';
@@ -86,7 +85,7 @@ function DecisionView({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const requestDeleteDecision = useRequest('deleteDecision');
+  const requestDeleteDecision = useDeleteDecision();
   const { currentMember, membersById, blockedUserIds } = useMemberDirectory();
   const refreshPages = useRefreshRecordPages();
   const { statement, authorId, creatorId, decidedAt, createdAt, replacedById } = decision;

@@ -15,10 +15,9 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ErrorState, PendingState } from '@/components/ui/StateViews';
 import { showToast } from '@/context/overlayStore';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
-import { useRequest } from '@/hooks/common/useAction';
-import { useLiveQuery } from '@/hooks/common/useLiveQuery';
+import { useCall } from '@/hooks/calls/useCall';
+import { useCreateDecision, useUpdateDecision } from '@/hooks/decisions/useDecision';
 import { useProvidedTitle, usePrefilledTitle } from '@/hooks/tasks/usePrefilledTitle';
-import { createCallSource } from '@/services/calls/callSource';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 
 interface NewDecisionProps {
@@ -33,7 +32,7 @@ function NewDecisionForm({
   decidedAt,
 }: NewDecisionProps & { text: string; decidedAt: number }): ReactElement {
   const { t } = useTranslation();
-  const requestCreateDecision = useRequest('createDecision');
+  const requestCreateDecision = useCreateDecision();
   const createDecision = async (fields: DecisionFields): Promise<void> => {
     const source = pick(params, ['conversationId', 'messageId', 'callId', 'lineId']);
     await requestCreateDecision({ workspaceId: params.workspaceId, source, fields });
@@ -60,7 +59,7 @@ function MessageDecisionForm({ messageId, ...props }: NewDecisionProps & { messa
 
 function LineDecisionForm({ callId, ...props }: NewDecisionProps & { callId: string }): ReactElement {
   const text = useProvidedTitle(props.params) ?? '';
-  const { data: call, error } = useLiveQuery(createCallSource({ ...props.params, callId }));
+  const { data: call, error } = useCall({ ...props.params, callId });
   if (!call) return <PendingState error={call === null ? new DomainError('not-found') : error} />;
   return <NewDecisionForm {...props} text={text} decidedAt={call.startedAt} />;
 }
@@ -87,7 +86,7 @@ export function NewDecisionScreen({ route: { params } }: ScreenProps<'NewDecisio
 
 export function DecisionEditScreen({ route: { params } }: ScreenProps<'DecisionEdit'>): ReactElement {
   const { t } = useTranslation();
-  const updateDecision = useRequest('updateDecision');
+  const updateDecision = useUpdateDecision();
   return (
     <DecisionGate decisionId={params.decisionId} title={t('decisions.edit')}>
       {(decision, conversation) => (

@@ -15,8 +15,7 @@ import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { requestConfirmation } from '@/context/overlayStore';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useCallable } from '@/hooks/common/useAction';
-import { useCustomEmojis } from '@/hooks/emoji/useCustomEmojis';
+import { useCustomEmojis, useRemoveCustomEmojiMutation } from '@/hooks/emoji/useCustomEmojis';
 
 const IMAGE_SIZE = 32;
 /** Each row reads its image. */
@@ -27,7 +26,7 @@ export function CustomEmojiScreen(): ReactElement {
   const workspaceId = useWorkspace().id;
   const { emojis, error } = useCustomEmojis();
   const [filter, setFilter] = useState('');
-  const removeMutation = useCallable('removeCustomEmoji');
+  const removeMutation = useRemoveCustomEmojiMutation();
   const matches = sortBy(emojis ?? [], ['name']).filter(({ name }) => matchesNameFilter(`:${name}:`, filter));
 
   const confirmRemoval = async (name: string): Promise<void> => {

@@ -18,16 +18,20 @@ import { PendingState } from '@/components/ui/StateViews';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { TitledCard } from '@/components/ui/TitledCard';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useCallable } from '@/hooks/common/useAction';
 import { useWakeLock } from '@/hooks/common/useWakeLock';
-import { useArchiveUpload, useSentBytes, useSlackImports } from '@/hooks/imports/useSlackImports';
+import {
+  useArchiveUpload,
+  useRetryImportFilesMutation,
+  useSentBytes,
+  useSlackImports,
+} from '@/hooks/imports/useSlackImports';
 import { formatDateTime, formatDate } from '@/utils/formatDate';
 import { formatError } from '@/utils/formatError';
 
 /** The counts of an import, and the items that it skipped. */
 function ImportReport({ slackImport }: { slackImport: SlackImport }): ReactElement {
   const { t } = useTranslation();
-  const retryMutation = useCallable('retryImportFiles');
+  const retryMutation = useRetryImportFilesMutation();
   const { status, fileName, addedMessageCount, addedFileCount, updatedMessageCount, skipCounts, expiresAt } =
     slackImport;
   const importKey = getImportKey(slackImport);

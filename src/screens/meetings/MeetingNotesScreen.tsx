@@ -6,6 +6,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { isUserInCall, type CallKey } from '@domain/calls/call';
 import { DomainError } from '@domain/common/errors';
+import * as z from '@domain/common/zod';
 import { getConversationKey, type ConversationKey } from '@domain/conversations/conversation';
 import { meetingTitleSchema } from '@domain/meetings/meetingCallables';
 import { createEmptyNotes } from '@domain/notes/meetingNotes';
@@ -23,28 +24,26 @@ import { ErrorState } from '@/components/ui/StateViews';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
+import { useCall } from '@/hooks/calls/useCall';
 import { useCallState } from '@/hooks/calls/useCallState';
 import { useJoinCall } from '@/hooks/calls/useJoinCall';
-import { useRequest } from '@/hooks/common/useAction';
 import { useEditForm } from '@/hooks/common/useEditForm';
 import { useIsWideLayout } from '@/hooks/common/useLayout';
-import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useStableCallback } from '@/hooks/common/useStableCallback';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
-import { createCallSource } from '@/services/calls/callSource';
+import { useSetMeetingTitle } from '@/hooks/meetings/useMeetings';
+import { useMeetingNotes } from '@/hooks/notes/useNotes';
 import { isCallInConversation } from '@/services/calls/callState';
-import { createMeetingNotesSource } from '@/services/notes/notesSources';
 import type { ScreenProps } from '@/types/navigation';
 import { joinTexts } from '@/utils/bidiText';
 import { formatDateTime } from '@/utils/formatDate';
-import * as z from '@domain/common/zod';
 
 const TABS = ['notes', 'transcript'] as const;
 
 /** The title of a call. It is saved when the field loses the focus or its screen closes. */
 function MeetingTitleField({ callKey, title }: { callKey: CallKey; title: string }): ReactElement {
   const { t } = useTranslation();
-  const setMeetingTitle = useRequest('setMeetingTitle');
+  const setMeetingTitle = useSetMeetingTitle();
   const form = useEditForm({
     schema: z.object({ title: meetingTitleSchema }),
     storedValues: { title },
@@ -108,8 +107,8 @@ function MeetingNotesView({
   const callKey: CallKey = { ...getConversationKey(conversation), callId };
   // The current call is also known offline.
   const currentCall = useCallState((state) => (state.call?.id === callId ? state.call : undefined));
-  const { data: call = currentCall } = useLiveQuery(createCallSource(callKey));
-  const notes = useLiveQuery(createMeetingNotesSource(callKey)).data ?? createEmptyNotes(callId);
+  const { data: call = currentCall } = useCall(callKey);
+  const notes = useMeetingNotes(callKey).data ?? createEmptyNotes(callId);
   const subtitle = joinTexts([call && formatDateTime(call.startedAt), useConversationTitle(conversation)]);
 
   if (call === null) {

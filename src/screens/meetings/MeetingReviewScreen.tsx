@@ -6,9 +6,9 @@ import type { ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import * as z from '@domain/common/zod';
 import { getCallKey, type Call } from '@domain/calls/call';
 import { DomainError } from '@domain/common/errors';
+import * as z from '@domain/common/zod';
 import { decisionFieldsSchema } from '@domain/decisions/decisionCallables';
 import { taskFieldsSchema } from '@domain/tasks/taskCallables';
 import { taskTitleSchema } from '@domain/tasks/taskTitle';
@@ -27,13 +27,12 @@ import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { Touchable } from '@/components/ui/Touchable';
 import { showToast } from '@/context/overlayStore';
-import { useRequest } from '@/hooks/common/useAction';
+import { useCall } from '@/hooks/calls/useCall';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
-import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { useReviewMeeting } from '@/hooks/meetings/useMeetings';
 import { useReviewItems, type ReviewItem } from '@/hooks/meetings/useReviewItems';
 import { useRefreshRecordPages } from '@/hooks/tasks/useRecordPages';
-import { createCallSource } from '@/services/calls/callSource';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import type { ScreenProps } from '@/types/navigation';
 import { getParagraphStyle, joinTexts } from '@/utils/bidiText';
@@ -116,7 +115,7 @@ function ReviewItemCard({ control, item: { kind, lineText }, index, number }: Re
 
 function ReviewForm({ call, items }: { call: Call; items: ReviewItem[] }): ReactElement {
   const { t } = useTranslation();
-  const reviewMeeting = useRequest('reviewMeeting');
+  const reviewMeeting = useReviewMeeting();
   const refreshPages = useRefreshRecordPages();
   const form = useSchemaForm<ReviewValues, ReviewValues>({
     schema: reviewSchema,
@@ -174,7 +173,7 @@ function ReviewContent({ call }: { call: Call }): ReactElement {
 
 export function MeetingReviewScreen({ route: { params } }: ScreenProps<'MeetingReview'>): ReactElement {
   const { t } = useTranslation();
-  const { data: call, error } = useLiveQuery(createCallSource(params));
+  const { data: call, error } = useCall(params);
   return (
     <ConversationGate conversationId={params.conversationId}>
       {() => (

@@ -15,11 +15,11 @@ import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
-import { useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { useProvidedPollDraft } from '@/hooks/polls/useOpenNewPoll';
+import { useCreatePoll } from '@/hooks/polls/usePoll';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 
 function NewPollView({
@@ -30,7 +30,7 @@ function NewPollView({
   params: RouteParams['NewPoll'];
 }): ReactElement {
   const { t } = useTranslation();
-  const createPoll = useRequest('createPoll');
+  const createPoll = useCreatePoll();
   const { workspaceId, conversationId, parentId = null } = params;
   const { question = '', options: providedOptions = [] } = useProvidedPollDraft(params) ?? {};
   const [messageId] = useState(randomUUID);

@@ -10,17 +10,15 @@ import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { canPostIn, type ConversationListItem } from '@/context/WorkspaceContext';
-import { useCallable } from '@/hooks/common/useAction';
-import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
-import { createPinnedIdsSource } from '@/services/messages/pinnedIdsSource';
+import { usePinnedMessageIds, useSetMessagePinnedMutation } from '@/hooks/messages/usePins';
 import type { ScreenProps } from '@/types/navigation';
 
 function PinnedMessagesView({ conversation }: { conversation: ConversationListItem }): ReactElement {
   const { t } = useTranslation();
   const key = getConversationKey(conversation);
-  const { data: messageIds, error } = useLiveQuery(createPinnedIdsSource(key));
-  const pinMutation = useCallable('setMessagePinned');
+  const { data: messageIds, error } = usePinnedMessageIds(key);
+  const pinMutation = useSetMessagePinnedMutation();
 
   const renderCard = (messageId: string): ReactElement => (
     <MessageCard

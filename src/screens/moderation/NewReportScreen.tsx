@@ -19,11 +19,11 @@ import { RadioPills } from '@/components/ui/RadioPills';
 import { EmptyState } from '@/components/ui/StateViews';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { useBlockControl } from '@/hooks/moderation/useMemberBlocks';
+import { useCreateReport } from '@/hooks/moderation/useReports';
 import { useHasOtherAdmin } from '@/hooks/people/useMemberSearch';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 
@@ -35,7 +35,7 @@ interface ReportFormProps {
 /** The reason and details of a report. Leaving with typed details needs a confirmation. */
 function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
   const { t } = useTranslation();
-  const createReport = useRequest('createReport');
+  const createReport = useCreateReport();
   const workspaceId = useWorkspace().id;
   const [requestId] = useState(() => randomUUID());
   const form = useSchemaForm({

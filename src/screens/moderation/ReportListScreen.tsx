@@ -7,26 +7,15 @@ import { ReportCard } from '@/components/moderation/ReportCard';
 import { CardList } from '@/components/ui/CardList';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FilterPills } from '@/components/ui/FilterPills';
-import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
-import { usePagedLiveQuery } from '@/hooks/common/usePagedLiveQuery';
-import {
-  createReportsSource,
-  INITIAL_REPORT_LIMIT,
-  REPORT_STATUSES,
-  type ReportStatus,
-} from '@/services/moderation/reportsSource';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { useReports } from '@/hooks/moderation/useReports';
+import { REPORT_STATUSES, type ReportStatus } from '@/services/moderation/reportsSource';
 
 export function ReportListScreen(): ReactElement {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const { currentMember } = useMemberDirectory();
   const [status, setStatus] = useState<ReportStatus>('open');
-  const {
-    data: reports,
-    error,
-    isLoadingMore,
-    loadMore,
-  } = usePagedLiveQuery((reportLimit) => createReportsSource(currentMember, status, reportLimit), INITIAL_REPORT_LIMIT);
+  const { data: reports, error, isLoadingMore, loadMore } = useReports(status);
   return (
     <DetailScreen title={t('moderation.reports')} subtitle={workspace.name} isScrollable={false}>
       <FilterPills

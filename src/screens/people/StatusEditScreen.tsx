@@ -21,11 +21,11 @@ import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { RadioPills } from '@/components/ui/RadioPills';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
-import { useCallable, useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';
 import { useServerClock } from '@/hooks/common/useServerClock';
 import { useCustomStatus } from '@/hooks/people/useCustomStatus';
+import { useUpdateMemberProfile, useUpdateMemberProfileMutation } from '@/hooks/people/useProfileChanges';
 
 const SUGGESTIONS = [
   { name: 'meeting', emoji: '📅', duration: 'hour' },
@@ -65,7 +65,7 @@ function StatusEmojiPicker({ selectedEmoji, onSelect }: StatusEmojiPickerProps):
 
 export function StatusEditScreen(): ReactElement {
   const { t } = useTranslation();
-  const updateMemberProfile = useRequest('updateMemberProfile');
+  const updateMemberProfile = useUpdateMemberProfile();
   const workspaceId = useWorkspace().id;
   const status = useCustomStatus(useMemberDirectory().currentMember);
   const loadServerTime = useServerClock();
@@ -85,7 +85,7 @@ export function StatusEditScreen(): ReactElement {
   });
   const { control, formState } = form;
   const closeScreen = useDiscardConfirmation(formState.dirtyFields.text === true);
-  const clearStatusMutation = useCallable('updateMemberProfile', closeScreen);
+  const clearStatusMutation = useUpdateMemberProfileMutation(closeScreen);
   const [emoji, duration] = useWatch({ control, name: ['emoji', 'duration'] });
 
   return (

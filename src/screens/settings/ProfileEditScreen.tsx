@@ -4,10 +4,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import * as z from '@domain/common/zod';
 import { displayNameSchema } from '@domain/auth/user';
-import { ProfilePhotoButtons } from '@/components/media/uploads/ProfilePhotoButtons';
+import * as z from '@domain/common/zod';
 import { jobTitleSchema } from '@domain/people/memberProfile';
+import { ProfilePhotoButtons } from '@/components/media/uploads/ProfilePhotoButtons';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
@@ -17,9 +17,9 @@ import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useUserRename } from '@/hooks/auth/useCurrentUser';
-import { useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';
+import { useSetProfilePhoto, useUpdateMemberProfile } from '@/hooks/people/useProfileChanges';
 import { spacing } from '@/theme/tokens';
 
 const profileSchema = z.object({ displayName: displayNameSchema, jobTitle: jobTitleSchema });
@@ -28,8 +28,8 @@ export function ProfileEditScreen(): ReactElement {
   const { t } = useTranslation();
   const { userId } = useSession();
   const renameUser = useUserRename();
-  const updateMemberProfile = useRequest('updateMemberProfile');
-  const setProfilePhoto = useRequest('setProfilePhoto');
+  const updateMemberProfile = useUpdateMemberProfile();
+  const setProfilePhoto = useSetProfilePhoto();
   const workspace = useWorkspace();
   const { displayName, email, jobTitle = '' } = useMemberDirectory().currentMember;
   const form = useEditForm({

@@ -14,8 +14,7 @@ import { PendingState } from '@/components/ui/StateViews';
 import { TitledCard } from '@/components/ui/TitledCard';
 import { requestConfirmation } from '@/context/overlayStore';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useCallable } from '@/hooks/common/useAction';
-import { useSsoSetup } from '@/hooks/sso/useSsoSetup';
+import { useDisableSsoMutation, useSsoSetup } from '@/hooks/sso/useSsoSetup';
 
 interface SsoStatusCardProps {
   workspaceId: string;
@@ -26,7 +25,7 @@ interface SsoStatusCardProps {
 /** Shows that company SSO is on, and turns it off after a confirmation. */
 function SsoStatusCard({ workspaceId, domain, onDisabled }: SsoStatusCardProps): ReactElement {
   const { t } = useTranslation();
-  const disableSsoMutation = useCallable('disableSso', onDisabled);
+  const disableSsoMutation = useDisableSsoMutation(onDisabled);
   const confirmDeactivation = async (): Promise<void> => {
     const isConfirmed = await requestConfirmation({
       title: t('sso.disable.question'),

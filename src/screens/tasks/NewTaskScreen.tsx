@@ -17,11 +17,10 @@ import { PendingState } from '@/components/ui/StateViews';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { canPost, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
-import { useRequest } from '@/hooks/common/useAction';
-import { useLiveQuery } from '@/hooks/common/useLiveQuery';
+import { useCall } from '@/hooks/calls/useCall';
 import { useProvidedTitle, usePrefilledTitle } from '@/hooks/tasks/usePrefilledTitle';
 import { useSuggestedFields } from '@/hooks/tasks/useSuggestedFields';
-import { createCallSource } from '@/services/calls/callSource';
+import { useCreateTask } from '@/hooks/tasks/useTasks';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 import { formatConversationTitle } from '@/utils/formatNames';
 
@@ -35,7 +34,7 @@ interface NewTaskFormProps {
 function NewTaskForm({ title, params, conversation, message }: NewTaskFormProps): ReactElement {
   const { t } = useTranslation();
   const { userId } = useSession();
-  const requestCreateTask = useRequest('createTask');
+  const requestCreateTask = useCreateTask();
   const { workspaceId, messageId, callId, lineId } = params;
   const source = conversation
     ? { ...pick(params, ['messageId', 'callId', 'lineId']), conversationId: conversation.id }
@@ -43,9 +42,7 @@ function NewTaskForm({ title, params, conversation, message }: NewTaskFormProps)
   const [taskId] = useState(() => randomUUID());
   const [openingTime] = useState(() => Date.now());
   const [typedTitle, setTypedTitle] = useState(title);
-  const call = useLiveQuery(
-    source && callId ? createCallSource({ workspaceId, conversationId: source.conversationId, callId }) : null,
-  ).data;
+  const call = useCall(source && callId ? { workspaceId, conversationId: source.conversationId, callId } : null).data;
   const lineSourceId = lineId && getLineSourceId(lineId);
   const suggestedFields = useSuggestedFields(typedTitle, {
     referenceTime: message?.createdAt ?? call?.startedAt ?? openingTime,

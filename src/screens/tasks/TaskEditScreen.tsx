@@ -15,11 +15,9 @@ import { ThemedText } from '@/components/ui/ThemedText';
 import { TitledCard } from '@/components/ui/TitledCard';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
-import { useRequest } from '@/hooks/common/useAction';
-import { useLiveQuery } from '@/hooks/common/useLiveQuery';
 import { useTaskNotificationReader } from '@/hooks/tasks/useTaskNotificationReader';
+import { useDeleteTask, useTask, useUpdateTask } from '@/hooks/tasks/useTasks';
 import { useToday } from '@/hooks/tasks/useToday';
-import { createTaskSource } from '@/services/tasks/taskStore';
 import { spacing } from '@/theme/tokens';
 import type { ScreenProps } from '@/types/navigation';
 import { getParagraphStyle, joinTexts } from '@/utils/bidiText';
@@ -62,8 +60,8 @@ function TaskSummaryCard({ task }: { task: Task }): ReactElement {
 
 function TaskDetails({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();
-  const updateTask = useRequest('updateTask');
-  const deleteTask = useRequest('deleteTask');
+  const updateTask = useUpdateTask();
+  const deleteTask = useDeleteTask();
   const { currentMember, membersById } = useMemberDirectory();
   const key = getTaskKey(task);
   const isEditable = canEditTask(currentMember, task);
@@ -92,7 +90,7 @@ function TaskDetails({ task }: { task: Task }): ReactElement {
 
 export function TaskEditScreen({ route: { params } }: ScreenProps<'TaskEdit'>): ReactElement {
   const { t } = useTranslation();
-  const { data, error } = useLiveQuery(createTaskSource(params));
+  const { data, error } = useTask(params);
   const task = error?.code === 'access-denied' ? null : data;
   useTaskNotificationReader(params.taskId);
   return (

@@ -16,11 +16,16 @@ import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { MemberPicker } from '@/components/workspaces/MemberPicker';
 import { requestConfirmation, showToast } from '@/context/overlayStore';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
-import { useCallable, useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
-import { useUserGroups } from '@/hooks/userGroups/useUserGroups';
+import {
+  useCreateUserGroup,
+  useDeleteUserGroupMutation,
+  useUpdateUserGroup,
+  useUpdateUserGroupMutation,
+  useUserGroups,
+} from '@/hooks/userGroups/useUserGroups';
 import type { ScreenProps } from '@/types/navigation';
 import { joinTexts } from '@/utils/bidiText';
 import { formatMemberName } from '@/utils/formatNames';
@@ -59,7 +64,7 @@ function GroupMemberRows({ group: { id: groupId, memberIds } }: { group: UserGro
   const navigation = useRootNavigation();
   const workspaceId = useWorkspace().id;
   const { membersById } = useMemberDirectory();
-  const updateMutation = useCallable('updateUserGroup');
+  const updateMutation = useUpdateUserGroupMutation();
   return (
     <>
       <SectionHeader title={t('userGroups.memberCount', { count: memberIds.length })} />
@@ -96,8 +101,8 @@ function GroupMemberRows({ group: { id: groupId, memberIds } }: { group: UserGro
 /** Without `group`, it creates one. */
 function GroupForm({ group }: { group: UserGroup | undefined }): ReactElement {
   const { t } = useTranslation();
-  const createUserGroup = useRequest('createUserGroup');
-  const updateUserGroup = useRequest('updateUserGroup');
+  const createUserGroup = useCreateUserGroup();
+  const updateUserGroup = useUpdateUserGroup();
   const navigation = useRootNavigation();
   const workspaceId = useWorkspace().id;
   const form = useEditForm({
@@ -116,7 +121,7 @@ function GroupForm({ group }: { group: UserGroup | undefined }): ReactElement {
     },
   });
   const closeScreen = useDiscardConfirmation(form.formState.isDirty);
-  const deleteMutation = useCallable('deleteUserGroup', closeScreen);
+  const deleteMutation = useDeleteUserGroupMutation(closeScreen);
   const confirmDeletion = async ({ id: groupId, handle }: UserGroup): Promise<void> => {
     const texts = {
       title: t('userGroups.deleteTitle', { handle }),
@@ -180,7 +185,7 @@ export function UserGroupMembersScreen({
   const { t } = useTranslation();
   const workspaceId = useWorkspace().id;
   const group = useUserGroups().data?.find(({ id }) => id === params.groupId);
-  const updateMutation = useCallable('updateUserGroup', () => navigation.isFocused() && navigation.goBack());
+  const updateMutation = useUpdateUserGroupMutation(() => navigation.isFocused() && navigation.goBack());
   return (
     <DetailScreen title={t('userGroups.addPeople')} subtitle={group && `@${group.handle}`} isScrollable={false}>
       <MemberPicker

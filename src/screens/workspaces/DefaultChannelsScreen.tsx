@@ -9,13 +9,13 @@ import { FormCard } from '@/components/ui/FormCard';
 import { ChannelsField } from '@/components/workspaces/AccessFields';
 import { showToast } from '@/context/overlayStore';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';
+import { useSetDefaultChannels } from '@/hooks/workspaces/useWorkspaceSettings';
 
 export function DefaultChannelsScreen(): ReactElement {
   const { t } = useTranslation();
-  const requestSetDefaultChannels = useRequest('setDefaultChannels');
+  const requestSetDefaultChannels = useSetDefaultChannels();
   const { id: workspaceId, name, defaultChannelIds = [] } = useWorkspace();
   const form = useEditForm({
     schema: inviteCallables.setDefaultChannels.request,

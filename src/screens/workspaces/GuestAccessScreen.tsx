@@ -11,15 +11,15 @@ import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { ChannelsField, LastDayField } from '@/components/workspaces/AccessFields';
 import { showToast } from '@/context/overlayStore';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
-import { useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';
 import { useMemberChannelIds } from '@/hooks/workspaces/useMemberChannelIds';
+import { useSetMemberRole } from '@/hooks/workspaces/useWorkspaceSettings';
 import type { ScreenProps } from '@/types/navigation';
 
 function GuestAccessForm({ member, joinedIds }: { member: Member; joinedIds: string[] }): ReactElement {
   const { t } = useTranslation();
-  const requestSetMemberRole = useRequest('setMemberRole');
+  const requestSetMemberRole = useSetMemberRole();
   const { workspaceId, userId, displayName: name, accessEndsAt = null } = member;
   const isGuest = member.role === 'guest';
   const form = useEditForm({

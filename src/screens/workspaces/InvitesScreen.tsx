@@ -15,15 +15,14 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { PendingState } from '@/components/ui/StateViews';
 import { InviteCard } from '@/components/workspaces/InviteCard';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useRequest } from '@/hooks/common/useAction';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { useReferencedConversations } from '@/hooks/conversations/useConversation';
-import { useInvitations, useInviteLinks } from '@/hooks/workspaces/useInvitations';
+import { useCreateInvite, useInvitations, useInviteLinks } from '@/hooks/workspaces/useInvitations';
 import type { ScreenProps } from '@/types/navigation';
 
 function LinkForm({ onCreated }: { onCreated: () => Promise<unknown> }): ReactElement {
   const { t } = useTranslation();
-  const createInvite = useRequest('createInvite');
+  const createInvite = useCreateInvite();
   const workspaceId = useWorkspace().id;
   const [lifetimeDays, setLifetimeDays] = useState<(typeof INVITE_LIFETIME_DAYS)[number]>(7);
   const form = useSchemaForm({

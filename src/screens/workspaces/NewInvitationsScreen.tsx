@@ -20,15 +20,14 @@ import { ThemedText } from '@/components/ui/ThemedText';
 import { ChannelsField, LastDayField } from '@/components/workspaces/AccessFields';
 import { showToast } from '@/context/overlayStore';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
-import { useInvitations } from '@/hooks/workspaces/useInvitations';
+import { useCreateInvitations, useInvitations } from '@/hooks/workspaces/useInvitations';
 import type { ScreenProps } from '@/types/navigation';
 
 export function NewInvitationsScreen({ navigation }: ScreenProps<'NewInvitations'>): ReactElement {
   const { t } = useTranslation();
-  const createInvitations = useRequest('createInvitations');
+  const createInvitations = useCreateInvitations();
   const { id: workspaceId, name } = useWorkspace();
   const canSendMail = useInvitations().data?.canSendMail !== false;
   const [result, setResult] = useState<CallableResponse<'createInvitations'> & { isComplete: boolean }>();

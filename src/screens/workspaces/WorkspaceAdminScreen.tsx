@@ -11,13 +11,11 @@ import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useWorkspace, useMemberDirectory } from '@/context/WorkspaceContext';
-import { useCallable } from '@/hooks/common/useAction';
-import { usePagedLiveQuery } from '@/hooks/common/usePagedLiveQuery';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { useReports } from '@/hooks/moderation/useReports';
 import { useActiveMemberCount } from '@/hooks/people/useMemberSearch';
 import { useTwoStepRequirement } from '@/hooks/workspaces/useMemberSecurity';
-import { useMissingFeatures } from '@/hooks/workspaces/useMissingFeatures';
-import { createReportsSource, INITIAL_REPORT_LIMIT } from '@/services/moderation/reportsSource';
+import { useMissingFeatures, useUpdateWorkspaceMutation } from '@/hooks/workspaces/useWorkspaceSettings';
 import type { ScreenProps } from '@/types/navigation';
 import { formatRetentionPeriod } from '@/utils/formatRetention';
 
@@ -79,10 +77,7 @@ function ReportsRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { currentMember } = useMemberDirectory();
-  const { data: openReports, hasMore } = usePagedLiveQuery(
-    (reportLimit) => createReportsSource(currentMember, 'open', reportLimit),
-    INITIAL_REPORT_LIMIT,
-  );
+  const { data: openReports, hasMore } = useReports('open');
   return (
     <ListRow
       icon={openReports?.length ? 'flag' : 'flag-outline'}
@@ -100,7 +95,7 @@ export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const memberCount = useActiveMemberCount();
-  const updateMutation = useCallable('updateWorkspace');
+  const updateMutation = useUpdateWorkspaceMutation();
   const missingNames = useMissingFeatures().map((feature) => t(`administration.missingFeatures.names.${feature}`));
   return (
     <DetailScreen title={t('workspaces.adminTitle')} subtitle={workspace.name}>

@@ -9,13 +9,13 @@ import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { showToast } from '@/context/overlayStore';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useRequest } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';
+import { useUpdateWorkspace } from '@/hooks/workspaces/useWorkspaceSettings';
 
 export function WorkspaceRenameScreen(): ReactElement {
   const { t } = useTranslation();
-  const updateWorkspace = useRequest('updateWorkspace');
+  const updateWorkspace = useUpdateWorkspace();
   const workspace = useWorkspace();
   const form = useEditForm({
     schema: workspaceCallables.createWorkspace.request,

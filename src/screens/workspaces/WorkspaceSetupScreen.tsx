@@ -16,12 +16,11 @@ import { InviteSummary } from '@/components/workspaces/InviteSummary';
 import { WorkspaceLossBanner } from '@/components/workspaces/WorkspaceLossBanner';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { useSignOut } from '@/hooks/auth/useSignOut';
-import { useRequest } from '@/hooks/common/useAction';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { useAccountWorkspaces } from '@/hooks/workspaces/useAccountWorkspaces';
 import { useInvitePreview } from '@/hooks/workspaces/useInvitePreview';
-import { useWorkspaceEntry } from '@/hooks/workspaces/useWorkspaceEntry';
+import { useCreateWorkspace, useJoinWorkspace, useWorkspaceEntry } from '@/hooks/workspaces/useWorkspaceEntry';
 import { normalizeError } from '@/services/common/normalizeError';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -45,7 +44,7 @@ function LockedWorkspaceRows(): ReactNode {
 function CreationForm(): ReactElement {
   const { t } = useTranslation();
   const enterWorkspace = useWorkspaceEntry();
-  const requestCreateWorkspace = useRequest('createWorkspace');
+  const requestCreateWorkspace = useCreateWorkspace();
   const form = useSchemaForm({
     schema: workspaceCallables.createWorkspace.request,
     defaultValues: { name: '' },
@@ -72,7 +71,7 @@ function CreationForm(): ReactElement {
 function JoinForm({ code }: { code: string | undefined }): ReactElement {
   const { t } = useTranslation();
   const enterWorkspace = useWorkspaceEntry();
-  const requestJoinWorkspace = useRequest('joinWorkspace');
+  const requestJoinWorkspace = useJoinWorkspace();
   const navigation = useRootNavigation();
   const [errorCode, setErrorCode] = useState<ErrorCode>();
   const form = useSchemaForm({

@@ -6,12 +6,13 @@ import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import * as z from '@domain/common/zod';
 import { DomainError } from '@domain/common/errors';
+import * as z from '@domain/common/zod';
 import { emojiNameSchema, MAX_EMOJI_SOURCE_BYTES } from '@domain/emoji/customEmoji';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useAction, useRequest } from '@/hooks/common/useAction';
+import { useAction } from '@/hooks/common/useAction';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { useAddCustomEmoji } from '@/hooks/emoji/useCustomEmojis';
 import { readFileRange } from '@/services/media/localFiles';
 import { pickFromLibrary } from '@/services/media/uploads/filePickers';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
@@ -24,7 +25,7 @@ const formSchema = z.object({ name: emojiNameSchema });
 
 export function CustomEmojiForm(): ReactElement {
   const { t } = useTranslation();
-  const addCustomEmoji = useRequest('addCustomEmoji');
+  const addCustomEmoji = useAddCustomEmoji();
   const workspaceId = useWorkspace().id;
   const [file, setFile] = useState<LocalFile | null>(null);
   const form = useSchemaForm({

@@ -1,5 +1,5 @@
-// ─── usePollVotes ────────────────────────────────────────────────────────────
-// A poll's votes, with the user's own choice shown before the server has counted it.
+// ─── usePoll ─────────────────────────────────────────────────────────────────
+// A poll's votes, and the requests that create and close a poll.
 
 import { isEqual, xor } from 'es-toolkit';
 import { useState } from 'react';
@@ -10,6 +10,7 @@ import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { createDocumentOverlay } from '@/services/common/documentWrites';
 import { buildWriteOperation } from '@/services/outbox/outboxEntry';
+import { useCallable, useRequest, type CallableMutation, type RequestFunction } from '../common/useAction';
 import { useQueuedWrites } from '../outbox/useQueuedWrites';
 import { useSubmitOperation } from '../outbox/useSubmitOperation';
 
@@ -20,6 +21,7 @@ interface PollVoting {
 }
 
 /** The component must be remounted for another message. */
+/** Shows the user's own choice before the server has counted it. */
 export function usePollVotes(message: Message<'poll'>): PollVoting {
   const { userId } = useSession();
   const submitOperation = useSubmitOperation();
@@ -57,4 +59,12 @@ export function usePollVotes(message: Message<'poll'>): PollVoting {
     );
   };
   return { votes: { ...message.votes, [userId]: ownIndexes }, toggleOption };
+}
+
+export function useCreatePoll(): RequestFunction<'createPoll'> {
+  return useRequest('createPoll');
+}
+
+export function useClosePollMutation(): CallableMutation<'closePoll'> {
+  return useCallable('closePoll');
 }

@@ -1,12 +1,17 @@
-// ─── usePinAction ────────────────────────────────────────────────────────────
-// The entry of the message menu that pins or unpins a message.
+// ─── usePins ─────────────────────────────────────────────────────────────────
+// A conversation's pinned messages, and the actions that pin or unpin one.
 
 import { useTranslation } from 'react-i18next';
+import type { ConversationKey } from '@domain/conversations/conversation';
 import type { Message } from '@domain/messages/message';
 import { showToast, type MenuAction } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import type { LiveResult } from '@/services/common/liveQueries';
 import { callFunction } from '@/services/common/requests';
+import { createPinnedIdsSource } from '@/services/messages/pinnedIdsSource';
+import { useCallable, type CallableMutation } from '../common/useAction';
+import { useLiveQuery } from '../common/useLiveQuery';
 import { useRootNavigation } from '../common/useRootNavigation';
 
 export function usePinAction(): (message: Message) => MenuAction {
@@ -27,4 +32,12 @@ export function usePinAction(): (message: Message) => MenuAction {
       },
     };
   };
+}
+
+export function usePinnedMessageIds(key: ConversationKey): LiveResult<string[]> {
+  return useLiveQuery(createPinnedIdsSource(key));
+}
+
+export function useSetMessagePinnedMutation(): CallableMutation<'setMessagePinned'> {
+  return useCallable('setMessagePinned');
 }
