@@ -6,6 +6,7 @@ import { MINUTE_MS } from '@domain/common/durations';
 import { loadVerifiedEmail } from './auth/emailVerification';
 import { scanPasswordResets } from './auth/passwordResets';
 import { refreshExpiredEntitlements } from './billing/entitlements';
+import { scanRefunds } from './billing/scanRefunds';
 import { removeStaleCallConnections } from './calls/callTimeouts';
 import type { Dependencies } from './common/dependencies';
 import { deleteExpiredExports } from './exports/exportStore';
@@ -38,6 +39,7 @@ export const scheduledHandlers: Record<string, ScheduledHandler> = {
   requeueDueJobs: { intervalMinutes: 1, runHandler: requeueDueJobs },
   removeStaleCallConnections: { intervalMinutes: 1, runHandler: removeStaleCallConnections },
   scanPasswordResets: { intervalMinutes: 2, runHandler: scanPasswordResets },
+  scanRefunds: { intervalMinutes: 360, runHandler: scanRefunds },
   sendDueEmails: { intervalMinutes: 1, runHandler: (dependencies) => sendDueEmails(dependencies, loadVerifiedEmail) },
   sendDueMessages: { intervalMinutes: 1, runHandler: sendDueMessages },
   sendDuePushes: { intervalMinutes: 1, runHandler: sendDuePushes },

@@ -4,10 +4,13 @@ import { jwtVerify } from 'jose';
 import { DAY_MS } from '@domain/common/durations';
 import { createFakeTransaction, encodeFakeReceipt } from '@dev/billing/fakeTransactions';
 import { createGooglePlayVerifier } from '@functions/billing/googlePlayVerifier';
+import { scanRefunds } from '@functions/billing/scanRefunds';
 import { readSettings } from '@functions/settings';
 import { connectVerifier, listPurchases, readEntitlements, readUsage } from '../support/billing';
 import { getOutcome } from '../support/functions';
 import { startLoopbackServer } from '../support/loopbackServer';
+
+jest.mock('firebase-functions/logger');
 
 const PUSH_TOKEN = randomUUID();
 const CLIENT_EMAIL = 'billing@example.test';
@@ -15,6 +18,7 @@ const PATH_PREFIX = '/androidpublisher/v3/applications/app.halyard.chat/purchase
 const { privateKey, publicKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
 
 let resources;
+let orders;
 let postedPaths;
 let postStatus;
 let client;
@@ -25,6 +29,12 @@ async function handleRequest(request, response) {
     return response.end(JSON.stringify({ access_token: 'access', expires_in: 3600 }));
   }
   if (request.headers.authorization !== 'Bearer access') return response.writeHead(401).end();
+  if (request.url.includes('/app.halyard.chat/orders:batchGet?')) {
+    const requestedOrders = new URLSearchParams(request.url.split('?')[1]).getAll('orderIds').map((id) => orders[id]);
+    return response
+      .writeHead(requestedOrders.includes(undefined) ? 404 : 200)
+      .end(JSON.stringify({ orders: requestedOrders }));
+  }
   const path = request.url.replace(PATH_PREFIX, '');
   if (request.method === 'GET')
     return response.writeHead(resources[path] ? 200 : 404).end(JSON.stringify(resources[path]));
@@ -33,7 +43,7 @@ async function handleRequest(request, response) {
 }
 
 beforeEach(async () => {
-  [resources, postedPaths, postStatus] = [{}, [], 204];
+  [resources, orders, postedPaths, postStatus] = [{}, {}, [], 204];
   const origin = `http://127.0.0.1:${(await startLoopbackServer(handleRequest)).port}`;
   const settings = readSettings('googlePlay', {
     ANDROID_PACKAGE_NAME: 'app.halyard.chat',
@@ -177,4 +187,32 @@ test('a voided order ends its period although the subscription stays active, unt
   expect(await isPeriodPaid()).toBe(false);
   await client.submitReceipt(storeOrder('GPA.1..1'));
   expect(await isPeriodPaid()).toBe(true);
+});
+
+test('a refund without revocation is found in its order, also beside an unknown order', async () => {
+  const [refundedId, paidId, unknownId, periodId] = Array.from({ length: 4 }, () => `GPA.${randomUUID()}`);
+  const subscription = storeSubscription(randomUUID(), 0, {
+    lineItems: [
+      { productId: 'plus_monthly', expiryTime: new Date(Date.now() + DAY_MS), latestSuccessfulOrderId: periodId },
+    ],
+  });
+  const packs = [refundedId, paidId, unknownId].map((orderId) =>
+    storeProduct({ orderId, purchaseCompletionTime: new Date() }),
+  );
+  for (const receipt of [...packs, subscription]) await client.submitReceipt(receipt);
+  const storeOrder = (orderId, { token }, state) => (orders[orderId] = { orderId, purchaseToken: token, state });
+  const readStateAfterScan = async () => {
+    await scanRefunds(client.dependencies);
+    return [(await readUsage()).aiCredits, (await readEntitlements()).plan];
+  };
+  storeOrder(refundedId, packs[0], 'PENDING_REFUND');
+  storeOrder(paidId, packs[1], 'PROCESSED');
+  storeOrder(periodId, subscription, 'PROCESSED');
+  expect(await readStateAfterScan()).toEqual([300, 'plus']);
+
+  storeOrder(refundedId, packs[0], 'REFUNDED');
+  storeOrder(periodId, subscription, 'REFUNDED');
+  expect(await readStateAfterScan()).toEqual([200, 'free']);
+  for (const receipt of [packs[0], subscription]) await client.submitReceipt(receipt);
+  expect(await readStateAfterScan()).toEqual([200, 'free']);
 });

@@ -29,6 +29,7 @@ export function connectVerifier(store, verifier) {
   const callAsPayer = (name, input) =>
     storeBackend.callFunction(fixture.payer, name, { workspaceId: fixture.workspaceId, ...input });
   return {
+    dependencies: storeBackend.dependencies,
     startPurchase: async (productId) => (await callAsPayer('startPurchase', { store, productId })).accountToken,
     submitReceipt: async (receipt, workspaceId = fixture.workspaceId) =>
       (await callAsPayer('verifyPurchase', { receipt, workspaceId })).status,

@@ -1,5 +1,5 @@
 // ─── googlePlayClient ────────────────────────────────────────────────────────
-// Requests to the purchases resources of the Google Play Developer API, as a service account.
+// Requests to the purchases and orders resources of the Google Play Developer API, as a service account.
 
 import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
@@ -9,7 +9,7 @@ import type { Settings } from '../settings';
 
 const OAUTH_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 const REQUEST_TIMEOUT_MS = 8 * SECOND_MS;
-/** A malformed token, an unknown one, and one that expired over 60 days ago. */
+/** A malformed or unknown token or order id, and a token that expired over 60 days ago. */
 const INVALID_TOKEN_STATUSES = [400, 404, 410];
 
 const tokenResponseSchema = z.object({ access_token: z.string(), expires_in: z.number() });
@@ -19,8 +19,8 @@ interface AccessToken {
   expiresAt: number;
 }
 
-/** `path` is relative to `applications/{packageName}/purchases/`. */
-type GooglePlayClient = (method: 'GET' | 'POST', path: string) => Promise<Response>;
+/** `path` is relative to `applications/{packageName}/`. */
+export type GooglePlayClient = (method: 'GET' | 'POST', path: string) => Promise<Response>;
 
 async function sendRequest(url: string | URL, options: RequestInit): Promise<Response> {
   try {
@@ -56,7 +56,7 @@ export function createGooglePlayClient(getSettings: () => Settings<'googlePlay'>
     if (!accessToken || accessToken.expiresAt < Date.now() + MINUTE_MS) accessToken = await fetchAccessToken(settings);
     const response = await sendRequest(
       new URL(
-        `/androidpublisher/v3/applications/${settings.ANDROID_PACKAGE_NAME}/purchases/${path}`,
+        `/androidpublisher/v3/applications/${settings.ANDROID_PACKAGE_NAME}/${path}`,
         settings.GOOGLE_PLAY_API_URL,
       ),
       { method, headers: { Authorization: `Bearer ${accessToken.value}` } },

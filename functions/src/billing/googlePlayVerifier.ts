@@ -8,6 +8,7 @@ import { DomainError } from '@domain/common/errors';
 import { hashText } from '../common/crypto';
 import type { Settings } from '../settings';
 import { createGooglePlayClient } from './googlePlayClient';
+import { fetchOrders, skipInvalidOrder } from './googlePlayOrders';
 import { parseProductPurchase, parseSubscriptionPurchase, type PlayPurchase } from './googlePlayResources';
 import { parseStoreData, type ReceiptVerifier, type StoreTransaction } from '../ports/receiptVerifier';
 
@@ -45,7 +46,10 @@ export function createGooglePlayVerifier(getSettings: () => Settings<'googlePlay
 
   const fetchPurchase = async (kind: Product['kind'], token: string): Promise<PlayPurchase> => {
     const { resource, parseResource } = ENDPOINTS[kind];
-    const response = await requestResource('GET', `${resource}v2/tokens/${parseStoreData(purchaseTokenSchema, token)}`);
+    const response = await requestResource(
+      'GET',
+      `purchases/${resource}v2/tokens/${parseStoreData(purchaseTokenSchema, token)}`,
+    );
     return parseResource(await response.json(), Date.now());
   };
 
@@ -57,13 +61,27 @@ export function createGooglePlayVerifier(getSettings: () => Settings<'googlePlay
     const acknowledgePurchase = async (): Promise<void> => {
       const { resource, acknowledgeMethod } = ENDPOINTS[kind];
       try {
-        await requestResource('POST', `${resource}/${purchase.productId}/tokens/${token}:${acknowledgeMethod}`);
+        await requestResource(
+          'POST',
+          `purchases/${resource}/${purchase.productId}/tokens/${token}:${acknowledgeMethod}`,
+        );
       } catch (error) {
         // The app's submission and the store's notification can acknowledge concurrently.
         if ((await fetchPurchase(kind, token)).needsAcknowledgement) throw error;
       }
     };
     return { ...purchase, purchaseKey: token, signedAt, ...(needsAcknowledgement && { acknowledgePurchase }) };
+  };
+
+  const verifyRefundedOrder = async (
+    kind: Product['kind'],
+    token: string,
+    orderId: string | undefined,
+  ): Promise<StoreTransaction> => {
+    const transaction = await verifyToken(kind, token);
+    // Each period of a subscription is an order, and its resource stays active after a refund or chargeback.
+    if (kind === 'subscription' && orderId !== transaction.transactionId) return transaction;
+    return { ...transaction, refundedAt: transaction.signedAt, acknowledgePurchase: undefined };
   };
 
   return {
@@ -81,15 +99,30 @@ export function createGooglePlayVerifier(getSettings: () => Settings<'googlePlay
       if (subscriptionNotification) return verifyToken('subscription', subscriptionNotification.purchaseToken);
       if (oneTimeProductNotification) return verifyToken('consumable', oneTimeProductNotification.purchaseToken);
       if (!voidedPurchase) return null;
-      const isSubscription = voidedPurchase.productType === VOIDED_SUBSCRIPTION_TYPE;
-      const transaction = await verifyToken(
-        isSubscription ? 'subscription' : 'consumable',
-        voidedPurchase.purchaseToken,
+      const { productType, refundType, purchaseToken, orderId } = voidedPurchase;
+      const kind = productType === VOIDED_SUBSCRIPTION_TYPE ? 'subscription' : 'consumable';
+      return refundType === FULL_REFUND_TYPE
+        ? verifyRefundedOrder(kind, purchaseToken, orderId)
+        : verifyToken(kind, purchaseToken);
+    },
+    fetchRefunds: async (purchases) => {
+      // A purchase without a payment, such as a redeemed code, can have no order.
+      const kindsByOrderId = new Map(
+        purchases
+          .filter(({ transactionId }) => transactionId !== '')
+          .map(({ transactionId, kind }) => [transactionId, kind]),
       );
-      // Each period of a subscription is an order, and its resource stays active after a refund or chargeback.
-      const isCurrentOrder = !isSubscription || voidedPurchase.orderId === transaction.transactionId;
-      if (voidedPurchase.refundType !== FULL_REFUND_TYPE || !isCurrentOrder) return transaction;
-      return { ...transaction, refundedAt: transaction.signedAt, acknowledgePurchase: undefined };
+      const orders = await fetchOrders(requestResource, [...kindsByOrderId.keys()]);
+      const reports = await Promise.all(
+        orders.map(async ({ orderId, purchaseToken, state }) => {
+          const kind = kindsByOrderId.get(orderId);
+          if (kind === undefined || state !== 'REFUNDED') return [];
+          return verifyRefundedOrder(kind, purchaseToken, orderId).catch((error: unknown) =>
+            skipInvalidOrder(orderId, error),
+          );
+        }),
+      );
+      return reports.flat();
     },
   };
 }

@@ -41,6 +41,8 @@ export interface ReceiptVerifier {
   verifyReceipt: (receipt: Receipt) => Promise<StoreTransaction>;
   /** Resolves to null for a notification that concerns no purchase. */
   verifyNotification: (notification: StoreNotification) => Promise<StoreTransaction | null>;
+  /** A report for each of `purchases` whose payment was refunded. Only for a store that does not notify of all refunds. */
+  fetchRefunds?: (purchases: Purchase[]) => Promise<StoreTransaction[]>;
 }
 
 export function parseStoreData<Schema extends z.ZodType>(schema: Schema, data: unknown): z.output<Schema> {
