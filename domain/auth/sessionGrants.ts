@@ -57,7 +57,7 @@ export interface SessionGrants {
   /** The user id. */
   id: string;
   sessions: Record<string, SessionGrant>;
-  /** The latest ended sessions, oldest first. */
+  /** The latest remote sign-outs, then the latest other ended sessions. */
   endedSessions: { sessionId: string; reason: SessionEndReason }[];
 }
 

@@ -79,6 +79,18 @@ test('a device erases its unsent data after a sign-out from another device, and 
   expect(responses.map(({ endReason }) => endReason)).toEqual(['signedOutRemotely', null, 'twoStepEnabled', null]);
 });
 
+test('a pending erasure outlasts any number of sessions that end for another reason', async () => {
+  const account = await backend.createAccount('Ana');
+  const { userId, sessionId } = await backend.createSession(account.userId);
+  await backend.callFunction(account, 'revokeAccountSessions', { sessionIds: [sessionId] });
+  const reference = backend.dependencies.firestore.doc(`sessionGrants/${userId}`);
+  const expiredSessions = range(150).map((index) => ({ sessionId: `expired-${index}`, reason: 'ssoExpired' }));
+  await reference.update({ endedSessions: [...(await reference.get()).get('endedSessions'), ...expiredSessions] });
+  await backend.createSession(userId);
+  expect((await backend.callFunction(null, 'checkDeviceErasure', { userId, sessionId })).isErasureRequired).toBe(true);
+  expect((await reference.get()).get('endedSessions')).toHaveLength(101);
+});
+
 test('a revocation token ends its own session, with its push token, and no other', async () => {
   const account = await backend.createAccount('Ana');
   const phone = await backend.createSession(account.userId);

@@ -2,7 +2,7 @@
 // Creates sessions, and derives the workspaces that each one opens.
 
 import { randomUUID } from 'node:crypto';
-import { difference, groupBy, mapValues, maxBy, minBy, omit, pick, uniq, uniqBy } from 'es-toolkit';
+import { difference, groupBy, mapValues, maxBy, minBy, omit, partition, pick, uniq, uniqBy } from 'es-toolkit';
 import { GrpcStatus, type Transaction } from 'firebase-admin/firestore';
 import type { SessionCredential } from '@domain/auth/authCallables';
 import {
@@ -11,6 +11,7 @@ import {
   type LockReason,
   type SessionEndReason,
   type SessionGrant,
+  type SessionGrants,
 } from '@domain/auth/sessionGrants';
 import { USERS_PATH, type User } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
@@ -35,6 +36,13 @@ interface AccountState {
 export type SessionOrigin = Omit<SessionGrant, 'hasAccountAccess' | 'workspaceIds' | 'createdAt'>;
 
 type SessionProof = Pick<SessionGrant, 'hasPasswordProof' | 'ssoConfirmationIds'>;
+
+/** A remote sign-out erases its device at the next start, so routine expiries must not evict it. */
+function trimEndedSessions(endedSessions: SessionGrants['endedSessions']): SessionGrants['endedSessions'] {
+  return partition(endedSessions, ({ reason }) => reason === 'signedOutRemotely').flatMap((group) =>
+    group.slice(-MAX_ENDED_SESSION_COUNT),
+  );
+}
 
 function hasAccountProof({ hasPasswordProof, ssoConfirmationIds }: SessionProof, user: User): boolean {
   const { primarySsoWorkspaceId } = user;
@@ -171,7 +179,7 @@ export async function rebuildSessionGrants(
     transaction.set(grantsReference, {
       id: userId,
       sessions,
-      endedSessions: [...(grants.data()?.endedSessions ?? []), ...endedSessions].slice(-MAX_ENDED_SESSION_COUNT),
+      endedSessions: trimEndedSessions([...(grants.data()?.endedSessions ?? []), ...endedSessions]),
     });
     deletePushTokens(firestore, transaction, Object.keys(revokedSessions));
     recordSignIns(dependencies, transaction, userId, previousSessions, sessions);
