@@ -3,7 +3,7 @@
 
 import { memoize, once } from 'es-toolkit';
 import { canReadConversation } from '@domain/access/conversationAccess';
-import { MINUTE_MS, SECOND_MS } from '@domain/common/durations';
+import { MINUTE_MS } from '@domain/common/durations';
 import type { Attachment } from '@domain/media/attachment';
 import type { MediaReference } from '@domain/media/mediaCallables';
 import { getMessagesPath } from '@domain/messages/message';
@@ -16,10 +16,8 @@ import { getAttachmentReference, isEmbedded } from './attachmentStore';
 
 /** A file has one URL throughout a window, so that an open page can reuse its image. */
 const SIGNING_WINDOW_MS = MINUTE_MS;
-/** A signed URL cannot be revoked, so it is short-lived. A download that has started continues. */
+/** A signed URL cannot be revoked, so it is short-lived. A download that has started continues, and a player renews it. */
 const URL_LIFETIME_MS = 5 * MINUTE_MS;
-/** A player requests ranges throughout, and pauses to renew its URL, so a recording's duration is added up to this. */
-const MAX_PLAYBACK_EXTENSION_MS = 15 * MINUTE_MS;
 const JPEG_DESCRIPTION = { fileName: 'image.jpg', mime: 'image/jpeg' };
 
 interface Download {
@@ -27,7 +25,6 @@ interface Download {
   key: string | null | undefined;
   fileName: string;
   mime: string;
-  durationSec?: number | null;
 }
 
 async function isAvailable({ firestore, caller }: CallContext<MemberCaller>, attachment: Attachment): Promise<boolean> {
@@ -60,7 +57,7 @@ export const signMediaUrls: CallableHandler<'signMediaUrls'> = async ({ workspac
     }
     const attachment = await loadReadableAttachment(id);
     return attachment && variant === 'original'
-      ? { key: attachment.url, fileName: attachment.name, mime: attachment.mime, durationSec: attachment.durationSec }
+      ? { key: attachment.url, fileName: attachment.name, mime: attachment.mime }
       : { ...JPEG_DESCRIPTION, key: attachment?.thumbUrl };
   };
 
@@ -68,9 +65,8 @@ export const signMediaUrls: CallableHandler<'signMediaUrls'> = async ({ workspac
   const signedAt = now - (now % SIGNING_WINDOW_MS);
   const urls = await Promise.all(
     references.map(async (reference) => {
-      const { key, durationSec, ...description } = await resolveDownload(reference);
-      const lifetimeMs = URL_LIFETIME_MS + Math.min(Math.ceil(durationSec ?? 0) * SECOND_MS, MAX_PLAYBACK_EXTENSION_MS);
-      return key ? objectStore.signDownloadUrl(key, { ...description, signedAt, lifetimeMs }) : null;
+      const { key, ...description } = await resolveDownload(reference);
+      return key ? objectStore.signDownloadUrl(key, { ...description, signedAt, lifetimeMs: URL_LIFETIME_MS }) : null;
     }),
   );
   return { urls, lifetimeMs: signedAt + URL_LIFETIME_MS - now };

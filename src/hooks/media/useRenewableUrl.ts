@@ -13,7 +13,11 @@ interface UrlState {
 }
 
 interface RenewableUrl extends Pick<UrlState, 'url' | 'error'> {
+  /** Replaces `url`, which is undefined meanwhile. */
   reportFailure: () => void;
+  /** For a view that stays mounted: leaves `url` unchanged. Pass a rejection to `reportError`. */
+  renewUrl: () => Promise<string>;
+  reportError: (error: unknown) => void;
   retryLoad: () => void;
 }
 
@@ -35,6 +39,8 @@ export function useRenewableUrl(attachmentId: string): RenewableUrl {
     url,
     error,
     reportFailure: () => setState({ loadUrl: renewUrl }),
+    renewUrl,
+    reportError: (cause) => setState({ error: cause }),
     retryLoad: () => {
       setRenewUrl(() => createUrlRenewer(fetchUrl));
       setState({ loadUrl: fetchUrl });
