@@ -10,7 +10,7 @@ import { idSchema } from '../common/validation';
 export const MAX_CHUNK_DURATION_MS = 15 * SECOND_MS;
 /** The maximum age of an accepted chunk, also when transcription or the call has ended meanwhile. */
 export const MAX_CHUNK_AGE_MS = 30 * SECOND_MS;
-export const SUMMARY_TIMEOUT_MS = 180 * SECOND_MS;
+export const SUMMARY_TIMEOUT_MS = 480 * SECOND_MS;
 
 const MAX_CHUNK_BASE64_LENGTH = 400_000;
 

@@ -16,9 +16,6 @@ import { loadWritableConversation } from '../conversations/conversationStore';
 import { loadJoinedCall, loadSectionTexts, loadTranscriptTexts, updateNotes, type AttributedText } from './notesStore';
 import { handleNotesChange } from './postNotes';
 
-/** In code points. The notes take at most half, and the end of the transcript the rest. */
-const MAX_MEETING_TEXT_LENGTH = 100_000;
-
 async function loadMeetingText(firestore: Firestore, key: CallKey): Promise<string> {
   const [sections, segments] = await Promise.all([
     loadSectionTexts(firestore, key),
@@ -27,11 +24,9 @@ async function loadMeetingText(firestore: Firestore, key: CallKey): Promise<stri
   const userIds = uniq([...sections, ...segments].map(({ userId }) => userId));
   if (userIds.length === 0) throw new DomainError('notes-empty', `callId ${key.callId} has no text to summarize`);
   const members = await loadDocumentsById(firestore, getMembersPath(key.workspaceId), userIds);
-  const listCodePoints = (texts: AttributedText[]): string[] =>
-    Array.from(texts.map(({ userId, text }) => `## ${members.get(userId)?.displayName ?? ''}\n${text}`).join('\n'));
-  const notes = listCodePoints(sections).slice(0, MAX_MEETING_TEXT_LENGTH / 2);
-  const transcript = listCodePoints(segments).slice(notes.length - MAX_MEETING_TEXT_LENGTH);
-  return `# Notes\n${notes.join('')}\n\n# Transcript\n${transcript.join('')}`;
+  const formatTexts = (texts: AttributedText[]): string =>
+    texts.map(({ userId, text }) => `## ${members.get(userId)?.displayName ?? ''}\n${text}`).join('\n');
+  return `# Notes\n${formatTexts(sections)}\n\n# Transcript\n${formatTexts(segments)}`;
 }
 
 function getSkipReason(notes: MeetingNotes, sourceHash: string, time: number): 'inProgress' | 'unchanged' | null {

@@ -55,6 +55,16 @@ test('llama.cpp receives the meeting as the user message, with a schema and the 
   });
 });
 
+test('a long meeting is sent in full, in parts that carry the summary so far', async () => {
+  const { summarizer, requests } = await startModelServer(200, createCompletion(JSON.stringify(summary)));
+  const segments = Array.from({ length: 250 }, (_, index) => `\n## Ana\n${`Topic ${index}.`.padEnd(1000, '-')}`);
+  expect(await summarizer.summarizeMeeting(`# Transcript${segments.join('')}`)).toEqual(summary);
+  const parts = await Promise.all(requests.map(async (request) => (await request.json()).messages[1].content));
+  expect(parts.map((part) => part.includes('Ship on Friday'))).toEqual([false, true, true]);
+  expect(parts.filter((part) => part.length > 100_000)).toEqual([]);
+  expect(segments.filter((segment) => parts.filter((part) => part.includes(segment)).length !== 1)).toEqual([]);
+});
+
 test.each([
   [200, { error: 'failed to read audio data' }],
   [200, createCompletion('{"overview": "truncated')],
