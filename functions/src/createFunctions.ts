@@ -14,8 +14,9 @@ import { callableHandlers } from './callableHandlers';
 import { createCallableRouter } from './callableRouter';
 import type { CallableInvoker } from './common/callable';
 import type { Dependencies, HttpHandler } from './common/dependencies';
-import { runTrigger, type DocumentChange, type FunctionResources, type Trigger } from './common/trigger';
+import type { DocumentChange, FunctionResources, Trigger } from './common/trigger';
 import { requeueDueJobs } from './jobs/jobStore';
+import { deliverEvent } from './migrations/deferredEvents';
 import { assertMigrated, isMigrated } from './migrations/migrationJob';
 import { handleUnsubscribe } from './notifications/unsubscribe';
 import { runDueHandlers } from './scheduledHandlers';
@@ -44,6 +45,7 @@ const httpHandlers: Record<string, HttpHandler> = {
 
 function createTriggerFunction(
   dependencies: Dependencies,
+  triggerName: string,
   trigger: Trigger,
   functionOptions: FunctionOptions,
 ): unknown {
@@ -51,20 +53,16 @@ function createTriggerFunction(
   const availableDependencies = trigger.hasSecrets
     ? dependencies
     : (pick(dependencies, ['auth', 'clock', 'firestore']) as Dependencies);
-  const handleChange: Trigger['handleChange'] = async (...parameters) => {
-    if (!trigger.isActiveDuringMigration) await assertMigrated(dependencies.firestore);
-    return trigger.handleChange(...parameters);
-  };
-  const handleEvent = (time: string, change: DocumentChange): Promise<void> =>
-    runTrigger(availableDependencies, { ...trigger, handleChange }, change, Date.parse(time));
+  const handleEvent = ({ id, time }: { id: string; time: string }, change: DocumentChange): Promise<void> =>
+    deliverEvent(availableDependencies, trigger, { id, time: Date.parse(time), triggerName, change });
   const options = { ...functionOptions, document: trigger.document, retry: true };
   if (trigger.eventType === 'delete')
-    return onDocumentDeleted(options, ({ time, params, data }) =>
-      handleEvent(time, { params, before: data, after: undefined }),
+    return onDocumentDeleted(options, ({ params, data, ...event }) =>
+      handleEvent(event, { params, before: data, after: undefined }),
     );
   const createFunction = trigger.eventType === 'update' ? onDocumentUpdated : onDocumentWritten;
-  return createFunction(options, ({ time, params, data }) =>
-    handleEvent(time, { params, before: data?.before, after: data?.after }),
+  return createFunction(options, ({ params, data, ...event }) =>
+    handleEvent(event, { params, before: data?.before, after: data?.after }),
   );
 }
 
@@ -92,7 +90,7 @@ export function createFunctions(dependencies: Dependencies, secretNames: string[
         else response.status(503).type('text').send(UPDATING_TEXT);
       }),
     ),
-    ...mapValues(triggers, (trigger) => createTriggerFunction(dependencies, trigger, getOptions(trigger))),
+    ...mapValues(triggers, (trigger, name) => createTriggerFunction(dependencies, name, trigger, getOptions(trigger))),
     runSchedule: onSchedule(
       { ...getOptions({ hasSecrets: true, maxInstances: 2, timeoutSeconds: 540 }), schedule: '* * * * *' },
       async ({ scheduleTime }) => {

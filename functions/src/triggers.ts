@@ -1,7 +1,6 @@
 // ─── triggers ────────────────────────────────────────────────────────────────
 // The Firestore triggers by function name. Each is a deployed function, so a collection has at most one.
 
-import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { getDocumentConverter, type Identified } from '@domain/common/documents';
 import { SECOND_MS } from '@domain/common/durations';
 import type { Decision } from '@domain/decisions/decision';
@@ -9,11 +8,12 @@ import type { Task } from '@domain/tasks/task';
 import { handleUserUpdate } from './auth/userTrigger';
 import { handleCallChange } from './calls/callTrigger';
 import { removeFormerMemberConnection, removeRevokedConnections } from './calls/removeLostConnections';
-import { defineTrigger, type Trigger } from './common/trigger';
+import { defineTrigger, type EventSnapshot, type Trigger } from './common/trigger';
 import { handleMessageWrite } from './derivedData/messageTrigger';
 import { claimImportedPeople } from './imports/claimJob';
 import { jobDefinitions } from './jobDefinitions';
 import { JOB_LEASE_MS, MAX_JOB_RUN_DURATION_MS, runJob } from './jobs/runJob';
+import { createDeferredEventJob } from './migrations/deferredEvents';
 import { isMigrated, MIGRATION_JOB_ID } from './migrations/migrationJob';
 import { finalizeCallNotes, handleNotesChange } from './notes/postNotes';
 import { copyPollVote } from './polls/polls';
@@ -25,7 +25,7 @@ import { removeAllLostPreviews, removeLostPreviews } from './workspaces/lostAcce
 import { handleMemberStatusChange } from './workspaces/memberStatusTrigger';
 
 /** Returns null when the document does not exist. */
-function decodeSnapshot<Model extends Identified>(snapshot: DocumentSnapshot | undefined): Model | null {
+function decodeSnapshot<Model extends Identified>(snapshot: EventSnapshot | undefined): Model | null {
   const data = snapshot?.data();
   return snapshot && data ? getDocumentConverter<Model>().fromFirestore({ id: snapshot.id, data: () => data }) : null;
 }
@@ -44,7 +44,7 @@ export const triggers: Record<string, Trigger> = {
     handleChange: async (dependencies, { params: { jobId } }) => {
       // Any other job remains due, and the schedule queues it again.
       if (jobId === MIGRATION_JOB_ID || (await isMigrated(dependencies.firestore)))
-        await runJob(dependencies, jobDefinitions, jobId);
+        await runJob(dependencies, [...jobDefinitions, createDeferredEventJob(triggers)], jobId);
     },
   }),
   processUserUpdate: defineTrigger({

@@ -1,8 +1,10 @@
 import { isEqual, pick, union, uniq } from 'es-toolkit';
+import { HOUR_MS } from '@domain/common/durations';
 import { FORMAT_VERSION, MINIMUM_CLIENT_VERSION } from '@domain/common/serverStatus';
 import { runTrigger } from '@functions/common/trigger';
 import { jobDefinitions } from '@functions/jobDefinitions';
 import { JOB_LEASE_MS, runJob } from '@functions/jobs/runJob';
+import { deliverEvent } from '@functions/migrations/deferredEvents';
 import { migrateFields } from '@functions/migrations/migration';
 import { isMigrated, loadServerStatus } from '@functions/migrations/migrationJob';
 import { LAST_MIGRATION_NUMBER } from '@functions/migrations/migrations';
@@ -136,6 +138,40 @@ test('the triggers of the migration’s writes notify nobody, and a second migra
   await migrateDatabase(backend);
   expect(await dumpDocuments(projectId)).toEqual(migratedDocuments);
   expect(sendPush).not.toHaveBeenCalled();
+});
+
+test('an event that would expire during a migration is stored, and handled after it', async () => {
+  const { backend, firestore, advanceClock } = await loadFormat1();
+  const { dependencies } = backend;
+  const path = Object.keys(FORMAT_1.documents).find((documentPath) => getCollectionId(documentPath) === 'tasks');
+  const trigger = triggers.processTaskWrite;
+  const [before, after] = await firestore.getAll(firestore.doc(`${path}-missing`), firestore.doc(path));
+  const change = { params: { ...matchDocumentPattern(trigger.document, path) }, before, after };
+  const event = { id: 'event-1', time: FORMAT_1.writtenAt, triggerName: 'processTaskWrite', change };
+  const handlerSpy = jest.spyOn(trigger, 'handleChange');
+  await expect(deliverEvent(dependencies, trigger, event)).rejects.toMatchObject({ code: 'server-updating' });
+  advanceClock(19.5 * HOUR_MS);
+  await Promise.all([deliverEvent(dependencies, trigger, event), deliverEvent(dependencies, trigger, event)]);
+  const listJobs = async () => (await firestore.collection('jobs').where('kind', '==', 'deferredEvent').get()).docs;
+  const jobs = await listJobs();
+  expect(jobs).toHaveLength(1);
+  const runStoredJob = () => triggers.processJobWrite.handleChange(dependencies, { params: { jobId: jobs[0].id } });
+  await runStoredJob();
+  expect(handlerSpy).not.toHaveBeenCalled();
+
+  advanceClock(48 * HOUR_MS);
+  await migrateDatabase(backend);
+  await runStoredJob();
+  expect(handlerSpy).toHaveBeenCalledTimes(1);
+  const [, storedChange] = handlerSpy.mock.calls[0];
+  handlerSpy.mockRestore();
+  expect([storedChange.params, storedChange.before.exists, storedChange.after.data()]).toEqual([
+    change.params,
+    false,
+    after.data(),
+  ]);
+  expect(storedChange.after.get('title')).toBe(after.get('title'));
+  expect(await listJobs()).toEqual([]);
 });
 
 test('the migration and the pending purges end with the same data when their runner is killed in every step', async () => {

@@ -21,10 +21,14 @@ export interface FunctionResources {
   concurrency?: number;
 }
 
+export interface EventSnapshot extends Pick<DocumentSnapshot, 'id' | 'exists' | 'data'> {
+  get: (fieldPath: string) => unknown;
+}
+
 export interface DocumentChange<Params = Record<string, string>> {
   params: Params;
-  before: DocumentSnapshot | undefined;
-  after: DocumentSnapshot | undefined;
+  before: EventSnapshot | undefined;
+  after: EventSnapshot | undefined;
 }
 
 export interface Trigger<Document extends string = string> extends FunctionResources {
@@ -32,7 +36,7 @@ export interface Trigger<Document extends string = string> extends FunctionResou
   eventType: 'write' | 'update' | 'delete';
   /** An update that leaves this field unchanged is ignored. */
   watchedField?: string;
-  /** Otherwise an event is rejected, and so delivered again, until the migrations have finished. */
+  /** Otherwise an event waits until the migrations have finished. */
   isActiveDuringMigration?: boolean;
   handleChange: (dependencies: Dependencies, change: DocumentChange<ParamsOf<Document>>) => Promise<unknown>;
 }
