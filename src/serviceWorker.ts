@@ -19,10 +19,8 @@ declare const PRECACHE_ENTRIES: PrecacheEntry[];
 /** Importing it would add zod to a script that the browser evaluates for every push. */
 declare const RING_TIMEOUT_MS: number;
 
-const CALL_ACTIONS = [
-  { action: 'answer', title: notifications.answer },
-  { action: 'decline', title: calls.decline },
-];
+const ANSWER_ACTION = { action: 'answer', title: notifications.answer };
+const DECLINE_ACTION = { action: 'decline', title: calls.decline };
 
 /** The most recently focused first. */
 function listTabs(): Promise<readonly WindowClient[]> {
@@ -49,10 +47,13 @@ async function handlePush(payload: PushMessage | PushRevision): Promise<void> {
   const message = isRevision
     ? { ...payload.revised, ...(payload.content ?? { title: notifications.withdrawn, body: '' }) }
     : payload;
-  const focusedTab = (await listTabs()).find(({ focused }) => focused);
+  const tabs = await listTabs();
+  const focusedTab = tabs.find(({ focused }) => focused);
   if (!isRevision) focusedTab?.postMessage({ type: 'received', message } satisfies WorkerEvent);
   if (focusedTab && !(await isNotificationRequired())) return closeNotification(message);
   const isCall = message.target.kind === 'call';
+  // The worker has no session, so only a tab can decline.
+  const callActions = tabs.length > 0 ? [ANSWER_ACTION, DECLINE_ACTION] : [ANSWER_ACTION];
   const options = {
     body: message.body,
     data: message,
@@ -61,7 +62,7 @@ async function handlePush(payload: PushMessage | PushRevision): Promise<void> {
     renotify: !isRevision,
     silent: isRevision || focusedTab !== undefined,
     requireInteraction: isCall,
-    actions: isCall ? CALL_ACTIONS : [],
+    actions: isCall ? callActions : [],
   };
   await self.registration.showNotification(message.title, options);
   if (focusedTab) return closeNotification(message);
