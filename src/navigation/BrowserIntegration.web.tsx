@@ -7,10 +7,9 @@ import { Suspense, use, useEffect, useRef, useState, type ReactElement } from 'r
 import type { ConversationKey } from '@domain/conversations/conversation';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useUpdateOffer } from '@/hooks/common/useUpdateOffer';
-import { useUnmutedUnreadConversations } from '@/hooks/conversations/useUnmutedUnreadConversations';
-import { useUnreadNavigation } from '@/hooks/conversations/useUnreadNavigation';
+import { useUnmutedUnreadConversations, useUnreadNavigation } from '@/hooks/conversations/useUnreadConversations';
 import { useGlobalShortcuts } from '@/hooks/keyboard/useGlobalShortcuts';
-import { useOtherMentionCounts } from '@/hooks/workspaces/useOtherMentionCounts';
+import { useOtherMentionCounts } from '@/hooks/workspaces/useWorkspaceSwitcher';
 import { createLazyView } from '@/utils/lazyComponents';
 import { restoreLostFocus } from '@/utils/restoreLostFocus';
 import type { BrowserIntegrationProps } from './BrowserIntegration';

@@ -10,7 +10,7 @@ import { SessionContext, useServices } from '@/context/ServicesContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { useCallState } from '@/hooks/calls/useCallState';
 import { isPhoneScreen } from '@/hooks/common/useLayout';
-import { usePresenceHeartbeat } from '@/hooks/people/usePresenceHeartbeat';
+import { usePresenceHeartbeat } from '@/hooks/people/usePresence';
 import { getActiveWorkspaceId } from '@/services/auth/sessionController';
 import { releaseDeferredScripts } from '@/utils/deferredScripts';
 import { createLazyView, loadLazyViews } from '@/utils/lazyComponents';

@@ -10,7 +10,7 @@ import { GlassCard } from '@/components/ui/GlassCard';
 import { Icon } from '@/components/ui/Icon';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { Touchable } from '@/components/ui/Touchable';
-import { useUnmutedUnreadConversations } from '@/hooks/conversations/useUnmutedUnreadConversations';
+import { useUnmutedUnreadConversations } from '@/hooks/conversations/useUnreadConversations';
 import { useUnreadNotifications } from '@/hooks/notifications/useUnreadNotifications';
 import { radii, spacing } from '@/theme/tokens';
 import type { TabName } from '@/types/navigation';

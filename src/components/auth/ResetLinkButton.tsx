@@ -3,7 +3,7 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useResetLinkRequest } from '@/hooks/auth/useResetLinkRequest';
+import { useResetLinkRequest } from '@/hooks/auth/usePasswordRequests';
 import { Button } from '../ui/Button';
 
 export function ResetLinkButton({ email }: { email: string }): ReactElement {

@@ -5,22 +5,26 @@ import { union } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Product } from '@domain/billing/products';
+import { PRODUCTS, type Product } from '@domain/billing/products';
 import type { UpgradeReason } from '@domain/billing/upgradeReasons';
 import { useBillingService, useStoreProducts } from '@/hooks/billing/useBillingService';
-import { useCheckout } from '@/hooks/billing/useCheckout';
+import { useCheckout, type Checkout } from '@/hooks/billing/useCheckout';
 import { useEntitlements } from '@/hooks/billing/useEntitlements';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useEntryActions } from '@/hooks/outbox/useEntryActions';
+import type { StoreProduct } from '@/services/billing/storeBinding';
 import { getEntryError, type EntryOfKind } from '@/services/outbox/outboxEntry';
 import { formatError } from '@/utils/formatError';
 import { formatProductName } from '@/utils/formatPurchase';
 import { OperatorLinkFooter } from '../settings/OperatorLinks';
 import { Button } from '../ui/Button';
+import { ListRow } from '../ui/ListRow';
 import { NoticeBanner } from '../ui/NoticeBanner';
+import { SectionHeader } from '../ui/SectionHeader';
 import { PendingState } from '../ui/StateViews';
 import { ThemedText } from '../ui/ThemedText';
-import { OfferSection } from './OfferSection';
+import { PlanCard } from './PlanCard';
+import { PRODUCT_ICONS } from './productIcons';
 
 const BENEFITS: Product['benefit'][] = ['plus', 'storage', 'aiCredits', 'transcriptionSeconds'];
 
@@ -30,6 +34,58 @@ const LEADING_BENEFITS: Partial<Record<UpgradeReason, Product['benefit'][]>> = {
   aiCredits: ['plus', 'aiCredits'],
   transcription: ['transcriptionSeconds'],
 };
+
+interface OfferSectionProps {
+  benefit: Product['benefit'];
+  storeProducts: StoreProduct[];
+  checkout: Checkout;
+}
+
+function OfferRow({ productId, localizedPrice, checkout }: StoreProduct & { checkout: Checkout }): ReactElement {
+  const { t } = useTranslation();
+  const product = PRODUCTS[productId];
+  const name = formatProductName(productId);
+  return (
+    <ListRow
+      icon={PRODUCT_ICONS[product.benefit]}
+      title={name}
+      description={t(`billing.periods.${product.kind === 'subscription' ? product.period : 'once'}`)}
+      trailing={
+        <Button
+          isCompact
+          label={localizedPrice}
+          accessibleLabel={t('billing.buy', { name, price: localizedPrice })}
+          isDisabled={checkout.isDisabled}
+          isLoading={checkout.pendingProductId === productId}
+          onPress={() => checkout.buyProduct(productId)}
+        />
+      }
+    />
+  );
+}
+
+/** The products of one benefit, each with the store's price on its button. */
+function OfferSection({ benefit, storeProducts, checkout }: OfferSectionProps): ReactElement | null {
+  const { t } = useTranslation();
+  const offers = storeProducts.filter(({ productId }) => PRODUCTS[productId].benefit === benefit);
+  if (offers.length === 0) return null;
+  const description = t(`billing.offers.${benefit}.description`);
+  return (
+    <>
+      <SectionHeader title={t(`billing.offers.${benefit}.title`)} />
+      {benefit === 'plus' ? (
+        <PlanCard plan="plus" description={description} />
+      ) : (
+        <ThemedText variant="secondary" tone="secondaryText" style={styles.description}>
+          {description}
+        </ThemedText>
+      )}
+      {offers.map((offer) => (
+        <OfferRow key={offer.productId} {...offer} checkout={checkout} />
+      ))}
+    </>
+  );
+}
 
 function PaymentNotice({ payment }: { payment: EntryOfKind<'payment'> }): ReactElement {
   const { t } = useTranslation();
@@ -86,5 +142,6 @@ export function StoreOffers({ reason }: { reason: UpgradeReason | undefined }): 
 }
 
 const styles = StyleSheet.create({
+  description: { paddingHorizontal: 6 },
   terms: { textAlign: 'center' },
 });

@@ -10,8 +10,7 @@ import { useMemberDirectory, type ConversationListItem } from '@/context/Workspa
 import { useIsWideLayout } from '@/hooks/common/useLayout';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
-import { useCustomStatus } from '@/hooks/people/useCustomStatus';
-import { useMemberPresence } from '@/hooks/people/useMemberPresence';
+import { useCustomStatus, useMemberPresence } from '@/hooks/people/usePresence';
 import { spacing } from '@/theme/tokens';
 import { formatPresence, formatStatus } from '@/utils/formatAvailability';
 import { CallButtons } from '../calls/CallButtons';

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
-import { useSessionGrants } from '@/hooks/auth/useSessionGrants';
+import { useSessionGrants } from '@/hooks/auth/useCurrentUser';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { usePushStatus } from '@/hooks/notifications/usePushStatus';
 import { useUpdateMemberProfileMutation } from '@/hooks/people/useProfileChanges';

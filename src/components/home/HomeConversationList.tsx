@@ -11,9 +11,8 @@ import { useMemberDirectory, type ConversationListItem } from '@/context/Workspa
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useStableCallback } from '@/hooks/common/useStableCallback';
 import { useAdjacentConversationId } from '@/hooks/conversations/useAdjacentConversationId';
-import { useHomeLayout } from '@/hooks/home/useHomeLayout';
+import { useHomeLayout, useHomeSections } from '@/hooks/home/useHomeLayout';
 import { useRowActions } from '@/hooks/home/useHomeMenus';
-import { useHomeSections } from '@/hooks/home/useHomeSections';
 import { spacing } from '@/theme/tokens';
 import { createLazyView } from '@/utils/lazyComponents';
 import { Button } from '../ui/Button';

@@ -2,6 +2,7 @@
 // A field that opens a conversation, or the DM with a person, by name, and its list of matches. The last option passes
 // the text to Search.
 
+import { sortBy } from 'es-toolkit';
 import {
   useEffect,
   useId,
@@ -14,11 +15,13 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, type Role, type TextInputKeyPressEvent } from 'react-native';
+import { foldText } from '@domain/common/text';
 import { getConversationKey, type ConversationKey } from '@domain/conversations/conversation';
+import { canPost } from '@/context/WorkspaceContext';
+import type { NameSearchState } from '@/hooks/common/useNameSearch';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
-import type { ConversationTarget } from '@/hooks/conversations/useConversationTargets';
-import { useOpenDirectConversation } from '@/hooks/conversations/useOpenDirectConversation';
-import { useSwitcherOptions } from '@/hooks/keyboard/useSwitcherOptions';
+import { useConversationTargets, type ConversationTarget } from '@/hooks/conversations/useConversationTargets';
+import { useOpenDirectConversation } from '@/hooks/conversations/useOpenConversation';
 import { spacing } from '@/theme/tokens';
 import { formatError } from '@/utils/formatError';
 import { ErrorText } from '../ui/ErrorText';
@@ -54,6 +57,34 @@ interface ConversationSwitcherProps {
   onSearch?: () => void;
   /** Shown instead of the matches while the field is empty. */
   children?: ReactNode;
+}
+
+const MAX_OPTION_COUNT = 12;
+
+/** Unread conversations, other joined ones, people, then channels that are archived or not joined. */
+function getKindRank({ conversation }: ConversationTarget): number {
+  if (!conversation) return 2;
+  if (!canPost(conversation)) return 3;
+  return conversation.hasUnread ? 0 : 1;
+}
+
+/** The whole name, its start, then any other match. */
+function getMatchRank({ name }: ConversationTarget, foldedQuery: string): number {
+  const foldedName = foldText(name);
+  if (foldedName === foldedQuery) return 0;
+  return foldedName.startsWith(foldedQuery) ? 1 : 2;
+}
+
+/** A leading `#` in `filter` keeps only channels, and a leading `@` only people and DMs. */
+function useSwitcherOptions(filter: string): NameSearchState & { options: ConversationTarget[] } {
+  const [, prefix, query = ''] = /^([#@]?)(.*)/.exec(foldText(filter).trim()) ?? [];
+  const { targets, ...search } = useConversationTargets(query, {
+    includesPeople: prefix !== '#',
+    includesUnjoinedChannels: prefix !== '@',
+  });
+  const matches = targets.filter(({ conversation }) => prefix !== (conversation?.type === 'channel' ? '@' : '#'));
+  const rankedOptions = sortBy(matches, [(option) => getMatchRank(option, query), getKindRank]);
+  return { ...search, options: rankedOptions.slice(0, MAX_OPTION_COUNT) };
 }
 
 function MatchList({ ref, listId, filter, onSelectionChange, onSelect, onSearch }: MatchListProps): ReactElement {

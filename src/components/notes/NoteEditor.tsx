@@ -4,16 +4,23 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import type { CallKey } from '@domain/calls/call';
 import { listWrittenLines } from '@domain/meetings/meetingLines';
 import type { NoteSection } from '@domain/notes/meetingNotes';
 import { findLineAtIndex } from '@domain/notes/noteLines';
 import { useNoteLinks } from '@/context/NoteLinksContext';
+import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
-import { useNoteDraft } from '@/hooks/notes/useNoteDraft';
 import { isConnectionError } from '@/services/common/normalizeError';
-import { hasUnsavedText, type NoteDraft } from '@/services/notes/noteDraftStore';
+import {
+  EMPTY_NOTE_VERSION,
+  hasUnsavedText,
+  resolveDraft,
+  type NoteDraft,
+  type NoteVersion,
+} from '@/services/notes/noteDraftStore';
 import { spacing } from '@/theme/tokens';
 import { formatError } from '@/utils/formatError';
 import { Button } from '../ui/Button';
@@ -27,6 +34,17 @@ import { NotesPanel } from './NotesPanel';
 interface NoteEditorProps {
   callKey: CallKey;
   section: NoteSection | undefined;
+}
+
+/** The user's own section of a call's notes, as the editor shows and changes it. */
+function useNoteDraft(
+  key: CallKey,
+  stored: NoteVersion = EMPTY_NOTE_VERSION,
+): { draft: NoteDraft; setBody: (body: string) => void } {
+  const { noteDrafts } = useSession();
+  const localDraft = useStore(noteDrafts.store, (drafts) => drafts[key.callId]);
+  const draft = resolveDraft(key, localDraft, stored);
+  return { draft, setBody: (body) => void noteDrafts.editDraft({ ...draft, body }).catch(showErrorToast) };
 }
 
 function getSaveStatus(draft: NoteDraft, isOnline: boolean): 'empty' | 'saved' | 'saving' | 'local' | 'failed' {

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
-import { useCustomStatus } from '@/hooks/people/useCustomStatus';
+import { useCustomStatus } from '@/hooks/people/usePresence';
 import { ListRow } from '../ui/ListRow';
 import { CustomStatusRow } from './CustomStatusRow';
 

@@ -4,7 +4,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useMemberPresence } from '@/hooks/people/useMemberPresence';
+import { useMemberPresence } from '@/hooks/people/usePresence';
 import { brandColors, radii } from '@/theme/tokens';
 import { MemberAvatar } from '../workspaces/MemberAvatar';
 

@@ -4,7 +4,7 @@
 import type { ReactElement } from 'react';
 import type { Member } from '@domain/workspaces/workspace';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
-import { useCustomStatus } from '@/hooks/people/useCustomStatus';
+import { useCustomStatus } from '@/hooks/people/usePresence';
 import { ThemedText } from '../ui/ThemedText';
 
 function ExpiringEmoji({ member }: { member: Member }): ReactElement | null {

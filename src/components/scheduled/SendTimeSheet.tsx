@@ -12,7 +12,7 @@ import { assertSendTime, getNextMorning } from '@domain/scheduled/scheduledMessa
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useCurrentMinute } from '@/hooks/common/useCurrentMinute';
 import { useServerClock } from '@/hooks/common/useServerClock';
-import { useMemberPresence } from '@/hooks/people/useMemberPresence';
+import { useMemberPresence } from '@/hooks/people/usePresence';
 import { spacing } from '@/theme/tokens';
 import { formatDateTime } from '@/utils/formatDate';
 import { formatError } from '@/utils/formatError';

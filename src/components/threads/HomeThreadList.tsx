@@ -8,7 +8,7 @@ import { useConversationTitle } from '@/hooks/conversations/useConversationTitle
 import { usePreviewFormatter } from '@/hooks/messages/usePreviewFormatter';
 import { useFollowedThreads, type ThreadListItem } from '@/hooks/threads/useFollowedThreads';
 import { useOpenThread } from '@/hooks/threads/useOpenThread';
-import { useUnreadReplyCount } from '@/hooks/threads/useUnreadReplyCount';
+import { useUnreadReplyCount } from '@/hooks/threads/useUnreadReplies';
 import { spacing } from '@/theme/tokens';
 import { joinTexts } from '@/utils/bidiText';
 import { formatListTime } from '@/utils/formatDate';

@@ -11,7 +11,7 @@ import { useWorkspace } from '@/context/WorkspaceContext';
 import { createAuditEntriesSource, fetchAuditCsv } from '@/services/audit/auditLog';
 import { saveTextFile } from '@/services/common/saveTextFile';
 import { useAction } from '../common/useAction';
-import { usePagedLiveQuery, type PagedLiveResult } from '../common/usePagedLiveQuery';
+import { usePagedLiveQuery, type PagedLiveResult } from '../common/useLiveQuery';
 
 const INITIAL_ENTRY_LIMIT = 50;
 

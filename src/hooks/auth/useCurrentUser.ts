@@ -1,17 +1,25 @@
 // ─── useCurrentUser ──────────────────────────────────────────────────────────
-// The signed-in user's account.
+// The signed-in user's account and its sessions.
 
 import { useQuery } from '@tanstack/react-query';
+import type { SessionGrant, SessionGrants } from '@domain/auth/sessionGrants';
 import type { User } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { buildRenameOperation, createUserSource } from '@/services/auth/account';
+import { createSessionGrantsSource } from '@/services/auth/sessionGrantsSource';
 import { ACCOUNT_SCOPE } from '@/services/common/liveQueries';
 import { callFunction } from '@/services/common/requests';
 import { useIsScreenVisible } from '../common/useLayout';
 import { useLiveQuery } from '../common/useLiveQuery';
 import { useSubmitOperation } from '../outbox/useSubmitOperation';
+
+interface SessionGrantsResult {
+  sessions: SessionGrants['sessions'] | undefined;
+  currentSession: SessionGrant | undefined;
+  error: unknown;
+}
 
 export function useCurrentUser(): User | undefined {
   return useLiveQuery(createUserSource(useSession().userId)).data ?? undefined;
@@ -36,4 +44,11 @@ export function useEmailVerificationRefresh(user: User | undefined): void {
     queryFn: () => callFunction(firebase, 'refreshEmailVerification', {}),
     enabled: useIsScreenVisible() && user?.emailVerified === false,
   });
+}
+
+/** The signed-in user's sessions by id, and the one of this device. */
+export function useSessionGrants(): SessionGrantsResult {
+  const { userId, sessionId } = useSession();
+  const { data, error } = useLiveQuery(createSessionGrantsSource(userId));
+  return { sessions: data?.sessions, currentSession: data?.sessions[sessionId], error };
 }

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { signInWithPassword, type PasswordCredentials } from '@/services/auth/passwordAuth';
 import { normalizeError } from '@/services/common/normalizeError';
-import { useSsoDomainLookup } from '../sso/useSsoDomainLookup';
+import { useSsoDomainLookup } from '../sso/useSsoSignIn';
 import { useSignInCompletion } from './useSignInCompletion';
 
 export interface SsoRefusal {

@@ -1,6 +1,9 @@
 // ─── usePasswordRequests ─────────────────────────────────────────────────────
-// Sign-up, email verification, and the change or reset of a password. Each request rejects on failure.
+// Sign-up, email verification, and the change or reset of a password.
 
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
 import {
   requestPasswordReset,
@@ -8,7 +11,7 @@ import {
   signUpWithPassword,
   type PasswordCredentials,
 } from '@/services/auth/passwordAuth';
-import { useRequest, type RequestFunction } from '../common/useAction';
+import { useAction, useRequest, type RequestFunction } from '../common/useAction';
 
 interface PasswordRequests {
   signUpWithPassword: (account: PasswordCredentials & { displayName: string }) => ReturnType<typeof signUpWithPassword>;
@@ -16,6 +19,7 @@ interface PasswordRequests {
   requestPasswordReset: (email: string) => Promise<void>;
 }
 
+/** Each request rejects on failure. */
 export function usePasswordRequests(): PasswordRequests {
   const { firebase } = useServices();
   return {
@@ -27,4 +31,14 @@ export function usePasswordRequests(): PasswordRequests {
 
 export function useChangePassword(): RequestFunction<'changePassword'> {
   return useRequest('changePassword');
+}
+
+/** Emails a link to choose a new password, and confirms with a toast. */
+export function useResetLinkRequest(email: string): UseMutationResult<void, Error, void> {
+  const { t } = useTranslation();
+  const { firebase } = useServices();
+  return useAction(
+    () => requestPasswordReset(firebase, email),
+    () => showToast({ title: t('auth.resetSentTitle'), text: t('auth.resetSentDescription', { email }) }),
+  );
 }

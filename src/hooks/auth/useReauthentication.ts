@@ -4,7 +4,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useId } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import * as z from '@domain/common/zod';
 import {
   getReauthenticationWorkspaceId,
   type IdentityProof,
@@ -13,14 +12,14 @@ import {
 import { secondStepCodeSchema } from '@domain/auth/twoStep';
 import { currentPasswordSchema } from '@domain/auth/user';
 import { DomainError } from '@domain/common/errors';
+import * as z from '@domain/common/zod';
 import { useServices } from '@/context/ServicesContext';
 import { fetchPasswordToken } from '@/services/auth/passwordAuth';
 import { runWithProof } from '@/services/auth/runWithProof';
 import { normalizeError } from '@/services/common/normalizeError';
 import { callFunction } from '@/services/common/requests';
 import { requestSsoProof } from '../sso/requestSsoProof';
-import { useCurrentUser } from './useCurrentUser';
-import { useSessionGrants } from './useSessionGrants';
+import { useCurrentUser, useSessionGrants } from './useCurrentUser';
 
 export interface ReauthenticationState {
   form: UseFormReturn<{ password: string; secondStepCode: string }>;

@@ -1,13 +1,17 @@
 // ─── useConversationMembers ──────────────────────────────────────────────────
-// The ids of the people in a conversation. The summary of a public channel does not list them.
+// The memberships of conversations, by conversation or by member.
 
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { canReadConversation } from '@domain/access/conversationAccess';
+import type { CallableInput, CallableResponse } from '@domain/callables';
 import { getConversationKey, type Conversation, type ConversationKey } from '@domain/conversations/conversation';
 import type { Member } from '@domain/workspaces/workspace';
 import type { LiveResult } from '@/services/common/liveQueries';
 import { createConversationSource } from '@/services/conversations/conversationSources';
+import { useRequest } from '../common/useAction';
 import { useLiveQuery } from '../common/useLiveQuery';
 
+/** The ids of the people in a conversation. The summary of a public channel does not list them. */
 export function useConversationMembers(key: ConversationKey): LiveResult<string[]> {
   const { data, error } = useLiveQuery(createConversationSource(key));
   return { data: data?.memberIds, error };
@@ -24,4 +28,16 @@ export function useNonReaderCheck(summary: Conversation, members: readonly Membe
   ).data;
   const conversation = needsMemberIds ? storedConversation : summary;
   return (member) => Boolean(conversation && !canReadConversation(member, conversation));
+}
+
+/** The ids of the channels that a member has joined. */
+export function useMemberChannelIds(
+  params: CallableInput<'listMemberChannels'>,
+): UseQueryResult<CallableResponse<'listMemberChannels'>> {
+  const listMemberChannels = useRequest('listMemberChannels');
+  return useQuery({
+    queryKey: [params.workspaceId, 'memberChannels', params.userId],
+    queryFn: () => listMemberChannels(params),
+    gcTime: 0,
+  });
 }

@@ -10,7 +10,7 @@ import { useWorkspace } from '@/context/WorkspaceContext';
 import { callFunction } from '@/services/common/requests';
 import { useAction } from '../common/useAction';
 import { useIsScreenVisible } from '../common/useLayout';
-import { useCreatedConversationRedirect } from './useCreatedConversationRedirect';
+import { useCreatedConversationRedirect } from './useConversationChanges';
 
 interface RestorableChannelsState {
   channels: RestorableChannel[];

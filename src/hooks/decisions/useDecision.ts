@@ -10,8 +10,7 @@ import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { createConversationDecisionsSource, createDecisionSource } from '@/services/decisions/decisionSources';
 import { createSourceTasksSource } from '@/services/tasks/taskStore';
 import { useRequest, type RequestFunction } from '../common/useAction';
-import { useLiveQuery } from '../common/useLiveQuery';
-import { usePagedLiveQuery, type PagedLiveResult } from '../common/usePagedLiveQuery';
+import { useLiveQuery, usePagedLiveQuery, type PagedLiveResult } from '../common/useLiveQuery';
 import { useRecordPages, type RecordPages } from '../tasks/useRecordPages';
 
 const INITIAL_DECISION_LIMIT = 40;

@@ -1,19 +1,30 @@
 // ─── useHomeLayout ───────────────────────────────────────────────────────────
-// The user's layout of Home, and the changes that they can make to it.
+// The user's layout of Home, the sections that result from it, and the changes that they can make to it.
 
-import { useMemo } from 'react';
+import { maxBy } from 'es-toolkit';
+import { useMemo, useState } from 'react';
 import { DomainError } from '@domain/common/errors';
 import { foldText } from '@domain/common/text';
+import { compareByRecency } from '@domain/conversations/conversation';
 import { DEFAULT_HOME_LAYOUT, listOwnSectionIds, MAX_SECTION_COUNT, type HomeLayout } from '@domain/home/homeLayout';
-import { FAVORITE_SECTION_ID } from '@domain/home/homeSections';
+import { buildHomeSections, FAVORITE_SECTION_ID, type HomeSection } from '@domain/home/homeSections';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
-import { useWorkspace, type ConversationListItem } from '@/context/WorkspaceContext';
+import {
+  isListedOnHome,
+  useConversationList,
+  useMemberDirectory,
+  useWorkspace,
+  type ConversationListItem,
+} from '@/context/WorkspaceContext';
 import { buildFavoriteOperation } from '@/services/conversations/favorites';
 import { buildHomeLayoutWrite, createHomeLayoutSource, type HomeLayoutChanges } from '@/services/home/homeLayoutStore';
 import { buildWriteOperation } from '@/services/outbox/outboxEntry';
+import { formatConversationName } from '@/utils/formatNames';
 import { useLiveQuery } from '../common/useLiveQuery';
+import { useNotificationPreferences } from '../notifications/useNotificationPreferences';
 import { useSubmitOperation } from '../outbox/useSubmitOperation';
+import { useFollowedThreads } from '../threads/useFollowedThreads';
 
 interface HomeLayoutState {
   layout: HomeLayout;
@@ -84,4 +95,50 @@ export function useHomeLayout(): HomeLayoutState {
       ]);
     },
   };
+}
+
+/** The conversations that Home lists, most recent first. In a DM, a thread's reply counts as the latest message. */
+function useHomeConversations(isUnreadOnly: boolean): ConversationListItem[] {
+  const { conversations } = useConversationList();
+  const directThreads = useFollowedThreads().threads?.filter(({ conversation }) => conversation.type === 'dm') ?? [];
+  return conversations
+    .filter(isListedOnHome)
+    .flatMap((conversation) => {
+      const threads = directThreads.filter(({ conversationId }) => conversationId === conversation.id);
+      if (isUnreadOnly && ![conversation, ...threads].some(({ hasUnread }) => hasUnread)) return [];
+      const latestThread = maxBy(threads, ({ lastReplyAt }) => lastReplyAt ?? 0);
+      if (!latestThread?.lastReplyAt || latestThread.lastReplyAt <= (conversation.lastMessageAt ?? 0))
+        return conversation;
+      return { ...conversation, lastMessage: latestThread.lastReply, lastMessageAt: latestThread.lastReplyAt };
+    })
+    .sort(compareByRecency);
+}
+
+interface HomeSections {
+  sections: HomeSection<ConversationListItem>[];
+  /** Includes a DM whose only unread messages are thread replies. */
+  unreadIds: Set<string>;
+  mutedIds: Set<string>;
+}
+
+/** The conversation with `openId` keeps the section that it was opened in, so that it does not move when it is read. */
+export function useHomeSections(openId: string | null): HomeSections {
+  const { layout } = useHomeLayout();
+  const { membersById, currentMember } = useMemberDirectory();
+  const conversations = useHomeConversations(false);
+  const unreadIds = new Set(useHomeConversations(true).map(({ id }) => id));
+  const levels = Object.entries(useNotificationPreferences().data?.conversationLevels ?? {});
+  const mutedIds = new Set(levels.filter(([, level]) => level === 'muted').map(([id]) => id));
+  const isUnmutedUnread = (id: string | null): boolean => id !== null && unreadIds.has(id) && !mutedIds.has(id);
+
+  const [openedConversation, setOpenedConversation] = useState({ id: openId, wasUnread: isUnmutedUnread(openId) });
+  if (openedConversation.id !== openId) setOpenedConversation({ id: openId, wasUnread: isUnmutedUnread(openId) });
+
+  const sections = buildHomeSections(conversations, layout, {
+    getName: (conversation) => formatConversationName(conversation, membersById, currentMember.userId),
+    hasCall: ({ ongoingCall }) => Boolean(ongoingCall),
+    isPrioritized: ({ id, type }) =>
+      type === 'dm' && (id === openedConversation.id ? openedConversation.wasUnread : isUnmutedUnread(id)),
+  });
+  return { sections, unreadIds, mutedIds };
 }

@@ -21,8 +21,7 @@ import { callFunction } from '@/services/common/requests';
 import { archiveUploadStore, uploadChosenArchive } from '@/services/imports/archiveUpload';
 import { createImportsSource, createSkippedItemsSource } from '@/services/imports/importSources';
 import { useAction, useCallable, type CallableMutation } from '../common/useAction';
-import { useLiveQuery } from '../common/useLiveQuery';
-import { usePagedLiveQuery, type PagedLiveResult } from '../common/usePagedLiveQuery';
+import { useLiveQuery, usePagedLiveQuery, type PagedLiveResult } from '../common/useLiveQuery';
 
 const INITIAL_ITEM_LIMIT = 100;
 

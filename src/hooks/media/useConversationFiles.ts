@@ -7,7 +7,7 @@ import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { getConversationFilesSource, locateAttachment, type FileFilter } from '@/services/media/conversationFiles';
 import { useAction } from '../common/useAction';
-import { usePagedLiveQuery, type PagedLiveResult } from '../common/usePagedLiveQuery';
+import { usePagedLiveQuery, type PagedLiveResult } from '../common/useLiveQuery';
 import { useOpenMessage } from '../messages/useOpenMessage';
 
 const INITIAL_FILE_LIMIT = 30;

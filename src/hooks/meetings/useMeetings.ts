@@ -5,7 +5,7 @@ import type { ConversationKey } from '@domain/conversations/conversation';
 import type { Message } from '@domain/messages/message';
 import { createCallCardsSource } from '@/services/calls/callSource';
 import { useRequest, type RequestFunction } from '../common/useAction';
-import { usePagedLiveQuery, type PagedLiveResult } from '../common/usePagedLiveQuery';
+import { usePagedLiveQuery, type PagedLiveResult } from '../common/useLiveQuery';
 
 const INITIAL_CARD_LIMIT = 20;
 

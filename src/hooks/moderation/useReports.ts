@@ -5,7 +5,7 @@ import type { Report } from '@domain/moderation/report';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { createReportsSource, INITIAL_REPORT_LIMIT, type ReportStatus } from '@/services/moderation/reportsSource';
 import { useCallable, useRequest, type CallableMutation, type RequestFunction } from '../common/useAction';
-import { usePagedLiveQuery, type PagedLiveResult } from '../common/usePagedLiveQuery';
+import { usePagedLiveQuery, type PagedLiveResult } from '../common/useLiveQuery';
 
 export function useReports(status: ReportStatus): PagedLiveResult<Report> {
   const { currentMember } = useMemberDirectory();

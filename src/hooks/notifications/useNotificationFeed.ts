@@ -23,7 +23,7 @@ import {
 } from '@/services/notifications/notificationStore';
 import { useAction } from '../common/useAction';
 import { getLiveQueryOptions, useLiveQuery } from '../common/useLiveQuery';
-import { useQueuedWrites } from '../outbox/useQueuedWrites';
+import { useQueuedWrites } from '../outbox/useOutboxEntries';
 import { useSubmitOperation } from '../outbox/useSubmitOperation';
 
 /** A shorter list may not scroll, and so would never request its next page. */

@@ -12,7 +12,7 @@ import { useServices, useSession } from '@/context/ServicesContext';
 import { useConversationList, useWorkspace } from '@/context/WorkspaceContext';
 import { callFunction } from '@/services/common/requests';
 import { createUnreadPushesSource } from '@/services/notifications/pushStateStore';
-import { useSessionGrants } from '../auth/useSessionGrants';
+import { useSessionGrants } from '../auth/useCurrentUser';
 import { useIsAppActive } from '../common/useLayout';
 import { useLiveQuery } from '../common/useLiveQuery';
 import { useUnreadNotifications } from './useUnreadNotifications';

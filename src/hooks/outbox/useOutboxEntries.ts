@@ -7,6 +7,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { SECOND_MS } from '@domain/common/durations';
 import { buildMessage, type Message, type TimelineKey } from '@domain/messages/message';
 import { useSession } from '@/context/ServicesContext';
+import type { DocumentWrite } from '@/services/common/documentWrites';
 import type { ListedMessage } from '@/services/messages/timelineRows';
 import {
   getChangeId,
@@ -89,4 +90,21 @@ export function useEditedMessage<Value extends Message | null>(message: Value): 
     return queuedEntry || edit.previousEditedAt === message.editedAt ? edit.content : undefined;
   });
   return useMemo(() => (message && content ? { ...message, ...content } : message), [content, message]);
+}
+
+/**
+ * In sending order. Omits the entries of another browser tab: they leave the outbox before this tab's listeners have
+ * the change, which would show the old value again.
+ */
+export function useQueuedWrites(path: string | undefined): DocumentWrite[] {
+  return useStore(
+    useSession().outbox.store,
+    useShallow(({ entries, heldIds }) =>
+      (path === undefined ? [] : entries).flatMap((entry) =>
+        entry.kind === 'write' && entry.status === 'pending' && heldIds.includes(entry.id)
+          ? entry.writes.filter((write) => write.path === path)
+          : [],
+      ),
+    ),
+  );
 }

@@ -11,7 +11,7 @@ import { useWorkspace } from '@/context/WorkspaceContext';
 import { createDocumentOverlay } from '@/services/common/documentWrites';
 import { buildWriteOperation } from '@/services/outbox/outboxEntry';
 import { useCallable, useRequest, type CallableMutation, type RequestFunction } from '../common/useAction';
-import { useQueuedWrites } from '../outbox/useQueuedWrites';
+import { useQueuedWrites } from '../outbox/useOutboxEntries';
 import { useSubmitOperation } from '../outbox/useSubmitOperation';
 
 interface PollVoting {

@@ -1,10 +1,13 @@
 // ─── useReactions ───────────────────────────────────────────────────────────
 // A message's reactions with the user's unconfirmed changes, and the operations on them.
 
+import { uniq } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { getCustomEmojiName } from '@domain/emoji/customEmoji';
 import { getMessageLocation, type Message } from '@domain/messages/message';
-import { listReactions, type Reaction } from '@domain/reactions/reactions';
-import { showErrorToast } from '@/context/overlayStore';
+import { hasReacted, listReactions, type Reaction } from '@domain/reactions/reactions';
+import { showErrorToast, type QuickAction } from '@/context/overlayStore';
 import { showEmojiPicker } from '@/context/reactionSheetStore';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
@@ -16,6 +19,11 @@ interface ReactionOperations {
   setReaction: (message: Message, emoji: string, isActive: boolean) => void;
   pickReaction: (message: Message) => void;
 }
+
+const FIXED_EMOJIS = ['👍', '❤️', '✅'];
+/** The emoji that the user last chose in the picker replace these. */
+const FALLBACK_EMOJIS = ['🎉', '👀'];
+const QUICK_EMOJI_COUNT = FIXED_EMOJIS.length + FALLBACK_EMOJIS.length;
 
 export function useReactionOperations(): ReactionOperations {
   const { pendingReactions, userId } = useSession();
@@ -38,4 +46,28 @@ export function useReactions(message: Message): Reaction[] {
   const pendingKey = getPendingKey(getMessageLocation(useWorkspace().id, message));
   const changes = useStore(pendingReactions.store, (state) => state[pendingKey]);
   return listReactions(applyPendingChanges(message, userId, changes));
+}
+
+/** The row of emoji at the top of a message's menu. */
+export function useQuickReactions(): (message: Message) => QuickAction[] {
+  const { t } = useTranslation();
+  const { emojiPreferences, userId } = useSession();
+  const { getReactions, setReaction, pickReaction } = useReactionOperations();
+  return (message) => {
+    const reactions = getReactions(message);
+    const recentEmojis = emojiPreferences.store
+      .getState()
+      .recentEmojis.filter((emoji) => getCustomEmojiName(emoji) === null);
+    const emojis = uniq([...FIXED_EMOJIS, ...recentEmojis, ...FALLBACK_EMOJIS]);
+    const emojiActions = emojis.slice(0, QUICK_EMOJI_COUNT).map((emoji): QuickAction => {
+      const isSelected = hasReacted(reactions, emoji, userId);
+      return {
+        label: t('reactions.reactWith', { emoji }),
+        emoji,
+        isSelected,
+        onPress: () => setReaction(message, emoji, !isSelected),
+      };
+    });
+    return [...emojiActions, { label: t('reactions.add'), icon: 'add', onPress: () => pickReaction(message) }];
+  };
 }

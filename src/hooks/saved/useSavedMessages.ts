@@ -7,11 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { DomainError } from '@domain/common/errors';
 import type { MessageKey } from '@domain/messages/message';
 import { getSavedMessageId, MAX_SAVED_MESSAGE_COUNT, type SavedMessage } from '@domain/saved/savedMessage';
-import { showErrorToast, type ToastOptions } from '@/context/overlayStore';
+import { showErrorToast, showToast, type MenuAction, type ToastOptions } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { createSavedMessagesSource } from '@/services/saved/savedMessageStore';
 import { useLiveQuery } from '../common/useLiveQuery';
+import { useRootNavigation } from '../common/useRootNavigation';
 import { useOutboxEntries } from '../outbox/useOutboxEntries';
 import { useSubmitOperation } from '../outbox/useSubmitOperation';
 
@@ -73,4 +74,25 @@ export function useSavedMessages(): SavedMessages {
   };
 
   return { savedMessages, error, findSavedMessage, saveMessage, removeSavedMessage };
+}
+
+/** The entries of the message menu that save a message and set a reminder. */
+export function useSavedMessageActions(): (key: MessageKey) => MenuAction[] {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { findSavedMessage, saveMessage, removeSavedMessage } = useSavedMessages();
+  return (key) => {
+    const savedMessage = findSavedMessage(key);
+    return [
+      savedMessage
+        ? { label: t('saved.remove'), icon: 'bookmark', onPress: () => removeSavedMessage(savedMessage) }
+        : {
+            label: t('common.save'),
+            icon: 'bookmark-outline',
+            onPress: () =>
+              saveMessage(key, null).then((isApplied) => isApplied && showToast({ text: t('saved.added') })),
+          },
+      { label: t('saved.remind'), icon: 'alarm-outline', onPress: () => navigation.navigate('ReminderEdit', key) },
+    ];
+  };
 }

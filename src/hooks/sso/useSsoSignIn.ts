@@ -1,9 +1,10 @@
 // ─── useSsoSignIn ────────────────────────────────────────────────────────────
-// Signs in at a domain's identity provider, and continues an exchange that needs a password or an invite.
+// Finds whether a domain uses company SSO, and signs in at its identity provider.
 
 import { useState } from 'react';
 import type { CallableInput } from '@domain/callables';
 import type { DomainError } from '@domain/common/errors';
+import { ssoDomainSchema } from '@domain/sso/ssoConnection';
 import { useServices } from '@/context/ServicesContext';
 import { describeDevice } from '@/services/auth/deviceDescription';
 import { fetchPasswordToken, type PasswordCredentials } from '@/services/auth/passwordAuth';
@@ -55,4 +56,16 @@ export function useSsoSignIn(inviteCode: string | undefined): SsoSignIn {
       exchangeCode({ ...proof, ...(inviteCode !== undefined && { inviteCode }) }),
     );
   return { signIn, pendingExchange };
+}
+
+/** The lookup resolves to the domain, or to null. It is only a hint, so a failure also gives null. */
+export function useSsoDomainLookup(): (email: string) => Promise<string | null> {
+  const { firebase } = useServices();
+  return async (email) => {
+    try {
+      return (await callFunction(firebase, 'checkSsoDomain', { domain: ssoDomainSchema.parse(email) })).ssoDomain;
+    } catch {
+      return null;
+    }
+  };
 }

@@ -1,23 +1,27 @@
 // ─── useTasks ────────────────────────────────────────────────────────────────
 // Live tasks, and the requests that change one.
 
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import { getTaskKey, type Task, type TaskKey } from '@domain/tasks/task';
 import type { TaskStatus } from '@domain/tasks/taskSummary';
+import { showErrorToast, showToast, type ToastOptions } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import type { LiveResult } from '@/services/common/liveQueries';
 import {
+  buildTaskStatusOperation,
   createConversationTasksSource,
   createTaskListSource,
   createTaskSource,
   INITIAL_TASK_LIMIT,
   type TaskFilter,
 } from '@/services/tasks/taskStore';
-import { useRequest, type RequestFunction } from '../common/useAction';
-import { useLiveQuery } from '../common/useLiveQuery';
-import { usePagedLiveQuery, type PagedLiveResult } from '../common/usePagedLiveQuery';
-import { useRecordPages, type RecordPages } from './useRecordPages';
+import { useAction, useRequest, type RequestFunction } from '../common/useAction';
+import { useLiveQuery, usePagedLiveQuery, type PagedLiveResult } from '../common/useLiveQuery';
+import { useSubmitOperation } from '../outbox/useSubmitOperation';
+import { useRecordPages, useRefreshRecordPages, type RecordPages } from './useRecordPages';
 
 export const TASK_PAGE_SIZE = 50;
 
@@ -62,4 +66,33 @@ export function useUpdateTask(): RequestFunction<'updateTask'> {
 
 export function useDeleteTask(): RequestFunction<'deleteTask'> {
   return useRequest('deleteTask');
+}
+
+/** Completes or reopens a task, and shows a toast with an undo action. */
+export function useTaskToggle(): UseMutationResult<void, Error, Task> {
+  const { t } = useTranslation();
+  const { userId } = useSession();
+  const submitOperation = useSubmitOperation();
+  const updateTask = useRequest('updateTask');
+  const refreshPages = useRefreshRecordPages();
+  // The owner writes the document, so that their lists change at once. The creator calls a function.
+  const setStatus = async (task: Task, status: TaskStatus, successToast?: ToastOptions): Promise<void> => {
+    if (task.ownerId === userId) {
+      await submitOperation(buildTaskStatusOperation(task, status), successToast);
+    } else {
+      await updateTask({ ...getTaskKey(task), changes: { status } });
+      if (successToast) showToast(successToast);
+    }
+    await refreshPages();
+  };
+  return useAction((previous: Task) => {
+    const status = previous.status === 'done' ? 'open' : 'done';
+    return setStatus(previous, status, {
+      text: t(`tasks.statusChanges.${status}`),
+      action: {
+        label: t('tasks.undo'),
+        onPress: () => void setStatus(previous, previous.status).catch(showErrorToast),
+      },
+    });
+  });
 }

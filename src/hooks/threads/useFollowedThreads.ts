@@ -10,7 +10,7 @@ import {
   INITIAL_READ_STATE_LIMIT,
   INITIAL_THREAD_LIMIT,
 } from '@/services/threads/threadSources';
-import { usePagedLiveQuery, type PagedLiveResult } from '../common/usePagedLiveQuery';
+import { usePagedLiveQuery, type PagedLiveResult } from '../common/useLiveQuery';
 import { useReferencedConversations } from '../conversations/useConversation';
 
 export interface ThreadListItem extends Thread {

@@ -12,8 +12,7 @@ import { useSession } from '@/context/ServicesContext';
 import { ACCOUNT_SCOPE, type LiveResult } from '@/services/common/liveQueries';
 import { callFunction } from '@/services/common/requests';
 import { createWorkspaceSource } from '@/services/workspaces/workspaceSources';
-import { useCurrentUser } from '../auth/useCurrentUser';
-import { useSessionGrants } from '../auth/useSessionGrants';
+import { useCurrentUser, useSessionGrants } from '../auth/useCurrentUser';
 import { useSessionState } from '../auth/useSessionState';
 
 interface AccountWorkspaces {

@@ -1,8 +1,10 @@
 // ─── useWorkspaceData ────────────────────────────────────────────────────────
 // The subscriptions that stay open while a workspace is active.
 
-import { useLayoutEffect, useMemo } from 'react';
-import type { Workspace } from '@domain/workspaces/workspace';
+import { useEffect, useLayoutEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { hasPermission } from '@domain/access/permissions';
+import type { Member, Workspace } from '@domain/workspaces/workspace';
 import { useSession } from '@/context/ServicesContext';
 import {
   useConversationList,
@@ -10,14 +12,16 @@ import {
   type ConversationList,
   type MemberDirectory,
 } from '@/context/WorkspaceContext';
-import type { MemberStore } from '@/services/people/memberStore';
+import { subscribeToReconnection } from '@/services/common/connectivity';
+import { createOwnBlocksSource } from '@/services/moderation/blockStore';
+import { createGuestMemberSource, createVisibleIdsSource } from '@/services/people/guestSources';
+import { createFirestoreMemberSource, DIRECTORY_CACHE_NAME } from '@/services/people/memberSource';
+import { MemberStore } from '@/services/people/memberStore';
 import { createSavedMessagesSource } from '@/services/saved/savedMessageStore';
 import { createTaskListSource, INITIAL_TASK_LIMIT } from '@/services/tasks/taskStore';
 import { createOwnMemberSource, createWorkspaceSource } from '@/services/workspaces/workspaceSources';
 import { useLiveQuery } from '../common/useLiveQuery';
 import { useLiveConversationList } from '../conversations/useLiveConversationList';
-import { useBlockedUserIds } from '../moderation/useBlockedUserIds';
-import { useStartedMemberStore } from '../people/useStartedMemberStore';
 import { useCacheExpiry } from '../retention/useCacheExpiry';
 
 /** Each field is missing until it has loaded. */
@@ -26,6 +30,40 @@ interface WorkspaceData {
   directory?: (Omit<MemberDirectory, 'membersById'> & { store: MemberStore }) | null;
   conversationList?: ConversationList | null;
   error?: Error;
+}
+
+/** A constant, so that the arrival of an empty list changes no context value. */
+const NO_USER_IDS: readonly string[] = [];
+
+/** Starts once `currentMember` is known, since their role selects the source. */
+function useStartedMemberStore(workspaceId: string, currentMember: Member | null | undefined): MemberStore | null {
+  const { firebase, storage, userId } = useSession();
+  const isKnown = Boolean(currentMember);
+  const isRestricted = currentMember?.status === 'active' && !hasPermission(currentMember, 'readDirectory');
+  const store = useMemo(() => {
+    const createSource = isRestricted ? createGuestMemberSource : createFirestoreMemberSource;
+    return new MemberStore(workspaceId, createSource(firebase, workspaceId), storage);
+  }, [firebase, isRestricted, storage, workspaceId]);
+  useEffect(() => (isKnown ? store.start() : undefined), [isKnown, store]);
+  useEffect(() => subscribeToReconnection(() => store.resumeRequests()), [store]);
+  const isRestored = useStore(store.state, (state) => state.isRestored);
+
+  const visibleIds = useLiveQuery(isRestricted ? createVisibleIdsSource(workspaceId, userId) : null).data;
+  useEffect(() => {
+    if (isRestored && visibleIds) store.reconcileVisibility(visibleIds);
+  }, [isRestored, store, visibleIds]);
+  useEffect(() => {
+    // The user can have been a member before.
+    if (isRestricted) void storage.clearCache((cacheKey) => cacheKey === `${workspaceId}:${DIRECTORY_CACHE_NAME}`);
+  }, [isRestricted, storage, workspaceId]);
+  return isRestored ? store : null;
+}
+
+/** The ids of the people whom the user has blocked in a workspace. Screens read them from the member directory. */
+function useBlockedUserIds(workspaceId: string): readonly string[] {
+  const { userId } = useSession();
+  const blocks = useLiveQuery(createOwnBlocksSource({ workspaceId, userId })).data;
+  return useMemo(() => (blocks?.length ? blocks.map(({ blockedUserId }) => blockedUserId) : NO_USER_IDS), [blocks]);
 }
 
 export function useWorkspaceData(workspaceId: string): WorkspaceData {

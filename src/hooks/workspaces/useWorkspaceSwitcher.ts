@@ -2,16 +2,20 @@
 // The user's workspaces with their unread mentions, and the menu that switches between them.
 
 import { StackActions } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { skipToken, useQueries } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasPermission } from '@domain/access/permissions';
+import type { UserNotification } from '@domain/notifications/notification';
 import { overlayStore, showActionMenu, type ActionMenuOptions, type MenuAction } from '@/context/overlayStore';
-import { useServices } from '@/context/ServicesContext';
-import { useMemberDirectory } from '@/context/WorkspaceContext';
+import { useServices, useSession } from '@/context/ServicesContext';
+import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
+import type { LiveResult } from '@/services/common/liveQueries';
+import { createUnreadNotificationsSource } from '@/services/notifications/notificationStore';
 import { joinTexts } from '@/utils/bidiText';
+import { useSessionState } from '../auth/useSessionState';
 import { useRootNavigation } from '../common/useRootNavigation';
 import { useAccountWorkspaces } from './useAccountWorkspaces';
-import { useOtherMentionCounts } from './useOtherMentionCounts';
 
 export interface WorkspaceChoice {
   id: string;
@@ -28,6 +32,31 @@ interface WorkspaceSwitcher {
   choices: WorkspaceChoice[];
   selectWorkspace: (choice: WorkspaceChoice) => void;
   openMenu: () => void;
+}
+
+/** Returns the counts by workspace id. A locked workspace has none, since the rules hide it. */
+export function useOtherMentionCounts(): Record<string, number> {
+  const { liveQueries, userId } = useSession();
+  const activeId = useWorkspace().id;
+  const grantedIds = useSessionState((state) => state.workspaceIds);
+  const sources = useMemo(
+    () =>
+      (grantedIds ?? [])
+        .filter((workspaceId) => workspaceId !== activeId)
+        .map((workspaceId) => createUnreadNotificationsSource({ workspaceId, userId })),
+    [activeId, grantedIds, userId],
+  );
+  useEffect(() => {
+    const releases = sources.map((source) => liveQueries.retainSource(source));
+    return () => releases.forEach((releaseSource) => releaseSource());
+  }, [liveQueries, sources]);
+  const results = useQueries({ queries: sources.map(({ key }) => ({ queryKey: key, queryFn: skipToken })) });
+  return Object.fromEntries(
+    sources.map(({ key: [workspaceId] }, index) => {
+      const notifications = (results[index]?.data as LiveResult<UserNotification[]> | undefined)?.data ?? [];
+      return [workspaceId, notifications.filter(({ type }) => type === 'mention').length];
+    }),
+  );
 }
 
 export function useWorkspaceSwitcher(): WorkspaceSwitcher {

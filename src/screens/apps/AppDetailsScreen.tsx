@@ -1,24 +1,34 @@
 // ─── AppDetailsScreen ────────────────────────────────────────────────────────
 // One app: its picture and name, its channels, its bot, its failures and its deletion.
 
-import type { ReactElement } from 'react';
+import { compact } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AppDetails, AppKey } from '@domain/apps/app';
 import { appNameFieldsSchema } from '@domain/apps/appCallables';
 import { AppBotSection } from '@/components/apps/AppBotSection';
-import { AppChannelRow } from '@/components/apps/AppChannelRow';
 import { AppScreenFrame } from '@/components/apps/AppScreenFrame';
+import { SecretCard } from '@/components/apps/SecretCard';
 import { ProfilePhotoButtons } from '@/components/media/uploads/ProfilePhotoButtons';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
-import { requestConfirmation, showToast } from '@/context/overlayStore';
-import { useDeleteApp, useRenameApp, useSetAppPicture } from '@/hooks/apps/useApps';
+import { requestConfirmation, showActionMenu, showToast, type MenuAction } from '@/context/overlayStore';
+import {
+  useDeleteApp,
+  useRemoveAppFromChannel,
+  useRenameApp,
+  useRevokeWebhookUrl,
+  useRotateWebhookUrl,
+  useSendAppTestMessage,
+  useSetAppPicture,
+} from '@/hooks/apps/useApps';
 import { useAction } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';
@@ -28,6 +38,71 @@ import type { ScreenProps } from '@/types/navigation';
 import { joinTexts } from '@/utils/bidiText';
 import { formatFailure, formatLastUse } from '@/utils/formatApp';
 import { formatDateTime } from '@/utils/formatDate';
+
+interface AppChannelRowProps {
+  appKey: AppKey;
+  channel: AppDetails['channels'][number];
+}
+
+/** A channel that an app is in, with the menu for its webhook URL, a test message and the app's removal. */
+function AppChannelRow({ appKey, channel: { id, name, isPublic, hasWebhook } }: AppChannelRowProps): ReactElement {
+  const { t } = useTranslation();
+  const rotateWebhookUrl = useRotateWebhookUrl();
+  const revokeWebhookUrl = useRevokeWebhookUrl();
+  const sendAppTestMessage = useSendAppTestMessage();
+  const removeAppFromChannel = useRemoveAppFromChannel();
+  const [webhookUrl, setWebhookUrl] = useState<string | null>(null);
+  const key = { ...appKey, conversationId: id };
+  const channel = name === null ? t('apps.privateChannel') : `#${name}`;
+  const confirmChange = (label: string, description: string): Promise<boolean> =>
+    requestConfirmation({ title: `${label}?`, description, confirmLabel: label, isDestructive: true });
+
+  const rotateUrl = async (): Promise<void> => {
+    if (hasWebhook && !(await confirmChange(t('apps.replaceWebhook'), t('apps.webhookWarning')))) return;
+    setWebhookUrl((await rotateWebhookUrl(key)).secret);
+  };
+  const revokeUrl = async (): Promise<void> => {
+    if (!(await confirmChange(t('apps.revokeWebhook'), t('apps.webhookWarning')))) return;
+    await revokeWebhookUrl(key);
+    setWebhookUrl(null);
+  };
+  const sendTestMessage = async (): Promise<void> => {
+    await sendAppTestMessage(key);
+    showToast({ text: t('apps.testSent', { channel }) });
+  };
+  const removeApp = async (): Promise<void> => {
+    if (await confirmChange(t('apps.removeFromChannel'), t('apps.removeWarning', { channel })))
+      await removeAppFromChannel(key);
+  };
+  const actions = compact<MenuAction | false>([
+    name !== null && {
+      label: t(hasWebhook ? 'apps.replaceWebhook' : 'apps.createWebhook'),
+      icon: 'link-outline',
+      onPress: rotateUrl,
+    },
+    name !== null && { label: t('apps.sendTest'), icon: 'paper-plane-outline', onPress: sendTestMessage },
+    hasWebhook && { label: t('apps.revokeWebhook'), icon: 'unlink-outline', isDestructive: true, onPress: revokeUrl },
+    { label: t('apps.removeFromChannel'), icon: 'exit-outline', isDestructive: true, onPress: removeApp },
+  ]);
+
+  return (
+    <>
+      <ListRow
+        icon={isPublic ? 'chatbubbles-outline' : 'lock-closed-outline'}
+        title={channel}
+        description={t(hasWebhook ? 'apps.hasWebhook' : 'apps.noWebhook')}
+        trailing={<Icon name="ellipsis-horizontal" size={20} tone="secondaryText" />}
+        onPress={() => showActionMenu({ title: channel, actions })}
+      />
+      {webhookUrl !== null && (
+        <SecretCard
+          secrets={[{ label: t('apps.webhookUrl'), value: webhookUrl }]}
+          onClose={() => setWebhookUrl(null)}
+        />
+      )}
+    </>
+  );
+}
 
 function AppSettings({ appKey, app }: { appKey: AppKey; app: AppDetails }): ReactElement {
   const { t } = useTranslation();

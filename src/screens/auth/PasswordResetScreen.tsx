@@ -3,8 +3,8 @@
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import * as z from '@domain/common/zod';
 import { emailSchema } from '@domain/auth/user';
+import * as z from '@domain/common/zod';
 import { EmailField } from '@/components/auth/CredentialFields';
 import { SsoRequiredCard } from '@/components/sso/SsoRequiredCard';
 import { Button } from '@/components/ui/Button';
@@ -14,7 +14,7 @@ import { EmptyState } from '@/components/ui/StateViews';
 import { usePasswordRequests } from '@/hooks/auth/usePasswordRequests';
 import { useAction } from '@/hooks/common/useAction';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
-import { useSsoDomainLookup } from '@/hooks/sso/useSsoDomainLookup';
+import { useSsoDomainLookup } from '@/hooks/sso/useSsoSignIn';
 import type { ScreenProps } from '@/types/navigation';
 
 const resetSchema = z.object({ email: emailSchema });

@@ -2,26 +2,89 @@
 // The workspace's plan and balances, the store's offers, and the purchase history.
 
 import { useIsFocused } from '@react-navigation/native';
-import { useState, useEffect, type ReactElement } from 'react';
+import { partition } from 'es-toolkit';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { isActiveSubscription } from '@domain/billing/computeEntitlements';
+import { PRODUCTS, type BalanceName } from '@domain/billing/products';
 import type { Purchase } from '@domain/billing/purchase';
 import { isLimitRaised, type UpgradeReason } from '@domain/billing/upgradeReasons';
-import { PlanOverview } from '@/components/billing/PlanOverview';
+import { PlanCard } from '@/components/billing/PlanCard';
+import { PRODUCT_ICONS } from '@/components/billing/productIcons';
 import { PurchaseRow } from '@/components/billing/PurchaseRow';
+import { StorageMeter } from '@/components/billing/StorageMeter';
 import { StoreOffers } from '@/components/billing/StoreOffers';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { GlassCard } from '@/components/ui/GlassCard';
+import { Icon } from '@/components/ui/Icon';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { PendingState } from '@/components/ui/StateViews';
+import { ThemedText } from '@/components/ui/ThemedText';
 import { upgradeRequestStore } from '@/context/upgradeRequestStore';
-import { useWorkspace } from '@/context/WorkspaceContext';
-import { usePurchaseHistory, useUsage } from '@/hooks/billing/useBillingRecords';
-import { useLatestExpiryTime, useEntitlements } from '@/hooks/billing/useEntitlements';
+import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
+import { usePurchaseHistory, useSubscriptions, useUsage } from '@/hooks/billing/useBillingRecords';
+import { useEntitlements, useLatestExpiryTime } from '@/hooks/billing/useEntitlements';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { spacing } from '@/theme/tokens';
+import { formatPayer, formatPurchaseStatus, formatTranscriptionTime } from '@/utils/formatPurchase';
 
 const PAGE_SIZE = 20;
+
+function BalanceCard({ name, value }: { name: BalanceName; value: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <GlassCard accessible testID={`balance-${name}`} style={styles.balance}>
+      <Icon name={PRODUCT_ICONS[name]} tone="link" />
+      <ThemedText variant="heading">{value}</ThemedText>
+      <ThemedText variant="secondary" tone="secondaryText">
+        {t(`billing.balances.${name}`)}
+      </ThemedText>
+    </GlassCard>
+  );
+}
+
+/** The workspace's current plan, storage, add-ons and balances. */
+function PlanOverview(): ReactElement {
+  const { t } = useTranslation();
+  const { name } = useWorkspace();
+  const { membersById } = useMemberDirectory();
+  const { plan } = useEntitlements();
+  const usage = useUsage().data;
+  const subscriptions = useSubscriptions().data;
+  const time = useLatestExpiryTime(subscriptions);
+  const [plusSubscriptions, addOns] = partition(
+    subscriptions?.filter((subscription) => isActiveSubscription(subscription, time)) ?? [],
+    ({ productId }) => PRODUCTS[productId].benefit === 'plus',
+  );
+  const paymentLines = plusSubscriptions.map(
+    (purchase) => `${formatPayer(purchase, membersById)} · ${formatPurchaseStatus(purchase, time)}`,
+  );
+  return (
+    <>
+      <SectionHeader title={t('billing.currentPlan')} />
+      <View testID="current-plan">
+        <PlanCard plan={plan} description={[t('billing.planScope', { name }), ...paymentLines].join('\n')} />
+      </View>
+      <SectionHeader title={t('billing.storage')} />
+      <StorageMeter />
+      {addOns.map((purchase) => (
+        <PurchaseRow key={purchase.id} purchase={purchase} time={time} />
+      ))}
+      <SectionHeader title={t('billing.balancesTitle')} />
+      <View style={styles.balances}>
+        <BalanceCard name="aiCredits" value={usage ? usage.aiCredits.toLocaleString() : '…'} />
+        <BalanceCard
+          name="transcriptionSeconds"
+          value={usage ? formatTranscriptionTime(usage.transcriptionSeconds) : '…'}
+        />
+      </View>
+    </>
+  );
+}
 
 function clearUpgradeRequest(): void {
   upgradeRequestStore.setState({ request: null });
@@ -90,3 +153,8 @@ export function PlansScreen(): ReactElement {
     </DetailScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  balances: { flexDirection: 'row', gap: spacing.small },
+  balance: { flex: 1, gap: 2, padding: spacing.medium },
+});

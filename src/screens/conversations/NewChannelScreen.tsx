@@ -7,8 +7,7 @@ import { ChannelDetailsForm } from '@/components/conversations/ChannelDetailsFor
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useCreateChannel } from '@/hooks/conversations/useConversationChanges';
-import { useCreatedConversationRedirect } from '@/hooks/conversations/useCreatedConversationRedirect';
+import { useCreateChannel, useCreatedConversationRedirect } from '@/hooks/conversations/useConversationChanges';
 
 export function NewChannelScreen(): ReactElement {
   const { t } = useTranslation();

@@ -6,8 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { MemberPicker } from '@/components/workspaces/MemberPicker';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useOpenDirectConversationMutation } from '@/hooks/conversations/useConversationChanges';
-import { useCreatedConversationRedirect } from '@/hooks/conversations/useCreatedConversationRedirect';
+import {
+  useCreatedConversationRedirect,
+  useOpenDirectConversationMutation,
+} from '@/hooks/conversations/useConversationChanges';
 
 export function NewDirectConversationScreen(): ReactElement {
   const { t } = useTranslation();

@@ -17,7 +17,7 @@ import { showToast } from '@/context/overlayStore';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { useCall } from '@/hooks/calls/useCall';
 import { useCreateDecision, useUpdateDecision } from '@/hooks/decisions/useDecision';
-import { useProvidedTitle, usePrefilledTitle } from '@/hooks/tasks/usePrefilledTitle';
+import { useProvidedTitle, usePrefilledTitle } from '@/hooks/tasks/usePrefilledFields';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 
 interface NewDecisionProps {

@@ -1,9 +1,11 @@
 // ─── NotificationPreferencesScreen ───────────────────────────────────────────
 // The user's notification types in the active workspace, and the times at which pushes are suppressed.
 
-import type { ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/common/durations';
+import * as z from '@domain/common/zod';
 import {
   getConversationLevel,
   isTypeOffered,
@@ -15,33 +17,86 @@ import {
 } from '@domain/notifications/preferences';
 import { ConversationLevelRow } from '@/components/notifications/ConversationLevelRow';
 import { NOTIFICATION_TYPE_ICONS } from '@/components/notifications/notificationIcons';
-import { PauseRow } from '@/components/notifications/PauseRow';
 import { PushStatusBanner } from '@/components/notifications/PushStatusBanner';
 import { QuietHoursSettings } from '@/components/notifications/QuietHoursSettings';
+import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
+import { ListRow } from '@/components/ui/ListRow';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { PendingState } from '@/components/ui/StateViews';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { ThemedText } from '@/components/ui/ThemedText';
-import { showToast } from '@/context/overlayStore';
+import { showActionMenu, showToast } from '@/context/overlayStore';
 import { useConversationList, useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useCurrentUser, useEmailVerificationRefresh } from '@/hooks/auth/useCurrentUser';
 import { useEditForm } from '@/hooks/common/useEditForm';
+import { subscribeToClock } from '@/hooks/common/useRemainingSeconds';
+import { useServerClock } from '@/hooks/common/useServerClock';
 import {
+  useIsMailConfigured,
   useNotificationPreferences,
   useSavePreferences,
-  useIsMailConfigured,
   useSubmitPreferences,
 } from '@/hooks/notifications/useNotificationPreferences';
+import { getServerTime } from '@/services/common/serverClock';
+import { formatDateTime } from '@/utils/formatDate';
 import { formatConversationTitle } from '@/utils/formatNames';
-import * as z from '@domain/common/zod';
 
 const PREFERENCE_TYPES = Object.keys(NOTIFICATION_TYPE_ICONS) as PreferenceType[];
 
 const keywordsSchema = z.object({ keywords: z.string().trim().max(MAX_KEYWORDS_LENGTH, 'keywords-length') });
+
+const UNIT_DURATIONS_MS = { minute: MINUTE_MS, hour: HOUR_MS, day: DAY_MS };
+const PAUSE_CHOICES = [
+  [30, 'minute'],
+  [1, 'hour'],
+  [2, 'hour'],
+  [8, 'hour'],
+  [1, 'day'],
+  [7, 'day'],
+] as const;
+
+/** Pauses pushes for a chosen duration, or resumes them. */
+function PauseRow({ pausedUntil }: { pausedUntil: number }): ReactElement {
+  const { t } = useTranslation();
+  const savePreferences = useSavePreferences();
+  const loadServerTime = useServerClock();
+  const isPaused = useSyncExternalStore(subscribeToClock, () => pausedUntil > getServerTime());
+
+  if (isPaused) {
+    return (
+      <ListRow
+        icon="pause"
+        title={t('notifications.paused')}
+        description={t('notifications.pausedUntil', { time: formatDateTime(pausedUntil) })}
+        trailing={
+          <Button isCompact label={t('notifications.resume')} onPress={() => savePreferences({ pausedUntil: 0 })} />
+        }
+      />
+    );
+  }
+  const openMenu = (): void =>
+    showActionMenu({
+      title: t('notifications.pause'),
+      actions: PAUSE_CHOICES.map(([count, unit]) => ({
+        label: t(`notifications.pauseDurations.${unit}`, { count }),
+        icon: 'time-outline',
+        onPress: async () =>
+          savePreferences({ pausedUntil: (await loadServerTime()) + count * UNIT_DURATIONS_MS[unit] }),
+      })),
+    });
+  return (
+    <ListRow
+      icon="pause-outline"
+      title={t('notifications.pause')}
+      description={t('notifications.pauseDescription')}
+      onPress={openMenu}
+    />
+  );
+}
 
 /** Edits the words that notify the user wherever they appear. */
 function KeywordSettings({ keywords }: { keywords: string }): ReactElement {

@@ -14,7 +14,7 @@ import { useSession } from '@/context/ServicesContext';
 import { useHasPermission, useMemberDirectory } from '@/context/WorkspaceContext';
 import { useJoinCall } from '@/hooks/calls/useJoinCall';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
-import { useOpenDirectConversation } from '@/hooks/conversations/useOpenDirectConversation';
+import { useOpenDirectConversation } from '@/hooks/conversations/useOpenConversation';
 import { useBlockControl } from '@/hooks/moderation/useMemberBlocks';
 import type { ScreenProps } from '@/types/navigation';
 

@@ -24,7 +24,7 @@ import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';
 import { useServerClock } from '@/hooks/common/useServerClock';
-import { useCustomStatus } from '@/hooks/people/useCustomStatus';
+import { useCustomStatus } from '@/hooks/people/usePresence';
 import { useUpdateMemberProfile, useUpdateMemberProfileMutation } from '@/hooks/people/useProfileChanges';
 
 const SUGGESTIONS = [

@@ -13,7 +13,7 @@ import { showToast } from '@/context/overlayStore';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';
-import { useMemberChannelIds } from '@/hooks/workspaces/useMemberChannelIds';
+import { useMemberChannelIds } from '@/hooks/conversations/useConversationMembers';
 import { useSetMemberRole } from '@/hooks/workspaces/useWorkspaceSettings';
 import type { ScreenProps } from '@/types/navigation';
 

@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MessageAttachment } from '@domain/media/attachment';
 import { hideMediaViewer, stepMediaViewer } from '@/context/mediaViewerStore';
 import { PaletteContext } from '@/context/PaletteContext';
-import { useSaveAttachment } from '@/hooks/media/useSaveAttachment';
+import { useSaveAttachment } from '@/hooks/media/useAttachmentContent';
 import { darkPalette } from '@/theme/palettes';
 import { mediaColors, spacing } from '@/theme/tokens';
 import { formatError } from '@/utils/formatError';

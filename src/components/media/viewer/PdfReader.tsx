@@ -1,18 +1,20 @@
 // ─── PdfReader ───────────────────────────────────────────────────────────────
 // All pages of a PDF in one list, zoomed by pinch or buttons. Only the pages near the screen are rendered.
 
-import { clamp, range } from 'es-toolkit';
+import { clamp, noop, range } from 'es-toolkit';
+import { Image } from 'expo-image';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { FlatList, PixelRatio, ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { DomainError } from '@domain/common/errors';
 import type { MessageAttachment } from '@domain/media/attachment';
 import { usePdfDocument, type OpenPdf } from '@/hooks/media/usePdfDocument';
 import { mediaColors, radii, spacing } from '@/theme/tokens';
+import type { PdfPageImage } from '@/types/pdfDocument';
 import { ErrorState, Spinner } from '../../ui/StateViews';
 import { ThemedText } from '../../ui/ThemedText';
-import { PdfPage } from './PdfPage';
-import type { Size } from './viewerGeometry';
+import { fitInside, type Size } from './viewerGeometry';
 import { ZoomButtons } from './ZoomButtons';
 
 const MAX_UNZOOMED_PAGE_WIDTH = 860;
@@ -26,6 +28,63 @@ interface PageListProps {
   /** Of the first page. */
   aspectRatio: number;
   bounds: Size;
+}
+
+/** Keeps a square page within Safari's largest canvas. */
+const MAX_PIXEL_LENGTH = 3000;
+
+interface PdfPageProps {
+  pdf: OpenPdf;
+  pageIndex: number;
+  /** A page of another shape than the first is centred in it. */
+  slotSize: Size;
+}
+
+/** One page of the PDF reader. It keeps its image while a sharper one is rendered. */
+function PdfPage({ pdf, pageIndex, slotSize }: PdfPageProps): ReactElement {
+  const { t } = useTranslation();
+  const [image, setImage] = useState<PdfPageImage | 'failed'>();
+  const textRef = useRef<View & HTMLElement>(null);
+  const pixelLength = Math.min(
+    MAX_PIXEL_LENGTH,
+    PixelRatio.getPixelSizeForLayoutSize(Math.max(slotSize.width, slotSize.height)),
+  );
+  useEffect(() => {
+    const abortController = new AbortController();
+    const { signal } = abortController;
+    pdf.renderPage(pageIndex, pixelLength, signal).then(
+      (renderedImage) => signal.aborted || setImage(renderedImage),
+      () => signal.aborted || setImage('failed'),
+    );
+    return () => abortController.abort();
+  }, [pageIndex, pdf, pixelLength]);
+
+  const page = image === 'failed' ? undefined : image;
+  const size = page ? fitInside(page.aspectRatio, slotSize) : slotSize;
+  // Without its text, the page is still readable.
+  useEffect(() => {
+    if (textRef.current) page?.renderText?.(textRef.current, size.width).catch(noop);
+  }, [page, size.width]);
+  return (
+    <View testID="pdf-page" style={[styles.slot, slotSize]}>
+      {image === 'failed' ? (
+        <ErrorState error={new DomainError('media-unreadable')} />
+      ) : (
+        <View style={[styles.paper, size]}>
+          {page && (
+            <Image
+              accessible
+              accessibilityLabel={t('attachments.page', { position: pageIndex + 1, total: pdf.pageCount })}
+              source={{ uri: page.uri }}
+              cachePolicy="none"
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+          <View ref={textRef} style={StyleSheet.absoluteFill} />
+        </View>
+      )}
+    </View>
+  );
 }
 
 function PageList({ pdf, aspectRatio, bounds }: PageListProps): ReactElement {
@@ -123,6 +182,8 @@ export function PdfReader({ attachment }: { attachment: MessageAttachment }): Re
 }
 
 const styles = StyleSheet.create({
+  slot: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  paper: { overflow: 'hidden', borderRadius: 2, backgroundColor: mediaColors.paper },
   container: { flex: 1, overflow: 'hidden' },
   pageNumber: {
     position: 'absolute',

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import type { MessageAttachment } from '@domain/media/attachment';
 import { formatFileSize } from '@domain/media/formatMedia';
-import { useFileText } from '@/hooks/media/useFileText';
+import { useFileText } from '@/hooks/media/useAttachmentContent';
 import { MONOSPACE_FONT_FAMILY } from '@/theme/fonts';
 import { spacing } from '@/theme/tokens';
 import { NoticeBanner } from '../../ui/NoticeBanner';

@@ -1,16 +1,24 @@
-// ─── useCallAnnouncements ────────────────────────────────────────────────────
-// Toasts for call events that are not visible on the current screen.
+// ─── useCallAlerts ───────────────────────────────────────────────────────────
+// The toasts and the ringtone that announce call events which are not visible on the current screen.
 
-import { difference } from 'es-toolkit';
+import { difference, noop } from 'es-toolkit';
 import { t } from 'i18next';
 import { useEffect, useEffectEvent } from 'react';
 import { isUserInCall } from '@domain/calls/call';
+import type { OngoingCall } from '@domain/calls/callSummaries';
+import type { Conversation } from '@domain/conversations/conversation';
+import { isNotificationEnabled, isPushSuspended } from '@domain/notifications/preferences';
+import { getPushGroupId } from '@domain/notifications/pushGroups';
 import { showToast, type ToastOptions } from '@/context/overlayStore';
-import { useSession } from '@/context/ServicesContext';
+import { useServices, useSession } from '@/context/ServicesContext';
 import { useMemberStore } from '@/context/WorkspaceContext';
 import { listRaisedHandUserIds, type CurrentCallState } from '@/services/calls/callState';
+import { playCallTone } from '@/services/calls/ringtone';
+import { isDeviceInCall } from '@/services/media/audioSession';
 import { formatLimitWarning } from '@/utils/formatCall';
 import { formatFirstName } from '@/utils/formatNames';
+import { useCurrentMinute } from '../common/useCurrentMinute';
+import { useNotificationPreferences } from '../notifications/useNotificationPreferences';
 import { useAloneRemainingMinutes, useLimitWarningMinutes } from './useCallClock';
 
 export function useCallAnnouncements(isMinimized: boolean): void {
@@ -51,4 +59,22 @@ export function useCallAnnouncements(isMinimized: boolean): void {
     );
   });
   useEffect(() => calls.store.subscribe((state, previous) => announceChanges(state, previous)), [calls]);
+}
+
+/**
+ * Plays the ringtone unless the user's preferences silence the call, and removes the call's notification at the end.
+ */
+export function useRingAlert(conversation: Conversation, { callId, kind }: OngoingCall): void {
+  const { pushService } = useServices();
+  const preferences = useNotificationPreferences().data;
+  const now = useCurrentMinute();
+  const isAudible =
+    preferences !== undefined &&
+    isNotificationEnabled(preferences, 'missed_call', conversation) &&
+    !isPushSuspended(preferences, now);
+  const { workspaceId, id: conversationId } = conversation;
+  const groupId = getPushGroupId({ kind: 'call', workspaceId, conversationId, callId, callKind: kind });
+  // A ringtone would take the audio session from a call in progress.
+  useEffect(() => (isAudible && !isDeviceInCall() ? playCallTone('incoming') : undefined), [isAudible]);
+  useEffect(() => () => void pushService.dismissGroups([groupId]).catch(noop), [groupId, pushService]);
 }

@@ -1,11 +1,22 @@
-// ─── useUnreadNavigation ─────────────────────────────────────────────────────
-// Opens the next or previous unread conversation in the order of Home, wrapping at either end.
+// ─── useUnreadConversations ──────────────────────────────────────────────────
+// The unread conversations of Home, and the navigation between them.
 
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/context/overlayStore';
-import { useHomeSections } from '../home/useHomeSections';
+import { isListedOnHome, useConversationList, type ConversationListItem } from '@/context/WorkspaceContext';
+import { useHomeSections } from '../home/useHomeLayout';
+import { useNotificationPreferences } from '../notifications/useNotificationPreferences';
 import { useOpenConversation } from './useOpenConversation';
 
+/** The conversations on Home that have unread messages and are not muted. */
+export function useUnmutedUnreadConversations(): ConversationListItem[] {
+  const levels = useNotificationPreferences().data?.conversationLevels;
+  return useConversationList().conversations.filter(
+    (conversation) => conversation.hasUnread && isListedOnHome(conversation) && levels?.[conversation.id] !== 'muted',
+  );
+}
+
+/** Opens the next or previous unread conversation in the order of Home, wrapping at either end. */
 export function useUnreadNavigation(openConversationId: string | undefined): (direction: 'next' | 'previous') => void {
   const { t } = useTranslation();
   const openConversation = useOpenConversation();

@@ -1,10 +1,12 @@
-// ─── useFileText ─────────────────────────────────────────────────────────────
-// The start of a text attachment.
+// ─── useAttachmentContent ────────────────────────────────────────────────────
+// Reads an attachment's content, to show it as text or to save it on the device.
 
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import type { MessageAttachment } from '@domain/media/attachment';
 import { decodeTextFile } from '@domain/media/textFiles';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { fetchFileStart } from '@/services/media/fetchFile';
+import { saveAttachment, type SaveDestination } from '@/services/media/saveAttachment';
 import { usePlaybackSource } from './usePlaybackSource';
 
 /** With `isOnDemand`, a missing or expired URL is requested. Otherwise the query waits for the batched one. */
@@ -21,4 +23,13 @@ export function useFileText(attachmentId: string, maxSizeBytes: number, isOnDema
     staleTime: Infinity,
     retry: false,
   });
+}
+
+/** Saves an attachment on the device. */
+export function useSaveAttachment(
+  attachment: MessageAttachment,
+  onError?: (error: Error) => void,
+): UseMutationResult<SaveDestination, Error, void> {
+  const { fetchUrl } = usePlaybackSource(attachment.id);
+  return useMutation({ mutationFn: async () => saveAttachment(attachment, await fetchUrl()), onError });
 }
