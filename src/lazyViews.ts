@@ -10,19 +10,19 @@ import '@domain/callables';
 
 export { PurchaseRecovery } from '@/components/billing/PurchaseRecovery';
 export { CallOverlays } from '@/components/calls/CallOverlays';
-export { CatchUpView } from '@/components/catchUp/CatchUpView';
-export { WorkspaceDecisionList } from '@/components/decisions/DecisionList';
+export { CatchUpView } from '@/components/home/CatchUpView';
 export { FirstRunCard } from '@/components/home/FirstRunCard';
 export { QuickSwitcher } from '@/components/keyboard/QuickSwitcher';
 export { MediaHost } from '@/components/media/MediaHost';
 export { PdfReader } from '@/components/media/viewer/PdfReader';
+export { HomeThreadList } from '@/components/messages/HomeThreadList';
 export { TranscriptionHost } from '@/components/notes/TranscriptionHost';
 export { PushCoordinator } from '@/components/notifications/PushCoordinator';
 export { UnsentList } from '@/components/outbox/UnsentList';
 export { ReactionSheetHost } from '@/components/reactions/ReactionSheetHost';
 export { SavedMessageList } from '@/components/saved/SavedMessageList';
-export { ScheduledMessageList } from '@/components/scheduled/ScheduledMessageList';
-export { HomeThreadList } from '@/components/threads/HomeThreadList';
+export { ScheduledMessageList } from '@/components/saved/ScheduledMessageList';
+export { WorkspaceDecisionList } from '@/components/tasks/DecisionList';
 export { ActionMenu } from '@/components/ui/ActionMenu';
 export { BottomSheet } from '@/components/ui/BottomSheet';
 export { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
@@ -34,7 +34,6 @@ export { AppCommandEditScreen } from '@/screens/apps/AppCommandEditScreen';
 export { AppDetailsScreen } from '@/screens/apps/AppDetailsScreen';
 export { AppEventsScreen } from '@/screens/apps/AppEventsScreen';
 export { AppListScreen } from '@/screens/apps/AppListScreen';
-export { AuditLogScreen } from '@/screens/audit/AuditLogScreen';
 export { AccountDeletionScreen } from '@/screens/auth/AccountDeletionScreen';
 export { EmailLinkScreen } from '@/screens/auth/EmailLinkScreen';
 export { EmailSignInScreen } from '@/screens/auth/EmailSignInScreen';
@@ -59,13 +58,9 @@ export { ConversationMembersScreen } from '@/screens/conversations/ConversationM
 export { ConversationScreen } from '@/screens/conversations/ConversationScreen';
 export { NewChannelScreen } from '@/screens/conversations/NewChannelScreen';
 export { NewDirectConversationScreen } from '@/screens/conversations/NewDirectConversationScreen';
-export { DecisionDetailsScreen } from '@/screens/decisions/DecisionDetailsScreen';
-export { DecisionEditScreen, NewDecisionScreen } from '@/screens/decisions/DecisionFormScreens';
-export { CustomEmojiScreen } from '@/screens/emoji/CustomEmojiScreen';
-export { PersonalExportScreen, WorkspaceExportScreen } from '@/screens/exports/ExportScreens';
 export { SectionEditScreen } from '@/screens/home/SectionEditScreen';
-export { SlackImportScreen } from '@/screens/imports/SlackImportScreen';
 export { ConversationFilesScreen } from '@/screens/media/ConversationFilesScreen';
+export { CustomEmojiScreen } from '@/screens/media/CustomEmojiScreen';
 export { MeetingNotesScreen } from '@/screens/meetings/MeetingNotesScreen';
 export { MeetingReviewScreen } from '@/screens/meetings/MeetingReviewScreen';
 export { ForwardMessageScreen } from '@/screens/messages/ForwardMessageScreen';
@@ -79,10 +74,8 @@ export { NotificationListScreen } from '@/screens/notifications/NotificationList
 export { NotificationPreferencesScreen } from '@/screens/notifications/NotificationPreferencesScreen';
 export { MemberProfileScreen } from '@/screens/people/MemberProfileScreen';
 export { StatusEditScreen } from '@/screens/people/StatusEditScreen';
-export { RetentionEditScreen } from '@/screens/retention/RetentionEditScreen';
-export { RetentionScreen } from '@/screens/retention/RetentionScreen';
 export { ReminderEditScreen } from '@/screens/saved/ReminderEditScreen';
-export { ScheduledMessageEditScreen, ScheduledMessagesScreen } from '@/screens/scheduled/ScheduledScreens';
+export { ScheduledMessageEditScreen, ScheduledMessagesScreen } from '@/screens/saved/ScheduledScreens';
 export { ConversationSearchScreen } from '@/screens/search/ConversationSearchScreen';
 export { WorkspaceSearchScreen } from '@/screens/search/WorkspaceSearchScreen';
 export { KeyboardShortcutsScreen } from '@/screens/settings/KeyboardShortcutsScreen';
@@ -92,19 +85,26 @@ export { ThemeSettingsScreen } from '@/screens/settings/ThemeSettingsScreen';
 export { SsoSettingsScreen } from '@/screens/sso/SsoSettingsScreen';
 export { SsoSignInScreen } from '@/screens/sso/SsoSignInScreen';
 export { WorkspaceSignInScreen } from '@/screens/sso/WorkspaceSignInScreen';
+export { DecisionDetailsScreen } from '@/screens/tasks/DecisionDetailsScreen';
+export { DecisionEditScreen, NewDecisionScreen } from '@/screens/tasks/DecisionFormScreens';
 export { NewTaskScreen } from '@/screens/tasks/NewTaskScreen';
 export { TaskEditScreen } from '@/screens/tasks/TaskEditScreen';
 export { TaskListScreen } from '@/screens/tasks/TaskListScreen';
-export {
-  UserGroupEditScreen,
-  UserGroupListScreen,
-  UserGroupMembersScreen,
-} from '@/screens/userGroups/UserGroupScreens';
+export { AuditLogScreen } from '@/screens/workspaces/AuditLogScreen';
 export { DefaultChannelsScreen } from '@/screens/workspaces/DefaultChannelsScreen';
+export { PersonalExportScreen, WorkspaceExportScreen } from '@/screens/workspaces/ExportScreens';
 export { GuestAccessScreen } from '@/screens/workspaces/GuestAccessScreen';
 export { InvitationListScreen } from '@/screens/workspaces/InvitationListScreen';
 export { InvitesScreen } from '@/screens/workspaces/InvitesScreen';
 export { NewInvitationsScreen } from '@/screens/workspaces/NewInvitationsScreen';
+export { RetentionEditScreen } from '@/screens/workspaces/RetentionEditScreen';
+export { RetentionScreen } from '@/screens/workspaces/RetentionScreen';
+export { SlackImportScreen } from '@/screens/workspaces/SlackImportScreen';
+export {
+  UserGroupEditScreen,
+  UserGroupListScreen,
+  UserGroupMembersScreen,
+} from '@/screens/workspaces/UserGroupScreens';
 export { WorkspaceAdminScreen } from '@/screens/workspaces/WorkspaceAdminScreen';
 export { WorkspaceDeletionScreen } from '@/screens/workspaces/WorkspaceDeletionScreen';
 export { WorkspaceMembersScreen } from '@/screens/workspaces/WorkspaceMembersScreen';

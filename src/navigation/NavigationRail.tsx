@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { truncateText } from '@domain/common/text';
-import { SettingsButton } from '@/components/home/SettingsButton';
+import { SettingsButton } from '@/components/settings/SettingsButton';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { GlassCard } from '@/components/ui/GlassCard';
 import { Icon } from '@/components/ui/Icon';

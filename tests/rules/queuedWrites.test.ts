@@ -5,7 +5,7 @@ import { DAY_MS } from '@domain/common/durations';
 import { EMPTY_MESSAGE_CONTENT } from '@domain/messages/message';
 import { buildScheduledMessage } from '@domain/scheduled/scheduledMessage';
 import { buildRenameOperation } from '@/services/auth/account';
-import { buildDecisionPositionOperation } from '@/services/catchUp/catchUpSources';
+import { buildDecisionPositionOperation } from '@/services/home/catchUpSources';
 import { commitWrite } from '@/services/common/commitWrite';
 import { createDocumentOverlay } from '@/services/common/documentWrites';
 import { normalizeError } from '@/services/common/normalizeError';
@@ -15,10 +15,7 @@ import { buildHomeLayoutWrite } from '@/services/home/homeLayoutStore';
 import { buildBlockOperation } from '@/services/moderation/blockStore';
 import { buildNotificationWrite } from '@/services/notifications/notificationStore';
 import { buildPreferencesOperation } from '@/services/notifications/preferenceStore';
-import {
-  buildScheduleDeletionOperation,
-  buildScheduleUpdateOperation,
-} from '@/services/scheduled/scheduledMessageStore';
+import { buildScheduleDeletionOperation, buildScheduleUpdateOperation } from '@/services/saved/scheduledMessageStore';
 import { buildTaskStatusOperation } from '@/services/tasks/taskStore';
 import { isAllowed, writeDocuments } from '../support/rules';
 

@@ -5,10 +5,10 @@
 import { Suspense, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useCatchUpIds } from '@/hooks/catchUp/useCatchUpIds';
+import { useCatchUpIds } from '@/hooks/home/useCatchUpIds';
+import { useFollowedThreads } from '@/hooks/messages/useFollowedThreads';
 import { useAllUnsentEntries, useUnsentEntries } from '@/hooks/outbox/useOutboxEntries';
-import { useScheduledMessages } from '@/hooks/scheduled/useScheduledMessages';
-import { useFollowedThreads } from '@/hooks/threads/useFollowedThreads';
+import { useScheduledMessages } from '@/hooks/saved/useScheduledMessages';
 import type { IconName } from '@/types/icons';
 import { createLazyView } from '@/utils/lazyComponents';
 import { Spinner } from '../ui/StateViews';

@@ -17,7 +17,7 @@ import { joinTexts } from '@/utils/bidiText';
 import { formatCallOutcome } from '@/utils/formatCall';
 import { formatListDay, formatTime } from '@/utils/formatDate';
 import { formatMemberName } from '@/utils/formatNames';
-import { DecisionRow } from '../decisions/DecisionRow';
+import { DecisionRow } from '../tasks/DecisionRow';
 import { TaskRow } from '../tasks/TaskRow';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';

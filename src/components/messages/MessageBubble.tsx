@@ -10,7 +10,7 @@ import type { Message } from '@domain/messages/message';
 import { listUrls, type TextBlock } from '@domain/messages/textBlocks';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useTextBlocks } from '@/hooks/messages/useTextParser';
-import { useUserGroups } from '@/hooks/userGroups/useUserGroups';
+import { useUserGroups } from '@/hooks/workspaces/useUserGroups';
 import type { ListedMessage } from '@/services/messages/timelineRows';
 import { spacing } from '@/theme/tokens';
 import { joinTexts } from '@/utils/bidiText';

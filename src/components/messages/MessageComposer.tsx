@@ -24,16 +24,16 @@ import {
   type SubmitOptions,
 } from '@/hooks/messages/useComposer';
 import { useComposerKeys } from '@/hooks/messages/useComposerKeys';
+import { useOpenNewPoll } from '@/hooks/messages/useOpenNewPoll';
 import { useSuggestions } from '@/hooks/messages/useSuggestions';
 import { useTextEditor } from '@/hooks/messages/useTextEditor';
-import { useOpenNewPoll } from '@/hooks/polls/useOpenNewPoll';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import { AttachButton } from '../media/uploads/AttachButton';
 import { LongTextOffer } from '../media/uploads/LongTextOffer';
 import { StagedFileTray } from '../media/uploads/StagedFileTray';
-import { SendTimeSheet } from '../scheduled/SendTimeSheet';
 import { VoiceComposerRow } from '../media/voice/VoiceComposerRow';
-import { ScheduledNotice } from '../scheduled/ScheduledNotice';
+import { ScheduledNotice } from '../saved/ScheduledNotice';
+import { SendTimeSheet } from '../saved/SendTimeSheet';
 import { emptyInputStyle } from '../ui/growingInputProps';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';

@@ -13,19 +13,19 @@ import { useEditedMessage, useMessageEntry } from '@/hooks/outbox/useOutboxEntri
 import type { TimelineRow } from '@/services/messages/timelineRows';
 import { spacing } from '@/theme/tokens';
 import { formatMemberName } from '@/utils/formatNames';
-import { DecisionChip } from '../decisions/DecisionChip';
 import { isMeetingCard, MeetingCard } from '../meetings/MeetingCard';
 import { DeliveryNotice } from '../outbox/DeliveryNotice';
 import { ProfileAvatarButton } from '../people/ProfileAvatarButton';
 import { ReactionChips } from '../reactions/ReactionChips';
+import { DecisionChip } from '../tasks/DecisionChip';
 import { TaskChip } from '../tasks/TaskChip';
-import { ReplyCountChip } from '../threads/ReplyCountChip';
 import { ContextPressable } from '../ui/ContextPressable';
 import { GlassCard } from '../ui/GlassCard';
 import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';
 import { MessageBubble } from './MessageBubble';
 import { MessageHoverArea } from './MessageHoverArea';
+import { ReplyCountChip } from './ReplyCountChip';
 import { SwipeToQuote } from './SwipeToQuote';
 import { DatePill, RepliesDivider, UnreadDivider } from './TimelineMarkers';
 

@@ -9,7 +9,7 @@ import type { TextSpan } from '@domain/messages/textBlocks';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useOpenLink } from '@/hooks/messages/useOpenLink';
 import { useOpenMemberProfile } from '@/hooks/people/useOpenMemberProfile';
-import { useUserGroups } from '@/hooks/userGroups/useUserGroups';
+import { useUserGroups } from '@/hooks/workspaces/useUserGroups';
 import { MONOSPACE_FONT_FAMILY } from '@/theme/fonts';
 import { isolateInRightToLeft, isolateText } from '@/utils/bidiText';
 import { formatMemberName } from '@/utils/formatNames';

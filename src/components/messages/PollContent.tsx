@@ -11,7 +11,7 @@ import { listOptionVoterIds } from '@domain/polls/poll';
 import { requestConfirmation } from '@/context/overlayStore';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useCanPost } from '@/hooks/conversations/useConversation';
-import { useClosePollMutation, usePollVotes } from '@/hooks/polls/usePoll';
+import { useClosePollMutation, usePollVotes } from '@/hooks/messages/usePoll';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import { joinTexts } from '@/utils/bidiText';
 import { formatFirstName } from '@/utils/formatNames';

@@ -11,7 +11,7 @@ import { usePalette } from '@/context/PaletteContext';
 import type { CommandTable } from '@/hooks/apps/useCommands';
 import { useSuggestionMatches, type Suggestion, type Suggestions } from '@/hooks/messages/useSuggestions';
 import { spacing } from '@/theme/tokens';
-import { CustomEmojiImage } from '../emoji/CustomEmojiImage';
+import { CustomEmojiImage } from '../media/CustomEmojiImage';
 import { GlassCard } from '../ui/GlassCard';
 import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';

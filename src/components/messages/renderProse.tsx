@@ -11,7 +11,7 @@ import { useConversation } from '@/hooks/conversations/useConversation';
 import { useOpenConversation } from '@/hooks/conversations/useOpenConversation';
 import { typography } from '@/theme/tokens';
 import { isolateText } from '@/utils/bidiText';
-import { CustomEmojiImage } from '../emoji/CustomEmojiImage';
+import { CustomEmojiImage } from '../media/CustomEmojiImage';
 import { InlineLink } from '../ui/InlineLink';
 
 interface ChannelLinkProps {

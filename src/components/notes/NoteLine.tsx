@@ -9,7 +9,7 @@ import { useNoteLinks, type LinkableLine } from '@/context/NoteLinksContext';
 import { usePalette } from '@/context/PaletteContext';
 import { radii, spacing } from '@/theme/tokens';
 import { getParagraphStyle } from '@/utils/bidiText';
-import { DecisionChip } from '../decisions/DecisionChip';
+import { DecisionChip } from '../tasks/DecisionChip';
 import { TaskChip } from '../tasks/TaskChip';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';

@@ -11,7 +11,7 @@ import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useCanPost } from '@/hooks/conversations/useConversation';
 import { useReactionOperations, useReactions } from '@/hooks/reactions/useReactions';
 import { formatMemberName } from '@/utils/formatNames';
-import { CustomEmojiImage } from '../emoji/CustomEmojiImage';
+import { CustomEmojiImage } from '../media/CustomEmojiImage';
 import { MessageChip } from '../messages/MessageChip';
 import { createContextMenuProps } from '../ui/contextMenuProps';
 import { ThemedText } from '../ui/ThemedText';

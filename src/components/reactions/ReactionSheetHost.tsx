@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 import type { Reaction } from '@domain/reactions/reactions';
 import { hideReactionSheet, reactionSheetStore, type ReactionSheetOptions } from '@/context/reactionSheetStore';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
-import { loadEmojiCatalog } from '@/hooks/emoji/useEmojiCatalog';
+import { loadEmojiCatalog } from '@/hooks/reactions/useEmojiCatalog';
 import { formatMemberName } from '@/utils/formatNames';
 import { createLazyComponent } from '@/utils/lazyComponents';
 import { FilterPills } from '../ui/FilterPills';

@@ -15,16 +15,16 @@ import { useSession } from '@/context/ServicesContext';
 import { useHasPermission, type ConversationListItem } from '@/context/WorkspaceContext';
 import { callFunction } from '@/services/common/requests';
 import { formatDateTime } from '@/utils/formatDate';
-import { useAppCommands } from './useAppCommands';
 import { useJoinCall } from '../calls/useJoinCall';
 import { useRootNavigation } from '../common/useRootNavigation';
 import { useStableCallback } from '../common/useStableCallback';
 import { canLeaveChannel, useLeaveChannel } from '../conversations/useLeaveChannel';
+import { useOpenNewPoll } from '../messages/useOpenNewPoll';
 import type { TextEncoder } from '../messages/useTextEncoder';
 import { useNotificationPreferences, useSavePreferences } from '../notifications/useNotificationPreferences';
-import { useOpenNewPoll } from '../polls/useOpenNewPoll';
 import { useTaskNavigation } from '../tasks/useTaskNavigation';
-import { useUserGroups } from '../userGroups/useUserGroups';
+import { useUserGroups } from '../workspaces/useUserGroups';
+import { useAppCommands } from './useAppCommands';
 
 interface CommandBehavior {
   /** The typed text is kept if it throws or resolves to false. `pickedIds` are those picked from the autocomplete. */

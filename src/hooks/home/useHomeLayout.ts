@@ -22,9 +22,9 @@ import { buildHomeLayoutWrite, createHomeLayoutSource, type HomeLayoutChanges } 
 import { buildWriteOperation } from '@/services/outbox/outboxEntry';
 import { formatConversationName } from '@/utils/formatNames';
 import { useLiveQuery } from '../common/useLiveQuery';
+import { useFollowedThreads } from '../messages/useFollowedThreads';
 import { useNotificationPreferences } from '../notifications/useNotificationPreferences';
 import { useSubmitOperation } from '../outbox/useSubmitOperation';
-import { useFollowedThreads } from '../threads/useFollowedThreads';
 
 interface HomeLayoutState {
   layout: HomeLayout;

@@ -9,9 +9,9 @@ import { isListedOnHome, useConversationList, useWorkspace } from '@/context/Wor
 import { buildPositionAdvanceWrite, buildPositionResetWrite } from '@/services/conversations/readStates';
 import { buildNotificationWrite } from '@/services/notifications/notificationStore';
 import { buildWriteOperation, type WriteOperation } from '@/services/outbox/outboxEntry';
+import { useFollowedThreads } from '../messages/useFollowedThreads';
 import { useUnreadNotifications } from '../notifications/useUnreadNotifications';
 import { useSubmitOperation } from '../outbox/useSubmitOperation';
-import { useFollowedThreads } from '../threads/useFollowedThreads';
 
 interface ReadMarking {
   /** The conversations that `markRead` would change. */

@@ -4,7 +4,7 @@
 import type { MessageLocation } from '@domain/messages/message';
 import { useRootNavigation } from '../common/useRootNavigation';
 import { useStableCallback } from '../common/useStableCallback';
-import { useOpenThread } from '../threads/useOpenThread';
+import { useOpenThread } from './useOpenThread';
 
 /** The returned function opens the message's conversation or thread, scrolls to the message and highlights it. */
 export function useOpenMessage(): (location: MessageLocation) => void {

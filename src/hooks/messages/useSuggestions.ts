@@ -23,10 +23,10 @@ import { formatMemberDetail } from '@/utils/formatNames';
 import type { CommandTable } from '../apps/useCommands';
 import { useChannelSearch } from '../conversations/useChannelSearch';
 import { useNonReaderCheck } from '../conversations/useConversationMembers';
-import { useCustomEmojis } from '../emoji/useCustomEmojis';
-import { useEmojiCatalog } from '../emoji/useEmojiCatalog';
+import { useCustomEmojis } from '../media/useCustomEmojis';
 import { useMemberSearch } from '../people/useMemberSearch';
-import { useUserGroups } from '../userGroups/useUserGroups';
+import { useEmojiCatalog } from '../reactions/useEmojiCatalog';
+import { useUserGroups } from '../workspaces/useUserGroups';
 import type { Caret } from './useCaret';
 import type { ComposerKeyHandlers } from './useComposerKeys';
 

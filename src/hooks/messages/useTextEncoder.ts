@@ -34,8 +34,8 @@ import { useSession } from '@/context/ServicesContext';
 import { useConversationListStore, useMemberDirectory, useMemberStore } from '@/context/WorkspaceContext';
 import { fetchPublicChannelsByName } from '@/services/conversations/conversationSources';
 import { createNameLookup, formatMemberName } from '@/utils/formatNames';
-import { loadEmojiCatalog } from '../emoji/useEmojiCatalog';
-import { useUserGroups } from '../userGroups/useUserGroups';
+import { loadEmojiCatalog } from '../reactions/useEmojiCatalog';
+import { useUserGroups } from '../workspaces/useUserGroups';
 import { loadTextParser } from './useTextParser';
 
 const CHANNEL_LOOKUP_TIMEOUT_MS = 2 * SECOND_MS;

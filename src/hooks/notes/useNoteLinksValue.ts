@@ -13,8 +13,8 @@ import { fetchNoteSections } from '@/services/notes/notesSources';
 import { useAction } from '../common/useAction';
 import { useStableCallback } from '../common/useStableCallback';
 import { useCanPost } from '../conversations/useConversation';
-import { useDecisionNavigation } from '../decisions/useDecisionNavigation';
 import type { MeetingOutcomes } from '../meetings/useMeetingOutcomes';
+import { useDecisionNavigation } from '../tasks/useDecisionNavigation';
 import { useTaskNavigation } from '../tasks/useTaskNavigation';
 
 export function useNoteLinksValue(

@@ -5,14 +5,14 @@ import type { Call } from '@domain/calls/call';
 import { getConversationKey } from '@domain/conversations/conversation';
 import { getDiscussionKey, getSourceCallKey, getSourceLocation, type SourcedRecord } from '@domain/tasks/recordSource';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
-import { createThreadSource } from '@/services/threads/threadSources';
+import { createThreadSource } from '@/services/messages/threadSources';
 import { formatConversationTitle } from '@/utils/formatNames';
 import { useCall } from '../calls/useCall';
 import { useLiveQuery } from '../common/useLiveQuery';
 import { useRootNavigation } from '../common/useRootNavigation';
 import { useConversationLookup } from '../conversations/useConversation';
 import { useOpenMessage } from '../messages/useOpenMessage';
-import { useOpenThread } from '../threads/useOpenThread';
+import { useOpenThread } from '../messages/useOpenThread';
 
 interface ReadableSource {
   conversationName: string;

@@ -22,7 +22,7 @@ import { createTaskListSource, INITIAL_TASK_LIMIT } from '@/services/tasks/taskS
 import { createOwnMemberSource, createWorkspaceSource } from '@/services/workspaces/workspaceSources';
 import { useLiveQuery } from '../common/useLiveQuery';
 import { useLiveConversationList } from '../conversations/useLiveConversationList';
-import { useCacheExpiry } from '../retention/useCacheExpiry';
+import { useCacheExpiry } from './useCacheExpiry';
 
 /** Each field is missing until it has loaded. */
 interface WorkspaceData {

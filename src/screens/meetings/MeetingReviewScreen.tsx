@@ -13,7 +13,7 @@ import { decisionFieldsSchema } from '@domain/decisions/decisionCallables';
 import { taskFieldsSchema } from '@domain/tasks/taskCallables';
 import { taskTitleSchema } from '@domain/tasks/taskTitle';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
-import { DecisionIcon } from '@/components/decisions/DecisionRow';
+import { DecisionIcon } from '@/components/tasks/DecisionRow';
 import { DueDateField } from '@/components/tasks/DueDateField';
 import { TaskOwnerField } from '@/components/tasks/TaskOwnerField';
 import { Button } from '@/components/ui/Button';

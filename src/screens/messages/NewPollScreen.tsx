@@ -18,8 +18,8 @@ import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
-import { useProvidedPollDraft } from '@/hooks/polls/useOpenNewPoll';
-import { useCreatePoll } from '@/hooks/polls/usePoll';
+import { useProvidedPollDraft } from '@/hooks/messages/useOpenNewPoll';
+import { useCreatePoll } from '@/hooks/messages/usePoll';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 
 function NewPollView({

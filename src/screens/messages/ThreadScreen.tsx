@@ -15,7 +15,7 @@ import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { useOpenMessage } from '@/hooks/messages/useOpenMessage';
-import { useThreadFollowing } from '@/hooks/threads/useThreadFollowing';
+import { useThreadFollowing } from '@/hooks/messages/useThreadFollowing';
 import type { RouteParams, ScreenProps } from '@/types/navigation';
 
 interface ThreadViewProps {

@@ -44,7 +44,7 @@ import { getCollection, getDocumentReference, subscribeWithSdk } from '../common
 import { commitWrite } from '../common/commitWrite';
 import { runRequest } from '../common/requests';
 import type { MessageWriter } from '../outbox/entryRequests';
-import { buildScheduleDeletionWrite, writeScheduledMessage } from '../scheduled/scheduledMessageStore';
+import { buildScheduleDeletionWrite, writeScheduledMessage } from '../saved/scheduledMessageStore';
 import type { MessageReader, PageRequest } from './messageTransport';
 
 function fetchMessage(firebase: FirebaseClient, key: ConversationKey, messageId: string): Promise<Message | null> {

@@ -13,17 +13,17 @@ import {
 import { createFavoritesSource } from '../conversations/favorites';
 import { createReadStatesSource } from '../conversations/readStates';
 import { createHomeLayoutSource } from '../home/homeLayoutStore';
-import { createOwnBlocksSource } from '../moderation/blockStore';
-import { createUnreadNotificationsSource } from '../notifications/notificationStore';
-import { createPreferencesSource } from '../notifications/preferenceStore';
-import { createSavedMessagesSource } from '../saved/savedMessageStore';
-import { createScheduledMessagesSource } from '../scheduled/scheduledMessageStore';
 import {
   createFollowedThreadsSource,
   createThreadReadStatesSource,
   INITIAL_READ_STATE_LIMIT,
   INITIAL_THREAD_LIMIT,
-} from '../threads/threadSources';
+} from '../messages/threadSources';
+import { createOwnBlocksSource } from '../moderation/blockStore';
+import { createUnreadNotificationsSource } from '../notifications/notificationStore';
+import { createPreferencesSource } from '../notifications/preferenceStore';
+import { createSavedMessagesSource } from '../saved/savedMessageStore';
+import { createScheduledMessagesSource } from '../saved/scheduledMessageStore';
 import { createOwnMemberSource, createWorkspaceSource } from '../workspaces/workspaceSources';
 
 export function listHomeSourceKeys(member: MemberKey): LiveSource<unknown>['key'][] {

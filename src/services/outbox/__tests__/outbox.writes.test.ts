@@ -10,7 +10,7 @@ import {
   buildReadingOperation,
   createReadStatesSource,
 } from '../../conversations/readStates';
-import { buildScheduleDeletionOperation } from '../../scheduled/scheduledMessageStore';
+import { buildScheduleDeletionOperation } from '../../saved/scheduledMessageStore';
 import { isUnsentWork } from '../outboxEntry';
 
 jest.useFakeTimers();
