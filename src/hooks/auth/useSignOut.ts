@@ -5,7 +5,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '@/context/overlayStore';
 import { useServices, useSession } from '@/context/ServicesContext';
-import { isUnsentWork } from '@/services/outbox/outboxEntry';
+import { isUnsentEntry } from '@/services/outbox/outboxEntry';
 import { useAction, useCallable, useRequest, type CallableMutation, type RequestFunction } from '../common/useAction';
 
 export function useSignOut(): UseMutationResult<void, Error, void> {
@@ -13,7 +13,7 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
   const { sessionController } = useServices();
   const { outbox } = useSession();
   return useAction(async () => {
-    const count = outbox.store.getState().entries.filter(isUnsentWork).length;
+    const count = outbox.store.getState().entries.filter(isUnsentEntry).length;
     const isConfirmed = await requestConfirmation({
       title: t('settings.signOutTitle'),
       description: count > 0 ? t('settings.signOutUnsentWarning', { count }) : t('settings.signOutWarning'),

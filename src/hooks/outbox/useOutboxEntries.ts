@@ -12,7 +12,7 @@ import type { ListedMessage } from '@/services/messages/timelineRows';
 import {
   getChangeId,
   isAwaitingSchedule,
-  isUnsentWork,
+  isUnsentEntry,
   listTimelineMessages,
   type OutboxEntry,
   type UnsentEntry,
@@ -28,7 +28,7 @@ export function useOutboxEntries<Entry>(selectEntries: (entries: OutboxEntry[]) 
 }
 
 export function useAllUnsentEntries(isIncluded: (entry: UnsentEntry) => boolean): UnsentEntry[] {
-  return useOutboxEntries((entries) => entries.filter(isUnsentWork).filter(isIncluded));
+  return useOutboxEntries((entries) => entries.filter(isUnsentEntry).filter(isIncluded));
 }
 
 /** Omits an entry for its first PENDING_DISPLAY_DELAY_MS, so that Home does not flicker at each sent message. */
@@ -40,7 +40,7 @@ export function useUnsentEntries(isIncluded: (entry: UnsentEntry) => boolean): U
     let lastQueuedAt: number | undefined;
     let timer: ReturnType<typeof setTimeout> | undefined;
     const restartDelay = (): void => {
-      const queuedAt = store.getState().entries.findLast(isUnsentWork)?.queuedAt;
+      const queuedAt = store.getState().entries.findLast(isUnsentEntry)?.queuedAt;
       if (queuedAt === lastQueuedAt) return;
       lastQueuedAt = queuedAt;
       clearTimeout(timer);
@@ -75,7 +75,7 @@ export function useQueuedMessages(timelineKey: TimelineKey): ListedMessage[] {
 export function useMessageEntry({ message, status }: ListedMessage): UnsentEntry | undefined {
   const entryId = status === 'sent' ? getChangeId(message.id) : message.id;
   return useStore(useSession().outbox.store, ({ entries }) =>
-    entries.filter(isUnsentWork).find(({ id }) => id === entryId),
+    entries.filter(isUnsentEntry).find(({ id }) => id === entryId),
   );
 }
 

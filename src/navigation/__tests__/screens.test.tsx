@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { isUnsentWork } from '@/services/outbox/outboxEntry';
+import { isUnsentEntry } from '@/services/outbox/outboxEntry';
 import { renderPhoneApp } from '../../../tests/support/phoneApp';
 import { routeTable } from '../routeTable';
 
@@ -24,7 +24,7 @@ test('a message sent offline is queued and shown as pending', async () => {
   fireEvent.changeText(screen.getByLabelText('Message #launch'), 'On my way');
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
-  expect(session.outbox.store.getState().entries.filter(isUnsentWork)).toMatchObject([
+  expect(session.outbox.store.getState().entries.filter(isUnsentEntry)).toMatchObject([
     { content: { text: 'On my way' } },
   ]);
 });

@@ -1,5 +1,5 @@
 // ─── entryRequests ───────────────────────────────────────────────────────────
-// The requests that apply each kind of outbox entry. All are safe to repeat after a lost response.
+// The requests that apply each kind of outbox entry. All are idempotent.
 
 import { isEqual, noop, pick } from 'es-toolkit';
 import type { Receipt } from '@domain/billing/receipt';
@@ -10,7 +10,7 @@ import type { DocumentWrite } from '../common/documentWrites';
 import type { MediaStore } from '../media/mediaStore';
 import type { EntryOfKind, MessageEntry, OutboxEntry } from './outboxEntry';
 
-/** A write settles when the server answers. It cannot be cancelled, and stays pending while disconnected. */
+/** A write settles when the server responds. It cannot be cancelled, and stays pending while disconnected. */
 export interface MessageWriter {
   writeMessage: (message: OutgoingMessage) => Promise<void>;
   editMessage: (key: MessageKey, changes: Pick<MessageContent, 'text' | 'mentions'>) => Promise<void>;
@@ -25,7 +25,7 @@ export interface MessageWriter {
 export interface OutboxServer {
   writer: MessageWriter;
   mediaStore: MediaStore;
-  /** These two settle as the writes of `writer` do. */
+  /** `commitWrite` and `writeSavedMessage` settle as the writes of `writer` do. */
   commitWrite: (write: DocumentWrite) => Promise<void>;
   writeSavedMessage: (saved: SavedMessage, isRemoved: boolean) => Promise<void>;
   submitReceipt: (workspaceId: string, receipt: Receipt) => Promise<unknown>;
@@ -43,9 +43,9 @@ async function sendChange(
 ): Promise<void> {
   try {
     await waitForWrite(entry.kind === 'edit' ? writer.editMessage(entry, entry.content) : writer.deleteMessage(entry));
-  } catch (refusal) {
+  } catch (writeError) {
     // The rules refuse any change of a message that is already deleted.
-    if ((await writer.fetchStoredMessage(entry))?.deletedAt === null) throw refusal;
+    if ((await writer.fetchStoredMessage(entry))?.deletedAt === null) throw writeError;
   }
 }
 
@@ -57,13 +57,17 @@ async function sendMessage(
     return waitForWrite(writer.writeScheduledMessage(buildScheduledMessage(entry, entry.sendAt)));
   try {
     await waitForWrite(writer.writeMessage(entry));
-  } catch (refusal) {
+  } catch (writeError) {
     // After a lost acknowledgement the repeated write is refused although the message is stored.
     const key = { ...entry, messageId: entry.id };
-    const stored = await writer.fetchStoredMessage(key);
-    if (!stored) throw refusal;
+    const storedMessage = await writer.fetchStoredMessage(key);
+    if (!storedMessage) throw writeError;
     const changes = pick(entry.content, ['text', 'mentions']);
-    if (entry.isCorrected && stored.deletedAt === null && !isEqual(changes, pick(stored, ['text', 'mentions'])))
+    if (
+      entry.isCorrected &&
+      storedMessage.deletedAt === null &&
+      !isEqual(changes, pick(storedMessage, ['text', 'mentions']))
+    )
       await waitForWrite(writer.editMessage(key, changes));
     return;
   }
@@ -87,7 +91,7 @@ async function sendWrites(
   { commitWrite, mediaStore, waitForWrite }: RequestContext,
 ): Promise<void> {
   await waitForWrite(Promise.all(writes.map((write) => commitWrite(write))));
-  // After a failure, the cleanup of abandoned uploads frees the file within a day.
+  // After a failure, the cleanup of abandoned uploads deletes the file within a day.
   for (const attachmentId of attachmentIds) await mediaStore.remove({ workspaceId, attachmentId }).catch(noop);
 }
 

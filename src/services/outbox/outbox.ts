@@ -90,16 +90,19 @@ export class Outbox implements SessionPart {
   }
 
   /** Stores the files of a message that the user has not sent. A result without attachments removes the draft. */
-  updateDraft(messageId: string, computeDraft: (stored?: MessageEntry) => MessageWithFiles | undefined): Promise<void> {
-    return this.entryStore.updateEntry(messageId, (stored) => {
-      if (stored && (stored.kind !== 'message' || stored.status !== 'draft')) return stored;
-      const draft = computeDraft(stored);
+  updateDraft(
+    messageId: string,
+    computeDraft: (storedEntry?: MessageEntry) => MessageWithFiles | undefined,
+  ): Promise<void> {
+    return this.entryStore.updateEntry(messageId, (storedEntry) => {
+      if (storedEntry && (storedEntry.kind !== 'message' || storedEntry.status !== 'draft')) return storedEntry;
+      const draft = computeDraft(storedEntry);
       if (!draft || draft.content.attachments.length === 0) return undefined;
       return { ...this.buildPendingEntry(buildMessageOperation(draft)), status: 'draft' };
     });
   }
 
-  /** Another browser tab's recording may still be running, so it is found only once that tab has closed. */
+  /** Another browser tab's recording may still be running, so it is returned only after that tab releases its lock. */
   findVoiceDraft(key: TimelineKey): MessageEntry | undefined {
     const { entries, heldIds } = this.store.getState();
     return listTimelineMessages(entries, key).find((entry) => isVoiceDraft(entry) && heldIds.includes(entry.id));
@@ -126,16 +129,18 @@ export class Outbox implements SessionPart {
     );
   }
 
-  /** A rejected entry moves to the end of the queue. `replacements` replace lost files of equal name and size. */
+  /** A rejected entry moves to the end of the queue. `replacements` replace missing files of equal name and size. */
   async retryEntry(entryId: string, replacements: LocalFile[] = []): Promise<void> {
-    const isStalled = this.entryStore.findEntry(entryId)?.status === 'failed';
+    const hasFailed = this.entryStore.findEntry(entryId)?.status === 'failed';
     this.scheduler.resetFailures(entryId);
-    await this.entryStore.updateEntry(entryId, (stored) => {
-      if (stored?.status === 'failed') return { ...stored, status: 'pending' };
-      if (stored?.status !== 'rejected') return stored;
-      return this.buildPendingEntry(stored.kind === 'message' ? this.replaceFiles(stored, replacements) : stored);
+    await this.entryStore.updateEntry(entryId, (storedEntry) => {
+      if (storedEntry?.status === 'failed') return { ...storedEntry, status: 'pending' };
+      if (storedEntry?.status !== 'rejected') return storedEntry;
+      return this.buildPendingEntry(
+        storedEntry.kind === 'message' ? this.replaceFiles(storedEntry, replacements) : storedEntry,
+      );
     });
-    if (isStalled) await this.dependencies.writer.restartConnection();
+    if (hasFailed) await this.dependencies.writer.restartConnection();
   }
 
   retryUploadsOverQuota(): Promise<void> {
@@ -144,16 +149,18 @@ export class Outbox implements SessionPart {
 
   /** Only a rejected entry can be discarded: the server may still apply any other. */
   discardEntry(entryId: string): Promise<void> {
-    return this.entryStore.updateEntry(entryId, (stored) => (stored?.status === 'rejected' ? undefined : stored));
+    return this.entryStore.updateEntry(entryId, (storedEntry) =>
+      storedEntry?.status === 'rejected' ? undefined : storedEntry,
+    );
   }
 
-  /** Cancels the queued messages with files, for a sign-out, and waits briefly for the server to free their bytes. */
+  /** Cancels the queued messages with files, for a sign-out, and waits for the server to release their quota. */
   async cancelUploads(): Promise<void> {
     for (const { id } of this.store.getState().entries) {
-      await this.entryStore.updateEntry(id, (stored) =>
-        stored?.kind === 'message' && stored.status !== 'draft' && stored.content.attachments.length > 0
-          ? buildCancellation(stored)
-          : stored,
+      await this.entryStore.updateEntry(id, (storedEntry) =>
+        storedEntry?.kind === 'message' && storedEntry.status !== 'draft' && storedEntry.content.attachments.length > 0
+          ? buildCancellation(storedEntry)
+          : storedEntry,
       );
     }
     await this.waitForEntries((entries) => entries.every(({ kind }) => kind !== 'cancellation'));
@@ -177,10 +184,10 @@ export class Outbox implements SessionPart {
   private async waitForEntries(isExpected: (entries: OutboxEntry[]) => boolean): Promise<void> {
     if (!this.dependencies.isOnline() || isExpected(this.store.getState().entries)) return;
     let unsubscribe: (() => void) | undefined;
-    const change = new Promise<void>((resolve) => {
+    const expectedState = new Promise<void>((resolve) => {
       unsubscribe = this.store.subscribe(({ entries }) => isExpected(entries) && resolve());
     });
-    await pTimeout(change, { milliseconds: DELIVERY_TIMEOUT_MS, message: false }).finally(unsubscribe);
+    await pTimeout(expectedState, { milliseconds: DELIVERY_TIMEOUT_MS, message: false }).finally(unsubscribe);
   }
 
   private buildPendingEntry(operation: Operation): OutboxEntry {
@@ -189,15 +196,15 @@ export class Outbox implements SessionPart {
     return { ...operation, queuedAt, status: 'pending', error: null };
   }
 
-  /** The stored entry decides, since the message can be delivered while its menu or editor is open. */
+  /** Branches on the stored entry, since the message can be delivered while its menu or editor is open. */
   private async changeMessage(
     change: Operation<EntryOfKind<'edit' | 'deletion'>>,
     changeQueuedMessage: (queuedEntry: MessageEntry) => OutboxEntry,
   ): Promise<void> {
     let isQueued = false;
-    await this.entryStore.updateEntry(change.messageId, (stored) => {
-      isQueued = stored !== undefined;
-      return stored?.kind === 'message' ? changeQueuedMessage(stored) : stored;
+    await this.entryStore.updateEntry(change.messageId, (storedEntry) => {
+      isQueued = storedEntry !== undefined;
+      return storedEntry?.kind === 'message' ? changeQueuedMessage(storedEntry) : storedEntry;
     });
     if (!isQueued) await this.enqueueOperation(change);
   }

@@ -17,7 +17,7 @@ const commonSchema = z.object({
   queuedAt: z.number(),
   /**
    * `draft`: the user has not sent it. `failed`: a new message that is still retried after three failures.
-   * `rejected`: it was not applied and will not be. It waits for the user, and does not block later entries.
+   * `rejected`: it was not applied and will not be. It stays until retried or discarded, and blocks no later entry.
    */
   status: z.enum(['draft', 'pending', 'failed', 'rejected']),
   /** The cause of the status `rejected`. */
@@ -51,10 +51,10 @@ export const outboxEntrySchema = z.discriminatedUnion('kind', [
     incompleteIds: z.array(z.string()),
     /** True for a message without files. */
     isUploaded: z.boolean(),
-    /** Whether `content` has changed since it was queued, so that the server may get the earlier text first. */
+    /** Whether `content` has changed since it was queued, in which case the server may have the earlier text. */
     isCorrected: z.boolean(),
   }),
-  // Replaces the entry of a message that the user has cancelled, and undoes what the server may have got of it.
+  // Replaces the entry of a message that the user has cancelled, and deletes its document and uploads, if any.
   timelineEntrySchema.extend({
     kind: z.literal('cancellation'),
     attachmentIds: z.array(z.string()),
@@ -92,7 +92,7 @@ export const outboxEntrySchema = z.discriminatedUnion('kind', [
     conversationId: z.string().optional(),
     /** Shown in Unsent, in the form of a message's stored text. */
     text: z.string().optional(),
-    /** The uploads to free once the writes are applied. */
+    /** The uploads to delete once the writes are applied. */
     attachmentIds: z.array(z.string()).optional(),
   }),
   commonSchema.extend({ kind: z.literal('payment'), receipt: receiptSchema }),
@@ -113,14 +113,14 @@ export type Operation<Entry = OutboxEntry> = Entry extends unknown
   : never;
 export type WriteOperation = Operation<EntryOfKind<'write'>>;
 
-/** Keeps files across a restart of the app, and gives each entry to one browser tab. */
+/** Keeps files across a restart of the app, and locks each entry for one browser tab. */
 export interface OutboxPlatform {
   retainFile: (fileKey: string, file: LocalFile) => Promise<void>;
-  /** Resolves to null when the content of `file` is gone. */
+  /** Resolves to null when the content of `file` no longer exists. */
   restoreFile: (fileKey: string, file: LocalFile) => Promise<LocalFile | null>;
   /** Deletes the retained copy. With `file`, also the copy that a picker made of it. */
   releaseFile: (fileKey: string, file?: LocalFile) => Promise<void>;
-  /** Waits for the lock, or steals it. Reports each gain and loss of it until the returned function is called. */
+  /** Requests the lock, with preemption if `shouldSteal`. Calls `onChange` until the returned function is called. */
   lockEntry: (entryId: string, shouldSteal: boolean, onChange: (isHeld: boolean) => void) => () => void;
 }
 
@@ -153,13 +153,13 @@ export function isAwaitingUpload(entry: OutboxEntry): entry is MessageEntry & { 
   return entry.kind === 'message' && !entry.isUploaded;
 }
 
-/** Whether nobody waits for the entry, so that it is dropped if the server refuses it. */
+/** Whether `entry` is hidden from the user, and therefore discarded if the server refuses it. */
 export function isBackgroundEntry(entry: OutboxEntry): boolean {
   return entry.kind === 'cancellation' || (entry.kind === 'write' && entry.subject === null);
 }
 
-/** Whether the user expects the entry to take effect. The store keeps a payment, so signing out does not lose one. */
-export function isUnsentWork(entry: OutboxEntry): entry is UnsentEntry {
+/** Whether the user expects the entry to take effect. A payment is excluded: the app store retains its receipt. */
+export function isUnsentEntry(entry: OutboxEntry): entry is UnsentEntry {
   return entry.status !== 'draft' && entry.kind !== 'payment' && !isBackgroundEntry(entry);
 }
 
@@ -172,7 +172,7 @@ export function listTimelineMessages(entries: OutboxEntry[], key: TimelineKey): 
     );
 }
 
-/** Such a message is not in its timeline, unless it has an upload or a failure to show. */
+/** True for a pending message with `sendAt` and no remaining upload. Its timeline does not show it. */
 export function isAwaitingSchedule({ sendAt, isUploaded, status }: MessageEntry): boolean {
   return sendAt !== undefined && isUploaded && status === 'pending';
 }
@@ -185,7 +185,7 @@ export function listPayments(entries: OutboxEntry[], workspaceId: string): Entry
   return entries.filter((entry) => entry.kind === 'payment').filter((entry) => entry.workspaceId === workspaceId);
 }
 
-/** Whether the store has answered for the receipt. After any other failure the user may have paid. */
+/** Whether `code` is the app store's result for the receipt. After any other error the user may have paid. */
 export function isPaymentRefusal({ code }: DomainError): boolean {
   return code === 'receipt-invalid' || code === 'payment-pending';
 }

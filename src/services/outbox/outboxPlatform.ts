@@ -23,7 +23,7 @@ export const outboxPlatform: OutboxPlatform = {
     await new File(uri).copy(getRetainedFile(fileKey, uri), { overwrite: true });
   },
   restoreFile: (fileKey, file) => {
-    // The size excludes a copy that the restart interrupted.
+    // Comparing `sizeBytes` excludes a partial copy that the restart interrupted.
     const existingFile = [new File(file.uri), getRetainedFile(fileKey, file.uri)].find(
       (candidate) => candidate.exists && candidate.size === file.sizeBytes,
     );

@@ -1,5 +1,5 @@
 // ─── outboxPlatform.web ──────────────────────────────────────────────────────
-// Keeps copies of unsent files in IndexedDB, and gives each entry to one tab at a time.
+// Keeps copies of unsent files in IndexedDB, and locks each entry for one tab at a time.
 
 import { createStore, del, get, set } from 'idb-keyval';
 import { createLocalFile } from '../media/localFiles';

@@ -1,5 +1,5 @@
 // ─── outboxScheduler ─────────────────────────────────────────────────────────
-// Decides when each outbox entry is sent, and what a failure means. Each partition is first in first out.
+// Schedules the requests of outbox entries, and classifies their failures. Each partition is a FIFO queue.
 
 import { delay, isEqual, noop, omit } from 'es-toolkit';
 import { SECOND_MS } from '@domain/common/durations';
@@ -32,7 +32,7 @@ export function isTransientUploadError(error: DomainError): boolean {
   return isTransientError(error) || error.code === 'upload-failed' || error.code === 'upload-stalled';
 }
 
-/** Text never waits for an upload. A cancellation stays behind the request that its message has in flight. */
+/** Uploads have their own partition, so they block no text. A cancellation shares the partition of its message. */
 function getPartitionKey(entry: OutboxEntry): string {
   if (entry.kind === 'payment') return entry.id;
   if (entry.kind !== 'message' && entry.kind !== 'cancellation') return entry.kind === 'write' ? 'writes' : 'changes';
@@ -40,12 +40,14 @@ function getPartitionKey(entry: OutboxEntry): string {
 }
 
 export class OutboxScheduler {
-  /** By partition key. */
-  private readonly workers = new Map<string, Promise<void>>();
-  /** By entry id, as are the counts. */
+  private readonly workersByPartitionKey = new Map<string, Promise<void>>();
+  /** By entry id. */
   private readonly uploadControllers = new Map<string, AbortController>();
   /** A refusal is a failure after which the server will not apply the request. */
-  private readonly counts = new Map<string, { failureCount: number; refusalCount: number; acceptedBytes?: number }>();
+  private readonly countsByEntryId = new Map<
+    string,
+    { failureCount: number; refusalCount: number; acceptedBytes?: number }
+  >();
   private readonly writeTimers = new Set<ReturnType<typeof setInterval>>();
   private readonly disposalController = new AbortController();
 
@@ -53,8 +55,8 @@ export class OutboxScheduler {
     private readonly entryStore: OutboxStore,
     private readonly dependencies: SchedulerDependencies,
   ) {
-    entryStore.store.subscribe(({ entries, heldIds }, previous) => {
-      if (entries === previous.entries && heldIds === previous.heldIds) return;
+    entryStore.store.subscribe(({ entries, heldIds }, previousState) => {
+      if (entries === previousState.entries && heldIds === previousState.heldIds) return;
       for (const [entryId, controller] of this.uploadControllers)
         if (entryStore.findEntry(entryId)?.kind !== 'message') controller.abort();
       void this.flushEntries();
@@ -64,14 +66,14 @@ export class OutboxScheduler {
   /** Starts sending, and resolves when no request is in flight. */
   async flushEntries(): Promise<void> {
     for (const partitionKey of new Set(this.entryStore.store.getState().entries.map(getPartitionKey))) {
-      if (!this.workers.has(partitionKey) && this.findNextEntry(partitionKey))
-        this.workers.set(partitionKey, this.runWorker(partitionKey));
+      if (!this.workersByPartitionKey.has(partitionKey) && this.findNextEntry(partitionKey))
+        this.workersByPartitionKey.set(partitionKey, this.runWorker(partitionKey));
     }
-    while (this.workers.size > 0) await Promise.all(this.workers.values());
+    while (this.workersByPartitionKey.size > 0) await Promise.all(this.workersByPartitionKey.values());
   }
 
   resetFailures(entryId: string): void {
-    this.counts.delete(entryId);
+    this.countsByEntryId.delete(entryId);
   }
 
   dispose(): void {
@@ -108,7 +110,7 @@ export class OutboxScheduler {
         return this.waitBeforeRetry(MAX_RETRY_DELAY_MS);
       });
     }
-    this.workers.delete(partitionKey);
+    this.workersByPartitionKey.delete(partitionKey);
   }
 
   private async attemptEntry(entry: OutboxEntry): Promise<void> {
@@ -121,7 +123,7 @@ export class OutboxScheduler {
           this.disposalController.signal.aborted || this.dependencies.onAcknowledged(message),
       });
     } catch (cause) {
-      // Time offline is no failure: the reconnection starts the entry again.
+      // An error while offline is not counted: the entry is retried after the reconnection.
       if (this.canSend()) await this.handleFailure(entry, normalizeError(cause));
       return;
     }
@@ -130,7 +132,7 @@ export class OutboxScheduler {
     await this.replaceUnchangedEntry(entry, undefined);
   }
 
-  /** The SDK retries a write by itself and cannot cancel it, so it is handed over once and awaited to the end. */
+  /** The SDK retries a write by itself and cannot cancel it, so `write` is issued once and awaited until it settles. */
   private async waitForWrite(entryId: string, write: Promise<unknown>): Promise<void> {
     const { writer, reportError } = this.dependencies;
     const timer = setInterval(() => {
@@ -145,15 +147,15 @@ export class OutboxScheduler {
   }
 
   private async countFailure(entryId: string, isRefusal: boolean): Promise<number> {
-    const counts = this.counts.get(entryId) ?? { failureCount: 0, refusalCount: 0 };
-    this.counts.set(entryId, counts);
+    const counts = this.countsByEntryId.get(entryId) ?? { failureCount: 0, refusalCount: 0 };
+    this.countsByEntryId.set(entryId, counts);
     counts.failureCount += 1;
     if (isRefusal) counts.refusalCount += 1;
     if (counts.failureCount >= MAX_FAILURE_COUNT && counts.refusalCount < MAX_FAILURE_COUNT) {
-      await this.entryStore.updateEntry(entryId, (stored) =>
-        stored?.kind === 'message' && stored.isUploaded && stored.status === 'pending'
-          ? { ...stored, status: 'failed' }
-          : stored,
+      await this.entryStore.updateEntry(entryId, (storedEntry) =>
+        storedEntry?.kind === 'message' && storedEntry.isUploaded && storedEntry.status === 'pending'
+          ? { ...storedEntry, status: 'failed' }
+          : storedEntry,
       );
     }
     return isRefusal ? counts.refusalCount : counts.failureCount;
@@ -163,27 +165,33 @@ export class OutboxScheduler {
     if (this.entryStore.findEntry(entry.id)?.kind !== entry.kind) return this.resetFailures(entry.id);
     const isUpload: boolean = isAwaitingUpload(entry);
     const isRefusal = entry.kind === 'payment' ? isPaymentRefusal(error) : isUpload || !isTransientError(error);
-    const count = await this.countFailure(entry.id, isRefusal);
-    if ((isRefusal && count >= MAX_FAILURE_COUNT) || (isUpload && !isTransientUploadError(error))) {
+    const attemptCount = await this.countFailure(entry.id, isRefusal);
+    if ((isRefusal && attemptCount >= MAX_FAILURE_COUNT) || (isUpload && !isTransientUploadError(error))) {
       this.resetFailures(entry.id);
-      const rejected = { ...entry, status: 'rejected' as const, error: { code: error.code, values: error.values } };
+      const rejectedEntry = {
+        ...entry,
+        status: 'rejected' as const,
+        error: { code: error.code, values: error.values },
+      };
       // The server frees the reservation of a refused cancellation when it expires.
-      return this.replaceUnchangedEntry(entry, isBackgroundEntry(entry) ? undefined : rejected);
+      return this.replaceUnchangedEntry(entry, isBackgroundEntry(entry) ? undefined : rejectedEntry);
     }
-    // The rules refuse a message whose reservation has expired. Another upload renews it, or names the real cause.
+    // The rules refuse a message whose reservation has expired. Another upload renews it, or reports the cause.
     if (isRefusal && !isUpload && entry.kind === 'message' && entry.content.attachments.length > 0)
       return this.replaceUnchangedEntry(entry, { ...entry, status: 'pending', isUploaded: false });
-    await this.waitBeforeRetry(count * (isUpload ? UPLOAD_RETRY_DELAY_MS : RETRY_DELAY_MS));
+    await this.waitBeforeRetry(attemptCount * (isUpload ? UPLOAD_RETRY_DELAY_MS : RETRY_DELAY_MS));
   }
 
   private waitBeforeRetry(delayMs: number): Promise<void> {
     return delay(Math.min(delayMs, MAX_RETRY_DELAY_MS), { signal: this.disposalController.signal }).catch(noop);
   }
 
-  /** The result of a request does not apply to an entry that the user has changed meanwhile. */
-  private replaceUnchangedEntry(sent: OutboxEntry, replacement: OutboxEntry | undefined): Promise<void> {
-    return this.entryStore.updateEntry(sent.id, (stored) =>
-      isEqual({ ...stored, status: sent.status, error: sent.error }, sent) ? replacement : stored,
+  /** Does nothing if the stored entry differs from `sentEntry`, as after an edit during the request. */
+  private replaceUnchangedEntry(sentEntry: OutboxEntry, replacement: OutboxEntry | undefined): Promise<void> {
+    return this.entryStore.updateEntry(sentEntry.id, (storedEntry) =>
+      isEqual({ ...storedEntry, status: sentEntry.status, error: sentEntry.error }, sentEntry)
+        ? replacement
+        : storedEntry,
     );
   }
 
@@ -191,9 +199,9 @@ export class OutboxScheduler {
     const { store } = this.entryStore;
     const controller = new AbortController();
     const reportProgress = (percentage: number, acceptedBytes: number): void => {
-      // Only failures without progress in between add up.
-      if (acceptedBytes > (this.counts.get(entry.id)?.acceptedBytes ?? 0))
-        this.counts.set(entry.id, { failureCount: 0, refusalCount: 0, acceptedBytes });
+      // An increase of `acceptedBytes` resets the counts.
+      if (acceptedBytes > (this.countsByEntryId.get(entry.id)?.acceptedBytes ?? 0))
+        this.countsByEntryId.set(entry.id, { failureCount: 0, refusalCount: 0, acceptedBytes });
       const { percentages } = store.getState();
       if (percentages[entry.id] !== percentage)
         store.setState({ percentages: { ...percentages, [entry.id]: percentage } });
@@ -203,19 +211,28 @@ export class OutboxScheduler {
       { content: { attachments } }: MessageWithFiles,
       changes: Partial<MessageEntry>,
     ): Promise<void> =>
-      this.entryStore.updateEntry(entry.id, (stored) =>
-        stored?.kind === 'message' ? { ...stored, ...changes, content: { ...stored.content, attachments } } : stored,
+      this.entryStore.updateEntry(entry.id, (storedEntry) =>
+        storedEntry?.kind === 'message'
+          ? { ...storedEntry, ...changes, content: { ...storedEntry.content, attachments } }
+          : storedEntry,
       );
     this.uploadControllers.set(entry.id, controller);
     try {
       const { completeEntry, uploadEntryFiles } = await import('../media/uploads/entryTransfer');
-      const completed = await completeEntry(entry, store.getState().localFiles);
+      const completedEntry = await completeEntry(entry, store.getState().localFiles);
       // If this fails, the stored entry is still the incomplete one, and a restart completes it again.
-      if (completed !== entry) await storeResult(completed, { files: completed.files, incompleteIds: [] }).catch(noop);
+      if (completedEntry !== entry)
+        await storeResult(completedEntry, { files: completedEntry.files, incompleteIds: [] }).catch(noop);
       const { localFiles } = store.getState();
       if (!controller.signal.aborted)
-        await uploadEntryFiles(this.dependencies.mediaStore, completed, localFiles, reportProgress, controller.signal);
-      if (!controller.signal.aborted) await storeResult(completed, { isUploaded: true });
+        await uploadEntryFiles(
+          this.dependencies.mediaStore,
+          completedEntry,
+          localFiles,
+          reportProgress,
+          controller.signal,
+        );
+      if (!controller.signal.aborted) await storeResult(completedEntry, { isUploaded: true });
     } finally {
       this.uploadControllers.delete(entry.id);
       store.setState(({ percentages }) => ({ percentages: omit(percentages, [entry.id]) }));

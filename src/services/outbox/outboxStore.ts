@@ -1,6 +1,6 @@
 // ─── outboxStore ─────────────────────────────────────────────────────────────
 // Keeps the outbox's entries and their files on the device. Each entry has its own storage key, so browser tabs
-// never overwrite each other's entries. Every tab lists all entries, and one tab at a time holds each.
+// never overwrite each other's entries. Every tab lists all entries, and one tab at a time holds each entry's lock.
 
 import { isEqual, Mutex, noop, omitBy, sortBy, union, without } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
@@ -18,7 +18,7 @@ import {
 } from './outboxEntry';
 
 const OUTBOX_KEY_PREFIX = 'outbox:';
-/** Copying a larger file for a possible restart would cost too much time and space. */
+/** Larger files are not retained across a restart, to bound the copy's duration and storage. */
 const MAX_RETAINED_FILE_SIZE_BYTES = 200e6;
 
 type FilesByKey = Record<string, LocalFile>;
@@ -35,8 +35,8 @@ export interface OutboxState {
   lastDeliveredEntry: OutboxEntry | null;
 }
 
-function isSameFile(file: LocalFile, other: LocalFile | undefined): boolean {
-  return file.uri === other?.uri && file.sizeBytes === other.sizeBytes;
+function isSameFile(file: LocalFile, otherFile: LocalFile | undefined): boolean {
+  return file.uri === otherFile?.uri && file.sizeBytes === otherFile.sizeBytes;
 }
 
 async function listStoredEntries(storage: UserStorage): Promise<OutboxEntry[]> {
@@ -45,7 +45,7 @@ async function listStoredEntries(storage: UserStorage): Promise<OutboxEntry[]> {
 
 /**
  * Deletes the retained files of a user whose data is being erased. Resolves to the durable keys of the cancellations:
- * they hold ids only, and still have storage to free on the server.
+ * they contain only ids, and their uploads must still be deleted on the server.
  */
 export async function releaseOutboxFiles(storage: UserStorage, platform: OutboxPlatform): Promise<string[]> {
   const entries = await listStoredEntries(storage);
@@ -69,7 +69,7 @@ export class OutboxStore {
   /** By entry id: releases the lock, or withdraws the request for it. */
   private readonly lockReleasers = new Map<string, () => void>();
   /** By file key: the latest copy, which may still be running. */
-  private readonly retentions = new Map<string, Promise<void>>();
+  private readonly fileCopies = new Map<string, Promise<void>>();
   private isDisposed = false;
 
   constructor(
@@ -93,22 +93,22 @@ export class OutboxStore {
   }
 
   /** Replaces the stored entry by the result of `computeEntry`, or removes it if that is undefined. */
-  updateEntry(entryId: string, computeEntry: (stored?: OutboxEntry) => OutboxEntry | undefined): Promise<void> {
+  updateEntry(entryId: string, computeEntry: (storedEntry?: OutboxEntry) => OutboxEntry | undefined): Promise<void> {
     return this.runExclusively(async () => {
-      const stored = await this.readEntry(entryId);
-      const nextEntry = computeEntry(stored);
+      const storedEntry = await this.readEntry(entryId);
+      const nextEntry = computeEntry(storedEntry);
       // Parsing removes each file's `blob`.
       const entry = nextEntry && outboxEntrySchema.parse(nextEntry);
-      if (nextEntry && nextEntry !== stored) {
-        await this.retainNewFiles(nextEntry, stored);
+      if (nextEntry && nextEntry !== storedEntry) {
+        await this.retainNewFiles(nextEntry, storedEntry);
         await this.storage.writeDurable(OUTBOX_KEY_PREFIX + entryId, entry).catch((error: unknown) => {
-          this.releaseFiles(entry, stored);
+          this.releaseFiles(entry, storedEntry);
           throw error;
         });
-      } else if (!nextEntry && stored) {
+      } else if (!nextEntry && storedEntry) {
         await this.storage.removeDurable(OUTBOX_KEY_PREFIX + entryId);
       }
-      this.releaseFiles(stored, entry);
+      this.releaseFiles(storedEntry, entry);
       await this.publishEntry(entryId, entry);
     });
   }
@@ -128,7 +128,7 @@ export class OutboxStore {
   }
 
   private reloadEntry(entryId: string): Promise<void> {
-    return this.updateEntry(entryId, (stored) => stored);
+    return this.updateEntry(entryId, (storedEntry) => storedEntry);
   }
 
   private async publishEntry(entryId: string, entry: OutboxEntry | undefined): Promise<void> {
@@ -136,10 +136,10 @@ export class OutboxStore {
     if (entry && !isVoiceDraft(entry)) await this.restoreFiles(entry);
     if (entry) this.requestLock(entryId);
     else this.releaseLock(entryId);
-    const previous = this.findEntry(entryId);
-    if (isEqual(previous, entry)) return;
+    const previousEntry = this.findEntry(entryId);
+    if (isEqual(previousEntry, entry)) return;
     const isObsolete = (file: LocalFile, fileKey: string): boolean => {
-      const previousFile = getEntryFiles(previous)[fileKey];
+      const previousFile = getEntryFiles(previousEntry)[fileKey];
       // A thumbnail stays, so that its bubble does not flicker, unless it is a retained copy.
       const isOriginalThumbnail = fileKey.endsWith(getFileKey('thumbnail', '')) && isSameFile(file, previousFile);
       return previousFile !== undefined && !getEntryFiles(entry)[fileKey] && !isOriginalThumbnail;
@@ -160,19 +160,19 @@ export class OutboxStore {
   }
 
   private async applyLockChange(entryId: string, isHeld: boolean): Promise<void> {
-    // The tab that held the entry may have changed or removed it.
+    // The previous holder of the lock may have changed or removed it.
     const entry = await this.readEntry(entryId);
     if (entry) await this.restoreFiles(entry);
     await this.publishEntry(entryId, entry);
-    this.setHeld(entryId, isHeld && entry !== undefined);
+    this.setLockHeld(entryId, isHeld && entry !== undefined);
   }
 
   private releaseLock(entryId: string): void {
     this.lockReleasers.get(entryId)?.();
-    if (this.lockReleasers.delete(entryId)) this.setHeld(entryId, false);
+    if (this.lockReleasers.delete(entryId)) this.setLockHeld(entryId, false);
   }
 
-  private setHeld(entryId: string, isHeld: boolean): void {
+  private setLockHeld(entryId: string, isHeld: boolean): void {
     this.store.setState(({ heldIds }) => ({ heldIds: isHeld ? union(heldIds, [entryId]) : without(heldIds, entryId) }));
   }
 
@@ -188,8 +188,8 @@ export class OutboxStore {
     }
   }
 
-  private async retainNewFiles(entry: OutboxEntry, stored: OutboxEntry | undefined): Promise<void> {
-    const storedFiles = getEntryFiles(stored);
+  private async retainNewFiles(entry: OutboxEntry, storedEntry: OutboxEntry | undefined): Promise<void> {
+    const storedFiles = getEntryFiles(storedEntry);
     const { localFiles } = this.store.getState();
     const newFiles = Object.entries(getEntryFiles(entry)).filter(
       ([fileKey, file]) => !isSameFile(file, localFiles[fileKey]) && !isSameFile(file, storedFiles[fileKey]),
@@ -199,18 +199,18 @@ export class OutboxStore {
     for (const [fileKey, file] of newFiles) {
       this.setLocalFile(fileKey, file);
       if (file.sizeBytes > MAX_RETAINED_FILE_SIZE_BYTES || this.isDisposed) continue;
-      await this.retentions.get(fileKey);
-      const retention = this.platform.retainFile(fileKey, file);
+      await this.fileCopies.get(fileKey);
+      const fileCopy = this.platform.retainFile(fileKey, file);
       // A file that cannot be retained is still uploaded; after a restart its entry reports `file-unavailable`.
-      this.retentions.set(fileKey, retention.catch(noop));
+      this.fileCopies.set(fileKey, fileCopy.catch(noop));
       if (localFiles[fileKey]) {
         // The stored entry must never describe a file whose retained copy is an older one.
-        await retention.catch((error: unknown) => {
+        await fileCopy.catch((error: unknown) => {
           throw new DomainError('device-storage-full', `Cannot retain fileKey ${fileKey}: ${String(error)}`);
         });
       } else if (file.sizeBytes <= MAX_THUMBNAIL_SIZE_BYTES) {
         // Other tabs read the thumbnail as soon as the entry is stored.
-        await this.retentions.get(fileKey);
+        await this.fileCopies.get(fileKey);
       }
     }
   }
@@ -220,11 +220,11 @@ export class OutboxStore {
     for (const [fileKey, file] of Object.entries(getEntryFiles(entry))) {
       if (getEntryFiles(keptEntry)[fileKey]) continue;
       // The sent message's bubble still shows the thumbnail.
-      const original = fileKey.endsWith(getFileKey('original', '')) ? file : undefined;
-      Promise.resolve(this.retentions.get(fileKey))
-        .then(() => this.platform.releaseFile(fileKey, original))
+      const originalFile = fileKey.endsWith(getFileKey('original', '')) ? file : undefined;
+      Promise.resolve(this.fileCopies.get(fileKey))
+        .then(() => this.platform.releaseFile(fileKey, originalFile))
         .catch(this.reportError);
-      this.retentions.delete(fileKey);
+      this.fileCopies.delete(fileKey);
     }
   }
 }

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { isUnsentWork } from '@/services/outbox/outboxEntry';
+import { isUnsentEntry } from '@/services/outbox/outboxEntry';
 import { renderPhoneApp } from '../../../../tests/support/phoneApp';
 
 jest.useFakeTimers();
@@ -18,7 +18,7 @@ test('offline, a picked mention, formatting and a meeting card work in a pending
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
   expect(await screen.findByText('now')).toHaveStyle({ fontWeight: '700' });
   expect(screen.getByRole('link', { name: '@Ana Lee' })).toBeOnTheScreen();
-  expect(session.outbox.store.getState().entries.filter(isUnsentWork)).toMatchObject([
+  expect(session.outbox.store.getState().entries.filter(isUnsentEntry)).toMatchObject([
     { content: { mentions: ['u1'] } },
   ]);
 

@@ -76,7 +76,7 @@ describe('a new message', () => {
     expect(server.listTexts()).toEqual(['b', 'a']);
   });
 
-  test('fails after three timeouts, is handed over once, and is still delivered', async () => {
+  test('fails after three timeouts, is written once, and is still delivered', async () => {
     const resumeWrites = server.stallWrites();
     await sendMessages('a', 'b');
     await jest.advanceTimersByTimeAsync(WRITE_TIMEOUT_MS * 3.5);
@@ -105,7 +105,7 @@ describe('a new message', () => {
     expect([listStatuses(outbox), server.listTexts()]).toEqual([[], []]);
   });
 
-  test('leaves no trace of what was cancelled or corrected offline', async () => {
+  test('sends neither a message that was cancelled offline nor a replaced text', async () => {
     network.isOnline = false;
     await sendMessages('a', 'b', 'c');
     await editMessage('a', 'Corrected');
@@ -147,7 +147,7 @@ describe('a change of a sent message', () => {
     expect([server.listTexts(), listStatuses(outbox)]).toEqual([[expectedText], []]);
   });
 
-  test('the later of two edits wins', async () => {
+  test('the later of two edits is applied', async () => {
     const resumeWrites = server.stallWrites();
     await editMessage('a', 'First');
     await jest.advanceTimersByTimeAsync(0);
@@ -166,7 +166,7 @@ describe('a change of a sent message', () => {
     expect([server.listTexts(), listStatuses(outbox)]).toEqual([['a'], []]);
   });
 
-  test('a repeated deletion is no failure', async () => {
+  test('a repeated deletion does not fail', async () => {
     await server.writer.deleteMessage(getLocation('a'));
     await outbox.deleteMessage(getLocation('a'));
     await jest.runAllTimersAsync();
@@ -192,7 +192,7 @@ describe('a reminder', () => {
   });
 });
 
-test('a payment is repeated through any fault until the server answers', async () => {
+test('a payment is retried after any error until the server responds', async () => {
   const receipt = { store: 'appStore', productId: 'plus_monthly', token: 'token' };
   server.submitReceipt.mockRejectedValue(new DomainError('store-unavailable'));
   await outbox.enqueueOperation({ kind: 'payment', id: 'p', workspaceId: 'w1', receipt });

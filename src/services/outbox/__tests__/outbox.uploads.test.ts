@@ -72,7 +72,7 @@ test('a stalled upload times out, and a slow one that makes progress does not', 
   expect(server.listTexts()).toEqual(['m1']);
 });
 
-test('interruptions do not add up while each attempt stores a part', async () => {
+test('interruptions do not accumulate while each attempt stores a part', async () => {
   const missingParts = [0, 2, 4, 6, 8].map((offset) => ({ variant: 'original', offset, sizeBytes: 2, url: '' }));
   server.reservedIds.add('file-m1');
   let acceptedOffset;
@@ -88,7 +88,7 @@ test('interruptions do not add up while each attempt stores a part', async () =>
   expect([server.listTexts(), listCalledNames().filter((name) => name === 'startUpload').length]).toEqual([['m1'], 5]);
 });
 
-test('a part that is accepted again is no progress', async () => {
+test('a part that is accepted again does not count as progress', async () => {
   const startUpload = server.callFunction.getMockImplementation();
   server.callFunction.mockImplementation((name, request) =>
     name === 'completeUpload' ? Promise.reject(new DomainError('upload-failed')) : startUpload(name, request),
@@ -168,7 +168,7 @@ test('an incomplete preview is made before the reservation, and only once', asyn
 });
 
 describe('a cancelled upload', () => {
-  test('leaves nothing if its preview was still being made', async () => {
+  test('leaves no data if its preview was still being generated', async () => {
     generatePreview.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 1000, buildPreview({}))));
     await enqueueFile('m1', true);
     await jest.advanceTimersByTimeAsync(100);

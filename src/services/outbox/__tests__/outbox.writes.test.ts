@@ -11,7 +11,7 @@ import {
   createReadStatesSource,
 } from '../../conversations/readStates';
 import { buildScheduleDeletionOperation } from '../../saved/scheduledMessageStore';
-import { isUnsentWork } from '../outboxEntry';
+import { isUnsentEntry } from '../outboxEntry';
 
 jest.useFakeTimers();
 jest.mock('expo-network', () => ({}));
@@ -52,9 +52,9 @@ test.each([
   expect(await device.listStoredKeys()).toEqual([]);
 });
 
-test('scrolling offline stores one entry for a timeline, which is no unsent work', async () => {
+test('scrolling offline stores one entry for a timeline, which is not listed as unsent', async () => {
   for (const position of [1, 2, 3]) await outbox.enqueueOperation(buildReading(position));
-  expect(outbox.store.getState().entries.map(isUnsentWork)).toEqual([false]);
+  expect(outbox.store.getState().entries.map(isUnsentEntry)).toEqual([false]);
 });
 
 test('a write that the SDK held during an outage is repeated after a restart', async () => {
