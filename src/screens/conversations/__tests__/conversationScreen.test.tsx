@@ -5,6 +5,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getSiteName, isMisleadingLabel } from '@domain/messages/linkUrls';
 import { connectivityStore } from '@/services/common/connectivity';
 import { mockAppState } from '../../../../tests/support/appState';
+import { MockBottomSheet } from '../../../../tests/support/mockBottomSheet';
 import { renderPhoneApp } from '../../../../tests/support/phoneApp';
 
 jest.useFakeTimers();
@@ -17,15 +18,7 @@ jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
   requestCameraPermissionsAsync: async () => ({ granted: true }),
 }));
-// Reanimated's mock has no shared value listeners, without which the library's sheet cannot close.
-jest.mock('@/components/ui/BottomSheet', () => ({
-  BottomSheet: ({ isOpen, onClose, children }) => {
-    jest.requireActual('react').useEffect(() => {
-      if (!isOpen) onClose();
-    }, [isOpen]);
-    return children;
-  },
-}));
+jest.mock('@/components/ui/BottomSheet', () => ({ BottomSheet: (props) => MockBottomSheet(props) }));
 jest.mock('@/services/media/previews/generatePreview', () => ({
   generatePreview: async () => jest.requireActual('@/services/media/previews/filePreview').buildPreview({}),
 }));

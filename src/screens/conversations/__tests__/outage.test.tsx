@@ -5,21 +5,14 @@ import { commitWrite } from '@/services/common/commitWrite';
 import { connectivityStore } from '@/services/common/connectivity';
 import { mockAppState } from '../../../../tests/support/appState';
 import { MemoryMessageServer } from '../../../../tests/support/memoryMessageServer';
+import { MockBottomSheet } from '../../../../tests/support/mockBottomSheet';
 import { renderPhoneApp, restartPhoneApp } from '../../../../tests/support/phoneApp';
 
 let mockServer;
 
 jest.useFakeTimers();
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
-// Reanimated's mock has no shared value listeners, without which the library's sheet cannot close.
-jest.mock('@/components/ui/BottomSheet', () => ({
-  BottomSheet: ({ isOpen, onClose, children }) => {
-    jest.requireActual('react').useEffect(() => {
-      if (!isOpen) onClose();
-    }, [isOpen]);
-    return children;
-  },
-}));
+jest.mock('@/components/ui/BottomSheet', () => ({ BottomSheet: (props) => MockBottomSheet(props) }));
 jest.mock('@/services/common/commitWrite');
 jest.mock('@/services/common/requests', () => ({
   ...jest.requireActual('@/services/common/requests'),
