@@ -2,17 +2,24 @@
 // The Firestore queries of a search. They have only equality filters and id bounds, which Firestore serves
 // by merging single-field indexes.
 
-import { chunk, compact } from 'es-toolkit';
+import { chunk, clamp, compact } from 'es-toolkit';
 import { FieldPath, Filter, type Firestore, type Query } from 'firebase-admin/firestore';
 import type { MatchKind } from '@domain/search/matchesQuery';
 import { SEARCH_RESULT_FIELDS, type ResultType, type SearchCriteria } from '@domain/search/searchCallables';
 import { getAudienceField, getSearchEntriesPath, getTimeKey } from './searchEntry';
 import { listQueryTerms } from './searchTerms';
 
-/** Half of Firestore's limit. Queries run in parallel, whereas the emulator runs a query's disjunctions in sequence. */
-const MAX_DISJUNCTION_COUNT = 15;
+/** Firestore's limit. */
+const MAX_DISJUNCTION_COUNT = 30;
 /** Firestore allows 100 filters, orders and parent paths in the disjunctive normal form of a query. */
 const MAX_FILTER_COUNT = 98;
+/**
+ * Messages are most of the index, so their audiences are spread over this many queries. Queries run in parallel,
+ * whereas the emulator scans the collection once for each disjunction, in sequence.
+ */
+const MESSAGE_QUERY_COUNT = 4;
+/** Each query costs at least one read. */
+const MIN_CHUNK_SIZE = 8;
 
 export interface EntryScan extends SearchCriteria {
   resultType: ResultType;
@@ -44,7 +51,9 @@ export function buildEntryQueries(firestore: Firestore, scan: EntryScan): Query[
     hasLink && buildKeyFilter('hasLink'),
     resultType !== 'message' && Filter.where('resultType', '==', resultType),
   ]);
-  const chunkSize = Math.min(MAX_DISJUNCTION_COUNT, Math.floor(MAX_FILTER_COUNT / (filters.length + 1)));
+  const maxChunkSize = Math.min(MAX_DISJUNCTION_COUNT, Math.floor(MAX_FILTER_COUNT / (filters.length + 1)));
+  const queryCount = resultType === 'message' ? MESSAGE_QUERY_COUNT : 1;
+  const chunkSize = clamp(Math.ceil(audienceIds.length / queryCount), MIN_CHUNK_SIZE, maxChunkSize);
   return chunk(audienceIds, chunkSize).map((ids) => {
     let entryQuery = firestore
       .collection(getSearchEntriesPath(workspaceId, resultType))

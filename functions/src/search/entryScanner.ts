@@ -29,9 +29,13 @@ export class EntryScanner {
   private lastEntryId: string | null = null;
 
   constructor(queries: Query[], pageSize: number) {
-    // The first batches total about two pages at most. The extra entry distinguishes a last page from a full one.
-    const batchSize = Math.ceil((pageSize + 1) * Math.min(1, 2 / queries.length));
-    this.streams = queries.map((nextQuery) => ({ nextQuery, batchSize, buffer: [] }));
+    // The first query has the public channels and the DMs, so it starts with a page, and the others share one.
+    // The extra entry distinguishes a last page from a full one.
+    this.streams = queries.map((nextQuery, index) => ({
+      nextQuery,
+      batchSize: Math.ceil((pageSize + 1) / (index === 0 ? 1 : queries.length - 1)),
+      buffer: [],
+    }));
   }
 
   /** The id after which a later scan continues, or null if no entry remains. */
