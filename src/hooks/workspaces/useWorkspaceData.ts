@@ -13,6 +13,7 @@ import {
   type MemberDirectory,
 } from '@/context/WorkspaceContext';
 import { subscribeToReconnection } from '@/services/common/connectivity';
+import { getKnownServerTime } from '@/services/messages/messageRange';
 import { createOwnBlocksSource } from '@/services/moderation/blockStore';
 import { createGuestMemberSource, createVisibleIdsSource } from '@/services/people/guestSources';
 import { createFirestoreMemberSource, DIRECTORY_CACHE_NAME } from '@/services/people/memberSource';
@@ -81,6 +82,10 @@ export function useWorkspaceData(workspaceId: string): WorkspaceData {
     if (currentMember) store?.addMember(currentMember);
   }, [currentMember, store]);
   const conversationList = useLiveConversationList(workspaceId, directory?.currentMember.role, blockedUserIds);
+  useEffect(() => {
+    for (const conversation of conversationList?.conversations ?? [])
+      store?.recordServerTime(getKnownServerTime(conversation));
+  }, [conversationList, store]);
   useCacheExpiry(workspaceId, workspace?.retentionPolicy, conversationList?.conversations);
   // Every message menu needs this source. Retaining it here means that opening a conversation does not read it again.
   useLiveQuery(conversationList ? createSavedMessagesSource(workspaceId, userId) : null);

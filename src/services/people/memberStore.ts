@@ -43,7 +43,7 @@ export class MemberStore {
   private readonly requestedIds = new Set<string>();
   private readonly queuedIds = new Set<string>();
   private listeners: ChangeListener[] = [];
-  private latestUpdateTime = 0;
+  private knownServerTime = 0;
   private failureCount = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private isStarted = false;
@@ -88,6 +88,11 @@ export class MemberStore {
   /** Stores a member that was read elsewhere. */
   addMember(member: Member): void {
     if (member.updatedAt > (this.getCachedMember(member.id)?.updatedAt ?? -1)) this.recordMembers([member], [], 0);
+  }
+
+  /** `time` has passed on the server. Without a later time, every start reads the last changed members again. */
+  recordServerTime(time: number): void {
+    this.knownServerTime = Math.max(this.knownServerTime, time);
   }
 
   /** For a guest. Reads again each member who has entered or left `visibleIds` since they were loaded. */
@@ -159,7 +164,7 @@ export class MemberStore {
     const cachedEntries = await this.storage.readCache<[string, MemberEntry][]>(this.cacheKey);
     for (const [userId, entry] of cachedEntries ?? []) {
       if (!this.entries.has(userId)) this.entries.set(userId, entry);
-      this.latestUpdateTime = Math.max(this.latestUpdateTime, entry.verifiedAt);
+      this.recordServerTime(entry.verifiedAt);
     }
     this.state.setState(({ version }) => ({ isRestored: true, version: version + 1 }));
     this.resumeRequests();
@@ -169,7 +174,7 @@ export class MemberStore {
   }
 
   private async recordFetch(fetchMembers: () => Promise<Member[]>, userIds: string[] = []): Promise<Member[]> {
-    const startTime = this.latestUpdateTime;
+    const startTime = this.knownServerTime;
     const members = await fetchMembers();
     this.recordMembers(members, userIds, startTime);
     return members;
@@ -178,7 +183,7 @@ export class MemberStore {
   /** The server's response for `userIds` is at least as recent as `startTime` and as every member in it. */
   private recordMembers(members: Member[], userIds: string[], startTime: number): void {
     const verifiedAt = Math.max(startTime, ...members.map(({ updatedAt }) => updatedAt));
-    this.latestUpdateTime = Math.max(this.latestUpdateTime, verifiedAt);
+    this.recordServerTime(verifiedAt);
     const changedMembers = members.filter(
       ({ id, updatedAt }) => updatedAt > (this.getCachedMember(id)?.updatedAt ?? -1),
     );
@@ -229,7 +234,7 @@ export class MemberStore {
   }
 
   private openListener(userIds: string[]): void {
-    const startTime = this.latestUpdateTime;
+    const startTime = this.knownServerTime;
     const verifiedAt = Math.min(...userIds.map((userId) => this.entries.get(userId)?.verifiedAt ?? 0));
     const listener: ChangeListener = {
       userIds,

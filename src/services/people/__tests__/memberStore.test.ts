@@ -100,6 +100,27 @@ test('a restart reads only the requested members that changed', async () => {
   expect(server.readCount).toBe(2);
 });
 
+test('a restart reads no member again once the server’s time has passed the last change', async () => {
+  const server = createServer();
+  const userIds = ['u100', 'u101', 'u102'];
+  for (const index of [100, 101, 102]) {
+    server.renameMember(index, 'Imported');
+    server.time -= HOUR_MS;
+  }
+  const { store, stopStore } = await startStore(server);
+  store.recordServerTime((server.time += 2 * HOUR_MS));
+  for (const userId of userIds) store.requestMember(userId);
+  await runTimers();
+  stopStore();
+  server.readCount = 0;
+  (await startStore(server, userIds)).stopStore();
+  // An empty result counts as one read.
+  expect(server.readCount).toBe(1);
+
+  server.renameMember(101, 'Renamed');
+  expect((await startStore(server, userIds)).store.getCachedMember('u101').displayName).toBe('Renamed');
+});
+
 test('after 5,000 members were seen, listeners are bounded and the latest are available offline', async () => {
   const server = createServer();
   const { stopStore } = await startStore(
