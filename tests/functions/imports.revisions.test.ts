@@ -151,3 +151,10 @@ test('skips the messages that retention has deleted or would delete', async () =
   await importMessages([createSlackMessage(4, 'UBO', 'expired'), { ts: recentTs, user: 'UBO', text: 'recent' }]);
   expect(await listTexts()).toEqual(['kept', 'recent']);
 });
+
+test('skips a message with a future time', async () => {
+  const futureTs = String(Math.floor((Date.now() + DAY_MS) / 1000));
+  const messages = [createSlackMessage(1, 'UBO', 'past'), { ts: futureTs, user: 'UBO', text: 'future' }];
+  expect((await importMessages(messages)).skipCounts).toEqual({ messageInvalid: 1 });
+  expect(await listTexts()).toEqual(['past']);
+});

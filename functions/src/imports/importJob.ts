@@ -74,7 +74,7 @@ async function loadPlan(dependencies: Dependencies, slackImport: SlackImport): P
     source: openArchive(dependencies, slackImport),
     people: new Map(scan.people.map((person) => [person.id, person])),
     uploads: new Map(catalog.uploads),
-    archiveTime: scan.lastMessageAt ?? 0,
+    archiveTime: Math.min(scan.lastMessageAt ?? 0, slackImport.createdAt),
     publicChannelNames: new Map(publicChannels.map(({ id, name }) => [id, convertChannelName(name)])),
   };
   plans.set(cacheKey, plan);

@@ -1,7 +1,7 @@
 // ─── importMessages ──────────────────────────────────────────────────────────
 // Imports one batch of a conversation's messages: revises the stored ones, inserts the others, and queues their files.
 
-import { chunk, pick, uniq, uniqBy } from 'es-toolkit';
+import { chunk, partition, pick, uniq, uniqBy } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import { getImportKey, type ImportKey, type SlackImport } from '@domain/imports/slackImport';
@@ -173,12 +173,19 @@ export async function importBatch(
   const describeTime = (time: number): string =>
     `${conversationName}, ${new Date(time).toISOString().slice(0, 16).replace('T', ' ')} UTC`;
   const skips: (Skip & { id?: string })[] = [...batch.skips];
-  const messages = batch.messages
+  // Devices take a message's time for a time that has passed, and would miss every change before it.
+  const [pastMessages, futureMessages] = partition(
+    batch.messages,
+    ({ createdAt }) => createdAt <= dependencies.clock.getTime(),
+  );
+  for (const { createdAt } of futureMessages)
+    skips.push({ reason: 'messageInvalid', description: describeTime(createdAt) });
+  const messages = pastMessages
     .filter(({ createdAt }) => createdAt >= expiryTime)
     .map((message) =>
       Object.assign(convertMessage(context, message), pick(message, ['id', 'createdAt', 'parent', 'fields'])),
     );
-  if (messages.length < batch.messages.length) skips.push({ reason: 'messageExpired', description: conversationName });
+  if (messages.length < pastMessages.length) skips.push({ reason: 'messageExpired', description: conversationName });
 
   // An export of Halyard has changes that were not made in Slack, so it revises nothing.
   const revisions = messages.flatMap(({ id, createdAt, fields, base, parts }): Revision | [] => {

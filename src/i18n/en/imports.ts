@@ -122,7 +122,7 @@ export const imports = {
     messageInvalid: {
       title_one: '1 day has empty or invalid messages',
       title_other: '{{count, number}} days have empty or invalid messages',
-      description: 'They have no time, or nothing to show.',
+      description: 'They have no time, a time in the future, or nothing to show.',
     },
     messageExpired: {
       title_one: '1 conversation has messages that are too old',
