@@ -1,7 +1,6 @@
 // ─── ssoSettings ─────────────────────────────────────────────────────────────
 // The SSO addresses of a local stack, and the client that its identity provider has registered.
 
-import { DEFAULT_SSO_SESSION_HOURS } from '@domain/sso/ssoConnection';
 import type { Settings } from '@functions/settings';
 import { getStackAddress } from '../stack/stackEnvironment';
 import { DEMO_PROJECT_ID, getServiceUrl } from '../stackAddresses';
@@ -16,7 +15,6 @@ export function getLocalSsoSettings(): Settings<'sso'> {
   const address = getStackAddress();
   return {
     SSO_CALLBACK_URL: `${getServiceUrl(address, 'functions')}/${DEMO_PROJECT_ID}/us-central1/handleSsoCallback`,
-    SSO_SESSION_HOURS: DEFAULT_SSO_SESSION_HOURS,
     WEB_URL: getServiceUrl(address, 'web'),
   };
 }

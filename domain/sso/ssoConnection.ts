@@ -5,8 +5,8 @@ import * as z from '../common/zod';
 
 export const SSO_PROTOCOLS = ['oidc', 'saml'] as const;
 export const MAX_METADATA_FILE_BYTES = 200_000;
-/** The default duration of a session's access to an SSO workspace after the provider's last confirmation of the user. */
-export const DEFAULT_SSO_SESSION_HOURS = 24;
+/** The duration of a session's access to an SSO workspace after the provider's last confirmation of the user. */
+export const SSO_CONFIRMATION_LIFETIME_DAYS = 7;
 
 function extractDomain(input: string): string {
   return input

@@ -6,7 +6,6 @@ import { attempt, compact } from 'es-toolkit';
 import { z } from 'zod';
 import { DomainError } from '@domain/common/errors';
 import { trimSettings } from '@domain/common/trimSettings';
-import { DEFAULT_SSO_SESSION_HOURS } from '@domain/sso/ssoConnection';
 
 /** One secret holds all optional confidential values, since a deployment requires every declared secret to exist. */
 export const SECRET_NAME = 'HALYARD_SECRETS';
@@ -35,12 +34,7 @@ const settingSchemas = {
     GOOGLE_PLAY_PUSH_TOKEN: z.string().min(32),
     GOOGLE_PLAY_ACCEPT_TEST_PURCHASES: z.stringbool().default(false),
   }),
-  sso: z.object({
-    SSO_CALLBACK_URL: z.url({ protocol: /^https$/ }),
-    // The minimum exceeds the interval at which refresh tokens are redeemed.
-    SSO_SESSION_HOURS: z.coerce.number().int().min(2).max(720).default(DEFAULT_SSO_SESSION_HOURS),
-    WEB_URL: z.url({ protocol: /^https$/ }),
-  }),
+  sso: z.object({ SSO_CALLBACK_URL: z.url({ protocol: /^https$/ }), WEB_URL: z.url({ protocol: /^https$/ }) }),
   iceServers: z
     .object({
       STUN_URL: z.url({ protocol: /^stuns?$/ }).optional(),

@@ -68,7 +68,7 @@ test('the connection stays active, and no sign-in in progress remains', async ()
   expect((await fixture.firestore.collection('loginCodes').get()).size).toBe(0);
 });
 
-test('an SSO session needs SSO again 24 hours after the migration', async () => {
+test('an SSO session needs SSO again 7 days after the migration', async () => {
   const { backend, advanceClock } = await loadFormat1();
   await migrateDatabase(backend);
   const getEndReasonAfter = async (durationMs) => {
@@ -76,6 +76,6 @@ test('an SSO session needs SSO again 24 hours after the migration', async () => 
     await checkSsoConfirmations(backend.dependencies);
     return (await backend.callFunction(null, 'checkDeviceErasure', omit(accounts.ssoAdmin, ['email']))).endReason;
   };
-  expect(await getEndReasonAfter(DAY_MS - 1)).toBeNull();
+  expect(await getEndReasonAfter(7 * DAY_MS - 1)).toBeNull();
   expect(await getEndReasonAfter(1)).toBe('ssoExpired');
 });

@@ -4,8 +4,8 @@
 import { compact, mapValues, uniq } from 'es-toolkit';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { USERS_PATH } from '@domain/auth/user';
-import { HOUR_MS } from '@domain/common/durations';
-import { DEFAULT_SSO_SESSION_HOURS } from '@domain/sso/ssoConnection';
+import { DAY_MS } from '@domain/common/durations';
+import { SSO_CONFIRMATION_LIFETIME_DAYS } from '@domain/sso/ssoConnection';
 import { getIdentitiesQuery } from '../auth/identities';
 import { getSsoConfirmations } from '../auth/ssoConfirmationStore';
 import { getCollection } from '../common/collections';
@@ -67,7 +67,7 @@ const convertSessionGrants = migrateDocuments<Format1Grants>(
     const { sessions, signedOutSessionIds = [] } = grants;
     const userId = reference.id;
     const user = (await transaction.get(getCollection(dependencies.firestore, USERS_PATH).doc(userId))).data();
-    const expiresAt = dependencies.clock.getTime() + DEFAULT_SSO_SESSION_HOURS * HOUR_MS;
+    const expiresAt = dependencies.clock.getTime() + SSO_CONFIRMATION_LIFETIME_DAYS * DAY_MS;
     return (writer: Transaction) => {
       writer.update(reference, {
         sessions: mapValues(sessions, (session) => convertSession(session, user?.primarySsoWorkspaceId)),

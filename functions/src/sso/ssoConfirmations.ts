@@ -5,7 +5,8 @@ import { memoize } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 import { SESSION_GRANTS_PATH } from '@domain/auth/sessionGrants';
-import { HOUR_MS } from '@domain/common/durations';
+import { DAY_MS, HOUR_MS } from '@domain/common/durations';
+import { SSO_CONFIRMATION_LIFETIME_DAYS } from '@domain/sso/ssoConnection';
 import { rebuildSessionGrants, addSessionProof } from '../auth/sessions';
 import {
   getSsoConfirmations,
@@ -36,7 +37,7 @@ export function writeConfirmation(
 ): void {
   const { workspaceId } = connection;
   const now = dependencies.clock.getTime();
-  const expiresAt = Math.min(now + dependencies.getSsoSettings().SSO_SESSION_HOURS * HOUR_MS, sessionEndTime);
+  const expiresAt = Math.min(now + SSO_CONFIRMATION_LIFETIME_DAYS * DAY_MS, sessionEndTime);
   transaction.set(getSsoConfirmations(dependencies, { workspaceId, userId }).doc(id), {
     id,
     workspaceId,
