@@ -14,6 +14,7 @@ type ChannelDetails = z.output<typeof channelDetailsSchema>;
 interface ChannelDetailsFormProps {
   storedValues: ChannelDetails;
   canEditName: boolean;
+  autoFocus?: boolean;
   submitLabel: string;
   onSubmit: (details: ChannelDetails, changes: Partial<ChannelDetails>) => Promise<void>;
   children?: ReactNode;
@@ -22,6 +23,7 @@ interface ChannelDetailsFormProps {
 export function ChannelDetailsForm({
   storedValues,
   canEditName,
+  autoFocus = false,
   submitLabel,
   onSubmit,
   children,
@@ -41,6 +43,7 @@ export function ChannelDetailsForm({
           name="name"
           label={t('conversations.channelName')}
           hint={t('conversations.channelNameHint')}
+autoFocus={autoFocus}
           autoCapitalize="none"
           autoCorrect={false}
           onSubmitEditing={form.submitForm}
@@ -49,7 +52,7 @@ export function ChannelDetailsForm({
       <FormField
         control={form.control}
         name="topic"
-        label={t('conversations.topic')}
+        label={t('conversations.topic')} autoFocus={autoFocus && !canEditName}
         onSubmitEditing={form.submitForm}
       />
       {children}

@@ -1,7 +1,7 @@
 // ─── ChannelSettings ─────────────────────────────────────────────────────────
 // A channel's settings for a member: details, people, archiving and their own membership.
 
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canManageChannel } from '@domain/access/conversationAccess';
 import { GENERAL_CHANNEL_ID, getConversationKey, type Conversation } from '@domain/conversations/conversation';
@@ -18,6 +18,7 @@ import {
 import { canLeaveChannel, useLeaveChannel } from '@/hooks/conversations/useLeaveChannel';
 import { joinTexts } from '@/utils/bidiText';
 import { formatMemberName } from '@/utils/formatNames';
+import { RowGroupCard } from '../ui/GroupedList';
 import { ListRow } from '../ui/ListRow';
 import { SwitchRow } from '../ui/SwitchRow';
 import { ChannelDetailsForm } from './ChannelDetailsForm';
@@ -44,7 +45,7 @@ function ChannelPolicyRows({ channel }: { channel: Conversation }): ReactElement
     if (isConfirmed) privacyChange.mutate(key);
   };
   return (
-    <>
+    <RowGroupCard>
       <SwitchRow
         icon="megaphone-outline"
         title={t('channelPolicy.announcement')}
@@ -83,7 +84,7 @@ function ChannelPolicyRows({ channel }: { channel: Conversation }): ReactElement
           onPress={() => void confirmPrivacyChange()}
         />
       )}
-    </>
+    </RowGroupCard>
   );
 }
 
@@ -98,6 +99,8 @@ export function ChannelSettings({ channel }: { channel: ConversationListItem }):
   const isManager = canManageChannel(useMemberDirectory().currentMember, channel);
   const canManage = isManager && !isGeneral;
   const canEdit = useHasPermission('editChannels') && canPost(channel);
+  const canEditDetails = canEdit && (isManager || !channel.isReplyOnly);
+  const [isEditing, setIsEditing] = useState(false);
   const leaveChannel = useLeaveChannel();
 
   const confirmAction = (label: string, description: string): Promise<boolean> =>
@@ -113,15 +116,18 @@ export function ChannelSettings({ channel }: { channel: ConversationListItem }):
 
   return (
     <>
-      {canEdit && !isGeneral && (
+<RowGroupCard>
+{canEdit && !isGeneral && (
         <ListRow
           icon="person-add-outline"
           title={t('conversations.addPeople')}
           onPress={() => navigation.navigate('AddChannelMembers', key)}
         />
       )}
-      {canEdit && (isManager || !channel.isReplyOnly) && (
-        <ChannelDetailsForm
+      {canEditDetails && !isEditing && <ListRow icon="create-outline" title={t(canManage ? 'conversations.editNameAndTopic' : 'conversations.editTopic')} trailing={null} onPress={() => setIsEditing(true)} />}
+</RowGroupCard>
+{canEditDetails && isEditing && (
+        <ChannelDetailsForm autoFocus
           storedValues={{ name: channel.name ?? '', topic: channel.topic }}
           canEditName={canManage}
           submitLabel={t('common.save')}
@@ -132,7 +138,8 @@ export function ChannelSettings({ channel }: { channel: ConversationListItem }):
         />
       )}
       {canEdit && isManager && <ChannelPolicyRows channel={channel} />}
-      {canManage && (
+<RowGroupCard>
+{canManage && (
         <ListRow
           icon="archive-outline"
           title={t(isArchived ? 'conversations.unarchive' : 'conversations.archive')}
@@ -150,6 +157,7 @@ export function ChannelSettings({ channel }: { channel: ConversationListItem }):
           onPress={() => leaveMutation.mutate()}
         />
       )}
+</RowGroupCard>
     </>
   );
 }

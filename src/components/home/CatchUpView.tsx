@@ -68,7 +68,7 @@ function RowSection({ title, rows, onLoadMore }: RowSectionProps): ReactElement 
   return (
     <View role="group" aria-label={title} style={styles.section}>
       <SectionHeader title={title} />
-      <RowGroupCard rows={rows.slice(0, rowLimit)} />
+      <RowGroupCard>{rows.slice(0, rowLimit)}</RowGroupCard>
       {(rows.length > rowLimit || onLoadMore) && (
         <Button isCompact variant="text" label={t('catchUp.showMore')} onPress={showMore} />
       )}

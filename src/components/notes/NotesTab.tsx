@@ -114,7 +114,7 @@ export function NotesTab({ callKey, notes, canWrite, highlightedLineId }: NotesT
       {outcomeRows.length > 0 && (
         <View role="group" aria-label={t('meetings.outcomes')}>
           <SectionHeader title={t('meetings.outcomes')} />
-          <RowGroupCard rows={outcomeRows} />
+          <RowGroupCard>{outcomeRows}</RowGroupCard>
         </View>
       )}
     </NoteLinksContext>

@@ -11,7 +11,6 @@ import { useSavePreferences } from '@/hooks/notifications/useNotificationPrefere
 import { spacing, MIN_TOUCH_SIZE } from '@/theme/tokens';
 import { DateTimeInput } from '../ui/DateTimeInput';
 import { FieldFrame } from '../ui/FieldFrame';
-import { GlassCard } from '../ui/GlassCard';
 import { SelectablePill } from '../ui/SelectablePill';
 import { SwitchRow } from '../ui/SwitchRow';
 import { ThemedText } from '../ui/ThemedText';
@@ -84,7 +83,7 @@ export function QuietHoursSettings({ savedHours }: { savedHours: QuietHours }): 
         onChange={(isEnabled) => saveChanges({ isEnabled })}
       />
       {quietHours.isEnabled && (
-        <GlassCard style={styles.card}>
+        <View style={styles.fields}>
           <View style={styles.range}>
             {RANGE_FIELDS.map((field) => (
               <View key={field} style={styles.rangeField}>
@@ -107,14 +106,14 @@ export function QuietHoursSettings({ savedHours }: { savedHours: QuietHours }): 
             selectedWeekdays={quietHours.allDayWeekdays}
             onChange={(allDayWeekdays) => saveChanges({ allDayWeekdays })}
           />
-        </GlassCard>
+        </View>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.medium, padding: spacing.medium },
+  fields: { gap: spacing.medium, padding: spacing.medium },
   range: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
   rangeField: { flexGrow: 1, flexBasis: 144 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },

@@ -7,8 +7,10 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { showToast } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
 import { copyToClipboard } from '@/hooks/common/copyToClipboard';
+import { spacing } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';
 import { Button } from '../ui/Button';
+import { RowGroupCard } from '../ui/GroupedList';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
 
@@ -42,9 +44,11 @@ export function OperatorLinkSection(): ReactElement {
   return (
     <>
       {links.length > 0 && <SectionHeader title={t('settings.about')} />}
-      {links.map(({ icon, label, openLink }) => (
+<RowGroupCard>
+{links.map(({ icon, label, openLink }) => (
         <ListRow key={label} icon={icon} title={label} onPress={openLink} />
       ))}
+</RowGroupCard>
     </>
   );
 }
@@ -62,5 +66,5 @@ export function OperatorLinkFooter(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.small },
 });

@@ -3,11 +3,12 @@
 
 import { FlashList } from '@shopify/flash-list';
 import { uniq } from 'es-toolkit';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { Children, isValidElement, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/context/PaletteContext';
 import { spacing } from '@/theme/tokens';
 import { GlassCard } from './GlassCard';
+import { RowGroupContext } from './ListRow';
 import { readingOrderProps } from './readingOrderProps';
 import { SectionHeader } from './SectionHeader';
 import { PendingState } from './StateViews';
@@ -24,7 +25,7 @@ interface RowPosition {
 }
 
 /** One row's part of its group's card. */
-function GroupedRow({ isFirst, isLast, children }: PropsWithChildren<RowPosition>): ReactElement {
+export function GroupedRow({ isFirst, isLast, children }: PropsWithChildren<RowPosition>): ReactElement {
   const { divider } = usePalette();
   // The border widths are inline, because in a browser the bevel's inline style overrides a style sheet.
   return (
@@ -34,13 +35,15 @@ function GroupedRow({ isFirst, isLast, children }: PropsWithChildren<RowPosition
         isLast ? styles.lastRow : [styles.joinedBottom, { borderBottomWidth: 1, borderBottomColor: divider }],
       ]}
     >
-      {children}
+      <RowGroupContext value>{children}</RowGroupContext>
     </GlassCard>
   );
 }
 
-/** A short group, which is not virtualized. */
-export function RowGroupCard({ rows }: { rows: ReactElement[] }): ReactElement {
+/** A short group, which is not virtualized. Each child must render exactly one row. */
+export function RowGroupCard({ children }: PropsWithChildren): ReactElement | null {
+  const rows = Children.toArray(children).filter(isValidElement);
+  if (rows.length === 0) return null;
   return (
     <View>
       {rows.map((row, index) => (

@@ -1,7 +1,7 @@
 // ─── ListRow ─────────────────────────────────────────────────────────────────
 // A glass row with a leading tile or avatar, a title and a description. With `onPress` it is a button.
 
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';
@@ -11,33 +11,36 @@ import { IconTile } from './IconTile';
 import { ThemedText } from './ThemedText';
 import { Touchable, type TouchableProps } from './Touchable';
 
+/** True inside a group's card, where a row has no card of its own. */
+export const RowGroupContext = createContext(false);
+
 interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   titleLineCount?: number;
   description?: string;
+  /** 0 shows every line. */
+  descriptionLineCount?: number;
   icon?: IconName;
   leading?: ReactNode;
   /** Defaults to a chevron on a pressable row. */
   trailing?: ReactNode;
   isDestructive?: boolean;
-  /** A row of a `RowGroupCard` has no card of its own, and never truncates its description. */
-  isGrouped?: boolean;
 }
 
 export function ListRow({
   title,
   titleLineCount = 2,
   description,
+  descriptionLineCount = 3,
   icon,
   leading,
   trailing,
   isDestructive = false,
-  isGrouped = false,
   style,
   ...props
 }: ListRowProps): ReactElement {
   const hasChevron = trailing === undefined && props.onPress && !isDestructive;
-  const Surface = isGrouped ? View : GlassCard;
+  const Surface = use(RowGroupContext) ? View : GlassCard;
   const card = (
     <Surface style={rowStyles.card}>
       {icon ? <IconTile icon={icon} tone={isDestructive ? 'error' : 'link'} /> : leading}
@@ -46,7 +49,7 @@ export function ListRow({
           {title}
         </ThemedText>
         {description ? (
-          <ThemedText variant="secondary" tone="secondaryText" numberOfLines={isGrouped ? undefined : 3}>
+          <ThemedText variant="secondary" tone="secondaryText" numberOfLines={descriptionLineCount || undefined}>
             {description}
           </ThemedText>
         ) : null}

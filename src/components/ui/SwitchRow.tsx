@@ -15,7 +15,6 @@ interface SwitchRowProps {
   icon?: IconName;
   value: boolean;
   isDisabled?: boolean;
-  isGrouped?: boolean;
   onChange: (value: boolean) => void;
 }
 

@@ -1,7 +1,6 @@
 // ─── ImportPreviewForm ───────────────────────────────────────────────────────
 // An archive's contents, the choice of channels and people, and the start of the import.
 
-import { compact } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -74,47 +73,38 @@ export function ImportPreviewForm({ slackImport }: { slackImport: SlackImport })
     includesDirectMessages,
     matches: [...matches].map(([personId, userId]) => ({ personId, userId })),
   };
-  const choiceRows = [
+  return (
+    <>
+      <SummaryCard fileName={slackImport.fileName} preview={preview} />
+      <SectionHeader title={t('imports.preview.choices')} />
+      <RowGroupCard>
     <ListRow
-      key="channels"
-      isGrouped
       icon="chatbubbles-outline"
       title={t('imports.lists.channels')}
       description={t('imports.preview.chosenChannels', { chosenCount, totalCount: channels.length })}
       onPress={() => setOpenList('channels')}
-    />,
-    directConversationCount > 0 && (
+    />
+    {directConversationCount > 0 && (
       <SwitchRow
-        key="directMessages"
-        isGrouped
         icon="mail-outline"
         title={t('imports.preview.directMessages')}
         description={t('imports.preview.directCount', { count: directConversationCount })}
         value={includesDirectMessages}
         onChange={setIncludesDirectMessages}
       />
-    ),
+    )}
     <ListRow
-      key="people"
-      isGrouped
       icon="people-outline"
       title={t('imports.lists.people')}
       description={t('imports.preview.matchedPeople', { matchedCount, totalCount: people.length })}
       onPress={() => setOpenList('people')}
-    />,
-  ];
-  return (
-    <>
-      <SummaryCard fileName={slackImport.fileName} preview={preview} />
-      <SectionHeader title={t('imports.preview.choices')} />
-      <RowGroupCard rows={compact(choiceRows)} />
+    /></RowGroupCard>
       <SectionHeader title={t('imports.preview.omitted')} />
       <SkipRows
         skipCounts={preview.skipCounts}
         lastRow={
           <ListRow
-            key="unsupported"
-            isGrouped
+            descriptionLineCount={0}
             icon="information-circle-outline"
             title={t('imports.preview.unsupportedTitle')}
             description={t('imports.preview.unsupportedDescription')}

@@ -37,7 +37,7 @@ export function SkipRows({ skipCounts, importKey, lastRow }: SkipRowsProps): Rea
   const rows = SKIP_REASONS.filter((reason) => skipCounts[reason]).map((reason) => (
     <ListRow
       key={reason}
-      isGrouped
+      descriptionLineCount={0}
       titleLineCount={4}
       icon={reason.startsWith('file') ? 'document-outline' : 'information-circle-outline'}
       title={formatTitle(reason)}
@@ -47,7 +47,7 @@ export function SkipRows({ skipCounts, importKey, lastRow }: SkipRowsProps): Rea
   ));
   return (
     <>
-      <RowGroupCard rows={lastRow ? [...rows, lastRow] : rows} />
+      <RowGroupCard>{rows}{lastRow}</RowGroupCard>
       {importKey && openReason && (
         <ListSheet title={formatTitle(openReason)} onClose={() => setOpenReason(null)}>
           {() => <SkippedItemList importKey={importKey} reason={openReason} />}

@@ -59,6 +59,8 @@ export const conversations = {
   restored: '#{{name}} is back',
   restoredRenamed: 'Its name was taken, so the channel is back as #{{name}}',
   selfSubtitle: 'Notes to yourself',
+  editNameAndTopic: 'Edit name and topic',
+  editTopic: 'Edit topic',
   topicTitle: 'Topic',
   topic: 'Topic (optional)',
   unarchive: 'Unarchive channel',

@@ -8,6 +8,7 @@ import { canManageAccount, type SessionGrants } from '@domain/auth/sessionGrants
 import { RECOVERY_CODE_COUNT } from '@domain/auth/twoStep';
 import { SessionRow } from '@/components/auth/SessionRow';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { RowGroupCard } from '@/components/ui/GroupedList';
 import { ListRow } from '@/components/ui/ListRow';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -41,8 +42,7 @@ function OtherSessionList({ sessions }: Pick<SessionGrants, 'sessions'>): ReactE
     });
     if (isConfirmed) await revokeAccountSessions({ sessionIds });
   });
-  return (
-    <>
+  return (<RowGroupCard>
       {entries.map(([sessionId, session]) => (
         <SessionRow
           key={sessionId}
@@ -70,24 +70,16 @@ function OtherSessionList({ sessions }: Pick<SessionGrants, 'sessions'>): ReactE
           }
         />
       )}
-    </>
+    </RowGroupCard>
   );
 }
 
-/** The settings rows of two-step verification: its state, and how many recovery codes are left. */
-function TwoStepRows({ isEnabled }: { isEnabled: boolean }): ReactElement {
+/** Shows how many recovery codes are left. */
+function RecoveryCodesRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { data } = useRecoveryCodes().status;
   return (
-    <>
-      <ListRow
-        icon={isEnabled ? 'shield-checkmark-outline' : 'shield-outline'}
-        title={t('security.twoStep')}
-        description={t(isEnabled ? 'security.twoStepOn' : 'security.twoStepOff')}
-        onPress={() => navigation.navigate(isEnabled ? 'TwoStepDisable' : 'TwoStepSetup')}
-      />
-      {isEnabled && (
         <ListRow
           icon="document-lock-outline"
           title={t('security.recovery.title')}
@@ -99,8 +91,6 @@ function TwoStepRows({ isEnabled }: { isEnabled: boolean }): ReactElement {
           }
           onPress={() => navigation.navigate('RecoveryCodes')}
         />
-      )}
-    </>
   );
 }
 
@@ -133,11 +123,15 @@ function SecuritySections(): ReactElement {
   return (
     <>
       <SectionHeader title={t('security.signingIn')} />
-      {hasAccountAccess ? (
-        <TwoStepRows isEnabled={user.totpEnabled} />
-      ) : (
-        <NoticeBanner icon="business-outline" text={t('security.ssoRestriction')} />
-      )}
+      {!hasAccountAccess && <NoticeBanner icon="business-outline" text={t('security.ssoRestriction')} />}
+<RowGroupCard>
+{hasAccountAccess && <ListRow
+        icon={user.totpEnabled ? 'shield-checkmark-outline' : 'shield-outline'}
+        title={t('security.twoStep')}
+        description={t(user.totpEnabled ? 'security.twoStepOn' : 'security.twoStepOff')}
+        onPress={() => navigation.navigate(user.totpEnabled ? 'TwoStepDisable' : 'TwoStepSetup')}
+      />}
+{hasAccountAccess && user.totpEnabled && <RecoveryCodesRow />}
       {currentSession.hasPasswordProof && (
         <ListRow
           icon="key-outline"
@@ -145,10 +139,13 @@ function SecuritySections(): ReactElement {
           onPress={() => navigation.navigate('PasswordChange')}
         />
       )}
+</RowGroupCard>
 
       <SectionHeader title={t('settings.thisDevice')} />
-      <SessionRow session={currentSession} />
+<RowGroupCard>
+<SessionRow session={currentSession} />
       {Platform.OS !== 'web' && <AppLockRow />}
+</RowGroupCard>
 
       <SectionHeader title={t('security.devices.title')} />
       <ListRow

@@ -10,6 +10,7 @@ import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { TopicText } from '@/components/conversations/TopicText';
 import { ConversationLevelRow } from '@/components/notifications/ConversationLevelRow';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { RowGroupCard } from '@/components/ui/GroupedList';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { ThemedText } from '@/components/ui/ThemedText';
@@ -51,7 +52,8 @@ function DetailsView({ conversation }: { conversation: ConversationListItem }): 
           </ThemedText>
         </TitledCard>
       )}
-      {isListedOnHome(conversation) && <FavoriteSwitchRow conversation={conversation} />}
+<RowGroupCard>
+{isListedOnHome(conversation) && <FavoriteSwitchRow conversation={conversation} />}
       <ListRow
         icon="people-outline"
         title={t('conversations.members')}
@@ -78,6 +80,7 @@ function DetailsView({ conversation }: { conversation: ConversationListItem }): 
           description={t('retention.summary', { period: formatRetentionPeriod(period) })}
         />
       )}
+</RowGroupCard>
       {conversation.type === 'channel' && <ChannelSettings channel={conversation} />}
     </DetailScreen>
   );

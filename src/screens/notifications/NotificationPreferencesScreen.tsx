@@ -23,6 +23,7 @@ import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
+import { RowGroupCard } from '@/components/ui/GroupedList';
 import { ListRow } from '@/components/ui/ListRow';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -160,11 +161,12 @@ function PreferenceSections({ preferences }: { preferences: NotificationPreferen
   return (
     <>
       <SectionHeader title={t('notifications.doNotDisturb')} />
-      <PauseRow pausedUntil={preferences.pausedUntil} />
-      <QuietHoursSettings savedHours={preferences.quietHours} />
+<RowGroupCard><PauseRow pausedUntil={preferences.pausedUntil} />
+<QuietHoursSettings savedHours={preferences.quietHours} /></RowGroupCard>
 
       <SectionHeader title={t('notifications.typesTitle')} />
-      {PREFERENCE_TYPES.filter((type) => isTypeOffered(currentMember, type)).map((type) => (
+<RowGroupCard>
+{PREFERENCE_TYPES.filter((type) => isTypeOffered(currentMember, type)).map((type) => (
         <SwitchRow
           key={type}
           icon={NOTIFICATION_TYPE_ICONS[type]}
@@ -174,19 +176,22 @@ function PreferenceSections({ preferences }: { preferences: NotificationPreferen
           onChange={(isEnabled) => savePreferences({ enabledTypes: { [type]: isEnabled } })}
         />
       ))}
+</RowGroupCard>
       {preferences.enabledTypes.keyword !== false && <KeywordSettings keywords={preferences.keywords} />}
 
       <SectionHeader title={t('notifications.email.sectionTitle')} />
       <EmailSettings isEnabled={preferences.isEmailEnabled} />
 
       <SectionHeader title={t('notifications.conversationsTitle')} />
-      {customizedConversations.map((conversation) => (
+<RowGroupCard>
+{customizedConversations.map((conversation) => (
         <ConversationLevelRow
           key={conversation.id}
           conversation={conversation}
           title={formatConversationTitle(conversation, membersById, currentMember.userId)}
         />
       ))}
+</RowGroupCard>
       <ThemedText variant="secondary" tone="secondaryText" style={styles.hint}>
         {t('notifications.conversationsHint')}
       </ThemedText>

@@ -8,6 +8,7 @@ import { hasPermission } from '@domain/access/permissions';
 import { OwnStatusRow } from '@/components/people/OwnStatusRow';
 import { OperatorLinkSection } from '@/components/settings/OperatorLinks';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { RowGroupCard } from '@/components/ui/GroupedList';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
@@ -29,13 +30,19 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
   return (
     <DetailScreen title={t('settings.title')}>
       <SectionHeader title={t('settings.profile')} />
-      <ListRow
+<RowGroupCard>
+<ListRow
         title={currentMember.displayName}
         description={currentMember.email}
         leading={<MemberAvatar userId={currentMember.userId} size={56} />}
         onPress={() => navigation.navigate('ProfileEdit')}
       />
       <OwnStatusRow />
+<ListRow
+        icon="lock-closed-outline"
+        title={t('security.title')}
+        onPress={() => navigation.navigate('SecuritySettings')}
+      />
       {user?.emailVerified === false && user.primarySsoWorkspaceId === undefined && (
         <ListRow
           icon="mail-unread-outline"
@@ -43,9 +50,11 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
           onPress={() => navigation.navigate('EmailVerification')}
         />
       )}
+</RowGroupCard>
 
       <SectionHeader title={workspace.name} />
-      {currentMember.role === 'guest' && (
+<RowGroupCard>
+{currentMember.role === 'guest' && (
         <ListRow
           icon="id-card-outline"
           title={formatGuestTerm(currentMember.accessEndsAt)}
@@ -63,7 +72,7 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
         onPress={() => navigation.navigate('BlockList')}
       />
       {hasPermission(currentMember, 'makePurchases') && (
-        <ListRow icon="ribbon-outline" title={t('billing.title')} onPress={() => navigation.navigate('Plans')} />
+        <ListRow icon="card-outline" title={t('billing.title')} onPress={() => navigation.navigate('Plans')} />
       )}
       <ListRow
         icon="download-outline"
@@ -84,9 +93,11 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
         disabled={leaveWorkspace.isPending}
         onPress={() => leaveWorkspace.mutate()}
       />
+</RowGroupCard>
 
       <SectionHeader title={t('settings.thisDevice')} />
-      <ListRow
+<RowGroupCard>
+<ListRow
         icon="color-palette-outline"
         title={t('appearance.title')}
         onPress={() => navigation.navigate('ThemeSettings')}
@@ -98,16 +109,13 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
           onPress={() => navigation.navigate('KeyboardShortcuts')}
         />
       )}
+</RowGroupCard>
 
       <OperatorLinkSection />
 
       <SectionHeader title={t('settings.account')} />
-      <ListRow
-        icon="lock-closed-outline"
-        title={t('security.title')}
-        onPress={() => navigation.navigate('SecuritySettings')}
-      />
-      <ListRow
+<RowGroupCard>
+<ListRow
         isDestructive
         icon="log-out-outline"
         title={t('settings.signOut')}
@@ -120,6 +128,7 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
         title={t('accountDeletion.title')}
         onPress={() => navigation.navigate('AccountDeletion')}
       />
+</RowGroupCard>
     </DetailScreen>
   );
 }

@@ -39,7 +39,7 @@ function LinkedDecision({ title, decisionId }: { title: string; decisionId: stri
   return (
     <View role="group" aria-label={title}>
       <SectionHeader title={title} />
-      <RowGroupCard rows={[<DecisionRow key={decision.id} decision={decision} />]} />
+      <RowGroupCard><DecisionRow decision={decision} /></RowGroupCard>
     </View>
   );
 }
@@ -67,11 +67,9 @@ function DecisionTasks({ decision, canAdd }: { decision: Decision; canAdd: boole
           />
         )}
       </SectionHeader>
-      <RowGroupCard
-        rows={tasks.map((task) => (
+      <RowGroupCard>{tasks.map((task) => (
           <TaskRow key={task.id} task={task} knownSource="all" />
-        ))}
-      />
+        ))}</RowGroupCard>
     </View>
   );
 }

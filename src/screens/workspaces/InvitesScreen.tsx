@@ -8,6 +8,7 @@ import { INVITE_LIFETIME_DAYS } from '@domain/workspaces/inviteCode';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
+import { RowGroupCard } from '@/components/ui/GroupedList';
 import { ListRow } from '@/components/ui/ListRow';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { RadioPills } from '@/components/ui/RadioPills';
@@ -77,7 +78,8 @@ export function InvitesScreen({ navigation }: ScreenProps<'Invites'>): ReactElem
   const reloadInvites = (): Promise<unknown> => refetch();
   return (
     <DetailScreen title={t('workspaces.invitePeople')} subtitle={name}>
-      <ListRow
+<RowGroupCard>
+<ListRow
         icon="mail-outline"
         title={t('invitations.byEmail')}
         description={t('invitations.byEmailHint')}
@@ -95,6 +97,7 @@ export function InvitesScreen({ navigation }: ScreenProps<'Invites'>): ReactElem
         description={['#general', ...defaultChannels.map((channel) => `#${channel.name}`)].join(', ')}
         onPress={() => navigation.navigate('DefaultChannels')}
       />
+</RowGroupCard>
       <SectionHeader title={t('invitations.sharedLink')} />
       <LinkForm onCreated={reloadInvites} />
       <SectionHeader title={t('workspaces.activeInvites')} />

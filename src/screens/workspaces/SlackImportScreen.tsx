@@ -139,18 +139,15 @@ function ImportStages({ imports }: { imports: SlackImport[] }): ReactElement {
       {report && <ImportReport slackImport={report} />}
       {!unfinishedImport && choiceCard}
       {otherReports.length > 0 && <SectionHeader title={t('imports.report.others')} />}
-      <RowGroupCard
-        rows={otherReports.map(({ id, fileName, createdAt }) => (
+      <RowGroupCard>{otherReports.map(({ id, fileName, createdAt }) => (
           <ListRow
             key={id}
-            isGrouped
             icon="reader-outline"
             title={fileName}
             description={formatDateTime(createdAt)}
             onPress={() => setChosenId(id)}
           />
-        ))}
-      />
+        ))}</RowGroupCard>
     </>
   );
 }

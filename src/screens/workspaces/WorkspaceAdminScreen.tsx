@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { DEFAULT_RETENTION_POLICY, isRetentionActive } from '@domain/retention/retentionPolicy';
 import { StorageMeter } from '@/components/billing/StorageMeter';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { RowGroupCard } from '@/components/ui/GroupedList';
 import { ListRow } from '@/components/ui/ListRow';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -29,7 +30,8 @@ function AdminSecurityRows(): ReactElement {
   return (
     <>
       <SectionHeader title={t('administration.security')} />
-      <SwitchRow
+<RowGroupCard>
+<SwitchRow
         icon="shield-checkmark-outline"
         title={t('administration.twoStep.title')}
         description={t('administration.twoStep.hint')}
@@ -53,6 +55,7 @@ function AdminSecurityRows(): ReactElement {
         }
         onPress={() => navigation.navigate('Retention')}
       />
+</RowGroupCard>
     </>
   );
 }
@@ -100,7 +103,8 @@ export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin
   return (
     <DetailScreen title={t('workspaces.adminTitle')} subtitle={workspace.name}>
       <SectionHeader title={t('administration.people')} />
-      <ListRow
+<RowGroupCard>
+<ListRow
         icon="people-outline"
         title={t('administration.members')}
         description={t('administration.memberCount', { count: memberCount })}
@@ -113,9 +117,11 @@ export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin
       />
       <ListRow icon="at" title={t('userGroups.title')} onPress={() => navigation.navigate('UserGroups')} />
       <ReportsRow />
+</RowGroupCard>
 
       <SectionHeader title={t('administration.workspace')} />
-      <ListRow
+<RowGroupCard>
+<ListRow
         icon="create-outline"
         title={t('administration.rename')}
         description={workspace.name}
@@ -139,11 +145,13 @@ export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin
           updateMutation.mutate({ workspaceId: workspace.id, membersCanCreateChannels })
         }
       />
+</RowGroupCard>
 
       <AdminSecurityRows />
 
       <SectionHeader title={t('imports.section')} />
-      <ListRow
+<RowGroupCard>
+<ListRow
         icon="cloud-upload-outline"
         title={t('imports.title')}
         onPress={() => navigation.navigate('SlackImport')}
@@ -153,10 +161,11 @@ export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin
         title={t('exports.workspace.title')}
         onPress={() => navigation.navigate('WorkspaceExport')}
       />
+</RowGroupCard>
 
       <SectionHeader title={t('billing.storage')} />
       <StorageMeter />
-      <ListRow icon="ribbon-outline" title={t('billing.title')} onPress={() => navigation.navigate('Plans')} />
+      <ListRow icon="card-outline" title={t('billing.title')} onPress={() => navigation.navigate('Plans')} />
 
       {missingNames.length > 0 && (
         <NoticeBanner

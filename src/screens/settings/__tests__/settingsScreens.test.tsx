@@ -51,3 +51,11 @@ test.each([
     'mailto:support@example.com',
   ]);
 });
+
+test("a channel's details show its form on request", async () => {
+  await renderPhoneApp('w/w1/c/c1/details');
+  const editRow = await screen.findByText('Edit name and topic');
+  expect(screen.queryByDisplayValue('launch')).toBeNull();
+  fireEvent.press(editRow);
+  expect(screen.getByDisplayValue('launch')).toBeOnTheScreen();
+});
