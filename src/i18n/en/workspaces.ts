@@ -16,7 +16,7 @@ export const workspaces = {
   invite: {
     checking: 'Checking your invite…',
     inviter: '{{inviterName}} invited you.',
-    signInHint: 'Sign in or create an account to join.',
+    signInHint: 'Already have an account?',
     title: 'Join {{workspaceName}}',
     useSso: 'Continue with company SSO',
   },

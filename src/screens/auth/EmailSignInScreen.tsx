@@ -13,6 +13,7 @@ import { FormCard } from '@/components/ui/FormCard';
 import { useEmailSignIn, type SsoRefusal } from '@/hooks/auth/useEmailSignIn';
 import { useAction } from '@/hooks/common/useAction';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { usePendingInvite } from '@/hooks/workspaces/useInvitePreview';
 import type { ScreenProps } from '@/types/navigation';
 
 const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
@@ -41,7 +42,8 @@ function SsoRefusalView({ domain, skipSso, onDismiss }: SsoRefusal & { onDismiss
 export function EmailSignInScreen({ navigation }: ScreenProps<'EmailSignIn'>): ReactElement {
   const { t } = useTranslation();
   const { signIn, ssoRefusal, dismissRefusal } = useEmailSignIn();
-  const form = useSchemaForm({ schema: signInSchema, defaultValues: { email: '', password: '' }, onSubmit: signIn });
+  const email = usePendingInvite().preview?.email ?? '';
+  const form = useSchemaForm({ schema: signInSchema, defaultValues: { email, password: '' }, onSubmit: signIn });
 
   if (ssoRefusal) {
     return (

@@ -12,6 +12,7 @@ import { FormField } from '@/components/ui/FormField';
 import { usePasswordRequests } from '@/hooks/auth/usePasswordRequests';
 import { useSignInCompletion } from '@/hooks/auth/useSignInCompletion';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
+import { usePendingInvite } from '@/hooks/workspaces/useInvitePreview';
 
 const signUpSchema = z.object({ displayName: displayNameSchema, email: emailSchema, password: newPasswordSchema });
 
@@ -19,9 +20,10 @@ export function SignUpScreen(): ReactElement {
   const { t } = useTranslation();
   const { signUpWithPassword } = usePasswordRequests();
   const completeSignIn = useSignInCompletion();
+  const { preview } = usePendingInvite();
   const form = useSchemaForm({
     schema: signUpSchema,
-    defaultValues: { displayName: '', email: '', password: '' },
+    defaultValues: { displayName: '', email: preview?.email ?? '', password: '' },
     fieldsByErrorCode: {
       'email-in-use': 'email',
       'email-invalid': 'email',
@@ -32,7 +34,13 @@ export function SignUpScreen(): ReactElement {
   });
   return (
     <DetailScreen title={t('auth.createAccount')}>
-      <FormCard form={form} title={t('auth.signUpHeadline')} submitLabel={t('auth.createAccount')}>
+      <FormCard
+        form={form}
+        title={
+          preview ? t('workspaces.invite.title', { workspaceName: preview.workspaceName }) : t('auth.signUpHeadline')
+        }
+        submitLabel={t('auth.createAccount')}
+      >
         <FormField
           control={form.control}
           name="displayName"

@@ -4,7 +4,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, Image } from 'react-native';
-import { useStore } from 'zustand';
 import { OperatorLinkFooter } from '@/components/settings/OperatorLinks';
 import { Button } from '@/components/ui/Button';
 import { GlassCard } from '@/components/ui/GlassCard';
@@ -14,7 +13,7 @@ import { ThemedText } from '@/components/ui/ThemedText';
 import { InviteSummary } from '@/components/workspaces/InviteSummary';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { useIsWideLayout } from '@/hooks/common/useLayout';
-import { pendingLinkStore } from '@/services/auth/pendingLinkStore';
+import { usePendingInvite } from '@/hooks/workspaces/useInvitePreview';
 import { radii, spacing, shadows } from '@/theme/tokens';
 import type { ScreenProps } from '@/types/navigation';
 import logoImage from '../../../assets/logo.png';
@@ -33,7 +32,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const endReason = useSessionState((state) => state.endReason);
-  const inviteCode = useStore(pendingLinkStore, ({ path }) => /^\/?join\/([^/?#]+)/.exec(path ?? '')?.[1]);
+  const { code: inviteCode, preview } = usePendingInvite();
+  const offersSignUpFirst = preview?.ssoDomain === null;
+  const openSignUp = (): void => navigation.navigate('SignUp');
   return (
     <ScreenFrame>
       <ScrollView contentContainerStyle={styles.column}>
@@ -51,7 +52,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           <InviteSummary code={inviteCode}>
             {({ ssoDomain }) =>
               ssoDomain === null ? (
-                <ThemedText>{t('workspaces.invite.signInHint')}</ThemedText>
+                <Button label={t('auth.createAccount')} onPress={openSignUp} />
               ) : (
                 <Button
                   icon="business-outline"
@@ -63,7 +64,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           </InviteSummary>
         )}
         <GlassCard style={styles.options}>
+          {offersSignUpFirst && <ThemedText tone="secondaryText">{t('workspaces.invite.signInHint')}</ThemedText>}
           <Button
+            variant={preview ? 'secondary' : 'primary'}
             icon="qr-code-outline"
             label={t('security.scanner.title')}
             onPress={() => navigation.navigate('LoginCodeScanner')}
@@ -80,10 +83,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             label={t('auth.emailSignIn')}
             onPress={() => navigation.navigate('EmailSignIn')}
           />
-          <View style={styles.signUp}>
-            <ThemedText>{t('auth.newHere')}</ThemedText>
-            <Button variant="text" label={t('auth.createAccount')} onPress={() => navigation.navigate('SignUp')} />
-          </View>
+          {!offersSignUpFirst && (
+            <View style={styles.signUp}>
+              <ThemedText>{t('auth.newHere')}</ThemedText>
+              <Button variant="text" label={t('auth.createAccount')} onPress={openSignUp} />
+            </View>
+          )}
         </GlassCard>
         <OperatorLinkFooter />
       </ScrollView>
@@ -107,13 +112,14 @@ const styles = StyleSheet.create({
   brand: { alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.large },
   name: { marginTop: spacing.large },
   tagline: { maxWidth: 260, marginTop: spacing.tiny, textAlign: 'center', fontSize: 16 },
-  options: { gap: spacing.medium, padding: 20, paddingBottom: spacing.small, borderRadius: radii.extraLarge },
+  options: { gap: spacing.medium, padding: 20, borderRadius: radii.extraLarge },
   signUp: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
     marginTop: -spacing.tiny,
+    marginBottom: -spacing.medium,
   },
   logo: { alignSelf: 'center', boxShadow: shadows.glow },
 });

@@ -8,6 +8,7 @@ import { inviteCallables } from '@domain/workspaces/inviteCallables';
 import { workspaceCallables } from '@domain/workspaces/workspaceCallables';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { ErrorText } from '@/components/ui/ErrorText';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { ListRow } from '@/components/ui/ListRow';
@@ -68,27 +69,54 @@ function CreationForm(): ReactElement {
   );
 }
 
+/** Asks for the code only if no link supplied a usable one. */
 function JoinForm({ code }: { code: string | undefined }): ReactElement {
   const { t } = useTranslation();
   const enterWorkspace = useWorkspaceEntry();
   const requestJoinWorkspace = useJoinWorkspace();
   const navigation = useRootNavigation();
   const [errorCode, setErrorCode] = useState<ErrorCode>();
+  const hasCodeField = useInvitePreview(code).isError || code === undefined;
   const form = useSchemaForm({
     schema: inviteCallables.joinWorkspace.request,
     defaultValues: { code: code ?? '' },
-    fieldsByErrorCode: {
-      'invite-invalid': 'code',
-      'invite-expired': 'code',
-      'invite-revoked': 'code',
-      'invite-used': 'code',
-    },
+    fieldsByErrorCode: hasCodeField
+      ? {
+          'invite-invalid': 'code',
+          'invite-expired': 'code',
+          'invite-revoked': 'code',
+          'invite-used': 'code',
+        }
+      : {},
     onSubmit: (request) =>
       enterWorkspace(requestJoinWorkspace(request), request.code).catch((error: unknown) => {
         setErrorCode(normalizeError(error).code);
         throw error;
       }),
   });
+  const verificationNotice = errorCode === 'invite-email-unverified' && (
+    <NoticeBanner icon="mail-unread-outline" text={t('invitations.verificationHint')}>
+      <Button
+        isCompact
+        variant="text"
+        label={t('invitations.sendAgain')}
+        onPress={() => navigation.navigate('EmailVerification')}
+      />
+    </NoticeBanner>
+  );
+  if (!hasCodeField) {
+    return (
+      <InviteSummary code={code}>
+        {() => (
+          <>
+            {verificationNotice}
+            {form.submissionError !== undefined && <ErrorText text={form.submissionError} />}
+            <Button label={t('workspaces.join')} isLoading={form.isSubmitting} onPress={form.submitForm} />
+          </>
+        )}
+      </InviteSummary>
+    );
+  }
   return (
     <FormCard
       form={form}
@@ -105,16 +133,7 @@ function JoinForm({ code }: { code: string | undefined }): ReactElement {
         autoCorrect={false}
         onSubmitEditing={form.submitForm}
       />
-      {errorCode === 'invite-email-unverified' && (
-        <NoticeBanner icon="mail-unread-outline" text={t('invitations.verificationHint')}>
-          <Button
-            isCompact
-            variant="text"
-            label={t('invitations.sendAgain')}
-            onPress={() => navigation.navigate('EmailVerification')}
-          />
-        </NoticeBanner>
-      )}
+      {verificationNotice}
     </FormCard>
   );
 }
@@ -123,13 +142,18 @@ function JoinForm({ code }: { code: string | undefined }): ReactElement {
 function OpenedInvite({ code }: { code: string }): ReactElement {
   const enterWorkspace = useWorkspaceEntry();
   const [initialWorkspaceIds] = useState(useSessionState(({ workspaceIds }) => workspaceIds));
-  const { data: preview } = useInvitePreview(code);
+  const { data: preview, isError } = useInvitePreview(code);
   const joinedWorkspaceId = initialWorkspaceIds?.find((id) => id === preview?.workspaceId);
   const openWorkspace = useEffectEvent((workspaceId: string) => enterWorkspace(Promise.resolve({ workspaceId })));
   useEffect(() => {
     if (joinedWorkspaceId !== undefined) void openWorkspace(joinedWorkspaceId);
   }, [joinedWorkspaceId]);
-  return <InviteSummary code={code} />;
+  return (
+    <>
+      {isError && <InviteSummary code={code} />}
+      <JoinForm code={code} />
+    </>
+  );
 }
 
 export function WorkspaceSetupScreen({ navigation, route }: ScreenProps<'WorkspaceSetup'>): ReactElement {
@@ -147,8 +171,14 @@ export function WorkspaceSetupScreen({ navigation, route }: ScreenProps<'Workspa
     >
       <WorkspaceLossBanner />
       <LockedWorkspaceRows />
-      {code === undefined ? <CreationForm /> : <OpenedInvite code={code} />}
-      <JoinForm key={code} code={code} />
+      {code === undefined ? (
+        <>
+          <CreationForm />
+          <JoinForm code={undefined} />
+        </>
+      ) : (
+        <OpenedInvite key={code} code={code} />
+      )}
       {code !== undefined && (
         <Button
           variant="text"
