@@ -1,9 +1,13 @@
 // ─── FilterPills ─────────────────────────────────────────────────────────────
-// A row of pills of which one is selected.
+// A row of pills of which one is selected. The row scrolls to keep that one visible.
 
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { clamp } from 'es-toolkit';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, type LayoutRectangle } from 'react-native';
 import { SelectablePill } from './SelectablePill';
+
+/** Also reveals the start of the adjacent pill. */
+const SCROLL_MARGIN = 32;
 
 export interface FilterPillsProps<Value> {
   values: readonly Value[];
@@ -18,12 +22,27 @@ export function FilterPills<Value extends string | number>({
   getLabel,
   onSelect,
 }: FilterPillsProps<Value>): ReactElement {
+  const scrollerRef = useRef<ScrollView>(null);
+  const offsetRef = useRef(0);
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [layouts, setLayouts] = useState<Partial<Record<Value, LayoutRectangle>>>({});
+  const selectedLayout = layouts[selectedValue];
+  useEffect(() => {
+    if (!selectedLayout || viewportWidth === 0) return;
+    const { x, width } = selectedLayout;
+    const offset = Math.max(0, clamp(offsetRef.current, x + width + SCROLL_MARGIN - viewportWidth, x - SCROLL_MARGIN));
+    if (offset !== offsetRef.current) scrollerRef.current?.scrollTo({ x: offset, animated: false });
+  }, [selectedLayout, viewportWidth]);
   return (
     <ScrollView
+      ref={scrollerRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => void (offsetRef.current = nativeEvent.contentOffset.x)}
+      onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
       style={styles.scroller}
       contentContainerStyle={styles.row}
     >
@@ -34,6 +53,7 @@ export function FilterPills<Value extends string | number>({
           aria-selected={value === selectedValue}
           isSelected={value === selectedValue}
           label={getLabel(value)}
+          onLayout={({ nativeEvent: { layout } }) => setLayouts((current) => ({ ...current, [value]: layout }))}
           onPress={() => onSelect(value)}
         />
       ))}
