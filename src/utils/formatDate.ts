@@ -7,7 +7,7 @@ import { memoize } from 'es-toolkit';
 import { t } from 'i18next';
 
 const FORMAT_OPTIONS = {
-  time: { hour: 'numeric', minute: '2-digit' },
+  time: { timeStyle: 'short' },
   shortWeekday: { weekday: 'short' },
   shortDate: { day: 'numeric', month: 'short' },
   shortDateWithYear: { dateStyle: 'medium' },
