@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useSessionGrants } from '@/hooks/auth/useCurrentUser';
+import { isPhoneScreen, useHasFinePointer } from '@/hooks/common/useLayout';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { usePushStatus } from '@/hooks/notifications/usePushStatus';
 import { useUpdateMemberProfileMutation } from '@/hooks/people/useProfileChanges';
@@ -23,11 +24,13 @@ export function FirstRunCard(): ReactElement {
   const { workspaceId, avatarUrl } = useMemberDirectory().currentMember;
   const { status: pushStatus } = usePushStatus();
   const sessions = Object.values(useSessionGrants().sessions ?? {});
+  const hasFinePointer = useHasFinePointer();
   const dismissMutation = useUpdateMemberProfileMutation();
   const steps = compact([
     { name: 'photo', routeName: 'ProfileEdit', isDone: avatarUrl !== null } as const,
     { name: 'notifications', routeName: 'NotificationPreferences', isDone: pushStatus === 'granted' } as const,
     Platform.OS === 'web' &&
+      (hasFinePointer || !isPhoneScreen()) &&
       ({
         name: 'phone',
         routeName: 'LoginCode',
