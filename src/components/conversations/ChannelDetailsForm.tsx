@@ -43,7 +43,7 @@ export function ChannelDetailsForm({
           name="name"
           label={t('conversations.channelName')}
           hint={t('conversations.channelNameHint')}
-autoFocus={autoFocus}
+          autoFocus={autoFocus}
           autoCapitalize="none"
           autoCorrect={false}
           onSubmitEditing={form.submitForm}
@@ -52,7 +52,8 @@ autoFocus={autoFocus}
       <FormField
         control={form.control}
         name="topic"
-        label={t('conversations.topic')} autoFocus={autoFocus && !canEditName}
+        label={t('conversations.topic')}
+        autoFocus={autoFocus && !canEditName}
         onSubmitEditing={form.submitForm}
       />
       {children}

@@ -116,18 +116,26 @@ export function ChannelSettings({ channel }: { channel: ConversationListItem }):
 
   return (
     <>
-<RowGroupCard>
-{canEdit && !isGeneral && (
-        <ListRow
-          icon="person-add-outline"
-          title={t('conversations.addPeople')}
-          onPress={() => navigation.navigate('AddChannelMembers', key)}
-        />
-      )}
-      {canEditDetails && !isEditing && <ListRow icon="create-outline" title={t(canManage ? 'conversations.editNameAndTopic' : 'conversations.editTopic')} trailing={null} onPress={() => setIsEditing(true)} />}
-</RowGroupCard>
-{canEditDetails && isEditing && (
-        <ChannelDetailsForm autoFocus
+      <RowGroupCard>
+        {canEdit && !isGeneral && (
+          <ListRow
+            icon="person-add-outline"
+            title={t('conversations.addPeople')}
+            onPress={() => navigation.navigate('AddChannelMembers', key)}
+          />
+        )}
+        {canEditDetails && !isEditing && (
+          <ListRow
+            icon="create-outline"
+            title={t(canManage ? 'conversations.editNameAndTopic' : 'conversations.editTopic')}
+            trailing={null}
+            onPress={() => setIsEditing(true)}
+          />
+        )}
+      </RowGroupCard>
+      {canEditDetails && isEditing && (
+        <ChannelDetailsForm
+          autoFocus
           storedValues={{ name: channel.name ?? '', topic: channel.topic }}
           canEditName={canManage}
           submitLabel={t('common.save')}
@@ -138,26 +146,26 @@ export function ChannelSettings({ channel }: { channel: ConversationListItem }):
         />
       )}
       {canEdit && isManager && <ChannelPolicyRows channel={channel} />}
-<RowGroupCard>
-{canManage && (
-        <ListRow
-          icon="archive-outline"
-          title={t(isArchived ? 'conversations.unarchive' : 'conversations.archive')}
-          trailing={null}
-          disabled={archiveToggle.isPending}
-          onPress={() => archiveToggle.mutate()}
-        />
-      )}
-      {canLeaveChannel(channel) && (
-        <ListRow
-          isDestructive
-          icon="exit-outline"
-          title={t('conversations.leave')}
-          disabled={leaveMutation.isPending}
-          onPress={() => leaveMutation.mutate()}
-        />
-      )}
-</RowGroupCard>
+      <RowGroupCard>
+        {canManage && (
+          <ListRow
+            icon="archive-outline"
+            title={t(isArchived ? 'conversations.unarchive' : 'conversations.archive')}
+            trailing={null}
+            disabled={archiveToggle.isPending}
+            onPress={() => archiveToggle.mutate()}
+          />
+        )}
+        {canLeaveChannel(channel) && (
+          <ListRow
+            isDestructive
+            icon="exit-outline"
+            title={t('conversations.leave')}
+            disabled={leaveMutation.isPending}
+            onPress={() => leaveMutation.mutate()}
+          />
+        )}
+      </RowGroupCard>
     </>
   );
 }

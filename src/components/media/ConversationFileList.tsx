@@ -1,7 +1,6 @@
 // ─── ConversationFileList ────────────────────────────────────────────────────
 // A conversation's files under one filter, each with its sender and a jump to its message.
 
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,11 +13,11 @@ import type { FileFilter } from '@/services/media/conversationFiles';
 import { spacing } from '@/theme/tokens';
 import { formatListTime } from '@/utils/formatDate';
 import { formatMemberName } from '@/utils/formatNames';
+import { CardList } from '../ui/CardList';
 import { FilterPills } from '../ui/FilterPills';
 import { GlassCard } from '../ui/GlassCard';
 import { IconButton } from '../ui/IconButton';
-import { RowSeparator, rowStyles } from '../ui/ListRow';
-import { EmptyState, PendingState } from '../ui/StateViews';
+import { rowStyles } from '../ui/ListRow';
 import { ThemedText } from '../ui/ThemedText';
 import { AttachmentRow } from './AttachmentRow';
 
@@ -61,24 +60,18 @@ function ConversationFileList({
 }): ReactElement {
   const { t } = useTranslation();
   const { data: files, error, loadMore, showMessage } = useConversationFiles(conversationKey, filter);
-  if (!files) return <PendingState error={error} />;
-  if (files.length === 0)
-    return (
-      <EmptyState
-        icon="folder-open-outline"
-        title={t('attachments.noFiles')}
-        description={t('attachments.noFilesDescription')}
-      />
-    );
   return (
-    <FlashList
-      data={files}
-      keyExtractor={({ id }) => id}
-      getItemType={({ kind }) => kind}
-      maintainVisibleContentPosition={{ disabled: true }}
-      ItemSeparatorComponent={RowSeparator}
+    <CardList
+      items={files}
+      error={error}
+      emptyState={{
+        icon: 'folder-open-outline',
+        title: t('attachments.noFiles'),
+        description: t('attachments.noFilesDescription'),
+      }}
+      getKey={({ id }) => id}
       onEndReached={loadMore}
-      renderItem={({ item }) => <FileListRow file={item} onShowMessage={() => showMessage(item)} />}
+      renderCard={(file) => <FileListRow file={file} onShowMessage={() => showMessage(file)} />}
     />
   );
 }

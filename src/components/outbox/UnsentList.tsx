@@ -11,7 +11,7 @@ import { useOpenConversation } from '@/hooks/conversations/useOpenConversation';
 import { useOpenThread } from '@/hooks/messages/useOpenThread';
 import { useEntryActions } from '@/hooks/outbox/useEntryActions';
 import { getEntryError, type UnsentEntry } from '@/services/outbox/outboxEntry';
-import { radii, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 import { joinTexts } from '@/utils/bidiText';
 import { formatDateTime, formatListTime } from '@/utils/formatDate';
 import { formatError } from '@/utils/formatError';
@@ -20,6 +20,7 @@ import { Button } from '../ui/Button';
 import { CardList } from '../ui/CardList';
 import { ErrorText } from '../ui/ErrorText';
 import { GlassCard } from '../ui/GlassCard';
+import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';
 
 function UnsentCard({ entry }: { entry: UnsentEntry }): ReactElement {
@@ -40,6 +41,8 @@ function UnsentCard({ entry }: { entry: UnsentEntry }): ReactElement {
     ? formatConversationTitle(conversation, membersById, currentMember.userId)
     : conversationId !== undefined && t('outbox.unknownConversation');
   const subjectTitle = entry.kind === 'write' && entry.subject !== null && t(`outbox.subjects.${entry.subject}`);
+  // The text of a vote or a task's status only names its target.
+  const hasOwnText = text !== '' && !(entry.kind === 'write' && (entry.subject === 'vote' || entry.subject === 'task'));
   const attachments = entry.kind === 'message' ? entry.content.attachments : [];
   const remindAt = entry.kind === 'savedMessage' && !entry.isRemoved ? entry.saved.remindAt : null;
 
@@ -54,8 +57,8 @@ function UnsentCard({ entry }: { entry: UnsentEntry }): ReactElement {
 
   return (
     <GlassCard testID="unsent-card" style={styles.card}>
-      <View style={styles.header}>
-        <ThemedText variant="bodyStrong" numberOfLines={1} style={styles.title}>
+      <View style={styles.row}>
+        <ThemedText variant="bodyStrong" numberOfLines={1} style={styles.rowText}>
           {joinTexts([subjectTitle, conversationTitle])}
         </ThemedText>
         <ThemedText variant="caption" tone="secondaryText">
@@ -64,9 +67,12 @@ function UnsentCard({ entry }: { entry: UnsentEntry }): ReactElement {
       </View>
       {text !== '' && <ThemedText numberOfLines={6}>{text}</ThemedText>}
       {attachments.map(({ id, kind, name }) => (
-        <ThemedText key={id} variant="secondary" numberOfLines={1}>
-          {kind === 'voice' ? t('voice.message') : name}
-        </ThemedText>
+        <View key={id} style={styles.row}>
+          <Icon name={kind === 'voice' ? 'mic-outline' : 'attach'} size={18} tone="secondaryText" />
+          <ThemedText numberOfLines={1} style={styles.rowText}>
+            {kind === 'voice' ? t('voice.message') : name}
+          </ThemedText>
+        </View>
       ))}
       {remindAt !== null && <ThemedText>{t('outbox.reminder', { time: formatDateTime(remindAt) })}</ThemedText>}
       {entry.status === 'pending' ? (
@@ -83,7 +89,7 @@ function UnsentCard({ entry }: { entry: UnsentEntry }): ReactElement {
               ? openConversation(conversation)
               : openThread({ workspaceId, conversationId: conversation.id, parentId }),
           )}
-        {text !== '' && renderAction(t('messages.copyText'), () => copyToClipboard(text))}
+        {hasOwnText && renderAction(t('messages.copyText'), () => copyToClipboard(text))}
         {(entry.kind === 'message' || entry.status === 'rejected') &&
           renderAction(t('common.discard'), () => discardEntry(entry))}
         {entry.status !== 'pending' && renderAction(t('media.retry'), () => retryEntry(entry))}
@@ -110,14 +116,14 @@ export function UnsentList({ entries }: { entries: UnsentEntry[] }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.tiny, paddingHorizontal: spacing.medium, paddingTop: spacing.medium, borderRadius: radii.large },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
-  title: { flex: 1 },
+  card: { gap: spacing.tiny, paddingHorizontal: spacing.medium, paddingTop: spacing.medium },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  rowText: { flex: 1 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    columnGap: spacing.medium,
+    columnGap: spacing.small,
     minHeight: spacing.small,
   },
 });

@@ -18,6 +18,7 @@ import { formatDateTime } from '@/utils/formatDate';
 import { Button } from '../ui/Button';
 import { DateTimeField } from '../ui/DateTimeInput';
 import { FormCard } from '../ui/FormCard';
+import { RowGroupCard } from '../ui/GroupedList';
 import { ListRow } from '../ui/ListRow';
 import { NoticeBanner } from '../ui/NoticeBanner';
 
@@ -88,15 +89,17 @@ export function ReminderChoices({
           />
         </NoticeBanner>
       )}
-      {REMINDER_PRESETS.map((preset) => (
-        <ListRow
-          key={preset}
-          title={t(`saved.presets.${preset}`)}
-          description={formatDateTime(getPresetTime(preset, now, Date.now()))}
-          disabled={saveMutation.isPending}
-          onPress={() => saveMutation.mutate(preset)}
-        />
-      ))}
+      <RowGroupCard>
+        {REMINDER_PRESETS.map((preset) => (
+          <ListRow
+            key={preset}
+            title={t(`saved.presets.${preset}`)}
+            description={formatDateTime(getPresetTime(preset, now, Date.now()))}
+            disabled={saveMutation.isPending}
+            onPress={() => saveMutation.mutate(preset)}
+          />
+        ))}
+      </RowGroupCard>
       <FormCard form={form} submitLabel={t('saved.setReminder')}>
         <DateTimeField
           control={form.control}

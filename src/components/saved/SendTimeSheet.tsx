@@ -19,6 +19,7 @@ import { formatError } from '@/utils/formatError';
 import { formatFirstName } from '@/utils/formatNames';
 import { Button } from '../ui/Button';
 import { DateTimeInput } from '../ui/DateTimeInput';
+import { RowGroupCard } from '../ui/GroupedList';
 import { ListRow } from '../ui/ListRow';
 import { OverlayPanel } from '../ui/OverlayPanel';
 import { ThemedText } from '../ui/ThemedText';
@@ -60,23 +61,25 @@ export function SendTimeSheet({ conversation, onSelect, onClose }: SendTimeSheet
             <ThemedText role="heading" variant="heading">
               {t('scheduled.sendLater')}
             </ThemedText>
-            {PRESETS.map((preset) => (
-              <ListRow
-                key={preset}
-                title={t(`saved.presets.${preset}`)}
-                description={formatDateTime(getPresetTime(preset, now, Date.now()))}
-                onPress={() => selectTime((serverTime) => getPresetTime(preset, serverTime, Date.now()))}
-              />
-            ))}
-            {peerMorning !== null && (
-              <ListRow
-                title={t('scheduled.peerMorning', { name: formatFirstName(membersById.get(peerId)) })}
-                description={t(peerTimeZone === getDeviceTimeZone() ? 'scheduled.time' : 'scheduled.ownTime', {
-                  time: formatDateTime(peerMorning),
-                })}
-                onPress={() => selectTime(() => peerMorning)}
-              />
-            )}
+            <RowGroupCard>
+              {PRESETS.map((preset) => (
+                <ListRow
+                  key={preset}
+                  title={t(`saved.presets.${preset}`)}
+                  description={formatDateTime(getPresetTime(preset, now, Date.now()))}
+                  onPress={() => selectTime((serverTime) => getPresetTime(preset, serverTime, Date.now()))}
+                />
+              ))}
+              {peerMorning !== null && (
+                <ListRow
+                  title={t('scheduled.peerMorning', { name: formatFirstName(membersById.get(peerId)) })}
+                  description={t(peerTimeZone === getDeviceTimeZone() ? 'scheduled.time' : 'scheduled.ownTime', {
+                    time: formatDateTime(peerMorning),
+                  })}
+                  onPress={() => selectTime(() => peerMorning)}
+                />
+              )}
+            </RowGroupCard>
             <DateTimeInput
               mode="datetime"
               label={t('saved.customTime')}

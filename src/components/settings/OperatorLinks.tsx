@@ -44,11 +44,11 @@ export function OperatorLinkSection(): ReactElement {
   return (
     <>
       {links.length > 0 && <SectionHeader title={t('settings.about')} />}
-<RowGroupCard>
-{links.map(({ icon, label, openLink }) => (
-        <ListRow key={label} icon={icon} title={label} onPress={openLink} />
-      ))}
-</RowGroupCard>
+      <RowGroupCard>
+        {links.map(({ icon, label, openLink }) => (
+          <ListRow key={label} icon={icon} title={label} onPress={openLink} />
+        ))}
+      </RowGroupCard>
     </>
   );
 }

@@ -14,7 +14,11 @@ export function FilteredRowList<Item extends Identified>({ renderItem, ...props 
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
-      renderItem={(info) => (<GroupedRow isFirst={info.index === 0} isLast={info.index + 1 === props.data?.length}>{renderItem?.(info)}</GroupedRow>)}
+      renderItem={(info) => (
+        <GroupedRow isFirst={info.index === 0} isLast={info.index + 1 === props.data?.length}>
+          {renderItem?.(info)}
+        </GroupedRow>
+      )}
       {...props}
     />
   );

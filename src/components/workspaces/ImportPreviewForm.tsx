@@ -78,27 +78,28 @@ export function ImportPreviewForm({ slackImport }: { slackImport: SlackImport })
       <SummaryCard fileName={slackImport.fileName} preview={preview} />
       <SectionHeader title={t('imports.preview.choices')} />
       <RowGroupCard>
-    <ListRow
-      icon="chatbubbles-outline"
-      title={t('imports.lists.channels')}
-      description={t('imports.preview.chosenChannels', { chosenCount, totalCount: channels.length })}
-      onPress={() => setOpenList('channels')}
-    />
-    {directConversationCount > 0 && (
-      <SwitchRow
-        icon="mail-outline"
-        title={t('imports.preview.directMessages')}
-        description={t('imports.preview.directCount', { count: directConversationCount })}
-        value={includesDirectMessages}
-        onChange={setIncludesDirectMessages}
-      />
-    )}
-    <ListRow
-      icon="people-outline"
-      title={t('imports.lists.people')}
-      description={t('imports.preview.matchedPeople', { matchedCount, totalCount: people.length })}
-      onPress={() => setOpenList('people')}
-    /></RowGroupCard>
+        <ListRow
+          icon="chatbubbles-outline"
+          title={t('imports.lists.channels')}
+          description={t('imports.preview.chosenChannels', { chosenCount, totalCount: channels.length })}
+          onPress={() => setOpenList('channels')}
+        />
+        {directConversationCount > 0 && (
+          <SwitchRow
+            icon="mail-outline"
+            title={t('imports.preview.directMessages')}
+            description={t('imports.preview.directCount', { count: directConversationCount })}
+            value={includesDirectMessages}
+            onChange={setIncludesDirectMessages}
+          />
+        )}
+        <ListRow
+          icon="people-outline"
+          title={t('imports.lists.people')}
+          description={t('imports.preview.matchedPeople', { matchedCount, totalCount: people.length })}
+          onPress={() => setOpenList('people')}
+        />
+      </RowGroupCard>
       <SectionHeader title={t('imports.preview.omitted')} />
       <SkipRows
         skipCounts={preview.skipCounts}

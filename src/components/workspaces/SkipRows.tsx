@@ -47,7 +47,10 @@ export function SkipRows({ skipCounts, importKey, lastRow }: SkipRowsProps): Rea
   ));
   return (
     <>
-      <RowGroupCard>{rows}{lastRow}</RowGroupCard>
+      <RowGroupCard>
+        {rows}
+        {lastRow}
+      </RowGroupCard>
       {importKey && openReason && (
         <ListSheet title={formatTitle(openReason)} onClose={() => setOpenReason(null)}>
           {() => <SkippedItemList importKey={importKey} reason={openReason} />}

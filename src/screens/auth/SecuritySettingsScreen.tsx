@@ -42,7 +42,8 @@ function OtherSessionList({ sessions }: Pick<SessionGrants, 'sessions'>): ReactE
     });
     if (isConfirmed) await revokeAccountSessions({ sessionIds });
   });
-  return (<RowGroupCard>
+  return (
+    <RowGroupCard>
       {entries.map(([sessionId, session]) => (
         <SessionRow
           key={sessionId}
@@ -80,17 +81,17 @@ function RecoveryCodesRow(): ReactElement {
   const navigation = useRootNavigation();
   const { data } = useRecoveryCodes().status;
   return (
-        <ListRow
-          icon="document-lock-outline"
-          title={t('security.recovery.title')}
-          description={
-            data &&
-            (data.isSaved
-              ? t('security.recovery.unusedCount', { count: data.unusedCount, total: RECOVERY_CODE_COUNT })
-              : t('security.recovery.unsaved'))
-          }
-          onPress={() => navigation.navigate('RecoveryCodes')}
-        />
+    <ListRow
+      icon="document-lock-outline"
+      title={t('security.recovery.title')}
+      description={
+        data &&
+        (data.isSaved
+          ? t('security.recovery.unusedCount', { count: data.unusedCount, total: RECOVERY_CODE_COUNT })
+          : t('security.recovery.unsaved'))
+      }
+      onPress={() => navigation.navigate('RecoveryCodes')}
+    />
   );
 }
 
@@ -124,28 +125,30 @@ function SecuritySections(): ReactElement {
     <>
       <SectionHeader title={t('security.signingIn')} />
       {!hasAccountAccess && <NoticeBanner icon="business-outline" text={t('security.ssoRestriction')} />}
-<RowGroupCard>
-{hasAccountAccess && <ListRow
-        icon={user.totpEnabled ? 'shield-checkmark-outline' : 'shield-outline'}
-        title={t('security.twoStep')}
-        description={t(user.totpEnabled ? 'security.twoStepOn' : 'security.twoStepOff')}
-        onPress={() => navigation.navigate(user.totpEnabled ? 'TwoStepDisable' : 'TwoStepSetup')}
-      />}
-{hasAccountAccess && user.totpEnabled && <RecoveryCodesRow />}
-      {currentSession.hasPasswordProof && (
-        <ListRow
-          icon="key-outline"
-          title={t('security.changePassword')}
-          onPress={() => navigation.navigate('PasswordChange')}
-        />
-      )}
-</RowGroupCard>
+      <RowGroupCard>
+        {hasAccountAccess && (
+          <ListRow
+            icon={user.totpEnabled ? 'shield-checkmark-outline' : 'shield-outline'}
+            title={t('security.twoStep')}
+            description={t(user.totpEnabled ? 'security.twoStepOn' : 'security.twoStepOff')}
+            onPress={() => navigation.navigate(user.totpEnabled ? 'TwoStepDisable' : 'TwoStepSetup')}
+          />
+        )}
+        {hasAccountAccess && user.totpEnabled && <RecoveryCodesRow />}
+        {currentSession.hasPasswordProof && (
+          <ListRow
+            icon="key-outline"
+            title={t('security.changePassword')}
+            onPress={() => navigation.navigate('PasswordChange')}
+          />
+        )}
+      </RowGroupCard>
 
       <SectionHeader title={t('settings.thisDevice')} />
-<RowGroupCard>
-<SessionRow session={currentSession} />
-      {Platform.OS !== 'web' && <AppLockRow />}
-</RowGroupCard>
+      <RowGroupCard>
+        <SessionRow session={currentSession} />
+        {Platform.OS !== 'web' && <AppLockRow />}
+      </RowGroupCard>
 
       <SectionHeader title={t('security.devices.title')} />
       <ListRow

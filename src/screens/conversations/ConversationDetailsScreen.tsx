@@ -52,35 +52,35 @@ function DetailsView({ conversation }: { conversation: ConversationListItem }): 
           </ThemedText>
         </TitledCard>
       )}
-<RowGroupCard>
-{isListedOnHome(conversation) && <FavoriteSwitchRow conversation={conversation} />}
-      <ListRow
-        icon="people-outline"
-        title={t('conversations.members')}
-        description={t('conversations.memberCount', { count: conversation.memberCount })}
-        onPress={() => navigation.navigate('ConversationMembers', key)}
-      />
-      <ConversationLevelRow conversation={conversation} title={t('notifications.title')} />
-      <ListRow
-        icon="pin-outline"
-        title={t('pins.title')}
-        description={t('pins.description')}
-        onPress={() => navigation.navigate('PinnedMessages', key)}
-      />
-      <ListRow
-        icon="folder-open-outline"
-        title={t('attachments.files')}
-        description={t('attachments.filesDescription')}
-        onPress={() => navigation.navigate('ConversationFiles', key)}
-      />
-      {period !== 'forever' && (
+      <RowGroupCard>
+        {isListedOnHome(conversation) && <FavoriteSwitchRow conversation={conversation} />}
         <ListRow
-          icon="time-outline"
-          title={t('retention.title')}
-          description={t('retention.summary', { period: formatRetentionPeriod(period) })}
+          icon="people-outline"
+          title={t('conversations.members')}
+          description={t('conversations.memberCount', { count: conversation.memberCount })}
+          onPress={() => navigation.navigate('ConversationMembers', key)}
         />
-      )}
-</RowGroupCard>
+        <ConversationLevelRow conversation={conversation} title={t('notifications.title')} />
+        <ListRow
+          icon="pin-outline"
+          title={t('pins.title')}
+          description={t('pins.description')}
+          onPress={() => navigation.navigate('PinnedMessages', key)}
+        />
+        <ListRow
+          icon="folder-open-outline"
+          title={t('attachments.files')}
+          description={t('attachments.filesDescription')}
+          onPress={() => navigation.navigate('ConversationFiles', key)}
+        />
+        {period !== 'forever' && (
+          <ListRow
+            icon="time-outline"
+            title={t('retention.title')}
+            description={t('retention.summary', { period: formatRetentionPeriod(period) })}
+          />
+        )}
+      </RowGroupCard>
       {conversation.type === 'channel' && <ChannelSettings channel={conversation} />}
     </DetailScreen>
   );

@@ -161,37 +161,39 @@ function PreferenceSections({ preferences }: { preferences: NotificationPreferen
   return (
     <>
       <SectionHeader title={t('notifications.doNotDisturb')} />
-<RowGroupCard><PauseRow pausedUntil={preferences.pausedUntil} />
-<QuietHoursSettings savedHours={preferences.quietHours} /></RowGroupCard>
+      <RowGroupCard>
+        <PauseRow pausedUntil={preferences.pausedUntil} />
+        <QuietHoursSettings savedHours={preferences.quietHours} />
+      </RowGroupCard>
 
       <SectionHeader title={t('notifications.typesTitle')} />
-<RowGroupCard>
-{PREFERENCE_TYPES.filter((type) => isTypeOffered(currentMember, type)).map((type) => (
-        <SwitchRow
-          key={type}
-          icon={NOTIFICATION_TYPE_ICONS[type]}
-          title={t(`notifications.types.${type}.title`)}
-          description={t(`notifications.types.${type}.description`)}
-          value={preferences.enabledTypes[type] !== false}
-          onChange={(isEnabled) => savePreferences({ enabledTypes: { [type]: isEnabled } })}
-        />
-      ))}
-</RowGroupCard>
+      <RowGroupCard>
+        {PREFERENCE_TYPES.filter((type) => isTypeOffered(currentMember, type)).map((type) => (
+          <SwitchRow
+            key={type}
+            icon={NOTIFICATION_TYPE_ICONS[type]}
+            title={t(`notifications.types.${type}.title`)}
+            description={t(`notifications.types.${type}.description`)}
+            value={preferences.enabledTypes[type] !== false}
+            onChange={(isEnabled) => savePreferences({ enabledTypes: { [type]: isEnabled } })}
+          />
+        ))}
+      </RowGroupCard>
       {preferences.enabledTypes.keyword !== false && <KeywordSettings keywords={preferences.keywords} />}
 
       <SectionHeader title={t('notifications.email.sectionTitle')} />
       <EmailSettings isEnabled={preferences.isEmailEnabled} />
 
       <SectionHeader title={t('notifications.conversationsTitle')} />
-<RowGroupCard>
-{customizedConversations.map((conversation) => (
-        <ConversationLevelRow
-          key={conversation.id}
-          conversation={conversation}
-          title={formatConversationTitle(conversation, membersById, currentMember.userId)}
-        />
-      ))}
-</RowGroupCard>
+      <RowGroupCard>
+        {customizedConversations.map((conversation) => (
+          <ConversationLevelRow
+            key={conversation.id}
+            conversation={conversation}
+            title={formatConversationTitle(conversation, membersById, currentMember.userId)}
+          />
+        ))}
+      </RowGroupCard>
       <ThemedText variant="secondary" tone="secondaryText" style={styles.hint}>
         {t('notifications.conversationsHint')}
       </ThemedText>

@@ -30,105 +30,105 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
   return (
     <DetailScreen title={t('settings.title')}>
       <SectionHeader title={t('settings.profile')} />
-<RowGroupCard>
-<ListRow
-        title={currentMember.displayName}
-        description={currentMember.email}
-        leading={<MemberAvatar userId={currentMember.userId} size={56} />}
-        onPress={() => navigation.navigate('ProfileEdit')}
-      />
-      <OwnStatusRow />
-<ListRow
-        icon="lock-closed-outline"
-        title={t('security.title')}
-        onPress={() => navigation.navigate('SecuritySettings')}
-      />
-      {user?.emailVerified === false && user.primarySsoWorkspaceId === undefined && (
+      <RowGroupCard>
         <ListRow
-          icon="mail-unread-outline"
-          title={t('auth.verifyEmail')}
-          onPress={() => navigation.navigate('EmailVerification')}
+          title={currentMember.displayName}
+          description={currentMember.email}
+          leading={<MemberAvatar userId={currentMember.userId} size={56} />}
+          onPress={() => navigation.navigate('ProfileEdit')}
         />
-      )}
-</RowGroupCard>
+        <OwnStatusRow />
+        <ListRow
+          icon="lock-closed-outline"
+          title={t('security.title')}
+          onPress={() => navigation.navigate('SecuritySettings')}
+        />
+        {user?.emailVerified === false && user.primarySsoWorkspaceId === undefined && (
+          <ListRow
+            icon="mail-unread-outline"
+            title={t('auth.verifyEmail')}
+            onPress={() => navigation.navigate('EmailVerification')}
+          />
+        )}
+      </RowGroupCard>
 
       <SectionHeader title={workspace.name} />
-<RowGroupCard>
-{currentMember.role === 'guest' && (
+      <RowGroupCard>
+        {currentMember.role === 'guest' && (
+          <ListRow
+            icon="id-card-outline"
+            title={formatGuestTerm(currentMember.accessEndsAt)}
+            description={t('guests.ownDescription')}
+          />
+        )}
         <ListRow
-          icon="id-card-outline"
-          title={formatGuestTerm(currentMember.accessEndsAt)}
-          description={t('guests.ownDescription')}
+          icon="notifications-outline"
+          title={t('notifications.preferences')}
+          onPress={() => navigation.navigate('NotificationPreferences')}
         />
-      )}
-      <ListRow
-        icon="notifications-outline"
-        title={t('notifications.preferences')}
-        onPress={() => navigation.navigate('NotificationPreferences')}
-      />
-      <ListRow
-        icon="ban-outline"
-        title={t('moderation.blockedPeople')}
-        onPress={() => navigation.navigate('BlockList')}
-      />
-      {hasPermission(currentMember, 'makePurchases') && (
-        <ListRow icon="card-outline" title={t('billing.title')} onPress={() => navigation.navigate('Plans')} />
-      )}
-      <ListRow
-        icon="download-outline"
-        title={t('exports.personal.title')}
-        onPress={() => navigation.navigate('PersonalExport')}
-      />
-      {hasPermission(currentMember, 'manageWorkspace') && (
         <ListRow
-          icon="shield-outline"
-          title={t('workspaces.adminTitle')}
-          onPress={() => navigation.navigate('WorkspaceAdmin')}
+          icon="ban-outline"
+          title={t('moderation.blockedPeople')}
+          onPress={() => navigation.navigate('BlockList')}
         />
-      )}
-      <ListRow
-        isDestructive
-        icon="exit-outline"
-        title={t('administration.leave')}
-        disabled={leaveWorkspace.isPending}
-        onPress={() => leaveWorkspace.mutate()}
-      />
-</RowGroupCard>
+        {hasPermission(currentMember, 'makePurchases') && (
+          <ListRow icon="card-outline" title={t('billing.title')} onPress={() => navigation.navigate('Plans')} />
+        )}
+        <ListRow
+          icon="download-outline"
+          title={t('exports.personal.title')}
+          onPress={() => navigation.navigate('PersonalExport')}
+        />
+        {hasPermission(currentMember, 'manageWorkspace') && (
+          <ListRow
+            icon="shield-outline"
+            title={t('workspaces.adminTitle')}
+            onPress={() => navigation.navigate('WorkspaceAdmin')}
+          />
+        )}
+        <ListRow
+          isDestructive
+          icon="exit-outline"
+          title={t('administration.leave')}
+          disabled={leaveWorkspace.isPending}
+          onPress={() => leaveWorkspace.mutate()}
+        />
+      </RowGroupCard>
 
       <SectionHeader title={t('settings.thisDevice')} />
-<RowGroupCard>
-<ListRow
-        icon="color-palette-outline"
-        title={t('appearance.title')}
-        onPress={() => navigation.navigate('ThemeSettings')}
-      />
-      {Platform.OS === 'web' && (
+      <RowGroupCard>
         <ListRow
-          icon="keypad-outline"
-          title={t('keyboard.title')}
-          onPress={() => navigation.navigate('KeyboardShortcuts')}
+          icon="color-palette-outline"
+          title={t('appearance.title')}
+          onPress={() => navigation.navigate('ThemeSettings')}
         />
-      )}
-</RowGroupCard>
+        {Platform.OS === 'web' && (
+          <ListRow
+            icon="keypad-outline"
+            title={t('keyboard.title')}
+            onPress={() => navigation.navigate('KeyboardShortcuts')}
+          />
+        )}
+      </RowGroupCard>
 
       <OperatorLinkSection />
 
       <SectionHeader title={t('settings.account')} />
-<RowGroupCard>
-<ListRow
-        isDestructive
-        icon="log-out-outline"
-        title={t('settings.signOut')}
-        disabled={signOut.isPending}
-        onPress={() => signOut.mutate()}
-      />
-      <ListRow
-        isDestructive
-        icon="trash-outline"
-        title={t('accountDeletion.title')}
-        onPress={() => navigation.navigate('AccountDeletion')}
-      />
-</RowGroupCard>
+      <RowGroupCard>
+        <ListRow
+          isDestructive
+          icon="log-out-outline"
+          title={t('settings.signOut')}
+          disabled={signOut.isPending}
+          onPress={() => signOut.mutate()}
+        />
+        <ListRow
+          isDestructive
+          icon="trash-outline"
+          title={t('accountDeletion.title')}
+          onPress={() => navigation.navigate('AccountDeletion')}
+        />
+      </RowGroupCard>
     </DetailScreen>
   );
 }

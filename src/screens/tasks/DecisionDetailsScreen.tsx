@@ -39,7 +39,9 @@ function LinkedDecision({ title, decisionId }: { title: string; decisionId: stri
   return (
     <View role="group" aria-label={title}>
       <SectionHeader title={title} />
-      <RowGroupCard><DecisionRow decision={decision} /></RowGroupCard>
+      <RowGroupCard>
+        <DecisionRow decision={decision} />
+      </RowGroupCard>
     </View>
   );
 }
@@ -67,9 +69,11 @@ function DecisionTasks({ decision, canAdd }: { decision: Decision; canAdd: boole
           />
         )}
       </SectionHeader>
-      <RowGroupCard>{tasks.map((task) => (
+      <RowGroupCard>
+        {tasks.map((task) => (
           <TaskRow key={task.id} task={task} knownSource="all" />
-        ))}</RowGroupCard>
+        ))}
+      </RowGroupCard>
     </View>
   );
 }

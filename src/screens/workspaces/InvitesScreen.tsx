@@ -78,26 +78,26 @@ export function InvitesScreen({ navigation }: ScreenProps<'Invites'>): ReactElem
   const reloadInvites = (): Promise<unknown> => refetch();
   return (
     <DetailScreen title={t('workspaces.invitePeople')} subtitle={name}>
-<RowGroupCard>
-<ListRow
-        icon="mail-outline"
-        title={t('invitations.byEmail')}
-        description={t('invitations.byEmailHint')}
-        onPress={() => navigation.navigate('NewInvitations')}
-      />
-      <ListRow
-        icon="time-outline"
-        title={t('invitations.pending')}
-        description={pendingCount === undefined ? undefined : t('invitations.pendingCount', { count: pendingCount })}
-        onPress={() => navigation.navigate('InvitationList')}
-      />
-      <ListRow
-        icon="chatbubbles-outline"
-        title={t('invitations.defaultChannels')}
-        description={['#general', ...defaultChannels.map((channel) => `#${channel.name}`)].join(', ')}
-        onPress={() => navigation.navigate('DefaultChannels')}
-      />
-</RowGroupCard>
+      <RowGroupCard>
+        <ListRow
+          icon="mail-outline"
+          title={t('invitations.byEmail')}
+          description={t('invitations.byEmailHint')}
+          onPress={() => navigation.navigate('NewInvitations')}
+        />
+        <ListRow
+          icon="time-outline"
+          title={t('invitations.pending')}
+          description={pendingCount === undefined ? undefined : t('invitations.pendingCount', { count: pendingCount })}
+          onPress={() => navigation.navigate('InvitationList')}
+        />
+        <ListRow
+          icon="chatbubbles-outline"
+          title={t('invitations.defaultChannels')}
+          description={['#general', ...defaultChannels.map((channel) => `#${channel.name}`)].join(', ')}
+          onPress={() => navigation.navigate('DefaultChannels')}
+        />
+      </RowGroupCard>
       <SectionHeader title={t('invitations.sharedLink')} />
       <LinkForm onCreated={reloadInvites} />
       <SectionHeader title={t('workspaces.activeInvites')} />

@@ -139,7 +139,8 @@ function ImportStages({ imports }: { imports: SlackImport[] }): ReactElement {
       {report && <ImportReport slackImport={report} />}
       {!unfinishedImport && choiceCard}
       {otherReports.length > 0 && <SectionHeader title={t('imports.report.others')} />}
-      <RowGroupCard>{otherReports.map(({ id, fileName, createdAt }) => (
+      <RowGroupCard>
+        {otherReports.map(({ id, fileName, createdAt }) => (
           <ListRow
             key={id}
             icon="reader-outline"
@@ -147,7 +148,8 @@ function ImportStages({ imports }: { imports: SlackImport[] }): ReactElement {
             description={formatDateTime(createdAt)}
             onPress={() => setChosenId(id)}
           />
-        ))}</RowGroupCard>
+        ))}
+      </RowGroupCard>
     </>
   );
 }

@@ -30,32 +30,32 @@ function AdminSecurityRows(): ReactElement {
   return (
     <>
       <SectionHeader title={t('administration.security')} />
-<RowGroupCard>
-<SwitchRow
-        icon="shield-checkmark-outline"
-        title={t('administration.twoStep.title')}
-        description={t('administration.twoStep.hint')}
-        value={isTwoStepRequired}
-        isDisabled={requirement.isPending}
-        onChange={(isRequired) => requirement.mutate(isRequired)}
-      />
-      <ListRow
-        icon="reader-outline"
-        title={t('audit.title')}
-        description={t('audit.description')}
-        onPress={() => navigation.navigate('AuditLog')}
-      />
-      <ListRow
-        icon="time-outline"
-        title={t('retention.title')}
-        description={
-          period === 'forever'
-            ? t(isRetentionActive(retentionPolicy) ? 'retention.onlyExceptions' : 'retention.off')
-            : t('retention.summary', { period: formatRetentionPeriod(period) })
-        }
-        onPress={() => navigation.navigate('Retention')}
-      />
-</RowGroupCard>
+      <RowGroupCard>
+        <SwitchRow
+          icon="shield-checkmark-outline"
+          title={t('administration.twoStep.title')}
+          description={t('administration.twoStep.hint')}
+          value={isTwoStepRequired}
+          isDisabled={requirement.isPending}
+          onChange={(isRequired) => requirement.mutate(isRequired)}
+        />
+        <ListRow
+          icon="reader-outline"
+          title={t('audit.title')}
+          description={t('audit.description')}
+          onPress={() => navigation.navigate('AuditLog')}
+        />
+        <ListRow
+          icon="time-outline"
+          title={t('retention.title')}
+          description={
+            period === 'forever'
+              ? t(isRetentionActive(retentionPolicy) ? 'retention.onlyExceptions' : 'retention.off')
+              : t('retention.summary', { period: formatRetentionPeriod(period) })
+          }
+          onPress={() => navigation.navigate('Retention')}
+        />
+      </RowGroupCard>
     </>
   );
 }
@@ -103,65 +103,65 @@ export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin
   return (
     <DetailScreen title={t('workspaces.adminTitle')} subtitle={workspace.name}>
       <SectionHeader title={t('administration.people')} />
-<RowGroupCard>
-<ListRow
-        icon="people-outline"
-        title={t('administration.members')}
-        description={t('administration.memberCount', { count: memberCount })}
-        onPress={() => navigation.navigate('WorkspaceMembers', { workspaceId: workspace.id })}
-      />
-      <ListRow
-        icon="person-add-outline"
-        title={t('workspaces.invitePeople')}
-        onPress={() => navigation.navigate('Invites')}
-      />
-      <ListRow icon="at" title={t('userGroups.title')} onPress={() => navigation.navigate('UserGroups')} />
-      <ReportsRow />
-</RowGroupCard>
+      <RowGroupCard>
+        <ListRow
+          icon="people-outline"
+          title={t('administration.members')}
+          description={t('administration.memberCount', { count: memberCount })}
+          onPress={() => navigation.navigate('WorkspaceMembers', { workspaceId: workspace.id })}
+        />
+        <ListRow
+          icon="person-add-outline"
+          title={t('workspaces.invitePeople')}
+          onPress={() => navigation.navigate('Invites')}
+        />
+        <ListRow icon="at" title={t('userGroups.title')} onPress={() => navigation.navigate('UserGroups')} />
+        <ReportsRow />
+      </RowGroupCard>
 
       <SectionHeader title={t('administration.workspace')} />
-<RowGroupCard>
-<ListRow
-        icon="create-outline"
-        title={t('administration.rename')}
-        description={workspace.name}
-        onPress={() => navigation.navigate('WorkspaceRename')}
-      />
-      <ListRow icon="happy-outline" title={t('emoji.title')} onPress={() => navigation.navigate('CustomEmoji')} />
-      <SsoSettingsRow />
-      <ListRow
-        icon="extension-puzzle-outline"
-        title={t('apps.title')}
-        description={t('apps.rowHint')}
-        onPress={() => navigation.navigate('AppList')}
-      />
-      <SwitchRow
-        icon="add-circle-outline"
-        title={t('workspaces.channelPermission')}
-        description={t('workspaces.channelPermissionHint')}
-        value={workspace.membersCanCreateChannels}
-        isDisabled={updateMutation.isPending}
-        onChange={(membersCanCreateChannels) =>
-          updateMutation.mutate({ workspaceId: workspace.id, membersCanCreateChannels })
-        }
-      />
-</RowGroupCard>
+      <RowGroupCard>
+        <ListRow
+          icon="create-outline"
+          title={t('administration.rename')}
+          description={workspace.name}
+          onPress={() => navigation.navigate('WorkspaceRename')}
+        />
+        <ListRow icon="happy-outline" title={t('emoji.title')} onPress={() => navigation.navigate('CustomEmoji')} />
+        <SsoSettingsRow />
+        <ListRow
+          icon="extension-puzzle-outline"
+          title={t('apps.title')}
+          description={t('apps.rowHint')}
+          onPress={() => navigation.navigate('AppList')}
+        />
+        <SwitchRow
+          icon="add-circle-outline"
+          title={t('workspaces.channelPermission')}
+          description={t('workspaces.channelPermissionHint')}
+          value={workspace.membersCanCreateChannels}
+          isDisabled={updateMutation.isPending}
+          onChange={(membersCanCreateChannels) =>
+            updateMutation.mutate({ workspaceId: workspace.id, membersCanCreateChannels })
+          }
+        />
+      </RowGroupCard>
 
       <AdminSecurityRows />
 
       <SectionHeader title={t('imports.section')} />
-<RowGroupCard>
-<ListRow
-        icon="cloud-upload-outline"
-        title={t('imports.title')}
-        onPress={() => navigation.navigate('SlackImport')}
-      />
-      <ListRow
-        icon="download-outline"
-        title={t('exports.workspace.title')}
-        onPress={() => navigation.navigate('WorkspaceExport')}
-      />
-</RowGroupCard>
+      <RowGroupCard>
+        <ListRow
+          icon="cloud-upload-outline"
+          title={t('imports.title')}
+          onPress={() => navigation.navigate('SlackImport')}
+        />
+        <ListRow
+          icon="download-outline"
+          title={t('exports.workspace.title')}
+          onPress={() => navigation.navigate('WorkspaceExport')}
+        />
+      </RowGroupCard>
 
       <SectionHeader title={t('billing.storage')} />
       <StorageMeter />
