@@ -10,15 +10,26 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 interface DetailScreenProps extends ScreenHeaderProps {
   /** False when the content has its own virtualized list. */
   isScrollable?: boolean;
+  /** For content that may have no enabled control, without which a keyboard cannot scroll it. */
+  isFocusable?: boolean;
   children: ReactNode;
 }
 
-export function DetailScreen({ isScrollable = true, children, ...headerProps }: DetailScreenProps): ReactElement {
+export function DetailScreen({
+  isScrollable = true,
+  isFocusable = false,
+  children,
+  ...headerProps
+}: DetailScreenProps): ReactElement {
   return (
     <ScreenFrame>
       <ScreenHeader {...headerProps} />
       {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
+        <ScrollView
+          tabIndex={isFocusable ? 0 : undefined}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.column}
+        >
           {children}
         </ScrollView>
       ) : (

@@ -19,6 +19,7 @@ import { StoreOffers } from '@/components/billing/StoreOffers';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { GlassCard } from '@/components/ui/GlassCard';
+import { RowGroupCard } from '@/components/ui/GroupedList';
 import { Icon } from '@/components/ui/Icon';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -71,9 +72,11 @@ function PlanOverview(): ReactElement {
       </View>
       <SectionHeader title={t('billing.storage')} />
       <StorageMeter />
-      {addOns.map((purchase) => (
-        <PurchaseRow key={purchase.id} purchase={purchase} time={time} />
-      ))}
+      <RowGroupCard>
+        {addOns.map((purchase) => (
+          <PurchaseRow key={purchase.id} purchase={purchase} time={time} />
+        ))}
+      </RowGroupCard>
       <SectionHeader title={t('billing.balancesTitle')} />
       <View style={styles.balances}>
         <BalanceCard name="aiCredits" value={usage ? usage.aiCredits.toLocaleString() : '…'} />
@@ -123,9 +126,11 @@ function PurchaseHistory(): ReactElement {
   return (
     <>
       <SectionHeader title={t('billing.history')} />
-      {purchases.map((purchase) => (
-        <PurchaseRow key={purchase.id} purchase={purchase} time={time} />
-      ))}
+      <RowGroupCard>
+        {purchases.map((purchase) => (
+          <PurchaseRow key={purchase.id} purchase={purchase} time={time} />
+        ))}
+      </RowGroupCard>
       {!data && <PendingState error={error} />}
       {data?.length === 0 && <NoticeBanner icon="receipt-outline" text={t('billing.historyEmpty')} />}
       {data?.length === maxCount && (
@@ -141,7 +146,7 @@ export function PlansScreen(): ReactElement {
   const { name } = useWorkspace();
   const reason = useUpgradeReturn();
   return (
-    <DetailScreen title={t('billing.title')} subtitle={name}>
+    <DetailScreen isFocusable title={t('billing.title')} subtitle={name}>
       {reason ? (
         <NoticeBanner icon="information-circle-outline" text={t(`billing.prompts.${reason}.description`)} />
       ) : (

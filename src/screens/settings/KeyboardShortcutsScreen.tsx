@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { GlassCard } from '@/components/ui/GlassCard';
+import { RowGroupCard } from '@/components/ui/GroupedList';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { ThemedText } from '@/components/ui/ThemedText';
@@ -34,18 +35,20 @@ function KeyCaps({ binding }: { binding: string }): ReactElement {
 export function KeyboardShortcutsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <DetailScreen title={t('keyboard.title')}>
+    <DetailScreen isFocusable title={t('keyboard.title')}>
       {GROUP_NAMES.map((groupName) => (
         <Fragment key={groupName}>
           <SectionHeader title={t(`keyboard.groups.${groupName}`)} />
-          {(Object.entries(KEY_BINDINGS[groupName]) as [ActionName, string][]).map(([actionName, binding]) => (
-            <ListRow
-              key={actionName}
-              title={t(`keyboard.actions.${actionName}`)}
-              titleLineCount={3}
-              trailing={<KeyCaps binding={binding} />}
-            />
-          ))}
+          <RowGroupCard>
+            {(Object.entries(KEY_BINDINGS[groupName]) as [ActionName, string][]).map(([actionName, binding]) => (
+              <ListRow
+                key={actionName}
+                title={t(`keyboard.actions.${actionName}`)}
+                titleLineCount={3}
+                trailing={<KeyCaps binding={binding} />}
+              />
+            ))}
+          </RowGroupCard>
         </Fragment>
       ))}
     </DetailScreen>
