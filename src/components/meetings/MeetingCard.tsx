@@ -14,7 +14,6 @@ import { useCanPost } from '@/hooks/conversations/useConversation';
 import { useMeetingOutcomes, useReviewSuggestions, type MeetingOutcomes } from '@/hooks/meetings/useMeetingOutcomes';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { joinTexts } from '@/utils/bidiText';
-import { formatCallOutcome } from '@/utils/formatCall';
 import { formatListDay, formatTime } from '@/utils/formatDate';
 import { formatMemberName } from '@/utils/formatNames';
 import { DecisionRow } from '../tasks/DecisionRow';
@@ -108,13 +107,13 @@ export function MeetingCard({ message }: { message: Message<'call'> }): ReactEle
         </View>
         <View style={rowStyles.texts}>
           <ThemedText variant="bodyStrong" numberOfLines={2}>
-            {title || formatCallOutcome({ ...call, title }, currentMember.userId)}
+            {title || t(`calls.kinds.${call.kind}`)}
           </ThemedText>
           <ThemedText variant="secondary" tone="secondaryText">
             {joinTexts([
               formatListDay(createdAt),
               formatTime(createdAt),
-              title && t('meetings.duration', { count: minuteCount }),
+              t('meetings.duration', { count: minuteCount }),
             ])}
           </ThemedText>
         </View>
