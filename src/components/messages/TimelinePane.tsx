@@ -4,8 +4,9 @@
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getDirectPeerId } from '@domain/conversations/conversation';
 import { TimelineContext } from '@/context/TimelineContext';
-import { canPostIn, type ConversationListItem } from '@/context/WorkspaceContext';
+import { canPostIn, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useIsScreenVisible } from '@/hooks/common/useLayout';
 import { useStableCallback } from '@/hooks/common/useStableCallback';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
@@ -36,6 +37,26 @@ interface TimelinePaneProps extends TimelineOptions {
   /** The `createdAt` of this timeline's newest message, loaded or not. */
   lastMessageAt: number | null;
   composerPlaceholder: string;
+}
+
+function EmptyTimeline({
+  conversation,
+  parentId,
+}: {
+  conversation: ConversationListItem;
+  parentId: string | null;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { currentMember, blockedUserIds } = useMemberDirectory();
+  const peerId = getDirectPeerId(conversation, currentMember.userId);
+  const hasComposer = canPostIn(conversation, parentId) && (peerId === null || !blockedUserIds.includes(peerId));
+  return (
+    <EmptyState
+      icon="chatbubble-ellipses-outline"
+      title={t('messages.emptyTitle')}
+      description={hasComposer ? t('messages.emptyDescription') : undefined}
+    />
+  );
 }
 
 export function TimelinePane({
@@ -129,13 +150,7 @@ export function TimelinePane({
         </View>
       )}
       {!hasList && !isLoaded && <PendingState error={state.error ?? parent.error} onRetry={retryLoad} />}
-      {!hasList && isLoaded && (
-        <EmptyState
-          icon="chatbubble-ellipses-outline"
-          title={t('messages.emptyTitle')}
-          description={canPostIn(conversation, parentId) ? t('messages.emptyDescription') : undefined}
-        />
-      )}
+      {!hasList && isLoaded && <EmptyTimeline conversation={conversation} parentId={parentId} />}
       <TypingStatusLabel
         timelineKey={timelineKey}
         lastMessageAt={conversation.lastMessageAt}
