@@ -11,6 +11,7 @@ import { useAction } from '@/hooks/common/useAction';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { CopyableValue } from '../sso/CopyableValue';
 import { Button } from '../ui/Button';
+import { RowGroupCard } from '../ui/GroupedList';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
 import { TitledCard } from '../ui/TitledCard';
@@ -65,7 +66,7 @@ export function AppBotSection({ appKey, app }: { appKey: AppKey; app: AppDetails
         )}
       </TitledCard>
       {app.hasToken && (
-        <>
+        <RowGroupCard>
           <ListRow
             icon="flash-outline"
             title={t('apps.events')}
@@ -86,7 +87,7 @@ export function AppBotSection({ appKey, app }: { appKey: AppKey; app: AppDetails
             title={t('apps.addCommand')}
             onPress={() => navigation.navigate('AppCommandEdit', appKey)}
           />
-        </>
+        </RowGroupCard>
       )}
     </>
   );

@@ -15,6 +15,7 @@ import { joinTexts } from '@/utils/bidiText';
 import { formatOngoingCall } from '@/utils/formatCall';
 import { formatFirstName } from '@/utils/formatNames';
 import { Button } from '../ui/Button';
+import { RowGroupCard } from '../ui/GroupedList';
 import { ListRow } from '../ui/ListRow';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -45,11 +46,11 @@ export function CallPreview({ conversation, controls }: CallPreviewProps): React
           <TileGrid />
         </View>
         <DeviceControlBar controls={controls} />
-        <View style={styles.section}>
+        <RowGroupCard>
           {deviceMenus.map(({ icon, title, deviceName, openMenu }) => (
             <ListRow key={title} icon={icon} title={title} description={deviceName} onPress={openMenu} />
           ))}
-        </View>
+        </RowGroupCard>
       </ScrollView>
       <View style={[styles.column, styles.section, styles.footer]}>
         <ThemedText role="status" variant="secondary" tone="secondaryText" numberOfLines={2} style={styles.status}>

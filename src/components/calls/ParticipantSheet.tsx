@@ -15,6 +15,7 @@ import { listRaisedHandUserIds } from '@/services/calls/callState';
 import { spacing } from '@/theme/tokens';
 import { joinTexts } from '@/utils/bidiText';
 import { formatMemberName } from '@/utils/formatNames';
+import { RowGroupCard } from '../ui/GroupedList';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { ListSheet } from '../ui/ListSheet';
@@ -76,12 +77,14 @@ export function ParticipantSheet({ onClose }: { onClose: () => void }): ReactEle
           />
         ) : (
           <ScrollView tabIndex={0} contentContainerStyle={styles.list}>
-            {call && !call.isOneToOne && (
-              <ListRow icon="person-add-outline" title={t('calls.ringSomeone')} onPress={() => setIsChoosing(true)} />
-            )}
-            {userIds.map((userId) => (
-              <ParticipantRow key={userId} userId={userId} />
-            ))}
+            <RowGroupCard>
+              {call && !call.isOneToOne && (
+                <ListRow icon="person-add-outline" title={t('calls.ringSomeone')} onPress={() => setIsChoosing(true)} />
+              )}
+              {userIds.map((userId) => (
+                <ParticipantRow key={userId} userId={userId} />
+              ))}
+            </RowGroupCard>
           </ScrollView>
         )
       }
@@ -90,5 +93,5 @@ export function ParticipantSheet({ onClose }: { onClose: () => void }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.small, paddingBottom: spacing.medium },
+  list: { paddingBottom: spacing.tiny },
 });

@@ -14,6 +14,7 @@ import { radii, spacing } from '@/theme/tokens';
 import { formatLocalTime, formatPresence } from '@/utils/formatAvailability';
 import { formatGuestTerm } from '@/utils/formatRole';
 import { GlassCard } from '../ui/GlassCard';
+import { RowGroupCard } from '../ui/GroupedList';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { ThemedText } from '../ui/ThemedText';
@@ -47,24 +48,26 @@ export function MemberProfileCard({ member, buttons }: { member: Member; buttons
         </ThemedText>
         <View style={styles.buttons}>{buttons}</View>
       </GlassCard>
-      {isCurrentUser ? <OwnStatusRow /> : status && <CustomStatusRow status={status} />}
-      {localTime !== null && <ListRow icon="time-outline" title={localTime} description={t('people.localTime')} />}
-      {email !== '' && (
-        <ListRow
-          icon="mail-outline"
-          title={email}
-          titleLineCount={4}
-          description={t('people.email')}
-          trailing={
-            <IconButton
-              variant="plain"
-              icon="copy-outline"
-              label={t('people.copyEmail')}
-              onPress={() => copyToClipboard(email)}
-            />
-          }
-        />
-      )}
+      <RowGroupCard>
+        {isCurrentUser ? <OwnStatusRow /> : status && <CustomStatusRow status={status} />}
+        {localTime !== null && <ListRow icon="time-outline" title={localTime} description={t('people.localTime')} />}
+        {email !== '' && (
+          <ListRow
+            icon="mail-outline"
+            title={email}
+            titleLineCount={4}
+            description={t('people.email')}
+            trailing={
+              <IconButton
+                variant="plain"
+                icon="copy-outline"
+                label={t('people.copyEmail')}
+                onPress={() => copyToClipboard(email)}
+              />
+            }
+          />
+        )}
+      </RowGroupCard>
     </>
   );
 }

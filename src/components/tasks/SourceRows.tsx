@@ -12,6 +12,7 @@ import { useRecordSource } from '@/hooks/tasks/useRecordSource';
 import { joinTexts } from '@/utils/bidiText';
 import { formatDateTime } from '@/utils/formatDate';
 import { formatMemberName } from '@/utils/formatNames';
+import { RowGroupCard } from '../ui/GroupedList';
 import { ListRow } from '../ui/ListRow';
 import { NoticeBanner } from '../ui/NoticeBanner';
 
@@ -22,7 +23,6 @@ export function SourceRows({ record }: { record: SourcedRecord & { isSourceDelet
   if (source === 'unreadable') return <NoticeBanner icon="lock-closed-outline" text={t('tasks.privateSource')} />;
   const { conversationName: name, call, replyCount, openSource, openDiscussion } = source;
   const renderSource = (): ReactElement => {
-    if (record.isSourceDeleted) return <NoticeBanner icon="trash-outline" text={t('decisions.sourceDeleted')} />;
     if (record.sourceMessageId !== null)
       return <MessageSourceRow record={record} conversationName={name} onPress={openSource} />;
     if (record.sourceCallId === null)
@@ -47,15 +47,18 @@ export function SourceRows({ record }: { record: SourcedRecord & { isSourceDelet
   };
   return (
     <>
-      {renderSource()}
-      {openDiscussion && (replyCount > 0 || !record.isSourceDeleted) && (
-        <ListRow
-          icon="chatbubbles-outline"
-          title={t('tasks.discussion')}
-          description={replyCount > 0 ? t('threads.replyCount', { count: replyCount }) : t('threads.noReplies')}
-          onPress={openDiscussion}
-        />
-      )}
+      {record.isSourceDeleted && <NoticeBanner icon="trash-outline" text={t('decisions.sourceDeleted')} />}
+      <RowGroupCard>
+        {!record.isSourceDeleted && renderSource()}
+        {openDiscussion && (replyCount > 0 || !record.isSourceDeleted) && (
+          <ListRow
+            icon="chatbubbles-outline"
+            title={t('tasks.discussion')}
+            description={replyCount > 0 ? t('threads.replyCount', { count: replyCount }) : t('threads.noReplies')}
+            onPress={openDiscussion}
+          />
+        )}
+      </RowGroupCard>
     </>
   );
 }

@@ -14,7 +14,6 @@ import { formatListTime } from '@/utils/formatDate';
 import { PresenceAvatar } from '../people/PresenceAvatar';
 import { Button } from '../ui/Button';
 import { FilterInput } from '../ui/FilterInput';
-import { GlassCard } from '../ui/GlassCard';
 import { Icon } from '../ui/Icon';
 import { rowStyles } from '../ui/ListRow';
 import { NoticeBanner } from '../ui/NoticeBanner';
@@ -61,7 +60,7 @@ function AdminMemberRow({
   const isCurrentUser = userId === useSession().userId;
   return (
     <Touchable style={rowStyles.target} onPress={onPress}>
-      <GlassCard style={rowStyles.card}>
+      <View style={rowStyles.card}>
         <PresenceAvatar userId={userId} />
         <View style={rowStyles.texts}>
           <View style={styles.heading}>
@@ -77,7 +76,7 @@ function AdminMemberRow({
           </ThemedText>
           <View style={styles.security}>{status && <SecurityLine {...status} />}</View>
         </View>
-      </GlassCard>
+      </View>
     </Touchable>
   );
 }

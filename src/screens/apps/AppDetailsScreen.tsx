@@ -13,6 +13,7 @@ import { SecretCard } from '@/components/apps/SecretCard';
 import { ProfilePhotoButtons } from '@/components/media/uploads/ProfilePhotoButtons';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
+import { RowGroupCard } from '@/components/ui/GroupedList';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
@@ -155,15 +156,17 @@ function AppSettings({ appKey, app }: { appKey: AppKey; app: AppDetails }): Reac
 
       <SectionHeader title={t('apps.failures')} />
       {app.recentFailures.length === 0 && <NoticeBanner icon="checkmark-circle-outline" text={t('apps.noFailures')} />}
-      {app.recentFailures.map((failure, index) => (
-        <ListRow
-          key={index}
-          icon="warning-outline"
-          title={formatFailure(failure)}
-          titleLineCount={2}
-          description={joinTexts([failure.source, failure.errorName, formatDateTime(failure.time)])}
-        />
-      ))}
+      <RowGroupCard>
+        {app.recentFailures.map((failure, index) => (
+          <ListRow
+            key={index}
+            icon="warning-outline"
+            title={formatFailure(failure)}
+            titleLineCount={2}
+            description={joinTexts([failure.source, failure.errorName, formatDateTime(failure.time)])}
+          />
+        ))}
+      </RowGroupCard>
 
       <SectionHeader title={t('settings.title')} />
       <FormCard form={form} submitLabel={t('common.save')} submitVariant="secondary">

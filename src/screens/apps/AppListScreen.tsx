@@ -7,6 +7,7 @@ import { appNameFieldsSchema } from '@domain/apps/appCallables';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
+import { RowGroupCard } from '@/components/ui/GroupedList';
 import { ListRow } from '@/components/ui/ListRow';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -48,22 +49,24 @@ export function AppListScreen({ navigation }: ScreenProps<'AppList'>): ReactElem
       <SectionHeader title={t('apps.installed')} />
       {!apps && <PendingState error={error} onRetry={refetch} />}
       {apps?.length === 0 && <NoticeBanner icon="extension-puzzle-outline" text={t('apps.empty')} />}
-      {apps?.map((app) => (
-        <ListRow
-          key={app.id}
-          title={app.name}
-          description={formatLastUse(app)}
-          leading={<MemberAvatar userId={app.id} />}
-          trailing={
-            (app.recentFailures[0]?.time ?? 0) > (app.lastUsedAt ?? 0) ? (
-              <ThemedText variant="secondaryStrong" tone="error">
-                {t('apps.failing')}
-              </ThemedText>
-            ) : undefined
-          }
-          onPress={() => navigation.navigate('AppDetails', { workspaceId, appId: app.id })}
-        />
-      ))}
+      <RowGroupCard>
+        {apps?.map((app) => (
+          <ListRow
+            key={app.id}
+            title={app.name}
+            description={formatLastUse(app)}
+            leading={<MemberAvatar userId={app.id} />}
+            trailing={
+              (app.recentFailures[0]?.time ?? 0) > (app.lastUsedAt ?? 0) ? (
+                <ThemedText variant="secondaryStrong" tone="error">
+                  {t('apps.failing')}
+                </ThemedText>
+              ) : undefined
+            }
+            onPress={() => navigation.navigate('AppDetails', { workspaceId, appId: app.id })}
+          />
+        ))}
+      </RowGroupCard>
     </DetailScreen>
   );
 }

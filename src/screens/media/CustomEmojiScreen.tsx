@@ -17,6 +17,7 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FilterInput } from '@/components/ui/FilterInput';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
+import { RowGroupCard } from '@/components/ui/GroupedList';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { EmptyState, PendingState } from '@/components/ui/StateViews';
@@ -115,21 +116,23 @@ export function CustomEmojiScreen(): ReactElement {
       {(matches.length > MAX_LISTED_COUNT || filter !== '') && (
         <FilterInput label={t('reactions.search')} value={filter} onChangeText={setFilter} />
       )}
-      {matches.slice(0, MAX_LISTED_COUNT).map(({ name }) => (
-        <ListRow
-          key={name}
-          title={`:${name}:`}
-          leading={<CustomEmojiImage name={name} size={IMAGE_SIZE} fallback={null} />}
-          trailing={
-            <IconButton
-              variant="plain"
-              icon="trash-outline"
-              label={t('emoji.remove', { name })}
-              onPress={() => void confirmRemoval(name)}
-            />
-          }
-        />
-      ))}
+      <RowGroupCard>
+        {matches.slice(0, MAX_LISTED_COUNT).map(({ name }) => (
+          <ListRow
+            key={name}
+            title={`:${name}:`}
+            leading={<CustomEmojiImage name={name} size={IMAGE_SIZE} fallback={null} />}
+            trailing={
+              <IconButton
+                variant="plain"
+                icon="trash-outline"
+                label={t('emoji.remove', { name })}
+                onPress={() => void confirmRemoval(name)}
+              />
+            }
+          />
+        ))}
+      </RowGroupCard>
       {matches.length > MAX_LISTED_COUNT && (
         <ThemedText variant="secondary" tone="secondaryText">
           {t('emoji.unlistedCount', { count: matches.length - MAX_LISTED_COUNT })}

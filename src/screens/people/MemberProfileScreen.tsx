@@ -8,6 +8,7 @@ import type { Member } from '@domain/workspaces/workspace';
 import { MemberProfileCard } from '@/components/people/MemberProfileCard';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { RowGroupCard } from '@/components/ui/GroupedList';
 import { ListRow } from '@/components/ui/ListRow';
 import { EmptyState } from '@/components/ui/StateViews';
 import { useSession } from '@/context/ServicesContext';
@@ -25,7 +26,7 @@ function MemberSafetyRows({ member: { workspaceId, userId } }: { member: Member 
   const { name, isBlocked, toggleBlock } = useBlockControl(userId);
   if (useSession().userId === userId) return null;
   return (
-    <>
+    <RowGroupCard>
       <ListRow
         isDestructive={!isBlocked}
         icon="ban-outline"
@@ -39,7 +40,7 @@ function MemberSafetyRows({ member: { workspaceId, userId } }: { member: Member 
         title={t('moderation.reportName', { name })}
         onPress={() => navigation.navigate('NewReport', { workspaceId, userId })}
       />
-    </>
+    </RowGroupCard>
   );
 }
 

@@ -8,6 +8,7 @@ import { ConversationIcon } from '@/components/conversations/ConversationIcon';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FilterInput } from '@/components/ui/FilterInput';
+import { RowGroupCard } from '@/components/ui/GroupedList';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSheet } from '@/components/ui/ListSheet';
 import { SearchedRowList } from '@/components/ui/SearchedRowList';
@@ -83,9 +84,11 @@ export function RetentionScreen({ navigation }: ScreenProps<'Retention'>): React
       <ThemedText variant="secondary" tone="secondaryText">
         {t('retention.exceptionsHint')}
       </ThemedText>
-      {Object.entries(retentionPolicy.channelPeriods).map(([channelId, period]) => (
-        <ExceptionRow key={channelId} channelId={channelId} period={period} onPress={() => editChannel(channelId)} />
-      ))}
+      <RowGroupCard>
+        {Object.entries(retentionPolicy.channelPeriods).map(([channelId, period]) => (
+          <ExceptionRow key={channelId} channelId={channelId} period={period} onPress={() => editChannel(channelId)} />
+        ))}
+      </RowGroupCard>
       <Button
         variant="secondary"
         icon="add"

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
+import { RowGroupCard } from '@/components/ui/GroupedList';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -46,15 +47,17 @@ export function UserGroupListScreen({ navigation }: ScreenProps<'UserGroups'>): 
           description={t('userGroups.emptyDescription')}
         />
       )}
-      {groups?.map(({ id, handle, description, memberIds }) => (
-        <ListRow
-          key={id}
-          icon="people-outline"
-          title={`@${handle}`}
-          description={joinTexts([t('userGroups.memberCount', { count: memberIds.length }), description])}
-          onPress={() => navigation.navigate('UserGroupEdit', { groupId: id })}
-        />
-      ))}
+      <RowGroupCard>
+        {groups?.map(({ id, handle, description, memberIds }) => (
+          <ListRow
+            key={id}
+            icon="people-outline"
+            title={`@${handle}`}
+            description={joinTexts([t('userGroups.memberCount', { count: memberIds.length }), description])}
+            onPress={() => navigation.navigate('UserGroupEdit', { groupId: id })}
+          />
+        ))}
+      </RowGroupCard>
     </DetailScreen>
   );
 }
@@ -68,32 +71,34 @@ function GroupMemberRows({ group: { id: groupId, memberIds } }: { group: UserGro
   return (
     <>
       <SectionHeader title={t('userGroups.memberCount', { count: memberIds.length })} />
-      <ListRow
-        icon="person-add-outline"
-        title={t('userGroups.addPeople')}
-        onPress={() => navigation.navigate('UserGroupMembers', { groupId })}
-      />
-      {memberIds.map((userId) => {
-        const name = formatMemberName(membersById.get(userId));
-        const removeMember = (): void =>
-          updateMutation.mutate({ workspaceId, groupId, addedIds: [], removedIds: [userId] });
-        return (
-          <ListRow
-            key={userId}
-            title={name}
-            description={membersById.get(userId)?.email}
-            leading={<MemberAvatar userId={userId} />}
-            trailing={
-              <IconButton
-                variant="plain"
-                icon="close"
-                label={t('userGroups.removePerson', { name })}
-                onPress={removeMember}
-              />
-            }
-          />
-        );
-      })}
+      <RowGroupCard>
+        <ListRow
+          icon="person-add-outline"
+          title={t('userGroups.addPeople')}
+          onPress={() => navigation.navigate('UserGroupMembers', { groupId })}
+        />
+        {memberIds.map((userId) => {
+          const name = formatMemberName(membersById.get(userId));
+          const removeMember = (): void =>
+            updateMutation.mutate({ workspaceId, groupId, addedIds: [], removedIds: [userId] });
+          return (
+            <ListRow
+              key={userId}
+              title={name}
+              description={membersById.get(userId)?.email}
+              leading={<MemberAvatar userId={userId} />}
+              trailing={
+                <IconButton
+                  variant="plain"
+                  icon="close"
+                  label={t('userGroups.removePerson', { name })}
+                  onPress={removeMember}
+                />
+              }
+            />
+          );
+        })}
+      </RowGroupCard>
     </>
   );
 }
