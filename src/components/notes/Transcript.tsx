@@ -16,6 +16,7 @@ import { formatTime } from '@/utils/formatDate';
 import { formatMemberName } from '@/utils/formatNames';
 import { BlockedContent } from '../messages/BlockedContent';
 import { rowStyles } from '../ui/ListRow';
+import { readingOrderProps } from '../ui/readingOrderProps';
 import { SectionHeader } from '../ui/SectionHeader';
 import { EmptyState, PendingState } from '../ui/StateViews';
 import { ThemedText } from '../ui/ThemedText';
@@ -84,6 +85,7 @@ export function TranscriptList({ callKey, transcribedSeconds, isLive }: Transcri
   }
   return (
     <FlashList
+      {...readingOrderProps}
       data={segments}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <SegmentRow segment={item} />}

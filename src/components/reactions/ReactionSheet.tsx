@@ -11,6 +11,7 @@ import { formatMemberName } from '@/utils/formatNames';
 import { FilterPills } from '../ui/FilterPills';
 import { ListRow, RowSeparator } from '../ui/ListRow';
 import { ListSheet } from '../ui/ListSheet';
+import { readingOrderProps } from '../ui/readingOrderProps';
 import { MemberAvatar } from '../workspaces/MemberAvatar';
 import { EmojiPicker } from './EmojiPicker';
 
@@ -35,6 +36,7 @@ function ReactionDetails({ reactions, initialEmoji }: ReactionDetailsProps): Rea
         onSelect={setSelectedEmoji}
       />
       <FlashList
+        {...readingOrderProps}
         key={selectedEmoji}
         data={listUserIds(selectedEmoji)}
         keyExtractor={(userId) => userId}

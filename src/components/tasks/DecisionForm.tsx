@@ -21,6 +21,7 @@ import { FormField } from '../ui/FormField';
 import { Icon } from '../ui/Icon';
 import { ListRow, RowSeparator } from '../ui/ListRow';
 import { ListSheet } from '../ui/ListSheet';
+import { readingOrderProps } from '../ui/readingOrderProps';
 import { SelectBox } from '../ui/SelectBox';
 
 type DecisionTimes = Pick<Decision, 'decidedAt' | 'createdAt'>;
@@ -67,6 +68,7 @@ function ReplacesField({ control, conversation, times, storedId }: ReplacesField
           <ListSheet title={t('decisions.chooseReplaced')} onClose={() => setIsPickerOpen(false)}>
             {(closeSheet) => (
               <FlashList
+                {...readingOrderProps}
                 data={[
                   { id: null, statement: t('decisions.noReplaced'), decidedAt: null },
                   ...choices.map((choice) => ({ ...choice, statement: formatStatement(choice) })),
