@@ -26,6 +26,14 @@ const TRANSFORMED_PACKAGES = [
   'web-push/|http_ece/|https-proxy-agent/|agent-base/|proxy-agent-negotiate/',
 ];
 
+const SCRIPT_FILE_PATTERN = '\\.m?[jt]sx?$';
+/** These packages need Expo's Babel preset, for Flow and the inlined platform. SWC compiles the rest many times faster. */
+const BABEL_FILE_PATTERN = `/node_modules/(@?react-native|(jest-|@)?expo).*${SCRIPT_FILE_PATTERN}`;
+
+function createSwcTransform(module = {}) {
+  return ['@swc/jest', { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } }, module }];
+}
+
 const sharedOptions = {
   moduleNameMapper: {
     // Jest's resolver misreads this package's `./*/*` export pattern.
@@ -39,13 +47,12 @@ const sharedOptions = {
 };
 
 function createNodeProject(displayName, testMatch, setupFiles = []) {
-  const transform = { '\\.m?[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] };
   return {
     ...sharedOptions,
     displayName,
     testMatch,
     setupFiles: ['<rootDir>/tests/support/mockCrypto.ts', ...setupFiles],
-    transform,
+    transform: { [SCRIPT_FILE_PATTERN]: createSwcTransform() },
     // A global is slow to look up in Jest's sandbox, and the Firestore SDKs use these in their innermost loops.
     sandboxInjectedGlobals: ['Math', 'Object'],
   };
@@ -73,16 +80,15 @@ function createPhoneProject(platform, testMatch) {
       '<rootDir>/tests/support/mockNativeModules.ts',
       '<rootDir>/tests/support/mockFirebase.ts',
     ],
+    // The first matching pattern applies.
     transform: {
-      '\\.m?[jt]sx?$': [
+      [BABEL_FILE_PATTERN]: [
         'babel-jest',
-        {
-          caller: { name: 'metro', bundler: 'metro', platform },
-          plugins: ['@babel/plugin-transform-dynamic-import'],
-          // As with Metro's inline requires, a test evaluates only the views that it selects.
-          overrides: [{ test: './src/lazyViews.ts', presets: [['babel-preset-expo', { lazyImports: true }]] }],
-        },
+        { caller: { name: 'metro', bundler: 'metro', platform }, plugins: ['@babel/plugin-transform-dynamic-import'] },
       ],
+      // As with Metro's inline requires, a test evaluates only the views that it selects.
+      '/src/lazyViews\\.ts$': createSwcTransform({ lazy: true }),
+      [SCRIPT_FILE_PATTERN]: createSwcTransform(),
     },
   };
 }
