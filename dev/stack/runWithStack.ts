@@ -14,13 +14,7 @@ import { assertStackCanStart } from './emulators';
 import { startHttpServer } from './httpServers';
 import { assertIndexCoverage } from './indexCoverage';
 import { runLauncher, type ProcessSupervisor } from './processSupervisor';
-import {
-  applyStackEnvironment,
-  getStackAddress,
-  getStackPath,
-  getWebExportArguments,
-  TEST_PORT_BASE,
-} from './stackEnvironment';
+import { applyStackEnvironment, getStackAddress, getStackPath, TEST_PORT_BASE } from './stackEnvironment';
 import { startBackend } from './startBackend';
 import { startExternalServers } from './startExternalServers';
 
@@ -39,9 +33,8 @@ function joinLazyChunks(outputDirectory: string): void {
 
 async function serveWebExport(supervisor: ProcessSupervisor): Promise<void> {
   const outputDirectory = getStackPath('web');
-  const exitCode = await supervisor.startProcess('expo', getWebExportArguments(), {
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  const args = ['export', '--platform', 'web', '--output-dir', outputDirectory, 'dev'];
+  const exitCode = await supervisor.startProcess('expo', args, { stdio: ['ignore', 'ignore', 'inherit'] });
   if (exitCode !== 0) throw new Error(`expo export failed with exit code ${exitCode}`);
   await buildWebApp(outputDirectory, {
     fileSource: `http://${getStackAddress().host}:*`,

@@ -27,11 +27,6 @@ export function getStackPath(...segments: string[]): string {
   return path.resolve('.stack', String(getStackAddress().ports.web), ...segments);
 }
 
-/** The arguments of `expo` that export the development entry to the stack's `web` directory. */
-export function getWebExportArguments(): string[] {
-  return ['export', '--platform', 'web', '--output-dir', getStackPath('web'), 'dev'];
-}
-
 /** Configures this process and its children for the stack, and turns off the tools' own network access. */
 export function applyStackEnvironment(defaultPortBase: number, host: string = LOOPBACK_HOST): StackAddress {
   process.env.HALYARD_PORT_BASE ??= String(defaultPortBase);
