@@ -104,37 +104,40 @@ function JoinForm({ code }: { code: string | undefined }): ReactElement {
       />
     </NoticeBanner>
   );
-  if (!hasCodeField) {
-    return (
-      <InviteSummary code={code}>
-        {() => (
-          <>
-            {verificationNotice}
-            {form.submissionError !== undefined && <ErrorText text={form.submissionError} />}
-            <Button label={t('workspaces.join')} isLoading={form.isSubmitting} onPress={form.submitForm} />
-          </>
-        )}
-      </InviteSummary>
-    );
-  }
+  // The summary must stay mounted: a new observer refetches a failed preview.
   return (
-    <FormCard
-      form={form}
-      title={t('workspaces.joinHeadline')}
-      description={code ? undefined : t('workspaces.joinDescription')}
-      submitLabel={t('workspaces.join')}
-      submitVariant={code ? 'primary' : 'secondary'}
-    >
-      <FormField
-        control={form.control}
-        name="code"
-        label={t('workspaces.inviteCode')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        onSubmitEditing={form.submitForm}
-      />
-      {verificationNotice}
-    </FormCard>
+    <>
+      {code !== undefined && (
+        <InviteSummary code={code}>
+          {() => (
+            <>
+              {verificationNotice}
+              {form.submissionError !== undefined && <ErrorText text={form.submissionError} />}
+              <Button label={t('workspaces.join')} isLoading={form.isSubmitting} onPress={form.submitForm} />
+            </>
+          )}
+        </InviteSummary>
+      )}
+      {hasCodeField && (
+        <FormCard
+          form={form}
+          title={t('workspaces.joinHeadline')}
+          description={code ? undefined : t('workspaces.joinDescription')}
+          submitLabel={t('workspaces.join')}
+          submitVariant={code ? 'primary' : 'secondary'}
+        >
+          <FormField
+            control={form.control}
+            name="code"
+            label={t('workspaces.inviteCode')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            onSubmitEditing={form.submitForm}
+          />
+          {verificationNotice}
+        </FormCard>
+      )}
+    </>
   );
 }
 
@@ -142,18 +145,13 @@ function JoinForm({ code }: { code: string | undefined }): ReactElement {
 function OpenedInvite({ code }: { code: string }): ReactElement {
   const enterWorkspace = useWorkspaceEntry();
   const [initialWorkspaceIds] = useState(useSessionState(({ workspaceIds }) => workspaceIds));
-  const { data: preview, isError } = useInvitePreview(code);
+  const { data: preview } = useInvitePreview(code);
   const joinedWorkspaceId = initialWorkspaceIds?.find((id) => id === preview?.workspaceId);
   const openWorkspace = useEffectEvent((workspaceId: string) => enterWorkspace(Promise.resolve({ workspaceId })));
   useEffect(() => {
     if (joinedWorkspaceId !== undefined) void openWorkspace(joinedWorkspaceId);
   }, [joinedWorkspaceId]);
-  return (
-    <>
-      {isError && <InviteSummary code={code} />}
-      <JoinForm code={code} />
-    </>
-  );
+  return <JoinForm code={code} />;
 }
 
 export function WorkspaceSetupScreen({ navigation, route }: ScreenProps<'WorkspaceSetup'>): ReactElement {

@@ -37,3 +37,11 @@ test('a usable link needs no code field, and shows a later refusal', async () =>
   fireEvent.press(screen.getByText('Join workspace'));
   expect(await screen.findByText(/This invite was withdrawn/)).toBeOnTheScreen();
 });
+
+test('a refused link is checked once, and offers the code field', async () => {
+  mockCallFunction.mockClear().mockRejectedValue(new DomainError('invite-revoked'));
+  await renderPhoneApp('join/W2KKK-RQ028');
+  expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
+  expect(screen.getByText(/This invite was withdrawn/)).toBeOnTheScreen();
+  expect(mockCallFunction.mock.calls.filter(([name]) => name === 'previewInvite')).toHaveLength(1);
+});
