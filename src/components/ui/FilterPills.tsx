@@ -1,9 +1,11 @@
 // ─── FilterPills ─────────────────────────────────────────────────────────────
-// A row of pills of which one is selected. The row scrolls to keep that one visible.
+// A row of pills of which one is selected. The row scrolls to keep that one visible. In the wide layout it wraps,
+// since a mouse wheel does not scroll sideways.
 
 import { clamp } from 'es-toolkit';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, type LayoutRectangle } from 'react-native';
+import { useIsWideLayout } from '@/hooks/common/useLayout';
 import { SelectablePill } from './SelectablePill';
 
 /** Also reveals the start of the adjacent pill. */
@@ -22,6 +24,7 @@ export function FilterPills<Value extends string | number>({
   getLabel,
   onSelect,
 }: FilterPillsProps<Value>): ReactElement {
+  const isWide = useIsWideLayout();
   const scrollerRef = useRef<ScrollView>(null);
   const offsetRef = useRef(0);
   const [viewportWidth, setViewportWidth] = useState(0);
@@ -44,7 +47,7 @@ export function FilterPills<Value extends string | number>({
       onScroll={({ nativeEvent }) => void (offsetRef.current = nativeEvent.contentOffset.x)}
       onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
       style={styles.scroller}
-      contentContainerStyle={styles.row}
+      contentContainerStyle={[styles.row, isWide && styles.wrapping]}
     >
       {values.map((value) => (
         <SelectablePill
@@ -63,5 +66,6 @@ export function FilterPills<Value extends string | number>({
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
-  row: { gap: 6 },
+  row: { columnGap: 6 },
+  wrapping: { flex: 1, flexWrap: 'wrap' },
 });
