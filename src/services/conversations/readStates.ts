@@ -65,7 +65,18 @@ export function createThreadReadStateSource(key: ThreadKey, userId: string): Liv
     key: [key.workspaceId, 'threadReadState', id],
     isPersistent: false,
     overlay: createDocumentOverlay(path, id),
-    subscribe: (firebase, observer) => subscribeToDocument(getDocumentReference(firebase, path, id), observer),
+    subscribe: (firebase, { onData, onError }) => {
+      let isStored = false;
+      return subscribeToDocument(getDocumentReference(firebase, path, id), {
+        // A listener can report a document as missing just after its creation. A read state is never deleted, and the
+        // read tracker would take the position 0 for "Mark unread" and stop advancing.
+        onData: (readState) => {
+          if (readState || !isStored) onData(readState);
+          isStored ||= readState !== null;
+        },
+        onError,
+      });
+    },
   };
 }
 
