@@ -110,7 +110,10 @@ test('on a wide screen the list stays beside the conversation, and Back and relo
   await getConversationRow(page, 'design').click();
   await expect(getMessageRow(page, 'In design')).toBeVisible();
   await expect(page).toHaveURL(getConversationUrl(design));
+  await getButton(page, 'Attach').click();
+  await page.getByRole('menu').waitFor();
   await page.goBack();
+  await expect(page.getByRole('menu')).toBeHidden();
   await expect(getMessageRow(page, 'In general')).toBeVisible();
   await restartApp(page);
   await expect(getMessageRow(page, 'In general')).toBeVisible();

@@ -9,6 +9,7 @@ import { useIsAppLocked } from '@/hooks/auth/useIsAppLocked';
 import { createPaperTheme } from '@/theme/paperTheme';
 import { radii } from '@/theme/tokens';
 import { ModalLayer } from './ModalLayer';
+import { useCloseOnBrowserBack } from './useCloseOnBrowserBack';
 
 const focusProps = Platform.select({ web: { tabIndex: -1 } as const });
 
@@ -29,6 +30,7 @@ export function DialogFrame({
   const palette = usePalette();
   const isAppLocked = useIsAppLocked();
   const contentRef = useRef<View>(null);
+  useCloseOnBrowserBack(onClose);
   // A browser would focus the backdrop first, where Space or Enter from a user who is typing closes the dialog.
   useEffect(() => {
     const content = contentRef.current;

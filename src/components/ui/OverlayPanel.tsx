@@ -6,6 +6,7 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { showErrorToast } from '@/context/overlayStore';
 import { createLazyView } from '@/utils/lazyComponents';
 import { getInputAnchor } from './inputAnchor';
+import { useCloseOnBrowserBack } from './useCloseOnBrowserBack';
 
 // Selected on demand, since evaluating their animation, gesture and positioning libraries takes time.
 const BottomSheet = createLazyView((views) => views.BottomSheet);
@@ -46,6 +47,7 @@ export function OverlayPanel({
     () => () => void setTimeout(() => void Promise.resolve().then(actionRef.current).catch(showErrorToast)),
     [],
   );
+  useCloseOnBrowserBack(onClose);
 
   const content = children((action) => setCloseRequest({ action }), anchor !== null);
   const frameProps = { label, isOpen: closeRequest === null, onClose };
