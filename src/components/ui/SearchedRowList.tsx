@@ -18,14 +18,14 @@ interface SearchedRowListProps<Item> extends Pick<FlashListProps<Item>, 'renderI
 }
 
 export function SearchedRowList<Item extends Identified>({
-  search: { isSearching, hasMore, error, loadMore, retrySearch },
+  search: { isSearching, isLoadingMore, error, loadMore, retrySearch },
   emptyState,
   footer,
   ...listProps
 }: SearchedRowListProps<Item>): ReactElement {
   const isOnline = useIsOnline();
   const pendingState = <PendingState error={error} onRetry={retrySearch} />;
-  const hasPendingRows = listProps.data.length > 0 && isOnline && (hasMore || error !== null);
+  const hasPendingRows = listProps.data.length > 0 && isOnline && (isLoadingMore || error !== null);
   return (
     <FilteredRowList
       {...listProps}

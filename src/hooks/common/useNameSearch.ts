@@ -16,6 +16,7 @@ export interface NameSearchState {
   /** Whether the server's first matches for the current filter are pending. False offline. */
   isSearching: boolean;
   hasMore: boolean;
+  isLoadingMore: boolean;
   error: Error | null;
   loadMore: () => void;
   retrySearch: () => void;
@@ -78,6 +79,7 @@ export function useNameSearch<Item>({
     items,
     isSearching: isEnabled && (nameKey !== typedKey || (!error && (isPending || isPlaceholderData || needsMore))),
     hasMore: isEnabled && hasNextPage,
+    isLoadingMore: isEnabled && hasNextPage && isFetching,
     error,
     loadMore: () => void (canLoadMore && fetchNextPage()),
     retrySearch: () => void (hasNextPage ? fetchNextPage() : refetch()),

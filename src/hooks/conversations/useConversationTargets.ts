@@ -52,6 +52,7 @@ export function useConversationTargets(
     ].filter(({ name }) => matchesNameFilter(name, filter)),
     isSearching: searches.some(({ isSearching }) => isSearching),
     hasMore: searches.some(({ hasMore }) => hasMore),
+    isLoadingMore: searches.some(({ isLoadingMore }) => isLoadingMore),
     error: memberSearch.error ?? channelSearch.error,
     loadMore: () => searches.forEach(({ loadMore }) => loadMore()),
     retrySearch: () => searches.forEach(({ error, retrySearch }) => error && retrySearch()),
