@@ -38,7 +38,6 @@ export const tasks = {
   },
   filters: { mine: 'Mine', assigned: 'Assigned by me', team: 'Team', done: 'Done' },
   filterByOwner: 'Filter by owner',
-  fromSource: 'From {{name}}',
   groups: { overdue: 'Overdue', upcoming: 'Upcoming', undated: 'No due date', done: 'Completed · {{day}}' },
   itsConversation: 'its conversation',
   makeTask: 'Make task',

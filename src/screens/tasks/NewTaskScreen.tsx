@@ -105,9 +105,7 @@ export function NewTaskScreen({ route: { params } }: ScreenProps<'NewTask'>): Re
       {(conversation) => (
         <DetailScreen
           title={t('tasks.newTask')}
-          subtitle={t('tasks.fromSource', {
-            name: formatConversationTitle(conversation, membersById, currentMember.userId),
-          })}
+          subtitle={formatConversationTitle(conversation, membersById, currentMember.userId)}
         >
           {messageId ? (
             <MessageTaskForm
