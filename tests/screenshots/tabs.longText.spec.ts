@@ -54,7 +54,7 @@ defineScreenshotTest(
     await page.getByText('No results').waitFor();
     await captureScreen(page, 'long-search-no-results');
 
-    await page.getByRole('tab', { name: 'Tasks' }).click();
+    await page.getByRole('tablist').filter({ hasText: 'Notifications' }).getByRole('tab', { name: 'Tasks' }).click();
     await page.getByRole('tab', { name: 'Assigned by me' }).click();
     await getTaskRow(page, LONG_WORD).getByRole('checkbox').press('Tab');
     await captureScreen(page, 'long-tasks');
