@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { CallKey } from '@domain/calls/call';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@domain/common/durations';
+import { DAY_MS } from '@domain/common/durations';
 import type { Message } from '@domain/messages/message';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useCurrentMinute } from '@/hooks/common/useCurrentMinute';
@@ -14,6 +14,7 @@ import { useCanPost } from '@/hooks/conversations/useConversation';
 import { useMeetingOutcomes, useReviewSuggestions, type MeetingOutcomes } from '@/hooks/meetings/useMeetingOutcomes';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { joinTexts } from '@/utils/bidiText';
+import { formatCallDuration } from '@/utils/formatCall';
 import { formatListDay, formatTime } from '@/utils/formatDate';
 import { formatMemberName } from '@/utils/formatNames';
 import { DecisionRow } from '../tasks/DecisionRow';
@@ -97,7 +98,6 @@ export function MeetingCard({ message }: { message: Message<'call'> }): ReactEle
   const isRecent = useCurrentMinute() - createdAt < REVIEW_PROMPT_DURATION_MS;
   const canReview = useCanPost(conversationId) && call.participantIds.includes(currentMember.userId);
   const title = blockedUserIds.includes(message.authorId) ? undefined : call.title;
-  const minuteCount = Math.max(1, Math.round(((call.durationSec ?? 0) * SECOND_MS) / MINUTE_MS));
   const openNotes = (): void => navigation.navigate('MeetingNotes', callKey);
   return (
     <View testID="call-card">
@@ -110,11 +110,7 @@ export function MeetingCard({ message }: { message: Message<'call'> }): ReactEle
             {title || t(`calls.kinds.${call.kind}`)}
           </ThemedText>
           <ThemedText variant="secondary" tone="secondaryText">
-            {joinTexts([
-              formatListDay(createdAt),
-              formatTime(createdAt),
-              t('meetings.duration', { count: minuteCount }),
-            ])}
+            {joinTexts([formatListDay(createdAt), formatTime(createdAt), formatCallDuration(call)])}
           </ThemedText>
         </View>
         <ParticipantAvatars userIds={call.participantIds} />

@@ -21,6 +21,7 @@ export const calls = {
   connecting: 'Connecting…',
   decline: 'Decline',
   declined: 'Declined',
+  duration: '{{count, number}} min',
   deviceKinds: { audioinput: 'Microphone', audiooutput: 'Speaker', videoinput: 'Camera' },
   devices: 'Choose devices',
   didNotJoin: '{{name}} didn’t join.',

@@ -1,5 +1,4 @@
 export const meetings = {
-  duration: '{{count, number}} min',
   emptyDescription: 'Each call in this conversation is kept here with its notes, decisions and tasks.',
   emptyTitle: 'No meetings yet',
   meeting: 'Meeting',
