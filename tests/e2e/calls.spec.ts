@@ -15,7 +15,7 @@ import {
   readCallKey,
   joinOngoingCall,
 } from '../support/calls';
-import { CONNECTION_ERROR_PATTERN, expect, REFUSAL_PATTERN, test } from '../support/fixtures';
+import { CONNECTION_ERROR_PATTERN, expect, REFUSAL_PATTERN, fullBrowserTest as test } from '../support/fixtures';
 import { pressControl, tabToControl } from '../support/keyboardNavigation';
 import { getNoteEditor } from '../support/notes';
 

@@ -11,7 +11,7 @@ import {
   restartApp,
 } from '../support/browser';
 import { CALL_DEVICE_OPTIONS } from '../support/calls';
-import { expect, test } from '../support/fixtures';
+import { expect, fullBrowserTest as test } from '../support/fixtures';
 import { getNoteEditor, getNotesPanel, openCallNotes } from '../support/notes';
 import { getSearchInput, getSearchResults, openSearchTab } from '../support/searchScreen';
 import { getTaskRow } from '../support/tasks';

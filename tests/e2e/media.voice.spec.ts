@@ -11,7 +11,7 @@ import {
   getConversationUrl,
   restartApp,
 } from '../support/browser';
-import { CONNECTION_ERROR_PATTERN, expect, test } from '../support/fixtures';
+import { CONNECTION_ERROR_PATTERN, expect, fullBrowserTest as test } from '../support/fixtures';
 import { performLongPress, startTouch } from '../support/gestures';
 
 const VOICE_MESSAGE = { attachments: [{ kind: 'voice', mime: 'audio/mp4', waveform: expect.any(Array) }] };

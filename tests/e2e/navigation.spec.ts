@@ -17,7 +17,7 @@ import {
   restartApp,
 } from '../support/browser';
 import { CALL_DEVICE_OPTIONS } from '../support/calls';
-import { expect, test } from '../support/fixtures';
+import { expect, fullBrowserTest as test } from '../support/fixtures';
 import { performDoubleTap, scrollMessageList } from '../support/gestures';
 import { scrollToRow } from '../support/scrolling';
 import { indexConversation } from '../support/searchIndex';

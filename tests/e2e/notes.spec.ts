@@ -3,7 +3,7 @@ import { seedPurchase } from '@dev/seed/seedBilling';
 import { getUsageReference } from '@functions/common/usage';
 import { getButton, getConversationUrl, getTextbox, getVisibleText, restartApp } from '../support/browser';
 import { CALL_DEVICE_OPTIONS } from '../support/calls';
-import { CONNECTION_ERROR_PATTERN, expect, test } from '../support/fixtures';
+import { CONNECTION_ERROR_PATTERN, expect, fullBrowserTest as test } from '../support/fixtures';
 import { getNoteEditor, getNotesPanel, openCallNotes } from '../support/notes';
 import { getSearchInput, getSearchResults } from '../support/searchScreen';
 import { chooseTaskOwner } from '../support/tasks';

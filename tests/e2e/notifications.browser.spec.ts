@@ -8,7 +8,7 @@ import {
   getVisibleText,
   restartApp,
 } from '../support/browser';
-import { CONNECTION_ERROR_PATTERN, expect, test } from '../support/fixtures';
+import { CONNECTION_ERROR_PATTERN, expect, fullBrowserTest as test } from '../support/fixtures';
 import { createTestSubscription, getBrowserAdapterState, registerTestDevice } from '../support/push';
 
 const waitForWorker = (page) => page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');

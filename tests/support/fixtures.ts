@@ -4,7 +4,7 @@
 import { test as base, expect, type BrowserContext, type BrowserContextOptions, type Page } from '@playwright/test';
 import { LocalBackend } from '@dev/seed/localBackend';
 import { createTeam, type Team } from '@dev/seed/team';
-import { closeListeners, getContextOptions, startSession } from './browser';
+import { closeListeners, getContextOptions, getLaunchOptions, startSession } from './browser';
 import { hideSecondTapOverlay } from './gestures';
 
 const EXTERNAL_URL_PATTERN = /^https?:\/\/(?!127\.0\.0\.1[:/])/;
@@ -41,10 +41,12 @@ export const test = base.extend<Fixtures>({
   backend: ({}, provide) => provide(new LocalBackend()),
   team: async ({ backend }, provide) => provide(await createTeam(backend)),
   expectedErrors: ({}, provide) => provide([]),
-  openDevice: async ({ browser, backend, expectedErrors }, provide, testInfo) => {
+  openDevice: async ({ browser, launchOptions, backend, expectedErrors }, provide, testInfo) => {
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
     await provide(async (account, url = '/', options = {}) => {
+      if (options.permissions && launchOptions.executablePath?.includes('headless-shell'))
+        throw new Error(`The headless shell cannot grant ${options.permissions.join(', ')}: use fullBrowserTest`);
       const context = await browser.newContext({ ...getContextOptions(), ...options });
       contexts.push(context);
       await hideSecondTapOverlay(context);
@@ -81,5 +83,8 @@ export const test = base.extend<Fixtures>({
     expect(unexpectedErrors).toEqual([]);
   },
 });
+
+/** For tests that use the camera, the microphone or system notifications, which the headless shell refuses. */
+export const fullBrowserTest = test.extend({ launchOptions: [getLaunchOptions(), { scope: 'worker' }] });
 
 export { expect };
