@@ -1,15 +1,17 @@
 // ─── rules ───────────────────────────────────────────────────────────────────
 // The actors and base documents of the rules tests. Importing this module registers its jest hooks.
 
-import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
 import { findKey, mapValues } from 'es-toolkit';
+import { deleteApp, initializeApp } from 'firebase/app';
 import {
   collection,
+  connectFirestoreEmulator,
   deleteDoc,
   doc,
   getDoc,
   getDocs,
+  getFirestore,
   increment,
   serverTimestamp,
   setLogLevel,
@@ -64,28 +66,29 @@ const BASE_DOCUMENTS: Documents = {
   [ARCHIVED_CHANNEL_PATH]: { type: 'channel', isPublic: true, memberIds: ['owner'], archivedAt: new Date(0) },
 };
 
+const PROJECT_ID = 'demo-rules';
+
+/** `withSecurityRulesDisabled` would create a client and a connection for each write. */
+const unrestrictedClient = getFirestore(initializeApp({ projectId: PROJECT_ID }, 'unrestricted'));
 let environment: RulesTestEnvironment;
 let clients: Record<keyof typeof ACTOR_TOKENS, Firestore>;
 
 /** Writes documents with the rules disabled. Null deletes one. */
 export function writeDocuments(documents: Documents) {
-  return environment.withSecurityRulesDisabled((context) => {
-    const firestore = context.firestore();
-    const batch = writeBatch(firestore);
-    for (const [path, data] of Object.entries(documents)) {
-      if (data) batch.set(doc(firestore, path), data);
-      else batch.delete(doc(firestore, path));
-    }
-    return batch.commit();
-  });
+  const batch = writeBatch(unrestrictedClient);
+  for (const [path, data] of Object.entries(documents)) {
+    if (data) batch.set(doc(unrestrictedClient, path), data);
+    else batch.delete(doc(unrestrictedClient, path));
+  }
+  return batch.commit();
 }
 
 beforeAll(async () => {
   setLogLevel('silent');
-  environment = await initializeTestEnvironment({
-    projectId: 'demo-rules',
-    firestore: { rules: readFileSync('firestore.rules', 'utf8') },
-  });
+  // The stack's emulator applies firestore.rules to every project.
+  environment = await initializeTestEnvironment({ projectId: PROJECT_ID });
+  const { host, port } = environment.emulators.firestore;
+  connectFirestoreEmulator(unrestrictedClient, host, port, { mockUserToken: 'owner' });
   await environment.clearFirestore();
   clients = mapValues(ACTOR_TOKENS, (token) => {
     if (!token) return environment.unauthenticatedContext().firestore();
@@ -94,7 +97,7 @@ beforeAll(async () => {
   });
 });
 beforeEach(() => writeDocuments(BASE_DOCUMENTS));
-afterAll(() => environment.cleanup());
+afterAll(() => Promise.all([environment.cleanup(), deleteApp(unrestrictedClient.app)]));
 
 /** Sets or updates a document. As in the app, a message's batch also increments the counter of the client's user. */
 export function commitWrite(firestore: Firestore, method: 'set' | 'update', path: string, data) {
