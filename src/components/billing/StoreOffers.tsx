@@ -18,6 +18,7 @@ import { formatError } from '@/utils/formatError';
 import { formatProductName } from '@/utils/formatPurchase';
 import { OperatorLinkFooter } from '../settings/OperatorLinks';
 import { Button } from '../ui/Button';
+import { RowGroupCard } from '../ui/GroupedList';
 import { ListRow } from '../ui/ListRow';
 import { NoticeBanner } from '../ui/NoticeBanner';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -80,9 +81,11 @@ function OfferSection({ benefit, storeProducts, checkout }: OfferSectionProps): 
           {description}
         </ThemedText>
       )}
-      {offers.map((offer) => (
-        <OfferRow key={offer.productId} {...offer} checkout={checkout} />
-      ))}
+      <RowGroupCard>
+        {offers.map((offer) => (
+          <OfferRow key={offer.productId} {...offer} checkout={checkout} />
+        ))}
+      </RowGroupCard>
     </>
   );
 }
