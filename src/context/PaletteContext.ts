@@ -1,11 +1,20 @@
 // ─── PaletteContext ──────────────────────────────────────────────────────────
 // The current colours.
 
-import { createContext, use } from 'react';
+import { createContext, use, useMemo } from 'react';
 import { lightPalette, type Palette } from '@/theme/palettes';
 
 export const PaletteContext = createContext<Palette>(lightPalette);
 
 export function usePalette(): Palette {
   return use(PaletteContext);
+}
+
+/** The colours for the content of a sheet, popover or dialog, on whose light surface a white edge is invisible. */
+export function useOverlayPalette(): Palette {
+  const palette = usePalette();
+  return useMemo(() => {
+    const { isDark, bevel, divider } = palette;
+    return isDark ? palette : { ...palette, bevel: { ...bevel, borderTopColor: divider, borderLeftColor: divider } };
+  }, [palette]);
 }

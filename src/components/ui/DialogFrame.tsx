@@ -4,7 +4,7 @@
 import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Dialog } from 'react-native-paper';
-import { usePalette } from '@/context/PaletteContext';
+import { PaletteContext, useOverlayPalette } from '@/context/PaletteContext';
 import { useIsAppLocked } from '@/hooks/auth/useIsAppLocked';
 import { createPaperTheme } from '@/theme/paperTheme';
 import { radii } from '@/theme/tokens';
@@ -27,7 +27,7 @@ export function DialogFrame({
   style,
   children,
 }: PropsWithChildren<DialogFrameProps>): ReactElement | null {
-  const palette = usePalette();
+  const palette = useOverlayPalette();
   const isAppLocked = useIsAppLocked();
   const contentRef = useRef<View>(null);
   useCloseOnBrowserBack(onClose);
@@ -50,7 +50,7 @@ export function DialogFrame({
         style={[styles.dialog, style]}
       >
         <View ref={contentRef} {...focusProps} style={styles.content}>
-          {children}
+          <PaletteContext value={palette}>{children}</PaletteContext>
         </View>
       </Dialog>
     </ModalLayer>

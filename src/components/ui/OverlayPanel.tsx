@@ -4,6 +4,7 @@
 
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { showErrorToast } from '@/context/overlayStore';
+import { PaletteContext, useOverlayPalette } from '@/context/PaletteContext';
 import { createLazyView } from '@/utils/lazyComponents';
 import { getInputAnchor } from './inputAnchor';
 import { useCloseOnBrowserBack } from './useCloseOnBrowserBack';
@@ -49,7 +50,11 @@ export function OverlayPanel({
   );
   useCloseOnBrowserBack(onClose);
 
-  const content = children((action) => setCloseRequest({ action }), anchor !== null);
+  const content = (
+    <PaletteContext value={useOverlayPalette()}>
+      {children((action) => setCloseRequest({ action }), anchor !== null)}
+    </PaletteContext>
+  );
   const frameProps = { label, isOpen: closeRequest === null, onClose };
   return anchor ? (
     <Popover {...frameProps} anchor={anchor} width={popoverWidth}>
