@@ -1,5 +1,6 @@
 import { seedReports } from '@dev/seed/seedReports';
 import { chooseMessageAction, confirmDialog, getButton, getConversationUrl, restartApp } from '../support/browser';
+import { expect } from '../support/fixtures';
 import { defineScreenshotTest } from '../support/screenshots';
 
 defineScreenshotTest('reports and blocks', async ({ backend, team, openDevice, captureScreen }) => {
@@ -22,6 +23,7 @@ defineScreenshotTest('reports and blocks', async ({ backend, team, openDevice, c
   await getButton(page, 'Message').click();
   await getButton(page, 'Unblock').waitFor();
   await captureScreen(page, 'blocked-conversation');
+  await expect(page.getByText('Send the first one.')).toBeHidden();
   await restartApp(page, `/w/${team.workspaceId}/admin/reports`);
   await page.getByTestId('report-card').first().waitFor();
   await captureScreen(page, 'reports');
