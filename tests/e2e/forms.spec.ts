@@ -28,6 +28,7 @@ test('a form follows changes by others, and saves only the fields that were edit
     return request.postDataJSON().data;
   };
   const [topic, name] = [getTextbox(page, /^Topic/), getTextbox(page, /name/i)];
+  await getButton(page, 'Edit name and topic').click();
   await topic.fill('Ana’s');
   expect(await saveForm('updateChannel')).toEqual({ ...launch, topic: 'Ana’s' });
   await name.fill('release');
