@@ -95,6 +95,7 @@ export async function startEmulators(
       ...process.env,
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --require "${path.resolve('dev/stack/disableKeepAlive.js')}"`,
       NO_UPDATE_NOTIFIER: '1',
       npm_config_offline: 'true',
       npm_config_update_notifier: 'false',
