@@ -1,6 +1,13 @@
 import { seedConversations } from '@dev/seed/seedConversations';
 import { seedThreads } from '@dev/seed/seedThreads';
-import { clickToolbarButton, chooseMenuItem, chooseMessageAction, getButton, getMessageRow } from '../support/browser';
+import {
+  clickToolbarButton,
+  chooseMenuItem,
+  chooseMessageAction,
+  getButton,
+  getMessageRow,
+  openHomeView,
+} from '../support/browser';
 import { defineScreenshotTest } from '../support/screenshots';
 
 const QUOTING_TEXT = 'This is done and live.';
@@ -12,7 +19,7 @@ defineScreenshotTest('threads', async ({ backend, team, openDevice, captureScree
     await getButton(page.getByRole('dialog'), 'Close').click();
     await page.getByRole('dialog').waitFor({ state: 'detached' });
   };
-  await page.getByRole('tab', { name: /^Threads/ }).click();
+  await openHomeView(page, 'Threads');
   await page.getByTestId('thread-row').getByLabel('2 unread').waitFor();
   await captureScreen(page, 'threads-home');
   await page.getByTestId('thread-row').click();
