@@ -82,14 +82,14 @@ export function SearchFilterSheet({
 }: SearchFilterSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ListSheet title={t(`search.filters.${name}`)} onClose={onClose}>
+    <ListSheet title={t(`search.filters.${name}`)} isCompact={name === 'date'} onClose={onClose}>
       {(closeSheet) => {
         const applyChanges = (changes: Partial<SearchFilters>): void => {
           onChange(changes);
           closeSheet();
         };
         return (
-          <View style={styles.content}>
+          <View style={[styles.content, name !== 'date' && styles.list]}>
             <FilterControl name={name} filters={filters} onChange={applyChanges} />
             {isFilterSet && (
               <Button
@@ -106,5 +106,6 @@ export function SearchFilterSheet({
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, gap: spacing.small },
+  content: { flexShrink: 1, gap: spacing.small },
+  list: { flex: 1 },
 });

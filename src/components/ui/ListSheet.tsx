@@ -15,18 +15,22 @@ const MAX_WINDOW_FRACTION = 0.75;
 
 interface ListSheetProps {
   title: string;
+  /** Takes only the height of the content, which must then have a height of its own. */
+  isCompact?: boolean;
   /** Must unmount the sheet. */
   onClose: () => void;
   children: (closeSheet: ClosePanel) => ReactNode;
 }
 
-export function ListSheet({ title, onClose, children }: ListSheetProps): ReactElement {
+export function ListSheet({ title, isCompact = false, onClose, children }: ListSheetProps): ReactElement {
   const { t } = useTranslation();
   const height = Math.min(MAX_SHEET_HEIGHT, useWindowDimensions().height * MAX_WINDOW_FRACTION);
   return (
     <OverlayPanel label={title} popoverWidth={POPOVER_WIDTH} isScrollable={false} onClose={onClose}>
       {(closeSheet, isPopover) => (
-        <View style={[styles.content, { height }, isPopover && styles.popoverContent]}>
+        <View
+          style={[styles.content, isCompact ? { maxHeight: height } : { height }, isPopover && styles.popoverContent]}
+        >
           <View style={styles.header}>
             <ThemedText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
               {title}
