@@ -2,7 +2,7 @@
 // Components whose code is not in the start script.
 
 import { delay, noop, once } from 'es-toolkit';
-import { createElement, lazy, useLayoutEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { createElement, lazy, memo, useLayoutEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { withFirebaseSdk } from '@/config/firebaseSdk';
 import type * as lazyViews from '@/lazyViews';
 import { loadDeferredScript } from './deferredScripts';
@@ -32,7 +32,8 @@ export function createLazyComponent<Props extends object>(
   });
   const suspendingComponent = lazy(loadModule);
 
-  return function LazyComponent(props: Props): ReactNode {
+  // The root layout renders twice at each navigation, and its lazy hosts have few props or none.
+  return memo(function LazyComponent(props: Props): ReactNode {
     const [component, setComponent] = useState(() => loadedComponent ?? findComponent?.());
     useLayoutEffect(() => {
       if (component) return;
@@ -41,7 +42,7 @@ export function createLazyComponent<Props extends object>(
       Promise.race([loadModule(), delay(SUSPENSE_DELAY_MS)]).then(selectComponent, selectComponent);
     }, [component]);
     return component && createElement(component, props);
-  };
+  });
 }
 
 /** For a component in src/lazyViews.ts. */

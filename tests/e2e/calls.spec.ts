@@ -20,6 +20,7 @@ import { pressControl, tabToControl } from '../support/keyboardNavigation';
 import { getNoteEditor } from '../support/notes';
 
 test('a DM rings on every device, is missed, and is called back without a microphone', async ({
+  backend,
   team,
   openDevice,
   expectedErrors,
@@ -46,8 +47,15 @@ test('a DM rings on every device, is missed, and is called back without a microp
   await bo.getByRole('tab', { name: 'Notifications' }).click();
   await bo.getByTestId('notification-row').filter({ hasText: 'Missed voice call' }).click();
   await getButton(bo, 'Call back').first().click();
-  await getButton(ana, 'Accept').click();
   await expect(getVisibleText(bo, 'Nobody can hear you.')).toBeVisible();
+  // The emulator can miss a write that commits while Ana's listener is being added.
+  const mediaStates = backend.dependencies.firestore.collectionGroup('callMediaStates');
+  await expect
+    .poll(async () =>
+      (await mediaStates.get()).docs.some((state) => state.id === team.bo.userId && state.get('isMuted')),
+    )
+    .toBe(true);
+  await getButton(ana, 'Accept').click();
   await expect(getRemoteTile(ana, 'Bo Kim')).toHaveAccessibleName('Bo Kim, Muted');
   await expect(getRemoteTile(ana, 'Bo Kim')).not.toContainText('Connecting…');
   expect(await ana.evaluate(() => callProbe.constraints.filter(({ video }) => video))).toEqual([]);

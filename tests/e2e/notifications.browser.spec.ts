@@ -81,42 +81,48 @@ test('a Web Push shows while no tab is open, and reading its message clears the 
   await devTools.send('ServiceWorker.enable');
   const { registrationId, scopeURL } = await registrationEvent;
   const { origin } = new URL(scopeURL);
-  const deliverPush = async (text) => {
+  const worker = context.serviceWorkers().at(-1);
+  // A query during `showNotification` can make Chromium drop its record of the notification as not displayed.
+  await worker.evaluate(() => {
+    const showNotification = registration.showNotification.bind(registration);
+    globalThis.shownCount = 0;
+    registration.showNotification = (...args) =>
+      showNotification(...args).then(() => void (globalThis.shownCount += 1));
+  });
+  const deliverPush = (data) => devTools.send('ServiceWorker.deliverPushMessage', { origin, registrationId, data });
+  const showPush = async (data) => {
+    const readShownCount = () => worker.evaluate(() => globalThis.shownCount);
+    const previousCount = await readShownCount();
+    await deliverPush(data);
+    await expect.poll(readShownCount).toBe(previousCount + 1);
+  };
+  const createPush = async (text) => {
     await backend.insertMessage(direct, { authorId: ana.userId, text });
     const requests = [];
     await expect.poll(async () => requests.push(...(await drainRequests()))).toBe(1);
-    await devTools.send('ServiceWorker.deliverPushMessage', { origin, registrationId, data: requests[0].text });
+    return requests[0].text;
   };
   const listNotifications = () =>
-    context
-      .serviceWorkers()
-      .at(-1)
-      .evaluate(async () => (await registration.getNotifications()).map(({ title, body }) => `${title}: ${body}`));
-  await deliverPush('Got a minute?');
+    worker.evaluate(async () => (await registration.getNotifications()).map(({ title, body }) => `${title}: ${body}`));
+  await showPush(await createPush('Got a minute?'));
   await expect.poll(listNotifications).toEqual(['Ana Lee: Got a minute?']);
   await expect.poll(phone.drainBodies).toEqual(['Got a minute?']);
-  const message = await context
-    .serviceWorkers()
-    .at(-1)
-    .evaluate(async () => (await registration.getNotifications())[0].data);
+  const message = await worker.evaluate(async () => (await registration.getNotifications())[0].data);
   const revision = JSON.stringify({ revised: message, content: { title: 'Ana Lee', body: 'Got an hour?' } });
-  await devTools.send('ServiceWorker.deliverPushMessage', { origin, registrationId, data: revision });
+  await showPush(revision);
   await expect.poll(listNotifications).toEqual(['Ana Lee: Got an hour?']);
 
   await page.goto('/');
   await expect(getConversationRow(page, 'Ana Lee')).toBeVisible();
-  await context
-    .serviceWorkers()
-    .at(-1)
-    .evaluate((data) => {
-      const click = Object.assign(new Event('notificationclick'), {
-        notification: { data, close: () => undefined },
-        action: '',
-      });
-      // Only a real click may focus a window.
-      click.waitUntil = (promise) => promise.catch(() => undefined);
-      dispatchEvent(click);
-    }, message);
+  await worker.evaluate((data) => {
+    const click = Object.assign(new Event('notificationclick'), {
+      notification: { data, close: () => undefined },
+      action: '',
+    });
+    // Only a real click may focus a window.
+    click.waitUntil = (promise) => promise.catch(() => undefined);
+    dispatchEvent(click);
+  }, message);
   await expect(getMessageRow(page, 'Got a minute?')).toBeInViewport();
   await expect.poll(phone.drainPayloads).toMatchObject([{ badgeCount: 0 }]);
   await expect.poll(listNotifications).toEqual([]);
@@ -126,7 +132,7 @@ test('a Web Push shows while no tab is open, and reading its message clears the 
     `workspaces/${workspaceId}/members/${bo.userId}/pushState/desk`,
   );
   await expect.poll(async () => (await desktopActivity.get()).exists).toBe(true);
-  await deliverPush('At your desk?');
+  await deliverPush(await createPush('At your desk?'));
   await expect(page.getByRole('alert')).toContainText('At your desk?');
   expect([await listNotifications(), await phone.drainBodies()]).toEqual([[], []]);
 });

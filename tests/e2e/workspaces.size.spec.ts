@@ -68,9 +68,10 @@ test('people and unjoined channels are read on demand, and what was seen starts 
   await submitMessage(page, `${await getComposer(page).inputValue()}meet @yara, please`);
   await expect(getMessageRow(page, /meet/)).toContainText('@Yara Diaz');
   await expect.poll(async () => (await backend.listMessages(general)).at(-1).mentions).toEqual(['extra51', 'extra50']);
-  const readCachedMessages = () =>
-    page.evaluate(() => Object.entries(localStorage).find(([key]) => key.endsWith(':messages:general'))?.[1]);
-  await expect.poll(readCachedMessages).toContain('meet');
+  const readCache = (name) =>
+    page.evaluate((suffix) => Object.entries(localStorage).find(([key]) => key.endsWith(suffix))?.[1], name);
+  await expect.poll(() => readCache(':messages:general')).toContain('meet');
+  await expect.poll(() => readCache(':knownMembers')).toContain('Yara Diaz');
 
   await restartApp(page, '/channels');
   await getTextbox(page, 'Find a channel').fill('club');
