@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.extraLarge,
   },
   shortBar: { maxWidth: 240 },
-  control: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 3, borderRadius: radii.medium },
+  control: { flex: 1, alignItems: 'center', gap: 3, borderRadius: radii.medium },
   iconArea: { alignItems: 'center', justifyContent: 'center', width: 44, height: 40, borderRadius: radii.medium },
   danger: { backgroundColor: brandColors.danger },
 });
