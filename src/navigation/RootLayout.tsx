@@ -10,9 +10,10 @@ import { SessionContext, useServices } from '@/context/ServicesContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { useCallState } from '@/hooks/calls/useCallState';
 import { isPhoneScreen } from '@/hooks/common/useLayout';
+import { loadTextParser } from '@/hooks/messages/useTextParser';
 import { usePresenceHeartbeat } from '@/hooks/people/usePresence';
 import { getActiveWorkspaceId } from '@/services/auth/sessionController';
-import { releaseDeferredScripts } from '@/utils/deferredScripts';
+import { loadDeferredScript, releaseDeferredScripts } from '@/utils/deferredScripts';
 import { createLazyView, loadLazyViews } from '@/utils/lazyComponents';
 import { BrowserIntegration } from './BrowserIntegration';
 import { CallLayer } from './CallLayer';
@@ -37,6 +38,8 @@ function LazyViewPreloader(): null {
     // Selecting the conversation screen evaluates its modules, which would otherwise delay the first open.
     loadLazyViews()
       .then((views) => views.ConversationScreen)
+      // Offline search and mentions need the parser, also before the service worker has cached it.
+      .then(() => loadDeferredScript(loadTextParser))
       .catch(crashReporter.reportError);
   }, [crashReporter]);
   return null;

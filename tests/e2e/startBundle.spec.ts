@@ -5,3 +5,9 @@ test('the start script includes no library that the first screen does not need',
   // A little above the benchmark's target, so that a misplaced library fails this and a new feature does not.
   expect(await measureStartScriptKb()).toBeLessThan(515);
 });
+
+test('the text parser loads without a text that needs it, so that offline search has it', async ({ openDevice }) => {
+  const page = await openDevice(null);
+  const listScripts = () => page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
+  await expect.poll(listScripts).toContainEqual(expect.stringContaining('/textParser-'));
+});
