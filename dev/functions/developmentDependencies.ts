@@ -3,9 +3,9 @@
 
 import type { App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
 import type { Dependencies } from '@functions/common/dependencies';
 import { getLocalAppSettings } from '../apps/appSettings';
+import { getEmulatorFirestore } from './emulatorFirestore';
 import { fetchWithinStack } from './stackOutboundFetch';
 import { createS3ObjectStore } from '@functions/media/s3ObjectStore';
 import { getObjectStoreSettings } from '../media/objectStoreSettings';
@@ -28,12 +28,12 @@ export function createDevelopmentDependencies(app: App): Dependencies {
     ...createCallDependencies(),
     clock: { getTime: Date.now },
     fetchOutbound: fetchWithinStack,
-    firestore: getFirestore(app),
+    firestore: getEmulatorFirestore(app),
     getAppSettings: getLocalAppSettings,
     getEncryptionKey: () => Buffer.alloc(32, 'development'),
     getSsoSettings: getLocalSsoSettings,
     getWorkspaceSettings: () => ({}),
-    resolveTxtRecords: createFakeTxtResolver(getFirestore(app)),
+    resolveTxtRecords: createFakeTxtResolver(getEmulatorFirestore(app)),
     mailSender: createSmtpSender(getLocalMailSettings),
     getMailLinks: getLocalMailSettings,
     objectStore: createS3ObjectStore(getObjectStoreSettings),

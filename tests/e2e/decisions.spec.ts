@@ -74,7 +74,10 @@ test('a call leads to a decision and two tasks, which a third member finds and a
 
   await restartApp(cyPage, '/');
   await openHomeView(cyPage, 'Catch up');
-  await expect(getDecisionRow(cyPage.getByTestId('catch-up-list'), STATEMENT)).toBeVisible();
+  // The unread call's card lists the decision too, and has no button that leads to the meeting.
+  await expect(
+    getButton(getDecisionRow(cyPage.getByTestId('catch-up-list'), STATEMENT), 'Open the meeting: Stand-up'),
+  ).toBeVisible();
   await openHomeView(cyPage, 'Decisions');
   await expect(getDecisionRow(cyPage, STATEMENT)).toContainText('#board');
   await openTab(cyPage, 'Tasks');

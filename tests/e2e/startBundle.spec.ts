@@ -1,3 +1,4 @@
+import { getContextOptions } from '../support/browser';
 import { measureStartScriptKb } from '../support/startScript';
 import { expect, test } from '../support/fixtures';
 
@@ -6,8 +7,11 @@ test('the start script includes no library that the first screen does not need',
   expect(await measureStartScriptKb()).toBeLessThan(515);
 });
 
-test('the text parser loads without a text that needs it, so that offline search has it', async ({ openDevice }) => {
-  const page = await openDevice(null);
+test('the text parser loads without a text that needs it, so that offline search has it', async ({ browser }) => {
+  // `openDevice` preloads every script.
+  const page = await browser.newPage(getContextOptions());
+  await page.goto('/');
   const listScripts = () => page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
   await expect.poll(listScripts).toContainEqual(expect.stringContaining('/textParser-'));
+  await page.close();
 });
