@@ -162,6 +162,10 @@ test('the list pages and marks all read, and preferences are saved', async ({
   await page.getByRole('switch', { name: 'Replies' }).click();
   await page.getByRole('switch', { name: 'Quiet hours' }).click();
   await page.getByLabel('Until', { exact: true }).pressSequentially('1130');
+  const readPreferences = async () =>
+    (await firestore.doc(`${getNotificationPreferencesPath(workspaceId)}/${bo.userId}`).get()).data();
+  // Writes are sent in order, and a save that waits 5 seconds behind the earlier ones is reported as pending.
+  await expect.poll(readPreferences, { timeout: 60_000 }).toMatchObject({ quietHours: { endMinute: 11 * 60 + 30 } });
   await page.getByLabel('My keywords').fill(' outage, pricing page ');
   await getButton(page, 'Save keywords').click();
   await expect(page.getByRole('alert')).toHaveText('Keywords saved.');
@@ -175,8 +179,6 @@ test('the list pages and marks all read, and preferences are saved', async ({
   await getButton(page, 'Conversation details').click();
   await getButton(page, /Mentions and replies/).click();
   await chooseMenuItem(page, 'Muted');
-  const readPreferences = async () =>
-    (await firestore.doc(`${getNotificationPreferencesPath(workspaceId)}/${bo.userId}`).get()).data();
   await expect.poll(readPreferences).toMatchObject({
     enabledTypes: { reply: false },
     conversationLevels: { general: 'muted' },
