@@ -12,6 +12,7 @@ import { GradientBackground } from '@/components/ui/GradientBackground';
 import { KeyboardRoot } from '@/components/ui/KeyboardArea';
 import { ThemeRoot } from '@/components/ui/ThemeRoot';
 import { ServicesContext } from '@/context/ServicesContext';
+import { TranslationProvider } from '@/context/TranslationContext';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { UpdateRequiredScreen } from '@/screens/settings/UpdateRequiredScreen';
 import { connectivityStore, isClientOutdated } from '@/services/common/connectivity';
@@ -34,19 +35,21 @@ export function App({ services, children }: AppProps): ReactElement {
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={signedOutQueryClient}>
-        <SafeAreaProvider>
-          <KeyboardRoot>
-            <ThemeRoot>
-              <CrashBoundary>
-                <GradientBackground>
-                  {isOutdated ? <UpdateRequiredScreen /> : isRestored && <RootNavigator />}
-                </GradientBackground>
-              </CrashBoundary>
-              {children}
-              <AppLockOverlay />
-            </ThemeRoot>
-          </KeyboardRoot>
-        </SafeAreaProvider>
+        <TranslationProvider>
+          <SafeAreaProvider>
+            <KeyboardRoot>
+              <ThemeRoot>
+                <CrashBoundary>
+                  <GradientBackground>
+                    {isOutdated ? <UpdateRequiredScreen /> : isRestored && <RootNavigator />}
+                  </GradientBackground>
+                </CrashBoundary>
+                {children}
+                <AppLockOverlay />
+              </ThemeRoot>
+            </KeyboardRoot>
+          </SafeAreaProvider>
+        </TranslationProvider>
       </QueryClientProvider>
     </ServicesContext>
   );

@@ -71,6 +71,7 @@ export default defineConfig(
         'error',
         {
           patterns: [
+            { regex: '^react-i18next$', message: 'Import useTranslation from @/context/TranslationContext.' },
             { regex: '/(hooks|services)/', importNamePattern: BACKEND_IMPORT_PATTERN, message: BACKEND_MESSAGE },
           ],
         },

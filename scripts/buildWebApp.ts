@@ -1,7 +1,7 @@
 // ─── buildWebApp ────────────────────────────────────────────────────────────
 // Makes a web export installable and able to start offline: adds the manifest, its icons and the service worker.
 
-import { readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
 import sharp from 'sharp';
@@ -12,6 +12,7 @@ import { addContentSecurityPolicy, type PolicySources } from './contentSecurityP
 
 const ICON_SIZES = [192, 512];
 const HEAD_LINKS = '<link rel="manifest" href="/manifest.json"><link rel="apple-touch-icon" href="/icon-192.png">';
+const SCRIPT_DIRECTORY = '_expo/static/js/web';
 const MAX_FILE_BYTES = 20 * 1024 * 1024;
 
 async function writeManifest(outputDirectory: string): Promise<void> {
@@ -30,18 +31,35 @@ async function writeManifest(outputDirectory: string): Promise<void> {
     icons: ICON_SIZES.map((size) => ({ src: `/icon-${size}.png`, sizes: `${size}x${size}`, type: 'image/png' })),
   };
   await writeFile(path.join(outputDirectory, 'manifest.json'), JSON.stringify(manifest));
-  const pagePath = path.join(outputDirectory, 'index.html');
-  await writeFile(pagePath, (await readFile(pagePath, 'utf8')).replace('</head>', `${HEAD_LINKS}</head>`));
+}
+
+/**
+ * The start script requests the Firebase SDK only after it has run. This lets a returning user, whose first screen can
+ * need the SDK, download both at once. A new visitor has no stored values, and gets Welcome first.
+ */
+async function buildSdkPreloadScript(outputDirectory: string): Promise<string> {
+  const fileNames = await readdir(path.join(outputDirectory, SCRIPT_DIRECTORY));
+  const sdkName = fileNames.find((name) => /^firebaseExports-\w+\.js$/.test(name));
+  if (!sdkName) throw new Error(`${outputDirectory}/${SCRIPT_DIRECTORY} has no firebaseExports script`);
+  const link = JSON.stringify({
+    rel: 'preload',
+    as: 'script',
+    fetchPriority: 'low',
+    href: `/${SCRIPT_DIRECTORY}/${sdkName}`,
+  });
+  return `<script>localStorage.length&&document.head.append(Object.assign(document.createElement("link"),${link}))</script>`;
 }
 
 export async function buildWebApp(outputDirectory: string, sources: PolicySources): Promise<void> {
   await writeManifest(outputDirectory);
   const pagePath = path.join(outputDirectory, 'index.html');
-  await writeFile(pagePath, addContentSecurityPolicy(await readFile(pagePath, 'utf8'), sources));
+  const headTags = HEAD_LINKS + (await buildSdkPreloadScript(outputDirectory));
+  const page = (await readFile(pagePath, 'utf8')).replace('</head>', `${headTags}</head>`);
+  await writeFile(pagePath, addContentSecurityPolicy(page, sources));
   const { manifestEntries, warnings } = await getManifest({
     globDirectory: outputDirectory,
     // The phones' assets have no extension.
-    globPatterns: ['{index.html,manifest.json,*.png,*.ico}', '_expo/static/js/web/*.js', 'assets/**/*.*'],
+    globPatterns: ['{index.html,manifest.json,*.png,*.ico}', `${SCRIPT_DIRECTORY}/*.js`, 'assets/**/*.*'],
     globIgnores: [],
     dontCacheBustURLsMatching: /^\/?(_expo|assets)\//,
     modifyURLPrefix: { '': '/' },

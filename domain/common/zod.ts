@@ -14,6 +14,7 @@ export {
   enum,
   hex,
   int,
+  lazy,
   literal,
   number,
   object,

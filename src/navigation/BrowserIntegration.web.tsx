@@ -1,11 +1,12 @@
 // ─── BrowserIntegration.web ──────────────────────────────────────────────────
 // The workspace's keyboard shortcuts, its quick switcher, and the unread count in the page title.
 
-import { NavigationContainerRefContext } from '@react-navigation/native';
 import { sum, sumBy } from 'es-toolkit';
-import { Suspense, use, useEffect, useRef, useState, type ReactElement } from 'react';
+import { Suspense, useEffect, useRef, useState, type ReactElement } from 'react';
 import type { ConversationKey } from '@domain/conversations/conversation';
+import { formatBadgeCount } from '@/components/ui/CountBadge';
 import { useGlobalShortcuts } from '@/hooks/common/useGlobalShortcuts';
+import { usePageTitlePrefix } from '@/hooks/common/usePageTitle';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useUpdateOffer } from '@/hooks/common/useUpdateOffer';
 import { useUnmutedUnreadConversations, useUnreadNavigation } from '@/hooks/conversations/useUnreadConversations';
@@ -13,26 +14,17 @@ import { useOtherMentionCounts } from '@/hooks/workspaces/useWorkspaceSwitcher';
 import { createLazyView } from '@/utils/lazyComponents';
 import { restoreLostFocus } from '@/utils/restoreLostFocus';
 import type { BrowserIntegrationProps } from './BrowserIntegration';
-import { formatPageTitle, setPageUnreadCount } from './pageTitle';
 import { getRouteParam } from './routeParams';
 import { routeTable } from './routeTable';
 
 const QuickSwitcher = createLazyView((views) => views.QuickSwitcher);
 
 function useUnreadPageTitle(): void {
-  const container = use(NavigationContainerRefContext);
   const unreadConversations = useUnmutedUnreadConversations();
   const otherMentionCount = sum(Object.values(useOtherMentionCounts()));
   // A conversation whose count has not arrived has at least one unread message.
   const totalCount = sumBy(unreadConversations, ({ unreadCount }) => unreadCount || 1) + otherMentionCount;
-  useEffect(() => {
-    const showCount = (count: number): void => {
-      setPageUnreadCount(count);
-      document.title = formatPageTitle(container?.getCurrentOptions());
-    };
-    showCount(totalCount);
-    return () => showCount(0);
-  }, [container, totalCount]);
+  usePageTitlePrefix(totalCount === 0 ? '' : `(${formatBadgeCount(totalCount)}) `);
 }
 
 export function BrowserIntegration({ routes }: BrowserIntegrationProps): ReactElement {

@@ -1,8 +1,8 @@
 // ─── MainTabs ────────────────────────────────────────────────────────────────
 // The four tabs. In the wide layout they fill the main pane, and the rail selects them.
 
-import { useNavigationState } from '@react-navigation/native';
-import { Suspense, type ReactElement, type PropsWithChildren } from 'react';
+import { useNavigationState, type NavigationHelpers, type ParamListBase } from '@react-navigation/native';
+import { memo, Suspense, type ReactElement, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { PendingState } from '@/components/ui/StateViews';
@@ -36,6 +36,20 @@ function TabScene({ routeKey, children }: PropsWithChildren<{ routeKey: string }
   );
 }
 
+interface TabBarProps {
+  selectedTab: TabName;
+  navigation: Pick<NavigationHelpers<ParamListBase>, 'navigate'>;
+}
+
+const TabBar = memo(function TabBar({ selectedTab, navigation }: TabBarProps): ReactElement {
+  return (
+    <TabButtons
+      selectedTab={selectedTab}
+      onSelectTab={(name) => navigation.navigate(name, undefined, { merge: true })}
+    />
+  );
+});
+
 export function MainTabs(): ReactElement {
   const isWide = useIsWideLayout();
   return (
@@ -44,12 +58,7 @@ export function MainTabs(): ReactElement {
         screenOptions={{ headerShown: false }}
         backBehavior="history"
         tabBar={({ state, navigation }) =>
-          !isWide && (
-            <TabButtons
-              selectedTab={state.routeNames[state.index] as TabName}
-              onSelectTab={(name) => navigation.navigate(name, undefined, { merge: true })}
-            />
-          )
+          !isWide && <TabBar selectedTab={state.routeNames[state.index] as TabName} navigation={navigation} />
         }
         screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
       >

@@ -2,7 +2,6 @@
 // The narrow column of the wide layout: the user's workspaces, the four tabs, and their avatar.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { truncateText } from '@domain/common/text';
 import { SettingsButton } from '@/components/settings/SettingsButton';
@@ -11,6 +10,7 @@ import { GlassCard } from '@/components/ui/GlassCard';
 import { Icon } from '@/components/ui/Icon';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { Touchable } from '@/components/ui/Touchable';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspaceSwitcher, type WorkspaceChoice } from '@/hooks/workspaces/useWorkspaceSwitcher';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import { TabButtons, type TabButtonsProps } from './TabButtons';

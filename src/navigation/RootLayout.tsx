@@ -4,6 +4,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Suspense, useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { Deferred } from '@/components/ui/Deferred';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { WorkspaceScope } from '@/components/workspaces/WorkspaceScope';
 import { SessionContext, useServices } from '@/context/ServicesContext';
@@ -74,12 +75,14 @@ export function RootLayout({ children, ...paneProps }: PropsWithChildren<PaneLay
         ) : (
           <WorkspaceScope key={workspaceId} workspaceId={workspaceId}>
             {content}
-            <Suspense>
-              <ReactionSheetHost />
-              <MediaHost routeKey={paneProps.routes.at(-1)?.key} />
-            </Suspense>
-            <BrowserIntegration routes={paneProps.routes} />
-            <PresenceHeartbeat />
+            <Deferred>
+              <Suspense>
+                <ReactionSheetHost />
+                <MediaHost routeKey={paneProps.routes.at(-1)?.key} />
+              </Suspense>
+              <BrowserIntegration routes={paneProps.routes} />
+              <PresenceHeartbeat />
+            </Deferred>
           </WorkspaceScope>
         )}
       </QueryClientProvider>

@@ -2,7 +2,7 @@
 // The root stack, with the routes of the current sign-in state.
 
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef, type Route } from '@react-navigation/native';
-import { sortBy } from 'es-toolkit';
+import { once, sortBy } from 'es-toolkit';
 import { useEffect, useMemo, useState, type ComponentType, type ReactElement } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
@@ -12,7 +12,6 @@ import { createLazyView } from '@/utils/lazyComponents';
 import { createLinking, resolvePath } from './linking';
 import { getNavigationPhase, isRouteAvailable, NAVIGATION_PHASES } from './navigationPhase';
 import { createStackNavigator } from './navigators';
-import { formatPageTitle } from './pageTitle';
 import { RootLayout } from './RootLayout';
 import { RouteGuard } from './RouteGuard';
 import { getRouteParam } from './routeParams';
@@ -26,9 +25,9 @@ const navigationTheme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, bac
 const stackScreens = (Object.entries(routeTable) as [RouteName, RouteDefinition<RouteName>][]).map(
   ([name, definition]) => ({
     name,
-    component: ('component' in definition
-      ? definition.component
-      : createLazyView(definition.selectView)) as ComponentType,
+    getComponent: ('getComponent' in definition
+      ? definition.getComponent
+      : once(() => createLazyView(definition.selectView))) as () => ComponentType,
   }),
 );
 
@@ -64,7 +63,7 @@ export function RootNavigator(): ReactElement {
       ref={containerRef}
       linking={linking}
       theme={navigationTheme}
-      documentTitle={{ formatter: formatPageTitle }}
+      documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator
@@ -79,8 +78,8 @@ export function RootNavigator(): ReactElement {
         screenLayout={({ route, children }) => <RouteGuard route={route}>{children}</RouteGuard>}
       >
         <Stack.Group navigationKey={phase}>
-          {availableScreens.map(({ name, component }) => (
-            <Stack.Screen key={name} name={name} component={component} getId={getRouteId} />
+          {availableScreens.map(({ name, getComponent }) => (
+            <Stack.Screen key={name} name={name} getComponent={getComponent} getId={getRouteId} />
           ))}
         </Stack.Group>
       </Stack.Navigator>

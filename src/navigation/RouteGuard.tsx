@@ -3,13 +3,13 @@
 
 import { useIsFocused, type Route } from '@react-navigation/native';
 import { Suspense, useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { getPermissionError, type Permission } from '@domain/access/permissions';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { useServices } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useSessionState } from '@/hooks/auth/useSessionState';

@@ -2,7 +2,6 @@
 // The four tabs with their count badges: a floating glass bar on a phone, and a column in the rail.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AccentSurface } from '@/components/ui/AccentSurface';
 import { CountBadge } from '@/components/ui/CountBadge';
@@ -10,6 +9,7 @@ import { GlassCard } from '@/components/ui/GlassCard';
 import { Icon } from '@/components/ui/Icon';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { Touchable } from '@/components/ui/Touchable';
+import { useTranslation } from '@/context/TranslationContext';
 import { useUnmutedUnreadConversations } from '@/hooks/conversations/useUnreadConversations';
 import { useUnreadNotifications } from '@/hooks/notifications/useUnreadNotifications';
 import { radii, spacing } from '@/theme/tokens';

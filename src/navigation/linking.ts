@@ -2,7 +2,7 @@
 // Maps URLs to navigation states. A link that needs a sign-in is kept until there is one.
 
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import { mapValues } from 'es-toolkit';
+import { mapValues, pick } from 'es-toolkit';
 import { createURL } from 'expo-linking';
 import { APP_URL_SCHEME } from '@domain/messages/linkUrls';
 import { savePendingLink } from '@/services/auth/pendingLinkStore';
@@ -20,10 +20,12 @@ const screens = {
 
 /** React Navigation caches the compiled patterns by this object's identity. */
 const pathOptions = { screens };
+/** Most starts are at the root path, for which compiling every other pattern would only delay Home. */
+const rootPathOptions = { screens: pick(screens, ['Tabs']) };
 
 /** Returns the stack that ends in the linked screen, so that Back works after a reload. */
 export function resolvePath(path: string, phase: NavigationPhase): ParsedState {
-  const route = getStateFromPath<RouteParams>(path, pathOptions)?.routes[0];
+  const route = getStateFromPath<RouteParams>(path, path === '/' ? rootPathOptions : pathOptions)?.routes[0];
   if (!route) return undefined;
   const name = route.name as RouteName;
   if (!isRouteAvailable(name, phase)) {

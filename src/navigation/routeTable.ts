@@ -11,7 +11,7 @@ import { workspaceRoutes } from './routes/workspaceRoutes';
 export const TAB_PATHS = { Home: '', Search: 'search', Tasks: 'tasks', Notifications: 'notifications' };
 
 export const routeTable: RouteTable = {
-  Tabs: { path: '', access: 'member', component: MainTabs },
+  Tabs: { path: '', access: 'member', getComponent: () => MainTabs },
   ...conversationRoutes,
   ...workspaceRoutes,
   ...accountRoutes,

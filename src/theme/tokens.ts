@@ -21,6 +21,8 @@ export const ATTACHMENT_WIDTH = 244;
 /** Stops a browser from scrolling or zooming the page during a gesture. React Native's types lack the property. */
 export const GESTURE_AREA_STYLE: object = { touchAction: 'none' };
 
+export const DEFAULT_ICON_SIZE = 20;
+
 export const typography = {
   display: { fontSize: 36, lineHeight: 44, fontWeight: '800', letterSpacing: -0.6 },
   title: { fontSize: 24, lineHeight: 30, fontWeight: '800', letterSpacing: -0.3 },

@@ -2,10 +2,10 @@
 // An app's token and signing secret, and the events and commands that depend on them.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { AppDetails, AppKey } from '@domain/apps/app';
 import type { CallableResponse } from '@domain/callables';
 import { requestConfirmation } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useRevokeAppCredentials, useRotateAppCredentials } from '@/hooks/apps/useApps';
 import { useAction } from '@/hooks/common/useAction';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';

@@ -2,8 +2,8 @@
 // A screen about one app, with its loading, error and deleted states.
 
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { AppDetails, AppKey } from '@domain/apps/app';
+import { useTranslation } from '@/context/TranslationContext';
 import { useAppDetails } from '@/hooks/apps/useApps';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { normalizeError } from '@/services/common/normalizeError';

@@ -2,9 +2,9 @@
 // An app's private replies to the user's command, above the composer.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { TimelineKey } from '@domain/messages/message';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { usePrivateReplies } from '@/hooks/apps/useAppCommands';
 import { spacing } from '@/theme/tokens';

@@ -2,7 +2,7 @@
 // Secrets that the server has just issued and cannot show again.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/context/TranslationContext';
 import { CopyableValue } from '../sso/CopyableValue';
 import { Button } from '../ui/Button';
 import { TitledCard } from '../ui/TitledCard';

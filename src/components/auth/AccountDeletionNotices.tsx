@@ -2,9 +2,9 @@
 // The cards that describe the effects of an account's deletion, and the conditions that block it.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DeletionEffect } from '@domain/auth/accountDeletion';
+import { useTranslation } from '@/context/TranslationContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { spacing } from '@/theme/tokens';

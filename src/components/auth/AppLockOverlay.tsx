@@ -3,10 +3,10 @@
 
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useServices } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useIsAppLocked, useIsAppLockEnabled } from '@/hooks/auth/useIsAppLocked';
 import { useIsAppActive } from '@/hooks/common/useLayout';
 import { unlockApp } from '@/services/auth/appLock';

@@ -3,7 +3,7 @@
 
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/context/TranslationContext';
 import { FormField, type FormFieldProps } from '../ui/FormField';
 
 type CredentialFieldProps<Input extends FieldValues, Output> = Omit<FormFieldProps<Input, Output>, 'label'> & {

@@ -4,9 +4,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState, Linking, Platform, StyleSheet, View } from 'react-native';
 import { showErrorToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useStableCallback } from '@/hooks/common/useStableCallback';
 import { prepareQrDecoder } from '@/services/auth/qrDecoder';
 import { brandColors, mediaColors, radii } from '@/theme/tokens';

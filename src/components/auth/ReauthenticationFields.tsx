@@ -2,7 +2,7 @@
 // The part of a form that re-authenticates the user: their password or company SSO, and the second step if it is on.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/context/TranslationContext';
 import type { ReauthenticationState } from '@/hooks/auth/useReauthentication';
 import { FormField } from '../ui/FormField';
 import { NoticeBanner } from '../ui/NoticeBanner';

@@ -2,10 +2,10 @@
 // Shows a new set of recovery codes, with copy and save. The server keeps only their hashes.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatTypedCode } from '@domain/common/typedCodes';
 import { showToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useConfirmRecoveryCodesSavedMutation } from '@/hooks/auth/useTwoStep';
 import { copyToClipboard } from '@/hooks/common/copyToClipboard';

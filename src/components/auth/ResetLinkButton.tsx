@@ -2,7 +2,7 @@
 // "Forgot password?" for a form that already has the account's email.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/context/TranslationContext';
 import { useResetLinkRequest } from '@/hooks/auth/usePasswordRequests';
 import { Button } from '../ui/Button';
 

@@ -2,8 +2,8 @@
 // One signed-in device: its name, how and when it signed in, and a sign-out button.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { SessionGrant } from '@domain/auth/sessionGrants';
+import { useTranslation } from '@/context/TranslationContext';
 import { formatDateTime } from '@/utils/formatDate';
 import { formatDevice } from '@/utils/formatDevice';
 import { Button } from '../ui/Button';

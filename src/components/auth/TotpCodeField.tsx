@@ -4,9 +4,9 @@
 import { range } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { TOTP_CODE_LENGTH } from '@domain/auth/twoStep';
+import { useTranslation } from '@/context/TranslationContext';
 import { FieldFrame } from '../ui/FieldFrame';
 import { InputSurface } from '../ui/InputSurface';
 import { ThemedText } from '../ui/ThemedText';

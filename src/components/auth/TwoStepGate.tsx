@@ -2,7 +2,7 @@
 // Replaces a form that needs two-step verification while that is off, as after opening the form's URL.
 
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/context/TranslationContext';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { Button } from '../ui/Button';

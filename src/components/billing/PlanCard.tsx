@@ -3,12 +3,12 @@
 
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PLAN_LIMITS } from '@domain/billing/plans';
 import { MINUTE_MS } from '@domain/common/durations';
 import { formatFileSize } from '@domain/media/formatMedia';
 import type { Workspace } from '@domain/workspaces/workspace';
+import { useTranslation } from '@/context/TranslationContext';
 import { useCallCapacity } from '@/hooks/calls/useCall';
 import { spacing } from '@/theme/tokens';
 import { AccentSurface } from '../ui/AccentSurface';

@@ -2,9 +2,9 @@
 // Submits paid but unverified purchases at start, on reconnection and on return to the app. It renders nothing.
 
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { showToast } from '@/context/overlayStore';
 import { useServices, useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useBillingService } from '@/hooks/billing/useBillingService';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useIsAppActive } from '@/hooks/common/useLayout';

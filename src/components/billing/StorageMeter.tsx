@@ -2,9 +2,9 @@
 // The used fraction of the workspace's storage quota.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatFileSize } from '@domain/media/formatMedia';
+import { useTranslation } from '@/context/TranslationContext';
 import { useUsage } from '@/hooks/billing/useBillingRecords';
 import { useEntitlements } from '@/hooks/billing/useEntitlements';
 import { spacing } from '@/theme/tokens';

@@ -3,10 +3,10 @@
 
 import { union } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PRODUCTS, type Product } from '@domain/billing/products';
 import type { UpgradeReason } from '@domain/billing/upgradeReasons';
+import { useTranslation } from '@/context/TranslationContext';
 import { useBillingService, useStoreProducts } from '@/hooks/billing/useBillingService';
 import { useCheckout, type Checkout } from '@/hooks/billing/useCheckout';
 import { useEntitlements } from '@/hooks/billing/useEntitlements';

@@ -2,9 +2,9 @@
 // The voice and video buttons of a conversation's header.
 
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CALL_KINDS } from '@domain/calls/callSummaries';
 import { getConversationKey } from '@domain/conversations/conversation';
+import { useTranslation } from '@/context/TranslationContext';
 import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useJoinCall } from '@/hooks/calls/useJoinCall';
 import { IconButton } from '../ui/IconButton';

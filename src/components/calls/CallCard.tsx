@@ -2,10 +2,10 @@
 // A finished call inside a bubble: its duration and participants with its notes, or a missed call with "Call back".
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getCallResult, type CallOutcome } from '@domain/calls/callSummaries';
 import type { Message } from '@domain/messages/message';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useJoinCall } from '@/hooks/calls/useJoinCall';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';

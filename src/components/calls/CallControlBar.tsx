@@ -2,8 +2,8 @@
 // The floating bar of the Call screen: microphone, camera, speaker, hand, notes and hang up.
 
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/context/TranslationContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useCallState } from '@/hooks/calls/useCallState';
 import type { CallControls } from '@/services/calls/callState';

@@ -2,9 +2,9 @@
 // The Call screen's title, timer and size, with the buttons to minimize, share, choose devices and list the people.
 
 import { Suspense, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { showActionMenu } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useCallTimerText } from '@/hooks/calls/useCallClock';
 import { useCallState } from '@/hooks/calls/useCallState';
 import { useDeviceMenus } from '@/hooks/calls/useDeviceMenus';

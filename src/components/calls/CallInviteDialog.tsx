@@ -2,11 +2,11 @@
 // An incoming call, which stays until it is accepted, declined or over.
 
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CallKind, OngoingCall } from '@domain/calls/callSummaries';
 import { RING_TIMEOUT_MS } from '@domain/calls/callTiming';
 import { getConversationKey, getDirectPeerId, type Conversation } from '@domain/conversations/conversation';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useDeclineCallMutation } from '@/hooks/calls/useCall';
 import { useRingAlert } from '@/hooks/calls/useCallAlerts';

@@ -2,8 +2,8 @@
 // The banners of the Call screen: a lost connection, unavailable devices, the time limit, and no other participant.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, Platform, ScrollView, StyleSheet } from 'react-native';
+import { useTranslation } from '@/context/TranslationContext';
 import { useOpenPlans } from '@/hooks/billing/useUpgradePrompt';
 import { useAloneRemainingMinutes, useLimitWarningMinutes } from '@/hooks/calls/useCallClock';
 import { useIsOnline } from '@/hooks/common/useIsOnline';

@@ -3,8 +3,8 @@
 // participants.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useDeviceMenus } from '@/hooks/calls/useDeviceMenus';
 import { useIsOnline } from '@/hooks/common/useIsOnline';

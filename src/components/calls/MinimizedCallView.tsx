@@ -3,7 +3,6 @@
 
 import { clamp } from 'es-toolkit';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Animated,
   PanResponder,
@@ -13,6 +12,7 @@ import {
   type GestureResponderHandlers,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '@/context/TranslationContext';
 import { useCallTimerText } from '@/hooks/calls/useCallClock';
 import { useCallState } from '@/hooks/calls/useCallState';
 import { useTilePage } from '@/hooks/calls/useCallTiles';

@@ -2,9 +2,9 @@
 // Shows that a conversation has a call which this device is not in, and lets members join.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getConversationKey } from '@domain/conversations/conversation';
+import { useTranslation } from '@/context/TranslationContext';
 import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useJoinCall } from '@/hooks/calls/useJoinCall';
 import { useCallState } from '@/hooks/calls/useCallState';

@@ -3,9 +3,9 @@
 
 import { union } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { getCallKey, isUserInCall, type Call } from '@domain/calls/call';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useRingCallMemberMutation } from '@/hooks/calls/useCall';
 import { useCallState } from '@/hooks/calls/useCallState';

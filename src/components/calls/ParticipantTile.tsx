@@ -4,8 +4,8 @@
 import { compact } from 'es-toolkit';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useTileContent } from '@/hooks/calls/useCallTiles';
 import { darkPalette } from '@/theme/palettes';

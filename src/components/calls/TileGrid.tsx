@@ -2,9 +2,9 @@
 // One page of a call's tiles, with the buttons that change the page.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useTilePage } from '@/hooks/calls/useCallTiles';
 import { useCallState } from '@/hooks/calls/useCallState';
 import { selectColumnCount } from '@/services/calls/tileLayout';

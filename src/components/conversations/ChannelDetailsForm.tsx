@@ -2,9 +2,9 @@
 // The name and topic of a new or existing channel.
 
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type * as z from '@domain/common/zod';
 import { channelDetailsSchema } from '@domain/conversations/conversationCallables';
+import { useTranslation } from '@/context/TranslationContext';
 import { useEditForm } from '@/hooks/common/useEditForm';
 import { FormCard } from '../ui/FormCard';
 import { FormField } from '../ui/FormField';

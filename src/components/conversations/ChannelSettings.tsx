@@ -2,10 +2,10 @@
 // A channel's settings for a member: details, people, archiving and their own membership.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { canManageChannel } from '@domain/access/conversationAccess';
 import { GENERAL_CHANNEL_ID, getConversationKey, type Conversation } from '@domain/conversations/conversation';
 import { requestConfirmation, showToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { canPost, useHasPermission, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useAction } from '@/hooks/common/useAction';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';

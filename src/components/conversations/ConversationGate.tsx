@@ -2,7 +2,7 @@
 // Resolves a route's conversation, or shows why it cannot be opened.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/context/TranslationContext';
 import { type ConversationListItem } from '@/context/WorkspaceContext';
 import { useConversationLookup } from '@/hooks/conversations/useConversation';
 import { DetailScreen } from '../ui/DetailScreen';

@@ -2,10 +2,10 @@
 // A conversation's title, its size or topic, and its actions.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getConversationKey, getDirectPeerId } from '@domain/conversations/conversation';
 import type { Member } from '@domain/workspaces/workspace';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useIsWideLayout } from '@/hooks/common/useLayout';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';

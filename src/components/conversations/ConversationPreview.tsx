@@ -2,12 +2,12 @@
 // The second line of a Home row: a call in progress, the user's draft, or the last message.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { getConversationKey, type ConversationSummary } from '@domain/conversations/conversation';
 import { buildMessage, type TimelineKey } from '@domain/messages/message';
 import { buildPlainTextPreview } from '@domain/messages/plainTextPreview';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useStagedFiles } from '@/hooks/media/useStagedFiles';
 import { useDraftPreview } from '@/hooks/messages/useDraft';
 import { usePreviewFormatter } from '@/hooks/messages/usePreviewFormatter';

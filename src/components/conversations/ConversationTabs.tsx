@@ -2,10 +2,10 @@
 // The tabs below a conversation's header.
 
 import { type ComponentType, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ParseKeys } from 'i18next';
 import { usePalette } from '@/context/PaletteContext';
+import { useTranslation } from '@/context/TranslationContext';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { ThemedText } from '../ui/ThemedText';

@@ -3,9 +3,9 @@
 // direction and a right-to-left message is truncated at its end.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MessagePreview } from '@domain/conversations/conversation';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { usePreviewFormatter } from '@/hooks/messages/usePreviewFormatter';
 import { formatFirstName } from '@/utils/formatNames';

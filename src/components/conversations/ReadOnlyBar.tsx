@@ -2,9 +2,9 @@
 // Replaces the composer where the user cannot post, and shows the reason.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getConversationKey } from '@domain/conversations/conversation';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useJoinChannelMutation } from '@/hooks/conversations/useConversationChanges';
 import { spacing } from '@/theme/tokens';

@@ -5,10 +5,10 @@
 import { useNavigationState } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, useEffect, useRef, useState, useEffectEvent, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, Platform } from 'react-native';
 import { tinykeys } from 'tinykeys';
 import { KEY_BINDINGS } from '@/config/keyBindings';
+import { useTranslation } from '@/context/TranslationContext';
 import { useConversationList, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useAction } from '@/hooks/common/useAction';
 import { useDeferredDrawDistance } from '@/hooks/common/useDeferredDrawDistance';

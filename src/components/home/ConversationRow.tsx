@@ -2,12 +2,12 @@
 // One conversation of Home, with its menu: two lines in a shared card on a phone, and one line in the sidebar.
 
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
 import { getConversationKey, getDirectPeerId } from '@domain/conversations/conversation';
 import { showActionMenu, type MenuAction } from '@/context/overlayStore';
 import { usePalette } from '@/context/PaletteContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { canPost, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useCallState } from '@/hooks/calls/useCallState';
 import { useJoinCall } from '@/hooks/calls/useJoinCall';
@@ -222,13 +222,12 @@ function ConversationRowView(props: ConversationRowProps): ReactElement {
     </View>
   );
   if (variant === 'sidebar') return row;
-  // The border widths are inline, because in a browser the bevel's inline style overrides a style sheet.
   return (
     <GlassCard
       style={[
         styles.card,
-        !isFirst && [styles.joinedTop, { borderTopWidth: 0 }],
-        !isLast && [styles.joinedBottom, { borderBottomWidth: 1, borderBottomColor: divider }],
+        !isFirst && styles.joinedTop,
+        !isLast && [styles.joinedBottom, { borderBottomColor: divider }],
       ]}
     >
       <SwipeActions rowId={conversation.id} listActions={() => listActions(conversation)}>
@@ -247,8 +246,8 @@ export const ConversationRow = memo(
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden' },
-  joinedTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  joinedBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  joinedTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  joinedBottom: { borderBottomWidth: 1, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   cardRow: {
     flex: 1,
     flexDirection: 'row',

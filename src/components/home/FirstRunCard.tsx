@@ -3,8 +3,8 @@
 
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useSessionGrants } from '@/hooks/auth/useCurrentUser';
 import { isPhoneScreen, useHasFinePointer } from '@/hooks/common/useLayout';

@@ -3,10 +3,10 @@
 
 import { FlashList } from '@shopify/flash-list';
 import { Suspense, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasPermission } from '@domain/access/permissions';
 import { FAVORITE_SECTION_ID, PRIORITY_SECTION_ID } from '@domain/home/homeSections';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useStableCallback } from '@/hooks/common/useStableCallback';

@@ -2,10 +2,10 @@
 // The title of a section of Home, which collapses it, and the section's action.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { canCreateChannels } from '@domain/access/conversationAccess';
 import { FAVORITE_SECTION_ID } from '@domain/home/homeSections';
+import { useTranslation } from '@/context/TranslationContext';
 import { useHasPermission, useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useHomeLayout } from '@/hooks/home/useHomeLayout';

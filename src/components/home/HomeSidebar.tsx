@@ -2,8 +2,8 @@
 // The panel of the wide layout: the workspace's menu, the jump field, Home's views and the conversations.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useHasFinePointer } from '@/hooks/common/useLayout';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';

@@ -3,8 +3,8 @@
 
 import { noop } from 'es-toolkit';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { showToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';

@@ -2,9 +2,9 @@
 // The field above Home's list. While it has text, the matching channels and people replace `children`.
 
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { KEY_BINDINGS } from '@/config/keyBindings';
+import { useTranslation } from '@/context/TranslationContext';
 import { useHasFinePointer } from '@/hooks/common/useLayout';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { spacing } from '@/theme/tokens';

@@ -2,7 +2,7 @@
 // Marks read every conversation that has an item in Catch up.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/context/TranslationContext';
 import { useAction } from '@/hooks/common/useAction';
 import { useCatchUpIds } from '@/hooks/home/useCatchUpIds';
 import { useMarkRead } from '@/hooks/home/useMarkRead';

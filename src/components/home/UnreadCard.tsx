@@ -4,12 +4,12 @@
 import { isToday } from 'date-fns/isToday';
 import { noop } from 'es-toolkit';
 import { memo, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { canPostTopLevel } from '@domain/access/conversationAccess';
 import { MAX_UNREAD_COUNT } from '@domain/conversations/conversation';
 import type { TimelineKey } from '@domain/messages/message';
 import { usePalette } from '@/context/PaletteContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';

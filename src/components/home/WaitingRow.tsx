@@ -2,10 +2,10 @@
 // A mention, a thread's reply or a DM that awaits the user's reply, with its actions.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { WaitingItem } from '@domain/catchUp/catchUp';
 import { getConversationKey } from '@domain/conversations/conversation';
+import { useTranslation } from '@/context/TranslationContext';
 import { canPost, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { useOpenConversation } from '@/hooks/conversations/useOpenConversation';

@@ -3,7 +3,7 @@
 // A new one needs an entry in HOME_VIEWS, its name under `home.views`, and optionally a count in `useHomeViews`.
 
 import { Suspense, type ComponentType, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useCatchUpIds } from '@/hooks/home/useCatchUpIds';
 import { useFollowedThreads } from '@/hooks/messages/useFollowedThreads';

@@ -13,10 +13,10 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, type Role, type TextInputKeyPressEvent } from 'react-native';
 import { foldText } from '@domain/common/text';
 import { getConversationKey, type ConversationKey } from '@domain/conversations/conversation';
+import { useTranslation } from '@/context/TranslationContext';
 import { canPost } from '@/context/WorkspaceContext';
 import type { NameSearchState } from '@/hooks/common/useNameSearch';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';

@@ -2,9 +2,9 @@
 // The browser's dialog that opens a conversation, or the DM with a person, by name.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ConversationKey } from '@domain/conversations/conversation';
+import { useTranslation } from '@/context/TranslationContext';
 import { MAX_CONTENT_WIDTH, spacing } from '@/theme/tokens';
 import { DialogFrame } from '../ui/DialogFrame';
 import { ThemedText } from '../ui/ThemedText';

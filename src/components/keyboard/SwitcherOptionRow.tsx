@@ -2,9 +2,9 @@
 // One result of the quick switcher. The focus stays in the input, so the selected row scrolls itself into view.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, type View } from 'react-native';
 import { usePalette } from '@/context/PaletteContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { isListedOnHome } from '@/context/WorkspaceContext';
 import type { ConversationTarget } from '@/hooks/conversations/useConversationTargets';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';

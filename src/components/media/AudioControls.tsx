@@ -2,11 +2,11 @@
 // The play button, waveform, time and speed of an audio clip.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { MediaMetadata } from '@domain/media/attachment';
 import { formatDuration } from '@domain/media/formatMedia';
+import { useTranslation } from '@/context/TranslationContext';
 import {
   audioPlaybackStore,
   cyclePlaybackRate,

@@ -2,11 +2,11 @@
 // A conversation's files under one filter, each with its sender and a jump to its message.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getConversationKey, type ConversationKey } from '@domain/conversations/conversation';
 import type { Attachment } from '@domain/media/attachment';
 import { AttachmentOwnerContext } from '@/context/mediaViewerStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useConversationFiles } from '@/hooks/media/useConversationFiles';
 import type { FileFilter } from '@/services/media/conversationFiles';

@@ -3,11 +3,11 @@
 
 import { clamp } from 'es-toolkit';
 import { use, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MessageAttachment } from '@domain/media/attachment';
 import { formatDuration } from '@domain/media/formatMedia';
 import { AttachmentOwnerContext, showMediaViewer } from '@/context/mediaViewerStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { usePlaybackSource } from '@/hooks/media/usePlaybackSource';
 import { mediaColors, radii, spacing } from '@/theme/tokens';
 import { Icon } from '../ui/Icon';

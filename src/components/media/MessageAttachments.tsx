@@ -20,7 +20,7 @@ export function MessageAttachments({ message, isOnAccent, children }: MessageAtt
   const [visualAttachments, otherAttachments] = partition(message.attachments, isVisual);
   return (
     <AttachmentOwnerContext value={{ conversationId: message.conversationId, messageId: message.id }}>
-      <MediaGrid attachments={visualAttachments} />
+      {visualAttachments.length > 0 && <MediaGrid attachments={visualAttachments} />}
       {children}
       {otherAttachments.map((attachment) => (
         <AttachmentRow key={attachment.id} attachment={attachment} isOnAccent={isOnAccent} />

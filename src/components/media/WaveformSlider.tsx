@@ -4,12 +4,12 @@
 
 import { clamp } from 'es-toolkit';
 import { use, useEffect, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { formatDuration } from '@domain/media/formatMedia';
 import { WAVEFORM_BAR_COUNT } from '@domain/media/waveform';
 import { LongPressContext } from '@/context/LongPressContext';
 import { usePalette } from '@/context/PaletteContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { getToneColor, type Tone } from '../ui/ThemedText';
 

@@ -2,11 +2,11 @@
 // The content of the card that an answered call leaves: its title, people, decisions and the live status of its tasks.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { CallKey } from '@domain/calls/call';
 import { DAY_MS } from '@domain/common/durations';
 import type { Message } from '@domain/messages/message';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useCurrentMinute } from '@/hooks/common/useCurrentMinute';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';

@@ -2,8 +2,8 @@
 // A conversation's answered calls, latest first.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getConversationKey } from '@domain/conversations/conversation';
+import { useTranslation } from '@/context/TranslationContext';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { useCallCards } from '@/hooks/meetings/useMeetings';
 import { formatPeriod } from '@/utils/formatDate';

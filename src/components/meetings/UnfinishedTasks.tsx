@@ -3,9 +3,9 @@
 
 import { partition } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { Call } from '@domain/calls/call';
+import { useTranslation } from '@/context/TranslationContext';
 import { useOpenTasks } from '@/hooks/tasks/useTasks';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import { TaskRow } from '../tasks/TaskRow';

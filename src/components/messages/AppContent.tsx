@@ -2,10 +2,10 @@
 // An app's message: its label, its text, its cards and its images.
 
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { listCardRows, splitAppText } from '@domain/messages/appCards';
 import type { Message } from '@domain/messages/message';
+import { useTranslation } from '@/context/TranslationContext';
 import { radii, spacing } from '@/theme/tokens';
 import { joinTexts } from '@/utils/bidiText';
 import { MessageAttachments } from '../media/MessageAttachments';

@@ -2,8 +2,8 @@
 // Hides the content of a blocked person's message until the user reveals it.
 
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '@/context/TranslationContext';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';

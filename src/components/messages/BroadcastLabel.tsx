@@ -2,9 +2,9 @@
 // Marks a reply that was also sent to the channel. On its copy there, it names the thread and opens it.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Message } from '@domain/messages/message';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { useOpenThread } from '@/hooks/messages/useOpenThread';

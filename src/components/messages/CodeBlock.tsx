@@ -2,9 +2,9 @@
 // Fenced code on a neutral fill. Its lines scroll horizontally instead of wrapping, and a long block starts collapsed.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { usePalette } from '@/context/PaletteContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { copyToClipboard } from '@/hooks/common/copyToClipboard';
 import { useCodeTokens } from '@/hooks/messages/useCodeTokens';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';

@@ -4,11 +4,11 @@
 
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasPermission } from '@domain/access/permissions';
 import { getConversationKey, type Conversation } from '@domain/conversations/conversation';
 import { isGroupId } from '@domain/messages/mentions';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import type { ComposerCommand } from '@/hooks/apps/useCommands';
 import { useAddChannelMembersMutation } from '@/hooks/conversations/useConversationChanges';

@@ -2,11 +2,11 @@
 // The message that the draft quotes, above the composer's input.
 
 import { memo, useEffect, type ReactNode, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import type { TimelineKey } from '@domain/messages/message';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useDraftQuotedId } from '@/hooks/messages/useDraft';
 import { IconButton } from '../ui/IconButton';
 import { QuoteCard } from './QuoteCard';

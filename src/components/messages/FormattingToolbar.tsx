@@ -2,9 +2,9 @@
 // The composer's buttons that format the selection and start an emoji or a mention.
 
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { TextFormat } from '@domain/messages/textEditing';
+import { useTranslation } from '@/context/TranslationContext';
 import { useHasFinePointer } from '@/hooks/common/useLayout';
 import { MIN_TOUCH_SIZE, radii } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';

@@ -2,8 +2,8 @@
 // The threads that the user follows, latest reply first.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/context/TranslationContext';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { useFollowedThreads, type ThreadListItem } from '@/hooks/messages/useFollowedThreads';
 import { useOpenThread } from '@/hooks/messages/useOpenThread';

@@ -2,13 +2,13 @@
 // One card in a bubble: a page's preview, a meeting to join or an email address. Its author can remove it.
 
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LinkCard } from '@domain/messages/linkCards';
 import { getSiteName } from '@domain/messages/linkUrls';
 import type { Message } from '@domain/messages/message';
 import { requestConfirmation } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { copyToClipboard } from '@/hooks/common/copyToClipboard';
 import { useRemoveLinkCardMutation } from '@/hooks/messages/useLinkCard';

@@ -3,9 +3,9 @@
 // of its text, and a reader without access sees only the link.
 
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { MessageLocation } from '@domain/messages/message';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useConversation } from '@/hooks/conversations/useConversation';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';

@@ -2,10 +2,10 @@
 // The content inside a bubble. Every list that shows a message renders it through this component.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Message } from '@domain/messages/message';
 import { isKnownMessageKind, type MessageKind } from '@domain/messages/messageKinds';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { spacing } from '@/theme/tokens';
 import { formatSenderName } from '@/utils/formatNames';

@@ -2,12 +2,12 @@
 // A message's bubble: author, content, time and delivery state.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { isVisual } from '@domain/media/attachmentGroups';
 import { isBroadcastMention, isGroupId } from '@domain/messages/mentions';
 import type { Message } from '@domain/messages/message';
 import { listUrls, type TextBlock } from '@domain/messages/textBlocks';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useTextBlocks } from '@/hooks/messages/useTextParser';
 import { useUserGroups } from '@/hooks/workspaces/useUserGroups';

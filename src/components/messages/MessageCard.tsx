@@ -2,9 +2,9 @@
 // A message outside its timeline, kept current. Pressing the card opens the message in its conversation.
 
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { getMessageLocation } from '@domain/messages/message';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { useOpenMessage } from '@/hooks/messages/useOpenMessage';

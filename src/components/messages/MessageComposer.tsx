@@ -3,13 +3,13 @@
 
 import { compact } from 'es-toolkit';
 import { memo, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { canPostTopLevel } from '@domain/access/conversationAccess';
 import { parseCommand } from '@domain/commands/commands';
 import { MAX_MESSAGE_LENGTH } from '@domain/messages/message';
 import { isInCodeFence } from '@domain/messages/textEditing';
 import type { MenuAction } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useInitialCaretAtEnd } from '@/hooks/common/useInitialCaretAtEnd';
 import { useHasFinePointer, useIsWideLayout } from '@/hooks/common/useLayout';

@@ -2,8 +2,8 @@
 // Quotes the message that a screen acts on above the screen's content, or shows why there is none to act on.
 
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { MessageKey } from '@domain/messages/message';
+import { useTranslation } from '@/context/TranslationContext';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { EmptyState, PendingState } from '../ui/StateViews';
 import { QuoteCard } from './QuoteCard';

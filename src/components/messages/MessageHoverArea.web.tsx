@@ -12,10 +12,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { showErrorToast } from '@/context/overlayStore';
 import { usePalette } from '@/context/PaletteContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useReactions } from '@/hooks/reactions/useReactions';
 import { radii, shadows, spacing } from '@/theme/tokens';
 import { moveFocusByKey } from '@/utils/moveFocusByKey';

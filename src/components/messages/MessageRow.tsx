@@ -2,11 +2,11 @@
 // One row of a timeline: its markers, the author's avatar, the bubble and the content below it.
 
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Message } from '@domain/messages/message';
 import { usePalette } from '@/context/PaletteContext';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import type { MessageActions } from '@/hooks/messages/useMessageActions';
 import { useEditedMessage, useMessageEntry } from '@/hooks/outbox/useOutboxEntries';

@@ -2,10 +2,10 @@
 // A message's formatted text. A single paragraph, the common case, is one text element.
 
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isBroadcastMention, isGroupId, locateMentions, type StoredText } from '@domain/messages/mentions';
 import type { TextBlock } from '@domain/messages/textBlocks';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useTextBlocks } from '@/hooks/messages/useTextParser';
 import { spacing } from '@/theme/tokens';

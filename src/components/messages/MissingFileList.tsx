@@ -2,9 +2,9 @@
 // Names the files of an imported message whose bytes the import does not have.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MissingFile } from '@domain/media/attachment';
+import { useTranslation } from '@/context/TranslationContext';
 import { radii, spacing } from '@/theme/tokens';
 import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';

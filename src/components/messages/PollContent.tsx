@@ -3,12 +3,12 @@
 
 import { uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { canClosePoll } from '@domain/access/conversationAccess';
 import type { Message } from '@domain/messages/message';
 import { listOptionVoterIds } from '@domain/polls/poll';
 import { requestConfirmation } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useCanPost } from '@/hooks/conversations/useConversation';
 import { useClosePollMutation, usePollVotes } from '@/hooks/messages/usePoll';

@@ -2,11 +2,11 @@
 // The author and first line of another message. It has two lines in every state, so rows do not move when it loads.
 
 import { use, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { getMessageLocation, type Message } from '@domain/messages/message';
 import { showErrorToast } from '@/context/overlayStore';
 import { TimelineContext } from '@/context/TimelineContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { useOpenMessage } from '@/hooks/messages/useOpenMessage';

@@ -3,9 +3,9 @@
 // unread mark.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Message } from '@domain/messages/message';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useOpenThread } from '@/hooks/messages/useOpenThread';
 import { useHasUnreadReplies } from '@/hooks/messages/useUnreadReplies';

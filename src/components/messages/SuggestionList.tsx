@@ -2,12 +2,12 @@
 // The people, channels, emoji or commands that match the typed prefix, above the composer's input.
 
 import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Conversation } from '@domain/conversations/conversation';
 import { getCustomEmojiName } from '@domain/emoji/customEmoji';
 import type { SuggestionQuery } from '@domain/messages/mentionSuggestions';
 import { usePalette } from '@/context/PaletteContext';
+import { useTranslation } from '@/context/TranslationContext';
 import type { CommandTable } from '@/hooks/apps/useCommands';
 import { useSuggestionMatches, type Suggestion, type Suggestions } from '@/hooks/messages/useSuggestions';
 import { spacing } from '@/theme/tokens';

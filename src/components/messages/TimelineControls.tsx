@@ -3,11 +3,11 @@
 
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Message, TimelineKey } from '@domain/messages/message';
 import { getNotificationTarget } from '@domain/notifications/notification';
+import { useTranslation } from '@/context/TranslationContext';
 import { useNotificationReadTracker } from '@/hooks/notifications/useNotificationReadTracker';
 import { useOpenNotificationTarget } from '@/hooks/notifications/useOpenNotificationTarget';
 import type { ReadTracker } from '@/services/conversations/readTracker';

@@ -2,9 +2,9 @@
 // The date pill and the dividers between messages.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/context/PaletteContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { radii, spacing } from '@/theme/tokens';
 import { formatDay } from '@/utils/formatDate';
 import { GlassCard } from '../ui/GlassCard';

@@ -2,10 +2,10 @@
 // A timeline with its composer. A conversation and a thread both consist of one.
 
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getDirectPeerId } from '@domain/conversations/conversation';
 import { TimelineContext } from '@/context/TimelineContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { canPostIn, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useIsScreenVisible } from '@/hooks/common/useLayout';
 import { useStableCallback } from '@/hooks/common/useStableCallback';

@@ -2,9 +2,9 @@
 // Shows the names of the typing users. It keeps its height when empty, so the list does not move.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Message, TimelineKey } from '@domain/messages/message';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useTypingUserIds } from '@/hooks/messages/useTypingUserIds';
 import { formatFirstName } from '@/utils/formatNames';

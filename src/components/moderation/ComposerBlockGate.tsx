@@ -2,9 +2,9 @@
 // Replaces the composer of a DM with a blocked person, and explains a message that the other person's block refused.
 
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getDirectPeerId, type Conversation } from '@domain/conversations/conversation';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useBlockControl, useIncomingBlock } from '@/hooks/moderation/useMemberBlocks';
 import { spacing } from '@/theme/tokens';

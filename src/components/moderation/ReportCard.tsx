@@ -2,10 +2,10 @@
 // One report for an admin: its subject, reporter and reason, and its actions or outcome.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Report, ReportOutcome } from '@domain/moderation/report';
 import { requestConfirmation, showToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useConversation } from '@/hooks/conversations/useConversation';
 import { useOpenMessage } from '@/hooks/messages/useOpenMessage';

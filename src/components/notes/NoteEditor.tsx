@@ -2,7 +2,6 @@
 // The user's own notes, their save status, the line at the caret, and the lines that have a task or a decision.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { CallKey } from '@domain/calls/call';
@@ -12,6 +11,7 @@ import { findLineAtIndex } from '@domain/notes/noteLines';
 import { useNoteLinks } from '@/context/NoteLinksContext';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { isConnectionError } from '@/services/common/normalizeError';
 import {

@@ -2,11 +2,11 @@
 // A line of the notes or the summary, with its decision and tasks, and the buttons that make them.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { removeListMarker } from '@domain/notes/noteLines';
 import { useNoteLinks, type LinkableLine } from '@/context/NoteLinksContext';
 import { usePalette } from '@/context/PaletteContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { radii, spacing } from '@/theme/tokens';
 import { getParagraphStyle } from '@/utils/bidiText';
 import { DecisionChip } from '../tasks/DecisionChip';

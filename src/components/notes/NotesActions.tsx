@@ -2,10 +2,10 @@
 // The buttons that summarize the notes and post them to the conversation. Both save the user's text first.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AI_SUMMARY_CREDIT_COST } from '@domain/billing/plans';
 import type { CallKey } from '@domain/calls/call';
+import { useTranslation } from '@/context/TranslationContext';
 import { useHasPermission } from '@/context/WorkspaceContext';
 import { useUsage } from '@/hooks/billing/useBillingRecords';
 import { useEntitlements } from '@/hooks/billing/useEntitlements';

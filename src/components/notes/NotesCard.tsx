@@ -2,11 +2,11 @@
 // The content of the message that opens a call's notes.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Message } from '@domain/messages/message';
 import { getRecapContent } from '@domain/notes/meetingNotes';
 import { listNoteLines } from '@domain/notes/noteLines';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { ATTACHMENT_WIDTH, MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';

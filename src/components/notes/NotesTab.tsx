@@ -2,7 +2,6 @@
 // The written part of a call's notes: the summary, the user's editor, the others' sections, and their outcomes.
 
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { CallKey } from '@domain/calls/call';
@@ -10,6 +9,7 @@ import { listWrittenLines, listSummaryLines, type SummaryListName } from '@domai
 import type { MeetingNotes, NoteSection, MeetingSummary } from '@domain/notes/meetingNotes';
 import { NoteLinksContext } from '@/context/NoteLinksContext';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useMeetingOutcomes } from '@/hooks/meetings/useMeetingOutcomes';

@@ -3,11 +3,11 @@
 
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CallKey } from '@domain/calls/call';
 import { formatDuration } from '@domain/media/formatMedia';
 import type { TranscriptSegment } from '@domain/notes/meetingNotes';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useTranscript } from '@/hooks/notes/useNotes';
 import { spacing } from '@/theme/tokens';

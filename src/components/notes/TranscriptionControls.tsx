@@ -2,11 +2,11 @@
 // The Transcribe switch, which every participant shares, and the reasons why speech is not transcribed.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { CallKey } from '@domain/calls/call';
 import type { MeetingNotes } from '@domain/notes/meetingNotes';
 import { speechCaptureStore } from '@/context/speechCaptureStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useHasPermission, useMemberDirectory } from '@/context/WorkspaceContext';
 import { useUsage } from '@/hooks/billing/useBillingRecords';
 import { useOpenPlans, useUpgradePrompt } from '@/hooks/billing/useUpgradePrompt';

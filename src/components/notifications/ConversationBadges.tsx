@@ -2,8 +2,8 @@
 // The counts of unread mentions and replies, and the muted icon of a Home row.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/context/TranslationContext';
 import { useNotificationPreferences } from '@/hooks/notifications/useNotificationPreferences';
 import { useUnreadNotifications } from '@/hooks/notifications/useUnreadNotifications';
 import { CountBadge, formatBadgeCount } from '../ui/CountBadge';

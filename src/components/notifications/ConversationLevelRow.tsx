@@ -2,10 +2,10 @@
 // Shows and changes the notification level of one conversation.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Conversation } from '@domain/conversations/conversation';
 import { CONVERSATION_LEVELS, getConversationLevel } from '@domain/notifications/preferences';
 import { showActionMenu } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useNotificationPreferences, useSavePreferences } from '@/hooks/notifications/useNotificationPreferences';
 import { ListRow } from '../ui/ListRow';
 

@@ -5,11 +5,11 @@
 import { uniq } from 'es-toolkit';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Conversation } from '@domain/conversations/conversation';
 import type { UserNotification } from '@domain/notifications/notification';
 import { getLeadingNotification, type NotificationGroup } from '@domain/notifications/notificationGroups';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useConversation } from '@/hooks/conversations/useConversation';
 import { spacing } from '@/theme/tokens';

@@ -2,9 +2,9 @@
 // Connects the push service to the app: registration, foreground toasts, taps and the badge. It renders nothing.
 
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { showToast } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useJoinCall } from '@/hooks/calls/useJoinCall';
 import { useIsAppActive } from '@/hooks/common/useLayout';

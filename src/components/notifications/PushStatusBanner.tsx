@@ -2,9 +2,9 @@
 // Shows whether this device receives pushes, with the action that turns them on.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { showErrorToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { usePushStatus } from '@/hooks/notifications/usePushStatus';
 import { Button } from '../ui/Button';
 import { NoticeBanner } from '../ui/NoticeBanner';

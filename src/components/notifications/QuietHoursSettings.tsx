@@ -3,10 +3,10 @@
 
 import { isEqual, xor } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getDeviceTimeZone } from '@domain/common/calendarDates';
 import { resolvePreferences, WEEKDAYS, type QuietHours, type Weekday } from '@domain/notifications/preferences';
+import { useTranslation } from '@/context/TranslationContext';
 import { useSavePreferences } from '@/hooks/notifications/useNotificationPreferences';
 import { spacing, MIN_TOUCH_SIZE } from '@/theme/tokens';
 import { DateTimeInput } from '../ui/DateTimeInput';

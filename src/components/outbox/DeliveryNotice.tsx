@@ -2,9 +2,9 @@
 // Below a message with an outbox entry: the upload, the failure, or the deletion that waits for the server.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ERROR_STATUSES } from '@domain/common/errors';
+import { useTranslation } from '@/context/TranslationContext';
 import { useEntryActions } from '@/hooks/outbox/useEntryActions';
 import { getEntryError, isAwaitingUpload, type OutboxEntry } from '@/services/outbox/outboxEntry';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';

@@ -2,8 +2,8 @@
 // Home's list of the outbox. It also reaches the entries of a conversation that is archived or no longer readable.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { copyToClipboard } from '@/hooks/common/copyToClipboard';
 import { useConversation } from '@/hooks/conversations/useConversation';

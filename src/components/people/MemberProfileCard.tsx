@@ -3,10 +3,10 @@
 
 import { compact } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Member } from '@domain/workspaces/workspace';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { copyToClipboard } from '@/hooks/common/copyToClipboard';
 import { useCurrentMinute } from '@/hooks/common/useCurrentMinute';
 import { useCustomStatus, useMemberPresence } from '@/hooks/people/usePresence';

@@ -2,7 +2,7 @@
 // Shows the user's status and opens the screen that changes it.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useCustomStatus } from '@/hooks/people/usePresence';

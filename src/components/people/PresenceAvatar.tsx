@@ -2,8 +2,8 @@
 // An avatar with a green dot while the person is online. Each one listens to a document, so timelines have none.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberPresence } from '@/hooks/people/usePresence';
 import { brandColors, radii } from '@/theme/tokens';
 import { MemberAvatar } from '../workspaces/MemberAvatar';

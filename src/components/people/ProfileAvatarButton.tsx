@@ -2,7 +2,7 @@
 // An avatar that opens the person's profile card. Its touch target extends beyond a small avatar.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useOpenMemberProfile } from '@/hooks/people/useOpenMemberProfile';
 import { MIN_TOUCH_SIZE, radii } from '@/theme/tokens';

@@ -4,13 +4,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { compact } from 'es-toolkit';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { matchesNameFilter } from '@domain/common/text';
 import { getCustomEmojiName } from '@domain/emoji/customEmoji';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useCustomEmojis } from '@/hooks/media/useCustomEmojis';
 import { useEmojiCatalog, type EmojiCatalog } from '@/hooks/reactions/useEmojiCatalog';
 import type { EmojiCategory } from '@/services/reactions/emojiCatalog';

@@ -2,11 +2,11 @@
 // A message's reactions. A tap adds or removes the user's own, and a long press shows the reacting users.
 
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getCustomEmojiName } from '@domain/emoji/customEmoji';
 import type { Message } from '@domain/messages/message';
 import type { Reaction } from '@domain/reactions/reactions';
 import { showReactionDetails } from '@/context/reactionSheetStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useCanPost } from '@/hooks/conversations/useConversation';
 import { useReactionOperations, useReactions } from '@/hooks/reactions/useReactions';

@@ -3,9 +3,9 @@
 
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Reaction } from '@domain/reactions/reactions';
 import { hideReactionSheet, type ReactionSheetOptions } from '@/context/reactionSheetStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { formatMemberName } from '@/utils/formatNames';
 import { FilterPills } from '../ui/FilterPills';

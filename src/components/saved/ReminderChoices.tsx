@@ -2,12 +2,12 @@
 // The preset and custom times of a message's reminder, and its cancellation.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DomainError } from '@domain/common/errors';
 import type { MessageKey } from '@domain/messages/message';
 import { isNotificationEnabled } from '@domain/notifications/preferences';
 import { getPresetTime, REMINDER_PRESETS, reminderFormSchema, type ReminderPreset } from '@domain/saved/reminderTime';
 import { requestConfirmation, showToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useAction } from '@/hooks/common/useAction';
 import { useCurrentMinute } from '@/hooks/common/useCurrentMinute';
 import { useEditForm } from '@/hooks/common/useEditForm';

@@ -3,10 +3,10 @@
 
 import { sortBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { SavedMessage } from '@domain/saved/savedMessage';
 import { showErrorToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useConversation } from '@/hooks/conversations/useConversation';

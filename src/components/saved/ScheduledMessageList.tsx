@@ -2,11 +2,11 @@
 // The user's scheduled messages: the returned ones with their reason, then the others by time.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isErrorCode } from '@domain/common/errors';
 import type { ScheduledMessage } from '@domain/scheduled/scheduledMessage';
 import { requestConfirmation, showToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { canPost, useMemberDirectory } from '@/context/WorkspaceContext';
 import { copyToClipboard } from '@/hooks/common/copyToClipboard';
 import { useAction } from '@/hooks/common/useAction';

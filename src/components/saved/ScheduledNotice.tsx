@@ -2,8 +2,8 @@
 // Shows, above a timeline's composer, the user's messages that are scheduled for it.
 
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TimelineKey } from '@domain/messages/message';
+import { useTranslation } from '@/context/TranslationContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useUnsentEntries } from '@/hooks/outbox/useOutboxEntries';
 import { useScheduledMessages } from '@/hooks/saved/useScheduledMessages';

@@ -2,13 +2,13 @@
 // Asks when to send a message: a preset, the recipient's morning, or a chosen time.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getDeviceTimeZone } from '@domain/common/calendarDates';
 import { DomainError } from '@domain/common/errors';
 import { getDirectPeerId, type Conversation } from '@domain/conversations/conversation';
 import { getPresetTime } from '@domain/saved/reminderTime';
 import { assertSendTime, getNextMorning } from '@domain/scheduled/scheduledMessage';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useCurrentMinute } from '@/hooks/common/useCurrentMinute';
 import { useServerClock } from '@/hooks/common/useServerClock';

@@ -2,8 +2,8 @@
 // Picks the days to search: a recent period, or a first and a last day.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/context/TranslationContext';
 import { spacing } from '@/theme/tokens';
 import { convertToDayRange, convertToTimeBounds, getRecentDayRange, type TimeBounds } from '@/utils/dayRange';
 import { Button } from '../ui/Button';

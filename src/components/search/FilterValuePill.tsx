@@ -2,7 +2,7 @@
 // The pill that opens a filter's sheet. It shows the filter's value, or its label while the filter is not set.
 
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/context/TranslationContext';
 import { SelectablePill } from '../ui/SelectablePill';
 
 interface FilterValuePillProps extends Pick<

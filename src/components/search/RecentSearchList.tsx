@@ -3,8 +3,8 @@
 
 import { without } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useTranslation } from '@/context/TranslationContext';
 import type { RecentSearches } from '@/hooks/search/useRecentSearches';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { Button } from '../ui/Button';

@@ -3,9 +3,9 @@
 
 import { isEqual, without } from 'es-toolkit';
 import { Suspense, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SearchFilters } from '@domain/search/searchCallables';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useConversation } from '@/hooks/conversations/useConversation';
 import { EMPTY_FILTER_STATE, type FilterState } from '@/hooks/search/useSearchInput';

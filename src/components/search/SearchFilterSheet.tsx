@@ -2,9 +2,9 @@
 // The sheet in which one search filter is chosen or removed.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SearchFilters } from '@domain/search/searchCallables';
+import { useTranslation } from '@/context/TranslationContext';
 import { useConversationTargets } from '@/hooks/conversations/useConversationTargets';
 import { spacing } from '@/theme/tokens';
 import { ConversationIcon } from '../conversations/ConversationIcon';

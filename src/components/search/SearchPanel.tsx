@@ -3,10 +3,10 @@
 
 import { isEqual, omit } from 'es-toolkit';
 import { useMemo, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 import { getConversationKey } from '@domain/conversations/conversation';
 import { SEARCH_SCOPES, type FilterChoice } from '@domain/search/typedFilters';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useHasFinePointer } from '@/hooks/common/useLayout';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';

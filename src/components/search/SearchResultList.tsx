@@ -3,9 +3,9 @@
 
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { SearchScope } from '@domain/search/typedFilters';
+import { useTranslation } from '@/context/TranslationContext';
 import { useDeferredDrawDistance } from '@/hooks/common/useDeferredDrawDistance';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import {

@@ -3,11 +3,11 @@
 
 import { partition } from 'es-toolkit';
 import { useMemo, type ComponentProps, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { buildExcerpt } from '@domain/search/buildExcerpt';
 import type { MessageResult, RecordResult } from '@domain/search/searchCallables';
 import { usePalette } from '@/context/PaletteContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import type { SearchResultItem } from '@/hooks/search/useSearchResults';
 import { spacing } from '@/theme/tokens';

@@ -2,10 +2,10 @@
 // The operator's privacy policy, terms and support, which both stores require in the app.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import { showToast } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { copyToClipboard } from '@/hooks/common/copyToClipboard';
 import { spacing } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';

@@ -2,9 +2,9 @@
 // The user's avatar, which opens Settings.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { radii } from '@/theme/tokens';
 import { PresenceAvatar } from '../people/PresenceAvatar';

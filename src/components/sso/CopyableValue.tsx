@@ -2,8 +2,8 @@
 // A labelled value that an admin pastes into another system.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '@/context/TranslationContext';
 import { copyToClipboard } from '@/hooks/common/copyToClipboard';
 import { radii, spacing } from '@/theme/tokens';
 import { FieldFrame } from '../ui/FieldFrame';

@@ -2,9 +2,9 @@
 // The other members whose email is outside the SSO domain, so that SSO cannot match them to their account.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isEmailInDomain } from '@domain/sso/ssoConnection';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useMemberSearch } from '@/hooks/people/useMemberSearch';
 import { Button } from '../ui/Button';

@@ -2,8 +2,8 @@
 // The steps between a saved connection and its use: prove the domain, pass a test sign-in, and turn it on.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getVerificationRecord, type SsoSetup } from '@domain/sso/ssoConnection';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useSsoActivation } from '@/hooks/sso/useSsoSetup';
 import { Button } from '../ui/Button';

@@ -3,13 +3,13 @@
 
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import {
   SSO_PROTOCOLS,
   ssoConnectionInputSchema,
   type SsoSetup,
   type SsoConnectionInput,
 } from '@domain/sso/ssoConnection';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useAction } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';

@@ -2,7 +2,7 @@
 // Shows "Use company SSO" to a signed-out user, with a button that opens the SSO sign-in.
 
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/context/TranslationContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { Button } from '../ui/Button';
 import { TitledCard } from '../ui/TitledCard';

@@ -2,8 +2,8 @@
 // The chip below a message or a line of notes that is marked as a decision.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Message } from '@domain/messages/message';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useDecisionNavigation } from '@/hooks/tasks/useDecisionNavigation';
 import { MessageChip } from '../messages/MessageChip';

@@ -4,11 +4,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { Suspense, useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getConversationKey } from '@domain/conversations/conversation';
 import { isEarlierDecision, type Decision } from '@domain/decisions/decision';
 import { decisionFieldsSchema, type DecisionFields } from '@domain/decisions/decisionCallables';
+import { useTranslation } from '@/context/TranslationContext';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';

@@ -2,8 +2,8 @@
 // Renders a screen's content once its decision and conversation have loaded, and otherwise the reason.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Decision } from '@domain/decisions/decision';
+import { useTranslation } from '@/context/TranslationContext';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { useDecision } from '@/hooks/tasks/useDecision';
 import { ConversationGate } from '../conversations/ConversationGate';

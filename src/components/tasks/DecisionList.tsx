@@ -2,9 +2,9 @@
 // The decisions of one conversation or of the workspace, latest first.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getConversationKey } from '@domain/conversations/conversation';
 import type { Decision } from '@domain/decisions/decision';
+import { useTranslation } from '@/context/TranslationContext';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { useConversationDecisions, useWorkspaceDecisions } from '@/hooks/tasks/useDecision';
 import type { RecordPages } from '@/hooks/tasks/useRecordPages';

@@ -3,9 +3,9 @@
 
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getDecisionKey, type Decision } from '@domain/decisions/decision';
 import { EMPTY_SOURCE_FIELDS } from '@domain/tasks/recordSource';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useDecision, useDecisionTasks, useStatementFormatter } from '@/hooks/tasks/useDecision';
 import { useDecisionNavigation } from '@/hooks/tasks/useDecisionNavigation';

@@ -3,10 +3,10 @@
 
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { convertToCalendarDate, convertToLocalMidnight } from '@domain/common/calendarDates';
 import { DAY_MS } from '@domain/common/durations';
+import { useTranslation } from '@/context/TranslationContext';
 import { useToday } from '@/hooks/tasks/useToday';
 import { Button } from '../ui/Button';
 import { DateTimeInput } from '../ui/DateTimeInput';

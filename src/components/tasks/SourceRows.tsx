@@ -2,8 +2,8 @@
 // The links to a task's or a decision's source and discussion. They name no conversation that the user cannot read.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { SourcedRecord } from '@domain/tasks/recordSource';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';
 import { useExcerptFormatter } from '@/hooks/messages/usePreviewFormatter';

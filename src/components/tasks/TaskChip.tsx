@@ -2,9 +2,9 @@
 // The chip below a message or a line of notes: the status, owner and due date of a task that was made from it.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { truncateText } from '@domain/common/text';
 import { isTaskOverdue, type TaskSummary } from '@domain/tasks/taskSummary';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useTaskNavigation } from '@/hooks/tasks/useTaskNavigation';
 import { useToday } from '@/hooks/tasks/useToday';

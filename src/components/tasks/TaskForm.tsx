@@ -3,7 +3,6 @@
 
 import type { ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { canReadConversation } from '@domain/access/conversationAccess';
 import { TASK_RECURRENCES } from '@domain/tasks/task';
@@ -11,6 +10,7 @@ import { taskFieldsSchema, type TaskFields } from '@domain/tasks/taskCallables';
 import { TASK_STATUSES } from '@domain/tasks/taskSummary';
 import { taskTitleSchema } from '@domain/tasks/taskTitle';
 import { showActionMenu, type MenuAction } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';

@@ -3,11 +3,11 @@
 
 import { t as translate } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getConversationKey } from '@domain/conversations/conversation';
 import type { Task } from '@domain/tasks/task';
 import { isTaskOverdue, TASK_STATUSES, type TaskStatus } from '@domain/tasks/taskSummary';
+import { useTranslation } from '@/context/TranslationContext';
 import { canPost, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import type { RecordPages } from '@/hooks/tasks/useRecordPages';
 import { useTaskNavigation } from '@/hooks/tasks/useTaskNavigation';

@@ -3,8 +3,8 @@
 
 import { Suspense, useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { spacing } from '@/theme/tokens';
 import { formatMemberName } from '@/utils/formatNames';

@@ -3,11 +3,11 @@
 
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EMPTY_SOURCE_FIELDS } from '@domain/tasks/recordSource';
 import { getTaskKey, canEditTask, type Task } from '@domain/tasks/task';
 import { isTaskOverdue } from '@domain/tasks/taskSummary';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useRecordSource } from '@/hooks/tasks/useRecordSource';
 import { useTaskNavigation } from '@/hooks/tasks/useTaskNavigation';

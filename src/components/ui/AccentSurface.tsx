@@ -1,10 +1,10 @@
 // ─── AccentSurface ───────────────────────────────────────────────────────────
 // The glowing blue gradient of primary buttons, selected pills and own bubbles.
 
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import { brandColors, radii, shadows } from '@/theme/tokens';
+import { Gradient } from './Gradient';
 
 interface AccentSurfaceProps extends ViewProps {
   /** `iconGradient` is too light as a background for text. */
@@ -12,7 +12,7 @@ interface AccentSurfaceProps extends ViewProps {
 }
 
 export function AccentSurface({ gradient = 'fillGradient', style, ...props }: AccentSurfaceProps): ReactElement {
-  return <LinearGradient {...props} colors={brandColors[gradient]} style={[styles.surface, style]} />;
+  return <Gradient {...props} colors={brandColors[gradient]} style={[styles.surface, style]} />;
 }
 
 const styles = StyleSheet.create({

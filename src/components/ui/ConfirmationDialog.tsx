@@ -2,9 +2,9 @@
 // The dialog that `requestConfirmation` opens.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ConfirmationOptions } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { spacing } from '@/theme/tokens';
 import { Button } from './Button';
 import { DialogFrame } from './DialogFrame';

@@ -2,9 +2,9 @@
 // Shows that the device is offline, or that the backend does not respond, with a retry.
 
 import { use, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { PaneContext } from '@/context/PaneContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useConnectionCheck } from '@/hooks/common/useConnectionCheck';
 import { useOfflineReason } from '@/hooks/common/useIsOnline';
 import { Button } from './Button';

@@ -3,8 +3,8 @@
 
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { Button } from './Button';
 import { GradientBackground } from './GradientBackground';
 import { EmptyState } from './StateViews';

@@ -3,7 +3,7 @@
 
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/context/TranslationContext';
 import type { DateTimeBoxProps } from '@/types/dateTime';
 import { DateTimeBox } from './DateTimeBox';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';

@@ -2,8 +2,8 @@
 // The button below a form that deletes its record after a confirmation.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useAction } from '@/hooks/common/useAction';
 import { Button } from './Button';
 

@@ -2,9 +2,9 @@
 // The label above an input, and its hint or error below it.
 
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isErrorCode } from '@domain/common/errors';
+import { useTranslation } from '@/context/TranslationContext';
 import { spacing } from '@/theme/tokens';
 import { ErrorText } from './ErrorText';
 import { ThemedText } from './ThemedText';

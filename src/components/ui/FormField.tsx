@@ -3,8 +3,8 @@
 
 import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { useTranslation } from '@/context/TranslationContext';
 import { FieldFrame } from './FieldFrame';
 import { IconButton } from './IconButton';
 import { InputBox, type InputBoxProps } from './InputBox';

@@ -27,12 +27,11 @@ interface RowPosition {
 /** One row's part of its group's card. */
 export function GroupedRow({ isFirst, isLast, children }: PropsWithChildren<RowPosition>): ReactElement {
   const { divider } = usePalette();
-  // The border widths are inline, because in a browser the bevel's inline style overrides a style sheet.
   return (
     <GlassCard
       style={[
-        !isFirst && [styles.joinedTop, { borderTopWidth: 0 }],
-        isLast ? styles.lastRow : [styles.joinedBottom, { borderBottomWidth: 1, borderBottomColor: divider }],
+        !isFirst && styles.joinedTop,
+        isLast ? styles.lastRow : [styles.joinedBottom, { borderBottomColor: divider }],
       ]}
     >
       <RowGroupContext value>{children}</RowGroupContext>
@@ -120,7 +119,7 @@ export function GroupedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  joinedTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  joinedBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  joinedTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  joinedBottom: { borderBottomWidth: 1, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   lastRow: { marginBottom: spacing.small },
 });

@@ -4,15 +4,16 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { usePalette } from '@/context/PaletteContext';
+import { DEFAULT_ICON_SIZE } from '@/theme/tokens';
 import type { IconName } from '@/types/icons';
 import { getToneColor, type Tone } from './ThemedText';
 
-interface IconProps {
+export interface IconProps {
   name: IconName;
   size?: number;
   tone?: Tone;
 }
 
-export function Icon({ name, size = 20, tone = 'text' }: IconProps): ReactElement {
+export function Icon({ name, size = DEFAULT_ICON_SIZE, tone = 'text' }: IconProps): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={getToneColor(usePalette(), tone)} />;
 }

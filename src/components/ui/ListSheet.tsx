@@ -2,8 +2,8 @@
 // A sheet or popover of fixed height with a title and a close button, for content that has its own virtualized list.
 
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTranslation } from '@/context/TranslationContext';
 import { spacing } from '@/theme/tokens';
 import { IconButton } from './IconButton';
 import { OverlayPanel, type ClosePanel } from './OverlayPanel';

@@ -3,10 +3,10 @@
 
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/context/PaletteContext';
 import { PaneContext } from '@/context/PaneContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { usePageTitle } from '@/hooks/common/usePageTitle';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';

@@ -2,12 +2,12 @@
 // The empty, loading and error states of a screen or list.
 
 import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { SECOND_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
 import { usePalette } from '@/context/PaletteContext';
 import { SessionContext } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useOfflineReason } from '@/hooks/common/useIsOnline';
 import { isConnectionError, normalizeError } from '@/services/common/normalizeError';
 import { radii, spacing } from '@/theme/tokens';
@@ -15,6 +15,7 @@ import type { IconName } from '@/types/icons';
 import { formatError } from '@/utils/formatError';
 import { AccentSurface } from './AccentSurface';
 import { Button } from './Button';
+import { Deferred } from './Deferred';
 import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
 
@@ -73,7 +74,10 @@ export function Spinner(): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-label={t('common.loading')} color={usePalette().link} />
+      {/* Cached data replaces most spinners before their first frame. */}
+      <Deferred>
+        <ActivityIndicator aria-label={t('common.loading')} color={usePalette().link} />
+      </Deferred>
     </View>
   );
 }

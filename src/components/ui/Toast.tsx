@@ -2,12 +2,12 @@
 // A short notice at the top of the screen, which hides itself.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, type ToastOptions } from '@/context/overlayStore';
 import { usePalette } from '@/context/PaletteContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { createPaperTheme } from '@/theme/paperTheme';
 import { MAX_CONTENT_WIDTH, radii, shadows } from '@/theme/tokens';
 import { Icon } from './Icon';

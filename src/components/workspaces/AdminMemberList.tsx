@@ -2,11 +2,11 @@
 // The searchable list of people with the admin-only fields: role, two-step status and last activity.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MemberSecurityStatus } from '@domain/workspaces/memberSecurityCallables';
 import type { Member } from '@domain/workspaces/workspace';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberSearch } from '@/hooks/people/useMemberSearch';
 import { useMemberSecurity } from '@/hooks/workspaces/useMemberSecurity';
 import { spacing } from '@/theme/tokens';

@@ -3,9 +3,9 @@
 
 import { difference, union, xor } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { matchesNameFilter } from '@domain/common/text';
 import type { ImportPreview, PreviewPerson } from '@domain/imports/importCallables';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { joinTexts } from '@/utils/bidiText';
 import { formatMemberName } from '@/utils/formatNames';

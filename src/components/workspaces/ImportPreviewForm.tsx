@@ -2,11 +2,11 @@
 // An archive's contents, the choice of channels and people, and the start of the import.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ImportPreview } from '@domain/imports/importCallables';
 import { getImportKey, type SlackImport } from '@domain/imports/slackImport';
 import { formatFileSize } from '@domain/media/formatMedia';
+import { useTranslation } from '@/context/TranslationContext';
 import { useImportPreview, useStartImportMutation } from '@/hooks/workspaces/useSlackImports';
 import { spacing } from '@/theme/tokens';
 import { formatDate } from '@/utils/formatDate';

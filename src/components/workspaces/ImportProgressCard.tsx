@@ -2,9 +2,9 @@
 // An import while its archive is uploaded or read, or while it runs.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { SlackImport } from '@domain/imports/slackImport';
 import { formatFileSize } from '@domain/media/formatMedia';
+import { useTranslation } from '@/context/TranslationContext';
 import { useImportCancellation } from '@/hooks/workspaces/useSlackImports';
 import { Button } from '../ui/Button';
 import { MeterBar } from '../ui/MeterBar';

@@ -2,13 +2,13 @@
 // One active invite: its code, expiry, and the actions to share or revoke it.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, Share, StyleSheet, View } from 'react-native';
 import { formatTypedCode } from '@domain/common/typedCodes';
 import type { Invite } from '@domain/workspaces/inviteCallables';
 import { formatInviteLink } from '@domain/workspaces/inviteCode';
 import { requestConfirmation } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { copyToClipboard } from '@/hooks/common/copyToClipboard';
 import { useAction } from '@/hooks/common/useAction';

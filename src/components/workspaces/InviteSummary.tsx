@@ -2,8 +2,8 @@
 // Names the workspace and the inviter of an invite link, or shows the reason that the link is invalid.
 
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { InvitePreview } from '@domain/workspaces/inviteCallables';
+import { useTranslation } from '@/context/TranslationContext';
 import { useInvitePreview } from '@/hooks/workspaces/useInvitePreview';
 import { isConnectionError } from '@/services/common/normalizeError';
 import { formatError } from '@/utils/formatError';

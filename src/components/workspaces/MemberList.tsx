@@ -3,9 +3,9 @@
 
 import { unionBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Member } from '@domain/workspaces/workspace';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberSearch, type MemberScope } from '@/hooks/people/useMemberSearch';
 import { formatMemberDetail } from '@/utils/formatNames';
 import { PresenceAvatar } from '../people/PresenceAvatar';

@@ -2,7 +2,7 @@
 // Lists the data that retention deletes and the data that it keeps.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/context/TranslationContext';
 import { DeletionEffectRow } from '../auth/AccountDeletionNotices';
 import { TitledCard, type TitledCardProps } from '../ui/TitledCard';
 

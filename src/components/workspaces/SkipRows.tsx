@@ -2,8 +2,8 @@
 // The items that an import skips, by reason. In a report, a row opens its items.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SKIP_REASONS, type ImportKey, type SkipCounts, type SkipReason } from '@domain/imports/slackImport';
+import { useTranslation } from '@/context/TranslationContext';
 import { useSkippedItems } from '@/hooks/workspaces/useSlackImports';
 import { FilteredRowList } from '../ui/FilteredRowList';
 import { RowGroupCard } from '../ui/GroupedList';

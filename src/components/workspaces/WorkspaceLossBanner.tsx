@@ -2,8 +2,8 @@
 // Shows the reason that the active workspace became unavailable, until the user dismisses it.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { useTranslation } from '@/context/TranslationContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useAccountWorkspaces } from '@/hooks/workspaces/useAccountWorkspaces';

@@ -2,7 +2,6 @@
 // The table of slash commands: the built-in ones, then those of the conversation's apps.
 
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BUILT_IN_COMMAND_NAMES, parseReminder, parseStatus, type BuiltInCommandName } from '@domain/commands/commands';
 import { DomainError } from '@domain/common/errors';
 import { getConversationKey } from '@domain/conversations/conversation';
@@ -12,6 +11,7 @@ import { getConversationLevel, getDefaultLevel } from '@domain/notifications/pre
 import { parsePollArguments } from '@domain/polls/poll';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useHasPermission, type ConversationListItem } from '@/context/WorkspaceContext';
 import { callFunction } from '@/services/common/requests';
 import { formatDateTime } from '@/utils/formatDate';

@@ -2,9 +2,9 @@
 // Sign-up, email verification, and the change or reset of a password.
 
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { showToast } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import {
   requestPasswordReset,
   resendVerificationEmail,

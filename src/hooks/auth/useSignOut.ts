@@ -2,9 +2,9 @@
 // Signs out after a confirmation that names the unsent messages, or revokes the sessions of other devices.
 
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '@/context/overlayStore';
 import { useServices, useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { isUnsentEntry } from '@/services/outbox/outboxEntry';
 import { useAction, useCallable, useRequest, type CallableMutation, type RequestFunction } from '../common/useAction';
 

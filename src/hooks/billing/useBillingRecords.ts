@@ -5,7 +5,7 @@ import type { Purchase } from '@domain/billing/purchase';
 import type { WorkspaceUsage } from '@domain/billing/usage';
 import { useHasPermission, useWorkspace } from '@/context/WorkspaceContext';
 import { createPurchaseHistorySource, createSubscriptionsSource } from '@/services/billing/billingSources';
-import type { LiveResult } from '@/services/common/liveQueries';
+import type { LiveResult } from '@/services/common/liveResultStore';
 import { createUsageSource } from '@/services/workspaces/workspaceSources';
 import { useLiveQuery } from '../common/useLiveQuery';
 

@@ -1,9 +1,9 @@
 // ─── useCheckout ─────────────────────────────────────────────────────────────
 // Buys and restores products, one operation at a time, and reports each result.
 
-import { useTranslation } from 'react-i18next';
 import { PRODUCTS, type ProductId } from '@domain/billing/products';
 import { requestConfirmation, showToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { listPayments, type EntryOfKind } from '@/services/outbox/outboxEntry';
 import { formatProductName } from '@/utils/formatPurchase';

@@ -1,8 +1,8 @@
 // ─── useUpgradePrompt ────────────────────────────────────────────────────────
 // Opens the Plans screen for an action that a limit interrupted, with or without an explanation first.
 
-import { useTranslation } from 'react-i18next';
 import type { UpgradeReason } from '@domain/billing/upgradeReasons';
+import { useTranslation } from '@/context/TranslationContext';
 import { useHasPermission } from '@/context/WorkspaceContext';
 import { requestConfirmation, showToast } from '@/context/overlayStore';
 import { upgradeRequestStore } from '@/context/upgradeRequestStore';

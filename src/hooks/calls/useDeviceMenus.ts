@@ -1,8 +1,8 @@
 // ─── useDeviceMenus ──────────────────────────────────────────────────────────
 // For each kind of device that can be chosen: the one in use, and the menu that changes it.
 
-import { useTranslation } from 'react-i18next';
 import { showActionMenu } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import type { CallControls } from '@/services/calls/callState';
 import type { IconName } from '@/types/icons';
 import { useCallState } from './useCallState';

@@ -1,10 +1,10 @@
 // ─── useJoinCall ─────────────────────────────────────────────────────────────
 // Starts, joins or returns to a conversation's call, and opens the Call screen.
 
-import { useTranslation } from 'react-i18next';
 import { DomainError } from '@domain/common/errors';
 import { requestConfirmation, showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { hasJoinedCall, isCallInConversation, type CallRequest } from '@/services/calls/callState';
 import { connectivityStore, getOfflineReason } from '@/services/common/connectivity';
 import { useUpgradePrompt } from '../billing/useUpgradePrompt';

@@ -1,11 +1,12 @@
 // ─── useLiveQuery ────────────────────────────────────────────────────────────
-// Subscribes a component to a live source, or to a live list whose limit grows on request.
+// Subscribes a component to live sources, or to a live list whose limit grows on request.
 
-import { skipToken, useQuery, type UseQueryOptions } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { compact } from 'es-toolkit';
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { useSession } from '@/context/ServicesContext';
-import type { DocumentWrite } from '@/services/common/documentWrites';
-import { ACCOUNT_SCOPE, applyOverlay, type LiveResult, type LiveSource } from '@/services/common/liveQueries';
+import { applyOverlay, type LiveSource } from '@/services/common/liveQueries';
+import { getSourceId, type LiveResult } from '@/services/common/liveResultStore';
 import { useQueuedWrites } from '../outbox/useOutboxEntries';
 
 export interface PagedLiveResult<Item> extends LiveResult<Item[]> {
@@ -15,27 +16,41 @@ export interface PagedLiveResult<Item> extends LiveResult<Item[]> {
   loadMore: () => void;
 }
 
-/** Reads the source's result with the queued `writes` applied. react-query keeps the identity of an equal result. */
-export function getLiveQueryOptions<Data>(
-  source: LiveSource<Data> | null,
-  writes: DocumentWrite[],
-): UseQueryOptions<LiveResult<Data>> {
-  const overlay = writes.length > 0 ? source?.overlay : undefined;
-  return {
-    queryKey: source?.key ?? [ACCOUNT_SCOPE],
-    queryFn: skipToken,
-    select: overlay && ((result) => applyOverlay(result, overlay, writes)),
+/** Keeps the listeners of `sources` open. The returned function applies the queued writes to the result of one. */
+function useRetainedSources<Data>(
+  sources: LiveSource<Data>[],
+): (source: LiveSource<Data>, result: LiveResult<Data>) => LiveResult<Data> {
+  const { liveQueries } = useSession();
+  const sourceIds = sources.map(({ key }) => getSourceId(key)).join();
+  const retainSources = useEffectEvent(() => sources.map((source) => liveQueries.retainSource(source)));
+  useEffect(() => {
+    const releases = retainSources();
+    return () => releases.forEach((releaseSource) => releaseSource());
+  }, [sourceIds]);
+  const queuedWrites = useQueuedWrites(sources.flatMap(({ overlay }) => overlay?.path ?? []));
+  return ({ key, overlay }, result) => {
+    const writes = queuedWrites.filter(({ path }) => path === overlay?.path);
+    if (!overlay || writes.length === 0) return result;
+    return liveQueries.results.shareDerivedResult(key, applyOverlay(result, overlay, writes));
   };
 }
 
 /** A source is identified by its key, so it need not be memoized. Null subscribes to nothing. */
 export function useLiveQuery<Data>(source: LiveSource<Data> | null): LiveResult<Data> {
-  const { liveQueries } = useSession();
-  const sourceId = source?.key.join(':');
-  const retainSource = useEffectEvent(() => (source ? liveQueries.retainSource(source) : undefined));
-  useEffect(() => retainSource(), [sourceId]);
-  const writes = useQueuedWrites(source?.overlay?.path);
-  return useQuery(getLiveQueryOptions(source, writes)).data ?? {};
+  const { results } = useSession().liveQueries;
+  const applyQueuedWrites = useRetainedSources(compact([source]));
+  const result = useSyncExternalStore(results.subscribe, () => results.getResult<Data>(source?.key));
+  return source ? applyQueuedWrites(source, result) : result;
+}
+
+/** As `useLiveQuery`, for any number of sources of one kind. The array keeps its identity while its results do. */
+export function useLiveQueries<Data>(sources: LiveSource<Data>[]): LiveResult<Data>[] {
+  const { results } = useSession().liveQueries;
+  const applyQueuedWrites = useRetainedSources(sources);
+  const selectResults = useShallow((selectedSources: LiveSource<Data>[]) =>
+    selectedSources.map((source) => applyQueuedWrites(source, results.getResult(source.key))),
+  );
+  return useSyncExternalStore(results.subscribe, () => selectResults(sources));
 }
 
 /** The key of `createSource`'s result must contain `itemLimit`. The limit resets when the rest of it changes. */
@@ -44,9 +59,9 @@ export function usePagedLiveQuery<Item>(
   initialLimit: number,
   isListed: (item: Item) => boolean = () => true,
 ): PagedLiveResult<Item> {
-  const { queryClient } = useSession();
+  const { liveQueries } = useSession();
   const initialSource = createSource(initialLimit);
-  const listId = initialSource.key.join(':');
+  const listId = getSourceId(initialSource.key);
   const [extension, setExtension] = useState({ listId, itemLimit: initialLimit });
   const itemLimit = extension.listId === listId ? extension.itemLimit : initialLimit;
   const isExtended = itemLimit > initialLimit;
@@ -59,10 +74,7 @@ export function usePagedLiveQuery<Item>(
     if (!hasMore) return;
     // Each listener reads from the start again, so doubling keeps the total reads below twice the loaded items.
     const nextLimit = itemLimit * 2;
-    queryClient.setQueryData<LiveResult<Item[]>>(
-      createSource(nextLimit).key,
-      (cachedResult) => cachedResult ?? { data: result.data },
-    );
+    liveQueries.seedResult(createSource(nextLimit).key, result.data);
     setExtension({ listId, itemLimit: nextLimit });
   };
   const data = result.data?.filter(isListed);

@@ -2,9 +2,9 @@
 // Offers a downloaded version at each return to the app, except during a call. Drafts and the outbox are stored.
 
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { showErrorToast, showToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { hasJoinedCall } from '@/services/calls/callState';
 import { appUpdateStore } from '@/services/common/appUpdates';
 import { startAppUpdate } from '@/services/settings/startAppUpdate';

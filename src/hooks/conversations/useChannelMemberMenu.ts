@@ -1,12 +1,12 @@
 // ─── useChannelMemberMenu ────────────────────────────────────────────────────
 // Handles a tap on a conversation's member: a channel's manager gets a menu, and anyone else the profile card.
 
-import { useTranslation } from 'react-i18next';
 import { canManageChannel } from '@domain/access/conversationAccess';
 import { GENERAL_CHANNEL_ID, type Conversation, type ConversationKey } from '@domain/conversations/conversation';
 import type { Member } from '@domain/workspaces/workspace';
 import { requestConfirmation, showActionMenu, showToast } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { callFunction } from '@/services/common/requests';
 import { useOpenMemberProfile } from '../people/useOpenMemberProfile';

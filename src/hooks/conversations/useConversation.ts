@@ -1,12 +1,9 @@
 // ─── useConversation ─────────────────────────────────────────────────────────
 // Conversations by id. A joined one comes from the list; any other public channel is read on demand.
 
-import { skipToken, useQueries } from '@tanstack/react-query';
 import { uniq } from 'es-toolkit';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import type { ConversationSummary } from '@domain/conversations/conversation';
-import { useSession } from '@/context/ServicesContext';
 import {
   buildUnjoinedItem,
   canPost,
@@ -16,9 +13,8 @@ import {
   useWorkspace,
   type ConversationListItem,
 } from '@/context/WorkspaceContext';
-import type { LiveResult } from '@/services/common/liveQueries';
 import { createPublicSummarySource } from '@/services/conversations/conversationSources';
-import { useLiveQuery } from '../common/useLiveQuery';
+import { useLiveQueries, useLiveQuery } from '../common/useLiveQuery';
 
 interface ConversationLookup {
   conversation: ConversationListItem | undefined;
@@ -71,37 +67,22 @@ export function useReferencedConversations(
   conversations: ConversationListItem[];
   isLoading: boolean;
 } {
-  const { liveQueries } = useSession();
   const workspaceId = useWorkspace().id;
   const { currentMember } = useMemberDirectory();
   const joinedConversations = useConversationList().conversations;
-  const unjoinedIdsText = uniq(referencedIds)
-    .filter((referencedId) => !joinedConversations.some(({ id }) => id === referencedId))
-    .sort()
-    .join();
-  const sources = useMemo(
-    () =>
-      unjoinedIdsText
-        .split(',')
-        .filter(Boolean)
-        .map((conversationId) => createPublicSummarySource({ workspaceId, conversationId }, isLive)),
-    [isLive, unjoinedIdsText, workspaceId],
+  const results = useLiveQueries(
+    uniq(referencedIds)
+      .filter((referencedId) => !joinedConversations.some(({ id }) => id === referencedId))
+      .sort()
+      .map((conversationId) => createPublicSummarySource({ workspaceId, conversationId }, isLive)),
   );
-  useEffect(() => {
-    const releases = sources.map((source) => liveQueries.retainSource(source));
-    return () => releases.forEach((release) => release());
-  }, [liveQueries, sources]);
-  const results = useQueries({
-    queries: sources.map(({ key }) => ({ queryKey: key, queryFn: skipToken })),
-    combine: (queries) => queries.map(({ data }) => data as LiveResult<ConversationSummary | null> | undefined),
-  });
   return useMemo(
     () => ({
       conversations: [
         ...joinedConversations,
-        ...results.flatMap((result) => (result?.data ? buildUnjoinedItem(result.data, currentMember) : [])),
+        ...results.flatMap(({ data }) => (data ? buildUnjoinedItem(data, currentMember) : [])),
       ],
-      isLoading: results.some((result) => result?.data === undefined && !result?.error),
+      isLoading: results.some(({ data, error }) => data === undefined && !error),
     }),
     [currentMember, joinedConversations, results],
   );

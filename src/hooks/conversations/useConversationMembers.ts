@@ -6,7 +6,7 @@ import { canReadConversation } from '@domain/access/conversationAccess';
 import type { CallableInput, CallableResponse } from '@domain/callables';
 import { getConversationKey, type Conversation, type ConversationKey } from '@domain/conversations/conversation';
 import type { Member } from '@domain/workspaces/workspace';
-import type { LiveResult } from '@/services/common/liveQueries';
+import type { LiveResult } from '@/services/common/liveResultStore';
 import { createConversationSource } from '@/services/conversations/conversationSources';
 import { useRequest } from '../common/useAction';
 import { useLiveQuery } from '../common/useLiveQuery';

@@ -1,10 +1,10 @@
 // ─── useLeaveChannel ─────────────────────────────────────────────────────────
 // Leaves a channel after a confirmation.
 
-import { useTranslation } from 'react-i18next';
 import { GENERAL_CHANNEL_ID, getConversationKey } from '@domain/conversations/conversation';
 import { requestConfirmation } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { callFunction } from '@/services/common/requests';
 

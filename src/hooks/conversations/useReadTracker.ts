@@ -3,11 +3,11 @@
 
 import { noop, throttle } from 'es-toolkit';
 import { useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Message, TimelineKey } from '@domain/messages/message';
 import { getMessagePolicy } from '@domain/messages/messageKinds';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import {
   buildMarkUnreadOperation,

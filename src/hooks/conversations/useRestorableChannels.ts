@@ -2,10 +2,10 @@
 // The private channels that the user was the last to leave, and the action that restores one.
 
 import { useQuery, type UseMutationResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import type { RestorableChannel } from '@domain/conversations/conversationCallables';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { callFunction } from '@/services/common/requests';
 import { useAction } from '../common/useAction';

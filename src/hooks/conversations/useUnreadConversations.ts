@@ -1,8 +1,8 @@
 // ─── useUnreadConversations ──────────────────────────────────────────────────
 // The unread conversations of Home, and the navigation between them.
 
-import { useTranslation } from 'react-i18next';
 import { showToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { isListedOnHome, useConversationList, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useHomeSections } from '../home/useHomeLayout';
 import { useNotificationPreferences } from '../notifications/useNotificationPreferences';

@@ -1,10 +1,10 @@
 // ─── useMarkRead ─────────────────────────────────────────────────────────────
 // Marks conversations read from Home, with their notifications and a DM's threads, and offers to undo it.
 
-import { useTranslation } from 'react-i18next';
 import { getConversationKey } from '@domain/conversations/conversation';
 import { showErrorToast, showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { isListedOnHome, useConversationList, useWorkspace } from '@/context/WorkspaceContext';
 import { buildPositionAdvanceWrite, buildPositionResetWrite } from '@/services/conversations/readStates';
 import { buildNotificationWrite } from '@/services/notifications/notificationStore';

@@ -2,8 +2,8 @@
 // The microphone button's handlers. Hold records, release sends, a slide cancels or locks, and a click records hands-free.
 
 import { useLayoutEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { NativePointerEvent, PointerEvent, PressableProps } from 'react-native';
+import { useTranslation } from '@/context/TranslationContext';
 import { unloadAudio } from '@/services/media/audioPlayback';
 import type { VoiceDraft } from '@/services/media/voice/voiceDraft';
 

@@ -3,7 +3,6 @@
 
 import { without } from 'es-toolkit';
 import { useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { parseCommand } from '@domain/commands/commands';
 import { DomainError } from '@domain/common/errors';
@@ -18,6 +17,7 @@ import {
 } from '@domain/messages/message';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { getDraftKey } from '@/services/messages/draftStore';
 import { createTypingPublisher } from '@/services/messages/typingSignals';

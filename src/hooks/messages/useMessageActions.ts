@@ -4,7 +4,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { compact } from 'es-toolkit';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getMessageLocation, type Message, type TimelineKey } from '@domain/messages/message';
 import { getMessagePolicy, isKnownMessageKind } from '@domain/messages/messageKinds';
 import { buildMessageLink } from '@domain/messages/messageLink';
@@ -12,6 +11,7 @@ import { listReactions } from '@domain/reactions/reactions';
 import { requestConfirmation, showActionMenu, type MenuAction, type QuickAction } from '@/context/overlayStore';
 import { showReactionDetails } from '@/context/reactionSheetStore';
 import { useServices, useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { canPost, canPostIn, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import type { ListedMessage } from '@/services/messages/timelineRows';
 import { formatMemberName, formatStoredText } from '@/utils/formatNames';

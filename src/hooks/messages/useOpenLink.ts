@@ -2,11 +2,11 @@
 // Opens a link from a message: the app's own inside the app, any other through the system.
 
 import { CommonActions, useLinkBuilder } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { getAppPath, getSiteName, isMisleadingLabel, isOpenableUrl } from '@domain/messages/linkUrls';
 import { requestConfirmation, showToast } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { copyToClipboard } from '../common/copyToClipboard';
 import { useRootNavigation } from '../common/useRootNavigation';
 

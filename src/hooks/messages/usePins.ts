@@ -1,13 +1,13 @@
 // ─── usePins ─────────────────────────────────────────────────────────────────
 // A conversation's pinned messages, and the actions that pin or unpin one.
 
-import { useTranslation } from 'react-i18next';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import type { Message } from '@domain/messages/message';
 import { showToast, type MenuAction } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import type { LiveResult } from '@/services/common/liveQueries';
+import type { LiveResult } from '@/services/common/liveResultStore';
 import { callFunction } from '@/services/common/requests';
 import { createPinnedIdsSource } from '@/services/messages/pinnedIdsSource';
 import { useCallable, type CallableMutation } from '../common/useAction';

@@ -27,7 +27,7 @@ export function usePollVotes(message: Message<'poll'>): PollVoting {
   const submitOperation = useSubmitOperation();
   const workspaceId = useWorkspace().id;
   const path = getPollVotesPath(getMessageLocation(workspaceId, message));
-  const queuedVote = createDocumentOverlay(path, userId).applyWrites(null, useQueuedWrites(path));
+  const queuedVote = createDocumentOverlay(path, userId).applyWrites(null, useQueuedWrites([path]));
   const [pendingVote, setPendingVote] = useState<{ indexes: number[]; isWritten: boolean } | null>(null);
   const storedIndexes = message.votes[userId] ?? [];
   if (pendingVote?.isWritten && isEqual(pendingVote.indexes, storedIndexes)) setPendingVote(null);

@@ -1,12 +1,12 @@
 // ─── usePreviewFormatter ─────────────────────────────────────────────────────
 // Formats a message's one-line form, or a placeholder when the user has blocked its author.
 
-import { useTranslation } from 'react-i18next';
 import { truncateText } from '@domain/common/text';
 import type { MessagePreview } from '@domain/conversations/conversation';
 import { summarizeFiles } from '@domain/media/fileSummary';
 import type { Message } from '@domain/messages/message';
 import { getPreviewKindFields } from '@domain/messages/messageKinds';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { formatMessagePreview } from '@/utils/formatMessagePreview';
 

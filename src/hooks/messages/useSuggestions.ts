@@ -4,7 +4,6 @@
 
 import { isEqual, sortBy } from 'es-toolkit';
 import { useId, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 import { canMentionEveryone } from '@domain/access/conversationAccess';
 import type { Conversation } from '@domain/conversations/conversation';
@@ -17,6 +16,7 @@ import {
 } from '@domain/messages/mentionSuggestions';
 import type { Member } from '@domain/workspaces/workspace';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import type { IconName } from '@/types/icons';
 import { formatMemberDetail } from '@/utils/formatNames';

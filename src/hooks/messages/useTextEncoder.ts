@@ -4,7 +4,6 @@
 
 import { isEqual, unionBy, uniq } from 'es-toolkit';
 import pTimeout from 'p-timeout';
-import { useTranslation } from 'react-i18next';
 import { canMentionEveryone } from '@domain/access/conversationAccess';
 import { SECOND_MS } from '@domain/common/durations';
 import { DomainError } from '@domain/common/errors';
@@ -31,6 +30,7 @@ import {
 import { getGroupMentionTarget } from '@domain/userGroups/userGroup';
 import { requestConfirmation } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useConversationListStore, useMemberDirectory, useMemberStore } from '@/context/WorkspaceContext';
 import { fetchPublicChannelsByName } from '@/services/conversations/conversationSources';
 import { createNameLookup, formatMemberName } from '@/utils/formatNames';

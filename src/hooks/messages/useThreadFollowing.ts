@@ -1,12 +1,12 @@
 // ─── useThreadFollowing ─────────────────────────────────────────────────────
 // Whether the user follows a thread, their read position, and the action that follows or unfollows it.
 
-import { useTranslation } from 'react-i18next';
 import type { Conversation } from '@domain/conversations/conversation';
 import type { Message } from '@domain/messages/message';
 import { getThreadId, listDefaultFollowerIds, type ThreadKey } from '@domain/threads/thread';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { createThreadReadStateSource } from '@/services/conversations/readStates';
 import type { StoredReadState } from '@/services/conversations/readTracker';
 import { createThreadSource } from '@/services/messages/threadSources';

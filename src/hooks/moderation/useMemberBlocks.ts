@@ -1,11 +1,11 @@
 // ─── useMemberBlocks ─────────────────────────────────────────────────────────
 // The blocks by and of the user, and the operation that blocks or unblocks a member.
 
-import { useTranslation } from 'react-i18next';
 import type { MemberBlock } from '@domain/moderation/memberBlock';
 import { requestConfirmation, showErrorToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
-import type { LiveResult } from '@/services/common/liveQueries';
+import type { LiveResult } from '@/services/common/liveResultStore';
 import {
   buildBlockOperation,
   createIncomingBlockSource,

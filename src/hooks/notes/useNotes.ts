@@ -2,13 +2,13 @@
 // A call's notes and transcript, and the requests that transcribe, summarize and post them.
 
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import type { CallKey } from '@domain/calls/call';
 import type { MeetingNotes, NoteSection, TranscriptSegment } from '@domain/notes/meetingNotes';
 import { SUMMARY_TIMEOUT_MS } from '@domain/notes/notesCallables';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
-import type { LiveResult } from '@/services/common/liveQueries';
+import { useTranslation } from '@/context/TranslationContext';
+import type { LiveResult } from '@/services/common/liveResultStore';
 import { callFunction } from '@/services/common/requests';
 import {
   createMeetingNotesSource,

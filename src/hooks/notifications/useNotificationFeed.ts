@@ -1,8 +1,8 @@
 // ─── useNotificationFeed ─────────────────────────────────────────────────────
 // The user's notifications, grouped by thread and newest first, in pages that all stay live, and their read state.
 
-import { useQueries, type UseMutationResult } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import type { DomainError } from '@domain/common/errors';
 import { getNotificationsPath, type UserNotification } from '@domain/notifications/notification';
 import {
@@ -13,7 +13,6 @@ import {
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
-import type { LiveResult } from '@/services/common/liveQueries';
 import {
   buildNotificationReadOperation,
   createNotificationPageSource,
@@ -22,14 +21,11 @@ import {
   type PageCursor,
 } from '@/services/notifications/notificationStore';
 import { useAction } from '../common/useAction';
-import { getLiveQueryOptions, useLiveQuery } from '../common/useLiveQuery';
-import { useQueuedWrites } from '../outbox/useOutboxEntries';
+import { useLiveQueries, useLiveQuery } from '../common/useLiveQuery';
 import { useSubmitOperation } from '../outbox/useSubmitOperation';
 
 /** A shorter list may not scroll, and so would never request its next page. */
 const MIN_GROUP_COUNT = 12;
-
-type PageResult = LiveResult<UserNotification[]>;
 
 interface NotificationFeed {
   groups: NotificationGroup[];
@@ -41,24 +37,14 @@ interface NotificationFeed {
 
 /** The component must be remounted when `filter` changes. */
 export function useNotificationFeed(filter: NotificationFilter): NotificationFeed {
-  const { liveQueries, queryClient, userId } = useSession();
+  const { liveQueries, userId } = useSession();
   const workspaceId = useWorkspace().id;
   const [endCursors, setEndCursors] = useState<PageCursor[]>([]);
-  const sources = useMemo(
-    () =>
-      [undefined, ...endCursors].map((startCursor, index) =>
-        createNotificationPageSource({ workspaceId, userId }, filter, startCursor, endCursors[index]),
-      ),
-    [endCursors, filter, userId, workspaceId],
+  const pages = useLiveQueries(
+    [undefined, ...endCursors].map((startCursor, index) =>
+      createNotificationPageSource({ workspaceId, userId }, filter, startCursor, endCursors[index]),
+    ),
   );
-  useEffect(() => {
-    const releases = sources.map((source) => liveQueries.retainSource(source));
-    return () => releases.forEach((releaseSource) => releaseSource());
-  }, [liveQueries, sources]);
-  const writes = useQueuedWrites(getNotificationsPath(workspaceId, userId));
-  const pages = useQueries({
-    queries: sources.map((source) => getLiveQueryOptions(source, writes)),
-  }).map(({ data }) => data ?? {});
   const { data: lastPage, error } = pages.at(-1) ?? {};
 
   const loadNextPage = (): void => {
@@ -66,7 +52,7 @@ export function useNotificationFeed(filter: NotificationFilter): NotificationFee
     if (!endCursor) return;
     // A full page gets a fixed end, or a new notification would move its last entry outside every page.
     const { key } = createNotificationPageSource({ workspaceId, userId }, filter, endCursors.at(-1), endCursor);
-    queryClient.setQueryData<PageResult>(key, { data: lastPage });
+    liveQueries.results.setResult(key, { data: lastPage });
     setEndCursors([...endCursors, endCursor]);
   };
   const groups = groupNotifications(pages.flatMap(({ data }) => data ?? []));

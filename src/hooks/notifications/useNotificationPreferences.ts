@@ -10,7 +10,8 @@ import {
 } from '@domain/notifications/preferences';
 import { useSession } from '@/context/ServicesContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
-import { ACCOUNT_SCOPE, type LiveResult } from '@/services/common/liveQueries';
+import { ACCOUNT_SCOPE } from '@/services/common/liveQueries';
+import type { LiveResult } from '@/services/common/liveResultStore';
 import { callFunction } from '@/services/common/requests';
 import { buildPreferencesOperation, createPreferencesSource } from '@/services/notifications/preferenceStore';
 import { useAction } from '../common/useAction';

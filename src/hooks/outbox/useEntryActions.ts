@@ -2,9 +2,9 @@
 // Retries or discards an outbox entry, and shows a failure as a toast.
 
 import { compact } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { requestConfirmation, showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import type { MessageEntry, OutboxEntry } from '@/services/outbox/outboxEntry';
 import { formatStoredText } from '@/utils/formatNames';

@@ -96,13 +96,13 @@ export function useEditedMessage<Value extends Message | null>(message: Value): 
  * In sending order. Omits the entries of another browser tab: they leave the outbox before this tab's listeners have
  * the change, which would show the old value again.
  */
-export function useQueuedWrites(path: string | undefined): DocumentWrite[] {
+export function useQueuedWrites(paths: string[]): DocumentWrite[] {
   return useStore(
     useSession().outbox.store,
     useShallow(({ entries, heldIds }) =>
-      (path === undefined ? [] : entries).flatMap((entry) =>
+      (paths.length === 0 ? [] : entries).flatMap((entry) =>
         entry.kind === 'write' && entry.status === 'pending' && heldIds.includes(entry.id)
-          ? entry.writes.filter((write) => write.path === path)
+          ? entry.writes.filter(({ path }) => paths.includes(path))
           : [],
       ),
     ),

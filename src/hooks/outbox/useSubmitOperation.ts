@@ -1,9 +1,9 @@
 // ─── useSubmitOperation ──────────────────────────────────────────────────────
 // Queues a change in the outbox, and shows whether it is applied or pending.
 
-import { useTranslation } from 'react-i18next';
 import { showToast, type ToastOptions } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import type { Operation } from '@/services/outbox/outboxEntry';
 
 /**

@@ -2,7 +2,6 @@
 // A message's reactions with the user's unconfirmed changes, and the operations on them.
 
 import { uniq } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { getCustomEmojiName } from '@domain/emoji/customEmoji';
 import { getMessageLocation, type Message } from '@domain/messages/message';
@@ -10,6 +9,7 @@ import { hasReacted, listReactions, type Reaction } from '@domain/reactions/reac
 import { showErrorToast, type QuickAction } from '@/context/overlayStore';
 import { showEmojiPicker } from '@/context/reactionSheetStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { applyPendingChanges, getPendingKey } from '@/services/reactions/pendingReactions';
 

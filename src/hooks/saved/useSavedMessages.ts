@@ -3,12 +3,12 @@
 
 import { orderBy } from 'es-toolkit';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DomainError } from '@domain/common/errors';
 import type { MessageKey } from '@domain/messages/message';
 import { getSavedMessageId, MAX_SAVED_MESSAGE_COUNT, type SavedMessage } from '@domain/saved/savedMessage';
 import { showErrorToast, showToast, type MenuAction, type ToastOptions } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { createSavedMessagesSource } from '@/services/saved/savedMessageStore';
 import { useLiveQuery } from '../common/useLiveQuery';

@@ -5,7 +5,7 @@ import type { StoredText } from '@domain/messages/mentions';
 import type { ScheduledMessage } from '@domain/scheduled/scheduledMessage';
 import { useSession } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import type { LiveResult } from '@/services/common/liveQueries';
+import type { LiveResult } from '@/services/common/liveResultStore';
 import {
   buildScheduleDeletionOperation,
   buildScheduleUpdateOperation,

@@ -3,7 +3,6 @@
 
 import { partition, union } from 'es-toolkit';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { foldText, matchesNameFilter } from '@domain/common/text';
 import { EMPTY_SEARCH_FILTERS, searchQuerySchema, type SearchFilters } from '@domain/search/searchCallables';
 import {
@@ -16,6 +15,7 @@ import {
   type SearchScope,
   type TypedFilter,
 } from '@domain/search/typedFilters';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { formatError } from '@/utils/formatError';
 import { useCurrentMinute } from '../common/useCurrentMinute';

@@ -2,10 +2,10 @@
 // The workspace's saved SSO connection, its activation state, and the requests that change them.
 
 import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import type { CallableResponse } from '@domain/callables';
 import { requestConfirmation } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { callFunction } from '@/services/common/requests';
 import { useAction, useCallable, useRequest, type CallableMutation, type RequestFunction } from '../common/useAction';

@@ -3,9 +3,9 @@
 
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { requestConfirmation, showToast } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { fetchPasswordToken, type PasswordCredentials } from '@/services/auth/passwordAuth';
 import { normalizeError } from '@/services/common/normalizeError';
 import { callFunction } from '@/services/common/requests';

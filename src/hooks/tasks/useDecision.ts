@@ -2,10 +2,10 @@
 // Live decisions, the tasks that belong to one, and the requests that change one.
 
 import { sortBy } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import { isDecisionBlocked, type Decision } from '@domain/decisions/decision';
 import type { Task } from '@domain/tasks/task';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { createConversationDecisionsSource, createDecisionSource } from '@/services/tasks/decisionSources';
 import { createSourceTasksSource } from '@/services/tasks/taskStore';

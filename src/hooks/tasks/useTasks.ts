@@ -2,14 +2,14 @@
 // Live tasks, and the requests that change one.
 
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import type { ConversationKey } from '@domain/conversations/conversation';
 import { getTaskKey, type Task, type TaskKey } from '@domain/tasks/task';
 import type { TaskStatus } from '@domain/tasks/taskSummary';
 import { showErrorToast, showToast, type ToastOptions } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
-import type { LiveResult } from '@/services/common/liveQueries';
+import type { LiveResult } from '@/services/common/liveResultStore';
 import {
   buildTaskStatusOperation,
   createConversationTasksSource,
@@ -31,11 +31,11 @@ export function useTask(key: TaskKey): LiveResult<Task | null> {
 
 /** The returned function gives `useTask` a listed task, so that its form opens at once, and offline too. */
 export function useCacheTask(): (task: Task) => void {
-  const { queryClient } = useSession();
-  return (task) =>
-    void queryClient.setQueryData<LiveResult<Task>>(createTaskSource(getTaskKey(task)).key, (result) =>
-      result?.isSynchronized ? result : { data: task },
-    );
+  const { results } = useSession().liveQueries;
+  return (task) => {
+    const { key } = createTaskSource(getTaskKey(task));
+    if (!results.getResult(key).isSynchronized) results.setResult(key, { data: task });
+  };
 }
 
 export function useOwnTasks(filter: TaskFilter): PagedLiveResult<Task> {

@@ -1,19 +1,18 @@
 // ─── useAccountWorkspaces ────────────────────────────────────────────────────
 // All workspaces of the account. A locked one needs a sign-in that this device has not passed.
 
-import { keepPreviousData, skipToken, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { difference, union } from 'es-toolkit';
-import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { LockReason } from '@domain/auth/sessionGrants';
 import type { CallableResponse } from '@domain/callables';
-import type { Workspace } from '@domain/workspaces/workspace';
 import { useSession } from '@/context/ServicesContext';
-import { ACCOUNT_SCOPE, type LiveResult } from '@/services/common/liveQueries';
+import { useTranslation } from '@/context/TranslationContext';
+import { ACCOUNT_SCOPE } from '@/services/common/liveQueries';
 import { callFunction } from '@/services/common/requests';
 import { createWorkspaceSource } from '@/services/workspaces/workspaceSources';
 import { useCurrentUser, useSessionGrants } from '../auth/useCurrentUser';
 import { useSessionState } from '../auth/useSessionState';
+import { useLiveQueries } from '../common/useLiveQuery';
 
 interface AccountWorkspaces {
   /** `label` is the name, or a placeholder while the name is unknown. `lockReason` applies while `isLocked`. */
@@ -26,21 +25,12 @@ const NO_WORKSPACE_IDS: string[] = [];
 
 export function useAccountWorkspaces(): AccountWorkspaces {
   const { t } = useTranslation();
-  const { firebase, liveQueries } = useSession();
+  const { firebase } = useSession();
   const grantedIds = useSessionState((state) => state.workspaceIds ?? NO_WORKSPACE_IDS);
   const workspaceIds = union(useCurrentUser()?.workspaceIds ?? [], grantedIds);
   const lockedIds = difference(workspaceIds, grantedIds);
 
-  useEffect(() => {
-    const releases = grantedIds.map((workspaceId) => liveQueries.retainSource(createWorkspaceSource(workspaceId)));
-    return () => releases.forEach((releaseSource) => releaseSource());
-  }, [liveQueries, grantedIds]);
-  const grantedWorkspaces = useQueries({
-    queries: grantedIds.map((workspaceId) => ({
-      queryKey: createWorkspaceSource(workspaceId).key,
-      queryFn: skipToken,
-    })),
-  }).flatMap(({ data }) => (data as LiveResult<Workspace | null> | undefined)?.data ?? []);
+  const grantedWorkspaces = useLiveQueries(grantedIds.map(createWorkspaceSource)).flatMap(({ data }) => data ?? []);
   // A sign-in can resolve one reason for a lock and leave another.
   const { currentSession } = useSessionGrants();
   const summaryQuery = useQuery({

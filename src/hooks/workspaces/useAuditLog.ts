@@ -2,11 +2,11 @@
 // The filtered audit log of the open workspace, and its download.
 
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import type { AuditFilter } from '@domain/audit/auditCallables';
 import type { AuditEntry } from '@domain/audit/auditEntry';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { saveTextFile } from '@/services/common/saveTextFile';
 import { createAuditEntriesSource, fetchAuditCsv } from '@/services/workspaces/auditLog';

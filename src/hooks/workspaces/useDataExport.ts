@@ -2,14 +2,14 @@
 // The user's export of one scope, and the actions on it.
 
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import type { Reauthentication } from '@domain/auth/reauthentication';
 import type { DataExport, ExportScope } from '@domain/exports/dataExport';
 import { PLAIN_FILE_METADATA } from '@domain/media/attachment';
 import { requestConfirmation } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import type { LiveResult } from '@/services/common/liveQueries';
+import type { LiveResult } from '@/services/common/liveResultStore';
 import { callFunction } from '@/services/common/requests';
 import { saveAttachment } from '@/services/media/saveAttachment';
 import { createExportSource } from '@/services/workspaces/exportSource';

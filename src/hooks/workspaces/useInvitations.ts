@@ -3,13 +3,13 @@
 
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { compact } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import type { CallableResponse } from '@domain/callables';
 import { SECOND_MS } from '@domain/common/durations';
 import type { Invitation } from '@domain/workspaces/inviteCallables';
 import { formatInviteLink } from '@domain/workspaces/inviteCode';
 import { requestConfirmation, showActionMenu, showToast, type MenuAction } from '@/context/overlayStore';
 import { useServices } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { callFunction } from '@/services/common/requests';
 import { copyToClipboard } from '../common/copyToClipboard';

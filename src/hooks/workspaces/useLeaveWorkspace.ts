@@ -2,11 +2,11 @@
 // Leaves the active workspace after a confirmation, or deletes it.
 
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import type { Reauthentication } from '@domain/auth/reauthentication';
 import { DomainError } from '@domain/common/errors';
 import { requestConfirmation, showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberStore, useWorkspace } from '@/context/WorkspaceContext';
 import { callFunction } from '@/services/common/requests';
 import { useAction } from '../common/useAction';

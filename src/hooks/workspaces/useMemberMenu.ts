@@ -1,10 +1,10 @@
 // ─── useMemberMenu ───────────────────────────────────────────────────────────
 // The menu in which an admin changes a member's role, signs them out or removes them.
 
-import { useTranslation } from 'react-i18next';
 import type { Member } from '@domain/workspaces/workspace';
 import { requestConfirmation, showActionMenu, showToast, type MenuAction } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { callFunction } from '@/services/common/requests';
 import { useRootNavigation } from '../common/useRootNavigation';
 import { useOpenMemberProfile } from '../people/useOpenMemberProfile';

@@ -3,10 +3,10 @@
 
 import { useQueries, type UseMutationResult } from '@tanstack/react-query';
 import { chunk } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { MAX_SECURITY_STATUS_COUNT, type MemberSecurityStatus } from '@domain/workspaces/memberSecurityCallables';
 import { requestConfirmation } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { callFunction } from '@/services/common/requests';
 import { useCurrentUser } from '../auth/useCurrentUser';

@@ -3,7 +3,6 @@
 
 import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { orderBy } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { ImportPreview } from '@domain/imports/importCallables';
 import {
@@ -15,8 +14,9 @@ import {
 } from '@domain/imports/slackImport';
 import { requestConfirmation } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import type { LiveResult } from '@/services/common/liveQueries';
+import type { LiveResult } from '@/services/common/liveResultStore';
 import { callFunction } from '@/services/common/requests';
 import { archiveUploadStore, uploadChosenArchive } from '@/services/workspaces/archiveUpload';
 import { createImportsSource, createSkippedItemsSource } from '@/services/workspaces/importSources';

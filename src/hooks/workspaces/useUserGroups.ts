@@ -4,7 +4,7 @@
 import { hasPermission } from '@domain/access/permissions';
 import type { UserGroup } from '@domain/userGroups/userGroup';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
-import type { LiveResult } from '@/services/common/liveQueries';
+import type { LiveResult } from '@/services/common/liveResultStore';
 import { createUserGroupsSource } from '@/services/workspaces/userGroupSource';
 import { useCallable, useRequest, type CallableMutation, type RequestFunction } from '../common/useAction';
 import { useLiveQuery } from '../common/useLiveQuery';

@@ -2,18 +2,16 @@
 // The user's workspaces with their unread mentions, and the menu that switches between them.
 
 import { StackActions } from '@react-navigation/native';
-import { skipToken, useQueries } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { hasPermission } from '@domain/access/permissions';
-import type { UserNotification } from '@domain/notifications/notification';
 import { overlayStore, showActionMenu, type ActionMenuOptions, type MenuAction } from '@/context/overlayStore';
 import { useServices, useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
-import type { LiveResult } from '@/services/common/liveQueries';
 import { createUnreadNotificationsSource } from '@/services/notifications/notificationStore';
 import { joinTexts } from '@/utils/bidiText';
 import { useSessionState } from '../auth/useSessionState';
+import { useLiveQueries } from '../common/useLiveQuery';
 import { useRootNavigation } from '../common/useRootNavigation';
 import { useAccountWorkspaces } from './useAccountWorkspaces';
 
@@ -36,26 +34,18 @@ interface WorkspaceSwitcher {
 
 /** Returns the counts by workspace id. A locked workspace has none, since the rules hide it. */
 export function useOtherMentionCounts(): Record<string, number> {
-  const { liveQueries, userId } = useSession();
+  const { userId } = useSession();
   const activeId = useWorkspace().id;
   const grantedIds = useSessionState((state) => state.workspaceIds);
-  const sources = useMemo(
-    () =>
-      (grantedIds ?? [])
-        .filter((workspaceId) => workspaceId !== activeId)
-        .map((workspaceId) => createUnreadNotificationsSource({ workspaceId, userId })),
-    [activeId, grantedIds, userId],
+  const otherIds = (grantedIds ?? []).filter((workspaceId) => workspaceId !== activeId);
+  const results = useLiveQueries(
+    otherIds.map((workspaceId) => createUnreadNotificationsSource({ workspaceId, userId })),
   );
-  useEffect(() => {
-    const releases = sources.map((source) => liveQueries.retainSource(source));
-    return () => releases.forEach((releaseSource) => releaseSource());
-  }, [liveQueries, sources]);
-  const results = useQueries({ queries: sources.map(({ key }) => ({ queryKey: key, queryFn: skipToken })) });
   return Object.fromEntries(
-    sources.map(({ key: [workspaceId] }, index) => {
-      const notifications = (results[index]?.data as LiveResult<UserNotification[]> | undefined)?.data ?? [];
-      return [workspaceId, notifications.filter(({ type }) => type === 'mention').length];
-    }),
+    otherIds.map((workspaceId, index) => [
+      workspaceId,
+      results[index]?.data?.filter(({ type }) => type === 'mention').length ?? 0,
+    ]),
   );
 }
 

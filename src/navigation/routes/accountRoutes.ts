@@ -6,7 +6,7 @@ import type { RouteTable } from './routeDefinition';
 
 export const accountRoutes = {
   // auth
-  Welcome: { path: 'welcome', access: 'signedOut', component: WelcomeScreen },
+  Welcome: { path: 'welcome', access: 'signedOut', getComponent: () => WelcomeScreen },
   EmailSignIn: {
     path: 'sign-in',
     access: 'signedOut',

@@ -19,7 +19,7 @@ export type RouteDefinition<Name extends RouteName> = {
   /** In the wide layout, fills the main pane instead of its centred column. */
   isFullWidth?: boolean;
 } & (
-  | { component: ComponentType<ScreenProps<Name>> }
+  | { getComponent: () => ComponentType<ScreenProps<Name>> }
   | { selectView: (views: LazyViews) => ComponentType<ScreenProps<Name>> }
 );
 

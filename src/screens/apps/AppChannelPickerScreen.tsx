@@ -2,13 +2,13 @@
 // Adds an app to one of the channels that the admin can read.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppScreenFrame } from '@/components/apps/AppScreenFrame';
 import { ConversationIcon } from '@/components/conversations/ConversationIcon';
 import { FilterInput } from '@/components/ui/FilterInput';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchedRowList } from '@/components/ui/SearchedRowList';
 import { EmptyState } from '@/components/ui/StateViews';
+import { useTranslation } from '@/context/TranslationContext';
 import { useAddAppToChannel } from '@/hooks/apps/useApps';
 import { useAction } from '@/hooks/common/useAction';
 import { useChannelSearch } from '@/hooks/conversations/useChannelSearch';

@@ -2,7 +2,6 @@
 // Adds, changes or removes one of an app's slash commands.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { appCommandSchema, type AppDetails, type AppKey } from '@domain/apps/app';
 import { DomainError } from '@domain/common/errors';
 import { AppScreenFrame } from '@/components/apps/AppScreenFrame';
@@ -10,6 +9,7 @@ import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { ListRow } from '@/components/ui/ListRow';
 import { requestConfirmation } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useGetAppDetails, useRemoveAppCommand, useSetAppCommand } from '@/hooks/apps/useApps';
 import { useAction } from '@/hooks/common/useAction';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';

@@ -3,7 +3,6 @@
 
 import { compact } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AppDetails, AppKey } from '@domain/apps/app';
 import { appNameFieldsSchema } from '@domain/apps/appCallables';
@@ -21,6 +20,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { requestConfirmation, showActionMenu, showToast, type MenuAction } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import {
   useDeleteApp,
   useRemoveAppFromChannel,

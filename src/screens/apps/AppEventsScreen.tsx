@@ -3,7 +3,6 @@
 
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { APP_EVENT_TYPES, appUrlSchema, type AppDetails, type AppKey } from '@domain/apps/app';
 import * as z from '@domain/common/zod';
 import { AppScreenFrame } from '@/components/apps/AppScreenFrame';
@@ -11,6 +10,7 @@ import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { showToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useSetAppEvents } from '@/hooks/apps/useApps';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';

@@ -2,7 +2,6 @@
 // The workspace's apps, and the form that creates one.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { appNameFieldsSchema } from '@domain/apps/appCallables';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
@@ -14,6 +13,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { PendingState } from '@/components/ui/StateViews';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useAppList, useCreateApp } from '@/hooks/apps/useApps';
 import { useSchemaForm, type SchemaForm } from '@/hooks/common/useSchemaForm';

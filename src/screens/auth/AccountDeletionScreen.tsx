@@ -2,7 +2,6 @@
 // Explains what deleting the account does, and deletes it once no workspace depends on the user as its only admin.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   DELETION_CONFIRMATION_TEXT,
   deletionConfirmationSchema,
@@ -16,6 +15,7 @@ import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { PendingState } from '@/components/ui/StateViews';
 import { showToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useAccountDeletionPreview, useDeleteAccount } from '@/hooks/auth/useAccountDeletion';
 import { useReauthentication } from '@/hooks/auth/useReauthentication';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';

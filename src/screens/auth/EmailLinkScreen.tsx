@@ -2,7 +2,6 @@
 // The page that the links in Firebase's emails open: it sets a new password, or confirms an email.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as z from '@domain/common/zod';
 import { MIN_PASSWORD_LENGTH, newPasswordSchema } from '@domain/auth/user';
 import { PasswordField } from '@/components/auth/CredentialFields';
@@ -10,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { EmptyState, PendingState } from '@/components/ui/StateViews';
+import { useTranslation } from '@/context/TranslationContext';
 import { useConfirmationLink, useResetLink } from '@/hooks/auth/useEmailLink';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';

@@ -2,7 +2,6 @@
 // Signs in with an email and a password.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as z from '@domain/common/zod';
 import { currentPasswordSchema, emailSchema } from '@domain/auth/user';
 import { EmailField, PasswordField } from '@/components/auth/CredentialFields';
@@ -10,6 +9,7 @@ import { SsoRequiredCard } from '@/components/sso/SsoRequiredCard';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
+import { useTranslation } from '@/context/TranslationContext';
 import { useEmailSignIn, type SsoRefusal } from '@/hooks/auth/useEmailSignIn';
 import { useAction } from '@/hooks/common/useAction';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';

@@ -2,7 +2,6 @@
 // Shows whether the email is verified, and sends the link again.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as z from '@domain/common/zod';
 import { currentPasswordSchema } from '@domain/auth/user';
 import { PasswordField } from '@/components/auth/CredentialFields';
@@ -10,6 +9,7 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { showToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { usePasswordRequests } from '@/hooks/auth/usePasswordRequests';
 import { useCurrentUser, useEmailVerificationRefresh } from '@/hooks/auth/useCurrentUser';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';

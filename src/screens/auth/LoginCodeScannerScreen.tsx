@@ -3,7 +3,6 @@
 
 import { useMutation } from '@tanstack/react-query';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { parseLoginQrText } from '@domain/auth/loginCode';
 import { QrCamera } from '@/components/auth/QrCamera';
@@ -11,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { ThemedText } from '@/components/ui/ThemedText';
+import { useTranslation } from '@/context/TranslationContext';
 import { useExchangeLoginCode } from '@/hooks/auth/useLoginCode';
 import { useSignInCompletion } from '@/hooks/auth/useSignInCompletion';
 import { describeDevice } from '@/services/auth/deviceDescription';

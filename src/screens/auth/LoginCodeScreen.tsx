@@ -2,7 +2,6 @@
 // Shows a login code, and then the device that signed in with it.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatLoginQrText, LOGIN_CODE_LIFETIME_MS } from '@domain/auth/loginCode';
 import type { SessionGrants } from '@domain/auth/sessionGrants';
@@ -16,6 +15,7 @@ import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { TitledCard } from '@/components/ui/TitledCard';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useSessionGrants } from '@/hooks/auth/useCurrentUser';
 import { useLoginCode } from '@/hooks/auth/useLoginCode';
 import { useRevokeSessionMutation } from '@/hooks/auth/useSignOut';

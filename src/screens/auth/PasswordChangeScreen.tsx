@@ -2,7 +2,6 @@
 // Replaces the password after a re-authentication.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { securityCallables } from '@domain/auth/securityCallables';
 import { MIN_PASSWORD_LENGTH } from '@domain/auth/user';
 import { PasswordField } from '@/components/auth/CredentialFields';
@@ -10,6 +9,7 @@ import { ReauthenticationFields } from '@/components/auth/ReauthenticationFields
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { showToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useChangePassword } from '@/hooks/auth/usePasswordRequests';
 import { useReauthentication } from '@/hooks/auth/useReauthentication';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';

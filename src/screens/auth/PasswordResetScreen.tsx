@@ -2,7 +2,6 @@
 // Requests the email with a link to choose a new password.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { emailSchema } from '@domain/auth/user';
 import * as z from '@domain/common/zod';
 import { EmailField } from '@/components/auth/CredentialFields';
@@ -11,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { EmptyState } from '@/components/ui/StateViews';
+import { useTranslation } from '@/context/TranslationContext';
 import { usePasswordRequests } from '@/hooks/auth/usePasswordRequests';
 import { useAction } from '@/hooks/common/useAction';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';

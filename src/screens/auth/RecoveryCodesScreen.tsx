@@ -2,7 +2,6 @@
 // Replaces the recovery codes, and shows the new set once.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ReauthenticationCard } from '@/components/auth/ReauthenticationCard';
 import { RecoveryCodesCard } from '@/components/auth/RecoveryCodesCard';
 import { TwoStepGate } from '@/components/auth/TwoStepGate';
@@ -10,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { PendingState } from '@/components/ui/StateViews';
 import { TitledCard } from '@/components/ui/TitledCard';
+import { useTranslation } from '@/context/TranslationContext';
 import { useRecoveryCodes } from '@/hooks/auth/useTwoStep';
 import { useAction } from '@/hooks/common/useAction';
 

@@ -2,7 +2,6 @@
 // Two-step verification, the password, the biometric lock and the signed-in devices.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { canManageAccount, type SessionGrants } from '@domain/auth/sessionGrants';
 import { RECOVERY_CODE_COUNT } from '@domain/auth/twoStep';
@@ -16,6 +15,7 @@ import { PendingState } from '@/components/ui/StateViews';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { requestConfirmation } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useCurrentUser, useSessionGrants } from '@/hooks/auth/useCurrentUser';
 import { useIsAppLockEnabled } from '@/hooks/auth/useIsAppLocked';
 import { useRevokeAccountSessions } from '@/hooks/auth/useSignOut';

@@ -2,13 +2,13 @@
 // Creates an account and signs in to it.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as z from '@domain/common/zod';
 import { displayNameSchema, emailSchema, MIN_PASSWORD_LENGTH, newPasswordSchema } from '@domain/auth/user';
 import { EmailField, PasswordField } from '@/components/auth/CredentialFields';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
+import { useTranslation } from '@/context/TranslationContext';
 import { usePasswordRequests } from '@/hooks/auth/usePasswordRequests';
 import { useSignInCompletion } from '@/hooks/auth/useSignInCompletion';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';

@@ -2,11 +2,11 @@
 // Turns two-step verification off after a re-authentication.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ReauthenticationCard } from '@/components/auth/ReauthenticationCard';
 import { TwoStepGate } from '@/components/auth/TwoStepGate';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { showToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useDisableTwoStep } from '@/hooks/auth/useTwoStep';
 import type { ScreenProps } from '@/types/navigation';
 

@@ -2,7 +2,6 @@
 // The second step of a sign-in: an authenticator code or a recovery code.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { recoveryCodeSchema, totpCodeSchema } from '@domain/auth/twoStep';
 import * as z from '@domain/common/zod';
@@ -13,6 +12,7 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { EmptyState } from '@/components/ui/StateViews';
+import { useTranslation } from '@/context/TranslationContext';
 import { useSignInCompletion } from '@/hooks/auth/useSignInCompletion';
 import { useCompleteSecondStep } from '@/hooks/auth/useTwoStep';
 import { useRemainingSeconds } from '@/hooks/common/useRemainingSeconds';

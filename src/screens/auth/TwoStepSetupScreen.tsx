@@ -2,7 +2,6 @@
 // After a re-authentication, connects an authenticator app, verifies its first code, and shows the recovery codes once.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, Platform, StyleSheet, View } from 'react-native';
 import { securityCallables } from '@domain/auth/securityCallables';
 import type { CallableResponse } from '@domain/callables';
@@ -17,6 +16,7 @@ import { FormCard } from '@/components/ui/FormCard';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { showToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useTwoStepSetup } from '@/hooks/auth/useTwoStep';
 import { copyToClipboard } from '@/hooks/common/copyToClipboard';

@@ -2,7 +2,6 @@
 // The first screen of a signed-out user: the ways to sign in.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, Image } from 'react-native';
 import { OperatorLinkFooter } from '@/components/settings/OperatorLinks';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +10,7 @@ import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { InviteSummary } from '@/components/workspaces/InviteSummary';
+import { useTranslation } from '@/context/TranslationContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { useIsWideLayout } from '@/hooks/common/useLayout';
 import { usePendingInvite } from '@/hooks/workspaces/useInvitePreview';

@@ -4,7 +4,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { partition } from 'es-toolkit';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { isActiveSubscription } from '@domain/billing/computeEntitlements';
@@ -25,6 +24,7 @@ import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { PendingState } from '@/components/ui/StateViews';
 import { ThemedText } from '@/components/ui/ThemedText';
+import { useTranslation } from '@/context/TranslationContext';
 import { upgradeRequestStore } from '@/context/upgradeRequestStore';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { usePurchaseHistory, useSubscriptions, useUsage } from '@/hooks/billing/useBillingRecords';

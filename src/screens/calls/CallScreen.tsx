@@ -3,7 +3,6 @@
 
 import { StackActions } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getConversationKey } from '@domain/conversations/conversation';
 import { CallButtons } from '@/components/calls/CallButtons';
@@ -19,6 +18,7 @@ import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { EmptyState } from '@/components/ui/StateViews';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useJoinCall } from '@/hooks/calls/useJoinCall';
 import { useIsScreenInLayout } from '@/hooks/common/useLayout';

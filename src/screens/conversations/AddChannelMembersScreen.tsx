@@ -2,10 +2,10 @@
 // Adds people from the workspace to a channel.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { MemberPicker } from '@/components/workspaces/MemberPicker';
+import { useTranslation } from '@/context/TranslationContext';
 import { useAddChannelMembersMutation } from '@/hooks/conversations/useConversationChanges';
 import { useConversationMembers } from '@/hooks/conversations/useConversationMembers';
 import { useActiveMemberCount } from '@/hooks/people/useMemberSearch';

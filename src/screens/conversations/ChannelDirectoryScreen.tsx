@@ -3,7 +3,6 @@
 
 import { sortBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { canCreateChannels } from '@domain/access/conversationAccess';
 import { matchesNameFilter } from '@domain/common/text';
 import { getConversationKey } from '@domain/conversations/conversation';
@@ -17,6 +16,7 @@ import { SearchedRowList } from '@/components/ui/SearchedRowList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { EmptyState } from '@/components/ui/StateViews';
 import { ThemedText } from '@/components/ui/ThemedText';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory, useWorkspace, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useChannelSearch } from '@/hooks/conversations/useChannelSearch';
 import { useRestorableChannels } from '@/hooks/conversations/useRestorableChannels';

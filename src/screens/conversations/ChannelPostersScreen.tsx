@@ -3,11 +3,11 @@
 
 import { intersection } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { PendingState } from '@/components/ui/StateViews';
 import { MemberPicker } from '@/components/workspaces/MemberPicker';
+import { useTranslation } from '@/context/TranslationContext';
 import { useSetChannelPolicyMutation } from '@/hooks/conversations/useConversationChanges';
 import { useConversationMembers } from '@/hooks/conversations/useConversationMembers';
 import type { ScreenProps } from '@/types/navigation';

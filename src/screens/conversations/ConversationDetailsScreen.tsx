@@ -2,7 +2,6 @@
 // A conversation's members and settings.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getConversationKey } from '@domain/conversations/conversation';
 import { DEFAULT_RETENTION_POLICY, getRetentionPeriod } from '@domain/retention/retentionPolicy';
 import { ChannelSettings } from '@/components/conversations/ChannelSettings';
@@ -15,6 +14,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { TitledCard } from '@/components/ui/TitledCard';
+import { useTranslation } from '@/context/TranslationContext';
 import { isListedOnHome, useWorkspace, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useSaveFavorite } from '@/hooks/conversations/useConversationChanges';

@@ -2,11 +2,11 @@
 // The people in a conversation.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { PendingState } from '@/components/ui/StateViews';
 import { MemberList } from '@/components/workspaces/MemberList';
+import { useTranslation } from '@/context/TranslationContext';
 import { useChannelMemberMenu } from '@/hooks/conversations/useChannelMemberMenu';
 import { useConversationMembers } from '@/hooks/conversations/useConversationMembers';
 import type { ScreenProps } from '@/types/navigation';

@@ -2,7 +2,6 @@
 // A channel or DM. It opens at the linked message, else at the first unread one, else at the newest.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OngoingCallBanner } from '@/components/calls/OngoingCallBanner';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { ConversationHeader } from '@/components/conversations/ConversationHeader';
@@ -13,6 +12,7 @@ import { TimelinePane } from '@/components/messages/TimelinePane';
 import { ConversationDecisionList } from '@/components/tasks/DecisionList';
 import { ConversationTaskList } from '@/components/tasks/TaskList';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { useTranslation } from '@/context/TranslationContext';
 import { getReadPosition, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';

@@ -2,10 +2,10 @@
 // Creates a public or private channel.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChannelDetailsForm } from '@/components/conversations/ChannelDetailsForm';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useCreateChannel, useCreatedConversationRedirect } from '@/hooks/conversations/useConversationChanges';
 

@@ -2,9 +2,9 @@
 // Opens the DM with one person, a group, or oneself.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { MemberPicker } from '@/components/workspaces/MemberPicker';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import {
   useCreatedConversationRedirect,

@@ -5,7 +5,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { sumBy, union } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { HomeConversationList } from '@/components/home/HomeConversationList';
 import { HomeViewContent, useHomeViews, type HomeView } from '@/components/home/homeViews';
@@ -20,6 +19,7 @@ import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { EmptyState } from '@/components/ui/StateViews';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { WorkspaceLossBanner } from '@/components/workspaces/WorkspaceLossBanner';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useIsWideLayout } from '@/hooks/common/useLayout';
 import { useHomeOptionsMenu } from '@/hooks/home/useHomeMenus';

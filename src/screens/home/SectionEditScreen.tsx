@@ -3,12 +3,12 @@
 
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { sectionFormSchema } from '@domain/home/homeLayout';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { EmptyState, PendingState } from '@/components/ui/StateViews';
+import { useTranslation } from '@/context/TranslationContext';
 import { useConversationList } from '@/context/WorkspaceContext';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';

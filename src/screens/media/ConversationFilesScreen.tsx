@@ -2,10 +2,10 @@
 // Every file that has been shared in a conversation.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { FilteredFileList } from '@/components/media/ConversationFileList';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { useTranslation } from '@/context/TranslationContext';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import type { ScreenProps } from '@/types/navigation';

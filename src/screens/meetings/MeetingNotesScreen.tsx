@@ -3,7 +3,6 @@
 
 import { useState, useEffect, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { isUserInCall, type CallKey } from '@domain/calls/call';
 import { DomainError } from '@domain/common/errors';
 import * as z from '@domain/common/zod';
@@ -23,6 +22,7 @@ import { InputBox } from '@/components/ui/InputBox';
 import { ErrorState } from '@/components/ui/StateViews';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { canPost, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useCall } from '@/hooks/calls/useCall';
 import { useCallState } from '@/hooks/calls/useCallState';

@@ -2,7 +2,6 @@
 // Sends a copy of a message to conversations and people, with an optional comment.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { MessageKey } from '@domain/messages/message';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
@@ -16,6 +15,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SearchedRowList } from '@/components/ui/SearchedRowList';
 import { EmptyState } from '@/components/ui/StateViews';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
+import { useTranslation } from '@/context/TranslationContext';
 import { canPostIn, useConversationList } from '@/context/WorkspaceContext';
 import { useConversationTargets, type ConversationTarget } from '@/hooks/conversations/useConversationTargets';
 import { useForwarding } from '@/hooks/messages/useForwarding';

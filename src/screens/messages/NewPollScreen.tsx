@@ -4,7 +4,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { isErrorCode } from '@domain/common/errors';
 import { MAX_POLL_OPTION_COUNT, MIN_POLL_OPTION_COUNT, pollSchema } from '@domain/polls/poll';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
@@ -14,6 +13,7 @@ import { ErrorText } from '@/components/ui/ErrorText';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useTranslation } from '@/context/TranslationContext';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';

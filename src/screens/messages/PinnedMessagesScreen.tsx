@@ -2,13 +2,13 @@
 // A conversation's pinned messages, latest pin first.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getConversationKey } from '@domain/conversations/conversation';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { MessageCard } from '@/components/messages/MessageCard';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { useTranslation } from '@/context/TranslationContext';
 import { canPostIn, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { usePinnedMessageIds, useSetMessagePinnedMutation } from '@/hooks/messages/usePins';

@@ -2,7 +2,6 @@
 // A message with its replies and a composer. It opens at the linked reply, else at the first unread one.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { TimelinePane } from '@/components/messages/TimelinePane';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { EmptyState } from '@/components/ui/StateViews';
+import { useTranslation } from '@/context/TranslationContext';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';
 import { useLiveMessage } from '@/hooks/messages/useLiveMessage';

@@ -2,13 +2,13 @@
 // The people whom the user has blocked in the active workspace.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { MemberBlock } from '@domain/moderation/memberBlock';
 import { ProfileAvatarButton } from '@/components/people/ProfileAvatarButton';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ListRow } from '@/components/ui/ListRow';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useBlockControl, useMemberBlocks } from '@/hooks/moderation/useMemberBlocks';
 import { formatDate } from '@/utils/formatDate';

@@ -4,7 +4,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { CallableInput } from '@domain/callables';
 import { GENERAL_CHANNEL_ID } from '@domain/conversations/conversation';
@@ -18,6 +17,7 @@ import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { RadioPills } from '@/components/ui/RadioPills';
 import { EmptyState } from '@/components/ui/StateViews';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';

@@ -2,11 +2,11 @@
 // The workspace's open and closed reports, for its admins.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ReportCard } from '@/components/moderation/ReportCard';
 import { CardList } from '@/components/ui/CardList';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FilterPills } from '@/components/ui/FilterPills';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useReports } from '@/hooks/moderation/useReports';
 import { REPORT_STATUSES, type ReportStatus } from '@/services/moderation/reportsSource';

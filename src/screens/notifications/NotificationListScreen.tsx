@@ -2,7 +2,6 @@
 // The Notifications tab: the user's notifications, newest first.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getNotificationTarget } from '@domain/notifications/notification';
 import {
   getLeadingNotification,
@@ -17,6 +16,7 @@ import { CardList } from '@/components/ui/CardList';
 import { FilterPills } from '@/components/ui/FilterPills';
 import { IconButton } from '@/components/ui/IconButton';
 import { TabScreen } from '@/components/ui/TabScreen';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import {

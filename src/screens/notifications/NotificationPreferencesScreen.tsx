@@ -2,7 +2,6 @@
 // The user's notification types in the active workspace, and the times at which pushes are suppressed.
 
 import { useSyncExternalStore, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/common/durations';
 import * as z from '@domain/common/zod';
@@ -31,6 +30,7 @@ import { PendingState } from '@/components/ui/StateViews';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { showActionMenu, showToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useConversationList, useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useCurrentUser, useEmailVerificationRefresh } from '@/hooks/auth/useCurrentUser';
 import { useEditForm } from '@/hooks/common/useEditForm';

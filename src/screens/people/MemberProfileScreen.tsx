@@ -2,7 +2,6 @@
 // A person's profile card, and the contact actions.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { Member } from '@domain/workspaces/workspace';
 import { MemberProfileCard } from '@/components/people/MemberProfileCard';
@@ -12,6 +11,7 @@ import { RowGroupCard } from '@/components/ui/GroupedList';
 import { ListRow } from '@/components/ui/ListRow';
 import { EmptyState } from '@/components/ui/StateViews';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useHasPermission, useMemberDirectory } from '@/context/WorkspaceContext';
 import { useJoinCall } from '@/hooks/calls/useJoinCall';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';

@@ -3,7 +3,6 @@
 
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { STATUS_EMOJIS, type CustomStatus } from '@domain/people/memberProfile';
 import {
@@ -20,6 +19,7 @@ import { FieldFrame } from '@/components/ui/FieldFrame';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { RadioPills } from '@/components/ui/RadioPills';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';

@@ -2,11 +2,11 @@
 // Sets, changes or cancels the reminder about a message.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { MessageGate } from '@/components/messages/MessageGate';
 import { ReminderChoices } from '@/components/saved/ReminderChoices';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { useTranslation } from '@/context/TranslationContext';
 import type { ScreenProps } from '@/types/navigation';
 
 export function ReminderEditScreen({ navigation, route: { params } }: ScreenProps<'ReminderEdit'>): ReactElement {

@@ -2,7 +2,6 @@
 // The list of the user's scheduled messages, and the form that changes one's text and time.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as z from '@domain/common/zod';
 import { captionSchema, messageTextSchema } from '@domain/messages/message';
 import { reminderFormSchema } from '@domain/saved/reminderTime';
@@ -14,6 +13,7 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { EmptyState, PendingState } from '@/components/ui/StateViews';
+import { useTranslation } from '@/context/TranslationContext';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';

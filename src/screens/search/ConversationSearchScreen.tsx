@@ -2,10 +2,10 @@
 // Search that starts within one conversation, opened from its header.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConversationGate } from '@/components/conversations/ConversationGate';
 import { SearchPanel } from '@/components/search/SearchPanel';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { useTranslation } from '@/context/TranslationContext';
 import { useIsScreenVisible } from '@/hooks/common/useLayout';
 import type { ScreenProps } from '@/types/navigation';
 

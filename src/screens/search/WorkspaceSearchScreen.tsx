@@ -4,9 +4,9 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SearchPanel } from '@/components/search/SearchPanel';
 import { TabScreen } from '@/components/ui/TabScreen';
+import { useTranslation } from '@/context/TranslationContext';
 import { useIsScreenVisible } from '@/hooks/common/useLayout';
 import type { TabParams } from '@/types/navigation';
 

@@ -1,9 +1,9 @@
 // ─── ConfigurationErrorScreen ────────────────────────────────────────────────
 // Replaces the app in a build whose variables are incomplete, and names them.
 
+import { useTranslation } from '@/context/TranslationContext';
 import '@/i18n';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GradientBackground } from '@/components/ui/GradientBackground';
 import { EmptyState } from '@/components/ui/StateViews';
 import { ThemeRoot } from '@/components/ui/ThemeRoot';

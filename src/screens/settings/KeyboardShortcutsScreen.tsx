@@ -2,7 +2,6 @@
 // Lists the browser's keyboard shortcuts, with the key names of the user's system.
 
 import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { GlassCard } from '@/components/ui/GlassCard';
@@ -11,6 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { KEY_BINDINGS } from '@/config/keyBindings';
+import { useTranslation } from '@/context/TranslationContext';
 import { radii, spacing } from '@/theme/tokens';
 import { listKeyLabels } from '@/utils/formatKeyBinding';
 

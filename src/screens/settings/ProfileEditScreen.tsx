@@ -2,7 +2,6 @@
 // Changes the user's profile.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { displayNameSchema } from '@domain/auth/user';
 import * as z from '@domain/common/zod';
@@ -15,6 +14,7 @@ import { ThemedText } from '@/components/ui/ThemedText';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useUserRename } from '@/hooks/auth/useCurrentUser';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';

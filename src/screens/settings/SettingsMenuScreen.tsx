@@ -2,7 +2,6 @@
 // The user's profile, the entries to all settings, and sign-out.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { hasPermission } from '@domain/access/permissions';
 import { OwnStatusRow } from '@/components/people/OwnStatusRow';
@@ -12,6 +11,7 @@ import { RowGroupCard } from '@/components/ui/GroupedList';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useCurrentUser, useEmailVerificationRefresh } from '@/hooks/auth/useCurrentUser';
 import { useSignOut } from '@/hooks/auth/useSignOut';

@@ -3,7 +3,6 @@
 
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AccentSurface } from '@/components/ui/AccentSurface';
@@ -17,6 +16,7 @@ import { ThemedText } from '@/components/ui/ThemedText';
 import { Touchable } from '@/components/ui/Touchable';
 import { showErrorToast } from '@/context/overlayStore';
 import { usePalette } from '@/context/PaletteContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { appearanceStore, saveAppearance } from '@/services/settings/appearanceStore';
 import { BACKGROUND_NAMES, palettesByBackground, type BackgroundName } from '@/theme/backgrounds';
 import { COLOR_MODES } from '@/theme/palettes';

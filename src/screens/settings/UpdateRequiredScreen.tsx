@@ -3,9 +3,9 @@
 
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/StateViews';
+import { useTranslation } from '@/context/TranslationContext';
 import { startAppUpdate } from '@/services/settings/startAppUpdate';
 
 export function UpdateRequiredScreen(): ReactElement {

@@ -2,7 +2,6 @@
 // Lets an admin connect the workspace to an identity provider, change that connection, or turn it off.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { SsoSetup } from '@domain/sso/ssoConnection';
 import { OutsideDomainMembers } from '@/components/sso/OutsideDomainMembers';
 import { SsoActivationSteps } from '@/components/sso/SsoActivationSteps';
@@ -13,6 +12,7 @@ import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { PendingState } from '@/components/ui/StateViews';
 import { TitledCard } from '@/components/ui/TitledCard';
 import { requestConfirmation } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useDisableSsoMutation, useSsoSetup } from '@/hooks/sso/useSsoSetup';
 

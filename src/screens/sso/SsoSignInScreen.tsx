@@ -2,7 +2,6 @@
 // Asks for the workspace domain and signs in at its identity provider.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as z from '@domain/common/zod';
 import { ssoDomainSchema } from '@domain/sso/ssoConnection';
 import { inviteCallables } from '@domain/workspaces/inviteCallables';
@@ -12,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
+import { useTranslation } from '@/context/TranslationContext';
 import { useAction } from '@/hooks/common/useAction';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { useSsoSignIn, type PendingExchange } from '@/hooks/sso/useSsoSignIn';

@@ -4,7 +4,6 @@
 
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { User } from '@domain/auth/user';
 import { PasswordProofForm } from '@/components/sso/PasswordProofForm';
 import { Button } from '@/components/ui/Button';
@@ -12,6 +11,7 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { TitledCard } from '@/components/ui/TitledCard';
+import { useTranslation } from '@/context/TranslationContext';
 import { useCurrentUser, useSessionGrants } from '@/hooks/auth/useCurrentUser';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useWorkspaceSignIn, type SignInTarget } from '@/hooks/sso/useWorkspaceSignIn';

@@ -2,7 +2,6 @@
 // A decision with its source, its discussion, its tasks, and the decisions before and after it.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { canEditDecision, getDecisionKey, isDecisionBlocked, type Decision } from '@domain/decisions/decision';
 import { getRecordSource } from '@domain/tasks/recordSource';
@@ -21,6 +20,7 @@ import { rowStyles } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
+import { useTranslation } from '@/context/TranslationContext';
 import { canPost, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useConversationTitle } from '@/hooks/conversations/useConversationTitle';

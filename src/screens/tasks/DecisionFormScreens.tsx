@@ -3,7 +3,6 @@
 
 import { pick } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DomainError } from '@domain/common/errors';
 import { buildStatement } from '@domain/decisions/decision';
 import type { DecisionFields } from '@domain/decisions/decisionCallables';
@@ -14,6 +13,7 @@ import { DecisionGate } from '@/components/tasks/DecisionGate';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { ErrorState, PendingState } from '@/components/ui/StateViews';
 import { showToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import type { ConversationListItem } from '@/context/WorkspaceContext';
 import { useCall } from '@/hooks/calls/useCall';
 import { useCreateDecision, useUpdateDecision } from '@/hooks/tasks/useDecision';

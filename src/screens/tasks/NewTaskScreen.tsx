@@ -4,7 +4,6 @@
 import { pick } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getLineSourceId } from '@domain/meetings/meetingLines';
 import type { Message, MessageKey } from '@domain/messages/message';
 import { RECAP_SOURCE_ID } from '@domain/notes/meetingNotes';
@@ -16,6 +15,7 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { PendingState } from '@/components/ui/StateViews';
 import { showToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { canPost, useMemberDirectory, type ConversationListItem } from '@/context/WorkspaceContext';
 import { useCall } from '@/hooks/calls/useCall';
 import { usePrefilledTitle, useProvidedTitle, useSuggestedFields } from '@/hooks/tasks/usePrefilledFields';

@@ -2,7 +2,6 @@
 // A stored task, which follows other people's changes: its form, or for its other readers its details.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { canEditTask, getTaskKey, type Task } from '@domain/tasks/task';
 import { isTaskOverdue } from '@domain/tasks/taskSummary';
@@ -14,6 +13,7 @@ import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { TitledCard } from '@/components/ui/TitledCard';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useTaskNotificationReader } from '@/hooks/tasks/useTaskNotificationReader';
 import { useDeleteTask, useTask, useUpdateTask } from '@/hooks/tasks/useTasks';

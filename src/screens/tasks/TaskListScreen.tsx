@@ -2,13 +2,13 @@
 // The Tasks tab: the tasks that the user owns or has assigned, and the team's.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OwnTaskList, TeamTaskList } from '@/components/tasks/TaskList';
 import { OwnerSheet } from '@/components/tasks/TaskOwnerField';
 import { FilterPills } from '@/components/ui/FilterPills';
 import { IconButton } from '@/components/ui/IconButton';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { TabScreen } from '@/components/ui/TabScreen';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useTaskNavigation } from '@/hooks/tasks/useTaskNavigation';
 import { formatMemberName } from '@/utils/formatNames';

@@ -3,7 +3,6 @@
 
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, StyleSheet } from 'react-native';
 import type { AuditFilter } from '@domain/audit/auditCallables';
 import { AUDIT_CATEGORIES, type AuditCategory, type AuditEntry } from '@domain/audit/auditEntry';
@@ -20,6 +19,7 @@ import { rowStyles } from '@/components/ui/ListRow';
 import { ListSheet } from '@/components/ui/ListSheet';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { MemberList } from '@/components/workspaces/MemberList';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useAuditLog } from '@/hooks/workspaces/useAuditLog';
 import { spacing } from '@/theme/tokens';

@@ -2,12 +2,12 @@
 // Chooses the public channels that every new member joins.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { inviteCallables } from '@domain/workspaces/inviteCallables';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { ChannelsField } from '@/components/workspaces/AccessFields';
 import { showToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';

@@ -2,7 +2,6 @@
 // Starts, follows and downloads an export of the workspace or of the user's own data.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EXPORT_LIFETIME_DAYS, type ExportScope } from '@domain/exports/dataExport';
 import { formatFileSize } from '@domain/media/formatMedia';
 import { ReauthenticationCard } from '@/components/auth/ReauthenticationCard';
@@ -12,6 +11,7 @@ import { MeterBar } from '@/components/ui/MeterBar';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { PendingState } from '@/components/ui/StateViews';
 import { TitledCard } from '@/components/ui/TitledCard';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useCurrentMinute } from '@/hooks/common/useCurrentMinute';
 import { useDataExport } from '@/hooks/workspaces/useDataExport';

@@ -2,7 +2,6 @@
 // Makes a member a guest, or changes a guest's public channels and last day.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Member } from '@domain/workspaces/workspace';
 import { workspaceCallables } from '@domain/workspaces/workspaceCallables';
 import { DetailScreen } from '@/components/ui/DetailScreen';
@@ -10,6 +9,7 @@ import { FormCard } from '@/components/ui/FormCard';
 import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { ChannelsField, LastDayField } from '@/components/workspaces/AccessFields';
 import { showToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';

@@ -2,7 +2,6 @@
 // The invitations that nobody has accepted yet. A tap opens the menu to copy, resend or revoke one.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { matchesNameFilter } from '@domain/common/text';
 import type { Invitation } from '@domain/workspaces/inviteCallables';
 import { formatInviteLink } from '@domain/workspaces/inviteCode';
@@ -16,6 +15,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { useServices } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { copyToClipboard } from '@/hooks/common/copyToClipboard';
 import { useReferencedConversations } from '@/hooks/conversations/useConversation';
 import { useInvitationMenu, useInvitations } from '@/hooks/workspaces/useInvitations';

@@ -2,7 +2,6 @@
 // Links to invitations by email, and lets an admin create, share and revoke links.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { inviteLimitsFormSchema } from '@domain/workspaces/inviteCallables';
 import { INVITE_LIFETIME_DAYS } from '@domain/workspaces/inviteCode';
 import { DetailScreen } from '@/components/ui/DetailScreen';
@@ -15,6 +14,7 @@ import { RadioPills } from '@/components/ui/RadioPills';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { PendingState } from '@/components/ui/StateViews';
 import { InviteCard } from '@/components/workspaces/InviteCard';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';
 import { useReferencedConversations } from '@/hooks/conversations/useConversation';

@@ -3,7 +3,6 @@
 
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { CallableResponse } from '@domain/callables';
 import { invitationFormSchema } from '@domain/workspaces/inviteCallables';
@@ -19,6 +18,7 @@ import { RadioPills } from '@/components/ui/RadioPills';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { ChannelsField, LastDayField } from '@/components/workspaces/AccessFields';
 import { showToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';

@@ -4,7 +4,6 @@
 
 import { union } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { RetentionChange } from '@domain/retention/retentionCallables';
 import {
   DEFAULT_RETENTION_POLICY,
@@ -20,6 +19,7 @@ import { PendingState } from '@/components/ui/StateViews';
 import { TitledCard } from '@/components/ui/TitledCard';
 import { RetentionScopeCard } from '@/components/workspaces/RetentionScopeCard';
 import { showToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useConversation } from '@/hooks/conversations/useConversation';
 import { useRetentionChange, type RetentionPreview } from '@/hooks/workspaces/useRetentionChange';

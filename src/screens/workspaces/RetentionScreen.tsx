@@ -2,7 +2,6 @@
 // The workspace's retention period, and the channels' overrides.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DEFAULT_RETENTION_POLICY, type RetentionPeriod } from '@domain/retention/retentionPolicy';
 import { ConversationIcon } from '@/components/conversations/ConversationIcon';
 import { Button } from '@/components/ui/Button';
@@ -16,6 +15,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { EmptyState } from '@/components/ui/StateViews';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { RetentionScopeCard } from '@/components/workspaces/RetentionScopeCard';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useChannelSearch } from '@/hooks/conversations/useChannelSearch';
 import { useConversation } from '@/hooks/conversations/useConversation';

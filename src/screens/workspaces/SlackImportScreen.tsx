@@ -2,7 +2,6 @@
 // The import flow for an admin, from the selection of a Slack export to the report.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DomainError } from '@domain/common/errors';
 import { MAX_ARCHIVE_SIZE_GB, getImportKey, hasRetryableFiles, type SlackImport } from '@domain/imports/slackImport';
 import { Button } from '@/components/ui/Button';
@@ -17,6 +16,7 @@ import { TitledCard } from '@/components/ui/TitledCard';
 import { ImportPreviewForm } from '@/components/workspaces/ImportPreviewForm';
 import { ImportCancelButton, ImportProgressCard } from '@/components/workspaces/ImportProgressCard';
 import { SkipRows } from '@/components/workspaces/SkipRows';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useWakeLock } from '@/hooks/common/useWakeLock';
 import {

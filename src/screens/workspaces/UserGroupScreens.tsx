@@ -2,7 +2,6 @@
 // The list of user groups, the form of one, and its members.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { userGroupSchema, type UserGroup } from '@domain/userGroups/userGroup';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
@@ -16,6 +15,7 @@ import { EmptyState, PendingState } from '@/components/ui/StateViews';
 import { MemberAvatar } from '@/components/workspaces/MemberAvatar';
 import { MemberPicker } from '@/components/workspaces/MemberPicker';
 import { requestConfirmation, showToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';

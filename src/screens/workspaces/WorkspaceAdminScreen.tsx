@@ -2,7 +2,6 @@
 // The settings that only a workspace's admins can change.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DEFAULT_RETENTION_POLICY, isRetentionActive } from '@domain/retention/retentionPolicy';
 import { StorageMeter } from '@/components/billing/StorageMeter';
 import { DetailScreen } from '@/components/ui/DetailScreen';
@@ -11,6 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace, useMemberDirectory } from '@/context/WorkspaceContext';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useReports } from '@/hooks/moderation/useReports';

@@ -3,7 +3,6 @@
 // confirmation.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as z from '@domain/common/zod';
 import { matchesWorkspaceName } from '@domain/workspaces/workspace';
 import { DeletionEffectRow } from '@/components/auth/AccountDeletionNotices';
@@ -12,6 +11,7 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { TitledCard } from '@/components/ui/TitledCard';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useReauthentication } from '@/hooks/auth/useReauthentication';
 import { useSchemaForm } from '@/hooks/common/useSchemaForm';

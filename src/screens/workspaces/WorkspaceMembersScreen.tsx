@@ -2,10 +2,10 @@
 // The workspace's members. A tap opens the admin's menu for that person.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { IconButton } from '@/components/ui/IconButton';
 import { AdminMemberList } from '@/components/workspaces/AdminMemberList';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useMemberMenu } from '@/hooks/workspaces/useMemberMenu';
 import type { ScreenProps } from '@/types/navigation';

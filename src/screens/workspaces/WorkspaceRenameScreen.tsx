@@ -2,12 +2,12 @@
 // Changes the workspace's name.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { workspaceCallables } from '@domain/workspaces/workspaceCallables';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormCard } from '@/components/ui/FormCard';
 import { FormField } from '@/components/ui/FormField';
 import { showToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useEditForm } from '@/hooks/common/useEditForm';

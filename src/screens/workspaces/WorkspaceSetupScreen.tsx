@@ -2,7 +2,6 @@
 // Creates a workspace, or joins one with an invite code or link.
 
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ErrorCode } from '@domain/common/errors';
 import { inviteCallables } from '@domain/workspaces/inviteCallables';
 import { workspaceCallables } from '@domain/workspaces/workspaceCallables';
@@ -15,6 +14,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { InviteSummary } from '@/components/workspaces/InviteSummary';
 import { WorkspaceLossBanner } from '@/components/workspaces/WorkspaceLossBanner';
+import { useTranslation } from '@/context/TranslationContext';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { useSignOut } from '@/hooks/auth/useSignOut';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';

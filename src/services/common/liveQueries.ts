@@ -1,13 +1,12 @@
 // ─── liveQueries ─────────────────────────────────────────────────────────────
-// Feeds react-query from Firestore listeners: one listener per key, however many components read it.
+// Runs the Firestore listeners of live sources: one listener per key, however many components read it.
 
-import type { QueryClient } from '@tanstack/react-query';
 import { throttle } from 'es-toolkit';
 import { SECOND_MS } from '@domain/common/durations';
-import type { DomainError } from '@domain/common/errors';
 import type { FirebaseClient } from '@/config/firebaseClient';
 import { getRestartDelay, subscribeWithSdk, type Observer, type Unsubscribe } from './collections';
 import type { DocumentWrite, WriteOverlay } from './documentWrites';
+import { getSourceId, LiveResultStore, type LiveResult, type SourceKey } from './liveResultStore';
 import { normalizeError } from './normalizeError';
 import type { UserStorage } from './userStorage';
 
@@ -18,8 +17,7 @@ const CACHE_WRITE_INTERVAL_MS = 500;
 const RELEASE_DELAY_MS = 2 * SECOND_MS;
 
 export interface LiveSource<Data> {
-  /** Starts with a workspace id or ACCOUNT_SCOPE, by which the data is cleared when access ends. */
-  key: readonly [scope: string, ...parts: string[]];
+  key: SourceKey;
   /** Whether the data is kept in the device's cache for offline starts. */
   isPersistent: boolean;
   /** Bounds the cached copy of data that can outgrow a cache entry. */
@@ -27,14 +25,6 @@ export interface LiveSource<Data> {
   /** For data that the user's own writes change. */
   overlay?: WriteOverlay<Data>;
   subscribe: (firebase: FirebaseClient, observer: Observer<Data>, previousData: Data | undefined) => Unsubscribe;
-}
-
-export interface LiveResult<Data> {
-  /** Undefined until the cache or the server has returned data. */
-  data?: Data;
-  /** Whether `data` came from a listener that is still open. */
-  isSynchronized?: boolean;
-  error?: DomainError;
 }
 
 interface Subscription {
@@ -53,34 +43,40 @@ export function applyOverlay<Data>(
 }
 
 export class LiveQueryRegistry {
+  readonly results = new LiveResultStore();
   private readonly subscriptions = new Map<string, Subscription>();
 
   constructor(
     private readonly firebase: FirebaseClient,
-    private readonly queryClient: QueryClient,
     private readonly storage: UserStorage,
   ) {}
 
   /** Reads the cached data of the sources with `keys`, without starting them. Resolves to whether all have some. */
-  async preloadSources(keys: LiveSource<unknown>['key'][]): Promise<boolean> {
+  async preloadSources(keys: SourceKey[]): Promise<boolean> {
     const values = await Promise.all(
       keys.map(async (key) => {
-        const data = await this.storage.readCache(key.join(':'));
-        if (data !== undefined) this.queryClient.setQueryData<LiveResult<unknown>>(key, (result) => result ?? { data });
+        const data = await this.storage.readCache(getSourceId(key));
+        if (data !== undefined) this.seedResult(key, data);
         return data;
       }),
     );
     return !values.includes(undefined);
   }
 
+  /** Gives a source `data` to show until its listener has a result, unless it has data already. */
+  seedResult<Data>(key: SourceKey, data: Data): void {
+    if (this.results.getResult(key).data === undefined) this.results.setResult(key, { data });
+  }
+
   /** Keeps the source's listener open until the returned function is called. */
   retainSource<Data>(source: LiveSource<Data>): Unsubscribe {
-    const cacheKey = source.key.join(':');
+    const cacheKey = getSourceId(source.key);
     const subscription = this.subscriptions.get(cacheKey) ?? {
       referenceCount: 0,
       stop: null,
       applyCommittedWrite: (write: DocumentWrite) => this.updateCachedResult(source, write),
     };
+    this.results.cancelRemoval(source.key);
     subscription.stop ??= this.startSource(source, cacheKey);
     this.subscriptions.set(cacheKey, subscription);
     subscription.referenceCount += 1;
@@ -90,6 +86,7 @@ export class LiveQueryRegistry {
         subscription.referenceCount -= 1;
         if (subscription.referenceCount > 0) return;
         subscription.stop?.();
+        this.results.scheduleRemoval(source.key);
         this.subscriptions.delete(cacheKey);
       }, RELEASE_DELAY_MS);
   }
@@ -109,6 +106,7 @@ export class LiveQueryRegistry {
       subscription.stop?.();
       subscription.stop = null;
     }
+    this.results.removeScope(workspaceId);
   }
 
   dispose(): void {
@@ -117,15 +115,16 @@ export class LiveQueryRegistry {
 
   private updateCachedResult<Data>({ key, overlay }: LiveSource<Data>, write: DocumentWrite): void {
     if (overlay?.path !== write.path) return;
-    const result = this.queryClient.getQueryData<LiveResult<Data>>(key);
-    if (result && !result.isSynchronized) this.queryClient.setQueryData(key, applyOverlay(result, overlay, [write]));
+    const result = this.results.getResult<Data>(key);
+    if (result.data !== undefined && !result.isSynchronized)
+      this.results.setResult(key, applyOverlay(result, overlay, [write]));
   }
 
   private startSource<Data>(source: LiveSource<Data>, cacheKey: string): Unsubscribe {
     const abortController = new AbortController();
     const { signal } = abortController;
-    const getResult = (): LiveResult<Data> | undefined => this.queryClient.getQueryData(source.key);
-    const setResult = (result: LiveResult<Data>): void => void this.queryClient.setQueryData(source.key, result);
+    const getResult = (): LiveResult<Data> => this.results.getResult(source.key);
+    const setResult = (result: LiveResult<Data>): void => this.results.setResult(source.key, result);
     const persistData = throttle(
       (data: Data) => void this.storage.writeCache(cacheKey, source.selectCachedData?.(data) ?? data),
       CACHE_WRITE_INTERVAL_MS,
@@ -146,17 +145,17 @@ export class LiveQueryRegistry {
           if (!unsubscribe) return;
           unsubscribe();
           unsubscribe = undefined;
-          setResult({ data: getResult()?.data, error: normalizeError(cause) });
+          setResult({ data: getResult().data, error: normalizeError(cause) });
           setTimeout(startListener, getRestartDelay(failureCount++));
         },
       };
       unsubscribe = subscribeWithSdk(
-        () => source.subscribe(this.firebase, observer, getResult()?.data),
+        () => source.subscribe(this.firebase, observer, getResult().data),
         observer.onError,
       );
     };
 
-    if (source.isPersistent && getResult()?.data === undefined) {
+    if (source.isPersistent && getResult().data === undefined) {
       void this.storage.readCache<Data>(cacheKey).then((data) => {
         if (data !== undefined) setResult({ data });
         startListener();
@@ -169,7 +168,7 @@ export class LiveQueryRegistry {
       releaseCacheKey();
       unsubscribe?.();
       const result = getResult();
-      if (result?.isSynchronized) setResult({ data: result.data });
+      if (result.isSynchronized) setResult({ data: result.data });
     };
   }
 }

@@ -2,6 +2,7 @@
 // Live data of conversations: their summaries, and the user's memberships.
 
 import { compact, difference, isEqual, noop, omit } from 'es-toolkit';
+import type { Query } from 'firebase/firestore';
 import type { Identified } from '@domain/common/documents';
 import { idSchema } from '@domain/common/validation';
 import {
@@ -31,6 +32,9 @@ import { runRequest } from '../common/requests';
 /** Keeps an entry below the cache's limit at the longest names, topics and previews. */
 const MAX_CACHED_SUMMARY_COUNT = 500;
 
+/** Covers the public channels of a small workspace, and bounds the reads that a large one wastes. */
+const MAX_PREFETCHED_SUMMARY_COUNT = 30;
+
 interface SummaryListener {
   /** Undefined until the server has responded. */
   summary?: ConversationSummary | null;
@@ -39,6 +43,10 @@ interface SummaryListener {
 
 function selectRecentSummaries(summaries: ConversationSummary[]): ConversationSummary[] {
   return [...summaries].sort(compareByRecency).slice(0, MAX_CACHED_SUMMARY_COUNT);
+}
+
+function createPublicSummariesQuery(firebase: FirebaseClient, workspaceId: string): Query<ConversationSummary> {
+  return query(getCollection(firebase, getSummariesPath(workspaceId)), where('isPublic', '==', true));
 }
 
 /**
@@ -56,7 +64,10 @@ function subscribeToPublicSummary(
   });
 }
 
-/** Follows the user's memberships, and listens to no other channel. */
+/**
+ * Follows the user's memberships, and listens to no other channel. Those listeners start a round trip after the
+ * memberships, so a device without data first lists some public channels, which the rules refuse to a guest.
+ */
 export function createJoinedPublicSummariesSource(
   workspaceId: string,
   userId: string,
@@ -65,13 +76,32 @@ export function createJoinedPublicSummariesSource(
     key: [workspaceId, 'publicSummaries'],
     isPersistent: true,
     selectCachedData: selectRecentSummaries,
-    subscribe: (firebase, { onData, onError }) => {
+    subscribe: (firebase, { onData, onError }, previousData) => {
       const listeners = new Map<string, SummaryListener>();
       const listedIds: { joined?: string[]; private?: string[] } = {};
+      let prefetchedSummaries: ConversationSummary[] = [];
       const emitSummaries = (): void => {
-        const summaries = [...listeners.values()].map(({ summary }) => summary);
+        if (!listedIds.joined || !listedIds.private) return;
+        const summaries = [...listeners].map(([conversationId, { summary }]) =>
+          summary === undefined ? prefetchedSummaries.find(({ id }) => id === conversationId) : summary,
+        );
         if (!summaries.includes(undefined)) onData(compact(summaries));
+        if ([...listeners.values()].some(({ summary }) => summary === undefined)) return;
+        stopPrefetch();
+        prefetchedSummaries = [];
       };
+      const stopPrefetch = previousData
+        ? noop
+        : subscribeToQuery(
+            query(createPublicSummariesQuery(firebase, workspaceId), limit(MAX_PREFETCHED_SUMMARY_COUNT)),
+            {
+              onData: (summaries) => {
+                prefetchedSummaries = summaries.map((summary) => omit(summary, ['nameKeys']));
+                emitSummaries();
+              },
+              onError: noop,
+            },
+          );
       const openListener = (conversationId: string): void => {
         const listener: SummaryListener = {
           unsubscribe: subscribeToPublicSummary(
@@ -105,6 +135,7 @@ export function createJoinedPublicSummariesSource(
       });
       // The SDK serves equal queries from one listener, so these two are not read twice.
       const unsubscribers = [
+        stopPrefetch,
         createConversationMembershipsSource(workspaceId, userId).subscribe(
           firebase,
           createObserver('joined'),
@@ -174,8 +205,7 @@ export async function searchPublicChannels(
 ): Promise<ConversationSummary[]> {
   const pageQuery = await withFirebaseSdk(() =>
     query(
-      getCollection(firebase, getSummariesPath(workspaceId)),
-      where('isPublic', '==', true),
+      createPublicSummariesQuery(firebase, workspaceId),
       where('nameKeys', 'array-contains', nameKey),
       orderBy('name'),
       ...(after ? [startAfter(after.name)] : []),
@@ -216,7 +246,6 @@ export async function fetchPublicChannelsByName(
   names: string[],
 ): Promise<ConversationSummary[]> {
   if (names.length === 0) return [];
-  const summaries = getCollection(firebase, getSummariesPath(workspaceId));
-  const nameQuery = query(summaries, where('isPublic', '==', true), where('name', 'in', names));
+  const nameQuery = query(createPublicSummariesQuery(firebase, workspaceId), where('name', 'in', names));
   return (await runRequest(() => getDocsFromServer(nameQuery))).docs.map((document) => document.data());
 }

@@ -18,7 +18,8 @@ const SAVE_DELAY_MS = SECOND_MS;
 const RETRY_DELAY_MS = 10 * SECOND_MS;
 
 const draftSchema = z.object({
-  key: callKeySchema,
+  // Lazy, so that a start without drafts does not evaluate the callables' schemas.
+  key: z.lazy(() => callKeySchema),
   body: z.string(),
   /** The server's version that `body` derives from. */
   base: z.object({ body: z.string(), revision: z.int() }),

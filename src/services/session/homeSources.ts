@@ -4,7 +4,7 @@
 import type { MemberKey } from '@domain/workspaces/workspace';
 import { createUserSource } from '../auth/account';
 import { createSessionGrantsSource } from '../auth/sessionGrantsSource';
-import type { LiveSource } from '../common/liveQueries';
+import type { SourceKey } from '../common/liveResultStore';
 import {
   createConversationMembershipsSource,
   createJoinedPublicSummariesSource,
@@ -26,7 +26,7 @@ import { createSavedMessagesSource } from '../saved/savedMessageStore';
 import { createScheduledMessagesSource } from '../saved/scheduledMessageStore';
 import { createOwnMemberSource, createWorkspaceSource } from '../workspaces/workspaceSources';
 
-export function listHomeSourceKeys(member: MemberKey): LiveSource<unknown>['key'][] {
+export function listHomeSourceKeys(member: MemberKey): SourceKey[] {
   const { workspaceId, userId } = member;
   return [
     createUserSource(userId),

@@ -78,7 +78,7 @@ export function createUserSession(
 ): UserSession {
   const storage = new UserStorage(identity.userId, crashReporter.reportError);
   const queryClient = createQueryClient();
-  const liveQueries = new LiveQueryRegistry(firebase, queryClient, storage);
+  const liveQueries = new LiveQueryRegistry(firebase, storage);
   liveQueries.retainSource(serverStatusSource);
   const emojiPreferences = new EmojiPreferences(storage);
   const histories = new HistoryRegistry((key) => createMessageReader(firebase, key), storage);
@@ -132,7 +132,8 @@ export function createUserSession(
   let previousGrantedIds: string[] = [];
   const clearLostWorkspaces = async (grantedIds: string[]): Promise<void> => {
     const queries = queryClient.getQueryCache().getAll();
-    const scopes = [...previousGrantedIds, ...queries.map(({ queryKey }) => String(queryKey[0]))];
+    const keys = [...queries.map(({ queryKey }) => queryKey), ...liveQueries.results.listKeys()];
+    const scopes = [...previousGrantedIds, ...keys.map(([scope]) => String(scope))];
     previousGrantedIds = grantedIds;
     scopes.push(...(await storage.listCacheKeys()).flatMap((cacheKey) => cacheKey.split(':', 1)));
     for (const workspaceId of difference(uniq(scopes), [ACCOUNT_SCOPE, ...grantedIds])) {

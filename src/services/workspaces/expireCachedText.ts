@@ -6,21 +6,22 @@ import type { ConversationSummary } from '@domain/conversations/conversation';
 import type { UserNotification } from '@domain/notifications/notification';
 import type { Thread } from '@domain/threads/thread';
 import { clearDownloadedMedia } from '../auth/clearMediaCache';
-import type { LiveResult } from '../common/liveQueries';
 import type { CutoffLookup } from '../messages/historyRegistry';
 import type { UserSession } from '../session/userSession';
 
 export async function expireCachedText(
-  { histories, queryClient, storage }: Pick<UserSession, 'histories' | 'queryClient' | 'storage'>,
+  { histories, liveQueries: { results }, storage }: Pick<UserSession, 'histories' | 'liveQueries' | 'storage'>,
   workspaceId: string,
   getCutoffTime: CutoffLookup,
 ): Promise<void> {
   const updateLists = async <Item>(sourceName: string, transformItems: (items: Item[]) => Item[]): Promise<void> => {
     await storage.updateCache(`${workspaceId}:${sourceName}`, transformItems);
-    // An open listener has the server's state.
-    queryClient.setQueriesData<LiveResult<Item[]>>({ queryKey: [workspaceId, sourceName] }, (result) =>
-      result?.data && !result.isSynchronized ? { ...result, data: transformItems(result.data) } : undefined,
-    );
+    for (const key of results.listKeys(workspaceId, sourceName)) {
+      const result = results.getResult<Item[]>(key);
+      // An open listener has the server's state.
+      if (result.data && !result.isSynchronized)
+        results.setResult(key, { ...result, data: transformItems(result.data) });
+    }
   };
   const removeExpiredPreviews = (summaries: ConversationSummary[]): ConversationSummary[] =>
     summaries.map((summary) =>

@@ -2,11 +2,11 @@
 // Accepts the files that are pasted or dropped anywhere in its parent, and covers the parent during a drag.
 
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TimelineKey } from '@domain/messages/message';
 import { showErrorToast } from '@/context/overlayStore';
 import { usePalette } from '@/context/PaletteContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useFileStaging } from '@/hooks/media/useFileStaging';
 import { openChosenFile } from '@/services/media/uploads/filePickers';
 import { radii, spacing } from '@/theme/tokens';

@@ -2,10 +2,10 @@
 // Offers to send a text that is too long for a message as a file, and shows how it starts.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TimelineKey } from '@domain/messages/message';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useAction } from '@/hooks/common/useAction';
 import { createTextFile } from '@/services/media/localFiles';
 import { prepareFile } from '@/services/media/uploads/prepareFile';

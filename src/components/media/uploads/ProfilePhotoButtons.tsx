@@ -2,8 +2,8 @@
 // Sets or removes the user's profile photo or an app's picture.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/context/TranslationContext';
 import { useMemberDirectory } from '@/context/WorkspaceContext';
 import { useAction } from '@/hooks/common/useAction';
 import { deleteLocalFile } from '@/services/media/localFiles';

@@ -3,13 +3,13 @@
 
 import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { formatFileSize } from '@domain/media/formatMedia';
 import type { TimelineKey } from '@domain/messages/message';
 import { showErrorToast } from '@/context/overlayStore';
 import { usePalette } from '@/context/PaletteContext';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useStagedFiles, type StagedFile } from '@/hooks/media/useStagedFiles';
 import { radii, spacing } from '@/theme/tokens';
 import { GlassCard } from '../../ui/GlassCard';

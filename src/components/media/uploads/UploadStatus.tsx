@@ -3,13 +3,13 @@
 
 import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { DomainError } from '@domain/common/errors';
 import { formatFileSize } from '@domain/media/formatMedia';
 import { showErrorToast } from '@/context/overlayStore';
 import { useSession } from '@/context/ServicesContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useOpenPlans } from '@/hooks/billing/useUpgradePrompt';
 import { useEntryActions } from '@/hooks/outbox/useEntryActions';
 import { pickDocuments } from '@/services/media/uploads/filePickers';

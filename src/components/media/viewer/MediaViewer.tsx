@@ -3,12 +3,12 @@
 
 import { StatusBar } from 'expo-status-bar';
 import { Suspense, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MessageAttachment } from '@domain/media/attachment';
 import { hideMediaViewer, stepMediaViewer } from '@/context/mediaViewerStore';
 import { PaletteContext } from '@/context/PaletteContext';
+import { useTranslation } from '@/context/TranslationContext';
 import { useSaveAttachment } from '@/hooks/media/useAttachmentContent';
 import { darkPalette } from '@/theme/palettes';
 import { mediaColors, spacing } from '@/theme/tokens';

@@ -4,11 +4,11 @@
 import { clamp, noop, range } from 'es-toolkit';
 import { Image } from 'expo-image';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, PixelRatio, ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DomainError } from '@domain/common/errors';
 import type { MessageAttachment } from '@domain/media/attachment';
+import { useTranslation } from '@/context/TranslationContext';
 import { usePdfDocument, type OpenPdf } from '@/hooks/media/usePdfDocument';
 import { mediaColors, radii, spacing } from '@/theme/tokens';
 import type { PdfPageImage } from '@/types/pdfDocument';

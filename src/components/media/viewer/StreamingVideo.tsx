@@ -4,10 +4,10 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { MessageAttachment } from '@domain/media/attachment';
+import { useTranslation } from '@/context/TranslationContext';
 import { useRenewableUrl } from '@/hooks/media/useRenewableUrl';
 import { audioSessionStore, isDeviceInCall } from '@/services/media/audioSession';
 import { unloadAudio } from '@/services/media/audioPlayback';

@@ -2,10 +2,10 @@
 // The start of a text or log file, as selectable plain text.
 
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import type { MessageAttachment } from '@domain/media/attachment';
 import { formatFileSize } from '@domain/media/formatMedia';
+import { useTranslation } from '@/context/TranslationContext';
 import { useFileText } from '@/hooks/media/useAttachmentContent';
 import { MONOSPACE_FONT_FAMILY } from '@/theme/fonts';
 import { spacing } from '@/theme/tokens';

@@ -2,8 +2,8 @@
 // The viewer's floating buttons that zoom in and out.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/context/TranslationContext';
 import { spacing } from '@/theme/tokens';
 import { IconButton } from '../../ui/IconButton';
 

@@ -4,9 +4,9 @@
 import { ReactNativeZoomableView } from '@openspacelabs/react-native-zoomable-view';
 import { Image } from 'expo-image';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View, type PanResponderGestureState } from 'react-native';
 import type { MessageAttachment } from '@domain/media/attachment';
+import { useTranslation } from '@/context/TranslationContext';
 import { useRenewableUrl } from '@/hooks/media/useRenewableUrl';
 import { getFileKey } from '@/services/outbox/outboxEntry';
 import { GESTURE_AREA_STYLE, mediaColors, spacing } from '@/theme/tokens';

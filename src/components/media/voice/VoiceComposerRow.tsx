@@ -2,12 +2,12 @@
 // The composer's row of controls with the microphone button. A recording takes the position of the controls.
 
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, Linking, type StyleProp, type ViewStyle } from 'react-native';
 import { MINUTE_MS } from '@domain/common/durations';
 import { MAX_VOICE_DURATION_MS } from '@domain/media/voice';
 import type { TimelineKey } from '@domain/messages/message';
 import { requestConfirmation, showErrorToast } from '@/context/overlayStore';
+import { useTranslation } from '@/context/TranslationContext';
 import { useRecordGesture } from '@/hooks/media/useRecordGesture';
 import { useVoiceDraft } from '@/hooks/media/useVoiceDraft';
 import { normalizeError } from '@/services/common/normalizeError';

@@ -2,10 +2,10 @@
 // A running recording's time and controls, or a stopped one to listen to before it is sent.
 
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, Platform, StyleSheet } from 'react-native';
 import { SECOND_MS } from '@domain/common/durations';
 import { formatDuration } from '@domain/media/formatMedia';
+import { useTranslation } from '@/context/TranslationContext';
 import type { PreparedFile } from '@/services/media/uploads/messageFiles';
 import type { VoiceDraftState } from '@/services/media/voice/voiceDraft';
 import { brandColors, MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';

@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { QueryClient } from '@tanstack/react-query';
 import { DomainError } from '@domain/common/errors';
 import { TEST_CONVERSATION } from '../../../../tests/support/memoryMessageServer';
 import { createOutboxDevice, listStatuses } from '../../../../tests/support/memoryOutbox';
@@ -89,11 +88,10 @@ test('the queued deletion of a scheduled message frees its files', async () => {
 });
 
 test("a committed write changes cached data, but not a listener's", async () => {
-  const queryClient = new QueryClient();
   const storage = new UserStorage('u1');
-  const registry = new LiveQueryRegistry({}, queryClient, storage);
+  const registry = new LiveQueryRegistry({}, storage);
   const subscribe = jest.fn(() => jest.fn());
-  const getPosition = () => queryClient.getQueryData(source.key).data[0].readPosition;
+  const getPosition = () => registry.results.getResult(source.key).data[0].readPosition;
   await storage.writeCache(source.key.join(':'), [{ id: 'c1', readPosition: 20 }]);
   registry.retainSource({ ...source, subscribe });
   await jest.advanceTimersByTimeAsync(0);

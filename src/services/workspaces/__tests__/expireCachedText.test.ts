@@ -1,7 +1,7 @@
-import { QueryClient } from '@tanstack/react-query';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { TEST_CONVERSATION } from '../../../../tests/support/memoryMessageServer';
 import { createRegistry, createServer, openTimeline, readAllStorage } from '../../../../tests/support/timelineHarness';
+import { LiveResultStore } from '../../common/liveResultStore';
 import { UserStorage } from '../../common/userStorage';
 import { expireCachedText } from '../expireCachedText';
 
@@ -31,8 +31,13 @@ test('an offline device drops what is before the cutoff, and keeps the rest and 
     await storage.writeCache(`${workspaceId}:${key}`, [expiredLists[key], retainedLists[key]]);
   await storage.writeDurable('draft', 'Unsent');
 
-  const session = { histories: createRegistry(server), queryClient: new QueryClient(), storage };
+  const results = new LiveResultStore();
+  const threadsKey = [workspaceId, 'followedThreads', '30'];
+  results.setResult(threadsKey, { data: [expiredLists['followedThreads:30'], retainedLists['followedThreads:30']] });
+
+  const session = { histories: createRegistry(server), liveQueries: { results }, storage };
   await expireCachedText(session, workspaceId, (id) => (id === conversationId ? cutoffTime : -Infinity));
+  expect(results.getResult(threadsKey).data).toEqual([retainedLists['followedThreads:30']]);
   const storedText = await readAllStorage();
   expect(storedText).not.toContain('Expired');
   expect(storedText.match(/Kept|Unsent/g)).toHaveLength(4);
