@@ -4,6 +4,7 @@
 import '@/i18n';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { AppLockOverlay } from '@/components/auth/AppLockOverlay';
@@ -22,6 +23,12 @@ import type { RunningServices } from '@/services/startServices';
 /** Serves the signed-out screens. Each session has a client of its own. */
 const signedOutQueryClient = createQueryClient();
 
+/** The provider renders nothing until it has metrics. A page has no insets unless its viewport asks for them. */
+const BROWSER_METRICS = {
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+};
+
 interface AppProps {
   services: RunningServices;
   /** Rendered above the screens. */
@@ -36,7 +43,7 @@ export function App({ services, children }: AppProps): ReactElement {
     <ServicesContext value={services}>
       <QueryClientProvider client={signedOutQueryClient}>
         <TranslationProvider>
-          <SafeAreaProvider>
+          <SafeAreaProvider initialMetrics={Platform.select({ web: BROWSER_METRICS })}>
             <KeyboardRoot>
               <ThemeRoot>
                 <CrashBoundary>

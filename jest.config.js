@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   'emoji-regex',
   'jose/',
+  'mediabunny/dist/modules/',
   'mime/',
   'oauth4webapi',
   'openid-client',

@@ -1,7 +1,7 @@
 // ─── reactions ──────────────────────────────────────────────────────────────
 // A message's reactions as a list, and their limits.
 
-import { sortBy, sumBy } from 'es-toolkit';
+import { difference, sortBy, sumBy } from 'es-toolkit';
 import type { Message } from '../messages/message';
 
 const MAX_DISTINCT_EMOJI_COUNT = 30;
@@ -15,8 +15,11 @@ export interface Reaction {
 }
 
 /** Sorted by emoji, since Firestore does not preserve the order of map keys. */
-export function listReactions(reactions: Message['reactions']): Reaction[] {
-  const entries = Object.entries(reactions).map(([emoji, userIds]) => ({ emoji, userIds }));
+export function listReactions(reactions: Message['reactions'], hiddenUserIds: readonly string[] = []): Reaction[] {
+  const entries = Object.entries(reactions).map(([emoji, userIds]) => ({
+    emoji,
+    userIds: difference(userIds, hiddenUserIds),
+  }));
   return sortBy(
     entries.filter(({ userIds }) => userIds.length > 0),
     ['emoji'],

@@ -81,11 +81,16 @@ test('a blocked person cannot DM or notify the blocker until they are unblocked'
   await expect(groupRow).toContainText('Bo: Blocked message');
   await expect(groupRow.getByLabel(/unread/i)).toHaveCount(0);
   expect(await page.getByRole('alert').filter({ hasText: 'Through the group' }).count()).toBe(0);
-  await backend.insertMessage(group, { authorId: cy.userId, text: 'Lunch?' });
+  await backend.insertMessage(group, {
+    authorId: cy.userId,
+    text: 'Lunch?',
+    reactions: { '👍': [bo.userId, cy.userId], '🎉': [bo.userId] },
+  });
   await expect(page.getByRole('alert')).toContainText('Lunch?');
   await groupRow.getByLabel('1 unread').click();
   await expect(getMessageRow(page, 'Blocked message')).toBeVisible();
   await expect(page.getByText('Through the group')).toHaveCount(0);
+  await expect(getMessageRow(page, 'Lunch?').getByRole('checkbox')).toHaveText([/👍\s*1$/]);
   await getButton(page, 'Blocked message Show').click();
   await expect(getMessageRow(page, 'Through the group')).toBeVisible();
   await getButton(page, 'Back').click();

@@ -53,7 +53,7 @@ export function useMessageActions({
   onMarkUnread,
 }: MessageActionsOptions): MessageActions {
   const { t } = useTranslation();
-  const { membersById } = useMemberDirectory();
+  const { membersById, blockedUserIds } = useMemberDirectory();
   const { webUrl } = useServices();
   const { drafts, outbox, userId } = useSession();
   const { discardEntry } = useEntryActions();
@@ -132,7 +132,7 @@ export function useMessageActions({
     const isOwnSent = isSent && message.authorId === userId;
     const canRespond = isSent && isWritable;
     const { isEditable, isForwardable } = getMessagePolicy(message);
-    const reactions = listReactions(getReactions(message));
+    const reactions = listReactions(getReactions(message), blockedUserIds);
     const messageKey = { workspaceId, conversationId, messageId: message.id };
     const actions = compact<MenuAction | false>([
       isSent && getReplyAction(message),

@@ -10,7 +10,7 @@ import { showErrorToast, type QuickAction } from '@/context/overlayStore';
 import { showEmojiPicker } from '@/context/reactionSheetStore';
 import { useSession } from '@/context/ServicesContext';
 import { useTranslation } from '@/context/TranslationContext';
-import { useWorkspace } from '@/context/WorkspaceContext';
+import { useMemberDirectory, useWorkspace } from '@/context/WorkspaceContext';
 import { applyPendingChanges, getPendingKey } from '@/services/reactions/pendingReactions';
 
 interface ReactionOperations {
@@ -41,11 +41,12 @@ export function useReactionOperations(): ReactionOperations {
   };
 }
 
+/** Without those of blocked people. */
 export function useReactions(message: Message): Reaction[] {
   const { pendingReactions, userId } = useSession();
   const pendingKey = getPendingKey(getMessageLocation(useWorkspace().id, message));
   const changes = useStore(pendingReactions.store, (state) => state[pendingKey]);
-  return listReactions(applyPendingChanges(message, userId, changes));
+  return listReactions(applyPendingChanges(message, userId, changes), useMemberDirectory().blockedUserIds);
 }
 
 /** The row of emoji at the top of a message's menu. */

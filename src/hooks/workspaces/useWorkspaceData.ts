@@ -45,7 +45,8 @@ function useStartedMemberStore(workspaceId: string, currentMember: Member | null
     const createSource = isRestricted ? createGuestMemberSource : createFirestoreMemberSource;
     return new MemberStore(workspaceId, createSource(firebase, workspaceId), storage);
   }, [firebase, isRestricted, storage, workspaceId]);
-  useEffect(() => (isKnown ? store.start() : undefined), [isKnown, store]);
+  // A layout effect, so that a browser has read the cached members before it paints a frame without them.
+  useLayoutEffect(() => (isKnown ? store.start() : undefined), [isKnown, store]);
   useEffect(() => subscribeToReconnection(() => store.resumeRequests()), [store]);
   const isRestored = useStore(store.state, (state) => state.isRestored);
 

@@ -20,10 +20,10 @@ function getTemporaryFile(extension: string): File {
   return new File(directory, randomUUID() + extension);
 }
 
-/** A provider's document may not be seekable, and access to it ends with the activity. */
-async function copyToCache(contentUri: string, name: string): Promise<string> {
+/** Resolves to the URI of the copy. */
+export async function copyToCache(sourceUri: string, name: string): Promise<string> {
   const copy = getTemporaryFile(/\.\w{1,16}$/.exec(name)?.[0] ?? '');
-  await new File(contentUri).copy(copy).catch((error: unknown) => {
+  await new File(sourceUri).copy(copy).catch((error: unknown) => {
     if (copy.exists) copy.delete();
     throw new DomainError('file-copy-failed', String(error), { name });
   });
@@ -35,15 +35,24 @@ export async function createLocalFile(
   description: Pick<LocalFile, 'name' | 'mime'>,
 ): Promise<LocalFile> {
   if (typeof source !== 'string') throw new TypeError('source is a Blob, expected a URI');
+  // A provider's document may not be seekable, and access to it ends with the activity.
   const uri = source.startsWith('content:') ? await copyToCache(source, description.name) : source;
   return { ...description, uri, sizeBytes: new File(uri).size };
 }
 
-export function createTextFile(text: string, name: string): Promise<LocalFile> {
-  const file = getTemporaryFile('.txt');
+export function writeTemporaryFile(
+  content: string | Uint8Array,
+  extension: string,
+  description: Pick<LocalFile, 'name' | 'mime'>,
+): Promise<LocalFile> {
+  const file = getTemporaryFile(extension);
   file.create();
-  file.write(text);
-  return createLocalFile(file.uri, { name, mime: 'text/plain' });
+  file.write(content);
+  return createLocalFile(file.uri, description);
+}
+
+export function createTextFile(text: string, name: string): Promise<LocalFile> {
+  return writeTemporaryFile(text, '.txt', { name, mime: 'text/plain' });
 }
 
 export function deleteLocalFile({ uri }: LocalFile): void {

@@ -17,7 +17,11 @@ jest.mock('../previews/previewRenderers', () => ({ loadRenderer: async () => () 
 const timelineKey = { workspaceId: 'w1', conversationId: 'c1', parentId: null };
 const file = { name: 'Voice.webm', mime: 'audio/webm', uri: 'blob:recording', sizeBytes: 100 };
 const convertedFile = { name: 'Voice.m4a', mime: 'audio/mp4', uri: 'blob:converted', sizeBytes: 120 };
-const capture = { finishCapture: async () => file, cancelCapture: jest.fn(async () => undefined) };
+const capture = {
+  finishCapture: async () => file,
+  cancelCapture: jest.fn(async () => undefined),
+  createCheckpoint: async () => ({ ...file, sizeBytes: 0 }),
+};
 let device, server;
 
 /** Starts the app, or another browser tab of it. */

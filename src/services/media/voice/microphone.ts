@@ -8,7 +8,8 @@ import { AppState, Platform } from 'react-native';
 import { DomainError } from '@domain/common/errors';
 import { VOICE_FORMAT } from '@domain/media/voice';
 import { isDeviceInCall } from '../audioSession';
-import { createLocalFile } from '../localFiles';
+import { copyToCache, createLocalFile } from '../localFiles';
+import { CAPTURE_FORMAT, convertRecording } from './convertRecording';
 import type { MicrophoneCapture } from './microphoneCapture';
 
 const KEEP_AWAKE_TAG = 'voice-recording';
@@ -19,9 +20,18 @@ export async function startCapture(baseName: string, onInterruption: () => void)
   const { granted } = await requestRecordingPermissionsAsync();
   if (!granted) throw new DomainError('microphone-denied');
 
-  const { mime, ...encoding } = VOICE_FORMAT;
+  const { sampleRate, numberOfChannels, bitRate } = VOICE_FORMAT;
+  const { mime, extension } = CAPTURE_FORMAT;
   const { ios, android } = RecordingPresets.HIGH_QUALITY;
-  const recorder = new AudioModule.AudioRecorder({ ...encoding, ...(Platform.OS === 'ios' ? ios : android) });
+  // On iOS, the extension selects the container.
+  const platformOptions = Platform.OS === 'ios' ? ios : { ...android, outputFormat: 'aac_adts' as const };
+  const recorder = new AudioModule.AudioRecorder({
+    ...platformOptions,
+    sampleRate,
+    numberOfChannels,
+    bitRate,
+    extension,
+  });
   const releaseRecorder = async (): Promise<void> => {
     recorder.release();
     await Promise.allSettled([
@@ -41,6 +51,7 @@ export async function startCapture(baseName: string, onInterruption: () => void)
   }
 
   const file = new File(recorder.uri ?? '');
+  const description = { name: baseName + extension, mime };
   // expo-audio pauses for a phone call or in the background, and emits no event for either.
   const pollTimer = setInterval(() => recorder.isRecording || onInterruption(), INTERRUPTION_POLL_INTERVAL_MS);
   const subscription = AppState.addEventListener('change', (state) => state === 'background' && onInterruption());
@@ -52,8 +63,11 @@ export async function startCapture(baseName: string, onInterruption: () => void)
   return {
     finishCapture: async () => {
       await stopRecorder();
-      return createLocalFile(file.uri, { name: baseName + encoding.extension, mime });
+      const recording = await convertRecording(await createLocalFile(file.uri, description));
+      if (recording.uri !== file.uri) file.delete();
+      return recording;
     },
+    createCheckpoint: async () => createLocalFile(await copyToCache(file.uri, description.name), description),
     cancelCapture: async () => {
       await stopRecorder();
       if (file.exists) file.delete();

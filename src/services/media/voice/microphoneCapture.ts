@@ -7,6 +7,6 @@ export interface MicrophoneCapture {
   /** Releases the microphone, as does `cancelCapture`. */
   finishCapture: () => Promise<LocalFile>;
   cancelCapture: () => Promise<void>;
-  /** Resolves to what is recorded so far. A phone has none, since its file is unreadable until the recorder stops. */
-  createCheckpoint?: () => Promise<LocalFile>;
+  /** Resolves to a new file with what is recorded so far. */
+  createCheckpoint: () => Promise<LocalFile>;
 }

@@ -62,6 +62,8 @@ export class VoiceDraft {
   /** The outbox lists a discarded draft until it is removed from the device. */
   private discardedId: string | undefined;
   private capture: MicrophoneCapture | undefined;
+  /** The stored draft's file. It stays until the next is stored, since a crash can interrupt the outbox's copy. */
+  private checkpointFile: LocalFile | undefined;
   private tickTimer: ReturnType<typeof setInterval> | undefined;
   private stopCompletion = Promise.resolve();
 
@@ -145,6 +147,7 @@ export class VoiceDraft {
 
   private resetState(error: unknown = null): void {
     this.message = null;
+    this.replaceCheckpointFile();
     this.store.setState({ ...IDLE_STATE, error });
     this.restoreRecording();
   }
@@ -190,11 +193,20 @@ export class VoiceDraft {
   }
 
   private async saveCheckpoint(message: OutgoingMessage, capture: MicrophoneCapture): Promise<void> {
-    const file = await capture.createCheckpoint?.();
-    if (!file) return;
+    const file = await capture.createCheckpoint();
     const draft = attachRecording(this.buildDraft(message, file));
-    if (capture === this.capture && file.sizeBytes > 0) await this.outbox.updateDraft(message.id, () => draft);
-    deleteLocalFile(file);
+    try {
+      if (capture !== this.capture || file.sizeBytes === 0) return;
+      await this.outbox.updateDraft(message.id, () => draft);
+      if (capture === this.capture) this.replaceCheckpointFile(file);
+    } finally {
+      if (file !== this.checkpointFile) deleteLocalFile(file);
+    }
+  }
+
+  private replaceCheckpointFile(file?: LocalFile): void {
+    if (this.checkpointFile) deleteLocalFile(this.checkpointFile);
+    this.checkpointFile = file;
   }
 
   private async finishRecording(message: OutgoingMessage, capture: MicrophoneCapture): Promise<void> {
