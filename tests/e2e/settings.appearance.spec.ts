@@ -17,10 +17,10 @@ test('the colour mode and background apply at once and survive a restart', async
   await restartApp(page);
   await expect(getRadio('Mint')).toBeChecked();
   await expect(heading).toHaveCSS('color', DARK_MODE_TEXT);
-  await expect(page.locator('[style*="linear-gradient"]', { has: heading }).last()).toHaveCSS(
-    'background-image',
-    /rgb\(11, 33, 28\)/,
-  );
+  const backgroundImages = await page
+    .locator('div', { has: heading })
+    .evaluateAll((ancestors) => ancestors.map((ancestor) => getComputedStyle(ancestor).backgroundImage));
+  expect(backgroundImages.findLast((image) => image !== 'none')).toContain('rgb(11, 33, 28)');
 
   await getRadio('System').click();
   await expect(heading).toHaveCSS('color', LIGHT_MODE_TEXT);

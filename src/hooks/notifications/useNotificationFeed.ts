@@ -4,7 +4,6 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { DomainError } from '@domain/common/errors';
-import { getNotificationsPath, type UserNotification } from '@domain/notifications/notification';
 import {
   groupNotifications,
   type NotificationFilter,

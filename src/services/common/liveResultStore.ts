@@ -9,7 +9,7 @@ import type { Unsubscribe } from './collections';
 
 /** How long a result without a listener stays, for a screen that is opened again. */
 export const UNUSED_RESULT_LIFETIME_MS = 5 * MINUTE_MS;
-const EMPTY_RESULT = {};
+const EMPTY_RESULT: LiveResult<unknown> = {};
 
 /** Starts with a workspace id or ACCOUNT_SCOPE, by which the data is cleared when access ends. */
 export type SourceKey = readonly [scope: string, ...parts: string[]];

@@ -15,6 +15,7 @@ import { migrateDeviceStorage } from '../../session/deviceMigrations';
 jest.useFakeTimers();
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('../../common/storageEvents');
+jest.mock('../../media/localFiles', () => ({}));
 jest.mock('../../media/previews/generatePreview', () => ({ generatePreview: jest.fn() }));
 jest.mock('../../media/uploads/videoLocation', () => ({
   removeVideoLocation: async (video) => ({ ...video, patches: [] }),
