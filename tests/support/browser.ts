@@ -1,7 +1,7 @@
 // ─── browser ─────────────────────────────────────────────────────────────────
 // Chromium settings and page operations that browser tests and benchmarks share.
 
-import type { BrowserContextOptions, LaunchOptions, Locator, Page } from '@playwright/test';
+import { expect, type BrowserContextOptions, type LaunchOptions, type Locator, type Page } from '@playwright/test';
 import which from 'which';
 import type { SessionCredential } from '@domain/auth/authCallables';
 import type { ConversationKey } from '@domain/conversations/conversation';
@@ -168,13 +168,15 @@ export async function chooseMenuItem(page: Page, name: string | RegExp): Promise
   await menuItem.waitFor({ state: 'detached' });
 }
 
-/** The toolbar takes clicks only while its row is hovered. */
+/** The toolbar takes clicks only while its row is hovered, and a change of another row can move it from the pointer. */
 export async function clickToolbarButton(page: Page, messageText: string | RegExp, name: string): Promise<void> {
   const row = getMessageRow(page, messageText);
-  // The previous position's toolbar could cover the row.
-  await page.mouse.move(0, 0);
-  await row.hover();
-  await getButton(row, name).click();
+  await expect(async () => {
+    // The previous position's toolbar could cover the row.
+    await page.mouse.move(0, 0);
+    await row.hover();
+    await getButton(row, name).click({ timeout: 5000 });
+  }).toPass({ timeout: 30_000 });
 }
 
 export async function chooseMessageAction(page: Page, messageText: string | RegExp, action: string): Promise<void> {
