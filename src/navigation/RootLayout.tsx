@@ -75,12 +75,13 @@ export function RootLayout({ children, ...paneProps }: PropsWithChildren<PaneLay
         ) : (
           <WorkspaceScope key={workspaceId} workspaceId={workspaceId}>
             {content}
+            {/* Not deferred: a shortcut must work as soon as Home is visible. */}
+            <BrowserIntegration routes={paneProps.routes} />
             <Deferred>
               <Suspense>
                 <ReactionSheetHost />
                 <MediaHost routeKey={paneProps.routes.at(-1)?.key} />
               </Suspense>
-              <BrowserIntegration routes={paneProps.routes} />
               <PresenceHeartbeat />
             </Deferred>
           </WorkspaceScope>
